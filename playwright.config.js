@@ -1,0 +1,23 @@
+import { defineConfig } from '@playwright/test';
+
+import { chromiumOptions } from './test/support/chromium.js';
+
+export default defineConfig({
+    testDir: 'test/acceptance',
+    outputDir: '.cache/acceptance',
+    fullyParallel: true,
+    // Most of a test's time goes on waiting for the product's own deadlines.
+    workers: 4,
+    timeout: 180_000,
+    expect: { timeout: 20_000 },
+    forbidOnly: Boolean(process.env.CI),
+    reporter: 'list',
+    use: {
+        viewport: { width: 390, height: 844 },
+        colorScheme: 'dark',
+        timezoneId: 'Africa/Lagos',
+        actionTimeout: 30_000,
+        screenshot: 'only-on-failure',
+        launchOptions: chromiumOptions(),
+    },
+});
