@@ -1,0 +1,53 @@
+rules_version = '2';
+
+// Whatever no rule allows is denied. That keeps vaults, jobs, codes, keys and links to the server.
+service cloud.firestore {
+    match /databases/{database}/documents {
+        function isOwner(uid) {
+            return request.auth != null && request.auth.uid == uid;
+        }
+
+        function changesOnly(fields) {
+            return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+        }
+
+        function isText(value, shortest) {
+            return value is string && value.size() >= shortest && value.size() <= 60;
+        }
+
+        function isChannelChoice(value) {
+            return value is map && value.keys().hasOnly(['push', 'sms', 'inApp'])
+                && value.push is bool && value.sms is bool && value.inApp is bool;
+        }
+
+        match /users/{uid} {
+            allow get: if isOwner(uid);
+            allow update: if isOwner(uid)
+                && changesOnly(['displayName', 'theme', 'notificationDefaults'])
+                && isText(request.resource.data.displayName, 0)
+                && request.resource.data.theme in ['light', 'dark', 'system']
+                && isChannelChoice(request.resource.data.notificationDefaults);
+
+            match /devices/{deviceId} {
+                allow update: if isOwner(uid)
+                    && changesOnly(['name', 'place', 'channels'])
+                    && isText(request.resource.data.name, 1)
+                    && isText(request.resource.data.place, 0)
+                    && isChannelChoice(request.resource.data.channels);
+            }
+
+            match /{collection}/{id} {
+                allow read: if isOwner(uid) && collection in ['devices', 'activity', 'contacts', 'sosSessions'];
+            }
+
+            match /devices/{deviceId}/{collection}/{id} {
+                allow read: if isOwner(uid)
+                    && collection in ['passwords', 'accessEvents', 'tracks', 'trips', 'geofences', 'engineCommands'];
+            }
+
+            match /sosSessions/{sessionId}/{collection}/{id} {
+                allow read: if isOwner(uid) && collection in ['trail', 'evidence'];
+            }
+        }
+    }
+}

@@ -1,0 +1,56 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { onCall, onRequest } from 'firebase-functions/https';
+import { onSchedule } from 'firebase-functions/scheduler';
+import { onTaskDispatched } from 'firebase-functions/tasks';
+
+import { createServer } from './createServer.js';
+import { requestCode, verifyCode } from './features/account/signIn.js';
+import { serveSosPage } from './features/sos/page.js';
+import { runAction } from './services/guard.js';
+import { addressOf, bearerOf, callableHandler, jsonHandler, route } from './services/http.js';
+import { runJob, sweep } from './services/jobs.js';
+import { keySecret, REGION, warmInstances } from './services/settings.js';
+import { createStore } from './services/store.js';
+
+// Devices hold requests open, which is cheap only when many share an instance.
+const DEVICE_CONCURRENCY = 1000;
+
+let connected;
+
+/** The store and Auth of the project that this process runs in. */
+export function firebaseServices() {
+    if (!connected) {
+        const app = initializeApp();
+        const db = getFirestore(app);
+        db.settings({ ignoreUndefinedProperties: true });
+        connected = { store: createStore(db), auth: getAuth(app) };
+    }
+    return connected;
+}
+
+export function functionsOf(server) {
+    const plain = { region: REGION, secrets: [keySecret] };
+    const warm = { ...plain, minInstances: warmInstances };
+    const callable = (options, handle) => onCall(options, callableHandler(handle));
+    const guarded = (actions) => (data, request) => runAction(server, actions, { idToken: bearerOf(request), data });
+
+    return {
+        requestCode: callable(plain, (data, request) => requestCode(server, data, addressOf(request))),
+        verifyCode: callable(plain, (data) => verifyCode(server, data)),
+        owner: callable(plain, guarded(server.actions)),
+        sos: callable(warm, guarded(server.sosActions)),
+        device: onRequest(
+            { ...warm, concurrency: DEVICE_CONCURRENCY, memory: '512MiB' },
+            jsonHandler((request) => route(server, server.deviceRoutes, request)),
+        ),
+        s: onRequest(plain, (request, response) => serveSosPage(server, request, response)),
+        timer: onTaskDispatched(plain, ({ data }) => runJob(server, data)),
+        sweep: onSchedule({ ...plain, schedule: 'every 1 minutes' }, () => sweep(server)),
+    };
+}
+
+export function createFunctions({ sms, push, mediaStore, timers, clock }) {
+    return functionsOf(createServer({ ...firebaseServices(), sms, push, mediaStore, timers, clock }));
+}

@@ -1,0 +1,16 @@
+import { features } from './features/index.js';
+import { outboxTasks } from './services/outbox.js';
+
+const merged = (part) => Object.assign({}, ...features.map((feature) => feature[part]));
+const joined = (part) => features.flatMap((feature) => feature[part] ?? []);
+
+/** What every handler is given: `{ store, auth, sms, push, mediaStore, timers, clock }` and the features' parts. */
+export const createServer = (services) => ({
+    ...services,
+    actions: merged('actions'),
+    sosActions: merged('sosActions'),
+    tasks: { ...outboxTasks, ...merged('tasks') },
+    deviceRoutes: joined('deviceRoutes'),
+    deviceFamilies: joined('deviceFamily'),
+    expiring: ['rateLimits', 'receipts', ...joined('expiring')],
+});

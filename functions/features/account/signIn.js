@@ -1,0 +1,74 @@
+import { randomInt } from 'node:crypto';
+
+import { issueCode, NO_CODE, RESEND_AFTER_MS, tryCode } from './codeRules.js';
+import { openSession } from './session.js';
+import { logFailure } from '../../services/log.js';
+import { PROVIDER_LIMIT_MS } from '../../services/outbox.js';
+import { openAllowance } from '../../services/rateLimit.js';
+import { parseOrRefuse, Refusal } from '../../services/refusal.js';
+import { keyedHash } from '../../services/secrets.js';
+import { transact } from '../../services/transact.js';
+import { requestCodeSchema, SIGN_IN_CODE_DIGITS, verifyCodeSchema } from '../../shared/account.js';
+import { DAY_MS, HOUR_MS } from '../../shared/time.js';
+import { withTimeLimit } from '../../shared/timeLimit.js';
+
+const NUMBER_CAPPED = 'Too many codes were sent to this number.';
+const NUMBER_HOURLY = { name: 'codesHourly', max: 8, windowMs: HOUR_MS, message: NUMBER_CAPPED };
+const NUMBER_DAILY = { name: 'codesDaily', max: 20, windowMs: DAY_MS, message: NUMBER_CAPPED };
+// Generous, because a carrier puts thousands of customers behind one address.
+const CALLER_HOURLY = {
+    name: 'codesByCaller',
+    max: 300,
+    windowMs: HOUR_MS,
+    message: 'Too many codes were asked for from this network.',
+};
+
+const codePath = (phone) => `signInCodes/${keyedHash('phone', phone)}`;
+
+async function applyCodeRule(tx, rule, phone, code) {
+    const before = (await tx.get(codePath(phone))) ?? NO_CODE;
+    const { state, refusal } = rule(before, keyedHash('signInCode', phone, code), tx.now);
+    if (state !== before) tx.set(codePath(phone), state);
+    return refusal;
+}
+
+// Not through the outbox, which would store the code in the clear.
+async function textCode(server, phone, code) {
+    const body = `${code} is your Maigadi code. It lasts ten minutes. Give it to nobody, not even us.`;
+    try {
+        await withTimeLimit(server.sms.send({ to: phone, body }), PROVIDER_LIMIT_MS);
+    } catch (error) {
+        logFailure('sign-in text')(error);
+        // Otherwise a retry would be told that a code was just sent.
+        await transact(server, async (tx) => {
+            if (await tx.get(codePath(phone))) tx.update(codePath(phone), { codeHash: null });
+        });
+        throw new Refusal('smsFailed', 'The code could not be sent. Try again.', { status: 'unavailable' });
+    }
+}
+
+export async function requestCode(server, data, callerAddress) {
+    const { phone } = parseOrRefuse(requestCodeSchema, data);
+    if (!server.sms) throw new Refusal('notSetUp', 'Text messages are not set up, so no code can be sent.');
+
+    const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
+    await transact(server, async (tx) => {
+        const [refusal, ...allowances] = await Promise.all([
+            applyCodeRule(tx, issueCode, phone, code),
+            openAllowance(tx, NUMBER_HOURLY, phone),
+            openAllowance(tx, NUMBER_DAILY, phone),
+            openAllowance(tx, CALLER_HOURLY, callerAddress),
+        ]);
+        if (refusal) throw refusal;
+        for (const spend of allowances) spend();
+    });
+    await textCode(server, phone, code);
+    return { phone, resendInMs: RESEND_AFTER_MS };
+}
+
+export async function verifyCode(server, data) {
+    const { phone, code } = parseOrRefuse(verifyCodeSchema, data);
+    await transact(server, (tx) => applyCodeRule(tx, tryCode, phone, code));
+    const { token } = await openSession(server, phone);
+    return { token };
+}

@@ -1,0 +1,31 @@
+import { bearerOf } from '../../services/http.js';
+import { Refusal } from '../../services/refusal.js';
+import { keyedHash } from '../../services/secrets.js';
+
+const MAX_REMEMBERED = 20000;
+
+// A secret never changes hands, and a removal shows as a missing device, so a remembered key cannot go stale.
+const remembered = new Map();
+
+export const keyPath = (secretHash) => `deviceKeys/${secretHash}`;
+
+export const removed = () => new Refusal('removed', 'The owner removed this device.', { httpStatus: 410 });
+
+export function secretHashOf(request) {
+    const secret = bearerOf(request) ?? '';
+    if (/^[\w-]{32,128}$/.test(secret)) return keyedHash('deviceSecret', secret);
+    const message = 'Send the device secret, 32 to 128 letters and digits, as a bearer token.';
+    throw new Refusal('badSecret', message, { status: 'unauthenticated' });
+}
+
+/** `{ ownerId, deviceId, kind }` for the secret of a claimed device. */
+export async function identifyDevice(server, secretHash) {
+    if (remembered.has(secretHash)) return remembered.get(secretHash);
+
+    const [{ data: key }] = await server.store.read([keyPath(secretHash)]);
+    if (!key) throw new Refusal('unclaimed', 'Nobody has claimed this device.', { status: 'unauthenticated' });
+    if (key.removed) throw removed();
+    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
+    remembered.set(secretHash, key);
+    return key;
+}

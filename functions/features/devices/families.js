@@ -1,0 +1,23 @@
+/**
+ * A device family is one feature's part in the life of some kinds of device; a video lock belongs to two. It keeps its
+ * state under one field of the device's document. All but `kinds` is optional:
+ *
+ * - `kinds`
+ * - `stateFields`, `reportFields`: zod shapes that it adds to a report's `state` and to the report itself
+ * - `onClaim(tx, device)`
+ * - `onReport(tx, device, report)`: `report.fresh` is false for a repeat, or one overtaken by a newer report
+ * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge
+ * - `onSilence(tx, device)`: it has missed its check-ins
+ */
+import { devicePath } from '../../shared/paths.js';
+
+export const familiesOf = (server, kind) => server.deviceFamilies.filter((family) => family.kinds.includes(kind));
+
+/** Calls `hook` on each family in turn, so that each sees what the one before it changed. */
+export async function callFamilies(tx, device, hook, ...rest) {
+    const results = [];
+    for (const family of familiesOf(tx.server, device.kind)) {
+        if (family[hook]) results.push(await family[hook](tx, tx.current(devicePath(device)), ...rest));
+    }
+    return results;
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { callFamilies, familiesOf } from './families.js';
+import { updateDevice } from './records.js';
+import { applyAcks } from './requests.js';
+import { watchForSilence } from './silence.js';
+import { devicePath } from '../../shared/paths.js';
+
+const MAX_WAIT_SEC = 25;
+const MAX_ACKS = 100;
+
+export const counterSchema = z.int().min(0);
+
+const ackSchema = z.object({
+    item: z.string().max(80),
+    rev: counterSchema,
+    ok: z.boolean(),
+    reason: z.string().max(40).optional(),
+});
+
+function buildSchema(families) {
+    const fields = (part) => Object.assign({}, ...families.map((family) => family[part]));
+    return z.object({
+        boot: counterSchema,
+        seq: counterSchema,
+        waitSec: z.int().min(0).max(MAX_WAIT_SEC).default(0),
+        state: z.object({ batteryPct: z.int().min(0).max(100).optional(), ...fields('stateFields') }).prefault({}),
+        acks: z.array(ackSchema).max(MAX_ACKS).default([]),
+        ...fields('reportFields'),
+    });
+}
+
+const schemas = {};
+
+export const reportSchema = (server, kind) => (schemas[kind] ??= buildSchema(familiesOf(server, kind)));
+
+/** Orders by boot count and sequence number, never by the device's clock, which a power cut resets. */
+export const comesAfter = (report, last) =>
+    !last || report.boot > last.boot || (report.boot === last.boot && report.seq > last.seq);
+
+/** Applies one parsed report, from our protocol or an adapter, and gives the device as it then stands. */
+export async function applyReport(tx, device, report) {
+    const { boot, seq, state, acks } = report;
+    const fresh = comesAfter(report, device.lastReport);
+    const heard = updateDevice(tx, device, {
+        online: true,
+        lastSeenAt: tx.now,
+        ...(fresh && { lastReport: { boot, seq }, batteryPct: state.batteryPct ?? device.batteryPct }),
+    });
+    if (!device.online) watchForSilence(tx, heard);
+    applyAcks(tx, heard, acks);
+    await callFamilies(tx, device, 'onReport', { ...report, fresh });
+    return tx.current(devicePath(device));
+}

@@ -1,0 +1,17 @@
+import { account } from './account/index.js';
+import { contacts } from './contacts/index.js';
+import { detectors } from './detectors/index.js';
+import { devices } from './devices/index.js';
+import { notifications } from './notifications/index.js';
+import { sos } from './sos/index.js';
+import { vehicles } from './vehicles/index.js';
+
+/**
+ * Each feature may give:
+ * - `actions` and `sosActions`, by name, for the two callables (see `services/guard.js`);
+ * - `tasks`, by name, for `tx.schedule` and message receipts;
+ * - `deviceRoutes` for the `device` function (see `services/http.js`);
+ * - `deviceFamily`, its part in a device's life (see `devices/families.js`);
+ * - `expiring`, the collections whose documents the sweep deletes at their `expiresAt`.
+ */
+export const features = [account, contacts, detectors, devices, notifications, sos, vehicles];

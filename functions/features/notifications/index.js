@@ -1,0 +1,6 @@
+import { registerPush } from './registration.js';
+
+export const notifications = {
+    actions: { 'notifications.registerPush': registerPush },
+    expiring: ['activity'],
+};

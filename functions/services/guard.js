@@ -1,0 +1,55 @@
+import { z } from 'zod';
+
+import { vaultPath } from './privatePaths.js';
+import { parseOrRefuse, Refusal } from './refusal.js';
+import { transact } from './transact.js';
+import { idSchema } from '../shared/fields.js';
+import { DAY_MS } from '../shared/time.js';
+
+const RECEIPT_KEPT_MS = DAY_MS;
+const BAD_TOKEN = /^auth\/(argument-error|id-token-|invalid-id-token|invalid-uid|user-)/;
+
+const callSchema = z.object({ action: z.string().max(60), id: idSchema, input: z.unknown().default({}) });
+
+const signedOut = () => new Refusal('signedOut', 'Sign in again to continue.', { status: 'unauthenticated' });
+
+async function identify(server, idToken) {
+    try {
+        return await server.auth.verifyIdToken(idToken, true);
+    } catch (error) {
+        // An outage of Auth must not read as "signed out".
+        throw BAD_TOKEN.test(error.code) ? signedOut() : error;
+    }
+}
+
+/**
+ * The one way in for a signed-in caller. Checks the token, that the account and this phone's sign-in still exist, and
+ * the action's schema. Actions build every path from `caller.uid`, so another user's id finds nothing.
+ *
+ * An action is `{ schema, run(tx, input, caller), repeatable }`. Its result is kept under the call's id, so a retry
+ * changes nothing; a `repeatable` action is harmless to run twice and keeps none.
+ */
+export async function runAction(server, actions, { idToken, data }) {
+    if (!idToken) throw signedOut();
+    const { uid, phoneId } = await identify(server, idToken);
+
+    const call = parseOrRefuse(callSchema, data);
+    if (!Object.hasOwn(actions, call.action)) {
+        throw new Refusal('unknownAction', 'The server does not know that action.', { status: 'invalid-argument' });
+    }
+    const action = actions[call.action];
+    const input = parseOrRefuse(action.schema, call.input);
+    const receiptPath = action.repeatable ? null : vaultPath(uid, 'receipts', `${call.action}:${call.id}`);
+
+    return transact(server, async (tx) => {
+        const [vault, receipt] = await Promise.all([tx.get(vaultPath(uid)), receiptPath && tx.get(receiptPath)]);
+        if (!vault?.phones[phoneId]) throw signedOut();
+        if (receipt) return receipt.result;
+
+        const result = (await action.run(tx, input, { uid, phoneId, vault, callId: call.id })) ?? {};
+        if (receiptPath && !(result instanceof Refusal)) {
+            tx.set(receiptPath, { result, expiresAt: tx.now + RECEIPT_KEPT_MS });
+        }
+        return result;
+    });
+}

@@ -1,0 +1,25 @@
+import { defineInt, defineSecret } from 'firebase-functions/params';
+import { z } from 'zod';
+
+export const REGION = 'europe-west1';
+
+export const keySecret = defineSecret('MAIGADI_KEY');
+
+export const warmInstances = defineInt('MAIGADI_WARM_INSTANCES', {
+    default: 1,
+    description: 'Instances of the SOS and device functions kept running, so that no alarm waits for a cold start',
+});
+
+const schema = z.object({
+    MAIGADI_KEY: z.string('is not set').min(32, 'must have at least 32 characters'),
+    MAIGADI_PUBLIC_URL: z.url('must be the address of the functions').overwrite((url) => url.replace(/\/+$/, '')),
+});
+
+let parsed;
+
+/** Read on first use, because secrets are absent while a deploy inspects the code. */
+export function settings() {
+    parsed ??= schema.safeParse(process.env);
+    if (parsed.success) return parsed.data;
+    throw new Error(parsed.error.issues.map(({ path, message }) => `The setting ${path} ${message}.`).join(' '));
+}

@@ -1,0 +1,46 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
+import { logFailure } from './log.js';
+import { deliver, recordOutcome } from './outbox.js';
+import { vaultPath } from './privatePaths.js';
+import { Refusal } from './refusal.js';
+import { Transaction } from './Transaction.js';
+
+const MAX_TRIES = 25;
+const BACKOFF_STEP_MS = 20;
+
+async function startJob(tx, job) {
+    if (!job.sending) return tx.server.timers.at(job.dueAt, { type: job.type, key: job.key });
+    const outcome = await deliver(tx, job);
+    return transact(tx.server, (next) => recordOutcome(next, job, outcome));
+}
+
+async function commit(tx) {
+    const writes = tx.writes();
+    // Push tokens load while the commit is in flight, which saves an alarm one round trip.
+    const pushes = tx.jobs().filter((job) => job.sending && job.payload.channel === 'push');
+    const [committed] = await Promise.all([
+        writes.length === 0 || tx.server.store.commit(writes),
+        ...pushes.map((job) => tx.get(vaultPath(job.ownerId))),
+    ]);
+    return committed;
+}
+
+/**
+ * Runs `work(tx)`, commits it, then sends its messages and sets its timers. A Refusal that `work` throws changes
+ * nothing. One that it returns is thrown after the commit, so that a failure counter holds.
+ */
+export async function transact(server, work) {
+    for (let tries = 1; tries <= MAX_TRIES; tries++) {
+        const tx = new Transaction(server);
+        const result = await work(tx);
+        if (await commit(tx)) {
+            // Each job is stored by now, so the sweep makes good whatever fails here.
+            await Promise.all(tx.jobs().map((job) => startJob(tx, job).catch(logFailure(job.type))));
+            if (result instanceof Refusal) throw result;
+            return result;
+        }
+        await sleep(Math.random() * tries * BACKOFF_STEP_MS);
+    }
+    throw new Refusal('busy', 'Too much is changing at once. Try again.', { status: 'aborted' });
+}

@@ -1,0 +1,32 @@
+import { z } from 'zod';
+
+import { nameSchema, optionalNameSchema } from './fields.js';
+
+export const DEVICE_KINDS = {
+    camera: { label: 'Camera', group: 'cameras' },
+    videoLock: { label: 'Video lock', group: 'locks' },
+    lock: { label: 'Lock', group: 'locks' },
+    smokeDetector: { label: 'Smoke detector', group: 'detectors' },
+    gasDetector: { label: 'Gas detector', group: 'detectors' },
+    tracker: { label: 'Tracker', group: 'vehicles' },
+    dashCam: { label: 'Dash cam', group: 'vehicles' },
+};
+
+export const CAPABILITIES = ['ptz', 'talk', 'localRecord', 'engineControl', 'battery'];
+
+export const LOW_BATTERY_PCT = 20;
+
+export const supports = (device, capability) => device.capabilities.includes(capability);
+
+export const isBatteryLow = (device) => device.batteryPct !== null && device.batteryPct < LOW_BATTERY_PCT;
+
+export const pairingCodeSchema = z
+    .string('Enter the pairing code.')
+    .overwrite((code) => code.replace(/[\s\p{Cf}\p{Pd}]/gu, '').toUpperCase())
+    .regex(/^[A-Z0-9]{10,32}$/, 'A pairing code has 10 to 32 letters and digits. It is on the device’s label.');
+
+export const claimSchema = z.object({
+    pairingCode: pairingCodeSchema,
+    name: nameSchema,
+    place: optionalNameSchema.default(''),
+});

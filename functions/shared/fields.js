@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+export const NAME_MAX_CHARS = 60;
+
+/** Ids become parts of document paths, so they can hold no slash or dot. */
+export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{7,63}$/, 'An id is 8 to 64 letters, digits or dashes.');
+
+const tidy = (text) =>
+    text
+        .normalize('NFC')
+        .replace(/[\s\p{Cc}]+/gu, ' ')
+        .trim();
+
+export const optionalNameSchema = z
+    .string()
+    .overwrite(tidy)
+    .max(NAME_MAX_CHARS, `Use at most ${NAME_MAX_CHARS} characters.`);
+
+export const nameSchema = optionalNameSchema.min(1, 'Enter a name.');
+
+/** Every stored or sent time is milliseconds since 1970. */
+export const timeSchema = z.int().min(0).max(Date.UTC(2200, 0));
+
+export const latSchema = z.number().min(-90).max(90);
+export const lngSchema = z.number().min(-180).max(180);

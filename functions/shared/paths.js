@@ -1,0 +1,4 @@
+/** What the owner can read. Everything else is the server's alone: see `services/privatePaths.js`. */
+export const userPath = (uid, ...rest) => ['users', uid, ...rest].join('/');
+
+export const devicePath = ({ ownerId, id }, ...rest) => userPath(ownerId, 'devices', id, ...rest);

@@ -1,0 +1,45 @@
+import { UTCDate } from '@date-fns/utc';
+import { format } from 'date-fns/format';
+
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+// Nigeria keeps UTC+1 all year, so a fixed offset is exact and needs no time-zone data on the phone.
+export const LAGOS_OFFSET_MS = HOUR_MS;
+
+export const formatLagos = (at, pattern) => format(new UTCDate(at + LAGOS_OFFSET_MS), pattern);
+
+export const lagosClock = (at) => formatLagos(at, 'HH:mm');
+
+export const lagosDayStart = (at) => Math.floor((at + LAGOS_OFFSET_MS) / DAY_MS) * DAY_MS - LAGOS_OFFSET_MS;
+
+/** "Today", "Yesterday" or "Mon 4 Jan", with the year when it is not this one. */
+export function lagosDay(at, now) {
+    const daysAgo = (lagosDayStart(now) - lagosDayStart(at)) / DAY_MS;
+    if (daysAgo === 0) return 'Today';
+    if (daysAgo === 1) return 'Yesterday';
+    return formatLagos(at, formatLagos(at, 'y') === formatLagos(now, 'y') ? 'EEE d MMM' : 'd MMM y');
+}
+
+/** "23:10" today and "4 Jan, 23:10" on any other day, so that an old time never passes for a recent one. */
+export function lagosMoment(at, now) {
+    return lagosDayStart(at) === lagosDayStart(now) ? lagosClock(at) : formatLagos(at, 'd MMM, HH:mm');
+}
+
+export function ageInWords(at, now) {
+    const ageMs = now - at;
+    if (ageMs < 5 * SECOND_MS) return 'just now';
+    if (ageMs < MINUTE_MS) return `${Math.floor(ageMs / SECOND_MS)} s ago`;
+    if (ageMs < HOUR_MS) return `${Math.floor(ageMs / MINUTE_MS)} min ago`;
+    if (ageMs < 2 * DAY_MS) return `${Math.floor(ageMs / HOUR_MS)} h ago`;
+    return `${Math.floor(ageMs / DAY_MS)} days ago`;
+}
+
+/** A span as a stopwatch shows it: "9:05" or "1:09:05". */
+export function stopwatch(spanMs) {
+    const wholeMs = Math.max(0, Math.ceil(spanMs / SECOND_MS)) * SECOND_MS;
+    const hours = Math.floor(wholeMs / HOUR_MS);
+    return hours ? `${hours}:${format(new UTCDate(wholeMs), 'mm:ss')}` : format(new UTCDate(wholeMs), 'm:ss');
+}
