@@ -1,0 +1,59 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import Button from './Button.jsx';
+import Card from './Card.jsx';
+import IconBadge from './IconBadge.jsx';
+import Notice from './Notice.jsx';
+import Overlay from './Overlay.jsx';
+import Text from './Text.jsx';
+import { RADIUS, SPACE } from '../constants/metrics.js';
+import { useWrite } from '../hooks/useWrite.js';
+
+function OpenDialog({
+    icon = 'alert-outline',
+    title,
+    text,
+    confirm,
+    cancel = 'Cancel',
+    local,
+    onConfirm,
+    onClose,
+    children,
+}) {
+    const [problem, setProblem] = useState(null);
+    const action = useWrite(onConfirm, setProblem, { local });
+    return (
+        <Overlay label={title} onClose={onClose} style={styles.overlay}>
+            <Card flush style={styles.dialog}>
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                    <IconBadge icon={icon} tone="caution" size={52} />
+                    <Text variant="name" level={2}>
+                        {title}
+                    </Text>
+                    <Text ink="inkSoft">{text}</Text>
+                    {children}
+                    <Notice text={problem} />
+                    <Button
+                        kind="caution"
+                        title={confirm}
+                        busy={action.busy}
+                        onPress={async () => (await action.run()) && onClose()}
+                    />
+                    <Button kind="plain" title={cancel} onPress={onClose} />
+                </ScrollView>
+            </Card>
+        </Overlay>
+    );
+}
+
+/** Asks before `onConfirm`, shows its failure, and closes when it works. `local` marks one that needs no server. */
+export default function Dialog({ open, ...dialog }) {
+    return open ? <OpenDialog {...dialog} /> : null;
+}
+
+const styles = StyleSheet.create({
+    overlay: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: SPACE.gutter },
+    dialog: { width: '100%', maxWidth: 420, maxHeight: '88%', borderRadius: RADIUS.xl },
+    content: { gap: SPACE.md, padding: SPACE.gutter },
+});

@@ -1,0 +1,17 @@
+import { StyleSheet, View } from 'react-native';
+
+import Icon from './Icon.jsx';
+import { TONES } from '../constants/tones.js';
+import { usePalette } from '../hooks/usePalette.js';
+
+export default function IconBadge({ icon, tone = 'accent', size = 42 }) {
+    const { ink, tint } = TONES[tone];
+    const shape = { width: size, height: size, borderRadius: size * 0.32, backgroundColor: usePalette()[tint] };
+    return (
+        <View style={[styles.badge, shape]}>
+            <Icon name={icon} size={Math.round(size * 0.54)} ink={ink} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({ badge: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,28 @@
+import { useState } from 'react';
+
+import CodeEntry from './CodeEntry.jsx';
+import Text from './Text.jsx';
+import { SAFETY_PIN_DIGITS } from '../functions/shared/account.js';
+import { useWrite } from '../hooks/useWrite.js';
+
+/** Asks for a new PIN twice, since a slip would go unnoticed until an emergency, then calls `save(pin)`. */
+export default function NewPinEntry({ label = 'Safety PIN', save }) {
+    const [first, setFirst] = useState(null);
+    const [problem, setProblem] = useState(null);
+    const saving = useWrite(save, setProblem);
+
+    async function complete(pin) {
+        setProblem(first && pin !== first ? 'The two did not match. Start again.' : null);
+        if (pin === first) await saving.run(pin);
+        setFirst(first ? null : pin);
+    }
+
+    return (
+        <>
+            <Text variant="strong" centred aria-live="polite">
+                {first ? 'Type it once more' : 'Choose four digits'}
+            </Text>
+            <CodeEntry label={label} digits={SAFETY_PIN_DIGITS} secret problem={problem} onComplete={complete} />
+        </>
+    );
+}

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+
+import Icon from './Icon.jsx';
+import IconBadge from './IconBadge.jsx';
+import Tappable from './Tappable.jsx';
+import Text from './Text.jsx';
+import { SPACE } from '../constants/metrics.js';
+
+/** One line of a list. `children` go under the title; `end` replaces the chevron. */
+export default function Row({ icon, tone, title, detail, end, children, ...rest }) {
+    const Surface = rest.onPress ? Tappable : View;
+    return (
+        <Surface style={styles.row} {...rest}>
+            {icon && <IconBadge icon={icon} tone={tone} />}
+            <View style={styles.words}>
+                <Text variant="strong">{title}</Text>
+                {Boolean(detail) && (
+                    <Text variant="small" ink="inkSoft">
+                        {detail}
+                    </Text>
+                )}
+                {children}
+            </View>
+            {end ?? (rest.onPress && <Icon name="chevron-right" ink="inkSoft" />)}
+        </Surface>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: SPACE.md,
+        minHeight: 60,
+        paddingHorizontal: SPACE.lg,
+        paddingVertical: SPACE.md,
+    },
+    words: { flex: 1, gap: 2 },
+});

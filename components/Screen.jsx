@@ -1,0 +1,64 @@
+import { useContext } from 'react';
+import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { EmergencyContext } from './EmergencyContext.js';
+import Glow from './Glow.jsx';
+import ScreenHeader from './ScreenHeader.jsx';
+import { GRID_WIDTH_PX, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../constants/metrics.js';
+import { usePalette } from '../hooks/usePalette.js';
+
+/**
+ * The frame of every screen: ground, alarm banner, header, and a body that scrolls clear of the keyboard and the dock.
+ * With `list`, the props of a FlatList, `children` go above its rows. `footer` stays in view below the body.
+ */
+export default function Screen({ wide, list, footer, children, ...header }) {
+    const palette = usePalette();
+    const insets = useSafeAreaInsets();
+    const { banner } = useContext(EmergencyContext);
+
+    const column = [styles.column, { maxWidth: wide ? GRID_WIDTH_PX : READING_WIDTH_PX }];
+    const clearance = {
+        paddingBottom: insets.bottom + SPACE.gutter + (header.docked ? SOS_CIRCLE_PX + SPACE.gutter : 0),
+    };
+    const body = { keyboardShouldPersistTaps: 'handled', tabIndex: 0 };
+    const content = [column, styles.content, !footer && clearance];
+    const ground = {
+        backgroundColor: palette.page,
+        paddingTop: insets.top,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+    };
+
+    return (
+        <KeyboardAvoidingView role="main" behavior="padding" style={[styles.screen, ground]}>
+            <Glow />
+            <View style={column}>
+                {banner}
+                {Boolean(header.title) && <ScreenHeader {...header} />}
+            </View>
+            {list ? (
+                <FlatList
+                    {...body}
+                    contentContainerStyle={[content, styles.rows]}
+                    ListHeaderComponent={<View style={styles.stack}>{children}</View>}
+                    {...list}
+                />
+            ) : (
+                <ScrollView {...body} contentContainerStyle={[content, styles.stack]}>
+                    {children}
+                </ScrollView>
+            )}
+            {footer && <View style={[column, styles.footer, clearance]}>{footer}</View>}
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({
+    screen: { flex: 1 },
+    column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.gutter },
+    content: { flexGrow: 1, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+    stack: { gap: SPACE.lg },
+    rows: { gap: SPACE.md },
+    footer: { gap: SPACE.md, paddingTop: SPACE.md },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, View } from 'react-native';
+
+import IconButton from './IconButton.jsx';
+import SosButton from './SosButton.jsx';
+import Text from './Text.jsx';
+import { SPACE } from '../constants/metrics.js';
+import { goBack } from '../services/navigation.js';
+
+/** A docked screen has its SOS button in the dock. Any other has Back and SOS here. */
+export default function ScreenHeader({ title, subtitle, docked, onBack = goBack, actions }) {
+    return (
+        <View style={styles.header}>
+            {!docked && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+            <View style={styles.words}>
+                <Text variant={docked ? 'display' : 'name'} level={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                    {title}
+                </Text>
+                {Boolean(subtitle) && (
+                    <Text variant="small" ink="inkSoft" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                        {subtitle}
+                    </Text>
+                )}
+            </View>
+            {actions}
+            {!docked && <SosButton />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
+    words: { flex: 1 },
+});

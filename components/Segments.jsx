@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import Tappable from './Tappable.jsx';
+import Text from './Text.jsx';
+import { RADIUS, SPACE, TOUCH_PX } from '../constants/metrics.js';
+import { usePalette } from '../hooks/usePalette.js';
+
+/** One choice among `options`, a `{ value: title }` map. With `tabs`, it switches what the screen shows. */
+export default function Segments({ label, options, value, onChange, tabs }) {
+    const palette = usePalette();
+    return (
+        <View
+            role={tabs ? 'tablist' : 'radiogroup'}
+            aria-label={label}
+            style={[styles.track, { backgroundColor: palette.card, borderColor: palette.hairline }]}
+        >
+            {Object.entries(options).map(([option, title]) => {
+                const chosen = option === value;
+                return (
+                    <Tappable
+                        key={option}
+                        {...(tabs
+                            ? { role: 'tab', 'aria-selected': chosen }
+                            : { role: 'radio', 'aria-checked': chosen })}
+                        onPress={() => onChange(option)}
+                        style={[styles.segment, chosen && { backgroundColor: palette.accentFill }]}
+                    >
+                        <Text variant="smallStrong" ink={chosen ? 'onFill' : 'inkSoft'} centred>
+                            {title}
+                        </Text>
+                    </Tappable>
+                );
+            })}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    track: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderWidth: 1, borderRadius: RADIUS.xl },
+    segment: {
+        flexGrow: 1,
+        minWidth: TOUCH_PX,
+        minHeight: TOUCH_PX,
+        justifyContent: 'center',
+        paddingHorizontal: SPACE.sm,
+        borderRadius: RADIUS.capsule,
+    },
+});

@@ -1,0 +1,18 @@
+import { StyleSheet, Text as NativeText } from 'react-native';
+
+import { TYPE_SCALE } from '../constants/typeScale.js';
+import { usePalette } from '../hooks/usePalette.js';
+
+/** `ink` names a palette colour. `level` makes it a heading for screen readers. */
+export default function Text({ variant = 'body', ink = 'ink', centred, level, style, ...rest }) {
+    const palette = usePalette();
+    return (
+        <NativeText
+            style={[styles[variant], { color: palette[ink] }, centred && styles.centred, style]}
+            {...(level && { role: 'heading', 'aria-level': level })}
+            {...rest}
+        />
+    );
+}
+
+const styles = StyleSheet.create({ ...TYPE_SCALE, centred: { textAlign: 'center' } });

@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import CodeStep from './CodeStep.jsx';
+import PhoneStep from './PhoneStep.jsx';
+import BrandMark from '../../../components/BrandMark.jsx';
+import Screen from '../../../components/Screen.jsx';
+import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
+import { requestCodeSchema } from '../../../functions/shared/account.js';
+import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { requestCode } from '../services/signIn.js';
+
+export default function SignInScreen() {
+    const [attempt, setAttempt] = useState(null);
+    const form = useSchemaForm({
+        schema: requestCodeSchema,
+        defaultValues: { phone: '' },
+        save: async ({ phone }) => setAttempt(await requestCode(phone)),
+    });
+
+    return (
+        <Screen>
+            <View style={styles.column}>
+                <View style={styles.brand}>
+                    <BrandMark size={52} />
+                    <Text variant="title">Maigadi</Text>
+                </View>
+                {attempt ? (
+                    <CodeStep key={attempt.resendAt} attempt={attempt} onAttempt={setAttempt} />
+                ) : (
+                    <PhoneStep form={form} />
+                )}
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    column: {
+        flexGrow: 1,
+        width: '100%',
+        maxWidth: 420,
+        alignSelf: 'center',
+        justifyContent: 'center',
+        gap: SPACE.gutter,
+        paddingVertical: SPACE.gutter,
+    },
+    brand: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, marginBottom: SPACE.md },
+});

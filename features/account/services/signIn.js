@@ -1,0 +1,36 @@
+import { signInWithCustomToken, signOut } from 'firebase/auth';
+
+import { platform } from '../../../services/platform.js';
+import { forgetSafetyPin } from '../../../services/safetyPin.js';
+import { callFunction } from '../../../services/server.js';
+import { Problem } from '../../../utils/problemWords.js';
+
+/** Gives `{ phone, resendAt, lockedUntil }`, with deadlines on this phone's own clock, which may be wrong. */
+export async function requestCode(phone) {
+    try {
+        const { resendInMs } = await callFunction('requestCode', { phone });
+        return { phone, resendAt: Date.now() + resendInMs, lockedUntil: 0 };
+    } catch (error) {
+        if (!['codeJustSent', 'locked'].includes(error.reason)) throw error;
+        const resendAt = Date.now() + error.details.retryInMs;
+        return { phone, resendAt, lockedUntil: error.reason === 'locked' ? resendAt : 0 };
+    }
+}
+
+// A code works once, so its token is kept in case the network fails between the two steps.
+let verified = null;
+
+export async function signInWithCode(phone, code) {
+    if (verified?.phone !== phone || verified.code !== code) {
+        verified = { phone, code, ...(await callFunction('verifyCode', { phone, code })) };
+    }
+    await signInWithCustomToken(platform.backend.auth, verified.token).catch((error) => {
+        throw new Problem(error.code === 'auth/network-request-failed' ? 'offline' : 'serverFault');
+    });
+    verified = null;
+}
+
+export async function signOutOfPhone() {
+    await forgetSafetyPin();
+    await signOut(platform.backend.auth);
+}

@@ -1,0 +1,9 @@
+import { contactsReceived, contactsSlice } from './slice.js';
+import { userPath } from '../../functions/shared/paths.js';
+import { watchList } from '../../services/liveData.js';
+
+export const contactsFeature = {
+    slices: [{ slice: contactsSlice, version: 1 }],
+    whileSignedIn: ({ uid, store }) =>
+        watchList(userPath(uid, 'contacts'), [], (list) => store.dispatch(contactsReceived({ list, at: Date.now() }))),
+};

@@ -1,0 +1,42 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useSelector } from 'react-redux';
+
+import Button from '../../../components/Button.jsx';
+import EmptyState from '../../../components/EmptyState.jsx';
+import Loading from '../../../components/Loading.jsx';
+import OfflineNotice from '../../../components/OfflineNotice.jsx';
+import Screen from '../../../components/Screen.jsx';
+import { selectDevice, selectDevicesUpdatedAt } from '../slice.js';
+import { kindAndPlace } from '../utils/describe.js';
+
+/** The frame of the screen for the device that the route's `id` names. `children(device)` draws its body. */
+export default function DeviceScreen({ children, ...screen }) {
+    const { id } = useLocalSearchParams();
+    const device = useSelector((state) => selectDevice(state, id));
+    const updatedAt = useSelector(selectDevicesUpdatedAt);
+
+    if (device) {
+        return (
+            <Screen title={device.name} subtitle={kindAndPlace(device)} {...screen}>
+                <OfflineNotice updatedAt={updatedAt} />
+                {children(device)}
+            </Screen>
+        );
+    }
+    return (
+        <Screen title="Device">
+            {updatedAt ? (
+                <EmptyState
+                    icon="magnify"
+                    tone="neutral"
+                    title="Not on your account"
+                    text="This device may have been removed."
+                >
+                    <Button title="Go to Home" onPress={() => router.dismissTo('/')} />
+                </EmptyState>
+            ) : (
+                <Loading what="this device" />
+            )}
+        </Screen>
+    );
+}

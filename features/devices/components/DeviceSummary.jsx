@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+
+import BatteryLevel from './BatteryLevel.jsx';
+import Card from '../../../components/Card.jsx';
+import IconBadge from '../../../components/IconBadge.jsx';
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
+import { TONES } from '../../../constants/tones.js';
+import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { usePalette } from '../../../hooks/usePalette.js';
+import { KIND_LOOKS } from '../constants.js';
+import { useDeviceStatus } from '../hooks/useDeviceStatus.js';
+
+/** The card that heads a device's screen: its status with that status's age, its connection and its battery. */
+export default function DeviceSummary({ device, describe, icon = KIND_LOOKS[device.kind].icon }) {
+    const { hairline } = usePalette();
+    const now = useNow(5 * SECOND_MS);
+    const status = useDeviceStatus(device, describe);
+    const connection = useDeviceStatus(device);
+    return (
+        <Card>
+            <View style={styles.headline}>
+                <IconBadge icon={icon} tone={status.tone} size={64} />
+                <View style={styles.words}>
+                    <Text variant="title" ink={TONES[status.tone].ink} aria-live="polite">
+                        {status.words}
+                    </Text>
+                    {Boolean(device.lastSeenAt) && (
+                        <Text variant="small" ink="inkSoft">
+                            Reported {ageInWords(device.lastSeenAt, now)}
+                        </Text>
+                    )}
+                </View>
+            </View>
+            <View style={[styles.facts, { borderColor: hairline }]}>
+                <Status {...connection} />
+                <BatteryLevel device={device} />
+            </View>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    headline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.lg },
+    words: { flex: 1 },
+    facts: {
+        flexDirection: 'row',
+        justifyContent: 'space-between',
+        gap: SPACE.md,
+        paddingTop: SPACE.md,
+        borderTopWidth: 1,
+    },
+});

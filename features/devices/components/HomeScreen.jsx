@@ -1,0 +1,69 @@
+import { router } from 'expo-router';
+import { useSelector } from 'react-redux';
+
+import DeviceTile from './DeviceTile.jsx';
+import Greeting from './Greeting.jsx';
+import Button from '../../../components/Button.jsx';
+import EmptyState from '../../../components/EmptyState.jsx';
+import GridRow from '../../../components/GridRow.jsx';
+import IconButton from '../../../components/IconButton.jsx';
+import Loading from '../../../components/Loading.jsx';
+import OfflineNotice from '../../../components/OfflineNotice.jsx';
+import Screen from '../../../components/Screen.jsx';
+import Section from '../../../components/Section.jsx';
+import { useColumns } from '../../../hooks/useColumns.js';
+import { selectDevices, selectDevicesUpdatedAt } from '../slice.js';
+import { homeRows } from '../utils/homeRows.js';
+
+const FIRST_PAINT_ROWS = 4;
+
+const addDevice = () => router.navigate('/add-device');
+
+/** `tiles` maps each kind of device to its card. `actions` join the greeting, and `children` follow it. */
+export default function HomeScreen({ tiles, actions, children }) {
+    const devices = useSelector(selectDevices);
+    const updatedAt = useSelector(selectDevicesUpdatedAt);
+    const columns = useColumns();
+
+    function renderItem({ item }) {
+        const row = (
+            <GridRow columns={columns}>
+                {item.devices.map((device) => {
+                    const Tile = tiles[device.kind] ?? DeviceTile;
+                    return <Tile key={device.id} device={device} />;
+                })}
+            </GridRow>
+        );
+        return item.title ? <Section title={item.title}>{row}</Section> : row;
+    }
+
+    const empty = updatedAt ? (
+        <EmptyState
+            icon="shield-home-outline"
+            title="Nothing is being watched yet"
+            text="Add a camera, a lock, a smoke or gas detector, or your car’s tracker."
+        >
+            <Button title="Add your first device" icon="plus" onPress={addDevice} />
+        </EmptyState>
+    ) : (
+        <Loading what="your devices" />
+    );
+    const list = {
+        data: homeRows(devices, columns),
+        renderItem,
+        initialNumToRender: FIRST_PAINT_ROWS,
+        windowSize: 5,
+        ListEmptyComponent: empty,
+    };
+
+    return (
+        <Screen docked wide list={list}>
+            <Greeting>
+                {actions}
+                <IconButton icon="plus" label="Add device" onPress={addDevice} />
+            </Greeting>
+            <OfflineNotice updatedAt={updatedAt} />
+            {children}
+        </Screen>
+    );
+}

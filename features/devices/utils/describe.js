@@ -1,0 +1,14 @@
+import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
+import { KIND_LOOKS } from '../constants.js';
+
+export const deviceRoute = (device) => `/${KIND_LOOKS[device.kind].route}/${device.id}`;
+
+export const kindAndPlace = (device) => [DEVICE_KINDS[device.kind].label, device.place].filter(Boolean).join(' · ');
+
+/** `{ tone, words }` for whether the server hears from the device. */
+export function connectionStatus(device, now) {
+    if (device.online) return { tone: 'safe', words: 'Online' };
+    if (!device.lastSeenAt) return { tone: 'caution', words: 'Not heard from yet' };
+    return { tone: 'caution', words: `Offline since ${lagosMoment(device.lastSeenAt, now)}` };
+}

@@ -1,0 +1,7 @@
+import { createContext, useContext } from 'react';
+
+import { PALETTES } from '../constants/palettes.js';
+
+export const PaletteContext = createContext(PALETTES.dark);
+
+export const usePalette = () => useContext(PaletteContext);

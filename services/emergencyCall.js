@@ -1,0 +1,3 @@
+import { openURL } from 'expo-linking';
+
+export const callEmergency = () => openURL('tel:112');

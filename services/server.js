@@ -1,0 +1,47 @@
+import { newId } from './ids.js';
+import { platform } from './platform.js';
+import { withTimeLimit } from '../functions/shared/timeLimit.js';
+import { isPassing, Problem } from '../utils/problemWords.js';
+
+export const CALL_LIMIT_MS = 20000;
+
+async function bearerHeader() {
+    const { auth } = platform.backend;
+    await auth.authStateReady();
+    return auth.currentUser ? { Authorization: `Bearer ${await auth.currentUser.getIdToken()}` } : {};
+}
+
+async function post(name, data, signal) {
+    const headers = { 'Content-Type': 'application/json', ...(await bearerHeader()) };
+    const url = `${platform.backend.functionsUrl}/${name}`;
+    const response = await fetch(url, { method: 'POST', headers, body: JSON.stringify({ data }), signal });
+    return response.json().catch(() => ({}));
+}
+
+/** Speaks the callable protocol itself, because the SDK cannot abort a call, which could then land much later. */
+export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS } = {}) {
+    const abort = new AbortController();
+    const { result, error } = await withTimeLimit(post(name, data, abort.signal), limitMs).catch((failure) => {
+        abort.abort();
+        throw new Problem(failure.name === 'TimeoutError' ? 'noAnswer' : 'offline');
+    });
+    if (result) return result;
+    const { reason, ...details } = error?.details ?? {};
+    if (reason) throw new Problem(reason, { message: error.message, ...details });
+    throw new Problem(error?.status === 'UNAUTHENTICATED' ? 'badToken' : 'serverFault');
+}
+
+let unanswered = null;
+
+/** Runs one of the owner's actions. A retry of the last unanswered one keeps its id, so it cannot happen twice. */
+export async function callOwner(action, input = {}, options) {
+    const request = JSON.stringify([action, input]);
+    const id = unanswered?.request === request ? unanswered.id : newId();
+    unanswered = null;
+    try {
+        return await callFunction('owner', { action, id, input }, options);
+    } catch (error) {
+        if (isPassing(error)) unanswered = { request, id };
+        throw error;
+    }
+}

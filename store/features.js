@@ -1,0 +1,21 @@
+import { contactsFeature } from '../features/contacts/index.js';
+import { detectorsFeature } from '../features/detectors/index.js';
+import { devicesFeature } from '../features/devices/index.js';
+import { notificationsFeature } from '../features/notifications/index.js';
+import { sosFeature } from '../features/sos/index.js';
+import { connectionSlice } from '../services/connection.js';
+import { sessionSlice } from '../services/session.js';
+
+/**
+ * Each feature may give:
+ * - `slices`: `{ slice, version, migrations }`. One with a version is kept on the phone under a key of its own.
+ * - `whileSignedIn({ uid, store })`: starts its listeners or queues, and returns the function that stops them.
+ */
+export const features = [
+    { slices: [{ slice: sessionSlice, version: 1 }, { slice: connectionSlice }] },
+    contactsFeature,
+    detectorsFeature,
+    devicesFeature,
+    notificationsFeature,
+    sosFeature,
+];
