@@ -1,0 +1,13 @@
+import { browserLocalPersistence } from 'firebase/auth';
+
+import LeafletMap from './LeafletMap.jsx';
+import { location } from './location.js';
+import { secureStore } from './secureStore.js';
+
+/** Stand-ins for what a browser lacks, one for each member of `phoneServices`. */
+export const browserServices = {
+    authPersistence: browserLocalPersistence,
+    location,
+    MapCanvas: LeafletMap,
+    secureStore,
+};

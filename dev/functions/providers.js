@@ -1,0 +1,11 @@
+import { postJson } from '../postJson.js';
+import { URLS } from '../thisCopy.js';
+
+// Each function runs in a process of its own, so whatever a stand-in remembers lives in the workbench.
+const toWorkbench = (path) => (body) => postJson(`${URLS.workbench}/api/${path}`, body);
+
+export const sms = { send: toWorkbench('sms') };
+
+export const push = { send: toWorkbench('push') };
+
+export const timers = { at: (dueAt, job) => toWorkbench('timers')({ dueAt, job }) };

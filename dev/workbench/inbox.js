@@ -1,0 +1,35 @@
+import { EventEmitter } from 'node:events';
+
+import { Router } from 'express';
+
+/** A provider's stand-in: it keeps what it is sent, and refuses the numbers that it has been told to. */
+export function createInbox() {
+    const messages = [];
+    const refused = new Set();
+    const arrivals = new EventEmitter().setMaxListeners(0);
+
+    function accept({ body }, response) {
+        if (refused.has(body.to)) return response.status(502).json({ error: { message: 'The provider refused it.' } });
+        messages.push({ ...body, at: Date.now() });
+        arrivals.emit(`to ${body.to}`);
+        response.json({});
+    }
+
+    /** Answers once `to` has messages past the cursor `after`. With no cursor, gives the present one at once. */
+    function waitForNext({ query: { to, after } }, response) {
+        const unread = () => (after ? messages.slice(Number(after)).filter((message) => message.to === to) : []);
+        const answer = () => response.json({ cursor: messages.length, messages: unread() });
+        if (!after || unread().length > 0) return answer();
+        arrivals.once(`to ${to}`, answer);
+        response.on('close', () => arrivals.off(`to ${to}`, answer));
+    }
+
+    return Router()
+        .get('/', (_request, response) => response.json(messages))
+        .post('/', accept)
+        .get('/next', waitForNext)
+        .post('/refuse', ({ body: { to, refuse } }, response) => {
+            refused[refuse ? 'add' : 'delete'](to);
+            response.json({});
+        });
+}

@@ -1,0 +1,54 @@
+import { fileURLToPath } from 'node:url';
+
+import express from 'express';
+import { prettifyError, ZodError } from 'zod';
+
+import { DEVICE_KINDS } from '../../functions/shared/devices.js';
+import { displayPhone } from '../../functions/shared/phone.js';
+import { HOST } from '../addresses.js';
+import { DEMO } from '../demo/account.js';
+import { seedDemo } from '../demo/seed.js';
+import { PORTS, URLS } from '../thisCopy.js';
+import { fleetRoutes } from './fleet.js';
+import { createInbox } from './inbox.js';
+import { setTimer, startSweeping } from './timerDriver.js';
+
+const APP_ORIGINS = [URLS.app, URLS.app.replace(HOST, 'localhost')];
+
+const folder = (path) => express.static(fileURLToPath(new URL(path, import.meta.url)));
+
+function allowApp(request, response, next) {
+    if (!APP_ORIGINS.includes(request.get('Origin'))) return next();
+    response.set({
+        'Access-Control-Allow-Origin': request.get('Origin'),
+        'Access-Control-Allow-Headers': 'Authorization, Content-Type',
+        'Access-Control-Allow-Methods': '*',
+    });
+    return request.method === 'OPTIONS' ? response.end() : next();
+}
+
+function explain(error, _request, response, _next) {
+    response.status(400).json({ error: { message: error instanceof ZodError ? prettifyError(error) : error.message } });
+}
+
+const setUp = {
+    appUrl: URLS.app,
+    kinds: DEVICE_KINDS,
+    demoNumber: displayPhone(DEMO.phone),
+    safetyPin: DEMO.safetyPin,
+};
+
+express()
+    .use(allowApp, express.json({ limit: '20mb' }))
+    .use(folder('page'))
+    .use('/assets', folder('../../assets'))
+    .use('/api/sms', createInbox())
+    .use('/api/push', createInbox())
+    .use('/api/devices', fleetRoutes)
+    .get('/api/set-up', (_request, response) => response.json(setUp))
+    .post('/api/timers', ({ body }, response) => response.json(setTimer(body) ?? {}))
+    .post('/api/demo', async (_request, response) => response.json((await seedDemo()) ?? {}))
+    .use(explain)
+    .listen(PORTS.workbench, HOST);
+
+startSweeping();

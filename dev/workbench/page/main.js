@@ -1,0 +1,51 @@
+import { createDeviceCard } from './deviceCard.js';
+import { api, byId, element, redraw } from './dom.js';
+
+const POLL_MS = 700;
+const SHOWN_MESSAGES = 30;
+
+const cards = new Map();
+
+const withLinks = (text) =>
+    text
+        .split(/(http:\/\/127\.0\.0\.1:\S+)/)
+        .map((part, index) => (index % 2 ? element('a', { href: part, target: '_blank' }, part) : part));
+
+const drawMessage = ({ to, body, at }) =>
+    element(
+        'li',
+        {},
+        element('small', {}, `To ${to} · ${new Date(at).toLocaleTimeString()}`),
+        element('p', {}, ...withLinks(body)),
+    );
+
+async function refresh() {
+    const [sms, push, devices] = await Promise.all([api('sms'), api('push'), api('devices')]);
+    for (const [id, messages] of Object.entries({ sms, push })) {
+        redraw(byId(id), messages.slice(-SHOWN_MESSAGES).reverse(), (newest) => newest.map(drawMessage));
+    }
+    for (const device of devices) {
+        if (!cards.has(device.id)) cards.set(device.id, createDeviceCard(device));
+        cards.get(device.id).update(device);
+    }
+    redraw(
+        byId('devices'),
+        devices.map(({ id }) => id),
+        (ids) => ids.map((id) => cards.get(id).node),
+    );
+}
+
+const { appUrl, kinds, demoNumber, safetyPin } = await api('set-up');
+byId('app').src = appUrl;
+byId('demo-number').append(demoNumber);
+byId('safety-pin').append(safetyPin);
+
+const unbox = byId('unbox');
+unbox.kind.append(...Object.entries(kinds).map(([value, { label }]) => element('option', { value }, label)));
+unbox.onsubmit = (event) => {
+    event.preventDefault();
+    api('devices', { kind: unbox.kind.value });
+};
+
+refresh();
+setInterval(refresh, POLL_MS);

@@ -1,0 +1,17 @@
+import { DAY_MS, MINUTE_MS } from '../../functions/shared/time.js';
+import { postJson } from '../postJson.js';
+import { URLS } from '../thisCopy.js';
+
+// Node can fire a timer a millisecond early, when its job would not yet be due.
+const MARGIN_MS = 3;
+
+const call = (name, data) =>
+    postJson(`${URLS.functions}/${name}`, { data }).catch((error) => console.error(`${name}: ${error.message}`));
+
+/** Stands in for Cloud Tasks, whose emulator ignores delays. The sweep is enough for anything a day away. */
+export function setTimer({ dueAt, job }) {
+    const delayMs = dueAt - Date.now();
+    if (delayMs < DAY_MS) setTimeout(call, Math.max(0, delayMs) + MARGIN_MS, 'timer', job);
+}
+
+export const startSweeping = () => setInterval(call, MINUTE_MS, 'sweep', {});
