@@ -1,0 +1,17 @@
+import { screen } from '@testing-library/react-native';
+
+import HomeScreen from '../../../../features/devices/components/HomeScreen.jsx';
+import { devicesReceived } from '../../../../features/devices/slice.js';
+import { networkChanged, serverAnswered } from '../../../../services/connection.js';
+import { renderScreen } from '../../../support/renderScreen.jsx';
+
+test('the empty state shows once the server has said that there are no devices', async () => {
+    renderScreen(<HomeScreen tiles={{}} />, [serverAnswered(), devicesReceived({ list: [], at: Date.now() })]);
+    expect(await screen.findByRole('button', { name: 'Add your first device' })).toBeVisible();
+});
+
+test('offline with nothing cached, Home does not claim that there are no devices', async () => {
+    renderScreen(<HomeScreen tiles={{}} />, [networkChanged(false)]);
+    expect(await screen.findByText('Nothing saved on this phone')).toBeVisible();
+    expect(screen.queryByText('Add your first device')).toBeNull();
+});

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+
+import { userPath } from '../../../functions/shared/paths.js';
+import { newNumber } from '../../support/numbers.js';
+import { startTestServer } from '../../support/testServer.js';
+
+const world = await startTestServer();
+after(world.stop);
+
+test('every action refuses a missing, junk or deleted user’s token', async () => {
+    const deleted = await world.signIn();
+    await world.server.auth.deleteUser(deleted.uid);
+
+    const { actions, sosActions } = world.server;
+    for (const [callable, table] of Object.entries({ owner: actions, sos: sosActions })) {
+        for (const action of Object.keys(table)) {
+            for (const token of [undefined, 'junk', deleted.idToken]) {
+                await assert.rejects(
+                    world.call(callable, { action, id: randomUUID() }, token),
+                    { status: 401 },
+                    action,
+                );
+            }
+        }
+    }
+});
+
+test('a retry with the same id changes nothing', async () => {
+    const owner = await world.signIn();
+    const [callId, contact] = [randomUUID(), { id: randomUUID(), name: 'Ada', phone: newNumber() }];
+    await owner.call('contacts.save', contact, callId);
+    await owner.call('contacts.remove', { id: contact.id });
+    await owner.call('contacts.save', contact, callId);
+    assert.deepEqual(await world.list(userPath(owner.uid, 'contacts')), []);
+});
+
+test('an unknown action, a path for an id and a huge body are each refused', async () => {
+    const owner = await world.signIn();
+    await assert.rejects(owner.call('constructor'), { reason: 'unknownAction' });
+    await assert.rejects(owner.call('contacts.remove', { id: '../../another-user' }), {
+        reason: 'invalid',
+        field: 'id',
+    });
+    await assert.rejects(owner.call('contacts.remove', { id: 'x'.repeat(300_000) }), { reason: 'tooLarge' });
+});

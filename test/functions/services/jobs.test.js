@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import { runJob } from '../../../functions/services/jobs.js';
+import { transact } from '../../../functions/services/transact.js';
+import { Transaction } from '../../../functions/services/Transaction.js';
+import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { newNumber } from '../../support/numbers.js';
+import { startTestServer } from '../../support/testServer.js';
+
+const world = await startTestServer();
+after(world.stop);
+
+const { server } = world;
+server.tasks.note = async (tx, { path, outcome = 'ran' }) =>
+    tx.set(path, { notes: [...((await tx.get(path))?.notes ?? []), outcome] });
+const notesAt = async (path) => (await world.read(path))?.notes ?? [];
+const schedule = (key, inMs) =>
+    transact(server, (tx) =>
+        tx.schedule({ type: 'note', key, at: tx.now + inMs, ownerId: 'someone', payload: { path: `notes/${key}` } }),
+    );
+
+test('changes made at once all land', async () => {
+    await Promise.all(
+        Array.from({ length: 10 }, () => transact(server, (tx) => server.tasks.note(tx, { path: 'notes/race' }))),
+    );
+    assert.equal((await notesAt('notes/race')).length, 10);
+});
+
+test('a moved deadline fires at its new time only', async () => {
+    await schedule('moved', SECOND_MS);
+    await schedule('moved', MINUTE_MS);
+    await world.pass(MINUTE_MS - 1);
+    assert.deepEqual(await notesAt('notes/moved'), []);
+    await world.pass(1);
+    assert.deepEqual(await notesAt('notes/moved'), ['ran']);
+});
+
+test('the sweep catches a lost timer, and a doubled one runs once', async () => {
+    await schedule('lost', SECOND_MS);
+    await schedule('doubled', SECOND_MS);
+    world.loseTimers();
+    await world.pass(MINUTE_MS);
+    await Promise.all([1, 2].map(() => runJob(server, { type: 'note', key: 'doubled' })));
+    await world.sweep();
+    assert.deepEqual([await notesAt('notes/lost'), await notesAt('notes/doubled')], [['ran'], ['ran']]);
+});
+
+test('a refused message is retried, and its receipt hears each outcome', async () => {
+    const to = newNumber();
+    world.sms.behaviour = () => Promise.reject(new Error('Down'));
+    const receipt = { type: 'note', payload: { path: 'notes/receipt' } };
+    await transact(server, (tx) => tx.send({ ownerId: 'someone', channel: 'sms', to, body: 'Hello', receipt }));
+    world.sms.behaviour = null;
+    await world.pass(10 * MINUTE_MS);
+    assert.deepEqual(world.sms.to(to), [{ to, body: 'Hello' }]);
+    assert.deepEqual(await notesAt('notes/receipt'), ['retrying', 'sent']);
+});
+
+test('a crash between the commit and the send delays a message and does not lose it', async () => {
+    const to = newNumber();
+    const tx = new Transaction(server);
+    tx.send({ ownerId: 'someone', channel: 'sms', to, body: 'Hello' });
+    await server.store.commit(tx.writes());
+    await world.pass(MINUTE_MS);
+    await world.sweep();
+    await world.sweep();
+    assert.equal(world.sms.to(to).length, 1);
+});

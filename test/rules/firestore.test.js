@@ -1,0 +1,103 @@
+import { readFileSync } from 'node:fs';
+import { after, describe, test } from 'node:test';
+
+import { assertFails, assertSucceeds, initializeTestEnvironment } from '@firebase/rules-unit-testing';
+import { setLogLevel } from 'firebase/firestore';
+
+import { HOST } from '../../dev/addresses.js';
+import { PORTS } from '../../dev/thisCopy.js';
+
+const channels = { push: true, sms: false, inApp: true };
+const USER = 'users/ada';
+const DEVICE = `${USER}/devices/door`;
+const SEEDS = {
+    [USER]: { phone: '+2348031234567', displayName: '', theme: 'system', notificationDefaults: channels },
+    [DEVICE]: { ownerId: 'ada', name: 'Door', place: '', channels, online: false },
+};
+
+const under = (parent, collections) => collections.map((name) => `${parent}${name}/one`);
+const OWNER_READS = [
+    USER,
+    DEVICE,
+    ...under(`${USER}/`, ['activity', 'contacts', 'sosSessions']),
+    ...under(`${DEVICE}/`, ['passwords', 'accessEvents', 'tracks', 'trips', 'geofences', 'engineCommands']),
+    ...under(`${USER}/sosSessions/one/`, ['trail', 'evidence']),
+];
+const SERVER_ONLY = [
+    'vaults/ada',
+    ...under('vaults/ada/', ['devices', 'receipts']),
+    ...under('', ['announcements', 'deviceKeys', 'jobs', 'pairings', 'rateLimits', 'shareLinks', 'signInCodes']),
+    `${USER}/unlisted/one`,
+];
+
+setLogLevel('silent');
+const environment = await initializeTestEnvironment({
+    projectId: 'demo-rules',
+    firestore: { host: HOST, port: PORTS.firestore, rules: readFileSync('firestore.rules', 'utf8') },
+});
+after(() => environment.cleanup());
+await environment.withSecurityRulesDisabled((server) => {
+    const db = server.firestore();
+    return Promise.all(
+        [...OWNER_READS, ...SERVER_ONLY].map((path) => db.doc(path).set(SEEDS[path] ?? { ownerId: 'ada' })),
+    );
+});
+
+const callers = {
+    owner: environment.authenticatedContext('ada').firestore(),
+    'another user': environment.authenticatedContext('bola').firestore(),
+    'signed out': environment.unauthenticatedContext().firestore(),
+};
+
+for (const [who, db] of Object.entries(callers)) {
+    describe(who, () => {
+        for (const path of [...OWNER_READS, ...SERVER_ONLY]) {
+            const reads = who === 'owner' && OWNER_READS.includes(path);
+            test(`${reads ? 'only reads' : 'can do nothing with'} ${path}`, async () => {
+                const document = db.doc(path);
+                await (reads ? assertSucceeds : assertFails)(document.get());
+                await (reads && path !== USER ? assertSucceeds : assertFails)(document.parent.get());
+                await assertFails(document.parent.doc('bola').set(SEEDS[path] ?? { ownerId: 'ada' }));
+                await assertFails(document.update({ status: 'active' }));
+                await assertFails(document.delete());
+            });
+        }
+    });
+}
+
+test('only the owner writes their preferences', async () => {
+    const preferences = {
+        [USER]: { displayName: 'Ọláṣùbọ̀mí', theme: 'dark', notificationDefaults: { ...channels, sms: true } },
+        [DEVICE]: { name: 'ọ'.repeat(60), place: 'Yard', channels: { ...channels, push: false } },
+    };
+    for (const [who, db] of Object.entries(callers)) {
+        for (const [path, fields] of Object.entries(preferences)) {
+            await (who === 'owner' ? assertSucceeds : assertFails)(db.doc(path).update(fields));
+        }
+    }
+});
+
+test('an owner cannot take a role or plan, change identity, write device state or store rubbish', async () => {
+    const forbidden = {
+        [USER]: [
+            { role: 'admin' },
+            { plan: 'paid' },
+            { phone: '+2348030000009' },
+            { hasSafetyPin: false },
+            { theme: 'pink' },
+            { displayName: 'x'.repeat(61) },
+            { notificationDefaults: { push: true } },
+        ],
+        [DEVICE]: [
+            { ownerId: 'bola' },
+            { online: true },
+            { detector: { status: 'normal' } },
+            { capabilities: ['engineControl'] },
+            { name: '' },
+            { channels: { ...channels, plan: 'paid' } },
+        ],
+    };
+    for (const [path, changes] of Object.entries(forbidden)) {
+        for (const fields of changes) await assertFails(callers.owner.doc(path).update(fields));
+    }
+});

@@ -1,0 +1,50 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { shiftPorts } from '../dev/launcher/shiftPorts.js';
+
+shiftPorts(20);
+const { exit, runToEnd, supervise } = await import('../dev/launcher/processes.js');
+const { startStack } = await import('../dev/launcher/stack.js');
+
+function nodeTests(folders, filters) {
+    const files = folders
+        .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name)))
+        .filter((path) => path.endsWith('.test.js'))
+        .filter((path) => filters.length === 0 || filters.some((filter) => path.includes(filter)));
+    if (files.length === 0) throw new Error(`No test file matches ${filters.join(' or ')}.`);
+    return runToEnd('node', [
+        '--import=./test/support/quietLogs.js',
+        '--test',
+        '--test-reporter=spec',
+        '--test-concurrency=3',
+        ...files,
+    ]);
+}
+
+const SUITES = {
+    app: { run: (filters) => runToEnd('node_modules/.bin/jest', filters) },
+    release: { run: (filters) => nodeTests(['test/release'], filters) },
+    server: { stack: {}, run: (filters) => nodeTests(['test/functions', 'test/rules'], filters) },
+    acceptance: {
+        stack: { functions: 'emulator', app: 'built' },
+        run: (filters) => runToEnd('node_modules/.bin/playwright', ['test', ...filters]),
+    },
+};
+
+supervise(async () => {
+    // An interrupted run is not a pass.
+    process.exitCode = 1;
+    const [only, ...filters] = process.argv.slice(2);
+    if (only && !SUITES[only]) throw new Error(`Name one of these suites, or none: ${Object.keys(SUITES).join(', ')}.`);
+    const names = only ? [only] : Object.keys(SUITES);
+
+    const failed = [];
+    let stack;
+    for (const name of names) {
+        if (SUITES[name].stack)
+            await (stack ??= startStack(Object.assign({}, ...names.map((each) => SUITES[each].stack))));
+        await SUITES[name].run(filters).catch(() => failed.push(name));
+    }
+    await exit(failed.length > 0 ? 1 : 0, failed.length > 0 && `Failed suites: ${failed.join(', ')}`);
+});

@@ -1,0 +1,82 @@
+import { expect } from '@playwright/test';
+
+import { inspectScreen } from './inspectScreen.js';
+import { URLS } from '../../dev/thisCopy.js';
+import { workbench } from '../../dev/workbench/client.js';
+
+/** One phone: drives the app in a page by the words and accessible names that a user meets. */
+export class AppDriver {
+    constructor(page) {
+        this.page = page;
+    }
+
+    /** A string must be the whole name; use a pattern for a card or row, whose name is all of its text. */
+    button(name, role = 'button') {
+        return this.page.getByRole(role, { name, exact: true });
+    }
+
+    /** Taps the last match, which is the one on a sheet or dialog when one is open. */
+    tap(name, role) {
+        return this.button(name, role).last().click();
+    }
+
+    field(label) {
+        return this.#onScreen(this.page.getByLabel(label, { exact: true }).and(this.page.locator('input, textarea')));
+    }
+
+    type(label, text) {
+        return this.field(label).last().fill(text);
+    }
+
+    text(words) {
+        return this.#onScreen(this.page.getByText(words));
+    }
+
+    sees(words, options) {
+        return expect(this.text(words).first()).toBeVisible(options);
+    }
+
+    seesNo(words, options) {
+        return expect(this.text(words)).toHaveCount(0, options);
+    }
+
+    open(path) {
+        return this.page.goto(URLS.app + path);
+    }
+
+    async requestCode(phone) {
+        await this.open('/');
+        await this.type('Phone number', phone);
+        await this.tap('Send code');
+        await this.field('Sign-in code').waitFor();
+        return (await workbench.smsTo(phone)).findLast(({ body }) => /^\d{6} /.test(body)).body.slice(0, 6);
+    }
+
+    async signIn(phone) {
+        await this.type('Sign-in code', await this.requestCode(phone));
+        await this.button('SOS').waitFor();
+    }
+
+    /** Airplane mode. The app's own files still load, as they would on a phone, so a reload is a cold start. */
+    async goOffline() {
+        await this.page.route(`${URLS.app}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
+        // Chromium takes a page served this way for a public site, which may not call loopback unasked.
+        await this.page.context().grantPermissions(['local-network-access']);
+        await this.page.context().setOffline(true);
+    }
+
+    async goOnline() {
+        await this.page.context().setOffline(false);
+        await this.page.unrouteAll({ behavior: 'ignoreErrors' });
+    }
+
+    /** Marks a state for `npm run screens`, which pictures it and checks that it is accessible. */
+    async look(name) {
+        if (process.env.MAIGADI_SCREENS) await inspectScreen(this.page, name);
+    }
+
+    // Screens behind the present one stay in the page.
+    #onScreen(locator) {
+        return locator.and(this.page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
+    }
+}

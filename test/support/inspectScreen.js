@@ -1,0 +1,35 @@
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+const SIZES = {
+    small: { width: 320, height: 568 },
+    tablet: { width: 820, height: 1180 },
+    phone: { width: 390, height: 844 },
+};
+const SETTLE_MS = 350;
+
+const AXE_OPTIONS = {
+    runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+    rules: { 'color-contrast-enhanced': { enabled: true } },
+};
+
+async function findViolations(page) {
+    await page.evaluate(axe.source);
+    const { violations } = await page.evaluate((options) => globalThis.axe.run(options), AXE_OPTIONS);
+    return violations.flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+    );
+}
+
+/** Pictures the page in both themes at three sizes, and runs axe-core on each theme, with text at 7:1. */
+export async function inspectScreen(page, name) {
+    for (const colorScheme of ['light', 'dark']) {
+        await page.emulateMedia({ colorScheme });
+        for (const [size, viewport] of Object.entries(SIZES)) {
+            await page.setViewportSize(viewport);
+            await page.waitForTimeout(SETTLE_MS);
+            await page.screenshot({ path: `.cache/screens/${name}.${size}.${colorScheme}.png` });
+        }
+        expect.soft(await findViolations(page), `${name}, ${colorScheme}`).toEqual([]);
+    }
+}

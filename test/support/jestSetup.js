@@ -1,0 +1,26 @@
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+jest.mock('@react-native-async-storage/async-storage', () =>
+    require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
+jest.mock('expo-crypto', () => ({
+    randomUUID: () => require('node:crypto').randomUUID(),
+    getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
+}));
+jest.mock('expo-router', () => ({
+    router: {
+        navigate: jest.fn(),
+        push: jest.fn(),
+        back: jest.fn(),
+        replace: jest.fn(),
+        dismissTo: jest.fn(),
+        canGoBack: jest.fn(),
+    },
+    useIsFocused: () => true,
+    useFocusEffect: (effect) => require('react').useEffect(effect, [effect]),
+    useLocalSearchParams: jest.fn(() => ({})),
+    usePathname: jest.fn(() => '/'),
+}));

@@ -1,0 +1,21 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { render } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+
+import { createRootReducer } from '../../store/rootReducer.js';
+
+/** The real reducers, brought to a state by `actions`. */
+export function storeAfter(actions = []) {
+    const store = configureStore({
+        reducer: createRootReducer(),
+        middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
+    });
+    actions.forEach((action) => store.dispatch(action));
+    return store;
+}
+
+export function renderScreen(element, actions) {
+    const store = storeAfter(actions);
+    render(<Provider store={store}>{element}</Provider>);
+    return store;
+}

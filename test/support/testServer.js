@@ -1,0 +1,83 @@
+import './serverEnvironment.js';
+
+import { once } from 'node:events';
+
+import { deleteApp, getApp } from 'firebase-admin/app';
+
+import { createFakeProvider, createFakeTime } from './fakeWorld.js';
+import { newNumber } from './numbers.js';
+import { announceDevice, ownerClient } from './ownerClient.js';
+import { HOST } from '../../dev/addresses.js';
+import { mountFunctions } from '../../dev/functions/mount.js';
+import { callCallable } from '../../dev/postJson.js';
+import { firebaseServices, functionsOf } from '../../functions/createFunctions.js';
+import { createServer } from '../../functions/createServer.js';
+
+/** The Auth emulator exchanges custom tokens for its default project only; its ID tokens are unsigned, like this. */
+function toIdToken(customToken) {
+    const { uid, claims } = JSON.parse(Buffer.from(customToken.split('.')[1], 'base64url'));
+    const project = process.env.GCLOUD_PROJECT;
+    const iat = Math.ceil(Date.now() / 1000);
+    const body = {
+        ...claims,
+        sub: uid,
+        aud: project,
+        iss: `https://securetoken.google.com/${project}`,
+        iat,
+        auth_time: iat,
+        exp: iat + 3600,
+    };
+    const encode = (part) => Buffer.from(JSON.stringify(part)).toString('base64url');
+    return { uid, ...claims, idToken: `${encode({ alg: 'none', typ: 'JWT' })}.${encode(body)}.` };
+}
+
+/** The real functions over HTTP, on the Auth and Firestore emulators, with fake providers and a fake clock. */
+export async function startTestServer(overrides = {}) {
+    const time = createFakeTime((job) => functions.timer.run({ data: job }));
+    const services = {
+        sms: createFakeProvider(),
+        push: createFakeProvider(),
+        clock: time.clock,
+        timers: time.timers,
+        ...overrides,
+    };
+    const server = createServer({ ...firebaseServices(), ...services });
+    const functions = functionsOf(server);
+    const listener = mountFunctions(functions).listen(0, HOST);
+    await once(listener, 'listening');
+
+    const url = `http://${HOST}:${listener.address().port}`;
+    const call = (name, data, idToken) => callCallable(`${url}/${name}`, data, idToken);
+    const read = async (path) => (await server.store.read([path]))[0].data;
+
+    async function signIn(phone = newNumber()) {
+        await call('requestCode', { phone });
+        // Taken out, so that a test sees only the texts that it caused.
+        const index = services.sms.sent.findLastIndex(({ to }) => to === phone);
+        const [{ body }] = services.sms.sent.splice(index, 1);
+        const session = toIdToken((await call('verifyCode', { phone, code: body.slice(0, 6) })).token);
+        const owner = ownerClient(url, { ...session, phone });
+
+        async function addDevice(traits) {
+            const device = await owner.addDevice(traits);
+            return { ...device, read: () => read(device.path) };
+        }
+        return { ...owner, addDevice };
+    }
+
+    return {
+        ...{ url, server, call, read, signIn },
+        announce: (traits) => announceDevice(url, traits),
+        sms: services.sms,
+        push: services.push,
+        now: time.clock.now,
+        pass: time.pass,
+        loseTimers: time.loseTimers,
+        sweep: () => functions.sweep.run(),
+        list: async (path, options) => (await server.store.query(path, options)).map(({ data }) => data),
+        async stop() {
+            listener.close().closeAllConnections();
+            await deleteApp(getApp());
+        },
+    };
+}
