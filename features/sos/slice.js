@@ -23,3 +23,5 @@ export const sosSlice = createSlice({
 });
 
 export const { sosTapped, sosMoved, sosReported, sosReportFailed } = sosSlice.actions;
+
+export const selectSosUnderway = (state) => Boolean(state.sos.session);
