@@ -1,0 +1,37 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+const FOLDER = 'maigadi';
+
+// Paths are relative because iOS moves the app's documents at each update.
+const fileAt = (path) => new File(Paths.document, FOLDER, path);
+
+function deleteIfThere(entry) {
+    if (entry.exists) entry.delete();
+}
+
+/** A failure leaves no half-written file. */
+async function fill(path, writeTo) {
+    const file = fileAt(path);
+    try {
+        file.parentDirectory.create({ intermediates: true, idempotent: true });
+        await writeTo(file);
+        return file.size;
+    } catch (error) {
+        deleteIfThere(file);
+        throw error;
+    }
+}
+
+/** The app's own files. `write` and `download` resolve to the size in bytes. */
+export const files = {
+    write: (path, bytes) => fill(path, (file) => file.write(bytes)),
+    download: (path, url, { signal, onProgress } = {}) =>
+        fill(path, (file) => File.downloadFileAsync(url, file, { idempotent: true, signal, onProgress })),
+    read: async (path) => fileAt(path).bytes(),
+    uri: async (path) => fileAt(path).uri,
+    remove: async (path) => deleteIfThere(fileAt(path)),
+    share: (path, mimeType) => shareAsync(fileAt(path).uri, { mimeType }),
+    clear: async () => deleteIfThere(new Directory(Paths.document, FOLDER)),
+    freeBytes: async () => Paths.availableDiskSpace,
+};
