@@ -1,5 +1,6 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { files } from './files.js';
 import LeafletMap from './LeafletMap.jsx';
 import { location } from './location.js';
 import { secureStore } from './secureStore.js';
@@ -7,6 +8,7 @@ import { secureStore } from './secureStore.js';
 /** Stand-ins for what a browser lacks, one for each member of `phoneServices`. */
 export const browserServices = {
     authPersistence: browserLocalPersistence,
+    files,
     location,
     MapCanvas: LeafletMap,
     secureStore,
