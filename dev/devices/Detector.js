@@ -1,25 +1,55 @@
 import { button, SimulatedDevice } from './SimulatedDevice.js';
+import { SENSITIVITIES } from '../../functions/shared/detectors.js';
+import { SECOND_MS } from '../../functions/shared/time.js';
 
 export class Detector extends SimulatedDevice {
     alarm = false;
+    fault = false;
+    sensitivity = 'med';
 
-    constructor(options) {
+    #testEndsAt = 0;
+
+    constructor({ testSec = 15, ...options }) {
         super({ model: 'MG-D1', capabilities: ['battery'], batteryPct: 86, checkInSec: 10, ...options });
+        this.testSec = testSec;
+    }
+
+    get testing() {
+        return !this.alarm && Date.now() < this.#testEndsAt;
     }
 
     report() {
-        return { state: { status: this.alarm ? 'alarm' : 'normal' } };
+        const status = (this.alarm && 'alarm') || (this.fault && 'fault') || 'normal';
+        return { state: { status, sensitivity: this.sensitivity, testing: this.testing } };
     }
 
-    react({ alarm = this.alarm }) {
-        this.alarm = alarm;
+    obey(desired) {
+        if (this.fault) return { ok: false, reason: 'fault' };
+        if (desired.item === 'sensitivity') this.sensitivity = desired.value;
+        else if (desired.item === 'test') this.react({ testing: true });
+        else return super.obey(desired);
+        return { ok: true };
+    }
+
+    react({ alarm = this.alarm, fault = this.fault, testing }) {
+        Object.assign(this, { alarm, fault });
+        if (alarm || testing === false) this.#testEndsAt = 0;
+        else if (testing) this.#testEndsAt = Date.now() + this.testSec * SECOND_MS;
     }
 
     facts() {
-        return { Air: this.alarm ? 'ALARM' : 'clear' };
+        return {
+            Air: this.alarm ? 'ALARM' : 'clear',
+            Sensor: (this.fault && 'faulty') || (this.testing && 'testing') || 'working',
+            Sensitivity: SENSITIVITIES[this.sensitivity],
+        };
     }
 
     controls() {
-        return [button(this.alarm ? 'Clear the air' : 'Raise alarm', { alarm: !this.alarm })];
+        return [
+            button(this.alarm ? 'Clear the air' : 'Raise alarm', { alarm: !this.alarm }),
+            button(this.fault ? 'Mend sensor' : 'Break sensor', { fault: !this.fault }),
+            button('Press test button', { testing: true }),
+        ];
     }
 }

@@ -4,7 +4,7 @@ const RETRY_MS = 2000;
 
 /** The local PushService: it waits on the workbench's push inbox for the signed-in number. */
 export const createLocalPush = (auth) => ({
-    register: async () => 'local',
+    register: async () => `local:${auth.currentUser.uid}`,
 
     onMessage(handler) {
         const abort = new AbortController();

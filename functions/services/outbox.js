@@ -1,7 +1,10 @@
 /**
- * Delivers what `tx.send` stored. A message is `{ ownerId, channel: 'sms', to, body }` or
- * `{ ownerId, channel: 'push', title, body, data, urgent }`. With `receipt: { type, payload }`, that task hears each
- * outcome: "sent" (a provider accepted it), "retrying", "failed" or "notSetUp".
+ * Delivers what `tx.send` stored. A message has an `ownerId`, and is one of:
+ * - `{ channel: 'sms', to, body }`, or with `toOwner: true` in place of `to`;
+ * - `{ channel: 'push', tag, title, body, data, urgent }`, for all of the owner's phones or just for `phoneId`.
+ *
+ * A refused one is retried for `giveUpMs`. With `receipt: { type, payload }`, that task hears each outcome: "sent" (a
+ * provider accepted it), "retrying", "failed" or "notSetUp".
  */
 import { logFailure } from './log.js';
 import { vaultPath } from './privatePaths.js';
@@ -14,14 +17,25 @@ const FIRST_RETRY_MS = 10 * SECOND_MS;
 const LONGEST_RETRY_MS = 10 * MINUTE_MS;
 const GIVE_UP_MS = DAY_MS;
 
-async function providerCall(tx, { ownerId, payload: { channel, to, title, body, data, urgent } }) {
-    const { sms, push } = tx.server;
-    if (channel === 'sms') return sms && (() => sms.send({ to, body }));
-
-    const vault = await tx.get(vaultPath(ownerId));
-    const tokens = Object.values(vault?.phones ?? {}).flatMap((phone) => phone.pushToken ?? []);
-    return push && tokens.length > 0 && (() => push.send({ to: vault.phone, tokens, title, body, data, urgent }));
+async function smsCall(tx, ownerId, { to, toOwner, body }) {
+    const number = toOwner ? (await tx.get(vaultPath(ownerId)))?.phone : to;
+    return number && (() => tx.server.sms.send({ to: number, body }));
 }
+
+async function pushCall(tx, ownerId, { phoneId, tag, title, body, data, urgent }) {
+    const vault = await tx.get(vaultPath(ownerId));
+    const tokens = Object.entries(vault?.phones ?? {})
+        .filter(([id]) => !phoneId || id === phoneId)
+        .flatMap(([, phone]) => phone.pushToken ?? []);
+    return (
+        tokens.length > 0 && (() => tx.server.push.send({ to: vault.phone, tokens, tag, title, body, data, urgent }))
+    );
+}
+
+const CALLS = { sms: smsCall, push: pushCall };
+
+const providerCall = (tx, { ownerId, payload }) =>
+    tx.server[payload.channel] && CALLS[payload.channel](tx, ownerId, payload);
 
 export async function deliver(tx, job) {
     const call = await providerCall(tx, job);
@@ -31,7 +45,8 @@ export async function deliver(tx, job) {
         return 'sent';
     } catch (error) {
         logFailure(`${job.payload.channel} provider`)(error);
-        return tx.now - job.payload.queuedAt < GIVE_UP_MS ? 'retrying' : 'failed';
+        const { queuedAt, giveUpMs = GIVE_UP_MS } = job.payload;
+        return tx.now - queuedAt < giveUpMs ? 'retrying' : 'failed';
     }
 }
 

@@ -1,32 +1,43 @@
 import { z } from 'zod';
 
-import { applyStatus, UNHEARD_DETECTOR } from './alarmRules.js';
-import { alarmTitle, DETECTOR_KINDS } from '../../shared/detectors.js';
-import { lagosClock } from '../../shared/time.js';
+import { detectorActions } from './actions.js';
+import { applyLateReading, applyReading, applySilence, UNHEARD_DETECTOR } from './alarmRules.js';
+import { escalationTasks, raiseAlarm } from './escalation.js';
+import { NOTICES } from './notices.js';
+import { DETECTOR_KINDS, SENSITIVITIES } from '../../shared/detectors.js';
 import { updateDevice } from '../devices/records.js';
 import { notify } from '../notifications/notify.js';
 
-const NOTICES = {
-    alarm: (device, now) => ({
-        level: 'alarm',
-        title: alarmTitle(device),
-        body: `${alarmTitle(device)}: ${device.name}, at ${lagosClock(now)}. Get everyone out.`,
-    }),
-    fault: (device) => ({ level: 'upkeep', title: 'Detector fault', body: `${device.name} reports a fault.` }),
-};
+function confirmedSensitivity({ detector, requests }, { fresh, state, acks }) {
+    if (fresh && state.sensitivity) return state.sensitivity;
+    const confirms = ({ item, rev, ok }) => ok && item === 'sensitivity' && rev === requests.sensitivity?.rev;
+    return acks.some(confirms) ? requests.sensitivity.value : detector.sensitivity;
+}
 
 async function onReport(tx, device, report) {
-    if (!report.fresh) return;
-    const { state, effects } = applyStatus(device.detector, report.state.status, tx.now);
-    updateDevice(tx, device, { detector: state });
-    for (const effect of effects) await notify(tx, device, NOTICES[effect](device, tx.now));
+    const reading = { ...report.state, boot: report.boot, seq: report.seq };
+    const { state, effects } = report.fresh
+        ? applyReading(device.detector, reading, tx.now)
+        : applyLateReading(device.detector, reading, tx.now);
+    const sensitivity = confirmedSensitivity(device, report);
+    const updated = updateDevice(tx, device, { detector: { ...state, sensitivity } });
+    for (const effect of effects) {
+        await (effect === 'alarm' ? raiseAlarm(tx, updated) : notify(tx, updated, NOTICES[effect](updated)));
+    }
 }
 
 export const detectors = {
+    actions: detectorActions,
+    tasks: escalationTasks,
     deviceFamily: {
         kinds: DETECTOR_KINDS,
-        stateFields: { status: z.enum(['normal', 'alarm', 'fault']) },
+        stateFields: {
+            status: z.enum(['normal', 'alarm', 'fault']),
+            sensitivity: z.enum(Object.keys(SENSITIVITIES)).optional(),
+            testing: z.boolean().optional(),
+        },
         onClaim: (tx, device) => updateDevice(tx, device, { detector: UNHEARD_DETECTOR }),
         onReport,
+        onSilence: (tx, device) => updateDevice(tx, device, { detector: applySilence(device.detector) }),
     },
 };

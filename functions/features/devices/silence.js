@@ -5,7 +5,7 @@ import { SECOND_MS } from '../../shared/time.js';
 const MISSED_CHECK_INS = 2;
 const GRACE_MS = 15 * SECOND_MS;
 
-const silentAt = (device) => device.lastSeenAt + MISSED_CHECK_INS * device.checkInSec * SECOND_MS + GRACE_MS;
+export const silentAt = (device) => device.lastSeenAt + MISSED_CHECK_INS * device.checkInSec * SECOND_MS + GRACE_MS;
 
 export function watchForSilence(tx, device) {
     scheduleForDevice(tx, device, { type: 'devices.checkInDue', at: silentAt(device) });

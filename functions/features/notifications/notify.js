@@ -1,24 +1,45 @@
+/**
+ * The one notifier. A notice is `{ level, title, body }`. `level` is "alarm", "security" (a geofence exit, a jammed
+ * lock), "upkeep" (a fault, a low battery) or another of `shared/notices.js`. It may add the push's `tag` and `data`,
+ * and a `pushReceipt` to hear what became of the push.
+ */
+import anyAscii from 'any-ascii';
+
 import { newId } from '../../services/secrets.js';
+import { channelsFor, pushMessageOf } from '../../shared/notices.js';
 import { userPath } from '../../shared/paths.js';
 import { DAY_MS } from '../../shared/time.js';
 
 const ACTIVITY_KEPT_MS = 90 * DAY_MS;
 
-/**
- * Tells a device's owner about it. `level` is "alarm", "security" (a geofence exit, a jammed lock) or "upkeep" (a
- * fault, a low battery). The device's channel choices can mute only upkeep.
- */
-export async function notify(tx, device, { level, title, body }) {
-    const { ownerId, channels } = device;
-    const id = newId();
-    const wants = (channel) => level !== 'upkeep' || channels[channel];
+export function textOwner(tx, ownerId, { title, body }) {
+    const words = body.startsWith(title) ? body : `${title}. ${body}`;
+    // One accented letter would cut every part of the text from 160 characters to 70.
+    tx.send({ ownerId, channel: 'sms', toOwner: true, body: anyAscii(`Maigadi: ${words}`) });
+}
 
-    if (wants('inApp')) {
-        const entry = { id, deviceId: device.id, level, title, body, at: tx.now };
-        tx.set(userPath(ownerId, 'activity', id), { ...entry, expiresAt: tx.now + ACTIVITY_KEPT_MS });
+/** Sends a notice on exactly these `channels`. With a `deviceId`, tapping it opens that device. */
+export function sendNotice(tx, { ownerId, deviceId = null, channels }, notice) {
+    const id = newId();
+    if (channels.push) {
+        const message = pushMessageOf({ tag: id, ...notice, data: { ...notice.data, ...(deviceId && { deviceId }) } });
+        tx.send({ ownerId, channel: 'push', ...message, receipt: notice.pushReceipt ?? null });
     }
-    if (wants('push')) {
-        const data = { level, deviceId: device.id };
-        tx.send({ ownerId, channel: 'push', title, body, data, urgent: level === 'alarm' });
+    if (channels.sms) textOwner(tx, ownerId, notice);
+    if (channels.inApp) {
+        const { level, title, body } = notice;
+        const entry = { id, deviceId, level, title, body, at: tx.now, expiresAt: tx.now + ACTIVITY_KEPT_MS };
+        tx.set(userPath(ownerId, 'activity', id), entry);
     }
+}
+
+/** Tells a device's owner about it. The device's toggles can mute only upkeep. */
+export async function notify(tx, { ownerId, id, channels }, notice) {
+    sendNotice(tx, { ownerId, deviceId: id, channels: channelsFor(notice.level, channels) }, notice);
+}
+
+/** Tells an owner about their account. Their notification defaults stand in for a device's toggles. */
+export async function notifyAccount(tx, ownerId, notice) {
+    const user = await tx.get(userPath(ownerId));
+    if (user) sendNotice(tx, { ownerId, channels: channelsFor(notice.level, user.notificationDefaults) }, notice);
 }

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { applySeen } from './alarmRules.js';
+import { Refusal } from '../../services/refusal.js';
+import { DETECTOR_KINDS, SENSITIVITIES } from '../../shared/detectors.js';
+import { idSchema } from '../../shared/fields.js';
+import { ownDevice, updateDevice } from '../devices/records.js';
+import { askDevice } from '../devices/requests.js';
+
+const onDetector = (fields, act) => ({
+    schema: z.object({ deviceId: idSchema, ...fields }),
+    async run(tx, input, caller) {
+        act(tx, await ownDevice(tx, caller, input.deviceId, DETECTOR_KINDS), input);
+    },
+});
+
+const setSensitivity = onDetector({ sensitivity: z.enum(Object.keys(SENSITIVITIES)) }, (tx, device, input) =>
+    askDevice(tx, device, { item: 'sensitivity', value: input.sensitivity }),
+);
+
+const test = onDetector({}, (tx, device) => {
+    if (device.detector.status === 'alarm') {
+        throw new Refusal('inAlarm', 'This detector is in a real alarm, so it cannot be tested now.');
+    }
+    askDevice(tx, device, { item: 'test', value: true, lapses: true });
+});
+
+const markSeen = onDetector({ episode: z.int().min(1), dismissed: z.boolean() }, (tx, device, input) =>
+    updateDevice(tx, device, { detector: applySeen(device.detector, input, tx.now) }),
+);
+
+export const detectorActions = {
+    'detectors.setSensitivity': setSensitivity,
+    'detectors.test': test,
+    'detectors.markSeen': { ...markSeen, repeatable: true },
+};
