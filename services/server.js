@@ -45,3 +45,6 @@ export async function callOwner(action, input = {}, options) {
         throw error;
     }
 }
+
+/** Runs a repeatable action that no tap asked for, and leaves alone the id that `callOwner` keeps for a retry. */
+export const callInBackground = (action, input) => callFunction('owner', { action, id: newId(), input });

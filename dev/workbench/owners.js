@@ -19,7 +19,7 @@ async function signIn(phone) {
         return callCallable(`${URLS.functions}/owner`, { action, id: randomUUID(), input }, idToken);
     }
 
-    await call('notifications.registerPush', { pushToken: 'workbench' });
+    await call('notifications.registerPush', { pushToken: `workbench:${uid}` });
     return { uid, call };
 }
 

@@ -25,8 +25,17 @@ const OWNER_READS = [
 ];
 const SERVER_ONLY = [
     'vaults/ada',
-    ...under('vaults/ada/', ['devices', 'receipts']),
-    ...under('', ['announcements', 'deviceKeys', 'jobs', 'pairings', 'rateLimits', 'shareLinks', 'signInCodes']),
+    ...under('vaults/ada/', ['devices', 'outages', 'receipts']),
+    ...under('', [
+        'announcements',
+        'deviceKeys',
+        'jobs',
+        'pairings',
+        'pushTokens',
+        'rateLimits',
+        'shareLinks',
+        'signInCodes',
+    ]),
     `${USER}/unlisted/one`,
 ];
 
