@@ -1,5 +1,6 @@
 import { secretHashOf } from './credentials.js';
-import { claim, hello } from './pairing.js';
+import { claim, hello, lookUp } from './pairing.js';
+import { PURGE_TASK, purgeDevice, remove } from './remove.js';
 import { answerDue } from './requests.js';
 import { checkInDue } from './silence.js';
 import { sync } from './sync.js';
@@ -13,8 +14,8 @@ const post = (path, handle) => ({
 });
 
 export const devices = {
-    actions: { 'devices.claim': claim },
-    tasks: { 'devices.answerDue': answerDue, 'devices.checkInDue': checkInDue },
+    actions: { 'devices.lookUp': lookUp, 'devices.claim': claim, 'devices.remove': remove },
+    tasks: { 'devices.answerDue': answerDue, 'devices.checkInDue': checkInDue, [PURGE_TASK]: purgeDevice },
     deviceRoutes: [post(/^\/v1\/hello$/, hello), post(/^\/v1\/sync$/, sync)],
     expiring: ['announcements'],
 };

@@ -2,13 +2,14 @@ import { z } from 'zod';
 
 import { addDevice } from './addDevice.js';
 import { keyPath, removed } from './credentials.js';
+import { findDevice } from './records.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
 import { transact } from '../../services/transact.js';
 import { CAPABILITIES, claimSchema, DEVICE_KINDS, pairingCodeSchema } from '../../shared/devices.js';
-import { nameSchema } from '../../shared/fields.js';
+import { nameSchema, timeSchema } from '../../shared/fields.js';
 import { HOUR_MS, MINUTE_MS } from '../../shared/time.js';
 
 const ANNOUNCEMENT_LIFE_MS = 30 * MINUTE_MS;
@@ -18,6 +19,12 @@ const WRONG_CODES = {
     max: 20,
     windowMs: 10 * MINUTE_MS,
     message: 'Too many wrong pairing codes.',
+};
+const LOOK_UPS = {
+    name: 'pairingLookUps',
+    max: 600,
+    windowMs: 10 * MINUTE_MS,
+    message: 'Too many tries at adding a device.',
 };
 const ANNOUNCEMENTS = {
     name: 'announcements',
@@ -73,6 +80,31 @@ function unclaimable(pairing) {
     const message = 'No device is waiting with that code. Check the label, and that the device is on and connected.';
     return new Refusal('wrongPairingCode', message, { status: 'not-found', field: 'pairingCode' });
 }
+
+/**
+ * Lets the phone follow a device onto Wi-Fi. `waiting` means that it can be claimed, and `heard` that it has an owner
+ * and has reported after `since`. `deviceId` is given only to that owner.
+ */
+export const lookUp = {
+    schema: z.object({ pairingCode: pairingCodeSchema, since: timeSchema.optional() }),
+    repeatable: true,
+    async run(tx, { pairingCode, since = tx.now }, { uid }) {
+        const codeHash = hashCode(pairingCode);
+        const [countLookUp, announcement, pairing] = await Promise.all([
+            openAllowance(tx, LOOK_UPS, uid),
+            liveAnnouncement(tx, codeHash),
+            tx.get(pairingPath(codeHash)),
+        ]);
+        countLookUp();
+        const device = pairing && (await findDevice(tx, pairing));
+        return {
+            time: tx.now,
+            waiting: Boolean(announcement),
+            heard: Boolean(device) && device.lastSeenAt > since,
+            deviceId: device?.ownerId === uid ? device.id : null,
+        };
+    },
+};
 
 export const claim = {
     schema: claimSchema,
