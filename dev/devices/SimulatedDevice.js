@@ -1,5 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
+import { WifiRadio } from './WifiRadio.js';
+import { setUpRadioOf } from '../../functions/shared/setUpRadio.js';
 import { SECOND_MS } from '../../functions/shared/time.js';
 import { postJson } from '../postJson.js';
 
@@ -10,18 +12,21 @@ const MAX_WAIT_SEC = 25;
 
 const labelGroup = () => Array.from({ length: 4 }, () => LABEL_LETTERS[randomInt(LABEL_LETTERS.length)]).join('');
 
+const newSecret = () => randomBytes(24).toString('hex');
+
 export const button = (label, change) => ({ type: 'button', label, change });
 
 /**
  * The firmware that all simulated devices share. It speaks only `docs/device-protocol.md`, over HTTP. A kind of device
- * overrides `report`, `delivered`, `obey`, `react`, `facts` and `controls`.
+ * overrides `report`, `delivered`, `obey`, `erase`, `react`, `facts` and `controls`.
  */
 export class SimulatedDevice {
     id = randomBytes(8).toString('hex');
-    secret = randomBytes(24).toString('hex');
+    secret = newSecret();
     pairingCode = [labelGroup(), labelGroup(), labelGroup()].join('-');
     link = 'unclaimed';
     powered = true;
+    internet = true;
     ackDelaySec = 0;
     boot = 1;
     seq = 0;
@@ -33,8 +38,20 @@ export class SimulatedDevice {
     #exchanges = Promise.resolve();
 
     /** One that `listens` holds its request open, so that commands reach it at once. */
-    constructor({ kind, name, model, serverUrl, capabilities = [], checkInSec = 30, batteryPct, listens = false }) {
+    constructor({
+        kind,
+        name,
+        model,
+        serverUrl,
+        capabilities = [],
+        checkInSec = 30,
+        batteryPct,
+        listens = false,
+        rssi,
+    }) {
         Object.assign(this, { kind, name, model, serverUrl, capabilities, checkInSec, batteryPct, listens });
+        const radio = setUpRadioOf(kind);
+        this.wifi = radio && new WifiRadio(radio, rssi);
     }
 
     /** This kind's part of the next report: `state`, and any list that is waiting to go up. */
@@ -50,6 +67,9 @@ export class SimulatedDevice {
         return { ok: false, reason: 'unsupported' };
     }
 
+    /** Forgets what its owner gave it, after a removal or a factory reset. */
+    erase() {}
+
     /** Applies a change in the world from the workbench, and may give an answer to it. */
     react(_world) {}
 
@@ -62,8 +82,17 @@ export class SimulatedDevice {
     }
 
     /** An `installed` device is already on its owner's network. */
-    plugIn(_options) {
+    plugIn({ installed } = {}) {
+        if (installed) this.wifi?.install();
         return this.reportNow();
+    }
+
+    /** Takes `{ ssid, password }` from a phone, and gives the failure, if any. */
+    joinWifi(network) {
+        const failure = this.wifi.join(network);
+        if (failure) return failure;
+        if (this.link === 'removed') this.link = 'unclaimed';
+        this.reportNow();
     }
 
     unplug() {
@@ -74,6 +103,9 @@ export class SimulatedDevice {
     async change(world) {
         if ('ackDelaySec' in world) this.ackDelaySec = world.ackDelaySec;
         if ('batteryPct' in world) this.batteryPct = world.batteryPct;
+        if ('internet' in world) this.internet = world.internet;
+        if (world.setUp) this.wifi?.enterSetUp();
+        if (world.factoryReset) this.#startAfresh('unclaimed');
         if (world.powered === false) this.unplug();
         if (world.powered && !this.powered) Object.assign(this, { powered: true, boot: this.boot + 1, seq: 0 });
         const answer = await this.react(world);
@@ -95,11 +127,13 @@ export class SimulatedDevice {
             facts: {
                 Link: powered ? this.link : 'no power',
                 ...(battery && { Battery: `${batteryPct}%` }),
+                ...this.wifi?.facts(),
                 ...this.facts(),
             },
             controls: [
                 ...this.controls(),
                 button(powered ? 'Cut power' : 'Restore power', { powered: !powered }),
+                button(this.internet ? 'Cut internet' : 'Restore internet', { internet: !this.internet }),
                 this.ackDelaySec === null
                     ? button('Take commands', { ackDelaySec: 0 })
                     : button('Ignore commands', { ackDelaySec: null }),
@@ -110,8 +144,22 @@ export class SimulatedDevice {
                               : button('Drain battery', { batteryPct: 12 }),
                       ]
                     : []),
+                ...(this.wifi ? [button('Hold set-up button', { setUp: true })] : []),
+                button('Factory reset', { factoryReset: true }),
             ],
         };
+    }
+
+    #startAfresh(link) {
+        Object.assign(this, { link, secret: newSecret() });
+        this.#acks = [];
+        this.#taken.clear();
+        this.wifi?.enterSetUp();
+        this.erase();
+    }
+
+    #reachesServer() {
+        return this.powered && this.internet && (!this.wifi || this.wifi.network?.internet);
     }
 
     #interrupt() {
@@ -122,9 +170,9 @@ export class SimulatedDevice {
     // One exchange at a time, as on a microcontroller.
     #enqueue(held) {
         this.#exchanges = this.#exchanges.then(async () => {
-            if (!this.powered || this.link === 'removed') return;
+            if (!this.#reachesServer() || this.link === 'removed') return;
             const pauseMs = await this.#exchange(held).catch((error) => {
-                if (error.status === 410) this.link = 'removed';
+                if (error.status === 410) this.#startAfresh('removed');
                 else if (error.status) console.error(`${this.name}: ${JSON.stringify(error.body)}`);
                 return RETRY_MS;
             });
@@ -164,6 +212,7 @@ export class SimulatedDevice {
             waitSec: held ? Math.min(MAX_WAIT_SEC, this.checkInSec) : 0,
         });
         this.#acks.splice(0, acks.length);
+        if (this.wifi?.network) this.wifi.inSetUp = false;
         this.delivered(report);
         this.#take(desired);
 

@@ -28,8 +28,16 @@
             <form id="unbox" class="controls">
                 <select name="kind" aria-label="Kind of device"></select>
                 <button>Unbox</button>
-                <p>Then add it in the app with its pairing code.</p>
+                <p>Then add it in the app with the pairing code and a Wi-Fi network from its card.</p>
             </form>
+            <h2>The phone’s radios</h2>
+            <select id="radios" aria-label="The phone’s radios">
+                <option value="working">Working</option>
+                <option value="bluetoothOff">Bluetooth off</option>
+                <option value="bluetoothDenied">Bluetooth denied</option>
+                <option value="localNetworkDenied">Local network denied</option>
+                <option value="outOfRange">Out of range</option>
+            </select>
         </main>
         <aside>
             <h2>SMS inbox</h2>

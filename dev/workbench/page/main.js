@@ -41,11 +41,20 @@ byId('demo-number').append(demoNumber);
 byId('safety-pin').append(safetyPin);
 
 const unbox = byId('unbox');
-unbox.kind.append(...Object.entries(kinds).map(([value, { label }]) => element('option', { value }, label)));
+const boxes = Object.entries(kinds).flatMap(([kind, { label: name }]) =>
+    kind === 'lock'
+        ? [6, 7].map((pinLength) => ({ kind, pinLength, name: `${name}, ${pinLength} digits` }))
+        : { kind, name },
+);
+unbox.kind.append(...boxes.map(({ kind, name }) => element('option', { value: kind }, name)));
 unbox.onsubmit = (event) => {
     event.preventDefault();
-    api('devices', { kind: unbox.kind.value });
+    api('devices', boxes[unbox.kind.selectedIndex]);
 };
+
+const setRadios = () => api('radios/condition', { condition: byId('radios').value });
+byId('radios').onchange = setRadios;
+setRadios();
 
 refresh();
 setInterval(refresh, POLL_MS);

@@ -1,0 +1,45 @@
+import { randomBytes, randomInt } from 'node:crypto';
+
+/** The 2.4 GHz networks in range of every simulated device. */
+export const NETWORKS = [
+    { name: 'Okafor Home', password: 'jollof rice 24', internet: true },
+    { name: 'Shop MiFi ', password: ' spaces count ', internet: true },
+    { name: 'No Data', password: 'recharge me', internet: false },
+];
+
+/** A device's Wi-Fi, and the set-up mode in which a phone can give it a network. */
+export class WifiRadio {
+    network = null;
+    inSetUp = true;
+
+    constructor({ transport, name }, rssi = -randomInt(45, 85)) {
+        const serial = transport === 'ble' ? randomBytes(2).toString('hex').toUpperCase() : '';
+        Object.assign(this, { transport, name: name + serial, rssi });
+    }
+
+    install() {
+        Object.assign(this, { network: NETWORKS[0], inSetUp: false });
+    }
+
+    enterSetUp() {
+        Object.assign(this, { network: null, inSetUp: true });
+    }
+
+    /** Gives the failure, if any. */
+    join({ ssid, password }) {
+        const network = NETWORKS.find(({ name }) => name === ssid);
+        if (!network) return 'noSuchNetwork';
+        if (network.password !== password) return 'wrongPassword';
+        this.network = network;
+    }
+
+    facts() {
+        const joined = { 'Wi-Fi': this.network?.name ?? 'none' };
+        if (!this.inSetUp) return joined;
+        const choices = NETWORKS.map(({ name, password, internet }) => [
+            `“${name}”`,
+            `password “${password}”${internet ? '' : ', no internet'}`,
+        ]);
+        return { ...joined, 'In set-up as': this.name, ...Object.fromEntries(choices) };
+    }
+}

@@ -1,0 +1,68 @@
+/**
+ * A lock's working PINs are one document in the vault, so that any change costs one read. Each change is copied, less
+ * its secrets, to the password that the owner reads, and summed up on the device for Home.
+ */
+import { deadlineOf, isFinished, isOnOffer, statusOf } from './pinRules.js';
+import { deviceVaultPath } from '../../services/privatePaths.js';
+import { MAY_STILL_OPEN, mayStillOpen } from '../../shared/locks.js';
+import { devicePath } from '../../shared/paths.js';
+import { DAY_MS } from '../../shared/time.js';
+import { scheduleForDevice, updateDevice } from '../devices/records.js';
+import { notify } from '../notifications/notify.js';
+
+export const PINS_DUE_TASK = 'locks.pinsDue';
+
+const REVOKED_KEPT_MS = 7 * DAY_MS;
+
+const tablePath = (device) => deviceVaultPath(device, 'pinTables', 'guests');
+
+export const passwordPath = (device, id) => devicePath(device, 'passwords', id);
+
+export const readPins = async (tx, device) => (await tx.get(tablePath(device)))?.pins ?? [];
+
+export function updateLock(tx, device, fields) {
+    return updateDevice(tx, device, { lock: { ...tx.current(devicePath(device)).lock, ...fields } });
+}
+
+function passwordOf(pin, now) {
+    const { pinHash, sealedPin, ...shown } = pin;
+    const live = !isFinished(pin);
+    return {
+        ...shown,
+        status: statusOf(pin),
+        live,
+        updatedAt: now,
+        ...(!live && { expiresAt: now + REVOKED_KEPT_MS }),
+    };
+}
+
+export const summaryOf = (pins) => ({
+    pinCount: pins.length,
+    offerCount: pins.filter(isOnOffer).length,
+    doubts: pins.filter((pin) => pin.inDoubt).map(({ name, validTo }) => ({ name, validTo })),
+});
+
+function warnOfDoubts(tx, device, [first, ...others]) {
+    const whose = others.length > 0 ? `${first.name} and ${others.length} more` : first.name;
+    const body = `${device.name} has not confirmed shutting out ${whose}. Maigadi keeps trying.`;
+    return notify(tx, device, { level: 'security', title: MAY_STILL_OPEN, body });
+}
+
+/** Replaces the list that `readPins` gave. An entry that is the same object as before is not written again. */
+export async function savePins(tx, device, all) {
+    const stored = tx.current(tablePath(device)) ?? { pins: [], dueAt: null };
+    const changed = all.filter((pin) => !stored.pins.includes(pin));
+    for (const pin of changed) tx.set(passwordPath(device, pin.id), passwordOf(pin, tx.now));
+
+    // One timer serves the lock. It is only ever brought forward, and moves itself on when it fires.
+    const pins = all.filter((pin) => !isFinished(pin));
+    const setFor = stored.dueAt > tx.now ? stored.dueAt : Infinity;
+    const dueAt = Math.min(setFor, ...pins.map(deadlineOf));
+    if (dueAt < setFor) scheduleForDevice(tx, device, { type: PINS_DUE_TASK, at: dueAt });
+    tx.set(tablePath(device), { pins, dueAt: Number.isFinite(dueAt) ? dueAt : null });
+    updateLock(tx, device, summaryOf(pins));
+
+    const wasInDoubt = ({ id }) => stored.pins.some((pin) => pin.id === id && pin.inDoubt);
+    const newDoubts = changed.filter((pin) => mayStillOpen(pin, tx.now) && !wasInDoubt(pin));
+    if (newDoubts.length > 0) await warnOfDoubts(tx, device, newDoubts);
+}
