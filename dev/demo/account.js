@@ -9,7 +9,7 @@ export const DEMO = {
     devices: [
         { kind: 'camera', name: 'Gate camera', place: 'Front gate' },
         { kind: 'videoLock', name: 'Front door', place: 'Porch' },
-        { kind: 'lock', name: 'Back door', place: 'Yard' },
+        { kind: 'lock', name: 'Back door', place: 'Yard', pinLength: 6 },
         { kind: 'gasDetector', name: 'Kitchen gas', place: 'Kitchen' },
         { kind: 'smokeDetector', name: 'Landing smoke', place: 'Upstairs' },
         { kind: 'tracker', name: 'Corolla', place: '' },

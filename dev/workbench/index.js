@@ -11,6 +11,7 @@ import { seedDemo } from '../demo/seed.js';
 import { PORTS, URLS } from '../thisCopy.js';
 import { fleetRoutes } from './fleet.js';
 import { createInbox } from './inbox.js';
+import { radioRoutes } from './radios.js';
 import { setTimer, startSweeping } from './timerDriver.js';
 
 const APP_ORIGINS = [URLS.app, URLS.app.replace(HOST, 'localhost')];
@@ -45,6 +46,7 @@ express()
     .use('/api/sms', createInbox())
     .use('/api/push', createInbox())
     .use('/api/devices', fleetRoutes)
+    .use('/api/radios', radioRoutes)
     .get('/api/set-up', (_request, response) => response.json(setUp))
     .post('/api/timers', ({ body }, response) => response.json(setTimer(body) ?? {}))
     .post('/api/demo', async (_request, response) => response.json((await seedDemo()) ?? {}))

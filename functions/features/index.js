@@ -2,6 +2,7 @@ import { account } from './account/index.js';
 import { contacts } from './contacts/index.js';
 import { detectors } from './detectors/index.js';
 import { devices } from './devices/index.js';
+import { locks } from './locks/index.js';
 import { notifications } from './notifications/index.js';
 import { sos } from './sos/index.js';
 import { vehicles } from './vehicles/index.js';
@@ -14,4 +15,4 @@ import { vehicles } from './vehicles/index.js';
  * - `deviceFamily`, its part in a device's life (see `devices/families.js`);
  * - `expiring`, the collections whose documents the sweep deletes at their `expiresAt`.
  */
-export const features = [account, contacts, detectors, devices, notifications, sos, vehicles];
+export const features = [account, contacts, detectors, devices, locks, notifications, sos, vehicles];
