@@ -1,30 +1,44 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { URLS } from './servedFrom.js';
+import { newId } from '../../services/ids.js';
 
 const RETRY_MS = 2000;
+const TOKEN_KEY = 'localPushToken';
 
-/** The local PushService: it waits on the workbench's push inbox for the signed-in number. */
-export const createLocalPush = (auth) => ({
-    register: async () => `local:${auth.currentUser.uid}`,
+async function installToken() {
+    const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? newId();
+    await AsyncStorage.setItem(TOKEN_KEY, token);
+    return token;
+}
 
-    onMessage(handler) {
-        const abort = new AbortController();
+/** The local PushService: it waits on the workbench's push inbox, where a test can also post a message of its own. */
+export function createLocalPush(auth) {
+    const token = installToken();
+
+    async function waitForMessages(after, signal) {
+        await auth.authStateReady();
+        const to = encodeURIComponent(auth.currentUser.phoneNumber);
+        const url = `${URLS.workbench}/api/push/next?to=${to}&token=${await token}&after=${after}`;
+        return (await fetch(url, { signal })).json();
+    }
+
+    async function listen(handler, signal) {
         let after = '';
-
-        async function waitForNext() {
-            await auth.authStateReady();
-            const to = encodeURIComponent(auth.currentUser.phoneNumber);
-            const response = await fetch(`${URLS.workbench}/api/push/next?to=${to}&after=${after}`, {
-                signal: abort.signal,
-            });
-            const { cursor, messages } = await response.json();
-            after = cursor;
-            for (const { title, body, data, urgent } of messages) handler({ title, body, data, urgent });
+        while (!signal.aborted) {
+            const answer = await waitForMessages(after, signal).catch(() => null);
+            if (!answer) await new Promise((resume) => setTimeout(resume, RETRY_MS));
+            after = answer?.cursor ?? after;
+            for (const message of answer?.messages ?? []) handler(message);
         }
+    }
 
-        (async () => {
-            while (!abort.signal.aborted)
-                await waitForNext().catch(() => new Promise((resume) => setTimeout(resume, RETRY_MS)));
-        })();
-        return () => abort.abort();
-    },
-});
+    return {
+        register: () => token,
+        onMessage(handler) {
+            const abort = new AbortController();
+            listen(handler, abort.signal);
+            return () => abort.abort();
+        },
+    };
+}

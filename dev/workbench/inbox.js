@@ -15,9 +15,10 @@ export function createInbox() {
         response.json({});
     }
 
-    /** Answers once `to` has messages past the cursor `after`. With no cursor, gives the present one at once. */
-    function waitForNext({ query: { to, after } }, response) {
-        const unread = () => (after ? messages.slice(Number(after)).filter((message) => message.to === to) : []);
+    /** Gives one phone's messages past the cursor `after`, waiting for some. With no cursor, gives the present one. */
+    function waitForNext({ query: { to, token, after } }, response) {
+        const isForPhone = (message) => message.to === to && (message.tokens?.includes(token) ?? true);
+        const unread = () => (after ? messages.slice(Number(after)).filter(isForPhone) : []);
         const answer = () => response.json({ cursor: messages.length, messages: unread() });
         if (!after || unread().length > 0) return answer();
         arrivals.once(`to ${to}`, answer);

@@ -1,13 +1,30 @@
-import { selectLive } from '../../services/connection.js';
-import { observe } from '../../services/observe.js';
-import { platform } from '../../services/platform.js';
-import { callOwner } from '../../services/server.js';
+import { limit, orderBy } from 'firebase/firestore';
 
-async function registerPush() {
-    await callOwner('notifications.registerPush', { pushToken: (await platform.push?.register()) ?? null });
+import { followReach } from './services/reach.js';
+import { ACTIVITY_PAGE_ROWS, activityReceived, activitySlice, pushSlice, trayPromptSlice } from './slice.js';
+import { userPath } from '../../functions/shared/paths.js';
+import { watchList } from '../../services/liveData.js';
+import { platform } from '../../services/platform.js';
+import { noticeTapped, pushArrived } from '../../services/pushService.js';
+
+const watchActivity = ({ uid, store }) =>
+    watchList(userPath(uid, 'activity'), [orderBy('at', 'desc'), limit(ACTIVITY_PAGE_ROWS)], (list) =>
+        store.dispatch(activityReceived({ list, at: Date.now() })),
+    );
+
+function receivePushes({ store }) {
+    function receive({ data = {}, ...message }) {
+        store.dispatch(pushArrived(data));
+        // The detectors feature rings for an alarm, once, whether the push or the listener brings it first.
+        if (data.level !== 'alarm') platform.tray.show({ ...message, data });
+    }
+    const stop = platform.push?.onMessage(receive);
+    return () => stop?.();
 }
 
+const receiveTaps = ({ store }) => platform.tray.onTap((data) => store.dispatch(noticeTapped(data)));
+
 export const notificationsFeature = {
-    // A failed registration is tried again when the connection next returns.
-    whileSignedIn: ({ store }) => observe(store, selectLive, (live) => live && registerPush().catch(() => {})),
+    slices: [{ slice: activitySlice, version: 1 }, { slice: trayPromptSlice, version: 1 }, { slice: pushSlice }],
+    whileSignedIn: [watchActivity, receivePushes, receiveTaps, followReach],
 };

@@ -49,12 +49,13 @@ export const isEpisodeOver = ({ detector }, episode) =>
 
 /** The same notice whether the server pushes it or the phone raises it, under one tag so that it shows once. */
 export function alarmNotice(alarm) {
-    const steps = Object.values(SAFETY_STEPS[alarm.kind]).join(' ');
+    const { deviceId, kind, name, place, episode, since } = alarm;
+    const steps = Object.values(SAFETY_STEPS[kind]).join(' ');
     return {
         level: 'alarm',
-        tag: `${alarm.deviceId}-${alarm.episode}`,
+        tag: `${deviceId}-${episode}`,
         title: alarmTitle(alarm),
-        body: `${alarmTitle(alarm)}: ${nameAndPlace(alarm)} at ${lagosClock(alarm.since)}. ${steps}`,
-        data: { ...alarm, episode: String(alarm.episode), since: String(alarm.since) },
+        body: `${alarmTitle(alarm)}: ${nameAndPlace(alarm)} at ${lagosClock(since)}. ${steps}`,
+        data: { deviceId, kind, name, place, episode: String(episode), since: String(since) },
     };
 }

@@ -1,37 +1,57 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Icon from '../../../components/Icon.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
 import { RADIUS, SPACE } from '../../../constants/metrics.js';
-import { alarmTitle } from '../../../functions/shared/detectors.js';
+import { alarmTitle, HAZARDS } from '../../../functions/shared/detectors.js';
+import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
-import { selectAlarms } from '../slice.js';
+import { selectAlarms } from '../selectors.js';
+import { alertTimes } from '../utils/detectorStatus.js';
 
-export default function AlarmBanner() {
+function bannerLines(alarms, now) {
+    const [newest] = alarms;
+    if (alarms.length === 1) return [`${alarmTitle(newest)}: ${newest.name}`, alertTimes(newest, now)];
+    const hazards = [...new Set(alarms.map(({ kind }) => HAZARDS[kind].toLowerCase()))].sort().join(', ');
+    return [`${alarms.length} alarms: ${hazards}`, alarms.map(({ name }) => name).join(', ')];
+}
+
+function Banner({ alarms }) {
     const { alarmFill } = usePalette();
-    const alarms = useSelector(selectAlarms);
-    if (alarms.length === 0) return null;
+    const [headline, detail] = bannerLines(alarms, useNow());
     return (
         <Tappable onPress={() => router.navigate('/alarm')} style={[styles.banner, { backgroundColor: alarmFill }]}>
             <Icon name="alarm-light-outline" ink="onFill" />
-            <Text variant="strong" ink="onFill" numberOfLines={3} style={styles.words}>
-                {alarms.map((device) => `${alarmTitle(device)}: ${device.name}`).join('\n')}
-            </Text>
+            <View style={styles.words}>
+                <Text variant="strong" ink="onFill" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                    {headline}
+                </Text>
+                <Text variant="small" ink="onFill" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                    {detail}
+                </Text>
+            </View>
             <Icon name="chevron-right" ink="onFill" />
         </Tappable>
     );
+}
+
+export default function AlarmBanner() {
+    const alarms = useSelector(selectAlarms);
+    return alarms.length > 0 ? <Banner alarms={alarms} /> : null;
 }
 
 const styles = StyleSheet.create({
     banner: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: SPACE.md,
+        gap: 10,
         marginTop: SPACE.sm,
-        padding: 14,
+        paddingVertical: SPACE.sm,
+        paddingLeft: SPACE.md,
+        paddingRight: SPACE.sm,
         borderRadius: RADIUS.md,
     },
     words: { flex: 1 },

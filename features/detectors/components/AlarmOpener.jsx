@@ -1,15 +1,18 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import { selectHasUnseenAlarm } from '../slice.js';
+import { selectHasOpenAlert } from '../selectors.js';
 
-/** Opens the alert screen for as long as an alarm is undismissed, except over the route `neverOver`. */
+/** Opens the alert screen for as long as an alert is undismissed, except over the route `neverOver`. */
 export default function AlarmOpener({ neverOver }) {
     const pathname = usePathname();
-    const unseen = useSelector(selectHasUnseenAlarm);
+    const open = useSelector(selectHasOpenAlert);
     useEffect(() => {
-        if (unseen && pathname !== '/alarm' && pathname !== neverOver) router.navigate('/alarm');
-    }, [unseen, pathname, neverOver]);
+        if (!open || pathname === '/alarm' || pathname === neverOver) return;
+        Keyboard.dismiss();
+        router.navigate('/alarm');
+    }, [open, pathname, neverOver]);
     return null;
 }

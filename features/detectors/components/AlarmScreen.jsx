@@ -1,66 +1,118 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useFocusEffect, useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useCallback, useState } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
+import AlertSource from './AlertSource.jsx';
+import SafetySteps from './SafetySteps.jsx';
 import Button from '../../../components/Button.jsx';
-import Icon from '../../../components/Icon.jsx';
 import SosButton from '../../../components/SosButton.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { READING_WIDTH_PX, SPACE } from '../../../constants/metrics.js';
 import { alarmTitle } from '../../../functions/shared/detectors.js';
-import { lagosMoment } from '../../../functions/shared/time.js';
-import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
+import { selectOffline } from '../../../services/connection.js';
 import { callEmergency } from '../../../services/emergencyCall.js';
 import { goBack } from '../../../services/navigation.js';
-import { kindAndPlace } from '../../devices/utils/describe.js';
-import { alertsDismissed, selectAlarms } from '../slice.js';
+import { selectAlerts } from '../selectors.js';
+import { alarmSeen, alertDismissed } from '../slice.js';
+
+const ROOMY_HEIGHT_PX = 740;
+
+function headline(alerts) {
+    if (alerts[0].test) return 'TEST';
+    return alerts.length === 1 ? alarmTitle(alerts[0]) : `${alerts.length} alarms`;
+}
 
 export default function AlarmScreen() {
-    const { alarmFill } = usePalette();
+    const palette = usePalette();
     const dispatch = useDispatch();
-    const alarms = useSelector(selectAlarms);
-    const now = useNow();
-    const over = alarms.length === 0;
+    const alerts = useSelector(selectAlerts);
+    const offline = useSelector(selectOffline);
+    const focused = useIsFocused();
+    const roomy = useWindowDimensions().height >= ROOMY_HEIGHT_PX && alerts.length === 1;
+    const open = alerts.filter((alert) => !alert.dismissed);
 
-    useFocusEffect(useCallback(() => void (over && goBack()), [over]));
+    // The banner reopens this screen with everything dismissed, so that alone must not close it.
+    const [leaving, setLeaving] = useState(false);
+    const done = alerts.length === 0 || (leaving && open.length === 0);
+    useFocusEffect(useCallback(() => void (done && goBack()), [done]));
+    if (alerts.length === 0) return null;
 
-    function dismiss() {
-        dispatch(alertsDismissed(alarms));
-        goBack();
+    function dismiss(alert) {
+        if (alert) dispatch(alertDismissed(alert));
+        setLeaving(true);
     }
 
+    function call() {
+        for (const alarm of alerts) dispatch(alarmSeen(alarm));
+        callEmergency();
+    }
+
+    const { test } = alerts[0];
+    const note = test
+        ? 'This is only a test. A real alarm is red.'
+        : offline && 'No connection. This is the last news.';
     return (
-        <SafeAreaView role="main" style={[styles.screen, { backgroundColor: alarmFill }]}>
-            <View style={styles.top}>
-                <Icon name="alarm-light-outline" size={52} ink="onFill" />
-                <SosButton ring="onFill" />
+        <SafeAreaView
+            role="main"
+            style={[styles.fill, { backgroundColor: palette[test ? 'accentFill' : 'alarmFill'] }]}
+        >
+            {focused && <StatusBar style="light" />}
+            <View style={styles.column}>
+                <View style={styles.top}>
+                    <Text variant="display" ink="onFill" level={1} maxFontSizeMultiplier={1.2} style={styles.fill}>
+                        {headline(alerts)}
+                    </Text>
+                    <SosButton ring="onFill" />
+                </View>
+                <ScrollView
+                    tabIndex={0}
+                    persistentScrollbar
+                    contentContainerStyle={{ gap: roomy ? SPACE.gutter : SPACE.md }}
+                >
+                    {alerts.map((alert) => (
+                        <AlertSource
+                            key={alert.deviceId}
+                            alert={alert}
+                            onDismiss={open.length > 1 && !alert.dismissed && dismiss}
+                        />
+                    ))}
+                    {note && (
+                        <Text variant="smallStrong" ink="onFill">
+                            {note}
+                        </Text>
+                    )}
+                    {[...new Set(alerts.map(({ kind }) => kind))].map((kind) => (
+                        <SafetySteps key={kind} kind={kind} roomy={roomy} test={test} />
+                    ))}
+                </ScrollView>
+                {!test && <Button kind="onAlarm" size="large" icon="phone" title="Call emergency 112" onPress={call} />}
+                {open.length <= 1 && (
+                    // Keyed, so that a press which began on one alert cannot land on another that has just replaced it.
+                    <Button
+                        key={open[0]?.since}
+                        kind="onAlarmPlain"
+                        title="Dismiss alert"
+                        onPress={() => dismiss(open[0])}
+                    />
+                )}
             </View>
-            <ScrollView contentContainerStyle={styles.alarms}>
-                {alarms.map((device) => (
-                    <View key={device.id} role="alert">
-                        <Text variant="display" ink="onFill" level={1}>
-                            {alarmTitle(device)}
-                        </Text>
-                        <Text variant="name" ink="onFill">
-                            {device.name}
-                        </Text>
-                        <Text ink="onFill">
-                            {kindAndPlace(device)} · {lagosMoment(device.detector.alarmSince, now)}
-                        </Text>
-                    </View>
-                ))}
-            </ScrollView>
-            <Button kind="onAlarm" size="large" icon="phone" title="Call emergency 112" onPress={callEmergency} />
-            <Button kind="onAlarmPlain" title="Dismiss alert" onPress={dismiss} />
         </SafeAreaView>
     );
 }
 
 const styles = StyleSheet.create({
-    screen: { flex: 1, gap: SPACE.md, padding: SPACE.gutter },
-    top: { flexDirection: 'row', justifyContent: 'space-between' },
-    alarms: { gap: SPACE.gutter },
+    fill: { flex: 1 },
+    column: {
+        flex: 1,
+        width: '100%',
+        maxWidth: READING_WIDTH_PX,
+        alignSelf: 'center',
+        gap: SPACE.md,
+        padding: SPACE.gutter,
+    },
+    top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 });

@@ -1,7 +1,34 @@
+import DetectorControls from './DetectorControls.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Section from '../../../components/Section.jsx';
+import { isBatteryLow } from '../../../functions/shared/devices.js';
+import { devicePath } from '../../../functions/shared/paths.js';
+import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
 import { detectorStatus } from '../utils/detectorStatus.js';
 
+function adviceFor(device) {
+    const { status } = device.detector;
+    if (status === 'alarm') return device.online ? null : 'It went silent during the alarm. Treat the danger as real.';
+    if (!device.online) return 'An alarm there will not reach your phone. Check its power and the Wi-Fi router.';
+    if (status === 'fault') return 'It may not sense danger. Clean it and restart it. Replace it if the fault stays.';
+    return isBatteryLow(device) ? 'Change the battery soon, or it may stop in the next power cut.' : null;
+}
+
 export default function DetectorScreen() {
-    return <DeviceScreen>{(device) => <DeviceSummary device={device} describe={detectorStatus} />}</DeviceScreen>;
+    return (
+        <DeviceScreen>
+            {(device) => (
+                <>
+                    <DeviceSummary device={device} describe={detectorStatus} />
+                    <Notice text={adviceFor(device)} />
+                    <DetectorControls device={device} />
+                    <Section title="Advanced settings">
+                        <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} />
+                    </Section>
+                </>
+            )}
+        </DeviceScreen>
+    );
 }

@@ -1,10 +1,21 @@
 import { alarmTitle } from '../../../functions/shared/detectors.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 
+export function alertTimes({ since, lostAt, test }, now) {
+    const began = `${test ? 'Tested' : 'Alarm'} at ${lagosMoment(since, now)}`;
+    return lostAt ? `${began}, contact lost ${lagosMoment(lostAt, now)}` : began;
+}
+
 export function detectorStatus(device, now) {
-    const { status } = device.detector;
-    if (status === 'alarm') return { tone: 'alarm', words: alarmTitle(device) };
-    if (!device.lastSeenAt) return { tone: 'caution', words: 'Not monitored yet' };
-    if (!device.online) return { tone: 'caution', words: `Not monitored since ${lagosMoment(device.lastSeenAt, now)}` };
-    return status === 'fault' ? { tone: 'caution', words: 'Fault' } : { tone: 'safe', words: 'Normal' };
+    const { online, lastSeenAt, detector } = device;
+    if (detector.status === 'alarm') {
+        const words = online ? alarmTitle(device) : alertTimes({ since: detector.alarmSince, lostAt: lastSeenAt }, now);
+        return { tone: 'alarm', words };
+    }
+    if (!lastSeenAt) return { tone: 'caution', words: 'Not monitored yet' };
+    if (!online) return { tone: 'caution', words: `Not monitored since ${lagosMoment(lastSeenAt, now)}` };
+    // In contact again, but so far only with an old report.
+    if (detector.status === 'offline') return { tone: 'caution', words: 'Waiting for a reading' };
+    if (detector.status === 'fault') return { tone: 'caution', words: 'Fault' };
+    return detector.testing ? { tone: 'accent', words: 'TEST' } : { tone: 'safe', words: 'Normal' };
 }

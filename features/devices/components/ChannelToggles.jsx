@@ -1,22 +1,50 @@
+import { useState } from 'react';
+
 import RowGroup from '../../../components/RowGroup.jsx';
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
 import ToggleRow from '../../../components/ToggleRow.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { savePreference } from '../../../services/liveData.js';
 
 const CHANNELS = {
-    push: { title: 'Push', icon: 'bell-outline' },
-    sms: { title: 'SMS', icon: 'message-text-outline' },
-    inApp: { title: 'In-app', icon: 'format-list-bulleted' },
+    push: { title: 'Push', detail: 'Faults, low battery and going offline', icon: 'bell-outline' },
+    sms: { title: 'SMS', detail: 'A text for every alert', icon: 'message-text-outline' },
+    inApp: { title: 'In-app', detail: 'List faults and low battery in Activity', icon: 'format-list-bulleted' },
 };
+
+// Each row saves by itself, so that a quick tap on the next one is not dropped.
+function ChannelRow({ path, field, ...row }) {
+    const [problem, setProblem] = useState(null);
+    const { run } = useWrite((on) => {
+        setProblem(null);
+        return savePreference(path, { [field]: on });
+    }, setProblem);
+    return (
+        <ToggleRow {...row} onChange={run}>
+            {problem && <Status tone="caution" words={problem} />}
+        </ToggleRow>
+    );
+}
 
 /** The channel choices `value`, which are stored as `field` of the document at `path`. */
 export default function ChannelToggles({ path, field, value }) {
-    const { run } = useWrite((channel, on) => savePreference(path, { [`${field}.${channel}`]: on }));
     return (
-        <RowGroup>
-            {Object.entries(CHANNELS).map(([channel, row]) => (
-                <ToggleRow key={channel} {...row} value={value[channel]} onChange={(on) => run(channel, on)} />
-            ))}
-        </RowGroup>
+        <>
+            <RowGroup>
+                {Object.entries(CHANNELS).map(([channel, row]) => (
+                    <ChannelRow
+                        key={channel}
+                        {...row}
+                        path={path}
+                        field={`${field}.${channel}`}
+                        value={value[channel]}
+                    />
+                ))}
+            </RowGroup>
+            <Text variant="small" ink="inkSoft">
+                Alarms and security alerts always push. An alarm that nobody sees in 30 seconds also comes by text.
+            </Text>
+        </>
     );
 }

@@ -1,0 +1,60 @@
+import Button from '../../../components/Button.jsx';
+import Section from '../../../components/Section.jsx';
+import Segments from '../../../components/Segments.jsx';
+import Text from '../../../components/Text.jsx';
+import { SENSITIVITIES } from '../../../functions/shared/detectors.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { callOwner } from '../../../services/server.js';
+import RequestStatus from '../../devices/components/RequestStatus.jsx';
+
+const SENSITIVITY_NOTES = {
+    low: 'Fewer false alarms, but a later warning.',
+    med: 'Right for most rooms.',
+    high: 'The earliest warning. Cooking or sprays may set it off.',
+};
+
+function historyWords({ testedAt, lastAlarm }, now) {
+    const tested = testedAt ? `Last tested ${lagosMoment(testedAt, now)}` : 'Not tested yet';
+    return lastAlarm ? `${tested} · Last alarm ${lagosMoment(lastAlarm.since, now)}` : tested;
+}
+
+/** The chosen sensitivity is always the one that the detector has confirmed. What was asked for shows under it. */
+export default function DetectorControls({ device }) {
+    const { id: deviceId, detector, requests } = device;
+    const now = useNow();
+    const test = useWrite(() => callOwner('detectors.test', { deviceId }));
+    const tune = useWrite((sensitivity) => callOwner('detectors.setSensitivity', { deviceId, sensitivity }));
+    return (
+        <>
+            {detector.status !== 'alarm' && (
+                <>
+                    <Button title="Test alarm" icon="bell-ring-outline" busy={test.busy} onPress={test.run} />
+                    <RequestStatus device={device} item="test" what="test alarm" onRetry={test.run} />
+                    <Text variant="small" ink="inkSoft" centred>
+                        {historyWords(detector, now)}
+                    </Text>
+                </>
+            )}
+            <Section title="Sensitivity">
+                <Segments
+                    label="Sensitivity"
+                    options={SENSITIVITIES}
+                    value={detector.sensitivity}
+                    onChange={tune.run}
+                />
+                <RequestStatus
+                    device={device}
+                    item="sensitivity"
+                    what={`${SENSITIVITIES[requests.sensitivity?.value]?.toLowerCase()} sensitivity`}
+                    onRetry={tune.run}
+                    sending={tune.busy}
+                />
+                <Text variant="small" ink="inkSoft">
+                    {SENSITIVITY_NOTES[detector.sensitivity]}
+                </Text>
+            </Section>
+        </>
+    );
+}

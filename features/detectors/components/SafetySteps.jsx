@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+
+import Icon from '../../../components/Icon.jsx';
+import Text from '../../../components/Text.jsx';
+import { RADIUS, SPACE } from '../../../constants/metrics.js';
+import { HAZARDS, SAFETY_STEPS } from '../../../functions/shared/detectors.js';
+
+const SHADE = 'rgba(0, 0, 0, 0.28)';
+
+const ICONS = {
+    switches: 'light-switch-off',
+    flames: 'fire-off',
+    generator: 'engine-off-outline',
+    cylinder: 'gas-cylinder',
+    leave: 'exit-run',
+    smoke: 'arrow-collapse-down',
+    hotDoor: 'fire-alert',
+    doors: 'door-closed',
+    stayOut: 'home-off-outline',
+};
+
+export default function SafetySteps({ kind, roomy, test }) {
+    return (
+        <View style={[styles.panel, roomy && styles.roomy]}>
+            <Text variant="label" ink="onFill" level={2}>
+                {HAZARDS[kind]}: {test ? 'in a real alarm' : 'do this now'}
+            </Text>
+            {Object.entries(SAFETY_STEPS[kind]).map(([step, words]) => (
+                <View key={step} style={styles.step}>
+                    <Icon name={ICONS[step]} size={roomy ? 28 : 22} ink="onFill" />
+                    <Text variant={roomy ? 'heading' : 'strong'} ink="onFill" style={styles.words}>
+                        {words}
+                    </Text>
+                </View>
+            ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { gap: SPACE.sm, padding: SPACE.md, borderRadius: RADIUS.lg, backgroundColor: SHADE },
+    roomy: { gap: SPACE.gutter, padding: SPACE.gutter },
+    step: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+    words: { flex: 1 },
+});

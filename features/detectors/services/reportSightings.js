@@ -1,0 +1,35 @@
+import { SECOND_MS } from '../../../functions/shared/time.js';
+import { selectHasNetwork } from '../../../services/connection.js';
+import { observe } from '../../../services/observe.js';
+import { isPassing } from '../../../utils/problemWords.js';
+import { selectUnreportedSighting } from '../selectors.js';
+import { sightingReported } from '../slice.js';
+
+const RETRY_MS = 5 * SECOND_MS;
+
+const selectSendable = (state) => selectHasNetwork(state) && selectUnreportedSighting(state);
+
+/** Tells the server of each tap or Dismiss until it has heard, which calls off the text. */
+export function reportSightings(store, send) {
+    let current, timer;
+
+    async function report(sighting) {
+        const { reported, ...input } = sighting;
+        const again = await send(input).then(() => false, isPassing);
+        if (sighting !== current) return;
+        if (again) timer = setTimeout(report, RETRY_MS, sighting);
+        else store.dispatch(sightingReported(input));
+    }
+
+    function follow(sighting) {
+        clearTimeout(timer);
+        current = sighting;
+        if (sighting) report(sighting);
+    }
+
+    const stop = observe(store, selectSendable, follow);
+    return () => {
+        stop();
+        follow(null);
+    };
+}

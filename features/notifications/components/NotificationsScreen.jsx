@@ -1,0 +1,33 @@
+import { useSelector } from 'react-redux';
+
+import BatterySaverSteps from './BatterySaverSteps.jsx';
+import LockScreenTest from './LockScreenTest.jsx';
+import ReachWarning from './ReachWarning.jsx';
+import Loading from '../../../components/Loading.jsx';
+import Screen from '../../../components/Screen.jsx';
+import Section from '../../../components/Section.jsx';
+import { userPath } from '../../../functions/shared/paths.js';
+import { selectProfile } from '../../../services/session.js';
+import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
+
+export default function NotificationsScreen() {
+    const profile = useSelector(selectProfile);
+    return (
+        <Screen title="Notifications">
+            <ReachWarning />
+            <Section title="Defaults for new devices">
+                {profile ? (
+                    <ChannelToggles
+                        path={userPath(profile.id)}
+                        field="notificationDefaults"
+                        value={profile.notificationDefaults}
+                    />
+                ) : (
+                    <Loading what="your defaults" />
+                )}
+            </Section>
+            <LockScreenTest />
+            <BatterySaverSteps />
+        </Screen>
+    );
+}

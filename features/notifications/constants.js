@@ -1,0 +1,26 @@
+export const PHONE_MAKES = { tecno: 'Tecno', infinix: 'Infinix', itel: 'itel', other: 'Other' };
+
+const AUTO_START = 'Open Phone Master, then Auto-start management, and allow Maigadi.';
+const UNRESTRICTED = 'In Maigadi’s app settings, open Battery and choose Unrestricted, or Don’t optimise.';
+const PIN_IN_RECENTS = 'Open the recent apps, hold Maigadi’s card, and tap the padlock.';
+
+export const BATTERY_SAVER_STEPS = {
+    tecno: [
+        AUTO_START,
+        'In Settings, open Battery Lab and turn off power saving for apps.',
+        UNRESTRICTED,
+        PIN_IN_RECENTS,
+    ],
+    infinix: [AUTO_START, 'In Settings, open Power Marathon and turn off Power Boost.', UNRESTRICTED, PIN_IN_RECENTS],
+    itel: [
+        AUTO_START,
+        'In Settings, open Battery and turn off Smart and Ultra power saving.',
+        UNRESTRICTED,
+        PIN_IN_RECENTS,
+    ],
+    other: [
+        'In Maigadi’s app settings, allow notifications, with sound, on the lock screen.',
+        'On Android, open Battery there and choose Unrestricted.',
+        'Let Maigadi through Do Not Disturb, or through each Focus on an iPhone.',
+    ],
+};

@@ -1,0 +1,57 @@
+import { openSettings } from 'expo-linking';
+import { AppState } from 'react-native';
+
+import { SECOND_MS } from '../../../functions/shared/time.js';
+import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
+import { selectLive } from '../../../services/connection.js';
+import { observe } from '../../../services/observe.js';
+import { platform } from '../../../services/platform.js';
+import { CALL_LIMIT_MS, callInBackground } from '../../../services/server.js';
+import { reachFound, selectReach, selectTrayPrompted, trayPrompted } from '../slice.js';
+
+const RETRY_MS = 15 * SECOND_MS;
+
+async function register(allowed) {
+    const pushToken = (await withTimeLimit(platform.push?.register(), CALL_LIMIT_MS)) ?? null;
+    const { pushSetUp } = await callInBackground('notifications.registerPush', { pushToken, allowed });
+    return pushToken && pushSetUp ? 'ready' : 'notSetUp';
+}
+
+/** Finds whether an alarm would ring here, as "ready", "blocked", "notSetUp" or "failed", and tells the server. */
+async function checkReach(store) {
+    const allowed = await platform.tray.isAllowed();
+    if (!allowed) store.dispatch(reachFound('blocked'));
+    else if (selectReach(store.getState()) === 'blocked') store.dispatch(reachFound('checking'));
+    if (!selectLive(store.getState())) return;
+
+    const reach = await register(allowed).catch(() => 'failed');
+    if (allowed) store.dispatch(reachFound(reach));
+}
+
+/** The phone stops asking once it has been refused, and then only its settings can allow notifications. */
+export async function turnNotificationsOn(store) {
+    await platform.tray.askToAllow();
+    await ((await platform.tray.isAllowed()) ? checkReach(store) : openSettings());
+}
+
+async function promptOnce(store) {
+    const allowed = await platform.tray.isAllowed();
+    if (selectTrayPrompted(store.getState())) return;
+    store.dispatch(trayPrompted());
+    if (allowed) return;
+    await platform.tray.askToAllow();
+    await checkReach(store);
+}
+
+export function followReach({ store }) {
+    const check = () => checkReach(store).catch(() => store.dispatch(reachFound('failed')));
+    promptOnce(store).catch(check);
+    const stopObserving = observe(store, selectLive, check);
+    const appState = AppState.addEventListener('change', (state) => state === 'active' && check());
+    const retries = setInterval(() => selectReach(store.getState()) === 'failed' && check(), RETRY_MS);
+    return () => {
+        stopObserving();
+        appState.remove();
+        clearInterval(retries);
+    };
+}

@@ -1,0 +1,44 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { noticeTapped } from '../../services/pushService.js';
+import { selectProfile } from '../../services/session.js';
+
+export const ACTIVITY_PAGE_ROWS = 50;
+
+/** The newest page of Activity. */
+export const activitySlice = createSlice({
+    name: 'activity',
+    initialState: { list: [], updatedAt: null },
+    reducers: { activityReceived: (_state, { payload: { list, at } }) => ({ list, updatedAt: at }) },
+});
+
+/** Whether a push can reach this phone, and the tapped notice that is waiting for its screen. */
+export const pushSlice = createSlice({
+    name: 'push',
+    initialState: { reach: 'checking', tapped: null },
+    reducers: {
+        reachFound: (state, { payload: reach }) => ({ ...state, reach }),
+        noticeOpened: (state) => ({ ...state, tapped: null }),
+    },
+    extraReducers: (builder) => builder.addCase(noticeTapped, (state, { payload: tapped }) => ({ ...state, tapped })),
+    selectors: { selectReach: (state) => state.reach, selectTapped: (state) => state.tapped },
+});
+
+export const trayPromptSlice = createSlice({
+    name: 'trayPrompt',
+    initialState: { shown: false },
+    reducers: { trayPrompted: () => ({ shown: true }) },
+    selectors: { selectTrayPrompted: (state) => state.shown },
+});
+
+export const { activityReceived } = activitySlice.actions;
+export const { reachFound, noticeOpened } = pushSlice.actions;
+export const { selectReach, selectTapped } = pushSlice.selectors;
+export const { trayPrompted } = trayPromptSlice.actions;
+export const { selectTrayPrompted } = trayPromptSlice.selectors;
+
+export const selectActivity = (state) => state.activity;
+
+export const selectReadAt = (state) => selectProfile(state)?.activityReadAt ?? 0;
+
+export const selectUnreadCount = (state) => state.activity.list.filter(({ at }) => at > selectReadAt(state)).length;

@@ -1,0 +1,77 @@
+import {
+    addNotificationResponseReceivedListener,
+    AndroidAudioUsage,
+    AndroidImportance,
+    AndroidNotificationVisibility,
+    clearLastNotificationResponse,
+    dismissNotificationAsync,
+    getLastNotificationResponse,
+    getPermissionsAsync,
+    requestPermissionsAsync,
+    scheduleNotificationAsync,
+    setNotificationChannelAsync,
+    setNotificationHandler,
+} from 'expo-notifications';
+
+const ALARM_SOUND = 'alarm.wav';
+const ALARM_VIBRATION_MS = [0, ...Array(3).fill([500, 500, 500, 500, 500, 1500]).flat()];
+
+const ALARMS = {
+    channelId: 'alarms',
+    channel: {
+        name: 'Gas and smoke alarms',
+        importance: AndroidImportance.MAX,
+        sound: ALARM_SOUND,
+        // The alarm clock's volume, which silent mode leaves alone.
+        audioAttributes: { usage: AndroidAudioUsage.ALARM },
+        enableVibrate: true,
+        vibrationPattern: ALARM_VIBRATION_MS,
+        bypassDnd: true,
+        lockscreenVisibility: AndroidNotificationVisibility.PUBLIC,
+    },
+    content: { sound: ALARM_SOUND, vibrate: ALARM_VIBRATION_MS, priority: 'max', interruptionLevel: 'timeSensitive' },
+};
+
+const NOTICES = {
+    channelId: 'notices',
+    channel: { name: 'Security and device notices', importance: AndroidImportance.HIGH, enableVibrate: true },
+    content: { sound: true },
+};
+
+/** Android keeps what the user has changed in a channel, and gives it back as it stands. iOS gives null. */
+const openChannel = ({ channelId, channel }) => setNotificationChannelAsync(channelId, channel);
+
+const SHOWN_IN_FRONT = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
+setNotificationHandler({ handleNotification: async () => SHOWN_IN_FRONT });
+
+/** The phone's notification tray. */
+export const tray = {
+    async isAllowed() {
+        const [permission, alarms] = await Promise.all([getPermissionsAsync(), ...[ALARMS, NOTICES].map(openChannel)]);
+        const silenced = alarms !== null && alarms.importance < AndroidImportance.DEFAULT;
+        return permission.granted && !silenced;
+    },
+
+    askToAllow: () => requestPermissionsAsync(),
+
+    async show({ tag, title, body, data, urgent }) {
+        const kind = urgent ? ALARMS : NOTICES;
+        await openChannel(kind);
+        const content = { ...kind.content, title, body, data };
+        await scheduleNotificationAsync({ identifier: tag, content, trigger: { channelId: kind.channelId } });
+    },
+
+    withdraw: (tag) => dismissNotificationAsync(tag),
+
+    /** Calls `onTap(data)` for each tap, starting with the one that opened the app. */
+    onTap(onTap) {
+        function handle(response) {
+            clearLastNotificationResponse();
+            onTap(response.notification.request.content.data ?? {});
+        }
+        const subscription = addNotificationResponseReceivedListener(handle);
+        const opening = getLastNotificationResponse();
+        if (opening) handle(opening);
+        return () => subscription.remove();
+    },
+};
