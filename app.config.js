@@ -9,7 +9,11 @@ export default {
     icon: './assets/icon.png',
     userInterfaceStyle: 'automatic',
     backgroundColor: PAGE,
-    ios: { bundleIdentifier: 'ng.maigadi.app', supportsTablet: true },
+    ios: {
+        bundleIdentifier: 'ng.maigadi.app',
+        supportsTablet: true,
+        entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+    },
     android: {
         package: 'ng.maigadi.app',
         allowBackup: false,
@@ -20,6 +24,15 @@ export default {
         },
     },
     plugins: [
+        [
+            'expo-notifications',
+            {
+                icon: './assets/mark.png',
+                color: '#602FBE',
+                defaultChannel: 'notices',
+                sounds: ['./assets/sounds/alarm.wav'],
+            },
+        ],
         'expo-router',
         ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: PAGE }],
     ],

@@ -5,6 +5,7 @@ import PhoneMap from './components/PhoneMap.jsx';
 import { files } from './services/phone/files.js';
 import { location } from './services/phone/location.js';
 import { secureStore } from './services/phone/secureStore.js';
+import { tray } from './services/phone/tray.js';
 
 /** The phone's real libraries, each behind a thin wrapper. */
 export const phoneServices = {
@@ -13,4 +14,5 @@ export const phoneServices = {
     location,
     MapCanvas: PhoneMap,
     secureStore,
+    tray,
 };

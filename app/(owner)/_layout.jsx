@@ -4,6 +4,7 @@ import { useMemo } from 'react';
 import { EmergencyContext } from '../../components/EmergencyContext.js';
 import AlarmBanner from '../../features/detectors/components/AlarmBanner.jsx';
 import AlarmOpener from '../../features/detectors/components/AlarmOpener.jsx';
+import NoticeOpener from '../../features/notifications/components/NoticeOpener.jsx';
 import { useStartSos } from '../../features/sos/hooks/useStartSos.js';
 import { usePalette } from '../../hooks/usePalette.js';
 
@@ -22,6 +23,7 @@ export default function OwnerLayout() {
                 <Stack.Screen name="alarm" options={{ animation: 'none', gestureEnabled: false }} />
                 <Stack.Screen name="sos" options={{ animation: 'none', gestureEnabled: false }} />
             </Stack>
+            <NoticeOpener neverOver="/sos" />
             <AlarmOpener neverOver="/sos" />
         </EmergencyContext>
     );

@@ -4,6 +4,7 @@ import { files } from './files.js';
 import LeafletMap from './LeafletMap.jsx';
 import { location } from './location.js';
 import { secureStore } from './secureStore.js';
+import { tray } from './tray.js';
 
 /** Stand-ins for what a browser lacks, one for each member of `phoneServices`. */
 export const browserServices = {
@@ -12,4 +13,5 @@ export const browserServices = {
     location,
     MapCanvas: LeafletMap,
     secureStore,
+    tray,
 };

@@ -1,6 +1,8 @@
 import DetectorTile from '../../../features/detectors/components/DetectorTile.jsx';
 import HomeScreen from '../../../features/devices/components/HomeScreen.jsx';
 import ReportingPill from '../../../features/devices/components/ReportingPill.jsx';
+import ActivityBell from '../../../features/notifications/components/ActivityBell.jsx';
+import ReachWarning from '../../../features/notifications/components/ReachWarning.jsx';
 import VehicleTile from '../../../features/vehicles/components/VehicleTile.jsx';
 
 const TILES = {
@@ -11,7 +13,8 @@ const TILES = {
 
 export default function Home() {
     return (
-        <HomeScreen tiles={TILES}>
+        <HomeScreen tiles={TILES} actions={<ActivityBell />}>
+            <ReachWarning />
             <ReportingPill />
         </HomeScreen>
     );

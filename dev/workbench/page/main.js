@@ -11,12 +11,15 @@ const withLinks = (text) =>
         .split(/(http:\/\/127\.0\.0\.1:\S+)/)
         .map((part, index) => (index % 2 ? element('a', { href: part, target: '_blank' }, part) : part));
 
-const drawMessage = ({ to, body, at }) =>
+const openAppByTap = (data) => (byId('app').src = `${appUrl}/?tapped=${encodeURIComponent(JSON.stringify(data))}`);
+
+const drawMessage = ({ to, body, at, data }) =>
     element(
         'li',
         {},
         element('small', {}, `To ${to} · ${new Date(at).toLocaleTimeString()}`),
         element('p', {}, ...withLinks(body)),
+        data ? element('button', { onclick: () => openAppByTap(data) }, 'Tap') : '',
     );
 
 async function refresh() {
