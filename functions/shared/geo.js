@@ -1,6 +1,7 @@
 const EARTH_RADIUS_M = 6371008.8;
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
+const degreesOf = (angle) => (angle * 180) / Math.PI;
 
 /** Great-circle distance between two `{ lat, lng }` points. */
 export function distanceM(from, to) {
@@ -9,3 +10,21 @@ export function distanceM(from, to) {
     const chord = north + Math.cos(radians(from.lat)) * Math.cos(radians(to.lat)) * east;
     return 2 * EARTH_RADIUS_M * Math.asin(Math.min(1, Math.sqrt(chord)));
 }
+
+/** The compass heading from one point to another, in whole degrees. */
+export function bearing(from, to) {
+    const [fromLat, toLat, apart] = [from.lat, to.lat, to.lng - from.lng].map(radians);
+    const north = Math.cos(fromLat) * Math.sin(toLat) - Math.sin(fromLat) * Math.cos(toLat) * Math.cos(apart);
+    return Math.round(degreesOf(Math.atan2(Math.sin(apart) * Math.cos(toLat), north)) + 360) % 360;
+}
+
+/** The point that lies `metres` from `from` on a compass heading. */
+export function travel(from, heading, metres) {
+    const [fromLat, course, arc] = [radians(from.lat), radians(heading), metres / EARTH_RADIUS_M];
+    const lat = Math.asin(Math.sin(fromLat) * Math.cos(arc) + Math.cos(fromLat) * Math.sin(arc) * Math.cos(course));
+    const east = Math.sin(course) * Math.sin(arc) * Math.cos(fromLat);
+    const apart = Math.atan2(east, Math.cos(arc) - Math.sin(fromLat) * Math.sin(lat));
+    return { lat: degreesOf(lat), lng: from.lng + degreesOf(apart) };
+}
+
+export const coordinatesOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;

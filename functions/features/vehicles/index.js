@@ -1,29 +1,43 @@
 import { z } from 'zod';
 
-import { latSchema, lngSchema, timeSchema } from '../../shared/fields.js';
+import { commandEngine, deleteGeofence, saveGeofence } from './actions.js';
+import { advance, DUE_TASK, onDue } from './advance.js';
+import { desiredCommands, withAnswer } from './engineLink.js';
+import { NO_HISTORY } from './history.js';
+import { UNHEARD_VEHICLE } from './rules/steps.js';
+import { usableFixes } from './rules/usableFixes.js';
 import { updateDevice } from '../devices/records.js';
 
 const MAX_FIXES = 1000;
 
-const fixSchema = z.object({
-    at: timeSchema,
-    lat: latSchema,
-    lng: lngSchema,
-    speedKmh: z.number().nullable().default(null),
-    heading: z.number().nullable().default(null),
-});
+const NEW_VEHICLE = { ...UNHEARD_VEHICLE, history: NO_HISTORY, timerAt: null };
 
-const isPlace = ({ lat, lng }) => lat !== 0 || lng !== 0;
-const newer = (known, fix) => (known?.at >= fix.at ? known : fix);
+const flagSchema = z.boolean().optional();
+
+// Each fix is judged by `usableFixes`, so that one of rubbish does not fail the rest of the report.
+const positionsSchema = z.array(z.unknown()).max(MAX_FIXES, `Send at most ${MAX_FIXES} fixes in a report.`);
+
+const onReport = (tx, device, { positions, state, acks, fresh }) =>
+    advance(tx, device, {
+        changes: { engine: withAnswer(device.vehicle.engine, acks) },
+        fixes: usableFixes(positions, tx.now),
+        state: fresh ? state : null,
+    });
 
 export const vehicles = {
+    actions: {
+        'vehicles.saveGeofence': saveGeofence,
+        'vehicles.deleteGeofence': deleteGeofence,
+        'vehicles.commandEngine': commandEngine,
+    },
+    tasks: { [DUE_TASK]: onDue },
     deviceFamily: {
         kinds: ['tracker'],
-        reportFields: { positions: z.array(fixSchema).max(MAX_FIXES).default([]) },
-        onClaim: (tx, device) => updateDevice(tx, device, { vehicle: { position: null } }),
-        onReport(tx, device, { positions }) {
-            const position = positions.filter(isPlace).reduce(newer, device.vehicle.position);
-            updateDevice(tx, device, { vehicle: { position } });
-        },
+        stateFields: { ignition: flagSchema, externalPower: flagSchema, engineCut: flagSchema },
+        reportFields: { positions: positionsSchema.default([]) },
+        onClaim: (tx, device) => updateDevice(tx, device, { vehicle: NEW_VEHICLE }),
+        onReport,
+        desired: desiredCommands,
     },
+    expiring: ['tracks', 'trips', 'engineCommands'],
 };

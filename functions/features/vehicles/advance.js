@@ -1,0 +1,34 @@
+import { recordCommand } from './commandLog.js';
+import { dispatchCommand } from './engineLink.js';
+import { historyDueAt, recordHistory } from './history.js';
+import { noticeOf } from './notices.js';
+import { advanceVehicle, vehicleDueAt } from './rules/steps.js';
+import { findDevice, scheduleForDevice, updateDevice } from '../devices/records.js';
+import { notify } from '../notifications/notify.js';
+
+export const DUE_TASK = 'vehicles.due';
+
+/** One timer serves all of a vehicle's deadlines. It is only ever moved earlier, so a routine report writes none. */
+function armTimer(tx, device, vehicle) {
+    const at = Math.min(vehicleDueAt(vehicle), historyDueAt(vehicle.history));
+    if (at >= (vehicle.timerAt ?? Infinity)) return vehicle.timerAt;
+    scheduleForDevice(tx, device, { type: DUE_TASK, at });
+    return at;
+}
+
+/** The one way in which a vehicle changes: takes `changes`, runs the rules, stores the result and sends its alerts. */
+export async function advance(tx, device, { changes, fixes = [], state }) {
+    const { state: advanced, effects } = advanceVehicle({ ...device.vehicle, ...changes }, { fixes, state }, tx.now);
+    const history = await recordHistory(tx, device, fixes);
+    const vehicle = { ...advanced, history, engine: dispatchCommand(tx, device, advanced.engine) };
+    recordCommand(tx, device, vehicle.engine.command);
+
+    const updated = updateDevice(tx, device, { vehicle: { ...vehicle, timerAt: armTimer(tx, device, vehicle) } });
+    for (const alert of effects) await notify(tx, updated, noticeOf(updated, alert, tx.now));
+    return updated.vehicle;
+}
+
+export async function onDue(tx, ids) {
+    const device = await findDevice(tx, ids);
+    if (device) await advance(tx, device, { changes: { timerAt: null } });
+}

@@ -1,0 +1,59 @@
+/**
+ * Decides engine commands, and knows nothing of how they travel. `engine.command` is the owner's latest request, with
+ * a status of "checking" (the speed is not known yet), "sent", "acknowledged" or "failed". `engine.cut` is what the
+ * tracker has confirmed.
+ */
+import { COMMAND_LIFE_MS, CUT_LIMIT_KMH, isUnderway } from '../../../shared/engine.js';
+import { SECOND_MS } from '../../../shared/time.js';
+
+const REPORT_FRESH_MS = 30 * SECOND_MS;
+
+export const UNTOUCHED_ENGINE = { cut: false, inDoubt: false, command: null };
+
+/** "safe", "tooFast" or "unknown". Speed outranks the ignition, whose wire may be loose or bypassed. */
+export function judgeCut({ ownSpeed, ignitionOffAt }, now) {
+    const isFresh = (at) => at !== null && now - at <= REPORT_FRESH_MS;
+    if (ownSpeed && isFresh(ownSpeed.at)) return ownSpeed.kmh > CUT_LIMIT_KMH ? 'tooFast' : 'safe';
+    return isFresh(ignitionOffAt) ? 'safe' : 'unknown';
+}
+
+const withCommand = (engine, fields) => ({ ...engine, command: { ...engine.command, ...fields } });
+
+const failed = (engine, reason, details) => withCommand(engine, { status: 'failed', reason, ...details });
+
+export const commandDueAt = ({ command }) => (isUnderway(command) ? command.at + COMMAND_LIFE_MS : Infinity);
+
+/** The engine, after its command has been weighed against the clock and the latest report. */
+export function reviewCommand(vehicle, now) {
+    const { engine } = vehicle;
+    if (!isUnderway(engine.command)) return engine;
+    const checking = engine.command.status === 'checking';
+    if (now >= commandDueAt(engine)) return failed(engine, checking ? 'noReport' : 'noAnswer');
+    if (engine.command.action === 'restore') return engine;
+
+    const verdict = judgeCut(vehicle, now);
+    if (verdict === 'tooFast')
+        return failed(engine, checking ? 'tooFast' : 'spedUp', { speedKmh: vehicle.ownSpeed.kmh });
+    return verdict === 'safe' ? { ...withCommand(engine, { status: 'sent' }), inDoubt: true } : engine;
+}
+
+export function startCommand(vehicle, { id, action }, now) {
+    const command = { id, action, at: now, status: action === 'cut' ? 'checking' : 'sent', reason: null };
+    return reviewCommand({ ...vehicle, engine: { ...vehicle.engine, command } }, now);
+}
+
+/** The tracker's answer counts however late it is, since it says what really happened to the engine. */
+export function answerCommand(engine, ok) {
+    const { status, reason, action } = engine.command;
+    if (status === 'acknowledged' || reason === 'declined') return engine;
+    if (!ok) return failed(engine, 'declined');
+    return { ...withCommand(engine, { status: 'acknowledged', reason: null }), cut: action === 'cut', inDoubt: false };
+}
+
+/** The command that may go to the tracker at this instant, if any. Only a restore outlives its 30 s. */
+export function deliverableCommand(vehicle, now) {
+    const { command } = reviewCommand(vehicle, now);
+    if (command?.action === 'restore')
+        return command.status === 'sent' || command.reason === 'noAnswer' ? command : null;
+    return command?.status === 'sent' && judgeCut(vehicle, now) === 'safe' ? command : null;
+}
