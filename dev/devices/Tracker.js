@@ -1,48 +1,122 @@
-import Papa from 'papaparse';
-
-import { SimulatedDevice } from './SimulatedDevice.js';
+import { button, SimulatedDevice } from './SimulatedDevice.js';
+import { CUT_LIMIT_KMH } from '../../functions/shared/engine.js';
+import { SECOND_MS } from '../../functions/shared/time.js';
+import { HISTORY_KEPT_MS } from '../../functions/shared/tracks.js';
+import { lagosDrive } from '../drives/lagosDrive.js';
+import { readDrive } from '../drives/readDrive.js';
 
 const MAX_FIXES = 1000;
+const RESTING_FIX_MS = 5 * SECOND_MS;
 
-function readDrive(base64) {
-    const { data } = Papa.parse(Buffer.from(base64, 'base64').toString(), {
-        header: true,
-        dynamicTyping: true,
-        skipEmptyLines: true,
-    });
-    return data.map((row) => ({ ...row, at: new Date(row.at).getTime() }));
-}
-
+/** It has no position until it is given a `fix` or a drive. Without internet it buffers, as a real one does. */
 export class Tracker extends SimulatedDevice {
-    #unsent = [];
-    #drive = [];
+    engineCut = false;
+    externalPower = true;
+    gps = true;
+    ignition;
 
-    constructor(options) {
-        super({ model: 'MG-T1', ...options });
+    #fix = null;
+    #unsent = [];
+    #nextFixTimer = null;
+
+    constructor({ fix, ...options }) {
+        super({ model: 'MG-T1', capabilities: ['engineControl'], checkInSec: 20, listens: true, ...options });
+        if (fix) this.#moveTo(fix);
     }
 
     report() {
-        return { positions: this.#unsent.slice(0, MAX_FIXES) };
+        if (!this.#nextFixTimer && Date.now() - this.#fix?.at >= RESTING_FIX_MS) this.#takeFix();
+        const { engineCut, externalPower, ignition } = this;
+        return { state: { engineCut, externalPower, ignition }, positions: this.#unsent.slice(0, MAX_FIXES) };
     }
 
     delivered({ positions }) {
         this.#unsent.splice(0, positions.length);
     }
 
-    react({ fix, driveFile }) {
-        if (fix) this.#unsent.push({ at: Date.now(), ...fix });
-        if (driveFile) this.#play(readDrive(driveFile));
+    obey({ item, value }) {
+        if (item === 'report') {
+            this.#takeFix();
+            return { ok: true };
+        }
+        if (item !== 'engine') return super.obey();
+        const cuts = value.action === 'cut';
+        if (cuts && Date.now() >= value.expiresAt) return { ok: false, reason: 'expired' };
+        if (cuts && this.#fix?.speedKmh > CUT_LIMIT_KMH) return { ok: false, reason: 'tooFast' };
+        this.engineCut = cuts;
+        if (cuts) this.#park();
+        return { ok: true };
+    }
+
+    react({ fix, driveFile, drive, ...world }) {
+        for (const name of ['externalPower', 'gps', 'ignition']) this[name] = world[name] ?? this[name];
+        if (fix) {
+            this.#stopPlaying();
+            this.#moveTo(fix);
+        }
+        if (driveFile !== undefined) this.#play(readDrive(Buffer.from(driveFile, 'base64')));
+        if (drive === 'lagos') this.#play(lagosDrive());
+        if (drive === 'park') this.#park();
+    }
+
+    unplug() {
+        this.#stopPlaying();
+        super.unplug();
+    }
+
+    facts() {
+        const { lat, lng, speedKmh } = this.#fix ?? {};
+        return {
+            Position: this.#fix ? [lat, lng].map((degrees) => Number(degrees).toFixed(5)).join(', ') : 'none yet',
+            Speed: Number.isFinite(speedKmh) ? `${Math.round(speedKmh)} km/h` : 'unknown',
+            Engine: this.engineCut ? 'cut' : 'not cut',
+        };
     }
 
     controls() {
-        return [{ type: 'file', label: 'Play a recorded drive', field: 'driveFile', accept: '.csv' }];
+        return [
+            button('Play Lagos drive', { drive: 'lagos' }),
+            button('Park', { drive: 'park' }),
+            { type: 'file', label: 'Play a recorded drive', field: 'driveFile', accept: '.csv,.tsv,.txt' },
+            button(this.gps ? 'Lose GPS' : 'Find GPS', { gps: !this.gps }),
+            button(this.externalPower ? 'Unplug from car' : 'Plug into car', { externalPower: !this.externalPower }),
+        ];
     }
 
-    #play(fixes) {
-        this.#drive.forEach(clearTimeout);
+    #moveTo(fix) {
+        this.#fix = { at: Date.now(), ...fix };
+        if (this.gps) this.#unsent.push(this.#fix);
+    }
+
+    #takeFix(changes) {
+        if (this.#fix) this.#moveTo({ ...this.#fix, ...changes, at: Date.now() });
+    }
+
+    #stopPlaying() {
+        clearTimeout(this.#nextFixTimer);
+        this.#nextFixTimer = null;
+    }
+
+    #park() {
+        this.#stopPlaying();
+        this.#takeFix({ speedKmh: 0 });
+    }
+
+    /** Plays `rows` at their own pace, with their times shifted so that the first is now. */
+    #play(rows) {
+        if (this.engineCut) throw new Error('The engine is cut. Restore it in the app first.');
+        this.#stopPlaying();
+        const sorted = rows.toSorted((one, other) => one.at - other.at);
+        // One row from a clock that was not yet set would put years between it and the rest.
+        const fixes = sorted.filter(({ at }) => at > sorted[Math.floor(sorted.length / 2)].at - HISTORY_KEPT_MS);
         const shiftMs = Date.now() - fixes[0].at;
-        this.#drive = fixes.map((fix) =>
-            setTimeout(() => this.change({ fix: { ...fix, at: fix.at + shiftMs } }), fix.at - fixes[0].at),
-        );
+
+        const reach = (index) => {
+            const next = fixes[index + 1];
+            this.#moveTo({ ...fixes[index], at: fixes[index].at + shiftMs });
+            this.#nextFixTimer = next ? setTimeout(reach, next.at + shiftMs - Date.now(), index + 1) : null;
+            if (index > 0) this.reportNow();
+        };
+        reach(0);
     }
 }

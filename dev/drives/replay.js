@@ -1,0 +1,45 @@
+import { readFile } from 'node:fs/promises';
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { readDrive } from './readDrive.js';
+import { replayDrive } from './replayDrive.js';
+import { geofenceSchema } from '../../functions/shared/geofences.js';
+
+const USAGE = 'Usage: npm run -s replay -- FILE.csv [--fence LAT,LNG,RADIUS_M]';
+
+const iso = (at) => new Date(at).toISOString();
+
+function readFence(text) {
+    const [, lat, lng, radiusM] = /^([^,]+),([^,]+),([^,]+)$/.exec(text) ?? [];
+    const fence = { name: 'Fence', lat: Number(lat), lng: Number(lng), radiusM, onEnter: true, onExit: true };
+    const { success, data } = geofenceSchema.safeParse(fence);
+    if (success) return data;
+    throw new Error(`--fence "${text}" must be like 6.4541,3.3947,500, with a radius from 100 to 50000 m.`);
+}
+
+async function main() {
+    // Joined to its option, since a southern latitude starts with a dash.
+    const args = process.argv.slice(2).join('\0').replaceAll('--fence\0', '--fence=').split('\0').filter(Boolean);
+    const options = { fence: { type: 'string', multiple: true, default: [] } };
+    const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
+    if (positionals.length !== 1) throw new Error(USAGE);
+
+    const rows = readDrive(await readFile(resolve(process.env.INIT_CWD ?? '', positionals[0])));
+    const { trips, alerts, setAside } = replayDrive(rows, values.fence.map(readFence));
+    if (setAside > 0) console.error(`Set aside ${setAside} of ${rows.length} rows for their position or date.`);
+    const result = {
+        trips: trips.map(({ startAt, endAt, distanceKm }) => ({
+            startAt: iso(startAt),
+            endAt: iso(endAt),
+            distanceKm,
+        })),
+        alerts: alerts.map(({ type, at }) => ({ type, at: iso(at) })),
+    };
+    console.log(JSON.stringify(result, null, 2));
+}
+
+await main().catch((error) => {
+    console.error(error.message);
+    process.exitCode = 1;
+});

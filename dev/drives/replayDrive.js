@@ -1,0 +1,32 @@
+import { placeFence } from '../../functions/features/vehicles/rules/geofences.js';
+import { advanceVehicle, UNHEARD_VEHICLE, vehicleDueAt } from '../../functions/features/vehicles/rules/steps.js';
+import { tripsOf } from '../../functions/features/vehicles/rules/trips.js';
+import { usableFixes } from '../../functions/features/vehicles/rules/usableFixes.js';
+import { onePerSecond } from '../../functions/shared/tracks.js';
+
+/** Feeds `rows` to the server's rules one by one, with the newest so far as the clock, and lets the timers run out. */
+export function replayDrive(rows, fences = []) {
+    let vehicle = { ...UNHEARD_VEHICLE, geofences: fences.map((fence) => placeFence(fence, null)) };
+    let now = -Infinity;
+    const [stored, alerts] = [[], []];
+
+    function advance(fixes, at) {
+        const { state, effects } = advanceVehicle(vehicle, { fixes }, at);
+        vehicle = state;
+        alerts.push(...effects.filter(({ fenceName }) => fenceName).map(({ type }) => ({ type, at })));
+    }
+
+    function runTimersBefore(end) {
+        while (vehicleDueAt(vehicle) < end) advance([], vehicleDueAt(vehicle));
+    }
+
+    for (const row of rows) {
+        now = Math.max(now, row.at);
+        runTimersBefore(now);
+        const fixes = usableFixes([row], now);
+        stored.push(...fixes);
+        advance(fixes, now);
+    }
+    runTimersBefore(Infinity);
+    return { trips: tripsOf(onePerSecond(stored)), alerts, setAside: rows.length - stored.length };
+}
