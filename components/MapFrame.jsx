@@ -1,20 +1,50 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
 import Card from './Card.jsx';
+import IconButton from './IconButton.jsx';
+import { SPACE } from '../constants/metrics.js';
 import { platform } from '../services/platform.js';
+
+const NONE = [];
 
 /**
  * A map, drawn by the `MapCanvas` that the entry point handed in. Points are `{ lat, lng }`, and `ink` names a colour.
  *
- * - `focus`: points to keep in view; one is followed at the user's zoom, several are fitted
- * - `pins`: `{ id, lat, lng, ink, label }`
+ * - `focus`: points to keep in view until the user drags away; one is followed at the user's zoom, several are fitted
+ * - `pins`: `{ id, lat, lng, ink, label }`, with an arrow when it has a `heading`
  * - `lines`: `{ id, points, ink }`
  * - `circles`: `{ id, lat, lng, radiusM, ink }`
  * - `onPress(point)`
+ * - `children` go on the same card, under the map
  */
-export default function MapFrame({ label, height = 260, pins = [], lines = [], circles = [], ...rest }) {
+export default function MapFrame({
+    label,
+    height = 260,
+    pins = NONE,
+    lines = NONE,
+    circles = NONE,
+    children,
+    ...rest
+}) {
     const { MapCanvas } = platform;
+    const [following, setFollowing] = useState(true);
     return (
-        <Card flush role="group" aria-label={label} style={{ height }}>
-            <MapCanvas pins={pins} lines={lines} circles={circles} {...rest} />
+        <Card flush role="group" aria-label={label}>
+            <View style={{ minHeight: height }}>
+                <MapCanvas {...{ pins, lines, circles, following }} onDrag={() => setFollowing(false)} {...rest} />
+                {!following && (
+                    <IconButton
+                        icon="crosshairs-gps"
+                        label="Recentre the map"
+                        onPress={() => setFollowing(true)}
+                        style={styles.recentre}
+                    />
+                )}
+            </View>
+            {children}
         </Card>
     );
 }
+
+const styles = StyleSheet.create({ recentre: { position: 'absolute', right: SPACE.md, bottom: SPACE.md } });

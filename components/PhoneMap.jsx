@@ -1,26 +1,44 @@
+import Constants from 'expo-constants';
 import { useEffect, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 
+import Icon from './Icon.jsx';
+import MapCoordinates from './MapCoordinates.jsx';
+import { RADIUS } from '../constants/metrics.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 const STREET_SPAN = { latitudeDelta: 0.01, longitudeDelta: 0.01 };
-const EDGE_PADDING = { top: 40, right: 40, bottom: 40, left: 40 };
+const EDGE_PADDING = { top: 32, right: 32, bottom: 32, left: 32 };
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
-export default function PhoneMap({ focus, pins, lines, circles, onPress }) {
+function Pin({ pin }) {
+    const palette = usePalette();
+    const heading = pin.heading ?? 0;
+    // Google's map turns the marker itself. Apple's ignores `rotation`, but shows a live view that can be turned.
+    const turn = Platform.OS === 'ios' && { transform: [{ rotate: `${heading}deg` }] };
+    return (
+        <Marker coordinate={toCoordinate(pin)} title={pin.label} anchor={{ x: 0.5, y: 0.5 }} rotation={heading} flat>
+            <View style={[styles.pin, { backgroundColor: palette[pin.ink], borderColor: palette.card }]}>
+                {Number.isFinite(pin.heading) && <Icon name="navigation" size={18} ink="card" style={turn} />}
+            </View>
+        </Marker>
+    );
+}
+
+function NativeMap({ focus, following, pins, lines, circles, onPress, onDrag }) {
     const palette = usePalette();
     const map = useRef(null);
     const [ready, setReady] = useState(false);
     const focusKey = JSON.stringify(focus.map(toCoordinate));
 
     useEffect(() => {
-        if (!ready) return;
+        if (!ready || !following) return;
         const points = JSON.parse(focusKey);
         if (points.length === 1) map.current.animateCamera({ center: points[0] });
         else map.current.fitToCoordinates(points, { edgePadding: EDGE_PADDING });
-    }, [ready, focusKey]);
+    }, [ready, following, focusKey]);
 
     return (
         <MapView
@@ -29,7 +47,11 @@ export default function PhoneMap({ focus, pins, lines, circles, onPress }) {
             initialRegion={{ ...toCoordinate(focus[0]), ...STREET_SPAN }}
             userInterfaceStyle={palette.scheme}
             toolbarEnabled={false}
+            rotateEnabled={false}
+            pitchEnabled={false}
+            moveOnMarkerPress={false}
             onMapReady={() => setReady(true)}
+            onPanDrag={onDrag}
             onPress={({ nativeEvent: { coordinate } }) =>
                 onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
             }
@@ -48,8 +70,17 @@ export default function PhoneMap({ focus, pins, lines, circles, onPress }) {
                 <Polyline key={id} coordinates={points.map(toCoordinate)} strokeWidth={4} strokeColor={palette[ink]} />
             ))}
             {pins.map((pin) => (
-                <Marker key={pin.id} coordinate={toCoordinate(pin)} title={pin.label} pinColor={palette[pin.ink]} />
+                <Pin key={pin.id} pin={pin} />
             ))}
         </MapView>
     );
 }
+
+export default function PhoneMap(map) {
+    const { scheme } = usePalette();
+    // Google's map crashes the app when it is mounted without a key, and takes its theme only when it is made.
+    const canDraw = Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasAndroidMapsKey;
+    return canDraw ? <NativeMap key={scheme} {...map} /> : <MapCoordinates pins={map.pins} />;
+}
+
+const styles = StyleSheet.create({ pin: { padding: 6, borderWidth: 3, borderRadius: RADIUS.capsule } });

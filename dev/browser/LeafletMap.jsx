@@ -1,45 +1,62 @@
 import 'leaflet/dist/leaflet.css';
+import './leafletMap.css';
 
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef } from 'react';
 
+import { coordinatesOf } from '../../functions/shared/geo.js';
 import { usePalette } from '../../hooks/usePalette.js';
 
 const TILE_URL = process.env.EXPO_PUBLIC_TILE_URL;
 const STREET_ZOOM = 15;
-const EDGE_PADDING = [40, 40];
+const FIT = { padding: [32, 32], maxZoom: 17, animate: false };
+const THEME_COLOURS = ['accentTint', 'card', 'hairline', 'ink', 'inkSoft', 'outline', 'raised'];
 
-function groundLayer(palette) {
-    if (TILE_URL) return L.tileLayer(TILE_URL);
-    const line = (angle) => `linear-gradient(${angle}deg, ${palette.outline}44 1px, transparent 1px) 0 0 / 64px 64px`;
-    const grid = L.gridLayer();
-    grid.createTile = () => {
-        const tile = document.createElement('div');
-        tile.style.background = `${line(0)}, ${line(90)}`;
-        return tile;
-    };
-    return grid;
+const Grid = L.GridLayer.extend({ createTile: () => L.DomUtil.create('div', 'grid-tile') });
+
+function pinLayer(pin, palette) {
+    const headed = Number.isFinite(pin.heading);
+    const size = headed ? 52 : 38;
+    const icon = L.divIcon({ className: headed ? 'pin headed' : 'pin', iconSize: [size, size] });
+    return L.marker(pin, { icon, interactive: false, keyboard: false }).on('add', ({ target }) => {
+        const node = Object.assign(target.getElement(), {
+            role: 'img',
+            ariaLabel: `${pin.label}: ${coordinatesOf(pin)}`,
+        });
+        node.style.setProperty('--pin', palette[pin.ink]);
+        node.style.setProperty('--heading', `${pin.heading}deg`);
+    });
 }
 
-export default function LeafletMap({ focus, pins, lines, circles, onPress }) {
+export default function LeafletMap({ focus, following, pins, lines, circles, onPress, onDrag }) {
     const palette = usePalette();
     const element = useRef(null);
     const map = useRef(null);
-    const focusKey = JSON.stringify(focus.map(({ lat, lng }) => [lat, lng]));
-    const press = useEffectEvent(({ latlng: { lat, lng } }) => onPress?.({ lat, lng }));
+    const focusKey = focus.map(coordinatesOf).join();
+    const press = useEffectEvent(({ lat, lng }) => onPress?.({ lat, lng }));
+    const drag = useEffectEvent(() => onDrag());
+    const showFocus = useEffectEvent(() => {
+        if (!following) return;
+        if (focus.length === 1) map.current.panTo(focus[0]);
+        else map.current.fitBounds(L.latLngBounds(focus), FIT);
+    });
 
     useEffect(() => {
         const leaflet = L.map(element.current, {
             center: [0, 0],
             zoom: STREET_ZOOM,
             maxZoom: 19,
-            zoomControl: false,
+            zoomSnap: 0.25,
+            // The wheel scrolls the screen that the map is on.
+            scrollWheelZoom: false,
             attributionControl: false,
             zoomAnimation: false,
             fadeAnimation: false,
+            layers: [TILE_URL ? L.tileLayer(TILE_URL) : new Grid()],
         });
+        leaflet.zoomControl.setPosition('topright');
         L.control.scale({ imperial: false }).addTo(leaflet);
-        leaflet.on('click', (event) => press(event));
+        leaflet.on({ click: ({ latlng }) => press(latlng.wrap()), dragstart: () => drag(), resize: () => showFocus() });
         // A screen behind another has no size, and measuring it would lose the centre.
         const resizing = new ResizeObserver(([{ contentRect }]) => contentRect.width && leaflet.invalidateSize());
         resizing.observe(element.current);
@@ -50,40 +67,23 @@ export default function LeafletMap({ focus, pins, lines, circles, onPress }) {
         };
     }, []);
 
-    useEffect(() => {
-        const ground = groundLayer(palette).addTo(map.current);
-        return () => void ground.remove();
-    }, [palette]);
+    useEffect(() => showFocus(), [focusKey, following]);
 
     useEffect(() => {
-        const points = JSON.parse(focusKey);
-        if (points.length === 1) map.current.panTo(points[0]);
-        else map.current.fitBounds(points, { padding: EDGE_PADDING, maxZoom: 17 });
-    }, [focusKey]);
-
-    useEffect(() => {
+        const look = (ink) => ({ color: palette[ink], interactive: false });
         const drawn = L.layerGroup([
             ...circles.map((circle) =>
-                L.circle(circle, { radius: circle.radiusM, color: palette[circle.ink], weight: 2, fillOpacity: 0.13 }),
+                L.circle(circle, { ...look(circle.ink), radius: circle.radiusM, weight: 2, fillOpacity: 0.12 }),
             ),
-            ...lines.map(({ points, ink }) => L.polyline(points, { color: palette[ink], weight: 4 })),
-            ...pins.map((pin) =>
-                L.circleMarker(pin, {
-                    radius: 9,
-                    color: palette.card,
-                    weight: 3,
-                    fillColor: palette[pin.ink],
-                    fillOpacity: 1,
-                }).on('add', ({ target }) => {
-                    target.getElement().setAttribute('role', 'img');
-                    target
-                        .getElement()
-                        .setAttribute('aria-label', `${pin.label}: ${pin.lat.toFixed(5)}, ${pin.lng.toFixed(5)}`);
-                }),
-            ),
+            ...lines.flatMap(({ points, ink }) => [
+                L.polyline(points, { ...look('card'), weight: 8 }),
+                L.polyline(points, { ...look(ink), weight: 4 }),
+            ]),
+            ...pins.map((pin) => pinLayer(pin, palette)),
         ]).addTo(map.current);
         return () => void drawn.remove();
     }, [pins, lines, circles, palette]);
 
-    return <div ref={element} style={{ height: '100%', background: palette.raised }} />;
+    const theme = Object.fromEntries(THEME_COLOURS.map((name) => [`--${name}`, palette[name]]));
+    return <div ref={element} className="map" style={theme} />;
 }

@@ -1,24 +1,58 @@
-import MapFrame from '../../../components/MapFrame.jsx';
-import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
-import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
-import { vehicleStatus } from '../utils/vehicleStatus.js';
+import { useState } from 'react';
 
-function Vehicle({ device }) {
-    const { position } = device.vehicle;
+import ControlsTab from './ControlsTab.jsx';
+import GeofenceSheet from './GeofenceSheet.jsx';
+import GeofencesTab from './GeofencesTab.jsx';
+import LiveMap from './LiveMap.jsx';
+import TripsTab from './TripsTab.jsx';
+import VehicleWarnings from './VehicleWarnings.jsx';
+import Card from '../../../components/Card.jsx';
+import EmptyState from '../../../components/EmptyState.jsx';
+import Segments from '../../../components/Segments.jsx';
+import { supports } from '../../../functions/shared/devices.js';
+import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
+import { useGeofenceEditor } from '../hooks/useGeofenceEditor.js';
+
+function Vehicle({ device, dashCam }) {
+    const [chosen, setChosen] = useState('trips');
+    const editor = useGeofenceEditor(device);
+    const tabs = {
+        trips: 'Trips',
+        geofences: 'Geofences',
+        ...(dashCam && { dashCam: 'Dash cam' }),
+        ...(supports(device, 'engineControl') && { controls: 'Controls' }),
+    };
+    const tab = chosen in tabs ? chosen : 'trips';
+
     return (
         <>
-            {position && (
-                <MapFrame
-                    label={`Map of ${device.name}`}
-                    focus={[position]}
-                    pins={[{ ...position, id: device.id, ink: 'live', label: device.name }]}
-                />
+            <VehicleWarnings device={device} />
+            {device.vehicle.position ? (
+                <LiveMap device={device} />
+            ) : (
+                <Card>
+                    <EmptyState
+                        icon="satellite-variant"
+                        title="No position yet"
+                        text="Park under open sky. The first fix can take a few minutes."
+                    />
+                </Card>
             )}
-            <DeviceSummary device={device} describe={vehicleStatus} />
+            <Segments tabs label="Vehicle" options={tabs} value={tab} onChange={setChosen} />
+            {tab === 'trips' && <TripsTab device={device} />}
+            {tab === 'geofences' && <GeofencesTab device={device} onEdit={editor.begin} />}
+            {tab === 'dashCam' && dashCam}
+            {tab === 'controls' && <ControlsTab device={device} />}
+            {editor.open && <GeofenceSheet device={device} editor={editor} />}
         </>
     );
 }
 
-export default function VehicleScreen() {
-    return <DeviceScreen>{(device) => <Vehicle device={device} />}</DeviceScreen>;
+/** `dashCam` is the body of the Dash cam tab, or null to hide it. A dash cam with no tracker shows only that. */
+export default function VehicleScreen({ dashCam = null }) {
+    return (
+        <DeviceScreen>
+            {(device) => (device.vehicle ? <Vehicle key={device.id} device={device} dashCam={dashCam} /> : dashCam)}
+        </DeviceScreen>
+    );
 }

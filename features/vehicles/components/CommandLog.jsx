@@ -1,0 +1,39 @@
+import { limit, orderBy } from 'firebase/firestore';
+
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Section from '../../../components/Section.jsx';
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { devicePath } from '../../../functions/shared/paths.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
+import { useLiveList } from '../../../hooks/useLiveList.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { ACTIONS, outcomeOf } from '../utils/engineWords.js';
+
+const LATEST = [orderBy('at', 'desc'), limit(10)];
+
+export default function CommandLog({ device }) {
+    const now = useNow();
+    const commands = useLiveList(devicePath(device, 'engineCommands'), LATEST);
+    if (!commands?.length) return null;
+    return (
+        <Section title="Recent commands">
+            <RowGroup>
+                {commands.map((command) => (
+                    <Row
+                        key={command.id}
+                        title={ACTIONS[command.action].name}
+                        end={
+                            <Text variant="small" ink="inkSoft">
+                                {lagosMoment(command.at, now)}
+                            </Text>
+                        }
+                    >
+                        <Status {...outcomeOf(command)} />
+                    </Row>
+                ))}
+            </RowGroup>
+        </Section>
+    );
+}

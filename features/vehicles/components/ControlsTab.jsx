@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import CommandLog from './CommandLog.jsx';
+import Button from '../../../components/Button.jsx';
+import Dialog from '../../../components/Dialog.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import { isEngineCut, isUnderway, mayEngineBeCut } from '../../../functions/shared/engine.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { callOwner } from '../../../services/server.js';
+import { ACTIONS, engineStatus, outcomeOf } from '../utils/engineWords.js';
+
+/** What became of the latest command, unless it simply worked. */
+function Outcome({ command, onRetry }) {
+    const now = useNow();
+    const { tone, words, explain } = outcomeOf(command);
+    const asked = `${ACTIONS[command.action].name}, asked ${lagosMoment(command.at, now)}.`;
+    if (isUnderway(command)) return <Notice tone={tone} icon="timer-sand" title={words} text={asked} />;
+    if (!explain) return null;
+    return (
+        <Notice title={words} text={`${asked} ${explain(command)}`}>
+            <Button kind="caution" size="small" title="Retry" onPress={onRetry} />
+        </Notice>
+    );
+}
+
+export default function ControlsTab({ device }) {
+    const [asking, setAsking] = useState(null);
+    const { command } = device.vehicle.engine;
+    const { tone, words, detail } = engineStatus(device);
+    const buttonFor = (action) => ({
+        icon: ACTIONS[action].icon,
+        title: ACTIONS[action].button,
+        onPress: () => setAsking(action),
+    });
+
+    return (
+        <>
+            <RowGroup>
+                <Row
+                    icon={ACTIONS[isEngineCut(device) ? 'cut' : 'restore'].icon}
+                    tone={tone}
+                    title={words}
+                    detail={detail}
+                    aria-live="polite"
+                />
+            </RowGroup>
+            {command && <Outcome command={command} onRetry={() => setAsking(command.action)} />}
+            {!isEngineCut(device) && <Button kind="caution" {...buttonFor('cut')} />}
+            <Button kind={mayEngineBeCut(device) ? 'main' : 'plain'} {...buttonFor('restore')} />
+            <CommandLog device={device} />
+            {asking && (
+                <Dialog
+                    open
+                    icon={ACTIONS[asking].icon}
+                    title={ACTIONS[asking].question(device.name)}
+                    text={ACTIONS[asking].warning}
+                    confirm={ACTIONS[asking].button}
+                    onConfirm={() => callOwner('vehicles.commandEngine', { deviceId: device.id, action: asking })}
+                    onClose={() => setAsking(null)}
+                />
+            )}
+        </>
+    );
+}

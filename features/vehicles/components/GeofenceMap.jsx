@@ -1,0 +1,68 @@
+import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import FieldProblem from '../../../components/FieldProblem.jsx';
+import IconButton from '../../../components/IconButton.jsx';
+import MapFrame from '../../../components/MapFrame.jsx';
+import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
+import { radiusSchema } from '../../../functions/shared/geofences.js';
+import { rimOf } from '../utils/mapShapes.js';
+
+const NIGERIA = [
+    { lat: 4.3, lng: 2.7 },
+    { lat: 13.9, lng: 14.7 },
+];
+
+/** Draws the circle that `form` holds, and moves its centre to wherever the map is tapped. */
+export default function GeofenceMap({ device, form }) {
+    const { position } = device.vehicle;
+    const [lat, lng, typedRadius] = useWatch({ control: form.control, name: ['lat', 'lng', 'radiusM'] });
+    const radiusM = radiusSchema.safeParse(typedRadius).data;
+    const centre = lat === null ? null : { id: 'centre', lat, lng, radiusM, ink: 'accent', label: 'Centre' };
+    const circles = centre && radiusM ? [centre] : [];
+    const vehicle = position && { ...position, id: device.id, ink: 'live', label: device.name };
+    const problem = form.formState.errors.lat?.message;
+
+    function place(point) {
+        for (const name of ['lat', 'lng']) form.setValue(name, point[name], { shouldValidate: true });
+    }
+
+    function focus() {
+        if (!centre) return NIGERIA;
+        return radiusM ? rimOf(centre) : [centre];
+    }
+
+    return (
+        <MapFrame
+            label="Map of the geofence"
+            height={210}
+            focus={focus()}
+            pins={[centre, vehicle].filter(Boolean)}
+            circles={circles}
+            onPress={place}
+        >
+            <View style={styles.hint}>
+                <FieldProblem words={problem} />
+                {!problem && (
+                    <Text variant="small" ink="inkSoft">
+                        Tap the map to {centre ? 'move' : 'place'} the centre.
+                    </Text>
+                )}
+            </View>
+            {position && (
+                <IconButton
+                    icon="car-outline"
+                    label="Centre on the vehicle"
+                    onPress={() => place(position)}
+                    style={styles.toVehicle}
+                />
+            )}
+        </MapFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    hint: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
+    toVehicle: { position: 'absolute', top: SPACE.md, left: SPACE.md },
+});

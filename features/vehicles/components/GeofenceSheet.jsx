@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import GeofenceMap from './GeofenceMap.jsx';
+import RadiusField from './RadiusField.jsx';
+import Button from '../../../components/Button.jsx';
+import Dialog from '../../../components/Dialog.jsx';
+import Field from '../../../components/Field.jsx';
+import Notice from '../../../components/Notice.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import ToggleRow from '../../../components/ToggleRow.jsx';
+
+function AlertChoice({ form, name, ...row }) {
+    const { field } = useController({ control: form.control, name });
+    return <ToggleRow {...row} value={field.value} onChange={field.onChange} />;
+}
+
+export default function GeofenceSheet({ device, editor: { form, draft, close, remove } }) {
+    const [deleting, setDeleting] = useState(false);
+    return (
+        <Sheet open title={draft.isNew ? 'New geofence' : 'Edit geofence'} onClose={close}>
+            <GeofenceMap device={device} form={form} />
+            <RadiusField form={form} />
+            <Field form={form} name="name" label="Name" placeholder="Home, work or school" autoCapitalize="words" />
+            <RowGroup>
+                <AlertChoice form={form} name="onEnter" title="Alert on enter" />
+                <AlertChoice form={form} name="onExit" title="Alert on exit" />
+            </RowGroup>
+            <Notice text={form.problem} />
+            <Button title="Save" busy={form.busy} onPress={form.submit} />
+            {!draft.isNew && <Button kind="quiet" title="Delete geofence" onPress={() => setDeleting(true)} />}
+            <Dialog
+                open={deleting}
+                icon="trash-can-outline"
+                title={`Delete ${draft.name}?`}
+                text={`You will no longer hear when ${device.name} enters or leaves it.`}
+                confirm="Delete"
+                onConfirm={remove}
+                onClose={() => setDeleting(false)}
+            />
+        </Sheet>
+    );
+}

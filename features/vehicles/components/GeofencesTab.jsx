@@ -1,0 +1,50 @@
+import Button from '../../../components/Button.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Status from '../../../components/Status.jsx';
+import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { radiusWords } from '../utils/measures.js';
+import { motionStatus } from '../utils/vehicleStatus.js';
+
+function alertWords({ onEnter, onExit }) {
+    if (onEnter) return onExit ? 'Enter and exit alerts' : 'Enter alerts';
+    return onExit ? 'Exit alerts' : 'Alerts off';
+}
+
+function sideOf({ inside }, isCurrent) {
+    if (inside === null) return { tone: 'neutral', words: 'Waiting for a position' };
+    const side = inside ? 'inside' : 'outside';
+    return isCurrent
+        ? { tone: inside ? 'live' : 'accent', words: `Vehicle ${side}` }
+        : { tone: 'neutral', words: `Last seen ${side}` };
+}
+
+export default function GeofencesTab({ device, onEdit }) {
+    const { geofences } = device.vehicle;
+    const { stale, tone } = useDeviceStatus(device, motionStatus);
+    return (
+        <>
+            <RowGroup>
+                {geofences.length === 0 && (
+                    <Row
+                        icon="map-marker-radius-outline"
+                        title="No geofences yet"
+                        detail="Draw a circle round home, work or school, and hear when the vehicle enters or leaves."
+                    />
+                )}
+                {geofences.map((fence) => (
+                    <Row
+                        key={fence.id}
+                        icon="map-marker-radius-outline"
+                        title={fence.name}
+                        detail={`${radiusWords(fence.radiusM)} · ${alertWords(fence)}`}
+                        onPress={() => onEdit(fence)}
+                    >
+                        <Status {...sideOf(fence, !stale && tone !== 'neutral')} />
+                    </Row>
+                ))}
+            </RowGroup>
+            <Button icon="plus" title="New geofence" onPress={() => onEdit()} />
+        </>
+    );
+}

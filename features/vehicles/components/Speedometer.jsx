@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
+import { isEngineCut } from '../../../functions/shared/engine.js';
+import { isMoving } from '../../../functions/shared/fixes.js';
+import { coordinatesOf } from '../../../functions/shared/geo.js';
+import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import BatteryLevel from '../../devices/components/BatteryLevel.jsx';
+import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { engineStatus } from '../utils/engineWords.js';
+import { compassPoint } from '../utils/measures.js';
+import { motionStatus } from '../utils/vehicleStatus.js';
+
+/** The speed, and what the fix says and how old it is. */
+export default function Speedometer({ device }) {
+    const now = useNow(SECOND_MS);
+    const { position } = device.vehicle;
+    const { tone, words, stale } = useDeviceStatus(device, () => motionStatus(device, now));
+    const isHeading = !stale && isMoving(position) && position.heading !== null;
+    return (
+        <View style={styles.panel}>
+            <View style={styles.line}>
+                {position.speedKmh !== null && (
+                    <Text variant="smallStrong" ink="inkSoft">
+                        {stale && 'was '}
+                        {position.derived && 'about '}
+                        <Text variant="display" ink={stale ? 'inkSoft' : 'ink'}>
+                            {Math.round(position.speedKmh)}
+                        </Text>{' '}
+                        km/h
+                    </Text>
+                )}
+                <Status tone={tone} words={isHeading ? `${words} ${compassPoint(position.heading)}` : words} />
+            </View>
+            <View style={styles.line}>
+                <Text variant="small" ink="inkSoft" selectable>
+                    {coordinatesOf(position)}
+                </Text>
+                <Text variant="small" ink={stale ? 'caution' : 'inkSoft'}>
+                    Seen {ageInWords(position.at, now)}
+                </Text>
+            </View>
+            <View style={styles.line}>
+                {isEngineCut(device) && <Status {...engineStatus(device)} />}
+                <BatteryLevel device={device} />
+            </View>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: { gap: 2, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+    line: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        columnGap: SPACE.sm,
+    },
+});

@@ -1,0 +1,58 @@
+import { CUT_LIMIT_KMH, tooFastWords } from '../../../functions/shared/engine.js';
+
+export const ACTIONS = {
+    cut: {
+        name: 'Engine cut',
+        button: 'Cut engine',
+        icon: 'engine-off-outline',
+        question: (name) => `Cut the engine of ${name}?`,
+        warning:
+            'Think of the people aboard. Steering and brakes get heavy, and they may be stranded in traffic or with ' +
+            'a thief. If anyone is in danger, call 112 first.',
+    },
+    restore: {
+        name: 'Engine restore',
+        button: 'Restore engine',
+        icon: 'engine-outline',
+        question: (name) => `Restore the engine of ${name}?`,
+        warning: 'Whoever has the key will be able to start it and drive.',
+    },
+};
+
+const OUTCOMES = {
+    checking: { tone: 'accent', words: 'Checking the speed' },
+    sent: { tone: 'accent', words: 'Waiting for the tracker' },
+    acknowledged: { tone: 'safe', words: 'Confirmed' },
+    cancelled: { tone: 'neutral', words: 'Cancelled' },
+    tooFast: { tone: 'caution', words: 'Refused', explain: ({ speedKmh }) => tooFastWords(speedKmh) },
+    noReport: {
+        tone: 'caution',
+        words: 'Refused',
+        explain: () => 'The tracker did not report its speed, so the vehicle may be moving. No cut was sent.',
+    },
+    declined: { tone: 'caution', words: 'Refused', explain: () => 'The tracker would not do it.' },
+    spedUp: {
+        tone: 'caution',
+        words: 'Not confirmed',
+        explain: () =>
+            `The vehicle passed ${CUT_LIMIT_KMH} km/h before the tracker answered, so the cut was withdrawn.`,
+    },
+    noAnswer: {
+        tone: 'caution',
+        words: 'Not confirmed',
+        explain: ({ action }) =>
+            action === 'cut'
+                ? 'The tracker did not answer in 30 seconds. The engine may still be running. The cut will not be sent later.'
+                : 'The tracker did not answer. It will get the restore when it next connects.',
+    },
+};
+
+export const outcomeOf = (command) => OUTCOMES[command.reason ?? command.status];
+
+export function engineStatus({ vehicle: { engine } }) {
+    if (engine.cut)
+        return { tone: 'caution', words: 'Engine is cut', detail: 'It will not start until you restore it.' };
+    if (engine.inDoubt)
+        return { tone: 'caution', words: 'Engine state unknown', detail: 'The tracker has not answered the cut.' };
+    return { tone: 'accent', words: 'Engine can run', detail: `It can be cut at ${CUT_LIMIT_KMH} km/h or slower.` };
+}
