@@ -42,7 +42,7 @@ service cloud.firestore {
 
             match /devices/{deviceId}/{collection}/{id} {
                 allow read: if isOwner(uid)
-                    && collection in ['passwords', 'accessEvents', 'tracks', 'trips', 'geofences', 'engineCommands'];
+                    && collection in ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands'];
             }
 
             match /sosSessions/{sessionId}/{collection}/{id} {

@@ -3,6 +3,7 @@ import { detectorsFeature } from '../features/detectors/index.js';
 import { devicesFeature } from '../features/devices/index.js';
 import { notificationsFeature } from '../features/notifications/index.js';
 import { sosFeature } from '../features/sos/index.js';
+import { vehiclesFeature } from '../features/vehicles/index.js';
 import { connectionSlice } from '../services/connection.js';
 import { sessionSlice } from '../services/session.js';
 
@@ -18,4 +19,5 @@ export const features = [
     devicesFeature,
     notificationsFeature,
     sosFeature,
+    vehiclesFeature,
 ];

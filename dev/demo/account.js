@@ -1,3 +1,5 @@
+import { LAGOS_HOME } from '../drives/lagosDrive.js';
+
 export const DEMO = {
     phone: '+2348030000001',
     displayName: 'Amina Okafor',
@@ -12,7 +14,7 @@ export const DEMO = {
         { kind: 'lock', name: 'Back door', place: 'Yard', pinLength: 6 },
         { kind: 'gasDetector', name: 'Kitchen gas', place: 'Kitchen' },
         { kind: 'smokeDetector', name: 'Landing smoke', place: 'Upstairs' },
-        { kind: 'tracker', name: 'Corolla', place: '' },
+        { kind: 'tracker', name: 'Corolla', place: '', fix: LAGOS_HOME },
         { kind: 'dashCam', name: 'Corolla dash cam', place: '' },
     ],
 };

@@ -20,7 +20,7 @@ const OWNER_READS = [
     USER,
     DEVICE,
     ...under(`${USER}/`, ['activity', 'contacts', 'sosSessions']),
-    ...under(`${DEVICE}/`, ['passwords', 'accessEvents', 'tracks', 'trips', 'geofences', 'engineCommands']),
+    ...under(`${DEVICE}/`, ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands']),
     ...under(`${USER}/sosSessions/one/`, ['trail', 'evidence']),
 ];
 const SERVER_ONLY = [
