@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
+import IconButton from '../../../components/IconButton.jsx';
 import Loading from '../../../components/Loading.jsx';
 import OfflineNotice from '../../../components/OfflineNotice.jsx';
 import Screen from '../../../components/Screen.jsx';
@@ -16,8 +17,10 @@ export default function DeviceScreen({ children, ...screen }) {
     const updatedAt = useSelector(selectDevicesUpdatedAt);
 
     if (device) {
+        const openSettings = () => router.navigate(`/device-settings/${id}`);
+        const settings = <IconButton icon="cog-outline" label="Device settings" onPress={openSettings} />;
         return (
-            <Screen title={device.name} subtitle={kindAndPlace(device)} {...screen}>
+            <Screen title={device.name} subtitle={kindAndPlace(device)} actions={settings} {...screen}>
                 <OfflineNotice updatedAt={updatedAt} />
                 {children(device)}
             </Screen>

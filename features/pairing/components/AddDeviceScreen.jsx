@@ -1,39 +1,60 @@
-import Button from '../../../components/Button.jsx';
-import Field from '../../../components/Field.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Screen from '../../../components/Screen.jsx';
-import { claimSchema } from '../../../functions/shared/devices.js';
-import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
-import { goBack } from '../../../services/navigation.js';
-import { callOwner } from '../../../services/server.js';
-import { showToast } from '../../../services/toast.js';
+import { useState } from 'react';
 
-async function save(claim) {
-    await callOwner('devices.claim', claim);
-    showToast(`${claim.name} was added.`);
-    goBack();
-}
+import DetailsFields from './DetailsFields.jsx';
+import KindChooser from './KindChooser.jsx';
+import PairingSteps from './PairingSteps.jsx';
+import Dialog from '../../../components/Dialog.jsx';
+import Screen from '../../../components/Screen.jsx';
+import Section from '../../../components/Section.jsx';
+import { claimSchema, DEVICE_KINDS } from '../../../functions/shared/devices.js';
+import { usePairing } from '../hooks/usePairing.js';
+import { useSetUpTarget } from '../hooks/useSetUpTarget.js';
+import { useStepBack } from '../hooks/useStepBack.js';
+import { wifiClaimSchema } from '../utils/schemas.js';
 
 export default function AddDeviceScreen() {
-    const form = useSchemaForm({ schema: claimSchema, defaultValues: { pairingCode: '', name: '', place: '' }, save });
+    const [kind, setKind] = useState(null);
+    const [leaving, setLeaving] = useState(null);
+    const setUp = useSetUpTarget(kind);
+    const pairing = usePairing({ schema: setUp.target ? wifiClaimSchema : claimSchema, target: setUp.target });
+    const { form, progress } = pairing;
+    const { isDirty } = form.formState;
+
+    const stepBack =
+        (progress && pairing.cancel) ||
+        setUp.forgetLock ||
+        (kind && (() => setKind(null))) ||
+        (isDirty && ((leave) => setLeaving({ leave })));
+    useStepBack(progress?.step !== 'done' && stepBack);
+
+    if (kind) {
+        return (
+            <PairingSteps
+                title="Add device"
+                subtitle={DEVICE_KINDS[kind].label}
+                setUp={setUp}
+                pairing={pairing}
+                doneWords="was added"
+            >
+                <Section title="In the app">
+                    <DetailsFields form={form} kind={kind} />
+                </Section>
+            </PairingSteps>
+        );
+    }
     return (
-        <Screen title="Add device" footer={<Button title="Save" busy={form.busy} onPress={form.submit} />}>
-            <Field
-                form={form}
-                name="pairingCode"
-                label="Pairing code"
-                hint="It is on the device’s label."
-                autoCapitalize="characters"
-                autoCorrect={false}
+        <Screen title="Add device" subtitle="What are you adding?">
+            <KindChooser onChoose={setKind} />
+            <Dialog
+                local
+                open={Boolean(leaving)}
+                title="Leave without adding it?"
+                text="What you typed will be lost."
+                confirm="Leave"
+                cancel="Stay"
+                onConfirm={leaving?.leave}
+                onClose={() => setLeaving(null)}
             />
-            <Field form={form} name="name" label="Name" />
-            <Field
-                form={form}
-                name="place"
-                label="Place"
-                hint="Optional. An alarm names it, so you know where to look."
-            />
-            <Notice text={form.problem} />
         </Screen>
     );
 }

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { hashPin, sealPin } from './pinSecrets.js';
-import { readPins, savePins } from './pinTable.js';
 import { askLock } from './pinSync.js';
+import { readPins, savePins } from './pinTable.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { idSchema, nameSchema } from '../../shared/fields.js';

@@ -1,0 +1,25 @@
+import { memo } from 'react';
+
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { MAY_STILL_OPEN } from '../../../functions/shared/locks.js';
+import { useNow } from '../../../hooks/useNow.js';
+import DeviceTile from '../../devices/components/DeviceTile.jsx';
+import { lockStatus } from '../utils/lockStatus.js';
+
+export default memo(function LockTile({ device }) {
+    const now = useNow();
+    const names = device.lock.doubts.filter(({ validTo }) => validTo > now).map(({ name }) => name);
+    return (
+        <DeviceTile device={device} describe={lockStatus}>
+            {names.length > 0 && (
+                <>
+                    <Status tone="caution" words={MAY_STILL_OPEN} />
+                    <Text variant="small" numberOfLines={2}>
+                        {names.join(', ')}
+                    </Text>
+                </>
+            )}
+        </DeviceTile>
+    );
+});

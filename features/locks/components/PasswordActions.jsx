@@ -1,0 +1,87 @@
+import { useState } from 'react';
+import { z } from 'zod';
+
+import Button from '../../../components/Button.jsx';
+import Field from '../../../components/Field.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { nameSchema } from '../../../functions/shared/fields.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
+import { changePin } from '../services/changePin.js';
+
+const renameSchema = z.object({ name: nameSchema });
+
+const ACTIONS = {
+    rename: { icon: 'pencil-outline', title: 'Rename', detail: 'The PIN stays the same.' },
+    freeze: { icon: 'snowflake', title: 'Freeze', detail: 'Stops it until you unfreeze it.' },
+    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze', detail: 'Lets it open the door again.' },
+    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke', detail: 'Takes it off the lock for good.' },
+};
+
+function verbsFor({ asked, validTo }, now) {
+    if (asked.state === 'revoked') return ['rename'];
+    if (validTo <= now) return ['rename', 'revoke'];
+    return ['rename', asked.state === 'frozen' ? 'unfreeze' : 'freeze', 'revoke'];
+}
+
+function Rename({ password, onDone }) {
+    const form = useSchemaForm({
+        schema: renameSchema,
+        defaultValues: { name: password.name },
+        save: (fields) => changePin('rename', password, fields).then(onDone),
+    });
+    return (
+        <>
+            <Field form={form} name="name" label="Guest name" autoCapitalize="words" autoFocus />
+            <Notice text={form.problem} />
+            <Button title="Save" busy={form.busy} onPress={form.submit} />
+        </>
+    );
+}
+
+export default function PasswordActions({ device, password, onClose }) {
+    const now = useNow();
+    const status = usePasswordStatus(device, password);
+    const [step, setStep] = useState('choose');
+    const [problem, setProblem] = useState(null);
+    const change = useWrite((verb) => changePin(verb, password).then(onClose), setProblem);
+
+    function choose(verb) {
+        setProblem(null);
+        if (verb === 'rename' || verb === 'revoke') setStep(verb);
+        else change.run(verb);
+    }
+
+    return (
+        <Sheet open title={password.name} onClose={onClose}>
+            {change.busy ? (
+                <Status tone="accent" words="Sending" />
+            ) : (
+                <Status tone={status.tone} words={status.words} />
+            )}
+            <Notice text={problem} />
+            {step === 'choose' && (
+                <RowGroup>
+                    {verbsFor(password, now).map((verb) => (
+                        <Row key={verb} {...ACTIONS[verb]} label={ACTIONS[verb].title} onPress={() => choose(verb)} />
+                    ))}
+                </RowGroup>
+            )}
+            {step === 'rename' && <Rename password={password} onDone={onClose} />}
+            {step === 'revoke' && (
+                <>
+                    <Text>This PIN stops working once the lock confirms it. You cannot bring it back.</Text>
+                    <Button kind="caution" title="Revoke" busy={change.busy} onPress={() => change.run('revoke')} />
+                    <Button kind="plain" title="Cancel" onPress={() => setStep('choose')} />
+                </>
+            )}
+        </Sheet>
+    );
+}

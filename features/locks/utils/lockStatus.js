@@ -1,0 +1,18 @@
+import { lagosMoment } from '../../../functions/shared/time.js';
+import { connectionStatus } from '../../devices/utils/describe.js';
+
+const BOLTS = {
+    locked: { tone: 'safe', words: 'Locked', icon: 'lock-outline' },
+    unlocked: { tone: 'caution', words: 'Unlocked', icon: 'lock-open-variant-outline' },
+    jammed: { tone: 'caution', words: 'Jammed', icon: 'lock-alert-outline' },
+};
+
+/** A lock that has gone quiet is never called locked, only what it was when last heard. */
+export function lockStatus(device, now) {
+    const bolt = BOLTS[device.lock.bolt];
+    if (!bolt) return connectionStatus(device, now);
+    if (device.online) return { tone: bolt.tone, words: bolt.words };
+    return { tone: 'caution', words: `Offline, was ${device.lock.bolt} at ${lagosMoment(device.lastSeenAt, now)}` };
+}
+
+export const boltIcon = (device) => (device.online ? BOLTS[device.lock.bolt].icon : 'lock-question');

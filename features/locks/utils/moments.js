@@ -1,0 +1,43 @@
+import { UTCDate } from '@date-fns/utc';
+import { addMonths } from 'date-fns/addMonths';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { z } from 'zod';
+
+import {
+    DAY_MS,
+    formatLagos,
+    HOUR_MS,
+    LAGOS_OFFSET_MS,
+    lagosClock,
+    lagosDayStart,
+    MINUTE_MS,
+} from '../../../functions/shared/time.js';
+
+/** The time of day in "14:30", "1430", "14.30", "2:30 pm" or "9", as milliseconds; null for anything else. */
+export function readClock(typed) {
+    const match = /^(\d{1,2})(?:[:.,h]?(\d\d))?(?:([ap])\.?m?\.?)?$/.exec(typed.replace(/\s/g, '').toLowerCase());
+    if (!match) return null;
+    const [hour, minute, half] = [Number(match[1]), Number(match[2] ?? 0), match[3]];
+    if (minute > 59 || hour > (half ? 12 : 23)) return null;
+    return (half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour) * HOUR_MS + minute * MINUTE_MS;
+}
+
+/** A time as the form holds it: the start of a Lagos day, and a typed time of day. */
+export const toMoment = (at) => ({ day: lagosDayStart(at), time: lagosClock(at) });
+
+export const momentSchema = z
+    .object({ day: z.int(), time: z.string().transform(readClock).pipe(z.int('Enter a time like 14:30.')) })
+    .transform(({ day, time }) => day + time);
+
+/** The start of the Lagos month that is `offset` months on from the one that holds `at`. */
+export const monthStart = (at, offset = 0) =>
+    addMonths(startOfMonth(new UTCDate(at + LAGOS_OFFSET_MS)), offset).getTime() - LAGOS_OFFSET_MS;
+
+/** The days of a month in whole weeks from Monday, with null for the places of other months' days. */
+export function monthGrid(start) {
+    const lead = Number(formatLagos(start, 'i')) - 1;
+    const days = (monthStart(start, 1) - start) / DAY_MS;
+    return Array.from({ length: Math.ceil((lead + days) / 7) * 7 }, (_, place) =>
+        place >= lead && place < lead + days ? start + (place - lead) * DAY_MS : null,
+    );
+}

@@ -1,0 +1,64 @@
+import { isSettled, MAY_STILL_OPEN, mayStillOpen, NOT_SAVED } from '../../../functions/shared/locks.js';
+import { DAY_MS, formatLagos, lagosClock, lagosDayStart, lagosMoment } from '../../../functions/shared/time.js';
+
+const REFUSALS = new Map([
+    ['full', 'The lock is full. Revoke a PIN that you no longer need.'],
+    ['duplicate', 'The lock already has that PIN for someone else. Revoke this one and choose another.'],
+    ['unknown', 'The lock no longer has this PIN. Revoke it and make a new one.'],
+    ['lowBattery', 'The lock’s battery is too low to save changes.'],
+]);
+
+function startWords(at, now) {
+    const days = (lagosDayStart(at) - lagosDayStart(now)) / DAY_MS;
+    if (days === 0) return `at ${lagosClock(at)}`;
+    return formatLagos(at, days < 7 ? 'EEEE' : 'd MMM');
+}
+
+function headline(password, now) {
+    const { status, validFrom, validTo } = password;
+    const expired = validTo <= now;
+    if (status === 'revoked') {
+        if (isSettled(password) || expired) return { tone: 'neutral', words: 'Revoked' };
+        return password.inDoubt
+            ? { tone: 'caution', words: 'Revoked, not confirmed' }
+            : { tone: 'accent', words: 'Revoked, telling the lock' };
+    }
+    if (expired) return { tone: 'neutral', words: 'Expired' };
+    if (status === 'pendingSync') return { tone: 'accent', words: 'Pending sync' };
+    if (status === 'syncFailed') return { tone: 'caution', words: 'Sync failed' };
+    if (status === 'frozen') return { tone: 'live', words: 'Frozen' };
+    return validFrom > now
+        ? { tone: 'accent', words: `Starts ${startWords(validFrom, now)}` }
+        : { tone: 'safe', words: 'Active' };
+}
+
+function atTheDoor(password, now) {
+    if (mayStillOpen(password, now)) return MAY_STILL_OPEN;
+    if (password.confirmed) return 'This PIN may still be frozen';
+    return password.refusal ? 'This PIN will not open the door' : 'This PIN may not open the door yet';
+}
+
+function causeOf({ refusal }, { online, lastSeenAt }, now) {
+    if (refusal) return REFUSALS.get(refusal) ?? `The lock refused it: “${refusal}”.`;
+    if (online) return 'The lock has not answered. It may be asleep: touch its keypad.';
+    return lastSeenAt ? `Lock offline since ${lagosMoment(lastSeenAt, now)}.` : 'The lock has not been online yet.';
+}
+
+/** `{ tone, words, trouble }`. `trouble` says what a failed change means at the door, and why it failed. */
+export function passwordStatus(password, device, now) {
+    const troubled = (password.failed || password.inDoubt) && password.validTo > now;
+    const trouble = troubled && {
+        meaning: atTheDoor(password, now),
+        advice: password.failed ? NOT_SAVED : 'Trying again now.',
+        cause: causeOf(password, device, now),
+    };
+    return { ...headline(password, now), trouble };
+}
+
+/** "8 Jan, 14:05 to 18:00", with the second day and the years only where they differ. */
+export function validityWords({ validFrom, validTo }, now) {
+    const thisYear = (at) => formatLagos(at, 'y') === formatLagos(now, 'y');
+    const dated = (at) => formatLagos(at, thisYear(at) ? 'd MMM, HH:mm' : 'd MMM y, HH:mm');
+    const oneDay = lagosDayStart(validFrom) === lagosDayStart(validTo);
+    return `${dated(validFrom)} to ${oneDay ? lagosClock(validTo) : dated(validTo)}`;
+}

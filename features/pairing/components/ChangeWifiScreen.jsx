@@ -1,0 +1,31 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useSelector } from 'react-redux';
+
+import PairingSteps from './PairingSteps.jsx';
+import Notice from '../../../components/Notice.jsx';
+import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
+import { selectDevice } from '../../devices/slice.js';
+import { usePairing } from '../hooks/usePairing.js';
+import { useSetUpTarget } from '../hooks/useSetUpTarget.js';
+import { useStepBack } from '../hooks/useStepBack.js';
+import { wifiChangeSchema } from '../utils/schemas.js';
+
+export default function ChangeWifiScreen() {
+    const { id } = useLocalSearchParams();
+    const device = useSelector((state) => selectDevice(state, id));
+    const setUp = useSetUpTarget(device?.kind);
+    const pairing = usePairing({ schema: wifiChangeSchema, target: setUp.target, deviceId: id });
+    useStepBack(pairing.progress ? pairing.progress.step !== 'done' && pairing.cancel : setUp.forgetLock);
+
+    if (!setUp.target)
+        return <DeviceScreen>{() => <Notice text="This device uses its SIM, not Wi-Fi." />}</DeviceScreen>;
+    return (
+        <PairingSteps
+            title="Wi-Fi network"
+            subtitle={device.name}
+            setUp={setUp}
+            pairing={pairing}
+            doneWords="is on the new network"
+        />
+    );
+}

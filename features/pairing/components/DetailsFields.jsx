@@ -1,0 +1,19 @@
+import Field from '../../../components/Field.jsx';
+import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
+
+const EXAMPLES = {
+    cameras: ['Gate camera', 'Front gate'],
+    locks: ['Front door', 'Porch'],
+    detectors: ['Cooker', 'Kitchen'],
+    vehicles: ['Corolla', 'Ikeja'],
+};
+
+export default function DetailsFields({ form, kind }) {
+    const [name, place] = EXAMPLES[DEVICE_KINDS[kind].group];
+    return (
+        <>
+            <Field form={form} name="name" label="Name" hint={`Like “${name}”. Alerts use it.`} />
+            <Field form={form} name="place" label="Place" hint={`Optional, like “${place}”.`} />
+        </>
+    );
+}

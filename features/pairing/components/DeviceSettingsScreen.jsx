@@ -1,0 +1,74 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import DetailsFields from './DetailsFields.jsx';
+import RemoveDevice from './RemoveDevice.jsx';
+import Button from '../../../components/Button.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Section from '../../../components/Section.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import Text from '../../../components/Text.jsx';
+import { devicePath } from '../../../functions/shared/paths.js';
+import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
+import { formatLagos } from '../../../functions/shared/time.js';
+import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { savePreference } from '../../../services/liveData.js';
+import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
+import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
+import { detailsSchema } from '../utils/schemas.js';
+
+function DeviceSettings({ device }) {
+    const { id, kind, name, place } = device;
+    const [editing, setEditing] = useState(false);
+    const form = useSchemaForm({
+        schema: detailsSchema,
+        defaultValues: { name, place },
+        save: (details) => savePreference(devicePath(device), details).then(() => setEditing(false)),
+    });
+    return (
+        <>
+            <RowGroup>
+                <Row icon="pencil-outline" title="Name" detail={name} onPress={() => setEditing(true)} />
+                <Row
+                    icon="map-marker-outline"
+                    title="Place"
+                    detail={place || 'Not set'}
+                    onPress={() => setEditing(true)}
+                />
+                {setUpRadioOf(kind) && (
+                    <Row
+                        icon="wifi"
+                        title="Wi-Fi network"
+                        detail="Move it to another one"
+                        onPress={() => router.push(`/change-wifi/${id}`)}
+                    />
+                )}
+            </RowGroup>
+            <Section title="Notifications">
+                <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} />
+                <Text variant="small" ink="inkSoft">
+                    For faults and a low battery. Alarms and security alerts always come by push.
+                </Text>
+            </Section>
+            <RemoveDevice device={device} />
+            <Text variant="small" ink="inkSoft" centred>
+                Model {device.model} · added {formatLagos(device.addedAt, 'd MMM y')}
+            </Text>
+            <Sheet open={editing} title="Name and place" onClose={() => setEditing(false)}>
+                <DetailsFields form={form} kind={kind} />
+                <Notice text={form.problem} />
+                <Button title="Save" busy={form.busy} onPress={form.submit} />
+            </Sheet>
+        </>
+    );
+}
+
+export default function DeviceSettingsScreen() {
+    return (
+        <DeviceScreen subtitle="Device settings" actions={null}>
+            {(device) => <DeviceSettings key={device.id} device={device} />}
+        </DeviceScreen>
+    );
+}

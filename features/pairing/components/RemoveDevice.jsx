@@ -1,0 +1,80 @@
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import Button from '../../../components/Button.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { callOwner } from '../../../services/server.js';
+import { showToast } from '../../../services/toast.js';
+import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+
+function Unconfirmed({ device, names }) {
+    const connection = useDeviceStatus(device);
+    return (
+        <>
+            <Status {...(device.online ? { tone: 'accent', words: 'Waiting for the lock' } : connection)} />
+            <Notice
+                title={`${names.length > 1 ? 'These PINs' : 'This PIN'} may still open the door`}
+                text={names.join(', ')}
+            />
+            <Text ink="inkSoft">
+                The lock has not confirmed the revoke. Wait here, and it is removed as soon as it does. If you remove it
+                now, reset it at the door to be sure.
+            </Text>
+        </>
+    );
+}
+
+function RemoveSheet({ device, onClose }) {
+    const navigation = useNavigation();
+    const [unconfirmed, setUnconfirmed] = useState(null);
+    const [problem, setProblem] = useState(null);
+    const removal = useWrite(async (anyway) => {
+        const answer = await callOwner('devices.remove', { deviceId: device.id, anyway });
+        setProblem(null);
+        if (!answer.removed) return setUnconfirmed(answer.unconfirmed);
+        showToast(`${device.name} was removed.`);
+        // An alarm or an SOS may have opened over this screen meanwhile, and must stay.
+        if (navigation.isFocused()) router.dismissTo('/');
+    }, setProblem);
+
+    const confirmedSince = Boolean(unconfirmed) && device.lock.pinCount === 0;
+    const finish = useEffectEvent(() => removal.run(false));
+    useEffect(() => {
+        if (confirmedSince) finish();
+    }, [confirmedSince]);
+
+    return (
+        <Sheet open title={`Remove ${device.name}?`} onClose={onClose}>
+            {unconfirmed ? (
+                <Unconfirmed device={device} names={unconfirmed} />
+            ) : (
+                <Text ink="inkSoft">
+                    {device.lock && 'Its guest PINs are revoked first. '}
+                    Its alerts stop and its history is deleted. You can add it again with the code on its label.
+                </Text>
+            )}
+            <Notice text={problem} />
+            <Button
+                kind="caution"
+                title={unconfirmed ? 'Remove anyway' : 'Remove'}
+                busy={removal.busy}
+                onPress={() => removal.run(Boolean(unconfirmed))}
+            />
+            <Button kind="plain" title="Keep it" onPress={onClose} />
+        </Sheet>
+    );
+}
+
+export default function RemoveDevice({ device }) {
+    const [open, setOpen] = useState(false);
+    return (
+        <>
+            <Button kind="caution" icon="trash-can-outline" title="Remove device" onPress={() => setOpen(true)} />
+            {open && <RemoveSheet device={device} onClose={() => setOpen(false)} />}
+        </>
+    );
+}

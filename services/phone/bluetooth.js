@@ -1,0 +1,45 @@
+import { BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx';
+
+import { mayLookNearby } from './nearbyPermission.js';
+import { Problem } from '../../utils/problemWords.js';
+
+const STATE_FAILURES = {
+    [State.PoweredOff]: 'bluetoothOff',
+    [State.Unauthorized]: 'bluetoothDenied',
+    [State.Unsupported]: 'noBluetooth',
+};
+const SCAN_FAILURES = {
+    [BleErrorCode.BluetoothPoweredOff]: 'bluetoothOff',
+    [BleErrorCode.BluetoothUnauthorized]: 'bluetoothDenied',
+    [BleErrorCode.LocationServicesDisabled]: 'locationOff',
+};
+
+let manager;
+
+export const bluetooth = {
+    /** Asks for permission, and rejects with the reason if Bluetooth cannot be used. */
+    async prepare() {
+        if (!(await mayLookNearby('ble'))) throw new Problem('bluetoothDenied');
+        // Made here, because making it is what shows iOS's permission prompt.
+        manager ??= new BleManager();
+        let subscription;
+        const state = await new Promise((resolve) => {
+            subscription = manager.onStateChange(
+                (next) => (next === State.PoweredOn || STATE_FAILURES[next]) && resolve(next),
+                true,
+            );
+        });
+        subscription.remove();
+        if (state !== State.PoweredOn) throw new Problem(STATE_FAILURES[state]);
+    },
+
+    /** After `prepare`, calls `onFound({ name, rssi })` for each advertisement. Gives the function that stops it. */
+    scan(onFound, onFailure) {
+        const fail = (error) => onFailure(new Problem(SCAN_FAILURES[error.errorCode] ?? 'nothingFound'));
+        const hear = (error, device) =>
+            error ? fail(error) : onFound({ name: device.localName ?? device.name ?? '', rssi: device.rssi });
+        manager.startDeviceScan(null, { allowDuplicates: true, scanMode: ScanMode.LowLatency }, hear).catch(fail);
+        // Stopping fails only when Bluetooth has gone off, which has stopped the scan already.
+        return () => manager.stopDeviceScan().catch(() => {});
+    },
+};
