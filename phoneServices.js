@@ -2,17 +2,23 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import PhoneMap from './components/PhoneMap.jsx';
+import { bluetooth } from './services/phone/bluetooth.js';
 import { files } from './services/phone/files.js';
 import { location } from './services/phone/location.js';
+import { provisioning } from './services/phone/provisioning.js';
 import { secureStore } from './services/phone/secureStore.js';
+import { shareText } from './services/phone/shareText.js';
 import { tray } from './services/phone/tray.js';
 
 /** The phone's real libraries, each behind a thin wrapper. */
 export const phoneServices = {
     authPersistence: getReactNativePersistence(AsyncStorage),
+    bluetooth,
     files,
     location,
     MapCanvas: PhoneMap,
+    provisioning,
     secureStore,
+    shareText,
     tray,
 };

@@ -1,6 +1,7 @@
 import { contactsFeature } from '../features/contacts/index.js';
 import { detectorsFeature } from '../features/detectors/index.js';
 import { devicesFeature } from '../features/devices/index.js';
+import { locksFeature } from '../features/locks/index.js';
 import { notificationsFeature } from '../features/notifications/index.js';
 import { sosFeature } from '../features/sos/index.js';
 import { vehiclesFeature } from '../features/vehicles/index.js';
@@ -17,6 +18,7 @@ export const features = [
     contactsFeature,
     detectorsFeature,
     devicesFeature,
+    locksFeature,
     notificationsFeature,
     sosFeature,
     vehiclesFeature,

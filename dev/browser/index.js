@@ -3,15 +3,20 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { files } from './files.js';
 import LeafletMap from './LeafletMap.jsx';
 import { location } from './location.js';
+import { bluetooth, provisioning } from './radios.js';
 import { secureStore } from './secureStore.js';
+import { shareText } from './shareText.js';
 import { tray } from './tray.js';
 
 /** Stand-ins for what a browser lacks, one for each member of `phoneServices`. */
 export const browserServices = {
     authPersistence: browserLocalPersistence,
+    bluetooth,
     files,
     location,
     MapCanvas: LeafletMap,
+    provisioning,
     secureStore,
+    shareText,
     tray,
 };
