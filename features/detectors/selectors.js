@@ -1,6 +1,7 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
+import { standingAlarm } from './utils/detectorStatus.js';
 import { alarmOf } from '../../functions/shared/detectors.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
 
@@ -10,10 +11,9 @@ const sameAlerts = (one, other) =>
 const STABLE = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: sameAlerts } };
 
 function findAlarms(devices, { pushed, sightings }, listedAt) {
-    const alarms = new Map();
-    for (const device of devices.filter(({ detector }) => detector?.status === 'alarm')) {
-        alarms.set(device.id, { ...alarmOf(device), lostAt: device.online ? null : device.lastSeenAt });
-    }
+    const alarms = new Map(
+        devices.flatMap((device) => standingAlarm(device) ?? []).map((alarm) => [alarm.deviceId, alarm]),
+    );
     for (const alarm of Object.values(pushed)) {
         const device = devices.find(({ id }) => id === alarm.deviceId);
         // A detector that is missing from a list newer than its alarm has been removed.

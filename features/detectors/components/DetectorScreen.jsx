@@ -6,7 +6,7 @@ import { devicePath } from '../../../functions/shared/paths.js';
 import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
-import { detectorStatus } from '../utils/detectorStatus.js';
+import { useDescribeDetector } from '../hooks/useDescribeDetector.js';
 
 function adviceFor(device) {
     const { status } = device.detector;
@@ -16,19 +16,20 @@ function adviceFor(device) {
     return isBatteryLow(device) ? 'Change the battery soon, or it may stop in the next power cut.' : null;
 }
 
-export default function DetectorScreen() {
+function DetectorPanel({ device }) {
+    const describe = useDescribeDetector(device.id);
     return (
-        <DeviceScreen>
-            {(device) => (
-                <>
-                    <DeviceSummary device={device} describe={detectorStatus} />
-                    <Notice text={adviceFor(device)} />
-                    <DetectorControls device={device} />
-                    <Section title="Advanced settings">
-                        <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} />
-                    </Section>
-                </>
-            )}
-        </DeviceScreen>
+        <>
+            <DeviceSummary device={device} describe={describe} />
+            <Notice text={adviceFor(device)} />
+            <DetectorControls device={device} />
+            <Section title="Advanced settings">
+                <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} />
+            </Section>
+        </>
     );
+}
+
+export default function DetectorScreen() {
+    return <DeviceScreen>{(device) => <DetectorPanel device={device} />}</DeviceScreen>;
 }

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 
 import DeviceTile from '../../devices/components/DeviceTile.jsx';
-import { detectorStatus } from '../utils/detectorStatus.js';
+import { useDescribeDetector } from '../hooks/useDescribeDetector.js';
 
 export default memo(function DetectorTile({ device }) {
-    return <DeviceTile device={device} describe={detectorStatus} />;
+    return <DeviceTile device={device} describe={useDescribeDetector(device.id)} />;
 });

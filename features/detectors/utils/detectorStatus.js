@@ -1,4 +1,4 @@
-import { alarmTitle } from '../../../functions/shared/detectors.js';
+import { alarmOf, alarmTitle } from '../../../functions/shared/detectors.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 
 export function alertTimes({ since, lostAt, test }, now) {
@@ -6,12 +6,14 @@ export function alertTimes({ since, lostAt, test }, now) {
     return lostAt ? `${began}, contact lost ${lagosMoment(lostAt, now)}` : began;
 }
 
-export function detectorStatus(device, now) {
+export const standingAlarm = (device) =>
+    device.detector?.status === 'alarm'
+        ? { ...alarmOf(device), lostAt: device.online ? null : device.lastSeenAt }
+        : null;
+
+export function detectorStatus(device, now, alarm = standingAlarm(device)) {
+    if (alarm) return { tone: 'alarm', words: alarm.lostAt ? alertTimes(alarm, now) : alarmTitle(alarm) };
     const { online, lastSeenAt, detector } = device;
-    if (detector.status === 'alarm') {
-        const words = online ? alarmTitle(device) : alertTimes({ since: detector.alarmSince, lostAt: lastSeenAt }, now);
-        return { tone: 'alarm', words };
-    }
     if (!lastSeenAt) return { tone: 'caution', words: 'Not monitored yet' };
     if (!online) return { tone: 'caution', words: `Not monitored since ${lagosMoment(lastSeenAt, now)}` };
     // In contact again, but so far only with an old report.

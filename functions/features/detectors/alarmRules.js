@@ -13,8 +13,8 @@ export const UNHEARD_DETECTOR = {
     alertDismissedAt: null,
     textDueAt: null,
     lastAlarm: null,
-    lastNormal: null,
-    // The report up to which the owner has been told of every alarm.
+    // Each a `{ boot, seq }`: the newest report of each status, and the one up to which every alarm has been told.
+    newest: { alarm: null, normal: null },
     toldThrough: null,
     faultToldAt: null,
     testing: false,
@@ -23,7 +23,7 @@ export const UNHEARD_DETECTOR = {
 
 const change = (state, fields, ...effects) => ({ state: { ...state, ...fields }, effects });
 
-function onAlarm(state, _report, now) {
+function onAlarm(state, now) {
     if (state.status === 'alarm') return change(state);
     const episode = { episode: state.episode + 1, alarmSince: now, alarmSeenAt: null, alertDismissedAt: null };
     // A detector that keeps crossing its threshold must not keep putting the text off.
@@ -31,14 +31,13 @@ function onAlarm(state, _report, now) {
     return change(state, { ...episode, status: 'alarm', textDueAt }, 'alarm');
 }
 
-function onNormal(state, { boot, seq, testing }, now) {
-    const normal = { status: 'normal', lastNormal: testing ? state.lastNormal : { boot, seq } };
-    if (state.status !== 'alarm') return change(state, normal);
-    const ended = { lastAlarm: { since: state.alarmSince, endedAt: now }, toldThrough: { boot, seq } };
-    return change(state, { ...normal, ...ended, alarmSince: null, alertDismissedAt: null }, 'allClear');
+function onNormal(state, now, status = 'normal') {
+    if (state.status !== 'alarm') return change(state, { status });
+    const ended = { lastAlarm: { since: state.alarmSince, endedAt: now }, toldThrough: state.newest.normal };
+    return change(state, { ...ended, status, alarmSince: null, alertDismissedAt: null }, 'allClear');
 }
 
-function onFault(state, _report, now) {
+function onFault(state, now) {
     if (state.status === 'alarm' || state.status === 'fault') return change(state);
     const justTold = state.faultToldAt !== null && now - state.faultToldAt < FAULT_QUIET_MS;
     if (justTold) return change(state, { status: 'fault' });
@@ -47,26 +46,33 @@ function onFault(state, _report, now) {
 
 const STATUS_RULES = { alarm: onAlarm, normal: onNormal, fault: onFault };
 
+function noteOrder(state, { boot, seq, status, testing }) {
+    const counts = status === 'alarm' || (status === 'normal' && !testing);
+    if (!counts || !comesAfter({ boot, seq }, state.newest[status])) return state;
+    return { ...state, newest: { ...state.newest, [status]: { boot, seq } } };
+}
+
 /** Applies the newest `{ boot, seq, status, testing }`. An alarm is latched: only a "normal" outside a test ends it. */
-export function applyReading(state, report, now) {
+export function applyReading(before, report, now) {
+    const state = noteOrder(before, report);
     const { testing = false } = report;
     if (testing && state.status === 'alarm') return change(state, { testing });
 
-    const next = STATUS_RULES[report.status](state, report, now);
+    const next = STATUS_RULES[report.status](state, now);
     const testBegins = testing && !state.testing && report.status !== 'alarm';
     if (testBegins) return change(next.state, { testing, testedAt: now }, ...next.effects, 'test');
     return change(next.state, { testing }, ...next.effects);
 }
 
-/**
- * Of overtaken reports only an alarm counts. It stands unless a newer "normal" has come, and even then the owner is
- * told if it is the only word of that alarm.
- */
-export function applyLateReading(state, report, now) {
-    if (report.status !== 'alarm' || state.status === 'alarm') return change(state);
-    if (comesAfter(report, state.lastNormal)) return onAlarm(state, report, now);
-    if (comesAfter(report, state.toldThrough)) return change(state, { toldThrough: state.lastNormal }, 'lateAlarm');
-    return change(state);
+/** An overtaken report counts only for its place among alarms and "normal"s, so that no alarm goes untold. */
+export function applyLateReading(before, report, now) {
+    const state = noteOrder(before, report);
+    const { alarm, normal } = state.newest;
+    if (alarm && comesAfter(alarm, normal)) return onAlarm(state, now);
+    // Something newer than this "normal" has come, so the present status is unknown until the next report.
+    if (state.status === 'alarm') return comesAfter(normal, alarm) ? onNormal(state, now, 'offline') : change(state);
+    const untold = report.status === 'alarm' && comesAfter(report, state.toldThrough);
+    return untold ? change(state, { toldThrough: normal }, 'lateAlarm') : change(state);
 }
 
 export const applySilence = (state) => ({

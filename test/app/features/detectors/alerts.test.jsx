@@ -1,0 +1,103 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import { router, usePathname } from 'expo-router';
+
+import AlarmOpener from '../../../../features/detectors/components/AlarmOpener.jsx';
+import AlarmScreen from '../../../../features/detectors/components/AlarmScreen.jsx';
+import DetectorTile from '../../../../features/detectors/components/DetectorTile.jsx';
+import { selectAlarms, selectAlerts } from '../../../../features/detectors/selectors.js';
+import { reportSightings } from '../../../../features/detectors/services/reportSightings.js';
+import { ringForAlarms } from '../../../../features/detectors/services/ringForAlarms.js';
+import { alertDismissed } from '../../../../features/detectors/slice.js';
+import { detectorStatus } from '../../../../features/detectors/utils/detectorStatus.js';
+import { devicesReceived } from '../../../../features/devices/slice.js';
+import NoticeOpener from '../../../../features/notifications/components/NoticeOpener.jsx';
+import { alarmNotice, alarmOf } from '../../../../functions/shared/detectors.js';
+import { networkChanged } from '../../../../services/connection.js';
+import { noticeTapped, pushArrived } from '../../../../services/pushService.js';
+import { Problem } from '../../../../utils/problemWords.js';
+import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';
+
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => {}) }));
+beforeEach(() => jest.useFakeTimers().clearAllMocks());
+
+const at = (clock) => Date.parse(`2027-01-08T${clock}+01:00`);
+const cooker = (detector, fields) => ({
+    ...{ id: 'cooker-id', kind: 'gasDetector', name: 'Cooker', place: '', online: true, batteryPct: null },
+    ...{ lastSeenAt: at('02:05'), ...fields },
+    detector: { status: 'normal', episode: 0, ...detector },
+});
+const ALARM = { status: 'alarm', episode: 1, alarmSince: at('02:03') };
+const PUSH = { ...alarmNotice(alarmOf(cooker(ALARM))).data, level: 'alarm' };
+const listed = (...list) => devicesReceived({ list, at: at('02:06') });
+
+test('silence is said with its time, and never clears an alarm', () => {
+    const words = (detector) => detectorStatus(cooker(detector, { online: false }), at('03:00')).words;
+    expect(words(ALARM)).toBe('Alarm at 02:03, contact lost 02:05');
+    expect(words({ status: 'offline' })).toBe('Not monitored since 02:05');
+});
+
+test('a push raises an alarm only if it is news', () => {
+    const alarmsAfter = (...actions) => selectAlarms(storeAfter(actions).getState()).length;
+    expect(alarmsAfter(pushArrived(PUSH))).toBe(1);
+    expect(alarmsAfter(pushArrived(PUSH), listed(cooker()))).toBe(1);
+    expect(alarmsAfter(listed(cooker({ episode: 1 })), pushArrived(PUSH))).toBe(0);
+    expect(alarmsAfter(listed(), pushArrived(PUSH))).toBe(0);
+    expect(alarmsAfter(pushArrived(PUSH), listed())).toBe(0);
+    expect(alarmsAfter(pushArrived({ level: 'alarm' }))).toBe(0);
+});
+
+test('a cached card does not read Normal once a push has told of an alarm', () => {
+    renderScreen(<DetectorTile device={cooker()} />, [listed(cooker()), pushArrived(PUSH)]);
+    expect(screen.getByText('Gas alarm')).toBeVisible();
+});
+
+test('a test of one detector never takes the screen from another’s alarm', () => {
+    const tested = cooker({ testing: true, testedAt: at('02:04') }, { id: 'tested-id' });
+    expect(selectAlerts(storeAfter([listed(tested, cooker(ALARM))]).getState())).toMatchObject([
+        { deviceId: 'cooker-id' },
+    ]);
+});
+
+test('neither an alarm nor its tapped push covers the SOS screen, and the alarm follows it', () => {
+    const openers = (
+        <>
+            <NoticeOpener neverOver="/sos" />
+            <AlarmOpener neverOver="/sos" />
+        </>
+    );
+    usePathname.mockReturnValue('/sos');
+    renderScreen(openers, [listed(cooker(ALARM)), noticeTapped(PUSH)]);
+    expect(router.navigate).not.toHaveBeenCalled();
+    usePathname.mockReturnValue('/');
+    renderScreen(openers, [listed(cooker(ALARM))]);
+    expect(router.navigate).toHaveBeenCalledWith('/alarm');
+});
+
+test('calling 112 counts as seeing the alarm, and leaves its screen open', () => {
+    const store = renderScreen(<AlarmScreen />, [listed(cooker(ALARM))]);
+    fireEvent.press(screen.getByRole('button', { name: 'Call emergency 112' }));
+    expect(openURL).toHaveBeenCalledWith('tel:112');
+    expect(selectAlarms(store.getState())).toMatchObject([{ seen: true, dismissed: false }]);
+    expect(router.replace).not.toHaveBeenCalled();
+});
+
+test('the push and the listener ring once between them, until Dismiss', () => {
+    const [store, tray] = [storeAfter([listed(cooker())]), { show: jest.fn(), withdraw: jest.fn() }];
+    ringForAlarms(store, tray);
+    [pushArrived(PUSH), listed(cooker(ALARM)), pushArrived(PUSH)].forEach((action) => store.dispatch(action));
+    expect(tray.show.mock.calls).toMatchObject([[{ urgent: true, tag: 'cooker-id-1', data: PUSH }]]);
+    store.dispatch(alertDismissed({ deviceId: 'cooker-id', episode: 1 }));
+    expect(tray.withdraw.mock.calls).toEqual([['cooker-id-1']]);
+});
+
+test('a Dismiss made offline is sent until the server has it', async () => {
+    const dismissal = { deviceId: 'cooker-id', episode: 1, dismissed: true };
+    const store = storeAfter([listed(cooker(ALARM)), networkChanged(false), alertDismissed(dismissal)]);
+    const send = jest.fn().mockRejectedValueOnce(new Problem('noAnswer')).mockResolvedValue({});
+    reportSightings(store, send);
+    expect(send).not.toHaveBeenCalled();
+    store.dispatch(networkChanged(true));
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+    expect(send.mock.calls).toEqual([[dismissal], [dismissal]]);
+});

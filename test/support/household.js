@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+
+import { transact } from '../../functions/services/transact.js';
+import { userPath } from '../../functions/shared/paths.js';
+
+/** A new owner on the test server `world`, with a phone that takes push, and all that they have been told. */
+export async function newHousehold(world, registration = { pushToken: randomUUID() }) {
+    const owner = await world.signIn();
+    await owner.call('notifications.registerPush', registration);
+
+    async function addDevice({ channels, ...traits } = {}) {
+        const device = await owner.addDevice({ kind: 'gasDetector', checkInSec: 86400, ...traits });
+        if (channels)
+            await transact(world.server, async (tx) =>
+                tx.set(device.path, { ...(await tx.get(device.path)), channels }),
+            );
+        return {
+            ...device,
+            report: (status, order) => device.sync({ ...order, state: { status } }),
+            detector: async () => (await device.read()).detector,
+        };
+    }
+
+    return {
+        ...owner,
+        addDevice,
+        pushes: () => world.push.to(owner.phone),
+        texts: () => world.sms.to(owner.phone).map(({ body }) => body),
+        activity: () => world.list(userPath(owner.uid, 'activity'), { orderBy: ['at'] }),
+    };
+}
