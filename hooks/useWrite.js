@@ -1,9 +1,12 @@
 import { useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
-import { selectOffline } from '../services/connection.js';
+import { connectsWithin, selectConnecting, selectLive, selectOffline, serverLost } from '../services/connection.js';
 import { showToast } from '../services/toast.js';
 import { Problem, problemWords } from '../utils/problemWords.js';
+
+// Wi-Fi with no internet looks like a connection that is still being made, so nothing is sent into one.
+const CONNECT_WAIT_MS = 3000;
 
 /**
  * Wraps a change that needs the server. `run` refuses at once when offline, ignores a second tap, and resolves to
@@ -15,13 +18,26 @@ export function useWrite(write, onProblem = (words) => showToast(words, 'caution
     const running = useRef(false);
     const [busy, setBusy] = useState(false);
 
+    async function writeOnline(...values) {
+        const offline = selectConnecting(store.getState())
+            ? !(await connectsWithin(store, CONNECT_WAIT_MS))
+            : selectOffline(store.getState());
+        if (offline) throw new Problem('offline');
+        try {
+            await write(...values);
+        } catch (error) {
+            // A listener is slow to notice a link that has died without closing.
+            if (error.reason === 'noAnswer' && selectLive(store.getState())) store.dispatch(serverLost());
+            throw error;
+        }
+    }
+
     async function run(...values) {
         if (running.current) return false;
         running.current = true;
         setBusy(true);
         try {
-            if (!local && selectOffline(store.getState())) throw new Problem('offline');
-            await write(...values);
+            await (local ? write : writeOnline)(...values);
             return true;
         } catch (error) {
             onProblem(problemWords(error), error);

@@ -1,12 +1,22 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-/** Offline means that the phone has no network, or has one that does not reach the server. */
+import { observe } from './observe.js';
+import { withTimeLimit } from '../functions/shared/timeLimit.js';
+
+/**
+ * Offline means that the phone has no network, or has one that does not reach the server. `server` is "connecting",
+ * "reached" or "lost", and "idle" while nobody is signed in, since nothing is listening then.
+ */
 export const connectionSlice = createSlice({
     name: 'connection',
-    initialState: { hasNetwork: true, server: 'connecting' },
+    initialState: { hasNetwork: true, server: 'idle' },
     reducers: {
         networkChanged(state, { payload: hasNetwork }) {
-            if (hasNetwork !== state.hasNetwork) return { hasNetwork, server: 'connecting' };
+            if (hasNetwork !== state.hasNetwork && state.server !== 'idle') state.server = 'connecting';
+            state.hasNetwork = hasNetwork;
+        },
+        serverSought(state) {
+            state.server = 'connecting';
         },
         serverAnswered(state) {
             state.server = 'reached';
@@ -14,14 +24,30 @@ export const connectionSlice = createSlice({
         serverLost(state) {
             state.server = 'lost';
         },
+        serverLeft(state) {
+            state.server = 'idle';
+        },
     },
     selectors: {
         selectHasNetwork: (state) => state.hasNetwork,
         selectConnecting: (state) => state.hasNetwork && state.server === 'connecting',
+        selectUnreachable: (state) => state.hasNetwork && state.server === 'lost',
         selectOffline: (state) => !state.hasNetwork || state.server === 'lost',
         selectLive: (state) => state.hasNetwork && state.server === 'reached',
     },
 });
 
-export const { networkChanged, serverAnswered, serverLost } = connectionSlice.actions;
-export const { selectHasNetwork, selectConnecting, selectOffline, selectLive } = connectionSlice.selectors;
+export const { networkChanged, serverSought, serverAnswered, serverLost, serverLeft } = connectionSlice.actions;
+export const { selectHasNetwork, selectConnecting, selectUnreachable, selectOffline, selectLive } =
+    connectionSlice.selectors;
+
+/** Waits up to `limitMs` for a connection that is being made, and gives whether it reached the server. */
+export async function connectsWithin(store, limitMs) {
+    let stop;
+    const settled = new Promise((resolve) => {
+        stop = observe(store, selectConnecting, (connecting) => connecting || resolve());
+    });
+    await withTimeLimit(settled, limitMs).catch(() => {});
+    stop();
+    return selectLive(store.getState());
+}

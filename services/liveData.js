@@ -1,18 +1,49 @@
-import { collection, doc, onSnapshot, query, runTransaction } from 'firebase/firestore';
+import {
+    collection,
+    doc,
+    getDocsFromServer,
+    limit,
+    onSnapshot,
+    query,
+    runTransaction,
+    startAfter,
+} from 'firebase/firestore';
 
 import { platform } from './platform.js';
-import { CALL_LIMIT_MS } from './server.js';
+import { idToken } from './server.js';
+import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
 import { withTimeLimit } from '../functions/shared/timeLimit.js';
 import { Problem } from '../utils/problemWords.js';
 
-// With the server out of reach Firestore reports an empty list from its cache, which must never replace ours.
+const LISTEN_AGAIN_MS = 10000;
+const PAGE_DOCUMENTS = 200;
+const PAGE_LIMIT_MS = 120000;
+
 function listen(target, read, onAnswer, onLost = () => {}) {
-    const onNext = (snapshot) => {
+    let stop, timer;
+
+    // With the server out of reach Firestore reports an empty list from its cache, which must never replace ours.
+    function onNext(snapshot) {
         const value = read(snapshot);
         if (snapshot.metadata.fromCache) onLost();
         else onAnswer(value);
+    }
+
+    // Firestore ends a listener for good at its first error.
+    function onError(error) {
+        timer = setTimeout(begin, LISTEN_AGAIN_MS);
+        onLost(error);
+    }
+
+    function begin() {
+        stop = onSnapshot(target, { includeMetadataChanges: true }, onNext, onError);
+    }
+
+    begin();
+    return () => {
+        clearTimeout(timer);
+        stop();
     };
-    return onSnapshot(target, { includeMetadataChanges: true }, onNext, onLost);
 }
 
 /**
@@ -36,10 +67,34 @@ export function watchList(path, constraints, onList, onLost) {
     return listen(query(collection(platform.backend.db, path), ...constraints), read, onList, onLost);
 }
 
-const WRITE_PROBLEMS = { 'permission-denied': 'notAllowed', TimeoutError: 'noAnswer' };
+function refuseAsOffline() {
+    throw new Problem('offline');
+}
+
+/** Every document of a collection, from the server. */
+export async function readAll(path) {
+    const all = collection(platform.backend.db, path);
+    const found = [];
+    let page = [];
+    do {
+        const next = query(all, limit(PAGE_DOCUMENTS), ...page.slice(-1).map((last) => startAfter(last)));
+        page = (await withTimeLimit(getDocsFromServer(next), PAGE_LIMIT_MS).catch(refuseAsOffline)).docs;
+        found.push(...page.map((snapshot) => snapshot.data()));
+    } while (page.length === PAGE_DOCUMENTS);
+    return found;
+}
+
+const WRITE_PROBLEMS = {
+    'permission-denied': 'notAllowed',
+    'not-found': 'notAllowed',
+    'deadline-exceeded': 'noAnswer',
+    TimeoutError: 'noAnswer',
+};
 
 /** Writes fields that the rules leave to the owner. A transaction fails offline, where a plain write would queue. */
 export async function savePreference(path, fields) {
+    // Otherwise Firestore would wait for a new token, and write whenever that came.
+    await withTimeLimit(idToken(), CALL_LIMIT_MS).catch(refuseAsOffline);
     const { db } = platform.backend;
     const write = runTransaction(db, async (tx) => void tx.update(doc(db, path), fields), { maxAttempts: 1 });
     await withTimeLimit(write, CALL_LIMIT_MS).catch((error) => {

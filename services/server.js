@@ -1,18 +1,21 @@
 import { newId } from './ids.js';
 import { platform } from './platform.js';
+import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
 import { withTimeLimit } from '../functions/shared/timeLimit.js';
 import { isPassing, Problem } from '../utils/problemWords.js';
 
-export const CALL_LIMIT_MS = 20000;
+export { CALL_LIMIT_MS };
 
-async function bearerHeader() {
+/** The ID token, renewed if it has expired, or undefined when nobody is signed in. */
+export async function idToken() {
     const { auth } = platform.backend;
     await auth.authStateReady();
-    return auth.currentUser ? { Authorization: `Bearer ${await auth.currentUser.getIdToken()}` } : {};
+    return auth.currentUser?.getIdToken();
 }
 
 async function post(name, data, signal) {
-    const headers = { 'Content-Type': 'application/json', ...(await bearerHeader()) };
+    const token = await idToken();
+    const headers = { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) };
     const url = `${platform.backend.functionsUrl}/${name}`;
     const response = await fetch(url, { method: 'POST', headers, body: JSON.stringify({ data }), signal });
     return response.json().catch(() => ({}));
@@ -31,6 +34,20 @@ export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS } = {})
     throw new Problem(error?.status === 'UNAUTHENTICATED' ? 'badToken' : 'serverFault');
 }
 
+let serverAheadMs = 0;
+
+/** Dates a call, so that the server refuses one that the network held up. A refusal that we hear corrects our clock. */
+async function callDated(call, options) {
+    const send = () => callFunction('owner', { ...call, sentAt: Date.now() + serverAheadMs }, options);
+    try {
+        return await send();
+    } catch (error) {
+        if (error.reason !== 'outOfDate') throw error;
+        serverAheadMs = error.details.serverTime - Date.now();
+        return send();
+    }
+}
+
 let unanswered = null;
 
 /** Runs one of the owner's actions. A retry of the last unanswered one keeps its id, so it cannot happen twice. */
@@ -39,7 +56,7 @@ export async function callOwner(action, input = {}, options) {
     const id = unanswered?.request === request ? unanswered.id : newId();
     unanswered = null;
     try {
-        return await callFunction('owner', { action, id, input }, options);
+        return await callDated({ action, id, input }, options);
     } catch (error) {
         if (isPassing(error)) unanswered = { request, id };
         throw error;

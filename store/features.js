@@ -7,6 +7,13 @@ import { sosFeature } from '../features/sos/index.js';
 import { vehiclesFeature } from '../features/vehicles/index.js';
 import { connectionSlice } from '../services/connection.js';
 import { sessionSlice } from '../services/session.js';
+import { storageSlice } from '../services/storageHealth.js';
+
+const SHARED_SLICES = [
+    { slice: sessionSlice, version: 1 },
+    { slice: connectionSlice, outlastsSignOut: true },
+    { slice: storageSlice, outlastsSignOut: true },
+];
 
 /**
  * Each feature may give:
@@ -14,7 +21,7 @@ import { sessionSlice } from '../services/session.js';
  * - `whileSignedIn({ uid, store })`: starts its listeners or queues, and returns the function that stops them.
  */
 export const features = [
-    { slices: [{ slice: sessionSlice, version: 1 }, { slice: connectionSlice }] },
+    { slices: SHARED_SLICES },
     contactsFeature,
     detectorsFeature,
     devicesFeature,

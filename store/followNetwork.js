@@ -1,18 +1,58 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { AppState } from 'react-native';
 
-import { networkChanged, selectHasNetwork } from '../services/connection.js';
+import {
+    networkChanged,
+    selectConnecting,
+    selectHasNetwork,
+    selectUnreachable,
+    serverLost,
+} from '../services/connection.js';
 import { observe } from '../services/observe.js';
 import { platform } from '../services/platform.js';
+
+const CONNECT_LIMIT_MS = 10000;
+const FIRST_REDIAL_MS = 5000;
+// Long enough for a slow link to finish connecting.
+const REDIAL_EVERY_MS = 30000;
+
+/** Firestore says nothing more when a network comes back and still does not reach it. */
+function limitConnecting(store) {
+    let timer;
+    observe(store, selectConnecting, (connecting) => {
+        clearTimeout(timer);
+        if (connecting) timer = setTimeout(() => store.dispatch(serverLost()), CONNECT_LIMIT_MS);
+    });
+}
+
+/** Left alone, Firestore clings to a dead link, and backs off for up to a minute before it tries a live one. */
+function reconnectPromptly(store) {
+    const { db } = platform.backend;
+    let timer;
+
+    function redial() {
+        timer = setTimeout(redial, REDIAL_EVERY_MS);
+        disableNetwork(db);
+        enableNetwork(db);
+    }
+
+    observe(store, selectHasNetwork, (hasNetwork) => (hasNetwork ? enableNetwork : disableNetwork)(db));
+    observe(store, selectUnreachable, (unreachable) => {
+        clearTimeout(timer);
+        if (unreachable) timer = setTimeout(redial, FIRST_REDIAL_MS);
+    });
+}
 
 export function followNetwork(store) {
     const report = ({ isConnected, isInternetReachable }) =>
         store.dispatch(networkChanged(isConnected !== false && isInternetReachable !== false));
-    addNetworkStateListener(report);
-    getNetworkStateAsync().then(report);
+    const ask = () => getNetworkStateAsync().then(report);
 
-    // Left alone, Firestore backs off for up to a minute before it tries a network that has come back.
-    observe(store, selectHasNetwork, (hasNetwork) =>
-        (hasNetwork ? enableNetwork : disableNetwork)(platform.backend.db),
-    );
+    addNetworkStateListener(report);
+    // A suspended app hears of no change.
+    AppState.addEventListener('change', (state) => state === 'active' && ask());
+    ask();
+    limitConnecting(store);
+    reconnectPromptly(store);
 }

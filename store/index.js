@@ -1,20 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
+import { followAuth } from './followAuth.js';
 import { followNetwork } from './followNetwork.js';
 import { followSession } from './followSession.js';
 import { createRootReducer } from './rootReducer.js';
+import { createSafeStorage } from '../services/safeStorage.js';
+import { storageHealthChanged } from '../services/storageHealth.js';
 
 /** Opens what the phone has stored, then follows the session and the network. Needs no screen. */
 export function startStore() {
+    const storage = createSafeStorage(AsyncStorage, (working) => store.dispatch(storageHealthChanged(working)));
     const store = configureStore({
-        reducer: createRootReducer(),
+        reducer: createRootReducer(storage),
         // redux-persist's actions carry functions, and walking a large cache on each action slows development.
         middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
     });
     const persistor = persistStore(store, null, () => {
         followNetwork(store);
         followSession(store);
+        followAuth(store, storage);
     });
     return { store, persistor };
 }

@@ -5,15 +5,19 @@ import { createMigrate, persistReducer } from 'redux-persist';
 import { features } from './features.js';
 import { signedOut } from '../services/session.js';
 
-function reducerOf({ slice, version, migrations = {} }) {
-    const reducer = (state, action) => slice.reducer(signedOut.match(action) ? undefined : state, action);
+export const sliceEntries = features.flatMap((feature) => feature.slices ?? []);
+
+function reducerOf({ slice, version, migrations = {}, outlastsSignOut }, storage) {
+    const forgets = (action) => signedOut.match(action) && !outlastsSignOut;
+    const reducer = (state, action) => slice.reducer(forgets(action) ? undefined : state, action);
     if (!version) return reducer;
     // With a timeout, a slow read would be taken for an empty one and then written back.
-    const config = { key: slice.name, storage: AsyncStorage, version, migrate: createMigrate(migrations), timeout: 0 };
+    const config = { key: slice.name, storage, version, migrate: createMigrate(migrations), timeout: 0 };
     return persistReducer(config, reducer);
 }
 
-export function createRootReducer() {
-    const entries = features.flatMap((feature) => feature.slices ?? []);
-    return combineReducers(Object.fromEntries(entries.map((entry) => [entry.slice.name, reducerOf(entry)])));
+export function createRootReducer(storage = AsyncStorage) {
+    return combineReducers(
+        Object.fromEntries(sliceEntries.map((entry) => [entry.slice.name, reducerOf(entry, storage)])),
+    );
 }

@@ -11,6 +11,7 @@ import Loading from '../../../components/Loading.jsx';
 import OfflineNotice from '../../../components/OfflineNotice.jsx';
 import Screen from '../../../components/Screen.jsx';
 import Section from '../../../components/Section.jsx';
+import StorageNotice from '../../../components/StorageNotice.jsx';
 import { useColumns } from '../../../hooks/useColumns.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../slice.js';
 import { homeRows } from '../utils/homeRows.js';
@@ -63,6 +64,7 @@ export default function HomeScreen({ tiles, actions, children }) {
                 <IconButton icon="plus" label="Add device" onPress={addDevice} />
             </Greeting>
             <OfflineNotice updatedAt={updatedAt} />
+            <StorageNotice />
             {children}
         </Screen>
     );

@@ -1,0 +1,20 @@
+import { Image } from 'expo-image';
+import { KEY_PREFIX } from 'redux-persist';
+
+import { sliceEntries } from './rootReducer.js';
+import { platform } from '../services/platform.js';
+import { forgetSafetyPin } from '../services/safetyPin.js';
+import { sessionSlice } from '../services/session.js';
+
+// The session's own key stays, because it records that a clearing is unfinished.
+const cacheKeys = sliceEntries
+    .filter(({ slice, version }) => version && slice !== sessionSlice)
+    .map(({ slice }) => KEY_PREFIX + slice.name);
+
+/** Starts removing all that the phone keeps of an account, and gives a promise for each part. */
+export const clearPhone = (storage) => [
+    forgetSafetyPin(),
+    platform.files.clear(),
+    Image.clearDiskCache(),
+    ...cacheKeys.map((key) => storage.removeItem(key)),
+];

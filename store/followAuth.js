@@ -1,0 +1,48 @@
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+
+import { clearPhone } from './clearPhone.js';
+import { observe } from '../services/observe.js';
+import { platform } from '../services/platform.js';
+import {
+    phoneCleared,
+    selectClearing,
+    selectKeptFor,
+    selectUid,
+    signedIn,
+    signedOut,
+    signInLost,
+} from '../services/session.js';
+
+/** Keeps the session in step with Firebase Auth, and clears the phone after a sign-out, at the next start if need be. */
+export function followAuth(store, storage) {
+    const { auth } = platform.backend;
+    let cleared;
+    let newcomer = null;
+    let atStart = true;
+
+    async function clear() {
+        const outcomes = await Promise.allSettled([newcomer ?? signOut(auth), ...clearPhone(storage)]);
+        if (outcomes.every(({ status }) => status === 'fulfilled')) store.dispatch(phoneCleared());
+    }
+
+    async function admit(user, restored) {
+        const lastUid = selectUid(store.getState()) ?? selectKeptFor(store.getState());
+        // A restored sign-in with no session beside it means that the session's key could not be read.
+        const ownsWhatIsSaved = lastUid ? lastUid === user.uid : restored;
+        newcomer = user;
+        if (!ownsWhatIsSaved) store.dispatch(signedOut());
+        await cleared;
+        newcomer = null;
+        if (auth.currentUser === user) store.dispatch(signedIn(user.uid));
+    }
+
+    observe(store, selectClearing, (clearing) => clearing && (cleared = clear()));
+
+    onAuthStateChanged(auth, (user) => {
+        const uid = selectUid(store.getState());
+        if (user && user.uid !== uid) admit(user, atStart);
+        // Firebase also drops its user when the disk is full or Auth has an outage, which must erase nothing.
+        if (!user && uid) store.dispatch(signInLost());
+        atStart = false;
+    });
+}
