@@ -1,4 +1,12 @@
+import { PURPOSES, UNUSED_ON_ANDROID } from './plugins/permissions.cjs';
+import withStorageRoom from './plugins/withStorageRoom.cjs';
+
+const APP_ID = 'ng.maigadi.app';
+const BUILD_NUMBER = 1;
 const PAGE = '#09091A';
+const BRAND = '#602FBE';
+
+const androidGoogleMapsApiKey = process.env.MAIGADI_ANDROID_MAPS_KEY?.trim() || undefined;
 
 export default {
     name: 'Maigadi',
@@ -7,33 +15,79 @@ export default {
     version: '1.0.0',
     platforms: ['android', 'ios'],
     icon: './assets/icon.png',
+    // Fullscreen video turns to landscape.
+    orientation: 'default',
     userInterfaceStyle: 'automatic',
     backgroundColor: PAGE,
     ios: {
-        bundleIdentifier: 'ng.maigadi.app',
+        bundleIdentifier: APP_ID,
+        buildNumber: String(BUILD_NUMBER),
         supportsTablet: true,
-        entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+        infoPlist: {
+            NSLocalNetworkUsageDescription: PURPOSES.localNetwork,
+            NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+        },
     },
     android: {
-        package: 'ng.maigadi.app',
+        package: APP_ID,
+        versionCode: BUILD_NUMBER,
         allowBackup: false,
+        blockedPermissions: UNUSED_ON_ANDROID,
         adaptiveIcon: {
             foregroundImage: './assets/mark.png',
             monochromeImage: './assets/mark.png',
-            backgroundColor: '#602FBE',
+            backgroundColor: BRAND,
         },
     },
+    extra: { hasAndroidMapsKey: Boolean(androidGoogleMapsApiKey) },
     plugins: [
-        [
-            'expo-notifications',
-            {
-                icon: './assets/mark.png',
-                color: '#602FBE',
-                defaultChannel: 'notices',
-                sounds: ['./assets/sounds/alarm.wav'],
-            },
-        ],
         'expo-router',
         ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: PAGE }],
+        [
+            'expo-location',
+            {
+                locationWhenInUsePermission: PURPOSES.location,
+                locationAlwaysAndWhenInUsePermission: PURPOSES.backgroundLocation,
+                locationAlwaysPermission: PURPOSES.backgroundLocation,
+                motionUsagePermission: false,
+                isIosBackgroundLocationEnabled: true,
+                isAndroidBackgroundLocationEnabled: true,
+                isAndroidForegroundServiceEnabled: true,
+            },
+        ],
+        [
+            'expo-camera',
+            {
+                cameraPermission: PURPOSES.camera,
+                microphonePermission: PURPOSES.microphone,
+                barcodeScannerEnabled: false,
+            },
+        ],
+        [
+            'expo-audio',
+            {
+                microphonePermission: PURPOSES.microphone,
+                enableBackgroundRecording: true,
+                enableBackgroundPlayback: false,
+            },
+        ],
+        ['expo-contacts', { contactsPermission: PURPOSES.contacts }],
+        ['expo-local-authentication', { faceIDPermission: PURPOSES.faceId }],
+        ['expo-secure-store', { faceIDPermission: PURPOSES.faceId }],
+        ['expo-notifications', { icon: './assets/mark.png', color: BRAND, sounds: ['./assets/sounds/alarm.wav'] }],
+        // `neverForLocation` on either of these would cap location at Android 11, and SOS needs it on every version.
+        ['react-native-ble-plx', { bluetoothAlwaysPermission: PURPOSES.bluetooth }],
+        [
+            '@orbital-systems/react-native-esp-idf-provisioning',
+            {
+                bluetoothAlwaysPermission: PURPOSES.bluetooth,
+                locationWhenInUsePermission: PURPOSES.location,
+                localNetworkPermission: PURPOSES.localNetwork,
+            },
+        ],
+        ['react-native-maps', { androidGoogleMapsApiKey }],
+        // A camera on the home network has no certificate, and Android cannot allow plain HTTP by address range.
+        ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+        withStorageRoom,
     ],
 };

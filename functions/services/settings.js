@@ -21,5 +21,6 @@ let parsed;
 export function settings() {
     parsed ??= schema.safeParse(process.env);
     if (parsed.success) return parsed.data;
-    throw new Error(parsed.error.issues.map(({ path, message }) => `The setting ${path} ${message}.`).join(' '));
+    const problems = parsed.error.issues.map(({ path, message }) => `The setting ${path} ${message}.`);
+    throw new Error(`${problems.join(' ')} See functions/.env.example.`);
 }
