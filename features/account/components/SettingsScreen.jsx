@@ -1,48 +1,88 @@
-import { useState } from 'react';
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
 
-import Dialog from '../../../components/Dialog.jsx';
+import ExportRow from './ExportRow.jsx';
+import NameRow from './NameRow.jsx';
+import SafetyPinRow from './SafetyPinRow.jsx';
+import SignOutRow from './SignOutRow.jsx';
+import Loading from '../../../components/Loading.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Screen from '../../../components/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
+import Text from '../../../components/Text.jsx';
 import { userPath } from '../../../functions/shared/paths.js';
 import { displayPhone } from '../../../functions/shared/phone.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { savePreference } from '../../../services/liveData.js';
-import { selectProfile, selectUid } from '../../../services/session.js';
-import { signOutOfPhone } from '../services/signIn.js';
+import { selectProfile } from '../../../services/session.js';
+import { showToast } from '../../../services/toast.js';
 
 const THEMES = { light: 'Light', dark: 'Dark', system: 'System' };
 
-export default function SettingsScreen() {
-    const uid = useSelector(selectUid);
-    const profile = useSelector(selectProfile);
-    const [leaving, setLeaving] = useState(false);
-    const setTheme = useWrite((theme) => savePreference(userPath(uid), { theme }));
+const goTo = (path) => () => router.navigate(path);
+const refuseDuringSos = () => showToast('Not during an SOS. End it first.', 'caution');
 
+export default function SettingsScreen({ sosUnderway, onlyHere }) {
+    const profile = useSelector(selectProfile);
+    const setTheme = useWrite((theme) => savePreference(userPath(profile.id), { theme }));
+    const unlessSos = (action) => (sosUnderway ? refuseDuringSos : action);
+    const signOut = <SignOutRow onlyHere={onlyHere} unlessSos={unlessSos} />;
+
+    if (!profile) {
+        return (
+            <Screen docked title="Settings">
+                <Loading what="your settings" />
+                <RowGroup>{signOut}</RowGroup>
+            </Screen>
+        );
+    }
     return (
         <Screen docked title="Settings">
             <Section title="Theme">
-                <Segments label="Theme" options={THEMES} value={profile?.theme} onChange={setTheme.run} />
+                <Segments label="Theme" options={THEMES} value={profile.theme} onChange={setTheme.run} />
+            </Section>
+            <Section title="Safety">
+                <RowGroup>
+                    <Row
+                        icon="bell-outline"
+                        title="Notification defaults"
+                        detail="And a test of the alarm"
+                        onPress={goTo('/notifications')}
+                    />
+                    <SafetyPinRow hasPin={profile.hasSafetyPin} unlessSos={unlessSos} />
+                    <Row
+                        icon="history"
+                        title="SOS history"
+                        detail="Trails and evidence"
+                        onPress={goTo('/sos-history')}
+                    />
+                </RowGroup>
+            </Section>
+            <Section title="Your data">
+                <RowGroup>
+                    <Row icon="eye-lock-outline" title="Privacy" onPress={goTo('/privacy')} />
+                    <ExportRow profile={profile} />
+                </RowGroup>
             </Section>
             <Section title="Account">
                 <RowGroup>
-                    {profile && <Row icon="cellphone" title={displayPhone(profile.phone)} detail="Your number" />}
-                    <Row icon="logout" title="Sign out" onPress={() => setLeaving(true)} />
+                    <NameRow profile={profile} />
+                    <Row icon="cellphone" title="Number" detail={displayPhone(profile.phone)} />
+                    {signOut}
+                    <Row
+                        icon="trash-can-outline"
+                        tone="caution"
+                        title="Delete account"
+                        onPress={unlessSos(goTo('/delete-account'))}
+                    />
                 </RowGroup>
             </Section>
-            <Dialog
-                open={leaving}
-                local
-                icon="logout"
-                title="Sign out?"
-                text="This phone will stop showing alarms, and SOS will not work on it."
-                confirm="Sign out"
-                onConfirm={signOutOfPhone}
-                onClose={() => setLeaving(false)}
-            />
+            <Text variant="small" ink="inkSoft" centred>
+                Maigadi {Constants.expoConfig?.version}
+            </Text>
         </Screen>
     );
 }

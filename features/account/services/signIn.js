@@ -1,7 +1,6 @@
-import { signInWithCustomToken, signOut } from 'firebase/auth';
+import { signInWithCustomToken } from 'firebase/auth';
 
 import { platform } from '../../../services/platform.js';
-import { forgetSafetyPin } from '../../../services/safetyPin.js';
 import { callFunction } from '../../../services/server.js';
 import { Problem } from '../../../utils/problemWords.js';
 
@@ -28,9 +27,4 @@ export async function signInWithCode(phone, code) {
         throw new Problem(error.code === 'auth/network-request-failed' ? 'offline' : 'serverFault');
     });
     verified = null;
-}
-
-export async function signOutOfPhone() {
-    await forgetSafetyPin();
-    await signOut(platform.backend.auth);
 }

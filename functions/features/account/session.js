@@ -1,3 +1,4 @@
+import { findOrCreateUid } from './signInRecord.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
 import { transact } from '../../services/transact.js';
@@ -15,11 +16,6 @@ const newUser = (id, phone, createdAt) => ({
     notificationDefaults: { push: true, sms: false, inApp: true },
 });
 
-async function findOrCreateUid(auth, phoneNumber) {
-    const { users } = await auth.getUsers([{ phoneNumber }]);
-    return (users[0] ?? (await auth.createUser({ phoneNumber }))).uid;
-}
-
 function withPhone(phones, phoneId, now) {
     const newestFirst = Object.entries(phones).sort(([, one], [, other]) => other.signedInAt - one.signedInAt);
     return Object.fromEntries([[phoneId, { signedInAt: now, pushToken: null }], ...newestFirst].slice(0, MAX_PHONES));
@@ -27,7 +23,7 @@ function withPhone(phones, phoneId, now) {
 
 /** Signs one more phone in to the account of a proven number, making the account if it is new. */
 export async function openSession(server, phone) {
-    const uid = await findOrCreateUid(server.auth, phone);
+    const uid = await findOrCreateUid(server, phone);
     const phoneId = newId();
     await transact(server, async (tx) => {
         const vault = await tx.get(vaultPath(uid));

@@ -23,7 +23,7 @@ const CALLER_HOURLY = {
     message: 'Too many codes were asked for from this network.',
 };
 
-const codePath = (phone) => `signInCodes/${keyedHash('phone', phone)}`;
+export const codePath = (phone) => `signInCodes/${keyedHash('phone', phone)}`;
 
 async function applyCodeRule(tx, rule, phone, code) {
     const before = (await tx.get(codePath(phone))) ?? NO_CODE;

@@ -1,0 +1,70 @@
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import DeletionRisks from './DeletionRisks.jsx';
+import DeletionSummary from './DeletionSummary.jsx';
+import EngineWarning from './EngineWarning.jsx';
+import SafetyPinEntry from './SafetyPinEntry.jsx';
+import Button from '../../../components/Button.jsx';
+import Dialog from '../../../components/Dialog.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Screen from '../../../components/Screen.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import { mayEngineBeCut } from '../../../functions/shared/engine.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { selectProfile } from '../../../services/session.js';
+import { selectDevices } from '../../devices/slice.js';
+import { deleteAccount } from '../services/leave.js';
+import { risksStillOpen } from '../utils/deletionRisks.js';
+
+export default function DeleteAccountScreen({ sosUnderway }) {
+    const dispatch = useDispatch();
+    const devices = useSelector(selectDevices);
+    const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
+    const [confirming, setConfirming] = useState(false);
+    const [askingPin, setAskingPin] = useState(false);
+    const [heldBack, setHeldBack] = useState(null);
+    const risks = heldBack && risksStillOpen(heldBack.risks, devices);
+
+    async function tryToDelete(pin, accepted) {
+        const found = await dispatch(deleteAccount(pin, accepted));
+        setAskingPin(false);
+        if (found) setHeldBack({ pin, risks: found });
+    }
+    const finish = useWrite(() => tryToDelete(heldBack.pin, risks));
+
+    const footer = sosUnderway ? (
+        <Notice text="Your account cannot be deleted during an SOS. End it first." />
+    ) : (
+        <Button
+            kind="caution"
+            icon="trash-can-outline"
+            title={risks?.length > 0 ? 'Delete anyway' : 'Delete account'}
+            busy={finish.busy}
+            onPress={heldBack ? finish.run : () => setConfirming(true)}
+        />
+    );
+    const Body = heldBack ? DeletionRisks : DeletionSummary;
+
+    return (
+        <Screen title="Delete account" footer={footer}>
+            <Body risks={risks}>
+                {devices.filter(mayEngineBeCut).map((device) => (
+                    <EngineWarning key={device.id} device={device} />
+                ))}
+            </Body>
+            <Dialog
+                open={confirming}
+                icon="trash-can-outline"
+                title="Delete your account?"
+                text="Your guests are shut out and your data is erased. Nobody can undo this."
+                confirm="Delete"
+                onConfirm={() => (hasPin ? setAskingPin(true) : tryToDelete())}
+                onClose={() => setConfirming(false)}
+            />
+            <Sheet open={askingPin} title="Is it you?" onClose={() => setAskingPin(false)}>
+                <SafetyPinEntry prompt="Type your safety PIN to delete" submit={(pin) => tryToDelete(pin)} />
+            </Sheet>
+        </Screen>
+    );
+}

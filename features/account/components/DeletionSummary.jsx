@@ -1,0 +1,32 @@
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Text from '../../../components/Text.jsx';
+
+const WHAT_GOES = [
+    { icon: 'shield-home-outline', title: 'Your devices', detail: 'They stop reporting, and no alarm will reach you.' },
+    { icon: 'lock-outline', title: 'Guest PINs and door logs', detail: 'Every guest PIN is revoked first.' },
+    { icon: 'car-outline', title: 'Positions, trips and geofences' },
+    {
+        icon: 'account-group-outline',
+        title: 'Contacts and SOS history',
+        detail: 'With every link, photo and recording.',
+    },
+    { icon: 'play-box-multiple-outline', title: 'Saved clips and snapshots' },
+];
+
+export default function DeletionSummary({ children }) {
+    return (
+        <>
+            <Text variant="title" level={2}>
+                This erases everything, for good
+            </Text>
+            <Text ink="inkSoft">To keep a copy, export your data from Settings first.</Text>
+            {children}
+            <RowGroup>
+                {WHAT_GOES.map((row) => (
+                    <Row key={row.title} tone="neutral" {...row} />
+                ))}
+            </RowGroup>
+        </>
+    );
+}

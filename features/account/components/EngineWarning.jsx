@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+
+import Button from '../../../components/Button.jsx';
+import Notice from '../../../components/Notice.jsx';
+import { isEngineCut } from '../../../functions/shared/engine.js';
+import { deviceRoute } from '../../devices/utils/describe.js';
+
+export default function EngineWarning({ device }) {
+    return (
+        <Notice
+            icon="engine-off-outline"
+            title={`${device.name}: the engine ${isEngineCut(device) ? 'is still' : 'may still be'} cut`}
+            text="Restore it first. Once your account is gone, Maigadi cannot."
+        >
+            <Button
+                kind="plain"
+                size="small"
+                title="Open vehicle"
+                onPress={() => router.navigate(deviceRoute(device))}
+            />
+        </Notice>
+    );
+}

@@ -1,0 +1,52 @@
+import { useState } from 'react';
+import { z } from 'zod';
+
+import Button from '../../../components/Button.jsx';
+import Field from '../../../components/Field.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Row from '../../../components/Row.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import { nameSchema } from '../../../functions/shared/fields.js';
+import { userPath } from '../../../functions/shared/paths.js';
+import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { savePreference } from '../../../services/liveData.js';
+
+const schema = z.object({ displayName: nameSchema });
+
+export default function NameRow({ profile: { id, displayName } }) {
+    const [open, setOpen] = useState(false);
+    const form = useSchemaForm({
+        schema,
+        defaultValues: { displayName },
+        async save(fields) {
+            await savePreference(userPath(id), fields);
+            form.reset(fields);
+            setOpen(false);
+        },
+    });
+    const { isDirty } = form.formState;
+
+    function edit() {
+        if (!isDirty) form.reset({ displayName });
+        setOpen(true);
+    }
+
+    return (
+        <>
+            <Row icon="account-outline" title="Name" detail={displayName || 'Not set'} onPress={edit} />
+            <Sheet open={open} title="What should we call you?" onClose={() => setOpen(false)}>
+                <Field
+                    form={form}
+                    name="displayName"
+                    label="Your name"
+                    hint="Your trusted contacts see it in your SOS."
+                    autoComplete="name"
+                    autoCapitalize="words"
+                    autoFocus
+                />
+                <Notice text={form.problem} />
+                <Button title="Save" busy={form.busy} onPress={form.submit} />
+            </Sheet>
+        </>
+    );
+}

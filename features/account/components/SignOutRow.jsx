@@ -1,0 +1,29 @@
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+
+import Dialog from '../../../components/Dialog.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Row from '../../../components/Row.jsx';
+import { signOutOfPhone } from '../services/leave.js';
+
+/** `onlyHere` names what exists on this phone alone, and so would be lost. */
+export default function SignOutRow({ onlyHere, unlessSos }) {
+    const dispatch = useDispatch();
+    const [open, setOpen] = useState(false);
+    return (
+        <>
+            <Row icon="logout" title="Sign out" onPress={unlessSos(() => setOpen(true))} />
+            <Dialog
+                open={open}
+                icon="logout"
+                title="Sign out?"
+                text="This phone will stop getting alarms, and SOS will not work on it. Your devices stay on your account."
+                confirm="Sign out"
+                onConfirm={() => dispatch(signOutOfPhone())}
+                onClose={() => setOpen(false)}
+            >
+                {onlyHere.length > 0 && <Notice title="Deleted from this phone, for good" text={onlyHere.join('\n')} />}
+            </Dialog>
+        </>
+    );
+}

@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { ERASE_TASK } from './erasure.js';
+import { checkSafetyPin } from './safetyPin.js';
+import { codePath } from './signIn.js';
+import { vaultPath } from '../../services/privatePaths.js';
+import { Refusal } from '../../services/refusal.js';
+import { safetyPinSchema } from '../../shared/account.js';
+import { mayEngineBeCut } from '../../shared/engine.js';
+import { idSchema } from '../../shared/fields.js';
+import { userPath } from '../../shared/paths.js';
+import { SECOND_MS } from '../../shared/time.js';
+import { callFamilies } from '../devices/families.js';
+import { removeDevice } from '../devices/remove.js';
+
+// Lets a change that was already under way land first, so that it is erased too.
+const ERASE_AFTER_MS = SECOND_MS;
+const MAX_ACCEPTED = 200;
+
+/** Revokes the device's guest PINs, and gives what would be left unsafe, and beyond repair, if it went now. */
+async function windDown(tx, device) {
+    const unconfirmedPins = (await callFamilies(tx, device, 'windDown')).flat();
+    const engineCut = mayEngineBeCut(device);
+    const risk = { deviceId: device.id, name: device.name, unconfirmedPins, engineCut };
+    return unconfirmedPins.length > 0 || engineCut ? [risk] : [];
+}
+
+/** One commit shuts out every phone and device. `erasure.js` then deletes the rest. */
+async function closeAccount(tx, { uid, vault }, devices) {
+    await Promise.all(devices.map((device) => removeDevice(tx, device)));
+    tx.delete(userPath(uid));
+    tx.delete(codePath(vault.phone));
+    tx.set(vaultPath(uid), { closed: true, phones: {} });
+    tx.schedule({ type: ERASE_TASK, key: uid, at: tx.now + ERASE_AFTER_MS, ownerId: uid });
+}
+
+/** Holds back, and gives the `risks`, until the owner has `accepted` each by its device's id. */
+export const deleteAccount = {
+    schema: z.object({ pin: safetyPinSchema.optional(), accepted: z.array(idSchema).max(MAX_ACCEPTED).default([]) }),
+    repeatable: true,
+    async run(tx, { pin, accepted }, caller) {
+        if (caller.vault.activeSosId) throw new Refusal('sosActive', 'End the SOS before you delete your account.');
+        const refusal = checkSafetyPin(tx, caller, pin);
+        if (refusal) return refusal;
+
+        // Read first, so that a device claimed after the list is read makes the commit fail.
+        await tx.get(userPath(caller.uid));
+        const devices = await tx.list(userPath(caller.uid, 'devices'));
+        const risks = (await Promise.all(devices.map((device) => windDown(tx, device)))).flat();
+        const deleted = risks.every(({ deviceId }) => accepted.includes(deviceId));
+        if (deleted) await closeAccount(tx, caller, devices);
+        return { deleted, risks };
+    },
+};
