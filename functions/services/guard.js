@@ -3,13 +3,19 @@ import { z } from 'zod';
 import { vaultPath } from './privatePaths.js';
 import { parseOrRefuse, Refusal } from './refusal.js';
 import { transact } from './transact.js';
+import { CALL_LIMIT_MS } from '../shared/calls.js';
 import { idSchema } from '../shared/fields.js';
 import { DAY_MS } from '../shared/time.js';
 
 const RECEIPT_KEPT_MS = DAY_MS;
 const BAD_TOKEN = /^auth\/(argument-error|id-token-|invalid-id-token|invalid-uid|user-)/;
 
-const callSchema = z.object({ action: z.string().max(60), id: idSchema, input: z.unknown().default({}) });
+const callSchema = z.object({
+    action: z.string().max(60),
+    id: idSchema,
+    sentAt: z.number().optional(),
+    input: z.unknown().default({}),
+});
 
 const signedOut = () => new Refusal('signedOut', 'Sign in again to continue.', { status: 'unauthenticated' });
 
@@ -20,6 +26,12 @@ async function identify(server, idToken) {
         // An outage of Auth must not read as "signed out".
         throw BAD_TOKEN.test(error.code) ? signedOut() : error;
     }
+}
+
+/** The app has stopped waiting for a call this old, so it must not land. A phone with a wrong clock sends it again. */
+function refuseOutOfDate({ sentAt }, serverTime) {
+    if (sentAt === undefined || Math.abs(serverTime - sentAt) <= CALL_LIMIT_MS) return;
+    throw new Refusal('outOfDate', 'That took too long to arrive, so nothing was changed. Try again.', { serverTime });
 }
 
 /**
@@ -34,6 +46,7 @@ export async function runAction(server, actions, { idToken, data }) {
     const { uid, phoneId } = await identify(server, idToken);
 
     const call = parseOrRefuse(callSchema, data);
+    refuseOutOfDate(call, server.clock.now());
     if (!Object.hasOwn(actions, call.action)) {
         throw new Refusal('unknownAction', 'The server does not know that action.', { status: 'invalid-argument' });
     }
