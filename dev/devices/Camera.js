@@ -1,0 +1,16 @@
+import { withCamera } from './camera/withCamera.js';
+import { SimulatedDevice } from './SimulatedDevice.js';
+
+export class Camera extends withCamera(SimulatedDevice) {
+    constructor({ capabilities = ['ptz', 'talk', 'localRecord', 'battery'], ...options }) {
+        // Only a battery camera has settings to collect, so only it checks in often.
+        const battery = capabilities.includes('battery') && { batteryPct: 78, checkInSec: 5 };
+        super({ model: 'MG-C1', capabilities, ...battery, ...options });
+    }
+}
+
+export class DashCam extends Camera {
+    constructor(options) {
+        super({ model: 'MG-V2', capabilities: ['localRecord'], ...options });
+    }
+}

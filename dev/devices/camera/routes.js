@@ -1,0 +1,125 @@
+import { raw, Router } from 'express';
+import { z } from 'zod';
+
+import { listRecordings } from './memoryCard.js';
+import { DIRECTIONS } from './Motor.js';
+import { MAX_CLIP_MS, viewsOf } from '../../../functions/shared/cameras.js';
+import { supports } from '../../../functions/shared/devices.js';
+import { SECOND_MS } from '../../../functions/shared/time.js';
+import { clipOf, fragmentOf, headerOf, stillOf } from '../../footage/reel.js';
+
+const WINDOW_SEC = 4;
+
+const whole = z.coerce.number().int().min(0);
+const spanSchema = z.object({ from: whole, to: whole });
+const clipSchema = spanSchema.refine(({ from, to }) => to > from && to - from <= MAX_CLIP_MS, 'At most 5 minutes.');
+const moveSchema = z.object({ direction: z.enum(Object.keys(DIRECTIONS)) });
+const talkSchema = z.object({ talkId: z.string().max(64), rate: whole.min(8000).max(48000) });
+
+const secondOf = (at) => Math.floor(at / SECOND_MS);
+const firstLiveSecond = (camera) => secondOf(camera.filmingSince) - WINDOW_SEC;
+const sceneIn = (camera, view, second) => camera.sceneAt(view, (second + 1) * SECOND_MS);
+
+const only = (allowed, status) => (request, response, next) =>
+    allowed(request) ? next() : response.sendStatus(status);
+const needs = (capability) => only(({ camera }) => supports(camera, capability), 404);
+
+/** A frozen camera goes on offering its last seconds, as one does whose encoder has hung. */
+function playlist(camera) {
+    const oldest = secondOf(camera.frozenAt ?? Date.now()) - WINDOW_SEC;
+    return [
+        '#EXTM3U',
+        '#EXT-X-VERSION:7',
+        '#EXT-X-TARGETDURATION:1',
+        `#EXT-X-MEDIA-SEQUENCE:${oldest - firstLiveSecond(camera)}`,
+        '#EXT-X-MAP:URI="init.mp4"',
+        ...Array.from({ length: WINDOW_SEC }, (_, index) => `#EXTINF:1.000,\n${oldest + index}.m4s`),
+        '',
+    ].join('\n');
+}
+
+function sendFile(request, response, type, bytes) {
+    const [range] = Array.from(request.range(bytes.length) ?? []);
+    const part = range ? bytes.subarray(range.start, range.end + 1) : bytes;
+    response.type(type).set({ 'Accept-Ranges': 'bytes', 'Content-Length': part.length });
+    if (range) response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${bytes.length}`);
+    if (request.camera.faults.breaksDownloads)
+        response.write(part.subarray(0, part.length / 2), () => response.destroy());
+    else response.end(part);
+}
+
+const viewRoutes = Router({ mergeParams: true })
+    .use(only(({ camera, params }) => viewsOf(camera.kind).includes(params.view), 404))
+    .get('/live.m3u8', ({ camera }, response) => response.type('application/vnd.apple.mpegurl').end(playlist(camera)))
+    .get('/init.mp4', ({ camera, params }, response) =>
+        response.type('mp4').end(headerOf(camera.sceneAt(params.view, Date.now()))),
+    )
+    .get('/:second.m4s', ({ camera, params }, response) => {
+        const second = whole.min(firstLiveSecond(camera)).parse(params.second);
+        Object.assign(camera.served, { seconds: camera.served.seconds + 1, view: params.view });
+        response.type('mp4').end(fragmentOf(sceneIn(camera, params.view, second), second, firstLiveSecond(camera)));
+    })
+    .get('/snapshot.jpg', (request, response) => {
+        const at = whole.default(Date.now()).parse(request.query.at);
+        sendFile(request, response, 'jpg', stillOf(request.camera.sceneAt(request.params.view, at)));
+    })
+    .get('/recordings', needs('localRecord'), ({ camera, query }, response) =>
+        response.json(listRecordings(camera, spanSchema.parse(query), Date.now())),
+    )
+    .get('/clip.mp4', needs('localRecord'), (request, response) => {
+        const { from, to } = clipSchema.parse(request.query);
+        const sceneAt = (second) => sceneIn(request.camera, request.params.view, second);
+        sendFile(request, response, 'mp4', clipOf(sceneAt, secondOf(from), Math.ceil((to - from) / SECOND_MS)));
+    });
+
+const command = (obey) => (request, response) => {
+    obey(request);
+    response.json({});
+};
+
+const tokenRoutes = Router({ mergeParams: true })
+    .use(only(({ camera, params }) => camera.accepts(params.token), 401))
+    .use(({ camera, params }, _response, next) => {
+        camera.served.address = `${params.address} address`;
+        next();
+    })
+    .post(
+        '/move',
+        needs('ptz'),
+        command(({ camera, query }) => camera.motor.move(moveSchema.parse(query).direction, Date.now())),
+    )
+    .post(
+        '/stop',
+        needs('ptz'),
+        command(({ camera }) => camera.faults.losesStops || camera.motor.stop(Date.now())),
+    )
+    .post(
+        '/talk',
+        needs('talk'),
+        raw({ type: () => true, limit: '256kb' }),
+        command(({ camera, query, body }) =>
+            camera.speaker.hear(talkSchema.parse(query), z.instanceof(Buffer).parse(body)),
+        ),
+    )
+    .use('/:view', viewRoutes);
+
+function answerIfReachable({ camera, params }, response, next) {
+    const outOfReach = params.address === 'local' && camera.faults.awayFromPhone;
+    if (!camera.powered || !camera.cameraKey || outOfReach) return response.destroy();
+    response.set('Cache-Control', 'no-store');
+    next();
+}
+
+/** What each camera among the `fleet`'s devices serves to a phone, as `docs/device-protocol.md` describes. */
+export const cameraRoutes = (fleet) =>
+    Router()
+        .param('serial', (request, response, next, serial) => {
+            request.camera = [...fleet.values()].find((device) => device.serial === serial);
+            return request.camera ? next() : response.sendStatus(404);
+        })
+        .get('/:serial/heard.wav', ({ camera }, response) => response.type('wav').send(camera.speaker.wav()))
+        .use('/:serial/:address', answerIfReachable)
+        .get('/:serial/:address/v1/proof', ({ camera, query }, response) =>
+            response.json({ proof: camera.sign('camera', whole.parse(query.expiresAt)), time: Date.now() }),
+        )
+        .use('/:serial/:address/v1/:token', tokenRoutes);

@@ -1,0 +1,30 @@
+import { createHmac } from 'node:crypto';
+
+import { z } from 'zod';
+
+import { Refusal } from '../../services/refusal.js';
+import { keyedHash } from '../../services/secrets.js';
+import { CAMERA_KINDS, TOKEN_LIFE_MS } from '../../shared/cameras.js';
+import { idSchema } from '../../shared/fields.js';
+import { ownDevice } from '../devices/records.js';
+
+/** The key with which a camera checks tokens by itself. It is derived, so it is stored nowhere on the server. */
+export const keyOf = (device) => ({
+    id: keyedHash('cameraKeyId', device.id).slice(0, 16),
+    key: keyedHash('cameraKey', device.id),
+});
+
+/** Where the camera is, a token that it will accept, and the `proof` by which the phone knows it from a stranger. */
+export const openCamera = {
+    schema: z.object({ deviceId: idSchema }),
+    repeatable: true,
+    async run(tx, { deviceId }, caller) {
+        const device = await ownDevice(tx, caller, deviceId, CAMERA_KINDS);
+        const { ready, localUrl, remoteUrl } = device.camera;
+        if (!ready) throw new Refusal('cameraNotReady', 'The camera has not finished setting up. Check that it is on.');
+
+        const expiresAt = tx.now + TOKEN_LIFE_MS;
+        const sign = (role) => createHmac('sha256', keyOf(device).key).update(`${role}:${expiresAt}`).digest('hex');
+        return { localUrl, remoteUrl, expiresAt, token: `${expiresAt}-${sign('phone')}`, proof: sign('camera') };
+    },
+};

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+import { timeSchema } from './fields.js';
+import { MINUTE_MS, SECOND_MS } from './time.js';
+
+export const CAMERA_KINDS = ['camera', 'videoLock', 'dashCam'];
+
+export const MOTION_SENSITIVITIES = { low: 'Low', med: 'Medium', high: 'High' };
+
+export const TOKEN_LIFE_MS = 15 * MINUTE_MS;
+export const MAX_CLIP_MS = 5 * MINUTE_MS;
+
+/** A camera stops by itself this long after the last move that reached it. */
+export const MOVE_LIFE_MS = SECOND_MS;
+
+const MAX_RECORDINGS_A_DAY = 3000;
+
+export const hasCamera = (device) => CAMERA_KINDS.includes(device.kind);
+
+export const viewsOf = (kind) => (kind === 'dashCam' ? ['front', 'cabin'] : ['main']);
+
+const ADDRESS = /^(https?):\/\/([a-z0-9.-]+)(:\d{1,5})?(\/[\w.~-]+)*$/i;
+const PRIVATE_HOST = /^((10|127)\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$|\.local$/i;
+
+function isSafeAddress(address) {
+    const [, scheme, host] = ADDRESS.exec(address) ?? [];
+    return Boolean(scheme) && (scheme.toLowerCase() === 'https' || PRIVATE_HOST.test(host));
+}
+
+/** Video and tokens never cross the internet in the clear. */
+export const cameraAddressSchema = z
+    .string()
+    .max(200, { abort: true })
+    .overwrite((address) => address.trim().replace(/\/$/, ''))
+    .refine(isSafeAddress, 'Give an https address, or an http one on a private network, with no password or query.');
+
+export const cameraSettingsSchema = z
+    .object({ motionSensitivity: z.enum(Object.keys(MOTION_SENSITIVITIES)), powerSave: z.boolean() })
+    .partial();
+
+const recordingSchema = z
+    .object({ from: timeSchema, to: timeSchema, trigger: z.enum(['motion', 'impact', 'loop']).catch('loop') })
+    .refine(({ from, to }) => to > from && to - from <= MAX_CLIP_MS);
+
+export const recordingsSchema = z.object({
+    oldestAt: timeSchema.nullable(),
+    recordings: z.array(recordingSchema).max(MAX_RECORDINGS_A_DAY),
+});
+
+/** A link holds only while each end names the other, so removing or relinking either one ends it. */
+export const areLinked = (dashCam, tracker) =>
+    dashCam.camera?.trackerId === tracker.id && tracker.dashCamId === dashCam.id;
