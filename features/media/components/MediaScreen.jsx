@@ -1,13 +1,118 @@
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import DeleteDialog from './DeleteDialog.jsx';
+import DeviceFilter from './DeviceFilter.jsx';
+import MediaTile from './MediaTile.jsx';
+import Button from '../../../components/Button.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
+import GridRow from '../../../components/GridRow.jsx';
 import Screen from '../../../components/Screen.jsx';
+import Section from '../../../components/Section.jsx';
+import { lagosDay } from '../../../functions/shared/time.js';
+import { useColumns } from '../../../hooks/useColumns.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { selectMedia } from '../../../services/media.js';
+import { useDeviceNames } from '../hooks/useDeviceNames.js';
+import { countInWords, sizeInWords } from '../utils/describe.js';
+import { mediaRows } from '../utils/mediaRows.js';
+
+const FIRST_PAINT_ROWS = 4;
+
+const EMPTY = (
+    <EmptyState
+        icon="play-box-multiple-outline"
+        title="Nothing saved yet"
+        text="Open a camera and tap Snapshot or Record. What you save stays on this phone and plays without data."
+    />
+);
+
+/** What the filter lets through. Once its device has nothing left, everything shows again. */
+function filtered(all, wantedId) {
+    const own = all.filter(({ deviceId }) => deviceId === wantedId);
+    const items = own.length > 0 ? own : all;
+    return {
+        items,
+        filter: own.length > 0 ? wantedId : 'all',
+        deviceIds: [...new Set(all.map(({ deviceId }) => deviceId))],
+        bytes: items.reduce((sum, item) => sum + item.bytes, 0),
+    };
+}
 
 export default function MediaScreen() {
+    const all = useSelector(selectMedia);
+    const names = useDeviceNames();
+    const columns = useColumns();
+    const now = useNow();
+    const [wantedId, setWantedId] = useState('all');
+    const [ticks, setTicks] = useState(null);
+    const [deleting, setDeleting] = useState(false);
+    const { items, filter, deviceIds, bytes } = useMemo(() => filtered(all, wantedId), [all, wantedId]);
+    const rows = useMemo(() => mediaRows(items, columns), [items, columns]);
+    const ticked = ticks ? items.filter(({ id }) => ticks[id]) : [];
+
+    function drawTile(item) {
+        const tick = () => setTicks({ ...ticks, [item.id]: !ticks?.[item.id] });
+        return (
+            <MediaTile
+                key={item.id}
+                item={item}
+                deviceName={names[item.deviceId]}
+                ticked={ticks ? Boolean(ticks[item.id]) : undefined}
+                onPress={ticks ? tick : () => router.navigate(`/saved/${item.id}`)}
+                onLongPress={tick}
+            />
+        );
+    }
+
+    function renderItem({ item: row }) {
+        const tiles = <GridRow columns={columns}>{row.items.map(drawTile)}</GridRow>;
+        return row.day ? <Section title={`Saved ${lagosDay(row.day, now)}`}>{tiles}</Section> : tiles;
+    }
+
+    const any = items.length > 0;
+    const devices = { all: 'All', ...Object.fromEntries(deviceIds.map((id) => [id, names[id]])) };
     return (
-        <Screen docked title="Media">
-            <EmptyState
-                icon="play-box-multiple-outline"
-                title="Nothing saved yet"
-                text="Clips and snapshots that you save from a camera appear here."
+        <Screen
+            docked
+            wide
+            title="Media"
+            subtitle={any && `${countInWords(items)} · ${sizeInWords(bytes)}`}
+            actions={
+                any && (
+                    <Button
+                        kind="plain"
+                        size="small"
+                        title={ticks ? 'Done' : 'Select'}
+                        onPress={() => setTicks(ticks ? null : {})}
+                    />
+                )
+            }
+            list={{
+                data: rows,
+                renderItem,
+                initialNumToRender: FIRST_PAINT_ROWS,
+                windowSize: 3,
+                ListEmptyComponent: EMPTY,
+            }}
+            footer={
+                ticked.length > 0 && (
+                    <Button
+                        kind="caution"
+                        icon="trash-can-outline"
+                        title={`Delete ${countInWords(ticked)}`}
+                        onPress={() => setDeleting(true)}
+                    />
+                )
+            }
+        >
+            {any && <DeviceFilter label="Device" options={devices} value={filter} onChange={setWantedId} />}
+            <DeleteDialog
+                open={deleting}
+                items={ticked}
+                onDelete={() => setTicks(null)}
+                onClose={() => setDeleting(false)}
             />
         </Screen>
     );

@@ -1,0 +1,25 @@
+import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+
+import Overlay from '../Overlay.jsx';
+
+// A tablet in split view refuses to turn, and the picture then fills the window as it is.
+const stayAsIs = () => {};
+
+/** Shows `children` in place, or sideways over the whole screen. A phone's player plays on while its view moves. */
+export default function PhoneFullscreen({ open, label, onClose, children }) {
+    useEffect(() => {
+        if (!open) return;
+        lockAsync(OrientationLock.LANDSCAPE).catch(stayAsIs);
+        return () => void unlockAsync().catch(stayAsIs);
+    }, [open]);
+
+    if (!open) return children;
+    return (
+        <Overlay label={label} onClose={onClose}>
+            <StatusBar hidden />
+            {children}
+        </Overlay>
+    );
+}

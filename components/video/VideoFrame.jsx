@@ -1,0 +1,86 @@
+import { useContext } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import OnPicture, { PICTURE_GROUND } from './OnPicture.jsx';
+import PictureButton from './PictureButton.jsx';
+import PinchZoom from './PinchZoom.jsx';
+import { RADIUS, SPACE } from '../../constants/metrics.js';
+import { usePalette } from '../../hooks/usePalette.js';
+import { platform } from '../../services/platform.js';
+import { EmergencyContext } from '../EmergencyContext.js';
+import SosButton from '../SosButton.jsx';
+
+/**
+ * The 16:9 frame round a picture, which is `children`. `cover` lies over it, with `tags` at the top and `controls` at
+ * the foot. With `onFullscreen` it can fill the screen, where it keeps the alarm banner and SOS and shows `notice`.
+ */
+export default function VideoFrame({ fullscreen = false, onFullscreen, cover, tags, controls, notice, children }) {
+    const { hairline } = usePalette();
+    const { banner } = useContext(EmergencyContext);
+    const insets = useSafeAreaInsets();
+    const { Fullscreen } = platform;
+
+    return (
+        <View style={[styles.frame, { borderColor: hairline }]}>
+            <OnPicture>
+                <Fullscreen open={fullscreen} label="Fullscreen picture" onClose={() => onFullscreen(false)}>
+                    <View style={styles.stage}>
+                        <PinchZoom>{children}</PinchZoom>
+                        {cover}
+                        <View style={[styles.chrome, fullscreen && insets]}>
+                            <View style={styles.top}>
+                                <View style={styles.tags}>{tags}</View>
+                                {fullscreen && <SosButton />}
+                            </View>
+                            {fullscreen && (
+                                <View style={styles.notices}>
+                                    {banner}
+                                    {notice}
+                                </View>
+                            )}
+                            <View style={styles.foot}>
+                                {controls}
+                                {onFullscreen && (
+                                    <PictureButton
+                                        icon={fullscreen ? 'fullscreen-exit' : 'fullscreen'}
+                                        label={fullscreen ? 'Exit fullscreen' : 'Fullscreen'}
+                                        onPress={() => onFullscreen(!fullscreen)}
+                                    />
+                                )}
+                            </View>
+                        </View>
+                    </View>
+                </Fullscreen>
+            </OnPicture>
+        </View>
+    );
+}
+
+const row = { flexDirection: 'row', gap: SPACE.sm, pointerEvents: 'box-none' };
+
+const styles = StyleSheet.create({
+    frame: {
+        width: '100%',
+        aspectRatio: 16 / 9,
+        borderWidth: 1,
+        borderRadius: RADIUS.lg,
+        overflow: 'hidden',
+        backgroundColor: PICTURE_GROUND,
+    },
+    stage: { flex: 1, overflow: 'hidden', backgroundColor: PICTURE_GROUND },
+    chrome: {
+        position: 'absolute',
+        top: 0,
+        right: 0,
+        bottom: 0,
+        left: 0,
+        justifyContent: 'space-between',
+        padding: SPACE.sm,
+        pointerEvents: 'box-none',
+    },
+    top: row,
+    tags: { ...row, flex: 1, flexWrap: 'wrap', padding: SPACE.xs },
+    notices: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 480, pointerEvents: 'box-none' },
+    foot: { ...row, flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+});

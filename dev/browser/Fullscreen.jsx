@@ -1,0 +1,23 @@
+import { useLayoutEffect, useRef } from 'react';
+
+const FILL = { display: 'flex', width: '100%', height: '100%', padding: 0, border: 0, overflow: 'hidden' };
+
+/** A browser's video restarts when its element moves, so it stays where it is and is lifted to the top layer. */
+export default function Fullscreen({ open, label, onClose, children }) {
+    const layer = useRef(null);
+    useLayoutEffect(() => {
+        if (open) layer.current.showPopover();
+    }, [open]);
+
+    const lifted = {
+        popover: 'auto',
+        role: 'dialog',
+        'aria-label': label,
+        onToggle: ({ newState }) => newState === 'closed' && onClose(),
+    };
+    return (
+        <div ref={layer} style={FILL} {...(open && lifted)}>
+            {children}
+        </div>
+    );
+}

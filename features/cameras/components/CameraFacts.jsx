@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import Card from '../../../components/Card.jsx';
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import BatteryLevel from '../../devices/components/BatteryLevel.jsx';
+import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+
+/** What the server last heard, which tells a camera that is off from one that only this phone cannot reach. */
+export default function CameraFacts({ device }) {
+    const status = useDeviceStatus(device);
+    const now = useNow(5 * SECOND_MS);
+    return (
+        <Card style={styles.card}>
+            <View style={styles.words}>
+                {device.online ? (
+                    <Text variant="small" ink="inkSoft">
+                        Last checked in {ageInWords(device.lastSeenAt, now)}
+                    </Text>
+                ) : (
+                    <Status {...status} />
+                )}
+            </View>
+            <BatteryLevel device={device} />
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center' }, words: { flex: 1 } });

@@ -1,0 +1,21 @@
+import { Redirect } from 'expo-router';
+
+import CameraPanel from './CameraPanel.jsx';
+import TrackerLink from './TrackerLink.jsx';
+import { hasCamera } from '../../../functions/shared/cameras.js';
+import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
+import { deviceRoute } from '../../devices/utils/describe.js';
+
+function drawCamera(device) {
+    if (!hasCamera(device)) return <Redirect href={deviceRoute(device)} />;
+    return (
+        <>
+            <CameraPanel key={device.id} device={device} />
+            {device.kind === 'dashCam' && <TrackerLink dashCam={device} />}
+        </>
+    );
+}
+
+export default function CameraScreen() {
+    return <DeviceScreen>{drawCamera}</DeviceScreen>;
+}

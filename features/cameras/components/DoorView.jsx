@@ -1,0 +1,27 @@
+import { router } from 'expo-router';
+
+import LiveView from './LiveView.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import { supports } from '../../../functions/shared/devices.js';
+import { useCamera } from '../hooks/useCamera.js';
+
+/** A video lock's camera, on the lock's own screen. */
+export default function DoorView({ device }) {
+    const camera = useCamera(device);
+    const more = [camera.can.replay && 'playback', supports(device, 'battery') && 'settings'].filter(Boolean);
+    return (
+        <>
+            <LiveView feed={{ device, camera, view: camera.views[0] }} />
+            {more.length > 0 && (
+                <RowGroup>
+                    <Row
+                        icon="cctv"
+                        title={`Camera ${more.join(' and ')}`}
+                        onPress={() => router.navigate(`/camera/${device.id}`)}
+                    />
+                </RowGroup>
+            )}
+        </>
+    );
+}

@@ -1,0 +1,112 @@
+import { impactAsync } from 'expo-haptics';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import Button from '../../../components/Button.jsx';
+import Card from '../../../components/Card.jsx';
+import Icon from '../../../components/Icon.jsx';
+import Text from '../../../components/Text.jsx';
+import PictureButton from '../../../components/video/PictureButton.jsx';
+import { SPACE } from '../../../constants/metrics.js';
+import { usePalette } from '../../../hooks/usePalette.js';
+
+const TALK_TITLES = { idle: 'Hold to talk', starting: 'Wait…', heard: 'Speak now' };
+
+// A thumb wanders while its owner speaks.
+const THUMB_DRIFT_PX = 120;
+
+function Tool({ icon, label, on, busy, onPress }) {
+    const palette = usePalette();
+    return (
+        <Card
+            label={label}
+            aria-busy={busy}
+            disabled={busy}
+            onPress={onPress}
+            style={[styles.tool, on && { backgroundColor: palette.accentTint, borderColor: palette.accent }]}
+        >
+            <View style={styles.mark}>
+                {busy ? (
+                    <ActivityIndicator aria-hidden color={palette.accent} />
+                ) : (
+                    <Icon name={icon} size={28} ink="accent" />
+                )}
+            </View>
+            <Text variant="smallStrong" centred maxFontSizeMultiplier={1.3}>
+                {busy ? 'Saving' : label}
+            </Text>
+        </Card>
+    );
+}
+
+/** Talk, record, snapshot and pan/tilt, each only where the camera `can`. `compact` ones lie on the picture. */
+export default function LiveControls({ can, compact, talk, recorder, saving, onSteer }) {
+    const recording = Boolean(recorder.startedAt);
+    const tools = [
+        can.snapshot && {
+            icon: 'camera-outline',
+            label: 'Snapshot',
+            busy: saving.busy.Snapshot,
+            onPress: saving.snapshot,
+        },
+        can.replay && {
+            icon: recording ? 'stop-circle' : 'record-circle-outline',
+            label: recording ? 'Stop' : 'Record',
+            on: recording,
+            busy: saving.busy.Clip,
+            onPress: recorder.toggle,
+        },
+        can.move && !compact && { icon: 'arrow-all', label: 'Pan/tilt', onPress: onSteer },
+    ].filter(Boolean);
+
+    const talkButton = can.talk && (
+        <Button
+            icon={talk.state === 'heard' ? 'waveform' : 'microphone'}
+            title={TALK_TITLES[talk.state]}
+            label={TALK_TITLES.idle}
+            size={compact ? 'small' : 'large'}
+            pressRetentionOffset={THUMB_DRIFT_PX}
+            onPressIn={() => {
+                impactAsync();
+                talk.hold();
+            }}
+            onPressOut={talk.release}
+            style={compact && styles.compactTalk}
+        />
+    );
+
+    if (compact) {
+        return (
+            <>
+                {talkButton}
+                {tools.map(({ icon, label, busy, onPress }, index) => (
+                    <PictureButton
+                        key={index}
+                        icon={busy ? 'timer-sand' : icon}
+                        label={label}
+                        disabled={busy}
+                        onPress={onPress}
+                    />
+                ))}
+            </>
+        );
+    }
+    return (
+        <>
+            {tools.length > 0 && (
+                <View style={styles.tools}>
+                    {tools.map((tool, index) => (
+                        <Tool key={index} {...tool} />
+                    ))}
+                </View>
+            )}
+            {talkButton}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    tools: { flexDirection: 'row', gap: SPACE.sm },
+    tool: { flex: 1, alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.md },
+    mark: { height: 30, justifyContent: 'center' },
+    compactTalk: { minWidth: 170, marginRight: 'auto' },
+});

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import LiveControls from './LiveControls.jsx';
+import PanTiltSheet from './PanTiltSheet.jsx';
+import ProblemNotice from './ProblemNotice.jsx';
+import StreamCover from './StreamCover.jsx';
+import FilePicture from '../../../components/video/FilePicture.jsx';
+import PictureButton from '../../../components/video/PictureButton.jsx';
+import PictureTag from '../../../components/video/PictureTag.jsx';
+import VideoFrame from '../../../components/video/VideoFrame.jsx';
+import VideoPicture from '../../../components/video/VideoPicture.jsx';
+import { SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useOnScreen } from '../../../hooks/useOnScreen.js';
+import { useLiveStream } from '../hooks/useLiveStream.js';
+import { useRecorder } from '../hooks/useRecorder.js';
+import { useSaving } from '../hooks/useSaving.js';
+import { useTalk } from '../hooks/useTalk.js';
+import { selectStill } from '../slice.js';
+
+function RecordingTag({ startedAt }) {
+    const wholeSec = Math.round((useNow(SECOND_MS) - startedAt) / SECOND_MS);
+    return <PictureTag icon="record-circle" words={`Recording ${stopwatch(wholeSec * SECOND_MS)}`} />;
+}
+
+function Watching({ feed, saving }) {
+    const { device, camera } = feed;
+    const still = useSelector((state) => selectStill(state, device.id));
+    const [fullscreen, setFullscreen] = useState(false);
+    const [steering, setSteering] = useState(false);
+    // Silent at first: someone who is checking on a noise outside may not want to be heard.
+    const [sound, setSound] = useState(false);
+
+    const talk = useTalk(camera, (error) => saving.fail('You were not heard', error));
+    const recorder = useRecorder(camera, {
+        onSpan: saving.clip,
+        onError: (error) => saving.fail('Not recording', error),
+    });
+    const stream = useLiveStream(feed, { muted: !sound || talk.held });
+
+    function onTalk() {
+        saving.clearProblem();
+        setSound(true);
+        talk.hold();
+    }
+
+    const notice = <ProblemNotice problem={saving.problem} />;
+    const controls = (
+        <LiveControls
+            can={camera.can}
+            compact={fullscreen}
+            talk={{ ...talk, hold: onTalk }}
+            recorder={recorder}
+            saving={saving}
+            onSteer={() => setSteering(true)}
+        />
+    );
+    const tags = (
+        <>
+            {stream.phase === 'live' && <PictureTag icon="access-point" ink="live" words="LIVE" />}
+            {stream.phase === 'buffering' && <PictureTag icon="timer-sand" ink="caution" words="Waiting for picture" />}
+            {recorder.startedAt && <RecordingTag startedAt={recorder.startedAt} />}
+            {fullscreen && saving.saved && <PictureTag icon="check" ink="safe" words="Saved" />}
+        </>
+    );
+    const soundButton = stream.picture && (
+        <PictureButton
+            icon={sound ? 'volume-high' : 'volume-off'}
+            label={sound ? 'Turn sound off' : 'Turn sound on'}
+            onPress={() => setSound(!sound)}
+        />
+    );
+
+    return (
+        <>
+            <VideoFrame
+                fullscreen={fullscreen}
+                onFullscreen={(fullscreen || stream.picture) && setFullscreen}
+                cover={<StreamCover stream={stream} />}
+                tags={tags}
+                notice={notice}
+                controls={
+                    <>
+                        {fullscreen && controls}
+                        {soundButton}
+                    </>
+                }
+            >
+                {stream.phase === 'connecting' && <FilePicture path={still?.path} />}
+                {stream.picture && <VideoPicture {...stream.picture} />}
+            </VideoFrame>
+            {!fullscreen && controls}
+            {!fullscreen && notice}
+            {steering && <PanTiltSheet camera={camera} onClose={() => setSteering(false)} />}
+        </>
+    );
+}
+
+/** The live picture of `feed` and its controls. Out of sight, the stream, talk, turning and recording all end. */
+export default function LiveView({ feed }) {
+    const saving = useSaving(feed);
+    return useOnScreen() ? <Watching feed={feed} saving={saving} /> : <VideoFrame />;
+}

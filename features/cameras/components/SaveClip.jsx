@@ -1,0 +1,34 @@
+import { router } from 'expo-router';
+import { useSelector } from 'react-redux';
+
+import ProblemNotice from './ProblemNotice.jsx';
+import Button from '../../../components/Button.jsx';
+import { selectMedia } from '../../../services/media.js';
+import { useSaving } from '../hooks/useSaving.js';
+
+/** A recording that is already on the phone is not fetched twice. */
+export default function SaveClip({ feed, recording }) {
+    const saving = useSaving(feed);
+    const isCopy = ({ deviceId, view, takenAt }) =>
+        deviceId === feed.device.id && view === feed.view && takenAt === recording.from;
+    const copy = useSelector(selectMedia).find(isCopy);
+
+    if (copy)
+        return (
+            <Button
+                kind="plain"
+                icon="check"
+                title="Open in Media"
+                onPress={() => router.navigate(`/saved/${copy.id}`)}
+            />
+        );
+    if (saving.problem) return <ProblemNotice problem={saving.problem} />;
+    return (
+        <Button
+            icon="tray-arrow-down"
+            title="Save clip"
+            busy={saving.busy.Clip}
+            onPress={() => saving.clip(recording)}
+        />
+    );
+}

@@ -1,0 +1,26 @@
+import FrameCover from '../../../components/video/FrameCover.jsx';
+import { MAX_TRIES } from '../utils/streamRules.js';
+
+export default function StreamCover({ stream: { phase, failures, retry } }) {
+    const cover = {
+        connecting: { title: 'Connecting' },
+        failed: {
+            icon: 'alert-outline',
+            title: 'No picture',
+            text: `Try ${failures} of ${MAX_TRIES} failed. Trying again shortly.`,
+            onRetry: retry,
+        },
+        cameraOffline: {
+            icon: 'cctv-off',
+            title: 'Camera offline',
+            text: 'Check its power and its network.',
+            onRetry: retry,
+        },
+        noConnection: {
+            icon: 'cloud-off-outline',
+            title: 'No connection',
+            text: 'The picture returns when this phone is back online.',
+        },
+    }[phase];
+    return cover ? <FrameCover {...cover} /> : null;
+}

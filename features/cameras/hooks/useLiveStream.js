@@ -1,0 +1,80 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { SECOND_MS } from '../../../functions/shared/time.js';
+import { usePlayer } from '../../../hooks/usePlayer.js';
+import { selectOffline } from '../../../services/connection.js';
+import { FIRST_TRY, isTrying, judgeStream } from '../utils/streamRules.js';
+
+const CHECK_MS = 250;
+const AUTO_RETRY_MS = 4 * SECOND_MS;
+
+/** Tells `onCheck` whether the picture has moved since the last check. Gives the function that stops it. */
+function watchProgress(player, onCheck) {
+    let last = { position: 0, at: performance.now() };
+    const timer = setInterval(() => {
+        const now = { position: player.currentTime, at: performance.now() };
+        // Android counts from the start of the playlist, so its position shifts even while it waits.
+        const moved = player.playing && now.position !== last.position;
+        onCheck(moved ? 'moved' : 'stoodStill', now.at - last.at);
+        last = now;
+    }, CHECK_MS);
+    return () => clearInterval(timer);
+}
+
+/** Plays the camera's live `view`, tries again when it fails, and says in `phase` whether to believe the picture. */
+export function useLiveStream({ device, camera, view }, { muted }) {
+    const offline = useSelector(selectOffline);
+    const [stream, setStream] = useState(FIRST_TRY);
+    const [opened, setOpened] = useState(null);
+    const { phase, attempt } = stream;
+    const trying = isTrying(stream);
+
+    const send = (type, spanMs) => setStream((current) => judgeStream(current, { type, spanMs, offline }));
+    const report = useEffectEvent(send);
+    const source = trying && opened?.attempt === attempt ? opened.source : null;
+    const player = usePlayer(source, { muted, onError: () => send('error') });
+
+    useEffect(() => {
+        let renewal;
+        let wanted = true;
+        camera.live(view).then(
+            ({ source, renewInMs }) => {
+                if (!wanted) return;
+                setOpened({ source, attempt });
+                if (renewInMs) renewal = setTimeout(() => report('renew'), renewInMs);
+            },
+            () => wanted && report('error'),
+        );
+        return () => {
+            wanted = false;
+            clearTimeout(renewal);
+        };
+    }, [camera, view, attempt]);
+
+    useEffect(() => {
+        if (trying) return watchProgress(player, (type, spanMs) => report(type, spanMs));
+        camera.reconnect();
+    }, [camera, player, trying]);
+
+    useEffect(() => {
+        if (offline || !['failed', 'noConnection'].includes(phase)) return;
+        const timer = setTimeout(() => report('retry'), phase === 'failed' ? AUTO_RETRY_MS : 0);
+        return () => clearTimeout(timer);
+    }, [phase, offline]);
+
+    // The server hears first that the power is back.
+    const life = device.online && device.camera.ready && device.lastReport.boot;
+    const [knownLife, setKnownLife] = useState(life);
+    if (life !== knownLife) {
+        setKnownLife(life);
+        if (life !== false) send('retry');
+    }
+
+    return {
+        phase: offline && phase !== 'live' ? 'noConnection' : phase,
+        failures: stream.failures,
+        picture: source && { player, onFirstFrameRender: () => send('firstFrame') },
+        retry: () => send('retry'),
+    };
+}

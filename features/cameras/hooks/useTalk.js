@@ -1,0 +1,28 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { newId } from '../../../services/ids.js';
+import { platform } from '../../../services/platform.js';
+import { startTalk } from '../services/talk.js';
+
+/** Hold-to-speak. `state` is "idle", "starting", or "heard" once the camera is taking the sound. */
+export function useTalk(camera, onError) {
+    const [state, setState] = useState('idle');
+    const held = state !== 'idle';
+    const fail = useEffectEvent((error) => {
+        setState('idle');
+        onError(error);
+    });
+
+    useEffect(() => {
+        if (!held) return;
+        return startTalk({
+            camera,
+            microphone: platform.microphone,
+            talkId: newId(),
+            onHeard: () => setState((current) => (current === 'starting' ? 'heard' : current)),
+            onError: (error) => fail(error),
+        });
+    }, [camera, held]);
+
+    return { state, held, hold: () => setState('starting'), release: () => setState('idle') };
+}

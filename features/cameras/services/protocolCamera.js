@@ -1,0 +1,58 @@
+import { fetchFromCamera, forgetLink, linkTo } from './cameraLink.js';
+import { recordingsSchema, viewsOf } from '../../../functions/shared/cameras.js';
+import { supports } from '../../../functions/shared/devices.js';
+import { SECOND_MS } from '../../../functions/shared/time.js';
+import { Problem } from '../../../utils/problemWords.js';
+
+const RENEW_EARLY_MS = 20 * SECOND_MS;
+
+/** The camera interface (see `camera.js`) for a device that speaks `docs/device-protocol.md`. */
+export function protocolCamera(device) {
+    const reconnect = () => forgetLink(device.id);
+
+    async function urlOf(path, query) {
+        const { base } = await linkTo(device.id);
+        return query ? `${base}/${path}?${new URLSearchParams(query)}` : `${base}/${path}`;
+    }
+
+    async function ask(path, query, options) {
+        return fetchFromCamera(await urlOf(path, query), options).catch((error) => {
+            reconnect();
+            throw error;
+        });
+    }
+
+    const tell = (path, query, body) => ask(path, query, { method: 'POST', body });
+
+    return {
+        can: {
+            snapshot: true,
+            replay: supports(device, 'localRecord'),
+            move: supports(device, 'ptz'),
+            talk: supports(device, 'talk'),
+        },
+        views: viewsOf(device.kind),
+        connect: () => linkTo(device.id),
+        reconnect,
+        now: () => linkTo(device.id).then(({ aheadMs }) => Date.now() + aheadMs),
+
+        async live(view) {
+            const { base, endsAt } = await linkTo(device.id);
+            const source = { uri: `${base}/${view}/live.m3u8`, contentType: 'hls' };
+            return { source, renewInMs: endsAt - RENEW_EARLY_MS - Date.now() };
+        },
+
+        snapshotUrl: (view, at) => urlOf(`${view}/snapshot.jpg`, at && { at }),
+        clipUrl: (view, { from, to }) => urlOf(`${view}/clip.mp4`, { from, to }),
+
+        async recordings(view, { from, to }) {
+            const { data } = recordingsSchema.safeParse(await ask(`${view}/recordings`, { from, to }));
+            if (!data) throw new Problem('badAnswer', { message: 'The camera sent a list that the app cannot read.' });
+            return data;
+        },
+
+        move: (direction) => tell('move', { direction }),
+        stop: () => tell('stop'),
+        talk: ({ talkId, rate, bytes }) => tell('talk', { talkId, rate }, bytes),
+    };
+}

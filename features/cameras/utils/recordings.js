@@ -1,0 +1,12 @@
+import { lagosClock } from '../../../functions/shared/time.js';
+
+export const TRIGGERS = {
+    motion: { title: 'Motion', icon: 'motion-sensor' },
+    impact: { title: 'Impact', icon: 'alert-outline', ink: 'caution' },
+    loop: { title: 'Routine', icon: 'video-outline' },
+};
+
+export const recordingTitle = ({ trigger, from }) => `${TRIGGERS[trigger].title} at ${lagosClock(from)}`;
+
+export const nearestTo = (recordings, at) =>
+    recordings.reduce((best, each) => (Math.abs(each.from - at) < Math.abs(best.from - at) ? each : best));

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import Card from '../../../components/Card.jsx';
+import Icon from '../../../components/Icon.jsx';
+import Text from '../../../components/Text.jsx';
+import FilePicture from '../../../components/video/FilePicture.jsx';
+import PictureTag from '../../../components/video/PictureTag.jsx';
+import { RADIUS, SPACE } from '../../../constants/metrics.js';
+import { lagosMoment, SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
+import { usePalette } from '../../../hooks/usePalette.js';
+import { pictureOf } from '../../../services/mediaFiles.js';
+import { TYPES, withView } from '../utils/describe.js';
+
+/** `ticked` is true or false while items are being selected, and undefined otherwise. */
+export default function MediaTile({ item, deviceName, ticked, ...press }) {
+    const palette = usePalette();
+    const selecting = ticked !== undefined;
+    // The grid's heading gives the day of saving, so the date shows only when it was taken on another.
+    const when = withView(item, lagosMoment(item.takenAt, item.createdAt));
+    return (
+        <Card
+            flush
+            label={`${TYPES[item.type].title}, ${deviceName}, ${when}`}
+            {...(selecting && { role: 'checkbox', 'aria-checked': ticked })}
+            {...press}
+            style={[styles.tile, ticked && { borderColor: palette.accent }]}
+        >
+            <View style={[styles.picture, { backgroundColor: palette.raised }]}>
+                <FilePicture path={pictureOf(item)} />
+                {item.type === 'clip' && <PictureTag icon="play" words={stopwatch(item.durationSec * SECOND_MS)} />}
+            </View>
+            <View style={styles.words}>
+                <Text variant="smallStrong" numberOfLines={1}>
+                    {deviceName}
+                </Text>
+                <Text variant="small" ink="inkSoft">
+                    {when}
+                </Text>
+            </View>
+            {selecting && (
+                <View style={[styles.tick, { backgroundColor: palette.card }]}>
+                    <Icon name={ticked ? 'check-circle' : 'circle-outline'} size={26} ink="accent" />
+                </View>
+            )}
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    tile: { flexGrow: 1 },
+    picture: { width: '100%', aspectRatio: 16 / 10, justifyContent: 'flex-end', padding: SPACE.sm },
+    words: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+    tick: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, borderRadius: RADIUS.capsule },
+});

@@ -1,0 +1,87 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import DeleteDialog from './DeleteDialog.jsx';
+import Button from '../../../components/Button.jsx';
+import EmptyState from '../../../components/EmptyState.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Screen from '../../../components/Screen.jsx';
+import ClipPlayer from '../../../components/video/ClipPlayer.jsx';
+import FilePicture from '../../../components/video/FilePicture.jsx';
+import FrameCover from '../../../components/video/FrameCover.jsx';
+import VideoFrame from '../../../components/video/VideoFrame.jsx';
+import { formatLagos, SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
+import { useFileUri } from '../../../hooks/useFileUri.js';
+import { useOnScreen } from '../../../hooks/useOnScreen.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { selectMediaItem } from '../../../services/media.js';
+import { pictureOf } from '../../../services/mediaFiles.js';
+import { goBack } from '../../../services/navigation.js';
+import { platform } from '../../../services/platform.js';
+import { useDeviceNames } from '../hooks/useDeviceNames.js';
+import { sizeInWords, TYPES, withView } from '../utils/describe.js';
+
+const UNREADABLE = { title: 'Cannot open this', text: 'Its file is missing or damaged.' };
+
+function Picture({ item, label }) {
+    const uri = useFileUri(item.uri);
+    const onScreen = useOnScreen();
+    const [fullscreen, setFullscreen] = useState(false);
+    const [damaged, setDamaged] = useState(false);
+
+    if (uri === null || damaged) return <VideoFrame cover={<FrameCover icon="alert-outline" {...UNREADABLE} />} />;
+    if (item.type === 'clip') {
+        const poster = <FilePicture path={pictureOf(item)} contentFit="contain" />;
+        return <ClipPlayer uri={uri} durationSec={item.durationSec} poster={poster} failure={UNREADABLE} />;
+    }
+    return (
+        <VideoFrame fullscreen={fullscreen && onScreen} onFullscreen={setFullscreen}>
+            <FilePicture path={item.uri} label={label} contentFit="contain" onError={() => setDamaged(true)} />
+        </VideoFrame>
+    );
+}
+
+function SavedItem({ item }) {
+    const deviceName = useDeviceNames()[item.deviceId];
+    const [deleting, setDeleting] = useState(false);
+    const { title, mimeType } = TYPES[item.type];
+    const share = useWrite(() => platform.files.share(item.uri, mimeType), undefined, { local: true });
+    const length = item.durationSec && stopwatch(item.durationSec * SECOND_MS);
+
+    return (
+        <Screen title={deviceName} subtitle={withView(item, title)}>
+            <Picture item={item} label={`${title} from ${deviceName}`} />
+            <RowGroup>
+                <Row
+                    icon="calendar-clock-outline"
+                    title={formatLagos(item.takenAt, 'd MMM y, HH:mm:ss')}
+                    detail="Taken, in Nigerian time"
+                />
+                <Row
+                    icon="cellphone"
+                    title={[length, sizeInWords(item.bytes)].filter(Boolean).join(' · ')}
+                    detail="Kept on this phone until you sign out"
+                />
+            </RowGroup>
+            <Button icon="share-variant-outline" title="Share" busy={share.busy} onPress={share.run} />
+            <Button kind="plain" icon="trash-can-outline" title="Delete" onPress={() => setDeleting(true)} />
+            <DeleteDialog open={deleting} items={[item]} onDelete={goBack} onClose={() => setDeleting(false)} />
+        </Screen>
+    );
+}
+
+export default function SavedItemScreen() {
+    const { id } = useLocalSearchParams();
+    // Held, so that the screen stays whole while it slides away after a delete.
+    const [item] = useState(useSelector((state) => selectMediaItem(state, id)));
+    if (item) return <SavedItem item={item} />;
+    return (
+        <Screen title="Media">
+            <EmptyState icon="magnify" tone="neutral" title="Not on this phone" text="It may have been deleted.">
+                <Button title="Go to Media" onPress={() => router.dismissTo('/media')} />
+            </EmptyState>
+        </Screen>
+    );
+}

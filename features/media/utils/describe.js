@@ -1,0 +1,16 @@
+export const TYPES = {
+    clip: { title: 'Clip', mimeType: 'video/mp4' },
+    photo: { title: 'Snapshot', mimeType: 'image/jpeg' },
+};
+
+const VIEW_TITLES = { front: 'Front', cabin: 'Cabin' };
+
+/** `words`, after "Front" or "Cabin" for what a dash cam took. */
+export const withView = ({ view }, words) => [VIEW_TITLES[view], words].filter(Boolean).join(' · ');
+
+export function sizeInWords(bytes) {
+    if (bytes >= 1e9) return `${(bytes / 1e9).toFixed(1)} GB`;
+    return bytes >= 1e6 ? `${(bytes / 1e6).toFixed(1)} MB` : `${Math.ceil(bytes / 1e3)} KB`;
+}
+
+export const countInWords = ({ length }) => (length === 1 ? '1 item' : `${length} items`);

@@ -1,0 +1,16 @@
+import { useEffect, useState } from 'react';
+
+import { platform } from '../services/platform.js';
+
+/** The address of one of the app's files: undefined until it is known, and null if there is no such file. */
+export function useFileUri(path) {
+    const [uri, setUri] = useState();
+    useEffect(() => {
+        if (!path) return;
+        let wanted = true;
+        const settle = (found) => wanted && setUri(found);
+        platform.files.uri(path).then(settle, () => settle(null));
+        return () => void (wanted = false);
+    }, [path]);
+    return path ? uri : null;
+}

@@ -1,0 +1,37 @@
+import { platform } from './platform.js';
+import { SECOND_MS } from '../functions/shared/time.js';
+import { Problem } from '../utils/problemWords.js';
+
+const STALL_LIMIT_MS = 20 * SECOND_MS;
+
+// Left free for the app's own state, and above all for an SOS's queue.
+const RESERVED_BYTES = 50e6;
+const NO_SPACE = /ENOSPC|no space|enough space|quota/i;
+
+const phoneFull = () => new Problem('phoneFull', { message: 'This phone is full. Free some space, then try again.' });
+const brokenOff = () => new Problem('brokenDownload', { message: 'The download broke off. Try again.' });
+
+/** Fetches `url` into the app's file at `path` and gives its size in bytes. A failure leaves no file. */
+export async function download(path, url) {
+    const { files } = platform;
+    const isFull = async () => (await files.freeBytes()) < RESERVED_BYTES;
+    if (await isFull()) throw phoneFull();
+
+    const abort = new AbortController();
+    let timer;
+    function onProgress() {
+        clearTimeout(timer);
+        timer = setTimeout(() => abort.abort(), STALL_LIMIT_MS);
+    }
+    try {
+        onProgress();
+        const bytes = await files.download(path, url, { signal: abort.signal, onProgress });
+        if (bytes > 0) return bytes;
+    } catch (error) {
+        if (NO_SPACE.test(error) || (await isFull())) throw phoneFull();
+    } finally {
+        clearTimeout(timer);
+    }
+    await files.remove(path);
+    throw brokenOff();
+}

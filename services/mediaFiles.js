@@ -1,0 +1,54 @@
+import { download } from './download.js';
+import { newId } from './ids.js';
+import {
+    deletingBegan,
+    filesRemoved,
+    MAX_MEDIA_ITEMS,
+    mediaSaved,
+    savingBegan,
+    selectLooseMedia,
+    selectMedia,
+} from './media.js';
+import { platform } from './platform.js';
+import { Problem } from '../utils/problemWords.js';
+
+/** A snapshot itself, or the picture that stands for a clip. */
+export const pictureOf = ({ id }) => `media/${id}.jpg`;
+
+export const removeFiles = (items) => async (dispatch) => {
+    const paths = new Set(items.flatMap((item) => [item.uri, pictureOf(item)]));
+    await Promise.all([...paths].map((path) => platform.files.remove(path)));
+    dispatch(filesRemoved(items.map(({ id }) => id)));
+};
+
+/** Saves a snapshot, or with `clipUrl` a clip. The item appears only once its files are whole. */
+export const saveMedia =
+    ({ device, view, takenAt, pictureUrl, clipUrl, durationSec = null }) =>
+    async (dispatch, getState) => {
+        if (selectMedia(getState()).length >= MAX_MEDIA_ITEMS) {
+            const message = `Media holds at most ${MAX_MEDIA_ITEMS} items. Delete some, then try again.`;
+            throw new Problem('mediaFull', { message });
+        }
+        const id = newId();
+        const kind = clipUrl ? { type: 'clip', uri: `media/${id}.mp4` } : { type: 'photo', uri: pictureOf({ id }) };
+        const item = { id, deviceId: device.id, ...kind, view, durationSec, takenAt };
+
+        dispatch(savingBegan(item));
+        try {
+            let bytes = await download(pictureOf(item), pictureUrl);
+            if (clipUrl) bytes += await download(item.uri, clipUrl);
+            // Signing out empties the list, and the next person to sign in must not be handed this.
+            if (!selectLooseMedia(getState()).some((loose) => loose.id === id)) {
+                throw new Problem('signedOut', { message: 'You signed out.' });
+            }
+            dispatch(mediaSaved({ item: { ...item, bytes, createdAt: Date.now() }, deviceName: device.name }));
+        } catch (error) {
+            await dispatch(removeFiles([item]));
+            throw error;
+        }
+    };
+
+export const deleteMedia = (items) => (dispatch) => {
+    dispatch(deletingBegan(items.map(({ id }) => id)));
+    return dispatch(removeFiles(items));
+};
