@@ -2,9 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 
 import PhoneMap from './components/PhoneMap.jsx';
+import PhoneFullscreen from './components/video/PhoneFullscreen.jsx';
 import { bluetooth } from './services/phone/bluetooth.js';
 import { files } from './services/phone/files.js';
 import { location } from './services/phone/location.js';
+import { microphone } from './services/phone/microphone.js';
 import { provisioning } from './services/phone/provisioning.js';
 import { secureStore } from './services/phone/secureStore.js';
 import { shareText } from './services/phone/shareText.js';
@@ -15,8 +17,10 @@ export const phoneServices = {
     authPersistence: getReactNativePersistence(AsyncStorage),
     bluetooth,
     files,
+    Fullscreen: PhoneFullscreen,
     location,
     MapCanvas: PhoneMap,
+    microphone,
     provisioning,
     secureStore,
     shareText,

@@ -15,7 +15,7 @@ const CLOSE_DRAG_PX = 90;
 const CLOSE_SPEED_PX_PER_SEC = 800;
 const SLIDE = { duration: SHEET_MS, easing: Easing.out(Easing.cubic) };
 
-function OpenSheet({ title, onClose, children }) {
+function OpenSheet({ title, undimmed, onClose, children }) {
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
@@ -38,7 +38,7 @@ function OpenSheet({ title, onClose, children }) {
 
     const look = { backgroundColor: palette.sheet, borderColor: palette.hairline, marginTop: insets.top + SPACE.xl };
     return (
-        <Overlay label={title} onClose={close} style={styles.overlay}>
+        <Overlay label={title} undimmed={undimmed} onClose={close} style={styles.overlay}>
             <Animated.View style={[styles.sheet, look, slide]}>
                 <GestureDetector gesture={drag}>
                     <View collapsable={false} style={styles.grip}>

@@ -1,7 +1,9 @@
+import { camerasFeature } from '../features/cameras/index.js';
 import { contactsFeature } from '../features/contacts/index.js';
 import { detectorsFeature } from '../features/detectors/index.js';
 import { devicesFeature } from '../features/devices/index.js';
 import { locksFeature } from '../features/locks/index.js';
+import { mediaFeature } from '../features/media/index.js';
 import { notificationsFeature } from '../features/notifications/index.js';
 import { sosFeature } from '../features/sos/index.js';
 import { vehiclesFeature } from '../features/vehicles/index.js';
@@ -22,10 +24,12 @@ const SHARED_SLICES = [
  */
 export const features = [
     { slices: SHARED_SLICES },
+    camerasFeature,
     contactsFeature,
     detectorsFeature,
     devicesFeature,
     locksFeature,
+    mediaFeature,
     notificationsFeature,
     sosFeature,
     vehiclesFeature,

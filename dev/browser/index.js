@@ -1,8 +1,10 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { files } from './files.js';
+import Fullscreen from './Fullscreen.jsx';
 import LeafletMap from './LeafletMap.jsx';
 import { location } from './location.js';
+import { microphone } from './microphone.js';
 import { bluetooth, provisioning } from './radios.js';
 import { secureStore } from './secureStore.js';
 import { shareText } from './shareText.js';
@@ -13,8 +15,10 @@ export const browserServices = {
     authPersistence: browserLocalPersistence,
     bluetooth,
     files,
+    Fullscreen,
     location,
     MapCanvas: LeafletMap,
+    microphone,
     provisioning,
     secureStore,
     shareText,

@@ -8,8 +8,9 @@ import { displayPhone } from '../../functions/shared/phone.js';
 import { HOST } from '../addresses.js';
 import { DEMO } from '../demo/account.js';
 import { seedDemo } from '../demo/seed.js';
+import { cameraRoutes } from '../devices/camera/routes.js';
 import { PORTS, URLS } from '../thisCopy.js';
-import { fleetRoutes } from './fleet.js';
+import { fleet, fleetRoutes } from './fleet.js';
 import { createInbox } from './inbox.js';
 import { radioRoutes } from './radios.js';
 import { setTimer, startSweeping } from './timerDriver.js';
@@ -43,6 +44,7 @@ express()
     .use(allowApp, express.json({ limit: '20mb' }))
     .use(folder('page'))
     .use('/assets', folder('../../assets'))
+    .use('/cameras', cameraRoutes(fleet))
     .use('/api/sms', createInbox())
     .use('/api/push', createInbox())
     .use('/api/devices', fleetRoutes)

@@ -7,5 +7,5 @@ export const KIND_LOOKS = {
     smokeDetector: { icon: 'smoke-detector-variant', route: 'detector' },
     gasDetector: { icon: 'gas-cylinder', route: 'detector' },
     tracker: { icon: 'car-outline', route: 'vehicle' },
-    dashCam: { icon: 'video-outline', route: 'vehicle' },
+    dashCam: { icon: 'video-outline', route: 'camera' },
 };

@@ -1,4 +1,5 @@
 import { account } from './account/index.js';
+import { cameras } from './cameras/index.js';
 import { contacts } from './contacts/index.js';
 import { detectors } from './detectors/index.js';
 import { devices } from './devices/index.js';
@@ -15,4 +16,4 @@ import { vehicles } from './vehicles/index.js';
  * - `deviceFamily`, its part in a device's life (see `devices/families.js`);
  * - `expiring`, the collections whose documents the sweep deletes at their `expiresAt`.
  */
-export const features = [account, contacts, detectors, devices, locks, notifications, sos, vehicles];
+export const features = [account, cameras, contacts, detectors, devices, locks, notifications, sos, vehicles];

@@ -1,3 +1,4 @@
+import CameraTile from '../../../features/cameras/components/CameraTile.jsx';
 import DetectorTile from '../../../features/detectors/components/DetectorTile.jsx';
 import HomeScreen from '../../../features/devices/components/HomeScreen.jsx';
 import ReportingPill from '../../../features/devices/components/ReportingPill.jsx';
@@ -7,6 +8,8 @@ import ReachWarning from '../../../features/notifications/components/ReachWarnin
 import VehicleTile from '../../../features/vehicles/components/VehicleTile.jsx';
 
 const TILES = {
+    camera: CameraTile,
+    dashCam: CameraTile,
     gasDetector: DetectorTile,
     lock: LockTile,
     smokeDetector: DetectorTile,
