@@ -23,6 +23,8 @@ export default {
         bundleIdentifier: APP_ID,
         buildNumber: String(BUILD_NUMBER),
         supportsTablet: true,
+        // Lets an alarm through a Focus mode.
+        entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
         infoPlist: {
             NSLocalNetworkUsageDescription: PURPOSES.localNetwork,
             NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
@@ -74,7 +76,15 @@ export default {
         ['expo-contacts', { contactsPermission: PURPOSES.contacts }],
         ['expo-local-authentication', { faceIDPermission: PURPOSES.faceId }],
         ['expo-secure-store', { faceIDPermission: PURPOSES.faceId }],
-        ['expo-notifications', { icon: './assets/mark.png', color: BRAND, sounds: ['./assets/sounds/alarm.wav'] }],
+        [
+            'expo-notifications',
+            {
+                icon: './assets/mark.png',
+                color: BRAND,
+                defaultChannel: 'notices',
+                sounds: ['./assets/sounds/alarm.wav'],
+            },
+        ],
         // `neverForLocation` on either of these would cap location at Android 11, and SOS needs it on every version.
         ['react-native-ble-plx', { bluetoothAlwaysPermission: PURPOSES.bluetooth }],
         [
