@@ -9,7 +9,7 @@ import { usePalette } from '../../hooks/usePalette.js';
 
 const TILE_URL = process.env.EXPO_PUBLIC_TILE_URL;
 const STREET_ZOOM = 15;
-const FIT = { padding: [32, 32], maxZoom: 17, animate: false };
+const FIT = { padding: [68, 44], maxZoom: 17, animate: false };
 const THEME_COLOURS = ['accentTint', 'card', 'hairline', 'ink', 'inkSoft', 'outline', 'raised'];
 
 const Grid = L.GridLayer.extend({ createTile: () => L.DomUtil.create('div', 'grid-tile') });

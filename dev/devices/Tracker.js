@@ -7,6 +7,7 @@ import { readDrive } from '../drives/readDrive.js';
 
 const MAX_FIXES = 1000;
 const RESTING_FIX_MS = 5 * SECOND_MS;
+const WORTH_LISTENING_MS = 10 * SECOND_MS;
 
 /** It has no position until it is given a `fix` or a drive. Without internet it buffers, as a real one does. */
 export class Tracker extends SimulatedDevice {
@@ -59,6 +60,10 @@ export class Tracker extends SimulatedDevice {
         if (drive === 'park') this.#park();
     }
 
+    erase() {
+        this.#unsent = [];
+    }
+
     unplug() {
         this.#stopPlaying();
         super.unplug();
@@ -95,6 +100,7 @@ export class Tracker extends SimulatedDevice {
     #stopPlaying() {
         clearTimeout(this.#nextFixTimer);
         this.#nextFixTimer = null;
+        this.listens = true;
     }
 
     #park() {
@@ -115,6 +121,8 @@ export class Tracker extends SimulatedDevice {
             const next = fixes[index + 1];
             this.#moveTo({ ...fixes[index], at: fixes[index].at + shiftMs });
             this.#nextFixTimer = next ? setTimeout(reach, next.at + shiftMs - Date.now(), index + 1) : null;
+            // Frequent reports fetch commands by themselves.
+            this.listens = !next || next.at - fixes[index].at > WORTH_LISTENING_MS;
             if (index > 0) this.reportNow();
         };
         reach(0);

@@ -55,7 +55,8 @@ function columnOf({ line, cells }, field) {
 
 function readNumber(cell) {
     const plain = cell
-        .replace(/^[−–]/, '-')
+        .replace(/[−–]/, '-')
+        .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2')
         .replace(',', '.')
         .replace(/\s*(°|km\/h$)\s*/i, '');
     const [, number, side] = /^([+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?)\s*([NESW])?$/i.exec(plain) ?? [];
@@ -76,14 +77,15 @@ export function readDrive(bytes) {
 
     // Blank rows, comments, totals and repeats of the header are not fixes.
     const isNote = (row) =>
-        /^(#(?!n\/a)|(grand |sub)?total|sum\b|average)/i.test(row.cells.find(Boolean) ?? '#') ||
+        /^(```|#(?!n\/a)|(grand |sub)?total|sum\b|average)/i.test(row.cells.find(Boolean) ?? '#') ||
         missingFrom(row.cells).length === 0 ||
         (row.cells.filter(Boolean).length === 1 && /^\p{L}/u.test(row.cells[0]));
-    const rows = rowsOf(text, { delimiter: header.delimiter })
-        .slice(header.line)
-        .filter((row) => row.unclosed || !isNote(row));
+    const body = rowsOf(text, { delimiter: header.delimiter }).slice(header.line);
+    const units = /\d/.test(body[0]?.cells) ? undefined : body.shift();
+    const rows = body.filter((row) => row.unclosed || !isNote(row));
     const readTime = timeReader(rows.map((row) => cellOf(row, 'at')));
-    const toKmh = KMH_PER_UNIT[plainName(cellOf(header, 'speedKmh')).replace('speed', '')] ?? 1;
+    const unit = plainName(cellOf(header, 'speedKmh')).replace('speed', '') || (units && cellOf(units, 'speedKmh'));
+    const toKmh = KMH_PER_UNIT[plainName(unit ?? '')] ?? 1;
 
     function read(row, field) {
         const cell = cellOf(row, field);

@@ -15,7 +15,7 @@ export function tooFastWords(speedKmh) {
     // Rounded up, so that a refused speed never reads as the limit itself.
     const shownKmh = Math.ceil(Math.round(speedKmh * 100) / 10) / 10;
     return (
-        `The vehicle is moving at ${shownKmh} km/h. Cutting the engine above ${CUT_LIMIT_KMH} km/h could cause a ` +
-        'crash. Try again when it slows down.'
+        `Refused: the vehicle is moving at ${shownKmh} km/h. Cutting the engine above ${CUT_LIMIT_KMH} km/h could ` +
+        'cause a crash. Try again when it slows down.'
     );
 }

@@ -11,7 +11,7 @@ export const isMoving = (fix) => fix.speedKmh > MOVING_KMH;
 
 const impliedKmh = (from, to, slackMs = 0) => distanceM(from, to) / 1000 / ((to.at - from.at + slackMs) / HOUR_MS);
 
-const isJump = (from, to) => impliedKmh(from, to) > JUMP_KMH;
+export const isJump = (from, to) => impliedKmh(from, to) > JUMP_KMH;
 
 export const isDrivable = (from, to) => impliedKmh(from, to, LONGEST_FREEZE_MS) <= JUMP_KMH;
 

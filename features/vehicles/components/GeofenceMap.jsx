@@ -36,7 +36,7 @@ export default function GeofenceMap({ device, form }) {
     return (
         <MapFrame
             label="Map of the geofence"
-            height={210}
+            height={230}
             focus={focus()}
             pins={[centre, vehicle].filter(Boolean)}
             circles={circles}

@@ -11,7 +11,6 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useRoute } from '../hooks/useRoute.js';
 import { cornersOf } from '../utils/mapShapes.js';
 import { distanceWords, durationWords } from '../utils/measures.js';
-import { tripTimes } from '../utils/tripDays.js';
 
 function RouteMap({ trip, route }) {
     const end = ({ lat, lng }, label, ink) => ({ id: label, lat, lng, label, ink });
@@ -47,7 +46,7 @@ export default function TripSheet({ device, trip, onClose }) {
     // A derived speed is too jumpy to accuse a driver with.
     const topKmh = route?.reduce((top, fix) => (fix.derived ? top : Math.max(top, fix.speedKmh)), 0);
     return (
-        <Sheet open title={`${lagosDay(trip.startAt, useNow())}, ${tripTimes(trip)}`} onClose={onClose}>
+        <Sheet open title={`${lagosDay(trip.startAt, useNow())}, ${lagosClock(trip.startAt)}`} onClose={onClose}>
             {route?.length > 0 ? <RouteMap trip={trip} route={route} /> : <Loading what="this route" />}
             <View style={styles.spread}>
                 <Figure label="Distance" value={distanceWords(trip.distanceKm)} />

@@ -6,9 +6,7 @@ export const ACTIONS = {
         button: 'Cut engine',
         icon: 'engine-off-outline',
         question: (name) => `Cut the engine of ${name}?`,
-        warning:
-            'Think of the people aboard. Steering and brakes get heavy, and they may be stranded in traffic or with ' +
-            'a thief. If anyone is in danger, call 112 first.',
+        warning: 'Think of the people aboard. Steering and brakes get heavy, and they may be stranded with a thief.',
     },
     restore: {
         name: 'Engine restore',

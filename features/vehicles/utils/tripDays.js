@@ -1,6 +1,7 @@
 import { lagosClock, lagosDayStart } from '../../../functions/shared/time.js';
 
-export const tripTimes = (trip) => `${lagosClock(trip.startAt)} – ${lagosClock(trip.endAt)}`;
+export const tripTimes = (trip) =>
+    trip.underway ? `Since ${lagosClock(trip.startAt)}` : `${lagosClock(trip.startAt)} – ${lagosClock(trip.endAt)}`;
 
 /** Groups trips, which come newest first, by the Lagos day on which each began. */
 export function tripDays(trips) {

@@ -38,7 +38,8 @@ export function reviewCommand(vehicle, now) {
 }
 
 export function startCommand(vehicle, { id, action }, now) {
-    const command = { id, action, at: now, status: action === 'cut' ? 'checking' : 'sent', reason: null };
+    const status = action === 'cut' ? 'checking' : 'sent';
+    const command = { id, action, at: now, status, reason: null, followsDoubt: vehicle.engine.inDoubt };
     return reviewCommand({ ...vehicle, engine: { ...vehicle.engine, command } }, now);
 }
 
@@ -46,7 +47,7 @@ export function startCommand(vehicle, { id, action }, now) {
 export function answerCommand(engine, ok) {
     const { status, reason, action } = engine.command;
     if (status === 'acknowledged' || reason === 'declined') return engine;
-    if (!ok) return failed(engine, 'declined');
+    if (!ok) return { ...failed(engine, 'declined'), inDoubt: engine.command.followsDoubt };
     return { ...withCommand(engine, { status: 'acknowledged', reason: null }), cut: action === 'cut', inDoubt: false };
 }
 

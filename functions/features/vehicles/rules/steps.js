@@ -19,8 +19,10 @@ export const UNHEARD_VEHICLE = {
 
 const newestAt = ({ jump, position }) => (jump?.fix ?? position)?.at ?? -Infinity;
 
-function noteOwnSpeed(_vehicle, { fixes, now }) {
-    const newest = fixes.at(-1);
+function noteOwnSpeed({ ownSpeed }, { fixes, reported, now }) {
+    // When a fast clock is put right, new fixes pass for late ones. A higher speed among them must still stop a cut.
+    const isFaster = (fix) => ownSpeed && fix.at >= ownSpeed.at && fix.speedKmh > ownSpeed.kmh;
+    const newest = fixes.at(-1) ?? reported.findLast(isFaster);
     if (!newest) return {};
     return { ownSpeed: newest.speedKmh === null ? null : { kmh: newest.speedKmh, at: Math.min(newest.at, now) } };
 }
@@ -96,7 +98,7 @@ export function advanceVehicle(before, { fixes = [], state = null }, now) {
     const alerts = [];
     let vehicle = before;
     for (const step of STEPS) {
-        const { effects = [], ...changes } = step(vehicle, { before, fixes: newer, state, now }) ?? {};
+        const { effects = [], ...changes } = step(vehicle, { before, fixes: newer, reported: fixes, state, now }) ?? {};
         vehicle = { ...vehicle, ...changes };
         alerts.push(...effects);
     }

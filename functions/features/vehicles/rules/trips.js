@@ -2,7 +2,7 @@
  * Trips are a fold over fixes in time order. Its state, the logbook, depends on the fixes alone and never on the
  * clock, so folding again from any saved logbook gives the same trips.
  */
-import { isDrivable, isMoving, weighFix, withMotion } from '../../../shared/fixes.js';
+import { isDrivable, isJump, isMoving, weighFix, withMotion } from '../../../shared/fixes.js';
 import { distanceM } from '../../../shared/geo.js';
 import { MINUTE_MS } from '../../../shared/time.js';
 
@@ -63,8 +63,9 @@ function driveOn(drive, previous, fix, ended) {
     const joins = previous !== null && fix.at - previous.at < STOPPED_MS && isDrivable(previous, fix);
     if (drive && joins && fix.at - drive.movedAt < STOPPED_MS) return extendDrive(drive, previous, fix);
     ended.push(...tripsOfDrive(drive));
-    const origin = joins ? previous : fix;
-    return isMoving(fix) ? extendDrive(startDrive(origin, fix), origin, fix) : null;
+    if (!isMoving(fix)) return null;
+    const origin = joins && !isJump(previous, fix) ? previous : fix;
+    return extendDrive(startDrive(origin, fix), origin, fix);
 }
 
 /** Folds fixes that are newer than all in `logbook`. Gives the next logbook and the trips that they `ended`. */
