@@ -1,12 +1,127 @@
-import { expect, test } from '../support/fixtures.js';
+import { URLS } from '../../dev/thisCopy.js';
+import { DAY_MS, HOUR_MS, lagosDayStart } from '../../functions/shared/time.js';
+import { drive, HOME, north } from '../support/drives.js';
+import { expect, test, workbench } from '../support/fixtures.js';
 
-test('the pin and speed follow a recorded drive', async ({ app, addDevice }) => {
+const PARKED = { ...HOME, speedKmh: 0 };
+const JUMP_BELIEVED = { timeout: 30000 };
+
+test('the pin and speed follow the Lagos drive, then a recorded one from abroad', async ({
+    app,
+    addDevice,
+    context,
+}) => {
+    const tracker = await addDevice({ kind: 'tracker', name: 'Corolla', capabilities: [] });
+    await app.tap(/^Corolla/);
+    await app.sees('No position yet');
+    await app.sees('No trips yet');
+    await expect(app.page.getByRole('tablist', { name: 'Vehicle' }).getByRole('tab')).toHaveText([
+        'Trips',
+        'Geofences',
+    ]);
+    await app.look('vehicle-empty');
+
+    const bench = await context.newPage();
+    await bench.route(`${URLS.app}/**`, (route) => route.abort());
+    await bench.goto(URLS.workbench);
+    const card = bench.getByRole('article').filter({ hasText: tracker.pairingCode });
+    await card.getByRole('button', { name: 'Play Lagos drive' }).click();
+    await app.sees(/^Moving/);
+    await app.sees('In progress', JUMP_BELIEVED);
+    await app.look('vehicle');
+
+    const choose = (text) =>
+        card
+            .getByLabel('Play a recorded drive')
+            .setInputFiles({ name: 'drive.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+    await choose('at,lat\n2020-01-01T10:00:00Z,51.5');
+    await expect(card.getByRole('status')).toContainText('no column named lng');
+    await choose('at;lat;lng;speedKmh\n2020-01-01T10:00:00Z;51,5;-0,1;31\n2020-01-01T10:00:02Z;51,5;-0,1003;42');
+    await app.sees('42 km/h');
+    await expect(app.page.getByRole('img', { name: 'Corolla: 51.50000, -0.10030' })).toBeVisible();
+});
+
+test('trips from a dead zone are listed by Lagos day, drawn, and kept for offline', async ({ app, addDevice }) => {
+    const tracker = await addDevice({ kind: 'tracker', name: 'Corolla' });
+    const yesterday = lagosDayStart(Date.now()) - DAY_MS;
+    const legs = (...headings) => headings.map((heading) => ({ kmh: 30, seconds: 240, heading }));
+    const early = drive(yesterday + HOUR_MS / 4, legs(10, 80, 30), { everySec: 120 });
+    const late = drive(yesterday + 18 * HOUR_MS, legs(170, 260), { everySec: 120, from: early.at(-1) });
+    await tracker.change({ internet: false });
+    for (const fix of [...early, ...late]) await tracker.change({ fix });
+    await tracker.change({ internet: true, gps: false });
+
+    await app.tap(/^Corolla.*Last seen/);
+    await app.sees('Last known position');
+    await app.sees('Yesterday · 10.0 km');
+    await app.look('vehicle-trips');
+    await app.tap(/^00:17 – 00:27\s*6\.0 km · 10 min/);
+    await expect(app.page.getByRole('img', { name: 'Start: 6.45410, 3.39470' })).toBeVisible();
+    await app.look('vehicle-route');
+    await app.tap('Close');
+
+    await app.tap('Geofences', 'tab');
+    await app.goOffline();
+    await app.tap('Trips', 'tab');
+    await app.sees('18:02 – 18:08');
+});
+
+test('10. Geofence exit', async ({ app, addDevice, phone }) => {
+    const tracker = await addDevice({ kind: 'tracker', name: 'Corolla', fix: PARKED });
+    const alerts = async () => (await workbench.pushTo(phone)).map(({ body }) => body);
+    await app.tap(/^Corolla/);
+    await app.tap('Geofences', 'tab');
+    await app.tap('New geofence');
+    await app.type('Name', 'Home');
+    await app.type('Radius in metres', '50');
+    await app.tap('Save');
+    await app.sees('Enter a radius from 100 m to 50 km');
+    await app.type('Radius in metres', '500');
+    await app.look('geofence-new');
+    await app.tap('Save');
+    await app.sees('Vehicle inside');
+    expect(await alerts()).toEqual([]);
+
+    await tracker.change({ fix: { ...north(800), speedKmh: 30 } });
+    await app.sees('Vehicle outside', JUMP_BELIEVED);
+    await tracker.change({ fix: { ...north(801), speedKmh: 0 } });
+    await expect.poll(alerts).toEqual([expect.stringContaining('Corolla left Home')]);
+    await app.look('geofences');
+
+    await app.tap(/^Home\s*500 m/);
+    await app.page.getByRole('group', { name: 'Map of the geofence' }).click({ position: { x: 150, y: 60 } });
+    await expect(app.page.getByRole('img', { name: /^Centre/ })).not.toHaveAccessibleName(/6\.45410/);
+    await app.tap('Centre on the vehicle');
+    await app.tap('Larger');
+    await app.tap('Alert on enter', 'switch');
+    await app.tap('Save');
+    await app.tap(/^Home\s*750 m · Exit alerts\s*Vehicle inside/);
+    await app.tap('Delete geofence');
+    await app.tap('Delete');
+    await app.sees('No geofences yet');
+    expect(await alerts()).toHaveLength(1);
+});
+
+test('11. Engine cut at speed', async ({ app, addDevice }) => {
     const tracker = await addDevice({ kind: 'tracker', name: 'Corolla' });
     await app.tap(/^Corolla/);
-    const drive =
-        'at,lat,lng,speedKmh,heading\n2020-01-01T10:00:00Z,6.4541,3.3947,31,90\n2020-01-01T10:00:03Z,6.4541,3.395,42,90';
-    await tracker.change({ driveFile: btoa(drive) });
-    await app.sees('42 km/h');
-    await expect(app.page.getByRole('img', { name: 'Corolla: 6.45410, 3.39500' })).toBeVisible();
-    await app.look('vehicle');
+    await app.tap('Controls', 'tab');
+    await tracker.change({ fix: { ...HOME, speedKmh: 40 } });
+    await app.tap('Cut engine');
+    await app.sees('people aboard');
+    await app.tap('Cut engine');
+    await app.sees('moving at 40 km/h. Cutting the engine above 20 km/h could cause a crash');
+    expect((await tracker.facts()).Engine).toBe('not cut');
+    await app.look('engine-refused');
+
+    await tracker.change({ fix: PARKED });
+    await app.tap('Cut engine');
+    await app.sees('Engine is cut');
+    expect((await tracker.facts()).Engine).toBe('cut');
+    await app.look('engine-cut');
+
+    await app.tap('Restore engine');
+    await app.sees('Whoever has the key');
+    await app.tap('Restore engine');
+    await app.sees('Engine can run');
 });
