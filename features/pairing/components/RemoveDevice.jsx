@@ -6,6 +6,7 @@ import Notice from '../../../components/Notice.jsx';
 import Sheet from '../../../components/Sheet.jsx';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
+import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
@@ -56,6 +57,12 @@ function RemoveSheet({ device, onClose }) {
                     {device.lock && 'Its guest PINs are revoked first. '}
                     Its alerts stop and its history is deleted. You can add it again with the code on its label.
                 </Text>
+            )}
+            {mayEngineBeCut(device) && (
+                <Notice
+                    title="The engine may still be cut"
+                    text="Restore it first. Once the tracker is removed, Maigadi cannot."
+                />
             )}
             <Notice text={problem} />
             <Button
