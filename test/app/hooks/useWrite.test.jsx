@@ -1,0 +1,48 @@
+import { act, renderHook } from '@testing-library/react-native';
+import { Provider } from 'react-redux';
+
+import { useWrite } from '../../../hooks/useWrite.js';
+import { networkChanged, serverAnswered, serverLost, serverSought } from '../../../services/connection.js';
+import { Problem } from '../../../utils/problemWords.js';
+import { storeAfter } from '../../support/renderScreen.jsx';
+
+jest.useFakeTimers();
+
+function setUp(actions, write = jest.fn()) {
+    const store = storeAfter(actions);
+    const problems = [];
+    const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
+    const { result } = renderHook(() => useWrite(write, (words) => problems.push(words)), { wrapper });
+    return { store, write, problems, tap: () => act(async () => void result.current.run()) };
+}
+
+test.each([
+    ['no network', networkChanged(false)],
+    ['a network that does not reach the server', serverLost()],
+])('with %s a write is refused at once, and is not sent when the server returns', async (_case, action) => {
+    const { store, write, problems, tap } = setUp([action]);
+    await tap();
+    expect(problems).toEqual(['No connection']);
+    await act(async () => [networkChanged(true), serverAnswered()].forEach(store.dispatch));
+    expect(write).not.toHaveBeenCalled();
+});
+
+test('while connecting, a write waits a moment for the server and no longer', async () => {
+    const { store, write, problems, tap } = setUp([serverSought()]);
+    await tap();
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+    expect(problems).toEqual(['No connection']);
+
+    await tap();
+    expect(write).not.toHaveBeenCalled();
+    await act(async () => store.dispatch(serverAnswered()));
+    expect(write).toHaveBeenCalledTimes(1);
+});
+
+test('after one write goes unanswered, the next is refused at once', async () => {
+    const { write, problems, tap } = setUp([serverAnswered()], jest.fn().mockRejectedValue(new Problem('noAnswer')));
+    await tap();
+    await tap();
+    expect(write).toHaveBeenCalledTimes(1);
+    expect(problems).toEqual([expect.stringContaining('may not have gone through'), 'No connection']);
+});
