@@ -15,6 +15,7 @@ const cacheKeys = sliceEntries
 export const clearPhone = (storage) => [
     forgetSafetyPin(),
     platform.files.clear(),
+    platform.tray.clear(),
     Image.clearDiskCache(),
     ...cacheKeys.map((key) => storage.removeItem(key)),
 ];

@@ -14,6 +14,7 @@ export const tray = {
     askToAllow: async () => localStorage.removeItem(BLOCKED_KEY),
     show: async (message) => keep([...shownExcept(message.tag), message]),
     withdraw: async (tag) => keep(shownExcept(tag)),
+    clear: async () => localStorage.removeItem(SHOWN_KEY),
 
     onTap(onTap) {
         if (opening) onTap(opening);

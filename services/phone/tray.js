@@ -4,6 +4,7 @@ import {
     AndroidImportance,
     AndroidNotificationVisibility,
     clearLastNotificationResponse,
+    dismissAllNotificationsAsync,
     dismissNotificationAsync,
     getLastNotificationResponse,
     getPermissionsAsync,
@@ -62,6 +63,8 @@ export const tray = {
     },
 
     withdraw: (tag) => dismissNotificationAsync(tag),
+
+    clear: () => dismissAllNotificationsAsync(),
 
     /** Calls `onTap(data)` for each tap, starting with the one that opened the app. */
     onTap(onTap) {

@@ -5,12 +5,12 @@ import { passwordPath, updateLock } from './pinTable.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
 import { ACCESS_METHODS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
-import { DAY_MS, lagosMoment } from '../../shared/time.js';
+import { EVENT_KEPT_MS } from '../../shared/retention.js';
+import { lagosMoment } from '../../shared/time.js';
 import { counterSchema } from '../devices/report.js';
 import { notify } from '../notifications/notify.js';
 
 const MAX_EVENTS = 100;
-const EVENT_KEPT_MS = 365 * DAY_MS;
 
 export const stampSchema = z.object({ boot: counterSchema, seq: counterSchema, at: timeSchema });
 

@@ -8,9 +8,7 @@ import anyAscii from 'any-ascii';
 import { newId } from '../../services/secrets.js';
 import { channelsFor, pushMessageOf } from '../../shared/notices.js';
 import { userPath } from '../../shared/paths.js';
-import { DAY_MS } from '../../shared/time.js';
-
-const ACTIVITY_KEPT_MS = 90 * DAY_MS;
+import { ACTIVITY_KEPT_MS } from '../../shared/retention.js';
 
 export function textOwner(tx, ownerId, { title, body }) {
     const words = body.startsWith(title) ? body : `${title}. ${body}`;
