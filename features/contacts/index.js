@@ -1,3 +1,5 @@
+import { orderBy } from 'firebase/firestore';
+
 import { contactsReceived, contactsSlice } from './slice.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { watchList } from '../../services/liveData.js';
@@ -5,5 +7,7 @@ import { watchList } from '../../services/liveData.js';
 export const contactsFeature = {
     slices: [{ slice: contactsSlice, version: 1 }],
     whileSignedIn: ({ uid, store }) =>
-        watchList(userPath(uid, 'contacts'), [], (list) => store.dispatch(contactsReceived({ list, at: Date.now() }))),
+        watchList(userPath(uid, 'contacts'), [orderBy('addedAt')], (list) =>
+            store.dispatch(contactsReceived({ list, at: Date.now() })),
+        ),
 };

@@ -1,36 +1,33 @@
-import { sosMoved, sosReported, sosReportFailed, sosSlice } from './slice.js';
-import { newId } from '../../services/ids.js';
+import { AppState } from 'react-native';
+
+import { evidenceSlice } from './evidenceSlice.js';
+import { startSosRunner } from './services/runner.js';
+import { countdownHandedOver, sosSlice } from './slice.js';
+import { selectHasNetwork } from '../../services/connection.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
-import { callFunction } from '../../services/server.js';
-
-const REPORT_EVERY_MS = 10000;
+import { callSos } from '../../services/sosServer.js';
 
 function runSos({ store }) {
-    const current = () => store.getState().sos.session;
-    let timer;
-
-    function report(fix) {
-        const session = current();
-        return callFunction('sos', { action: 'sos.report', id: newId(), input: { ...session, fix } }).then(
-            () => store.dispatch(sosReported(session.status)),
-            () => store.dispatch(sosReportFailed()),
-        );
-    }
-
-    async function tick() {
-        timer = setTimeout(tick, REPORT_EVERY_MS);
-        await report();
-        const fix = current()?.status === 'active' && (await platform.location.current().catch(() => null));
-        if (fix && current()?.status === 'active') await report(fix);
-    }
-
-    return observe(store, current, (session) => {
-        clearTimeout(timer);
-        if (session?.status === 'countdown') {
-            timer = setTimeout(() => store.dispatch(sosMoved('active')), session.startedAt - Date.now());
-        } else if (session) tick();
+    const { location, battery, files, mediaStore } = platform;
+    const runner = startSosRunner({ store, call: callSos, clock: Date, location, battery, files, mediaStore });
+    const stopObserving = observe(store, selectHasNetwork, (hasNetwork) => hasNetwork && runner.retryNow());
+    const appState = AppState.addEventListener('change', (state) => {
+        if (state === 'background') store.dispatch(countdownHandedOver());
+        runner.tick();
     });
+
+    return () => {
+        appState.remove();
+        stopObserving();
+        runner.stop();
+    };
 }
 
-export const sosFeature = { slices: [{ slice: sosSlice, version: 1 }], whileSignedIn: runSos };
+export const sosFeature = {
+    slices: [
+        { slice: sosSlice, version: 1 },
+        { slice: evidenceSlice, version: 1 },
+    ],
+    whileSignedIn: runSos,
+};

@@ -1,27 +1,125 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-export const COUNTDOWN_MS = 5000;
+import { MAX_FIXES_PER_REPORT } from '../../functions/shared/sos.js';
+import { extendTrail, thinTrail } from '../../functions/shared/sosTrail.js';
 
+const SHOWN_TRAIL_POINTS = 120;
+const MAX_UNSENT_CANCELS = 20;
+
+const NEW_SESSION = {
+    status: 'countdown',
+    // The server may have been left the rest of the countdown.
+    handedOver: false,
+    // The server has answered for it as active.
+    opened: false,
+    unsent: false,
+    // Positions that the server has not acknowledged.
+    fixes: [],
+    lastFix: null,
+    trail: [],
+    // The state of each contact's text, by contact id.
+    texts: {},
+    capture: { photo: false, audio: false },
+    captureProblem: null,
+};
+
+/** Contacts are waiting to hear that it is over, or may be alerted if the server does not hear of it. */
+const matters = (session) => session.status === 'ended' || session.handedOver;
+
+const find = (state, id) => [state.session, ...state.finished].find((session) => session?.id === id);
+
+function forget(state, id) {
+    state.finished = state.finished.filter((session) => session.id !== id);
+}
+
+function finish(state, status, endedAt) {
+    state.finished.push({ ...state.session, status, endedAt, trail: [] });
+    state.session = null;
+    const cancels = state.finished.filter((session) => !matters(session));
+    if (cancels.length > MAX_UNSENT_CANCELS) forget(state, cancels[0].id);
+}
+
+function noteEnd(state, endedAt) {
+    state.lastEnded = { id: state.session.id, startedAt: state.session.startedAt, endedAt };
+}
+
+/** `session` is the SOS underway. `finished` holds those whose end the server has yet to hear, and blocks no new one. */
 export const sosSlice = createSlice({
     name: 'sos',
-    initialState: { session: null, unsent: false },
+    initialState: { session: null, finished: [], lastEnded: null },
     reducers: {
-        sosTapped(state, { payload }) {
-            state.session ??= { ...payload, status: 'countdown' };
+        sosTapped(state, { payload: { id, shareToken, senderKey, startedAt } }) {
+            state.session ??= { ...NEW_SESSION, id, shareToken, senderKey, startedAt };
         },
-        sosMoved(state, { payload: status }) {
-            state.session.status = status;
+        countdownHandedOver(state) {
+            if (state.session?.status === 'countdown') state.session.handedOver = true;
         },
-        sosReported(state, { payload: status }) {
-            state.unsent = false;
-            if (status !== 'active') state.session = null;
+        sosCancelled(state, { payload: at }) {
+            if (state.session?.status === 'countdown') finish(state, 'cancelled', at);
         },
-        sosReportFailed(state) {
-            state.unsent = true;
+        countdownFinished({ session }, { payload: at }) {
+            Object.assign(session, { status: 'active', startedAt: Math.min(session.startedAt, at) });
         },
+        fixTaken({ session }, { payload: fix }) {
+            if (session?.status !== 'active') return;
+            session.fixes = thinTrail([...session.fixes, fix], MAX_FIXES_PER_REPORT);
+            session.lastFix = fix;
+            if (fix.at >= session.startedAt) session.trail = extendTrail(session.trail, [fix], SHOWN_TRAIL_POINTS);
+        },
+        captureSet({ session }, { payload: { type, on, problem = null } }) {
+            if (session?.status !== 'active') return;
+            session.capture[type] = on;
+            session.captureProblem = problem;
+        },
+        sosEnded(state, { payload: at }) {
+            if (state.session?.status !== 'active') return;
+            noteEnd(state, at);
+            finish(state, 'ended', at);
+        },
+        reportAnswered(state, { payload: { report, answer, at } }) {
+            const session = find(state, report.id);
+            if (session?.status !== report.status || report.status === 'countdown') return;
+            if (report.status !== 'active') return forget(state, report.id);
+            if (answer.status !== 'active') {
+                noteEnd(state, at);
+                state.session = null;
+                return;
+            }
+            const sent = new Set(report.fixes.map((fix) => fix.at));
+            const fixes = session.fixes.filter((fix) => !sent.has(fix.at));
+            Object.assign(session, { opened: true, unsent: false, texts: answer.texts, fixes });
+        },
+        reportFailed(state, { payload: id }) {
+            const session = find(state, id);
+            if (session) session.unsent = true;
+        },
+        sosRefused(state, { payload: id }) {
+            if (state.session?.id === id) state.session = null;
+            if (state.lastEnded?.id === id) state.lastEnded = null;
+            forget(state, id);
+        },
+    },
+    selectors: {
+        selectSession: (state) => state.session,
+        selectFinished: (state) => state.finished,
+        selectLastEnded: (state) => state.lastEnded,
+        selectUntoldEnd: (state) => state.finished.find(matters),
+        selectSosUnderway: (state) => Boolean(state.session) || state.finished.some(matters),
     },
 });
 
-export const { sosTapped, sosMoved, sosReported, sosReportFailed } = sosSlice.actions;
+export const { sosTapped, countdownHandedOver, sosCancelled, countdownFinished, sosEnded } = sosSlice.actions;
+export const { fixTaken, captureSet, reportAnswered, reportFailed, sosRefused } = sosSlice.actions;
+export const { selectSession, selectFinished, selectLastEnded, selectUntoldEnd, selectSosUnderway } =
+    sosSlice.selectors;
 
-export const selectSosUnderway = (state) => Boolean(state.sos.session);
+export const selectRecipients = (state) => state.contacts.list;
+
+/** A phone that has never loaded the contacts cannot know that there are none, so it lets the server decide. */
+export const selectHasNobody = ({ contacts }) => contacts.updatedAt !== null && contacts.list.length === 0;
+
+/** The id of an SOS that another of the owner's phones has underway. */
+export function selectSosElsewhere({ session: { profile }, sos }) {
+    const id = profile?.activeSosId;
+    return id && !find(sos, id) && id !== sos.lastEnded?.id ? id : null;
+}

@@ -6,9 +6,19 @@ const LONGEST_WAIT_MS = DAY_MS;
 
 export const NO_WRONG_PINS = { count: 0, waitUntil: 0 };
 
+export const PIN_REFUSALS = { wrongPin: 'Wrong PIN.', pinLocked: 'Too many wrong PINs.' };
+
+const waitAfter = (count) =>
+    count < FREE_TRIES ? 0 : Math.min(FIRST_WAIT_MS * 2 ** (count - FREE_TRIES), LONGEST_WAIT_MS);
+
 /** From the third wrong safety PIN in a row, each one doubles the wait before the next try. */
 export function afterWrongPin(tries, now) {
     const count = tries.count + 1;
-    const waitMs = count < FREE_TRIES ? 0 : Math.min(FIRST_WAIT_MS * 2 ** (count - FREE_TRIES), LONGEST_WAIT_MS);
-    return { count, waitUntil: now + waitMs };
+    return { count, waitUntil: now + waitAfter(count) };
+}
+
+/** A flat battery can set a phone's clock back by years, which must not lengthen the wait. */
+export function pinWaitMs({ count, waitUntil }, now) {
+    const leftMs = waitUntil - now;
+    return leftMs > 0 && leftMs <= waitAfter(count) ? leftMs : 0;
 }

@@ -1,9 +1,78 @@
-import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+    Accuracy,
+    getBackgroundPermissionsAsync,
+    getForegroundPermissionsAsync,
+    getLastKnownPositionAsync,
+    hasServicesEnabledAsync,
+    hasStartedLocationUpdatesAsync,
+    requestBackgroundPermissionsAsync,
+    requestForegroundPermissionsAsync,
+    startLocationUpdatesAsync,
+    stopLocationUpdatesAsync,
+} from 'expo-location';
+import { defineTask } from 'expo-task-manager';
+
+const TASK = 'maigadi-sos-location';
+// Android runs a hidden app's timers only while a task is unfinished, so each one lasts until the next has begun.
+const TASK_HELD_MS = 12000;
+
+const UPDATES = {
+    accuracy: Accuracy.High,
+    timeInterval: 5000,
+    // The defaults silence a phone that lies still.
+    distanceInterval: 0,
+    pausesUpdatesAutomatically: false,
+    showsBackgroundLocationIndicator: true,
+    // Whoever takes the phone can read this on its lock screen, so it does not say "SOS".
+    foregroundService: { notificationTitle: 'Maigadi', notificationBody: 'Using your location' },
+};
+
+let onFix = null;
+
+const toFix = ({ coords, timestamp }) => ({
+    lat: coords.latitude,
+    lng: coords.longitude,
+    accuracyM: coords.accuracy,
+    at: Math.round(timestamp),
+});
 
 export const location = {
-    async current() {
-        await requestForegroundPermissionsAsync();
-        const { coords, timestamp } = await getCurrentPositionAsync({ accuracy: Accuracy.High });
-        return { lat: coords.latitude, lng: coords.longitude, at: Math.round(timestamp) };
+    /** `level` is "always", "whileUsing" or "none". `canAsk` is false once only the phone's settings can raise it. */
+    async access() {
+        const [foreground, background, switchedOn] = await Promise.all([
+            getForegroundPermissionsAsync(),
+            getBackgroundPermissionsAsync(),
+            hasServicesEnabledAsync(),
+        ]);
+        if (!foreground.granted) return { level: 'none', canAsk: foreground.canAskAgain, switchedOn };
+        return { level: background.granted ? 'always' : 'whileUsing', canAsk: background.canAskAgain, switchedOn };
+    },
+
+    async ask() {
+        if ((await requestForegroundPermissionsAsync()).granted) await requestBackgroundPermissionsAsync();
+    },
+
+    async lastKnown() {
+        const position = await getLastKnownPositionAsync();
+        return position && toFix(position);
+    },
+
+    /** Android refuses while the app is hidden. A service that is already running still reaches `listener`. */
+    start(listener) {
+        onFix = listener;
+        return startLocationUpdatesAsync(TASK, UPDATES);
+    },
+
+    async stop() {
+        onFix = null;
+        if (await hasStartedLocationUpdatesAsync(TASK)) await stopLocationUpdatesAsync(TASK);
     },
 };
+
+defineTask(TASK, async ({ data }) => {
+    const newest = data?.locations?.at(-1);
+    if (newest) onFix?.(toFix(newest));
+    await new Promise((resume) => setTimeout(resume, TASK_HELD_MS));
+    // The service outlives the app. One that no SOS has claimed by now must not go on.
+    if (!onFix) await location.stop();
+});

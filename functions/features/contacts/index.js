@@ -5,27 +5,38 @@ import { Refusal } from '../../services/refusal.js';
 import { contactSchema, MAX_CONTACTS } from '../../shared/contacts.js';
 import { idSchema } from '../../shared/fields.js';
 import { userPath } from '../../shared/paths.js';
+import { refuseDuringSos } from '../sos/underway.js';
+
+// The vault, which every call reads anyway, holds the list too, so that an SOS spends no query on it.
+function contactsBesides(vault, id) {
+    refuseDuringSos(vault, 'change your contacts');
+    return (vault.contacts ?? []).filter((contact) => contact.id !== id);
+}
 
 const save = {
     schema: contactSchema.extend({ id: idSchema }),
-    async run(tx, contact, { uid, vault }) {
-        const others = (await tx.list(userPath(uid, 'contacts'))).filter(({ id }) => id !== contact.id);
+    run(tx, { id, name, phone }, { uid, vault }) {
+        const others = contactsBesides(vault, id);
         if (others.length >= MAX_CONTACTS) {
-            throw new Refusal('tooManyContacts', `You can have ${MAX_CONTACTS} contacts. Remove one first.`);
+            throw new Refusal('tooManyContacts', `You can have ${MAX_CONTACTS} contacts. Delete one first.`);
         }
-        if (contact.phone === vault.phone)
-            throw new Refusal('ownNumber', 'That is your own number.', { field: 'phone' });
-        const twin = others.find(({ phone }) => phone === contact.phone);
+        if (phone === vault.phone) throw new Refusal('ownNumber', 'That is your own number.', { field: 'phone' });
+        const twin = others.find((other) => other.phone === phone);
         if (twin) throw new Refusal('duplicateContact', `${twin.name} already has that number.`, { field: 'phone' });
 
-        tx.serialiseOn(vaultPath(uid));
-        tx.set(userPath(uid, 'contacts', contact.id), { ...contact, userId: uid });
+        const addedAt = vault.contacts?.find((contact) => contact.id === id)?.addedAt ?? tx.now;
+        const contact = { id, name, phone, addedAt };
+        tx.update(vaultPath(uid), { contacts: [...others, contact].sort((a, b) => a.addedAt - b.addedAt) });
+        tx.set(userPath(uid, 'contacts', id), { ...contact, userId: uid });
     },
 };
 
 const remove = {
     schema: z.object({ id: idSchema }),
-    run: (tx, { id }, { uid }) => tx.delete(userPath(uid, 'contacts', id)),
+    run(tx, { id }, { uid, vault }) {
+        tx.update(vaultPath(uid), { contacts: contactsBesides(vault, id) });
+        tx.delete(userPath(uid, 'contacts', id));
+    },
 };
 
 export const contacts = { actions: { 'contacts.save': save, 'contacts.remove': remove } };

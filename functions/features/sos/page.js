@@ -1,23 +1,52 @@
-import { linkPath } from './links.js';
-import { userPath } from '../../shared/paths.js';
-import { lagosClock } from '../../shared/time.js';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 
-const page = (body) =>
-    `<!doctype html><html lang="en"><meta charset="utf-8"><meta name="viewport" content="width=device-width">` +
-    `<meta http-equiv="refresh" content="10"><title>Maigadi</title><main>${body}</main>`;
+import { findLink } from './links.js';
+import { pageModel } from './page/model.js';
+import { missingPage, sosPage } from './page/view.js';
+import { sessionPath, trailPath } from './records.js';
+import { settings } from '../../services/settings.js';
+import { unpackTrail } from '../../shared/sosTrail.js';
 
-function describe({ status, lastLat, lastLng, lastFixAt }) {
-    const place = lastFixAt ? `${lastLat.toFixed(5)}, ${lastLng.toFixed(5)} at ${lagosClock(lastFixAt)}` : null;
-    return `<h1>SOS ${status}</h1><p>${place ?? 'No location yet'}</p>`;
+// Messaging apps often take the full stop or bracket after a link for part of it.
+const TOKEN_IN_PATH = /^\/([\w-]{32})(?![\w-])/;
+
+const compress = promisify(gzip);
+
+const privateHeaders = (tileUrl) => ({
+    'Content-Type': 'text/html; charset=utf-8',
+    'Cache-Control': 'no-store',
+    'Referrer-Policy': 'no-referrer',
+    'X-Robots-Tag': 'noindex, nofollow, noarchive, nosnippet',
+    'X-Content-Type-Options': 'nosniff',
+    'Content-Security-Policy': [
+        "default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'; img-src data:",
+        ...(tileUrl ? [new URL(tileUrl).origin] : []),
+    ].join(' '),
+});
+
+async function pageFor(server, request, tiles) {
+    const [, shareToken] = TOKEN_IN_PATH.exec(request.path) ?? [];
+    const link = shareToken && (await findLink(server, shareToken));
+    if (!link) return null;
+
+    const ids = { userId: link.ownerId, id: link.sessionId };
+    const [{ data: session }, { data: trail }] = await server.store.read([sessionPath(ids), trailPath(ids)]);
+    if (!session) return null;
+    return sosPage(pageModel({ session, link, trail: unpackTrail(trail?.points) }, server.clock.now()), {
+        tiles,
+        wholeTrail: request.query.view === 'trail',
+        onApple: /iPhone|iPad|Macintosh/.test(request.get('User-Agent')),
+    });
 }
 
-export async function serveSosPage({ store, clock }, request, response) {
-    response.set({ 'Cache-Control': 'no-store', 'Referrer-Policy': 'no-referrer', 'X-Robots-Tag': 'noindex' });
-    const [{ data: link }] = await store.read([linkPath(request.path.slice(1))]);
-    if (!link || (link.expiresAt && link.expiresAt <= clock.now())) {
-        response.status(404).send(page('<h1>This link does not work</h1>'));
-        return;
-    }
-    const [{ data: session }] = await store.read([userPath(link.ownerId, 'sosSessions', link.sessionId)]);
-    response.send(page(describe(session)));
+/** Only reads, because chat apps open links on their own to make previews. */
+export async function serveSosPage(server, request, response) {
+    const { MAIGADI_TILE_URL: url, MAIGADI_TILE_CREDIT: credit } = settings();
+    const page = await pageFor(server, request, url ? { url, credit } : null);
+    const body = String(page ?? missingPage());
+
+    response.status(page ? 200 : 404).set(privateHeaders(url));
+    if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').end(await compress(body));
+    else response.end(body);
 }

@@ -1,0 +1,86 @@
+import { openSettings } from 'expo-linking';
+import { useState } from 'react';
+
+import Button from '../../../components/Button.jsx';
+import Field from '../../../components/Field.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import Text from '../../../components/Text.jsx';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { platform } from '../../../services/platform.js';
+import { readCard } from '../utils/readCard.js';
+
+const DENIED = 'Maigadi may not open your address book. Allow it in the phone’s settings, or type the number.';
+
+export default function ContactSheet({ form, isNew, onDelete, onClose }) {
+    const [card, setCard] = useState(null);
+    const [problem, setProblem] = useState(null);
+    const picking = useWrite(pick, setProblem, { local: true });
+    const settings = useWrite(openSettings, setProblem, { local: true });
+
+    function fill({ name }, { number }) {
+        setCard(null);
+        form.setValue('name', name);
+        form.setValue('phone', number, { shouldValidate: true });
+    }
+
+    async function pick() {
+        const allowed = await platform.addressBook.allow();
+        setProblem(allowed ? null : DENIED);
+        const picked = allowed && (await platform.addressBook.pick());
+        if (!picked) return;
+        const read = readCard(picked);
+        if (read.choices.length > 1) setCard(read);
+        else fill(read, read.choices[0]);
+    }
+
+    if (card) {
+        return (
+            <Sheet open title="Which number?" onClose={onClose}>
+                <Text ink="inkSoft">Choose the one that {card.name} always has on. Only that one is saved.</Text>
+                <RowGroup>
+                    {card.choices.map((choice) => (
+                        <Row
+                            key={choice.number}
+                            icon="cellphone"
+                            title={choice.number}
+                            detail={choice.label}
+                            onPress={() => fill(card, choice)}
+                        />
+                    ))}
+                </RowGroup>
+            </Sheet>
+        );
+    }
+
+    return (
+        <Sheet open title={isNew ? 'New contact' : 'Edit contact'} onClose={onClose}>
+            {isNew && <Button kind="plain" icon="contacts-outline" title="From address book" onPress={picking.run} />}
+            <Notice text={problem}>
+                {problem === DENIED && (
+                    <Button kind="caution" size="small" title="Open settings" onPress={settings.run} />
+                )}
+            </Notice>
+            <Field
+                form={form}
+                name="name"
+                label="Name"
+                autoCapitalize="words"
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('phone')}
+            />
+            <Field
+                form={form}
+                name="phone"
+                label="Phone number"
+                inputMode="tel"
+                hint="Abroad? Start with the code, like +44."
+            />
+            <Notice text={form.problem} />
+            <Button title="Save" busy={form.busy} onPress={form.submit} />
+            {!isNew && <Button kind="caution" icon="trash-can-outline" title="Delete contact" onPress={onDelete} />}
+        </Sheet>
+    );
+}

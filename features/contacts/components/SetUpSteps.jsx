@@ -1,0 +1,97 @@
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+import { z } from 'zod';
+
+import Button from '../../../components/Button.jsx';
+import Field from '../../../components/Field.jsx';
+import NewPinEntry from '../../../components/NewPinEntry.jsx';
+import Notice from '../../../components/Notice.jsx';
+import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
+import Text from '../../../components/Text.jsx';
+import { nameSchema } from '../../../functions/shared/fields.js';
+import { userPath } from '../../../functions/shared/paths.js';
+import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { savePreference } from '../../../services/liveData.js';
+import { saveSafetyPin, verifySafetyPin } from '../../../services/safetyPin.js';
+import { selectProfile, selectUid } from '../../../services/session.js';
+
+const ownNameSchema = z.object({ displayName: nameSchema });
+
+export function PinStep({ need, onDone }) {
+    const profile = useSelector(selectProfile);
+    // The profile changes while a new PIN is being saved, which must not swap the form.
+    const [hadPin] = useState(profile?.hasSafetyPin);
+    const finish = () => need.renew().then(onDone);
+    return hadPin ? (
+        <>
+            <Text ink="inkSoft">Enter your PIN once on this phone, so that it can end an SOS with no data.</Text>
+            <SafetyPinEntry submit={(pin) => verifySafetyPin(profile, pin).then(finish)} />
+        </>
+    ) : (
+        <>
+            <Text ink="inkSoft">Whoever takes your phone cannot stop an SOS without it.</Text>
+            <NewPinEntry save={(pin) => saveSafetyPin(pin).then(finish)} />
+        </>
+    );
+}
+
+export function NameStep({ onDone }) {
+    const uid = useSelector(selectUid);
+    const form = useSchemaForm({
+        schema: ownNameSchema,
+        defaultValues: { displayName: '' },
+        save: (fields) => savePreference(userPath(uid), fields).then(onDone),
+    });
+    return (
+        <>
+            <Text ink="inkSoft">The text does not come from your number, so it starts with your name.</Text>
+            <Field
+                form={form}
+                name="displayName"
+                label="Your name"
+                hint="First name first."
+                autoFocus
+                autoCapitalize="words"
+                autoComplete="name"
+            />
+            <Notice text={form.problem} />
+            <Button title="Save" busy={form.busy} onPress={form.submit} />
+        </>
+    );
+}
+
+function PermissionStep({ need, onDone, why, promise, ask }) {
+    const [problem, setProblem] = useState(null);
+    const asking = useWrite(() => need.mend().then(onDone), setProblem, { local: true });
+    return (
+        <>
+            <Text ink="inkSoft">{why}</Text>
+            <Notice tone="accent" icon="shield-lock-outline" text={promise} />
+            <Notice text={problem} />
+            <Button title={ask} busy={asking.busy} onPress={asking.run} />
+        </>
+    );
+}
+
+export function LocationStep(step) {
+    return (
+        <PermissionStep
+            {...step}
+            why="Choose “Always” or “Allow all the time”, so that an SOS goes on sharing your location when Maigadi is closed or in your pocket."
+            promise="Your location is read only during an SOS. Never for ads, and never silently."
+            ask={step.need.shortfall?.remedy ?? 'Allow location'}
+        />
+    );
+}
+
+export function EvidenceStep(step) {
+    return (
+        <PermissionStep
+            {...step}
+            why="An SOS can take photos and record audio, and upload them in case the phone is taken. Allow it now, so that nothing asks you then."
+            promise="Both stay off until you switch them on. Your contacts never see them."
+            ask="Allow camera and microphone"
+        />
+    );
+}

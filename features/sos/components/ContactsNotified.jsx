@@ -1,0 +1,33 @@
+import { openURL } from 'expo-linking';
+
+import IconButton from '../../../components/IconButton.jsx';
+import PersonRow from '../../../components/PersonRow.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Section from '../../../components/Section.jsx';
+import Status from '../../../components/Status.jsx';
+import { textStatus } from '../utils/words.js';
+
+export default function ContactsNotified({ contacts, unsent }) {
+    if (contacts.length === 0) return null;
+    return (
+        <Section title="Contacts notified">
+            <RowGroup>
+                {contacts.map(({ id, name, phone, state }) => (
+                    <PersonRow
+                        key={id}
+                        name={name}
+                        end={
+                            <IconButton
+                                icon="phone-outline"
+                                label={`Call ${name}`}
+                                onPress={() => openURL(`tel:${phone}`)}
+                            />
+                        }
+                    >
+                        <Status {...textStatus(state, { unsent })} />
+                    </PersonRow>
+                ))}
+            </RowGroup>
+        </Section>
+    );
+}

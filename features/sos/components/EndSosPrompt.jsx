@@ -1,0 +1,52 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import Button from '../../../components/Button.jsx';
+import Dialog from '../../../components/Dialog.jsx';
+import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import Text from '../../../components/Text.jsx';
+import { platform } from '../../../services/platform.js';
+import { holdsSafetyPin, verifySafetyPin } from '../../../services/safetyPin.js';
+import { selectProfile } from '../../../services/session.js';
+
+export const ENDING_WORDS = 'Sharing stops, and your contacts are texted that the SOS has ended.';
+
+const unlock = (biometricOnly) => platform.phoneLock.unlock('End SOS', { biometricOnly }).catch(() => false);
+
+/** Calls `onEnd` after the best proof of the owner that there is: the PIN or a biometric, the phone's lock, or a yes. */
+export default function EndSosPrompt({ onEnd, onClose }) {
+    const profile = useSelector(selectProfile);
+    const [phone, setPhone] = useState(null);
+
+    const begin = useEffectEvent(async (lock) => {
+        if (profile?.hasSafetyPin) setPhone({ lock, holdsPin: await holdsSafetyPin(profile) });
+        else if (lock === 'none') setPhone({ lock });
+        else if (await unlock(false)) onEnd();
+        else onClose();
+    });
+    useEffect(() => void platform.phoneLock.kind().then(begin, () => begin('none')), []);
+
+    if (!phone) return null;
+    if (!profile?.hasSafetyPin) {
+        const words = { title: 'End this SOS?', text: ENDING_WORDS, confirm: 'End SOS', cancel: 'Keep sharing' };
+        return <Dialog open local {...words} onConfirm={onEnd} onClose={onClose} />;
+    }
+
+    // Whoever made the owner unlock the phone knows its passcode, so that counts only where the PIN is missing.
+    const biometric = phone.lock === 'biometric';
+    return (
+        <Sheet open title="End this SOS?" onClose={onClose}>
+            <Text ink="inkSoft">{ENDING_WORDS}</Text>
+            <SafetyPinEntry submit={(pin) => verifySafetyPin(profile, pin).then(onEnd)} />
+            {(biometric || (phone.lock === 'passcode' && !phone.holdsPin)) && (
+                <Button
+                    kind="plain"
+                    icon={biometric ? 'fingerprint' : 'cellphone-lock'}
+                    title={biometric ? 'Use fingerprint or face' : 'Use the phone’s lock'}
+                    onPress={async () => (await unlock(phone.holdsPin)) && onEnd()}
+                />
+            )}
+        </Sheet>
+    );
+}

@@ -1,0 +1,20 @@
+import { useSelector } from 'react-redux';
+
+import Dialog from '../../../components/Dialog.jsx';
+import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import Text from '../../../components/Text.jsx';
+import { selectProfile } from '../../../services/session.js';
+
+/** Asks before `onConfirm(pin)`, whose PIN the server checks. An account with no PIN is asked only to confirm. */
+export default function PinGate({ open, title, text, onConfirm, onClose, ...dialog }) {
+    if (!useSelector(selectProfile)?.hasSafetyPin) {
+        return <Dialog open={open} title={title} text={text} onConfirm={onConfirm} onClose={onClose} {...dialog} />;
+    }
+    return (
+        <Sheet open={open} title={title} onClose={onClose}>
+            <Text ink="inkSoft">{text}</Text>
+            <SafetyPinEntry submit={(pin) => onConfirm(pin).then(onClose)} />
+        </Sheet>
+    );
+}

@@ -1,0 +1,65 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import SosFooter from './SosFooter.jsx';
+import UnsentNotice from './UnsentNotice.jsx';
+import Button from '../../../components/Button.jsx';
+import EmptyState from '../../../components/EmptyState.jsx';
+import Screen from '../../../components/Screen.jsx';
+import { HOUR_MS } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { goBack } from '../../../services/navigation.js';
+import { selectHasNobody, selectLastEnded, selectUntoldEnd } from '../slice.js';
+import { lasted } from '../utils/words.js';
+
+function Situation({ untold }) {
+    const hasNobody = useSelector(selectHasNobody);
+    const ended = useSelector(selectLastEnded);
+    const now = useNow();
+
+    if (hasNobody) {
+        const text = 'Nothing was sent, because there is nobody to send it to. If you are in danger now, call 112.';
+        return (
+            <EmptyState icon="account-alert-outline" tone="caution" title="SOS needs a trusted contact" text={text}>
+                <Button icon="plus" title="Add a contact" onPress={() => router.dismissTo('/contacts')} />
+            </EmptyState>
+        );
+    }
+    if (!ended || (now - ended.endedAt > HOUR_MS && untold?.id !== ended.id)) {
+        const text = 'Maigadi is not using your location.';
+        return <EmptyState icon="access-point-off" tone="neutral" title="No SOS is on" text={text} />;
+    }
+
+    const told = untold ? '' : ' Your contacts are being texted, and their link stops working in 24 hours.';
+    return (
+        <EmptyState
+            icon="flag-checkered"
+            title="SOS ended"
+            text={`Location sharing stopped after ${lasted(ended)}.${told}`}
+        >
+            {!untold && (
+                <Button
+                    kind="quiet"
+                    title="See trail and evidence"
+                    onPress={() => router.replace(`/sos-history/${ended.id}`)}
+                />
+            )}
+        </EmptyState>
+    );
+}
+
+/** The SOS screen while none is on: just ended, blocked for want of a contact, or opened by a link. */
+export default function RestingSos() {
+    const untold = useSelector(selectUntoldEnd);
+    return (
+        <Screen title="Emergency" footer={<SosFooter title="Done" onPress={goBack} />}>
+            <View style={styles.middle}>
+                <Situation untold={untold} />
+                {untold && <UnsentNotice session={untold} />}
+            </View>
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: 'center' } });

@@ -1,0 +1,59 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import MapFrame from '../../../components/MapFrame.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
+import { coordinatesOf, FRESH_FIX_MS, lengthInWords } from '../../../functions/shared/sos.js';
+import { ageInWords, lagosMoment, SECOND_MS } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+
+function FixAge({ fix, live }) {
+    const now = useNow(SECOND_MS);
+    if (!live) return <Status tone="neutral" words={`Last position at ${lagosMoment(fix.at, now)}`} />;
+    const fresh = now - fix.at < FRESH_FIX_MS;
+    const words = `${fresh ? 'Located' : 'Last known place,'} ${ageInWords(fix.at, now)}`;
+    return <Status tone={fresh ? 'live' : 'caution'} words={words} />;
+}
+
+function shapesOf(fix, trail, live) {
+    const points = [...trail, fix];
+    return {
+        focus: live || trail.length < 2 ? [fix] : points,
+        pins: [{ ...fix, id: 'last', ink: 'alarmRing', label: 'Last position' }],
+        lines: trail.length > 0 ? [{ id: 'trail', points, ink: 'accent' }] : [],
+        circles: fix.accuracyM ? [{ ...fix, id: 'accuracy', radiusM: fix.accuracyM, ink: 'alarmRing' }] : [],
+    };
+}
+
+/** A `live` map follows the last position. Any other shows the whole trail. */
+export default function SosMap({ fix, trail, live }) {
+    const shapes = useMemo(() => fix && shapesOf(fix, trail, live), [fix, trail, live]);
+    if (!fix) {
+        const words = live
+            ? { title: 'No location yet', detail: 'It is shared as soon as the phone finds it.' }
+            : { title: 'No location', detail: 'The phone never sent one.' };
+        return (
+            <RowGroup>
+                <Row icon="crosshairs-question" tone="neutral" {...words} />
+            </RowGroup>
+        );
+    }
+    return (
+        <MapFrame label="SOS map" height={live ? 190 : 240} {...shapes}>
+            <View style={styles.caption}>
+                <FixAge fix={fix} live={live} />
+                <Text variant="small" ink="inkSoft" selectable>
+                    {coordinatesOf(fix)}
+                    {fix.accuracyM ? ` ±${lengthInWords(fix.accuracyM)}` : ''}
+                </Text>
+            </View></MapFrame>
+    );
+}
+
+const styles = StyleSheet.create({
+    caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md, padding: SPACE.md },
+});

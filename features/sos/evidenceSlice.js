@@ -1,0 +1,33 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+const NO_COUNT = { uploaded: 0, dropped: 0 };
+
+/** `waiting` is the queue, whose bytes are in the phone's files. `tally` counts what left it in the latest SOS. */
+export const evidenceSlice = createSlice({
+    name: 'evidence',
+    initialState: { waiting: [], tally: null },
+    reducers: {
+        evidenceQueued(state, { payload: item }) {
+            state.waiting.push({ ...item, tries: 0 });
+            if (state.tally?.sessionId === item.sessionId) return;
+            state.tally = { sessionId: item.sessionId, photo: NO_COUNT, audio: NO_COUNT };
+        },
+        uploadFailed(state, { payload: id }) {
+            const item = state.waiting.find((waiting) => waiting.id === id);
+            if (item) item.tries++;
+        },
+        /** `outcome` is "uploaded" or "dropped". */
+        evidenceLeft(state, { payload: { id, outcome } }) {
+            const item = state.waiting.find((waiting) => waiting.id === id);
+            state.waiting = state.waiting.filter((waiting) => waiting.id !== id);
+            if (item && state.tally.sessionId === item.sessionId) state.tally[item.type][outcome]++;
+        },
+    },
+    selectors: {
+        selectWaiting: (state) => state.waiting,
+        selectTally: ({ tally }, sessionId, type) => (tally?.sessionId === sessionId ? tally[type] : NO_COUNT),
+    },
+});
+
+export const { evidenceQueued, uploadFailed, evidenceLeft } = evidenceSlice.actions;
+export const { selectWaiting, selectTally } = evidenceSlice.selectors;

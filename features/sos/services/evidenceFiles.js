@@ -1,0 +1,46 @@
+import { EVIDENCE_FORMATS } from '../../../functions/shared/sos.js';
+import { formatLagos } from '../../../functions/shared/time.js';
+import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
+import { platform } from '../../../services/platform.js';
+import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
+import { Problem } from '../../../utils/problemWords.js';
+import { queuedPath } from '../utils/evidenceRules.js';
+
+const copies = new Set();
+
+// The name is what the police or a lawyer will see.
+const copyPath = (what, at, format) => `sosCopies/SOS-${what}-${formatLagos(at, 'yyyy-MM-dd-HHmmss')}.${format}`;
+
+async function writeCopy(path, bytes) {
+    copies.add(path);
+    await platform.files.write(path, bytes);
+}
+
+async function copyOf(item) {
+    const path = copyPath(item.type, item.createdAt, item.format);
+    if (copies.has(path)) return path;
+    const read = async () =>
+        item.onPhone ? platform.files.read(queuedPath(item)) : platform.mediaStore.get(item.storagePath);
+    const bytes = await withTimeLimit(read(), 3 * CALL_LIMIT_MS).catch(() => null);
+    if (!bytes) throw new Problem('noEvidence', { message: 'It could not be fetched. Check your connection.' });
+    await writeCopy(path, bytes);
+    return path;
+}
+
+export const evidenceUri = async (item) => platform.files.uri(await copyOf(item));
+
+export const shareEvidence = async (item) => platform.files.share(await copyOf(item), EVIDENCE_FORMATS[item.format]);
+
+export async function shareTrail({ startedAt }, trail) {
+    const rows = trail.map(({ lat, lng, at }) => [formatLagos(at, "yyyy-MM-dd'T'HH:mm:ss'+01:00'"), lat, lng]);
+    const path = copyPath('trail', startedAt, 'csv');
+    await writeCopy(path, new TextEncoder().encode(['time,lat,lng', ...rows, ''].join('\r\n')));
+    await platform.files.share(path, 'text/csv');
+}
+
+/** A copy made for playing or sharing must not outlive the evidence itself. */
+export function discardCopies() {
+    const paths = [...copies];
+    copies.clear();
+    return Promise.allSettled(paths.map((path) => platform.files.remove(path)));
+}

@@ -1,0 +1,19 @@
+import { shareLink } from '../../../functions/shared/sos.js';
+import { alertText, endedText } from '../../../functions/shared/sosTexts.js';
+import { platform } from '../../../services/platform.js';
+import { selectProfile } from '../../../services/session.js';
+import { Problem } from '../../../utils/problemWords.js';
+import { selectRecipients } from '../slice.js';
+
+/** Opens the phone's own composer with the text that the server would have sent for `session`. */
+export async function composeOwnText(state, session) {
+    const { displayName: name, phone } = selectProfile(state);
+    const link = shareLink(platform.backend.functionsUrl, session.shareToken);
+    const write = session.status === 'active' ? alertText : endedText;
+    const body = write({ ...session, name, phone, link, fix: session.lastFix }, Date.now());
+    const numbers = selectRecipients(state).map((contact) => contact.phone);
+
+    await platform.composer.open(numbers, body).catch(() => {
+        throw new Problem('noComposer', { message: 'This phone cannot send texts. Call someone instead.' });
+    });
+}

@@ -1,0 +1,52 @@
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+
+// "Text sent" means that the provider took it. Nothing here can know that it was read.
+const TEXT_STATES = {
+    sending: { tone: 'neutral', words: 'Sending…' },
+    sent: { tone: 'safe', words: 'Text sent' },
+    retrying: { tone: 'caution', words: 'Not sent yet, trying again' },
+    failed: { tone: 'caution', words: 'Could not be texted' },
+    notSetUp: { tone: 'caution', words: 'Not sent: texts are not set up' },
+    unsent: { tone: 'caution', words: 'Not reached yet' },
+};
+
+export const OUTCOMES = {
+    countdown: { tone: 'alarm', icon: 'timer-outline', words: 'Starting' },
+    active: { tone: 'alarm', icon: 'access-point', words: 'Still active' },
+    ended: { tone: 'accent', icon: 'flag-checkered', words: 'Ended' },
+    cancelled: { tone: 'neutral', icon: 'close', words: 'Cancelled' },
+    contactLost: { tone: 'caution', icon: 'access-point-off', words: 'Contact lost' },
+};
+
+export const textStatus = (state, { unsent = false } = {}) => TEXT_STATES[state ?? (unsent ? 'unsent' : 'sending')];
+
+export const hasFailedText = ({ texts }) => Object.values(texts).some((state) => textStatus(state).tone === 'caution');
+
+export function whoIsTexted(contacts) {
+    if (contacts.length === 0) return 'Your contacts';
+    const [first, second] = contacts.map(({ name }) => name);
+    return contacts.length === 1
+        ? first
+        : `${first} and ${contacts.length > 2 ? `${contacts.length - 1} others` : second}`;
+}
+
+/** The answer to "who knows?" in one line. */
+export function whoKnows({ texts, opened, unsent }) {
+    const states = Object.values(texts);
+    const sent = states.filter((state) => state === 'sent').length;
+    if (sent === 0) {
+        const trying = !unsent && (!opened || states.includes('sending'));
+        return trying ? 'Texting your contacts…' : 'Nobody is confirmed texted yet';
+    }
+    return `Text sent to ${sent} of ${states.length} ${states.length === 1 ? 'contact' : 'contacts'}`;
+}
+
+export function lasted({ startedAt, endedAt }) {
+    const spanMs = Math.max(0, endedAt - startedAt);
+    if (spanMs < MINUTE_MS) return `${Math.floor(spanMs / SECOND_MS)} s`;
+    const minutes = `${Math.floor((spanMs % HOUR_MS) / MINUTE_MS)} min`;
+    return spanMs < HOUR_MS ? minutes : `${Math.floor(spanMs / HOUR_MS)} h ${minutes}`;
+}
+
+export const outcomeWords = (session) =>
+    session.status === 'ended' ? `Ended after ${lasted(session)}` : OUTCOMES[session.status].words;

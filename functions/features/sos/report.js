@@ -1,0 +1,70 @@
+import { closeSession } from './ending.js';
+import { linkPath } from './links.js';
+import { finishCountdownLater, raiseSession } from './opening.js';
+import { senderPath, sessionPath, trailPath } from './records.js';
+import { applyReport, blankSession } from './reportRules.js';
+import { scheduleDeletion } from './retention.js';
+import { watchSession } from './silence.js';
+import { withdrawTexts } from './texts.js';
+import { Refusal } from '../../services/refusal.js';
+import { userPath } from '../../shared/paths.js';
+import { FRESH_FIX_MS, sosReportSchema } from '../../shared/sos.js';
+import { extendTrail, packTrail, unpackTrail } from '../../shared/sosTrail.js';
+import { keyedHash, sameHash } from '../../services/secrets.js';
+
+const MAX_TRAIL_POINTS = 720;
+
+const EFFECTS = {
+    countdown: finishCountdownLater,
+    active: raiseSession,
+    ended: closeSession,
+    cancelled: scheduleDeletion,
+    heardAgain(tx, session) {
+        withdrawTexts(tx, session, 'silence');
+        watchSession(tx, session);
+    },
+};
+
+/** Only the phone that began a session has its `senderKey`, which unlike its sign-in it cannot lose meanwhile. */
+async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vault }) {
+    const ids = { userId: uid, id };
+    const keyHash = keyedHash('sosSender', senderKey);
+    const [stored, sender] = await Promise.all([tx.get(sessionPath(ids)), tx.get(senderPath(ids))]);
+    if (stored && sameHash(sender.keyHash, keyHash)) return stored;
+    if (stored) throw new Refusal('otherPhone', 'Another phone began this SOS. End it with your safety PIN.');
+    if (await tx.get(linkPath(shareToken))) throw new Refusal('tokenTaken', 'That link belongs to another SOS.');
+    if (status !== 'cancelled' && !vault.contacts?.length) {
+        throw new Refusal('noContacts', 'An SOS needs a trusted contact. Add one first.');
+    }
+    tx.set(senderPath(ids), { keyHash });
+    return blankSession({ ...ids, shareToken });
+}
+
+async function addToTrail(tx, session, fixes) {
+    // A last known place from hours before is no part of the way that they went.
+    const onTheWay = fixes.filter(({ at }) => at > session.startedAt - FRESH_FIX_MS);
+    if (onTheWay.length === 0) return;
+    const trail = unpackTrail((await tx.get(trailPath(session)))?.points);
+    tx.set(trailPath(session), { id: 'route', points: packTrail(extendTrail(trail, onTheWay, MAX_TRAIL_POINTS)) });
+}
+
+/** The phone states its whole session each time, so any number of retries gives one session and one text each. */
+export const report = {
+    schema: sosReportSchema,
+    repeatable: true,
+
+    reads({ id, shareToken, opened }, userId) {
+        const always = [sessionPath, senderPath, trailPath].map((pathOf) => pathOf({ userId, id }));
+        return opened ? always : [...always, userPath(userId), linkPath(shareToken)];
+    },
+
+    async run(tx, input, caller) {
+        const { state, fixes, effects } = applyReport(await sessionFor(tx, input, caller), input, tx.now);
+        tx.set(sessionPath(state), state);
+        await addToTrail(tx, state, fixes);
+        for (const effect of effects) await EFFECTS[effect](tx, state);
+
+        const { status, contacts } = tx.current(sessionPath(state));
+        return { status, texts: Object.fromEntries(contacts.map((contact) => [contact.id, contact.state])) };
+    },
+};

@@ -1,0 +1,16 @@
+import { vaultPath } from '../../services/privatePaths.js';
+import { Refusal } from '../../services/refusal.js';
+import { userPath } from '../../shared/paths.js';
+
+/** The vault's copy guards changes, and the profile's tells the owner's other phones. */
+export async function markUnderway(tx, uid, activeSosId) {
+    await Promise.all([tx.get(vaultPath(uid)), tx.get(userPath(uid))]);
+    tx.update(userPath(uid), { activeSosId });
+    tx.update(vaultPath(uid), { activeSosId });
+    tx.serialiseOn(vaultPath(uid));
+}
+
+/** Whoever has taken the phone must not be able to cut the contacts off. */
+export function refuseDuringSos(vault, deed) {
+    if (vault.activeSosId) throw new Refusal('sosActive', `You cannot ${deed} during an SOS. End it first.`);
+}

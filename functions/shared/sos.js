@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { idSchema, latSchema, lngSchema, timeSchema } from './fields.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from './time.js';
+
+export const COUNTDOWN_MS = 5 * SECOND_MS;
+export const REPORT_EVERY_MS = 10 * SECOND_MS;
+export const FRESH_FIX_MS = MINUTE_MS;
+export const SOS_KEPT_MS = 30 * DAY_MS;
+export const MAX_FIXES_PER_REPORT = 120;
+
+export const EVIDENCE_FORMATS = { jpg: 'image/jpeg', m4a: 'audio/mp4', webm: 'audio/webm' };
+
+/** A receiver with no fix reports 0,0, which would send help to the Gulf of Guinea. */
+export const sosFixSchema = z
+    .object({
+        lat: latSchema,
+        lng: lngSchema,
+        at: timeSchema,
+        accuracyM: z.number().positive().transform(Math.ceil).nullable().catch(null),
+    })
+    .refine(({ lat, lng }) => lat !== 0 || lng !== 0);
+
+/** A bad position or battery level is left out, because it must never be the reason that an SOS is refused. */
+export const sosReportSchema = z.object({
+    id: idSchema,
+    shareToken: z.string().regex(/^[\w-]{32}$/, 'A share token has 32 letters, digits or dashes.'),
+    senderKey: idSchema,
+    status: z.enum(['countdown', 'active', 'ended', 'cancelled']),
+    startedAt: timeSchema,
+    endedAt: timeSchema.nullish(),
+    sentAt: timeSchema.optional(),
+    opened: z.boolean().default(false),
+    batteryPct: z.int().min(0).max(100).nullable().catch(null),
+    fixes: z
+        .array(sosFixSchema.catch(null))
+        .catch([])
+        .transform((fixes) => fixes.filter(Boolean).slice(-MAX_FIXES_PER_REPORT)),
+});
+
+export const shareLink = (functionsUrl, shareToken) => `${functionsUrl}/s/${shareToken}`;
+
+export const lastFixOf = ({ lastLat, lastLng, lastAccuracyM, lastFixAt }) =>
+    lastFixAt ? { lat: lastLat, lng: lastLng, accuracyM: lastAccuracyM, at: lastFixAt } : null;
+
+export const coordinatesOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+export const lengthInWords = (metres) => (metres < 1000 ? `${metres} m` : `${Number((metres / 1000).toFixed(1))} km`);

@@ -1,0 +1,94 @@
+/**
+ * Every text that a contact gets. Each is one GSM-7 part, because a longer one may arrive in halves or not at all.
+ * They are made from `{ name, phone, link, fix, startedAt, endedAt, lastHeardAt }`.
+ */
+import anyAscii from 'any-ascii';
+
+import { NAME_MAX_CHARS } from './fields.js';
+import { FRESH_FIX_MS } from './sos.js';
+import { ageInWords, lagosMoment } from './time.js';
+
+const PART_CHARS = 160;
+const TITLE = /^(mr|mrs|ms|miss|dr|prof|engr|barr|chief|pastor|rev|alh|alhaji|alhaja|hajiya|hajia|mallam|malam)\.?$/i;
+
+/** The whole name, then with one more word dropped each time, down to the first name. */
+function shorterNames(name) {
+    const folded = anyAscii(name.replace(/[\p{So}\p{Sk}]/gu, ' ')).replace(/[^ -Z_a-z]/g, '');
+    const words = folded.slice(0, NAME_MAX_CHARS).split(' ').filter(Boolean);
+    const fewest = words.findIndex((word) => !TITLE.test(word)) + 1 || words.length;
+    return Array.from({ length: words.length - fewest + 1 }, (_, cut) => words.slice(0, words.length - cut).join(' '));
+}
+
+/** `wordings` say everything, ever more tersely. `lastResorts` say less, for a first name of unusual length. */
+function fit({ name, link = '' }, wordings, lastResorts) {
+    const names = shorterNames(name);
+    const texts = [...names.flatMap((who) => wordings(who)), ...lastResorts(names.at(-1))].map((words) =>
+        `${words} ${link}`.replace(/ +/g, ' ').trim(),
+    );
+    return texts.find((text) => text.length <= PART_CHARS) ?? texts[0];
+}
+
+const when = (at, now) => lagosMoment(at, now).replace(',', '');
+
+function where(fix, now) {
+    if (!fix) return 'no location yet';
+    const age = now - fix.at < FRESH_FIX_MS ? '' : ` ${ageInWords(fix.at, now).replace(' ', '')}`;
+    return `${fix.lat.toFixed(4)},${fix.lng.toFixed(4)}${age}`;
+}
+
+export function alertText(sos, now) {
+    const [time, place] = [when(sos.startedAt, now), where(sos.fix, now)];
+    return fit(
+        sos,
+        (who) => [
+            `SOS! ${who} ${sos.phone} needs help. ${time} WAT, ${sos.fix ? 'near' : ''} ${place}`,
+            `SOS from ${who} ${sos.phone} at ${time}, ${place}`,
+            `SOS ${who} ${sos.phone} ${time} ${place}`,
+        ],
+        (who) => [`SOS ${who} ${sos.phone} ${time}`, `SOS ${who}`],
+    );
+}
+
+/** For a contact who first hears of an SOS when it is already over. */
+export function pastText(sos, now) {
+    const [time, place] = [when(sos.startedAt, now), sos.fix ? where(sos.fix, sos.endedAt) : 'no location'];
+    return fit(
+        sos,
+        (who) => [
+            `Past SOS: ${who} ${sos.phone} ${time}, ended ${when(sos.endedAt, sos.startedAt)}, ${place}`,
+            `Past SOS, ended: ${who} ${sos.phone} ${time} ${place}`,
+            `Past SOS ${who} ${sos.phone} ${time} ${place}`,
+        ],
+        (who) => [`Past SOS ${who} ${sos.phone} ${time}`, `Past SOS ${who}`],
+    );
+}
+
+/** Never "safe": the server knows only that someone ended it. */
+export function endedText({ name, phone, startedAt, endedAt }, now, { anotherActive = false } = {}) {
+    const advice = anotherActive ? 'Their other SOS is STILL ACTIVE.' : 'Please check on them.';
+    return fit(
+        { name },
+        (who) => [`The ${when(startedAt, now)} SOS from ${who} ${phone} ended at ${when(endedAt, now)} WAT. ${advice}`],
+        (who) => [`An SOS from ${who} ended. ${advice}`],
+    );
+}
+
+export function silenceText(sos, now) {
+    const time = when(sos.lastHeardAt, now);
+    return fit(
+        sos,
+        (who) => [
+            `SOS from ${who} is still on. No signal since ${time}, ${where(sos.fix, sos.lastHeardAt)}`,
+            `SOS ${who}: No signal since ${time}, ${where(sos.fix, sos.lastHeardAt)}`,
+        ],
+        (who) => [`SOS ${who}: No signal since ${time}`, `No signal ${who}`],
+    );
+}
+
+export function contactLostText(sos, now) {
+    return fit(
+        sos,
+        (who) => [`SOS ${who}: contact lost since ${when(sos.lastHeardAt, now)}. Link lasts 24h`],
+        (who) => [`Contact lost ${who}`],
+    );
+}

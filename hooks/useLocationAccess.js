@@ -1,0 +1,42 @@
+import { openSettings, sendIntent } from 'expo-linking';
+import { Platform } from 'react-native';
+
+import { usePhoneReading } from './usePhoneReading.js';
+import { platform } from '../services/platform.js';
+
+const SHORTFALLS = {
+    none: {
+        title: 'Location is not allowed',
+        text: 'Your contacts are texted, but cannot see where you are.',
+        remedy: 'Allow location',
+    },
+    switchedOff: {
+        title: 'Location is switched off',
+        text: 'Your contacts are texted, but cannot see where you are now.',
+        remedy: 'Turn on location',
+    },
+    whileUsing: {
+        title: 'Location is only “While using”',
+        text: 'Sharing may stop when the screen goes off or you leave Maigadi.',
+        remedy: 'Allow “Always”',
+    },
+};
+
+const readAccess = () => platform.location.access();
+
+const openLocationSwitch = () =>
+    Platform.OS === 'android' ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS') : openSettings();
+
+/** `shortfall` says what keeps an SOS from sharing location, if anything. `mend` takes the user to where it is fixed. */
+export function useLocationAccess() {
+    const [access, renew] = usePhoneReading(readAccess);
+    const lack = access && (access.level === 'none' || access.switchedOn ? access.level : 'switchedOff');
+
+    async function mend() {
+        if (lack === 'switchedOff') await openLocationSwitch();
+        else if (lack !== 'always') await (access?.canAsk === false ? openSettings() : platform.location.ask());
+        await renew();
+    }
+
+    return { ready: lack === 'always', shortfall: SHORTFALLS[lack], mend };
+}

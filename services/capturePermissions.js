@@ -1,0 +1,13 @@
+import { getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { Camera } from 'expo-camera';
+
+const PERMISSIONS = {
+    photo: { read: Camera.getCameraPermissionsAsync, ask: Camera.requestCameraPermissionsAsync },
+    audio: { read: getRecordingPermissionsAsync, ask: requestRecordingPermissionsAsync },
+};
+
+/** `type` is "photo" or "audio". Gives `{ granted, canAskAgain }`. */
+export const captureAccess = (type) => PERMISSIONS[type].read();
+
+export const allowCapture = async (type) =>
+    (await captureAccess(type)).granted || (await PERMISSIONS[type].ask()).granted;
