@@ -24,13 +24,15 @@ export async function saveSafetyPin(pin, oldPin) {
 /** Throws a Problem unless `pin` is right. Only a phone that does not hold the PIN asks the server, and then keeps it. */
 export async function verifySafetyPin(profile, pin) {
     const kept = await keptPin(profile);
-    if (!kept) return keep({ pin, ...(await callSos('sos.confirmPin', { pin })) });
+    // A full or failing keychain must not turn the right PIN into a wrong one.
+    const accept = (right) => keep(right).catch(() => {});
+    if (!kept) return accept({ pin, ...(await callSos('sos.confirmPin', { pin })) });
 
     const now = Date.now();
     const refuse = (reason, tries) =>
         new Problem(reason, { message: PIN_REFUSALS[reason], retryInMs: pinWaitMs(tries, now) });
     if (pinWaitMs(kept.tries, now) > 0) throw refuse('pinLocked', kept.tries);
-    if (pin === kept.pin) return keep(kept);
+    if (pin === kept.pin) return accept(kept);
 
     const tries = afterWrongPin(kept.tries, now);
     await keep(kept, tries);

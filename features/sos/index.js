@@ -7,9 +7,11 @@ import { selectHasNetwork } from '../../services/connection.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
 import { callSos } from '../../services/sosServer.js';
+import { discardCopies } from './services/evidenceFiles.js';
 
 function runSos({ store }) {
     const { location, battery, files, mediaStore } = platform;
+    discardCopies();
     const runner = startSosRunner({ store, call: callSos, clock: Date, location, battery, files, mediaStore });
     const stopObserving = observe(store, selectHasNetwork, (hasNetwork) => hasNetwork && runner.retryNow());
     const appState = AppState.addEventListener('change', (state) => {

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { MAX_FIXES_PER_REPORT } from '../../functions/shared/sos.js';
+import { isOnTheWay, MAX_FIXES_PER_REPORT } from '../../functions/shared/sos.js';
 import { extendTrail, thinTrail } from '../../functions/shared/sosTrail.js';
 
 const SHOWN_TRAIL_POINTS = 120;
@@ -64,7 +64,7 @@ export const sosSlice = createSlice({
             if (session?.status !== 'active') return;
             session.fixes = thinTrail([...session.fixes, fix], MAX_FIXES_PER_REPORT);
             session.lastFix = fix;
-            if (fix.at >= session.startedAt) session.trail = extendTrail(session.trail, [fix], SHOWN_TRAIL_POINTS);
+            if (isOnTheWay(session, fix)) session.trail = extendTrail(session.trail, [fix], SHOWN_TRAIL_POINTS);
         },
         captureSet({ session }, { payload: { type, on, problem = null } }) {
             if (session?.status !== 'active') return;

@@ -43,6 +43,9 @@ export const shareLink = (functionsUrl, shareToken) => `${functionsUrl}/s/${shar
 export const lastFixOf = ({ lastLat, lastLng, lastAccuracyM, lastFixAt }) =>
     lastFixAt ? { lat: lastLat, lng: lastLng, accuracyM: lastAccuracyM, at: lastFixAt } : null;
 
+/** A last known place from hours before is no part of the trail. */
+export const isOnTheWay = ({ startedAt }, { at }) => at > startedAt - FRESH_FIX_MS;
+
 export const coordinatesOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
 export const lengthInWords = (metres) => (metres < 1000 ? `${metres} m` : `${Number((metres / 1000).toFixed(1))} km`);

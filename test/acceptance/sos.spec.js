@@ -1,45 +1,153 @@
-import { expect, test, workbench } from '../support/fixtures.js';
-import { newNumber } from '../support/numbers.js';
+import { AppDriver } from '../support/AppDriver.js';
+import { expect, workbench } from '../support/fixtures.js';
+import { test } from '../support/sosFixtures.js';
 
-test.use({ permissions: ['geolocation'], geolocation: { latitude: 6.4541, longitude: 3.3947 } });
-
-async function addContact(app) {
-    const contact = newNumber();
-    await app.tap('Contacts');
-    await app.tap('Add contact');
-    await app.type('Name', 'Ada');
-    await app.type('Phone number', contact);
-    await app.look('contact-new');
-    await app.tap('Save');
-    await app.type('Safety PIN', '2580');
-    await app.sees('Type it once more');
-    await app.type('Safety PIN', '2580');
-    await expect(app.field('Safety PIN')).toHaveCount(0);
-    return contact;
-}
-
-test('8. SOS cancel', async ({ app }) => {
-    const contact = await addContact(app);
-    await app.tap('SOS');
-    const report = app.page.waitForResponse(
-        (response) => response.url().endsWith('/sos') && response.request().method() === 'POST',
-    );
-    await app.tap('Cancel');
-    expect((await report).request().postDataJSON().data.input.status).toBe('cancelled');
-    await app.page.waitForTimeout(6000);
-    expect(await workbench.smsTo(contact)).toEqual([]);
+test.use({
+    permissions: ['geolocation', 'camera', 'microphone'],
+    geolocation: { latitude: 6.4541, longitude: 3.3947, accuracy: 40 },
 });
 
-test('9. SOS end', async ({ app }) => {
-    const contact = await addContact(app);
-    await app.tap('SOS');
-    await expect.poll(() => workbench.smsTo(contact)).toHaveLength(1);
-    const [link] = /http\S+/.exec((await workbench.smsTo(contact))[0].body);
-    const linkText = async () => (await fetch(link)).text();
-    await expect.poll(linkText).toContain('6.45410, 3.39470');
+async function enterPin(app, pin) {
+    await expect(app.field('Safety PIN')).toBeFocused();
+    await expect(app.field('Safety PIN')).toHaveValue('');
+    await app.page.keyboard.type(pin);
+}
 
+test('8. SOS cancel', async ({ app, sos }) => {
+    await sos.getReady();
+    // With the phone's clock held, a slow machine cannot miss the five seconds.
+    await app.page.clock.setFixedTime(Date.now());
+    await app.open('/');
+    await app.tap('SOS');
+    await app.sees('Sending SOS in');
+    await app.page.goBack();
+    await app.sees('Sending SOS in');
+    await app.open('/');
+    await app.sees('Sending SOS in');
+    await app.look('sos-countdown');
+    await app.tap('Cancel');
+
+    await app.page.clock.setFixedTime(Date.now() + 6000);
+    await expect.poll(sos.sessions).toMatchObject([{ status: 'cancelled', lastLat: null }]);
+    expect(sos.reports).toMatchObject([{ status: 'cancelled', fixes: [] }]);
+    expect(await sos.texts()).toEqual([]);
+});
+
+test('9. SOS end', async ({ app, sos, phone, addDevice }) => {
+    const detector = await addDevice({ kind: 'gasDetector', name: 'Kitchen gas' });
+    await sos.getReady();
+    await app.tap('SOS');
+    const link = await sos.openLink();
+    expect((await sos.texts())[0]).toMatch(new RegExp(`Amina Okafor \\${phone}.*6\\.4541,3\\.3947 http`));
+    await app.sees('Text sent to 1 of 1 contact');
+    await expect(link.getByRole('heading', { name: 'Amina Okafor needs help' })).toBeVisible();
+
+    await app.page.context().setGeolocation({ latitude: 6.4562, longitude: 3.3981, accuracy: 25 });
+    await expect(link.getByText('6.45620, 3.39810')).toBeVisible({ timeout: 40000 });
+    await app.look('sos-active');
+
+    await sos.setPhone({ permission: 'whileUsing', lock: 'biometric' });
+    await app.sees('Location is only “While using”');
+    await detector.change({ alarm: true });
+    await app.sees(/Gas alarm/);
     await app.tap('End SOS');
-    await app.field('Safety PIN').waitFor();
-    await app.page.keyboard.type('2580');
-    await expect.poll(linkText).toContain('ended');
+    await enterPin(app, '1111');
+    await app.sees('Wrong PIN.');
+    await app.look('sos-end');
+    await enterPin(app, '2580');
+    await app.sees('SOS ended');
+    await app.look('sos-ended');
+
+    await expect(link.getByText('SOS ended')).toBeVisible();
+    expect((await sos.texts())[1]).toContain('ended');
+    const reportCount = sos.reports.length;
+    await app.page.waitForTimeout(11000);
+    expect(sos.reports).toHaveLength(reportCount);
+});
+
+test('an SOS begun offline survives a restart, and arrives once with its evidence', async ({ app, sos }) => {
+    await sos.getReady();
+    await app.goOffline();
+    await app.open('/');
+    await app.tap('SOS');
+    await app.sees(/^Unsent$/);
+    const { id, startedAt, shareToken } = await sos.stored('sos', 'session');
+    await app.look('sos-unsent');
+
+    await app.tap('Text my contacts');
+    await app.sees(new RegExp(`Amina Okafor .*/s/${shareToken}`));
+    await app.tap('Dismiss');
+    await app.sees('cannot tell whether your text went');
+    await expect(app.button('Take photos', 'switch')).not.toBeChecked();
+    await app.tap('Record audio', 'switch');
+    await app.tap('Take photos', 'switch');
+    await expect(app.text(/\d on this phone only/)).toHaveCount(2, { timeout: 40000 });
+    await app.look('sos-evidence');
+
+    await app.open('/');
+    await app.sees(/^Unsent$/);
+    await app.goOnline();
+    await app.sees('Text sent to 1 of 1 contact');
+    await expect(app.text(/\d uploaded/)).toHaveCount(2);
+    expect(await sos.sessions()).toMatchObject([{ id, startedAt, status: 'active' }]);
+    expect(await sos.texts()).toHaveLength(1);
+    const shelved = async () => (await workbench.get('media')).filter(({ path }) => path.includes(id));
+    expect(Math.min(...(await shelved()).map(({ sizeBytes }) => sizeBytes))).toBeGreaterThan(1000);
+
+    await app.goOffline();
+    await app.tap('End SOS');
+    await enterPin(app, '2580');
+    await app.sees('have not been told that it is over');
+    await app.goOnline();
+    await app.tap('See trail and evidence');
+    await app.sees(/Will be deleted on \d+ \w+/);
+    await app.seesNo('On this phone only');
+    await app.look('sos-past');
+
+    await app
+        .button(/^Audio at/)
+        .first()
+        .click();
+    await app.sees(/^0:0[1-9] \/ 0:1\d$/);
+    await app.look('sos-audio');
+    await app.tap('Close');
+    await app.tap(/^Photo at/);
+    await expect(app.button(/^Photo at/, 'img')).toBeVisible();
+    await app.look('sos-photo');
+    const [shared] = await Promise.all([app.page.waitForEvent('download'), app.tap('Share')]);
+    expect(shared.suggestedFilename()).toMatch(/^SOS-photo-.*\.jpg$/);
+    await app.tap('Close');
+
+    await app.tap('Delete this SOS');
+    await enterPin(app, '2580');
+    await expect.poll(shelved).toEqual([]);
+    await expect.poll(sos.sessions).toEqual([]);
+});
+
+test('a replacement phone ends the SOS of one that had no fix and went flat', async ({ app, sos, phone, browser }) => {
+    await sos.getReady();
+    await sos.setPhone({ place: 'off' });
+    await app.tap(/^SOS history/);
+    await app.sees('No SOS in the last 30 days');
+    await app.tap('SOS');
+    const link = await sos.openLink();
+    expect((await sos.texts())[0]).toContain('no location yet');
+    await expect(link.getByText('No location yet')).toBeVisible();
+    await app.sees('Location is switched off');
+    await app.look('sos-no-location');
+    await app.page.goto('about:blank');
+
+    const spare = new AppDriver(await browser.newPage());
+    await spare.signIn(phone);
+    await spare.tap('Contacts');
+    await spare.sees('Contacts cannot be changed during an SOS.');
+    await spare.tap(/^SOS history/);
+    await spare.sees('Still active');
+    await spare.look('sos-history');
+    await spare.tap('SOS is on, from another phone');
+    await spare.look('sos-elsewhere');
+    await spare.tap('End SOS');
+    await enterPin(spare, '2580');
+    await expect.poll(sos.texts).toContainEqual(expect.stringContaining('ended'));
+    await spare.page.close();
 });

@@ -11,7 +11,7 @@ import { displayPhone } from '../../../functions/shared/phone.js';
 export default function ContactList({ contacts, onOpen }) {
     const add = onOpen && <Button title="Add contact" icon="plus" onPress={onOpen} />;
     if (contacts.length === 0) {
-        const text = `An SOS texts up to ${MAX_CONTACTS} people you trust a private link to where you are. They need no app.`;
+        const text = `An SOS texts up to ${MAX_CONTACTS} people you trust a private link to where you are. They do not need the app.`;
         return (
             <EmptyState icon="account-heart-outline" title="Who should hear your SOS?" text={text}>
                 {add}

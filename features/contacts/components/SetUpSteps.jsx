@@ -30,7 +30,7 @@ export function PinStep({ need, onDone }) {
         </>
     ) : (
         <>
-            <Text ink="inkSoft">Whoever takes your phone cannot stop an SOS without it.</Text>
+            <Text ink="inkSoft">Whoever takes your phone cannot call an SOS off without it.</Text>
             <NewPinEntry save={(pin) => saveSafetyPin(pin).then(finish)} />
         </>
     );

@@ -21,7 +21,7 @@ export default function SosReadiness({ steps, onSteps }) {
     const readiness = useReadiness();
     const current = steps.find((step) => !readiness[step].ready);
     const { Step, question } = STEPS[current] ?? {};
-    const next = () => onSteps((left) => left.filter((step) => step !== current));
+    const next = () => onSteps((left) => left.filter((step) => step !== current && !readiness[step].ready));
 
     return (
         <Section title="Ready for an SOS">

@@ -20,6 +20,11 @@ async function prepareIn(recorder, allowsBackgroundRecording) {
 // Android refuses to record in the background for an app whose notifications are off.
 const prepare = (recorder) => prepareIn(recorder, true).catch(() => prepareIn(recorder, false));
 
+// Left in recording mode, iOS would play an alarm through the earpiece.
+const release = () => setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
+
+const record = (run) => recordSegments({ ...run, prepare, overlap: OVERLAP }).finally(release);
+
 function Recorders({ capture }) {
     const first = useAudioRecorder(SPEECH);
     const second = useAudioRecorder(SPEECH);
@@ -30,9 +35,7 @@ function Recorders({ capture }) {
         const stop = new AbortController();
         const keep = (segment) => capture.keep({ ...segment, format: FORMAT });
         lastRun.current = Promise.resolve(lastRun.current)
-            .then(() =>
-                recordSegments({ recorders: [first, second], prepare, keep, signal: stop.signal, overlap: OVERLAP }),
-            )
+            .then(() => record({ recorders: [first, second], keep, signal: stop.signal }))
             .catch(
                 () =>
                     stop.signal.aborted || capture.fail('Audio stopped. The microphone is busy, or the phone is full.'),

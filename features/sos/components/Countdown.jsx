@@ -8,7 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import CountdownRing from './CountdownRing.jsx';
 import Button from '../../../components/Button.jsx';
 import Text from '../../../components/Text.jsx';
-import { READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../../constants/metrics.js';
+import { RADIUS, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../../constants/metrics.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
@@ -17,6 +17,8 @@ import { goBack } from '../../../services/navigation.js';
 import { showToast } from '../../../services/toast.js';
 import { selectRecipients, selectSession, sosCancelled } from '../slice.js';
 import { whoIsTexted } from '../utils/words.js';
+import Tappable from '../../../components/Tappable.jsx';
+import { selectOffline } from '../../../services/connection.js';
 
 const FRAME_MS = 50;
 
@@ -29,10 +31,11 @@ const cancel = (dispatch, getState) => {
 };
 
 export default function Countdown({ session }) {
-    const { alarmFill } = usePalette();
+    const { alarmFill, onFill } = usePalette();
     const { height } = useWindowDimensions();
     const dispatch = useDispatch();
     const contacts = useSelector(selectRecipients);
+    const offline = useSelector(selectOffline);
     const leftMs = Math.max(0, session.startedAt - useNow(FRAME_MS));
     const seconds = Math.ceil(leftMs / SECOND_MS);
 
@@ -62,19 +65,18 @@ export default function Countdown({ session }) {
                     </Text>
                     <CountdownRing leftMs={leftMs} seconds={seconds} size={Math.min(260, height * 0.29)} />
                     <Text variant="strong" ink="onFill" centred>
-                        {whoIsTexted(contacts)} will get a text with where you are.
+                        To {whoIsTexted(contacts)}
                     </Text>
                 </ScrollView>
-                <Button
-                    kind="onAlarm"
-                    icon="close"
-                    title="Cancel"
-                    onPress={() => dispatch(cancel)}
-                    style={styles.cancel}
-                />
+                <Tappable onPress={() => dispatch(cancel)} style={[styles.cancel, { backgroundColor: onFill }]}>
+                    <Text variant="title" ink="alarmFill" centred>
+                        Cancel
+                    </Text>
+                </Tappable>
                 <View style={styles.underThumb}>
                     <Text variant="small" ink="onFill" centred maxFontSizeMultiplier={1.4}>
-                        You can put the phone away.{'\n'}Only Cancel stops it.
+                        {offline ? 'No data. Next you can text from your SIM.' : 'You can put the phone away.'}
+                        {'\n'}Only Cancel stops it.
                     </Text>
                 </View>
             </View>
@@ -87,7 +89,7 @@ const styles = StyleSheet.create({
     column: { flex: 1, width: '100%', maxWidth: READING_WIDTH_PX, padding: SPACE.gutter, paddingBottom: 0 },
     call: { alignSelf: 'flex-start' },
     middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.gutter, padding: SPACE.md },
-    cancel: { minHeight: 72 },
+    cancel: { minHeight: 72, justifyContent: 'center', borderRadius: RADIUS.capsule },
     // No button lies where an SOS button was, so a frightened second tap cannot cancel the first.
     underThumb: { minHeight: SOS_CIRCLE_PX + SPACE.gutter, justifyContent: 'center' },
 });

@@ -39,7 +39,7 @@ export default function PastSosSummary({ session, trail, evidence }) {
                     tone="neutral"
                     icon="calendar-clock-outline"
                     title={`Will be deleted on ${formatLagos(deleteAt, 'd MMMM y')}`}
-                    text="Share whatever you need to keep before then."
+                    text="Share what you need to keep."
                 />
             )}
             <ContactsNotified contacts={session.contacts} />

@@ -5,7 +5,7 @@ import { AppState, StyleSheet, View } from 'react-native';
 
 import { SECOND_MS } from '../../../functions/shared/time.js';
 
-export const PHOTO_EVERY_MS = 20 * SECOND_MS;
+const PHOTO_EVERY_MS = 20 * SECOND_MS;
 // A camera that has just opened has not found its exposure yet.
 const SETTLE_MS = 1200;
 const MAX_MISSES = 3;

@@ -19,7 +19,7 @@ function Situation({ untold }) {
     const now = useNow();
 
     if (hasNobody) {
-        const text = 'Nothing was sent, because there is nobody to send it to. If you are in danger now, call 112.';
+        const text = 'Nothing was sent, as there is nobody to tell. If you are in danger, call 112 now.';
         return (
             <EmptyState icon="account-alert-outline" tone="caution" title="SOS needs a trusted contact" text={text}>
                 <Button icon="plus" title="Add a contact" onPress={() => router.dismissTo('/contacts')} />
@@ -34,7 +34,7 @@ function Situation({ untold }) {
     const told = untold ? '' : ' Your contacts are being texted, and their link stops working in 24 hours.';
     return (
         <EmptyState
-            icon="flag-checkered"
+            icon="stop-circle-outline"
             title="SOS ended"
             text={`Location sharing stopped after ${lasted(ended)}.${told}`}
         >

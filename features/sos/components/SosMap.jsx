@@ -34,7 +34,7 @@ export default function SosMap({ fix, trail, live }) {
     const shapes = useMemo(() => fix && shapesOf(fix, trail, live), [fix, trail, live]);
     if (!fix) {
         const words = live
-            ? { title: 'No location yet', detail: 'It is shared as soon as the phone finds it.' }
+            ? { title: 'No location yet', detail: 'It is shared as soon as there is one.' }
             : { title: 'No location', detail: 'The phone never sent one.' };
         return (
             <RowGroup>
@@ -50,10 +50,17 @@ export default function SosMap({ fix, trail, live }) {
                     {coordinatesOf(fix)}
                     {fix.accuracyM ? ` ±${lengthInWords(fix.accuracyM)}` : ''}
                 </Text>
-            </View></MapFrame>
+            </View>
+        </MapFrame>
     );
 }
 
 const styles = StyleSheet.create({
-    caption: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.md, padding: SPACE.md },
+    caption: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        columnGap: SPACE.md,
+        padding: SPACE.md,
+    },
 });

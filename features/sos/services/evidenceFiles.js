@@ -1,19 +1,21 @@
+import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { EVIDENCE_FORMATS } from '../../../functions/shared/sos.js';
 import { formatLagos } from '../../../functions/shared/time.js';
 import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
 import { platform } from '../../../services/platform.js';
-import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { Problem } from '../../../utils/problemWords.js';
 import { queuedPath } from '../utils/evidenceRules.js';
+
+const FOLDER = 'sosCopies';
 
 const copies = new Set();
 
 // The name is what the police or a lawyer will see.
-const copyPath = (what, at, format) => `sosCopies/SOS-${what}-${formatLagos(at, 'yyyy-MM-dd-HHmmss')}.${format}`;
+const copyPath = (what, at, format) => `${FOLDER}/SOS-${what}-${formatLagos(at, 'yyyy-MM-dd-HHmmss')}.${format}`;
 
 async function writeCopy(path, bytes) {
-    copies.add(path);
     await platform.files.write(path, bytes);
+    copies.add(path);
 }
 
 async function copyOf(item) {
@@ -39,8 +41,7 @@ export async function shareTrail({ startedAt }, trail) {
 }
 
 /** A copy made for playing or sharing must not outlive the evidence itself. */
-export function discardCopies() {
-    const paths = [...copies];
+export async function discardCopies() {
     copies.clear();
-    return Promise.allSettled(paths.map((path) => platform.files.remove(path)));
+    await platform.files.clearFolder(FOLDER).catch(() => {});
 }

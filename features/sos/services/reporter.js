@@ -16,7 +16,7 @@ export function createReporter({ store, call, clock, locator }) {
         latestTries.set(id, attempt);
         const batteryPct = status === 'active' ? locator.batteryPct() : null;
         const told = { id, shareToken, senderKey, status, startedAt, endedAt, opened, fixes };
-const report = { ...told, batteryPct, sentAt: attempt.at };
+        const report = { ...told, batteryPct, sentAt: attempt.at };
         try {
             const answer = await call('sos.report', report);
             attempt.outcome = 'answered';

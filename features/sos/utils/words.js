@@ -13,7 +13,7 @@ const TEXT_STATES = {
 export const OUTCOMES = {
     countdown: { tone: 'alarm', icon: 'timer-outline', words: 'Starting' },
     active: { tone: 'alarm', icon: 'access-point', words: 'Still active' },
-    ended: { tone: 'accent', icon: 'flag-checkered', words: 'Ended' },
+    ended: { tone: 'accent', icon: 'stop-circle-outline', words: 'Ended' },
     cancelled: { tone: 'neutral', icon: 'close', words: 'Cancelled' },
     contactLost: { tone: 'caution', icon: 'access-point-off', words: 'Contact lost' },
 };
@@ -23,7 +23,7 @@ export const textStatus = (state, { unsent = false } = {}) => TEXT_STATES[state 
 export const hasFailedText = ({ texts }) => Object.values(texts).some((state) => textStatus(state).tone === 'caution');
 
 export function whoIsTexted(contacts) {
-    if (contacts.length === 0) return 'Your contacts';
+    if (contacts.length === 0) return 'your contacts';
     const [first, second] = contacts.map(({ name }) => name);
     return contacts.length === 1
         ? first
@@ -36,7 +36,7 @@ export function whoKnows({ texts, opened, unsent }) {
     const sent = states.filter((state) => state === 'sent').length;
     if (sent === 0) {
         const trying = !unsent && (!opened || states.includes('sending'));
-        return trying ? 'Texting your contacts…' : 'Nobody is confirmed texted yet';
+        return trying ? 'Texting your contacts…' : 'No contact reached yet';
     }
     return `Text sent to ${sent} of ${states.length} ${states.length === 1 ? 'contact' : 'contacts'}`;
 }

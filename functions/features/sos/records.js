@@ -1,6 +1,6 @@
+import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { userPath } from '../../shared/paths.js';
-import { vaultPath } from '../../services/privatePaths.js';
 
 export const sessionPath = ({ userId, id }, ...rest) => userPath(userId, 'sosSessions', id, ...rest);
 

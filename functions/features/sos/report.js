@@ -7,10 +7,10 @@ import { scheduleDeletion } from './retention.js';
 import { watchSession } from './silence.js';
 import { withdrawTexts } from './texts.js';
 import { Refusal } from '../../services/refusal.js';
-import { userPath } from '../../shared/paths.js';
-import { FRESH_FIX_MS, sosReportSchema } from '../../shared/sos.js';
-import { extendTrail, packTrail, unpackTrail } from '../../shared/sosTrail.js';
 import { keyedHash, sameHash } from '../../services/secrets.js';
+import { userPath } from '../../shared/paths.js';
+import { isOnTheWay, sosReportSchema } from '../../shared/sos.js';
+import { extendTrail, packTrail, unpackTrail } from '../../shared/sosTrail.js';
 
 const MAX_TRAIL_POINTS = 720;
 
@@ -41,8 +41,7 @@ async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vaul
 }
 
 async function addToTrail(tx, session, fixes) {
-    // A last known place from hours before is no part of the way that they went.
-    const onTheWay = fixes.filter(({ at }) => at > session.startedAt - FRESH_FIX_MS);
+    const onTheWay = fixes.filter((fix) => isOnTheWay(session, fix));
     if (onTheWay.length === 0) return;
     const trail = unpackTrail((await tx.get(trailPath(session)))?.points);
     tx.set(trailPath(session), { id: 'route', points: packTrail(extendTrail(trail, onTheWay, MAX_TRAIL_POINTS)) });

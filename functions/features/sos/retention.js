@@ -5,7 +5,6 @@ import { jobKey, ownSession, scheduleForSession, senderPath, sessionPath, sessio
 import { refuseDuringSos } from './underway.js';
 import { logFailure } from '../../services/log.js';
 import { PROVIDER_LIMIT_MS } from '../../services/outbox.js';
-import { Refusal } from '../../services/refusal.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { idSchema } from '../../shared/fields.js';
 import { SOS_KEPT_MS } from '../../shared/sos.js';

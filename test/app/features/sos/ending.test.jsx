@@ -1,0 +1,81 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+import Countdown from '../../../../features/sos/components/Countdown.jsx';
+import EndSosPrompt from '../../../../features/sos/components/EndSosPrompt.jsx';
+import { provide } from '../../../../services/platform.js';
+import { profileReceived } from '../../../../services/session.js';
+import { callSos } from '../../../../services/sosServer.js';
+import { Problem } from '../../../../utils/problemWords.js';
+import { renderScreen } from '../../../support/renderScreen.jsx';
+
+jest.mock('../../../../services/sosServer.js');
+
+const WITH_PIN = { hasSafetyPin: true, safetyPinId: 'first' };
+
+function ask({ profile, lock = 'none', unlocks = true }) {
+    let kept = JSON.stringify({ pin: '2580', safetyPinId: 'first', tries: { count: 0, waitUntil: 0 } });
+    const heard = { onEnd: jest.fn(), onClose: jest.fn() };
+    const unlock = jest.fn(async () => unlocks);
+    provide({
+        phoneLock: { kind: async () => lock, unlock },
+        secureStore: { get: async () => kept, set: async (_key, value) => void (kept = value) },
+    });
+    renderScreen(<EndSosPrompt {...heard} />, [profileReceived(profile)]);
+    return { ...heard, unlock };
+}
+
+async function enter(pin) {
+    const field = await screen.findByLabelText('Safety PIN');
+    await act(async () => fireEvent.changeText(field, pin));
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('Back does nothing during the countdown', () => {
+    const listen = jest.spyOn(BackHandler, 'addEventListener');
+    renderScreen(<Countdown session={{ startedAt: Date.now() + 5000 }} />);
+    expect(listen.mock.calls[0][1]()).toBe(true);
+});
+
+test('after three wrong PINs even the right one must wait, with no need of the server', async () => {
+    const { onEnd } = ask({ profile: WITH_PIN });
+    for (const pin of ['1111', '2222', '3333', '2580']) await enter(pin);
+    expect(screen.getByText(/Too many wrong PINs\. Try again in 0:\d\d/)).toBeTruthy();
+    expect(onEnd).not.toHaveBeenCalled();
+
+    jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 15000);
+    await enter('2580');
+    expect(onEnd).toHaveBeenCalled();
+    expect(callSos).not.toHaveBeenCalled();
+});
+
+test('a PIN that was changed on another phone no longer ends it', async () => {
+    callSos.mockRejectedValue(new Problem('offline'));
+    const { onEnd } = ask({ profile: { ...WITH_PIN, safetyPinId: 'second' }, lock: 'passcode' });
+    await enter('2580');
+    expect(screen.getByText(/needs one to check your PIN/)).toBeTruthy();
+    expect(screen.getByText('Use the phone’s lock')).toBeTruthy();
+    expect(onEnd).not.toHaveBeenCalled();
+});
+
+test('beside a PIN, a biometric ends it but the phone’s passcode does not', async () => {
+    const { onEnd, unlock } = ask({ profile: WITH_PIN, lock: 'biometric' });
+    fireEvent.press(await screen.findByText('Use fingerprint or face'));
+    await waitFor(() => expect(onEnd).toHaveBeenCalled());
+    expect(unlock).toHaveBeenCalledWith('End SOS', { biometricOnly: true });
+});
+
+test.each([true, false])('with no PIN, the phone’s own lock decides (%s)', async (unlocks) => {
+    const { onEnd, onClose } = ask({ profile: {}, lock: 'passcode', unlocks });
+    await waitFor(() => expect(unlocks ? onEnd : onClose).toHaveBeenCalled());
+    expect(unlocks ? onClose : onEnd).not.toHaveBeenCalled();
+});
+
+test('with no PIN and no lock, it asks to confirm', async () => {
+    const { onEnd } = ask({ profile: {} });
+    const confirm = await screen.findByText('End SOS');
+    expect(onEnd).not.toHaveBeenCalled();
+    await act(async () => fireEvent.press(confirm));
+    expect(onEnd).toHaveBeenCalled();
+});

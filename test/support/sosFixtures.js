@@ -1,0 +1,70 @@
+import { expect, test as base, workbench } from './fixtures.js';
+import { newNumber } from './numbers.js';
+import { PROJECT_ID } from '../../dev/addresses.js';
+import { postJson } from '../../dev/postJson.js';
+import { URLS } from '../../dev/thisCopy.js';
+
+async function sessionsOf(uid) {
+    const url = `${URLS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents/users/${uid}:runQuery`;
+    const rows = await postJson(
+        url,
+        { structuredQuery: { from: [{ collectionId: 'sosSessions' }] } },
+        { token: 'owner' },
+    );
+    const plain = ([name, value]) => [name, value.integerValue ? Number(value.integerValue) : Object.values(value)[0]];
+    return rows.flatMap(({ document }) =>
+        document ? Object.fromEntries(Object.entries(document.fields).map(plain)) : [],
+    );
+}
+
+export const test = base.extend({
+    /** The steps and readings that SOS flows share, for `app` and one contact. */
+    async sos({ app }, give) {
+        const contact = newNumber();
+        const stored = (slice, field) =>
+            app.page.evaluate(
+                ([key, name]) => JSON.parse(JSON.parse(localStorage[key])[name]),
+                [`persist:${slice}`, field],
+            );
+        const texts = async () => (await workbench.smsTo(contact)).map(({ body }) => body);
+        const reports = [];
+        app.page.on('request', (request) => {
+            const { action, input } = (request.url().endsWith('/sos') && request.postDataJSON()?.data) || {};
+            if (action === 'sos.report') reports.push(input);
+        });
+
+        async function addContact() {
+            await app.tap('Contacts');
+            await app.tap('Add contact');
+            await app.type('Name', 'Ọláṣùbọ̀mí Adé');
+            await app.type('Phone number', contact);
+            await app.tap('Save');
+            await app.sees('Choose four digits');
+        }
+
+        async function getReady() {
+            await addContact();
+            await app.type('Safety PIN', '2580');
+            await app.sees('Type it once more');
+            await app.type('Safety PIN', '2580');
+            await app.type('Your name', 'Amina Okafor');
+            await app.tap('Save');
+            await expect(app.page.getByRole('dialog')).toHaveCount(0);
+        }
+
+        async function openLink() {
+            await expect.poll(texts).not.toEqual([]);
+            const options = { javaScriptEnabled: Boolean(process.env.MAIGADI_SCREENS) };
+            const page = await app.page.context().browser().newPage(options);
+            app.page.once('close', () => page.close());
+            await page.goto(/http\S+/.exec((await texts())[0])[0]);
+            return page;
+        }
+
+        await give({
+            ...{ contact, stored, texts, reports, addContact, getReady, openLink },
+            sessions: async () => sessionsOf(await stored('session', 'uid')),
+            setPhone: (world) => app.page.evaluate((json) => (localStorage['dev:phone'] = json), JSON.stringify(world)),
+        });
+    },
+});

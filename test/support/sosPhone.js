@@ -1,0 +1,79 @@
+import { setImmediate as settle } from 'node:timers/promises';
+
+import { configureStore } from '@reduxjs/toolkit';
+
+import { sosIdentity } from './sosClient.js';
+import { evidenceSlice } from '../../features/sos/evidenceSlice.js';
+import { startSosRunner } from '../../features/sos/services/runner.js';
+import { sosSlice, sosTapped } from '../../features/sos/slice.js';
+import { COUNTDOWN_MS } from '../../functions/shared/sos.js';
+
+function createFakeFiles() {
+    const kept = new Map();
+    return {
+        kept,
+        adopt: async (path, bytes) => kept.set(path, bytes) && bytes.length,
+        read: async (path) => kept.get(path),
+        remove: async (path) => void kept.delete(path),
+    };
+}
+
+function createFakeLocation() {
+    const location = {
+        listener: null,
+        starts: 0,
+        access: async () => ({ level: 'always' }),
+        lastKnown: async () => null,
+        start: async (listener) => void Object.assign(location, { listener, starts: location.starts + 1 }),
+        stop: async () => void (location.listener = null),
+    };
+    return location;
+}
+
+/** The app's own SOS state and runner in plain Node, on a clock that moves only in `pass`. */
+export function createSosPhone({ call, mediaStore, now = Date.UTC(2027, 0, 8, 9), afterEachStep = settle }) {
+    const waiting = new Set();
+    const timers = {
+        setTimeout(fire, delayMs) {
+            const timer = { fire, leftMs: delayMs };
+            waiting.add(timer);
+            return timer;
+        },
+        clearTimeout: (timer) => waiting.delete(timer),
+    };
+    const phone = {
+        location: createFakeLocation(),
+        files: createFakeFiles(),
+        now: () => now,
+        state: () => phone.store.getState(),
+        tap: () => phone.store.dispatch(sosTapped(sosIdentity(now + COUNTDOWN_MS))),
+        feelFix: (fix) => phone.location.listener?.({ lat: 6.4541, lng: 3.3947, accuracyM: 10, at: now, ...fix }),
+
+        /** Moves the clock and fires no timer, as when the app is hidden or the clock is set. */
+        jump: (spanMs) => void (now += spanMs),
+
+        async pass(spanMs, stepMs = 500) {
+            await afterEachStep();
+            for (let passedMs = 0; passedMs < spanMs; passedMs += stepMs) {
+                now += stepMs;
+                for (const timer of [...waiting])
+                    if ((timer.leftMs -= stepMs) <= 0 && waiting.delete(timer)) timer.fire();
+                await afterEachStep();
+            }
+        },
+
+        /** Starts the app from what it had stored. */
+        restart() {
+            phone.runner?.stop();
+            phone.store = configureStore({
+                reducer: { sos: sosSlice.reducer, evidence: evidenceSlice.reducer },
+                preloadedState: phone.store && JSON.parse(JSON.stringify(phone.state())),
+                middleware: () => [],
+            });
+            const parts = { call, mediaStore, timers, clock: phone, battery: { percent: async () => 64 } };
+            phone.runner = startSosRunner({ ...phone, ...parts });
+        },
+    };
+    phone.restart();
+    return phone;
+}
