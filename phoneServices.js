@@ -3,10 +3,14 @@ import { getReactNativePersistence } from 'firebase/auth';
 
 import PhoneMap from './components/PhoneMap.jsx';
 import PhoneFullscreen from './components/video/PhoneFullscreen.jsx';
+import { addressBook } from './services/phone/addressBook.js';
+import { battery } from './services/phone/battery.js';
 import { bluetooth } from './services/phone/bluetooth.js';
+import { composer } from './services/phone/composer.js';
 import { files } from './services/phone/files.js';
 import { location } from './services/phone/location.js';
 import { microphone } from './services/phone/microphone.js';
+import { phoneLock } from './services/phone/phoneLock.js';
 import { provisioning } from './services/phone/provisioning.js';
 import { secureStore } from './services/phone/secureStore.js';
 import { shareText } from './services/phone/shareText.js';
@@ -14,13 +18,17 @@ import { tray } from './services/phone/tray.js';
 
 /** The phone's real libraries, each behind a thin wrapper. */
 export const phoneServices = {
+    addressBook,
     authPersistence: getReactNativePersistence(AsyncStorage),
+    battery,
     bluetooth,
+    composer,
     files,
     Fullscreen: PhoneFullscreen,
     location,
     MapCanvas: PhoneMap,
     microphone,
+    phoneLock,
     provisioning,
     secureStore,
     shareText,

@@ -6,12 +6,12 @@ import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 import { SPACE } from '../constants/metrics.js';
 
-/** One line of a list. `children` go under the title; `end` replaces the chevron. */
-export default function Row({ icon, tone, title, detail, end, children, ...rest }) {
+/** One line of a list. `children` go under the title; `start` stands in for an icon, and `end` replaces the chevron. */
+export default function Row({ icon, tone, title, detail, start, end, children, ...rest }) {
     const Surface = rest.onPress ? Tappable : View;
     return (
         <Surface style={styles.row} {...rest}>
-            {icon && <IconBadge icon={icon} tone={tone} />}
+            {icon ? <IconBadge icon={icon} tone={tone} /> : start}
             <View style={styles.words}>
                 <Text variant="strong">{title}</Text>
                 {Boolean(detail) && (

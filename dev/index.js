@@ -7,6 +7,8 @@ import { Platform } from 'react-native';
 import { createBackend } from '../services/backend.js';
 import { start } from '../start.jsx';
 import { HOST, PROJECT_ID } from './addresses.js';
+import { holdDemoPin } from './demo/phone.js';
+import { createLocalMediaStore } from './standIns/mediaStore.js';
 import { createLocalPush } from './standIns/push.js';
 import { PORTS, URLS } from './standIns/servedFrom.js';
 
@@ -24,9 +26,11 @@ const backend = createBackend({
 });
 connectAuthEmulator(backend.auth, URLS.auth, { disableWarnings: true });
 connectFirestoreEmulator(backend.db, HOST, PORTS.firestore);
+holdDemoPin(backend.auth);
 
 start({
     ...services,
     backend,
+    mediaStore: createLocalMediaStore(services.files),
     push: createLocalPush(backend.auth),
 });

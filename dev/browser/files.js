@@ -37,6 +37,7 @@ export const files = {
         await response.body.pipeTo(new WritableStream({ write: collect }));
         return files.write(path, new Blob(chunks));
     },
+    adopt: (path, uri) => files.download(path, uri).finally(() => URL.revokeObjectURL(uri)),
     read: async (path) => new Uint8Array(await (await blobAt(path)).arrayBuffer()),
     async uri(path) {
         if (!objectUrls.has(path)) objectUrls.set(path, URL.createObjectURL(await blobAt(path)));
@@ -50,6 +51,12 @@ export const files = {
     async share(path) {
         const link = { href: await files.uri(path), download: path.split('/').pop() };
         Object.assign(document.createElement('a'), link).click();
+    },
+    async clearFolder(folder) {
+        const paths = (await (await caches.open(FOLDER)).keys()).map(({ url }) =>
+            decodeURIComponent(url.split('/').pop()),
+        );
+        await Promise.all(paths.filter((path) => path.startsWith(`${folder}/`)).map(files.remove));
     },
     async clear() {
         await caches.delete(FOLDER);

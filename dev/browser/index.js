@@ -1,10 +1,14 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
+import { addressBook } from './addressBook.js';
+import { battery } from './battery.js';
+import { composer } from './composer.js';
 import { files } from './files.js';
 import Fullscreen from './Fullscreen.jsx';
 import LeafletMap from './LeafletMap.jsx';
 import { location } from './location.js';
 import { microphone } from './microphone.js';
+import { phoneLock } from './phoneLock.js';
 import { bluetooth, provisioning } from './radios.js';
 import { secureStore } from './secureStore.js';
 import { shareText } from './shareText.js';
@@ -12,13 +16,17 @@ import { tray } from './tray.js';
 
 /** Stand-ins for what a browser lacks, one for each member of `phoneServices`. */
 export const browserServices = {
+    addressBook,
     authPersistence: browserLocalPersistence,
+    battery,
     bluetooth,
+    composer,
     files,
     Fullscreen,
     location,
     MapCanvas: LeafletMap,
     microphone,
+    phoneLock,
     provisioning,
     secureStore,
     shareText,

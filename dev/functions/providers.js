@@ -1,4 +1,5 @@
 import { postJson } from '../postJson.js';
+import { createShelfStore } from '../shelfStore.js';
 import { URLS } from '../thisCopy.js';
 
 // Each function runs in a process of its own, so whatever a stand-in remembers lives in the workbench.
@@ -7,5 +8,7 @@ const toWorkbench = (path) => (body) => postJson(`${URLS.workbench}/api/${path}`
 export const sms = { send: toWorkbench('sms') };
 
 export const push = { send: toWorkbench('push') };
+
+export const mediaStore = createShelfStore(URLS.workbench);
 
 export const timers = { at: (dueAt, job) => toWorkbench('timers')({ dueAt, job }) };

@@ -6,6 +6,7 @@ import { prettifyError, ZodError } from 'zod';
 import { DEVICE_KINDS } from '../../functions/shared/devices.js';
 import { displayPhone } from '../../functions/shared/phone.js';
 import { HOST } from '../addresses.js';
+import { mediaShelfRoutes } from './mediaShelf.js';
 import { DEMO } from '../demo/account.js';
 import { seedDemo } from '../demo/seed.js';
 import { cameraRoutes } from '../devices/camera/routes.js';
@@ -47,6 +48,7 @@ express()
     .use('/cameras', cameraRoutes(fleet))
     .use('/api/sms', createInbox())
     .use('/api/push', createInbox())
+    .use('/api/media', mediaShelfRoutes)
     .use('/api/devices', fleetRoutes)
     .use('/api/radios', radioRoutes)
     .get('/api/set-up', (_request, response) => response.json(setUp))

@@ -39,7 +39,8 @@ function refuseOutOfDate({ sentAt }, serverTime) {
  * the action's schema. Actions build every path from `caller.uid`, so another user's id finds nothing.
  *
  * An action is `{ schema, run(tx, input, caller), repeatable }`. Its result is kept under the call's id, so a retry
- * changes nothing; a `repeatable` action is harmless to run twice and keeps none.
+ * changes nothing; a `repeatable` action is harmless to run twice and keeps none. An urgent one may give the paths
+ * that it `reads(input, uid)`, which then share the guard's own round trip.
  */
 export async function runAction(server, actions, { idToken, data }) {
     if (!idToken) throw signedOut();
@@ -53,9 +54,10 @@ export async function runAction(server, actions, { idToken, data }) {
     const action = actions[call.action];
     const input = parseOrRefuse(action.schema, call.input);
     const receiptPath = action.repeatable ? null : vaultPath(uid, 'receipts', `${call.action}:${call.id}`);
+    const paths = [vaultPath(uid), receiptPath, ...(action.reads?.(input, uid) ?? [])];
 
     return transact(server, async (tx) => {
-        const [vault, receipt] = await Promise.all([tx.get(vaultPath(uid)), receiptPath && tx.get(receiptPath)]);
+        const [vault, receipt] = await Promise.all(paths.map((path) => path && tx.get(path)));
         if (!vault?.phones[phoneId]) throw signedOut();
         if (receipt) return receipt.result;
 

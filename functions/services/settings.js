@@ -13,6 +13,11 @@ export const warmInstances = defineInt('MAIGADI_WARM_INSTANCES', {
 const schema = z.object({
     MAIGADI_KEY: z.string('is not set').min(32, 'must have at least 32 characters'),
     MAIGADI_PUBLIC_URL: z.url('must be the address of the functions').overwrite((url) => url.replace(/\/+$/, '')),
+    MAIGADI_TILE_URL: z
+        .string()
+        .regex(/^$|^https?:\/\/[\w.:-]+\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/, 'must be an address with {z}, {x} and {y}')
+        .default(''),
+    MAIGADI_TILE_CREDIT: z.string().default(''),
 });
 
 let parsed;

@@ -23,15 +23,17 @@ async function fill(path, writeTo) {
     }
 }
 
-/** The app's own files. `write` and `download` resolve to the size in bytes. */
+/** The app's own files. `write`, `download` and `adopt`, which moves a file in, resolve to the size in bytes. */
 export const files = {
     write: (path, bytes) => fill(path, (file) => file.write(bytes)),
     download: (path, url, { signal, onProgress } = {}) =>
         fill(path, (file) => File.downloadFileAsync(url, file, { idempotent: true, signal, onProgress })),
+    adopt: (path, uri) => fill(path, (file) => new File(uri).move(file)),
     read: async (path) => fileAt(path).bytes(),
     uri: async (path) => fileAt(path).uri,
     remove: async (path) => deleteIfThere(fileAt(path)),
     share: (path, mimeType) => shareAsync(fileAt(path).uri, { mimeType }),
+    clearFolder: async (path) => deleteIfThere(new Directory(Paths.document, FOLDER, path)),
     clear: async () => deleteIfThere(new Directory(Paths.document, FOLDER)),
     freeBytes: async () => Paths.availableDiskSpace,
 };

@@ -12,6 +12,23 @@ export function createFakeProvider() {
     return provider;
 }
 
+/** A MediaStore whose bytes are in `files`, by path. `behaviour(path)` can make it fail in the same way. */
+export function createFakeMediaStore() {
+    const files = new Map();
+    const method = (act) => async (path, bytes) => {
+        await store.behaviour?.(path);
+        return act(path, bytes);
+    };
+    const store = {
+        files,
+        behaviour: null,
+        put: method((path, bytes) => void files.set(path, bytes)),
+        get: method((path) => files.get(path)),
+        delete: method((path) => void files.delete(path)),
+    };
+    return store;
+}
+
 /** A clock that stands still until `pass` moves it, firing each timer at its own time on the way. */
 export function createFakeTime(fire) {
     let now = Date.UTC(2027, 0, 8, 9);

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 
 import { deleteApp, getApp } from 'firebase-admin/app';
 
-import { createFakeProvider, createFakeTime } from './fakeWorld.js';
+import { createFakeMediaStore, createFakeProvider, createFakeTime } from './fakeWorld.js';
 import { newNumber } from './numbers.js';
 import { announceDevice, ownerClient } from './ownerClient.js';
 import { HOST } from '../../dev/addresses.js';
@@ -37,6 +37,7 @@ export async function startTestServer(overrides = {}) {
     const services = {
         sms: createFakeProvider(),
         push: createFakeProvider(),
+        mediaStore: createFakeMediaStore(),
         clock: time.clock,
         timers: time.timers,
         ...overrides,
@@ -70,6 +71,7 @@ export async function startTestServer(overrides = {}) {
         announce: (traits) => announceDevice(url, traits),
         sms: services.sms,
         push: services.push,
+        mediaStore: services.mediaStore,
         now: time.clock.now,
         pass: time.pass,
         loseTimers: time.loseTimers,

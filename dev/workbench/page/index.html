@@ -6,6 +6,7 @@
         <title>Maigadi workbench</title>
         <link rel="icon" href="/assets/icon.png" />
         <link rel="stylesheet" href="style.css" />
+        <script type="module" src="phoneControls.js"></script>
         <script type="module" src="main.js"></script>
     </head>
     <body>
@@ -22,6 +23,8 @@
                     <p>Sign in as <b id="demo-number"></b>. The safety PIN is <b id="safety-pin"></b>.</p>
                 </div>
             </header>
+            <h2>This phone</h2>
+            <form id="phone" class="controls"></form>
             <h2>Simulated devices</h2>
             <div id="devices"></div>
             <h2>Unbox another</h2>
