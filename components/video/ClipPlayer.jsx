@@ -1,4 +1,3 @@
-import { useEventListener } from 'expo';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import ClipControls from './ClipControls.jsx';
@@ -15,8 +14,9 @@ const WAIT_LIMIT_MS = 15 * SECOND_MS;
 function PlayingClip({ uri, durationSec, poster, tags, onError }) {
     const [fullscreen, setFullscreen] = useState(false);
     const [waiting, setWaiting] = useState(true);
-    const player = usePlayer(uri, { onError });
-    useEventListener(player, 'statusChange', ({ status }) => setWaiting(status === 'loading'));
+    const player = usePlayer(uri, {
+        onStatus: (status) => (status === 'error' ? onError() : setWaiting(status === 'loading')),
+    });
     const giveUp = useEffectEvent(onError);
     useEffect(() => {
         if (!waiting) return;

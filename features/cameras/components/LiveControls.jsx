@@ -1,5 +1,5 @@
 import { impactAsync } from 'expo-haptics';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
@@ -40,6 +40,7 @@ function Tool({ icon, label, on, busy, onPress }) {
 
 /** Talk, record, snapshot and pan/tilt, each only where the camera `can`. `compact` ones lie on the picture. */
 export default function LiveControls({ can, compact, talk, recorder, saving, onSteer }) {
+    const { width, height } = useWindowDimensions();
     const recording = Boolean(recorder.startedAt);
     const tools = [
         can.snapshot && {
@@ -70,7 +71,7 @@ export default function LiveControls({ can, compact, talk, recorder, saving, onS
                 talk.hold();
             }}
             onPressOut={talk.release}
-            style={compact && styles.compactTalk}
+            style={compact && (width > height ? styles.talkBeside : styles.talkAbove)}
         />
     );
 
@@ -108,5 +109,6 @@ const styles = StyleSheet.create({
     tools: { flexDirection: 'row', gap: SPACE.sm },
     tool: { flex: 1, alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.md },
     mark: { height: 30, justifyContent: 'center' },
-    compactTalk: { minWidth: 170, marginRight: 'auto' },
+    talkBeside: { minWidth: 170, marginRight: 'auto' },
+    talkAbove: { width: '100%' },
 });

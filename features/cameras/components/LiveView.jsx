@@ -87,11 +87,11 @@ function Watching({ feed, saving }) {
                     </>
                 }
             >
-                {stream.phase === 'connecting' && <FilePicture path={still?.path} />}
+                {stream.phase === 'connecting' && feed.view === camera.views[0] && <FilePicture path={still?.path} />}
                 {stream.picture && <VideoPicture {...stream.picture} />}
             </VideoFrame>
-            {!fullscreen && controls}
             {!fullscreen && notice}
+            {!fullscreen && controls}
             {steering && <PanTiltSheet camera={camera} onClose={() => setSteering(false)} />}
         </>
     );

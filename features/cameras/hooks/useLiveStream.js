@@ -33,7 +33,7 @@ export function useLiveStream({ device, camera, view }, { muted }) {
     const send = (type, spanMs) => setStream((current) => judgeStream(current, { type, spanMs, offline }));
     const report = useEffectEvent(send);
     const source = trying && opened?.attempt === attempt ? opened.source : null;
-    const player = usePlayer(source, { muted, onError: () => send('error') });
+    const player = usePlayer(source, { muted, onStatus: (status) => status === 'error' && send('error') });
 
     useEffect(() => {
         let renewal;
@@ -44,7 +44,7 @@ export function useLiveStream({ device, camera, view }, { muted }) {
                 setOpened({ source, attempt });
                 if (renewInMs) renewal = setTimeout(() => report('renew'), renewInMs);
             },
-            () => wanted && report('error'),
+            ({ reason }) => wanted && report(reason === 'offline' ? 'cutOff' : 'error'),
         );
         return () => {
             wanted = false;
@@ -57,14 +57,18 @@ export function useLiveStream({ device, camera, view }, { muted }) {
         camera.reconnect();
     }, [camera, player, trying]);
 
+    // Closing the microphone after a talk ends iOS's audio session, which pauses the player.
+    const resume = useEffectEvent(() => player.status === 'readyToPlay' && !player.playing && player.play());
+    useEffect(() => void resume(), [muted]);
+
     useEffect(() => {
         if (offline || !['failed', 'noConnection'].includes(phase)) return;
-        const timer = setTimeout(() => report('retry'), phase === 'failed' ? AUTO_RETRY_MS : 0);
+        const timer = setTimeout(() => report('retry'), AUTO_RETRY_MS);
         return () => clearTimeout(timer);
     }, [phase, offline]);
 
-    // The server hears first that the power is back.
-    const life = device.online && device.camera.ready && device.lastReport.boot;
+    // Tries at once when the phone is back online, or the server hears that the camera's power is back.
+    const life = !offline && device.online && device.camera.ready && device.lastReport.boot;
     const [knownLife, setKnownLife] = useState(life);
     if (life !== knownLife) {
         setKnownLife(life);

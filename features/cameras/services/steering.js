@@ -2,6 +2,9 @@ import { MOVE_LIFE_MS } from '../../../functions/shared/cameras.js';
 
 const REPEAT_MS = 0.3 * MOVE_LIFE_MS;
 
+// Impatient tapping on a slow link must not keep the camera turning long afterwards.
+const MAX_WAITING_TAPS = 4;
+
 const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /**
@@ -10,27 +13,26 @@ const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
  */
 export function createSteering(camera, onError) {
     let held = null;
-    let tapped = null;
+    let taps = [];
     let turning = false;
 
     async function turn() {
         turning = true;
         try {
-            while (tapped ?? held) {
-                const direction = tapped ?? held;
-                tapped = null;
-                await Promise.all([camera.move(direction), pause(REPEAT_MS)]);
-                if (!(tapped ?? held)) await camera.stop();
+            while (taps[0] ?? held) {
+                await Promise.all([camera.move(taps.shift() ?? held), pause(REPEAT_MS)]);
+                if (!(taps[0] ?? held)) await camera.stop();
             }
         } catch (error) {
-            held = tapped = null;
+            held = null;
+            taps = [];
             onError(error);
         }
         turning = false;
     }
 
     function step(direction) {
-        tapped = direction;
+        taps = [...taps, direction].slice(-MAX_WAITING_TAPS);
         if (!turning) turn();
     }
 

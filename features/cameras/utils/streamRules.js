@@ -37,7 +37,9 @@ const firstFrame = (stream) => (stream.phase === 'connecting' ? { ...stream, pha
 
 const begin = (stream) => ({ ...stream, phase: 'connecting', attempt: stream.attempt + 1, stillMs: 0 });
 
-const DURING_A_TRY = { firstFrame, moved, stoodStill, error: fail, renew: begin };
+const cutOff = (stream) => fail(stream, { offline: true });
+
+const DURING_A_TRY = { firstFrame, moved, stoodStill, cutOff, error: fail, renew: begin };
 const BETWEEN_TRIES = { retry: begin };
 
 /** Whether a live picture can be believed. An event is `{ type, spanMs, offline }`. */

@@ -6,10 +6,10 @@ import Text from '../../../components/Text.jsx';
 import FilePicture from '../../../components/video/FilePicture.jsx';
 import PictureTag from '../../../components/video/PictureTag.jsx';
 import { RADIUS, SPACE } from '../../../constants/metrics.js';
-import { lagosMoment, SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { pictureOf } from '../../../services/mediaFiles.js';
-import { TYPES, withView } from '../utils/describe.js';
+import { lengthOf, TYPES, withView } from '../utils/describe.js';
 
 /** `ticked` is true or false while items are being selected, and undefined otherwise. */
 export default function MediaTile({ item, deviceName, ticked, ...press }) {
@@ -17,17 +17,18 @@ export default function MediaTile({ item, deviceName, ticked, ...press }) {
     const selecting = ticked !== undefined;
     // The grid's heading gives the day of saving, so the date shows only when it was taken on another.
     const when = withView(item, lagosMoment(item.takenAt, item.createdAt));
+    const length = lengthOf(item);
     return (
         <Card
             flush
-            label={`${TYPES[item.type].title}, ${deviceName}, ${when}`}
+            label={[TYPES[item.type].title, length, deviceName, when].filter(Boolean).join(', ')}
             {...(selecting && { role: 'checkbox', 'aria-checked': ticked })}
             {...press}
             style={[styles.tile, ticked && { borderColor: palette.accent }]}
         >
             <View style={[styles.picture, { backgroundColor: palette.raised }]}>
                 <FilePicture path={pictureOf(item)} />
-                {item.type === 'clip' && <PictureTag icon="play" words={stopwatch(item.durationSec * SECOND_MS)} />}
+                {length && <PictureTag icon="play" words={length} />}
             </View>
             <View style={styles.words}>
                 <Text variant="smallStrong" numberOfLines={1}>

@@ -12,7 +12,7 @@ import ClipPlayer from '../../../components/video/ClipPlayer.jsx';
 import FilePicture from '../../../components/video/FilePicture.jsx';
 import FrameCover from '../../../components/video/FrameCover.jsx';
 import VideoFrame from '../../../components/video/VideoFrame.jsx';
-import { formatLagos, SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
+import { formatLagos } from '../../../functions/shared/time.js';
 import { useFileUri } from '../../../hooks/useFileUri.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';
 import { useWrite } from '../../../hooks/useWrite.js';
@@ -21,7 +21,7 @@ import { pictureOf } from '../../../services/mediaFiles.js';
 import { goBack } from '../../../services/navigation.js';
 import { platform } from '../../../services/platform.js';
 import { useDeviceNames } from '../hooks/useDeviceNames.js';
-import { sizeInWords, TYPES, withView } from '../utils/describe.js';
+import { lengthOf, sizeInWords, TYPES, withView } from '../utils/describe.js';
 
 const UNREADABLE = { title: 'Cannot open this', text: 'Its file is missing or damaged.' };
 
@@ -48,7 +48,6 @@ function SavedItem({ item }) {
     const [deleting, setDeleting] = useState(false);
     const { title, mimeType } = TYPES[item.type];
     const share = useWrite(() => platform.files.share(item.uri, mimeType), undefined, { local: true });
-    const length = item.durationSec && stopwatch(item.durationSec * SECOND_MS);
 
     return (
         <Screen title={deviceName} subtitle={withView(item, title)}>
@@ -61,7 +60,7 @@ function SavedItem({ item }) {
                 />
                 <Row
                     icon="cellphone"
-                    title={[length, sizeInWords(item.bytes)].filter(Boolean).join(' · ')}
+                    title={[lengthOf(item), sizeInWords(item.bytes)].filter(Boolean).join(' · ')}
                     detail="Kept on this phone until you sign out"
                 />
             </RowGroup>

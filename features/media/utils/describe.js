@@ -1,3 +1,5 @@
+import { SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
+
 export const TYPES = {
     clip: { title: 'Clip', mimeType: 'video/mp4' },
     photo: { title: 'Snapshot', mimeType: 'image/jpeg' },
@@ -7,6 +9,8 @@ const VIEW_TITLES = { front: 'Front', cabin: 'Cabin' };
 
 /** `words`, after "Front" or "Cabin" for what a dash cam took. */
 export const withView = ({ view }, words) => [VIEW_TITLES[view], words].filter(Boolean).join(' · ');
+
+export const lengthOf = ({ durationSec }) => durationSec && stopwatch(durationSec * SECOND_MS);
 
 export function sizeInWords(bytes) {
     if (bytes >= 1e9) return `${(bytes / 1e9).toFixed(1)} GB`;
