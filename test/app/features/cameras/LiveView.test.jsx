@@ -1,0 +1,90 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { lockAsync, unlockAsync } from 'expo-screen-orientation';
+import { AppState } from 'react-native';
+
+import PhoneFullscreen from '../../../../components/video/PhoneFullscreen.jsx';
+import LiveView from '../../../../features/cameras/components/LiveView.jsx';
+import { serverAnswered } from '../../../../services/connection.js';
+import { provide } from '../../../../services/platform.js';
+import { Problem } from '../../../../utils/problemWords.js';
+import { renderScreen } from '../../../support/renderScreen.jsx';
+
+const mockPlayers = [];
+
+jest.mock('expo-screen-orientation', () => ({
+    OrientationLock: {},
+    lockAsync: jest.fn(async () => {}),
+    unlockAsync: jest.fn(async () => {}),
+}));
+jest.mock('expo-video', () => {
+    const { useMemo } = require('react');
+    function createPlayer(source) {
+        const player = {
+            source,
+            status: source ? 'readyToPlay' : 'idle',
+            get currentTime() {
+                return Date.now() / 1000;
+            },
+            addListener: () => ({ remove() {} }),
+            play: () => (player.playing = true),
+            replace: (next) => Object.assign(player, { source: next, playing: false }),
+        };
+        if (source) mockPlayers.push(player);
+        return player;
+    }
+    return { VideoView: () => null, useVideoPlayer: (source) => useMemo(() => createPlayer(source), [source]) };
+});
+jest.useFakeTimers();
+
+async function pass(seconds) {
+    for (let half = 0; half < 2 * seconds; half++) await act(() => jest.advanceTimersByTimeAsync(500));
+}
+
+const sources = () => mockPlayers.map(({ source }) => source);
+
+async function watch(live = async () => ({ source: `token${mockPlayers.length}`, renewInMs: 20_000 })) {
+    mockPlayers.length = 0;
+    AppState.currentState = 'active';
+    provide({ Fullscreen: PhoneFullscreen });
+    const camera = { can: {}, views: ['main'], live, reconnect() {} };
+    renderScreen(<LiveView feed={{ device: { id: 'gate', online: false }, camera, view: 'main' }} />, [
+        serverAnswered(),
+    ]);
+    await pass(1);
+}
+
+test('a camera that can only stream shows no other control, and fullscreen keeps its player', async () => {
+    await watch();
+    expect(screen.getAllByRole('button')).toHaveLength(2);
+    fireEvent.press(screen.getByRole('button', { name: 'Fullscreen' }));
+    expect(lockAsync).toHaveBeenCalledTimes(1);
+    fireEvent.press(screen.getByRole('button', { name: 'Exit fullscreen' }));
+    expect(unlockAsync).toHaveBeenCalledTimes(1);
+    expect(screen.getByText('LIVE')).toBeVisible();
+    expect(sources()).toEqual(['token0']);
+});
+
+test('the stream takes a new token before the old one runs out, and stops in the background', async () => {
+    await watch();
+    await pass(21);
+    expect(screen.getByText('LIVE')).toBeVisible();
+    expect(sources()).toEqual([null, 'token1']);
+
+    AppState.currentState = 'background';
+    act(() => AppState.addEventListener.mock.lastCall[1]());
+    expect(sources()).toEqual([null, null]);
+});
+
+test('a camera that never answers is offline after three tries', async () => {
+    const live = jest.fn(() => new Promise(() => {}));
+    await watch(live);
+    await pass(70);
+    expect(screen.getByText('Camera offline')).toBeVisible();
+    expect(live).toHaveBeenCalledTimes(3);
+});
+
+test('a phone whose data has run out says "No connection" before the app has noticed', async () => {
+    await watch(() => Promise.reject(new Problem('offline')));
+    await pass(1);
+    expect(screen.getByText('No connection')).toBeVisible();
+});
