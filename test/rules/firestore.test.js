@@ -100,6 +100,8 @@ test('an owner cannot take a role or plan, change identity, write device state o
         [DEVICE]: [
             { ownerId: 'bola' },
             { online: true },
+            { camera: { remoteUrl: 'https://cam.example' } },
+            { dashCamId: 'windscreen' },
             { detector: { status: 'normal' } },
             { capabilities: ['engineControl'] },
             { 'vehicle.position': { lat: 6.45, lng: 3.39 } },
