@@ -50,12 +50,12 @@ export const isEpisodeOver = ({ detector }, episode) =>
 /** The same notice whether the server pushes it or the phone raises it, under one tag so that it shows once. */
 export function alarmNotice(alarm) {
     const { deviceId, kind, name, place, episode, since } = alarm;
-    const steps = Object.values(SAFETY_STEPS[kind]).join(' ');
     return {
         level: 'alarm',
         tag: `${deviceId}-${episode}`,
         title: alarmTitle(alarm),
-        body: `${alarmTitle(alarm)}: ${nameAndPlace(alarm)} at ${lagosClock(since)}. ${steps}`,
+        body: `${alarmTitle(alarm)}: ${nameAndPlace(alarm)} at ${lagosClock(since)}.`,
+        advice: Object.values(SAFETY_STEPS[kind]).join(' '),
         data: { deviceId, kind, name, place, episode: String(episode), since: String(since) },
     };
 }

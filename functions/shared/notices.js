@@ -16,7 +16,9 @@ const URGENT_LEVELS = ['alarm', 'test'];
 /** The `{ push, sms, inApp }` that carry a notice of `level`, given the owner's toggles. */
 export const channelsFor = (level, toggles) => ({ ...toggles, ...FIXED_CHANNELS[level] });
 
+export const withAdvice = ({ body, advice }) => (advice ? `${body} ${advice}` : body);
+
 /** A notice as a push message. An `urgent` one rings on the phone's alarm channel. */
-export function pushMessageOf({ level, tag, title, body, data }) {
-    return { tag, title, body, data: { ...data, level }, urgent: URGENT_LEVELS.includes(level) };
+export function pushMessageOf({ level, tag, title, data, ...words }) {
+    return { tag, title, body: withAdvice(words), data: { ...data, level }, urgent: URGENT_LEVELS.includes(level) };
 }

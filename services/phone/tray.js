@@ -42,8 +42,13 @@ const NOTICES = {
 /** Android keeps what the user has changed in a channel, and gives it back as it stands. iOS gives null. */
 const openChannel = ({ channelId, channel }) => setNotificationChannelAsync(channelId, channel);
 
-const SHOWN_IN_FRONT = { shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false };
-setNotificationHandler({ handleNotification: async () => SHOWN_IN_FRONT });
+// With the app in front, a push comes through PushService and then `show`, so the original would be a second copy.
+setNotificationHandler({
+    async handleNotification({ request }) {
+        const own = request.trigger?.type !== 'push';
+        return { shouldShowBanner: own, shouldShowList: own, shouldPlaySound: own, shouldSetBadge: false };
+    },
+});
 
 /** The phone's notification tray. */
 export const tray = {

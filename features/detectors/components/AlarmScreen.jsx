@@ -54,7 +54,7 @@ export default function AlarmScreen() {
     const { test } = alerts[0];
     const note = test
         ? 'This is only a test. A real alarm is red.'
-        : offline && 'No connection. This is the last news.';
+        : offline && 'This phone is offline. Treat the alarm as still on.';
     return (
         <SafeAreaView
             role="main"

@@ -22,6 +22,7 @@ export default function AlertSource({ alert, onDismiss }) {
                 </Text>
                 <Text variant={detail} ink="onFill">
                     {alertTimes(alert, now)}
+                    {alert.dismissed && ' · dismissed, not over'}
                 </Text>
             </View>
             {onDismiss && (

@@ -12,7 +12,7 @@ import RequestStatus from '../../devices/components/RequestStatus.jsx';
 const SENSITIVITY_NOTES = {
     low: 'Fewer false alarms, but a later warning.',
     med: 'Right for most rooms.',
-    high: 'The earliest warning. Cooking or sprays may set it off.',
+    high: 'The earliest warning, but cooking may set it off.',
 };
 
 function historyWords({ testedAt, lastAlarm }, now) {

@@ -5,15 +5,14 @@ import { selectAlarms } from '../selectors.js';
 
 /** Rings once for each alarm, even if its push was lost, and stops when it is seen or over. */
 export function ringForAlarms(store, tray) {
-    let ringing = [];
+    let ringing = new Map();
 
     function ring(alarms) {
-        const unseen = alarms.filter((alarm) => !alarm.seen);
-        const messages = unseen.map((alarm) => pushMessageOf(alarmNotice(alarm)));
-        const tags = messages.map(({ tag }) => tag);
-        for (const message of messages) if (!ringing.includes(message.tag)) tray.show(message);
-        for (const tag of ringing) if (!tags.includes(tag)) tray.withdraw(tag);
-        ringing = tags;
+        const messages = alarms.filter((alarm) => !alarm.seen).map((alarm) => pushMessageOf(alarmNotice(alarm)));
+        const next = new Map(messages.map((message) => [message.tag, ringing.get(message.tag) ?? tray.show(message)]));
+        // A withdrawal that overtook the showing would leave the phone ringing.
+        for (const [tag, shown] of ringing) if (!next.has(tag)) shown.then(() => tray.withdraw(tag));
+        ringing = next;
     }
 
     const stop = observe(store, selectAlarms, ring);

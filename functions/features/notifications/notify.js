@@ -1,16 +1,17 @@
 /**
  * The one notifier. A notice is `{ level, title, body }`. `level` is "alarm", "security" (a geofence exit, a jammed
  * lock), "upkeep" (a fault, a low battery) or another of `shared/notices.js`. It may add the push's `tag` and `data`,
- * and a `pushReceipt` to hear what became of the push.
+ * a `pushReceipt` to hear what became of the push, and `advice` for the moment, which Activity does not keep.
  */
 import anyAscii from 'any-ascii';
 
 import { newId } from '../../services/secrets.js';
-import { channelsFor, pushMessageOf } from '../../shared/notices.js';
+import { channelsFor, pushMessageOf, withAdvice } from '../../shared/notices.js';
 import { userPath } from '../../shared/paths.js';
 import { ACTIVITY_KEPT_MS } from '../../shared/retention.js';
 
-export function textOwner(tx, ownerId, { title, body }) {
+export function textOwner(tx, ownerId, { title, ...notice }) {
+    const body = withAdvice(notice);
     const words = body.startsWith(title) ? body : `${title}. ${body}`;
     // One accented letter would cut every part of the text from 160 characters to 70.
     tx.send({ ownerId, channel: 'sms', toOwner: true, body: anyAscii(`Maigadi: ${words}`) });

@@ -3,12 +3,15 @@ import * as library from 'expo-notifications';
 import { tray } from '../../../services/phone/tray.js';
 
 jest.mock('expo-notifications', () => ({
-    ...jest.requireActual('expo-notifications'),
+    AndroidAudioUsage: { ALARM: 4 },
+    AndroidImportance: { LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
+    AndroidNotificationVisibility: { PUBLIC: 1 },
     addNotificationResponseReceivedListener: jest.fn(),
     clearLastNotificationResponse: jest.fn(),
     getLastNotificationResponse: jest.fn(),
     getPermissionsAsync: async () => ({ granted: true }),
     scheduleNotificationAsync: jest.fn(),
+    setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(async (_id, channel) => channel),
 }));
 

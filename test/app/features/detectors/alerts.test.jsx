@@ -4,6 +4,7 @@ import { router, usePathname } from 'expo-router';
 
 import AlarmOpener from '../../../../features/detectors/components/AlarmOpener.jsx';
 import AlarmScreen from '../../../../features/detectors/components/AlarmScreen.jsx';
+import DetectorControls from '../../../../features/detectors/components/DetectorControls.jsx';
 import DetectorTile from '../../../../features/detectors/components/DetectorTile.jsx';
 import { selectAlarms, selectAlerts } from '../../../../features/detectors/selectors.js';
 import { reportSightings } from '../../../../features/detectors/services/reportSightings.js';
@@ -52,6 +53,13 @@ test('a cached card does not read Normal once a push has told of an alarm', () =
     expect(screen.getByText('Gas alarm')).toBeVisible();
 });
 
+test('a sensitivity that the detector never confirmed fails visibly, and is not shown as chosen', () => {
+    const requests = { sensitivity: { value: 'high', status: 'unconfirmed' } };
+    renderScreen(<DetectorControls device={cooker({ sensitivity: 'med' }, { requests })} />);
+    expect(screen.getByText('Not confirmed: high sensitivity')).toBeVisible();
+    expect(screen.getByRole('radio', { name: 'Medium' })).toBeChecked();
+});
+
 test('a test of one detector never takes the screen from another’s alarm', () => {
     const tested = cooker({ testing: true, testedAt: at('02:04') }, { id: 'tested-id' });
     expect(selectAlerts(storeAfter([listed(tested, cooker(ALARM))]).getState())).toMatchObject([
@@ -82,12 +90,13 @@ test('calling 112 counts as seeing the alarm, and leaves its screen open', () =>
     expect(router.replace).not.toHaveBeenCalled();
 });
 
-test('the push and the listener ring once between them, until Dismiss', () => {
-    const [store, tray] = [storeAfter([listed(cooker())]), { show: jest.fn(), withdraw: jest.fn() }];
+test('the push and the listener ring once between them, until Dismiss', async () => {
+    const [store, tray] = [storeAfter([listed(cooker())]), { show: jest.fn(async () => {}), withdraw: jest.fn() }];
     ringForAlarms(store, tray);
     [pushArrived(PUSH), listed(cooker(ALARM)), pushArrived(PUSH)].forEach((action) => store.dispatch(action));
     expect(tray.show.mock.calls).toMatchObject([[{ urgent: true, tag: 'cooker-id-1', data: PUSH }]]);
     store.dispatch(alertDismissed({ deviceId: 'cooker-id', episode: 1 }));
+    await jest.advanceTimersByTimeAsync(0);
     expect(tray.withdraw.mock.calls).toEqual([['cooker-id-1']]);
 });
 
