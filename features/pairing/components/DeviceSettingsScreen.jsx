@@ -48,9 +48,6 @@ function DeviceSettings({ device }) {
             </RowGroup>
             <Section title="Notifications">
                 <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} />
-                <Text variant="small" ink="inkSoft">
-                    For faults and a low battery. Alarms and security alerts always come by push.
-                </Text>
             </Section>
             <RemoveDevice device={device} />
             <Text variant="small" ink="inkSoft" centred>
