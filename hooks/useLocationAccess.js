@@ -7,12 +7,12 @@ import { platform } from '../services/platform.js';
 const SHORTFALLS = {
     none: {
         title: 'Location is not allowed',
-        text: 'Your contacts are texted, but cannot see where you are.',
+        text: 'Your contacts cannot see where you are.',
         remedy: 'Allow location',
     },
     switchedOff: {
         title: 'Location is switched off',
-        text: 'Your contacts are texted, but cannot see where you are now.',
+        text: 'Your contacts cannot see where you are now.',
         remedy: 'Turn on location',
     },
     whileUsing: {

@@ -1,13 +1,13 @@
 import { AppState } from 'react-native';
 
 import { evidenceSlice } from './evidenceSlice.js';
+import { discardCopies } from './services/evidenceFiles.js';
 import { startSosRunner } from './services/runner.js';
 import { countdownHandedOver, sosSlice } from './slice.js';
 import { selectHasNetwork } from '../../services/connection.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
 import { callSos } from '../../services/sosServer.js';
-import { discardCopies } from './services/evidenceFiles.js';
 
 function runSos({ store }) {
     const { location, battery, files, mediaStore } = platform;

@@ -40,7 +40,8 @@ function finish(state, status, endedAt) {
 }
 
 function noteEnd(state, endedAt) {
-    state.lastEnded = { id: state.session.id, startedAt: state.session.startedAt, endedAt };
+    const { id, startedAt, texts } = state.session;
+    state.lastEnded = { id, startedAt, endedAt, texts };
 }
 
 /** `session` is the SOS underway. `finished` holds those whose end the server has yet to hear, and blocks no new one. */

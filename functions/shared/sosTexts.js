@@ -51,7 +51,7 @@ export function alertText(sos, now) {
 
 /** For a contact who first hears of an SOS when it is already over. */
 export function pastText(sos, now) {
-    const [time, place] = [when(sos.startedAt, now), sos.fix ? where(sos.fix, sos.endedAt) : 'no location'];
+    const [time, place] = [when(sos.startedAt, now), sos.fix ? where(sos.fix, now) : 'no location'];
     return fit(
         sos,
         (who) => [
@@ -78,8 +78,8 @@ export function silenceText(sos, now) {
     return fit(
         sos,
         (who) => [
-            `SOS from ${who} is still on. No signal since ${time}, ${where(sos.fix, sos.lastHeardAt)}`,
-            `SOS ${who}: No signal since ${time}, ${where(sos.fix, sos.lastHeardAt)}`,
+            `SOS from ${who} is still on. No signal since ${time}, ${where(sos.fix, now)}`,
+            `SOS ${who}: No signal since ${time}, ${where(sos.fix, now)}`,
         ],
         (who) => [`SOS ${who}: No signal since ${time}`, `No signal ${who}`],
     );

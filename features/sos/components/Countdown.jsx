@@ -7,18 +7,18 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import CountdownRing from './CountdownRing.jsx';
 import Button from '../../../components/Button.jsx';
+import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
 import { RADIUS, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../../constants/metrics.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
+import { selectOffline } from '../../../services/connection.js';
 import { callEmergency } from '../../../services/emergencyCall.js';
 import { goBack } from '../../../services/navigation.js';
 import { showToast } from '../../../services/toast.js';
 import { selectRecipients, selectSession, sosCancelled } from '../slice.js';
 import { whoIsTexted } from '../utils/words.js';
-import Tappable from '../../../components/Tappable.jsx';
-import { selectOffline } from '../../../services/connection.js';
 
 const FRAME_MS = 50;
 

@@ -1,22 +1,25 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useStore } from 'react-redux';
 
 import EvidenceSheet, { evidenceTitle } from './EvidenceSheet.jsx';
 import PastSosSummary from './PastSosSummary.jsx';
 import PinGate from './PinGate.jsx';
+import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
-import IconButton from '../../../components/IconButton.jsx';
 import Loading from '../../../components/Loading.jsx';
 import Row from '../../../components/Row.jsx';
 import Screen from '../../../components/Screen.jsx';
 import Status from '../../../components/Status.jsx';
 import { formatLagos } from '../../../functions/shared/time.js';
 import { goBack } from '../../../services/navigation.js';
+import { platform } from '../../../services/platform.js';
 import { callOwner } from '../../../services/server.js';
 import { useEvidence } from '../hooks/useEvidence.js';
 import { useSosRecord } from '../hooks/useSosRecord.js';
 import { discardCopies } from '../services/evidenceFiles.js';
+import { leaveQueue } from '../services/evidenceQueue.js';
 import { outcomeWords } from '../utils/words.js';
 
 function EvidenceRow({ item, onPress }) {
@@ -36,6 +39,7 @@ function EvidenceRow({ item, onPress }) {
 
 export default function PastSosScreen() {
     const { id } = useLocalSearchParams();
+    const store = useStore();
     const { session, trail } = useSosRecord(id);
     const evidence = useEvidence(id);
     const [shownId, setShownId] = useState(null);
@@ -44,17 +48,23 @@ export default function PastSosScreen() {
 
     const list = {
         data: evidence,
+        ListFooterComponent: session?.deleteAt ? (
+            <Button kind="caution" icon="trash-can-outline" title="Delete this SOS" onPress={() => setDeleting(true)} />
+        ) : null,
         renderItem: ({ item }) => <EvidenceRow item={item} onPress={() => setShownId(item.id)} />,
     };
-    const deleteButton = (
-        <IconButton icon="trash-can-outline" label="Delete this SOS" onPress={() => setDeleting(true)} />
-    );
+
+    async function deleteNow(pin) {
+        await callOwner('sos.delete', { id, pin });
+        const unsent = evidence.filter((item) => item.onPhone);
+        await Promise.all(unsent.map((item) => leaveQueue({ store, files: platform.files }, item, 'dropped')));
+        goBack();
+    }
 
     return (
         <Screen
             title={session ? formatLagos(session.startedAt, 'd MMM, HH:mm') : 'Past SOS'}
             subtitle={session && outcomeWords(session)}
-            actions={session?.deleteAt ? deleteButton : null}
             list={list}
         >
             {session && <PastSosSummary session={session} trail={trail} evidence={evidence} />}
@@ -74,7 +84,7 @@ export default function PastSosScreen() {
                 title="Delete this SOS?"
                 text="Its trail, photos and audio go for good, and its link stops working."
                 confirm="Delete"
-                onConfirm={(pin) => callOwner('sos.delete', { id, pin }).then(goBack)}
+                onConfirm={deleteNow}
                 onClose={() => setDeleting(false)}
             />
         </Screen>

@@ -38,7 +38,7 @@ export default function PastSosSummary({ session, trail, evidence }) {
                 <Notice
                     tone="neutral"
                     icon="calendar-clock-outline"
-                    title={`Will be deleted on ${formatLagos(deleteAt, 'd MMMM y')}`}
+                    title={`Will be deleted on ${formatLagos(deleteAt, 'd MMM y')}`}
                     text="Share what you need to keep."
                 />
             )}

@@ -11,7 +11,7 @@ import { HOUR_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { goBack } from '../../../services/navigation.js';
 import { selectHasNobody, selectLastEnded, selectUntoldEnd } from '../slice.js';
-import { lasted } from '../utils/words.js';
+import { hasFailedText, lasted } from '../utils/words.js';
 
 function Situation({ untold }) {
     const hasNobody = useSelector(selectHasNobody);
@@ -31,7 +31,10 @@ function Situation({ untold }) {
         return <EmptyState icon="access-point-off" tone="neutral" title="No SOS is on" text={text} />;
     }
 
-    const told = untold ? '' : ' Your contacts are being texted, and their link stops working in 24 hours.';
+    const texting = hasFailedText(ended)
+        ? 'Some texts failed, so tell your contacts yourself.'
+        : 'Your contacts are being texted.';
+    const told = untold ? '' : ` ${texting} The link stops working in 24 hours.`;
     return (
         <EmptyState
             icon="stop-circle-outline"

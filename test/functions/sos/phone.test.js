@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
+import { setImmediate as settle } from 'node:timers/promises';
 
+import { recordSegments, SEGMENT_MS } from '../../../features/sos/services/audioSegments.js';
 import { joinQueue } from '../../../features/sos/services/evidenceQueue.js';
 import { countdownHandedOver, selectSosUnderway, sosCancelled, sosEnded } from '../../../features/sos/slice.js';
 import { MAX_QUEUED_BYTES } from '../../../features/sos/utils/evidenceRules.js';
@@ -197,4 +199,27 @@ describe('the evidence queue', () => {
         assert.deepEqual(kept.slice(19), [19, 30, 97, 98, 99]);
         assert.deepEqual([phone.files.kept.size, phone.state().evidence.tally.photo.dropped], [24, 76]);
     });
+});
+
+test('audio never lets go of the microphone between clips, and keeps the last short one', async ({ mock }) => {
+    mock.timers.enable({ apis: ['setTimeout', 'Date'] });
+    const steps = [];
+    const recorder = (uri) => ({
+        uri,
+        record: () => steps.push(`start ${uri}`),
+        stop: () => steps.push(`stop ${uri}`),
+    });
+    const keep = ({ uri, durationSec }) => steps.push(`keep ${uri} ${durationSec}`);
+    const stop = new AbortController();
+    const run = recordSegments({
+        recorders: ['a', 'b'].map(recorder),
+        prepare() {},
+        keep,
+        signal: stop.signal,
+        overlap: true,
+    });
+    for (const spanMs of [SEGMENT_MS, 4000]) await settle().then(() => mock.timers.tick(spanMs));
+    stop.abort();
+    await run;
+    assert.deepEqual(steps, ['start a', 'start b', 'stop a', 'keep a 15', 'stop b', 'keep b 4']);
 });

@@ -75,6 +75,16 @@ describe('starting', () => {
         assert.deepEqual(home.texts(0), home.texts(1));
     });
 
+    test('a crash between a text and its record repeats the text', async ({ mock }) => {
+        const home = await newSosHousehold(world, { contactCount: 1 });
+        const crash = () => Promise.reject(new Error('The instance died.'));
+        mock.method(world.server.store, 'commit').mock.mockImplementationOnce(crash, 1);
+        await home.newSos().report();
+        await world.pass(MINUTE_MS);
+        await world.sweep();
+        assert.deepEqual(home.texts(), [home.texts()[0], home.texts()[0]]);
+    });
+
     test('it needs a contact and a link of its own', async () => {
         const { sos } = await begin();
         const lonely = await world.signIn();

@@ -13,7 +13,7 @@ export const STYLE = markup`
     .state{display:inline-block;padding:4px 12px;border-radius:16px;background:#fff;color:#13132A;font-weight:700}
     .alarm .state{color:#8A0C14}
     .caution .state{background:#13132A;color:#fff}
-    h1{margin:10px 0 4px;font-size:26px;line-height:1.2;letter-spacing:-.5px}
+    h1{margin:10px 0 4px;font-size:26px;line-height:1.2;letter-spacing:-.5px;text-wrap:balance}
     h2{font-size:20px}
     .card{background:#fff;border:1px solid #D9D7E8}
     .words{padding:20px 18px}
@@ -39,8 +39,11 @@ export const STYLE = markup`
     .worrying *{color:#5F3A00}
     a{color:#52218F;font-weight:700}
     .link{display:block;padding:13px;text-align:center}
-    .button{display:block;margin-bottom:10px;padding:14px;border:1px solid #716F8F;border-radius:28px;
+    .button{display:block;margin-bottom:12px;padding:14px;border:1px solid #716F8F;border-radius:28px;
         color:inherit;text-align:center;text-decoration:none}
+    .pair{overflow:hidden}
+    .pair .button{float:left;width:49%;padding:14px 4px}
+    .pair .main{float:right}
     .button:active{opacity:.8}
     .button.main{background:#602FBE;border-color:#602FBE;color:#fff}
     .button.alarm{border-color:#B00F1A;color:#fff}

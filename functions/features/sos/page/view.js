@@ -32,6 +32,12 @@ function mapAppUrl({ lat, lng }, { onApple }) {
     return onApple ? `maps://?ll=${point}&q=SOS` : `geo:${point}?q=${point}`;
 }
 
+function firstActions({ fix }, options) {
+    if (!fix) return CALL_112;
+    return markup`<div class="pair">${CALL_112}
+        <a class="button main" href="${mapAppUrl(fix, options)}">Open in maps</a></div>`;
+}
+
 function place(model, options) {
     if (model.fix) {
         const credit = options.tiles?.credit;
@@ -58,18 +64,17 @@ export function sosPage(model, options) {
         <div class="top ${model.tone}">
             <p class="state">${model.state}</p><h1>${model.headline}</h1><p>${model.detail}</p>
         </div>
+        ${firstActions(model, options)}
         <div class="card">
             ${place(model, options)}${viewSwitch(model, options)}<table>${model.facts.map(factRow)}</table>
         </div>
-        ${model.fix && markup`<a class="button main" href="${mapAppUrl(model.fix, options)}">Open in my map app</a>`}
-        ${CALL_112}
         <p class="warning"><b>Think before you call them.</b> A ringing phone may give away someone who is hiding.</p>
         <a class="button" href="tel:${model.phone}">Call them on ${model.number}</a>
+        ${!model.over && markup`<a class="link" href="">Refresh now</a>`}
         <p class="foot">As of ${model.shownAt}. All times are Lagos time.
             ${!model.over && `This page refreshes every ${REFRESH_SEC} seconds.`}
             ${model.expires && `This link works until ${model.expires}.`}
             From abroad, ask someone in Nigeria to call 112.</p>
-        ${!model.over && markup`<a class="link" href="">Refresh now</a>`}
         <p class="foot"><b>Maigadi</b> · Share this link only with people who can help.</p>`;
     return frame(body, { refreshing: !model.over });
 }
