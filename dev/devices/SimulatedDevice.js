@@ -9,6 +9,7 @@ import { postJson } from '../postJson.js';
 const LABEL_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
 const RETRY_MS = 2 * SECOND_MS;
 const MAX_WAIT_SEC = 25;
+const PROVING_GAP_SEC = 3;
 
 const labelGroup = () => Array.from({ length: 4 }, () => LABEL_LETTERS[randomInt(LABEL_LETTERS.length)]).join('');
 
@@ -201,6 +202,7 @@ export class SimulatedDevice {
             this.link = 'claimed';
         }
 
+        const gapSec = this.wifi?.isProving ? PROVING_GAP_SEC : this.checkInSec;
         const report = this.report();
         const acks = [...this.#acks];
         const { desired } = await post('sync', {
@@ -209,14 +211,14 @@ export class SimulatedDevice {
             seq: ++this.seq,
             state: { batteryPct: this.batteryPct, ...report.state },
             acks,
-            waitSec: held ? Math.min(MAX_WAIT_SEC, this.checkInSec) : 0,
+            waitSec: held ? Math.min(MAX_WAIT_SEC, gapSec) : 0,
         });
         this.#acks.splice(0, acks.length);
         if (this.wifi?.network) this.wifi.inSetUp = false;
         this.delivered(report);
         this.#take(desired);
 
-        if (!this.listens) return this.checkInSec * SECOND_MS;
+        if (!this.listens) return gapSec * SECOND_MS;
         // The server answers at once while anything is unacknowledged.
         return desired.length > 0 ? RETRY_MS : 0;
     }

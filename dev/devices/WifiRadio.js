@@ -1,5 +1,9 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
+import { SECOND_MS } from '../../functions/shared/time.js';
+
+const PROVING_MS = 30 * SECOND_MS;
+
 /** The 2.4 GHz networks in range of every simulated device. */
 export const NETWORKS = [
     { name: 'Okafor Home', password: 'jollof rice 24', internet: true },
@@ -11,6 +15,7 @@ export const NETWORKS = [
 export class WifiRadio {
     network = null;
     inSetUp = true;
+    #joinedAt = 0;
 
     constructor({ transport, name }, rssi = -randomInt(45, 85)) {
         const serial = transport === 'ble' ? randomBytes(2).toString('hex').toUpperCase() : '';
@@ -31,6 +36,12 @@ export class WifiRadio {
         if (!network) return 'noSuchNetwork';
         if (network.password !== password) return 'wrongPassword';
         this.network = network;
+        this.#joinedAt = Date.now();
+    }
+
+    /** True while the phone may be waiting to hear that a new network works. */
+    get isProving() {
+        return Date.now() - this.#joinedAt < PROVING_MS;
     }
 
     facts() {

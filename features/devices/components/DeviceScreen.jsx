@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
@@ -7,6 +8,7 @@ import IconButton from '../../../components/IconButton.jsx';
 import Loading from '../../../components/Loading.jsx';
 import OfflineNotice from '../../../components/OfflineNotice.jsx';
 import Screen from '../../../components/Screen.jsx';
+import { SPACE } from '../../../constants/metrics.js';
 import { selectDevice, selectDevicesUpdatedAt } from '../slice.js';
 import { kindAndPlace } from '../utils/describe.js';
 
@@ -18,7 +20,9 @@ export default function DeviceScreen({ children, ...screen }) {
 
     if (device) {
         const openSettings = () => router.navigate(`/device-settings/${id}`);
-        const settings = <IconButton icon="cog-outline" label="Device settings" onPress={openSettings} />;
+        const settings = (
+            <IconButton icon="cog-outline" label="Device settings" onPress={openSettings} style={styles.cog} />
+        );
         return (
             <Screen title={device.name} subtitle={kindAndPlace(device)} actions={settings} {...screen}>
                 <OfflineNotice updatedAt={updatedAt} />
@@ -43,3 +47,8 @@ export default function DeviceScreen({ children, ...screen }) {
         </Screen>
     );
 }
+
+// Bare, and drawn into the gaps beside it, to leave a small phone room for the device's name.
+const styles = StyleSheet.create({
+    cog: { backgroundColor: 'transparent', borderWidth: 0, marginLeft: -SPACE.md, marginRight: -SPACE.sm },
+});

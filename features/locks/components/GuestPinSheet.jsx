@@ -1,7 +1,9 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 
 import MomentField from './MomentField.jsx';
+import MonthCalendar from './MonthCalendar.jsx';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/Field.jsx';
 import FieldButton from '../../../components/FieldButton.jsx';
@@ -16,7 +18,7 @@ import { momentSchema, toMoment } from '../utils/moments.js';
 
 const SPANS = { [3 * HOUR_MS]: '3 hours', [DAY_MS]: '1 day', [7 * DAY_MS]: '1 week', [30 * DAY_MS]: '30 days' };
 
-function Validity({ form }) {
+function Validity({ form, onPickDay }) {
     const moments = useWatch({ control: form.control, name: ['validFrom', 'validTo'] });
     const [from, to] = moments.map((moment) => momentSchema.safeParse(moment).data ?? moment.day);
     return (
@@ -27,12 +29,13 @@ function Validity({ form }) {
                 value={String(to - from)}
                 onChange={(spanMs) => form.put('validTo', toMoment(from + Number(spanMs)))}
             />
-            <MomentField form={form} name="validFrom" label="Start" moment={moments[0]} />
+            <MomentField form={form} name="validFrom" label="Start" moment={moments[0]} onPickDay={onPickDay} />
             <MomentField
                 form={form}
                 name="validTo"
                 label="End"
                 moment={moments[1]}
+                onPickDay={onPickDay}
                 hint="Lagos time, on the 24-hour clock."
             />
         </Section>
@@ -42,6 +45,21 @@ function Validity({ form }) {
 export default function GuestPinSheet({ device, form, onClose }) {
     const offline = useSelector(selectOffline);
     const problem = offline ? new Problem('offline').message : form.problem;
+    const [picking, setPicking] = useState(null);
+
+    function pick(day) {
+        form.put(`${picking.name}.day`, day);
+        setPicking(null);
+    }
+
+    if (picking) {
+        return (
+            <Sheet open title={picking.title} onClose={onClose}>
+                <MonthCalendar value={form.getValues(picking.name).day} onChange={pick} />
+                <Button kind="plain" title="Cancel" onPress={() => setPicking(null)} />
+            </Sheet>
+        );
+    }
     return (
         <Sheet open title="New guest PIN" onClose={onClose}>
             <Field form={form} name="name" label="Guest name" autoCapitalize="words" />
@@ -55,7 +73,7 @@ export default function GuestPinSheet({ device, form, onClose }) {
                 selectTextOnFocus
                 end={<FieldButton icon="refresh" label="Generate another" onPress={form.regenerate} />}
             />
-            <Validity form={form} />
+            <Validity form={form} onPickDay={setPicking} />
             <Notice text={problem} />
             <Button title="Save" busy={form.busy} onPress={form.submit} />
         </Sheet>

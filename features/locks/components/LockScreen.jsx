@@ -1,8 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import AccessLog from './AccessLog.jsx';
 import Passwords from './Passwords.jsx';
+import PinSheets from './PinSheets.jsx';
+import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Segments from '../../../components/Segments.jsx';
 import { NO_REMOTE_UNLOCK } from '../../../functions/shared/locks.js';
@@ -10,6 +13,8 @@ import { HOUR_MS, lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
+import { selectDevice } from '../../devices/slice.js';
+import { usePinSheets } from '../hooks/usePinSheets.js';
 import { followLock } from '../services/followLock.js';
 import { boltIcon, lockStatus } from '../utils/lockStatus.js';
 
@@ -26,42 +31,52 @@ function RefusedUnlock({ at }) {
     );
 }
 
-function LockBody({ device, renderLive }) {
-    const { id, ownerId, lock } = device;
-    const dispatch = useDispatch();
-    const [tab, setTab] = useState('passwords');
-    useEffect(() => followLock({ id, ownerId }, dispatch), [id, ownerId, dispatch]);
-
-    const hasLive = renderLive && device.kind === 'videoLock';
-    const tabs = { passwords: 'Passwords', log: 'Access log', ...(hasLive && { live: 'Live' }) };
+function Overview({ device, sheets }) {
+    const { refusedUnlock } = device.lock;
     return (
         <>
             <DeviceSummary device={device} describe={lockStatus} icon={boltIcon(device)} />
-            {lock.refusedUnlock && <RefusedUnlock at={lock.refusedUnlock.at} />}
+            {refusedUnlock && <RefusedUnlock at={refusedUnlock.at} />}
             <Notice
                 tone="neutral"
                 icon="door"
-                text="Unlocking happens at the door, by fingerprint, PIN, card or guest PIN. The app cannot open it."
+                text="Unlocking happens at the door, by fingerprint, PIN, card or guest PIN."
             />
-            <Segments tabs label="Lock" options={tabs} value={tab} onChange={setTab} />
-            <Passwords device={device} shown={tab === 'passwords'} />
-            {tab === 'log' && <AccessLog device={device} />}
-            {tab === 'live' && renderLive(device)}
+            <Passwords device={device} sheets={sheets} />
         </>
+    );
+}
+
+function OpenLock({ device, renderLive }) {
+    const { id, ownerId } = device;
+    const dispatch = useDispatch();
+    const sheets = usePinSheets(device);
+    const [tab, setTab] = useState('overview');
+    useEffect(() => followLock({ id, ownerId }, dispatch), [id, ownerId, dispatch]);
+
+    const hasLive = renderLive && device.kind === 'videoLock';
+    const tabs = { overview: 'Overview', ...(hasLive && { live: 'Live' }), log: 'Access log' };
+    return (
+        <DeviceScreen
+            footer={tab === 'overview' && <Button title="New guest PIN" icon="plus" onPress={sheets.startNew} />}
+        >
+            {() => (
+                <>
+                    <Segments tabs label="Lock" options={tabs} value={tab} onChange={setTab} />
+                    {tab === 'overview' && <Overview device={device} sheets={sheets} />}
+                    {tab === 'live' && renderLive(device)}
+                    {tab === 'log' && <AccessLog device={device} />}
+                    <PinSheets device={device} sheets={sheets} />
+                </>
+            )}
+        </DeviceScreen>
     );
 }
 
 /** `renderLive(device)` draws a video lock's Live tab. */
 export default function LockScreen({ renderLive }) {
-    return (
-        <DeviceScreen>
-            {(device) =>
-                device.lock ? (
-                    <LockBody key={device.id} device={device} renderLive={renderLive} />
-                ) : (
-                    <Notice text="This device is not a lock." />
-                )
-            }
-        </DeviceScreen>
-    );
+    const { id } = useLocalSearchParams();
+    const device = useSelector((state) => selectDevice(state, id));
+    if (device?.lock) return <OpenLock key={id} device={device} renderLive={renderLive} />;
+    return <DeviceScreen>{() => <Notice text="This device is not a lock." />}</DeviceScreen>;
 }

@@ -1,7 +1,5 @@
-import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import MonthCalendar from './MonthCalendar.jsx';
 import Field from '../../../components/Field.jsx';
 import FieldProblem from '../../../components/FieldProblem.jsx';
 import Icon from '../../../components/Icon.jsx';
@@ -12,24 +10,13 @@ import { lagosDay } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 
-/** A day from a calendar that opens in place, beside a typed time. */
-export default function MomentField({ form, name, label, moment, hint }) {
+/** A day to pick from a calendar, beside a typed time. */
+export default function MomentField({ form, name, label, moment, hint, onPickDay }) {
     const palette = usePalette();
     const now = useNow();
-    const [open, setOpen] = useState(false);
     const problem = form.formState.errors[name]?.message;
     const dayWords = lagosDay(moment.day, now);
-    const borderColor = problem ? palette.caution : palette[open ? 'accent' : 'outline'];
-
-    function toggle() {
-        Keyboard.dismiss();
-        setOpen(!open);
-    }
-
-    function pick(day) {
-        form.put(name, { ...moment, day });
-        setOpen(false);
-    }
+    const borderColor = problem ? palette.caution : palette.outline;
 
     return (
         <View style={styles.stack}>
@@ -40,8 +27,8 @@ export default function MomentField({ form, name, label, moment, hint }) {
                     </Text>
                     <Tappable
                         label={`${label} day, ${dayWords}`}
-                        aria-expanded={open}
-                        onPress={toggle}
+
+                        onPress={() => onPickDay({ name, title: `${label} day` })}
                         style={[styles.capsule, { backgroundColor: palette.card, borderColor }]}
                     >
                         <Text style={styles.words}>{dayWords}</Text>
@@ -60,7 +47,6 @@ export default function MomentField({ form, name, label, moment, hint }) {
                     />
                 </View>
             </View>
-            {open && <MonthCalendar value={moment.day} now={now} onChange={pick} />}
             <FieldProblem words={problem} />
             {!problem && Boolean(hint) && (
                 <Text variant="small" ink="inkSoft">

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Card from '../../../components/Card.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
 import { RADIUS, SPACE, TOUCH_PX } from '../../../constants/metrics.js';
 import { formatLagos, lagosDayStart } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { inRows } from '../../../utils/inRows.js';
 import { monthGrid, monthStart } from '../utils/moments.js';
@@ -14,7 +14,8 @@ import { monthGrid, monthStart } from '../utils/moments.js';
 const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
 
 /** Picks a Lagos day from today on. */
-export default function MonthCalendar({ value, now, onChange }) {
+export default function MonthCalendar({ value, onChange }) {
+    const now = useNow();
     const palette = usePalette();
     const [month, setMonth] = useState(() => monthStart(value));
     const today = lagosDayStart(now);
@@ -46,7 +47,7 @@ export default function MonthCalendar({ value, now, onChange }) {
     }
 
     return (
-        <Card flush style={styles.calendar}>
+        <View style={styles.calendar}>
             <View style={[styles.week, styles.heading]}>
                 <IconButton
                     icon="chevron-left"
@@ -77,16 +78,16 @@ export default function MonthCalendar({ value, now, onChange }) {
                     {week.map(drawDay)}
                 </View>
             ))}
-        </Card>
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
     // It runs into the gutter, so that a day is wide enough for a thumb on the smallest phone.
-    calendar: { marginHorizontal: -SPACE.lg, marginTop: SPACE.xs, paddingBottom: SPACE.sm },
-    heading: { padding: SPACE.sm },
+    calendar: { marginHorizontal: -SPACE.lg },
+    heading: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
     week: { flexDirection: 'row', alignItems: 'center' },
     share: { flex: 1 },
-    cell: { flex: 1, height: TOUCH_PX, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.md },
+    cell: { flex: 1, height: TOUCH_PX, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.capsule },
     past: { textDecorationLine: 'line-through' },
 });

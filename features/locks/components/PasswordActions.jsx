@@ -19,10 +19,10 @@ import { changePin } from '../services/changePin.js';
 const renameSchema = z.object({ name: nameSchema });
 
 const ACTIONS = {
-    rename: { icon: 'pencil-outline', title: 'Rename', detail: 'The PIN stays the same.' },
-    freeze: { icon: 'snowflake', title: 'Freeze', detail: 'Stops it until you unfreeze it.' },
-    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze', detail: 'Lets it open the door again.' },
-    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke', detail: 'Takes it off the lock for good.' },
+    rename: { icon: 'pencil-outline', title: 'Rename' },
+    freeze: { icon: 'snowflake', title: 'Freeze' },
+    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze' },
+    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke' },
 };
 
 function verbsFor({ asked, validTo }, now) {
@@ -70,7 +70,7 @@ export default function PasswordActions({ device, password, onClose }) {
             {step === 'choose' && (
                 <RowGroup>
                     {verbsFor(password, now).map((verb) => (
-                        <Row key={verb} {...ACTIONS[verb]} label={ACTIONS[verb].title} onPress={() => choose(verb)} />
+                        <Row key={verb} {...ACTIONS[verb]} end={false} onPress={() => choose(verb)} />
                     ))}
                 </RowGroup>
             )}

@@ -33,11 +33,14 @@ export const momentSchema = z
 export const monthStart = (at, offset = 0) =>
     addMonths(startOfMonth(new UTCDate(at + LAGOS_OFFSET_MS)), offset).getTime() - LAGOS_OFFSET_MS;
 
-/** The days of a month in whole weeks from Monday, with null for the places of other months' days. */
+// Six weeks whatever the month, so that the arrows stay under the thumb.
+const GRID_PLACES = 42;
+
+/** The days of a month in weeks from Monday, with null for the places of other months' days. */
 export function monthGrid(start) {
     const lead = Number(formatLagos(start, 'i')) - 1;
     const days = (monthStart(start, 1) - start) / DAY_MS;
-    return Array.from({ length: Math.ceil((lead + days) / 7) * 7 }, (_, place) =>
+    return Array.from({ length: GRID_PLACES }, (_, place) =>
         place >= lead && place < lead + days ? start + (place - lead) * DAY_MS : null,
     );
 }

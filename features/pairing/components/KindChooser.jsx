@@ -1,40 +1,35 @@
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Section from '../../../components/Section.jsx';
-import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
-import { GROUP_TITLES, KIND_LOOKS } from '../../devices/constants.js';
+import { StyleSheet, View } from 'react-native';
 
-const PURPOSES = {
-    camera: 'Live view and recordings',
-    lock: 'Guest PINs and who came in',
-    videoLock: 'A lock with a camera in it',
-    smokeDetector: 'Warns you of a fire',
-    gasDetector: 'Warns you of a leak',
-    tracker: 'Where your vehicle is',
-    dashCam: 'The road and the cabin',
-};
+import Card from '../../../components/Card.jsx';
+import GridRow from '../../../components/GridRow.jsx';
+import IconBadge from '../../../components/IconBadge.jsx';
+import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
+import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
+import { useColumns } from '../../../hooks/useColumns.js';
+import { inRows } from '../../../utils/inRows.js';
+import { KIND_LOOKS } from '../../devices/constants.js';
+
+// In pairs, so that on a phone like sits beside like.
+const KINDS = ['lock', 'videoLock', 'smokeDetector', 'gasDetector', 'camera', 'dashCam', 'tracker'];
 
 export default function KindChooser({ onChoose }) {
-    const drawKind = (kind) => {
-        const { label } = DEVICE_KINDS[kind];
-        return (
-            <Row
-                key={kind}
-                icon={KIND_LOOKS[kind].icon}
-                title={label}
-                label={label}
-                detail={PURPOSES[kind]}
-                onPress={() => onChoose(kind)}
-            />
-        );
-    };
-    return Object.entries(GROUP_TITLES).map(([group, title]) => (
-        <Section key={group} title={title}>
-            <RowGroup>
-                {Object.keys(PURPOSES)
-                    .filter((kind) => DEVICE_KINDS[kind].group === group)
-                    .map(drawKind)}
-            </RowGroup>
-        </Section>
-    ));
+    const columns = useColumns();
+    const drawKind = (kind) => (
+        <Card key={kind} onPress={() => onChoose(kind)} style={styles.tile}>
+            <IconBadge icon={KIND_LOOKS[kind].icon} size={56} />
+            <Text variant="strong">{DEVICE_KINDS[kind].label}</Text>
+        </Card>
+    );
+    return (
+        <View style={styles.grid}>
+            {inRows(KINDS, columns).map((kinds) => (
+                <GridRow key={kinds[0]} columns={columns}>
+                    {kinds.map(drawKind)}
+                </GridRow>
+            ))}
+        </View>
+    );
 }
+
+const styles = StyleSheet.create({ grid: { gap: SPACE.md }, tile: { flexGrow: 1 } });

@@ -3,18 +3,28 @@ import { useSelector } from 'react-redux';
 import LockFinder from './LockFinder.jsx';
 import PairingFailure from './PairingFailure.jsx';
 import ProgressList from './ProgressList.jsx';
+import Radar from './Radar.jsx';
 import SetUpField from './SetUpField.jsx';
 import Button from '../../../components/Button.jsx';
+import EmptyState from '../../../components/EmptyState.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Screen from '../../../components/Screen.jsx';
 import { goBack } from '../../../services/navigation.js';
+import { KIND_LOOKS } from '../../devices/constants.js';
 import { selectDevice } from '../../devices/slice.js';
 
 function Outcome({ deviceId, doneWords }) {
     const device = useSelector((state) => selectDevice(state, deviceId));
     if (!device) return null;
     const text = device.online ? 'It is online and reporting.' : 'It has not reported yet. Keep it switched on.';
-    return <Notice tone={device.online ? 'safe' : 'accent'} title={`${device.name} ${doneWords}`} text={text} />;
+    return (
+        <EmptyState
+            icon={KIND_LOOKS[device.kind].icon}
+            tone={device.online ? 'safe' : 'accent'}
+            title={`${device.name} ${doneWords}`}
+            text={text}
+        />
+    );
 }
 
 function Progress({ header, wifi, pairing: { form, progress, cancel }, doneWords }) {
@@ -35,6 +45,7 @@ function Progress({ header, wifi, pairing: { form, progress, cancel }, doneWords
         <Screen {...header} footer={footer}>
             {failure && <PairingFailure failure={failure} />}
             {failure?.field && <SetUpField form={form} name={failure.field} />}
+            {!failure && !deviceId && <Radar locks={[]} scanning />}
             {deviceId && <Outcome deviceId={deviceId} doneWords={doneWords} />}
             <ProgressList step={step} failed={Boolean(failure)} wifi={wifi} />
             {failure && <Button kind="plain" title="Edit details" onPress={cancel} />}

@@ -20,8 +20,9 @@ function within(step, work, lateReason) {
 export function createPairing({ provisioning, call }) {
     // The server's time at the first try of each code, so that a retry notices what an earlier try achieved.
     const firstTries = new Map();
+    let lastJoin = Promise.resolve();
 
-    async function joinWifi({ target, pairingCode, ssid, password }, enter) {
+    async function provision({ target, pairingCode, ssid, password }, enter) {
         await provisioning.prepare(target.transport);
         const session = provisioning.open(target);
         try {
@@ -33,14 +34,21 @@ export function createPairing({ provisioning, call }) {
         }
     }
 
+    /** A cancelled try may still hold the radio, and would hang up on this one. */
+    function joinWifi(request, enter) {
+        lastJoin = lastJoin.catch(() => {}).then(() => provision(request, enter));
+        return lastJoin;
+    }
+
     /** The phone itself may be off the internet at first, on its way back from the device's hotspot. */
-    async function awaitDevice(query, enter) {
+    async function awaitDevice({ pairingCode, since }, enter) {
         const giveUpAt = Date.now() + STEP_LIMITS_MS.registering;
         let failure;
         while (Date.now() < giveUpAt) {
             enter('registering');
             try {
-                const found = await call('devices.lookUp', query);
+                const found = await call('devices.lookUp', { pairingCode, since });
+                since ??= found.time;
                 if (found.waiting || found.heard) return found;
                 failure = new Problem('noInternet');
             } catch (error) {
@@ -73,7 +81,8 @@ export function createPairing({ provisioning, call }) {
         const before = await call('devices.lookUp', { pairingCode });
         if (before.deviceId !== deviceId) throw new Problem('wrongCode');
         await joinWifi(request, enter);
-        const { heard } = await awaitDevice({ pairingCode, since: before.time }, enter);
+        // Only a report from now on counts, since an earlier one may have come by the old network.
+        const { heard } = await awaitDevice({ pairingCode }, enter);
         if (!heard) throw new Problem('wasReset');
         return deviceId;
     }

@@ -1,0 +1,21 @@
+import { useSelector } from 'react-redux';
+
+import GuestPinSheet from './GuestPinSheet.jsx';
+import PasswordActions from './PasswordActions.jsx';
+import PinReveal from './PinReveal.jsx';
+import { selectLock } from '../slice.js';
+
+export default function PinSheets({ device, sheets: { sheet, digits, form, close, forgetDigits } }) {
+    const password = useSelector((state) => selectLock(state, device.id).passwords?.find(({ id }) => id === sheet.id));
+
+    function closeReveal() {
+        if (password?.status === 'active') forgetDigits(sheet.id);
+        close();
+    }
+
+    if (sheet.name === 'new') return <GuestPinSheet device={device} form={form} onClose={close} />;
+    if (sheet.name === 'reveal') {
+        return <PinReveal device={device} password={password} pin={digits[sheet.id]} onClose={closeReveal} />;
+    }
+    return password?.live ? <PasswordActions device={device} password={password} onClose={close} /> : null;
+}
