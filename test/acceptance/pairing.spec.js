@@ -1,0 +1,155 @@
+import { URLS } from '../../dev/thisCopy.js';
+import { expect, test, workbench } from '../support/fixtures.js';
+import { newNumber } from '../support/numbers.js';
+
+const UNBOXED = { ownerPhone: undefined };
+
+const setRadios = (phone, condition) => workbench.post('radios/condition', { phone, condition });
+
+async function fill(app, fields) {
+    for (const [label, text] of Object.entries(fields)) await app.type(label, text);
+}
+
+test('a lock is found on the radar, and each slip on the way has its own words', async ({ app, addDevice, phone }) => {
+    const neighbours = await addDevice({ kind: 'lock', rssi: -42, ...UNBOXED });
+    const lock = await addDevice({ kind: 'lock', rssi: -70, ...UNBOXED });
+    const [theirs, ours] = await Promise.all(
+        [neighbours, lock].map(async (one) => (await one.facts())['In set-up as']),
+    );
+    const sent = [];
+    app.page.on('request', (request) => request.url().startsWith(URLS.workbench) || sent.push(request.postData()));
+
+    await setRadios(phone, 'bluetoothDenied');
+    await app.tap('Add your first device');
+    await app.look('add-device');
+    await app.tap('Lock');
+    await app.sees('Bluetooth is not allowed');
+    await expect(app.button('Open settings')).toBeVisible();
+    await app.look('pairing-denied');
+    for (const [condition, words] of Object.entries({
+        bluetoothOff: 'Bluetooth is off',
+        outOfRange: 'Nothing found',
+        working: ours,
+    })) {
+        await setRadios(phone, condition);
+        await app.tap('Retry');
+        await app.sees(words, { timeout: 40_000 });
+    }
+    await expect(app.text(new RegExp(`${theirs}|${ours}`))).toHaveText([theirs, ours]);
+    await app.look('radar');
+
+    await app.tap(new RegExp(theirs));
+    await fill(app, {
+        'Network name': 'Shop MiFi',
+        'Wi-Fi password': 'spaces count',
+        'Pairing code': ` ${lock.pairingCode.toLowerCase().replaceAll('-', ' ')}`,
+        Name: 'Shop door',
+        Place: 'Balogun',
+    });
+    await app.look('pairing-form');
+    await app.tap('Save');
+    await app.sees('Wrong pairing code');
+    await app.tap('Back');
+    await app.sees('Stay beside');
+    await app.tap('Back');
+    await app.tap(new RegExp(ours));
+    await app.tap('Save');
+    await app.sees('No 2.4 GHz network has that name');
+    await app.type('Network name', 'Shop MiFi ');
+    await app.tap('Retry');
+    await app.sees('Wrong Wi-Fi password');
+    await app.look('pairing-failed');
+    await app.type('Wi-Fi password', ' spaces count ');
+    await app.tap('Retry');
+    await app.sees('Shop door was added');
+    await app.sees('It is online and reporting.');
+    await app.look('pairing-done');
+    await app.tap('Done');
+
+    await expect(app.button(/^Shop door/)).toHaveCount(1);
+    await app.sees(/^Locked$/);
+    expect(sent.join()).toContain('Balogun');
+    expect(sent.join() + (await app.page.evaluate(() => JSON.stringify(localStorage)))).not.toMatch(
+        /spaces.{1,3}count/,
+    );
+});
+
+test('a detector joins through its hotspot, and can be renamed, moved and removed', async ({
+    app,
+    addDevice,
+    phone,
+}) => {
+    const detector = await addDevice({ kind: 'gasDetector', ...UNBOXED });
+    const code = { 'Pairing code': detector.pairingCode };
+    await setRadios(phone, 'localNetworkDenied');
+    await app.tap('Add your first device');
+    await app.tap('Gas detector');
+    await fill(app, { 'Network name': 'No Data', 'Wi-Fi password': 'recharge me', ...code, Name: 'Cooker' });
+    await app.tap('Save');
+    await app.sees('Local network access is not allowed');
+    await app.tap('Open settings');
+    await setRadios(phone, 'working');
+    await app.tap('Retry');
+    await app.sees('Waiting for it to reach Maigadi');
+    await app.look('pairing-progress');
+    await app.sees('That network has no internet', { timeout: 60_000 });
+    await app.tap('Edit details');
+    await fill(app, { 'Network name': 'Okafor Home', 'Wi-Fi password': 'jollof rice 24' });
+    await app.tap('Save');
+    await app.tap('Done');
+
+    await app.tap(/^Cooker/);
+    await app.sees(/^Normal$/);
+    await app.tap('Device settings');
+    await app.tap(/^Name/);
+    await fill(app, { Name: 'Shop gas', Place: 'Store room' });
+    await app.tap('Save');
+    await expect(app.button(/^Place/)).toContainText('Store room');
+    await app.look('device-settings');
+
+    await app.tap(/^Wi-Fi network/);
+    await fill(app, { 'Network name': 'Shop MiFi ', 'Wi-Fi password': ' spaces count ', ...code });
+    await detector.change({ setUp: true });
+    await app.tap('Save');
+    await app.sees('Shop gas is on the new network');
+    expect((await detector.facts())['Wi-Fi']).toBe('Shop MiFi ');
+    await app.tap('Done');
+
+    await app.tap('Remove device');
+    await app.tap('Remove');
+    await app.sees('Add your first device');
+});
+
+test('a tracker needs only its code, which must be right and nobody else’s', async ({ app, addDevice }) => {
+    const owned = await addDevice({ kind: 'tracker', ownerPhone: newNumber() });
+    const tracker = await addDevice({ kind: 'tracker', ...UNBOXED });
+    await app.tap('Add your first device');
+    await app.tap('Tracker');
+    await fill(app, { 'Pairing code': 'AAAA-BBBB-CCCC', Name: 'Hilux' });
+    await expect(app.field('Network name')).toHaveCount(0);
+    await app.tap('Back');
+    await app.sees('What are you adding?');
+    await app.tap('Back');
+    await app.sees('Leave without adding it?');
+    await app.tap('Stay');
+    await app.tap('Tracker');
+    await app.tap('Save');
+    await app.sees('No device is waiting with that code.');
+    await app.type('Pairing code', owned.pairingCode);
+    await app.tap('Retry');
+    await app.sees('Already owned');
+    await app.tap('Edit details');
+    await app.type('Pairing code', tracker.pairingCode);
+    await app.tap('Save');
+    await app.tap('Done');
+    await expect(app.button(/^Hilux/)).toHaveCount(1);
+
+    await app.tap('Add device');
+    await app.tap('Dash cam');
+    await app.type('Name', 'Unfinished');
+    await app.tap('Back');
+    await app.sees('What are you adding?');
+    await app.tap('Back');
+    await app.tap('Leave');
+    await app.sees('Hilux');
+});
