@@ -25,6 +25,7 @@ const OWNER_READS = [
 ];
 const SERVER_ONLY = [
     'vaults/ada',
+    'vaults/ada/devices/door/pinTables/guests',
     ...under('vaults/ada/', ['devices', 'outages', 'receipts']),
     ...under('', [
         'announcements',
@@ -100,6 +101,7 @@ test('an owner cannot take a role or plan, change identity, write device state o
         [DEVICE]: [
             { ownerId: 'bola' },
             { online: true },
+            { lock: { bolt: 'locked', doubts: [] } },
             { camera: { remoteUrl: 'https://cam.example' } },
             { dashCamId: 'windscreen' },
             { detector: { status: 'normal' } },
