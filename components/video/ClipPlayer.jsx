@@ -26,6 +26,7 @@ function PlayingClip({ uri, durationSec, poster, tags, onError }) {
 
     return (
         <VideoFrame
+            clearable
             fullscreen={fullscreen}
             onFullscreen={setFullscreen}
             tags={

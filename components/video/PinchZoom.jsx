@@ -6,9 +6,10 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const MAX_SCALE = 5;
 const DOUBLE_TAP_SCALE = 2.5;
+const TAP_SLOP_PX = 10;
 
 /** Pinch or double-tap to zoom, and drag to look around. At normal size a drag scrolls the screen. */
-export default function PinchZoom({ children }) {
+export default function PinchZoom({ onTap, children }) {
     const [zoomed, setZoomed] = useState(false);
     const size = useSharedValue({ width: 0, height: 0 });
     const zoom = useSharedValue({ scale: 1, x: 0, y: 0 });
@@ -41,9 +42,15 @@ export default function PinchZoom({ children }) {
         Gesture.Pinch().onChange((pinch) =>
             scaleAbout(pinch.focalX, pinch.focalY, zoom.get().scale * pinch.scaleChange),
         ),
-        Gesture.Tap()
-            .numberOfTaps(2)
-            .onEnd(({ x, y }) => scaleAbout(x, y, zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE)),
+        Gesture.Exclusive(
+            Gesture.Tap()
+                .numberOfTaps(2)
+                .onEnd(({ x, y }) => scaleAbout(x, y, zoom.get().scale > 1 ? 1 : DOUBLE_TAP_SCALE)),
+            Gesture.Tap()
+                .runOnJS(true)
+                .maxDistance(TAP_SLOP_PX)
+                .onEnd(() => onTap()),
+        ),
         Gesture.Pan()
             .enabled(zoomed)
             .onChange(({ changeX, changeY }) => {

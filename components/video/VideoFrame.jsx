@@ -1,4 +1,4 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -14,11 +14,22 @@ import SosButton from '../SosButton.jsx';
 /**
  * The 16:9 frame round a picture, which is `children`. `cover` lies over it, with `tags` at the top and `controls` at
  * the foot. With `onFullscreen` it can fill the screen, where it keeps the alarm banner and SOS and shows `notice`.
+ * A tap on a `clearable` picture hides its controls, or brings them back.
  */
-export default function VideoFrame({ fullscreen = false, onFullscreen, cover, tags, controls, notice, children }) {
+export default function VideoFrame({
+    fullscreen = false,
+    onFullscreen,
+    clearable,
+    cover,
+    tags,
+    controls,
+    notice,
+    children,
+}) {
     const { hairline } = usePalette();
     const { banner } = useContext(EmergencyContext);
     const insets = useSafeAreaInsets();
+    const [cleared, setCleared] = useState(false);
     const { Fullscreen } = platform;
 
     return (
@@ -26,7 +37,7 @@ export default function VideoFrame({ fullscreen = false, onFullscreen, cover, ta
             <OnPicture>
                 <Fullscreen open={fullscreen} label="Fullscreen picture" onClose={() => onFullscreen(false)}>
                     <View style={styles.stage}>
-                        <PinchZoom>{children}</PinchZoom>
+                        <PinchZoom onTap={() => setCleared(clearable && !cleared)}>{children}</PinchZoom>
                         {cover}
                         <View style={[styles.chrome, fullscreen && insets]}>
                             <View style={styles.top}>
@@ -39,7 +50,7 @@ export default function VideoFrame({ fullscreen = false, onFullscreen, cover, ta
                                     {notice}
                                 </View>
                             )}
-                            <View style={styles.foot}>
+                            <View style={[styles.foot, cleared && styles.hidden]}>
                                 {controls}
                                 {onFullscreen && (
                                     <PictureButton
@@ -79,6 +90,7 @@ const styles = StyleSheet.create({
         padding: SPACE.sm,
         pointerEvents: 'box-none',
     },
+    hidden: { display: 'none' },
     top: row,
     tags: { ...row, flex: 1, flexWrap: 'wrap', padding: SPACE.xs },
     notices: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 480, pointerEvents: 'box-none' },

@@ -95,6 +95,13 @@ test('talk reaches the camera while held, and each arrow turns it', async ({ app
     await expectFact(camera, 'Motor').toBe('stopped after right');
     await app.tap('Close');
 
+    await app.tap('Fullscreen');
+    await holdDown(app, 'Hold to talk');
+    await app.sees('Speak now');
+    await app.page.keyboard.press('Escape');
+    await expectSteady(app, camera, 'Talk heard');
+    await app.page.mouse.up();
+
     await holdDown(app, 'Hold to talk');
     await app.sees('Speak now');
     await expectPlaying(app);

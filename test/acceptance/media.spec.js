@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from '../support/fixtures.js';
-import { expectPlaying, LIVE, readVideo } from '../support/video.js';
+import { expectPlaying, LIVE, readVideo, videoOf } from '../support/video.js';
 
 const tiles = (app) => app.button(/^(Clip|Snapshot), /);
 
@@ -67,6 +67,8 @@ test('snapshots and clips are saved, play offline after a restart, and are share
     const middleSec = (await readVideo(app, 'duration')) / 2;
     await expect.poll(() => readVideo(app, 'currentTime')).toBeCloseTo(middleSec, 0);
     await app.look('media-clip');
+    await videoOf(app).click();
+    await expect(app.button('Play')).toBeHidden();
     const [shared] = await Promise.all([app.page.waitForEvent('download'), app.tap('Share')]);
     expect(readFileSync(await shared.path()).toString('latin1', 4, 8)).toBe('ftyp');
 

@@ -45,6 +45,12 @@ function Watching({ feed, saving }) {
         talk.hold();
     }
 
+    // The talk button is replaced, so a press on it would never be released.
+    function onFullscreen(wanted) {
+        talk.release();
+        setFullscreen(wanted);
+    }
+
     const notice = <ProblemNotice problem={saving.problem} />;
     const controls = (
         <LiveControls
@@ -76,7 +82,7 @@ function Watching({ feed, saving }) {
         <>
             <VideoFrame
                 fullscreen={fullscreen}
-                onFullscreen={(fullscreen || stream.picture) && setFullscreen}
+                onFullscreen={(fullscreen || stream.picture) && onFullscreen}
                 cover={<StreamCover stream={stream} />}
                 tags={tags}
                 notice={notice}
