@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import IconButton from './IconButton.jsx';
 import SosButton from './SosButton.jsx';
@@ -6,13 +6,22 @@ import Text from './Text.jsx';
 import { SPACE } from '../constants/metrics.js';
 import { goBack } from '../services/navigation.js';
 
+const NARROW_PX = 360;
+
 /** A docked screen has its SOS button in the dock. Any other has Back and SOS here. */
 export default function ScreenHeader({ title, subtitle, docked, onBack = goBack, actions }) {
+    const crowded = useWindowDimensions().width < NARROW_PX && Boolean(actions);
+    const nameVariant = crowded ? 'strong' : 'name';
     return (
-        <View style={styles.header}>
+        <View style={[styles.header, crowded && styles.crowded]}>
             {!docked && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
             <View style={styles.words}>
-                <Text variant={docked ? 'display' : 'name'} level={1} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                <Text
+                    variant={docked ? 'display' : nameVariant}
+                    level={1}
+                    numberOfLines={2}
+                    maxFontSizeMultiplier={1.4}
+                >
                     {title}
                 </Text>
                 {Boolean(subtitle) && (
@@ -29,5 +38,6 @@ export default function ScreenHeader({ title, subtitle, docked, onBack = goBack,
 
 const styles = StyleSheet.create({
     header: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, paddingVertical: SPACE.md },
+    crowded: { gap: SPACE.sm },
     words: { flex: 1 },
 });
