@@ -10,7 +10,7 @@ import { savePreference } from '../../../services/liveData.js';
 const CHANNELS = {
     push: { title: 'Push', detail: 'Faults, battery, offline', icon: 'bell-outline' },
     sms: { title: 'SMS', detail: 'A text for every alert', icon: 'message-text-outline' },
-    inApp: { title: 'In-app', detail: 'Keep them in Activity', icon: 'format-list-bulleted' },
+    inApp: { title: 'In-app', detail: 'Listed in Activity', icon: 'format-list-bulleted' },
 };
 
 // Each row saves by itself, so that a quick tap on the next one is not dropped.
