@@ -25,9 +25,11 @@ export const evidenceSlice = createSlice({
     },
     selectors: {
         selectWaiting: (state) => state.waiting,
+        selectUnsentEvidenceWords: ({ waiting }) =>
+            waiting.length > 0 && `SOS photos and audio not yet uploaded: ${waiting.length}`,
         selectTally: ({ tally }, sessionId, type) => (tally?.sessionId === sessionId ? tally[type] : NO_COUNT),
     },
 });
 
 export const { evidenceQueued, uploadFailed, evidenceLeft } = evidenceSlice.actions;
-export const { selectWaiting, selectTally } = evidenceSlice.selectors;
+export const { selectWaiting, selectUnsentEvidenceWords, selectTally } = evidenceSlice.selectors;

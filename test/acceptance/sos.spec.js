@@ -33,6 +33,19 @@ test('8. SOS cancel', async ({ app, sos }) => {
     expect(await sos.texts()).toEqual([]);
 });
 
+test('SOS starts from the alarm screen, and the alarm never covers Cancel', async ({ app, sos, addDevice }) => {
+    await sos.getReady();
+    await app.page.clock.setFixedTime(Date.now());
+    await app.open('/');
+    await (await addDevice({ kind: 'gasDetector', name: 'Kitchen gas' })).change({ alarm: true });
+    await app.button('Dismiss alert').waitFor();
+    await app.tap('SOS');
+    await expect.poll(() => sos.stored('sos', 'session')).toMatchObject({ status: 'countdown' });
+    await app.open('/');
+    await app.tap('Cancel');
+    await expect(app.button('Dismiss alert')).toBeVisible();
+});
+
 test('9. SOS end', async ({ app, sos, phone, addDevice }) => {
     const detector = await addDevice({ kind: 'gasDetector', name: 'Kitchen gas' });
     await sos.getReady();
