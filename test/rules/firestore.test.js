@@ -26,7 +26,7 @@ const OWNER_READS = [
 const SERVER_ONLY = [
     'vaults/ada',
     'vaults/ada/devices/door/pinTables/guests',
-    ...under('vaults/ada/', ['devices', 'outages', 'receipts']),
+    ...under('vaults/ada/', ['devices', 'outages', 'receipts', 'sosSenders']),
     ...under('', [
         'announcements',
         'deviceKeys',
