@@ -1,25 +1,21 @@
 /** A fix is `{ at, lat, lng, speedKmh, heading }`. The last two are null where the tracker gave none. */
 import { bearing, distanceM } from './geo.js';
-import { HOUR_MS, MINUTE_MS } from './time.js';
+import { HOUR_MS } from './time.js';
 
 const MOVING_KMH = 5;
 const JUMP_KMH = 250;
-// A receiver can freeze for a while and then catch up in one leap, which the vehicle really drove.
-const LONGEST_FREEZE_MS = 5 * MINUTE_MS;
 
 export const isMoving = (fix) => fix.speedKmh > MOVING_KMH;
 
 const impliedKmh = (from, to, slackMs = 0) => distanceM(from, to) / 1000 / ((to.at - from.at + slackMs) / HOUR_MS);
 
-export const isJump = (from, to) => impliedKmh(from, to) > JUMP_KMH;
-
-export const isDrivable = (from, to) => impliedKmh(from, to, LONGEST_FREEZE_MS) <= JUMP_KMH;
+/** True when no vehicle could cover the leg, even with `slackMs` more time. */
+export const isJump = (from, to, slackMs) => impliedKmh(from, to, slackMs) > JUMP_KMH;
 
 /** Fills in a missing speed and heading from the leg that led here. `derived` marks a speed that is ours. */
 export function withMotion(previous, fix) {
     const derived = fix.speedKmh === null;
-    const usesLeg = (derived || fix.heading === null) && previous !== null && isDrivable(previous, fix);
-    if (!usesLeg) return { ...fix, derived };
+    if (!previous || (!derived && fix.heading !== null)) return { ...fix, derived };
 
     const speedKmh = fix.speedKmh ?? (isJump(previous, fix) ? previous.speedKmh : impliedKmh(previous, fix));
     const turns = isMoving({ speedKmh }) && distanceM(previous, fix) > 0;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { isDrivable } from '../../../functions/shared/fixes.js';
+import { isJump } from '../../../functions/shared/fixes.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 
 const TRAIL_POINTS = 120;
@@ -11,7 +11,7 @@ export function useTrail(position) {
     const [trail, setTrail] = useState([position]);
     const last = trail.at(-1);
     if (last.at !== position.at) {
-        const joins = position.at - last.at < LONGEST_GAP_MS && isDrivable(last, position);
+        const joins = position.at - last.at < LONGEST_GAP_MS && !isJump(last, position);
         setTrail([...(joins ? trail.slice(-TRAIL_POINTS) : []), position]);
     }
     return trail;

@@ -118,6 +118,12 @@ describe('trips', () => {
         );
     });
 
+    test('add no distance for false fixes that agree with each other', () => {
+        const fixes = drive(START, [KILOMETRE], { everySec: 1 });
+        const astray = fixes.map((fix, index) => (index === 50 || index === 51 ? { ...fix, lat: fix.lat + 0.1 } : fix));
+        assert.deepEqual(summary(astray), [[1, 100, 0.98]]);
+    });
+
     test('never count a jump to another country as driving', () => {
         const abroad = drive(at(101), [KILOMETRE], { from: { lat: 53, lng: 9 } });
         assert.deepEqual(summary([...drive(START, [KILOMETRE]), ...abroad]), [

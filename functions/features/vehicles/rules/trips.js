@@ -2,12 +2,13 @@
  * Trips are a fold over fixes in time order. Its state, the logbook, depends on the fixes alone and never on the
  * clock, so folding again from any saved logbook gives the same trips.
  */
-import { isDrivable, isJump, isMoving, weighFix, withMotion } from '../../../shared/fixes.js';
+import { isJump, isMoving, weighFix, withMotion } from '../../../shared/fixes.js';
 import { distanceM } from '../../../shared/geo.js';
-import { MINUTE_MS } from '../../../shared/time.js';
+import { MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
 
 const STOPPED_MS = 5 * MINUTE_MS;
 const DRIFT_M = 100;
+const RECEIVER_LAG_MS = 15 * SECOND_MS;
 const SKETCH_POINTS = 24;
 const FIRST_SKETCH_STEP_M = 40;
 
@@ -28,18 +29,23 @@ const startDrive = (origin, fix) => ({
     origin,
     startAt: fix.derived ? origin.at : fix.at,
     metres: 0,
+    frozenMs: 0,
     gotAway: false,
     sketch: { points: [sketchPoint(origin)], stepM: FIRST_SKETCH_STEP_M },
 });
 
 /** `end` is the drive as it stood when the vehicle stopped. Slow legs after that count once it moves on. */
 function extendDrive(drive, previous, fix) {
-    const metres = drive.metres + distanceM(previous, fix);
-    const gotAway = drive.gotAway || distanceM(drive.origin, fix) >= DRIFT_M;
+    // A receiver that lags or freezes catches up in one leap, which was really driven. A longer leap was not.
+    const legM = isJump(previous, fix, drive.frozenMs + RECEIVER_LAG_MS) ? 0 : distanceM(previous, fix);
+    const isFrozen = previous.lat === fix.lat && previous.lng === fix.lng;
+    const metres = drive.metres + legM;
+    const gotAway = drive.gotAway || Math.min(metres, distanceM(drive.origin, fix)) >= DRIFT_M;
     return {
         origin: drive.origin,
         startAt: drive.startAt,
         metres,
+        frozenMs: isFrozen ? drive.frozenMs + fix.at - previous.at : 0,
         gotAway,
         movedAt: isMoving(fix) ? fix.at : drive.movedAt,
         sketch: isMoving(fix) ? sketchOn(drive.sketch, fix, metres) : drive.sketch,
@@ -60,7 +66,7 @@ function tripsOfDrive(drive) {
 
 /** Gives the drive after `fix`, and adds the trip that it ends, if any, to `ended`. */
 function driveOn(drive, previous, fix, ended) {
-    const joins = previous !== null && fix.at - previous.at < STOPPED_MS && isDrivable(previous, fix);
+    const joins = previous !== null && fix.at - previous.at < STOPPED_MS && !isJump(previous, fix, STOPPED_MS);
     if (drive && joins && fix.at - drive.movedAt < STOPPED_MS) return extendDrive(drive, previous, fix);
     ended.push(...tripsOfDrive(drive));
     if (!isMoving(fix)) return null;
