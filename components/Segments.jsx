@@ -1,13 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 import { RADIUS, SPACE, TOUCH_PX } from '../constants/metrics.js';
 import { usePalette } from '../hooks/usePalette.js';
 
+const FOUR_ABREAST_PX = 360;
+
 /** One choice among `options`, a `{ value: title }` map. With `tabs`, it switches what the screen shows. */
 export default function Segments({ label, options, value, onChange, tabs }) {
     const palette = usePalette();
+    const { width, fontScale } = useWindowDimensions();
+    const inPairs = Object.keys(options).length === 4 && width / fontScale < FOUR_ABREAST_PX;
     return (
         <View
             role={tabs ? 'tablist' : 'radiogroup'}
@@ -23,7 +27,11 @@ export default function Segments({ label, options, value, onChange, tabs }) {
                             ? { role: 'tab', 'aria-selected': chosen }
                             : { role: 'radio', 'aria-checked': chosen })}
                         onPress={() => onChange(option)}
-                        style={[styles.segment, chosen && { backgroundColor: palette.accentFill }]}
+                        style={[
+                            styles.segment,
+                            inPairs && styles.half,
+                            chosen && { backgroundColor: palette.accentFill },
+                        ]}
                     >
                         <Text variant="smallStrong" ink={chosen ? 'onFill' : 'inkSoft'} centred>
                             {title}
@@ -37,6 +45,7 @@ export default function Segments({ label, options, value, onChange, tabs }) {
 
 const styles = StyleSheet.create({
     track: { flexDirection: 'row', flexWrap: 'wrap', padding: 3, borderWidth: 1, borderRadius: RADIUS.xl },
+    half: { flexBasis: '50%' },
     segment: {
         flexGrow: 1,
         minWidth: TOUCH_PX,
