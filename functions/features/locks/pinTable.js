@@ -18,7 +18,16 @@ const tablePath = (device) => deviceVaultPath(device, 'pinTables', 'guests');
 
 export const passwordPath = (device, id) => devicePath(device, 'passwords', id);
 
-export const readPins = async (tx, device) => (await tx.get(tablePath(device)))?.pins ?? [];
+// The list is stored as JSON, since Firestore is several times slower over a hundred nested maps than over one string.
+const parsedTables = new WeakMap();
+
+function pinsIn(table) {
+    if (!table) return [];
+    if (!parsedTables.has(table)) parsedTables.set(table, JSON.parse(table.pins));
+    return parsedTables.get(table);
+}
+
+export const readPins = async (tx, device) => pinsIn(await tx.get(tablePath(device)));
 
 export function updateLock(tx, device, fields) {
     return updateDevice(tx, device, { lock: { ...tx.current(devicePath(device)).lock, ...fields } });
@@ -50,19 +59,20 @@ function warnOfDoubts(tx, device, [first, ...others]) {
 
 /** Replaces the list that `readPins` gave. An entry that is the same object as before is not written again. */
 export async function savePins(tx, device, all) {
-    const stored = tx.current(tablePath(device)) ?? { pins: [], dueAt: null };
-    const changed = all.filter((pin) => !stored.pins.includes(pin));
+    const table = tx.current(tablePath(device));
+    const before = pinsIn(table);
+    const changed = all.filter((pin) => !before.includes(pin));
     for (const pin of changed) tx.set(passwordPath(device, pin.id), passwordOf(pin, tx.now));
 
     // One timer serves the lock. It is only ever brought forward, and moves itself on when it fires.
     const pins = all.filter((pin) => !isFinished(pin));
-    const setFor = stored.dueAt > tx.now ? stored.dueAt : Infinity;
+    const setFor = table?.dueAt > tx.now ? table.dueAt : Infinity;
     const dueAt = Math.min(setFor, ...pins.map(deadlineOf));
     if (dueAt < setFor) scheduleForDevice(tx, device, { type: PINS_DUE_TASK, at: dueAt });
-    tx.set(tablePath(device), { pins, dueAt: Number.isFinite(dueAt) ? dueAt : null });
+    tx.set(tablePath(device), { pins: JSON.stringify(pins), dueAt: Number.isFinite(dueAt) ? dueAt : null });
     updateLock(tx, device, summaryOf(pins));
 
-    const wasInDoubt = ({ id }) => stored.pins.some((pin) => pin.id === id && pin.inDoubt);
+    const wasInDoubt = ({ id }) => before.some((pin) => pin.id === id && pin.inDoubt);
     const newDoubts = changed.filter((pin) => mayStillOpen(pin, tx.now) && !wasInDoubt(pin));
     if (newDoubts.length > 0) await warnOfDoubts(tx, device, newDoubts);
 }

@@ -67,7 +67,7 @@ test('digits are kept encrypted until the lock confirms, and an answer at 45 s s
     assert.equal(desired[0].value.pin, '048213');
     assert.deepEqual((await lock.answer(desired)).desired, []);
     assert.equal((await pin.read()).status, 'active');
-    assert.equal((await lock.table()).pins[0].sealedPin, null);
+    assert.equal(JSON.parse((await lock.table()).pins)[0].sealedPin, null);
 });
 
 test('the server applies the PIN rule itself, and a retry or a race makes one PIN', async () => {
@@ -88,7 +88,7 @@ test('the server applies the PIN rule itself, and a retry or a race makes one PI
         race.flatMap(({ reason }) => reason?.reason ?? []),
         ['duplicatePin', 'duplicatePin'],
     );
-    assert.equal((await lock.table()).pins.length, 2);
+    assert.equal(JSON.parse((await lock.table()).pins).length, 2);
 });
 
 test('an old answer undoes nothing, a rename needs no lock, and a lost timer still times out', async () => {
@@ -132,7 +132,7 @@ test('an unconfirmed revoke warns until the lock confirms, and use meanwhile ale
     assert.deepEqual(await lock.alerts(), ['A revoked PIN was used', 'This PIN may still open the door']);
 
     await lock.confirm();
-    assert.deepEqual([await lock.doubts(), (await lock.table()).pins], [[], []]);
+    assert.deepEqual([await lock.doubts(), JSON.parse((await lock.table()).pins)], [[], []]);
     await world.pass(8 * DAY_MS);
     await world.sweep();
     assert.equal(await pin.read(), null);
