@@ -141,6 +141,11 @@ input[type='text'],
     background: #1e1f35;
     font: inherit;
 }
+article button {
+    min-height: 30px;
+    padding: 0 10px;
+    font-size: 12px;
+}
 button:hover {
     background: #602fbe;
     cursor: pointer;

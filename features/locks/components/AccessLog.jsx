@@ -1,4 +1,5 @@
 import { memo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
@@ -11,6 +12,7 @@ import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
 import { lagosClock, lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectOffline } from '../../../services/connection.js';
@@ -61,7 +63,21 @@ export default function AccessLog({ device }) {
 
     return (
         <>
-            <Segments label="Method" options={{ all: 'All', ...METHOD_TITLES }} value={filter} onChange={setFilter} />
+            <ScrollView
+                horizontal
+                showsHorizontalScrollIndicator={false}
+                style={styles.filter}
+                contentContainerStyle={styles.filterContent}
+            >
+                <View style={styles.track}>
+                    <Segments
+                        label="Method"
+                        options={{ all: 'All', ...METHOD_TITLES }}
+                        value={filter}
+                        onChange={setFilter}
+                    />
+                </View>
+            </ScrollView>
             {!device.online && <Notice text="The lock is offline. Newer entries will arrive when it reconnects." />}
             {events.length === 0 && nothing}
             {days.map((day) => (
@@ -84,3 +100,9 @@ export default function AccessLog({ device }) {
         </>
     );
 }
+
+const styles = StyleSheet.create({
+    filter: { flexGrow: 0, marginHorizontal: -SPACE.gutter },
+    filterContent: { flexGrow: 1, paddingHorizontal: SPACE.gutter },
+    track: { flexGrow: 1 },
+});
