@@ -4,7 +4,7 @@ import { eventsSchema, logEvents, stampSchema } from './accessLog.js';
 import { NO_WRONG_ENTRIES } from './doorRules.js';
 import { pinActions } from './pinActions.js';
 import { applyPinAcks, desiredPins, pinsDue, revokeAllPins, unconfirmedPinNames } from './pinSync.js';
-import { PINS_DUE_TASK, summaryOf, updateLock } from './pinTable.js';
+import { PINS_DUE_TASK, summaryOf, tablePath, updateLock } from './pinTable.js';
 import { refuseUnlock } from './unlockRequests.js';
 import { LOCK_KINDS, pinLengthOf } from '../../shared/locks.js';
 import { notify } from '../notifications/notify.js';
@@ -41,6 +41,7 @@ export const locks = {
         kinds: LOCK_KINDS,
         stateFields: { bolt: z.enum(['locked', 'unlocked', 'jammed']) },
         reportFields: { events: eventsSchema, unlockRequest: stampSchema.omit({ at: true }).optional() },
+        reads: (device, report) => (!report || report.acks.length > 0 ? [tablePath(device)] : []),
         desired: desiredPins,
         onClaim,
         onReport,

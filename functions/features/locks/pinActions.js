@@ -2,12 +2,15 @@ import { z } from 'zod';
 
 import { hashPin, sealPin } from './pinSecrets.js';
 import { askLock } from './pinSync.js';
-import { readPins, savePins } from './pinTable.js';
+import { readPins, savePins, tablePath } from './pinTable.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { idSchema, nameSchema } from '../../shared/fields.js';
 import { guestPinSchema, isSettled, LOCK_KINDS, MAX_GUEST_PINS } from '../../shared/locks.js';
+import { devicePath } from '../../shared/paths.js';
 import { ownDevice } from '../devices/records.js';
+
+const reads = ({ deviceId: id }, ownerId) => [devicePath({ ownerId, id }), tablePath({ ownerId, id })];
 
 const ownLockAndPins = (tx, caller, id) =>
     Promise.all([ownDevice(tx, caller, id, LOCK_KINDS), readPins(tx, { ownerId: caller.uid, id })]);
@@ -26,6 +29,7 @@ function refuseClash(pins, pinHash) {
 const createPin = {
     // The rest of the rule depends on the lock's model.
     schema: z.looseObject({ deviceId: idSchema }),
+    reads,
     async run(tx, { deviceId, ...input }, caller) {
         const [device, pins] = await ownLockAndPins(tx, caller, deviceId);
         const schema = guestPinSchema({ pinLength: device.lock.pinLength, clock: tx.server.clock });
@@ -43,6 +47,7 @@ const createPin = {
 /** An action that replaces one PIN with `change(tx, device, pin, input)`. */
 const pinAction = (change, fields) => ({
     schema: z.object({ deviceId: idSchema, passwordId: idSchema, ...fields }),
+    reads,
     async run(tx, input, caller) {
         const [device, pins] = await ownLockAndPins(tx, caller, input.deviceId);
         const index = pins.findIndex(({ id }) => id === input.passwordId);

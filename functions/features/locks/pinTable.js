@@ -14,7 +14,7 @@ export const PINS_DUE_TASK = 'locks.pinsDue';
 
 const REVOKED_KEPT_MS = 7 * DAY_MS;
 
-const tablePath = (device) => deviceVaultPath(device, 'pinTables', 'guests');
+export const tablePath = (device) => deviceVaultPath(device, 'pinTables', 'guests');
 
 export const passwordPath = (device, id) => devicePath(device, 'passwords', id);
 
