@@ -1,5 +1,5 @@
 import { identifyDevice, removed } from './credentials.js';
-import { callFamilies } from './families.js';
+import { callFamilies, familiesOf } from './families.js';
 import { findDevice } from './records.js';
 import { applyReport, reportSchema } from './report.js';
 import { openRequests } from './requests.js';
@@ -9,8 +9,10 @@ import { devicePath } from '../../shared/paths.js';
 import { SECOND_MS } from '../../shared/time.js';
 
 function exchange(server, key, report) {
+    const ids = { ownerId: key.ownerId, id: key.deviceId };
+    const paths = familiesOf(server, key.kind).flatMap((family) => family.reads?.(ids, report) ?? []);
     return transact(server, async (tx) => {
-        const stored = await findDevice(tx, key);
+        const [stored] = await Promise.all([findDevice(tx, key), ...paths.map((path) => tx.get(path))]);
         if (!stored) throw removed();
         const device = report ? await applyReport(tx, stored, report) : stored;
         const desired = [openRequests(device, tx.now), ...(await callFamilies(tx, device, 'desired'))].flat();
