@@ -102,8 +102,9 @@ describe('finding the owner', () => {
         });
     }
 
-    test('short alarms that nobody sees do not put the text off, and it says that they ended', async () => {
+    test('short alarms that nobody sees do not put the text off, and it says that they ended', async (context) => {
         const { home, gas } = await homeWithDetector();
+        const setTimer = context.mock.method(world.server.timers, 'at');
         for (let round = 0; round < 3; round++) {
             await gas.report('alarm');
             await gas.report('normal');
@@ -111,6 +112,7 @@ describe('finding the owner', () => {
         }
         assert.equal(home.texts().length, 1);
         assert.match(home.texts()[0], /Back to normal at/);
+        assert.equal(setTimer.mock.calls.filter((call) => call.arguments[1].type === 'detectors.textDue').length, 1);
     });
 
     const failures = {
