@@ -12,9 +12,11 @@ import {
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
+import { MINUTE_MS, SECOND_MS } from '../../functions/shared/time.js';
+
 const TASK = 'maigadi-sos-location';
-// Android runs a hidden app's timers only while a task is unfinished, so each one lasts until the next has begun.
-const TASK_HELD_MS = 12000;
+const CLAIM_WITHIN_MS = 12 * SECOND_MS;
+const RENEW_HOLD_MS = 5 * MINUTE_MS;
 
 const UPDATES = {
     accuracy: Accuracy.High,
@@ -28,6 +30,23 @@ const UPDATES = {
 };
 
 let onFix = null;
+let hold = null;
+
+function releaseHold() {
+    hold?.finishTask();
+    hold = null;
+}
+
+/**
+ * Android runs a hidden app's timers only while a task is unfinished, so each lasts until the next has begun. Such a run
+ * of tasks is given ten minutes, so it is broken before then, and the next position starts a new one.
+ */
+async function holdTask() {
+    const since = hold?.since ?? Date.now();
+    releaseHold();
+    if (Math.abs(Date.now() - since) >= RENEW_HOLD_MS) return;
+    await new Promise((finishTask) => (hold = { since, finishTask }));
+}
 
 const toFix = ({ coords, timestamp }) => ({
     lat: coords.latitude,
@@ -65,6 +84,7 @@ export const location = {
 
     async stop() {
         onFix = null;
+        releaseHold();
         if (await hasStartedLocationUpdatesAsync(TASK)) await stopLocationUpdatesAsync(TASK);
     },
 };
@@ -72,7 +92,7 @@ export const location = {
 defineTask(TASK, async ({ data }) => {
     const newest = data?.locations?.at(-1);
     if (newest) onFix?.(toFix(newest));
-    await new Promise((resume) => setTimeout(resume, TASK_HELD_MS));
-    // The service outlives the app. One that no SOS has claimed by now must not go on.
-    if (!onFix) await location.stop();
+    // The service outlives the app. One that no SOS claims must not go on.
+    if (!onFix) setTimeout(() => onFix || location.stop().catch(() => {}), CLAIM_WITHIN_MS);
+    await holdTask();
 });
