@@ -46,6 +46,7 @@ export const end = {
         const session = await ownSession(tx, caller.uid, id);
         const refusal = checkSafetyPin(tx, caller, pin);
         if (refusal) return refusal;
-        if (isOpen(session)) await closeSession(tx, { ...session, status: 'ended', endedAt: tx.now });
+        if (!isOpen(session)) return;
+        await closeSession(tx, { ...session, status: 'ended', endedAt: tx.now, endedElsewhere: true });
     },
 };

@@ -25,13 +25,17 @@ const EFFECTS = {
     },
 };
 
-/** Only the phone that began a session has its `senderKey`, which unlike its sign-in it cannot lose meanwhile. */
+/**
+ * Only the phone that began a session has its `senderKey`, which unlike its sign-in it cannot lose meanwhile. Null for a
+ * session that was ended from another phone and has since been deleted.
+ */
 async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vault }) {
     const ids = { userId: uid, id };
     const keyHash = keyedHash('sosSender', senderKey);
     const [stored, sender] = await Promise.all([tx.get(sessionPath(ids)), tx.get(senderPath(ids))]);
     if (stored && sameHash(sender.keyHash, keyHash)) return stored;
     if (stored) throw new Refusal('otherPhone', 'Another phone began this SOS. End it with your safety PIN.');
+    if (sender) return null;
     if (await tx.get(linkPath(shareToken))) throw new Refusal('tokenTaken', 'That link belongs to another SOS.');
     if (status !== 'cancelled' && !vault.contacts?.length) {
         throw new Refusal('noContacts', 'An SOS needs a trusted contact. Add one first.');
@@ -58,7 +62,10 @@ export const report = {
     },
 
     async run(tx, input, caller) {
-        const { state, fixes, effects } = applyReport(await sessionFor(tx, input, caller), input, tx.now);
+        const session = await sessionFor(tx, input, caller);
+        if (!session) return { status: 'ended', texts: {} };
+
+        const { state, fixes, effects } = applyReport(session, input, tx.now);
         tx.set(sessionPath(state), state);
         await addToTrail(tx, state, fixes);
         for (const effect of effects) await EFFECTS[effect](tx, state);

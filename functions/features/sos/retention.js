@@ -44,7 +44,9 @@ async function deleteSession(tx, session) {
         scheduleDeletion(tx, session, tx.now + RETRY_MS);
         return false;
     }
-    for (const pathOf of [trailPath, senderPath, sessionPath]) tx.delete(pathOf(session));
+    for (const pathOf of [trailPath, sessionPath]) tx.delete(pathOf(session));
+    // The phone that began it may never have heard of the end, and must not raise it again when it is next charged.
+    if (!session.endedElsewhere) tx.delete(senderPath(session));
     tx.delete(linkPath(session.shareToken));
     tx.unschedule('sos.deletionDue', jobKey(session));
     return true;

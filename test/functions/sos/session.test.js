@@ -158,6 +158,17 @@ describe('ending', () => {
         assert.equal((await sos.report()).status, 'ended');
     });
 
+    test('a flat phone does not raise again an SOS that was ended elsewhere and deleted', async () => {
+        const { home, sos } = await begin();
+        await home.sos('sos.end', { id: sos.id, pin: '2580' });
+        await home.call('sos.delete', { id: sos.id, pin: '2580' });
+        await world.pass(1000);
+        const textsBefore = home.texts();
+        assert.equal((await sos.report({ opened: true })).status, 'ended');
+        assert.ok(!(await sos.read()));
+        assert.deepEqual(home.texts(), textsBefore);
+    });
+
     test('nothing that would cut the contacts off can be done until it has ended', async () => {
         const { home, sos } = await begin();
         const changes = {
