@@ -24,6 +24,7 @@ describe('the link page', () => {
         const parts = ['&lt;b&gt;Ada&lt;/b&gt; Ọlá needs help', '6.45410, 3.39470', 'within 35 m', '7%', '100 m'];
         parts.push(lagosClock(world.now()), `tel:${home.phone}`, 'tel:112', 'geo:6.45410,3.39470', 'who is hiding');
         for (const part of [...parts, 'http-equiv="refresh" content="10"']) assert.ok(page.includes(part), part);
+        assert.match(page.split('tel:112')[0], /As of \d\d:\d\d:\d\d, Lagos time/);
         assert.doesNotMatch(page, /<script|https?:|<b>Ada|ended/);
         assert.doesNotMatch(page.split('</head>')[0], /Ada|6\.454/);
         const headers = ['Cache-Control', 'Referrer-Policy', 'X-Robots-Tag'].map((name) => response.headers.get(name));

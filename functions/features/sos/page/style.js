@@ -14,6 +14,7 @@ export const STYLE = markup`
     .alarm .state{color:#8A0C14}
     .caution .state{background:#13132A;color:#fff}
     h1{margin:10px 0 4px;font-size:26px;line-height:1.2;letter-spacing:-.5px;text-wrap:balance}
+    .shown{margin-top:6px;font-size:14px}
     h2{font-size:20px}
     .card{background:#fff;border:1px solid #D9D7E8}
     .words{padding:20px 18px}

@@ -59,10 +59,12 @@ function viewSwitch({ trail }, { wholeTrail }) {
 const factRow = ({ label, value, note, worrying }) => markup`<tr><th scope="row">${label}</th>
     <td class="${worrying && 'worrying'}"><b>${value}</b> <small>${note}</small></td></tr>`;
 
+/** Says at the top when it was drawn, since Opera Mini or a lost connection can leave it unrefreshed. */
 export function sosPage(model, options) {
     const body = markup`
         <div class="top ${model.tone}">
             <p class="state">${model.state}</p><h1>${model.headline}</h1><p>${model.detail}</p>
+            <p class="shown">As of ${model.shownAt}, Lagos time</p>
         </div>
         ${firstActions(model, options)}
         <div class="card">
@@ -71,7 +73,7 @@ export function sosPage(model, options) {
         <p class="warning"><b>Think before you call them.</b> A ringing phone may give away someone who is hiding.</p>
         <a class="button" href="tel:${model.phone}">Call them on ${model.number}</a>
         ${!model.over && markup`<a class="link" href="">Refresh now</a>`}
-        <p class="foot">As of ${model.shownAt}. All times are Lagos time.
+        <p class="foot">
             ${!model.over && `This page refreshes every ${REFRESH_SEC} seconds.`}
             ${model.expires && `This link works until ${model.expires}.`}
             From abroad, ask someone in Nigeria to call 112.</p>
