@@ -11,7 +11,7 @@ import { useWrite } from '../hooks/useWrite.js';
 const OFFLINE_WORDS = 'No connection. This phone needs one to check your PIN.';
 
 /** Hands the PIN to `submit`, shows why that failed, and counts down the wait after too many wrong ones. */
-export default function SafetyPinEntry({ submit }) {
+export default function SafetyPinEntry({ prompt = 'Your four-digit safety PIN', submit }) {
     const now = useNow(SECOND_MS);
     const [problem, setProblem] = useState(null);
     const [wait, setWait] = useState({ from: 0, spanMs: 0 });
@@ -34,7 +34,7 @@ export default function SafetyPinEntry({ submit }) {
                 onComplete={check.run}
             />
             <Text variant="small" ink="inkSoft" centred aria-live="polite">
-                {check.busy ? 'Checking…' : 'Your four-digit safety PIN'}
+                {check.busy ? 'Checking…' : prompt}
             </Text>
         </>
     );

@@ -4,15 +4,18 @@ import { Platform } from 'react-native';
 import { usePhoneReading } from './usePhoneReading.js';
 import { platform } from '../services/platform.js';
 
+// Positions are also what keeps a hidden app awake.
+const UNLOCATED = 'Your contacts cannot see where you are, and sending pauses when the screen goes off.';
+
 const SHORTFALLS = {
     none: {
         title: 'Location is not allowed',
-        text: 'Your contacts cannot see where you are.',
+        text: UNLOCATED,
         remedy: 'Allow location',
     },
     switchedOff: {
         title: 'Location is switched off',
-        text: 'Your contacts cannot see where you are now.',
+        text: UNLOCATED,
         remedy: 'Turn on location',
     },
     whileUsing: {

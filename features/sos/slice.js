@@ -72,6 +72,9 @@ export const sosSlice = createSlice({
             session.capture[type] = on;
             session.captureProblem = problem;
         },
+        captureLimited({ session }, { payload: problem }) {
+            if (session) session.captureProblem = problem;
+        },
         sosEnded(state, { payload: at }) {
             if (state.session?.status !== 'active') return;
             noteEnd(state, at);
@@ -110,7 +113,7 @@ export const sosSlice = createSlice({
 });
 
 export const { sosTapped, countdownHandedOver, sosCancelled, countdownFinished, sosEnded } = sosSlice.actions;
-export const { fixTaken, captureSet, reportAnswered, reportFailed, sosRefused } = sosSlice.actions;
+export const { fixTaken, captureSet, captureLimited, reportAnswered, reportFailed, sosRefused } = sosSlice.actions;
 export const { selectSession, selectFinished, selectLastEnded, selectUntoldEnd, selectSosUnderway } =
     sosSlice.selectors;
 

@@ -78,7 +78,7 @@ test('9. SOS end', async ({ app, sos, phone, addDevice }) => {
     expect(sos.reports).toHaveLength(reportCount);
 });
 
-test('an SOS begun offline survives a restart, and arrives once with its evidence', async ({ app, sos }) => {
+test('an SOS begun offline survives a restart, and arrives once with its evidence', async ({ app, sos, phone }) => {
     await sos.getReady();
     await app.goOffline();
     await app.open('/');
@@ -88,7 +88,7 @@ test('an SOS begun offline survives a restart, and arrives once with its evidenc
     await app.look('sos-unsent');
 
     await app.tap('Text my contacts');
-    await app.sees(new RegExp(`Amina Okafor .*/s/${shareToken}`));
+    await app.sees(new RegExp(`Amina Okafor \\${phone} .*/s/${shareToken}`));
     await app.tap('Dismiss');
     await app.sees('cannot tell whether your text went');
     await expect(app.button('Take photos', 'switch')).not.toBeChecked();
@@ -158,6 +158,8 @@ test('a replacement phone ends the SOS of one that had no fix and went flat', as
     await spare.sees('Still active');
     await spare.look('sos-history');
     await spare.tap('SOS is on, from another phone');
+    await spare.sees('This one is not sharing its location');
+    await expect(spare.button('SOS')).toBeVisible();
     await spare.look('sos-elsewhere');
     await spare.tap('End SOS');
     await enterPin(spare, '2580');

@@ -10,6 +10,7 @@ import SosHeadline from './SosHeadline.jsx';
 import SosMap from './SosMap.jsx';
 import UnsentNotice from './UnsentNotice.jsx';
 import Screen from '../../../components/Screen.jsx';
+import { goBack } from '../../../services/navigation.js';
 import { selectRecipients, sosEnded } from '../slice.js';
 import { whoKnows } from '../utils/words.js';
 
@@ -20,7 +21,7 @@ export default function ActiveSos({ session }) {
 
     return (
         <Screen footer={<SosFooter title="End SOS" onPress={() => setEnding(true)} />}>
-            <SosHeadline startedAt={session.startedAt} summary={whoKnows(session)} />
+            <SosHeadline startedAt={session.startedAt} summary={whoKnows(session)} onHide={goBack} />
             <UnsentNotice session={session} />
             <LocationWarning />
             <SosMap live fix={session.lastFix} trail={session.trail} />

@@ -18,12 +18,16 @@ async function prepareIn(recorder, allowsBackgroundRecording) {
 }
 
 // Android refuses to record in the background for an app whose notifications are off.
-const prepare = (recorder) => prepareIn(recorder, true).catch(() => prepareIn(recorder, false));
+const prepareFor = (capture) => (recorder) =>
+    prepareIn(recorder, true).catch(async () => {
+        await prepareIn(recorder, false);
+        capture.warn('Audio pauses when Maigadi is off screen. Allow its notifications to record from a pocket.');
+    });
 
 // Left in recording mode, iOS would play an alarm through the earpiece.
 const release = () => setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
 
-const record = (run) => recordSegments({ ...run, prepare, overlap: OVERLAP }).finally(release);
+const record = (run) => recordSegments({ ...run, overlap: OVERLAP }).finally(release);
 
 function Recorders({ capture }) {
     const first = useAudioRecorder(SPEECH);
@@ -35,7 +39,7 @@ function Recorders({ capture }) {
         const stop = new AbortController();
         const keep = (segment) => capture.keep({ ...segment, format: FORMAT });
         lastRun.current = Promise.resolve(lastRun.current)
-            .then(() => record({ recorders: [first, second], keep, signal: stop.signal }))
+            .then(() => record({ recorders: [first, second], prepare: prepareFor(capture), keep, signal: stop.signal }))
             .catch(
                 () =>
                     stop.signal.aborted || capture.fail('Audio stopped. The microphone is busy, or the phone is full.'),

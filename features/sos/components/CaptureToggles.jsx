@@ -11,7 +11,7 @@ import { selectTally, selectWaiting } from '../evidenceSlice.js';
 import { captureSet } from '../slice.js';
 
 const KINDS = {
-    photo: { title: 'Take photos', icon: 'camera-outline', detail: 'No flash. Screen stays on', needs: 'camera' },
+    photo: { title: 'Take photos', icon: 'camera-outline', detail: 'While on screen. No flash', needs: 'camera' },
     audio: { title: 'Record audio', icon: 'microphone-outline', detail: 'In short clips', needs: 'microphone' },
 };
 

@@ -24,7 +24,7 @@ export default function SosElsewhere({ id }) {
     }
 
     return (
-        <Screen footer={<SosFooter title="End SOS" onPress={() => setEnding(true)} />}>
+        <Screen title="Emergency" footer={<SosFooter title="End SOS" onPress={() => setEnding(true)} />}>
             <SosHeadline
                 startedAt={session?.startedAt}
                 summary="From another phone. This one is not sharing its location."

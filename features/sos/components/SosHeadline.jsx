@@ -7,9 +7,8 @@ import { RADIUS, SPACE } from '../../../constants/metrics.js';
 import { SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
-import { goBack } from '../../../services/navigation.js';
 
-export default function SosHeadline({ startedAt, summary }) {
+export default function SosHeadline({ startedAt, summary, onHide }) {
     const { alarmFill, onFill } = usePalette();
     const now = useNow(SECOND_MS);
     return (
@@ -28,13 +27,15 @@ export default function SosHeadline({ startedAt, summary }) {
             <Text variant="strong" ink="onFill" aria-live="polite">
                 {summary}
             </Text>
-            <IconButton
-                icon="chevron-down"
-                ink="onFill"
-                label="Hide this screen. The SOS goes on"
-                onPress={goBack}
-                style={[styles.hide, { backgroundColor: alarmFill, borderColor: onFill }]}
-            />
+            {onHide && (
+                <IconButton
+                    icon="chevron-down"
+                    ink="onFill"
+                    label="Hide this screen. The SOS goes on"
+                    onPress={onHide}
+                    style={[styles.hide, { backgroundColor: alarmFill, borderColor: onFill }]}
+                />
+            )}
         </View>
     );
 }

@@ -4,9 +4,9 @@ import { useSelector, useStore } from 'react-redux';
 import { newId } from '../../../services/ids.js';
 import { platform } from '../../../services/platform.js';
 import { joinQueue } from '../services/evidenceQueue.js';
-import { captureSet, selectSession } from '../slice.js';
+import { captureLimited, captureSet, selectSession } from '../slice.js';
 
-/** Null unless the owner has switched `type` on. `keep` queues a capture; `fail` switches it off, and says why. */
+/** Null unless the owner has switched `type` on. `keep` queues a capture. `fail` warns, and switches it off. */
 export function useCapture(type) {
     const store = useStore();
     const sessionId = useSelector((state) => selectSession(state)?.capture[type] && selectSession(state).id);
@@ -14,6 +14,7 @@ export function useCapture(type) {
         if (!sessionId) return null;
         return {
             keep: (item) => joinQueue({ store, files: platform.files }, { ...item, id: newId(), sessionId, type }),
+            warn: (problem) => store.dispatch(captureLimited(problem)),
             fail: (problem) => store.dispatch(captureSet({ type, on: false, problem })),
         };
     }, [store, sessionId, type]);

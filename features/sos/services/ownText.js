@@ -7,7 +7,8 @@ import { selectRecipients } from '../slice.js';
 
 /** Opens the phone's own composer with the text that the server would have sent for `session`. */
 export async function composeOwnText(state, session) {
-    const { displayName: name, phone } = selectProfile(state);
+    // A phone that lost its data just after signing in has no profile yet.
+    const { displayName: name = '', phone = '' } = selectProfile(state) ?? {};
     const link = shareLink(platform.backend.functionsUrl, session.shareToken);
     const write = session.status === 'active' ? alertText : endedText;
     const body = write({ ...session, name, phone, link, fix: session.lastFix }, Date.now());
