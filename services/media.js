@@ -32,10 +32,12 @@ export const mediaSlice = createSlice({
     selectors: {
         selectMedia: (state) => state.items,
         selectMediaItem: (state, id) => state.items.find((item) => item.id === id),
+        selectSavedMediaWords: ({ items }) => items.length > 0 && `Saved clips and snapshots: ${items.length}`,
         selectLooseMedia: (state) => state.loose,
         selectSavedNames: (state) => state.deviceNames,
     },
 });
 
 export const { savingBegan, mediaSaved, deletingBegan, filesRemoved } = mediaSlice.actions;
-export const { selectMedia, selectMediaItem, selectLooseMedia, selectSavedNames } = mediaSlice.selectors;
+export const { selectMedia, selectMediaItem, selectSavedMediaWords, selectLooseMedia, selectSavedNames } =
+    mediaSlice.selectors;

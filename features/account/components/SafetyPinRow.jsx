@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import SafetyPinEntry from './SafetyPinEntry.jsx';
 import NewPinEntry from '../../../components/NewPinEntry.jsx';
 import Row from '../../../components/Row.jsx';
+import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
 import Sheet from '../../../components/Sheet.jsx';
 import { saveSafetyPin } from '../../../services/safetyPin.js';
 import { callOwner } from '../../../services/server.js';
