@@ -14,5 +14,6 @@ export default function OfflineNotice({ updatedAt }) {
 
     const age = updatedAt ? `last updated ${lagosMoment(updatedAt, now)}` : 'nothing saved yet';
     if (!offline) return <Notice tone="neutral" icon="cloud-sync-outline" title={`Connecting, ${age}`} />;
-    return <Notice icon="cloud-off-outline" title={`Offline, ${age}`} text="Things may have changed since then." />;
+    const text = updatedAt ? 'Things may have changed since then.' : null;
+    return <Notice icon="cloud-off-outline" title={`Offline, ${age}`} text={text} />;
 }

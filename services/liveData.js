@@ -67,9 +67,15 @@ export function watchList(path, constraints, onList, onLost) {
     return listen(query(collection(platform.backend.db, path), ...constraints), read, onList, onLost);
 }
 
-function refuseAsOffline() {
-    throw new Problem('offline');
-}
+const PROBLEMS = {
+    'permission-denied': 'notAllowed',
+    'not-found': 'notAllowed',
+    'resource-exhausted': 'serverFault',
+    'deadline-exceeded': 'noAnswer',
+    TimeoutError: 'noAnswer',
+};
+
+const asProblem = (error) => Promise.reject(new Problem(PROBLEMS[error.code ?? error.name] ?? 'offline'));
 
 /** Every document of a collection, from the server. */
 export async function readAll(path) {
@@ -78,26 +84,17 @@ export async function readAll(path) {
     let page = [];
     do {
         const next = query(all, limit(PAGE_DOCUMENTS), ...page.slice(-1).map((last) => startAfter(last)));
-        page = (await withTimeLimit(getDocsFromServer(next), PAGE_LIMIT_MS).catch(refuseAsOffline)).docs;
+        page = (await withTimeLimit(getDocsFromServer(next), PAGE_LIMIT_MS).catch(asProblem)).docs;
         found.push(...page.map((snapshot) => snapshot.data()));
     } while (page.length === PAGE_DOCUMENTS);
     return found;
 }
 
-const WRITE_PROBLEMS = {
-    'permission-denied': 'notAllowed',
-    'not-found': 'notAllowed',
-    'deadline-exceeded': 'noAnswer',
-    TimeoutError: 'noAnswer',
-};
-
 /** Writes fields that the rules leave to the owner. A transaction fails offline, where a plain write would queue. */
 export async function savePreference(path, fields) {
     // Otherwise Firestore would wait for a new token, and write whenever that came.
-    await withTimeLimit(idToken(), CALL_LIMIT_MS).catch(refuseAsOffline);
+    await withTimeLimit(idToken(), CALL_LIMIT_MS).catch(() => Promise.reject(new Problem('offline')));
     const { db } = platform.backend;
     const write = runTransaction(db, async (tx) => void tx.update(doc(db, path), fields), { maxAttempts: 1 });
-    await withTimeLimit(write, CALL_LIMIT_MS).catch((error) => {
-        throw new Problem(WRITE_PROBLEMS[error.code ?? error.name] ?? 'offline');
-    });
+    await withTimeLimit(write, CALL_LIMIT_MS).catch(asProblem);
 }

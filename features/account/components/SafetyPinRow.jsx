@@ -13,7 +13,7 @@ function PinSteps({ hasPin, onSaved }) {
     const [oldPin, setOldPin] = useState();
 
     async function checkOldPin(pin) {
-        await callOwner('account.checkSafetyPin', { pin });
+        await callOwner('account.confirmSafetyPin', { pin });
         setOldPin(pin);
     }
 

@@ -2,7 +2,7 @@ import { userPath } from '../../../functions/shared/paths.js';
 
 /** Every collection that the rules let an owner read, with those under each of its documents. */
 export const OWNER_COLLECTIONS = {
-    devices: ['passwords', 'accessEvents', 'tracks', 'trips', 'geofences', 'engineCommands'],
+    devices: ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands'],
     activity: [],
     contacts: [],
     sosSessions: ['trail', 'evidence'],

@@ -4,7 +4,6 @@ import { ERASE_TASK } from './erasure.js';
 import { checkSafetyPin } from './safetyPin.js';
 import { codePath } from './signIn.js';
 import { vaultPath } from '../../services/privatePaths.js';
-import { Refusal } from '../../services/refusal.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { mayEngineBeCut } from '../../shared/engine.js';
 import { idSchema } from '../../shared/fields.js';
@@ -12,6 +11,7 @@ import { userPath } from '../../shared/paths.js';
 import { SECOND_MS } from '../../shared/time.js';
 import { callFamilies } from '../devices/families.js';
 import { removeDevice } from '../devices/remove.js';
+import { refuseDuringSos } from '../sos/underway.js';
 
 // Lets a change that was already under way land first, so that it is erased too.
 const ERASE_AFTER_MS = SECOND_MS;
@@ -39,7 +39,7 @@ export const deleteAccount = {
     schema: z.object({ pin: safetyPinSchema.optional(), accepted: z.array(idSchema).max(MAX_ACCEPTED).default([]) }),
     repeatable: true,
     async run(tx, { pin, accepted }, caller) {
-        if (caller.vault.activeSosId) throw new Refusal('sosActive', 'End the SOS before you delete your account.');
+        refuseDuringSos(caller.vault, 'delete your account');
         const refusal = checkSafetyPin(tx, caller, pin);
         if (refusal) return refusal;
 

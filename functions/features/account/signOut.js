@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { vaultPath } from '../../services/privatePaths.js';
-import { Refusal } from '../../services/refusal.js';
+import { refuseDuringSos } from '../sos/underway.js';
 
 /** Ends this phone's sign-in, and its push registration with it. */
 export const signOut = {
     schema: z.object({}),
     repeatable: true,
     async run(tx, _input, { uid, phoneId, vault }) {
-        if (vault.activeSosId) throw new Refusal('sosActive', 'End the SOS before you sign out.');
+        refuseDuringSos(vault, 'sign out');
         const { [phoneId]: _ended, ...phones } = vault.phones;
         tx.update(vaultPath(uid), { phones });
 

@@ -1,0 +1,26 @@
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Screen from '../../../components/Screen.jsx';
+import Section from '../../../components/Section.jsx';
+import Text from '../../../components/Text.jsx';
+import { PRIVACY_SECTIONS } from '../privacyWords.js';
+
+export default function PrivacyScreen() {
+    return (
+        <Screen title="Privacy">
+            <Text variant="title" level={2}>
+                We keep only what the features need
+            </Text>
+            <Text ink="inkSoft">Maigadi shows no ads, and has no analytics or silent tracking.</Text>
+            {Object.entries(PRIVACY_SECTIONS).map(([title, rows]) => (
+                <Section key={title} title={title}>
+                    <RowGroup>
+                        {rows.map((row) => (
+                            <Row key={row.title} {...row} />
+                        ))}
+                    </RowGroup>
+                </Section>
+            ))}
+        </Screen>
+    );
+}

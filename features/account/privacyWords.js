@@ -1,0 +1,63 @@
+import { ACTIVITY_KEPT_MS, EVENT_KEPT_MS } from '../../functions/shared/retention.js';
+import { SOS_KEPT_MS } from '../../functions/shared/sos.js';
+import { DAY_MS } from '../../functions/shared/time.js';
+import { HISTORY_KEPT_MS } from '../../functions/shared/tracks.js';
+
+const days = (spanMs) => `${spanMs / DAY_MS} days`;
+
+export const PRIVACY_SECTIONS = {
+    'On your phone': [
+        {
+            icon: 'map-marker-outline',
+            title: 'Location',
+            detail: 'Shared only during an SOS, and not a moment after it ends.',
+        },
+        {
+            icon: 'microphone-outline',
+            title: 'Camera and microphone',
+            detail: 'Used for SOS evidence if you turn it on, and while you hold Talk.',
+        },
+        {
+            icon: 'account-group-outline',
+            title: 'Address book',
+            detail: 'Only the name and number that you pick leave this phone.',
+        },
+    ],
+    'Who sees what': [
+        {
+            icon: 'link-variant',
+            title: 'Anyone with your SOS link',
+            detail: 'Your name, number, position and battery level, until a day after the SOS ends.',
+        },
+        {
+            icon: 'server-outline',
+            title: 'The service that runs Maigadi',
+            detail: 'It stores what is listed below, and its text and push providers carry your alerts.',
+        },
+        {
+            icon: 'cctv',
+            title: 'Only you',
+            detail: 'Video and talk go straight between your camera and this phone.',
+        },
+    ],
+    'How long we keep it': [
+        { title: 'Number, name, contacts, devices and geofences', detail: 'Until you delete them' },
+        { title: 'SOS photos and recordings', detail: days(SOS_KEPT_MS) },
+        { title: 'SOS trails', detail: `${days(SOS_KEPT_MS)} after the SOS ends` },
+        { title: 'Alerts in Activity', detail: days(ACTIVITY_KEPT_MS) },
+        { title: 'Door logs', detail: days(EVENT_KEPT_MS) },
+        { title: 'Positions, trips and engine commands', detail: days(HISTORY_KEPT_MS) },
+        {
+            title: 'Guest PINs',
+            detail: 'The digits, until the lock has them. The name and dates, until a week after the lock drops the PIN',
+        },
+        { title: 'Saved clips and snapshots', detail: 'On this phone only, until you delete them or sign out' },
+    ],
+    'Your choice': [
+        {
+            icon: 'tray-arrow-down',
+            title: 'Take it or erase it',
+            detail: 'In Settings you can export your data, or delete your account and all of the above, at any time.',
+        },
+    ],
+};
