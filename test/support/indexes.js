@@ -58,15 +58,25 @@ export const serverQuery = (path, { where = [], orderBy, group } = {}) => ({
     orders: orderBy ? [[orderBy[0], orderBy[1] === 'desc' ? 'DESCENDING' : 'ASCENDING']] : [],
 });
 
+export const noteMissingIndexes = (store, found) => ({
+    ...store,
+    query(...query) {
+        const words = missingIndex(serverQuery(...query));
+        if (words) found.add(words);
+        return store.query(...query);
+    },
+});
+
 function filtersOf({ compositeFilter, fieldFilter, unaryFilter } = {}) {
     if (compositeFilter) return compositeFilter.filters.flatMap((filter) => filtersOf(filter));
     const filter = fieldFilter ?? unaryFilter;
     return filter ? [[filter.field.fieldPath, filter.op]] : [];
 }
 
-/** The queries in the body of one request from the app to Firestore's listening channel. */
-export function appQueries(body) {
-    return [...new URLSearchParams(body)]
+/** The queries that one of the page's requests sends to Firestore. */
+export function appQueries(request) {
+    if (!request.url().includes('/Listen/channel')) return [];
+    return [...new URLSearchParams(request.postData() ?? '')]
         .filter(([name]) => name.endsWith('__data__'))
         .flatMap(([, message]) => JSON.parse(message).addTarget?.query?.structuredQuery ?? [])
         .map(({ from: [{ collectionId, allDescendants }], where, orderBy = [] }) => ({

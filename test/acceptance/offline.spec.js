@@ -1,0 +1,134 @@
+import { URLS } from '../../dev/thisCopy.js';
+import { HOUR_MS } from '../../functions/shared/time.js';
+import { expect, test } from '../support/fixtures.js';
+import { appQueries } from '../support/indexes.js';
+import { readPhoneStorage, untilSaved } from '../support/phoneStorage.js';
+
+const LAST_UPDATED = /Offline, last updated .*\d\d:\d\d/;
+// Well short of the 20 s after which a call that was sent is given up.
+const PROMPTLY = { timeout: 10000 };
+
+const clockTimeShown = async (app) => (await app.text(LAST_UPDATED).innerText()).slice(-5);
+const isServer = (url) => url.origin !== URLS.app;
+
+async function saveGuestPin(app, name, pin) {
+    await app.tap('New guest PIN');
+    await app.type('Guest name', name);
+    await app.type('PIN', pin);
+    await app.tap('Save');
+}
+
+test('12. Offline lock', async ({ app, addDevice }) => {
+    const lock = await addDevice({ kind: 'lock', name: 'Back door', pinLength: 6 });
+    await app.tap(/Back door/);
+    await saveGuestPin(app, 'Chidi', '048213');
+    await app.sees('Active');
+    expect(await lock.change({ keypad: '048213' })).toMatchObject({ opened: true });
+    await untilSaved(app.page, 'guestName');
+
+    await app.goOffline();
+    await app.page.reload();
+    const lastUpdated = await clockTimeShown(app);
+
+    // Two hours on, the sign-in token has expired.
+    await app.page.addInitScript((aheadMs) => {
+        const { now } = Date;
+        Date.now = () => now() + aheadMs;
+    }, 2 * HOUR_MS);
+    await app.open('/');
+    await app.tap(/Back door/);
+    await app.sees(/^(Locked|Unlocked)$/);
+    expect(await clockTimeShown(app)).toBe(lastUpdated);
+    await app.tap('Access log', 'tab');
+    await app.sees(/Chidi/);
+    await app.tap('Passwords', 'tab');
+    await app.sees('Chidi');
+    await app.look('lock-offline');
+
+    await saveGuestPin(app, 'Tunde', '739104');
+    await app.sees('No connection');
+    await expect(app.field('Guest name')).toHaveValue('Tunde');
+
+    // Back online nothing is sent by itself, and a phone whose clock is wrong can still save.
+    await app.goOnline();
+    await expect(app.page.getByText('last updated')).toHaveCount(0);
+    await app.type('Guest name', 'Bisi');
+    await app.type('PIN', '582047');
+    await app.tap('Save');
+    await app.tap('Done');
+    await app.sees('Bisi');
+    await app.seesNo('Tunde');
+});
+
+test('Wi-Fi with no internet refuses writes, and keeps the cache and the alarm banner', async ({ app, addDevice }) => {
+    const detector = await addDevice({ kind: 'gasDetector', name: 'Kitchen gas' });
+    await detector.change({ alarm: true });
+    await app.tap('Dismiss alert');
+    await app.sees(/Gas alarm/i);
+    await app.page.waitForFunction(() => globalThis.localStorage['persist:alarms'].includes('dismissed\\":true'));
+
+    const swallowed = [];
+    await app.page.route(isServer, (route) => void swallowed.push(route.request().url()));
+    await app.page.reload();
+    await app.sees('Kitchen gas');
+    await app.sees(/last updated/);
+    await app.tap('Settings');
+    await app.tap('Light', 'radio');
+    await app.sees('No connection', PROMPTLY);
+    expect(swallowed.filter((url) => url.includes(':commit'))).toEqual([]);
+
+    await detector.change({ alarm: false });
+    await app.tap('Home');
+    await app.sees(LAST_UPDATED);
+    await app.sees(/Gas alarm/i);
+    await app.seesNo('Add your first device');
+
+    // This also proves that the index check of every flow can read the app's queries.
+    const asksForDevices = (request) => appQueries(request).some(({ collection }) => collection === 'devices');
+    const listensAgain = app.page.waitForRequest(asksForDevices, { timeout: 60000 });
+    await app.page.unrouteAll({ behavior: 'ignoreErrors' });
+    await listensAgain;
+    await app.seesNo(/last updated/);
+    await app.seesNo(/Gas alarm/i);
+    await app.tap('Settings');
+    await expect(app.button('System', 'radio')).toBeChecked();
+});
+
+test('failing storage and a lost sign-in erase nothing that was saved', async ({ app, phone, addDevice }) => {
+    await addDevice({ kind: 'smokeDetector', name: 'Landing smoke' });
+    await untilSaved(app.page, 'Landing smoke');
+    const savedDevices = async () => (await readPhoneStorage(app.page)).values['persist:devices'];
+
+    await app.page.addInitScript(() => {
+        const { location, Storage } = globalThis;
+        if (!location.search.includes('broken')) return;
+        const { getItem } = Storage.prototype;
+        Storage.prototype.getItem = function (key) {
+            if (key === 'persist:devices') throw new Error('Disk error');
+            return getItem.call(this, key);
+        };
+    });
+    await app.goOffline();
+    await app.open('/?broken');
+    await app.sees('This phone’s storage is not working');
+    await expect(app.button('SOS')).toBeVisible();
+    await app.look('home-storage-failing');
+    expect(await savedDevices()).toContain('Landing smoke');
+    await app.open('/');
+    await app.sees('Landing smoke');
+
+    // Firebase drops its user when Auth answers with a fault.
+    await app.goOnline();
+    const outage = { status: 503, json: { error: { message: 'UNAVAILABLE' } } };
+    await app.page.route('**/accounts:lookup*', (route) => route.fulfill(outage));
+    await app.page.reload();
+    await app.sees('This phone was signed out');
+    await app.seesNo('Landing smoke');
+    await app.look('sign-in-lost');
+    expect(await savedDevices()).toContain('Landing smoke');
+
+    await app.page.unrouteAll();
+    await app.page.route(`${URLS.firestore}/**`, (route) => route.abort());
+    await app.signIn(phone);
+    await app.sees('Landing smoke');
+});

@@ -1,0 +1,67 @@
+import { readFileSync } from 'node:fs';
+
+import { fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import SettingsScreen from '../../../../features/account/components/SettingsScreen.jsx';
+import { OWNER_COLLECTIONS } from '../../../../features/account/utils/collectData.js';
+import { risksStillOpen } from '../../../../features/account/utils/deletionRisks.js';
+import { callOwner } from '../../../../services/server.js';
+import { profileReceived, selectUid, signedIn } from '../../../../services/session.js';
+import { showToast } from '../../../../services/toast.js';
+import { Problem } from '../../../../utils/problemWords.js';
+import { renderScreen } from '../../../support/renderScreen.jsx';
+
+jest.mock('../../../../services/server.js');
+jest.mock('../../../../services/toast.js');
+
+const profile = { id: 'amina', phone: '+2348031234567', displayName: 'Amina', theme: 'system', hasSafetyPin: true };
+
+const renderSettings = (props) =>
+    renderScreen(<SettingsScreen unsentEvidence={0} {...props} />, [signedIn(profile.id), profileReceived(profile)]);
+const tap = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+
+beforeEach(jest.clearAllMocks);
+
+test.each([/Sign out/, /Delete account/, /Change safety PIN/])('%s is refused during an SOS', (name) => {
+    renderSettings({ sosUnderway: true });
+    tap(name);
+    expect(showToast).toHaveBeenCalledWith('Not during an SOS. End it first.', 'caution');
+    expect(router.navigate).not.toHaveBeenCalled();
+    expect(screen.queryByText(/Sign out\?|Type your current PIN/)).toBeNull();
+});
+
+test('sign-out warns of unsent evidence, and waits for the server unless it has already ended the sign-in', async () => {
+    const store = renderSettings({ unsentEvidence: 2 });
+    tap(/Sign out/);
+    expect(screen.getByText('2 pieces of SOS evidence not yet uploaded')).toBeVisible();
+
+    callOwner.mockRejectedValueOnce(new Problem('offline'));
+    fireEvent.press(screen.getByLabelText('Sign out'));
+    expect(await screen.findByText('No connection')).toBeVisible();
+    expect(selectUid(store.getState())).toBe(profile.id);
+
+    callOwner.mockRejectedValueOnce(new Problem('signedOut'));
+    fireEvent.press(screen.getByLabelText('Sign out'));
+    await screen.findByLabelText('Loading your settings');
+    expect(selectUid(store.getState())).toBeNull();
+});
+
+test('a warning before deletion goes only when its own device has confirmed', () => {
+    const risks = [
+        { deviceId: 'lock', engineCut: false },
+        { deviceId: 'car', engineCut: true },
+    ];
+    const devices = (pinCount, engine) => [
+        { id: 'lock', lock: { pinCount } },
+        { id: 'car', vehicle: { engine } },
+    ];
+    expect(risksStillOpen(risks, devices(1, { cut: true }))).toEqual(risks);
+    expect(risksStillOpen(risks, devices(0, { cut: false, inDoubt: true }))).toEqual([risks[1]]);
+    expect(risksStillOpen(risks, devices(0, { cut: false }))).toEqual([]);
+});
+
+test('the export covers every collection that the rules let an owner read', () => {
+    const lists = readFileSync('firestore.rules', 'utf8').match(/(?<=collection in \[).+(?=\])/g);
+    expect(Object.entries(OWNER_COLLECTIONS).flat(2).sort()).toEqual(lists.join().match(/\w+/g).sort());
+});

@@ -1,0 +1,77 @@
+import { randomUUID } from 'node:crypto';
+
+import { newNumber } from './numbers.js';
+import { DAY_MS, MINUTE_MS } from '../../functions/shared/time.js';
+
+export const SAFETY_PIN = '7391';
+
+const HOME = { lat: 6.5244, lng: 3.3792 };
+const newId = () => randomUUID().replaceAll('-', '');
+
+/** A sync that acknowledges whatever the device is asked. */
+export async function obey(device, state) {
+    const { desired } = await device.sync({ state });
+    return device.sync({ state, acks: desired.map(({ item, rev }) => ({ item, rev, ok: true })) });
+}
+
+export async function addLockWithGuest(owner, now) {
+    const lock = await owner.addDevice({ kind: 'lock', name: 'Back door' });
+    const guest = { deviceId: lock.id, name: 'Chidi', pin: '0482137', validFrom: now, validTo: now + DAY_MS };
+    const { passwordId } = await owner.call('locks.createPin', guest);
+    await obey(lock, { bolt: 'locked' });
+    const entry = { boot: 1, seq: 1, at: now, method: 'guestPin', result: 'success', passwordId };
+    await lock.sync({ state: { bolt: 'locked' }, events: [entry] });
+    return lock;
+}
+
+export async function addDrivenTracker(owner, now) {
+    const tracker = await owner.addDevice({ kind: 'tracker', name: 'Corolla', capabilities: ['engineControl'] });
+    const fence = { ...HOME, id: newId(), name: 'Home', radiusM: 500, onEnter: true, onExit: true };
+    await owner.call('vehicles.saveGeofence', { deviceId: tracker.id, ...fence });
+    const positions = [30, 30, 30, 0].map((speedKmh, index) => ({
+        ...{ at: now - (3 - index) * MINUTE_MS, speedKmh },
+        ...{ lat: HOME.lat + index * 0.004, lng: HOME.lng },
+    }));
+    await tracker.sync({ positions, state: { ignition: false } });
+    return tracker;
+}
+
+export async function cutEngine(owner, tracker) {
+    await tracker.sync({ state: { ignition: false } });
+    await owner.call('vehicles.commandEngine', { deviceId: tracker.id, action: 'cut' });
+    await obey(tracker, { ignition: false });
+}
+
+export async function startSos(owner, now) {
+    await owner.call('contacts.save', { id: newId(), name: 'Ngozi', phone: newNumber() });
+    const session = { id: newId(), shareToken: newId(), senderKey: newId(), status: 'active', startedAt: now };
+    await owner.sos('sos.report', { ...session, fixes: [{ ...HOME, at: now, accuracyM: 10 }] });
+    return session;
+}
+
+async function runSosWithEvidence(owner, now, mediaStore) {
+    const session = await startSos(owner, now);
+    const photo = { id: newId(), sessionId: session.id, type: 'photo', format: 'jpg', createdAt: now, uploaded: true };
+    const { storagePath } = await owner.sos('sos.recordEvidence', photo);
+    await mediaStore.put(storagePath, new Uint8Array([1, 2, 3]));
+    await owner.sos('sos.end', { id: session.id, pin: SAFETY_PIN });
+    return { shareToken: session.shareToken, storagePath };
+}
+
+/** Leaves something of each feature on the account. */
+export async function exerciseEveryFeature(owner, { now, mediaStore }) {
+    await owner.call('notifications.registerPush', { pushToken: newId() });
+    await owner.call('account.setSafetyPin', { pin: SAFETY_PIN });
+
+    const detector = await owner.addDevice({ kind: 'gasDetector', name: 'Kitchen gas' });
+    for (const status of ['alarm', 'normal']) await detector.sync({ state: { status } });
+    await owner.call('detectors.setSensitivity', { deviceId: detector.id, sensitivity: 'high' });
+
+    const lock = await addLockWithGuest(owner, now());
+    const tracker = await addDrivenTracker(owner, now());
+    const dashCam = await owner.addDevice({ kind: 'dashCam', name: 'Dash cam' });
+    await owner.call('cameras.linkTracker', { deviceId: dashCam.id, trackerId: tracker.id });
+
+    const sos = await runSosWithEvidence(owner, now(), mediaStore);
+    return { ...sos, lock, tracker, devices: [detector, lock, tracker, dashCam] };
+}
