@@ -70,7 +70,7 @@ test('Settings saves theme, name and PIN, and sign-out leaves nothing for the ne
 
     await app.goOffline();
     await app.tap('Sign out');
-    await app.sees('1 saved clip or snapshot');
+    await app.sees('Saved clips and snapshots: 1');
     await app.look('sign-out');
     await app.tap('Sign out');
     await app.sees('No connection');

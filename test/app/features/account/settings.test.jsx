@@ -18,7 +18,7 @@ jest.mock('../../../../services/toast.js');
 const profile = { id: 'amina', phone: '+2348031234567', displayName: 'Amina', theme: 'system', hasSafetyPin: true };
 
 const renderSettings = (props) =>
-    renderScreen(<SettingsScreen unsentEvidence={0} {...props} />, [signedIn(profile.id), profileReceived(profile)]);
+    renderScreen(<SettingsScreen onlyHere={[]} {...props} />, [signedIn(profile.id), profileReceived(profile)]);
 const tap = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
 
 beforeEach(jest.clearAllMocks);
@@ -32,9 +32,9 @@ test.each([/Sign out/, /Delete account/, /Change safety PIN/])('%s is refused du
 });
 
 test('sign-out warns of unsent evidence, and waits for the server unless it has already ended the sign-in', async () => {
-    const store = renderSettings({ unsentEvidence: 2 });
+    const store = renderSettings({ onlyHere: ['Unsent evidence: 2'] });
     tap(/Sign out/);
-    expect(screen.getByText('2 pieces of SOS evidence not yet uploaded')).toBeVisible();
+    expect(screen.getByText('Unsent evidence: 2')).toBeVisible();
 
     callOwner.mockRejectedValueOnce(new Problem('offline'));
     fireEvent.press(screen.getByLabelText('Sign out'));
