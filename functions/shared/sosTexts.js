@@ -2,19 +2,21 @@
  * Every text that a contact gets. Each is one GSM-7 part, because a longer one may arrive in halves or not at all.
  * They are made from `{ name, phone, link, fix, startedAt, endedAt, lastHeardAt }`.
  */
-import anyAscii from 'any-ascii';
-
 import { NAME_MAX_CHARS } from './fields.js';
+import { foldLatin } from './foldLatin.js';
 import { FRESH_FIX_MS } from './sos.js';
 import { ageInWords, lagosMoment } from './time.js';
 
 const PART_CHARS = 160;
 const TITLE = /^(mr|mrs|ms|miss|dr|prof|engr|barr|chief|pastor|rev|alh|alhaji|alhaja|hajiya|hajia|mallam|malam)\.?$/i;
 
+/** A name in characters that GSM-7 has. `toAscii` can bring more scripts. */
+export const foldName = (name, toAscii = foldLatin) =>
+    toAscii(name.replace(/[\p{So}\p{Sk}]/gu, ' ')).replace(/[^ -Z_a-z]/g, '');
+
 /** The whole name, then with one more word dropped each time, down to the first name. */
 function shorterNames(name) {
-    const folded = anyAscii(name.replace(/[\p{So}\p{Sk}]/gu, ' ')).replace(/[^ -Z_a-z]/g, '');
-    const words = folded.slice(0, NAME_MAX_CHARS).split(' ').filter(Boolean);
+    const words = foldName(name).slice(0, NAME_MAX_CHARS).split(' ').filter(Boolean);
     const fewest = words.findIndex((word) => !TITLE.test(word)) + 1 || words.length;
     return Array.from({ length: words.length - fewest + 1 }, (_, cut) => words.slice(0, words.length - cut).join(' '));
 }

@@ -1,8 +1,10 @@
+import anyAscii from 'any-ascii';
+
 import { linkUrl } from './links.js';
 import { jobKey, sessionPath, sessionTask } from './records.js';
 import { MESSAGE_TASK } from '../../services/Transaction.js';
 import { lastFixOf } from '../../shared/sos.js';
-import { alertText, contactLostText, endedText, pastText, silenceText } from '../../shared/sosTexts.js';
+import { alertText, contactLostText, endedText, foldName, pastText, silenceText } from '../../shared/sosTexts.js';
 
 // A contact's `state` follows the text that first tells them of the SOS.
 const TEXTS = {
@@ -17,7 +19,8 @@ const TEXTS = {
 /** Each text is a job of its own, so one contact's failure holds up no other. */
 export function textContacts(tx, session, kind, contacts = session.contacts) {
     const { write, tracked } = TEXTS[kind];
-    const body = write({ ...session, fix: lastFixOf(session), link: linkUrl(session.shareToken) }, tx.now);
+    const name = foldName(session.name, anyAscii);
+    const body = write({ ...session, name, fix: lastFixOf(session), link: linkUrl(session.shareToken) }, tx.now);
     for (const { id: contactId, phone } of contacts) {
         tx.send({
             ownerId: session.userId,
