@@ -30,3 +30,5 @@ export const claimSchema = z.object({
     name: nameSchema,
     place: optionalNameSchema.default(''),
 });
+
+export const detailsSchema = claimSchema.pick({ name: true, place: true });

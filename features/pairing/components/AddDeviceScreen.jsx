@@ -1,15 +1,15 @@
 import { useState } from 'react';
 
-import DetailsFields from './DetailsFields.jsx';
 import KindChooser from './KindChooser.jsx';
 import PairingSteps from './PairingSteps.jsx';
 import Dialog from '../../../components/Dialog.jsx';
 import Screen from '../../../components/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import { claimSchema, DEVICE_KINDS } from '../../../functions/shared/devices.js';
+import { useStepBack } from '../../../hooks/useStepBack.js';
+import DetailsFields from '../../devices/components/DetailsFields.jsx';
 import { usePairing } from '../hooks/usePairing.js';
 import { useSetUpTarget } from '../hooks/useSetUpTarget.js';
-import { useStepBack } from '../hooks/useStepBack.js';
 import { wifiClaimSchema } from '../utils/schemas.js';
 
 export default function AddDeviceScreen() {

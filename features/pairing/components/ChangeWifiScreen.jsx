@@ -3,11 +3,11 @@ import { useSelector } from 'react-redux';
 
 import PairingSteps from './PairingSteps.jsx';
 import Notice from '../../../components/Notice.jsx';
+import { useStepBack } from '../../../hooks/useStepBack.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { selectDevice } from '../../devices/slice.js';
 import { usePairing } from '../hooks/usePairing.js';
 import { useSetUpTarget } from '../hooks/useSetUpTarget.js';
-import { useStepBack } from '../hooks/useStepBack.js';
 import { wifiChangeSchema } from '../utils/schemas.js';
 
 export default function ChangeWifiScreen() {

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import DetailsFields from './DetailsFields.jsx';
 import RemoveDevice from './RemoveDevice.jsx';
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/Notice.jsx';
@@ -10,14 +9,15 @@ import RowGroup from '../../../components/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Sheet from '../../../components/Sheet.jsx';
 import Text from '../../../components/Text.jsx';
+import { detailsSchema } from '../../../functions/shared/devices.js';
 import { devicePath } from '../../../functions/shared/paths.js';
 import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
 import { formatLagos } from '../../../functions/shared/time.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { savePreference } from '../../../services/liveData.js';
 import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
+import DetailsFields from '../../devices/components/DetailsFields.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
-import { detailsSchema } from '../utils/schemas.js';
 
 function DeviceSettings({ device }) {
     const { id, kind, name, place } = device;

@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import Field from '../../../components/Field.jsx';
-import FieldButton from '../../../components/FieldButton.jsx';
+import PasswordField from '../../../components/PasswordField.jsx';
 
 const FIELDS = {
     ssid: { label: 'Network name', hint: 'A 2.4 GHz Wi-Fi network.' },
@@ -11,23 +10,13 @@ const FIELDS = {
 };
 
 export default function SetUpField({ form, name }) {
-    const [hidden, setHidden] = useState(true);
     const typed = useWatch({ control: form.control, name });
     // A keyboard's suggestion adds a space that nobody sees, and it is never trimmed.
     const strayHint = name !== 'pairingCode' &&
         typed !== typed.trim() && { hint: 'It starts or ends with a space, which counts.' };
-    const secret = name === 'password' && {
-        secureTextEntry: hidden,
-        end: (
-            <FieldButton
-                icon={hidden ? 'eye-outline' : 'eye-off-outline'}
-                label={hidden ? 'Show password' : 'Hide password'}
-                onPress={() => setHidden(!hidden)}
-            />
-        ),
-    };
+    const Input = name === 'password' ? PasswordField : Field;
     return (
-        <Field
+        <Input
             form={form}
             name={name}
             autoCapitalize="none"
@@ -35,7 +24,6 @@ export default function SetUpField({ form, name }) {
             autoComplete="off"
             {...FIELDS[name]}
             {...strayHint}
-            {...secret}
         />
     );
 }

@@ -19,5 +19,3 @@ const network = {
 export const wifiClaimSchema = claimSchema.extend(network);
 
 export const wifiChangeSchema = claimSchema.pick({ pairingCode: true }).extend(network);
-
-export const detailsSchema = claimSchema.pick({ name: true, place: true });
