@@ -1,4 +1,4 @@
-import { spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdirSync, openSync } from 'node:fs';
 import { join, relative } from 'node:path';
@@ -16,9 +16,10 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 export const WORK_DIR = join(ROOT, '.cache', `copy-${SHIFT}`);
 
 const running = new Set();
+const descendants = new Map();
 let exiting;
 
-// Each child leads a process group, so that its own children stop with it.
+// Detached, so that Ctrl-C reaches only this process: a second signal makes the Firebase CLI skip its clean-up.
 function launch(command, args, { env, ...options }) {
     const child = spawn(command, args, {
         cwd: ROOT,
@@ -30,20 +31,36 @@ function launch(command, args, { env, ...options }) {
     return child.on('exit', () => running.delete(child));
 }
 
-async function stop(child) {
-    child.kill('SIGINT');
-    await Promise.race([once(child, 'exit'), sleep(STOP_LIMIT_MS)]);
-    try {
-        process.kill(-child.pid, 'SIGKILL');
-    } catch {
-        // The whole group has already gone.
+function listProcesses() {
+    const { stdout } = spawnSync('ps', ['-A', '-o', 'pid=,ppid=,lstart='], { encoding: 'utf8' });
+    return [...stdout.matchAll(/(\d+) +(\d+) +(.+)/g)].map(([, pid, parent, startedAt]) => ({
+        pid: Number(pid),
+        parent: Number(parent),
+        startedAt,
+    }));
+}
+
+/** The Firebase CLI detaches its Java emulator, which would outlive a crash of the CLI and keep its port. */
+export function noteDescendants(parent = process.pid, processes = listProcesses()) {
+    for (const { pid, startedAt } of processes.filter((each) => each.parent === parent)) {
+        descendants.set(pid, startedAt);
+        noteDescendants(pid, processes);
     }
+}
+
+async function stopAll() {
+    noteDescendants();
+    for (const child of running) child.kill('SIGINT');
+    await Promise.race([Promise.all([...running].map((child) => once(child, 'exit'))), sleep(STOP_LIMIT_MS)]);
+    // The start time tells one of ours from a stranger that has since been given its id.
+    const leftOver = listProcesses().filter(({ pid, startedAt }) => descendants.get(pid) === startedAt);
+    if (leftOver.length > 0) spawnSync('kill', ['-KILL', ...leftOver.map(({ pid }) => pid)]);
 }
 
 /** Stops all that was started, then ends this process. */
 export function exit(code, message) {
     if (message && !exiting) console.error(message);
-    return (exiting ??= Promise.all([...running].map(stop)).then(() => process.exit(code)));
+    return (exiting ??= stopAll().then(() => process.exit(code)));
 }
 
 /** Runs a script's `main`, so that a signal or a failure stops everything, a failure with one line. */

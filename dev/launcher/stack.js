@@ -3,7 +3,7 @@ import { serveBuiltApp, startLiveApp } from './app.js';
 import { startEmulators } from './emulators.js';
 import { SERVER_ENV } from './environment.js';
 import { checkPrerequisites } from './prerequisites.js';
-import { startService, waitForPage } from './processes.js';
+import { noteDescendants, startService, waitForPage } from './processes.js';
 
 const APPS = { live: startLiveApp, built: serveBuiltApp };
 
@@ -16,4 +16,5 @@ function startWorkbench() {
 export async function startStack({ functions, app }) {
     await checkPrerequisites();
     await Promise.all([startEmulators({ functions }), functions && startWorkbench(), APPS[app]?.()]);
+    noteDescendants();
 }
