@@ -52,6 +52,12 @@ test('snapshots and clips are saved, play offline after a restart, and are share
     await app.seesNo('saved to Media');
     await app.look('media');
 
+    await app.tap('Settings');
+    await app.tap(/^Sign out/);
+    await app.sees('Saved clips and snapshots: 4');
+    await app.open('/media');
+    await expect(tiles(app)).toHaveCount(4);
+
     await app.goOffline();
     await app.page.reload();
     await app.tap('Gate camera', 'radio');
