@@ -50,6 +50,8 @@ function NativeMap({ focus, following, pins, lines, circles, onPress, onDrag }) 
             rotateEnabled={false}
             pitchEnabled={false}
             moveOnMarkerPress={false}
+            // Otherwise Android gives a tap on a school's or a shop's label to `onPoiClick`, and not to `onPress`.
+            poiClickEnabled={false}
             onMapReady={() => setReady(true)}
             onPanDrag={onDrag}
             onPress={({ nativeEvent: { coordinate } }) =>

@@ -2,7 +2,7 @@ import { placeFence } from '../../functions/features/vehicles/rules/geofences.js
 import { advanceVehicle, UNHEARD_VEHICLE, vehicleDueAt } from '../../functions/features/vehicles/rules/steps.js';
 import { tripsOf } from '../../functions/features/vehicles/rules/trips.js';
 import { usableFixes } from '../../functions/features/vehicles/rules/usableFixes.js';
-import { onePerSecond } from '../../functions/shared/tracks.js';
+import { HISTORY_KEPT_MS, onePerSecond } from '../../functions/shared/tracks.js';
 
 /** Feeds `rows` to the server's rules one by one, with the newest so far as the clock, and lets the timers run out. */
 export function replayDrive(rows, fences = []) {
@@ -20,7 +20,8 @@ export function replayDrive(rows, fences = []) {
         while (vehicleDueAt(vehicle) < end) advance([], vehicleDueAt(vehicle));
     }
 
-    for (const row of rows) {
+    // As the clock, a row that is dated years from today would make all the others too old to keep.
+    for (const row of rows.filter(({ at }) => at < Date.now() + HISTORY_KEPT_MS)) {
         now = Math.max(now, row.at);
         runTimersBefore(now);
         const fixes = usableFixes([row], now);

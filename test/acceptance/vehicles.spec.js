@@ -120,6 +120,12 @@ test('11. Engine cut at speed', async ({ app, addDevice }) => {
     expect((await tracker.facts()).Engine).toBe('cut');
     await app.look('engine-cut');
 
+    await app.tap('Device settings');
+    await app.tap('Remove device');
+    await app.sees('The engine may still be cut');
+    await app.tap('Keep it');
+    await app.tap('Back');
+
     await app.tap('Restore engine');
     await app.sees('Whoever has the key');
     await app.tap('Restore engine');

@@ -7,15 +7,15 @@ import { trackStart, unpackFixes } from '../../../functions/shared/tracks.js';
 import { useLiveList } from '../../../hooks/useLiveList.js';
 
 /** A trip's points, or null while they load. They are fetched only for a trip that is opened. */
-export function useRoute(device, { routeFrom, endAt }) {
-    const [first, last] = [trackStart(routeFrom), trackStart(endAt)];
+export function useRoute(device, { routeFrom, routeTo }) {
+    const [first, last] = [trackStart(routeFrom), trackStart(routeTo)];
     const hours = useMemo(
         () => [where('startAt', '>=', first), where('startAt', '<=', last), orderBy('startAt')],
         [first, last],
     );
     const tracks = useLiveList(devicePath(device, 'tracks'), hours);
     return useMemo(
-        () => tracks && withoutSpikes(tracks.flatMap(unpackFixes).filter(({ at }) => at >= routeFrom && at <= endAt)),
-        [tracks, routeFrom, endAt],
+        () => tracks && withoutSpikes(tracks.flatMap(unpackFixes).filter(({ at }) => at >= routeFrom && at <= routeTo)),
+        [tracks, routeFrom, routeTo],
     );
 }

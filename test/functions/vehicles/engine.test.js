@@ -52,6 +52,12 @@ test('20.1 km/h is refused with the explanation, even if the ignition reads off'
     assert.equal(await car.reports(0), undefined);
 });
 
+test('a fix with no speed does not wipe out the 60 km/h of a second before', async () => {
+    const car = await carAt(60);
+    await car.reports(null, { ignition: false });
+    await assert.rejects(car.command('cut'), { reason: 'tooFast' });
+});
+
 test('a slow fix from a clock that ran ahead does not hide the speed after it', async () => {
     const car = await carAt(0);
     await car.sync({ positions: [{ ...HOME, at: world.now() + 50 * SECOND_MS, speedKmh: 0 }] });

@@ -96,6 +96,21 @@ describe('trips', () => {
         ]);
     });
 
+    test('are dated from the stop when the parked tracker is slow to report', () => {
+        const asleep = { kmh: 0, seconds: 270, silent: true };
+        assert.deepEqual(tripsOn(KILOMETRE, asleep, { kmh: 0, seconds: 60 }), [[10, 100, 1]]);
+    });
+
+    test('do not start from a false first fix', () => {
+        const fixes = drive(START, [{ kmh: 0, seconds: 60 }, KILOMETRE]);
+        assert.deepEqual(summary(fixes.with(0, { ...fixes[0], ...north(9000), speedKmh: 30 })), [[70, 160, 1]]);
+    });
+
+    test('survive a row that is dated decades ahead', () => {
+        const fixes = drive(START, [KILOMETRE]);
+        assert.deepEqual(summary(fixes.with(4, { ...fixes[4], at: Date.UTC(2099, 0) })), [[10, 100, 1]]);
+    });
+
     test('count the legs of a go-slow', () => {
         assert.deepEqual(tripsOn(KILOMETRE, { kmh: 3.6, seconds: 200 }, KILOMETRE), [[10, 400, 2.2]]);
     });

@@ -22,9 +22,8 @@ const newestAt = ({ jump, position }) => (jump?.fix ?? position)?.at ?? -Infinit
 function noteOwnSpeed({ ownSpeed }, { fixes, reported, now }) {
     // When a fast clock is put right, new fixes pass for late ones. A higher speed among them must still stop a cut.
     const isFaster = (fix) => ownSpeed && fix.at >= ownSpeed.at && fix.speedKmh > ownSpeed.kmh;
-    const newest = fixes.at(-1) ?? reported.findLast(isFaster);
-    if (!newest) return {};
-    return { ownSpeed: newest.speedKmh === null ? null : { kmh: newest.speedKmh, at: Math.min(newest.at, now) } };
+    const newest = fixes.findLast((fix) => fix.speedKmh !== null) ?? reported.findLast(isFaster);
+    return newest && { ownSpeed: { kmh: newest.speedKmh, at: Math.min(newest.at, now) } };
 }
 
 const noteIgnition = (_vehicle, { state, now }) => state && { ignitionOffAt: state.ignition === false ? now : null };

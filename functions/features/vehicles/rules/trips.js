@@ -4,11 +4,12 @@
  */
 import { isJump, isMoving, weighFix, withMotion } from '../../../shared/fixes.js';
 import { distanceM } from '../../../shared/geo.js';
-import { MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
 
 const STOPPED_MS = 5 * MINUTE_MS;
 const DRIFT_M = 100;
 const RECEIVER_LAG_MS = 15 * SECOND_MS;
+const SLEEP_GAP_MS = MINUTE_MS;
 const SKETCH_POINTS = 24;
 const FIRST_SKETCH_STEP_M = 40;
 
@@ -34,10 +35,19 @@ const startDrive = (origin, fix) => ({
     sketch: { points: [sketchPoint(origin)], stepM: FIRST_SKETCH_STEP_M },
 });
 
+/** A receiver that lags or freezes catches up in one leap, which was really driven. A longer leap was not. */
+const wasDriven = (drive, previous, fix) => !isJump(previous, fix, drive.frozenMs + RECEIVER_LAG_MS);
+
+/** A parked tracker reports seldom, so a stop that is heard of late is dated as if the last leg was spent braking. */
+function arrivalAt(previous, fix) {
+    if (isMoving(fix) || fix.at - previous.at <= SLEEP_GAP_MS) return fix.at;
+    const brakingMs = (distanceM(previous, fix) / 1000 / (previous.speedKmh / 2)) * HOUR_MS;
+    return Math.min(fix.at, previous.at + Math.round(brakingMs));
+}
+
 /** `end` is the drive as it stood when the vehicle stopped. Slow legs after that count once it moves on. */
 function extendDrive(drive, previous, fix) {
-    // A receiver that lags or freezes catches up in one leap, which was really driven. A longer leap was not.
-    const legM = isJump(previous, fix, drive.frozenMs + RECEIVER_LAG_MS) ? 0 : distanceM(previous, fix);
+    const legM = wasDriven(drive, previous, fix) ? distanceM(previous, fix) : 0;
     const isFrozen = previous.lat === fix.lat && previous.lng === fix.lng;
     const metres = drive.metres + legM;
     const gotAway = drive.gotAway || Math.min(metres, distanceM(drive.origin, fix)) >= DRIFT_M;
@@ -51,7 +61,7 @@ function extendDrive(drive, previous, fix) {
         sketch: isMoving(fix) ? sketchOn(drive.sketch, fix, metres) : drive.sketch,
         end:
             isMoving(fix) || isMoving(previous)
-                ? { at: fix.at, lat: fix.lat, lng: fix.lng, metres, gotAway }
+                ? { at: arrivalAt(previous, fix), fixAt: fix.at, lat: fix.lat, lng: fix.lng, metres, gotAway }
                 : drive.end,
     };
 }
@@ -59,7 +69,7 @@ function extendDrive(drive, previous, fix) {
 function tripsOfDrive(drive) {
     if (!drive?.end.gotAway) return [];
     const { origin, startAt, end, sketch } = drive;
-    const times = { routeFrom: origin.at, startAt, endAt: end.at };
+    const times = { routeFrom: origin.at, routeTo: end.fixAt, startAt, endAt: end.at };
     const outline = [...sketch.points, sketchPoint(end)].join(' ');
     return [{ id: String(startAt), ...times, distanceKm: Math.round(end.metres) / 1000, sketch: outline }];
 }
@@ -67,7 +77,9 @@ function tripsOfDrive(drive) {
 /** Gives the drive after `fix`, and adds the trip that it ends, if any, to `ended`. */
 function driveOn(drive, previous, fix, ended) {
     const joins = previous !== null && fix.at - previous.at < STOPPED_MS && !isJump(previous, fix, STOPPED_MS);
-    if (drive && joins && fix.at - drive.movedAt < STOPPED_MS) return extendDrive(drive, previous, fix);
+    const goesOn = drive && joins && fix.at - drive.movedAt < STOPPED_MS;
+    // A drive that opens with a leap began at a false place, as after a cold start.
+    if (goesOn && (drive.metres > 0 || wasDriven(drive, previous, fix))) return extendDrive(drive, previous, fix);
     ended.push(...tripsOfDrive(drive));
     if (!isMoving(fix)) return null;
     const origin = joins && !isJump(previous, fix) ? previous : fix;
