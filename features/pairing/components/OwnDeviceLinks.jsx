@@ -1,0 +1,33 @@
+import { router } from 'expo-router';
+
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Section from '../../../components/Section.jsx';
+import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
+
+function linkTo(hardware, icon, detail) {
+    const { kind, model } = OWN_HARDWARE[hardware];
+    return { kind, icon, title: model, detail, route: `/own-device/${hardware}` };
+}
+
+const LINKS = [
+    linkTo('sparePhone', 'cellphone-marker', 'Left in the car, as its tracker'),
+    linkTo('wiredTracker', 'car-connected', 'GT06, SinoTrack or Coban, through Traccar'),
+    linkTo('smokeAlarm', 'smoke-detector-variant', 'Shelly Plus Smoke'),
+    linkTo('gasAlarm', 'gas-cylinder', 'One that can call a web address'),
+];
+
+/** The ways to add hardware that has no pairing code: all of them, or those for one `kind`. */
+export default function OwnDeviceLinks({ kind }) {
+    const links = LINKS.filter((link) => !kind || link.kind === kind);
+    if (links.length === 0) return null;
+    return (
+        <Section title="I already have one">
+            <RowGroup>
+                {links.map(({ icon, title, detail, route }) => (
+                    <Row key={route} {...{ icon, title, detail }} onPress={() => router.push(route)} />
+                ))}
+            </RowGroup>
+        </Section>
+    );
+}
