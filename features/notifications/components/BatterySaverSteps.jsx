@@ -1,14 +1,13 @@
 import { brand } from 'expo-device';
 import { openSettings } from 'expo-linking';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
+import NumberedSteps from '../../../components/NumberedSteps.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { BATTERY_SAVER_STEPS, PHONE_MAKES } from '../constants.js';
 
@@ -24,22 +23,9 @@ export default function BatterySaverSteps() {
             </Text>
             <Segments label="Make of phone" options={PHONE_MAKES} value={make} onChange={setMake} />
             <Card>
-                {BATTERY_SAVER_STEPS[make].map((step, index) => (
-                    <View key={step} style={styles.step}>
-                        <Text variant="strong" ink="accent" style={styles.number}>
-                            {index + 1}
-                        </Text>
-                        <Text style={styles.words}>{step}</Text>
-                    </View>
-                ))}
+                <NumberedSteps steps={BATTERY_SAVER_STEPS[make]} />
                 <Button kind="plain" size="small" icon="cog-outline" title="Open app settings" onPress={settings.run} />
             </Card>
         </Section>
     );
 }
-
-const styles = StyleSheet.create({
-    step: { flexDirection: 'row', gap: SPACE.md },
-    number: { minWidth: SPACE.md },
-    words: { flex: 1 },
-});

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import KindChooser from './KindChooser.jsx';
+import OwnDeviceLinks from './OwnDeviceLinks.jsx';
 import PairingSteps from './PairingSteps.jsx';
 import Dialog from '../../../components/Dialog.jsx';
 import Screen from '../../../components/Screen.jsx';
@@ -39,12 +40,14 @@ export default function AddDeviceScreen() {
                 <Section title="In the app">
                     <DetailsFields form={form} kind={kind} />
                 </Section>
+                <OwnDeviceLinks kind={kind} />
             </PairingSteps>
         );
     }
     return (
         <Screen title="Add device" subtitle="What are you adding?">
             <KindChooser onChoose={setKind} />
+            <OwnDeviceLinks />
             <Dialog
                 local
                 open={Boolean(leaving)}
