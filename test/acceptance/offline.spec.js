@@ -41,7 +41,7 @@ test('12. Offline lock', async ({ app, addDevice }) => {
     expect(await clockTimeShown(app)).toBe(lastUpdated);
     await app.tap('Access log', 'tab');
     await app.sees(/Chidi/);
-    await app.tap('Passwords', 'tab');
+    await app.tap('Overview', 'tab');
     await app.sees('Chidi');
     await app.look('lock-offline');
 
