@@ -9,7 +9,8 @@ export function usePlayer(source, { muted = false, onStatus }) {
     const player = useVideoPlayer(source);
     const report = useEffectEvent(onStatus);
 
-    useLayoutEffect(() => void Object.assign(player, { muted }), [player, muted]);
+    // On iOS the default mode makes even a silent picture stop another app's sound.
+    useLayoutEffect(() => void Object.assign(player, { muted, audioMixingMode: 'auto' }), [player, muted]);
 
     // A layout effect, because the library lets go of the player in an ordinary one.
     useLayoutEffect(() => {

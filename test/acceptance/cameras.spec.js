@@ -13,6 +13,15 @@ async function expectSteady(app, device, name) {
     }).toPass({ timeout: 10_000 });
 }
 
+/** Waits until the video has played all that it has. Being called LIVE meanwhile would reset the count of tries. */
+async function expectStandstill(app) {
+    await expect(async () => {
+        const seconds = await readVideo(app, 'currentTime');
+        await app.page.waitForTimeout(700);
+        expect([seconds > 0, await readVideo(app, 'currentTime')]).toEqual([true, seconds]);
+    }).toPass({ intervals: [0], timeout: 20_000 });
+}
+
 test('Home shows a still, the camera plays live through fullscreen, and stops when hidden', async ({
     app,
     addDevice,
@@ -142,12 +151,18 @@ test('a stalled stream ends in "Camera offline", and its last seconds are never 
     addDevice,
 }) => {
     const camera = await addDevice(GATE);
+    await app.page.clock.install();
     await app.tap(/Gate camera/);
     await app.sees(LIVE);
     await camera.change({ frozen: true });
-    await app.sees('Try 1 of 3 failed', { timeout: 30_000 });
-    await expect(app.text(/^(LIVE|Camera offline)$/)).toBeVisible({ timeout: 60_000 });
-    expect(await app.text(/^(LIVE|Camera offline)$/).textContent()).toBe('Camera offline');
+    await app.sees('Waiting for picture');
+    for (const outcome of ['Try 1 of 3 failed', 'Try 2 of 3 failed', 'Camera offline']) {
+        await expectStandstill(app);
+        await app.page.clock.fastForward(10_000);
+        await app.sees(outcome);
+        await app.page.clock.fastForward(4000);
+    }
+    await app.seesNo(LIVE);
 
     await camera.change({ frozen: false });
     await app.tap('Retry');

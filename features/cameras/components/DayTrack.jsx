@@ -6,24 +6,22 @@ import SeekTrack from '../../../components/video/SeekTrack.jsx';
 import { RADIUS, SPACE } from '../../../constants/metrics.js';
 import { DAY_MS, MINUTE_MS } from '../../../functions/shared/time.js';
 import { usePalette } from '../../../hooks/usePalette.js';
-import { recordingTitle } from '../utils/recordings.js';
+import { recordingTitle, unbrokenSpans } from '../utils/recordings.js';
 
 const HOURS = ['00', '06', '12', '18', '24'];
 const DAY_MINUTES = DAY_MS / MINUTE_MS;
-const MARK_MINUTES = 12;
+const LEAST_MARK_MINUTES = 12;
 
-/** The day from midnight to midnight, with a mark for each recording. */
+/** The day from midnight to midnight, marked where there is a recording, so that a power cut shows as a gap. */
 export default function DayTrack({ day, recordings, chosen, onChoose }) {
     const palette = usePalette();
     const fraction = (chosen.from - day) / DAY_MS;
+    function mark({ from, to }) {
+        const width = Math.max(LEAST_MARK_MINUTES, (to - from) / MINUTE_MS);
+        return `M${Math.round(((from + to) / 2 - day) / MINUTE_MS - width / 2)} 1h${width}v4h-${width}z`;
+    }
     // One path, however many recordings there are.
-    const marks = (list) =>
-        list
-            .map(
-                ({ from }) =>
-                    `M${Math.round((from - day) / MINUTE_MS) - MARK_MINUTES / 2} 1h${MARK_MINUTES}v4h-${MARK_MINUTES}z`,
-            )
-            .join('');
+    const marks = (list) => unbrokenSpans(list).map(mark).join('');
     const impacts = recordings.filter(({ trigger }) => trigger === 'impact');
 
     return (

@@ -5,12 +5,16 @@ import ProblemNotice from './ProblemNotice.jsx';
 import Button from '../../../components/Button.jsx';
 import { selectMedia } from '../../../services/media.js';
 import { useSaving } from '../hooks/useSaving.js';
+import { secondsIn } from '../services/saving.js';
 
-/** A recording that is already on the phone is not fetched twice. */
+/** A recording that is already on the phone is not fetched twice, unless it has grown since. */
 export default function SaveClip({ feed, recording }) {
     const saving = useSaving(feed);
-    const isCopy = ({ deviceId, view, takenAt }) =>
-        deviceId === feed.device.id && view === feed.view && takenAt === recording.from;
+    const isCopy = ({ deviceId, view, takenAt, durationSec }) =>
+        deviceId === feed.device.id &&
+        view === feed.view &&
+        takenAt === recording.from &&
+        durationSec >= secondsIn(recording);
     const copy = useSelector(selectMedia).find(isCopy);
 
     if (copy)

@@ -1,7 +1,8 @@
 import FrameCover from '../../../components/video/FrameCover.jsx';
+import { problemWords } from '../../../utils/problemWords.js';
 import { MAX_TRIES } from '../utils/streamRules.js';
 
-export default function StreamCover({ stream: { phase, failures, retry } }) {
+export default function StreamCover({ stream: { phase, failures, problem, retry } }) {
     const cover = {
         connecting: { title: 'Connecting' },
         failed: {
@@ -13,13 +14,15 @@ export default function StreamCover({ stream: { phase, failures, retry } }) {
         cameraOffline: {
             icon: 'cctv-off',
             title: 'Camera offline',
-            text: 'Check its power and its network.',
+            text: problem ? problemWords(problem) : 'Check its power and its network.',
             onRetry: retry,
         },
         noConnection: {
             icon: 'cloud-off-outline',
             title: 'No connection',
             text: 'The picture returns when this phone is back online.',
+            // A camera on the same Wi-Fi may answer while the internet is down.
+            onRetry: retry,
         },
     }[phase];
     return cover ? <FrameCover {...cover} /> : null;

@@ -8,6 +8,7 @@ import { FIRST_TRY, isTrying, judgeStream } from '../utils/streamRules.js';
 
 const CHECK_MS = 250;
 const AUTO_RETRY_MS = 4 * SECOND_MS;
+const RESUME_AFTER_TALK_MS = 500;
 
 /** Tells `onCheck` whether the picture has moved since the last check. Gives the function that stops it. */
 function watchProgress(player, onCheck) {
@@ -16,7 +17,9 @@ function watchProgress(player, onCheck) {
         const now = { position: player.currentTime, at: performance.now() };
         // Android counts from the start of the playlist, so its position shifts even while it waits.
         const moved = player.playing && now.position !== last.position;
-        onCheck(moved ? 'moved' : 'stoodStill', now.at - last.at);
+        // However late a check runs, one step of the picture proves no more than one check's worth.
+        if (moved) onCheck('moved', CHECK_MS);
+        else onCheck('stoodStill', now.at - last.at);
         last = now;
     }, CHECK_MS);
     return () => clearInterval(timer);
@@ -28,23 +31,30 @@ export function useLiveStream({ device, camera, view }, { muted }) {
     const [stream, setStream] = useState(FIRST_TRY);
     const [opened, setOpened] = useState(null);
     const { phase, attempt } = stream;
+    const { source: found, problem } = opened?.attempt === attempt ? opened : {};
     const trying = isTrying(stream);
 
     const send = (type, spanMs) => setStream((current) => judgeStream(current, { type, spanMs, offline }));
     const report = useEffectEvent(send);
-    const source = trying && opened?.attempt === attempt ? opened.source : null;
+    const source = (trying && found) || null;
     const player = usePlayer(source, { muted, onStatus: (status) => status === 'error' && send('error') });
 
     useEffect(() => {
         let renewal;
         let wanted = true;
+        // The old picture plays on until the new token is in hand.
+        const renew = () => Promise.allSettled([camera.connect()]).then(() => wanted && report('renew'));
         camera.live(view).then(
             ({ source, renewInMs }) => {
                 if (!wanted) return;
                 setOpened({ source, attempt });
-                if (renewInMs) renewal = setTimeout(() => report('renew'), renewInMs);
+                if (renewInMs) renewal = setTimeout(renew, renewInMs);
             },
-            ({ reason }) => wanted && report(reason === 'offline' ? 'cutOff' : 'error'),
+            (problem) => {
+                if (!wanted) return;
+                setOpened({ problem, attempt });
+                report(problem.reason === 'offline' ? 'cutOff' : 'error');
+            },
         );
         return () => {
             wanted = false;
@@ -57,9 +67,12 @@ export function useLiveStream({ device, camera, view }, { muted }) {
         camera.reconnect();
     }, [camera, player, trying]);
 
-    // Closing the microphone after a talk ends iOS's audio session, which pauses the player.
+    // Closing the microphone after a talk ends iOS's audio session, which pauses the player a moment later.
     const resume = useEffectEvent(() => player.status === 'readyToPlay' && !player.playing && player.play());
-    useEffect(() => void resume(), [muted]);
+    useEffect(() => {
+        const timer = setTimeout(() => resume(), RESUME_AFTER_TALK_MS);
+        return () => clearTimeout(timer);
+    }, [muted]);
 
     useEffect(() => {
         if (offline || !['failed', 'noConnection'].includes(phase)) return;
@@ -78,6 +91,7 @@ export function useLiveStream({ device, camera, view }, { muted }) {
     return {
         phase: offline && phase !== 'live' ? 'noConnection' : phase,
         failures: stream.failures,
+        problem,
         picture: source && { player, onFirstFrameRender: () => send('firstFrame') },
         retry: () => send('retry'),
     };

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';
-import { selectLive } from '../../../services/connection.js';
+import { selectOffline } from '../../../services/connection.js';
 import { takeStill } from '../services/stills.js';
 import { selectStill } from '../slice.js';
 
@@ -14,8 +14,9 @@ const POWER_SAVE_FRESH_MS = HOUR_MS;
 export function useStill(device, camera) {
     const dispatch = useDispatch();
     const still = useSelector((state) => selectStill(state, device.id));
-    const live = useSelector(selectLive);
-    const wanted = useOnScreen() && live && device.online && device.camera.ready;
+    const offline = useSelector(selectOffline);
+    // At a cold start this goes by the cached device, so the token does not wait for the listeners.
+    const wanted = useOnScreen() && !offline && device.online && device.camera.ready;
 
     const refresh = useEffectEvent(() => {
         const fresh =

@@ -4,7 +4,7 @@ import { newId } from '../../../services/ids.js';
 import { platform } from '../../../services/platform.js';
 import { startTalk } from '../services/talk.js';
 
-/** Hold-to-speak. `state` is "idle", "starting", or "heard" once the camera is taking the sound. */
+/** Hold-to-speak. `state` is "idle", "starting", or "heard" while the camera is taking the sound. */
 export function useTalk(camera, onError) {
     const [state, setState] = useState('idle');
     const held = state !== 'idle';
@@ -19,7 +19,7 @@ export function useTalk(camera, onError) {
             camera,
             microphone: platform.microphone,
             talkId: newId(),
-            onHeard: () => setState((current) => (current === 'starting' ? 'heard' : current)),
+            onHeard: (heard) => setState((current) => (current === 'idle' ? current : heard ? 'heard' : 'starting')),
             onError: (error) => fail(error),
         });
     }, [camera, held]);

@@ -1,9 +1,8 @@
+import { readJson, request, unreachable } from './request.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
 import { callInBackground } from '../../../services/server.js';
-import { Problem } from '../../../utils/problemWords.js';
 
-const ANSWER_LIMIT_MS = 8 * SECOND_MS;
 const LOCAL_HEAD_START_MS = SECOND_MS;
 
 // Enough for the longest clip to play to its end.
@@ -11,17 +10,11 @@ const MIN_LIFE_LEFT_MS = 6 * MINUTE_MS;
 
 const links = new Map();
 
-const unreachable = () => new Problem('cameraUnreachable', { message: 'The camera did not answer.' });
+const HOME_ONLY = 'The camera did not answer. It can be watched only on its own Wi-Fi.';
 
 export async function fetchFromCamera(url, options) {
-    const abort = new AbortController();
-    const answer = fetch(url, { ...options, signal: abort.signal }).then((response) =>
-        response.ok ? response.json() : Promise.reject(unreachable()),
-    );
-    return withTimeLimit(answer, ANSWER_LIMIT_MS).catch(() => {
-        abort.abort();
-        throw unreachable();
-    });
+    const { ok, text } = await request(url, options);
+    return (ok && readJson(text)) || Promise.reject(unreachable());
 }
 
 /** On another network a stranger may hold the same local address, so the token waits for the camera's proof. */
@@ -36,6 +29,7 @@ async function tryAddress(address, { token, proof, expiresAt }) {
 async function openLink(deviceId) {
     const access = await callInBackground('cameras.open', { deviceId });
     const local = tryAddress(access.localUrl, access);
+    if (!access.remoteUrl) return local.catch(() => Promise.reject(unreachable(HOME_ONLY)));
     return withTimeLimit(local, LOCAL_HEAD_START_MS)
         .catch(() => tryAddress(access.remoteUrl, access))
         .catch(() => local);

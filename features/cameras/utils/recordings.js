@@ -10,3 +10,13 @@ export const recordingTitle = ({ trigger, from }) => `${TRIGGERS[trigger].title}
 
 export const nearestTo = (recordings, at) =>
     recordings.reduce((best, each) => (Math.abs(each.from - at) < Math.abs(best.from - at) ? each : best));
+
+/** The unbroken spans that `recordings`, newest first, cover. */
+export function unbrokenSpans(recordings) {
+    const spans = [];
+    for (const { from, to } of recordings) {
+        if (to >= spans.at(-1)?.from) spans.at(-1).from = from;
+        else spans.push({ from, to });
+    }
+    return spans;
+}

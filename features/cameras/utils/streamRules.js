@@ -37,9 +37,11 @@ const firstFrame = (stream) => (stream.phase === 'connecting' ? { ...stream, pha
 
 const begin = (stream) => ({ ...stream, phase: 'connecting', attempt: stream.attempt + 1, stillMs: 0 });
 
+const renew = (stream) => ({ ...begin(stream), owedMs: stream.phase === 'live' ? 0 : PROOF_MS });
+
 const cutOff = (stream) => fail(stream, { offline: true });
 
-const DURING_A_TRY = { firstFrame, moved, stoodStill, cutOff, error: fail, renew: begin };
+const DURING_A_TRY = { firstFrame, moved, stoodStill, cutOff, renew, error: fail };
 const BETWEEN_TRIES = { retry: begin };
 
 /** Whether a live picture can be believed. An event is `{ type, spanMs, offline }`. */

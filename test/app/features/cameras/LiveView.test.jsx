@@ -46,7 +46,8 @@ async function watch(live = async () => ({ source: `token${mockPlayers.length}`,
     mockPlayers.length = 0;
     AppState.currentState = 'active';
     provide({ Fullscreen: PhoneFullscreen });
-    const camera = { can: {}, views: ['main'], live, reconnect() {} };
+    const connect = () => new Promise((resolve) => setTimeout(resolve, 3000));
+    const camera = { can: {}, views: ['main'], live, connect, reconnect() {} };
     renderScreen(<LiveView feed={{ device: { id: 'gate', online: false }, camera, view: 'main' }} />, [
         serverAnswered(),
     ]);
@@ -64,9 +65,12 @@ test('a camera that can only stream shows no other control, and fullscreen keeps
     expect(sources()).toEqual(['token0']);
 });
 
-test('the stream takes a new token before the old one runs out, and stops in the background', async () => {
+test('the stream plays on while it fetches a new token, and stops in the background', async () => {
     await watch();
     await pass(21);
+    expect(screen.getByText('LIVE')).toBeVisible();
+    expect(sources()).toEqual(['token0']);
+    await pass(3);
     expect(screen.getByText('LIVE')).toBeVisible();
     expect(sources()).toEqual([null, 'token1']);
 
@@ -81,6 +85,12 @@ test('a camera that never answers is offline after three tries', async () => {
     await pass(70);
     expect(screen.getByText('Camera offline')).toBeVisible();
     expect(live).toHaveBeenCalledTimes(3);
+});
+
+test('a camera is not blamed when it is the server that fails', async () => {
+    await watch(() => Promise.reject(new Problem('serverFault')));
+    await pass(10);
+    expect(screen.getByText(/The server could not/)).toBeVisible();
 });
 
 test('a phone whose data has run out says "No connection" before the app has noticed', async () => {

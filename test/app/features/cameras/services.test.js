@@ -15,7 +15,7 @@ describe('finding the camera', () => {
     // The phone's clock is a day slow throughout.
     const trueTime = () => Date.now() + DAY_MS;
     const answer = (afterMs, proof = 'right') =>
-        takes(afterMs, { ok: true, json: async () => ({ proof, time: trueTime() }) });
+        takes(afterMs, { ok: true, text: async () => JSON.stringify({ proof, time: trueTime() }) });
 
     async function baseWhen({ local, remote }) {
         globalThis.fetch = jest.fn((url) => (url.startsWith('local') ? local() : remote()));
@@ -49,6 +49,12 @@ describe('finding the camera', () => {
         expect(JSON.stringify(fetch.mock.calls)).not.toContain('TOKEN');
     });
 
+    test('away from home, a camera with no remote address says why it is out of reach', async () => {
+        callInBackground.mockResolvedValue({ localUrl: 'local', remoteUrl: null, proof: 'right' });
+        globalThis.fetch = async () => ({ ok: true, text: async () => '<html>Sign in to this Wi-Fi</html>' });
+        await expect(linkTo('gate')).rejects.toThrow('only on its own Wi-Fi');
+    });
+
     test('a silent local address gives way, and a slow one is still used when it is the only one', async () => {
         expect(await baseWhen({ local: () => answer(MINUTE_MS), remote: () => answer(300) })).toBe('remote/v1/TOKEN');
         forgetLinks();
@@ -79,8 +85,8 @@ describe('talk', () => {
                 onSound({ bytes: new Uint8Array(Int16Array.from(samples).buffer), rate: 2 });
             return takes(100, microphone.close);
         };
-        const onError = jest.fn();
-        return { microphone, onError, end: startTalk({ camera: { talk }, microphone, onHeard() {}, onError }) };
+        const [onHeard, onError] = [jest.fn(), jest.fn()];
+        return { microphone, onHeard, onError, end: startTalk({ camera: { talk }, microphone, onHeard, onError }) };
     }
 
     test('a slow link is sent the last two seconds, in order, and nothing from after the release', async () => {
@@ -102,6 +108,20 @@ describe('talk', () => {
         end();
         await pass(50);
         expect(microphone.close).toHaveBeenCalledTimes(1);
+    });
+
+    test('a microphone that falls silent is never "heard": it is opened again, and given up if that fails', async () => {
+        const { microphone, onHeard, onError } = talkThrough(async () => {});
+        for (const sample of [1, 2, 3, 4]) {
+            await pass(100);
+            microphone.say(sample);
+            await pass(1000);
+        }
+        expect(onHeard.mock.calls.flat()).toEqual(Array(4).fill([true, false]).flat());
+        expect(onError).not.toHaveBeenCalled();
+        await pass(MINUTE_MS);
+        expect(onError.mock.calls).toMatchObject([[{ reason: 'microphoneBusy' }]]);
+        expect(microphone.close).toHaveBeenCalledTimes(6);
     });
 
     test('a camera that does not take the sound ends the talk and says so', async () => {

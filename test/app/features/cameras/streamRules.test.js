@@ -28,6 +28,7 @@ test('the same last seconds played again are no success', () => {
     const frozen = [...moving(20), ...still(10), RETRY];
     expect(after(frozen, moving(4)).phase).toBe('buffering');
     expect(after(frozen, moving(4), still(10), RETRY, moving(4), still(10)).phase).toBe('cameraOffline');
+    expect(after(moving(20), still(5), { type: 'renew' }, moving(4)).phase).toBe('buffering');
     expect(after(frozen, moving(5))).toMatchObject({ phase: 'live', failures: 0 });
 });
 

@@ -1,0 +1,33 @@
+import { SECOND_MS } from '../../../functions/shared/time.js';
+import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
+import { Problem } from '../../../utils/problemWords.js';
+
+const ANSWER_LIMIT_MS = 8 * SECOND_MS;
+
+export const unreachable = (message = 'The camera did not answer. Check its power and its network.') =>
+    new Problem('cameraUnreachable', { message });
+
+/** `{ ok, status, headers, text }` from a camera or a recorder. With `headOnly`, the body is left unread. */
+export async function request(url, { limitMs = ANSWER_LIMIT_MS, headOnly, ...options } = {}) {
+    const abort = new AbortController();
+    async function read(response) {
+        const { ok, status, headers } = response;
+        return { ok, status, headers, text: headOnly ? '' : await response.text() };
+    }
+    try {
+        return await withTimeLimit(fetch(url, { ...options, signal: abort.signal }).then(read), limitMs);
+    } catch {
+        throw unreachable();
+    } finally {
+        abort.abort();
+    }
+}
+
+/** Null for text that is not JSON, such as a Wi-Fi network's sign-in page. */
+export function readJson(text) {
+    try {
+        return JSON.parse(text);
+    } catch {
+        return null;
+    }
+}
