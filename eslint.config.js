@@ -62,6 +62,8 @@ export default [
             'prefer-const': 'error',
         },
     },
+    // A log line could carry a PIN, a number or a place. The server logs through services/log.js alone.
+    { files: [`{${LAYERS},functions}/**`, ...ENTRIES], rules: { 'no-console': 'error' } },
     { files: ['{functions,dev,test,bench,plugins}/**', '*.config.*'], languageOptions: { globals: globals.node } },
     { files: ['dev/browser/**', 'dev/workbench/page/**'], languageOptions: { globals: globals.browser } },
     { files: ['test/app/**', 'test/support/jestSetup.js'], languageOptions: { globals: globals.jest } },

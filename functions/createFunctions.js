@@ -11,6 +11,7 @@ import { serveSosPage } from './features/sos/page.js';
 import { runAction } from './services/guard.js';
 import { addressOf, bearerOf, callableHandler, jsonHandler, route } from './services/http.js';
 import { runJob, sweep } from './services/jobs.js';
+import { withSafeLog } from './services/log.js';
 import { keySecret, REGION, warmInstances } from './services/settings.js';
 import { createStore } from './services/store.js';
 
@@ -45,9 +46,18 @@ export function functionsOf(server) {
             { ...warm, concurrency: DEVICE_CONCURRENCY, memory: '512MiB' },
             jsonHandler((request) => route(server, server.deviceRoutes, request)),
         ),
-        s: onRequest(plain, (request, response) => serveSosPage(server, request, response)),
-        timer: onTaskDispatched(plain, ({ data }) => runJob(server, data)),
-        sweep: onSchedule({ ...plain, schedule: 'every 1 minutes' }, () => sweep(server)),
+        s: onRequest(
+            plain,
+            withSafeLog('SOS page', (request, response) => serveSosPage(server, request, response)),
+        ),
+        timer: onTaskDispatched(
+            plain,
+            withSafeLog('timer', ({ data }) => runJob(server, data)),
+        ),
+        sweep: onSchedule(
+            { ...plain, schedule: 'every 1 minutes' },
+            withSafeLog('sweep', () => sweep(server)),
+        ),
     };
 }
 

@@ -1,5 +1,6 @@
 import { HttpsError } from 'firebase-functions/https';
 
+import { withSafeLog } from './log.js';
 import { Refusal } from './refusal.js';
 
 export const MAX_BODY_BYTES = 256 * 1024;
@@ -22,7 +23,7 @@ const toHttpsError = ({ status, message, reason, details }) => new HttpsError(st
 export const callableHandler = (handle) => async (call) => {
     try {
         refuseLargeBody(call.rawRequest);
-        return await handle(call.data, call.rawRequest);
+        return await withSafeLog('call', handle)(call.data, call.rawRequest);
     } catch (error) {
         throw error instanceof Refusal ? toHttpsError(error) : error;
     }
@@ -33,7 +34,7 @@ export const jsonHandler = (handle) => async (request, response) => {
     response.set('Cache-Control', 'no-store');
     try {
         refuseLargeBody(request);
-        response.json(await handle(request));
+        response.json(await withSafeLog('request', handle)(request));
     } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const { httpStatus = toHttpsError(error).httpErrorCode.status, ...details } = error.details;
