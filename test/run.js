@@ -26,6 +26,7 @@ const SUITES = {
     app: { run: (filters) => runToEnd('node_modules/.bin/jest', filters) },
     release: { run: (filters) => nodeTests(['test/release'], filters) },
     server: { stack: {}, run: (filters) => nodeTests(['test/functions', 'test/rules'], filters) },
+    contracts: { stack: { functions: 'emulator' }, run: (filters) => nodeTests(['test/contracts'], filters) },
     acceptance: {
         stack: { functions: 'emulator', app: 'built' },
         run: (filters) => runToEnd('node_modules/.bin/playwright', ['test', ...filters]),

@@ -2,14 +2,18 @@ import { EventEmitter } from 'node:events';
 
 import { Router } from 'express';
 
-/** A provider's stand-in: it keeps what it is sent, and refuses the numbers that it has been told to. */
+const isDeliverable = ({ to, tokens }) => /^\+\d+$/.test(to) && (tokens?.some((token) => /^\S+$/.test(token)) ?? true);
+
+/** A provider's stand-in: it keeps what it is sent, and refuses a malformed address or a number that it is told to. */
 export function createInbox() {
     const messages = [];
     const refused = new Set();
     const arrivals = new EventEmitter().setMaxListeners(0);
 
     function accept({ body }, response) {
-        if (refused.has(body.to)) return response.status(502).json({ error: { message: 'The provider refused it.' } });
+        if (refused.has(body.to) || !isDeliverable(body)) {
+            return response.status(502).json({ error: { message: 'The provider refused it.' } });
+        }
         messages.push({ ...body, at: Date.now() });
         arrivals.emit(`to ${body.to}`);
         response.json({});

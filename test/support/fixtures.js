@@ -1,6 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 
 import { AppDriver } from './AppDriver.js';
+import { appQueries, missingIndex } from './indexes.js';
 import { newNumber } from './numbers.js';
 import { workbench } from '../../dev/workbench/client.js';
 
@@ -11,10 +12,13 @@ export const test = base.extend({
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     phone: ({}, give) => give(newNumber()),
 
-    /** The app on a fresh install. An uncaught error fails the test. */
+    /** The app on a fresh install. An uncaught error fails the test, and so does a query that has no index. */
     async visitor({ page }, give) {
         const errors = [];
         page.on('pageerror', (error) => errors.push(error.stack || error.message));
+        page.on('request', (request) =>
+            errors.push(...appQueries(request).flatMap((query) => missingIndex(query) ?? [])),
+        );
         await give(new AppDriver(page));
         await page.unrouteAll({ behavior: 'ignoreErrors' });
         expect(errors).toEqual([]);

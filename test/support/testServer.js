@@ -1,10 +1,12 @@
 import './serverEnvironment.js';
 
+import assert from 'node:assert/strict';
 import { once } from 'node:events';
 
 import { deleteApp, getApp } from 'firebase-admin/app';
 
 import { createFakeMediaStore, createFakeProvider, createFakeTime } from './fakeWorld.js';
+import { noteMissingIndexes } from './indexes.js';
 import { newNumber } from './numbers.js';
 import { announceDevice, ownerClient } from './ownerClient.js';
 import { HOST } from '../../dev/addresses.js';
@@ -42,7 +44,9 @@ export async function startTestServer(overrides = {}) {
         timers: time.timers,
         ...overrides,
     };
-    const server = createServer({ ...firebaseServices(), ...services });
+    const { auth, store } = firebaseServices();
+    const missingIndexes = new Set();
+    const server = createServer({ auth, store: noteMissingIndexes(store, missingIndexes), ...services });
     const functions = functionsOf(server);
     const listener = mountFunctions(functions).listen(0, HOST);
     await once(listener, 'listening');
@@ -76,10 +80,11 @@ export async function startTestServer(overrides = {}) {
         pass: time.pass,
         loseTimers: time.loseTimers,
         sweep: () => functions.sweep.run(),
-        list: async (path, options) => (await server.store.query(path, options)).map(({ data }) => data),
+        list: async (path, options) => (await store.query(path, options)).map(({ data }) => data),
         async stop() {
             listener.close().closeAllConnections();
             await deleteApp(getApp());
+            assert.deepEqual([...missingIndexes], []);
         },
     };
 }
