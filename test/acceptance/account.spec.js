@@ -112,7 +112,7 @@ test('an account that used every feature is exported, deleted, and found nowhere
     await expect.poll(opens).toBe(true);
     await lock.change({ powered: false });
 
-    await app.open('/settings');
+    for (const name of ['Done', 'Back', 'Settings']) await app.tap(name);
     await app.tap('Export my data');
     const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('Export')]);
     const text = readFileSync(await download.path(), 'utf8');

@@ -18,9 +18,9 @@ export default function DeletionSummary({ children }) {
     return (
         <>
             <Text variant="title" level={2}>
-                This erases everything, for good
+                This erases everything
             </Text>
-            <Text ink="inkSoft">To keep a copy, export your data from Settings first.</Text>
+            <Text ink="inkSoft">It cannot be undone. To keep a copy, export your data first.</Text>
             {children}
             <RowGroup>
                 {WHAT_GOES.map((row) => (
