@@ -1,3 +1,4 @@
+import { supports } from './devices.js';
 import { SECOND_MS } from './time.js';
 
 export const CUT_LIMIT_KMH = 20;
@@ -8,6 +9,11 @@ export const isEngineCut = (device) => device.vehicle?.engine.cut === true;
 
 /** Also true when a cut went out and the tracker has not said what became of it. */
 export const mayEngineBeCut = (device) => isEngineCut(device) || device.vehicle?.engine.inDoubt === true;
+
+/** A tracker can lose its engine control, but never the way back from a cut. */
+export const takesCommand = (device, action) =>
+    supports(device, 'engineControl') ||
+    (action === 'restore' && mayEngineBeCut(device) && Boolean(device.traccar?.host));
 
 export const isUnderway = (command) => command?.status === 'checking' || command?.status === 'sent';
 

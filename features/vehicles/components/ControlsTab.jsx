@@ -6,7 +6,7 @@ import Dialog from '../../../components/Dialog.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
-import { isEngineCut, isUnderway, mayEngineBeCut } from '../../../functions/shared/engine.js';
+import { isEngineCut, isUnderway, mayEngineBeCut, takesCommand } from '../../../functions/shared/engine.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { callOwner } from '../../../services/server.js';
@@ -48,7 +48,7 @@ export default function ControlsTab({ device }) {
                 />
             </RowGroup>
             {command && <Outcome command={command} onRetry={() => setAsking(command.action)} />}
-            {!isEngineCut(device) && <Button kind="caution" {...buttonFor('cut')} />}
+            {!isEngineCut(device) && takesCommand(device, 'cut') && <Button kind="caution" {...buttonFor('cut')} />}
             <Button kind={mayEngineBeCut(device) ? 'main' : 'plain'} {...buttonFor('restore')} />
             <CommandLog device={device} />
             {asking && (

@@ -9,7 +9,7 @@ import VehicleWarnings from './VehicleWarnings.jsx';
 import Card from '../../../components/Card.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import Segments from '../../../components/Segments.jsx';
-import { supports } from '../../../functions/shared/devices.js';
+import { takesCommand } from '../../../functions/shared/engine.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { useGeofenceEditor } from '../hooks/useGeofenceEditor.js';
 
@@ -20,7 +20,7 @@ function Vehicle({ device, dashCam }) {
         trips: 'Trips',
         geofences: 'Geofences',
         ...(dashCam && { dashCam: 'Dash cam' }),
-        ...(supports(device, 'engineControl') && { controls: 'Controls' }),
+        ...(takesCommand(device, 'restore') && { controls: 'Controls' }),
     };
     const tab = chosen in tabs ? chosen : 'trips';
 

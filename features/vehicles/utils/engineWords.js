@@ -29,6 +29,23 @@ const OUTCOMES = {
         explain: () => 'The tracker did not report its speed, so the vehicle may be moving. No cut was sent.',
     },
     declined: { tone: 'caution', words: 'Refused', explain: () => 'The tracker would not do it.' },
+    notConnected: {
+        tone: 'caution',
+        words: 'Not sent',
+        explain: () => 'Traccar could not pass it on. The tracker may be out of coverage.',
+    },
+    badToken: {
+        tone: 'caution',
+        words: 'Not sent',
+        explain: () => 'Traccar refused your token. Enter a new one in Device settings, under Engine control.',
+    },
+    queued: {
+        tone: 'caution',
+        words: 'Not confirmed',
+        explain: () =>
+            'Traccar kept the cut for later, so the engine could stop at any speed when the tracker reconnects. ' +
+            'Cuts are now switched off. Have Traccar updated, and its queued commands deleted.',
+    },
     spedUp: {
         tone: 'caution',
         words: 'Not confirmed',

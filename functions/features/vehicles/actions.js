@@ -4,8 +4,7 @@ import { advance } from './advance.js';
 import { startCommand } from './rules/engine.js';
 import { placeFence } from './rules/geofences.js';
 import { Refusal } from '../../services/refusal.js';
-import { supports } from '../../shared/devices.js';
-import { tooFastWords } from '../../shared/engine.js';
+import { takesCommand, tooFastWords } from '../../shared/engine.js';
 import { idSchema } from '../../shared/fields.js';
 import { geofenceSchema, MAX_GEOFENCES } from '../../shared/geofences.js';
 import { ownDevice } from '../devices/records.js';
@@ -44,7 +43,7 @@ export const commandEngine = {
     schema: z.object({ deviceId: idSchema, action: z.enum(['cut', 'restore']) }),
     async run(tx, { deviceId, action }, caller) {
         const device = await ownTracker(tx, caller, deviceId);
-        if (!supports(device, 'engineControl')) throw new Refusal('unsupported', 'This tracker has no engine control.');
+        if (!takesCommand(device, action)) throw new Refusal('unsupported', 'This tracker has no engine control.');
 
         const engine = startCommand(device.vehicle, { id: caller.callId, action }, tx.now);
         const { id, status, reason, speedKmh } = engine.command;

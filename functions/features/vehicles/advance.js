@@ -3,6 +3,7 @@ import { dispatchCommand } from './engineLink.js';
 import { historyDueAt, recordHistory } from './history.js';
 import { noticeOf } from './notices.js';
 import { advanceVehicle, vehicleDueAt } from './rules/steps.js';
+import { callFamilies } from '../devices/families.js';
 import { findDevice, scheduleForDevice, updateDevice } from '../devices/records.js';
 import { notify } from '../notifications/notify.js';
 
@@ -25,7 +26,7 @@ export async function advance(tx, device, { changes, fixes = [], state }) {
 
     const updated = updateDevice(tx, device, { vehicle: { ...vehicle, timerAt: armTimer(tx, device, vehicle) } });
     for (const alert of effects) await notify(tx, updated, noticeOf(updated, alert, tx.now));
-    return updated.vehicle;
+    await callFamilies(tx, updated, 'onVehicleChange');
 }
 
 export async function onDue(tx, ids) {

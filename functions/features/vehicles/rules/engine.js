@@ -47,8 +47,14 @@ export function startCommand(vehicle, { id, action }, now) {
 export function answerCommand(engine, ok) {
     const { status, reason, action } = engine.command;
     if (status === 'acknowledged' || reason === 'declined') return engine;
-    if (!ok) return { ...failed(engine, 'declined'), inDoubt: engine.command.followsDoubt };
+    if (!ok) return abandonCommand(engine, 'declined');
     return { ...withCommand(engine, { status: 'acknowledged', reason: null }), cut: action === 'cut', inDoubt: false };
+}
+
+/** Whatever carries the command says that it did not arrive. One that it "queued" still may. */
+export function abandonCommand(engine, reason) {
+    if (engine.command.status === 'acknowledged') return engine;
+    return { ...failed(engine, reason), inDoubt: reason === 'queued' || engine.command.followsDoubt };
 }
 
 /** The command that may go to the tracker at this instant, if any. Only a restore outlives its 30 s. */

@@ -1,0 +1,1 @@
+export { default } from '../../../features/hardware/components/OwnDeviceScreen.jsx';

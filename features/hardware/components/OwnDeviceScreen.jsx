@@ -1,0 +1,80 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import Connect from './Connect.jsx';
+import FirstReport from './FirstReport.jsx';
+import Button from '../../../components/Button.jsx';
+import Dialog from '../../../components/Dialog.jsx';
+import Field from '../../../components/Field.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Screen from '../../../components/Screen.jsx';
+import Text from '../../../components/Text.jsx';
+import { OWN_HARDWARE, ownDeviceSchema } from '../../../functions/shared/hardware.js';
+import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { useStepBack } from '../../../hooks/useStepBack.js';
+import { callOwner } from '../../../services/server.js';
+import DetailsFields from '../../devices/components/DetailsFields.jsx';
+import { GUIDES } from '../guides.js';
+
+const goHome = () => router.dismissTo('/');
+
+const LEAVING_FORM = { title: 'Leave without adding it?', text: 'What you typed will be lost.' };
+const LEAVING_ADDRESS = { title: 'Have you copied the address?', text: 'It will not be shown again.' };
+
+function OwnDevice({ hardware }) {
+    const { kind, model, adapter } = OWN_HARDWARE[hardware];
+    const [issued, setIssued] = useState(null);
+    const [leaving, setLeaving] = useState(null);
+    const form = useSchemaForm({
+        schema: ownDeviceSchema,
+        defaultValues: { hardware, name: '', place: '', uniqueId: '' },
+        save: async (details) => setIssued(await callOwner('hardware.add', details)),
+    });
+    useStepBack(form.formState.isDirty && ((leave) => setLeaving({ leave })));
+
+    const footer = issued ? (
+        <FirstReport hardware={hardware} issued={issued} onDone={goHome} />
+    ) : (
+        <>
+            <Notice text={form.problem} />
+            <Button title="Get its address" busy={form.busy} onPress={form.submit} />
+        </>
+    );
+    return (
+        <Screen key={issued?.deviceId} title="Add device" subtitle={model} footer={footer}>
+            {issued ? (
+                <Connect hardware={hardware} address={issued.address} />
+            ) : (
+                <>
+                    <Text>{GUIDES[hardware].about}</Text>
+                    <DetailsFields form={form} kind={kind} />
+                    {adapter === 'traccar' && (
+                        <Field
+                            form={form}
+                            name="uniqueId"
+                            label="Tracker ID"
+                            hint="Its Identifier in Traccar, usually the IMEI."
+                            autoCapitalize="none"
+                            autoCorrect={false}
+                        />
+                    )}
+                    <Notice tone="accent" text={GUIDES[hardware].limit} />
+                </>
+            )}
+            <Dialog
+                local
+                open={Boolean(leaving)}
+                {...(issued ? LEAVING_ADDRESS : LEAVING_FORM)}
+                confirm="Leave"
+                cancel="Stay"
+                onConfirm={issued ? goHome : leaving?.leave}
+                onClose={() => setLeaving(null)}
+            />
+        </Screen>
+    );
+}
+
+export default function OwnDeviceScreen() {
+    const { hardware } = useLocalSearchParams();
+    return Object.hasOwn(OWN_HARDWARE, hardware) ? <OwnDevice hardware={hardware} /> : <Redirect href="/add-device" />;
+}

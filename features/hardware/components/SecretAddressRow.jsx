@@ -1,0 +1,51 @@
+import { useState } from 'react';
+
+import Connect from './Connect.jsx';
+import FirstReport from './FirstReport.jsx';
+import Button from '../../../components/Button.jsx';
+import Notice from '../../../components/Notice.jsx';
+import Row from '../../../components/Row.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import Text from '../../../components/Text.jsx';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { callOwner } from '../../../services/server.js';
+
+function ReplaceSheet({ device: { id, name, hardware }, onClose }) {
+    const [issued, setIssued] = useState(null);
+    const [problem, setProblem] = useState(null);
+    const replace = useWrite(() => callOwner('hardware.replaceAddress', { deviceId: id }).then(setIssued), setProblem);
+    return (
+        <Sheet open title={issued ? 'New address' : 'Replace the address?'} onClose={onClose}>
+            {issued ? (
+                <>
+                    <Connect hardware={hardware} address={issued.address} />
+                    <FirstReport hardware={hardware} issued={issued} onDone={onClose} />
+                </>
+            ) : (
+                <>
+                    <Text ink="inkSoft">
+                        The old one stops working at once. Nothing from {name} reaches you until it has the new one.
+                    </Text>
+                    <Notice text={problem} />
+                    <Button kind="caution" title="Replace" busy={replace.busy} onPress={replace.run} />
+                    <Button kind="plain" title="Keep it" onPress={onClose} />
+                </>
+            )}
+        </Sheet>
+    );
+}
+
+export default function SecretAddressRow({ device }) {
+    const [open, setOpen] = useState(false);
+    return (
+        <>
+            <Row
+                icon="key-outline"
+                title="Secret address"
+                detail="Replace it if it is lost or leaked"
+                onPress={() => setOpen(true)}
+            />
+            {open && <ReplaceSheet device={device} onClose={() => setOpen(false)} />}
+        </>
+    );
+}

@@ -1,0 +1,42 @@
+/** The OsmAnd protocol, which Traccar Client speaks: as a query, a form or JSON. */
+import { addressRoute } from './addresses.js';
+import { trackerReport } from './trackerReport.js';
+import { readKmh, readMoment, readNumber, readText } from './values.js';
+import { applyReport } from '../devices/report.js';
+
+function fromParameters({ timestamp, location, speed, speedUnit = 'knots', batt, ...named }, now) {
+    const at = timestamp === undefined ? now : readMoment(timestamp);
+    const [lat, lng] = location ? readText(location).split(',') : [named.lat, named.lon];
+    return {
+        madeAt: at,
+        fix: { ...named, at, lat, lng, speedKmh: readKmh(speed, speedUnit), heading: named.bearing ?? named.heading },
+        attributes: { ignition: named.ignition, charge: named.charge, alarm: named.alarm, batteryLevel: batt },
+    };
+}
+
+function fromJson({ timestamp, coords, battery, alarm, extras }) {
+    const at = readMoment(timestamp);
+    const { latitude, longitude, speed, heading, accuracy } = coords ?? {};
+    return {
+        madeAt: at,
+        fix: { at, lat: latitude, lng: longitude, speedKmh: readKmh(speed, 'mps'), heading, accuracy },
+        attributes: {
+            charge: battery?.is_charging,
+            alarm: alarm ?? extras?.alarm,
+            batteryLevel: readNumber(battery?.level) * 100,
+        },
+    };
+}
+
+export function readOsmand({ headers, query, body }, now) {
+    const type = headers['content-type'];
+    if (/^application\/json/i.test(type) && body?.location) return fromJson(body.location);
+    return fromParameters({ ...(/urlencoded/i.test(type) && body), ...query }, now);
+}
+
+export const osmandRoute = addressRoute({
+    adapter: 'osmand',
+    methods: ['GET', 'POST'],
+    take: (tx, device, request) =>
+        applyReport(tx, device, trackerReport(readOsmand(request, tx.now), device.lastReport, tx.now)),
+});

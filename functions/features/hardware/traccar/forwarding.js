@@ -1,0 +1,33 @@
+import { matchReply, readReply } from './replies.js';
+import { updateDevice } from '../../devices/records.js';
+import { applyReport, comesAfter } from '../../devices/report.js';
+import { addressRoute } from '../addresses.js';
+import { trackerReport } from '../trackerReport.js';
+import { readKmh, readMoment, readText } from '../values.js';
+
+/** A heartbeat or a reply repeats the last fix with its `fixTime`, so it never makes an old speed fresh. */
+export function readForwarded(position) {
+    const { fixTime, deviceTime, serverTime, latitude, longitude, speed, course, valid, accuracy } = position;
+    const motion = { speedKmh: readKmh(speed, 'knots'), heading: course };
+    return {
+        madeAt: readMoment(deviceTime),
+        order: readMoment(serverTime),
+        fix: { at: readMoment(fixTime), lat: latitude, lng: longitude, ...motion, valid, accuracy },
+        attributes: position.attributes ?? {},
+    };
+}
+
+function take(tx, device, { body }) {
+    // A server-wide `forward.url` sends every one of the installer's customers.
+    if (readText(body?.device?.uniqueId) !== device.traccar.uniqueId) {
+        return updateDevice(tx, device, { traccar: { ...device.traccar, heardOthers: true } });
+    }
+    const message = readForwarded(body.position ?? {});
+    const report = trackerReport(message, device.lastReport, tx.now);
+    const blocked = comesAfter(report, device.lastReport) ? report.state.engineCut : undefined;
+    const { traccar, acks, engineCut } = matchReply(device, readReply(message.attributes), message.order, blocked);
+    const state = { ...report.state, engineCut };
+    return applyReport(tx, updateDevice(tx, device, { traccar }), { ...report, state, acks });
+}
+
+export const forwardingRoute = addressRoute({ adapter: 'traccar', methods: ['POST'], take });

@@ -1,0 +1,98 @@
+import { z } from 'zod';
+
+import { callTraccar, COMMANDS } from './api.js';
+import { deviceVaultPath } from '../../../services/privatePaths.js';
+import { openAllowance } from '../../../services/rateLimit.js';
+import { Refusal } from '../../../services/refusal.js';
+import { transact } from '../../../services/transact.js';
+import { isUnderway, mayEngineBeCut } from '../../../shared/engine.js';
+import { idSchema } from '../../../shared/fields.js';
+import { traccarLinkSchema } from '../../../shared/hardware.js';
+import { MINUTE_MS } from '../../../shared/time.js';
+import { ownDevice, updateDevice } from '../../devices/records.js';
+
+const TRIES = { name: 'traccarLinks', max: 20, windowMs: 10 * MINUTE_MS, message: 'Too many tries at linking.' };
+
+const REFUSALS = {
+    unreachable: ['url', 'Maigadi could not reach it. It must be a public address with a valid certificate.'],
+    redirects: ['url', 'That address redirects. Enter the one that it leads to.'],
+    notTraccar: ['url', 'That address does not answer as Traccar does.'],
+    oldTraccar: ['url', 'This needs Traccar 6.7 or newer. An older one could deliver a cut later, at any speed.'],
+    wrongToken: ['token', 'Traccar refused that token. It may have expired.'],
+    unknownTracker: ['token', 'That Traccar account does not have this tracker.'],
+    noEngineCommands: [undefined, 'Traccar has no engine commands for this tracker. It must report once first.'],
+};
+
+function refuse(reason) {
+    const [field, message] = REFUSALS[reason];
+    throw new Refusal(reason, message, { field });
+}
+
+async function ask(server, account, path, schema) {
+    const { status, text } = await callTraccar(server, account, path).catch(() => refuse('unreachable'));
+    if (status === 401) refuse('wrongToken');
+    if (status !== 200) refuse(status >= 300 && status < 400 ? 'redirects' : 'notTraccar');
+    try {
+        return schema.parse(JSON.parse(text));
+    } catch {
+        refuse('notTraccar');
+    }
+}
+
+function knowsNoQueue(version) {
+    const [major, minor] = version.split('.').map((part) => parseInt(part, 10));
+    return major > 6 || (major === 6 && minor >= 7);
+}
+
+async function findTracker(server, account, uniqueId) {
+    const { version } = await ask(server, account, 'server', z.object({ version: z.string() }));
+    if (!knowsNoQueue(version)) refuse('oldTraccar');
+
+    const devicesSchema = z.array(z.object({ id: z.int(), uniqueId: z.string() }));
+    const devices = await ask(server, account, `devices?uniqueId=${uniqueId}`, devicesSchema);
+    const { id } = devices.find((device) => device.uniqueId === uniqueId) ?? refuse('unknownTracker');
+
+    const types = await ask(server, account, `commands/types?deviceId=${id}`, z.array(z.object({ type: z.string() })));
+    const takes = (name) => types.some(({ type }) => type === COMMANDS[name].type);
+    if (!takes('cut') || !takes('restore')) refuse('noEngineCommands');
+    return { deviceId: id, reportsOnDemand: takes('report') };
+}
+
+async function ownWiredTracker(tx, caller, deviceId) {
+    const device = await ownDevice(tx, caller, deviceId);
+    if (device.traccar) return device;
+    throw new Refusal('unsupported', 'This device does not report through Traccar.');
+}
+
+async function storeLink(tx, device, link) {
+    await tx.get(deviceVaultPath(device));
+    tx.update(deviceVaultPath(device), { traccar: link });
+    const traccar = { ...device.traccar, host: link && new URL(link.url).host };
+    updateDevice(tx, device, { traccar, capabilities: link ? ['engineControl'] : [] });
+}
+
+export const linkTraccar = {
+    schema: traccarLinkSchema.extend({ deviceId: idSchema }),
+    repeatable: true,
+    async run(tx, { deviceId, url, token }, caller) {
+        const { traccar } = await ownWiredTracker(tx, caller, deviceId);
+        (await openAllowance(tx, TRIES, caller.uid))();
+        tx.afterCommit(async () => {
+            // Traccar is served from its host's root, so the address of any of its pages will do.
+            const account = { url: new URL(url).origin, token };
+            const link = { ...account, ...(await findTracker(tx.server, account, traccar.uniqueId)) };
+            await transact(tx.server, async (next) => storeLink(next, await ownDevice(next, caller, deviceId), link));
+        });
+    },
+};
+
+export const unlinkTraccar = {
+    schema: z.object({ deviceId: idSchema }),
+    async run(tx, { deviceId }, caller) {
+        const device = await ownWiredTracker(tx, caller, deviceId);
+        if (mayEngineBeCut(device) || isUnderway(device.vehicle.engine.command)) {
+            throw new Refusal('engineCut', 'The engine may be cut. Restore it first, and wait for the answer.');
+        }
+        await storeLink(tx, device, null);
+    },
+};
