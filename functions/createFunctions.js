@@ -61,6 +61,6 @@ export function functionsOf(server) {
     };
 }
 
-export function createFunctions({ sms, push, mediaStore, timers, clock }) {
-    return functionsOf(createServer({ ...firebaseServices(), sms, push, mediaStore, timers, clock }));
+export function createFunctions({ sms, push, mediaStore, outbound, timers, clock }) {
+    return functionsOf(createServer({ ...firebaseServices(), sms, push, mediaStore, outbound, timers, clock }));
 }

@@ -4,7 +4,7 @@ import { outboxTasks } from './services/outbox.js';
 const merged = (part) => Object.assign({}, ...features.map((feature) => feature[part]));
 const joined = (part) => features.flatMap((feature) => feature[part] ?? []);
 
-/** What every handler is given: `{ store, auth, sms, push, mediaStore, timers, clock }` and the features' parts. */
+/** Every handler gets `{ store, auth, sms, push, mediaStore, outbound, timers, clock }` and the features' parts. */
 export const createServer = (services) => ({
     ...services,
     actions: merged('actions'),

@@ -2,6 +2,7 @@ import { error as logError } from 'firebase-functions/logger';
 
 import { createFunctions } from './createFunctions.js';
 import { cloudTimers } from './services/cloudTimers.js';
+import { publicOutbound } from './services/outbound.js';
 import { loadProviders } from './services/providers.js';
 import { settings } from './services/settings.js';
 
@@ -18,6 +19,7 @@ if (process.env.FUNCTION_TARGET) {
 
 export const { requestCode, verifyCode, owner, sos, device, s, timer, sweep } = createFunctions({
     ...providers,
+    outbound: publicOutbound,
     timers: cloudTimers,
     clock: Date,
 });

@@ -1,6 +1,7 @@
+import { outboundToPort } from '../hardware/mockTraccar.js';
 import { postJson } from '../postJson.js';
 import { createShelfStore } from '../shelfStore.js';
-import { URLS } from '../thisCopy.js';
+import { PORTS, URLS } from '../thisCopy.js';
 
 // Each function runs in a process of its own, so whatever a stand-in remembers lives in the workbench.
 const toWorkbench = (path) => (body) => postJson(`${URLS.workbench}/api/${path}`, body);
@@ -10,5 +11,8 @@ export const sms = { send: toWorkbench('sms') };
 export const push = { send: toWorkbench('push') };
 
 export const mediaStore = createShelfStore(URLS.workbench);
+
+/** Whatever Traccar address is typed, the workbench's mock answers. */
+export const outbound = outboundToPort(PORTS.workbench);
 
 export const timers = { at: (dueAt, job) => toWorkbench('timers')({ dueAt, job }) };

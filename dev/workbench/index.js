@@ -15,6 +15,7 @@ import { fleet, fleetRoutes } from './fleet.js';
 import { createInbox } from './inbox.js';
 import { radioRoutes } from './radios.js';
 import { setTimer, startSweeping } from './timerDriver.js';
+import { createMockTraccar } from '../hardware/mockTraccar.js';
 
 const APP_ORIGINS = [URLS.app, URLS.app.replace(HOST, 'localhost')];
 
@@ -41,6 +42,8 @@ const setUp = {
     safetyPin: DEMO.safetyPin,
 };
 
+const traccar = createMockTraccar();
+
 express()
     .use(allowApp, express.json({ limit: '20mb' }))
     .use(folder('page'))
@@ -51,6 +54,8 @@ express()
     .use('/api/media', mediaShelfRoutes)
     .use('/api/devices', fleetRoutes)
     .use('/api/radios', radioRoutes)
+    .use(traccar.routes)
+    .get('/api/traccar-commands', (_request, response) => response.json(traccar.commands))
     .get('/api/set-up', (_request, response) => response.json(setUp))
     .post('/api/timers', ({ body }, response) => response.json(setTimer(body) ?? {}))
     .post('/api/demo', async (_request, response) => response.json((await seedDemo()) ?? {}))

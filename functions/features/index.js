@@ -3,6 +3,7 @@ import { cameras } from './cameras/index.js';
 import { contacts } from './contacts/index.js';
 import { detectors } from './detectors/index.js';
 import { devices } from './devices/index.js';
+import { hardware } from './hardware/index.js';
 import { locks } from './locks/index.js';
 import { notifications } from './notifications/index.js';
 import { sos } from './sos/index.js';
@@ -16,4 +17,4 @@ import { vehicles } from './vehicles/index.js';
  * - `deviceFamily`, its part in a device's life (see `devices/families.js`);
  * - `expiring`, the collections whose documents the sweep deletes at their `expiresAt`.
  */
-export const features = [account, cameras, contacts, detectors, devices, locks, notifications, sos, vehicles];
+export const features = [account, cameras, contacts, detectors, devices, hardware, locks, notifications, sos, vehicles];

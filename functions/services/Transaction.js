@@ -15,6 +15,8 @@ const jobPath = (type, key) => `jobs/${type}:${key}`;
  * meanwhile, and the work runs again. So the work must not touch the outside world, or change what it read in place.
  */
 export class Transaction {
+    followUps = [];
+
     #reads = new Map();
     #seen = new Map();
     #written = new Map();
@@ -81,6 +83,11 @@ export class Transaction {
         const payload = { key, tries: 0, queuedAt: this.now, ...message };
         this.schedule({ type: MESSAGE_TASK, key, at: this.now + SEND_LEASE_MS, ownerId, payload });
         this.update(jobPath(MESSAGE_TASK, key), { sending: true });
+    }
+
+    /** Runs `work` at most once, after the commit, and gives the caller what it throws. A crash loses it. */
+    afterCommit(work) {
+        this.followUps.push(work);
     }
 
     getJob(type, key) {

@@ -36,7 +36,8 @@ export async function transact(server, work) {
         const result = await work(tx);
         if (await commit(tx)) {
             // Each job is stored by now, so the sweep makes good whatever fails here.
-            await Promise.all(tx.jobs().map((job) => startJob(tx, job).catch(logFailure(job.type))));
+            const jobs = tx.jobs().map((job) => startJob(tx, job).catch(logFailure(job.type)));
+            await Promise.all([...jobs, ...tx.followUps.map((followUp) => followUp())]);
             if (result instanceof Refusal) throw result;
             return result;
         }

@@ -1,1 +1,6 @@
-export { default } from '../../../features/pairing/components/DeviceSettingsScreen.jsx';
+import HardwareSettings from '../../../features/hardware/components/HardwareSettings.jsx';
+import DeviceSettingsScreen from '../../../features/pairing/components/DeviceSettingsScreen.jsx';
+
+export default function DeviceSettings() {
+    return <DeviceSettingsScreen>{(device) => <HardwareSettings device={device} />}</DeviceSettingsScreen>;
+}

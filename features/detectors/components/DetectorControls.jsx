@@ -3,6 +3,7 @@ import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Text from '../../../components/Text.jsx';
 import { SENSITIVITIES } from '../../../functions/shared/detectors.js';
+import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
@@ -26,15 +27,20 @@ export default function DetectorControls({ device }) {
     const now = useNow();
     const test = useWrite(() => callOwner('detectors.test', { deviceId }));
     const tune = useWrite((sensitivity) => callOwner('detectors.setSensitivity', { deviceId, sensitivity }));
+    const history = (
+        <Text variant="small" ink="inkSoft" centred>
+            {historyWords(detector, now)}
+        </Text>
+    );
+    if (reportsAlarmsOnly(device)) return history;
+
     return (
         <>
             {detector.status !== 'alarm' && (
                 <>
                     <Button title="Test alarm" icon="bell-ring-outline" busy={test.busy} onPress={test.run} />
                     <RequestStatus device={device} item="test" what="test alarm" onRetry={test.run} />
-                    <Text variant="small" ink="inkSoft" centred>
-                        {historyWords(detector, now)}
-                    </Text>
+                    {history}
                 </>
             )}
             <Section title="Sensitivity">

@@ -25,7 +25,7 @@ export default function DeviceSummary({ device, describe, icon = KIND_LOOKS[devi
                 <IconBadge icon={icon} tone={status.tone} size={64} />
                 <View style={styles.words}>
                     <Text variant="title" ink={TONES[status.tone].ink} aria-live="polite">
-                        {status.words}
+                        {status.headline ?? status.words}
                     </Text>
                     {Boolean(device.lastSeenAt) && (
                         <Text variant="small" ink="inkSoft">

@@ -1,4 +1,5 @@
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
+import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { KIND_LOOKS } from '../constants.js';
 
@@ -10,5 +11,6 @@ export const kindAndPlace = (device) => [DEVICE_KINDS[device.kind].label, device
 export function connectionStatus(device, now) {
     if (device.online) return { tone: 'safe', words: 'Online' };
     if (!device.lastSeenAt) return { tone: 'caution', words: 'Not heard from yet' };
+    if (reportsAlarmsOnly(device)) return { tone: 'neutral', words: 'Reports alarms only' };
     return { tone: 'caution', words: `Offline since ${lagosMoment(device.lastSeenAt, now)}` };
 }

@@ -19,7 +19,7 @@ import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 
-function DeviceSettings({ device }) {
+function DeviceSettings({ device, children }) {
     const { id, kind, name, place } = device;
     const [editing, setEditing] = useState(false);
     const form = useSchemaForm({
@@ -37,7 +37,7 @@ function DeviceSettings({ device }) {
                     detail={place || 'Not set'}
                     onPress={() => setEditing(true)}
                 />
-                {setUpRadioOf(kind) && (
+                {!device.hardware && setUpRadioOf(kind) && (
                     <Row
                         icon="wifi"
                         title="Wi-Fi network"
@@ -46,6 +46,7 @@ function DeviceSettings({ device }) {
                     />
                 )}
             </RowGroup>
+            {children}
             <Section title="Notifications">
                 <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} />
             </Section>
@@ -62,10 +63,15 @@ function DeviceSettings({ device }) {
     );
 }
 
-export default function DeviceSettingsScreen() {
+/** `children(device)` draws the settings that other features add. */
+export default function DeviceSettingsScreen({ children }) {
     return (
         <DeviceScreen subtitle="Device settings" actions={null}>
-            {(device) => <DeviceSettings key={device.id} device={device} />}
+            {(device) => (
+                <DeviceSettings key={device.id} device={device}>
+                    {children(device)}
+                </DeviceSettings>
+            )}
         </DeviceScreen>
     );
 }

@@ -55,7 +55,8 @@ function RemoveSheet({ device, onClose }) {
             ) : (
                 <Text ink="inkSoft">
                     {device.lock && 'Its guest PINs are revoked first. '}
-                    Its alerts stop and its history is deleted. You can add it again with the code on its label.
+                    Its alerts stop and its history is deleted.
+                    {!device.hardware && ' You can add it again with the code on its label.'}
                 </Text>
             )}
             {mayEngineBeCut(device) && (

@@ -4,6 +4,7 @@ import { applySeen } from './alarmRules.js';
 import { Refusal } from '../../services/refusal.js';
 import { DETECTOR_KINDS, SENSITIVITIES } from '../../shared/detectors.js';
 import { idSchema } from '../../shared/fields.js';
+import { reportsAlarmsOnly } from '../../shared/hardware.js';
 import { ownDevice, updateDevice } from '../devices/records.js';
 import { askDevice } from '../devices/requests.js';
 
@@ -14,15 +15,20 @@ const onDetector = (fields, act) => ({
     },
 });
 
+function askDetector(tx, device, request) {
+    if (reportsAlarmsOnly(device)) throw new Refusal('unsupported', 'This alarm only reports. Use its own button.');
+    askDevice(tx, device, request);
+}
+
 const setSensitivity = onDetector({ sensitivity: z.enum(Object.keys(SENSITIVITIES)) }, (tx, device, input) =>
-    askDevice(tx, device, { item: 'sensitivity', value: input.sensitivity }),
+    askDetector(tx, device, { item: 'sensitivity', value: input.sensitivity }),
 );
 
 const test = onDetector({}, (tx, device) => {
     if (device.detector.status === 'alarm') {
         throw new Refusal('inAlarm', 'This detector is in a real alarm, so it cannot be tested now.');
     }
-    askDevice(tx, device, { item: 'test', value: true, lapses: true });
+    askDetector(tx, device, { item: 'test', value: true, lapses: true });
 });
 
 const markSeen = onDetector({ episode: z.int().min(1), dismissed: z.boolean() }, (tx, device, input) =>

@@ -4,6 +4,7 @@ import { callFamilies, familiesOf } from './families.js';
 import { updateDevice } from './records.js';
 import { applyAcks } from './requests.js';
 import { watchForSilence } from './silence.js';
+import { reportsAlarmsOnly } from '../../shared/hardware.js';
 import { devicePath } from '../../shared/paths.js';
 
 const MAX_WAIT_SEC = 25;
@@ -43,11 +44,11 @@ export async function applyReport(tx, device, report) {
     const { boot, seq, state, acks } = report;
     const fresh = comesAfter(report, device.lastReport);
     const heard = updateDevice(tx, device, {
-        online: true,
+        online: !reportsAlarmsOnly(device),
         lastSeenAt: tx.now,
         ...(fresh && { lastReport: { boot, seq }, batteryPct: state.batteryPct ?? device.batteryPct }),
     });
-    if (!device.online) watchForSilence(tx, heard);
+    if (heard.online && !device.online) watchForSilence(tx, heard);
     applyAcks(tx, heard, acks);
     await callFamilies(tx, device, 'onReport', { ...report, fresh });
     return tx.current(devicePath(device));
