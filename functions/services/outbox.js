@@ -4,7 +4,7 @@
  * - `{ channel: 'push', tag, title, body, data, urgent }`, for all of the owner's phones or just for `phoneId`.
  *
  * A refused one is retried for `giveUpMs`. With `receipt: { type, payload }`, that task hears each outcome: "sent" (a
- * provider accepted it), "retrying", "failed" or "notSetUp".
+ * provider accepted it), "muted" (so, but an urgent push that no phone may ring for), "retrying", "failed" or "notSetUp".
  */
 import { logFailure } from './log.js';
 import { vaultPath } from './privatePaths.js';
@@ -17,32 +17,32 @@ const FIRST_RETRY_MS = 10 * SECOND_MS;
 const LONGEST_RETRY_MS = 10 * MINUTE_MS;
 const GIVE_UP_MS = DAY_MS;
 
-async function smsCall(tx, ownerId, { to, toOwner, body }) {
+async function addressSms(tx, ownerId, { to, toOwner, body }) {
     const number = toOwner ? (await tx.get(vaultPath(ownerId)))?.phone : to;
-    return number && (() => tx.server.sms.send({ to: number, body }));
+    return number && { message: { to: number, body }, outcome: 'sent' };
 }
 
-async function pushCall(tx, ownerId, { phoneId, tag, title, body, data, urgent }) {
+async function addressPush(tx, ownerId, { phoneId, tag, title, body, data, urgent }) {
     const vault = await tx.get(vaultPath(ownerId));
-    const tokens = Object.entries(vault?.phones ?? {})
-        .filter(([id]) => !phoneId || id === phoneId)
-        .flatMap(([, phone]) => phone.pushToken ?? []);
-    return (
-        tokens.length > 0 && (() => tx.server.push.send({ to: vault.phone, tokens, tag, title, body, data, urgent }))
-    );
+    const phones = Object.entries(vault?.phones ?? {})
+        .filter(([id, phone]) => phone.pushToken && (!phoneId || id === phoneId))
+        .map(([, phone]) => phone);
+    if (phones.length === 0) return null;
+    return {
+        message: { to: vault.phone, tokens: phones.map((phone) => phone.pushToken), tag, title, body, data, urgent },
+        outcome: urgent && phones.every((phone) => phone.muted) ? 'muted' : 'sent',
+    };
 }
 
-const CALLS = { sms: smsCall, push: pushCall };
-
-const providerCall = (tx, { ownerId, payload }) =>
-    tx.server[payload.channel] && CALLS[payload.channel](tx, ownerId, payload);
+const ADDRESSERS = { sms: addressSms, push: addressPush };
 
 export async function deliver(tx, job) {
-    const call = await providerCall(tx, job);
-    if (!call) return 'notSetUp';
+    const provider = tx.server[job.payload.channel];
+    const addressed = provider && (await ADDRESSERS[job.payload.channel](tx, job.ownerId, job.payload));
+    if (!addressed) return 'notSetUp';
     try {
-        await withTimeLimit(call(), PROVIDER_LIMIT_MS);
-        return 'sent';
+        await withTimeLimit(provider.send(addressed.message), PROVIDER_LIMIT_MS);
+        return addressed.outcome;
     } catch (error) {
         logFailure(`${job.payload.channel} provider`)(error);
         const { queuedAt, giveUpMs = GIVE_UP_MS } = job.payload;

@@ -42,11 +42,14 @@ const NOTICES = {
 /** Android keeps what the user has changed in a channel, and gives it back as it stands. iOS gives null. */
 const openChannel = ({ channelId, channel }) => setNotificationChannelAsync(channelId, channel);
 
+// Scheduling resolves before the handler is asked, so a withdrawal can come while there is nothing yet to dismiss.
+const withdrawn = new Set();
+
 // With the app in front, a push comes through PushService and then `show`, so the original would be a second copy.
 setNotificationHandler({
     async handleNotification({ request }) {
-        const own = request.trigger?.type !== 'push';
-        return { shouldShowBanner: own, shouldShowList: own, shouldPlaySound: own, shouldSetBadge: false };
+        const shows = request.trigger?.type !== 'push' && !withdrawn.has(request.identifier);
+        return { shouldShowBanner: shows, shouldShowList: shows, shouldPlaySound: shows, shouldSetBadge: false };
     },
 });
 
@@ -54,20 +57,27 @@ setNotificationHandler({
 export const tray = {
     async isAllowed() {
         const [permission, alarms] = await Promise.all([getPermissionsAsync(), ...[ALARMS, NOTICES].map(openChannel)]);
-        const silenced = alarms !== null && alarms.importance < AndroidImportance.DEFAULT;
-        return permission.granted && !silenced;
+        const silenced = alarms
+            ? alarms.importance < AndroidImportance.DEFAULT || !alarms.sound
+            : permission.ios?.allowsSound === false;
+        // From Android 13, only `status` also counts the app's own notifications switch.
+        return permission.status === 'granted' && !silenced;
     },
 
     askToAllow: () => requestPermissionsAsync(),
 
     async show({ tag, title, body, data, urgent }) {
         const kind = urgent ? ALARMS : NOTICES;
+        withdrawn.delete(tag);
         await openChannel(kind);
         const content = { ...kind.content, title, body, data };
         await scheduleNotificationAsync({ identifier: tag, content, trigger: { channelId: kind.channelId } });
     },
 
-    withdraw: (tag) => dismissNotificationAsync(tag),
+    withdraw(tag) {
+        withdrawn.add(tag);
+        return dismissNotificationAsync(tag);
+    },
 
     clear: () => dismissAllNotificationsAsync(),
 

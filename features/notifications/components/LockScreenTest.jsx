@@ -26,6 +26,7 @@ const PROGRESS = {
         title: 'Test sent. Did it ring?',
         text: 'If the locked phone stayed silent, follow the steps below and test again.',
     },
+    muted: { title: 'Test sent, but it cannot ring', text: 'Turn on notifications, with sound, and test again.' },
     failed: { title: 'Test not sent', text: 'The push service did not take it. Try again.' },
     notSetUp: { title: 'Test not sent', text: 'Push is not set up on this phone.' },
 };

@@ -11,6 +11,9 @@ import { reachFound, selectReach, selectTrayPrompted, trayPrompted } from '../sl
 
 const RETRY_MS = 15 * SECOND_MS;
 
+// One at a time, or a slow "not allowed" could reach the server after the "allowed" that followed it.
+let registering = Promise.resolve();
+
 async function register(allowed) {
     const pushToken = (await withTimeLimit(platform.push?.register(), CALL_LIMIT_MS)) ?? null;
     const { pushSetUp } = await callInBackground('notifications.registerPush', { pushToken, allowed });
@@ -24,8 +27,9 @@ async function checkReach(store) {
     else if (selectReach(store.getState()) === 'blocked') store.dispatch(reachFound('checking'));
     if (!selectLive(store.getState())) return;
 
-    const reach = await register(allowed).catch(() => 'failed');
-    if (allowed) store.dispatch(reachFound(reach));
+    registering = registering.then(() => register(allowed)).catch(() => 'failed');
+    const reach = await registering;
+    if (allowed && selectReach(store.getState()) !== 'blocked') store.dispatch(reachFound(reach));
 }
 
 /** The phone stops asking once it has been refused, and then only its settings can allow notifications. */

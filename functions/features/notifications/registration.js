@@ -5,27 +5,27 @@ import { keyedHash } from '../../services/secrets.js';
 
 const holderPath = (pushToken) => `pushTokens/${keyedHash('pushToken', pushToken)}`;
 
-function storeToken(tx, { ownerId, phoneId }, pushToken) {
+function updatePhone(tx, { ownerId, phoneId }, fields) {
     const { phones } = tx.current(vaultPath(ownerId));
-    tx.update(vaultPath(ownerId), { phones: { ...phones, [phoneId]: { ...phones[phoneId], pushToken } } });
+    tx.update(vaultPath(ownerId), { phones: { ...phones, [phoneId]: { ...phones[phoneId], ...fields } } });
 }
 
 /** A token serves one sign-in. The last may have ended offline, so it cannot be trusted to have given the token up. */
 async function takeOver(tx, holder, pushToken) {
     const previous = await tx.get(holderPath(pushToken));
     const vault = previous && (await tx.get(vaultPath(previous.ownerId)));
-    if (vault?.phones[previous.phoneId]?.pushToken === pushToken) storeToken(tx, previous, null);
+    if (vault?.phones[previous.phoneId]?.pushToken === pushToken) updatePhone(tx, previous, { pushToken: null });
     tx.set(holderPath(pushToken), holder);
 }
 
-/** A phone that is not `allowed` to show notifications gets no push, so that its alarms go by text at once. */
+/** A phone that is not `allowed` to ring may still show a push, so it gets them all, and its alarms are texted too. */
 export const registerPush = {
     schema: z.object({ pushToken: z.string().min(1).max(4096).nullable(), allowed: z.boolean().default(true) }),
     repeatable: true,
     async run(tx, { pushToken, allowed }, { uid, phoneId }) {
         const holder = { ownerId: uid, phoneId };
         if (pushToken) await takeOver(tx, holder, pushToken);
-        storeToken(tx, holder, allowed ? pushToken : null);
+        updatePhone(tx, holder, { pushToken, muted: !allowed });
         return { pushSetUp: Boolean(tx.server.push) };
     },
 };

@@ -9,11 +9,14 @@ jest.mock('expo-notifications', () => ({
     addNotificationResponseReceivedListener: jest.fn(),
     clearLastNotificationResponse: jest.fn(),
     getLastNotificationResponse: jest.fn(),
-    getPermissionsAsync: async () => ({ granted: true }),
+    dismissNotificationAsync: jest.fn(),
+    getPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
     scheduleNotificationAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(async (_id, channel) => channel),
 }));
+
+const [{ handleNotification }] = library.setNotificationHandler.mock.calls[0];
 
 test('an alarm rings on a channel of its own, at the highest priority, with its sound and vibration', async () => {
     await tray.show({ tag: 'one', urgent: true });
@@ -28,10 +31,24 @@ test('an alarm rings on a channel of its own, at the highest priority, with its 
     ]);
 });
 
-test('an alarm channel that the user has silenced counts as notifications off', async () => {
+test.each([
+    ['the alarm channel is set to silent', { importance: library.AndroidImportance.LOW, sound: 'custom' }, {}],
+    ['the alarm channel’s sound is None', { importance: library.AndroidImportance.MAX, sound: null }, {}],
+    ['Android’s switch for the app is off', null, { status: 'denied' }],
+    ['an iPhone allows no sound', null, { ios: { allowsSound: false } }],
+])('notifications count as off when %s', async (_cause, channel, permission) => {
     expect(await tray.isAllowed()).toBe(true);
-    library.setNotificationChannelAsync.mockResolvedValueOnce({ importance: library.AndroidImportance.LOW });
+    library.setNotificationChannelAsync.mockResolvedValueOnce(channel);
+    library.getPermissionsAsync.mockResolvedValueOnce({ granted: true, status: 'granted', ...permission });
     expect(await tray.isAllowed()).toBe(false);
+});
+
+test('an alarm that is withdrawn before the phone has shown it does not ring', async () => {
+    const rings = async () => (await handleNotification({ request: { identifier: 'gas-1' } })).shouldPlaySound;
+    await tray.show({ tag: 'gas-1', urgent: true });
+    expect(await rings()).toBe(true);
+    await tray.withdraw('gas-1');
+    expect(await rings()).toBe(false);
 });
 
 test('the tap that opened the app is handed over and forgotten, and later taps follow', () => {

@@ -134,6 +134,16 @@ describe('finding the owner', () => {
         });
     }
 
+    test('a phone that has silenced alarms is still pushed, and one that rings spares the early text', async () => {
+        const { home, gas } = await homeWithDetector({}, { pushToken: 'quiet phone', allowed: false });
+        await world.pass(MINUTE_MS);
+        await (await world.signIn(home.phone)).call('notifications.registerPush', { pushToken: 'loud phone' });
+        const signInTexts = home.texts();
+        await gas.report('alarm');
+        assert.deepEqual(home.pushes().at(-1).tokens.toSorted(), ['loud phone', 'quiet phone']);
+        assert.deepEqual(home.texts(), signInTexts);
+    });
+
     test('with both providers down, both messages go when they return', async () => {
         const { home, gas } = await homeWithDetector();
         world.push.behaviour = world.sms.behaviour = refuse;

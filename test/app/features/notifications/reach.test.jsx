@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import ReachWarning from '../../../../features/notifications/components/ReachWarning.jsx';
 import { followReach } from '../../../../features/notifications/services/reach.js';
@@ -52,4 +53,15 @@ test('a registration that hangs shows a warning until a later try works', async 
     expect(screen.getByText('Push could not be set up')).toBeVisible();
     await pass(15_000);
     expect(screen.queryByText(/Push/)).toBeNull();
+});
+
+test.each([true, false])('a slow registration never undoes a later change to allowed: %s', async (allowed) => {
+    const slowToken = new Promise((resolve) => setTimeout(resolve, 5000, 'token'));
+    const register = jest.fn().mockReturnValueOnce(slowToken).mockResolvedValue('token');
+    const tray = await startWith({ allowed: !allowed, push: { register } });
+    tray.isAllowed = async () => allowed;
+    AppState.addEventListener.mock.lastCall[1]('active');
+    await pass(5000);
+    expect(callInBackground.mock.lastCall[1]).toEqual({ pushToken: 'token', allowed });
+    expect(screen.queryAllByText('Notifications are off')).toHaveLength(allowed ? 0 : 1);
 });
