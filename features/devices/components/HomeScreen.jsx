@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { memo, useDeferredValue } from 'react';
 import { useSelector } from 'react-redux';
 
 import DeviceTile from './DeviceTile.jsx';
@@ -20,10 +21,7 @@ const FIRST_PAINT_ROWS = 4;
 
 const addDevice = () => router.navigate('/add-device');
 
-/** `tiles` maps each kind of device to its card. `actions` join the greeting, and `children` follow it. */
-export default function HomeScreen({ tiles, actions, children }) {
-    const devices = useSelector(selectDevices);
-    const updatedAt = useSelector(selectDevicesUpdatedAt);
+const DeviceGrid = memo(function DeviceGrid({ devices, updatedAt, tiles, actions, children }) {
     const columns = useColumns();
 
     function renderItem({ item }) {
@@ -68,4 +66,12 @@ export default function HomeScreen({ tiles, actions, children }) {
             {children}
         </Screen>
     );
+});
+
+/** `tiles` maps each kind of device to its card. `actions` join the greeting, and `children` follow it. */
+export default function HomeScreen(props) {
+    // Deferred, so that the report which raises an alarm paints the alert screen before it redraws the list behind it.
+    const devices = useDeferredValue(useSelector(selectDevices));
+    const updatedAt = useDeferredValue(useSelector(selectDevicesUpdatedAt));
+    return <DeviceGrid {...props} devices={devices} updatedAt={updatedAt} />;
 }
