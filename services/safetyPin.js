@@ -1,3 +1,5 @@
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+
 import { platform } from './platform.js';
 import { callOwner } from './server.js';
 import { callSos } from './sosServer.js';
@@ -6,8 +8,11 @@ import { Problem } from '../utils/problemWords.js';
 
 const KEY = 'safetyPin';
 
-const keep = ({ pin, safetyPinId }, tries = NO_WRONG_PINS) =>
-    platform.secureStore.set(KEY, JSON.stringify({ pin, safetyPinId, tries }));
+const digest = (secret, text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, `${secret}:${text}`);
+
+/** The phone keeps the hashes that it must accept. Only the server knows whether one of them is a duress PIN's. */
+const keep = ({ safetyPinId, salt, hashes }, tries = NO_WRONG_PINS) =>
+    platform.secureStore.set(KEY, JSON.stringify({ safetyPinId, salt, hashes, tries }));
 
 /** Null on a phone that was never given the PIN, cannot read it, or has one that was since changed elsewhere. */
 async function keptPin(profile) {
@@ -18,25 +23,41 @@ async function keptPin(profile) {
 export const holdsSafetyPin = async (profile) => Boolean(await keptPin(profile));
 
 export async function saveSafetyPin(pin, oldPin) {
-    await keep({ pin, ...(await callOwner('account.setSafetyPin', { pin, oldPin })) });
+    await keep(await callOwner('account.setSafetyPin', { pin, oldPin }));
 }
 
-/** Throws a Problem unless `pin` is right. Only a phone that does not hold the PIN asks the server, and then keeps it. */
+/** A null `duressPin` removes it. */
+export async function saveDuressPin(duressPin, pin) {
+    await keep(await callOwner('account.setDuressPin', { duressPin, pin }));
+}
+
+/**
+ * Throws a Problem unless `pin` is right, and gives its hash. Only a phone that does not hold the PIN asks the server,
+ * and then keeps it.
+ */
 export async function verifySafetyPin(profile, pin) {
     const kept = await keptPin(profile);
+    const accepted = kept ?? (await callSos('sos.confirmPin', { pin }));
+    const hash = await digest(accepted.salt, pin);
+    if (kept) await refuseIfWrong(kept, hash);
     // A full or failing keychain must not turn the right PIN into a wrong one.
-    const accept = (right) => keep(right).catch(() => {});
-    if (!kept) return accept({ pin, ...(await callSos('sos.confirmPin', { pin })) });
+    await keep(accepted).catch(() => {});
+    return hash;
+}
 
+async function refuseIfWrong(kept, hash) {
     const now = Date.now();
     const refuse = (reason, tries) =>
         new Problem(reason, { message: PIN_REFUSALS[reason], retryInMs: pinWaitMs(tries, now) });
     if (pinWaitMs(kept.tries, now) > 0) throw refuse('pinLocked', kept.tries);
-    if (pin === kept.pin) return accept(kept);
+    if (kept.hashes.includes(hash)) return;
 
     const tries = afterWrongPin(kept.tries, now);
     await keep(kept, tries);
     throw refuse('wrongPin', tries);
 }
+
+/** As `verifySafetyPin`, but gives a seal from which the server, and nobody else, can tell which PIN ended a session. */
+export const sealWithPin = async (profile, pin, sessionId) => digest(await verifySafetyPin(profile, pin), sessionId);
 
 export const forgetSafetyPin = () => platform.secureStore.delete(KEY);

@@ -75,8 +75,9 @@ export const sosSlice = createSlice({
         captureLimited({ session }, { payload: problem }) {
             if (session) session.captureProblem = problem;
         },
-        sosEnded(state, { payload: at }) {
+        sosEnded(state, { payload: { at, seal = null } }) {
             if (state.session?.status !== 'active') return;
+            state.session.seal = seal;
             noteEnd(state, at);
             finish(state, 'ended', at);
         },

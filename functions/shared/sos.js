@@ -29,6 +29,7 @@ export const sosReportSchema = z.object({
     status: z.enum(['countdown', 'active', 'ended', 'cancelled']),
     startedAt: timeSchema,
     endedAt: timeSchema.nullish(),
+    seal: z.string().max(64).nullable().catch(null),
     sentAt: timeSchema.optional(),
     opened: z.boolean().default(false),
     batteryPct: z.int().min(0).max(100).nullable().catch(null),

@@ -8,6 +8,7 @@ import { FRESH_FIX_MS } from './sos.js';
 import { ageInWords, lagosMoment } from './time.js';
 
 const PART_CHARS = 160;
+const CUT_NAME_CHARS = 35;
 const TITLE = /^(mr|mrs|ms|miss|dr|prof|engr|barr|chief|pastor|rev|alh|alhaji|alhaja|hajiya|hajia|mallam|malam)\.?$/i;
 
 /** A name in characters that GSM-7 has. `toAscii` can bring more scripts. */
@@ -92,5 +93,58 @@ export function contactLostText(sos, now) {
         sos,
         (who) => [`SOS ${who}: contact lost since ${when(sos.lastHeardAt, now)}. Link lasts 24h`],
         (who) => [`Contact lost ${who}`],
+    );
+}
+
+/** After a duress PIN. However long the name, it says not to call. */
+export function threatText(sos, { endedSos }) {
+    const threat = `${endedSos ? 'ended' : 'is'} under threat; do not call them.`;
+    const opening = endedSos ? 'SOS from' : 'SOS!';
+    return fit(
+        sos,
+        (who) => [`${opening} ${who} ${sos.phone} ${threat}`, `SOS ${who} ${sos.phone} ${threat}`],
+        (who) => [`SOS ${who} ${threat}`, `${who.slice(0, CUT_NAME_CHARS)} ${threat}`],
+    );
+}
+
+export function missedCheckInText(checkIn, now) {
+    const time = when(checkIn.dueAt, now);
+    return fit(
+        checkIn,
+        (who) => [
+            `${who} ${checkIn.phone} missed a ${time} check-in and may need help.`,
+            `${who} ${checkIn.phone} missed a ${time} safety check-in.`,
+        ],
+        (who) => [`${who} missed a safety check-in.`, `${who} is overdue.`],
+    );
+}
+
+export function checkedInText({ name, phone, dueAt }, now) {
+    return fit(
+        { name },
+        (who) => [
+            `The ${when(dueAt, now)} check-in of ${who} ${phone} was confirmed at ${when(now, now)} WAT. Please check on them.`,
+        ],
+        (who) => [`The check-in of ${who} was confirmed. Please check on them.`],
+    );
+}
+
+export function drillText(drill) {
+    return fit(
+        drill,
+        (who) => [
+            `TEST, no emergency. ${who} ${drill.phone} chose you as an SOS contact.`,
+            `TEST only. You are an SOS contact of ${who} ${drill.phone}`,
+        ],
+        (who) => [`TEST only, from ${who} ${drill.phone}`, `TEST from ${who}`],
+    );
+}
+
+export function notADrillText({ name, phone }, warnedAt, now) {
+    const warning = `The ${when(warnedAt, now)} warning was real; do not call them.`;
+    return fit(
+        { name },
+        (who) => [`Someone sent a test from the phone of ${who} ${phone}. ${warning}`],
+        (who) => [`SOS ${who}. ${warning}`],
     );
 }

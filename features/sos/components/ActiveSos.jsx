@@ -18,6 +18,7 @@ export default function ActiveSos({ session }) {
     const dispatch = useDispatch();
     const contacts = useSelector(selectRecipients).map((contact) => ({ ...contact, state: session.texts[contact.id] }));
     const [ending, setEnding] = useState(false);
+    const end = (seal) => dispatch(sosEnded({ at: Date.now(), seal }));
 
     return (
         <Screen footer={<SosFooter title="End SOS" onPress={() => setEnding(true)} />}>
@@ -27,7 +28,7 @@ export default function ActiveSos({ session }) {
             <SosMap live fix={session.lastFix} trail={session.trail} />
             <ContactsNotified contacts={contacts} unsent={session.unsent} />
             <CaptureToggles session={session} />
-            {ending && <EndSosPrompt onEnd={() => dispatch(sosEnded(Date.now()))} onClose={() => setEnding(false)} />}
+            {ending && <EndSosPrompt sessionId={session.id} onEnd={end} onClose={() => setEnding(false)} />}
         </Screen>
     );
 }

@@ -7,15 +7,18 @@ import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
 import Sheet from '../../../components/Sheet.jsx';
 import Text from '../../../components/Text.jsx';
 import { platform } from '../../../services/platform.js';
-import { holdsSafetyPin, verifySafetyPin } from '../../../services/safetyPin.js';
+import { holdsSafetyPin, sealWithPin } from '../../../services/safetyPin.js';
 import { selectProfile } from '../../../services/session.js';
 
 export const ENDING_WORDS = 'Sharing stops, and your contacts are texted that the SOS has ended.';
 
 const unlock = (biometricOnly) => platform.phoneLock.unlock('End SOS', { biometricOnly }).catch(() => false);
 
-/** Calls `onEnd` after the best proof of the owner that there is: the PIN or a biometric, the phone's lock, or a yes. */
-export default function EndSosPrompt({ onEnd, onClose }) {
+/**
+ * Calls `onEnd` after the best proof of the owner that there is: the PIN or a biometric, the phone's lock, or a yes.
+ * After a PIN it is given the seal to send with the end.
+ */
+export default function EndSosPrompt({ sessionId, onEnd, onClose }) {
     const profile = useSelector(selectProfile);
     const [phone, setPhone] = useState(null);
 
@@ -35,11 +38,12 @@ export default function EndSosPrompt({ onEnd, onClose }) {
 
     // Whoever made the owner unlock the phone knows its passcode, so that counts only where the PIN is missing.
     const biometric = phone.lock === 'biometric';
+    const offersLock = !profile.endsByPinOnly && (biometric || (phone.lock === 'passcode' && !phone.holdsPin));
     return (
         <Sheet open title="End this SOS?" onClose={onClose}>
             <Text ink="inkSoft">{ENDING_WORDS}</Text>
-            <SafetyPinEntry submit={(pin) => verifySafetyPin(profile, pin).then(onEnd)} />
-            {(biometric || (phone.lock === 'passcode' && !phone.holdsPin)) && (
+            <SafetyPinEntry submit={(pin) => sealWithPin(profile, pin, sessionId).then(onEnd)} />
+            {offersLock && (
                 <Button
                     kind="plain"
                     icon={biometric ? 'fingerprint' : 'cellphone-lock'}

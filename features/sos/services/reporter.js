@@ -11,11 +11,11 @@ export function createReporter({ store, call, clock, locator }) {
     const current = () => selectSession(store.getState());
     const sessions = () => [current(), ...selectFinished(store.getState())].filter(Boolean);
 
-    async function send({ id, shareToken, senderKey, status, startedAt, endedAt, opened, fixes }) {
+    async function send({ id, shareToken, senderKey, status, startedAt, endedAt, seal, opened, fixes }) {
         const attempt = { status, at: clock.now(), outcome: 'waiting' };
         latestTries.set(id, attempt);
         const batteryPct = status === 'active' ? locator.batteryPct() : null;
-        const told = { id, shareToken, senderKey, status, startedAt, endedAt, opened, fixes };
+        const told = { id, shareToken, senderKey, status, startedAt, endedAt, seal, opened, fixes };
         const report = { ...told, batteryPct, sentAt: attempt.at };
         try {
             const answer = await call('sos.report', report);

@@ -1,21 +1,23 @@
 import { z } from 'zod';
 
+import { drill, drillOutcome } from './drill.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { contactSchema, MAX_CONTACTS } from '../../shared/contacts.js';
 import { idSchema } from '../../shared/fields.js';
 import { userPath } from '../../shared/paths.js';
-import { refuseDuringSos } from '../sos/underway.js';
+import { refuseWhileWatched } from '../sos/underway.js';
 
 // The vault, which every call reads anyway, holds the list too, so that an SOS spends no query on it.
 function contactsBesides(vault, id) {
-    refuseDuringSos(vault, 'change your contacts');
+    refuseWhileWatched(vault, 'change your contacts');
     return (vault.contacts ?? []).filter((contact) => contact.id !== id);
 }
 
 const save = {
     schema: contactSchema.extend({ id: idSchema }),
-    run(tx, { id, name, phone }, { uid, vault }) {
+    reads: ({ id }, uid) => [userPath(uid, 'contacts', id)],
+    async run(tx, { id, name, phone }, { uid, vault }) {
         const others = contactsBesides(vault, id);
         if (others.length >= MAX_CONTACTS) {
             throw new Refusal('tooManyContacts', `You can have ${MAX_CONTACTS} contacts. Delete one first.`);
@@ -27,7 +29,10 @@ const save = {
         const addedAt = vault.contacts?.find((contact) => contact.id === id)?.addedAt ?? tx.now;
         const contact = { id, name, phone, addedAt };
         tx.update(vaultPath(uid), { contacts: [...others, contact].sort((a, b) => a.addedAt - b.addedAt) });
-        tx.set(userPath(uid, 'contacts', id), { ...contact, userId: uid });
+        const path = userPath(uid, 'contacts', id);
+        const before = await tx.get(path);
+        // A test says nothing of a number that it did not go to.
+        tx.set(path, { ...(before?.phone === phone && before), ...contact, userId: uid });
     },
 };
 
@@ -39,4 +44,7 @@ const remove = {
     },
 };
 
-export const contacts = { actions: { 'contacts.save': save, 'contacts.remove': remove } };
+export const contacts = {
+    actions: { 'contacts.save': save, 'contacts.remove': remove, 'contacts.drill': drill },
+    tasks: { 'contacts.drillOutcome': drillOutcome },
+};

@@ -1,17 +1,40 @@
+import { randomBytes } from 'node:crypto';
+
+import { vehiclesFor } from './beacons.js';
+import { vaultPath } from '../../services/privatePaths.js';
 import { keyedHash } from '../../services/secrets.js';
 import { settings } from '../../services/settings.js';
+import { userPath } from '../../shared/paths.js';
 import { shareLink } from '../../shared/sos.js';
 import { DAY_MS } from '../../shared/time.js';
 
-const LINK_OUTLIVES_MS = DAY_MS;
+export const LINK_OUTLIVES_MS = DAY_MS;
+const TOKEN_BYTES = 16;
 
 export const linkPath = (shareToken) => `shareLinks/${keyedHash('shareToken', shareToken)}`;
 
 export const linkUrl = (shareToken) => shareLink(settings().MAIGADI_PUBLIC_URL, shareToken);
 
-export function saveLink(tx, { id, userId, shareToken, endedAt }) {
+/** A session's own link, whose token the phone made. */
+export function saveLink(tx, session) {
+    const { id: sessionId, userId: ownerId, shareToken, endedAt } = session;
     const expiresAt = endedAt === null ? null : endedAt + LINK_OUTLIVES_MS;
-    tx.set(linkPath(shareToken), { ownerId: userId, sessionId: id, expiresAt });
+    tx.set(linkPath(shareToken), { kind: 'sos', ownerId, sessionId, expiresAt, vehicles: vehiclesFor(tx, session) });
+}
+
+/** A link that no phone knows, and that holds what its page says. `tx` must have read the vault and the profile. */
+export function issueLink(tx, subject) {
+    const { userId, ...fields } = subject;
+    const shareToken = randomBytes(TOKEN_BYTES).toString('hex');
+    const link = tx.set(linkPath(shareToken), {
+        ownerId: userId,
+        name: tx.current(userPath(userId)).displayName,
+        phone: tx.current(vaultPath(userId)).phone,
+        issuedAt: tx.now,
+        vehicles: vehiclesFor(tx, subject),
+        ...fields,
+    });
+    return { ...link, path: linkPath(shareToken), url: linkUrl(shareToken) };
 }
 
 /** Null alike for a link that has expired and one that never was. */

@@ -1,9 +1,10 @@
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 
+import { beaconOf } from './beacons.js';
 import { findLink } from './links.js';
 import { pageModel } from './page/model.js';
-import { missingPage, sosPage } from './page/view.js';
+import { drillPage, missingPage, sosPage } from './page/view.js';
 import { sessionPath, trailPath } from './records.js';
 import { settings } from '../../services/settings.js';
 import { unpackTrail } from '../../shared/sosTrail.js';
@@ -25,15 +26,26 @@ const privateHeaders = (tileUrl) => ({
     ].join(' '),
 });
 
+/** An SOS's own link points to its session. Any other holds what it shows, apart from where its vehicles are now. */
+async function readShown(store, link) {
+    const ids = { userId: link.ownerId, id: link.sessionId };
+    const ofSession = link.kind === 'sos' ? [sessionPath(ids), trailPath(ids)] : [];
+    const paths = [...link.vehicles.map(({ path }) => path), ...ofSession];
+    const found = paths.length > 0 ? (await store.read(paths)).map(({ data }) => data) : [];
+
+    const beacons = link.vehicles.flatMap(({ last }, index) => (found[index] ? beaconOf(found[index]) : (last ?? [])));
+    const [session, trail] = link.kind === 'sos' ? found.slice(-2) : [link.session, link.trail];
+    return link.kind === 'sos' && !session ? null : { link, session, trail: unpackTrail(trail?.points), beacons };
+}
+
 async function pageFor(server, request, tiles) {
     const [, shareToken] = TOKEN_IN_PATH.exec(request.path) ?? [];
     const link = shareToken && (await findLink(server, shareToken));
-    if (!link) return null;
+    const shown = link && (await readShown(server.store, link));
+    if (!shown) return null;
 
-    const ids = { userId: link.ownerId, id: link.sessionId };
-    const [{ data: session }, { data: trail }] = await server.store.read([sessionPath(ids), trailPath(ids)]);
-    if (!session) return null;
-    return sosPage(pageModel({ session, link, trail: unpackTrail(trail?.points) }, server.clock.now()), {
+    const draw = link.kind === 'drill' ? drillPage : sosPage;
+    return draw(pageModel(shown, server.clock.now()), {
         tiles,
         wholeTrail: request.query.view === 'trail',
         onApple: /iPhone|iPad|Macintosh/.test(request.get('User-Agent')),

@@ -6,11 +6,13 @@ import { applyReport, blankSession } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
 import { watchSession } from './silence.js';
 import { withdrawTexts } from './texts.js';
+import { warnIfUnderThreat } from './threat.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash, sameHash } from '../../services/secrets.js';
 import { userPath } from '../../shared/paths.js';
 import { isOnTheWay, sosReportSchema } from '../../shared/sos.js';
 import { extendTrail, packTrail, unpackTrail } from '../../shared/sosTrail.js';
+import { isDuressSeal } from '../account/pinHashes.js';
 
 const MAX_TRAIL_POINTS = 720;
 
@@ -18,7 +20,7 @@ const EFFECTS = {
     countdown: finishCountdownLater,
     active: raiseSession,
     ended: closeSession,
-    cancelled: scheduleDeletion,
+    cancelled: (tx, session) => scheduleDeletion(tx, session),
     heardAgain(tx, session) {
         withdrawTexts(tx, session, 'silence');
         watchSession(tx, session);
@@ -51,6 +53,14 @@ async function addToTrail(tx, session, fixes) {
     tx.set(trailPath(session), { id: 'route', points: packTrail(extendTrail(trail, onTheWay, MAX_TRAIL_POINTS)) });
 }
 
+/** True the first time that a session's end arrives sealed with a duress PIN. */
+function takeDuress(tx, { id, seal }, { uid, vault }) {
+    const path = senderPath({ userId: uid, id });
+    if (!seal || tx.current(path).sealRead) return false;
+    tx.update(path, { sealRead: true });
+    return isDuressSeal(vault, id, seal);
+}
+
 /** The phone states its whole session each time, so any number of retries gives one session and one text each. */
 export const report = {
     schema: sosReportSchema,
@@ -63,12 +73,15 @@ export const report = {
 
     async run(tx, input, caller) {
         const session = await sessionFor(tx, input, caller);
+        const underThreat = takeDuress(tx, input, caller);
+        // Another phone may have ended it first, and the contacts must still hear of the threat.
+        if (underThreat && (!session || session.status === 'ended')) await warnIfUnderThreat(tx, caller.uid, true);
         if (!session) return { status: 'ended', texts: {} };
 
         const { state, fixes, effects } = applyReport(session, input, tx.now);
         tx.set(sessionPath(state), state);
         await addToTrail(tx, state, fixes);
-        for (const effect of effects) await EFFECTS[effect](tx, state);
+        for (const effect of effects) await EFFECTS[effect](tx, state, { underThreat });
 
         const { status, contacts } = tx.current(sessionPath(state));
         return { status, texts: Object.fromEntries(contacts.map((contact) => [contact.id, contact.state])) };

@@ -67,7 +67,7 @@ export const deleteEarly = {
     async run(tx, { id, pin }, caller) {
         const session = await ownSession(tx, caller.uid, id);
         refuseDuringSos(caller.vault, 'delete your SOS history');
-        const refusal = checkSafetyPin(tx, caller, pin);
+        const refusal = await checkSafetyPin(tx, caller, pin);
         if (refusal) return refusal;
         // As a job, so that no byte goes before the PIN's try has been committed.
         scheduleDeletion(tx, session, tx.now);

@@ -1,7 +1,7 @@
 import anyAscii from 'any-ascii';
 
 import { linkUrl } from './links.js';
-import { jobKey, sessionPath, sessionTask } from './records.js';
+import { jobKey, sessionPath } from './records.js';
 import { MESSAGE_TASK } from '../../services/Transaction.js';
 import { lastFixOf } from '../../shared/sos.js';
 import { alertText, contactLostText, endedText, foldName, pastText, silenceText } from '../../shared/sosTexts.js';
@@ -16,21 +16,32 @@ const TEXTS = {
     contactLost: { write: contactLostText },
 };
 
-/** Each text is a job of its own, so one contact's failure holds up no other. */
-export function textContacts(tx, session, kind, contacts = session.contacts) {
-    const { write, tracked } = TEXTS[kind];
-    const name = foldName(session.name, anyAscii);
-    const body = write({ ...session, name, fix: lastFixOf(session), link: linkUrl(session.shareToken) }, tx.now);
+export const nameForText = (name) => foldName(name, anyAscii);
+
+/**
+ * Texts contacts about `subject`: a session, a check-in or a drill. Each text is a job of its own, so one contact's
+ * failure holds up no other. A duress `warning` goes in the text's place, so its state and timing are the text's own.
+ */
+export function textEach(tx, subject, contacts, { kind, receiptType, warning, ...message }) {
+    const { id, userId } = subject;
     for (const { id: contactId, phone } of contacts) {
         tx.send({
-            ownerId: session.userId,
-            key: jobKey(session, contactId, kind),
+            ownerId: userId,
+            key: jobKey(subject, contactId, kind),
             channel: 'sms',
             to: phone,
-            body,
-            receipt: tracked ? { type: 'sos.textOutcome', payload: { id: session.id, contactId } } : null,
+            receipt: receiptType ? { type: receiptType, payload: { userId, id, contactId } } : null,
+            ...message,
+            ...(warning?.phones.includes(phone) && { ownerId: null, body: warning.body }),
         });
     }
+}
+
+export function textContacts(tx, session, kind, contacts = session.contacts, warning = null) {
+    const { write, tracked } = TEXTS[kind];
+    const name = nameForText(session.name);
+    const body = write({ ...session, name, fix: lastFixOf(session), link: linkUrl(session.shareToken) }, tx.now);
+    textEach(tx, session, contacts, { kind, body, receiptType: tracked && 'sos.textOutcome', warning });
 }
 
 /** Stops the retries of a text that is no longer true. */
@@ -38,9 +49,10 @@ export function withdrawTexts(tx, session, kind) {
     for (const { id } of session.contacts) tx.unschedule(MESSAGE_TASK, jobKey(session, id, kind));
 }
 
-export const textOutcome = sessionTask((tx, session, { contactId, outcome }) => {
-    const contacts = session.contacts.map((contact) =>
-        contact.id === contactId ? { ...contact, state: outcome } : contact,
-    );
-    tx.update(sessionPath(session), { contacts });
-});
+export const withOutcome = (contacts, { contactId, outcome }) =>
+    contacts.map((contact) => (contact.id === contactId ? { ...contact, state: outcome } : contact));
+
+export async function textOutcome(tx, receipt) {
+    const session = await tx.get(sessionPath(receipt));
+    if (session) tx.update(sessionPath(session), { contacts: withOutcome(session.contacts, receipt) });
+}

@@ -14,3 +14,9 @@ export async function markUnderway(tx, uid, activeSosId) {
 export function refuseDuringSos(vault, deed) {
     if (vault.activeSosId) throw new Refusal('sosActive', `You cannot ${deed} during an SOS. End it first.`);
 }
+
+/** As `refuseDuringSos`, for a change that would also leave a check-in with nobody or nothing to show. */
+export function refuseWhileWatched(vault, deed) {
+    refuseDuringSos(vault, deed);
+    if (vault.checkIn) throw new Refusal('checkInActive', `You cannot ${deed} during a check-in. Confirm it first.`);
+}

@@ -35,7 +35,7 @@ function setUp() {
             uri: 'bytes',
             ...fields,
         });
-    return { link, phone, mediaStore, capture, end: () => phone.store.dispatch(sosEnded(phone.now())) };
+    return { link, phone, mediaStore, capture, end: () => phone.store.dispatch(sosEnded({ at: phone.now() })) };
 }
 
 describe('the phone', () => {

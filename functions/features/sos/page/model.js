@@ -1,14 +1,15 @@
+import { describeVehicle } from './vehicles.js';
 import { LOW_BATTERY_PCT } from '../../../shared/devices.js';
 import { displayPhone } from '../../../shared/phone.js';
 import { coordinatesOf, FRESH_FIX_MS, lastFixOf, lengthInWords } from '../../../shared/sos.js';
 import { ageInWords, formatLagos, lagosMoment } from '../../../shared/time.js';
 import { SILENT_AFTER_MS } from '../silenceRules.js';
 
-function describeState({ status, startedAt, endedAt, lastHeardAt }, who, now) {
+function describeSos({ session: { status, startedAt, endedAt, lastHeardAt } }, who, now) {
     const at = (time) => lagosMoment(time, now);
     if (status === 'ended') {
         const detail = `It began at ${at(startedAt)} and ended at ${at(endedAt)}. Please check on them.`;
-        return { tone: 'calm', state: 'SOS ended', headline: who, detail };
+        return { tone: 'calm', state: 'SOS ended', headline: who, detail, over: true };
     }
     if (status === 'contactLost') {
         const detail = `No signal since ${at(lastHeardAt)}. Nobody has called this SOS off. Show this to the police.`;
@@ -21,6 +22,31 @@ function describeState({ status, startedAt, endedAt, lastHeardAt }, who, now) {
     const detail = `The SOS of ${at(startedAt)} is still on. Their phone may be off, flat or out of coverage.`;
     return { tone: 'caution', state: `No signal since ${at(lastHeardAt)}`, headline, detail };
 }
+
+function describeThreat({ link, session }, who, now) {
+    const detail = session
+        ? `They ended their SOS at ${lagosMoment(session.endedAt, now)} with a secret PIN that means “I am being forced”. Their phone has stopped sharing.`
+        : `At ${lagosMoment(link.issuedAt, now)} they used a secret PIN that means “I am being forced”.`;
+    const state = session ? 'Ended under threat' : 'Under threat';
+    return { tone: 'alarm', state, headline: `${who} needs help`, detail, mustNotCall: true };
+}
+
+function describeCheckIn({ link: { status, dueAt, confirmedAt } }, who, now) {
+    const due = lagosMoment(dueAt, now);
+    if (status === 'confirmed') {
+        const detail = `It was due at ${due} and confirmed at ${lagosMoment(confirmedAt, now)}. Please check on them.`;
+        return { tone: 'calm', state: 'Check-in confirmed', headline: who, detail, over: true };
+    }
+    const detail = `They asked for you to be told if they had not checked in by ${due}. Their phone may only be flat, or they may need help.`;
+    return { tone: 'caution', state: 'Missed check-in', headline: `${who} is overdue`, detail };
+}
+
+function describeDrill({ link }, who, now) {
+    const detail = `${who} sent it at ${lagosMoment(link.issuedAt, now)}, to see that an SOS would reach you.`;
+    return { tone: 'calm', state: 'TEST', headline: 'This is only a test', detail, over: true };
+}
+
+const DESCRIBE = { sos: describeSos, threat: describeThreat, checkIn: describeCheckIn, drill: describeDrill };
 
 function describeFacts(session, fix, now) {
     const { batteryPct, lastHeardAt, status } = session;
@@ -48,19 +74,24 @@ function describeFacts(session, fix, now) {
     ];
 }
 
-/** Everything that the link page says, and nothing else of the session. */
-export function pageModel({ session, link, trail }, now) {
+function describePhone({ session, trail }, now) {
     const fix = lastFixOf(session);
-    const number = displayPhone(session.phone);
+    const fixIsLive = session.status === 'active' && now - fix?.at < FRESH_FIX_MS;
+    return { facts: describeFacts(session, fix, now), fix, trail, fixIsLive, sharing: session.status !== 'ended' };
+}
+
+/** Everything that the link page says, and nothing else of the session. A link with no session shows no phone. */
+export function pageModel(shown, now) {
+    const { link, session, beacons = [] } = shown;
+    const { name, phone } = { ...session, ...link };
+    const number = displayPhone(phone);
     return {
-        ...describeState(session, session.name.trim() || number, now),
-        facts: describeFacts(session, fix, now),
-        phone: session.phone,
+        ...DESCRIBE[link.kind](shown, name.trim() || number, now),
+        ...(session && describePhone(shown, now)),
+        vehicles: beacons.map((beacon) => describeVehicle(beacon, now)),
+        note: link.note,
+        phone,
         number,
-        fix,
-        trail,
-        fixIsLive: session.status === 'active' && now - fix?.at < FRESH_FIX_MS,
-        over: session.status === 'ended',
         shownAt: formatLagos(now, 'HH:mm:ss'),
         expires: link.expiresAt && formatLagos(link.expiresAt, 'd MMM, HH:mm'),
     };

@@ -18,7 +18,9 @@ export const STYLE = markup`
     h2{font-size:20px}
     .card{background:#fff;border:1px solid #D9D7E8}
     .words{padding:20px 18px}
-    .words p{margin-top:6px}
+    .words p,li{margin-top:6px}
+    ol{padding-left:22px}
+    .title{padding:12px 16px}
     .map{position:relative;padding-top:66.67%;background:#EAE8F5}
     svg{position:absolute;top:0;left:0;width:100%;height:100%}
     text{font-size:12px;font-weight:700;fill:currentColor}
@@ -40,6 +42,7 @@ export const STYLE = markup`
     .worrying *{color:#5F3A00}
     a{color:#52218F;font-weight:700}
     .link{display:block;padding:13px;text-align:center}
+    .ruled{border-top:1px solid #D9D7E8}
     .button{display:block;margin-bottom:12px;padding:14px;border:1px solid #716F8F;border-radius:28px;
         color:inherit;text-align:center;text-decoration:none}
     .pair{overflow:hidden}
@@ -54,7 +57,7 @@ export const STYLE = markup`
     @media (prefers-color-scheme:dark){
         body{background:#09091A;color:#EDEDF5}
         .card{background:#13132A}
-        .card,th,td{border-color:#2A2B45}
+        .card,.ruled,th,td{border-color:#2A2B45}
         .map{background:#1E1F35}
         .plate{fill:#13132A}
         .trail,.start{stroke:#A273EE}

@@ -1,5 +1,5 @@
-import { drawMap, recentPart } from './map.js';
 import { markup } from './markup.js';
+import { mapAppUrl, placeCards } from './places.js';
 import { STYLE } from './style.js';
 import { REPORT_EVERY_MS } from '../../../shared/sos.js';
 import { SECOND_MS } from '../../../shared/time.js';
@@ -7,10 +7,11 @@ import { SECOND_MS } from '../../../shared/time.js';
 const REFRESH_SEC = REPORT_EVERY_MS / SECOND_MS;
 // Chat apps show this to everyone in a group, and keep it, so it names nobody and no place.
 const PREVIEW = { title: 'Maigadi SOS', description: 'A private link for a trusted contact. Open it now.' };
+const DRILL_PREVIEW = { title: 'Maigadi TEST', description: 'A test for a trusted contact. It is no emergency.' };
 
 const CALL_112 = markup`<a class="button alarm" href="tel:112">Call 112</a>`;
 
-const frame = (body, { refreshing }) => markup`<!doctype html>
+const frame = (body, { refreshing, preview = PREVIEW }) => markup`<!doctype html>
     <html lang="en"><head>
     <meta charset="utf-8">
     <meta name="viewport" content="width=device-width,initial-scale=1">
@@ -18,60 +19,43 @@ const frame = (body, { refreshing }) => markup`<!doctype html>
     <meta name="robots" content="noindex,nofollow">
     <meta name="referrer" content="no-referrer">
     <meta name="format-detection" content="telephone=no">
-    <meta name="description" content="${PREVIEW.description}">
-    <meta property="og:title" content="${PREVIEW.title}">
-    <meta property="og:description" content="${PREVIEW.description}">
+    <meta name="description" content="${preview.description}">
+    <meta property="og:title" content="${preview.title}">
+    <meta property="og:description" content="${preview.description}">
     ${refreshing && markup`<meta http-equiv="refresh" content="${REFRESH_SEC}">`}
-    <title>${PREVIEW.title}</title>
+    <title>${preview.title}</title>
     <link rel="icon" href="data:,">
     <style>${STYLE}</style>
     </head><body><main>${body}</main></body></html>`;
 
-function mapAppUrl({ lat, lng }, { onApple }) {
-    const point = `${lat.toFixed(5)},${lng.toFixed(5)}`;
-    return onApple ? `maps://?ll=${point}&q=SOS` : `geo:${point}?q=${point}`;
-}
+const DO_NOT_CALL = markup`<p class="warning"><b>Do not call or text them.</b> Whoever is with them must not learn
+    that you know. Call 112, and show this page to the police.</p>`;
 
-function firstActions({ fix }, options) {
-    if (!fix) return CALL_112;
+/** With a vehicle there are several places, and each card opens its own. */
+function firstActions({ fix, vehicles }, options) {
+    if (!fix || vehicles.length > 0) return CALL_112;
     return markup`<div class="pair">${CALL_112}
         <a class="button main" href="${mapAppUrl(fix, options)}">Open in maps</a></div>`;
 }
 
-function place(model, options) {
-    if (model.fix) {
-        const credit = options.tiles?.credit;
-        return markup`<div class="map">${drawMap(model, options)}</div>
-            ${credit && markup`<small class="credit">${credit}</small>`}`;
-    }
-    if (model.over) return markup`<div class="words"><h2>No location</h2><p>Their phone never sent one.</p></div>`;
-    return markup`<div class="words"><h2>No location yet</h2>
-        <p>It will show here as soon as their phone sends one. Do not wait for it to get help.</p></div>`;
-}
+const callThem = ({ phone, number }) => markup`
+    <p class="warning"><b>Think before you call them.</b> A ringing phone may give away someone who is hiding.</p>
+    <a class="button" href="tel:${phone}">Call them on ${number}</a>`;
 
-function viewSwitch({ trail }, { wholeTrail }) {
-    if (wholeTrail) return markup`<a class="link" href="?">Show the latest part</a>`;
-    return (
-        recentPart(trail).length < trail.length && markup`<a class="link" href="?view=trail">Show the whole trail</a>`
-    );
-}
+/** Says when it was drawn, since Opera Mini or a lost connection can leave a page unrefreshed. */
+const top = (model) => markup`<div class="top ${model.tone}">
+    <p class="state">${model.state}</p><h1>${model.headline}</h1><p>${model.detail}</p>
+    <p class="shown">As of ${model.shownAt}, Lagos time</p>
+</div>`;
 
-const factRow = ({ label, value, note, worrying }) => markup`<tr><th scope="row">${label}</th>
-    <td class="${worrying && 'worrying'}"><b>${value}</b> <small>${note}</small></td></tr>`;
-
-/** Says at the top when it was drawn, since Opera Mini or a lost connection can leave it unrefreshed. */
 export function sosPage(model, options) {
     const body = markup`
-        <div class="top ${model.tone}">
-            <p class="state">${model.state}</p><h1>${model.headline}</h1><p>${model.detail}</p>
-            <p class="shown">As of ${model.shownAt}, Lagos time</p>
-        </div>
+        ${top(model)}
+        ${model.mustNotCall && DO_NOT_CALL}
         ${firstActions(model, options)}
-        <div class="card">
-            ${place(model, options)}${viewSwitch(model, options)}<table>${model.facts.map(factRow)}</table>
-        </div>
-        <p class="warning"><b>Think before you call them.</b> A ringing phone may give away someone who is hiding.</p>
-        <a class="button" href="tel:${model.phone}">Call them on ${model.number}</a>
+        ${model.note && markup`<div class="card words"><h2>Their note</h2><p>${model.note}</p></div>`}
+        ${placeCards(model, options)}
+        ${!model.mustNotCall && callThem(model)}
         ${!model.over && markup`<a class="link" href="">Refresh now</a>`}
         <p class="foot">
             ${!model.over && `This page refreshes every ${REFRESH_SEC} seconds.`}
@@ -79,6 +63,24 @@ export function sosPage(model, options) {
             From abroad, ask someone in Nigeria to call 112.</p>
         <p class="foot"><b>Maigadi</b> · Share this link only with people who can help.</p>`;
     return frame(body, { refreshing: !model.over });
+}
+
+export function drillPage(model) {
+    const body = markup`
+        ${top(model)}
+        <a class="button main" href="sms:${model.phone}">Tell them that it arrived</a>
+        <div class="card words">
+            <h2>If a real one comes</h2>
+            <ol>
+                <li>Open its link at once. It shows where they are on a map.</li>
+                <li>Call 112 and give the place.</li>
+                <li>Think before you call them. If the text says “under threat”, do not call them at all.</li>
+            </ol>
+        </div>
+        <p class="foot">If you do not know ${model.number}, tell them that they have the wrong number.
+            This link works until ${model.expires}.</p>
+        <p class="foot"><b>Maigadi</b> · A test shares no location.</p>`;
+    return frame(body, { refreshing: false, preview: DRILL_PREVIEW });
 }
 
 /** It keeps refreshing, because a phone with no data can text its link before the server has heard of it. */

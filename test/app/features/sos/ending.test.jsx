@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
@@ -13,16 +15,23 @@ import { renderScreen } from '../../../support/renderScreen.jsx';
 jest.mock('../../../../services/sosServer.js');
 
 const WITH_PIN = { hasSafetyPin: true, safetyPinId: 'first' };
+const digest = (text) => createHash('sha256').update(text).digest('hex');
+const HASHES = ['salt:2580', 'salt:7391', 'padding'].map(digest);
 
 function ask({ profile, lock = 'none', unlocks = true }) {
-    let kept = JSON.stringify({ pin: '2580', safetyPinId: 'first', tries: { count: 0, waitUntil: 0 } });
+    let kept = JSON.stringify({
+        salt: 'salt',
+        hashes: HASHES,
+        safetyPinId: 'first',
+        tries: { count: 0, waitUntil: 0 },
+    });
     const heard = { onEnd: jest.fn(), onClose: jest.fn() };
     const unlock = jest.fn(async () => unlocks);
     provide({
         phoneLock: { kind: async () => lock, unlock },
         secureStore: { get: async () => kept, set: async (_key, value) => void (kept = value) },
     });
-    renderScreen(<EndSosPrompt {...heard} />, [profileReceived(profile)]);
+    renderScreen(<EndSosPrompt sessionId="tonight" {...heard} />, [profileReceived(profile)]);
     return { ...heard, unlock };
 }
 
@@ -31,7 +40,10 @@ async function enter(pin) {
     await act(async () => fireEvent.changeText(field, pin));
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => {
+    jest.restoreAllMocks();
+    callSos.mockReset();
+});
 
 test('Back does nothing during the countdown', () => {
     const listen = jest.spyOn(BackHandler, 'addEventListener');
@@ -73,6 +85,22 @@ test('beside a PIN, a biometric ends it but the phone’s passcode does not', as
     fireEvent.press(await screen.findByText('Use fingerprint or face'));
     await waitFor(() => expect(onEnd).toHaveBeenCalled());
     expect(unlock).toHaveBeenCalledWith('End SOS', { biometricOnly: true });
+});
+
+test.each(['2580', '7391'])('%s ends it with no server, and seals the end', async (pin) => {
+    const { onEnd } = ask({ profile: WITH_PIN });
+    await enter(pin);
+    expect(onEnd).toHaveBeenCalledWith(digest(`${digest(`salt:${pin}`)}:tonight`));
+    expect(callSos).not.toHaveBeenCalled();
+});
+
+test.each([
+    ['biometric', 'first'],
+    ['passcode', 'second'],
+])('when only a PIN may end it, the %s is not offered', async (lock, safetyPinId) => {
+    ask({ profile: { ...WITH_PIN, safetyPinId, endsByPinOnly: true }, lock });
+    await screen.findByLabelText('Safety PIN');
+    expect(screen.queryByText(/^Use /)).toBeNull();
 });
 
 test.each([true, false])('with no PIN, the phone’s own lock decides (%s)', async (unlocks) => {

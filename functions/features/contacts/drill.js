@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { openAllowance } from '../../services/rateLimit.js';
+import { Refusal } from '../../services/refusal.js';
+import { DRILLS_PER_DAY } from '../../shared/contacts.js';
+import { userPath } from '../../shared/paths.js';
+import { drillText, notADrillText } from '../../shared/sosTexts.js';
+import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
+import { issueLink, LINK_OUTLIVES_MS } from '../sos/links.js';
+import { nameForText, textEach } from '../sos/texts.js';
+import { refuseWhileWatched } from '../sos/underway.js';
+
+const DAILY = {
+    name: 'drills',
+    max: DRILLS_PER_DAY,
+    windowMs: DAY_MS,
+    message: `You can send ${DRILLS_PER_DAY} tests a day.`,
+};
+// A TEST that came hours late could land in the middle of a real SOS.
+const GIVE_UP_MS = MINUTE_MS;
+
+/** Texts each contact a TEST by the way that an SOS goes. `drill` on the contact says how theirs went. */
+export const drill = {
+    schema: z.object({}),
+    async run(tx, _input, { uid: userId, vault, callId: id }) {
+        refuseWhileWatched(vault, 'send a test');
+        if (!vault.contacts?.length) throw new Refusal('noContacts', 'A test needs a trusted contact. Add one first.');
+        const paths = vault.contacts.map((contact) => userPath(userId, 'contacts', contact.id));
+        const reads = [userPath(userId), ...paths].map((path) => tx.get(path));
+        const [spend] = await Promise.all([openAllowance(tx, DAILY, vault.phone), ...reads]);
+        spend();
+        for (const path of paths)
+            if (tx.current(path)) tx.update(path, { drill: { id, at: tx.now, state: 'sending' } });
+
+        const link = issueLink(tx, { kind: 'drill', userId, expiresAt: tx.now + LINK_OUTLIVES_MS });
+        const words = { name: nameForText(link.name), phone: link.phone, link: link.url };
+        // Otherwise a robber could pass a duress warning off as part of a test.
+        const warning = vault.threat && { ...vault.threat, body: notADrillText(words, vault.threat.at, tx.now) };
+        const text = { kind: 'drill', body: drillText(words), receiptType: 'contacts.drillOutcome', warning };
+        textEach(tx, { userId, id }, vault.contacts, { ...text, giveUpMs: GIVE_UP_MS });
+    },
+};
+
+export async function drillOutcome(tx, { userId, id, contactId, outcome }) {
+    const path = userPath(userId, 'contacts', contactId);
+    const contact = await tx.get(path);
+    if (contact?.drill?.id === id) tx.update(path, { drill: { ...contact.drill, state: outcome } });
+}

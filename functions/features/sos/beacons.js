@@ -1,0 +1,59 @@
+/** Vehicles that the owner lets their contacts see in an emergency. The consent is `beaconIds`, on the profile. */
+import { z } from 'zod';
+
+import { refuseWhileWatched } from './underway.js';
+import { vaultPath } from '../../services/privatePaths.js';
+import { Refusal } from '../../services/refusal.js';
+import { idSchema } from '../../shared/fields.js';
+import { devicePath, userPath } from '../../shared/paths.js';
+import { ownDevice } from '../devices/records.js';
+
+const MAX_BEACONS = 5;
+
+/** The one place that decides which vehicles a link shows. `subject` is its session, check-in, threat or drill. */
+export function vehiclesFor(tx, subject) {
+    const inDanger = subject.kind === 'threat' || subject.status === 'active' || subject.status === 'missed';
+    const ids = inDanger ? tx.current(userPath(subject.userId)).beaconIds : null;
+    return (ids ?? []).map((id) => ({ path: devicePath({ ownerId: subject.userId, id }), last: null }));
+}
+
+/** All that a contact may learn of a tracker. */
+export const beaconOf = ({ name, vehicle }) => ({ name, position: vehicle.position, powerLost: vehicle.powerLost });
+
+export const setBeacon = {
+    schema: z.object({ deviceId: idSchema, shown: z.boolean() }),
+    async run(tx, { deviceId, shown }, caller) {
+        const [{ beaconIds = [] }] = await Promise.all([
+            tx.get(userPath(caller.uid)),
+            ownDevice(tx, caller, deviceId, ['tracker']),
+        ]);
+        refuseWhileWatched(caller.vault, 'change which vehicles are shown');
+        const others = beaconIds.filter((id) => id !== deviceId);
+        if (shown && others.length >= MAX_BEACONS) {
+            throw new Refusal('tooManyBeacons', `A link shows at most ${MAX_BEACONS} vehicles. Switch one off first.`);
+        }
+        tx.update(userPath(caller.uid), { beaconIds: shown ? [...others, deviceId] : others });
+    },
+};
+
+/** A refusal would give a duress PIN away, so the tracker goes, and the link keeps where it last was. */
+async function keepLastPlace(tx, linkPath, device) {
+    if (!(await tx.get(linkPath))) return;
+    const last = { ...beaconOf(device), removedAt: tx.now };
+    const withLast = (vehicle) => (vehicle.path === devicePath(device) ? { ...vehicle, last } : vehicle);
+    tx.update(linkPath, { vehicles: tx.current(linkPath).vehicles.map(withLast) });
+}
+
+export const beaconFamily = {
+    kinds: ['tracker'],
+    async onRemove(tx, device) {
+        const profilePath = userPath(device.ownerId);
+        const [vault] = await Promise.all([tx.get(vaultPath(device.ownerId)), tx.get(profilePath)]);
+        const beaconIds = tx.current(profilePath)?.beaconIds;
+        if (beaconIds?.includes(device.id)) {
+            refuseWhileWatched(vault, 'remove this tracker');
+            tx.update(profilePath, { beaconIds: beaconIds.filter((id) => id !== device.id) });
+        }
+        await Promise.all((vault?.threat?.linkPaths ?? []).map((path) => keepLastPlace(tx, path, device)));
+    },
+};

@@ -1,0 +1,37 @@
+import { isMoving } from '../../../shared/fixes.js';
+import { coordinatesOf } from '../../../shared/sos.js';
+import { ageInWords, lagosMoment } from '../../../shared/time.js';
+import { SILENT_AFTER_MS } from '../silenceRules.js';
+
+const COMPASS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
+
+function describeMotion(fix, live) {
+    if (fix.speedKmh === null) return null;
+    const label = live ? 'Speed' : 'Speed then';
+    if (!isMoving(fix)) return { label, value: 'Not moving' };
+    const note = fix.heading !== null && `going ${COMPASS[Math.round(fix.heading / 45) % COMPASS.length]}`;
+    return { label, value: `${Math.round(fix.speedKmh)} km/h`, note };
+}
+
+function describeTracker({ removedAt, powerLost }, now) {
+    const trouble = { label: 'Tracker', worrying: true };
+    if (removedAt) return { ...trouble, value: 'Removed in the app', note: `at ${lagosMoment(removedAt, now)}` };
+    return powerLost && { ...trouble, value: 'Power cut off' };
+}
+
+/** A vehicle's card on the link page. */
+export function describeVehicle(beacon, now) {
+    const { name, position: fix } = beacon;
+    const fixIsLive = !beacon.removedAt && now - fix?.at < SILENT_AFTER_MS;
+    const facts = fix && [
+        {
+            label: 'Last position',
+            value: lagosMoment(fix.at, now),
+            note: ageInWords(fix.at, now),
+            worrying: !fixIsLive,
+        },
+        { label: 'Coordinates', value: coordinatesOf(fix) },
+        describeMotion(fix, fixIsLive),
+    ];
+    return { name, fix, fixIsLive, trail: [], facts: [...(facts ?? []), describeTracker(beacon, now)].filter(Boolean) };
+}
