@@ -37,7 +37,7 @@ service cloud.firestore {
             }
 
             match /{collection}/{id} {
-                allow read: if isOwner(uid) && collection in ['devices', 'activity', 'contacts', 'sosSessions'];
+                allow read: if isOwner(uid) && collection in ['devices', 'activity', 'contacts', 'checkIns', 'sosSessions'];
             }
 
             match /devices/{deviceId}/{collection}/{id} {

@@ -40,7 +40,8 @@ function refuseOutOfDate({ sentAt }, serverTime) {
  *
  * An action is `{ schema, run(tx, input, caller), repeatable }`. Its result is kept under the call's id, so a retry
  * changes nothing; a `repeatable` action is harmless to run twice and keeps none. An urgent one may give the paths
- * that it `reads(input, uid)`, which then share the guard's own round trip.
+ * that it `reads(input, uid)`, which then share the guard's own round trip. What it gives as `unstored(uid)` joins its
+ * result, and no receipt holds that.
  */
 export async function runAction(server, actions, { idToken, data }) {
     if (!idToken) throw signedOut();
@@ -56,7 +57,7 @@ export async function runAction(server, actions, { idToken, data }) {
     const receiptPath = action.repeatable ? null : vaultPath(uid, 'receipts', `${call.action}:${call.id}`);
     const paths = [vaultPath(uid), receiptPath, ...(action.reads?.(input, uid) ?? [])];
 
-    return transact(server, async (tx) => {
+    const outcome = await transact(server, async (tx) => {
         const [vault, receipt] = await Promise.all(paths.map((path) => path && tx.get(path)));
         if (!vault?.phones[phoneId]) throw signedOut();
         if (receipt) return receipt.result;
@@ -67,4 +68,5 @@ export async function runAction(server, actions, { idToken, data }) {
         }
         return result;
     });
+    return action.unstored ? { ...outcome, ...action.unstored(uid) } : outcome;
 }

@@ -5,7 +5,7 @@ export const NAME_MAX_CHARS = 60;
 /** Ids become parts of document paths, so they can hold no slash or dot. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{7,63}$/, 'An id is 8 to 64 letters, digits or dashes.');
 
-const tidy = (text) =>
+export const tidy = (text) =>
     text
         .normalize('NFC')
         .replace(/[\s\p{Cc}]+/gu, ' ')

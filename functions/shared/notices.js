@@ -7,6 +7,7 @@ const FIXED_CHANNELS = {
     alarm: { push: true, inApp: true },
     test: { push: true, inApp: true, sms: false },
     security: { push: true, inApp: true },
+    checkIn: { push: true, inApp: true, sms: true },
     upkeep: {},
     allClear: { push: false, inApp: true, sms: false },
 };

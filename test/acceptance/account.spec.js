@@ -59,7 +59,7 @@ test('Settings saves theme, name and PIN, and sign-out leaves nothing for the ne
     await typePins(app, 'Safety PIN', ['2468']);
     await typePins(app, 'New safety PIN', [SAFETY_PIN, SAFETY_PIN]);
     await expect(app.field('New safety PIN')).toHaveCount(0);
-    expect((await readPhoneStorage(app.page)).values['secure:safetyPin']).toContain(`"${SAFETY_PIN}"`);
+    expect((await readPhoneStorage(app.page)).values['secure:safetyPin']).toContain('"hashes"');
 
     await app.tap('Privacy');
     await app.sees('30 days after the SOS ends');

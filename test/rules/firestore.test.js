@@ -19,7 +19,7 @@ const under = (parent, collections) => collections.map((name) => `${parent}${nam
 const OWNER_READS = [
     USER,
     DEVICE,
-    ...under(`${USER}/`, ['activity', 'contacts', 'sosSessions']),
+    ...under(`${USER}/`, ['activity', 'contacts', 'checkIns', 'sosSessions']),
     ...under(`${DEVICE}/`, ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands']),
     ...under(`${USER}/sosSessions/one/`, ['trail', 'evidence']),
 ];
@@ -94,6 +94,8 @@ test('an owner cannot take a role or plan, change identity, write device state o
             { plan: 'paid' },
             { phone: '+2348030000009' },
             { hasSafetyPin: false },
+            { endsByPinOnly: false },
+            { beaconIds: ['door'] },
             { theme: 'pink' },
             { displayName: 'x'.repeat(61) },
             { notificationDefaults: { push: true } },

@@ -8,6 +8,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, null] }));
 jest.mock('expo-crypto', () => ({
     randomUUID: () => require('node:crypto').randomUUID(),
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (kind, text) => require('node:crypto').createHash(kind).update(text).digest('hex'),
     getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));
 jest.mock('expo-router', () => ({

@@ -5,6 +5,7 @@ export const OWNER_COLLECTIONS = {
     devices: ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands'],
     activity: [],
     contacts: [],
+    checkIns: [],
     sosSessions: ['trail', 'evidence'],
 };
 

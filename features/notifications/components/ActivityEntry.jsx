@@ -16,6 +16,7 @@ const LOOKS = {
     alarm: { icon: 'alarm-light-outline', tone: 'alarm' },
     security: { icon: 'shield-alert-outline', tone: 'caution' },
     upkeep: { icon: 'wrench-outline', tone: 'caution' },
+    checkIn: { icon: 'timer-outline', tone: 'caution' },
     test: { icon: 'bell-ring-outline', tone: 'accent' },
     allClear: { icon: 'check-circle-outline', tone: 'safe' },
 };

@@ -11,7 +11,7 @@ import { userPath } from '../../shared/paths.js';
 import { SECOND_MS } from '../../shared/time.js';
 import { callFamilies } from '../devices/families.js';
 import { removeDevice } from '../devices/remove.js';
-import { refuseDuringSos } from '../sos/underway.js';
+import { refuseWhileWatched } from '../sos/underway.js';
 
 // Lets a change that was already under way land first, so that it is erased too.
 const ERASE_AFTER_MS = SECOND_MS;
@@ -39,8 +39,8 @@ export const deleteAccount = {
     schema: z.object({ pin: safetyPinSchema.optional(), accepted: z.array(idSchema).max(MAX_ACCEPTED).default([]) }),
     repeatable: true,
     async run(tx, { pin, accepted }, caller) {
-        refuseDuringSos(caller.vault, 'delete your account');
-        const refusal = checkSafetyPin(tx, caller, pin);
+        refuseWhileWatched(caller.vault, 'delete your account');
+        const refusal = await checkSafetyPin(tx, caller, pin);
         if (refusal) return refusal;
 
         // Read first, so that a device claimed after the list is read makes the commit fail.

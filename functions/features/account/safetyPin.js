@@ -1,17 +1,28 @@
 import { z } from 'zod';
 
+import {
+    acceptsPin,
+    hashesForPhone,
+    hashPin,
+    isDuressPin,
+    pinSalt,
+    withChangedPin,
+    withDuressPin,
+} from './pinHashes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
-import { keyedHash, newId, sameHash } from '../../services/secrets.js';
+import { newId } from '../../services/secrets.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { userPath } from '../../shared/paths.js';
 import { afterWrongPin, NO_WRONG_PINS, PIN_REFUSALS } from '../../shared/wrongPins.js';
+import { warnIfUnderThreat } from '../sos/threat.js';
 import { refuseDuringSos } from '../sos/underway.js';
 
-const hashPin = (uid, pin) => keyedHash('safetyPin', uid, pin);
-
-/** Null when `pin` is right or the account has none. Otherwise a Refusal to return, so that the try is counted. */
-export function checkSafetyPin(tx, { uid, vault }, pin) {
+/**
+ * Null when `pin` is the safety PIN or a duress PIN, or the account has none. Otherwise a Refusal to return, so that
+ * the try is counted. Use `checkSafetyPin` unless the action warns the contacts of duress itself.
+ */
+export function countPinTry(tx, { uid, vault }, pin) {
     if (!vault.safetyPinHash) return null;
     if (!pin) return new Refusal('pinNeeded', 'Enter your safety PIN.');
 
@@ -20,7 +31,7 @@ export function checkSafetyPin(tx, { uid, vault }, pin) {
     const tries = vault.wrongPins ?? NO_WRONG_PINS;
     if (tries.waitUntil > tx.now) return refuse('pinLocked', 'resource-exhausted', tries);
 
-    const right = sameHash(vault.safetyPinHash, hashPin(uid, pin));
+    const right = acceptsPin({ uid, vault }, pin);
     const wrongPins = right ? NO_WRONG_PINS : afterWrongPin(tries, tx.now);
     tx.update(vaultPath(uid), { wrongPins });
     // Otherwise a right guess, which changes nothing, would slip past the wait among many sent at once.
@@ -28,27 +39,74 @@ export function checkSafetyPin(tx, { uid, vault }, pin) {
     return right ? null : refuse('wrongPin', 'permission-denied', wrongPins);
 }
 
-/** `safetyPinId` changes with the PIN, so that a phone can tell when its own copy is out of date. */
+/** As `countPinTry`, and a duress PIN silently warns the contacts. `about` is for their link. */
+export async function checkSafetyPin(tx, caller, pin, about) {
+    const refusal = countPinTry(tx, caller, pin);
+    if (!refusal && caller.vault.safetyPinHash)
+        await warnIfUnderThreat(tx, caller.uid, isDuressPin(caller, pin), about);
+    return refusal;
+}
+
+const withSalt = (uid) => ({ salt: pinSalt(uid) });
+
+function refuseWithoutPin(vault) {
+    if (!vault.safetyPinHash) throw new Refusal('noSafetyPin', 'Set your safety PIN first.');
+}
+
+/** `safetyPinId` changes with either PIN, so that a phone can tell when its own copy is out of date. */
+async function savePins(tx, uid, pins) {
+    const safetyPinId = newId();
+    await tx.get(userPath(uid));
+    tx.update(userPath(uid), { hasSafetyPin: true, safetyPinId });
+    return { safetyPinId, hashes: hashesForPhone(uid, tx.update(vaultPath(uid), pins)) };
+}
+
 export const setSafetyPin = {
     schema: z.object({ pin: safetyPinSchema, oldPin: safetyPinSchema.optional() }),
+    unstored: withSalt,
     async run(tx, { pin, oldPin }, caller) {
-        refuseDuringSos(caller.vault, 'change your safety PIN');
-        const refusal = checkSafetyPin(tx, caller, oldPin);
-        if (refusal) return refusal;
+        const { uid, vault } = caller;
+        refuseDuringSos(vault, 'change your safety PIN');
+        const refusal = await checkSafetyPin(tx, caller, oldPin);
+        return refusal ?? savePins(tx, uid, withChangedPin(vault, hashPin(uid, oldPin), hashPin(uid, pin)));
+    },
+};
 
-        const safetyPinId = newId();
-        await tx.get(userPath(caller.uid));
-        tx.update(userPath(caller.uid), { hasSafetyPin: true, safetyPinId });
-        tx.update(vaultPath(caller.uid), { safetyPinHash: hashPin(caller.uid, pin) });
-        return { safetyPinId };
+/** A null `duressPin` removes it. The answer is the same whether or not there was one. */
+export const setDuressPin = {
+    schema: z
+        .object({ pin: safetyPinSchema, duressPin: safetyPinSchema.nullable() })
+        .refine(({ pin, duressPin }) => pin !== duressPin, 'Choose different digits from your safety PIN.'),
+    unstored: withSalt,
+    async run(tx, { pin, duressPin }, caller) {
+        const { uid, vault } = caller;
+        refuseDuringSos(vault, 'change a PIN');
+        refuseWithoutPin(vault);
+        const refusal = await checkSafetyPin(tx, caller, pin);
+        const chosen = duressPin && hashPin(uid, duressPin);
+        return refusal ?? savePins(tx, uid, withDuressPin(vault, hashPin(uid, pin), chosen));
+    },
+};
+
+/** A finger can be forced onto the sensor, and gives no way to signal it. */
+export const setEndsByPinOnly = {
+    schema: z.object({ pin: safetyPinSchema, endsByPinOnly: z.boolean() }),
+    async run(tx, { pin, endsByPinOnly }, caller) {
+        refuseDuringSos(caller.vault, 'change how it is ended');
+        refuseWithoutPin(caller.vault);
+        const refusal = await checkSafetyPin(tx, caller, pin);
+        if (!refusal) tx.update(userPath(caller.uid), { endsByPinOnly });
+        return refusal;
     },
 };
 
 /** For a phone that does not hold the PIN yet. */
 export const confirmSafetyPin = {
     schema: z.object({ pin: safetyPinSchema }),
+    unstored: withSalt,
     async run(tx, { pin }, caller) {
         const { safetyPinId = null } = await tx.get(userPath(caller.uid));
-        return checkSafetyPin(tx, caller, pin) ?? { safetyPinId };
+        const refusal = await checkSafetyPin(tx, caller, pin);
+        return refusal ?? { safetyPinId, hashes: hashesForPhone(caller.uid, caller.vault) };
     },
 };

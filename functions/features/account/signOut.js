@@ -1,14 +1,14 @@
 import { z } from 'zod';
 
 import { vaultPath } from '../../services/privatePaths.js';
-import { refuseDuringSos } from '../sos/underway.js';
+import { refuseWhileWatched } from '../sos/underway.js';
 
 /** Ends this phone's sign-in, and its push registration with it. */
 export const signOut = {
     schema: z.object({}),
     repeatable: true,
     async run(tx, _input, { uid, phoneId, vault }) {
-        refuseDuringSos(vault, 'sign out');
+        refuseWhileWatched(vault, 'sign out');
         const { [phoneId]: _ended, ...phones } = vault.phones;
         tx.update(vaultPath(uid), { phones });
 

@@ -66,7 +66,7 @@ const unsentSos = () => [
     sos.sosTapped({ id: newId(), shareToken: newId(), senderKey: newId(), startedAt: at }),
     sos.countdownFinished(at),
     ...times(130, (index) => sos.fixTaken(fix(index))),
-    sos.sosEnded(at),
+    sos.sosEnded({ at }),
 ];
 const recording = { sessionId: newId(), type: 'audio', format: 'm4a', createdAt: at, durationSec: 20, sizeBytes: 9e4 };
 
