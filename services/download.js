@@ -11,13 +11,14 @@ const NO_SPACE = /ENOSPC|no space|enough space|quota/i;
 const phoneFull = () => new Problem('phoneFull', { message: 'This phone is full. Free some space, then try again.' });
 const brokenOff = () => new Problem('brokenDownload', { message: 'The download broke off. Try again.' });
 
-/** Fetches `url` into the app's file at `path` and gives its size in bytes. A failure leaves no file. */
-export async function download(path, url) {
+/** Fetches a source into the app's file at `path` and gives its size in bytes. A failure leaves no file. */
+export async function download(path, { uri, headers }, cancel) {
     const { files } = platform;
     const isFull = async () => (await files.freeBytes()) < RESERVED_BYTES;
     if (await isFull()) throw phoneFull();
 
     const abort = new AbortController();
+    const signal = cancel ? AbortSignal.any([abort.signal, cancel]) : abort.signal;
     let timer;
     function onProgress() {
         clearTimeout(timer);
@@ -25,8 +26,8 @@ export async function download(path, url) {
     }
     try {
         onProgress();
-        const bytes = await files.download(path, url, { signal: abort.signal, onProgress });
-        if (bytes > 0) return bytes;
+        const bytes = await files.download(path, uri, { headers, signal, onProgress });
+        if (bytes > 0 && !signal.aborted) return bytes;
     } catch (error) {
         if (NO_SPACE.test(error) || (await isFull())) throw phoneFull();
     } finally {

@@ -21,22 +21,22 @@ export const removeFiles = (items) => async (dispatch) => {
     dispatch(filesRemoved(items.map(({ id }) => id)));
 };
 
-/** Saves a snapshot, or with `clipUrl` a clip. The item appears only once its files are whole. */
+/** Saves a `picture`, or a `clip` with any picture of it. The item appears only once its files are whole. */
 export const saveMedia =
-    ({ device, view, takenAt, pictureUrl, clipUrl, durationSec = null }) =>
+    ({ device, view, takenAt, picture, clip, durationSec = null }) =>
     async (dispatch, getState) => {
         if (selectMedia(getState()).length >= MAX_MEDIA_ITEMS) {
             const message = `Media holds at most ${MAX_MEDIA_ITEMS} items. Delete some, then try again.`;
             throw new Problem('mediaFull', { message });
         }
         const id = newId();
-        const kind = clipUrl ? { type: 'clip', uri: `media/${id}.mp4` } : { type: 'photo', uri: pictureOf({ id }) };
+        const kind = clip ? { type: 'clip', uri: `media/${id}.mp4` } : { type: 'photo', uri: pictureOf({ id }) };
         const item = { id, deviceId: device.id, ...kind, view, durationSec, takenAt };
 
         dispatch(savingBegan(item));
         try {
-            let bytes = await download(pictureOf(item), pictureUrl);
-            if (clipUrl) bytes += await download(item.uri, clipUrl);
+            let bytes = picture ? await download(pictureOf(item), picture) : 0;
+            if (clip) bytes += await download(item.uri, clip);
             // Signing out empties the list, and the next person to sign in must not be handed this.
             if (!selectLooseMedia(getState()).some((loose) => loose.id === id)) {
                 throw new Problem('signedOut', { message: 'You signed out.' });

@@ -23,8 +23,8 @@ export const files = {
         forgetUrl(path);
         return blob.size;
     },
-    async download(path, url, { signal, onProgress } = {}) {
-        const response = await fetch(url, { signal });
+    async download(path, url, { headers, signal, onProgress } = {}) {
+        const response = await fetch(url, { headers, signal });
         if (!response.ok) throw new Error(`The download's response has status ${response.status}`);
         const totalBytes = Number(response.headers.get('Content-Length') ?? -1);
         const chunks = [];

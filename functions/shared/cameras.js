@@ -22,15 +22,17 @@ export const viewsOf = (kind) => (kind === 'dashCam' ? ['front', 'cabin'] : ['ma
 const ADDRESS = /^(https?):\/\/([a-z0-9.-]+)(:\d{1,5})?(\/[\w.~-]+)*$/i;
 const PRIVATE_HOST = /^((10|127)\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$|\.local$/i;
 
+export const isLocalHost = (host) => PRIVATE_HOST.test(host);
+
 function isSafeAddress(address) {
     const [, scheme, host] = ADDRESS.exec(address) ?? [];
-    return Boolean(scheme) && (scheme.toLowerCase() === 'https' || PRIVATE_HOST.test(host));
+    return Boolean(scheme) && (scheme.toLowerCase() === 'https' || isLocalHost(host));
 }
 
 /** Video and tokens never cross the internet in the clear. */
 export const cameraAddressSchema = z
     .string()
-    .max(200, { abort: true })
+    .max(200, { error: 'Use at most 200 characters.', abort: true })
     .overwrite((address) => address.trim().replace(/\/$/, ''))
     .refine(isSafeAddress, 'Give an https address, or an http one on a private network, with no password or query.');
 

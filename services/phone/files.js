@@ -26,8 +26,8 @@ async function fill(path, writeTo) {
 /** The app's own files. `write`, `download` and `adopt`, which moves a file in, resolve to the size in bytes. */
 export const files = {
     write: (path, bytes) => fill(path, (file) => file.write(bytes)),
-    download: (path, url, { signal, onProgress } = {}) =>
-        fill(path, (file) => File.downloadFileAsync(url, file, { idempotent: true, signal, onProgress })),
+    download: (path, url, options) =>
+        fill(path, (file) => File.downloadFileAsync(url, file, { idempotent: true, ...options })),
     adopt: (path, uri) => fill(path, (file) => new File(uri).move(file)),
     read: async (path) => fileAt(path).bytes(),
     uri: async (path) => fileAt(path).uri,

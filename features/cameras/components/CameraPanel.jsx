@@ -5,6 +5,7 @@ import CameraFacts from './CameraFacts.jsx';
 import CameraSettings from './CameraSettings.jsx';
 import LiveView from './LiveView.jsx';
 import Playback from './Playback.jsx';
+import UnmonitoredNotice from './recorder/UnmonitoredNotice.jsx';
 import Segments from '../../../components/Segments.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { supports } from '../../../functions/shared/devices.js';
@@ -41,7 +42,7 @@ export default function CameraPanel({ device }) {
                 </View>
             )}
             {tab === 'live' && <LiveView key={view} feed={feed} />}
-            {tab === 'live' && <CameraFacts device={device} />}
+            {tab === 'live' && (device.recorder ? <UnmonitoredNotice /> : <CameraFacts device={device} />)}
             {tab === 'playback' && <Playback feed={feed} />}
             {tab === 'settings' && <CameraSettings device={device} />}
         </>

@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
 
 import CameraPanel from './CameraPanel.jsx';
+import RecorderPanel from './recorder/RecorderPanel.jsx';
 import TrackerLink from './TrackerLink.jsx';
 import { hasCamera } from '../../../functions/shared/cameras.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
@@ -8,6 +9,7 @@ import { deviceRoute } from '../../devices/utils/describe.js';
 
 function drawCamera(device) {
     if (!hasCamera(device)) return <Redirect href={deviceRoute(device)} />;
+    if (device.recorder) return <RecorderPanel key={device.id} device={device} />;
     return (
         <>
             <CameraPanel key={device.id} device={device} />

@@ -23,7 +23,7 @@ const FADE = [`${PICTURE_GROUND}00`, PICTURE_SHADE];
 
 /** A camera's card on Home: a still with its time, so that it never passes for live. */
 export default function CameraTile({ device }) {
-    const still = useStill(device, useCamera(device));
+    const still = useStill(device, useCamera(device), device.online && device.camera.ready);
     const status = useDeviceStatus(device);
     const now = useNow();
     return (

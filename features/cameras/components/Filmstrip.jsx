@@ -31,7 +31,7 @@ export default function Filmstrip({ feed, recordings, chosen, onChoose }) {
                 aria-checked={item === chosen}
                 label={`${recordingTitle(item)}, ${secondsIn(item)} seconds`}
                 onPress={() => onChoose(item.from)}
-                style={[styles.frame, look]}
+                style={[styles.frame, look, !feed.camera.can.thumbnail && styles.bare]}
             >
                 <RecordingPicture feed={feed} at={item.from} />
                 <PictureTag icon={icon} ink={ink} words={`${lagosClock(item.from)} · ${secondsIn(item)} s`} />
@@ -70,4 +70,5 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.md,
         overflow: 'hidden',
     },
+    bare: { height: 52, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', justifyContent: 'center' },
 });

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 
 import LiveControls from './LiveControls.jsx';
 import PanTiltSheet from './PanTiltSheet.jsx';
 import ProblemNotice from './ProblemNotice.jsx';
 import StreamCover from './StreamCover.jsx';
+import StreamTag from './StreamTag.jsx';
 import FilePicture from '../../../components/video/FilePicture.jsx';
 import PictureButton from '../../../components/video/PictureButton.jsx';
 import PictureTag from '../../../components/video/PictureTag.jsx';
@@ -16,8 +16,8 @@ import { useOnScreen } from '../../../hooks/useOnScreen.js';
 import { useLiveStream } from '../hooks/useLiveStream.js';
 import { useRecorder } from '../hooks/useRecorder.js';
 import { useSaving } from '../hooks/useSaving.js';
+import { useStill } from '../hooks/useStill.js';
 import { useTalk } from '../hooks/useTalk.js';
-import { selectStill } from '../slice.js';
 
 function RecordingTag({ startedAt }) {
     const wholeSec = Math.round((useNow(SECOND_MS) - startedAt) / SECOND_MS);
@@ -26,7 +26,6 @@ function RecordingTag({ startedAt }) {
 
 function Watching({ feed, saving }) {
     const { device, camera } = feed;
-    const still = useSelector((state) => selectStill(state, device.id));
     const [fullscreen, setFullscreen] = useState(false);
     const [steering, setSteering] = useState(false);
     // Silent at first: someone who is checking on a noise outside may not want to be heard.
@@ -38,6 +37,8 @@ function Watching({ feed, saving }) {
         onError: (error) => saving.fail('Not recording', error),
     });
     const stream = useLiveStream(feed, { muted: !sound || talk.held });
+    // Home never calls an IP camera, since the phone may be on a stranger's Wi-Fi. Its still is taken here.
+    const still = useStill(device, camera, Boolean(device.recorder) && stream.phase === 'live');
 
     function onTalk() {
         saving.clearProblem();
@@ -64,8 +65,7 @@ function Watching({ feed, saving }) {
     );
     const tags = (
         <>
-            {stream.phase === 'live' && <PictureTag icon="access-point" ink="live" words="LIVE" />}
-            {stream.phase === 'buffering' && <PictureTag icon="timer-sand" ink="caution" words="Waiting for picture" />}
+            <StreamTag stream={stream} />
             {recorder.startedAt && <RecordingTag startedAt={recorder.startedAt} />}
             {fullscreen && saving.saved && <PictureTag icon="check" ink="safe" words="Saved" />}
         </>

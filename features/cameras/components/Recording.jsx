@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import RecordingPicture from './RecordingPicture.jsx';
@@ -8,22 +7,15 @@ import PictureTag from '../../../components/video/PictureTag.jsx';
 import PosterFrame from '../../../components/video/PosterFrame.jsx';
 import VideoFrame from '../../../components/video/VideoFrame.jsx';
 import { selectOffline } from '../../../services/connection.js';
+import { useClip } from '../hooks/useClip.js';
 import { secondsIn } from '../services/saving.js';
 import { recordingTitle, TRIGGERS } from '../utils/recordings.js';
 
 /** One recording, fetched from the camera only once the user presses Play. */
 export default function Recording({ feed, recording }) {
-    const { camera, view } = feed;
+    const { camera } = feed;
     const offline = useSelector(selectOffline);
-    const [clip, setClip] = useState(null);
-
-    function play() {
-        setClip({});
-        camera.clipUrl(view, recording).then(
-            (uri) => setClip({ uri }),
-            () => setClip({ failed: true }),
-        );
-    }
+    const { clip, play } = useClip(feed, recording);
 
     const { icon, ink } = TRIGGERS[recording.trigger];
     const tags = <PictureTag icon={icon} ink={ink} words={recordingTitle(recording)} />;
@@ -43,7 +35,15 @@ export default function Recording({ feed, recording }) {
                 {poster}
             </PosterFrame>
         );
-    if (clip.failed) return <VideoFrame cover={<FrameCover icon="alert-outline" {...failure} />} />;
-    if (!clip.uri) return <VideoFrame cover={<FrameCover title="Connecting" />} />;
+    if (clip.problem) {
+        const cover = <FrameCover icon="alert-outline" {...failure} title="Cannot play this" text={clip.problem} />;
+        return <VideoFrame cover={cover} />;
+    }
+    if (!clip.uri)
+        return (
+            <VideoFrame
+                cover={<FrameCover title={camera.can.streamClips ? 'Connecting' : 'Fetching the recording'} />}
+            />
+        );
     return <ClipPlayer uri={clip.uri} durationSec={secondsIn(recording)} tags={tags} failure={failure} />;
 }

@@ -7,10 +7,11 @@ const SETTLE_MS = 150;
 
 /** The camera's picture at the time `at`, filling its parent. */
 export default function RecordingPicture({ feed: { camera, view }, at }) {
-    const [uri, setUri] = useState(null);
+    const [source, setSource] = useState(null);
     useEffect(() => {
-        const timer = setTimeout(() => camera.snapshotUrl(view, at).then(setUri, () => setUri(null)), SETTLE_MS);
+        if (!camera.can.thumbnail) return;
+        const timer = setTimeout(() => camera.thumbnail(view, at).then(setSource, () => setSource(null)), SETTLE_MS);
         return () => clearTimeout(timer);
     }, [camera, view, at]);
-    return uri && <Image aria-hidden source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />;
+    return source && <Image aria-hidden source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />;
 }

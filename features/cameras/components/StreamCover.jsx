@@ -3,6 +3,10 @@ import { problemWords } from '../../../utils/problemWords.js';
 import { MAX_TRIES } from '../utils/streamRules.js';
 
 export default function StreamCover({ stream: { phase, failures, problem, retry } }) {
+    if (problem?.reason === 'wrongLogin') {
+        const text = 'Enter the new one in Device settings, under Recorder.';
+        return <FrameCover icon="key-outline" title="Password refused" text={text} onRetry={retry} />;
+    }
     const cover = {
         connecting: { title: 'Connecting' },
         failed: {

@@ -1,9 +1,15 @@
 import { useMemo } from 'react';
 
+import { recorderSchema } from '../../../functions/shared/recorders.js';
 import { cameraFor } from '../services/camera.js';
 
+const TRAITS = ['id', 'kind', 'capabilities', 'recorder', ...Object.keys(recorderSchema.shape)];
+
+/** All that a camera depends on, as text that changes with nothing else. */
+export const traitsOf = (device) => JSON.stringify(device, TRAITS);
+
 /** The device's camera. It stays the same object through the device's reports, so that none restarts a stream. */
-export function useCamera({ id, kind, capabilities }) {
-    const traits = JSON.stringify({ id, kind, capabilities });
+export function useCamera(device) {
+    const traits = traitsOf(device);
     return useMemo(() => cameraFor(JSON.parse(traits)), [traits]);
 }

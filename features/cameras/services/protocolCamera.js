@@ -28,10 +28,13 @@ export function protocolCamera(device) {
         can: {
             snapshot: true,
             replay: supports(device, 'localRecord'),
+            thumbnail: true,
+            streamClips: true,
             move: supports(device, 'ptz'),
             talk: supports(device, 'talk'),
         },
         views: viewsOf(device.kind),
+        lagMs: 4 * SECOND_MS,
         connect: () => linkTo(device.id),
         reconnect,
         now: () => linkTo(device.id).then(({ aheadMs }) => Date.now() + aheadMs),
@@ -42,8 +45,12 @@ export function protocolCamera(device) {
             return { source, renewInMs: endsAt - RENEW_EARLY_MS - Date.now() };
         },
 
-        snapshotUrl: (view, at) => urlOf(`${view}/snapshot.jpg`, at && { at }),
-        clipUrl: (view, { from, to }) => urlOf(`${view}/clip.mp4`, { from, to }),
+        snapshot: async (view) => ({ uri: await urlOf(`${view}/snapshot.jpg`) }),
+        thumbnail: async (view, at) => ({ uri: await urlOf(`${view}/snapshot.jpg`, { at }) }),
+
+        async clip(view, { from, to }) {
+            return { source: { uri: await urlOf(`${view}/clip.mp4`, { from, to }) }, span: { from, to } };
+        },
 
         async recordings(view, { from, to }) {
             const { data } = recordingsSchema.safeParse(await ask(`${view}/recordings`, { from, to }));

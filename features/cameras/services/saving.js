@@ -6,18 +6,14 @@ export const secondsIn = ({ from, to }) => Math.ceil((to - from) / SECOND_MS);
 export const saveSnapshot =
     ({ device, camera, view }) =>
     async (dispatch) => {
-        const [pictureUrl, takenAt] = await Promise.all([camera.snapshotUrl(view), camera.now()]);
-        await dispatch(saveMedia({ device, view, takenAt, pictureUrl }));
+        const [picture, takenAt] = await Promise.all([camera.snapshot(view), camera.now()]);
+        await dispatch(saveMedia({ device, view, takenAt, picture }));
     };
 
 export const saveClip =
-    ({ device, camera, view }, span) =>
+    ({ device, camera, view }, wanted) =>
     async (dispatch) => {
-        const [pictureUrl, clipUrl] = await Promise.all([
-            camera.snapshotUrl(view, span.from),
-            camera.clipUrl(view, span),
-        ]);
-        await dispatch(
-            saveMedia({ device, view, takenAt: span.from, pictureUrl, clipUrl, durationSec: secondsIn(span) }),
-        );
+        const { source: clip, span } = await camera.clip(view, wanted);
+        const picture = camera.can.thumbnail && (await camera.thumbnail(view, span.from));
+        await dispatch(saveMedia({ device, view, takenAt: span.from, picture, clip, durationSec: secondsIn(span) }));
     };

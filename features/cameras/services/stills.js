@@ -16,7 +16,7 @@ export function dropOrphanedStills(dispatch, getState) {
 export const takeStill = (deviceId, camera) => async (dispatch, getState) => {
     // A new name each time, because pictures are cached by name.
     const path = `stills/${newId()}.jpg`;
-    await download(path, await camera.snapshotUrl(camera.views[0]));
+    await download(path, await camera.snapshot(camera.views[0]));
     const previous = selectStill(getState(), deviceId);
     dispatch(stillTaken({ deviceId, path, at: Date.now() }));
     dispatch(dropOrphanedStills);

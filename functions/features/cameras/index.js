@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { openCamera } from './access.js';
 import { cameraFamily } from './family.js';
+import { addRecorder, changeRecorder } from './recorders.js';
 import { Refusal } from '../../services/refusal.js';
 import { CAMERA_KINDS, cameraSettingsSchema } from '../../shared/cameras.js';
 import { supports } from '../../shared/devices.js';
@@ -32,6 +33,12 @@ const linkTracker = {
 };
 
 export const cameras = {
-    actions: { 'cameras.open': openCamera, 'cameras.configure': configure, 'cameras.linkTracker': linkTracker },
+    actions: {
+        'cameras.open': openCamera,
+        'cameras.configure': configure,
+        'cameras.linkTracker': linkTracker,
+        'cameras.addRecorder': addRecorder,
+        'cameras.changeRecorder': changeRecorder,
+    },
     deviceFamily: cameraFamily,
 };

@@ -13,7 +13,14 @@ import { storeAfter } from '../../../support/renderScreen.jsx';
 jest.useFakeTimers();
 
 const device = { id: 'd'.repeat(32), name: 'ọ'.repeat(60) };
-const CLIP = { device, view: 'cabin', takenAt: Date.now(), pictureUrl: 'picture', clipUrl: 'clip', durationSec: 300 };
+const CLIP = {
+    device,
+    view: 'cabin',
+    takenAt: Date.now(),
+    picture: { uri: 'picture' },
+    clip: { uri: 'clip' },
+    durationSec: 300,
+};
 
 /** A phone on which the clip's picture arrives, and the clip itself as `fetchClip` decides. */
 function phoneWhere(fetchClip) {

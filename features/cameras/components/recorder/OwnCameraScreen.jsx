@@ -1,0 +1,55 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { OnvifStep, RecorderStep } from './AddressSteps.jsx';
+import PictureStep from './PictureStep.jsx';
+import PrepareStep from './PrepareStep.jsx';
+import Dialog from '../../../../components/Dialog.jsx';
+import { useStepBack } from '../../../../hooks/useStepBack.js';
+import { selectDevice } from '../../../devices/slice.js';
+import { useLogins } from '../../hooks/useLogins.js';
+import { useOwnCamera } from '../../hooks/useOwnCamera.js';
+
+const STEPS = { prepare: PrepareStep, recorder: RecorderStep, onvif: OnvifStep, picture: PictureStep };
+
+function Steps({ device, logins }) {
+    const setUp = useOwnCamera(device, logins);
+    const [leaving, setLeaving] = useState(null);
+    const { steps, step, setStep, done, recorderForm } = setUp;
+    const { isDirty } = recorderForm.formState;
+    const index = steps.indexOf(step);
+
+    const stepBack = index > 0 ? () => setStep(steps[index - 1]) : isDirty && ((leave) => setLeaving({ leave }));
+    useStepBack(!done && stepBack);
+
+    const Step = STEPS[step];
+    const header = { title: device?.name ?? 'Your own camera', subtitle: `Step ${index + 1} of ${steps.length}` };
+    return (
+        <>
+            <Step header={header} setUp={setUp} isNew={!device} />
+            <Dialog
+                local
+                open={Boolean(leaving)}
+                title="Leave without saving?"
+                text="What you typed will be lost."
+                confirm="Leave"
+                cancel="Stay"
+                onConfirm={leaving?.leave}
+                onClose={() => setLeaving(null)}
+            />
+        </>
+    );
+}
+
+function ChangeSteps({ device }) {
+    const [logins] = useLogins(device);
+    return logins !== undefined && <Steps device={device} logins={logins} />;
+}
+
+/** Adds an IP camera that the owner already has. With the `id` of one, it changes that camera's addresses. */
+export default function OwnCameraScreen() {
+    const { id } = useLocalSearchParams();
+    const device = useSelector((state) => selectDevice(state, id));
+    return device?.recorder ? <ChangeSteps device={device} /> : <Steps />;
+}

@@ -1,0 +1,39 @@
+import { setStringAsync } from 'expo-clipboard';
+
+import Button from '../../../../components/Button.jsx';
+import Card from '../../../../components/Card.jsx';
+import NumberedSteps from '../../../../components/NumberedSteps.jsx';
+import Screen from '../../../../components/Screen.jsx';
+import Text from '../../../../components/Text.jsx';
+import { useWrite } from '../../../../hooks/useWrite.js';
+import { showToast } from '../../../../services/toast.js';
+import { recorderSettings } from '../../utils/recorderSettings.js';
+
+const STEPS = [
+    'On the camera, turn on RTSP, with H.264 video and AAC sound.',
+    'Install MediaMTX, which is free, on a computer that stays on.',
+    'Save our settings there as mediamtx.yml. Put the camera’s RTSP address after “source”, then start it.',
+];
+
+export default function PrepareStep({ header, setUp: { recorderForm, suggested, setStep } }) {
+    async function copySettings() {
+        await setStringAsync(recorderSettings(suggested));
+        for (const [name, value] of Object.entries(suggested))
+            recorderForm.setValue(name, value, { shouldDirty: true });
+        showToast('Copied, with a new password.');
+    }
+    const copy = useWrite(copySettings, undefined, { local: true });
+
+    return (
+        <Screen {...header} footer={<Button title="Next" onPress={() => setStep('recorder')} />}>
+            <Text variant="heading" level={2}>
+                It needs a recorder at home
+            </Text>
+            <Text ink="inkSoft">If MediaMTX already records this camera, tap Next.</Text>
+            <Card>
+                <NumberedSteps steps={STEPS} />
+                <Button kind="plain" size="small" icon="content-copy" title="Copy settings" onPress={copy.run} />
+            </Card>
+        </Screen>
+    );
+}

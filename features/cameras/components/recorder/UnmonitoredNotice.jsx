@@ -1,0 +1,12 @@
+import Notice from '../../../../components/Notice.jsx';
+
+export default function UnmonitoredNotice() {
+    return (
+        <Notice
+            tone="neutral"
+            icon="bell-off-outline"
+            title="Not monitored"
+            text="This camera never reports to Maigadi. You get no alert if it goes off or stops recording."
+        />
+    );
+}
