@@ -15,6 +15,7 @@ import { provisioning } from './services/phone/provisioning.js';
 import { secureStore } from './services/phone/secureStore.js';
 import { shareText } from './services/phone/shareText.js';
 import { tray } from './services/phone/tray.js';
+import { videoSource } from './services/phone/videoSource.js';
 
 /** The phone's real libraries, each behind a thin wrapper. */
 export const phoneServices = {
@@ -33,4 +34,5 @@ export const phoneServices = {
     secureStore,
     shareText,
     tray,
+    videoSource,
 };

@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import { KEY_PREFIX } from 'redux-persist';
 
 import { sliceEntries } from './rootReducer.js';
+import { forgetLogins } from '../features/cameras/services/recorder/logins.js';
 import { platform } from '../services/platform.js';
 import { forgetSafetyPin } from '../services/safetyPin.js';
 import { sessionSlice } from '../services/session.js';
@@ -14,6 +15,7 @@ const cacheKeys = sliceEntries
 /** Starts removing all that the phone keeps of an account, and gives a promise for each part. */
 export const clearPhone = (storage) => [
     forgetSafetyPin(),
+    forgetLogins(),
     platform.files.clear(),
     platform.tray.clear(),
     Image.clearDiskCache(),

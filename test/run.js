@@ -6,6 +6,7 @@ import { shiftPorts } from '../dev/launcher/shiftPorts.js';
 shiftPorts(20);
 const { exit, runToEnd, supervise } = await import('../dev/launcher/processes.js');
 const { startStack } = await import('../dev/launcher/stack.js');
+const { findPrograms } = await import('./interop/programs.js');
 
 function nodeTests(folders, filters) {
     const files = folders
@@ -31,6 +32,12 @@ const SUITES = {
         stack: { functions: 'emulator', app: 'built' },
         run: (filters) => runToEnd('node_modules/.bin/playwright', ['test', ...filters]),
     },
+    // It needs programs that the rest do not, so it runs only when it is named.
+    interop: {
+        needs: findPrograms,
+        stack: { functions: 'oneProcess', app: 'built' },
+        run: (filters) => runToEnd('node_modules/.bin/playwright', ['test', '--config=test/interop', ...filters]),
+    },
 };
 
 supervise(async () => {
@@ -38,7 +45,8 @@ supervise(async () => {
     process.exitCode = 1;
     const [only, ...filters] = process.argv.slice(2);
     if (only && !SUITES[only]) throw new Error(`Name one of these suites, or none: ${Object.keys(SUITES).join(', ')}.`);
-    const names = only ? [only] : Object.keys(SUITES);
+    const names = only ? [only] : Object.keys(SUITES).filter((name) => !SUITES[name].needs);
+    SUITES[only]?.needs?.();
 
     const failed = [];
     let stack;

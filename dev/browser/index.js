@@ -13,6 +13,7 @@ import { bluetooth, provisioning } from './radios.js';
 import { secureStore } from './secureStore.js';
 import { shareText } from './shareText.js';
 import { tray } from './tray.js';
+import { videoSource } from './videoSource.js';
 
 /** Stand-ins for what a browser lacks, one for each member of `phoneServices`. */
 export const browserServices = {
@@ -31,4 +32,5 @@ export const browserServices = {
     secureStore,
     shareText,
     tray,
+    videoSource,
 };

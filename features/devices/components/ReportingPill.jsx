@@ -10,7 +10,7 @@ import { selectDevices } from '../slice.js';
 
 export default function ReportingPill() {
     // One with no heartbeat can be counted neither as reporting nor as silent.
-    const devices = useSelector(selectDevices).filter((device) => !reportsAlarmsOnly(device));
+    const devices = useSelector(selectDevices).filter((device) => !reportsAlarmsOnly(device) && !device.recorder);
     if (!useSelector(selectLive) || devices.length === 0) return null;
     const reporting = devices.filter((device) => device.online).length;
     return (

@@ -9,6 +9,7 @@ export const kindAndPlace = (device) => [DEVICE_KINDS[device.kind].label, device
 
 /** `{ tone, words }` for whether the server hears from the device. */
 export function connectionStatus(device, now) {
+    if (device.recorder) return { tone: 'neutral', words: 'Not monitored' };
     if (device.online) return { tone: 'safe', words: 'Online' };
     if (!device.lastSeenAt) return { tone: 'caution', words: 'Not heard from yet' };
     if (reportsAlarmsOnly(device)) return { tone: 'neutral', words: 'Reports alarms only' };

@@ -37,7 +37,15 @@ function DeviceSettings({ device, children }) {
                     detail={place || 'Not set'}
                     onPress={() => setEditing(true)}
                 />
-                {!device.hardware && setUpRadioOf(kind) && (
+                {device.recorder && (
+                    <Row
+                        icon="lan-connect"
+                        title="Recorder"
+                        detail="Addresses, passwords and ONVIF"
+                        onPress={() => router.push(`/own-camera?id=${id}`)}
+                    />
+                )}
+                {!device.hardware && !device.recorder && setUpRadioOf(kind) && (
                     <Row
                         icon="wifi"
                         title="Wi-Fi network"
@@ -47,9 +55,11 @@ function DeviceSettings({ device, children }) {
                 )}
             </RowGroup>
             {children}
-            <Section title="Notifications">
-                <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} />
-            </Section>
+            {!device.recorder && (
+                <Section title="Notifications">
+                    <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} />
+                </Section>
+            )}
             <RemoveDevice device={device} />
             <Text variant="small" ink="inkSoft" centred>
                 Model {device.model} · added {formatLagos(device.addedAt, 'd MMM y')}

@@ -11,6 +11,13 @@ function linkTo(hardware, icon, detail) {
 }
 
 const LINKS = [
+    {
+        kind: 'camera',
+        icon: 'cctv',
+        title: 'IP camera',
+        detail: 'RTSP and ONVIF, through MediaMTX',
+        route: '/own-camera',
+    },
     linkTo('sparePhone', 'cellphone-marker', 'Left in the car, as its tracker'),
     linkTo('wiredTracker', 'car-connected', 'GT06, SinoTrack or Coban, through Traccar'),
     linkTo('smokeAlarm', 'smoke-detector-variant', 'Shelly Plus Smoke'),

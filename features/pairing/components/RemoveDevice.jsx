@@ -55,8 +55,10 @@ function RemoveSheet({ device, onClose }) {
             ) : (
                 <Text ink="inkSoft">
                     {device.lock && 'Its guest PINs are revoked first. '}
-                    Its alerts stop and its history is deleted.
-                    {!device.hardware && ' You can add it again with the code on its label.'}
+                    {device.recorder
+                        ? 'Your phones forget its passwords. The recorder keeps its recordings.'
+                        : 'Its alerts stop and its history is deleted.'}
+                    {!device.hardware && !device.recorder && ' You can add it again with the code on its label.'}
                 </Text>
             )}
             {mayEngineBeCut(device) && (
