@@ -23,7 +23,14 @@ export default function Field({ form, name, label, hint, start, end, large, ...i
             <Text variant="smallStrong" ink="inkSoft" aria-hidden>
                 {label}
             </Text>
-            <View style={[styles.capsule, large && styles.large, { backgroundColor: palette.card, borderColor }]}>
+            <View
+                style={[
+                    styles.capsule,
+                    large && styles.large,
+                    input.multiline && styles.tall,
+                    { backgroundColor: palette.card, borderColor },
+                ]}
+            >
                 {start}
                 <TextInput
                     ref={ref}
@@ -64,6 +71,7 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.capsule,
     },
     large: { minHeight: 60 },
+    tall: { minHeight: 100, paddingVertical: SPACE.md, borderRadius: RADIUS.lg },
     input: {
         flex: 1,
         minWidth: 0,

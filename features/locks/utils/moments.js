@@ -6,21 +6,11 @@ import { z } from 'zod';
 import {
     DAY_MS,
     formatLagos,
-    HOUR_MS,
     LAGOS_OFFSET_MS,
     lagosClock,
     lagosDayStart,
-    MINUTE_MS,
+    readClock,
 } from '../../../functions/shared/time.js';
-
-/** The time of day in "14:30", "1430", "14.30", "2:30 pm" or "9", as milliseconds; null for anything else. */
-export function readClock(typed) {
-    const match = /^(\d{1,2})(?:[:.,h]?(\d\d))?(?:([ap])\.?m?\.?)?$/.exec(typed.replace(/\s/g, '').toLowerCase());
-    if (!match) return null;
-    const [hour, minute, half] = [Number(match[1]), Number(match[2] ?? 0), match[3]];
-    if (minute > 59 || hour > (half ? 12 : 23)) return null;
-    return (half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour) * HOUR_MS + minute * MINUTE_MS;
-}
 
 /** A time as the form holds it: the start of a Lagos day, and a typed time of day. */
 export const toMoment = (at) => ({ day: lagosDayStart(at), time: lagosClock(at) });

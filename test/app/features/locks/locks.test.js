@@ -3,9 +3,16 @@ import fc from 'fast-check';
 import { devicesReceived } from '../../../../features/devices/slice.js';
 import { lockReceived, locksSlice, MAX_CACHED_LOCKS } from '../../../../features/locks/slice.js';
 import { lockStatus } from '../../../../features/locks/utils/lockStatus.js';
-import { momentSchema, monthGrid, monthStart, readClock, toMoment } from '../../../../features/locks/utils/moments.js';
+import { momentSchema, monthGrid, monthStart, toMoment } from '../../../../features/locks/utils/moments.js';
 import { passwordStatus } from '../../../../features/locks/utils/passwordStatus.js';
-import { DAY_MS, formatLagos, HOUR_MS, lagosDayStart, MINUTE_MS } from '../../../../functions/shared/time.js';
+import {
+    DAY_MS,
+    formatLagos,
+    HOUR_MS,
+    lagosDayStart,
+    MINUTE_MS,
+    readClock,
+} from '../../../../functions/shared/time.js';
 import { check } from '../../../support/properties.js';
 
 const FRIDAY = Date.parse('2027-01-08T15:00+01:00');
