@@ -65,17 +65,20 @@ test('a real MediaMTX gives live video, a timeline and clips, and keeps them thr
     for (const lacking of ['Snapshot', 'Pan/tilt', 'Hold to talk']) await expect(app.button(lacking)).toHaveCount(0);
 
     await app.tap('Record');
+    await app.sees(/Recording 0:[1-5]\d/);
     await app.tap('Stop');
     await app.sees('Clip saved to Media');
 
     home.cutPower('camera', 'lens');
     await app.sees('Camera offline', { timeout: 60_000 });
     await app.sees('The recorder gets no video from the camera');
+    await app.tap('Record');
+    await app.sees('The recorder is not recording this camera now');
     await app.look('own-camera-offline');
 
     await app.tap('Playback', 'tab');
     await app
-        .button(/^Routine at .*, ([4-9]|\d\d) seconds/, 'radio')
+        .button(/^Routine at .*, ([6-9]|\d\d) seconds/, 'radio')
         .first()
         .click();
     await app.look('own-camera-playback');

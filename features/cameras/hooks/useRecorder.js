@@ -24,5 +24,8 @@ export function useRecorder(camera, { onSpan, onError }) {
         setTake((current) => current ?? begun);
     }
 
-    return { startedAt: take?.startedAt, toggle: () => (take ? setTake(null) : camera.now().then(start, onError)) };
+    return {
+        startedAt: take?.startedAt,
+        toggle: () => (take ? setTake(null) : camera.recordingNow().then(start, onError)),
+    };
 }

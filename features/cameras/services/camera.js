@@ -16,6 +16,7 @@ import { recorderCamera } from './recorder/recorderCamera.js';
  * | --- | --- |
  * | `snapshot` | `snapshot(view)`, a source |
  * | `replay` | `recordings(view, span)`, and `clip(view, span)`: a `source` and the part of the `span` that it holds |
+ * | | `recordingNow()`: the time, unless it is known not to be recording |
  * | `thumbnail` | `thumbnail(view, at)`, the source of a picture from a recording |
  * | `streamClips` | Clips that play as they arrive. Others are downloaded first |
  * | `move` | `move(direction)`, which must end by itself within a second, and `stop()` |

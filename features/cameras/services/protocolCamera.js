@@ -9,6 +9,7 @@ const RENEW_EARLY_MS = 20 * SECOND_MS;
 /** The camera interface (see `camera.js`) for a device that speaks `docs/device-protocol.md`. */
 export function protocolCamera(device) {
     const reconnect = () => forgetLink(device.id);
+    const now = () => linkTo(device.id).then(({ aheadMs }) => Date.now() + aheadMs);
 
     async function urlOf(path, query) {
         const { base } = await linkTo(device.id);
@@ -37,7 +38,8 @@ export function protocolCamera(device) {
         lagMs: 4 * SECOND_MS,
         connect: () => linkTo(device.id),
         reconnect,
-        now: () => linkTo(device.id).then(({ aheadMs }) => Date.now() + aheadMs),
+        now,
+        recordingNow: now,
 
         async live(view) {
             const { base, endsAt } = await linkTo(device.id);

@@ -29,7 +29,7 @@ export default function MediaTile({ item, deviceName, ticked, ...press }) {
             <View style={[styles.picture, { backgroundColor: palette.raised }]}>
                 {/* A recorder gives no picture of its clips. */}
                 <View style={[StyleSheet.absoluteFill, styles.blank]}>
-                    <Icon name="filmstrip" size={32} ink="inkSoft" />
+                    <Icon name="filmstrip" size={28} ink="inkSoft" />
                 </View>
                 <FilePicture path={pictureOf(item)} />
                 {length && <PictureTag icon="play" words={length} />}
@@ -54,7 +54,7 @@ export default function MediaTile({ item, deviceName, ticked, ...press }) {
 const styles = StyleSheet.create({
     tile: { flexGrow: 1 },
     picture: { width: '100%', aspectRatio: 16 / 10, justifyContent: 'flex-end', padding: SPACE.sm },
-    blank: { alignItems: 'center', justifyContent: 'center' },
+    blank: { alignItems: 'center', justifyContent: 'center', paddingBottom: SPACE.xl },
     words: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
     tick: { position: 'absolute', top: SPACE.sm, right: SPACE.sm, borderRadius: RADIUS.capsule },
 });

@@ -1,9 +1,12 @@
+import { StyleSheet, View } from 'react-native';
+
 import LoginFields, { AS_TYPED } from './LoginFields.jsx';
 import Button from '../../../../components/Button.jsx';
 import Field from '../../../../components/Field.jsx';
 import Notice from '../../../../components/Notice.jsx';
 import Screen from '../../../../components/Screen.jsx';
 import Text from '../../../../components/Text.jsx';
+import { SPACE } from '../../../../constants/metrics.js';
 
 const STAYS_HERE = 'It is kept only on this phone.';
 
@@ -13,8 +16,15 @@ function FormStep({ header, form, title, text, onSkip, children }) {
     const footer = (
         <>
             <Notice text={form.problem} />
-            <Button title={form.busy ? 'Checking' : 'Next'} busy={form.busy} onPress={form.submit} />
-            {onSkip && <Button kind="quiet" size="small" title="Skip" disabled={form.busy} onPress={onSkip} />}
+            <View style={styles.buttons}>
+                {onSkip && <Button kind="plain" title="Skip" disabled={form.busy} onPress={onSkip} />}
+                <Button
+                    title={form.busy ? 'Checking' : 'Next'}
+                    busy={form.busy}
+                    onPress={form.submit}
+                    style={styles.next}
+                />
+            </View>
         </>
     );
     return (
@@ -44,7 +54,7 @@ export function RecorderStep({ header, setUp: { recorderForm: form } }) {
                 form={form}
                 name="playbackUrl"
                 label="Playback address"
-                hint="Only if it is not the usual port, 9996."
+                hint="Leave it empty for the usual port, 9996."
             />
         </FormStep>
     );
@@ -69,3 +79,5 @@ export function OnvifStep({ header, setUp: { onvifForm: form, skipOnvif } }) {
         </FormStep>
     );
 }
+
+const styles = StyleSheet.create({ buttons: { flexDirection: 'row', gap: SPACE.md }, next: { flex: 1 } });

@@ -24,7 +24,7 @@ function Steps({ device, logins }) {
     useStepBack(!done && stepBack);
 
     const Step = STEPS[step];
-    const header = { title: device?.name ?? 'Your own camera', subtitle: `Step ${index + 1} of ${steps.length}` };
+    const header = { title: device?.name ?? 'IP camera', subtitle: `Step ${index + 1} of ${steps.length}` };
     return (
         <>
             <Step header={header} setUp={setUp} isNew={!device} />

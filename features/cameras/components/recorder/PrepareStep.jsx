@@ -29,7 +29,7 @@ export default function PrepareStep({ header, setUp: { recorderForm, suggested, 
             <Text variant="heading" level={2}>
                 It needs a recorder at home
             </Text>
-            <Text ink="inkSoft">If MediaMTX already records this camera, tap Next.</Text>
+            <Text ink="inkSoft">Already running MediaMTX? Tap Next.</Text>
             <Card>
                 <NumberedSteps steps={STEPS} />
                 <Button kind="plain" size="small" icon="content-copy" title="Copy settings" onPress={copy.run} />

@@ -1,11 +1,12 @@
 import { basicAuth, wrongLogin } from './httpAuth.js';
-import { MINUTE_MS, SECOND_MS } from '../../../../functions/shared/time.js';
+import { SECOND_MS } from '../../../../functions/shared/time.js';
 import { Problem } from '../../../../utils/problemWords.js';
 import { inMinutes, stretchesSchema } from '../../utils/stretches.js';
 import { readJson, request, unreachable } from '../request.js';
 
 // The first request for a stream waits for its first segments.
 const ANSWER_LIMIT_MS = 14 * SECOND_MS;
+const RECENT_MS = 10 * SECOND_MS;
 
 const silent = () => unreachable('The recorder did not answer. Is it on, and is this phone on its Wi-Fi?');
 const stranger = () => new Problem('badAnswer', { message: 'What answers at that address is not the recorder.' });
@@ -61,7 +62,7 @@ export function createMediaMtx({ liveUrl, playbackUrl, stream }, getLogin) {
             return { uri, headers: sentHeaders, contentType: 'hls' };
         },
 
-        isRecording: async () => (await list({ from: now() - MINUTE_MS, to: now() })).stretches.length > 0,
+        isRecording: async () => (await list({ from: now() - RECENT_MS, to: now() })).stretches.length > 0,
 
         async recordings(span) {
             const { stretches } = await list({ to: span.to });

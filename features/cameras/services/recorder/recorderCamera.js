@@ -4,6 +4,7 @@ import { createMediaMtx } from './mediaMtx.js';
 import { createOnvif } from './onvif.js';
 import { SECOND_MS } from '../../../../functions/shared/time.js';
 import { platform } from '../../../../services/platform.js';
+import { Problem } from '../../../../utils/problemWords.js';
 
 export const onvifAt = (url, getLogin) => createOnvif(url, getLogin, { digest, getRandomValues });
 
@@ -19,6 +20,10 @@ export function recorderCamera(recorder, getLogins) {
         reconnect: onvif.reconnect,
         now: async () => mediaMtx.now(),
         live: async () => ({ source: await platform.videoSource(await mediaMtx.live()) }),
+        async recordingNow() {
+            if (await mediaMtx.isRecording()) return mediaMtx.now();
+            throw new Problem('notRecorded', { message: 'The recorder is not recording this camera now.' });
+        },
         recordings: (_view, span) => mediaMtx.recordings(span),
         clip: (_view, span) => mediaMtx.clip(span),
         snapshot: onvif.snapshot,
