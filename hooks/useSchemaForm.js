@@ -17,7 +17,11 @@ export function useSchemaForm({ schema, defaultValues, save }) {
     const form = useForm({ resolver: resolverOf(schema), defaultValues });
     const { run, busy } = useWrite(save, (message, error) => {
         const field = error.details?.field;
-        form.setError(field in defaultValues ? field : 'root.server', { message, type: error.reason });
+        form.setError(
+            field in defaultValues ? field : 'root.server',
+            { message, type: error.reason },
+            { shouldFocus: true },
+        );
     });
     const submit = form.handleSubmit((values) => run(values));
     return { ...form, submit: () => submit(), busy, problem: form.formState.errors.root?.server?.message };

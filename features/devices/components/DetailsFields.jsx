@@ -8,11 +8,11 @@ const EXAMPLES = {
     vehicles: ['Corolla', 'Ikeja'],
 };
 
-export default function DetailsFields({ form, kind }) {
+export default function DetailsFields({ form, kind, alerts = true }) {
     const [name, place] = EXAMPLES[DEVICE_KINDS[kind].group];
     return (
         <>
-            <Field form={form} name="name" label="Name" hint={`Like “${name}”. Alerts use it.`} />
+            <Field form={form} name="name" label="Name" hint={`Like “${name}”.${alerts ? ' Alerts use it.' : ''}`} />
             <Field form={form} name="place" label="Place" hint={`Optional, like “${place}”.`} />
         </>
     );

@@ -65,7 +65,7 @@ function DeviceSettings({ device, children }) {
                 Model {device.model} · added {formatLagos(device.addedAt, 'd MMM y')}
             </Text>
             <Sheet open={editing} title="Name and place" onClose={() => setEditing(false)}>
-                <DetailsFields form={form} kind={kind} />
+                <DetailsFields form={form} kind={kind} alerts={!device.recorder} />
                 <Notice text={form.problem} />
                 <Button title="Save" busy={form.busy} onPress={form.submit} />
             </Sheet>
