@@ -1,10 +1,13 @@
 import { AppState } from 'react-native';
 
+import { checkInReceived, checkInSlice } from './checkInSlice.js';
 import { evidenceSlice } from './evidenceSlice.js';
 import { discardCopies } from './services/evidenceFiles.js';
 import { startSosRunner } from './services/runner.js';
 import { countdownHandedOver, sosSlice } from './slice.js';
+import { userPath } from '../../functions/shared/paths.js';
 import { selectHasNetwork } from '../../services/connection.js';
+import { watchList } from '../../services/liveData.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
 import { callSos } from '../../services/sosServer.js';
@@ -26,10 +29,16 @@ function runSos({ store }) {
     };
 }
 
+const watchCheckIn = ({ uid, store }) =>
+    watchList(userPath(uid, 'checkIns'), [], ([current]) =>
+        store.dispatch(checkInReceived({ current, at: Date.now() })),
+    );
+
 export const sosFeature = {
     slices: [
         { slice: sosSlice, version: 1 },
         { slice: evidenceSlice, version: 1 },
+        { slice: checkInSlice, version: 1 },
     ],
-    whileSignedIn: runSos,
+    whileSignedIn: [runSos, watchCheckIn],
 };

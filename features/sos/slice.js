@@ -128,3 +128,5 @@ export function selectSosElsewhere({ session: { profile }, sos }) {
     const id = profile?.activeSosId;
     return id && !find(sos, id) && id !== sos.lastEnded?.id ? id : null;
 }
+
+export const selectDuringSos = (state) => selectSosUnderway(state) || Boolean(selectSosElsewhere(state));

@@ -1,17 +1,11 @@
 import { AppDriver } from '../support/AppDriver.js';
 import { expect, workbench } from '../support/fixtures.js';
-import { test } from '../support/sosFixtures.js';
+import { enterPin, test } from '../support/sosFixtures.js';
 
 test.use({
     permissions: ['geolocation', 'camera', 'microphone'],
     geolocation: { latitude: 6.4541, longitude: 3.3947, accuracy: 40 },
 });
-
-async function enterPin(app, pin) {
-    await expect(app.field('Safety PIN')).toBeFocused();
-    await expect(app.field('Safety PIN')).toHaveValue('');
-    await app.page.keyboard.type(pin);
-}
 
 test('8. SOS cancel', async ({ app, sos }) => {
     await sos.getReady();

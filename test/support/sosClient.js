@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { createHash, randomBytes } from 'node:crypto';
 
 import { newNumber } from './numbers.js';
 import { REPORT_EVERY_MS } from '../../functions/shared/sos.js';
@@ -6,6 +6,11 @@ import { REPORT_EVERY_MS } from '../../functions/shared/sos.js';
 export const newKey = () => randomBytes(16).toString('hex');
 
 export const sosIdentity = (startedAt) => ({ id: newKey(), shareToken: newKey(), senderKey: newKey(), startedAt });
+
+export const hashAsPhone = (secret, text) => createHash('sha256').update(`${secret}:${text}`).digest('hex');
+
+/** What a phone sends with the end of a session after `pin` was typed. */
+export const sealWith = ({ salt }, pin, sessionId) => hashAsPhone(hashAsPhone(salt, pin), sessionId);
 
 /** Gives `owner` some trusted contacts, and resolves to them. */
 export async function addContacts(owner, count) {

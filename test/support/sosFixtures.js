@@ -4,8 +4,10 @@ import { PROJECT_ID } from '../../dev/addresses.js';
 import { postJson } from '../../dev/postJson.js';
 import { URLS } from '../../dev/thisCopy.js';
 
+const DOCUMENTS = `projects/${PROJECT_ID}/databases/(default)/documents`;
+
 async function sessionsOf(uid) {
-    const url = `${URLS.firestore}/v1/projects/${PROJECT_ID}/databases/(default)/documents/users/${uid}:runQuery`;
+    const url = `${URLS.firestore}/v1/${DOCUMENTS}/users/${uid}:runQuery`;
     const rows = await postJson(
         url,
         { structuredQuery: { from: [{ collectionId: 'sosSessions' }] } },
@@ -15,6 +17,24 @@ async function sessionsOf(uid) {
     return rows.flatMap(({ document }) =>
         document ? Object.fromEntries(Object.entries(document.fields).map(plain)) : [],
     );
+}
+
+/** Brings the next deadline of a check-in forward, and fires its timer. */
+async function hurryCheckIn({ userId, id }) {
+    const job = { type: 'sos.checkInDue', key: `${userId}:${id}` };
+    const update = {
+        name: `${DOCUMENTS}/jobs/${job.type}:${job.key}`,
+        fields: { dueAt: { integerValue: Date.now() } },
+    };
+    const writes = [{ update, updateMask: { fieldPaths: ['dueAt'] } }];
+    await postJson(`${URLS.firestore}/v1/${DOCUMENTS}:commit`, { writes }, { token: 'owner' });
+    await workbench.post('timers', { dueAt: Date.now(), job });
+}
+
+export async function enterPin(app, pin) {
+    await expect(app.field('Safety PIN')).toBeFocused();
+    await expect(app.field('Safety PIN')).toHaveValue('');
+    await app.page.keyboard.type(pin);
 }
 
 export const test = base.extend({
@@ -52,18 +72,20 @@ export const test = base.extend({
             await expect(app.page.getByRole('dialog')).toHaveCount(0);
         }
 
-        async function openLink() {
-            await expect.poll(texts).not.toEqual([]);
+        /** Opens the link of the first text that has these `words`. */
+        async function openLink(words = '') {
+            await expect.poll(texts).toContainEqual(expect.stringContaining(words));
             const options = { javaScriptEnabled: Boolean(process.env.MAIGADI_SCREENS) };
             const page = await app.page.context().browser().newPage(options);
             app.page.once('close', () => page.close());
-            await page.goto(/http\S+/.exec((await texts())[0])[0]);
+            await page.goto(/http\S+/.exec((await texts()).find((text) => text.includes(words)))[0]);
             return page;
         }
 
         await give({
             ...{ contact, stored, texts, reports, addContact, getReady, openLink },
             sessions: async () => sessionsOf(await stored('session', 'uid')),
+            hurryCheckIn: async () => hurryCheckIn(await stored('checkIn', 'current')),
             setPhone: (world) => app.page.evaluate((json) => (localStorage['dev:phone'] = json), JSON.stringify(world)),
         });
     },

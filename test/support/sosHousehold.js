@@ -26,5 +26,17 @@ export async function newSosHousehold(world, { name = 'Amina Okafor', contactCou
     }
 
     const texts = (index = 0) => world.sms.to(contacts[index].phone).map(({ body }) => body);
-    return { ...owner, contacts, newSos, texts };
+    /** The page at the link in a text, which is the first contact's latest unless another is given. */
+    const open = async (text = texts().at(-1)) => (await fetch(world.url + /\/s\/\w+$/.exec(text)[0])).text();
+
+    async function addCar({ name: carName = 'Corolla', shown = true, lat = 6.6018 } = {}) {
+        const car = await owner.addDevice({ kind: 'tracker', name: carName, checkInSec: 86400 });
+        const driveTo = (to) =>
+            car.sync({ positions: [{ at: world.now(), lat: to, lng: 3.3515, speedKmh: 42, heading: 45 }] });
+        await driveTo(lat);
+        if (shown) await owner.call('sos.setBeacon', { deviceId: car.id, shown });
+        return { ...car, driveTo };
+    }
+
+    return { ...owner, contacts, newSos, texts, open, addCar };
 }

@@ -1,9 +1,11 @@
 import { useSelector } from 'react-redux';
 
 import ContactsScreen from '../../../features/contacts/components/ContactsScreen.jsx';
-import { selectSosElsewhere, selectSosUnderway } from '../../../features/sos/slice.js';
+import { selectCheckIn } from '../../../features/sos/checkInSlice.js';
+import { selectDuringSos } from '../../../features/sos/slice.js';
 
 export default function Contacts() {
-    const duringSos = useSelector((state) => selectSosUnderway(state) || Boolean(selectSosElsewhere(state)));
-    return <ContactsScreen duringSos={duringSos} />;
+    const duringSos = useSelector(selectDuringSos);
+    const checkIn = useSelector(selectCheckIn);
+    return <ContactsScreen fixedDuring={duringSos ? 'an SOS' : checkIn && 'a check-in'} />;
 }

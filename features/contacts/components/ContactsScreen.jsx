@@ -1,22 +1,22 @@
-import { router } from 'expo-router';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import ContactList from './ContactList.jsx';
 import ContactSheet from './ContactSheet.jsx';
+import DrillSheet from './DrillSheet.jsx';
 import SosReadiness, { ALL_STEPS } from './SosReadiness.jsx';
+import SosTools from './SosTools.jsx';
 import Dialog from '../../../components/Dialog.jsx';
 import Loading from '../../../components/Loading.jsx';
 import Notice from '../../../components/Notice.jsx';
 import OfflineNotice from '../../../components/OfflineNotice.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
 import Screen from '../../../components/Screen.jsx';
 import { callOwner } from '../../../services/server.js';
 import { useContactForm } from '../hooks/useContactForm.js';
 import { contactsSlice } from '../slice.js';
 
-export default function ContactsScreen({ duringSos }) {
+/** `fixedDuring` names what is underway that depends on the contacts, if anything is. */
+export default function ContactsScreen({ fixedDuring }) {
     const { list, updatedAt } = useSelector(contactsSlice.selectSlice);
     const [showing, setShowing] = useState(null);
     const [steps, setSteps] = useState([]);
@@ -25,6 +25,8 @@ export default function ContactsScreen({ duringSos }) {
         close();
         if (isFirst) setSteps(ALL_STEPS);
     });
+
+    const mayPrepare = list.length > 0 && !fixedDuring;
 
     function open(contact) {
         if (contact) editor.edit(contact);
@@ -35,23 +37,17 @@ export default function ContactsScreen({ duringSos }) {
     return (
         <Screen docked title="Contacts">
             <OfflineNotice updatedAt={updatedAt} />
-            {duringSos && (
-                <Notice tone="neutral" icon="lock-outline" text="Contacts cannot be changed during an SOS." />
+            {fixedDuring && (
+                <Notice tone="neutral" icon="lock-outline" text={`Contacts cannot be changed during ${fixedDuring}.`} />
             )}
             {updatedAt ? (
-                <ContactList contacts={list} onOpen={duringSos ? null : open} />
+                <ContactList contacts={list} onOpen={fixedDuring ? null : open} />
             ) : (
                 <Loading what="your contacts" />
             )}
-            {list.length > 0 && !duringSos && <SosReadiness steps={steps} onSteps={setSteps} />}
-            <RowGroup>
-                <Row
-                    icon="history"
-                    title="SOS history"
-                    detail="Trails and evidence, for 30 days"
-                    onPress={() => router.navigate('/sos-history')}
-                />
-            </RowGroup>
+            <SosTools hasContacts={list.length > 0} onDrill={mayPrepare && (() => setShowing('drill'))} />
+            {mayPrepare && <SosReadiness steps={steps} onSteps={setSteps} />}
+            {showing === 'drill' && <DrillSheet contacts={list} onClose={close} />}
             {showing === 'form' && (
                 <ContactSheet
                     form={editor.form}

@@ -5,7 +5,7 @@ import PersonRow from '../../../components/PersonRow.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Status from '../../../components/Status.jsx';
-import { textStatus } from '../utils/words.js';
+import { textStatus } from '../../../utils/textStatus.js';
 
 export default function ContactsNotified({ contacts, unsent }) {
     if (contacts.length === 0) return null;

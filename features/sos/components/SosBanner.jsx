@@ -1,13 +1,10 @@
-import { router, usePathname } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import Icon from '../../../components/Icon.jsx';
-import Tappable from '../../../components/Tappable.jsx';
-import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE, TOUCH_PX } from '../../../constants/metrics.js';
-import { usePalette } from '../../../hooks/usePalette.js';
+import Banner from './Banner.jsx';
+import { useNow } from '../../../hooks/useNow.js';
+import { selectCheckIn } from '../checkInSlice.js';
 import { selectSession, selectSosElsewhere, selectUntoldEnd } from '../slice.js';
+import { checkInStanding } from '../utils/checkIn.js';
 
 function selectWords(state) {
     const session = selectSession(state);
@@ -16,36 +13,15 @@ function selectWords(state) {
     return selectUntoldEnd(state)?.unsent ? 'The end of your SOS is unsent' : null;
 }
 
-/** The way back to an SOS from every other screen. */
-export default function SosBanner() {
-    const palette = usePalette();
-    const words = useSelector(selectWords);
-    if (usePathname() === '/sos' || !words) return null;
-    return (
-        <Tappable
-            label={words}
-            onPress={() => router.navigate('/sos')}
-            style={[styles.banner, { backgroundColor: palette.alarmTint, borderColor: palette.alarmRing }]}
-        >
-            <Icon name="access-point" ink="alarmInk" />
-            <Text variant="strong" ink="alarmInk" style={styles.words}>
-                {words}
-            </Text>
-            <Icon name="chevron-right" ink="alarmInk" />
-        </Tappable>
-    );
+function CheckInBanner({ checkIn }) {
+    const { tone, title } = checkInStanding(checkIn, useNow());
+    return <Banner route="/check-in" tone={tone} icon="timer-outline" words={title} />;
 }
 
-const styles = StyleSheet.create({
-    banner: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: SPACE.md,
-        minHeight: TOUCH_PX,
-        marginTop: SPACE.sm,
-        padding: SPACE.md,
-        borderWidth: 1,
-        borderRadius: RADIUS.md,
-    },
-    words: { flex: 1 },
-});
+/** The way back to an SOS, or else to a check-in. */
+export default function SosBanner() {
+    const words = useSelector(selectWords);
+    const checkIn = useSelector(selectCheckIn);
+    if (words) return <Banner route="/sos" tone="alarm" icon="access-point" words={words} />;
+    return checkIn && <CheckInBanner checkIn={checkIn} />;
+}

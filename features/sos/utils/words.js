@@ -1,14 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
-
-// "Text sent" means that the provider took it. Nothing here can know that it was read.
-const TEXT_STATES = {
-    sending: { tone: 'neutral', words: 'Sending…' },
-    sent: { tone: 'safe', words: 'Text sent' },
-    retrying: { tone: 'caution', words: 'Not sent yet, trying again' },
-    failed: { tone: 'caution', words: 'Could not be texted' },
-    notSetUp: { tone: 'caution', words: 'Not sent: texts are not set up' },
-    unsent: { tone: 'caution', words: 'Not reached yet' },
-};
+import { textStatus } from '../../../utils/textStatus.js';
 
 export const OUTCOMES = {
     countdown: { tone: 'alarm', icon: 'timer-outline', words: 'Starting' },
@@ -17,8 +8,6 @@ export const OUTCOMES = {
     cancelled: { tone: 'neutral', icon: 'close', words: 'Cancelled' },
     contactLost: { tone: 'caution', icon: 'access-point-off', words: 'Contact lost' },
 };
-
-export const textStatus = (state, { unsent = false } = {}) => TEXT_STATES[state ?? (unsent ? 'unsent' : 'sending')];
 
 export const hasFailedText = ({ texts }) => Object.values(texts).some((state) => textStatus(state).tone === 'caution');
 
@@ -45,7 +34,7 @@ export function lasted({ startedAt, endedAt }) {
     const spanMs = Math.max(0, endedAt - startedAt);
     if (spanMs < MINUTE_MS) return `${Math.floor(spanMs / SECOND_MS)} s`;
     const minutes = `${Math.floor((spanMs % HOUR_MS) / MINUTE_MS)} min`;
-    return spanMs < HOUR_MS ? minutes : `${Math.floor(spanMs / HOUR_MS)} h ${minutes}`;
+    return spanMs < HOUR_MS ? minutes : `${Math.floor(spanMs / HOUR_MS)} h ${minutes}`.replace(' 0 min', '');
 }
 
 export const outcomeWords = (session) =>

@@ -4,12 +4,25 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 
 import { readCard } from '../../../features/contacts/utils/readCard.js';
+import { checkInStanding, nextTimeOf } from '../../../features/sos/utils/checkIn.js';
+import { withChangedPin, withDuressPin } from '../../../functions/features/account/pinHashes.js';
 import { drawMap } from '../../../functions/features/sos/page/map.js';
 import { frameView, scaleBar } from '../../../functions/features/sos/page/projection.js';
 import { applyReport, blankSession } from '../../../functions/features/sos/reportRules.js';
-import { alertText, contactLostText, endedText, pastText, silenceText } from '../../../functions/shared/sosTexts.js';
+import {
+    alertText,
+    checkedInText,
+    contactLostText,
+    drillText,
+    endedText,
+    missedCheckInText,
+    notADrillText,
+    pastText,
+    silenceText,
+    threatText,
+} from '../../../functions/shared/sosTexts.js';
 import { extendTrail, thinTrail } from '../../../functions/shared/sosTrail.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
+import { DAY_MS, HOUR_MS, lagosClock, MINUTE_MS } from '../../../functions/shared/time.js';
 import { afterWrongPin, pinWaitMs } from '../../../functions/shared/wrongPins.js';
 import { check } from '../../support/properties.js';
 
@@ -53,6 +66,18 @@ describe('texts', () => {
                     const text = write({ ...SOS, ...fields }, NOW);
                     assert.match(text, ONE_GSM_PART);
                     assert.ok(write === endedText || text.endsWith(` ${LINK}`));
+                }
+                const sos = { ...SOS, ...fields, dueAt: fields.startedAt };
+                for (const [text, gist] of [
+                    [threatText(sos, { endedSos: true }), /ended under threat; do not call them\. https/],
+                    [threatText(sos, { endedSos: false }), /is under threat; do not call them\. https/],
+                    [notADrillText(sos, sos.endedAt, NOW), /was real/],
+                    [missedCheckInText(sos, NOW), /(missed|overdue).* https/],
+                    [checkedInText(sos, NOW), /was confirmed/],
+                    [drillText(sos), /^TEST.* https/],
+                ]) {
+                    assert.match(text, ONE_GSM_PART);
+                    assert.match(text, gist);
                 }
             }),
         );
@@ -155,4 +180,46 @@ test('a card offers each different mobile number once', () => {
         { label: 'Mobile', number: '0803 123 4567' },
         { label: 'Mobile', number: '+44 7400 123456' },
     ]);
+});
+
+test('whatever a robber does with one PIN, the same PINs of his work, and none is the safety PIN unless his was', () => {
+    const deeds = fc.array(fc.constantFrom('change', 'setDuress', 'removeDuress'));
+    function rob(vault, steps) {
+        let held = 'given';
+        for (const [index, deed] of steps.entries()) {
+            if (deed === 'change') vault = withChangedPin(vault, held, (held = `his ${index}`));
+            else vault = withDuressPin(vault, held, deed === 'setDuress' ? `his ${index}` : null);
+        }
+        return [vault.safetyPinHash, ...vault.duressPinHashes];
+    }
+    check(
+        fc.property(deeds, (steps) => {
+            const free = rob({ safetyPinHash: 'given', duressPinHashes: [] }, steps);
+            assert.deepEqual(rob({ safetyPinHash: 'secret', duressPinHashes: ['given'] }, steps), ['secret', ...free]);
+            assert.ok(free.length <= 2);
+        }),
+    );
+});
+
+describe('a check-in’s time', () => {
+    test('is the next that the clock shows, however it is typed', () => {
+        const minutesTo = (typed) => (nextTimeOf(typed, NOW) - NOW) / MINUTE_MS;
+        for (const typed of ['22:00', '2200', ' 10 pm', '10', '10.00']) assert.equal(minutesTo(typed), 46, typed);
+        for (const typed of ['09:00', '9am']) assert.equal(minutesTo(typed), 11 * 60 + 46, typed);
+        assert.deepEqual([minutesTo('12:14'), minutesTo('21:14'), nextTimeOf('soon', NOW)], [180, 24 * 60, null]);
+        check(
+            fc.property(earlier, fc.integer({ min: 1, max: 719 }), (now, minutes) => {
+                const dueAt = now - (now % MINUTE_MS) + minutes * MINUTE_MS;
+                assert.equal(nextTimeOf(lagosClock(dueAt), now), dueAt);
+            }),
+        );
+    });
+
+    test('runs out on a phone that hears nothing from the server', () => {
+        const checkIn = { status: 'waiting', dueAt: NOW, alertAt: NOW + 10 * MINUTE_MS };
+        assert.deepEqual(
+            [-60, 0, 10].map((minutes) => checkInStanding(checkIn, NOW + minutes * MINUTE_MS).words),
+            ['Due today, in 1 h', 'Your contacts are texted at 21:24', 'Your contacts may have been texted'],
+        );
+    });
 });

@@ -1,0 +1,57 @@
+import { useState } from 'react';
+
+import Button from '../../../components/Button.jsx';
+import Notice from '../../../components/Notice.jsx';
+import PersonRow from '../../../components/PersonRow.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { displayPhone } from '../../../functions/shared/phone.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { callOwner } from '../../../services/server.js';
+import { textStatus } from '../../../utils/textStatus.js';
+
+function drillStatus(drill, now) {
+    if (!drill) return { tone: 'neutral', words: 'Not tested yet' };
+    const { tone, words } = textStatus(drill.state);
+    return { tone, words: drill.state === 'sent' ? `${words} ${lagosMoment(drill.at, now)}` : words };
+}
+
+export default function DrillSheet({ contacts, onClose }) {
+    const now = useNow();
+    const [sent, setSent] = useState(false);
+    const [problem, setProblem] = useState(null);
+    const sending = useWrite(() => callOwner('contacts.drill').then(() => setSent(true)), setProblem);
+
+    return (
+        <Sheet open title="Send a test" onClose={onClose}>
+            {sent ? (
+                <Notice
+                    tone="accent"
+                    title="Now ask each of them if it came"
+                    text="A text to a wrong number shows as sent too."
+                />
+            ) : (
+                <Text ink="inkSoft">
+                    Each contact gets a text marked TEST, with a link to try. It shares no location.
+                </Text>
+            )}
+            <RowGroup>
+                {contacts.map(({ id, name, phone, drill }) => (
+                    <PersonRow key={id} name={name} detail={displayPhone(phone)}>
+                        <Status {...drillStatus(drill, now)} />
+                    </PersonRow>
+                ))}
+            </RowGroup>
+            <Notice text={!sent && problem} />
+            {sent ? (
+                <Button kind="plain" title="Done" onPress={onClose} />
+            ) : (
+                <Button icon="send-outline" title="Send test" busy={sending.busy} onPress={sending.run} />
+            )}
+        </Sheet>
+    );
+}
