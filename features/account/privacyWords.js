@@ -27,7 +27,7 @@ export const PRIVACY_SECTIONS = {
         {
             icon: 'link-variant',
             title: 'Anyone with your SOS link',
-            detail: 'Your name, number, position and battery level, until a day after the SOS ends.',
+            detail: 'Your name, number, position and battery level, until a day after the SOS ends. In an emergency, also your check-in note and any vehicle that you chose to show.',
         },
         {
             icon: 'server-outline',
@@ -44,6 +44,7 @@ export const PRIVACY_SECTIONS = {
         { title: 'Number, name, contacts, devices and geofences', detail: 'Until you delete them' },
         { title: 'SOS photos and recordings', detail: days(SOS_KEPT_MS) },
         { title: 'SOS trails', detail: `${days(SOS_KEPT_MS)} after the SOS ends` },
+        { title: 'Check-in notes', detail: 'Until you check in, or a week after you miss it' },
         { title: 'Alerts in Activity', detail: days(ACTIVITY_KEPT_MS) },
         { title: 'Door logs', detail: days(EVENT_KEPT_MS) },
         { title: 'Positions, trips and engine commands', detail: days(HISTORY_KEPT_MS) },
@@ -57,7 +58,7 @@ export const PRIVACY_SECTIONS = {
         {
             icon: 'tray-arrow-down',
             title: 'Take it or erase it',
-            detail: 'In Settings you can export your data, or delete your account and all of the above, at any time.',
+            detail: 'In Settings you can export your data, or delete your account and all of the above, at any time. A warning already sent to your contacts stays with them for a day.',
         },
     ],
 };

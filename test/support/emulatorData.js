@@ -4,11 +4,15 @@ import { URLS } from '../../dev/thisCopy.js';
 // The emulators' own name for a caller whom no rule limits.
 const AS_ADMIN = { token: 'owner' };
 
-/** Every document of a project, in any collection at any depth, as `{ path, fields }`. */
-export async function allDocuments(project) {
+/** Every document of a project, or `under` one document, at any depth, as `{ path, fields }`. */
+export async function allDocuments(project, under) {
     const root = `projects/${project}/databases/(default)/documents`;
     const structuredQuery = { from: [{ allDescendants: true }] };
-    const rows = await postJson(`${URLS.firestore}/v1/${root}:runQuery`, { structuredQuery }, AS_ADMIN);
+    const rows = await postJson(
+        `${URLS.firestore}/v1/${root}${under ? `/${under}` : ''}:runQuery`,
+        { structuredQuery },
+        AS_ADMIN,
+    );
     return rows
         .flatMap(({ document }) => document ?? [])
         .map(({ name, fields }) => ({ path: name.slice(root.length + 1), fields }));

@@ -54,6 +54,12 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                     />
                     <SafetyPinRow hasPin={profile.hasSafetyPin} unlessSos={unlessSos} />
                     <Row
+                        icon="tune-variant"
+                        title="SOS options"
+                        detail="How it ends, and what it shows"
+                        onPress={goTo('/sos-options')}
+                    />
+                    <Row
                         icon="history"
                         title="SOS history"
                         detail="Trails and evidence"
