@@ -1,1 +1,8 @@
-export { default } from '../../../features/detectors/components/DetectorScreen.jsx';
+import { useSelector } from 'react-redux';
+
+import { selectKnownContacts } from '../../../features/contacts/selectors.js';
+import DetectorScreen from '../../../features/detectors/components/DetectorScreen.jsx';
+
+export default function Detector() {
+    return <DetectorScreen contacts={useSelector(selectKnownContacts)} />;
+}

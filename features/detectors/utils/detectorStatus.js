@@ -1,4 +1,5 @@
 import { alarmOf, alarmTitle } from '../../../functions/shared/detectors.js';
+import { isBatteryLow } from '../../../functions/shared/devices.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { connectionStatus } from '../../devices/utils/describe.js';
@@ -23,4 +24,19 @@ export function detectorStatus(device, now, alarm = standingAlarm(device)) {
     if (detector.status === 'offline') return { tone: 'caution', words: 'Waiting for a reading' };
     if (detector.status === 'fault') return { tone: 'caution', words: 'Fault' };
     return detector.testing ? { tone: 'accent', words: 'TEST' } : { tone: 'safe', words: 'Normal' };
+}
+
+function adviceWithoutHeartbeat({ detector, lastSeenAt }) {
+    if (detector.status === 'alarm') return 'This stays until the alarm itself says that it has stopped.';
+    if (!lastSeenAt) return 'Give it its addresses, then press its test button. Device settings has new ones.';
+    return 'Maigadi cannot tell when its power or the Wi-Fi fails. Press its test button every week.';
+}
+
+export function adviceFor(device) {
+    if (reportsAlarmsOnly(device)) return adviceWithoutHeartbeat(device);
+    const { status } = device.detector;
+    if (status === 'alarm') return device.online ? null : 'It went silent during the alarm. Treat the danger as real.';
+    if (!device.online) return 'An alarm there will not reach your phone. Check its power and the Wi-Fi router.';
+    if (status === 'fault') return 'It may not sense danger. Clean it and restart it. Replace it if the fault stays.';
+    return isBatteryLow(device) ? 'Change the battery soon, or it may stop in the next power cut.' : null;
 }

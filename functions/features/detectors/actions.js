@@ -11,7 +11,7 @@ import { askDevice } from '../devices/requests.js';
 const onDetector = (fields, act) => ({
     schema: z.object({ deviceId: idSchema, ...fields }),
     async run(tx, input, caller) {
-        act(tx, await ownDevice(tx, caller, input.deviceId, DETECTOR_KINDS), input);
+        act(tx, await ownDevice(tx, caller, input.deviceId, DETECTOR_KINDS), input, caller);
     },
 });
 
@@ -35,7 +35,16 @@ const markSeen = onDetector({ episode: z.int().min(1), dismissed: z.boolean() },
     updateDevice(tx, device, { detector: applySeen(device.detector, input, tx.now) }),
 );
 
+const setNeighbour = onDetector({ contactId: idSchema.nullable() }, (tx, device, { contactId }, { vault }) => {
+    if (contactId && !vault.contacts?.some(({ id }) => id === contactId)) {
+        throw new Refusal('noSuchContact', 'That person is no longer one of your contacts.', { status: 'not-found' });
+    }
+    const choice = contactId ? { neighbourId: contactId } : { neighbourId: null, neighbourDueAt: null };
+    updateDevice(tx, device, { detector: { ...device.detector, ...choice } });
+});
+
 export const detectorActions = {
+    'detectors.setNeighbour': setNeighbour,
     'detectors.setSensitivity': setSensitivity,
     'detectors.test': test,
     'detectors.markSeen': { ...markSeen, repeatable: true },

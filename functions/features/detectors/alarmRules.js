@@ -2,6 +2,7 @@ import { MINUTE_MS, SECOND_MS } from '../../shared/time.js';
 import { comesAfter } from '../devices/report.js';
 
 export const UNSEEN_LIMIT_MS = 30 * SECOND_MS;
+export const NEIGHBOUR_WAIT_MS = 2 * MINUTE_MS;
 export const FAULT_QUIET_MS = 10 * MINUTE_MS;
 
 export const UNHEARD_DETECTOR = {
@@ -12,6 +13,8 @@ export const UNHEARD_DETECTOR = {
     alarmSeenAt: null,
     alertDismissedAt: null,
     textDueAt: null,
+    neighbourId: null,
+    neighbourDueAt: null,
     lastAlarm: null,
     // Each a `{ boot, seq }`: the newest report of each status, and the one up to which every alarm has been told.
     newest: { alarm: null, normal: null },
@@ -26,9 +29,10 @@ const change = (state, fields, ...effects) => ({ state: { ...state, ...fields },
 function onAlarm(state, now) {
     if (state.status === 'alarm') return change(state);
     const episode = { episode: state.episode + 1, alarmSince: now, alarmSeenAt: null, alertDismissedAt: null };
-    // A detector that keeps crossing its threshold must not keep putting the text off.
+    // A detector that keeps crossing its threshold must not keep putting the texts off.
     const textDueAt = state.textDueAt ?? now + UNSEEN_LIMIT_MS;
-    return change(state, { ...episode, status: 'alarm', textDueAt }, 'alarm');
+    const neighbourDueAt = state.neighbourId ? (state.neighbourDueAt ?? now + NEIGHBOUR_WAIT_MS) : null;
+    return change(state, { ...episode, status: 'alarm', textDueAt, neighbourDueAt }, 'alarm');
 }
 
 function onNormal(state, now, status = 'normal') {
@@ -85,5 +89,5 @@ export const applySilence = (state) => ({
 export function applySeen(state, { episode, dismissed }, now) {
     if (episode !== state.episode) return state;
     const alertDismissedAt = state.alertDismissedAt ?? (dismissed && state.status === 'alarm' ? now : null);
-    return { ...state, alarmSeenAt: state.alarmSeenAt ?? now, alertDismissedAt, textDueAt: null };
+    return { ...state, alarmSeenAt: state.alarmSeenAt ?? now, alertDismissedAt, textDueAt: null, neighbourDueAt: null };
 }

@@ -1,5 +1,5 @@
 /** How an alarm finds its owner: a push, then one text if the push fails or nobody sees it in time. */
-import { UNSEEN_LIMIT_MS } from './alarmRules.js';
+import { NEIGHBOUR_WAIT_MS, UNSEEN_LIMIT_MS } from './alarmRules.js';
 import { unseenAlarmNotice } from './notices.js';
 import { alarmNotice, alarmOf } from '../../shared/detectors.js';
 import { findDevice, scheduleForDevice, updateDevice } from '../devices/records.js';
@@ -11,11 +11,14 @@ export async function raiseAlarm(tx, device) {
     const pushReceipt = { type: 'detectors.pushOutcome', payload: { deviceId: device.id } };
     await notify(tx, device, { ...alarmNotice(alarmOf(device)), pushReceipt });
 
-    const { textDueAt } = device.detector;
+    const { textDueAt, neighbourDueAt } = device.detector;
     // An earlier deadline has its timer already, and a wavering detector would pile more on the same instant.
     const isNewDeadline = textDueAt === tx.now + UNSEEN_LIMIT_MS;
     if (device.channels.sms) markTexted(tx, device);
     else if (isNewDeadline) scheduleForDevice(tx, device, { type: 'detectors.textDue', at: textDueAt });
+    if (neighbourDueAt === tx.now + NEIGHBOUR_WAIT_MS) {
+        scheduleForDevice(tx, device, { type: 'detectors.neighbourDue', at: neighbourDueAt });
+    }
 }
 
 async function textIfOwed(tx, ids) {

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { detectorActions } from './actions.js';
 import { applyLateReading, applyReading, applySilence, UNHEARD_DETECTOR } from './alarmRules.js';
 import { escalationTasks, raiseAlarm } from './escalation.js';
+import { neighbourTasks } from './neighbour.js';
 import { NOTICES } from './notices.js';
 import { DETECTOR_KINDS, SENSITIVITIES } from '../../shared/detectors.js';
 import { updateDevice } from '../devices/records.js';
@@ -28,7 +29,7 @@ async function onReport(tx, device, report) {
 
 export const detectors = {
     actions: detectorActions,
-    tasks: escalationTasks,
+    tasks: { ...escalationTasks, ...neighbourTasks },
     deviceFamily: {
         kinds: DETECTOR_KINDS,
         stateFields: {

@@ -1,0 +1,76 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import Button from '../../../components/Button.jsx';
+import Icon from '../../../components/Icon.jsx';
+import Notice from '../../../components/Notice.jsx';
+import PersonRow from '../../../components/PersonRow.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Section from '../../../components/Section.jsx';
+import Sheet from '../../../components/Sheet.jsx';
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { displayPhone } from '../../../functions/shared/phone.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { callOwner } from '../../../services/server.js';
+import { hasLostNeighbour } from '../utils/concerns.js';
+
+function choiceStatus(device, contacts) {
+    const { neighbourId } = device.detector;
+    if (!neighbourId) return { tone: 'neutral', words: 'Nobody chosen' };
+    if (hasLostNeighbour(device, contacts)) return { tone: 'caution', words: 'That contact was deleted' };
+    const name = contacts?.find(({ id }) => id === neighbourId).name ?? 'A contact';
+    return { tone: 'accent', words: `${name}, after 2 minutes` };
+}
+
+/** Who is texted when nobody sees this detector's alarm. `contacts` is null until they are known. */
+export default function NeighbourChoice({ device, contacts }) {
+    const [open, setOpen] = useState(false);
+    const [problem, setProblem] = useState(null);
+
+    function close() {
+        setOpen(false);
+        setProblem(null);
+    }
+
+    function addContact() {
+        close();
+        router.dismissTo('/contacts');
+    }
+
+    const choose = useWrite(
+        (contactId) => callOwner('detectors.setNeighbour', { deviceId: device.id, contactId }).then(close),
+        setProblem,
+    );
+
+    function radioFor(id) {
+        const chosen = id === (device.detector.neighbourId ?? null);
+        const end = <Icon name={chosen ? 'radiobox-marked' : 'radiobox-blank'} ink="accent" />;
+        return { role: 'radio', 'aria-checked': chosen, end, onPress: () => choose.run(id) };
+    }
+
+    return (
+        <Section title="If you miss an alarm">
+            <RowGroup>
+                <Row icon="home-group" title="Text a neighbour" onPress={() => setOpen(true)}>
+                    <Status {...choiceStatus(device, contacts)} />
+                </Row>
+            </RowGroup>
+            <Sheet open={open} title="Who is nearby?" onClose={close}>
+                <Text ink="inkSoft">
+                    If nobody sees an alarm in 2 minutes, they get a text with the place and your number. Tell them
+                    first.
+                </Text>
+                <RowGroup>
+                    {contacts?.map(({ id, name, phone }) => (
+                        <PersonRow key={id} name={name} detail={displayPhone(phone)} {...radioFor(id)} />
+                    ))}
+                    <Row icon="account-off-outline" tone="neutral" title="Nobody" {...radioFor(null)} />
+                </RowGroup>
+                {choose.busy ? <Status tone="neutral" words="Saving" /> : <Notice text={problem} />}
+                {!contacts?.length && <Button title="Add a contact" icon="plus" onPress={addContact} />}
+            </Sheet>
+        </Section>
+    );
+}

@@ -1,0 +1,42 @@
+import { connectionStatus, deviceRoute } from './describe.js';
+import { DEVICE_KINDS, isBatteryLow } from '../../../functions/shared/devices.js';
+import { KIND_LOOKS } from '../constants.js';
+
+/** A device's entries for the protection list. `found` maps a name for each check to its concern, if it has one. */
+export function concernsAbout(device, found) {
+    return Object.entries(found)
+        .filter(([, concern]) => concern)
+        .map(([check, { words, ...concern }]) => ({
+            key: `${device.id}:${check}`,
+            icon: KIND_LOOKS[device.kind].icon,
+            title: `${device.name}: ${words}`,
+            brief: `Check ${device.name}`,
+            remedy: `Go to this ${DEVICE_KINDS[device.kind].label.toLowerCase()}`,
+            route: deviceRoute(device),
+            ...concern,
+        }));
+}
+
+const checksIn = (device) => device.checkInSec !== null;
+
+export const silenceOf = (device, now, detail) =>
+    checksIn(device) && !device.online && { type: 'silent', words: connectionStatus(device, now).words, detail };
+
+const checkDevice = (device) =>
+    concernsAbout(device, {
+        battery: isBatteryLow(device) && {
+            type: 'upkeep',
+            icon: 'battery-alert-variant-outline',
+            words: `Battery at ${device.batteryPct}%`,
+            detail: 'Charge or replace it before the next power cut.',
+        },
+        checkIn: !checksIn(device) && {
+            type: 'unverifiable',
+            words: 'Not known to be working',
+            brief: `Cannot check ${device.name}`,
+            detail: 'It never checks in, so Maigadi cannot tell when it fails. Try it every week.',
+        },
+    });
+
+/** What can be wrong with a device of any kind. */
+export const deviceConcerns = (devices) => devices.flatMap(checkDevice);
