@@ -24,3 +24,9 @@ export const BATTERY_SAVER_STEPS = {
         'Let Maigadi through Do Not Disturb, or through each Focus on an iPhone.',
     ],
 };
+
+export const REACH_WARNINGS = {
+    blocked: { title: 'Notifications are off', text: 'An alarm will not ring on this phone.' },
+    notSetUp: { title: 'Push is not set up', text: 'An alarm will not ring on this phone while Maigadi is closed.' },
+    failed: { title: 'Push could not be set up', text: 'An alarm may not ring on this phone. Maigadi keeps trying.' },
+};

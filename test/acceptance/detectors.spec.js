@@ -51,7 +51,7 @@ test('a tapped push opens the alarm with data off, and so does a start whose pus
 }) => {
     const gas = await addDevice(COOKER);
     const smoke = await addDevice({ kind: 'smokeDetector', name: 'Landing smoke', place: 'Upstairs' });
-    await app.sees('2 of 2 reporting');
+    await expect(app.text('Normal')).toHaveCount(2);
     await app.page.goto('about:blank');
     await gas.change({ alarm: true });
     await app.goOffline();
@@ -126,12 +126,13 @@ test('Home warns while notifications are off, and the locked-screen test rings',
     await app.sees('Add your first device');
     await app.page.evaluate(() => localStorage.setItem('tray:blocked', 'yes'));
     await app.page.reload();
-    await app.sees('Notifications are off');
+    await expect(app.text('Notifications are off')).toHaveCount(1);
     await app.look('home-notifications-off');
     const registered = app.page.waitForResponse((response) =>
         response.request().postData()?.includes('"allowed":true'),
     );
-    await app.tap('Turn on notifications');
+    await app.tap(/^Protection: Notifications are off/);
+    await app.tap(/Turn on notifications/);
     await registered;
     await app.seesNo('Notifications are off');
 

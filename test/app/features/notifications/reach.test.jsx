@@ -28,7 +28,7 @@ async function startWith({ allowed = true, pushSetUp = true, ...services }) {
 test.each([
     ['the app', { push: undefined }],
     ['the server', { pushSetUp: false }],
-])('Home warns when %s has no push provider', async (_where, setUp) => {
+])('there is a warning when %s has no push provider', async (_where, setUp) => {
     await startWith(setUp);
     expect(screen.getByText('Push is not set up')).toBeVisible();
 });

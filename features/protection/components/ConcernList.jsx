@@ -1,0 +1,44 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+
+import FieldProblem from '../../../components/FieldProblem.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Text from '../../../components/Text.jsx';
+import { useWrite } from '../../../hooks/useWrite.js';
+
+function ConcernRow({ concern: { icon, tone, title, detail, remedy, route, mend }, onLeave }) {
+    const [problem, setProblem] = useState(null);
+    const mending = useWrite(mend, setProblem, { local: true });
+
+    function go() {
+        onLeave();
+        router.navigate(route);
+    }
+
+    return (
+        <Row
+            icon={icon}
+            tone={tone}
+            title={title}
+            detail={detail}
+            end={false}
+            onPress={route ? go : () => mending.run()}
+        >
+            <Text variant="smallStrong" ink="accent">
+                {`${remedy}\u00a0›`}
+            </Text>
+            <FieldProblem words={problem} />
+        </Row>
+    );
+}
+
+export default function ConcernList({ concerns, onLeave }) {
+    return (
+        <RowGroup>
+            {concerns.map((concern) => (
+                <ConcernRow key={concern.key} concern={concern} onLeave={onLeave} />
+            ))}
+        </RowGroup>
+    );
+}

@@ -1,0 +1,37 @@
+/**
+ * A concern is `{ type, key, icon, title, detail, remedy }`, with the `route` where it is put right or a `mend()` that
+ * does it. Its `brief` stands for it on the pill, where the title would repeat a card or a banner.
+ */
+const WORST_FIRST = [
+    'emergency',
+    'phoneOffline',
+    'unmonitored',
+    'doorAtRisk',
+    'vehicleAtRisk',
+    'alarmsUnheard',
+    'noContacts',
+    'noLocation',
+    'silent',
+    'unlocked',
+    'engineCut',
+    'noSafetyPin',
+    'upkeep',
+    'unverifiable',
+];
+
+const TONES_BY_TYPE = { emergency: 'alarm', unverifiable: 'neutral' };
+
+const rankOf = ({ type }) => WORST_FIRST.indexOf(type);
+
+/** Joins the features' lists, of which one that is not known yet is null. Only a full and empty answer is green. */
+export function assess(lists, deviceCount) {
+    const concerns = lists
+        .flatMap((list) => list ?? [])
+        .map((concern) => ({ ...concern, tone: TONES_BY_TYPE[concern.type] ?? 'caution' }))
+        .sort((one, other) => rankOf(one) - rankOf(other));
+    const [worst] = concerns;
+    if (worst) return { concerns, tone: worst.tone, words: worst.brief ?? worst.title };
+    if (lists.includes(null)) return { concerns, tone: 'neutral', words: 'Still checking' };
+    if (deviceCount === 0) return { concerns, tone: 'accent', words: 'Only SOS is set up' };
+    return { concerns, tone: 'safe', words: 'Nothing needs you' };
+}

@@ -1,0 +1,114 @@
+import { bringForward } from '../support/bringForward.js';
+import { expect } from '../support/fixtures.js';
+import { test } from '../support/sosFixtures.js';
+
+test.use({ permissions: ['geolocation', 'camera', 'microphone'] });
+
+const COOKER = { kind: 'gasDetector', name: 'Cooker', place: 'Kitchen' };
+
+const pillSays = (app, words) => expect(app.button(/^Protection: /)).toHaveAccessibleName(`Protection: ${words}`);
+const rows = (app) => app.page.getByRole('dialog').getByRole('button').filter({ hasText: '›' });
+
+async function follow(app, row) {
+    await app.tap(/^Protection: /);
+    await app.tap(row);
+}
+
+test('the pill lists what is wrong, worst first, and is green only when all is put right', async ({
+    app,
+    sos,
+    addDevice,
+}) => {
+    const gas = await addDevice({ ...COOKER, batteryPct: 12 });
+    const lock = await addDevice({ kind: 'lock', name: 'Front door' });
+    await Promise.all([gas.change({ fault: true }), lock.change({ jammed: true })]);
+    await sos.setPhone({ permission: 'none' });
+    await app.page.evaluate(() => localStorage.setItem('tray:blocked', 'yes'));
+    await app.page.reload();
+    await pillSays(app, 'Check Cooker +6 more');
+    await expect(app.text('Notifications are off')).toHaveCount(1);
+    await app.look('protection-pill');
+
+    await app.tap(/^Protection: /);
+    await expect(rows(app)).toContainText([
+        'Cooker: Fault',
+        'Front door: Jammed',
+        'Notifications are off',
+        'No SOS contacts',
+        'Location is not allowed',
+        'No safety PIN',
+        'Cooker: Battery at 12%',
+    ]);
+    await app.look('protection-list');
+    await app.tap(/^Notifications are off/);
+    await app.seesNo('Notifications are off');
+    await app.tap(/^Cooker: Fault/);
+    await app.sees('Clean it and restart it');
+    await app.tap('Back');
+
+    await Promise.all([gas.change({ fault: false, batteryPct: 90 }), lock.change({ jammed: false })]);
+    await sos.setPhone({});
+    await follow(app, /^No safety PIN/);
+    await app.sees('Set safety PIN');
+    await app.tap('Home');
+    await follow(app, /^No SOS contacts/);
+    await expect(app.button('Add contact')).toBeVisible();
+    await sos.getReady();
+    await app.tap('Home');
+    await pillSays(app, 'Nothing needs you');
+    await app.tap(/^Protection: /);
+    await app.sees('Every device is checking in');
+    await app.look('protection-clear');
+    await app.tap('Close');
+    await app.seesNo('Every device is checking in');
+
+    await gas.change({ alarm: true });
+    await app.tap('Dismiss alert');
+    await pillSays(app, 'Not safe right now');
+    await follow(app, /^Cooker: Gas alarm/);
+    await app.sees('Touch no switch.');
+    await gas.change({ alarm: false });
+    await pillSays(app, 'Nothing needs you');
+    await app.goOffline();
+    await pillSays(app, 'Cannot check right now');
+    await app.look('protection-offline');
+});
+
+test('an alarm that nobody sees goes to the chosen neighbour, and a deleted one is pointed out', async ({
+    app,
+    sos,
+    addDevice,
+}) => {
+    const gas = await addDevice(COOKER);
+    await app.tap(/^Cooker/);
+    await app.tap(/^Text a neighbour/);
+    await app.tap('Add a contact');
+    await expect(app.button('Add contact')).toBeVisible();
+    await sos.getReady();
+    await app.tap('Home');
+    await app.tap(/^Cooker/);
+    await app.tap(/^Text a neighbour/);
+    await expect(app.button('Nobody', 'radio')).toBeChecked();
+    await app.look('neighbour-choice');
+    await app.tap(/Adé/, 'radio');
+    await app.sees('Adé, after 2 minutes');
+    await app.look('neighbour-chosen');
+
+    await gas.change({ alarm: true });
+    await app.sees('Touch no switch.');
+    expect(await sos.texts()).toEqual([]);
+    await bringForward('detectors.neighbourDue', `${gas.id}:`);
+    await expect.poll(sos.texts).toEqual([expect.stringMatching(/Gas alarm: Cooker \(Kitchen\) .* Amina Okafor/)]);
+    await gas.change({ alarm: false });
+    await app.open('/activity');
+    await app.sees('Adé was texted');
+
+    await app.open('/contacts');
+    await app.tap(/Adé/);
+    await app.tap(/^Delete/);
+    await app.tap('Delete');
+    await app.seesNo('Adé');
+    await app.tap('Home');
+    await follow(app, /^Cooker: Its contact was deleted/);
+    await app.sees('That contact was deleted');
+});

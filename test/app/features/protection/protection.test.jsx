@@ -1,0 +1,82 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+
+import Home from '../../../../app/(owner)/(dock)/index.jsx';
+import { contactsReceived } from '../../../../features/contacts/slice.js';
+import { devicesReceived } from '../../../../features/devices/slice.js';
+import { reachFound } from '../../../../features/notifications/slice.js';
+import { networkChanged, serverAnswered } from '../../../../services/connection.js';
+import { provide } from '../../../../services/platform.js';
+import { profileReceived } from '../../../../services/session.js';
+import { renderScreen } from '../../../support/renderScreen.jsx';
+
+jest.mock('../../../../features/cameras/components/CameraTile.jsx', () => () => null);
+
+const at = (clock) => Date.parse(`2027-01-08T${clock}+01:00`);
+const NOW = at('23:30');
+const SILENT = { online: false, lastSeenAt: at('23:10') };
+
+const device = (kind, name, fields) => ({
+    ...{ id: kind, kind, name, place: '', online: true, lastSeenAt: NOW, checkInSec: 60, batteryPct: null },
+    ...fields,
+});
+const cooker = (fields) => device('gasDetector', 'Kitchen', { detector: { status: 'normal', episode: 0 }, ...fields });
+const door = (lock, fields) => device('lock', 'Door', { lock: { bolt: 'locked', doubts: [], ...lock }, ...fields });
+const car = (vehicle, fields) =>
+    device('tracker', 'Car', { vehicle: { position: { at: NOW, speedKmh: 0 }, engine: {}, ...vehicle }, ...fields });
+
+async function showHome(list, changes) {
+    jest.useFakeTimers({ now: NOW });
+    provide({ location: { access: async () => ({ level: 'always', switchedOn: true }) } });
+    const known = {
+        server: serverAnswered(),
+        profile: profileReceived({ displayName: 'Amina', hasSafetyPin: true }),
+        contacts: contactsReceived({ list: [{ id: 'ada' }], at: NOW }),
+        devices: devicesReceived({ list, at: NOW }),
+        push: reachFound('ready'),
+        ...changes,
+    };
+    renderScreen(<Home />, Object.values(known).filter(Boolean));
+    await act(() => jest.advanceTimersByTimeAsync(0));
+    return screen.getByRole('button', { name: /^Protection: / });
+}
+
+test('all is well only when every check has answered and passed', async () => {
+    const sound = [cooker(), door({ doubts: [{ name: 'Plumber', validTo: NOW - 1 }] }), car()];
+    expect(await showHome(sound)).toHaveAccessibleName('Protection: Nothing needs you');
+    expect(await showHome([])).toHaveAccessibleName('Protection: Only SOS is set up');
+    expect(await showHome(sound, { network: networkChanged(false) })).toHaveAccessibleName(/Cannot check/);
+    for (const unknown of ['server', 'profile', 'contacts', 'devices', 'push']) {
+        expect(await showHome(sound, { [unknown]: null })).toHaveAccessibleName('Protection: Still checking');
+    }
+});
+
+test.each([
+    ['Kitchen: Not monitored since 23:10', cooker(SILENT), '/detector/gasDetector'],
+    ['Door: PIN not yet removed', door({ doubts: [{ name: 'Plumber', validTo: at('23:59') }] }), '/lock/lock'],
+    ['Door: Unlocked', door({ bolt: 'unlocked' }), '/lock/lock'],
+    ['Door: Offline since 23:10', door({}, SILENT), '/lock/lock'],
+    ['Gate: Offline since 23:10', device('camera', 'Gate', SILENT), '/camera/camera'],
+    ['Car: Offline since 23:10', car({}, SILENT), '/vehicle/tracker'],
+    ['Car: No position yet', car({ position: null }), '/vehicle/tracker'],
+    ['Car: Tracker lost power', car({ powerLost: true }), '/vehicle/tracker'],
+    ['Car: Engine is cut', car({ engine: { cut: true } }), '/vehicle/tracker?tab=controls'],
+])('"%s" is listed once, and leads to its remedy', async (title, troubled, route) => {
+    const pill = await showHome([troubled]);
+    expect(pill).toHaveAccessibleName(`Protection: Check ${troubled.name}`);
+    fireEvent.press(pill);
+    fireEvent.press(screen.getByText(title));
+    expect(router.navigate).toHaveBeenLastCalledWith(route);
+});
+
+test.each([
+    cooker({ ...SILENT, hardware: 'gasAlarm', checkInSec: null }),
+    device('camera', 'Gate', { online: false, lastSeenAt: null, recorder: {}, checkInSec: null }),
+])('$name, which never checks in, counts neither as working nor as offline', async (unheard) => {
+    expect(await showHome([unheard])).toHaveAccessibleName(`Protection: Cannot check ${unheard.name}`);
+});
+
+test.each([[[]], [[cooker(SILENT)]]])('Home says exactly once that push is not set up', async (devices) => {
+    await showHome(devices, { push: reachFound('notSetUp') });
+    expect(screen.getAllByText('Push is not set up')).toHaveLength(1);
+});
