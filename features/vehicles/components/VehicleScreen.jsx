@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import ControlsTab from './ControlsTab.jsx';
@@ -14,7 +15,7 @@ import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { useGeofenceEditor } from '../hooks/useGeofenceEditor.js';
 
 function Vehicle({ device, dashCam }) {
-    const [chosen, setChosen] = useState('trips');
+    const [chosen, setChosen] = useState(useLocalSearchParams().tab);
     const editor = useGeofenceEditor(device);
     const tabs = {
         trips: 'Trips',
@@ -22,7 +23,7 @@ function Vehicle({ device, dashCam }) {
         ...(dashCam && { dashCam: 'Dash cam' }),
         ...(takesCommand(device, 'restore') && { controls: 'Controls' }),
     };
-    const tab = chosen in tabs ? chosen : 'trips';
+    const tab = Object.hasOwn(tabs, chosen) ? chosen : 'trips';
 
     return (
         <>
