@@ -1,0 +1,41 @@
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import { describe, test } from 'node:test';
+import { fileURLToPath } from 'node:url';
+
+import { SABOTAGE } from './sabotage.js';
+import { WORST_ODDS } from './world/weather.js';
+
+const RUNNER = fileURLToPath(new URL('run.js', import.meta.url));
+const SEEDS = 200;
+
+const run = (...options) =>
+    new Promise((resolve, reject) =>
+        execFile(process.execPath, [RUNNER, '--json', ...options], (error, summary) =>
+            summary ? resolve(JSON.parse(summary)) : reject(error),
+        ),
+    );
+
+describe('the fault simulation', { concurrency: 2 }, () => {
+    const batch = run(`--seeds=${SEEDS}`);
+
+    test(`every invariant holds through ${SEEDS} seeds, which meet every fault and every check`, async () => {
+        const { failures, faults, checks } = await batch;
+        assert.deepEqual(failures, []);
+        assert.deepEqual(new Set(Object.keys(faults)), new Set(Object.keys(WORST_ODDS)));
+        for (const { check } of Object.values(SABOTAGE)) assert.ok(check === 'noError' || checks[check] >= 100, check);
+    });
+
+    for (const [name, { check }] of Object.entries(SABOTAGE)) {
+        test(`${check} catches ${name}`, async () => {
+            const { failures } = await run(`--seeds=${SEEDS}`, `--sabotage=${name}`);
+            assert.equal(failures[0]?.check, check);
+        });
+    }
+
+    test('a seed replays exactly in another process, and no two are alike', async () => {
+        const [{ digests }, again] = await Promise.all([batch, run('--from=150', '--seeds=5')]);
+        assert.deepEqual(Object.values(again.digests), Object.values(digests).slice(149, 154));
+        assert.equal(new Set(Object.values(digests)).size, SEEDS);
+    });
+});

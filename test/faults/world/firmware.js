@@ -1,0 +1,75 @@
+import { route } from '../../../functions/services/http.js';
+import { devicePath } from '../../../functions/shared/paths.js';
+import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+
+const CHECK_IN_SEC = 20;
+const PATIENCE_SEC = 10;
+const RETRY_MS = 2 * SECOND_MS;
+
+/**
+ * Pairs a device that follows `docs/device-protocol.md` and suffers power cuts and a wrong clock. Its kind supplies
+ * `report(stamp)`, and may supply `obey(desired)` and `delivered(report)`. Nothing is sent until the first `reportNow`.
+ */
+export async function pairDevice({ dice, time, weather, request, owner }, { report, obey, delivered, ...traits }) {
+    const name = traits.kind;
+    const headers = { authorization: `Bearer ${dice.id()}` };
+    const post = (path, body) =>
+        request({ name, body, limitMs: ((body.waitSec ?? 0) + PATIENCE_SEC) * SECOND_MS }, (server, carried) =>
+            route(server, server.deviceRoutes, { method: 'POST', path: `/v1/${path}`, headers, body: carried }),
+        );
+
+    const pairingCode = dice.id();
+    await post('hello', { ...traits, pairingCode, model: 'Simulated', checkInSec: CHECK_IN_SEC });
+    const { deviceId: id } = await owner.call('devices.claim', { pairingCode, name });
+
+    const listens = Boolean(obey) && dice.chance(0.7);
+    const answers = new Map();
+    const acks = new Set();
+    let [boot, seq, clockErrorMs, powered, next] = [1, 0, 0, true];
+
+    /** An item that is offered again is answered again, but carried out only once. */
+    function take({ item, rev, value }) {
+        if (rev > (answers.get(item)?.rev ?? -1)) answers.set(item, { item, rev, ...obey({ item, value }) });
+        if (rev === answers.get(item).rev) acks.add(answers.get(item));
+    }
+
+    function cutPower() {
+        [powered, boot, seq] = [false, boot + 1, 0];
+        acks.clear();
+        time.after(dice.between(0, dice.pick([RETRY_MS, 1.5 * MINUTE_MS])), () => {
+            powered = true;
+            reportNow();
+        });
+    }
+
+    async function reportNow() {
+        clearTimeout(next);
+        if (!powered) return;
+        if (weather.strikes('powerCut', name)) return cutPower();
+        if (weather.strikes('clockWrong', name)) clockErrorMs = weather.clockErrorMs();
+
+        const stamp = { boot, seq: ++seq };
+        const body = { ...stamp, ...report(stamp), acks: [...acks], waitSec: listens ? CHECK_IN_SEC : 0 };
+        const reply = await post('sync', body).catch(() => null);
+        if (boot !== stamp.boot) return;
+        if (reply) {
+            clockErrorMs = reply.time - time.now();
+            for (const ack of body.acks) acks.delete(ack);
+            delivered?.(body);
+            reply.desired.forEach(take);
+        }
+        if (seq !== stamp.seq) return;
+        const restMs = listens || acks.size > 0 ? 0 : CHECK_IN_SEC * SECOND_MS;
+        next = time.after(reply ? restMs : RETRY_MS, reportNow);
+    }
+
+    const insist = (body) => post('sync', body).catch(() => time.after(RETRY_MS, () => insist(body)));
+
+    return {
+        id,
+        path: devicePath({ ownerId: owner.uid, id }),
+        now: () => time.now() + clockErrorMs,
+        reportNow,
+        insist,
+    };
+}

@@ -1,0 +1,46 @@
+import { syncBuiltinESMExports } from 'node:module';
+import timers from 'node:timers/promises';
+
+const START = Date.UTC(2027, 0, 8, 9);
+
+/** Takes over the process's clock and timeouts. Time moves only in `runUntil`, from one timeout to the next. */
+export function takeOverTime() {
+    const latestFirst = [];
+    let now = START;
+
+    function after(delayMs, fire) {
+        const timer = { at: now + Math.max(0, Math.ceil(delayMs)), fire };
+        latestFirst.splice(latestFirst.findLastIndex(({ at }) => at > timer.at) + 1, 0, timer);
+        return timer;
+    }
+
+    const sleep = (delayMs) => new Promise((wake) => after(delayMs, wake));
+
+    Date.now = () => now;
+    globalThis.setTimeout = (fire, delayMs = 0, ...values) => after(delayMs, () => fire(...values));
+    globalThis.clearTimeout = (timer) => timer && (timer.fire = null);
+    timers.setTimeout = sleep;
+    syncBuiltinESMExports();
+
+    return {
+        after,
+        sleep,
+        now: Date.now,
+        elapsedMs: () => now - START,
+
+        async runUntil(work) {
+            let running = true;
+            Promise.allSettled([work]).then(() => (running = false));
+            await timers.setImmediate();
+            while (running) {
+                const { at, fire } = latestFirst.pop();
+                if (!fire) continue;
+                now = at;
+                fire();
+                // Lets every promise that this settled run on to its next wait.
+                await timers.setImmediate();
+            }
+            return work;
+        },
+    };
+}
