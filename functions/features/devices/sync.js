@@ -45,5 +45,7 @@ export async function sync(server, { secretHash, body }) {
     if (holds && (await revisionChanges(server, reply.device, report.waitSec * SECOND_MS))) {
         reply = await exchange(server, key);
     }
-    return { time: server.clock.now(), desired: reply.desired };
+    // A slow commit or provider can outlast an item that was in time when it was chosen.
+    const time = server.clock.now();
+    return { time, desired: reply.desired.filter(({ value }) => time < (value?.expiresAt ?? Infinity)) };
 }
