@@ -36,8 +36,11 @@ export const bluetooth = {
     /** After `prepare`, calls `onFound({ name, rssi })` for each advertisement. Gives the function that stops it. */
     scan(onFound, onFailure) {
         const fail = (error) => onFailure(new Problem(SCAN_FAILURES[error.errorCode] ?? 'nothingFound'));
-        const hear = (error, device) =>
-            error ? fail(error) : onFound({ name: device.localName ?? device.name ?? '', rssi: device.rssi });
+        const hear = (error, device) => {
+            if (error) fail(error);
+            // iOS gives 127 when it has no reading, which would rank as the nearest lock.
+            else if (device.rssi < 0) onFound({ name: device.localName ?? device.name ?? '', rssi: device.rssi });
+        };
         manager.startDeviceScan(null, { allowDuplicates: true, scanMode: ScanMode.LowLatency }, hear).catch(fail);
         // Stopping fails only when Bluetooth has gone off, which has stopped the scan already.
         return () => manager.stopDeviceScan().catch(() => {});

@@ -1,0 +1,65 @@
+import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
+
+// Both libraries' own JavaScript runs, over native halves that answer as their Kotlin and Swift do.
+const resolving = (...names) => Object.fromEntries(names.map((name) => [name, jest.fn(async () => {})]));
+const ble = resolving('createClient', 'state', 'startDeviceScan', 'stopDeviceScan', 'addListener', 'removeListeners');
+const esp = resolving('createESPDevice', 'connect', 'provision', 'disconnect');
+NativeModules.BlePlx = Object.assign(ble, { ScanEvent: 'ScanEvent', StateChangeEvent: 'StateChangeEvent' });
+NativeModules.EspIdfProvisioning = esp;
+
+const { bluetooth } = require('../../../services/phone/bluetooth.js');
+const { provisioning } = require('../../../services/phone/provisioning.js');
+
+const permit = (answer) => jest.spyOn(PermissionsAndroid, 'requestMultiple').mockResolvedValue({ any: answer });
+
+beforeEach(() => {
+    permit('granted');
+    ble.state.mockResolvedValue('PoweredOn');
+});
+
+test.each([
+    ['PoweredOff', 'bluetoothOff'],
+    ['Unauthorized', 'bluetoothDenied'],
+    ['Unsupported', 'noBluetooth'],
+])('Bluetooth that is %s fails as %s', async (state, reason) => {
+    ble.state.mockResolvedValue(state);
+    await expect(provisioning.prepare('ble')).rejects.toMatchObject({ reason });
+});
+
+test('only Android is asked before joining a hotspot', async () => {
+    permit('denied');
+    const reason = await provisioning.prepare('softap').catch((error) => error.reason);
+    expect(reason).toBe(Platform.select({ android: 'localNetworkDenied' }));
+});
+
+test('a scan passes over readings with no signal strength, and says when Location is off', async () => {
+    const [onFound, onFailure] = [jest.fn(), jest.fn()];
+    await bluetooth.prepare();
+    const stop = bluetooth.scan(onFound, onFailure);
+    for (const rssi of [127, null, -60]) DeviceEventEmitter.emit('ScanEvent', [null, { localName: 'Lock', rssi }]);
+    DeviceEventEmitter.emit('ScanEvent', [JSON.stringify({ errorCode: 601 }), null]);
+    await stop();
+    expect(onFound.mock.calls).toEqual([[{ name: 'Lock', rssi: -60 }]]);
+    expect(onFailure.mock.lastCall[0].reason).toBe('locationOff');
+    expect(ble.stopDeviceScan).toHaveBeenCalled();
+});
+
+test('the code is the proof of possession, and the network goes as typed', async () => {
+    const session = provisioning.open({ transport: 'softap', name: 'Maigadi-Camera' });
+    await session.connect('Y3DY87J279NX');
+    await session.sendNetwork({ ssid: 'Shop MiFi ', password: ' spaces count ' });
+    session.close();
+    expect(esp.createESPDevice).toHaveBeenCalledWith('Maigadi-Camera', 'softap', 2, 'Y3DY87J279NX', '', 'maigadi');
+    expect(esp.provision).toHaveBeenCalledWith('Maigadi-Camera', 'Shop MiFi ', ' spaces count ');
+    expect(esp.disconnect).toHaveBeenCalledWith('Maigadi-Camera');
+});
+
+test.each([
+    ['AUTH_FAILED', 'wrongPassword'],
+    ['NETWORK_NOT_FOUND', 'noSuchNetwork'],
+    ['DEVICE_DISCONNECTED', 'joinFailed'],
+])('the device’s %s fails as %s', async (words, reason) => {
+    esp.provision.mockRejectedValueOnce(new Error(words));
+    const session = provisioning.open({ transport: 'ble', name: 'Maigadi-Lock-1A2B' });
+    await expect(session.sendNetwork({ ssid: 'Home', password: '' })).rejects.toMatchObject({ reason });
+});
