@@ -18,7 +18,7 @@ function followLocks({ store }) {
             stop();
             stops.delete(id);
         }
-        for (const lock of locks) if (!stops.has(lock.id)) stops.set(lock.id, followLock(lock, store.dispatch));
+        for (const lock of locks) if (!stops.has(lock.id)) stops.set(lock.id, followLock(lock, store));
     }
 
     const stopObserving = observe(store, selectDevices, follow);

@@ -25,6 +25,14 @@ async function addActivePin(app, name, pin) {
     await app.tap('Done');
 }
 
+async function revoke(app, guest) {
+    await app.tap(guest);
+    await app.tap('Revoke');
+    await app.sees('You cannot bring it back.');
+    await app.tap('Revoke');
+    await app.sees(/^Revoked/);
+}
+
 test.describe('on a phone set to another time zone', () => {
     test.use({ timezoneId: 'America/Los_Angeles' });
 
@@ -96,11 +104,7 @@ test('4. Sync failure', async ({ app, addDevice, phone }) => {
     const lock = await openLock({ app, addDevice });
     await addActivePin(app, 'Plumber', '905172');
     await lock.change({ ackDelaySec: null });
-    await app.tap(/^Plumber/);
-    await app.tap('Revoke');
-    await app.sees('You cannot bring it back.');
-    await app.tap('Revoke');
-    await app.sees(/^Revoked/);
+    await revoke(app, /^Plumber/);
 
     const askedAt = Date.now();
     await savePin(app, 'Chidi', '048213');
@@ -124,6 +128,24 @@ test('4. Sync failure', async ({ app, addDevice, phone }) => {
     await app.tap(/^Back door/);
     await app.sees(/^Active$/);
     expect([await opens(lock, '905172'), await opens(lock, '048213')]).toEqual([false, true]);
+});
+
+test('a revoke shows before the server answers, and is taken back if it never arrives', async ({ app, addDevice }) => {
+    const lock = await openLock({ app, addDevice });
+    await addActivePin(app, 'Chidi', '048213');
+    const held = [];
+    await app.page.route('**/owner', (route) => void held.push(route));
+    await revoke(app, /^Chidi/);
+    await expect.poll(() => held.length).toBeGreaterThan(0);
+    await Promise.all(held.map((route) => route.abort()));
+    await app.sees('This PIN may still open the door');
+    await app.sees(/^Active$/);
+    await app.look('revoke-unsent');
+
+    await app.page.unroute('**/owner');
+    await revoke(app, /^Chidi/);
+    await app.sees(/^Revoked$/);
+    expect(await opens(lock, '048213')).toBe(false);
 });
 
 test('5. Freeze', async ({ app, addDevice }) => {

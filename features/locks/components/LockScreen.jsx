@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import AccessLog from './AccessLog.jsx';
 import Passwords from './Passwords.jsx';
@@ -49,10 +49,10 @@ function Overview({ device, sheets }) {
 
 function OpenLock({ device, renderLive }) {
     const { id, ownerId } = device;
-    const dispatch = useDispatch();
+    const store = useStore();
     const sheets = usePinSheets(device);
     const [tab, setTab] = useState('overview');
-    useEffect(() => followLock({ id, ownerId }, dispatch), [id, ownerId, dispatch]);
+    useEffect(() => followLock({ id, ownerId }, store), [id, ownerId, store]);
 
     const hasLive = renderLive && device.kind === 'videoLock';
     const tabs = { overview: 'Overview', ...(hasLive && { live: 'Live' }), log: 'Access log' };

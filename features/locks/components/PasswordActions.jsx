@@ -46,12 +46,16 @@ function Rename({ password, onDone }) {
     );
 }
 
-export default function PasswordActions({ device, password, onClose }) {
+export default function PasswordActions({ device, password, onRevoke, onClose }) {
     const now = useNow();
     const status = usePasswordStatus(device, password);
     const [step, setStep] = useState('choose');
     const [problem, setProblem] = useState(null);
     const change = useWrite((verb) => changePin(verb, password).then(onClose), setProblem);
+    const revoke = useWrite(() => {
+        onRevoke(password);
+        onClose();
+    }, setProblem);
 
     function choose(verb) {
         setProblem(null);
@@ -78,7 +82,7 @@ export default function PasswordActions({ device, password, onClose }) {
             {step === 'revoke' && (
                 <>
                     <Text>This PIN stops working once the lock confirms it. You cannot bring it back.</Text>
-                    <Button kind="caution" title="Revoke" busy={change.busy} onPress={() => change.run('revoke')} />
+                    <Button kind="caution" title="Revoke" busy={revoke.busy} onPress={revoke.run} />
                     <Button kind="plain" title="Cancel" onPress={() => setStep('choose')} />
                 </>
             )}

@@ -10,7 +10,7 @@ import { selectLock } from '../slice.js';
 
 const doubtsThenNewest = (one, other) => other.inDoubt - one.inDoubt || other.createdAt - one.createdAt;
 
-export default function Passwords({ device, sheets: { digits, open } }) {
+export default function Passwords({ device, sheets: { digits, open, asShown } }) {
     const passwords = useSelector((state) => selectLock(state, device.id).passwords);
     const now = useNow();
     if (!passwords) return <Loading what="this lock’s passwords" />;
@@ -19,7 +19,7 @@ export default function Passwords({ device, sheets: { digits, open } }) {
         return <EmptyState icon="dialpad" title="No guest PINs" text={text} />;
     }
 
-    const sorted = [...passwords].sort(doubtsThenNewest);
+    const sorted = passwords.map(asShown).sort(doubtsThenNewest);
     const isPast = (password) => !password.live || password.validTo <= now;
     const groups = { Passwords: sorted.filter((password) => !isPast(password)), Past: sorted.filter(isPast) };
     const drawRow = (password) => (

@@ -5,7 +5,7 @@ import PasswordActions from './PasswordActions.jsx';
 import PinReveal from './PinReveal.jsx';
 import { selectLock } from '../slice.js';
 
-export default function PinSheets({ device, sheets: { sheet, digits, form, close, forgetDigits } }) {
+export default function PinSheets({ device, sheets: { sheet, digits, form, close, forgetDigits, revoke, asShown } }) {
     const password = useSelector((state) => selectLock(state, device.id).passwords?.find(({ id }) => id === sheet.id));
 
     function closeReveal() {
@@ -17,5 +17,6 @@ export default function PinSheets({ device, sheets: { sheet, digits, form, close
     if (sheet.name === 'reveal') {
         return <PinReveal device={device} password={password} pin={digits[sheet.id]} onClose={closeReveal} />;
     }
-    return password?.live ? <PasswordActions device={device} password={password} onClose={close} /> : null;
+    if (!password?.live) return null;
+    return <PasswordActions device={device} password={asShown(password)} onRevoke={revoke} onClose={close} />;
 }

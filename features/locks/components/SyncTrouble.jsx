@@ -27,7 +27,7 @@ export default function SyncTrouble({ password, trouble, style }) {
             <Text variant="smallStrong" style={styles.cause}>
                 {trouble.cause}
             </Text>
-            {password.failed && <RetryButton password={password} />}
+            {trouble.canRetry && <RetryButton password={password} />}
         </Notice>
     );
 }

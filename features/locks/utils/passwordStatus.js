@@ -44,16 +44,24 @@ function causeOf({ refusal }, { online, lastSeenAt }, now) {
     return lastSeenAt ? `Lock offline since ${lagosMoment(lastSeenAt, now)}.` : 'The lock has not been online yet.';
 }
 
-/** `{ tone, words, trouble }`. `trouble` says what a failed change means at the door, and why it failed. */
-export function passwordStatus(password, device, now) {
-    const troubled = (password.failed || password.inDoubt) && password.validTo > now;
-    const trouble = troubled && {
+function troubleOf(password, device, now) {
+    const { failed, inDoubt, revokeProblem, validTo } = password;
+    if (validTo <= now) return null;
+    if (revokeProblem) return { meaning: MAY_STILL_OPEN, advice: 'Revoke it again.', cause: revokeProblem };
+    if (!failed && !inDoubt) return null;
+    return {
         meaning: atTheDoor(password, now),
-        advice: password.failed ? NOT_SAVED : 'Trying again now.',
+        advice: failed ? NOT_SAVED : 'Trying again now.',
         cause: causeOf(password, device, now),
+        canRetry: failed,
     };
-    return { ...headline(password, now), trouble };
 }
+
+/** `{ tone, words, trouble }`. `trouble` says what a failed change means at the door, and why it failed. */
+export const passwordStatus = (password, device, now) => ({
+    ...headline(password, now),
+    trouble: troubleOf(password, device, now),
+});
 
 /** "8 Jan, 14:05 to 18:00", with the second day and the years only where they differ. */
 export function validityWords({ validFrom, validTo }, now) {

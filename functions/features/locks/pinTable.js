@@ -33,13 +33,14 @@ export function updateLock(tx, device, fields) {
     return updateDevice(tx, device, { lock: { ...tx.current(devicePath(device)).lock, ...fields } });
 }
 
-function passwordOf(pin, now) {
+function passwordOf(pin, change, now) {
     const { pinHash, sealedPin, ...shown } = pin;
     const live = !isFinished(pin);
     return {
         ...shown,
         status: statusOf(pin),
         live,
+        change,
         updatedAt: now,
         ...(!live && { expiresAt: now + REVOKED_KEPT_MS }),
     };
@@ -62,14 +63,16 @@ export async function savePins(tx, device, all) {
     const table = tx.current(tablePath(device));
     const before = pinsIn(table);
     const changed = all.filter((pin) => !before.includes(pin));
-    for (const pin of changed) tx.set(passwordPath(device, pin.id), passwordOf(pin, tx.now));
+    // Numbered in the order of their commits, so that a phone can ask for just those that it lacks.
+    const change = (table?.change ?? 0) + (changed.length > 0 ? 1 : 0);
+    for (const pin of changed) tx.set(passwordPath(device, pin.id), passwordOf(pin, change, tx.now));
 
     // One timer serves the lock. It is only ever brought forward, and moves itself on when it fires.
     const pins = all.filter((pin) => !isFinished(pin));
     const setFor = table?.dueAt > tx.now ? table.dueAt : Infinity;
     const dueAt = Math.min(setFor, ...pins.map(deadlineOf));
     if (dueAt < setFor) scheduleForDevice(tx, device, { type: PINS_DUE_TASK, at: dueAt });
-    tx.set(tablePath(device), { pins: JSON.stringify(pins), dueAt: Number.isFinite(dueAt) ? dueAt : null });
+    tx.set(tablePath(device), { pins: JSON.stringify(pins), change, dueAt: Number.isFinite(dueAt) ? dueAt : null });
     updateLock(tx, device, summaryOf(pins));
 
     const wasInDoubt = ({ id }) => before.some((pin) => pin.id === id && pin.inDoubt);

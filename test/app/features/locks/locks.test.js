@@ -42,6 +42,7 @@ test('a failed freeze says what it means at the door, and why', () => {
         meaning: 'This PIN may still open the door',
         advice: 'Not saved to the lock. Bring your phone near the lock and retry.',
         cause: 'Lock offline since 14:05.',
+        canRetry: true,
     });
     expect(statusWith({ ...failed, refusal: 'motor hot' }).trouble.cause).toContain('motor hot');
 });

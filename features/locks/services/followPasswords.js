@@ -1,0 +1,41 @@
+import { where } from 'firebase/firestore';
+
+import { MAX_GUEST_PINS } from '../../../functions/shared/locks.js';
+import { devicePath } from '../../../functions/shared/paths.js';
+import { DAY_MS } from '../../../functions/shared/time.js';
+
+const MAX_PASSWORDS = MAX_GUEST_PINS + 10;
+const MAX_WATCHED = 10;
+// A deletion is not a change, so a list that is older than this is loaded whole again.
+const TRUSTED_MS = DAY_MS;
+
+// So that revoked ones can never crowd out those that may be on the lock.
+const liveThenLatest = (one, other) => other.live - one.live || other.change - one.change;
+
+const withChanges = (passwords, changed) =>
+    [...changed, ...passwords.filter(({ id }) => !changed.some((password) => password.id === id))]
+        .sort(liveThenLatest)
+        .slice(0, MAX_PASSWORDS);
+
+/**
+ * Follows a lock's passwords at the cost of what has changed since those `kept`, however many there are. `kept` and
+ * what `onChange` gets are `{ passwords, loadedAt }`. Gives the function that stops it.
+ */
+export function followPasswords({ device, kept, watchList }, onChange) {
+    const trusted = Math.abs(Date.now() - kept?.loadedAt) < TRUSTED_MS;
+    const loadedAt = trusted ? kept.loadedAt : Date.now();
+    let stop;
+
+    function listenAfter(known) {
+        const newer = where('change', '>', Math.max(0, ...known.map(({ change }) => change)));
+        stop?.();
+        stop = watchList(devicePath(device, 'passwords'), [newer], (changed) => {
+            const passwords = withChanges(known, changed);
+            if (changed.length > MAX_WATCHED) listenAfter(passwords);
+            onChange({ passwords, loadedAt });
+        });
+    }
+
+    listenAfter(trusted ? kept.passwords : []);
+    return () => stop();
+}
