@@ -60,5 +60,8 @@ export function guestPinSchema({ pinLength, clock, time = timeSchema }) {
 /** True once the lock has confirmed the latest thing that the owner asked for. */
 export const isSettled = ({ asked, confirmed }) => confirmed?.rev === asked.rev;
 
+/** These refusals say that the lock does not hold the PIN. After any other, it may. */
+export const isOffTheLock = ({ asked, refusal }) => asked.state !== 'revoked' && ['full', 'unknown'].includes(refusal);
+
 /** A lock enforces the dates by itself, so the doubt ends with them. */
 export const mayStillOpen = (password, now) => password.inDoubt && password.validTo > now;

@@ -1,4 +1,4 @@
-import { isSettled, MAY_STILL_OPEN, mayStillOpen, NOT_SAVED } from '../../../functions/shared/locks.js';
+import { isOffTheLock, isSettled, MAY_STILL_OPEN, mayStillOpen, NOT_SAVED } from '../../../functions/shared/locks.js';
 import { DAY_MS, formatLagos, lagosClock, lagosDayStart, lagosMoment } from '../../../functions/shared/time.js';
 
 const REFUSALS = new Map([
@@ -34,8 +34,9 @@ function headline(password, now) {
 
 function atTheDoor(password, now) {
     if (mayStillOpen(password, now)) return MAY_STILL_OPEN;
-    if (password.confirmed) return 'This PIN may still be frozen';
-    return password.refusal ? 'This PIN will not open the door' : 'This PIN may not open the door yet';
+    if (isOffTheLock(password)) return 'This PIN will not open the door';
+    if (password.refusal === 'duplicate') return 'Do not give this PIN to your guest';
+    return password.confirmed ? 'This PIN may still be frozen' : 'This PIN may not open the door yet';
 }
 
 function causeOf({ refusal }, { online, lastSeenAt }, now) {

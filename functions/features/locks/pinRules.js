@@ -3,7 +3,7 @@
  * `{ state, rev, at }` with a state of "active", "frozen" or "revoked". `failed` means that the wish was refused or
  * went unanswered, `inDoubt` that this happened to a freeze or a revoke, and `barredAt` when the owner shut it out.
  */
-import { isSettled } from '../../shared/locks.js';
+import { isOffTheLock, isSettled } from '../../shared/locks.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 import { ANSWER_LIMIT_MS } from '../devices/requests.js';
 
@@ -12,7 +12,7 @@ const EXPIRED_KEPT_MS = 7 * DAY_MS;
 
 export const itemOf = (id) => `pin:${id}`;
 
-const isBarred = (pin) => pin.asked.state !== 'active';
+const needsShuttingOut = (pin) => pin.asked.state !== 'active' && !isOffTheLock(pin);
 
 export const isFinished = (pin) => pin.asked.state === 'revoked' && isSettled(pin);
 
@@ -38,12 +38,12 @@ export function ask(pin, { state, rev }, now) {
     };
 }
 
-const fail = (pin) => ({ ...pin, failed: true, inDoubt: isBarred(pin) });
+const fail = (pin) => ({ ...pin, failed: true, inDoubt: needsShuttingOut(pin) });
 
 /** Only an answer to the latest wish counts, however late it comes. */
 export function acknowledge(pin, { rev, ok, reason }, now) {
     if (rev !== pin.asked.rev || isSettled(pin)) return pin;
-    if (!ok) return { ...fail(pin), refusal: reason || 'refused' };
+    if (!ok) return fail({ ...pin, refusal: reason || 'refused' });
     const confirmed = { state: pin.asked.state, rev, at: now };
     return { ...pin, confirmed, failed: false, refusal: null, inDoubt: false, sealedPin: null };
 }
@@ -51,7 +51,7 @@ export function acknowledge(pin, { rev, ok, reason }, now) {
 /** When time alone next changes `pin`, or Infinity. */
 export function deadlineOf(pin) {
     if (!isSettled(pin) && !pin.failed) return pin.asked.at + ANSWER_LIMIT_MS;
-    if (pin.refusal && isBarred(pin)) return pin.asked.at + ASK_AGAIN_MS;
+    if (pin.refusal && needsShuttingOut(pin)) return pin.asked.at + ASK_AGAIN_MS;
     return pin.asked.state === 'revoked' ? Infinity : pin.validTo + EXPIRED_KEPT_MS;
 }
 
@@ -59,7 +59,7 @@ export function deadlineOf(pin) {
 export function passTime(pin, takeRev, now) {
     if (now < deadlineOf(pin)) return pin;
     if (!isSettled(pin) && !pin.failed) return fail(pin);
-    if (pin.refusal && isBarred(pin)) return fail(ask(pin, { state: pin.asked.state, rev: takeRev() }, now));
+    if (pin.refusal && needsShuttingOut(pin)) return fail(ask(pin, { state: pin.asked.state, rev: takeRev() }, now));
     return ask(pin, { state: 'revoked', rev: takeRev() }, now);
 }
 

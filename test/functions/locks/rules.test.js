@@ -57,6 +57,13 @@ test('a PIN ends after its start, in the future, and within 365 days', () => {
     assert.match(problem(NOW - DAY_MS, NOW), /past/);
 });
 
+test('freezing a PIN that a full lock never took warns of nothing, and does not keep waking the lock', () => {
+    const asked = ask({ validTo: NOW + DAY_MS }, { state: 'frozen', rev: 2 }, NOW);
+    const refused = acknowledge(asked, { rev: 2, ok: false, reason: 'full' }, NOW);
+    assert.deepEqual([statusOf(refused), refused.inDoubt], ['syncFailed', false]);
+    assert.equal(passTime(refused, assert.fail, NOW + DAY_MS), refused);
+});
+
 /** The server's rules and a lock's table, joined by a network that keeps every message to deliver at any time. */
 function createDoorAndServer() {
     const world = { now: NOW, rev: 0, pins: new Map(), door: new PinSlots(2), applied: new Map(), down: [], up: [] };

@@ -47,6 +47,14 @@ test('a failed freeze says what it means at the door, and why', () => {
     expect(statusWith({ ...failed, refusal: 'motor hot' }).trouble.cause).toContain('motor hot');
 });
 
+test.each([
+    ['full', 'This PIN will not open the door'],
+    ['duplicate', 'Do not give this PIN to your guest'],
+    ['lowBattery', 'This PIN may not open the door yet'],
+])('a new PIN that is refused as %s reads: %s', (refusal, meaning) => {
+    expect(statusWith({ status: 'syncFailed', confirmed: null, failed: true, refusal }).trouble.meaning).toBe(meaning);
+});
+
 test('a lock that has gone quiet is not called locked', () => {
     expect(lockStatus(offlineLock, FRIDAY)).toEqual({ tone: 'caution', words: 'Offline, was locked at 14:05' });
 });
