@@ -8,6 +8,7 @@ import { WORST_ODDS } from './world/weather.js';
 
 const RUNNER = fileURLToPath(new URL('run.js', import.meta.url));
 const SEEDS = 200;
+const MOST_SEEDS_TO_CATCH = 1000;
 
 const run = (...options) =>
     new Promise((resolve, reject) =>
@@ -28,7 +29,7 @@ describe('the fault simulation', { concurrency: 2 }, () => {
 
     for (const [name, { check }] of Object.entries(SABOTAGE)) {
         test(`${check} catches ${name}`, async () => {
-            const { failures } = await run(`--seeds=${SEEDS}`, `--sabotage=${name}`);
+            const { failures } = await run(`--seeds=${MOST_SEEDS_TO_CATCH}`, `--sabotage=${name}`);
             assert.equal(failures[0]?.check, check);
         });
     }

@@ -30,6 +30,11 @@ export const SABOTAGE = {
         file: 'features/sos/services/locator.js',
         swap: ['watch === null || stop()', 'null'],
     },
+    serverTakesLatePositions: {
+        check: 'sosStops',
+        file: 'functions/features/sos/ending.js',
+        swap: ['endedElsewhere: true', 'endedAt: tx.now + 60000'],
+    },
     oldAnswerConfirmsAPin: {
         check: 'pinAgrees',
         file: 'functions/features/locks/pinRules.js',

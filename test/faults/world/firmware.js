@@ -50,10 +50,11 @@ export async function pairDevice({ dice, time, weather, request, owner }, { repo
 
         const stamp = { boot, seq: ++seq };
         const body = { ...stamp, ...report(stamp), acks: [...acks], waitSec: listens ? CHECK_IN_SEC : 0 };
+        const leftAt = time.now() + clockErrorMs;
         const reply = await post('sync', body).catch(() => null);
         if (boot !== stamp.boot) return;
         if (reply) {
-            clockErrorMs = reply.time - time.now();
+            if (reply.time < leftAt || reply.time > time.now() + clockErrorMs) clockErrorMs = reply.time - time.now();
             for (const ack of body.acks) acks.delete(ack);
             delivered?.(body);
             reply.desired.forEach(take);
