@@ -17,8 +17,8 @@ import { countPinTry } from '../account/safetyPin.js';
 
 function closingText(session, contact, anotherActive) {
     if (session.status === 'contactLost') return 'contactLost';
-    if (anotherActive) return 'endedButAnother';
-    return contact.state === 'sent' ? 'ended' : 'past';
+    if (contact.state === 'sent') return anotherActive ? 'endedButAnother' : 'ended';
+    return anotherActive ? 'pastButAnother' : 'past';
 }
 
 /** The new link gets its own copy of where the phone was, since the session may be deleted next. */

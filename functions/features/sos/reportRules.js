@@ -62,7 +62,8 @@ export function applyReport(stored, report, now) {
         Object.assign(state, { endedAt: null, lastHeardAt: now, batteryPct: report.batteryPct ?? stored.batteryPct });
     }
 
-    const sharing = report.status === 'active' || report.status === 'ended';
+    // A phone's clock cannot show that a position came before an end that the phone never saw.
+    const sharing = !stored.endedElsewhere && ['active', 'ended'].includes(report.status);
     const beforeEnd = report.fixes.filter(({ at }) => sharing && at <= (report.endedAt ?? Infinity));
     const fixes = newFixes(state, beforeEnd, now);
     if (fixes.length > 0) {

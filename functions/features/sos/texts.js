@@ -6,12 +6,15 @@ import { MESSAGE_TASK } from '../../services/Transaction.js';
 import { lastFixOf } from '../../shared/sos.js';
 import { alertText, contactLostText, endedText, foldName, pastText, silenceText } from '../../shared/sosTexts.js';
 
+const anotherActiveText = (sos, now) => endedText(sos, now, { anotherActive: true });
+
 // A contact's `state` follows the text that first tells them of the SOS.
 const TEXTS = {
     alert: { write: alertText, tracked: true },
     past: { write: pastText, tracked: true },
     ended: { write: endedText },
-    endedButAnother: { write: (sos, now) => endedText(sos, now, { anotherActive: true }) },
+    endedButAnother: { write: anotherActiveText },
+    pastButAnother: { write: anotherActiveText, tracked: true },
     silence: { write: silenceText },
     contactLost: { write: contactLostText },
 };

@@ -4,6 +4,7 @@ import { commandEngine, deleteGeofence, saveGeofence } from './actions.js';
 import { advance, DUE_TASK, onDue } from './advance.js';
 import { desiredCommands, withAnswer } from './engineLink.js';
 import { NO_HISTORY } from './history.js';
+import { noteSentSpeed } from './rules/engine.js';
 import { UNHEARD_VEHICLE } from './rules/steps.js';
 import { usableFixes } from './rules/usableFixes.js';
 import { updateDevice } from '../devices/records.js';
@@ -19,7 +20,10 @@ const positionsSchema = z.array(z.unknown()).max(MAX_FIXES, `Send at most ${MAX_
 
 const onReport = (tx, device, { positions, state, acks, fresh }) =>
     advance(tx, device, {
-        changes: { engine: withAnswer(device.vehicle.engine, acks) },
+        changes: {
+            engine: withAnswer(device.vehicle.engine, acks),
+            sentFastAt: noteSentSpeed(device.vehicle, fresh ? positions : [], tx.now),
+        },
         fixes: usableFixes(positions, tx.now),
         state: fresh ? state : null,
     });

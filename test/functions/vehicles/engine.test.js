@@ -65,6 +65,13 @@ test('a slow fix from a clock that ran ahead does not hide the speed after it', 
     await assert.rejects(car.command('cut'), { reason: 'tooFast' });
 });
 
+test('a speed that comes with a reset clock holds a cut back until the car is slow again', async () => {
+    const car = await carAt(0);
+    await car.sync({ positions: [{ ...HOME, at: 1000, speedKmh: 60 }], state: { ignition: false } });
+    assert.equal((await car.command('cut')).status, 'checking');
+    assert.equal((await car.reports(5)).value.action, 'cut');
+});
+
 test('a report that the ignition is off passes without a fix', async () => {
     const car = await carAt(60);
     await world.pass(5 * MINUTE_MS);

@@ -10,11 +10,19 @@ const REPORT_FRESH_MS = 30 * SECOND_MS;
 
 export const UNTOUCHED_ENGINE = { cut: false, inDoubt: false, command: null };
 
+/** When the last fix that the tracker listed was too fast, or null if it was not. A wrong clock cannot hide this. */
+export function noteSentSpeed(vehicle, positions, now) {
+    const last = positions.findLast((fix) => Number.isFinite(fix?.speedKmh) && (fix.valid ?? true));
+    if (!last) return vehicle.sentFastAt;
+    return last.speedKmh > CUT_LIMIT_KMH ? now : null;
+}
+
 /** "safe", "tooFast" or "unknown". Speed outranks the ignition, whose wire may be loose or bypassed. */
-export function judgeCut({ ownSpeed, ignitionOffAt }, now) {
+export function judgeCut({ ownSpeed, ignitionOffAt, sentFastAt }, now) {
     const isFresh = (at) => at !== null && now - at <= REPORT_FRESH_MS;
-    if (ownSpeed && isFresh(ownSpeed.at)) return ownSpeed.kmh > CUT_LIMIT_KMH ? 'tooFast' : 'safe';
-    return isFresh(ignitionOffAt) ? 'safe' : 'unknown';
+    if (!ownSpeed || !isFresh(ownSpeed.at)) return isFresh(ignitionOffAt) && !isFresh(sentFastAt) ? 'safe' : 'unknown';
+    if (ownSpeed.kmh > CUT_LIMIT_KMH) return 'tooFast';
+    return sentFastAt ? 'unknown' : 'safe';
 }
 
 const withCommand = (engine, fields) => ({ ...engine, command: { ...engine.command, ...fields } });

@@ -10,6 +10,7 @@ export const UNHEARD_VEHICLE = {
     position: null,
     jump: null,
     ownSpeed: null,
+    sentFastAt: null,
     ignitionOffAt: null,
     powerLost: false,
     silentAt: null,
