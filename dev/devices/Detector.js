@@ -8,6 +8,7 @@ export class Detector extends SimulatedDevice {
     sensitivity = 'med';
 
     #testEndsAt = 0;
+    #alarmUntold = false;
 
     constructor({ testSec = 15, ...options }) {
         super({ model: 'MG-D1', capabilities: ['battery'], batteryPct: 86, checkInSec: 10, ...options });
@@ -19,8 +20,14 @@ export class Detector extends SimulatedDevice {
     }
 
     report() {
-        const status = (this.alarm && 'alarm') || (this.fault && 'fault') || 'normal';
+        const status = ((this.alarm || this.#alarmUntold) && 'alarm') || (this.fault && 'fault') || 'normal';
         return { state: { status, sensitivity: this.sensitivity, testing: this.testing } };
+    }
+
+    delivered({ state }) {
+        if (state.status !== 'alarm') return;
+        this.#alarmUntold = false;
+        if (!this.alarm) this.reportNow();
     }
 
     obey(desired) {
@@ -32,6 +39,7 @@ export class Detector extends SimulatedDevice {
     }
 
     react({ alarm = this.alarm, fault = this.fault, testing }) {
+        this.#alarmUntold ||= alarm && !this.alarm;
         Object.assign(this, { alarm, fault });
         if (alarm || testing === false) this.#testEndsAt = 0;
         else if (testing) this.#testEndsAt = Date.now() + this.testSec * SECOND_MS;

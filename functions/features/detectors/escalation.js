@@ -1,6 +1,6 @@
 /** How an alarm finds its owner: a push, then one text if the push fails or nobody sees it in time. */
 import { NEIGHBOUR_WAIT_MS, UNSEEN_LIMIT_MS } from './alarmRules.js';
-import { unseenAlarmNotice } from './notices.js';
+import { NOTICES, unseenAlarmNotice } from './notices.js';
 import { alarmNotice, alarmOf } from '../../shared/detectors.js';
 import { findDevice, scheduleForDevice, updateDevice } from '../devices/records.js';
 import { notify, textOwner } from '../notifications/notify.js';
@@ -20,6 +20,10 @@ export async function raiseAlarm(tx, device) {
         scheduleForDevice(tx, device, { type: 'detectors.neighbourDue', at: neighbourDueAt });
     }
 }
+
+/** An alarm that was over when it arrived has no alert screen to be seen on, so it is texted at once. */
+export const tellLateAlarm = (tx, device) =>
+    notify(tx, { ...device, channels: { ...device.channels, sms: true } }, NOTICES.lateAlarm(device));
 
 async function textIfOwed(tx, ids) {
     const device = await findDevice(tx, ids);

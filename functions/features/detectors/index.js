@@ -2,12 +2,14 @@ import { z } from 'zod';
 
 import { detectorActions } from './actions.js';
 import { applyLateReading, applyReading, applySilence, UNHEARD_DETECTOR } from './alarmRules.js';
-import { escalationTasks, raiseAlarm } from './escalation.js';
+import { escalationTasks, raiseAlarm, tellLateAlarm } from './escalation.js';
 import { neighbourTasks } from './neighbour.js';
 import { NOTICES } from './notices.js';
 import { DETECTOR_KINDS, SENSITIVITIES } from '../../shared/detectors.js';
 import { updateDevice } from '../devices/records.js';
 import { notify } from '../notifications/notify.js';
+
+const ALARM_EFFECTS = { alarm: raiseAlarm, lateAlarm: tellLateAlarm };
 
 function confirmedSensitivity({ detector, requests }, { fresh, state, acks }) {
     if (fresh && state.sensitivity) return state.sensitivity;
@@ -23,7 +25,8 @@ async function onReport(tx, device, report) {
     const sensitivity = confirmedSensitivity(device, report);
     const updated = updateDevice(tx, device, { detector: { ...state, sensitivity } });
     for (const effect of effects) {
-        await (effect === 'alarm' ? raiseAlarm(tx, updated) : notify(tx, updated, NOTICES[effect](updated)));
+        if (effect in ALARM_EFFECTS) await ALARM_EFFECTS[effect](tx, updated);
+        else await notify(tx, updated, NOTICES[effect](updated));
     }
 }
 

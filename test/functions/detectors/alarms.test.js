@@ -45,6 +45,14 @@ describe('the latch', () => {
         assert.equal((await gas.detector()).status, 'normal');
     });
 
+    test('an alarm that arrives after its "normal" is pushed and texted, once', async () => {
+        const { home, gas } = await homeWithDetector();
+        await gas.report('normal', { seq: 3 });
+        for (const seq of [2, 2]) await gas.report('alarm', { seq });
+        assert.equal(home.pushes().length, 1);
+        assert.match(home.texts().join('\n'), /^Maigadi: Earlier gas alarm.*$/);
+    });
+
     test('Dismiss covers one episode of one detector', async () => {
         const { home, gas, act } = await homeWithDetector();
         const smoke = await home.addDevice({ kind: 'smokeDetector' });
