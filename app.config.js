@@ -23,8 +23,13 @@ export default {
         bundleIdentifier: APP_ID,
         buildNumber: String(BUILD_NUMBER),
         supportsTablet: true,
-        // Lets an alarm through a Focus mode.
-        entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
+        entitlements: {
+            // Lets an alarm through a Focus mode.
+            'com.apple.developer.usernotifications.time-sensitive': true,
+            // Espressif's SDK joins a new device's hotspot, and checks that the phone is on it.
+            'com.apple.developer.networking.HotspotConfiguration': true,
+            'com.apple.developer.networking.wifi-info': true,
+        },
         infoPlist: {
             NSLocalNetworkUsageDescription: PURPOSES.localNetwork,
             NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },

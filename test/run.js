@@ -26,6 +26,7 @@ function nodeTests(folders, filters) {
 const SUITES = {
     app: { run: (filters) => runToEnd('node_modules/.bin/jest', filters) },
     release: { run: (filters) => nodeTests(['test/release'], filters) },
+    faults: { run: (filters) => nodeTests(['test/faults'], filters) },
     server: { stack: {}, run: (filters) => nodeTests(['test/functions', 'test/rules'], filters) },
     contracts: { stack: { functions: 'emulator' }, run: (filters) => nodeTests(['test/contracts'], filters) },
     acceptance: {

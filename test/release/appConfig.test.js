@@ -91,6 +91,12 @@ test('iOS keeps an SOS running in the background, and allows plain HTTP only on 
     assert.deepEqual(ios.infoPlist.NSAppTransportSecurity, security);
 });
 
+test('iOS may join the hotspot of a device that is being added', () => {
+    for (const name of ['HotspotConfiguration', 'wifi-info']) {
+        assert.equal(ios.entitlements[`com.apple.developer.networking.${name}`], true, name);
+    }
+});
+
 test('the app is told whether Android has a maps key, from the dev entry too', () => {
     const key = application['meta-data'].find(({ $ }) => $['android:name'] === 'com.google.android.geo.API_KEY');
     assert.equal(key.$['android:value'], 'a-maps-key');
