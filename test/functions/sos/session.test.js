@@ -139,6 +139,26 @@ describe('ending', () => {
         assert.equal((await world.read(userPath(home.uid))).activeSosId, next.id);
     });
 
+    test('an SOS that is first heard of as ended, beside an active one, shows its texts as sent', async () => {
+        const { home } = await begin();
+        const earlier = home.newSos();
+        await earlier.end();
+        assert.deepEqual(
+            (await earlier.read()).contacts.map(({ state }) => state),
+            ['sent', 'sent'],
+        );
+    });
+
+    test('a phone with a slow clock adds no position to an SOS that was ended elsewhere', async () => {
+        const { home, sos } = await begin();
+        await world.pass(MINUTE_MS);
+        await home.sos('sos.end', { id: sos.id, pin: '2580' });
+        await world.pass(5000);
+        const slowNow = world.now() - 20000;
+        await sos.report({ sentAt: slowNow, fixes: [fixAt(slowNow, 7)] });
+        assert.equal((await sos.read()).lastLat, 6.4541);
+    });
+
     test('a replacement phone needs the PIN, and wrong ones slow down and stop nothing', async () => {
         const { home, sos } = await begin();
         await world.pass(MINUTE_MS);
