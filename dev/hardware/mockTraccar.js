@@ -7,6 +7,7 @@ import { outboundThrough } from '../../functions/services/outbound.js';
 import { HOST } from '../addresses.js';
 
 export const MOCK_TRACKER = { id: 17, uniqueId: '860000000000001' };
+export const MOCK_HOST = 'gps.example';
 export const MOCK_TOKEN = 'demo-token';
 
 /** The server's own client, with every connection going, unencrypted, to one loopback port whatever the address. */

@@ -8,6 +8,7 @@ const hookAddresses = (testQuery = '') => [
 
 const ALARM = {
     limit: 'It reports alarms only. Maigadi cannot tell when its power or the Wi-Fi fails, so test it every week.',
+    care: 'Never paste one into a chat, whose link preview would set it off.',
     nudge: 'Press its test button.',
 };
 
@@ -22,7 +23,8 @@ export const GUIDES = {
             'Set accuracy to High, and the heartbeat to 300 seconds.',
         ],
         addresses: oneAddress('Server URL'),
-        nudge: 'Turn tracking on, under open sky.',
+        care: 'Send it only to the spare phone.',
+        nudge: 'Turn its tracking on.',
     },
     wiredTracker: {
         about: 'A GT06, SinoTrack or Coban tracker reaches Maigadi through a Traccar server: yours or your installer’s.',
@@ -33,7 +35,8 @@ export const GUIDES = {
             'Paste the address below as its value, and save.',
         ],
         addresses: oneAddress('Forwarding address'),
-        nudge: 'Start the car, so that it reports.',
+        care: 'Send it only to whoever runs Traccar.',
+        nudge: 'Start the car to wake it.',
     },
     smokeAlarm: {
         ...ALARM,

@@ -35,7 +35,7 @@ export default function FirstReport({ hardware, issued, onDone }) {
                     />
                 )}
             </Card>
-            <Button kind={heard ? 'main' : 'plain'} title={heard ? 'Done' : 'Finish later'} onPress={onDone} />
+            {heard && <Button title="Done" onPress={onDone} />}
         </>
     );
 }

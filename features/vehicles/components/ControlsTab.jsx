@@ -21,7 +21,7 @@ function Outcome({ command, onRetry }) {
     if (!explain) return null;
     return (
         <Notice title={words} text={`${asked} ${explain(command)}`}>
-            <Button kind="caution" size="small" title="Retry" onPress={onRetry} />
+            {onRetry && <Button kind="caution" size="small" title="Retry" onPress={onRetry} />}
         </Notice>
     );
 }
@@ -47,7 +47,12 @@ export default function ControlsTab({ device }) {
                     aria-live="polite"
                 />
             </RowGroup>
-            {command && <Outcome command={command} onRetry={() => setAsking(command.action)} />}
+            {command && (
+                <Outcome
+                    command={command}
+                    onRetry={takesCommand(device, command.action) && (() => setAsking(command.action))}
+                />
+            )}
             {!isEngineCut(device) && takesCommand(device, 'cut') && <Button kind="caution" {...buttonFor('cut')} />}
             <Button kind={mayEngineBeCut(device) ? 'main' : 'plain'} {...buttonFor('restore')} />
             <CommandLog device={device} />

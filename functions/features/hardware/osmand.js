@@ -37,6 +37,9 @@ export function readOsmand({ headers, query, body }, now) {
 export const osmandRoute = addressRoute({
     adapter: 'osmand',
     methods: ['GET', 'POST'],
-    take: (tx, device, request) =>
-        applyReport(tx, device, trackerReport(readOsmand(request, tx.now), device.lastReport, tx.now)),
+    async take(tx, device, request) {
+        // A chat's link preview fetches the bare address, and must not pass for the phone.
+        if (request.method === 'GET' && Object.keys(request.query).length === 0) return;
+        await applyReport(tx, device, trackerReport(readOsmand(request, tx.now), device.lastReport, tx.now));
+    },
 });

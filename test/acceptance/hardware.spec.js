@@ -1,0 +1,116 @@
+import { MOCK_TOKEN, MOCK_TRACKER } from '../../dev/hardware/mockTraccar.js';
+import { URLS } from '../../dev/thisCopy.js';
+import { HOME } from '../support/drives.js';
+import { expect, test } from '../support/fixtures.js';
+import { forwarded, osmandFields, sendForm, sendJson, sendQuery } from '../support/ownHardware.js';
+
+const going = (speedKmh) => ({ ...HOME, at: Date.now(), speedKmh, heading: 90 });
+
+async function choose(app, row, name) {
+    await app.tap('Add your first device');
+    await app.button(row).scrollIntoViewIfNeeded();
+    await app.look('own-device-choice');
+    await app.tap(row);
+    await app.type('Name', name);
+}
+
+async function copy(app, label) {
+    await app.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await app.tap(`Copy ${label}`);
+    await app.sees(`${label} copied`);
+    return app.page.evaluate('navigator.clipboard.readText()');
+}
+
+test('a spare phone becomes a tracker, and its address can be replaced', async ({ app }) => {
+    await choose(app, /^Spare phone/, 'Corolla');
+    await app.tap('Get its address');
+    await app.sees('Waiting for a report');
+    await app.look('own-phone-waiting');
+    await app.tap('Back');
+    await app.sees('Have you copied the address?');
+    await app.tap('Stay');
+    const first = await copy(app, 'Server URL');
+    await sendForm(first, osmandFields(going(42)));
+    await app.sees('Corolla has reported');
+    await app.tap('Done');
+    await app.tap(/^Corolla.*42 km\/h/);
+
+    await app.tap('Device settings');
+    await app.tap(/^Secret address/);
+    await app.seesNo(first);
+    await app.tap('Replace');
+    await app.sees('Waiting for a report');
+    await app.look('own-phone-replaced');
+    const second = await copy(app, 'Server URL');
+    expect([await sendQuery(first), await sendQuery(second, { id: '1' })]).toEqual([410, 200]);
+    await app.sees('Corolla has reported');
+    expect(await app.page.evaluate('JSON.stringify(localStorage)')).not.toContain(second.slice(-32));
+});
+
+test('a wired tracker reports and is cut through Traccar', async ({ app, request }) => {
+    await choose(app, /^Wired tracker/, 'Hilux');
+    await app.tap('Get its address');
+    await app.sees('Enter the tracker’s ID');
+    await app.type('Tracker ID', MOCK_TRACKER.uniqueId);
+    await app.look('own-tracker-form');
+    await app.tap('Get its address');
+    const address = await copy(app, 'Forwarding address');
+    await sendJson(address, forwarded(going(0), { device: { id: 18, uniqueId: '42' } }));
+    await app.sees(`nothing for ID ${MOCK_TRACKER.uniqueId}`);
+    await sendJson(address, forwarded(going(0)));
+    await app.tap('Done');
+    await app.tap(/^Hilux/);
+    await app.sees('No trips yet');
+    await expect(app.button('Controls', 'tab')).toHaveCount(0);
+
+    await app.tap('Device settings');
+    await app.tap(/^Engine control/);
+    await app.type('Traccar address', 'gps.example');
+    await app.type('Token', 'expired');
+    await app.tap('Save');
+    await app.sees('Traccar refused that token');
+    await app.look('own-tracker-link');
+    await app.type('Token', MOCK_TOKEN);
+    await app.tap('Save');
+    await app.sees('Through gps.example');
+    await app.look('own-tracker-settings');
+    await app.tap('Back');
+
+    await app.tap('Controls', 'tab');
+    await app.tap('Cut engine');
+    await sendJson(address, forwarded(going(0)));
+    await app.tap('Cut engine');
+    const commands = async () => (await request.get(`${URLS.workbench}/api/traccar-commands`)).text();
+    await expect.poll(commands).toContain('engineStop');
+    await app.sees('Engine state unknown');
+    await sendJson(address, forwarded(going(0), { attributes: { result: 'DYD=Success!' } }));
+    await app.sees('Engine is cut');
+});
+
+test('a Shelly smoke alarm reports alarms only', async ({ app }) => {
+    await choose(app, /^Smoke alarm/, 'Landing');
+    await app.tap('Get its address');
+    await app.sees('Press its test button');
+    await app.look('own-alarm-waiting');
+    const [alarm, clear] = [await copy(app, 'Alarm address'), await copy(app, 'Alarm off address')];
+    await fetch((await copy(app, 'Test address')).replace(/\$\{.*\}/, '86'));
+    await app.tap('Dismiss alert');
+    await app.sees('Landing has reported');
+    await app.look('own-alarm-heard');
+    await app.tap('Done');
+
+    await app.sees('Reports alarms only');
+    await app.seesNo(/online|offline|reporting/i);
+    await app.look('own-alarm-home');
+    await app.tap(/^Landing/);
+    await app.sees('Last tested');
+    await app.seesNo(/online|offline|^Normal|Sensitivity|Test alarm/i);
+    await app.look('own-alarm');
+
+    await fetch(alarm);
+    await app.tap('Dismiss alert');
+    await app.sees('This stays until');
+    await app.seesNo('contact lost');
+    await fetch(clear);
+    await app.sees('No alarm reported');
+});
