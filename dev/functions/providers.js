@@ -12,7 +12,7 @@ export const push = { send: toWorkbench('push') };
 
 export const mediaStore = createShelfStore(URLS.workbench);
 
-/** Whatever Traccar address is typed, the workbench's mock answers. */
+/** Whatever Traccar address is typed, the call goes to the workbench, which has a mock. */
 export const outbound = outboundToPort(PORTS.workbench);
 
 export const timers = { at: (dueAt, job) => toWorkbench('timers')({ dueAt, job }) };

@@ -15,7 +15,7 @@ import { fleet, fleetRoutes } from './fleet.js';
 import { createInbox } from './inbox.js';
 import { radioRoutes } from './radios.js';
 import { setTimer, startSweeping } from './timerDriver.js';
-import { createMockTraccar } from '../hardware/mockTraccar.js';
+import { createMockTraccar, MOCK_HOST } from '../hardware/mockTraccar.js';
 
 const APP_ORIGINS = [URLS.app, URLS.app.replace(HOST, 'localhost')];
 
@@ -46,6 +46,9 @@ const traccar = createMockTraccar();
 
 express()
     .use(allowApp, express.json({ limit: '20mb' }))
+    .use((request, response, next) =>
+        request.hostname === MOCK_HOST ? traccar.routes(request, response, next) : next(),
+    )
     .use(folder('page'))
     .use('/assets', folder('../../assets'))
     .use('/cameras', cameraRoutes(fleet))
@@ -54,7 +57,6 @@ express()
     .use('/api/media', mediaShelfRoutes)
     .use('/api/devices', fleetRoutes)
     .use('/api/radios', radioRoutes)
-    .use(traccar.routes)
     .get('/api/traccar-commands', (_request, response) => response.json(traccar.commands))
     .get('/api/set-up', (_request, response) => response.json(setUp))
     .post('/api/timers', ({ body }, response) => response.json(setTimer(body) ?? {}))

@@ -18,7 +18,7 @@ function DetectorPanel({ device, contacts }) {
             <DetectorControls device={device} />
             <NeighbourChoice device={device} contacts={contacts} />
             <Section title="Advanced settings">
-                <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} />
+                <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} device={device} />
             </Section>
         </>
     );

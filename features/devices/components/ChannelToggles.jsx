@@ -4,6 +4,7 @@ import RowGroup from '../../../components/RowGroup.jsx';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import ToggleRow from '../../../components/ToggleRow.jsx';
+import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { savePreference } from '../../../services/liveData.js';
 
@@ -12,6 +13,8 @@ const CHANNELS = {
     sms: { title: 'SMS', detail: 'A text for every alert', icon: 'message-text-outline' },
     inApp: { title: 'In-app', detail: 'Listed in Activity', icon: 'format-list-bulleted' },
 };
+
+const WITHOUT_HEARTBEAT = { ...CHANNELS, push: { ...CHANNELS.push, detail: 'Low battery' } };
 
 // Each row saves by itself, so that a quick tap on the next one is not dropped.
 function ChannelRow({ path, field, ...row }) {
@@ -27,12 +30,13 @@ function ChannelRow({ path, field, ...row }) {
     );
 }
 
-/** The channel choices `value`, which are stored as `field` of the document at `path`. */
-export default function ChannelToggles({ path, field, value }) {
+/** The channel choices `value`, which are stored as `field` of the document at `path`: a `device`'s, or the user's. */
+export default function ChannelToggles({ path, field, value, device }) {
+    const channels = device && reportsAlarmsOnly(device) ? WITHOUT_HEARTBEAT : CHANNELS;
     return (
         <>
             <RowGroup>
-                {Object.entries(CHANNELS).map(([channel, row]) => (
+                {Object.entries(channels).map(([channel, row]) => (
                     <ChannelRow
                         key={channel}
                         {...row}

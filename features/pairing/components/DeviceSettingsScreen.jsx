@@ -57,7 +57,12 @@ function DeviceSettings({ device, children }) {
             {children}
             {!device.recorder && (
                 <Section title="Notifications">
-                    <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} />
+                    <ChannelToggles
+                        path={devicePath(device)}
+                        field="channels"
+                        value={device.channels}
+                        device={device}
+                    />
                 </Section>
             )}
             <RemoveDevice device={device} />
