@@ -112,5 +112,5 @@ test('a Shelly smoke alarm reports alarms only', async ({ app }) => {
     await app.sees('This stays until');
     await app.seesNo('contact lost');
     await fetch(clear);
-    await app.sees('No alarm reported');
+    await app.sees('No alarm heard');
 });

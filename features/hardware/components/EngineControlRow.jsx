@@ -17,6 +17,13 @@ import { showToast } from '../../../services/toast.js';
 export default function EngineControlRow({ device }) {
     const { host } = device.traccar;
     const [open, setOpen] = useState(false);
+
+    async function finish(action, input, words) {
+        await callOwner(action, { deviceId: device.id, ...input });
+        setOpen(false);
+        showToast(words);
+    }
+
     const form = useSchemaForm({
         schema: traccarLinkSchema,
         defaultValues: { url: host ?? '', token: '' },
@@ -26,13 +33,6 @@ export default function EngineControlRow({ device }) {
         () => finish('hardware.unlinkTraccar', {}, 'Engine control is off'),
         (message) => form.setError('root.server', { message }),
     );
-
-    async function finish(action, input, words) {
-        await callOwner(action, { deviceId: device.id, ...input });
-        form.resetField('token');
-        setOpen(false);
-        showToast(words);
-    }
 
     return (
         <>

@@ -110,6 +110,7 @@ describe('a cut', () => {
     });
 
     test('waits through a heartbeat’s old speed and a buffered ignition, and goes on a present one', async () => {
+        await car.drives(35);
         await world.pass(5 * MINUTE_MS);
         await car.says({ ignition: true });
         await car.command('cut');
@@ -117,6 +118,14 @@ describe('a cut', () => {
         assert.deepEqual(sentTypes(), ['positionSingle']);
         await car.says({ ignition: false });
         assert.deepEqual(sentTypes(), ['positionSingle', 'engineStop']);
+    });
+
+    test('is not sent if it expires while its commit is under way', async () => {
+        const { commit } = world.server.store;
+        const slowly = (writes) => commit(writes).finally(() => world.pass(MINUTE_MS));
+        mock.method(world.server.store, 'commit', slowly, { times: 1 });
+        await car.command('cut');
+        assert.deepEqual(sentTypes(), []);
     });
 
     const ANSWERS = { 400: 'notConnected, running', 401: 'badToken, running', 502: 'noAnswer, in doubt' };

@@ -7,7 +7,7 @@ import { COMMAND_LIFE_MS } from '../../../shared/engine.js';
 import { devicePath } from '../../../shared/paths.js';
 import { updateDevice } from '../../devices/records.js';
 import { advance } from '../../vehicles/advance.js';
-import { abandonCommand, deliverableCommand } from '../../vehicles/rules/engine.js';
+import { abandonCommand, commandDueAt, deliverableCommand } from '../../vehicles/rules/engine.js';
 
 // Any other answer, or none, may have come after the tracker got the command, so it proves nothing.
 const FAILURES = {
@@ -44,6 +44,8 @@ async function recordStatus(tx, path, { action, rev }, status) {
 }
 
 async function deliver(server, path, link, command) {
+    // A slow commit can outlast a cut that was in time when it was chosen.
+    if (command.action === 'cut' && server.clock.now() >= commandDueAt({ command })) return;
     const status = await send(server, link, command.action);
     if (await transact(server, (tx) => recordStatus(tx, path, command, status))) await send(server, link, 'restore');
 }

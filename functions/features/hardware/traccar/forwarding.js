@@ -5,7 +5,6 @@ import { addressRoute } from '../addresses.js';
 import { trackerReport } from '../trackerReport.js';
 import { readKmh, readMoment, readText } from '../values.js';
 
-/** A heartbeat or a reply repeats the last fix with its `fixTime`, so it never makes an old speed fresh. */
 export function readForwarded(position) {
     const { fixTime, deviceTime, serverTime, latitude, longitude, speed, course, valid, accuracy } = position;
     const motion = { speedKmh: readKmh(speed, 'knots'), heading: course };
@@ -17,6 +16,9 @@ export function readForwarded(position) {
     };
 }
 
+/** A heartbeat or a reply repeats the last fix, speed and all, and so says nothing of how the vehicle moves now. */
+const repeatsFix = ({ fix, madeAt }, { position }) => madeAt > fix.at && fix.at === position?.at;
+
 function take(tx, device, { body }) {
     // A server-wide `forward.url` sends every one of the installer's customers.
     if (readText(body?.device?.uniqueId) !== device.traccar.uniqueId) {
@@ -27,7 +29,8 @@ function take(tx, device, { body }) {
     const blocked = comesAfter(report, device.lastReport) ? report.state.engineCut : undefined;
     const { traccar, acks, engineCut } = matchReply(device, readReply(message.attributes), message.order, blocked);
     const state = { ...report.state, engineCut };
-    return applyReport(tx, updateDevice(tx, device, { traccar }), { ...report, state, acks });
+    const positions = repeatsFix(message, device.vehicle) ? [] : report.positions;
+    return applyReport(tx, updateDevice(tx, device, { traccar }), { ...report, state, positions, acks });
 }
 
 export const forwardingRoute = addressRoute({ adapter: 'traccar', methods: ['POST'], take });
