@@ -108,6 +108,8 @@ test('an owner cannot take a role or plan, change identity, write device state o
             { dashCamId: 'windscreen' },
             { detector: { status: 'normal' } },
             { capabilities: ['engineControl'] },
+            { hardware: 'wiredTracker' },
+            { 'traccar.host': 'gps.example' },
             { 'vehicle.position': { lat: 6.45, lng: 3.39 } },
             { 'vehicle.geofences': [{ inside: true }] },
             { 'vehicle.engine.command': { action: 'cut', status: 'sent' } },

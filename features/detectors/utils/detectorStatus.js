@@ -18,7 +18,7 @@ export function detectorStatus(device, now, alarm = standingAlarm(device)) {
     if (alarm) return { tone: 'alarm', words: alarm.lostAt ? alertTimes(alarm, now) : alarmTitle(alarm) };
     const { online, lastSeenAt, detector } = device;
     if (!lastSeenAt) return { tone: 'caution', words: 'Not monitored yet' };
-    if (reportsAlarmsOnly(device)) return { ...connectionStatus(device, now), headline: 'No alarm reported' };
+    if (reportsAlarmsOnly(device)) return { ...connectionStatus(device, now), headline: 'No alarm heard' };
     if (!online) return { tone: 'caution', words: `Not monitored since ${lagosMoment(lastSeenAt, now)}` };
     // In contact again, but so far only with an old report.
     if (detector.status === 'offline') return { tone: 'caution', words: 'Waiting for a reading' };
