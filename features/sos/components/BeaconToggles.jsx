@@ -21,15 +21,18 @@ function BeaconToggle({ id: deviceId, name, shown }) {
     );
 }
 
-/** Consent, vehicle by vehicle. `children` are shown to an owner who has no tracker. */
+/**
+ * Consent, vehicle by vehicle. `children` are shown to an owner who has no tracker. It names no duress PIN, since it
+ * is on the screen that follows a forced check-in.
+ */
 export default function BeaconToggles({ children }) {
     const beacons = useBeacons();
     if (beacons.length === 0 && !children) return null;
     return (
         <Section title="Show your vehicle">
             <Text variant="small" ink="inkSoft">
-                Robbers take the phone first. Your contacts’ link can also show where a vehicle is: during an SOS, while
-                a check-in is missed, and for 24 hours after a duress PIN.
+                Phones get taken first. In an emergency, such as an SOS or a missed check-in, your contacts can also see
+                where a vehicle is.
             </Text>
             <RowGroup>
                 {beacons.length > 0 ? beacons.map((beacon) => <BeaconToggle key={beacon.id} {...beacon} />) : children}

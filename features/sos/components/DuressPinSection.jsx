@@ -22,7 +22,7 @@ function DuressPinSteps({ onSaved }) {
             <NewPinEntry label="Duress PIN" save={(duressPin) => saveDuressPin(duressPin, pin).then(onSaved)} />
             <Notice
                 tone="accent"
-                text="Do not try it out later. It warns your contacts wherever you type it, and cannot be called off."
+                text="Do not try it out later. Wherever you type it, your contacts are warned and see your chosen vehicles for 24 hours. Nobody can call that off."
             />
         </>
     );
@@ -51,14 +51,20 @@ export default function DuressPinSection() {
                     detail="Replaces any earlier one"
                     onPress={() => setShowing('set')}
                 />
-                <Row icon="shield-off-outline" tone="neutral" title="Have none" onPress={() => setShowing('remove')} />
+                <Row
+                    icon="shield-off-outline"
+                    tone="neutral"
+                    title="Remove it"
+                    detail="If you have one"
+                    onPress={() => setShowing('remove')}
+                />
             </RowGroup>
             <Sheet open={showing === 'set'} title="Set a duress PIN" onClose={close}>
                 <DuressPinSteps onSaved={finish} />
             </Sheet>
             <PinGate
                 open={showing === 'remove'}
-                title="Have no duress PIN?"
+                title="Remove the duress PIN?"
                 text="If you have one, it stops working."
                 onConfirm={(pin) => saveDuressPin(null, pin).then(() => showToast('You have no duress PIN now'))}
                 onClose={close}

@@ -181,7 +181,7 @@ describe('a drill', () => {
         const home = await newSosHousehold(world, { name: '<b>Ada</b>' });
         await home.addCar();
         const id = newKey();
-        for (const _retry of [1, 2]) await home.call('contacts.drill', {}, id);
+        for (const callId of [id, id]) await home.call('contacts.drill', {}, callId);
         for (const index of [0, 1]) assert.match(home.texts(index).join('\n'), /^TEST.*Ada.*\+234.* http\S+$/);
         assert.match(await home.open(), /og:title" content="Maigadi TEST[^]*only a test[^]*&lt;b&gt;Ada/);
         assert.doesNotMatch(await home.open(), /Corolla|tel:112/);
