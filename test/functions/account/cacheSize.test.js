@@ -11,11 +11,13 @@ import { alarmsSlice, alertDismissed } from '../../../features/detectors/slice.j
 import { devicesReceived, devicesSlice } from '../../../features/devices/slice.js';
 import { lockReceived, locksSlice } from '../../../features/locks/slice.js';
 import * as notices from '../../../features/notifications/slice.js';
+import { checkInReceived, checkInSlice } from '../../../features/sos/checkInSlice.js';
 import { evidenceQueued, evidenceSlice } from '../../../features/sos/evidenceSlice.js';
 import * as sos from '../../../features/sos/slice.js';
 import { MAX_QUEUED_ITEMS } from '../../../features/sos/utils/evidenceRules.js';
 import { tripsReceived, tripsSlice } from '../../../features/vehicles/slice.js';
 import { newId } from '../../../functions/services/secrets.js';
+import { NOTE_MAX_CHARS } from '../../../functions/shared/checkIn.js';
 import { MAX_CONTACTS } from '../../../functions/shared/contacts.js';
 import { NAME_MAX_CHARS } from '../../../functions/shared/fields.js';
 import { MAX_GEOFENCES } from '../../../functions/shared/geofences.js';
@@ -70,6 +72,9 @@ const unsentSos = () => [
 ];
 const recording = { sessionId: newId(), type: 'audio', format: 'm4a', createdAt: at, durationSec: 20, sizeBytes: 9e4 };
 
+await owner.call('sos.startCheckIn', { dueAt: at + HOUR_MS, note: 'ọ'.repeat(NOTE_MAX_CHARS) });
+const checkIns = await grown(DAYS, userPath(owner.uid, 'checkIns'));
+
 /** For each stored slice, a year of the heaviest use that its limits allow. */
 const A_YEAR = [
     [sessionSlice, [profileReceived(await world.read(userPath(owner.uid)))]],
@@ -83,6 +88,7 @@ const A_YEAR = [
     [notices.trayPromptSlice, [notices.trayPrompted()]],
     [mediaSlice, [mediaSaved({ item: clip(), deviceName: name })], nearlyFull],
     [sos.sosSlice, times(52, unsentSos).flat()],
+    [checkInSlice, checkIns.map((current) => checkInReceived({ current, at }))],
     [evidenceSlice, times(MAX_QUEUED_ITEMS, () => evidenceQueued({ ...recording, id: newId() }))],
 ];
 
