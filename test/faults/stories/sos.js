@@ -59,7 +59,7 @@ export async function sos({ dice, time, weather, cloud, events, owner, check, no
 
     function end() {
         noteEnd(underway().id);
-        phone.store.dispatch(sosEnded(phone.now()));
+        phone.store.dispatch(sosEnded({ at: phone.now() }));
     }
 
     const endElsewhere = () => owner.sos('sos.end', { id: underway().id, pin: SAFETY_PIN }).catch(() => {});
