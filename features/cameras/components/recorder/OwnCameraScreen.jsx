@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { OnvifStep, RecorderStep } from './AddressSteps.jsx';
 import PictureStep from './PictureStep.jsx';
 import PrepareStep from './PrepareStep.jsx';
-import Dialog from '../../../../components/Dialog.jsx';
+import LeaveDialog from '../../../../components/LeaveDialog.jsx';
 import { useStepBack } from '../../../../hooks/useStepBack.js';
 import { selectDevice } from '../../../devices/slice.js';
 import { useLogins } from '../../hooks/useLogins.js';
@@ -28,16 +28,7 @@ function Steps({ device, logins }) {
     return (
         <>
             <Step header={header} setUp={setUp} isNew={!device} />
-            <Dialog
-                local
-                open={Boolean(leaving)}
-                title="Leave without saving?"
-                text="What you typed will be lost."
-                confirm="Leave"
-                cancel="Stay"
-                onConfirm={leaving?.leave}
-                onClose={() => setLeaving(null)}
-            />
+            <LeaveDialog title="Leave without saving?" leaving={leaving} onClose={() => setLeaving(null)} />
         </>
     );
 }

@@ -1,0 +1,16 @@
+import Dialog from './Dialog.jsx';
+
+/** Asks before a form is left. It is open while there is a `leaving`, the `{ leave }` that `useStepBack` held back. */
+export default function LeaveDialog({ leaving, ...dialog }) {
+    return (
+        <Dialog
+            local
+            open={Boolean(leaving)}
+            text="What you typed will be lost."
+            confirm="Leave"
+            cancel="Stay"
+            onConfirm={leaving?.leave}
+            {...dialog}
+        />
+    );
+}
