@@ -3,7 +3,7 @@ import { useState } from 'react';
 import KindChooser from './KindChooser.jsx';
 import OwnDeviceLinks from './OwnDeviceLinks.jsx';
 import PairingSteps from './PairingSteps.jsx';
-import Dialog from '../../../components/Dialog.jsx';
+import LeaveDialog from '../../../components/LeaveDialog.jsx';
 import Screen from '../../../components/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import { claimSchema, DEVICE_KINDS } from '../../../functions/shared/devices.js';
@@ -48,16 +48,7 @@ export default function AddDeviceScreen() {
         <Screen title="Add device" subtitle="What are you adding?">
             <KindChooser onChoose={setKind} />
             <OwnDeviceLinks />
-            <Dialog
-                local
-                open={Boolean(leaving)}
-                title="Leave without adding it?"
-                text="What you typed will be lost."
-                confirm="Leave"
-                cancel="Stay"
-                onConfirm={leaving?.leave}
-                onClose={() => setLeaving(null)}
-            />
+            <LeaveDialog title="Leave without adding it?" leaving={leaving} onClose={() => setLeaving(null)} />
         </Screen>
     );
 }
