@@ -100,10 +100,12 @@ test('an alarm that nobody sees goes to the chosen neighbour, and a deleted one 
     await bringForward('detectors.neighbourDue', `${gas.id}:`);
     await expect.poll(sos.texts).toEqual([expect.stringMatching(/Gas alarm: Cooker \(Kitchen\) .* Amina Okafor/)]);
     await gas.change({ alarm: false });
-    await app.open('/activity');
+    await app.tap('Back');
+    await app.tap(/^Activity/);
     await app.sees('Adé was texted');
 
-    await app.open('/contacts');
+    await app.tap('Back');
+    await app.tap('Contacts');
     await app.tap(/Adé/);
     await app.tap(/^Delete/);
     await app.tap('Delete');
