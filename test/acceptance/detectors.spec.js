@@ -135,6 +135,7 @@ test('Home warns while notifications are off, and the locked-screen test rings',
     await app.tap(/Turn on notifications/);
     await registered;
     await app.seesNo('Notifications are off');
+    await app.tap('Close');
 
     await app.tap('Activity');
     await app.tap('Test this phone');
