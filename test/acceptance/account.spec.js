@@ -12,7 +12,7 @@ import { newNumber } from '../support/numbers.js';
 import { readPhoneStorage } from '../support/phoneStorage.js';
 
 async function saveSnapshot(app) {
-    await app.tap(/Gate camera/);
+    await app.tap(/^Gate camera/);
     await app.tap('Snapshot');
     await app.sees(/saved/i);
     await app.tap('Back');

@@ -29,10 +29,10 @@ test('Home shows a still, the camera plays live through fullscreen, and stops wh
     const requests = [];
     app.page.on('request', (request) => request.url().includes('/cameras/') && requests.push(request));
     const camera = await addDevice(GATE);
-    await expect(app.button(/Gate camera/).locator('img')).toHaveJSProperty('naturalWidth', 640);
+    await expect(app.button(/^Gate camera/).locator('img')).toHaveJSProperty('naturalWidth', 640);
     expect(await camera.facts()).toMatchObject({ 'Video sent': 'none', 'Reached by': 'local address' });
 
-    await app.tap(/Gate camera/);
+    await app.tap(/^Gate camera/);
     await app.sees(LIVE);
     await app.tap('Turn sound on');
     await expect(videoOf(app)).toHaveJSProperty('muted', false);
@@ -68,7 +68,7 @@ test('Home shows a still, the camera plays live through fullscreen, and stops wh
 
 test('talk reaches the camera while held, and each arrow turns it', async ({ app, addDevice, context }) => {
     const camera = await addDevice(GATE);
-    await app.tap(/Gate camera/);
+    await app.tap(/^Gate camera/);
     await app.sees(LIVE);
     await holdDown(app, 'Hold to talk');
     await app.sees('Allow the microphone');
@@ -123,9 +123,9 @@ test('a dead stream ends in "Camera offline", and an offline phone says "No conn
     addDevice,
 }) => {
     const camera = await addDevice(GATE);
-    await expect(app.button(/Gate camera/).locator('img')).toBeVisible();
+    await expect(app.button(/^Gate camera/).locator('img')).toBeVisible();
     await camera.change({ powered: false });
-    await app.tap(/Gate camera/);
+    await app.tap(/^Gate camera/);
     await app.sees('Try 1 of 3 failed');
     await app.tap('Retry');
     await app.sees('Camera offline');
@@ -152,7 +152,7 @@ test('a stalled stream ends in "Camera offline", and its last seconds are never 
 }) => {
     const camera = await addDevice(GATE);
     await app.page.clock.install();
-    await app.tap(/Gate camera/);
+    await app.tap(/^Gate camera/);
     await app.sees(LIVE);
     await camera.change({ frozen: true });
     await app.sees('Waiting for picture');
@@ -171,7 +171,7 @@ test('a stalled stream ends in "Camera offline", and its last seconds are never 
 
 test('a setting is pending until the camera confirms it', async ({ app, addDevice }) => {
     const camera = await addDevice(GATE);
-    await app.tap(/Gate camera/);
+    await app.tap(/^Gate camera/);
     await app.sees(LIVE);
     await app.tap('Settings', 'tab');
     await app.sees('Battery 78%');
@@ -217,7 +217,7 @@ test('a video lock shows its door, and a dash cam works alone or in its trackerâ
 }) => {
     await addDevice({ kind: 'videoLock', name: 'Front door' });
     const dashCam = await addDevice({ kind: 'dashCam', name: 'Windscreen' });
-    await app.tap(/Front door/);
+    await app.tap(/^Front door/);
     await app.tap('Live', 'tab');
     await app.sees(LIVE);
     await expectPlaying(app);
