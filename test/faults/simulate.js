@@ -65,7 +65,7 @@ async function live(world) {
     await time.sleep(SHORTEST_CALM_MS);
     const unsent = () => cloud.store.query('jobs', { where: [['type', '==', MESSAGE_TASK]] });
     while (time.elapsedMs() < LONGEST_RUN_MS && (await unsent()).length > 0) await time.sleep(10 * SECOND_MS);
-    for (const lastCheck of lastChecks) lastCheck?.();
+    for (const lastCheck of lastChecks) await lastCheck?.();
 }
 
 /** Lives one seed through. It takes over the process's time and randomness for good, so run one at a time. */

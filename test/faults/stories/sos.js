@@ -1,4 +1,5 @@
 import { countdownHandedOver, sosCancelled, sosEnded } from '../../../features/sos/slice.js';
+import { findLink } from '../../../functions/features/sos/links.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { COUNTDOWN_MS } from '../../../functions/shared/sos.js';
 import { unpackTrail } from '../../../functions/shared/sosTrail.js';
@@ -104,5 +105,11 @@ export async function sos({ dice, time, weather, cloud, events, owner, check, no
         }
     }
 
-    return () => contacts.forEach(checkTexts);
+    return async () => {
+        contacts.forEach(checkTexts);
+        for (const [id, { shareToken, cancelled }] of truths) {
+            const link = await findLink({ store: cloud.store, clock: time }, shareToken);
+            check('sosReaches', cancelled || link, `The link of SOS ${id} does not work.`);
+        }
+    };
 }
