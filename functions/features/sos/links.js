@@ -18,7 +18,9 @@ export const linkUrl = (shareToken) => shareLink(settings().MAIGADI_PUBLIC_URL, 
 /** A session's own link, whose token the phone made. */
 export function saveLink(tx, session) {
     const { id: sessionId, userId: ownerId, shareToken, endedAt } = session;
-    const expiresAt = endedAt === null ? null : endedAt + LINK_OUTLIVES_MS;
+    // An end may be heard late, or dated by a wrong clock, and no contact should be sent a link that is already dead.
+    const allTold = session.contacts.every(({ state }) => state === 'sent');
+    const expiresAt = endedAt === null ? null : (allTold ? endedAt : tx.now) + LINK_OUTLIVES_MS;
     tx.set(linkPath(shareToken), { kind: 'sos', ownerId, sessionId, expiresAt, vehicles: vehiclesFor(tx, session) });
 }
 

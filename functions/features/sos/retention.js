@@ -14,7 +14,8 @@ import { checkSafetyPin } from '../account/safetyPin.js';
 
 const RETRY_MS = HOUR_MS;
 
-export function scheduleDeletion(tx, session, deleteAt = session.endedAt + SOS_KEPT_MS) {
+/** Counts from the server's own time, so that a phone's wrong clock cannot destroy the record. */
+export function scheduleDeletion(tx, session, deleteAt = tx.now + SOS_KEPT_MS) {
     tx.update(sessionPath(session), { deleteAt });
     scheduleForSession(tx, session, 'sos.deletionDue', deleteAt);
 }

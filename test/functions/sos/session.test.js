@@ -159,6 +159,14 @@ describe('ending', () => {
         assert.equal((await sos.read()).lastLat, 6.4541);
     });
 
+    test('an SOS that a wrong clock dates to last year keeps its record and a link that works', async () => {
+        const home = await newSosHousehold(world);
+        const sos = home.newSos(world.now() - 365 * DAY_MS);
+        await sos.end({ endedAt: sos.startedAt + MINUTE_MS });
+        await world.pass(HOUR_MS);
+        assert.deepEqual([(await sos.read()).status, (await fetch(sos.url)).status], ['ended', 200]);
+    });
+
     test('a replacement phone needs the PIN, and wrong ones slow down and stop nothing', async () => {
         const { home, sos } = await begin();
         await world.pass(MINUTE_MS);
