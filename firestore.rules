@@ -3,8 +3,14 @@ rules_version = '2';
 // Whatever no rule allows is denied. That keeps vaults, jobs, codes, keys and links to the server.
 service cloud.firestore {
     match /databases/{database}/documents {
-        function isOwner(uid) {
+        function isSignedIn(uid) {
             return request.auth != null && request.auth.uid == uid;
+        }
+
+        // Read from a document, not the token, so that signing a phone out takes effect at once.
+        function isOwner(uid) {
+            return isSignedIn(uid)
+                && get(/databases/$(database)/documents/users/$(uid)/phones/$(request.auth.token.phoneId)).data.trusted == true;
         }
 
         function changesOnly(fields) {
@@ -28,6 +34,11 @@ service cloud.firestore {
                 && request.resource.data.theme in ['light', 'dark', 'system']
                 && isChannelChoice(request.resource.data.notificationDefaults);
 
+            // How a phone learns that it must give the PIN, or that it was signed out.
+            match /phones/{phoneId} {
+                allow get: if isSignedIn(uid) && phoneId == request.auth.token.phoneId;
+            }
+
             match /devices/{deviceId} {
                 allow update: if isOwner(uid)
                     && changesOnly(['name', 'place', 'channels'])
@@ -37,7 +48,8 @@ service cloud.firestore {
             }
 
             match /{collection}/{id} {
-                allow read: if isOwner(uid) && collection in ['devices', 'activity', 'contacts', 'checkIns', 'sosSessions'];
+                allow read: if isOwner(uid)
+                    && collection in ['devices', 'activity', 'contacts', 'checkIns', 'phones', 'sosSessions'];
             }
 
             match /devices/{deviceId}/{collection}/{id} {

@@ -2,11 +2,22 @@ import { useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { connectsWithin, selectConnecting, selectLive, selectOffline, serverLost } from '../services/connection.js';
+import { answersWithin } from '../services/probe.js';
 import { showToast } from '../services/toast.js';
 import { Problem, problemWords } from '../utils/problemWords.js';
 
 // Wi-Fi with no internet looks like a connection that is still being made, so nothing is sent into one.
 const CONNECT_WAIT_MS = 3000;
+// One round trip on a link that is already open, with room for 2G.
+const PROBE_WAIT_MS = 5000;
+
+async function reachesServer(store) {
+    if (selectConnecting(store.getState())) return connectsWithin(store, CONNECT_WAIT_MS);
+    if (!selectLive(store.getState())) return !selectOffline(store.getState());
+    if (await answersWithin(PROBE_WAIT_MS)) return true;
+    if (selectLive(store.getState())) store.dispatch(serverLost());
+    return false;
+}
 
 /**
  * Wraps a change that needs the server. `run` refuses at once when offline, ignores a second tap, and resolves to
@@ -19,10 +30,7 @@ export function useWrite(write, onProblem = (words) => showToast(words, 'caution
     const [busy, setBusy] = useState(false);
 
     async function writeOnline(...values) {
-        const offline = selectConnecting(store.getState())
-            ? !(await connectsWithin(store, CONNECT_WAIT_MS))
-            : selectOffline(store.getState());
-        if (offline) throw new Problem('offline');
+        if (!(await reachesServer(store))) throw new Problem('offline');
         try {
             await write(...values);
         } catch (error) {

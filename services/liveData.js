@@ -1,6 +1,8 @@
 import {
     collection,
+    disableNetwork,
     doc,
+    enableNetwork,
     getDocsFromServer,
     limit,
     onSnapshot,
@@ -19,12 +21,19 @@ const LISTEN_AGAIN_MS = 10000;
 const PAGE_DOCUMENTS = 200;
 const PAGE_LIMIT_MS = 120000;
 
+/** Drops the link that every listener shares, and opens a new one. */
+export function redial() {
+    disableNetwork(platform.backend.db);
+    enableNetwork(platform.backend.db);
+}
+
 function listen(target, read, onAnswer, onLost = () => {}) {
-    let stop, timer;
+    let stop, timer, answered;
 
     // With the server out of reach Firestore reports an empty list from its cache, which must never replace ours.
     function onNext(snapshot) {
         const value = read(snapshot);
+        answered ||= !snapshot.metadata.fromCache;
         if (snapshot.metadata.fromCache) onLost();
         else onAnswer(value);
     }
@@ -33,9 +42,12 @@ function listen(target, read, onAnswer, onLost = () => {}) {
     function onError(error) {
         timer = setTimeout(begin, LISTEN_AGAIN_MS);
         onLost(error);
+        // A refusal in mid-stream can hold back the other listeners, and one of them has the reason for it.
+        if (answered && error.code === 'permission-denied') redial();
     }
 
     function begin() {
+        answered = false;
         stop = onSnapshot(target, { includeMetadataChanges: true }, onNext, onError);
     }
 

@@ -3,26 +3,39 @@ import { createSlice } from '@reduxjs/toolkit';
 /**
  * Who is signed in. It sits below the features because all of them read it.
  *
+ * `thisPhone` is the server's record of this sign-in. Until that is trusted the phone holds no profile.
+ *
  * `signedOut` resets every slice, and `clearing` then holds until the phone keeps nothing more of the account. A sign-in
  * that is merely lost erases nothing: the data is `keptFor` that account, out of sight, in case it signs in again.
  */
 export const sessionSlice = createSlice({
     name: 'session',
-    initialState: { uid: null, profile: null, keptFor: null, clearing: false },
+    initialState: { uid: null, thisPhone: null, profile: null, keptFor: null, clearing: false },
     reducers: {
-        signedIn: (state, { payload: uid }) => ({ ...state, uid, keptFor: null, clearing: false }),
-        signInLost: (state) => ({ ...state, uid: null, keptFor: state.uid }),
+        signedIn: {
+            prepare: (uid, thisPhone = null) => ({ payload: { uid, thisPhone } }),
+            reducer: (state, { payload }) => ({ ...state, ...payload, keptFor: null, clearing: false }),
+        },
+        signInLost: (state) => ({ ...state, uid: null, thisPhone: null, keptFor: state.uid }),
         signedOut: (state) => ({ ...state, clearing: true }),
         phoneCleared: (state) => ({ ...state, clearing: false }),
+        thisPhoneReceived(state, { payload: thisPhone }) {
+            state.thisPhone = thisPhone;
+            if (!thisPhone.trusted) state.profile = null;
+        },
         profileReceived: (state, { payload: profile }) => ({ ...state, profile }),
     },
     selectors: {
         selectUid: (state) => state.uid,
+        selectThisPhone: (state) => state.thisPhone,
+        selectNeedsPin: (state) => state.thisPhone?.trusted === false,
         selectProfile: (state) => state.profile,
         selectKeptFor: (state) => state.keptFor,
         selectClearing: (state) => state.clearing,
     },
 });
 
-export const { signedIn, signInLost, signedOut, phoneCleared, profileReceived } = sessionSlice.actions;
-export const { selectUid, selectProfile, selectKeptFor, selectClearing } = sessionSlice.selectors;
+export const { signedIn, signInLost, signedOut, phoneCleared, thisPhoneReceived, profileReceived } =
+    sessionSlice.actions;
+export const { selectUid, selectThisPhone, selectNeedsPin, selectProfile, selectKeptFor, selectClearing } =
+    sessionSlice.selectors;

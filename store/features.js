@@ -5,6 +5,7 @@ import { devicesFeature } from '../features/devices/index.js';
 import { locksFeature } from '../features/locks/index.js';
 import { mediaFeature } from '../features/media/index.js';
 import { notificationsFeature } from '../features/notifications/index.js';
+import { phonesFeature } from '../features/phones/index.js';
 import { sosFeature } from '../features/sos/index.js';
 import { vehiclesFeature } from '../features/vehicles/index.js';
 import { connectionSlice } from '../services/connection.js';
@@ -21,6 +22,8 @@ const SHARED_SLICES = [
  * Each feature may give:
  * - `slices`: `{ slice, version, migrations }`. One with a version is kept on the phone under a key of its own.
  * - `whileSignedIn({ uid, store })`: starts its listeners or queues, and returns the function that stops them.
+ *   They wait until the phone is trusted.
+ * - `evenUntrusted({ uid, store })`: the same, for what must also run before the phone has given the safety PIN.
  */
 export const features = [
     { slices: SHARED_SLICES },
@@ -31,6 +34,7 @@ export const features = [
     locksFeature,
     mediaFeature,
     notificationsFeature,
+    phonesFeature,
     sosFeature,
     vehiclesFeature,
 ];

@@ -1,4 +1,4 @@
-import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { onAuthStateChanged, onIdTokenChanged, signOut } from 'firebase/auth';
 
 import { clearPhone } from './clearPhone.js';
 import { observe } from '../services/observe.js';
@@ -7,11 +7,19 @@ import {
     phoneCleared,
     selectClearing,
     selectKeptFor,
+    selectThisPhone,
     selectUid,
     signedIn,
     signedOut,
     signInLost,
 } from '../services/session.js';
+
+/** Null while the token has expired and cannot be renewed. */
+const phoneInToken = (user) =>
+    user.getIdTokenResult().then(
+        ({ claims }) => ({ id: claims.phoneId, trusted: !claims.askForPin }),
+        () => null,
+    );
 
 /** Keeps the session in step with Firebase Auth, and clears the phone after a sign-out, at the next start if need be. */
 export function followAuth(store, storage) {
@@ -31,13 +39,22 @@ export function followAuth(store, storage) {
         const ownsWhatIsSaved = lastUid ? lastUid === user.uid : restored;
         newcomer = user;
         if (!ownsWhatIsSaved) store.dispatch(signedOut());
-        await cleared;
+        const [thisPhone] = await Promise.all([restored ? null : phoneInToken(user), cleared]);
         newcomer = null;
-        if (auth.currentUser === user) store.dispatch(signedIn(user.uid));
+        if (auth.currentUser === user) store.dispatch(signedIn(user.uid, thisPhone));
+        await nameThisPhone(user);
+    }
+
+    /** For a session whose key could not be read. It does not hold the app up, as it may wait on the network. */
+    async function nameThisPhone(user) {
+        const isUnnamed = () => user && selectUid(store.getState()) === user.uid && !selectThisPhone(store.getState());
+        const thisPhone = isUnnamed() && (await phoneInToken(user));
+        if (thisPhone && isUnnamed()) store.dispatch(signedIn(user.uid, thisPhone));
     }
 
     observe(store, selectClearing, (clearing) => clearing && (cleared = clear()));
 
+    onIdTokenChanged(auth, nameThisPhone);
     onAuthStateChanged(auth, (user) => {
         const uid = selectUid(store.getState());
         if (user && user.uid !== uid) admit(user, atStart);

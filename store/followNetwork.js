@@ -9,6 +9,7 @@ import {
     selectUnreachable,
     serverLost,
 } from '../services/connection.js';
+import { redial } from '../services/liveData.js';
 import { observe } from '../services/observe.js';
 import { platform } from '../services/platform.js';
 
@@ -31,16 +32,15 @@ function reconnectPromptly(store) {
     const { db } = platform.backend;
     let timer;
 
-    function redial() {
-        timer = setTimeout(redial, REDIAL_EVERY_MS);
-        disableNetwork(db);
-        enableNetwork(db);
+    function keepDialling() {
+        timer = setTimeout(keepDialling, REDIAL_EVERY_MS);
+        redial();
     }
 
     observe(store, selectHasNetwork, (hasNetwork) => (hasNetwork ? enableNetwork : disableNetwork)(db));
     observe(store, selectUnreachable, (unreachable) => {
         clearTimeout(timer);
-        if (unreachable) timer = setTimeout(redial, FIRST_REDIAL_MS);
+        if (unreachable) timer = setTimeout(keepDialling, FIRST_REDIAL_MS);
     });
 }
 

@@ -2,38 +2,46 @@ import { randomUUID } from 'node:crypto';
 
 import { firebaseServices } from '../../functions/createFunctions.js';
 import { createServer } from '../../functions/createServer.js';
-import { openSession } from '../../functions/features/account/session.js';
+import { openAccount } from '../../functions/features/account/session.js';
+import { findOrCreateUid } from '../../functions/features/account/signInRecord.js';
+import { vaultPath } from '../../functions/services/privatePaths.js';
+import { transact } from '../../functions/services/transact.js';
 import * as providers from '../functions/providers.js';
 import { callCallable, postJson } from '../postJson.js';
 import { URLS } from '../thisCopy.js';
 
+const PHONE_ID = 'workbench';
+const EXCHANGE_URL = `${URLS.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=local`;
+
 const server = createServer({ ...firebaseServices(), ...providers, clock: Date });
-const owners = new Map();
 
+/**
+ * The workbench as one more phone of an account. It writes itself into the vault alone, where the guard and the pushes
+ * find it. Being on no list of phones, it is never shown, announced, distrusted or signed out.
+ */
 async function signIn(phone) {
-    const { uid, token } = await openSession(server, phone);
-    const exchangeUrl = `${URLS.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=local`;
-
-    async function call(action, input) {
-        const { idToken } = await postJson(exchangeUrl, { token, returnSecureToken: true });
-        return callCallable(`${URLS.functions}/owner`, { action, id: randomUUID(), input }, idToken);
-    }
-
-    await call('notifications.registerPush', { pushToken: `workbench:${uid}` });
+    const uid = await findOrCreateUid(server, phone);
+    await transact(server, async (tx) => {
+        const { phones } = await openAccount(tx, uid, phone);
+        tx.update(vaultPath(uid), {
+            phones: { ...phones, [PHONE_ID]: { trusted: true, pushToken: `workbench:${uid}` } },
+        });
+    });
+    const token = await server.auth.createCustomToken(uid, { phoneId: PHONE_ID });
+    const { idToken } = await postJson(EXCHANGE_URL, { token, returnSecureToken: true });
+    const call = (action, input) =>
+        callCallable(`${URLS.functions}/owner`, { action, id: randomUUID(), input }, idToken);
     return { uid, call };
 }
 
-/** The workbench as one more phone of an account, signed in without a text so that the inbox stays the user's own. */
-export async function ownerFor(phone) {
-    if (!owners.has(phone)) owners.set(phone, signIn(phone));
-    const { uid, call } = await owners.get(phone);
-    return {
-        uid,
-        call: (...request) =>
-            call(...request).catch(async (error) => {
-                if (error.reason !== 'signedOut') throw error;
-                owners.set(phone, signIn(phone));
-                return (await owners.get(phone)).call(...request);
-            }),
-    };
+const signingIn = new Map();
+
+/** Signs in afresh each time, since the account may have been deleted. Callers at the same moment share one sign-in. */
+export function ownerFor(phone) {
+    if (!signingIn.has(phone))
+        signingIn.set(
+            phone,
+            signIn(phone).finally(() => signingIn.delete(phone)),
+        );
+    return signingIn.get(phone);
 }

@@ -19,6 +19,9 @@ const callSchema = z.object({
 
 const signedOut = () => new Refusal('signedOut', 'Sign in again to continue.', { status: 'unauthenticated' });
 
+const untrusted = () =>
+    new Refusal('untrustedPhone', 'Give your safety PIN on this phone first.', { status: 'permission-denied' });
+
 async function identify(server, idToken) {
     try {
         return await server.auth.verifyIdToken(idToken, true);
@@ -36,7 +39,8 @@ function refuseOutOfDate({ sentAt }, serverTime) {
 
 /**
  * The one way in for a signed-in caller. Checks the token, that the account and this phone's sign-in still exist, and
- * the action's schema. Actions build every path from `caller.uid`, so another user's id finds nothing.
+ * the action's schema. Actions build every path from `caller.uid`, so another user's id finds nothing. A phone that has
+ * yet to give the safety PIN may run only an action that is marked `evenUntrusted`.
  *
  * An action is `{ schema, run(tx, input, caller), repeatable }`. Its result is kept under the call's id, so a retry
  * changes nothing; a `repeatable` action is harmless to run twice and keeps none. An urgent one may give the paths
@@ -54,15 +58,17 @@ export async function runAction(server, actions, { idToken, data }) {
     }
     const action = actions[call.action];
     const input = parseOrRefuse(action.schema, call.input);
-    const receiptPath = action.repeatable ? null : vaultPath(uid, 'receipts', `${call.action}:${call.id}`);
+    const receiptPath = action.repeatable ? null : vaultPath(uid, 'receipts', `${phoneId}:${call.action}:${call.id}`);
     const paths = [vaultPath(uid), receiptPath, ...(action.reads?.(input, uid) ?? [])];
 
     const outcome = await transact(server, async (tx) => {
         const [vault, receipt] = await Promise.all(paths.map((path) => path && tx.get(path)));
         if (!vault?.phones[phoneId]) throw signedOut();
+        const trusted = vault.phones[phoneId].trusted === true;
+        if (!trusted && !action.evenUntrusted) throw untrusted();
         if (receipt) return receipt.result;
 
-        const result = (await action.run(tx, input, { uid, phoneId, vault, callId: call.id })) ?? {};
+        const result = (await action.run(tx, input, { uid, phoneId, trusted, vault, callId: call.id })) ?? {};
         if (receiptPath && !(result instanceof Refusal)) {
             tx.set(receiptPath, { result, expiresAt: tx.now + RECEIPT_KEPT_MS });
         }

@@ -13,13 +13,16 @@ const DEVICE = `${USER}/devices/door`;
 const SEEDS = {
     [USER]: { phone: '+2348031234567', displayName: '', theme: 'system', notificationDefaults: channels },
     [DEVICE]: { ownerId: 'ada', name: 'Door', place: '', channels, online: false },
+    [`${USER}/phones/known`]: { trusted: true },
+    [`${USER}/phones/new`]: { trusted: false },
+    'users/bola/phones/known': { trusted: true },
 };
 
 const under = (parent, collections) => collections.map((name) => `${parent}${name}/one`);
 const OWNER_READS = [
     USER,
     DEVICE,
-    ...under(`${USER}/`, ['activity', 'contacts', 'checkIns', 'sosSessions']),
+    ...under(`${USER}/`, ['activity', 'contacts', 'checkIns', 'phones', 'sosSessions']),
     ...under(`${DEVICE}/`, ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands']),
     ...under(`${USER}/sosSessions/one/`, ['trail', 'evidence']),
 ];
@@ -32,6 +35,7 @@ const SERVER_ONLY = [
         'deviceKeys',
         'jobs',
         'pairings',
+        'probes',
         'pushTokens',
         'rateLimits',
         'shareLinks',
@@ -49,13 +53,19 @@ after(() => environment.cleanup());
 await environment.withSecurityRulesDisabled((server) => {
     const db = server.firestore();
     return Promise.all(
-        [...OWNER_READS, ...SERVER_ONLY].map((path) => db.doc(path).set(SEEDS[path] ?? { ownerId: 'ada' })),
+        [...OWNER_READS, ...SERVER_ONLY, ...Object.keys(SEEDS)].map((path) =>
+            db.doc(path).set(SEEDS[path] ?? { ownerId: 'ada' }),
+        ),
     );
 });
 
+const signedIn = (uid, claims) => environment.authenticatedContext(uid, claims).firestore();
 const callers = {
-    owner: environment.authenticatedContext('ada').firestore(),
-    'another user': environment.authenticatedContext('bola').firestore(),
+    owner: signedIn('ada', { phoneId: 'known' }),
+    'a phone that has not given the PIN': signedIn('ada', { phoneId: 'new', askForPin: false }),
+    'a phone that was signed out': signedIn('ada', { phoneId: 'gone' }),
+    'a token that names no phone': signedIn('ada'),
+    'another user': signedIn('bola', { phoneId: 'known' }),
     'signed out': environment.unauthenticatedContext().firestore(),
 };
 
@@ -120,4 +130,25 @@ test('an owner cannot take a role or plan, change identity, write device state o
     for (const [path, changes] of Object.entries(forbidden)) {
         for (const fields of changes) await assertFails(callers.owner.doc(path).update(fields));
     }
+});
+
+test('a phone reads its own standing and no other’s, and no phone writes trust', async () => {
+    for (const phoneId of ['new', 'gone']) {
+        const db = signedIn('ada', { phoneId });
+        const path = `${USER}/phones/${phoneId}`;
+        await assertSucceeds(db.doc(path).get());
+        await assertFails(db.doc(`${USER}/phones/known`).get());
+        await assertFails(signedIn('bola', { phoneId }).doc(path).get());
+        for (const writer of [db, callers.owner]) await assertFails(writer.doc(path).set({ trusted: true }));
+    }
+});
+
+test('the same token gains and loses access the moment that the server says so', async () => {
+    const device = signedIn('ada', { phoneId: 'spare', askForPin: true }).doc(DEVICE);
+    const asServer = (change) =>
+        environment.withSecurityRulesDisabled((server) => change(server.firestore().doc(`${USER}/phones/spare`)));
+    await asServer((phone) => phone.set({ trusted: true }));
+    await assertSucceeds(device.get());
+    await asServer((phone) => phone.delete());
+    await assertFails(device.get());
 });

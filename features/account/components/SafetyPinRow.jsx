@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
+import Button from '../../../components/Button.jsx';
 import NewPinEntry from '../../../components/NewPinEntry.jsx';
 import Row from '../../../components/Row.jsx';
 import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
@@ -7,8 +9,9 @@ import Sheet from '../../../components/Sheet.jsx';
 import { saveSafetyPin } from '../../../services/safetyPin.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
+import { unlessSos } from '../services/unlessSos.js';
 
-function PinSteps({ hasPin, onSaved }) {
+function PinSteps({ hasPin, onSaved, onForgotten }) {
     const [needsOldPin] = useState(hasPin);
     const [oldPin, setOldPin] = useState();
 
@@ -17,12 +20,19 @@ function PinSteps({ hasPin, onSaved }) {
         setOldPin(pin);
     }
 
-    if (needsOldPin && !oldPin) return <SafetyPinEntry prompt="Type your current PIN" submit={checkOldPin} />;
+    if (needsOldPin && !oldPin) {
+        return (
+            <>
+                <SafetyPinEntry prompt="Type your current PIN" submit={checkOldPin} />
+                <Button kind="quiet" title="Forgot your PIN?" onPress={onForgotten} />
+            </>
+        );
+    }
     const label = oldPin ? 'New safety PIN' : 'Safety PIN';
     return <NewPinEntry label={label} save={(pin) => saveSafetyPin(pin, oldPin).then(onSaved)} />;
 }
 
-export default function SafetyPinRow({ hasPin, unlessSos }) {
+export default function SafetyPinRow({ hasPin, sosUnderway }) {
     const [open, setOpen] = useState(false);
     const title = hasPin ? 'Change safety PIN' : 'Set safety PIN';
 
@@ -31,17 +41,24 @@ export default function SafetyPinRow({ hasPin, unlessSos }) {
         showToast('Safety PIN saved');
     }
 
+    function reset() {
+        setOpen(false);
+        router.navigate('/forgot-pin');
+    }
+
     return (
         <>
             <Row
                 icon="shield-key-outline"
                 tone={hasPin ? 'accent' : 'caution'}
                 title={title}
-                detail={hasPin ? 'It ends an SOS' : 'So that only you can end an SOS'}
-                onPress={unlessSos(() => setOpen(true))}
+                detail={
+                    hasPin ? 'It ends an SOS and admits a new phone' : 'So that only you can end an SOS or add a phone'
+                }
+                onPress={unlessSos(sosUnderway, () => setOpen(true))}
             />
             <Sheet open={open} title={title} onClose={() => setOpen(false)}>
-                <PinSteps hasPin={hasPin} onSaved={finish} />
+                <PinSteps hasPin={hasPin} onSaved={finish} onForgotten={reset} />
             </Sheet>
         </>
     );

@@ -18,18 +18,16 @@ import { displayPhone } from '../../../functions/shared/phone.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { savePreference } from '../../../services/liveData.js';
 import { selectProfile } from '../../../services/session.js';
-import { showToast } from '../../../services/toast.js';
+import { unlessSos } from '../services/unlessSos.js';
 
 const THEMES = { light: 'Light', dark: 'Dark', system: 'System' };
 
 const goTo = (path) => () => router.navigate(path);
-const refuseDuringSos = () => showToast('Not during an SOS. End it first.', 'caution');
 
 export default function SettingsScreen({ sosUnderway, onlyHere }) {
     const profile = useSelector(selectProfile);
     const setTheme = useWrite((theme) => savePreference(userPath(profile.id), { theme }));
-    const unlessSos = (action) => (sosUnderway ? refuseDuringSos : action);
-    const signOut = <SignOutRow onlyHere={onlyHere} unlessSos={unlessSos} />;
+    const signOut = <SignOutRow onlyHere={onlyHere} sosUnderway={sosUnderway} />;
 
     if (!profile) {
         return (
@@ -52,7 +50,7 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                         detail="And a test of the alarm"
                         onPress={goTo('/notifications')}
                     />
-                    <SafetyPinRow hasPin={profile.hasSafetyPin} unlessSos={unlessSos} />
+                    <SafetyPinRow hasPin={profile.hasSafetyPin} sosUnderway={sosUnderway} />
                     <Row
                         icon="tune-variant"
                         title="SOS options"
@@ -76,13 +74,14 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
             <Section title="Account">
                 <RowGroup>
                     <NameRow profile={profile} />
-                    <Row icon="cellphone" title="Number" detail={displayPhone(profile.phone)} />
+                    <Row icon="phone-outline" title="Number" detail={displayPhone(profile.phone)} />
+                    <Row icon="cellphone" title="Phones" detail="Where you are signed in" onPress={goTo('/phones')} />
                     {signOut}
                     <Row
                         icon="trash-can-outline"
                         tone="caution"
                         title="Delete account"
-                        onPress={unlessSos(goTo('/delete-account'))}
+                        onPress={unlessSos(sosUnderway, goTo('/delete-account'))}
                     />
                 </RowGroup>
             </Section>

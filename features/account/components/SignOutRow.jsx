@@ -5,14 +5,15 @@ import Dialog from '../../../components/Dialog.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Row from '../../../components/Row.jsx';
 import { signOutOfPhone } from '../services/leave.js';
+import { unlessSos } from '../services/unlessSos.js';
 
 /** `onlyHere` names what exists on this phone alone, and so would be lost. */
-export default function SignOutRow({ onlyHere, unlessSos }) {
+export default function SignOutRow({ onlyHere, sosUnderway }) {
     const dispatch = useDispatch();
     const [open, setOpen] = useState(false);
     return (
         <>
-            <Row icon="logout" title="Sign out" onPress={unlessSos(() => setOpen(true))} />
+            <Row icon="logout" title="Sign out" onPress={unlessSos(sosUnderway, () => setOpen(true))} />
             <Dialog
                 open={open}
                 icon="logout"

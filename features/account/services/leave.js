@@ -4,23 +4,25 @@ import { showToast } from '../../../services/toast.js';
 
 const ALREADY_ENDED = ['signedOut', 'badToken'];
 
+// This phone's own listener may have heard first.
+const endSession = (dispatch, getState) => selectUid(getState()) && dispatch(signedOut());
+
 /** The server goes first, so that this account's alarms cannot reach whoever uses the phone next. */
 export const signOutOfPhone = () => async (dispatch) => {
     await callOwner('account.signOut').catch((error) => {
         if (!ALREADY_ENDED.includes(error.reason)) throw error;
     });
-    dispatch(signedOut());
+    dispatch(endSession);
 };
 
 /** Gives the risks that held the deletion back, or null once the account is gone. */
 export const deleteAccount =
     (pin, acceptedRisks = []) =>
-    async (dispatch, getState) => {
+    async (dispatch) => {
         const accepted = acceptedRisks.map(({ deviceId }) => deviceId);
         const { deleted, risks } = await callOwner('account.delete', { pin, accepted });
         if (!deleted) return risks;
-        // The profile's listener may have heard first.
-        if (selectUid(getState())) dispatch(signedOut());
+        dispatch(endSession);
         showToast('Your account was deleted');
         return null;
     };

@@ -1,3 +1,4 @@
+import { modelName } from 'expo-device';
 import { signInWithCustomToken } from 'firebase/auth';
 
 import { platform } from '../../../services/platform.js';
@@ -21,7 +22,7 @@ let verified = null;
 
 export async function signInWithCode(phone, code) {
     if (verified?.phone !== phone || verified.code !== code) {
-        verified = { phone, code, ...(await callFunction('verifyCode', { phone, code })) };
+        verified = { phone, code, ...(await callFunction('verifyCode', { phone, code, phoneName: modelName })) };
     }
     await signInWithCustomToken(platform.backend.auth, verified.token).catch((error) => {
         throw new Problem(error.code === 'auth/network-request-failed' ? 'offline' : 'serverFault');

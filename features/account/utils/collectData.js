@@ -6,6 +6,7 @@ export const OWNER_COLLECTIONS = {
     activity: [],
     contacts: [],
     checkIns: [],
+    phones: [],
     sosSessions: ['trail', 'evidence'],
 };
 

@@ -11,6 +11,7 @@ import { userPath } from '../../shared/paths.js';
 import { SECOND_MS } from '../../shared/time.js';
 import { callFamilies } from '../devices/families.js';
 import { removeDevice } from '../devices/remove.js';
+import { listPhones, removePhones } from '../phones/records.js';
 import { refuseWhileWatched } from '../sos/underway.js';
 
 // Lets a change that was already under way land first, so that it is erased too.
@@ -28,6 +29,7 @@ async function windDown(tx, device) {
 /** One commit shuts out every phone and device. `erasure.js` then deletes the rest. */
 async function closeAccount(tx, { uid, vault }, devices) {
     await Promise.all(devices.map((device) => removeDevice(tx, device)));
+    await removePhones(tx, uid, await listPhones(tx, uid));
     tx.delete(userPath(uid));
     tx.delete(codePath(vault.phone));
     tx.set(vaultPath(uid), { closed: true, phones: {} });

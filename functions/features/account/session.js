@@ -1,10 +1,8 @@
 import { findOrCreateUid } from './signInRecord.js';
 import { vaultPath } from '../../services/privatePaths.js';
-import { newId } from '../../services/secrets.js';
 import { transact } from '../../services/transact.js';
 import { userPath } from '../../shared/paths.js';
-
-const MAX_PHONES = 20;
+import { addPhone } from '../phones/trust.js';
 
 const newUser = (id, phone, createdAt) => ({
     id,
@@ -16,19 +14,20 @@ const newUser = (id, phone, createdAt) => ({
     notificationDefaults: { push: true, sms: false, inApp: true },
 });
 
-function withPhone(phones, phoneId, now) {
-    const newestFirst = Object.entries(phones).sort(([, one], [, other]) => other.signedInAt - one.signedInAt);
-    return Object.fromEntries([[phoneId, { signedInAt: now, pushToken: null }], ...newestFirst].slice(0, MAX_PHONES));
+/** Gives the account's vault, making the account if it is new. */
+export async function openAccount(tx, uid, phone) {
+    const vault = await tx.get(vaultPath(uid));
+    if (vault) return vault;
+    tx.set(userPath(uid), newUser(uid, phone, tx.now));
+    return tx.set(vaultPath(uid), { phone, phones: {} });
 }
 
-/** Signs one more phone in to the account of a proven number, making the account if it is new. */
-export async function openSession(server, phone) {
+/** Signs one more phone in to the account of a proven number. */
+export async function openSession(server, phone, phoneName = '') {
     const uid = await findOrCreateUid(server, phone);
-    const phoneId = newId();
-    await transact(server, async (tx) => {
-        const vault = await tx.get(vaultPath(uid));
-        if (!vault) tx.set(userPath(uid), newUser(uid, phone, tx.now));
-        tx.update(vaultPath(uid), { phone, phones: withPhone(vault?.phones ?? {}, phoneId, tx.now) });
-    });
-    return { uid, phoneId, token: await server.auth.createCustomToken(uid, { phoneId }) };
+    const { phoneId, trusted } = await transact(server, async (tx) =>
+        addPhone(tx, { uid, vault: await openAccount(tx, uid, phone) }, phoneName),
+    );
+    // `askForPin` only picks the app's first screen. Neither the guard nor the rules read it.
+    return { uid, phoneId, token: await server.auth.createCustomToken(uid, { phoneId, askForPin: !trusted }) };
 }

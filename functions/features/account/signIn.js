@@ -67,8 +67,8 @@ export async function requestCode(server, data, callerAddress) {
 }
 
 export async function verifyCode(server, data) {
-    const { phone, code } = parseOrRefuse(verifyCodeSchema, data);
+    const { phone, code, phoneName } = parseOrRefuse(verifyCodeSchema, data);
     await transact(server, (tx) => applyCodeRule(tx, tryCode, phone, code));
-    const { token } = await openSession(server, phone);
+    const { token } = await openSession(server, phone, phoneName);
     return { token };
 }

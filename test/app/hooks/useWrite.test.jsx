@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 
 import { useWrite } from '../../../hooks/useWrite.js';
 import { networkChanged, serverAnswered, serverLost, serverSought } from '../../../services/connection.js';
+import { answersWithin } from '../../../services/probe.js';
 import { Problem } from '../../../utils/problemWords.js';
 import { storeAfter } from '../../support/renderScreen.jsx';
 
@@ -45,4 +46,13 @@ test('after one write goes unanswered, the next is refused at once', async () =>
     await tap();
     expect(write).toHaveBeenCalledTimes(1);
     expect(problems).toEqual([expect.stringContaining('may not have gone through'), 'No connection']);
+});
+
+test('nothing is sent into a link that has died without closing', async () => {
+    const { write, problems, tap } = setUp([serverAnswered()]);
+    answersWithin.mockResolvedValueOnce(false);
+    await tap();
+    await tap();
+    expect(write).not.toHaveBeenCalled();
+    expect(problems).toEqual(['No connection', 'No connection']);
 });

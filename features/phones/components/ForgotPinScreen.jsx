@@ -1,0 +1,82 @@
+import { useSelector } from 'react-redux';
+
+import StopPinReset from './StopPinReset.jsx';
+import Button from '../../../components/Button.jsx';
+import Card from '../../../components/Card.jsx';
+import EmptyState from '../../../components/EmptyState.jsx';
+import NewPinEntry from '../../../components/NewPinEntry.jsx';
+import Row from '../../../components/Row.jsx';
+import RowGroup from '../../../components/RowGroup.jsx';
+import Screen from '../../../components/Screen.jsx';
+import Text from '../../../components/Text.jsx';
+import { PIN_RESET_WAIT_MS } from '../../../functions/shared/account.js';
+import { HOUR_MS, lagosMoment } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { goBack } from '../../../services/navigation.js';
+import { finishPinReset } from '../../../services/safetyPin.js';
+import { callOwner } from '../../../services/server.js';
+import { selectThisPhone } from '../../../services/session.js';
+import { showToast } from '../../../services/toast.js';
+
+const WAIT = `${PIN_RESET_WAIT_MS / HOUR_MS} hours`;
+
+function Explanation() {
+    return (
+        <>
+            <Text ink="inkSoft">A reset takes {WAIT}, so that a thief with your SIM cannot do it unnoticed.</Text>
+            <RowGroup>
+                <Row
+                    icon="message-text-outline"
+                    title="Now"
+                    detail="Your trusted contacts are texted, and your other phones are told."
+                />
+                <Row
+                    icon="timer-outline"
+                    title="Meanwhile"
+                    detail="SOS works. The right PIN, on any phone, stops it."
+                />
+                <Row icon="shield-key-outline" title={`After ${WAIT}`} detail="You choose a new PIN on this phone." />
+            </RowGroup>
+        </>
+    );
+}
+
+async function choose(pin) {
+    await finishPinReset(pin);
+    showToast('Safety PIN saved');
+    goBack();
+}
+
+function Reset({ at }) {
+    const now = useNow();
+    if (at > now) {
+        const text = 'You can then choose a new PIN here. Stay signed in, or the wait starts again.';
+        return (
+            <EmptyState icon="timer-outline" title={`Come back at ${lagosMoment(at, now)}`} text={text}>
+                <StopPinReset onStopped={goBack} />
+            </EmptyState>
+        );
+    }
+    return (
+        <>
+            <Card>
+                <NewPinEntry label="New safety PIN" save={choose} />
+            </Card>
+            <Text variant="small" ink="inkSoft" centred>
+                If you had a duress PIN, set it again in SOS options.
+            </Text>
+        </>
+    );
+}
+
+export default function ForgotPinScreen() {
+    const at = useSelector(selectThisPhone)?.pinResetAt;
+    const ask = useWrite(() => callOwner('phones.askPinReset'));
+    const footer = !at && <Button title="Start the reset" busy={ask.busy} onPress={ask.run} />;
+    return (
+        <Screen title="Forgotten PIN" footer={footer}>
+            {at ? <Reset at={at} /> : <Explanation />}
+        </Screen>
+    );
+}

@@ -1,0 +1,64 @@
+/**
+ * A forgotten PIN. The phone that asked may choose a new one after a wait, in which the owner can hear of it and stop
+ * it. The old PIN holds until then, so the account is never open to a code alone.
+ */
+import { z } from 'zod';
+
+import { RESET_NOTICE, resetAskedNotice, tellOthers } from './notices.js';
+import { cancelPinResets, savePhone } from './records.js';
+import { trustPhone } from './trust.js';
+import { openAllowance } from '../../services/rateLimit.js';
+import { Refusal } from '../../services/refusal.js';
+import { PIN_RESET_WAIT_MS, safetyPinSchema } from '../../shared/account.js';
+import { userPath } from '../../shared/paths.js';
+import { pinResetText } from '../../shared/sosTexts.js';
+import { DAY_MS } from '../../shared/time.js';
+import { NO_WRONG_PINS } from '../../shared/wrongPins.js';
+import { hashPin, withChangedPin } from '../account/pinHashes.js';
+import { refuseWithoutPin, savePins, withSalt } from '../account/safetyPin.js';
+import { textOwner } from '../notifications/notify.js';
+import { nameForText } from '../sos/texts.js';
+
+const RESETS_DAILY = { name: 'pinResets', max: 3, windowMs: DAY_MS, message: 'Too many resets were asked for.' };
+
+export const askPinReset = {
+    schema: z.object({}),
+    evenUntrusted: true,
+    async run(tx, _input, caller) {
+        const { uid, phoneId, vault } = caller;
+        refuseWithoutPin(vault);
+        if (vault.phones[phoneId].pinResetAt) return;
+        const [spend, { displayName }] = await Promise.all([
+            openAllowance(tx, RESETS_DAILY, [uid, caller.trusted]),
+            tx.get(userPath(uid)),
+        ]);
+        spend();
+
+        const pinResetAt = tx.now + PIN_RESET_WAIT_MS;
+        savePhone(tx, uid, phoneId, { pinResetAt });
+        const notice = resetAskedNotice(pinResetAt, tx.now);
+        tellOthers(tx, caller, notice);
+        // Reaches an owner who has lost the phone that asked, and has their number back.
+        textOwner(tx, uid, notice);
+        const body = pinResetText({ name: nameForText(displayName), phone: vault.phone });
+        for (const { phone: to } of vault.contacts ?? []) tx.send({ ownerId: uid, channel: 'sms', to, body });
+    },
+};
+
+export const finishPinReset = {
+    schema: z.object({ pin: safetyPinSchema }),
+    evenUntrusted: true,
+    unstored: withSalt,
+    async run(tx, { pin }, caller) {
+        const { uid, phoneId, vault } = caller;
+        const { pinResetAt } = vault.phones[phoneId];
+        if (!pinResetAt) throw new Refusal('noPinReset', 'This phone has no reset waiting. It may have been stopped.');
+        if (pinResetAt > tx.now) {
+            throw new Refusal('pinResetNotDue', 'The wait is not over.', { retryInMs: pinResetAt - tx.now });
+        }
+        cancelPinResets(tx, uid);
+        await trustPhone(tx, caller, RESET_NOTICE);
+        const pins = withChangedPin({ sealingHashes: vault.sealingHashes }, null, hashPin(uid, pin));
+        return savePins(tx, uid, { ...pins, wrongPins: NO_WRONG_PINS });
+    },
+};

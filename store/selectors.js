@@ -1,0 +1,11 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectUnsentEvidenceWords } from '../features/sos/evidenceSlice.js';
+import { selectSosUnderway } from '../features/sos/slice.js';
+import { selectSavedMediaWords } from '../services/media.js';
+
+/** What a sign-out would cut short, and what it would erase that is `onlyHere`. */
+export const selectAtStake = createSelector(
+    [selectSosUnderway, selectSavedMediaWords, selectUnsentEvidenceWords],
+    (sosUnderway, ...words) => ({ sosUnderway, onlyHere: words.filter(Boolean) }),
+);
