@@ -7,7 +7,6 @@ import { Platform } from 'react-native';
 import { createBackend } from '../services/backend.js';
 import { start } from '../start.jsx';
 import { HOST, PROJECT_ID } from './addresses.js';
-import { holdDemoPin } from './demo/phone.js';
 import { createLocalMediaStore } from './standIns/mediaStore.js';
 import { createLocalPush } from './standIns/push.js';
 import { PORTS, URLS } from './standIns/servedFrom.js';
@@ -26,7 +25,6 @@ const backend = createBackend({
 });
 connectAuthEmulator(backend.auth, URLS.auth, { disableWarnings: true });
 connectFirestoreEmulator(backend.db, HOST, PORTS.firestore);
-holdDemoPin(backend.auth);
 
 start({
     ...services,

@@ -26,6 +26,10 @@ export async function saveSafetyPin(pin, oldPin) {
     await keep(await callOwner('account.setSafetyPin', { pin, oldPin }));
 }
 
+export async function finishPinReset(pin) {
+    await keep(await callOwner('phones.finishPinReset', { pin }));
+}
+
 /** A null `duressPin` removes it. */
 export async function saveDuressPin(duressPin, pin) {
     await keep(await callOwner('account.setDuressPin', { duressPin, pin }));

@@ -1,14 +1,19 @@
 import { Stack } from 'expo-router';
 import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
 
 import { EmergencyContext } from '../../components/EmergencyContext.js';
+import SignOutRow from '../../features/account/components/SignOutRow.jsx';
 import AlarmBanner from '../../features/detectors/components/AlarmBanner.jsx';
 import AlarmOpener from '../../features/detectors/components/AlarmOpener.jsx';
 import NoticeOpener from '../../features/notifications/components/NoticeOpener.jsx';
+import NewPhoneScreen from '../../features/phones/components/NewPhoneScreen.jsx';
 import SosBanner from '../../features/sos/components/SosBanner.jsx';
 import SosCompanion from '../../features/sos/components/SosCompanion.jsx';
 import { useStartSos } from '../../features/sos/hooks/useStartSos.js';
 import { usePalette } from '../../hooks/usePalette.js';
+import { selectNeedsPin } from '../../services/session.js';
+import { selectAtStake } from '../../store/selectors.js';
 
 // Puts Home under a screen that was opened by a link, so that the phone's own Back leads there.
 export const unstable_settings = { anchor: '(dock)' };
@@ -20,6 +25,21 @@ const BANNERS = (
     </>
 );
 
+const OPEN_WITHOUT_PIN = ['sos', 'forgot-pin'];
+
+function BehindPin({ name, children }) {
+    const needsPin = useSelector(selectNeedsPin);
+    const atStake = useSelector(selectAtStake);
+    if (!needsPin || OPEN_WITHOUT_PIN.includes(name)) return children;
+    return (
+        <NewPhoneScreen isHome={name === '(dock)'}>
+            <SignOutRow {...atStake} />
+        </NewPhoneScreen>
+    );
+}
+
+const behindPin = ({ route, children }) => <BehindPin name={route.name}>{children}</BehindPin>;
+
 export default function OwnerLayout() {
     const palette = usePalette();
     const onSos = useStartSos();
@@ -27,7 +47,10 @@ export default function OwnerLayout() {
 
     return (
         <EmergencyContext value={emergency}>
-            <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}>
+            <Stack
+                screenLayout={behindPin}
+                screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}
+            >
                 <Stack.Screen name="(dock)" />
                 <Stack.Screen name="alarm" options={{ animation: 'none', gestureEnabled: false }} />
                 <Stack.Screen name="sos" options={{ animation: 'none', gestureEnabled: false }} />

@@ -1,6 +1,6 @@
 import { limit, orderBy } from 'firebase/firestore';
 
-import { followReach } from './services/reach.js';
+import { claimPushToken, followReach } from './services/reach.js';
 import { ACTIVITY_PAGE_ROWS, activityReceived, activitySlice, pushSlice, trayPromptSlice } from './slice.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { watchList } from '../../services/liveData.js';
@@ -27,4 +27,5 @@ const receiveTaps = ({ store }) => platform.tray.onTap((data) => store.dispatch(
 export const notificationsFeature = {
     slices: [{ slice: activitySlice, version: 1 }, { slice: trayPromptSlice, version: 1 }, { slice: pushSlice }],
     whileSignedIn: [watchActivity, receivePushes, receiveTaps, followReach],
+    evenUntrusted: claimPushToken,
 };

@@ -40,5 +40,6 @@ export const sosFeature = {
         { slice: evidenceSlice, version: 1 },
         { slice: checkInSlice, version: 1 },
     ],
-    whileSignedIn: [runSos, watchCheckIn],
+    whileSignedIn: watchCheckIn,
+    evenUntrusted: runSos,
 };

@@ -47,9 +47,10 @@ function noteEnd(state, endedAt) {
 /** `session` is the SOS underway. `finished` holds those whose end the server has yet to hear, and blocks no new one. */
 export const sosSlice = createSlice({
     name: 'sos',
-    initialState: { session: null, finished: [], lastEnded: null },
+    initialState: { session: null, finished: [], lastEnded: null, refused: false },
     reducers: {
         sosTapped(state, { payload: { id, shareToken, senderKey, startedAt } }) {
+            state.refused = false;
             state.session ??= { ...NEW_SESSION, id, shareToken, senderKey, startedAt };
         },
         countdownHandedOver(state) {
@@ -99,6 +100,7 @@ export const sosSlice = createSlice({
             if (session) session.unsent = true;
         },
         sosRefused(state, { payload: id }) {
+            state.refused = true;
             if (state.session?.id === id) state.session = null;
             if (state.lastEnded?.id === id) state.lastEnded = null;
             forget(state, id);
@@ -123,10 +125,16 @@ export const selectRecipients = (state) => state.contacts.list;
 /** A phone that has never loaded the contacts cannot know that there are none, so it lets the server decide. */
 export const selectHasNobody = ({ contacts }) => contacts.updatedAt !== null && contacts.list.length === 0;
 
+/** As `selectHasNobody`, or the server said so to a phone that cannot read the contacts. */
+export const selectToldNobody = (state) => (state.contacts.updatedAt ? selectHasNobody(state) : state.sos.refused);
+
+const isElsewhere = (sos, id) => Boolean(id) && !find(sos, id) && id !== sos.lastEnded?.id;
+
 /** The id of an SOS that another of the owner's phones has underway. */
 export function selectSosElsewhere({ session: { profile }, sos }) {
-    const id = profile?.activeSosId;
-    return id && !find(sos, id) && id !== sos.lastEnded?.id ? id : null;
+    return [profile?.activeSosId, profile?.untrustedSosId].find((id) => isElsewhere(sos, id)) ?? null;
 }
 
-export const selectDuringSos = (state) => selectSosUnderway(state) || Boolean(selectSosElsewhere(state));
+/** An SOS from an untrusted phone blocks nothing here. */
+export const selectDuringSos = (state) =>
+    selectSosUnderway(state) || isElsewhere(state.sos, state.session.profile?.activeSosId);

@@ -6,6 +6,7 @@ import { devices } from './devices/index.js';
 import { hardware } from './hardware/index.js';
 import { locks } from './locks/index.js';
 import { notifications } from './notifications/index.js';
+import { phones } from './phones/index.js';
 import { sos } from './sos/index.js';
 import { vehicles } from './vehicles/index.js';
 
@@ -17,4 +18,16 @@ import { vehicles } from './vehicles/index.js';
  * - `deviceFamily`, its part in a device's life (see `devices/families.js`);
  * - `expiring`, the collections whose documents the sweep deletes at their `expiresAt`.
  */
-export const features = [account, cameras, contacts, detectors, devices, hardware, locks, notifications, sos, vehicles];
+export const features = [
+    account,
+    cameras,
+    contacts,
+    detectors,
+    devices,
+    hardware,
+    locks,
+    notifications,
+    phones,
+    sos,
+    vehicles,
+];

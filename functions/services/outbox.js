@@ -1,10 +1,12 @@
 /**
  * Delivers what `tx.send` stored. A message has an `ownerId`, and is one of:
  * - `{ channel: 'sms', to, body }`, or with `toOwner: true` in place of `to`;
- * - `{ channel: 'push', tag, title, body, data, urgent }`, for all of the owner's phones or just for `phoneId`.
+ * - `{ channel: 'push', tag, title, body, data, urgent }`, for the owner's trusted phones (but for
+ *   `exceptPhoneId`), or just for `phoneId`.
  *
  * A refused one is retried for `giveUpMs`. With `receipt: { type, payload }`, that task hears each outcome: "sent" (a
- * provider accepted it), "muted" (so, but an urgent push that no phone may ring for), "retrying", "failed" or "notSetUp".
+ * provider accepted it), "muted" (so, but an urgent push that no phone may ring for, or that an untrusted phone was
+ * left out of), "retrying", "failed" or "notSetUp".
  */
 import { logFailure } from './log.js';
 import { vaultPath } from './privatePaths.js';
@@ -22,15 +24,17 @@ async function addressSms(tx, ownerId, { to, toOwner, body }) {
     return number && { message: { to: number, body }, outcome: 'sent' };
 }
 
-async function addressPush(tx, ownerId, { phoneId, tag, title, body, data, urgent }) {
+async function addressPush(tx, ownerId, { phoneId, exceptPhoneId, tag, title, body, data, urgent }) {
     const vault = await tx.get(vaultPath(ownerId));
-    const phones = Object.entries(vault?.phones ?? {})
-        .filter(([id, phone]) => phone.pushToken && (!phoneId || id === phoneId))
+    const meant = Object.entries(vault?.phones ?? {})
+        .filter(([id]) => (phoneId ? id === phoneId : id !== exceptPhoneId))
         .map(([, phone]) => phone);
+    const phones = meant.filter((phone) => phone.pushToken && (phoneId || phone.trusted));
     if (phones.length === 0) return null;
+    const unheard = phones.every((phone) => phone.muted) || meant.some((phone) => !phone.trusted);
     return {
         message: { to: vault.phone, tokens: phones.map((phone) => phone.pushToken), tag, title, body, data, urgent },
-        outcome: urgent && phones.every((phone) => phone.muted) ? 'muted' : 'sent',
+        outcome: urgent && unheard ? 'muted' : 'sent',
     };
 }
 

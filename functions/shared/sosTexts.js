@@ -148,3 +148,12 @@ export function notADrillText({ name, phone }, warnedAt, now) {
         (who) => [`SOS ${who}. ${warning}`],
     );
 }
+
+export function pinResetText({ name, phone }) {
+    const advice = 'Their SIM may be stolen. Tell them in person today.';
+    return fit(
+        { name },
+        (who) => [`Someone asked to reset the Maigadi safety PIN of ${who} ${phone}. ${advice}`],
+        () => [`Someone asked to reset the Maigadi safety PIN of ${phone}. ${advice}`],
+    );
+}

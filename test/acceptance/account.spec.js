@@ -101,8 +101,8 @@ test('an account that used every feature is exported, deleted, and found nowhere
     const opens = async () => (await lock.change({ keypad: '582047' })).opened;
 
     const otherPhone = new AppDriver(await browser.newPage());
-    await otherPhone.signIn(owner.phone);
-    await app.signIn(owner.phone);
+    await otherPhone.signIn(owner.phone, SAFETY_PIN);
+    await app.signIn(owner.phone, SAFETY_PIN);
     await saveSnapshot(app);
     await app.tap(/Side door/);
     await app.tap('New guest PIN');

@@ -147,7 +147,7 @@ test('a replacement phone ends the SOS of one that had no fix and went flat', as
     await app.page.goto('about:blank');
 
     const spare = new AppDriver(await browser.newPage());
-    await spare.signIn(phone);
+    await spare.signIn(phone, '2580');
     await spare.tap('Contacts');
     await spare.sees('Contacts cannot be changed during an SOS.');
     await spare.tap(/^SOS history/);

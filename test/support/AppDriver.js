@@ -52,9 +52,13 @@ export class AppDriver {
         return (await workbench.smsTo(phone)).findLast(({ body }) => /^\d{6} /.test(body)).body.slice(0, 6);
     }
 
-    async signIn(phone) {
+    /** On an account that has a safety PIN, the phone is untrusted unless it gives the `pin`. */
+    async signIn(phone, pin) {
         await this.type('Sign-in code', await this.requestCode(phone));
         await this.button('SOS').waitFor();
+        if (!pin) return;
+        await this.type('Safety PIN', pin);
+        await this.button('Settings').waitFor();
     }
 
     /** Airplane mode. The app's own files still load, as they would on a phone, so a reload is a cold start. */

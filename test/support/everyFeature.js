@@ -62,6 +62,7 @@ async function runSosWithEvidence(owner, now, mediaStore) {
 export async function exerciseEveryFeature(owner, { now, mediaStore }) {
     await owner.call('notifications.registerPush', { pushToken: newId() });
     await owner.call('account.setSafetyPin', { pin: SAFETY_PIN });
+    await owner.call('phones.signOutOthers', { pin: SAFETY_PIN });
 
     const detector = await owner.addDevice({ kind: 'gasDetector', name: 'Kitchen gas' });
     for (const status of ['alarm', 'normal']) await detector.sync({ state: { status } });
@@ -71,6 +72,7 @@ export async function exerciseEveryFeature(owner, { now, mediaStore }) {
     const tracker = await addDrivenTracker(owner, now());
     const dashCam = await owner.addDevice({ kind: 'dashCam', name: 'Dash cam' });
     await owner.call('cameras.linkTracker', { deviceId: dashCam.id, trackerId: tracker.id });
+    await owner.call('hardware.add', { hardware: 'smokeAlarm', name: 'Hall smoke' });
 
     const sos = await runSosWithEvidence(owner, now(), mediaStore);
     return { ...sos, lock, tracker, devices: [detector, lock, tracker, dashCam] };

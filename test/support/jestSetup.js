@@ -26,3 +26,4 @@ jest.mock('expo-router', () => ({
     useLocalSearchParams: jest.fn(() => ({})),
     usePathname: jest.fn(() => '/'),
 }));
+jest.mock('../../services/probe.js', () => ({ answersWithin: jest.fn(async () => true) }));

@@ -16,6 +16,7 @@ import { lockConcerns } from '../../../features/locks/utils/concerns.js';
 import ActivityBell from '../../../features/notifications/components/ActivityBell.jsx';
 import ReachWarning from '../../../features/notifications/components/ReachWarning.jsx';
 import { useReachConcerns } from '../../../features/notifications/hooks/useReachConcerns.js';
+import PinResetNotice from '../../../features/phones/components/PinResetNotice.jsx';
 import ProtectionPill from '../../../features/protection/components/ProtectionPill.jsx';
 import { useConnectionConcerns } from '../../../features/protection/hooks/useConnectionConcerns.js';
 import { assess } from '../../../features/protection/utils/assess.js';
@@ -66,6 +67,7 @@ function Protection() {
 export default function Home() {
     return (
         <HomeScreen tiles={TILES} actions={<ActivityBell />}>
+            <PinResetNotice />
             <Protection />
         </HomeScreen>
     );

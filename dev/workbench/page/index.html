@@ -20,7 +20,7 @@
                 <img src="/assets/icon.png" alt="" />
                 <div>
                     <h1>Maigadi workbench</h1>
-                    <p>Sign in as <b id="demo-number"></b>. The safety PIN is <b id="safety-pin"></b>.</p>
+                    <p>Sign in as <b id="demo-number"></b>. Then give the safety PIN, <b id="safety-pin"></b>.</p>
                 </div>
             </header>
             <h2>This phone</h2>

@@ -7,6 +7,7 @@ import Icon from '../../../components/Icon.jsx';
 import Row from '../../../components/Row.jsx';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { selectLive } from '../../../services/connection.js';
+import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
 import { selectDevice } from '../../devices/slice.js';
 import { GUIDES } from '../guides.js';
 
@@ -35,6 +36,7 @@ export default function FirstReport({ hardware, issued, onDone }) {
                     />
                 )}
             </Card>
+            {heard && <FirstDeviceStep />}
             {heard && <Button title="Done" onPress={onDone} />}
         </>
     );

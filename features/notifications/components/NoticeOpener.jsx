@@ -13,6 +13,7 @@ function selectTappedRoute(state) {
     const device = selectDevice(state, tapped.deviceId);
     if (tapped.level === 'alarm' && !(device && isEpisodeOver(device, Number(tapped.episode)))) return '/alarm';
     if (device) return deviceRoute(device);
+    if (tapped.about === 'phones') return '/phones';
     if (tapped.level === 'checkIn') return '/check-in';
     return tapped.level === 'test' ? '/notifications' : '/activity';
 }

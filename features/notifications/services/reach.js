@@ -7,6 +7,7 @@ import { selectLive } from '../../../services/connection.js';
 import { observe } from '../../../services/observe.js';
 import { platform } from '../../../services/platform.js';
 import { CALL_LIMIT_MS, callInBackground } from '../../../services/server.js';
+import { selectNeedsPin } from '../../../services/session.js';
 import { reachFound, selectReach, selectTrayPrompted, trayPrompted } from '../slice.js';
 
 const RETRY_MS = 15 * SECOND_MS;
@@ -45,6 +46,12 @@ async function promptOnce(store) {
     if (allowed) return;
     await platform.tray.askToAllow();
     await checkReach(store);
+}
+
+/** A phone that has yet to give the PIN gets no push, but must still take its token from the last account on it. */
+export function claimPushToken({ store }) {
+    const isDue = (state) => selectLive(state) && selectNeedsPin(state);
+    return observe(store, isDue, (due) => due && checkReach(store).catch(() => {}));
 }
 
 export function followReach({ store }) {

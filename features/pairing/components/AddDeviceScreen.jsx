@@ -9,6 +9,7 @@ import Section from '../../../components/Section.jsx';
 import { claimSchema, DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { useStepBack } from '../../../hooks/useStepBack.js';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
+import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
 import { usePairing } from '../hooks/usePairing.js';
 import { useSetUpTarget } from '../hooks/useSetUpTarget.js';
 import { wifiClaimSchema } from '../utils/schemas.js';
@@ -36,6 +37,7 @@ export default function AddDeviceScreen() {
                 setUp={setUp}
                 pairing={pairing}
                 doneWords="was added"
+                lastStep={<FirstDeviceStep />}
             >
                 <Section title="In the app">
                     <DetailsFields form={form} kind={kind} />

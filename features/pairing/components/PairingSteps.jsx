@@ -27,7 +27,7 @@ function Outcome({ deviceId, doneWords }) {
     );
 }
 
-function Progress({ header, wifi, pairing: { form, progress, cancel }, doneWords }) {
+function Progress({ header, wifi, pairing: { form, progress, cancel }, doneWords, lastStep }) {
     const { step, failure, deviceId } = progress;
     const footer = deviceId ? (
         <Button title="Done" onPress={goBack} />
@@ -47,6 +47,7 @@ function Progress({ header, wifi, pairing: { form, progress, cancel }, doneWords
             {failure?.field && <SetUpField form={form} name={failure.field} />}
             {!failure && !deviceId && <Radar locks={[]} scanning />}
             {deviceId && <Outcome deviceId={deviceId} doneWords={doneWords} />}
+            {deviceId && lastStep}
             <ProgressList step={step} failed={Boolean(failure)} wifi={wifi} />
             {failure && <Button kind="plain" title="Edit details" onPress={cancel} />}
         </Screen>
@@ -59,12 +60,12 @@ function adviceFor(target) {
     return 'Switch it on and hold its set-up button until the light blinks. Your phone will ask to join its hotspot.';
 }
 
-/** The radar, the form and then the progress. `children` join the form. */
-export default function PairingSteps({ setUp, pairing, doneWords, children, ...header }) {
+/** The radar, the form and then the progress. `children` join the form, and `lastStep` follows success. */
+export default function PairingSteps({ setUp, pairing, doneWords, lastStep, children, ...header }) {
     const { target, needsRadar, pickLock } = setUp;
     const { form, progress } = pairing;
 
-    if (progress) return <Progress header={header} wifi={Boolean(target)} pairing={pairing} doneWords={doneWords} />;
+    if (progress) return <Progress {...{ header, pairing, doneWords, lastStep }} wifi={Boolean(target)} />;
     if (needsRadar) return <LockFinder header={header} onPick={pickLock} />;
 
     const footer = (

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import PinGate from './PinGate.jsx';
 import NewPinEntry from '../../../components/NewPinEntry.jsx';
 import Notice from '../../../components/Notice.jsx';
+import PinGate from '../../../components/PinGate.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';

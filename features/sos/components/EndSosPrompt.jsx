@@ -8,9 +8,12 @@ import Sheet from '../../../components/Sheet.jsx';
 import Text from '../../../components/Text.jsx';
 import { platform } from '../../../services/platform.js';
 import { holdsSafetyPin, sealWithPin } from '../../../services/safetyPin.js';
-import { selectProfile } from '../../../services/session.js';
+import { selectNeedsPin, selectProfile } from '../../../services/session.js';
 
 export const ENDING_WORDS = 'Sharing stops, and your contacts are texted that the SOS has ended.';
+
+// All that an untrusted phone knows of the account.
+const BEHIND_A_PIN = { hasSafetyPin: true };
 
 const unlock = (biometricOnly) => platform.phoneLock.unlock('End SOS', { biometricOnly }).catch(() => false);
 
@@ -19,7 +22,8 @@ const unlock = (biometricOnly) => platform.phoneLock.unlock('End SOS', { biometr
  * After a PIN it is given the seal to send with the end.
  */
 export default function EndSosPrompt({ sessionId, onEnd, onClose }) {
-    const profile = useSelector(selectProfile);
+    const needsPin = useSelector(selectNeedsPin);
+    const profile = useSelector((state) => (needsPin ? BEHIND_A_PIN : selectProfile(state)));
     const [phone, setPhone] = useState(null);
 
     const begin = useEffectEvent(async (lock) => {
@@ -51,6 +55,8 @@ export default function EndSosPrompt({ sessionId, onEnd, onClose }) {
                     onPress={async () => (await unlock(phone.holdsPin)) && onEnd()}
                 />
             )}
+            {/* A recycled number's new holder has no PIN to give, and must be able to stop sharing where they are. */}
+            {needsPin && !offersLock && <Button kind="plain" title="End without the PIN" onPress={() => onEnd()} />}
         </Sheet>
     );
 }

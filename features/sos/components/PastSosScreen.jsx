@@ -4,11 +4,11 @@ import { useStore } from 'react-redux';
 
 import EvidenceSheet, { evidenceTitle } from './EvidenceSheet.jsx';
 import PastSosSummary from './PastSosSummary.jsx';
-import PinGate from './PinGate.jsx';
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import Loading from '../../../components/Loading.jsx';
+import PinGate from '../../../components/PinGate.jsx';
 import Row from '../../../components/Row.jsx';
 import Screen from '../../../components/Screen.jsx';
 import Status from '../../../components/Status.jsx';

@@ -10,11 +10,13 @@ import Screen from '../../../components/Screen.jsx';
 import { HOUR_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { goBack } from '../../../services/navigation.js';
-import { selectHasNobody, selectLastEnded, selectUntoldEnd } from '../slice.js';
+import { selectNeedsPin } from '../../../services/session.js';
+import { selectLastEnded, selectToldNobody, selectUntoldEnd } from '../slice.js';
 import { hasFailedText, lasted } from '../utils/words.js';
 
 function Situation({ untold }) {
-    const hasNobody = useSelector(selectHasNobody);
+    const hasNobody = useSelector(selectToldNobody);
+    const needsPin = useSelector(selectNeedsPin);
     const ended = useSelector(selectLastEnded);
     const now = useNow();
 
@@ -41,7 +43,7 @@ function Situation({ untold }) {
             title="SOS ended"
             text={`Location sharing stopped after ${lasted(ended)}.${told}`}
         >
-            {!untold && (
+            {!untold && !needsPin && (
                 <Button
                     kind="quiet"
                     title="See trail and evidence"

@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux';
 
 import CheckInPlan from './CheckInPlan.jsx';
 import ContactsNotified from './ContactsNotified.jsx';
-import PinGate from './PinGate.jsx';
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import Notice from '../../../components/Notice.jsx';
+import PinGate from '../../../components/PinGate.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Screen from '../../../components/Screen.jsx';

@@ -2,11 +2,11 @@ import { useState } from 'react';
 
 import ContactsNotified from './ContactsNotified.jsx';
 import { ENDING_WORDS } from './EndSosPrompt.jsx';
-import PinGate from './PinGate.jsx';
 import SosFooter from './SosFooter.jsx';
 import SosHeadline from './SosHeadline.jsx';
 import SosMap from './SosMap.jsx';
 import Loading from '../../../components/Loading.jsx';
+import PinGate from '../../../components/PinGate.jsx';
 import Screen from '../../../components/Screen.jsx';
 import { lastFixOf } from '../../../functions/shared/sos.js';
 import { callSos } from '../../../services/sosServer.js';

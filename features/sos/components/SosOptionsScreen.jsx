@@ -4,9 +4,9 @@ import { useSelector } from 'react-redux';
 
 import BeaconToggles from './BeaconToggles.jsx';
 import DuressPinSection from './DuressPinSection.jsx';
-import PinGate from './PinGate.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import Loading from '../../../components/Loading.jsx';
+import PinGate from '../../../components/PinGate.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Screen from '../../../components/Screen.jsx';

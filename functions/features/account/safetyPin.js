@@ -15,6 +15,8 @@ import { newId } from '../../services/secrets.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { userPath } from '../../shared/paths.js';
 import { afterWrongPin, NO_WRONG_PINS, PIN_REFUSALS } from '../../shared/wrongPins.js';
+import { cancelPinResets } from '../phones/records.js';
+import { distrustOthers, trustPhone } from '../phones/trust.js';
 import { warnIfUnderThreat } from '../sos/threat.js';
 import { refuseDuringSos } from '../sos/underway.js';
 
@@ -22,18 +24,21 @@ import { refuseDuringSos } from '../sos/underway.js';
  * Null when `pin` is the safety PIN or a duress PIN, or the account has none. Otherwise a Refusal to return, so that
  * the try is counted. Use `checkSafetyPin` unless the action warns the contacts of duress itself.
  */
-export function countPinTry(tx, { uid, vault }, pin) {
+export function countPinTry(tx, { uid, trusted, vault }, pin) {
     if (!vault.safetyPinHash) return null;
     if (!pin) return new Refusal('pinNeeded', 'Enter your safety PIN.');
 
     const refuse = (reason, status, { waitUntil }) =>
         new Refusal(reason, PIN_REFUSALS[reason], { status, retryInMs: waitUntil - tx.now });
-    const tries = vault.wrongPins ?? NO_WRONG_PINS;
+    // Untrusted phones share one count, which signing in again does not clear and which locks no trusted phone.
+    const counter = trusted ? 'wrongPins' : 'untrustedWrongPins';
+    const tries = vault[counter] ?? NO_WRONG_PINS;
     if (tries.waitUntil > tx.now) return refuse('pinLocked', 'resource-exhausted', tries);
 
     const right = acceptsPin({ uid, vault }, pin);
     const wrongPins = right ? NO_WRONG_PINS : afterWrongPin(tries, tx.now);
-    tx.update(vaultPath(uid), { wrongPins });
+    tx.update(vaultPath(uid), { [counter]: wrongPins });
+    if (right) cancelPinResets(tx, uid);
     // Otherwise a right guess, which changes nothing, would slip past the wait among many sent at once.
     tx.serialiseOn(vaultPath(uid));
     return right ? null : refuse('wrongPin', 'permission-denied', wrongPins);
@@ -47,14 +52,14 @@ export async function checkSafetyPin(tx, caller, pin, about) {
     return refusal;
 }
 
-const withSalt = (uid) => ({ salt: pinSalt(uid) });
+export const withSalt = (uid) => ({ salt: pinSalt(uid) });
 
-function refuseWithoutPin(vault) {
+export function refuseWithoutPin(vault) {
     if (!vault.safetyPinHash) throw new Refusal('noSafetyPin', 'Set your safety PIN first.');
 }
 
 /** `safetyPinId` changes with either PIN, so that a phone can tell when its own copy is out of date. */
-async function savePins(tx, uid, pins) {
+export async function savePins(tx, uid, pins) {
     const safetyPinId = newId();
     await tx.get(userPath(uid));
     tx.update(userPath(uid), { hasSafetyPin: true, safetyPinId });
@@ -68,6 +73,7 @@ export const setSafetyPin = {
         const { uid, vault } = caller;
         refuseDuringSos(vault, 'change your safety PIN');
         const refusal = await checkSafetyPin(tx, caller, oldPin);
+        if (!vault.safetyPinHash) await distrustOthers(tx, caller);
         return refusal ?? savePins(tx, uid, withChangedPin(vault, hashPin(uid, oldPin), hashPin(uid, pin)));
     },
 };
@@ -100,13 +106,15 @@ export const setEndsByPinOnly = {
     },
 };
 
-/** For a phone that does not hold the PIN yet. */
+/** For a phone that does not hold the PIN yet. It is also how a new phone comes to be trusted. */
 export const confirmSafetyPin = {
     schema: z.object({ pin: safetyPinSchema }),
+    evenUntrusted: true,
     unstored: withSalt,
     async run(tx, { pin }, caller) {
         const { safetyPinId = null } = await tx.get(userPath(caller.uid));
         const refusal = await checkSafetyPin(tx, caller, pin);
+        if (!refusal && !caller.trusted) await trustPhone(tx, caller);
         return refusal ?? { safetyPinId, hashes: hashesForPhone(caller.uid, caller.vault) };
     },
 };

@@ -22,6 +22,7 @@ async function takeOver(tx, holder, pushToken) {
 export const registerPush = {
     schema: z.object({ pushToken: z.string().min(1).max(4096).nullable(), allowed: z.boolean().default(true) }),
     repeatable: true,
+    evenUntrusted: true,
     async run(tx, { pushToken, allowed }, { uid, phoneId }) {
         const holder = { ownerId: uid, phoneId };
         if (pushToken) await takeOver(tx, holder, pushToken);

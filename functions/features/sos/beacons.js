@@ -13,7 +13,8 @@ const MAX_BEACONS = 5;
 /** The one place that decides which vehicles a link shows. `subject` is its session, check-in, threat or drill. */
 export function vehiclesFor(tx, subject) {
     const inDanger = subject.kind === 'threat' || subject.status === 'active' || subject.status === 'missed';
-    const ids = inDanger ? tx.current(userPath(subject.userId)).beaconIds : null;
+    // Whoever holds the SIM can start an SOS, and their phone knows its link.
+    const ids = inDanger && !subject.untrusted ? tx.current(userPath(subject.userId)).beaconIds : null;
     return (ids ?? []).map((id) => ({ path: devicePath({ ownerId: subject.userId, id }), last: null }));
 }
 

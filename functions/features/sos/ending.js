@@ -42,7 +42,8 @@ export async function closeSession(tx, closed, { underThreat = false } = {}) {
     await tx.get(vaultPath(session.userId));
     const active = await tx.list(userPath(session.userId, 'sosSessions'), { where: [['status', '==', 'active']] });
     const another = active.find(({ id }) => id !== session.id);
-    await markUnderway(tx, session.userId, another?.id ?? null);
+    const alike = active.find(({ id, untrusted }) => id !== session.id && untrusted === session.untrusted);
+    await markUnderway(tx, session, alike?.id ?? null);
 
     withdrawTexts(tx, session, 'alert');
     withdrawTexts(tx, session, 'silence');

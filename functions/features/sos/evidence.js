@@ -18,6 +18,7 @@ export const recordEvidence = {
         uploaded: z.boolean(),
     }),
     repeatable: true,
+    evenUntrusted: true,
 
     async run(tx, { uploaded, ...item }, { uid }) {
         const path = sessionPath({ userId: uid, id: item.sessionId }, 'evidence', item.id);

@@ -31,7 +31,7 @@ const EFFECTS = {
  * Only the phone that began a session has its `senderKey`, which unlike its sign-in it cannot lose meanwhile. Null for a
  * session that was ended from another phone and has since been deleted.
  */
-async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vault }) {
+async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, trusted, vault }) {
     const ids = { userId: uid, id };
     const keyHash = keyedHash('sosSender', senderKey);
     const [stored, sender] = await Promise.all([tx.get(sessionPath(ids)), tx.get(senderPath(ids))]);
@@ -43,7 +43,7 @@ async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vaul
         throw new Refusal('noContacts', 'An SOS needs a trusted contact. Add one first.');
     }
     tx.set(senderPath(ids), { keyHash });
-    return blankSession({ ...ids, shareToken });
+    return blankSession({ ...ids, shareToken, untrusted: !trusted });
 }
 
 async function addToTrail(tx, session, fixes) {
@@ -65,6 +65,7 @@ function takeDuress(tx, { id, seal }, { uid, vault }) {
 export const report = {
     schema: sosReportSchema,
     repeatable: true,
+    evenUntrusted: true,
 
     reads({ id, shareToken, opened }, userId) {
         const always = [sessionPath, senderPath, trailPath].map((pathOf) => pathOf({ userId, id }));

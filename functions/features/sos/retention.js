@@ -5,6 +5,7 @@ import { jobKey, ownSession, scheduleForSession, senderPath, sessionPath, sessio
 import { refuseDuringSos } from './underway.js';
 import { logFailure } from '../../services/log.js';
 import { PROVIDER_LIMIT_MS } from '../../services/outbox.js';
+import { Refusal } from '../../services/refusal.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { idSchema } from '../../shared/fields.js';
 import { SOS_KEPT_MS } from '../../shared/sos.js';
@@ -68,6 +69,7 @@ export const deleteEarly = {
     async run(tx, { id, pin }, caller) {
         const session = await ownSession(tx, caller.uid, id);
         refuseDuringSos(caller.vault, 'delete your SOS history');
+        if (session.endedAt === null) throw new Refusal('sosActive', 'That SOS is still on. End it first.');
         const refusal = await checkSafetyPin(tx, caller, pin);
         if (refusal) return refusal;
         // As a job, so that no byte goes before the PIN's try has been committed.

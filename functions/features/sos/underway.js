@@ -2,11 +2,15 @@ import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { userPath } from '../../shared/paths.js';
 
-/** The vault's copy guards changes, and the profile's tells the owner's other phones. */
-export async function markUnderway(tx, uid, activeSosId) {
+/**
+ * Records `id` as the SOS underway among those like `session`. The vault's copy guards changes, and the profile's tells
+ * the owner's other phones. One from an untrusted phone is kept apart, so that it blocks nothing.
+ */
+export async function markUnderway(tx, { userId: uid, untrusted }, id) {
     await Promise.all([tx.get(vaultPath(uid)), tx.get(userPath(uid))]);
-    tx.update(userPath(uid), { activeSosId });
-    tx.update(vaultPath(uid), { activeSosId });
+    const mark = { [untrusted ? 'untrustedSosId' : 'activeSosId']: id };
+    tx.update(userPath(uid), mark);
+    tx.update(vaultPath(uid), mark);
     tx.serialiseOn(vaultPath(uid));
 }
 

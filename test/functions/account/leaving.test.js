@@ -43,6 +43,7 @@ test('an account that used every feature leaves nothing but unnamed hashes', asy
     assert.ok(await mediaStore.get(account.storagePath));
     assert.equal((await signInRecordsOf(PROJECT, account.owner.phone)).length, 1);
 
+    const deviceCount = (await world.list(userPath(account.owner.uid, 'devices'))).length;
     assert.equal((await account.close()).deleted, true);
     for (const device of account.devices) {
         await assert.rejects(device.sync({ state: { status: 'normal', bolt: 'locked' } }), { status: 410 });
@@ -60,7 +61,7 @@ test('an account that used every feature leaves nothing but unnamed hashes', asy
     await world.sweep();
     const left = (await allDocuments(PROJECT)).map(({ path, fields }) => [path.split('/')[0], fields]);
     const tombstone = ['deviceKeys', { removed: { booleanValue: true } }];
-    assert.deepEqual(left, Array(account.devices.length).fill(tombstone));
+    assert.deepEqual(left, Array(deviceCount).fill(tombstone));
 });
 
 test('a deletion that is cut short resumes, and touches no other account', async (t) => {

@@ -74,6 +74,7 @@ describe('no reply, document, message or link of the owner’s tells the two PIN
             call('sos.delete', (home) => home.session.identity),
         ],
         'a new phone': [async (home, pin) => (await world.signIn(home.phone)).sos('sos.confirmPin', { pin })],
+        'signing the other phones out': [call('phones.signOutOthers')],
         'changing the PIN': [call('account.setSafetyPin', (_home, oldPin) => ({ oldPin, pin: '1357' }))],
         'removing the duress PIN': [call('account.setDuressPin', () => ({ duressPin: null }))],
         'allowing a fingerprint': [call('account.setEndsByPinOnly', () => ({ endsByPinOnly: false }))],

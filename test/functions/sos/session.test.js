@@ -175,6 +175,8 @@ describe('ending', () => {
         await assert.rejects(spare.sos('sos.report', forged), { reason: 'otherPhone' });
 
         const end = (pin) => spare.sos('sos.end', { id: sos.id, pin });
+        await assert.rejects(end('2580'), { reason: 'untrustedPhone' });
+        await spare.sos('sos.confirmPin', { pin: '2580' });
         await assert.rejects(end(), { reason: 'pinNeeded' });
         await assert.rejects(spare.sos('sos.confirmPin', { pin: '0000' }), { reason: 'wrongPin' });
         await assert.rejects(end('1111'), { reason: 'wrongPin' });

@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 
-import Dialog from '../../../components/Dialog.jsx';
-import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
-import Sheet from '../../../components/Sheet.jsx';
-import Text from '../../../components/Text.jsx';
-import { selectProfile } from '../../../services/session.js';
+import Dialog from './Dialog.jsx';
+import SafetyPinEntry from './SafetyPinEntry.jsx';
+import Sheet from './Sheet.jsx';
+import Text from './Text.jsx';
+import { selectProfile } from '../services/session.js';
 
 /** Asks before `onConfirm(pin)`, whose PIN the server checks. An account with no PIN is asked only to confirm. */
 export default function PinGate({ open, title, text, onConfirm, onClose, ...dialog }) {
