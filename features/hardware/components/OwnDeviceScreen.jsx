@@ -4,8 +4,8 @@ import { useState } from 'react';
 import Connect from './Connect.jsx';
 import FirstReport from './FirstReport.jsx';
 import Button from '../../../components/Button.jsx';
-import Dialog from '../../../components/Dialog.jsx';
 import Field from '../../../components/Field.jsx';
+import LeaveDialog from '../../../components/LeaveDialog.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Screen from '../../../components/Screen.jsx';
 import Text from '../../../components/Text.jsx';
@@ -18,8 +18,11 @@ import { GUIDES } from '../guides.js';
 
 const goHome = () => router.dismissTo('/');
 
-const LEAVING_FORM = { title: 'Leave without adding it?', text: 'What you typed will be lost.' };
-const LEAVING_ADDRESS = { title: 'Have you copied the address?', text: 'It will not be shown again.' };
+const LEAVING_ADDRESS = {
+    title: 'Have you copied the address?',
+    text: 'It will not be shown again.',
+    onConfirm: goHome,
+};
 
 function OwnDevice({ hardware }) {
     const { kind, model, adapter } = OWN_HARDWARE[hardware];
@@ -61,13 +64,10 @@ function OwnDevice({ hardware }) {
                     <Notice tone="accent" text={GUIDES[hardware].limit} />
                 </>
             )}
-            <Dialog
-                local
-                open={Boolean(leaving)}
-                {...(issued ? LEAVING_ADDRESS : LEAVING_FORM)}
-                confirm="Leave"
-                cancel="Stay"
-                onConfirm={issued ? goHome : leaving?.leave}
+            <LeaveDialog
+                title="Leave without adding it?"
+                {...(issued && LEAVING_ADDRESS)}
+                leaving={leaving}
                 onClose={() => setLeaving(null)}
             />
         </Screen>
