@@ -42,6 +42,7 @@ export const PRIVACY_SECTIONS = {
     ],
     'How long we keep it': [
         { title: 'Number, name, contacts, devices and geofences', detail: 'Until you delete them' },
+        { title: 'Each phone’s model, and when it signed in', detail: 'Until it signs out' },
         { title: 'SOS photos and recordings', detail: days(SOS_KEPT_MS) },
         { title: 'SOS trails', detail: `${days(SOS_KEPT_MS)} after the SOS ends` },
         { title: 'Check-in notes', detail: 'Until you check in, or a week after you miss it' },

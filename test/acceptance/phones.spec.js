@@ -137,18 +137,19 @@ test('a forgotten PIN is reset after the wait, unless the right one stops it', a
     await second.tap('Forgot your PIN?');
     await second.look('forgot-pin');
     await second.tap('Start the reset');
-    await second.sees('Come back at');
+    await second.sees('Wait until');
     await second.look('forgot-pin-waiting');
     await expect.poll(sos.texts).toEqual([expect.stringContaining('reset the Maigadi safety PIN')]);
 
     await app.sees('Your safety PIN is being reset');
+    await app.sees('Check your phones');
     await app.look('home-pin-reset');
     await app.tap('Stop the reset');
     await enterPin(app, '2580');
     await app.seesNo('Your safety PIN is being reset');
 
     await second.tap('Start the reset');
-    await second.sees('Come back at');
+    await second.sees('Wait until');
     await (await credentialsOf(second)).skipResetWait();
     await second.type('New safety PIN', '4826');
     await second.sees('Type it once more');

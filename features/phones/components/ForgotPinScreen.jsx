@@ -53,7 +53,7 @@ function Reset({ at }) {
     if (at > now) {
         const text = 'You can then choose a new PIN here. Stay signed in, or the wait starts again.';
         return (
-            <EmptyState icon="timer-outline" title={`Come back at ${lagosMoment(at, now)}`} text={text}>
+            <EmptyState icon="timer-outline" title={`Wait until ${lagosMoment(at, now)}`} text={text}>
                 <StopPinReset onStopped={goBack} />
             </EmptyState>
         );
