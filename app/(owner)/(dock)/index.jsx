@@ -17,6 +17,8 @@ import ActivityBell from '../../../features/notifications/components/ActivityBel
 import ReachWarning from '../../../features/notifications/components/ReachWarning.jsx';
 import { useReachConcerns } from '../../../features/notifications/hooks/useReachConcerns.js';
 import PinResetNotice from '../../../features/phones/components/PinResetNotice.jsx';
+import { selectPhones } from '../../../features/phones/slice.js';
+import { phoneConcerns } from '../../../features/phones/utils/concerns.js';
 import ProtectionPill from '../../../features/protection/components/ProtectionPill.jsx';
 import { useConnectionConcerns } from '../../../features/protection/hooks/useConnectionConcerns.js';
 import { assess } from '../../../features/protection/utils/assess.js';
@@ -50,6 +52,7 @@ function Protection() {
         detectorConcerns(devices, { alarms: useSelector(selectAlarms), contacts }, now),
         locationConcerns(useLocationAccess()),
         lockConcerns(devices, now),
+        phoneConcerns(useSelector(selectPhones)),
         sosConcerns(useSelector((state) => Boolean(selectSession(state) || selectSosElsewhere(state)))),
         vehicleConcerns(devices, now),
         useConnectionConcerns(),

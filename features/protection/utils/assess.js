@@ -7,6 +7,7 @@ const WORST_FIRST = [
     'phoneOffline',
     'unmonitored',
     'doorAtRisk',
+    'strangePhone',
     'vehicleAtRisk',
     'alarmsUnheard',
     'noContacts',
