@@ -9,9 +9,17 @@ export class Refusal extends Error {
     }
 }
 
+/** Half an emoji, as a field's length limit can leave, is not UTF-8, and Firestore would fail the whole commit. */
+function withWholeText(value) {
+    if (typeof value === 'string') return value.toWellFormed();
+    if (Array.isArray(value)) return value.map(withWholeText);
+    if (typeof value !== 'object' || value === null) return value;
+    return Object.fromEntries(Object.entries(value).map(([name, member]) => [name, withWholeText(member)]));
+}
+
 export function parseOrRefuse(schema, input) {
     const { success, data, error } = schema.safeParse(input);
-    if (success) return data;
+    if (success) return withWholeText(data);
     const [{ path, message }] = error.issues;
     throw new Refusal('invalid', message, { status: 'invalid-argument', field: path.join('.') || 'body' });
 }

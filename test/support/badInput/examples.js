@@ -1,0 +1,129 @@
+/** One valid input for each action and device route, which the tests of bad input then spoil. */
+import { MOCK_TRACKER } from '../../../dev/hardware/mockTraccar.js';
+import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
+import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
+import { DAY_MS, HOUR_MS } from '../../../functions/shared/time.js';
+import { fenceAt, HOME } from '../drives.js';
+import { newNumber } from '../numbers.js';
+import { addOwn } from '../ownHardware.js';
+import { addContacts, newKey, sosIdentity } from '../sosClient.js';
+
+const pin = '2580';
+const details = { name: 'Gate', place: 'Lekki' };
+const recorder = {
+    ...{ liveUrl: 'http://127.0.0.1:8888', stream: 'gate', playbackUrl: null, onvifUrl: null },
+    ...{ snapshots: false, moves: false, recorderLogin: false, cameraLogin: false },
+};
+
+const guestPin = (digits, now) => ({ name: 'Chidi', pin: digits, validFrom: now, validTo: now + DAY_MS });
+
+/** A report with the fields of every kind of device. Each kind ignores those of the others. */
+export const fullReport = (now) => ({
+    ...{ boot: 2, seq: 1, waitSec: 0, unlockRequest: { boot: 2, seq: 1 } },
+    state: {
+        ...{ batteryPct: 80, status: 'normal', sensitivity: 'med', testing: false, bolt: 'locked' },
+        ...{ ignition: true, externalPower: true, engineCut: false },
+        camera: { keyId: 'none', localUrl: 'http://127.0.0.1', motionSensitivity: 'low', powerSave: false },
+    },
+    acks: [{ item: 'sensitivity', rev: 1, ok: false, reason: 'fault' }],
+    events: [{ boot: 2, seq: 1, at: now, method: 'guestPin', result: 'fail', passwordId: 'a-guest-pin' }],
+    positions: [{ ...HOME, at: now, speedKmh: 42, heading: 80, valid: true }],
+});
+
+/** A new owner on the test server `world`, with one of everything that an action can name. */
+export async function furnishHome(world) {
+    const [owner, now] = [await world.signIn(), world.now()];
+    const devices = {};
+    for (const kind of Object.keys(DEVICE_KINDS)) {
+        const device = await owner.addDevice({ kind, capabilities: ['battery', 'engineControl'] });
+        devices[kind] = { ...device, deviceId: device.id };
+    }
+    for (const name of Object.keys(OWN_HARDWARE)) devices[name] = await addOwn(owner, name, world);
+    devices.recorder = await owner.call('cameras.addRecorder', { ...details, recorder });
+    const on = (name, fields) => ({ deviceId: devices[name].deviceId, ...fields });
+
+    const [contact] = await addContacts(owner, 1);
+    await owner.call('account.setSafetyPin', { pin });
+    await owner.call('notifications.registerPush', { pushToken: newKey() });
+    await owner.call('detectors.setSensitivity', on('gasDetector', { sensitivity: 'high' }));
+    const guest = on('lock', await owner.call('locks.createPin', on('lock', guestPin('0482137', now))));
+    const session = sosIdentity(now);
+    for (const status of ['active', 'ended']) await owner.sos('sos.report', { ...session, status });
+    return { world, owner, now, devices, on, contact, guest, session };
+}
+
+const waitingDevice = async ({ world }) => ({ pairingCode: (await world.announce({ kind: 'lock' })).pairingCode });
+const checkIn = ({ now }) => ({ dueAt: now + HOUR_MS, note: 'On the Ibadan road' });
+const runningCheckIn = async (home) => ({ ...(await home.owner.call('sos.startCheckIn', checkIn(home))), pin });
+
+/** Each is given a furnished home. */
+export const ACTION_EXAMPLES = {
+    'account.confirmSafetyPin': () => ({ pin }),
+    'account.delete': ({ guest }) => ({ pin, accepted: [guest.deviceId] }),
+    'account.setDuressPin': () => ({ pin, duressPin: '7391' }),
+    'account.setEndsByPinOnly': () => ({ pin, endsByPinOnly: true }),
+    'account.setSafetyPin': () => ({ pin: '7391', oldPin: pin }),
+    'account.signOut': () => ({}),
+    'cameras.addRecorder': () => ({ ...details, recorder }),
+    'cameras.changeRecorder': ({ on }) => on('recorder', { recorder }),
+    'cameras.configure': ({ on }) => on('camera', { motionSensitivity: 'low', powerSave: true }),
+    'cameras.linkTracker': ({ on, devices }) => on('dashCam', { trackerId: devices.tracker.id }),
+    async 'cameras.open'({ on, devices }) {
+        const report = (keyId) => devices.camera.sync({ state: { camera: { keyId, localUrl: recorder.liveUrl } } });
+        await report((await report(null)).desired[0].value.id);
+        return on('camera');
+    },
+    'contacts.drill': () => ({}),
+    'contacts.remove': ({ contact }) => ({ id: contact.id }),
+    'contacts.save': ({ contact }) => ({ ...contact, phone: newNumber() }),
+    'detectors.markSeen': ({ on }) => on('gasDetector', { episode: 1, dismissed: true }),
+    'detectors.setNeighbour': ({ on, contact }) => on('gasDetector', { contactId: contact.id }),
+    'detectors.setSensitivity': ({ on }) => on('gasDetector', { sensitivity: 'low' }),
+    'detectors.test': ({ on }) => on('smokeDetector'),
+    'devices.claim': async (home) => ({ ...(await waitingDevice(home)), ...details }),
+    'devices.lookUp': async (home) => ({ ...(await waitingDevice(home)), since: home.now }),
+    'devices.remove': ({ on }) => on('lock', { anyway: true }),
+    'hardware.add': () => ({ ...details, hardware: 'wiredTracker', uniqueId: MOCK_TRACKER.uniqueId }),
+    'hardware.linkTraccar': ({ on }) => on('wiredTracker', { url: 'https://gps.example.com', token: 'a-token' }),
+    'hardware.replaceAddress': ({ on }) => on('sparePhone'),
+    'hardware.unlinkTraccar': ({ on }) => on('wiredTracker'),
+    'locks.createPin': ({ on, now }) => on('lock', guestPin('9153062', now)),
+    'locks.freezePin': ({ guest }) => guest,
+    'locks.renamePin': ({ guest }) => ({ ...guest, name: 'Ngozi' }),
+    'locks.retryPin': ({ guest }) => guest,
+    'locks.revokePin': ({ guest }) => guest,
+    'locks.unfreezePin': ({ guest }) => guest,
+    'notifications.markRead': ({ now }) => ({ upTo: now }),
+    'notifications.registerPush': () => ({ pushToken: 'a-push-token', allowed: true }),
+    'notifications.testPush': () => ({}),
+    'sos.confirmCheckIn': runningCheckIn,
+    'sos.confirmPin': () => ({ pin }),
+    'sos.delete': ({ session }) => ({ id: session.id, pin }),
+    'sos.end': ({ session }) => ({ id: session.id, pin }),
+    'sos.putOffCheckIn': runningCheckIn,
+    'sos.recordEvidence': ({ session, now }) => ({
+        ...{ id: newKey(), sessionId: session.id, type: 'audio', format: 'm4a' },
+        ...{ createdAt: now, durationSec: 30, uploaded: true },
+    }),
+    'sos.report': ({ now }) => ({
+        ...{ ...sosIdentity(now), status: 'active', sentAt: now, endedAt: null, seal: null, batteryPct: 64 },
+        fixes: [{ ...HOME, at: now, accuracyM: 10 }],
+    }),
+    'sos.setBeacon': ({ on }) => on('tracker', { shown: true }),
+    'sos.startCheckIn': checkIn,
+    'vehicles.commandEngine': ({ on }) => on('tracker', { action: 'cut' }),
+    'vehicles.deleteGeofence': ({ on }) => on('tracker', { id: 'a-geofence' }),
+    'vehicles.saveGeofence': ({ on }) => on('tracker', fenceAt(HOME, { id: 'a-geofence' })),
+};
+
+const TRACCAR_ANSWERS = {
+    '/api/server': { version: '6.7' },
+    '/api/devices': [MOCK_TRACKER],
+    '/api/commands/types': [{ type: 'engineStop' }, { type: 'engineResume' }],
+};
+
+/** An `outbound` that answers as Traccar does and opens no connection, whatever address it is given. */
+export const cannedTraccar = async (url) => ({
+    status: 200,
+    text: JSON.stringify(TRACCAR_ANSWERS[new URL(url).pathname]),
+});
