@@ -1,22 +1,24 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { onCall, onRequest } from 'firebase-functions/https';
+import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 
 import { createServer } from './createServer.js';
 import { requestCode, verifyCode } from './features/account/signIn.js';
+import { MAX_WAIT_SEC } from './features/devices/report.js';
 import { serveSosPage } from './features/sos/page.js';
 import { runAction } from './services/guard.js';
-import { addressOf, bearerOf, callableHandler, jsonHandler, route } from './services/http.js';
+import { addressOf, bearerOf, callable, jsonHandler, route } from './services/http.js';
 import { runJob, sweep } from './services/jobs.js';
 import { withSafeLog } from './services/log.js';
 import { keySecret, REGION, warmInstances } from './services/settings.js';
 import { createStore } from './services/store.js';
 
 // Devices hold requests open, which is cheap only when many share an instance.
-const DEVICE_CONCURRENCY = 1000;
+export const DEVICE_CONCURRENCY = 1000;
+const DEVICE_TIMEOUT_SEC = MAX_WAIT_SEC + 60;
 
 let connected;
 
@@ -34,7 +36,6 @@ export function firebaseServices() {
 export function functionsOf(server) {
     const plain = { region: REGION, secrets: [keySecret] };
     const warm = { ...plain, minInstances: warmInstances };
-    const callable = (options, handle) => onCall(options, callableHandler(handle));
     const guarded = (actions) => (data, request) => runAction(server, actions, { idToken: bearerOf(request), data });
 
     return {
@@ -43,7 +44,7 @@ export function functionsOf(server) {
         owner: callable(plain, guarded(server.actions)),
         sos: callable(warm, guarded(server.sosActions)),
         device: onRequest(
-            { ...warm, concurrency: DEVICE_CONCURRENCY, memory: '512MiB' },
+            { ...warm, concurrency: DEVICE_CONCURRENCY, memory: '512MiB', timeoutSeconds: DEVICE_TIMEOUT_SEC },
             jsonHandler((request) => route(server, server.deviceRoutes, request)),
         ),
         s: onRequest(

@@ -7,7 +7,8 @@ import { watchForSilence } from './silence.js';
 import { reportsAlarmsOnly } from '../../shared/hardware.js';
 import { devicePath } from '../../shared/paths.js';
 
-const MAX_WAIT_SEC = 25;
+// Each sync is a write, so a device that listens all day costs less the longer that it may wait.
+export const MAX_WAIT_SEC = 120;
 const MAX_ACKS = 100;
 
 export const counterSchema = z.int().min(0);

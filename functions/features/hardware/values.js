@@ -27,7 +27,7 @@ export function readPercent(value) {
 
 export function readMoment(value) {
     const [number, text] = [readNumber(value), readText(value)];
-    if (number !== undefined) return Math.round(number < FIRST_MILLISECONDS ? number * SECOND_MS : number);
+    if (number !== undefined) return finite(Math.round(number < FIRST_MILLISECONDS ? number * SECOND_MS : number));
     // The plus of a zone arrives as a space when the sender did not escape it.
     const zoned = PLAIN_TIME.test(text) ? `${text.replace(' ', 'T')}Z` : text.replace(' ', '+');
     return ZONED_TIME.test(zoned) ? finite(parseISO(zoned).getTime()) : undefined;
