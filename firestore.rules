@@ -13,8 +13,15 @@ service cloud.firestore {
                 && get(/databases/$(database)/documents/users/$(uid)/phones/$(request.auth.token.phoneId)).data.trusted == true;
         }
 
+        // The app gives up on a change after 20 s, so one that is dated earlier must not land.
+        function isOnTime(sentAt) {
+            return sentAt is int && math.abs(request.time.toMillis() - sentAt) <= 20000;
+        }
+
         function changesOnly(fields) {
-            return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+            let changed = request.resource.data.diff(resource.data).affectedKeys();
+            return changed.hasOnly(fields.concat(['editedAt']))
+                && (!('editedAt' in changed) || isOnTime(request.resource.data.editedAt));
         }
 
         function isText(value, shortest) {

@@ -12,7 +12,7 @@ import {
 } from 'firebase/firestore';
 
 import { platform } from './platform.js';
-import { idToken } from './server.js';
+import { checkDate, dated, idToken } from './server.js';
 import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
 import { withTimeLimit } from '../functions/shared/timeLimit.js';
 import { Problem } from '../utils/problemWords.js';
@@ -107,6 +107,11 @@ export async function savePreference(path, fields) {
     // Otherwise Firestore would wait for a new token, and write whenever that came.
     await withTimeLimit(idToken(), CALL_LIMIT_MS).catch(() => Promise.reject(new Problem('offline')));
     const { db } = platform.backend;
-    const write = runTransaction(db, async (tx) => void tx.update(doc(db, path), fields), { maxAttempts: 1 });
-    await withTimeLimit(write, CALL_LIMIT_MS).catch(asProblem);
+    await dated(async (editedAt) => {
+        const update = async (tx) => void tx.update(doc(db, path), { ...fields, editedAt });
+        await withTimeLimit(runTransaction(db, update, { maxAttempts: 1 }), CALL_LIMIT_MS).catch(async (error) => {
+            if (error.code === 'permission-denied') await checkDate(editedAt);
+            return asProblem(error);
+        });
+    });
 }

@@ -36,9 +36,9 @@ export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS } = {})
 
 let serverAheadMs = 0;
 
-/** Dates a call, so that the server refuses one that the network held up. A refusal that we hear corrects our clock. */
-async function callDated(call, options) {
-    const send = () => callFunction('owner', { ...call, sentAt: Date.now() + serverAheadMs }, options);
+/** Dates a change, so that the server refuses one that the network held up. A refusal that we hear corrects our clock. */
+export async function dated(sendAt) {
+    const send = () => sendAt(Date.now() + serverAheadMs);
     try {
         return await send();
     } catch (error) {
@@ -48,6 +48,9 @@ async function callDated(call, options) {
     }
 }
 
+/** The rules cannot say why they refuse. This throws "outOfDate" if the reason was `sentAt`. */
+export const checkDate = (sentAt) => callFunction('owner', { action: 'account.checkDate', id: newId(), sentAt });
+
 let unanswered = null;
 
 /** Runs one of the owner's actions. A retry of the last unanswered one keeps its id, so it cannot happen twice. */
@@ -56,7 +59,7 @@ export async function callOwner(action, input = {}, options) {
     const id = unanswered?.request === request ? unanswered.id : newId();
     unanswered = null;
     try {
-        return await callDated({ action, id, input }, options);
+        return await dated((sentAt) => callFunction('owner', { action, id, input, sentAt }, options));
     } catch (error) {
         if (isPassing(error)) unanswered = { request, id };
         throw error;

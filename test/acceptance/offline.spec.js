@@ -58,6 +58,19 @@ test('12. Offline lock', async ({ app, addDevice }) => {
     await app.tap('Done');
     await app.sees('Bisi');
     await app.seesNo('Tunde');
+    for (const name of ['Back', 'Settings']) await app.tap(name);
+    await app.tap('Light', 'radio');
+    await expect(app.button('Light', 'radio')).toBeChecked();
+});
+
+test('a link that dies without closing gets no write', async ({ app }) => {
+    await app.tap('Settings');
+    await app.sees('Theme');
+    const swallowed = [];
+    await app.page.route(isServer, (route) => void swallowed.push(route.request().url()));
+    await app.tap('Light', 'radio');
+    await app.sees('No connection', PROMPTLY);
+    expect(swallowed.filter((url) => url.includes(':commit'))).toEqual([]);
 });
 
 test('Wi-Fi with no internet refuses writes, and keeps the cache and the alarm banner', async ({ app, addDevice }) => {

@@ -6,6 +6,7 @@ import { setLogLevel } from 'firebase/firestore';
 
 import { HOST } from '../../dev/addresses.js';
 import { PORTS } from '../../dev/thisCopy.js';
+import { CALL_LIMIT_MS } from '../../functions/shared/calls.js';
 
 const channels = { push: true, sms: false, inApp: true };
 const USER = 'users/ada';
@@ -94,6 +95,14 @@ test('only the owner writes their preferences', async () => {
         for (const [path, fields] of Object.entries(preferences)) {
             await (who === 'owner' ? assertSucceeds : assertFails)(db.doc(path).update(fields));
         }
+    }
+});
+
+test('a preference that arrives after the app has given up on it is refused', async () => {
+    for (const [path, field] of Object.entries({ [USER]: 'displayName', [DEVICE]: 'name' })) {
+        const edit = (ageMs) => callers.owner.doc(path).update({ [field]: 'Late', editedAt: Date.now() - ageMs });
+        await assertFails(edit(CALL_LIMIT_MS + 1));
+        await assertSucceeds(edit(0));
     }
 });
 
