@@ -50,11 +50,18 @@ export function noteDescendants(parent = process.pid, processes = listProcesses(
 
 async function stopAll() {
     noteDescendants();
+    const groups = [...running].map(({ pid }) => -pid);
     for (const child of running) child.kill('SIGINT');
     await Promise.race([Promise.all([...running].map((child) => once(child, 'exit'))), sleep(STOP_LIMIT_MS)]);
     // The start time tells one of ours from a stranger that has since been given its id.
     const leftOver = listProcesses().filter(({ pid, startedAt }) => descendants.get(pid) === startedAt);
-    if (leftOver.length > 0) spawnSync('kill', ['-KILL', ...leftOver.map(({ pid }) => pid)]);
+    for (const target of [...groups, ...leftOver.map(({ pid }) => pid)]) {
+        try {
+            process.kill(target, 'SIGKILL');
+        } catch {
+            // It has already gone.
+        }
+    }
 }
 
 /** Stops all that was started, then ends this process. */
