@@ -1,4 +1,5 @@
 import { expect, test, workbench } from '../support/fixtures.js';
+import { untilSaved } from '../support/phoneStorage.js';
 
 const COOKER = { kind: 'gasDetector', name: 'Cooker', place: 'Kitchen' };
 
@@ -107,7 +108,7 @@ test('sensitivity and test wait for the detector, and a test gives way to a real
 
 test('a tapped notice opens its device, and Activity counts it until it is read', async ({ app, addDevice, phone }) => {
     const detector = await addDevice({ ...COOKER, batteryPct: 12 });
-    await app.sees('Cooker');
+    await untilSaved(app.page, 'gasDetector');
     await app.page.goto('about:blank');
     for (const alarm of [true, false]) await detector.change({ alarm });
     await tapFromColdStart(app, (await workbench.pushTo(phone))[0]);
