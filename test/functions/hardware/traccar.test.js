@@ -51,6 +51,10 @@ async function addCar() {
     };
 }
 
+async function driveEachMinute(minutes) {
+    for (let minute = 0; minute < minutes; minute++) await world.pass(MINUTE_MS).then(() => car.drives(0));
+}
+
 beforeEach(async () => {
     traccar = createMockTraccar();
     await car?.call('devices.remove');
@@ -120,6 +124,18 @@ describe('a cut', () => {
         assert.deepEqual(sentTypes(), ['positionSingle', 'engineStop']);
     });
 
+    test('takes no "ignition off" from a car that has driven with it off, until it has read on again', async () => {
+        await car.says({ ignition: false });
+        await car.drives(100);
+        await world.pass(40 * SECOND_MS);
+        await car.says({ ignition: false });
+        await car.command('cut');
+        assert.deepEqual(sentTypes(), ['positionSingle']);
+        await car.says({ ignition: true });
+        await car.says({ ignition: false });
+        assert.deepEqual(sentTypes(), ['positionSingle', 'engineStop']);
+    });
+
     test('is not sent if it expires while its commit is under way', async () => {
         const { commit } = world.server.store;
         const slowly = (writes) => commit(writes).finally(() => world.pass(MINUTE_MS));
@@ -148,6 +164,14 @@ describe('a cut', () => {
         await car.command('restore');
     });
 
+    test('that is queued is owed its restore until Traccar takes one', async () => {
+        const statuses = [202, 502, 202];
+        traccar.answerCommand = (response) => response.sendStatus(statuses.shift());
+        await car.command('cut');
+        await driveEachMinute(3);
+        assert.deepEqual(sentTypes(), ['engineStop', 'engineResume', 'engineResume']);
+    });
+
     test('that a restore overtakes gets another behind it', async () => {
         traccar.answerCommand = (response) => {
             answerWith(200);
@@ -165,6 +189,14 @@ test('a restore goes at any speed, may be queued, and is sent until Traccar take
     answerWith(202);
     for (const waitMs of [0, MINUTE_MS, MINUTE_MS]) await world.pass(waitMs).then(() => car.drives(90));
     assert.deepEqual(traccar.commands, Array(2).fill({ deviceId: 17, type: 'engineResume', attributes: {} }));
+});
+
+test('a restore that went into a dead socket goes again once the tracker is back, but not for ever', async () => {
+    await car.command('restore');
+    await world.pass(10 * MINUTE_MS);
+    assert.equal(sentTypes().length, 1);
+    await driveEachMinute(4);
+    assert.deepEqual(sentTypes(), Array(3).fill('engineResume'));
 });
 
 describe('the reply', () => {
@@ -196,6 +228,25 @@ describe('the reply', () => {
             assert.equal(await car.outcome(), outcome);
         });
     }
+
+    test('of an unchanged relay confirms no restore that Traccar never took', async () => {
+        await car.command('cut');
+        answerWith(502);
+        await car.command('restore');
+        await car.says({ blocked: false });
+        assert.equal(await car.outcome(), 'sent, in doubt');
+    });
+
+    test('to a restore, if spent on a lost cut, is asked for again', async () => {
+        await car.command('cut');
+        await world.pass(20 * MINUTE_MS);
+        await car.command('restore');
+        await car.says({ result: 'S20,DONE' });
+        await driveEachMinute(1);
+        assert.deepEqual(sentTypes(), ['engineStop', 'engineResume', 'engineResume']);
+        await car.says({ result: 'S20,DONE' });
+        assert.equal(await car.outcome(), RESTORED);
+    });
 
     test('to one command never confirms the next, even when it is repeated', async () => {
         await car.command('restore');

@@ -1,3 +1,4 @@
+import { wasTaken } from './handover.js';
 import { readText } from '../values.js';
 
 // SinoTrack's S20 does not say which action it answers.
@@ -23,14 +24,16 @@ export function readReply(attributes) {
  * Replies carry no id, so one that names no action answers the oldest command that is still unanswered.
  */
 export function matchReply({ traccar, vehicle }, reply, at, blocked) {
-    const { command } = vehicle.engine;
+    const { command, cut } = vehicle.engine;
     const wasHanded = command?.rev && command.rev === traccar.handedRev;
     const acksOf = (action, ok) =>
         wasHanded && action === command.action ? [{ item: 'engine', rev: command.rev, ok }] : [];
 
     // Traccar repeats a post that it thinks was lost, and an old reply must not answer a new command.
     if (!reply || !(at > traccar.repliedAt)) {
-        const acks = blocked === undefined ? [] : acksOf(blocked ? 'cut' : 'restore', true);
+        // A relay that has not moved says nothing of a command that may never have left Traccar.
+        const answers = blocked !== undefined && (blocked !== cut || wasTaken(traccar.status));
+        const acks = answers ? acksOf(blocked ? 'cut' : 'restore', true) : [];
         return { traccar, acks, engineCut: blocked };
     }
     const [oldest, ...later] = traccar.unanswered;

@@ -17,6 +17,20 @@ export function noteSentSpeed(vehicle, positions, now) {
     return last.speedKmh > CUT_LIMIT_KMH ? now : null;
 }
 
+/**
+ * `ignition` is "on", "off", null, or "bypassed" from when the vehicle is fast with it off until it next reads on. It is
+ * then hot-wired, towed or wired wrongly, and its "off" must not pass for parked between two fixes.
+ */
+export function noteIgnition(vehicle, { state, fixes, now }) {
+    if (state?.ignition) return { ignition: 'on', ignitionOffAt: null };
+    const [saysOff, newest] = [state?.ignition === false, fixes.at(-1)];
+    const isFast = newest?.speedKmh > CUT_LIMIT_KMH && now - newest.at <= REPORT_FRESH_MS;
+    if (vehicle.ignition === 'bypassed' || (isFast && (saysOff || vehicle.ignition === 'off'))) {
+        return { ignition: 'bypassed', ignitionOffAt: null };
+    }
+    return saysOff ? { ignition: 'off', ignitionOffAt: now } : state && { ignitionOffAt: null };
+}
+
 /** "safe", "tooFast" or "unknown". Speed outranks the ignition, whose wire may be loose or bypassed. */
 export function judgeCut({ ownSpeed, ignitionOffAt, sentFastAt }, now) {
     const isFresh = (at) => at !== null && now - at <= REPORT_FRESH_MS;

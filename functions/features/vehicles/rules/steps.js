@@ -1,4 +1,4 @@
-import { commandDueAt, reviewCommand, UNTOUCHED_ENGINE } from './engine.js';
+import { commandDueAt, noteIgnition, reviewCommand, UNTOUCHED_ENGINE } from './engine.js';
 import { fenceDueAt, seePosition, tellCrossing } from './geofences.js';
 import { isMoving, weighFix, withMotion } from '../../../shared/fixes.js';
 import { MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
@@ -11,6 +11,7 @@ export const UNHEARD_VEHICLE = {
     jump: null,
     ownSpeed: null,
     sentFastAt: null,
+    ignition: null,
     ignitionOffAt: null,
     powerLost: false,
     silentAt: null,
@@ -26,8 +27,6 @@ function noteOwnSpeed({ ownSpeed }, { fixes, reported, now }) {
     const newest = fixes.findLast((fix) => fix.speedKmh !== null) ?? reported.findLast(isFaster);
     return newest && { ownSpeed: { kmh: newest.speedKmh, at: Math.min(newest.at, now) } };
 }
-
-const noteIgnition = (_vehicle, { state, now }) => state && { ignitionOffAt: state.ignition === false ? now : null };
 
 function notePower({ powerLost }, { state }) {
     if (state?.externalPower === undefined) return {};
