@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
-import { isEngineCut } from '../../../functions/shared/engine.js';
+import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { isMoving } from '../../../functions/shared/fixes.js';
 import { coordinatesOf } from '../../../functions/shared/geo.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
@@ -44,7 +44,7 @@ export default function Speedometer({ device }) {
                 </Text>
             </View>
             <View style={styles.line}>
-                {isEngineCut(device) && <Status {...engineStatus(device)} />}
+                {mayEngineBeCut(device) && <Status {...engineStatus(device)} />}
                 <BatteryLevel device={device} />
             </View>
         </View>

@@ -14,6 +14,19 @@ import { takesCommand } from '../../../functions/shared/engine.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { useGeofenceEditor } from '../hooks/useGeofenceEditor.js';
 
+function Whereabouts({ device }) {
+    if (device.vehicle.position) return <LiveMap device={device} />;
+    return (
+        <Card>
+            <EmptyState
+                icon="satellite-variant"
+                title="No position yet"
+                text="Park under open sky. The first fix can take a few minutes."
+            />
+        </Card>
+    );
+}
+
 function Vehicle({ device, dashCam }) {
     const [chosen, setChosen] = useState(useLocalSearchParams().tab);
     const editor = useGeofenceEditor(device);
@@ -28,17 +41,8 @@ function Vehicle({ device, dashCam }) {
     return (
         <>
             <VehicleWarnings device={device} />
-            {device.vehicle.position ? (
-                <LiveMap device={device} />
-            ) : (
-                <Card>
-                    <EmptyState
-                        icon="satellite-variant"
-                        title="No position yet"
-                        text="Park under open sky. The first fix can take a few minutes."
-                    />
-                </Card>
-            )}
+            {/* A phone has no room for both the map and the dash cam's picture. */}
+            {tab !== 'dashCam' && <Whereabouts device={device} />}
             <Segments tabs label="Vehicle" options={tabs} value={tab} onChange={setChosen} />
             {tab === 'trips' && <TripsTab device={device} />}
             {tab === 'geofences' && <GeofencesTab device={device} onEdit={editor.begin} />}

@@ -17,6 +17,9 @@ export const ACTIONS = {
     },
 };
 
+const CUT_IN_DOUBT =
+    'The engine may be running, or cut. The cut will not be sent again. To call it off, restore the engine.';
+
 const OUTCOMES = {
     checking: { tone: 'accent', words: 'Checking the speed' },
     sent: { tone: 'accent', words: 'Waiting for the tracker' },
@@ -49,15 +52,14 @@ const OUTCOMES = {
     spedUp: {
         tone: 'caution',
         words: 'Not confirmed',
-        explain: () =>
-            `The vehicle passed ${CUT_LIMIT_KMH} km/h before the tracker answered, so the cut was withdrawn.`,
+        explain: () => `The vehicle passed ${CUT_LIMIT_KMH} km/h before the tracker answered. ${CUT_IN_DOUBT}`,
     },
     noAnswer: {
         tone: 'caution',
         words: 'Not confirmed',
         explain: ({ action }) =>
             action === 'cut'
-                ? 'The tracker did not answer in 30 seconds. The engine may still be running. The cut will not be sent later.'
+                ? `The tracker did not answer in 30 seconds. ${CUT_IN_DOUBT}`
                 : 'The tracker did not answer. It will get the restore when it next connects.',
     },
 };

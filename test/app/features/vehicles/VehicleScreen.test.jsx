@@ -61,15 +61,17 @@ test('a heartbeat does not make an old position fresh', async () => {
 test('an unanswered cut reads "Not confirmed", and Retry warns again', async () => {
     const command = { id: 'command-1', action: 'cut', status: 'failed', reason: 'noAnswer', at: Date.now() };
     show({ engine: { cut: false, inDoubt: true, command } });
-    fireEvent.press(await screen.findByRole('tab', { name: 'Controls' }));
+    expect(await screen.findByText('Engine state unknown')).toBeVisible();
+    fireEvent.press(screen.getByRole('tab', { name: 'Controls' }));
     expect(screen.getByText('Not confirmed')).toBeVisible();
     expect(screen.queryByText('Engine is cut')).toBeNull();
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
     expect(await screen.findByText(/people aboard/)).toBeVisible();
 });
 
-test('a dash cam gets its tab', async () => {
+test('a dash cam gets its tab, where its picture takes the map’s place', async () => {
     show({}, { dashCam: <Text>Front view</Text> });
     fireEvent.press(await screen.findByRole('tab', { name: 'Dash cam' }));
     expect(screen.getByText('Front view')).toBeVisible();
+    expect(screen.queryByTestId('map')).toBeNull();
 });
