@@ -17,7 +17,9 @@ const MAX_RECORDINGS_A_DAY = 3000;
 
 export const hasCamera = (device) => CAMERA_KINDS.includes(device.kind);
 
-export const viewsOf = (kind) => (kind === 'dashCam' ? ['front', 'cabin'] : ['main']);
+export const DASH_CAM_VIEWS = { front: 'Front', cabin: 'Cabin' };
+
+export const viewsOf = (kind) => (kind === 'dashCam' ? Object.keys(DASH_CAM_VIEWS) : ['main']);
 
 const ADDRESS = /^(https?):\/\/([a-z0-9.-]+)(:\d{1,5})?(\/[\w.~-]+)*$/i;
 const PRIVATE_HOST = /^((10|127)\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$|\.local$/i;

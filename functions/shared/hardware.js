@@ -14,10 +14,13 @@ export const OWN_HARDWARE = {
     gasAlarm: { ...ALARM, kind: 'gasDetector', model: 'Gas alarm' },
 };
 
+/** It was added through "I already have one", so it has no pairing code and no set-up radio. */
+export const isOwnHardware = (device) => Boolean(device.hardware ?? device.recorder);
+
 /** It has no heartbeat, so it is never online or offline, and its silence says nothing. */
 export const reportsAlarmsOnly = (device) => OWN_HARDWARE[device.hardware]?.adapter === 'hook';
 
-const withoutBlanks = (text) => text.replace(/[\s\p{Cf}]/gu, '');
+export const withoutBlanks = (text) => text.replace(/[\s\p{Cf}]/gu, '');
 
 export const ownDeviceSchema = z.discriminatedUnion('hardware', [
     detailsSchema.extend({ hardware: z.enum(['sparePhone', 'smokeAlarm', 'gasAlarm']) }),

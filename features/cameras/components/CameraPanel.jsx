@@ -8,10 +8,9 @@ import Playback from './Playback.jsx';
 import UnmonitoredNotice from './recorder/UnmonitoredNotice.jsx';
 import Segments from '../../../components/Segments.jsx';
 import { SPACE } from '../../../constants/metrics.js';
+import { DASH_CAM_VIEWS } from '../../../functions/shared/cameras.js';
 import { supports } from '../../../functions/shared/devices.js';
 import { useCamera } from '../hooks/useCamera.js';
-
-const DASH_CAM_VIEWS = { front: 'Front', cabin: 'Cabin' };
 
 /** A camera's tabs, on its own screen or in its vehicle's. */
 export default function CameraPanel({ device }) {

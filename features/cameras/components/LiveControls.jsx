@@ -39,9 +39,9 @@ function Tool({ icon, label, on, busy, onPress }) {
 }
 
 /** Talk, record, snapshot and pan/tilt, each only where the camera `can`. `compact` ones lie on the picture. */
-export default function LiveControls({ can, compact, talk, recorder, saving, onSteer }) {
+export default function LiveControls({ can, compact, talk, take, saving, onSteer }) {
     const { width, height } = useWindowDimensions();
-    const recording = Boolean(recorder.startedAt);
+    const recording = Boolean(take.startedAt);
     const tools = [
         can.snapshot && {
             icon: 'camera-outline',
@@ -54,7 +54,7 @@ export default function LiveControls({ can, compact, talk, recorder, saving, onS
             label: recording ? 'Stop' : 'Record',
             on: recording,
             busy: saving.busy.Clip,
-            onPress: recorder.toggle,
+            onPress: take.toggle,
         },
         can.move && !compact && { icon: 'arrow-all', label: 'Pan/tilt', onPress: onSteer },
     ].filter(Boolean);

@@ -14,9 +14,9 @@ import { SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';
 import { useLiveStream } from '../hooks/useLiveStream.js';
-import { useRecorder } from '../hooks/useRecorder.js';
 import { useSaving } from '../hooks/useSaving.js';
 import { useStill } from '../hooks/useStill.js';
+import { useTake } from '../hooks/useTake.js';
 import { useTalk } from '../hooks/useTalk.js';
 
 function RecordingTag({ startedAt }) {
@@ -32,7 +32,7 @@ function Watching({ feed, saving }) {
     const [sound, setSound] = useState(false);
 
     const talk = useTalk(camera, (error) => saving.fail('You were not heard', error));
-    const recorder = useRecorder(camera, {
+    const take = useTake(camera, {
         onSpan: saving.clip,
         onError: (error) => saving.fail('Not recording', error),
     });
@@ -58,7 +58,7 @@ function Watching({ feed, saving }) {
             can={camera.can}
             compact={fullscreen}
             talk={{ ...talk, hold: onTalk }}
-            recorder={recorder}
+            take={take}
             saving={saving}
             onSteer={() => setSteering(true)}
         />
@@ -66,7 +66,7 @@ function Watching({ feed, saving }) {
     const tags = (
         <>
             <StreamTag stream={stream} />
-            {recorder.startedAt && <RecordingTag startedAt={recorder.startedAt} />}
+            {take.startedAt && <RecordingTag startedAt={take.startedAt} />}
             {fullscreen && saving.saved && <PictureTag icon="check" ink="safe" words="Saved" />}
         </>
     );

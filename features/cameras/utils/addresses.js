@@ -1,4 +1,5 @@
 import { isLocalHost } from '../../../functions/shared/cameras.js';
+import { withoutBlanks } from '../../../functions/shared/hardware.js';
 
 const PARTS = /^(?:([a-z]+):\/\/)?([^/@]*@)?([^/:?]*)(:\d+)?(.*)$/is;
 
@@ -9,7 +10,7 @@ function partsOf(address) {
 
 /** An address as people type or paste it, made whole. Plain HTTP and `usualPort` are assumed only for a local host. */
 export function wholeAddress(typed, usualPort) {
-    const text = typed.replace(/[\s\p{Cf}]/gu, '');
+    const text = withoutBlanks(typed);
     if (!text) return '';
     const { host, scheme = isLocalHost(host) ? 'http' : 'https', login, port, path } = partsOf(text);
     const assumedPort = scheme === 'http' && usualPort ? `:${usualPort}` : '';

@@ -7,7 +7,6 @@ import Icon from '../../../components/Icon.jsx';
 import Row from '../../../components/Row.jsx';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { selectLive } from '../../../services/connection.js';
-import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
 import { selectDevice } from '../../devices/slice.js';
 import { GUIDES } from '../guides.js';
 
@@ -18,7 +17,7 @@ function nudgeFor(hardware, device, live) {
 }
 
 /** Waits for the first report to the address that was `issued`. */
-export default function FirstReport({ hardware, issued, onDone }) {
+export default function FirstReport({ hardware, issued, lastStep, onDone }) {
     const { accent } = usePalette();
     const live = useSelector(selectLive);
     const device = useSelector((state) => selectDevice(state, issued.deviceId));
@@ -36,7 +35,7 @@ export default function FirstReport({ hardware, issued, onDone }) {
                     />
                 )}
             </Card>
-            {heard && <FirstDeviceStep />}
+            {heard && lastStep}
             {heard && <Button title="Done" onPress={onDone} />}
         </>
     );

@@ -14,6 +14,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { useStepBack } from '../../../hooks/useStepBack.js';
 import { callOwner } from '../../../services/server.js';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
+import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
 import { GUIDES } from '../guides.js';
 
 const goHome = () => router.dismissTo('/');
@@ -36,7 +37,7 @@ function OwnDevice({ hardware }) {
     useStepBack(form.formState.isDirty && ((leave) => setLeaving({ leave })));
 
     const footer = issued ? (
-        <FirstReport hardware={hardware} issued={issued} onDone={goHome} />
+        <FirstReport hardware={hardware} issued={issued} lastStep={<FirstDeviceStep />} onDone={goHome} />
     ) : (
         <>
             <Notice text={form.problem} />
@@ -44,7 +45,7 @@ function OwnDevice({ hardware }) {
         </>
     );
     return (
-        <Screen key={issued?.deviceId} title="Add device" subtitle={model} footer={footer}>
+        <Screen key={issued?.deviceId} title={model} subtitle={`Step ${issued ? 2 : 1} of 2`} footer={footer}>
             {issued ? (
                 <Connect hardware={hardware} address={issued.address} />
             ) : (

@@ -1,3 +1,4 @@
+import { DASH_CAM_VIEWS } from '../../../functions/shared/cameras.js';
 import { SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
 
 export const TYPES = {
@@ -5,10 +6,8 @@ export const TYPES = {
     photo: { title: 'Snapshot', mimeType: 'image/jpeg' },
 };
 
-const VIEW_TITLES = { front: 'Front', cabin: 'Cabin' };
-
 /** `words`, after "Front" or "Cabin" for what a dash cam took. */
-export const withView = ({ view }, words) => [VIEW_TITLES[view], words].filter(Boolean).join(' · ');
+export const withView = ({ view }, words) => [DASH_CAM_VIEWS[view], words].filter(Boolean).join(' · ');
 
 export const lengthOf = ({ durationSec }) => durationSec && stopwatch(durationSec * SECOND_MS);
 

@@ -8,7 +8,7 @@ import { recorderSchema } from '../../shared/recorders.js';
 import { addDevice } from '../devices/addDevice.js';
 import { ownDevice, updateDevice } from '../devices/records.js';
 
-const traitsOf = (recorder) => ({
+const fieldsOf = (recorder) => ({
     recorder,
     capabilities: [recorder.playbackUrl && 'localRecord', recorder.moves && 'ptz'].filter(Boolean),
 });
@@ -19,7 +19,7 @@ export const addRecorder = {
     async run(tx, { recorder, ...details }, caller) {
         const nobodysSecret = keyedHash('noSecret', newId());
         const traits = { ownerId: caller.uid, kind: 'camera', model: 'MediaMTX', checkInSec: null };
-        const device = await addDevice(tx, nobodysSecret, { ...traits, ...details, ...traitsOf(recorder) });
+        const device = await addDevice(tx, nobodysSecret, { ...traits, ...details, ...fieldsOf(recorder) });
         return { deviceId: device.id };
     },
 };
@@ -29,6 +29,6 @@ export const changeRecorder = {
     async run(tx, { deviceId, recorder }, caller) {
         const device = await ownDevice(tx, caller, deviceId, ['camera']);
         if (!device.recorder) throw new Refusal('unsupported', 'That camera has no recorder.');
-        updateDevice(tx, device, traitsOf(recorder));
+        updateDevice(tx, device, fieldsOf(recorder));
     },
 };

@@ -1,12 +1,9 @@
-import { setStringAsync } from 'expo-clipboard';
-
 import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
 import NumberedSteps from '../../../../components/NumberedSteps.jsx';
 import Screen from '../../../../components/Screen.jsx';
 import Text from '../../../../components/Text.jsx';
-import { useWrite } from '../../../../hooks/useWrite.js';
-import { showToast } from '../../../../services/toast.js';
+import { useCopy } from '../../../../hooks/useCopy.js';
 import { recorderSettings } from '../../utils/recorderSettings.js';
 
 const STEPS = [
@@ -16,13 +13,13 @@ const STEPS = [
 ];
 
 export default function PrepareStep({ header, setUp: { recorderForm, suggested, setStep } }) {
+    const { copy, icon } = useCopy();
+
     async function copySettings() {
-        await setStringAsync(recorderSettings(suggested));
+        if (!(await copy(recorderSettings(suggested), 'Copied, with a new password'))) return;
         for (const [name, value] of Object.entries(suggested))
             recorderForm.setValue(name, value, { shouldDirty: true });
-        showToast('Copied, with a new password.');
     }
-    const copy = useWrite(copySettings, undefined, { local: true });
 
     return (
         <Screen {...header} footer={<Button title="Next" onPress={() => setStep('recorder')} />}>
@@ -32,7 +29,7 @@ export default function PrepareStep({ header, setUp: { recorderForm, suggested, 
             <Text ink="inkSoft">Already running MediaMTX? Tap Next.</Text>
             <Card>
                 <NumberedSteps steps={STEPS} />
-                <Button kind="plain" size="small" icon="content-copy" title="Copy settings" onPress={copy.run} />
+                <Button kind="plain" size="small" icon={icon} title="Copy settings" onPress={copySettings} />
             </Card>
         </Screen>
     );

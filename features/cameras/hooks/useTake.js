@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { MAX_CLIP_MS } from '../../../functions/shared/cameras.js';
 
 /** Marks a span of the camera's own recording. Stopping, reaching the limit or leaving hands it to `onSpan`. */
-export function useRecorder(camera, { onSpan, onError }) {
+export function useTake(camera, { onSpan, onError }) {
     const [take, setTake] = useState(null);
     // The clip must hold what was on screen at the tap.
     const leadInMs = camera.lagMs;
