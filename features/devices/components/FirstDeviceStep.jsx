@@ -4,7 +4,7 @@ import SafetyPinOffer from '../../../components/SafetyPinOffer.jsx';
 import { selectDevices } from '../slice.js';
 
 /** The last step of adding the first device, when there is first something to steal. Done skips it. */
-export default function FirstDeviceStep() {
-    const isFirst = useSelector((state) => selectDevices(state).length === 1);
+export default function FirstDeviceStep({ unsaved }) {
+    const isFirst = useSelector((state) => selectDevices(state).length === (unsaved ? 0 : 1));
     return isFirst && <SafetyPinOffer title="Last step, if you like: a safety PIN" />;
 }

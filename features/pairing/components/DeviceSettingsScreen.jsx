@@ -10,6 +10,7 @@ import Section from '../../../components/Section.jsx';
 import Sheet from '../../../components/Sheet.jsx';
 import Text from '../../../components/Text.jsx';
 import { detailsSchema } from '../../../functions/shared/devices.js';
+import { isOwnHardware } from '../../../functions/shared/hardware.js';
 import { devicePath } from '../../../functions/shared/paths.js';
 import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
 import { formatLagos } from '../../../functions/shared/time.js';
@@ -37,15 +38,7 @@ function DeviceSettings({ device, children }) {
                     detail={place || 'Not set'}
                     onPress={() => setEditing(true)}
                 />
-                {device.recorder && (
-                    <Row
-                        icon="lan-connect"
-                        title="Recorder"
-                        detail="Addresses, passwords and ONVIF"
-                        onPress={() => router.push(`/own-camera?id=${id}`)}
-                    />
-                )}
-                {!device.hardware && !device.recorder && setUpRadioOf(kind) && (
+                {!isOwnHardware(device) && setUpRadioOf(kind) && (
                     <Row
                         icon="wifi"
                         title="Wi-Fi network"

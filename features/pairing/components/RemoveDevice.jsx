@@ -7,6 +7,7 @@ import Sheet from '../../../components/Sheet.jsx';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
+import { isOwnHardware } from '../../../functions/shared/hardware.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
@@ -58,7 +59,7 @@ function RemoveSheet({ device, onClose }) {
                     {device.recorder
                         ? 'Your phones forget its passwords. The recorder keeps its recordings.'
                         : 'Its alerts stop and its history is deleted.'}
-                    {!device.hardware && !device.recorder && ' You can add it again with the code on its label.'}
+                    {!isOwnHardware(device) && ' You can add it again with the code on its label.'}
                 </Text>
             )}
             {mayEngineBeCut(device) && (
