@@ -1,5 +1,8 @@
 /** One valid input for each action and device route, which the tests of bad input then spoil. */
 import { MOCK_TRACKER } from '../../../dev/hardware/mockTraccar.js';
+import { savePhone } from '../../../functions/features/phones/records.js';
+import { vaultPath } from '../../../functions/services/privatePaths.js';
+import { transact } from '../../../functions/services/transact.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
 import { DAY_MS, HOUR_MS } from '../../../functions/shared/time.js';
@@ -58,6 +61,7 @@ const runningCheckIn = async (home) => ({ ...(await home.owner.call('sos.startCh
 
 /** Each is given a furnished home. */
 export const ACTION_EXAMPLES = {
+    'account.checkDate': () => ({}),
     'account.confirmSafetyPin': () => ({ pin }),
     'account.delete': ({ guest }) => ({ pin, accepted: [guest.deviceId] }),
     'account.setDuressPin': () => ({ pin, duressPin: '7391' }),
@@ -96,6 +100,14 @@ export const ACTION_EXAMPLES = {
     'notifications.markRead': ({ now }) => ({ upTo: now }),
     'notifications.registerPush': () => ({ pushToken: 'a-push-token', allowed: true }),
     'notifications.testPush': () => ({}),
+    'phones.askPinReset': () => ({}),
+    'phones.finishPinReset': ({ world, owner, now }) =>
+        transact(world.server, async (tx) => {
+            await tx.get(vaultPath(owner.uid));
+            savePhone(tx, owner.uid, owner.phoneId, { pinResetAt: now });
+            return { pin: '7391' };
+        }),
+    'phones.signOutOthers': () => ({ pin }),
     'sos.confirmCheckIn': runningCheckIn,
     'sos.confirmPin': () => ({ pin }),
     'sos.delete': ({ session }) => ({ id: session.id, pin }),
