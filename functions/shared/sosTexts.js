@@ -140,11 +140,11 @@ export function drillText(drill) {
     );
 }
 
-export function notADrillText({ name, phone }, warnedAt, now) {
+export function threatStandsText({ name, phone, deed, warnedAt }, now) {
     const warning = `The ${when(warnedAt, now)} warning was real; do not call them.`;
     return fit(
         { name },
-        (who) => [`Someone sent a test from the phone of ${who} ${phone}. ${warning}`],
+        (who) => [`Someone ${deed} from the phone of ${who} ${phone}. ${warning}`],
         (who) => [`SOS ${who}. ${warning}`],
     );
 }

@@ -1,3 +1,4 @@
+import { bringForward } from './bringForward.js';
 import { expect, test as base, workbench } from './fixtures.js';
 import { newNumber } from './numbers.js';
 import { PROJECT_ID } from '../../dev/addresses.js';
@@ -19,17 +20,7 @@ async function sessionsOf(uid) {
     );
 }
 
-/** Brings the next deadline of a check-in forward, and fires its timer. */
-async function hurryCheckIn({ userId, id }) {
-    const job = { type: 'sos.checkInDue', key: `${userId}:${id}` };
-    const update = {
-        name: `${DOCUMENTS}/jobs/${job.type}:${job.key}`,
-        fields: { dueAt: { integerValue: Date.now() } },
-    };
-    const writes = [{ update, updateMask: { fieldPaths: ['dueAt'] } }];
-    await postJson(`${URLS.firestore}/v1/${DOCUMENTS}:commit`, { writes }, { token: 'owner' });
-    await workbench.post('timers', { dueAt: Date.now(), job });
-}
+const hurryCheckIn = ({ userId, id }) => bringForward('sos.checkInDue', `${userId}:${id}`);
 
 export async function enterPin(app, pin) {
     await expect(app.field('Safety PIN')).toBeFocused();

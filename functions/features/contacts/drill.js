@@ -4,10 +4,11 @@ import { openAllowance } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
 import { DRILLS_PER_DAY } from '../../shared/contacts.js';
 import { userPath } from '../../shared/paths.js';
-import { drillText, notADrillText } from '../../shared/sosTexts.js';
+import { drillText } from '../../shared/sosTexts.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 import { issueLink, LINK_OUTLIVES_MS } from '../sos/links.js';
-import { nameForText, textEach } from '../sos/texts.js';
+import { textEach, wordsOf } from '../sos/texts.js';
+import { standingWarning } from '../sos/threat.js';
 import { refuseWhileWatched } from '../sos/underway.js';
 
 const DAILY = {
@@ -33,10 +34,8 @@ export const drill = {
             if (tx.current(path)) tx.update(path, { drill: { id, at: tx.now, state: 'sending' } });
 
         const link = issueLink(tx, { kind: 'drill', userId, expiresAt: tx.now + LINK_OUTLIVES_MS });
-        const words = { name: nameForText(link.name), phone: link.phone, link: link.url };
-        // Otherwise a robber could pass a duress warning off as part of a test.
-        const warning = vault.threat && { ...vault.threat, body: notADrillText(words, vault.threat.at, tx.now) };
-        const text = { kind: 'drill', body: drillText(words), receiptType: 'contacts.drillOutcome', warning };
+        const warning = standingWarning(tx, userId, 'sent a test');
+        const text = { kind: 'drill', body: drillText(wordsOf(link)), receiptType: 'contacts.drillOutcome', warning };
         textEach(tx, { userId, id }, vault.contacts, { ...text, giveUpMs: GIVE_UP_MS });
     },
 };

@@ -4,8 +4,8 @@ import { z } from 'zod';
 import { isInReach, putOff, waitingUntil } from './checkInRules.js';
 import { checkInPath, deleteCheckIn, saveCheckIn } from './checkInTimer.js';
 import { LINK_OUTLIVES_MS } from './links.js';
-import { nameForText, textEach } from './texts.js';
-import { openThreat, warnLater } from './threat.js';
+import { textEach, wordsOf } from './texts.js';
+import { openThreat, standingWarning, warnLater } from './threat.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { safetyPinSchema } from '../../shared/account.js';
@@ -61,8 +61,11 @@ async function tellOfCheckIn(tx, checkIn, linkPath, warning) {
     if (!link) return;
     const closed = { status: 'confirmed', confirmedAt: tx.now, expiresAt: tx.now + LINK_OUTLIVES_MS };
     tx.update(linkPath, { ...closed, note: '', vehicles: [] });
-    const body = checkedInText({ ...link, name: nameForText(link.name) }, tx.now);
-    textEach(tx, checkIn, checkIn.contacts, { kind: 'confirmed', body, warning });
+    textEach(tx, checkIn, checkIn.contacts, {
+        kind: 'confirmed',
+        body: checkedInText(wordsOf(link), tx.now),
+        warning: warning ?? standingWarning(tx, checkIn.userId, 'checked in'),
+    });
 }
 
 export const confirmCheckIn = {

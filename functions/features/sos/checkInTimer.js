@@ -1,7 +1,7 @@
 import { advanceCheckIn, nextLookAt } from './checkInRules.js';
 import { issueLink } from './links.js';
 import { jobKey } from './records.js';
-import { nameForText, textEach, withdrawTexts, withOutcome } from './texts.js';
+import { textEach, withdrawTexts, withOutcome, wordsOf } from './texts.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { userPath } from '../../shared/paths.js';
 import { missedCheckInText } from '../../shared/sosTexts.js';
@@ -37,7 +37,7 @@ function alert(tx, checkIn) {
     const contacts = vault.contacts.map((contact) => ({ ...contact, state: 'sending' }));
     tx.update(checkInPath(checkIn), { contacts });
 
-    const body = missedCheckInText({ ...link, name: nameForText(link.name), link: link.url }, tx.now);
+    const body = missedCheckInText(wordsOf(link), tx.now);
     textEach(tx, checkIn, contacts, { kind: 'missed', body, receiptType: 'sos.checkInTextOutcome' });
 }
 

@@ -6,12 +6,10 @@ import { jobKey, ownSession, sessionPath, trailPath } from './records.js';
 import { isOpen } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
 import { textContacts, withdrawTexts } from './texts.js';
-import { openThreat, warnIfUnderThreat, warnLater } from './threat.js';
-import { markUnderway } from './underway.js';
-import { vaultPath } from '../../services/privatePaths.js';
+import { openThreat, standingWarning, warnIfUnderThreat, warnLater } from './threat.js';
+import { recountUnderway } from './underway.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { idSchema } from '../../shared/fields.js';
-import { userPath } from '../../shared/paths.js';
 import { isDuressPin } from '../account/pinHashes.js';
 import { countPinTry } from '../account/safetyPin.js';
 
@@ -37,19 +35,16 @@ export async function closeSession(tx, closed, { underThreat = false } = {}) {
     saveLink(tx, session);
     scheduleDeletion(tx, session);
     tx.unschedule('sos.silenceDue', jobKey(session));
-
-    // The vault is read first, so that a session raised after the query below makes this run again.
-    await tx.get(vaultPath(session.userId));
-    const active = await tx.list(userPath(session.userId, 'sosSessions'), { where: [['status', '==', 'active']] });
-    const another = active.find(({ id }) => id !== session.id);
-    const alike = active.find(({ id, untrusted }) => id !== session.id && untrusted === session.untrusted);
-    await markUnderway(tx, session, alike?.id ?? null);
+    const anotherActive = (await recountUnderway(tx, session.userId)).length > 0;
 
     withdrawTexts(tx, session, 'alert');
     withdrawTexts(tx, session, 'silence');
     const warning = underThreat ? await warningOf(tx, session) : null;
-    for (const contact of session.contacts)
-        textContacts(tx, session, closingText(session, contact, another), [contact], warning);
+    const standing = standingWarning(tx, session.userId, 'ended an SOS');
+    for (const contact of session.contacts) {
+        const kind = closingText(session, contact, anotherActive);
+        textContacts(tx, session, kind, [contact], warning ?? (kind === 'ended' ? standing : null));
+    }
     warnLater(tx, warning, { besides: session.contacts });
 }
 

@@ -16,7 +16,7 @@ export async function raiseSession(tx, draft) {
     saveLink(tx, session);
     textContacts(tx, session, 'alert');
     watchSession(tx, session);
-    await markUnderway(tx, session, session.id);
+    await markUnderway(tx, session);
 }
 
 /** A phone that is pocketed mid-countdown may be put to sleep before it ends, so it hands the rest to the server. */

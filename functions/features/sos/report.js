@@ -1,5 +1,5 @@
 import { closeSession } from './ending.js';
-import { linkPath } from './links.js';
+import { linkPath, saveLink } from './links.js';
 import { finishCountdownLater, raiseSession } from './opening.js';
 import { senderPath, sessionPath, trailPath } from './records.js';
 import { applyReport, blankSession } from './reportRules.js';
@@ -7,6 +7,7 @@ import { scheduleDeletion } from './retention.js';
 import { watchSession } from './silence.js';
 import { withdrawTexts } from './texts.js';
 import { warnIfUnderThreat } from './threat.js';
+import { recountUnderway } from './underway.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash, sameHash } from '../../services/secrets.js';
 import { userPath } from '../../shared/paths.js';
@@ -31,7 +32,7 @@ const EFFECTS = {
  * Only the phone that began a session has its `senderKey`, which unlike its sign-in it cannot lose meanwhile. Null for a
  * session that was ended from another phone and has since been deleted.
  */
-async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, trusted, vault }) {
+async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vault }) {
     const ids = { userId: uid, id };
     const keyHash = keyedHash('sosSender', senderKey);
     const [stored, sender] = await Promise.all([tx.get(sessionPath(ids)), tx.get(senderPath(ids))]);
@@ -43,7 +44,7 @@ async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, trus
         throw new Refusal('noContacts', 'An SOS needs a trusted contact. Add one first.');
     }
     tx.set(senderPath(ids), { keyHash });
-    return blankSession({ ...ids, shareToken, untrusted: !trusted });
+    return blankSession({ ...ids, shareToken });
 }
 
 async function addToTrail(tx, session, fixes) {
@@ -59,6 +60,12 @@ function takeDuress(tx, { id, seal }, { uid, vault }) {
     if (!seal || tx.current(path).sealRead) return false;
     tx.update(path, { sealRead: true });
     return isDuressSeal(vault, id, seal);
+}
+
+/** Once its phone has given the PIN, an SOS that is on shows the vehicles and guards the contacts like any other. */
+async function followTrust(tx, session) {
+    await recountUnderway(tx, session.userId);
+    saveLink(tx, session);
 }
 
 /** The phone states its whole session each time, so any number of retries gives one session and one text each. */
@@ -79,9 +86,11 @@ export const report = {
         if (underThreat && (!session || session.status === 'ended')) await warnIfUnderThreat(tx, caller.uid, true);
         if (!session) return { status: 'ended', texts: {} };
 
-        const { state, fixes, effects } = applyReport(session, input, tx.now);
+        const { state, fixes, effects } = applyReport({ ...session, untrusted: !caller.trusted }, input, tx.now);
         tx.set(sessionPath(state), state);
         await addToTrail(tx, state, fixes);
+        const staysActive = session.status === 'active' && state.status === 'active';
+        if (staysActive && state.untrusted !== session.untrusted) await followTrust(tx, state);
         for (const effect of effects) await EFFECTS[effect](tx, state, { underThreat });
 
         const { status, contacts } = tx.current(sessionPath(state));

@@ -21,6 +21,9 @@ const TEXTS = {
 
 export const nameForText = (name) => foldName(name, anyAscii);
 
+/** What a text is written from, given what `issueLink` gave. */
+export const wordsOf = (link) => ({ ...link, name: nameForText(link.name), link: link.url });
+
 /**
  * Texts contacts about `subject`: a session, a check-in or a drill. Each text is a job of its own, so one contact's
  * failure holds up no other. A duress `warning` goes in the text's place, so its state and timing are the text's own.

@@ -3,11 +3,11 @@
  * that they need, so deleting the session or the account does not cut the contacts off.
  */
 import { issueLink } from './links.js';
-import { nameForText } from './texts.js';
+import { nameForText, wordsOf } from './texts.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
 import { userPath } from '../../shared/paths.js';
-import { threatText } from '../../shared/sosTexts.js';
+import { threatStandsText, threatText } from '../../shared/sosTexts.js';
 import { DAY_MS, HOUR_MS } from '../../shared/time.js';
 
 const THREAT_LASTS_MS = DAY_MS;
@@ -29,8 +29,15 @@ export function openThreat(tx, userId, about) {
     const linkPaths = [...(threat?.linkPaths ?? []), link.path].slice(-MAX_LINKS);
     tx.update(vaultPath(userId), { threat: { at: tx.now, phones, linkPaths } });
     tx.schedule({ type: 'sos.threatOver', key: userId, at: expiresAt, ownerId: userId });
-    const words = { name: nameForText(link.name), phone: link.phone, link: link.url };
-    return { phones, body: threatText(words, { endedSos: Boolean(link.session) }) };
+    return { phones, body: threatText(wordsOf(link), { endedSos: Boolean(link.session) }) };
+}
+
+/** To go in place of a text that would make the warned think it over, and ring. Null while there is no threat. */
+export function standingWarning(tx, userId, deed) {
+    const { threat, phone } = tx.current(vaultPath(userId));
+    if (!threat) return null;
+    const name = nameForText(tx.current(userPath(userId)).displayName);
+    return { phones: threat.phones, body: threatStandsText({ name, phone, deed, warnedAt: threat.at }, tx.now) };
 }
 
 /** Texts a warning after the reply, to all `besides` those contacts. The job is made for none too, so both take as long. */

@@ -2,16 +2,27 @@ import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { userPath } from '../../shared/paths.js';
 
-/**
- * Records `id` as the SOS underway among those like `session`. The vault's copy guards changes, and the profile's tells
- * the owner's other phones. One from an untrusted phone is kept apart, so that it blocks nothing.
- */
-export async function markUnderway(tx, { userId: uid, untrusted }, id) {
+// An SOS from an untrusted phone is kept apart, so that it blocks nothing.
+const markOf = ({ id, untrusted }) => ({ [untrusted ? 'untrustedSosId' : 'activeSosId']: id });
+
+/** The vault's copy guards changes, and the profile's tells the owner's other phones. */
+async function saveMarks(tx, uid, marks) {
     await Promise.all([tx.get(vaultPath(uid)), tx.get(userPath(uid))]);
-    const mark = { [untrusted ? 'untrustedSosId' : 'activeSosId']: id };
-    tx.update(userPath(uid), mark);
-    tx.update(vaultPath(uid), mark);
+    tx.update(userPath(uid), marks);
+    tx.update(vaultPath(uid), marks);
     tx.serialiseOn(vaultPath(uid));
+}
+
+export const markUnderway = (tx, session) => saveMarks(tx, session.userId, markOf(session));
+
+/** For when a session has closed, or its trust has changed. Gives those that are still active. */
+export async function recountUnderway(tx, uid) {
+    // The vault is read first, so that a session raised after the query below makes this run again.
+    await tx.get(vaultPath(uid));
+    const stored = await tx.list(userPath(uid, 'sosSessions'), { where: [['status', '==', 'active']] });
+    const active = stored.filter(({ status }) => status === 'active');
+    await saveMarks(tx, uid, Object.assign({ activeSosId: null, untrustedSosId: null }, ...active.map(markOf)));
+    return active;
 }
 
 /** Whoever has taken the phone must not be able to cut the contacts off. */

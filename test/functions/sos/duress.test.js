@@ -56,6 +56,7 @@ describe('no reply, document, message or link of the owner’s tells the two PIN
     const end = (home, pin) => home.end(pin);
     const start = async (home) => void (home.checkIn = await home.startCheckIn());
     const call = (action, input) => (home, pin) => home.call(action, { pin, ...home.checkIn, ...input?.(home, pin) });
+    const reportAsNewcomer = (home, fields) => home.newcomer.sos('sos.report', { ...home.session.identity, ...fields });
     const stories = {
         'ending an SOS': [raise, end, end],
         'one begun and ended offline': [end],
@@ -74,6 +75,15 @@ describe('no reply, document, message or link of the owner’s tells the two PIN
             call('sos.delete', (home) => home.session.identity),
         ],
         'a new phone': [async (home, pin) => (await world.signIn(home.phone)).sos('sos.confirmPin', { pin })],
+        'ending a new phone’s SOS': [
+            async (home) => {
+                home.newcomer = await world.signIn(home.phone);
+                return reportAsNewcomer(home, { status: 'active' });
+            },
+            (home, pin) => home.newcomer.sos('sos.confirmPin', { pin }),
+            (home, pin) => reportAsNewcomer(home, { status: 'ended', seal: sealWith(home.keys, pin, home.session.id) }),
+        ],
+        'stopping a reset': [call('phones.askPinReset'), (home, pin) => home.confirm(pin)],
         'signing the other phones out': [call('phones.signOutOthers')],
         'changing the PIN': [call('account.setSafetyPin', (_home, oldPin) => ({ oldPin, pin: '1357' }))],
         'removing the duress PIN': [call('account.setDuressPin', () => ({ duressPin: null }))],
@@ -92,7 +102,7 @@ describe('no reply, document, message or link of the owner’s tells the two PIN
                 else assert.equal(alike([await step(forced, DURESS)]), alike([await step(free, SAFETY)]));
                 assert.deepEqual(...(await Promise.all([forced, free].map(ownerView))));
             }
-            assert.deepEqual([free.warnings().length, forced.warnings().length], [0, 1]);
+            assert.deepEqual([free.warnings().length, forced.warnings().length], [0, forced.newcomer ? 2 : 1]);
             assert.match(await forced.open(), /Do not call or text them[^]*Corolla/);
         });
     }
@@ -152,6 +162,37 @@ test('a test cannot pass the warning off as a drill', async () => {
     await home.call('contacts.drill');
     assert.match(home.texts().at(-1), /warning was real; do not call them\.$/);
     assert.equal((await world.list(userPath(home.uid, 'contacts')))[0].drill.state, 'sent');
+});
+
+test('after a warning, no later end or check-in asks the contacts to check on them', async () => {
+    const home = await newHome();
+    await home.confirm(DURESS);
+    await world.pass(SECOND_MS);
+    await home.raise();
+    await home.session.end();
+    assert.match(home.texts().at(-1), /ended an SOS .* warning was real; do not call them\.$/);
+
+    const { id } = await home.startCheckIn();
+    await world.pass(2 * HOUR_MS);
+    await home.call('sos.confirmCheckIn', { id, pin: SAFETY });
+    assert.match(home.texts().at(-1), /checked in .* warning was real; do not call them\.$/);
+});
+
+test('a new phone’s SOS shows the car and guards the contacts once that phone gives the PIN', async () => {
+    const home = await newHome();
+    const newcomer = await world.signIn(home.phone);
+    const report = (status) => newcomer.sos('sos.report', { ...home.session.identity, status });
+    const marks = () => world.read(userPath(home.uid)).then((user) => [user.activeSosId, user.untrustedSosId]);
+    await report('active');
+    assert.doesNotMatch(await home.session.page(), /Corolla/);
+
+    await newcomer.sos('sos.confirmPin', { pin: SAFETY });
+    await report('active');
+    assert.match(await home.session.page(), /Corolla/);
+    await assert.rejects(home.call('contacts.remove', home.contacts[0]), { reason: 'sosActive' });
+    assert.deepEqual([await marks(), home.texts().length], [[home.session.id, null], 1]);
+    await report('ended');
+    assert.deepEqual(await marks(), [null, null]);
 });
 
 test('a phone gets as many hashes with a duress PIN as without, and the server keeps no salt', async () => {

@@ -16,9 +16,9 @@ import {
     drillText,
     endedText,
     missedCheckInText,
-    notADrillText,
     pastText,
     silenceText,
+    threatStandsText,
     threatText,
 } from '../../../functions/shared/sosTexts.js';
 import { extendTrail, thinTrail } from '../../../functions/shared/sosTrail.js';
@@ -71,7 +71,7 @@ describe('texts', () => {
                 for (const [text, gist] of [
                     [threatText(sos, { endedSos: true }), /ended under threat; do not call them\. https/],
                     [threatText(sos, { endedSos: false }), /is under threat; do not call them\. https/],
-                    [notADrillText(sos, sos.endedAt, NOW), /was real/],
+                    [threatStandsText({ ...sos, deed: 'ended an SOS', warnedAt: sos.endedAt }, NOW), /was real/],
                     [missedCheckInText(sos, NOW), /(missed|overdue).* https/],
                     [checkedInText(sos, NOW), /was confirmed/],
                     [drillText(sos), /^TEST.* https/],
