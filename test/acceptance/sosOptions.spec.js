@@ -132,6 +132,10 @@ test('a check-in runs with the phone off: a reminder, then the contacts', async 
     await app.goOnline();
     await app.sees('Text sent');
     await app.look('check-in-missed');
+    await app.tap('Back');
+    await app.tap(/^Protection: You have not checked in/);
+    await app.look('protection-check-in');
+    await app.tap(/^You missed your .* may think that you need help/);
     await app.tap('Check in now');
     await enterPin(app, '2580');
     await app.sees('Checked in');

@@ -22,11 +22,9 @@ import { phoneConcerns } from '../../../features/phones/utils/concerns.js';
 import ProtectionPill from '../../../features/protection/components/ProtectionPill.jsx';
 import { useConnectionConcerns } from '../../../features/protection/hooks/useConnectionConcerns.js';
 import { assess } from '../../../features/protection/utils/assess.js';
-import { selectSession, selectSosElsewhere } from '../../../features/sos/slice.js';
-import { locationConcerns, sosConcerns } from '../../../features/sos/utils/concerns.js';
+import { useSosConcerns } from '../../../features/sos/hooks/useSosConcerns.js';
 import VehicleTile from '../../../features/vehicles/components/VehicleTile.jsx';
 import { vehicleConcerns } from '../../../features/vehicles/utils/concerns.js';
-import { useLocationAccess } from '../../../hooks/useLocationAccess.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectProfile } from '../../../services/session.js';
 
@@ -50,10 +48,9 @@ function Protection() {
         cameraConcerns(devices, now),
         contactConcerns(contacts),
         detectorConcerns(devices, { alarms: useSelector(selectAlarms), contacts }, now),
-        locationConcerns(useLocationAccess()),
         lockConcerns(devices, now),
         phoneConcerns(useSelector(selectPhones)),
-        sosConcerns(useSelector((state) => Boolean(selectSession(state) || selectSosElsewhere(state)))),
+        ...useSosConcerns(now),
         vehicleConcerns(devices, now),
         useConnectionConcerns(),
         useReachConcerns(),

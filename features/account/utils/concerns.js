@@ -3,7 +3,7 @@ const NO_SAFETY_PIN = {
     key: 'noSafetyPin',
     icon: 'shield-key-outline',
     title: 'No safety PIN',
-    detail: 'Whoever takes your phone could call an SOS off.',
+    detail: 'Whoever gets your SIM could open your home, or call an SOS off.',
     remedy: 'Set a safety PIN',
     route: '/settings',
 };

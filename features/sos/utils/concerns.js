@@ -1,3 +1,5 @@
+import { checkInStanding } from './checkIn.js';
+
 const SOS_ON = {
     type: 'emergency',
     key: 'sos',
@@ -9,7 +11,36 @@ const SOS_ON = {
     route: '/sos',
 };
 
-export const sosConcerns = (isOn) => (isOn ? [SOS_ON] : []);
+const END_UNSENT = {
+    type: 'contactsWaiting',
+    key: 'sosEnd',
+    icon: 'cloud-off-outline',
+    title: 'The end of your SOS is unsent',
+    brief: 'Check your SOS',
+    detail: 'Your contacts have not been told that it is over.',
+    remedy: 'Text them yourself',
+    route: '/sos',
+};
+
+export const sosConcerns = ({ isOn, endUnsent }) => [isOn && SOS_ON, endUnsent && END_UNSENT].filter(Boolean);
+
+export function checkInConcerns({ current, updatedAt }, now) {
+    if (!current) return updatedAt ? [] : null;
+    const { tone, title, words } = checkInStanding(current, now);
+    if (tone !== 'caution') return [];
+    return [
+        {
+            type: 'contactsWaiting',
+            key: 'checkIn',
+            icon: 'timer-outline',
+            title,
+            brief: 'You have not checked in',
+            detail: current.status === 'missed' ? 'Your contacts may think that you need help.' : `${words}.`,
+            remedy: 'Check in',
+            route: '/check-in',
+        },
+    ];
+}
 
 /** Takes what `useLocationAccess` gives. */
 export function locationConcerns({ ready, shortfall, mend }) {

@@ -5,6 +5,9 @@ import Home from '../../../../app/(owner)/(dock)/index.jsx';
 import { contactsReceived } from '../../../../features/contacts/slice.js';
 import { devicesReceived } from '../../../../features/devices/slice.js';
 import { reachFound } from '../../../../features/notifications/slice.js';
+import { phonesReceived } from '../../../../features/phones/slice.js';
+import { checkInReceived } from '../../../../features/sos/checkInSlice.js';
+import { countdownFinished, reportFailed, sosEnded, sosTapped } from '../../../../features/sos/slice.js';
 import { networkChanged, serverAnswered } from '../../../../services/connection.js';
 import { provide } from '../../../../services/platform.js';
 import { profileReceived } from '../../../../services/session.js';
@@ -34,6 +37,8 @@ async function showHome(list, changes) {
         contacts: contactsReceived({ list: [{ id: 'ada' }], at: NOW }),
         devices: devicesReceived({ list, at: NOW }),
         push: reachFound('ready'),
+        phones: phonesReceived({ list: [], at: NOW }),
+        checkIn: checkInReceived({ at: NOW }),
         ...changes,
     };
     renderScreen(<Home />, Object.values(known).filter(Boolean));
@@ -46,7 +51,7 @@ test('all is well only when every check has answered and passed', async () => {
     expect(await showHome(sound)).toHaveAccessibleName('Protection: Nothing needs you');
     expect(await showHome([])).toHaveAccessibleName('Protection: Only SOS is set up');
     expect(await showHome(sound, { network: networkChanged(false) })).toHaveAccessibleName(/Cannot check/);
-    for (const unknown of ['server', 'profile', 'contacts', 'devices', 'push']) {
+    for (const unknown of ['server', 'checkIn', 'profile', 'contacts', 'devices', 'push', 'phones']) {
         expect(await showHome(sound, { [unknown]: null })).toHaveAccessibleName('Protection: Still checking');
     }
 });
@@ -79,4 +84,28 @@ test.each([
 test.each([[[]], [[cooker(SILENT)]]])('Home says exactly once that push is not set up', async (devices) => {
     await showHome(devices, { push: reachFound('notSetUp') });
     expect(screen.getAllByText('Push is not set up')).toHaveLength(1);
+});
+
+const checkIn = (status, due) => ({
+    checkIn: checkInReceived({ current: { status, dueAt: at(due), alertAt: at(due) + 600000 }, at: NOW }),
+});
+const drilled = (state) => ({
+    contacts: contactsReceived({ list: [{ id: 'ada', name: 'Ada', drill: { state } }], at: NOW }),
+});
+const unsentEnd = [
+    sosTapped({ id: 'sos', startedAt: NOW }),
+    countdownFinished(NOW),
+    sosEnded({ at: NOW }),
+    reportFailed('sos'),
+];
+
+test.each([
+    ['a check-in that is not due', 'Nothing needs you', checkIn('waiting', '23:50')],
+    ['a check-in that is due', 'You have not checked in', checkIn('waiting', '23:25')],
+    ['a missed check-in', 'You have not checked in', checkIn('missed', '23:00')],
+    ['a test that went', 'Nothing needs you', drilled('sent')],
+    ['a test that failed', 'A test did not reach Ada', drilled('failed')],
+    ['an unsent end', 'Check your SOS', unsentEnd],
+])('with %s, the pill says "%s"', async (_name, words, changes) => {
+    expect(await showHome([cooker()], changes)).toHaveAccessibleName(`Protection: ${words}`);
 });
