@@ -6,8 +6,8 @@ import { createHash } from 'node:crypto';
 
 import { keyedHash, sameHash } from '../../services/secrets.js';
 
-// The safety PIN, the duress PIN, and one that was set with the duress PIN.
-const HASHES_PER_PHONE = 3;
+// The safety PIN, the duress PIN, and a chain of those that were each set with the one before.
+const HASHES_PER_PHONE = 10;
 const MAX_SEALING_HASHES = 10;
 
 const digest = (secret, text) => createHash('sha256').update(`${secret}:${text}`).digest('hex');
@@ -52,5 +52,9 @@ export function withChangedPin(vault, typed, chosen) {
     return settle(vault, safety, duress);
 }
 
-/** Null for `chosen` removes the duress PIN. The one typed goes on working, as the safety PIN would. */
-export const withDuressPin = (vault, typed, chosen) => settle(vault, vault.safetyPinHash, [typed, chosen]);
+/** Null for `chosen` removes the duress PIN. The one typed and those that set it go on working, as the safety PIN would. */
+export function withDuressPin(vault, typed, chosen) {
+    const accepted = acceptedHashes(vault);
+    const earlier = accepted.slice(0, Math.min(accepted.indexOf(typed), HASHES_PER_PHONE - 2));
+    return settle(vault, vault.safetyPinHash, [...earlier, typed, chosen]);
+}
