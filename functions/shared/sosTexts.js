@@ -149,11 +149,15 @@ export function threatStandsText({ name, phone, deed, warnedAt }, now) {
     );
 }
 
-export function pinResetText({ name, phone }) {
-    const advice = 'Their SIM may be stolen. Tell them in person today.';
-    return fit(
+const aboutPin = ({ name, phone }, deed, advice) =>
+    fit(
         { name },
-        (who) => [`Someone asked to reset the Maigadi safety PIN of ${who} ${phone}. ${advice}`],
-        () => [`Someone asked to reset the Maigadi safety PIN of ${phone}. ${advice}`],
+        (who) => [`Someone ${deed} the Maigadi safety PIN of ${who} ${phone}. ${advice}`],
+        () => [`Someone ${deed} the Maigadi safety PIN of ${phone}. ${advice}`],
     );
-}
+
+export const pinResetText = (owner) =>
+    aboutPin(owner, 'asked to reset', 'Their SIM may be stolen. Tell them in person today.');
+
+export const pinWasResetText = (owner) =>
+    aboutPin(owner, 'reset', 'If their SOS or check-in now ends, it may not be their doing.');

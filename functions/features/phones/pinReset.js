@@ -11,7 +11,7 @@ import { openAllowance } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
 import { PIN_RESET_WAIT_MS, safetyPinSchema } from '../../shared/account.js';
 import { userPath } from '../../shared/paths.js';
-import { pinResetText } from '../../shared/sosTexts.js';
+import { pinResetText, pinWasResetText } from '../../shared/sosTexts.js';
 import { DAY_MS } from '../../shared/time.js';
 import { NO_WRONG_PINS } from '../../shared/wrongPins.js';
 import { hashPin, withChangedPin } from '../account/pinHashes.js';
@@ -21,6 +21,11 @@ import { nameForText } from '../sos/texts.js';
 
 const RESETS_DAILY = { name: 'pinResets', max: 3, windowMs: DAY_MS, message: 'Too many resets were asked for.' };
 
+function tellContacts(tx, { uid, vault }, write) {
+    const body = write({ name: nameForText(tx.current(userPath(uid)).displayName), phone: vault.phone });
+    for (const { phone: to } of vault.contacts ?? []) tx.send({ ownerId: uid, channel: 'sms', to, body });
+}
+
 export const askPinReset = {
     schema: z.object({}),
     evenUntrusted: true,
@@ -28,7 +33,7 @@ export const askPinReset = {
         const { uid, phoneId, vault } = caller;
         refuseWithoutPin(vault);
         if (vault.phones[phoneId].pinResetAt) return;
-        const [spend, { displayName }] = await Promise.all([
+        const [spend] = await Promise.all([
             openAllowance(tx, RESETS_DAILY, [uid, caller.trusted]),
             tx.get(userPath(uid)),
         ]);
@@ -40,8 +45,7 @@ export const askPinReset = {
         tellOthers(tx, caller, notice);
         // Reaches an owner who has lost the phone that asked, and has their number back.
         textOwner(tx, uid, notice);
-        const body = pinResetText({ name: nameForText(displayName), phone: vault.phone });
-        for (const { phone: to } of vault.contacts ?? []) tx.send({ ownerId: uid, channel: 'sms', to, body });
+        tellContacts(tx, caller, pinResetText);
     },
 };
 
@@ -57,7 +61,9 @@ export const finishPinReset = {
             throw new Refusal('pinResetNotDue', 'The wait is not over.', { retryInMs: pinResetAt - tx.now });
         }
         cancelPinResets(tx, uid);
-        await trustPhone(tx, caller, RESET_NOTICE);
+        await Promise.all([trustPhone(tx, caller, RESET_NOTICE), tx.get(userPath(uid))]);
+        // A kidnapper can wait the reset out. Refusing it would leave a forgetful owner with no way to end either.
+        if (vault.activeSosId || vault.checkIn) tellContacts(tx, caller, pinWasResetText);
         const pins = withChangedPin({ sealingHashes: vault.sealingHashes }, null, hashPin(uid, pin));
         return savePins(tx, uid, { ...pins, wrongPins: NO_WRONG_PINS });
     },

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { openSession } from '../../../functions/features/account/session.js';
 import { PIN_RESET_WAIT_MS } from '../../../functions/shared/account.js';
 import { userPath } from '../../../functions/shared/paths.js';
-import { pinResetText } from '../../../functions/shared/sosTexts.js';
+import { pinResetText, pinWasResetText } from '../../../functions/shared/sosTexts.js';
 import { HOUR_MS } from '../../../functions/shared/time.js';
 import { newNumber } from '../../support/numbers.js';
 import { hashAsPhone, newKey, sosIdentity } from '../../support/sosClient.js';
@@ -206,6 +206,19 @@ describe('a forgotten PIN', () => {
         });
     }
 
+    test('warns the contacts not to trust the end of an SOS or check-in that it overtakes', async () => {
+        const homes = await Promise.all([1, 2, 3].map(() => newSosHousehold(world)));
+        await homes[0].newSos().report();
+        await homes[1].call('sos.startCheckIn', { dueAt: world.now() + HOUR_MS });
+        for (const home of homes) await home.call('phones.askPinReset');
+        await world.pass(PIN_RESET_WAIT_MS);
+        for (const home of homes) await finish(home);
+        assert.deepEqual(
+            homes.map((home) => /may not be their doing/.test(home.texts().at(-1))),
+            [true, true, false],
+        );
+    });
+
     test('cannot be used to flood the contacts, nor to use up a trusted phone’s turn', async () => {
         const { home } = await homeAndNewcomer();
         const ask = async () => (await world.signIn(home.phone)).call('phones.askPinReset');
@@ -215,6 +228,8 @@ describe('a forgotten PIN', () => {
     });
 
     test('is told in one text, however long the name', () => {
-        assert.ok(pinResetText({ name: 'O'.repeat(60), phone: newNumber() }).length <= 160);
+        for (const write of [pinResetText, pinWasResetText]) {
+            assert.ok(write({ name: 'O'.repeat(60), phone: newNumber() }).length <= 160);
+        }
     });
 });
