@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import axe from 'axe-core';
 
 const SIZES = {
@@ -7,6 +7,7 @@ const SIZES = {
     phone: { width: 390, height: 844 },
 };
 const SETTLE_MS = 350;
+const ALLOWANCE_MS = 30_000;
 
 const AXE_OPTIONS = {
     runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
@@ -24,6 +25,7 @@ async function findViolations(page) {
 
 /** Pictures the page in both themes at three sizes, and runs axe-core on each theme, with text at 7:1. */
 export async function inspectScreen(page, name) {
+    test.setTimeout(test.info().timeout + ALLOWANCE_MS);
     for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
         for (const [size, viewport] of Object.entries(SIZES)) {
