@@ -9,12 +9,12 @@ export const DEMO = {
         { id: 'demo-contact-2', name: 'Ɗanjuma Bello', phone: '+2348030000003' },
     ],
     devices: [
-        { kind: 'camera', name: 'Gate camera', place: 'Front gate' },
-        { kind: 'videoLock', name: 'Front door', place: 'Porch' },
-        { kind: 'lock', name: 'Back door', place: 'Yard', pinLength: 6 },
         { kind: 'gasDetector', name: 'Kitchen gas', place: 'Kitchen' },
         { kind: 'smokeDetector', name: 'Landing smoke', place: 'Upstairs' },
         { kind: 'tracker', name: 'Corolla', place: '', fix: LAGOS_HOME },
         { kind: 'dashCam', name: 'Corolla dash cam', place: '' },
+        { kind: 'camera', name: 'Gate camera', place: 'Front gate' },
+        { kind: 'videoLock', name: 'Front door', place: 'Porch' },
+        { kind: 'lock', name: 'Back door', place: 'Yard', pinLength: 6 },
     ],
 };

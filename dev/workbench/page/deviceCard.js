@@ -46,11 +46,11 @@ export function createDeviceCard({ id, name, model, pairingCode }) {
     return {
         node: element(
             'article',
-            { ariaLabel: name },
+            { id, ariaLabel: name },
             element('div', {}, element('h3', {}, name), label),
-            factList,
             controlList,
             problem,
+            factList,
         ),
         update({ facts, controls }) {
             redraw(factList, facts, () => Object.entries(facts).flatMap(drawFact));

@@ -20,12 +20,28 @@
                 <img src="/assets/icon.png" alt="" />
                 <div>
                     <h1>Maigadi workbench</h1>
-                    <p>Sign in as <b id="demo-number"></b>. Then give the safety PIN, <b id="safety-pin"></b>.</p>
+                    <p>
+                        Sign in as <b id="demo-number"></b>, with the code from the SMS inbox.<br />
+                        The safety PIN is <b id="safety-pin"></b>.
+                    </p>
                 </div>
             </header>
             <h2>This phone</h2>
-            <form id="phone" class="controls"></form>
+            <div class="settings">
+                <form id="phone"></form>
+                <label
+                    >Radios
+                    <select id="radios">
+                        <option value="working">Working</option>
+                        <option value="bluetoothOff">Bluetooth off</option>
+                        <option value="bluetoothDenied">Bluetooth denied</option>
+                        <option value="localNetworkDenied">Local network denied</option>
+                        <option value="outOfRange">Out of range</option>
+                    </select>
+                </label>
+            </div>
             <h2>Simulated devices</h2>
+            <nav id="shortcuts" class="controls" aria-label="Go to a device"></nav>
             <div id="devices"></div>
             <h2>Unbox another</h2>
             <form id="unbox" class="controls">
@@ -33,14 +49,6 @@
                 <button>Unbox</button>
                 <p>Then add it in the app with the pairing code and a Wi-Fi network from its card.</p>
             </form>
-            <h2>The phone’s radios</h2>
-            <select id="radios" aria-label="The phone’s radios">
-                <option value="working">Working</option>
-                <option value="bluetoothOff">Bluetooth off</option>
-                <option value="bluetoothDenied">Bluetooth denied</option>
-                <option value="localNetworkDenied">Local network denied</option>
-                <option value="outOfRange">Out of range</option>
-            </select>
         </main>
         <aside>
             <h2>SMS inbox</h2>

@@ -13,14 +13,17 @@ const withLinks = (text) =>
 
 const openAppByTap = (data) => (byId('app').src = `${appUrl}/?tapped=${encodeURIComponent(JSON.stringify(data))}`);
 
-const drawMessage = ({ to, body, at, data }) =>
+const drawMessage = ({ to, title, body, at, data }) =>
     element(
         'li',
         {},
         element('small', {}, `To ${to} · ${new Date(at).toLocaleTimeString()}`),
+        title ? element('b', {}, title) : '',
         element('p', {}, ...withLinks(body)),
         data ? element('button', { onclick: () => openAppByTap(data) }, 'Tap') : '',
     );
+
+const drawShortcut = ({ id, name }) => element('a', { href: `#${id}` }, name);
 
 async function refresh() {
     const [sms, push, devices] = await Promise.all([api('sms'), api('push'), api('devices')]);
@@ -31,11 +34,9 @@ async function refresh() {
         if (!cards.has(device.id)) cards.set(device.id, createDeviceCard(device));
         cards.get(device.id).update(device);
     }
-    redraw(
-        byId('devices'),
-        devices.map(({ id }) => id),
-        (ids) => ids.map((id) => cards.get(id).node),
-    );
+    const ids = devices.map(({ id }) => id);
+    redraw(byId('devices'), ids, () => ids.map((id) => cards.get(id).node));
+    redraw(byId('shortcuts'), ids, () => [...devices, { id: 'unbox', name: '+ Unbox another' }].map(drawShortcut));
 }
 
 const { appUrl, kinds, demoNumber, safetyPin } = await api('set-up');

@@ -11,14 +11,14 @@ const CHOICES = {
     },
     permission: { always: 'Allowed always', whileUsing: 'Allowed while using', none: 'Not allowed' },
     lock: { biometric: 'Fingerprint', passcode: 'Passcode', none: 'No screen lock' },
-    batteryPct: { 64: 'Battery 64%', '07': 'Battery 7%' },
+    batteryPct: { 64: '64%', '07': '7%' },
 };
 const LABELS = { place: 'Place', permission: 'Location permission', lock: 'Screen lock', batteryPct: 'Battery' };
 
 const form = byId('phone');
 for (const [name, options] of Object.entries(CHOICES)) {
     const choices = Object.entries(options).map(([value, label]) => element('option', { value }, label));
-    form.append(element('select', { name, ariaLabel: LABELS[name] }, ...choices));
+    form.append(element('label', {}, LABELS[name], element('select', { name }, ...choices)));
 }
 
 function tellApp() {

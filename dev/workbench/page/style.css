@@ -70,7 +70,8 @@ h3 {
 }
 p,
 dt,
-small {
+small,
+::placeholder {
     color: #b4bad6;
 }
 b,
@@ -92,6 +93,26 @@ ol:empty::after {
     content: 'Nothing yet.';
     color: #b4bad6;
 }
+.settings {
+    display: grid;
+    grid-template-columns: repeat(auto-fill, minmax(180px, 1fr));
+    gap: 8px 12px;
+}
+.settings form {
+    display: contents;
+}
+.settings label {
+    display: grid;
+    gap: 4px;
+}
+#shortcuts {
+    gap: 4px 16px;
+    margin-bottom: 12px;
+    line-height: 24px;
+}
+article:target {
+    border-color: #d0b2f5;
+}
 #devices {
     display: grid;
     grid-template-columns: repeat(auto-fill, minmax(270px, 1fr));
@@ -112,6 +133,9 @@ dl {
     display: grid;
     grid-template-columns: max-content 1fr;
     gap: 2px 12px;
+    padding-top: 8px;
+    border-top: 1px solid #2a2b45;
+    font-size: 13px;
 }
 output {
     color: #ffc14d;
