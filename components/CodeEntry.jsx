@@ -44,7 +44,7 @@ export default function CodeEntry({ label, digits, secret, problem, onComplete }
 
     return (
         <View style={styles.entry}>
-            <View>
+            <View style={styles.box}>
                 <View aria-hidden style={styles.cells}>
                     {Array.from({ length: digits }, (_, index) => (
                         <View key={index} style={[styles.cell, cellLook(index)]}>
@@ -77,7 +77,8 @@ export default function CodeEntry({ label, digits, secret, problem, onComplete }
 }
 
 const styles = StyleSheet.create({
-    entry: { gap: SPACE.md },
+    entry: { alignItems: 'center', gap: SPACE.md },
+    box: { alignSelf: 'stretch' },
     cells: { flexDirection: 'row', justifyContent: 'center', gap: SPACE.sm },
     cell: {
         flex: 1,
@@ -88,5 +89,14 @@ const styles = StyleSheet.create({
         justifyContent: 'center',
     },
     // iOS offers no Paste on a field that is wholly transparent.
-    input: { width: '100%', height: '100%', margin: 0, borderBottomWidth: 0, color: 'transparent', opacity: 0.02 },
+    input: {
+        width: '100%',
+        height: '100%',
+        margin: 0,
+        borderBottomWidth: 0,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
+        color: 'transparent',
+        opacity: 0.02,
+    },
 });

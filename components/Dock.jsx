@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import Fade from './Fade.jsx';
 import Icon from './Icon.jsx';
 import SosButton from './SosButton.jsx';
 import Tappable from './Tappable.jsx';
@@ -42,7 +43,8 @@ export default function Dock({ current, onSelect }) {
     };
 
     return (
-        <View role="navigation" style={[styles.dock, { bottom: insets.bottom + SPACE.md }]}>
+        <View role="navigation" style={[styles.dock, { paddingBottom: insets.bottom + SPACE.md }]}>
+            <Fade solidFrom={0.45} style={styles.fade} />
             <View style={[styles.capsule, { backgroundColor: palette.card, borderColor: palette.hairline }]}>
                 {LEFT.map(destination)}
                 <View style={styles.gap} />
@@ -56,16 +58,19 @@ export default function Dock({ current, onSelect }) {
 const styles = StyleSheet.create({
     dock: {
         position: 'absolute',
-        left: SPACE.sm,
-        right: SPACE.sm,
+        left: 0,
+        right: 0,
+        bottom: 0,
         alignItems: 'center',
         paddingTop: SPACE.lg,
+        paddingHorizontal: SPACE.xs,
         pointerEvents: 'box-none',
     },
+    fade: { top: 0, bottom: 0 },
     capsule: {
         flexDirection: 'row',
         width: '100%',
-        maxWidth: 366,
+        maxWidth: 350,
         height: DOCK_HEIGHT_PX,
         paddingHorizontal: 6,
         borderWidth: 1,
@@ -74,6 +79,6 @@ const styles = StyleSheet.create({
     },
     destination: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     title: { fontSize: 11, lineHeight: 16 },
-    gap: { width: SOS_CIRCLE_PX + SPACE.md },
+    gap: { width: SOS_CIRCLE_PX + SPACE.sm },
     sos: { position: 'absolute', top: 0 },
 });

@@ -4,13 +4,13 @@ import IconBadge from './IconBadge.jsx';
 import Text from './Text.jsx';
 import { SPACE } from '../constants/metrics.js';
 
-/** `children` are the buttons that say what to do next. */
-export default function EmptyState({ icon, tone, title, text, children }) {
+/** `children` are the buttons that say what to do next. `named` marks a title that holds a user's own words. */
+export default function EmptyState({ icon, tone, title, named, text, children }) {
     return (
         <View style={styles.empty}>
             <IconBadge icon={icon} tone={tone} size={76} />
             <View style={styles.words}>
-                <Text variant="heading" level={2} centred>
+                <Text variant={named ? 'name' : 'heading'} level={2} centred>
                     {title}
                 </Text>
                 <Text ink="inkSoft" centred>

@@ -14,6 +14,6 @@ export default function OfflineNotice({ updatedAt }) {
 
     const age = updatedAt ? `last updated ${lagosMoment(updatedAt, now)}` : 'nothing saved yet';
     if (!offline) return <Notice tone="neutral" icon="cloud-sync-outline" title={`Connecting, ${age}`} />;
-    const text = updatedAt ? 'Things may have changed since then.' : null;
+    const text = updatedAt ? 'Things may have changed.' : null;
     return <Notice icon="cloud-off-outline" title={`Offline, ${age}`} text={text} />;
 }

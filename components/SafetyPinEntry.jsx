@@ -26,6 +26,9 @@ export default function SafetyPinEntry({ prompt = 'Your four-digit safety PIN', 
 
     return (
         <>
+            <Text variant="strong" centred aria-live="polite">
+                {check.busy ? 'Checking…' : prompt}
+            </Text>
             <CodeEntry
                 label="Safety PIN"
                 digits={SAFETY_PIN_DIGITS}
@@ -33,9 +36,6 @@ export default function SafetyPinEntry({ prompt = 'Your four-digit safety PIN', 
                 problem={leftMs > 0 ? `${PIN_REFUSALS.pinLocked} Try again in ${stopwatch(leftMs)}.` : problem}
                 onComplete={check.run}
             />
-            <Text variant="small" ink="inkSoft" centred aria-live="polite">
-                {check.busy ? 'Checking…' : prompt}
-            </Text>
         </>
     );
 }

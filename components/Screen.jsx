@@ -1,8 +1,9 @@
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { EmergencyContext } from './EmergencyContext.js';
+import Fade from './Fade.jsx';
 import Glow from './Glow.jsx';
 import ScreenHeader from './ScreenHeader.jsx';
 import { GRID_WIDTH_PX, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../constants/metrics.js';
@@ -16,12 +17,18 @@ export default function Screen({ wide, list, footer, children, ...header }) {
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const { banner } = useContext(EmergencyContext);
+    const [scrolled, setScrolled] = useState(false);
 
     const column = [styles.column, { maxWidth: wide ? GRID_WIDTH_PX : READING_WIDTH_PX }];
     const clearance = {
         paddingBottom: insets.bottom + SPACE.gutter + (header.docked ? SOS_CIRCLE_PX + SPACE.gutter : 0),
     };
-    const body = { keyboardShouldPersistTaps: 'handled', tabIndex: 0 };
+    const body = {
+        keyboardShouldPersistTaps: 'handled',
+        tabIndex: 0,
+        scrollEventThrottle: 16,
+        onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0),
+    };
     const content = [column, styles.content, !footer && clearance];
     const ground = {
         backgroundColor: palette.page,
@@ -37,6 +44,7 @@ export default function Screen({ wide, list, footer, children, ...header }) {
                 {banner}
                 {Boolean(header.title) && <ScreenHeader {...header} />}
             </View>
+            <View style={[styles.edge, scrolled && { backgroundColor: palette.hairline }]} />
             {list ? (
                 <FlatList
                     {...body}
@@ -49,7 +57,12 @@ export default function Screen({ wide, list, footer, children, ...header }) {
                     {children}
                 </ScrollView>
             )}
-            {footer && <View style={[column, styles.footer, clearance]}>{footer}</View>}
+            {footer && (
+                <View style={[column, styles.footer, clearance]}>
+                    <Fade style={styles.fade} />
+                    {footer}
+                </View>
+            )}
         </KeyboardAvoidingView>
     );
 }
@@ -58,7 +71,9 @@ const styles = StyleSheet.create({
     screen: { flex: 1 },
     column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.gutter },
     content: { flexGrow: 1, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
+    edge: { height: 1 },
     stack: { gap: SPACE.lg },
     rows: { gap: SPACE.md },
-    footer: { gap: SPACE.md, paddingTop: SPACE.md },
+    footer: { gap: SPACE.md, paddingTop: SPACE.sm },
+    fade: { top: -SPACE.lg, height: SPACE.lg },
 });

@@ -7,11 +7,16 @@ import { usePalette } from '../hooks/usePalette.js';
 
 const FOUR_ABREAST_PX = 360;
 
+// A tab only says where you are, so it is quieter than a choice or the screen's main button.
+const CHOSEN_TAB = { ink: 'accent', fill: 'accentTint', border: 'accent' };
+const CHOSEN_OPTION = { ink: 'onFill', fill: 'accentFill', border: 'accentFill' };
+
 /** One choice among `options`, a `{ value: title }` map. With `tabs`, it switches what the screen shows. */
 export default function Segments({ label, options, value, onChange, tabs }) {
     const palette = usePalette();
     const { width, fontScale } = useWindowDimensions();
     const inPairs = Object.keys(options).length === 4 && width / fontScale < FOUR_ABREAST_PX;
+    const { ink, fill, border } = tabs ? CHOSEN_TAB : CHOSEN_OPTION;
     return (
         <View
             role={tabs ? 'tablist' : 'radiogroup'}
@@ -30,10 +35,10 @@ export default function Segments({ label, options, value, onChange, tabs }) {
                         style={[
                             styles.segment,
                             inPairs && styles.half,
-                            chosen && { backgroundColor: palette.accentFill },
+                            chosen && { backgroundColor: palette[fill], borderColor: palette[border] },
                         ]}
                     >
-                        <Text variant="smallStrong" ink={chosen ? 'onFill' : 'inkSoft'} centred>
+                        <Text variant="smallStrong" ink={chosen ? ink : 'inkSoft'} centred>
                             {title}
                         </Text>
                     </Tappable>
@@ -51,7 +56,9 @@ const styles = StyleSheet.create({
         minWidth: TOUCH_PX,
         minHeight: TOUCH_PX,
         justifyContent: 'center',
-        paddingHorizontal: SPACE.sm,
+        paddingHorizontal: SPACE.sm - 1,
+        borderWidth: 1,
+        borderColor: 'transparent',
         borderRadius: RADIUS.capsule,
     },
 });

@@ -5,6 +5,6 @@ export const RADIUS = { sm: 12, md: 16, lg: 20, xl: 28, capsule: 999 };
 export const TOUCH_PX = 48;
 export const DOCK_HEIGHT_PX = 62;
 export const SOS_CIRCLE_PX = 74;
-export const READING_WIDTH_PX = 640;
+export const READING_WIDTH_PX = 720;
 export const GRID_WIDTH_PX = 1080;
 export const SHEET_MS = 300;

@@ -58,7 +58,7 @@ export default function AlarmScreen() {
     return (
         <SafeAreaView
             role="main"
-            style={[styles.fill, { backgroundColor: palette[test ? 'accentFill' : 'alarmFill'] }]}
+            style={[styles.screen, { backgroundColor: palette[test ? 'accentFill' : 'alarmFill'] }]}
         >
             {focused && <StatusBar style="light" />}
             <View style={styles.column}>
@@ -71,12 +71,13 @@ export default function AlarmScreen() {
                 <ScrollView
                     tabIndex={0}
                     persistentScrollbar
-                    contentContainerStyle={{ gap: roomy ? SPACE.gutter : SPACE.md }}
+                    contentContainerStyle={roomy ? styles.roomy : styles.tight}
                 >
                     {alerts.map((alert) => (
                         <AlertSource
                             key={alert.deviceId}
                             alert={alert}
+                            roomy={roomy}
                             onDismiss={open.length > 1 && !alert.dismissed && dismiss}
                         />
                     ))}
@@ -105,14 +106,18 @@ export default function AlarmScreen() {
 }
 
 const styles = StyleSheet.create({
+    screen: { flex: 1, justifyContent: 'center' },
     fill: { flex: 1 },
     column: {
         flex: 1,
         width: '100%',
         maxWidth: READING_WIDTH_PX,
+        maxHeight: 860,
         alignSelf: 'center',
         gap: SPACE.md,
         padding: SPACE.gutter,
     },
+    roomy: { flexGrow: 1, justifyContent: 'center', gap: SPACE.gutter },
+    tight: { gap: SPACE.md },
     top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
 });

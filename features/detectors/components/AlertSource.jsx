@@ -1,18 +1,27 @@
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button.jsx';
+import Icon from '../../../components/Icon.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../constants/metrics.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { usePalette } from '../../../hooks/usePalette.js';
+import { KIND_LOOKS } from '../../devices/constants.js';
 import { kindAndPlace } from '../../devices/utils/describe.js';
 import { alertTimes } from '../utils/detectorStatus.js';
 
 /** Which detector, where and since when. It has a button of its own when it is one of several to dismiss. */
-export default function AlertSource({ alert, onDismiss }) {
+export default function AlertSource({ alert, roomy, onDismiss }) {
+    const { onFill } = usePalette();
     const now = useNow();
     const detail = onDismiss ? 'small' : 'body';
     return (
         <View style={styles.source}>
+            {roomy && (
+                <View style={[styles.badge, { backgroundColor: onFill }]}>
+                    <Icon name={KIND_LOOKS[alert.kind].icon} size={44} ink={alert.test ? 'accentFill' : 'alarmFill'} />
+                </View>
+            )}
             <View role="alert" style={styles.words}>
                 <Text variant="name" ink="onFill">
                     {alert.name}
@@ -41,6 +50,7 @@ export default function AlertSource({ alert, onDismiss }) {
 
 const styles = StyleSheet.create({
     source: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    badge: { marginRight: SPACE.sm, padding: SPACE.lg, borderRadius: RADIUS.capsule },
     words: { flex: 1 },
     dismiss: { paddingHorizontal: SPACE.md },
 });

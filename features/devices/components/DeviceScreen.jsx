@@ -10,7 +10,7 @@ import OfflineNotice from '../../../components/OfflineNotice.jsx';
 import Screen from '../../../components/Screen.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { selectDevice, selectDevicesUpdatedAt } from '../slice.js';
-import { kindAndPlace } from '../utils/describe.js';
+import { placeOrKind } from '../utils/describe.js';
 
 /** The frame of the screen for the device that the route's `id` names. `children(device)` draws its body. */
 export default function DeviceScreen({ children, ...screen }) {
@@ -24,7 +24,7 @@ export default function DeviceScreen({ children, ...screen }) {
             <IconButton icon="cog-outline" label="Device settings" onPress={openSettings} style={styles.cog} />
         );
         return (
-            <Screen title={device.name} subtitle={kindAndPlace(device)} actions={settings} {...screen}>
+            <Screen title={device.name} subtitle={placeOrKind(device)} actions={settings} {...screen}>
                 <OfflineNotice updatedAt={updatedAt} />
                 {children(device)}
             </Screen>

@@ -7,11 +7,10 @@ import IconBadge from '../../../components/IconBadge.jsx';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
-import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { KIND_LOOKS } from '../constants.js';
 import { useDeviceStatus } from '../hooks/useDeviceStatus.js';
-import { deviceRoute } from '../utils/describe.js';
+import { deviceRoute, placeOrKind } from '../utils/describe.js';
 
 /** A device's card on Home. `describe(device, now)` gives its status, and `children` any warning under it. */
 export default function DeviceTile({ device, describe, children }) {
@@ -27,11 +26,11 @@ export default function DeviceTile({ device, describe, children }) {
                 <IconBadge icon={KIND_LOOKS[device.kind].icon} tone={inAlarm ? 'alarm' : 'accent'} />
             </View>
             <View style={styles.words}>
-                <Text variant="strong" numberOfLines={2}>
+                <Text variant="strong" numberOfLines={3}>
                     {device.name}
                 </Text>
-                <Text variant="small" ink="inkSoft" numberOfLines={1}>
-                    {device.place || DEVICE_KINDS[device.kind].label}
+                <Text variant="small" ink="inkSoft" numberOfLines={2}>
+                    {placeOrKind(device)}
                 </Text>
             </View>
             <Status {...status} />

@@ -22,11 +22,11 @@ const FIRST_PAINT_ROWS = 4;
 const addDevice = () => router.navigate('/add-device');
 
 const DeviceGrid = memo(function DeviceGrid({ devices, updatedAt, tiles, actions, children }) {
-    const columns = useColumns();
+    const { rows, wide } = homeRows(devices, useColumns());
 
     function renderItem({ item }) {
         const row = (
-            <GridRow columns={columns}>
+            <GridRow columns={item.columns}>
                 {item.devices.map((device) => {
                     const Tile = tiles[device.kind] ?? DeviceTile;
                     return <Tile key={device.id} device={device} />;
@@ -48,7 +48,7 @@ const DeviceGrid = memo(function DeviceGrid({ devices, updatedAt, tiles, actions
         <Loading what="your devices" />
     );
     const list = {
-        data: homeRows(devices, columns),
+        data: rows,
         renderItem,
         initialNumToRender: FIRST_PAINT_ROWS,
         windowSize: 5,
@@ -56,7 +56,7 @@ const DeviceGrid = memo(function DeviceGrid({ devices, updatedAt, tiles, actions
     };
 
     return (
-        <Screen docked wide list={list}>
+        <Screen docked wide={wide} list={list}>
             <Greeting>
                 {actions}
                 <IconButton icon="plus" label="Add device" onPress={addDevice} />

@@ -5,6 +5,8 @@ import { KIND_LOOKS } from '../constants.js';
 
 export const deviceRoute = (device) => `/${KIND_LOOKS[device.kind].route}/${device.id}`;
 
+export const placeOrKind = (device) => device.place || DEVICE_KINDS[device.kind].label;
+
 export const kindAndPlace = (device) => [DEVICE_KINDS[device.kind].label, device.place].filter(Boolean).join(' · ');
 
 /** `{ tone, words }` for whether the server hears from the device. */

@@ -37,12 +37,12 @@ function Overview({ device, sheets }) {
         <>
             <DeviceSummary device={device} describe={lockStatus} icon={boltIcon(device)} />
             {refusedUnlock && <RefusedUnlock at={refusedUnlock.at} />}
+            <Passwords device={device} sheets={sheets} />
             <Notice
                 tone="neutral"
                 icon="door"
                 text="Unlocking happens at the door, by fingerprint, PIN, card or guest PIN."
             />
-            <Passwords device={device} sheets={sheets} />
         </>
     );
 }

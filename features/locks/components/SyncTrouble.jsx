@@ -24,7 +24,7 @@ export default function SyncTrouble({ password, trouble, style }) {
     if (!trouble) return null;
     return (
         <Notice title={trouble.meaning} text={trouble.advice} style={style}>
-            <Text variant="smallStrong" style={styles.cause}>
+            <Text variant="small" style={styles.cause}>
                 {trouble.cause}
             </Text>
             {trouble.canRetry && <RetryButton password={password} />}

@@ -26,7 +26,7 @@ function headline(password, now) {
     if (expired) return { tone: 'neutral', words: 'Expired' };
     if (status === 'pendingSync') return { tone: 'accent', words: 'Pending sync' };
     if (status === 'syncFailed') return { tone: 'caution', words: 'Sync failed' };
-    if (status === 'frozen') return { tone: 'live', words: 'Frozen' };
+    if (status === 'frozen') return { tone: 'neutral', words: 'Frozen' };
     return validFrom > now
         ? { tone: 'accent', words: `Starts ${startWords(validFrom, now)}` }
         : { tone: 'safe', words: 'Active' };

@@ -3,7 +3,6 @@ import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
-import IconBadge from '../../../components/IconBadge.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { LOCK_SCREEN_WAIT_MS } from '../../../functions/shared/notices.js';
@@ -19,7 +18,7 @@ const PROGRESS = {
         tone: 'accent',
         icon: 'lock-outline',
         title: 'Lock your phone now',
-        text: `The test leaves in ${WAIT}.`,
+        text: `The test is sent in ${WAIT}.`,
     },
     sent: {
         tone: 'neutral',
@@ -40,7 +39,6 @@ export default function LockScreenTest() {
     );
     return (
         <Card>
-            <IconBadge icon="cellphone-lock" size={52} />
             <Text variant="heading" level={2}>
                 Will an alarm wake you?
             </Text>

@@ -60,7 +60,7 @@ function DeviceSettings({ device, children }) {
             )}
             <RemoveDevice device={device} />
             <Text variant="small" ink="inkSoft" centred>
-                Model {device.model} · added {formatLagos(device.addedAt, 'd MMM y')}
+                {device.model} · added {formatLagos(device.addedAt, 'd MMM y')}
             </Text>
             <Sheet open={editing} title="Name and place" onClose={() => setEditing(false)}>
                 <DetailsFields form={form} kind={kind} alerts={!device.recorder} />

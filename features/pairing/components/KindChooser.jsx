@@ -17,14 +17,14 @@ export default function KindChooser({ onChoose }) {
     const columns = useColumns();
     const drawKind = (kind) => (
         <Card key={kind} onPress={() => onChoose(kind)} style={styles.tile}>
-            <IconBadge icon={KIND_LOOKS[kind].icon} size={56} />
+            <IconBadge icon={KIND_LOOKS[kind].icon} />
             <Text variant="strong">{DEVICE_KINDS[kind].label}</Text>
         </Card>
     );
     return (
         <View style={styles.grid}>
             {inRows(KINDS, columns).map((kinds) => (
-                <GridRow key={kinds[0]} columns={columns}>
+                <GridRow key={kinds[0]} columns={kinds.length}>
                     {kinds.map(drawKind)}
                 </GridRow>
             ))}

@@ -22,6 +22,7 @@ function Outcome({ deviceId, doneWords }) {
             icon={KIND_LOOKS[device.kind].icon}
             tone={device.online ? 'safe' : 'accent'}
             title={`${device.name} ${doneWords}`}
+            named
             text={text}
         />
     );
