@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import Button from './Button.jsx';
 import Card from './Card.jsx';
@@ -27,10 +27,12 @@ function OpenDialog({
         <Overlay label={title} onClose={onClose} style={styles.overlay}>
             <Card flush style={styles.dialog}>
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                    <IconBadge icon={icon} tone="caution" size={52} />
-                    <Text variant="name" level={2}>
-                        {title}
-                    </Text>
+                    <View style={styles.top}>
+                        <IconBadge icon={icon} tone="caution" />
+                        <Text variant="name" level={2} style={styles.title}>
+                            {title}
+                        </Text>
+                    </View>
                     <Text ink="inkSoft">{text}</Text>
                     {children}
                     <Notice text={problem} />
@@ -55,5 +57,7 @@ export default function Dialog({ open, ...dialog }) {
 const styles = StyleSheet.create({
     overlay: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: SPACE.gutter },
     dialog: { width: '100%', maxWidth: 420, maxHeight: '88%', borderRadius: RADIUS.xl },
+    top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+    title: { flex: 1 },
     content: { gap: SPACE.md, padding: SPACE.gutter },
 });
