@@ -57,10 +57,10 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await app.tap('Home');
     await pillSays(app, 'Nothing needs you');
     await app.tap(/^Protection: /);
-    await app.sees('Every device is checking in');
+    await app.sees('Every device is reporting');
     await app.look('protection-clear');
     await app.tap('Close');
-    await app.seesNo('Every device is checking in');
+    await app.seesNo('Every device is reporting');
 
     await gas.change({ alarm: true });
     await app.tap('Dismiss alert');

@@ -13,7 +13,7 @@ export default function EngineWarning({ device }) {
             text="Restore it first. Once your account is gone, Maigadi cannot."
         >
             <Button
-                kind="plain"
+                kind="caution"
                 size="small"
                 title="Open vehicle"
                 onPress={() => router.navigate(deviceRoute(device))}

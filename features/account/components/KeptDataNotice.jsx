@@ -16,7 +16,7 @@ export default function KeptDataNotice() {
             title="This phone was signed out"
             text="Sign in with the same number to keep what is saved on it. Any other number erases it."
         >
-            <Button kind="plain" size="small" title="Erase it now" onPress={() => setErasing(true)} />
+            <Button kind="caution" size="small" title="Erase it now" onPress={() => setErasing(true)} />
             <Dialog
                 open={erasing}
                 local

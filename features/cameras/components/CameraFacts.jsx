@@ -17,7 +17,7 @@ export default function CameraFacts({ device }) {
             <View style={styles.words}>
                 {device.online ? (
                     <Text variant="small" ink="inkSoft">
-                        Last checked in {ageInWords(device.lastSeenAt, now)}
+                        Reported {ageInWords(device.lastSeenAt, now)}
                     </Text>
                 ) : (
                     <Status {...status} />

@@ -59,7 +59,7 @@ export default function CameraSettings({ device }) {
                 <RequestStatus
                     device={device}
                     item="motionSensitivity"
-                    what={`${MOTION_SENSITIVITIES[motionSensitivity?.value]} sensitivity`}
+                    what={`${MOTION_SENSITIVITIES[motionSensitivity?.value]?.toLowerCase()} sensitivity`}
                     sending={setSensitivity.busy}
                     onRetry={setSensitivity.run}
                 />
@@ -80,7 +80,7 @@ export default function CameraSettings({ device }) {
                 <RequestStatus
                     device={device}
                     item="powerSave"
-                    what={`Power-save ${powerSave?.value ? 'on' : 'off'}`}
+                    what={`power-save ${powerSave?.value ? 'on' : 'off'}`}
                     sending={setPowerSave.busy}
                     onRetry={setPowerSave.run}
                 />

@@ -56,7 +56,7 @@ function SavedItem({ item }) {
                 <Row
                     icon="calendar-clock-outline"
                     title={formatLagos(item.takenAt, 'd MMM y, HH:mm:ss')}
-                    detail="Taken, in Nigerian time"
+                    detail="Taken, in Lagos time"
                 />
                 <Row
                     icon="cellphone"
@@ -65,7 +65,7 @@ function SavedItem({ item }) {
                 />
             </RowGroup>
             <Button icon="share-variant-outline" title="Share" busy={share.busy} onPress={share.run} />
-            <Button kind="plain" icon="trash-can-outline" title="Delete" onPress={() => setDeleting(true)} />
+            <Button kind="caution" icon="trash-can-outline" title="Delete" onPress={() => setDeleting(true)} />
             <DeleteDialog open={deleting} items={[item]} onDelete={goBack} onClose={() => setDeleting(false)} />
         </Screen>
     );

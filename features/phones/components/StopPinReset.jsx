@@ -19,7 +19,7 @@ export default function StopPinReset({ onStopped }) {
 
     return (
         <>
-            <Button kind="plain" size="small" title="Stop the reset" onPress={() => setOpen(true)} />
+            <Button kind="caution" size="small" title="Stop the reset" onPress={() => setOpen(true)} />
             <Sheet open={open} title="Stop the reset" onClose={() => setOpen(false)}>
                 <SafetyPinEntry submit={stop} />
             </Sheet>

@@ -21,7 +21,7 @@ const SHIELDS = {
 const WITHOUT_CONCERNS = {
     neutral: 'Maigadi is waiting to hear about your devices, your contacts and this phone.',
     accent: 'You have a contact, a safety PIN and location. Add a device to watch your home or car.',
-    safe: 'Every device is checking in, notifications are on, and SOS has a contact, a safety PIN and location.',
+    safe: 'Every device is reporting, notifications are on, and SOS has a contact, a safety PIN and location.',
 };
 
 /** Home's one line about the `verdict` of `assess`, and the list that it opens. */

@@ -29,7 +29,14 @@ export default function GeofenceSheet({ device, editor: { form, draft, close, re
             </RowGroup>
             <Notice text={form.problem} />
             <Button title="Save" busy={form.busy} onPress={form.submit} />
-            {!draft.isNew && <Button kind="quiet" title="Delete geofence" onPress={() => setDeleting(true)} />}
+            {!draft.isNew && (
+                <Button
+                    kind="caution"
+                    icon="trash-can-outline"
+                    title="Delete geofence"
+                    onPress={() => setDeleting(true)}
+                />
+            )}
             <Dialog
                 open={deleting}
                 icon="trash-can-outline"
