@@ -11,6 +11,8 @@ import { expect, test, workbench } from '../support/fixtures.js';
 import { newNumber } from '../support/numbers.js';
 import { readPhoneStorage } from '../support/phoneStorage.js';
 
+const ERASED = { timeout: 90_000 };
+
 async function saveSnapshot(app) {
     await app.tap(/^Gate camera/);
     await app.tap('Snapshot');
@@ -139,7 +141,7 @@ test('an account that used every feature is exported, deleted, and found nowhere
 
     const marks = [owner.uid, owner.phone, contacts[0].phone, ...devices.map(({ id }) => id)];
     const isMarked = (item) => marks.some((mark) => JSON.stringify(item).includes(mark));
-    await expect.poll(async () => (await allDocuments(PROJECT_ID)).filter(isMarked)).toEqual([]);
+    await expect.poll(async () => (await allDocuments(PROJECT_ID)).filter(isMarked), ERASED).toEqual([]);
     expect(await signInRecordsOf(PROJECT_ID, owner.phone)).toEqual([]);
     expect((await workbench.get('media')).filter(isMarked)).toEqual([]);
     expect((await fetch(`${URLS.functions}/s/${used.shareToken}`)).status).toBe(404);

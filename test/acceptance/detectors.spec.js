@@ -139,6 +139,8 @@ test('Home warns while notifications are off, and the locked-screen test rings',
     await app.tap('Close');
 
     await app.tap('Activity');
+    await app.sees('No alerts yet');
+    await app.look('activity-empty');
     await app.tap('Test this phone');
     await app.tap('SMS', 'switch');
     await expect(app.button('SMS', 'switch')).toBeChecked();

@@ -43,7 +43,7 @@ test('12. Offline lock', async ({ app, addDevice }) => {
     await app.sees(/Chidi/);
     await app.tap('Overview', 'tab');
     await app.sees('Chidi');
-    await app.look('lock-offline');
+    await app.look('lock-phone-offline');
 
     await saveGuestPin(app, 'Tunde', '739104');
     await app.sees('No connection');

@@ -109,6 +109,7 @@ test('a detector joins through its hotspot, and can be renamed, moved and remove
 
     await app.tap(/^Wi-Fi network/);
     await fill(app, { 'Network name': 'Shop MiFi ', 'Wi-Fi password': ' spaces count ', ...code });
+    await app.look('change-wifi');
     await detector.change({ setUp: true });
     await app.tap('Save');
     await app.sees('Shop gas is on the new network');
