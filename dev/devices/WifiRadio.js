@@ -5,7 +5,7 @@ import { SECOND_MS } from '../../functions/shared/time.js';
 const PROVING_MS = 30 * SECOND_MS;
 
 /** The 2.4 GHz networks in range of every simulated device. */
-export const NETWORKS = [
+const NETWORKS = [
     { name: 'Okafor Home', password: 'jollof rice 24', internet: true },
     { name: 'Shop MiFi ', password: ' spaces count ', internet: true },
     { name: 'No Data', password: 'recharge me', internet: false },

@@ -4,7 +4,7 @@ import { request } from 'node:https';
 import { globalHttpsAgent } from 'request-filtering-agent';
 
 import { MAX_BODY_BYTES } from './http.js';
-import { PROVIDER_LIMIT_MS } from './outbox.js';
+import { PROVIDER_LIMIT_MS } from './providers.js';
 
 async function textOf(response) {
     let text = '';

@@ -10,11 +10,11 @@
  */
 import { logFailure } from './log.js';
 import { vaultPath } from './privatePaths.js';
+import { PROVIDER_LIMIT_MS } from './providers.js';
 import { MESSAGE_TASK } from './Transaction.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../shared/time.js';
 import { withTimeLimit } from '../shared/timeLimit.js';
 
-export const PROVIDER_LIMIT_MS = 5 * SECOND_MS;
 const FIRST_RETRY_MS = 10 * SECOND_MS;
 const LONGEST_RETRY_MS = 10 * MINUTE_MS;
 const GIVE_UP_MS = DAY_MS;

@@ -1,5 +1,9 @@
+import { SECOND_MS } from '../shared/time.js';
+
+export const PROVIDER_LIMIT_MS = 5 * SECOND_MS;
+
 /** The methods of each provider that an operator supplies. `docs/deploying.md` says what each must do. */
-export const PROVIDER_METHODS = { sms: ['send'], push: ['send'], mediaStore: ['put', 'get', 'delete'] };
+const PROVIDER_METHODS = { sms: ['send'], push: ['send'], mediaStore: ['put', 'get', 'delete'] };
 
 const FUNCTIONS_FOLDER = new URL('..', import.meta.url);
 

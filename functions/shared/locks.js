@@ -6,7 +6,7 @@ import { DAY_MS } from './time.js';
 export const LOCK_KINDS = ['lock', 'videoLock'];
 export const ACCESS_METHODS = ['fingerprint', 'pin', 'card', 'guestPin'];
 export const MAX_GUEST_PINS = 100;
-export const MAX_VALID_DAYS = 365;
+const MAX_VALID_DAYS = 365;
 
 export const NOT_SAVED = 'Not saved to the lock. Bring your phone near the lock and retry.';
 export const MAY_STILL_OPEN = 'This PIN may still open the door';

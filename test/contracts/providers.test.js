@@ -3,8 +3,7 @@ import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
-import { PROVIDER_LIMIT_MS } from '../../functions/services/outbox.js';
-import { loadProviders } from '../../functions/services/providers.js';
+import { loadProviders, PROVIDER_LIMIT_MS } from '../../functions/services/providers.js';
 import { withTimeLimit } from '../../functions/shared/timeLimit.js';
 import { newNumber } from '../support/numbers.js';
 

@@ -18,13 +18,13 @@ const acceptedHashes = ({ safetyPinHash, duressPinHashes = [] }) =>
 /** Never stored on the server, since with it a hash of four digits hides nothing. */
 export const pinSalt = (uid) => keyedHash('safetyPin', uid);
 
-export const hashPin = (uid, pin) => digest(pinSalt(uid), pin);
+export const hashSafetyPin = (uid, pin) => digest(pinSalt(uid), pin);
 
 export const acceptsPin = ({ uid, vault }, pin) =>
-    acceptedHashes(vault).some((hash) => sameHash(hash, hashPin(uid, pin)));
+    acceptedHashes(vault).some((hash) => sameHash(hash, hashSafetyPin(uid, pin)));
 
 export const isDuressPin = (caller, pin) =>
-    acceptsPin(caller, pin) && !sameHash(caller.vault.safetyPinHash, hashPin(caller.uid, pin));
+    acceptsPin(caller, pin) && !sameHash(caller.vault.safetyPinHash, hashSafetyPin(caller.uid, pin));
 
 /** A phone seals the end of an SOS with the PIN that was typed, without knowing which one that is. */
 export const isDuressSeal = ({ sealingHashes = [] }, sessionId, seal) =>

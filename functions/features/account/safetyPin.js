@@ -3,7 +3,7 @@ import { z } from 'zod';
 import {
     acceptsPin,
     hashesForPhone,
-    hashPin,
+    hashSafetyPin,
     isDuressPin,
     pinSalt,
     withChangedPin,
@@ -59,7 +59,7 @@ export function refuseWithoutPin(vault) {
 }
 
 /** `safetyPinId` changes with either PIN, so that a phone can tell when its own copy is out of date. */
-export async function savePins(tx, uid, pins) {
+export async function saveSafetyPins(tx, uid, pins) {
     const safetyPinId = newId();
     await tx.get(userPath(uid));
     tx.update(userPath(uid), { hasSafetyPin: true, safetyPinId });
@@ -74,7 +74,10 @@ export const setSafetyPin = {
         refuseDuringSos(vault, 'change your safety PIN');
         const refusal = await checkSafetyPin(tx, caller, oldPin);
         if (!vault.safetyPinHash) await distrustOthers(tx, caller);
-        return refusal ?? savePins(tx, uid, withChangedPin(vault, hashPin(uid, oldPin), hashPin(uid, pin)));
+        return (
+            refusal ??
+            saveSafetyPins(tx, uid, withChangedPin(vault, hashSafetyPin(uid, oldPin), hashSafetyPin(uid, pin)))
+        );
     },
 };
 
@@ -89,8 +92,8 @@ export const setDuressPin = {
         refuseDuringSos(vault, 'change a PIN');
         refuseWithoutPin(vault);
         const refusal = await checkSafetyPin(tx, caller, pin);
-        const chosen = duressPin && hashPin(uid, duressPin);
-        return refusal ?? savePins(tx, uid, withDuressPin(vault, hashPin(uid, pin), chosen));
+        const chosen = duressPin && hashSafetyPin(uid, duressPin);
+        return refusal ?? saveSafetyPins(tx, uid, withDuressPin(vault, hashSafetyPin(uid, pin), chosen));
     },
 };
 

@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { issueCode, NO_CODE, RESEND_AFTER_MS, tryCode } from './codeRules.js';
 import { openSession } from './session.js';
 import { logFailure } from '../../services/log.js';
-import { PROVIDER_LIMIT_MS } from '../../services/outbox.js';
+import { PROVIDER_LIMIT_MS } from '../../services/providers.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';

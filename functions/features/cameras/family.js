@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { keyOf } from './access.js';
 import { CAMERA_KINDS, cameraAddressSchema, cameraSettingsSchema } from '../../shared/cameras.js';
-import { updateDevice } from '../devices/records.js';
+import { updateDevice, updatePart } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
 
 const UNHEARD_CAMERA = {
@@ -27,7 +27,7 @@ function onReport(tx, device, { fresh, state }) {
     const hasKey = keyId === keyOf(device).id;
     const keyRev = hasKey ? null : (device.camera.keyRev ?? nextRevision(tx, device));
     const ready = hasKey && Boolean(reported.localUrl ?? reported.remoteUrl);
-    updateDevice(tx, device, { camera: { ...device.camera, ...reported, keyRev, ready } });
+    updatePart(tx, device, 'camera', { ...reported, keyRev, ready });
 }
 
 export const cameraFamily = {

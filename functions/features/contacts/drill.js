@@ -1,12 +1,12 @@
 import { z } from 'zod';
 
 import { openAllowance } from '../../services/rateLimit.js';
-import { Refusal } from '../../services/refusal.js';
 import { DRILLS_PER_DAY } from '../../shared/contacts.js';
 import { userPath } from '../../shared/paths.js';
 import { drillText } from '../../shared/sosTexts.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 import { issueLink, LINK_OUTLIVES_MS } from '../sos/links.js';
+import { refuseWithoutContacts } from '../sos/people.js';
 import { textEach, wordsOf } from '../sos/texts.js';
 import { standingWarning } from '../sos/threat.js';
 import { refuseWhileWatched } from '../sos/underway.js';
@@ -25,7 +25,7 @@ export const drill = {
     schema: z.object({}),
     async run(tx, _input, { uid: userId, vault, callId: id }) {
         refuseWhileWatched(vault, 'send a test');
-        if (!vault.contacts?.length) throw new Refusal('noContacts', 'A test needs a trusted contact. Add one first.');
+        refuseWithoutContacts(vault, 'A test');
         const paths = vault.contacts.map((contact) => userPath(userId, 'contacts', contact.id));
         const reads = [userPath(userId), ...paths].map((path) => tx.get(path));
         const [spend] = await Promise.all([openAllowance(tx, DAILY, vault.phone), ...reads]);

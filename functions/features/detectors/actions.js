@@ -5,7 +5,7 @@ import { Refusal } from '../../services/refusal.js';
 import { DETECTOR_KINDS, SENSITIVITIES } from '../../shared/detectors.js';
 import { idSchema } from '../../shared/fields.js';
 import { reportsAlarmsOnly } from '../../shared/hardware.js';
-import { ownDevice, updateDevice } from '../devices/records.js';
+import { ownDevice, updateDevice, updatePart } from '../devices/records.js';
 import { askDevice } from '../devices/requests.js';
 
 const onDetector = (fields, act) => ({
@@ -40,7 +40,7 @@ const setNeighbour = onDetector({ contactId: idSchema.nullable() }, (tx, device,
         throw new Refusal('noSuchContact', 'That person is no longer one of your contacts.', { status: 'not-found' });
     }
     const choice = contactId ? { neighbourId: contactId } : { neighbourId: null, neighbourDueAt: null };
-    updateDevice(tx, device, { detector: { ...device.detector, ...choice } });
+    updatePart(tx, device, 'detector', choice);
 });
 
 export const detectorActions = {

@@ -1,9 +1,9 @@
 import { MINUTE_MS, SECOND_MS } from '../../shared/time.js';
-import { comesAfter } from '../devices/report.js';
+import { comesAfter } from '../devices/order.js';
 
 export const UNSEEN_LIMIT_MS = 30 * SECOND_MS;
 export const NEIGHBOUR_WAIT_MS = 2 * MINUTE_MS;
-export const FAULT_QUIET_MS = 10 * MINUTE_MS;
+const FAULT_QUIET_MS = 10 * MINUTE_MS;
 
 export const UNHEARD_DETECTOR = {
     status: 'offline',

@@ -2,10 +2,10 @@
 import { NEIGHBOUR_WAIT_MS, UNSEEN_LIMIT_MS } from './alarmRules.js';
 import { NOTICES, unseenAlarmNotice } from './notices.js';
 import { alarmNotice, alarmOf } from '../../shared/detectors.js';
-import { findDevice, scheduleForDevice, updateDevice } from '../devices/records.js';
+import { findDevice, scheduleForDevice, updatePart } from '../devices/records.js';
 import { notify, textOwner } from '../notifications/notify.js';
 
-const markTexted = (tx, device) => updateDevice(tx, device, { detector: { ...device.detector, textDueAt: null } });
+const markTexted = (tx, device) => updatePart(tx, device, 'detector', { textDueAt: null });
 
 export async function raiseAlarm(tx, device) {
     const pushReceipt = { type: 'detectors.pushOutcome', payload: { deviceId: device.id } };

@@ -4,7 +4,7 @@ import anyAscii from 'any-ascii';
 import { neighbourNotice, neighbourText } from './notices.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { userPath } from '../../shared/paths.js';
-import { findDevice, updateDevice } from '../devices/records.js';
+import { findDevice, updatePart } from '../devices/records.js';
 import { notify } from '../notifications/notify.js';
 
 async function neighbourDue(tx, { ownerId, deviceId }) {
@@ -14,7 +14,7 @@ async function neighbourDue(tx, { ownerId, deviceId }) {
         tx.get(userPath(ownerId)),
     ]);
     if (!device?.detector.neighbourDueAt || !vault || !profile) return;
-    updateDevice(tx, device, { detector: { ...device.detector, neighbourDueAt: null } });
+    updatePart(tx, device, 'detector', { neighbourDueAt: null });
 
     const contact = vault.contacts?.find(({ id }) => id === device.detector.neighbourId);
     if (!contact) return notify(tx, device, neighbourNotice(device, 'deleted'));

@@ -1,5 +1,6 @@
 import { secretHashOf } from './credentials.js';
-import { claim, hello, lookUp } from './pairing.js';
+import { hello } from './hello.js';
+import { claim, lookUp } from './pairing.js';
 import { PURGE_TASK, purgeDevice, remove } from './remove.js';
 import { answerDue } from './requests.js';
 import { checkInDue } from './silence.js';

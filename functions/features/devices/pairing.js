@@ -1,18 +1,15 @@
 import { z } from 'zod';
 
 import { addDevice } from './addDevice.js';
-import { keyPath, removed } from './credentials.js';
+import { keyPath } from './credentials.js';
+import { announcementPath, hashCode, liveAnnouncement } from './hello.js';
 import { findDevice } from './records.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
-import { parseOrRefuse, Refusal } from '../../services/refusal.js';
-import { keyedHash } from '../../services/secrets.js';
-import { transact } from '../../services/transact.js';
-import { CAPABILITIES, claimSchema, DEVICE_KINDS, pairingCodeSchema } from '../../shared/devices.js';
-import { nameSchema, timeSchema } from '../../shared/fields.js';
-import { HOUR_MS, MINUTE_MS } from '../../shared/time.js';
-
-const ANNOUNCEMENT_LIFE_MS = 30 * MINUTE_MS;
+import { Refusal } from '../../services/refusal.js';
+import { claimSchema, pairingCodeSchema } from '../../shared/devices.js';
+import { timeSchema } from '../../shared/fields.js';
+import { MINUTE_MS } from '../../shared/time.js';
 
 const WRONG_CODES = {
     name: 'wrongPairingCodes',
@@ -26,51 +23,8 @@ const LOOK_UPS = {
     windowMs: 10 * MINUTE_MS,
     message: 'Too many tries at adding a device.',
 };
-const ANNOUNCEMENTS = {
-    name: 'announcements',
-    max: 2000,
-    windowMs: HOUR_MS,
-    message: 'Too many new devices from this network.',
-};
 
-const helloSchema = z.object({
-    pairingCode: pairingCodeSchema,
-    kind: z.enum(Object.keys(DEVICE_KINDS)),
-    model: nameSchema,
-    capabilities: z.array(z.enum(CAPABILITIES)).max(CAPABILITIES.length).default([]),
-    checkInSec: z.int().min(5).max(86400),
-});
-
-const hashCode = (pairingCode) => keyedHash('pairingCode', pairingCode);
-const announcementPath = (codeHash) => `announcements/${codeHash}`;
 export const pairingPath = (codeHash) => `pairings/${codeHash}`;
-
-async function liveAnnouncement(tx, codeHash) {
-    const announcement = await tx.get(announcementPath(codeHash));
-    return announcement?.expiresAt > tx.now ? announcement : null;
-}
-
-export function hello(server, { secretHash, body, address }) {
-    const { pairingCode, ...traits } = parseOrRefuse(helloSchema, body);
-    const codeHash = hashCode(pairingCode);
-
-    return transact(server, async (tx) => {
-        const [key, announcement] = await Promise.all([tx.get(keyPath(secretHash)), liveAnnouncement(tx, codeHash)]);
-        if (key?.removed) throw removed();
-        if (key) return { claimed: true, time: tx.now };
-
-        if (!announcement) {
-            const spend = await openAllowance(tx, ANNOUNCEMENTS, address);
-            spend();
-            const expiresAt = tx.now + ANNOUNCEMENT_LIFE_MS;
-            tx.set(announcementPath(codeHash), { secretHash, traits, expiresAt });
-        } else if (announcement.secretHash !== secretHash) {
-            const message = 'Another device has announced this pairing code.';
-            throw new Refusal('codeInUse', message, { status: 'already-exists' });
-        }
-        return { claimed: false, time: tx.now };
-    });
-}
 
 function unclaimable(pairing) {
     if (pairing) {

@@ -13,6 +13,10 @@ export async function ownDevice(tx, caller, deviceId, kinds) {
 
 export const updateDevice = (tx, device, fields) => tx.update(devicePath(device), fields);
 
+/** Merges into one `part` of the device as `tx` now has it, so that a stale `device` undoes nothing. */
+export const updatePart = (tx, device, part, fields) =>
+    updateDevice(tx, device, { [part]: { ...tx.current(devicePath(device))[part], ...fields } });
+
 /** A deadline of which each device has one, or one for each `subject`. The task gets `deviceId` and `subject`. */
 export function scheduleForDevice(tx, device, { type, at, subject = '' }) {
     const payload = { deviceId: device.id, subject };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { callFamilies, familiesOf } from './families.js';
+import { comesAfter, counterSchema } from './order.js';
 import { updateDevice } from './records.js';
 import { applyAcks } from './requests.js';
 import { watchForSilence } from './silence.js';
@@ -10,8 +11,6 @@ import { devicePath } from '../../shared/paths.js';
 // Each sync is a write, so a device that listens all day costs less the longer that it may wait.
 export const MAX_WAIT_SEC = 120;
 const MAX_ACKS = 100;
-
-export const counterSchema = z.int().min(0);
 
 const ackSchema = z.object({
     item: z.string().max(80),
@@ -35,10 +34,6 @@ function buildSchema(families) {
 const schemas = {};
 
 export const reportSchema = (server, kind) => (schemas[kind] ??= buildSchema(familiesOf(server, kind)));
-
-/** Orders by boot count and sequence number, never by the device's clock, which a power cut resets. */
-export const comesAfter = (report, last) =>
-    !last || report.boot > last.boot || (report.boot === last.boot && report.seq > last.seq);
 
 /** Applies one parsed report, from our protocol or an adapter, and gives the device as it then stands. */
 export async function applyReport(tx, device, report) {

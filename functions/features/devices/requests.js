@@ -3,7 +3,7 @@
  * `{ value, rev, askedAt, lapses, status, reason }`, with a status of "pending", "confirmed", "refused" or
  * "unconfirmed" (no answer in time).
  */
-import { findDevice, scheduleForDevice, updateDevice } from './records.js';
+import { findDevice, scheduleForDevice, updateDevice, updatePart } from './records.js';
 import { devicePath } from '../../shared/paths.js';
 import { SECOND_MS } from '../../shared/time.js';
 
@@ -14,9 +14,7 @@ export function nextRevision(tx, device) {
     return updateDevice(tx, device, { rev: tx.current(devicePath(device)).rev + 1 }).rev;
 }
 
-function putRequest(tx, device, item, request) {
-    updateDevice(tx, device, { requests: { ...tx.current(devicePath(device)).requests, [item]: request } });
-}
+const putRequest = (tx, device, item, request) => updatePart(tx, device, 'requests', { [item]: request });
 
 /** A setting is offered until the device answers. One that `lapses`, like a test, is withdrawn at the time limit. */
 export function askDevice(tx, device, { item, value, lapses = false }) {

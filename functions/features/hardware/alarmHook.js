@@ -2,7 +2,7 @@
 import { addressRoute } from './addresses.js';
 import { readPercent } from './values.js';
 import { MINUTE_MS, SECOND_MS } from '../../shared/time.js';
-import { findDevice, scheduleForDevice, updateDevice } from '../devices/records.js';
+import { findDevice, scheduleForDevice, updatePart } from '../devices/records.js';
 import { applyReport } from '../devices/report.js';
 
 export const TEST_OVER_TASK = 'hardware.testOver';
@@ -12,14 +12,11 @@ const SAME_ALARM_MS = MINUTE_MS;
 
 const STATES = { alarm: { status: 'alarm' }, clear: { status: 'normal' }, test: { status: 'normal', testing: true } };
 
-const changeDetector = (tx, device, fields) =>
-    updateDevice(tx, device, { detector: { ...device.detector, ...fields } });
-
 async function take(tx, stored, { query }, { event }) {
     // It calls once for each alarm. So a "clear" was lost, and the old alarm must not hide the new one.
     const { status, alarmSince } = stored.detector;
     const missedClear = event === 'alarm' && status === 'alarm' && tx.now - alarmSince > SAME_ALARM_MS;
-    const device = missedClear ? changeDetector(tx, stored, { status: 'offline' }) : stored;
+    const device = missedClear ? updatePart(tx, stored, 'detector', { status: 'offline' }) : stored;
 
     const state = { ...STATES[event], batteryPct: readPercent(query.battery) };
     await applyReport(tx, device, { boot: 0, seq: (device.lastReport?.seq ?? 0) + 1, state, acks: [] });
@@ -29,7 +26,7 @@ async function take(tx, stored, { query }, { event }) {
 /** No call says that a test has ended. */
 export async function endTest(tx, ids) {
     const device = await findDevice(tx, ids);
-    if (device) changeDetector(tx, device, { testing: false });
+    if (device) updatePart(tx, device, 'detector', { testing: false });
 }
 
 export const alarmHookRoute = addressRoute({

@@ -7,7 +7,7 @@ import { ACCESS_METHODS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { EVENT_KEPT_MS } from '../../shared/retention.js';
 import { lagosMoment } from '../../shared/time.js';
-import { counterSchema } from '../devices/report.js';
+import { counterSchema } from '../devices/order.js';
 import { notify } from '../notifications/notify.js';
 
 const MAX_EVENTS = 100;

@@ -1,7 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 
 export const WRONG_ENTRIES = 5;
-export const WRONG_ENTRY_WINDOW_MS = 5 * MINUTE_MS;
+const WRONG_ENTRY_WINDOW_MS = 5 * MINUTE_MS;
 export const NO_WRONG_ENTRIES = { times: [], alertedAt: null };
 
 const CLOCK_AHEAD_MS = 5 * MINUTE_MS;

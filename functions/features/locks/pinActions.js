@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { hashPin, sealPin } from './pinSecrets.js';
+import { hashGuestPin, sealPin } from './pinSecrets.js';
 import { askLock } from './pinSync.js';
 import { readPins, savePins, tablePath } from './pinTable.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
@@ -34,7 +34,7 @@ const createPin = {
         const [device, pins] = await ownLockAndPins(tx, caller, deviceId);
         const schema = guestPinSchema({ pinLength: device.lock.pinLength, clock: tx.server.clock });
         const { pin: digits, ...guest } = parseOrRefuse(schema, input);
-        const pinHash = hashPin(deviceId, digits);
+        const pinHash = hashGuestPin(deviceId, digits);
         refuseClash(pins, pinHash);
 
         const id = newId();

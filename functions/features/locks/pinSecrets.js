@@ -8,7 +8,7 @@ const NONCE_BYTES = 12;
 const keyFor = (deviceId) => Buffer.from(keyedHash('guestPinKey', deviceId), 'hex');
 
 /** Differs from lock to lock, so that one PIN on two locks does not show. */
-export const hashPin = (deviceId, digits) => keyedHash('guestPin', deviceId, digits);
+export const hashGuestPin = (deviceId, digits) => keyedHash('guestPin', deviceId, digits);
 
 export function sealPin(deviceId, digits) {
     const nonce = randomBytes(NONCE_BYTES);

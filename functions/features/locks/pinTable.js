@@ -7,7 +7,7 @@ import { deviceVaultPath } from '../../services/privatePaths.js';
 import { MAY_STILL_OPEN, mayStillOpen } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { DAY_MS } from '../../shared/time.js';
-import { scheduleForDevice, updateDevice } from '../devices/records.js';
+import { scheduleForDevice, updatePart } from '../devices/records.js';
 import { notify } from '../notifications/notify.js';
 
 export const PINS_DUE_TASK = 'locks.pinsDue';
@@ -29,9 +29,7 @@ function pinsIn(table) {
 
 export const readPins = async (tx, device) => pinsIn(await tx.get(tablePath(device)));
 
-export function updateLock(tx, device, fields) {
-    return updateDevice(tx, device, { lock: { ...tx.current(devicePath(device)).lock, ...fields } });
-}
+export const updateLock = (tx, device, fields) => updatePart(tx, device, 'lock', fields);
 
 function passwordOf(pin, change, now) {
     const { pinHash, sealedPin, ...shown } = pin;

@@ -1,7 +1,7 @@
 import { updateLock } from './pinTable.js';
 import { NO_REMOTE_UNLOCK } from '../../shared/locks.js';
 import { MINUTE_MS } from '../../shared/time.js';
-import { comesAfter } from '../devices/report.js';
+import { comesAfter } from '../devices/order.js';
 import { askDevice } from '../devices/requests.js';
 import { notify } from '../notifications/notify.js';
 

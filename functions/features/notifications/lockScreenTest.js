@@ -1,8 +1,9 @@
 /** A push to one phone, delayed so that its owner can lock it first. `pushTest` on the user says how it went. */
 import { z } from 'zod';
 
+import { pushNotice } from './notify.js';
 import { Refusal } from '../../services/refusal.js';
-import { LOCK_SCREEN_WAIT_MS, pushMessageOf } from '../../shared/notices.js';
+import { LOCK_SCREEN_WAIT_MS } from '../../shared/notices.js';
 import { userPath } from '../../shared/paths.js';
 
 export const testPush = {
@@ -19,9 +20,9 @@ export const testPush = {
 
 export function testDue(tx, { ownerId, phoneId, testId }) {
     const body = 'TEST from Maigadi. A real alarm rings like this.';
-    const message = pushMessageOf({ level: 'test', tag: testId, title: 'TEST: Locked screen', body });
+    const notice = { level: 'test', tag: testId, title: 'TEST: Locked screen', body };
     const receipt = { type: 'notifications.testOutcome', payload: { testId } };
-    tx.send({ ownerId, phoneId, channel: 'push', ...message, receipt, giveUpMs: 0 });
+    pushNotice(tx, { ownerId, phoneId, receipt, giveUpMs: 0 }, notice);
 }
 
 export async function testOutcome(tx, { ownerId, testId, outcome }) {

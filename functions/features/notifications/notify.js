@@ -17,12 +17,16 @@ export function textOwner(tx, ownerId, { title, ...notice }) {
     tx.send({ ownerId, channel: 'sms', toOwner: true, body: anyAscii(`Maigadi: ${words}`) });
 }
 
+/** `delivery` says whose phones get it, and may add any other field of `services/outbox.js`. */
+export const pushNotice = (tx, delivery, notice) =>
+    tx.send({ ...delivery, channel: 'push', ...pushMessageOf({ ...notice, tag: notice.tag ?? newId() }) });
+
 /** Sends a notice on exactly these `channels`. With a `deviceId`, tapping it opens that device. */
 export function sendNotice(tx, { ownerId, deviceId = null, channels }, notice) {
     const id = newId();
     if (channels.push) {
-        const message = pushMessageOf({ tag: id, ...notice, data: { ...notice.data, ...(deviceId && { deviceId }) } });
-        tx.send({ ownerId, channel: 'push', ...message, receipt: notice.pushReceipt ?? null });
+        const data = { ...notice.data, ...(deviceId && { deviceId }) };
+        pushNotice(tx, { ownerId, receipt: notice.pushReceipt ?? null }, { tag: id, ...notice, data });
     }
     if (channels.sms) textOwner(tx, ownerId, notice);
     if (channels.inApp) {

@@ -3,15 +3,14 @@ import { applyOutage, expectsMore, outageNotice } from './outageRules.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { userPath } from '../../shared/paths.js';
 import { SECOND_MS } from '../../shared/time.js';
-import { updateDevice } from '../devices/records.js';
+import { updatePart } from '../devices/records.js';
 
 const GATHER_MS = 15 * SECOND_MS;
 
 const gather = (tx, ownerId) =>
     tx.schedule({ type: 'notifications.outageDue', key: ownerId, ownerId, at: tx.now + GATHER_MS });
 
-const markUntold = (tx, device, silenceUntold) =>
-    updateDevice(tx, device, { notices: { ...device.notices, silenceUntold } });
+const markUntold = (tx, device, silenceUntold) => updatePart(tx, device, 'notices', { silenceUntold });
 
 /** Reads nothing that devices share, so a hundred that fall silent together do not contend. */
 export function noteSilence(tx, device) {

@@ -1,7 +1,5 @@
-import { newId } from '../../services/secrets.js';
-import { pushMessageOf } from '../../shared/notices.js';
 import { lagosMoment } from '../../shared/time.js';
-import { sendNotice } from '../notifications/notify.js';
+import { pushNotice, sendNotice } from '../notifications/notify.js';
 
 // None quotes a phone's name, which whoever signed in chose.
 const notice = (title, body) => ({ level: 'security', title, body, data: { about: 'phones' } });
@@ -31,13 +29,10 @@ export const RESET_NOTICE = notice('Your safety PIN was reset', 'The old PIN no 
 
 const GIVE_PIN_NOTICE = notice('Give your safety PIN', 'One was set on another phone. This phone needs it once.');
 
-const push = (tx, address, words) =>
-    tx.send({ ...address, channel: 'push', ...pushMessageOf({ tag: newId(), ...words }) });
-
 /** Puts a notice in Activity, and pushes it to every trusted phone but the one that it is about. */
 export function tellOthers(tx, { uid: ownerId, phoneId }, words) {
     sendNotice(tx, { ownerId, channels: { inApp: true } }, words);
-    push(tx, { ownerId, exceptPhoneId: phoneId }, words);
+    pushNotice(tx, { ownerId, exceptPhoneId: phoneId }, words);
 }
 
-export const askForPin = (tx, ownerId, phoneId) => push(tx, { ownerId, phoneId }, GIVE_PIN_NOTICE);
+export const askForPin = (tx, ownerId, phoneId) => pushNotice(tx, { ownerId, phoneId }, GIVE_PIN_NOTICE);

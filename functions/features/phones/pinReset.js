@@ -14,8 +14,8 @@ import { userPath } from '../../shared/paths.js';
 import { pinResetText, pinWasResetText } from '../../shared/sosTexts.js';
 import { DAY_MS } from '../../shared/time.js';
 import { NO_WRONG_PINS } from '../../shared/wrongPins.js';
-import { hashPin, withChangedPin } from '../account/pinHashes.js';
-import { refuseWithoutPin, savePins, withSalt } from '../account/safetyPin.js';
+import { hashSafetyPin, withChangedPin } from '../account/pinHashes.js';
+import { refuseWithoutPin, saveSafetyPins, withSalt } from '../account/safetyPin.js';
 import { textOwner } from '../notifications/notify.js';
 import { nameForText } from '../sos/texts.js';
 
@@ -64,7 +64,7 @@ export const finishPinReset = {
         await Promise.all([trustPhone(tx, caller, RESET_NOTICE), tx.get(userPath(uid))]);
         // A kidnapper can wait the reset out. Refusing it would leave a forgetful owner with no way to end either.
         if (vault.activeSosId || vault.checkIn) tellContacts(tx, caller, pinWasResetText);
-        const pins = withChangedPin({ sealingHashes: vault.sealingHashes }, null, hashPin(uid, pin));
-        return savePins(tx, uid, { ...pins, wrongPins: NO_WRONG_PINS });
+        const pins = withChangedPin({ sealingHashes: vault.sealingHashes }, null, hashSafetyPin(uid, pin));
+        return saveSafetyPins(tx, uid, { ...pins, wrongPins: NO_WRONG_PINS });
     },
 };

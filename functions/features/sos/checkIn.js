@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { isInReach, putOff, waitingUntil } from './checkInRules.js';
 import { checkInPath, deleteCheckIn, saveCheckIn } from './checkInTimer.js';
 import { LINK_OUTLIVES_MS } from './links.js';
+import { refuseWithoutContacts } from './people.js';
 import { textEach, wordsOf } from './texts.js';
 import { openThreat, standingWarning, warnLater } from './threat.js';
 import { vaultPath } from '../../services/privatePaths.js';
@@ -29,8 +30,7 @@ export const startCheckIn = {
     schema: z.object({ dueAt: timeSchema, note: noteSchema.default('') }),
     run(tx, { dueAt, note }, { uid: userId, vault, callId: id }) {
         if (!tx.server.sms) throw new Refusal('notSetUp', 'Text messages are not set up, so nobody could be told.');
-        if (!vault.contacts?.length)
-            throw new Refusal('noContacts', 'A check-in needs a trusted contact. Add one first.');
+        refuseWithoutContacts(vault, 'A check-in');
         if (!vault.safetyPinHash) throw new Refusal('noSafetyPin', 'A check-in needs a safety PIN. Set one first.');
         if (vault.checkIn) throw new Refusal('checkInActive', 'You already have a check-in. Confirm it first.');
         if (!isInReach(dueAt, tx.now)) {

@@ -1,6 +1,7 @@
 import { closeSession } from './ending.js';
 import { linkPath, saveLink } from './links.js';
 import { finishCountdownLater, raiseSession } from './opening.js';
+import { refuseWithoutContacts } from './people.js';
 import { senderPath, sessionPath, trailPath } from './records.js';
 import { applyReport, blankSession } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
@@ -40,9 +41,7 @@ async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vaul
     if (stored) throw new Refusal('otherPhone', 'Another phone began this SOS. End it with your safety PIN.');
     if (sender) return null;
     if (await tx.get(linkPath(shareToken))) throw new Refusal('tokenTaken', 'That link belongs to another SOS.');
-    if (status !== 'cancelled' && !vault.contacts?.length) {
-        throw new Refusal('noContacts', 'An SOS needs a trusted contact. Add one first.');
-    }
+    if (status !== 'cancelled') refuseWithoutContacts(vault, 'An SOS');
     tx.set(senderPath(ids), { keyHash });
     return blankSession({ ...ids, shareToken });
 }

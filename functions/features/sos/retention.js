@@ -4,7 +4,7 @@ import { linkPath } from './links.js';
 import { jobKey, ownSession, scheduleForSession, senderPath, sessionPath, sessionTask, trailPath } from './records.js';
 import { refuseDuringSos } from './underway.js';
 import { logFailure } from '../../services/log.js';
-import { PROVIDER_LIMIT_MS } from '../../services/outbox.js';
+import { PROVIDER_LIMIT_MS } from '../../services/providers.js';
 import { Refusal } from '../../services/refusal.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { idSchema } from '../../shared/fields.js';

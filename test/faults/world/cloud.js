@@ -2,7 +2,7 @@ import { createMemoryStore } from './memoryStore.js';
 import { InjectedFault } from './weather.js';
 import { createServer } from '../../../functions/createServer.js';
 import { runJob, sweep } from '../../../functions/services/jobs.js';
-import { PROVIDER_LIMIT_MS } from '../../../functions/services/outbox.js';
+import { PROVIDER_LIMIT_MS } from '../../../functions/services/providers.js';
 import { Refusal } from '../../../functions/services/refusal.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 

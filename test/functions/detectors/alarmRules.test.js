@@ -10,7 +10,7 @@ import {
     applySilence,
     UNHEARD_DETECTOR,
 } from '../../../functions/features/detectors/alarmRules.js';
-import { comesAfter } from '../../../functions/features/devices/report.js';
+import { comesAfter } from '../../../functions/features/devices/order.js';
 import { check } from '../../support/properties.js';
 
 const reading = fc.record({

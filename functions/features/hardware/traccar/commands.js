@@ -5,11 +5,11 @@ import { logFailure } from '../../../services/log.js';
 import { deviceVaultPath } from '../../../services/privatePaths.js';
 import { transact } from '../../../services/transact.js';
 import { devicePath } from '../../../shared/paths.js';
-import { updateDevice } from '../../devices/records.js';
+import { updateDevice, updatePart } from '../../devices/records.js';
 import { advance } from '../../vehicles/advance.js';
 import { abandonCommand, commandDueAt } from '../../vehicles/rules/engine.js';
 
-const note = (tx, device, notes) => updateDevice(tx, device, { traccar: { ...device.traccar, ...notes } });
+const note = (tx, device, notes) => updatePart(tx, device, 'traccar', notes);
 
 /** Gives Traccar's status, or null if it gave none. */
 async function send(server, link, name) {

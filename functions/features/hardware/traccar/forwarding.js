@@ -1,6 +1,7 @@
 import { matchReply, readReply } from './replies.js';
-import { updateDevice } from '../../devices/records.js';
-import { applyReport, comesAfter } from '../../devices/report.js';
+import { comesAfter } from '../../devices/order.js';
+import { updateDevice, updatePart } from '../../devices/records.js';
+import { applyReport } from '../../devices/report.js';
 import { addressRoute } from '../addresses.js';
 import { trackerReport } from '../trackerReport.js';
 import { readKmh, readMoment, readText } from '../values.js';
@@ -22,7 +23,7 @@ const repeatsFix = ({ fix, madeAt }, { position }) => madeAt > fix.at && fix.at 
 function take(tx, device, { body }) {
     // A server-wide `forward.url` sends every one of the installer's customers.
     if (readText(body?.device?.uniqueId) !== device.traccar.uniqueId) {
-        return updateDevice(tx, device, { traccar: { ...device.traccar, heardOthers: true } });
+        return updatePart(tx, device, 'traccar', { heardOthers: true });
     }
     const message = readForwarded(body.position ?? {});
     const report = trackerReport(message, device.lastReport, tx.now);

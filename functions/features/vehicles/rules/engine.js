@@ -32,7 +32,7 @@ export function noteIgnition(vehicle, { state, fixes, now }) {
 }
 
 /** "safe", "tooFast" or "unknown". Speed outranks the ignition, whose wire may be loose or bypassed. */
-export function judgeCut({ ownSpeed, ignitionOffAt, sentFastAt }, now) {
+function judgeCut({ ownSpeed, ignitionOffAt, sentFastAt }, now) {
     const isFresh = (at) => at !== null && now - at <= REPORT_FRESH_MS;
     if (!ownSpeed || !isFresh(ownSpeed.at)) return isFresh(ignitionOffAt) && !isFresh(sentFastAt) ? 'safe' : 'unknown';
     if (ownSpeed.kmh > CUT_LIMIT_KMH) return 'tooFast';

@@ -1,0 +1,30 @@
+import { z } from 'zod';
+
+import { Refusal } from '../../services/refusal.js';
+import { CAMERA_KINDS, cameraSettingsSchema } from '../../shared/cameras.js';
+import { supports } from '../../shared/devices.js';
+import { idSchema } from '../../shared/fields.js';
+import { ownDevice, updateDevice, updatePart } from '../devices/records.js';
+import { askDevice } from '../devices/requests.js';
+
+export const configure = {
+    schema: cameraSettingsSchema.extend({ deviceId: idSchema }),
+    async run(tx, { deviceId, ...settings }, caller) {
+        const device = await ownDevice(tx, caller, deviceId, CAMERA_KINDS);
+        if (!supports(device, 'battery')) throw new Refusal('unsupported', 'Only a battery camera has these settings.');
+        for (const [item, value] of Object.entries(settings)) askDevice(tx, device, { item, value });
+    },
+};
+
+/** A vehicle has one dash cam. Both ends name each other, so that two links made at once cannot both win. */
+export const linkTracker = {
+    schema: z.object({ deviceId: idSchema, trackerId: idSchema.nullable() }),
+    async run(tx, { deviceId, trackerId }, caller) {
+        const [dashCam, tracker] = await Promise.all([
+            ownDevice(tx, caller, deviceId, ['dashCam']),
+            trackerId && ownDevice(tx, caller, trackerId, ['tracker']),
+        ]);
+        updatePart(tx, dashCam, 'camera', { trackerId });
+        if (tracker) updateDevice(tx, tracker, { dashCamId: deviceId });
+    },
+};

@@ -1,0 +1,37 @@
+import { z } from 'zod';
+
+import { advance } from './advance.js';
+import { desiredCommands, withAnswer } from './engineLink.js';
+import { NO_HISTORY } from './history.js';
+import { noteSentSpeed } from './rules/engine.js';
+import { UNHEARD_VEHICLE } from './rules/steps.js';
+import { usableFixes } from './rules/usableFixes.js';
+import { updateDevice } from '../devices/records.js';
+
+const MAX_FIXES = 1000;
+
+const NEW_VEHICLE = { ...UNHEARD_VEHICLE, history: NO_HISTORY, timerAt: null };
+
+const flagSchema = z.boolean().optional();
+
+// Each fix is judged by `usableFixes`, so that one of rubbish does not fail the rest of the report.
+const positionsSchema = z.array(z.unknown()).max(MAX_FIXES, `Send at most ${MAX_FIXES} fixes in a report.`);
+
+const onReport = (tx, device, { positions, state, acks, fresh }) =>
+    advance(tx, device, {
+        changes: {
+            engine: withAnswer(device.vehicle.engine, acks),
+            sentFastAt: noteSentSpeed(device.vehicle, fresh ? positions : [], tx.now),
+        },
+        fixes: usableFixes(positions, tx.now),
+        state: fresh ? state : null,
+    });
+
+export const trackerFamily = {
+    kinds: ['tracker'],
+    stateFields: { ignition: flagSchema, externalPower: flagSchema, engineCut: flagSchema },
+    reportFields: { positions: positionsSchema.default([]) },
+    onClaim: (tx, device) => updateDevice(tx, device, { vehicle: NEW_VEHICLE }),
+    onReport,
+    desired: desiredCommands,
+};
