@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { parseSettings } from '../functions/shared/parseSettings.js';
+
 const text = z.string('is not set').trim().min(1, 'is not set');
 
 const schema = z.object({
@@ -8,13 +10,9 @@ const schema = z.object({
     EXPO_PUBLIC_FUNCTIONS_URL: text.pipe(z.url({ protocol: /^https$/, error: 'must be an https address' })),
 });
 
-/** Where the app finds its server. Throws one error that names every setting that is missing or wrong. */
+/** Where the app finds its server. */
 export function readSettings(environment) {
-    const { data, error } = schema.safeParse(environment);
-    if (error) {
-        const problems = error.issues.map(({ path, message }) => `The setting ${path} ${message}.`);
-        throw new Error(`${problems.join(' ')} See .env.example.`);
-    }
+    const data = parseSettings(schema, environment, '.env.example');
     return {
         projectId: data.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
         apiKey: data.EXPO_PUBLIC_FIREBASE_API_KEY,

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { SPACE, TOUCH_PX } from '../../constants/metrics.js';
+import { clamp } from '../../functions/shared/clamp.js';
 
 const STEPS = { increment: 1, decrement: -1 };
 const ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
@@ -10,7 +11,7 @@ const ACTIONS = Object.keys(STEPS).map((name) => ({ name }));
 /** A strip to tap or drag along. `value` and `onSeek` are in fractions of it; a screen reader calls `onStep(±1)`. */
 export default function SeekTrack({ label, value, valueText, onSeek, onStep, style, children }) {
     const [width, setWidth] = useState(1);
-    const seek = ({ x }) => onSeek(Math.max(0, Math.min(1, x / width)));
+    const seek = ({ x }) => onSeek(clamp(x / width, 0, 1));
     const gestures = Gesture.Race(
         Gesture.Pan().runOnJS(true).activeOffsetX([-SPACE.xs, SPACE.xs]).onUpdate(seek),
         Gesture.Tap().runOnJS(true).onEnd(seek),

@@ -1,3 +1,5 @@
+import { clamp } from '../../functions/shared/clamp.js';
+
 const BUFFER_SAMPLES = 2048;
 const LOUDEST = 0x7fff;
 
@@ -17,7 +19,7 @@ export const microphone = {
         const tap = context.createScriptProcessor(BUFFER_SAMPLES, 1, 1);
         tap.onaudioprocess = ({ inputBuffer }) => {
             const levels = inputBuffer.getChannelData(0);
-            const samples = Int16Array.from(levels, (level) => Math.max(-1, Math.min(1, level)) * LOUDEST);
+            const samples = Int16Array.from(levels, (level) => clamp(level, -1, 1) * LOUDEST);
             onSound({ bytes: new Uint8Array(samples.buffer), rate: sampleRate });
         };
         context.createMediaStreamSource(stream).connect(tap).connect(context.destination);

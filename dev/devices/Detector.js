@@ -1,5 +1,5 @@
 import { button, SimulatedDevice } from './SimulatedDevice.js';
-import { SENSITIVITIES } from '../../functions/shared/detectors.js';
+import { SENSITIVITIES } from '../../functions/shared/devices.js';
 import { SECOND_MS } from '../../functions/shared/time.js';
 
 export class Detector extends SimulatedDevice {

@@ -1,6 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
 import { WifiRadio } from './WifiRadio.js';
+import { isBatteryLow } from '../../functions/shared/devices.js';
 import { setUpRadioOf } from '../../functions/shared/setUpRadio.js';
 import { SECOND_MS } from '../../functions/shared/time.js';
 import { postJson } from '../postJson.js';
@@ -140,7 +141,7 @@ export class SimulatedDevice {
                     : button('Ignore commands', { ackDelaySec: null }),
                 ...(battery
                     ? [
-                          batteryPct < 20
+                          isBatteryLow(this)
                               ? button('New battery', { batteryPct: 100 })
                               : button('Drain battery', { batteryPct: 12 }),
                       ]

@@ -1,7 +1,7 @@
 import { button, SimulatedDevice } from './SimulatedDevice.js';
 import { CUT_LIMIT_KMH } from '../../functions/shared/engine.js';
+import { HISTORY_KEPT_MS } from '../../functions/shared/retention.js';
 import { SECOND_MS } from '../../functions/shared/time.js';
-import { HISTORY_KEPT_MS } from '../../functions/shared/tracks.js';
 import { lagosDrive } from '../drives/lagosDrive.js';
 import { readDrive } from '../drives/readDrive.js';
 

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 
 import { timeReader } from './readTime.js';
+import { readKmh } from '../../functions/features/hardware/values.js';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_WITHIN_ROWS = 50;
@@ -12,7 +13,7 @@ const COLUMNS = {
     speedKmh: /^speed(kmh|kph|mph|ms|mps|knots|kn)?$/,
     heading: /^(heading|course|bearing)(deg)?$/,
 };
-const KMH_PER_UNIT = { mph: 1.609344, ms: 3.6, mps: 3.6, knots: 1.852, kn: 1.852 };
+const UNIT_ALIASES = { ms: 'mps', kn: 'knots' };
 const BLANK = /^(|[-–—?.]+|#?n\/?a|null|none|nan|\\N)$/i;
 
 // A spreadsheet keeps a cell as text by writing '6.5 or ="6.5".
@@ -85,7 +86,8 @@ export function readDrive(bytes) {
     const rows = body.filter((row) => row.unclosed || !isNote(row));
     const readTime = timeReader(rows.map((row) => cellOf(row, 'at')));
     const unit = plainName(cellOf(header, 'speedKmh')).replace('speed', '') || (units && cellOf(units, 'speedKmh'));
-    const toKmh = KMH_PER_UNIT[plainName(unit ?? '')] ?? 1;
+    const unitName = plainName(unit ?? '');
+    const toKmh = readKmh(1, UNIT_ALIASES[unitName] ?? unitName) ?? 1;
 
     function read(row, field) {
         const cell = cellOf(row, field);

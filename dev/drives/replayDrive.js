@@ -2,7 +2,8 @@ import { placeFence } from '../../functions/features/vehicles/rules/geofences.js
 import { advanceVehicle, UNHEARD_VEHICLE, vehicleDueAt } from '../../functions/features/vehicles/rules/steps.js';
 import { tripsOf } from '../../functions/features/vehicles/rules/trips.js';
 import { usableFixes } from '../../functions/features/vehicles/rules/usableFixes.js';
-import { HISTORY_KEPT_MS, onePerSecond } from '../../functions/shared/tracks.js';
+import { HISTORY_KEPT_MS } from '../../functions/shared/retention.js';
+import { onePerSecond } from '../../functions/shared/tracks.js';
 
 /** Feeds `rows` to the server's rules one by one, with the newest so far as the clock, and lets the timers run out. */
 export function replayDrive(rows, fences = []) {

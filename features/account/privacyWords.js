@@ -1,7 +1,10 @@
-import { ACTIVITY_KEPT_MS, EVENT_KEPT_MS } from '../../functions/shared/retention.js';
-import { SOS_KEPT_MS } from '../../functions/shared/sos.js';
+import {
+    ACCESS_LOG_KEPT_MS,
+    ACTIVITY_KEPT_MS,
+    HISTORY_KEPT_MS,
+    SOS_KEPT_MS,
+} from '../../functions/shared/retention.js';
 import { DAY_MS } from '../../functions/shared/time.js';
-import { HISTORY_KEPT_MS } from '../../functions/shared/tracks.js';
 
 const days = (spanMs) => `${spanMs / DAY_MS} days`;
 
@@ -47,7 +50,7 @@ export const PRIVACY_SECTIONS = {
         { title: 'SOS trails', detail: `${days(SOS_KEPT_MS)} after the SOS ends` },
         { title: 'Check-in notes', detail: 'Until you check in, or a week after you miss it' },
         { title: 'Alerts in Activity', detail: days(ACTIVITY_KEPT_MS) },
-        { title: 'Door logs', detail: days(EVENT_KEPT_MS) },
+        { title: 'Door logs', detail: days(ACCESS_LOG_KEPT_MS) },
         { title: 'Positions, trips and engine commands', detail: days(HISTORY_KEPT_MS) },
         {
             title: 'Guest PINs',

@@ -1,6 +1,8 @@
 import { defineInt, defineSecret } from 'firebase-functions/params';
 import { z } from 'zod';
 
+import { parseSettings } from '../shared/parseSettings.js';
+
 export const REGION = 'europe-west1';
 
 export const keySecret = defineSecret('MAIGADI_KEY');
@@ -23,9 +25,4 @@ const schema = z.object({
 let parsed;
 
 /** Read on first use, because secrets are absent while a deploy inspects the code. */
-export function settings() {
-    parsed ??= schema.safeParse(process.env);
-    if (parsed.success) return parsed.data;
-    const problems = parsed.error.issues.map(({ path, message }) => `The setting ${path} ${message}.`);
-    throw new Error(`${problems.join(' ')} See functions/.env.example.`);
-}
+export const settings = () => (parsed ??= parseSettings(schema, process.env, 'functions/.env.example'));

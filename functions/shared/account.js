@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { optionalNameSchema } from './fields.js';
+import { nameSchema, optionalNameSchema } from './fields.js';
 import { phoneSchema } from './phone.js';
 import { HOUR_MS } from './time.js';
 
@@ -17,5 +17,7 @@ export const verifyCodeSchema = requestCodeSchema.extend({
         .regex(/^\d{6}$/, 'The code has 6 digits.'),
     phoneName: optionalNameSchema.catch(''),
 });
+
+export const ownNameSchema = z.object({ displayName: nameSchema });
 
 export const safetyPinSchema = z.string().regex(/^\d{4}$/, 'The safety PIN has 4 digits.');

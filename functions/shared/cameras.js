@@ -1,11 +1,10 @@
 import { z } from 'zod';
 
+import { sensitivitySchema } from './devices.js';
 import { timeSchema } from './fields.js';
 import { MINUTE_MS, SECOND_MS } from './time.js';
 
 export const CAMERA_KINDS = ['camera', 'videoLock', 'dashCam'];
-
-export const MOTION_SENSITIVITIES = { low: 'Low', med: 'Medium', high: 'High' };
 
 export const TOKEN_LIFE_MS = 15 * MINUTE_MS;
 export const MAX_CLIP_MS = 5 * MINUTE_MS;
@@ -39,7 +38,7 @@ export const cameraAddressSchema = z
     .refine(isSafeAddress, 'Give an https address, or an http one on a private network, with no password or query.');
 
 export const cameraSettingsSchema = z
-    .object({ motionSensitivity: z.enum(Object.keys(MOTION_SENSITIVITIES)), powerSave: z.boolean() })
+    .object({ motionSensitivity: sensitivitySchema, powerSave: z.boolean() })
     .partial();
 
 const recordingSchema = z

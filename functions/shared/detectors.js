@@ -7,8 +7,6 @@ export const HAZARDS = { gasDetector: 'Gas', smokeDetector: 'Smoke' };
 
 export const DETECTOR_KINDS = Object.keys(HAZARDS);
 
-export const SENSITIVITIES = { low: 'Low', med: 'Medium', high: 'High' };
-
 export const SAFETY_STEPS = {
     gasDetector: {
         switches: 'Touch no switch.',

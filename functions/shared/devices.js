@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nameSchema, optionalNameSchema } from './fields.js';
+import { nameSchema, optionalNameSchema, withoutSeparators } from './fields.js';
 
 export const DEVICE_KINDS = {
     camera: { label: 'Camera', group: 'cameras' },
@@ -14,6 +14,10 @@ export const DEVICE_KINDS = {
 
 export const CAPABILITIES = ['ptz', 'talk', 'localRecord', 'engineControl', 'battery'];
 
+export const SENSITIVITIES = { low: 'Low', med: 'Medium', high: 'High' };
+
+export const sensitivitySchema = z.enum(Object.keys(SENSITIVITIES));
+
 export const LOW_BATTERY_PCT = 20;
 
 export const supports = (device, capability) => device.capabilities.includes(capability);
@@ -22,7 +26,7 @@ export const isBatteryLow = (device) => device.batteryPct !== null && device.bat
 
 export const pairingCodeSchema = z
     .string('Enter the pairing code.')
-    .overwrite((code) => code.replace(/[\s\p{Cf}\p{Pd}]/gu, '').toUpperCase())
+    .overwrite((code) => withoutSeparators(code).toUpperCase())
     .regex(/^[A-Z0-9]{10,32}$/, 'A pairing code has 10 to 32 letters and digits. It is on the device’s label.');
 
 export const claimSchema = z.object({

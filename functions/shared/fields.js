@@ -11,6 +11,11 @@ export const tidy = (text) =>
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim();
 
+/** Also drops the invisible marks that come with text copied from a chat. */
+export const withoutBlanks = (text) => text.replace(/[\s\p{Cf}]/gu, '');
+
+export const withoutSeparators = (text) => withoutBlanks(text).replace(/\p{Pd}/gu, '');
+
 export const optionalNameSchema = z
     .string()
     .overwrite(tidy)

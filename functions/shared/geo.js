@@ -1,4 +1,5 @@
 const EARTH_RADIUS_M = 6371008.8;
+const COMPASS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
 
 const radians = (degrees) => (degrees * Math.PI) / 180;
 const degreesOf = (angle) => (angle * 180) / Math.PI;
@@ -28,3 +29,8 @@ export function travel(from, heading, metres) {
 }
 
 export const coordinatesOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+export const compassPoint = (heading) => COMPASS[Math.round(heading / 45) % COMPASS.length];
+
+export const lengthInWords = (metres, kmDecimals = 1) =>
+    metres < 1000 ? `${metres} m` : `${Number((metres / 1000).toFixed(kmDecimals))} km`;

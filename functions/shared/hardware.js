@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { detailsSchema } from './devices.js';
+import { withoutBlanks } from './fields.js';
 
 // A parked tracker sends only a heartbeat, and a dozing phone may put that off for a quarter of an hour.
 const TRACKER = { kind: 'tracker', checkInSec: 900 };
@@ -19,8 +20,6 @@ export const isOwnHardware = (device) => Boolean(device.hardware ?? device.recor
 
 /** It has no heartbeat, so it is never online or offline, and its silence says nothing. */
 export const reportsAlarmsOnly = (device) => OWN_HARDWARE[device.hardware]?.adapter === 'hook';
-
-export const withoutBlanks = (text) => text.replace(/[\s\p{Cf}]/gu, '');
 
 export const ownDeviceSchema = z.discriminatedUnion('hardware', [
     detailsSchema.extend({ hardware: z.enum(['sparePhone', 'smokeAlarm', 'gasAlarm']) }),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { nameSchema, timeSchema } from './fields.js';
+import { nameSchema, timeSchema, withoutSeparators } from './fields.js';
 import { DAY_MS } from './time.js';
 
 export const LOCK_KINDS = ['lock', 'videoLock'];
@@ -50,7 +50,7 @@ export function guestPinSchema({ pinLength, clock, time = timeSchema }) {
     const flag = (context, message, path) => message && context.addIssue({ code: 'custom', message, path });
     const pin = z
         .string('Enter a PIN.')
-        .overwrite((typed) => typed.replace(/[\s\p{Cf}\p{Pd}]/gu, ''))
+        .overwrite(withoutSeparators)
         .superRefine((digits, context) => void flag(context, pinProblem(digits, pinLength), []));
     return z
         .object({ name: nameSchema, pin, validFrom: time, validTo: time })

@@ -1,6 +1,8 @@
 import { parsePhoneNumberFromString } from 'libphonenumber-js/mobile';
 import { z } from 'zod';
 
+import { withoutSeparators } from './fields.js';
+
 const NIGERIAN_MOBILE_DIGITS = 10;
 
 function nigerianProblem(number) {
@@ -20,10 +22,8 @@ function foreignProblem(number, abroad) {
 
 /** Reads a number as people type or paste it. Gives `{ phone }` in E.164, or `{ problem }` in plain words. */
 export function readPhone(text, { abroad = false } = {}) {
-    // Numbers copied from chat apps carry invisible direction marks.
-    const compact = text
-        .normalize('NFKC')
-        .replace(/[\s\p{Cf}\p{Pd}().]/gu, '')
+    const compact = withoutSeparators(text.normalize('NFKC'))
+        .replace(/[().]/g, '')
         .replace(/^00(?!9)/, '+');
     if (!compact) return { problem: 'Enter a phone number.' };
     if (!/^\+?\d+$/.test(compact)) return { problem: 'Use only digits, like 0803 123 4567.' };

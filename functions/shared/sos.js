@@ -1,12 +1,11 @@
 import { z } from 'zod';
 
 import { idSchema, latSchema, lngSchema, timeSchema } from './fields.js';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from './time.js';
+import { MINUTE_MS, SECOND_MS } from './time.js';
 
 export const COUNTDOWN_MS = 5 * SECOND_MS;
 export const REPORT_EVERY_MS = 10 * SECOND_MS;
 export const FRESH_FIX_MS = MINUTE_MS;
-export const SOS_KEPT_MS = 30 * DAY_MS;
 export const MAX_FIXES_PER_REPORT = 120;
 
 export const EVIDENCE_FORMATS = { jpg: 'image/jpeg', m4a: 'audio/mp4', webm: 'audio/webm' };
@@ -46,7 +45,3 @@ export const lastFixOf = ({ lastLat, lastLng, lastAccuracyM, lastFixAt }) =>
 
 /** A last known place from hours before is no part of the trail. */
 export const isOnTheWay = ({ startedAt }, { at }) => at > startedAt - FRESH_FIX_MS;
-
-export const coordinatesOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-
-export const lengthInWords = (metres) => (metres < 1000 ? `${metres} m` : `${Number((metres / 1000).toFixed(1))} km`);

@@ -37,6 +37,13 @@ export function ageInWords(at, now) {
     return `${Math.floor(ageMs / DAY_MS)} days ago`;
 }
 
+/** "40 s", "5 min", "2 h" or "2 h 5 min", rounded down. */
+export function spanInWords(spanMs) {
+    if (spanMs < MINUTE_MS) return `${Math.max(0, Math.floor(spanMs / SECOND_MS))} s`;
+    const [hours, minutes] = [Math.floor(spanMs / HOUR_MS), Math.floor((spanMs % HOUR_MS) / MINUTE_MS)];
+    return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+}
+
 /** A span as a stopwatch shows it: "9:05" or "1:09:05". */
 export function stopwatch(spanMs) {
     const wholeMs = Math.max(0, Math.ceil(spanMs / SECOND_MS)) * SECOND_MS;

@@ -1,7 +1,5 @@
 /** A track is one hour of a tracker's fixes, packed as text, one line a fix. */
-import { DAY_MS, HOUR_MS, SECOND_MS } from './time.js';
-
-export const HISTORY_KEPT_MS = 365 * DAY_MS;
+import { HOUR_MS, SECOND_MS } from './time.js';
 
 export const trackStart = (at) => Math.floor(at / HOUR_MS) * HOUR_MS;
 

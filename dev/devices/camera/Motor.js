@@ -1,4 +1,5 @@
 import { MOVE_LIFE_MS } from '../../../functions/shared/cameras.js';
+import { clamp } from '../../../functions/shared/clamp.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 
 export const DIRECTIONS = { left: [-1, 0], right: [1, 0], up: [0, 1], down: [0, -1] };
@@ -6,7 +7,7 @@ export const DIRECTIONS = { left: [-1, 0], right: [1, 0], up: [0, 1], down: [0, 
 const DEGREES_PER_SEC = 30;
 const REACH_DEGREES = 45;
 
-const withinReach = (degrees) => Math.max(-REACH_DEGREES, Math.min(REACH_DEGREES, Math.round(degrees)));
+const withinReach = (degrees) => clamp(Math.round(degrees), -REACH_DEGREES, REACH_DEGREES);
 
 /** A pan and tilt head. It remembers its turns, so that a recording shows where it pointed at the time. */
 export class Motor {

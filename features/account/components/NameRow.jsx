@@ -1,22 +1,19 @@
 import { useState } from 'react';
-import { z } from 'zod';
 
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/Field.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Row from '../../../components/Row.jsx';
 import Sheet from '../../../components/Sheet.jsx';
-import { nameSchema } from '../../../functions/shared/fields.js';
+import { ownNameSchema } from '../../../functions/shared/account.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { savePreference } from '../../../services/liveData.js';
 
-const schema = z.object({ displayName: nameSchema });
-
 export default function NameRow({ profile: { id, displayName } }) {
     const [open, setOpen] = useState(false);
     const form = useSchemaForm({
-        schema,
+        schema: ownNameSchema,
         defaultValues: { displayName },
         async save(fields) {
             await savePreference(userPath(id), fields);

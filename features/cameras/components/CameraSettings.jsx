@@ -8,8 +8,7 @@ import Segments from '../../../components/Segments.jsx';
 import Text from '../../../components/Text.jsx';
 import ToggleRow from '../../../components/ToggleRow.jsx';
 import { SPACE } from '../../../constants/metrics.js';
-import { MOTION_SENSITIVITIES } from '../../../functions/shared/cameras.js';
-import { isBatteryLow } from '../../../functions/shared/devices.js';
+import { isBatteryLow, SENSITIVITIES } from '../../../functions/shared/devices.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
@@ -52,14 +51,14 @@ export default function CameraSettings({ device }) {
             <Section title="Motion sensitivity">
                 <Segments
                     label="Motion sensitivity"
-                    options={MOTION_SENSITIVITIES}
+                    options={SENSITIVITIES}
                     value={device.camera.motionSensitivity}
                     onChange={setSensitivity.run}
                 />
                 <RequestStatus
                     device={device}
                     item="motionSensitivity"
-                    what={`${MOTION_SENSITIVITIES[motionSensitivity?.value]?.toLowerCase()} sensitivity`}
+                    what={`${SENSITIVITIES[motionSensitivity?.value]?.toLowerCase()} sensitivity`}
                     sending={setSensitivity.busy}
                     onRetry={setSensitivity.run}
                 />

@@ -6,6 +6,7 @@ import IconButton from '../../../components/IconButton.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Sheet from '../../../components/Sheet.jsx';
 import { RADIUS } from '../../../constants/metrics.js';
+import { clamp } from '../../../functions/shared/clamp.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { useCameraProblem } from '../hooks/useCameraProblem.js';
 import { createSteering } from '../services/steering.js';
@@ -34,7 +35,7 @@ export default function PanTiltSheet({ camera, onClose }) {
         steering.hold(direction);
     }
 
-    const size = Math.max(PAD_PX.least, Math.min(PAD_PX.most, height * PAD_SHARE_OF_HEIGHT));
+    const size = clamp(height * PAD_SHARE_OF_HEIGHT, PAD_PX.least, PAD_PX.most);
     return (
         <Sheet open undimmed title="Pan and tilt" onClose={onClose}>
             <Notice text={problem} />

@@ -1,5 +1,5 @@
 import { isLocalHost } from '../../../functions/shared/cameras.js';
-import { withoutBlanks } from '../../../functions/shared/hardware.js';
+import { withoutBlanks } from '../../../functions/shared/fields.js';
 
 const PARTS = /^(?:([a-z]+):\/\/)?([^/@]*@)?([^/:?]*)(:\d+)?(.*)$/is;
 

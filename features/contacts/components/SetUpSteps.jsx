@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { z } from 'zod';
 
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/Field.jsx';
@@ -8,15 +7,13 @@ import NewPinEntry from '../../../components/NewPinEntry.jsx';
 import Notice from '../../../components/Notice.jsx';
 import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
 import Text from '../../../components/Text.jsx';
-import { nameSchema } from '../../../functions/shared/fields.js';
+import { ownNameSchema } from '../../../functions/shared/account.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { savePreference } from '../../../services/liveData.js';
 import { saveSafetyPin, verifySafetyPin } from '../../../services/safetyPin.js';
 import { selectProfile, selectUid } from '../../../services/session.js';
-
-const ownNameSchema = z.object({ displayName: nameSchema });
 
 export function PinStep({ need, onDone }) {
     const profile = useSelector(selectProfile);

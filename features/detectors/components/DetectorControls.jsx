@@ -2,7 +2,7 @@ import Button from '../../../components/Button.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Text from '../../../components/Text.jsx';
-import { SENSITIVITIES } from '../../../functions/shared/detectors.js';
+import { SENSITIVITIES } from '../../../functions/shared/devices.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';

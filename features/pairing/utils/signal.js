@@ -1,3 +1,5 @@
+import { clamp } from '../../../functions/shared/clamp.js';
+
 const NEAR_DBM = -40;
 const FAR_DBM = -95;
 // One reading can be 10 dB out, which would shuffle the list under the thumb.
@@ -12,7 +14,7 @@ const BANDS = [
 export const signalBand = (rssi) => BANDS.find(({ aboveDbm }) => rssi > aboveDbm);
 
 /** 0 beside the phone and 1 at the edge of its range. */
-export const remoteness = (rssi) => Math.min(1, Math.max(0, (NEAR_DBM - rssi) / (NEAR_DBM - FAR_DBM)));
+export const remoteness = (rssi) => clamp((NEAR_DBM - rssi) / (NEAR_DBM - FAR_DBM), 0, 1);
 
 /** The nearby locks, strongest first, after one more reading. */
 export function withReading(locks, { name, rssi }) {

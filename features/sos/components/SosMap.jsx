@@ -7,7 +7,8 @@ import RowGroup from '../../../components/RowGroup.jsx';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
-import { coordinatesOf, FRESH_FIX_MS, lengthInWords } from '../../../functions/shared/sos.js';
+import { coordinatesOf, lengthInWords } from '../../../functions/shared/geo.js';
+import { FRESH_FIX_MS } from '../../../functions/shared/sos.js';
 import { ageInWords, lagosMoment, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 

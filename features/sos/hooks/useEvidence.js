@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
 import { userPath } from '../../../functions/shared/paths.js';
-import { SOS_KEPT_MS } from '../../../functions/shared/sos.js';
+import { SOS_KEPT_MS } from '../../../functions/shared/retention.js';
 import { useLiveList } from '../../../hooks/useLiveList.js';
 import { selectUid } from '../../../services/session.js';
 import { selectWaiting } from '../evidenceSlice.js';

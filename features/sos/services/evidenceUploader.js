@@ -1,5 +1,5 @@
 import { leaveQueue } from './evidenceQueue.js';
-import { SOS_KEPT_MS } from '../../../functions/shared/sos.js';
+import { SOS_KEPT_MS } from '../../../functions/shared/retention.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { selectWaiting, uploadFailed } from '../evidenceSlice.js';
 import { selectSession } from '../slice.js';

@@ -1,8 +1,14 @@
 import { z } from 'zod';
 
-import { lasted } from './words.js';
 import { noteSchema } from '../../../functions/shared/checkIn.js';
-import { DAY_MS, lagosClock, lagosDayStart, MINUTE_MS, readClock } from '../../../functions/shared/time.js';
+import {
+    DAY_MS,
+    lagosClock,
+    lagosDayStart,
+    MINUTE_MS,
+    readClock,
+    spanInWords,
+} from '../../../functions/shared/time.js';
 
 const NO_AM_OR_PM = /^([1-9]|1[0-2])(\D?\d\d)?$/;
 
@@ -23,7 +29,7 @@ export const checkInFormSchema = z.object({
     note: noteSchema,
 });
 
-const minutesUntil = (at, now) => lasted({ startedAt: 0, endedAt: Math.ceil((at - now) / MINUTE_MS) * MINUTE_MS });
+const minutesUntil = (at, now) => spanInWords(Math.ceil((at - now) / MINUTE_MS) * MINUTE_MS);
 
 export const howSoon = (at, now) =>
     `${lagosDayStart(at) === lagosDayStart(now) ? 'today' : 'tomorrow'}, in ${minutesUntil(at, now)}`;

@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { spanInWords } from '../../../functions/shared/time.js';
 import { textStatus } from '../../../utils/textStatus.js';
 
 export const OUTCOMES = {
@@ -30,12 +30,7 @@ export function whoKnows({ texts, opened, unsent }) {
     return `Text sent to ${sent} of ${states.length} ${states.length === 1 ? 'contact' : 'contacts'}`;
 }
 
-export function lasted({ startedAt, endedAt }) {
-    const spanMs = Math.max(0, endedAt - startedAt);
-    if (spanMs < MINUTE_MS) return `${Math.floor(spanMs / SECOND_MS)} s`;
-    const minutes = `${Math.floor((spanMs % HOUR_MS) / MINUTE_MS)} min`;
-    return spanMs < HOUR_MS ? minutes : `${Math.floor(spanMs / HOUR_MS)} h ${minutes}`.replace(' 0 min', '');
-}
+export const lasted = ({ startedAt, endedAt }) => spanInWords(endedAt - startedAt);
 
 export const outcomeWords = (session) =>
     session.status === 'ended' ? `Ended after ${lasted(session)}` : OUTCOMES[session.status].words;

@@ -5,13 +5,12 @@ import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { isMoving } from '../../../functions/shared/fixes.js';
-import { coordinatesOf } from '../../../functions/shared/geo.js';
+import { compassPoint, coordinatesOf } from '../../../functions/shared/geo.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import BatteryLevel from '../../devices/components/BatteryLevel.jsx';
 import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
 import { engineStatus } from '../utils/engineWords.js';
-import { compassPoint } from '../utils/measures.js';
 import { motionStatus } from '../utils/vehicleStatus.js';
 
 /** The speed, and what the fix says and how old it is. */

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { applySeen } from './alarmRules.js';
 import { Refusal } from '../../services/refusal.js';
-import { DETECTOR_KINDS, SENSITIVITIES } from '../../shared/detectors.js';
+import { DETECTOR_KINDS } from '../../shared/detectors.js';
+import { sensitivitySchema } from '../../shared/devices.js';
 import { idSchema } from '../../shared/fields.js';
 import { reportsAlarmsOnly } from '../../shared/hardware.js';
 import { ownDevice, updateDevice, updatePart } from '../devices/records.js';
@@ -20,7 +21,7 @@ function askDetector(tx, device, request) {
     askDevice(tx, device, request);
 }
 
-const setSensitivity = onDetector({ sensitivity: z.enum(Object.keys(SENSITIVITIES)) }, (tx, device, input) =>
+const setSensitivity = onDetector({ sensitivity: sensitivitySchema }, (tx, device, input) =>
     askDetector(tx, device, { item: 'sensitivity', value: input.sensitivity }),
 );
 

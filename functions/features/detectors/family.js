@@ -3,7 +3,8 @@ import { z } from 'zod';
 import { applyLateReading, applyReading, applySilence, UNHEARD_DETECTOR } from './alarmRules.js';
 import { raiseAlarm, tellLateAlarm } from './escalation.js';
 import { NOTICES } from './notices.js';
-import { DETECTOR_KINDS, SENSITIVITIES } from '../../shared/detectors.js';
+import { DETECTOR_KINDS } from '../../shared/detectors.js';
+import { sensitivitySchema } from '../../shared/devices.js';
 import { updateDevice } from '../devices/records.js';
 import { notify } from '../notifications/notify.js';
 
@@ -32,7 +33,7 @@ export const detectorFamily = {
     kinds: DETECTOR_KINDS,
     stateFields: {
         status: z.enum(['normal', 'alarm', 'fault']),
-        sensitivity: z.enum(Object.keys(SENSITIVITIES)).optional(),
+        sensitivity: sensitivitySchema.optional(),
         testing: z.boolean().optional(),
     },
     onClaim: (tx, device) => updateDevice(tx, device, { detector: UNHEARD_DETECTOR }),

@@ -5,7 +5,7 @@ import { passwordPath, updateLock } from './pinTable.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
 import { ACCESS_METHODS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
-import { EVENT_KEPT_MS } from '../../shared/retention.js';
+import { ACCESS_LOG_KEPT_MS } from '../../shared/retention.js';
 import { lagosMoment } from '../../shared/time.js';
 import { counterSchema } from '../devices/order.js';
 import { notify } from '../notifications/notify.js';
@@ -39,7 +39,7 @@ async function storeNewEvents(tx, device, events) {
             ...{ id: idOf(event), deviceId: device.id, method, result, passwordId },
             ...doorTime(event.at, device, tx.now),
             guestName: passwords[index]?.name ?? null,
-            expiresAt: tx.now + EVENT_KEPT_MS,
+            expiresAt: tx.now + ACCESS_LOG_KEPT_MS,
         });
         return { ...entry, password: passwords[index] };
     });

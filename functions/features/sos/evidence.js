@@ -3,8 +3,10 @@ import { z } from 'zod';
 import { ownSession, sessionPath } from './records.js';
 import { scheduleEvidenceDeletion } from './retention.js';
 import { Refusal } from '../../services/refusal.js';
+import { clamp } from '../../shared/clamp.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
-import { EVIDENCE_FORMATS, SOS_KEPT_MS } from '../../shared/sos.js';
+import { SOS_KEPT_MS } from '../../shared/retention.js';
+import { EVIDENCE_FORMATS } from '../../shared/sos.js';
 
 /** Called before an upload and again after it, so that the store never holds bytes that no record would delete. */
 export const recordEvidence = {
@@ -27,7 +29,7 @@ export const recordEvidence = {
 
         if (!stored) {
             const takenAt = item.createdAt + (session.phoneClock?.behindMs ?? 0);
-            const createdAt = Math.min(Math.max(takenAt, session.startedAt), tx.now);
+            const createdAt = clamp(takenAt, session.startedAt, tx.now);
             const storagePath = `evidence/${uid}/${session.id}/${item.id}.${item.format}`;
             const deleteAt = createdAt + SOS_KEPT_MS;
             tx.set(path, { ...item, ownerId: uid, createdAt, storagePath, deleteAt, uploaded });

@@ -1,10 +1,10 @@
+import { clamp } from '../../shared/clamp.js';
 import { COUNTDOWN_MS } from '../../shared/sos.js';
 import { SECOND_MS } from '../../shared/time.js';
 
 // A smaller gap between the two clocks may be only the time that the report spent on its way.
 const CLOCK_TOLERANCE_MS = 30 * SECOND_MS;
 
-const clamp = (value, least, most) => Math.min(Math.max(value, least), most);
 const agree = (oneMs, otherMs) => Math.abs(oneMs - otherMs) < CLOCK_TOLERANCE_MS;
 
 export const isOpen = ({ status }) => status === 'active' || status === 'contactLost';

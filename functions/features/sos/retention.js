@@ -8,7 +8,7 @@ import { PROVIDER_LIMIT_MS } from '../../services/providers.js';
 import { Refusal } from '../../services/refusal.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { idSchema } from '../../shared/fields.js';
-import { SOS_KEPT_MS } from '../../shared/sos.js';
+import { SOS_KEPT_MS } from '../../shared/retention.js';
 import { HOUR_MS } from '../../shared/time.js';
 import { withTimeLimit } from '../../shared/timeLimit.js';
 import { checkSafetyPin } from '../account/safetyPin.js';

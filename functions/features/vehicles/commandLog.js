@@ -1,6 +1,6 @@
 import { isUnderway } from '../../shared/engine.js';
 import { devicePath } from '../../shared/paths.js';
-import { HISTORY_KEPT_MS } from '../../shared/tracks.js';
+import { HISTORY_KEPT_MS } from '../../shared/retention.js';
 
 function save(tx, device, { id, action, status, reason, at }) {
     const entry = { id, deviceId: device.id, action, status, reason, at, expiresAt: at + HISTORY_KEPT_MS };

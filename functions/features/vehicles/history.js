@@ -3,7 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { EMPTY_LOGBOOK, openTrips } from './rules/trips.js';
 import { storeFixes } from './tracks.js';
 import { devicePath } from '../../shared/paths.js';
-import { HISTORY_KEPT_MS } from '../../shared/tracks.js';
+import { HISTORY_KEPT_MS } from '../../shared/retention.js';
 
 /**
  * `underway` is the trip in progress, which costs no write of its own. `timedOut` holds trips that the clock ended

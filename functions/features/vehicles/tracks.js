@@ -2,8 +2,9 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { logFixes } from './rules/trips.js';
 import { devicePath } from '../../shared/paths.js';
+import { HISTORY_KEPT_MS } from '../../shared/retention.js';
 import { DAY_MS, HOUR_MS } from '../../shared/time.js';
-import { HISTORY_KEPT_MS, onePerSecond, packFixes, secondOf, trackStart, unpackFixes } from '../../shared/tracks.js';
+import { onePerSecond, packFixes, secondOf, trackStart, unpackFixes } from '../../shared/tracks.js';
 
 const trackPath = (device, startAt) => devicePath(device, 'tracks', startAt);
 

@@ -1,6 +1,6 @@
 import { markup } from './markup.js';
 import { frameView, scaleBar, TILE_PX } from './projection.js';
-import { lengthInWords } from '../../../shared/sos.js';
+import { lengthInWords } from '../../../shared/geo.js';
 import { MINUTE_MS } from '../../../shared/time.js';
 
 const WIDTH_PX = 360;

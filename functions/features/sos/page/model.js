@@ -1,7 +1,8 @@
 import { describeVehicle } from './vehicles.js';
 import { LOW_BATTERY_PCT } from '../../../shared/devices.js';
+import { coordinatesOf, lengthInWords } from '../../../shared/geo.js';
 import { displayPhone } from '../../../shared/phone.js';
-import { coordinatesOf, FRESH_FIX_MS, lastFixOf, lengthInWords } from '../../../shared/sos.js';
+import { FRESH_FIX_MS, lastFixOf } from '../../../shared/sos.js';
 import { ageInWords, formatLagos, lagosMoment } from '../../../shared/time.js';
 import { SILENT_AFTER_MS } from '../silenceRules.js';
 

@@ -1,3 +1,5 @@
+import { clamp } from '../../../shared/clamp.js';
+
 export const TILE_PX = 256;
 
 const EQUATOR_M = 40075017;
@@ -5,7 +7,7 @@ const MERCATOR_LIMIT_DEG = 85;
 const CLOSEST_ZOOM = 17;
 const MARGIN_PX = 40;
 
-const latitudeOf = ({ lat }) => (Math.min(Math.max(lat, -MERCATOR_LIMIT_DEG), MERCATOR_LIMIT_DEG) * Math.PI) / 180;
+const latitudeOf = ({ lat }) => (clamp(lat, -MERCATOR_LIMIT_DEG, MERCATOR_LIMIT_DEG) * Math.PI) / 180;
 
 /** Web Mercator, as street tiles use, with the whole world from 0 to 1. */
 const onWorld = (point) => ({

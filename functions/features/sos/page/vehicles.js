@@ -1,15 +1,13 @@
 import { isMoving } from '../../../shared/fixes.js';
-import { coordinatesOf } from '../../../shared/sos.js';
+import { compassPoint, coordinatesOf } from '../../../shared/geo.js';
 import { ageInWords, lagosMoment } from '../../../shared/time.js';
 import { SILENT_AFTER_MS } from '../silenceRules.js';
-
-const COMPASS = ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'];
 
 function describeMotion(fix, live) {
     if (fix.speedKmh === null) return null;
     const label = live ? 'Speed' : 'Speed then';
     if (!isMoving(fix)) return { label, value: 'Not moving' };
-    const note = fix.heading !== null && `going ${COMPASS[Math.round(fix.heading / 45) % COMPASS.length]}`;
+    const note = fix.heading !== null && `going ${compassPoint(fix.heading)}`;
     return { label, value: `${Math.round(fix.speedKmh)} km/h`, note };
 }
 

@@ -1,5 +1,6 @@
+import { HISTORY_KEPT_MS } from '../../../shared/retention.js';
 import { MINUTE_MS } from '../../../shared/time.js';
-import { HISTORY_KEPT_MS, inTimeOrder } from '../../../shared/tracks.js';
+import { inTimeOrder } from '../../../shared/tracks.js';
 
 const CLOCK_SLACK_MS = MINUTE_MS;
 const MAX_SPEED_KMH = 400;
