@@ -1,7 +1,7 @@
-import { openSettings, sendIntent } from 'expo-linking';
-import { Platform } from 'react-native';
+import { openSettings } from 'expo-linking';
 
 import { usePhoneReading } from './usePhoneReading.js';
+import { openLocationSettings } from '../services/phoneSettings.js';
 import { platform } from '../services/platform.js';
 
 // Positions are also what keeps a hidden app awake.
@@ -27,16 +27,13 @@ const SHORTFALLS = {
 
 const readAccess = () => platform.location.access();
 
-const openLocationSwitch = () =>
-    Platform.OS === 'android' ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS') : openSettings();
-
 /** `shortfall` says what keeps an SOS from sharing location, if anything. `mend` takes the user to where it is fixed. */
 export function useLocationAccess() {
     const [access, renew] = usePhoneReading(readAccess);
     const lack = access && (access.level === 'none' || access.switchedOn ? access.level : 'switchedOff');
 
     async function mend() {
-        if (lack === 'switchedOff') await openLocationSwitch();
+        if (lack === 'switchedOff') await openLocationSettings();
         else if (lack !== 'always') await (access?.canAsk === false ? openSettings() : platform.location.ask());
         await renew();
     }

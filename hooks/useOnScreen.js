@@ -2,10 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function watchAppState(onChange) {
-    const listener = AppState.addEventListener('change', onChange);
-    return () => listener.remove();
-}
+import { watchAppState } from '../services/appState.js';
 
 const isInFront = () => AppState.currentState !== 'background';
 

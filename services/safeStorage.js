@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../functions/shared/time.js';
 import { withTimeLimit } from '../functions/shared/timeLimit.js';
+import { pause } from '../utils/pause.js';
 
 // Past this the app opens without the key, because SOS must not wait on a stuck disk.
 export const READ_LIMIT_MS = 15 * SECOND_MS;
@@ -8,8 +9,6 @@ export const WRITE_AGAIN_MS = 10 * SECOND_MS;
 export const MAX_VALUE_BYTES = 1_900_000;
 const READ_TRIES = 3;
 const READ_AGAIN_MS = 200;
-
-const pause = (ms) => new Promise((resume) => setTimeout(resume, ms));
 
 /**
  * Guards a `{ getItem, setItem, removeItem }` for redux-persist, which takes a failed read for an empty one and writes

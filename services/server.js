@@ -4,8 +4,6 @@ import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
 import { withTimeLimit } from '../functions/shared/timeLimit.js';
 import { isPassing, Problem } from '../utils/problemWords.js';
 
-export { CALL_LIMIT_MS };
-
 /** The ID token, renewed if it has expired, or undefined when nobody is signed in. */
 export async function idToken() {
     const { auth } = platform.backend;

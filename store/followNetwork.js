@@ -1,7 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
-import { AppState } from 'react-native';
 
+import { onReturnToApp } from '../services/appState.js';
 import {
     networkChanged,
     selectConnecting,
@@ -51,7 +51,7 @@ export function followNetwork(store) {
 
     addNetworkStateListener(report);
     // A suspended app hears of no change.
-    AppState.addEventListener('change', (state) => state === 'active' && ask());
+    onReturnToApp(ask);
     ask();
     limitConnecting(store);
     reconnectPromptly(store);

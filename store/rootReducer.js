@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { combineReducers } from '@reduxjs/toolkit';
 import { createMigrate, persistReducer } from 'redux-persist';
 
@@ -22,7 +21,7 @@ function reducerOf({ slice, version, migrations = {}, outlastsSignOut }, storage
     return persistReducer(config, reducer);
 }
 
-export function createRootReducer(storage = AsyncStorage) {
+export function createRootReducer(storage) {
     return combineReducers(
         Object.fromEntries(sliceEntries.map((entry) => [entry.slice.name, reducerOf(entry, storage)])),
     );

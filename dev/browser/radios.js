@@ -1,4 +1,5 @@
 import { platform } from '../../services/platform.js';
+import { pause } from '../../utils/pause.js';
 import { Problem } from '../../utils/problemWords.js';
 import { postJson } from '../postJson.js';
 import { URLS } from '../standIns/servedFrom.js';
@@ -32,7 +33,7 @@ export const provisioning = {
     open(target) {
         const session = { ...target };
         async function send(part) {
-            await new Promise((resume) => setTimeout(resume, STEP_MS));
+            await pause(STEP_MS);
             await overTheAir('session', Object.assign(session, part));
         }
         return {

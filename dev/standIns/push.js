@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { URLS } from './servedFrom.js';
 import { newId } from '../../services/ids.js';
+import { pause } from '../../utils/pause.js';
 
 const RETRY_MS = 2000;
 const TOKEN_KEY = 'localPushToken';
@@ -27,7 +28,7 @@ export function createLocalPush(auth) {
         let after = '';
         while (!signal.aborted) {
             const answer = await waitForMessages(after, signal).catch(() => null);
-            if (!answer) await new Promise((resume) => setTimeout(resume, RETRY_MS));
+            if (!answer) await pause(RETRY_MS);
             after = answer?.cursor ?? after;
             for (const message of answer?.messages ?? []) handler(message);
         }

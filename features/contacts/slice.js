@@ -7,3 +7,6 @@ export const contactsSlice = createSlice({
 });
 
 export const { contactsReceived } = contactsSlice.actions;
+
+/** Null until the server has been heard, so that an unknown list never passes for an empty one. */
+export const selectKnownContacts = ({ contacts }) => (contacts.updatedAt ? contacts.list : null);

@@ -1,11 +1,10 @@
-import { AppState } from 'react-native';
-
 import { checkInReceived, checkInSlice } from './checkInSlice.js';
 import { evidenceSlice } from './evidenceSlice.js';
 import { discardCopies } from './services/evidenceFiles.js';
 import { startSosRunner } from './services/runner.js';
 import { countdownHandedOver, sosSlice } from './slice.js';
 import { userPath } from '../../functions/shared/paths.js';
+import { watchAppState } from '../../services/appState.js';
 import { selectHasNetwork } from '../../services/connection.js';
 import { watchList } from '../../services/liveData.js';
 import { observe } from '../../services/observe.js';
@@ -17,13 +16,13 @@ function runSos({ store }) {
     discardCopies();
     const runner = startSosRunner({ store, call: callSos, clock: Date, location, battery, files, mediaStore });
     const stopObserving = observe(store, selectHasNetwork, (hasNetwork) => hasNetwork && runner.retryNow());
-    const appState = AppState.addEventListener('change', (state) => {
+    const stopWatching = watchAppState((state) => {
         if (state === 'background') store.dispatch(countdownHandedOver());
         runner.tick();
     });
 
     return () => {
-        appState.remove();
+        stopWatching();
         stopObserving();
         runner.stop();
     };

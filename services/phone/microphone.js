@@ -1,10 +1,10 @@
-import { AudioModule, getRecordingPermissionsAsync, requestRecordingPermissionsAsync } from 'expo-audio';
+import { AudioModule } from 'expo-audio';
+
+import { allowCapture } from '../capturePermissions.js';
 
 /** The live microphone, for talking through a camera. */
 export const microphone = {
-    // Asking again would send Android's activity to the background for a moment, which ends the talk.
-    allow: async () =>
-        (await getRecordingPermissionsAsync()).granted || (await requestRecordingPermissionsAsync()).granted,
+    allow: () => allowCapture('audio'),
 
     /** Gives `onSound` each `{ bytes, rate }` of 16-bit mono sound. Resolves to the function that closes it. */
     async open(sampleRate, onSound) {

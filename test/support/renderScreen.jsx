@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
 import { render } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
@@ -7,7 +8,7 @@ import { createRootReducer } from '../../store/rootReducer.js';
 /** The real reducers, brought to a state by `actions`. */
 export function storeAfter(actions = []) {
     const store = configureStore({
-        reducer: createRootReducer(),
+        reducer: createRootReducer(AsyncStorage),
         middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
     });
     actions.forEach((action) => store.dispatch(action));

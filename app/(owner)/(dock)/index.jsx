@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { accountConcerns } from '../../../features/account/utils/concerns.js';
 import CameraTile from '../../../features/cameras/components/CameraTile.jsx';
 import { cameraConcerns } from '../../../features/cameras/utils/concerns.js';
-import { selectKnownContacts } from '../../../features/contacts/selectors.js';
+import { selectKnownContacts } from '../../../features/contacts/slice.js';
 import { contactConcerns } from '../../../features/contacts/utils/concerns.js';
 import DetectorTile from '../../../features/detectors/components/DetectorTile.jsx';
 import { selectAlarms } from '../../../features/detectors/selectors.js';

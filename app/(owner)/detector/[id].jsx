@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import { selectKnownContacts } from '../../../features/contacts/selectors.js';
+import { selectKnownContacts } from '../../../features/contacts/slice.js';
 import DetectorScreen from '../../../features/detectors/components/DetectorScreen.jsx';
 
 export default function Detector() {

@@ -7,8 +7,7 @@ import PictureTag from '../../../components/video/PictureTag.jsx';
 import { RADIUS, SPACE } from '../../../constants/metrics.js';
 import { lagosClock } from '../../../functions/shared/time.js';
 import { usePalette } from '../../../hooks/usePalette.js';
-import { secondsIn } from '../services/saving.js';
-import { recordingTitle, TRIGGERS } from '../utils/recordings.js';
+import { recordingTitle, secondsIn, TRIGGERS } from '../utils/recordings.js';
 
 const FRAME_PX = 144;
 const PITCH_PX = FRAME_PX + SPACE.sm;

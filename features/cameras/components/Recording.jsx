@@ -8,8 +8,7 @@ import PosterFrame from '../../../components/video/PosterFrame.jsx';
 import VideoFrame from '../../../components/video/VideoFrame.jsx';
 import { selectOffline } from '../../../services/connection.js';
 import { useClip } from '../hooks/useClip.js';
-import { secondsIn } from '../services/saving.js';
-import { recordingTitle, TRIGGERS } from '../utils/recordings.js';
+import { recordingTitle, secondsIn, TRIGGERS } from '../utils/recordings.js';
 
 /** One recording, fetched from the camera only once the user presses Play. */
 export default function Recording({ feed, recording }) {

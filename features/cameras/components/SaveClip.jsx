@@ -5,7 +5,7 @@ import ProblemNotice from './ProblemNotice.jsx';
 import Button from '../../../components/Button.jsx';
 import { selectMedia } from '../../../services/media.js';
 import { useSaving } from '../hooks/useSaving.js';
-import { secondsIn } from '../services/saving.js';
+import { secondsIn } from '../utils/recordings.js';
 
 /** A recording that is already on the phone is not fetched twice, unless it has grown since. */
 export default function SaveClip({ feed, recording }) {

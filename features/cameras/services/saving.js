@@ -1,7 +1,5 @@
-import { SECOND_MS } from '../../../functions/shared/time.js';
 import { saveMedia } from '../../../services/mediaFiles.js';
-
-export const secondsIn = ({ from, to }) => Math.ceil((to - from) / SECOND_MS);
+import { secondsIn } from '../utils/recordings.js';
 
 export const saveSnapshot =
     ({ device, camera, view }) =>

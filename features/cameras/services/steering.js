@@ -1,11 +1,10 @@
 import { MOVE_LIFE_MS } from '../../../functions/shared/cameras.js';
+import { pause } from '../../../utils/pause.js';
 
 const REPEAT_MS = 0.3 * MOVE_LIFE_MS;
 
 // Impatient tapping on a slow link must not keep the camera turning long afterwards.
 const MAX_WAITING_TAPS = 4;
-
-const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
 
 /**
  * Turns `camera` while an arrow is held, by repeating a move that runs out by itself. Commands go one at a time, so a

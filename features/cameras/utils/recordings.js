@@ -1,4 +1,4 @@
-import { lagosClock } from '../../../functions/shared/time.js';
+import { lagosClock, SECOND_MS } from '../../../functions/shared/time.js';
 
 export const TRIGGERS = {
     motion: { title: 'Motion', icon: 'motion-sensor' },
@@ -7,6 +7,8 @@ export const TRIGGERS = {
 };
 
 export const recordingTitle = ({ trigger, from }) => `${TRIGGERS[trigger].title} at ${lagosClock(from)}`;
+
+export const secondsIn = ({ from, to }) => Math.ceil((to - from) / SECOND_MS);
 
 export const nearestTo = (recordings, at) =>
     recordings.reduce((best, each) => (Math.abs(each.from - at) < Math.abs(best.from - at) ? each : best));

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -9,13 +9,13 @@ import Loading from '../../../components/Loading.jsx';
 import OfflineNotice from '../../../components/OfflineNotice.jsx';
 import Screen from '../../../components/Screen.jsx';
 import { SPACE } from '../../../constants/metrics.js';
-import { selectDevice, selectDevicesUpdatedAt } from '../slice.js';
+import { useRouteDevice } from '../hooks/useRouteDevice.js';
+import { selectDevicesUpdatedAt } from '../slice.js';
 import { placeOrKind } from '../utils/describe.js';
 
 /** The frame of the screen for the device that the route's `id` names. `children(device)` draws its body. */
 export default function DeviceScreen({ children, ...screen }) {
-    const { id } = useLocalSearchParams();
-    const device = useSelector((state) => selectDevice(state, id));
+    const { id, device } = useRouteDevice();
     const updatedAt = useSelector(selectDevicesUpdatedAt);
 
     if (device) {

@@ -1,6 +1,5 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { useSelector, useStore } from 'react-redux';
+import { useStore } from 'react-redux';
 
 import AccessLog from './AccessLog.jsx';
 import Passwords from './Passwords.jsx';
@@ -13,7 +12,7 @@ import { HOUR_MS, lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
-import { selectDevice } from '../../devices/slice.js';
+import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
 import { usePinSheets } from '../hooks/usePinSheets.js';
 import { followLock } from '../services/followLock.js';
 import { boltIcon, lockStatus } from '../utils/lockStatus.js';
@@ -75,8 +74,7 @@ function OpenLock({ device, renderLive }) {
 
 /** `renderLive(device)` draws a video lock's Live tab. */
 export default function LockScreen({ renderLive }) {
-    const { id } = useLocalSearchParams();
-    const device = useSelector((state) => selectDevice(state, id));
+    const { id, device } = useRouteDevice();
     if (device?.lock) return <OpenLock key={id} device={device} renderLive={renderLive} />;
     return <DeviceScreen>{() => <Notice text="This device is not a lock." />}</DeviceScreen>;
 }

@@ -5,11 +5,11 @@ import Text from '../../../components/Text.jsx';
 import { MAY_STILL_OPEN } from '../../../functions/shared/locks.js';
 import { useNow } from '../../../hooks/useNow.js';
 import DeviceTile from '../../devices/components/DeviceTile.jsx';
-import { lockStatus } from '../utils/lockStatus.js';
+import { guestsInDoubt, lockStatus } from '../utils/lockStatus.js';
 
 export default memo(function LockTile({ device }) {
     const now = useNow();
-    const names = device.lock.doubts.filter(({ validTo }) => validTo > now).map(({ name }) => name);
+    const names = guestsInDoubt(device, now);
     return (
         <DeviceTile device={device} describe={lockStatus}>
             {names.length > 0 && (

@@ -1,3 +1,4 @@
+import { guestsInDoubt } from './lockStatus.js';
 import { concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
 
 const BOLTS = {
@@ -6,7 +7,7 @@ const BOLTS = {
 };
 
 function checkLock(device, now) {
-    const names = device.lock.doubts.filter(({ validTo }) => validTo > now).map(({ name }) => name);
+    const names = guestsInDoubt(device, now);
     return concernsAbout(device, {
         bolt: BOLTS[device.lock.bolt],
         pins: names.length > 0 && {

@@ -16,3 +16,7 @@ export function lockStatus(device, now) {
 }
 
 export const boltIcon = (device) => (device.online ? BOLTS[device.lock.bolt].icon : 'lock-question');
+
+/** The guests whom the lock has not confirmed shutting out, and whose dates have not yet done it. */
+export const guestsInDoubt = ({ lock }, now) =>
+    lock.doubts.filter(({ validTo }) => validTo > now).map(({ name }) => name);

@@ -1,10 +1,9 @@
 import { useIsFocused } from 'expo-router';
-import { limit, orderBy } from 'firebase/firestore';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { userPath } from '../../../functions/shared/paths.js';
-import { useLiveList } from '../../../hooks/useLiveList.js';
+import { useNewestFirst } from '../../../hooks/useNewestFirst.js';
 import { selectLive } from '../../../services/connection.js';
 import { callInBackground } from '../../../services/server.js';
 import { selectUid } from '../../../services/session.js';
@@ -13,10 +12,9 @@ import { ACTIVITY_PAGE_ROWS, selectActivity, selectReadAt } from '../slice.js';
 /** Activity, a page more at each `loadOlder`. Showing it marks it read; `readAt` stays as it was on opening. */
 export function useActivity() {
     const kept = useSelector(selectActivity);
-    const [rows, setRows] = useState(ACTIVITY_PAGE_ROWS);
-    const constraints = useMemo(() => [orderBy('at', 'desc'), limit(rows)], [rows]);
     const [uid] = useState(useSelector(selectUid));
-    const entries = useLiveList(userPath(uid, 'activity'), constraints) ?? kept.list;
+    const [heard, pageAfter] = useNewestFirst(userPath(uid, 'activity'), 'at', ACTIVITY_PAGE_ROWS);
+    const entries = heard ?? kept.list;
 
     const storedReadAt = useSelector(selectReadAt);
     const [readAt] = useState(storedReadAt);
@@ -28,6 +26,5 @@ export function useActivity() {
         if (marksRead) callInBackground('notifications.markRead', { upTo }).catch(() => {});
     }, [marksRead, upTo]);
 
-    const loadOlder = () => entries.length >= rows && setRows(rows + ACTIVITY_PAGE_ROWS);
-    return { entries, readAt, updatedAt: kept.updatedAt, loadOlder };
+    return { entries, readAt, updatedAt: kept.updatedAt, loadOlder: pageAfter(entries) };
 }

@@ -1,12 +1,13 @@
 import { openSettings } from 'expo-linking';
-import { AppState } from 'react-native';
 
+import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
+import { onReturnToApp } from '../../../services/appState.js';
 import { selectLive } from '../../../services/connection.js';
 import { observe } from '../../../services/observe.js';
 import { platform } from '../../../services/platform.js';
-import { CALL_LIMIT_MS, callInBackground } from '../../../services/server.js';
+import { callInBackground } from '../../../services/server.js';
 import { selectNeedsPin } from '../../../services/session.js';
 import { reachFound, selectReach, selectTrayPrompted, trayPrompted } from '../slice.js';
 
@@ -58,11 +59,11 @@ export function followReach({ store }) {
     const check = () => checkReach(store).catch(() => store.dispatch(reachFound('failed')));
     promptOnce(store).catch(check);
     const stopObserving = observe(store, selectLive, check);
-    const appState = AppState.addEventListener('change', (state) => state === 'active' && check());
+    const stopWatching = onReturnToApp(check);
     const retries = setInterval(() => selectReach(store.getState()) === 'failed' && check(), RETRY_MS);
     return () => {
         stopObserving();
-        appState.remove();
+        stopWatching();
         clearInterval(retries);
     };
 }

@@ -1,18 +1,14 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useSelector } from 'react-redux';
-
 import PairingSteps from './PairingSteps.jsx';
 import Notice from '../../../components/Notice.jsx';
 import { useStepBack } from '../../../hooks/useStepBack.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
-import { selectDevice } from '../../devices/slice.js';
+import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
 import { usePairing } from '../hooks/usePairing.js';
 import { useSetUpTarget } from '../hooks/useSetUpTarget.js';
 import { wifiChangeSchema } from '../utils/schemas.js';
 
 export default function ChangeWifiScreen() {
-    const { id } = useLocalSearchParams();
-    const device = useSelector((state) => selectDevice(state, id));
+    const { id, device } = useRouteDevice();
     const setUp = useSetUpTarget(device?.kind);
     const pairing = usePairing({ schema: wifiChangeSchema, target: setUp.target, deviceId: id });
     useStepBack(pairing.progress ? pairing.progress.step !== 'done' && pairing.cancel : setUp.forgetLock);

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
+import { pause } from '../../../utils/pause.js';
 import { isPassing, Problem } from '../../../utils/problemWords.js';
 
 export const STEP_LIMITS_MS = { searching: 40 * SECOND_MS, connecting: 45 * SECOND_MS, registering: 30 * SECOND_MS };
@@ -55,7 +56,7 @@ export function createPairing({ provisioning, call }) {
                 if (!isPassing(error)) throw error;
                 failure = error;
             }
-            await new Promise((resume) => setTimeout(resume, POLL_MS));
+            await pause(POLL_MS);
         }
         throw failure;
     }

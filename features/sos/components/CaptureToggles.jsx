@@ -6,7 +6,7 @@ import Section from '../../../components/Section.jsx';
 import Status from '../../../components/Status.jsx';
 import ToggleRow from '../../../components/ToggleRow.jsx';
 import { allowCapture } from '../../../services/capturePermissions.js';
-import { platform } from '../../../services/platform.js';
+import { hasMediaStore } from '../../../services/mediaStore.js';
 import { selectTally, selectWaiting } from '../evidenceSlice.js';
 import { captureSet } from '../slice.js';
 
@@ -44,7 +44,7 @@ export default function CaptureToggles({ session }) {
                 <CaptureToggle session={session} type="photo" />
                 <CaptureToggle session={session} type="audio" />
             </RowGroup>
-            {!platform.mediaStore && <Notice text="Uploads are not set up, so evidence stays on this phone." />}
+            {!hasMediaStore() && <Notice text="Uploads are not set up, so evidence stays on this phone." />}
         </Section>
     );
 }

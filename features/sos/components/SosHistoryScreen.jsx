@@ -1,6 +1,4 @@
 import { router } from 'expo-router';
-import { limit, orderBy } from 'firebase/firestore';
-import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import Card from '../../../components/Card.jsx';
@@ -11,7 +9,7 @@ import Screen from '../../../components/Screen.jsx';
 import Text from '../../../components/Text.jsx';
 import { userPath } from '../../../functions/shared/paths.js';
 import { formatLagos, lagosClock, lagosDay } from '../../../functions/shared/time.js';
-import { useLiveList } from '../../../hooks/useLiveList.js';
+import { useNewestFirst } from '../../../hooks/useNewestFirst.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectUid } from '../../../services/session.js';
 import { OUTCOMES, outcomeWords } from '../utils/words.js';
@@ -41,15 +39,14 @@ function PastSosRow({ session, now }) {
 
 export default function SosHistoryScreen() {
     const now = useNow();
-    const [rows, setRows] = useState(PAGE_ROWS);
-    const newest = useMemo(() => [orderBy('startedAt', 'desc'), limit(rows)], [rows]);
-    const sessions = useLiveList(userPath(useSelector(selectUid), 'sosSessions'), newest);
+    const path = userPath(useSelector(selectUid), 'sosSessions');
+    const [sessions, pageAfter] = useNewestFirst(path, 'startedAt', PAGE_ROWS);
 
     const text = 'After an SOS, its trail, photos and audio are kept here for 30 days.';
     const list = {
         data: sessions,
         renderItem: ({ item }) => <PastSosRow session={item} now={now} />,
-        onEndReached: () => sessions?.length === rows && setRows(rows + PAGE_ROWS),
+        onEndReached: pageAfter(sessions),
         ListEmptyComponent: sessions ? (
             <EmptyState icon="history" title="No SOS in the last 30 days" text={text} />
         ) : (

@@ -1,13 +1,11 @@
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 
 import { OnvifStep, RecorderStep } from './AddressSteps.jsx';
 import PictureStep from './PictureStep.jsx';
 import PrepareStep from './PrepareStep.jsx';
 import LeaveDialog from '../../../../components/LeaveDialog.jsx';
 import { useStepBack } from '../../../../hooks/useStepBack.js';
-import { selectDevice } from '../../../devices/slice.js';
+import { useRouteDevice } from '../../../devices/hooks/useRouteDevice.js';
 import { useLogins } from '../../hooks/useLogins.js';
 import { useOwnCamera } from '../../hooks/useOwnCamera.js';
 
@@ -40,7 +38,6 @@ function ChangeSteps({ device }) {
 
 /** Adds an IP camera that the owner already has. With the `id` of one, it changes that camera's addresses. */
 export default function OwnCameraScreen() {
-    const { id } = useLocalSearchParams();
-    const device = useSelector((state) => selectDevice(state, id));
+    const { device } = useRouteDevice();
     return device?.recorder ? <ChangeSteps device={device} /> : <Steps />;
 }

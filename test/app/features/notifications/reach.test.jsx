@@ -8,7 +8,7 @@ import { provide } from '../../../../services/platform.js';
 import { callInBackground } from '../../../../services/server.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 
-jest.mock('../../../../services/server.js', () => ({ CALL_LIMIT_MS: 20000, callInBackground: jest.fn() }));
+jest.mock('../../../../services/server.js', () => ({ callInBackground: jest.fn() }));
 
 let stop;
 beforeEach(() => jest.useFakeTimers());

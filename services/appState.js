@@ -1,0 +1,9 @@
+import { AppState } from 'react-native';
+
+/** Gives the function that stops listening. */
+export function watchAppState(onChange) {
+    const listener = AppState.addEventListener('change', onChange);
+    return () => listener.remove();
+}
+
+export const onReturnToApp = (act) => watchAppState((state) => state === 'active' && act());

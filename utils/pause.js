@@ -1,0 +1,1 @@
+export const pause = (spanMs) => new Promise((resume) => setTimeout(resume, spanMs));
