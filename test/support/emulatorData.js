@@ -1,21 +1,37 @@
+import { PROJECT_ID } from '../../dev/addresses.js';
 import { postJson } from '../../dev/postJson.js';
 import { URLS } from '../../dev/thisCopy.js';
 
 // The emulators' own name for a caller whom no rule limits.
 const AS_ADMIN = { token: 'owner' };
 
+const rootOf = (project) => `projects/${project}/databases/(default)/documents`;
+
+export const DOCUMENTS = rootOf(PROJECT_ID);
+
+async function runQuery(parent, from) {
+    const structuredQuery = { from: [from] };
+    const rows = await postJson(`${URLS.firestore}/v1/${parent}:runQuery`, { structuredQuery }, AS_ADMIN);
+    return rows.flatMap(({ document }) => document ?? []);
+}
+
+export const documentsIn = (parent, collectionId) => runQuery(`${DOCUMENTS}/${parent}`, { collectionId });
+
 /** Every document of a project, or `under` one document, at any depth, as `{ path, fields }`. */
 export async function allDocuments(project, under) {
-    const root = `projects/${project}/databases/(default)/documents`;
-    const structuredQuery = { from: [{ allDescendants: true }] };
-    const rows = await postJson(
-        `${URLS.firestore}/v1/${root}${under ? `/${under}` : ''}:runQuery`,
-        { structuredQuery },
-        AS_ADMIN,
-    );
-    return rows
-        .flatMap(({ document }) => document ?? [])
-        .map(({ name, fields }) => ({ path: name.slice(root.length + 1), fields }));
+    const root = rootOf(project);
+    const found = await runQuery(under ? `${root}/${under}` : root, { allDescendants: true });
+    return found.map(({ name, fields }) => ({ path: name.slice(root.length + 1), fields }));
+}
+
+/** Sets `fieldPath` to its value in `fields`. Fails if there is no such document. */
+export function changeField(path, fieldPath, fields) {
+    const write = {
+        update: { name: `${DOCUMENTS}/${path}`, fields },
+        updateMask: { fieldPaths: [fieldPath] },
+        currentDocument: { exists: true },
+    };
+    return postJson(`${URLS.firestore}/v1/${DOCUMENTS}:commit`, { writes: [write] }, AS_ADMIN);
 }
 
 export async function signInRecordsOf(project, phone) {

@@ -1,12 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { newNumber } from './numbers.js';
+import { newKey, sosIdentity } from './sosClient.js';
 import { DAY_MS, MINUTE_MS } from '../../functions/shared/time.js';
 
 export const SAFETY_PIN = '7391';
 
 const HOME = { lat: 6.5244, lng: 3.3792 };
-const newId = () => randomUUID().replaceAll('-', '');
 
 /** A sync that acknowledges whatever the device is asked. */
 export async function obey(device, state) {
@@ -26,7 +24,7 @@ export async function addLockWithGuest(owner, now) {
 
 export async function addDrivenTracker(owner, now) {
     const tracker = await owner.addDevice({ kind: 'tracker', name: 'Corolla', capabilities: ['engineControl'] });
-    const fence = { ...HOME, id: newId(), name: 'Home', radiusM: 500, onEnter: true, onExit: true };
+    const fence = { ...HOME, id: newKey(), name: 'Home', radiusM: 500, onEnter: true, onExit: true };
     await owner.call('vehicles.saveGeofence', { deviceId: tracker.id, ...fence });
     const positions = [30, 30, 30, 0].map((speedKmh, index) => ({
         ...{ at: now - (3 - index) * MINUTE_MS, speedKmh },
@@ -43,15 +41,15 @@ export async function cutEngine(owner, tracker) {
 }
 
 export async function startSos(owner, now) {
-    await owner.call('contacts.save', { id: newId(), name: 'Ngozi', phone: newNumber() });
-    const session = { id: newId(), shareToken: newId(), senderKey: newId(), status: 'active', startedAt: now };
+    await owner.call('contacts.save', { id: newKey(), name: 'Ngozi', phone: newNumber() });
+    const session = { ...sosIdentity(now), status: 'active' };
     await owner.sos('sos.report', { ...session, fixes: [{ ...HOME, at: now, accuracyM: 10 }] });
     return session;
 }
 
 async function runSosWithEvidence(owner, now, mediaStore) {
     const session = await startSos(owner, now);
-    const photo = { id: newId(), sessionId: session.id, type: 'photo', format: 'jpg', createdAt: now, uploaded: true };
+    const photo = { id: newKey(), sessionId: session.id, type: 'photo', format: 'jpg', createdAt: now, uploaded: true };
     const { storagePath } = await owner.sos('sos.recordEvidence', photo);
     await mediaStore.put(storagePath, new Uint8Array([1, 2, 3]));
     await owner.sos('sos.end', { id: session.id, pin: SAFETY_PIN });
@@ -60,7 +58,7 @@ async function runSosWithEvidence(owner, now, mediaStore) {
 
 /** Leaves something of each feature on the account. */
 export async function exerciseEveryFeature(owner, { now, mediaStore }) {
-    await owner.call('notifications.registerPush', { pushToken: newId() });
+    await owner.call('notifications.registerPush', { pushToken: newKey() });
     await owner.call('account.setSafetyPin', { pin: SAFETY_PIN });
     await owner.call('phones.signOutOthers', { pin: SAFETY_PIN });
 

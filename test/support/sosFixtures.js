@@ -1,23 +1,12 @@
 import { bringForward } from './bringForward.js';
+import { documentsIn } from './emulatorData.js';
 import { expect, test as base, workbench } from './fixtures.js';
 import { newNumber } from './numbers.js';
-import { PROJECT_ID } from '../../dev/addresses.js';
-import { postJson } from '../../dev/postJson.js';
-import { URLS } from '../../dev/thisCopy.js';
-
-const DOCUMENTS = `projects/${PROJECT_ID}/databases/(default)/documents`;
 
 async function sessionsOf(uid) {
-    const url = `${URLS.firestore}/v1/${DOCUMENTS}/users/${uid}:runQuery`;
-    const rows = await postJson(
-        url,
-        { structuredQuery: { from: [{ collectionId: 'sosSessions' }] } },
-        { token: 'owner' },
-    );
+    const sessions = await documentsIn(`users/${uid}`, 'sosSessions');
     const plain = ([name, value]) => [name, value.integerValue ? Number(value.integerValue) : Object.values(value)[0]];
-    return rows.flatMap(({ document }) =>
-        document ? Object.fromEntries(Object.entries(document.fields).map(plain)) : [],
-    );
+    return sessions.map(({ fields }) => Object.fromEntries(Object.entries(fields).map(plain)));
 }
 
 const hurryCheckIn = ({ userId, id }) => bringForward('sos.checkInDue', `${userId}:${id}`);

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { ageInWords, HOUR_MS, lagosDay, lagosMoment, stopwatch } from '../../../functions/shared/time.js';
+import { ageInWords, HOUR_MS, lagosDay, lagosMoment, spanInWords, stopwatch } from '../../../functions/shared/time.js';
 
 const justAfterLagosMidnight = Date.UTC(2027, 0, 7, 23, 10);
 
@@ -21,4 +21,11 @@ test('ages and spans', () => {
         ['just now', '59 s ago', '1 min ago', '47 h ago', '3 days ago'],
     );
     assert.deepEqual([-5, 1, 600_000, 25 * HOUR_MS].map(stopwatch), ['0:00', '0:01', '10:00', '25:00:00']);
+    assert.deepEqual([-5, 59_999, 119_999, HOUR_MS, 1.5 * HOUR_MS].map(spanInWords), [
+        '0 s',
+        '59 s',
+        '1 min',
+        '1 h',
+        '1 h 30 min',
+    ]);
 });

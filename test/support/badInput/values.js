@@ -27,7 +27,7 @@ export function fieldsOf(value, keys = []) {
     return [{ keys, value }, ...members.flatMap(([key, member]) => fieldsOf(member, [...keys, key]))];
 }
 
-export function withField(whole, [key, ...rest], value) {
+function withField(whole, [key, ...rest], value) {
     if (key === undefined) return value;
     const member = withField(whole[key], rest, value);
     return Array.isArray(whole) ? whole.with(Number(key), member) : { ...whole, [key]: member };
