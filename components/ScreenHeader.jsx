@@ -10,12 +10,12 @@ const NARROW_PX = 360;
 const SHORT_TITLE_CHARS = 20;
 
 /** A docked screen has its SOS button in the dock. Any other has Back and SOS here. */
-export default function ScreenHeader({ title, subtitle, docked, onBack = goBack, actions }) {
+export default function ScreenHeader({ title, subtitle, docked, actions }) {
     const crowded = useWindowDimensions().width < NARROW_PX && Boolean(actions);
     const nameVariant = crowded || title.length > SHORT_TITLE_CHARS ? 'strong' : 'name';
     return (
         <View style={[styles.header, crowded && styles.crowded]}>
-            {!docked && <IconButton icon="arrow-left" label="Back" onPress={onBack} />}
+            {!docked && <IconButton icon="arrow-left" label="Back" onPress={goBack} />}
             <View style={styles.words}>
                 <Text
                     variant={docked ? 'display' : nameVariant}

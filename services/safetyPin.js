@@ -26,6 +26,9 @@ export async function saveSafetyPin(pin, oldPin) {
     await keep(await callOwner('account.setSafetyPin', { pin, oldPin }));
 }
 
+/** Has the server check a PIN before a change that will need it. */
+export const confirmSafetyPin = (pin) => callOwner('account.confirmSafetyPin', { pin });
+
 export async function finishPinReset(pin) {
     await keep(await callOwner('phones.finishPinReset', { pin }));
 }

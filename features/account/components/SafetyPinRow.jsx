@@ -6,8 +6,7 @@ import NewPinEntry from '../../../components/NewPinEntry.jsx';
 import Row from '../../../components/Row.jsx';
 import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
 import Sheet from '../../../components/Sheet.jsx';
-import { saveSafetyPin } from '../../../services/safetyPin.js';
-import { callOwner } from '../../../services/server.js';
+import { confirmSafetyPin, saveSafetyPin } from '../../../services/safetyPin.js';
 import { showToast } from '../../../services/toast.js';
 import { unlessSos } from '../services/unlessSos.js';
 
@@ -16,7 +15,7 @@ function PinSteps({ hasPin, onSaved, onForgotten }) {
     const [oldPin, setOldPin] = useState();
 
     async function checkOldPin(pin) {
-        await callOwner('account.confirmSafetyPin', { pin });
+        await confirmSafetyPin(pin);
         setOldPin(pin);
     }
 

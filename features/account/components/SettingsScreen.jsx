@@ -1,5 +1,4 @@
 import Constants from 'expo-constants';
-import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
 
 import ExportRow from './ExportRow.jsx';
@@ -17,12 +16,11 @@ import { userPath } from '../../../functions/shared/paths.js';
 import { displayPhone } from '../../../functions/shared/phone.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { savePreference } from '../../../services/liveData.js';
+import { goTo } from '../../../services/navigation.js';
 import { selectProfile } from '../../../services/session.js';
 import { unlessSos } from '../services/unlessSos.js';
 
 const THEMES = { light: 'Light', dark: 'Dark', system: 'System' };
-
-const goTo = (path) => () => router.navigate(path);
 
 export default function SettingsScreen({ sosUnderway, onlyHere }) {
     const profile = useSelector(selectProfile);

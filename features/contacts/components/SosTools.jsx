@@ -1,9 +1,6 @@
-import { router } from 'expo-router';
-
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
-
-const goTo = (path) => () => router.navigate(path);
+import { goTo } from '../../../services/navigation.js';
 
 /** Without `onDrill`, no test is offered. */
 export default function SosTools({ hasContacts, onDrill }) {

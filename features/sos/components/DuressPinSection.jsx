@@ -9,13 +9,12 @@ import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
 import Section from '../../../components/Section.jsx';
 import Sheet from '../../../components/Sheet.jsx';
 import Text from '../../../components/Text.jsx';
-import { saveDuressPin } from '../../../services/safetyPin.js';
-import { callOwner } from '../../../services/server.js';
+import { confirmSafetyPin, saveDuressPin } from '../../../services/safetyPin.js';
 import { showToast } from '../../../services/toast.js';
 
 function DuressPinSteps({ onSaved }) {
     const [pin, setPin] = useState(null);
-    const check = (typed) => callOwner('account.confirmSafetyPin', { pin: typed }).then(() => setPin(typed));
+    const check = (typed) => confirmSafetyPin(typed).then(() => setPin(typed));
     if (!pin) return <SafetyPinEntry prompt="First, type your safety PIN" submit={check} />;
     return (
         <>

@@ -2,7 +2,7 @@ import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import ClipPlayer from './ClipPlayer.jsx';
+import AudioPlayer from './AudioPlayer.jsx';
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import IconButton from '../../../components/IconButton.jsx';
@@ -48,7 +48,7 @@ function Exhibit({ item, onPrevious, onNext }) {
                         style={StyleSheet.absoluteFill}
                     />
                 )}
-                {uri && !isPhoto && <ClipPlayer uri={uri} durationSec={item.durationSec} onFinish={onNext} />}
+                {uri && !isPhoto && <AudioPlayer uri={uri} durationSec={item.durationSec} onFinish={onNext} />}
             </Card>
             <Notice text={problem} />
             <View style={styles.actions}>

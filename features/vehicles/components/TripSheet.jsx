@@ -8,7 +8,7 @@ import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { lagosClock, lagosDay } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { useRoute } from '../hooks/useRoute.js';
+import { useTripRoute } from '../hooks/useTripRoute.js';
 import { cornersOf } from '../utils/mapShapes.js';
 import { distanceWords, durationWords } from '../utils/measures.js';
 
@@ -42,7 +42,7 @@ function Figure({ label, value }) {
 }
 
 export default function TripSheet({ device, trip, onClose }) {
-    const route = useRoute(device, trip);
+    const route = useTripRoute(device, trip);
     // A derived speed is too jumpy to accuse a driver with.
     const topKmh = route?.reduce((top, fix) => (fix.derived ? top : Math.max(top, fix.speedKmh)), 0);
     return (

@@ -53,7 +53,7 @@ function Vehicle({ device, dashCam }) {
     );
 }
 
-/** `dashCam` is the body of the Dash cam tab, or null to hide it. A dash cam with no tracker shows only that. */
+/** `dashCam` is the body of the Dash cam tab, or null to hide it. */
 export default function VehicleScreen({ dashCam = null }) {
     return (
         <DeviceScreen>

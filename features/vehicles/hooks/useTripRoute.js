@@ -7,7 +7,7 @@ import { trackStart, unpackFixes } from '../../../functions/shared/tracks.js';
 import { useLiveList } from '../../../hooks/useLiveList.js';
 
 /** A trip's points, or null while they load. They are fetched only for a trip that is opened. */
-export function useRoute(device, { routeFrom, routeTo }) {
+export function useTripRoute(device, { routeFrom, routeTo }) {
     const [first, last] = [trackStart(routeFrom), trackStart(routeTo)];
     const hours = useMemo(
         () => [where('startAt', '>=', first), where('startAt', '<=', last), orderBy('startAt')],

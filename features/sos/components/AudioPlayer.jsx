@@ -8,7 +8,7 @@ import { RADIUS, SPACE } from '../../../constants/metrics.js';
 import { SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 
-export default function ClipPlayer({ uri, durationSec, onFinish }) {
+export default function AudioPlayer({ uri, durationSec, onFinish }) {
     const palette = usePalette();
     const player = useAudioPlayer(uri);
     const { playing, currentTime, didJustFinish } = useAudioPlayerStatus(player);
