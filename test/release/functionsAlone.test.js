@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { cpSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { after, test } from 'node:test';
@@ -21,6 +21,8 @@ after(() => rmSync(cwd, { recursive: true }));
 
 const run = promisify(execFile);
 cpSync('functions', cwd, { recursive: true, filter: (path) => basename(path) !== 'node_modules' });
+// npm keeps the locked versions and drops what is not asked for. Newer ones need the Node that a deploy runs on.
+cpSync('package-lock.json', join(cwd, 'package-lock.json'));
 await run('npm', ['install', '--prefer-offline', '--ignore-scripts', '--no-audit', '--no-fund'], { cwd });
 
 function load(settings, providers) {
@@ -31,6 +33,7 @@ function load(settings, providers) {
 }
 
 test('a copy of functions/ installs, and loads as a deploy loads it, with no secret', async () => {
+    assert.equal(existsSync(join(cwd, 'node_modules/expo')), false, 'the app’s packages are absent');
     const names = (await load({})).stdout.trim().split(' ');
     assert.deepEqual(names, ['device', 'owner', 'requestCode', 's', 'sos', 'sweep', 'timer', 'verifyCode']);
 });
