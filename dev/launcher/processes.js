@@ -8,7 +8,8 @@ import { fileURLToPath } from 'node:url';
 import { SHIFT } from '../thisCopy.js';
 import { LOOPBACK_ENV } from './environment.js';
 
-const STOP_LIMIT_MS = 20000;
+// The Functions emulator would wait out every request that a device is holding open.
+const STOP_LIMIT_MS = 3000;
 const START_LIMIT_MS = 300000;
 const POLL_MS = 250;
 
