@@ -36,7 +36,8 @@ export function firebaseServices() {
 export function functionsOf(server) {
     const plain = { region: REGION, secrets: [keySecret] };
     const warm = { ...plain, minInstances: warmInstances };
-    const guarded = (actions) => (data, request) => runAction(server, actions, { idToken: bearerOf(request), data });
+    const guarded = (actions) => (data, request, claims) =>
+        runAction(server, actions, { idToken: bearerOf(request), claims, data });
 
     return {
         requestCode: callable(plain, (data, request) => requestCode(server, data, addressOf(request))),

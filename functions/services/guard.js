@@ -37,20 +37,8 @@ function refuseOutOfDate({ sentAt }, serverTime) {
     throw new Refusal('outOfDate', 'That took too long to arrive, so nothing was changed. Try again.', { serverTime });
 }
 
-/**
- * The one way in for a signed-in caller. Checks the token, that the account and this phone's sign-in still exist, and
- * the action's schema. Actions build every path from `caller.uid`, so another user's id finds nothing. A phone that has
- * yet to give the safety PIN may run only an action that is marked `evenUntrusted`.
- *
- * An action is `{ schema, run(tx, input, caller), repeatable }`. Its result is kept under the call's id, so a retry
- * changes nothing; a `repeatable` action is harmless to run twice and keeps none. An urgent one may give the paths
- * that it `reads(input, uid)`, which then share the guard's own round trip. What it gives as `unstored(uid)` joins its
- * result, and no receipt holds that.
- */
-export async function runAction(server, actions, { idToken, data }) {
-    if (!idToken) throw signedOut();
-    const { uid, phoneId } = await identify(server, idToken);
-
+async function runAs(server, actions, { identity, claims, data }) {
+    const { uid, phoneId } = claims ?? (await identity);
     const call = parseOrRefuse(callSchema, data);
     refuseOutOfDate(call, server.clock.now());
     if (!Object.hasOwn(actions, call.action)) {
@@ -62,7 +50,8 @@ export async function runAction(server, actions, { idToken, data }) {
     const paths = [vaultPath(uid), receiptPath, ...(action.reads?.(input, uid) ?? [])];
 
     const outcome = await transact(server, async (tx) => {
-        const [vault, receipt] = await Promise.all(paths.map((path) => path && tx.get(path)));
+        const reads = paths.map((path) => path && tx.get(path));
+        const [vault, receipt] = await Promise.all([...reads, identity]);
         if (!vault?.phones[phoneId]) throw signedOut();
         const trusted = vault.phones[phoneId].trusted === true;
         if (!trusted && !action.evenUntrusted) throw untrusted();
@@ -75,4 +64,21 @@ export async function runAction(server, actions, { idToken, data }) {
         return result;
     });
     return action.unstored ? { ...outcome, ...action.unstored(uid) } : outcome;
+}
+
+/**
+ * The one way in for a signed-in caller. Checks the token, that the account and this phone's sign-in still exist, and
+ * the action's schema. Actions build every path from `caller.uid`, so another user's id finds nothing. A phone that has
+ * yet to give the safety PIN may run only an action that is marked `evenUntrusted`.
+ *
+ * An action is `{ schema, run(tx, input, caller), repeatable }`. Its result is kept under the call's id, so a retry
+ * changes nothing; a `repeatable` action is harmless to run twice and keeps none. An urgent one may give the paths
+ * that it `reads(input, uid)`, which then share the guard's own round trip. What it gives as `unstored(uid)` joins its
+ * result, and no receipt holds that.
+ */
+export async function runAction(server, actions, { idToken, claims, data }) {
+    if (!idToken) throw signedOut();
+    // Asking Auth is a round trip, so reads start meanwhile from the token's `claims`. Its refusal overrides any other.
+    const identity = identify(server, idToken);
+    return runAs(server, actions, { identity, claims, data }).finally(() => identity);
 }

@@ -41,9 +41,9 @@ const toHttpsError = ({ status, message, reason, details }) => new HttpsError(st
  * deep nesting or an unknown "@type", and logs the data. The proxy keeps the properties that a deploy reads.
  */
 export function callable(options, handle) {
-    const unchecked = onCall(options, async ({ data, rawRequest }) => {
+    const unchecked = onCall(options, async ({ data, rawRequest, auth }) => {
         try {
-            return await withSafeLog('call', handle)(data, rawRequest);
+            return await withSafeLog('call', handle)(data, rawRequest, auth?.token);
         } catch (error) {
             throw error instanceof Refusal ? toHttpsError(error) : error;
         }
