@@ -11,6 +11,8 @@ import RowGroup from '../../../components/RowGroup.jsx';
 import Screen from '../../../components/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
+import SosHistoryRow from '../../../components/SosHistoryRow.jsx';
+import SosOptionsRow from '../../../components/SosOptionsRow.jsx';
 import Text from '../../../components/Text.jsx';
 import { userPath } from '../../../functions/shared/paths.js';
 import { displayPhone } from '../../../functions/shared/phone.js';
@@ -49,18 +51,8 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                         onPress={goTo('/notifications')}
                     />
                     <SafetyPinRow hasPin={profile.hasSafetyPin} sosUnderway={sosUnderway} />
-                    <Row
-                        icon="tune-variant"
-                        title="SOS options"
-                        detail="How it ends, and what it shows"
-                        onPress={goTo('/sos-options')}
-                    />
-                    <Row
-                        icon="history"
-                        title="SOS history"
-                        detail="Trails and evidence"
-                        onPress={goTo('/sos-history')}
-                    />
+                    <SosOptionsRow />
+                    <SosHistoryRow />
                 </RowGroup>
             </Section>
             <Section title="Your data">

@@ -1,5 +1,7 @@
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
+import SosHistoryRow from '../../../components/SosHistoryRow.jsx';
+import SosOptionsRow from '../../../components/SosOptionsRow.jsx';
 import { goTo } from '../../../services/navigation.js';
 
 /** Without `onDrill`, no test is offered. */
@@ -22,20 +24,8 @@ export default function SosTools({ hasContacts, onDrill }) {
                     onPress={onDrill}
                 />
             )}
-            {hasContacts && (
-                <Row
-                    icon="tune-variant"
-                    title="SOS options"
-                    detail="How it ends, and what it shows"
-                    onPress={goTo('/sos-options')}
-                />
-            )}
-            <Row
-                icon="history"
-                title="SOS history"
-                detail="Trails and evidence, for 30 days"
-                onPress={goTo('/sos-history')}
-            />
+            {hasContacts && <SosOptionsRow />}
+            <SosHistoryRow />
         </RowGroup>
     );
 }
