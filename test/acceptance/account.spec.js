@@ -43,6 +43,8 @@ test('Settings saves theme, name and PIN, and sign-out leaves nothing for the ne
 }) => {
     await addDevice({ kind: 'camera', name: 'Gate camera' });
     await saveSnapshot(app);
+    // axe would otherwise measure the toast's contrast as it fades.
+    await app.seesNo('Snapshot saved to Media');
     await app.tap('Settings');
     await app.tap(/^Name/);
     await app.type('Your name', '  Ọláṣùbọ̀mí   Adé ');
