@@ -11,7 +11,7 @@ export class Detector extends SimulatedDevice {
     #alarmUntold = false;
 
     constructor({ testSec = 15, ...options }) {
-        super({ model: 'MG-D1', capabilities: ['battery'], batteryPct: 86, checkInSec: 10, ...options });
+        super({ model: 'MG-D1', capabilities: ['battery'], batteryPct: 86, heartbeatSec: 10, ...options });
         this.testSec = testSec;
     }
 

@@ -23,7 +23,7 @@ export class Lock extends SimulatedDevice {
     #relock;
 
     constructor({ pinSlots = 20, ...options }) {
-        const traits = { model: modelOf(options), capabilities: ['battery'], batteryPct: 78, checkInSec: 10 };
+        const traits = { model: modelOf(options), capabilities: ['battery'], batteryPct: 78, heartbeatSec: 10 };
         super({ ...traits, listens: true, ...options });
         this.#pins = new PinSlots(pinSlots);
         this.#ownerPin = OWNER_DIGITS.slice(0, pinLengthOf(this.model));

@@ -46,12 +46,12 @@ export class SimulatedDevice {
         model,
         serverUrl,
         capabilities = [],
-        checkInSec = 30,
+        heartbeatSec = 30,
         batteryPct,
         listens = false,
         rssi,
     }) {
-        Object.assign(this, { kind, name, model, serverUrl, capabilities, checkInSec, batteryPct, listens });
+        Object.assign(this, { kind, name, model, serverUrl, capabilities, heartbeatSec, batteryPct, listens });
         const radio = setUpRadioOf(kind);
         this.wifi = radio && new WifiRadio(radio, rssi);
     }
@@ -197,13 +197,13 @@ export class SimulatedDevice {
         const post = (path, body) =>
             postJson(`${this.serverUrl}/device/v1/${path}`, body, { token: this.secret, signal: held?.signal });
         if (this.link === 'unclaimed') {
-            const { pairingCode, kind, model, capabilities, checkInSec } = this;
-            const { claimed } = await post('hello', { pairingCode, kind, model, capabilities, checkInSec });
+            const { pairingCode, kind, model, capabilities, heartbeatSec } = this;
+            const { claimed } = await post('hello', { pairingCode, kind, model, capabilities, heartbeatSec });
             if (!claimed) return RETRY_MS;
             this.link = 'claimed';
         }
 
-        const gapSec = this.wifi?.isProving ? PROVING_GAP_SEC : this.checkInSec;
+        const gapSec = this.wifi?.isProving ? PROVING_GAP_SEC : this.heartbeatSec;
         const report = this.report();
         const acks = [...this.#acks];
         const { desired } = await post('sync', {

@@ -21,7 +21,7 @@ export class Tracker extends SimulatedDevice {
     #nextFixTimer = null;
 
     constructor({ fix, ...options }) {
-        super({ model: 'MG-T1', capabilities: ['engineControl'], checkInSec: 20, listens: true, ...options });
+        super({ model: 'MG-T1', capabilities: ['engineControl'], heartbeatSec: 20, listens: true, ...options });
         if (fix) this.#moveTo(fix);
     }
 

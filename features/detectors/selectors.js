@@ -5,7 +5,7 @@ import { standingAlarm } from './utils/detectorStatus.js';
 import { alarmOf } from '../../functions/shared/detectors.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
 
-// Every check-in changes the list of devices, and must not redraw the banner on each open screen.
+// Every heartbeat changes the list of devices, and must not redraw the banner on each open screen.
 const sameAlerts = (one, other) =>
     one.length === other.length && one.every((alert, at) => shallowEqual(alert, other[at]));
 const STABLE = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: sameAlerts } };

@@ -4,8 +4,8 @@ import { detailsSchema } from './devices.js';
 import { withoutBlanks } from './fields.js';
 
 // A parked tracker sends only a heartbeat, and a dozing phone may put that off for a quarter of an hour.
-const TRACKER = { kind: 'tracker', checkInSec: 900 };
-const ALARM = { adapter: 'hook', checkInSec: null };
+const TRACKER = { kind: 'tracker', heartbeatSec: 900 };
+const ALARM = { adapter: 'hook', heartbeatSec: null };
 
 /** What people already own, which reports to a secret address. A device's `hardware` field is its key here. */
 export const OWN_HARDWARE = {

@@ -9,7 +9,7 @@ export async function newHousehold(world, registration = { pushToken: randomUUID
     await owner.call('notifications.registerPush', registration);
 
     async function addDevice({ channels, ...traits } = {}) {
-        const device = await owner.addDevice({ kind: 'gasDetector', checkInSec: 86400, ...traits });
+        const device = await owner.addDevice({ kind: 'gasDetector', heartbeatSec: 86400, ...traits });
         if (channels)
             await transact(world.server, async (tx) =>
                 tx.set(device.path, { ...(await tx.get(device.path)), channels }),

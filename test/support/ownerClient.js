@@ -11,7 +11,7 @@ export async function announceDevice(url, options) {
         ...traits
     } = options;
     const post = (path, body) => postJson(`${url}/device/v1/${path}`, body, { token: secret });
-    const hello = () => post('hello', { pairingCode, model: 'Test model', checkInSec: 3600, ...traits });
+    const hello = () => post('hello', { pairingCode, model: 'Test model', heartbeatSec: 3600, ...traits });
     let seq = 0;
     await hello();
     return { secret, pairingCode, hello, sync: (report) => post('sync', { boot: 1, seq: ++seq, ...report }) };

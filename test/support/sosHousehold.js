@@ -30,7 +30,7 @@ export async function newSosHousehold(world, { name = 'Amina Okafor', contactCou
     const open = async (text = texts().at(-1)) => (await fetch(world.url + /\/s\/\w+$/.exec(text)[0])).text();
 
     async function addCar({ name: carName = 'Corolla', shown = true, lat = 6.6018 } = {}) {
-        const car = await owner.addDevice({ kind: 'tracker', name: carName, checkInSec: 86400 });
+        const car = await owner.addDevice({ kind: 'tracker', name: carName, heartbeatSec: 86400 });
         const driveTo = (to) =>
             car.sync({ positions: [{ at: world.now(), lat: to, lng: 3.3515, speedKmh: 42, heading: 45 }] });
         await driveTo(lat);

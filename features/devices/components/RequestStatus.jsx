@@ -5,7 +5,7 @@ import { useDeviceStatus } from '../hooks/useDeviceStatus.js';
 
 function failureWords({ status, reason, lapses }, unanswered) {
     if (status === 'refused') return reason === 'fault' ? 'The device has a fault.' : 'The device would not do it.';
-    return lapses ? unanswered : `${unanswered} It will be asked again when it next checks in.`;
+    return lapses ? unanswered : `${unanswered} It will be asked again when it next connects.`;
 }
 
 /** What became of the owner's request for `item`, named `what`. Shows nothing once the device has confirmed it. */

@@ -17,10 +17,10 @@ export function concernsAbout(device, found) {
         }));
 }
 
-const checksIn = (device) => device.checkInSec !== null;
+const hasHeartbeat = (device) => device.heartbeatSec !== null;
 
 export const silenceOf = (device, now, detail) =>
-    checksIn(device) && !device.online && { type: 'silent', words: connectionStatus(device, now).words, detail };
+    hasHeartbeat(device) && !device.online && { type: 'silent', words: connectionStatus(device, now).words, detail };
 
 const checkDevice = (device) =>
     concernsAbout(device, {
@@ -30,11 +30,11 @@ const checkDevice = (device) =>
             words: `Battery at ${device.batteryPct}%`,
             detail: 'Charge or replace it before the next power cut.',
         },
-        checkIn: !checksIn(device) && {
+        heartbeat: !hasHeartbeat(device) && {
             type: 'unverifiable',
             words: 'Not known to be working',
             brief: `Cannot check ${device.name}`,
-            detail: 'It never checks in, so Maigadi cannot tell when it fails. Try it every week.',
+            detail: 'It sends no sign of life, so Maigadi cannot tell when it fails. Try it every week.',
         },
     });
 

@@ -18,7 +18,7 @@ export const addRecorder = {
     schema: detailsSchema.extend({ recorder: recorderSchema }),
     async run(tx, { recorder, ...details }, caller) {
         const nobodysSecret = keyedHash('noSecret', newId());
-        const traits = { ownerId: caller.uid, kind: 'camera', model: 'MediaMTX', checkInSec: null };
+        const traits = { ownerId: caller.uid, kind: 'camera', model: 'MediaMTX', heartbeatSec: null };
         const device = await addDevice(tx, nobodysSecret, { ...traits, ...details, ...fieldsOf(recorder) });
         return { deviceId: device.id };
     },

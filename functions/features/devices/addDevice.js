@@ -7,7 +7,7 @@ import { devicePath, userPath } from '../../shared/paths.js';
 
 const MAX_DEVICES = 200;
 
-/** `traits` is `{ ownerId, kind, model, name, place, capabilities, checkInSec }`. It is not online until it reports. */
+/** `traits` is `{ ownerId, kind, model, name, place, capabilities, heartbeatSec }`. It is not online until it reports. */
 export async function addDevice(tx, secretHash, traits) {
     const { ownerId, kind } = traits;
     const { notificationDefaults, deviceCount = 0 } = await tx.get(userPath(ownerId));

@@ -9,7 +9,7 @@
  * - `onReport(tx, device, report)`: `report.fresh` is false for a repeat, or one overtaken by a newer report
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge
  * - `onVehicleChange(tx, device)`: a tracker's rules have run, so an engine command may be ready to carry
- * - `onSilence(tx, device)`: it has missed its check-ins
+ * - `onSilence(tx, device)`: it has missed its heartbeats
  * - `windDown(tx, device)`: the owner wants it removed; gives the names of what the device has yet to confirm
  * - `onRemove(tx, device)`: it is being removed; whatever lies under its document and its vault is purged for it
  */

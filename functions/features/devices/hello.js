@@ -22,7 +22,7 @@ const helloSchema = z.object({
     kind: z.enum(Object.keys(DEVICE_KINDS)),
     model: nameSchema,
     capabilities: z.array(z.enum(CAPABILITIES)).max(CAPABILITIES.length).default([]),
-    checkInSec: z.int().min(5).max(86400),
+    heartbeatSec: z.int().min(5).max(86400),
 });
 
 export const hashCode = (pairingCode) => keyedHash('pairingCode', pairingCode);

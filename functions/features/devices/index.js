@@ -3,7 +3,7 @@ import { hello } from './hello.js';
 import { claim, lookUp } from './pairing.js';
 import { PURGE_TASK, purgeDevice, remove } from './remove.js';
 import { answerDue } from './requests.js';
-import { checkInDue } from './silence.js';
+import { heartbeatDue } from './silence.js';
 import { sync } from './sync.js';
 import { addressOf } from '../../services/http.js';
 
@@ -16,7 +16,7 @@ const post = (path, handle) => ({
 
 export const devices = {
     actions: { 'devices.lookUp': lookUp, 'devices.claim': claim, 'devices.remove': remove },
-    tasks: { 'devices.answerDue': answerDue, 'devices.checkInDue': checkInDue, [PURGE_TASK]: purgeDevice },
+    tasks: { 'devices.answerDue': answerDue, 'devices.heartbeatDue': heartbeatDue, [PURGE_TASK]: purgeDevice },
     deviceRoutes: [post(/^\/v1\/hello$/, hello), post(/^\/v1\/sync$/, sync)],
     expiring: ['announcements'],
 };

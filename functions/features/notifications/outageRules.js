@@ -12,8 +12,8 @@ const levelOf = (devices) => (devices.some(inAlarm) ? 'security' : 'upkeep');
 const wanting = (devices, channel) =>
     devices.filter((device) => channelsFor(levelOf([device]), device.channels)[channel]);
 
-/** The cut came before the first missed check-in, so a device that was heard after this outlived it. */
-const cutBy = (quiet) => earliest(quiet, (device) => device.lastSeenAt + device.checkInSec * SECOND_MS) + SAME_CUT_MS;
+/** The cut came before the first missed heartbeat, so a device that was heard after this outlived it. */
+const cutBy = (quiet) => earliest(quiet, (device) => device.lastSeenAt + device.heartbeatSec * SECOND_MS) + SAME_CUT_MS;
 
 /** True while a device that has not been heard since the cut will soon be found silent too. */
 export function expectsMore(devices, quiet, now) {

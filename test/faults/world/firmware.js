@@ -2,7 +2,7 @@ import { route } from '../../../functions/services/http.js';
 import { devicePath } from '../../../functions/shared/paths.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 
-const CHECK_IN_SEC = 20;
+const HEARTBEAT_SEC = 20;
 const PATIENCE_SEC = 10;
 const RETRY_MS = 2 * SECOND_MS;
 
@@ -19,7 +19,7 @@ export async function pairDevice({ dice, time, weather, request, owner }, { repo
         );
 
     const pairingCode = dice.id();
-    await post('hello', { ...traits, pairingCode, model: 'Simulated', checkInSec: CHECK_IN_SEC });
+    await post('hello', { ...traits, pairingCode, model: 'Simulated', heartbeatSec: HEARTBEAT_SEC });
     const { deviceId: id } = await owner.call('devices.claim', { pairingCode, name });
 
     const listens = Boolean(obey) && dice.chance(0.7);
@@ -49,7 +49,7 @@ export async function pairDevice({ dice, time, weather, request, owner }, { repo
         if (weather.strikes('clockWrong', name)) clockErrorMs = weather.clockErrorMs();
 
         const stamp = { boot, seq: ++seq };
-        const body = { ...stamp, ...report(stamp), acks: [...acks], waitSec: listens ? CHECK_IN_SEC : 0 };
+        const body = { ...stamp, ...report(stamp), acks: [...acks], waitSec: listens ? HEARTBEAT_SEC : 0 };
         const leftAt = time.now() + clockErrorMs;
         const reply = await post('sync', body).catch(() => null);
         if (boot !== stamp.boot) return;
@@ -60,7 +60,7 @@ export async function pairDevice({ dice, time, weather, request, owner }, { repo
             reply.desired.forEach(take);
         }
         if (seq !== stamp.seq) return;
-        const restMs = listens || acks.size > 0 ? 0 : CHECK_IN_SEC * SECOND_MS;
+        const restMs = listens || acks.size > 0 ? 0 : HEARTBEAT_SEC * SECOND_MS;
         next = time.after(reply ? restMs : RETRY_MS, reportNow);
     }
 

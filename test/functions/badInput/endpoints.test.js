@@ -86,7 +86,7 @@ const hello = {
     kind: 'lock',
     model: 'MG-L1',
     capabilities: ['battery'],
-    checkInSec: 60,
+    heartbeatSec: 60,
 };
 const DEVICE_REQUESTS = [
     { name: 'hello', address: 'device/v1/hello', token: newKey(), json: hello },

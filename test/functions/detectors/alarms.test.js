@@ -27,7 +27,7 @@ async function homeWithDetector(traits, registration) {
 
 describe('the latch', () => {
     test('repeats, a fault, silence and a late "normal" leave one standing episode', async () => {
-        const { home, gas } = await homeWithDetector({ checkInSec: 10 });
+        const { home, gas } = await homeWithDetector({ heartbeatSec: 10 });
         const since = world.now();
         await Promise.all([1, 1, 2].map((seq) => gas.report('alarm', { boot: 2, seq })));
         await gas.report('normal', { boot: 1, seq: 900 });

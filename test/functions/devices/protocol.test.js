@@ -61,7 +61,7 @@ test('a malformed report gets a 400 that names the field, and changes nothing', 
 });
 
 test('offline is measured against the device’s own interval', async () => {
-    const device = await owner.addDevice({ kind: 'tracker', checkInSec: 60 });
+    const device = await owner.addDevice({ kind: 'tracker', heartbeatSec: 60 });
     await device.sync({});
     await world.pass(2 * MINUTE_MS);
     await device.sync({});

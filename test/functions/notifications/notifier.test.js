@@ -13,7 +13,7 @@ const world = await startTestServer();
 after(world.stop);
 
 const SECURITY = { level: 'security', title: 'Lock jammed', body: 'The back door is jammed.' };
-const checkIn = (device, batteryPct) => device.sync({ state: { status: 'normal', bolt: 'locked', batteryPct } });
+const heartbeat = (device, batteryPct) => device.sync({ state: { status: 'normal', bolt: 'locked', batteryPct } });
 const titles = (messages) => messages.map(({ title }) => title);
 
 describe('every toggle against every kind of alert', () => {
@@ -28,15 +28,15 @@ describe('every toggle against every kind of alert', () => {
             { push: true, sms: false, inApp: true },
         ],
         fault: [(device) => device.report('fault')],
-        'low battery': [(device) => checkIn(device, 19)],
-        offline: [(device) => checkIn(device).then(() => world.pass(MINUTE_MS))],
+        'low battery': [(device) => heartbeat(device, 19)],
+        offline: [(device) => heartbeat(device).then(() => world.pass(MINUTE_MS))],
     };
 
     for (let bits = 0; bits < 8; bits++) {
         const channels = { push: Boolean(bits & 1), sms: Boolean(bits & 2), inApp: Boolean(bits & 4) };
         test(JSON.stringify(channels), async () => {
             const home = await newHousehold(world);
-            const device = await home.addDevice({ channels, checkInSec: 10 });
+            const device = await home.addDevice({ channels, heartbeatSec: 10 });
             const counts = async () => [home.pushes(), home.texts(), await home.activity()].map(({ length }) => length);
             // Backwards, because the alarm latches and so must come last.
             for (const [kind, [raise, whateverTheToggles]] of Object.entries(ALERTS).reverse()) {
@@ -52,19 +52,19 @@ describe('every toggle against every kind of alert', () => {
 test('a low battery alerts once while it wavers, and again after a recharge', async () => {
     const home = await newHousehold(world);
     const device = await home.addDevice();
-    await checkIn(device, 20);
+    await heartbeat(device, 20);
     assert.equal(home.pushes().length, 0);
-    for (const batteryPct of [19, 20, 19, undefined, 22, 0]) await checkIn(device, batteryPct);
+    for (const batteryPct of [19, 20, 19, undefined, 22, 0]) await heartbeat(device, batteryPct);
     assert.equal(home.pushes().length, 1);
-    for (const batteryPct of [100, 19]) await checkIn(device, batteryPct);
+    for (const batteryPct of [100, 19]) await heartbeat(device, batteryPct);
     assert.equal(home.pushes().length, 2);
 });
 
 test('every kind of device tells of a low battery and of going offline', async () => {
     const home = await newHousehold(world);
     for (const kind of Object.keys(DEVICE_KINDS)) {
-        const device = await home.addDevice({ kind, name: kind, checkInSec: 10 });
-        await checkIn(device, 5);
+        const device = await home.addDevice({ kind, name: kind, heartbeatSec: 10 });
+        await heartbeat(device, 5);
         assert.deepEqual(home.pushes().at(-1).data, { level: 'upkeep', deviceId: device.id });
     }
     await world.pass(MINUTE_MS);
@@ -73,24 +73,24 @@ test('every kind of device tells of a low battery and of going offline', async (
 });
 
 describe('a power cut', () => {
-    async function homeCheckingIn(intervalsSec) {
+    async function homeWithHeartbeats(intervalsSec) {
         const home = await newHousehold(world);
         const devices = [];
-        for (const checkInSec of intervalsSec)
-            devices.push(await home.addDevice({ name: `Every ${checkInSec}`, checkInSec }));
-        await Promise.all(devices.map((device) => checkIn(device)));
+        for (const heartbeatSec of intervalsSec)
+            devices.push(await home.addDevice({ name: `Every ${heartbeatSec}`, heartbeatSec }));
+        await Promise.all(devices.map((device) => heartbeat(device)));
         return { home, devices };
     }
 
     test('that takes five devices sends one notice, and the next cut another', async () => {
-        const { home, devices } = await homeCheckingIn([10, 10, 30, 60, 120]);
+        const { home, devices } = await homeWithHeartbeats([10, 10, 30, 60, 120]);
         const since = lagosClock(world.now());
         await world.pass(10 * MINUTE_MS);
         assert.deepEqual([home.pushes(), await home.activity()].map(titles), Array(2).fill(['5 devices offline']));
         assert.ok(home.pushes()[0].body.startsWith(`Not monitored since ${since}: `));
         assert.equal((await devices[0].detector()).status, 'offline');
 
-        await checkIn(devices[0]);
+        await heartbeat(devices[0]);
         await world.pass(MINUTE_MS);
         assert.deepEqual(
             home
@@ -102,7 +102,7 @@ describe('a power cut', () => {
     });
 
     test('is not held up by a slow device, which later joins Activity without a second push', async () => {
-        const { home } = await homeCheckingIn([10, 1200]);
+        const { home } = await homeWithHeartbeats([10, 1200]);
         await world.pass(MINUTE_MS);
         assert.equal(home.pushes().length, 1);
         await world.pass(HOUR_MS);
@@ -110,8 +110,10 @@ describe('a power cut', () => {
     });
 
     test('that first takes a muted device still tells of the others', async () => {
-        const { home } = await homeCheckingIn([1200]);
-        await checkIn(await home.addDevice({ checkInSec: 10, channels: { push: false, sms: false, inApp: false } }));
+        const { home } = await homeWithHeartbeats([1200]);
+        await heartbeat(
+            await home.addDevice({ heartbeatSec: 10, channels: { push: false, sms: false, inApp: false } }),
+        );
         await world.pass(HOUR_MS);
         assert.deepEqual(
             home.pushes().map(({ body }) => body.includes(': Every 1200.')),
@@ -120,10 +122,10 @@ describe('a power cut', () => {
     });
 
     test('that ends before the notice goes sends none', async () => {
-        const { home, devices } = await homeCheckingIn([60]);
+        const { home, devices } = await homeWithHeartbeats([60]);
         await world.pass(140 * SECOND_MS);
         assert.equal((await devices[0].read()).online, false);
-        await checkIn(devices[0]);
+        await heartbeat(devices[0]);
         await world.pass(MINUTE_MS);
         assert.deepEqual(home.pushes(), []);
     });

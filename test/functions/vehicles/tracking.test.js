@@ -16,7 +16,7 @@ const world = await startTestServer();
 after(world.stop);
 
 const owner = await world.signIn();
-const addTracker = () => owner.addDevice({ kind: 'tracker', name: 'Corolla', checkInSec: 86400 });
+const addTracker = () => owner.addDevice({ kind: 'tracker', name: 'Corolla', heartbeatSec: 86400 });
 const fixNow = (metres, speedKmh = 36) => ({ ...north(metres), at: world.now(), speedKmh });
 const report = (tracker, ...fix) => tracker.sync({ positions: [fixNow(...fix)] });
 const vehicleOf = async (tracker) => (await tracker.read()).vehicle;

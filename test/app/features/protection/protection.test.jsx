@@ -20,7 +20,7 @@ const NOW = at('23:30');
 const SILENT = { online: false, lastSeenAt: at('23:10') };
 
 const device = (kind, name, fields) => ({
-    ...{ id: kind, kind, name, place: '', online: true, lastSeenAt: NOW, checkInSec: 60, batteryPct: null },
+    ...{ id: kind, kind, name, place: '', online: true, lastSeenAt: NOW, heartbeatSec: 60, batteryPct: null },
     ...fields,
 });
 const cooker = (fields) => device('gasDetector', 'Kitchen', { detector: { status: 'normal', episode: 0 }, ...fields });
@@ -75,9 +75,9 @@ test.each([
 });
 
 test.each([
-    cooker({ ...SILENT, hardware: 'gasAlarm', checkInSec: null }),
-    device('camera', 'Gate', { online: false, lastSeenAt: null, recorder: {}, checkInSec: null }),
-])('$name, which never checks in, counts neither as working nor as offline', async (unheard) => {
+    cooker({ ...SILENT, hardware: 'gasAlarm', heartbeatSec: null }),
+    device('camera', 'Gate', { online: false, lastSeenAt: null, recorder: {}, heartbeatSec: null }),
+])('$name, which has no heartbeat, counts neither as working nor as offline', async (unheard) => {
     expect(await showHome([unheard])).toHaveAccessibleName(`Protection: Cannot check ${unheard.name}`);
 });
 
