@@ -1,1 +1,1 @@
-export { default } from '../../features/sos/components/SosScreen.jsx';
+export { default } from '../../features/sos/components/session/SosScreen.jsx';

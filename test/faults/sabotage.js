@@ -32,7 +32,7 @@ export const SABOTAGE = {
     },
     serverTakesLatePositions: {
         check: 'sosStops',
-        file: 'functions/features/sos/ending.js',
+        file: 'functions/features/sos/session/ending.js',
         swap: ['endedElsewhere: true', 'endedAt: tx.now + 60000'],
     },
     oldAnswerConfirmsAPin: {

@@ -1,1 +1,1 @@
-export { default } from '../../../features/sos/components/PastSosScreen.jsx';
+export { default } from '../../../features/sos/components/history/PastSosScreen.jsx';

@@ -1,1 +1,1 @@
-export { default } from '../../../features/sos/components/SosHistoryScreen.jsx';
+export { default } from '../../../features/sos/components/history/SosHistoryScreen.jsx';

@@ -2,8 +2,8 @@ import { router, usePathname } from 'expo-router';
 import { useEffect } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
-import AudioWitness from './AudioWitness.jsx';
-import PhotoWitness from './PhotoWitness.jsx';
+import AudioWitness from './evidence/AudioWitness.jsx';
+import PhotoWitness from './evidence/PhotoWitness.jsx';
 import { useCapture } from '../hooks/useCapture.js';
 import { selectSession } from '../slice.js';
 

@@ -17,7 +17,7 @@ import { userPath } from '../../shared/paths.js';
 import { afterWrongPin, NO_WRONG_PINS, PIN_REFUSALS } from '../../shared/wrongPins.js';
 import { cancelPinResets } from '../phones/records.js';
 import { distrustOthers, trustPhone } from '../phones/trust.js';
-import { warnIfUnderThreat } from '../sos/threat.js';
+import { warnIfUnderThreat } from '../sos/duress.js';
 import { refuseDuringSos } from '../sos/underway.js';
 
 /**

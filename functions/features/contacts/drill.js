@@ -8,7 +8,7 @@ import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 import { issueLink, LINK_OUTLIVES_MS } from '../sos/links.js';
 import { refuseWithoutContacts } from '../sos/people.js';
 import { textEach, wordsOf } from '../sos/texts.js';
-import { standingWarning } from '../sos/threat.js';
+import { standingWarning } from '../sos/duress.js';
 import { refuseWhileWatched } from '../sos/underway.js';
 
 const DAILY = {

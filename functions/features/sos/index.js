@@ -1,14 +1,14 @@
 import { beaconFamily, setBeacon } from './beacons.js';
-import { confirmCheckIn, putOffCheckIn, startCheckIn } from './checkIn.js';
-import { checkInDue, checkInTextOutcome } from './checkInTimer.js';
-import { end } from './ending.js';
-import { recordEvidence } from './evidence.js';
-import { countdownDue } from './opening.js';
-import { report } from './report.js';
-import { deleteEarly, deletionDue, evidenceDue } from './retention.js';
-import { silenceDue } from './silence.js';
+import { confirmCheckIn, putOffCheckIn, startCheckIn } from './checkIn/actions.js';
+import { checkInDue, checkInTextOutcome } from './checkIn/timer.js';
+import { end } from './session/ending.js';
+import { recordEvidence } from './session/evidence.js';
+import { countdownDue } from './session/opening.js';
+import { report } from './session/report.js';
+import { deleteEarly, deletionDue, evidenceDue } from './session/retention.js';
+import { silenceDue } from './session/silence.js';
 import { textOutcome } from './texts.js';
-import { threatOver, warningDue } from './threat.js';
+import { threatOver, warningDue } from './duress.js';
 import { confirmSafetyPin } from '../account/safetyPin.js';
 
 export const sos = {

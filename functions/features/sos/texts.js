@@ -1,7 +1,7 @@
 import anyAscii from 'any-ascii';
 
 import { linkUrl } from './links.js';
-import { jobKey, sessionPath } from './records.js';
+import { jobKey, sessionPath } from './session/records.js';
 import { MESSAGE_TASK } from '../../services/Transaction.js';
 import { lastFixOf } from '../../shared/sos.js';
 import { alertText, contactLostText, endedText, foldName, pastText, silenceText } from '../../shared/sosTexts.js';

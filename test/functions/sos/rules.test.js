@@ -8,7 +8,7 @@ import { checkInStanding, nextTimeOf } from '../../../features/sos/utils/checkIn
 import { withChangedPin, withDuressPin } from '../../../functions/features/account/pinHashes.js';
 import { drawMap } from '../../../functions/features/sos/page/map.js';
 import { frameView, scaleBar } from '../../../functions/features/sos/page/projection.js';
-import { applyReport, blankSession } from '../../../functions/features/sos/reportRules.js';
+import { applyReport, blankSession } from '../../../functions/features/sos/session/reportRules.js';
 import {
     alertText,
     checkedInText,

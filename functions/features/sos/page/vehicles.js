@@ -1,7 +1,7 @@
 import { isMoving } from '../../../shared/fixes.js';
 import { compassPoint, coordinatesOf } from '../../../shared/geo.js';
 import { ageInWords, lagosMoment } from '../../../shared/time.js';
-import { SILENT_AFTER_MS } from '../silenceRules.js';
+import { SILENT_AFTER_MS } from '../session/silenceRules.js';
 
 function describeMotion(fix, live) {
     if (fix.speedKmh === null) return null;

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { contactsReceived } from '../../../../features/contacts/slice.js';
 import { devicesReceived } from '../../../../features/devices/slice.js';
-import RestingSos from '../../../../features/sos/components/RestingSos.jsx';
+import RestingSos from '../../../../features/sos/components/session/RestingSos.jsx';
 import { selectHasNobody, selectSession, sosRefused, sosTapped } from '../../../../features/sos/slice.js';
 import { profileReceived, signedIn, thisPhoneReceived } from '../../../../services/session.js';
 import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';

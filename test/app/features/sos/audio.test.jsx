@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { useSelector } from 'react-redux';
 
-import AudioWitness from '../../../../features/sos/components/AudioWitness.jsx';
-import CaptureToggles from '../../../../features/sos/components/CaptureToggles.jsx';
+import AudioWitness from '../../../../features/sos/components/evidence/AudioWitness.jsx';
+import CaptureToggles from '../../../../features/sos/components/evidence/CaptureToggles.jsx';
 import { captureSet, countdownFinished, selectSession, sosTapped } from '../../../../features/sos/slice.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 

@@ -3,8 +3,8 @@ import { createHash } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import Countdown from '../../../../features/sos/components/Countdown.jsx';
-import EndSosPrompt from '../../../../features/sos/components/EndSosPrompt.jsx';
+import Countdown from '../../../../features/sos/components/session/Countdown.jsx';
+import EndSosPrompt from '../../../../features/sos/components/session/EndSosPrompt.jsx';
 import { composeOwnText } from '../../../../features/sos/services/ownText.js';
 import { provide } from '../../../../services/platform.js';
 import { profileReceived } from '../../../../services/session.js';

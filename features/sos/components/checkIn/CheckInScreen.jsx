@@ -1,0 +1,37 @@
+import { router } from 'expo-router';
+import { useSelector } from 'react-redux';
+
+import NewCheckIn from './NewCheckIn.jsx';
+import RunningCheckIn from './RunningCheckIn.jsx';
+import Button from '../../../../components/Button.jsx';
+import EmptyState from '../../../../components/EmptyState.jsx';
+import Loading from '../../../../components/Loading.jsx';
+import Screen from '../../../../components/Screen.jsx';
+import { selectProfile } from '../../../../services/session.js';
+import { checkInSlice } from '../../checkInSlice.js';
+import { selectHasNobody } from '../../slice.js';
+
+export default function CheckInScreen() {
+    const { current, updatedAt } = useSelector(checkInSlice.selectSlice);
+    const profile = useSelector(selectProfile);
+    const hasNobody = useSelector(selectHasNobody);
+    const loaded = Boolean(updatedAt && profile);
+
+    if (current) return <RunningCheckIn checkIn={current} />;
+    if (loaded && profile.hasSafetyPin && !hasNobody) return <NewCheckIn />;
+    return (
+        <Screen title="Check-in">
+            {loaded ? (
+                <EmptyState
+                    icon="timer-outline"
+                    title={hasNobody ? 'Add a contact first' : 'Set a safety PIN first'}
+                    text="A check-in texts your contacts unless you confirm it with your safety PIN."
+                >
+                    <Button title="Go to Contacts" onPress={() => router.dismissTo('/contacts')} />
+                </EmptyState>
+            ) : (
+                <Loading what="your check-in" />
+            )}
+        </Screen>
+    );
+}

@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import BeaconToggles from '../options/BeaconToggles.jsx';
+import CheckInPlan from './CheckInPlan.jsx';
+import Button from '../../../../components/Button.jsx';
+import Field from '../../../../components/Field.jsx';
+import Notice from '../../../../components/Notice.jsx';
+import Screen from '../../../../components/Screen.jsx';
+import Segments from '../../../../components/Segments.jsx';
+import Text from '../../../../components/Text.jsx';
+import { CHECK_IN_GRACE_MS } from '../../../../functions/shared/checkIn.js';
+import { lagosClock, MINUTE_MS } from '../../../../functions/shared/time.js';
+import { useNow } from '../../../../hooks/useNow.js';
+import { useSchemaForm } from '../../../../hooks/useSchemaForm.js';
+import { callOwner } from '../../../../services/server.js';
+import { checkInFormSchema, howSoon, nextTimeOf } from '../../utils/checkIn.js';
+
+const SPANS_BY_MINUTES = { 30: '30 min', 60: '1 hour', 120: '2 hours', 240: '4 hours' };
+
+const spanOf = (minutes) => ({ minutes, time: lagosClock(Date.now() + minutes * MINUTE_MS) });
+
+export default function NewCheckIn() {
+    const now = useNow();
+    const [span, setSpan] = useState(() => spanOf('60'));
+    const form = useSchemaForm({
+        schema: checkInFormSchema,
+        defaultValues: { dueAt: span.time, note: '' },
+        save: (checkIn) => callOwner('sos.startCheckIn', checkIn),
+    });
+    const typed = useWatch({ control: form.control, name: 'dueAt' });
+    const dueAt = nextTimeOf(typed, now);
+
+    function choose(minutes) {
+        const chosen = spanOf(minutes);
+        setSpan(chosen);
+        form.setValue('dueAt', chosen.time, { shouldValidate: true });
+    }
+
+    const footer = (
+        <>
+            <Notice text={form.problem} />
+            <Button icon="timer-outline" title="Start check-in" busy={form.busy} onPress={form.submit} />
+        </>
+    );
+    return (
+        <Screen title="Check-in" footer={footer}>
+            <Text variant="title" level={2}>
+                When should you be there?
+            </Text>
+            <Segments
+                label="Time from now"
+                options={SPANS_BY_MINUTES}
+                value={typed === span.time && span.minutes}
+                onChange={choose}
+            />
+            <Field
+                form={form}
+                name="dueAt"
+                label="Check in by"
+                hint={dueAt && `${lagosClock(dueAt)} ${howSoon(dueAt, now)}. Lagos time.`}
+                keyboardType="numbers-and-punctuation"
+                autoCorrect={false}
+                selectTextOnFocus
+                enterKeyHint="next"
+                onSubmitEditing={() => form.setFocus('note')}
+            />
+            <Field
+                form={form}
+                name="note"
+                label="Note (optional)"
+                placeholder="Your route, who you are with, the taxi’s plate"
+                hint="Your contacts see it only if you need help."
+                multiline
+                textAlignVertical="top"
+                onSubmitEditing={null}
+            />
+            {dueAt && <CheckInPlan dueAt={dueAt} alertAt={dueAt + CHECK_IN_GRACE_MS} />}
+            <BeaconToggles />
+        </Screen>
+    );
+}

@@ -1,0 +1,91 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import CheckInPlan from './CheckInPlan.jsx';
+import ContactsNotified from '../ContactsNotified.jsx';
+import Button from '../../../../components/Button.jsx';
+import Card from '../../../../components/Card.jsx';
+import Notice from '../../../../components/Notice.jsx';
+import PinGate from '../../../../components/PinGate.jsx';
+import Row from '../../../../components/Row.jsx';
+import RowGroup from '../../../../components/RowGroup.jsx';
+import Screen from '../../../../components/Screen.jsx';
+import Section from '../../../../components/Section.jsx';
+import Status from '../../../../components/Status.jsx';
+import Text from '../../../../components/Text.jsx';
+import { SPACE } from '../../../../constants/metrics.js';
+import { CHECK_IN_MORE_MS } from '../../../../functions/shared/checkIn.js';
+import { lagosClock, MINUTE_MS } from '../../../../functions/shared/time.js';
+import { useNow } from '../../../../hooks/useNow.js';
+import { selectOffline } from '../../../../services/connection.js';
+import { callOwner } from '../../../../services/server.js';
+import { showToast } from '../../../../services/toast.js';
+import { useBeacons } from '../../hooks/useBeacons.js';
+import { checkInStanding } from '../../utils/checkIn.js';
+
+const MORE_TIME = `${CHECK_IN_MORE_MS / MINUTE_MS} more minutes`;
+const OFFLINE_WORDS = 'The timer is still running. Get online to check in, or ring your contacts to tell them.';
+
+const CONFIRM = { action: 'sos.confirmCheckIn', title: 'Check in?', confirm: 'Check in', done: 'Checked in' };
+const ASKS = {
+    confirm: { ...CONFIRM, text: 'The timer stops, and your note is deleted.' },
+    confirmLate: { ...CONFIRM, text: 'Your contacts are texted that you have checked in.' },
+    putOff: {
+        action: 'sos.putOffCheckIn',
+        title: 'Running late?',
+        text: `You get ${MORE_TIME}.`,
+        confirm: 'Add time',
+        done: 'Time added',
+    },
+};
+
+export default function RunningCheckIn({ checkIn }) {
+    const { tone, words } = checkInStanding(checkIn, useNow());
+    const offline = useSelector(selectOffline);
+    const vehicles = useBeacons().flatMap(({ name, shown }) => (shown ? name : []));
+    const [asking, setAsking] = useState(null);
+    const missed = checkIn.status === 'missed';
+    const { action, done, ...ask } = ASKS[missed ? 'confirmLate' : (asking ?? 'confirm')];
+
+    const footer = (
+        <>
+            <Button icon="check" title="Check in now" onPress={() => setAsking('confirm')} />
+            {!missed && <Button kind="plain" size="small" title={MORE_TIME} onPress={() => setAsking('putOff')} />}
+        </>
+    );
+    return (
+        <Screen title="Check-in" footer={footer}>
+            <Card style={styles.clock}>
+                <Text variant="label" ink="inkSoft">
+                    Check in by
+                </Text>
+                <Text variant="display" maxFontSizeMultiplier={1.2} style={styles.time}>
+                    {lagosClock(checkIn.dueAt)}
+                </Text>
+                <Status tone={tone} words={words} />
+            </Card>
+            {offline && <Notice icon="cloud-off-outline" title="No connection" text={OFFLINE_WORDS} />}
+            {missed ? <ContactsNotified contacts={checkIn.contacts} /> : <CheckInPlan {...checkIn} />}
+            <Section title={missed ? 'Their link shows' : 'Their link would show'}>
+                <RowGroup>
+                    <Row icon="note-text-outline" title="Your note" detail={checkIn.note || 'None'} />
+                    {vehicles.map((name, index) => (
+                        <Row key={index} icon="car-outline" title={name} detail="Where its tracker is" />
+                    ))}
+                </RowGroup>
+            </Section>
+            <PinGate
+                open={Boolean(asking)}
+                {...ask}
+                onConfirm={(pin) => callOwner(action, { id: checkIn.id, pin }).then(() => showToast(done))}
+                onClose={() => setAsking(null)}
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    clock: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.gutter },
+    time: { fontSize: 56, lineHeight: 64 },
+});

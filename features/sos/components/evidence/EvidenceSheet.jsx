@@ -1,0 +1,92 @@
+import { Image } from 'expo-image';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import AudioPlayer from './AudioPlayer.jsx';
+import Button from '../../../../components/Button.jsx';
+import Card from '../../../../components/Card.jsx';
+import IconButton from '../../../../components/IconButton.jsx';
+import Notice from '../../../../components/Notice.jsx';
+import Sheet from '../../../../components/Sheet.jsx';
+import { SPACE } from '../../../../constants/metrics.js';
+import { formatLagos } from '../../../../functions/shared/time.js';
+import { usePalette } from '../../../../hooks/usePalette.js';
+import { useWrite } from '../../../../hooks/useWrite.js';
+import { evidenceUri, shareEvidence } from '../../services/evidenceFiles.js';
+
+export const evidenceTitle = ({ type, createdAt }) =>
+    `${type === 'photo' ? 'Photo' : 'Audio'} at ${formatLagos(createdAt, 'HH:mm:ss')}`;
+
+function Exhibit({ item, onPrevious, onNext }) {
+    const { accent } = usePalette();
+    const [uri, setUri] = useState(null);
+    const [problem, setProblem] = useState(null);
+    const sharing = useWrite(() => shareEvidence(item), setProblem, { local: true });
+    const fetching = useWrite(
+        async () => {
+            setProblem(null);
+            setUri(await evidenceUri(item));
+        },
+        setProblem,
+        { local: true },
+    );
+    const fetchOnce = useEffectEvent(() => void fetching.run());
+    useEffect(() => fetchOnce(), []);
+
+    const isPhoto = item.type === 'photo';
+    return (
+        <>
+            <Card flush style={[styles.stage, isPhoto && styles.photo]}>
+                {fetching.busy && <ActivityIndicator size="large" color={accent} aria-label="Loading" />}
+                {!uri && problem && <Button kind="quiet" icon="refresh" title="Retry" onPress={fetching.run} />}
+                {uri && isPhoto && (
+                    <Image
+                        source={uri}
+                        cachePolicy="none"
+                        contentFit="contain"
+                        accessibilityLabel={evidenceTitle(item)}
+                        style={StyleSheet.absoluteFill}
+                    />
+                )}
+                {uri && !isPhoto && <AudioPlayer uri={uri} durationSec={item.durationSec} onFinish={onNext} />}
+            </Card>
+            <Notice text={problem} />
+            <View style={styles.actions}>
+                {onPrevious && <IconButton icon="chevron-left" label="Previous" onPress={onPrevious} />}
+                <Button
+                    icon="share-variant-outline"
+                    title="Share"
+                    busy={sharing.busy}
+                    onPress={sharing.run}
+                    style={styles.share}
+                />
+                {onNext && <IconButton icon="chevron-right" label="Next" onPress={onNext} />}
+            </View>
+        </>
+    );
+}
+
+/** Shows one photo or clip, and steps through the others of its kind. Clips play on, one after another. */
+export default function EvidenceSheet({ evidence, shownId, onShow }) {
+    const item = evidence.find(({ id }) => id === shownId);
+    if (!item) return null;
+    const alike = evidence.filter(({ type }) => type === item.type);
+
+    function step(by) {
+        const neighbour = alike[alike.indexOf(item) + by];
+        return neighbour && (() => onShow(neighbour.id));
+    }
+
+    return (
+        <Sheet open title={evidenceTitle(item)} onClose={() => onShow(null)}>
+            <Exhibit key={item.id} item={item} onPrevious={step(-1)} onNext={step(1)} />
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    stage: { minHeight: 84, justifyContent: 'center' },
+    photo: { aspectRatio: 1 },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+    share: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { useMemo } from 'react';
+
+import ContactsNotified from '../ContactsNotified.jsx';
+import SosMap from '../SosMap.jsx';
+import Button from '../../../../components/Button.jsx';
+import EmptyState from '../../../../components/EmptyState.jsx';
+import Notice from '../../../../components/Notice.jsx';
+import Section from '../../../../components/Section.jsx';
+import Text from '../../../../components/Text.jsx';
+import { lastFixOf } from '../../../../functions/shared/sos.js';
+import { formatLagos } from '../../../../functions/shared/time.js';
+import { useWrite } from '../../../../hooks/useWrite.js';
+import { shareTrail } from '../../services/evidenceFiles.js';
+
+export default function PastSosSummary({ session, trail, evidence }) {
+    const fix = useMemo(() => lastFixOf(session), [session]);
+    const sharing = useWrite(() => shareTrail(session, trail), undefined, { local: true });
+    if (session.status === 'cancelled') {
+        const text = 'Nobody was texted, and no location was kept.';
+        return <EmptyState icon="close" tone="neutral" title="Cancelled in the countdown" text={text} />;
+    }
+
+    // The oldest evidence goes before the rest does.
+    const deleteAt = evidence[0]?.deleteAt ?? session.deleteAt;
+    return (
+        <>
+            <SosMap fix={fix} trail={trail} />
+            {trail.length > 0 && (
+                <Button
+                    kind="plain"
+                    size="small"
+                    icon="share-variant-outline"
+                    title="Share trail"
+                    onPress={sharing.run}
+                />
+            )}
+            {Boolean(deleteAt) && (
+                <Notice
+                    tone="neutral"
+                    icon="calendar-clock-outline"
+                    title={`Will be deleted on ${formatLagos(deleteAt, 'd MMM y')}`}
+                    text="Share what you need to keep."
+                />
+            )}
+            <ContactsNotified contacts={session.contacts} />
+            <Section title="Evidence">
+                {evidence.length === 0 && <Text ink="inkSoft">No photos or audio.</Text>}
+            </Section>
+        </>
+    );
+}

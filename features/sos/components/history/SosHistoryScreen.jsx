@@ -1,0 +1,57 @@
+import { router } from 'expo-router';
+import { useSelector } from 'react-redux';
+
+import Card from '../../../../components/Card.jsx';
+import EmptyState from '../../../../components/EmptyState.jsx';
+import Loading from '../../../../components/Loading.jsx';
+import Row from '../../../../components/Row.jsx';
+import Screen from '../../../../components/Screen.jsx';
+import Text from '../../../../components/Text.jsx';
+import { userPath } from '../../../../functions/shared/paths.js';
+import { formatLagos, lagosClock, lagosDay } from '../../../../functions/shared/time.js';
+import { useNewestFirst } from '../../../../hooks/useNewestFirst.js';
+import { useNow } from '../../../../hooks/useNow.js';
+import { selectUid } from '../../../../services/session.js';
+import { OUTCOMES, outcomeWords } from '../../utils/words.js';
+
+const PAGE_ROWS = 30;
+
+function PastSosRow({ session, now }) {
+    const { icon, tone } = OUTCOMES[session.status];
+    return (
+        <Card flush>
+            <Row
+                icon={icon}
+                tone={tone}
+                title={`${lagosDay(session.startedAt, now)}, ${lagosClock(session.startedAt)}`}
+                detail={outcomeWords(session)}
+                onPress={() => router.navigate(`/sos-history/${session.id}`)}
+            >
+                {Boolean(session.deleteAt) && (
+                    <Text variant="small" ink="inkSoft">
+                        Kept until {formatLagos(session.deleteAt, 'd MMM')}
+                    </Text>
+                )}
+            </Row>
+        </Card>
+    );
+}
+
+export default function SosHistoryScreen() {
+    const now = useNow();
+    const path = userPath(useSelector(selectUid), 'sosSessions');
+    const [sessions, pageAfter] = useNewestFirst(path, 'startedAt', PAGE_ROWS);
+
+    const text = 'After an SOS, its trail, photos and audio are kept here for 30 days.';
+    const list = {
+        data: sessions,
+        renderItem: ({ item }) => <PastSosRow session={item} now={now} />,
+        onEndReached: pageAfter(sessions),
+        ListEmptyComponent: sessions ? (
+            <EmptyState icon="history" title="No SOS in the last 30 days" text={text} />
+        ) : (
+            <Loading what="your SOS history" />
+        ),
+    };
+    return <Screen title="SOS history" list={list} />;
+}

@@ -1,0 +1,42 @@
+import RowGroup from '../../../../components/RowGroup.jsx';
+import Section from '../../../../components/Section.jsx';
+import Text from '../../../../components/Text.jsx';
+import ToggleRow from '../../../../components/ToggleRow.jsx';
+import { useWrite } from '../../../../hooks/useWrite.js';
+import { callOwner } from '../../../../services/server.js';
+import { useBeacons } from '../../hooks/useBeacons.js';
+
+function BeaconToggle({ id: deviceId, name, shown }) {
+    const save = useWrite((next) => callOwner('sos.setBeacon', { deviceId, shown: next }));
+    const standing = shown ? 'Shown in an emergency' : 'Never shown';
+    return (
+        <ToggleRow
+            icon="car-outline"
+            title={name}
+            label={`Show ${name} to contacts`}
+            detail={save.busy ? 'Saving…' : standing}
+            value={shown}
+            onChange={save.run}
+        />
+    );
+}
+
+/**
+ * Consent, vehicle by vehicle. `children` are shown to an owner who has no tracker. It names no duress PIN, since it
+ * is on the screen that follows a forced check-in.
+ */
+export default function BeaconToggles({ children }) {
+    const beacons = useBeacons();
+    if (beacons.length === 0 && !children) return null;
+    return (
+        <Section title="Show your vehicle">
+            <Text variant="small" ink="inkSoft">
+                Phones get taken first. In an emergency, such as an SOS or a missed check-in, your contacts can also see
+                where a vehicle is.
+            </Text>
+            <RowGroup>
+                {beacons.length > 0 ? beacons.map((beacon) => <BeaconToggle key={beacon.id} {...beacon} />) : children}
+            </RowGroup>
+        </Section>
+    );
+}

@@ -1,0 +1,73 @@
+import { useState } from 'react';
+
+import NewPinEntry from '../../../../components/NewPinEntry.jsx';
+import Notice from '../../../../components/Notice.jsx';
+import PinGate from '../../../../components/PinGate.jsx';
+import Row from '../../../../components/Row.jsx';
+import RowGroup from '../../../../components/RowGroup.jsx';
+import SafetyPinEntry from '../../../../components/SafetyPinEntry.jsx';
+import Section from '../../../../components/Section.jsx';
+import Sheet from '../../../../components/Sheet.jsx';
+import Text from '../../../../components/Text.jsx';
+import { confirmSafetyPin, saveDuressPin } from '../../../../services/safetyPin.js';
+import { showToast } from '../../../../services/toast.js';
+
+function DuressPinSteps({ onSaved }) {
+    const [pin, setPin] = useState(null);
+    const check = (typed) => confirmSafetyPin(typed).then(() => setPin(typed));
+    if (!pin) return <SafetyPinEntry prompt="First, type your safety PIN" submit={check} />;
+    return (
+        <>
+            <NewPinEntry label="Duress PIN" save={(duressPin) => saveDuressPin(duressPin, pin).then(onSaved)} />
+            <Notice
+                tone="accent"
+                text="Do not try it out later. Wherever you type it, your contacts are warned and see your chosen vehicles for 24 hours. Nobody can call that off."
+            />
+        </>
+    );
+}
+
+/** The same for every owner, since neither the phone nor anything that it can read knows whether one is set. */
+export default function DuressPinSection() {
+    const [showing, setShowing] = useState(null);
+    const close = () => setShowing(null);
+
+    function finish() {
+        close();
+        showToast('Duress PIN saved');
+    }
+
+    return (
+        <Section title="Duress PIN">
+            <Text variant="small" ink="inkSoft">
+                A second PIN, for when someone forces you. It does all that your safety PIN does, and secretly tells
+                your contacts that you are under threat. Maigadi never shows whether you have one.
+            </Text>
+            <RowGroup>
+                <Row
+                    icon="shield-key-outline"
+                    title="Set a duress PIN"
+                    detail="Replaces any earlier one"
+                    onPress={() => setShowing('set')}
+                />
+                <Row
+                    icon="shield-off-outline"
+                    tone="neutral"
+                    title="Remove it"
+                    detail="If you have one"
+                    onPress={() => setShowing('remove')}
+                />
+            </RowGroup>
+            <Sheet open={showing === 'set'} title="Set a duress PIN" onClose={close}>
+                <DuressPinSteps onSaved={finish} />
+            </Sheet>
+            <PinGate
+                open={showing === 'remove'}
+                title="Remove the duress PIN?"
+                text="If you have one, it stops working."
+                onConfirm={(pin) => saveDuressPin(null, pin).then(() => showToast('You have no duress PIN now'))}
+                onClose={close}
+            />
+        </Section>
+    );
+}

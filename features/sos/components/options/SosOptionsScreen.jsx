@@ -1,0 +1,82 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import BeaconToggles from './BeaconToggles.jsx';
+import DuressPinSection from './DuressPinSection.jsx';
+import EmptyState from '../../../../components/EmptyState.jsx';
+import Loading from '../../../../components/Loading.jsx';
+import PinGate from '../../../../components/PinGate.jsx';
+import Row from '../../../../components/Row.jsx';
+import RowGroup from '../../../../components/RowGroup.jsx';
+import Screen from '../../../../components/Screen.jsx';
+import Section from '../../../../components/Section.jsx';
+import ToggleRow from '../../../../components/ToggleRow.jsx';
+import { callOwner } from '../../../../services/server.js';
+import { selectProfile } from '../../../../services/session.js';
+import { selectDuringSos } from '../../slice.js';
+
+function BiometricToggle({ allowed }) {
+    // The profile changes while the sheet is open, which must not turn its question round.
+    const [wanted, setWanted] = useState(null);
+    return (
+        <>
+            <ToggleRow
+                icon="fingerprint"
+                title="Fingerprint or face"
+                detail={allowed ? 'Quick, but can be forced' : 'Off: only a PIN ends it'}
+                value={allowed}
+                onChange={setWanted}
+            />
+            <PinGate
+                open={wanted !== null}
+                title={wanted ? 'Allow fingerprint or face?' : 'End by PIN only?'}
+                text="Someone can force your finger onto the phone, and your contacts would not know."
+                onConfirm={(pin) => callOwner('account.setEndsByPinOnly', { pin, endsByPinOnly: !wanted })}
+                onClose={() => setWanted(null)}
+            />
+        </>
+    );
+}
+
+function Options({ profile }) {
+    return (
+        <>
+            <Section title="Ending an SOS">
+                <RowGroup>
+                    {profile.hasSafetyPin ? (
+                        <BiometricToggle allowed={!profile.endsByPinOnly} />
+                    ) : (
+                        <Row
+                            icon="dialpad"
+                            tone="caution"
+                            title="Set a safety PIN first"
+                            detail="In Settings"
+                            onPress={() => router.dismissTo('/settings')}
+                        />
+                    )}
+                </RowGroup>
+            </Section>
+            {profile.hasSafetyPin && <DuressPinSection />}
+            <BeaconToggles>
+                <Row icon="plus" title="Add a tracker" onPress={() => router.navigate('/add-device')} />
+            </BeaconToggles>
+        </>
+    );
+}
+
+/** Shut during an SOS, so that whoever has the phone reads nothing of a duress PIN just before asking for the PIN. */
+export default function SosOptionsScreen() {
+    const profile = useSelector(selectProfile);
+    const duringSos = useSelector(selectDuringSos);
+    const options = profile ? <Options profile={profile} /> : <Loading what="your options" />;
+    return (
+        <Screen title="SOS options">
+            {duringSos ? (
+                <EmptyState icon="lock-outline" tone="neutral" title="Not during an SOS" text="End it first." />
+            ) : (
+                options
+            )}
+        </Screen>
+    );
+}

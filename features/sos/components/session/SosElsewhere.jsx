@@ -1,0 +1,50 @@
+import { useState } from 'react';
+
+import ContactsNotified from '../ContactsNotified.jsx';
+import { ENDING_WORDS } from './EndSosPrompt.jsx';
+import SosFooter from './SosFooter.jsx';
+import SosHeadline from './SosHeadline.jsx';
+import SosMap from '../SosMap.jsx';
+import Loading from '../../../../components/Loading.jsx';
+import PinGate from '../../../../components/PinGate.jsx';
+import Screen from '../../../../components/Screen.jsx';
+import { lastFixOf } from '../../../../functions/shared/sos.js';
+import { callSos } from '../../../../services/sosServer.js';
+import { showToast } from '../../../../services/toast.js';
+import { useSosRecord } from '../../hooks/useSosRecord.js';
+
+/** An SOS from a phone that is lost, stolen or flat, as the owner's replacement phone shows it. */
+export default function SosElsewhere({ id }) {
+    const { session, trail } = useSosRecord(id);
+    const [ending, setEnding] = useState(false);
+
+    async function end(pin) {
+        await callSos('sos.end', { id, pin });
+        showToast('SOS ended', 'neutral');
+    }
+
+    return (
+        <Screen title="Emergency" footer={<SosFooter title="End SOS" onPress={() => setEnding(true)} />}>
+            <SosHeadline
+                startedAt={session?.startedAt}
+                summary="From another phone. This one is not sharing its location."
+            />
+            {session ? (
+                <>
+                    <SosMap live fix={lastFixOf(session)} trail={trail} />
+                    <ContactsNotified contacts={session.contacts} />
+                </>
+            ) : (
+                <Loading what="this SOS" />
+            )}
+            <PinGate
+                open={ending}
+                title="End this SOS?"
+                text={ENDING_WORDS}
+                confirm="End SOS"
+                onConfirm={end}
+                onClose={() => setEnding(false)}
+            />
+        </Screen>
+    );
+}

@@ -1,0 +1,27 @@
+import { StyleSheet, View } from 'react-native';
+
+import Button from '../../../../components/Button.jsx';
+import { SPACE } from '../../../../constants/metrics.js';
+import { callEmergency } from '../../../../services/emergencyCall.js';
+
+/** Call 112, beside the one other thing to do. */
+export default function SosFooter({ title, onPress }) {
+    return (
+        <View style={styles.footer}>
+            <Button
+                kind="alarm"
+                size="large"
+                icon="phone"
+                title="Call 112"
+                onPress={callEmergency}
+                style={styles.half}
+            />
+            <Button kind="plain" size="large" title={title} onPress={onPress} style={styles.half} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    footer: { flexDirection: 'row', gap: SPACE.md },
+    half: { flex: 1, paddingHorizontal: SPACE.md },
+});

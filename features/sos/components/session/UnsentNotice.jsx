@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+
+import Button from '../../../../components/Button.jsx';
+import Notice from '../../../../components/Notice.jsx';
+import Text from '../../../../components/Text.jsx';
+import { useWrite } from '../../../../hooks/useWrite.js';
+import { composeOwnText } from '../../services/ownText.js';
+import { hasFailedText } from '../../utils/words.js';
+
+const RETRYING = 'Trying again every 10 seconds.';
+
+function describe(session) {
+    const unsent = (text) => ({ icon: 'cloud-off-outline', title: 'Unsent', text });
+    if (session.status !== 'active') {
+        return session.unsent && unsent(`Your contacts have not been told that it is over. ${RETRYING}`);
+    }
+    if (session.unsent && !session.opened) return unsent(`${RETRYING} A text from your own SIM needs no data.`);
+    if (session.unsent) return unsent(`Your contacts cannot see where you are now. ${RETRYING}`);
+    return hasFailedText(session) && { title: 'Not everyone was texted', text: 'You can text them from your own SIM.' };
+}
+
+export default function UnsentNotice({ session }) {
+    const store = useStore();
+    const [note, setNote] = useState(null);
+    const texting = useWrite(
+        async () => {
+            await composeOwnText(store.getState(), session);
+            setNote('Maigadi cannot tell whether your text went. Check in your messages.');
+        },
+        setNote,
+        { local: true },
+    );
+
+    return (
+        <Notice {...describe(session)}>
+            <Button icon="message-text-outline" title="Text my contacts" onPress={texting.run} />
+            {note && <Text variant="small">{note}</Text>}
+        </Notice>
+    );
+}

@@ -1,0 +1,58 @@
+import { advanceCheckIn, nextLookAt } from './rules.js';
+import { issueLink } from '../links.js';
+import { jobKey } from '../session/records.js';
+import { textEach, withdrawTexts, withOutcome, wordsOf } from '../texts.js';
+import { vaultPath } from '../../../services/privatePaths.js';
+import { userPath } from '../../../shared/paths.js';
+import { missedCheckInText } from '../../../shared/sosTexts.js';
+import { lagosClock } from '../../../shared/time.js';
+import { notifyAccount } from '../../notifications/notify.js';
+
+export const checkInPath = ({ userId, id }) => userPath(userId, 'checkIns', id);
+
+export function saveCheckIn(tx, checkIn) {
+    const { id, userId: ownerId } = tx.set(checkInPath(checkIn), checkIn);
+    tx.schedule({ type: 'sos.checkInDue', key: jobKey(checkIn), at: nextLookAt(checkIn), ownerId, payload: { id } });
+}
+
+export function deleteCheckIn(tx, checkIn) {
+    tx.delete(checkInPath(checkIn));
+    tx.unschedule('sos.checkInDue', jobKey(checkIn));
+    tx.update(vaultPath(checkIn.userId), { checkIn: null });
+    withdrawTexts(tx, checkIn, 'missed');
+}
+
+const remind = (tx, { userId, dueAt, alertAt }) =>
+    notifyAccount(tx, userId, {
+        level: 'checkIn',
+        title: 'Time to check in',
+        body: `You were due at ${lagosClock(dueAt)}.`,
+        advice: `Confirm in the app by ${lagosClock(alertAt)}, or your contacts will be texted.`,
+    });
+
+function alert(tx, checkIn) {
+    const { id, userId, status, dueAt, note } = checkIn;
+    const link = issueLink(tx, { kind: 'checkIn', userId, status, dueAt, note, expiresAt: nextLookAt(checkIn) });
+    const vault = tx.update(vaultPath(userId), { checkIn: { id, linkPath: link.path } });
+    const contacts = vault.contacts.map((contact) => ({ ...contact, state: 'sending' }));
+    tx.update(checkInPath(checkIn), { contacts });
+
+    const body = missedCheckInText(wordsOf(link), tx.now);
+    textEach(tx, checkIn, contacts, { kind: 'missed', body, receiptType: 'sos.checkInTextOutcome' });
+}
+
+const EFFECTS = { remind, alert, lapse: deleteCheckIn };
+
+export async function checkInDue(tx, { ownerId: userId, id }) {
+    const paths = [checkInPath({ userId, id }), vaultPath(userId), userPath(userId)];
+    const [checkIn, , profile] = await Promise.all(paths.map((path) => tx.get(path)));
+    if (!checkIn || !profile) return;
+    const { state, effect } = advanceCheckIn(checkIn, tx.now);
+    saveCheckIn(tx, state);
+    await EFFECTS[effect](tx, state);
+}
+
+export async function checkInTextOutcome(tx, receipt) {
+    const checkIn = await tx.get(checkInPath(receipt));
+    if (checkIn) tx.update(checkInPath(checkIn), { contacts: withOutcome(checkIn.contacts, receipt) });
+}

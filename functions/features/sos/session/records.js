@@ -1,0 +1,28 @@
+import { vaultPath } from '../../../services/privatePaths.js';
+import { Refusal } from '../../../services/refusal.js';
+import { userPath } from '../../../shared/paths.js';
+
+export const sessionPath = ({ userId, id }, ...rest) => userPath(userId, 'sosSessions', id, ...rest);
+
+export const trailPath = (session) => sessionPath(session, 'trail', 'route');
+
+export const senderPath = ({ userId, id }) => vaultPath(userId, 'sosSenders', id);
+
+export async function ownSession(tx, uid, id) {
+    const session = await tx.get(sessionPath({ userId: uid, id }));
+    if (!session) throw new Refusal('noSuchSos', 'That SOS is not on this account.', { status: 'not-found' });
+    return session;
+}
+
+// Phones choose session ids, so two accounts can have the same one.
+export const jobKey = ({ userId, id }, ...rest) => [userId, id, ...rest].join(':');
+
+export function scheduleForSession(tx, session, type, at) {
+    tx.schedule({ type, key: jobKey(session), at, ownerId: session.userId, payload: { id: session.id } });
+}
+
+/** Makes a task of `run(tx, session, payload)`, which does nothing once the session is deleted. */
+export const sessionTask = (run) => async (tx, payload) => {
+    const session = await tx.get(sessionPath({ userId: payload.ownerId, id: payload.id }));
+    if (session) await run(tx, session, payload);
+};

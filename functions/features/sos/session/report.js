@@ -1,0 +1,98 @@
+import { closeSession } from './ending.js';
+import { linkPath, saveLink } from '../links.js';
+import { finishCountdownLater, raiseSession } from './opening.js';
+import { refuseWithoutContacts } from '../people.js';
+import { senderPath, sessionPath, trailPath } from './records.js';
+import { applyReport, blankSession } from './reportRules.js';
+import { scheduleDeletion } from './retention.js';
+import { watchSession } from './silence.js';
+import { withdrawTexts } from '../texts.js';
+import { warnIfUnderThreat } from '../duress.js';
+import { recountUnderway } from '../underway.js';
+import { Refusal } from '../../../services/refusal.js';
+import { keyedHash, sameHash } from '../../../services/secrets.js';
+import { userPath } from '../../../shared/paths.js';
+import { isOnTheWay, sosReportSchema } from '../../../shared/sos.js';
+import { extendTrail, packTrail, unpackTrail } from '../../../shared/sosTrail.js';
+import { isDuressSeal } from '../../account/pinHashes.js';
+
+const MAX_TRAIL_POINTS = 720;
+
+const EFFECTS = {
+    countdown: finishCountdownLater,
+    active: raiseSession,
+    ended: closeSession,
+    cancelled: (tx, session) => scheduleDeletion(tx, session),
+    heardAgain(tx, session) {
+        withdrawTexts(tx, session, 'silence');
+        watchSession(tx, session);
+    },
+};
+
+/**
+ * Only the phone that began a session has its `senderKey`, which unlike its sign-in it cannot lose meanwhile. Null for a
+ * session that was ended from another phone and has since been deleted.
+ */
+async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vault }) {
+    const ids = { userId: uid, id };
+    const keyHash = keyedHash('sosSender', senderKey);
+    const [stored, sender] = await Promise.all([tx.get(sessionPath(ids)), tx.get(senderPath(ids))]);
+    if (stored && sameHash(sender.keyHash, keyHash)) return stored;
+    if (stored) throw new Refusal('otherPhone', 'Another phone began this SOS. End it with your safety PIN.');
+    if (sender) return null;
+    if (await tx.get(linkPath(shareToken))) throw new Refusal('tokenTaken', 'That link belongs to another SOS.');
+    if (status !== 'cancelled') refuseWithoutContacts(vault, 'An SOS');
+    tx.set(senderPath(ids), { keyHash });
+    return blankSession({ ...ids, shareToken });
+}
+
+async function addToTrail(tx, session, fixes) {
+    const onTheWay = fixes.filter((fix) => isOnTheWay(session, fix));
+    if (onTheWay.length === 0) return;
+    const trail = unpackTrail((await tx.get(trailPath(session)))?.points);
+    tx.set(trailPath(session), { id: 'route', points: packTrail(extendTrail(trail, onTheWay, MAX_TRAIL_POINTS)) });
+}
+
+/** True the first time that a session's end arrives sealed with a duress PIN. */
+function takeDuress(tx, { id, seal }, { uid, vault }) {
+    const path = senderPath({ userId: uid, id });
+    if (!seal || tx.current(path).sealRead) return false;
+    tx.update(path, { sealRead: true });
+    return isDuressSeal(vault, id, seal);
+}
+
+/** Once its phone has given the PIN, an SOS that is on shows the vehicles and guards the contacts like any other. */
+async function followTrust(tx, session) {
+    await recountUnderway(tx, session.userId);
+    saveLink(tx, session);
+}
+
+/** The phone states its whole session each time, so any number of retries gives one session and one text each. */
+export const report = {
+    schema: sosReportSchema,
+    repeatable: true,
+    evenUntrusted: true,
+
+    reads({ id, shareToken, opened }, userId) {
+        const always = [sessionPath, senderPath, trailPath].map((pathOf) => pathOf({ userId, id }));
+        return opened ? always : [...always, userPath(userId), linkPath(shareToken)];
+    },
+
+    async run(tx, input, caller) {
+        const session = await sessionFor(tx, input, caller);
+        const underThreat = takeDuress(tx, input, caller);
+        // Another phone may have ended it first, and the contacts must still hear of the threat.
+        if (underThreat && (!session || session.status === 'ended')) await warnIfUnderThreat(tx, caller.uid, true);
+        if (!session) return { status: 'ended', texts: {} };
+
+        const { state, fixes, effects } = applyReport({ ...session, untrusted: !caller.trusted }, input, tx.now);
+        tx.set(sessionPath(state), state);
+        await addToTrail(tx, state, fixes);
+        const staysActive = session.status === 'active' && state.status === 'active';
+        if (staysActive && state.untrusted !== session.untrusted) await followTrust(tx, state);
+        for (const effect of effects) await EFFECTS[effect](tx, state, { underThreat });
+
+        const { status, contacts } = tx.current(sessionPath(state));
+        return { status, texts: Object.fromEntries(contacts.map((contact) => [contact.id, contact.state])) };
+    },
+};
