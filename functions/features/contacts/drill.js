@@ -5,10 +5,10 @@ import { DRILLS_PER_DAY } from '../../shared/contacts.js';
 import { userPath } from '../../shared/paths.js';
 import { drillText } from '../../shared/sosTexts.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
+import { standingWarning } from '../sos/duress.js';
 import { issueLink, LINK_OUTLIVES_MS } from '../sos/links.js';
 import { refuseWithoutContacts } from '../sos/people.js';
 import { textEach, wordsOf } from '../sos/texts.js';
-import { standingWarning } from '../sos/duress.js';
 import { refuseWhileWatched } from '../sos/underway.js';
 
 const DAILY = {

@@ -1,6 +1,7 @@
 import { beaconFamily, setBeacon } from './beacons.js';
 import { confirmCheckIn, putOffCheckIn, startCheckIn } from './checkIn/actions.js';
 import { checkInDue, checkInTextOutcome } from './checkIn/timer.js';
+import { threatOver, warningDue } from './duress.js';
 import { end } from './session/ending.js';
 import { recordEvidence } from './session/evidence.js';
 import { countdownDue } from './session/opening.js';
@@ -8,7 +9,6 @@ import { report } from './session/report.js';
 import { deleteEarly, deletionDue, evidenceDue } from './session/retention.js';
 import { silenceDue } from './session/silence.js';
 import { textOutcome } from './texts.js';
-import { threatOver, warningDue } from './duress.js';
 import { confirmSafetyPin } from '../account/safetyPin.js';
 
 export const sos = {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import BeaconToggles from '../options/BeaconToggles.jsx';
 import CheckInPlan from './CheckInPlan.jsx';
 import Button from '../../../../components/Button.jsx';
 import Field from '../../../../components/Field.jsx';
@@ -15,6 +14,7 @@ import { useNow } from '../../../../hooks/useNow.js';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm.js';
 import { callOwner } from '../../../../services/server.js';
 import { checkInFormSchema, howSoon, nextTimeOf } from '../../utils/checkIn.js';
+import BeaconToggles from '../options/BeaconToggles.jsx';
 
 const SPANS_BY_MINUTES = { 30: '30 min', 60: '1 hour', 120: '2 hours', 240: '4 hours' };
 

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import CheckInPlan from './CheckInPlan.jsx';
-import ContactsNotified from '../ContactsNotified.jsx';
 import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
 import Notice from '../../../../components/Notice.jsx';
@@ -23,6 +22,7 @@ import { callOwner } from '../../../../services/server.js';
 import { showToast } from '../../../../services/toast.js';
 import { useBeacons } from '../../hooks/useBeacons.js';
 import { checkInStanding } from '../../utils/checkIn.js';
+import ContactsNotified from '../ContactsNotified.jsx';
 
 const MORE_TIME = `${CHECK_IN_MORE_MS / MINUTE_MS} more minutes`;
 const OFFLINE_WORDS = 'The timer is still running. Get online to check in, or ring your contacts to tell them.';

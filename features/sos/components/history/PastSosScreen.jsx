@@ -2,7 +2,6 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
-import EvidenceSheet, { evidenceTitle } from '../evidence/EvidenceSheet.jsx';
 import PastSosSummary from './PastSosSummary.jsx';
 import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
@@ -21,6 +20,7 @@ import { useSosRecord } from '../../hooks/useSosRecord.js';
 import { discardCopies } from '../../services/evidenceFiles.js';
 import { leaveQueue } from '../../services/evidenceQueue.js';
 import { outcomeWords } from '../../utils/words.js';
+import EvidenceSheet, { evidenceTitle } from '../evidence/EvidenceSheet.jsx';
 
 function EvidenceRow({ item, onPress }) {
     return (

@@ -1,7 +1,5 @@
 import { useMemo } from 'react';
 
-import ContactsNotified from '../ContactsNotified.jsx';
-import SosMap from '../SosMap.jsx';
 import Button from '../../../../components/Button.jsx';
 import EmptyState from '../../../../components/EmptyState.jsx';
 import Notice from '../../../../components/Notice.jsx';
@@ -11,6 +9,8 @@ import { lastFixOf } from '../../../../functions/shared/sos.js';
 import { formatLagos } from '../../../../functions/shared/time.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
 import { shareTrail } from '../../services/evidenceFiles.js';
+import ContactsNotified from '../ContactsNotified.jsx';
+import SosMap from '../SosMap.jsx';
 
 export default function PastSosSummary({ session, trail, evidence }) {
     const fix = useMemo(() => lastFixOf(session), [session]);

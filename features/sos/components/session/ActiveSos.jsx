@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
-import CaptureToggles from '../evidence/CaptureToggles.jsx';
 import ContactsNotified from '../ContactsNotified.jsx';
 import EndSosPrompt from './EndSosPrompt.jsx';
 import LocationWarning from './LocationWarning.jsx';
@@ -13,6 +12,7 @@ import Screen from '../../../../components/Screen.jsx';
 import { goBack } from '../../../../services/navigation.js';
 import { selectRecipients, sosEnded } from '../../slice.js';
 import { whoKnows } from '../../utils/words.js';
+import CaptureToggles from '../evidence/CaptureToggles.jsx';
 
 export default function ActiveSos({ session }) {
     const dispatch = useDispatch();

@@ -4,7 +4,6 @@ import ContactsNotified from '../ContactsNotified.jsx';
 import { ENDING_WORDS } from './EndSosPrompt.jsx';
 import SosFooter from './SosFooter.jsx';
 import SosHeadline from './SosHeadline.jsx';
-import SosMap from '../SosMap.jsx';
 import Loading from '../../../../components/Loading.jsx';
 import PinGate from '../../../../components/PinGate.jsx';
 import Screen from '../../../../components/Screen.jsx';
@@ -12,6 +11,7 @@ import { lastFixOf } from '../../../../functions/shared/sos.js';
 import { callSos } from '../../../../services/sosServer.js';
 import { showToast } from '../../../../services/toast.js';
 import { useSosRecord } from '../../hooks/useSosRecord.js';
+import SosMap from '../SosMap.jsx';
 
 /** An SOS from a phone that is lost, stolen or flat, as the owner's replacement phone shows it. */
 export default function SosElsewhere({ id }) {

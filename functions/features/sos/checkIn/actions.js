@@ -3,10 +3,6 @@ import { z } from 'zod';
 
 import { isInReach, putOff, waitingUntil } from './rules.js';
 import { checkInPath, deleteCheckIn, saveCheckIn } from './timer.js';
-import { LINK_OUTLIVES_MS } from '../links.js';
-import { refuseWithoutContacts } from '../people.js';
-import { textEach, wordsOf } from '../texts.js';
-import { openThreat, standingWarning, warnLater } from '../duress.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { Refusal } from '../../../services/refusal.js';
 import { safetyPinSchema } from '../../../shared/account.js';
@@ -17,6 +13,10 @@ import { checkedInText } from '../../../shared/sosTexts.js';
 import { lagosClock } from '../../../shared/time.js';
 import { isDuressPin } from '../../account/pinHashes.js';
 import { checkSafetyPin, countPinTry } from '../../account/safetyPin.js';
+import { openThreat, standingWarning, warnLater } from '../duress.js';
+import { LINK_OUTLIVES_MS } from '../links.js';
+import { refuseWithoutContacts } from '../people.js';
+import { textEach, wordsOf } from '../texts.js';
 
 const withPin = z.object({ id: idSchema, pin: safetyPinSchema.optional() });
 

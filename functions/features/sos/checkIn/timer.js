@@ -1,12 +1,12 @@
 import { advanceCheckIn, nextLookAt } from './rules.js';
-import { issueLink } from '../links.js';
-import { jobKey } from '../session/records.js';
-import { textEach, withdrawTexts, withOutcome, wordsOf } from '../texts.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { userPath } from '../../../shared/paths.js';
 import { missedCheckInText } from '../../../shared/sosTexts.js';
 import { lagosClock } from '../../../shared/time.js';
 import { notifyAccount } from '../../notifications/notify.js';
+import { issueLink } from '../links.js';
+import { jobKey } from '../session/records.js';
+import { textEach, withdrawTexts, withOutcome, wordsOf } from '../texts.js';
 
 export const checkInPath = ({ userId, id }) => userPath(userId, 'checkIns', id);
 

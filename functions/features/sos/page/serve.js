@@ -5,9 +5,9 @@ import { beaconOf } from '../beacons.js';
 import { findLink } from '../links.js';
 import { pageModel } from './model.js';
 import { drillPage, missingPage, sosPage } from './view.js';
-import { sessionPath, trailPath } from '../session/records.js';
 import { settings } from '../../../services/settings.js';
 import { unpackTrail } from '../../../shared/sosTrail.js';
+import { sessionPath, trailPath } from '../session/records.js';
 
 // Messaging apps often take the full stop or bracket after a link for part of it.
 const TOKEN_IN_PATH = /^\/([\w-]{32})(?![\w-])/;

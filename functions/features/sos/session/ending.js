@@ -5,13 +5,13 @@ import { withPeople } from '../people.js';
 import { jobKey, ownSession, sessionPath, trailPath } from './records.js';
 import { isOpen } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
-import { textContacts, withdrawTexts } from '../texts.js';
-import { openThreat, standingWarning, warnIfUnderThreat, warnLater } from '../duress.js';
-import { recountUnderway } from '../underway.js';
 import { safetyPinSchema } from '../../../shared/account.js';
 import { idSchema } from '../../../shared/fields.js';
 import { isDuressPin } from '../../account/pinHashes.js';
 import { countPinTry } from '../../account/safetyPin.js';
+import { openThreat, standingWarning, warnIfUnderThreat, warnLater } from '../duress.js';
+import { textContacts, withdrawTexts } from '../texts.js';
+import { recountUnderway } from '../underway.js';
 
 function closingText(session, contact, anotherActive) {
     if (session.status === 'contactLost') return 'contactLost';

@@ -2,9 +2,9 @@ import { saveLink } from '../links.js';
 import { withPeople } from '../people.js';
 import { scheduleForSession, sessionPath, sessionTask } from './records.js';
 import { watchSession } from './silence.js';
+import { SECOND_MS } from '../../../shared/time.js';
 import { textContacts } from '../texts.js';
 import { markUnderway } from '../underway.js';
-import { SECOND_MS } from '../../../shared/time.js';
 
 // Lets a last-second Cancel, or the phone's own report with its position, arrive first.
 const COUNTDOWN_GRACE_MS = 3 * SECOND_MS;

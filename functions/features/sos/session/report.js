@@ -6,15 +6,15 @@ import { senderPath, sessionPath, trailPath } from './records.js';
 import { applyReport, blankSession } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
 import { watchSession } from './silence.js';
-import { withdrawTexts } from '../texts.js';
-import { warnIfUnderThreat } from '../duress.js';
-import { recountUnderway } from '../underway.js';
 import { Refusal } from '../../../services/refusal.js';
 import { keyedHash, sameHash } from '../../../services/secrets.js';
 import { userPath } from '../../../shared/paths.js';
 import { isOnTheWay, sosReportSchema } from '../../../shared/sos.js';
 import { extendTrail, packTrail, unpackTrail } from '../../../shared/sosTrail.js';
 import { isDuressSeal } from '../../account/pinHashes.js';
+import { warnIfUnderThreat } from '../duress.js';
+import { withdrawTexts } from '../texts.js';
+import { recountUnderway } from '../underway.js';
 
 const MAX_TRAIL_POINTS = 720;
 

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { linkPath } from '../links.js';
 import { jobKey, ownSession, scheduleForSession, senderPath, sessionPath, sessionTask, trailPath } from './records.js';
-import { refuseDuringSos } from '../underway.js';
 import { logFailure } from '../../../services/log.js';
 import { PROVIDER_LIMIT_MS } from '../../../services/providers.js';
 import { Refusal } from '../../../services/refusal.js';
@@ -12,6 +11,7 @@ import { SOS_KEPT_MS } from '../../../shared/retention.js';
 import { HOUR_MS } from '../../../shared/time.js';
 import { withTimeLimit } from '../../../shared/timeLimit.js';
 import { checkSafetyPin } from '../../account/safetyPin.js';
+import { refuseDuringSos } from '../underway.js';
 
 const RETRY_MS = HOUR_MS;
 
