@@ -14,6 +14,12 @@ const digest = (secret, text) => digestStringAsync(CryptoDigestAlgorithm.SHA256,
 const keep = ({ safetyPinId, salt, hashes }, tries = NO_WRONG_PINS) =>
     platform.secureStore.set(KEY, JSON.stringify({ safetyPinId, salt, hashes, tries }));
 
+/** A full or failing keychain must not turn the right PIN into a wrong one. */
+async function keepRightPin(pins) {
+    await keep(pins).catch(() => {});
+    return pins;
+}
+
 /** Null on a phone that was never given the PIN, cannot read it, or has one that was since changed elsewhere. */
 async function keptPin(profile) {
     const kept = JSON.parse(await platform.secureStore.get(KEY).catch(() => null));
@@ -26,8 +32,8 @@ export async function saveSafetyPin(pin, oldPin) {
     await keep(await callOwner('account.setSafetyPin', { pin, oldPin }));
 }
 
-/** Has the server check a PIN before a change that will need it. */
-export const confirmSafetyPin = (pin) => callOwner('account.confirmSafetyPin', { pin });
+/** Has the server check the PIN, which also admits a new phone and stops a reset. Gives what the phone then keeps. */
+export const confirmSafetyPin = async (pin) => keepRightPin(await callSos('sos.confirmPin', { pin }));
 
 export async function finishPinReset(pin) {
     await keep(await callOwner('phones.finishPinReset', { pin }));
@@ -38,30 +44,23 @@ export async function saveDuressPin(duressPin, pin) {
     await keep(await callOwner('account.setDuressPin', { duressPin, pin }));
 }
 
-/**
- * Throws a Problem unless `pin` is right, and gives its hash. Only a phone that does not hold the PIN asks the server,
- * and then keeps it.
- */
-export async function verifySafetyPin(profile, pin) {
-    const kept = await keptPin(profile);
-    const accepted = kept ?? (await callSos('sos.confirmPin', { pin }));
-    const hash = await digest(accepted.salt, pin);
-    if (kept) await refuseIfWrong(kept, hash);
-    // A full or failing keychain must not turn the right PIN into a wrong one.
-    await keep(accepted).catch(() => {});
-    return hash;
-}
-
-async function refuseIfWrong(kept, hash) {
+async function confirmOnPhone(kept, pin) {
     const now = Date.now();
     const refuse = (reason, tries) =>
         new Problem(reason, { message: PIN_REFUSALS[reason], retryInMs: pinWaitMs(tries, now) });
     if (pinWaitMs(kept.tries, now) > 0) throw refuse('pinLocked', kept.tries);
-    if (kept.hashes.includes(hash)) return;
+    if (kept.hashes.includes(await digest(kept.salt, pin))) return keepRightPin(kept);
 
     const tries = afterWrongPin(kept.tries, now);
     await keep(kept, tries);
     throw refuse('wrongPin', tries);
+}
+
+/** Throws a Problem unless `pin` is right, and gives its hash. Only a phone that lacks the PIN asks the server. */
+export async function verifySafetyPin(profile, pin) {
+    const kept = await keptPin(profile);
+    const { salt } = await (kept ? confirmOnPhone(kept, pin) : confirmSafetyPin(pin));
+    return digest(salt, pin);
 }
 
 /** As `verifySafetyPin`, but gives a seal from which the server, and nobody else, can tell which PIN ended a session. */

@@ -1,6 +1,7 @@
 import { reportSightings } from './services/reportSightings.js';
 import { ringForAlarms } from './services/ringForAlarms.js';
 import { alarmsSlice } from './slice.js';
+import { detectorConcerns } from './utils/concerns.js';
 import { platform } from '../../services/platform.js';
 import { callInBackground } from '../../services/server.js';
 
@@ -10,4 +11,5 @@ export const detectorsFeature = {
         ({ store }) => ringForAlarms(store, platform.tray),
         ({ store }) => reportSightings(store, (sighting) => callInBackground('detectors.markSeen', sighting)),
     ],
+    concerns: detectorConcerns,
 };

@@ -2,6 +2,7 @@ import { limit, orderBy } from 'firebase/firestore';
 
 import { claimPushToken, followReach } from './services/reach.js';
 import { ACTIVITY_PAGE_ROWS, activityReceived, activitySlice, pushSlice, trayPromptSlice } from './slice.js';
+import { reachConcerns } from './utils/concerns.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { watchList } from '../../services/liveData.js';
 import { platform } from '../../services/platform.js';
@@ -28,4 +29,5 @@ export const notificationsFeature = {
     slices: [{ slice: activitySlice, version: 1 }, { slice: trayPromptSlice, version: 1 }, { slice: pushSlice }],
     whileSignedIn: [watchActivity, receivePushes, receiveTaps, followReach],
     evenUntrusted: claimPushToken,
+    concerns: reachConcerns,
 };

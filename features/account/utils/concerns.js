@@ -1,3 +1,5 @@
+import { selectProfile } from '../../../services/session.js';
+
 const NO_SAFETY_PIN = {
     type: 'noSafetyPin',
     key: 'noSafetyPin',
@@ -8,4 +10,8 @@ const NO_SAFETY_PIN = {
     route: '/settings',
 };
 
-export const accountConcerns = (profile) => profile && (profile.hasSafetyPin ? [] : [NO_SAFETY_PIN]);
+export function accountConcerns(state) {
+    const profile = selectProfile(state);
+    if (!profile) return null;
+    return profile.hasSafetyPin ? [] : [NO_SAFETY_PIN];
+}

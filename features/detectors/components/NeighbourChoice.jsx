@@ -14,13 +14,12 @@ import Text from '../../../components/Text.jsx';
 import { displayPhone } from '../../../functions/shared/phone.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
-import { hasLostNeighbour } from '../utils/concerns.js';
 
 function choiceStatus(device, contacts) {
     const { neighbourId } = device.detector;
     if (!neighbourId) return { tone: 'neutral', words: 'Nobody chosen' };
-    if (hasLostNeighbour(device, contacts)) return { tone: 'caution', words: 'That contact was deleted' };
-    const name = contacts?.find(({ id }) => id === neighbourId).name ?? 'A contact';
+    const name = contacts ? contacts.find(({ id }) => id === neighbourId)?.name : 'A contact';
+    if (!name) return { tone: 'caution', words: 'That contact was deleted' };
     return { tone: 'accent', words: `${name}, after 2 minutes` };
 }
 

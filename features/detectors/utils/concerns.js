@@ -1,10 +1,8 @@
 import { adviceFor, alertTimes, detectorStatus } from './detectorStatus.js';
 import { alarmTitle } from '../../../functions/shared/detectors.js';
 import { concernsAbout } from '../../devices/utils/concerns.js';
-
-/** Whether the contact chosen to hear of unseen alarms has been deleted. `contacts` is null until they are known. */
-export const hasLostNeighbour = ({ detector: { neighbourId } }, contacts) =>
-    Boolean(neighbourId && contacts?.every(({ id }) => id !== neighbourId));
+import { selectDevices } from '../../devices/slice.js';
+import { selectAlarms } from '../selectors.js';
 
 const alarmConcern = (alarm, now) => ({
     type: 'emergency',
@@ -17,23 +15,17 @@ const alarmConcern = (alarm, now) => ({
     route: '/alarm',
 });
 
-function checkDetector(device, { alarms, contacts }, now) {
-    const alarm = alarms.find(({ deviceId }) => deviceId === device.id);
-    const { tone, words } = detectorStatus(device, now, alarm);
+function checkDetector(device, now) {
+    const { tone, words } = detectorStatus(device, now);
     return concernsAbout(device, {
         status: tone === 'caution' && { type: 'unmonitored', words, detail: adviceFor(device) },
-        neighbour: hasLostNeighbour(device, contacts) && {
-            type: 'upkeep',
-            icon: 'account-remove-outline',
-            words: 'Its contact was deleted',
-            detail: 'Nobody else is texted if you miss its alarm.',
-            remedy: 'Choose someone else',
-        },
     });
 }
 
-/** `alarms` include those that only a push has told of, whose detectors may not be among `devices`. */
-export const detectorConcerns = (devices, known, now) => [
-    ...known.alarms.map((alarm) => alarmConcern(alarm, now)),
-    ...devices.filter((device) => device.detector).flatMap((device) => checkDetector(device, known, now)),
-];
+/** An alarm that only a push has told of counts too, though its detector may not be among the devices. */
+export function detectorConcerns(state, now) {
+    const alarms = selectAlarms(state);
+    const isCalm = ({ id, detector }) => detector && !alarms.some(({ deviceId }) => deviceId === id);
+    const calm = selectDevices(state).filter(isCalm);
+    return [...alarms.map((alarm) => alarmConcern(alarm, now)), ...calm.flatMap((one) => checkDetector(one, now))];
+}

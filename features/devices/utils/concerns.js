@@ -1,6 +1,7 @@
 import { connectionStatus, deviceRoute } from './describe.js';
 import { DEVICE_KINDS, isBatteryLow } from '../../../functions/shared/devices.js';
 import { KIND_LOOKS } from '../constants.js';
+import { selectDevices, selectDevicesUpdatedAt } from '../slice.js';
 
 /** A device's entries for the protection list. `found` maps a name for each check to its concern, if it has one. */
 export function concernsAbout(device, found) {
@@ -16,6 +17,12 @@ export function concernsAbout(device, found) {
             ...concern,
         }));
 }
+
+/** A feature's check, made of `check(device, now)` for each device that it `covers`. */
+export const checkEach = (covers, check) => (state, now) =>
+    selectDevices(state)
+        .filter(covers)
+        .flatMap((device) => check(device, now));
 
 const hasHeartbeat = (device) => device.heartbeatSec !== null;
 
@@ -39,4 +46,5 @@ const checkDevice = (device) =>
     });
 
 /** What can be wrong with a device of any kind. */
-export const deviceConcerns = (devices) => devices.flatMap(checkDevice);
+export const deviceConcerns = (state) =>
+    selectDevicesUpdatedAt(state) ? selectDevices(state).flatMap(checkDevice) : null;

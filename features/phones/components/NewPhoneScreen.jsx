@@ -13,7 +13,7 @@ import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { verifySafetyPin } from '../../../services/safetyPin.js';
+import { confirmSafetyPin } from '../../../services/safetyPin.js';
 import { selectThisPhone } from '../../../services/session.js';
 
 function resetWords(pinResetAt, now) {
@@ -42,7 +42,7 @@ export default function NewPhoneScreen({ isHome, children }) {
                 <Text ink="inkSoft">
                     Give your safety PIN once on this phone, so that a SIM alone cannot open your home.
                 </Text>
-                {inFront && <SafetyPinEntry submit={(pin) => verifySafetyPin({}, pin)} />}
+                {inFront && <SafetyPinEntry submit={confirmSafetyPin} />}
             </Card>
             <Text variant="small" ink="inkSoft" centred>
                 SOS works without it. Alarms come by text until then.

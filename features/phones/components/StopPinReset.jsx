@@ -3,15 +3,14 @@ import { useState } from 'react';
 import Button from '../../../components/Button.jsx';
 import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
 import Sheet from '../../../components/Sheet.jsx';
-import { verifySafetyPin } from '../../../services/safetyPin.js';
+import { confirmSafetyPin } from '../../../services/safetyPin.js';
 import { showToast } from '../../../services/toast.js';
 
 export default function StopPinReset({ onStopped }) {
     const [open, setOpen] = useState(false);
 
     async function stop(pin) {
-        // Given no profile, it passes over the phone's own copy and asks the server, which is what stops a reset.
-        await verifySafetyPin({}, pin);
+        await confirmSafetyPin(pin);
         setOpen(false);
         showToast('The reset was stopped');
         onStopped?.();

@@ -1,3 +1,5 @@
+import { selectPhones } from '../slice.js';
+
 const concernFor = ({ id, pinResetAt }) => ({
     type: 'strangePhone',
     key: `strangePhone:${id}`,
@@ -9,5 +11,6 @@ const concernFor = ({ id, pinResetAt }) => ({
     route: '/phones',
 });
 
-export const phoneConcerns = (phones) =>
-    phones && phones.filter(({ trusted, pinResetAt }) => !trusted || pinResetAt).map(concernFor);
+const isStrange = ({ trusted, pinResetAt }) => !trusted || pinResetAt;
+
+export const phoneConcerns = (state) => selectPhones(state)?.filter(isStrange).map(concernFor) ?? null;

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
+import { useStore } from 'react-redux';
 
 import FieldProblem from '../../../components/FieldProblem.jsx';
 import Row from '../../../components/Row.jsx';
@@ -8,6 +9,7 @@ import Text from '../../../components/Text.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 
 function ConcernRow({ concern: { icon, tone, title, detail, remedy, route, mend }, onLeave }) {
+    const store = useStore();
     const [problem, setProblem] = useState(null);
     const mending = useWrite(mend, setProblem, { local: true });
 
@@ -23,7 +25,7 @@ function ConcernRow({ concern: { icon, tone, title, detail, remedy, route, mend 
             title={title}
             detail={detail}
             end={false}
-            onPress={route ? go : () => mending.run()}
+            onPress={route ? go : () => mending.run(store)}
         >
             <Text variant="smallStrong" ink="accent">
                 {`${remedy}\u00a0›`}

@@ -1,6 +1,6 @@
 /**
- * A concern is `{ type, key, icon, title, detail, remedy }`, with the `route` where it is put right or a `mend()` that
- * does it. Its `brief` stands for it on the pill, where the title would repeat a card or a banner.
+ * A concern is `{ type, key, icon, title, detail, remedy }`, with the `route` where it is put right or a `mend(store)`
+ * that does it. Its `brief` stands for it on the pill, where the title would repeat a card or a banner.
  */
 const WORST_FIRST = [
     'emergency',

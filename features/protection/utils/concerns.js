@@ -1,3 +1,6 @@
+import { selectLive, selectOffline } from '../../../services/connection.js';
+import { openNetworkSettings } from '../../../services/phoneSettings.js';
+
 const OFFLINE = {
     type: 'phoneOffline',
     key: 'phoneOffline',
@@ -6,9 +9,18 @@ const OFFLINE = {
     brief: 'Cannot check right now',
     detail: 'Alarms can reach it only by text, and all else here may have changed.',
     remedy: 'Turn on data or Wi-Fi',
+    mend: openNetworkSettings,
 };
 
-export function connectionConcerns({ live, offline }, mend) {
-    if (offline) return [{ ...OFFLINE, mend }];
-    return live ? [] : null;
+export function connectionConcerns(state) {
+    if (selectOffline(state)) return [OFFLINE];
+    return selectLive(state) ? [] : null;
+}
+
+/** Takes what `useLocationAccess` gives. */
+export function locationConcerns({ ready, shortfall, mend }) {
+    if (!shortfall) return ready ? [] : null;
+    const { title, text, remedy } = shortfall;
+    const detail = `An SOS needs it. ${text}`;
+    return [{ type: 'noLocation', key: 'location', icon: 'map-marker-off-outline', title, detail, remedy, mend }];
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { deleteAccount } from './deletion.js';
 import { ERASE_TASK, eraseAccount } from './erasure.js';
-import { confirmSafetyPin, setDuressPin, setEndsByPinOnly, setSafetyPin } from './safetyPin.js';
+import { setDuressPin, setEndsByPinOnly, setSafetyPin } from './safetyPin.js';
 import { signOut } from './signOut.js';
 
 /** The guard does all of its work. */
@@ -11,7 +11,6 @@ const checkDate = { schema: z.object({}), repeatable: true, run() {} };
 export const account = {
     actions: {
         'account.checkDate': checkDate,
-        'account.confirmSafetyPin': confirmSafetyPin,
         'account.delete': deleteAccount,
         'account.setDuressPin': setDuressPin,
         'account.setEndsByPinOnly': setEndsByPinOnly,

@@ -52,7 +52,6 @@ test('with the code alone, every action is refused but SOS, the PIN, its reset a
         }
     }
     assert.deepEqual(allowed.sort(), [
-        'account.confirmSafetyPin',
         'account.signOut',
         'notifications.registerPush',
         'phones.askPinReset',

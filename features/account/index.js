@@ -1,0 +1,3 @@
+import { accountConcerns } from './utils/concerns.js';
+
+export const accountFeature = { concerns: accountConcerns };

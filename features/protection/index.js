@@ -1,0 +1,3 @@
+import { connectionConcerns } from './utils/concerns.js';
+
+export const protectionFeature = { concerns: connectionConcerns };
