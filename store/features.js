@@ -1,3 +1,4 @@
+import { accountFeature } from '../features/account/index.js';
 import { camerasFeature } from '../features/cameras/index.js';
 import { contactsFeature } from '../features/contacts/index.js';
 import { detectorsFeature } from '../features/detectors/index.js';
@@ -6,6 +7,7 @@ import { locksFeature } from '../features/locks/index.js';
 import { mediaFeature } from '../features/media/index.js';
 import { notificationsFeature } from '../features/notifications/index.js';
 import { phonesFeature } from '../features/phones/index.js';
+import { protectionFeature } from '../features/protection/index.js';
 import { sosFeature } from '../features/sos/index.js';
 import { vehiclesFeature } from '../features/vehicles/index.js';
 import { connectionSlice } from '../services/connection.js';
@@ -24,9 +26,11 @@ const SHARED_SLICES = [
  * - `whileSignedIn({ uid, store })`: starts its listeners or queues, and returns the function that stops them.
  *   They wait until the phone is trusted.
  * - `evenUntrusted({ uid, store })`: the same, for what must also run before the phone has given the safety PIN.
+ * - `concerns(state, now)`: its entries for Home's protection list, or null while it cannot tell.
  */
 export const features = [
     { slices: SHARED_SLICES },
+    accountFeature,
     camerasFeature,
     contactsFeature,
     detectorsFeature,
@@ -35,6 +39,7 @@ export const features = [
     mediaFeature,
     notificationsFeature,
     phonesFeature,
+    protectionFeature,
     sosFeature,
     vehiclesFeature,
 ];

@@ -3,6 +3,7 @@ import { dropPlayedClips } from './services/playing.js';
 import { forgetLogins } from './services/recorder/logins.js';
 import { dropOrphanedStills } from './services/stills.js';
 import { stillsSlice } from './slice.js';
+import { cameraConcerns } from './utils/concerns.js';
 import { observe } from '../../services/observe.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
 
@@ -27,4 +28,5 @@ export const camerasFeature = {
         ];
         return () => stops.forEach((stop) => stop());
     },
+    concerns: cameraConcerns,
 };

@@ -1,6 +1,7 @@
 import { orderBy } from 'firebase/firestore';
 
 import { contactsReceived, contactsSlice } from './slice.js';
+import { contactConcerns } from './utils/concerns.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { watchList } from '../../services/liveData.js';
 
@@ -10,4 +11,5 @@ export const contactsFeature = {
         watchList(userPath(uid, 'contacts'), [orderBy('addedAt')], (list) =>
             store.dispatch(contactsReceived({ list, at: Date.now() })),
         ),
+    concerns: contactConcerns,
 };

@@ -1,6 +1,7 @@
 import { orderBy } from 'firebase/firestore';
 
 import { devicesReceived, devicesSlice } from './slice.js';
+import { deviceConcerns } from './utils/concerns.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { watchList } from '../../services/liveData.js';
 
@@ -10,4 +11,5 @@ export const devicesFeature = {
         watchList(userPath(uid, 'devices'), [orderBy('addedAt')], (list) =>
             store.dispatch(devicesReceived({ list, at: Date.now() })),
         ),
+    concerns: deviceConcerns,
 };

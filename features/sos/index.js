@@ -3,6 +3,7 @@ import { evidenceSlice } from './evidenceSlice.js';
 import { discardCopies } from './services/evidenceFiles.js';
 import { startSosRunner } from './services/runner.js';
 import { countdownHandedOver, sosSlice } from './slice.js';
+import { checkInConcerns, sosConcerns } from './utils/concerns.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { watchAppState } from '../../services/appState.js';
 import { selectHasNetwork } from '../../services/connection.js';
@@ -41,4 +42,5 @@ export const sosFeature = {
     ],
     whileSignedIn: watchCheckIn,
     evenUntrusted: runSos,
+    concerns: [sosConcerns, checkInConcerns],
 };

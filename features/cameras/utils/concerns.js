@@ -1,4 +1,4 @@
-import { concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
+import { checkEach, concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
 
 // A video lock's silence is told with the locks.
 const SILENT_DETAILS = {
@@ -6,7 +6,7 @@ const SILENT_DETAILS = {
     dashCam: 'It may not be recording. Check its power and its signal.',
 };
 
-export const cameraConcerns = (devices, now) =>
-    devices
-        .filter(({ kind }) => kind in SILENT_DETAILS)
-        .flatMap((device) => concernsAbout(device, { silence: silenceOf(device, now, SILENT_DETAILS[device.kind]) }));
+const checkCamera = (device, now) =>
+    concernsAbout(device, { silence: silenceOf(device, now, SILENT_DETAILS[device.kind]) });
+
+export const cameraConcerns = checkEach(({ kind }) => kind in SILENT_DETAILS, checkCamera);

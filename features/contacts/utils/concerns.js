@@ -1,4 +1,7 @@
 import { textStatus } from '../../../utils/textStatus.js';
+import { selectDevices } from '../../devices/slice.js';
+import { concernsAbout } from '../../devices/utils/concerns.js';
+import { selectKnownContacts } from '../slice.js';
 
 const NO_CONTACTS = {
     type: 'sosUnheard',
@@ -20,8 +23,26 @@ const failedDrill = ({ id, name }) => ({
     route: '/contacts',
 });
 
-export function contactConcerns(contacts) {
+const DELETED_NEIGHBOUR = {
+    type: 'upkeep',
+    icon: 'account-remove-outline',
+    words: 'Its contact was deleted',
+    detail: 'Nobody else is texted if you miss its alarm.',
+    remedy: 'Choose someone else',
+};
+
+function checkNeighbour(device, contacts) {
+    const neighbourId = device.detector?.neighbourId;
+    const isDeleted = neighbourId && !contacts.some(({ id }) => id === neighbourId);
+    return concernsAbout(device, { neighbour: isDeleted && DELETED_NEIGHBOUR });
+}
+
+export function contactConcerns(state) {
+    const contacts = selectKnownContacts(state);
     if (!contacts) return null;
-    if (contacts.length === 0) return [NO_CONTACTS];
-    return contacts.filter(({ drill }) => textStatus(drill?.state).tone === 'caution').map(failedDrill);
+    return [
+        ...(contacts.length === 0 ? [NO_CONTACTS] : []),
+        ...contacts.filter(({ drill }) => textStatus(drill?.state).tone === 'caution').map(failedDrill),
+        ...selectDevices(state).flatMap((device) => checkNeighbour(device, contacts)),
+    ];
 }

@@ -1,7 +1,7 @@
 import { adviceFor, alertTimes, detectorStatus } from './detectorStatus.js';
 import { alarmTitle } from '../../../functions/shared/detectors.js';
-import { concernsAbout } from '../../devices/utils/concerns.js';
 import { selectDevices } from '../../devices/slice.js';
+import { concernsAbout } from '../../devices/utils/concerns.js';
 import { selectAlarms } from '../selectors.js';
 
 const alarmConcern = (alarm, now) => ({

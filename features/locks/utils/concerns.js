@@ -1,5 +1,5 @@
 import { guestsInDoubt } from './lockStatus.js';
-import { concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
+import { checkEach, concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
 
 const BOLTS = {
     jammed: { type: 'doorAtRisk', words: 'Jammed', detail: 'The door may not be locked. Free the bolt by hand.' },
@@ -20,5 +20,4 @@ function checkLock(device, now) {
     });
 }
 
-export const lockConcerns = (devices, now) =>
-    devices.filter((device) => device.lock).flatMap((device) => checkLock(device, now));
+export const lockConcerns = checkEach((device) => device.lock, checkLock);

@@ -1,4 +1,6 @@
 import { checkInStanding } from './checkIn.js';
+import { checkInSlice } from '../checkInSlice.js';
+import { selectSession, selectSosElsewhere, selectUntoldEnd } from '../slice.js';
 
 const SOS_ON = {
     type: 'emergency',
@@ -22,9 +24,13 @@ const END_UNSENT = {
     route: '/sos',
 };
 
-export const sosConcerns = ({ isOn, endUnsent }) => [isOn && SOS_ON, endUnsent && END_UNSENT].filter(Boolean);
+export function sosConcerns(state) {
+    const isOn = selectSession(state) || selectSosElsewhere(state);
+    return [isOn && SOS_ON, selectUntoldEnd(state)?.unsent && END_UNSENT].filter(Boolean);
+}
 
-export function checkInConcerns({ current, updatedAt }, now) {
+export function checkInConcerns(state, now) {
+    const { current, updatedAt } = checkInSlice.selectSlice(state);
     if (!current) return updatedAt ? [] : null;
     const { tone, title, words } = checkInStanding(current, now);
     if (tone !== 'caution') return [];
@@ -40,12 +46,4 @@ export function checkInConcerns({ current, updatedAt }, now) {
             route: '/check-in',
         },
     ];
-}
-
-/** Takes what `useLocationAccess` gives. */
-export function locationConcerns({ ready, shortfall, mend }) {
-    if (!shortfall) return ready ? [] : null;
-    const { title, text, remedy } = shortfall;
-    const detail = `An SOS needs it. ${text}`;
-    return [{ type: 'noLocation', key: 'location', icon: 'map-marker-off-outline', title, detail, remedy, mend }];
 }

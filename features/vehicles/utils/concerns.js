@@ -1,6 +1,6 @@
 import { engineStatus } from './engineWords.js';
 import { vehicleStatus } from './vehicleStatus.js';
-import { concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
+import { checkEach, concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
 
 function checkVehicle(device, now) {
     const [position, engine] = [vehicleStatus(device, now), engineStatus(device)];
@@ -28,5 +28,4 @@ function checkVehicle(device, now) {
     });
 }
 
-export const vehicleConcerns = (devices, now) =>
-    devices.filter((device) => device.vehicle).flatMap((device) => checkVehicle(device, now));
+export const vehicleConcerns = checkEach((device) => device.vehicle, checkVehicle);

@@ -61,7 +61,7 @@ describe('each action', () => {
 
 test('a spoiled call, or a name that every object has, runs no action', async () => {
     for (const [name, action] of [
-        ['owner', 'account.confirmSafetyPin'],
+        ['owner', 'account.setEndsByPinOnly'],
         ['sos', 'sos.confirmPin'],
     ]) {
         const valid = { action, id: newKey(), sentAt: now, input: ACTION_EXAMPLES[action]() };
@@ -191,7 +191,7 @@ test('with every limit on rate used up, an SOS and an alarm still go out', async
         record.path.startsWith('rateLimits/') ? { ...record, data: { count: Infinity, expiresAt: now + 1 } } : record;
     world.server.store = { ...store, read: async (paths) => (await store.read(paths)).map(usedUp) };
     await assert.rejects(owner.call('contacts.drill'), { reason: 'tooMany' });
-    const guess = () => owner.call('account.confirmSafetyPin', { pin: '0000' }).catch(({ reason }) => reason);
+    const guess = () => owner.sos('sos.confirmPin', { pin: '0000' }).catch(({ reason }) => reason);
     while ((await guess()) === 'wrongPin');
     assert.equal(await guess(), 'pinLocked');
 

@@ -62,7 +62,6 @@ const runningCheckIn = async (home) => ({ ...(await home.owner.call('sos.startCh
 /** Each is given a furnished home. */
 export const ACTION_EXAMPLES = {
     'account.checkDate': () => ({}),
-    'account.confirmSafetyPin': () => ({ pin }),
     'account.delete': ({ guest }) => ({ pin, accepted: [guest.deviceId] }),
     'account.setDuressPin': () => ({ pin, duressPin: '7391' }),
     'account.setEndsByPinOnly': () => ({ pin, endsByPinOnly: true }),
