@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
-import { RADIUS, SPACE, TOUCH_PX } from '../constants/metrics.js';
+import { SPACE, TOUCH_PX } from '../constants/metrics.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 const KINDS = {
@@ -48,13 +48,15 @@ export default function Button({ title, label = title, icon, kind = 'main', size
 
 const styles = StyleSheet.create({
     button: {
+        maxWidth: '100%',
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
         gap: SPACE.sm,
         paddingHorizontal: SPACE.gutter,
         paddingVertical: SPACE.sm,
-        borderRadius: RADIUS.capsule,
+        // A capsule on one line. A full radius would cut the corners of a title that wraps.
+        borderRadius: HEIGHTS_PX.large / 2,
         overflow: 'hidden',
     },
     title: { flexShrink: 1 },

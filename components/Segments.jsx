@@ -54,11 +54,12 @@ const styles = StyleSheet.create({
     segment: {
         flexGrow: 1,
         minWidth: TOUCH_PX,
+        maxWidth: '100%',
         minHeight: TOUCH_PX,
         justifyContent: 'center',
         paddingHorizontal: SPACE.sm - 1,
         borderWidth: 1,
         borderColor: 'transparent',
-        borderRadius: RADIUS.capsule,
+        borderRadius: TOUCH_PX / 2,
     },
 });

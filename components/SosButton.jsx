@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 import { EmergencyContext } from './EmergencyContext.js';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
-import { RADIUS } from '../constants/metrics.js';
+import { RADIUS, SMALL_SOS_PX } from '../constants/metrics.js';
 import { usePalette } from '../hooks/usePalette.js';
 
-export default function SosButton({ size = 52, ring = 'alarmRing', style }) {
+export default function SosButton({ size = SMALL_SOS_PX, ring = 'alarmRing', style }) {
     const palette = usePalette();
     const { onSos } = useContext(EmergencyContext);
     if (!onSos) return null;

@@ -1,0 +1,20 @@
+import { TYPE_SCALE } from '../constants/typeScale.js';
+
+// Inter's average, in font sizes. A wrong guess makes the bar taller, and cuts nothing.
+const LETTER_WIDTH = 0.54;
+const BAR_LINES = 3;
+
+function linesOf(text, variant, roomPx) {
+    const letters = text.replace(/\p{M}/gu, '').length;
+    return Math.ceil((letters * LETTER_WIDTH * TYPE_SCALE[variant].fontSize) / roomPx);
+}
+
+/** The largest text variant in which a title fits the `roomPx` between a bar's buttons, or null when none does. */
+export function titleFit({ title, subtitle }, roomPx) {
+    const spareLines = BAR_LINES - linesOf(subtitle || '', 'small', roomPx);
+    const fits = (variant, mostLines) =>
+        linesOf(title, variant, roomPx) <= Math.min(mostLines, spareLines) &&
+        title.split(' ').every((word) => linesOf(word, variant, roomPx) <= 1);
+    if (fits('name', 1)) return 'name';
+    return fits('strong', 2) ? 'strong' : null;
+}
