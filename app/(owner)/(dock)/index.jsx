@@ -10,7 +10,15 @@ import { useVerdict } from '../../../features/protection/hooks/useVerdict.js';
 import VehicleTile from '../../../features/vehicles/components/VehicleTile.jsx';
 import { features } from '../../../store/features.js';
 
-const TILES = { cameras: CameraTile, locks: LockTile, detectors: DetectorTile, vehicles: VehicleTile };
+const TILES = {
+    camera: CameraTile,
+    dashCam: CameraTile,
+    gasDetector: DetectorTile,
+    lock: LockTile,
+    smokeDetector: DetectorTile,
+    tracker: VehicleTile,
+    videoLock: LockTile,
+};
 
 const CHECKS = features.flatMap((feature) => feature.concerns ?? []);
 

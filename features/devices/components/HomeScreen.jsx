@@ -24,12 +24,12 @@ const DeviceGrid = memo(function DeviceGrid({ devices, updatedAt, tiles, actions
     const { rows, wide } = homeRows(devices, useColumns());
 
     function renderItem({ item }) {
-        const Tile = tiles[item.group];
         const row = (
             <GridRow columns={item.columns}>
-                {item.devices.map((device) => (
-                    <Tile key={device.id} device={device} />
-                ))}
+                {item.devices.map((device) => {
+                    const Tile = tiles[device.kind];
+                    return <Tile key={device.id} device={device} />;
+                })}
             </GridRow>
         );
         return item.title ? <Section title={item.title}>{row}</Section> : row;
@@ -67,7 +67,7 @@ const DeviceGrid = memo(function DeviceGrid({ devices, updatedAt, tiles, actions
     );
 });
 
-/** `tiles` maps each group of devices to its card. `actions` join the greeting, and `children` follow it. */
+/** `tiles` maps each kind of device to its card. `actions` join the greeting, and `children` follow it. */
 export default function HomeScreen(props) {
     // Deferred, so that the report which raises an alarm paints the alert screen before it redraws the list behind it.
     const devices = useDeferredValue(useSelector(selectDevices));

@@ -10,16 +10,14 @@ const PHONE_COLUMNS = 2;
  */
 export function homeRows(devices, fittingColumns) {
     const groups = Object.entries(GROUP_TITLES).map(([group, title]) => ({
-        group,
         title,
         members: devices.filter((device) => DEVICE_KINDS[device.kind].group === group),
     }));
     const columns = Math.min(fittingColumns, Math.max(1, ...groups.map(({ members }) => members.length)));
     const wide = columns > PHONE_COLUMNS;
-    const rows = groups.flatMap(({ group, title, members }) =>
+    const rows = groups.flatMap(({ title, members }) =>
         inRows(members, columns).map((row, index) => ({
-            key: `${group}:${index}`,
-            group,
+            key: `${title}:${index}`,
             title: index === 0 ? title : null,
             columns: wide ? columns : Math.min(columns, members.length),
             devices: row,

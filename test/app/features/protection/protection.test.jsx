@@ -62,6 +62,7 @@ test.each([
     ['Door: Unlocked', door({ bolt: 'unlocked' }), '/lock/lock'],
     ['Door: Offline since 23:10', door({}, SILENT), '/lock/lock'],
     ['Gate: Offline since 23:10', device('camera', 'Gate', SILENT), '/camera/camera'],
+    ['Dash: Offline since 23:10', device('dashCam', 'Dash', SILENT), '/camera/dashCam'],
     ['Car: Offline since 23:10', car({}, SILENT), '/vehicle/tracker'],
     ['Car: No position yet', car({ position: null }), '/vehicle/tracker'],
     ['Car: Tracker lost power', car({ powerLost: true }), '/vehicle/tracker'],
