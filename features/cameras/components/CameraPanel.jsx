@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import CameraFacts from './CameraFacts.jsx';
 import CameraSettings from './CameraSettings.jsx';
-import LiveView from './LiveView.jsx';
-import Playback from './Playback.jsx';
+import LiveView from './live/LiveView.jsx';
+import Playback from './playback/Playback.jsx';
 import UnmonitoredNotice from './recorder/UnmonitoredNotice.jsx';
 import Segments from '../../../components/Segments.jsx';
 import { SPACE } from '../../../constants/metrics.js';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import LiveView from './LiveView.jsx';
+import LiveView from './live/LiveView.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import { supports } from '../../../functions/shared/devices.js';

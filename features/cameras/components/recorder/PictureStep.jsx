@@ -12,8 +12,8 @@ import DetailsFields from '../../../devices/components/DetailsFields.jsx';
 import FirstDeviceStep from '../../../devices/components/FirstDeviceStep.jsx';
 import { useLiveStream } from '../../hooks/useLiveStream.js';
 import { recorderCamera } from '../../services/recorder/recorderCamera.js';
-import StreamCover from '../StreamCover.jsx';
-import StreamTag from '../StreamTag.jsx';
+import StreamCover from '../live/StreamCover.jsx';
+import StreamTag from '../live/StreamTag.jsx';
 
 function Preview({ draft, onSeen }) {
     const camera = useMemo(() => recorderCamera(draft.recorder, async () => draft.logins), [draft]);

@@ -3,7 +3,7 @@ import { lockAsync, unlockAsync } from 'expo-screen-orientation';
 import { AppState } from 'react-native';
 
 import PhoneFullscreen from '../../../../components/video/PhoneFullscreen.jsx';
-import LiveView from '../../../../features/cameras/components/LiveView.jsx';
+import LiveView from '../../../../features/cameras/components/live/LiveView.jsx';
 import { serverAnswered } from '../../../../services/connection.js';
 import { provide } from '../../../../services/platform.js';
 import { Problem } from '../../../../utils/problemWords.js';

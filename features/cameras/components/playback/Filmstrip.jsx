@@ -2,12 +2,12 @@ import { useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import RecordingPicture from './RecordingPicture.jsx';
-import Tappable from '../../../components/Tappable.jsx';
-import PictureTag from '../../../components/video/PictureTag.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
-import { lagosClock } from '../../../functions/shared/time.js';
-import { usePalette } from '../../../hooks/usePalette.js';
-import { recordingTitle, secondsIn, TRIGGERS } from '../utils/recordings.js';
+import Tappable from '../../../../components/Tappable.jsx';
+import PictureTag from '../../../../components/video/PictureTag.jsx';
+import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { lagosClock } from '../../../../functions/shared/time.js';
+import { usePalette } from '../../../../hooks/usePalette.js';
+import { recordingTitle, secondsIn, TRIGGERS } from '../../utils/recordings.js';
 
 const FRAME_PX = 144;
 const PITCH_PX = FRAME_PX + SPACE.sm;

@@ -1,15 +1,15 @@
 import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import Icon from '../../../components/Icon.jsx';
-import IconButton from '../../../components/IconButton.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Sheet from '../../../components/Sheet.jsx';
-import { RADIUS } from '../../../constants/metrics.js';
-import { clamp } from '../../../functions/shared/clamp.js';
-import { usePalette } from '../../../hooks/usePalette.js';
-import { useCameraProblem } from '../hooks/useCameraProblem.js';
-import { createSteering } from '../services/steering.js';
+import Icon from '../../../../components/Icon.jsx';
+import IconButton from '../../../../components/IconButton.jsx';
+import Notice from '../../../../components/Notice.jsx';
+import Sheet from '../../../../components/Sheet.jsx';
+import { RADIUS } from '../../../../constants/metrics.js';
+import { clamp } from '../../../../functions/shared/clamp.js';
+import { usePalette } from '../../../../hooks/usePalette.js';
+import { useCameraProblem } from '../../hooks/useCameraProblem.js';
+import { createSteering } from '../../services/steering.js';
 
 const ARROWS = {
     up: { label: 'Tilt up', place: { top: '3%' } },

@@ -2,22 +2,22 @@ import { useState } from 'react';
 
 import LiveControls from './LiveControls.jsx';
 import PanTiltSheet from './PanTiltSheet.jsx';
-import ProblemNotice from './ProblemNotice.jsx';
+import ProblemNotice from '../ProblemNotice.jsx';
 import StreamCover from './StreamCover.jsx';
 import StreamTag from './StreamTag.jsx';
-import FilePicture from '../../../components/video/FilePicture.jsx';
-import PictureButton from '../../../components/video/PictureButton.jsx';
-import PictureTag from '../../../components/video/PictureTag.jsx';
-import VideoFrame from '../../../components/video/VideoFrame.jsx';
-import VideoPicture from '../../../components/video/VideoPicture.jsx';
-import { SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
-import { useNow } from '../../../hooks/useNow.js';
-import { useOnScreen } from '../../../hooks/useOnScreen.js';
-import { useLiveStream } from '../hooks/useLiveStream.js';
-import { useSaving } from '../hooks/useSaving.js';
-import { useStill } from '../hooks/useStill.js';
-import { useTake } from '../hooks/useTake.js';
-import { useTalk } from '../hooks/useTalk.js';
+import FilePicture from '../../../../components/video/FilePicture.jsx';
+import PictureButton from '../../../../components/video/PictureButton.jsx';
+import PictureTag from '../../../../components/video/PictureTag.jsx';
+import VideoFrame from '../../../../components/video/VideoFrame.jsx';
+import VideoPicture from '../../../../components/video/VideoPicture.jsx';
+import { SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';
+import { useNow } from '../../../../hooks/useNow.js';
+import { useOnScreen } from '../../../../hooks/useOnScreen.js';
+import { useLiveStream } from '../../hooks/useLiveStream.js';
+import { useSaving } from '../../hooks/useSaving.js';
+import { useStill } from '../../hooks/useStill.js';
+import { useTake } from '../../hooks/useTake.js';
+import { useTalk } from '../../hooks/useTalk.js';
 
 function RecordingTag({ startedAt }) {
     const wholeSec = Math.round((useNow(SECOND_MS) - startedAt) / SECOND_MS);

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
 
-import ProblemNotice from './ProblemNotice.jsx';
-import Button from '../../../components/Button.jsx';
-import { selectMedia } from '../../../services/media.js';
-import { useSaving } from '../hooks/useSaving.js';
-import { secondsIn } from '../utils/recordings.js';
+import Button from '../../../../components/Button.jsx';
+import { selectMedia } from '../../../../services/media.js';
+import { useSaving } from '../../hooks/useSaving.js';
+import { secondsIn } from '../../utils/recordings.js';
+import ProblemNotice from '../ProblemNotice.jsx';
 
 /** A recording that is already on the phone is not fetched twice, unless it has grown since. */
 export default function SaveClip({ feed, recording }) {

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import Text from '../../../components/Text.jsx';
-import SeekTrack from '../../../components/video/SeekTrack.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
-import { DAY_MS, MINUTE_MS } from '../../../functions/shared/time.js';
-import { usePalette } from '../../../hooks/usePalette.js';
-import { recordingTitle, unbrokenSpans } from '../utils/recordings.js';
+import Text from '../../../../components/Text.jsx';
+import SeekTrack from '../../../../components/video/SeekTrack.jsx';
+import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { DAY_MS, MINUTE_MS } from '../../../../functions/shared/time.js';
+import { usePalette } from '../../../../hooks/usePalette.js';
+import { recordingTitle, unbrokenSpans } from '../../utils/recordings.js';
 
 const HOURS = ['00', '06', '12', '18', '24'];
 const DAY_MINUTES = DAY_MS / MINUTE_MS;

@@ -1,4 +1,4 @@
-import PictureTag from '../../../components/video/PictureTag.jsx';
+import PictureTag from '../../../../components/video/PictureTag.jsx';
 
 const TAGS = {
     live: { icon: 'access-point', ink: 'live', words: 'LIVE' },

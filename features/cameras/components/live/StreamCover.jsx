@@ -1,6 +1,6 @@
-import FrameCover from '../../../components/video/FrameCover.jsx';
-import { problemWords } from '../../../utils/problemWords.js';
-import { MAX_TRIES } from '../utils/streamRules.js';
+import FrameCover from '../../../../components/video/FrameCover.jsx';
+import { problemWords } from '../../../../utils/problemWords.js';
+import { MAX_TRIES } from '../../utils/streamRules.js';
 
 export default function StreamCover({ stream: { phase, failures, problem, retry } }) {
     if (problem?.reason === 'wrongLogin') {

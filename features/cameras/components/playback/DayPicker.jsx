@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import IconButton from '../../../components/IconButton.jsx';
-import Text from '../../../components/Text.jsx';
-import { SPACE, TOUCH_PX } from '../../../constants/metrics.js';
-import { DAY_MS, lagosDay } from '../../../functions/shared/time.js';
-import { useNow } from '../../../hooks/useNow.js';
+import IconButton from '../../../../components/IconButton.jsx';
+import Text from '../../../../components/Text.jsx';
+import { SPACE, TOUCH_PX } from '../../../../constants/metrics.js';
+import { DAY_MS, lagosDay } from '../../../../functions/shared/time.js';
+import { useNow } from '../../../../hooks/useNow.js';
 
 export default function DayPicker({ day, oldestAt, count, onChange }) {
     const now = useNow();

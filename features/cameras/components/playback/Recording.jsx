@@ -1,14 +1,14 @@
 import { useSelector } from 'react-redux';
 
 import RecordingPicture from './RecordingPicture.jsx';
-import ClipPlayer from '../../../components/video/ClipPlayer.jsx';
-import FrameCover from '../../../components/video/FrameCover.jsx';
-import PictureTag from '../../../components/video/PictureTag.jsx';
-import PosterFrame from '../../../components/video/PosterFrame.jsx';
-import VideoFrame from '../../../components/video/VideoFrame.jsx';
-import { selectOffline } from '../../../services/connection.js';
-import { useClip } from '../hooks/useClip.js';
-import { recordingTitle, secondsIn, TRIGGERS } from '../utils/recordings.js';
+import ClipPlayer from '../../../../components/video/ClipPlayer.jsx';
+import FrameCover from '../../../../components/video/FrameCover.jsx';
+import PictureTag from '../../../../components/video/PictureTag.jsx';
+import PosterFrame from '../../../../components/video/PosterFrame.jsx';
+import VideoFrame from '../../../../components/video/VideoFrame.jsx';
+import { selectOffline } from '../../../../services/connection.js';
+import { useClip } from '../../hooks/useClip.js';
+import { recordingTitle, secondsIn, TRIGGERS } from '../../utils/recordings.js';
 
 /** One recording, fetched from the camera only once the user presses Play. */
 export default function Recording({ feed, recording }) {

@@ -5,12 +5,12 @@ import DayTrack from './DayTrack.jsx';
 import Filmstrip from './Filmstrip.jsx';
 import Recording from './Recording.jsx';
 import SaveClip from './SaveClip.jsx';
-import Card from '../../../components/Card.jsx';
-import FrameCover from '../../../components/video/FrameCover.jsx';
-import VideoFrame from '../../../components/video/VideoFrame.jsx';
-import { lagosDayStart } from '../../../functions/shared/time.js';
-import { useRecordings } from '../hooks/useRecordings.js';
-import { nearestTo } from '../utils/recordings.js';
+import Card from '../../../../components/Card.jsx';
+import FrameCover from '../../../../components/video/FrameCover.jsx';
+import VideoFrame from '../../../../components/video/VideoFrame.jsx';
+import { lagosDayStart } from '../../../../functions/shared/time.js';
+import { useRecordings } from '../../hooks/useRecordings.js';
+import { nearestTo } from '../../utils/recordings.js';
 
 function coverFor({ recordings, problem, retry }) {
     if (problem) return { icon: 'alert-outline', title: 'Cannot load recordings', text: problem, onRetry: retry };
