@@ -30,8 +30,9 @@ export function tryCode(state, codeHash, now) {
     if (sameHash(state.codeHash, codeHash)) return { state: { ...state, ...NO_CODE } };
 
     const triesLeft = MAX_FAILURES - state.failures - 1;
-    if (triesLeft === 0)
+    if (triesLeft === 0) {
         return { state: { ...state, ...NO_CODE, lockedUntil: now + LOCK_MS }, refusal: locked(LOCK_MS) };
+    }
     const message = `Wrong code. ${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
     return {
         state: { ...state, failures: state.failures + 1 },

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { deleteAccount } from './deletion.js';
 import { ERASE_TASK, eraseAccount } from './erasure.js';
-import { setDuressPin, setEndsByPinOnly, setSafetyPin } from './safetyPin.js';
+import { confirmSafetyPin, setDuressPin, setEndsByPinOnly, setSafetyPin } from './pinActions.js';
 import { signOut } from './signOut.js';
 
-/** The guard does all of its work. */
+/** Lets a phone find out that its clock is wrong, from the guard's refusal. */
 const checkDate = { schema: z.object({}), repeatable: true, run() {} };
 
 export const account = {
@@ -17,6 +17,8 @@ export const account = {
         'account.setSafetyPin': setSafetyPin,
         'account.signOut': signOut,
     },
+    // On the warm function, since a phone that lacks the PIN's hashes needs it to end an SOS.
+    sosActions: { 'sos.confirmPin': confirmSafetyPin },
     tasks: { [ERASE_TASK]: eraseAccount },
     expiring: ['signInCodes'],
 };

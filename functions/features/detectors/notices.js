@@ -49,8 +49,9 @@ export function neighbourText(device, owner) {
 /** Tells the owner what became of the text to the contact `name`: an outcome of `outbox.js`, or "deleted". */
 export function neighbourNotice(device, outcome, name) {
     const unseen = `Nobody saw the alarm from ${nameAndPlace(device)}`;
-    if (outcome === 'sent')
+    if (outcome === 'sent') {
         return { level: 'security', title: 'Neighbour texted', body: `${unseen}, so ${name} was texted.` };
+    }
     const cause =
         outcome === 'deleted' ? 'the contact chosen for it was deleted' : `the text to ${name} could not be sent`;
     return { level: 'security', title: 'Neighbour not texted', body: `${unseen}, and ${cause}.` };

@@ -30,9 +30,9 @@ export function sendNotice(tx, { ownerId, deviceId = null, channels }, notice) {
     }
     if (channels.sms) textOwner(tx, ownerId, notice);
     if (channels.inApp) {
-        const { level, title, body } = notice;
-        const entry = { id, deviceId, level, title, body, at: tx.now, expiresAt: tx.now + ACTIVITY_KEPT_MS };
-        tx.set(userPath(ownerId, 'activity', id), entry);
+        const { level, title, body, data } = notice;
+        const entry = { id, deviceId, about: data?.about ?? null, level, title, body };
+        tx.set(userPath(ownerId, 'activity', id), { ...entry, at: tx.now, expiresAt: tx.now + ACTIVITY_KEPT_MS });
     }
 }
 

@@ -2,19 +2,17 @@ import { z } from 'zod';
 
 import { vaultPath } from '../../services/privatePaths.js';
 import { keyedHash } from '../../services/secrets.js';
+import { savePrivately } from '../phones/records.js';
 
 const holderPath = (pushToken) => `pushTokens/${keyedHash('pushToken', pushToken)}`;
-
-function updatePhone(tx, { ownerId, phoneId }, fields) {
-    const { phones } = tx.current(vaultPath(ownerId));
-    tx.update(vaultPath(ownerId), { phones: { ...phones, [phoneId]: { ...phones[phoneId], ...fields } } });
-}
 
 /** A token serves one sign-in. The last may have ended offline, so it cannot be trusted to have given the token up. */
 async function takeOver(tx, holder, pushToken) {
     const previous = await tx.get(holderPath(pushToken));
     const vault = previous && (await tx.get(vaultPath(previous.ownerId)));
-    if (vault?.phones[previous.phoneId]?.pushToken === pushToken) updatePhone(tx, previous, { pushToken: null });
+    if (vault?.phones[previous.phoneId]?.pushToken === pushToken) {
+        savePrivately(tx, previous.ownerId, previous.phoneId, { pushToken: null });
+    }
     tx.set(holderPath(pushToken), holder);
 }
 
@@ -24,9 +22,8 @@ export const registerPush = {
     repeatable: true,
     evenUntrusted: true,
     async run(tx, { pushToken, allowed }, { uid, phoneId }) {
-        const holder = { ownerId: uid, phoneId };
-        if (pushToken) await takeOver(tx, holder, pushToken);
-        updatePhone(tx, holder, { pushToken, muted: !allowed });
+        if (pushToken) await takeOver(tx, { ownerId: uid, phoneId }, pushToken);
+        savePrivately(tx, uid, phoneId, { pushToken, muted: !allowed });
         return { pushSetUp: Boolean(tx.server.push) };
     },
 };

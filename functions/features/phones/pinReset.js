@@ -65,6 +65,6 @@ export const finishPinReset = {
         // A kidnapper can wait the reset out. Refusing it would leave a forgetful owner with no way to end either.
         if (vault.activeSosId || vault.checkIn) tellContacts(tx, caller, pinWasResetText);
         const pins = withChangedPin({ sealingHashes: vault.sealingHashes }, null, hashSafetyPin(uid, pin));
-        return saveSafetyPins(tx, uid, { ...pins, wrongPins: NO_WRONG_PINS });
+        return saveSafetyPins(tx, uid, { ...pins, wrongPins: NO_WRONG_PINS, untrustedWrongPins: NO_WRONG_PINS });
     },
 };

@@ -15,10 +15,15 @@ export const listPhones = (tx, uid) => tx.list(userPath(uid, 'phones'));
 export const otherPhones = async (tx, { uid, phoneId }) =>
     (await listPhones(tx, uid)).filter(({ id }) => id !== phoneId);
 
-export function savePhone(tx, uid, id, fields) {
+/** For the fields that only the vault holds. Gives the whole record. */
+export function savePrivately(tx, uid, id, fields) {
     const phone = { ...phonesOf(tx, uid)[id], ...fields };
     tx.update(vaultPath(uid), { phones: { ...phonesOf(tx, uid), [id]: phone } });
-    const { name, signedInAt, trusted, pinResetAt } = phone;
+    return phone;
+}
+
+export function savePhone(tx, uid, id, fields) {
+    const { name, signedInAt, trusted, pinResetAt } = savePrivately(tx, uid, id, fields);
     tx.set(userPath(uid, 'phones', id), { id, name, signedInAt, trusted, pinResetAt });
 }
 
