@@ -29,3 +29,11 @@ export async function newHousehold(world, registration = { pushToken: randomUUID
         activity: () => world.list(userPath(owner.uid, 'activity'), { orderBy: ['at'] }),
     };
 }
+
+/** A household with one `gas` detector, and `act(action, input)` to call one of the detectors' actions on it. */
+export async function homeWithDetector(world, traits, registration) {
+    const home = await newHousehold(world, registration);
+    const gas = await home.addDevice({ name: 'Cooker', place: 'Kitchen', ...traits });
+    const act = (action, input) => home.call(`detectors.${action}`, { deviceId: gas.id, ...input });
+    return { home, gas, act };
+}

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { after, afterEach, test } from 'node:test';
+
+import { applyReport } from '../../../functions/features/devices/report.js';
+import { Transaction } from '../../../functions/services/Transaction.js';
+import { lagosClock, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { homeWithDetector } from '../../support/household.js';
+import { startTestServer } from '../../support/testServer.js';
+
+const world = await startTestServer();
+after(world.stop);
+afterEach(() => {
+    world.push.behaviour = world.sms.behaviour = null;
+    world.server.push = world.push;
+});
+
+const refuse = () => Promise.reject(new Error('Down'));
+
+test('an unseen alarm is texted once, at 30 s, in plain letters and with what to do', async () => {
+    const { home, gas } = await homeWithDetector(world, { name: 'Ilé ìdáná' });
+    const time = lagosClock(world.now());
+    await gas.report('alarm');
+    await world.pass(30 * SECOND_MS - 1);
+    assert.deepEqual([home.pushes()[0].urgent, home.texts()], [true, []]);
+    await world.pass(1);
+    await gas.report('alarm');
+    await world.pass(MINUTE_MS);
+    assert.deepEqual(home.texts(), [
+        `Maigadi: Gas alarm: Ile idana (Kitchen) at ${time}. Touch no switch. Light no flame. ` +
+            'Do not start the generator. Close the cylinder if safe. Get everyone out.',
+    ]);
+});
+
+test('smoke has its own words', async () => {
+    const { home, gas: smoke } = await homeWithDetector(world, { kind: 'smokeDetector' });
+    await smoke.report('alarm');
+    assert.match(home.pushes()[0].body, /^Smoke alarm: .* Stay low, under the smoke\./);
+});
+
+for (const dismissed of [false, true]) {
+    test(`${dismissed ? 'Dismiss' : 'a tap'} calls the text off`, async () => {
+        const { home, gas, act } = await homeWithDetector(world);
+        await gas.report('alarm');
+        await world.pass(29 * SECOND_MS);
+        await act('markSeen', { episode: 1, dismissed });
+        await world.pass(MINUTE_MS);
+        assert.deepEqual(home.texts(), []);
+    });
+}
+
+test('short alarms that nobody sees do not put the text off, and it says that they ended', async (context) => {
+    const { home, gas } = await homeWithDetector(world);
+    const setTimer = context.mock.method(world.server.timers, 'at');
+    for (let round = 0; round < 3; round++) {
+        await gas.report('alarm');
+        await gas.report('normal');
+        await world.pass(10 * SECOND_MS);
+    }
+    assert.equal(home.texts().length, 1);
+    assert.match(home.texts()[0], /Back to normal at/);
+    assert.equal(setTimer.mock.calls.filter((call) => call.arguments[1].type === 'detectors.textDue').length, 1);
+});
+
+const failures = {
+    'the provider throws': { fail: () => (world.push.behaviour = refuse) },
+    'the provider hangs': { fail: () => (world.push.behaviour = () => new Promise(() => {})) },
+    'there is no provider': { fail: () => (world.server.push = undefined) },
+    'the phone has no token': { registration: { pushToken: null } },
+    'notifications are off': { registration: { pushToken: 'silenced', allowed: false } },
+};
+for (const [cause, { fail, registration }] of Object.entries(failures)) {
+    test(`the text goes at once, and once, when ${cause}`, async () => {
+        const { home, gas } = await homeWithDetector(world, {}, registration);
+        fail?.();
+        await gas.report('alarm');
+        assert.equal(home.texts().length, 1);
+        world.push.behaviour = null;
+        await world.pass(MINUTE_MS);
+        assert.equal(home.texts().length, 1);
+    });
+}
+
+test('a phone that has silenced alarms is still pushed, and one that rings spares the early text', async () => {
+    const { home, gas } = await homeWithDetector(world, {}, { pushToken: 'quiet phone', allowed: false });
+    await world.pass(MINUTE_MS);
+    await (await world.signIn(home.phone)).call('notifications.registerPush', { pushToken: 'loud phone' });
+    const signInTexts = home.texts();
+    await gas.report('alarm');
+    assert.deepEqual(home.pushes().at(-1).tokens.toSorted(), ['loud phone', 'quiet phone']);
+    assert.deepEqual(home.texts(), signInTexts);
+});
+
+test('with both providers down, both messages go when they return', async () => {
+    const { home, gas } = await homeWithDetector(world);
+    world.push.behaviour = world.sms.behaviour = refuse;
+    await gas.report('alarm');
+    await world.pass(MINUTE_MS);
+    world.push.behaviour = world.sms.behaviour = null;
+    await world.pass(5 * MINUTE_MS);
+    assert.deepEqual([home.pushes().length, home.texts().length], [1, 1]);
+});
+
+test('a crash between the commit and the send loses neither the push nor the text', async () => {
+    const { home, gas } = await homeWithDetector(world);
+    const tx = new Transaction(world.server);
+    await applyReport(tx, await tx.get(gas.path), { boot: 1, seq: 1, acks: [], state: { status: 'alarm' } });
+    await world.server.store.commit(tx.writes());
+    await world.pass(MINUTE_MS);
+    assert.deepEqual([home.pushes(), home.texts()], [[], []]);
+    await world.sweep();
+    await world.sweep();
+    assert.deepEqual([home.pushes().length, home.texts().length], [1, 1]);
+});

@@ -1,0 +1,67 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+
+import { HOUR_MS, lagosClock, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { newHousehold } from '../../support/household.js';
+import { startTestServer } from '../../support/testServer.js';
+
+const world = await startTestServer();
+after(world.stop);
+
+const titles = (messages) => messages.map(({ title }) => title);
+
+async function homeWithHeartbeats(intervalsSec) {
+    const home = await newHousehold(world);
+    const devices = [];
+    for (const heartbeatSec of intervalsSec)
+        devices.push(await home.addDevice({ name: `Every ${heartbeatSec}`, heartbeatSec }));
+    await Promise.all(devices.map((device) => device.report('normal')));
+    return { home, devices };
+}
+
+test('a power cut that takes five devices sends one notice, and the next cut another', async () => {
+    const { home, devices } = await homeWithHeartbeats([10, 10, 30, 60, 120]);
+    const since = lagosClock(world.now());
+    await world.pass(10 * MINUTE_MS);
+    assert.deepEqual([home.pushes(), await home.activity()].map(titles), Array(2).fill(['5 devices offline']));
+    assert.ok(home.pushes()[0].body.startsWith(`Not monitored since ${since}: `));
+    assert.equal((await devices[0].detector()).status, 'offline');
+
+    await devices[0].report('normal');
+    await world.pass(MINUTE_MS);
+    assert.deepEqual(
+        home
+            .pushes()
+            .slice(1)
+            .map(({ data }) => data.deviceId),
+        [devices[0].id],
+    );
+});
+
+test('a power cut is not held up by a slow device, which later joins Activity without a second push', async () => {
+    const { home } = await homeWithHeartbeats([10, 1200]);
+    await world.pass(MINUTE_MS);
+    assert.equal(home.pushes().length, 1);
+    await world.pass(HOUR_MS);
+    assert.deepEqual([home.pushes().length, (await home.activity()).length], [1, 2]);
+});
+
+test('a power cut that first takes a muted device still tells of the others', async () => {
+    const { home } = await homeWithHeartbeats([1200]);
+    const muted = await home.addDevice({ heartbeatSec: 10, channels: { push: false, sms: false, inApp: false } });
+    await muted.report('normal');
+    await world.pass(HOUR_MS);
+    assert.deepEqual(
+        home.pushes().map(({ body }) => body.includes(': Every 1200.')),
+        [true],
+    );
+});
+
+test('a power cut that ends before the notice goes sends none', async () => {
+    const { home, devices } = await homeWithHeartbeats([60]);
+    await world.pass(140 * SECOND_MS);
+    assert.equal((await devices[0].read()).online, false);
+    await devices[0].report('normal');
+    await world.pass(MINUTE_MS);
+    assert.deepEqual(home.pushes(), []);
+});
