@@ -9,7 +9,6 @@ import { report } from './session/report.js';
 import { deleteEarly, deletionDue, evidenceDue } from './session/retention.js';
 import { silenceDue } from './session/silence.js';
 import { textOutcome } from './texts.js';
-import { confirmSafetyPin } from '../account/safetyPin.js';
 
 export const sos = {
     actions: {
@@ -22,7 +21,6 @@ export const sos = {
     sosActions: {
         'sos.report': report,
         'sos.end': end,
-        'sos.confirmPin': confirmSafetyPin,
         'sos.recordEvidence': recordEvidence,
     },
     tasks: {
