@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join, resolve } from 'node:path';
+import { after, test } from 'node:test';
+
+import { EXPO } from '../../dev/launcher/app.js';
+import { LOOPBACK_ENV } from '../../dev/launcher/environment.js';
+
+// On a copy, because a prebuild also rewrites package.json.
+const cwd = mkdtempSync(join(tmpdir(), 'maigadi-android-'));
+after(() => rmSync(cwd, { recursive: true }));
+
+for (const path of ['package.json', 'app.config.js', 'assets', 'plugins']) {
+    cpSync(path, join(cwd, path), { recursive: true });
+}
+symlinkSync(resolve('node_modules'), join(cwd, 'node_modules'));
+const env = { ...process.env, ...LOOPBACK_ENV };
+execFileSync(EXPO, ['prebuild', '--platform', 'android', '--no-install'], { cwd, env });
+
+const generated = (path) => readFileSync(join(cwd, 'android/app', path));
+
+test('Gradle is told to optimise the bytecode, map it, and strip its function names', () => {
+    const settings = String(generated('build.gradle')).match(/(?<=^ *hermesFlags = ).*/gm);
+    assert.deepEqual(settings.map(JSON.parse), [['-O', '-output-source-map', '-fstrip-function-names']]);
+});
+
+test('the alarm channel’s sound is in the app', () => {
+    assert.ok(generated('src/main/res/raw/alarm.wav').equals(readFileSync('assets/sounds/alarm.wav')));
+});
