@@ -1,12 +1,19 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { exportPhoneBundles } from '../support/phoneBundles.js';
+import { EXPO } from '../../dev/launcher/app.js';
+import { runToEnd, WORK_DIR } from '../../dev/launcher/processes.js';
 
-const bundles = await exportPhoneBundles(['android', 'ios'], { bytecode: false });
+const folder = join(WORK_DIR, 'phones');
+await runToEnd(EXPO, ['export', '--no-bytecode', '--source-maps', '--output-dir', folder], {
+    stdio: ['ignore', 'ignore', 'inherit'],
+});
+const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8'));
 
-for (const [platform, path] of Object.entries(bundles)) {
+for (const platform of ['android', 'ios']) {
+    const path = join(folder, fileMetadata[platform].bundle);
     const { sources } = JSON.parse(readFileSync(`${path}.map`, 'utf8'));
 
     test(`the ${platform} bundle holds the real phone libraries`, () => {
