@@ -1,5 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { clockSet } from './slice.js';
+import { redate } from './utils/clock.js';
+
 const NO_COUNT = { uploaded: 0, dropped: 0 };
 
 /** `waiting` is the queue, whose bytes are in the phone's files. `tally` counts what left it in the latest SOS. */
@@ -23,6 +26,10 @@ export const evidenceSlice = createSlice({
             if (item && state.tally.sessionId === item.sessionId) state.tally[item.type][outcome]++;
         },
     },
+    extraReducers: (builder) =>
+        builder.addCase(clockSet, ({ waiting }, { payload: change }) => {
+            for (const item of waiting) item.createdAt = redate(item.createdAt, change);
+        }),
     selectors: {
         selectWaiting: (state) => state.waiting,
         selectUnsentEvidenceWords: ({ waiting }) =>

@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 import { checkInReceived, checkInSlice } from './checkInSlice.js';
 import { evidenceSlice } from './evidenceSlice.js';
 import { discardCopies } from './services/evidenceFiles.js';
@@ -10,12 +12,18 @@ import { selectHasNetwork } from '../../services/connection.js';
 import { watchList } from '../../services/liveData.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
+import { selectThisPhone } from '../../services/session.js';
 import { callSos } from '../../services/sosServer.js';
 
 function runSos({ store }) {
     const { location, battery, files, mediaStore } = platform;
+    const clock = {
+        now: () => Date.now(),
+        isOnScreen: () => AppState.currentState === 'active',
+        knownPast: () => selectThisPhone(store.getState())?.signedInAt ?? 0,
+    };
     discardCopies();
-    const runner = startSosRunner({ store, call: callSos, clock: Date, location, battery, files, mediaStore });
+    const runner = startSosRunner({ store, call: callSos, clock, location, battery, files, mediaStore });
     const stopObserving = observe(store, selectHasNetwork, (hasNetwork) => hasNetwork && runner.retryNow());
     const stopWatching = watchAppState((state) => {
         if (state === 'background') store.dispatch(countdownHandedOver());

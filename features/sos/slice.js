@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { redate } from './utils/clock.js';
 import { isOnTheWay, MAX_FIXES_PER_REPORT } from '../../functions/shared/sos.js';
 import { extendTrail, thinTrail } from '../../functions/shared/sosTrail.js';
 
@@ -13,6 +14,7 @@ const NEW_SESSION = {
     // The server has answered for it as active.
     opened: false,
     unsent: false,
+    clockSetMs: 0,
     // Positions that the server has not acknowledged.
     fixes: [],
     lastFix: null,
@@ -26,7 +28,9 @@ const NEW_SESSION = {
 /** Contacts are waiting to hear that it is over, or may be alerted if the server does not hear of it. */
 const matters = (session) => session.status === 'ended' || session.handedOver;
 
-const find = (state, id) => [state.session, ...state.finished].find((session) => session?.id === id);
+const queued = (state) => [state.session, ...state.finished].filter(Boolean);
+
+const find = (state, id) => queued(state).find((session) => session.id === id);
 
 function forget(state, id) {
     state.finished = state.finished.filter((session) => session.id !== id);
@@ -42,6 +46,19 @@ function finish(state, status, endedAt) {
 function noteEnd(state, endedAt) {
     const { id, startedAt, texts } = state.session;
     state.lastEnded = { id, startedAt, endedAt, texts };
+}
+
+function redateSpan(span, change) {
+    span.startedAt = redate(span.startedAt, change);
+    span.endedAt &&= redate(span.endedAt, change);
+}
+
+function redateSession(session, change) {
+    const redateFix = (fix) => ({ ...fix, at: redate(fix.at, change) });
+    redateSpan(session, change);
+    session.fixes = session.fixes.map(redateFix);
+    session.lastFix &&= redateFix(session.lastFix);
+    session.clockSetMs += change.to - change.from;
 }
 
 /** `session` is the SOS underway. `finished` holds those whose end the server has yet to hear, and blocks no new one. */
@@ -99,6 +116,10 @@ export const sosSlice = createSlice({
             const session = find(state, id);
             if (session) session.unsent = true;
         },
+        clockSet(state, { payload: change }) {
+            for (const session of queued(state)) redateSession(session, change);
+            if (find(state, state.lastEnded?.id)) redateSpan(state.lastEnded, change);
+        },
         sosRefused(state, { payload: id }) {
             state.refused = true;
             if (state.session?.id === id) state.session = null;
@@ -108,16 +129,16 @@ export const sosSlice = createSlice({
     },
     selectors: {
         selectSession: (state) => state.session,
-        selectFinished: (state) => state.finished,
+        selectQueuedSessions: queued,
         selectLastEnded: (state) => state.lastEnded,
         selectUntoldEnd: (state) => state.finished.find(matters),
         selectSosUnderway: (state) => Boolean(state.session) || state.finished.some(matters),
     },
 });
 
-export const { sosTapped, countdownHandedOver, sosCancelled, countdownFinished, sosEnded } = sosSlice.actions;
+export const { sosTapped, countdownHandedOver, sosCancelled, countdownFinished, sosEnded, clockSet } = sosSlice.actions;
 export const { fixTaken, captureSet, captureLimited, reportAnswered, reportFailed, sosRefused } = sosSlice.actions;
-export const { selectSession, selectFinished, selectLastEnded, selectUntoldEnd, selectSosUnderway } =
+export const { selectSession, selectQueuedSessions, selectLastEnded, selectUntoldEnd, selectSosUnderway } =
     sosSlice.selectors;
 
 export const selectRecipients = (state) => state.contacts.list;

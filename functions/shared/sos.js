@@ -7,6 +7,8 @@ export const COUNTDOWN_MS = 5 * SECOND_MS;
 export const REPORT_EVERY_MS = 10 * SECOND_MS;
 export const FRESH_FIX_MS = MINUTE_MS;
 export const MAX_FIXES_PER_REPORT = 120;
+// Two readings of the time can differ by this much through delay alone.
+export const CLOCK_TOLERANCE_MS = 30 * SECOND_MS;
 
 export const EVIDENCE_FORMATS = { jpg: 'image/jpeg', m4a: 'audio/mp4', webm: 'audio/webm' };
 
@@ -30,6 +32,8 @@ export const sosReportSchema = z.object({
     endedAt: timeSchema.nullish(),
     seal: z.string().max(64).nullable().catch(null),
     sentAt: timeSchema.optional(),
+    // How far the phone's clock has been set forward since the tap. Every time here is by the clock as it is now.
+    clockSetMs: z.int().catch(0),
     opened: z.boolean().default(false),
     batteryPct: z.int().min(0).max(100).nullable().catch(null),
     fixes: z

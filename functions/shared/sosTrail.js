@@ -24,8 +24,8 @@ export function thinTrail(points, max) {
 export function extendTrail(trail, fixes, max) {
     const points = [...trail];
     for (const { lat, lng, at } of fixes) {
-        if (points.length === 0 || distanceM(points.at(-1), { lat, lng }) > STILL_WITHIN_M)
-            points.push({ lat, lng, at });
+        const moved = points.length === 0 || distanceM(points.at(-1), { lat, lng }) > STILL_WITHIN_M;
+        if (moved) points.push({ lat, lng, at });
     }
     return thinTrail(points, max);
 }

@@ -1,3 +1,5 @@
+import assert from 'node:assert/strict';
+
 import { addContacts, sosIdentity } from './sosClient.js';
 import { transact } from '../../functions/services/transact.js';
 import { userPath } from '../../functions/shared/paths.js';
@@ -38,5 +40,19 @@ export async function newSosHousehold(world, { name = 'Amina Okafor', contactCou
         return { ...car, driveTo };
     }
 
-    return { ...owner, contacts, newSos, texts, open, addCar };
+    async function assertNothingCutsOff(car, reason) {
+        const changes = {
+            'sos.setBeacon': { deviceId: car.id, shown: false },
+            'devices.remove': { deviceId: car.id, anyway: true },
+            'contacts.remove': contacts[0],
+            'contacts.drill': {},
+            'account.signOut': {},
+            'account.delete': { pin: '2580' },
+        };
+        for (const [action, input] of Object.entries(changes)) {
+            await assert.rejects(owner.call(action, input), { reason }, action);
+        }
+    }
+
+    return { ...owner, contacts, newSos, texts, open, addCar, assertNothingCutsOff };
 }

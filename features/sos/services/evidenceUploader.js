@@ -3,8 +3,8 @@ import { SOS_KEPT_MS } from '../../../functions/shared/retention.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { selectWaiting, uploadFailed } from '../evidenceSlice.js';
 import { selectSession } from '../slice.js';
+import { hasPassed } from '../utils/clock.js';
 import { queuedPath } from '../utils/evidenceRules.js';
-import { hasPassed } from '../utils/spans.js';
 
 const FIRST_LIMIT_MS = 30 * SECOND_MS;
 const FIRST_REST_MS = 10 * SECOND_MS;

@@ -1,6 +1,6 @@
 import { FRESH_FIX_MS, REPORT_EVERY_MS, sosFixSchema } from '../../../functions/shared/sos.js';
 import { fixTaken, selectSession } from '../slice.js';
-import { hasPassed } from '../utils/spans.js';
+import { hasPassed, redate } from '../utils/clock.js';
 
 const ignore = () => {};
 
@@ -67,6 +67,10 @@ export function createLocator({ store, location, battery, clock, onFix }) {
 
         /** The first position, or the first in a long while, is worth a report of its own. */
         hasNews: ({ lastFix }) => Boolean(watch?.untaken) && watch.newest.at - (lastFix?.at ?? 0) > FRESH_FIX_MS,
+
+        followClock(change) {
+            if (watch?.newest) watch.newest = { ...watch.newest, at: redate(watch.newest.at, change) };
+        },
 
         /** Until this is called a position stays in memory, so a countdown stores and shares none. */
         takeFix() {

@@ -1,6 +1,6 @@
 import { REPORT_EVERY_MS } from '../../../functions/shared/sos.js';
-import { reportAnswered, reportFailed, selectFinished, selectSession, sosRefused } from '../slice.js';
-import { hasPassed } from '../utils/spans.js';
+import { reportAnswered, reportFailed, selectQueuedSessions, selectSession, sosRefused } from '../slice.js';
+import { hasPassed } from '../utils/clock.js';
 
 // Ticks come about a second apart, and without this a report would slip to the one after it is due.
 const SLACK_MS = 500;
@@ -8,14 +8,13 @@ const SLACK_MS = 500;
 /** Tells the server of each session every 10 s, until it has heard the end. No session waits for another. */
 export function createReporter({ store, call, clock, locator }) {
     const latestTries = new Map();
-    const current = () => selectSession(store.getState());
-    const sessions = () => [current(), ...selectFinished(store.getState())].filter(Boolean);
+    const sessions = () => selectQueuedSessions(store.getState());
 
-    async function send({ id, shareToken, senderKey, status, startedAt, endedAt, seal, opened, fixes }) {
+    async function send({ id, shareToken, senderKey, status, startedAt, endedAt, clockSetMs, seal, opened, fixes }) {
         const attempt = { status, at: clock.now(), outcome: 'waiting' };
         latestTries.set(id, attempt);
         const batteryPct = status === 'active' ? locator.batteryPct() : null;
-        const told = { id, shareToken, senderKey, status, startedAt, endedAt, seal, opened, fixes };
+        const told = { id, shareToken, senderKey, status, startedAt, endedAt, clockSetMs, seal, opened, fixes };
         const report = { ...told, batteryPct, sentAt: attempt.at };
         try {
             const answer = await call('sos.report', report);
@@ -44,7 +43,7 @@ export function createReporter({ store, call, clock, locator }) {
         if (last?.outcome === 'waiting' && last.status === session.status) store.dispatch(reportFailed(session.id));
         if (session.status !== 'active') return send(session);
         locator.takeFix();
-        return send(current());
+        return send(selectSession(store.getState()));
     }
 
     return {

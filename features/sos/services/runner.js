@@ -1,11 +1,12 @@
+import { createClockWatcher } from './clockWatcher.js';
 import { createEvidenceUploader } from './evidenceUploader.js';
 import { createLocator } from './locator.js';
 import { createReporter } from './reporter.js';
 import { COUNTDOWN_MS } from '../../../functions/shared/sos.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { selectWaiting } from '../evidenceSlice.js';
-import { countdownFinished, selectFinished, selectSession } from '../slice.js';
-import { hasPassed } from '../utils/spans.js';
+import { countdownFinished, selectQueuedSessions, selectSession } from '../slice.js';
+import { hasPassed } from '../utils/clock.js';
 
 const TICK_MS = SECOND_MS;
 
@@ -15,6 +16,7 @@ const TICK_MS = SECOND_MS;
  */
 export function startSosRunner({ store, call, clock, location, battery, files, mediaStore, timers = globalThis }) {
     const locator = createLocator({ store, location, battery, clock, onFix: tick });
+    const clockWatcher = createClockWatcher({ store, clock, onSet: locator.followClock });
     const reporter = createReporter({ store, call, clock, locator });
     const uploader = createEvidenceUploader({ store, call, clock, files, mediaStore, mayUpload: reporter.isUpToDate });
     let timer;
@@ -24,7 +26,7 @@ export function startSosRunner({ store, call, clock, location, battery, files, m
         const state = store.getState();
         const session = selectSession(state);
         timers.clearTimeout(timer);
-        if (!session && selectFinished(state).length + selectWaiting(state).length === 0) return;
+        if (selectQueuedSessions(state).length + selectWaiting(state).length === 0) return;
         const untilStartMs = session?.status === 'countdown' ? session.startedAt - clock.now() : Infinity;
         timer = timers.setTimeout(tick, Math.min(TICK_MS, untilStartMs));
     }
@@ -34,6 +36,7 @@ export function startSosRunner({ store, call, clock, location, battery, files, m
         // Its own dispatches would otherwise set it off again halfway through.
         paused = true;
         try {
+            clockWatcher.tick();
             const session = selectSession(store.getState());
             const now = clock.now();
             if (session?.status === 'countdown' && hasPassed(COUNTDOWN_MS, session.startedAt - COUNTDOWN_MS, now)) {

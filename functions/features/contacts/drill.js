@@ -7,8 +7,7 @@ import { drillText } from '../../shared/sosTexts.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 import { standingWarning } from '../sos/duress.js';
 import { issueLink, LINK_OUTLIVES_MS } from '../sos/links.js';
-import { refuseWithoutContacts } from '../sos/people.js';
-import { textEach, wordsOf } from '../sos/texts.js';
+import { refuseWithoutContacts, textEach, wordsOf } from '../sos/texts.js';
 import { refuseWhileWatched } from '../sos/underway.js';
 
 const DAILY = {
@@ -30,8 +29,9 @@ export const drill = {
         const reads = [userPath(userId), ...paths].map((path) => tx.get(path));
         const [spend] = await Promise.all([openAllowance(tx, DAILY, vault.phone), ...reads]);
         spend();
-        for (const path of paths)
+        for (const path of paths) {
             if (tx.current(path)) tx.update(path, { drill: { id, at: tx.now, state: 'sending' } });
+        }
 
         const link = issueLink(tx, { kind: 'drill', userId, expiresAt: tx.now + LINK_OUTLIVES_MS });
         const warning = standingWarning(tx, userId, 'sent a test');

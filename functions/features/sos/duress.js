@@ -49,7 +49,7 @@ export function warnLater(tx, warning, { besides = [] } = {}) {
 /** For a PIN that was accepted where the contacts would otherwise hear nothing. */
 export async function warnIfUnderThreat(tx, userId, underThreat, about) {
     const [{ threat }] = await Promise.all([tx.get(vaultPath(userId)), tx.get(userPath(userId))]);
-    const justTold = tx.now - threat?.at < BETWEEN_TEXTS_MS;
+    const justTold = threat && tx.now - threat.at < BETWEEN_TEXTS_MS;
     warnLater(tx, underThreat && !justTold ? openThreat(tx, userId, about) : null);
 }
 

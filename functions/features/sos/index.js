@@ -8,7 +8,7 @@ import { countdownDue } from './session/opening.js';
 import { report } from './session/report.js';
 import { deleteEarly, deletionDue, evidenceDue } from './session/retention.js';
 import { silenceDue } from './session/silence.js';
-import { textOutcome } from './texts.js';
+import { textOutcome } from './session/telling.js';
 
 export const sos = {
     actions: {

@@ -1,23 +1,14 @@
+/** Texts to contacts about a `subject`: a session, a check-in or a drill. */
 import anyAscii from 'any-ascii';
 
-import { linkUrl } from './links.js';
-import { jobKey, sessionPath } from './session/records.js';
+import { jobKey } from './jobKey.js';
+import { Refusal } from '../../services/refusal.js';
 import { MESSAGE_TASK } from '../../services/Transaction.js';
-import { lastFixOf } from '../../shared/sos.js';
-import { alertText, contactLostText, endedText, foldName, pastText, silenceText } from '../../shared/sosTexts.js';
+import { foldName } from '../../shared/sosTexts.js';
 
-const anotherActiveText = (sos, now) => endedText(sos, now, { anotherActive: true });
-
-// A contact's `state` follows the text that first tells them of the SOS.
-const TEXTS = {
-    alert: { write: alertText, tracked: true },
-    past: { write: pastText, tracked: true },
-    ended: { write: endedText },
-    endedButAnother: { write: anotherActiveText },
-    pastButAnother: { write: anotherActiveText, tracked: true },
-    silence: { write: silenceText },
-    contactLost: { write: contactLostText },
-};
+export function refuseWithoutContacts(vault, what) {
+    if (!vault.contacts?.length) throw new Refusal('noContacts', `${what} needs a trusted contact. Add one first.`);
+}
 
 export const nameForText = (name) => foldName(name, anyAscii);
 
@@ -25,8 +16,8 @@ export const nameForText = (name) => foldName(name, anyAscii);
 export const wordsOf = (link) => ({ ...link, name: nameForText(link.name), link: link.url });
 
 /**
- * Texts contacts about `subject`: a session, a check-in or a drill. Each text is a job of its own, so one contact's
- * failure holds up no other. A duress `warning` goes in the text's place, so its state and timing are the text's own.
+ * Each text is a job of its own, so one contact's failure holds up no other. A duress `warning` goes in the text's
+ * place, so its state and timing are the text's own.
  */
 export function textEach(tx, subject, contacts, { kind, receiptType, warning, ...message }) {
     const { id, userId } = subject;
@@ -43,22 +34,14 @@ export function textEach(tx, subject, contacts, { kind, receiptType, warning, ..
     }
 }
 
-export function textContacts(tx, session, kind, contacts = session.contacts, warning = null) {
-    const { write, tracked } = TEXTS[kind];
-    const name = nameForText(session.name);
-    const body = write({ ...session, name, fix: lastFixOf(session), link: linkUrl(session.shareToken) }, tx.now);
-    textEach(tx, session, contacts, { kind, body, receiptType: tracked && 'sos.textOutcome', warning });
-}
-
 /** Stops the retries of a text that is no longer true. */
-export function withdrawTexts(tx, session, kind) {
-    for (const { id } of session.contacts) tx.unschedule(MESSAGE_TASK, jobKey(session, id, kind));
+export function withdrawTexts(tx, subject, kind) {
+    for (const { id } of subject.contacts) tx.unschedule(MESSAGE_TASK, jobKey(subject, id, kind));
 }
 
-export const withOutcome = (contacts, { contactId, outcome }) =>
-    contacts.map((contact) => (contact.id === contactId ? { ...contact, state: outcome } : contact));
-
-export async function textOutcome(tx, receipt) {
-    const session = await tx.get(sessionPath(receipt));
-    if (session) tx.update(sessionPath(session), { contacts: withOutcome(session.contacts, receipt) });
-}
+/** Makes the task that notes how a text went, among the `contacts` of the subject at `pathOf`. */
+export const textOutcomeTask = (pathOf) => async (tx, receipt) => {
+    const subject = await tx.get(pathOf(receipt));
+    const noted = (contact) => (contact.id === receipt.contactId ? { ...contact, state: receipt.outcome } : contact);
+    if (subject) tx.update(pathOf(subject), { contacts: subject.contacts.map(noted) });
+};

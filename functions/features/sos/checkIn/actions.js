@@ -15,8 +15,7 @@ import { isDuressPin } from '../../account/pinHashes.js';
 import { checkSafetyPin, countPinTry } from '../../account/safetyPin.js';
 import { openThreat, standingWarning, warnLater } from '../duress.js';
 import { LINK_OUTLIVES_MS } from '../links.js';
-import { refuseWithoutContacts } from '../people.js';
-import { textEach, wordsOf } from '../texts.js';
+import { refuseWithoutContacts, textEach, wordsOf } from '../texts.js';
 
 const withPin = z.object({ id: idSchema, pin: safetyPinSchema.optional() });
 

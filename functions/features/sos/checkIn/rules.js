@@ -18,7 +18,8 @@ export function advanceCheckIn(checkIn, now) {
     if (checkIn.status === 'waiting') {
         return { state: { ...checkIn, status: 'reminded', alertAt: now + CHECK_IN_GRACE_MS }, effect: 'remind' };
     }
-    if (checkIn.status === 'reminded')
+    if (checkIn.status === 'reminded') {
         return { state: { ...checkIn, status: 'missed', alertAt: now }, effect: 'alert' };
+    }
     return { state: checkIn, effect: 'lapse' };
 }

@@ -4,9 +4,9 @@ import { userPath } from '../../../shared/paths.js';
 import { missedCheckInText } from '../../../shared/sosTexts.js';
 import { lagosClock } from '../../../shared/time.js';
 import { notifyAccount } from '../../notifications/notify.js';
+import { jobKey } from '../jobKey.js';
 import { issueLink } from '../links.js';
-import { jobKey } from '../session/records.js';
-import { textEach, withdrawTexts, withOutcome, wordsOf } from '../texts.js';
+import { textEach, textOutcomeTask, withdrawTexts, wordsOf } from '../texts.js';
 
 export const checkInPath = ({ userId, id }) => userPath(userId, 'checkIns', id);
 
@@ -52,7 +52,4 @@ export async function checkInDue(tx, { ownerId: userId, id }) {
     await EFFECTS[effect](tx, state);
 }
 
-export async function checkInTextOutcome(tx, receipt) {
-    const checkIn = await tx.get(checkInPath(receipt));
-    if (checkIn) tx.update(checkInPath(checkIn), { contacts: withOutcome(checkIn.contacts, receipt) });
-}
+export const checkInTextOutcome = textOutcomeTask(checkInPath);

@@ -1,16 +1,17 @@
 import { z } from 'zod';
 
+import { jobKey } from '../jobKey.js';
 import { saveLink } from '../links.js';
-import { withPeople } from '../people.js';
-import { jobKey, ownSession, sessionPath, trailPath } from './records.js';
+import { ownSession, sessionPath, trailPath } from './records.js';
 import { isOpen } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
+import { tellContacts, withPeople } from './telling.js';
 import { safetyPinSchema } from '../../../shared/account.js';
 import { idSchema } from '../../../shared/fields.js';
 import { isDuressPin } from '../../account/pinHashes.js';
 import { countPinTry } from '../../account/safetyPin.js';
 import { openThreat, standingWarning, warnIfUnderThreat, warnLater } from '../duress.js';
-import { textContacts, withdrawTexts } from '../texts.js';
+import { withdrawTexts } from '../texts.js';
 import { recountUnderway } from '../underway.js';
 
 function closingText(session, contact, anotherActive) {
@@ -43,7 +44,10 @@ export async function closeSession(tx, closed, { underThreat = false } = {}) {
     const standing = standingWarning(tx, session.userId, 'ended an SOS');
     for (const contact of session.contacts) {
         const kind = closingText(session, contact, anotherActive);
-        textContacts(tx, session, kind, [contact], warning ?? (kind === 'ended' ? standing : null));
+        tellContacts(tx, session, kind, {
+            contacts: [contact],
+            warning: warning ?? (kind === 'ended' ? standing : null),
+        });
     }
     warnLater(tx, warning, { besides: session.contacts });
 }

@@ -1,9 +1,8 @@
 import { saveLink } from '../links.js';
-import { withPeople } from '../people.js';
 import { scheduleForSession, sessionPath, sessionTask } from './records.js';
 import { watchSession } from './silence.js';
+import { tellContacts, withPeople } from './telling.js';
 import { SECOND_MS } from '../../../shared/time.js';
-import { textContacts } from '../texts.js';
 import { markUnderway } from '../underway.js';
 
 // Lets a last-second Cancel, or the phone's own report with its position, arrive first.
@@ -14,7 +13,7 @@ export async function raiseSession(tx, draft) {
     const session = await withPeople(tx, { ...draft, status: 'active', endedAt: null, deleteAt: null });
     tx.set(sessionPath(session), session);
     saveLink(tx, session);
-    textContacts(tx, session, 'alert');
+    tellContacts(tx, session, 'alert');
     watchSession(tx, session);
     await markUnderway(tx, session);
 }

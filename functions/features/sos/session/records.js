@@ -1,6 +1,7 @@
 import { vaultPath } from '../../../services/privatePaths.js';
 import { Refusal } from '../../../services/refusal.js';
 import { userPath } from '../../../shared/paths.js';
+import { jobKey } from '../jobKey.js';
 
 export const sessionPath = ({ userId, id }, ...rest) => userPath(userId, 'sosSessions', id, ...rest);
 
@@ -13,9 +14,6 @@ export async function ownSession(tx, uid, id) {
     if (!session) throw new Refusal('noSuchSos', 'That SOS is not on this account.', { status: 'not-found' });
     return session;
 }
-
-// Phones choose session ids, so two accounts can have the same one.
-export const jobKey = ({ userId, id }, ...rest) => [userId, id, ...rest].join(':');
 
 export function scheduleForSession(tx, session, type, at) {
     tx.schedule({ type, key: jobKey(session), at, ownerId: session.userId, payload: { id: session.id } });

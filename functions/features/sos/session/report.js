@@ -1,7 +1,6 @@
 import { closeSession } from './ending.js';
 import { linkPath, saveLink } from '../links.js';
 import { finishCountdownLater, raiseSession } from './opening.js';
-import { refuseWithoutContacts } from '../people.js';
 import { senderPath, sessionPath, trailPath } from './records.js';
 import { applyReport, blankSession } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
@@ -13,7 +12,7 @@ import { isOnTheWay, sosReportSchema } from '../../../shared/sos.js';
 import { extendTrail, packTrail, unpackTrail } from '../../../shared/sosTrail.js';
 import { isDuressSeal } from '../../account/pinHashes.js';
 import { warnIfUnderThreat } from '../duress.js';
-import { withdrawTexts } from '../texts.js';
+import { refuseWithoutContacts, withdrawTexts } from '../texts.js';
 import { recountUnderway } from '../underway.js';
 
 const MAX_TRAIL_POINTS = 720;
@@ -85,12 +84,12 @@ export const report = {
         if (underThreat && (!session || session.status === 'ended')) await warnIfUnderThreat(tx, caller.uid, true);
         if (!session) return { status: 'ended', texts: {} };
 
-        const { state, fixes, effects } = applyReport({ ...session, untrusted: !caller.trusted }, input, tx.now);
+        const { state, fixes, effect } = applyReport({ ...session, untrusted: !caller.trusted }, input, tx.now);
         tx.set(sessionPath(state), state);
         await addToTrail(tx, state, fixes);
         const staysActive = session.status === 'active' && state.status === 'active';
         if (staysActive && state.untrusted !== session.untrusted) await followTrust(tx, state);
-        for (const effect of effects) await EFFECTS[effect](tx, state, { underThreat });
+        if (effect) await EFFECTS[effect](tx, state, { underThreat });
 
         const { status, contacts } = tx.current(sessionPath(state));
         return { status, texts: Object.fromEntries(contacts.map((contact) => [contact.id, contact.state])) };

@@ -1,9 +1,5 @@
 import { clamp } from '../../../shared/clamp.js';
-import { COUNTDOWN_MS } from '../../../shared/sos.js';
-import { SECOND_MS } from '../../../shared/time.js';
-
-// A smaller gap between the two clocks may be only the time that the report spent on its way.
-const CLOCK_TOLERANCE_MS = 30 * SECOND_MS;
+import { CLOCK_TOLERANCE_MS, COUNTDOWN_MS } from '../../../shared/sos.js';
 
 const agree = (oneMs, otherMs) => Math.abs(oneMs - otherMs) < CLOCK_TOLERANCE_MS;
 
@@ -22,12 +18,16 @@ export const blankSession = (identity) => ({
     contacts: [],
 });
 
-/** How far the phone's clock is behind. It takes two reports to change, as one may just have been held up. */
-function followClock(known, sentAt, now) {
+/** How far the phone's clock is behind. A change that the phone missed takes two reports, as one may have been held up. */
+function followClock(known, { sentAt, clockSetMs: setMs }, now) {
     const seenMs = now - (sentAt ?? now);
-    const changed = !known || (agree(seenMs, known.seenMs) && !agree(seenMs, known.behindMs));
-    if (!changed) return { seenMs, behindMs: known.behindMs };
-    return { seenMs, behindMs: agree(seenMs, 0) ? 0 : seenMs };
+    const asSeen = { setMs, seenMs, behindMs: agree(seenMs, 0) ? 0 : seenMs };
+    if (!known) return asSeen;
+
+    const setSinceMs = setMs - known.setMs;
+    const behindMs = known.behindMs - setSinceMs;
+    const seenTwice = agree(seenMs, known.seenMs - setSinceMs);
+    return seenTwice && !agree(seenMs, behindMs) ? asSeen : { ...asSeen, behindMs };
 }
 
 function nextStatus(stored, reported) {
@@ -46,15 +46,15 @@ function newFixes(session, reported, now) {
 }
 
 /**
- * What a phone's report makes of its session. `fixes` are the positions taken, by the server's clock. `effects` holds
- * the status that the session has just entered, or "heardAgain" after a silence that contacts were told of.
+ * What a phone's report makes of its session. `fixes` are the positions taken, by the server's clock. `effect` is
+ * the status that the session has just entered, "heardAgain" after a silence that contacts were told of, or null.
  */
 export function applyReport(stored, report, now) {
     const status = nextStatus(stored, report.status);
     const entered = status !== stored.status;
-    if (!entered && !['active', 'ended'].includes(status)) return { state: stored, fixes: [], effects: [] };
+    if (!entered && !['active', 'ended'].includes(status)) return { state: stored, fixes: [], effect: null };
 
-    const phoneClock = followClock(stored.phoneClock, report.sentAt, now);
+    const phoneClock = followClock(stored.phoneClock, report, now);
     const latestStart = status === 'countdown' ? now + COUNTDOWN_MS : now;
     const startedAt = clamp(stored.startedAt ?? report.startedAt + phoneClock.behindMs, 0, latestStart);
     const state = { ...stored, status, startedAt, phoneClock };
@@ -75,6 +75,7 @@ export function applyReport(stored, report, now) {
         state.endedAt = clamp(endedAt, Math.max(startedAt, state.lastFixAt), now);
     }
 
+    if (entered) return { state, fixes, effect: status };
     const heardAgain = status === 'active' && stored.silenceToldAt > stored.lastHeardAt;
-    return { state, fixes, effects: entered ? [status] : heardAgain ? ['heardAgain'] : [] };
+    return { state, fixes, effect: heardAgain ? 'heardAgain' : null };
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
+import { jobKey } from '../jobKey.js';
 import { linkPath } from '../links.js';
-import { jobKey, ownSession, scheduleForSession, senderPath, sessionPath, sessionTask, trailPath } from './records.js';
+import { ownSession, scheduleForSession, senderPath, sessionPath, sessionTask, trailPath } from './records.js';
 import { logFailure } from '../../../services/log.js';
 import { PROVIDER_LIMIT_MS } from '../../../services/providers.js';
 import { Refusal } from '../../../services/refusal.js';

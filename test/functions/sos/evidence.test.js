@@ -1,0 +1,131 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+import { setImmediate as settle } from 'node:timers/promises';
+
+import { recordSegments, SEGMENT_MS } from '../../../features/sos/services/audioSegments.js';
+import { MAX_QUEUED_BYTES } from '../../../features/sos/utils/evidenceRules.js';
+import { DAY_MS, HOUR_MS } from '../../../functions/shared/time.js';
+import { newKey } from '../../support/sosClient.js';
+import { newSosHousehold } from '../../support/sosHousehold.js';
+import { createLinkedPhone, hang, refuse } from '../../support/sosPhone.js';
+import { startSosWorld } from '../../support/sosWorld.js';
+
+const world = await startSosWorld();
+
+describe('stored evidence', () => {
+    async function withEvidence() {
+        const home = await newSosHousehold(world);
+        const sos = home.newSos();
+        await sos.report();
+        const item = {
+            id: newKey(),
+            sessionId: sos.id,
+            type: 'photo',
+            format: 'jpg',
+            createdAt: world.now(),
+            uploaded: false,
+        };
+        const { storagePath } = await home.sos('sos.recordEvidence', item);
+        await world.mediaStore.put(storagePath, Buffer.from('a photo'));
+        const held = async () => [
+            world.mediaStore.files.has(storagePath),
+            (await world.list(`${sos.path}/evidence`)).length,
+        ];
+        return { home, sos, item, held };
+    }
+
+    test('goes after 30 days, bytes and record, even if its upload was never confirmed', async () => {
+        const { sos, held } = await withEvidence();
+        await world.pass(HOUR_MS);
+        await sos.end();
+        await world.pass(30 * DAY_MS - HOUR_MS - 1);
+        assert.deepEqual(await held(), [true, 1]);
+        await world.pass(1);
+        assert.deepEqual(await held(), [false, 0]);
+        await world.pass(HOUR_MS);
+        assert.equal(await sos.read(), null);
+    });
+
+    test('goes early only for its owner’s PIN, and keeps its record until the store lets go of the bytes', async () => {
+        const { home, sos, item, held } = await withEvidence();
+        await sos.end();
+        const stranger = await world.signIn();
+        await assert.rejects(stranger.sos('sos.recordEvidence', item), { reason: 'noSuchSos' });
+        await assert.rejects(stranger.call('sos.delete', { id: sos.id }), { reason: 'noSuchSos' });
+        await assert.rejects(home.call('sos.delete', { id: sos.id, pin: '0000' }), { reason: 'wrongPin' });
+
+        world.mediaStore.behaviour = () => Promise.reject(new Error('Refused.'));
+        await home.call('sos.delete', { id: sos.id, pin: '2580' });
+        await world.pass(1);
+        assert.deepEqual(await held(), [true, 1]);
+        world.mediaStore.behaviour = null;
+        await world.pass(HOUR_MS);
+        assert.deepEqual([await held(), await sos.read(), (await fetch(sos.url)).status], [[false, 0], null, 404]);
+    });
+});
+
+describe('the phone’s queue', () => {
+    test('waits for positions, and survives a restart', async () => {
+        const { phone, link, mediaStore } = createLinkedPhone();
+        phone.tap();
+        await phone.pass(6000);
+        link.fault = hang;
+        await phone.pass(10000);
+        link.fault = null;
+        await phone.capture('one');
+        await phone.pass(2000);
+        assert.equal(mediaStore.files.size, 0);
+
+        phone.restart();
+        await phone.pass(1000);
+        assert.deepEqual([...mediaStore.files], [['one', 'bytes']]);
+        assert.deepEqual([phone.files.kept.size, phone.state().evidence.tally.photo.uploaded], [0, 1]);
+    });
+
+    test('an item that the store refuses or hangs on holds up no other, and goes in the end', async () => {
+        const { phone, mediaStore } = createLinkedPhone();
+        mediaStore.behaviour = (path) => ({ refused: refuse('no'), slow: hang })[path]?.();
+        for (const id of ['refused', 'slow', 'fine']) await phone.capture(id);
+        await phone.pass(60000);
+        assert.deepEqual([...mediaStore.files.keys()], ['fine']);
+
+        mediaStore.behaviour = null;
+        await phone.pass(120000);
+        assert.deepEqual([mediaStore.files.size, phone.state().evidence.waiting], [3, []]);
+    });
+
+    test('when full, it keeps the beginning, the sound and the newest', async () => {
+        const { phone, link } = createLinkedPhone();
+        link.fault = refuse('offline');
+        for (let index = 0; index < 100; index++) {
+            const type = index === 30 ? 'audio' : 'photo';
+            await phone.capture(String(index), { type, uri: { length: MAX_QUEUED_BYTES / 24 } });
+        }
+        const kept = phone.state().evidence.waiting.map(({ id }) => Number(id));
+        assert.deepEqual(kept.slice(19), [19, 30, 97, 98, 99]);
+        assert.deepEqual([phone.files.kept.size, phone.state().evidence.tally.photo.dropped], [24, 76]);
+    });
+});
+
+test('audio never lets go of the microphone between clips, and keeps the last short one', async ({ mock }) => {
+    mock.timers.enable({ apis: ['setTimeout', 'Date'] });
+    const steps = [];
+    const recorder = (uri) => ({
+        uri,
+        record: () => steps.push(`start ${uri}`),
+        stop: () => steps.push(`stop ${uri}`),
+    });
+    const keep = ({ uri, durationSec }) => steps.push(`keep ${uri} ${durationSec}`);
+    const stop = new AbortController();
+    const run = recordSegments({
+        recorders: ['a', 'b'].map(recorder),
+        prepare() {},
+        keep,
+        signal: stop.signal,
+        overlap: true,
+    });
+    for (const spanMs of [SEGMENT_MS, 4000]) await settle().then(() => mock.timers.tick(spanMs));
+    stop.abort();
+    await run;
+    assert.deepEqual(steps, ['start a', 'start b', 'stop a', 'keep a 15', 'stop b', 'keep b 4']);
+});
