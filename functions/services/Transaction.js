@@ -22,9 +22,11 @@ export class Transaction {
     #written = new Map();
     #batch = null;
 
-    constructor(server) {
+    /** It takes the `assumed` records as read. */
+    constructor(server, assumed = []) {
         this.server = server;
         this.now = server.clock.now();
+        this.#remember(assumed);
     }
 
     /** Reads that start together, as under `Promise.all`, share one round trip. */

@@ -53,8 +53,8 @@ export function createStore(db) {
             }
         },
 
-        watch: (path, onData, onError) =>
-            db.doc(path).onSnapshot((snapshot) => onData(snapshot.data() ?? null), onError),
+        watch: (path, onRecord, onError) =>
+            db.doc(path).onSnapshot((snapshot) => onRecord(toRecord(snapshot)), onError),
 
         removeTree: (path) => db.recursiveDelete(db.doc(path)),
     };

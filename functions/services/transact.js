@@ -15,8 +15,10 @@ async function startJob(tx, job) {
     return transact(tx.server, (next) => recordOutcome(next, job, outcome));
 }
 
-async function commit(tx) {
+async function commit(tx, assumed) {
     const writes = tx.writes();
+    // Only a write proves that a record is still current.
+    if (!assumed.every((record) => writes.some(({ seen }) => seen === record))) return false;
     // Push tokens load while the commit is in flight, which saves an alarm one round trip.
     const pushes = tx.jobs().filter((job) => job.sending && job.payload.channel === 'push');
     const [committed] = await Promise.all([
@@ -29,18 +31,21 @@ async function commit(tx) {
 /**
  * Runs `work(tx)`, commits it, then sends its messages and sets its timers. A Refusal that `work` throws changes
  * nothing. One that it returns is thrown after the commit, so that a failure counter holds.
+ *
+ * Records from an earlier read may be `assumed`, which saves reading them. If one is stale, the work runs again.
  */
-export async function transact(server, work) {
+export async function transact(server, work, { assumed = [] } = {}) {
     for (let tries = 1; tries <= MAX_TRIES; tries++) {
-        const tx = new Transaction(server);
+        const tx = new Transaction(server, assumed);
         const result = await work(tx);
-        if (await commit(tx)) {
+        if (await commit(tx, assumed)) {
             // Each job is stored by now, so the sweep makes good whatever fails here.
             const jobs = tx.jobs().map((job) => startJob(tx, job).catch(logFailure(job.type)));
             await Promise.all([...jobs, ...tx.followUps.map((followUp) => followUp())]);
             if (result instanceof Refusal) throw result;
             return result;
         }
+        assumed = [];
         await sleep(Math.random() * tries * BACKOFF_STEP_MS);
     }
     throw new Refusal('busy', 'Too much is changing at once. Try again.', { status: 'aborted' });

@@ -1,3 +1,4 @@
+import { BoundedMap } from '../../services/BoundedMap.js';
 import { bearerOf } from '../../services/http.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
@@ -5,7 +6,7 @@ import { keyedHash } from '../../services/secrets.js';
 const MAX_REMEMBERED = 20000;
 
 // A secret never changes hands, and a removal shows as a missing device, so a remembered key cannot go stale.
-const remembered = new Map();
+const remembered = new BoundedMap(MAX_REMEMBERED);
 
 export const keyPath = (secretHash) => `deviceKeys/${secretHash}`;
 
@@ -25,7 +26,6 @@ export async function identifyDevice(server, secretHash) {
     const [{ data: key }] = await server.store.read([keyPath(secretHash)]);
     if (!key) throw new Refusal('unclaimed', 'Nobody has claimed this device.', { status: 'unauthenticated' });
     if (key.removed) throw removed();
-    if (remembered.size >= MAX_REMEMBERED) remembered.clear();
     remembered.set(secretHash, key);
     return key;
 }

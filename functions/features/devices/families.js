@@ -4,7 +4,7 @@
  *
  * - `kinds`
  * - `stateFields`, `reportFields`: zod shapes that it adds to a report's `state` and to the report itself
- * - `reads({ ownerId, id }, report)`: paths to fetch in one trip with the device; a held sync wakes with no report
+ * - `reads({ ownerId, id }, report)`: paths to fetch in one trip with the device; with no report, those that `desired` needs
  * - `onClaim(tx, device)`
  * - `onReport(tx, device, report)`: `report.fresh` is false for a repeat, or one overtaken by a newer report
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge

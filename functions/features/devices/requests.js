@@ -9,7 +9,6 @@ import { SECOND_MS } from '../../shared/time.js';
 
 export const ANSWER_LIMIT_MS = 30 * SECOND_MS;
 
-/** Takes the device's next revision number, which also wakes a sync that it is holding open. */
 export function nextRevision(tx, device) {
     return updateDevice(tx, device, { rev: tx.current(devicePath(device)).rev + 1 }).rev;
 }

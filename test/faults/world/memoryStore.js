@@ -37,8 +37,8 @@ export function createMemoryStore() {
     }
 
     function tell(watcher) {
-        const { data } = recordOf(watcher.path);
-        queueMicrotask(() => watchers.has(watcher) && watcher.onData(data));
+        const record = recordOf(watcher.path);
+        queueMicrotask(() => watchers.has(watcher) && watcher.onRecord(record));
     }
 
     const conflicts = ({ path, data, seen }) =>
@@ -63,8 +63,8 @@ export function createMemoryStore() {
             return true;
         },
 
-        watch(path, onData) {
-            const watcher = { path, onData };
+        watch(path, onRecord) {
+            const watcher = { path, onRecord };
             watchers.add(watcher);
             tell(watcher);
             return () => watchers.delete(watcher);

@@ -67,10 +67,19 @@ function keepsTheContract(store) {
     test('a watcher hears the present state, and then each change', async () => {
         const heard = new EventEmitter();
         const next = async (change) => (await Promise.all([once(heard, 'data'), change && put(change)]))[0][0];
-        const stop = store.watch('watch/a', (data) => heard.emit('data', data), assert.fail);
+        const stop = store.watch('watch/a', ({ data }) => heard.emit('data', data), assert.fail);
         const states = [await next(), await next({ 'watch/a': { n: 1 } }), await next({ 'watch/a': null })];
         stop();
         assert.deepEqual(states, [null, { n: 1 }, null]);
+    });
+
+    test('a record from a watcher guards a commit as a read one does', async () => {
+        await put({ 'watch/b': { n: 1 } });
+        let stop;
+        const seen = await new Promise((resolve) => (stop = store.watch('watch/b', resolve, assert.fail)));
+        stop();
+        const write = (n) => store.commit([{ path: 'watch/b', data: { n }, seen }]);
+        assert.deepEqual([await write(2), await write(3), ...(await dataOf('watch/b'))], [true, false, { n: 2 }]);
     });
 
     test('removing a tree spares a neighbour whose name begins alike', async () => {
