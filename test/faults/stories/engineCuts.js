@@ -32,14 +32,16 @@ export async function engineCuts(world) {
     const speedOnRecord = new WeakMap();
     const askedAt = new Map();
 
-    events.on('write', (path, data, { name, body }) => {
+    events.on('write', (path, data, cause) => {
         if (path !== tracker.path) return;
+        const { name, body } = cause;
         if (name === 'tracker' && body.positions.at(-1).lat > reported.lat) reported = body.positions.at(-1);
+        speedOnRecord.set(cause, reported);
         const { command } = data.vehicle.engine;
         if (command?.rev) askedAt.set(command.rev, command.at);
     });
 
-    // A report that is stored after a request's last read is one that no server could have acted on.
+    // A report that is stored after a request's last read or commit is one that no server could have acted on.
     events.on('read', (path, cause) => path === tracker.path && speedOnRecord.set(cause, reported));
 
     events.on('reply', ({ desired }, cause) => {
