@@ -7,7 +7,8 @@ import IconBadge from './IconBadge.jsx';
 import Notice from './Notice.jsx';
 import Overlay from './Overlay.jsx';
 import Text from './Text.jsx';
-import { RADIUS, SPACE } from '../constants/metrics.js';
+import { DIALOG_WIDTH_PX, RADIUS, SPACE } from '../constants/metrics.js';
+import { useCramped } from '../hooks/useCramped.js';
 import { useWrite } from '../hooks/useWrite.js';
 
 function OpenDialog({
@@ -21,6 +22,7 @@ function OpenDialog({
     onClose,
     children,
 }) {
+    const cramped = useCramped();
     const [problem, setProblem] = useState(null);
     const action = useWrite(onConfirm, setProblem, { local });
     return (
@@ -28,7 +30,7 @@ function OpenDialog({
             <Card flush style={styles.dialog}>
                 <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                     <View style={styles.top}>
-                        <IconBadge icon={icon} tone="caution" />
+                        {!cramped && <IconBadge icon={icon} tone="caution" />}
                         <Text variant="name" level={2} style={styles.title}>
                             {title}
                         </Text>
@@ -56,7 +58,7 @@ export default function Dialog({ open, ...dialog }) {
 
 const styles = StyleSheet.create({
     overlay: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: SPACE.gutter },
-    dialog: { width: '100%', maxWidth: 420, maxHeight: '88%', borderRadius: RADIUS.xl },
+    dialog: { width: '100%', maxWidth: DIALOG_WIDTH_PX, maxHeight: '88%', borderRadius: RADIUS.xl },
     top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
     title: { flex: 1 },
     content: { gap: SPACE.md, padding: SPACE.gutter },

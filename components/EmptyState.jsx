@@ -24,5 +24,5 @@ export default function EmptyState({ icon, tone, title, named, text, children })
 
 const styles = StyleSheet.create({
     empty: { alignItems: 'center', gap: SPACE.gutter, paddingVertical: SPACE.xl },
-    words: { gap: SPACE.sm, maxWidth: 340 },
+    words: { gap: SPACE.sm, width: '100%', maxWidth: 340 },
 });

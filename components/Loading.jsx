@@ -1,7 +1,8 @@
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import EmptyState from './EmptyState.jsx';
+import Text from './Text.jsx';
 import { SPACE } from '../constants/metrics.js';
 import { usePalette } from '../hooks/usePalette.js';
 import { selectOffline } from '../services/connection.js';
@@ -13,7 +14,14 @@ export default function Loading({ what }) {
         const text = `Connect to the internet to load ${what}.`;
         return <EmptyState icon="cloud-off-outline" tone="neutral" title="Nothing saved on this phone" text={text} />;
     }
-    return <ActivityIndicator size="large" color={accent} aria-label={`Loading ${what}`} style={styles.spinner} />;
+    return (
+        <View accessible role="progressbar" aria-label={`Loading ${what}`} style={styles.loading}>
+            <ActivityIndicator size="large" color={accent} aria-hidden />
+            <Text variant="small" ink="inkSoft" centred>
+                Loading {what}…
+            </Text>
+        </View>
+    );
 }
 
-const styles = StyleSheet.create({ spinner: { padding: SPACE.xl } });
+const styles = StyleSheet.create({ loading: { gap: SPACE.md, paddingVertical: SPACE.xl } });

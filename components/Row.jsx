@@ -5,14 +5,18 @@ import IconBadge from './IconBadge.jsx';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
 import { SPACE } from '../constants/metrics.js';
+import { useCramped } from '../hooks/useCramped.js';
 
 /** One line of a list. `children` go under the title; `start` stands in for an icon, and `end` replaces the chevron. */
 export default function Row({ icon, tone, title, detail, start, end, children, ...rest }) {
     const Surface = rest.onPress ? Tappable : View;
+    const cramped = useCramped();
+    const badge = icon ? <IconBadge icon={icon} tone={tone} /> : start;
     return (
         <Surface style={styles.row} {...rest}>
-            {icon ? <IconBadge icon={icon} tone={tone} /> : start}
+            {!cramped && badge}
             <View style={styles.words}>
+                {cramped && badge}
                 <Text variant="strong">{title}</Text>
                 {Boolean(detail) && (
                     <Text variant="small" ink="inkSoft">

@@ -8,12 +8,12 @@ import { scheduleOnRN } from 'react-native-worklets';
 import IconButton from './IconButton.jsx';
 import Overlay from './Overlay.jsx';
 import Text from './Text.jsx';
-import { RADIUS, READING_WIDTH_PX, SHEET_MS, SPACE } from '../constants/metrics.js';
+import { FIXED_TEXT_SCALE, RADIUS, READING_WIDTH_PX, SLIDE_MS, SPACE } from '../constants/metrics.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 const CLOSE_DRAG_PX = 90;
 const CLOSE_SPEED_PX_PER_SEC = 800;
-const SLIDE = { duration: SHEET_MS, easing: Easing.out(Easing.cubic) };
+const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
 
 function OpenSheet({ title, undimmed, onClose, children }) {
     const palette = usePalette();
@@ -43,7 +43,7 @@ function OpenSheet({ title, undimmed, onClose, children }) {
                 <GestureDetector gesture={drag}>
                     <View collapsable={false} style={styles.grip}>
                         <View style={[styles.handle, { backgroundColor: palette.outline }]} />
-                        <Text variant="name" level={2} style={styles.title}>
+                        <Text variant="name" level={2} maxFontSizeMultiplier={FIXED_TEXT_SCALE} style={styles.title}>
                             {title}
                         </Text>
                     </View>

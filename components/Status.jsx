@@ -1,18 +1,20 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Icon from './Icon.jsx';
 import Text from './Text.jsx';
 import { RADIUS } from '../constants/metrics.js';
 import { TONES } from '../constants/tones.js';
+import { TYPE_SCALE } from '../constants/typeScale.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 /** A dot and its word. Trouble gets an icon instead, so that colour is never the only sign. */
 export default function Status({ tone, words }) {
     const palette = usePalette();
+    const firstLine = { height: TYPE_SCALE.smallStrong.lineHeight * useWindowDimensions().fontScale };
     const { ink, icon } = TONES[tone];
     return (
         <View style={styles.status}>
-            <View style={styles.mark}>
+            <View style={[styles.mark, firstLine]}>
                 {tone === 'caution' || tone === 'alarm' ? (
                     <Icon name={icon} size={16} ink={ink} />
                 ) : (
@@ -28,7 +30,7 @@ export default function Status({ tone, words }) {
 
 const styles = StyleSheet.create({
     status: { flexDirection: 'row', gap: 6, flexShrink: 1 },
-    mark: { height: 20, justifyContent: 'center' },
+    mark: { justifyContent: 'center' },
     dot: { width: 9, height: 9, borderRadius: RADIUS.capsule },
     words: { flexShrink: 1 },
 });

@@ -5,7 +5,7 @@ import { ErrorBoundary } from '../../../app/_layout.jsx';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn() }));
 
-test('the root error boundary offers Retry and Call 112 without any provider', () => {
+test('the root error boundary offers Retry and Call 112 without the store', () => {
     const retry = jest.fn();
     render(<ErrorBoundary retry={retry} />);
     fireEvent.press(screen.getByRole('button', { name: 'Retry' }));

@@ -1,0 +1,53 @@
+import { URLS } from '../../dev/thisCopy.js';
+import { expect, test } from '../support/fixtures.js';
+
+test('a screen says what it is loading, and stops spinning when the phone goes offline', async ({ app }) => {
+    await app.sees('Add your first device');
+    await app.page.route(`${URLS.firestore}/**`, () => {});
+    for (const name of ['Settings', /^SOS history/]) await app.tap(name);
+    await app.sees(/^Loading .+…$/);
+    await app.look('loading');
+
+    await app.goOffline();
+    await app.sees('Nothing saved on this phone');
+    await expect(app.page.getByRole('progressbar')).toHaveCount(0);
+    await app.look('loading-offline');
+});
+
+test('a screen that fails to draw leaves Call 112, and Retry brings the app back', async ({ app }) => {
+    await app.sees('Add your first device');
+    // Every screen's header rounds up as it fits its title.
+    const ceil = await app.page.evaluateHandle(() => Math.ceil);
+    await app.page.evaluate(() => delete Math.ceil);
+    await app.tap('Add device');
+    await app.sees('Maigadi hit a problem');
+    await ceil.evaluate((working) => void (Math.ceil = working));
+    await expect(app.button('Call 112')).toBeVisible();
+    await app.look('crash');
+
+    await app.tap('Retry');
+    await expect(app.button('SOS')).toBeVisible();
+});
+
+test.describe('with reduced motion', () => {
+    test.use({ contextOptions: { reducedMotion: 'reduce' } });
+
+    test('a sheet appears without sliding, and still closes', async ({ app }) => {
+        await app.tap('Settings');
+        const tops = await app.page.evaluateHandle(() => {
+            const seen = new Set();
+            (function watch() {
+                const close = globalThis.document.querySelector('[aria-label="Close"]');
+                if (close) seen.add(close.getBoundingClientRect().top);
+                globalThis.requestAnimationFrame(watch);
+            })();
+            return seen;
+        });
+        await app.tap(/^Name/);
+        await app.tap('Close');
+        await expect(app.page.getByRole('dialog')).toHaveCount(0);
+        const inView = await tops.evaluate((seen) => [...seen].filter((top) => top < globalThis.innerHeight));
+        // Its resting place, and perhaps one more as its field takes focus.
+        expect(inView.length).toBeLessThanOrEqual(2);
+    });
+});

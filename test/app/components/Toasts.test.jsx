@@ -1,0 +1,15 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+
+import Toasts from '../../../components/Toasts.jsx';
+import { showToast } from '../../../services/toast.js';
+
+jest.useFakeTimers();
+
+test('a screen reader speaks a toast, which would be gone before a finger found it', () => {
+    render(<Toasts />);
+    showToast('No connection', 'caution');
+    act(() => jest.advanceTimersByTime(100));
+    expect(screen.getByText('No connection')).toBeOnTheScreen();
+    expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([['No connection']]);
+});
