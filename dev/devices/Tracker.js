@@ -40,7 +40,7 @@ export class Tracker extends SimulatedDevice {
             this.#takeFix();
             return { ok: true };
         }
-        if (item !== 'engine') return super.obey();
+        if (item !== 'engine') return super.obey({ item, value });
         const cuts = value.action === 'cut';
         if (cuts && Date.now() >= value.expiresAt) return { ok: false, reason: 'expired' };
         if (cuts && this.#fix?.speedKmh > CUT_LIMIT_KMH) return { ok: false, reason: 'tooFast' };
@@ -112,7 +112,7 @@ export class Tracker extends SimulatedDevice {
     #play(rows) {
         if (this.engineCut) throw new Error('The engine is cut. Restore it in the app first.');
         this.#stopPlaying();
-        const sorted = rows.toSorted((one, other) => one.at - other.at);
+        const sorted = rows.filter(({ at }) => at !== null).sort((one, other) => one.at - other.at);
         // One row from a clock that was not yet set would put years between it and the rest.
         const fixes = sorted.filter(({ at }) => at > sorted[Math.floor(sorted.length / 2)].at - HISTORY_KEPT_MS);
         const shiftMs = Date.now() - fixes[0].at;

@@ -18,9 +18,14 @@ function readFence(text) {
     throw new Error(`--fence "${text}" must be like 6.4541,3.3947,500, with a radius from 100 to 50000 m.`);
 }
 
+/** A southern latitude starts with a dash, so it would pass for an option unless it is joined to its own. */
+function joinFence(arg, index, args) {
+    if (arg === '--fence') return `--fence=${args[index + 1] ?? ''}`;
+    return args[index - 1] === '--fence' ? [] : arg;
+}
+
 async function main() {
-    // Joined to its option, since a southern latitude starts with a dash.
-    const args = process.argv.slice(2).join('\0').replaceAll('--fence\0', '--fence=').split('\0').filter(Boolean);
+    const args = process.argv.slice(2).flatMap(joinFence);
     const options = { fence: { type: 'string', multiple: true, default: [] } };
     const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
     if (positionals.length !== 1) throw new Error(USAGE);

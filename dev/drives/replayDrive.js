@@ -1,6 +1,6 @@
 import { placeFence } from '../../functions/features/vehicles/rules/geofences.js';
 import { advanceVehicle, UNHEARD_VEHICLE, vehicleDueAt } from '../../functions/features/vehicles/rules/steps.js';
-import { tripsOf } from '../../functions/features/vehicles/rules/trips.js';
+import { EMPTY_LOGBOOK, logFixes, openTrips } from '../../functions/features/vehicles/rules/trips.js';
 import { usableFixes } from '../../functions/features/vehicles/rules/usableFixes.js';
 import { HISTORY_KEPT_MS } from '../../functions/shared/retention.js';
 import { onePerSecond } from '../../functions/shared/tracks.js';
@@ -22,7 +22,7 @@ export function replayDrive(rows, fences = []) {
     }
 
     // As the clock, a row that is dated years from today would make all the others too old to keep.
-    for (const row of rows.filter(({ at }) => at < Date.now() + HISTORY_KEPT_MS)) {
+    for (const row of rows.filter(({ at }) => at !== null && at < Date.now() + HISTORY_KEPT_MS)) {
         now = Math.max(now, row.at);
         runTimersBefore(now);
         const fixes = usableFixes([row], now);
@@ -30,5 +30,6 @@ export function replayDrive(rows, fences = []) {
         advance(fixes, now);
     }
     runTimersBefore(Infinity);
-    return { trips: tripsOf(onePerSecond(stored)), alerts, setAside: rows.length - stored.length };
+    const { logbook, ended } = logFixes(EMPTY_LOGBOOK, onePerSecond(stored));
+    return { trips: [...ended, ...openTrips(logbook).trips], alerts, setAside: rows.length - stored.length };
 }

@@ -8,6 +8,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { readDrive } from '../../../dev/drives/readDrive.js';
+import { replayDrive } from '../../../dev/drives/replayDrive.js';
 import { check } from '../../support/properties.js';
 
 const HEADER = 'at,lat,lng,speedKmh,heading';
@@ -48,8 +49,23 @@ test('a missing speed or heading is none, never zero', () => {
     assert.deepEqual(read('at,lat,lng\n2027-01-18T14:30:05Z,6.4541,-3.3947'), [bare]);
 });
 
+test('a speed is read in its stated unit, and an unknown unit is never taken for km/h', () => {
+    const row = '2027-01-18T14:30:05Z,6,3,10';
+    const inHeading = (unit) => read(`at,lat,lng,Speed (${unit})\n${row}`)[0].speedKmh;
+    const underHeading = (unit) => read(`at,lat,lng,speed\nUTC,deg,deg,${unit}\n${row}`)[0].speedKmh;
+    for (const speedWith of [inHeading, underHeading]) {
+        assert.deepEqual(['km/hr', 'kts', 'm/s'].map(speedWith), [10, 18.52, 36]);
+        assert.throws(() => speedWith('ft/s'), /unit of speed in ".*ft\/s.*" is not known/);
+    }
+});
+
+test('a row with no time is counted as set aside', () => {
+    assert.equal(replayDrive(read(`${HEADER}\n,6,3,40,0\n${ROW}`)).setAside, 1);
+});
+
 test('what cannot be read is named', () => {
-    assert.throws(() => read(''), /no column named at or lat or lng/);
+    assert.throws(() => read(' \n'), /is empty/);
+    assert.throws(() => read(`${HEADER}\n"${ROW}`), /Line 2: a quotation mark/);
     assert.throws(() => read('at,lat\n1,2'), /no column named lng/);
     assert.throws(() => read(HEADER), /no rows/);
     assert.throws(() => read(timed('01/02/2027 10:00')), /Line 2: at "01\/02\/2027 10:00" could be day\/month/);

@@ -13,6 +13,7 @@ const SLEEP_GAP_MS = MINUTE_MS;
 const SKETCH_POINTS = 24;
 const FIRST_SKETCH_STEP_M = 40;
 
+// `last` and `held` are as in `weighFix`. A `drive` is the trip in the making, which may yet prove to be drift.
 export const EMPTY_LOGBOOK = { last: null, held: null, drive: null };
 
 const sketchPoint = ({ lat, lng }) => `${lat.toFixed(4)},${lng.toFixed(4)}`;
@@ -107,10 +108,4 @@ export function openTrips({ last, held, drive }) {
     const final = held ? driveOn(drive, last, withMotion(last, held), trips) : drive;
     trips.push(...tripsOfDrive(final));
     return { trips, dueAt: trips.length > 0 ? (final ?? drive).movedAt + STOPPED_MS : Infinity };
-}
-
-/** Every trip in `fixes`, which are in time order, once the tracker has fallen silent. */
-export function tripsOf(fixes) {
-    const { logbook, ended } = logFixes(EMPTY_LOGBOOK, fixes);
-    return [...ended, ...openTrips(logbook).trips];
 }
