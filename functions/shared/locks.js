@@ -10,6 +10,7 @@ const MAX_VALID_DAYS = 365;
 
 export const NOT_SAVED = 'Not saved to the lock. Bring your phone near the lock and retry.';
 export const MAY_STILL_OPEN = 'This PIN may still open the door';
+export const mayStillOpenWords = (count) => (count > 1 ? 'These PINs may still open the door' : MAY_STILL_OPEN);
 export const NO_REMOTE_UNLOCK = 'Maigadi never unlocks a door remotely';
 
 const PIN_LENGTH_BY_MODEL = new Map([['MG-L6', 6]]);
@@ -62,6 +63,9 @@ export const isSettled = ({ asked, confirmed }) => confirmed?.rev === asked.rev;
 
 /** These refusals say that the lock does not hold the PIN. After any other, it may. */
 export const isOffTheLock = ({ asked, refusal }) => asked.state !== 'revoked' && ['full', 'unknown'].includes(refusal);
+
+/** The owner has frozen or revoked it, and the lock may hold it. */
+export const needsShuttingOut = (password) => password.asked.state !== 'active' && !isOffTheLock(password);
 
 /** A lock enforces the dates by itself, so the doubt ends with them. */
 export const mayStillOpen = (password, now) => password.inDoubt && password.validTo > now;

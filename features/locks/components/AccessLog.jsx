@@ -1,48 +1,20 @@
-import { memo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
+import LogEntry, { METHOD_TITLES } from './LogEntry.jsx';
 import Button from '../../../components/Button.jsx';
+import Chips from '../../../components/Chips.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import Loading from '../../../components/Loading.jsx';
 import Notice from '../../../components/Notice.jsx';
-import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
-import Segments from '../../../components/Segments.jsx';
-import Status from '../../../components/Status.jsx';
-import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
-import { lagosClock, lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
+import { lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectOffline } from '../../../services/connection.js';
 import { useAccessLog } from '../hooks/useAccessLog.js';
 
-const METHOD_TITLES = { fingerprint: 'Fingerprint', pin: 'PIN', card: 'Card', guestPin: 'Guest PIN' };
-const METHOD_ICONS = {
-    fingerprint: 'fingerprint',
-    pin: 'dialpad',
-    card: 'credit-card-wireless-outline',
-    guestPin: 'account-key-outline',
-};
-
-const Entry = memo(function Entry({ event: { method, result, guestName, at, clockWrong } }) {
-    const accepted = result === 'success';
-    return (
-        <Row
-            accessible
-            icon={METHOD_ICONS[method]}
-            tone={accepted ? 'accent' : 'caution'}
-            title={guestName ?? METHOD_TITLES[method]}
-            detail={[guestName && METHOD_TITLES[method], clockWrong && 'The lock’s clock was wrong']
-                .filter(Boolean)
-                .join(' · ')}
-            end={<Text variant="smallStrong">{`${clockWrong ? 'by ' : ''}${lagosClock(at)}`}</Text>}
-        >
-            {accepted ? <Status tone="neutral" words="Accepted" /> : <Status tone="caution" words="Refused" />}
-        </Row>
-    );
-});
+const FILTERS = { all: 'All', ...METHOD_TITLES };
 
 export default function AccessLog({ device }) {
     const now = useNow();
@@ -63,21 +35,7 @@ export default function AccessLog({ device }) {
 
     return (
         <>
-            <ScrollView
-                horizontal
-                showsHorizontalScrollIndicator={false}
-                style={styles.filter}
-                contentContainerStyle={styles.filterContent}
-            >
-                <View style={styles.track}>
-                    <Segments
-                        label="Method"
-                        options={{ all: 'All', ...METHOD_TITLES }}
-                        value={filter}
-                        onChange={setFilter}
-                    />
-                </View>
-            </ScrollView>
+            <Chips label="Method" options={FILTERS} value={filter} onChange={setFilter} />
             {!device.online && <Notice text="The lock is offline. Newer entries will arrive when it reconnects." />}
             {events.length === 0 && nothing}
             {days.map((day) => (
@@ -86,7 +44,7 @@ export default function AccessLog({ device }) {
                         {events
                             .filter(({ at }) => lagosDayStart(at) === day)
                             .map((event) => (
-                                <Entry key={event.id} event={event} />
+                                <LogEntry key={event.id} event={event} />
                             ))}
                     </RowGroup>
                 </Section>
@@ -100,9 +58,3 @@ export default function AccessLog({ device }) {
         </>
     );
 }
-
-const styles = StyleSheet.create({
-    filter: { flexGrow: 0, marginHorizontal: -SPACE.gutter },
-    filterContent: { flexGrow: 1, paddingHorizontal: SPACE.gutter },
-    track: { flexGrow: 1 },
-});

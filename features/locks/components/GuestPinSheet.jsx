@@ -11,6 +11,7 @@ import Notice from '../../../components/Notice.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Sheet from '../../../components/Sheet.jsx';
+import Text from '../../../components/Text.jsx';
 import { DAY_MS, HOUR_MS } from '../../../functions/shared/time.js';
 import { selectOffline } from '../../../services/connection.js';
 import { Problem } from '../../../utils/problemWords.js';
@@ -30,14 +31,10 @@ function Validity({ form, onPickDay }) {
                 onChange={(spanMs) => form.put('validTo', toMoment(from + Number(spanMs)))}
             />
             <MomentField form={form} name="validFrom" label="Start" moment={moments[0]} onPickDay={onPickDay} />
-            <MomentField
-                form={form}
-                name="validTo"
-                label="End"
-                moment={moments[1]}
-                onPickDay={onPickDay}
-                hint="Lagos time, on the 24-hour clock."
-            />
+            <MomentField form={form} name="validTo" label="End" moment={moments[1]} onPickDay={onPickDay} />
+            <Text variant="small" ink="inkSoft">
+                Lagos time, on the 24-hour clock.
+            </Text>
         </Section>
     );
 }

@@ -53,7 +53,7 @@ function OpenLock({ device, renderLive }) {
     const [tab, setTab] = useState('overview');
     useEffect(() => followLock({ id, ownerId }, store), [id, ownerId, store]);
 
-    const hasLive = renderLive && device.kind === 'videoLock';
+    const hasLive = device.kind === 'videoLock';
     const tabs = { overview: 'Overview', ...(hasLive && { live: 'Live' }), log: 'Access log' };
     return (
         <DeviceScreen

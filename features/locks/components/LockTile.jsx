@@ -2,7 +2,7 @@ import { memo } from 'react';
 
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { MAY_STILL_OPEN } from '../../../functions/shared/locks.js';
+import { mayStillOpenWords } from '../../../functions/shared/locks.js';
 import { useNow } from '../../../hooks/useNow.js';
 import DeviceTile from '../../devices/components/DeviceTile.jsx';
 import { guestsInDoubt, lockStatus } from '../utils/lockStatus.js';
@@ -14,8 +14,8 @@ export default memo(function LockTile({ device }) {
         <DeviceTile device={device} describe={lockStatus}>
             {names.length > 0 && (
                 <>
-                    <Status tone="caution" words={MAY_STILL_OPEN} />
-                    <Text variant="small" numberOfLines={2}>
+                    <Status tone="caution" words={mayStillOpenWords(names.length)} />
+                    <Text variant="small" ink="caution">
                         {names.join(', ')}
                     </Text>
                 </>

@@ -11,7 +11,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 
 /** A day to pick from a calendar, beside a typed time. */
-export default function MomentField({ form, name, label, moment, hint, onPickDay }) {
+export default function MomentField({ form, name, label, moment, onPickDay }) {
     const palette = usePalette();
     const now = useNow();
     const problem = form.formState.errors[name]?.message;
@@ -27,7 +27,6 @@ export default function MomentField({ form, name, label, moment, hint, onPickDay
                     </Text>
                     <Tappable
                         label={`${label} day, ${dayWords}`}
-
                         onPress={() => onPickDay({ name, title: `${label} day` })}
                         style={[styles.capsule, { backgroundColor: palette.card, borderColor }]}
                     >
@@ -48,11 +47,6 @@ export default function MomentField({ form, name, label, moment, hint, onPickDay
                 </View>
             </View>
             <FieldProblem words={problem} />
-            {!problem && Boolean(hint) && (
-                <Text variant="small" ink="inkSoft">
-                    {hint}
-                </Text>
-            )}
         </View>
     );
 }

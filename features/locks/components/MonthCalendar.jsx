@@ -12,6 +12,7 @@ import { inRows } from '../../../utils/inRows.js';
 import { monthGrid, monthStart } from '../utils/moments.js';
 
 const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
+const DISC_PX = 42;
 
 /** Picks a Lagos day from today on. */
 export default function MonthCalendar({ value, onChange }) {
@@ -19,6 +20,7 @@ export default function MonthCalendar({ value, onChange }) {
     const palette = usePalette();
     const [month, setMonth] = useState(() => monthStart(value));
     const today = lagosDayStart(now);
+    const turn = (months) => setMonth(monthStart(month, months));
 
     function drawDay(day, place) {
         if (day === null) return <View key={place} style={styles.cell} />;
@@ -32,8 +34,9 @@ export default function MonthCalendar({ value, onChange }) {
                 label={formatLagos(day, 'EEEE d MMMM')}
                 disabled={past}
                 onPress={() => onChange(day)}
-                style={[styles.cell, fill && { backgroundColor: fill }]}
+                style={styles.cell}
             >
+                {fill && <View style={[styles.disc, { backgroundColor: fill }]} />}
                 <Text
                     variant={past ? 'small' : 'strong'}
                     ink={(chosen && 'onFill') || (past ? 'inkSoft' : 'ink')}
@@ -49,15 +52,15 @@ export default function MonthCalendar({ value, onChange }) {
     return (
         <View style={styles.calendar}>
             <View style={[styles.week, styles.heading]}>
-                <IconButton
-                    icon="chevron-left"
-                    label="Previous month"
-                    onPress={() => setMonth(Math.max(monthStart(now), monthStart(month, -1)))}
-                />
+                <View style={styles.arrow}>
+                    {month > monthStart(now) && (
+                        <IconButton icon="chevron-left" label="Previous month" onPress={() => turn(-1)} />
+                    )}
+                </View>
                 <Text variant="strong" centred aria-live="polite" style={styles.share}>
                     {formatLagos(month, 'MMMM y')}
                 </Text>
-                <IconButton icon="chevron-right" label="Next month" onPress={() => setMonth(monthStart(month, 1))} />
+                <IconButton icon="chevron-right" label="Next month" onPress={() => turn(1)} />
             </View>
             <View aria-hidden style={styles.week}>
                 {WEEKDAYS.map((weekday) => (
@@ -88,6 +91,8 @@ const styles = StyleSheet.create({
     heading: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
     week: { flexDirection: 'row', alignItems: 'center' },
     share: { flex: 1 },
-    cell: { flex: 1, height: TOUCH_PX, alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.capsule },
+    cell: { flex: 1, height: TOUCH_PX, alignItems: 'center', justifyContent: 'center' },
+    disc: { position: 'absolute', width: DISC_PX, height: DISC_PX, borderRadius: RADIUS.capsule },
+    arrow: { width: TOUCH_PX },
     past: { textDecorationLine: 'line-through' },
 });

@@ -1,4 +1,6 @@
 import { useState } from 'react';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
 import Button from '../../../components/Button.jsx';
@@ -15,14 +17,16 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
 import { changePin } from '../services/changePin.js';
+import { shutOut } from '../services/shutOut.js';
+import { validityWords } from '../utils/validity.js';
 
 const renameSchema = z.object({ name: nameSchema });
 
 const ACTIONS = {
     rename: { icon: 'pencil-outline', title: 'Rename' },
-    freeze: { icon: 'snowflake', title: 'Freeze' },
-    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze' },
-    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke' },
+    freeze: { icon: 'snowflake', title: 'Freeze', detail: 'Until you unfreeze it' },
+    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze', detail: 'Let it work again' },
+    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke', detail: 'For good' },
 };
 
 function verbsFor({ asked, validTo }, now) {
@@ -46,14 +50,15 @@ function Rename({ password, onDone }) {
     );
 }
 
-export default function PasswordActions({ device, password, onRevoke, onClose }) {
+export default function PasswordActions({ device, password, onClose }) {
     const now = useNow();
-    const status = usePasswordStatus(device, password);
+    const dispatch = useDispatch();
+    const { tone, words } = usePasswordStatus(device, password);
     const [step, setStep] = useState('choose');
     const [problem, setProblem] = useState(null);
-    const change = useWrite((verb) => changePin(verb, password).then(onClose), setProblem);
-    const revoke = useWrite(() => {
-        onRevoke(password);
+    const change = useWrite(async (verb) => {
+        if (verb === 'unfreeze') await changePin(verb, password);
+        else void shutOut(verb, password, dispatch);
         onClose();
     }, setProblem);
 
@@ -63,26 +68,25 @@ export default function PasswordActions({ device, password, onRevoke, onClose })
         else change.run(verb);
     }
 
+    const drawAction = (verb) => (
+        <Row key={verb} {...ACTIONS[verb]} label={ACTIONS[verb].title} end={false} onPress={() => choose(verb)} />
+    );
+
     return (
         <Sheet open title={password.name} onClose={onClose}>
-            {change.busy ? (
-                <Status tone="accent" words="Sending" />
-            ) : (
-                <Status tone={status.tone} words={status.words} />
-            )}
+            <View>
+                {change.busy ? <Status tone="accent" words="Sending" /> : <Status tone={tone} words={words} />}
+                <Text variant="small" ink="inkSoft">
+                    {validityWords(password)}
+                </Text>
+            </View>
             <Notice text={problem} />
-            {step === 'choose' && (
-                <RowGroup>
-                    {verbsFor(password, now).map((verb) => (
-                        <Row key={verb} {...ACTIONS[verb]} end={false} onPress={() => choose(verb)} />
-                    ))}
-                </RowGroup>
-            )}
+            {step === 'choose' && <RowGroup>{verbsFor(password, now).map(drawAction)}</RowGroup>}
             {step === 'rename' && <Rename password={password} onDone={onClose} />}
             {step === 'revoke' && (
                 <>
                     <Text>This PIN stops working once the lock confirms it. You cannot bring it back.</Text>
-                    <Button kind="caution" title="Revoke" busy={revoke.busy} onPress={revoke.run} />
+                    <Button kind="caution" title="Revoke" busy={change.busy} onPress={() => change.run('revoke')} />
                     <Button kind="plain" title="Cancel" onPress={() => setStep('choose')} />
                 </>
             )}

@@ -6,7 +6,6 @@ import Row from '../../../components/Row.jsx';
 import Status from '../../../components/Status.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
-import { validityWords } from '../utils/passwordStatus.js';
 
 const ICONS = {
     pendingSync: 'sync',
@@ -17,14 +16,14 @@ const ICONS = {
 };
 
 export default function PasswordRow({ device, password, onOpen, onReveal }) {
-    const { tone, words, trouble } = usePasswordStatus(device, password);
+    const { tone, words, dates, trouble } = usePasswordStatus(device, password);
     return (
         <>
             <Row
                 icon={ICONS[password.status]}
                 tone={tone}
                 title={password.name}
-                detail={validityWords(password, password.createdAt)}
+                detail={dates}
                 onPress={password.live ? onOpen : undefined}
             >
                 <Status tone={tone} words={words} />

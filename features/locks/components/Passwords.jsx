@@ -1,27 +1,23 @@
 import { useSelector } from 'react-redux';
 
 import PasswordRow from './PasswordRow.jsx';
-import EmptyState from '../../../components/EmptyState.jsx';
 import Loading from '../../../components/Loading.jsx';
+import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import { useNow } from '../../../hooks/useNow.js';
-import { selectLock } from '../slice.js';
+import { selectPasswords } from '../selectors.js';
 
 const doubtsThenNewest = (one, other) => other.inDoubt - one.inDoubt || other.createdAt - one.createdAt;
 
-export default function Passwords({ device, sheets: { digits, open, asShown } }) {
-    const passwords = useSelector((state) => selectLock(state, device.id).passwords);
+export default function Passwords({ device, sheets: { digits, open } }) {
+    const passwords = useSelector((state) => selectPasswords(state, device.id));
     const now = useNow();
-    if (!passwords) return <Loading what="this lock’s passwords" />;
-    if (passwords.length === 0) {
-        const text = 'Give a visitor or a worker a PIN that opens the door only on the days you choose.';
-        return <EmptyState icon="dialpad" title="No guest PINs" text={text} />;
-    }
+    if (!passwords) return <Loading what="this lock’s guest PINs" />;
 
-    const sorted = passwords.map(asShown).sort(doubtsThenNewest);
     const isPast = (password) => !password.live || password.validTo <= now;
-    const groups = { Passwords: sorted.filter((password) => !isPast(password)), Past: sorted.filter(isPast) };
+    const current = passwords.filter((password) => !isPast(password)).sort(doubtsThenNewest);
+    const past = passwords.filter(isPast).sort(doubtsThenNewest);
     const drawRow = (password) => (
         <PasswordRow
             key={password.id}
@@ -32,11 +28,25 @@ export default function Passwords({ device, sheets: { digits, open, asShown } })
         />
     );
 
-    return Object.entries(groups)
-        .filter(([, members]) => members.length > 0)
-        .map(([title, members]) => (
-            <Section key={title} title={title}>
-                <RowGroup>{members.map(drawRow)}</RowGroup>
+    return (
+        <>
+            <Section title="Guest PINs">
+                <RowGroup>
+                    {current.length === 0 && (
+                        <Row
+                            icon="dialpad"
+                            title="No guest PINs"
+                            detail="Let a visitor or a worker in, only on the days you choose."
+                        />
+                    )}
+                    {current.map(drawRow)}
+                </RowGroup>
             </Section>
-        ));
+            {past.length > 0 && (
+                <Section title="Past">
+                    <RowGroup>{past.map(drawRow)}</RowGroup>
+                </Section>
+            )}
+        </>
+    );
 }

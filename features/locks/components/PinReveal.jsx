@@ -12,12 +12,12 @@ import { SPACE } from '../../../constants/metrics.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
-import { validityWords } from '../utils/passwordStatus.js';
+import { validityWords } from '../utils/validity.js';
 
 function Progress({ device, password, pin }) {
     const { tone, words, trouble } = usePasswordStatus(device, password);
     const [problem, setProblem] = useState(null);
-    const validity = `${validityWords(password, password.createdAt)}, Lagos time`;
+    const validity = `${validityWords(password)}, Lagos time`;
     const invitation = `Hello ${password.name}. Your door PIN is ${pin}. It works from ${validity}.`;
     const share = useWrite(() => platform.shareText(invitation), setProblem, { local: true });
     return (
@@ -44,7 +44,7 @@ export default function PinReveal({ device, password, pin, onClose }) {
                     {pin}
                 </Text>
                 <Text variant="small" ink="inkSoft" centred>
-                    Shown only once. Share it or note it now.
+                    You will see it only once.
                 </Text>
             </Card>
             {password && <Progress device={device} password={password} pin={pin} />}

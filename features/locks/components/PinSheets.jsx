@@ -3,10 +3,10 @@ import { useSelector } from 'react-redux';
 import GuestPinSheet from './GuestPinSheet.jsx';
 import PasswordActions from './PasswordActions.jsx';
 import PinReveal from './PinReveal.jsx';
-import { selectLock } from '../slice.js';
+import { selectPasswords } from '../selectors.js';
 
-export default function PinSheets({ device, sheets: { sheet, digits, form, close, forgetDigits, revoke, asShown } }) {
-    const password = useSelector((state) => selectLock(state, device.id).passwords?.find(({ id }) => id === sheet.id));
+export default function PinSheets({ device, sheets: { sheet, digits, form, close, forgetDigits } }) {
+    const password = useSelector((state) => selectPasswords(state, device.id)?.find(({ id }) => id === sheet.id));
 
     function closeReveal() {
         if (password?.status === 'active') forgetDigits(sheet.id);
@@ -18,5 +18,5 @@ export default function PinSheets({ device, sheets: { sheet, digits, form, close
         return <PinReveal device={device} password={password} pin={digits[sheet.id]} onClose={closeReveal} />;
     }
     if (!password?.live) return null;
-    return <PasswordActions device={device} password={asShown(password)} onRevoke={revoke} onClose={close} />;
+    return <PasswordActions device={device} password={password} onClose={close} />;
 }

@@ -1,17 +1,20 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
 import FieldProblem from '../../../components/FieldProblem.jsx';
 import Notice from '../../../components/Notice.jsx';
-import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { changePin } from '../services/changePin.js';
+import { shutOut } from '../services/shutOut.js';
 
 function RetryButton({ password }) {
+    const dispatch = useDispatch();
     const [problem, setProblem] = useState(null);
-    const retry = useWrite(() => changePin('retry', password), setProblem);
+    const retry = useWrite(
+        () => (password.unsent ? shutOut(password.unsent.verb, password, dispatch) : changePin('retry', password)),
+        setProblem,
+    );
     return (
         <>
             <FieldProblem words={problem} />
@@ -23,13 +26,8 @@ function RetryButton({ password }) {
 export default function SyncTrouble({ password, trouble, style }) {
     if (!trouble) return null;
     return (
-        <Notice title={trouble.meaning} text={trouble.advice} style={style}>
-            <Text variant="small" style={styles.cause}>
-                {trouble.cause}
-            </Text>
+        <Notice title={trouble.meaning} text={`${trouble.advice}\n${trouble.cause}`} style={style}>
             {trouble.canRetry && <RetryButton password={password} />}
         </Notice>
     );
 }
-
-const styles = StyleSheet.create({ cause: { marginLeft: SPACE.gutter + SPACE.sm, marginTop: -SPACE.sm } });

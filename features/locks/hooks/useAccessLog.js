@@ -3,11 +3,11 @@ import { useSelector } from 'react-redux';
 
 import { watchList } from '../../../services/liveData.js';
 import { openLog } from '../services/logPages.js';
-import { selectLock } from '../slice.js';
+import { selectKeptLock } from '../slice.js';
 
 /** The log for one `method`, or for all. Until the server answers, it is `cached`: only the page kept on the phone. */
 export function useAccessLog({ id, ownerId }, method) {
-    const kept = useSelector((state) => selectLock(state, id).events);
+    const kept = useSelector((state) => selectKeptLock(state, id).events);
     const [answer, setAnswer] = useState(null);
 
     useEffect(() => {

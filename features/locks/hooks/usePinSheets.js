@@ -1,13 +1,11 @@
 import { useState } from 'react';
 
 import { useGuestPinForm } from './useGuestPinForm.js';
-import { useRevokes } from './useRevokes.js';
 
 /** Which `sheet` is open, as `{ name, id }`. New PINs' `digits` live only here, until they have been seen active. */
 export function usePinSheets(device) {
     const [sheet, setSheet] = useState({});
     const [digits, setDigits] = useState({});
-    const revokes = useRevokes();
     const open = (name, id) => setSheet({ name, id });
     const form = useGuestPinForm(device, ({ passwordId, pin }) => {
         setDigits((known) => ({ ...known, [passwordId]: pin }));
@@ -15,7 +13,10 @@ export function usePinSheets(device) {
     });
 
     return {
-        ...{ sheet, digits, form, open, ...revokes },
+        sheet,
+        digits,
+        form,
+        open,
         close: () => setSheet({}),
         forgetDigits: (id) => setDigits(({ [id]: _seen, ...rest }) => rest),
         startNew() {

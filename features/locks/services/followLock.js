@@ -1,21 +1,15 @@
 import { followPasswords } from './followPasswords.js';
 import { openLog } from './logPages.js';
-import { LOCK_KINDS } from '../../../functions/shared/locks.js';
 import { watchList } from '../../../services/liveData.js';
 import { observe } from '../../../services/observe.js';
-import { selectDevices } from '../../devices/slice.js';
-import { lockReceived, MAX_CACHED_LOCKS, selectLock } from '../slice.js';
-
-// One place in the cache is left for whichever other lock is on screen.
-const MAX_FOLLOWED = MAX_CACHED_LOCKS - 1;
+import { selectFollowedLocks } from '../selectors.js';
+import { lockReceived, selectKeptLock } from '../slice.js';
 
 /** Keeps a lock's cache up to date until the function that it gives is called. */
 export function followLock(device, store) {
     const receive = (part) => store.dispatch(lockReceived({ id: device.id, ...part }));
-    const stopPasswords = followPasswords(
-        { device, watchList, kept: selectLock(store.getState(), device.id) },
-        receive,
-    );
+    const kept = selectKeptLock(store.getState(), device.id);
+    const stopPasswords = followPasswords({ device, kept, watchList }, receive);
     const log = openLog({ device, watchList }, ({ events }) => receive({ events }));
     return () => {
         stopPasswords();
@@ -27,8 +21,7 @@ export function followLock(device, store) {
 export function followLocks({ store }) {
     const stops = new Map();
 
-    function follow(devices) {
-        const locks = devices.filter(({ kind }) => LOCK_KINDS.includes(kind)).slice(0, MAX_FOLLOWED);
+    function follow(locks) {
         for (const [id, stop] of stops) {
             if (locks.some((lock) => lock.id === id)) continue;
             stop();
@@ -37,7 +30,7 @@ export function followLocks({ store }) {
         for (const lock of locks) if (!stops.has(lock.id)) stops.set(lock.id, followLock(lock, store));
     }
 
-    const stopObserving = observe(store, selectDevices, follow);
+    const stopObserving = observe(store, selectFollowedLocks, follow);
     return () => {
         stopObserving();
         follow([]);

@@ -4,7 +4,9 @@ import { MAX_GUEST_PINS } from '../../../functions/shared/locks.js';
 import { devicePath } from '../../../functions/shared/paths.js';
 import { DAY_MS } from '../../../functions/shared/time.js';
 
+// A full lock, and its last few revoked PINs.
 const MAX_PASSWORDS = MAX_GUEST_PINS + 10;
+// A listener that has gathered more changes than this is started again after them, which keeps its query small.
 const MAX_WATCHED = 10;
 // A deletion is not a change, so a list that is older than this is loaded whole again.
 const TRUSTED_MS = DAY_MS;
@@ -22,7 +24,7 @@ const withChanges = (passwords, changed) =>
  * what `onChange` gets are `{ passwords, loadedAt }`. Gives the function that stops it.
  */
 export function followPasswords({ device, kept, watchList }, onChange) {
-    const trusted = Math.abs(Date.now() - kept?.loadedAt) < TRUSTED_MS;
+    const trusted = Math.abs(Date.now() - kept.loadedAt) < TRUSTED_MS;
     const loadedAt = trusted ? kept.loadedAt : Date.now();
     let stop;
 

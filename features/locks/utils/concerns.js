@@ -1,23 +1,52 @@
 import { guestsInDoubt } from './lockStatus.js';
-import { checkEach, concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
+import { isSettled, needsShuttingOut } from '../../../functions/shared/locks.js';
+import { selectDevices } from '../../devices/slice.js';
+import { concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
+import { selectFollowedLocks, selectPasswords } from '../selectors.js';
 
 const BOLTS = {
     jammed: { type: 'doorAtRisk', words: 'Jammed', detail: 'The door may not be locked. Free the bolt by hand.' },
     unlocked: { type: 'unlocked', words: 'Unlocked', detail: 'Lock it at the door.' },
 };
 
-function checkLock(device, now) {
-    const names = guestsInDoubt(device, now);
-    return concernsAbout(device, {
-        bolt: BOLTS[device.lock.bolt],
-        pins: names.length > 0 && {
-            type: 'doorAtRisk',
-            icon: 'dialpad',
-            words: `${names.length === 1 ? 'PIN' : `${names.length} PINs`} not yet removed`,
-            detail: `${names.join(', ')} may still get in. Touch the keypad to wake the lock.`,
-        },
-        silence: silenceOf(device, now, 'Who comes in is not known. Check its batteries and the Wi-Fi router.'),
-    });
+/** The kept list of a lock that is not followed may be stale, so only what this phone has not sent counts. */
+function currentPasswords(state, device) {
+    const passwords = selectPasswords(state, device.id) ?? [];
+    return selectFollowedLocks(state).includes(device) ? passwords : passwords.filter(({ unsent }) => unsent);
 }
 
-export const lockConcerns = checkEach((device) => device.lock, checkLock);
+function guestsNotShutOut(device, passwords, now) {
+    const isUnconfirmed = (password) => password.unsent || (needsShuttingOut(password) && !isSettled(password));
+    const listed = passwords.filter((password) => isUnconfirmed(password) && password.validTo > now);
+    const overdue = guestsInDoubt(device, now);
+    return listed.length > overdue.length ? listed.map(({ name }) => name) : overdue;
+}
+
+const pinConcern = (words, who) => ({
+    type: 'doorAtRisk',
+    icon: 'dialpad',
+    words,
+    detail: `${who} may still get in. Touch the keypad to wake the lock.`,
+});
+
+function checkPins(device, passwords, now) {
+    const names = guestsNotShutOut(device, passwords, now);
+    if (names.length > 0) {
+        return pinConcern(`${names.length === 1 ? 'PIN' : `${names.length} PINs`} not yet removed`, names.join(', '));
+    }
+    // A change that waits for the lock, and that this phone has not seen, could be a revoke.
+    const seenCount = passwords.filter((password) => !isSettled(password) && !password.refusal).length;
+    return device.lock.offerCount > seenCount && pinConcern('PIN change not confirmed', 'A guest whom you shut out');
+}
+
+const checkLock = (device, passwords, now) =>
+    concernsAbout(device, {
+        bolt: BOLTS[device.lock.bolt],
+        pins: checkPins(device, passwords, now),
+        silence: silenceOf(device, now, 'Who comes in is not known. Check its batteries and the Wi-Fi router.'),
+    });
+
+export const lockConcerns = (state, now) =>
+    selectDevices(state)
+        .filter((device) => device.lock)
+        .flatMap((device) => checkLock(device, currentPasswords(state, device), now));

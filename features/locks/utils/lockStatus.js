@@ -12,7 +12,8 @@ export function lockStatus(device, now) {
     const bolt = BOLTS[device.lock.bolt];
     if (!bolt) return connectionStatus(device, now);
     if (device.online) return { tone: bolt.tone, words: bolt.words };
-    return { tone: 'caution', words: `Offline, was ${device.lock.bolt} at ${lagosMoment(device.lastSeenAt, now)}` };
+    const words = `Offline, was ${device.lock.bolt} at ${lagosMoment(device.lastSeenAt, now)}`;
+    return { tone: 'caution', words, headline: `Was ${device.lock.bolt}` };
 }
 
 export const boltIcon = (device) => (device.online ? BOLTS[device.lock.bolt].icon : 'lock-question');

@@ -1,5 +1,6 @@
+import { remainingWords, startWords } from './validity.js';
 import { isOffTheLock, isSettled, MAY_STILL_OPEN, mayStillOpen, NOT_SAVED } from '../../../functions/shared/locks.js';
-import { DAY_MS, formatLagos, lagosClock, lagosDayStart, lagosMoment } from '../../../functions/shared/time.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
 
 const REFUSALS = new Map([
     ['full', 'The lock is full. Revoke a PIN that you no longer need.'],
@@ -7,12 +8,6 @@ const REFUSALS = new Map([
     ['unknown', 'The lock no longer has this PIN. Revoke it and make a new one.'],
     ['lowBattery', 'The lock’s battery is too low to save changes.'],
 ]);
-
-function startWords(at, now) {
-    const days = (lagosDayStart(at) - lagosDayStart(now)) / DAY_MS;
-    if (days === 0) return `at ${lagosClock(at)}`;
-    return formatLagos(at, days < 7 ? 'EEEE' : 'd MMM');
-}
 
 function headline(password, now) {
     const { status, validFrom, validTo } = password;
@@ -46,9 +41,12 @@ function causeOf({ refusal }, { online, lastSeenAt }, now) {
 }
 
 function troubleOf(password, device, now) {
-    const { failed, inDoubt, revokeProblem, validTo } = password;
+    const { failed, inDoubt, unsent, validTo } = password;
     if (validTo <= now) return null;
-    if (revokeProblem) return { meaning: MAY_STILL_OPEN, advice: 'Revoke it again.', cause: revokeProblem };
+    if (unsent?.problem) {
+        const advice = `The ${unsent.verb} may not have gone through.`;
+        return { meaning: MAY_STILL_OPEN, advice, cause: unsent.problem, canRetry: true };
+    }
     if (!failed && !inDoubt) return null;
     return {
         meaning: atTheDoor(password, now),
@@ -58,16 +56,9 @@ function troubleOf(password, device, now) {
     };
 }
 
-/** `{ tone, words, trouble }`. `trouble` says what a failed change means at the door, and why it failed. */
+/** `{ tone, words, dates, trouble }`. `trouble` says what a failed change means at the door, and why it failed. */
 export const passwordStatus = (password, device, now) => ({
     ...headline(password, now),
+    dates: remainingWords(password, now),
     trouble: troubleOf(password, device, now),
 });
-
-/** "8 Jan, 14:05 to 18:00", with the second day and the years only where they differ. */
-export function validityWords({ validFrom, validTo }, now) {
-    const thisYear = (at) => formatLagos(at, 'y') === formatLagos(now, 'y');
-    const dated = (at) => formatLagos(at, thisYear(at) ? 'd MMM, HH:mm' : 'd MMM y, HH:mm');
-    const oneDay = lagosDayStart(validFrom) === lagosDayStart(validTo);
-    return `${dated(validFrom)} to ${oneDay ? lagosClock(validTo) : dated(validTo)}`;
-}

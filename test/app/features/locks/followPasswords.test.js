@@ -6,7 +6,7 @@ jest.mock('firebase/firestore', () => ({ where: (_field, _operator, after) => af
 const active = (change) => ({ id: `guest-${change}`, change, live: true, status: 'active' });
 const many = (count) => Array.from({ length: count }, (_, index) => active(index + 1));
 
-function follow(kept) {
+function follow(kept = {}) {
     const listeners = new Set();
     const onChange = jest.fn();
     function watchList(_path, [after], answer) {

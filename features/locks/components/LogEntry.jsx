@@ -1,0 +1,32 @@
+import { memo } from 'react';
+
+import Row from '../../../components/Row.jsx';
+import Status from '../../../components/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { lagosClock } from '../../../functions/shared/time.js';
+
+export const METHOD_TITLES = { fingerprint: 'Fingerprint', pin: 'PIN', card: 'Card', guestPin: 'Guest PIN' };
+
+const METHOD_ICONS = {
+    fingerprint: 'fingerprint',
+    pin: 'dialpad',
+    card: 'credit-card-wireless-outline',
+    guestPin: 'account-key-outline',
+};
+
+export default memo(function LogEntry({ event: { method, result, guestName, at, clockWrong } }) {
+    const accepted = result === 'success';
+    const details = [guestName && METHOD_TITLES[method], clockWrong && 'The lock’s clock was wrong'];
+    return (
+        <Row
+            accessible
+            icon={METHOD_ICONS[method]}
+            tone={accepted ? 'accent' : 'caution'}
+            title={guestName ?? METHOD_TITLES[method]}
+            detail={details.filter(Boolean).join(' · ')}
+            end={<Text variant="smallStrong">{`${clockWrong ? 'by ' : ''}${lagosClock(at)}`}</Text>}
+        >
+            {accepted ? <Status tone="neutral" words="Accepted" /> : <Status tone="caution" words="Refused" />}
+        </Row>
+    );
+});

@@ -1,0 +1,57 @@
+import { lockStatus } from '../../../../features/locks/utils/lockStatus.js';
+import { passwordStatus } from '../../../../features/locks/utils/passwordStatus.js';
+import { DAY_MS, HOUR_MS } from '../../../../functions/shared/time.js';
+
+const FRIDAY = Date.parse('2027-01-08T15:00+01:00');
+const offlineLock = { online: false, lastSeenAt: Date.parse('2027-01-08T14:05+01:00'), lock: { bolt: 'locked' } };
+const ACTIVE = {
+    status: 'active',
+    live: true,
+    createdAt: FRIDAY,
+    asked: { state: 'active', rev: 1 },
+    confirmed: { state: 'active', rev: 1 },
+    validFrom: FRIDAY,
+    validTo: FRIDAY + 30 * DAY_MS,
+};
+const statusWith = (fields) => passwordStatus({ ...ACTIVE, ...fields }, offlineLock, FRIDAY);
+
+test.each([
+    [{}, 'Active', 'Until 7 Feb, 15:00'],
+    [{ validFrom: FRIDAY + HOUR_MS, validTo: FRIDAY + 3 * HOUR_MS }, 'Starts at 16:00', '8 Jan, 16:00 to 18:00'],
+    [{ validFrom: Date.parse('2027-01-11T00:30+01:00') }, 'Starts Monday', '11 Jan, 00:30 to 7 Feb, 15:00'],
+    [
+        { validFrom: FRIDAY + 7 * DAY_MS, validTo: FRIDAY + 365 * DAY_MS },
+        'Starts 15 Jan',
+        '15 Jan, 15:00 to 8 Jan 2028, 15:00',
+    ],
+    [{ validTo: FRIDAY }, 'Expired', 'Ended 8 Jan, 15:00'],
+])('a confirmed PIN with %j reads %s', (fields, words, dates) => {
+    expect(statusWith(fields)).toMatchObject({ words, dates });
+});
+
+test('a failed freeze says what it means at the door, and why', () => {
+    const failed = { status: 'syncFailed', asked: { state: 'frozen', rev: 2 }, failed: true, inDoubt: true };
+    expect(statusWith(failed).trouble).toEqual({
+        meaning: 'This PIN may still open the door',
+        advice: 'Not saved to the lock. Bring your phone near the lock and retry.',
+        cause: 'Lock offline since 14:05.',
+        canRetry: true,
+    });
+    expect(statusWith({ ...failed, refusal: 'motor hot' }).trouble.cause).toContain('motor hot');
+});
+
+test.each([
+    ['full', 'This PIN will not open the door'],
+    ['duplicate', 'Do not give this PIN to your guest'],
+    ['lowBattery', 'This PIN may not open the door yet'],
+])('a new PIN that is refused as %s reads: %s', (refusal, meaning) => {
+    expect(statusWith({ status: 'syncFailed', confirmed: null, failed: true, refusal }).trouble.meaning).toBe(meaning);
+});
+
+test('a lock that has gone quiet is not called locked', () => {
+    expect(lockStatus(offlineLock, FRIDAY)).toEqual({
+        tone: 'caution',
+        words: 'Offline, was locked at 14:05',
+        headline: 'Was locked',
+    });
+});
