@@ -3,6 +3,8 @@ import { expect, test, workbench } from '../support/fixtures.js';
 import { newNumber } from '../support/numbers.js';
 
 const UNBOXED = { ownerPhone: undefined };
+const SHOP_DOOR = 'Ilẹ̀kùn ṣọ́ọ̀bù Ìyá Olúwaṣeun';
+const SHOP_GAS = 'Gáàsì ilé ìdáná Ìyá Olúwaṣeun';
 
 const setRadios = (phone, condition) => workbench.post('radios/condition', { phone, condition });
 
@@ -26,15 +28,13 @@ test('a lock is found on the radar, and each slip on the way has its own words',
     await app.sees('Bluetooth is not allowed');
     await expect(app.button('Open settings')).toBeVisible();
     await app.look('pairing-denied');
-    for (const [condition, words] of Object.entries({
-        bluetoothOff: 'Bluetooth is off',
-        outOfRange: 'Nothing found',
-        working: ours,
-    })) {
-        await setRadios(phone, condition);
-        await app.tap('Retry');
-        await app.sees(words, { timeout: 40_000 });
-    }
+    const retryWith = (condition) => setRadios(phone, condition).then(() => app.tap('Retry'));
+    await retryWith('bluetoothOff');
+    await app.sees('Bluetooth is off');
+    await retryWith('outOfRange');
+    await app.look('radar-empty');
+    await app.sees('Nothing found', { timeout: 40_000 });
+    await retryWith('working');
     await expect(app.text(new RegExp(`${theirs}|${ours}`))).toHaveText([theirs, ours]);
     await app.look('radar');
 
@@ -43,7 +43,7 @@ test('a lock is found on the radar, and each slip on the way has its own words',
         'Network name': 'Shop MiFi',
         'Wi-Fi password': 'spaces count',
         'Pairing code': ` ${lock.pairingCode.toLowerCase().replaceAll('-', ' ')}`,
-        Name: 'Shop door',
+        Name: SHOP_DOOR,
         Place: 'Balogun',
     });
     await app.look('pairing-form');
@@ -61,12 +61,12 @@ test('a lock is found on the radar, and each slip on the way has its own words',
     await app.look('pairing-failed');
     await app.type('Wi-Fi password', ' spaces count ');
     await app.tap('Retry');
-    await app.sees('Shop door was added');
+    await app.sees(`${SHOP_DOOR} was added`);
     await app.sees('It is online and reporting.');
     await app.look('pairing-done');
     await app.tap('Done');
 
-    await expect(app.button(/^Shop door/)).toHaveCount(1);
+    await expect(app.button(new RegExp(`^${SHOP_DOOR}`))).toHaveCount(1);
     await app.sees(/^Locked$/);
     expect(sent.join()).toContain('Balogun');
     expect(sent.join() + (await app.page.evaluate(() => JSON.stringify(localStorage)))).not.toMatch(
@@ -87,6 +87,7 @@ test('a detector joins through its hotspot, and can be renamed, moved and remove
     await fill(app, { 'Network name': 'No Data', 'Wi-Fi password': 'recharge me', ...code, Name: 'Cooker' });
     await app.tap('Save');
     await app.sees('Local network access is not allowed');
+    await app.look('pairing-network-denied');
     await app.tap('Open settings');
     await setRadios(phone, 'working');
     await app.tap('Retry');
@@ -102,7 +103,8 @@ test('a detector joins through its hotspot, and can be renamed, moved and remove
     await app.sees(/^Normal$/);
     await app.tap('Device settings');
     await app.tap(/^Name/);
-    await fill(app, { Name: 'Shop gas', Place: 'Store room' });
+    await fill(app, { Name: SHOP_GAS, Place: 'Store room' });
+    await app.look('device-details');
     await app.tap('Save');
     await expect(app.button(/^Place/)).toContainText('Store room');
     await app.look('device-settings');
@@ -110,9 +112,13 @@ test('a detector joins through its hotspot, and can be renamed, moved and remove
     await app.tap(/^Wi-Fi network/);
     await fill(app, { 'Network name': 'Shop MiFi ', 'Wi-Fi password': ' spaces count ', ...code });
     await app.look('change-wifi');
+    await app.tap('Back');
+    await app.sees('Leave without moving it?');
+    await app.look('pairing-leave');
+    await app.tap('Stay');
     await detector.change({ setUp: true });
     await app.tap('Save');
-    await app.sees('Shop gas is on the new network');
+    await app.sees(`${SHOP_GAS} is on the new network`);
     expect((await detector.facts())['Wi-Fi']).toBe('Shop MiFi ');
     await app.tap('Done');
 
@@ -128,6 +134,7 @@ test('a tracker needs only its code, which must be right and nobody else’s', a
     await app.tap('Tracker');
     await fill(app, { 'Pairing code': 'AAAA-BBBB-CCCC', Name: 'Hilux' });
     await expect(app.field('Network name')).toHaveCount(0);
+    await app.look('pairing-tracker');
     await app.tap('Back');
     await app.sees('What are you adding?');
     await app.tap('Back');
@@ -139,6 +146,7 @@ test('a tracker needs only its code, which must be right and nobody else’s', a
     await app.type('Pairing code', owned.pairingCode);
     await app.tap('Retry');
     await app.sees('Already owned');
+    await app.look('pairing-owned');
     await app.tap('Edit details');
     await app.type('Pairing code', tracker.pairingCode);
     await app.tap('Save');

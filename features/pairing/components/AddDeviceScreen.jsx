@@ -7,27 +7,18 @@ import LeaveDialog from '../../../components/LeaveDialog.jsx';
 import Screen from '../../../components/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import { claimSchema, DEVICE_KINDS } from '../../../functions/shared/devices.js';
-import { useStepBack } from '../../../hooks/useStepBack.js';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
 import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
 import { usePairing } from '../hooks/usePairing.js';
+import { usePairingBack } from '../hooks/usePairingBack.js';
 import { useSetUpTarget } from '../hooks/useSetUpTarget.js';
 import { wifiClaimSchema } from '../utils/schemas.js';
 
 export default function AddDeviceScreen() {
     const [kind, setKind] = useState(null);
-    const [leaving, setLeaving] = useState(null);
     const setUp = useSetUpTarget(kind);
     const pairing = usePairing({ schema: setUp.target ? wifiClaimSchema : claimSchema, target: setUp.target });
-    const { form, progress } = pairing;
-    const { isDirty } = form.formState;
-
-    const stepBack =
-        (progress && pairing.cancel) ||
-        setUp.forgetLock ||
-        (kind && (() => setKind(null))) ||
-        (isDirty && ((leave) => setLeaving({ leave })));
-    useStepBack(progress?.step !== 'done' && stepBack);
+    const leave = usePairingBack({ pairing, setUp, toStart: kind && (() => setKind(null)) });
 
     if (kind) {
         return (
@@ -40,7 +31,7 @@ export default function AddDeviceScreen() {
                 lastStep={<FirstDeviceStep />}
             >
                 <Section title="In the app">
-                    <DetailsFields form={form} kind={kind} />
+                    <DetailsFields form={pairing.form} kind={kind} />
                 </Section>
                 <OwnDeviceLinks kind={kind} />
             </PairingSteps>
@@ -50,7 +41,7 @@ export default function AddDeviceScreen() {
         <Screen title="Add device" subtitle="What are you adding?">
             <KindChooser onChoose={setKind} />
             <OwnDeviceLinks />
-            <LeaveDialog title="Leave without adding it?" leaving={leaving} onClose={() => setLeaving(null)} />
+            <LeaveDialog title="Leave without adding it?" {...leave} />
         </Screen>
     );
 }

@@ -1,9 +1,10 @@
 import PairingSteps from './PairingSteps.jsx';
+import LeaveDialog from '../../../components/LeaveDialog.jsx';
 import Notice from '../../../components/Notice.jsx';
-import { useStepBack } from '../../../hooks/useStepBack.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
 import { usePairing } from '../hooks/usePairing.js';
+import { usePairingBack } from '../hooks/usePairingBack.js';
 import { useSetUpTarget } from '../hooks/useSetUpTarget.js';
 import { wifiChangeSchema } from '../utils/schemas.js';
 
@@ -11,17 +12,22 @@ export default function ChangeWifiScreen() {
     const { id, device } = useRouteDevice();
     const setUp = useSetUpTarget(device?.kind);
     const pairing = usePairing({ schema: wifiChangeSchema, target: setUp.target, deviceId: id });
-    useStepBack(pairing.progress ? pairing.progress.step !== 'done' && pairing.cancel : setUp.forgetLock);
+    const leave = usePairingBack({ pairing, setUp });
 
-    if (!setUp.target)
-        return <DeviceScreen>{() => <Notice text="This device uses its SIM, not Wi-Fi." />}</DeviceScreen>;
     return (
-        <PairingSteps
-            title="Wi-Fi network"
-            subtitle={device.name}
-            setUp={setUp}
-            pairing={pairing}
-            doneWords="is on the new network"
-        />
+        <>
+            {setUp.target ? (
+                <PairingSteps
+                    title={device.name}
+                    subtitle="Wi-Fi network"
+                    setUp={setUp}
+                    pairing={pairing}
+                    doneWords="is on the new network"
+                />
+            ) : (
+                <DeviceScreen>{() => <Notice text="This device uses its SIM, not Wi-Fi." />}</DeviceScreen>
+            )}
+            <LeaveDialog title="Leave without moving it?" {...leave} />
+        </>
     );
 }

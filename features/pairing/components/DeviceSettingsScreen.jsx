@@ -26,18 +26,25 @@ function DeviceSettings({ device, children }) {
     const form = useSchemaForm({
         schema: detailsSchema,
         defaultValues: { name, place },
-        save: (details) => savePreference(devicePath(device), details).then(() => setEditing(false)),
+        async save(details) {
+            await savePreference(devicePath(device), details);
+            form.reset(details);
+            setEditing(false);
+        },
     });
+    const { isDirty } = form.formState;
+
+    function edit() {
+        // Another phone may have changed either since this screen opened, and saving would undo that.
+        if (!isDirty) form.reset({ name, place });
+        setEditing(true);
+    }
+
     return (
         <>
             <RowGroup>
-                <Row icon="pencil-outline" title="Name" detail={name} onPress={() => setEditing(true)} />
-                <Row
-                    icon="map-marker-outline"
-                    title="Place"
-                    detail={place || 'Not set'}
-                    onPress={() => setEditing(true)}
-                />
+                <Row icon="pencil-outline" title="Name" detail={name} onPress={edit} />
+                <Row icon="map-marker-outline" title="Place" detail={place || 'Not set'} onPress={edit} />
                 {!isOwnHardware(device) && setUpRadioOf(kind) && (
                     <Row
                         icon="wifi"

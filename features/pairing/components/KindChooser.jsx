@@ -10,15 +10,19 @@ import { useColumns } from '../../../hooks/useColumns.js';
 import { inRows } from '../../../utils/inRows.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
 
-// In pairs, so that on a phone like sits beside like.
+// In pairs, so that like sits beside like.
 const KINDS = ['lock', 'videoLock', 'smokeDetector', 'gasDetector', 'camera', 'dashCam', 'tracker'];
 
 export default function KindChooser({ onChoose }) {
-    const columns = useColumns();
-    const drawKind = (kind) => (
-        <Card key={kind} onPress={() => onChoose(kind)} style={styles.tile}>
+    const fitting = useColumns();
+    // Three columns would part the pairs.
+    const columns = fitting === 3 ? 4 : fitting;
+    const drawKind = (kind, _index, row) => (
+        <Card key={kind} onPress={() => onChoose(kind)} style={row.length === 1 ? styles.alone : styles.tile}>
             <IconBadge icon={KIND_LOOKS[kind].icon} />
-            <Text variant="strong">{DEVICE_KINDS[kind].label}</Text>
+            <Text variant="strong" style={styles.label}>
+                {DEVICE_KINDS[kind].label}
+            </Text>
         </Card>
     );
     return (
@@ -32,4 +36,9 @@ export default function KindChooser({ onChoose }) {
     );
 }
 
-const styles = StyleSheet.create({ grid: { gap: SPACE.md }, tile: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+    grid: { gap: SPACE.md },
+    tile: { flexGrow: 1 },
+    alone: { flexDirection: 'row', alignItems: 'center' },
+    label: { flexShrink: 1 },
+});

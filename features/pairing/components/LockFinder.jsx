@@ -1,8 +1,10 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
-import PairingFailure from './PairingFailure.jsx';
+import OpenSettingsButton from './OpenSettingsButton.jsx';
 import Radar from './Radar.jsx';
 import Button from '../../../components/Button.jsx';
+import EmptyState from '../../../components/EmptyState.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Screen from '../../../components/Screen.jsx';
@@ -11,33 +13,46 @@ import Text from '../../../components/Text.jsx';
 import { useLockScan } from '../hooks/useLockScan.js';
 import { signalBand } from '../utils/signal.js';
 
+function NearbyLocks({ locks, onPick }) {
+    if (locks.length === 0) {
+        return (
+            <Text ink="inkSoft" centred>
+                Looking for locks over Bluetooth. Hold your lock’s set-up button until the light blinks.
+            </Text>
+        );
+    }
+    return (
+        <Section title="Nearby locks">
+            <RowGroup>
+                {locks.map(({ name, rssi }) => {
+                    const { icon, words } = signalBand(rssi);
+                    return <Row key={name} icon={icon} title={name} detail={words} onPress={() => onPick(name)} />;
+                })}
+            </RowGroup>
+            <Text variant="small" ink="inkSoft">
+                The strongest may be a neighbour’s. Choose the name on your lock’s label.
+            </Text>
+        </Section>
+    );
+}
+
 function OneScan({ header, onPick, onAgain }) {
     const { locks, scanning, failure } = useLockScan();
-    const again = failure ? { title: 'Retry' } : { title: 'Scan again', kind: 'plain' };
+    if (failure) {
+        return (
+            <Screen {...header} footer={<Button title="Retry" onPress={onAgain} />}>
+                <View role="alert">
+                    <EmptyState icon="bluetooth-off" tone="caution" title={failure.title} text={failure.text}>
+                        {failure.inSettings && <OpenSettingsButton />}
+                    </EmptyState>
+                </View>
+            </Screen>
+        );
+    }
     return (
-        <Screen {...header} footer={!scanning && <Button {...again} onPress={onAgain} />}>
-            {failure && <PairingFailure failure={failure} />}
-            <Radar locks={locks} scanning={scanning} />
-            {scanning && locks.length === 0 && (
-                <Text ink="inkSoft" centred>
-                    Looking for locks over Bluetooth. Hold your lock’s set-up button until the light blinks.
-                </Text>
-            )}
-            {locks.length > 0 && (
-                <Section title="Nearby locks">
-                    <RowGroup>
-                        {locks.map(({ name, rssi }) => {
-                            const { icon, words } = signalBand(rssi);
-                            return (
-                                <Row key={name} icon={icon} title={name} detail={words} onPress={() => onPick(name)} />
-                            );
-                        })}
-                    </RowGroup>
-                    <Text variant="small" ink="inkSoft">
-                        The strongest may be a neighbour’s. Choose the name on your lock’s label.
-                    </Text>
-                </Section>
-            )}
+        <Screen {...header} footer={!scanning && <Button kind="plain" title="Scan again" onPress={onAgain} />}>
+            <Radar locks={locks} scanning={scanning} heightShare={0.34} />
+            <NearbyLocks locks={locks} onPick={onPick} />
         </Screen>
     );
 }

@@ -4,11 +4,11 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withRepeat, withTim
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import Icon from '../../../components/Icon.jsx';
+import { SPACE } from '../../../constants/metrics.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { remoteness } from '../utils/signal.js';
 
-const MAX_SIZE_PX = 280;
-const HEIGHT_SHARE = 0.34;
+const MAX_SIZE_PX = 400;
 const TURN_MS = 2600;
 const VIEW_BOX = '-100 -100 200 200';
 const RINGS = [98, 72, 46];
@@ -47,9 +47,10 @@ function Sweep({ colour }) {
 }
 
 /** A picture of the scan: the stronger a lock's signal, the nearer its dot is to the phone in the middle. */
-export default function Radar({ locks, scanning }) {
+export default function Radar({ locks = [], scanning, heightShare }) {
     const palette = usePalette();
-    const size = Math.min(MAX_SIZE_PX, useWindowDimensions().height * HEIGHT_SHARE);
+    const { width, height } = useWindowDimensions();
+    const size = Math.min(MAX_SIZE_PX, width - 2 * SPACE.gutter, height * heightShare);
     const layer = { viewBox: VIEW_BOX, width: size, height: size, style: StyleSheet.absoluteFill };
     return (
         <View aria-hidden style={[styles.radar, { width: size, height: size }]}>

@@ -8,6 +8,7 @@ import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { isOwnHardware } from '../../../functions/shared/hardware.js';
+import { mayStillOpenWords } from '../../../functions/shared/locks.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
@@ -18,13 +19,9 @@ function Unconfirmed({ device, names }) {
     return (
         <>
             <Status {...(device.online ? { tone: 'accent', words: 'Waiting for the lock' } : connection)} />
-            <Notice
-                title={`${names.length > 1 ? 'These PINs' : 'This PIN'} may still open the door`}
-                text={names.join(', ')}
-            />
+            <Notice title={mayStillOpenWords(names.length)} text={names.join(', ')} />
             <Text ink="inkSoft">
-                The lock has not confirmed the revoke. Wait here, and it is removed as soon as it does. If you remove it
-                now, reset it at the door to be sure.
+                Wait here, and it is removed once it confirms the revoke. If you remove it now, reset it at the door.
             </Text>
         </>
     );
@@ -55,7 +52,7 @@ function RemoveSheet({ device, onClose }) {
                 <Unconfirmed device={device} names={unconfirmed} />
             ) : (
                 <Text ink="inkSoft">
-                    {device.lock && 'Its guest PINs are revoked first. '}
+                    {device.lock && 'Its guest PINs are revoked first, for good. '}
                     {device.recorder
                         ? 'Your phones forget its passwords. The recorder keeps its recordings.'
                         : 'Its alerts stop and its history is deleted.'}

@@ -1,9 +1,13 @@
+import { Platform } from 'react-native';
+
 import { problemWords } from '../../../utils/problemWords.js';
+
+const allow = (android, ios) => `In settings, allow ${Platform.select({ android, default: ios })}.`;
 
 const FAILURES = {
     bluetoothDenied: {
         title: 'Bluetooth is not allowed',
-        text: 'Maigadi uses Bluetooth only to find your lock and give it your Wi-Fi. Allow it in settings. Android calls it Nearby devices, and also wants Location.',
+        text: `Maigadi uses it only to find your lock and set it up. ${allow('Nearby devices and Location', 'Bluetooth')}`,
         inSettings: true,
     },
     bluetoothOff: { title: 'Bluetooth is off', text: 'Turn on Bluetooth on this phone, then retry.' },
@@ -11,7 +15,7 @@ const FAILURES = {
     locationOff: { title: 'Location is off', text: 'Android finds Bluetooth devices only while Location is on.' },
     localNetworkDenied: {
         title: 'Local network access is not allowed',
-        text: 'Maigadi talks straight to your device to give it your Wi-Fi. Allow Local Network in settings. On Android, allow Location.',
+        text: `Maigadi talks straight to your device to set it up. ${allow('Location', 'Local Network')}`,
         inSettings: true,
     },
     nothingFound: {

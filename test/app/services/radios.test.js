@@ -57,6 +57,10 @@ test('the code is the proof of possession, and the network goes as typed', async
 test.each([
     ['AUTH_FAILED', 'wrongPassword'],
     ['NETWORK_NOT_FOUND', 'noSuchNetwork'],
+    ['Failed to create session.', 'wrongCode'],
+    ['Wi-Fi status: authentication error', 'wrongPassword'],
+    ['Wi-Fi status: network not found', 'noSuchNetwork'],
+    ['Failed to initialise session with the device', 'wrongCode'],
     ['DEVICE_DISCONNECTED', 'joinFailed'],
 ])('the device’s %s fails as %s', async (words, reason) => {
     esp.provision.mockRejectedValueOnce(new Error(words));
