@@ -21,7 +21,7 @@ export default function MapCoordinates({ pins }) {
                 </View>
             ))}
             <Text variant="small" ink="inkSoft" centred>
-                The map is not set up. Copy these numbers into any map app.
+                The map is not set up.{pins.length > 0 && ' Copy these numbers into any map app.'}
             </Text>
         </View>
     );

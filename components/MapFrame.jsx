@@ -1,16 +1,19 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Card from './Card.jsx';
 import IconButton from './IconButton.jsx';
+import MapCoordinates from './MapCoordinates.jsx';
 import { SPACE } from '../constants/metrics.js';
+import { canDrawMaps } from '../services/canDrawMaps.js';
 import { platform } from '../services/platform.js';
 
-const NONE = [];
+const NO_SHAPES = { pins: [], lines: [], circles: [] };
 
 /**
  * A map, drawn by the `MapCanvas` that the entry point handed in. Points are `{ lat, lng }`, and `ink` names a colour.
  *
+ * - `height`: the least. With `leavePx`, it grows until only that much of the window's height is left
  * - `focus`: points to keep in view until the user drags away; one is followed at the user's zoom, several are fitted
  * - `pins`: `{ id, lat, lng, ink, label }`, with an arrow when it has a `heading`
  * - `lines`: `{ id, points, ink }`
@@ -18,21 +21,14 @@ const NONE = [];
  * - `onPress(point)`
  * - `children` go on the same card, under the map
  */
-export default function MapFrame({
-    label,
-    height = 260,
-    pins = NONE,
-    lines = NONE,
-    circles = NONE,
-    children,
-    ...rest
-}) {
-    const { MapCanvas } = platform;
+export default function MapFrame({ label, height, leavePx = Infinity, children, ...map }) {
+    const Canvas = canDrawMaps() ? platform.MapCanvas : MapCoordinates;
+    const minHeight = Math.max(height, useWindowDimensions().height - leavePx);
     const [following, setFollowing] = useState(true);
     return (
         <Card flush role="group" aria-label={label}>
-            <View style={{ minHeight: height }}>
-                <MapCanvas {...{ pins, lines, circles, following }} onDrag={() => setFollowing(false)} {...rest} />
+            <View style={{ minHeight }}>
+                <Canvas {...NO_SHAPES} {...map} following={following} onDrag={() => setFollowing(false)} />
                 {!following && (
                     <IconButton
                         icon="crosshairs-gps"

@@ -1,10 +1,8 @@
-import Constants from 'expo-constants';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 
 import Icon from './Icon.jsx';
-import MapCoordinates from './MapCoordinates.jsx';
 import { RADIUS } from '../constants/metrics.js';
 import { usePalette } from '../hooks/usePalette.js';
 
@@ -31,14 +29,16 @@ function NativeMap({ focus, following, pins, lines, circles, onPress, onDrag }) 
     const palette = usePalette();
     const map = useRef(null);
     const [ready, setReady] = useState(false);
+    const [laidOut, setLaidOut] = useState(false);
     const focusKey = JSON.stringify(focus.map(toCoordinate));
 
     useEffect(() => {
-        if (!ready || !following) return;
+        // Google's map throws when it is asked to fit points before it has a size.
+        if (!ready || !laidOut || !following) return;
         const points = JSON.parse(focusKey);
         if (points.length === 1) map.current.animateCamera({ center: points[0] });
         else map.current.fitToCoordinates(points, { edgePadding: EDGE_PADDING });
-    }, [ready, following, focusKey]);
+    }, [ready, laidOut, following, focusKey]);
 
     return (
         <MapView
@@ -53,6 +53,7 @@ function NativeMap({ focus, following, pins, lines, circles, onPress, onDrag }) 
             // Otherwise Android gives a tap on a school's or a shop's label to `onPoiClick`, and not to `onPress`.
             poiClickEnabled={false}
             onMapReady={() => setReady(true)}
+            onLayout={() => setLaidOut(true)}
             onPanDrag={onDrag}
             onPress={({ nativeEvent: { coordinate } }) =>
                 onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude })
@@ -71,18 +72,17 @@ function NativeMap({ focus, following, pins, lines, circles, onPress, onDrag }) 
             {lines.map(({ id, points, ink }) => (
                 <Polyline key={id} coordinates={points.map(toCoordinate)} strokeWidth={4} strokeColor={palette[ink]} />
             ))}
+            {/* Android draws a marker once as a bitmap, so a stale pin would keep its live colour. */}
             {pins.map((pin) => (
-                <Pin key={pin.id} pin={pin} />
+                <Pin key={`${pin.id} ${pin.ink}`} pin={pin} />
             ))}
         </MapView>
     );
 }
 
 export default function PhoneMap(map) {
-    const { scheme } = usePalette();
-    // Google's map crashes the app when it is mounted without a key, and takes its theme only when it is made.
-    const canDraw = Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasAndroidMapsKey;
-    return canDraw ? <NativeMap key={scheme} {...map} /> : <MapCoordinates pins={map.pins} />;
+    // Google's map takes its theme only when it is made.
+    return <NativeMap key={usePalette().scheme} {...map} />;
 }
 
 const styles = StyleSheet.create({ pin: { padding: 6, borderWidth: 3, borderRadius: RADIUS.capsule } });

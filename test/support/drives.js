@@ -5,6 +5,12 @@ export const HOME = { lat: 6.4541, lng: 3.3947 };
 
 export const north = (metres) => travel(HOME, 0, metres);
 
+// Timelines count seconds from here.
+export const START = Date.UTC(2027, 0, 8, 9);
+export const at = (second) => START + second * SECOND_MS;
+export const secondOf = (time) => (time - START) / SECOND_MS;
+export const fixAt = ([second, metres]) => ({ ...north(metres), at: at(second) });
+
 /** The fixes of a drive. Each stretch is `{ kmh, seconds, heading }`, and a `silent` one leaves no fixes. */
 export function drive(startAt, stretches, { everySec = 10, from = HOME } = {}) {
     let last = { ...from, at: startAt, speedKmh: 0, heading: 0 };

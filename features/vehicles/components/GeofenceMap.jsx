@@ -7,6 +7,8 @@ import MapFrame from '../../../components/MapFrame.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { radiusSchema } from '../../../functions/shared/geofences.js';
+import { canDrawMaps } from '../../../services/canDrawMaps.js';
+import { useVehiclePin } from '../hooks/useVehiclePin.js';
 import { rimOf } from '../utils/mapShapes.js';
 
 const NIGERIA = [
@@ -16,13 +18,15 @@ const NIGERIA = [
 
 /** Draws the circle that `form` holds, and moves its centre to wherever the map is tapped. */
 export default function GeofenceMap({ device, form }) {
-    const { position } = device.vehicle;
+    const vehicle = useVehiclePin(device);
     const [lat, lng, typedRadius] = useWatch({ control: form.control, name: ['lat', 'lng', 'radiusM'] });
     const radiusM = radiusSchema.safeParse(typedRadius).data;
     const centre = lat === null ? null : { id: 'centre', lat, lng, radiusM, ink: 'accent', label: 'Centre' };
     const circles = centre && radiusM ? [centre] : [];
-    const vehicle = position && { ...position, id: device.id, ink: 'live', label: device.name };
-    const problem = form.formState.errors.lat?.message;
+    const unplaced = Boolean(form.formState.errors.lat);
+    const hint = canDrawMaps()
+        ? `Tap the map to ${centre ? 'move' : 'place'} the centre.`
+        : 'Without a map, the centre can only be where the vehicle is.';
 
     function place(point) {
         for (const name of ['lat', 'lng']) form.setValue(name, point[name], { shouldValidate: true });
@@ -36,25 +40,27 @@ export default function GeofenceMap({ device, form }) {
     return (
         <MapFrame
             label="Map of the geofence"
-            height={230}
+            height={210}
+            leavePx={600}
             focus={focus()}
             pins={[centre, vehicle].filter(Boolean)}
             circles={circles}
             onPress={place}
         >
             <View style={styles.hint}>
-                <FieldProblem words={problem} />
-                {!problem && (
+                {unplaced ? (
+                    <FieldProblem words={hint} />
+                ) : (
                     <Text variant="small" ink="inkSoft">
-                        Tap the map to {centre ? 'move' : 'place'} the centre.
+                        {hint}
                     </Text>
                 )}
             </View>
-            {position && (
+            {vehicle && (
                 <IconButton
                     icon="car-outline"
                     label="Centre on the vehicle"
-                    onPress={() => place(position)}
+                    onPress={() => place(vehicle)}
                     style={styles.toVehicle}
                 />
             )}

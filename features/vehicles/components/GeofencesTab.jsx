@@ -2,9 +2,8 @@ import Button from '../../../components/Button.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Status from '../../../components/Status.jsx';
-import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { useVehiclePin } from '../hooks/useVehiclePin.js';
 import { radiusWords } from '../utils/measures.js';
-import { motionStatus } from '../utils/vehicleStatus.js';
 
 function alertWords({ onEnter, onExit }) {
     if (onEnter) return onExit ? 'Enter and exit alerts' : 'Enter alerts';
@@ -21,7 +20,7 @@ function sideOf({ inside }, isCurrent) {
 
 export default function GeofencesTab({ device, onEdit }) {
     const { geofences } = device.vehicle;
-    const { stale, tone } = useDeviceStatus(device, motionStatus);
+    const isCurrent = useVehiclePin(device)?.isCurrent;
     return (
         <>
             <RowGroup>
@@ -40,7 +39,7 @@ export default function GeofencesTab({ device, onEdit }) {
                         detail={`${radiusWords(fence.radiusM)} · ${alertWords(fence)}`}
                         onPress={() => onEdit(fence)}
                     >
-                        <Status {...sideOf(fence, !stale && tone !== 'neutral')} />
+                        <Status {...sideOf(fence, isCurrent)} />
                     </Row>
                 ))}
             </RowGroup>

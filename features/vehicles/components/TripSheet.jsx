@@ -18,6 +18,7 @@ function RouteMap({ trip, route }) {
         <MapFrame
             label="Map of the route"
             height={280}
+            leavePx={400}
             focus={cornersOf(route)}
             lines={[{ id: trip.id, points: route, ink: 'accent' }]}
             pins={[end(route[0], 'Start', 'accent'), end(route.at(-1), 'End', 'live')]}

@@ -1,36 +1,55 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import TripRow from './TripRow.jsx';
 import TripSheet from './TripSheet.jsx';
 import Button from '../../../components/Button.jsx';
-import EmptyState from '../../../components/EmptyState.jsx';
 import Loading from '../../../components/Loading.jsx';
+import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
+import Text from '../../../components/Text.jsx';
 import { lagosDay } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { useTripDays } from '../hooks/useTripDays.js';
 import { distanceWords } from '../utils/measures.js';
 
+function DayTitle({ day, withTotal }) {
+    return (
+        <>
+            {lagosDay(day.startAt, useNow())}
+            {withTotal && (
+                <Text variant="label" ink="inkSoft" style={styles.total}>{` · ${distanceWords(day.distanceKm)}`}</Text>
+            )}
+        </>
+    );
+}
+
 export default function TripsTab({ device }) {
-    const now = useNow();
     const { days, showMore } = useTripDays(device);
     const earlier = useWrite(showMore);
     const [openId, setOpenId] = useState(null);
     if (!days) return <Loading what="trips" />;
     if (days.length === 0) {
-        const text = 'Drive off, and each trip appears here with its route. Trips are kept for a year.';
-        return <EmptyState icon="map-marker-path" title="No trips yet" text={text} />;
+        return (
+            <RowGroup>
+                <Row
+                    icon="map-marker-path"
+                    title="No trips yet"
+                    detail="Each one appears here, and is kept for a year."
+                />
+            </RowGroup>
+        );
     }
 
     const opened = days.flatMap(({ trips }) => trips).find(({ id }) => id === openId);
     // The oldest day on show may go on past the page, and then its total would be too low.
-    const totalOf = (day) => (showMore && day === days.at(-1) ? '' : ` · ${distanceWords(day.distanceKm)}`);
+    const isWhole = (day) => !showMore || day !== days.at(-1);
     return (
         <>
             {days.map((day) => (
-                <Section key={day.startAt} title={lagosDay(day.startAt, now) + totalOf(day)}>
+                <Section key={day.startAt} title={<DayTitle day={day} withTotal={isWhole(day)} />}>
                     <RowGroup>
                         {day.trips.map((trip) => (
                             <TripRow key={trip.id} trip={trip} onOpen={setOpenId} />
@@ -43,3 +62,6 @@ export default function TripsTab({ device }) {
         </>
     );
 }
+
+// In capitals, "200 M" would not read as metres.
+const styles = StyleSheet.create({ total: { textTransform: 'none' } });

@@ -21,7 +21,7 @@ function Whereabouts({ device }) {
             <EmptyState
                 icon="satellite-variant"
                 title="No position yet"
-                text="Park under open sky. The first fix can take a few minutes."
+                text="Park under open sky. The first one can take a few minutes."
             />
         </Card>
     );

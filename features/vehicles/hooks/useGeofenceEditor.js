@@ -45,7 +45,10 @@ export function useGeofenceEditor(device) {
     }
 
     return {
-        ...{ form, draft, open, begin },
+        form,
+        draft,
+        open,
+        begin,
         close: () => setOpen(false),
         remove: () => finish('vehicles.deleteGeofence', {}, 'Geofence deleted'),
     };

@@ -1,4 +1,4 @@
-import { CUT_LIMIT_KMH, tooFastWords } from '../../../functions/shared/engine.js';
+import { CUT_LIMIT_KMH, isEngineCut, mayEngineBeCut, tooFastWords } from '../../../functions/shared/engine.js';
 
 export const ACTIONS = {
     cut: {
@@ -66,10 +66,13 @@ const OUTCOMES = {
 
 export const outcomeOf = (command) => OUTCOMES[command.reason ?? command.status];
 
-export function engineStatus({ vehicle: { engine } }) {
-    if (engine.cut)
+export function engineStatus(device) {
+    if (isEngineCut(device)) {
         return { tone: 'caution', words: 'Engine is cut', detail: 'It will not start until you restore it.' };
-    if (engine.inDoubt)
-        return { tone: 'caution', words: 'Engine state unknown', detail: 'The tracker has not answered the cut.' };
+    }
+    if (mayEngineBeCut(device)) {
+        const detail = `The tracker has not answered the ${device.vehicle.engine.cut ? 'restore' : 'cut'}.`;
+        return { tone: 'caution', words: 'Engine state unknown', detail };
+    }
     return { tone: 'accent', words: 'Engine can run', detail: `It can be cut at ${CUT_LIMIT_KMH} km/h or slower.` };
 }

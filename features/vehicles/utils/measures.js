@@ -1,10 +1,7 @@
 import { lengthInWords } from '../../../functions/shared/geo.js';
 import { MINUTE_MS, spanInWords } from '../../../functions/shared/time.js';
 
-export function distanceWords(km) {
-    const metres = Math.round(km * 100) * 10;
-    return metres < 1000 ? `${metres} m` : `${km.toFixed(km < 100 ? 1 : 0)} km`;
-}
+export const distanceWords = (km) => lengthInWords(Math.round(km * 100) * 10, km < 100 ? 1 : 0);
 
 /** To the metre, since the owner typed it. */
 export const radiusWords = (metres) => lengthInWords(metres, 3);

@@ -47,7 +47,7 @@ export const commandEngine = {
 
         const engine = startCommand(device.vehicle, { id: caller.callId, action }, tx.now);
         const { id, status, reason, speedKmh } = engine.command;
-        if (reason === 'tooFast') throw new Refusal(reason, tooFastWords(speedKmh));
+        if (reason === 'tooFast') throw new Refusal(reason, `Refused. ${tooFastWords(speedKmh)}`);
         await advance(tx, device, { changes: { engine } });
         return { id, status };
     },

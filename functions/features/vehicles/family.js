@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { advance } from './advance.js';
 import { desiredCommands, withAnswer } from './engineLink.js';
 import { NO_HISTORY } from './history.js';
-import { noteSentSpeed } from './rules/engine.js';
+import { noteListedSpeed } from './rules/cutSafety.js';
 import { UNHEARD_VEHICLE } from './rules/steps.js';
 import { usableFixes } from './rules/usableFixes.js';
 import { updateDevice } from '../devices/records.js';
@@ -21,7 +21,7 @@ const onReport = (tx, device, { positions, state, acks, fresh }) =>
     advance(tx, device, {
         changes: {
             engine: withAnswer(device.vehicle.engine, acks),
-            sentFastAt: noteSentSpeed(device.vehicle, fresh ? positions : [], tx.now),
+            ...(fresh && noteListedSpeed(positions, tx.now)),
         },
         fixes: usableFixes(positions, tx.now),
         state: fresh ? state : null,

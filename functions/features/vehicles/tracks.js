@@ -35,6 +35,19 @@ const emptyTrack = (startAt, logbook) => ({
     expiresAt: startAt + HISTORY_KEPT_MS + DAY_MS,
 });
 
+/** Adds `fixes` to the end of a track that has led to `logbook`. Gives both anew, and the trips that `ended`. */
+function extend(track, logbook, fixes) {
+    const logged = logFixes(logbook, fixes);
+    const tripIds = [...track.tripIds, ...logged.ended.map(({ id }) => id)];
+    return { ...logged, track: { ...track, points: track.points + packFixes(fixes), tripIds } };
+}
+
+/** As `extend`, but from the start of the hour, over the fixes that were `stored` and those that have `arrived`. */
+function refold({ startAt, stored, arrived }, logbookBefore) {
+    const fixes = stored ? onePerSecond([...unpackFixes(stored), ...arrived]) : arrived;
+    return extend(emptyTrack(startAt, logbookBefore), logbookBefore, fixes);
+}
+
 /**
  * Stores fixes, and gives the newest `logbook`, the trips that `ended`, and the `staleIds` of trips that they replace.
  *
@@ -45,32 +58,33 @@ const emptyTrack = (startAt, logbook) => ({
 export async function storeFixes(tx, device, newestLogbook, fixes) {
     const arrivals = await loadArrivals(tx, device, fixes);
     const newest = newestLogbook.held ?? newestLogbook.last ?? { at: -Infinity };
-    const waiting = [...arrivals.keys()];
-    const [ended, staleIds] = [[], []];
-    let carried, following;
+    const hoursToDo = [...arrivals.keys()];
+    const ended = [];
+    const staleIds = [];
+    // The logbook that the last hour ended with, for as long as the stored tracks after it know another.
+    let changedLogbook;
+    let nextTrack;
 
-    while (waiting.length > 0) {
-        const startAt = waiting.shift();
+    while (hoursToDo.length > 0) {
+        const startAt = hoursToDo.shift();
         const stored = tx.current(trackPath(device, startAt));
         const arrived = arrivals.get(startAt) ?? [];
-        if (startAt + HOUR_MS > newest.at) following = undefined;
-        else if (!(following?.startAt > startAt)) following = await trackAfter(tx, device, startAt);
+        if (startAt + HOUR_MS > newest.at) nextTrack = undefined;
+        else if (!nextTrack || nextTrack.startAt <= startAt) nextTrack = await trackAfter(tx, device, startAt);
 
-        const appends = stored && !carried && secondOf(arrived[0]) > secondOf(newest);
-        const before = carried ?? (stored ?? following)?.logbookBefore ?? newestLogbook;
-        const kept = appends ? stored : emptyTrack(startAt, before);
-        const added = appends || !stored ? arrived : onePerSecond([...unpackFixes(stored), ...arrived]);
-        const logged = logFixes(appends ? newestLogbook : before, added);
-
-        const tripIds = [...kept.tripIds, ...logged.ended.map(({ id }) => id)];
-        tx.set(trackPath(device, startAt), { ...kept, points: kept.points + packFixes(added), tripIds });
-        ended.push(...logged.ended);
+        const appends = stored && !changedLogbook && secondOf(arrived[0]) > secondOf(newest);
+        const logbookBefore = changedLogbook ?? (stored ?? nextTrack)?.logbookBefore ?? newestLogbook;
+        const hour = appends
+            ? extend(stored, newestLogbook, arrived)
+            : refold({ startAt, stored, arrived }, logbookBefore);
+        tx.set(trackPath(device, startAt), hour.track);
+        ended.push(...hour.ended);
         if (stored && !appends) staleIds.push(...stored.tripIds);
 
-        carried = logged.logbook;
-        if (!following || waiting[0] <= following.startAt) continue;
-        if (isDeepStrictEqual(carried, following.logbookBefore)) carried = undefined;
-        else waiting.unshift(following.startAt);
+        changedLogbook = hour.logbook;
+        if (!nextTrack || hoursToDo[0] <= nextTrack.startAt) continue;
+        if (isDeepStrictEqual(changedLogbook, nextTrack.logbookBefore)) changedLogbook = undefined;
+        else hoursToDo.unshift(nextTrack.startAt);
     }
-    return { logbook: carried ?? newestLogbook, ended, staleIds };
+    return { logbook: changedLogbook ?? newestLogbook, ended, staleIds };
 }

@@ -146,6 +146,23 @@ test('restore cancels a pending cut, is allowed at any speed, and stays on offer
     assert.equal(mayEngineBeCut(await car.read()), false);
 });
 
+test('a cut engine is not called cut while a restore may have reached it, and a new cut withdraws the restore', async () => {
+    const car = await carAt(0);
+    const verdicts = async () => [isEngineCut(await car.read()), mayEngineBeCut(await car.read())];
+    await car.command('cut');
+    await car.reports(0, { engineCut: true });
+    assert.deepEqual(await verdicts(), [true, true]);
+
+    await car.command('restore');
+    assert.deepEqual(await verdicts(), [false, true]);
+    await world.pass(5 * MINUTE_MS);
+    await car.command('cut');
+    await world.pass(30 * SECOND_MS);
+    assert.deepEqual([await car.outcome(), await verdicts()], ['noReport', [false, true]]);
+    assert.equal(await car.reports(0, { engineCut: true }), undefined);
+    assert.deepEqual(await verdicts(), [true, true]);
+});
+
 test('a retried call makes one command, and a tracker may decline it', async () => {
     const car = await carAt(0);
     await car.command('cut', 'one-and-the-same');

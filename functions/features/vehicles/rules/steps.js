@@ -1,4 +1,5 @@
-import { commandDueAt, noteIgnition, reviewCommand, UNTOUCHED_ENGINE } from './engine.js';
+import { NO_SPEED_KNOWN, noteIgnition, noteOwnSpeed } from './cutSafety.js';
+import { commandDueAt, reviewCommand, UNTOUCHED_ENGINE } from './engine.js';
 import { fenceDueAt, seePosition, tellCrossing } from './geofences.js';
 import { isMoving, weighFix, withMotion } from '../../../shared/fixes.js';
 import { MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
@@ -9,10 +10,7 @@ const SILENCE_MS = 10 * MINUTE_MS;
 export const UNHEARD_VEHICLE = {
     position: null,
     jump: null,
-    ownSpeed: null,
-    sentFastAt: null,
-    ignition: null,
-    ignitionOffAt: null,
+    ...NO_SPEED_KNOWN,
     powerLost: false,
     silentAt: null,
     geofences: [],
@@ -20,13 +18,6 @@ export const UNHEARD_VEHICLE = {
 };
 
 const newestAt = ({ jump, position }) => (jump?.fix ?? position)?.at ?? -Infinity;
-
-function noteOwnSpeed({ ownSpeed }, { fixes, reported, now }) {
-    // When a fast clock is put right, new fixes pass for late ones. A higher speed among them must still stop a cut.
-    const isFaster = (fix) => ownSpeed && fix.at >= ownSpeed.at && fix.speedKmh > ownSpeed.kmh;
-    const newest = fixes.findLast((fix) => fix.speedKmh !== null) ?? reported.findLast(isFaster);
-    return newest && { ownSpeed: { kmh: newest.speedKmh, at: Math.min(newest.at, now) } };
-}
 
 function notePower({ powerLost }, { state }) {
     if (state?.externalPower === undefined) return {};
@@ -36,7 +27,8 @@ function notePower({ powerLost }, { state }) {
 
 function noteRelay({ engine }, { state }) {
     if (state?.engineCut === undefined) return {};
-    return { engine: { ...engine, cut: state.engineCut, inDoubt: engine.inDoubt && engine.command.status === 'sent' } };
+    const isOnItsWay = engine.command?.status === 'sent' && !(state.engineCut && engine.command.action === 'cut');
+    return { engine: { ...engine, cut: state.engineCut, inDoubt: engine.inDoubt && isOnItsWay } };
 }
 
 function movePin({ position, jump }, { fixes, now }) {
@@ -97,7 +89,7 @@ export function advanceVehicle(before, { fixes = [], state = null }, now) {
     const alerts = [];
     let vehicle = before;
     for (const step of STEPS) {
-        const { effects = [], ...changes } = step(vehicle, { before, fixes: newer, reported: fixes, state, now }) ?? {};
+        const { effects = [], ...changes } = step(vehicle, { before, fixes: newer, reported: fixes, state, now });
         vehicle = { ...vehicle, ...changes };
         alerts.push(...effects);
     }
