@@ -2,6 +2,7 @@ import { URLS } from '../../dev/thisCopy.js';
 import { HOUR_MS } from '../../functions/shared/time.js';
 import { expect, test } from '../support/fixtures.js';
 import { appQueries } from '../support/indexes.js';
+import { savePin } from '../support/lockSteps.js';
 import { readPhoneStorage, untilSaved } from '../support/phoneStorage.js';
 
 const LAST_UPDATED = /Offline, last updated .*\d\d:\d\d/;
@@ -11,17 +12,10 @@ const PROMPTLY = { timeout: 10000 };
 const clockTimeShown = async (app) => (await app.text(LAST_UPDATED).innerText()).slice(-5);
 const isServer = (url) => url.origin !== URLS.app;
 
-async function saveGuestPin(app, name, pin) {
-    await app.tap('New guest PIN');
-    await app.type('Guest name', name);
-    await app.type('PIN', pin);
-    await app.tap('Save');
-}
-
 test('12. Offline lock', async ({ app, addDevice }) => {
     const lock = await addDevice({ kind: 'lock', name: 'Back door', pinLength: 6 });
     await app.tap(/Back door/);
-    await saveGuestPin(app, 'Chidi', '048213');
+    await savePin(app, 'Chidi', '048213');
     await app.sees('Active');
     expect(await lock.change({ keypad: '048213' })).toMatchObject({ opened: true });
     await untilSaved(app.page, 'guestName');
@@ -45,7 +39,7 @@ test('12. Offline lock', async ({ app, addDevice }) => {
     await app.sees('Chidi');
     await app.look('lock-phone-offline');
 
-    await saveGuestPin(app, 'Tunde', '739104');
+    await savePin(app, 'Tunde', '739104');
     await app.sees('No connection');
     await expect(app.field('Guest name')).toHaveValue('Tunde');
 

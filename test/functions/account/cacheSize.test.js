@@ -80,7 +80,7 @@ const A_YEAR = [
     [sessionSlice, [profileReceived(await world.read(userPath(owner.uid)))]],
     [devicesSlice, times(DAYS, () => devicesReceived({ list: devices, at }))],
     [locksSlice, times(DAYS, () => lockReceived({ id: newId(), passwords, events }))],
-    [tripsSlice, times(DAYS, () => tripsReceived({ deviceId: newId(), trips }))],
+    [tripsSlice, times(DAYS, () => tripsReceived({ id: newId(), trips }))],
     [stillsSlice, devices.map(({ id }) => stillTaken({ deviceId: id, path: `stills/${id}-${at}.jpg`, at }))],
     [alarmsSlice, devices.map(({ id }) => alertDismissed({ deviceId: id, episode: DAYS }))],
     [contactsSlice, [contactsReceived(await listed(MAX_CONTACTS, 'contacts'))]],
