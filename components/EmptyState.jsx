@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import IconBadge from './IconBadge.jsx';
 import Text from './Text.jsx';
 import { SPACE } from '../constants/metrics.js';
+import { useCramped } from '../hooks/useCramped.js';
 
 /** `children` are the buttons that say what to do next. `named` marks a title that holds a user's own words. */
 export default function EmptyState({ icon, tone, title, named, text, children }) {
+    const cramped = useCramped();
     return (
         <View style={styles.empty}>
-            <IconBadge icon={icon} tone={tone} size={76} />
+            {!cramped && <IconBadge icon={icon} tone={tone} size={76} />}
             <View style={styles.words}>
                 <Text variant={named ? 'name' : 'heading'} level={2} centred>
                     {title}

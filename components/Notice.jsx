@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Icon from './Icon.jsx';
+import LineMark from './LineMark.jsx';
 import Text from './Text.jsx';
 import { RADIUS, SPACE } from '../constants/metrics.js';
 import { TONES } from '../constants/tones.js';
@@ -17,7 +18,9 @@ export default function Notice({ tone = 'caution', icon = TONES[tone].icon, titl
             style={[styles.notice, { backgroundColor: palette[tint] }, style]}
         >
             <View style={styles.line}>
-                <Icon name={icon} size={20} ink={ink} />
+                <LineMark>
+                    <Icon name={icon} size={20} ink={ink} />
+                </LineMark>
                 <View style={styles.words}>
                     {Boolean(title) && (
                         <Text variant="smallStrong" ink={ink}>

@@ -1,26 +1,25 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import Icon from './Icon.jsx';
+import LineMark from './LineMark.jsx';
 import Text from './Text.jsx';
 import { RADIUS } from '../constants/metrics.js';
 import { TONES } from '../constants/tones.js';
-import { TYPE_SCALE } from '../constants/typeScale.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 /** A dot and its word. Trouble gets an icon instead, so that colour is never the only sign. */
 export default function Status({ tone, words }) {
     const palette = usePalette();
-    const firstLine = { height: TYPE_SCALE.smallStrong.lineHeight * useWindowDimensions().fontScale };
     const { ink, icon } = TONES[tone];
     return (
         <View style={styles.status}>
-            <View style={[styles.mark, firstLine]}>
+            <LineMark>
                 {tone === 'caution' || tone === 'alarm' ? (
                     <Icon name={icon} size={16} ink={ink} />
                 ) : (
                     <View style={[styles.dot, { backgroundColor: palette[ink] }]} />
                 )}
-            </View>
+            </LineMark>
             <Text variant="smallStrong" ink={ink} style={styles.words}>
                 {words}
             </Text>
@@ -30,7 +29,6 @@ export default function Status({ tone, words }) {
 
 const styles = StyleSheet.create({
     status: { flexDirection: 'row', gap: 6, flexShrink: 1 },
-    mark: { justifyContent: 'center' },
     dot: { width: 9, height: 9, borderRadius: RADIUS.capsule },
     words: { flexShrink: 1 },
 });
