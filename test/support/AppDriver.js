@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { inspectScreen } from './inspectScreen.js';
+import { checkAccess, inspectScreen } from './inspectScreen.js';
 import { URLS } from '../../dev/thisCopy.js';
 import { workbench } from '../../dev/workbench/client.js';
 
@@ -74,9 +74,11 @@ export class AppDriver {
         await this.page.unrouteAll({ behavior: 'ignoreErrors' });
     }
 
-    /** Marks a state for `npm run screens`, which pictures it and checks that it is accessible. */
+    /** Checks that a state is accessible. `npm run screens` also pictures it. */
     async look(name) {
         if (process.env.MAIGADI_SCREENS) await inspectScreen(this.page, name);
+        // Otherwise the SOS link is opened with scripts off, and axe-core is a script.
+        else if (this.page.url().startsWith(URLS.app)) await checkAccess(this.page, name);
     }
 
     // Screens behind the present one stay in the page.

@@ -1,6 +1,8 @@
 import { expect, test } from '@playwright/test';
 import axe from 'axe-core';
 
+// The flows' own theme and size come last, so that a flow goes on as it was.
+const THEMES = ['light', 'dark'];
 const SIZES = {
     small: { width: 320, height: 568 },
     tablet: { width: 820, height: 1180 },
@@ -11,13 +13,17 @@ const ALLOWANCE_MS = 30_000;
 
 const AXE_OPTIONS = {
     runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'],
+    resultTypes: ['violations'],
     // The SOS link page must stay current in browsers that run no script.
     rules: { 'color-contrast-enhanced': { enabled: true }, 'meta-refresh': { enabled: false } },
 };
 
 async function findViolations(page) {
-    await page.evaluate(axe.source);
-    const { violations } = await page.evaluate((options) => globalThis.axe.run(options), AXE_OPTIONS);
+    if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+    const violations = await page.evaluate(
+        async (options) => (await globalThis.axe.run(options)).violations,
+        AXE_OPTIONS,
+    );
     return violations.flatMap(({ id, nodes }) =>
         nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
     );
@@ -31,16 +37,21 @@ async function lastingViolations(page) {
     return (await findViolations(page)).filter((violation) => found.includes(violation));
 }
 
-/** Pictures the page in both themes at three sizes, and runs axe-core on each theme, with text at 7:1. */
+/** Runs axe-core on the page as it is, with text at 7:1. */
+export async function checkAccess(page, name) {
+    expect.soft(await lastingViolations(page), name).toEqual([]);
+}
+
+/** Pictures the page in both themes at three sizes, and checks each theme's access. */
 export async function inspectScreen(page, name) {
     test.setTimeout(test.info().timeout + ALLOWANCE_MS);
-    for (const colorScheme of ['light', 'dark']) {
+    for (const colorScheme of THEMES) {
         await page.emulateMedia({ colorScheme });
         for (const [size, viewport] of Object.entries(SIZES)) {
             await page.setViewportSize(viewport);
             await page.waitForTimeout(SETTLE_MS);
             await page.screenshot({ path: `.cache/screens/${name}.${size}.${colorScheme}.png` });
         }
-        expect.soft(await lastingViolations(page), `${name}, ${colorScheme}`).toEqual([]);
+        await checkAccess(page, `${name}, ${colorScheme}`);
     }
 }
