@@ -13,14 +13,15 @@ export function runJob(server, { type, key }) {
     });
 }
 
-async function runOverdueJobs(server) {
+async function runOverdueJobs(server, upTo) {
     const due = await server.store.query('jobs', {
-        where: [['dueAt', '<=', server.clock.now()]],
+        where: [['dueAt', '<=', upTo]],
         // Newest first, so that jobs which keep failing cannot crowd out a fresh alarm.
         orderBy: ['dueAt', 'desc'],
         limit: SWEEP_BATCH,
     });
     await Promise.all(due.map(({ data }) => runJob(server, data).catch(logFailure(data.type))));
+    if (due.length === SWEEP_BATCH) await runOverdueJobs(server, due.at(-1).data.dueAt - 1);
 }
 
 async function deleteExpired(server, collection) {
@@ -33,6 +34,6 @@ async function deleteExpired(server, collection) {
 
 /** Catches every timer that was lost, and deletes what has passed its `expiresAt`. */
 export async function sweep(server) {
-    await runOverdueJobs(server);
+    await runOverdueJobs(server, server.clock.now());
     await Promise.all(server.expiring.map((collection) => deleteExpired(server, collection)));
 }

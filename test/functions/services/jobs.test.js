@@ -1,10 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { runJob } from '../../../functions/services/jobs.js';
+import { runJob, sweep } from '../../../functions/services/jobs.js';
 import { transact } from '../../../functions/services/transact.js';
 import { Transaction } from '../../../functions/services/Transaction.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { createMemoryStore } from '../../faults/world/memoryStore.js';
 import { newNumber } from '../../support/numbers.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -44,6 +45,16 @@ test('the sweep catches a lost timer, and a doubled one runs once', async () => 
     await Promise.all([1, 2].map(() => runJob(server, { type: 'note', key: 'doubled' })));
     await world.sweep();
     assert.deepEqual([await notesAt('notes/lost'), await notesAt('notes/doubled')], [['ran'], ['ran']]);
+});
+
+test('one sweep clears a backlog, past any number of jobs that keep failing', async (t) => {
+    t.mock.method(process.stderr, 'write', () => true);
+    const store = createMemoryStore();
+    const jobs = Array.from({ length: 1000 }, (_, key) => ({ type: key < 600 ? 'works' : 'fails', key, dueAt: key }));
+    await store.commit(jobs.map((data) => ({ path: `jobs/${data.type}:${data.key}`, data })));
+    await sweep({ ...server, store, tasks: { works() {}, fails: () => Promise.reject(new Error('Broken')) } });
+    const left = (await store.query('jobs')).map(({ data }) => data.type);
+    assert.deepEqual(left, Array(400).fill('fails'));
 });
 
 test('a refused message is retried, and its receipt hears each outcome', async () => {
