@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
-import { cpSync, existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { after, test } from 'node:test';
@@ -15,15 +15,20 @@ const RUNNING = {
 };
 const SENDER = '{ send() {} }';
 
-// Outside the project, so that nothing can be found in its node_modules.
-const cwd = mkdtempSync(join(tmpdir(), 'maigadi-functions-'));
-after(() => rmSync(cwd, { recursive: true }));
-
 const run = promisify(execFile);
-cpSync('functions', cwd, { recursive: true, filter: (path) => basename(path) !== 'node_modules' });
-// npm keeps the locked versions and drops what is not asked for. Newer ones need the Node that a deploy runs on.
-cpSync('package-lock.json', join(cwd, 'package-lock.json'));
-await run('npm', ['install', '--prefer-offline', '--ignore-scripts', '--no-audit', '--no-fund'], { cwd });
+const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'));
+
+// Outside the project, so that nothing can be found in its node_modules.
+const scratch = mkdtempSync(join(tmpdir(), 'maigadi-functions-'));
+const [project, cwd] = [join(scratch, 'project'), join(scratch, 'uploaded')];
+after(() => rmSync(scratch, { recursive: true }));
+
+for (const name of ['functions', 'package.json', 'package-lock.json']) {
+    cpSync(name, join(project, name), { recursive: true, filter: (path) => basename(path) !== 'node_modules' });
+}
+for (const command of readJson('firebase.json').functions.predeploy) await run(command, { cwd: project, shell: true });
+renameSync(join(project, 'functions'), cwd);
+await run('npm', ['ci', '--prefer-offline', '--ignore-scripts', '--no-audit', '--no-fund'], { cwd });
 
 function load(settings, providers) {
     if (providers) writeFileSync(join(cwd, 'ours.js'), providers);
@@ -36,6 +41,18 @@ test('a copy of functions/ installs, and loads as a deploy loads it, with no sec
     assert.equal(existsSync(join(cwd, 'node_modules/expo')), false, 'the app’s packages are absent');
     const names = (await load({})).stdout.trim().split(' ');
     assert.deepEqual(names, ['device', 'owner', 'requestCode', 's', 'sos', 'sweep', 'timer', 'verifyCode']);
+});
+
+test('it gets only the versions that the project has locked', () => {
+    const versionsIn = (folder) =>
+        Object.entries(readJson(folder, 'package-lock.json').packages)
+            .filter(([path]) => path.includes('node_modules/'))
+            .map(([path, { version }]) => `${path.split('node_modules/').at(-1)}@${version}`);
+    const locked = new Set(versionsIn('.'));
+    assert.deepEqual(
+        versionsIn(cwd).filter((version) => !locked.has(version)),
+        [],
+    );
 });
 
 test('it starts quietly with its settings and providers', async () => {
