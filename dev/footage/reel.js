@@ -2,7 +2,9 @@
 import { readFileSync } from 'node:fs';
 
 import { LOOP_SEC, TICKS_PER_SEC } from './drawing.js';
+import { SECOND_MS } from '../../functions/shared/time.js';
 
+const LIVE_WINDOW_SEC = 4;
 const BOX_HEADER_BYTES = 8;
 // In `mfhd` and `tfdt`, the one value follows the header, a version and flags.
 const VALUE_AT = 12;
@@ -43,6 +45,24 @@ export function fragmentOf(scene, second, firstSecond) {
         tfdt.writeBigUInt64BE(BigInt(Math.max(0, Number(tfdt.readBigUInt64BE(VALUE_AT)) + shift)), VALUE_AT);
     }
     return Buffer.concat([moof, mdats[index]]);
+}
+
+export const secondOf = (at) => Math.floor(at / SECOND_MS);
+
+export const firstLiveSecond = (startedAt) => secondOf(startedAt) - LIVE_WINDOW_SEC;
+
+/** The HLS playlist of a live video as it stands `at` some time. Each segment is named for its second. */
+export function playlistOf(startedAt, at) {
+    const oldest = secondOf(at) - LIVE_WINDOW_SEC;
+    return [
+        '#EXTM3U',
+        '#EXT-X-VERSION:7',
+        '#EXT-X-TARGETDURATION:1',
+        `#EXT-X-MEDIA-SEQUENCE:${oldest - firstLiveSecond(startedAt)}`,
+        '#EXT-X-MAP:URI="init.mp4"',
+        ...Array.from({ length: LIVE_WINDOW_SEC }, (_, index) => `#EXTINF:1.000,\n${oldest + index}.m4s`),
+        '',
+    ].join('\n');
 }
 
 /** A `sidx` box, without which Android cannot seek in a fragmented file. */

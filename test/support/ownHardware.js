@@ -14,8 +14,15 @@ export const sendQuery = (address, parameters = {}) => statusOf(`${address}?${ne
 export const sendForm = (address, fields) => statusOf(address, { method: 'POST', body: new URLSearchParams(fields) });
 
 export const osmandFields = ({ at, lat, lng, speedKmh, heading }) => ({
-    ...{ id: '123456', lat, lon: lng, timestamp: Math.floor(at / 1000) },
-    ...{ accuracy: 8, speed: speedKmh / 1.852, bearing: heading, batt: 80, charge: true },
+    id: '123456',
+    lat,
+    lon: lng,
+    timestamp: Math.floor(at / 1000),
+    accuracy: 8,
+    speed: speedKmh / 1.852,
+    bearing: heading,
+    batt: 80,
+    charge: true,
 });
 
 export const osmandJson = ({ at, lat, lng, speedKmh, heading }) => ({
@@ -30,9 +37,19 @@ export const osmandJson = ({ at, lat, lng, speedKmh, heading }) => ({
 /** What Traccar posts for a fix that it `heardAt` some time. A heartbeat or a reply is `madeAt` then too. */
 export function forwarded(fix, { heardAt = fix.at, madeAt = fix.at, attributes = {}, device = MOCK_TRACKER } = {}) {
     const position = {
-        ...{ id: 0, deviceId: device.id, protocol: 'gt06', valid: true, accuracy: 0, attributes },
-        ...{ serverTime: traccarTime(heardAt), deviceTime: traccarTime(madeAt), fixTime: traccarTime(fix.at) },
-        ...{ latitude: fix.lat, longitude: fix.lng, speed: fix.speedKmh / 1.852, course: fix.heading ?? 0 },
+        id: 0,
+        deviceId: device.id,
+        protocol: 'gt06',
+        valid: true,
+        accuracy: 0,
+        attributes,
+        serverTime: traccarTime(heardAt),
+        deviceTime: traccarTime(madeAt),
+        fixTime: traccarTime(fix.at),
+        latitude: fix.lat,
+        longitude: fix.lng,
+        speed: fix.speedKmh / 1.852,
+        course: fix.heading ?? 0,
     };
     return { position, device };
 }

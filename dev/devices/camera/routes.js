@@ -5,10 +5,9 @@ import { listRecordings } from './memoryCard.js';
 import { DIRECTIONS } from './Motor.js';
 import { MAX_CLIP_MS, viewsOf } from '../../../functions/shared/cameras.js';
 import { supports } from '../../../functions/shared/devices.js';
+import { idSchema } from '../../../functions/shared/fields.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
-import { clipOf, fragmentOf, headerOf, stillOf } from '../../footage/reel.js';
-
-const WINDOW_SEC = 4;
+import { clipOf, firstLiveSecond, fragmentOf, headerOf, playlistOf, secondOf, stillOf } from '../../footage/reel.js';
 
 const whole = z.coerce.number().int().min(0);
 const spanSchema = z.object({ from: whole, to: whole });
@@ -16,8 +15,6 @@ const clipSchema = spanSchema.refine(({ from, to }) => to > from && to - from <=
 const moveSchema = z.object({ direction: z.enum(Object.keys(DIRECTIONS)) });
 const talkSchema = z.object({ talkId: z.string().max(64), rate: whole.min(8000).max(48000) });
 
-const secondOf = (at) => Math.floor(at / SECOND_MS);
-const firstLiveSecond = (camera) => secondOf(camera.filmingSince) - WINDOW_SEC;
 const sceneIn = (camera, view, second) => camera.sceneAt(view, (second + 1) * SECOND_MS);
 
 const only = (allowed, status) => (request, response, next) =>
@@ -25,27 +22,15 @@ const only = (allowed, status) => (request, response, next) =>
 const needs = (capability) => only(({ camera }) => supports(camera, capability), 404);
 
 /** A frozen camera goes on offering its last seconds, as one does whose encoder has hung. */
-function playlist(camera) {
-    const oldest = secondOf(camera.frozenAt ?? Date.now()) - WINDOW_SEC;
-    return [
-        '#EXTM3U',
-        '#EXT-X-VERSION:7',
-        '#EXT-X-TARGETDURATION:1',
-        `#EXT-X-MEDIA-SEQUENCE:${oldest - firstLiveSecond(camera)}`,
-        '#EXT-X-MAP:URI="init.mp4"',
-        ...Array.from({ length: WINDOW_SEC }, (_, index) => `#EXTINF:1.000,\n${oldest + index}.m4s`),
-        '',
-    ].join('\n');
-}
+const playlist = (camera) => playlistOf(camera.filmingSince, camera.frozenAt ?? Date.now());
 
 function sendFile(request, response, type, bytes) {
     const [range] = Array.from(request.range(bytes.length) ?? []);
     const part = range ? bytes.subarray(range.start, range.end + 1) : bytes;
     response.type(type).set({ 'Accept-Ranges': 'bytes', 'Content-Length': part.length });
     if (range) response.status(206).set('Content-Range', `bytes ${range.start}-${range.end}/${bytes.length}`);
-    if (request.camera.faults.breaksDownloads)
-        response.write(part.subarray(0, part.length / 2), () => response.destroy());
-    else response.end(part);
+    if (!request.camera.faults.breaksDownloads) return response.end(part);
+    response.write(part.subarray(0, part.length / 2), () => response.destroy());
 }
 
 const viewRoutes = Router({ mergeParams: true })
@@ -55,9 +40,10 @@ const viewRoutes = Router({ mergeParams: true })
         response.type('mp4').end(headerOf(camera.sceneAt(params.view, Date.now()))),
     )
     .get('/:second.m4s', ({ camera, params }, response) => {
-        const second = whole.min(firstLiveSecond(camera)).parse(params.second);
+        const firstSecond = firstLiveSecond(camera.filmingSince);
+        const second = whole.min(firstSecond).parse(params.second);
         Object.assign(camera.served, { seconds: camera.served.seconds + 1, view: params.view });
-        response.type('mp4').end(fragmentOf(sceneIn(camera, params.view, second), second, firstLiveSecond(camera)));
+        response.type('mp4').end(fragmentOf(sceneIn(camera, params.view, second), second, firstSecond));
     })
     .get('/snapshot.jpg', (request, response) => {
         const at = whole.default(Date.now()).parse(request.query.at);
@@ -120,6 +106,6 @@ export const cameraRoutes = (fleet) =>
         .get('/:serial/heard.wav', ({ camera }, response) => response.type('wav').send(camera.speaker.wav()))
         .use('/:serial/:address', answerIfReachable)
         .get('/:serial/:address/v1/proof', ({ camera, query }, response) =>
-            response.json({ proof: camera.sign('camera', whole.parse(query.expiresAt)), time: Date.now() }),
+            response.json({ proof: camera.sign(`camera:${idSchema.parse(query.challenge)}`), time: Date.now() }),
         )
         .use('/:serial/:address/v1/:token', tokenRoutes);

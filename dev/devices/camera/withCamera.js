@@ -26,14 +26,14 @@ export const withCamera = (Device) =>
         motor = new Motor();
         speaker = new Speaker();
 
-        sign(role, expiresAt) {
-            return createHmac('sha256', this.cameraKey.key).update(`${role}:${expiresAt}`).digest('hex');
+        sign(text) {
+            return createHmac('sha256', this.cameraKey.key).update(text).digest('hex');
         }
 
         accepts(token) {
             const [, expiresAt, signature] = /^(\d{1,15})-([0-9a-f]{64})$/.exec(token) ?? [];
             if (!signature || Number(expiresAt) <= Date.now()) return false;
-            return timingSafeEqual(Buffer.from(signature), Buffer.from(this.sign('phone', expiresAt)));
+            return timingSafeEqual(Buffer.from(signature), Buffer.from(this.sign(`phone:${expiresAt}`)));
         }
 
         sceneAt(view, at) {

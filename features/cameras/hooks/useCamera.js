@@ -3,7 +3,8 @@ import { useMemo } from 'react';
 import { recorderSchema } from '../../../functions/shared/recorders.js';
 import { cameraFor } from '../services/camera.js';
 
-const TRAITS = ['id', 'kind', 'capabilities', 'recorder', ...Object.keys(recorderSchema.shape)];
+// JSON.stringify keeps only these keys, at any depth and in this order.
+const TRAITS = ['id', 'kind', 'capabilities', 'camera', 'localUrl', 'recorder', ...Object.keys(recorderSchema.shape)];
 
 /** All that a camera depends on, as text that changes with nothing else. */
 export const traitsOf = (device) => JSON.stringify(device, TRAITS);

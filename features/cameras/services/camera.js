@@ -10,7 +10,8 @@ import { recorderCamera } from './recorder/recorderCamera.js';
  * - `lagMs`: how far behind its live picture runs
  * - `reconnect()`: makes the next call find the camera afresh
  * - `now()`: the time by the clock that dates its recordings
- * - `live(view)`: `{ source, renewInMs }`. With `renewInMs` it also has `connect()`, which fetches a token ahead of time
+ * - `live(view)`: the `source` to play, that of the `playlist` that lists its segments, and perhaps `renewInMs`. With
+ *   that it also has `connect()`, which fetches a token ahead of time
  *
  * | With `can` | It also has |
  * | --- | --- |

@@ -8,11 +8,11 @@ const RENEW_EARLY_MS = 20 * SECOND_MS;
 
 /** The camera interface (see `camera.js`) for a device that speaks `docs/device-protocol.md`. */
 export function protocolCamera(device) {
-    const reconnect = () => forgetLink(device.id);
-    const now = () => linkTo(device.id).then(({ aheadMs }) => Date.now() + aheadMs);
+    const reconnect = () => forgetLink(device);
+    const now = () => linkTo(device).then(({ aheadMs }) => Date.now() + aheadMs);
 
     async function urlOf(path, query) {
-        const { base } = await linkTo(device.id);
+        const { base } = await linkTo(device);
         return query ? `${base}/${path}?${new URLSearchParams(query)}` : `${base}/${path}`;
     }
 
@@ -36,15 +36,15 @@ export function protocolCamera(device) {
         },
         views: viewsOf(device.kind),
         lagMs: 4 * SECOND_MS,
-        connect: () => linkTo(device.id),
+        connect: () => linkTo(device),
         reconnect,
         now,
         recordingNow: now,
 
         async live(view) {
-            const { base, endsAt } = await linkTo(device.id);
+            const { base, endsAt } = await linkTo(device);
             const source = { uri: `${base}/${view}/live.m3u8`, contentType: 'hls' };
-            return { source, renewInMs: endsAt - RENEW_EARLY_MS - Date.now() };
+            return { source, playlist: source, renewInMs: endsAt - RENEW_EARLY_MS - Date.now() };
         },
 
         snapshot: async (view) => ({ uri: await urlOf(`${view}/snapshot.jpg`) }),

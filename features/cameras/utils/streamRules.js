@@ -6,42 +6,43 @@ const FIRST_FRAME_LIMIT_MS = 15 * SECOND_MS;
 const STALL_LIMIT_MS = 10 * SECOND_MS;
 const HICCUP_MS = 2 * SECOND_MS;
 
-// A hung camera goes on offering its last four seconds, which play like new. Only more than that proves it alive.
-const PROOF_MS = 5 * SECOND_MS;
+/**
+ * `phase` is "connecting", "checking", "live" or "buffering" during a try, and "failed", "cameraOffline" or
+ * "noConnection" after. A hung camera goes on offering its last seconds, which play like new, so a moving picture is
+ * only "checking" until a new segment shows that the camera is `filming`.
+ */
+export const FIRST_TRY = { phase: 'connecting', attempt: 0, failures: 0, stillMs: 0, filming: false };
 
-/** `phase` is "connecting", "buffering" or "live" during a try, and "failed", "cameraOffline" or "noConnection" after. */
-export const FIRST_TRY = { phase: 'connecting', attempt: 0, failures: 0, stillMs: 0, owedMs: 0 };
+export const isTrying = ({ phase }) => ['connecting', 'checking', 'live', 'buffering'].includes(phase);
 
-export const isTrying = ({ phase }) => ['connecting', 'buffering', 'live'].includes(phase);
+const begin = ({ attempt, failures }) => ({ ...FIRST_TRY, attempt: attempt + 1, failures });
+
+const cutOff = (stream) => ({ ...stream, phase: 'noConnection', failures: 0 });
 
 function fail(stream, { offline }) {
-    const owedMs = stream.phase === 'connecting' ? 0 : PROOF_MS;
-    if (offline) return { ...stream, phase: 'noConnection', failures: 0, owedMs: 0 };
+    if (offline) return cutOff(stream);
     const failures = Math.min(MAX_TRIES, stream.failures + 1);
-    return { ...stream, phase: failures < MAX_TRIES ? 'failed' : 'cameraOffline', failures, owedMs };
+    return { ...stream, phase: failures < MAX_TRIES ? 'failed' : 'cameraOffline', failures };
 }
 
-function moved(stream, { spanMs }) {
-    if (stream.owedMs > spanMs) return { ...stream, phase: 'buffering', stillMs: 0, owedMs: stream.owedMs - spanMs };
-    if (stream.phase === 'live' && stream.stillMs === 0) return stream;
-    return { ...stream, phase: 'live', failures: 0, stillMs: 0, owedMs: 0 };
+function moved(stream) {
+    const phase = stream.filming ? 'live' : 'checking';
+    if (stream.phase === phase && stream.stillMs === 0) return stream;
+    return { ...stream, phase, stillMs: 0, failures: stream.filming ? 0 : stream.failures };
 }
 
 function stoodStill(stream, event) {
     const stillMs = stream.stillMs + event.spanMs;
-    if (stillMs >= (stream.phase === 'connecting' ? FIRST_FRAME_LIMIT_MS : STALL_LIMIT_MS)) return fail(stream, event);
-    return { ...stream, stillMs, phase: stream.phase === 'live' && stillMs >= HICCUP_MS ? 'buffering' : stream.phase };
+    const connecting = stream.phase === 'connecting';
+    if (stillMs >= (connecting ? FIRST_FRAME_LIMIT_MS : STALL_LIMIT_MS)) return fail(stream, event);
+    return { ...stream, stillMs, phase: !connecting && stillMs >= HICCUP_MS ? 'buffering' : stream.phase };
 }
 
-const firstFrame = (stream) => (stream.phase === 'connecting' ? { ...stream, phase: 'buffering', stillMs: 0 } : stream);
+const firstFrame = (stream) => (stream.phase === 'connecting' ? { ...stream, phase: 'checking', stillMs: 0 } : stream);
 
-const begin = (stream) => ({ ...stream, phase: 'connecting', attempt: stream.attempt + 1, stillMs: 0 });
+const newSegment = (stream) => ({ ...stream, filming: true });
 
-const renew = (stream) => ({ ...begin(stream), owedMs: stream.phase === 'live' ? 0 : PROOF_MS });
-
-const cutOff = (stream) => fail(stream, { offline: true });
-
-const DURING_A_TRY = { firstFrame, moved, stoodStill, cutOff, renew, error: fail };
+const DURING_A_TRY = { firstFrame, newSegment, moved, stoodStill, cutOff, renew: begin, error: fail };
 const BETWEEN_TRIES = { retry: begin };
 
 /** Whether a live picture can be believed. An event is `{ type, spanMs, offline }`. */

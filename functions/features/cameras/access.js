@@ -14,17 +14,18 @@ export const keyOf = (device) => ({
     key: keyedHash('cameraKey', device.id),
 });
 
-/** Where the camera is, a token that it will accept, and the `proof` by which the phone knows it from a stranger. */
+/** Where the camera is, a token that it will accept, and the `proof` with which only it can answer the `challenge`. */
 export const openCamera = {
-    schema: z.object({ deviceId: idSchema }),
+    schema: z.object({ deviceId: idSchema, challenge: idSchema }),
     repeatable: true,
-    async run(tx, { deviceId }, caller) {
+    async run(tx, { deviceId, challenge }, caller) {
         const device = await ownDevice(tx, caller, deviceId, CAMERA_KINDS);
         const { ready, localUrl, remoteUrl } = device.camera;
         if (!ready) throw new Refusal('cameraNotReady', 'The camera has not finished setting up. Check that it is on.');
 
         const expiresAt = tx.now + TOKEN_LIFE_MS;
-        const sign = (role) => createHmac('sha256', keyOf(device).key).update(`${role}:${expiresAt}`).digest('hex');
-        return { localUrl, remoteUrl, expiresAt, token: `${expiresAt}-${sign('phone')}`, proof: sign('camera') };
+        const sign = (text) => createHmac('sha256', keyOf(device).key).update(text).digest('hex');
+        const token = `${expiresAt}-${sign(`phone:${expiresAt}`)}`;
+        return { localUrl, remoteUrl, expiresAt, token, proof: sign(`camera:${challenge}`) };
     },
 };

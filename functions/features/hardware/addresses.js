@@ -35,7 +35,10 @@ export const addOwnDevice = {
 
         const { adapter, ...traits } = OWN_HARDWARE[details.hardware];
         const device = await addDevice(tx, secretHash, {
-            ...{ ...traits, ...details, ownerId: caller.uid, capabilities: [] },
+            ...traits,
+            ...details,
+            ownerId: caller.uid,
+            capabilities: [],
             ...(uniqueId && { traccar: { uniqueId, heardOthers: false, host: null, unanswered: [], repliedAt: 0 } }),
         });
         return { deviceId: device.id, address, madeAt: tx.now };

@@ -6,7 +6,11 @@ const CURRENT_MS = 10 * SECOND_MS;
 const POOR_FIX_M = 100;
 
 const fixOf = ({ at, lat, lng, speedKmh, heading, valid, accuracy }) => ({
-    ...{ at, speedKmh, lat: readNumber(lat), lng: readNumber(lng), heading: readNumber(heading) },
+    at,
+    speedKmh,
+    lat: readNumber(lat),
+    lng: readNumber(lng),
+    heading: readNumber(heading),
     valid: readFlag(valid) !== false && !(readNumber(accuracy) > POOR_FIX_M),
 });
 

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { createHash, randomFillSync } from 'node:crypto';
 import { test } from 'node:test';
 
+import fc from 'fast-check';
 import onvif from 'onvif/promises/index.js';
 
 import { HOST } from '../../../dev/addresses.js';
@@ -9,8 +10,10 @@ import { stillOf } from '../../../dev/footage/reel.js';
 import { digestAuth } from '../../../features/cameras/services/recorder/httpAuth.js';
 import { createOnvif } from '../../../features/cameras/services/recorder/onvif.js';
 import { passwordDigest } from '../../../features/cameras/services/recorder/soap.js';
+import { escapeXml, find, parseXml } from '../../../features/cameras/utils/xml.js';
 import { DAY_MS } from '../../../functions/shared/time.js';
 import { startOnvifCamera } from '../../support/onvif/mockCamera.js';
+import { check } from '../../support/properties.js';
 
 const LOGIN = { username: 'admin', password: 'secret' };
 const crypto = {
@@ -97,4 +100,13 @@ test('of several challenges the strongest is answered, and an old one without qo
         new RegExp(`response="${response}", opaque=""`),
     );
     assert.equal(await answer('Basic realm="Digest nonce=1"'), undefined);
+});
+
+test('text survives XML, and no reply makes the reader throw', () => {
+    const scraps = fc.constantFrom('<a>', '</a>', '<b:c d="', '&', '&amp;', '<![CDATA[', ']]>', '<!DOCTYPE', '>', 'x');
+    check(
+        fc.property(fc.string(), fc.string({ unit: scraps }), (text, junk) => {
+            assert.equal(find(parseXml(`<x:a><b>${escapeXml(text)}</b></x:a>${junk}`), 'a', 'b').text, text);
+        }),
+    );
 });

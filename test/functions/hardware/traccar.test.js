@@ -35,7 +35,9 @@ async function addCar() {
         return body;
     }
     return {
-        ...{ address, says: post, read: () => world.read(path) },
+        address,
+        says: post,
+        read: () => world.read(path),
         call: (action, input) => owner.call(action, { deviceId, ...input }),
         link: (fields) => car.call('hardware.linkTraccar', { url: 'gps.example/login', token: MOCK_TOKEN, ...fields }),
         command: (action) => car.call('vehicles.commandEngine', { action }),

@@ -17,7 +17,7 @@ import StreamTag from '../live/StreamTag.jsx';
 
 function Preview({ draft, onSeen }) {
     const camera = useMemo(() => recorderCamera(draft.recorder, async () => draft.logins), [draft]);
-    const stream = useLiveStream({ device: {}, camera, view: 'main' }, { muted: true });
+    const stream = useLiveStream({ camera, view: 'main' }, { muted: true });
     const live = stream.phase === 'live';
     useEffect(() => void (live && onSeen(true)), [live, onSeen]);
     return (

@@ -9,6 +9,7 @@ const ANSWER_LIMIT_MS = 14 * SECOND_MS;
 const RECENT_MS = 10 * SECOND_MS;
 
 const silent = () => unreachable('The recorder did not answer. Is it on, and is this phone on its Wi-Fi?');
+const noStream = () => new Problem('noStream', { message: 'The recorder gets no video from the camera.' });
 const stranger = () => new Problem('badAnswer', { message: 'What answers at that address is not the recorder.' });
 
 const isMediaMtx = ({ headers, text }) =>
@@ -53,13 +54,16 @@ export function createMediaMtx({ liveUrl, playbackUrl, stream }, getLogin) {
         now,
 
         async live() {
-            const uri = `${liveUrl}/${stream}/index.m3u8`;
+            const folder = `${liveUrl}/${stream}`;
             // MediaMTX lets this playlist be cached, which would hide a camera that has just gone off.
-            const { status, text, sentHeaders } = await ask(`${uri}?at=${Date.now()}`);
-            if (status === 404)
-                throw new Problem('noStream', { message: 'The recorder gets no video from the camera.' });
-            if (!text.startsWith('#EXTM3U')) throw stranger();
-            return { uri, headers: sentHeaders, contentType: 'hls' };
+            const { status, text, sentHeaders } = await ask(`${folder}/index.m3u8?at=${Date.now()}`);
+            if (status === 404) throw noStream();
+            const [, variant] = /^#EXT-X-STREAM-INF.*\s+(\S+)/m.exec(text) ?? [];
+            if (!variant) throw stranger();
+            return {
+                source: { uri: `${folder}/index.m3u8`, headers: sentHeaders, contentType: 'hls' },
+                playlist: { uri: `${folder}/${variant}`, headers: sentHeaders },
+            };
         },
 
         isRecording: async () => (await list({ from: now() - RECENT_MS, to: now() })).stretches.length > 0,

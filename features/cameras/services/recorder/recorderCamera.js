@@ -19,7 +19,10 @@ export function recorderCamera(recorder, getLogins) {
         lagMs: 12 * SECOND_MS,
         reconnect: onvif.reconnect,
         now: async () => mediaMtx.now(),
-        live: async () => ({ source: await platform.videoSource(await mediaMtx.live()) }),
+        async live() {
+            const { source, playlist } = await mediaMtx.live();
+            return { source: await platform.videoSource(source), playlist };
+        },
         async recordingNow() {
             if (await mediaMtx.isRecording()) return mediaMtx.now();
             throw new Problem('notRecorded', { message: 'The recorder is not recording this camera now.' });

@@ -12,7 +12,7 @@ const blame = (field) => (error) => Promise.reject(Object.assign(error, { detail
 export async function surveyRecorder({ liveUrl, stream, playbackUrl: typedUrl }, login) {
     const playbackUrl = typedUrl || usualPlaybackUrl(liveUrl);
     const mediaMtx = createMediaMtx({ liveUrl, stream, playbackUrl }, async () => login);
-    const { headers } = await mediaMtx.live().catch((error) => {
+    const { source } = await mediaMtx.live().catch((error) => {
         if (error.reason === 'noStream') throw new Problem('noStream', { message: NO_STREAM, field: 'stream' });
         return blame('liveUrl')(error);
     });
@@ -22,7 +22,7 @@ export async function surveyRecorder({ liveUrl, stream, playbackUrl: typedUrl },
         stream,
         playbackUrl: records ? playbackUrl : null,
         recorderLogin: Boolean(login),
-        unguarded: !headers,
+        unguarded: !source.headers,
     };
 }
 

@@ -42,7 +42,15 @@ async function pass(seconds) {
 
 const sources = () => mockPlayers.map(({ source }) => source);
 
-async function watch(live = async () => ({ source: `token${mockPlayers.length}`, renewInMs: 20_000 })) {
+const newToken = async () => ({ source: `token${mockPlayers.length}`, playlist: { uri: 'live' }, renewInMs: 20_000 });
+
+const playlistFrom = (first) => `#EXTM3U\n#EXT-X-MEDIA-SEQUENCE:${first}\n#EXTINF:1,\n${first}.m4s\n`;
+
+const servePlaylist = (write) => (globalThis.fetch = jest.fn(async () => ({ text: async () => write() })));
+
+beforeEach(() => void servePlaylist(() => playlistFrom(Date.now())));
+
+async function watch(live = newToken) {
     mockPlayers.length = 0;
     AppState.currentState = 'active';
     provide({ Fullscreen: PhoneFullscreen });
@@ -70,13 +78,26 @@ test('the stream plays on while it fetches a new token, and stops in the backgro
     await pass(21);
     expect(screen.getByText('LIVE')).toBeVisible();
     expect(sources()).toEqual(['token0']);
-    await pass(3);
+    await pass(4);
     expect(screen.getByText('LIVE')).toBeVisible();
     expect(sources()).toEqual([null, 'token1']);
 
     AppState.currentState = 'background';
     act(() => AppState.addEventListener.mock.lastCall[1]());
     expect(sources()).toEqual([null, null]);
+});
+
+test('a moving picture is not LIVE until the playlist grows, and a playlist that fails to arrive is no growth', async () => {
+    const answers = ['', playlistFrom(7), '<html>', playlistFrom(7)];
+    servePlaylist(() => answers.shift() ?? playlistFrom(7));
+    await watch();
+    await pass(5);
+    expect(screen.getByText('Checking if live')).toBeVisible();
+
+    servePlaylist(() => `${playlistFrom(7)}#EXTINF:1,\n8.m4s\n`);
+    await pass(3);
+    expect(screen.getByText('LIVE')).toBeVisible();
+    expect(fetch).toHaveBeenCalledTimes(1);
 });
 
 test('a camera that never answers is offline after three tries', async () => {

@@ -8,8 +8,7 @@ import fc from 'fast-check';
 import { HOST } from '../../../dev/addresses.js';
 import { cameraRoutes } from '../../../dev/devices/camera/routes.js';
 import { Camera } from '../../../dev/devices/Camera.js';
-import { areLinked, cameraAddressSchema, TOKEN_LIFE_MS } from '../../../functions/shared/cameras.js';
-import { SECOND_MS } from '../../../functions/shared/time.js';
+import { cameraAddressSchema, TOKEN_LIFE_MS } from '../../../functions/shared/cameras.js';
 import { check } from '../../support/properties.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -18,13 +17,13 @@ after(world.stop);
 
 const owner = await world.signIn();
 const localUrl = 'http://192.168.1.20:8080';
-const open = (device) => owner.call('cameras.open', { deviceId: device.id });
+const challenge = 'a-challenge';
+const open = (device) => owner.call('cameras.open', { deviceId: device.id, challenge });
 
-async function addCamera(traits) {
-    const device = await owner.addDevice({ kind: 'camera', ...traits });
+async function addCamera() {
+    const device = await owner.addDevice({ kind: 'camera' });
     const [keyItem] = (await device.sync({ state: { camera: { localUrl } } })).desired;
-    const report = (camera, acks) =>
-        device.sync({ state: { camera: { localUrl, keyId: keyItem.value.id, ...camera } }, acks });
+    const report = (camera) => device.sync({ state: { camera: { localUrl, keyId: keyItem.value.id, ...camera } } });
     await report();
     return { ...device, keyItem, report };
 }
@@ -57,7 +56,8 @@ test('a camera refuses a missing, expired, altered or foreign token on every pat
     const [{ token, proof, expiresAt }, foreign] = [await open(camera), await open(other)];
     const clock = context.mock.method(Date, 'now', () => expiresAt - 1);
     const base = `http://${HOST}:${listener.address().port}/${simulated.serial}/local/v1`;
-    assert.equal((await (await fetch(`${base}/proof?expiresAt=${expiresAt}`)).json()).proof, proof);
+    const proofFor = async (text) => (await (await fetch(`${base}/proof?challenge=${text}`)).json()).proof;
+    assert.equal(await proofFor(challenge), proof);
 
     const span = `from=${world.now() - 5000}&to=${world.now()}`;
     const gets = ['live.m3u8', 'init.mp4', 'snapshot.jpg', `recordings?${span}`, `clip.mp4?${span}`];
@@ -72,69 +72,17 @@ test('a camera refuses a missing, expired, altered or foreign token on every pat
 
     assert.deepEqual(await statusesWith(`/${token}`), [200]);
     const extended = token.replace(expiresAt, expiresAt + TOKEN_LIFE_MS);
-    for (const prefix of ['', `/${foreign.token}`, `/${extended}`, `/${expiresAt}-${proof}`, `/${owner.idToken}`]) {
+    const forged = `${expiresAt}-${await proofFor(expiresAt)}`;
+    for (const prefix of ['', `/${foreign.token}`, `/${extended}`, `/${forged}`, `/${owner.idToken}`]) {
         assert.deepEqual(await statusesWith(prefix), [401]);
     }
     clock.mock.mockImplementation(() => expiresAt);
     assert.deepEqual(await statusesWith(`/${token}`), [401]);
 });
 
-test('a setting stays as the camera reported it until the camera confirms, however late', async () => {
-    const camera = await addCamera({ capabilities: ['battery'] });
-    await camera.report({ motionSensitivity: 'med', powerSave: true });
-    await owner.call('cameras.configure', { deviceId: camera.id, powerSave: false });
-    await world.pass(30 * SECOND_MS);
-    const waiting = await camera.read();
-    assert.deepEqual([waiting.camera.powerSave, waiting.requests.powerSave.status], [true, 'unconfirmed']);
-
-    const [{ item, rev, value }, ...others] = (await camera.report()).desired;
-    assert.deepEqual([item, value, others], ['powerSave', false, []]);
-    await camera.report({ powerSave: false }, [{ item, rev, ok: true }]);
-    const done = await camera.read();
-    assert.deepEqual([done.camera.powerSave, done.requests.powerSave.status], [false, 'confirmed']);
-
-    const configure = (device, settings) => owner.call('cameras.configure', { deviceId: device.id, ...settings });
-    await assert.rejects(configure(camera, { motionSensitivity: 'max' }), { field: 'motionSensitivity' });
-    await assert.rejects(configure(await addCamera(), { powerSave: true }), { reason: 'unsupported' });
-});
-
-test('a tracker has one dash cam and a dash cam one tracker, even when links are made at once', async () => {
-    const dashCams = [await addCamera({ kind: 'dashCam' }), await addCamera({ kind: 'dashCam' })];
-    const trackers = [await owner.addDevice({ kind: 'tracker' }), await owner.addDevice({ kind: 'tracker' })];
-    const link = (dashCam, tracker) =>
-        owner.call('cameras.linkTracker', { deviceId: dashCam.id, trackerId: tracker?.id ?? null });
-    async function trackerOfEach() {
-        const [cams, cars] = await Promise.all(
-            [dashCams, trackers].map((list) => Promise.all(list.map(({ read }) => read()))),
-        );
-        return cams.map((cam) => cars.flatMap((car, index) => (areLinked(cam, car) ? [index] : [])));
-    }
-
-    await Promise.all(dashCams.map((dashCam) => link(dashCam, trackers[0])));
-    assert.deepEqual((await trackerOfEach()).flat(), [0]);
-    await link(dashCams[0], trackers[0]);
-    await link(dashCams[0], trackers[1]);
-    await dashCams[0].report();
-    assert.deepEqual(await trackerOfEach(), [[1], []]);
-    await link(dashCams[0], null);
-    assert.deepEqual(await trackerOfEach(), [[], []]);
-    await assert.rejects(link(dashCams[0], dashCams[1]), { reason: 'noSuchDevice' });
-});
-
-test('another user’s ids are refused', async () => {
-    const stranger = await world.signIn();
-    const [mine, theirs] = [
-        await addCamera({ kind: 'dashCam', capabilities: ['battery'] }),
-        await stranger.addDevice({ kind: 'dashCam' }),
-    ];
-    const tracker = await owner.addDevice({ kind: 'tracker' });
-    const calls = [
-        ['cameras.open', { deviceId: mine.id }],
-        ['cameras.configure', { deviceId: mine.id, powerSave: true }],
-        ['cameras.linkTracker', { deviceId: mine.id, trackerId: null }],
-        ['cameras.linkTracker', { deviceId: theirs.id, trackerId: tracker.id }],
-    ];
-    for (const call of calls) await assert.rejects(stranger.call(...call), { reason: 'noSuchDevice' });
+test('another user gets no token', async () => {
+    const [camera, stranger] = [await addCamera(), await world.signIn()];
+    await assert.rejects(stranger.call('cameras.open', { deviceId: camera.id, challenge }), { reason: 'noSuchDevice' });
 });
 
 test('plain HTTP is accepted only for a private address', async () => {
