@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { platform } from '../services/platform.js';
 
-/** The address of one of the app's files: undefined until it is known, and null if there is no such file. */
+/** The address of one of the app's files: undefined until it is known, and null if it has none. */
 export function useFileUri(path) {
     const [uri, setUri] = useState();
     useEffect(() => {

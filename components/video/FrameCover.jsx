@@ -18,12 +18,12 @@ export default function FrameCover({ icon, title, text, onRetry }) {
         >
             <View role={icon ? 'alert' : 'status'} style={styles.title}>
                 {icon ? <Icon name={icon} ink="caution" /> : <ActivityIndicator aria-hidden color={accent} />}
-                <Text variant={icon ? 'heading' : 'strong'} maxFontSizeMultiplier={1.3}>
+                <Text variant={icon ? 'heading' : 'strong'} maxFontSizeMultiplier={1.3} style={styles.words}>
                     {title}
                 </Text>
             </View>
             {Boolean(text) && (
-                <Text variant="small" ink="inkSoft" centred maxFontSizeMultiplier={1.3}>
+                <Text variant="small" ink="inkSoft" centred maxFontSizeMultiplier={1.3} style={styles.text}>
                     {text}
                 </Text>
             )}
@@ -35,4 +35,6 @@ export default function FrameCover({ icon, title, text, onRetry }) {
 const styles = StyleSheet.create({
     cover: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, padding: SPACE.md },
     title: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    words: { flexShrink: 1 },
+    text: { maxWidth: 280 },
 });

@@ -1,5 +1,5 @@
 import { useContext, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import OnPicture, { PICTURE_GROUND } from './OnPicture.jsx';
@@ -10,6 +10,11 @@ import { usePalette } from '../../hooks/usePalette.js';
 import { platform } from '../../services/platform.js';
 import { EmergencyContext } from '../EmergencyContext.js';
 import SosButton from '../SosButton.jsx';
+
+const ASPECT = 16 / 9;
+
+// On a screen held sideways, this leaves room for what lies under the picture.
+const MOST_SHARE_OF_HEIGHT = 0.6;
 
 /**
  * The 16:9 frame round a picture, which is `children`. `cover` lies over it, with `tags` at the top and `controls` at
@@ -29,11 +34,12 @@ export default function VideoFrame({
     const { hairline } = usePalette();
     const { banner } = useContext(EmergencyContext);
     const insets = useSafeAreaInsets();
+    const maxWidth = useWindowDimensions().height * MOST_SHARE_OF_HEIGHT * ASPECT;
     const [cleared, setCleared] = useState(false);
     const { Fullscreen } = platform;
 
     return (
-        <View style={[styles.frame, { borderColor: hairline }]}>
+        <View style={[styles.frame, { maxWidth, borderColor: hairline }]}>
             <OnPicture>
                 <Fullscreen open={fullscreen} label="Fullscreen picture" onClose={() => onFullscreen(false)}>
                     <View style={styles.stage}>
@@ -73,7 +79,8 @@ const row = { flexDirection: 'row', gap: SPACE.sm, pointerEvents: 'box-none' };
 const styles = StyleSheet.create({
     frame: {
         width: '100%',
-        aspectRatio: 16 / 9,
+        aspectRatio: ASPECT,
+        alignSelf: 'center',
         borderWidth: 1,
         borderRadius: RADIUS.lg,
         overflow: 'hidden',

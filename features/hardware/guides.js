@@ -8,8 +8,9 @@ const hookAddresses = (testQuery = '') => [
 
 const ALARM = {
     limit: 'It reports alarms only. Maigadi cannot tell when its power or the Wi-Fi fails, so test it every week.',
-    care: 'Never paste one into a chat, whose link preview would set it off.',
+    care: 'Never paste these into a chat. Its link preview would raise an alarm.',
     nudge: 'Press its test button.',
+    stillUnproven: 'That proves one address. Check that it has the others too.',
 };
 
 /** How each kind in `OWN_HARDWARE` is set up. Each of its `addresses` is the secret one with a `tail`. */
@@ -23,7 +24,7 @@ export const GUIDES = {
             'Set accuracy to High, and the heartbeat to 300 seconds.',
         ],
         addresses: oneAddress('Server URL'),
-        care: 'Send it only to the spare phone.',
+        care: 'Whoever has it can fake where the car is. Send it only to the spare phone.',
         nudge: 'Turn its tracking on.',
     },
     wiredTracker: {
@@ -35,7 +36,7 @@ export const GUIDES = {
             'Paste the address below as its value, and save.',
         ],
         addresses: oneAddress('Forwarding address'),
-        care: 'Send it only to whoever runs Traccar.',
+        care: 'Whoever has it can fake where the car is. Give it only to Traccar’s owner.',
         nudge: 'Start the car to wake it.',
     },
     smokeAlarm: {

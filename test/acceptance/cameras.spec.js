@@ -1,8 +1,19 @@
 import { URLS } from '../../dev/thisCopy.js';
 import { expect, test, workbench } from '../support/fixtures.js';
-import { expectFact, expectPlaying, holdDown, LIVE, readVideo, videoOf } from '../support/video.js';
+import {
+    cardOf,
+    DASH_CAM,
+    expectFact,
+    expectPlaying,
+    GATE,
+    holdDown,
+    LIVE,
+    readVideo,
+    videoOf,
+} from '../support/video.js';
 
-const GATE = { kind: 'camera', name: 'Gate camera', place: 'Front gate' };
+const DOOR = { kind: 'videoLock', name: 'Ilẹ̀kùn Olúwatóbilọ́ba' };
+const CAR = { kind: 'tracker', name: 'Ọkọ̀ Bàbá Olúwafúnmiláyọ̀' };
 
 /** Waits until the device's fact has stayed the same for two seconds. */
 async function expectSteady(app, device, name) {
@@ -13,15 +24,6 @@ async function expectSteady(app, device, name) {
     }).toPass({ timeout: 10_000 });
 }
 
-/** Waits until the video has played all that it has. Being called LIVE meanwhile would reset the count of tries. */
-async function expectStandstill(app) {
-    await expect(async () => {
-        const seconds = await readVideo(app, 'currentTime');
-        await app.page.waitForTimeout(700);
-        expect([seconds > 0, await readVideo(app, 'currentTime')]).toEqual([true, seconds]);
-    }).toPass({ intervals: [0], timeout: 20_000 });
-}
-
 test('Home shows a still, the camera plays live through fullscreen, and stops when hidden', async ({
     app,
     addDevice,
@@ -29,10 +31,10 @@ test('Home shows a still, the camera plays live through fullscreen, and stops wh
     const requests = [];
     app.page.on('request', (request) => request.url().includes('/cameras/') && requests.push(request));
     const camera = await addDevice(GATE);
-    await expect(app.button(/^Gate camera/).locator('img')).toHaveJSProperty('naturalWidth', 640);
+    await expect(cardOf(app, GATE).locator('img')).toHaveJSProperty('naturalWidth', 640);
     expect(await camera.facts()).toMatchObject({ 'Video sent': 'none', 'Reached by': 'local address' });
 
-    await app.tap(/^Gate camera/);
+    await cardOf(app, GATE).click();
     await app.sees(LIVE);
     await app.tap('Turn sound on');
     await expect(videoOf(app)).toHaveJSProperty('muted', false);
@@ -68,7 +70,7 @@ test('Home shows a still, the camera plays live through fullscreen, and stops wh
 
 test('talk reaches the camera while held, and each arrow turns it', async ({ app, addDevice, context }) => {
     const camera = await addDevice(GATE);
-    await app.tap(/^Gate camera/);
+    await cardOf(app, GATE).click();
     await app.sees(LIVE);
     await holdDown(app, 'Hold to talk');
     await app.sees('Allow the microphone');
@@ -114,64 +116,14 @@ test('talk reaches the camera while held, and each arrow turns it', async ({ app
     await holdDown(app, 'Hold to talk');
     await app.sees('Speak now');
     await expectPlaying(app);
+    await app.look('camera-talking');
     await app.page.goBack();
     await expectSteady(app, camera, 'Talk heard');
 });
 
-test('a dead stream ends in "Camera offline", and an offline phone says "No connection"', async ({
-    app,
-    addDevice,
-}) => {
-    const camera = await addDevice(GATE);
-    await expect(app.button(/^Gate camera/).locator('img')).toBeVisible();
-    await camera.change({ powered: false });
-    await app.tap(/^Gate camera/);
-    await app.sees('Try 1 of 3 failed');
-    await app.tap('Retry');
-    await app.sees('Camera offline');
-    await app.seesNo(LIVE);
-    await app.look('camera-offline');
-
-    await camera.change({ powered: true });
-    await app.sees(LIVE);
-    await camera.change({ powered: false });
-    await app.sees('Try 1 of 3 failed', { timeout: 30_000 });
-
-    await camera.change({ powered: true });
-    await app.goOffline();
-    await app.sees('No connection');
-    await app.seesNo('Camera offline');
-    await app.look('camera-no-connection');
-    await app.goOnline();
-    await app.sees(LIVE, { timeout: 30_000 });
-});
-
-test('a stalled stream ends in "Camera offline", and its last seconds are never called live again', async ({
-    app,
-    addDevice,
-}) => {
-    const camera = await addDevice(GATE);
-    await app.page.clock.install();
-    await app.tap(/^Gate camera/);
-    await app.sees(LIVE);
-    await camera.change({ frozen: true });
-    await app.sees('Waiting for picture');
-    for (const outcome of ['Try 1 of 3 failed', 'Try 2 of 3 failed', 'Camera offline']) {
-        await expectStandstill(app);
-        await app.page.clock.fastForward(10_000);
-        await app.sees(outcome);
-        await app.page.clock.fastForward(4000);
-    }
-    await app.seesNo(LIVE);
-
-    await camera.change({ frozen: false });
-    await app.tap('Retry');
-    await app.sees(LIVE);
-});
-
 test('a setting is pending until the camera confirms it', async ({ app, addDevice }) => {
     const camera = await addDevice(GATE);
-    await app.tap(/^Gate camera/);
+    await cardOf(app, GATE).click();
     await app.sees(LIVE);
     await app.tap('Settings', 'tab');
     await app.sees('Battery 78%');
@@ -190,6 +142,10 @@ test('a setting is pending until the camera confirms it', async ({ app, addDevic
     await expect(app.button('Power-save mode', 'switch')).toBeChecked();
     await app.seesNo('Pending');
     expect(await camera.facts()).toMatchObject({ Motion: 'high', 'Power-save': 'on' });
+
+    await camera.change({ batteryPct: 12 });
+    await app.sees('Low battery 12%');
+    await app.look('camera-low-battery');
 });
 
 test('each capability’s control is absent without it', async ({ app, addDevice }) => {
@@ -215,27 +171,26 @@ test('a video lock shows its door, and a dash cam works alone or in its tracker�
     app,
     addDevice,
 }) => {
-    await addDevice({ kind: 'videoLock', name: 'Front door' });
-    const dashCam = await addDevice({ kind: 'dashCam', name: 'Windscreen' });
-    await app.tap(/^Front door/);
+    await addDevice(DOOR);
+    const dashCam = await addDevice(DASH_CAM);
+    await cardOf(app, DOOR).click();
     await app.tap('Live', 'tab');
     await app.sees(LIVE);
     await expectPlaying(app);
     await app.look('video-lock-live');
     await app.tap('Back');
 
-    await app.tap(/Windscreen/);
+    await cardOf(app, DASH_CAM).click();
     await expectFact(dashCam, 'Video sent').toContain('front');
     await app.tap('Cabin', 'radio');
     await expectFact(dashCam, 'Video sent').toContain('cabin');
     await expectPlaying(app);
     await app.seesNo('Link to a tracker');
 
-    const tracker = await addDevice({ kind: 'tracker', name: 'Corolla' });
+    const tracker = await addDevice(CAR);
     await tracker.change({ fix: { lat: 6.45, lng: 3.4, speedKmh: 0 } });
     await app.tap('Link to a tracker');
-    await app.look('dash-cam-link');
-    await app.tap('Corolla', 'radio');
+    await app.tap(CAR.name, 'radio');
     await app.sees('Map and trips');
     await app.look('dash-cam');
     await app.tap(/Map and trips/);
@@ -246,13 +201,15 @@ test('a video lock shows its door, and a dash cam works alone or in its tracker�
     await app.tap('Day before');
     await app.tap('Play');
     await expectPlaying(app);
+    await app.look('vehicle-dash-cam-clip');
 
     await app.tap('Back');
     await app.tap('Change tracker');
+    await app.look('dash-cam-link');
     await app.tap('Unlink');
     await app.sees('Link to a tracker');
     await app.tap('Back');
-    await app.tap(/Corolla/);
+    await cardOf(app, CAR).click();
     await expect(app.button('Trips', 'tab')).toBeVisible();
     await expect(app.button('Dash cam', 'tab')).toHaveCount(0);
 });

@@ -4,6 +4,9 @@ import { HOME } from '../support/drives.js';
 import { expect, test } from '../support/fixtures.js';
 import { forwarded, osmandFields, sendForm, sendJson, sendQuery } from '../support/ownHardware.js';
 
+const CAR = 'Ọkọ̀ Bàbá Olúwadámilọ́lá';
+const LANDING = 'Ọ̀dẹ̀dẹ̀ òkè ilé Mọ́remí';
+
 const going = (speedKmh) => ({ ...HOME, at: Date.now(), speedKmh, heading: 90 });
 
 async function choose(app, row, name) {
@@ -20,33 +23,35 @@ async function copy(app, label) {
 }
 
 test('a spare phone becomes a tracker, and its address can be replaced', async ({ app }) => {
-    await choose(app, /^Spare phone/, 'Corolla');
+    await choose(app, /^Spare phone/, CAR);
     await app.tap('Get its address');
     await app.sees('Waiting for a report');
     await app.look('own-phone-waiting');
     await app.tap('Back');
     await app.sees('Have you copied the address?');
+    await app.look('own-phone-leaving');
     await app.tap('Stay');
     const first = await copy(app, 'Server URL');
     await sendForm(first, osmandFields(going(42)));
-    await app.sees('Corolla has reported');
+    await app.sees(`${CAR} has reported`);
     await app.tap('Done');
-    await app.tap(/^Corolla.*42 km\/h/);
+    await app.tap(new RegExp(`^${CAR}.*42 km/h`));
 
     await app.tap('Device settings');
     await app.tap(/^Secret address/);
     await app.seesNo(first);
+    await app.look('own-phone-replace');
     await app.tap('Replace');
     await app.sees('Waiting for a report');
     await app.look('own-phone-replaced');
     const second = await copy(app, 'Server URL');
     expect([await sendQuery(first), await sendQuery(second, { id: '1' })]).toEqual([410, 200]);
-    await app.sees('Corolla has reported');
+    await app.sees(`${CAR} has reported`);
     expect(await app.page.evaluate('JSON.stringify(localStorage)')).not.toContain(second.slice(-32));
 });
 
 test('a wired tracker reports and is cut through Traccar', async ({ app, request }) => {
-    await choose(app, /^Wired tracker/, 'Hilux');
+    await choose(app, /^Wired tracker/, CAR);
     await app.tap('Get its address');
     await app.sees('Enter the tracker’s ID');
     await app.type('Tracker ID', MOCK_TRACKER.uniqueId);
@@ -55,9 +60,10 @@ test('a wired tracker reports and is cut through Traccar', async ({ app, request
     const address = await copy(app, 'Forwarding address');
     await sendJson(address, forwarded(going(0), { device: { id: 18, uniqueId: '42' } }));
     await app.sees(`nothing for ID ${MOCK_TRACKER.uniqueId}`);
+    await app.look('own-tracker-waiting');
     await sendJson(address, forwarded(going(0)));
     await app.tap('Done');
-    await app.tap(/^Hilux/);
+    await app.tap(new RegExp(`^${CAR}`));
     await app.sees('No trips yet');
     await expect(app.button('Controls', 'tab')).toHaveCount(0);
 
@@ -72,6 +78,10 @@ test('a wired tracker reports and is cut through Traccar', async ({ app, request
     await app.tap('Save');
     await app.sees('Through gps.example');
     await app.look('own-tracker-settings');
+    await app.tap(/^Engine control/);
+    await expect(app.field('Token')).toHaveValue('');
+    await app.look('own-tracker-linked');
+    await app.tap('Close');
     await app.tap('Back');
 
     await app.tap('Controls', 'tab');
@@ -86,21 +96,23 @@ test('a wired tracker reports and is cut through Traccar', async ({ app, request
 });
 
 test('a Shelly smoke alarm reports alarms only', async ({ app }) => {
-    await choose(app, /^Smoke alarm/, 'Landing');
+    await choose(app, /^Smoke alarm/, LANDING);
+    await app.look('own-alarm-form');
     await app.tap('Get its address');
     await app.sees('Press its test button');
     await app.look('own-alarm-waiting');
     const [alarm, clear] = [await copy(app, 'Alarm address'), await copy(app, 'Alarm off address')];
     await fetch((await copy(app, 'Test address')).replace(/\$\{.*\}/, '86'));
     await app.tap('Dismiss alert');
-    await app.sees('Landing has reported');
+    await app.sees(`${LANDING} has reported`);
+    await app.sees('That proves one address');
     await app.look('own-alarm-heard');
     await app.tap('Done');
 
     await app.sees('Reports alarms only');
     await app.seesNo(/online|offline|reporting/i);
     await app.look('own-alarm-home');
-    await app.tap(/^Landing/);
+    await app.tap(new RegExp(`^${LANDING}`));
     await app.sees('Last tested');
     await app.seesNo(/online|offline|^Normal|Sensitivity|Test alarm/i);
     await app.look('own-alarm');

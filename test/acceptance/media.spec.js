@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { expect, test } from '../support/fixtures.js';
-import { expectPlaying, LIVE, readVideo, videoOf } from '../support/video.js';
+import { cardOf, DASH_CAM, expectPlaying, GATE, LIVE, readVideo, videoOf } from '../support/video.js';
 
 const tiles = (app) => app.button(/^(Clip|Snapshot), /);
 
@@ -15,11 +15,11 @@ test('snapshots and clips are saved, play offline after a restart, and are share
     app,
     addDevice,
 }) => {
-    await addDevice({ kind: 'camera', name: 'Gate camera' });
-    await addDevice({ kind: 'dashCam', name: 'Corolla dash cam' });
-    await expect(app.button(/Corolla dash cam/).locator('img')).toBeVisible();
+    await addDevice(GATE);
+    await addDevice(DASH_CAM);
+    await expect(cardOf(app, DASH_CAM).locator('img')).toBeVisible();
     await app.look('home-cameras');
-    await app.tap(/Gate camera/);
+    await cardOf(app, GATE).click();
     await app.sees(LIVE);
     await app.tap('Snapshot');
     await app.sees('Snapshot saved to Media');
@@ -42,7 +42,7 @@ test('snapshots and clips are saved, play offline after a restart, and are share
     await app.tap('Back');
 
     // Leaving in the middle of a recording saves it.
-    await app.tap(/Corolla dash cam/);
+    await cardOf(app, DASH_CAM).click();
     await app.tap('Cabin', 'radio');
     await app.tap('Record');
     await app.sees(/Recording 0:/);
@@ -60,10 +60,11 @@ test('snapshots and clips are saved, play offline after a restart, and are share
 
     await app.goOffline();
     await app.page.reload();
-    await app.tap('Gate camera', 'radio');
+    await app.tap(GATE.name, 'radio');
     await expect(tiles(app)).toHaveCount(3);
-    await app.tap(/^Snapshot, Gate camera/);
-    await expect(app.page.getByAltText('Snapshot from Gate camera')).toHaveJSProperty('naturalWidth', 640);
+    await app.tap(/^Snapshot, /);
+    await expect(app.page.getByAltText(`Snapshot from ${GATE.name}`)).toHaveJSProperty('naturalWidth', 640);
+    await app.look('media-snapshot');
     await app.tap('Back');
 
     await tiles(app).first().click();
@@ -81,6 +82,7 @@ test('snapshots and clips are saved, play offline after a restart, and are share
     expect(await fileCount(app)).toBe(7);
     await app.tap('Delete');
     await app.sees('Delete this clip?');
+    await app.look('media-delete');
     await app.tap('Delete');
     await expect(tiles(app)).toHaveCount(2);
     await expect.poll(() => fileCount(app)).toBe(5);
@@ -96,9 +98,13 @@ test('snapshots and clips are saved, play offline after a restart, and are share
     await app.look('media-empty');
 });
 
-test('a broken download or a full phone says so, and leaves no half item', async ({ app, addDevice, context }) => {
-    const camera = await addDevice({ kind: 'camera', name: 'Gate camera' });
-    await app.tap(/Gate camera/);
+test('a broken download, a full phone or a lost file says so, and leaves no half item', async ({
+    app,
+    addDevice,
+    context,
+}) => {
+    const camera = await addDevice(GATE);
+    await cardOf(app, GATE).click();
     await app.sees(LIVE);
     await app.tap('Record');
     await camera.change({ breaksDownloads: true });
@@ -122,4 +128,12 @@ test('a broken download or a full phone says so, and leaves no half item', async
     await app.tap('Media');
     await tiles(app).click();
     await expectPlaying(app);
+
+    await app.page.evaluate(() => caches.delete('maigadi-files'));
+    await app.page.reload();
+    await app.sees('Its file is missing or damaged');
+    await app.look('media-damaged');
+    await app.open('/saved/deleted');
+    await app.sees('Not on this phone');
+    await app.look('media-missing');
 });

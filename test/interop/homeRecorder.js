@@ -52,20 +52,8 @@ export async function prepareHome(folder) {
 
     async function powerCamera() {
         await serve('camera', cameraSettings(rtsp), [rtsp]);
-        run('lens', ffmpeg, [
-            '-re',
-            '-stream_loop',
-            '-1',
-            '-i',
-            FOOTAGE,
-            '-c',
-            'copy',
-            '-f',
-            'rtsp',
-            '-rtsp_transport',
-            'tcp',
-            lens,
-        ]);
+        const output = `-c copy -f rtsp -rtsp_transport tcp ${lens}`.split(' ');
+        run('lens', ffmpeg, ['-re', '-stream_loop', '-1', '-i', FOOTAGE, ...output]);
         await expect.poll(() => logOf('camera')).toContain('is publishing');
     }
 

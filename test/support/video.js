@@ -2,6 +2,11 @@ import { expect } from '@playwright/test';
 
 export const LIVE = /^LIVE$/;
 
+export const GATE = { kind: 'camera', name: 'Ẹnu ọ̀nà ilé Olúwadámilọ́lá', place: 'Ìta gbangba' };
+export const DASH_CAM = { kind: 'dashCam', name: 'Ojú ọkọ̀ Adébáyọ̀' };
+
+export const cardOf = (app, { name }) => app.button(new RegExp(`^\\P{L}*${name}`, 'u'));
+
 export const videoOf = (app) => app.page.locator('video');
 
 export const readVideo = (app, property) => videoOf(app).evaluate((video, name) => video[name], property);

@@ -15,6 +15,7 @@ function recordingIn(hour, { serial, kind }) {
 export function listRecordings(camera, { from, to }, now) {
     const oldestAt = now - KEPT_MS;
     const recordings = [];
+    if (camera.faults.recordsNothing) return { oldestAt, recordings };
     for (let hour = Math.floor(Math.max(from, oldestAt) / HOUR_MS); hour * HOUR_MS < Math.min(to, now); hour++) {
         recordings.push(recordingIn(hour, camera));
     }

@@ -21,7 +21,7 @@ export const withCamera = (Device) =>
         cameraKey = null;
         cameraSettings = { ...FACTORY_SETTINGS };
         frozenAt = null;
-        faults = { awayFromPhone: false, breaksDownloads: false, losesStops: false };
+        faults = { awayFromPhone: false, breaksDownloads: false, losesStops: false, recordsNothing: false };
         served = { address: 'no phone yet', seconds: 0, view: null };
         motor = new Motor();
         speaker = new Speaker();

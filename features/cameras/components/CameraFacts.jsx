@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import Card from '../../../components/Card.jsx';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import BatteryLevel from '../../devices/components/BatteryLevel.jsx';
@@ -13,19 +13,19 @@ export default function CameraFacts({ device }) {
     const status = useDeviceStatus(device);
     const now = useNow(5 * SECOND_MS);
     return (
-        <Card style={styles.card}>
-            <View style={styles.words}>
-                {device.online ? (
-                    <Text variant="small" ink="inkSoft">
-                        Reported {ageInWords(device.lastSeenAt, now)}
-                    </Text>
-                ) : (
-                    <Status {...status} />
-                )}
-            </View>
+        <View style={styles.facts}>
+            {device.online ? (
+                <Text variant="small" ink="inkSoft">
+                    Reported {ageInWords(device.lastSeenAt, now)}
+                </Text>
+            ) : (
+                <Status {...status} />
+            )}
             <BatteryLevel device={device} />
-        </Card>
+        </View>
     );
 }
 
-const styles = StyleSheet.create({ card: { flexDirection: 'row', alignItems: 'center' }, words: { flex: 1 } });
+const styles = StyleSheet.create({
+    facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: SPACE.lg },
+});

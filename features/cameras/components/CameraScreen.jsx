@@ -19,5 +19,5 @@ function drawCamera(device) {
 }
 
 export default function CameraScreen() {
-    return <DeviceScreen>{drawCamera}</DeviceScreen>;
+    return <DeviceScreen wide>{drawCamera}</DeviceScreen>;
 }

@@ -33,9 +33,7 @@ export default function CameraTile({ device }) {
                 <View style={styles.clear} />
                 <LinearGradient colors={FADE} style={styles.fade} />
                 <View style={styles.words}>
-                    <Text variant="strong" numberOfLines={2}>
-                        {device.name}
-                    </Text>
+                    <Text variant="strong">{device.name}</Text>
                     <View style={styles.facts}>
                         <Status {...status} />
                         <BatteryLevel device={device} />

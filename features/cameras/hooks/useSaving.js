@@ -9,8 +9,8 @@ import { saveClip, saveSnapshot } from '../services/saving.js';
 const SAVED_SHOWN_MS = 3 * SECOND_MS;
 
 /**
- * Saves from `feed`, a `{ device, camera, view }`, to Media. `busy` names the saves under way, `saved` is true for a
- * moment after one, and `problem` holds the last failure. A save outlives the screen, and then reports by toast.
+ * Saves from `feed`, a `{ device, camera, view }`, to Media. `saved` is true for a moment after a save, and `problem`
+ * holds the last failure, or one given to `fail`. A save outlives the screen, and then reports by toast.
  */
 export function useSaving(feed) {
     const dispatch = useDispatch();
@@ -50,7 +50,11 @@ export function useSaving(feed) {
     }
 
     return {
-        ...{ busy, saved, problem, fail },
+        savingSnapshot: busy.Snapshot,
+        savingClip: busy.Clip,
+        saved,
+        problem,
+        fail,
         clearProblem: () => setProblem(null),
         snapshot: () => save('Snapshot', saveSnapshot(feed)),
         clip: (span) => save('Clip', saveClip(feed, span)),

@@ -84,7 +84,7 @@ export function startTalk({ camera, microphone, talkId, onHeard, onError }) {
 
     async function listen() {
         if (!(await microphone.allow())) {
-            throw new Problem('noMicrophone', { message: 'Allow the microphone in Settings to talk.' });
+            throw new Problem('noMicrophone', { message: 'Allow the microphone in this phone’s settings.' });
         }
         if (!ended) await open();
     }

@@ -20,6 +20,7 @@ export default function EngineControlRow({ device }) {
 
     async function finish(action, input, words) {
         await callOwner(action, { deviceId: device.id, ...input });
+        form.resetField('token');
         setOpen(false);
         showToast(words);
     }

@@ -1,8 +1,7 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import Connect from './Connect.jsx';
-import FirstReport from './FirstReport.jsx';
+import ConnectStep from './ConnectStep.jsx';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/Field.jsx';
 import LeaveDialog from '../../../components/LeaveDialog.jsx';
@@ -14,7 +13,6 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { useStepBack } from '../../../hooks/useStepBack.js';
 import { callOwner } from '../../../services/server.js';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
-import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
 import { GUIDES } from '../guides.js';
 
 const goHome = () => router.dismissTo('/');
@@ -25,8 +23,34 @@ const LEAVING_ADDRESS = {
     onConfirm: goHome,
 };
 
+function DetailsStep({ title, guide, hardware, form }) {
+    const { kind, adapter } = OWN_HARDWARE[hardware];
+    const footer = (
+        <>
+            <Notice text={form.problem} />
+            <Button title="Get its address" busy={form.busy} onPress={form.submit} />
+        </>
+    );
+    return (
+        <Screen title={title} subtitle="Step 1 of 2" footer={footer}>
+            <Text>{guide.about}</Text>
+            <DetailsFields form={form} kind={kind} />
+            {adapter === 'traccar' && (
+                <Field
+                    form={form}
+                    name="uniqueId"
+                    label="Tracker ID"
+                    hint="Its Identifier in Traccar, usually the IMEI."
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                />
+            )}
+            <Notice tone="accent" text={guide.limit} />
+        </Screen>
+    );
+}
+
 function OwnDevice({ hardware }) {
-    const { kind, model, adapter } = OWN_HARDWARE[hardware];
     const [issued, setIssued] = useState(null);
     const [leaving, setLeaving] = useState(null);
     const form = useSchemaForm({
@@ -36,34 +60,13 @@ function OwnDevice({ hardware }) {
     });
     useStepBack(form.formState.isDirty && ((leave) => setLeaving({ leave })));
 
-    const footer = issued ? (
-        <FirstReport hardware={hardware} issued={issued} lastStep={<FirstDeviceStep />} onDone={goHome} />
-    ) : (
-        <>
-            <Notice text={form.problem} />
-            <Button title="Get its address" busy={form.busy} onPress={form.submit} />
-        </>
-    );
+    const step = { title: OWN_HARDWARE[hardware].model, guide: GUIDES[hardware] };
     return (
-        <Screen key={issued?.deviceId} title={model} subtitle={`Step ${issued ? 2 : 1} of 2`} footer={footer}>
+        <>
             {issued ? (
-                <Connect hardware={hardware} address={issued.address} />
+                <ConnectStep {...step} issued={issued} onDone={goHome} />
             ) : (
-                <>
-                    <Text>{GUIDES[hardware].about}</Text>
-                    <DetailsFields form={form} kind={kind} />
-                    {adapter === 'traccar' && (
-                        <Field
-                            form={form}
-                            name="uniqueId"
-                            label="Tracker ID"
-                            hint="Its Identifier in Traccar, usually the IMEI."
-                            autoCapitalize="none"
-                            autoCorrect={false}
-                        />
-                    )}
-                    <Notice tone="accent" text={GUIDES[hardware].limit} />
-                </>
+                <DetailsStep {...step} hardware={hardware} form={form} />
             )}
             <LeaveDialog
                 title="Leave without adding it?"
@@ -71,7 +74,7 @@ function OwnDevice({ hardware }) {
                 leaving={leaving}
                 onClose={() => setLeaving(null)}
             />
-        </Screen>
+        </>
     );
 }
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import Connect from './Connect.jsx';
 import FirstReport from './FirstReport.jsx';
+import Instructions from './Instructions.jsx';
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Row from '../../../components/Row.jsx';
@@ -9,6 +9,19 @@ import Sheet from '../../../components/Sheet.jsx';
 import Text from '../../../components/Text.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
+import { GUIDES } from '../guides.js';
+import { useFirstReport } from '../hooks/useFirstReport.js';
+
+function NewAddress({ guide, issued, onDone }) {
+    const { device, heard } = useFirstReport(issued);
+    return (
+        <>
+            <Instructions guide={guide} address={issued.address} />
+            <FirstReport guide={guide} device={device} heard={heard} />
+            {heard && <Button title="Done" onPress={onDone} />}
+        </>
+    );
+}
 
 function ReplaceSheet({ device: { id, name, hardware }, onClose }) {
     const [issued, setIssued] = useState(null);
@@ -17,10 +30,7 @@ function ReplaceSheet({ device: { id, name, hardware }, onClose }) {
     return (
         <Sheet open title={issued ? 'New address' : 'Replace the address?'} onClose={onClose}>
             {issued ? (
-                <>
-                    <Connect hardware={hardware} address={issued.address} />
-                    <FirstReport hardware={hardware} issued={issued} onDone={onClose} />
-                </>
+                <NewAddress guide={GUIDES[hardware]} issued={issued} onDone={onClose} />
             ) : (
                 <>
                     <Text ink="inkSoft">

@@ -6,13 +6,13 @@ import { RADIUS, SPACE, TOUCH_PX } from '../../../constants/metrics.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 
 /** One choice among `options`, a `{ value: title }` map, in a line that scrolls sideways. */
-export default function DeviceFilter({ label, options, value, onChange }) {
+export default function DeviceFilter({ options, value, onChange }) {
     const palette = usePalette();
     return (
         <ScrollView
             horizontal
             role="radiogroup"
-            aria-label={label}
+            aria-label="Device"
             showsHorizontalScrollIndicator={false}
             style={styles.line}
             contentContainerStyle={styles.chips}

@@ -107,7 +107,7 @@ export default function MediaScreen() {
                 )
             }
         >
-            {any && <DeviceFilter label="Device" options={devices} value={filter} onChange={setWantedId} />}
+            {deviceIds.length > 1 && <DeviceFilter options={devices} value={filter} onChange={setWantedId} />}
             <DeleteDialog
                 open={deleting}
                 items={ticked}

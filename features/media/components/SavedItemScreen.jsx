@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import DeleteDialog from './DeleteDialog.jsx';
@@ -12,6 +13,7 @@ import ClipPlayer from '../../../components/video/ClipPlayer.jsx';
 import FilePicture from '../../../components/video/FilePicture.jsx';
 import FrameCover from '../../../components/video/FrameCover.jsx';
 import VideoFrame from '../../../components/video/VideoFrame.jsx';
+import { SPACE } from '../../../constants/metrics.js';
 import { formatLagos } from '../../../functions/shared/time.js';
 import { useFileUri } from '../../../hooks/useFileUri.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';
@@ -50,7 +52,7 @@ function SavedItem({ item }) {
     const share = useWrite(() => platform.files.share(item.uri, mimeType), undefined, { local: true });
 
     return (
-        <Screen title={deviceName} subtitle={withView(item, title)}>
+        <Screen wide title={deviceName} subtitle={withView(item, title)}>
             <Picture item={item} label={`${title} from ${deviceName}`} />
             <RowGroup>
                 <Row
@@ -64,8 +66,22 @@ function SavedItem({ item }) {
                     detail="Kept on this phone until you sign out"
                 />
             </RowGroup>
-            <Button icon="share-variant-outline" title="Share" busy={share.busy} onPress={share.run} />
-            <Button kind="caution" icon="trash-can-outline" title="Delete" onPress={() => setDeleting(true)} />
+            <View style={styles.buttons}>
+                <Button
+                    icon="share-variant-outline"
+                    title="Share"
+                    busy={share.busy}
+                    onPress={share.run}
+                    style={styles.button}
+                />
+                <Button
+                    kind="caution"
+                    icon="trash-can-outline"
+                    title="Delete"
+                    onPress={() => setDeleting(true)}
+                    style={styles.button}
+                />
+            </View>
             <DeleteDialog open={deleting} items={[item]} onDelete={goBack} onClose={() => setDeleting(false)} />
         </Screen>
     );
@@ -84,3 +100,8 @@ export default function SavedItemScreen() {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+    button: { flexGrow: 1 },
+});

@@ -34,7 +34,8 @@ test('a setting stays as the camera reported it until the camera confirms, howev
     const waiting = await camera.read();
     assert.deepEqual([waiting.camera.powerSave, waiting.requests.powerSave.status], [true, 'unconfirmed']);
 
-    const [{ item, rev, value }, ...others] = (await camera.report()).desired;
+    const { desired } = await camera.report();
+    const [{ item, rev, value }, ...others] = desired.filter((each) => each.item !== 'cameraKey');
     assert.deepEqual([item, value, others], ['powerSave', false, []]);
     await camera.report({ powerSave: false }, [{ item, rev, ok: true }]);
     const done = await camera.read();

@@ -46,14 +46,14 @@ export default function LiveControls({ can, compact, talk, take, saving, onSteer
         can.snapshot && {
             icon: 'camera-outline',
             label: 'Snapshot',
-            busy: saving.busy.Snapshot,
+            busy: saving.savingSnapshot,
             onPress: saving.snapshot,
         },
         can.replay && {
             icon: recording ? 'stop-circle' : 'record-circle-outline',
             label: recording ? 'Stop' : 'Record',
             on: recording,
-            busy: saving.busy.Clip,
+            busy: saving.savingClip,
             onPress: take.toggle,
         },
         can.move && !compact && { icon: 'arrow-all', label: 'Pan/tilt', onPress: onSteer },
@@ -63,7 +63,6 @@ export default function LiveControls({ can, compact, talk, take, saving, onSteer
         <Button
             icon={talk.state === 'heard' ? 'waveform' : 'microphone'}
             title={TALK_TITLES[talk.state]}
-            label={TALK_TITLES.idle}
             size={compact ? 'small' : 'large'}
             pressRetentionOffset={THUMB_DRIFT_PX}
             onPressIn={() => {

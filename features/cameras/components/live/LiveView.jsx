@@ -3,6 +3,7 @@ import { useState } from 'react';
 import LiveControls from './LiveControls.jsx';
 import PanTiltSheet from './PanTiltSheet.jsx';
 import ProblemNotice from '../ProblemNotice.jsx';
+import RecordingTag from './RecordingTag.jsx';
 import StreamCover from './StreamCover.jsx';
 import StreamTag from './StreamTag.jsx';
 import FilePicture from '../../../../components/video/FilePicture.jsx';
@@ -10,19 +11,12 @@ import PictureButton from '../../../../components/video/PictureButton.jsx';
 import PictureTag from '../../../../components/video/PictureTag.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
 import VideoPicture from '../../../../components/video/VideoPicture.jsx';
-import { SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';
-import { useNow } from '../../../../hooks/useNow.js';
 import { useOnScreen } from '../../../../hooks/useOnScreen.js';
 import { useLiveStream } from '../../hooks/useLiveStream.js';
 import { useSaving } from '../../hooks/useSaving.js';
 import { useStill } from '../../hooks/useStill.js';
 import { useTake } from '../../hooks/useTake.js';
 import { useTalk } from '../../hooks/useTalk.js';
-
-function RecordingTag({ startedAt }) {
-    const wholeSec = Math.round((useNow(SECOND_MS) - startedAt) / SECOND_MS);
-    return <PictureTag icon="record-circle" words={`Recording ${stopwatch(wholeSec * SECOND_MS)}`} />;
-}
 
 function Watching({ feed, saving }) {
     const { device, camera } = feed;
@@ -66,7 +60,7 @@ function Watching({ feed, saving }) {
     const tags = (
         <>
             <StreamTag stream={stream} />
-            {take.startedAt && <RecordingTag startedAt={take.startedAt} />}
+            {take.startedAt && <RecordingTag startedAt={take.startedAt} stream={stream} />}
             {fullscreen && saving.saved && <PictureTag icon="check" ink="safe" words="Saved" />}
         </>
     );

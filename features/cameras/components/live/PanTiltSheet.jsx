@@ -5,22 +5,21 @@ import Icon from '../../../../components/Icon.jsx';
 import IconButton from '../../../../components/IconButton.jsx';
 import Notice from '../../../../components/Notice.jsx';
 import Sheet from '../../../../components/Sheet.jsx';
-import { RADIUS } from '../../../../constants/metrics.js';
-import { clamp } from '../../../../functions/shared/clamp.js';
+import { RADIUS, SPACE } from '../../../../constants/metrics.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { useCameraProblem } from '../../hooks/useCameraProblem.js';
 import { createSteering } from '../../services/steering.js';
 
 const ARROWS = {
-    up: { label: 'Tilt up', place: { top: '3%' } },
     left: { label: 'Pan left', place: { left: '3%' } },
-    right: { label: 'Pan right', place: { right: '3%' } },
+    up: { label: 'Tilt up', place: { top: '3%' } },
     down: { label: 'Tilt down', place: { bottom: '3%' } },
+    right: { label: 'Pan right', place: { right: '3%' } },
 };
 
-// The pad shrinks on a short phone, to leave the picture in view.
+// To leave the picture in view, the pad shrinks on a short screen, and on a shorter one becomes a row.
 const PAD_PX = { least: 164, most: 232 };
-const PAD_SHARE_OF_HEIGHT = 0.28;
+const ABOVE_PAD_PX = 520;
 
 export default function PanTiltSheet({ camera, onClose }) {
     const palette = usePalette();
@@ -35,12 +34,14 @@ export default function PanTiltSheet({ camera, onClose }) {
         steering.hold(direction);
     }
 
-    const size = clamp(height * PAD_SHARE_OF_HEIGHT, PAD_PX.least, PAD_PX.most);
+    const size = Math.min(height - ABOVE_PAD_PX, PAD_PX.most);
+    const round = size >= PAD_PX.least;
+    const shape = round ? { width: size, height: size } : styles.row;
     return (
         <Sheet open undimmed title="Pan and tilt" onClose={onClose}>
             <Notice text={problem} />
-            <View style={[styles.pad, { width: size, height: size, backgroundColor: palette.raised }]}>
-                <Icon name="cctv" size={28} ink="inkSoft" />
+            <View style={[styles.pad, shape, { backgroundColor: palette.raised }]}>
+                {round && <Icon name="cctv" size={28} ink="inkSoft" />}
                 {Object.entries(ARROWS).map(([direction, { label, place }]) => (
                     <IconButton
                         key={direction}
@@ -50,7 +51,7 @@ export default function PanTiltSheet({ camera, onClose }) {
                         onPressIn={() => hold(direction)}
                         onPressOut={steering.release}
                         onPress={() => steering.nudge(direction)}
-                        style={[styles.arrow, place, { backgroundColor: palette.accentFill }]}
+                        style={[round ? [styles.onRim, place] : styles.inRow, { backgroundColor: palette.accentFill }]}
                     />
                 ))}
             </View>
@@ -60,5 +61,7 @@ export default function PanTiltSheet({ camera, onClose }) {
 
 const styles = StyleSheet.create({
     pad: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.capsule },
-    arrow: { position: 'absolute', width: '31%', height: '31%', borderWidth: 0 },
+    row: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.sm },
+    inRow: { width: 56, height: 56, borderWidth: 0 },
+    onRim: { position: 'absolute', width: '31%', height: '31%', borderWidth: 0 },
 });

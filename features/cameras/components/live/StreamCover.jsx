@@ -24,7 +24,7 @@ export default function StreamCover({ stream: { phase, failures, problem, retry 
         noConnection: {
             icon: 'cloud-off-outline',
             title: 'No connection',
-            text: 'The picture returns when this phone is back online.',
+            text: 'The picture returns as soon as this phone is back online.',
             // A camera on the same Wi-Fi may answer while the internet is down.
             onRetry: retry,
         },

@@ -15,7 +15,7 @@ import { nearestTo } from '../../utils/recordings.js';
 function coverFor({ recordings, problem, retry }) {
     if (problem) return { icon: 'alert-outline', title: 'Cannot load recordings', text: problem, onRetry: retry };
     if (!recordings) return { title: 'Loading recordings' };
-    return { icon: 'filmstrip-off', title: 'Nothing recorded', text: 'The camera holds nothing from this day.' };
+    return { icon: 'filmstrip-off', title: 'Nothing recorded', text: 'There is no video from this day.' };
 }
 
 /** What the camera has recorded, a day at a time. */
@@ -39,11 +39,13 @@ export default function Playback({ feed }) {
             ) : (
                 <VideoFrame cover={<FrameCover {...coverFor(answer)} />} />
             )}
-            <Card flush>
-                <DayPicker day={day} oldestAt={oldestAt} count={recordings?.length} onChange={showDay} />
-                {chosen && <DayTrack day={day} {...choice} />}
-                {chosen && <Filmstrip key={feed.view} feed={feed} {...choice} />}
-            </Card>
+            {oldestAt !== undefined && (
+                <Card flush>
+                    <DayPicker day={day} oldestAt={oldestAt} count={recordings?.length} onChange={showDay} />
+                    {chosen && <DayTrack day={day} {...choice} />}
+                    {chosen && <Filmstrip key={feed.view} feed={feed} {...choice} />}
+                </Card>
+            )}
             {chosen && <SaveClip key={`save:${feed.view}:${chosen.from}`} feed={feed} recording={chosen} />}
         </>
     );

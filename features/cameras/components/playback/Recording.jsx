@@ -1,10 +1,11 @@
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import RecordingPicture from './RecordingPicture.jsx';
 import ClipPlayer from '../../../../components/video/ClipPlayer.jsx';
 import FrameCover from '../../../../components/video/FrameCover.jsx';
+import PictureButton from '../../../../components/video/PictureButton.jsx';
 import PictureTag from '../../../../components/video/PictureTag.jsx';
-import PosterFrame from '../../../../components/video/PosterFrame.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
 import { selectOffline } from '../../../../services/connection.js';
 import { useClip } from '../../hooks/useClip.js';
@@ -12,37 +13,38 @@ import { recordingTitle, secondsIn, TRIGGERS } from '../../utils/recordings.js';
 
 /** One recording, fetched from the camera only once the user presses Play. */
 export default function Recording({ feed, recording }) {
-    const { camera } = feed;
     const offline = useSelector(selectOffline);
     const { clip, play } = useClip(feed, recording);
-
     const { icon, ink } = TRIGGERS[recording.trigger];
     const tags = <PictureTag icon={icon} ink={ink} words={recordingTitle(recording)} />;
-    const poster = <RecordingPicture feed={feed} at={recording.from} />;
+
+    if (!clip) {
+        const playButton = (
+            <View style={[StyleSheet.absoluteFill, styles.centre]}>
+                <PictureButton icon="play" label="Play" onPress={play} style={styles.play} />
+            </View>
+        );
+        return (
+            <VideoFrame cover={playButton} tags={tags}>
+                <RecordingPicture feed={feed} at={recording.from} />
+            </VideoFrame>
+        );
+    }
+
     const failure = {
-        title: offline ? 'No connection' : 'Cannot play this',
-        text: 'The recording did not arrive from the camera.',
+        title: 'Cannot play this',
+        text: clip.problem ?? (offline ? 'No connection' : 'The camera did not send it.'),
         onRetry() {
-            camera.reconnect();
+            feed.camera.reconnect();
             play();
         },
     };
-
-    if (!clip)
-        return (
-            <PosterFrame title="Play" tags={tags} onPlay={play}>
-                {poster}
-            </PosterFrame>
-        );
-    if (clip.problem) {
-        const cover = <FrameCover icon="alert-outline" {...failure} title="Cannot play this" text={clip.problem} />;
-        return <VideoFrame cover={cover} />;
-    }
-    if (!clip.uri)
-        return (
-            <VideoFrame
-                cover={<FrameCover title={camera.can.streamClips ? 'Connecting' : 'Fetching the recording'} />}
-            />
-        );
-    return <ClipPlayer uri={clip.uri} durationSec={secondsIn(recording)} tags={tags} failure={failure} />;
+    if (clip.uri) return <ClipPlayer uri={clip.uri} durationSec={secondsIn(recording)} tags={tags} failure={failure} />;
+    const cover = clip.problem ? { icon: 'alert-outline', ...failure } : { title: 'Loading the recording' };
+    return <VideoFrame cover={<FrameCover {...cover} />} />;
 }
+
+const styles = StyleSheet.create({
+    centre: { alignItems: 'center', justifyContent: 'center' },
+    play: { width: 60, height: 60 },
+});

@@ -16,22 +16,15 @@ export default function SaveClip({ feed, recording }) {
         takenAt === recording.from &&
         durationSec >= secondsIn(recording);
     const copy = useSelector(selectMedia).find(isCopy);
+    const openCopy = () => router.navigate(`/saved/${copy.id}`);
 
-    if (copy)
-        return (
-            <Button
-                kind="plain"
-                icon="check"
-                title="Open in Media"
-                onPress={() => router.navigate(`/saved/${copy.id}`)}
-            />
-        );
+    if (copy) return <Button kind="plain" icon="check" title="Open in Media" onPress={openCopy} />;
     if (saving.problem) return <ProblemNotice problem={saving.problem} />;
     return (
         <Button
             icon="tray-arrow-down"
             title="Save clip"
-            busy={saving.busy.Clip}
+            busy={saving.savingClip}
             onPress={() => saving.clip(recording)}
         />
     );

@@ -52,7 +52,7 @@ export default function PictureStep({ header, setUp: { draft, unguarded, details
                 <Finding found={playbackUrl} yes="It is being recorded" no="No recording found, so no Playback" />
                 <Finding found={snapshots} yes="Snapshots work" no="No snapshots" />
                 <Finding found={moves} yes="It offers pan and tilt" no="No pan and tilt" />
-                <Status tone="neutral" words="No alert if it goes off" />
+                <Status tone="neutral" words="No alert if it stops working" />
             </Card>
             {unguarded && <Notice text="The recorder asks for no password, so anyone who can reach it can watch." />}
             {seen && isNew && <DetailsFields form={form} kind="camera" alerts={false} />}

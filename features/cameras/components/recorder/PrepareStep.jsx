@@ -17,8 +17,9 @@ export default function PrepareStep({ header, setUp: { recorderForm, suggested, 
 
     async function copySettings() {
         if (!(await copy(recorderSettings(suggested), 'Copied, with a new password'))) return;
-        for (const [name, value] of Object.entries(suggested))
+        for (const [name, value] of Object.entries(suggested)) {
             recorderForm.setValue(name, value, { shouldDirty: true });
+        }
     }
 
     return (
@@ -26,11 +27,13 @@ export default function PrepareStep({ header, setUp: { recorderForm, suggested, 
             <Text variant="heading" level={2}>
                 It needs a recorder at home
             </Text>
-            <Text ink="inkSoft">Already running MediaMTX? Tap Next.</Text>
             <Card>
                 <NumberedSteps steps={STEPS} />
                 <Button kind="plain" size="small" icon={icon} title="Copy settings" onPress={copySettings} />
             </Card>
+            <Text variant="small" ink="inkSoft" centred>
+                Already running MediaMTX? Tap Next.
+            </Text>
         </Screen>
     );
 }

@@ -6,7 +6,7 @@ export default function UnmonitoredNotice() {
             tone="neutral"
             icon="bell-off-outline"
             title="Not monitored"
-            text="This camera never reports to Maigadi. You get no alert if it goes off or stops recording."
+            text="This camera never reports to Maigadi, so you get no alert if it stops working."
         />
     );
 }
