@@ -74,7 +74,7 @@ export const ACTION_EXAMPLES = {
     async 'cameras.open'({ on, devices }) {
         const report = (keyId) => devices.camera.sync({ state: { camera: { keyId, localUrl: recorder.liveUrl } } });
         await report((await report(null)).desired[0].value.id);
-        return on('camera');
+        return on('camera', { challenge: 'a-challenge' });
     },
     'contacts.drill': () => ({}),
     'contacts.remove': ({ contact }) => ({ id: contact.id }),
