@@ -96,6 +96,12 @@ export class Transaction {
         return this.get(jobPath(type, key));
     }
 
+    /** Whether a document has changed since it was read. */
+    async isOutOfDate() {
+        const records = this.#seen.size > 0 ? await this.server.store.read([...this.#seen.keys()]) : [];
+        return records.some(({ path, data }) => !isDeepStrictEqual(data, this.#seen.get(path).data));
+    }
+
     writes() {
         return [...this.#written]
             .map(([path, data]) => ({ path, data, seen: this.#seen.get(path) }))

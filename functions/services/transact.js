@@ -15,6 +15,16 @@ async function startJob(tx, job) {
     return transact(tx.server, (next) => recordOutcome(next, job, outcome));
 }
 
+/** Null if the work failed on reads from either side of another's commit, which can contradict each other. */
+async function attempt(tx, work) {
+    try {
+        return { result: await work(tx) };
+    } catch (error) {
+        if (error instanceof Refusal || !(await tx.isOutOfDate())) throw error;
+        return null;
+    }
+}
+
 async function commit(tx, assumed) {
     const writes = tx.writes();
     // Only a write proves that a record is still current.
@@ -37,13 +47,13 @@ async function commit(tx, assumed) {
 export async function transact(server, work, { assumed = [] } = {}) {
     for (let tries = 1; tries <= MAX_TRIES; tries++) {
         const tx = new Transaction(server, assumed);
-        const result = await work(tx);
-        if (await commit(tx, assumed)) {
+        const done = await attempt(tx, work);
+        if (done && (await commit(tx, assumed))) {
             // Each job is stored by now, so the sweep makes good whatever fails here.
             const jobs = tx.jobs().map((job) => startJob(tx, job).catch(logFailure(job.type)));
             await Promise.all([...jobs, ...tx.followUps.map((followUp) => followUp())]);
-            if (result instanceof Refusal) throw result;
-            return result;
+            if (done.result instanceof Refusal) throw done.result;
+            return done.result;
         }
         assumed = [];
         await sleep(Math.random() * tries * BACKOFF_STEP_MS);

@@ -28,6 +28,25 @@ test('changes made at once all land', async () => {
     assert.equal((await notesAt('notes/race')).length, 10);
 });
 
+test('a change that fails on reads from either side of another’s commit runs again', async () => {
+    const point = (to) =>
+        server.store.commit([
+            { path: 'notes/pointer', data: { to } },
+            ...['old', 'new'].map((name) => ({ path: `notes/${name}`, data: name === to ? { name } : null })),
+        ]);
+    await point('old');
+    const found = await transact(server, async (tx) => {
+        const { to } = await tx.get('notes/pointer');
+        if (to === 'old') await point('new');
+        return (await tx.get(`notes/${to}`)).name;
+    });
+    assert.equal(found, 'new');
+    await assert.rejects(
+        transact(server, async (tx) => (await tx.get('notes/old')).name),
+        TypeError,
+    );
+});
+
 test('a moved deadline fires at its new time only', async () => {
     await schedule('moved', SECOND_MS);
     await schedule('moved', MINUTE_MS);
