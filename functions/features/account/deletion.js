@@ -8,14 +8,11 @@ import { safetyPinSchema } from '../../shared/account.js';
 import { mayEngineBeCut } from '../../shared/engine.js';
 import { idSchema } from '../../shared/fields.js';
 import { userPath } from '../../shared/paths.js';
-import { SECOND_MS } from '../../shared/time.js';
 import { callFamilies } from '../devices/families.js';
 import { removeDevice } from '../devices/remove.js';
 import { listPhones, removePhones } from '../phones/records.js';
 import { refuseWhileWatched } from '../sos/underway.js';
 
-// Lets a change that was already under way land first, so that it is erased too.
-const ERASE_AFTER_MS = SECOND_MS;
 const MAX_ACCEPTED = 200;
 
 /** Revokes the device's guest PINs, and gives what would be left unsafe, and beyond repair, if it went now. */
@@ -33,7 +30,7 @@ async function closeAccount(tx, { uid, vault }, devices) {
     tx.delete(userPath(uid));
     tx.delete(codePath(vault.phone));
     tx.set(vaultPath(uid), { closed: true, phones: {} });
-    tx.schedule({ type: ERASE_TASK, key: uid, at: tx.now + ERASE_AFTER_MS, ownerId: uid });
+    tx.schedule({ type: ERASE_TASK, key: uid, at: tx.now, ownerId: uid });
 }
 
 /** Holds back, and gives the `risks`, until the owner has `accepted` each by its device's id. */

@@ -1,19 +1,28 @@
 import { deleteSignInRecord } from './signInRecord.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { userPath } from '../../shared/paths.js';
+import { HOUR_MS } from '../../shared/time.js';
+import { EVIDENCE_TASK } from '../sos/session/retention.js';
 
 export const ERASE_TASK = 'account.erase';
 
 /** The top-level collections whose documents name their account in `ownerId`. Links go first, as anyone can open one. */
 const OWNED_COLLECTIONS = ['shareLinks', 'jobs', 'pairings', 'pushTokens'];
 const BATCH = 200;
+// A change or an upload that was under way when the account closed has landed by then.
+const SECOND_PASS_MS = HOUR_MS;
 
-async function eraseOwned(store, collection, ownerId) {
+/** Evidence's job is all that can find an upload that lands late, so it leaves the account to run once more. */
+const remainsOf = (data, now) =>
+    data.type === EVIDENCE_TASK ? { ...data, ownerId: null, dueAt: now + SECOND_PASS_MS } : null;
+
+async function eraseOwned(server, collection, ownerId) {
+    const { store, clock } = server;
     const found = await store.query(collection, { where: [['ownerId', '==', ownerId]], limit: BATCH });
     const doomed = found.filter(({ data }) => data.type !== ERASE_TASK);
     if (doomed.length === 0) return;
-    await store.commit(doomed.map((seen) => ({ path: seen.path, data: null, seen })));
-    await eraseOwned(store, collection, ownerId);
+    await store.commit(doomed.map((seen) => ({ path: seen.path, data: remainsOf(seen.data, clock.now()), seen })));
+    await eraseOwned(server, collection, ownerId);
 }
 
 /** The bytes go before the record that names them. */
@@ -27,11 +36,19 @@ async function eraseEvidence({ store, mediaStore }, ownerId) {
 }
 
 /** Every step can run twice, and the job is struck off only at the end, so the sweep resumes one that was cut short. */
-export async function eraseAccount({ server }, { ownerId }) {
-    const { store } = server;
-    for (const collection of OWNED_COLLECTIONS) await eraseOwned(store, collection, ownerId);
+export async function eraseAccount(tx, { ownerId, secondPass }) {
+    const { server } = tx;
+    for (const collection of OWNED_COLLECTIONS) await eraseOwned(server, collection, ownerId);
     await deleteSignInRecord(server.auth, ownerId);
     await eraseEvidence(server, ownerId);
-    await store.removeTree(userPath(ownerId));
-    await store.removeTree(vaultPath(ownerId));
+    await server.store.removeTree(userPath(ownerId));
+    await server.store.removeTree(vaultPath(ownerId));
+    if (secondPass) return;
+    tx.schedule({
+        type: ERASE_TASK,
+        key: ownerId,
+        at: tx.now + SECOND_PASS_MS,
+        ownerId,
+        payload: { secondPass: true },
+    });
 }

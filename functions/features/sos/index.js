@@ -6,7 +6,7 @@ import { end } from './session/ending.js';
 import { recordEvidence } from './session/evidence.js';
 import { countdownDue } from './session/opening.js';
 import { report } from './session/report.js';
-import { deleteEarly, deletionDue, evidenceDue } from './session/retention.js';
+import { deleteEarly, deletionDue, EVIDENCE_TASK, evidenceDue } from './session/retention.js';
 import { silenceDue } from './session/silence.js';
 import { textOutcome } from './session/telling.js';
 
@@ -27,7 +27,7 @@ export const sos = {
         'sos.countdownDue': countdownDue,
         'sos.silenceDue': silenceDue,
         'sos.textOutcome': textOutcome,
-        'sos.evidenceDue': evidenceDue,
+        [EVIDENCE_TASK]: evidenceDue,
         'sos.deletionDue': deletionDue,
         'sos.warningDue': warningDue,
         'sos.threatOver': threatOver,

@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 
 import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { userPath } from '../../../functions/shared/paths.js';
-import { DAY_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { allDocuments, signInRecordsOf } from '../../support/emulatorData.js';
 import {
     addDrivenTracker,
@@ -25,6 +25,11 @@ const PROJECT = process.env.GCLOUD_PROJECT;
 
 const tracesOf = async ({ uid }) => (await allDocuments(PROJECT)).filter((each) => JSON.stringify(each).includes(uid));
 const linkStatus = async ({ shareToken }) => (await fetch(`${world.url}/s/${shareToken}`)).status;
+
+async function passSecondErasure() {
+    await world.pass(HOUR_MS);
+    await world.sweep();
+}
 
 async function fullAccount() {
     const owner = await world.signIn();
@@ -54,6 +59,8 @@ test('an account that used every feature leaves nothing but unnamed hashes', asy
     assert.equal(await linkStatus(account), 404);
     assert.ok(!mediaStore.files.has(account.storagePath));
     assert.deepEqual(await signInRecordsOf(PROJECT, account.owner.phone), []);
+    for (const { path } of await tracesOf(account.owner)) assert.match(path, /^jobs\//);
+    await passSecondErasure();
     assert.deepEqual(await tracesOf(account.owner), []);
 
     // What remains by then is only rate counters, filed under hashes.
@@ -85,10 +92,22 @@ test('a deletion that is cut short resumes, and touches no other account', async
     }
     await world.sweep();
 
-    assert.deepEqual(await tracesOf(account.owner), []);
     assert.ok(!mediaStore.files.has(account.storagePath));
     assert.deepEqual(await tracesOf(neighbour.owner), before);
     assert.ok(await mediaStore.get(neighbour.storagePath));
+    await passSecondErasure();
+    assert.deepEqual(await tracesOf(account.owner), []);
+});
+
+test('an upload or a stalled change that lands after the erasure is erased too', async () => {
+    const account = await fullAccount();
+    await account.close();
+    await world.pass(SECOND_MS);
+    await mediaStore.put(account.storagePath, Buffer.from('a slow photo'));
+    await world.server.store.commit([{ path: userPath(account.owner.uid, 'activity', 'late'), data: { id: 'late' } }]);
+
+    await passSecondErasure();
+    assert.deepEqual([await tracesOf(account.owner), mediaStore.files.has(account.storagePath)], [[], false]);
 });
 
 test('a number that signs in while its account is being erased gets a new, empty one', async () => {
@@ -96,7 +115,7 @@ test('a number that signs in while its account is being erased gets a new, empty
     await old.addDevice({ kind: 'tracker' });
     await old.call('account.delete');
     const fresh = await world.signIn(old.phone);
-    await world.pass(SECOND_MS);
+    await passSecondErasure();
 
     assert.deepEqual(await tracesOf(old), []);
     assert.deepEqual(await world.list(userPath(fresh.uid, 'devices')), []);

@@ -31,7 +31,7 @@ describe('stored evidence', () => {
             world.mediaStore.files.has(storagePath),
             (await world.list(`${sos.path}/evidence`)).length,
         ];
-        return { home, sos, item, held };
+        return { home, sos, item, storagePath, held };
     }
 
     test('goes after 30 days, bytes and record, even if its upload was never confirmed', async () => {
@@ -61,6 +61,33 @@ describe('stored evidence', () => {
         world.mediaStore.behaviour = null;
         await world.pass(HOUR_MS);
         assert.deepEqual([await held(), await sos.read(), (await fetch(sos.url)).status], [[false, 0], null, 404]);
+    });
+
+    test('is kept for 30 days even if the phone’s clock says that it is older', async () => {
+        const home = await newSosHousehold(world);
+        const sos = home.newSos(world.now() - 365 * DAY_MS);
+        await sos.end();
+        const item = { id: newKey(), sessionId: sos.id, type: 'photo', format: 'jpg', createdAt: sos.startedAt };
+        await home.sos('sos.recordEvidence', { ...item, uploaded: true });
+        await world.pass(30 * DAY_MS - 1);
+        assert.equal((await world.list(`${sos.path}/evidence`)).length, 1);
+    });
+
+    test('nothing that was on its way outlives the deletion: an upload, a record or a report', async () => {
+        const { home, sos, item, storagePath, held } = await withEvidence();
+        await sos.end();
+        await home.call('sos.delete', { id: sos.id, pin: '2580' });
+        world.mediaStore.behaviour = () => {
+            world.mediaStore.behaviour = null;
+            return home.sos('sos.recordEvidence', { ...item, id: newKey() });
+        };
+        await world.pass(1);
+
+        const textsBefore = home.texts();
+        await world.mediaStore.put(storagePath, Buffer.from('a slow photo'));
+        assert.equal((await sos.report()).status, 'ended');
+        await world.pass(HOUR_MS);
+        assert.deepEqual([await held(), await sos.read(), home.texts()], [[false, 0], null, textsBefore]);
     });
 });
 

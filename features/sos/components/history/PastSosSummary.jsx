@@ -21,7 +21,7 @@ export default function PastSosSummary({ session, trail, evidence }) {
     }
 
     // The oldest evidence goes before the rest does.
-    const deleteAt = evidence[0]?.deleteAt ?? session.deleteAt;
+    const deleteAt = evidence.reduce((first, item) => Math.min(first, item.deleteAt), session.deleteAt ?? Infinity);
     return (
         <>
             <SosMap fix={fix} trail={trail} />
@@ -34,7 +34,7 @@ export default function PastSosSummary({ session, trail, evidence }) {
                     onPress={sharing.run}
                 />
             )}
-            {Boolean(deleteAt) && (
+            {deleteAt < Infinity && (
                 <Notice
                     tone="neutral"
                     icon="calendar-clock-outline"

@@ -31,9 +31,12 @@ export const recordEvidence = {
             const takenAt = item.createdAt + (session.phoneClock?.behindMs ?? 0);
             const createdAt = clamp(takenAt, session.startedAt, tx.now);
             const storagePath = `evidence/${uid}/${session.id}/${item.id}.${item.format}`;
-            const deleteAt = createdAt + SOS_KEPT_MS;
-            tx.set(path, { ...item, ownerId: uid, createdAt, storagePath, deleteAt, uploaded });
-            scheduleEvidenceDeletion(tx, session, item.id, deleteAt);
+            // By the server's own time, so that a phone's wrong clock cannot destroy evidence.
+            const deleteAt = tx.now + SOS_KEPT_MS;
+            const record = tx.set(path, { ...item, ownerId: uid, createdAt, storagePath, deleteAt, uploaded });
+            scheduleEvidenceDeletion(tx, record, deleteAt);
+            // Otherwise a deletion of the session that has already listed its evidence would miss this.
+            tx.serialiseOn(sessionPath(session));
         }
         if (uploaded) tx.update(path, { uploaded });
         return { storagePath: tx.current(path).storagePath };

@@ -19,8 +19,9 @@ export function scheduleForSession(tx, session, type, at) {
     tx.schedule({ type, key: jobKey(session), at, ownerId: session.userId, payload: { id: session.id } });
 }
 
-/** Makes a task of `run(tx, session, payload)`, which does nothing once the session is deleted. */
+/** Makes a task of `run(tx, session, payload)`, which does nothing once the session or account is deleted. */
 export const sessionTask = (run) => async (tx, payload) => {
-    const session = await tx.get(sessionPath({ userId: payload.ownerId, id: payload.id }));
-    if (session) await run(tx, session, payload);
+    const { ownerId: userId, id } = payload;
+    const [session, profile] = await Promise.all([tx.get(sessionPath({ userId, id })), tx.get(userPath(userId))]);
+    if (session && profile) await run(tx, session, payload);
 };

@@ -30,7 +30,7 @@ const EFFECTS = {
 
 /**
  * Only the phone that began a session has its `senderKey`, which unlike its sign-in it cannot lose meanwhile. Null for a
- * session that was ended from another phone and has since been deleted.
+ * session that has been deleted.
  */
 async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vault }) {
     const ids = { userId: uid, id };

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { jobKey } from '../jobKey.js';
 import { linkPath } from '../links.js';
-import { ownSession, scheduleForSession, senderPath, sessionPath, sessionTask, trailPath } from './records.js';
+import { ownSession, scheduleForSession, sessionPath, sessionTask, trailPath } from './records.js';
 import { logFailure } from '../../../services/log.js';
 import { PROVIDER_LIMIT_MS } from '../../../services/providers.js';
 import { Refusal } from '../../../services/refusal.js';
@@ -14,6 +14,8 @@ import { withTimeLimit } from '../../../shared/timeLimit.js';
 import { checkSafetyPin } from '../../account/safetyPin.js';
 import { refuseDuringSos } from '../underway.js';
 
+export const EVIDENCE_TASK = 'sos.evidenceDue';
+
 const RETRY_MS = HOUR_MS;
 
 /** Counts from the server's own time, so that a phone's wrong clock cannot destroy the record. */
@@ -22,44 +24,46 @@ export function scheduleDeletion(tx, session, deleteAt = tx.now + SOS_KEPT_MS) {
     scheduleForSession(tx, session, 'sos.deletionDue', deleteAt);
 }
 
-export function scheduleEvidenceDeletion(tx, session, evidenceId, at) {
-    const payload = { id: session.id, evidenceId };
-    tx.schedule({ type: 'sos.evidenceDue', key: jobKey(session, evidenceId), at, ownerId: session.userId, payload });
+/** The job names the bytes itself, so that it can find them after the record has gone. */
+export function scheduleEvidenceDeletion(tx, { ownerId, sessionId, id, storagePath }, at) {
+    const key = jobKey({ userId: ownerId, id: sessionId }, id);
+    tx.schedule({ type: EVIDENCE_TASK, key, at, ownerId, payload: { item: { ownerId, sessionId, id, storagePath } } });
 }
 
-/** The bytes go first, since the record is the only way to find them. Deleting them twice does no harm. */
-async function deleteEvidence(tx, session, { id, storagePath }) {
+async function deleteBytes({ mediaStore }, storagePath) {
     try {
-        await withTimeLimit(tx.server.mediaStore.delete(storagePath), PROVIDER_LIMIT_MS);
+        await withTimeLimit(mediaStore.delete(storagePath), PROVIDER_LIMIT_MS);
+        return true;
     } catch (error) {
         logFailure('media store')(error);
         return false;
     }
-    tx.delete(sessionPath(session, 'evidence', id));
-    tx.unschedule('sos.evidenceDue', jobKey(session, id));
-    return true;
 }
 
+/** An upload that is under way may land afterwards, so the bytes are deleted once more after the record has gone. */
+async function deleteEvidence(tx, item) {
+    const path = sessionPath({ userId: item.ownerId, id: item.sessionId }, 'evidence', item.id);
+    const [record, deleted] = await Promise.all([tx.get(path), deleteBytes(tx.server, item.storagePath)]);
+    if (deleted) tx.delete(path);
+    if (record || !deleted) scheduleEvidenceDeletion(tx, item, tx.now + RETRY_MS);
+    return deleted;
+}
+
+/** Its sender stays, so that neither a report that was held up nor a phone that missed the end can raise it again. */
 async function deleteSession(tx, session) {
     const evidence = await tx.list(sessionPath(session, 'evidence'));
-    const deleted = await Promise.all(evidence.map((item) => deleteEvidence(tx, session, item)));
+    const deleted = await Promise.all(evidence.map((item) => deleteEvidence(tx, item)));
     if (deleted.includes(false)) {
         scheduleDeletion(tx, session, tx.now + RETRY_MS);
         return false;
     }
     for (const pathOf of [trailPath, sessionPath]) tx.delete(pathOf(session));
-    // The phone that began it may never have heard of the end, and must not raise it again when it is next charged.
-    if (!session.endedElsewhere) tx.delete(senderPath(session));
     tx.delete(linkPath(session.shareToken));
     tx.unschedule('sos.deletionDue', jobKey(session));
     return true;
 }
 
-export const evidenceDue = sessionTask(async (tx, session, { evidenceId }) => {
-    const item = await tx.get(sessionPath(session, 'evidence', evidenceId));
-    if (!item || (await deleteEvidence(tx, session, item))) return;
-    scheduleEvidenceDeletion(tx, session, evidenceId, tx.now + RETRY_MS);
-});
+export const evidenceDue = (tx, { item }) => deleteEvidence(tx, item);
 
 /** A lost phone that was heard again has no deletion date any more. */
 export const deletionDue = sessionTask((tx, session) => session.deleteAt && deleteSession(tx, session));
