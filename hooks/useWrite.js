@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { connectsWithin, selectConnecting, selectLive, selectOffline, serverLost } from '../services/connection.js';
@@ -21,13 +21,19 @@ async function reachesServer(store) {
 
 /**
  * Wraps a change that needs the server. `run` refuses at once when offline, ignores a second tap, and resolves to
- * whether it worked. A failure goes to `onProblem(words, error)`, which shows a toast unless one is given. A `local`
- * change needs no server, so it runs offline too.
+ * whether it worked. A failure goes to `onProblem(words, error)`. It is a toast when there is none, or when the dialog
+ * or screen that would show it has closed meanwhile. A `local` change needs no server, so it runs offline too.
  */
-export function useWrite(write, onProblem = (words) => showToast(words, 'caution'), { local = false } = {}) {
+export function useWrite(write, onProblem, { local = false } = {}) {
     const store = useStore();
     const running = useRef(false);
+    const mounted = useRef(false);
     const [busy, setBusy] = useState(false);
+
+    useEffect(() => {
+        mounted.current = true;
+        return () => void (mounted.current = false);
+    }, []);
 
     async function writeOnline(...values) {
         if (!(await reachesServer(store))) throw new Problem('offline');
@@ -48,7 +54,9 @@ export function useWrite(write, onProblem = (words) => showToast(words, 'caution
             await (local ? write : writeOnline)(...values);
             return true;
         } catch (error) {
-            onProblem(problemWords(error), error);
+            const words = problemWords(error);
+            onProblem?.(words, error);
+            if (!onProblem || !mounted.current) showToast(words, 'caution');
             return false;
         } finally {
             running.current = false;

@@ -4,17 +4,19 @@ import { Provider } from 'react-redux';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { networkChanged, serverAnswered, serverLost, serverSought } from '../../../services/connection.js';
 import { answersWithin } from '../../../services/probe.js';
+import { showToast } from '../../../services/toast.js';
 import { Problem } from '../../../utils/problemWords.js';
 import { storeAfter } from '../../support/renderScreen.jsx';
 
+jest.mock('../../../services/toast.js');
 jest.useFakeTimers();
 
 function setUp(actions, write = jest.fn()) {
     const store = storeAfter(actions);
     const problems = [];
     const wrapper = ({ children }) => <Provider store={store}>{children}</Provider>;
-    const { result } = renderHook(() => useWrite(write, (words) => problems.push(words)), { wrapper });
-    return { store, write, problems, tap: () => act(async () => void result.current.run()) };
+    const { result, unmount } = renderHook(() => useWrite(write, (words) => problems.push(words)), { wrapper });
+    return { store, write, problems, unmount, tap: () => act(async () => void result.current.run()) };
 }
 
 test.each([
@@ -55,4 +57,12 @@ test('nothing is sent into a link that has died without closing', async () => {
     await tap();
     expect(write).not.toHaveBeenCalled();
     expect(problems).toEqual(['No connection', 'No connection']);
+});
+
+test('a write that fails after its dialog has closed says so in a toast', async () => {
+    const { unmount, tap } = setUp([serverSought()]);
+    await tap();
+    unmount();
+    await jest.advanceTimersByTimeAsync(3000);
+    expect(showToast.mock.calls).toEqual([['No connection', 'caution']]);
 });
