@@ -17,10 +17,11 @@ export default function NewPinEntry({ label = 'Safety PIN', save }) {
         setFirst(first ? null : pin);
     }
 
+    const prompt = first ? 'Type it once more' : 'Choose four digits';
     return (
         <>
             <Text variant="strong" centred aria-live="polite">
-                {first ? 'Type it once more' : 'Choose four digits'}
+                {saving.busy ? 'Saving…' : prompt}
             </Text>
             <CodeEntry label={label} digits={SAFETY_PIN_DIGITS} secret problem={problem} onComplete={complete} />
         </>

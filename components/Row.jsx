@@ -25,7 +25,7 @@ export default function Row({ icon, tone, title, detail, start, end, children, .
                 )}
                 {children}
             </View>
-            {end ?? (rest.onPress && <Icon name="chevron-right" ink="inkSoft" />)}
+            {end ?? (rest.onPress && <Icon name="chevron-right" ink="inkSoft" style={styles.chevron} />)}
         </Surface>
     );
 }
@@ -40,4 +40,6 @@ const styles = StyleSheet.create({
         paddingVertical: SPACE.md,
     },
     words: { flex: 1, gap: 2 },
+    // The glyph is mostly margin, which a small phone needs for words.
+    chevron: { marginHorizontal: -6 },
 });

@@ -8,7 +8,7 @@ export default function StorageNotice() {
     return (
         <Notice
             title="This phone’s storage is not working"
-            text="What was saved is untouched, but new changes may be gone after a restart. Free some space, then reopen Maigadi."
+            text="New changes may be gone after a restart. Free some space, then reopen Maigadi."
         />
     );
 }

@@ -22,6 +22,7 @@ export default function ToggleRow({ value, onChange, ...row }) {
         <Row
             role="switch"
             label={row.title}
+            accessibilityHint={row.detail || undefined}
             aria-checked={value}
             onPress={() => onChange(!value)}
             end={toggle}

@@ -27,16 +27,19 @@ const SHORTFALLS = {
 
 const readAccess = () => platform.location.access();
 
+// The permission is mended first, and the phone's own switch after it.
+const standingOf = ({ level, switchedOn }) => (level !== 'none' && !switchedOn ? 'switchedOff' : level);
+
 /** `shortfall` says what keeps an SOS from sharing location, if anything. `mend` takes the user to where it is fixed. */
 export function useLocationAccess() {
     const [access, renew] = usePhoneReading(readAccess);
-    const lack = access && (access.level === 'none' || access.switchedOn ? access.level : 'switchedOff');
+    const standing = access && standingOf(access);
 
     async function mend() {
-        if (lack === 'switchedOff') await openLocationSettings();
-        else if (lack !== 'always') await (access?.canAsk === false ? openSettings() : platform.location.ask());
+        if (standing === 'switchedOff') await openLocationSettings();
+        else if (standing !== 'always') await (access?.canAsk === false ? openSettings() : platform.location.ask());
         await renew();
     }
 
-    return { ready: lack === 'always', shortfall: SHORTFALLS[lack], mend };
+    return { ready: standing === 'always', shortfall: SHORTFALLS[standing], mend };
 }
