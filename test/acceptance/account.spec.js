@@ -46,11 +46,12 @@ test('Settings saves theme, name and PIN, and sign-out leaves nothing for the ne
     // axe would otherwise measure the toast's contrast as it fades.
     await app.seesNo('Snapshot saved to Media');
     await app.tap('Settings');
-    await app.tap(/^Name/);
-    await app.type('Your name', '  Ọláṣùbọ̀mí   Adé ');
+    await app.look('settings-new');
+    await app.tap(/^Add your name/);
+    await app.type('Your name', '  Olúwafúnmiláyọ̀   Adébáyọ̀-Ọláṣùbọ̀mí ');
     await app.look('settings-name');
     await app.tap('Save');
-    await app.sees('Ọláṣùbọ̀mí Adé');
+    await app.sees('Olúwafúnmiláyọ̀ Adébáyọ̀-Ọláṣùbọ̀mí');
     await app.look('settings');
 
     await app.tap(/Set safety PIN/);
@@ -69,8 +70,10 @@ test('Settings saves theme, name and PIN, and sign-out leaves nothing for the ne
     await app.sees('30 days after the SOS ends');
     await app.look('privacy');
     await app.tap('Back');
-    await app.tap('Light', 'radio');
-    await expect(app.button('Light', 'radio')).toBeChecked();
+    for (const theme of ['Light', 'System']) {
+        await app.tap(theme, 'radio');
+        await expect(app.button(theme, 'radio')).toBeChecked();
+    }
 
     await app.goOffline();
     await app.tap('Sign out');
@@ -118,6 +121,7 @@ test('an account that used every feature is exported, deleted, and found nowhere
 
     for (const name of ['Done', 'Back', 'Settings']) await app.tap(name);
     await app.tap('Export my data');
+    await app.look('export');
     const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap('Export')]);
     const text = readFileSync(await download.path(), 'utf8');
     const { profile, devices, contacts, sosSessions } = JSON.parse(text);
@@ -131,9 +135,11 @@ test('an account that used every feature is exported, deleted, and found nowhere
     await app.sees('Corolla: the engine is still cut');
     await app.look('delete-account');
     await app.tap('Delete account');
+    await app.look('delete-account-confirm');
     await app.tap('Delete');
     await typePins(app, 'Safety PIN', ['0000']);
     await app.sees('Wrong PIN');
+    await app.look('delete-account-pin');
     await typePins(app, 'Safety PIN', [SAFETY_PIN]);
     await app.sees('This PIN may still open the door: Chidi');
     await app.sees('This PIN may still open the door: Bisi');

@@ -1,13 +1,19 @@
+import { devicePath } from '../../functions/shared/paths.js';
+import { bringForward } from '../support/bringForward.js';
+import { changeField } from '../support/emulatorData.js';
 import { expect, test, workbench } from '../support/fixtures.js';
-import { untilSaved } from '../support/phoneStorage.js';
+import { credentialsOf } from '../support/phoneCredentials.js';
+import { ringing, tapFromColdStart } from '../support/phoneTray.js';
 
 const COOKER = { kind: 'gasDetector', name: 'Cooker', place: 'Kitchen' };
 
-const ringing = (app) =>
-    app.page.evaluate(() =>
-        JSON.parse(localStorage.getItem('tray:shown') ?? '[]').flatMap(({ urgent, title }) => (urgent ? title : [])),
-    );
-const tapFromColdStart = (app, { data }) => app.open(`/?tapped=${encodeURIComponent(JSON.stringify(data))}`);
+/** Switches a detector off. A negative heartbeat makes it overdue at once, which spares the wait. */
+async function cutPower(uid, detector) {
+    await detector.change({ powered: false });
+    const heartbeatSec = { integerValue: -60 };
+    await changeField(devicePath({ ownerId: uid, id: detector.id }), 'heartbeatSec', { heartbeatSec });
+    await bringForward('devices.heartbeatDue', `${detector.id}:`);
+}
 
 test('7. Gas alarm', async ({ app, addDevice, phone }) => {
     const detector = await addDevice(COOKER);
@@ -51,13 +57,14 @@ test('a tapped push opens the alarm with data off, and so does a start whose pus
     phone,
 }) => {
     const gas = await addDevice(COOKER);
-    const smoke = await addDevice({ kind: 'smokeDetector', name: 'Landing smoke', place: 'Upstairs' });
+    const smoke = await addDevice({ kind: 'smokeDetector', name: 'Yàrá Olúwafúnmiláyọ̀', place: 'Òkè ilé Mọ́remí' });
     await expect(app.text('Normal')).toHaveCount(2);
     await app.page.goto('about:blank');
     await gas.change({ alarm: true });
     await app.goOffline();
     await tapFromColdStart(app, (await workbench.pushTo(phone)).at(-1));
     await app.sees('Touch no switch.');
+    await app.look('alarm-offline');
     await app.tap('Dismiss alert');
     await app.sees('Gas alarm: Cooker');
 
@@ -95,7 +102,7 @@ test('sensitivity and test wait for the detector, and a test gives way to a real
     await app.look('detector-fault');
 
     await detector.change({ ackDelaySec: null, fault: false });
-    await app.tap('Retry');
+    await app.tap('Test alarm');
     await app.sees('Pending: test alarm');
     await detector.change({ ackDelaySec: 0 });
     await expect(app.button('TEST', 'heading')).toBeVisible();
@@ -106,53 +113,24 @@ test('sensitivity and test wait for the detector, and a test gives way to a real
     await app.seesNo(/TEST/);
 });
 
-test('a tapped notice opens its device, and Activity counts it until it is read', async ({ app, addDevice, phone }) => {
-    const detector = await addDevice({ ...COOKER, batteryPct: 12 });
-    await untilSaved(app.page, 'gasDetector');
-    await app.page.goto('about:blank');
-    for (const alarm of [true, false]) await detector.change({ alarm });
-    await tapFromColdStart(app, (await workbench.pushTo(phone))[0]);
-    await app.sees('Change the battery soon');
+test('a power cut is said with its time, and clears no alarm', async ({ app, addDevice }) => {
+    const gas = await addDevice({ ...COOKER, name: 'Ilé ìdáná Olúwafúnmiláyọ̀' });
+    const smoke = await addDevice({ kind: 'smokeDetector', name: 'Landing' });
+    await gas.change({ alarm: true });
+    await app.sees('Touch no switch.');
+    const { uid } = await credentialsOf(app);
+    for (const detector of [gas, smoke]) await cutPower(uid, detector);
+    await app.sees(/Alarm at .*, contact lost .*\d\d:\d\d/);
+    await app.look('alarm-contact-lost');
+
+    await app.tap('Dismiss alert');
+    await app.sees(/Not monitored since .*\d\d:\d\d/);
+    await app.look('home-power-cut');
+    await app.tap(/^Landing/);
+    await app.sees('An alarm there will not reach your phone.');
+    await app.look('detector-silent');
     await app.tap('Back');
-    await app.tap('Activity, 3 unread');
-    await app.sees('Cooker is at 12%');
-    await app.look('activity');
-    await app.tap(/^Low battery/);
-    await app.sees('Change the battery soon');
-    await app.open('/');
-    await expect(app.button('Activity')).toBeVisible();
-});
-
-test('Home warns while notifications are off, and the locked-screen test rings', async ({ app, addDevice }) => {
-    await app.sees('Add your first device');
-    await app.page.evaluate(() => localStorage.setItem('tray:blocked', 'yes'));
-    await app.page.reload();
-    await expect(app.text('Notifications are off')).toHaveCount(1);
-    await app.look('home-notifications-off');
-    const registered = app.page.waitForResponse((response) =>
-        response.request().postData()?.includes('"allowed":true'),
-    );
-    await app.tap(/^Protection: Notifications are off/);
-    await app.tap(/Turn on notifications/);
-    await registered;
-    await app.seesNo('Notifications are off');
-    await app.tap('Close');
-
-    await app.tap('Activity');
-    await app.sees('No alerts yet');
-    await app.look('activity-empty');
-    await app.tap('Test this phone');
-    await app.tap('SMS', 'switch');
-    await expect(app.button('SMS', 'switch')).toBeChecked();
-    await app.look('notifications');
-    await app.tap('Test locked screen');
-    await app.sees('Lock your phone now');
-    await app.tap('Infinix', 'radio');
-    await app.sees('Power Marathon');
-    await app.look('notifications-battery-saver');
-    await app.sees('Test sent. Did it ring?');
-    await expect.poll(() => ringing(app)).toEqual(['TEST: Locked screen']);
-
-    await app.open(`/detector/${(await addDevice(COOKER)).id}`);
-    await expect(app.button('SMS', 'switch')).toBeChecked();
+    await app.tap(/^Ilé ìdáná/);
+    await app.sees('Treat the danger as real.');
+    await app.look('detector-alarm');
 });

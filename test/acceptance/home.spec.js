@@ -2,7 +2,7 @@ import { LAGOS_HOME } from '../../dev/drives/lagosDrive.js';
 import { expect, test } from '../support/fixtures.js';
 
 test('Home groups its cards, and paints them from the cache on an offline start', async ({ app, addDevice }) => {
-    for (const name of ['Settings', /^Name/]) await app.tap(name);
+    for (const name of ['Settings', /^Add your name/]) await app.tap(name);
     await app.type('Your name', 'Olúwafúnmiláyọ̀ Adébáyọ̀');
     await app.tap('Save');
     await app.tap('Home');

@@ -79,6 +79,7 @@ test('Wi-Fi with no internet refuses writes, and keeps the cache and the alarm b
     await app.page.reload();
     await app.sees('Kitchen gas');
     await app.sees(/last updated/);
+    await app.look('home-connecting');
     await app.tap('Settings');
     await app.tap('Light', 'radio');
     await app.sees('No connection', PROMPTLY);
@@ -132,6 +133,9 @@ test('failing storage and a lost sign-in erase nothing that was saved', async ({
     await app.sees('This phone was signed out');
     await app.seesNo('Landing smoke');
     await app.look('sign-in-lost');
+    await app.tap('Erase it now');
+    await app.look('sign-in-erase');
+    await app.tap('Cancel');
     expect(await savedDevices()).toContain('Landing smoke');
 
     await app.page.unrouteAll();

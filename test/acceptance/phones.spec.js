@@ -74,6 +74,7 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
     await second.tap('Done');
     for (const pin of ['1111', '2222', '3333']) await enterPin(second, pin);
     await second.sees('Too many wrong PINs.');
+    await second.look('new-phone-locked');
 
     await gas.change({ alarm: true });
     await expect.poll(async () => (await workbench.smsTo(phone)).at(-1).body).toContain('Gas alarm');
@@ -82,14 +83,15 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
     await gas.change({ alarm: false });
 
     expect((await workbench.pushTo(phone)).map(({ title }) => title)).toEqual(['A new phone signed in', 'Gas alarm']);
-    await app.tap('Settings');
-    await app.tap(/^Phones/);
+    for (const name of ['Home', /^Activity/, /^A new phone signed in/]) await app.tap(name);
     await app.sees('No PIN given: SOS only');
+    for (const name of ['Back', 'Back', 'Settings', /^Phones/]) await app.tap(name);
     await expect(app.text('Signed in:')).toHaveCount(2);
     await app.look('phones');
     await app.tap('Sign out the others');
+    await app.look('phones-sign-out');
     await enterPin(app, '2580');
-    await app.sees('No other is signed in.');
+    await app.sees('No other phone is signed in.');
     await second.sees('Sign in with your mobile number');
     await expect(thief.sos('sos.confirmPin', { pin: '2580' })).rejects.toMatchObject({ reason: 'signedOut' });
 });
@@ -145,6 +147,7 @@ test('a forgotten PIN is reset after the wait, unless the right one stops it', a
     await app.sees('Check your phones');
     await app.look('home-pin-reset');
     await app.tap('Stop the reset');
+    await app.look('stop-pin-reset');
     await enterPin(app, '2580');
     await app.seesNo('Your safety PIN is being reset');
 

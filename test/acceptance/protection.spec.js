@@ -20,7 +20,7 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     addDevice,
 }) => {
     const gas = await addDevice({ ...COOKER, batteryPct: 12 });
-    const lock = await addDevice({ kind: 'lock', name: 'Front door' });
+    const lock = await addDevice({ kind: 'lock', name: 'Ilẹ̀kùn Olúwatóbilọ́ba Adéyẹmí' });
     await Promise.all([gas.change({ fault: true }), lock.change({ jammed: true })]);
     await sos.setPhone({ permission: 'none' });
     await app.page.evaluate(() => localStorage.setItem('tray:blocked', 'yes'));
@@ -32,7 +32,7 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await app.tap(/^Protection: /);
     await expect(rows(app)).toContainText([
         'Cooker: Fault',
-        'Front door: Jammed',
+        'Ilẹ̀kùn Olúwatóbilọ́ba Adéyẹmí: Jammed',
         'Notifications are off',
         'No SOS contacts',
         'Location is not allowed',
@@ -70,7 +70,7 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await gas.change({ alarm: false });
     await pillSays(app, 'Nothing needs you');
     await app.goOffline();
-    await pillSays(app, 'Cannot check right now');
+    await pillSays(app, 'Cannot check now');
     await app.look('protection-offline');
 });
 
@@ -82,6 +82,7 @@ test('an alarm that nobody sees goes to the chosen neighbour, and a deleted one 
     const gas = await addDevice(COOKER);
     await app.tap(/^Cooker/);
     await app.tap(/^Text a neighbour/);
+    await app.look('neighbour-no-contacts');
     await app.tap('Add a contact');
     await expect(app.button('Add contact')).toBeVisible();
     await sos.getReady();

@@ -22,6 +22,7 @@ test('a number that cannot work gets a message that names the cause', async ({ v
         await visitor.tap('Send code');
         await visitor.sees(cause);
     }
+    await visitor.look('sign-in-bad-number');
 });
 
 test('the code takes focus, a pasted message works, and the session outlasts a restart', async ({ visitor, phone }) => {
@@ -52,6 +53,7 @@ test('a network failure is not a wrong code, and Retry finishes', async ({ visit
     await visitor.type('Sign-in code', code);
     await visitor.sees('No connection');
     await visitor.seesNo('Wrong code');
+    await visitor.look('sign-in-no-connection');
 
     await visitor.page.unrouteAll();
     await visitor.tap('Retry');

@@ -36,8 +36,8 @@ function Protection() {
 export default function Home() {
     return (
         <HomeScreen tiles={TILES} actions={<ActivityBell />}>
-            <PinResetNotice />
             <Protection />
+            <PinResetNotice />
         </HomeScreen>
     );
 }

@@ -24,7 +24,10 @@ export default function DeletionRisks({ risks, children }) {
             <Text variant="title" level={2}>
                 Before you go
             </Text>
-            <Text ink="inkSoft">Your account is not deleted yet. You can wait here for your devices to confirm.</Text>
+            <Text ink="inkSoft">
+                Your account is not deleted yet, but its guest PINs are revoked. You can wait here for your devices to
+                confirm.
+            </Text>
             {children}
             {risks
                 .filter(({ unconfirmedPins }) => unconfirmedPins.length > 0)

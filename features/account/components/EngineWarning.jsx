@@ -1,8 +1,7 @@
-import { router } from 'expo-router';
-
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/Notice.jsx';
 import { isEngineCut } from '../../../functions/shared/engine.js';
+import { goTo } from '../../../services/navigation.js';
 import { deviceRoute } from '../../devices/utils/describe.js';
 
 export default function EngineWarning({ device }) {
@@ -15,8 +14,8 @@ export default function EngineWarning({ device }) {
             <Button
                 kind="caution"
                 size="small"
-                title="Open vehicle"
-                onPress={() => router.navigate(deviceRoute(device))}
+                title="Open engine controls"
+                onPress={goTo(`${deviceRoute(device)}?tab=controls`)}
             />
         </Notice>
     );

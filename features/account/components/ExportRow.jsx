@@ -13,7 +13,7 @@ export default function ExportRow({ profile }) {
                 open={open}
                 icon="tray-arrow-down"
                 title="Export my data"
-                text="You get one file with your devices, door logs, trips, contacts and SOS history. It shows where you have been, so share it with care. A tracker’s history can be many megabytes."
+                text="One file holds your devices, door logs, trips, contacts and SOS history. It can be large, and it shows where you have been, so share it with care."
                 confirm="Export"
                 onConfirm={() => shareMyData(profile)}
                 onClose={() => setOpen(false)}

@@ -14,7 +14,7 @@ export default function KeptDataNotice() {
     return (
         <Notice
             title="This phone was signed out"
-            text="Sign in with the same number to keep what is saved on it. Any other number erases it."
+            text="SOS and the alert screen are off. Sign in with the same number to keep what is saved here. Any other number erases it."
         >
             <Button kind="caution" size="small" title="Erase it now" onPress={() => setErasing(true)} />
             <Dialog

@@ -1,3 +1,4 @@
+import KeptDataNotice from './KeptDataNotice.jsx';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/Field.jsx';
 import Notice from '../../../components/Notice.jsx';
@@ -7,9 +8,10 @@ export default function PhoneStep({ form }) {
     return (
         <>
             <Text variant="display" level={1}>
-                Your home, your car, your people.
+                Your&nbsp;home, your&nbsp;car, your&nbsp;people.
             </Text>
-            <Text ink="inkSoft">Sign in with your mobile number. We will text you a six-digit code.</Text>
+            <Text ink="inkSoft">Sign in with your mobile number, and we will text you a code.</Text>
+            <KeptDataNotice />
             <Field
                 form={form}
                 name="phone"

@@ -51,9 +51,7 @@ export default function SafetyPinRow({ hasPin, sosUnderway }) {
                 icon="shield-key-outline"
                 tone={hasPin ? 'accent' : 'caution'}
                 title={title}
-                detail={
-                    hasPin ? 'It ends an SOS and admits a new phone' : 'So that only you can end an SOS or add a phone'
-                }
+                detail="It ends an SOS and lets a new phone in"
                 onPress={unlessSos(sosUnderway, () => setOpen(true))}
             />
             <Sheet open={open} title={title} onClose={() => setOpen(false)}>

@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 import { useSelector } from 'react-redux';
 
 import ExportRow from './ExportRow.jsx';
-import NameRow from './NameRow.jsx';
+import ProfileRow from './ProfileRow.jsx';
 import SafetyPinRow from './SafetyPinRow.jsx';
 import SignOutRow from './SignOutRow.jsx';
 import Loading from '../../../components/Loading.jsx';
@@ -15,7 +15,6 @@ import SosHistoryRow from '../../../components/SosHistoryRow.jsx';
 import SosOptionsRow from '../../../components/SosOptionsRow.jsx';
 import Text from '../../../components/Text.jsx';
 import { userPath } from '../../../functions/shared/paths.js';
-import { displayPhone } from '../../../functions/shared/phone.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { savePreference } from '../../../services/liveData.js';
 import { goTo } from '../../../services/navigation.js';
@@ -39,21 +38,24 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
     }
     return (
         <Screen docked title="Settings">
-            <Section title="Theme">
-                <Segments label="Theme" options={THEMES} value={profile.theme} onChange={setTheme.run} />
-            </Section>
+            <RowGroup>
+                <ProfileRow profile={profile} />
+            </RowGroup>
             <Section title="Safety">
                 <RowGroup>
                     <Row
                         icon="bell-outline"
                         title="Notification defaults"
-                        detail="And a test of the alarm"
+                        detail="Channels, and a test"
                         onPress={goTo('/notifications')}
                     />
                     <SafetyPinRow hasPin={profile.hasSafetyPin} sosUnderway={sosUnderway} />
                     <SosOptionsRow />
                     <SosHistoryRow />
                 </RowGroup>
+            </Section>
+            <Section title="Theme">
+                <Segments label="Theme" options={THEMES} value={profile.theme} onChange={setTheme.run} />
             </Section>
             <Section title="Your data">
                 <RowGroup>
@@ -63,8 +65,6 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
             </Section>
             <Section title="Account">
                 <RowGroup>
-                    <NameRow profile={profile} />
-                    <Row icon="phone-outline" title="Number" detail={displayPhone(profile.phone)} />
                     <Row icon="cellphone" title="Phones" detail="Where you are signed in" onPress={goTo('/phones')} />
                     {signOut}
                     <Row

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import CodeStep from './CodeStep.jsx';
-import KeptDataNotice from './KeptDataNotice.jsx';
 import PhoneStep from './PhoneStep.jsx';
 import BrandMark from '../../../components/BrandMark.jsx';
 import Screen from '../../../components/Screen.jsx';
@@ -32,7 +31,6 @@ export default function SignInScreen() {
                 ) : (
                     <PhoneStep form={form} />
                 )}
-                <KeptDataNotice />
             </View>
         </Screen>
     );

@@ -4,6 +4,8 @@ import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 export function risksStillOpen(risks, devices) {
     return risks.filter(({ deviceId, engineCut }) => {
         const device = devices.find(({ id }) => id === deviceId);
-        return device && (engineCut ? mayEngineBeCut(device) : device.lock.pinCount > 0);
+        // One that was removed meanwhile has confirmed nothing.
+        if (!device) return true;
+        return engineCut ? mayEngineBeCut(device) : device.lock.pinCount > 0;
     });
 }

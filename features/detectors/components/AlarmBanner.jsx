@@ -12,6 +12,9 @@ import { usePalette } from '../../../hooks/usePalette.js';
 import { selectAlarms } from '../selectors.js';
 import { alertTimes } from '../utils/detectorStatus.js';
 
+// The banner is pinned above every screen, which it must leave usable.
+const MOST_LINES = 3;
+
 function bannerLines(alarms, now) {
     const [newest] = alarms;
     if (alarms.length === 1) return [`${alarmTitle(newest)}: ${newest.name}`, alertTimes(newest, now)];
@@ -26,10 +29,10 @@ function Banner({ alarms }) {
         <Tappable onPress={() => router.navigate('/alarm')} style={[styles.banner, { backgroundColor: alarmFill }]}>
             <Icon name="alarm-light-outline" ink="onFill" />
             <View style={styles.words}>
-                <Text variant="strong" ink="onFill" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+                <Text variant="strong" ink="onFill" numberOfLines={MOST_LINES} maxFontSizeMultiplier={1.4}>
                     {headline}
                 </Text>
-                <Text variant="small" ink="onFill" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+                <Text variant="small" ink="onFill" numberOfLines={MOST_LINES} maxFontSizeMultiplier={1.4}>
                     {detail}
                 </Text>
             </View>

@@ -11,7 +11,7 @@ import Button from '../../../components/Button.jsx';
 import SosButton from '../../../components/SosButton.jsx';
 import Text from '../../../components/Text.jsx';
 import { READING_WIDTH_PX, SPACE } from '../../../constants/metrics.js';
-import { alarmTitle } from '../../../functions/shared/detectors.js';
+import { alarmTitle, DETECTOR_KINDS } from '../../../functions/shared/detectors.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { selectOffline } from '../../../services/connection.js';
 import { callEmergency } from '../../../services/emergencyCall.js';
@@ -25,6 +25,9 @@ function headline(alerts) {
     if (alerts[0].test) return 'TEST';
     return alerts.length === 1 ? alarmTitle(alerts[0]) : `${alerts.length} alarms`;
 }
+
+// Gas comes first, since whoever runs from smoke reaches for a light switch.
+const kindsIn = (alerts) => DETECTOR_KINDS.filter((kind) => alerts.some((alert) => alert.kind === kind));
 
 export default function AlarmScreen() {
     const palette = usePalette();
@@ -81,14 +84,14 @@ export default function AlarmScreen() {
                             onDismiss={open.length > 1 && !alert.dismissed && dismiss}
                         />
                     ))}
+                    {kindsIn(alerts).map((kind) => (
+                        <SafetySteps key={kind} kind={kind} roomy={roomy} test={test} />
+                    ))}
                     {note && (
                         <Text variant="smallStrong" ink="onFill">
                             {note}
                         </Text>
                     )}
-                    {[...new Set(alerts.map(({ kind }) => kind))].map((kind) => (
-                        <SafetySteps key={kind} kind={kind} roomy={roomy} test={test} />
-                    ))}
                 </ScrollView>
                 {!test && <Button kind="onAlarm" size="large" icon="phone" title="Call emergency 112" onPress={call} />}
                 {open.length <= 1 && (

@@ -14,7 +14,7 @@ import { alertTimes } from '../utils/detectorStatus.js';
 export default function AlertSource({ alert, roomy, onDismiss }) {
     const { onFill } = usePalette();
     const now = useNow();
-    const detail = onDismiss ? 'small' : 'body';
+    const [title, detail] = onDismiss ? ['strong', 'small'] : ['name', 'body'];
     return (
         <View style={styles.source}>
             {roomy && (
@@ -23,7 +23,7 @@ export default function AlertSource({ alert, roomy, onDismiss }) {
                 </View>
             )}
             <View role="alert" style={styles.words}>
-                <Text variant="name" ink="onFill">
+                <Text variant={title} ink="onFill">
                     {alert.name}
                 </Text>
                 <Text variant={detail} ink="onFill">

@@ -39,8 +39,8 @@ export default function DetectorControls({ device }) {
             {detector.status !== 'alarm' && (
                 <>
                     <Button title="Test alarm" icon="bell-ring-outline" busy={test.busy} onPress={test.run} />
-                    <RequestStatus device={device} item="test" what="test alarm" onRetry={test.run} />
                     {history}
+                    <RequestStatus device={device} item="test" what="test alarm" />
                 </>
             )}
             <Section title="Sensitivity">
@@ -50,6 +50,9 @@ export default function DetectorControls({ device }) {
                     value={detector.sensitivity}
                     onChange={tune.run}
                 />
+                <Text variant="small" ink="inkSoft">
+                    {SENSITIVITY_NOTES[detector.sensitivity]}
+                </Text>
                 <RequestStatus
                     device={device}
                     item="sensitivity"
@@ -57,9 +60,6 @@ export default function DetectorControls({ device }) {
                     onRetry={tune.run}
                     sending={tune.busy}
                 />
-                <Text variant="small" ink="inkSoft">
-                    {SENSITIVITY_NOTES[detector.sensitivity]}
-                </Text>
             </Section>
         </>
     );

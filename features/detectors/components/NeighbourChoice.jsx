@@ -15,8 +15,7 @@ import { displayPhone } from '../../../functions/shared/phone.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 
-function choiceStatus(device, contacts) {
-    const { neighbourId } = device.detector;
+function choiceStatus(neighbourId, contacts) {
     if (!neighbourId) return { tone: 'neutral', words: 'Nobody chosen' };
     const name = contacts ? contacts.find(({ id }) => id === neighbourId)?.name : 'A contact';
     if (!name) return { tone: 'caution', words: 'That contact was deleted' };
@@ -27,6 +26,8 @@ function choiceStatus(device, contacts) {
 export default function NeighbourChoice({ device, contacts }) {
     const [open, setOpen] = useState(false);
     const [problem, setProblem] = useState(null);
+    const { neighbourId } = device.detector;
+    const hasChoice = Boolean(contacts?.length || neighbourId);
 
     function close() {
         setOpen(false);
@@ -44,7 +45,7 @@ export default function NeighbourChoice({ device, contacts }) {
     );
 
     function radioFor(id) {
-        const chosen = id === (device.detector.neighbourId ?? null);
+        const chosen = id === neighbourId;
         const end = <Icon name={chosen ? 'radiobox-marked' : 'radiobox-blank'} ink="accent" />;
         return { role: 'radio', 'aria-checked': chosen, end, onPress: () => choose.run(id) };
     }
@@ -53,20 +54,22 @@ export default function NeighbourChoice({ device, contacts }) {
         <Section title="If you miss an alarm">
             <RowGroup>
                 <Row icon="home-group" title="Text a neighbour" onPress={() => setOpen(true)}>
-                    <Status {...choiceStatus(device, contacts)} />
+                    <Status {...choiceStatus(neighbourId, contacts)} />
                 </Row>
             </RowGroup>
             <Sheet open={open} title="Who is nearby?" onClose={close}>
                 <Text ink="inkSoft">
-                    If nobody sees an alarm in 2 minutes, they get a text with the place and your number. Tell them
-                    first.
+                    Choose a contact to be texted the place and your number when nobody sees an alarm in 2&nbsp;minutes.
+                    Ask them first.
                 </Text>
-                <RowGroup>
-                    {contacts?.map(({ id, name, phone }) => (
-                        <PersonRow key={id} name={name} detail={displayPhone(phone)} {...radioFor(id)} />
-                    ))}
-                    <Row icon="account-off-outline" tone="neutral" title="Nobody" {...radioFor(null)} />
-                </RowGroup>
+                {hasChoice && (
+                    <RowGroup>
+                        {contacts?.map(({ id, name, phone }) => (
+                            <PersonRow key={id} name={name} detail={displayPhone(phone)} {...radioFor(id)} />
+                        ))}
+                        <Row icon="account-off-outline" tone="neutral" title="Nobody" {...radioFor(null)} />
+                    </RowGroup>
+                )}
                 {choose.busy ? <Status tone="neutral" words="Saving" /> : <Notice text={problem} />}
                 {!contacts?.length && <Button title="Add a contact" icon="plus" onPress={addContact} />}
             </Sheet>

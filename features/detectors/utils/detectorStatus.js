@@ -14,12 +14,19 @@ export const standingAlarm = (device) =>
         ? { ...alarmOf(device), lostAt: device.online || reportsAlarmsOnly(device) ? null : device.lastSeenAt }
         : null;
 
+/** The `headline`, where there is one, heads the detector's screen, which gives the times apart. */
 export function detectorStatus(device, now, alarm = standingAlarm(device)) {
-    if (alarm) return { tone: 'alarm', words: alarm.lostAt ? alertTimes(alarm, now) : alarmTitle(alarm) };
+    if (alarm) {
+        const headline = alarmTitle(alarm);
+        return { tone: 'alarm', headline, words: alarm.lostAt ? alertTimes(alarm, now) : headline };
+    }
     const { online, lastSeenAt, detector } = device;
     if (!lastSeenAt) return { tone: 'caution', words: 'Not monitored yet' };
     if (reportsAlarmsOnly(device)) return { ...connectionStatus(device, now), headline: 'No alarm heard' };
-    if (!online) return { tone: 'caution', words: `Not monitored since ${lagosMoment(lastSeenAt, now)}` };
+    if (!online) {
+        const headline = 'Not monitored';
+        return { tone: 'caution', headline, words: `${headline} since ${lagosMoment(lastSeenAt, now)}` };
+    }
     // In contact again, but so far only with an old report.
     if (detector.status === 'offline') return { tone: 'caution', words: 'Waiting for a reading' };
     if (detector.status === 'fault') return { tone: 'caution', words: 'Fault' };

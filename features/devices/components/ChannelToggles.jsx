@@ -17,14 +17,14 @@ const CHANNELS = {
 const WITHOUT_HEARTBEAT = { ...CHANNELS, push: { ...CHANNELS.push, detail: 'Low battery' } };
 
 // Each row saves by itself, so that a quick tap on the next one is not dropped.
-function ChannelRow({ path, field, ...row }) {
+function ChannelRow({ path, field, detail, ...row }) {
     const [problem, setProblem] = useState(null);
-    const { run } = useWrite((on) => {
+    const { run, busy } = useWrite((on) => {
         setProblem(null);
         return savePreference(path, { [field]: on });
     }, setProblem);
     return (
-        <ToggleRow {...row} onChange={run}>
+        <ToggleRow {...row} detail={busy ? 'Saving…' : detail} onChange={run}>
             {problem && <Status tone="caution" words={problem} />}
         </ToggleRow>
     );

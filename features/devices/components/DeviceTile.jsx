@@ -1,51 +1,65 @@
-import { router } from 'expo-router';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import BatteryLevel from './BatteryLevel.jsx';
+import { AloneInRow } from './TileRow.jsx';
 import Card from '../../../components/Card.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { usePalette } from '../../../hooks/usePalette.js';
+import { goTo } from '../../../services/navigation.js';
 import { KIND_LOOKS } from '../constants.js';
 import { useDeviceStatus } from '../hooks/useDeviceStatus.js';
 import { deviceRoute, placeOrKind } from '../utils/describe.js';
+import { TILE_PADDING_PX } from '../utils/homeRows.js';
+
+const TROUBLE_TONES = ['alarm', 'caution'];
 
 /** A device's card on Home. `describe(device, now)` gives its status, and `children` any warning under it. */
 export default function DeviceTile({ device, describe, children }) {
-    const palette = usePalette();
+    const { alarmRing } = usePalette();
+    const alone = useContext(AloneInRow);
     const status = useDeviceStatus(device, describe);
-    const inAlarm = status.tone === 'alarm';
+    const { tone } = status;
+    const battery = <BatteryLevel device={device} />;
     return (
         <Card
-            onPress={() => router.navigate(deviceRoute(device))}
-            style={[styles.tile, inAlarm && { borderColor: palette.alarmRing }]}
+            onPress={goTo(deviceRoute(device))}
+            style={[styles.tile, alone && styles.abreast, tone === 'alarm' && { borderColor: alarmRing }]}
         >
-            <View style={styles.top}>
-                <IconBadge icon={KIND_LOOKS[device.kind].icon} tone={inAlarm ? 'alarm' : 'accent'} />
+            <IconBadge icon={KIND_LOOKS[device.kind].icon} tone={TROUBLE_TONES.includes(tone) ? tone : 'accent'} />
+            <View style={[styles.body, alone && styles.fill]}>
+                <View>
+                    <Text variant="strong">{device.name}</Text>
+                    <Text variant="small" ink="inkSoft">
+                        {placeOrKind(device)}
+                    </Text>
+                </View>
+                <View style={styles.facts}>
+                    <Status {...status} />
+                    {alone && battery}
+                </View>
+                {children}
             </View>
-            <View style={styles.words}>
-                <Text variant="strong" numberOfLines={3}>
-                    {device.name}
-                </Text>
-                <Text variant="small" ink="inkSoft" numberOfLines={2}>
-                    {placeOrKind(device)}
-                </Text>
-            </View>
-            <Status {...status} />
-            {children}
-            <View style={styles.battery}>
-                <BatteryLevel device={device} />
-            </View>
+            {!alone && <View style={styles.corner}>{battery}</View>}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    tile: { flexGrow: 1, gap: SPACE.sm, padding: 14 },
-    top: { marginBottom: SPACE.xs },
-    words: { flexGrow: 1 },
+    tile: { flexGrow: 1, padding: TILE_PADDING_PX },
+    abreast: { flexDirection: 'row' },
+    body: { flexGrow: 1, gap: SPACE.sm },
+    fill: { flexBasis: 0 },
+    facts: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'space-between',
+        gap: SPACE.sm,
+        marginTop: 'auto',
+    },
     // Last in the tree, so that a screen reader starts with the name.
-    battery: { position: 'absolute', top: 14, right: SPACE.md },
+    corner: { position: 'absolute', top: TILE_PADDING_PX, right: SPACE.md },
 });

@@ -1,12 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE, TOUCH_PX } from '../../../constants/metrics.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectProfile } from '../../../services/session.js';
+import { wordsFit } from '../../../utils/titleFit.js';
 
-const SHORT_NAME_CHARS = 8;
+const BESIDE_NAME_PX = 2 * (SPACE.gutter + SPACE.sm + TOUCH_PX);
+// Allows for large text, or for wide letters as in Mohammed.
+const MOST_STRETCH = 1.2;
 
 function partOfDay(hour) {
     if (hour < 12) return 'morning';
@@ -16,15 +19,17 @@ function partOfDay(hour) {
 export default function Greeting({ children }) {
     const hour = new Date(useNow()).getHours();
     const name = useSelector((state) => selectProfile(state)?.displayName.split(' ')[0]) || 'Welcome';
+    const roomPx = (useWindowDimensions().width - BESIDE_NAME_PX) / MOST_STRETCH;
+    const variant = wordsFit(name, 'bigName', roomPx) ? 'bigName' : 'name';
     return (
         <View style={styles.greeting}>
             <View style={styles.words}>
                 <Text ink="inkSoft">Good {partOfDay(hour)}</Text>
                 <Text
-                    variant={name.length > SHORT_NAME_CHARS ? 'name' : 'bigName'}
+                    variant={variant}
                     level={1}
-                    numberOfLines={1}
-                    maxFontSizeMultiplier={1.2}
+
+                    maxFontSizeMultiplier={MOST_STRETCH}
                 >
                     {name}
                 </Text>

@@ -21,7 +21,7 @@ export default function RequestStatus({ device, item, what, sending, onRetry }) 
             title={`${request.status === 'refused' ? 'Refused' : 'Not confirmed'}: ${what}`}
             text={failureWords(request, device.online ? 'The device did not answer.' : `${connection.words}.`)}
         >
-            <Button kind="caution" size="small" title="Retry" onPress={() => onRetry(request.value)} />
+            {onRetry && <Button kind="caution" size="small" title="Retry" onPress={() => onRetry(request.value)} />}
         </Notice>
     );
 }

@@ -1,16 +1,16 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Card from '../../../components/Card.jsx';
-import Row from '../../../components/Row.jsx';
+import Icon from '../../../components/Icon.jsx';
+import IconBadge from '../../../components/IconBadge.jsx';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { lagosClock } from '../../../functions/shared/time.js';
-import { selectDevice } from '../../devices/slice.js';
-import { deviceRoute } from '../../devices/utils/describe.js';
+import { goTo } from '../../../services/navigation.js';
+import { selectNoticeRoute } from '../utils/noticeRoute.js';
 
 const LOOKS = {
     alarm: { icon: 'alarm-light-outline', tone: 'alarm' },
@@ -21,26 +21,33 @@ const LOOKS = {
     allClear: { icon: 'check-circle-outline', tone: 'safe' },
 };
 
+/** A body stands alone in a text, so it may repeat the title that the row already shows. */
+const detailOf = ({ title, body }) => body.replace(`${title}: `, '');
+
 export default memo(function ActivityEntry({ entry, unread }) {
-    const route = useSelector((state) => {
-        const device = selectDevice(state, entry.deviceId);
-        return device && deviceRoute(device);
-    });
-    const open = route && (() => router.navigate(route));
-    // A body may begin with its title, so as to stand alone in a text.
-    const detail = entry.body.startsWith(`${entry.title}: `) ? entry.body.slice(entry.title.length + 2) : entry.body;
+    const route = useSelector((state) => selectNoticeRoute(state, entry));
     return (
-        <Card flush>
-            <Row {...LOOKS[entry.level]} title={entry.title} detail={detail} onPress={open}>
-                <View style={styles.foot}>
-                    <Text variant="smallStrong" ink="inkSoft">
-                        {lagosClock(entry.at)}
-                    </Text>
-                    {unread && <Status tone="accent" words="New" />}
+        <Card onPress={route && goTo(route)} style={styles.entry}>
+            <View style={styles.line}>
+                <IconBadge {...LOOKS[entry.level]} />
+                <View style={styles.words}>
+                    <Text variant="strong">{entry.title}</Text>
+                    <View style={styles.line}>
+                        <Text variant="small" ink="inkSoft">
+                            {lagosClock(entry.at)}
+                        </Text>
+                        {unread && <Status tone="accent" words="New" />}
+                    </View>
                 </View>
-            </Row>
+                {route && <Icon name="chevron-right" ink="inkSoft" />}
+            </View>
+            <Text variant="small">{detailOf(entry)}</Text>
         </Card>
     );
 });
 
-const styles = StyleSheet.create({ foot: { flexDirection: 'row', gap: SPACE.md, marginTop: 2 } });
+const styles = StyleSheet.create({
+    entry: { gap: SPACE.sm },
+    line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+    words: { flex: 1 },
+});

@@ -25,7 +25,7 @@ export default function ActivityScreen() {
         <EmptyState
             icon="bell-outline"
             title="No alerts yet"
-            text="Alarms, security alerts, faults and low batteries are kept here for 90 days."
+            text="Alarms, faults and other alerts are kept here for 90 days."
         >
             <Button kind="plain" title="Test this phone" onPress={() => router.navigate('/notifications')} />
         </EmptyState>

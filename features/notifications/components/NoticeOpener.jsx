@@ -4,18 +4,15 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { isEpisodeOver } from '../../../functions/shared/detectors.js';
 import { selectDevice } from '../../devices/slice.js';
-import { deviceRoute } from '../../devices/utils/describe.js';
 import { noticeOpened, selectTapped } from '../slice.js';
+import { selectNoticeRoute } from '../utils/noticeRoute.js';
 
 function selectTappedRoute(state) {
     const tapped = selectTapped(state);
     if (!tapped) return null;
     const device = selectDevice(state, tapped.deviceId);
     if (tapped.level === 'alarm' && !(device && isEpisodeOver(device, Number(tapped.episode)))) return '/alarm';
-    if (device) return deviceRoute(device);
-    if (tapped.about === 'phones') return '/phones';
-    if (tapped.level === 'checkIn') return '/check-in';
-    return tapped.level === 'test' ? '/notifications' : '/activity';
+    return selectNoticeRoute(state, tapped) ?? (tapped.level === 'test' ? '/notifications' : '/activity');
 }
 
 /** Opens what a tapped notice is about. It waits while the alert screen or the route `neverOver` is in front. */

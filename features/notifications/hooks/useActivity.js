@@ -12,6 +12,7 @@ import { ACTIVITY_PAGE_ROWS, selectActivity, selectReadAt } from '../slice.js';
 /** Activity, a page more at each `loadOlder`. Showing it marks it read; `readAt` stays as it was on opening. */
 export function useActivity() {
     const kept = useSelector(selectActivity);
+    // Held, because the screen renders once more after a sign-out.
     const [uid] = useState(useSelector(selectUid));
     const [heard, pageAfter] = useNewestFirst(userPath(uid, 'activity'), 'at', ACTIVITY_PAGE_ROWS);
     const entries = heard ?? kept.list;

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
+import PinCard from './PinCard.jsx';
 import StopPinReset from './StopPinReset.jsx';
 import Button from '../../../components/Button.jsx';
-import Card from '../../../components/Card.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import NewPinEntry from '../../../components/NewPinEntry.jsx';
 import Row from '../../../components/Row.jsx';
@@ -24,7 +24,10 @@ const WAIT = `${PIN_RESET_WAIT_MS / HOUR_MS} hours`;
 function Explanation() {
     return (
         <>
-            <Text ink="inkSoft">A reset takes {WAIT}, so that a thief with your SIM cannot do it unnoticed.</Text>
+            <Text variant="title" level={2}>
+                A reset takes {WAIT}
+            </Text>
+            <Text ink="inkSoft">The wait keeps a thief with your SIM from doing it unnoticed.</Text>
             <RowGroup>
                 <Row
                     icon="message-text-outline"
@@ -34,7 +37,7 @@ function Explanation() {
                 <Row
                     icon="timer-outline"
                     title="Meanwhile"
-                    detail="SOS works. The right PIN, on any phone, stops it."
+                    detail="SOS still works. The old PIN, given on any phone, stops the reset."
                 />
                 <Row icon="shield-key-outline" title={`After ${WAIT}`} detail="You choose a new PIN on this phone." />
             </RowGroup>
@@ -59,14 +62,13 @@ function Reset({ at }) {
         );
     }
     return (
-        <>
-            <Card>
-                <NewPinEntry label="New safety PIN" save={choose} />
-            </Card>
-            <Text variant="small" ink="inkSoft" centred>
-                If you had a duress PIN, set it again in SOS options.
-            </Text>
-        </>
+        <PinCard
+            title="The wait is over"
+            text="Your new safety PIN replaces the old one on every phone."
+            note="If you had a duress PIN, set it again in SOS options."
+        >
+            <NewPinEntry label="New safety PIN" save={choose} />
+        </PinCard>
     );
 }
 

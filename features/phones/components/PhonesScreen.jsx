@@ -74,7 +74,11 @@ export default function PhonesScreen() {
                 <PhoneRows phones={phones.filter(({ id }) => id === thisId)} />
             </Section>
             <Section title="Other phones">
-                {others.length > 0 ? <PhoneRows phones={others} /> : <Text ink="inkSoft">No other is signed in.</Text>}
+                {others.length > 0 ? (
+                    <PhoneRows phones={others} />
+                ) : (
+                    <Text ink="inkSoft">No other phone is signed in.</Text>
+                )}
             </Section>
             <PinGate
                 open={asking}

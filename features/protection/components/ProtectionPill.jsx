@@ -34,7 +34,7 @@ export default function ProtectionPill({ verdict: { tone, words, concerns } }) {
         <>
             <Card label={`Protection: ${words}${more}`} onPress={() => setOpen(true)} style={styles.pill}>
                 <Icon name={SHIELDS[tone]} size={20} ink={ink} />
-                <Text variant="smallStrong" ink={ink} numberOfLines={2} style={styles.words}>
+                <Text variant="smallStrong" ink={ink} style={styles.words}>
                     {words}
                     <Text variant="small">{more}</Text>
                 </Text>

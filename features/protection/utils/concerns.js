@@ -6,7 +6,7 @@ const OFFLINE = {
     key: 'phoneOffline',
     icon: 'cloud-off-outline',
     title: 'This phone is offline',
-    brief: 'Cannot check right now',
+    brief: 'Cannot check now',
     detail: 'Alarms can reach it only by text, and all else here may have changed.',
     remedy: 'Turn on data or Wi-Fi',
     mend: openNetworkSettings,

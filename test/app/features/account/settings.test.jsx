@@ -59,6 +59,7 @@ test('a warning before deletion goes only when its own device has confirmed', ()
     expect(risksStillOpen(risks, devices(1, { cut: true }))).toEqual(risks);
     expect(risksStillOpen(risks, devices(0, { cut: false, inDoubt: true }))).toEqual([risks[1]]);
     expect(risksStillOpen(risks, devices(0, { cut: false }))).toEqual([]);
+    expect(risksStillOpen(risks, [])).toEqual(risks);
 });
 
 test('the export covers every collection that the rules let an owner read', () => {

@@ -90,6 +90,12 @@ test('calling 112 counts as seeing the alarm, and leaves its screen open', () =>
     expect(router.replace).not.toHaveBeenCalled();
 });
 
+test('what to do about gas comes first, even when the smoke alarm is newer', () => {
+    const smoke = cooker({ ...ALARM, alarmSince: at('02:04') }, { id: 'smoke-id', kind: 'smokeDetector' });
+    renderScreen(<AlarmScreen />, [listed(cooker(ALARM), smoke)]);
+    expect(screen.getAllByText(/do this now/)[0]).toHaveTextContent(/^Gas/);
+});
+
 test('the push and the listener ring once between them, until Dismiss', async () => {
     const [store, tray] = [storeAfter([listed(cooker())]), { show: jest.fn(async () => {}), withdraw: jest.fn() }];
     ringForAlarms(store, tray);

@@ -3,14 +3,17 @@ import { useState } from 'react';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/Field.jsx';
 import Notice from '../../../components/Notice.jsx';
-import Row from '../../../components/Row.jsx';
+import PersonRow from '../../../components/PersonRow.jsx';
 import Sheet from '../../../components/Sheet.jsx';
 import { ownNameSchema } from '../../../functions/shared/account.js';
 import { userPath } from '../../../functions/shared/paths.js';
+import { displayPhone } from '../../../functions/shared/phone.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { savePreference } from '../../../services/liveData.js';
 
-export default function NameRow({ profile: { id, displayName } }) {
+const UNNAMED = { name: 'Add your name', icon: 'account-outline' };
+
+export default function ProfileRow({ profile: { id, displayName, phone } }) {
     const [open, setOpen] = useState(false);
     const form = useSchemaForm({
         schema: ownNameSchema,
@@ -30,7 +33,11 @@ export default function NameRow({ profile: { id, displayName } }) {
 
     return (
         <>
-            <Row icon="account-outline" title="Name" detail={displayName || 'Not set'} onPress={edit} />
+            <PersonRow
+                {...(displayName ? { name: displayName } : UNNAMED)}
+                detail={displayPhone(phone)}
+                onPress={edit}
+            />
             <Sheet open={open} title="What should we call you?" onClose={() => setOpen(false)}>
                 <Field
                     form={form}

@@ -1,0 +1,7 @@
+/** The titles of the urgent notices in the browser's stand-in for the tray. */
+export const ringing = (app) =>
+    app.page.evaluate(() =>
+        JSON.parse(localStorage.getItem('tray:shown') ?? '[]').flatMap(({ urgent, title }) => (urgent ? title : [])),
+    );
+
+export const tapFromColdStart = (app, { data }) => app.open(`/?tapped=${encodeURIComponent(JSON.stringify(data))}`);
