@@ -11,8 +11,6 @@ import { platform } from '../../services/platform.js';
 import { EmergencyContext } from '../EmergencyContext.js';
 import SosButton from '../SosButton.jsx';
 
-const ASPECT = 16 / 9;
-
 // On a screen held sideways, this leaves room for what lies under the picture.
 const MOST_SHARE_OF_HEIGHT = 0.6;
 
@@ -34,12 +32,12 @@ export default function VideoFrame({
     const { hairline } = usePalette();
     const { banner } = useContext(EmergencyContext);
     const insets = useSafeAreaInsets();
-    const maxWidth = useWindowDimensions().height * MOST_SHARE_OF_HEIGHT * ASPECT;
+    const maxHeight = useWindowDimensions().height * MOST_SHARE_OF_HEIGHT;
     const [cleared, setCleared] = useState(false);
     const { Fullscreen } = platform;
 
     return (
-        <View style={[styles.frame, { maxWidth, borderColor: hairline }]}>
+        <View style={[styles.frame, { maxHeight, borderColor: hairline }]}>
             <OnPicture>
                 <Fullscreen open={fullscreen} label="Fullscreen picture" onClose={() => onFullscreen(false)}>
                     <View style={styles.stage}>
@@ -79,7 +77,7 @@ const row = { flexDirection: 'row', gap: SPACE.sm, pointerEvents: 'box-none' };
 const styles = StyleSheet.create({
     frame: {
         width: '100%',
-        aspectRatio: ASPECT,
+        aspectRatio: 16 / 9,
         alignSelf: 'center',
         borderWidth: 1,
         borderRadius: RADIUS.lg,

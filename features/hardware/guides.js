@@ -24,7 +24,7 @@ export const GUIDES = {
             'Set accuracy to High, and the heartbeat to 300 seconds.',
         ],
         addresses: oneAddress('Server URL'),
-        care: 'Whoever has it can fake where the car is. Send it only to the spare phone.',
+        care: 'Send it only to the spare phone.',
         nudge: 'Turn its tracking on.',
     },
     wiredTracker: {
@@ -36,7 +36,7 @@ export const GUIDES = {
             'Paste the address below as its value, and save.',
         ],
         addresses: oneAddress('Forwarding address'),
-        care: 'Whoever has it can fake where the car is. Give it only to Traccar’s owner.',
+        care: 'Send it only to your installer.',
         nudge: 'Start the car to wake it.',
     },
     smokeAlarm: {

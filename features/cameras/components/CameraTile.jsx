@@ -13,6 +13,7 @@ import { SPACE } from '../../../constants/metrics.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import BatteryLevel from '../../devices/components/BatteryLevel.jsx';
+import DeviceTile from '../../devices/components/DeviceTile.jsx';
 import { KIND_LOOKS } from '../../devices/constants.js';
 import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
 import { deviceRoute } from '../../devices/utils/describe.js';
@@ -23,9 +24,11 @@ const FADE = [`${PICTURE_GROUND}00`, PICTURE_SHADE];
 
 /** A camera's card on Home: a still with its time, so that it never passes for live. */
 export default function CameraTile({ device }) {
-    const still = useStill(device, useCamera(device), device.online && device.camera.ready);
+    const camera = useCamera(device);
+    const still = useStill(device, camera, device.online && device.camera.ready);
     const status = useDeviceStatus(device);
     const now = useNow();
+    if (!camera.can.snapshot) return <DeviceTile device={device} />;
     return (
         <OnPicture>
             <Card flush onPress={() => router.navigate(deviceRoute(device))} style={styles.tile}>

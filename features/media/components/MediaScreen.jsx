@@ -3,9 +3,9 @@ import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import DeleteDialog from './DeleteDialog.jsx';
-import DeviceFilter from './DeviceFilter.jsx';
 import MediaTile from './MediaTile.jsx';
 import Button from '../../../components/Button.jsx';
+import Chips from '../../../components/Chips.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import GridRow from '../../../components/GridRow.jsx';
 import Screen from '../../../components/Screen.jsx';
@@ -107,7 +107,7 @@ export default function MediaScreen() {
                 )
             }
         >
-            {deviceIds.length > 1 && <DeviceFilter options={devices} value={filter} onChange={setWantedId} />}
+            {deviceIds.length > 1 && <Chips label="Device" options={devices} value={filter} onChange={setWantedId} />}
             <DeleteDialog
                 open={deleting}
                 items={ticked}

@@ -21,7 +21,7 @@ export default function MediaTile({ item, deviceName, ticked, ...press }) {
     return (
         <Card
             flush
-            label={[TYPES[item.type].title, length, when, deviceName].filter(Boolean).join(', ')}
+            label={[TYPES[item.type].title, length, deviceName, when].filter(Boolean).join(', ')}
             {...(selecting && { role: 'checkbox', 'aria-checked': ticked })}
             {...press}
             style={[styles.tile, ticked && { borderColor: palette.accent }]}
@@ -35,9 +35,9 @@ export default function MediaTile({ item, deviceName, ticked, ...press }) {
                 {length && <PictureTag icon="play" words={length} />}
             </View>
             <View style={styles.words}>
-                <Text variant="smallStrong">{when}</Text>
+                <Text variant="smallStrong">{deviceName}</Text>
                 <Text variant="small" ink="inkSoft">
-                    {deviceName}
+                    {when}
                 </Text>
             </View>
             {selecting && (

@@ -61,6 +61,7 @@ function Watching({ feed, saving }) {
         <>
             <StreamTag stream={stream} />
             {take.startedAt && <RecordingTag startedAt={take.startedAt} stream={stream} />}
+            {talk.state === 'heard' && <PictureTag icon="microphone" words="Talking" />}
             {fullscreen && saving.saved && <PictureTag icon="check" ink="safe" words="Saved" />}
         </>
     );

@@ -7,6 +7,7 @@ import FrameCover from '../../../../components/video/FrameCover.jsx';
 import PictureButton from '../../../../components/video/PictureButton.jsx';
 import PictureTag from '../../../../components/video/PictureTag.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
+import { PALETTES } from '../../../../constants/palettes.js';
 import { selectOffline } from '../../../../services/connection.js';
 import { useClip } from '../../hooks/useClip.js';
 import { recordingTitle, secondsIn, TRIGGERS } from '../../utils/recordings.js';
@@ -21,7 +22,7 @@ export default function Recording({ feed, recording }) {
     if (!clip) {
         const playButton = (
             <View style={[StyleSheet.absoluteFill, styles.centre]}>
-                <PictureButton icon="play" label="Play" onPress={play} style={styles.play} />
+                <PictureButton icon="play" ink="onFill" label="Play" onPress={play} style={styles.play} />
             </View>
         );
         return (
@@ -46,5 +47,5 @@ export default function Recording({ feed, recording }) {
 
 const styles = StyleSheet.create({
     centre: { alignItems: 'center', justifyContent: 'center' },
-    play: { width: 60, height: 60 },
+    play: { width: 60, height: 60, borderWidth: 0, backgroundColor: PALETTES.dark.accentFill },
 });

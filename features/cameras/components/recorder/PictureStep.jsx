@@ -5,6 +5,7 @@ import Card from '../../../../components/Card.jsx';
 import Notice from '../../../../components/Notice.jsx';
 import Screen from '../../../../components/Screen.jsx';
 import Status from '../../../../components/Status.jsx';
+import FrameCover from '../../../../components/video/FrameCover.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
 import VideoPicture from '../../../../components/video/VideoPicture.jsx';
 import { useOnScreen } from '../../../../hooks/useOnScreen.js';
@@ -15,20 +16,20 @@ import { recorderCamera } from '../../services/recorder/recorderCamera.js';
 import StreamCover from '../live/StreamCover.jsx';
 import StreamTag from '../live/StreamTag.jsx';
 
+const UNPLAYABLE = { icon: 'alert-outline', title: 'Cannot play its video', text: 'Set the camera to H.264.' };
+
 function Preview({ draft, onSeen }) {
     const camera = useMemo(() => recorderCamera(draft.recorder, async () => draft.logins), [draft]);
     const stream = useLiveStream({ camera, view: 'main' }, { muted: true });
     const live = stream.phase === 'live';
     useEffect(() => void (live && onSeen(true)), [live, onSeen]);
+    // The recorder has video and the player keeps failing, which most often means H.265.
+    const unplayable = stream.phase === 'cameraOffline' && !stream.problem;
+    const cover = unplayable ? <FrameCover {...UNPLAYABLE} onRetry={stream.retry} /> : <StreamCover stream={stream} />;
     return (
-        <>
-            <VideoFrame cover={<StreamCover stream={stream} />} tags={<StreamTag stream={stream} />}>
-                {stream.picture && <VideoPicture {...stream.picture} />}
-            </VideoFrame>
-            {stream.phase === 'cameraOffline' && !stream.problem && (
-                <Notice text="The recorder sends video that this phone cannot play. Set the camera to H.264." />
-            )}
-        </>
+        <VideoFrame cover={cover} tags={<StreamTag stream={stream} />}>
+            {stream.picture && <VideoPicture {...stream.picture} />}
+        </VideoFrame>
     );
 }
 
