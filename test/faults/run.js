@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { register } from 'node:module';
 import { parseArgs } from 'node:util';
 
-import { SABOTAGE } from './sabotage.js';
+import { SABOTAGE } from './sabotage/index.js';
 
 const EXPECTED_IN_LOG = /"name":"(InjectedFault|TimeoutError)"/;
 
@@ -21,24 +21,27 @@ if (![from, seeds].every((count) => Number.isInteger(count) && count > 0)) {
 }
 const sabotage = SABOTAGE[options.sabotage];
 if (options.sabotage && !sabotage) throw new Error(`--sabotage takes one of: ${Object.keys(SABOTAGE).join(', ')}.`);
-if (sabotage) register('./sabotage.js', import.meta.url, { data: sabotage });
+if (sabotage) register('./sabotage/hooks.js', import.meta.url, { data: sabotage });
 
 // The server survives some errors by logging them, through the console that its logger finds as it loads.
 const logged = [];
 console.error = (line) => EXPECTED_IN_LOG.test(line) || logged.push({ check: 'noError', words: line });
 process.env.MAIGADI_KEY = 'a-key-for-the-fault-simulation-only';
 process.env.MAIGADI_PUBLIC_URL = 'http://127.0.0.1';
+const { scenarioOf } = await import('./scenarios.js');
 const { simulate } = await import('./simulate.js');
 
 const summary = { faults: {}, checks: {}, failures: [], digests: {} };
 const print = options.json ? () => {} : console.log;
 
 for (let seed = from; seed < from + seeds; seed++) {
+    if (sabotage && scenarioOf(seed).name !== sabotage.scenario) continue;
     const { trace, ...outcome } = await simulate(seed);
     summary.digests[seed] = createHash('sha256').update(JSON.stringify(trace)).digest('hex');
     for (const part of ['faults', 'checks']) {
-        for (const [name, count] of Object.entries(outcome[part]))
+        for (const [name, count] of Object.entries(outcome[part])) {
             summary[part][name] = (summary[part][name] ?? 0) + count;
+        }
     }
     for (const [ms, what, detail] of options.replay ? trace : []) print(ms, what, JSON.stringify(detail) ?? '');
 

@@ -7,10 +7,7 @@ const placeOf = ({ boot, seq }) => boot * 1e6 + seq;
 
 /** Gas comes and goes. Every alarm reaches the owner, and silence clears none. */
 export async function alarms(world) {
-    const { dice, time, cloud, events, owner, check } = world;
-    const hasPush = dice.chance(0.7);
-    await owner.call('notifications.registerPush', { pushToken: hasPush ? dice.id() : null });
-
+    const { dice, time, providers, events, owner, check } = world;
     let status = 'normal';
     let leak = null;
     const leakAt = new Map();
@@ -28,12 +25,13 @@ export async function alarms(world) {
     });
 
     const newestHeard = { alarm: 0, normal: 0, fault: 0 };
-    let [showing, lastShownAt] = [false, 0];
+    let [showing, lastShownAt, lastSeenAt] = [false, 0, 0];
     const listedAt = [];
 
     function onDetector({ detector: shown }, { name, body }) {
         if (showing) lastShownAt = time.now();
         showing = shown.status === 'alarm';
+        lastSeenAt = shown.alarmSeenAt ?? lastSeenAt;
         if (name === 'gasDetector') {
             newestHeard[body.state.status] = Math.max(newestHeard[body.state.status], placeOf(body));
         }
@@ -63,15 +61,18 @@ export async function alarms(world) {
         detector.reportNow();
     });
 
-    return () => {
-        const told = cloud.sent.filter(
+    function lastCheck() {
+        const told = providers.sent.filter(
             ({ to, title, body }) => to === owner.phone && ABOUT_AN_ALARM.test(title ?? body),
         );
         for (const since of listedAt) {
-            const reached = told.some(({ at }) => at >= since);
-            check('alarmReaches', reached, 'An alarm is in Activity, but no push or text followed it.');
+            const reached = lastSeenAt >= since || told.some(({ at }) => at >= since);
+            check('alarmReaches', reached, 'An alarm is in Activity, but nobody saw it and no message followed.');
         }
         const pushed = new Set(told.flatMap(({ tag }) => tag ?? [])).size;
-        if (hasPush) check('alarmReaches', pushed === listedAt.length, `${listedAt.length} alarms, ${pushed} pushes.`);
-    };
+        if (owner.hasPush)
+            check('alarmReaches', pushed === listedAt.length, `${listedAt.length} alarms, ${pushed} pushes.`);
+    }
+
+    return { lastCheck };
 }

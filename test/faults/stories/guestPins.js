@@ -48,6 +48,7 @@ export async function guestPins(world) {
     });
 
     // A PIN that a full lock refused waits for the owner, and must not be at the door.
-    return () =>
+    const lastCheck = () =>
         passwords.forEach((password) => compare({ ...password, ...(password.refusal && { status: 'revoked' }) }));
+    return { lastCheck };
 }

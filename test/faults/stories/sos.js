@@ -1,38 +1,35 @@
 import { countdownHandedOver, sosCancelled, sosEnded } from '../../../features/sos/slice.js';
-import { findLink } from '../../../functions/features/sos/links.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { COUNTDOWN_MS } from '../../../functions/shared/sos.js';
 import { unpackTrail } from '../../../functions/shared/sosTrail.js';
-import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
-import { createSosPhone } from '../../support/sosPhone.js';
+import { MINUTE_MS } from '../../../functions/shared/time.js';
+import { sealWith } from '../../support/sosClient.js';
+import { switchOnPhone } from '../world/phone.js';
 
-const SAFETY_PIN = '2580';
 const FIX_EVERY_TICKS = 5;
+// An SOS that ends while another is active, or under duress, is told without its link, whose page would say "ended".
+const TOLD_WITHOUT_LINK = /STILL ACTIVE|ended under threat/;
 
 // Each position is one step further north, so that its latitude tells when it was truly taken.
 const latOf = (step) => 6 + step / 1000;
 const stepOf = (lat) => Math.round((lat - 6) * 1000);
 
-/** The app's own SOS runner, pocketed and killed. Every SOS reaches every contact, and takes no position after its end. */
-export async function sos({ dice, time, weather, cloud, events, owner, check, note, nowAndThen }) {
-    const contacts = Array.from({ length: dice.between(1, 3) }, (_, index) => `+234803000010${index}`);
-    for (const phone of contacts) await owner.call('contacts.save', { id: dice.id(), name: 'Contact', phone });
-    await owner.call('account.setSafetyPin', { pin: SAFETY_PIN });
-
-    const phone = createSosPhone({ call: owner.sos, now: time.now(), afterEachStep() {} });
+/**
+ * The app's own SOS runner, pocketed and killed. Every SOS reaches every contact, and stays over after its end. It
+ * gives later stories the `phone`, and `events` hears "endTyped" `(id, pin)` and "endStored" `(session, cause)`.
+ */
+export function sos(world) {
+    const { dice, time, weather, providers, cloud, events, owner, check, note } = world;
+    const phone = (world.phone = switchOnPhone(world));
     const underway = () => phone.state().sos.session;
     const truths = new Map();
     const takenAt = [];
-    let asleepUntil = 0;
 
-    async function tick(count) {
-        time.after(SECOND_MS, () => tick(count + 1));
-        if (time.now() < asleepUntil) return phone.jump(SECOND_MS);
-        await phone.pass(SECOND_MS, SECOND_MS);
+    events.on('tick', (count) => {
         if (count % FIX_EVERY_TICKS > 0) return;
         if (!underway()) check('sosStops', !phone.location.listener, 'Location is on with no SOS underway.');
         phone.feelFix({ lat: latOf(takenAt.push(time.now()) - 1) });
-    }
+    });
 
     function noteEnd(id) {
         truths.get(id).endedAt ??= time.now();
@@ -47,7 +44,7 @@ export async function sos({ dice, time, weather, cloud, events, owner, check, no
 
     function pocket() {
         phone.store.dispatch(countdownHandedOver());
-        asleepUntil = time.now() + dice.between(0, MINUTE_MS);
+        phone.sleep(dice.between(0, MINUTE_MS));
     }
 
     function begin() {
@@ -59,57 +56,72 @@ export async function sos({ dice, time, weather, cloud, events, owner, check, no
     }
 
     function end() {
-        noteEnd(underway().id);
-        phone.store.dispatch(sosEnded({ at: phone.now() }));
+        const [{ id }, pin] = [underway(), dice.pick(owner.pins)];
+        noteEnd(id);
+        events.emit('endTyped', id, pin);
+        phone.store.dispatch(sosEnded({ at: phone.now(), seal: sealWith(owner.keychain, pin, id) }));
     }
 
-    const endElsewhere = () => owner.sos('sos.end', { id: underway().id, pin: SAFETY_PIN }).catch(() => {});
+    const endElsewhere = () => owner.sos('sos.end', { id: underway().id, pin: dice.pick(owner.pins) }).catch(() => {});
 
     function act(deed) {
         note(`SOS: ${deed.name}`);
         deed();
     }
 
+    function onSession(truth, session, cause) {
+        if (truth.stored?.status === 'ended') {
+            check('sosStops', session.status === 'ended' && !truth.deleted, `SOS ${session.id} has come back.`);
+        } else if (session.status === 'ended') {
+            noteEnd(session.id);
+            events.emit('endStored', session, cause);
+        }
+        truth.stored = session;
+    }
+
     const sessions = `${userPath(owner.uid, 'sosSessions')}/`;
-    events.on('write', (path, data) => {
-        if (!path.startsWith(sessions) || !data) return;
+    events.on('write', (path, data, cause) => {
+        if (!path.startsWith(sessions)) return;
         const [id] = path.slice(sessions.length).split('/');
-        if (data.status) truths.get(id).stored = data;
-        if (data.status === 'ended') noteEnd(id);
+        if (path === sessions + id) onSession(truths.get(id), data, cause);
         const { endedAt } = truths.get(id);
-        for (const lat of [data.lastLat, ...unpackTrail(data.points).map((point) => point.lat)]) {
+        const lats = [data.lastLat, ...unpackTrail(data.points).map((point) => point.lat)];
+        for (const lat of lats.filter((each) => each && endedAt)) {
             const lateMs = takenAt[stepOf(lat)] - endedAt;
-            if (lat && endedAt)
-                check('sosStops', lateMs <= 0, `SOS ${id} holds a position from ${lateMs} ms after its end.`);
+            check('sosStops', lateMs <= 0, `SOS ${id} holds a position from ${lateMs} ms after its end.`);
         }
     });
+    events.on('delete', (path) => truths.forEach((truth, id) => (truth.deleted ||= path === sessions + id)));
 
-    tick(0);
-    nowAndThen(dice.pick([15, 45]), () => {
+    world.nowAndThen(dice.pick([15, 45]), () => {
+        if (!phone.isOn) return;
         if (weather.strikes('clockWrong', 'phone')) phone.jump(weather.clockErrorMs() + time.now() - phone.now());
-        if (weather.strikes('appKilled', 'phone')) phone.restart();
+        if (weather.strikes('appKilled', 'phone')) phone.kill();
+        if (!dice.chance(0.4)) return;
         if (!underway()) act(begin);
-        else if (underway().status === 'active' && dice.chance(0.3)) act(dice.pick([end, end, endElsewhere]));
+        else if (underway().status === 'active') act(dice.pick([end, end, endElsewhere]));
     });
+    events.once('storm', () => act(begin));
 
-    function checkTexts(contact) {
-        const texts = cloud.sent.filter(({ to }) => to === contact).map(({ body }) => body);
-        // One that ends while another is active is told without its link, whose page would say "ended".
-        let linkless = texts.filter((text) => text.includes('STILL ACTIVE')).length;
-        for (const [id, { shareToken, cancelled, stored }] of truths) {
+    function checkTexts({ phone: contact }) {
+        const texts = providers.textsTo(contact).map(({ body }) => body);
+        let linkless = texts.filter((text) => TOLD_WITHOUT_LINK.test(text)).length;
+        for (const [id, { shareToken, cancelled, stored, deleted }] of truths) {
             if (cancelled) continue;
             const told = texts.some((text) => text.includes(shareToken)) || (stored?.endedAt && linkless-- > 0);
             check('sosReaches', told, `${contact} never heard of SOS ${id}.`);
-            const state = stored?.contacts.find(({ phone }) => phone === contact)?.state;
-            check('sosReaches', state === 'sent', `The text of SOS ${id} to ${contact} still shows as ${state}.`);
+            const state = stored?.contacts.find((each) => each.phone === contact)?.state;
+            check('sosReaches', deleted || state === 'sent', `SOS ${id} still shows ${contact}'s text as ${state}.`);
         }
     }
 
-    return async () => {
-        contacts.forEach(checkTexts);
-        for (const [id, { shareToken, cancelled }] of truths) {
-            const link = await findLink({ store: cloud.store, clock: time }, shareToken);
-            check('sosReaches', cancelled || link, `The link of SOS ${id} does not work.`);
+    async function lastCheck() {
+        owner.contacts.forEach(checkTexts);
+        for (const [id, { shareToken, cancelled, deleted }] of truths) {
+            if (cancelled || deleted) continue;
+            check('sosReaches', await cloud.openLink(shareToken), `The link of SOS ${id} does not work.`);
         }
-    };
+    }
+
+    return { lastCheck };
 }

@@ -1,30 +1,27 @@
 import { createMemoryStore } from './memoryStore.js';
-import { InjectedFault } from './weather.js';
+import { InjectedFault, never } from './weather.js';
 import { createServer } from '../../../functions/createServer.js';
+import { findLink } from '../../../functions/features/sos/links.js';
 import { runJob, sweep } from '../../../functions/services/jobs.js';
-import { PROVIDER_LIMIT_MS } from '../../../functions/services/providers.js';
 import { Refusal } from '../../../functions/services/refusal.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 
 const SLOWEST_STORE_MS = 8 * SECOND_MS;
+const LONGEST_STALL_MS = 45 * SECOND_MS;
 
-const never = () => new Promise(() => {});
-
-const createAuth = (dice) => ({
-    getUsers: async () => ({ users: [] }),
-    createUser: async () => ({ uid: dice.id() }),
-    createCustomToken: async (uid, claims) => JSON.stringify({ uid, ...claims }),
-    verifyIdToken: async (token) => JSON.parse(token),
-});
+const isExpected = (error) =>
+    error instanceof Refusal ? error.reason !== 'invalid' : ['InjectedFault', 'TimeoutError'].includes(error.name);
 
 /**
- * The real server on unreliable ground. `events` hears each "read" `(path, cause)` and "write" `(path, data, cause)` at
- * the instant that it happens, where `cause` is the request that the server was handling.
+ * The real server on unreliable ground. `events` hears each "read" `(path, cause)`, "write" `(path, data, cause)` and
+ * "delete" `(path)` at the instant that it happens, where `cause` is the request that the server was handling. A story
+ * may answer the server's own calls by setting `outbound(url, options, cause)`.
  */
-export function createCloud({ dice, time, weather, events, note, fail }) {
+export function createCloud({ dice, time, weather, providers, events, fail }) {
     const store = createMemoryStore();
-    const base = createServer({ auth: createAuth(dice), clock: time });
-    const sent = [];
+    const base = createServer({ auth: providers.auth, clock: time });
+    const everWritten = new Set();
+    let nextSweep;
 
     async function read(paths, cause) {
         for (const path of paths) events.emit('read', path, cause);
@@ -32,19 +29,14 @@ export function createCloud({ dice, time, weather, events, note, fail }) {
     }
 
     async function commit(writes, cause) {
-        if (!(await store.commit(writes))) return false;
-        for (const { path, data } of writes) events.emit('write', path, data, cause);
-        // Firestore's client repeats a commit whose answer was lost, and the repeat meets its own changes.
-        return weather.strikes('commitRepeated', cause.name) ? store.commit(writes) : true;
-    }
-
-    async function send(channel, message) {
-        await time.sleep(weather.delayMs('providerSlow', channel, 3 * PROVIDER_LIMIT_MS));
-        if (weather.holds('providerDown', channel) || weather.strikes('providerRefuses', channel)) {
-            throw new InjectedFault();
+        if (weather.strikes('commitStalls', cause.name)) await time.sleep(dice.between(0, LONGEST_STALL_MS));
+        const committed = await store.commit(writes);
+        for (const { path, data } of committed ? writes : []) {
+            everWritten.add(path);
+            events.emit(data ? 'write' : 'delete', path, data, cause);
         }
-        note(`${channel} to ${message.to}`, message.body);
-        sent.push({ ...message, channel, at: time.now() });
+        // Firestore's client repeats a commit whose answer was lost, and the repeat meets its own changes.
+        return committed && weather.strikes('commitRepeated', cause.name) ? store.commit(writes) : committed;
     }
 
     function setTimer(dueAt, job) {
@@ -58,10 +50,11 @@ export function createCloud({ dice, time, weather, events, note, fail }) {
     /** The server as one invocation sees it. It can die before or after any step, and then takes no other. */
     function instanceFor(cause) {
         let crashed = false;
+        const dies = () => (crashed ||= weather.strikes('crash', cause.name));
 
         async function travel() {
             await time.sleep(weather.delayMs('storeSlow', cause.name, SLOWEST_STORE_MS));
-            if ((crashed ||= weather.strikes('crash', cause.name))) await never();
+            if (dies()) await never();
             if (weather.strikes('storeFails', cause.name)) throw new InjectedFault();
         }
 
@@ -83,9 +76,11 @@ export function createCloud({ dice, time, weather, events, note, fail }) {
                 removeTree: step(store.removeTree),
                 watch: store.watch,
             },
-            sms: { send: step((message) => send('sms', message)) },
-            push: { send: step((message) => send('push', message)) },
+            sms: { send: step(providers.sms.send) },
+            push: { send: step(providers.push.send) },
+            mediaStore: { delete: step(providers.mediaStore.delete) },
             timers: { at: step(setTimer) },
+            outbound: (url, options) => (dies() ? never() : cloud.outbound(url, options, cause)),
         };
     }
 
@@ -94,17 +89,25 @@ export function createCloud({ dice, time, weather, events, note, fail }) {
         try {
             return { result: await handle(instanceFor(cause)) };
         } catch (error) {
-            const expected = error instanceof InjectedFault || (error instanceof Refusal && error.reason !== 'invalid');
-            if (!expected) fail('noError', error.stack);
+            if (!isExpected(error)) fail('noError', error.stack);
             return { error };
         }
     }
 
     function sweepEachMinute() {
-        time.after(MINUTE_MS, sweepEachMinute);
-        if (!weather.strikes('sweepMissed', 'sweep')) run({ name: 'sweep' }, sweep);
+        nextSweep = time.after(MINUTE_MS, sweepEachMinute);
+        if (!weather.strikes('sweepMissed', 'sweep')) cloud.sweep();
     }
 
+    const cloud = {
+        store,
+        run,
+        sweep: () => run({ name: 'sweep' }, sweep),
+        documents: async () => (await store.read([...everWritten])).filter(({ data }) => data),
+        /** What stands behind the link that `text` ends in, or null if it does not work. */
+        openLink: (text) => findLink({ store, clock: time }, text.split('/').at(-1)),
+    };
+    events.once('switchOff', () => clearTimeout(nextSweep));
     time.after(dice.between(0, MINUTE_MS), sweepEachMinute);
-    return { store, sent, run };
+    return cloud;
 }

@@ -25,7 +25,7 @@ export async function pairDevice({ dice, time, weather, request, owner }, { repo
     const listens = Boolean(obey) && dice.chance(0.7);
     const answers = new Map();
     const acks = new Set();
-    let [boot, seq, clockErrorMs, powered, next] = [1, 0, 0, true];
+    let [boot, seq, clockErrorMs, powered, removed, next] = [1, 0, 0, true, false];
 
     /** An item that is offered again is answered again, but carried out only once. */
     function take({ item, rev, value }) {
@@ -42,16 +42,18 @@ export async function pairDevice({ dice, time, weather, request, owner }, { repo
         });
     }
 
+    const sync = (body) => post('sync', body).catch(({ reason }) => void (removed ||= reason === 'removed'));
+
     async function reportNow() {
         clearTimeout(next);
-        if (!powered) return;
+        if (!powered || removed) return;
         if (weather.strikes('powerCut', name)) return cutPower();
         if (weather.strikes('clockWrong', name)) clockErrorMs = weather.clockErrorMs();
 
         const stamp = { boot, seq: ++seq };
         const body = { ...stamp, ...report(stamp), acks: [...acks], waitSec: listens ? HEARTBEAT_SEC : 0 };
         const leftAt = time.now() + clockErrorMs;
-        const reply = await post('sync', body).catch(() => null);
+        const reply = await sync(body);
         if (boot !== stamp.boot) return;
         if (reply) {
             if (reply.time < leftAt || reply.time > time.now() + clockErrorMs) clockErrorMs = reply.time - time.now();
@@ -64,10 +66,11 @@ export async function pairDevice({ dice, time, weather, request, owner }, { repo
         next = time.after(reply ? restMs : RETRY_MS, reportNow);
     }
 
-    const insist = (body) => post('sync', body).catch(() => time.after(RETRY_MS, () => insist(body)));
+    const insist = async (body) => (await sync(body)) || removed || time.after(RETRY_MS, () => insist(body));
 
     return {
         id,
+        name,
         path: devicePath({ ownerId: owner.uid, id }),
         now: () => time.now() + clockErrorMs,
         reportNow,

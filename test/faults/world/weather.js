@@ -17,6 +17,7 @@ export const WORST_ODDS = {
     sweepMissed: 0.5,
     storeSlow: 0.1,
     storeFails: 0.03,
+    commitStalls: 0.1,
     commitRepeated: 0.05,
     crash: 0.04,
     clockWrong: 0.15,
@@ -29,6 +30,9 @@ const LONGEST_OUTAGE_MS = 90 * SECOND_MS;
 export class InjectedFault extends Error {
     name = 'InjectedFault';
 }
+
+/** What a dead process gives whoever waits for it. */
+export const never = () => new Promise(() => {});
 
 /** Decides when faults strike. Each seed has its own mix, since a fault that is always on hides those behind it. */
 export function createWeather({ dice, time, note }) {

@@ -1,0 +1,12 @@
+export const checkIn = {
+    onlyOneContactHearsOfAMiss: {
+        check: 'checkInReaches',
+        file: 'functions/features/sos/checkIn/timer.js',
+        swap: ['vault.contacts.map', 'vault.contacts.slice(0, 1).map'],
+    },
+    graceIsCutShort: {
+        check: 'checkInQuiet',
+        file: 'functions/features/sos/checkIn/rules.js',
+        swap: ['alertAt: now + CHECK_IN_GRACE_MS', 'alertAt: now + CHECK_IN_GRACE_MS - 30000'],
+    },
+};

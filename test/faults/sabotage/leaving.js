@@ -1,0 +1,17 @@
+export const leaving = {
+    erasureIsNeverResumed: {
+        check: 'deletionFinishes',
+        file: 'functions/services/jobs.js',
+        swap: ['due.map(', '[].map('],
+    },
+    erasureRunsOnce: {
+        check: 'deletionFinishes',
+        file: 'functions/features/account/erasure.js',
+        swap: ['if (secondPass) return;', 'return;'],
+    },
+    lateUploadOutlivesTheAccount: {
+        check: 'deletionFinishes',
+        file: 'functions/features/account/erasure.js',
+        swap: ['data.type === EVIDENCE_TASK', 'false'],
+    },
+};

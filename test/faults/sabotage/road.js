@@ -1,0 +1,32 @@
+export const road = {
+    cutIgnoresSpeed: {
+        check: 'cutOnlySlow',
+        file: 'functions/shared/engine.js',
+        swap: ['CUT_LIMIT_KMH = 20', 'CUT_LIMIT_KMH = 21'],
+    },
+    knotsPassForKmh: {
+        check: 'cutOnlySlow',
+        file: 'functions/features/hardware/traccar/forwarding.js',
+        swap: ["'knots'", "'kmh'"],
+    },
+    cutLivesTooLong: {
+        check: 'cutOnlyFresh',
+        file: 'functions/shared/engine.js',
+        swap: ['COMMAND_LIFE_MS = 30', 'COMMAND_LIFE_MS = 60'],
+    },
+    slowCommitOutlastsACut: {
+        check: 'cutOnlyFresh',
+        file: 'functions/features/hardware/traccar/commands.js',
+        swap: ['isCut && server.clock.now()', 'false && server.clock.now()'],
+    },
+    cutIsRetriedLikeARestore: {
+        check: 'cutOnlyOnce',
+        file: 'functions/features/hardware/traccar/handover.js',
+        swap: ['command.rev !== traccar.handedRev', '(command.rev !== traccar.handedRev || !traccar.status)'],
+    },
+    lateFixIsDropped: {
+        check: 'fixKept',
+        file: 'functions/features/vehicles/advance.js',
+        swap: ['recordHistory(tx, device, fixes)', 'recordHistory(tx, device, state ? fixes : [])'],
+    },
+};

@@ -1,0 +1,55 @@
+export const sos = {
+    sweepSkipsLostTimers: {
+        check: 'sosReaches',
+        file: 'functions/services/jobs.js',
+        swap: ['due.map(', '[].map('],
+    },
+    phoneDropsAnUnsentSos: {
+        check: 'sosReaches',
+        file: 'features/sos/services/reporter.js',
+        swap: ["error.reason === 'noContacts'", 'true'],
+    },
+    locationOutlivesAnSos: {
+        check: 'sosStops',
+        file: 'features/sos/services/locator.js',
+        swap: ['watch === null || stop()', 'null'],
+    },
+    serverTakesLatePositions: {
+        check: 'sosStops',
+        file: 'functions/features/sos/session/ending.js',
+        swap: ['endedElsewhere: true', 'endedAt: tx.now + 60000'],
+    },
+    deletedSosComesBack: {
+        check: 'sosStops',
+        file: 'functions/features/sos/session/report.js',
+        swap: ['if (sender) return null;', ''],
+    },
+    phoneForgetsTheSeal: {
+        check: 'duressReaches',
+        file: 'features/sos/slice.js',
+        swap: ['state.session.seal = seal;', ''],
+    },
+    everySealIsDuress: {
+        check: 'duressMeant',
+        file: 'functions/features/account/pinHashes.js',
+        swap: ['=== seal', "!== ''"],
+    },
+    sessionRecordsDuress: {
+        check: 'duressHidden',
+        file: 'functions/features/sos/session/ending.js',
+        swap: [
+            'tx.set(sessionPath(session), session)',
+            'tx.set(sessionPath(session), { ...session, ...arguments[2] })',
+        ],
+    },
+    failedUploadIsDropped: {
+        check: 'evidenceKept',
+        file: 'features/sos/services/evidenceUploader.js',
+        swap: ["'dropped' : null", "'dropped' : 'dropped'"],
+    },
+    lateUploadOutlivesDeletion: {
+        check: 'evidenceErased',
+        file: 'functions/features/sos/session/retention.js',
+        swap: ['record || !deleted', '!deleted'],
+    },
+};

@@ -1,0 +1,26 @@
+import { alarms } from './stories/alarms.js';
+import { checkIns } from './stories/checkIns.js';
+import { deletion } from './stories/deletion.js';
+import { duress } from './stories/duress.js';
+import { engineCuts } from './stories/engineCuts.js';
+import { evidence } from './stories/evidence.js';
+import { guestPins } from './stories/guestPins.js';
+import { hookAlarms } from './stories/hookAlarms.js';
+import { neighbour } from './stories/neighbour.js';
+import { sos } from './stories/sos.js';
+import { sparePhone } from './stories/sparePhone.js';
+import { traccarCuts } from './stories/traccarCuts.js';
+
+/**
+ * Seeds take these in turn. Each story sets its part of the household going, in this order, and may give a check for
+ * the end.
+ */
+const SCENARIOS = [
+    { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins] },
+    { name: 'road', stormMin: 4, stories: [engineCuts, traccarCuts, sparePhone] },
+    { name: 'sos', stormMin: 5, stories: [sos, duress, evidence] },
+    { name: 'checkIn', stormMin: 70, stories: [checkIns, duress] },
+    { name: 'leaving', stormMin: 3, stories: [alarms, neighbour, guestPins, traccarCuts, sos, evidence, deletion] },
+];
+
+export const scenarioOf = (seed) => SCENARIOS[(seed - 1) % SCENARIOS.length];
