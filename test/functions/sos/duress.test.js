@@ -120,7 +120,7 @@ test('the new link shows the phone’s last place, and the car for 24 hours, and
     await home.end(DURESS);
     await home.car.driveTo(6.7);
     const page = await home.open();
-    assert.match(page, /Ended under threat[^]*6\.70000, 3\.35150[^]*6\.45410, 3\.39470/);
+    assert.match(page, /Ended under threat[^]*6\.70000, 3\.35150[^]*23 h ago[^]*6\.45410, 3\.39470/);
     assert.ok(!page.includes(`tel:${home.phone}`));
     await world.pass(1);
     assert.match(await home.open(), /Nothing to show/);

@@ -38,7 +38,7 @@ function describeCheckIn({ link: { status, dueAt, confirmedAt } }, who, now) {
         const detail = `It was due at ${due} and confirmed at ${lagosMoment(confirmedAt, now)}. Please check on them.`;
         return { tone: 'calm', state: 'Check-in confirmed', headline: who, detail, over: true };
     }
-    const detail = `They asked for you to be told if they had not checked in by ${due}. Their phone may only be flat, or they may need help.`;
+    const detail = `They were due to check in by ${due}. Their phone may only be flat, or they may need help.`;
     return { tone: 'caution', state: 'Missed check-in', headline: `${who} is overdue`, detail };
 }
 
@@ -49,10 +49,9 @@ function describeDrill({ link }, who, now) {
 
 const DESCRIBE = { sos: describeSos, threat: describeThreat, checkIn: describeCheckIn, drill: describeDrill };
 
-function describeFacts(session, fix, now) {
-    const { batteryPct, lastHeardAt, status } = session;
+function describeFacts({ batteryPct, lastHeardAt }, fix, over, now) {
     const battery = {
-        label: 'Phone battery',
+        label: 'Battery',
         value: batteryPct === null ? 'Not known' : `${batteryPct}%`,
         note: `at ${lagosMoment(lastHeardAt, now)}`,
         worrying: batteryPct !== null && batteryPct < LOW_BATTERY_PCT,
@@ -63,8 +62,8 @@ function describeFacts(session, fix, now) {
             label: 'Last position',
             value: lagosMoment(fix.at, now),
             // The page of an SOS that is over does not refresh, so an age on it would go stale.
-            note: status === 'active' && ageInWords(fix.at, now),
-            worrying: status !== 'ended' && now - fix.at >= FRESH_FIX_MS,
+            note: !over && ageInWords(fix.at, now),
+            worrying: !over && now - fix.at >= FRESH_FIX_MS,
         },
         {
             label: 'Coordinates',
@@ -75,10 +74,16 @@ function describeFacts(session, fix, now) {
     ];
 }
 
-function describePhone({ session, trail }, now) {
+function describePhone({ session, trail }, over, now) {
     const fix = lastFixOf(session);
-    const fixIsLive = session.status === 'active' && now - fix?.at < FRESH_FIX_MS;
-    return { facts: describeFacts(session, fix, now), fix, trail, fixIsLive, sharing: session.status !== 'ended' };
+    const fixIsLive = session.status === 'active' && Boolean(fix) && now - fix.at < FRESH_FIX_MS;
+    return {
+        facts: describeFacts(session, fix, over, now),
+        fix,
+        trail,
+        fixIsLive,
+        sharing: session.status !== 'ended',
+    };
 }
 
 /** Everything that the link page says, and nothing else of the session. A link with no session shows no phone. */
@@ -86,9 +91,10 @@ export function pageModel(shown, now) {
     const { link, session, beacons = [] } = shown;
     const { name, phone } = { ...session, ...link };
     const number = displayPhone(phone);
+    const summary = DESCRIBE[link.kind](shown, name.trim() || number, now);
     return {
-        ...DESCRIBE[link.kind](shown, name.trim() || number, now),
-        ...(session && describePhone(shown, now)),
+        ...summary,
+        ...(session && describePhone(shown, summary.over, now)),
         vehicles: beacons.map((beacon) => describeVehicle(beacon, now)),
         note: link.note,
         phone,

@@ -36,7 +36,7 @@ const mapAppLink = ({ fix }, what, options) =>
 function phoneCard(model, options) {
     const oneOfSeveral = model.vehicles.length > 0;
     return markup`<div class="card">
-        ${oneOfSeveral && model.fix && markup`<div class="title"><h2>Their phone</h2></div>`}
+        ${oneOfSeveral && model.fix && markup`<div class="title"><h2>Their phone</h2><small>The one that sent the SOS.</small></div>`}
         ${model.fix ? map(model, options) : noPhonePlace(model)}${viewSwitch(model, options)}${facts(model)}
         ${oneOfSeveral && mapAppLink(model, 'phone', options)}
     </div>`;
@@ -44,7 +44,7 @@ function phoneCard(model, options) {
 
 const vehicleCard = (vehicle, options) => markup`<div class="card">
     <div class="title"><h2>Their vehicle: ${vehicle.name}</h2>
-    <small>${vehicle.fix ? 'From its tracker. They may not be with it.' : 'Its tracker has sent no position.'}</small></div>
+    <small>${vehicle.fix ? 'They may not be with it.' : 'Its tracker has sent no position.'}</small></div>
     ${vehicle.fix && map(vehicle, options)}${facts(vehicle)}${mapAppLink(vehicle, 'vehicle', options)}
 </div>`;
 
@@ -52,5 +52,5 @@ const vehicleCard = (vehicle, options) => markup`<div class="card">
 export function placeCards(model, options) {
     const phone = model.facts && phoneCard(model, options);
     const vehicles = model.vehicles.map((vehicle) => vehicleCard(vehicle, options));
-    return model.fixIsLive ? [phone, vehicles] : [vehicles, phone];
+    return markup`<div class="places">${model.fixIsLive ? [phone, vehicles] : [vehicles, phone]}</div>`;
 }

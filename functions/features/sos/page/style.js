@@ -1,12 +1,12 @@
 import { markup } from './markup.js';
 
-// The app's palettes, in the CSS that Opera Mini understands: no variables, grid or gaps.
+// The app's palettes, in CSS that Opera Mini understands on a phone: no variables, grid or gaps.
 export const STYLE = markup`
     *{box-sizing:border-box;margin:0}
     body{background:#F5F4FB;color:#13132A;font:16px/1.4 system-ui,Roboto,Arial,sans-serif;word-wrap:break-word}
     main{display:block;max-width:520px;margin:0 auto;padding:12px}
     .top,.card{border-radius:20px;margin-bottom:12px;overflow:hidden}
-    .top{padding:16px 18px 18px;color:#fff}
+    .top{padding:16px;color:#fff}
     .alarm{background:#B00F1A}
     .caution{background:#FFC14D;color:#13132A}
     .calm{background:#2A1B4D}
@@ -17,7 +17,7 @@ export const STYLE = markup`
     .shown{margin-top:6px;font-size:14px}
     h2{font-size:20px}
     .card{background:#fff;border:1px solid #D9D7E8}
-    .words{padding:20px 18px}
+    .words{padding:16px}
     .words p,li{margin-top:6px}
     ol{padding-left:22px}
     .title{padding:12px 16px}
@@ -37,7 +37,7 @@ export const STYLE = markup`
     th,td{padding:9px 16px;border-top:1px solid #D9D7E8}
     th{padding-right:0;text-align:left;font-weight:400;white-space:nowrap}
     td{padding-left:8px;text-align:right}
-    td *{white-space:nowrap}
+    td small{white-space:nowrap}
     th,small,.foot{font-size:14px;color:#3F415C}
     .worrying *{color:#5F3A00}
     a{color:#52218F;font-weight:700}
@@ -51,9 +51,13 @@ export const STYLE = markup`
     .button:active{opacity:.8}
     .button.main{background:#602FBE;border-color:#602FBE;color:#fff}
     .button.alarm{border-color:#B00F1A;color:#fff}
-    .warning{margin-bottom:10px;padding:10px 14px;border-radius:16px;background:#FFF0CC;font-size:14px}
+    .warning{margin-bottom:10px;padding:10px 16px;border-radius:16px;background:#FFF0CC;font-size:14px}
     .foot{padding:6px 8px 0;text-align:center}
     .credit{display:block;padding:4px 16px;text-align:right}
+    @media (min-width:720px){
+        main{max-width:720px}
+        .places{display:grid;grid-template-columns:repeat(auto-fit,minmax(320px,1fr));column-gap:12px}
+    }
     @media (prefers-color-scheme:dark){
         body{background:#09091A;color:#EDEDF5}
         .card{background:#13132A}

@@ -20,7 +20,7 @@ function describeTracker({ removedAt, powerLost }, now) {
 /** A vehicle's card on the link page. */
 export function describeVehicle(beacon, now) {
     const { name, position: fix } = beacon;
-    const fixIsLive = !beacon.removedAt && now - fix?.at < SILENT_AFTER_MS;
+    const fixIsLive = Boolean(fix) && !beacon.removedAt && now - fix.at < SILENT_AFTER_MS;
     const facts = fix && [
         {
             label: 'Last position',
