@@ -9,3 +9,5 @@ const TEXT_STATES = {
 };
 
 export const textStatus = (state, { unsent = false } = {}) => TEXT_STATES[state ?? (unsent ? 'unsent' : 'sending')];
+
+export const isTextFailing = (state) => textStatus(state).tone === 'caution';

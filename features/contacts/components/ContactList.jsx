@@ -3,9 +3,11 @@ import EmptyState from '../../../components/EmptyState.jsx';
 import PersonRow from '../../../components/PersonRow.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
+import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { MAX_CONTACTS } from '../../../functions/shared/contacts.js';
 import { displayPhone } from '../../../functions/shared/phone.js';
+import { isTextFailing } from '../../../utils/textStatus.js';
 
 /** `onOpen` is given the contact to edit, or nothing to add one. Without it the list can only be read. */
 export default function ContactList({ contacts, onOpen }) {
@@ -28,7 +30,11 @@ export default function ContactList({ contacts, onOpen }) {
                         name={contact.name}
                         detail={displayPhone(contact.phone)}
                         {...(onOpen && { onPress: () => onOpen(contact) })}
-                    />
+                    >
+                        {isTextFailing(contact.drill?.state) && (
+                            <Status tone="caution" words="A test did not reach them" />
+                        )}
+                    </PersonRow>
                 ))}
             </RowGroup>
             {contacts.length < MAX_CONTACTS ? (

@@ -45,8 +45,8 @@ export default function ContactsScreen({ fixedDuring }) {
             ) : (
                 <Loading what="your contacts" />
             )}
-            <SosTools hasContacts={list.length > 0} onDrill={mayPrepare && (() => setShowing('drill'))} />
             {mayPrepare && <SosReadiness steps={steps} onSteps={setSteps} />}
+            <SosTools hasContacts={list.length > 0} onDrill={mayPrepare && (() => setShowing('drill'))} />
             {showing === 'drill' && <DrillSheet contacts={list} onClose={close} />}
             {showing === 'form' && (
                 <ContactSheet
@@ -61,7 +61,7 @@ export default function ContactsScreen({ fixedDuring }) {
                 icon="account-remove-outline"
                 title={`Delete ${editor.subject?.name}?`}
                 text={
-                    list.length > 1
+                    list.some(({ id }) => id !== editor.subject?.id)
                         ? 'They will no longer hear of your SOS.'
                         : 'SOS will not work until you add someone else.'
                 }

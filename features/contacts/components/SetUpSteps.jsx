@@ -75,9 +75,9 @@ export function LocationStep(step) {
     return (
         <PermissionStep
             {...step}
-            why="Choose “Always” or “Allow all the time”, so that an SOS goes on sharing your location when Maigadi is closed or in your pocket."
+            why="Choose “Always” or “Allow all the time”, so that an SOS shares your location even when Maigadi is closed."
             promise="Your location is read only during an SOS. Never for ads, and never silently."
-            ask={step.need.shortfall?.remedy ?? 'Allow location'}
+            ask={step.need.remedy}
         />
     );
 }
@@ -86,7 +86,7 @@ export function EvidenceStep(step) {
     return (
         <PermissionStep
             {...step}
-            why="An SOS can take photos and record audio, and upload them in case the phone is taken. Allow it now, so that nothing asks you then."
+            why="An SOS can take photos and record audio, and upload them in case the phone is taken. Allow it now, not in the emergency."
             promise="Both stay off until you switch them on. Your contacts never see them."
             ask="Allow camera and microphone"
         />

@@ -10,30 +10,29 @@ import { useReadiness } from '../hooks/useReadiness.js';
 const STEPS = {
     pin: { icon: 'dialpad', title: 'Safety PIN', question: 'A PIN to end an SOS', Step: PinStep },
     name: { icon: 'account-outline', title: 'Your name', question: 'Who is it from?', Step: NameStep },
-    location: { icon: 'map-marker-outline', title: 'Location', question: 'Let them find you', Step: LocationStep },
+    location: { icon: 'map-marker-outline', title: 'Where you are', question: 'Let them find you', Step: LocationStep },
     evidence: { icon: 'camera-outline', title: 'Camera and microphone', question: 'Keep evidence', Step: EvidenceStep },
 };
 
 export const ALL_STEPS = Object.keys(STEPS);
 
-/** Shows what an SOS would lack, and walks through those of `steps` that are not settled yet. */
+/** Lists what an SOS would lack, if anything, and walks through those of `steps` that are among them. */
 export default function SosReadiness({ steps, onSteps }) {
     const readiness = useReadiness();
-    const current = steps.find((step) => !readiness[step].ready);
+    const isLacking = (step) => readiness[step].lack;
+    const [current, ...later] = steps.filter(isLacking);
     const { Step, question } = STEPS[current] ?? {};
-    const next = () => onSteps((left) => left.filter((step) => step !== current && !readiness[step].ready));
+    const next = () => onSteps((left) => left.filter((step) => later.includes(step)));
 
+    if (!ALL_STEPS.some(isLacking)) return null;
     return (
-        <Section title="Ready for an SOS">
+        <Section title="Finish setting up">
             <RowGroup>
-                {Object.entries(STEPS).map(([step, { icon, title }]) => {
-                    const { ready, words } = readiness[step];
-                    return (
-                        <Row key={step} icon={icon} title={title} {...(!ready && { onPress: () => onSteps([step]) })}>
-                            <Status tone={ready ? 'safe' : 'caution'} words={words} />
-                        </Row>
-                    );
-                })}
+                {ALL_STEPS.filter(isLacking).map((step) => (
+                    <Row key={step} icon={STEPS[step].icon} title={STEPS[step].title} onPress={() => onSteps([step])}>
+                        <Status tone="caution" words={readiness[step].lack} />
+                    </Row>
+                ))}
             </RowGroup>
             {current && (
                 <Sheet open title={question} onClose={() => onSteps([])}>

@@ -14,35 +14,25 @@ async function readCapture() {
     return { granted: lacking.length === 0, canAsk: lacking.every(({ canAskAgain }) => canAskAgain) };
 }
 
-/** What an SOS needs to have been settled beforehand, in the order that it is asked for. */
+/** What an SOS needs to have been settled beforehand. Each has words for its `lack`, once it is known to have one. */
 export function useReadiness() {
     const profile = useSelector(selectProfile);
-    const location = useLocationAccess();
+    const { shortfall, mend } = useLocationAccess();
     const [capture, renewCapture] = usePhoneReading(readCapture);
     const [holdsPin, renewPin] = usePhoneReading(useCallback(() => holdsSafetyPin(profile), [profile]));
 
     async function mendCapture() {
-        if (capture?.canAsk === false) return openSettings();
+        if (!capture.canAsk) return openSettings();
         await allowCapture('photo');
         await allowCapture('audio');
         await renewCapture();
     }
 
+    const pinLack = profile?.hasSafetyPin ? 'Not on this phone yet' : 'Not set';
     return {
-        pin: {
-            ready: Boolean(holdsPin),
-            words: holdsPin ? 'Set' : profile?.hasSafetyPin ? 'Not on this phone yet' : 'Not set',
-            renew: renewPin,
-        },
-        name: { ready: Boolean(profile?.displayName), words: profile?.displayName || 'Not set' },
-        location: {
-            ...location,
-            words: location.ready ? 'Always allowed' : (location.shortfall?.title ?? 'Not known'),
-        },
-        evidence: {
-            ready: Boolean(capture?.granted),
-            words: capture?.granted ? 'Allowed' : 'Not allowed',
-            mend: mendCapture,
-        },
+        pin: { lack: holdsPin === false && pinLack, renew: renewPin },
+        name: { lack: profile && !profile.displayName && 'Not set' },
+        location: { lack: shortfall?.title, remedy: shortfall?.remedy, mend },
+        evidence: { lack: capture?.granted === false && 'Not allowed', mend: mendCapture },
     };
 }

@@ -1,4 +1,4 @@
-import { textStatus } from '../../../utils/textStatus.js';
+import { isTextFailing } from '../../../utils/textStatus.js';
 import { selectDevices } from '../../devices/slice.js';
 import { concernsAbout } from '../../devices/utils/concerns.js';
 import { selectKnownContacts } from '../slice.js';
@@ -42,7 +42,7 @@ export function contactConcerns(state) {
     if (!contacts) return null;
     return [
         ...(contacts.length === 0 ? [NO_CONTACTS] : []),
-        ...contacts.filter(({ drill }) => textStatus(drill?.state).tone === 'caution').map(failedDrill),
+        ...contacts.filter(({ drill }) => isTextFailing(drill?.state)).map(failedDrill),
         ...selectDevices(state).flatMap((device) => checkNeighbour(device, contacts)),
     ];
 }
