@@ -1,4 +1,6 @@
-import { expect, test } from '../support/fixtures.js';
+import { AppDriver } from '../support/AppDriver.js';
+import { expect } from '../support/fixtures.js';
+import { IN_LAGOS, test } from '../support/sosFixtures.js';
 
 test('contacts come from the address book or the keyboard, and the first one sets SOS up', async ({ app, phone }) => {
     const uploads = [];
@@ -23,9 +25,14 @@ test('contacts come from the address book or the keyboard, and the first one set
     await app.tap(/^0805 000 0012/);
     await app.tap('Save');
 
-    for (const question of ['A PIN to end an SOS', 'Who is it from?', 'Let them find you', 'Keep evidence']) {
+    for (const [step, question] of Object.entries({
+        pin: 'A PIN to end an SOS',
+        name: 'Who is it from?',
+        location: 'Let them find you',
+        evidence: 'Keep evidence',
+    })) {
         await app.sees(question);
-        await app.look(`contacts-set-up-${question.split(' ')[0].toLowerCase()}`);
+        await app.look(`contacts-set-up-${step}`);
         await app.tap('Not now');
     }
     expect(uploads.join()).toContain('8050000012');
@@ -44,12 +51,53 @@ test('contacts come from the address book or the keyboard, and the first one set
     }
     await app.seesNo('New contact');
     await app.look('contacts');
+    await app.tap(/^Check-in/);
+    await app.sees('Set a safety PIN first');
+    await app.look('check-in-no-pin');
+    await app.tap('Back');
+    await app.tap(/^SOS options/);
+    await app.sees('Add a tracker');
+    await expect(app.button('Set safety PIN')).toBeVisible();
+    await app.look('sos-options-no-pin');
+    await app.tap('Back');
 
     await app.tap(/^Ngozi/);
     await app.type('Name', 'Ngozi Eze');
     await app.tap('Save');
     await app.tap(/^Ngozi Eze/);
+    await app.look('contact-edit');
     await app.tap('Delete contact');
+    await app.look('contact-delete');
     await app.tap('Delete');
     await app.sees('Trusted · 1 of 5');
+
+    await app.goOffline();
+    await app.sees(/^Offline, last updated/);
+    await app.look('contacts-offline');
+});
+
+test.describe('once SOS is set up', () => {
+    test.use(IN_LAGOS);
+
+    test('a drill sends a TEST with a working link, three times a day', async ({ app, sos }) => {
+        await sos.getReady();
+        await app.look('contacts-tools');
+        for (const count of [1, 2, 3]) {
+            await app.tap(/^Send a test/);
+            await app.sees(count === 1 ? 'Not tested yet' : /^Text sent /);
+            await app.tap('Send test');
+            await app.sees('Now ask each of them if it came');
+            if (count === 1) await app.look('drill-sent');
+            await app.tap('Done');
+        }
+        await app.tap(/^Send a test/);
+        await app.tap('Send test');
+        await app.sees('You can send 3 tests a day.');
+        await app.look('drill-limit');
+
+        expect(await sos.texts()).toEqual(Array(3).fill(expect.stringMatching(/^TEST/)));
+        const link = new AppDriver(await sos.openLink());
+        await link.sees('This is only a test');
+        await link.look('link-drill');
+    });
 });

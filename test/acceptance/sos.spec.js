@@ -1,11 +1,8 @@
 import { AppDriver } from '../support/AppDriver.js';
 import { expect, workbench } from '../support/fixtures.js';
-import { enterPin, test } from '../support/sosFixtures.js';
+import { enterPin, IN_LAGOS, test } from '../support/sosFixtures.js';
 
-test.use({
-    permissions: ['geolocation', 'camera', 'microphone'],
-    geolocation: { latitude: 6.4541, longitude: 3.3947, accuracy: 40 },
-});
+test.use(IN_LAGOS);
 
 test('8. SOS cancel', async ({ app, sos }) => {
     await sos.getReady();
@@ -25,6 +22,12 @@ test('8. SOS cancel', async ({ app, sos }) => {
     expect(sos.reports).not.toEqual([]);
     for (const report of sos.reports) expect(report).toMatchObject({ status: 'cancelled', fixes: [] });
     expect(await sos.texts()).toEqual([]);
+
+    await app.tap('Contacts');
+    await app.tap(/^SOS history/);
+    await app.tap(/Cancelled/);
+    await app.sees('No text or location was sent.');
+    await app.look('sos-past-cancelled');
 });
 
 test('SOS starts from the alarm screen, and the alarm never covers Cancel', async ({ app, sos, addDevice }) => {
@@ -52,6 +55,7 @@ test('9. SOS end', async ({ app, sos, phone, addDevice }) => {
     await app.page.context().setGeolocation({ latitude: 6.4562, longitude: 3.3981, accuracy: 25 });
     await expect(link.getByText('6.45620, 3.39810')).toBeVisible({ timeout: 40000 });
     await app.look('sos-active');
+    await new AppDriver(link).look('link-active');
 
     await sos.setPhone({ permission: 'whileUsing', lock: 'biometric' });
     await app.sees('Location is only “While using”');
@@ -67,6 +71,7 @@ test('9. SOS end', async ({ app, sos, phone, addDevice }) => {
 
     await expect(link.getByText('SOS ended')).toBeVisible();
     expect((await sos.texts())[1]).toContain('ended');
+    await new AppDriver(link).look('link-ended');
     const reportCount = sos.reports.length;
     await app.page.waitForTimeout(11000);
     expect(sos.reports).toHaveLength(reportCount);
@@ -91,8 +96,13 @@ test('an SOS begun offline survives a restart, and arrives once with its evidenc
     await expect(app.text(/\d on this phone only/)).toHaveCount(2, { timeout: 40000 });
     await app.look('sos-evidence');
 
-    await app.open('/');
+    await app.open('/sos-history');
     await app.sees(/^Unsent$/);
+    await app.tap('Hide this screen. The SOS goes on');
+    await app.sees('Connect to see your history');
+    await app.sees(/not yet uploaded: \d/);
+    await app.look('sos-history-offline');
+    await app.tap('Your SOS is unsent');
     await app.goOnline();
     await app.sees('Text sent to 1 of 1 contact');
     await expect(app.text(/\d uploaded/)).toHaveCount(2);
@@ -105,6 +115,7 @@ test('an SOS begun offline survives a restart, and arrives once with its evidenc
     await app.tap('End SOS');
     await enterPin(app, '2580');
     await app.sees('have not been told that it is over');
+    await app.look('sos-end-unsent');
     await app.goOnline();
     await app.tap('See trail and evidence');
     await app.sees(/Will be deleted on \d+ \w+/);
@@ -126,6 +137,7 @@ test('an SOS begun offline survives a restart, and arrives once with its evidenc
     await app.tap('Close');
 
     await app.tap('Delete this SOS');
+    await app.look('sos-delete');
     await enterPin(app, '2580');
     await expect.poll(shelved).toEqual([]);
     await expect.poll(sos.sessions).toEqual([]);
@@ -135,19 +147,22 @@ test('a replacement phone ends the SOS of one that had no fix and went flat', as
     await sos.getReady();
     await sos.setPhone({ place: 'off' });
     await app.tap(/^SOS history/);
-    await app.sees('No SOS in the last 30 days');
+    await app.sees('No SOS on record');
+    await app.look('sos-history-empty');
     await app.tap('SOS');
     const link = await sos.openLink();
     expect((await sos.texts())[0]).toContain('no location yet');
     await expect(link.getByText('No location yet')).toBeVisible();
     await app.sees('Location is switched off');
     await app.look('sos-no-location');
+    await new AppDriver(link).look('link-no-location');
     await app.page.goto('about:blank');
 
     const spare = new AppDriver(await browser.newPage());
     await spare.signIn(phone, '2580');
     await spare.tap('Contacts');
     await spare.sees('Contacts cannot be changed during an SOS.');
+    await spare.look('contacts-during-sos');
     await spare.tap(/^SOS history/);
     await spare.sees('Still active');
     await spare.look('sos-history');

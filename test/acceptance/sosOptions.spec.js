@@ -1,20 +1,9 @@
 import { AppDriver } from '../support/AppDriver.js';
-import { expect, workbench } from '../support/fixtures.js';
+import { expect } from '../support/fixtures.js';
 import { readPhoneStorage } from '../support/phoneStorage.js';
-import { enterPin, test } from '../support/sosFixtures.js';
+import { COROLLA, enterPin, IN_LAGOS, showCorolla, test } from '../support/sosFixtures.js';
 
-test.use({
-    permissions: ['geolocation', 'camera', 'microphone'],
-    geolocation: { latitude: 6.4541, longitude: 3.3947, accuracy: 40 },
-});
-
-const COROLLA = { kind: 'tracker', name: 'Corolla', fix: { lat: 6.6018, lng: 3.3515, speedKmh: 0 } };
-
-async function showCorolla(app) {
-    await expect(app.button('Show Corolla to contacts', 'switch')).not.toBeChecked();
-    await app.tap('Show Corolla to contacts', 'switch');
-    await app.sees('Shown in an emergency');
-}
+test.use(IN_LAGOS);
 
 async function chooseDuressPin(app, pin) {
     await app.sees('Choose four digits');
@@ -30,6 +19,7 @@ test('a duress PIN ends an SOS offline like any other, and only the contacts kno
     await app.tap(/^SOS options/);
     await showCorolla(app);
     await app.tap('Fingerprint or face', 'switch');
+    await app.look('sos-pin-only');
     await enterPin(app, '2580');
     await app.sees('Off: only a PIN ends it');
     await app.look('sos-options');
@@ -44,6 +34,9 @@ test('a duress PIN ends an SOS offline like any other, and only the contacts kno
     await chooseDuressPin(app, '7391');
     await app.sees('Duress PIN saved');
     await expect(screen).toHaveText(beforeSetting);
+    await app.tap(/^Remove it/);
+    await app.look('duress-remove');
+    await app.tap('Close');
 
     await app.tap('SOS');
     const first = new AppDriver(await sos.openLink());
@@ -87,80 +80,15 @@ test('by consent, the link follows the car until the SOS ends', async ({ app, so
     await link.sees('6.60185, 3.35155', { timeout: 40000 });
     await link.look('link-car');
 
+    await app.tap('Hide this screen. The SOS goes on');
+    await app.sees('Not during an SOS');
+    await app.look('sos-options-shut');
+    await app.tap('Your SOS is on');
+
     await app.tap('End SOS');
     await enterPin(app, '2580');
     await expect.poll(sos.texts).toHaveLength(2);
     await link.page.reload();
     await link.sees('SOS ended');
     await link.seesNo('Corolla');
-});
-
-test('a check-in runs with the phone off: a reminder, then the contacts', async ({ app, sos, phone, addDevice }) => {
-    await addDevice(COROLLA);
-    await sos.getReady();
-    await app.tap(/^Check-in/);
-    await app.tap('2 hours', 'radio');
-    await app.sees(/in (2 h|1 h 59 min)/);
-    await app.look('check-in-new');
-    await app.type('Check in by', 'soon');
-    await app.type('Note (optional)', 'Bolt from Ikeja to Yaba, grey Camry KJA 482 XY');
-    await showCorolla(app);
-    await app.tap('Start check-in');
-    await app.sees('Enter a time like 21:00.');
-    await app.tap('30 min', 'radio');
-    await app.tap('Start check-in');
-    await app.tap('30 more minutes');
-    await enterPin(app, '2580');
-    await app.sees(/^Due \w+, in (1 h|5\d min)/);
-    await app.look('check-in-waiting');
-
-    await app.goOffline();
-    await app.open('/');
-    await app.button(/^Check in by/).waitFor();
-    await app.look('check-in-banner');
-    await app.tap(/^Check in by/);
-    await app.sees('The timer is still running.');
-    await sos.hurryCheckIn();
-    await expect.poll(async () => (await workbench.smsTo(phone)).at(-1).body).toContain('Time to check in');
-    expect(await sos.texts()).toEqual([]);
-    await sos.hurryCheckIn();
-    const link = new AppDriver(await sos.openLink('missed'));
-    await link.sees('grey Camry KJA 482 XY');
-    await link.sees('6.60180, 3.35150');
-    await link.look('link-check-in');
-
-    await app.goOnline();
-    await app.sees('Text sent');
-    await app.look('check-in-missed');
-    await app.tap('Back');
-    await app.tap(/^Protection: You have not checked in/);
-    await app.look('protection-check-in');
-    await app.tap(/^You missed your .* may think that you need help/);
-    await app.tap('Check in now');
-    await enterPin(app, '2580');
-    await app.sees('Checked in');
-    await expect.poll(sos.texts).toContainEqual(expect.stringContaining('was confirmed at'));
-    expect(sos.reports).toEqual([]);
-});
-
-test('a drill sends a TEST with a working link, three times a day', async ({ app, sos }) => {
-    await sos.getReady();
-    await app.look('contacts-tools');
-    for (const count of [1, 2, 3]) {
-        await app.tap(/^Send a test/);
-        await app.sees(count === 1 ? 'Not tested yet' : /^Text sent /);
-        await app.tap('Send test');
-        await app.sees('Now ask each of them if it came');
-        if (count === 1) await app.look('drill-sent');
-        await app.tap('Done');
-    }
-    await app.tap(/^Send a test/);
-    await app.tap('Send test');
-    await app.sees('You can send 3 tests a day.');
-    await app.look('drill-limit');
-
-    expect(await sos.texts()).toEqual(Array(3).fill(expect.stringMatching(/^TEST/)));
-    const link = new AppDriver(await sos.openLink());
-    await link.sees('This is only a test');
-    await link.look('link-drill');
 });

@@ -3,6 +3,14 @@ import { documentsIn } from './emulatorData.js';
 import { expect, test as base, workbench } from './fixtures.js';
 import { newNumber } from './numbers.js';
 
+/** A phone that has a position, and has allowed all that an SOS asks for. */
+export const IN_LAGOS = {
+    permissions: ['geolocation', 'camera', 'microphone'],
+    geolocation: { latitude: 6.4541, longitude: 3.3947, accuracy: 40 },
+};
+
+export const COROLLA = { kind: 'tracker', name: 'Corolla', fix: { lat: 6.6018, lng: 3.3515, speedKmh: 0 } };
+
 async function sessionsOf(uid) {
     const sessions = await documentsIn(`users/${uid}`, 'sosSessions');
     const plain = ([name, value]) => [name, value.integerValue ? Number(value.integerValue) : Object.values(value)[0]];
@@ -15,6 +23,12 @@ export async function enterPin(app, pin) {
     await expect(app.field('Safety PIN')).toBeFocused();
     await expect(app.field('Safety PIN')).toHaveValue('');
     await app.page.keyboard.type(pin);
+}
+
+export async function showCorolla(app) {
+    await expect(app.button('Show Corolla to contacts', 'switch')).not.toBeChecked();
+    await app.tap('Show Corolla to contacts', 'switch');
+    await app.sees('Shown in an emergency');
 }
 
 export const test = base.extend({
@@ -36,7 +50,7 @@ export const test = base.extend({
         async function addContact() {
             await app.tap('Contacts');
             await app.tap('Add contact');
-            await app.type('Name', 'Ọláṣùbọ̀mí Adé');
+            await app.type('Name', 'Ọláṣùbọ̀mí Ògúnlẹ́yẹ-Akínwándé');
             await app.type('Phone number', contact);
             await app.tap('Save');
             await app.sees('Choose four digits');

@@ -12,9 +12,13 @@ import { FRESH_FIX_MS } from '../../../functions/shared/sos.js';
 import { ageInWords, lagosMoment, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 
+// Each leaves room for a contact and the evidence.
+const LIVE_SIZE = { height: 190, leavePx: 660 };
+const PAST_SIZE = { height: 240, leavePx: 700 };
+
 function FixAge({ fix, live }) {
     const now = useNow(SECOND_MS);
-    if (!live) return <Status tone="neutral" words={`Last position at ${lagosMoment(fix.at, now)}`} />;
+    if (!live) return <Status tone="neutral" words={`Last position, ${lagosMoment(fix.at, now)}`} />;
     const fresh = now - fix.at < FRESH_FIX_MS;
     const words = `${fresh ? 'Located' : 'Last known place,'} ${ageInWords(fix.at, now)}`;
     return <Status tone={fresh ? 'live' : 'caution'} words={words} />;
@@ -44,7 +48,7 @@ export default function SosMap({ fix, trail, live }) {
         );
     }
     return (
-        <MapFrame label="SOS map" height={live ? 190 : 240} {...shapes}>
+        <MapFrame label="SOS map" {...(live ? LIVE_SIZE : PAST_SIZE)} {...shapes}>
             <View style={styles.caption}>
                 <FixAge fix={fix} live={live} />
                 <Text variant="small" ink="inkSoft" selectable>

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { noteSchema } from '../../../functions/shared/checkIn.js';
 import {
+    ageInWords,
     DAY_MS,
     lagosClock,
     lagosDayStart,
@@ -37,7 +38,9 @@ export const howSoon = (at, now) =>
 /** Where a check-in stands. It goes by the clock too, since the server's timer runs on while this phone hears nothing. */
 export function checkInStanding({ status, dueAt, alertAt }, now) {
     const [due, alert] = [lagosClock(dueAt), lagosClock(alertAt)];
-    if (status === 'missed') return { tone: 'caution', title: `You missed your ${due} check-in`, words: 'Missed' };
+    if (status === 'missed') {
+        return { tone: 'caution', title: `You missed your ${due} check-in`, words: `Missed ${ageInWords(dueAt, now)}` };
+    }
     if (now >= alertAt) {
         return {
             tone: 'caution',
@@ -48,5 +51,5 @@ export function checkInStanding({ status, dueAt, alertAt }, now) {
     if (status === 'reminded' || now >= dueAt) {
         return { tone: 'caution', title: 'Time to check in', words: `Your contacts are texted at ${alert}` };
     }
-    return { tone: 'accent', title: `Check in by ${due}`, words: `Due ${howSoon(dueAt, now)}` };
+    return { tone: 'accent', title: `Check in by ${due}`, words: `Due in ${minutesUntil(dueAt, now)}` };
 }

@@ -1,5 +1,5 @@
 import { spanInWords } from '../../../functions/shared/time.js';
-import { textStatus } from '../../../utils/textStatus.js';
+import { isTextFailing } from '../../../utils/textStatus.js';
 
 export const OUTCOMES = {
     countdown: { tone: 'alarm', icon: 'timer-outline', words: 'Starting' },
@@ -9,14 +9,13 @@ export const OUTCOMES = {
     contactLost: { tone: 'caution', icon: 'access-point-off', words: 'Contact lost' },
 };
 
-export const hasFailedText = ({ texts }) => Object.values(texts).some((state) => textStatus(state).tone === 'caution');
+export const hasFailedText = ({ texts }) => Object.values(texts).some(isTextFailing);
 
 export function whoIsTexted(contacts) {
     if (contacts.length === 0) return 'your contacts';
     const [first, second] = contacts.map(({ name }) => name);
-    return contacts.length === 1
-        ? first
-        : `${first} and ${contacts.length > 2 ? `${contacts.length - 1} others` : second}`;
+    if (contacts.length === 1) return first;
+    return `${first} and ${contacts.length > 2 ? `${contacts.length - 1} others` : second}`;
 }
 
 /** The answer to "who knows?" in one line. */

@@ -6,10 +6,26 @@ import RunningCheckIn from './RunningCheckIn.jsx';
 import Button from '../../../../components/Button.jsx';
 import EmptyState from '../../../../components/EmptyState.jsx';
 import Loading from '../../../../components/Loading.jsx';
+import SafetyPinOffer from '../../../../components/SafetyPinOffer.jsx';
 import Screen from '../../../../components/Screen.jsx';
 import { selectProfile } from '../../../../services/session.js';
 import { checkInSlice } from '../../checkInSlice.js';
 import { selectHasNobody } from '../../slice.js';
+
+function NotReady({ hasNobody }) {
+    return (
+        <>
+            <EmptyState
+                icon="timer-outline"
+                title={hasNobody ? 'Add a contact first' : 'Set a safety PIN first'}
+                text="A check-in texts your contacts unless you confirm it with your safety PIN."
+            >
+                {hasNobody && <Button title="Go to Contacts" onPress={() => router.dismissTo('/contacts')} />}
+            </EmptyState>
+            {!hasNobody && <SafetyPinOffer title="It guards your home too" />}
+        </>
+    );
+}
 
 export default function CheckInScreen() {
     const { current, updatedAt } = useSelector(checkInSlice.selectSlice);
@@ -21,17 +37,7 @@ export default function CheckInScreen() {
     if (loaded && profile.hasSafetyPin && !hasNobody) return <NewCheckIn />;
     return (
         <Screen title="Check-in">
-            {loaded ? (
-                <EmptyState
-                    icon="timer-outline"
-                    title={hasNobody ? 'Add a contact first' : 'Set a safety PIN first'}
-                    text="A check-in texts your contacts unless you confirm it with your safety PIN."
-                >
-                    <Button title="Go to Contacts" onPress={() => router.dismissTo('/contacts')} />
-                </EmptyState>
-            ) : (
-                <Loading what="your check-in" />
-            )}
+            {loaded ? <NotReady hasNobody={hasNobody} /> : <Loading what="your check-in" />}
         </Screen>
     );
 }

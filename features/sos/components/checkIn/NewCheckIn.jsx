@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import CheckInPlan from './CheckInPlan.jsx';
 import Button from '../../../../components/Button.jsx';
 import Field from '../../../../components/Field.jsx';
+import LeaveDialog from '../../../../components/LeaveDialog.jsx';
 import Notice from '../../../../components/Notice.jsx';
 import Screen from '../../../../components/Screen.jsx';
 import Segments from '../../../../components/Segments.jsx';
@@ -12,6 +13,7 @@ import { CHECK_IN_GRACE_MS } from '../../../../functions/shared/checkIn.js';
 import { lagosClock, MINUTE_MS } from '../../../../functions/shared/time.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm.js';
+import { useStepBack } from '../../../../hooks/useStepBack.js';
 import { callOwner } from '../../../../services/server.js';
 import { checkInFormSchema, howSoon, nextTimeOf } from '../../utils/checkIn.js';
 import BeaconToggles from '../options/BeaconToggles.jsx';
@@ -28,8 +30,10 @@ export default function NewCheckIn() {
         defaultValues: { dueAt: span.time, note: '' },
         save: (checkIn) => callOwner('sos.startCheckIn', checkIn),
     });
-    const typed = useWatch({ control: form.control, name: 'dueAt' });
+    const [typed, note] = useWatch({ control: form.control, name: ['dueAt', 'note'] });
     const dueAt = nextTimeOf(typed, now);
+    const [leaving, setLeaving] = useState(null);
+    useStepBack(note.trim() && ((leave) => setLeaving({ leave })));
 
     function choose(minutes) {
         const chosen = spanOf(minutes);
@@ -46,7 +50,7 @@ export default function NewCheckIn() {
     return (
         <Screen title="Check-in" footer={footer}>
             <Text variant="title" level={2}>
-                When should you be there?
+                When will you arrive?
             </Text>
             <Segments
                 label="Time from now"
@@ -70,13 +74,14 @@ export default function NewCheckIn() {
                 name="note"
                 label="Note (optional)"
                 placeholder="Your route, who you are with, the taxi’s plate"
-                hint="Your contacts see it only if you need help."
+                hint="Your contacts see it only in an emergency."
                 multiline
                 textAlignVertical="top"
                 onSubmitEditing={null}
             />
             {dueAt && <CheckInPlan dueAt={dueAt} alertAt={dueAt + CHECK_IN_GRACE_MS} />}
             <BeaconToggles />
+            <LeaveDialog title="Leave without starting it?" leaving={leaving} onClose={() => setLeaving(null)} />
         </Screen>
     );
 }

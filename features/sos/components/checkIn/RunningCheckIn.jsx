@@ -25,7 +25,7 @@ import { checkInStanding } from '../../utils/checkIn.js';
 import ContactsNotified from '../ContactsNotified.jsx';
 
 const MORE_TIME = `${CHECK_IN_MORE_MS / MINUTE_MS} more minutes`;
-const OFFLINE_WORDS = 'The timer is still running. Get online to check in, or ring your contacts to tell them.';
+const OFFLINE_WORDS = 'Your check-in is still on. Get online to confirm it, or ring your contacts.';
 
 const CONFIRM = { action: 'sos.confirmCheckIn', title: 'Check in?', confirm: 'Check in', done: 'Checked in' };
 const ASKS = {
@@ -46,26 +46,31 @@ export default function RunningCheckIn({ checkIn }) {
     const vehicles = useBeacons().flatMap(({ name, shown }) => (shown ? name : []));
     const [asking, setAsking] = useState(null);
     const missed = checkIn.status === 'missed';
-    const { action, done, ...ask } = ASKS[missed ? 'confirmLate' : (asking ?? 'confirm')];
+    const confirming = missed ? ASKS.confirmLate : ASKS.confirm;
+    const { action, done, ...ask } = asking === 'putOff' ? ASKS.putOff : confirming;
 
-    const footer = (
-        <>
-            <Button icon="check" title="Check in now" onPress={() => setAsking('confirm')} />
-            {!missed && <Button kind="plain" size="small" title={MORE_TIME} onPress={() => setAsking('putOff')} />}
-        </>
-    );
+    const footer = <Button icon="check" title="Check in now" onPress={() => setAsking('confirm')} />;
     return (
         <Screen title="Check-in" footer={footer}>
+            {offline && <Notice icon="cloud-off-outline" title="No connection" text={OFFLINE_WORDS} />}
             <Card style={styles.clock}>
                 <Text variant="label" ink="inkSoft">
-                    Check in by
+                    {missed ? 'Was due at' : 'Check in by'}
                 </Text>
                 <Text variant="display" maxFontSizeMultiplier={1.2} style={styles.time}>
                     {lagosClock(checkIn.dueAt)}
                 </Text>
                 <Status tone={tone} words={words} />
+                {!missed && (
+                    <Button
+                        kind="plain"
+                        size="small"
+                        title={MORE_TIME}
+                        onPress={() => setAsking('putOff')}
+                        style={styles.more}
+                    />
+                )}
             </Card>
-            {offline && <Notice icon="cloud-off-outline" title="No connection" text={OFFLINE_WORDS} />}
             {missed ? <ContactsNotified contacts={checkIn.contacts} /> : <CheckInPlan {...checkIn} />}
             <Section title={missed ? 'Their link shows' : 'Their link would show'}>
                 <RowGroup>
@@ -87,5 +92,6 @@ export default function RunningCheckIn({ checkIn }) {
 
 const styles = StyleSheet.create({
     clock: { alignItems: 'center', gap: SPACE.xs, paddingVertical: SPACE.gutter },
+    more: { marginTop: SPACE.md },
     time: { fontSize: 56, lineHeight: 64 },
 });

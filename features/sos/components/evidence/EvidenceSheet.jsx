@@ -17,7 +17,7 @@ import { evidenceUri, shareEvidence } from '../../services/evidenceFiles.js';
 export const evidenceTitle = ({ type, createdAt }) =>
     `${type === 'photo' ? 'Photo' : 'Audio'} at ${formatLagos(createdAt, 'HH:mm:ss')}`;
 
-function Exhibit({ item, onPrevious, onNext }) {
+function Exhibit({ item, onPrevious, onNext, isLast }) {
     const { accent } = usePalette();
     const [uri, setUri] = useState(null);
     const [problem, setProblem] = useState(null);
@@ -48,7 +48,9 @@ function Exhibit({ item, onPrevious, onNext }) {
                         style={StyleSheet.absoluteFill}
                     />
                 )}
-                {uri && !isPhoto && <AudioPlayer uri={uri} durationSec={item.durationSec} onFinish={onNext} />}
+                {uri && !isPhoto && (
+                    <AudioPlayer uri={uri} durationSec={item.durationSec} onFinish={!isLast && onNext} />
+                )}
             </Card>
             <Notice text={problem} />
             <View style={styles.actions}>
@@ -71,15 +73,13 @@ export default function EvidenceSheet({ evidence, shownId, onShow }) {
     const item = evidence.find(({ id }) => id === shownId);
     if (!item) return null;
     const alike = evidence.filter(({ type }) => type === item.type);
-
-    function step(by) {
-        const neighbour = alike[alike.indexOf(item) + by];
-        return neighbour && (() => onShow(neighbour.id));
-    }
+    const index = alike.indexOf(item);
+    // The arrows go round, so that Share never slides under a finger that is stepping through.
+    const step = (by) => alike.length > 1 && (() => onShow(alike.at((index + by) % alike.length).id));
 
     return (
         <Sheet open title={evidenceTitle(item)} onClose={() => onShow(null)}>
-            <Exhibit key={item.id} item={item} onPrevious={step(-1)} onNext={step(1)} />
+            <Exhibit key={item.id} item={item} onPrevious={step(-1)} onNext={step(1)} isLast={item === alike.at(-1)} />
         </Sheet>
     );
 }

@@ -1,6 +1,6 @@
 import { CameraView } from 'expo-camera';
 import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
 import { SECOND_MS } from '../../../../functions/shared/time.js';
@@ -8,6 +8,7 @@ import { SECOND_MS } from '../../../../functions/shared/time.js';
 const PHOTO_EVERY_MS = 20 * SECOND_MS;
 // A camera that has just opened has not found its exposure yet.
 const SETTLE_MS = 1200;
+const SHOT_LIMIT_MS = PHOTO_EVERY_MS - SECOND_MS;
 const MAX_MISSES = 3;
 const SIDES = ['back', 'front'];
 
@@ -15,7 +16,15 @@ const SIDES = ['back', 'front'];
 function Shot({ facing, keep, onDone }) {
     const camera = useRef(null);
     const timer = useRef(null);
-    useEffect(() => () => clearTimeout(timer.current), []);
+    const giveUp = useEffectEvent(() => onDone(false));
+
+    useEffect(() => {
+        const limit = setTimeout(() => giveUp(), SHOT_LIMIT_MS);
+        return () => {
+            clearTimeout(limit);
+            clearTimeout(timer.current);
+        };
+    }, []);
 
     async function take() {
         const { uri } = await camera.current.takePictureAsync({ quality: 0.4, imageType: 'jpg', shutterSound: false });

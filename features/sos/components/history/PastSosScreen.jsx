@@ -6,7 +6,6 @@ import PastSosSummary from './PastSosSummary.jsx';
 import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
 import EmptyState from '../../../../components/EmptyState.jsx';
-import Loading from '../../../../components/Loading.jsx';
 import PinGate from '../../../../components/PinGate.jsx';
 import Row from '../../../../components/Row.jsx';
 import Screen from '../../../../components/Screen.jsx';
@@ -21,6 +20,7 @@ import { discardCopies } from '../../services/evidenceFiles.js';
 import { leaveQueue } from '../../services/evidenceQueue.js';
 import { outcomeWords } from '../../utils/words.js';
 import EvidenceSheet, { evidenceTitle } from '../evidence/EvidenceSheet.jsx';
+import RecordStatus from '../RecordStatus.jsx';
 
 function EvidenceRow({ item, onPress }) {
     return (
@@ -67,8 +67,8 @@ export default function PastSosScreen() {
             subtitle={session && outcomeWords(session)}
             list={list}
         >
+            <RecordStatus what="this SOS" loaded={session !== undefined} />
             {session && <PastSosSummary session={session} trail={trail} evidence={evidence} />}
-            {session === undefined && <Loading what="this SOS" />}
             {session === null && (
                 <EmptyState
                     icon="history"

@@ -16,7 +16,7 @@ export default function PastSosSummary({ session, trail, evidence }) {
     const fix = useMemo(() => lastFixOf(session), [session]);
     const sharing = useWrite(() => shareTrail(session, trail), undefined, { local: true });
     if (session.status === 'cancelled') {
-        const text = 'Nobody was texted, and no location was kept.';
+        const text = 'No text or location was sent.';
         return <EmptyState icon="close" tone="neutral" title="Cancelled in the countdown" text={text} />;
     }
 

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import Card from '../../../../components/Card.jsx';
 import EmptyState from '../../../../components/EmptyState.jsx';
-import Loading from '../../../../components/Loading.jsx';
+import Notice from '../../../../components/Notice.jsx';
 import Row from '../../../../components/Row.jsx';
 import Screen from '../../../../components/Screen.jsx';
 import Text from '../../../../components/Text.jsx';
@@ -12,7 +12,9 @@ import { formatLagos, lagosClock, lagosDay } from '../../../../functions/shared/
 import { useNewestFirst } from '../../../../hooks/useNewestFirst.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { selectUid } from '../../../../services/session.js';
+import { selectUnsentEvidenceWords } from '../../evidenceSlice.js';
 import { OUTCOMES, outcomeWords } from '../../utils/words.js';
+import RecordStatus from '../RecordStatus.jsx';
 
 const PAGE_ROWS = 30;
 
@@ -41,17 +43,19 @@ export default function SosHistoryScreen() {
     const now = useNow();
     const path = userPath(useSelector(selectUid), 'sosSessions');
     const [sessions, pageAfter] = useNewestFirst(path, 'startedAt', PAGE_ROWS);
+    const unsentEvidence = useSelector(selectUnsentEvidenceWords);
 
     const text = 'After an SOS, its trail, photos and audio are kept here for 30 days.';
     const list = {
         data: sessions,
         renderItem: ({ item }) => <PastSosRow session={item} now={now} />,
         onEndReached: pageAfter(sessions),
-        ListEmptyComponent: sessions ? (
-            <EmptyState icon="history" title="No SOS in the last 30 days" text={text} />
-        ) : (
-            <Loading what="your SOS history" />
-        ),
+        ListEmptyComponent: sessions && <EmptyState icon="history" title="No SOS on record" text={text} />,
     };
-    return <Screen title="SOS history" list={list} />;
+    return (
+        <Screen title="SOS history" list={list}>
+            <RecordStatus what="your history" loaded={Boolean(sessions)} />
+            <Notice icon="cloud-upload-outline" text={unsentEvidence} />
+        </Screen>
+    );
 }

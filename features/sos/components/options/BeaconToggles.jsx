@@ -31,8 +31,8 @@ export default function BeaconToggles({ children }) {
     return (
         <Section title="Show your vehicle">
             <Text variant="small" ink="inkSoft">
-                Phones get taken first. In an emergency, such as an SOS or a missed check-in, your contacts can also see
-                where a vehicle is.
+                Phones get taken first. In an emergency, such as an SOS or a missed check-in, your contacts can follow a
+                vehicle too.
             </Text>
             <RowGroup>
                 {beacons.length > 0 ? beacons.map((beacon) => <BeaconToggle key={beacon.id} {...beacon} />) : children}

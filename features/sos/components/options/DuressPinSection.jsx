@@ -21,7 +21,8 @@ function DuressPinSteps({ onSaved }) {
             <NewPinEntry label="Duress PIN" save={(duressPin) => saveDuressPin(duressPin, pin).then(onSaved)} />
             <Notice
                 tone="accent"
-                text="Do not try it out later. Wherever you type it, your contacts are warned and see your chosen vehicles for 24 hours. Nobody can call that off."
+                title="Do not try it out later"
+                text="It warns your contacts, and shows them your chosen vehicles for 24 hours. Nobody can call that off."
             />
         </>
     );
@@ -40,14 +41,14 @@ export default function DuressPinSection() {
     return (
         <Section title="Duress PIN">
             <Text variant="small" ink="inkSoft">
-                A second PIN, for when someone forces you. It does all that your safety PIN does, and secretly tells
-                your contacts that you are under threat. Maigadi never shows whether you have one.
+                For when someone forces you. It works like your safety PIN, and secretly warns your contacts. Maigadi
+                never shows whether you have one.
             </Text>
             <RowGroup>
                 <Row
                     icon="shield-key-outline"
                     title="Set a duress PIN"
-                    detail="Replaces any earlier one"
+                    detail="Or replace yours"
                     onPress={() => setShowing('set')}
                 />
                 <Row

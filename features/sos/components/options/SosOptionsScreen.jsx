@@ -9,6 +9,7 @@ import Loading from '../../../../components/Loading.jsx';
 import PinGate from '../../../../components/PinGate.jsx';
 import Row from '../../../../components/Row.jsx';
 import RowGroup from '../../../../components/RowGroup.jsx';
+import SafetyPinOffer from '../../../../components/SafetyPinOffer.jsx';
 import Screen from '../../../../components/Screen.jsx';
 import Section from '../../../../components/Section.jsx';
 import ToggleRow from '../../../../components/ToggleRow.jsx';
@@ -42,22 +43,17 @@ function BiometricToggle({ allowed }) {
 function Options({ profile }) {
     return (
         <>
-            <Section title="Ending an SOS">
-                <RowGroup>
-                    {profile.hasSafetyPin ? (
-                        <BiometricToggle allowed={!profile.endsByPinOnly} />
-                    ) : (
-                        <Row
-                            icon="dialpad"
-                            tone="caution"
-                            title="Set a safety PIN first"
-                            detail="In Settings"
-                            onPress={() => router.dismissTo('/settings')}
-                        />
-                    )}
-                </RowGroup>
-            </Section>
-            {profile.hasSafetyPin && <DuressPinSection />}
+            <SafetyPinOffer title="No safety PIN" />
+            {profile.hasSafetyPin && (
+                <>
+                    <Section title="Ending an SOS">
+                        <RowGroup>
+                            <BiometricToggle allowed={!profile.endsByPinOnly} />
+                        </RowGroup>
+                    </Section>
+                    <DuressPinSection />
+                </>
+            )}
             <BeaconToggles>
                 <Row icon="plus" title="Add a tracker" onPress={() => router.navigate('/add-device')} />
             </BeaconToggles>

@@ -21,6 +21,7 @@ import { selectRecipients, selectSession, sosCancelled } from '../../slice.js';
 import { whoIsTexted } from '../../utils/words.js';
 
 const FRAME_MS = 50;
+const RING_SHARE = 0.29;
 
 const cancel = (dispatch, getState) => {
     dispatch(sosCancelled(Date.now()));
@@ -63,7 +64,7 @@ export default function Countdown({ session }) {
                     <Text variant="title" ink="onFill" level={1} centred>
                         Sending SOS in
                     </Text>
-                    <CountdownRing leftMs={leftMs} seconds={seconds} size={Math.min(260, height * 0.29)} />
+                    <CountdownRing leftMs={leftMs} seconds={seconds} size={height * RING_SHARE} />
                     <Text variant="strong" ink="onFill" centred>
                         To {whoIsTexted(contacts)}
                     </Text>

@@ -4,13 +4,13 @@ import ContactsNotified from '../ContactsNotified.jsx';
 import { ENDING_WORDS } from './EndSosPrompt.jsx';
 import SosFooter from './SosFooter.jsx';
 import SosHeadline from './SosHeadline.jsx';
-import Loading from '../../../../components/Loading.jsx';
 import PinGate from '../../../../components/PinGate.jsx';
 import Screen from '../../../../components/Screen.jsx';
 import { lastFixOf } from '../../../../functions/shared/sos.js';
 import { callSos } from '../../../../services/sosServer.js';
 import { showToast } from '../../../../services/toast.js';
 import { useSosRecord } from '../../hooks/useSosRecord.js';
+import RecordStatus from '../RecordStatus.jsx';
 import SosMap from '../SosMap.jsx';
 
 /** An SOS from a phone that is lost, stolen or flat, as the owner's replacement phone shows it. */
@@ -29,13 +29,12 @@ export default function SosElsewhere({ id }) {
                 startedAt={session?.startedAt}
                 summary="From another phone. This one is not sharing its location."
             />
-            {session ? (
+            <RecordStatus what="this SOS" loaded={Boolean(session)} />
+            {session && (
                 <>
                     <SosMap live fix={lastFixOf(session)} trail={trail} />
                     <ContactsNotified contacts={session.contacts} />
                 </>
-            ) : (
-                <Loading what="this SOS" />
             )}
             <PinGate
                 open={ending}

@@ -10,13 +10,16 @@ import { hasFailedText } from '../../utils/words.js';
 
 const RETRYING = 'Trying again every 10 seconds.';
 
+function unsentWords({ status, opened }) {
+    if (status === 'active' && opened) return `Your contacts cannot see where you are now. ${RETRYING}`;
+    if (status === 'active') return `${RETRYING} A text from your own SIM needs no data.`;
+    if (status === 'cancelled') return `Your contacts may be alerted, though you cancelled. ${RETRYING}`;
+    if (opened) return `Your contacts have not been told that it is over. ${RETRYING}`;
+    return `Your contacts may know nothing of this SOS. ${RETRYING}`;
+}
+
 function describe(session) {
-    const unsent = (text) => ({ icon: 'cloud-off-outline', title: 'Unsent', text });
-    if (session.status !== 'active') {
-        return session.unsent && unsent(`Your contacts have not been told that it is over. ${RETRYING}`);
-    }
-    if (session.unsent && !session.opened) return unsent(`${RETRYING} A text from your own SIM needs no data.`);
-    if (session.unsent) return unsent(`Your contacts cannot see where you are now. ${RETRYING}`);
+    if (session.unsent) return { icon: 'cloud-off-outline', title: 'Unsent', text: unsentWords(session) };
     return hasFailedText(session) && { title: 'Not everyone was texted', text: 'You can text them from your own SIM.' };
 }
 
@@ -26,7 +29,7 @@ export default function UnsentNotice({ session }) {
     const texting = useWrite(
         async () => {
             await composeOwnText(store.getState(), session);
-            setNote('Maigadi cannot tell whether your text went. Check in your messages.');
+            setNote('Maigadi cannot tell whether your text went. Look in your messages.');
         },
         setNote,
         { local: true },

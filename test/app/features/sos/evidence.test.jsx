@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import AudioWitness from '../../../../features/sos/components/evidence/AudioWitness.jsx';
 import CaptureToggles from '../../../../features/sos/components/evidence/CaptureToggles.jsx';
+import PhotoWitness from '../../../../features/sos/components/evidence/PhotoWitness.jsx';
 import { captureSet, countdownFinished, selectSession, sosTapped } from '../../../../features/sos/slice.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 
@@ -21,6 +23,8 @@ jest.mock('expo-audio', () => ({
     useAudioRecorder: () => mockRecorder,
 }));
 
+jest.mock('expo-camera', () => ({ Camera: {}, CameraView: () => null }));
+
 function Evidence() {
     return (
         <>
@@ -35,4 +39,13 @@ test('a phone that refuses to record from a pocket records on screen, and says s
     renderScreen(<Evidence />, [tapped, countdownFinished(1), captureSet({ type: 'audio', on: true })]);
     await screen.findByText(/Audio pauses when Maigadi is off screen/);
     expect(mockRecorder.record).toHaveBeenCalled();
+});
+
+test('a camera that never opens does not pass for one that is taking photos', async () => {
+    jest.useFakeTimers();
+    AppState.currentState = 'active';
+    const fail = jest.fn();
+    renderScreen(<PhotoWitness capture={{ fail }} />);
+    for (let second = 0; second < 60; second++) await act(() => jest.advanceTimersByTimeAsync(1000));
+    expect(fail.mock.calls).toEqual([[expect.stringContaining('Photos stopped')]]);
 });

@@ -1,0 +1,60 @@
+import { AppDriver } from '../support/AppDriver.js';
+import { expect, workbench } from '../support/fixtures.js';
+import { COROLLA, enterPin, IN_LAGOS, showCorolla, test } from '../support/sosFixtures.js';
+
+test.use(IN_LAGOS);
+
+test('a check-in runs with the phone off: a reminder, then the contacts', async ({ app, sos, phone, addDevice }) => {
+    await addDevice(COROLLA);
+    await sos.getReady();
+    await app.tap(/^Check-in/);
+    await app.tap('2 hours', 'radio');
+    await app.sees(/in (2 h|1 h 59 min)/);
+    await app.look('check-in-new');
+    await app.type('Check in by', 'soon');
+    await app.type('Note (optional)', 'Bolt from Ikeja to Yaba, grey Camry KJA 482 XY');
+    await showCorolla(app);
+    await app.tap('Back');
+    await app.sees('Leave without starting it?');
+    await app.look('check-in-leave');
+    await app.tap('Stay');
+    await app.tap('Start check-in');
+    await app.sees('Enter a time like 21:00.');
+    await app.tap('30 min', 'radio');
+    await app.tap('Start check-in');
+    await app.tap('30 more minutes');
+    await app.look('check-in-more-time');
+    await enterPin(app, '2580');
+    await app.sees(/^Due in (1 h|5\d min)/);
+    await app.look('check-in-waiting');
+
+    await app.goOffline();
+    await app.open('/');
+    await app.button(/^Check in by/).waitFor();
+    await app.look('check-in-banner');
+    await app.tap(/^Check in by/);
+    await app.sees('Your check-in is still on.');
+    await app.look('check-in-offline');
+    await sos.hurryCheckIn();
+    await expect.poll(async () => (await workbench.smsTo(phone)).at(-1).body).toContain('Time to check in');
+    expect(await sos.texts()).toEqual([]);
+    await sos.hurryCheckIn();
+    const link = new AppDriver(await sos.openLink('missed'));
+    await link.sees('grey Camry KJA 482 XY');
+    await link.sees('6.60180, 3.35150');
+    await link.look('link-check-in');
+
+    await app.goOnline();
+    await app.sees('Text sent');
+    await app.look('check-in-missed');
+    await app.tap('Back');
+    await app.tap(/^Protection: You have not checked in/);
+    await app.look('protection-check-in');
+    await app.tap(/^You missed your .* may think that you need help/);
+    await app.tap('Check in now');
+    await app.look('check-in-confirm');
+    await enterPin(app, '2580');
+    await app.sees('Checked in');
+    await expect.poll(sos.texts).toContainEqual(expect.stringContaining('was confirmed at'));
+    expect(sos.reports).toEqual([]);
+});
