@@ -1,4 +1,4 @@
-import { stopwatch } from '../functions/shared/time.js';
+import { HOUR_MS, spanInWords, stopwatch } from '../functions/shared/time.js';
 
 const WORDS = {
     offline: 'No connection',
@@ -16,10 +16,13 @@ export class Problem extends Error {
     }
 }
 
+// "23:59:56" would read as a time of day.
+const waitInWords = (waitMs) => (waitMs < HOUR_MS ? stopwatch(waitMs) : spanInWords(waitMs));
+
 export function problemWords(error) {
     if (!(error instanceof Problem)) return 'Something went wrong on this phone. Try again.';
     const { retryInMs } = error.details;
-    return retryInMs ? `${error.message} Try again in ${stopwatch(retryInMs)}.` : error.message;
+    return retryInMs ? `${error.message} Try again in ${waitInWords(retryInMs)}.` : error.message;
 }
 
 /** True when the same request may succeed if it is simply sent again. */
