@@ -68,6 +68,7 @@ test('trips from a dead zone are listed by Lagos day, drawn, and kept for offlin
     await app.look('vehicle-trips');
     await app.tap(/^00:17 – 00:27\s*6 km · 10 min/);
     await expect(app.page.getByRole('img', { name: 'Start: 6.45410, 3.39470' })).toBeVisible();
+    await app.sees('Top speed');
     await app.look('vehicle-route');
     await app.tap('Close');
 
@@ -76,7 +77,7 @@ test('trips from a dead zone are listed by Lagos day, drawn, and kept for offlin
     await app.tap('Trips', 'tab');
     await app.look('vehicle-offline');
     await app.tap(/^18:02 – 18:08/);
-    await app.sees('Connect to the internet to load this route');
+    await app.sees('A rough outline');
     await app.look('vehicle-route-offline');
 });
 
@@ -151,6 +152,11 @@ test('11. Engine cut at speed', async ({ app, addDevice }) => {
     await app.sees('The tracker has not answered the restore');
     await app.seesNo('Engine is cut');
     await app.look('engine-waiting');
+    await app.tap('Back');
+    await expect(app.button(CAR_CARD)).toContainText('Engine state unknown');
+    await app.look('home-engine-unknown');
+    await app.tap(CAR_CARD);
+    await app.tap('Controls', 'tab');
 
     await tracker.change({ ackDelaySec: 0 });
     await app.sees('Engine can run');
@@ -163,7 +169,4 @@ test('11. Engine cut at speed', async ({ app, addDevice }) => {
     await tracker.change({ fix: { ...HOME, speedKmh: 40 } });
     await app.sees('The vehicle passed 20 km/h before the tracker answered');
     await app.look('engine-unconfirmed');
-    await app.tap('Back');
-    await expect(app.button(CAR_CARD)).toContainText('Engine state unknown');
-    await app.look('home-engine-unknown');
 });

@@ -28,7 +28,7 @@ export default function AccessLog({ device }) {
     ) : (
         <EmptyState
             icon="history"
-            title={filter === 'all' ? 'Nobody has used this lock yet' : 'No entries of this kind'}
+            title={filter === 'all' ? 'No entries yet' : 'No entries of this kind'}
             text="Each try at the door is listed here for a year."
         />
     );

@@ -15,7 +15,7 @@ import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
 import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
 import { usePinSheets } from '../hooks/usePinSheets.js';
 import { followLock } from '../services/followLock.js';
-import { boltIcon, lockStatus } from '../utils/lockStatus.js';
+import { boltIcon, JAM_ADVICE, lockStatus } from '../utils/lockStatus.js';
 
 const REFUSAL_SHOWN_MS = HOUR_MS;
 
@@ -31,10 +31,11 @@ function RefusedUnlock({ at }) {
 }
 
 function Overview({ device, sheets }) {
-    const { refusedUnlock } = device.lock;
+    const { bolt, refusedUnlock } = device.lock;
     return (
         <>
             <DeviceSummary device={device} describe={lockStatus} icon={boltIcon(device)} />
+            {bolt === 'jammed' && <Notice text={JAM_ADVICE} />}
             {refusedUnlock && <RefusedUnlock at={refusedUnlock.at} />}
             <Passwords device={device} sheets={sheets} />
             <Notice

@@ -5,7 +5,7 @@ import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { lagosClock } from '../../../functions/shared/time.js';
 
-export const METHOD_TITLES = { fingerprint: 'Fingerprint', pin: 'PIN', card: 'Card', guestPin: 'Guest PIN' };
+export const METHOD_TITLES = { guestPin: 'Guest PIN', pin: 'PIN', card: 'Card', fingerprint: 'Fingerprint' };
 
 const METHOD_ICONS = {
     fingerprint: 'fingerprint',

@@ -24,9 +24,9 @@ const renameSchema = z.object({ name: nameSchema });
 
 const ACTIONS = {
     rename: { icon: 'pencil-outline', title: 'Rename' },
-    freeze: { icon: 'snowflake', title: 'Freeze', detail: 'Until you unfreeze it' },
-    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze', detail: 'Let it work again' },
-    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke', detail: 'For good' },
+    freeze: { icon: 'snowflake', title: 'Freeze' },
+    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze' },
+    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke' },
 };
 
 function verbsFor({ asked, validTo }, now) {
@@ -68,9 +68,7 @@ export default function PasswordActions({ device, password, onClose }) {
         else change.run(verb);
     }
 
-    const drawAction = (verb) => (
-        <Row key={verb} {...ACTIONS[verb]} label={ACTIONS[verb].title} end={false} onPress={() => choose(verb)} />
-    );
+    const drawAction = (verb) => <Row key={verb} {...ACTIONS[verb]} end={false} onPress={() => choose(verb)} />;
 
     return (
         <Sheet open title={password.name} onClose={onClose}>

@@ -1,11 +1,11 @@
-import { guestsInDoubt } from './lockStatus.js';
+import { guestsInDoubt, JAM_ADVICE } from './lockStatus.js';
 import { isSettled, needsShuttingOut } from '../../../functions/shared/locks.js';
 import { selectDevices } from '../../devices/slice.js';
 import { concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
 import { selectFollowedLocks, selectPasswords } from '../selectors.js';
 
 const BOLTS = {
-    jammed: { type: 'doorAtRisk', words: 'Jammed', detail: 'The door may not be locked. Free the bolt by hand.' },
+    jammed: { type: 'doorAtRisk', words: 'Jammed', detail: JAM_ADVICE },
     unlocked: { type: 'unlocked', words: 'Unlocked', detail: 'Lock it at the door.' },
 };
 
@@ -15,6 +15,7 @@ function currentPasswords(state, device) {
     return selectFollowedLocks(state).includes(device) ? passwords : passwords.filter(({ unsent }) => unsent);
 }
 
+/** The phone's list knows at once. The device's own summary knows only after 30 s, but needs no list. */
 function guestsNotShutOut(device, passwords, now) {
     const isUnconfirmed = (password) => password.unsent || (needsShuttingOut(password) && !isSettled(password));
     const listed = passwords.filter((password) => isUnconfirmed(password) && password.validTo > now);

@@ -7,6 +7,8 @@ const BOLTS = {
     jammed: { tone: 'caution', words: 'Jammed', icon: 'lock-alert-outline' },
 };
 
+export const JAM_ADVICE = 'The door may not be locked. Free the bolt by hand.';
+
 /** A lock that has gone quiet is never called locked, only what it was when last heard. */
 export function lockStatus(device, now) {
     const bolt = BOLTS[device.lock.bolt];

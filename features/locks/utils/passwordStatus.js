@@ -36,7 +36,7 @@ function atTheDoor(password, now) {
 
 function causeOf({ refusal }, { online, lastSeenAt }, now) {
     if (refusal) return REFUSALS.get(refusal) ?? `The lock refused it: “${refusal}”.`;
-    if (online) return 'The lock has not answered. It may be asleep: touch its keypad.';
+    if (online) return 'The lock may be asleep. Touch its keypad.';
     return lastSeenAt ? `Lock offline since ${lagosMoment(lastSeenAt, now)}.` : 'The lock has not been online yet.';
 }
 

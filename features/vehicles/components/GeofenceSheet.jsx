@@ -18,6 +18,19 @@ function AlertChoice({ form, name, ...row }) {
 
 export default function GeofenceSheet({ device, editor: { form, draft, close, remove } }) {
     const [deleting, setDeleting] = useState(false);
+    if (deleting) {
+        return (
+            <Dialog
+                open
+                icon="trash-can-outline"
+                title={`Delete ${draft.name}?`}
+                text={`You will no longer hear when ${device.name} enters or leaves it.`}
+                confirm="Delete"
+                onConfirm={remove}
+                onClose={() => setDeleting(false)}
+            />
+        );
+    }
     return (
         <Sheet open title={draft.isNew ? 'New geofence' : 'Edit geofence'} onClose={close}>
             <GeofenceMap device={device} form={form} />
@@ -37,15 +50,6 @@ export default function GeofenceSheet({ device, editor: { form, draft, close, re
                     onPress={() => setDeleting(true)}
                 />
             )}
-            <Dialog
-                open={deleting}
-                icon="trash-can-outline"
-                title={`Delete ${draft.name}?`}
-                text={`You will no longer hear when ${device.name} enters or leaves it.`}
-                confirm="Delete"
-                onConfirm={remove}
-                onClose={() => setDeleting(false)}
-            />
         </Sheet>
     );
 }

@@ -11,7 +11,7 @@ export default function LiveMap({ device }) {
         <MapFrame
             label={`Map of ${device.name}`}
             height={170}
-            leavePx={520}
+            leavePx={580}
             focus={[pin]}
             pins={[pin]}
             lines={trail.length > 1 ? [{ id: 'trail', points: trail, ink: pin.ink }] : []}

@@ -1,6 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 
-import Loading from '../../../components/Loading.jsx';
 import MapFrame from '../../../components/MapFrame.jsx';
 import Sheet from '../../../components/Sheet.jsx';
 import Status from '../../../components/Status.jsx';
@@ -9,10 +8,10 @@ import { SPACE } from '../../../constants/metrics.js';
 import { lagosClock, lagosDay } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useTripRoute } from '../hooks/useTripRoute.js';
-import { cornersOf } from '../utils/mapShapes.js';
+import { cornersOf, sketchPoints } from '../utils/mapShapes.js';
 import { distanceWords, durationWords } from '../utils/measures.js';
 
-function RouteMap({ trip, route }) {
+function RouteMap({ trip, route, rough }) {
     const end = ({ lat, lng }, label, ink) => ({ id: label, lat, lng, label, ink });
     return (
         <MapFrame
@@ -27,6 +26,11 @@ function RouteMap({ trip, route }) {
                 <Status tone="accent" words={`Left ${lagosClock(trip.startAt)}`} />
                 <Status tone="live" words={`${trip.underway ? 'Seen' : 'Ended'} ${lagosClock(trip.endAt)}`} />
             </View>
+            {rough && (
+                <Text variant="small" ink="inkSoft" style={styles.note}>
+                    A rough outline, until the route has loaded.
+                </Text>
+            )}
         </MapFrame>
     );
 }
@@ -44,11 +48,12 @@ function Figure({ label, value }) {
 
 export default function TripSheet({ device, trip, onClose }) {
     const route = useTripRoute(device, trip);
+    const isLoaded = route?.length > 0;
     // A derived speed is too jumpy to accuse a driver with.
     const topKmh = route?.reduce((top, fix) => (fix.derived ? top : Math.max(top, fix.speedKmh)), 0);
     return (
         <Sheet open title={`${lagosDay(trip.startAt, useNow())}, ${lagosClock(trip.startAt)}`} onClose={onClose}>
-            {route?.length > 0 ? <RouteMap trip={trip} route={route} /> : <Loading what="this route" />}
+            <RouteMap trip={trip} route={isLoaded ? route : sketchPoints(trip.sketch)} rough={!isLoaded} />
             <View style={styles.spread}>
                 <Figure label="Distance" value={distanceWords(trip.distanceKm)} />
                 <Figure label="Duration" value={durationWords(trip.endAt - trip.startAt)} />
@@ -60,5 +65,6 @@ export default function TripSheet({ device, trip, onClose }) {
 
 const styles = StyleSheet.create({
     spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: SPACE.md },
+    note: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md },
     legend: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
 });

@@ -17,8 +17,7 @@ export const ACTIONS = {
     },
 };
 
-const CUT_IN_DOUBT =
-    'The engine may be running, or cut. The cut will not be sent again. To call it off, restore the engine.';
+const CUT_WITHDRAWN = 'The cut will not be sent again.';
 
 const OUTCOMES = {
     checking: { tone: 'accent', words: 'Checking the speed' },
@@ -52,14 +51,14 @@ const OUTCOMES = {
     spedUp: {
         tone: 'caution',
         words: 'Not confirmed',
-        explain: () => `The vehicle passed ${CUT_LIMIT_KMH} km/h before the tracker answered. ${CUT_IN_DOUBT}`,
+        explain: () => `The vehicle passed ${CUT_LIMIT_KMH} km/h before the tracker answered. ${CUT_WITHDRAWN}`,
     },
     noAnswer: {
         tone: 'caution',
         words: 'Not confirmed',
         explain: ({ action }) =>
             action === 'cut'
-                ? `The tracker did not answer in 30 seconds. ${CUT_IN_DOUBT}`
+                ? `The tracker did not answer in 30 seconds. ${CUT_WITHDRAWN}`
                 : 'The tracker did not answer. It will get the restore when it next connects.',
     },
 };
@@ -71,7 +70,9 @@ export function engineStatus(device) {
         return { tone: 'caution', words: 'Engine is cut', detail: 'It will not start until you restore it.' };
     }
     if (mayEngineBeCut(device)) {
-        const detail = `The tracker has not answered the ${device.vehicle.engine.cut ? 'restore' : 'cut'}.`;
+        const detail = device.vehicle.engine.cut
+            ? 'The tracker has not answered the restore.'
+            : 'The tracker has not answered the cut. Restore to call it off.';
         return { tone: 'caution', words: 'Engine state unknown', detail };
     }
     return { tone: 'accent', words: 'Engine can run', detail: `It can be cut at ${CUT_LIMIT_KMH} km/h or slower.` };

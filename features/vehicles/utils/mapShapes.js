@@ -9,12 +9,15 @@ export function cornersOf(points) {
 
 export const rimOf = (circle) => [0, 90, 180, 270].map((heading) => travel(circle, heading, circle.radiusM));
 
-/** A trip's `sketch` as `[x, y]` points, centred in a unit square with north up. */
-export function fitSketch(sketch) {
-    const points = sketch.split(' ').map((pair) => {
+export const sketchPoints = (sketch) =>
+    sketch.split(' ').map((pair) => {
         const [lat, lng] = pair.split(',').map(Number);
         return { lat, lng };
     });
+
+/** A trip's `sketch` as `[x, y]` points, centred in a unit square with north up. */
+export function fitSketch(sketch) {
+    const points = sketchPoints(sketch);
     const [least, most] = cornersOf(points);
     const squeeze = Math.cos((least.lat * Math.PI) / 180);
     const span = Math.max(most.lat - least.lat, (most.lng - least.lng) * squeeze) || 1;
