@@ -60,7 +60,8 @@ export function createLocator({ store, location, battery, clock, onFix }) {
 
         tick() {
             const session = selectSession(store.getState());
-            if (!session) return watch === null || stop();
+            if (!session && watch !== null) stop();
+            if (!session) return;
             if (session.id !== watch?.sessionId) begin(session.id);
             else if (hasPassed(REPORT_EVERY_MS, watch.checkedAt, clock.now())) checkUp(watch);
         },

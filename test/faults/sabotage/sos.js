@@ -12,7 +12,7 @@ export const sos = {
     locationOutlivesAnSos: {
         check: 'sosStops',
         file: 'features/sos/services/locator.js',
-        swap: ['watch === null || stop()', 'null'],
+        swap: ['!session && watch !== null', 'false'],
     },
     serverTakesLatePositions: {
         check: 'sosStops',
