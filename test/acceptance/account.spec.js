@@ -8,6 +8,7 @@ import { AppDriver } from '../support/AppDriver.js';
 import { allDocuments, signInRecordsOf } from '../support/emulatorData.js';
 import { cutEngine, exerciseEveryFeature, SAFETY_PIN } from '../support/everyFeature.js';
 import { expect, test, workbench } from '../support/fixtures.js';
+import { savePin } from '../support/lockSteps.js';
 import { newNumber } from '../support/numbers.js';
 import { readPhoneStorage } from '../support/phoneStorage.js';
 
@@ -112,10 +113,7 @@ test('an account that used every feature is exported, deleted, and found nowhere
     await app.signIn(owner.phone, SAFETY_PIN);
     await saveSnapshot(app);
     await app.tap(/Side door/);
-    await app.tap('New guest PIN');
-    await app.type('Guest name', 'Bisi');
-    await app.type('PIN', '582047');
-    await app.tap('Save');
+    await savePin(app, 'Bisi', '582047');
     await expect.poll(opens).toBe(true);
     await lock.change({ powered: false });
 

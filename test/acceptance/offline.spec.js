@@ -133,7 +133,7 @@ test('failing storage and a lost sign-in erase nothing that was saved', async ({
     await app.sees('This phone was signed out');
     await app.seesNo('Landing smoke');
     await app.look('sign-in-lost');
-    await app.tap('Erase it now');
+    await app.tap('Erase what is saved');
     await app.look('sign-in-erase');
     await app.tap('Cancel');
     expect(await savedDevices()).toContain('Landing smoke');

@@ -92,6 +92,7 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
     await app.look('phones-sign-out');
     await enterPin(app, '2580');
     await app.sees('No other phone is signed in.');
+    await app.look('phones-alone');
     await second.sees('Sign in with your mobile number');
     await expect(thief.sos('sos.confirmPin', { pin: '2580' })).rejects.toMatchObject({ reason: 'signedOut' });
 });

@@ -1,17 +1,33 @@
-import KeptDataNotice from './KeptDataNotice.jsx';
+import { useSelector } from 'react-redux';
+
+import EraseKeptData from './EraseKeptData.jsx';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/Field.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Text from '../../../components/Text.jsx';
+import { selectKeptFor } from '../../../services/session.js';
+
+const WELCOME = {
+    title: 'Your\u00a0home, your\u00a0car, your\u00a0people.',
+    text: 'Sign in with your mobile number, and we will text you a code.',
+    hint: 'With or without the first 0.',
+};
+
+const SIGN_IN_LOST = {
+    title: 'This phone was signed out',
+    text: 'SOS does not work, and alarms may not ring, until you sign in again.',
+    hint: 'Use the same number. Any other erases what is saved on this phone.',
+};
 
 export default function PhoneStep({ form }) {
+    const lost = Boolean(useSelector(selectKeptFor));
+    const { title, text, hint } = lost ? SIGN_IN_LOST : WELCOME;
     return (
         <>
             <Text variant="display" level={1}>
-                Your&nbsp;home, your&nbsp;car, your&nbsp;people.
+                {title}
             </Text>
-            <Text ink="inkSoft">Sign in with your mobile number, and we will text you a code.</Text>
-            <KeptDataNotice />
+            <Text ink="inkSoft">{text}</Text>
             <Field
                 form={form}
                 name="phone"
@@ -20,10 +36,11 @@ export default function PhoneStep({ form }) {
                 start={<Text variant="strong">+234</Text>}
                 inputMode="tel"
                 autoComplete="tel"
-                hint="With or without the first 0."
+                hint={hint}
             />
             <Notice text={form.problem} />
             <Button title={form.problem ? 'Retry' : 'Send code'} size="large" busy={form.busy} onPress={form.submit} />
+            {lost && <EraseKeptData />}
         </>
     );
 }

@@ -23,7 +23,7 @@ export default function SignOutRow({ onlyHere, sosUnderway }) {
                 onConfirm={() => dispatch(signOutOfPhone())}
                 onClose={() => setOpen(false)}
             >
-                {onlyHere.length > 0 && <Notice title="Erased for good" text={onlyHere.join('\n')} />}
+                {onlyHere.length > 0 && <Notice title="Signing out erases" text={onlyHere.join('\n')} />}
             </Dialog>
         </>
     );

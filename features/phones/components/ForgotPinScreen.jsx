@@ -64,7 +64,7 @@ function Reset({ at }) {
     return (
         <PinCard
             title="The wait is over"
-            text="Your new safety PIN replaces the old one on every phone."
+            text="Your new safety PIN replaces the forgotten one."
             note="If you had a duress PIN, set it again in SOS options."
         >
             <NewPinEntry label="New safety PIN" save={choose} />

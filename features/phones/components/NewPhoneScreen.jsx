@@ -29,7 +29,7 @@ export default function NewPhoneScreen({ isHome, children }) {
             <PinCard
                 title="Is it you?"
                 text="A new phone gives the PIN once, so that a SIM alone cannot open your home."
-                note="Until then, SOS works and alarms come by text."
+                note="Without it, SOS works and alarms come by text."
             >
                 <SafetyPinEntry submit={confirmSafetyPin} />
             </PinCard>

@@ -84,7 +84,7 @@ export default function PhonesScreen() {
                 open={asking}
                 icon="logout"
                 title="Sign out the others?"
-                text="They are shut out at once, get no more alarms, and erase the clips saved on them."
+                text="They are shut out at once and stop ringing for alarms. Each erases its saved clips when it next connects."
                 confirm="Sign them out"
                 onConfirm={signOutOthers}
                 onClose={() => setAsking(false)}

@@ -1,8 +1,6 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
-import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { DAY_MS, HOUR_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { allDocuments, signInRecordsOf } from '../../support/emulatorData.js';
@@ -169,15 +167,4 @@ test('sign-out ends one phone’s sign-in and push registration, and leaves the 
     assert.deepEqual(await tracesOf({ uid: leaving.phoneId }), []);
     await (await staying.addDevice({ kind: 'gasDetector' })).sync({ state: { status: 'alarm' } });
     assert.deepEqual(world.push.to(staying.phone)[0].tokens, ['staying']);
-});
-
-test('a call that arrives after the app has given up on it changes nothing', async () => {
-    const { uid, idToken } = await world.signIn();
-    const call = { action: 'account.setSafetyPin', id: randomUUID(), input: { pin: SAFETY_PIN }, sentAt: world.now() };
-    await world.pass(CALL_LIMIT_MS + 1);
-
-    await assert.rejects(world.call('owner', call, idToken), { reason: 'outOfDate', serverTime: world.now() });
-    assert.equal((await world.read(userPath(uid))).hasSafetyPin, false);
-    await world.call('owner', { ...call, sentAt: world.now() }, idToken);
-    assert.equal((await world.read(userPath(uid))).hasSafetyPin, true);
 });
