@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
+import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { newNumber } from '../../support/numbers.js';
 import { startTestServer } from '../../support/testServer.js';
@@ -44,4 +45,15 @@ test('an unknown action, a path for an id and a huge body are each refused', asy
         field: 'id',
     });
     await assert.rejects(owner.call('contacts.remove', { id: 'x'.repeat(300_000) }), { reason: 'tooLarge' });
+});
+
+test('a call that arrives after the app has given up on it changes nothing', async () => {
+    const { uid, idToken } = await world.signIn();
+    const call = { action: 'account.setSafetyPin', id: randomUUID(), input: { pin: '7391' }, sentAt: world.now() };
+    await world.pass(CALL_LIMIT_MS + 1);
+
+    await assert.rejects(world.call('owner', call, idToken), { reason: 'outOfDate', serverTime: world.now() });
+    assert.equal((await world.read(userPath(uid))).hasSafetyPin, false);
+    await world.call('owner', { ...call, sentAt: world.now() }, idToken);
+    assert.equal((await world.read(userPath(uid))).hasSafetyPin, true);
 });
