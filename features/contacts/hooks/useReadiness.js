@@ -28,9 +28,9 @@ export function useReadiness() {
         await renewCapture();
     }
 
-    const pinLack = profile?.hasSafetyPin ? 'Not on this phone yet' : 'Not set';
+    const pinLack = profile?.hasSafetyPin ? holdsPin === false && 'Not on this phone yet' : 'Not set';
     return {
-        pin: { lack: holdsPin === false && pinLack, renew: renewPin },
+        pin: { lack: profile && pinLack, renew: renewPin },
         name: { lack: profile && !profile.displayName && 'Not set' },
         location: { lack: shortfall?.title, remedy: shortfall?.remedy, mend },
         evidence: { lack: capture?.granted === false && 'Not allowed', mend: mendCapture },
