@@ -57,7 +57,7 @@ export default function AlarmScreen() {
     const { test } = alerts[0];
     const note = test
         ? 'This is only a test. A real alarm is red.'
-        : offline && 'This phone is offline. Treat the alarm as still on.';
+        : offline && 'Offline. Treat the alarm as still on.';
     return (
         <SafeAreaView
             role="main"
