@@ -1,0 +1,118 @@
+import { randomBytes } from 'node:crypto';
+
+import { SECOND_MS } from '../../functions/shared/time.js';
+import { postJson } from '../postJson.js';
+
+const RETRY_MS = 2 * SECOND_MS;
+const MAX_WAIT_SEC = 25;
+const PROVING_GAP_SEC = 3;
+
+const newSecret = () => randomBytes(24).toString('hex');
+
+/** A simulated device's only way to the server. It speaks `docs/device-protocol.md`, over HTTP. */
+export class Uplink {
+    /** "unclaimed", "claimed" or "removed". */
+    status = 'unclaimed';
+
+    #device;
+    #secret = newSecret();
+    #acks = [];
+    #takenRevs = new Map();
+    #held = null;
+    #timer = null;
+    #exchanges = Promise.resolve();
+
+    constructor(device) {
+        this.#device = device;
+    }
+
+    reportNow() {
+        this.interrupt();
+        return this.#enqueue(null);
+    }
+
+    /** Drops the held request and the next heartbeat. */
+    interrupt() {
+        clearTimeout(this.#timer);
+        this.#held?.abort();
+    }
+
+    /** Gives the device a new identity, after a removal or a factory reset. */
+    startAfresh(status) {
+        this.status = status;
+        this.#secret = newSecret();
+        this.#acks = [];
+        this.#takenRevs.clear();
+        this.#device.wifi?.enterSetUp();
+        this.#device.erase();
+    }
+
+    // One exchange at a time, as on a microcontroller.
+    #enqueue(held) {
+        this.#exchanges = this.#exchanges.then(async () => {
+            if (!this.#device.reachesServer || this.status === 'removed') return;
+            const pauseMs = await this.#exchange(held).catch((error) => {
+                if (error.status === 410) this.startAfresh('removed');
+                else if (error.status) console.error(`${this.#device.name}: ${JSON.stringify(error.body)}`);
+                return RETRY_MS;
+            });
+            if (!held?.signal.aborted) this.#pause(pauseMs);
+        });
+        return this.#exchanges;
+    }
+
+    #pause(pauseMs) {
+        clearTimeout(this.#timer);
+        this.#timer = setTimeout(() => {
+            this.#held?.abort();
+            this.#held = this.#device.listens ? new AbortController() : null;
+            this.#enqueue(this.#held);
+        }, pauseMs);
+    }
+
+    /** Gives the pause before the next exchange. */
+    async #exchange(held) {
+        const device = this.#device;
+        const post = (path, body) =>
+            postJson(`${device.serverUrl}/device/v1/${path}`, body, { token: this.#secret, signal: held?.signal });
+        if (this.status === 'unclaimed') {
+            const { pairingCode, kind, model, capabilities, heartbeatSec } = device;
+            const { claimed } = await post('hello', { pairingCode, kind, model, capabilities, heartbeatSec });
+            if (!claimed) return RETRY_MS;
+            this.status = 'claimed';
+        }
+
+        const gapSec = device.wifi?.isProving ? PROVING_GAP_SEC : device.heartbeatSec;
+        const report = device.report();
+        const acks = [...this.#acks];
+        const { desired } = await post('sync', {
+            ...report,
+            boot: device.boot,
+            seq: ++device.seq,
+            state: { batteryPct: device.batteryPct, ...report.state },
+            acks,
+            waitSec: held ? Math.min(MAX_WAIT_SEC, gapSec) : 0,
+        });
+        this.#acks.splice(0, acks.length);
+        if (device.wifi?.network) device.wifi.inSetUp = false;
+        device.delivered(report);
+        this.#take(desired);
+
+        if (!device.listens) return gapSec * SECOND_MS;
+        // The server answers at once while anything is unacknowledged.
+        return desired.length > 0 ? RETRY_MS : 0;
+    }
+
+    #take(desired) {
+        const { ackDelaySec } = this.#device;
+        const fresh = desired.filter(({ item, rev }) => rev > (this.#takenRevs.get(item) ?? -1));
+        if (fresh.length === 0 || ackDelaySec === null) return;
+        for (const { item, rev } of fresh) this.#takenRevs.set(item, rev);
+        setTimeout(() => {
+            for (const entry of fresh.filter(({ item, rev }) => this.#takenRevs.get(item) === rev)) {
+                this.#acks.push({ item: entry.item, rev: entry.rev, ...this.#device.obey(entry) });
+            }
+            this.reportNow();
+        }, ackDelaySec * SECOND_MS);
+    }
+}
