@@ -12,8 +12,9 @@ export function mountFunctions(functions, prefix = '') {
         express.text(BODY),
         express.raw({ ...BODY, type: '*/*' }),
     );
-    for (const [name, handler] of Object.entries(functions))
+    for (const [name, handler] of Object.entries(functions)) {
         app.use(`${prefix}/${name}`, (request, response) => handler(request, response));
+    }
     return app.use((error, _request, _response, next) => {
         if (!error.expose) console.error(error);
         next(error);

@@ -68,8 +68,9 @@ export async function startEmulators({ functions }) {
     ]);
     if (!functions) return;
 
-    if (functions === 'oneProcess')
+    if (functions === 'oneProcess') {
         startService('functions', 'node', ['--watch', 'dev/functions/oneProcess.js'], { env: SERVER_ENV });
+    }
     for (const [name, count] of Object.entries(WARM_PROCESSES)) {
         await Promise.all(Array.from({ length: count }, () => waitForFunction(name)));
     }

@@ -59,8 +59,14 @@ express()
     .use('/api/radios', radioRoutes)
     .get('/api/traccar-commands', (_request, response) => response.json(traccar.commands))
     .get('/api/set-up', (_request, response) => response.json(setUp))
-    .post('/api/timers', ({ body }, response) => response.json(setTimer(body) ?? {}))
-    .post('/api/demo', async (_request, response) => response.json((await seedDemo()) ?? {}))
+    .post('/api/timers', ({ body }, response) => {
+        setTimer(body);
+        response.json({});
+    })
+    .post('/api/demo', async (_request, response) => {
+        await seedDemo();
+        response.json({});
+    })
     .use(explain)
     .listen(PORTS.workbench, HOST);
 

@@ -38,10 +38,7 @@ const signingIn = new Map();
 
 /** Signs in afresh each time, since the account may have been deleted. Callers at the same moment share one sign-in. */
 export function ownerFor(phone) {
-    if (!signingIn.has(phone))
-        signingIn.set(
-            phone,
-            signIn(phone).finally(() => signingIn.delete(phone)),
-        );
-    return signingIn.get(phone);
+    const signedIn = signingIn.get(phone) ?? signIn(phone).finally(() => signingIn.delete(phone));
+    signingIn.set(phone, signedIn);
+    return signedIn;
 }

@@ -24,37 +24,52 @@ const CONTROLS = {
             await send({ [field]: await asBase64(target.files[0]) });
             target.value = '';
         }
-        return element('label', {}, label, element('input', { type: 'file', accept, onchange }));
+        return element(
+            'label',
+            { className: 'button' },
+            `${label}…`,
+            element('input', { type: 'file', accept, onchange }),
+        );
     },
 
     audio: ({ label, src }) => element('label', {}, label, element('audio', { src, controls: true })),
 };
 
+const drawFact = ([term, value]) => element('div', {}, element('dt', {}, term), element('dd', {}, value));
+
 /** A device's card, and the function that brings it up to date with `SimulatedDevice.describe()`. */
 export function createDeviceCard({ id, name, model, pairingCode }) {
     const factList = element('dl');
     const controlList = element('div', { className: 'controls' });
+    const mishapList = element('div', { className: 'controls' });
+    const hint = element('p', {}, 'Add it in the app with the pairing code above.');
     const problem = element('output');
-    const label = element('small', {}, `${model} · `, element('code', {}, pairingCode));
+    const label = element('small', {}, `${model} · `, element('code', { title: 'Pairing code' }, pairingCode));
+    const heading = element('div', { className: 'bar' }, element('h3', {}, name), label);
+    const more = element('details', {}, element('summary', {}, 'Power, network and reset'), mishapList);
 
     async function send(change) {
         problem.value = '';
         await api(`devices/${id}`, change).catch((error) => (problem.value = error.message));
     }
 
-    const drawFact = ([term, value]) => [element('dt', {}, term), element('dd', {}, value)];
+    const drawControls = (controls) => controls.map((control) => CONTROLS[control.type](control, send));
     return {
         node: element(
             'article',
-            { id, ariaLabel: name },
-            element('div', {}, element('h3', {}, name), label),
+            { id, className: 'card', ariaLabel: name },
+            heading,
+            hint,
+            factList,
             controlList,
             problem,
-            factList,
+            more,
         ),
-        update({ facts, controls }) {
-            redraw(factList, facts, () => Object.entries(facts).flatMap(drawFact));
-            redraw(controlList, controls, () => controls.map((control) => CONTROLS[control.type](control, send)));
+        update({ facts, controls, mishaps }) {
+            hint.hidden = facts.Link !== 'unclaimed';
+            redraw(factList, facts, () => Object.entries(facts).map(drawFact));
+            redraw(controlList, controls, drawControls);
+            redraw(mishapList, mishaps, drawControls);
         },
     };
 }

@@ -5,8 +5,8 @@
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <title>Maigadi workbench</title>
         <link rel="icon" href="/assets/icon.png" />
-        <link rel="stylesheet" href="style.css" />
-        <script type="module" src="phoneControls.js"></script>
+        <link rel="stylesheet" href="layout.css" />
+        <link rel="stylesheet" href="controls.css" />
         <script type="module" src="main.js"></script>
     </head>
     <body>
@@ -20,41 +20,29 @@
                 <img src="/assets/icon.png" alt="" />
                 <div>
                     <h1>Maigadi workbench</h1>
-                    <p>
-                        Sign in as <b id="demo-number"></b>, with the code from the SMS inbox.<br />
-                        The safety PIN is <b id="safety-pin"></b>.
-                    </p>
+                    <p>Sign in as <b id="demo-number"></b>. The safety PIN is <b id="safety-pin"></b>.</p>
                 </div>
             </header>
-            <h2>This phone</h2>
-            <div class="settings">
+            <p id="stopped" role="alert" hidden>The workbench has stopped. Start it with <code>npm run dev</code>.</p>
+            <details class="card">
+                <summary><b>This phone:</b> place, permission, lock, battery and radios</summary>
                 <form id="phone"></form>
-                <label
-                    >Radios
-                    <select id="radios">
-                        <option value="working">Working</option>
-                        <option value="bluetoothOff">Bluetooth off</option>
-                        <option value="bluetoothDenied">Bluetooth denied</option>
-                        <option value="localNetworkDenied">Local network denied</option>
-                        <option value="outOfRange">Out of range</option>
-                    </select>
-                </label>
+            </details>
+            <div class="bar">
+                <h2>Devices</h2>
+                <form id="unbox" class="controls">
+                    <select name="kind" aria-label="Kind of device"></select>
+                    <button>Unbox</button>
+                </form>
             </div>
-            <h2>Simulated devices</h2>
-            <nav id="shortcuts" class="controls" aria-label="Go to a device"></nav>
+            <nav id="shortcuts" aria-label="Go to a device"></nav>
             <div id="devices"></div>
-            <h2>Unbox another</h2>
-            <form id="unbox" class="controls">
-                <select name="kind" aria-label="Kind of device"></select>
-                <button>Unbox</button>
-                <p>Then add it in the app with the pairing code and a Wi-Fi network from its card.</p>
-            </form>
         </main>
         <aside>
             <h2>SMS inbox</h2>
-            <ol id="sms" tabindex="0"></ol>
+            <ol id="sms" tabindex="0" data-empty="Sign-in codes and SOS links arrive here."></ol>
             <h2>Push inbox</h2>
-            <ol id="push" tabindex="0"></ol>
+            <ol id="push" tabindex="0" data-empty="Alarms and other notifications arrive here."></ol>
         </aside>
     </body>
 </html>

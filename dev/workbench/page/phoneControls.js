@@ -1,30 +1,51 @@
-import { byId, element } from './dom.js';
+import { api, byId, element } from './dom.js';
 
-const CHOICES = {
+const SETTINGS = {
     place: {
-        driving: 'Driving in Ikeja',
-        walking: 'Walking in Ikeja',
-        still: 'Lying still',
-        noFix: 'No fix',
-        off: 'Location off',
-        browser: 'Where this browser is',
+        label: 'Place',
+        choices: {
+            driving: 'Driving in Ikeja',
+            walking: 'Walking in Ikeja',
+            still: 'Lying still',
+            noFix: 'No fix',
+            off: 'Location off',
+            browser: 'Where this browser is',
+        },
     },
-    permission: { always: 'Allowed always', whileUsing: 'Allowed while using', none: 'Not allowed' },
-    lock: { biometric: 'Fingerprint', passcode: 'Passcode', none: 'No screen lock' },
-    batteryPct: { 64: '64%', '07': '7%' },
+    permission: {
+        label: 'Location permission',
+        choices: { always: 'Allowed always', whileUsing: 'Allowed while using', none: 'Not allowed' },
+    },
+    lock: { label: 'Screen lock', choices: { biometric: 'Fingerprint', passcode: 'Passcode', none: 'No screen lock' } },
+    // A key of 7 would be listed first, and so become the default.
+    batteryPct: { label: 'Battery', choices: { 64: '64%', '07': '7%' } },
+    radios: {
+        label: 'Radios',
+        choices: {
+            working: 'Working',
+            bluetoothOff: 'Bluetooth off',
+            bluetoothDenied: 'Bluetooth denied',
+            localNetworkDenied: 'Local network denied',
+            outOfRange: 'Out of range',
+        },
+    },
 };
-const LABELS = { place: 'Place', permission: 'Location permission', lock: 'Screen lock', batteryPct: 'Battery' };
 
-const form = byId('phone');
-for (const [name, options] of Object.entries(CHOICES)) {
-    const choices = Object.entries(options).map(([value, label]) => element('option', { value }, label));
-    form.append(element('label', {}, LABELS[name], element('select', { name }, ...choices)));
+function drawSetting([name, { label, choices }]) {
+    const options = Object.entries(choices).map(([value, words]) => element('option', { value }, words));
+    return element('label', {}, label, element('select', { name }, ...options));
 }
 
-function tellApp() {
-    const { contentWindow, src } = byId('app');
-    if (src) contentWindow.postMessage({ phoneWorld: Object.fromEntries(new FormData(form)) }, new URL(src).origin);
-}
+export function offerPhoneControls() {
+    const [form, app] = [byId('phone'), byId('app')];
 
-form.addEventListener('change', tellApp);
-byId('app').addEventListener('load', tellApp);
+    function apply() {
+        const { radios, ...phoneWorld } = Object.fromEntries(new FormData(form));
+        app.contentWindow.postMessage({ phoneWorld }, new URL(app.src).origin);
+        api('radios/condition', { condition: radios });
+    }
+
+    form.append(...Object.entries(SETTINGS).map(drawSetting));
+    form.addEventListener('change', apply);
+    app.addEventListener('load', apply);
+}
