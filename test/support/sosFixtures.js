@@ -50,7 +50,7 @@ export const test = base.extend({
         async function addContact() {
             await app.tap('Contacts');
             await app.tap('Add contact');
-            await app.type('Name', 'Ọláṣùbọ̀mí Ògúnlẹ́yẹ-Akínwándé');
+            await app.type('Name', 'Ọláṣùbọ̀mí Ògúnlẹ́yẹ-Akínwándé Adé');
             await app.type('Phone number', contact);
             await app.tap('Save');
             await app.sees('Choose four digits');
@@ -77,7 +77,7 @@ export const test = base.extend({
         }
 
         await give({
-            ...{ contact, stored, texts, reports, addContact, getReady, openLink },
+            ...{ contact, stored, texts, reports, getReady, openLink },
             sessions: async () => sessionsOf(await stored('session', 'uid')),
             hurryCheckIn: async () => hurryCheckIn(await stored('checkIn', 'current')),
             setPhone: (world) => app.page.evaluate((json) => (localStorage['dev:phone'] = json), JSON.stringify(world)),
