@@ -56,8 +56,8 @@ export default function CameraTile({ device }) {
 
 const styles = StyleSheet.create({
     tile: { flexGrow: 1, justifyContent: 'flex-end' },
-    // With one line of name, this makes the tile about 4:3. A longer name makes it taller.
-    clear: { width: '100%', aspectRatio: 2.8 },
+    // The part of the still that no words cover. A percentage of padding is of the tile's width.
+    clear: { paddingTop: '36%', minHeight: 72 },
     fade: { height: 28 },
     words: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm, backgroundColor: PICTURE_SHADE },
     facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
