@@ -15,6 +15,8 @@ test('the pin and speed follow the Lagos drive, then a recorded one from abroad'
     context,
 }) => {
     const tracker = await addDevice({ kind: 'tracker', name: CAR, capabilities: [] });
+    const unplugged = await addDevice({ kind: 'tracker', name: 'Hilux', fix: PARKED, heartbeatSec: 5 });
+    await unplugged.change({ powered: false });
     await app.tap(CAR_CARD);
     await app.sees('No position yet');
     await app.sees('No trips yet');
@@ -49,6 +51,11 @@ test('the pin and speed follow the Lagos drive, then a recorded one from abroad'
     await choose('at;lat;lng;speedKmh\n2020-01-01T10:00:00Z;51,5;-0,1;31\n2020-01-01T10:00:02Z;51,5;-0,1003;42');
     await app.sees('42 km/h');
     await expect(app.page.getByRole('img', { name: `${CAR}: 51.50000, -0.10030` })).toBeVisible();
+
+    await app.tap('Back');
+    await app.tap(/^Hilux.*Offline since/);
+    await app.sees('The vehicle may have moved');
+    await app.look('vehicle-silent');
 });
 
 test('trips from a dead zone are listed by Lagos day, drawn, and kept for offline', async ({ app, addDevice }) => {

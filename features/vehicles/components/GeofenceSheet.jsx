@@ -4,31 +4,39 @@ import { useController } from 'react-hook-form';
 import GeofenceMap from './GeofenceMap.jsx';
 import RadiusField from './RadiusField.jsx';
 import Button from '../../../components/Button.jsx';
-import Dialog from '../../../components/Dialog.jsx';
 import Field from '../../../components/Field.jsx';
 import Notice from '../../../components/Notice.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Sheet from '../../../components/Sheet.jsx';
+import Text from '../../../components/Text.jsx';
 import ToggleRow from '../../../components/ToggleRow.jsx';
+import { useWrite } from '../../../hooks/useWrite.js';
 
 function AlertChoice({ form, name, ...row }) {
     const { field } = useController({ control: form.control, name });
     return <ToggleRow {...row} value={field.value} onChange={field.onChange} />;
 }
 
+function ConfirmDelete({ device, onDelete, onCancel }) {
+    const [problem, setProblem] = useState(null);
+    const deletion = useWrite(onDelete, setProblem);
+    return (
+        <>
+            <Text ink="inkSoft">You will no longer hear when {device.name} enters or leaves it.</Text>
+            <Notice text={problem} />
+            <Button kind="caution" title="Delete" busy={deletion.busy} onPress={deletion.run} />
+            <Button kind="plain" title="Cancel" onPress={onCancel} />
+        </>
+    );
+}
+
 export default function GeofenceSheet({ device, editor: { form, draft, close, remove } }) {
     const [deleting, setDeleting] = useState(false);
     if (deleting) {
         return (
-            <Dialog
-                open
-                icon="trash-can-outline"
-                title={`Delete ${draft.name}?`}
-                text={`You will no longer hear when ${device.name} enters or leaves it.`}
-                confirm="Delete"
-                onConfirm={remove}
-                onClose={() => setDeleting(false)}
-            />
+            <Sheet open title={`Delete ${draft.name}?`} onClose={close}>
+                <ConfirmDelete device={device} onDelete={remove} onCancel={() => setDeleting(false)} />
+            </Sheet>
         );
     }
     return (
