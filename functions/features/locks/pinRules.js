@@ -3,7 +3,7 @@
  * `{ state, rev, at }` with a state of "active", "frozen" or "revoked". `failed` means that the wish was refused or
  * went unanswered, `inDoubt` that this happened to a freeze or a revoke, and `barredAt` when the owner shut it out.
  */
-import { isOffTheLock, isSettled } from '../../shared/locks.js';
+import { isSettled, needsShuttingOut } from '../../shared/locks.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 import { ANSWER_LIMIT_MS } from '../devices/requests.js';
 
@@ -11,8 +11,6 @@ const ASK_AGAIN_MS = MINUTE_MS;
 const EXPIRED_KEPT_MS = 7 * DAY_MS;
 
 export const itemOf = (id) => `pin:${id}`;
-
-const needsShuttingOut = (pin) => pin.asked.state !== 'active' && !isOffTheLock(pin);
 
 export const isFinished = (pin) => pin.asked.state === 'revoked' && isSettled(pin);
 
