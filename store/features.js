@@ -15,7 +15,7 @@ import { sessionSlice } from '../services/session.js';
 import { storageSlice } from '../services/storageHealth.js';
 
 const SHARED_SLICES = [
-    { slice: sessionSlice, version: 1 },
+    { slice: sessionSlice, version: 1, outlastsDistrust: true },
     { slice: connectionSlice, outlastsSignOut: true },
     { slice: storageSlice, outlastsSignOut: true },
 ];
@@ -23,6 +23,8 @@ const SHARED_SLICES = [
 /**
  * Each feature may give:
  * - `slices`: `{ slice, version, migrations }`. One with a version is kept on the phone under a key of its own.
+ *   Each is emptied at sign-out and when the phone loses its trust. One that holds what began on this phone, and no
+ *   copy of the account, sets `outlastsDistrust`. One that sets `outlastsSignOut` is never emptied.
  * - `whileSignedIn({ uid, store })`: starts its listeners or queues, and returns the function that stops them.
  *   They wait until the phone is trusted.
  * - `evenUntrusted({ uid, store })`: the same, for what must also run before the phone has given the safety PIN.

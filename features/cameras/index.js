@@ -18,7 +18,7 @@ function forgetRemovedLogins(store) {
 }
 
 export const camerasFeature = {
-    slices: [{ slice: stillsSlice, version: 1 }],
+    slices: [{ slice: stillsSlice, version: 1, outlastsDistrust: true }],
     whileSignedIn({ store }) {
         dropPlayedClips();
         const stops = [

@@ -26,7 +26,11 @@ function receivePushes({ store }) {
 const receiveTaps = ({ store }) => platform.tray.onTap((data) => store.dispatch(noticeTapped(data)));
 
 export const notificationsFeature = {
-    slices: [{ slice: activitySlice, version: 1 }, { slice: trayPromptSlice, version: 1 }, { slice: pushSlice }],
+    slices: [
+        { slice: activitySlice, version: 1 },
+        { slice: trayPromptSlice, version: 1, outlastsDistrust: true },
+        { slice: pushSlice, outlastsDistrust: true },
+    ],
     whileSignedIn: [watchActivity, receivePushes, receiveTaps, followReach],
     evenUntrusted: claimPushToken,
     concerns: reachConcerns,

@@ -44,8 +44,8 @@ const watchCheckIn = ({ uid, store }) =>
 
 export const sosFeature = {
     slices: [
-        { slice: sosSlice, version: 1 },
-        { slice: evidenceSlice, version: 1 },
+        { slice: sosSlice, version: 1, outlastsDistrust: true },
+        { slice: evidenceSlice, version: 1, outlastsDistrust: true },
         { slice: checkInSlice, version: 1 },
     ],
     whileSignedIn: watchCheckIn,
