@@ -1,6 +1,6 @@
 import { bringForward } from '../support/bringForward.js';
 import { expect } from '../support/fixtures.js';
-import { test } from '../support/sosFixtures.js';
+import { CONTACT_NAME, test } from '../support/sosFixtures.js';
 
 test.use({ permissions: ['geolocation', 'camera', 'microphone'] });
 
@@ -91,8 +91,8 @@ test('an alarm that nobody sees goes to the chosen neighbour, and a deleted one 
     await app.tap(/^Text a neighbour/);
     await expect(app.button('Nobody', 'radio')).toBeChecked();
     await app.look('neighbour-choice');
-    await app.tap(/Adé/, 'radio');
-    await app.sees('Adé, after 2 minutes');
+    await app.tap(new RegExp(CONTACT_NAME), 'radio');
+    await app.sees(`${CONTACT_NAME}, after 2 minutes`);
     await app.look('neighbour-chosen');
 
     await gas.change({ alarm: true });
@@ -103,14 +103,14 @@ test('an alarm that nobody sees goes to the chosen neighbour, and a deleted one 
     await gas.change({ alarm: false });
     await app.tap('Back');
     await app.tap(/^Activity/);
-    await app.sees('Adé was texted');
+    await app.sees(`${CONTACT_NAME} was texted`);
 
     await app.tap('Back');
     await app.tap('Contacts');
-    await app.tap(/Adé/);
+    await app.tap(new RegExp(CONTACT_NAME));
     await app.tap(/^Delete/);
     await app.tap('Delete');
-    await app.seesNo('Adé');
+    await app.seesNo(CONTACT_NAME);
     await app.tap('Home');
     await follow(app, /^Cooker: Its contact was deleted/);
     await app.sees('That contact was deleted');

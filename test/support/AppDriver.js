@@ -74,9 +74,9 @@ export class AppDriver {
         await this.page.unrouteAll({ behavior: 'ignoreErrors' });
     }
 
-    /** Checks that a state is accessible. `npm run screens` also pictures it. */
-    async look(name) {
-        if (process.env.MAIGADI_SCREENS) await inspectScreen(this.page, name);
+    /** Checks that a state is accessible. `npm run screens` also pictures it, scrolled to the locator `inView`. */
+    async look(name, inView) {
+        if (process.env.MAIGADI_SCREENS) await inspectScreen(this.page, name, inView);
         // Otherwise the SOS link is opened with scripts off, and axe-core is a script.
         else if (this.page.url().startsWith(URLS.app)) await checkAccess(this.page, name);
     }

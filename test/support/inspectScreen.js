@@ -43,13 +43,14 @@ export async function checkAccess(page, name) {
 }
 
 /** Pictures the page in both themes at three sizes, and checks each theme's access. */
-export async function inspectScreen(page, name) {
+export async function inspectScreen(page, name, inView) {
     test.setTimeout(test.info().timeout + ALLOWANCE_MS);
     for (const colorScheme of THEMES) {
         await page.emulateMedia({ colorScheme });
         for (const [size, viewport] of Object.entries(SIZES)) {
             await page.setViewportSize(viewport);
             await page.waitForTimeout(SETTLE_MS);
+            await inView?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
             await page.screenshot({ path: `.cache/screens/${name}.${size}.${colorScheme}.png` });
         }
         await checkAccess(page, `${name}, ${colorScheme}`);

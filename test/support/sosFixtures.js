@@ -9,6 +9,8 @@ export const IN_LAGOS = {
     geolocation: { latitude: 6.4541, longitude: 3.3947, accuracy: 40 },
 };
 
+export const CONTACT_NAME = 'Ọláṣùbọ̀mí Ògúnlẹ́yẹ-Akínwándé Adé';
+
 export const COROLLA = { kind: 'tracker', name: 'Corolla', fix: { lat: 6.6018, lng: 3.3515, speedKmh: 0 } };
 
 async function sessionsOf(uid) {
@@ -50,7 +52,7 @@ export const test = base.extend({
         async function addContact() {
             await app.tap('Contacts');
             await app.tap('Add contact');
-            await app.type('Name', 'Ọláṣùbọ̀mí Ògúnlẹ́yẹ-Akínwándé Adé');
+            await app.type('Name', CONTACT_NAME);
             await app.type('Phone number', contact);
             await app.tap('Save');
             await app.sees('Choose four digits');
