@@ -11,6 +11,7 @@ const { values: options } = parseArgs({
         from: { type: 'string', default: '1' },
         seeds: { type: 'string', default: '10000' },
         replay: { type: 'string' },
+        scenario: { type: 'string' },
         sabotage: { type: 'string' },
         json: { type: 'boolean' },
     },
@@ -28,14 +29,17 @@ const logged = [];
 console.error = (line) => EXPECTED_IN_LOG.test(line) || logged.push({ check: 'noError', words: line });
 process.env.MAIGADI_KEY = 'a-key-for-the-fault-simulation-only';
 process.env.MAIGADI_PUBLIC_URL = 'http://127.0.0.1';
-const { scenarioOf } = await import('./scenarios.js');
+const { scenarioOf, SCENARIOS } = await import('./scenarios.js');
 const { simulate } = await import('./simulate.js');
+
+const [only, names] = [sabotage?.scenario ?? options.scenario, SCENARIOS.map(({ name }) => name)];
+if (only && !names.includes(only)) throw new Error(`--scenario takes one of: ${names.join(', ')}.`);
 
 const summary = { faults: {}, checks: {}, failures: [], digests: {} };
 const print = options.json ? () => {} : console.log;
 
 for (let seed = from; seed < from + seeds; seed++) {
-    if (sabotage && scenarioOf(seed).name !== sabotage.scenario) continue;
+    if (only && scenarioOf(seed).name !== only) continue;
     const { trace, ...outcome } = await simulate(seed);
     summary.digests[seed] = createHash('sha256').update(JSON.stringify(trace)).digest('hex');
     for (const part of ['faults', 'checks']) {

@@ -12,15 +12,19 @@ import { sparePhone } from './stories/sparePhone.js';
 import { traccarCuts } from './stories/traccarCuts.js';
 
 /**
- * Seeds take these in turn. Each story sets its part of the household going, in this order, and may give a check for
- * the end.
+ * Seeds take these in turn. Each story sets its part of the household going, in this order. It may give a `lastCheck`,
+ * which waits while any story `isBusy()`, and is skipped after the account's deletion unless it `outlivesAccount`.
  */
-const SCENARIOS = [
+export const SCENARIOS = [
     { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins] },
     { name: 'road', stormMin: 4, stories: [engineCuts, traccarCuts, sparePhone] },
     { name: 'sos', stormMin: 5, stories: [sos, duress, evidence] },
     { name: 'checkIn', stormMin: 70, stories: [checkIns, duress] },
-    { name: 'leaving', stormMin: 3, stories: [alarms, neighbour, guestPins, traccarCuts, sos, evidence, deletion] },
+    {
+        name: 'leaving',
+        stormMin: 3,
+        stories: [alarms, neighbour, guestPins, traccarCuts, sos, duress, evidence, deletion],
+    },
 ];
 
 export const scenarioOf = (seed) => SCENARIOS[(seed - 1) % SCENARIOS.length];

@@ -29,8 +29,7 @@ async function live(world, scenario) {
     note('The faults stop.');
 
     await calmDown(world, stories);
-    // A deleted account is owed no more messages, so only its deletion is left to check.
-    for (const story of world.owner.hasLeft ? stories.slice(-1) : stories) await story.lastCheck?.();
+    for (const story of stories) if (story.outlivesAccount || !world.owner.hasLeft) await story.lastCheck?.();
 }
 
 /** Lives one seed through. It takes over the process's time and randomness for good, so run one at a time. */

@@ -4,6 +4,11 @@ export const leaving = {
         file: 'functions/services/jobs.js',
         swap: ['due.map(', '[].map('],
     },
+    deletionTakesTheWarningAlong: {
+        check: 'duressReaches',
+        file: 'functions/features/sos/duress.js',
+        swap: ['ownerId: null, expiresAt', 'expiresAt'],
+    },
     erasureRunsOnce: {
         check: 'deletionFinishes',
         file: 'functions/features/account/erasure.js',

@@ -24,6 +24,11 @@ export const road = {
         file: 'functions/features/hardware/traccar/handover.js',
         swap: ['command.rev !== traccar.handedRev', '(command.rev !== traccar.handedRev || !traccar.status)'],
     },
+    restoredEngineShowsAsCut: {
+        check: 'engineAgrees',
+        file: 'functions/features/vehicles/rules/engine.js',
+        swap: ["cut: action === 'cut', inDoubt", "cut: engine.cut || action === 'cut', inDoubt"],
+    },
     lateFixIsDropped: {
         check: 'fixKept',
         file: 'functions/features/vehicles/advance.js',

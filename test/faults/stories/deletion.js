@@ -1,6 +1,6 @@
+import { isWarning } from './duress.js';
 import { userPath } from '../../../functions/shared/paths.js';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
-import { SAFETY_PIN } from '../world/owner.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 
 const ERASED_WITHIN_MS = 3 * HOUR_MS;
 const CALLS_MEANWHILE = 6;
@@ -11,7 +11,7 @@ export async function deletion(world) {
     const accepted = (await cloud.store.query(userPath(owner.uid, 'devices'))).map(({ data }) => data.id);
 
     function deleteAccount() {
-        owner.tap('account.delete', { pin: SAFETY_PIN, accepted });
+        owner.tap('account.delete', { pin: dice.pick(owner.pins), accepted });
         // These change nothing that the deletion does, so one that stalls can still land after it.
         for (let count = 0; count < CALLS_MEANWHILE; count++) owner.tap('notifications.testPush');
     }
@@ -33,7 +33,9 @@ export async function deletion(world) {
 
     async function lastCheck() {
         if (!owner.hasLeft) return;
-        await world.leaveAlone(ERASED_WITHIN_MS);
+        // The link of a duress warning outlives the account by its day.
+        const wasWarned = providers.sent.some(isWarning);
+        await world.leaveAlone(ERASED_WITHIN_MS + (wasWarned ? DAY_MS : 0));
         const documents = await cloud.documents();
         for (const name of [owner.uid, owner.phone, ...owner.contacts.map((contact) => contact.phone), ...accepted]) {
             const left = documents.find((record) => JSON.stringify(record).includes(name));
@@ -43,5 +45,5 @@ export async function deletion(world) {
         check('deletionFinishes', providers.uids.size === 0, 'The sign-in record outlives the account.');
     }
 
-    return { lastCheck };
+    return { lastCheck, outlivesAccount: true };
 }

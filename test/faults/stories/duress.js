@@ -7,7 +7,7 @@ import { rehearse } from '../world/rehearsal.js';
 
 const DURESS_PIN = '7391';
 
-const isWarning = ({ body }) => body.includes('under threat');
+export const isWarning = ({ body }) => body.includes('under threat');
 
 /**
  * The owner sometimes types the duress PIN in place of the safety PIN. Every contact is then warned, nobody is warned
@@ -56,7 +56,8 @@ export async function duress(world) {
     });
 
     async function lastCheck() {
-        if (!wasAccepted && typedOnPhone.size === 0) return;
+        // An end that is still on the phone when the account is deleted has nowhere to go.
+        if (!wasAccepted && (owner.hasLeft ? endedUnderDuress.length : typedOnPhone.size) === 0) return;
         for (const { phone } of owner.contacts) {
             const warnings = providers.textsTo(phone).filter(isWarning);
             const links = await Promise.all(warnings.map(({ body }) => cloud.openLink(body)));
@@ -68,5 +69,5 @@ export async function duress(world) {
         }
     }
 
-    return { lastCheck };
+    return { lastCheck, outlivesAccount: true };
 }

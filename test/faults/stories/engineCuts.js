@@ -4,7 +4,7 @@ import { pairDevice } from '../world/firmware.js';
 /** A tracker of our own protocol. No cut leaves the server above 20 km/h, or after its 30 s. */
 export async function engineCuts(world) {
     const hasIgnitionWire = world.dice.chance(0.5);
-    let unsent = [];
+    let [unsent, isCut] = [[], false];
 
     const tracker = await pairDevice(world, {
         kind: 'tracker',
@@ -16,7 +16,10 @@ export async function engineCuts(world) {
         },
         delivered: ({ positions }) => (unsent = unsent.filter((fix) => !positions.includes(fix))),
         // It has no guard of its own, so the server's is the only one.
-        obey: () => ({ ok: true }),
+        obey({ item, value }) {
+            if (item === 'engine') isCut = value.action === 'cut';
+            return { ok: true };
+        },
     });
     const car = driveCar(world, tracker, { fixIn: (body) => body.positions.at(-1), onNewSpeed: tracker.reportNow });
 
@@ -24,4 +27,5 @@ export async function engineCuts(world) {
         if (desired?.some(({ value }) => value.action === 'cut')) car.checkCut(cause);
     });
     tracker.reportNow();
+    return { lastCheck: () => car.checkEngine(isCut) };
 }

@@ -24,7 +24,7 @@ export async function traccarCuts(world) {
     const car = driveCar(world, tracker, { fixIn: ({ truth }) => truth });
     const hasIgnitionWire = dice.chance(0.5);
     const handedOver = new Set();
-    let [clockErrorMs, fix] = [0];
+    let [clockErrorMs, isCut, fix] = [0, false];
 
     /** A heartbeat or a reply has no fix of its own, so Traccar repeats the last. */
     function forward(attributes) {
@@ -44,13 +44,18 @@ export async function traccarCuts(world) {
         forward();
     }
 
+    function obey(type) {
+        isCut = type === 'engineStop';
+        forward({ result: REPLIES[type] });
+    }
+
     async function takeCommand(type) {
         await time.sleep(weather.delayMs('providerSlow', 'traccar', 3 * PROVIDER_LIMIT_MS));
         if (weather.holds('providerDown', 'traccar')) throw new InjectedFault();
         if (weather.strikes('providerRefuses', 'traccar')) return { status: dice.pick([400, 502]), text: '' };
-        const obey = () => (REPLIES[type] ? forward({ result: REPLIES[type] }) : reportFix());
+        if (REPLIES[type]) obey(type);
         // Some reports come just as the cut that asked for them runs out.
-        time.after(dice.pick([dice.between(1, 5 * SECOND_MS), 30 * SECOND_MS - dice.between(100, 350)]), obey);
+        else time.after(dice.pick([SECOND_MS, 30 * SECOND_MS - dice.between(100, 350)]), reportFix);
         return { status: 200, text: '{}' };
     }
 
@@ -70,4 +75,5 @@ export async function traccarCuts(world) {
     await owner.call('hardware.linkTraccar', { deviceId: tracker.id, url: 'https://traccar.test', token: dice.id() });
     reportFix();
     world.nowAndThen(dice.pick([20, 150]), () => (dice.chance(0.3) ? forward() : reportFix()));
+    return { lastCheck: () => car.checkEngine(isCut) };
 }

@@ -25,7 +25,7 @@ export async function rehearse({ time, providers }, { documents, textsGo, handle
     }
 
     const server = createServer({
-        auth: providers.auth,
+        auth: { ...providers.auth, deleteUser: accept },
         clock: { now: () => now },
         store: { ...store, commit },
         sms: { send: textsGo ? accept : refuse },
