@@ -13,6 +13,7 @@ import { identifyDevice, keyPath, removed } from '../devices/credentials.js';
 import { findDevice, ownDevice, updateDevice } from '../devices/records.js';
 
 const SECRET_CHARS = 32;
+const UNHEARD_TRACCAR = { heardOthers: false, host: null, unanswered: [], repliedAt: 0, blockedAt: 0 };
 
 const hashOf = (adapter, secret) => keyedHash('secretAddress', adapter, secret);
 
@@ -39,7 +40,7 @@ export const addOwnDevice = {
             ...details,
             ownerId: caller.uid,
             capabilities: [],
-            ...(uniqueId && { traccar: { uniqueId, heardOthers: false, host: null, unanswered: [], repliedAt: 0 } }),
+            ...(uniqueId && { traccar: { uniqueId, ...UNHEARD_TRACCAR } }),
         });
         return { deviceId: device.id, address, madeAt: tx.now };
     },

@@ -22,6 +22,12 @@ const stateOf = ({ ignition, blocked, charge, batteryLevel }, alarms) => ({
     externalPower: alarms.includes('powerRestored') || (readFlag(charge) ?? readFlag(ignition)) || undefined,
 });
 
+/** Adds `news` to a report's state. It is said only once, so it counts even when a later message has overtaken it. */
+export function withNews(report, lastReport, news) {
+    const seq = Math.max(report.seq, (lastReport?.seq ?? 0) + 1);
+    return { ...report, seq, state: { ...(seq === report.seq && report.state), ...news } };
+}
+
 /**
  * Makes our report from a tracker's message: when it was `madeAt`, its place in the sender's `order`, its `fix`, and
  * its `attributes` as Traccar names them.
@@ -32,9 +38,5 @@ export function trackerReport({ madeAt, order = madeAt, fix, attributes }, lastR
     // A buffered "ignition off" would pass for the present, and allow a cut at speed.
     const state = Math.abs(now - madeAt) <= CURRENT_MS ? { ...lasting, ignition, engineCut } : lasting;
     const report = { boot: 0, seq: Math.min(order ?? 0, now), state, positions: [fixOf(fix)], acks: [] };
-    if (!alarms.includes('powerCut')) return report;
-
-    // It may be said only once, so it counts even when a later message has overtaken it.
-    const seq = Math.max(report.seq, (lastReport?.seq ?? 0) + 1);
-    return { ...report, seq, state: { ...(seq === report.seq && state), externalPower: false } };
+    return alarms.includes('powerCut') ? withNews(report, lastReport, { externalPower: false }) : report;
 }

@@ -43,6 +43,20 @@ describe('the reply', () => {
         assert.equal(await car.outcome(), 'sent, in doubt');
     });
 
+    test('counts when a position has overtaken it, but not against a later word from the relay', async () => {
+        await car.command('cut');
+        const repliedAt = world.now();
+        await world.pass(MINUTE_MS);
+        await car.command('cut');
+        await car.drives(45);
+        await car.says({ result: 'DYD=Success!' }, { heardAt: repliedAt });
+        assert.equal(await car.outcome(), 'tooFast, cut');
+
+        await car.says({ blocked: true });
+        await car.says({ result: 'HFYD=Success!' }, { heardAt: repliedAt + MINUTE_MS });
+        assert.equal(await car.outcome(), 'tooFast, cut');
+    });
+
     test('to a restore, if spent on a lost cut, is asked for again', async () => {
         await car.command('cut');
         await world.pass(20 * MINUTE_MS);

@@ -3,7 +3,7 @@ import { comesAfter } from '../../devices/order.js';
 import { updateDevice, updatePart } from '../../devices/records.js';
 import { applyReport } from '../../devices/report.js';
 import { addressRoute } from '../addresses.js';
-import { trackerReport } from '../trackerReport.js';
+import { trackerReport, withNews } from '../trackerReport.js';
 import { readKmh, readMoment, readText } from '../values.js';
 
 export function readForwarded(position) {
@@ -27,11 +27,14 @@ function take(tx, device, { body }) {
     }
     const message = readForwarded(body.position ?? {});
     const report = trackerReport(message, device.lastReport, tx.now);
-    const blocked = comesAfter(report, device.lastReport) ? report.state.engineCut : undefined;
+    const isNewest = comesAfter(report, device.lastReport);
+    const blocked = isNewest ? report.state.engineCut : undefined;
     const { traccar, acks, engineCut } = matchReply(device, readReply(message.attributes), message.order, blocked);
-    const state = { ...report.state, engineCut };
-    const positions = repeatsFix(message, device.vehicle) ? [] : report.positions;
-    return applyReport(tx, updateDevice(tx, device, { traccar }), { ...report, state, positions, acks });
+    const tellsOfRelay = engineCut !== undefined;
+    const told = tellsOfRelay ? withNews(report, device.lastReport, { engineCut }) : report;
+    // An overtaken reply's old speed must not pass for the newest.
+    const positions = repeatsFix(message, device.vehicle) || (tellsOfRelay && !isNewest) ? [] : report.positions;
+    return applyReport(tx, updateDevice(tx, device, { traccar }), { ...told, positions, acks });
 }
 
 export const forwardingRoute = addressRoute({ adapter: 'traccar', methods: ['POST'], take });

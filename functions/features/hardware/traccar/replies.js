@@ -25,6 +25,7 @@ export function readReply(attributes) {
  */
 export function matchReply({ traccar, vehicle }, reply, at, blocked) {
     const { command, cut } = vehicle.engine;
+    const blockedAt = blocked === undefined ? traccar.blockedAt : (at ?? 0);
     const wasHanded = command?.rev && command.rev === traccar.handedRev;
     const acksOf = (action, ok) =>
         wasHanded && action === command.action ? [{ item: 'engine', rev: command.rev, ok }] : [];
@@ -34,13 +35,13 @@ export function matchReply({ traccar, vehicle }, reply, at, blocked) {
         // A relay that has not moved says nothing of a command that may never have left Traccar.
         const answers = blocked !== undefined && (blocked !== cut || wasTaken(traccar.status));
         const acks = answers ? acksOf(blocked ? 'cut' : 'restore', true) : [];
-        return { traccar, acks, engineCut: blocked };
+        return { traccar: { ...traccar, blockedAt }, acks, engineCut: blocked };
     }
     const [oldest, ...later] = traccar.unanswered;
     const acks = acksOf(reply.action ?? oldest, reply.ok);
     return {
-        traccar: { ...traccar, unanswered: acks.length > 0 ? [] : later, repliedAt: at },
+        traccar: { ...traccar, unanswered: acks.length > 0 ? [] : later, repliedAt: at, blockedAt },
         acks,
-        engineCut: reply.ok && reply.action ? reply.action === 'cut' : blocked,
+        engineCut: reply.ok && reply.action && at >= blockedAt ? reply.action === 'cut' : blocked,
     };
 }
