@@ -15,11 +15,12 @@ async function startJob(tx, job) {
     return transact(tx.server, (next) => recordOutcome(next, job, outcome));
 }
 
-/** Null if the work failed on reads from either side of another's commit, which can contradict each other. */
-async function attempt(tx, work) {
+/** Null if the work failed on `assumed` records, or on reads from either side of another's commit. */
+async function attempt(tx, work, assumed) {
     try {
         return { result: await work(tx) };
     } catch (error) {
+        if (assumed.length > 0) return null;
         if (error instanceof Refusal || !(await tx.isOutOfDate())) throw error;
         return null;
     }
@@ -47,7 +48,7 @@ async function commit(tx, assumed) {
 export async function transact(server, work, { assumed = [] } = {}) {
     for (let tries = 1; tries <= MAX_TRIES; tries++) {
         const tx = new Transaction(server, assumed);
-        const done = await attempt(tx, work);
+        const done = await attempt(tx, work, assumed);
         if (done && (await commit(tx, assumed))) {
             // Each job is stored by now, so the sweep makes good whatever fails here.
             const jobs = tx.jobs().map((job) => startJob(tx, job).catch(logFailure(job.type)));

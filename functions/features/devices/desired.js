@@ -27,20 +27,28 @@ export async function readDesired(server, key, records) {
     return desiredOf(tx, await loadDevice(tx, key));
 }
 
-/** Watches for up to `waitMs` until something is `desired`, and gives it with the `records` that say so. */
-export function awaitDesired(server, key, waitMs) {
+/** Watches can lag, so nothing counts up to the revision `settledRev`, and only a read can say that the device is gone. */
+async function offerFrom(server, key, [deviceRecord, ...others], settledRev) {
+    const records = deviceRecord.data ? [deviceRecord, ...others] : [];
+    const desired = await readDesired(server, key, records);
+    return { desired: desired.filter(({ rev }) => rev > settledRev), records };
+}
+
+/** Watches for up to `waitMs` until something new is `desired`, and gives it with the `records` that say so. */
+export function awaitDesired(server, key, { waitMs, settledRev }) {
     const paths = pathsOf(server, key);
     const latest = new Map();
     let timer, stops;
 
     return new Promise((resolve, reject) => {
         function onRecord(record) {
-            const records = [...latest.set(record.path, record).values()];
-            if (records.length < paths.length) return;
-            const settle = (desired) => desired.length > 0 && resolve({ desired, records });
-            readDesired(server, key, records).then(settle, reject);
+            latest.set(record.path, record);
+            if (latest.size < paths.length) return;
+            const records = paths.map((path) => latest.get(path));
+            const settle = (offer) => offer.desired.length > 0 && resolve(offer);
+            offerFrom(server, key, records, settledRev).then(settle, reject);
         }
-        timer = setTimeout(resolve, waitMs, { desired: [] });
+        timer = setTimeout(resolve, waitMs, { desired: [], records: [] });
         stops = paths.map((path) => server.store.watch(path, onRecord, reject));
     }).finally(() => {
         clearTimeout(timer);

@@ -14,26 +14,33 @@ const offers = new BoundedMap(MAX_OFFERS);
 function recordsAnsweredBy({ deviceId }, acks) {
     const offer = offers.get(deviceId);
     offers.delete(deviceId);
-    return acks.some(({ rev }) => offer?.desired.some((item) => item.rev === rev)) ? offer.records : [];
+    return acks.some(({ rev }) => offer?.revs.includes(rev)) ? offer.records : [];
 }
 
 const expiryOf = ({ value }) => value?.expiresAt ?? Infinity;
 
-async function hold(server, key, waitSec) {
-    const offer = await awaitDesired(server, key, waitSec * SECOND_MS);
+async function hold(server, key, wait) {
+    const { desired, records } = await awaitDesired(server, key, wait);
     // A watch can lag, and what expires, like an engine cut, is unsafe on old news.
-    if (offer.desired.some((item) => expiryOf(item) < Infinity)) return readDesired(server, key);
-    if (offer.records) offers.set(key.deviceId, offer);
-    return offer.desired;
+    if (desired.some((item) => expiryOf(item) < Infinity)) return readDesired(server, key);
+    // The items hold a PIN's digits, and the answer may go to another instance, so only their revisions are kept.
+    if (desired.length > 0) offers.set(key.deviceId, { revs: desired.map(({ rev }) => rev), records });
+    return desired;
+}
+
+async function exchange(tx, key, report) {
+    const device = await applyReport(tx, await loadDevice(tx, key, report), report);
+    return { rev: device.rev, desired: await desiredOf(tx, device) };
 }
 
 export async function sync(server, { secretHash, body }) {
     const key = await identifyDevice(server, secretHash);
     const report = parseOrRefuse(reportSchema(server, key.kind), body);
 
-    const exchange = async (tx) => desiredOf(tx, await applyReport(tx, await loadDevice(tx, key, report), report));
-    let desired = await transact(server, exchange, { assumed: recordsAnsweredBy(key, report.acks) });
-    if (desired.length === 0 && report.waitSec > 0) desired = await hold(server, key, report.waitSec);
+    const assumed = recordsAnsweredBy(key, report.acks);
+    const reply = await transact(server, (tx) => exchange(tx, key, report), { assumed });
+    const wait = { waitMs: report.waitSec * SECOND_MS, settledRev: reply.rev };
+    const desired = reply.desired.length === 0 && wait.waitMs > 0 ? await hold(server, key, wait) : reply.desired;
 
     // A slow commit or provider can outlast an item that was in time when it was chosen.
     const time = server.clock.now();

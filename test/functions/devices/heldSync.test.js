@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { tablePath } from '../../../functions/features/locks/pinTable.js';
+import { Refusal } from '../../../functions/services/refusal.js';
 import { transact } from '../../../functions/services/transact.js';
 import { DAY_MS } from '../../../functions/shared/time.js';
+import { addLock } from '../../support/lockClient.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const world = await startTestServer();
@@ -77,4 +80,38 @@ test('a stale assumed record decides nothing, even when the work does not write 
     const assumed = await store.read([path]);
     await store.commit([{ path, data: { n: 2 } }]);
     assert.deepEqual(await transact(world.server, (tx) => tx.get(path), { assumed }), { n: 2 });
+});
+
+test('a stale assumed record refuses nothing', async () => {
+    const path = 'assumed/b';
+    const assumed = await store.read([path]);
+    await store.commit([{ path, data: { n: 1 } }]);
+    async function find(tx) {
+        if (await tx.get(path)) return 'found';
+        throw new Refusal('missing', 'There is none.');
+    }
+    assert.equal(await transact(world.server, find, { assumed }), 'found');
+});
+
+/** From now on, a watch shows the lock as `records` had it, and hears no more. */
+function lagAt(t, records) {
+    t.mock.method(store, 'watch', (path, onRecord) => {
+        setImmediate(onRecord, records.find((record) => record.path === path) ?? { path, data: null });
+        return () => {};
+    });
+}
+
+test('a lagging watch does not hand back a PIN that the lock has dropped', async (t) => {
+    const lock = await addLock(world, owner);
+    const pin = await lock.createPin();
+    lagAt(t, await store.read([lock.path, tablePath({ ownerId: owner.uid, id: lock.id })]));
+    await pin.ask('revoke');
+    await lock.confirm();
+    assert.deepEqual((await lock.sync({ waitSec: 1 })).desired, []);
+});
+
+test('a watch that has yet to hear of a new lock does not tell it that it was removed', async (t) => {
+    const lock = await addLock(world, owner);
+    lagAt(t, []);
+    assert.deepEqual((await lock.sync({ waitSec: 1 })).desired, []);
 });
