@@ -9,6 +9,7 @@ import TripsTab from './TripsTab.jsx';
 import VehicleWarnings from './VehicleWarnings.jsx';
 import Card from '../../../components/Card.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
+import Notice from '../../../components/Notice.jsx';
 import Segments from '../../../components/Segments.jsx';
 import { takesCommand } from '../../../functions/shared/engine.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
@@ -57,7 +58,13 @@ function Vehicle({ device, dashCam }) {
 export default function VehicleScreen({ dashCam = null }) {
     return (
         <DeviceScreen>
-            {(device) => (device.vehicle ? <Vehicle key={device.id} device={device} dashCam={dashCam} /> : dashCam)}
+            {(device) =>
+                device.vehicle ? (
+                    <Vehicle key={device.id} device={device} dashCam={dashCam} />
+                ) : (
+                    <Notice text="This device is not a tracker." />
+                )
+            }
         </DeviceScreen>
     );
 }
