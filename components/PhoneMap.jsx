@@ -1,3 +1,4 @@
+import Constants from 'expo-constants';
 import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
@@ -84,5 +85,9 @@ export default function PhoneMap(map) {
     // Google's map takes its theme only when it is made.
     return <NativeMap key={usePalette().scheme} {...map} />;
 }
+
+/** Null where there is no key, since Google's map crashes the app when it is mounted without one. */
+export const usablePhoneMap = () =>
+    Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasAndroidMapsKey ? PhoneMap : null;
 
 const styles = StyleSheet.create({ pin: { padding: 6, borderWidth: 3, borderRadius: RADIUS.capsule } });
