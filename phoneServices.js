@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 
-import PhoneMap from './components/PhoneMap.jsx';
+import { usablePhoneMap } from './components/PhoneMap.jsx';
 import PhoneFullscreen from './components/video/PhoneFullscreen.jsx';
 import { addressBook } from './services/phone/addressBook.js';
 import { battery } from './services/phone/battery.js';
@@ -27,7 +27,7 @@ export const phoneServices = {
     files,
     Fullscreen: PhoneFullscreen,
     location,
-    MapCanvas: PhoneMap,
+    MapCanvas: usablePhoneMap(),
     microphone,
     phoneLock,
     provisioning,

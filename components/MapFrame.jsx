@@ -5,7 +5,6 @@ import Card from './Card.jsx';
 import IconButton from './IconButton.jsx';
 import MapCoordinates from './MapCoordinates.jsx';
 import { SPACE } from '../constants/metrics.js';
-import { canDrawMaps } from '../services/canDrawMaps.js';
 import { platform } from '../services/platform.js';
 
 const NO_SHAPES = { pins: [], lines: [], circles: [] };
@@ -22,7 +21,7 @@ const NO_SHAPES = { pins: [], lines: [], circles: [] };
  * - `children` go on the same card, under the map
  */
 export default function MapFrame({ label, height, leavePx = Infinity, children, ...map }) {
-    const Canvas = canDrawMaps() ? platform.MapCanvas : MapCoordinates;
+    const Canvas = platform.MapCanvas ?? MapCoordinates;
     const minHeight = Math.max(height, useWindowDimensions().height - leavePx);
     const [following, setFollowing] = useState(true);
     return (

@@ -9,6 +9,7 @@ import LeafletMap from './LeafletMap.jsx';
 import { location } from './location.js';
 import { microphone } from './microphone.js';
 import { phoneLock } from './phoneLock.js';
+import { phoneWorld } from './phoneWorld.js';
 import { bluetooth, provisioning } from './radios.js';
 import { secureStore } from './secureStore.js';
 import { shareText } from './shareText.js';
@@ -25,7 +26,7 @@ export const browserServices = {
     files,
     Fullscreen,
     location,
-    MapCanvas: LeafletMap,
+    MapCanvas: phoneWorld().drawsMaps ? LeafletMap : null,
     microphone,
     phoneLock,
     provisioning,

@@ -3,7 +3,7 @@ import { URLS } from '../standIns/servedFrom.js';
 const KEY = 'dev:phone';
 
 // Outside the workbench, the browser's own geolocation and its permission stand for the phone's.
-const DEFAULTS = { place: 'browser', permission: 'always', lock: 'none', batteryPct: 64 };
+const DEFAULTS = { place: 'browser', permission: 'always', lock: 'none', batteryPct: 64, drawsMaps: true };
 
 /** What the pretend phone is like, as the workbench's "This phone" controls last set it. */
 export const phoneWorld = () => ({ ...DEFAULTS, ...JSON.parse(localStorage.getItem(KEY)) });

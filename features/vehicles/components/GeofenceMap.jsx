@@ -7,7 +7,7 @@ import MapFrame from '../../../components/MapFrame.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { radiusSchema } from '../../../functions/shared/geofences.js';
-import { canDrawMaps } from '../../../services/canDrawMaps.js';
+import { platform } from '../../../services/platform.js';
 import { useVehiclePin } from '../hooks/useVehiclePin.js';
 import { rimOf } from '../utils/mapShapes.js';
 
@@ -24,7 +24,7 @@ export default function GeofenceMap({ device, form }) {
     const centre = lat === null ? null : { id: 'centre', lat, lng, radiusM, ink: 'accent', label: 'Centre' };
     const circles = centre && radiusM ? [centre] : [];
     const unplaced = Boolean(form.formState.errors.lat);
-    const hint = canDrawMaps()
+    const hint = platform.MapCanvas
         ? `Tap the map to ${centre ? 'move' : 'place'} the centre.`
         : 'Without a map, the centre can only be where the vehicle is.';
 

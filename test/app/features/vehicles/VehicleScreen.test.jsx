@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { useLocalSearchParams } from 'expo-router';
 import { Platform, Text } from 'react-native';
 
-import PhoneMap from '../../../../components/PhoneMap.jsx';
+import { usablePhoneMap } from '../../../../components/PhoneMap.jsx';
 import { devicesReceived } from '../../../../features/devices/slice.js';
 import VehicleScreen from '../../../../features/vehicles/components/VehicleScreen.jsx';
 import { UNHEARD_VEHICLE } from '../../../../functions/features/vehicles/rules/steps.js';
@@ -29,7 +29,7 @@ function show(vehicle, { hasAndroidMapsKey = true, dashCam } = {}) {
         vehicle: { ...UNHEARD_VEHICLE, history: {}, position, ...vehicle },
     };
     Constants.expoConfig = { extra: { hasAndroidMapsKey } };
-    provide({ MapCanvas: PhoneMap });
+    provide({ MapCanvas: usablePhoneMap() });
     useLocalSearchParams.mockReturnValue({ id: device.id });
     renderScreen(<VehicleScreen dashCam={dashCam} />, [
         serverAnswered(),
