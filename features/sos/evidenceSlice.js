@@ -28,7 +28,8 @@ export const evidenceSlice = createSlice({
     },
     extraReducers: (builder) =>
         builder.addCase(clockSet, ({ waiting }, { payload: change }) => {
-            for (const item of waiting) item.createdAt = redate(item.createdAt, change);
+            const affected = waiting.filter(({ sessionId }) => change.sessionIds.includes(sessionId));
+            for (const item of affected) item.createdAt = redate(item.createdAt, change);
         }),
     selectors: {
         selectWaiting: (state) => state.waiting,

@@ -119,6 +119,8 @@ export const sosSlice = createSlice({
         clockSet(state, { payload: change }) {
             for (const session of queued(state)) redateSession(session, change);
             if (find(state, state.lastEnded?.id)) redateSpan(state.lastEnded, change);
+            // Nothing shows how long a pocketed countdown has slept, so it must not start to run again.
+            if (state.session?.handedOver) state.session.status = 'active';
         },
         sosRefused(state, { payload: id }) {
             state.refused = true;

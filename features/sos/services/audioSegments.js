@@ -10,12 +10,14 @@ export async function recordSegments({ recorders, prepare, keep, signal, overlap
     async function begin(recorder) {
         await prepare(recorder);
         recorder.record();
-        return { recorder, createdAt: Date.now() };
+        // Unlike the date, this cannot be set while the segment records.
+        return { recorder, sinceMs: performance.now() };
     }
 
-    async function finish({ recorder, createdAt }) {
+    async function finish({ recorder, sinceMs }) {
         await recorder.stop();
-        const durationSec = Math.round((Date.now() - createdAt) / SECOND_MS);
+        const durationSec = Math.round((performance.now() - sinceMs) / SECOND_MS);
+        const createdAt = Date.now() - durationSec * SECOND_MS;
         if (durationSec > 0) await keep({ uri: recorder.uri, createdAt, durationSec });
     }
 

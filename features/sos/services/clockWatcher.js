@@ -19,7 +19,7 @@ export function createClockWatcher({ store, clock, onSet }) {
             last = sessions.length > 0 ? next : null;
             if (!last || !wasClockSet(previous, next, clock.knownPast())) return;
 
-            const change = { from: previous.at, to: next.at };
+            const change = { from: previous.at, to: next.at, sessionIds: sessions.map(({ id }) => id) };
             store.dispatch(clockSet(change));
             onSet(change);
         },

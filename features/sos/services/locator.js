@@ -1,4 +1,5 @@
 import { FRESH_FIX_MS, REPORT_EVERY_MS, sosFixSchema } from '../../../functions/shared/sos.js';
+import { SECOND_MS } from '../../../functions/shared/time.js';
 import { fixTaken, selectSession } from '../slice.js';
 import { hasPassed, redate } from '../utils/clock.js';
 
@@ -70,7 +71,9 @@ export function createLocator({ store, location, battery, clock, onFix }) {
         hasNews: ({ lastFix }) => Boolean(watch?.untaken) && watch.newest.at - (lastFix?.at ?? 0) > FRESH_FIX_MS,
 
         followClock(change) {
-            if (watch?.newest) watch.newest = { ...watch.newest, at: redate(watch.newest.at, change) };
+            // The position that has just woken the app is already dated by the new clock.
+            if (!watch?.newest || !hasPassed(SECOND_MS, watch.newest.at, change.to)) return;
+            watch.newest = { ...watch.newest, at: redate(watch.newest.at, change) };
         },
 
         /** Until this is called a position stays in memory, so a countdown stores and shares none. */

@@ -5,17 +5,21 @@ import { hasPassed } from '../utils/clock.js';
 // Ticks come about a second apart, and without this a report would slip to the one after it is due.
 const SLACK_MS = 500;
 
+/** No position is stored after the end, so none is dated after it, even by a clock that a flat battery has reset. */
+const endOf = ({ endedAt, fixes }) => endedAt && Math.max(endedAt, ...fixes.map((fix) => fix.at));
+
 /** Tells the server of each session every 10 s, until it has heard the end. No session waits for another. */
 export function createReporter({ store, call, clock, locator }) {
     const latestTries = new Map();
     const sessions = () => selectQueuedSessions(store.getState());
 
-    async function send({ id, shareToken, senderKey, status, startedAt, endedAt, clockSetMs, seal, opened, fixes }) {
+    async function send(session) {
+        const { id, shareToken, senderKey, status, startedAt, clockSetMs, seal, opened, fixes } = session;
         const attempt = { status, at: clock.now(), outcome: 'waiting' };
         latestTries.set(id, attempt);
         const batteryPct = status === 'active' ? locator.batteryPct() : null;
-        const told = { id, shareToken, senderKey, status, startedAt, endedAt, clockSetMs, seal, opened, fixes };
-        const report = { ...told, batteryPct, sentAt: attempt.at };
+        const told = { id, shareToken, senderKey, status, startedAt, clockSetMs, seal, opened, fixes };
+        const report = { ...told, endedAt: endOf(session), batteryPct, sentAt: attempt.at };
         try {
             const answer = await call('sos.report', report);
             attempt.outcome = 'answered';

@@ -1,5 +1,4 @@
 import { CLOCK_TOLERANCE_MS, COUNTDOWN_MS } from '../../../functions/shared/sos.js';
-import { SECOND_MS } from '../../../functions/shared/time.js';
 
 /** A clock that was set back counts as time having passed, so that it can never stall an SOS. */
 export const hasPassed = (spanMs, since, now) => Math.abs(now - since) >= spanMs;
@@ -14,8 +13,5 @@ export function wasClockSet(previous, next, knownPast) {
     return previous.at < knownPast && next.at >= knownPast;
 }
 
-/** What a time becomes when the clock is set `from` one reading `to` another. One that the old clock did not give stays. */
-export function redate(at, { from, to }) {
-    const byOldClock = at <= from + COUNTDOWN_MS && hasPassed(SECOND_MS, at, to);
-    return byOldClock ? Math.max(0, at + to - from) : at;
-}
+/** What a time becomes when the clock is set `from` one reading `to` another. One that it had not reached stays. */
+export const redate = (at, { from, to }) => (at <= from + COUNTDOWN_MS ? Math.max(0, at + to - from) : at);

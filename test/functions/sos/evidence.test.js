@@ -134,8 +134,11 @@ describe('the phone’s queue', () => {
     });
 });
 
-test('audio never lets go of the microphone between clips, and keeps the last short one', async ({ mock }) => {
-    mock.timers.enable({ apis: ['setTimeout', 'Date'] });
+test('audio holds the microphone between clips, and keeps each one though the clock is set back', async ({ mock }) => {
+    let passedMs = 0;
+    mock.timers.enable({ apis: ['setTimeout'] });
+    mock.method(performance, 'now', () => passedMs);
+    mock.method(Date, 'now', () => (passedMs > 0 ? DAY_MS - HOUR_MS : DAY_MS) + passedMs);
     const steps = [];
     const recorder = (uri) => ({
         uri,
@@ -151,7 +154,11 @@ test('audio never lets go of the microphone between clips, and keeps the last sh
         signal: stop.signal,
         overlap: true,
     });
-    for (const spanMs of [SEGMENT_MS, 4000]) await settle().then(() => mock.timers.tick(spanMs));
+    for (const spanMs of [SEGMENT_MS, 4000]) {
+        await settle();
+        passedMs += spanMs;
+        mock.timers.tick(spanMs);
+    }
     stop.abort();
     await run;
     assert.deepEqual(steps, ['start a', 'start b', 'stop a', 'keep a 15', 'stop b', 'keep b 4']);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { byServerClock } from './phoneClock.js';
 import { ownSession, sessionPath } from './records.js';
 import { scheduleEvidenceDeletion } from './retention.js';
 import { Refusal } from '../../../services/refusal.js';
@@ -28,7 +29,7 @@ export const recordEvidence = {
         if (!tx.server.mediaStore) throw new Refusal('notSetUp', 'Evidence storage is not set up.');
 
         if (!stored) {
-            const takenAt = item.createdAt + (session.phoneClock?.behindMs ?? 0);
+            const takenAt = byServerClock(item.createdAt, session.phoneClock, tx.now);
             const createdAt = clamp(takenAt, session.startedAt, tx.now);
             const storagePath = `evidence/${uid}/${session.id}/${item.id}.${item.format}`;
             // By the server's own time, so that a phone's wrong clock cannot destroy evidence.

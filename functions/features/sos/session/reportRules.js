@@ -1,7 +1,6 @@
+import { byServerClock, followClock } from './phoneClock.js';
 import { clamp } from '../../../shared/clamp.js';
-import { CLOCK_TOLERANCE_MS, COUNTDOWN_MS } from '../../../shared/sos.js';
-
-const agree = (oneMs, otherMs) => Math.abs(oneMs - otherMs) < CLOCK_TOLERANCE_MS;
+import { COUNTDOWN_MS } from '../../../shared/sos.js';
 
 export const isOpen = ({ status }) => status === 'active' || status === 'contactLost';
 
@@ -18,18 +17,6 @@ export const blankSession = (identity) => ({
     contacts: [],
 });
 
-/** How far the phone's clock is behind. A change that the phone missed takes two reports, as one may have been held up. */
-function followClock(known, { sentAt, clockSetMs: setMs }, now) {
-    const seenMs = now - (sentAt ?? now);
-    const asSeen = { setMs, seenMs, behindMs: agree(seenMs, 0) ? 0 : seenMs };
-    if (!known) return asSeen;
-
-    const setSinceMs = setMs - known.setMs;
-    const behindMs = known.behindMs - setSinceMs;
-    const seenTwice = agree(seenMs, known.seenMs - setSinceMs);
-    return seenTwice && !agree(seenMs, behindMs) ? asSeen : { ...asSeen, behindMs };
-}
-
 function nextStatus(stored, reported) {
     if (stored.status === 'ended' || stored.status === 'cancelled') return stored.status;
     if (!isOpen(stored)) return reported;
@@ -39,7 +26,7 @@ function nextStatus(stored, reported) {
 
 function newFixes(session, reported, now) {
     return reported
-        .map((fix) => ({ ...fix, at: fix.at + session.phoneClock.behindMs }))
+        .map((fix) => ({ ...fix, at: byServerClock(fix.at, session.phoneClock, now) }))
         .filter(({ at }) => at >= (session.lastFixAt ?? 1) && at <= (session.endedAt ?? Infinity))
         .sort((one, other) => one.at - other.at)
         .map((fix) => ({ ...fix, at: Math.min(fix.at, now) }));
@@ -56,7 +43,7 @@ export function applyReport(stored, report, now) {
 
     const phoneClock = followClock(stored.phoneClock, report, now);
     const latestStart = status === 'countdown' ? now + COUNTDOWN_MS : now;
-    const startedAt = clamp(stored.startedAt ?? report.startedAt + phoneClock.behindMs, 0, latestStart);
+    const startedAt = clamp(stored.startedAt ?? byServerClock(report.startedAt, phoneClock, now), 0, latestStart);
     const state = { ...stored, status, startedAt, phoneClock };
     if (stored.status !== 'ended') {
         Object.assign(state, { endedAt: null, lastHeardAt: now, batteryPct: report.batteryPct ?? stored.batteryPct });
@@ -71,7 +58,7 @@ export function applyReport(stored, report, now) {
         Object.assign(state, { lastLat: lat, lastLng: lng, lastAccuracyM: accuracyM, lastFixAt: at });
     }
     if (entered && (status === 'ended' || status === 'cancelled')) {
-        const endedAt = report.endedAt ? report.endedAt + phoneClock.behindMs : now;
+        const endedAt = report.endedAt ? byServerClock(report.endedAt, phoneClock, now) : now;
         state.endedAt = clamp(endedAt, Math.max(startedAt, state.lastFixAt), now);
     }
 
