@@ -1,3 +1,4 @@
+import { phoneWorld } from './phoneWorld.js';
 import { systemDialog } from './systemDialog.js';
 
 const card = (name, numbers) => ({
@@ -13,7 +14,7 @@ const CARDS = [
 ];
 
 export const addressBook = {
-    allow: async () => true,
+    allow: async () => phoneWorld().addressBook !== 'denied',
     pick: async () =>
         CARDS[await systemDialog({ title: 'Address book', choices: CARDS.map(({ name }) => name) })] ?? null,
 };

@@ -1,3 +1,4 @@
+import { lagosClock } from '../../functions/shared/time.js';
 import { AppDriver } from '../support/AppDriver.js';
 import { expect, workbench } from '../support/fixtures.js';
 import { enterPin, IN_LAGOS, test } from '../support/sosFixtures.js';
@@ -7,7 +8,7 @@ test.use(IN_LAGOS);
 test('8. SOS cancel', async ({ app, sos }) => {
     await sos.getReady();
     // With the phone's clock held, a slow machine cannot miss the five seconds.
-    await app.page.clock.setFixedTime(Date.now());
+    await sos.holdClock();
     await app.open('/');
     await app.tap('SOS');
     await app.sees('Sending SOS in');
@@ -16,7 +17,7 @@ test('8. SOS cancel', async ({ app, sos }) => {
     await app.look('sos-countdown');
     await app.tap('Cancel');
 
-    await app.page.clock.setFixedTime(Date.now() + 6000);
+    await sos.holdClock(Date.now() + 6000);
     await expect.poll(sos.sessions).toMatchObject([{ status: 'cancelled', lastLat: null }]);
     // Moving the clock on can bring a retry, if the first answer is slow.
     expect(sos.reports).not.toEqual([]);
@@ -27,12 +28,13 @@ test('8. SOS cancel', async ({ app, sos }) => {
     await app.tap(/^SOS history/);
     await app.tap(/Cancelled/);
     await app.sees('No text or location was sent.');
+    await app.sees(lagosClock((await sos.sessions())[0].startedAt));
     await app.look('sos-past-cancelled');
 });
 
 test('SOS starts from the alarm screen, and the alarm never covers Cancel', async ({ app, sos, addDevice }) => {
     await sos.getReady();
-    await app.page.clock.setFixedTime(Date.now());
+    await sos.holdClock();
     await app.open('/');
     await (await addDevice({ kind: 'gasDetector', name: 'Kitchen gas' })).change({ alarm: true });
     await app.button('Dismiss alert').waitFor();

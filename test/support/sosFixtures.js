@@ -78,8 +78,15 @@ export const test = base.extend({
             return page;
         }
 
+        /** Playwright's own clock has a Date that cannot be subclassed, which turns every UTCDate into local time. */
+        async function holdClock(at = Date.now()) {
+            const hold = (heldAt) => void (Date.now = () => heldAt);
+            await app.page.addInitScript(hold, at);
+            await app.page.evaluate(hold, at);
+        }
+
         await give({
-            ...{ contact, stored, texts, reports, getReady, openLink },
+            ...{ contact, stored, texts, reports, addContact, getReady, openLink, holdClock },
             sessions: async () => sessionsOf(await stored('session', 'uid')),
             hurryCheckIn: async () => hurryCheckIn(await stored('checkIn', 'current')),
             setPhone: (world) => app.page.evaluate((json) => (localStorage['dev:phone'] = json), JSON.stringify(world)),

@@ -1,0 +1,81 @@
+import { URLS } from '../../../dev/thisCopy.js';
+import { expect, workbench } from '../../support/fixtures.js';
+import { enterPin, IN_LAGOS, test } from '../../support/sosFixtures.js';
+
+test.use(IN_LAGOS);
+
+test('an SOS with no PIN, whose text is refused and whose microphone is busy', async ({ app, sos }) => {
+    await sos.addContact();
+    await app.tap('Close');
+    await workbench.post('sms/refuse', { to: sos.contact, refuse: true });
+    await app.tap('SOS');
+    await app.sees('Not sent yet, trying again');
+    await app.sees('No contact reached yet');
+    await app.look('sos-text-failed');
+
+    await app.page.evaluate(() => void (globalThis.MediaRecorder.prototype.start = null));
+    await app.tap('Record audio', 'switch');
+    await expect(app.text('Audio stopped.')).toBeInViewport();
+    await expect(app.button('Record audio', 'switch')).not.toBeChecked();
+    await app.look('sos-capture-failed');
+
+    await app.tap('End SOS');
+    await app.sees('Keep sharing');
+    await app.look('sos-end-no-pin');
+    await app.tap('End SOS');
+    await app.sees('tell your contacts yourself');
+    await app.look('sos-ended-text-failed');
+});
+
+test('evidence that is slow to come, or does not, and a history that goes offline', async ({ app, sos }) => {
+    await sos.getReady();
+    await app.tap('SOS');
+    await app.tap('Take photos', 'switch');
+    await app.sees(/\d uploaded/, { timeout: 60000 });
+    await app.tap('End SOS');
+    await enterPin(app, '2580');
+    await app.tap('See trail and evidence');
+
+    await app.page.evaluate(() => globalThis.caches.delete('maigadi-files'));
+    const held = [];
+    await app.page.route(/evidence.*\.jpg/, (route) => held.push(route));
+    await app
+        .button(/^Photo at/)
+        .first()
+        .click();
+    await app.button('Loading', 'progressbar').waitFor();
+    await app.look('sos-photo-loading');
+    await Promise.all(held.map((route) => route.abort()));
+    await app.sees('could not be fetched');
+    await app.look('sos-photo-failed');
+    await app.page.unrouteAll();
+    await app.tap('Retry');
+    await app.button(/^Photo at/, 'img').waitFor();
+
+    await app.open('/sos-history');
+    await app.sees(/^Ended after/);
+    await app.goOffline();
+    await app.sees('Things may have changed.');
+    await app.look('sos-history-stale');
+});
+
+test('links to an SOS that is over, deleted or still loading', async ({ app, sos }) => {
+    await sos.getReady();
+    for (const [path, words, name] of [
+        ['/sos', 'No SOS is on', 'sos-none'],
+        ['/sos-history/deleted', 'This SOS is gone', 'sos-gone'],
+    ]) {
+        await app.open(path);
+        await app.sees(words);
+        await app.look(name);
+    }
+
+    await app.open('/contacts');
+    await app.page.route(
+        `${URLS.firestore}/**`,
+        (route) => route.request().postData()?.includes('sosSessions') || route.fallback(),
+    );
+    await app.tap(/^SOS history/);
+    await app.sees('Loading your history');
+    await app.look('sos-history-loading');
+});
