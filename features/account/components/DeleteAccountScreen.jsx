@@ -3,14 +3,12 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import DeletionRisks from './DeletionRisks.jsx';
 import DeletionSummary from './DeletionSummary.jsx';
-import EngineWarning from './EngineWarning.jsx';
 import Button from '../../../components/Button.jsx';
 import Dialog from '../../../components/Dialog.jsx';
 import Notice from '../../../components/Notice.jsx';
 import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
 import Screen from '../../../components/Screen.jsx';
 import Sheet from '../../../components/Sheet.jsx';
-import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { selectProfile } from '../../../services/session.js';
 import { selectDevices } from '../../devices/slice.js';
@@ -44,15 +42,10 @@ export default function DeleteAccountScreen({ sosUnderway }) {
             onPress={heldBack ? finish.run : () => setConfirming(true)}
         />
     );
-    const Body = heldBack ? DeletionRisks : DeletionSummary;
 
     return (
         <Screen title="Delete account" footer={footer}>
-            <Body risks={risks}>
-                {devices.filter(mayEngineBeCut).map((device) => (
-                    <EngineWarning key={device.id} device={device} />
-                ))}
-            </Body>
+            {heldBack ? <DeletionRisks risks={risks} devices={devices} /> : <DeletionSummary devices={devices} />}
             <Dialog
                 open={confirming}
                 icon="trash-can-outline"

@@ -1,6 +1,8 @@
+import EngineWarnings from './EngineWarnings.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
 import Notice from '../../../components/Notice.jsx';
 import Text from '../../../components/Text.jsx';
+import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 
 function UnconfirmedPins({ name, unconfirmedPins }) {
     const these = unconfirmedPins.length > 1 ? 'These PINs' : 'This PIN';
@@ -13,10 +15,15 @@ function UnconfirmedPins({ name, unconfirmedPins }) {
     );
 }
 
+function RemovedWhileCut({ name }) {
+    const text = 'Its tracker was removed first, so Maigadi cannot restore it.';
+    return <Notice icon="engine-off-outline" title={`${name}: the engine may still be cut`} text={text} />;
+}
+
 /** What stands between the owner and a safe deletion. It empties as the devices answer. */
-export default function DeletionRisks({ risks, children }) {
-    if (risks.length === 0) {
-        const text = 'No guest PIN opens your doors, and no engine is cut. Your account is not deleted yet.';
+export default function DeletionRisks({ risks, devices }) {
+    if (risks.length === 0 && !devices.some(mayEngineBeCut)) {
+        const text = 'The revoked PINs open no door, and no engine is cut.\nYour account is not deleted yet.';
         return <EmptyState icon="check-circle-outline" tone="safe" title="Your devices have confirmed" text={text} />;
     }
     return (
@@ -28,7 +35,12 @@ export default function DeletionRisks({ risks, children }) {
                 Your account is not deleted yet, but its guest PINs are revoked. You can wait here for your devices to
                 confirm.
             </Text>
-            {children}
+            <EngineWarnings devices={devices} />
+            {risks
+                .filter(({ deviceId, engineCut }) => engineCut && !devices.some(({ id }) => id === deviceId))
+                .map((risk) => (
+                    <RemovedWhileCut key={risk.deviceId} {...risk} />
+                ))}
             {risks
                 .filter(({ unconfirmedPins }) => unconfirmedPins.length > 0)
                 .map((risk) => (

@@ -1,3 +1,4 @@
+import EngineWarnings from './EngineWarnings.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Text from '../../../components/Text.jsx';
@@ -14,14 +15,14 @@ const WHAT_GOES = [
     { icon: 'play-box-multiple-outline', title: 'Saved clips and snapshots' },
 ];
 
-export default function DeletionSummary({ children }) {
+export default function DeletionSummary({ devices }) {
     return (
         <>
             <Text variant="title" level={2}>
                 This erases everything
             </Text>
             <Text ink="inkSoft">It cannot be undone. To keep a copy, export your data first.</Text>
-            {children}
+            <EngineWarnings devices={devices} />
             <RowGroup>
                 {WHAT_GOES.map((row) => (
                     <Row key={row.title} tone="neutral" {...row} />

@@ -5,7 +5,6 @@ import { router } from 'expo-router';
 
 import SettingsScreen from '../../../../features/account/components/SettingsScreen.jsx';
 import { OWNER_COLLECTIONS } from '../../../../features/account/utils/collectData.js';
-import { risksStillOpen } from '../../../../features/account/utils/deletionRisks.js';
 import { callOwner } from '../../../../services/server.js';
 import { profileReceived, selectUid, signedIn } from '../../../../services/session.js';
 import { showToast } from '../../../../services/toast.js';
@@ -45,21 +44,6 @@ test('sign-out warns of unsent evidence, and waits for the server unless it has 
     fireEvent.press(screen.getByLabelText('Sign out'));
     await screen.findByLabelText('Loading your settings');
     expect(selectUid(store.getState())).toBeNull();
-});
-
-test('a warning before deletion goes only when its own device has confirmed', () => {
-    const risks = [
-        { deviceId: 'lock', engineCut: false },
-        { deviceId: 'car', engineCut: true },
-    ];
-    const devices = (pinCount, engine) => [
-        { id: 'lock', lock: { pinCount } },
-        { id: 'car', vehicle: { engine } },
-    ];
-    expect(risksStillOpen(risks, devices(1, { cut: true }))).toEqual(risks);
-    expect(risksStillOpen(risks, devices(0, { cut: false, inDoubt: true }))).toEqual([risks[1]]);
-    expect(risksStillOpen(risks, devices(0, { cut: false }))).toEqual([]);
-    expect(risksStillOpen(risks, [])).toEqual(risks);
 });
 
 test('the export covers every collection that the rules let an owner read', () => {

@@ -1,10 +1,10 @@
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/Notice.jsx';
-import { isEngineCut } from '../../../functions/shared/engine.js';
+import { isEngineCut, mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { goTo } from '../../../services/navigation.js';
 import { deviceRoute } from '../../devices/utils/describe.js';
 
-export default function EngineWarning({ device }) {
+function EngineWarning({ device }) {
     return (
         <Notice
             icon="engine-off-outline"
@@ -19,4 +19,8 @@ export default function EngineWarning({ device }) {
             />
         </Notice>
     );
+}
+
+export default function EngineWarnings({ devices }) {
+    return devices.filter(mayEngineBeCut).map((device) => <EngineWarning key={device.id} device={device} />);
 }
