@@ -12,6 +12,18 @@ import { useWrite } from '../../../hooks/useWrite.js';
 import { isPassing } from '../../../utils/problemWords.js';
 import { requestCode, signInWithCode } from '../services/signIn.js';
 
+function Step({ title, onAttempt, children }) {
+    return (
+        <>
+            <Text variant="display" level={1}>
+                {title}
+            </Text>
+            {children}
+            <Button kind="quiet" title="Use another number" onPress={() => onAttempt(null)} />
+        </>
+    );
+}
+
 export default function CodeStep({ attempt: { phone, resendAt, lockedUntil }, onAttempt }) {
     const now = useNow(SECOND_MS);
     const [problem, setProblem] = useState(null);
@@ -36,45 +48,39 @@ export default function CodeStep({ attempt: { phone, resendAt, lockedUntil }, on
         return verify.run(code);
     }
 
-    const locked = lockedUntil > now;
-    return (
-        <>
-            <Text variant="display" level={1}>
-                {lockedUntil ? 'Too many wrong codes' : 'Enter your code'}
-            </Text>
-            {locked && (
-                <Notice
-                    icon="lock-clock"
-                    title="Sign-in is locked for this number"
-                    text={`Try again in ${stopwatch(lockedUntil - now)}.`}
-                />
-            )}
-            {lockedUntil ? (
+    const resendButton = { title: 'Resend code', size: 'large', busy: resend.busy, onPress: resend.run };
+    const number = <Text variant="strong">{displayPhone(phone).replaceAll(' ', '\u00a0')}</Text>;
+
+    if (lockedUntil > now) {
+        const wait = `Try again in ${stopwatch(lockedUntil - now)}.`;
+        return (
+            <Step title="Too many wrong codes" onAttempt={onAttempt}>
+                <Notice icon="lock-clock" title="Sign-in is locked for this number" text={wait} />
+            </Step>
+        );
+    }
+    if (lockedUntil) {
+        return (
+            <Step title="You can try again" onAttempt={onAttempt}>
+                <Text ink="inkSoft">The old code no longer works. We will text a new one to {number}.</Text>
                 <Notice text={problem?.words} />
-            ) : (
-                <>
-                    <Text ink="inkSoft">
-                        We texted it to <Text variant="strong">{displayPhone(phone)}</Text>.
-                    </Text>
-                    <CodeEntry
-                        label="Sign-in code"
-                        digits={SIGN_IN_CODE_DIGITS}
-                        problem={problem?.words}
-                        onComplete={submit}
-                    />
-                </>
-            )}
+                <Button {...resendButton} />
+            </Step>
+        );
+    }
+    return (
+        <Step title="Enter your code" onAttempt={onAttempt}>
+            <Text ink="inkSoft">We texted it to {number}.</Text>
+            <CodeEntry label="Sign-in code" digits={SIGN_IN_CODE_DIGITS} problem={problem?.words} onComplete={submit} />
             {verify.busy && <Button title="Checking" size="large" busy />}
             {problem?.canRetry && <Button title="Retry" size="large" onPress={() => submit(lastCode)} />}
-            {resendAt <= now && (
-                <Button kind="plain" size="large" title="Resend code" busy={resend.busy} onPress={resend.run} />
-            )}
-            {resendAt > now && !locked && (
+            {resendAt > now ? (
                 <Text ink="inkSoft" centred>
                     You can ask for another in {stopwatch(resendAt - now)}
                 </Text>
+            ) : (
+                <Button kind="plain" {...resendButton} />
             )}
-            <Button kind="quiet" title="Use another number" onPress={() => onAttempt(null)} />
-        </>
+        </Step>
     );
 }
