@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import Button from '../../../components/Button.jsx';
 import Icon from '../../../components/Icon.jsx';
+import Loading from '../../../components/Loading.jsx';
 import Notice from '../../../components/Notice.jsx';
 import PersonRow from '../../../components/PersonRow.jsx';
 import Row from '../../../components/Row.jsx';
@@ -27,7 +28,7 @@ export default function NeighbourChoice({ device, contacts }) {
     const [open, setOpen] = useState(false);
     const [problem, setProblem] = useState(null);
     const { neighbourId } = device.detector;
-    const hasChoice = Boolean(contacts?.length || neighbourId);
+    const hasChoice = Boolean(contacts && (contacts.length || neighbourId));
 
     function close() {
         setOpen(false);
@@ -62,16 +63,17 @@ export default function NeighbourChoice({ device, contacts }) {
                     Choose a contact to be texted the place and your number when nobody sees an alarm in 2&nbsp;minutes.
                     Ask them first.
                 </Text>
+                {!contacts && <Loading what="your contacts" />}
                 {hasChoice && (
                     <RowGroup>
-                        {contacts?.map(({ id, name, phone }) => (
+                        {contacts.map(({ id, name, phone }) => (
                             <PersonRow key={id} name={name} detail={displayPhone(phone)} {...radioFor(id)} />
                         ))}
                         <Row icon="account-off-outline" tone="neutral" title="Nobody" {...radioFor(null)} />
                     </RowGroup>
                 )}
                 {choose.busy ? <Status tone="neutral" words="Saving" /> : <Notice text={problem} />}
-                {!contacts?.length && <Button title="Add a contact" icon="plus" onPress={addContact} />}
+                {contacts?.length === 0 && <Button title="Add a contact" icon="plus" onPress={addContact} />}
             </Sheet>
         </Section>
     );

@@ -25,12 +25,7 @@ export default function Greeting({ children }) {
         <View style={styles.greeting}>
             <View style={styles.words}>
                 <Text ink="inkSoft">Good {partOfDay(hour)}</Text>
-                <Text
-                    variant={variant}
-                    level={1}
-
-                    maxFontSizeMultiplier={MOST_STRETCH}
-                >
+                <Text variant={variant} level={1} maxFontSizeMultiplier={MOST_STRETCH}>
                     {name}
                 </Text>
             </View>
