@@ -112,6 +112,6 @@ test('an alarm that nobody sees goes to the chosen neighbour, and a deleted one 
     await app.tap('Delete');
     await app.seesNo(CONTACT_NAME);
     await app.tap('Home');
-    await follow(app, /^Cooker: Its contact was deleted/);
+    await follow(app, /^Cooker: No neighbour to text/);
     await app.sees('That contact was deleted');
 });

@@ -26,8 +26,8 @@ const failedDrill = ({ id, name }) => ({
 const DELETED_NEIGHBOUR = {
     type: 'upkeep',
     icon: 'account-remove-outline',
-    words: 'Its contact was deleted',
-    detail: 'Nobody else is texted if you miss its alarm.',
+    words: 'No neighbour to text',
+    detail: 'That contact was deleted, so nobody else is texted if you miss an alarm.',
     remedy: 'Choose someone else',
 };
 
