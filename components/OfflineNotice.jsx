@@ -5,15 +5,14 @@ import { lagosMoment } from '../functions/shared/time.js';
 import { useNow } from '../hooks/useNow.js';
 import { selectLive, selectOffline } from '../services/connection.js';
 
-/** Says how old the screen is whenever the server is not answering. `updatedAt` is its last answer, or null. */
+/** Says how old the screen is while the server is not answering. Until there is an `updatedAt`, `Loading` speaks. */
 export default function OfflineNotice({ updatedAt }) {
     const live = useSelector(selectLive);
     const offline = useSelector(selectOffline);
     const now = useNow();
-    if (live || (!offline && !updatedAt)) return null;
+    if (live || !updatedAt) return null;
 
-    const age = updatedAt ? `last updated ${lagosMoment(updatedAt, now)}` : 'nothing saved yet';
+    const age = `last updated ${lagosMoment(updatedAt, now)}`;
     if (!offline) return <Notice tone="neutral" icon="cloud-sync-outline" title={`Connecting, ${age}`} />;
-    const text = updatedAt ? 'Things may have changed.' : null;
-    return <Notice icon="cloud-off-outline" title={`Offline, ${age}`} text={text} />;
+    return <Notice icon="cloud-off-outline" title={`Offline, ${age}`} text="Things may have changed." />;
 }

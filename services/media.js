@@ -32,7 +32,7 @@ export const mediaSlice = createSlice({
     selectors: {
         selectMedia: (state) => state.items,
         selectMediaItem: (state, id) => state.items.find((item) => item.id === id),
-        selectSavedMediaWords: ({ items }) => items.length > 0 && `Saved clips and snapshots: ${items.length}`,
+        selectSavedMediaWords: ({ items }) => items.length > 0 && `Saved clips and snapshots:\u00a0${items.length}`,
         selectLooseMedia: (state) => state.loose,
         selectSavedNames: (state) => state.deviceNames,
     },

@@ -34,7 +34,7 @@ export const evidenceSlice = createSlice({
     selectors: {
         selectWaiting: (state) => state.waiting,
         selectUnsentEvidenceWords: ({ waiting }) =>
-            waiting.length > 0 && `SOS photos and audio not yet uploaded: ${waiting.length}`,
+            waiting.length > 0 && `SOS photos and audio not yet uploaded:\u00a0${waiting.length}`,
         selectTally: ({ tally }, sessionId, type) => (tally?.sessionId === sessionId ? tally[type] : NO_COUNT),
     },
 });

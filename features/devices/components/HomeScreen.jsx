@@ -49,7 +49,7 @@ const DeviceGrid = memo(function DeviceGrid({ devices, updatedAt, tiles, actions
                 <IconButton icon="plus" label="Add device" onPress={addDevice} />
             </Greeting>
             {children}
-            {updatedAt !== null && <OfflineNotice updatedAt={updatedAt} />}
+            <OfflineNotice updatedAt={updatedAt} />
             <StorageNotice />
         </Screen>
     );

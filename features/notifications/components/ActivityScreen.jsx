@@ -38,7 +38,7 @@ export default function ActivityScreen() {
             title="Activity"
             list={{ data: entries, renderItem, onEndReached: loadOlder, ListEmptyComponent: empty }}
         >
-            {updatedAt !== null && <OfflineNotice updatedAt={updatedAt} />}
+            <OfflineNotice updatedAt={updatedAt} />
         </Screen>
     );
 }

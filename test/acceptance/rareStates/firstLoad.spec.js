@@ -37,7 +37,7 @@ test('each screen says what it is waiting for, and the pill is not green meanwhi
     await visitor.goOffline();
     await visitor.open('/activity');
     await visitor.sees('Connect to the internet to load your activity.');
-    await visitor.seesNo('nothing saved yet');
+    await visitor.seesNo(/^Offline/);
     await visitor.look('activity-nothing-saved');
 });
 
