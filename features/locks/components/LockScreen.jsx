@@ -1,3 +1,4 @@
+import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
@@ -13,6 +14,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
 import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
+import { deviceRoute } from '../../devices/utils/describe.js';
 import { usePinSheets } from '../hooks/usePinSheets.js';
 import { followLock } from '../services/followLock.js';
 import { boltIcon, JAM_ADVICE, lockStatus } from '../utils/lockStatus.js';
@@ -77,5 +79,5 @@ function OpenLock({ device, renderLive }) {
 export default function LockScreen({ renderLive }) {
     const { id, device } = useRouteDevice();
     if (device?.lock) return <OpenLock key={id} device={device} renderLive={renderLive} />;
-    return <DeviceScreen>{() => <Notice text="This device is not a lock." />}</DeviceScreen>;
+    return <DeviceScreen>{(other) => <Redirect href={deviceRoute(other)} />}</DeviceScreen>;
 }

@@ -1,8 +1,10 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import Row from '../../../components/Row.jsx';
 import Status from '../../../components/Status.jsx';
 import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
 import { lagosClock } from '../../../functions/shared/time.js';
 
 export const METHOD_TITLES = { guestPin: 'Guest PIN', pin: 'PIN', card: 'Card', fingerprint: 'Fingerprint' };
@@ -24,9 +26,15 @@ export default memo(function LogEntry({ event: { method, result, guestName, at, 
             tone={accepted ? 'accent' : 'caution'}
             title={guestName ?? METHOD_TITLES[method]}
             detail={details.filter(Boolean).join(' · ')}
-            end={<Text variant="smallStrong">{`${clockWrong ? 'by ' : ''}${lagosClock(at)}`}</Text>}
         >
-            {accepted ? <Status tone="neutral" words="Accepted" /> : <Status tone="caution" words="Refused" />}
+            <View style={styles.outcome}>
+                {accepted ? <Status tone="neutral" words="Accepted" /> : <Status tone="caution" words="Refused" />}
+                <Text variant="smallStrong">{`${clockWrong ? 'by ' : ''}${lagosClock(at)}`}</Text>
+            </View>
         </Row>
     );
+});
+
+const styles = StyleSheet.create({
+    outcome: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
 });

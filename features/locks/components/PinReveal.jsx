@@ -24,9 +24,11 @@ function Progress({ device, password, pin }) {
         <>
             <View aria-live="polite" style={styles.status}>
                 <Status tone={tone} words={words} />
-                <Text variant="small" ink="inkSoft" centred>
-                    {password.status === 'active' ? validity : 'You can share it once the lock has it.'}
-                </Text>
+                {!trouble && (
+                    <Text variant="small" ink="inkSoft" centred>
+                        {password.status === 'active' ? validity : 'You can share it once the lock has it.'}
+                    </Text>
+                )}
             </View>
             <SyncTrouble password={password} trouble={trouble} />
             <Notice text={problem} />

@@ -26,7 +26,7 @@ function RetryButton({ password }) {
 export default function SyncTrouble({ password, trouble, style }) {
     if (!trouble) return null;
     return (
-        <Notice title={trouble.meaning} text={`${trouble.cause}\n${trouble.advice}`} style={style}>
+        <Notice title={trouble.meaning} text={[trouble.cause, trouble.advice].filter(Boolean).join('\n')} style={style}>
             {trouble.canRetry && <RetryButton password={password} />}
         </Notice>
     );

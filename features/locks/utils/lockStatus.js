@@ -12,7 +12,7 @@ export const JAM_ADVICE = 'The door may not be locked. Free the bolt by hand.';
 /** A lock that has gone quiet is never called locked, only what it was when last heard. */
 export function lockStatus(device, now) {
     const bolt = BOLTS[device.lock.bolt];
-    if (!bolt) return connectionStatus(device, now);
+    if (!bolt) return { ...connectionStatus(device, now), headline: 'Not known' };
     if (device.online) return { tone: bolt.tone, words: bolt.words };
     const words = `Offline, was ${device.lock.bolt} at ${lagosMoment(device.lastSeenAt, now)}`;
     return { tone: 'caution', words, headline: `Was ${device.lock.bolt}` };

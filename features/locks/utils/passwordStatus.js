@@ -4,10 +4,13 @@ import { lagosMoment } from '../../../functions/shared/time.js';
 
 const REFUSALS = new Map([
     ['full', 'The lock is full. Revoke a PIN that you no longer need.'],
-    ['duplicate', 'The lock already has that PIN for someone else. Revoke this one and choose another.'],
+    ['duplicate', 'Not saved to the lock, which has it for someone else. Revoke this PIN and choose another.'],
     ['unknown', 'The lock no longer has this PIN. Revoke it and make a new one.'],
     ['lowBattery', 'The lock’s battery is too low to save changes.'],
 ]);
+
+// No retry can put these right.
+const FINAL_REFUSALS = ['duplicate', 'unknown'];
 
 function headline(password, now) {
     const { status, validFrom, validTo } = password;
@@ -41,19 +44,16 @@ function causeOf({ refusal }, { online, lastSeenAt }, now) {
 }
 
 function troubleOf(password, device, now) {
-    const { failed, inDoubt, unsent, validTo } = password;
+    const { failed, inDoubt, refusal, unsent, validTo } = password;
     if (validTo <= now) return null;
     if (unsent?.problem) {
         const advice = `The ${unsent.verb} may not have gone through.`;
         return { meaning: MAY_STILL_OPEN, advice, cause: unsent.problem, canRetry: true };
     }
     if (!failed && !inDoubt) return null;
-    return {
-        meaning: atTheDoor(password, now),
-        advice: failed ? NOT_SAVED : 'Trying again now.',
-        cause: causeOf(password, device, now),
-        canRetry: failed,
-    };
+    const trouble = { meaning: atTheDoor(password, now), cause: causeOf(password, device, now) };
+    if (FINAL_REFUSALS.includes(refusal)) return { ...trouble, advice: null, canRetry: false };
+    return { ...trouble, advice: failed ? NOT_SAVED : 'Trying again now.', canRetry: failed };
 }
 
 /** `{ tone, words, dates, trouble }`. `trouble` says what a failed change means at the door, and why it failed. */

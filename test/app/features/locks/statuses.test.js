@@ -48,6 +48,14 @@ test.each([
     expect(statusWith({ status: 'syncFailed', confirmed: null, failed: true, refusal }).trouble.meaning).toBe(meaning);
 });
 
+test.each([
+    ['full', true],
+    ['duplicate', false],
+    ['unknown', false],
+])('a PIN that is refused as %s offers Retry: %s', (refusal, canRetry) => {
+    expect(statusWith({ status: 'syncFailed', failed: true, refusal }).trouble.canRetry).toBe(canRetry);
+});
+
 test('a lock that has gone quiet is not called locked', () => {
     expect(lockStatus(offlineLock, FRIDAY)).toEqual({
         tone: 'caution',
