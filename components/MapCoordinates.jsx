@@ -1,26 +1,26 @@
 import { StyleSheet, View } from 'react-native';
 
-import IconBadge from './IconBadge.jsx';
 import Text from './Text.jsx';
 import { SPACE } from '../constants/metrics.js';
 import { coordinatesOf } from '../functions/shared/geo.js';
+import { usePalette } from '../hooks/usePalette.js';
 
 /** Takes the place of a map that cannot be drawn. */
 export default function MapCoordinates({ pins }) {
+    const { hairline } = usePalette();
     return (
-        <View style={styles.panel}>
-            <IconBadge icon="map-marker-outline" size={52} />
+        <View style={[styles.panel, { borderColor: hairline }]}>
             {pins.map((pin) => (
                 <View key={pin.id}>
-                    <Text variant="small" ink="inkSoft" centred>
+                    <Text variant="small" ink="inkSoft">
                         {pin.label}
                     </Text>
-                    <Text variant="heading" selectable centred>
+                    <Text variant="heading" selectable>
                         {coordinatesOf(pin)}
                     </Text>
                 </View>
             ))}
-            <Text variant="small" ink="inkSoft" centred>
+            <Text variant="small" ink="inkSoft">
                 The map is not set up.{pins.length > 0 && ' Copy these numbers into any map app.'}
             </Text>
         </View>
@@ -28,5 +28,5 @@ export default function MapCoordinates({ pins }) {
 }
 
 const styles = StyleSheet.create({
-    panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.md, padding: SPACE.lg },
+    panel: { gap: SPACE.sm, padding: SPACE.lg, borderBottomWidth: 1 },
 });

@@ -26,7 +26,7 @@ export default function MapFrame({ label, height, leavePx = Infinity, children, 
     const [following, setFollowing] = useState(true);
     return (
         <Card flush role="group" aria-label={label}>
-            <View style={{ minHeight }}>
+            <View style={platform.MapCanvas && { minHeight }}>
                 <Canvas {...NO_SHAPES} {...map} following={following} onDrag={() => setFollowing(false)} />
                 {!following && (
                     <IconButton

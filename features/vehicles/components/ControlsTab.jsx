@@ -16,12 +16,14 @@ import { ACTIONS, engineStatus, outcomeOf } from '../utils/engineWords.js';
 function Outcome({ command, onRetry }) {
     const now = useNow();
     const { tone, words, explain } = outcomeOf(command);
-    const asked = `${ACTIONS[command.action].name}, asked ${lagosMoment(command.at, now)}.`;
+    const asked = `You asked for a ${command.action} at ${lagosMoment(command.at, now)}.`;
     if (isUnderway(command)) return <Notice tone={tone} icon="timer-sand" title={words} text={asked} />;
     if (!explain) return null;
     return (
         <Notice title={words} text={`${asked} ${explain(command)}`}>
-            {onRetry && <Button kind="caution" size="small" title="Retry" onPress={onRetry} />}
+            {onRetry && command.reason === 'noAnswer' && (
+                <Button kind="caution" size="small" title="Retry" onPress={onRetry} />
+            )}
         </Notice>
     );
 }

@@ -41,34 +41,31 @@ export default function GeofenceMap({ device, form }) {
         <MapFrame
             label="Map of the geofence"
             height={210}
-            leavePx={600}
+            leavePx={690}
             focus={focus()}
             pins={[centre, vehicle].filter(Boolean)}
             circles={circles}
             onPress={place}
         >
-            <View style={styles.hint}>
-                {unplaced ? (
-                    <FieldProblem words={hint} />
-                ) : (
-                    <Text variant="small" ink="inkSoft">
-                        {hint}
-                    </Text>
+            <View style={styles.strip}>
+                <View style={styles.hint}>
+                    {unplaced ? (
+                        <FieldProblem words={hint} />
+                    ) : (
+                        <Text variant="small" ink="inkSoft">
+                            {hint}
+                        </Text>
+                    )}
+                </View>
+                {vehicle && (
+                    <IconButton icon="car-outline" label="Centre on the vehicle" onPress={() => place(vehicle)} />
                 )}
             </View>
-            {vehicle && (
-                <IconButton
-                    icon="car-outline"
-                    label="Centre on the vehicle"
-                    onPress={() => place(vehicle)}
-                    style={styles.toVehicle}
-                />
-            )}
         </MapFrame>
     );
 }
 
 const styles = StyleSheet.create({
-    hint: { paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm },
-    toVehicle: { position: 'absolute', top: SPACE.md, left: SPACE.md },
+    strip: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, padding: SPACE.xs, paddingLeft: SPACE.lg },
+    hint: { flex: 1, paddingVertical: SPACE.xs },
 });

@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import TripRow from './TripRow.jsx';
 import TripSheet from './TripSheet.jsx';
 import Button from '../../../components/Button.jsx';
 import Loading from '../../../components/Loading.jsx';
+import Notice from '../../../components/Notice.jsx';
 import Row from '../../../components/Row.jsx';
 import RowGroup from '../../../components/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Text from '../../../components/Text.jsx';
 import { lagosDay } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { useWrite } from '../../../hooks/useWrite.js';
+import { selectOffline } from '../../../services/connection.js';
 import { useTripDays } from '../hooks/useTripDays.js';
 import { distanceWords } from '../utils/measures.js';
 
@@ -27,8 +29,8 @@ function DayTitle({ day, withTotal }) {
 }
 
 export default function TripsTab({ device }) {
-    const { days, showMore } = useTripDays(device);
-    const earlier = useWrite(showMore);
+    const { days, showMore, loadingMore } = useTripDays(device);
+    const offline = useSelector(selectOffline);
     const [openId, setOpenId] = useState(null);
     if (!days) return <Loading what="trips" />;
     if (days.length === 0) {
@@ -44,8 +46,9 @@ export default function TripsTab({ device }) {
     }
 
     const opened = days.flatMap(({ trips }) => trips).find(({ id }) => id === openId);
+    const hasMore = Boolean(showMore) || loadingMore;
     // The oldest day on show may go on past the page, and then its total would be too low.
-    const isWhole = (day) => !showMore || day !== days.at(-1);
+    const isWhole = (day) => !hasMore || day !== days.at(-1);
     return (
         <>
             {days.map((day) => (
@@ -57,7 +60,10 @@ export default function TripsTab({ device }) {
                     </RowGroup>
                 </Section>
             ))}
-            {showMore && <Button kind="plain" title="Show earlier trips" onPress={earlier.run} />}
+            {hasMore && offline && <Notice tone="neutral" text="Connect to the internet for earlier trips." />}
+            {hasMore && !offline && (
+                <Button kind="plain" title="Show earlier trips" busy={loadingMore} onPress={showMore} />
+            )}
             {opened && <TripSheet device={device} trip={opened} onClose={() => setOpenId(null)} />}
         </>
     );

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import ControlsTab from './ControlsTab.jsx';
@@ -9,10 +9,10 @@ import TripsTab from './TripsTab.jsx';
 import VehicleWarnings from './VehicleWarnings.jsx';
 import Card from '../../../components/Card.jsx';
 import EmptyState from '../../../components/EmptyState.jsx';
-import Notice from '../../../components/Notice.jsx';
 import Segments from '../../../components/Segments.jsx';
 import { takesCommand } from '../../../functions/shared/engine.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
+import { deviceRoute } from '../../devices/utils/describe.js';
 import { useGeofenceEditor } from '../hooks/useGeofenceEditor.js';
 
 function Whereabouts({ device }) {
@@ -62,7 +62,7 @@ export default function VehicleScreen({ dashCam = null }) {
                 device.vehicle ? (
                     <Vehicle key={device.id} device={device} dashCam={dashCam} />
                 ) : (
-                    <Notice text="This device is not a tracker." />
+                    <Redirect href={deviceRoute(device)} />
                 )
             }
         </DeviceScreen>

@@ -2,14 +2,14 @@ import { CUT_LIMIT_KMH, isEngineCut, mayEngineBeCut, tooFastWords } from '../../
 
 export const ACTIONS = {
     cut: {
-        name: 'Engine cut',
+        name: 'Cut request',
         button: 'Cut engine',
         icon: 'engine-off-outline',
         question: (name) => `Cut the engine of ${name}?`,
         warning: 'Think of the people aboard. Steering and brakes get heavy, and they may be stranded with a thief.',
     },
     restore: {
-        name: 'Engine restore',
+        name: 'Restore request',
         button: 'Restore engine',
         icon: 'engine-outline',
         question: (name) => `Restore the engine of ${name}?`,
@@ -17,7 +17,7 @@ export const ACTIONS = {
     },
 };
 
-const CUT_WITHDRAWN = 'The cut will not be sent again.';
+const CUT_WITHDRAWN = 'The cut will not be sent again unless you ask.';
 
 const OUTCOMES = {
     checking: { tone: 'accent', words: 'Checking the speed' },
