@@ -1,6 +1,7 @@
+import { Redirect } from 'expo-router';
+
 import PairingSteps from './PairingSteps.jsx';
 import LeaveDialog from '../../../components/LeaveDialog.jsx';
-import Notice from '../../../components/Notice.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
 import { usePairing } from '../hooks/usePairing.js';
@@ -25,7 +26,7 @@ export default function ChangeWifiScreen() {
                     doneWords="is on the new network"
                 />
             ) : (
-                <DeviceScreen>{() => <Notice text="This device uses its SIM, not Wi-Fi." />}</DeviceScreen>
+                <DeviceScreen>{() => <Redirect href={`/device-settings/${id}`} />}</DeviceScreen>
             )}
             <LeaveDialog title="Leave without moving it?" {...leave} />
         </>

@@ -42,7 +42,12 @@ function OneScan({ header, onPick, onAgain }) {
         return (
             <Screen {...header} footer={<Button title="Retry" onPress={onAgain} />}>
                 <View role="alert">
-                    <EmptyState icon="bluetooth-off" tone="caution" title={failure.title} text={failure.text}>
+                    <EmptyState
+                        icon={failure.icon ?? 'bluetooth-off'}
+                        tone="caution"
+                        title={failure.title}
+                        text={failure.text}
+                    >
                         {failure.inSettings && <OpenSettingsButton />}
                     </EmptyState>
                 </View>

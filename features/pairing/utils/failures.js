@@ -12,13 +12,18 @@ const FAILURES = {
     },
     bluetoothOff: { title: 'Bluetooth is off', text: 'Turn on Bluetooth on this phone, then retry.' },
     noBluetooth: { title: 'No Bluetooth LE on this phone', text: 'Sign in on another phone to set the lock up.' },
-    locationOff: { title: 'Location is off', text: 'Android finds Bluetooth devices only while Location is on.' },
+    locationOff: {
+        icon: 'map-marker-off-outline',
+        title: 'Location is off',
+        text: 'Android finds Bluetooth devices only while Location is on.',
+    },
     localNetworkDenied: {
         title: 'Local network access is not allowed',
         text: `Maigadi talks straight to your device to set it up. ${allow('Location', 'Local Network')}`,
         inSettings: true,
     },
     nothingFound: {
+        icon: 'radar',
         title: 'Nothing found',
         text: 'Stand beside the device and check that it has power. Hold its set-up button until the light blinks.',
     },
