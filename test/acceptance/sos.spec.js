@@ -102,7 +102,7 @@ test('an SOS begun offline survives a restart, and arrives once with its evidenc
     await app.sees(/^Unsent$/);
     await app.tap('Hide this screen. The SOS goes on');
     await app.sees('Connect to see your history');
-    await app.sees(/not yet uploaded: \d/);
+    await app.sees(/not yet uploaded:\s\d/);
     await app.look('sos-history-offline');
     await app.tap('Your SOS is unsent');
     await app.goOnline();
