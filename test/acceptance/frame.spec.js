@@ -9,7 +9,7 @@ test('a screen says what it is loading, and stops spinning when the phone goes o
     await app.look('loading');
 
     await app.goOffline();
-    await app.sees('Nothing saved on this phone');
+    await app.sees('Connect to see your history');
     await expect(app.page.getByRole('progressbar')).toHaveCount(0);
     await app.look('loading-offline');
 });
@@ -43,7 +43,7 @@ test.describe('with reduced motion', () => {
             })();
             return seen;
         });
-        await app.tap(/^Name/);
+        await app.tap(/^Add your name/);
         await app.tap('Close');
         await expect(app.page.getByRole('dialog')).toHaveCount(0);
         const inView = await tops.evaluate((seen) => [...seen].filter((top) => top < globalThis.innerHeight));
