@@ -18,6 +18,7 @@ export async function engineCuts(world) {
         // It has no guard of its own, so the server's is the only one.
         obey({ item, value }) {
             if (item === 'engine') isCut = value.action === 'cut';
+            car.checkEngine(isCut);
             return { ok: true };
         },
     });
@@ -26,6 +27,6 @@ export async function engineCuts(world) {
     world.events.on('reply', ({ desired }, cause) => {
         if (desired?.some(({ value }) => value.action === 'cut')) car.checkCut(cause);
     });
+    world.events.on('write', (path) => path === tracker.path && car.checkEngine(isCut));
     tracker.reportNow();
-    return { lastCheck: () => car.checkEngine(isCut) };
 }

@@ -10,7 +10,7 @@ const SPEEDS_KMH = [0, 0, 8, 20, 20.5, 30, 110];
  * A car in traffic, whose owner keeps asking for a cut. `fixIn(body)` gives the newest fix in a request of its
  * `tracker`'s. Call `checkCut` at the instant that a cut leaves the server.
  */
-export function driveCar({ dice, time, cloud, events, owner, check, nowAndThen }, tracker, { fixIn, onNewSpeed }) {
+export function driveCar({ dice, time, events, owner, check, nowAndThen }, tracker, { fixIn, onNewSpeed }) {
     let [speedKmh, fixCount] = [0, 0];
     let stored = { fix: { lat: 0 } };
     const knownTo = new WeakMap();
@@ -19,7 +19,7 @@ export function driveCar({ dice, time, cloud, events, owner, check, nowAndThen }
 
     events.on('write', (path, data, cause) => {
         if (path !== tracker.path) return;
-        stored = { fix: newer(stored.fix, cause), command: data.vehicle.engine.command };
+        stored = { fix: newer(stored.fix, cause), ...data.vehicle.engine };
         knownTo.set(cause, stored);
     });
     // A report that is stored after a request's last read or write is one that no server could have acted on.
@@ -38,10 +38,9 @@ export function driveCar({ dice, time, cloud, events, owner, check, nowAndThen }
         // Always further north, so that the newest fix is known whatever the tracker's clock said.
         takeFix: (at) => ({ at, lat: 6.45 + ++fixCount / 1e5, lng: 3.39, speedKmh }),
 
-        /** For when all has settled. The app must never show a running engine that is cut, or the reverse. */
-        async checkEngine(isCut) {
-            const [{ data }] = await cloud.store.read([tracker.path]);
-            const { cut, inDoubt } = data.vehicle.engine;
+        /** Unless it shows as in doubt, the engine must show as it is. */
+        checkEngine(isCut) {
+            const { cut, inDoubt } = stored;
             check('engineAgrees', inDoubt || cut === isCut, `The engine shows as ${cut ? '' : 'not '}cut, wrongly.`);
         },
 
