@@ -22,7 +22,7 @@ const NEW_SESSION = {
     // The state of each contact's text, by contact id.
     texts: {},
     capture: { photo: false, audio: false },
-    captureProblem: null,
+    captureProblems: { photo: null, audio: null },
 };
 
 /** Contacts are waiting to hear that it is over, or may be alerted if the server does not hear of it. */
@@ -88,10 +88,10 @@ export const sosSlice = createSlice({
         captureSet({ session }, { payload: { type, on, problem = null } }) {
             if (session?.status !== 'active') return;
             session.capture[type] = on;
-            session.captureProblem = problem;
+            session.captureProblems[type] = problem;
         },
-        captureLimited({ session }, { payload: problem }) {
-            if (session) session.captureProblem = problem;
+        captureLimited({ session }, { payload: { type, problem } }) {
+            if (session) session.captureProblems[type] = problem;
         },
         sosEnded(state, { payload: { at, seal = null } }) {
             if (state.session?.status !== 'active') return;

@@ -12,7 +12,7 @@ import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
 import { readCard } from '../utils/readCard.js';
 
-const DENIED = 'Maigadi may not open your address book. Allow it in the phone’s settings, or type the number.';
+const DENIED = 'Allow contacts in the phone’s settings, or type the number.';
 
 export default function ContactSheet({ form, isNew, onDelete, onClose }) {
     const [card, setCard] = useState(null);

@@ -35,9 +35,13 @@ export default function DrillSheet({ contacts, onClose }) {
                     text="A text to a wrong number shows as sent too."
                 />
             ) : (
-                <Text ink="inkSoft">
-                    Each contact gets a text marked TEST, with a link to try. It shares no location.
-                </Text>
+                <>
+                    <Text ink="inkSoft">
+                        Each contact gets a text marked TEST, with a link to try. It shares no location.
+                    </Text>
+                    <Notice text={problem} />
+                    <Button icon="send-outline" title="Send test" busy={sending.busy} onPress={sending.run} />
+                </>
             )}
             <RowGroup>
                 {contacts.map(({ id, name, phone, drill }) => (
@@ -46,12 +50,7 @@ export default function DrillSheet({ contacts, onClose }) {
                     </PersonRow>
                 ))}
             </RowGroup>
-            <Notice text={!sent && problem} />
-            {sent ? (
-                <Button kind="plain" title="Done" onPress={onClose} />
-            ) : (
-                <Button icon="send-outline" title="Send test" busy={sending.busy} onPress={sending.run} />
-            )}
+            {sent && <Button kind="plain" title="Done" onPress={onClose} />}
         </Sheet>
     );
 }

@@ -14,7 +14,7 @@ export function useCapture(type) {
         if (!sessionId) return null;
         return {
             keep: (item) => joinQueue({ store, files: platform.files }, { ...item, id: newId(), sessionId, type }),
-            warn: (problem) => store.dispatch(captureLimited(problem)),
+            warn: (problem) => store.dispatch(captureLimited({ type, problem })),
             fail: (problem) => store.dispatch(captureSet({ type, on: false, problem })),
         };
     }, [store, sessionId, type]);

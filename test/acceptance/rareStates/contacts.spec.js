@@ -1,6 +1,6 @@
 import { expect, workbench } from '../../support/fixtures.js';
 import { newNumber } from '../../support/numbers.js';
-import { IN_LAGOS, test } from '../../support/sosFixtures.js';
+import { enterPin, IN_LAGOS, test } from '../../support/sosFixtures.js';
 
 test.use(IN_LAGOS);
 
@@ -30,6 +30,8 @@ test('five contacts, one of whom neither a drill nor an SOS reaches', async ({ a
     }
     await workbench.post('sms/refuse', { to: sos.contact, refuse: true });
     await app.tap(/^Send a test/);
+    await expect(app.text('Not tested yet')).toHaveCount(5);
+    await app.look('drill-new');
     await app.tap('Send test');
     await expect(app.text(/^Text sent /)).toHaveCount(4);
     await app.sees(/Not sent yet|Could not be texted/);
@@ -43,4 +45,15 @@ test('five contacts, one of whom neither a drill nor an SOS reaches', async ({ a
     await app.tap('SOS');
     await app.sees('Text sent to 4 of 5 contacts', { timeout: 40000 });
     await app.look('sos-five-contacts');
+});
+
+test('a phone whose keychain has lost the safety PIN asks for it once', async ({ app, sos }) => {
+    await sos.getReady();
+    await app.page.evaluate(() => localStorage.removeItem('secure:safetyPin'));
+    await app.open('/contacts');
+    await app.tap(/Not on this phone yet/);
+    await app.sees('Enter your PIN once on this phone');
+    await app.look('contacts-set-up-pin-again');
+    await enterPin(app, '2580');
+    await expect(app.page.getByText('Not on this phone yet')).toHaveCount(0);
 });

@@ -10,20 +10,23 @@ test('an SOS with no PIN, whose text is refused and whose microphone is busy', a
     await workbench.post('sms/refuse', { to: sos.contact, refuse: true });
     await app.tap('SOS');
     await app.sees('Not sent yet, trying again');
-    await app.sees('No contact reached yet');
+    await app.sees('Nobody has been texted');
     await app.look('sos-text-failed');
 
     await app.page.evaluate(() => void (globalThis.MediaRecorder.prototype.start = null));
     await app.tap('Record audio', 'switch');
     await expect(app.text('Audio stopped.')).toBeInViewport();
     await expect(app.button('Record audio', 'switch')).not.toBeChecked();
-    await app.look('sos-capture-failed');
+    await app.tap('Take photos', 'switch');
+    await expect(app.button('Take photos', 'switch')).toBeChecked();
+    await app.look('sos-capture-failed', app.text('Audio stopped.'));
+    await app.look('sos-capture-warning', app.text('Not recording audio'));
 
     await app.tap('End SOS');
     await app.sees('Keep sharing');
     await app.look('sos-end-no-pin');
     await app.tap('End SOS');
-    await app.sees('tell your contacts yourself');
+    await app.sees('Some texts failed');
     await app.look('sos-ended-text-failed');
 });
 
@@ -46,7 +49,7 @@ test('evidence that is slow to come, or does not, and a history that goes offlin
     await app.button('Loading', 'progressbar').waitFor();
     await app.look('sos-photo-loading');
     await Promise.all(held.map((route) => route.abort()));
-    await app.sees('could not be fetched');
+    await app.sees('It did not load.');
     await app.look('sos-photo-failed');
     await app.page.unrouteAll();
     await app.tap('Retry');
@@ -59,8 +62,15 @@ test('evidence that is slow to come, or does not, and a history that goes offlin
     await app.look('sos-history-stale');
 });
 
-test('links to an SOS that is over, deleted or still loading', async ({ app, sos }) => {
+test('an SOS history that is still loading, and links to an SOS that is over or deleted', async ({ app, sos }) => {
     await sos.getReady();
+    const asksForHistory = (route) => route.request().postData()?.includes('sosSessions');
+    await app.page.route(`${URLS.firestore}/**`, (route) => asksForHistory(route) || route.fallback());
+    await app.tap(/^SOS history/);
+    await app.sees('Loading your history');
+    await app.look('sos-history-loading');
+    await app.page.unrouteAll();
+
     for (const [path, words, name] of [
         ['/sos', 'No SOS is on', 'sos-none'],
         ['/sos-history/deleted', 'This SOS is gone', 'sos-gone'],
@@ -69,13 +79,4 @@ test('links to an SOS that is over, deleted or still loading', async ({ app, sos
         await app.sees(words);
         await app.look(name);
     }
-
-    await app.open('/contacts');
-    await app.page.route(
-        `${URLS.firestore}/**`,
-        (route) => route.request().postData()?.includes('sosSessions') || route.fallback(),
-    );
-    await app.tap(/^SOS history/);
-    await app.sees('Loading your history');
-    await app.look('sos-history-loading');
 });

@@ -23,7 +23,7 @@ function CaptureToggle({ session, type }) {
 
     async function change(wanted) {
         const on = wanted && (await allowCapture(type).catch(() => false));
-        const problem = on === wanted ? null : `Maigadi may not use the ${needs}. Allow it in the phone’s settings.`;
+        const problem = on === wanted ? null : `First allow the ${needs} in the phone’s settings.`;
         dispatch(captureSet({ type, on, problem }));
     }
 
@@ -39,7 +39,8 @@ function CaptureToggle({ session, type }) {
 export default function CaptureToggles({ session }) {
     return (
         <Section title="Evidence">
-            <Notice text={session.captureProblem} />
+            <Notice text={session.captureProblems.photo} />
+            <Notice text={session.captureProblems.audio} />
             <RowGroup>
                 <CaptureToggle session={session} type="photo" />
                 <CaptureToggle session={session} type="audio" />

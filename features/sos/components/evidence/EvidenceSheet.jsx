@@ -8,6 +8,7 @@ import Card from '../../../../components/Card.jsx';
 import IconButton from '../../../../components/IconButton.jsx';
 import Notice from '../../../../components/Notice.jsx';
 import Sheet from '../../../../components/Sheet.jsx';
+import Text from '../../../../components/Text.jsx';
 import { SPACE } from '../../../../constants/metrics.js';
 import { formatLagos } from '../../../../functions/shared/time.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
@@ -38,7 +39,14 @@ function Exhibit({ item, onPrevious, onNext, isLast }) {
         <>
             <Card flush style={[styles.stage, isPhoto && styles.photo]}>
                 {fetching.busy && <ActivityIndicator size="large" color={accent} aria-label="Loading" />}
-                {!uri && problem && <Button kind="quiet" icon="refresh" title="Retry" onPress={fetching.run} />}
+                {!uri && problem && (
+                    <View style={styles.failure}>
+                        <Text ink="inkSoft" role="alert" centred>
+                            {problem}
+                        </Text>
+                        <Button kind="plain" size="small" icon="refresh" title="Retry" onPress={fetching.run} />
+                    </View>
+                )}
                 {uri && isPhoto && (
                     <Image
                         source={uri}
@@ -52,7 +60,7 @@ function Exhibit({ item, onPrevious, onNext, isLast }) {
                     <AudioPlayer uri={uri} durationSec={item.durationSec} onFinish={!isLast && onNext} />
                 )}
             </Card>
-            <Notice text={problem} />
+            <Notice text={uri && problem} />
             <View style={styles.actions}>
                 {onPrevious && <IconButton icon="chevron-left" label="Previous" onPress={onPrevious} />}
                 <Button
@@ -87,6 +95,7 @@ export default function EvidenceSheet({ evidence, shownId, onShow }) {
 const styles = StyleSheet.create({
     stage: { minHeight: 84, justifyContent: 'center' },
     photo: { aspectRatio: 1 },
+    failure: { alignItems: 'center', gap: SPACE.md, padding: SPACE.gutter },
     actions: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
     share: { flex: 1 },
 });

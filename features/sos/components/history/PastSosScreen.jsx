@@ -74,7 +74,7 @@ export default function PastSosScreen() {
                     icon="history"
                     tone="neutral"
                     title="This SOS is gone"
-                    text="Each is deleted after 30 days."
+                    text="It was deleted, or its 30 days are up."
                 />
             )}
             <EvidenceSheet evidence={evidence} shownId={shownId} onShow={setShownId} />

@@ -13,6 +13,7 @@ import { goBack } from '../../../../services/navigation.js';
 import { selectRecipients, sosEnded } from '../../slice.js';
 import { whoKnows } from '../../utils/words.js';
 import CaptureToggles from '../evidence/CaptureToggles.jsx';
+import CaptureWarning from '../evidence/CaptureWarning.jsx';
 
 export default function ActiveSos({ session }) {
     const dispatch = useDispatch();
@@ -25,6 +26,7 @@ export default function ActiveSos({ session }) {
             <SosHeadline startedAt={session.startedAt} summary={whoKnows(session)} onHide={goBack} />
             <UnsentNotice session={session} />
             <LocationWarning />
+            <CaptureWarning session={session} />
             <SosMap live fix={session.lastFix} trail={session.trail} />
             <ContactsNotified contacts={contacts} unsent={session.unsent} />
             <CaptureToggles session={session} />

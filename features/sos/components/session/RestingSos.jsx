@@ -6,6 +6,7 @@ import SosFooter from './SosFooter.jsx';
 import UnsentNotice from './UnsentNotice.jsx';
 import Button from '../../../../components/Button.jsx';
 import EmptyState from '../../../../components/EmptyState.jsx';
+import Notice from '../../../../components/Notice.jsx';
 import Screen from '../../../../components/Screen.jsx';
 import { HOUR_MS } from '../../../../functions/shared/time.js';
 import { useNow } from '../../../../hooks/useNow.js';
@@ -33,24 +34,26 @@ function Situation({ untold }) {
         return <EmptyState icon="access-point-off" tone="neutral" title="No SOS is on" text={text} />;
     }
 
-    const texting = hasFailedText(ended)
-        ? 'Some texts failed, so tell your contacts yourself.'
-        : 'Your contacts are being texted.';
-    const told = untold ? '' : ` ${texting} The link stops working in 24 hours.`;
+    const failed = !untold && hasFailedText(ended);
+    const texting = failed ? '' : ' Your contacts are being texted.';
+    const told = untold ? '' : `${texting} The link stops working in 24 hours.`;
     return (
-        <EmptyState
-            icon="stop-circle-outline"
-            title="SOS ended"
-            text={`Location sharing stopped after ${lasted(ended)}.${told}`}
-        >
-            {!untold && !needsPin && (
-                <Button
-                    kind="quiet"
-                    title="See trail and evidence"
-                    onPress={() => router.replace(`/sos-history/${ended.id}`)}
-                />
-            )}
-        </EmptyState>
+        <>
+            <EmptyState
+                icon="stop-circle-outline"
+                title="SOS ended"
+                text={`Location sharing stopped after ${lasted(ended)}.${told}`}
+            >
+                {!untold && !needsPin && (
+                    <Button
+                        kind="quiet"
+                        title="See trail and evidence"
+                        onPress={() => router.replace(`/sos-history/${ended.id}`)}
+                    />
+                )}
+            </EmptyState>
+            {failed && <Notice title="Some texts failed" text="Tell your contacts yourself." />}
+        </>
     );
 }
 

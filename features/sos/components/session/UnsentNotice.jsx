@@ -20,7 +20,8 @@ function unsentWords({ status, opened }) {
 
 function describe(session) {
     if (session.unsent) return { icon: 'cloud-off-outline', title: 'Unsent', text: unsentWords(session) };
-    return hasFailedText(session) && { title: 'Not everyone was texted', text: 'You can text them from your own SIM.' };
+    const title = Object.values(session.texts).includes('sent') ? 'Not everyone was texted' : 'Nobody has been texted';
+    return hasFailedText(session) && { title, text: 'Try from your own SIM.' };
 }
 
 export default function UnsentNotice({ session }) {

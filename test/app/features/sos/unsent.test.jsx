@@ -25,3 +25,11 @@ test.each([
         expect(screen.getByText(words)).toBeTruthy();
     },
 );
+
+test.each([
+    [{ ada: 'retrying' }, 'Nobody has been texted'],
+    [{ ada: 'retrying', bola: 'sent' }, 'Not everyone was texted'],
+])('refused texts %j read as "%s"', (texts, words) => {
+    renderScreen(<UnsentNotice session={{ texts }} />);
+    expect(screen.getByText(words)).toBeTruthy();
+});
