@@ -17,6 +17,7 @@ const SETTINGS = {
         choices: { always: 'Allowed always', whileUsing: 'Allowed while using', none: 'Not allowed' },
     },
     lock: { label: 'Screen lock', choices: { biometric: 'Fingerprint', passcode: 'Passcode', none: 'No screen lock' } },
+    addressBook: { label: 'Address book', choices: { allowed: 'Allowed', denied: 'Not allowed' } },
     // A key of 7 would be listed first, and so become the default.
     batteryPct: { label: 'Battery', choices: { 64: '64%', '07': '7%' } },
     radios: {
