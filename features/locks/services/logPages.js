@@ -2,7 +2,7 @@ import { documentId, endAt, limit, orderBy, startAfter, where } from 'firebase/f
 
 import { devicePath } from '../../../functions/shared/paths.js';
 
-const LOG_PAGE_SIZE = 30;
+export const LOG_PAGE_SIZE = 30;
 
 /**
  * A lock's log, newest first, a page at a time. `onChange` gets `{ events, hasOlder, loading }`. A page is pinned to
