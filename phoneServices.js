@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getReactNativePersistence } from 'firebase/auth';
 
-import { usablePhoneMap } from './components/PhoneMap.jsx';
+import { usablePhoneMap } from './components/map/PhoneMap.jsx';
 import PhoneFullscreen from './components/video/PhoneFullscreen.jsx';
 import { addressBook } from './services/phone/addressBook.js';
 import { battery } from './services/phone/battery.js';

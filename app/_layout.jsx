@@ -8,13 +8,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 
 import { ICON_FONT } from '../components/Icon.jsx';
-import Toasts from '../components/Toasts.jsx';
+import Toasts from '../components/overlays/Toasts.jsx';
 import { PALETTES } from '../constants/palettes.js';
 import { FONTS } from '../constants/typeScale.js';
 import { PaletteContext } from '../hooks/usePalette.js';
 import { selectProfile, selectUid } from '../services/session.js';
 
-export { default as ErrorBoundary } from '../components/CrashScreen.jsx';
+export { default as ErrorBoundary } from '../components/screen/CrashScreen.jsx';
 
 const FONT_FILES = {
     ...ICON_FONT,

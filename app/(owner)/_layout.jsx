@@ -2,7 +2,7 @@ import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 
-import { EmergencyContext } from '../../components/EmergencyContext.js';
+import { EmergencyContext } from '../../components/screen/EmergencyContext.js';
 import SignOutRow from '../../features/account/components/SignOutRow.jsx';
 import AlarmBanner from '../../features/detectors/components/AlarmBanner.jsx';
 import AlarmOpener from '../../features/detectors/components/AlarmOpener.jsx';

@@ -2,7 +2,7 @@ import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
-import Overlay from '../Overlay.jsx';
+import Overlay from '../overlays/Overlay.jsx';
 
 // A tablet in split view refuses to turn, and the picture then fills the window as it is.
 const stayAsIs = () => {};

@@ -1,6 +1,6 @@
 import { Tabs } from 'expo-router/js-tabs';
 
-import Dock from '../../../components/Dock.jsx';
+import Dock from '../../../components/screen/Dock.jsx';
 
 const drawDock = ({ state, navigation }) => (
     <Dock current={state.routes[state.index].name} onSelect={(name) => navigation.navigate(name)} />

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import Button from '../../../components/Button.jsx';
-import CodeEntry from '../../../components/CodeEntry.jsx';
-import Notice from '../../../components/Notice.jsx';
+import CodeEntry from '../../../components/fields/CodeEntry.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { SIGN_IN_CODE_DIGITS } from '../../../functions/shared/account.js';
 import { displayPhone } from '../../../functions/shared/phone.js';

@@ -1,6 +1,6 @@
 import EngineWarnings from './EngineWarnings.jsx';
-import EmptyState from '../../../components/EmptyState.jsx';
-import Notice from '../../../components/Notice.jsx';
+import EmptyState from '../../../components/states/EmptyState.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 

@@ -1,6 +1,6 @@
 import EngineWarnings from './EngineWarnings.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Text from '../../../components/Text.jsx';
 
 const WHAT_GOES = [

@@ -1,5 +1,5 @@
 import Button from '../../../components/Button.jsx';
-import Notice from '../../../components/Notice.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { isEngineCut, mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { goTo } from '../../../services/navigation.js';
 import { deviceRoute } from '../../devices/utils/describe.js';

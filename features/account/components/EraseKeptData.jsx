@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
-import Dialog from '../../../components/Dialog.jsx';
+import Dialog from '../../../components/overlays/Dialog.jsx';
 import { signedOut } from '../../../services/session.js';
 
 export default function EraseKeptData() {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import Dialog from '../../../components/Dialog.jsx';
-import Row from '../../../components/Row.jsx';
+import Dialog from '../../../components/overlays/Dialog.jsx';
+import Row from '../../../components/rows/Row.jsx';
 import { shareMyData } from '../services/exportData.js';
 
 export default function ExportRow({ profile }) {

@@ -2,8 +2,8 @@ import { useSelector } from 'react-redux';
 
 import EraseKeptData from './EraseKeptData.jsx';
 import Button from '../../../components/Button.jsx';
-import Field from '../../../components/Field.jsx';
-import Notice from '../../../components/Notice.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { selectKeptFor } from '../../../services/session.js';
 

@@ -1,6 +1,6 @@
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Screen from '../../../components/Screen.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import Text from '../../../components/Text.jsx';
 import { PRIVACY_SECTIONS } from '../privacyWords.js';

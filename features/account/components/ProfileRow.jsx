@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import Button from '../../../components/Button.jsx';
-import Field from '../../../components/Field.jsx';
-import Notice from '../../../components/Notice.jsx';
-import PersonRow from '../../../components/PersonRow.jsx';
-import Sheet from '../../../components/Sheet.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import PersonRow from '../../../components/rows/PersonRow.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { ownNameSchema } from '../../../functions/shared/account.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { displayPhone } from '../../../functions/shared/phone.js';

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import Button from '../../../components/Button.jsx';
-import NewPinEntry from '../../../components/NewPinEntry.jsx';
-import Row from '../../../components/Row.jsx';
-import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
-import Sheet from '../../../components/Sheet.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import NewPinEntry from '../../../components/safetyPin/NewPinEntry.jsx';
+import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import { confirmSafetyPin, saveSafetyPin } from '../../../services/safetyPin.js';
 import { showToast } from '../../../services/toast.js';
 import { unlessSos } from '../services/unlessSos.js';

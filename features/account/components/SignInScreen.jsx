@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import CodeStep from './CodeStep.jsx';
 import PhoneStep from './PhoneStep.jsx';
 import BrandMark from '../../../components/BrandMark.jsx';
-import Screen from '../../../components/Screen.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { requestCodeSchema } from '../../../functions/shared/account.js';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
-import Dialog from '../../../components/Dialog.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Row from '../../../components/Row.jsx';
+import Dialog from '../../../components/overlays/Dialog.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { signOutOfPhone } from '../services/leave.js';
 import { unlessSos } from '../services/unlessSos.js';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import Status from '../../../components/Status.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/Card.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import ToggleRow from '../../../components/rows/ToggleRow.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Text from '../../../components/Text.jsx';
-import ToggleRow from '../../../components/ToggleRow.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { isBatteryLow, SENSITIVITIES } from '../../../functions/shared/devices.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Card from '../../../components/Card.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
-import Status from '../../../components/Status.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import FilePicture from '../../../components/video/FilePicture.jsx';
 import OnPicture, { PICTURE_GROUND, PICTURE_SHADE } from '../../../components/video/OnPicture.jsx';

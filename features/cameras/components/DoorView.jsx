@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 
 import LiveView from './live/LiveView.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import { supports } from '../../../functions/shared/devices.js';
 import { useCamera } from '../hooks/useCamera.js';
 

@@ -1,7 +1,7 @@
 import { openSettings } from 'expo-linking';
 
 import Button from '../../../components/Button.jsx';
-import Notice from '../../../components/Notice.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 
 /** The `problem` of `useSaving`, with the way out of it. */

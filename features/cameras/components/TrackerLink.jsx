@@ -4,10 +4,10 @@ import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
 import Icon from '../../../components/Icon.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Sheet from '../../../components/Sheet.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { areLinked } from '../../../functions/shared/cameras.js';
 import { useWrite } from '../../../hooks/useWrite.js';

@@ -1,9 +1,9 @@
 import Button from '../../../components/Button.jsx';
-import EmptyState from '../../../components/EmptyState.jsx';
-import PersonRow from '../../../components/PersonRow.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import PersonRow from '../../../components/rows/PersonRow.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
-import Status from '../../../components/Status.jsx';
+import EmptyState from '../../../components/states/EmptyState.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { MAX_CONTACTS } from '../../../functions/shared/contacts.js';
 import { displayPhone } from '../../../functions/shared/phone.js';

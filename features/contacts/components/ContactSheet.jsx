@@ -2,11 +2,11 @@ import { openSettings } from 'expo-linking';
 import { useState } from 'react';
 
 import Button from '../../../components/Button.jsx';
-import Field from '../../../components/Field.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Sheet from '../../../components/Sheet.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';

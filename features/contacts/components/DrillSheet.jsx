@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import Button from '../../../components/Button.jsx';
-import Notice from '../../../components/Notice.jsx';
-import PersonRow from '../../../components/PersonRow.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Sheet from '../../../components/Sheet.jsx';
-import Status from '../../../components/Status.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import PersonRow from '../../../components/rows/PersonRow.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Notice from '../../../components/states/Notice.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { displayPhone } from '../../../functions/shared/phone.js';
 import { lagosMoment } from '../../../functions/shared/time.js';

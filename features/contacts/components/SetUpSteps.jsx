@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
-import Field from '../../../components/Field.jsx';
-import NewPinEntry from '../../../components/NewPinEntry.jsx';
-import Notice from '../../../components/Notice.jsx';
-import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import NewPinEntry from '../../../components/safetyPin/NewPinEntry.jsx';
+import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { ownNameSchema } from '../../../functions/shared/account.js';
 import { userPath } from '../../../functions/shared/paths.js';

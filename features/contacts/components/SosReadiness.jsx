@@ -1,10 +1,10 @@
 import { EvidenceStep, LocationStep, NameStep, PinStep } from './SetUpSteps.jsx';
 import Button from '../../../components/Button.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
-import Sheet from '../../../components/Sheet.jsx';
-import Status from '../../../components/Status.jsx';
+import Status from '../../../components/states/Status.jsx';
 import { useReadiness } from '../hooks/useReadiness.js';
 
 const STEPS = {

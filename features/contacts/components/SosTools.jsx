@@ -1,8 +1,8 @@
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import SosHistoryRow from '../../../components/rows/SosHistoryRow.jsx';
+import SosOptionsRow from '../../../components/rows/SosOptionsRow.jsx';
 import Section from '../../../components/Section.jsx';
-import SosHistoryRow from '../../../components/SosHistoryRow.jsx';
-import SosOptionsRow from '../../../components/SosOptionsRow.jsx';
 import { goTo } from '../../../services/navigation.js';
 
 const CHECK_IN = { icon: 'timer-outline', title: 'Check-in', detail: 'In case you do not arrive' };

@@ -8,7 +8,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import AlertSource from './AlertSource.jsx';
 import SafetySteps from './SafetySteps.jsx';
 import Button from '../../../components/Button.jsx';
-import SosButton from '../../../components/SosButton.jsx';
+import SosButton from '../../../components/screen/SosButton.jsx';
 import Text from '../../../components/Text.jsx';
 import { READING_WIDTH_PX, SPACE } from '../../../constants/metrics.js';
 import { alarmTitle, DETECTOR_KINDS } from '../../../functions/shared/detectors.js';

@@ -1,7 +1,7 @@
 import DetectorControls from './DetectorControls.jsx';
 import NeighbourChoice from './NeighbourChoice.jsx';
-import Notice from '../../../components/Notice.jsx';
 import Section from '../../../components/Section.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { devicePath } from '../../../functions/shared/paths.js';
 import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';

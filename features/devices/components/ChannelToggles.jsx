@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import RowGroup from '../../../components/RowGroup.jsx';
-import Status from '../../../components/Status.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import ToggleRow from '../../../components/rows/ToggleRow.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import ToggleRow from '../../../components/ToggleRow.jsx';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { savePreference } from '../../../services/liveData.js';

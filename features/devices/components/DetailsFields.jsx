@@ -1,4 +1,4 @@
-import Field from '../../../components/Field.jsx';
+import Field from '../../../components/fields/Field.jsx';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 
 const EXAMPLES = {

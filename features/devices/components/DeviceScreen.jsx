@@ -3,11 +3,11 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
-import EmptyState from '../../../components/EmptyState.jsx';
 import IconButton from '../../../components/IconButton.jsx';
-import Loading from '../../../components/Loading.jsx';
-import OfflineNotice from '../../../components/OfflineNotice.jsx';
-import Screen from '../../../components/Screen.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
+import EmptyState from '../../../components/states/EmptyState.jsx';
+import Loading from '../../../components/states/Loading.jsx';
+import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { useRouteDevice } from '../hooks/useRouteDevice.js';
 import { selectDevicesUpdatedAt } from '../slice.js';

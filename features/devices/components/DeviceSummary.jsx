@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import BatteryLevel from './BatteryLevel.jsx';
 import Card from '../../../components/Card.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
-import Status from '../../../components/Status.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { TONES } from '../../../constants/tones.js';

@@ -5,7 +5,7 @@ import BatteryLevel from './BatteryLevel.jsx';
 import { AloneInRow } from './TileRow.jsx';
 import Card from '../../../components/Card.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
-import Status from '../../../components/Status.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { usePalette } from '../../../hooks/usePalette.js';

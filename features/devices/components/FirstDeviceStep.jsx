@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 
-import SafetyPinOffer from '../../../components/SafetyPinOffer.jsx';
+import SafetyPinOffer from '../../../components/safetyPin/SafetyPinOffer.jsx';
 import { selectDevices } from '../slice.js';
 
 /** The last step of adding the first device, when there is first something to steal. Done skips it. */

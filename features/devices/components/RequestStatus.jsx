@@ -1,6 +1,6 @@
 import Button from '../../../components/Button.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Status from '../../../components/Status.jsx';
+import Notice from '../../../components/states/Notice.jsx';
+import Status from '../../../components/states/Status.jsx';
 import { useDeviceStatus } from '../hooks/useDeviceStatus.js';
 
 function failureWords({ status, reason, lapses }, unanswered) {

@@ -1,5 +1,5 @@
 import IconButton from '../../../components/IconButton.jsx';
-import Row from '../../../components/Row.jsx';
+import Row from '../../../components/rows/Row.jsx';
 import Text from '../../../components/Text.jsx';
 import { useCopy } from '../../../hooks/useCopy.js';
 

@@ -1,7 +1,7 @@
 import FirstReport from './FirstReport.jsx';
 import Instructions from './Instructions.jsx';
 import Button from '../../../components/Button.jsx';
-import Screen from '../../../components/Screen.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
 import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
 import { useFirstReport } from '../hooks/useFirstReport.js';
 

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import Button from '../../../components/Button.jsx';
-import Field from '../../../components/Field.jsx';
-import Notice from '../../../components/Notice.jsx';
-import PasswordField from '../../../components/PasswordField.jsx';
-import Row from '../../../components/Row.jsx';
-import Sheet from '../../../components/Sheet.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import PasswordField from '../../../components/fields/PasswordField.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { supports } from '../../../functions/shared/devices.js';
 import { traccarLinkSchema } from '../../../functions/shared/hardware.js';

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import Card from '../../../components/Card.jsx';
 import Icon from '../../../components/Icon.jsx';
-import Row from '../../../components/Row.jsx';
+import Row from '../../../components/rows/Row.jsx';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { selectLive } from '../../../services/connection.js';
 

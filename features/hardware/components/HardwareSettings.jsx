@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 
 import EngineControlRow from './EngineControlRow.jsx';
 import SecretAddressRow from './SecretAddressRow.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import { isOwnHardware } from '../../../functions/shared/hardware.js';
 
 export default function HardwareSettings({ device }) {

@@ -1,8 +1,8 @@
 import AddressRow from './AddressRow.jsx';
 import Card from '../../../components/Card.jsx';
-import Notice from '../../../components/Notice.jsx';
 import NumberedSteps from '../../../components/NumberedSteps.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 
 /** The steps, and the one showing of a secret `address`. */
 export default function Instructions({ guide: { steps, addresses, care }, address }) {

@@ -3,10 +3,10 @@ import { useState } from 'react';
 
 import ConnectStep from './ConnectStep.jsx';
 import Button from '../../../components/Button.jsx';
-import Field from '../../../components/Field.jsx';
-import LeaveDialog from '../../../components/LeaveDialog.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Screen from '../../../components/Screen.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import LeaveDialog from '../../../components/overlays/LeaveDialog.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { OWN_HARDWARE, ownDeviceSchema } from '../../../functions/shared/hardware.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import Status from '../../../components/Status.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { mayStillOpenWords } from '../../../functions/shared/locks.js';
 import { useNow } from '../../../hooks/useNow.js';

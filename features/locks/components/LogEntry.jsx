@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Row from '../../../components/Row.jsx';
-import Status from '../../../components/Status.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { lagosClock } from '../../../functions/shared/time.js';

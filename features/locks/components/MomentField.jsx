@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import Field from '../../../components/Field.jsx';
-import FieldProblem from '../../../components/FieldProblem.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import FieldProblem from '../../../components/fields/FieldProblem.jsx';
 import Icon from '../../../components/Icon.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';

@@ -4,12 +4,12 @@ import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
 import Button from '../../../components/Button.jsx';
-import Field from '../../../components/Field.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Sheet from '../../../components/Sheet.jsx';
-import Status from '../../../components/Status.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Notice from '../../../components/states/Notice.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { nameSchema } from '../../../functions/shared/fields.js';
 import { useNow } from '../../../hooks/useNow.js';

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import SyncTrouble from './SyncTrouble.jsx';
 import Button from '../../../components/Button.jsx';
-import Row from '../../../components/Row.jsx';
-import Status from '../../../components/Status.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import Status from '../../../components/states/Status.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
 

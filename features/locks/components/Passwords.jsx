@@ -1,10 +1,10 @@
 import { useSelector } from 'react-redux';
 
 import PasswordRow from './PasswordRow.jsx';
-import Loading from '../../../components/Loading.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
+import Loading from '../../../components/states/Loading.jsx';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectPasswords } from '../selectors.js';
 

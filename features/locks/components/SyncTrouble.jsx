@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
-import FieldProblem from '../../../components/FieldProblem.jsx';
-import Notice from '../../../components/Notice.jsx';
+import FieldProblem from '../../../components/fields/FieldProblem.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { changePin } from '../services/changePin.js';
 import { shutOut } from '../services/shutOut.js';

@@ -1,6 +1,6 @@
 import { useDispatch } from 'react-redux';
 
-import Dialog from '../../../components/Dialog.jsx';
+import Dialog from '../../../components/overlays/Dialog.jsx';
 import { deleteMedia } from '../../../services/mediaFiles.js';
 import { countInWords, TYPES } from '../utils/describe.js';
 

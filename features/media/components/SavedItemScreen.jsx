@@ -5,10 +5,10 @@ import { useSelector } from 'react-redux';
 
 import DeleteDialog from './DeleteDialog.jsx';
 import Button from '../../../components/Button.jsx';
-import EmptyState from '../../../components/EmptyState.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Screen from '../../../components/Screen.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
+import EmptyState from '../../../components/states/EmptyState.jsx';
 import ClipPlayer from '../../../components/video/ClipPlayer.jsx';
 import FilePicture from '../../../components/video/FilePicture.jsx';
 import FrameCover from '../../../components/video/FrameCover.jsx';

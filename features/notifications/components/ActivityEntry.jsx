@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import Card from '../../../components/Card.jsx';
 import Icon from '../../../components/Icon.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
-import Status from '../../../components/Status.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { lagosClock } from '../../../functions/shared/time.js';

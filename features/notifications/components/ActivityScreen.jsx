@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 
 import ActivityEntry from './ActivityEntry.jsx';
 import Button from '../../../components/Button.jsx';
-import EmptyState from '../../../components/EmptyState.jsx';
-import Loading from '../../../components/Loading.jsx';
-import OfflineNotice from '../../../components/OfflineNotice.jsx';
-import Screen from '../../../components/Screen.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
+import EmptyState from '../../../components/states/EmptyState.jsx';
+import Loading from '../../../components/states/Loading.jsx';
+import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
 import { lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useActivity } from '../hooks/useActivity.js';

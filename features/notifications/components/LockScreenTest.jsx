@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
-import Notice from '../../../components/Notice.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { LOCK_SCREEN_WAIT_MS } from '../../../functions/shared/notices.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';

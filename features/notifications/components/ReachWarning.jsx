@@ -1,7 +1,7 @@
 import { useSelector, useStore } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
-import Notice from '../../../components/Notice.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { REACH_WARNINGS } from '../constants.js';
 import { turnNotificationsOn } from '../services/reach.js';

@@ -1,7 +1,7 @@
 import { Redirect } from 'expo-router';
 
 import PairingSteps from './PairingSteps.jsx';
-import LeaveDialog from '../../../components/LeaveDialog.jsx';
+import LeaveDialog from '../../../components/overlays/LeaveDialog.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
 import { usePairing } from '../hooks/usePairing.js';

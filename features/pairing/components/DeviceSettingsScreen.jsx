@@ -3,11 +3,11 @@ import { useState } from 'react';
 
 import RemoveDevice from './RemoveDevice.jsx';
 import Button from '../../../components/Button.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
-import Sheet from '../../../components/Sheet.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { detailsSchema } from '../../../functions/shared/devices.js';
 import { isOwnHardware } from '../../../functions/shared/hardware.js';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
 

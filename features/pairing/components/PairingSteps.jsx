@@ -2,8 +2,8 @@ import LockFinder from './LockFinder.jsx';
 import PairingProgress from './PairingProgress.jsx';
 import SetUpField from './SetUpField.jsx';
 import Button from '../../../components/Button.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Screen from '../../../components/Screen.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 
 function adviceFor(target) {
     if (!target) return 'Put in its SIM and switch it on. It needs no Wi-Fi.';

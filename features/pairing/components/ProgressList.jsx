@@ -1,9 +1,9 @@
 import { ActivityIndicator, View } from 'react-native';
 
 import Icon from '../../../components/Icon.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Status from '../../../components/Status.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Status from '../../../components/states/Status.jsx';
 import { usePalette } from '../../../hooks/usePalette.js';
 
 const STEPS = {

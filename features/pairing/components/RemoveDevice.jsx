@@ -2,9 +2,9 @@ import { router, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import Button from '../../../components/Button.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Sheet from '../../../components/Sheet.jsx';
-import Status from '../../../components/Status.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Notice from '../../../components/states/Notice.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { isOwnHardware } from '../../../functions/shared/hardware.js';

@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
-import Field from '../../../components/Field.jsx';
-import PasswordField from '../../../components/PasswordField.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import PasswordField from '../../../components/fields/PasswordField.jsx';
 
 const FIELDS = {
     ssid: { label: 'Network name', hint: 'A 2.4 GHz Wi-Fi network.' },

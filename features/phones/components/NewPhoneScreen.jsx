@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 
 import PinCard from './PinCard.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
-import Screen from '../../../components/Screen.jsx';
-import SosButton from '../../../components/SosButton.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
+import SosButton from '../../../components/screen/SosButton.jsx';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { goTo } from '../../../services/navigation.js';

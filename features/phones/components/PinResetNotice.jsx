@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import StopPinReset from './StopPinReset.jsx';
-import Notice from '../../../components/Notice.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectFirstPinResetAt } from '../slice.js';

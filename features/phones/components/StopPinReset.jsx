@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import Button from '../../../components/Button.jsx';
-import SafetyPinEntry from '../../../components/SafetyPinEntry.jsx';
-import Sheet from '../../../components/Sheet.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import { confirmSafetyPin } from '../../../services/safetyPin.js';
 import { showToast } from '../../../services/toast.js';
 

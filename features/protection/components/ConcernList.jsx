@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 
-import FieldProblem from '../../../components/FieldProblem.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import FieldProblem from '../../../components/fields/FieldProblem.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Text from '../../../components/Text.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 

@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import ConcernList from './ConcernList.jsx';
 import Card from '../../../components/Card.jsx';
-import EmptyState from '../../../components/EmptyState.jsx';
 import Icon from '../../../components/Icon.jsx';
-import Sheet from '../../../components/Sheet.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import EmptyState from '../../../components/states/EmptyState.jsx';
 import Text from '../../../components/Text.jsx';
 import { RADIUS, SPACE, TOUCH_PX } from '../../../constants/metrics.js';
 import { TONES } from '../../../constants/tones.js';

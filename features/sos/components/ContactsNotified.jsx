@@ -1,10 +1,10 @@
 import { openURL } from 'expo-linking';
 
 import IconButton from '../../../components/IconButton.jsx';
-import PersonRow from '../../../components/PersonRow.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import PersonRow from '../../../components/rows/PersonRow.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
-import Status from '../../../components/Status.jsx';
+import Status from '../../../components/states/Status.jsx';
 import { textStatus } from '../../../utils/textStatus.js';
 
 export default function ContactsNotified({ contacts, unsent }) {

@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
-import EmptyState from '../../../components/EmptyState.jsx';
-import Loading from '../../../components/Loading.jsx';
-import Notice from '../../../components/Notice.jsx';
+import EmptyState from '../../../components/states/EmptyState.jsx';
+import Loading from '../../../components/states/Loading.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { selectOffline } from '../../../services/connection.js';
 
 /** The phone keeps no copy of the server's SOS records, so this says when `what` is still to come or may be stale. */

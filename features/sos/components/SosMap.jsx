@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import MapFrame from '../../../components/MapFrame.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Status from '../../../components/Status.jsx';
+import MapFrame from '../../../components/map/MapFrame.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { coordinatesOf, lengthInWords } from '../../../functions/shared/geo.js';

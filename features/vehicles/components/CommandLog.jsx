@@ -1,9 +1,9 @@
 import { limit, orderBy } from 'firebase/firestore';
 
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
-import Status from '../../../components/Status.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { devicePath } from '../../../functions/shared/paths.js';
 import { lagosMoment } from '../../../functions/shared/time.js';

@@ -2,10 +2,10 @@ import { useState } from 'react';
 
 import CommandLog from './CommandLog.jsx';
 import Button from '../../../components/Button.jsx';
-import Dialog from '../../../components/Dialog.jsx';
-import Notice from '../../../components/Notice.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
+import Dialog from '../../../components/overlays/Dialog.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { isEngineCut, isUnderway, mayEngineBeCut, takesCommand } from '../../../functions/shared/engine.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';

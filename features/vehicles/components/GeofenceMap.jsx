@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import FieldProblem from '../../../components/FieldProblem.jsx';
+import FieldProblem from '../../../components/fields/FieldProblem.jsx';
 import IconButton from '../../../components/IconButton.jsx';
-import MapFrame from '../../../components/MapFrame.jsx';
+import MapFrame from '../../../components/map/MapFrame.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { radiusSchema } from '../../../functions/shared/geofences.js';

@@ -4,12 +4,12 @@ import { useController } from 'react-hook-form';
 import GeofenceMap from './GeofenceMap.jsx';
 import RadiusField from './RadiusField.jsx';
 import Button from '../../../components/Button.jsx';
-import Field from '../../../components/Field.jsx';
-import Notice from '../../../components/Notice.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Sheet from '../../../components/Sheet.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import ToggleRow from '../../../components/rows/ToggleRow.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import ToggleRow from '../../../components/ToggleRow.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 
 function AlertChoice({ form, name, ...row }) {

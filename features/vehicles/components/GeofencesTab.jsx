@@ -1,7 +1,7 @@
 import Button from '../../../components/Button.jsx';
-import Row from '../../../components/Row.jsx';
-import RowGroup from '../../../components/RowGroup.jsx';
-import Status from '../../../components/Status.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Status from '../../../components/states/Status.jsx';
 import { useVehiclePin } from '../hooks/useVehiclePin.js';
 import { radiusWords } from '../utils/measures.js';
 

@@ -1,5 +1,5 @@
 import Speedometer from './Speedometer.jsx';
-import MapFrame from '../../../components/MapFrame.jsx';
+import MapFrame from '../../../components/map/MapFrame.jsx';
 import { useTrail } from '../hooks/useTrail.js';
 import { useVehiclePin } from '../hooks/useVehiclePin.js';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import Field from '../../../components/Field.jsx';
+import Field from '../../../components/fields/Field.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { MAX_RADIUS_M, MIN_RADIUS_M, readMetres } from '../../../functions/shared/geofences.js';

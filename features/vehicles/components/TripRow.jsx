@@ -2,8 +2,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
-import Row from '../../../components/Row.jsx';
-import Status from '../../../components/Status.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import Status from '../../../components/states/Status.jsx';
 import { RADIUS } from '../../../constants/metrics.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { fitSketch } from '../utils/mapShapes.js';

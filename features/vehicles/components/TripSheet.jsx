@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import MapFrame from '../../../components/MapFrame.jsx';
-import Sheet from '../../../components/Sheet.jsx';
-import Status from '../../../components/Status.jsx';
+import MapFrame from '../../../components/map/MapFrame.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { lagosClock, lagosDay } from '../../../functions/shared/time.js';

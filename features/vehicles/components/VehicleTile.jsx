@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import Status from '../../../components/Status.jsx';
+import Status from '../../../components/states/Status.jsx';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import DeviceTile from '../../devices/components/DeviceTile.jsx';
 import { engineStatus } from '../utils/engineWords.js';

@@ -1,4 +1,4 @@
-import Notice from '../../../components/Notice.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
 
 export default function VehicleWarnings({ device }) {

@@ -1,6 +1,6 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
-import CodeEntry from '../../../components/CodeEntry.jsx';
+import CodeEntry from '../../../components/fields/CodeEntry.jsx';
 
 test.each(['012345', '012 345', '012-345\n', '012345 is your code. It lasts 10 minutes.'])(
     '%j is read as 012345',

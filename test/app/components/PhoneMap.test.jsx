@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
-import PhoneMap from '../../../components/PhoneMap.jsx';
+import PhoneMap from '../../../components/map/PhoneMap.jsx';
 import { HOME, north } from '../../support/drives.js';
 import { renderScreen } from '../../support/renderScreen.jsx';
 

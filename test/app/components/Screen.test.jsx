@@ -1,7 +1,7 @@
 import { fireEvent, render, screen, within } from '@testing-library/react-native';
 import { Dimensions, ScrollView } from 'react-native';
 
-import Screen from '../../../components/Screen.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
 
 const LONG_NAME = 'Ilẹ̀kùn iwájú ilé Olúwatóbilọ́ba Adéyẹmí ní Ìkẹjà';
 

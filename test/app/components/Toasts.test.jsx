@@ -1,7 +1,7 @@
 import { act, render, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
-import Toasts from '../../../components/Toasts.jsx';
+import Toasts from '../../../components/overlays/Toasts.jsx';
 import { showToast } from '../../../services/toast.js';
 
 jest.useFakeTimers();

@@ -3,8 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Icon from '../../../../components/Icon.jsx';
 import IconButton from '../../../../components/IconButton.jsx';
-import Notice from '../../../../components/Notice.jsx';
-import Sheet from '../../../../components/Sheet.jsx';
+import Sheet from '../../../../components/overlays/Sheet.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import { RADIUS, SPACE } from '../../../../constants/metrics.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { useCameraProblem } from '../../hooks/useCameraProblem.js';

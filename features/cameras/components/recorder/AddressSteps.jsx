@@ -2,9 +2,9 @@ import { StyleSheet, View } from 'react-native';
 
 import LoginFields, { AS_TYPED } from './LoginFields.jsx';
 import Button from '../../../../components/Button.jsx';
-import Field from '../../../../components/Field.jsx';
-import Notice from '../../../../components/Notice.jsx';
-import Screen from '../../../../components/Screen.jsx';
+import Field from '../../../../components/fields/Field.jsx';
+import Screen from '../../../../components/screen/Screen.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
 import { SPACE } from '../../../../constants/metrics.js';
 

@@ -1,5 +1,5 @@
-import Field from '../../../../components/Field.jsx';
-import PasswordField from '../../../../components/PasswordField.jsx';
+import Field from '../../../../components/fields/Field.jsx';
+import PasswordField from '../../../../components/fields/PasswordField.jsx';
 
 export const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };
 

@@ -1,6 +1,6 @@
 import LoginFields from './LoginFields.jsx';
 import Button from '../../../../components/Button.jsx';
-import Notice from '../../../../components/Notice.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import { useSchemaForm } from '../../../../hooks/useSchemaForm.js';
 import { keepLogins } from '../../services/recorder/logins.js';
 import { proveLogins } from '../../services/recorder/survey.js';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { OnvifStep, RecorderStep } from './AddressSteps.jsx';
 import PictureStep from './PictureStep.jsx';
 import PrepareStep from './PrepareStep.jsx';
-import LeaveDialog from '../../../../components/LeaveDialog.jsx';
+import LeaveDialog from '../../../../components/overlays/LeaveDialog.jsx';
 import { useStepBack } from '../../../../hooks/useStepBack.js';
 import { useRouteDevice } from '../../../devices/hooks/useRouteDevice.js';
 import { useLogins } from '../../hooks/useLogins.js';

@@ -2,9 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 
 import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
-import Notice from '../../../../components/Notice.jsx';
-import Screen from '../../../../components/Screen.jsx';
-import Status from '../../../../components/Status.jsx';
+import Screen from '../../../../components/screen/Screen.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
+import Status from '../../../../components/states/Status.jsx';
 import FrameCover from '../../../../components/video/FrameCover.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
 import VideoPicture from '../../../../components/video/VideoPicture.jsx';

@@ -1,7 +1,7 @@
 import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
 import NumberedSteps from '../../../../components/NumberedSteps.jsx';
-import Screen from '../../../../components/Screen.jsx';
+import Screen from '../../../../components/screen/Screen.jsx';
 import Text from '../../../../components/Text.jsx';
 import { useCopy } from '../../../../hooks/useCopy.js';
 import { recorderSettings } from '../../utils/recorderSettings.js';

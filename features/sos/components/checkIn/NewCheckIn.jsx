@@ -3,11 +3,11 @@ import { useWatch } from 'react-hook-form';
 
 import CheckInPlan from './CheckInPlan.jsx';
 import Button from '../../../../components/Button.jsx';
-import Field from '../../../../components/Field.jsx';
-import LeaveDialog from '../../../../components/LeaveDialog.jsx';
-import Notice from '../../../../components/Notice.jsx';
-import Screen from '../../../../components/Screen.jsx';
+import Field from '../../../../components/fields/Field.jsx';
+import LeaveDialog from '../../../../components/overlays/LeaveDialog.jsx';
+import Screen from '../../../../components/screen/Screen.jsx';
 import Segments from '../../../../components/Segments.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
 import { CHECK_IN_GRACE_MS } from '../../../../functions/shared/checkIn.js';
 import { lagosClock, MINUTE_MS } from '../../../../functions/shared/time.js';

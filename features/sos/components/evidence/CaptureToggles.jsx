@@ -1,10 +1,10 @@
 import { useDispatch, useSelector } from 'react-redux';
 
-import Notice from '../../../../components/Notice.jsx';
-import RowGroup from '../../../../components/RowGroup.jsx';
+import RowGroup from '../../../../components/rows/RowGroup.jsx';
+import ToggleRow from '../../../../components/rows/ToggleRow.jsx';
 import Section from '../../../../components/Section.jsx';
-import Status from '../../../../components/Status.jsx';
-import ToggleRow from '../../../../components/ToggleRow.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
+import Status from '../../../../components/states/Status.jsx';
 import { allowCapture } from '../../../../services/capturePermissions.js';
 import { hasMediaStore } from '../../../../services/mediaStore.js';
 import { selectTally, selectWaiting } from '../../evidenceSlice.js';

@@ -1,4 +1,4 @@
-import Notice from '../../../../components/Notice.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 
 const NAMES = { photo: 'photos', audio: 'audio' };
 

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 
 import Button from '../../../../components/Button.jsx';
-import EmptyState from '../../../../components/EmptyState.jsx';
-import Notice from '../../../../components/Notice.jsx';
 import Section from '../../../../components/Section.jsx';
+import EmptyState from '../../../../components/states/EmptyState.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
 import { lastFixOf } from '../../../../functions/shared/sos.js';
 import { formatLagos } from '../../../../functions/shared/time.js';

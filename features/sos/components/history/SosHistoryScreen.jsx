@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useSelector } from 'react-redux';
 
 import Card from '../../../../components/Card.jsx';
-import EmptyState from '../../../../components/EmptyState.jsx';
-import Notice from '../../../../components/Notice.jsx';
-import Row from '../../../../components/Row.jsx';
-import Screen from '../../../../components/Screen.jsx';
+import Row from '../../../../components/rows/Row.jsx';
+import Screen from '../../../../components/screen/Screen.jsx';
+import EmptyState from '../../../../components/states/EmptyState.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
 import { userPath } from '../../../../functions/shared/paths.js';
 import { formatLagos, lagosClock, lagosDay } from '../../../../functions/shared/time.js';

@@ -1,7 +1,7 @@
-import RowGroup from '../../../../components/RowGroup.jsx';
+import RowGroup from '../../../../components/rows/RowGroup.jsx';
+import ToggleRow from '../../../../components/rows/ToggleRow.jsx';
 import Section from '../../../../components/Section.jsx';
 import Text from '../../../../components/Text.jsx';
-import ToggleRow from '../../../../components/ToggleRow.jsx';
 import { useWrite } from '../../../../hooks/useWrite.js';
 import { callOwner } from '../../../../services/server.js';
 import { useBeacons } from '../../hooks/useBeacons.js';

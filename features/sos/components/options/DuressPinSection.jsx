@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
-import NewPinEntry from '../../../../components/NewPinEntry.jsx';
-import Notice from '../../../../components/Notice.jsx';
-import PinGate from '../../../../components/PinGate.jsx';
-import Row from '../../../../components/Row.jsx';
-import RowGroup from '../../../../components/RowGroup.jsx';
-import SafetyPinEntry from '../../../../components/SafetyPinEntry.jsx';
+import Sheet from '../../../../components/overlays/Sheet.jsx';
+import Row from '../../../../components/rows/Row.jsx';
+import RowGroup from '../../../../components/rows/RowGroup.jsx';
+import NewPinEntry from '../../../../components/safetyPin/NewPinEntry.jsx';
+import PinGate from '../../../../components/safetyPin/PinGate.jsx';
+import SafetyPinEntry from '../../../../components/safetyPin/SafetyPinEntry.jsx';
 import Section from '../../../../components/Section.jsx';
-import Sheet from '../../../../components/Sheet.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
 import { confirmSafetyPin, saveDuressPin } from '../../../../services/safetyPin.js';
 import { showToast } from '../../../../services/toast.js';

@@ -8,7 +8,7 @@ import SosFooter from './SosFooter.jsx';
 import SosHeadline from './SosHeadline.jsx';
 import SosMap from '../SosMap.jsx';
 import UnsentNotice from './UnsentNotice.jsx';
-import Screen from '../../../../components/Screen.jsx';
+import Screen from '../../../../components/screen/Screen.jsx';
 import { goBack } from '../../../../services/navigation.js';
 import { selectRecipients, sosEnded } from '../../slice.js';
 import { whoKnows } from '../../utils/words.js';

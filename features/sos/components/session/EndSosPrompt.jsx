@@ -2,9 +2,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import Button from '../../../../components/Button.jsx';
-import Dialog from '../../../../components/Dialog.jsx';
-import SafetyPinEntry from '../../../../components/SafetyPinEntry.jsx';
-import Sheet from '../../../../components/Sheet.jsx';
+import Dialog from '../../../../components/overlays/Dialog.jsx';
+import Sheet from '../../../../components/overlays/Sheet.jsx';
+import SafetyPinEntry from '../../../../components/safetyPin/SafetyPinEntry.jsx';
 import Text from '../../../../components/Text.jsx';
 import { platform } from '../../../../services/platform.js';
 import { holdsSafetyPin, sealWithPin } from '../../../../services/safetyPin.js';

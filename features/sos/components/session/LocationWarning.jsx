@@ -1,5 +1,5 @@
 import Button from '../../../../components/Button.jsx';
-import Notice from '../../../../components/Notice.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import { useLocationAccess } from '../../../../hooks/useLocationAccess.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 
 import Button from '../../../../components/Button.jsx';
-import Notice from '../../../../components/Notice.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
 import { useWrite } from '../../../../hooks/useWrite.js';
 import { composeOwnText } from '../../services/ownText.js';

@@ -3,7 +3,7 @@ import Constants from 'expo-constants';
 import { useLocalSearchParams } from 'expo-router';
 import { Platform, Text } from 'react-native';
 
-import { usablePhoneMap } from '../../../../components/PhoneMap.jsx';
+import { usablePhoneMap } from '../../../../components/map/PhoneMap.jsx';
 import { devicesReceived } from '../../../../features/devices/slice.js';
 import VehicleScreen from '../../../../features/vehicles/components/VehicleScreen.jsx';
 import { UNHEARD_VEHICLE } from '../../../../functions/features/vehicles/rules/steps.js';
