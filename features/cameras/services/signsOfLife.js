@@ -4,6 +4,10 @@ import { request } from './request.js';
 const PICTURE_CHECK_MS = 250;
 const PLAYLIST_CHECK_MS = 400;
 
+// A healthy camera has added a segment by then, so the checks slow down to spare data.
+const QUICK_CHECKS = 10;
+const SLOW_CHECK_MS = 3000;
+
 /** Tells `report` at each check that the picture has "moved", or for how long it "stoodStill". */
 export function watchPicture(player, report) {
     let last = { position: 0, at: performance.now() };
@@ -28,12 +32,14 @@ async function countSegments({ uri, headers }) {
 /** Tells `report` of the first "newSegment" in `playlist`. This needs no clock, which a power cut may have reset. */
 export function watchPlaylist(playlist, report) {
     let wanted = true;
+    let checks = 0;
     let timer;
     async function compareWith(earlier) {
         const count = await countSegments(playlist);
         if (!wanted) return;
+        const waitMs = ++checks <= QUICK_CHECKS ? PLAYLIST_CHECK_MS : SLOW_CHECK_MS;
         if (earlier && count && count !== earlier) report('newSegment');
-        else timer = setTimeout(() => compareWith(earlier ?? count), PLAYLIST_CHECK_MS);
+        else timer = setTimeout(() => compareWith(earlier ?? count), waitMs);
     }
     compareWith(null);
     return () => {

@@ -95,9 +95,16 @@ test('a moving picture is not LIVE until the playlist grows, and a playlist that
     expect(screen.getByText('Checking if live')).toBeVisible();
 
     servePlaylist(() => `${playlistFrom(7)}#EXTINF:1,\n8.m4s\n`);
-    await pass(3);
+    await pass(8);
     expect(screen.getByText('LIVE')).toBeVisible();
     expect(fetch).toHaveBeenCalledTimes(1);
+});
+
+test('a playlist that never grows costs few requests', async () => {
+    servePlaylist(() => playlistFrom(7));
+    await watch();
+    await pass(17);
+    expect(fetch).toHaveBeenCalledTimes(15);
 });
 
 test('a camera that never answers is offline after three tries', async () => {
