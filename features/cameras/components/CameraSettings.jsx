@@ -15,17 +15,20 @@ import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 import RequestStatus from '../../devices/components/RequestStatus.jsx';
 
+const BATTERY_BADGES = {
+    good: { icon: 'battery-high', tone: 'accent' },
+    low: { icon: 'battery-alert-variant-outline', tone: 'caution' },
+    unknown: { icon: 'battery-unknown', tone: 'neutral' },
+};
+
 function Battery({ device }) {
     const now = useNow(5 * SECOND_MS);
     const low = isBatteryLow(device);
+    const level = low ? 'low' : 'good';
     const known = device.batteryPct !== null;
     return (
         <Card style={styles.battery}>
-            <IconBadge
-                icon={low ? 'battery-alert-variant-outline' : 'battery-high'}
-                tone={low ? 'caution' : 'accent'}
-                size={64}
-            />
+            <IconBadge {...BATTERY_BADGES[known ? level : 'unknown']} size={64} />
             <View style={styles.words}>
                 <Text variant="title" ink={low ? 'caution' : 'ink'}>
                     {known ? `${low ? 'Low battery' : 'Battery'} ${device.batteryPct}%` : 'Battery unknown'}
