@@ -10,6 +10,7 @@ import { SECOND_MS } from '../../../functions/shared/time.js';
 import { clipOf, firstLiveSecond, fragmentOf, headerOf, playlistOf, secondOf, stillOf } from '../../footage/reel.js';
 
 const whole = z.coerce.number().int().min(0);
+const addressSchema = z.enum(['local', 'remote']);
 const spanSchema = z.object({ from: whole, to: whole });
 const clipSchema = spanSchema.refine(({ from, to }) => to > from && to - from <= MAX_CLIP_MS, 'At most 5 minutes.');
 const moveSchema = z.object({ direction: z.enum(Object.keys(DIRECTIONS)) });
@@ -105,7 +106,8 @@ export const cameraRoutes = (fleet) =>
         })
         .get('/:serial/heard.wav', ({ camera }, response) => response.type('wav').send(camera.speaker.wav()))
         .use('/:serial/:address', answerIfReachable)
-        .get('/:serial/:address/v1/proof', ({ camera, query }, response) =>
-            response.json({ proof: camera.sign(`camera:${idSchema.parse(query.challenge)}`), time: Date.now() }),
-        )
+        .get('/:serial/:address/v1/proof', ({ camera, params, query }, response) => {
+            const proof = camera.sign(`${addressSchema.parse(params.address)}:${idSchema.parse(query.challenge)}`);
+            response.json({ proof, time: Date.now() });
+        })
         .use('/:serial/:address/v1/:token', tokenRoutes);

@@ -37,8 +37,12 @@ async function openLink(deviceId, localUrl) {
     ]);
     if (access.localUrl !== localUrl) return openLink(deviceId, access.localUrl);
 
-    const proven = (answer) => answer?.proof === access.proof && answer;
-    const found = proven(promptLocal) || proven(await askForProof(access.remoteUrl, challenge)) || proven(await local);
+    // Anyone can fetch the remote proof, so it must not pass at the local address.
+    const proven = (where, answer) => answer?.proof === access.proofs[where] && answer;
+    const found =
+        proven('local', promptLocal) ||
+        proven('remote', await askForProof(access.remoteUrl, challenge)) ||
+        proven('local', await local);
     if (!found) throw access.remoteUrl ? unreachable() : unreachable(HOME_ONLY);
     const { address, aheadMs } = found;
     return { base: `${address}/v1/${access.token}`, aheadMs, endsAt: access.expiresAt - aheadMs };

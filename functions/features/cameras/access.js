@@ -14,7 +14,7 @@ export const keyOf = (device) => ({
     key: keyedHash('cameraKey', device.id),
 });
 
-/** Where the camera is, a token that it will accept, and the `proof` with which only it can answer the `challenge`. */
+/** Where the camera is, a token for it, and the proof of the `challenge` that only it can give at each address. */
 export const openCamera = {
     schema: z.object({ deviceId: idSchema, challenge: idSchema }),
     repeatable: true,
@@ -26,6 +26,7 @@ export const openCamera = {
         const expiresAt = tx.now + TOKEN_LIFE_MS;
         const sign = (text) => createHmac('sha256', keyOf(device).key).update(text).digest('hex');
         const token = `${expiresAt}-${sign(`phone:${expiresAt}`)}`;
-        return { localUrl, remoteUrl, expiresAt, token, proof: sign(`camera:${challenge}`) };
+        const proofs = { local: sign(`local:${challenge}`), remote: sign(`remote:${challenge}`) };
+        return { localUrl, remoteUrl, expiresAt, token, proofs };
     },
 };

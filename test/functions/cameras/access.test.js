@@ -53,11 +53,13 @@ test('a camera refuses a missing, expired, altered or foreign token on every pat
     context.after(() => listener.close().closeAllConnections());
     await once(listener, 'listening');
 
-    const [{ token, proof, expiresAt }, foreign] = [await open(camera), await open(other)];
+    const [{ token, proofs, expiresAt }, foreign] = [await open(camera), await open(other)];
     const clock = context.mock.method(Date, 'now', () => expiresAt - 1);
     const base = `http://${HOST}:${listener.address().port}/${simulated.serial}/local/v1`;
-    const proofFor = async (text) => (await (await fetch(`${base}/proof?challenge=${text}`)).json()).proof;
-    assert.equal(await proofFor(challenge), proof);
+    const askForProof = (text, address) => fetch(`${base.replace('/local/', `/${address}/`)}/proof?challenge=${text}`);
+    const proofFor = async (text, address = 'local') => (await (await askForProof(text, address)).json()).proof;
+    assert.deepEqual({ local: await proofFor(challenge), remote: await proofFor(challenge, 'remote') }, proofs);
+    assert.notEqual(proofs.local, proofs.remote);
 
     const span = `from=${world.now() - 5000}&to=${world.now()}`;
     const gets = ['live.m3u8', 'init.mp4', 'snapshot.jpg', `recordings?${span}`, `clip.mp4?${span}`];

@@ -12,23 +12,30 @@ const GATE = { id: 'gate', camera: { localUrl: 'local' } };
 // The phone's clock is a day slow throughout.
 const trueTime = () => Date.now() + DAY_MS;
 
-const proofOf = (challenge) => `signed ${challenge}`;
+const proofOf = (challenge, host) => `signed ${host === 'remote' ? 'remote' : 'local'}:${challenge}`;
 
 const answers =
     (afterMs, prove = proofOf) =>
-    (challenge) =>
-        takes(afterMs, { ok: true, text: async () => JSON.stringify({ proof: prove(challenge), time: trueTime() }) });
+    (challenge, host) =>
+        takes(afterMs, {
+            ok: true,
+            text: async () => JSON.stringify({ proof: prove(challenge, host), time: trueTime() }),
+        });
 
 function serverGives(addresses) {
     callInBackground.mockReset().mockImplementation((_action, { challenge }) => {
-        const access = { token: 'TOKEN', proof: proofOf(challenge), expiresAt: trueTime() + TOKEN_LIFE_MS };
+        const proofs = { local: proofOf(challenge, 'local'), remote: proofOf(challenge, 'remote') };
+        const access = { token: 'TOKEN', proofs, expiresAt: trueTime() + TOKEN_LIFE_MS };
         return takes(500, { localUrl: 'local', remoteUrl: 'remote', ...access, ...addresses });
     });
 }
 
 /** Where the link leads after `waitMs`, or why there is none, when each of the `hosts` answers in its own way. */
 async function linkAmong(hosts, waitMs = 10_000) {
-    globalThis.fetch = jest.fn(async (url) => hosts[url.split('/')[0]](url.split('=')[1]));
+    globalThis.fetch = jest.fn(async (url) => {
+        const [host] = url.split('/');
+        return hosts[host](url.split('=')[1], host);
+    });
     let outcome = 'waiting';
     linkTo(GATE).then(
         ({ base }) => (outcome = base),
@@ -66,10 +73,15 @@ test('a camera that the router has given a new address is found there', async ()
 
 test('a stranger at the local address is never sent the token, even with a proof that it overheard', async () => {
     let overheard;
-    await linkAmong({ local: answers(5, (challenge) => (overheard = proofOf(challenge))) });
+    await linkAmong({ local: answers(5, (challenge) => (overheard = proofOf(challenge, 'local'))) });
     forgetLinks();
     expect(await linkAmong({ local: answers(5, () => overheard), remote: answers(300) })).toBe('remote/v1/TOKEN');
     expect(JSON.stringify(fetch.mock.calls)).not.toContain('TOKEN');
+});
+
+test('a stranger gains nothing by passing the challenge on to the remote address', async () => {
+    const relay = answers(5, (challenge) => proofOf(challenge, 'remote'));
+    expect(await linkAmong({ local: relay, remote: answers(300) })).toBe('remote/v1/TOKEN');
 });
 
 test('away from home, a camera with no remote address says why it is out of reach', async () => {
