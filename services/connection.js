@@ -9,11 +9,14 @@ import { withTimeLimit } from '../functions/shared/timeLimit.js';
  */
 export const connectionSlice = createSlice({
     name: 'connection',
-    initialState: { hasNetwork: true, server: 'idle' },
+    initialState: { hasNetwork: true, networkType: null, server: 'idle' },
     reducers: {
         networkChanged(state, { payload: hasNetwork }) {
             if (hasNetwork !== state.hasNetwork && state.server !== 'idle') state.server = 'connecting';
             state.hasNetwork = hasNetwork;
+        },
+        networkTypeFound(state, { payload: networkType }) {
+            state.networkType = networkType;
         },
         serverSought(state) {
             state.server = 'connecting';
@@ -30,6 +33,7 @@ export const connectionSlice = createSlice({
     },
     selectors: {
         selectHasNetwork: (state) => state.hasNetwork,
+        selectNetworkType: (state) => state.networkType,
         selectConnecting: (state) => state.hasNetwork && state.server === 'connecting',
         selectUnreachable: (state) => state.hasNetwork && state.server === 'lost',
         selectOffline: (state) => !state.hasNetwork || state.server === 'lost',
@@ -37,8 +41,9 @@ export const connectionSlice = createSlice({
     },
 });
 
-export const { networkChanged, serverSought, serverAnswered, serverLost, serverLeft } = connectionSlice.actions;
-export const { selectHasNetwork, selectConnecting, selectUnreachable, selectOffline, selectLive } =
+export const { networkChanged, networkTypeFound, serverSought, serverAnswered, serverLost, serverLeft } =
+    connectionSlice.actions;
+export const { selectHasNetwork, selectNetworkType, selectConnecting, selectUnreachable, selectOffline, selectLive } =
     connectionSlice.selectors;
 
 /** Waits up to `limitMs` for a connection that is being made, and gives whether it reached the server. */

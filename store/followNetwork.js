@@ -4,6 +4,7 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { onReturnToApp } from '../services/appState.js';
 import {
     networkChanged,
+    networkTypeFound,
     selectConnecting,
     selectHasNetwork,
     selectUnreachable,
@@ -45,8 +46,10 @@ function reconnectPromptly(store) {
 }
 
 export function followNetwork(store) {
-    const report = ({ isConnected, isInternetReachable }) =>
+    function report({ type, isConnected, isInternetReachable }) {
+        store.dispatch(networkTypeFound(type));
         store.dispatch(networkChanged(isConnected !== false && isInternetReachable !== false));
+    }
     const ask = () => getNetworkStateAsync().then(report);
 
     addNetworkStateListener(report);
