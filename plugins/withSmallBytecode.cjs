@@ -1,7 +1,8 @@
 const { withAppBuildGradle } = require('expo/config-plugins');
 
-// React Native's two defaults, then ours. A name pushes almost every function out of Hermes's compact header.
-const HERMES_FLAGS = ['-O', '-output-source-map', '-fstrip-function-names'];
+const DEFAULT_FLAGS = ['-O', '-output-source-map'];
+// A name pushes almost every function out of Hermes's compact header.
+const HERMES_FLAGS = [...DEFAULT_FLAGS, '-fstrip-function-names'];
 const SETTING = `\nreact {\n    hermesFlags = ${JSON.stringify(HERMES_FLAGS)}\n}\n`;
 
 /** Leaves the names of functions out of an Android release. Its source map keeps them, for reading a crash. */
@@ -11,4 +12,4 @@ const withSmallBytecode = (config) =>
         return gradle;
     });
 
-module.exports = { HERMES_FLAGS, withSmallBytecode };
+module.exports = { DEFAULT_FLAGS, HERMES_FLAGS, withSmallBytecode };
