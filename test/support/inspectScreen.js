@@ -25,7 +25,11 @@ async function findViolations(page) {
         AXE_OPTIONS,
     );
     return violations.flatMap(({ id, nodes }) =>
-        nodes.map((node) => `${id}: ${node.failureSummary} ${node.html.slice(0, 200)}`),
+        nodes.map((node) => ({
+            what: `${id} at ${node.target}`,
+            why: node.failureSummary,
+            html: node.html.slice(0, 200),
+        })),
     );
 }
 
@@ -34,7 +38,7 @@ async function lastingViolations(page) {
     const found = await findViolations(page);
     if (found.length === 0) return found;
     await page.waitForTimeout(SETTLE_MS);
-    return (await findViolations(page)).filter((violation) => found.includes(violation));
+    return (await findViolations(page)).filter(({ what }) => found.some((first) => first.what === what));
 }
 
 /** Runs axe-core on the page as it is, with text at 7:1. */
