@@ -16,9 +16,10 @@ const THUMB_DRIFT_PX = 120;
 
 function Tool({ icon, label, on, busy, onPress }) {
     const palette = usePalette();
+    const words = busy ? 'Saving' : label;
     return (
         <Card
-            label={label}
+            label={words}
             aria-busy={busy}
             disabled={busy}
             onPress={onPress}
@@ -32,7 +33,7 @@ function Tool({ icon, label, on, busy, onPress }) {
                 )}
             </View>
             <Text variant="smallStrong" centred maxFontSizeMultiplier={1.3}>
-                {busy ? 'Saving' : label}
+                {words}
             </Text>
         </Card>
     );
