@@ -4,6 +4,8 @@ import { forgetLogins } from './services/recorder/logins.js';
 import { dropOrphanedStills } from './services/stills.js';
 import { stillsSlice } from './slice.js';
 import { cameraConcerns } from './utils/concerns.js';
+import { onReturnToApp } from '../../services/appState.js';
+import { selectNetworkType } from '../../services/connection.js';
 import { observe } from '../../services/observe.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
 
@@ -24,6 +26,9 @@ export const camerasFeature = {
         const stops = [
             observe(store, selectDevices, () => store.dispatch(dropOrphanedStills)),
             forgetRemovedLogins(store),
+            // A proof holds only on the network where it was given, and a suspended app hears of no change.
+            observe(store, selectNetworkType, forgetLinks),
+            onReturnToApp(forgetLinks),
             forgetLinks,
         ];
         return () => stops.forEach((stop) => stop());

@@ -115,3 +115,19 @@ test('Playback says when a day is empty, or the camera does not answer, and reco
     await app.tap('Retry');
     await expectPlaying(app);
 });
+
+test('after a change of network, a stranger at the local address is not sent the token', async ({ app, addDevice }) => {
+    await addDevice(GATE);
+    await expect(cardOf(app, GATE).locator('img')).toBeVisible();
+    await app.goOffline();
+    await app.sees(/offline|No connection/i);
+    const asked = [];
+    await app.page.context().route('**/local/v1/**', (route) => {
+        asked.push(new URL(route.request().url()).pathname.split('/v1/')[1]);
+        return route.abort();
+    });
+    await app.goOnline();
+    await cardOf(app, GATE).click();
+    await app.sees(LIVE, A_TRY);
+    expect([...new Set(asked)]).toEqual(['proof']);
+});

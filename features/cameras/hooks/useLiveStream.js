@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useLiveSource } from './useLiveSource.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { usePlayer } from '../../../hooks/usePlayer.js';
-import { selectOffline } from '../../../services/connection.js';
+import { selectNetworkType, selectOffline } from '../../../services/connection.js';
 import { watchPicture, watchPlaylist } from '../services/signsOfLife.js';
 import { FIRST_TRY, isTrying, judgeStream } from '../utils/streamRules.js';
 
@@ -51,6 +51,14 @@ export function useLiveStream(feed, { muted }) {
     if (reachableBoot !== triedBoot) {
         setTriedBoot(reachableBoot);
         if (reachableBoot !== null) send('retry');
+    }
+
+    // Left alone, the player would take its token or password to whatever holds that address on the new network.
+    const networkType = useSelector(selectNetworkType);
+    const [triedNetworkType, setTriedNetworkType] = useState(networkType);
+    if (networkType !== triedNetworkType) {
+        setTriedNetworkType(networkType);
+        send('renew');
     }
 
     return {

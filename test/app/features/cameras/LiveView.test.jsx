@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import PhoneFullscreen from '../../../../components/video/PhoneFullscreen.jsx';
 import LiveView from '../../../../features/cameras/components/live/LiveView.jsx';
-import { serverAnswered } from '../../../../services/connection.js';
+import { networkTypeFound, serverAnswered } from '../../../../services/connection.js';
 import { provide } from '../../../../services/platform.js';
 import { Problem } from '../../../../utils/problemWords.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
@@ -56,10 +56,11 @@ async function watch(live = newToken) {
     provide({ Fullscreen: PhoneFullscreen });
     const connect = () => new Promise((resolve) => setTimeout(resolve, 3000));
     const camera = { can: {}, views: ['main'], live, connect, reconnect() {} };
-    renderScreen(<LiveView feed={{ device: { id: 'gate', online: false }, camera, view: 'main' }} />, [
+    const store = renderScreen(<LiveView feed={{ device: { id: 'gate', online: false }, camera, view: 'main' }} />, [
         serverAnswered(),
     ]);
     await pass(1);
+    return store;
 }
 
 test('a camera that can only stream shows no other control, and fullscreen keeps its player', async () => {
@@ -85,6 +86,15 @@ test('the stream plays on while it fetches a new token, and stops in the backgro
     AppState.currentState = 'background';
     act(() => AppState.addEventListener.mock.lastCall[1]());
     expect(sources()).toEqual([null, null]);
+});
+
+test('a change of network stops the player, and the camera is found afresh', async () => {
+    const store = await watch();
+    act(() => void store.dispatch(networkTypeFound('CELLULAR')));
+    expect(sources()).toEqual([null]);
+    await pass(2);
+    expect(sources()).toEqual([null, 'token1']);
+    expect(screen.getByText('LIVE')).toBeVisible();
 });
 
 test('a moving picture is not LIVE until the playlist grows, and a playlist that fails to arrive is no growth', async () => {
