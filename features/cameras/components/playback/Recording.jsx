@@ -18,6 +18,7 @@ export default function Recording({ feed, recording }) {
     const { clip, play } = useClip(feed, recording);
     const { icon, ink } = TRIGGERS[recording.trigger];
     const tags = <PictureTag icon={icon} ink={ink} words={recordingTitle(recording)} />;
+    const poster = <RecordingPicture feed={feed} at={recording.from} />;
 
     if (!clip) {
         const playButton = (
@@ -27,7 +28,7 @@ export default function Recording({ feed, recording }) {
         );
         return (
             <VideoFrame cover={playButton} tags={tags}>
-                <RecordingPicture feed={feed} at={recording.from} />
+                {poster}
             </VideoFrame>
         );
     }
@@ -40,7 +41,9 @@ export default function Recording({ feed, recording }) {
             play();
         },
     };
-    if (clip.uri) return <ClipPlayer uri={clip.uri} durationSec={secondsIn(recording)} tags={tags} failure={failure} />;
+    if (clip.uri) {
+        return <ClipPlayer uri={clip.uri} durationSec={secondsIn(recording)} {...{ poster, tags, failure }} />;
+    }
     const cover = clip.problem ? { icon: 'alert-outline', ...failure } : { title: 'Loading the recording' };
     return <VideoFrame cover={<FrameCover {...cover} />} />;
 }
