@@ -1,0 +1,32 @@
+import { test } from '../../support/fixtures.js';
+
+test.beforeEach(({ app }) => app.tap('Add your first device'));
+
+test('a gas alarm’s guide', async ({ app }) => {
+    await app.tap(/^Gas alarm/);
+    await app.type('Name', 'Ilé ìdáná Màmá Olúwadámilọ́lá');
+    await app.sees('Use a certified gas alarm');
+    await app.tap('Get its address');
+    await app.sees('Open the relay’s actions');
+    await app.look('own-gas-alarm-waiting');
+});
+
+test('the set-up forms ask before what was typed is lost', async ({ app }) => {
+    await app.tap(/^Spare phone/);
+    await app.type('Name', 'Ọkọ̀ Bàbá Olúwadámilọ́lá');
+    await app.sees('It cannot cut the engine');
+    await app.look('own-phone-form');
+    await app.tap('Back');
+    await app.sees('Leave without adding it?');
+    await app.look('own-form-leaving');
+    await app.tap('Leave');
+
+    await app.tap(/IP camera/);
+    await app.tap('Next');
+    await app.type('Recorder address', '127.0.0.1');
+    await app.tap('Back');
+    await app.sees(/^Step 1 of/);
+    await app.tap('Back');
+    await app.sees('Leave without saving?');
+    await app.look('own-camera-leaving');
+});
