@@ -8,7 +8,7 @@ import { usePalette } from '../../hooks/usePalette.js';
 import Notice from '../states/Notice.jsx';
 
 const SHOWN_MS = 4000;
-const ABOVE_DOCK_PX = 2 * SOS_CIRCLE_PX + SPACE.lg;
+const ABOVE_DOCK_PX = 2 * SOS_CIRCLE_PX;
 
 function Toast({ tone, words }) {
     const { outline } = usePalette();
@@ -22,7 +22,7 @@ export default function Toasts({ children }) {
             duration={SHOWN_MS}
             animationDuration={useReducedMotion() ? 0 : SLIDE_MS}
             offsetBottom={ABOVE_DOCK_PX}
-            renderToast={({ type, message }) => <Toast tone={type} words={message} />}
+            renderToast={({ type, message }) => Boolean(message) && <Toast tone={type} words={message} />}
         >
             {children}
         </ToastProvider>
