@@ -1,5 +1,5 @@
 import { expect, test } from '../support/fixtures.js';
-import { cardOf, expectPlaying, GATE, LIVE } from '../support/video.js';
+import { cardOf, expectPlaying, GATE, LIVE, videoOf } from '../support/video.js';
 
 const A_TRY = { timeout: 30_000 };
 
@@ -130,4 +130,13 @@ test('after a change of network, a stranger at the local address is not sent the
     await cardOf(app, GATE).click();
     await app.sees(LIVE, A_TRY);
     expect([...new Set(asked)]).toEqual(['proof']);
+
+    await app.tap('Playback', 'tab');
+    await app.tap('Day before');
+    await app.sees('24 recordings');
+    await app.tap('Play');
+    await expectPlaying(app);
+    await app.goOffline();
+    await expect(videoOf(app)).toHaveCount(0);
+    await expect(app.button('Play')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import DayPicker from './DayPicker.jsx';
 import DayTrack from './DayTrack.jsx';
@@ -9,6 +10,7 @@ import Card from '../../../../components/Card.jsx';
 import FrameCover from '../../../../components/video/FrameCover.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
 import { lagosDayStart } from '../../../../functions/shared/time.js';
+import { selectNetworkType } from '../../../../services/connection.js';
 import { useRecordings } from '../../hooks/useRecordings.js';
 import { nearestTo } from '../../utils/recordings.js';
 
@@ -22,6 +24,8 @@ function coverFor({ recordings, problem, retry }) {
 export default function Playback({ feed }) {
     const [day, setDay] = useState(() => lagosDayStart(Date.now()));
     const [wantedAt, setWantedAt] = useState(null);
+    // A recording stops when the network changes, since its address holds the token.
+    const networkType = useSelector(selectNetworkType);
     const answer = useRecordings(feed, day);
     const { recordings, oldestAt } = answer;
     const chosen = recordings?.length > 0 && (wantedAt ? nearestTo(recordings, wantedAt) : recordings[0]);
@@ -35,7 +39,7 @@ export default function Playback({ feed }) {
     return (
         <>
             {chosen ? (
-                <Recording key={`${feed.view}:${chosen.from}`} feed={feed} recording={chosen} />
+                <Recording key={`${networkType}:${feed.view}:${chosen.from}`} feed={feed} recording={chosen} />
             ) : (
                 <VideoFrame cover={<FrameCover {...coverFor(answer)} />} />
             )}
