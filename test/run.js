@@ -23,14 +23,17 @@ function nodeTests(folders, filters) {
     ]);
 }
 
+// The Functions emulator starts a process for each concurrent request, which a small or busy machine cannot afford.
+const functions = process.env.MAIGADI_ONE_PROCESS ? 'oneProcess' : 'emulator';
+
 const SUITES = {
     app: { run: (filters) => runToEnd('node_modules/.bin/jest', filters) },
     release: { run: (filters) => nodeTests(['test/release'], filters) },
     faults: { run: (filters) => nodeTests(['test/faults'], filters) },
     server: { stack: {}, run: (filters) => nodeTests(['test/functions', 'test/rules'], filters) },
-    contracts: { stack: { functions: 'emulator' }, run: (filters) => nodeTests(['test/contracts'], filters) },
+    contracts: { stack: { functions }, run: (filters) => nodeTests(['test/contracts'], filters) },
     acceptance: {
-        stack: { functions: 'emulator', app: 'built' },
+        stack: { functions, app: 'built' },
         run: (filters) => runToEnd('node_modules/.bin/playwright', ['test', ...filters]),
     },
     // It needs programs that the rest do not, so it runs only when it is named.
