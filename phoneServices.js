@@ -8,13 +8,13 @@ import { battery } from './services/phone/battery.js';
 import { bluetooth } from './services/phone/bluetooth.js';
 import { composer } from './services/phone/composer.js';
 import { files } from './services/phone/files.js';
+import { localNotifications } from './services/phone/localNotifications.js';
 import { location } from './services/phone/location.js';
 import { microphone } from './services/phone/microphone.js';
 import { phoneLock } from './services/phone/phoneLock.js';
 import { provisioning } from './services/phone/provisioning.js';
 import { secureStore } from './services/phone/secureStore.js';
 import { shareText } from './services/phone/shareText.js';
-import { tray } from './services/phone/tray.js';
 import { videoSource } from './services/phone/videoSource.js';
 
 /** The phone's real libraries, each behind a thin wrapper. */
@@ -33,6 +33,6 @@ export const phoneServices = {
     provisioning,
     secureStore,
     shareText,
-    tray,
+    localNotifications,
     videoSource,
 };

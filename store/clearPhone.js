@@ -17,7 +17,7 @@ export const clearPhone = (storage) => [
     forgetSafetyPin(),
     forgetLogins(),
     platform.files.clear(),
-    platform.tray.clear(),
+    platform.localNotifications.clear(),
     Image.clearDiskCache(),
     ...cacheKeys.map((key) => storage.removeItem(key)),
 ];

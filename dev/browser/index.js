@@ -6,6 +6,7 @@ import { composer } from './composer.js';
 import { files } from './files.js';
 import Fullscreen from './Fullscreen.jsx';
 import LeafletMap from './LeafletMap.jsx';
+import { localNotifications } from './localNotifications.js';
 import { location } from './location.js';
 import { microphone } from './microphone.js';
 import { phoneLock } from './phoneLock.js';
@@ -13,7 +14,6 @@ import { phoneWorld } from './phoneWorld.js';
 import { bluetooth, provisioning } from './radios.js';
 import { secureStore } from './secureStore.js';
 import { shareText } from './shareText.js';
-import { tray } from './tray.js';
 import { videoSource } from './videoSource.js';
 
 /** Stand-ins for what a browser lacks, one for each member of `phoneServices`. */
@@ -32,6 +32,6 @@ export const browserServices = {
     provisioning,
     secureStore,
     shareText,
-    tray,
+    localNotifications,
     videoSource,
 };

@@ -8,7 +8,7 @@ import { callInBackground } from '../../services/server.js';
 export const detectorsFeature = {
     slices: [{ slice: alarmsSlice, version: 1 }],
     whileSignedIn: [
-        ({ store }) => ringForAlarms(store, platform.tray),
+        ({ store }) => ringForAlarms(store, platform.localNotifications),
         ({ store }) => reportSightings(store, (sighting) => callInBackground('detectors.markSeen', sighting)),
     ],
     concerns: detectorConcerns,

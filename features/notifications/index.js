@@ -17,13 +17,13 @@ function receivePushes({ store }) {
     function receive({ data = {}, ...message }) {
         store.dispatch(pushArrived(data));
         // The detectors feature rings for an alarm, once, whether the push or the listener brings it first.
-        if (data.level !== 'alarm') platform.tray.show({ ...message, data });
+        if (data.level !== 'alarm') platform.localNotifications.show({ ...message, data });
     }
     const stop = platform.push?.onMessage(receive);
     return () => stop?.();
 }
 
-const receiveTaps = ({ store }) => platform.tray.onTap((data) => store.dispatch(noticeTapped(data)));
+const receiveTaps = ({ store }) => platform.localNotifications.onTap((data) => store.dispatch(noticeTapped(data)));
 
 export const notificationsFeature = {
     slices: [

@@ -3,7 +3,7 @@ import { bringForward } from '../support/bringForward.js';
 import { changeField } from '../support/emulatorData.js';
 import { expect, test, workbench } from '../support/fixtures.js';
 import { credentialsOf } from '../support/phoneCredentials.js';
-import { ringing, tapFromColdStart } from '../support/phoneTray.js';
+import { ringing, tapFromColdStart } from '../support/phoneNotifications.js';
 
 const COOKER = { kind: 'gasDetector', name: 'Cooker', place: 'Kitchen' };
 

@@ -1,6 +1,6 @@
 import { expect, test, workbench } from '../support/fixtures.js';
+import { ringing, tapFromColdStart } from '../support/phoneNotifications.js';
 import { untilSaved } from '../support/phoneStorage.js';
-import { ringing, tapFromColdStart } from '../support/phoneTray.js';
 
 const COOKER = { kind: 'gasDetector', name: 'Ilé ìdáná Olúwafúnmiláyọ̀', place: 'Kitchen' };
 

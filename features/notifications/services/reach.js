@@ -24,7 +24,7 @@ async function register(allowed) {
 
 /** Finds whether an alarm would ring here, as "ready", "blocked", "notSetUp" or "failed", and tells the server. */
 async function checkReach(store) {
-    const allowed = await platform.tray.isAllowed();
+    const allowed = await platform.localNotifications.isAllowed();
     if (!allowed) store.dispatch(reachFound('blocked'));
     else if (selectReach(store.getState()) === 'blocked') store.dispatch(reachFound('checking'));
     if (!selectLive(store.getState())) return;
@@ -36,16 +36,16 @@ async function checkReach(store) {
 
 /** The phone stops asking once it has been refused, and then only its settings can allow notifications. */
 export async function turnNotificationsOn(store) {
-    await platform.tray.askToAllow();
-    await ((await platform.tray.isAllowed()) ? checkReach(store) : openSettings());
+    await platform.localNotifications.askToAllow();
+    await ((await platform.localNotifications.isAllowed()) ? checkReach(store) : openSettings());
 }
 
 async function promptOnce(store) {
-    const allowed = await platform.tray.isAllowed();
+    const allowed = await platform.localNotifications.isAllowed();
     if (selectTrayPrompted(store.getState())) return;
     store.dispatch(trayPrompted());
     if (allowed) return;
-    await platform.tray.askToAllow();
+    await platform.localNotifications.askToAllow();
     await checkReach(store);
 }
 

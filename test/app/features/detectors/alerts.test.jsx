@@ -97,13 +97,16 @@ test('what to do about gas comes first, even when the smoke alarm is newer', () 
 });
 
 test('the push and the listener ring once between them, until Dismiss', async () => {
-    const [store, tray] = [storeAfter([listed(cooker())]), { show: jest.fn(async () => {}), withdraw: jest.fn() }];
-    ringForAlarms(store, tray);
+    const [store, localNotifications] = [
+        storeAfter([listed(cooker())]),
+        { show: jest.fn(async () => {}), withdraw: jest.fn() },
+    ];
+    ringForAlarms(store, localNotifications);
     [pushArrived(PUSH), listed(cooker(ALARM)), pushArrived(PUSH)].forEach((action) => store.dispatch(action));
-    expect(tray.show.mock.calls).toMatchObject([[{ urgent: true, tag: 'cooker-id-1', data: PUSH }]]);
+    expect(localNotifications.show.mock.calls).toMatchObject([[{ urgent: true, tag: 'cooker-id-1', data: PUSH }]]);
     store.dispatch(alertDismissed({ deviceId: 'cooker-id', episode: 1 }));
     await jest.advanceTimersByTimeAsync(0);
-    expect(tray.withdraw.mock.calls).toEqual([['cooker-id-1']]);
+    expect(localNotifications.withdraw.mock.calls).toEqual([['cooker-id-1']]);
 });
 
 test('a Dismiss made offline is sent until the server has it', async () => {

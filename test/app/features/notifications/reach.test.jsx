@@ -17,12 +17,12 @@ afterEach(() => stop());
 const pass = (spanMs) => act(() => jest.advanceTimersByTimeAsync(spanMs));
 
 async function startWith({ allowed = true, pushSetUp = true, ...services }) {
-    const tray = { isAllowed: async () => allowed, askToAllow: jest.fn() };
-    provide({ tray, push: { register: async () => 'token' }, ...services });
+    const localNotifications = { isAllowed: async () => allowed, askToAllow: jest.fn() };
+    provide({ localNotifications, push: { register: async () => 'token' }, ...services });
     callInBackground.mockResolvedValue({ pushSetUp });
     stop = followReach({ store: renderScreen(<ReachWarning />, [serverAnswered()]) });
     await pass(0);
-    return tray;
+    return localNotifications;
 }
 
 test.each([
@@ -34,8 +34,8 @@ test.each([
 });
 
 test('a phone that refuses notifications is asked once, and the server is told', async () => {
-    const tray = await startWith({ allowed: false });
-    expect(tray.askToAllow).toHaveBeenCalledTimes(1);
+    const localNotifications = await startWith({ allowed: false });
+    expect(localNotifications.askToAllow).toHaveBeenCalledTimes(1);
     expect(screen.getByText('Notifications are off')).toBeVisible();
     expect(callInBackground).toHaveBeenLastCalledWith('notifications.registerPush', {
         pushToken: 'token',
@@ -58,8 +58,8 @@ test('a registration that hangs shows a warning until a later try works', async 
 test.each([true, false])('a slow registration never undoes a later change to allowed: %s', async (allowed) => {
     const slowToken = new Promise((resolve) => setTimeout(resolve, 5000, 'token'));
     const register = jest.fn().mockReturnValueOnce(slowToken).mockResolvedValue('token');
-    const tray = await startWith({ allowed: !allowed, push: { register } });
-    tray.isAllowed = async () => allowed;
+    const localNotifications = await startWith({ allowed: !allowed, push: { register } });
+    localNotifications.isAllowed = async () => allowed;
     AppState.addEventListener.mock.lastCall[1]('active');
     await pass(5000);
     expect(callInBackground.mock.lastCall[1]).toEqual({ pushToken: 'token', allowed });

@@ -53,8 +53,8 @@ setNotificationHandler({
     },
 });
 
-/** The phone's notification tray. */
-export const tray = {
+/** Shows and withdraws the notifications that the app raises itself, and reports taps on any notification. */
+export const localNotifications = {
     async isAllowed() {
         const [permission, alarms] = await Promise.all([getPermissionsAsync(), ...[ALARMS, NOTICES].map(openChannel)]);
         const silenced = alarms

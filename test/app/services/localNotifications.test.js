@@ -1,6 +1,6 @@
 import * as library from 'expo-notifications';
 
-import { tray } from '../../../services/phone/tray.js';
+import { localNotifications } from '../../../services/phone/localNotifications.js';
 
 jest.mock('expo-notifications', () => ({
     AndroidAudioUsage: { ALARM: 4 },
@@ -19,8 +19,8 @@ jest.mock('expo-notifications', () => ({
 const [{ handleNotification }] = library.setNotificationHandler.mock.calls[0];
 
 test('an alarm rings on a channel of its own, at the highest priority, with its sound and vibration', async () => {
-    await tray.show({ tag: 'one', urgent: true });
-    await tray.show({ tag: 'two', urgent: false });
+    await localNotifications.show({ tag: 'one', urgent: true });
+    await localNotifications.show({ tag: 'two', urgent: false });
     expect(library.setNotificationChannelAsync.mock.calls[0]).toMatchObject([
         'alarms',
         { importance: library.AndroidImportance.MAX, sound: 'alarm.wav', enableVibrate: true },
@@ -37,17 +37,17 @@ test.each([
     ['Android’s switch for the app is off', null, { status: 'denied' }],
     ['an iPhone allows no sound', null, { ios: { allowsSound: false } }],
 ])('notifications count as off when %s', async (_cause, channel, permission) => {
-    expect(await tray.isAllowed()).toBe(true);
+    expect(await localNotifications.isAllowed()).toBe(true);
     library.setNotificationChannelAsync.mockResolvedValueOnce(channel);
     library.getPermissionsAsync.mockResolvedValueOnce({ granted: true, status: 'granted', ...permission });
-    expect(await tray.isAllowed()).toBe(false);
+    expect(await localNotifications.isAllowed()).toBe(false);
 });
 
 test('an alarm that is withdrawn before the phone has shown it does not ring', async () => {
     const rings = async () => (await handleNotification({ request: { identifier: 'gas-1' } })).shouldPlaySound;
-    await tray.show({ tag: 'gas-1', urgent: true });
+    await localNotifications.show({ tag: 'gas-1', urgent: true });
     expect(await rings()).toBe(true);
-    await tray.withdraw('gas-1');
+    await localNotifications.withdraw('gas-1');
     expect(await rings()).toBe(false);
 });
 
@@ -55,7 +55,7 @@ test('the tap that opened the app is handed over and forgotten, and later taps f
     const tapOn = (data) => ({ notification: { request: { content: { data } } } });
     const onTap = jest.fn();
     library.getLastNotificationResponse.mockReturnValue(tapOn({ level: 'alarm' }));
-    tray.onTap(onTap);
+    localNotifications.onTap(onTap);
     expect(library.clearLastNotificationResponse).toHaveBeenCalled();
     library.addNotificationResponseReceivedListener.mock.calls[0][0](tapOn({ level: 'upkeep' }));
     expect(onTap.mock.calls).toEqual([[{ level: 'alarm' }], [{ level: 'upkeep' }]]);

@@ -8,8 +8,8 @@ if (opening) window.history.replaceState(null, '', '/');
 const shownExcept = (tag) => JSON.parse(localStorage.getItem(SHOWN_KEY) ?? '[]').filter((shown) => shown.tag !== tag);
 const keep = (messages) => localStorage.setItem(SHOWN_KEY, JSON.stringify(messages.slice(-20)));
 
-/** A tray in local storage, where a test can read it or block it. */
-export const tray = {
+/** Notifications are kept in local storage, where a test can read them or block them. */
+export const localNotifications = {
     isAllowed: async () => !localStorage.getItem(BLOCKED_KEY),
     askToAllow: async () => localStorage.removeItem(BLOCKED_KEY),
     show: async (message) => keep([...shownExcept(message.tag), message]),

@@ -1,4 +1,4 @@
-/** The titles of the urgent notices in the browser's stand-in for the tray. */
+/** The titles of the urgent notices in the browser's stand-in for the notification tray. */
 export const ringing = (app) =>
     app.page.evaluate(() =>
         JSON.parse(localStorage.getItem('tray:shown') ?? '[]').flatMap(({ urgent, title }) => (urgent ? title : [])),
