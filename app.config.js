@@ -1,5 +1,4 @@
 import { PURPOSES, UNUSED_ON_ANDROID } from './plugins/permissions.cjs';
-import { withSmallBytecode } from './plugins/withSmallBytecode.cjs';
 import { withStorageRoom } from './plugins/withStorageRoom.cjs';
 
 const APP_ID = 'ng.maigadi.app';
@@ -104,7 +103,6 @@ export default {
         ['react-native-maps', { androidGoogleMapsApiKey }],
         // A camera on the home network has no certificate, and Android cannot allow plain HTTP by address range.
         ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
-        withSmallBytecode,
         withStorageRoom,
     ],
 };

@@ -21,9 +21,8 @@ execFileSync(EXPO, ['prebuild', '--platform', 'android', '--no-install'], { cwd,
 
 const generated = (path) => readFileSync(join(cwd, 'android/app', path));
 
-test('Gradle is told to optimise the bytecode, map it, and strip its function names', () => {
-    const settings = String(generated('build.gradle')).match(/(?<=^ *hermesFlags = ).*/gm);
-    assert.deepEqual(settings.map(JSON.parse), [['-O', '-output-source-map', '-fstrip-function-names']]);
+test('Hermes keeps its default flags, so a crash names its functions', () => {
+    assert.doesNotMatch(String(generated('build.gradle')), /^ *hermesFlags/m);
 });
 
 test('the alarm channel’s sound is in the app', () => {
