@@ -5,11 +5,17 @@ export const NAME_MAX_CHARS = 60;
 /** Ids become parts of document paths, so they can hold no slash or dot. */
 export const idSchema = z.string().regex(/^[A-Za-z0-9][\w-]{7,63}$/, 'An id is 8 to 64 letters, digits or dashes.');
 
-export const tidy = (text) =>
-    text
+// U+2800 is the blank Braille cell, which Unicode counts as a symbol.
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
+/** Evens out the spacing. Text that would show nothing on a screen becomes empty. */
+export function tidy(text) {
+    if (!VISIBLE_CHARACTER.test(text)) return '';
+    return text
         .normalize('NFC')
         .replace(/[\s\p{Cc}]+/gu, ' ')
         .trim();
+}
 
 /** Also drops the invisible marks that come with text copied from a chat. */
 export const withoutBlanks = (text) => text.replace(/[\s\p{Cf}]/gu, '');

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { withoutSeparators } from './fields.js';
 
 const NIGERIAN_MOBILE_DIGITS = 10;
+const MAX_DIALLED_DIGITS = 18;
 
 function nigerianProblem(number) {
     const digits = number.nationalNumber.replace(/^0/, '');
@@ -20,18 +21,49 @@ function foreignProblem(number, abroad) {
     return number.isValid() ? null : `That is not a mobile number for +${number.countryCallingCode}. Check its digits.`;
 }
 
-/** Reads a number as people type or paste it. Gives `{ phone }` in E.164, or `{ problem }` in plain words. */
-export function readPhone(text, { abroad = false } = {}) {
-    const compact = withoutSeparators(text.normalize('NFKC'))
-        .replace(/[().]/g, '')
-        .replace(/^00(?!9)/, '+');
+/** Most of the world dials abroad with 00 and Nigeria with 009, so 00971… could be read as +971 or as +7. */
+function parse(digits) {
+    const readings = [/^00/, /^009/].map((prefix) =>
+        parsePhoneNumberFromString(digits.replace(prefix, '+').replace(/^234/, '+234'), 'NG'),
+    );
+    return readings.find((number) => number?.isValid()) ?? readings[0];
+}
+
+function readOne(text, abroad) {
+    const compact = withoutSeparators(text.normalize('NFKC')).replace(/[().]/g, '');
     if (!compact) return { problem: 'Enter a phone number.' };
     if (!/^\+?\d+$/.test(compact)) return { problem: 'Use only digits, like 0803 123 4567.' };
 
-    const number = parsePhoneNumberFromString(compact.replace(/^234/, '+234'), 'NG');
+    const number = parse(compact);
     if (!number) return { problem: 'That is not a whole phone number. Type it like 0803 123 4567.' };
     const problem = number.countryCallingCode === '234' ? nigerianProblem(number) : foreignProblem(number, abroad);
     return problem ? { problem } : { phone: number.number };
+}
+
+/** Reads groups of digits as one number after another. All must be used, or part of a number could pass for another. */
+function readInTurn(groups) {
+    if (groups.length === 0) return [];
+    for (let count = Math.min(groups.length, MAX_DIALLED_DIGITS); count > 0; count--) {
+        const { phone } = readOne(groups.slice(0, count).join(''), true);
+        const rest = phone && readInTurn(groups.slice(count));
+        if (rest) return [phone, ...rest];
+    }
+    return null;
+}
+
+/** Every mobile number in a text such as "MTN 0803 123 4567 / 0805 123 4567", in E.164. */
+export const phonesIn = (text) =>
+    text
+        .normalize('NFKC')
+        .replace(/\p{Cf}/gu, '')
+        .split(/[^\d\s().+\p{Pd}]+|\n|(?=\+)/u)
+        .flatMap((part) => readInTurn(part.match(/\+?\D*\d+/g) ?? []) ?? []);
+
+/** Reads a number as people type or paste it. Gives `{ phone }` in E.164, or `{ problem }` in plain words. */
+export function readPhone(text, { abroad = false } = {}) {
+    const reading = readOne(text, abroad);
+    const isSeveral = reading.problem && phonesIn(text).length > 1;
+    return isSeveral ? { problem: 'That is more than one number. Keep only one of them.' } : reading;
 }
 
 export function phoneSchema(options) {

@@ -30,7 +30,7 @@ test('there are five at most, from anywhere, with no duplicate, own number or re
 });
 
 test('a card offers each different mobile number once', () => {
-    const numbers = ['0803 123 4567', '+2348031234567', '01 270 0000', '+44 7400 123456', undefined];
+    const numbers = ['0803 123 4567', '+2348031234567', '01 270 0000 / +44 7400 123456', undefined];
     const { choices } = readCard({
         name: 'Ada',
         numbers: numbers.map((number) => ({ number, label: '_$!<Mobile>!$_' })),
