@@ -11,6 +11,9 @@ export const bearerOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.aut
 /** Google's front end appends the true address last; the caller can forge the ones before it. */
 export const addressOf = (request) => request.headers['x-forwarded-for']?.split(',').at(-1).trim() ?? 'direct';
 
+/** Resolves once the request has been answered, or its caller has hung up. */
+export const whenClosed = (request) => new Promise((resolve) => request.res?.once('close', resolve));
+
 const malformed = (reason, message, details) =>
     new Refusal(reason, message, { status: 'invalid-argument', ...details });
 

@@ -7,7 +7,7 @@ import { ringing, tapFromColdStart } from '../support/phoneNotifications.js';
 
 const COOKER = { kind: 'gasDetector', name: 'Cooker', place: 'Kitchen' };
 
-/** Switches a detector off. A negative heartbeat makes it overdue at once, which spares the wait. */
+/** Switches off a detector that still has its first timer. A negative heartbeat makes it overdue at once. */
 async function cutPower(uid, detector) {
     await detector.change({ powered: false });
     const heartbeatSec = { integerValue: -60 };
@@ -114,8 +114,8 @@ test('sensitivity and test wait for the detector, and a test gives way to a real
 });
 
 test('a power cut is said with its time, and clears no alarm', async ({ app, addDevice }) => {
-    const gas = await addDevice({ ...COOKER, name: 'Ilé ìdáná Olúwafúnmiláyọ̀' });
-    const smoke = await addDevice({ kind: 'smokeDetector', name: 'Landing' });
+    const gas = await addDevice({ ...COOKER, name: 'Ilé ìdáná Olúwafúnmiláyọ̀', heartbeatSec: 120 });
+    const smoke = await addDevice({ kind: 'smokeDetector', name: 'Landing', heartbeatSec: 120 });
     await gas.change({ alarm: true });
     await app.sees('Touch no switch.');
     const { uid } = await credentialsOf(app);

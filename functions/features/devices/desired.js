@@ -34,21 +34,29 @@ async function offerFrom(server, key, [deviceRecord, ...others], settledRev) {
     return { desired: desired.filter(({ rev }) => rev > settledRev), records };
 }
 
-/** Watches for up to `waitMs` until something new is `desired`, and gives it with the `records` that say so. */
-export function awaitDesired(server, key, { waitMs, settledRev }) {
+/**
+ * Watches until something new is `desired`, and gives it with the `records` that say so. It gives nothing after
+ * `waitMs`, when the request has `closed`, or when the device's `holdCount` shows that it has begun a later hold. Cloud
+ * Run does not say when a device hangs up, and the later hold may be on any instance, so only the document can tell.
+ */
+export function awaitDesired(server, key, { waitMs, settledRev, holdCount, closed }) {
     const paths = pathsOf(server, key);
     const latest = new Map();
     let timer, stops;
 
     return new Promise((resolve, reject) => {
+        const giveUp = () => resolve({ desired: [], records: [] });
+
         function onRecord(record) {
             latest.set(record.path, record);
             if (latest.size < paths.length) return;
             const records = paths.map((path) => latest.get(path));
+            if (records[0].data?.holdCount > holdCount) return giveUp();
             const settle = (offer) => offer.desired.length > 0 && resolve(offer);
             offerFrom(server, key, records, settledRev).then(settle, reject);
         }
-        timer = setTimeout(resolve, waitMs, { desired: [], records: [] });
+        timer = setTimeout(giveUp, waitMs);
+        closed.then(giveUp);
         stops = paths.map((path) => server.store.watch(path, onRecord, reject));
     }).finally(() => {
         clearTimeout(timer);

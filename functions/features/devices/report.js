@@ -44,7 +44,7 @@ export async function applyReport(tx, device, report) {
         lastSeenAt: tx.now,
         ...(fresh && { lastReport: { boot, seq }, batteryPct: state.batteryPct ?? device.batteryPct }),
     });
-    if (heard.online && !device.online) watchForSilence(tx, heard);
+    if (heard.online) watchForSilence(tx, heard);
     applyAcks(tx, heard, acks);
     await callFamilies(tx, device, 'onReport', { ...report, fresh });
     return tx.current(devicePath(device));

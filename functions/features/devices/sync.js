@@ -1,5 +1,6 @@
 import { identifyDevice } from './credentials.js';
 import { awaitDesired, desiredOf, loadDevice, readDesired } from './desired.js';
+import { updateDevice } from './records.js';
 import { applyReport, reportSchema } from './report.js';
 import { BoundedMap } from '../../services/BoundedMap.js';
 import { parseOrRefuse } from '../../services/refusal.js';
@@ -28,19 +29,23 @@ async function hold(server, key, wait) {
     return desired;
 }
 
+/** Gives what is `desired` now, and how to `wait` for more if the device will wait and there is nothing yet. */
 async function exchange(tx, key, report) {
     const device = await applyReport(tx, await loadDevice(tx, key, report), report);
-    return { rev: device.rev, desired: await desiredOf(tx, device) };
+    const desired = await desiredOf(tx, device);
+    if (desired.length > 0 || report.waitSec === 0) return { desired };
+
+    const { holdCount } = updateDevice(tx, device, { holdCount: (device.holdCount ?? 0) + 1 });
+    return { desired, wait: { waitMs: report.waitSec * SECOND_MS, settledRev: device.rev, holdCount } };
 }
 
-export async function sync(server, { secretHash, body }) {
+export async function sync(server, { secretHash, body, closed }) {
     const key = await identifyDevice(server, secretHash);
     const report = parseOrRefuse(reportSchema(server, key.kind), body);
 
     const assumed = recordsAnsweredBy(key, report.acks);
     const reply = await transact(server, (tx) => exchange(tx, key, report), { assumed });
-    const wait = { waitMs: report.waitSec * SECOND_MS, settledRev: reply.rev };
-    const desired = reply.desired.length === 0 && wait.waitMs > 0 ? await hold(server, key, wait) : reply.desired;
+    const desired = reply.wait ? await hold(server, key, { ...reply.wait, closed }) : reply.desired;
 
     // A slow commit or provider can outlast an item that was in time when it was chosen.
     const time = server.clock.now();
