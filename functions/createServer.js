@@ -10,6 +10,7 @@ export const createServer = (services) => ({
     actions: merged('actions'),
     sosActions: merged('sosActions'),
     tasks: { ...outboxTasks, ...merged('tasks') },
+    messages: merged('messages'),
     deviceRoutes: joined('deviceRoutes'),
     deviceFamilies: joined('deviceFamily'),
     expiring: ['rateLimits', 'receipts', ...joined('expiring')],

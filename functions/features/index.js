@@ -3,6 +3,7 @@ import { cameras } from './cameras/index.js';
 import { contacts } from './contacts/index.js';
 import { detectors } from './detectors/index.js';
 import { devices } from './devices/index.js';
+import { format1Messages } from './format1Messages.js';
 import { hardware } from './hardware/index.js';
 import { locks } from './locks/index.js';
 import { notifications } from './notifications/index.js';
@@ -13,7 +14,8 @@ import { vehicles } from './vehicles/index.js';
 /**
  * Each feature may give:
  * - `actions` and `sosActions`, by name, for the two callables (see `services/guard.js`);
- * - `tasks`, by name, for `tx.schedule` and message receipts;
+ * - `tasks`, by name, for `tx.schedule`;
+ * - `messages`, the types of message, by name, for `tx.send` (see `services/outbox.js`);
  * - `deviceRoutes` for the `device` function (see `services/http.js`);
  * - `deviceFamily`, its part in a device's life (see `devices/families.js`);
  * - `expiring`, the collections whose documents the sweep deletes at their `expiresAt`.
@@ -24,6 +26,7 @@ export const features = [
     contacts,
     detectors,
     devices,
+    format1Messages,
     hardware,
     locks,
     notifications,

@@ -1,12 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { newId } from './secrets.js';
-import { SECOND_MS } from '../shared/time.js';
-
-// Longer than a provider may take, so that the sweep repeats only a send that a crash cut short.
-const SEND_LEASE_MS = 15 * SECOND_MS;
-
-export const MESSAGE_TASK = 'message';
+import { queueMessage } from './outbox.js';
 
 const jobPath = (type, key) => `jobs/${type}:${key}`;
 
@@ -16,6 +10,8 @@ const jobPath = (type, key) => `jobs/${type}:${key}`;
  */
 export class Transaction {
     followUps = [];
+    /** The tries of messages that this transaction begins, each a `{ message, delivery }`. */
+    tries = [];
 
     #reads = new Map();
     #seen = new Map();
@@ -80,11 +76,9 @@ export class Transaction {
         this.delete(jobPath(type, key));
     }
 
-    /** Stores a message with the change and sends it after the commit. `outbox.js` describes its fields. */
-    send({ ownerId, key = newId(), ...message }) {
-        const payload = { key, tries: 0, queuedAt: this.now, ...message };
-        this.schedule({ type: MESSAGE_TASK, key, at: this.now + SEND_LEASE_MS, ownerId, payload });
-        this.update(jobPath(MESSAGE_TASK, key), { sending: true });
+    /** Stores a message `{ ownerId, about, to }` with the change, and sends it after the commit. See `outbox.js`. */
+    send(type, message) {
+        queueMessage(this, type, message);
     }
 
     /** Runs `work` at most once, after the commit, and gives the caller what it throws. A crash loses it. */
@@ -108,8 +102,10 @@ export class Transaction {
             .filter(({ data, seen }) => !seen || !isDeepStrictEqual(seen.data, data));
     }
 
-    jobs() {
-        return [...this.#written].filter(([path, job]) => job && path.startsWith('jobs/')).map(([, job]) => job);
+    /** The `{ type, key, dueAt }` of each job that this transaction stores. */
+    deadlines() {
+        const jobs = [...this.#written].filter(([path, job]) => job && path.startsWith('jobs/'));
+        return jobs.map(([, { type, key, dueAt }]) => ({ type, key, dueAt }));
     }
 
     #joinBatch(path) {

@@ -1,18 +1,41 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { draftTry, sendDraft } from './delivery.js';
 import { logFailure } from './log.js';
-import { deliver, recordOutcome } from './outbox.js';
-import { vaultPath } from './privatePaths.js';
+import { recordAnswers, recordAnswersAlone } from './outbox.js';
 import { Refusal } from './refusal.js';
 import { Transaction } from './Transaction.js';
+import { SECOND_MS } from '../shared/time.js';
 
 const MAX_TRIES = 25;
 const BACKOFF_STEP_MS = 20;
+const WORDS_STAY_FRESH_MS = 2 * SECOND_MS;
 
-async function startJob(tx, job) {
-    if (!job.sending) return tx.server.timers.at(job.dueAt, { type: job.type, key: job.key });
-    const outcome = await deliver(tx, job);
-    return transact(tx.server, (next) => recordOutcome(next, job, outcome));
+const draftAll = (tx, tries) => Promise.all(tries.map((each) => draftTry(tx, each)));
+
+function record(server, answers) {
+    return transact(server, (tx) => recordAnswers(tx, answers))
+        .catch((error) => {
+            logFailure('outcome of a message')(error);
+            return transact(server, (tx) => recordAnswersAlone(tx, answers));
+        })
+        .catch(logFailure('record of a message'));
+}
+
+/** Sends every message of a commit at once, and records all their answers in one transaction. */
+async function deliver({ server, now, tries }, drafted) {
+    if (tries.length === 0) return;
+    let drafts = await drafted;
+    if (server.clock.now() - now > WORDS_STAY_FRESH_MS) drafts = await draftAll(new Transaction(server), tries);
+    const answers = await Promise.all(drafts.map((draft) => sendDraft(server, draft)));
+    await record(server, answers);
+    for (const { late } of answers) late?.then((answer) => record(server, [answer]));
+}
+
+/** A message that is being tried needs no timer until its answer is recorded. The sweep makes good one that fails. */
+function setTimers(tx) {
+    const untried = tx.deadlines().filter(({ key }) => !tx.tries.some(({ message }) => message.id === key));
+    return untried.map(({ dueAt, ...job }) => tx.server.timers.at(dueAt, job).catch(logFailure(job.type)));
 }
 
 /** Null if the work failed on `assumed` records, or on reads from either side of another's commit. */
@@ -30,13 +53,7 @@ async function commit(tx, assumed) {
     const writes = tx.writes();
     // Only a write proves that a record is still current.
     if (!assumed.every((record) => writes.some(({ seen }) => seen === record))) return false;
-    // Push tokens load while the commit is in flight, which saves an alarm one round trip.
-    const pushes = tx.jobs().filter((job) => job.sending && job.payload.channel === 'push');
-    const [committed] = await Promise.all([
-        writes.length === 0 || tx.server.store.commit(writes),
-        ...pushes.map((job) => tx.get(vaultPath(job.ownerId))),
-    ]);
-    return committed;
+    return writes.length === 0 || tx.server.store.commit(writes);
 }
 
 /**
@@ -49,10 +66,11 @@ export async function transact(server, work, { assumed = [] } = {}) {
     for (let tries = 1; tries <= MAX_TRIES; tries++) {
         const tx = new Transaction(server, assumed);
         const done = await attempt(tx, work, assumed);
-        if (done && (await commit(tx, assumed))) {
-            // Each job is stored by now, so the sweep makes good whatever fails here.
-            const jobs = tx.jobs().map((job) => startJob(tx, job).catch(logFailure(job.type)));
-            await Promise.all([...jobs, ...tx.followUps.map((followUp) => followUp())]);
+        const committed = done && commit(tx, assumed);
+        // Messages are worded and addressed while the commit is in flight, which saves an alarm one round trip.
+        const drafted = done && draftAll(tx, tx.tries);
+        if (await committed) {
+            await Promise.all([deliver(tx, drafted), ...setTimers(tx), ...tx.followUps.map((followUp) => followUp())]);
             if (done.result instanceof Refusal) throw done.result;
             return done.result;
         }

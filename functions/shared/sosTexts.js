@@ -119,11 +119,11 @@ export function missedCheckInText(checkIn, now) {
     );
 }
 
-export function checkedInText({ name, phone, dueAt }, now) {
+export function checkedInText({ name, phone, dueAt, confirmedAt }, now) {
     return fit(
         { name },
         (who) => [
-            `The ${when(dueAt, now)} check-in of ${who} ${phone} was confirmed at ${when(now, now)} WAT. Please check on them.`,
+            `The ${when(dueAt, now)} check-in of ${who} ${phone} was confirmed at ${when(confirmedAt, now)} WAT. Please check on them.`,
         ],
         (who) => [`The check-in of ${who} was confirmed. Please check on them.`],
     );

@@ -1,7 +1,7 @@
 import { scenarioOf } from './scenarios.js';
 import { createWorld } from './world/index.js';
 import { signInOwner } from './world/owner.js';
-import { MESSAGE_TASK } from '../../functions/services/Transaction.js';
+import { MESSAGE_TASK } from '../../functions/services/outbox.js';
 import { MINUTE_MS, SECOND_MS } from '../../functions/shared/time.js';
 
 const SHORTEST_CALM_MS = 2 * MINUTE_MS;

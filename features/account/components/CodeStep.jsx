@@ -24,7 +24,7 @@ function Step({ title, onAttempt, children }) {
     );
 }
 
-export default function CodeStep({ attempt: { phone, resendAt, lockedUntil }, onAttempt }) {
+export default function CodeStep({ attempt: { phone, outcome, resendAt, lockedUntil }, onAttempt }) {
     const now = useNow(SECOND_MS);
     const [problem, setProblem] = useState(null);
     const [lastCode, setLastCode] = useState(null);
@@ -70,7 +70,13 @@ export default function CodeStep({ attempt: { phone, resendAt, lockedUntil }, on
     }
     return (
         <Step title="Enter your code" onAttempt={onAttempt}>
-            <Text ink="inkSoft">We texted it to {number}.</Text>
+            {outcome === 'unknown' ? (
+                <Text ink="inkSoft">
+                    Texts are slow just now. If no code reaches {number} within a minute or two, ask for another.
+                </Text>
+            ) : (
+                <Text ink="inkSoft">We texted it to {number}.</Text>
+            )}
             <CodeEntry label="Sign-in code" digits={SIGN_IN_CODE_DIGITS} problem={problem?.words} onComplete={submit} />
             {verify.busy && <Button title="Checking" size="large" busy />}
             {problem?.canRetry && <Button title="Retry" size="large" onPress={() => submit(lastCode)} />}

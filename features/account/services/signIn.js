@@ -5,11 +5,11 @@ import { platform } from '../../../services/platform.js';
 import { callFunction } from '../../../services/server.js';
 import { Problem } from '../../../utils/problemWords.js';
 
-/** Gives `{ phone, resendAt, lockedUntil }`, with deadlines on this phone's own clock, which may be wrong. */
+/** Gives `{ phone, outcome, resendAt, lockedUntil }`, with deadlines on this phone's own clock, which may be wrong. */
 export async function requestCode(phone) {
     try {
-        const { resendInMs } = await callFunction('requestCode', { phone });
-        return { phone, resendAt: Date.now() + resendInMs, lockedUntil: 0 };
+        const { resendInMs, outcome } = await callFunction('requestCode', { phone });
+        return { phone, outcome, resendAt: Date.now() + resendInMs, lockedUntil: 0 };
     } catch (error) {
         if (!['codeJustSent', 'locked'].includes(error.reason)) throw error;
         const resendAt = Date.now() + error.details.retryInMs;

@@ -26,6 +26,7 @@ const PROGRESS = {
         text: 'If the locked phone stayed silent, follow the steps below and test again.',
     },
     muted: { title: 'Test sent, but it cannot ring', text: 'Turn on notifications, with sound, and test again.' },
+    unknown: { title: 'The test may not have been sent', text: 'The push service did not answer. Try again.' },
     failed: { title: 'Test not sent', text: 'The push service did not take it. Try again.' },
     notSetUp: { title: 'Test not sent', text: 'Push is not set up on this phone.' },
 };

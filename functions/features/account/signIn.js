@@ -2,15 +2,13 @@ import { randomInt } from 'node:crypto';
 
 import { issueCode, NO_CODE, RESEND_AFTER_MS, tryCode } from './codeRules.js';
 import { openSession } from './session.js';
-import { logFailure } from '../../services/log.js';
-import { PROVIDER_LIMIT_MS } from '../../services/providers.js';
+import { askProvider } from '../../services/delivery.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
-import { keyedHash } from '../../services/secrets.js';
+import { keyedHash, newId } from '../../services/secrets.js';
 import { transact } from '../../services/transact.js';
 import { requestCodeSchema, SIGN_IN_CODE_DIGITS, verifyCodeSchema } from '../../shared/account.js';
 import { DAY_MS, HOUR_MS } from '../../shared/time.js';
-import { withTimeLimit } from '../../shared/timeLimit.js';
 
 const NUMBER_CAPPED = 'Too many codes were sent to this number.';
 const NUMBER_HOURLY = { name: 'codesHourly', max: 8, windowMs: HOUR_MS, message: NUMBER_CAPPED };
@@ -32,19 +30,18 @@ async function applyCodeRule(tx, rule, phone, code) {
     return refusal;
 }
 
-// Not through the outbox, which would store the code in the clear.
+/** Gives "sent", or "unknown" if the provider did not answer. It skips the outbox, which would store the code. */
 async function textCode(server, phone, code) {
     const body = `${code} is your Maigadi code. It lasts ten minutes. Give it to nobody, not even us.`;
-    try {
-        await withTimeLimit(server.sms.send({ to: phone, body }), PROVIDER_LIMIT_MS);
-    } catch (error) {
-        logFailure('sign-in text')(error);
-        // Otherwise a retry would be told that a code was just sent.
-        await transact(server, async (tx) => {
-            if (await tx.get(codePath(phone))) tx.update(codePath(phone), { codeHash: null });
-        });
-        throw new Refusal('smsFailed', 'The code could not be sent. Try again.', { status: 'unavailable' });
-    }
+    const { answer } = await askProvider(server, 'sms', { to: phone, body, idempotencyKey: newId() });
+    // A text that got no answer may still arrive, so its code has to work.
+    if (answer !== 'refused') return answer === 'accepted' ? 'sent' : 'unknown';
+
+    // Otherwise a retry would be told that a code was just sent.
+    await transact(server, async (tx) => {
+        if (await tx.get(codePath(phone))) tx.update(codePath(phone), { codeHash: null });
+    });
+    throw new Refusal('smsFailed', 'The code could not be sent. Try again.', { status: 'unavailable' });
 }
 
 export async function requestCode(server, data, callerAddress) {
@@ -62,8 +59,7 @@ export async function requestCode(server, data, callerAddress) {
         if (refusal) throw refusal;
         for (const spend of allowances) spend();
     });
-    await textCode(server, phone, code);
-    return { phone, resendInMs: RESEND_AFTER_MS };
+    return { phone, resendInMs: RESEND_AFTER_MS, outcome: await textCode(server, phone, code) };
 }
 
 export async function verifyCode(server, data) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { vaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { DRILLS_PER_DAY } from '../../shared/contacts.js';
 import { userPath } from '../../shared/paths.js';
@@ -7,7 +8,7 @@ import { drillText } from '../../shared/sosTexts.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 import { standingWarning } from '../sos/duress.js';
 import { issueLink, LINK_OUTLIVES_MS } from '../sos/links.js';
-import { refuseWithoutContacts, textEach, wordsOf } from '../sos/texts.js';
+import { alertedSince, factsOf, latestNews, recipientOf, refuseWithoutContacts } from '../sos/texts.js';
 import { refuseWhileWatched } from '../sos/underway.js';
 
 const DAILY = {
@@ -16,7 +17,7 @@ const DAILY = {
     windowMs: DAY_MS,
     message: `You can send ${DRILLS_PER_DAY} tests a day.`,
 };
-// A TEST that came hours late could land in the middle of a real SOS.
+// The owner is waiting to see how the test went, and can send another.
 const GIVE_UP_MS = MINUTE_MS;
 
 /** Texts each contact a TEST by the way that an SOS goes. `drill` on the contact says how theirs went. */
@@ -34,14 +35,30 @@ export const drill = {
         }
 
         const link = issueLink(tx, { kind: 'drill', userId, expiresAt: tx.now + LINK_OUTLIVES_MS });
-        const warning = standingWarning(tx, userId, 'sent a test');
-        const text = { kind: 'drill', body: drillText(wordsOf(link)), receiptType: 'contacts.drillOutcome', warning };
-        textEach(tx, { userId, id }, vault.contacts, { ...text, giveUpMs: GIVE_UP_MS });
+        const news = latestNews(tx.update(vaultPath(userId), { drillId: id }));
+        const about = { id, news, facts: factsOf(link) };
+        tx.send('contacts.drill', { ownerId: userId, about, to: vault.contacts.map(recipientOf) });
     },
 };
 
-export async function drillOutcome(tx, { userId, id, contactId, outcome }) {
-    const path = userPath(userId, 'contacts', contactId);
-    const contact = await tx.get(path);
-    if (contact?.drill?.id === id) tx.update(path, { drill: { ...contact.drill, state: outcome } });
-}
+/** Only the drill that the vault names as `drillId` may still be texted. Any PIN that could be a duress PIN clears that. */
+export const drillMessage = {
+    giveUpMs: GIVE_UP_MS,
+    async compose(tx, { ownerId, about: { id, news, facts } }, { phone }) {
+        const [vault, standing] = await Promise.all([
+            tx.get(vaultPath(ownerId)),
+            standingWarning(tx, ownerId, { phone, deed: 'sent a test' }),
+        ]);
+        if (vault?.drillId !== id || alertedSince(news, vault, phone)) return null;
+        if (!vault.contacts.some((contact) => contact.phone === phone)) return null;
+        return standing ?? { body: drillText(facts) };
+    },
+    async onOutcomes(tx, { ownerId, about }, outcomes) {
+        async function note({ recipient, outcome }) {
+            const path = userPath(ownerId, 'contacts', recipient.contactId);
+            const contact = await tx.get(path);
+            if (contact?.drill?.id === about.id) tx.update(path, { drill: { ...contact.drill, state: outcome } });
+        }
+        await Promise.all(outcomes.map(note));
+    },
+};

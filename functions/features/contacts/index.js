@@ -1,7 +1,7 @@
 import { removeContact, saveContact } from './actions.js';
-import { drill, drillOutcome } from './drill.js';
+import { drill, drillMessage } from './drill.js';
 
 export const contacts = {
     actions: { 'contacts.save': saveContact, 'contacts.remove': removeContact, 'contacts.drill': drill },
-    tasks: { 'contacts.drillOutcome': drillOutcome },
+    messages: { 'contacts.drill': drillMessage },
 };

@@ -5,6 +5,7 @@ import { neighbourNotice, neighbourText } from './notices.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { userPath } from '../../shared/paths.js';
 import { findDevice, updatePart } from '../devices/records.js';
+import { sendWorded } from '../format1Messages.js';
 import { notify } from '../notifications/notify.js';
 
 async function neighbourDue(tx, { ownerId, deviceId }) {
@@ -20,11 +21,11 @@ async function neighbourDue(tx, { ownerId, deviceId }) {
     if (!contact) return notify(tx, device, neighbourNotice(device, 'deleted'));
     const body = anyAscii(neighbourText(device, { name: profile.displayName, phone: vault.phone }));
     const receipt = { type: 'detectors.neighbourOutcome', payload: { deviceId, name: contact.name } };
-    tx.send({ ownerId, channel: 'sms', to: contact.phone, body, receipt });
+    sendWorded(tx, { ownerId, channel: 'sms', to: contact.phone, body, receipt });
 }
 
 async function neighbourOutcome(tx, { outcome, name, ...ids }) {
-    const device = outcome !== 'retrying' && (await findDevice(tx, ids));
+    const device = !['retrying', 'unknown'].includes(outcome) && (await findDevice(tx, ids));
     if (device) await notify(tx, device, neighbourNotice(device, outcome, name));
 }
 

@@ -9,17 +9,18 @@ import { newId } from '../../services/secrets.js';
 import { channelsFor, pushMessageOf, withAdvice } from '../../shared/notices.js';
 import { userPath } from '../../shared/paths.js';
 import { ACTIVITY_KEPT_MS } from '../../shared/retention.js';
+import { sendWorded } from '../format1Messages.js';
 
 export function textOwner(tx, ownerId, { title, ...notice }) {
     const body = withAdvice(notice);
     const words = body.startsWith(title) ? body : `${title}. ${body}`;
     // One accented letter would cut every part of the text from 160 characters to 70.
-    tx.send({ ownerId, channel: 'sms', toOwner: true, body: anyAscii(`Maigadi: ${words}`) });
+    sendWorded(tx, { ownerId, channel: 'sms', toOwner: true, body: anyAscii(`Maigadi: ${words}`) });
 }
 
 /** `delivery` says whose phones get it, and may add any other field of `services/outbox.js`. */
 export const pushNotice = (tx, delivery, notice) =>
-    tx.send({ ...delivery, channel: 'push', ...pushMessageOf({ ...notice, tag: notice.tag ?? newId() }) });
+    sendWorded(tx, { ...delivery, channel: 'push', ...pushMessageOf({ ...notice, tag: notice.tag ?? newId() }) });
 
 /** Sends a notice on exactly these `channels`. With a `deviceId`, tapping it opens that device. */
 export function sendNotice(tx, { ownerId, deviceId = null, channels }, notice) {

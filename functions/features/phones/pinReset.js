@@ -16,6 +16,7 @@ import { DAY_MS } from '../../shared/time.js';
 import { NO_WRONG_PINS } from '../../shared/wrongPins.js';
 import { hashSafetyPin, withChangedPin } from '../account/pinHashes.js';
 import { refuseWithoutPin, saveSafetyPins, withSalt } from '../account/safetyPin.js';
+import { sendWorded } from '../format1Messages.js';
 import { textOwner } from '../notifications/notify.js';
 import { nameForText } from '../sos/texts.js';
 
@@ -23,7 +24,7 @@ const RESETS_DAILY = { name: 'pinResets', max: 3, windowMs: DAY_MS, message: 'To
 
 function tellContacts(tx, { uid, vault }, write) {
     const body = write({ name: nameForText(tx.current(userPath(uid)).displayName), phone: vault.phone });
-    for (const { phone: to } of vault.contacts ?? []) tx.send({ ownerId: uid, channel: 'sms', to, body });
+    for (const { phone: to } of vault.contacts ?? []) sendWorded(tx, { ownerId: uid, channel: 'sms', to, body });
 }
 
 export const askPinReset = {

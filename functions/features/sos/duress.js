@@ -3,7 +3,7 @@
  * that they need, so deleting the session or the account does not cut the contacts off.
  */
 import { issueLink } from './links.js';
-import { nameForText, wordsOf } from './texts.js';
+import { factsOf, nameForText } from './texts.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
 import { userPath } from '../../shared/paths.js';
@@ -16,8 +16,8 @@ const BETWEEN_TEXTS_MS = HOUR_MS;
 const MAX_LINKS = 20;
 
 /**
- * Makes the contacts' new link, and gives the warning to text: `{ body, phones }`. `about` may hold the `session` and
- * its `trail`, or a check-in's `note`. `tx` must have read the vault and the profile.
+ * Makes the contacts' new link, and gives the warning to text: `{ phones, facts, endedSos }`. `about` may hold the
+ * `session` and its `trail`, or a check-in's `note`. `tx` must have read the vault and the profile.
  */
 export function openThreat(tx, userId, about) {
     const { threat, contacts = [] } = tx.current(vaultPath(userId));
@@ -29,33 +29,49 @@ export function openThreat(tx, userId, about) {
     const linkPaths = [...(threat?.linkPaths ?? []), link.path].slice(-MAX_LINKS);
     tx.update(vaultPath(userId), { threat: { at: tx.now, phones, linkPaths } });
     tx.schedule({ type: 'sos.threatOver', key: userId, at: expiresAt, ownerId: userId });
-    return { phones, body: threatText(wordsOf(link), { endedSos: Boolean(link.session) }) };
+    return { phones, facts: factsOf(link), endedSos: Boolean(link.session) };
 }
 
-/** To go in place of a text that would make the warned think it over, and ring. Null while there is no threat. */
-export function standingWarning(tx, userId, deed) {
-    const { threat, phone } = tx.current(vaultPath(userId));
-    if (!threat) return null;
-    const name = nameForText(tx.current(userPath(userId)).displayName);
-    return { phones: threat.phones, body: threatStandsText({ name, phone, deed, warnedAt: threat.at }, tx.now) };
+/** The words of `warning` for this number, or null if there is no warning or it is not for them. */
+export const warningWords = (warning, phone) =>
+    warning?.phones.includes(phone) ? { body: threatText(warning.facts, warning) } : null;
+
+/**
+ * The words that replace a text which would make a warned contact think that the danger is over, and call. Null if this
+ * number is under no warning.
+ */
+export async function standingWarning(tx, userId, { phone: to, deed }) {
+    const [vault, profile] = await Promise.all([tx.get(vaultPath(userId)), tx.get(userPath(userId))]);
+    if (!profile || !vault?.threat?.phones.includes(to)) return null;
+    const facts = { name: nameForText(profile.displayName), phone: vault.phone, deed, warnedAt: vault.threat.at };
+    return { body: threatStandsText(facts, tx.now) };
 }
 
-/** Texts a warning after the reply, to all `besides` those contacts. The job is made for none too, so both take as long. */
-export function warnLater(tx, warning, { besides = [] } = {}) {
+/**
+ * Texts a warning after the reply, to all `besides` those contacts. It does the same when there is no warning, so that
+ * neither the time taken nor the fate of a waiting TEST text shows which PIN was typed.
+ */
+export function warnLater(tx, userId, warning, { besides = [] } = {}) {
     const phones = warning?.phones.filter((phone) => !besides.some((contact) => contact.phone === phone)) ?? [];
     tx.schedule({ type: 'sos.warningDue', key: newId(), at: tx.now, ownerId: null, payload: { ...warning, phones } });
+    tx.update(vaultPath(userId), { drillId: null });
 }
 
 /** For a PIN that was accepted where the contacts would otherwise hear nothing. */
 export async function warnIfUnderThreat(tx, userId, underThreat, about) {
     const [{ threat }] = await Promise.all([tx.get(vaultPath(userId)), tx.get(userPath(userId))]);
     const justTold = threat && tx.now - threat.at < BETWEEN_TEXTS_MS;
-    warnLater(tx, underThreat && !justTold ? openThreat(tx, userId, about) : null);
+    warnLater(tx, userId, underThreat && !justTold ? openThreat(tx, userId, about) : null);
 }
 
-export function warningDue(tx, { phones, body }) {
-    for (const to of phones) tx.send({ ownerId: null, channel: 'sms', to, body });
+export function warningDue(tx, { ownerId, ...warning }) {
+    tx.send('sos.warning', { ownerId, about: warning, to: warning.phones.map((phone) => ({ channel: 'sms', phone })) });
 }
+
+/** Nothing that is done on the phone afterwards can take a warning back. A format 1 job holds its finished `body`. */
+export const warningMessage = {
+    compose: (_tx, { about }, { phone }) => (about.body ? { body: about.body } : warningWords(about, phone)),
+};
 
 export async function threatOver(tx, { ownerId }) {
     if ((await tx.get(vaultPath(ownerId)))?.threat) tx.update(vaultPath(ownerId), { threat: null });

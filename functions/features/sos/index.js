@@ -1,14 +1,15 @@
 import { beaconFamily, setBeacon } from './beacons.js';
 import { confirmCheckIn, putOffCheckIn, startCheckIn } from './checkIn/actions.js';
-import { checkInDue, checkInTextOutcome } from './checkIn/timer.js';
-import { threatOver, warningDue } from './duress.js';
+import { confirmedMessage, missedMessage } from './checkIn/contactTexts.js';
+import { checkInDue } from './checkIn/timer.js';
+import { threatOver, warningDue, warningMessage } from './duress.js';
+import { alertMessage, closingMessage, silenceMessage } from './session/contactTexts.js';
 import { end } from './session/ending.js';
 import { recordEvidence } from './session/evidence.js';
 import { countdownDue } from './session/opening.js';
 import { report } from './session/report.js';
 import { deleteEarly, deletionDue, EVIDENCE_TASK, evidenceDue } from './session/retention.js';
 import { silenceDue } from './session/silence.js';
-import { textOutcome } from './session/telling.js';
 
 export const sos = {
     actions: {
@@ -26,13 +27,19 @@ export const sos = {
     tasks: {
         'sos.countdownDue': countdownDue,
         'sos.silenceDue': silenceDue,
-        'sos.textOutcome': textOutcome,
         [EVIDENCE_TASK]: evidenceDue,
         'sos.deletionDue': deletionDue,
         'sos.warningDue': warningDue,
         'sos.threatOver': threatOver,
         'sos.checkInDue': checkInDue,
-        'sos.checkInTextOutcome': checkInTextOutcome,
+    },
+    messages: {
+        'sos.alert': alertMessage,
+        'sos.silence': silenceMessage,
+        'sos.closing': closingMessage,
+        'sos.warning': warningMessage,
+        'sos.checkInMissed': missedMessage,
+        'sos.checkInConfirmed': confirmedMessage,
     },
     deviceFamily: beaconFamily,
     expiring: ['shareLinks'],

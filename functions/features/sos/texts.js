@@ -1,9 +1,9 @@
-/** Texts to contacts about a `subject`: a session, a check-in or a drill. */
+/** What the texts about a session, a check-in and a drill have in common. */
 import anyAscii from 'any-ascii';
 
-import { jobKey } from './jobKey.js';
+import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
-import { MESSAGE_TASK } from '../../services/Transaction.js';
+import { newId } from '../../services/secrets.js';
 import { foldName } from '../../shared/sosTexts.js';
 
 export function refuseWithoutContacts(vault, what) {
@@ -12,36 +12,38 @@ export function refuseWithoutContacts(vault, what) {
 
 export const nameForText = (name) => foldName(name, anyAscii);
 
-/** What a text is written from, given what `issueLink` gave. */
-export const wordsOf = (link) => ({ ...link, name: nameForText(link.name), link: link.url });
+/** The facts that a text is written from, given what `issueLink` gave. */
+export const factsOf = ({ name, phone, url }) => ({ name: nameForText(name), phone, link: url });
+
+export const recipientOf = ({ id, phone }) => ({ channel: 'sms', phone, contactId: id });
 
 /**
- * Each text is a job of its own, so one contact's failure holds up no other. A duress `warning` goes in the text's
- * place, so its state and timing are the text's own.
+ * Notes that these contacts are being told of a new emergency, as `lastAlert: { id, phones }` in the vault. From now on
+ * no older text that says "it is over" or "this is a test" may reach them.
  */
-export function textEach(tx, subject, contacts, { kind, receiptType, warning, ...message }) {
-    const { id, userId } = subject;
-    for (const { id: contactId, phone } of contacts) {
-        tx.send({
-            ownerId: userId,
-            key: jobKey(subject, contactId, kind),
-            channel: 'sms',
-            to: phone,
-            receipt: receiptType ? { type: receiptType, payload: { userId, id, contactId } } : null,
-            ...message,
-            ...(warning?.phones.includes(phone) && { ownerId: null, body: warning.body }),
-        });
+export function noteAlert(tx, userId, contacts) {
+    tx.update(vaultPath(userId), { lastAlert: { id: newId(), phones: contacts.map(({ phone }) => phone) } });
+}
+
+/** A reassuring text keeps this, to tell at each try whether an alert or a duress warning has come since. */
+export const latestNews = ({ lastAlert, threat }) => ({
+    alert: lastAlert?.id ?? null,
+    warning: threat?.linkPaths.at(-1) ?? null,
+});
+
+export const alertedSince = (news, vault, phone) =>
+    Boolean(vault?.lastAlert?.phones.includes(phone)) && latestNews(vault).alert !== news.alert;
+
+export const warnedSince = (news, vault, phone) =>
+    Boolean(vault?.threat?.phones.includes(phone)) && latestNews(vault).warning !== news.warning;
+
+/** Notes how each text went, as the `state` of its contact in the session or check-in at `path`. */
+export async function noteOutcomes(tx, path, outcomes) {
+    function noted(contact) {
+        const { outcome } = outcomes.find(({ recipient }) => recipient.contactId === contact.id) ?? {};
+        const stands = contact.state === 'sent' || (contact.state === 'unknown' && outcome === 'dropped');
+        return outcome && !stands ? { ...contact, state: outcome } : contact;
     }
+    const subject = outcomes.length > 0 && (await tx.get(path));
+    if (subject) tx.update(path, { contacts: subject.contacts.map(noted) });
 }
-
-/** Stops the retries of a text that is no longer true. */
-export function withdrawTexts(tx, subject, kind) {
-    for (const { id } of subject.contacts) tx.unschedule(MESSAGE_TASK, jobKey(subject, id, kind));
-}
-
-/** Makes the task that notes how a text went, among the `contacts` of the subject at `pathOf`. */
-export const textOutcomeTask = (pathOf) => async (tx, receipt) => {
-    const subject = await tx.get(pathOf(receipt));
-    const noted = (contact) => (contact.id === receipt.contactId ? { ...contact, state: receipt.outcome } : contact);
-    if (subject) tx.update(pathOf(subject), { contacts: subject.contacts.map(noted) });
-};

@@ -1,8 +1,8 @@
 export const home = {
     refusedMessageIsDropped: {
         check: 'alarmReaches',
-        file: 'functions/services/outbox.js',
-        swap: ["outcome === 'retrying'", 'false'],
+        file: 'functions/services/outboxRules.js',
+        swap: ['now < giveUpAt', 'false'],
     },
     overtakenAlarmIsIgnored: {
         check: 'alarmReaches',

@@ -59,7 +59,8 @@ export function checkIns({ dice, time, providers, cloud, events, owner, check, n
             const warned = providers
                 .textsTo(phone)
                 .some(({ at, body }) => at > confirmedAt && /do not call/.test(body));
-            const told = warned || texts.some(({ body }) => body.includes('was confirmed'));
+            const overtaken = [...truths.values()].some((later) => later.status === 'missed' && later.dueAt > dueAt);
+            const told = warned || overtaken || texts.some(({ body }) => body.includes('was confirmed'));
             check('checkInReaches', told, `${phone} never heard that missed check-in ${id} was confirmed.`);
         }
     }

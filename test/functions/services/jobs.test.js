@@ -3,18 +3,15 @@ import { after, test } from 'node:test';
 
 import { runJob, sweep } from '../../../functions/services/jobs.js';
 import { transact } from '../../../functions/services/transact.js';
-import { Transaction } from '../../../functions/services/Transaction.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { createMemoryStore } from '../../faults/world/memoryStore.js';
-import { newNumber } from '../../support/numbers.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const world = await startTestServer();
 after(world.stop);
 
 const { server } = world;
-server.tasks.note = async (tx, { path, outcome = 'ran' }) =>
-    tx.set(path, { notes: [...((await tx.get(path))?.notes ?? []), outcome] });
+server.tasks.note = async (tx, { path }) => tx.set(path, { notes: [...((await tx.get(path))?.notes ?? []), 'ran'] });
 const notesAt = async (path) => (await world.read(path))?.notes ?? [];
 const schedule = (key, inMs) =>
     transact(server, (tx) =>
@@ -74,26 +71,4 @@ test('one sweep clears a backlog, past any number of jobs that keep failing', as
     await sweep({ ...server, store, tasks: { works() {}, fails: () => Promise.reject(new Error('Broken')) } });
     const left = (await store.query('jobs')).map(({ data }) => data.type);
     assert.deepEqual(left, Array(400).fill('fails'));
-});
-
-test('a refused message is retried, and its receipt hears each outcome', async () => {
-    const to = newNumber();
-    world.sms.behaviour = () => Promise.reject(new Error('Down'));
-    const receipt = { type: 'note', payload: { path: 'notes/receipt' } };
-    await transact(server, (tx) => tx.send({ ownerId: 'someone', channel: 'sms', to, body: 'Hello', receipt }));
-    world.sms.behaviour = null;
-    await world.pass(10 * MINUTE_MS);
-    assert.deepEqual(world.sms.to(to), [{ to, body: 'Hello' }]);
-    assert.deepEqual(await notesAt('notes/receipt'), ['retrying', 'sent']);
-});
-
-test('a crash between the commit and the send delays a message and does not lose it', async () => {
-    const to = newNumber();
-    const tx = new Transaction(server);
-    tx.send({ ownerId: 'someone', channel: 'sms', to, body: 'Hello' });
-    await server.store.commit(tx.writes());
-    await world.pass(MINUTE_MS);
-    await world.sweep();
-    await world.sweep();
-    assert.equal(world.sms.to(to).length, 1);
 });

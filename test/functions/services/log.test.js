@@ -26,7 +26,7 @@ test('no PIN, code, token, number or coordinate is logged, even when a failure q
     await assert.rejects(world.pass(HOUR_MS), { message: 'Failed: timer' });
 
     const log = written.calls.map((call) => call.arguments[0]).join('');
-    for (const part of ['sms provider', 'push provider', 'sign-in text', 'call', 'request']) {
+    for (const part of ['sms provider', 'push provider', 'call', 'request']) {
         assert.ok(log.includes(`Failed: ${part}`), part);
     }
     const secrets = ['QUOTED', SAFETY_PIN, '0482137', owner.phone.slice(4), owner.idToken, used.shareToken, '6.5244'];

@@ -60,7 +60,8 @@ test('one contact’s failure holds up no other, shows as it is, and is retried'
 test('a crash between a text and its record repeats the text', async ({ mock }) => {
     const home = await newSosHousehold(world, { contactCount: 1 });
     const crash = () => Promise.reject(new Error('The instance died.'));
-    mock.method(world.server.store, 'commit').mock.mockImplementationOnce(crash, 1);
+    const commits = mock.method(world.server.store, 'commit').mock;
+    for (const call of [1, 2]) commits.mockImplementationOnce(crash, call);
     await home.newSos().report();
     await world.pass(MINUTE_MS);
     await world.sweep();

@@ -57,7 +57,7 @@ test('whatever the name, place and times, every text is one GSM-7 part and keeps
                 assert.match(text, ONE_GSM_PART);
                 assert.ok(write === endedText || text.endsWith(` ${LINK}`));
             }
-            const sos = { ...SOS, ...fields, dueAt: fields.startedAt };
+            const sos = { ...SOS, ...fields, dueAt: fields.startedAt, confirmedAt: fields.startedAt };
             for (const [text, gist] of [
                 [threatText(sos, { endedSos: true }), /ended under threat; do not call them\. https/],
                 [threatText(sos, { endedSos: false }), /is under threat; do not call them\. https/],

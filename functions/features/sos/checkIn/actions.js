@@ -1,21 +1,21 @@
 /** "I should be home by 21:00." An account has one at a time, and only the PIN stops it or puts it off. */
 import { z } from 'zod';
 
+import { checkInPath, textConfirmed } from './contactTexts.js';
 import { isInReach, putOff, waitingUntil } from './rules.js';
-import { checkInPath, deleteCheckIn, saveCheckIn } from './timer.js';
+import { deleteCheckIn, saveCheckIn } from './timer.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { Refusal } from '../../../services/refusal.js';
 import { safetyPinSchema } from '../../../shared/account.js';
 import { noteSchema } from '../../../shared/checkIn.js';
 import { idSchema, timeSchema } from '../../../shared/fields.js';
 import { userPath } from '../../../shared/paths.js';
-import { checkedInText } from '../../../shared/sosTexts.js';
 import { lagosClock } from '../../../shared/time.js';
 import { isDuressPin } from '../../account/pinHashes.js';
 import { checkSafetyPin, countPinTry } from '../../account/safetyPin.js';
-import { openThreat, standingWarning, warnLater } from '../duress.js';
+import { openThreat, warnLater } from '../duress.js';
 import { LINK_OUTLIVES_MS } from '../links.js';
-import { refuseWithoutContacts, textEach, wordsOf } from '../texts.js';
+import { refuseWithoutContacts } from '../texts.js';
 
 const withPin = z.object({ id: idSchema, pin: safetyPinSchema.optional() });
 
@@ -60,11 +60,7 @@ async function tellOfCheckIn(tx, checkIn, linkPath, warning) {
     if (!link) return;
     const closed = { status: 'confirmed', confirmedAt: tx.now, expiresAt: tx.now + LINK_OUTLIVES_MS };
     tx.update(linkPath, { ...closed, note: '', vehicles: [] });
-    textEach(tx, checkIn, checkIn.contacts, {
-        kind: 'confirmed',
-        body: checkedInText(wordsOf(link), tx.now),
-        warning: warning ?? standingWarning(tx, checkIn.userId, 'checked in'),
-    });
+    textConfirmed(tx, checkIn, link, warning);
 }
 
 export const confirmCheckIn = {
@@ -76,7 +72,7 @@ export const confirmCheckIn = {
 
         const warning = isDuressPin(caller, pin) ? openThreat(tx, caller.uid, { note: checkIn.note }) : null;
         if (checkIn.status === 'missed') await tellOfCheckIn(tx, checkIn, caller.vault.checkIn.linkPath, warning);
-        warnLater(tx, warning, { besides: checkIn.contacts });
+        warnLater(tx, caller.uid, warning, { besides: checkIn.contacts });
         deleteCheckIn(tx, checkIn);
     },
     // In one trip with the vault, so that the two agree on whether it was missed.

@@ -1,14 +1,11 @@
+import { checkInPath, textMissed } from './contactTexts.js';
 import { advanceCheckIn, nextLookAt } from './rules.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { userPath } from '../../../shared/paths.js';
-import { missedCheckInText } from '../../../shared/sosTexts.js';
 import { lagosClock } from '../../../shared/time.js';
 import { notifyAccount } from '../../notifications/notify.js';
 import { jobKey } from '../jobKey.js';
 import { issueLink } from '../links.js';
-import { textEach, textOutcomeTask, withdrawTexts, wordsOf } from '../texts.js';
-
-export const checkInPath = ({ userId, id }) => userPath(userId, 'checkIns', id);
 
 export function saveCheckIn(tx, checkIn) {
     const { id, userId: ownerId } = tx.set(checkInPath(checkIn), checkIn);
@@ -19,7 +16,6 @@ export function deleteCheckIn(tx, checkIn) {
     tx.delete(checkInPath(checkIn));
     tx.unschedule('sos.checkInDue', jobKey(checkIn));
     tx.update(vaultPath(checkIn.userId), { checkIn: null });
-    withdrawTexts(tx, checkIn, 'missed');
 }
 
 const remind = (tx, { userId, dueAt, alertAt }) =>
@@ -35,10 +31,7 @@ function alert(tx, checkIn) {
     const link = issueLink(tx, { kind: 'checkIn', userId, status, dueAt, note, expiresAt: nextLookAt(checkIn) });
     const vault = tx.update(vaultPath(userId), { checkIn: { id, linkPath: link.path } });
     const contacts = vault.contacts.map((contact) => ({ ...contact, state: 'sending' }));
-    tx.update(checkInPath(checkIn), { contacts });
-
-    const body = missedCheckInText(wordsOf(link), tx.now);
-    textEach(tx, checkIn, contacts, { kind: 'missed', body, receiptType: 'sos.checkInTextOutcome' });
+    textMissed(tx, tx.update(checkInPath(checkIn), { contacts }), link);
 }
 
 const EFFECTS = { remind, alert, lapse: deleteCheckIn };
@@ -51,5 +44,3 @@ export async function checkInDue(tx, { ownerId: userId, id }) {
     saveCheckIn(tx, state);
     await EFFECTS[effect](tx, state);
 }
-
-export const checkInTextOutcome = textOutcomeTask(checkInPath);

@@ -2,23 +2,16 @@ import { z } from 'zod';
 
 import { jobKey } from '../jobKey.js';
 import { saveLink } from '../links.js';
+import { textClosing, withPeople } from './contactTexts.js';
 import { ownSession, sessionPath, trailPath } from './records.js';
 import { isOpen } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
-import { tellContacts, withPeople } from './telling.js';
 import { safetyPinSchema } from '../../../shared/account.js';
 import { idSchema } from '../../../shared/fields.js';
 import { isDuressPin } from '../../account/pinHashes.js';
 import { countPinTry } from '../../account/safetyPin.js';
-import { openThreat, standingWarning, warnIfUnderThreat, warnLater } from '../duress.js';
-import { withdrawTexts } from '../texts.js';
+import { openThreat, warnIfUnderThreat, warnLater } from '../duress.js';
 import { recountUnderway } from '../underway.js';
-
-function closingText(session, contact, anotherActive) {
-    if (session.status === 'contactLost') return 'contactLost';
-    if (contact.state === 'sent') return anotherActive ? 'endedButAnother' : 'ended';
-    return anotherActive ? 'pastButAnother' : 'past';
-}
 
 /** The new link gets its own copy of where the phone was, since the session may be deleted next. */
 async function warningOf(tx, session) {
@@ -36,20 +29,11 @@ export async function closeSession(tx, closed, { underThreat = false } = {}) {
     saveLink(tx, session);
     scheduleDeletion(tx, session);
     tx.unschedule('sos.silenceDue', jobKey(session));
-    const anotherActive = (await recountUnderway(tx, session.userId)).length > 0;
+    await recountUnderway(tx, session.userId);
 
-    withdrawTexts(tx, session, 'alert');
-    withdrawTexts(tx, session, 'silence');
     const warning = underThreat ? await warningOf(tx, session) : null;
-    const standing = standingWarning(tx, session.userId, 'ended an SOS');
-    for (const contact of session.contacts) {
-        const kind = closingText(session, contact, anotherActive);
-        tellContacts(tx, session, kind, {
-            contacts: [contact],
-            warning: warning ?? (kind === 'ended' ? standing : null),
-        });
-    }
-    warnLater(tx, warning, { besides: session.contacts });
+    textClosing(tx, session, warning);
+    warnLater(tx, session.userId, warning, { besides: session.contacts });
 }
 
 /** Ends a session from a phone other than the one that began it. */

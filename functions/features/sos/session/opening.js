@@ -1,7 +1,7 @@
 import { saveLink } from '../links.js';
+import { textAlert, withPeople } from './contactTexts.js';
 import { scheduleForSession, sessionPath, sessionTask } from './records.js';
 import { watchSession } from './silence.js';
-import { tellContacts, withPeople } from './telling.js';
 import { SECOND_MS } from '../../../shared/time.js';
 import { markUnderway } from '../underway.js';
 
@@ -13,7 +13,7 @@ export async function raiseSession(tx, draft) {
     const session = await withPeople(tx, { ...draft, status: 'active', endedAt: null, deleteAt: null });
     tx.set(sessionPath(session), session);
     saveLink(tx, session);
-    tellContacts(tx, session, 'alert');
+    textAlert(tx, session);
     watchSession(tx, session);
     await markUnderway(tx, session);
 }

@@ -12,7 +12,7 @@ import { isOnTheWay, sosReportSchema } from '../../../shared/sos.js';
 import { extendTrail, packTrail, unpackTrail } from '../../../shared/sosTrail.js';
 import { isDuressSeal } from '../../account/pinHashes.js';
 import { warnIfUnderThreat } from '../duress.js';
-import { refuseWithoutContacts, withdrawTexts } from '../texts.js';
+import { refuseWithoutContacts } from '../texts.js';
 import { recountUnderway } from '../underway.js';
 
 const MAX_TRAIL_POINTS = 720;
@@ -22,10 +22,7 @@ const EFFECTS = {
     active: raiseSession,
     ended: closeSession,
     cancelled: (tx, session) => scheduleDeletion(tx, session),
-    heardAgain(tx, session) {
-        withdrawTexts(tx, session, 'silence');
-        watchSession(tx, session);
-    },
+    heardAgain: (tx, session) => watchSession(tx, session),
 };
 
 /**

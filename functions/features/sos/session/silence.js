@@ -1,7 +1,7 @@
+import { textSilence } from './contactTexts.js';
 import { closeSession } from './ending.js';
 import { scheduleForSession, sessionPath, sessionTask } from './records.js';
 import { judgeSilence, SILENT_AFTER_MS } from './silenceRules.js';
-import { tellContacts } from './telling.js';
 
 export function watchSession(tx, session, at = session.lastHeardAt + SILENT_AFTER_MS) {
     scheduleForSession(tx, session, 'sos.silenceDue', at);
@@ -14,7 +14,7 @@ export const silenceDue = sessionTask(async (tx, session) => {
     if (effect === 'lose') return closeSession(tx, { ...session, status: 'contactLost', endedAt: tx.now });
     if (effect === 'tell') {
         tx.update(sessionPath(session), { silenceToldAt: tx.now });
-        tellContacts(tx, session, 'silence');
+        textSilence(tx, session);
     }
     watchSession(tx, session, nextAt);
 });
