@@ -1,5 +1,6 @@
 import { phoneServices } from './phoneServices.js';
 import { createBackend } from './services/backend.js';
+import { logUncaughtErrors, systemLog } from './services/phone/systemLog.js';
 import { readSettings } from './services/settings.js';
 import { start } from './start.jsx';
 
@@ -10,8 +11,12 @@ const settings = readSettings({
     EXPO_PUBLIC_FUNCTIONS_URL: process.env.EXPO_PUBLIC_FUNCTIONS_URL,
 });
 
-// An operator adds their `push` and `mediaStore` here. Without them, the app says "not set up".
+logUncaughtErrors();
+
+// An operator adds their `push` and `mediaStore` here. Without them, the app says "not set up". A crash reporter can
+// take the place of the `logger`.
 start({
     ...phoneServices,
     backend: createBackend({ ...settings, authPersistence: phoneServices.authPersistence }),
+    logger: systemLog,
 });

@@ -29,6 +29,7 @@ connectFirestoreEmulator(backend.db, HOST, PORTS.firestore);
 start({
     ...services,
     backend,
+    logger: { error: (error, during) => console.error(`Failed: ${during}`, error) },
     mediaStore: createLocalMediaStore(services.files),
     push: createLocalPush(backend.auth),
 });

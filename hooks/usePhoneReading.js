@@ -2,6 +2,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 
+import { logFailure } from '../services/log.js';
+
 const READ_EVERY_MS = 3000;
 
 /**
@@ -11,7 +13,7 @@ const READ_EVERY_MS = 3000;
 export function usePhoneReading(read) {
     const [reading, setReading] = useState(null);
     const renew = useCallback(async () => {
-        const next = await read().catch(() => null);
+        const next = await read().catch(logFailure('reading a permission', null));
         setReading((last) => (shallowEqual(last, next) ? last : next));
     }, [read]);
 

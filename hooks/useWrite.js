@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { connectsWithin, selectConnecting, selectLive, selectOffline, serverLost } from '../services/connection.js';
+import { logError } from '../services/log.js';
 import { answersWithin } from '../services/probe.js';
 import { showToast } from '../services/toast.js';
 import { Problem, problemWords } from '../utils/problemWords.js';
@@ -23,6 +24,7 @@ async function reachesServer(store) {
  * Wraps a change that needs the server. `run` refuses at once when offline, ignores a second tap, and resolves to
  * whether it worked. A failure goes to `onProblem(words, error)`. It is a toast when there is none, or when the dialog
  * or screen that would show it has closed meanwhile. A `local` change needs no server, so it runs offline too.
+ * For a switch or a choice, where a second tap must not be ignored, use `useSetting`.
  */
 export function useWrite(write, onProblem, { local = false } = {}) {
     const store = useStore();
@@ -54,6 +56,7 @@ export function useWrite(write, onProblem, { local = false } = {}) {
             await (local ? write : writeOnline)(...values);
             return true;
         } catch (error) {
+            logError(error, 'a change that the user asked for');
             const words = problemWords(error);
             onProblem?.(words, error);
             if (!onProblem || !mounted.current) showToast(words, 'caution');

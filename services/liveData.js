@@ -11,6 +11,7 @@ import {
     startAfter,
 } from 'firebase/firestore';
 
+import { logError } from './log.js';
 import { platform } from './platform.js';
 import { checkDate, dated, idToken } from './server.js';
 import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
@@ -20,6 +21,11 @@ import { Problem } from '../utils/problemWords.js';
 const LISTEN_AGAIN_MS = 10000;
 const PAGE_DOCUMENTS = 200;
 const PAGE_LIMIT_MS = 120000;
+
+/** Firestore gives these codes for a malformed request or a missing index. An error with no code is our own. */
+function logIfOurFault(error, during) {
+    if ([undefined, 'invalid-argument', 'failed-precondition'].includes(error.code)) logError(error, during);
+}
 
 /** Drops the link that every listener shares, and opens a new one. */
 export function redial() {
@@ -41,6 +47,7 @@ function listen(target, read, onAnswer, onLost = () => {}) {
     // Firestore ends a listener for good at its first error.
     function onError(error) {
         timer = setTimeout(begin, LISTEN_AGAIN_MS);
+        logIfOurFault(error, 'listening to the server');
         onLost(error);
         // A refusal in mid-stream can hold back the other listeners, and one of them has the reason for it.
         if (answered && error.code === 'permission-denied') redial();
@@ -87,7 +94,10 @@ const PROBLEMS = {
     TimeoutError: 'noAnswer',
 };
 
-const asProblem = (error) => Promise.reject(new Problem(PROBLEMS[error.code ?? error.name] ?? 'offline'));
+function asProblem(error) {
+    logIfOurFault(error, 'reading or writing a document');
+    throw new Problem(PROBLEMS[error.code ?? error.name] ?? 'offline');
+}
 
 /** Every document of a collection, from the server. */
 export async function readAll(path) {

@@ -1,3 +1,4 @@
+import { logError } from './log.js';
 import { SECOND_MS } from '../functions/shared/time.js';
 import { withTimeLimit } from '../functions/shared/timeLimit.js';
 import { pause } from '../utils/pause.js';
@@ -51,7 +52,8 @@ export function createSafeStorage(storage, onHealth) {
             try {
                 await put(key, value);
                 mark(entry, { unwritten: false });
-            } catch {
+            } catch (error) {
+                if (!entry.unwritten) logError(error, 'writing to storage');
                 mark(entry, { unwritten: true });
                 if (turn === entry.turns) entry.retry = setTimeout(() => write(key, value), WRITE_AGAIN_MS);
             }
@@ -65,7 +67,8 @@ export function createSafeStorage(storage, onHealth) {
             keys.set(key, entry);
             try {
                 return await withTimeLimit(read(key, READ_TRIES), READ_LIMIT_MS);
-            } catch {
+            } catch (error) {
+                logError(error, 'reading from storage');
                 mark(entry, { unread: true });
                 return null;
             }

@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
+import { logFailure } from './log.js';
 import { platform } from './platform.js';
 import { callOwner } from './server.js';
 import { callSos } from './sosServer.js';
@@ -16,13 +17,13 @@ const keep = ({ safetyPinId, salt, hashes }, tries = NO_WRONG_PINS) =>
 
 /** A full or failing keychain must not turn the right PIN into a wrong one. */
 async function keepRightPin(pins) {
-    await keep(pins).catch(() => {});
+    await keep(pins).catch(logFailure('keeping the safety PIN'));
     return pins;
 }
 
 /** Null on a phone that was never given the PIN, cannot read it, or has one that was since changed elsewhere. */
 async function keptPin(profile) {
-    const kept = JSON.parse(await platform.secureStore.get(KEY).catch(() => null));
+    const kept = JSON.parse(await platform.secureStore.get(KEY).catch(logFailure('reading the safety PIN', null)));
     return kept && kept.safetyPinId === profile.safetyPinId ? kept : null;
 }
 

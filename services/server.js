@@ -11,18 +11,19 @@ export async function idToken() {
     return auth.currentUser?.getIdToken();
 }
 
-async function post(name, data, signal) {
+async function post(name, body, signal) {
     const token = await idToken();
     const headers = { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) };
     const url = `${platform.backend.functionsUrl}/${name}`;
-    const response = await fetch(url, { method: 'POST', headers, body: JSON.stringify({ data }), signal });
+    const response = await fetch(url, { method: 'POST', headers, body, signal });
     return response.json().catch(() => ({}));
 }
 
 /** Speaks the callable protocol itself, because the SDK cannot abort a call, which could then land much later. */
 export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS } = {}) {
+    const body = JSON.stringify({ data });
     const abort = new AbortController();
-    const { result, error } = await withTimeLimit(post(name, data, abort.signal), limitMs).catch((failure) => {
+    const { result, error } = await withTimeLimit(post(name, body, abort.signal), limitMs).catch((failure) => {
         abort.abort();
         throw new Problem(failure.name === 'TimeoutError' ? 'noAnswer' : 'offline');
     });

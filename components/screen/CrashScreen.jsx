@@ -1,4 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
@@ -6,11 +7,13 @@ import { DIALOG_WIDTH_PX, SPACE } from '../../constants/metrics.js';
 import { PALETTES } from '../../constants/palettes.js';
 import { PaletteContext } from '../../hooks/usePalette.js';
 import { callEmergency } from '../../services/emergencyCall.js';
+import { logError } from '../../services/log.js';
 import Button from '../Button.jsx';
 import EmptyState from '../states/EmptyState.jsx';
 
 /** Shown in place of everything, so it leans on no store, and takes its theme from the phone. */
-export default function CrashScreen({ retry }) {
+export default function CrashScreen({ error, retry }) {
+    useEffect(() => logError(error, 'drawing a screen'), [error]);
     const palette = PALETTES[useColorScheme()] ?? PALETTES.dark;
     return (
         <PaletteContext value={palette}>

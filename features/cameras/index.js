@@ -6,6 +6,7 @@ import { stillsSlice } from './slice.js';
 import { cameraConcerns } from './utils/concerns.js';
 import { onReturnToApp } from '../../services/appState.js';
 import { selectNetworkType } from '../../services/connection.js';
+import { logFailure } from '../../services/log.js';
 import { observe } from '../../services/observe.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
 
@@ -16,7 +17,11 @@ function forgetRemovedLogins(store) {
     const cachedAt = selectDevicesUpdatedAt(store.getState());
     const select = (state) => (selectDevicesUpdatedAt(state) === cachedAt ? null : selectRecorderIds(state).join());
     // What a failing keychain keeps is tried again at the next start.
-    return observe(store, select, (ids) => ids === null || forgetLogins(ids.split(',')).catch(() => {}));
+    return observe(
+        store,
+        select,
+        (ids) => ids === null || forgetLogins(ids.split(',')).catch(logFailure('erasing camera passwords')),
+    );
 }
 
 export const camerasFeature = {

@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { detailsSchema } from '../../../functions/shared/devices.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { newId } from '../../../services/ids.js';
+import { logFailure } from '../../../services/log.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
 import { keepLogins } from '../services/recorder/logins.js';
@@ -66,7 +67,7 @@ export function useOwnCamera(device, keptLogins) {
             if (device) await callOwner('cameras.changeRecorder', { deviceId: device.id, recorder });
             const id = device?.id ?? (await callOwner('cameras.addRecorder', { ...details, recorder })).deviceId;
             // The camera is on the account by now. If the keychain fails, its screen asks for the passwords.
-            await keepLogins({ id, recorder }, logins).catch(() => {});
+            await keepLogins({ id, recorder }, logins).catch(logFailure('keeping a camera’s passwords'));
             showToast(`${details.name} was ${device ? 'updated' : 'added'}.`);
             setDone(true);
         },

@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import { userPath } from '../../../functions/shared/paths.js';
 import { useNewestFirst } from '../../../hooks/useNewestFirst.js';
 import { selectLive } from '../../../services/connection.js';
+import { logFailure } from '../../../services/log.js';
 import { callInBackground } from '../../../services/server.js';
 import { selectUid } from '../../../services/session.js';
 import { ACTIVITY_PAGE_ROWS, selectActivity, selectReadAt } from '../slice.js';
@@ -24,7 +25,8 @@ export function useActivity() {
     const marksRead = useIsFocused() && live && upTo > storedReadAt;
     useEffect(() => {
         // If this fails the count stays on the bell, and the next visit tries again.
-        if (marksRead) callInBackground('notifications.markRead', { upTo }).catch(() => {});
+        if (marksRead)
+            callInBackground('notifications.markRead', { upTo }).catch(logFailure('marking Activity as read'));
     }, [marksRead, upTo]);
 
     return { entries, readAt, updatedAt: kept.updatedAt, loadOlder: pageAfter(entries) };

@@ -5,6 +5,7 @@ import { SECOND_MS } from '../../../functions/shared/time.js';
 import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
 import { onReturnToApp } from '../../../services/appState.js';
 import { selectLive } from '../../../services/connection.js';
+import { logFailure } from '../../../services/log.js';
 import { observe } from '../../../services/observe.js';
 import { platform } from '../../../services/platform.js';
 import { callInBackground } from '../../../services/server.js';
@@ -29,7 +30,7 @@ async function checkReach(store) {
     else if (selectReach(store.getState()) === 'blocked') store.dispatch(reachFound('checking'));
     if (!selectLive(store.getState())) return;
 
-    registering = registering.then(() => register(allowed)).catch(() => 'failed');
+    registering = registering.then(() => register(allowed)).catch(logFailure('registering for pushes', 'failed'));
     const reach = await registering;
     if (allowed && selectReach(store.getState()) !== 'blocked') store.dispatch(reachFound(reach));
 }
@@ -52,7 +53,7 @@ async function promptOnce(store) {
 /** A phone that has yet to give the PIN gets no push, but must still take its token from the last account on it. */
 export function claimPushToken({ store }) {
     const isDue = (state) => selectLive(state) && selectNeedsPin(state);
-    return observe(store, isDue, (due) => due && checkReach(store).catch(() => {}));
+    return observe(store, isDue, (due) => due && checkReach(store).catch(logFailure('checking notifications')));
 }
 
 export function followReach({ store }) {

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { logError } from '../../../services/log.js';
 import { platform } from '../../../services/platform.js';
 import { callOwner } from '../../../services/server.js';
 import { createPairing } from '../services/createPairing.js';
@@ -25,7 +26,9 @@ export function usePairing({ schema, target, deviceId }) {
         try {
             enter('done', { deviceId: await pair({ ...values, target, deviceId }, enter) });
         } catch (error) {
-            if (isWanted()) setProgress((reached) => ({ ...reached, failure: describeFailure(error) }));
+            if (!isWanted()) return;
+            logError(error, 'adding a device');
+            setProgress((reached) => ({ ...reached, failure: describeFailure(error) }));
         }
     }
 

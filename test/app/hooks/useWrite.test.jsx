@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 
 import { useWrite } from '../../../hooks/useWrite.js';
 import { networkChanged, serverAnswered, serverLost, serverSought } from '../../../services/connection.js';
+import { provide } from '../../../services/platform.js';
 import { answersWithin } from '../../../services/probe.js';
 import { showToast } from '../../../services/toast.js';
 import { Problem } from '../../../utils/problemWords.js';
@@ -65,4 +66,16 @@ test('a write that fails after its dialog has closed says so in a toast', async 
     unmount();
     await jest.advanceTimersByTimeAsync(3000);
     expect(showToast.mock.calls).toEqual([['No connection', 'caution']]);
+});
+
+test('a programming error goes to the logger, and a failure that has words of its own does not', async () => {
+    const logger = { error: jest.fn() };
+    provide({ logger });
+    const slip = new TypeError('undefined is not a function');
+    const write = jest.fn().mockRejectedValueOnce(new Problem('notAllowed')).mockRejectedValueOnce(slip);
+    const { problems, tap } = setUp([serverAnswered()], write);
+    await tap();
+    await tap();
+    expect(problems).toEqual(['The server refused that change.', 'Something went wrong on this phone. Try again.']);
+    expect(logger.error.mock.calls).toEqual([[slip, expect.any(String)]]);
 });

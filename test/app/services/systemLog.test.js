@@ -1,0 +1,24 @@
+import { logUncaughtErrors, systemLog } from '../../../services/phone/systemLog.js';
+import { provide } from '../../../services/platform.js';
+
+test('the phone’s log gets where a failure arose, and never its message', () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    systemLog.error(new TypeError('Could not keep 2580'), 'keeping the safety PIN');
+    const [[line]] = warn.mock.calls;
+    expect(line).toMatch(/^Failed: keeping the safety PIN \(TypeError.*\n.*systemLog\.test\.js/);
+    expect(line).not.toContain('2580');
+});
+
+test('uncaught errors and rejections reach the logger, and a fatal one still reaches React Native', () => {
+    const [logger, crash, track] = [{ error: jest.fn() }, jest.fn(), jest.fn()];
+    provide({ logger });
+    globalThis.ErrorUtils.setGlobalHandler(crash);
+    globalThis.HermesInternal = { enablePromiseRejectionTracker: track };
+    logUncaughtErrors();
+
+    const [thrown, rejected] = [new Error('thrown'), new Error('rejected')];
+    globalThis.ErrorUtils.reportFatalError(thrown);
+    track.mock.calls[0][0].onUnhandled(1, rejected);
+    expect(logger.error.mock.calls.map(([error]) => error)).toEqual([thrown, rejected]);
+    expect(crash).toHaveBeenCalledWith(thrown, true);
+});
