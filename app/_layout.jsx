@@ -7,6 +7,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 
+import DoubleTapShield from '../components/DoubleTapShield.jsx';
 import { ICON_FONT } from '../components/Icon.jsx';
 import Toasts from '../components/overlays/Toasts.jsx';
 import { PALETTES } from '../constants/palettes.js';
@@ -39,17 +40,17 @@ export default function RootLayout() {
     return (
         <PaletteContext value={palette}>
             <GestureHandlerRootView>
-                <Toasts>
-                    <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
-                    <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}>
-                        <Stack.Protected guard={signedIn}>
-                            <Stack.Screen name="(owner)" />
-                        </Stack.Protected>
-                        <Stack.Protected guard={!signedIn}>
-                            <Stack.Screen name="sign-in" />
-                        </Stack.Protected>
-                    </Stack>
-                </Toasts>
+                <StatusBar style={palette.scheme === 'dark' ? 'light' : 'dark'} />
+                <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: palette.page } }}>
+                    <Stack.Protected guard={signedIn}>
+                        <Stack.Screen name="(owner)" />
+                    </Stack.Protected>
+                    <Stack.Protected guard={!signedIn}>
+                        <Stack.Screen name="sign-in" />
+                    </Stack.Protected>
+                </Stack>
+                <Toasts />
+                <DoubleTapShield />
             </GestureHandlerRootView>
         </PaletteContext>
     );

@@ -29,7 +29,14 @@ export default function Button({ title, label = title, icon, kind = 'main', size
         borderWidth: border ? 1 : 0,
     };
     return (
-        <Tappable label={label} aria-busy={busy} disabled={busy} style={[styles.button, look, style]} {...rest}>
+        <Tappable
+            label={label}
+            meaning={title}
+            aria-busy={busy}
+            disabled={busy}
+            style={[styles.button, look, style]}
+            {...rest}
+        >
             {kind === 'main' && (
                 <LinearGradient
                     colors={[palette.accentFill, palette.accentFillEnd]}

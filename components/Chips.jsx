@@ -13,6 +13,7 @@ export default function Chips({ label, options, value, onChange }) {
             horizontal
             role="radiogroup"
             aria-label={label}
+            keyboardShouldPersistTaps="handled"
             showsHorizontalScrollIndicator={false}
             style={styles.line}
             contentContainerStyle={styles.chips}

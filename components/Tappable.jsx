@@ -1,12 +1,17 @@
 import { selectionAsync } from 'expo-haptics';
 import { Pressable, StyleSheet } from 'react-native';
 
-/** Whatever can be tapped: it shrinks a little and ticks under the thumb. */
-export default function Tappable({ onPress, role = 'button', label, style, ...rest }) {
-    function press() {
+import { useShieldedPress } from './DoubleTapShield.jsx';
+
+/**
+ * Whatever can be tapped: it shrinks a little and ticks under the thumb. When its `meaning` changes, as when Save turns
+ * into Cancel, the second half of a double tap does not reach it.
+ */
+export default function Tappable({ onPress, role = 'button', label, meaning, style, ...rest }) {
+    const press = useShieldedPress(() => {
         selectionAsync();
         onPress?.();
-    }
+    }, meaning);
     return (
         <Pressable
             role={role}

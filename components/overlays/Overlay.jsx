@@ -2,12 +2,14 @@ import { useIsFocused } from 'expo-router';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { InsideModal, useKeyboardInModal, useModalTurn } from './nativeModal.js';
 import { usePalette } from '../../hooks/usePalette.js';
+import DoubleTapShield, { useShieldedPress } from '../DoubleTapShield.jsx';
 
-/** The dimmed layer under a sheet or dialog. It steps aside when an alarm or SOS opens over its screen. */
-export default function Overlay({ label, undimmed, onClose, style, children }) {
+function ModalWindow({ label, undimmed, onClose, style, children }) {
     const { scrim } = usePalette();
-    if (!useIsFocused()) return null;
+    const onShow = useKeyboardInModal();
+    const tapOutside = useShieldedPress(onClose);
     return (
         <Modal
             transparent
@@ -15,16 +17,24 @@ export default function Overlay({ label, undimmed, onClose, style, children }) {
             navigationBarTranslucent
             supportedOrientations={['portrait', 'landscape']}
             aria-label={label}
+            onShow={onShow}
             onRequestClose={onClose}
         >
             <GestureHandlerRootView style={[styles.fill, !undimmed && { backgroundColor: scrim }]}>
                 <KeyboardAvoidingView behavior="padding" style={[styles.fill, style]}>
-                    <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-                    {children}
+                    <Pressable aria-hidden tabIndex={-1} onPress={tapOutside} style={StyleSheet.absoluteFill} />
+                    <InsideModal value>{children}</InsideModal>
                 </KeyboardAvoidingView>
+                {/* A sheet that changes its title has become another sheet. */}
+                <DoubleTapShield key={label} />
             </GestureHandlerRootView>
         </Modal>
     );
+}
+
+/** The dimmed layer under a sheet or dialog. It steps aside when an alarm or SOS opens over its screen. */
+export default function Overlay(props) {
+    return useModalTurn(useIsFocused()) ? <ModalWindow {...props} /> : null;
 }
 
 const styles = StyleSheet.create({ fill: { flex: 1 } });

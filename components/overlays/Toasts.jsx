@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ToastProvider } from 'react-native-toast-notifications';
 
@@ -16,19 +16,31 @@ function Toast({ tone, words }) {
     return <Notice tone={tone} text={words} style={[styles.toast, { borderColor: outline }]} />;
 }
 
-export default function Toasts({ children }) {
+/** Draws what `showToast` says, over the screens. Taps pass through it. */
+export default function Toasts() {
     return (
-        <ToastProvider
-            duration={SHOWN_MS}
-            animationDuration={useReducedMotion() ? 0 : SLIDE_MS}
-            offsetBottom={ABOVE_DOCK_PX}
-            renderToast={({ type, message }) => Boolean(message) && <Toast tone={type} words={message} />}
-        >
-            {children}
-        </ToastProvider>
+        <View style={[StyleSheet.absoluteFill, styles.layer]}>
+            <ToastProvider
+                duration={SHOWN_MS}
+                animationDuration={useReducedMotion() ? 0 : SLIDE_MS}
+                offsetBottom={ABOVE_DOCK_PX}
+                swipeEnabled={false}
+                renderToast={({ type, message }) => Boolean(message) && <Toast tone={type} words={message} />}
+            />
+        </View>
     );
 }
 
 const styles = StyleSheet.create({
-    toast: { width: '90%', maxWidth: DIALOG_WIDTH_PX, marginTop: SPACE.sm, borderWidth: 1 },
+    // The library pads its containers by the safe area even when they are empty, and the padding would take taps. In a
+    // browser it turns pointer events back on for them, so there they are made invisible as well.
+    layer: { pointerEvents: 'none', visibility: 'hidden' },
+    toast: {
+        width: '90%',
+        maxWidth: DIALOG_WIDTH_PX,
+        marginTop: SPACE.sm,
+        borderWidth: 1,
+        pointerEvents: 'none',
+        visibility: 'visible',
+    },
 });

@@ -13,7 +13,7 @@ export default function Row({ icon, tone, title, detail, start, end, children, .
     const cramped = useCramped();
     const badge = icon ? <IconBadge icon={icon} tone={tone} /> : start;
     return (
-        <Surface style={styles.row} {...rest}>
+        <Surface style={styles.row} {...(rest.onPress && { meaning: title })} {...rest}>
             {!cramped && badge}
             <View style={styles.words}>
                 {cramped && badge}

@@ -1,5 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 
+import DoubleTapShield from '../../components/DoubleTapShield.jsx';
+
 const FILL = { display: 'flex', width: '100%', height: '100%', padding: 0, border: 0, overflow: 'hidden' };
 
 /** A browser's video restarts when its element moves, so it stays where it is and is lifted to the top layer. */
@@ -18,6 +20,7 @@ export default function Fullscreen({ open, label, onClose, children }) {
     return (
         <div ref={layer} style={FILL} {...(open && lifted)}>
             {children}
+            {open && <DoubleTapShield />}
         </div>
     );
 }

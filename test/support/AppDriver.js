@@ -20,6 +20,16 @@ export class AppDriver {
         return this.button(name, role).last().click();
     }
 
+    /** Two taps on one spot of a button, whatever is there by the second. It then waits for any sheet to slide. */
+    async doubleTap(name, position) {
+        await this.button(name).last().hover({ position });
+        for (const pauseMs of [120, 600]) {
+            await this.page.mouse.down();
+            await this.page.mouse.up();
+            await this.page.waitForTimeout(pauseMs);
+        }
+    }
+
     field(label) {
         return this.#onScreen(this.page.getByLabel(label, { exact: true }).and(this.page.locator('input, textarea')));
     }

@@ -27,3 +27,8 @@ jest.mock('expo-router', () => ({
     usePathname: jest.fn(() => '/'),
 }));
 jest.mock('../../services/probe.js', () => ({ answersWithin: jest.fn(async () => true) }));
+// On iOS a sheet waits for the last one to go, which here would be that of the test before.
+jest.mock('../../components/overlays/nativeModal.js', () => ({
+    ...jest.requireActual('../../components/overlays/nativeModal.js'),
+    useModalTurn: (wanted) => wanted,
+}));
