@@ -20,6 +20,7 @@ test('7. Gas alarm', async ({ app, addDevice, phone }) => {
     await app.tap(/^Cooker/);
     await app.sees('Normal');
     await app.tap('Push', 'switch');
+    await app.seesNo('Saving…');
     await expect(app.button('Push', 'switch')).not.toBeChecked();
 
     await detector.change({ alarm: true });

@@ -15,7 +15,7 @@ import Segments from '../../../components/Segments.jsx';
 import Loading from '../../../components/states/Loading.jsx';
 import Text from '../../../components/Text.jsx';
 import { userPath } from '../../../functions/shared/paths.js';
-import { useWrite } from '../../../hooks/useWrite.js';
+import { useSetting } from '../../../hooks/useSetting.js';
 import { savePreference } from '../../../services/liveData.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectProfile } from '../../../services/session.js';
@@ -25,7 +25,7 @@ const THEMES = { light: 'Light', dark: 'Dark', system: 'System' };
 
 export default function SettingsScreen({ sosUnderway, onlyHere }) {
     const profile = useSelector(selectProfile);
-    const setTheme = useWrite((theme) => savePreference(userPath(profile.id), { theme }));
+    const theme = useSetting(profile?.theme, (chosen) => savePreference(userPath(profile.id), { theme: chosen }));
     const signOut = <SignOutRow onlyHere={onlyHere} sosUnderway={sosUnderway} />;
 
     if (!profile) {
@@ -55,7 +55,7 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                 </RowGroup>
             </Section>
             <Section title="Theme">
-                <Segments label="Theme" options={THEMES} value={profile.theme} onChange={setTheme.run} />
+                <Segments label="Theme" options={THEMES} value={theme.value} onChange={theme.choose} />
             </Section>
             <Section title="Your data">
                 <RowGroup>

@@ -11,7 +11,7 @@ import { SPACE } from '../../../constants/metrics.js';
 import { isBatteryLow, SENSITIVITIES } from '../../../functions/shared/devices.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { useWrite } from '../../../hooks/useWrite.js';
+import { useSetting } from '../../../hooks/useSetting.js';
 import { callOwner } from '../../../services/server.js';
 import RequestStatus from '../../devices/components/RequestStatus.jsx';
 
@@ -41,12 +41,18 @@ function Battery({ device }) {
     );
 }
 
-/** Each control shows what the camera has reported. What was asked of it shows underneath until it confirms. */
+const isAwaited = (request) => ['pending', 'unconfirmed'].includes(request?.status);
+
+/**
+ * What was asked of the camera shows under each control until it confirms. Meanwhile the sensitivity stays as the camera
+ * reported it, but the switch moves at once, so that a second tap can undo the first.
+ */
 export default function CameraSettings({ device }) {
     const { motionSensitivity, powerSave } = device.requests;
     const configure = (item) => (value) => callOwner('cameras.configure', { deviceId: device.id, [item]: value });
-    const setSensitivity = useWrite(configure('motionSensitivity'));
-    const setPowerSave = useWrite(configure('powerSave'));
+    const sensitivity = useSetting(device.camera.motionSensitivity, configure('motionSensitivity'));
+    const wantsPowerSave = isAwaited(powerSave) ? powerSave.value : Boolean(device.camera.powerSave);
+    const powerSaving = useSetting(wantsPowerSave, configure('powerSave'));
 
     return (
         <>
@@ -56,14 +62,14 @@ export default function CameraSettings({ device }) {
                     label="Motion sensitivity"
                     options={SENSITIVITIES}
                     value={device.camera.motionSensitivity}
-                    onChange={setSensitivity.run}
+                    onChange={sensitivity.choose}
                 />
                 <RequestStatus
                     device={device}
                     item="motionSensitivity"
                     what={`${SENSITIVITIES[motionSensitivity?.value]?.toLowerCase()} sensitivity`}
-                    sending={setSensitivity.busy}
-                    onRetry={setSensitivity.run}
+                    sending={sensitivity.busy}
+                    onRetry={sensitivity.choose}
                 />
                 <Text variant="small" ink="inkSoft">
                     Higher catches smaller movements, and uses more battery.
@@ -75,16 +81,16 @@ export default function CameraSettings({ device }) {
                         icon="leaf"
                         title="Power-save mode"
                         detail="Lasts longer, but may miss some movement."
-                        value={Boolean(device.camera.powerSave)}
-                        onChange={setPowerSave.run}
+                        value={powerSaving.value}
+                        onChange={powerSaving.choose}
                     />
                 </RowGroup>
                 <RequestStatus
                     device={device}
                     item="powerSave"
                     what={`power-save ${powerSave?.value ? 'on' : 'off'}`}
-                    sending={setPowerSave.busy}
-                    onRetry={setPowerSave.run}
+                    sending={powerSaving.busy}
+                    onRetry={powerSaving.choose}
                 />
             </Section>
         </>

@@ -10,7 +10,7 @@ import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { areLinked } from '../../../functions/shared/cameras.js';
-import { useWrite } from '../../../hooks/useWrite.js';
+import { useSetting } from '../../../hooks/useSetting.js';
 import { callOwner } from '../../../services/server.js';
 import { selectDevices } from '../../devices/slice.js';
 import { deviceRoute } from '../../devices/utils/describe.js';
@@ -22,10 +22,12 @@ export default function TrackerLink({ dashCam }) {
     const linked = useVehicleLink(dashCam.id);
     const [open, setOpen] = useState(false);
     const [problem, setProblem] = useState(null);
-    const link = useWrite(async (trackerId) => {
-        await callOwner('cameras.linkTracker', { deviceId: dashCam.id, trackerId });
-        setOpen(false);
-    }, setProblem);
+    const link = useSetting(
+        linked?.id ?? null,
+        (trackerId) => callOwner('cameras.linkTracker', { deviceId: dashCam.id, trackerId }),
+        setProblem,
+    );
+    const linkTo = async (trackerId) => (await link.choose(trackerId)) && setOpen(false);
 
     const trackers = devices.filter(({ kind }) => kind === 'tracker');
     if (trackers.length === 0) return null;
@@ -41,12 +43,12 @@ export default function TrackerLink({ dashCam }) {
             <Row
                 key={tracker.id}
                 role="radio"
-                aria-checked={tracker === linked}
+                aria-checked={tracker.id === link.value}
                 icon="car-outline"
                 title={tracker.name}
                 detail={rival && `Replaces ${rival.name}`}
-                end={<Icon name={tracker === linked ? 'radiobox-marked' : 'radiobox-blank'} ink="accent" />}
-                onPress={() => link.run(tracker.id)}
+                end={<Icon name={tracker.id === link.value ? 'radiobox-marked' : 'radiobox-blank'} ink="accent" />}
+                onPress={() => linkTo(tracker.id)}
             />
         );
     }
@@ -68,7 +70,9 @@ export default function TrackerLink({ dashCam }) {
                 <Text ink="inkSoft">That car’s screen gets a Dash cam tab, beside its map and trips.</Text>
                 <RowGroup>{trackers.map(drawChoice)}</RowGroup>
                 <Notice text={problem} />
-                {linked && <Button kind="plain" title="Unlink" busy={link.busy} onPress={() => link.run(null)} />}
+                {linked && (
+                    <Button kind="plain" title="Unlink" busy={link.busy && !link.value} onPress={() => linkTo(null)} />
+                )}
             </Sheet>
         </>
     );

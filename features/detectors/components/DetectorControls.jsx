@@ -6,6 +6,7 @@ import { SENSITIVITIES } from '../../../functions/shared/devices.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { useSetting } from '../../../hooks/useSetting.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 import RequestStatus from '../../devices/components/RequestStatus.jsx';
@@ -26,7 +27,9 @@ export default function DetectorControls({ device }) {
     const { id: deviceId, detector, requests } = device;
     const now = useNow();
     const test = useWrite(() => callOwner('detectors.test', { deviceId }));
-    const tune = useWrite((sensitivity) => callOwner('detectors.setSensitivity', { deviceId, sensitivity }));
+    const tune = useSetting(detector.sensitivity, (sensitivity) =>
+        callOwner('detectors.setSensitivity', { deviceId, sensitivity }),
+    );
     const history = (
         <Text variant="small" ink="inkSoft" centred>
             {historyWords(detector, now)}
@@ -48,7 +51,7 @@ export default function DetectorControls({ device }) {
                     label="Sensitivity"
                     options={SENSITIVITIES}
                     value={detector.sensitivity}
-                    onChange={tune.run}
+                    onChange={tune.choose}
                 />
                 <Text variant="small" ink="inkSoft">
                     {SENSITIVITY_NOTES[detector.sensitivity]}
@@ -57,7 +60,7 @@ export default function DetectorControls({ device }) {
                     device={device}
                     item="sensitivity"
                     what={`${SENSITIVITIES[requests.sensitivity?.value]?.toLowerCase()} sensitivity`}
-                    onRetry={tune.run}
+                    onRetry={tune.choose}
                     sending={tune.busy}
                 />
             </Section>

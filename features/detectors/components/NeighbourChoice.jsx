@@ -13,7 +13,7 @@ import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { displayPhone } from '../../../functions/shared/phone.js';
-import { useWrite } from '../../../hooks/useWrite.js';
+import { useSetting } from '../../../hooks/useSetting.js';
 import { callOwner } from '../../../services/server.js';
 
 function choiceStatus(neighbourId, contacts) {
@@ -40,15 +40,21 @@ export default function NeighbourChoice({ device, contacts }) {
         router.dismissTo('/contacts');
     }
 
-    const choose = useWrite(
-        (contactId) => callOwner('detectors.setNeighbour', { deviceId: device.id, contactId }).then(close),
+    const neighbour = useSetting(
+        neighbourId,
+        (contactId) => callOwner('detectors.setNeighbour', { deviceId: device.id, contactId }),
         setProblem,
     );
 
     function radioFor(id) {
-        const chosen = id === neighbourId;
+        const chosen = id === neighbour.value;
         const end = <Icon name={chosen ? 'radiobox-marked' : 'radiobox-blank'} ink="accent" />;
-        return { role: 'radio', 'aria-checked': chosen, end, onPress: () => choose.run(id) };
+        return {
+            role: 'radio',
+            'aria-checked': chosen,
+            end,
+            onPress: async () => (await neighbour.choose(id)) && close(),
+        };
     }
 
     return (
@@ -72,7 +78,7 @@ export default function NeighbourChoice({ device, contacts }) {
                         <Row icon="account-off-outline" tone="neutral" title="Nobody" {...radioFor(null)} />
                     </RowGroup>
                 )}
-                {choose.busy ? <Status tone="neutral" words="Saving" /> : <Notice text={problem} />}
+                {neighbour.busy ? <Status tone="neutral" words="Saving" /> : <Notice text={problem} />}
                 {contacts?.length === 0 && <Button title="Add a contact" icon="plus" onPress={addContact} />}
             </Sheet>
         </Section>

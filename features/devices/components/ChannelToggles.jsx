@@ -5,7 +5,7 @@ import ToggleRow from '../../../components/rows/ToggleRow.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
-import { useWrite } from '../../../hooks/useWrite.js';
+import { useSetting } from '../../../hooks/useSetting.js';
 import { savePreference } from '../../../services/liveData.js';
 
 const CHANNELS = {
@@ -17,14 +17,18 @@ const CHANNELS = {
 const WITHOUT_HEARTBEAT = { ...CHANNELS, push: { ...CHANNELS.push, detail: 'Low battery' } };
 
 // Each row saves by itself, so that a quick tap on the next one is not dropped.
-function ChannelRow({ path, field, detail, ...row }) {
+function ChannelRow({ path, field, value, detail, ...row }) {
     const [problem, setProblem] = useState(null);
-    const { run, busy } = useWrite((on) => {
-        setProblem(null);
-        return savePreference(path, { [field]: on });
-    }, setProblem);
+    const channel = useSetting(
+        value,
+        (on) => {
+            setProblem(null);
+            return savePreference(path, { [field]: on });
+        },
+        setProblem,
+    );
     return (
-        <ToggleRow {...row} detail={busy ? 'Saving…' : detail} onChange={run}>
+        <ToggleRow {...row} detail={channel.busy ? 'Saving…' : detail} value={channel.value} onChange={channel.choose}>
             {problem && <Status tone="caution" words={problem} />}
         </ToggleRow>
     );

@@ -1,7 +1,18 @@
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
+import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { useDeviceStatus } from '../hooks/useDeviceStatus.js';
+
+// A device has 30 s to answer, so this leaves at least as long to read that it did not.
+const FAILURE_SHOWN_MS = MINUTE_MS;
+
+/** A failure that will not be tried again says nothing about a device that has since been mended or heard from. */
+function isOldFailure({ status, reason, lapses, askedAt }, { detector, lastSeenAt }) {
+    if (status === 'refused' && reason === 'fault' && detector) return detector.status !== 'fault';
+    const isFinal = status === 'refused' || (status === 'unconfirmed' && lapses);
+    return isFinal && lastSeenAt > askedAt + FAILURE_SHOWN_MS;
+}
 
 function failureWords({ status, reason, lapses }, unanswered) {
     if (status === 'refused') return reason === 'fault' ? 'The device has a fault.' : 'The device would not do it.';
@@ -13,7 +24,7 @@ export default function RequestStatus({ device, item, what, sending, onRetry }) 
     const connection = useDeviceStatus(device);
     const request = device.requests[item];
     if (sending) return <Status tone="neutral" words="Sending" />;
-    if (!request || request.status === 'confirmed') return null;
+    if (!request || request.status === 'confirmed' || isOldFailure(request, device)) return null;
     if (request.status === 'pending') return <Status tone="accent" words={`Pending: ${what}`} />;
 
     return (

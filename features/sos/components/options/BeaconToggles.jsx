@@ -2,21 +2,21 @@ import RowGroup from '../../../../components/rows/RowGroup.jsx';
 import ToggleRow from '../../../../components/rows/ToggleRow.jsx';
 import Section from '../../../../components/Section.jsx';
 import Text from '../../../../components/Text.jsx';
-import { useWrite } from '../../../../hooks/useWrite.js';
+import { useSetting } from '../../../../hooks/useSetting.js';
 import { callOwner } from '../../../../services/server.js';
 import { useBeacons } from '../../hooks/useBeacons.js';
 
 function BeaconToggle({ id: deviceId, name, shown }) {
-    const save = useWrite((next) => callOwner('sos.setBeacon', { deviceId, shown: next }));
-    const standing = shown ? 'Shown in an emergency' : 'Never shown';
+    const beacon = useSetting(shown, (next) => callOwner('sos.setBeacon', { deviceId, shown: next }));
+    const standing = beacon.value ? 'Shown in an emergency' : 'Never shown';
     return (
         <ToggleRow
             icon="car-outline"
             title={name}
             label={`Show ${name} to contacts`}
-            detail={save.busy ? 'Saving…' : standing}
-            value={shown}
-            onChange={save.run}
+            detail={beacon.busy ? 'Saving…' : standing}
+            value={beacon.value}
+            onChange={beacon.choose}
         />
     );
 }
