@@ -60,7 +60,7 @@ function OpenSheet({ title, undimmed, onClose, children }) {
     );
 }
 
-/** Keep a sheet's form in the component that holds the sheet, so that closing it loses nothing that was typed. */
+/** A panel that rises from the foot of the screen. For one that holds a form, use `FormSheet`. */
 export default function Sheet({ open, ...sheet }) {
     return open ? <OpenSheet {...sheet} /> : null;
 }

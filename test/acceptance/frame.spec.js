@@ -29,6 +29,44 @@ test('a screen that fails to draw leaves Call 112, and Retry brings the app back
     await expect(app.button('SOS')).toBeVisible();
 });
 
+test('the second half of a double tap never lands on what has appeared beneath it', async ({ app, addDevice }) => {
+    const detector = await addDevice({ kind: 'gasDetector', name: 'Cooker' });
+    await app.sees('Cooker');
+    const { x, y, width } = await app.button('SOS').boundingBox();
+    await detector.change({ alarm: true });
+    const dismiss = await app.button('Dismiss alert').boundingBox();
+    await app.doubleTap('Dismiss alert', { x: x + width / 2 - dismiss.x, y: Math.max(y - dismiss.y, 0) + 20 });
+    await app.tap('Settings');
+
+    await app.doubleTap(/^Add your name/);
+    await expect(app.field('Your name')).toBeFocused();
+    await app.type('Your name', 'Amina');
+    await app.tap('Close');
+    await app.tap(/^Add your name/);
+    await expect(app.field('Your name')).toHaveValue('');
+    await app.look('form-reopened');
+    await app.tap('Restore my changes');
+    await app.doubleTap('Save');
+    await app.button(/^Amina/).waitFor();
+
+    await app.tap(/^Gas alarm: Cooker/);
+    await app.tap('Dismiss alert');
+    await app.tap('SOS');
+    await expect(app.page).toHaveURL(/sos$/);
+});
+
+test('with safe-area insets, nothing invisible lies over the screen', async ({ visitor: app }) => {
+    const session = await app.page.context().newCDPSession(app.page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+    await app.open('/');
+    await app.button('Send code').waitFor();
+    const coveredRows = await app.page.getByRole('main').evaluate((main) => {
+        const rows = Array.from({ length: globalThis.innerHeight }, (_, y) => y);
+        return rows.filter((y) => !main.contains(globalThis.document.elementFromPoint(100, y)));
+    });
+    expect(coveredRows).toEqual([]);
+});
+
 test.describe('with reduced motion', () => {
     test.use({ contextOptions: { reducedMotion: 'reduce' } });
 

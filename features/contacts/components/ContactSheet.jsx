@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/fields/Field.jsx';
+import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
@@ -14,7 +15,8 @@ import { readCard } from '../utils/readCard.js';
 
 const DENIED = 'Allow contacts in the phone’s settings, or type the number.';
 
-export default function ContactSheet({ form, isNew, onDelete, onClose }) {
+export default function ContactSheet({ form, onDelete }) {
+    const { isNew } = form.subject;
     const [card, setCard] = useState(null);
     const [problem, setProblem] = useState(null);
     const picking = useWrite(pick, setProblem, { local: true });
@@ -38,7 +40,7 @@ export default function ContactSheet({ form, isNew, onDelete, onClose }) {
 
     if (card) {
         return (
-            <Sheet open title="Which number?" onClose={onClose}>
+            <Sheet open title="Which number?" onClose={form.close}>
                 <Text ink="inkSoft">Choose the one that {card.name} always has on. Only that one is saved.</Text>
                 <RowGroup>
                     {card.choices.map((choice) => (
@@ -55,8 +57,9 @@ export default function ContactSheet({ form, isNew, onDelete, onClose }) {
         );
     }
 
+    const deleteButton = <Button kind="caution" icon="trash-can-outline" title="Delete contact" onPress={onDelete} />;
     return (
-        <Sheet open title={isNew ? 'New contact' : 'Edit contact'} onClose={onClose}>
+        <FormSheet form={form} title={isNew ? 'New contact' : 'Edit contact'} actions={!isNew && deleteButton}>
             {isNew && <Button kind="plain" icon="contacts-outline" title="From address book" onPress={picking.run} />}
             <Notice text={problem}>
                 {problem === DENIED && (
@@ -78,9 +81,6 @@ export default function ContactSheet({ form, isNew, onDelete, onClose }) {
                 inputMode="tel"
                 hint="Abroad? Start with the code, like +44."
             />
-            <Notice text={form.problem} />
-            <Button title="Save" busy={form.busy} onPress={form.submit} />
-            {!isNew && <Button kind="caution" icon="trash-can-outline" title="Delete contact" onPress={onDelete} />}
-        </Sheet>
+        </FormSheet>
     );
 }

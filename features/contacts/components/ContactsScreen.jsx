@@ -21,17 +21,13 @@ export default function ContactsScreen({ fixedDuring }) {
     const [showing, setShowing] = useState(null);
     const [steps, setSteps] = useState([]);
     const close = () => setShowing(null);
-    const editor = useContactForm(({ isFirst }) => {
-        close();
-        if (isFirst) setSteps(ALL_STEPS);
-    });
-
+    const form = useContactForm(list, () => setSteps(ALL_STEPS));
+    const open = (contact) => (contact ? form.open(contact) : form.add());
     const mayPrepare = list.length > 0 && !fixedDuring;
 
-    function open(contact) {
-        if (contact) editor.edit(contact);
-        else editor.add({ isFirst: list.length === 0 });
-        setShowing('form');
+    function askToDelete() {
+        form.close();
+        setShowing('delete');
     }
 
     return (
@@ -48,25 +44,18 @@ export default function ContactsScreen({ fixedDuring }) {
             {mayPrepare && <SosReadiness steps={steps} onSteps={setSteps} />}
             <SosTools hasContacts={list.length > 0} onDrill={mayPrepare && (() => setShowing('drill'))} />
             {showing === 'drill' && <DrillSheet contacts={list} onClose={close} />}
-            {showing === 'form' && (
-                <ContactSheet
-                    form={editor.form}
-                    isNew={editor.subject?.isNew}
-                    onDelete={() => setShowing('delete')}
-                    onClose={close}
-                />
-            )}
+            {form.isOpen && <ContactSheet form={form} onDelete={askToDelete} />}
             <Dialog
                 open={showing === 'delete'}
                 icon="account-remove-outline"
-                title={`Delete ${editor.subject?.name}?`}
+                title={`Delete ${form.subject.name}?`}
                 text={
-                    list.some(({ id }) => id !== editor.subject?.id)
+                    list.some(({ id }) => id !== form.subject.id)
                         ? 'They will no longer hear of your SOS.'
                         : 'SOS will not work until you add someone else.'
                 }
                 confirm="Delete"
-                onConfirm={() => callOwner('contacts.remove', { id: editor.subject.id })}
+                onConfirm={() => callOwner('contacts.remove', { id: form.subject.id })}
                 onClose={close}
             />
         </Screen>

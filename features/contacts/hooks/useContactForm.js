@@ -1,35 +1,22 @@
-import { useState } from 'react';
-
 import { contactSchema } from '../../../functions/shared/contacts.js';
 import { displayPhone } from '../../../functions/shared/phone.js';
-import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { newId } from '../../../services/ids.js';
 import { callOwner } from '../../../services/server.js';
 
-const BLANK = { name: '', phone: '' };
-
-/** One form for adding and editing. What was typed stays until another contact is opened. */
-export function useContactForm(onSaved) {
-    const [subject, setSubject] = useState(null);
-    const form = useSchemaForm({
+/** One form for adding a contact and for editing any of `contacts`. `onFirstAdded` hears when the first is saved. */
+export function useContactForm(contacts, onFirstAdded) {
+    const form = useSheetForm({
         schema: contactSchema,
-        defaultValues: BLANK,
-        async save(contact) {
-            await callOwner('contacts.save', { ...contact, id: subject.id });
-            setSubject(null);
-            onSaved(subject);
+        valuesOf(subject) {
+            const { name = '', phone } = contacts.find(({ id }) => id === subject.id) ?? subject;
+            return { name, phone: phone ? displayPhone(phone) : '' };
+        },
+        async save(contact, { id, isFirst }) {
+            await callOwner('contacts.save', { ...contact, id });
+            if (isFirst) onFirstAdded();
         },
     });
 
-    function add({ isFirst }) {
-        if (!subject?.isNew) form.reset(BLANK);
-        setSubject({ id: newId(), isNew: true, isFirst });
-    }
-
-    function edit(contact) {
-        if (subject?.id !== contact.id) form.reset({ name: contact.name, phone: displayPhone(contact.phone) });
-        setSubject(contact);
-    }
-
-    return { form, subject, add, edit };
+    return { ...form, add: () => form.open({ id: newId(), isNew: true, isFirst: contacts.length === 0 }) };
 }

@@ -1,39 +1,35 @@
-import { useState } from 'react';
-
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/fields/Field.jsx';
 import PasswordField from '../../../components/fields/PasswordField.jsx';
-import Sheet from '../../../components/overlays/Sheet.jsx';
+import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Row from '../../../components/rows/Row.jsx';
-import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { supports } from '../../../functions/shared/devices.js';
 import { traccarLinkSchema } from '../../../functions/shared/hardware.js';
-import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
 
 export default function EngineControlRow({ device }) {
     const { host } = device.traccar;
-    const [open, setOpen] = useState(false);
-
-    async function finish(action, input, words) {
-        await callOwner(action, { deviceId: device.id, ...input });
-        form.resetField('token');
-        setOpen(false);
-        showToast(words);
-    }
-
-    const form = useSchemaForm({
+    const form = useSheetForm({
         schema: traccarLinkSchema,
-        defaultValues: { url: host ?? '', token: '' },
-        save: (account) => finish('hardware.linkTraccar', account, 'Engine control is on'),
+        valuesOf: () => ({ url: host ?? '', token: '' }),
+        async save(account) {
+            await callOwner('hardware.linkTraccar', { deviceId: device.id, ...account });
+            showToast('Engine control is on');
+        },
     });
     const unlink = useWrite(
-        () => finish('hardware.unlinkTraccar', {}, 'Engine control is off'),
+        async () => {
+            await callOwner('hardware.unlinkTraccar', { deviceId: device.id });
+            form.finish();
+            showToast('Engine control is off');
+        },
         (message) => form.setError('root.server', { message }),
     );
+    const turnOff = <Button kind="quiet" title="Turn off" busy={unlink.busy} onPress={unlink.run} />;
 
     return (
         <>
@@ -41,9 +37,9 @@ export default function EngineControlRow({ device }) {
                 icon="engine-outline"
                 title="Engine control"
                 detail={supports(device, 'engineControl') ? `Through ${host}` : 'Not set up'}
-                onPress={() => setOpen(true)}
+                onPress={form.open}
             />
-            <Sheet open={open} title="Engine control" onClose={() => setOpen(false)}>
+            <FormSheet form={form} title="Engine control" actions={Boolean(host) && turnOff}>
                 <Text ink="inkSoft">
                     Commands go through Traccar, and work only if a relay was wired in. Try a cut while parked.
                 </Text>
@@ -62,10 +58,7 @@ export default function EngineControlRow({ device }) {
                     label="Token"
                     hint="From Traccar’s Preferences. Choose a distant expiry, or it lasts only a week."
                 />
-                <Notice text={form.problem} />
-                <Button title="Save" busy={form.busy} onPress={form.submit} />
-                {Boolean(host) && <Button kind="quiet" title="Turn off" busy={unlink.busy} onPress={unlink.run} />}
-            </Sheet>
+            </FormSheet>
         </>
     );
 }

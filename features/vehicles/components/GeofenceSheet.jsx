@@ -5,6 +5,7 @@ import GeofenceMap from './GeofenceMap.jsx';
 import RadiusField from './RadiusField.jsx';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/fields/Field.jsx';
+import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import ToggleRow from '../../../components/rows/ToggleRow.jsx';
@@ -30,17 +31,21 @@ function ConfirmDelete({ device, onDelete, onCancel }) {
     );
 }
 
-export default function GeofenceSheet({ device, editor: { form, draft, close, remove } }) {
+export default function GeofenceSheet({ device, editor: { form, remove } }) {
+    const { name, isNew } = form.subject;
     const [deleting, setDeleting] = useState(false);
     if (deleting) {
         return (
-            <Sheet open title={`Delete ${draft.name}?`} onClose={close}>
+            <Sheet open title={`Delete ${name}?`} onClose={form.close}>
                 <ConfirmDelete device={device} onDelete={remove} onCancel={() => setDeleting(false)} />
             </Sheet>
         );
     }
+    const deleteButton = (
+        <Button kind="caution" icon="trash-can-outline" title="Delete geofence" onPress={() => setDeleting(true)} />
+    );
     return (
-        <Sheet open title={draft.isNew ? 'New geofence' : 'Edit geofence'} onClose={close}>
+        <FormSheet form={form} title={isNew ? 'New geofence' : 'Edit geofence'} actions={!isNew && deleteButton}>
             <GeofenceMap device={device} form={form} />
             <RadiusField form={form} />
             <Field form={form} name="name" label="Name" placeholder="Home, work or school" autoCapitalize="words" />
@@ -48,16 +53,6 @@ export default function GeofenceSheet({ device, editor: { form, draft, close, re
                 <AlertChoice form={form} name="onEnter" title="Alert on enter" />
                 <AlertChoice form={form} name="onExit" title="Alert on exit" />
             </RowGroup>
-            <Notice text={form.problem} />
-            <Button title="Save" busy={form.busy} onPress={form.submit} />
-            {!draft.isNew && (
-                <Button
-                    kind="caution"
-                    icon="trash-can-outline"
-                    title="Delete geofence"
-                    onPress={() => setDeleting(true)}
-                />
-            )}
-        </Sheet>
+        </FormSheet>
     );
 }

@@ -49,7 +49,7 @@ function Vehicle({ device, dashCam }) {
             {tab === 'geofences' && <GeofencesTab device={device} onEdit={editor.begin} />}
             {tab === 'dashCam' && dashCam}
             {tab === 'controls' && <ControlsTab device={device} />}
-            {editor.open && <GeofenceSheet device={device} editor={editor} />}
+            {editor.form.isOpen && <GeofenceSheet device={device} editor={editor} />}
         </>
     );
 }

@@ -1,14 +1,12 @@
-import { useState } from 'react';
-
 import { geofenceSchema } from '../../../functions/shared/geofences.js';
-import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { newId } from '../../../services/ids.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
 
 const BLANK = { name: '', lat: null, lng: null, radiusM: '500', onEnter: true, onExit: true };
 
-const valuesOf = ({ name, lat, lng, radiusM, onEnter, onExit }) => ({
+const fieldsOf = ({ name, lat, lng, radiusM, onEnter, onExit }) => ({
     name,
     lat,
     lng,
@@ -17,39 +15,28 @@ const valuesOf = ({ name, lat, lng, radiusM, onEnter, onExit }) => ({
     onExit,
 });
 
-/** One geofence being drawn or changed. Closing the sheet keeps the draft until another fence is opened. */
+/** The form for one geofence. `begin()` starts a new one round the vehicle's present position. */
 export function useGeofenceEditor(device) {
-    const [draft, setDraft] = useState(null);
-    const [open, setOpen] = useState(false);
-
-    async function finish(action, values, words) {
-        await callOwner(action, { deviceId: device.id, id: draft.id, ...values });
-        setOpen(false);
-        setDraft(null);
-        showToast(words);
-    }
-
-    const form = useSchemaForm({
+    const { geofences, position } = device.vehicle;
+    const form = useSheetForm({
         schema: geofenceSchema,
-        defaultValues: BLANK,
-        save: (values) => finish('vehicles.saveGeofence', values, 'Geofence saved'),
+        valuesOf: (subject) => fieldsOf(geofences.find(({ id }) => id === subject.id) ?? { ...BLANK, ...subject }),
+        async save(values, { id }) {
+            await callOwner('vehicles.saveGeofence', { deviceId: device.id, id, ...values });
+            showToast('Geofence saved');
+        },
     });
 
     function begin(fence) {
-        const resumes = fence ? draft?.id === fence.id : draft?.isNew;
-        if (!resumes) {
-            setDraft({ id: fence?.id ?? newId(), name: fence?.name, isNew: !fence });
-            form.reset(valuesOf(fence ?? { ...BLANK, ...device.vehicle.position }));
-        }
-        setOpen(true);
+        const { lat, lng } = position ?? BLANK;
+        form.open(fence ?? { id: newId(), isNew: true, lat, lng });
     }
 
-    return {
-        form,
-        draft,
-        open,
-        begin,
-        close: () => setOpen(false),
-        remove: () => finish('vehicles.deleteGeofence', {}, 'Geofence deleted'),
-    };
+    async function remove() {
+        await callOwner('vehicles.deleteGeofence', { deviceId: device.id, id: form.subject.id });
+        form.finish();
+        showToast('Geofence deleted');
+    }
+
+    return { form, begin, remove };
 }

@@ -20,14 +20,16 @@ import BeaconToggles from '../options/BeaconToggles.jsx';
 
 const SPANS_BY_MINUTES = { 30: '30 min', 60: '1 hour', 120: '2 hours', 240: '4 hours' };
 
-const spanOf = (minutes) => ({ minutes, time: lagosClock(Date.now() + minutes * MINUTE_MS) });
+const clockAfter = (minutes, now) => lagosClock(now + minutes * MINUTE_MS);
 
 export default function NewCheckIn() {
     const now = useNow();
-    const [span, setSpan] = useState(() => spanOf('60'));
+    const [minutes, setMinutes] = useState('60');
+    // A span counts from now, however long this screen stays open. Only a time that was typed stands still.
+    const spanEnd = clockAfter(minutes, now);
     const form = useSchemaForm({
         schema: checkInFormSchema,
-        defaultValues: { dueAt: span.time, note: '' },
+        defaultValues: { dueAt: spanEnd, note: '' },
         save: (checkIn) => callOwner('sos.startCheckIn', checkIn),
     });
     const [typed, note] = useWatch({ control: form.control, name: ['dueAt', 'note'] });
@@ -35,10 +37,9 @@ export default function NewCheckIn() {
     const [leaving, setLeaving] = useState(null);
     useStepBack(note.trim() && ((leave) => setLeaving({ leave })));
 
-    function choose(minutes) {
-        const chosen = spanOf(minutes);
-        setSpan(chosen);
-        form.setValue('dueAt', chosen.time, { shouldValidate: true });
+    function choose(chosen) {
+        setMinutes(chosen);
+        form.setValue('dueAt', clockAfter(chosen, now), { shouldValidate: true });
     }
 
     const footer = (
@@ -55,7 +56,7 @@ export default function NewCheckIn() {
             <Segments
                 label="Time from now"
                 options={SPANS_BY_MINUTES}
-                value={typed === span.time && span.minutes}
+                value={typed === spanEnd && minutes}
                 onChange={choose}
             />
             <Field
