@@ -10,10 +10,10 @@ import { requestCode, verifyCode } from './features/account/signIn.js';
 import { MAX_WAIT_SEC } from './features/devices/report.js';
 import { serveSosPage } from './features/sos/page/serve.js';
 import { runAction } from './services/guard.js';
-import { addressOf, bearerOf, callable, jsonHandler, route } from './services/http.js';
+import { addressOf, bearerOf, callable, jsonHandler, route, withOrWithoutName } from './services/http.js';
 import { runJob, sweep } from './services/jobs.js';
 import { withSafeLog } from './services/log.js';
-import { keySecret, REGION, warmInstances } from './services/settings.js';
+import { declaredSecrets, REGION, warmInstances } from './services/settings.js';
 import { createStore } from './services/store.js';
 
 // Devices hold requests open, which is cheap only when many share an instance.
@@ -34,10 +34,12 @@ export function firebaseServices() {
 }
 
 export function functionsOf(server) {
-    const plain = { region: REGION, secrets: [keySecret] };
+    const plain = { region: REGION, secrets: declaredSecrets() };
     const warm = { ...plain, minInstances: warmInstances };
     const guarded = (actions) => (data, request, claims) =>
         runAction(server, actions, { idToken: bearerOf(request), claims, data });
+    const serveDevices = jsonHandler((request) => route(server, server.deviceRoutes, request));
+    const servePage = withSafeLog('SOS page', (request, response) => serveSosPage(server, request, response));
 
     return {
         requestCode: callable(plain, (data, request) => requestCode(server, data, addressOf(request))),
@@ -46,12 +48,9 @@ export function functionsOf(server) {
         sos: callable(warm, guarded(server.sosActions)),
         device: onRequest(
             { ...warm, concurrency: DEVICE_CONCURRENCY, memory: '512MiB', timeoutSeconds: DEVICE_TIMEOUT_SEC },
-            jsonHandler((request) => route(server, server.deviceRoutes, request)),
+            withOrWithoutName('device', serveDevices),
         ),
-        s: onRequest(
-            plain,
-            withSafeLog('SOS page', (request, response) => serveSosPage(server, request, response)),
-        ),
+        s: onRequest(plain, withOrWithoutName('s', servePage)),
         timer: onTaskDispatched(
             plain,
             withSafeLog('timer', ({ data }) => runJob(server, data)),

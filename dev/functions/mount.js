@@ -1,11 +1,17 @@
 import express from 'express';
 
-// As on Cloud Functions, so that an oversized body meets our own limit first.
-const BODY = { limit: '10mb', verify: (request, _response, bytes) => (request.rawBody = bytes) };
+import { screenBody } from '../../functions/services/http.js';
+
+// As in Google's framework, so that an oversized body meets only our own limit.
+const BODY = { limit: '1024mb', verify: (request, _response, bytes) => (request.rawBody = bytes) };
 
 /** Serves exported functions from one process. The emulator starts a process for each concurrent request. */
 export function mountFunctions(functions, prefix = '') {
     const app = express().set('env', 'test');
+    app.use((request, _response, next) => {
+        screenBody(request);
+        next();
+    });
     app.use(
         express.json(BODY),
         express.urlencoded({ ...BODY, extended: true }),

@@ -2,14 +2,19 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 
 import { withSafeLog } from './log.js';
 import { Refusal } from './refusal.js';
+import { isTrustedProxy } from './settings.js';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 const MAX_BODY_DEPTH = 20;
+// Above the limit, so that a caller who is only a little over it still hears why.
+const MAX_CHUNKED_BYTES = 2 * MAX_BODY_BYTES;
 
 export const bearerOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
-/** Google's front end appends the true address last; the caller can forge the ones before it. */
-export const addressOf = (request) => request.headers['x-forwarded-for']?.split(',').at(-1).trim() ?? 'direct';
+export const forwardedFor = ({ headers }) => headers['x-forwarded-for']?.split(',').map((each) => each.trim()) ?? [];
+
+/** Each proxy appends the address that it heard from. Whatever precedes the last stranger's could be forged. */
+export const addressOf = (request) => forwardedFor(request).findLast((each) => !isTrustedProxy(each)) ?? 'direct';
 
 /** Resolves once the request has been answered, or its caller has hung up. */
 export const whenClosed = (request) => new Promise((resolve) => request.res?.once('close', resolve));
@@ -24,11 +29,41 @@ const someObject = (value, test, depth = 1) =>
     isObject(value) &&
     (test(value, depth) || Object.values(value).some((member) => someObject(member, test, depth + 1)));
 
-function bodyRefusal({ rawBody, body }) {
-    if (rawBody?.length > MAX_BODY_BYTES) {
-        return malformed('tooLarge', `A request holds at most ${MAX_BODY_BYTES / 1024} KB.`, { httpStatus: 413 });
+const tooLarge = () =>
+    malformed('tooLarge', `A request holds at most ${MAX_BODY_BYTES / 1024} KB.`, { httpStatus: 413 });
+
+function headerRefusal({ 'content-length': length, 'content-encoding': encoding }) {
+    if (length > MAX_BODY_BYTES) return tooLarge();
+    if (encoding && encoding.toLowerCase() !== 'identity') {
+        return malformed('compressed', 'Send the body uncompressed.', { httpStatus: 415 });
     }
-    if (someObject(body, (_object, depth) => depth > MAX_BODY_DEPTH)) {
+}
+
+const refusedUnread = new WeakMap();
+
+/**
+ * Google's framework inflates and parses up to 1 GB before any handler runs, and has no setting for less. This runs
+ * ahead of it. It hides an unwanted body from the parser, which leaves the handler to refuse it and Node to discard it.
+ */
+export function screenBody(request) {
+    const { headers } = request;
+    const refusal = headerRefusal(headers);
+    if (refusal) {
+        refusedUnread.set(request, refusal);
+        delete headers['content-length'];
+        delete headers['transfer-encoding'];
+    } else if (headers['transfer-encoding']) {
+        let bytes = 0;
+        const count = (chunk) => (bytes += chunk.length) > MAX_CHUNKED_BYTES && request.destroy();
+        // Listening any sooner would start the body flowing before the parser was there to read it.
+        request.once('resume', () => request.on('data', count));
+    }
+}
+
+function bodyRefusal(request) {
+    if (refusedUnread.has(request)) return refusedUnread.get(request);
+    if (request.rawBody?.length > MAX_BODY_BYTES) return tooLarge();
+    if (someObject(request.body, (_object, depth) => depth > MAX_BODY_DEPTH)) {
         return malformed('tooDeep', `A request is nested at most ${MAX_BODY_DEPTH} deep.`);
     }
 }
@@ -72,6 +107,12 @@ export const jsonHandler = (handle) => async (request, response) => {
         const { httpStatus = toHttpsError(error).httpErrorCode.status, ...details } = error.details;
         response.status(httpStatus).json({ error: { reason: error.reason, message: error.message, ...details } });
     }
+};
+
+/** A function's own address drops its name from the path, but Firebase Hosting and load balancers keep it. */
+export const withOrWithoutName = (name, handler) => (request, response) => {
+    if (request.url.startsWith(`/${name}/`)) request.url = request.url.slice(`/${name}`.length);
+    return handler(request, response);
 };
 
 /** Hands a request to the first `{ methods, path, handle(server, request, params) }` whose `path` pattern matches. */

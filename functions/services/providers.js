@@ -1,3 +1,5 @@
+import { initializeApp } from 'firebase-admin/app';
+
 import { SECOND_MS } from '../shared/time.js';
 
 export const PROVIDER_LIMIT_MS = 5 * SECOND_MS;
@@ -8,6 +10,8 @@ const PROVIDER_METHODS = { sms: ['send'], push: ['send'], mediaStore: ['put', 'g
 const FUNCTIONS_FOLDER = new URL('..', import.meta.url);
 
 async function importProviders(name) {
+    // The module may call `getMessaging()` or `getStorage()` as it loads.
+    initializeApp();
     try {
         return await import(name.startsWith('.') ? new URL(name, FUNCTIONS_FOLDER) : name);
     } catch (cause) {

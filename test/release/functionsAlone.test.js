@@ -14,6 +14,15 @@ const RUNNING = {
     MAIGADI_PUBLIC_URL: 'https://functions.example',
 };
 const SENDER = '{ send() {} }';
+const ORDINARY_PROVIDERS = `
+    import { getMessaging } from 'firebase-admin/messaging';
+    import { defineSecret } from 'firebase-functions/params';
+
+    const [messaging, smsKey] = [getMessaging(), defineSecret('SMS_KEY')];
+    export const sms = { send: () => smsKey.value() };
+    export const push = { send: (message) => messaging.sendEachForMulticast(message) };
+    export const mediaStore = { put() {}, get() {}, delete() {} };
+`;
 
 const run = promisify(execFile);
 const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'));
@@ -23,8 +32,9 @@ const scratch = mkdtempSync(join(tmpdir(), 'maigadi-functions-'));
 const [project, cwd] = [join(scratch, 'project'), join(scratch, 'uploaded')];
 after(() => rmSync(scratch, { recursive: true }));
 
+const isShipped = (path) => !/^(node_modules|\.env.*)$/.test(basename(path));
 for (const name of ['functions', 'package.json', 'package-lock.json']) {
-    cpSync(name, join(project, name), { recursive: true, filter: (path) => basename(path) !== 'node_modules' });
+    cpSync(name, join(project, name), { recursive: true, filter: isShipped });
 }
 for (const command of readJson('firebase.json').functions.predeploy) await run(command, { cwd: project, shell: true });
 renameSync(join(project, 'functions'), cwd);
@@ -56,8 +66,28 @@ test('it gets only the versions that the project has locked', () => {
 });
 
 test('it starts quietly with its settings and providers', async () => {
-    const all = `export const sms = ${SENDER}, push = ${SENDER}, mediaStore = { put() {}, get() {}, delete() {} };`;
-    assert.doesNotMatch((await load(RUNNING, all)).stderr, /ERROR|Not set up/);
+    assert.doesNotMatch((await load(RUNNING, ORDINARY_PROVIDERS)).stderr, /ERROR|Not set up/);
+    const ownStart = `import { initializeApp } from 'firebase-admin/app'; initializeApp(); ${ORDINARY_PROVIDERS}`;
+    assert.doesNotMatch((await load(RUNNING, ownStart)).stderr, /ERROR|Not set up/);
+});
+
+test('a deploy learns of the providers’ secrets, the sign-in API and the function behind Hosting', async (t) => {
+    writeFileSync(join(cwd, 'ours.js'), ORDINARY_PROVIDERS);
+    writeFileSync(join(cwd, '.env'), 'MAIGADI_PROVIDERS=./ours.js\n');
+    t.after(() => rmSync(join(cwd, '.env')));
+    // The Firebase CLI runs this program, and passes it nothing from the .env file.
+    const asked = { FUNCTIONS_CONTROL_API: 'true', FUNCTIONS_MANIFEST_OUTPUT_PATH: join(scratch, 'manifest.json') };
+    const env = { ...LOOPBACK_ENV, ...asked, GCLOUD_PROJECT: 'demo-alone' };
+    await run(process.execPath, ['node_modules/.bin/firebase-functions'], { cwd, env });
+
+    const { endpoints, requiredAPIs } = readJson(scratch, 'manifest.json');
+    for (const { secretEnvironmentVariables } of Object.values(endpoints)) {
+        assert.deepEqual(secretEnvironmentVariables, [{ key: 'MAIGADI_KEY' }, { key: 'SMS_KEY' }]);
+    }
+    assert.ok(requiredAPIs.some(({ api }) => api === 'iamcredentials.googleapis.com'));
+    for (const { function: target } of readJson('firebase.json').hosting.rewrites) {
+        assert.deepEqual(endpoints[target.functionId].region, [target.region]);
+    }
 });
 
 test('it does not start without its secret', async () => {

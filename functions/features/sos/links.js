@@ -13,7 +13,8 @@ const TOKEN_BYTES = 16;
 
 export const linkPath = (shareToken) => `shareLinks/${keyedHash('shareToken', shareToken)}`;
 
-export const linkUrl = (shareToken) => shareLink(settings().MAIGADI_PUBLIC_URL, shareToken);
+export const linkUrl = (shareToken) =>
+    shareLink(settings().MAIGADI_LINK_URL ?? settings().MAIGADI_PUBLIC_URL, shareToken);
 
 /** A session's own link, whose token the phone made. */
 export function saveLink(tx, session) {
