@@ -3,20 +3,24 @@ import Button from '../Button.jsx';
 import Notice from '../states/Notice.jsx';
 
 /**
- * The sheet of a `useSheetForm`. `children` are its fields, and `actions` go under Save. Closing it asks no question,
- * because a sheet covers the SOS button.
+ * The sheet of a `useSheetForm`. `children` are its fields, and `actions` go under them. Save is always in view.
+ * Closing it asks no question, because a sheet covers the SOS button.
  */
 export default function FormSheet({ form, title, actions, children }) {
+    const footer = (
+        <>
+            <Notice text={form.problem} />
+            <Button title="Save" busy={form.busy} onPress={form.submit} />
+        </>
+    );
     return (
-        <Sheet open={form.isOpen} title={title} onClose={form.close}>
+        <Sheet open={form.isOpen} title={title} footer={footer} onClose={form.close}>
             {form.restore && (
                 <Notice tone="accent" icon="history" text="Last time, you closed this without saving your changes.">
                     <Button kind="plain" size="small" title="Restore my changes" onPress={form.restore} />
                 </Notice>
             )}
             {children}
-            <Notice text={form.problem} />
-            <Button title="Save" busy={form.busy} onPress={form.submit} />
             {actions}
         </Sheet>
     );

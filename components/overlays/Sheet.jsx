@@ -15,7 +15,7 @@ const CLOSE_DRAG_PX = 90;
 const CLOSE_SPEED_PX_PER_SEC = 800;
 const SLIDE = { duration: SLIDE_MS, easing: Easing.out(Easing.cubic) };
 
-function OpenSheet({ title, undimmed, onClose, children }) {
+function OpenSheet({ title, undimmed, footer, onClose, children }) {
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
@@ -37,6 +37,7 @@ function OpenSheet({ title, undimmed, onClose, children }) {
         });
 
     const look = { backgroundColor: palette.sheet, borderColor: palette.hairline, marginTop: insets.top + SPACE.xl };
+    const clearance = { paddingBottom: insets.bottom + (footer ? SPACE.md : SPACE.gutter) };
     return (
         <Overlay label={title} undimmed={undimmed} onClose={close} style={styles.overlay}>
             <Animated.View style={[styles.sheet, look, slide]}>
@@ -50,17 +51,18 @@ function OpenSheet({ title, undimmed, onClose, children }) {
                 </GestureDetector>
                 <ScrollView
                     keyboardShouldPersistTaps="handled"
-                    contentContainerStyle={[styles.content, { paddingBottom: insets.bottom + SPACE.gutter }]}
+                    contentContainerStyle={[styles.content, !footer && clearance]}
                 >
                     {children}
                 </ScrollView>
+                {footer && <View style={[styles.footer, clearance, { borderColor: palette.hairline }]}>{footer}</View>}
                 <IconButton icon="close" label="Close" onPress={close} style={styles.close} />
             </Animated.View>
         </Overlay>
     );
 }
 
-/** A panel that rises from the foot of the screen. For one that holds a form, use `FormSheet`. */
+/** A panel that rises from the foot of the screen. Its `footer` never scrolls away. For a form, use `FormSheet`. */
 export default function Sheet({ open, ...sheet }) {
     return open ? <OpenSheet {...sheet} /> : null;
 }
@@ -80,5 +82,6 @@ const styles = StyleSheet.create({
     handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.capsule },
     title: { marginRight: 56 },
     close: { position: 'absolute', top: 22, right: SPACE.gutter },
-    content: { gap: SPACE.lg, paddingHorizontal: SPACE.gutter },
+    content: { gap: SPACE.lg, paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.lg },
+    footer: { gap: SPACE.md, paddingTop: SPACE.md, paddingHorizontal: SPACE.gutter, borderTopWidth: 1 },
 });
