@@ -16,6 +16,8 @@ import { withSafeLog } from './services/log.js';
 import { declaredSecrets, REGION, warmInstances } from './services/settings.js';
 import { createStore } from './services/store.js';
 
+// The default, 256, leaves Node 24 almost no room for a burst of requests.
+export const MEMORY_MIB = 512;
 // Devices hold requests open, which is cheap only when many share an instance.
 export const DEVICE_CONCURRENCY = 1000;
 const DEVICE_TIMEOUT_SEC = MAX_WAIT_SEC + 60;
@@ -34,7 +36,7 @@ export function firebaseServices() {
 }
 
 export function functionsOf(server) {
-    const plain = { region: REGION, secrets: declaredSecrets() };
+    const plain = { region: REGION, memory: `${MEMORY_MIB}MiB`, secrets: declaredSecrets() };
     const warm = { ...plain, minInstances: warmInstances };
     const guarded = (actions) => (data, request, claims) =>
         runAction(server, actions, { idToken: bearerOf(request), claims, data });
@@ -47,7 +49,7 @@ export function functionsOf(server) {
         owner: callable(plain, guarded(server.actions)),
         sos: callable(warm, guarded(server.sosActions)),
         device: onRequest(
-            { ...warm, concurrency: DEVICE_CONCURRENCY, memory: '512MiB', timeoutSeconds: DEVICE_TIMEOUT_SEC },
+            { ...warm, concurrency: DEVICE_CONCURRENCY, timeoutSeconds: DEVICE_TIMEOUT_SEC },
             withOrWithoutName('device', serveDevices),
         ),
         s: onRequest(plain, withOrWithoutName('s', servePage)),

@@ -11,11 +11,9 @@ import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
 import { LOOPBACK_ENV, SERVER_ENV } from '../../dev/launcher/environment.js';
-import { functionsOf } from '../../functions/createFunctions.js';
-import { createServer } from '../../functions/createServer.js';
+import { MEMORY_MIB } from '../../functions/createFunctions.js';
 
 const FRAMEWORK = 'node_modules/.bin/functions-framework';
-const DEFAULT_MIB = 256;
 // Google's buildpack caps the heap at this much less than the instance's memory.
 const HEADROOM_MIB = 64;
 const PRINT_PEAK = 'data:text/javascript,process.on("exit", () => console.log("peak", process.resourceUsage().maxRSS))';
@@ -23,11 +21,11 @@ const PRINT_PEAK = 'data:text/javascript,process.on("exit", () => console.log("p
 const NINE_MB = Buffer.from(`{"data":${'['.repeat(4.5e6)}${']'.repeat(4.5e6)}}`);
 const CHUNKED = { 'Transfer-Encoding': 'chunked' };
 
-async function startFunction(t, name, memoryMib) {
+async function startFunction(t, name) {
     const folder = mkdtempSync(join(tmpdir(), 'maigadi-'));
     // Given a port, the framework would listen on every interface.
     const socketPath = join(folder, 'socket');
-    const flags = [`--max-old-space-size=${memoryMib - HEADROOM_MIB}`, `--import=${PRINT_PEAK}`];
+    const flags = [`--max-old-space-size=${MEMORY_MIB - HEADROOM_MIB}`, `--import=${PRINT_PEAK}`];
     const env = { ...LOOPBACK_ENV, ...SERVER_ENV, FUNCTION_TARGET: name, PORT: socketPath };
     const child = spawn(process.execPath, [...flags, FRAMEWORK, '--source=functions'], { env });
     t.after(() => (child.kill(), rmSync(folder, { recursive: true })));
@@ -53,8 +51,7 @@ const skip = !existsSync(FRAMEWORK) && 'the framework does not install on this v
 
 for (const [name, usualReason] of Object.entries({ sos: 'signedOut', device: 'badSecret' })) {
     test(`${name} survives 9 MB nested bodies from a stranger, however they are sent`, { skip }, async (t) => {
-        const memoryMib = Number(functionsOf(createServer({}))[name].__endpoint.availableMemoryMb) || DEFAULT_MIB;
-        const { reasonFor, stopForPeakMib } = await startFunction(t, name, memoryMib);
+        const { reasonFor, stopForPeakMib } = await startFunction(t, name);
 
         const manyAtOnce = await Promise.all(Array.from({ length: 20 }, () => reasonFor(NINE_MB)));
         assert.deepEqual(new Set(manyAtOnce), new Set(['tooLarge']));
@@ -66,7 +63,7 @@ for (const [name, usualReason] of Object.entries({ sos: 'signedOut', device: 'ba
         assert.equal(await reasonFor('{"data":{}}', CHUNKED), usualReason);
         assert.equal(await reasonFor('{"data":{}}'), usualReason);
         const peakMib = await stopForPeakMib();
-        t.diagnostic(`${Math.round(peakMib)} of ${memoryMib} MiB at the peak`);
-        assert.ok(peakMib < memoryMib);
+        t.diagnostic(`${Math.round(peakMib)} of ${MEMORY_MIB} MiB at the peak`);
+        assert.ok(peakMib < MEMORY_MIB);
     });
 }
