@@ -1,3 +1,5 @@
+import { fileURLToPath } from 'node:url';
+
 import { defineConfig } from '@playwright/test';
 
 import { chromiumOptions } from './test/support/chromium.js';
@@ -13,9 +15,9 @@ export default defineConfig({
     timeout: 180_000,
     expect: { timeout: 20_000 },
     forbidOnly: Boolean(process.env.CI),
-    // A busy machine can stall an emulator past a wait. A flow that needs its retry is still listed as flaky.
+    // A busy machine can stall an emulator past a wait. `.ci/run` ends by naming each flow that needed its retry.
     retries: process.env.CI ? 1 : 0,
-    reporter: 'list',
+    reporter: [['list'], [fileURLToPath(new URL('test/support/RetryReporter.js', import.meta.url))]],
     use: {
         viewport: { width: 390, height: 844 },
         colorScheme: 'dark',
