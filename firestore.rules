@@ -36,9 +36,10 @@ service cloud.firestore {
         match /users/{uid} {
             allow get: if isOwner(uid);
             allow update: if isOwner(uid)
-                && changesOnly(['displayName', 'theme', 'notificationDefaults'])
+                && changesOnly(['displayName', 'theme', 'notificationDefaults', 'outageWaitHours'])
                 && isText(request.resource.data.displayName, 0)
                 && request.resource.data.theme in ['light', 'dark', 'system']
+                && request.resource.data.get('outageWaitHours', 0) in [0, 1, 6]
                 && isChannelChoice(request.resource.data.notificationDefaults);
 
             // How a phone learns that it must give the PIN, or that it was signed out.
@@ -56,7 +57,7 @@ service cloud.firestore {
 
             match /{collection}/{id} {
                 allow read: if isOwner(uid)
-                    && collection in ['devices', 'activity', 'contacts', 'checkIns', 'phones', 'sosSessions'];
+                    && collection in ['devices', 'activity', 'incidents', 'contacts', 'checkIns', 'phones', 'sosSessions'];
             }
 
             match /devices/{deviceId}/{collection}/{id} {

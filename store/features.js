@@ -3,6 +3,7 @@ import { camerasFeature } from '../features/cameras/index.js';
 import { contactsFeature } from '../features/contacts/index.js';
 import { detectorsFeature } from '../features/detectors/index.js';
 import { devicesFeature } from '../features/devices/index.js';
+import { incidentsFeature } from '../features/incidents/index.js';
 import { locksFeature } from '../features/locks/index.js';
 import { mediaFeature } from '../features/media/index.js';
 import { notificationsFeature } from '../features/notifications/index.js';
@@ -37,6 +38,7 @@ export const features = [
     contactsFeature,
     detectorsFeature,
     devicesFeature,
+    incidentsFeature,
     locksFeature,
     mediaFeature,
     notificationsFeature,

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 
 import { EmergencyContext } from '../../components/screen/EmergencyContext.js';
 import SignOutRow from '../../features/account/components/SignOutRow.jsx';
-import AlarmBanner from '../../features/detectors/components/AlarmBanner.jsx';
-import AlarmOpener from '../../features/detectors/components/AlarmOpener.jsx';
+import AlarmBanner from '../../features/incidents/components/AlarmBanner.jsx';
+import AlarmOpener from '../../features/incidents/components/AlarmOpener.jsx';
 import NoticeOpener from '../../features/notifications/components/NoticeOpener.jsx';
 import NewPhoneScreen from '../../features/phones/components/NewPhoneScreen.jsx';
 import SosBanner from '../../features/sos/components/SosBanner.jsx';

@@ -1,1 +1,1 @@
-export { default } from '../../features/detectors/components/AlarmScreen.jsx';
+export { default } from '../../features/incidents/components/AlarmScreen.jsx';

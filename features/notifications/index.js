@@ -2,11 +2,15 @@ import { limit, orderBy } from 'firebase/firestore';
 
 import { claimPushToken, followReach } from './services/reach.js';
 import { ACTIVITY_PAGE_ROWS, activityReceived, activitySlice, pushSlice, trayPromptSlice } from './slice.js';
-import { reachConcerns } from './utils/concerns.js';
+import { reachConcerns, unreadConcerns } from './utils/concerns.js';
+import { outageTag } from '../../functions/shared/outages.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { watchList } from '../../services/liveData.js';
+import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
 import { noticeTapped, pushArrived } from '../../services/pushService.js';
+import { selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
+import { isSilentAtHome } from '../devices/utils/concerns.js';
 
 const watchActivity = ({ uid, store }) =>
     watchList(userPath(uid, 'activity'), [orderBy('at', 'desc'), limit(ACTIVITY_PAGE_ROWS)], (list) =>
@@ -16,7 +20,7 @@ const watchActivity = ({ uid, store }) =>
 function receivePushes({ store }) {
     function receive({ data = {}, ...message }) {
         store.dispatch(pushArrived(data));
-        // The detectors feature rings for an alarm, once, whether the push or the listener brings it first.
+        // The incidents feature rings for an alarm, once, whether the push or the listener brings it first.
         if (data.level !== 'alarm') platform.localNotifications.show({ ...message, data });
     }
     const stop = platform.push?.onMessage(receive);
@@ -25,13 +29,21 @@ function receivePushes({ store }) {
 
 const receiveTaps = ({ store }) => platform.localNotifications.onTap((data) => store.dispatch(noticeTapped(data)));
 
+/** The power's return sends no push, so the app takes the last one down once the server says that all are back. */
+function withdrawOldOutage({ store }) {
+    const startedAt = Date.now();
+    const areAllBack = (state) =>
+        selectDevicesUpdatedAt(state) >= startedAt && !selectDevices(state).some(isSilentAtHome);
+    return observe(store, areAllBack, (allBack) => allBack && platform.localNotifications.withdraw(outageTag('home')));
+}
+
 export const notificationsFeature = {
     slices: [
         { slice: activitySlice, version: 1 },
         { slice: trayPromptSlice, version: 1, outlastsDistrust: true },
         { slice: pushSlice, outlastsDistrust: true },
     ],
-    whileSignedIn: [watchActivity, receivePushes, receiveTaps, followReach],
+    whileSignedIn: [watchActivity, receivePushes, receiveTaps, withdrawOldOutage, followReach],
     evenUntrusted: claimPushToken,
-    concerns: reachConcerns,
+    concerns: [reachConcerns, unreadConcerns],
 };

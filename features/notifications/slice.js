@@ -5,11 +5,15 @@ import { selectProfile } from '../../services/session.js';
 
 export const ACTIVITY_PAGE_ROWS = 50;
 
-/** The newest page of Activity. */
+/** The newest page of Activity, and the entries that were read on this phone by tapping their push. */
 export const activitySlice = createSlice({
     name: 'activity',
-    initialState: { list: [], updatedAt: null },
-    reducers: { activityReceived: (_state, { payload: { list, at } }) => ({ list, updatedAt: at }) },
+    initialState: { list: [], updatedAt: null, tappedIds: [] },
+    reducers: { activityReceived: (state, { payload: { list, at } }) => ({ ...state, list, updatedAt: at }) },
+    extraReducers: (builder) =>
+        builder.addCase(noticeTapped, (state, { payload: { entryId } }) => {
+            if (entryId) state.tappedIds = [...state.tappedIds, entryId].slice(-ACTIVITY_PAGE_ROWS);
+        }),
 });
 
 /** Whether a push can reach this phone, and the tapped notice that is waiting for its screen. */
@@ -41,4 +45,7 @@ export const selectActivity = (state) => state.activity;
 
 export const selectReadAt = (state) => selectProfile(state)?.activityReadAt ?? 0;
 
-export const selectUnreadCount = (state) => state.activity.list.filter(({ at }) => at > selectReadAt(state)).length;
+export const selectUnread = (state) =>
+    state.activity.list.filter(({ id, at }) => at > selectReadAt(state) && !state.activity.tappedIds.includes(id));
+
+export const selectUnreadCount = (state) => selectUnread(state).length;

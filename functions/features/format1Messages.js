@@ -85,16 +85,13 @@ async function onOutcomes(tx, { ownerId, about: old }, [{ outcome }]) {
     await heir.onOutcomes(tx, { ownerId: payload.userId, about: payload }, [{ recipient, outcome }]);
 }
 
-function send(tx, type, { ownerId, ...old }) {
+function send(tx, { ownerId, ...old }) {
     const { channel, to, phoneId, exceptPhoneId, queuedAt, giveUpMs } = old;
     const recipient = to ? { channel, phone: to } : { channel, uid: ownerId, phoneId, exceptPhoneId };
-    tx.send(type, { ownerId, about: old, to: [recipient], queuedAt, giveUpMs });
+    tx.send('format1', { ownerId, about: old, to: [recipient], queuedAt, giveUpMs });
 }
 
-/** Sends finished words, in format 1's fields, whether or not they are still true. */
-export const sendWorded = (tx, message) => send(tx, 'worded', message);
-
 export const format1Messages = {
-    tasks: { message: (tx, old) => send(tx, 'format1', old) },
-    messages: { format1: { compose, onOutcomes }, worded: { compose: (_tx, { about }) => about, onOutcomes } },
+    tasks: { message: send },
+    messages: { format1: { compose, onOutcomes } },
 };

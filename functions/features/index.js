@@ -5,6 +5,7 @@ import { detectors } from './detectors/index.js';
 import { devices } from './devices/index.js';
 import { format1Messages } from './format1Messages.js';
 import { hardware } from './hardware/index.js';
+import { incidents } from './incidents/index.js';
 import { locks } from './locks/index.js';
 import { notifications } from './notifications/index.js';
 import { phones } from './phones/index.js';
@@ -28,6 +29,7 @@ export const features = [
     devices,
     format1Messages,
     hardware,
+    incidents,
     locks,
     notifications,
     phones,

@@ -20,6 +20,8 @@ export const sensitivitySchema = z.enum(Object.keys(SENSITIVITIES));
 
 export const LOW_BATTERY_PCT = 20;
 
+export const nameAndPlace = ({ name, place }) => (place ? `${name} (${place})` : name);
+
 export const supports = (device, capability) => device.capabilities.includes(capability);
 
 export const isBatteryLow = (device) => device.batteryPct !== null && device.batteryPct < LOW_BATTERY_PCT;

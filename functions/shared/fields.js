@@ -29,8 +29,10 @@ export const optionalNameSchema = z
 
 export const nameSchema = optionalNameSchema.min(1, 'Enter a name.');
 
+export const LATEST_TIME = Date.UTC(2200, 0);
+
 /** Every stored or sent time is milliseconds since 1970. */
-export const timeSchema = z.int().min(0).max(Date.UTC(2200, 0));
+export const timeSchema = z.int().min(0).max(LATEST_TIME);
 
 export const latSchema = z.number().min(-90).max(90);
 export const lngSchema = z.number().min(-180).max(180);

@@ -7,7 +7,7 @@ import { foldLatin } from './foldLatin.js';
 import { FRESH_FIX_MS } from './sos.js';
 import { ageInWords, lagosMoment } from './time.js';
 
-const PART_CHARS = 160;
+export const PART_CHARS = 160;
 const CUT_NAME_CHARS = 35;
 const TITLE = /^(mr|mrs|ms|miss|dr|prof|engr|barr|chief|pastor|rev|alh|alhaji|alhaja|hajiya|hajia|mallam|malam)\.?$/i;
 

@@ -38,6 +38,12 @@ test('7. Gas alarm', async ({ app, addDevice, phone }) => {
     await app.sees('Gas alarm: Cooker');
     expect(await ringing(app)).toEqual([]);
     await app.tap(/^Gas alarm: Cooker/);
+    await app.look('alarm-dismissed');
+    await app.tap('See who was told');
+    await app.sees(/Saw it at \d\d:\d\d/);
+    await app.look('incident-active');
+    await app.tap('Back');
+    await app.tap(/^Gas alarm: Cooker/);
     await app.tap('Dismiss alert');
     await app.tap('Back');
     await app.page.reload();

@@ -52,7 +52,15 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
 
     const thief = await credentialsOf(second);
     const logs = [`${lock.id}/passwords`, `${lock.id}/accessEvents`, `${car.id}/tracks`, `${car.id}/trips`, car.id];
-    const lists = ['devices', 'contacts', 'activity', 'sosSessions', 'phones', ...logs.map((log) => `devices/${log}`)];
+    const lists = [
+        'devices',
+        'contacts',
+        'activity',
+        'incidents',
+        'sosSessions',
+        'phones',
+        ...logs.map((log) => `devices/${log}`),
+    ];
     for (const path of [userPath(owner.uid), ...lists.map((list) => userPath(owner.uid, list))]) {
         expect([await owner.readStatus(path), await thief.readStatus(path)], path).toEqual([200, 403]);
     }

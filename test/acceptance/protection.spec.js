@@ -1,5 +1,8 @@
+import { episodeId } from '../../functions/shared/detectors.js';
 import { bringForward } from '../support/bringForward.js';
+import { changeField, documentsIn } from '../support/emulatorData.js';
 import { expect } from '../support/fixtures.js';
+import { credentialsOf } from '../support/phoneCredentials.js';
 import { CONTACT_NAME, test } from '../support/sosFixtures.js';
 
 test.use({ permissions: ['geolocation', 'camera', 'microphone'] });
@@ -14,6 +17,15 @@ async function follow(app, row) {
     await app.tap(row);
 }
 
+/** Makes every text of an incident's ladder fall due now. */
+async function hurryTexts(app, id) {
+    const user = `users/${(await credentialsOf(app)).uid}`;
+    const [{ fields }] = await documentsIn(user, 'incidents');
+    for (const person of fields.people.arrayValue.values) person.mapValue.fields.textAt = { integerValue: Date.now() };
+    await changeField(`${user}/incidents/${id}`, 'people', fields);
+    await bringForward('incidents.due', id);
+}
+
 test('the pill lists what is wrong, worst first, and is green only when all is put right', async ({
     app,
     sos,
@@ -25,7 +37,7 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await sos.setPhone({ permission: 'none' });
     await app.page.evaluate(() => localStorage.setItem('tray:blocked', 'yes'));
     await app.page.reload();
-    await pillSays(app, 'Check Cooker +6 more');
+    await pillSays(app, 'Check Cooker +7 more');
     await expect(app.text('Notifications are off')).toHaveCount(1);
     await app.look('protection-pill');
 
@@ -33,6 +45,7 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await expect(rows(app)).toContainText([
         'Cooker: Fault',
         'Ilẹ̀kùn Olúwatóbilọ́ba Adéyẹmí: Jammed',
+        'Unread alert: Lock jammed',
         'Notifications are off',
         'No SOS contacts',
         'Location is not allowed',
@@ -55,6 +68,9 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await expect(app.button('Add contact')).toBeVisible();
     await sos.getReady();
     await app.tap('Home');
+    await pillSays(app, 'Unread alert: Lock jammed');
+    await follow(app, /^Unread alert/);
+    await app.tap('Back');
     await pillSays(app, 'Nothing needs you');
     await app.tap(/^Protection: /);
     await app.sees('Every device is reporting');
@@ -68,6 +84,13 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await follow(app, /^Cooker: Gas alarm/);
     await app.sees('Touch no switch.');
     await gas.change({ alarm: false });
+    await expect(app.button(/^Protection: Cooker went off at .* Check the place/)).toBeVisible();
+    await follow(app, /^Cooker: Gas alarm at/);
+    await app.tap('Mark as checked');
+    await app.look('incident-check');
+    await app.tap('Yes, it is safe');
+    await app.sees('Somebody looked at the place');
+    await app.tap('Back');
     await pillSays(app, 'Nothing needs you');
     await app.goOffline();
     await pillSays(app, 'Cannot check now');
@@ -98,12 +121,20 @@ test('an alarm that nobody sees goes to the chosen neighbour, and a deleted one 
     await gas.change({ alarm: true });
     await app.sees('Touch no switch.');
     expect(await sos.texts()).toEqual([]);
-    await bringForward('detectors.neighbourDue', `${gas.id}:`);
+    await hurryTexts(app, episodeId(gas.id, 1));
     await expect.poll(sos.texts).toEqual([expect.stringMatching(/Gas alarm: Cooker \(Kitchen\) .* Amina Okafor/)]);
     await gas.change({ alarm: false });
     await app.tap('Back');
     await app.tap(/^Activity/);
     await app.sees(`${CONTACT_NAME} was texted`);
+    await app.tap(/^Gas alarm/);
+    for (const words of ['The alarm has stopped', 'Text sent at', 'Not seen yet']) await app.sees(words);
+    await app.look('incident-unseen');
+    for (const name of ['I have seen this', 'Mark as checked', 'Yes, it is safe']) await app.tap(name);
+    await app.sees('All-clear text sent at');
+    expect((await sos.texts()).at(-1)).toContain('All clear');
+    await app.look('incident-ended', app.text('All-clear text sent at').last());
+    await app.tap('Back');
 
     await app.tap('Back');
     await app.tap('Contacts');

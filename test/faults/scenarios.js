@@ -17,6 +17,7 @@ import { traccarCuts } from './stories/traccarCuts.js';
  */
 export const SCENARIOS = [
     { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins] },
+    { name: 'wavering', stormMin: 25, stories: [alarms, hookAlarms, neighbour] },
     { name: 'road', stormMin: 4, stories: [engineCuts, traccarCuts, sparePhone] },
     { name: 'sos', stormMin: 5, stories: [sos, duress, evidence] },
     { name: 'checkIn', stormMin: 70, stories: [checkIns, duress] },

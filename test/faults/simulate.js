@@ -1,4 +1,5 @@
 import { scenarioOf } from './scenarios.js';
+import { messages } from './stories/messages.js';
 import { createWorld } from './world/index.js';
 import { signInOwner } from './world/owner.js';
 import { MESSAGE_TASK } from '../../functions/services/outbox.js';
@@ -20,7 +21,7 @@ async function live(world, scenario) {
     note(`Scenario: ${scenario.name}`);
     world.owner = await signInOwner(world);
     const stories = [];
-    for (const begin of scenario.stories) stories.push((await begin(world)) ?? {});
+    for (const begin of [messages, ...scenario.stories]) stories.push((await begin(world)) ?? {});
 
     weather.stormy = true;
     events.emit('storm');

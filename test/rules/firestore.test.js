@@ -23,14 +23,14 @@ const under = (parent, collections) => collections.map((name) => `${parent}${nam
 const OWNER_READS = [
     USER,
     DEVICE,
-    ...under(`${USER}/`, ['activity', 'contacts', 'checkIns', 'phones', 'sosSessions']),
+    ...under(`${USER}/`, ['activity', 'incidents', 'contacts', 'checkIns', 'phones', 'sosSessions']),
     ...under(`${DEVICE}/`, ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands']),
     ...under(`${USER}/sosSessions/one/`, ['trail', 'evidence']),
 ];
 const SERVER_ONLY = [
     'vaults/ada',
     'vaults/ada/devices/door/pinTables/guests',
-    ...under('vaults/ada/', ['devices', 'outages', 'receipts', 'sosSenders']),
+    ...under('vaults/ada/', ['devices', 'openIncidents', 'outages', 'receipts', 'sosSenders']),
     ...under('', [
         'announcements',
         'deviceKeys',
@@ -88,7 +88,12 @@ for (const [who, db] of Object.entries(callers)) {
 
 test('only the owner writes their preferences', async () => {
     const preferences = {
-        [USER]: { displayName: 'Ọláṣùbọ̀mí', theme: 'dark', notificationDefaults: { ...channels, sms: true } },
+        [USER]: {
+            displayName: 'Ọláṣùbọ̀mí',
+            theme: 'dark',
+            outageWaitHours: 6,
+            notificationDefaults: { ...channels, sms: true },
+        },
         [DEVICE]: { name: 'ọ'.repeat(60), place: 'Yard', channels: { ...channels, push: false } },
     };
     for (const [who, db] of Object.entries(callers)) {
@@ -116,6 +121,7 @@ test('an owner cannot take a role or plan, change identity, write device state o
             { endsByPinOnly: false },
             { beaconIds: ['door'] },
             { theme: 'pink' },
+            { outageWaitHours: 9999 },
             { displayName: 'x'.repeat(61) },
             { notificationDefaults: { push: true } },
         ],

@@ -1,5 +1,6 @@
 import { newNumber } from './numbers.js';
 import { newKey, sosIdentity } from './sosClient.js';
+import { episodeId } from '../../functions/shared/detectors.js';
 import { DAY_MS, MINUTE_MS } from '../../functions/shared/time.js';
 
 export const SAFETY_PIN = '7391';
@@ -64,6 +65,7 @@ export async function exerciseEveryFeature(owner, { now, mediaStore }) {
 
     const detector = await owner.addDevice({ kind: 'gasDetector', name: 'Kitchen gas' });
     for (const status of ['alarm', 'normal']) await detector.sync({ state: { status } });
+    await owner.call('incidents.markSeen', { incidentId: episodeId(detector.id, 1), round: 1, dismissed: false });
     await owner.call('detectors.setSensitivity', { deviceId: detector.id, sensitivity: 'high' });
 
     const lock = await addLockWithGuest(owner, now());

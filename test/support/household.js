@@ -1,7 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
 import { transact } from '../../functions/services/transact.js';
+import { describeEntry } from '../../functions/shared/events/index.js';
 import { userPath } from '../../functions/shared/paths.js';
+
+/** An account's Activity, oldest first, each entry with the words that the app would give it. */
+export async function activityOf(world, uid, deviceId) {
+    const entries = await world.list(userPath(uid, 'activity'), { orderBy: ['at'] });
+    return entries
+        .filter((entry) => !deviceId || entry.deviceId === deviceId)
+        .map((entry) => ({ ...entry, ...describeEntry(entry) }));
+}
 
 /** A new owner on the test server `world`, with a phone that takes push, and all that they have been told. */
 export async function newHousehold(world, registration = { pushToken: randomUUID() }) {
@@ -14,8 +23,16 @@ export async function newHousehold(world, registration = { pushToken: randomUUID
             await transact(world.server, async (tx) =>
                 tx.set(device.path, { ...(await tx.get(device.path)), channels }),
             );
+        const incident = async () =>
+            world.read(userPath(owner.uid, 'incidents', (await device.read()).detector.incidentId));
+        async function see({ dismissed = false } = {}) {
+            const { id: incidentId, round } = await incident();
+            await owner.call('incidents.markSeen', { incidentId, round, dismissed });
+        }
         return {
             ...device,
+            incident,
+            see,
             report: (status, order) => device.sync({ ...order, state: { status } }),
             detector: async () => (await device.read()).detector,
         };
@@ -26,7 +43,8 @@ export async function newHousehold(world, registration = { pushToken: randomUUID
         addDevice,
         pushes: () => world.push.to(owner.phone),
         texts: () => world.sms.to(owner.phone).map(({ body }) => body),
-        activity: () => world.list(userPath(owner.uid, 'activity'), { orderBy: ['at'] }),
+        activity: () => activityOf(world, owner.uid),
+        incidents: () => world.list(userPath(owner.uid, 'incidents'), { orderBy: ['startedAt'] }),
     };
 }
 

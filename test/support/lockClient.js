@@ -1,3 +1,4 @@
+import { activityOf } from './household.js';
 import { DAY_MS } from '../../functions/shared/time.js';
 
 /** A six-digit lock on `owner`'s account in a test server's `world`, with both ends of its PIN sync. */
@@ -38,7 +39,7 @@ export async function addLock(world, owner) {
         table: () => world.read(`vaults/${owner.uid}/devices/${device.id}/pinTables/guests`),
         doubts: async () => (await device.read()).lock.doubts.map(({ name }) => name),
         async alerts() {
-            const entries = await world.list(`users/${owner.uid}/activity`, { where: [['deviceId', '==', device.id]] });
+            const entries = await activityOf(world, owner.uid, device.id);
             return entries
                 .filter(({ level }) => level === 'security')
                 .map(({ title }) => title)

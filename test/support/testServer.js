@@ -80,7 +80,7 @@ export async function startTestServer(overrides = {}) {
         pass: time.pass,
         loseTimers: time.loseTimers,
         sweep: () => functions.sweep.run(),
-        list: async (path, options) => (await store.query(path, options)).map(({ data }) => data),
+        list: async (path, options) => (await (overrides.store ?? store).query(path, options)).map(({ data }) => data),
         async stop() {
             listener.close().closeAllConnections();
             await deleteApp(getApp());

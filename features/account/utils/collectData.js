@@ -4,6 +4,7 @@ import { userPath } from '../../../functions/shared/paths.js';
 export const OWNER_COLLECTIONS = {
     devices: ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands'],
     activity: [],
+    incidents: [],
     contacts: [],
     checkIns: [],
     phones: [],

@@ -1,31 +1,18 @@
-import { adviceFor, alertTimes, detectorStatus } from './detectorStatus.js';
-import { alarmTitle } from '../../../functions/shared/detectors.js';
+import { adviceFor, detectorStatus } from './detectorStatus.js';
 import { selectDevices } from '../../devices/slice.js';
 import { concernsAbout } from '../../devices/utils/concerns.js';
-import { selectAlarms } from '../selectors.js';
-
-const alarmConcern = (alarm, now) => ({
-    type: 'emergency',
-    key: `${alarm.deviceId}:alarm`,
-    icon: 'alarm-light-outline',
-    title: `${alarm.name}: ${alarmTitle(alarm)}`,
-    brief: 'Not safe right now',
-    detail: `${alertTimes(alarm, now)}. Get everyone out.`,
-    remedy: 'See what to do',
-    route: '/alarm',
-});
+import { selectAlarms } from '../../incidents/selectors.js';
 
 function checkDetector(device, now) {
     const { tone, words } = detectorStatus(device, now);
-    return concernsAbout(device, {
-        status: tone === 'caution' && { type: 'unmonitored', words, detail: adviceFor(device) },
-    });
+    const concern = tone === 'caution' && { type: 'unmonitored', words, detail: adviceFor(device) };
+    return concernsAbout(device, { [device.online ? 'status' : 'silence']: concern });
 }
 
-/** An alarm that only a push has told of counts too, though its detector may not be among the devices. */
+/** A detector that is in alarm is listed with the incidents instead. */
 export function detectorConcerns(state, now) {
     const alarms = selectAlarms(state);
-    const isCalm = ({ id, detector }) => detector && !alarms.some(({ deviceId }) => deviceId === id);
-    const calm = selectDevices(state).filter(isCalm);
-    return [...alarms.map((alarm) => alarmConcern(alarm, now)), ...calm.flatMap((one) => checkDetector(one, now))];
+    return selectDevices(state)
+        .filter(({ id, detector }) => detector && !alarms.some(({ deviceId }) => deviceId === id))
+        .flatMap((device) => checkDetector(device, now));
 }

@@ -1,18 +1,8 @@
-import { alarmOf, alarmTitle } from '../../../functions/shared/detectors.js';
 import { isBatteryLow } from '../../../functions/shared/devices.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { connectionStatus } from '../../devices/utils/describe.js';
-
-export function alertTimes({ since, lostAt, test }, now) {
-    const began = `${test ? 'Tested' : 'Alarm'} at ${lagosMoment(since, now)}`;
-    return lostAt ? `${began}, contact lost ${lagosMoment(lostAt, now)}` : began;
-}
-
-export const standingAlarm = (device) =>
-    device.detector?.status === 'alarm'
-        ? { ...alarmOf(device), lostAt: device.online || reportsAlarmsOnly(device) ? null : device.lastSeenAt }
-        : null;
+import { alarmTitle, alertTimes, standingAlarm } from '../../incidents/utils/alarms.js';
 
 /** The `headline`, where there is one, heads the detector's screen, which gives the times apart. */
 export function detectorStatus(device, now, alarm = standingAlarm(device)) {
@@ -34,7 +24,8 @@ export function detectorStatus(device, now, alarm = standingAlarm(device)) {
 }
 
 function adviceWithoutHeartbeat({ detector, lastSeenAt }) {
-    if (detector.status === 'alarm') return 'This stays until the alarm itself says that it has stopped.';
+    if (detector.status === 'alarm')
+        return 'It has not said that it has stopped. If it is silent and the place is safe, mark it as checked.';
     if (!lastSeenAt) return 'Give it its addresses, then press its test button. Device settings has new ones.';
     return 'Maigadi cannot tell when its power or the Wi-Fi fails. Press its test button every week.';
 }

@@ -1,5 +1,7 @@
 import { connectionStatus, deviceRoute } from './describe.js';
 import { DEVICE_KINDS, isBatteryLow } from '../../../functions/shared/devices.js';
+import { areaOf, cutBy } from '../../../functions/shared/outages.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
 import { KIND_LOOKS } from '../constants.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../slice.js';
 
@@ -45,6 +47,39 @@ const checkDevice = (device) =>
         },
     });
 
-/** What can be wrong with a device of any kind. */
-export const deviceConcerns = (state) =>
-    selectDevicesUpdatedAt(state) ? selectDevices(state).flatMap(checkDevice) : null;
+export const isSilentAtHome = (device) =>
+    areaOf(device) === 'home' && hasHeartbeat(device) && !device.online && Boolean(device.lastSeenAt);
+
+/** Groups the silent devices of the home by the cut that took them. */
+function cutsAmong(devices) {
+    const silent = devices.filter((device) => isSilentAtHome(device) && device.detector?.status !== 'alarm');
+    const cuts = [];
+    for (const device of silent.sort((one, other) => one.lastSeenAt - other.lastSeenAt)) {
+        if (cuts.length > 0 && device.lastSeenAt <= cutBy(cuts.at(-1))) cuts.at(-1).push(device);
+        else cuts.push([device]);
+    }
+    return cuts;
+}
+
+function powerCutConcern(devices, now) {
+    const since = lagosMoment(devices[0].lastSeenAt, now);
+    const hasDetector = devices.some(({ detector }) => detector);
+    const risk = hasDetector ? 'An alarm there will not reach your phone.' : 'No alert can come from them.';
+    return {
+        type: hasDetector ? 'unmonitored' : 'silent',
+        key: `${devices[0].id}:powerCut`,
+        replaces: devices.map(({ id }) => `${id}:silence`),
+        icon: 'power-plug-off-outline',
+        title: `${devices.length} devices have been offline since ${since}. The power may be out`,
+        detail: `${devices.map(({ name }) => name).join(', ')}. ${risk}`,
+        remedy: 'Choose which power cuts you are told of',
+        route: '/notifications',
+    };
+}
+
+/** What can be wrong with a device of any kind, and with several at once. */
+export function deviceConcerns(state, now) {
+    if (!selectDevicesUpdatedAt(state)) return null;
+    const cuts = cutsAmong(selectDevices(state)).filter((devices) => devices.length > 1);
+    return [...cuts.map((devices) => powerCutConcern(devices, now)), ...selectDevices(state).flatMap(checkDevice)];
+}

@@ -8,9 +8,11 @@ import IconBadge from '../../../components/IconBadge.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
+import { describeEntry, EVENT_TYPES } from '../../../functions/shared/events/index.js';
 import { lagosClock } from '../../../functions/shared/time.js';
 import { goTo } from '../../../services/navigation.js';
-import { selectNoticeRoute } from '../utils/noticeRoute.js';
+import { selectDevice } from '../../devices/slice.js';
+import { selectEntryRoute } from '../utils/noticeRoute.js';
 
 const LOOKS = {
     alarm: { icon: 'alarm-light-outline', tone: 'alarm' },
@@ -18,6 +20,8 @@ const LOOKS = {
     upkeep: { icon: 'wrench-outline', tone: 'caution' },
     checkIn: { icon: 'timer-outline', tone: 'caution' },
     test: { icon: 'bell-ring-outline', tone: 'accent' },
+    news: { icon: 'bell-outline', tone: 'accent' },
+    record: { icon: 'clipboard-check-outline', tone: 'neutral' },
     allClear: { icon: 'check-circle-outline', tone: 'safe' },
 };
 
@@ -25,13 +29,16 @@ const LOOKS = {
 const detailOf = ({ title, body }) => body.replace(`${title}: `, '');
 
 export default memo(function ActivityEntry({ entry, unread }) {
-    const route = useSelector((state) => selectNoticeRoute(state, entry));
+    const route = useSelector((state) => selectEntryRoute(state, entry));
+    const device = useSelector((state) => selectDevice(state, entry.deviceId));
+    const words = describeEntry(entry, device);
+    const { icon, tone } = LOOKS[entry.level] ?? LOOKS.news;
     return (
         <Card onPress={route && goTo(route)} style={styles.entry}>
             <View style={styles.line}>
-                <IconBadge {...LOOKS[entry.level]} />
+                <IconBadge icon={EVENT_TYPES[entry.type]?.icon ?? icon} tone={tone} />
                 <View style={styles.words}>
-                    <Text variant="strong">{entry.title}</Text>
+                    <Text variant="strong">{words.title}</Text>
                     <View style={styles.line}>
                         <Text variant="small" ink="inkSoft">
                             {lagosClock(entry.at)}
@@ -41,7 +48,7 @@ export default memo(function ActivityEntry({ entry, unread }) {
                 </View>
                 {route && <Icon name="chevron-right" ink="inkSoft" />}
             </View>
-            <Text variant="small">{detailOf(entry)}</Text>
+            <Text variant="small">{detailOf(words)}</Text>
         </Card>
     );
 });

@@ -2,6 +2,7 @@ import { useSelector } from 'react-redux';
 
 import BatterySaverSteps from './BatterySaverSteps.jsx';
 import LockScreenTest from './LockScreenTest.jsx';
+import PowerCutChoice from './PowerCutChoice.jsx';
 import ReachWarning from './ReachWarning.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
@@ -26,6 +27,7 @@ export default function NotificationsScreen() {
                     <Loading what="your defaults" />
                 )}
             </Section>
+            {profile && <PowerCutChoice profile={profile} />}
             <LockScreenTest />
             <BatterySaverSteps />
         </Screen>

@@ -1,15 +1,18 @@
 /**
  * A concern is `{ type, key, icon, title, detail, remedy }`, with the `route` where it is put right or a `mend(store)`
  * that does it. Its `brief` stands for it on the pill, where the title would repeat a card or a banner.
+ * One that sums up others, as a power cut does, lists their keys in `replaces`.
  */
 const WORST_FIRST = [
     'emergency',
     'phoneOffline',
     'contactsWaiting',
+    'earlierAlarm',
     'unmonitored',
     'doorAtRisk',
     'strangePhone',
     'vehicleAtRisk',
+    'unreadAlert',
     'alarmsUnheard',
     'sosUnheard',
     'noLocation',
@@ -27,8 +30,10 @@ const rankOf = ({ type }) => WORST_FIRST.indexOf(type);
 
 /** Joins the features' lists, of which one that is not known yet is null. Only a full and empty answer is green. */
 export function assess(lists, deviceCount) {
-    const concerns = lists
-        .flatMap((list) => list ?? [])
+    const found = lists.flatMap((list) => list ?? []);
+    const replaced = new Set(found.flatMap(({ replaces = [] }) => replaces));
+    const concerns = found
+        .filter(({ key }) => !replaced.has(key))
         .map((concern) => ({ ...concern, tone: TONES_BY_TYPE[concern.type] ?? 'caution' }))
         .sort((one, other) => rankOf(one) - rankOf(other));
     const [worst] = concerns;

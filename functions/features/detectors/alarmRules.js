@@ -1,25 +1,21 @@
-import { MINUTE_MS, SECOND_MS } from '../../shared/time.js';
 import { comesAfter } from '../devices/order.js';
 
-export const UNSEEN_LIMIT_MS = 30 * SECOND_MS;
-export const NEIGHBOUR_WAIT_MS = 2 * MINUTE_MS;
-const FAULT_QUIET_MS = 10 * MINUTE_MS;
-
+/** A detector's `detector` field. */
 export const UNHEARD_DETECTOR = {
     status: 'offline',
     sensitivity: 'med',
+    // How many times it has gone into alarm, and the incident that the latest of those belongs to.
     episode: 0,
+    incidentId: null,
     alarmSince: null,
-    alarmSeenAt: null,
     alertDismissedAt: null,
-    textDueAt: null,
+    // The contact who is texted when nobody sees an alarm.
     neighbourId: null,
-    neighbourDueAt: null,
+    // `{ since, endedAt }` of the last alarm that it said was over.
     lastAlarm: null,
     // Each a `{ boot, seq }`: the newest report of each status, and the one up to which every alarm has been told.
     newest: { alarm: null, normal: null },
     toldThrough: null,
-    faultToldAt: null,
     testing: false,
     testedAt: null,
 };
@@ -28,11 +24,8 @@ const change = (state, fields, ...effects) => ({ state: { ...state, ...fields },
 
 function onAlarm(state, now) {
     if (state.status === 'alarm') return change(state);
-    const episode = { episode: state.episode + 1, alarmSince: now, alarmSeenAt: null, alertDismissedAt: null };
-    // A detector that keeps crossing its threshold must not keep putting the texts off.
-    const textDueAt = state.textDueAt ?? now + UNSEEN_LIMIT_MS;
-    const neighbourDueAt = state.neighbourId ? (state.neighbourDueAt ?? now + NEIGHBOUR_WAIT_MS) : null;
-    return change(state, { ...episode, status: 'alarm', textDueAt, neighbourDueAt }, 'alarm');
+    const episode = { episode: state.episode + 1, alarmSince: now, alertDismissedAt: null };
+    return change(state, { ...episode, status: 'alarm' }, 'alarm');
 }
 
 function onNormal(state, now, status = 'normal') {
@@ -41,11 +34,9 @@ function onNormal(state, now, status = 'normal') {
     return change(state, { ...ended, status, alarmSince: null, alertDismissedAt: null }, 'allClear');
 }
 
-function onFault(state, now) {
+function onFault(state) {
     if (state.status === 'alarm' || state.status === 'fault') return change(state);
-    const justTold = state.faultToldAt !== null && now - state.faultToldAt < FAULT_QUIET_MS;
-    if (justTold) return change(state, { status: 'fault' });
-    return change(state, { status: 'fault', faultToldAt: now }, 'fault');
+    return change(state, { status: 'fault' }, 'fault');
 }
 
 const STATUS_RULES = { alarm: onAlarm, normal: onNormal, fault: onFault };
@@ -85,9 +76,6 @@ export const applySilence = (state) => ({
     status: state.status === 'alarm' ? 'alarm' : 'offline',
 });
 
-/** Somebody tapped or dismissed `episode`. `alarmSeenAt` is the one record of whether anybody has seen the latest. */
-export function applySeen(state, { episode, dismissed }, now) {
-    if (episode !== state.episode) return state;
-    const alertDismissedAt = state.alertDismissedAt ?? (dismissed && state.status === 'alarm' ? now : null);
-    return { ...state, alarmSeenAt: state.alarmSeenAt ?? now, alertDismissedAt, textDueAt: null, neighbourDueAt: null };
-}
+/** The owner has checked an alarm that the detector never said was over, so its status is now unknown. */
+export const applyChecked = (state) =>
+    state.status === 'alarm' ? { ...state, status: 'offline', alarmSince: null, alertDismissedAt: null } : state;

@@ -1,14 +1,17 @@
 import { z } from 'zod';
 
-import { applyLateReading, applyReading, applySilence, UNHEARD_DETECTOR } from './alarmRules.js';
-import { raiseAlarm, tellLateAlarm } from './escalation.js';
-import { NOTICES } from './notices.js';
+import { applyChecked, applyLateReading, applyReading, applySilence, UNHEARD_DETECTOR } from './alarmRules.js';
+import { EFFECTS, tellOfSilenceInAlarm } from './alarms.js';
 import { DETECTOR_KINDS } from '../../shared/detectors.js';
 import { sensitivitySchema } from '../../shared/devices.js';
-import { updateDevice } from '../devices/records.js';
-import { notify } from '../notifications/notify.js';
+import { updateDevice, updatePart } from '../devices/records.js';
+import { adoptAlarm } from '../incidents/format1.js';
+import { openIncidentsPath } from '../incidents/lifecycle.js';
+import { audiencePaths } from '../notifications/audience.js';
 
-const ALARM_EFFECTS = { alarm: raiseAlarm, lateAlarm: tellLateAlarm };
+/** All that a new alarm needs, so that it takes one read trip before its commit. */
+const reads = ({ ownerId, id }, report) =>
+    report?.state.status === 'alarm' ? [openIncidentsPath({ ownerId, subjectId: id }), ...audiencePaths(ownerId)] : [];
 
 function confirmedSensitivity({ detector, requests }, { fresh, state, acks }) {
     if (fresh && state.sensitivity) return state.sensitivity;
@@ -16,17 +19,21 @@ function confirmedSensitivity({ detector, requests }, { fresh, state, acks }) {
     return acks.some(confirms) ? requests.sensitivity.value : detector.sensitivity;
 }
 
-async function onReport(tx, device, report) {
+async function onReport(tx, stored, report) {
+    const device = await adoptAlarm(tx, stored);
     const reading = { ...report.state, boot: report.boot, seq: report.seq };
     const { state, effects } = report.fresh
         ? applyReading(device.detector, reading, tx.now)
         : applyLateReading(device.detector, reading, tx.now);
     const sensitivity = confirmedSensitivity(device, report);
     const updated = updateDevice(tx, device, { detector: { ...state, sensitivity } });
-    for (const effect of effects) {
-        if (effect in ALARM_EFFECTS) await ALARM_EFFECTS[effect](tx, updated);
-        else await notify(tx, updated, NOTICES[effect](updated));
-    }
+    for (const effect of effects) await EFFECTS[effect](tx, updated);
+}
+
+async function onSilence(tx, stored) {
+    const device = await adoptAlarm(tx, stored);
+    updateDevice(tx, device, { detector: applySilence(device.detector) });
+    if (device.detector.status === 'alarm') await tellOfSilenceInAlarm(tx, device);
 }
 
 export const detectorFamily = {
@@ -36,7 +43,11 @@ export const detectorFamily = {
         sensitivity: sensitivitySchema.optional(),
         testing: z.boolean().optional(),
     },
+    reads,
     onClaim: (tx, device) => updateDevice(tx, device, { detector: UNHEARD_DETECTOR }),
     onReport,
-    onSilence: (tx, device) => updateDevice(tx, device, { detector: applySilence(device.detector) }),
+    onSilence,
+    onAlertDismissed: (tx, device) =>
+        updatePart(tx, device, 'detector', { alertDismissedAt: device.detector.alertDismissedAt ?? tx.now }),
+    onChecked: (tx, device) => updateDevice(tx, device, { detector: applyChecked(device.detector) }),
 };

@@ -10,6 +10,7 @@
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge
  * - `onVehicleChange(tx, device)`: a tracker's rules have run, so an engine command may be ready to carry
  * - `onSilence(tx, device)`: it has missed its heartbeats
+ * - `onAlertDismissed(tx, device)`, `onChecked(tx, device)`: somebody dismissed, or ended, an incident that it raised
  * - `windDown(tx, device)`: the owner wants it removed; gives the names of what the device has yet to confirm
  * - `onRemove(tx, device)`: it is being removed; whatever lies under its document and its vault is purged for it
  */

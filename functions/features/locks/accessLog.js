@@ -6,9 +6,8 @@ import { idSchema, timeSchema } from '../../shared/fields.js';
 import { ACCESS_METHODS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { ACCESS_LOG_KEPT_MS } from '../../shared/retention.js';
-import { lagosMoment } from '../../shared/time.js';
 import { counterSchema } from '../devices/order.js';
-import { notify } from '../notifications/notify.js';
+import { emit } from '../notifications/emit.js';
 
 const MAX_EVENTS = 100;
 
@@ -51,9 +50,7 @@ async function alertOnBarredUse(tx, device, entries) {
         ({ result, at, password }) => result === 'success' && password?.barredAt && at >= password.barredAt,
     );
     for (const { at, password } of new Map(uses.map((use) => [use.passwordId, use])).values()) {
-        const barred = password.asked.state === 'frozen' ? 'froze' : 'revoked';
-        const body = `The PIN for ${password.name} opened ${device.name} at ${lagosMoment(at, tx.now)}, after you ${barred} it.`;
-        await notify(tx, device, { level: 'security', title: `A ${password.asked.state} PIN was used`, body });
+        await emit(tx, device, 'barredPinUsed', { guestName: password.name, state: password.asked.state, usedAt: at });
     }
 }
 
@@ -66,9 +63,7 @@ async function alertOnWrongEntries(tx, device, entries) {
         alerts ||= effects.includes('alert');
     }
     updateLock(tx, device, { wrongEntries });
-    if (!alerts) return;
-    const body = `${WRONG_ENTRIES} wrong tries at ${device.name}, at ${lagosMoment(wrongEntries.alertedAt, tx.now)}.`;
-    await notify(tx, device, { level: 'security', title: 'Repeated wrong entries', body });
+    if (alerts) await emit(tx, device, 'wrongEntries', { count: WRONG_ENTRIES, triedAt: wrongEntries.alertedAt });
 }
 
 export async function logEvents(tx, device, events) {

@@ -6,7 +6,7 @@ import { applyPinAcks, desiredPins, revokeAllPins, unconfirmedPinNames } from '.
 import { summaryOf, tablePath, updateLock } from './pinTable.js';
 import { refuseUnlock } from './unlockRequests.js';
 import { LOCK_KINDS, pinLengthOf } from '../../shared/locks.js';
-import { notify } from '../notifications/notify.js';
+import { emit } from '../notifications/emit.js';
 
 function onClaim(tx, device) {
     const quietDoor = { bolt: null, wrongEntries: NO_WRONG_ENTRIES, refusedUnlock: null };
@@ -15,9 +15,7 @@ function onClaim(tx, device) {
 
 async function applyBolt(tx, device, bolt) {
     updateLock(tx, device, { bolt });
-    if (bolt !== 'jammed' || device.lock.bolt === 'jammed') return;
-    const body = `${device.name} is jammed, so the door may not be locked. Check it.`;
-    await notify(tx, device, { level: 'security', title: 'Lock jammed', body });
+    if (bolt === 'jammed' && device.lock.bolt !== 'jammed') await emit(tx, device, 'lockJammed');
 }
 
 async function onReport(tx, device, { fresh, state, events, acks, unlockRequest }) {

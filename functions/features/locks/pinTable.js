@@ -4,11 +4,11 @@
  */
 import { deadlineOf, isFinished, isOnOffer, statusOf } from './pinRules.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
-import { MAY_STILL_OPEN, mayStillOpen } from '../../shared/locks.js';
+import { mayStillOpen } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { DAY_MS } from '../../shared/time.js';
 import { scheduleForDevice, updatePart } from '../devices/records.js';
-import { notify } from '../notifications/notify.js';
+import { emit } from '../notifications/emit.js';
 
 export const PINS_DUE_TASK = 'locks.pinsDue';
 
@@ -50,12 +50,6 @@ export const summaryOf = (pins) => ({
     doubts: pins.filter((pin) => pin.inDoubt).map(({ name, validTo }) => ({ name, validTo })),
 });
 
-function warnOfDoubts(tx, device, [first, ...others]) {
-    const whose = others.length > 0 ? `${first.name} and ${others.length} more` : first.name;
-    const body = `${device.name} has not confirmed shutting out ${whose}. Maigadi keeps trying.`;
-    return notify(tx, device, { level: 'security', title: MAY_STILL_OPEN, body });
-}
-
 /** Replaces the list that `readPins` gave. An entry that is the same object as before is not written again. */
 export async function savePins(tx, device, all) {
     const table = tx.current(tablePath(device));
@@ -75,5 +69,6 @@ export async function savePins(tx, device, all) {
 
     const wasInDoubt = ({ id }) => before.some((pin) => pin.id === id && pin.inDoubt);
     const newDoubts = changed.filter((pin) => mayStillOpen(pin, tx.now) && !wasInDoubt(pin));
-    if (newDoubts.length > 0) await warnOfDoubts(tx, device, newDoubts);
+    const guests = newDoubts.map(({ name }) => ({ name }));
+    if (guests.length > 0) await emit(tx, device, 'pinMayStillOpen', { guests });
 }

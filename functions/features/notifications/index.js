@@ -1,10 +1,28 @@
 import { markRead } from './activity.js';
-import { testDue, testOutcome, testPush } from './lockScreenTest.js';
-import { watchBattery } from './lowBattery.js';
-import { noteSilence, outageDue } from './outage.js';
+import { emit, EVENT_MESSAGE, eventMessage, QUIET_OVER_TASK, quietOver } from './emit.js';
+import { TEST_MESSAGE, testDue, testMessage, testPush } from './lockScreenTest.js';
+import { noteContact, noteSilence, OUTAGE_MESSAGE, OUTAGE_TASK, outageDue, outageMessage } from './outage.js';
 import { registerPush } from './registration.js';
-import { DEVICE_KINDS } from '../../shared/devices.js';
-import { updateDevice } from '../devices/records.js';
+import { DEVICE_KINDS, isBatteryLow } from '../../shared/devices.js';
+import { updateDevice, updatePart } from '../devices/records.js';
+
+// Well above the threshold, so that a reading which wavers round it alerts once.
+const RECHARGED_PCT = 30;
+
+/** A device's `notices` field. */
+const NOTHING_TOLD = {
+    lowBatteryTold: false,
+    // It has fallen silent, it has yet to join an outage, and when it was last heard again after a silence.
+    silent: false,
+    silenceUntold: false,
+    backAt: null,
+};
+
+async function watchBattery(tx, device) {
+    const [low, told] = [isBatteryLow(device), device.notices.lowBatteryTold];
+    updatePart(tx, device, 'notices', { lowBatteryTold: low || (told && device.batteryPct < RECHARGED_PCT) });
+    if (low && !told) await emit(tx, device, 'lowBattery', { batteryPct: device.batteryPct });
+}
 
 export const notifications = {
     actions: {
@@ -12,15 +30,15 @@ export const notifications = {
         'notifications.registerPush': registerPush,
         'notifications.testPush': testPush,
     },
-    tasks: {
-        'notifications.outageDue': outageDue,
-        'notifications.testDue': testDue,
-        'notifications.testOutcome': testOutcome,
-    },
+    messages: { [EVENT_MESSAGE]: eventMessage, [OUTAGE_MESSAGE]: outageMessage, [TEST_MESSAGE]: testMessage },
+    tasks: { [OUTAGE_TASK]: outageDue, [QUIET_OVER_TASK]: quietOver, 'notifications.testDue': testDue },
     deviceFamily: {
         kinds: Object.keys(DEVICE_KINDS),
-        onClaim: (tx, device) => updateDevice(tx, device, { notices: { lowBatteryTold: false, silenceUntold: false } }),
-        onReport: watchBattery,
+        onClaim: (tx, device) => updateDevice(tx, device, { notices: NOTHING_TOLD }),
+        onReport(tx, device) {
+            noteContact(tx, device);
+            return watchBattery(tx, device);
+        },
         onSilence: noteSilence,
     },
     expiring: ['activity'],

@@ -1,10 +1,13 @@
 /** A push to one phone, delayed so that its owner can lock it first. `pushTest` on the user says how it went. */
 import { z } from 'zod';
 
-import { pushNotice } from './notify.js';
+import { messageOf } from './emit.js';
 import { Refusal } from '../../services/refusal.js';
+import { newEvent } from '../../shared/events/index.js';
 import { LOCK_SCREEN_WAIT_MS } from '../../shared/notices.js';
 import { userPath } from '../../shared/paths.js';
+
+export const TEST_MESSAGE = 'notifications.test';
 
 export const testPush = {
     schema: z.object({}),
@@ -19,12 +22,14 @@ export const testPush = {
 };
 
 export function testDue(tx, { ownerId, phoneId, testId }) {
-    const body = 'TEST from Maigadi. A real alarm rings like this.';
-    const notice = { level: 'test', tag: testId, title: 'TEST: Locked screen', body };
-    const receipt = { type: 'notifications.testOutcome', payload: { testId } };
-    pushNotice(tx, { ownerId, phoneId, receipt, giveUpMs: 0 }, notice);
+    tx.send(TEST_MESSAGE, { ownerId, about: { testId }, to: [{ channel: 'push', uid: ownerId, phoneId }] });
 }
 
-export async function testOutcome(tx, { ownerId, testId, outcome }) {
-    if (await tx.get(userPath(ownerId))) tx.update(userPath(ownerId), { pushTest: { id: testId, outcome } });
-}
+export const testMessage = {
+    giveUpMs: 0,
+    compose: ({ now }, { about }) =>
+        messageOf(newEvent('lockScreenTest', { at: now }), { channel: 'push', tag: about.testId }, now),
+    async onOutcomes(tx, { ownerId, about }, [{ outcome }]) {
+        if (await tx.get(userPath(ownerId))) tx.update(userPath(ownerId), { pushTest: { id: about.testId, outcome } });
+    },
+};

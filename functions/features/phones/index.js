@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { askPinReset, finishPinReset } from './pinReset.js';
+import { askPinReset, finishPinReset, RESET_MESSAGE, resetMessage } from './pinReset.js';
 import { otherPhones, removePhones } from './records.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { checkSafetyPin } from '../account/safetyPin.js';
@@ -23,4 +23,5 @@ export const phones = {
         'phones.finishPinReset': finishPinReset,
         'phones.signOutOthers': signOutOthers,
     },
+    messages: { [RESET_MESSAGE]: resetMessage },
 };

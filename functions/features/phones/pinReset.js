@@ -4,9 +4,9 @@
  */
 import { z } from 'zod';
 
-import { RESET_NOTICE, resetAskedNotice, tellOthers } from './notices.js';
 import { cancelPinResets, savePhone } from './records.js';
-import { trustPhone } from './trust.js';
+import { tellOthers, trustPhone } from './trust.js';
+import { vaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
 import { PIN_RESET_WAIT_MS, safetyPinSchema } from '../../shared/account.js';
@@ -16,16 +16,27 @@ import { DAY_MS } from '../../shared/time.js';
 import { NO_WRONG_PINS } from '../../shared/wrongPins.js';
 import { hashSafetyPin, withChangedPin } from '../account/pinHashes.js';
 import { refuseWithoutPin, saveSafetyPins, withSalt } from '../account/safetyPin.js';
-import { sendWorded } from '../format1Messages.js';
-import { textOwner } from '../notifications/notify.js';
 import { nameForText } from '../sos/texts.js';
 
 const RESETS_DAILY = { name: 'pinResets', max: 3, windowMs: DAY_MS, message: 'Too many resets were asked for.' };
 
-function tellContacts(tx, { uid, vault }, write) {
-    const body = write({ name: nameForText(tx.current(userPath(uid)).displayName), phone: vault.phone });
-    for (const { phone: to } of vault.contacts ?? []) sendWorded(tx, { ownerId: uid, channel: 'sms', to, body });
+export const RESET_MESSAGE = 'phones.pinReset';
+
+/** `pinResetAt` is the end of the wait for a reset that has been asked for, and null for one that has been done. */
+function tellContacts(tx, { uid, phoneId, vault }, pinResetAt) {
+    const to = (vault.contacts ?? []).map(({ phone }) => ({ channel: 'sms', phone }));
+    tx.send(RESET_MESSAGE, { ownerId: uid, about: { phoneId, pinResetAt }, to });
 }
+
+export const resetMessage = {
+    async compose(tx, { ownerId, about: { phoneId, pinResetAt } }) {
+        const [vault, user] = await Promise.all([tx.get(vaultPath(ownerId)), tx.get(userPath(ownerId))]);
+        const wasStopped = pinResetAt && vault?.phones[phoneId]?.pinResetAt !== pinResetAt;
+        if (!user || wasStopped) return null;
+        const owner = { name: nameForText(user.displayName), phone: user.phone };
+        return { body: pinResetAt ? pinResetText(owner) : pinWasResetText(owner) };
+    },
+};
 
 export const askPinReset = {
     schema: z.object({}),
@@ -34,19 +45,13 @@ export const askPinReset = {
         const { uid, phoneId, vault } = caller;
         refuseWithoutPin(vault);
         if (vault.phones[phoneId].pinResetAt) return;
-        const [spend] = await Promise.all([
-            openAllowance(tx, RESETS_DAILY, [uid, caller.trusted]),
-            tx.get(userPath(uid)),
-        ]);
+        const spend = await openAllowance(tx, RESETS_DAILY, [uid, caller.trusted]);
         spend();
 
         const pinResetAt = tx.now + PIN_RESET_WAIT_MS;
         savePhone(tx, uid, phoneId, { pinResetAt });
-        const notice = resetAskedNotice(pinResetAt, tx.now);
-        tellOthers(tx, caller, notice);
-        // Reaches an owner who has lost the phone that asked, and has their number back.
-        textOwner(tx, uid, notice);
-        tellContacts(tx, caller, pinResetText);
+        await tellOthers(tx, caller, 'pinResetAsked', { pinResetAt });
+        tellContacts(tx, caller, pinResetAt);
     },
 };
 
@@ -62,9 +67,9 @@ export const finishPinReset = {
             throw new Refusal('pinResetNotDue', 'The wait is not over.', { retryInMs: pinResetAt - tx.now });
         }
         cancelPinResets(tx, uid);
-        await Promise.all([trustPhone(tx, caller, RESET_NOTICE), tx.get(userPath(uid))]);
+        await Promise.all([trustPhone(tx, caller, 'pinWasReset'), tx.get(userPath(uid))]);
         // A kidnapper can wait the reset out. Refusing it would leave a forgetful owner with no way to end either.
-        if (vault.activeSosId || vault.checkIn) tellContacts(tx, caller, pinWasResetText);
+        if (vault.activeSosId || vault.checkIn) tellContacts(tx, caller, null);
         const pins = withChangedPin({ sealingHashes: vault.sealingHashes }, null, hashSafetyPin(uid, pin));
         return saveSafetyPins(tx, uid, { ...pins, wrongPins: NO_WRONG_PINS, untrustedWrongPins: NO_WRONG_PINS });
     },

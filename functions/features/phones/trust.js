@@ -1,7 +1,11 @@
 /** A code by SMS proves only who holds the SIM. Where there is a safety PIN, a phone is trusted once it has given it. */
-import { askForPin, signInNotice, tellOthers, TRUSTED_NOTICE } from './notices.js';
 import { listPhones, makeRoom, otherPhones, savePhone } from './records.js';
 import { newId } from '../../services/secrets.js';
+import { emitForAccount } from '../notifications/emit.js';
+
+/** Tells of something that one phone did. Its push goes to every trusted phone but that one. */
+export const tellOthers = (tx, { uid, phoneId }, type, data) =>
+    emitForAccount(tx, uid, type, { ...data, phoneId }, { exceptPhoneId: phoneId });
 
 export async function addPhone(tx, { uid, vault }, name) {
     const phoneId = newId();
@@ -9,21 +13,21 @@ export async function addPhone(tx, { uid, vault }, name) {
     const others = await listPhones(tx, uid);
     await makeRoom(tx, uid, others, { trusted });
     savePhone(tx, uid, phoneId, { name, signedInAt: tx.now, trusted, pinResetAt: null, pushToken: null });
-    if (others.length > 0) tellOthers(tx, { uid, phoneId }, signInNotice({ trusted }));
+    if (others.length > 0) await tellOthers(tx, { uid, phoneId }, 'phoneSignedIn', { trusted });
     return { phoneId, trusted };
 }
 
-export async function trustPhone(tx, caller, notice = TRUSTED_NOTICE) {
+export async function trustPhone(tx, caller, eventType = 'phoneTrusted') {
     const others = await otherPhones(tx, caller);
     await makeRoom(tx, caller.uid, others, { trusted: true });
     savePhone(tx, caller.uid, caller.phoneId, { trusted: true });
-    if (others.length > 0) tellOthers(tx, caller, notice);
+    if (others.length > 0) await tellOthers(tx, caller, eventType);
 }
 
 /** For the first PIN. Any other phone got in by the code alone, and may be the very reason that a PIN is being set. */
 export async function distrustOthers(tx, caller) {
     for (const { id } of await otherPhones(tx, caller)) {
         savePhone(tx, caller.uid, id, { trusted: false });
-        askForPin(tx, caller.uid, id);
+        await emitForAccount(tx, caller.uid, 'pinNeeded', { phoneId: id }, { phoneId: id });
     }
 }

@@ -1,13 +1,19 @@
 import { recordCommand } from './commandLog.js';
 import { dispatchCommand } from './engineLink.js';
 import { historyDueAt, recordHistory } from './history.js';
-import { noticeOf } from './notices.js';
 import { advanceVehicle, vehicleDueAt } from './rules/steps.js';
 import { callFamilies } from '../devices/families.js';
 import { findDevice, scheduleForDevice, updateDevice } from '../devices/records.js';
-import { notify } from '../notifications/notify.js';
+import { emit } from '../notifications/emit.js';
 
 export const DUE_TASK = 'vehicles.due';
+
+const EVENT_OF_ALERT = {
+    enter: 'geofenceEntry',
+    exit: 'geofenceExit',
+    silent: 'trackerSilent',
+    powerLost: 'trackerPowerLost',
+};
 
 /** One timer serves all of a vehicle's deadlines. It is only ever moved earlier, so a routine report writes none. */
 function armTimer(tx, device, vehicle) {
@@ -25,7 +31,9 @@ export async function advance(tx, device, { changes, fixes = [], state }) {
     recordCommand(tx, device, vehicle.engine.command);
 
     const updated = updateDevice(tx, device, { vehicle: { ...vehicle, timerAt: armTimer(tx, device, vehicle) } });
-    for (const alert of effects) await notify(tx, updated, noticeOf(updated, alert, tx.now));
+    for (const { type, ...data } of effects) {
+        await emit(tx, updated, EVENT_OF_ALERT[type], { ...data, seenAt: vehicle.position?.at ?? null });
+    }
     await callFamilies(tx, updated, 'onVehicleChange');
 }
 

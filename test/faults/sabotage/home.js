@@ -26,13 +26,31 @@ export const home = {
     },
     neighbourHearsOnlyOfAStandingAlarm: {
         check: 'neighbourTold',
-        file: 'functions/features/detectors/neighbour.js',
-        swap: ['!device?.detector.neighbourDueAt', "device?.detector.status !== 'alarm'"],
+        file: 'functions/features/incidents/ladder.js',
+        swap: [
+            'if (textDueAt(person) <= now) {\n',
+            "if (textDueAt(person) <= now) {\n if (incident.status === 'active')",
+        ],
     },
     seenAlarmWakesTheNeighbour: {
         check: 'neighbourSpared',
-        file: 'functions/features/detectors/alarmRules.js',
-        swap: ['textDueAt: null, neighbourDueAt: null }', 'textDueAt: null }'],
+        file: 'functions/features/incidents/ladder.js',
+        swap: ['incident.people.some((other) => hasSeen(incident, other))', 'false'],
+    },
+    allClearIsForgotten: {
+        check: 'allClearGiven',
+        file: 'functions/features/incidents/ladder.js',
+        swap: ['...(owedAllClear ?', '...(false ?'],
+    },
+    lateRetryRingsForAClearedAlarm: {
+        check: 'messageTrue',
+        file: 'functions/shared/incidents.js',
+        swap: ["if (incident.status === 'active') return alarmNotice", 'if (!incident.endedAt) return alarmNotice'],
+    },
+    passedFaultIsStillTold: {
+        check: 'messageTrue',
+        file: 'functions/features/notifications/emit.js',
+        swap: ['(holds && !holds(subject, event, tx.now))', 'false'],
     },
     oldAnswerConfirmsAPin: {
         check: 'pinAgrees',
@@ -48,5 +66,23 @@ export const home = {
         check: 'noError',
         file: 'functions/services/jobs.js',
         swap: ['!job || ', ''],
+    },
+};
+
+export const wavering = {
+    everyReturnRings: {
+        check: 'notFlooded',
+        file: 'functions/features/incidents/ladder.js',
+        swap: ['[0, 0, 0, 2, 5, 10]', '[0]'],
+    },
+    everyRoundIsTexted: {
+        check: 'notFlooded',
+        file: 'functions/features/incidents/ladder.js',
+        swap: ['person.texts < MOST_ALARM_TEXTS && !person.textStands', 'true'],
+    },
+    everyFaultIsTold: {
+        check: 'notFlooded',
+        file: 'functions/features/notifications/emit.js',
+        swap: ['if (!quietMs) return true;', 'return true;'],
     },
 };

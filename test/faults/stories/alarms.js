@@ -26,12 +26,11 @@ export async function alarms(world) {
 
     const newestHeard = { alarm: 0, normal: 0, fault: 0 };
     let [showing, lastShownAt, lastSeenAt] = [false, 0, 0];
-    const listedAt = [];
+    const [roundsAt, incidents] = [[], new Map()];
 
     function onDetector({ detector: shown }, { name, body }) {
         if (showing) lastShownAt = time.now();
         showing = shown.status === 'alarm';
-        lastSeenAt = shown.alarmSeenAt ?? lastSeenAt;
         if (name === 'gasDetector') {
             newestHeard[body.state.status] = Math.max(newestHeard[body.state.status], placeOf(body));
         }
@@ -40,11 +39,18 @@ export async function alarms(world) {
         }
     }
 
+    function onIncident(incident) {
+        const before = incidents.get(incident.id);
+        incidents.set(incident.id, incident);
+        if (incident.alarmCount !== before?.alarmCount) lastShownAt = time.now();
+        // Every round is pushed, but only the first is sure of a text.
+        if (incident.round !== before?.round) roundsAt.push(owner.hasPush ? incident.roundAt : incident.startedAt);
+        lastSeenAt = Math.max(lastSeenAt, incident.people[0].seenAt);
+    }
+
     events.on('write', (path, data, cause) => {
         if (path === detector.path) onDetector(data, cause);
-        if (path.startsWith(userPath(owner.uid, 'activity')) && ABOUT_AN_ALARM.test(data.title)) {
-            listedAt.push((lastShownAt = time.now()));
-        }
+        if (path.startsWith(userPath(owner.uid, 'incidents')) && data.deviceId === detector.id) onIncident(data);
     });
 
     // Two leaks count as one alarm if the server never heard the "normal" between them.
@@ -61,18 +67,17 @@ export async function alarms(world) {
         detector.reportNow();
     });
 
+    const active = () => [...incidents.values()].filter((incident) => incident.status === 'active');
+
     function lastCheck() {
-        const told = providers.sent.filter(
-            ({ to, title, body }) => to === owner.phone && ABOUT_AN_ALARM.test(title ?? body),
-        );
-        for (const since of listedAt) {
+        const told = providers.sent.filter(({ to, body }) => to === owner.phone && ABOUT_AN_ALARM.test(body));
+        for (const since of roundsAt) {
             const reached = lastSeenAt >= since || told.some(({ at }) => at >= since);
-            check('alarmReaches', reached, 'An alarm is in Activity, but nobody saw it and no message followed.');
+            check('alarmReaches', reached, 'An alarm was raised, but nobody saw it and no message followed.');
         }
-        const pushed = new Set(told.flatMap(({ tag }) => tag ?? [])).size;
-        if (owner.hasPush)
-            check('alarmReaches', pushed === listedAt.length, `${listedAt.length} alarms, ${pushed} pushes.`);
+        const rungFor = active().filter(({ needsRound }) => !needsRound).length;
+        check('alarmReaches', rungFor === Number(showing), `In alarm: ${showing}. Active incidents: ${rungFor}.`);
     }
 
-    return { lastCheck };
+    return { isBusy: () => !owner.hasLeft && active().some(({ needsRound }) => needsRound), lastCheck };
 }

@@ -1,3 +1,4 @@
+import { userPath } from '../../../functions/shared/paths.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { addOwnHardware } from '../world/ownHardware.js';
 
@@ -13,22 +14,30 @@ export async function hookAlarms(world) {
     const eventOf = ({ name, body }) => name === alarm.name && body.tail.slice(1);
     const answeredAt = [];
     const standingSince = new WeakMap();
-    let [shown, lastSeenAt] = [{}, 0];
+    let [shown, lastSeenAt, lastRoundAt] = [{}, 0, 0];
+
+    events.on('write', (path, { deviceId, startedAt, roundAt, people }) => {
+        if (!path.startsWith(userPath(owner.uid, 'incidents')) || deviceId !== alarm.id) return;
+        lastSeenAt = Math.max(lastSeenAt, people[0].seenAt);
+        lastRoundAt = Math.max(lastRoundAt, owner.hasPush ? roundAt : startedAt);
+    });
 
     events.on('write', (path, { detector }, cause) => {
         if (path !== alarm.path) return;
         const raises = eventOf(cause) === 'alarm' && !standingSince.has(cause);
         if (raises) standingSince.set(cause, detector.alarmSince);
         const stands = raises || (shown.status === 'alarm' && eventOf(cause) !== 'clear');
-        [shown, lastSeenAt] = [detector, detector.alarmSeenAt ?? lastSeenAt];
+        shown = detector;
         if (stands) check('alarmStands', shown.status === 'alarm', `An uncleared alarm shows as ${shown.status}.`);
     });
 
     events.on('reply', (_reply, cause) => {
         if (eventOf(cause) !== 'alarm') return;
         // A call within a minute of the start of a standing alarm is a repeat of it.
-        const since = standingSince.get(cause);
-        answeredAt.push(cause.landedAt - since <= SAME_ALARM_MS ? since : cause.landedAt);
+        const isRaised = cause.landedAt - (standingSince.get(cause) ?? shown.alarmSince) <= SAME_ALARM_MS;
+        check('hookAlarmReaches', isRaised, 'A new alarm was taken for a repeat of an old one.');
+        // An alarm that keeps returning may belong to a round that has been rung already.
+        answeredAt.push(lastRoundAt);
     });
 
     function lastCheck() {

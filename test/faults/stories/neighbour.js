@@ -3,56 +3,77 @@ import { MINUTE_MS } from '../../../functions/shared/time.js';
 
 const WAIT_MS = 2 * MINUTE_MS;
 
-async function watchDetector({ dice, time, providers, events, owner, check, nowAndThen }, { path, data: device }) {
+async function watchDetector({ dice, time, providers, events, owner, check, nowAndThen }, { data: device }) {
     const contact = dice.pick(owner.contacts);
     const isItsText = ({ to, body }) => to !== owner.phone && body.includes(device.name);
     const texts = () => providers.textsTo(contact.phone).filter(isItsText);
-    const episodes = [];
+    const [rounds, incidents] = [[], new Map()];
+    const latest = () => [...incidents.values()].at(-1);
     let claims = 0;
 
-    events.on('write', (_written, { title, deviceId }) => {
-        if (title !== 'Neighbour texted' || deviceId !== device.id) return;
+    events.on('write', (_path, { type, deviceId }) => {
+        if (type !== 'neighbourTexted' || deviceId !== device.id) return;
         check('neighbourTold', texts().length >= ++claims, 'The owner was told of a text that never went.');
     });
 
-    events.on('write', (written, { detector }) => {
-        if (written !== path) return;
-        if (detector.episode > episodes.length) episodes.push({ since: detector.alarmSince, seenAt: Infinity });
-        // Whoever sees the latest alarm has seen to those before it.
-        if (detector.alarmSeenAt) for (const episode of episodes) episode.seenAt = Math.min(episode.seenAt, time.now());
+    events.on('write', (path, incident) => {
+        if (!path.startsWith(userPath(owner.uid, 'incidents')) || incident.deviceId !== device.id) return;
+        const { id, round, roundAt, startedAt, people } = incident;
+        if (round !== incidents.get(id)?.round) rounds.push({ id, since: roundAt, startedAt, seenAt: Infinity });
+        incidents.set(id, incident);
+        if (people[0].seenRound < round) return;
+        for (const each of rounds) if (each.id === id) each.seenAt = Math.min(each.seenAt, time.now());
     });
 
     events.on('sent', (text) => {
         if (!isItsText(text)) return;
-        const isOwed = episodes.some(({ since, seenAt }) => Math.min(seenAt, text.at) - since >= WAIT_MS);
+        const isOwed = rounds.some(({ since, seenAt }) => Math.min(seenAt, text.at) - since >= WAIT_MS);
         check('neighbourSpared', isOwed, `The neighbour was texted, but no ${device.name} alarm went unseen so long.`);
         check('neighbourSpared', text.to === contact.phone, `${text.to} is not the neighbour of ${device.name}.`);
     });
 
     await owner.call('detectors.setNeighbour', { deviceId: device.id, contactId: contact.id });
     nowAndThen(dice.pick([120, 900]), () => {
-        const seen = { deviceId: device.id, episode: episodes.length, dismissed: dice.chance(0.5) };
-        if (seen.episode > 0) owner.tap('detectors.markSeen', seen);
+        const { id: incidentId, round } = latest() ?? {};
+        if (incidentId) owner.tap('incidents.markSeen', { incidentId, round, dismissed: dice.chance(0.5) });
     });
 
-    /** Whether each alarm that nobody has seen has been texted. */
-    return () => {
-        const unseen = episodes.filter(({ seenAt }) => seenAt === Infinity);
-        return unseen.map(({ since }) => texts().some(({ at }) => at >= since));
+    const lastTextTo = (phone) =>
+        providers.textsTo(phone).findLast(({ body }) => body.includes(`alarm: ${device.name}`));
+    return {
+        isSettling: () => latest()?.status === 'cleared',
+        /** For each round of the latest incident that nobody has seen, whether the neighbour has had a text. */
+        texted: () =>
+            rounds
+                .filter(({ id, seenAt }) => id === latest().id && seenAt === Infinity)
+                .map(({ startedAt }) => texts().some(({ at }) => at >= startedAt)),
+        /** The last text to each person, once it is all over. */
+        lastTexts: () =>
+            latest()?.status === 'ended' ? [owner, contact].flatMap(({ phone }) => lastTextTo(phone) ?? []) : [],
     };
 }
 
-/** Each detector has a neighbour, who is texted about an alarm that nobody sees in two minutes, and about no other. */
+/**
+ * Each detector has a neighbour, who is texted about an alarm that nobody sees in two minutes, and about no other.
+ * Everybody who was texted gets the all-clear.
+ */
 export async function neighbour(world) {
     const devices = await world.cloud.store.query(userPath(world.owner.uid, 'devices'));
     const watches = [];
     for (const device of devices) if (device.data.detector) watches.push(await watchDetector(world, device));
-    const texted = () => watches.flatMap((watch) => watch());
+    const texted = () => watches.flatMap((watch) => watch.texted());
 
     return {
-        isBusy: () => texted().includes(false),
+        isBusy: () => !world.owner.hasLeft && (texted().includes(false) || watches.some((watch) => watch.isSettling())),
         lastCheck() {
             for (const told of texted()) world.check('neighbourTold', told, 'An unseen alarm was never texted.');
+            for (const { to, body } of watches.flatMap((watch) => watch.lastTexts())) {
+                world.check(
+                    'allClearGiven',
+                    body.includes('Earlier'),
+                    `The alarm is over, but ${to} last read: ${body}`,
+                );
+            }
         },
     };
 }

@@ -49,6 +49,7 @@ export function createCloud({ dice, time, weather, providers, events, fail }) {
 
     /** The server as one invocation sees it. It can die before or after any step, and then takes no other. */
     function instanceFor(cause) {
+        const invokedAt = time.now();
         let crashed = false;
         const dies = () => (crashed ||= weather.strikes('crash', cause.name));
 
@@ -76,8 +77,8 @@ export function createCloud({ dice, time, weather, providers, events, fail }) {
                 removeTree: step(store.removeTree),
                 watch: store.watch,
             },
-            sms: { send: step(providers.sms.send) },
-            push: { send: step(providers.push.send) },
+            sms: { send: step((text) => providers.sms.send({ ...text, invokedAt })) },
+            push: { send: step((push) => providers.push.send({ ...push, invokedAt })) },
             mediaStore: { delete: step(providers.mediaStore.delete) },
             timers: { at: step(setTimer) },
             outbound: (url, options) => (dies() ? never() : cloud.outbound(url, options, cause)),

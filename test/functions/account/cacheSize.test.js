@@ -7,8 +7,8 @@ import { createPersistoid } from 'redux-persist';
 
 import { stillsSlice, stillTaken } from '../../../features/cameras/slice.js';
 import { contactsReceived, contactsSlice } from '../../../features/contacts/slice.js';
-import { alarmsSlice, alertDismissed } from '../../../features/detectors/slice.js';
 import { devicesReceived, devicesSlice } from '../../../features/devices/slice.js';
+import * as incidents from '../../../features/incidents/slice.js';
 import { lockReceived, locksSlice } from '../../../features/locks/slice.js';
 import * as notices from '../../../features/notifications/slice.js';
 import { checkInReceived, checkInSlice } from '../../../features/sos/checkInSlice.js';
@@ -82,7 +82,8 @@ const A_YEAR = [
     [locksSlice, times(DAYS, () => lockReceived({ id: newId(), passwords, events }))],
     [tripsSlice, times(DAYS, () => tripsReceived({ id: newId(), trips }))],
     [stillsSlice, devices.map(({ id }) => stillTaken({ deviceId: id, path: `stills/${id}-${at}.jpg`, at }))],
-    [alarmsSlice, devices.map(({ id }) => alertDismissed({ deviceId: id, episode: DAYS }))],
+    [incidents.alarmsSlice, times(DAYS, () => incidents.alertDismissed({ incidentId: newId(), round: 1 }))],
+    [incidents.incidentsSlice, [incidents.incidentsReceived(await listed(incidents.KEPT_INCIDENTS, 'incidents'))]],
     [contactsSlice, [contactsReceived(await listed(MAX_CONTACTS, 'contacts'))]],
     [notices.activitySlice, [notices.activityReceived(await listed(notices.ACTIVITY_PAGE_ROWS, 'activity'))]],
     [notices.trayPromptSlice, [notices.trayPrompted()]],

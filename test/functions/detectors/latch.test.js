@@ -17,37 +17,43 @@ test('repeats, a fault, silence and a late "normal" leave one standing episode',
     await world.pass(10 * MINUTE_MS);
     const { online, detector } = await gas.read();
     assert.deepEqual([online, detector.status, detector.episode, detector.alarmSince], [false, 'alarm', 1, since]);
+    const quiet = home.pushes().filter(({ urgent }) => !urgent);
     assert.deepEqual(
-        home.pushes().map(({ title }) => title),
-        ['Gas alarm', 'Device offline'],
+        quiet.map(({ title }) => title),
+        ['Contact lost during an alarm'],
     );
-    assert.match(home.pushes()[1].body, /Still in alarm: Cooker/);
+    const { status, events } = await gas.incident();
+    assert.deepEqual([status, ...events.map(({ type }) => type)], ['active', 'detectorAlarm', 'silentInAlarm']);
 
     await gas.report('normal', { boot: 3, seq: 1 });
     assert.equal((await gas.detector()).status, 'normal');
 });
 
-test('an alarm that arrives after its "normal" is pushed and texted, once', async () => {
+test('an alarm that arrives after its "normal" is quietly pushed and texted, once', async () => {
     const { home, gas } = await homeWithDetector(world);
     await gas.report('normal', { seq: 3 });
     for (const seq of [2, 2]) await gas.report('alarm', { seq });
-    assert.equal(home.pushes().length, 1);
+    await world.pass(MINUTE_MS);
+    assert.deepEqual(
+        home.pushes().map(({ title, urgent }) => [title, urgent]),
+        [['Earlier gas alarm', false]],
+    );
     assert.match(home.texts().join('\n'), /^Maigadi: Earlier gas alarm.*$/);
 });
 
-test('Dismiss covers one episode of one detector', async () => {
-    const { home, gas, act } = await homeWithDetector(world);
+test('Dismiss covers one round of one detector', async () => {
+    const { home, gas } = await homeWithDetector(world);
     const smoke = await home.addDevice({ kind: 'smokeDetector' });
     await Promise.all([gas.report('alarm'), smoke.report('alarm')]);
-    await act('markSeen', { episode: 1, dismissed: true });
-    const { status, alertDismissedAt } = await gas.detector();
+    await gas.see({ dismissed: true });
+    const { status, alertDismissedAt, incidentId } = await gas.detector();
     assert.deepEqual([status, alertDismissedAt], ['alarm', world.now()]);
-    assert.equal((await smoke.detector()).alarmSeenAt, null);
+    assert.equal((await smoke.detector()).alertDismissedAt, null);
 
     await gas.report('normal');
     await gas.report('alarm');
-    await act('markSeen', { episode: 1, dismissed: true });
-    assert.equal((await gas.detector()).alarmSeenAt, null);
+    await home.call('incidents.markSeen', { incidentId, round: 1, dismissed: true });
+    assert.equal((await gas.detector()).alertDismissedAt, null);
     await world.pass(30 * SECOND_MS);
     assert.equal(home.texts().length, 2);
 });
@@ -58,4 +64,6 @@ test('removing the detector ends its alarm', async () => {
     await home.call('devices.remove', { deviceId: gas.id });
     await world.pass(MINUTE_MS);
     assert.deepEqual([await gas.read(), home.texts()], [null, []]);
+    assert.equal((await home.incidents())[0].ending, 'removed');
+    assert.match(home.pushes().at(-1).body, /It was removed at .*, while still in alarm/);
 });

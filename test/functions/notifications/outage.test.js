@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { transact } from '../../../functions/services/transact.js';
+import { userPath } from '../../../functions/shared/paths.js';
 import { HOUR_MS, lagosClock, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { newHousehold } from '../../support/household.js';
 import { startTestServer } from '../../support/testServer.js';
@@ -38,12 +40,12 @@ test('a power cut that takes five devices sends one notice, and the next cut ano
     );
 });
 
-test('a power cut is not held up by a slow device, which later joins Activity without a second push', async () => {
+test('a power cut is not held up by a slow device, which later joins its entry without a second push', async () => {
     const { home } = await homeWithHeartbeats([10, 1200]);
     await world.pass(MINUTE_MS);
     assert.equal(home.pushes().length, 1);
     await world.pass(HOUR_MS);
-    assert.deepEqual([home.pushes().length, (await home.activity()).length], [1, 2]);
+    assert.deepEqual([home.pushes().length, titles(await home.activity())], [1, ['2 devices offline']]);
 });
 
 test('a power cut that first takes a muted device still tells of the others', async () => {
@@ -64,4 +66,51 @@ test('a power cut that ends before the notice goes sends none', async () => {
     await devices[0].report('normal');
     await world.pass(MINUTE_MS);
     assert.deepEqual(home.pushes(), []);
+});
+
+test('a power cut’s one entry later says when the power returned, and what is still offline', async () => {
+    const { home, devices } = await homeWithHeartbeats([60, 120]);
+    const bodies = async () => (await home.activity()).map(({ body }) => body.replace(/^.* went offline at \S+ /, ''));
+    await world.pass(2 * HOUR_MS);
+    const returned = `The power or network returned at ${lagosClock(world.now())}, after 2 h.`;
+    await devices[0].report('normal');
+    await world.pass(20 * SECOND_MS);
+    assert.deepEqual(await bodies(), [`${returned} Still offline: Every 120.`]);
+    await devices[1].report('normal');
+    await world.pass(20 * SECOND_MS);
+    assert.deepEqual([await bodies(), home.pushes().length], [[returned], 1]);
+});
+
+test('each outage push replaces the last, and a router that keeps dropping is told of three times an hour', async () => {
+    const { home, devices } = await homeWithHeartbeats([10]);
+    for (let drop = 0; drop < 20; drop++) {
+        await world.pass(3 * MINUTE_MS);
+        await devices[0].report('normal');
+    }
+    assert.deepEqual(
+        home.pushes().map(({ tag }) => tag),
+        Array(3).fill('outage-home'),
+    );
+});
+
+test('an owner who chose long cuts hears of no short one, though Activity lists it', async () => {
+    const { home, devices } = await homeWithHeartbeats([60]);
+    const path = userPath(home.uid);
+    await transact(world.server, async (tx) => tx.set(path, { ...(await tx.get(path)), outageWaitHours: 1 }));
+    await world.pass(59 * MINUTE_MS);
+    await devices[0].report('normal');
+    await world.pass(59 * MINUTE_MS);
+    assert.deepEqual([home.pushes(), (await home.activity()).length], [[], 2]);
+    await world.pass(MINUTE_MS);
+    assert.deepEqual(titles(home.pushes()), ['Device offline']);
+});
+
+test('a refused outage push is dropped once the power is back', async () => {
+    const { home, devices } = await homeWithHeartbeats([600]);
+    world.push.behaviour = () => Promise.reject(new Error('Down'));
+    await world.pass(21 * MINUTE_MS);
+    await devices[0].report('normal');
+    world.push.behaviour = null;
+    await world.pass(15 * MINUTE_MS);
+    assert.deepEqual([home.pushes(), (await home.activity()).length], [[], 1]);
 });

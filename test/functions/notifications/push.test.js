@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
-import { notifyAccount } from '../../../functions/features/notifications/notify.js';
+import { emitForAccount } from '../../../functions/features/notifications/emit.js';
 import { transact } from '../../../functions/services/transact.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
@@ -11,13 +11,13 @@ import { startTestServer } from '../../support/testServer.js';
 const world = await startTestServer();
 after(world.stop);
 
-const SECURITY = { level: 'security', title: 'Lock jammed', body: 'The back door is jammed.' };
+const tell = (uid) => transact(world.server, (tx) => emitForAccount(tx, uid, 'pinWasReset'));
 
 test('a token that one account registers stops serving the last account on that phone', async () => {
     for (const allowed of [true, false]) {
         const seller = await newHousehold(world, { pushToken: 'one phone' });
         const buyer = await newHousehold(world, { pushToken: 'one phone', allowed });
-        for (const { uid } of [seller, buyer]) await transact(world.server, (tx) => notifyAccount(tx, uid, SECURITY));
+        for (const { uid } of [seller, buyer]) await tell(uid);
         assert.deepEqual([seller.pushes().length, buyer.pushes().length], [0, 1]);
     }
 });
@@ -26,7 +26,7 @@ test('signing in again on one phone does not double its pushes', async () => {
     const home = await newHousehold(world, { pushToken: 'same phone' });
     await world.pass(MINUTE_MS);
     await (await world.signIn(home.phone)).call('notifications.registerPush', { pushToken: 'same phone' });
-    await transact(world.server, (tx) => notifyAccount(tx, home.uid, SECURITY));
+    await tell(home.uid);
     assert.deepEqual(home.pushes().at(-1).tokens, ['same phone']);
 });
 

@@ -5,10 +5,10 @@ import fc from 'fast-check';
 
 import { replayDrive } from '../../../dev/drives/replayDrive.js';
 import { MAX_GEOFENCES } from '../../../functions/shared/geofences.js';
-import { userPath } from '../../../functions/shared/paths.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { unpackFixes } from '../../../functions/shared/tracks.js';
 import { drive, fenceAt, HOME, north } from '../../support/drives.js';
+import { activityOf } from '../../support/household.js';
 import { check } from '../../support/properties.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -25,10 +25,7 @@ const tripsOf = async (tracker) =>
 const saveFence = (tracker, fields, who = owner) =>
     who.call('vehicles.saveGeofence', fenceAt(HOME, { deviceId: tracker.id, id: 'fence-home', ...fields }));
 
-async function alertsOf(tracker) {
-    const entries = await world.list(userPath(owner.uid, 'activity'), { where: [['deviceId', '==', tracker.id]] });
-    return entries.sort((one, other) => one.at - other.at).map(({ title }) => title);
-}
+const alertsOf = async (tracker) => (await activityOf(world, owner.uid, tracker.id)).map(({ title }) => title);
 
 test('rubbish is set aside without failing the report, and a repeat changes nothing', async () => {
     const tracker = await addTracker();

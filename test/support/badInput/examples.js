@@ -59,6 +59,11 @@ const waitingDevice = async ({ world }) => ({ pairingCode: (await world.announce
 const checkIn = ({ now }) => ({ dueAt: now + HOUR_MS, note: 'On the Ibadan road' });
 const runningCheckIn = async (home) => ({ ...(await home.owner.call('sos.startCheckIn', checkIn(home))), pin });
 
+async function shortAlarm({ devices: { gasDetector } }) {
+    for (const status of ['alarm', 'normal']) await gasDetector.sync({ state: { status } });
+    return (await gasDetector.read()).detector.incidentId;
+}
+
 /** Each is given a furnished home. */
 export const ACTION_EXAMPLES = {
     'account.checkDate': () => ({}),
@@ -79,7 +84,6 @@ export const ACTION_EXAMPLES = {
     'contacts.drill': () => ({}),
     'contacts.remove': ({ contact }) => ({ id: contact.id }),
     'contacts.save': ({ contact }) => ({ ...contact, phone: newNumber() }),
-    'detectors.markSeen': ({ on }) => on('gasDetector', { episode: 1, dismissed: true }),
     'detectors.setNeighbour': ({ on, contact }) => on('gasDetector', { contactId: contact.id }),
     'detectors.setSensitivity': ({ on }) => on('gasDetector', { sensitivity: 'low' }),
     'detectors.test': ({ on }) => on('smokeDetector'),
@@ -90,6 +94,8 @@ export const ACTION_EXAMPLES = {
     'hardware.linkTraccar': ({ on }) => on('wiredTracker', { url: 'https://gps.example.com', token: 'a-token' }),
     'hardware.replaceAddress': ({ on }) => on('sparePhone'),
     'hardware.unlinkTraccar': ({ on }) => on('wiredTracker'),
+    'incidents.markChecked': async (home) => ({ incidentId: await shortAlarm(home), since: home.now }),
+    'incidents.markSeen': async (home) => ({ incidentId: await shortAlarm(home), round: 1, dismissed: true }),
     'locks.createPin': ({ on, now }) => on('lock', guestPin('9153062', now)),
     'locks.freezePin': ({ guest }) => guest,
     'locks.renamePin': ({ guest }) => ({ ...guest, name: 'Ngozi' }),

@@ -2,8 +2,7 @@ import { checkInPath, textMissed } from './contactTexts.js';
 import { advanceCheckIn, nextLookAt } from './rules.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { userPath } from '../../../shared/paths.js';
-import { lagosClock } from '../../../shared/time.js';
-import { notifyAccount } from '../../notifications/notify.js';
+import { emitForAccount } from '../../notifications/emit.js';
 import { jobKey } from '../jobKey.js';
 import { issueLink } from '../links.js';
 
@@ -18,13 +17,8 @@ export function deleteCheckIn(tx, checkIn) {
     tx.update(vaultPath(checkIn.userId), { checkIn: null });
 }
 
-const remind = (tx, { userId, dueAt, alertAt }) =>
-    notifyAccount(tx, userId, {
-        level: 'checkIn',
-        title: 'Time to check in',
-        body: `You were due at ${lagosClock(dueAt)}.`,
-        advice: `Confirm in the app by ${lagosClock(alertAt)}, or your contacts will be texted.`,
-    });
+const remind = (tx, { id: checkInId, userId, dueAt, alertAt }) =>
+    emitForAccount(tx, userId, 'checkInDue', { checkInId, dueAt, alertAt });
 
 function alert(tx, checkIn) {
     const { id, userId, status, dueAt, note } = checkIn;

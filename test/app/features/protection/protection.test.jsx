@@ -4,13 +4,15 @@ import { router } from 'expo-router';
 import Home from '../../../../app/(owner)/(dock)/index.jsx';
 import { contactsReceived } from '../../../../features/contacts/slice.js';
 import { devicesReceived } from '../../../../features/devices/slice.js';
-import { reachFound } from '../../../../features/notifications/slice.js';
+import { incidentsReceived } from '../../../../features/incidents/slice.js';
+import { activityReceived, reachFound } from '../../../../features/notifications/slice.js';
 import { phonesReceived } from '../../../../features/phones/slice.js';
 import { checkInReceived } from '../../../../features/sos/checkInSlice.js';
 import { countdownFinished, reportFailed, sosEnded, sosTapped } from '../../../../features/sos/slice.js';
 import { networkChanged, serverAnswered } from '../../../../services/connection.js';
 import { provide } from '../../../../services/platform.js';
-import { profileReceived } from '../../../../services/session.js';
+import { noticeTapped } from '../../../../services/pushService.js';
+import { profileReceived, signedIn } from '../../../../services/session.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 
 jest.mock('../../../../features/cameras/components/CameraTile.jsx', () => () => null);
@@ -32,10 +34,13 @@ async function showHome(list, changes) {
     jest.useFakeTimers({ now: NOW });
     provide({ location: { access: async () => ({ level: 'always', switchedOn: true }) } });
     const known = {
+        session: signedIn('amina', { id: 'this-phone', trusted: true }),
         server: serverAnswered(),
         profile: profileReceived({ displayName: 'Amina', hasSafetyPin: true }),
         contacts: contactsReceived({ list: [{ id: 'ada' }], at: NOW }),
         devices: devicesReceived({ list, at: NOW }),
+        incidents: incidentsReceived({ list: [], at: NOW }),
+        activity: activityReceived({ list: [], at: NOW }),
         push: reachFound('ready'),
         phones: phonesReceived({ list: [], at: NOW }),
         checkIn: checkInReceived({ at: NOW }),
@@ -51,7 +56,17 @@ test('all is well only when every check has answered and passed', async () => {
     expect(await showHome(sound)).toHaveAccessibleName('Protection: Nothing needs you');
     expect(await showHome([])).toHaveAccessibleName('Protection: Only SOS is set up');
     expect(await showHome(sound, { network: networkChanged(false) })).toHaveAccessibleName(/Cannot check/);
-    for (const unknown of ['server', 'checkIn', 'profile', 'contacts', 'devices', 'push', 'phones']) {
+    for (const unknown of [
+        'server',
+        'checkIn',
+        'profile',
+        'contacts',
+        'devices',
+        'incidents',
+        'activity',
+        'push',
+        'phones',
+    ]) {
         expect(await showHome(sound, { [unknown]: null })).toHaveAccessibleName('Protection: Still checking');
     }
 });
@@ -109,4 +124,48 @@ test.each([
     ['an unsent end', 'Check your SOS', unsentEnd],
 ])('with %s, the pill says "%s"', async (_name, words, changes) => {
     expect(await showHome([cooker()], changes)).toHaveAccessibleName(`Protection: ${words}`);
+});
+
+const incident = (status, seenRound) => ({
+    incidents: incidentsReceived({
+        list: [
+            {
+                id: 'leak',
+                kind: 'gas',
+                device: cooker(),
+                startedAt: at('23:00'),
+                clearedAt: at('23:02'),
+                status,
+                round: 1,
+                people: [{ id: 'amina', seenRound }],
+            },
+        ],
+        at: NOW,
+    }),
+});
+const entry = (fields) => ({
+    activity: activityReceived({ list: [{ id: 'entry', level: 'security', at: at('23:00'), ...fields }], at: NOW }),
+});
+const EXIT = entry({ type: 'geofenceExit', device: { name: 'Car' }, data: { fenceName: 'Home' } });
+const READ = { profile: profileReceived({ displayName: 'Amina', hasSafetyPin: true, activityReadAt: at('23:00') }) };
+
+test.each([
+    ['a seen alarm that may yet return', 'Kitchen went off at 23:00. Check the place', incident('cleared', 1)],
+    ['an ended alarm that was never seen', 'Kitchen went off at 23:00. Check the place', incident('ended', 0)],
+    ['an ended alarm that was seen', 'Nothing needs you', incident('ended', 1)],
+    ['an unread geofence exit', 'Unread alert: Geofence exit', EXIT],
+    ['one that was read', 'Nothing needs you', { ...EXIT, ...READ }],
+    ['one whose push was tapped', 'Nothing needs you', { ...EXIT, tap: noticeTapped({ entryId: 'entry' }) }],
+    ['an unread entry from format 1', 'Unread alert: Lock jammed', entry({ title: 'Lock jammed', body: 'Check it.' })],
+    ['this phone’s own sign-in', 'Nothing needs you', entry({ type: 'phoneTrusted', data: { phoneId: 'this-phone' } })],
+])('with %s, the pill says "%s"', async (_name, words, changes) => {
+    expect(await showHome([cooker()], changes)).toHaveAccessibleName(`Protection: ${words}`);
+});
+
+test('a power cut is one line, which leaves out a device that failed earlier', async () => {
+    const cut = [cooker(SILENT), door({}, SILENT), device('camera', 'Gate', { ...SILENT, lastSeenAt: at('23:11') })];
+    const line = 'Protection: 3 devices have been offline since 23:10. The power may be out';
+    expect(await showHome(cut)).toHaveAccessibleName(line);
+    const broken = door({}, { id: 'broken', online: false, lastSeenAt: at('09:00') });
+    expect(await showHome([...cut, broken])).toHaveAccessibleName(`${line} +1 more`);
 });

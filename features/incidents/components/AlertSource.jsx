@@ -8,7 +8,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
 import { kindAndPlace } from '../../devices/utils/describe.js';
-import { alertTimes } from '../utils/detectorStatus.js';
+import { alertTimes } from '../utils/alarms.js';
 
 /** Which detector, where and since when. It has a button of its own when it is one of several to dismiss. */
 export default function AlertSource({ alert, roomy, onDismiss }) {
@@ -19,7 +19,11 @@ export default function AlertSource({ alert, roomy, onDismiss }) {
         <View style={styles.source}>
             {roomy && (
                 <View style={[styles.badge, { backgroundColor: onFill }]}>
-                    <Icon name={KIND_LOOKS[alert.kind].icon} size={44} ink={alert.test ? 'accentFill' : 'alarmFill'} />
+                    <Icon
+                        name={KIND_LOOKS[alert.deviceKind].icon}
+                        size={44}
+                        ink={alert.test ? 'accentFill' : 'alarmFill'}
+                    />
                 </View>
             )}
             <View role="alert" style={styles.words}>
@@ -27,7 +31,7 @@ export default function AlertSource({ alert, roomy, onDismiss }) {
                     {alert.name}
                 </Text>
                 <Text variant={detail} ink="onFill">
-                    {kindAndPlace(alert)}
+                    {kindAndPlace({ kind: alert.deviceKind, place: alert.place })}
                 </Text>
                 <Text variant={detail} ink="onFill">
                     {alertTimes(alert, now)}

@@ -2,18 +2,17 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { router, usePathname } from 'expo-router';
 
-import AlarmOpener from '../../../../features/detectors/components/AlarmOpener.jsx';
-import AlarmScreen from '../../../../features/detectors/components/AlarmScreen.jsx';
 import DetectorControls from '../../../../features/detectors/components/DetectorControls.jsx';
 import DetectorTile from '../../../../features/detectors/components/DetectorTile.jsx';
-import { selectAlarms, selectAlerts } from '../../../../features/detectors/selectors.js';
-import { reportSightings } from '../../../../features/detectors/services/reportSightings.js';
-import { ringForAlarms } from '../../../../features/detectors/services/ringForAlarms.js';
-import { alertDismissed } from '../../../../features/detectors/slice.js';
 import { detectorStatus } from '../../../../features/detectors/utils/detectorStatus.js';
 import { devicesReceived } from '../../../../features/devices/slice.js';
+import AlarmOpener from '../../../../features/incidents/components/AlarmOpener.jsx';
+import AlarmScreen from '../../../../features/incidents/components/AlarmScreen.jsx';
+import { selectAlarms, selectAlerts } from '../../../../features/incidents/selectors.js';
+import { reportSightings } from '../../../../features/incidents/services/reportSightings.js';
+import { ringForAlarms } from '../../../../features/incidents/services/ringForAlarms.js';
+import { alertDismissed } from '../../../../features/incidents/slice.js';
 import NoticeOpener from '../../../../features/notifications/components/NoticeOpener.jsx';
-import { alarmNotice, alarmOf } from '../../../../functions/shared/detectors.js';
 import { networkChanged } from '../../../../services/connection.js';
 import { noticeTapped, pushArrived } from '../../../../services/pushService.js';
 import { Problem } from '../../../../utils/problemWords.js';
@@ -29,7 +28,19 @@ const cooker = (detector, fields) => ({
     detector: { status: 'normal', episode: 0, ...detector },
 });
 const ALARM = { status: 'alarm', episode: 1, alarmSince: at('02:03') };
-const PUSH = { ...alarmNotice(alarmOf(cooker(ALARM))).data, level: 'alarm' };
+const PUSH = {
+    ...{ level: 'alarm', incidentId: 'cooker-id-1', kind: 'gas', round: '1', ring: '1', since: String(at('02:03')) },
+    ...{ deviceId: 'cooker-id', deviceKind: 'gasDetector', name: 'Cooker', place: '' },
+};
+const FORMAT_1_PUSH = {
+    level: 'alarm',
+    deviceId: 'cooker-id',
+    kind: 'gasDetector',
+    name: 'Cooker',
+    place: '',
+    episode: '1',
+    since: PUSH.since,
+};
 const listed = (...list) => devicesReceived({ list, at: at('02:06') });
 
 test('silence is said with its time, and never clears an alarm', () => {
@@ -38,13 +49,13 @@ test('silence is said with its time, and never clears an alarm', () => {
     expect(words({ status: 'offline' })).toBe('Not monitored since 02:05');
 });
 
-test('a push raises an alarm only if it is news', () => {
+test.each([PUSH, FORMAT_1_PUSH])('a push raises an alarm only if it is news', (push) => {
     const alarmsAfter = (...actions) => selectAlarms(storeAfter(actions).getState()).length;
-    expect(alarmsAfter(pushArrived(PUSH))).toBe(1);
-    expect(alarmsAfter(pushArrived(PUSH), listed(cooker()))).toBe(1);
-    expect(alarmsAfter(listed(cooker({ episode: 1 })), pushArrived(PUSH))).toBe(0);
-    expect(alarmsAfter(listed(), pushArrived(PUSH))).toBe(0);
-    expect(alarmsAfter(pushArrived(PUSH), listed())).toBe(0);
+    expect(alarmsAfter(pushArrived(push))).toBe(1);
+    expect(alarmsAfter(pushArrived(push), listed(cooker()))).toBe(1);
+    expect(alarmsAfter(listed(cooker({ episode: 1, lastAlarm: { endedAt: at('02:04') } })), pushArrived(push))).toBe(0);
+    expect(alarmsAfter(listed(), pushArrived(push))).toBe(0);
+    expect(alarmsAfter(pushArrived(push), listed())).toBe(0);
     expect(alarmsAfter(pushArrived({ level: 'alarm' }))).toBe(0);
 });
 
@@ -104,13 +115,13 @@ test('the push and the listener ring once between them, until Dismiss', async ()
     ringForAlarms(store, localNotifications);
     [pushArrived(PUSH), listed(cooker(ALARM)), pushArrived(PUSH)].forEach((action) => store.dispatch(action));
     expect(localNotifications.show.mock.calls).toMatchObject([[{ urgent: true, tag: 'cooker-id-1', data: PUSH }]]);
-    store.dispatch(alertDismissed({ deviceId: 'cooker-id', episode: 1 }));
+    store.dispatch(alertDismissed({ incidentId: 'cooker-id-1', round: 1 }));
     await jest.advanceTimersByTimeAsync(0);
     expect(localNotifications.withdraw.mock.calls).toEqual([['cooker-id-1']]);
 });
 
 test('a Dismiss made offline is sent until the server has it', async () => {
-    const dismissal = { deviceId: 'cooker-id', episode: 1, dismissed: true };
+    const dismissal = { incidentId: 'cooker-id-1', round: 1, dismissed: true };
     const store = storeAfter([listed(cooker(ALARM)), networkChanged(false), alertDismissed(dismissal)]);
     const send = jest.fn().mockRejectedValueOnce(new Problem('noAnswer')).mockResolvedValue({});
     reportSightings(store, send);

@@ -6,11 +6,11 @@ import Icon from '../../../components/Icon.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
 import { RADIUS, SPACE } from '../../../constants/metrics.js';
-import { alarmTitle, HAZARDS } from '../../../functions/shared/detectors.js';
+import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { selectAlarms } from '../selectors.js';
-import { alertTimes } from '../utils/detectorStatus.js';
+import { alarmTitle, alertTimes } from '../utils/alarms.js';
 
 // The banner is pinned above every screen, which it must leave usable.
 const MOST_LINES = 3;
@@ -18,8 +18,8 @@ const MOST_LINES = 3;
 function bannerLines(alarms, now) {
     const [newest] = alarms;
     if (alarms.length === 1) return [`${alarmTitle(newest)}: ${newest.name}`, alertTimes(newest, now)];
-    const hazards = [...new Set(alarms.map(({ kind }) => HAZARDS[kind].toLowerCase()))].sort().join(', ');
-    return [`${alarms.length} alarms: ${hazards}`, alarms.map(({ name }) => name).join(', ')];
+    const kinds = [...new Set(alarms.map(({ kind }) => INCIDENT_KINDS[kind].label.toLowerCase()))].sort().join(', ');
+    return [`${alarms.length} alarms: ${kinds}`, alarms.map(({ name }) => name).join(', ')];
 }
 
 function Banner({ alarms }) {

@@ -1,4 +1,4 @@
-import { useFocusEffect, useIsFocused } from 'expo-router';
+import { router, useFocusEffect, useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -6,18 +6,20 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AlertSource from './AlertSource.jsx';
+import MarkChecked from './MarkChecked.jsx';
 import SafetySteps from './SafetySteps.jsx';
 import Button from '../../../components/Button.jsx';
 import SosButton from '../../../components/screen/SosButton.jsx';
 import Text from '../../../components/Text.jsx';
 import { READING_WIDTH_PX, SPACE } from '../../../constants/metrics.js';
-import { alarmTitle, DETECTOR_KINDS } from '../../../functions/shared/detectors.js';
+import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { selectOffline } from '../../../services/connection.js';
 import { callEmergency } from '../../../services/emergencyCall.js';
 import { goBack } from '../../../services/navigation.js';
 import { selectAlerts } from '../selectors.js';
-import { alarmSeen, alertDismissed } from '../slice.js';
+import { alarmSeen, alertDismissed, selectIncident } from '../slice.js';
+import { alarmTitle, incidentRoute } from '../utils/alarms.js';
 
 const ROOMY_HEIGHT_PX = 740;
 
@@ -26,8 +28,19 @@ function headline(alerts) {
     return alerts.length === 1 ? alarmTitle(alerts[0]) : `${alerts.length} alarms`;
 }
 
-// Gas comes first, since whoever runs from smoke reaches for a light switch.
-const kindsIn = (alerts) => DETECTOR_KINDS.filter((kind) => alerts.some((alert) => alert.kind === kind));
+const kindsIn = (alerts) => Object.keys(INCIDENT_KINDS).filter((kind) => alerts.some((alert) => alert.kind === kind));
+
+/** For somebody who has dismissed the alert and come back to it. The first time, nothing competes with the steps. */
+function FollowUp({ alarm }) {
+    const isListed = useSelector((state) => Boolean(selectIncident(state, alarm.incidentId)));
+    const open = () => router.replace(incidentRoute(alarm.incidentId));
+    return (
+        <>
+            {isListed && <Button kind="onAlarmPlain" size="small" title="See who was told" onPress={open} />}
+            <MarkChecked alarm={alarm} kind="onAlarmPlain" size="small" />
+        </>
+    );
+}
 
 export default function AlarmScreen() {
     const palette = usePalette();
@@ -78,7 +91,7 @@ export default function AlarmScreen() {
                 >
                     {alerts.map((alert) => (
                         <AlertSource
-                            key={alert.deviceId}
+                            key={alert.incidentId}
                             alert={alert}
                             roomy={roomy}
                             onDismiss={open.length > 1 && !alert.dismissed && dismiss}
@@ -92,6 +105,7 @@ export default function AlarmScreen() {
                             {note}
                         </Text>
                     )}
+                    {alerts.length === 1 && open.length === 0 && !leaving && <FollowUp alarm={alerts[0]} />}
                 </ScrollView>
                 {!test && <Button kind="onAlarm" size="large" icon="phone" title="Call emergency 112" onPress={call} />}
                 {open.length <= 1 && (

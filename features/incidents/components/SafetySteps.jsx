@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '../../../components/Icon.jsx';
 import Text from '../../../components/Text.jsx';
 import { RADIUS, SPACE } from '../../../constants/metrics.js';
-import { HAZARDS, SAFETY_STEPS } from '../../../functions/shared/detectors.js';
+import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 
 const SHADE = 'rgba(0, 0, 0, 0.28)';
 
@@ -20,12 +20,13 @@ const ICONS = {
 };
 
 export default function SafetySteps({ kind, roomy, test }) {
+    const { label, steps } = INCIDENT_KINDS[kind];
     return (
         <View style={[styles.panel, roomy && styles.roomy]}>
             <Text variant="label" ink="onFill" level={2}>
-                {HAZARDS[kind]}: {test ? 'in a real alarm' : 'do this now'}
+                {label}: {test ? 'in a real alarm' : 'do this now'}
             </Text>
-            {Object.entries(SAFETY_STEPS[kind]).map(([step, words]) => (
+            {Object.entries(steps).map(([step, words]) => (
                 <View key={step} style={styles.step}>
                     <Icon name={ICONS[step]} size={roomy ? 28 : 22} ink="onFill" />
                     <Text variant={roomy ? 'heading' : 'strong'} ink="onFill" style={styles.words}>

@@ -1,0 +1,29 @@
+import { limit, orderBy } from 'firebase/firestore';
+
+import { reportSightings } from './services/reportSightings.js';
+import { ringForAlarms } from './services/ringForAlarms.js';
+import { ALARM_MIGRATIONS, alarmsSlice, incidentsReceived, incidentsSlice, KEPT_INCIDENTS } from './slice.js';
+import { incidentConcerns } from './utils/concerns.js';
+import { userPath } from '../../functions/shared/paths.js';
+import { watchList } from '../../services/liveData.js';
+import { platform } from '../../services/platform.js';
+import { callInBackground } from '../../services/server.js';
+
+// An open incident has the latest expiry there is, so no number of ended ones can push it off this list.
+const watchIncidents = ({ uid, store }) =>
+    watchList(userPath(uid, 'incidents'), [orderBy('expiresAt', 'desc'), limit(KEPT_INCIDENTS)], (list) =>
+        store.dispatch(incidentsReceived({ list, at: Date.now() })),
+    );
+
+export const incidentsFeature = {
+    slices: [
+        { slice: incidentsSlice, version: 1 },
+        { slice: alarmsSlice, version: 2, migrations: ALARM_MIGRATIONS },
+    ],
+    whileSignedIn: [
+        watchIncidents,
+        ({ store }) => ringForAlarms(store, platform.localNotifications),
+        ({ store }) => reportSightings(store, (sighting) => callInBackground('incidents.markSeen', sighting)),
+    ],
+    concerns: incidentConcerns,
+};

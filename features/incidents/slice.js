@@ -1,0 +1,94 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+import { alarmOfEpisode, alarmOfPush } from './utils/alarms.js';
+import { episodeId } from '../../functions/shared/detectors.js';
+import { noticeTapped, pushArrived } from '../../services/pushService.js';
+
+export const KEPT_INCIDENTS = 12;
+
+/** The open incidents, and then those that ended most recently. */
+export const incidentsSlice = createSlice({
+    name: 'incidents',
+    initialState: { list: [], updatedAt: null },
+    reducers: { incidentsReceived: (_state, { payload: { list, at } }) => ({ list, updatedAt: at }) },
+    selectors: {
+        selectIncidents: (state) => state.list,
+        selectIncident: (state, id) => state.list.find((incident) => incident.id === id),
+        selectIncidentsUpdatedAt: (state) => state.updatedAt,
+    },
+});
+
+export const { incidentsReceived } = incidentsSlice.actions;
+export const { selectIncidents, selectIncident, selectIncidentsUpdatedAt } = incidentsSlice.selectors;
+
+function keepPushed(state, data) {
+    const alarm = alarmOfPush(data);
+    if (alarm && alarm.ring >= (state.pushed[alarm.incidentId]?.ring ?? 0)) state.pushed[alarm.incidentId] = alarm;
+    return alarm;
+}
+
+function see(state, { incidentId, round }, dismissed) {
+    const known = state.sightings[incidentId];
+    const isNews = !known || round > known.round || (round === known.round && dismissed && !known.dismissed);
+    if (isNews) state.sightings[incidentId] = { incidentId, round, dismissed, reported: false };
+}
+
+function onTap(state, { payload: data }) {
+    // A quiet note of an earlier alarm names its round too, so tapping it counts as seeing that alarm.
+    const tapped = keepPushed(state, data) ?? { incidentId: data.incidentId, round: Number(data.round) };
+    if (tapped.incidentId && tapped.round > 0) see(state, tapped, false);
+}
+
+function forgetOutdated(state, { payload: { list } }) {
+    const incidentOf = (id) => list.find((incident) => incident.id === id);
+    for (const { incidentId, since } of Object.values(state.pushed)) {
+        if (since <= (incidentOf(incidentId)?.activeSince ?? Infinity)) delete state.pushed[incidentId];
+    }
+    for (const { incidentId, reported } of Object.values(state.sightings)) {
+        if (reported && incidentOf(incidentId)?.status === 'ended') delete state.sightings[incidentId];
+    }
+}
+
+/**
+ * By incident: the alarm that only a push has told of so far, and the round last tapped or dismissed here. By detector:
+ * the test last dismissed. Kept on the phone, so that the alert screen and Dismiss work with no connection.
+ */
+export const alarmsSlice = createSlice({
+    name: 'alarms',
+    initialState: { pushed: {}, sightings: {}, dismissedTests: {} },
+    reducers: {
+        alarmSeen: (state, { payload: alarm }) => see(state, alarm, false),
+        alertDismissed(state, { payload: alert }) {
+            if (alert.test) state.dismissedTests[alert.deviceId] = alert.since;
+            else see(state, alert, true);
+        },
+        sightingReported(state, { payload: { incidentId, round, dismissed } }) {
+            const known = state.sightings[incidentId];
+            if (known?.round === round && known.dismissed === dismissed) known.reported = true;
+        },
+    },
+    extraReducers: (builder) =>
+        builder
+            .addCase(incidentsReceived, forgetOutdated)
+            .addCase(pushArrived, (state, { payload }) => void keepPushed(state, payload))
+            .addCase(noticeTapped, onTap),
+});
+
+export const { alarmSeen, alertDismissed, sightingReported } = alarmsSlice.actions;
+
+const byIncident = (records) => Object.fromEntries(records.map((record) => [record.incidentId, record]));
+
+const sightingOfEpisode = ({ deviceId, episode, ...sighting }) => ({
+    ...sighting,
+    incidentId: episodeId(deviceId, episode),
+    round: 1,
+});
+
+/** Version 1 kept these by detector and episode. */
+export const ALARM_MIGRATIONS = {
+    2: (stored) => ({
+        ...stored,
+        pushed: byIncident(Object.values(stored.pushed).map(alarmOfEpisode)),
+        sightings: byIncident(Object.values(stored.sightings).map(sightingOfEpisode)),
+    }),
+};

@@ -1,0 +1,33 @@
+import { episodeId, HAZARDS } from '../../../functions/shared/detectors.js';
+import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
+import { alarmSchema, INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
+
+export const incidentRoute = (id) => `/incident/${id}`;
+
+export const alarmTitle = ({ kind }) => INCIDENT_KINDS[kind].title;
+
+export function alertTimes({ since, lostAt, test }, now) {
+    const began = `${test ? 'Tested' : 'Alarm'} at ${lagosMoment(since, now)}`;
+    return lostAt ? `${began}, contact lost ${lagosMoment(lostAt, now)}` : began;
+}
+
+export const contactLostAt = (device) => (device.online || reportsAlarmsOnly(device) ? null : device.lastSeenAt);
+
+/** An alarm from one episode of a detector, which is all that a push or a stored alarm from format 1 names. */
+export function alarmOfEpisode({ deviceId, kind: deviceKind, name, place, episode, since }) {
+    const first = { incidentId: episodeId(deviceId, episode), kind: HAZARDS[deviceKind], round: 1, ring: 1 };
+    return { ...first, since, deviceId, deviceKind, name, place };
+}
+
+/** The alarm that a push's data carries, if it carries one. */
+export const alarmOfPush = (data) =>
+    data.level === 'alarm' ? alarmSchema.safeParse(data.incidentId ? data : alarmOfEpisode(data)).data : undefined;
+
+/** The alarm that a detector's own document tells of, or null. */
+export function standingAlarm(device) {
+    if (device.detector?.status !== 'alarm') return null;
+    const { incidentId, episode, alarmSince: since } = device.detector;
+    const alarm = alarmOfEpisode({ ...device, deviceId: device.id, episode, since });
+    return { ...alarm, incidentId: incidentId ?? alarm.incidentId, lostAt: contactLostAt(device) };
+}

@@ -1,0 +1,99 @@
+/** What the incident screen says. */
+import { describeEntry } from '../../../functions/shared/events/index.js';
+import { CLEAR_FOR_MS, hasSeen } from '../../../functions/shared/incidents.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
+
+const LEVEL_TONES = { alarm: 'alarm', security: 'caution', allClear: 'safe' };
+
+const ENDINGS = {
+    cleared: {
+        tone: 'safe',
+        icon: 'check-circle-outline',
+        headline: 'All clear',
+        text: 'The alarm stayed off for five minutes.',
+    },
+    checked: {
+        tone: 'neutral',
+        icon: 'clipboard-check-outline',
+        headline: 'Checked',
+        text: 'Somebody looked at the place and ended this alarm in the app.',
+    },
+    removed: {
+        tone: 'neutral',
+        icon: 'link-off',
+        headline: 'Device removed',
+        text: 'Maigadi stopped following this alarm when its device was removed.',
+    },
+    replaced: {
+        tone: 'neutral',
+        icon: 'history',
+        headline: 'A new alarm followed',
+        text: 'The device went off again without ever saying that this alarm had stopped.',
+    },
+};
+
+/** `{ tone, icon, headline, text }` for how the incident stands, or how it ended. */
+export function standingOf({ status, ending, activeSince, clearedAt }, now) {
+    if (status === 'ended') return ENDINGS[ending];
+    if (status === 'active') {
+        const text = `It has been in alarm since ${lagosMoment(activeSince, now)}.`;
+        return { tone: 'alarm', icon: 'alarm-light-outline', headline: 'Still in alarm', text };
+    }
+    const [stoppedAt, overAt] = [clearedAt, clearedAt + CLEAR_FOR_MS].map((at) => lagosMoment(at, now));
+    return {
+        tone: 'caution',
+        icon: 'timer-sand',
+        headline: 'The alarm has stopped',
+        text: `It went back to normal at ${stoppedAt}. Check the place. If it stays off, the all-clear follows at ${overAt}.`,
+    };
+}
+
+export const nameOf = (person, uid) => (person.id === uid ? 'You' : (person.name ?? 'A deleted contact'));
+
+/** Each `{ at, tone, title, body }`, oldest first: the events, who saw it, and the end. */
+export function timelineOf(incident, uid) {
+    const events = incident.events.map((event) => {
+        const { level, title, body } = describeEntry(event);
+        return { at: event.at, tone: LEVEL_TONES[level] ?? 'neutral', title, body };
+    });
+    const sightings = incident.people
+        .filter(({ seenAt }) => seenAt && seenAt !== incident.endedAt)
+        .map((person) => ({ at: person.seenAt, tone: 'accent', title: `${nameOf(person, uid)} saw it` }));
+    // Being marked as checked is already one of the events.
+    const ending = incident.ending !== 'checked' && ENDINGS[incident.ending];
+    const end = ending ? [{ at: incident.endedAt, tone: ending.tone, title: ending.headline }] : [];
+    return [...events, ...sightings, ...end].sort((one, other) => one.at - other.at);
+}
+
+const STEP_NAMES = { ring: 'Push', text: 'Text', allClearText: 'All-clear text' };
+
+// "Sent" means that a provider took it. Nothing here can know that it arrived.
+const OUTCOMES = {
+    sent: (time) => ({ tone: 'neutral', words: `sent at ${time}` }),
+    muted: (time) => ({ tone: 'caution', words: `sent at ${time}, but it may not have rung` }),
+    unknown: (time) => ({ tone: 'caution', words: `tried at ${time}, and may not have arrived` }),
+    retrying: () => ({ tone: 'caution', words: 'not sent yet. Maigadi keeps trying' }),
+    failed: () => ({ tone: 'caution', words: 'could not be sent' }),
+    notSetUp: () => ({ tone: 'caution', words: 'not sent, because it is not set up' }),
+    dropped: () => ({ tone: 'neutral', words: 'not sent' }),
+};
+
+/** The `{ tone, words }` lines that say how one person was told, and whether they saw it. */
+export function toldLines(incident, person, now) {
+    const lines = Object.entries(STEP_NAMES).flatMap(([step, name]) => {
+        const told = person.told[step];
+        if (!told) return [];
+        const { tone, words } = OUTCOMES[told.outcome](lagosMoment(told.at, now));
+        return { tone, words: `${name} ${words}` };
+    });
+    if (person.textAt) {
+        const unless = person.hasApp ? 'unless it is seen first' : 'unless somebody sees it first';
+        lines.push({ tone: 'accent', words: `Will be texted at ${lagosMoment(person.textAt, now)}, ${unless}` });
+    } else if (!person.hasApp && person.texts === 0) {
+        lines.push({ tone: 'neutral', words: 'Did not need to be texted' });
+    }
+    if (!person.hasApp) return lines;
+    return hasSeen(incident, person)
+        ? [...lines, { tone: 'safe', words: `Saw it at ${lagosMoment(person.seenAt, now)}` }]
+        : [...lines, { tone: 'caution', words: person.seenAt ? 'Not seen since it rang again' : 'Not seen yet' }];
+}

@@ -1,0 +1,171 @@
+/**
+ * An incident is one emergency, from its alarm to its all-clear. Features call `raise`, `clear`, `join` and `end`.
+ *
+ * A `scope` is `{ ownerId, kind, subjectId }`. Its subject is whatever can have one open incident of each kind, which
+ * for gas and smoke is the detector.
+ */
+import { applyRaised, climb, endDueAt, ladderDueAt, standDown } from './ladder.js';
+import { vaultPath } from '../../services/privatePaths.js';
+import { newId } from '../../services/secrets.js';
+import { EVENT_TYPES } from '../../shared/events/index.js';
+import { LATEST_TIME } from '../../shared/fields.js';
+import { incidentPath } from '../../shared/incidents.js';
+import { ACTIVITY_KEPT_MS } from '../../shared/retention.js';
+import { findDevice } from '../devices/records.js';
+import { saveEntry } from '../notifications/activity.js';
+import { addressOf, peopleToTell } from '../notifications/audience.js';
+
+export const ALERT_MESSAGE = 'incidents.alert';
+export const DUE_TASK = 'incidents.due';
+
+const STEP_CHANNELS = { ring: 'push', text: 'sms', allClearPush: 'push', allClearText: 'sms' };
+const MOST_EVENTS = 40;
+
+/** `users/{ownerId}/incidents/{id}`, before its first alarm is applied. */
+export const newIncident = ({ ownerId, kind, subjectId }, id, { at, deviceId, device }) => ({
+    id,
+    ownerId,
+    kind,
+    subjectId,
+    // The device that raised it, and its `{ kind, name, place }` as last known.
+    deviceId,
+    device,
+    // "active" while the alarm is on, "cleared" while it may still return, and then "ended".
+    status: 'active',
+    startedAt: at,
+    // How often the alarm has been raised, when last, and when it cleared after that.
+    alarmCount: 0,
+    activeSince: at,
+    clearedAt: null,
+    // "cleared", "checked" by the person `endedBy`, "removed" with its device, or "replaced" by a new incident.
+    ending: null,
+    endedAt: null,
+    endedBy: null,
+    // The ladder's present round, when it began, and whether the alarm has been raised since.
+    round: 0,
+    roundAt: at,
+    needsRound: false,
+    // What happened, oldest first, and who is told of it: see `newPerson` in `ladder.js`.
+    events: [],
+    people: [],
+    // When its one timer fires.
+    timerAt: null,
+    // An open incident never expires, so the app lists by this field to get the open ones first.
+    expiresAt: LATEST_TIME,
+});
+
+/** A map from kind to the id of the subject's open incident. Read it with the device, and an alarm takes one trip. */
+export const openIncidentsPath = ({ ownerId, subjectId }) => vaultPath(ownerId, 'openIncidents', subjectId);
+
+export async function findOpen(tx, scope) {
+    const id = (await tx.get(openIncidentsPath(scope)))?.[scope.kind];
+    return id ? tx.get(incidentPath({ ownerId: scope.ownerId, id })) : null;
+}
+
+export async function markOpen(tx, incident, id) {
+    const { [incident.kind]: _last, ...open } = (await tx.get(openIncidentsPath(incident))) ?? {};
+    if (id) open[incident.kind] = id;
+    tx.set(openIncidentsPath(incident), Object.keys(open).length > 0 ? open : null);
+}
+
+/** Gives the incident under its device's present name, and the people who are to be told of it at this moment. */
+export async function loadContext(tx, incident) {
+    const device = await findDevice(tx, incident);
+    const renamed = device && { device: { kind: device.kind, name: device.name, place: device.place } };
+    const alreadyTexted = incident.people.filter(({ owedAllClear }) => owedAllClear).map(({ id }) => id);
+    const audience = await peopleToTell(tx, { ownerId: incident.ownerId, device, alreadyTexted });
+    return { incident: { ...incident, ...renamed }, audience };
+}
+
+function sendSteps(tx, incident, audience, steps) {
+    const to = steps.flatMap((step) => {
+        const listed = audience.find(({ id }) => id === step.personId);
+        return listed ? { ...step, ...addressOf(listed, STEP_CHANNELS[step.step]) } : [];
+    });
+    tx.send(ALERT_MESSAGE, { ownerId: incident.ownerId, about: { incidentId: incident.id }, to });
+}
+
+/** The timer is only ever brought forward, so that an alarm which comes and goes does not set one each time. */
+function store(tx, incident) {
+    const { id, ownerId, timerAt } = incident;
+    const at = ladderDueAt(incident);
+    if (at >= (timerAt ?? Infinity)) return tx.set(incidentPath(incident), incident);
+    tx.schedule({ type: DUE_TASK, key: id, at, ownerId, payload: { id } });
+    return tx.set(incidentPath(incident), { ...incident, timerAt: at });
+}
+
+function listInActivity(tx, { id, ownerId, startedAt: at, deviceId, device, kind, clearedAt, ending, endedAt }) {
+    const data = { incidentId: id, kind, clearedAt, ending, endedAt };
+    saveEntry(tx, ownerId, id, { type: 'incident', at, deviceId, device, data });
+}
+
+/** The first event is always kept, because it says how the incident began. */
+export function withEvent(incident, event) {
+    const [first, ...later] = [...incident.events, event];
+    return { ...incident, events: [first, ...later.slice(1 - MOST_EVENTS)] };
+}
+
+/** A return that rings nobody takes back the clear before it, or a wavering detector would fill the list. */
+function withoutClear(incident, clearedAt) {
+    const isThatClear = ({ type, at }) => at === clearedAt && EVENT_TYPES[type].level === 'allClear';
+    return { ...incident, events: incident.events.filter((event) => !isThatClear(event)) };
+}
+
+export async function end(tx, open, { ending, endedBy = null }) {
+    const [{ incident: named, audience }] = await Promise.all([loadContext(tx, open), markOpen(tx, open, null)]);
+    const ended = { status: 'ended', ending, endedBy, endedAt: tx.now, expiresAt: tx.now + ACTIVITY_KEPT_MS };
+    const { incident, steps } = standDown({ ...named, ...ended });
+    sendSteps(tx, incident, audience, steps);
+    listInActivity(tx, incident);
+    return store(tx, incident);
+}
+
+/** Stores a changed incident, after taking every step that is due. */
+export async function advance(tx, changed) {
+    if (changed.status === 'ended') return store(tx, changed);
+    const { incident: named, audience } = await loadContext(tx, changed);
+    const present = audience.filter(({ former }) => !former);
+    const { incident, steps } = climb(named, present, tx.now);
+    sendSteps(tx, incident, audience, steps);
+    return endDueAt(incident) <= tx.now ? end(tx, incident, { ending: 'cleared' }) : store(tx, incident);
+}
+
+/** Raises the alarm because of `event`, in the scope's open incident or else in a new one called `id`. */
+export async function raise(tx, scope, event, id = newId()) {
+    let open = await findOpen(tx, scope);
+    // Its timer may be late, and an alarm after five clear minutes must not be treated as a return.
+    if (open && endDueAt(open) <= tx.now) {
+        await advance(tx, open);
+        open = null;
+    }
+    const before = open ?? newIncident(scope, id, event);
+    await markOpen(tx, before, before.id);
+    const raised = await advance(tx, applyRaised(before, tx.now));
+    listInActivity(tx, raised);
+    return store(tx, raised.round > before.round ? withEvent(raised, event) : withoutClear(raised, before.clearedAt));
+}
+
+/** The device says, in `event`, that the alarm has stopped. */
+export async function clear(tx, scope, event) {
+    const open = await findOpen(tx, scope);
+    if (open?.status !== 'active') return;
+    const cleared = withEvent({ ...open, status: 'cleared', clearedAt: tx.now }, event);
+    listInActivity(tx, await advance(tx, cleared));
+}
+
+/** Adds `event` to the scope's open incident, if there is one, without ringing anybody. */
+export async function join(tx, scope, event) {
+    const open = await findOpen(tx, scope);
+    return open && store(tx, withEvent(open, event));
+}
+
+export async function onDue(tx, ids) {
+    const incident = await tx.get(incidentPath(ids));
+    if (incident) await advance(tx, { ...incident, timerAt: null });
+}
+
+export async function endWithDevice(tx, { ownerId, id: subjectId }) {
+    for (const kind of Object.keys((await tx.get(openIncidentsPath({ ownerId, subjectId }))) ?? {})) {
+        await end(tx, await findOpen(tx, { ownerId, subjectId, kind }), { ending: 'removed' });
+    }
+}

@@ -1,0 +1,93 @@
+/** The one way from an event to people. A feature says what happened, and `shared/events/` says how it is told. */
+import { saveEntry } from './activity.js';
+import { addressOf, peopleToTell } from './audience.js';
+import { onePartText } from './onePartText.js';
+import { newId } from '../../services/secrets.js';
+import { describeEvent, EVENT_TYPES, newEvent, quietAfterTelling } from '../../shared/events/index.js';
+import { channelsFor, pushMessageOf } from '../../shared/notices.js';
+import { devicePath, userPath } from '../../shared/paths.js';
+import { findDevice, scheduleForDevice, updatePart } from '../devices/records.js';
+
+export const EVENT_MESSAGE = 'notifications.event';
+export const QUIET_OVER_TASK = 'notifications.quietOver';
+
+/** Gives the recipients of a type of event, and whether it belongs in Activity. */
+export async function routeEvent(tx, type, source) {
+    const people = (await peopleToTell(tx, source)).filter(({ hasApp }) => hasApp);
+    const wanting = (channel) => people.filter(({ toggles }) => channelsFor(EVENT_TYPES[type], toggles)[channel]);
+    const to = ['push', 'sms'].flatMap((channel) => wanting(channel).map((person) => addressOf(person, channel)));
+    return { to, inActivity: wanting('inApp').length > 0 };
+}
+
+/** Words an event for the outbox. A push replaces any earlier one with the same `tag`. */
+export function messageOf(event, { channel, tag, entryId }, now) {
+    if (channel === 'sms') return { body: onePartText(event, (short) => describeEvent(short, now)) };
+    const { type, deviceId, data } = event;
+    const about = Object.entries({ type, entryId, deviceId, incidentId: data.incidentId }).filter(([, value]) => value);
+    return pushMessageOf({ ...describeEvent(event, now), tag, data: Object.fromEntries(about) });
+}
+
+async function tell(tx, source, event, phones) {
+    const id = newId();
+    const { to, inActivity } = await routeEvent(tx, event.type, source);
+    if (inActivity) saveEntry(tx, source.ownerId, id, event);
+    tx.send(EVENT_MESSAGE, {
+        ownerId: source.ownerId,
+        about: { id, event },
+        to: to.map((recipient) => (recipient.channel === 'push' ? { ...recipient, ...phones } : recipient)),
+    });
+}
+
+/**
+ * False if the event falls within its type's quiet period. `device.quiet[type]` is what `quietAfterTelling` gave, and
+ * the `data` of any event that is `held` until then.
+ */
+function passesQuietPeriod(tx, device, { type, data }) {
+    const { quietMs, holds } = EVENT_TYPES[type];
+    if (!quietMs) return true;
+    const quiet = tx.current(devicePath(device)).quiet?.[type];
+    if (!quiet || tx.now >= quiet.until) {
+        updatePart(tx, device, 'quiet', { [type]: { ...quietAfterTelling(type, quiet, tx.now), held: null } });
+        return true;
+    }
+    if (!holds) return false;
+    if (!quiet.held) scheduleForDevice(tx, device, { type: QUIET_OVER_TASK, at: quiet.until, subject: type });
+    updatePart(tx, device, 'quiet', { [type]: { ...quiet, held: data } });
+    return false;
+}
+
+/** Tells of something that happened to a device which `tx` has read, and gives the event. */
+export async function emit(tx, device, type, data = {}) {
+    const event = newEvent(type, { device, data, at: tx.now });
+    if (passesQuietPeriod(tx, device, event)) await tell(tx, { ownerId: device.ownerId, device }, event);
+    return event;
+}
+
+/** Tells a person about their own account. `phones` may limit the push to `{ phoneId }` or `{ exceptPhoneId }`. */
+export const emitForAccount = (tx, ownerId, type, data, phones) =>
+    tell(tx, { ownerId }, newEvent(type, { data, at: tx.now }), phones);
+
+export async function quietOver(tx, { subject: type, ...ids }) {
+    const device = await findDevice(tx, ids);
+    const data = device?.quiet[type].held;
+    if (!data) return;
+    updatePart(tx, device, 'quiet', { [type]: { ...device.quiet[type], held: null } });
+    if (EVENT_TYPES[type].holds(device, { at: tx.now, data }, tx.now)) await emit(tx, device, type, data);
+}
+
+function subjectPathOf({ type, deviceId, data }, ownerId) {
+    const { subject } = EVENT_TYPES[type];
+    if (subject) return userPath(ownerId, ...subject(data));
+    return deviceId ? devicePath({ ownerId, id: deviceId }) : userPath(ownerId);
+}
+
+export const eventMessage = {
+    async compose(tx, { ownerId, about: { id, event } }, { channel }) {
+        const { holds, quietMs } = EVENT_TYPES[event.type];
+        const subject = await tx.get(subjectPathOf(event, ownerId));
+        if (!subject || (holds && !holds(subject, event, tx.now))) return null;
+        // A condition that comes and goes has one place among the phone's notifications.
+        const tag = holds && quietMs ? `${event.deviceId}-${event.type}` : id;
+        return messageOf({ ...event, subject }, { channel, tag, entryId: id }, tx.now);
+    },
+};

@@ -1,0 +1,71 @@
+import { lagosClock, lagosMoment } from '../time.js';
+
+const IF_NOT_YOU = 'If it was not you, sign it out in Settings and call your network.';
+
+// None of these quotes the phone's name, because whoever signed in chose it.
+const ABOUT_A_PHONE = { level: 'security', route: '/phones', subject: ({ phoneId }) => ['phones', phoneId] };
+
+export const accountEvents = {
+    phoneSignedIn: {
+        ...ABOUT_A_PHONE,
+        holds: (phone, { data }) => phone.trusted === data.trusted,
+        words: ({ data }) => ({
+            title: 'A new phone signed in',
+            body: data.trusted
+                ? `It can see and change everything, as you have no safety PIN. ${IF_NOT_YOU}`
+                : `It sees nothing until it gives your safety PIN. ${IF_NOT_YOU}`,
+        }),
+    },
+    phoneTrusted: {
+        ...ABOUT_A_PHONE,
+        holds: (phone) => phone.trusted,
+        words: () => ({
+            title: 'A new phone gave your PIN',
+            body: 'It can now see and change everything. If it was not you, change the PIN and sign it out in Settings.',
+        }),
+    },
+    pinNeeded: {
+        ...ABOUT_A_PHONE,
+        channels: { sms: false, inApp: false },
+        holds: (phone) => !phone.trusted,
+        words: () => ({
+            title: 'Give your safety PIN',
+            body: 'A safety PIN was set on another phone. Enter it once to keep using this phone.',
+        }),
+    },
+    pinResetAsked: {
+        ...ABOUT_A_PHONE,
+        // The text reaches an owner who has lost the phone that asked, and has their number back.
+        channels: { sms: true },
+        holds: (phone, { data }) => phone.pinResetAt === data.pinResetAt,
+        words: ({ data }, now) => ({
+            title: 'Someone asked to reset your safety PIN',
+            body: `They can choose a new one from ${lagosMoment(data.pinResetAt, now)}. To stop it, open Maigadi and give your PIN.`,
+        }),
+    },
+    pinWasReset: {
+        level: 'security',
+        route: '/phones',
+        words: () => ({ title: 'Your safety PIN was reset', body: 'The old PIN no longer works.' }),
+    },
+    checkInDue: {
+        level: 'checkIn',
+        route: '/check-in',
+        subject: ({ checkInId }) => ['checkIns', checkInId],
+        holds: (checkIn, { data }) => checkIn.dueAt === data.dueAt,
+        words: ({ data, subject: checkIn }, now) => ({
+            title: 'Time to check in',
+            body: `You were due at ${lagosMoment(data.dueAt, now)}.`,
+            advice: [
+                checkIn?.status === 'missed'
+                    ? 'Maigadi is alerting your contacts. Confirm in the app if you are safe.'
+                    : `Confirm in the app by ${lagosClock(data.alertAt)}, or your contacts will be texted.`,
+            ],
+        }),
+    },
+    lockScreenTest: {
+        level: 'test',
+        route: '/notifications',
+        words: () => ({ title: 'TEST: Locked screen', body: 'TEST from Maigadi. A real alarm rings like this.' }),
+    },
+};

@@ -1,0 +1,53 @@
+import { isBatteryLow } from '../devices.js';
+import { HOUR_MS, lagosMoment, MINUTE_MS, spanInWords } from '../time.js';
+
+const NAMED_DEVICES = 3;
+
+const OUTAGE_WORDS = {
+    home: { cause: 'The power or network may be down.', back: 'The power or network returned' },
+    vehicles: { cause: 'There may be no power or signal.', back: 'Contact returned' },
+};
+
+function namesOf(devices) {
+    const names = devices.slice(0, NAMED_DEVICES).map(({ name }) => name);
+    if (devices.length > NAMED_DEVICES) names.push(`${devices.length - NAMED_DEVICES} more`);
+    return names.length === 1 ? names[0] : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+}
+
+function outageBody({ area, since, devices }, now) {
+    const { cause, back } = OUTAGE_WORDS[area];
+    const offline = devices.filter(({ backAt }) => !backAt);
+    if (offline.length === devices.length) {
+        return `Not monitored since ${lagosMoment(since, now)}: ${namesOf(devices)}. ${cause}`;
+    }
+    const backAt = Math.min(...devices.map((device) => device.backAt ?? Infinity));
+    return [
+        `${namesOf(devices)} went offline at ${lagosMoment(since, now)}.`,
+        `${back} at ${lagosMoment(backAt, now)}, after ${spanInWords(backAt - since)}.`,
+        ...(offline.length > 0 ? [`Still offline: ${namesOf(offline)}.`] : []),
+    ].join(' ');
+}
+
+export const deviceEvents = {
+    lowBattery: {
+        level: 'upkeep',
+        icon: 'battery-alert-variant-outline',
+        quietMs: [1, 6, 24].map((hours) => hours * HOUR_MS),
+        holds: isBatteryLow,
+        words: ({ device, data }) => ({
+            title: 'Low battery',
+            body: `Low battery: ${device.name} is at ${data.batteryPct}%. Charge or replace it soon.`,
+        }),
+    },
+    /** `data` is `{ area, since, devices }`, and each of those devices is `{ id, name, backAt }`. */
+    outage: {
+        level: 'upkeep',
+        icon: 'power-plug-off-outline',
+        // The power often fails again soon after it has returned, and that second cut is still news.
+        quietMs: [0, 20, 40, 80].map((minutes) => minutes * MINUTE_MS),
+        words: ({ data }, now) => ({
+            title: data.devices.length === 1 ? 'Device offline' : `${data.devices.length} devices offline`,
+            body: outageBody(data, now),
+        }),
+    },
+};

@@ -1,0 +1,66 @@
+/**
+ * The catalogue of everything that Maigadi tells people about.
+ *
+ * An event is `{ type, at, deviceId, device, data }`. `device` is the `{ kind, name, place }` that the device had at
+ * the time, so that the event can still be worded after its removal. Both are null for an event about an account.
+ *
+ * Each type gives the first two of these, and may give the rest:
+ * - `level`: a key of `LEVELS` in `../notices.js`, which decides the channels that carry it.
+ * - `words({ at, device, data, subject }, now)`: gives `{ title, body, advice }`. `advice` is a list of sentences
+ *   about what to do at this moment, most important first. Activity leaves it out, and a text keeps as many as fit.
+ *   A text also shortens every field whose key is `place` or ends in `name`, so keep what users typed under such keys.
+ * - `holds(subject, event, now)`: whether a message about it is still true. It is asked at every try.
+ * - `subject(data)`: the path, under the account, of the document that `holds` and `words` are given. It is the
+ *   device unless this says otherwise. A message is dropped once its subject has been deleted.
+ * - `quietMs`: the quiet period that follows each telling, for one device. The last one repeats. An event with `holds`
+ *   that comes within a period is told when the period ends, if it still holds. Any other is left out.
+ * - `channels`: those of `{ push, sms, inApp }` that differ from its level.
+ * - `route`: the screen that a tap opens, where that is not the device's.
+ * - `icon`: its icon in Activity, where that is not its level's.
+ */
+import { accountEvents } from './account.js';
+import { detectorEvents } from './detectors.js';
+import { deviceEvents } from './devices.js';
+import { incidentEvents } from './incidents.js';
+import { lockEvents } from './locks.js';
+import { vehicleEvents } from './vehicles.js';
+import { HOUR_MS } from '../time.js';
+
+// After this long with nothing to tell, a type's quiet periods start again from the shortest.
+const SETTLED_MS = HOUR_MS;
+
+export const EVENT_TYPES = {
+    ...accountEvents,
+    ...detectorEvents,
+    ...deviceEvents,
+    ...incidentEvents,
+    ...lockEvents,
+    ...vehicleEvents,
+};
+
+export function newEvent(type, { device = null, data = {}, at }) {
+    const { id: deviceId = null, kind, name, place } = device ?? {};
+    return { type, at, deviceId, device: device && { kind, name, place }, data };
+}
+
+/** Gives `{ level, title, body, advice }`. */
+export function describeEvent(event, now) {
+    const { level, words } = EVENT_TYPES[event.type];
+    return { level, ...words(event, now) };
+}
+
+/**
+ * Words a stored event for a list that shows its day, under the present name of its `device` if that is given. It also
+ * takes an entry from format 1, which was stored in words, and a type that is newer than this app.
+ */
+export function describeEntry(entry, device = entry.device) {
+    if (Object.hasOwn(EVENT_TYPES, entry.type)) return describeEvent({ ...entry, device }, entry.at);
+    return { title: 'New kind of alert', body: 'Update Maigadi to read it.', ...entry };
+}
+
+/** The quiet period that begins when an event of `type` is told, given the `last` one: `{ count, until }`. */
+export function quietAfterTelling(type, last, now) {
+    const { quietMs } = EVENT_TYPES[type];
+    const count = last && now < last.until + SETTLED_MS ? last.count + 1 : 1;
+    return { count, until: now + quietMs[Math.min(count, quietMs.length) - 1] };
+}

@@ -1,0 +1,138 @@
+/** The kinds of incident and their words. `features/incidents/lifecycle.js` describes the stored document. */
+import { z } from 'zod';
+
+import { DEVICE_KINDS, nameAndPlace } from './devices.js';
+import { idSchema, nameSchema, optionalNameSchema, timeSchema } from './fields.js';
+import { reportsAlarmsOnly } from './hardware.js';
+import { userPath } from './paths.js';
+import { lagosMoment, MINUTE_MS } from './time.js';
+
+/** An incident ends once its alarm has stayed clear for this long. An alarm that returns sooner belongs to it. */
+export const CLEAR_FOR_MS = 5 * MINUTE_MS;
+
+/**
+ * Each kind has a `label` for its danger, a `title`, the `steps` to take with the most important first, and the
+ * `neighbourAdvice` that is texted to somebody without the app. `canEndWhileActive(device)` says whether a person may
+ * end it before it has cleared.
+ *
+ * When several are active, the alert screen gives their steps in this order. Gas comes before smoke, because whoever
+ * runs from smoke reaches for a light switch.
+ */
+export const INCIDENT_KINDS = {
+    gas: {
+        label: 'Gas',
+        title: 'Gas alarm',
+        steps: {
+            leave: 'Get everyone out.',
+            switches: 'Touch no switch.',
+            flames: 'Light no flame.',
+            generator: 'Do not start the generator.',
+            cylinder: 'Close the cylinder if safe.',
+        },
+        neighbourAdvice: 'Warn them or call 112. No doorbell or flame.',
+        // Such an alarm says only once that it has stopped, and that call can be lost.
+        canEndWhileActive: reportsAlarmsOnly,
+    },
+    smoke: {
+        label: 'Smoke',
+        title: 'Smoke alarm',
+        steps: {
+            leave: 'Get everyone out.',
+            smoke: 'Stay low, under the smoke.',
+            hotDoor: 'Do not open a hot door.',
+            doors: 'Close doors behind you.',
+            stayOut: 'Do not go back inside.',
+        },
+        neighbourAdvice: 'Warn them or call 112. Do not go in.',
+        canEndWhileActive: reportsAlarmsOnly,
+    },
+};
+
+export const incidentPath = ({ ownerId, id }) => userPath(ownerId, 'incidents', id);
+
+export const personIn = (incident, id) => incident.people.find((person) => person.id === id);
+
+/** An alarm that rings again after it was seen has to be seen again. */
+export const hasSeen = (incident, person) => person.seenRound >= incident.round;
+
+/** One sentence on how an incident stands, or how it ended. */
+export function outcomeOf({ clearedAt, ending, endedAt }, now) {
+    if (clearedAt) return `Back to normal at ${lagosMoment(clearedAt, now)}.`;
+    if (ending === 'checked') return `Marked as checked at ${lagosMoment(endedAt, now)}.`;
+    if (ending === 'removed') return `It was removed at ${lagosMoment(endedAt, now)}, while still in alarm.`;
+    return ending ? 'It never said that it had stopped.' : 'It has not stopped.';
+}
+
+const countSchema = z.coerce.number().int().min(0);
+
+/**
+ * All that the alert screen needs of an active incident. A push carries it as strings, so that the screen opens with no
+ * other connection. `ring` counts the times that this person has been rung.
+ */
+export const alarmSchema = z.object({
+    incidentId: idSchema,
+    kind: z.enum(Object.keys(INCIDENT_KINDS)),
+    round: countSchema,
+    ring: countSchema,
+    since: z.coerce.number().pipe(timeSchema),
+    deviceId: idSchema,
+    deviceKind: z.enum(Object.keys(DEVICE_KINDS)),
+    name: nameSchema,
+    place: optionalNameSchema.default(''),
+});
+
+export function alarmOf(incident, personId) {
+    const { id: incidentId, kind, round, activeSince: since, deviceId, device } = incident;
+    const { kind: deviceKind, name, place } = device;
+    const ring = personIn(incident, personId)?.rings ?? 0;
+    return { incidentId, kind, round, ring, since, deviceId, deviceKind, name, place };
+}
+
+/** The same notice whether the server pushes it or the phone raises it, under one tag so that it shows once. */
+export function alarmNotice(alarm, now) {
+    const { title, steps } = INCIDENT_KINDS[alarm.kind];
+    const when = `${alarm.round > 1 ? 'again ' : ''}at ${lagosMoment(alarm.since, now)}`;
+    return {
+        level: 'alarm',
+        tag: alarm.incidentId,
+        title,
+        body: `${title}: ${nameAndPlace(alarm)} ${when}.`,
+        advice: Object.values(steps),
+        data: Object.fromEntries(Object.keys(alarmSchema.shape).map((field) => [field, String(alarm[field])])),
+    };
+}
+
+function quietWords(incident, now) {
+    const { title } = INCIDENT_KINDS[incident.kind];
+    const [source, startedAt] = [nameAndPlace(incident.device), lagosMoment(incident.startedAt, now)];
+    // It may be in alarm again by the time that this is read, so "back to normal" would mislead.
+    if (incident.status === 'cleared' && incident.alarmCount > 1) {
+        const body = `${title}: ${source} has been on and off since ${startedAt}.`;
+        return { title, body, advice: ['Treat it as real until you have checked.'] };
+    }
+    const earlier = `Earlier ${title.toLowerCase()}`;
+    const body =
+        incident.events[0].type === 'lateAlarm' && incident.alarmCount === 1
+            ? `${earlier}: ${source}. It was over when it reached Maigadi at ${startedAt}.`
+            : `${earlier}: ${source} at ${startedAt}. ${outcomeOf(incident, now)}`;
+    const isAllClear = incident.status === 'ended' && (incident.clearedAt || incident.ending === 'checked');
+    return isAllClear
+        ? { title: 'All clear', body, advice: [] }
+        : { title: earlier, body, advice: ['Check the place.'] };
+}
+
+/** What is true of an incident at `now`. It is loud only while the alarm is active, and each replaces the last. */
+export function incidentNotice(incident, personId, now) {
+    if (incident.status === 'active') return alarmNotice(alarmOf(incident, personId), now);
+    const data = { incidentId: incident.id, round: String(incident.round) };
+    return { level: 'news', tag: incident.id, data, ...quietWords(incident, now) };
+}
+
+/** The same for somebody without the app, who must also be told whose it is. `owner` is `{ name, phone }`. */
+export function neighbourNotice(incident, owner, now) {
+    const { title, body } = incidentNotice(incident, null, now);
+    const who = `${owner.name} ${owner.phone}`.trim();
+    if (incident.status === 'ended') return { title, body, advice: [`The owner is ${who}.`] };
+    const advice = incident.status === 'active' ? INCIDENT_KINDS[incident.kind].neighbourAdvice : 'Check on them.';
+    return { title, body: `${body} ${who} has not answered.`, advice: [advice] };
+}

@@ -1,0 +1,108 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useLocalSearchParams } from 'expo-router';
+
+import { devicesReceived } from '../../../../features/devices/slice.js';
+import IncidentScreen from '../../../../features/incidents/components/IncidentScreen.jsx';
+import {
+    selectAlarms,
+    selectHasOpenAlert,
+    selectUnreportedSighting,
+} from '../../../../features/incidents/selectors.js';
+import { ringForAlarms } from '../../../../features/incidents/services/ringForAlarms.js';
+import { alertDismissed, incidentsReceived } from '../../../../features/incidents/slice.js';
+import { selectPushRoute } from '../../../../features/notifications/utils/noticeRoute.js';
+import { incidentNotice } from '../../../../functions/shared/incidents.js';
+import { pushMessageOf } from '../../../../functions/shared/notices.js';
+import { serverAnswered } from '../../../../services/connection.js';
+import { noticeTapped, pushArrived } from '../../../../services/pushService.js';
+import { callOwner } from '../../../../services/server.js';
+import { signedIn } from '../../../../services/session.js';
+import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';
+
+jest.mock('../../../../services/server.js');
+beforeEach(() => jest.useFakeTimers({ now: at('02:06') }).clearAllMocks());
+
+const at = (clock) => Date.parse(`2027-01-08T${clock}+01:00`);
+const COOKER = { id: 'cooker-id', kind: 'gasDetector', name: 'Cooker', place: '', online: true };
+
+function leak({ rings = 1, ...fields } = {}) {
+    const told = { ring: { outcome: 'sent', at: at('02:03') }, text: { outcome: 'retrying', at: at('02:04') } };
+    return {
+        ...{ id: 'cooker-id-1', kind: 'gas', deviceId: COOKER.id, device: COOKER, status: 'active' },
+        ...{ startedAt: at('02:03'), activeSince: at('02:03'), alarmCount: 1, round: 1 },
+        events: [{ type: 'detectorAlarm', at: at('02:03'), device: COOKER }],
+        people: [
+            { id: 'amina', hasApp: true, seenRound: 0, rings, told },
+            { id: 'ada', name: 'Ada', texts: 1, told: { text: { outcome: 'sent', at: at('02:05') } } },
+        ],
+        ...fields,
+    };
+}
+
+const CLEARED = { status: 'cleared', clearedAt: at('02:05') };
+const listed = (fields) => incidentsReceived({ list: [leak(fields)], at: at('02:06') });
+const pushOf = (fields) => pushMessageOf(incidentNotice(leak(fields), 'amina', at('02:06'))).data;
+const signedInWith = (device) => [signedIn('amina'), serverAnswered(), devicesReceived({ list: [device], at: 1 })];
+
+function show(fields, device = COOKER) {
+    useLocalSearchParams.mockReturnValue({ id: 'cooker-id-1' });
+    return renderScreen(<IncidentScreen />, [...signedInWith(device), listed(fields)]);
+}
+
+const button = (name) => screen.queryByRole('button', { name });
+
+test('an alarm that cleared by itself says who was told, and can be acknowledged', () => {
+    const store = show(CLEARED);
+    const lines = [
+        'Push sent at 02:03',
+        /^Text not sent yet/,
+        'Not seen yet',
+        'Text sent at 02:05',
+        /follows at 02:10/,
+    ];
+    for (const words of lines) expect(screen.getByText(words)).toBeVisible();
+    fireEvent.press(button('I have seen this'));
+    expect(selectUnreportedSighting(store.getState())).toMatchObject({ incidentId: 'cooker-id-1', round: 1 });
+    expect(button('Mark as checked')).toBeVisible();
+});
+
+test('an alarm that is still on can be marked as checked only if its "clear" may have been lost', async () => {
+    show();
+    expect(button('Mark as checked')).toBeNull();
+    show({}, { ...COOKER, hardware: 'gasAlarm' });
+    fireEvent.press(button('Mark as checked'));
+    fireEvent.press(button('Yes, it is safe'));
+    await waitFor(() => expect(button('Yes, it is safe')).toBeNull());
+    expect(callOwner.mock.calls).toEqual([
+        ['incidents.markChecked', { incidentId: 'cooker-id-1', since: at('02:03') }],
+    ]);
+});
+
+test('the phone rings once for each ring of the ladder, and not when the alarm merely returns', () => {
+    const localNotifications = { show: jest.fn(async () => {}), withdraw: jest.fn() };
+    const store = storeAfter(signedInWith(COOKER));
+    ringForAlarms(store, localNotifications);
+    const ringsAfter = (...actions) => {
+        for (const action of actions) store.dispatch(action);
+        return localNotifications.show.mock.calls.length;
+    };
+    expect(ringsAfter(listed(), pushArrived(pushOf()))).toBe(1);
+    expect(ringsAfter(pushArrived(pushOf({ rings: 2 })), listed(), listed({ rings: 2 }))).toBe(2);
+    expect(ringsAfter(listed({ rings: 2, ...CLEARED }), listed({ rings: 2, activeSince: at('02:06') }))).toBe(2);
+});
+
+test('after Dismiss a return brings back the banner, and only a new round brings back the alert', () => {
+    const dismissed = [...signedInWith(COOKER), listed(), alertDismissed({ incidentId: 'cooker-id-1', round: 1 })];
+    const after = (fields) => storeAfter([...dismissed, listed(CLEARED), listed(fields)]).getState();
+    expect([selectAlarms(after()).length, selectHasOpenAlert(after())]).toEqual([1, false]);
+    expect(selectHasOpenAlert(after({ round: 2 }))).toBe(true);
+});
+
+test.each([{}, CLEARED])(
+    'a tap on the push of an alarm that is over opens its incident, and counts as seen',
+    (sent) => {
+        const state = storeAfter([...signedInWith(COOKER), listed(CLEARED), noticeTapped(pushOf(sent))]).getState();
+        expect([selectAlarms(state), selectPushRoute(state, pushOf(sent))]).toEqual([[], '/incident/cooker-id-1']);
+        expect(selectUnreportedSighting(state)).toMatchObject({ round: 1 });
+    },
+);

@@ -1,0 +1,111 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { onePartText } from '../../../functions/features/notifications/onePartText.js';
+import { describeEntry, describeEvent, EVENT_TYPES } from '../../../functions/shared/events/index.js';
+import { NAME_MAX_CHARS } from '../../../functions/shared/fields.js';
+import { INCIDENT_KINDS, incidentNotice, neighbourNotice } from '../../../functions/shared/incidents.js';
+import { LEVELS } from '../../../functions/shared/notices.js';
+import { DAY_MS } from '../../../functions/shared/time.js';
+import { check } from '../../support/properties.js';
+
+// Yesterday, so that every time is at its longest, with a date.
+const AT = Date.UTC(2027, 11, 28, 9);
+const NOW = AT + DAY_MS;
+
+// The ASCII characters of GSM-7's basic table. The rest take two places, or force the whole text into UCS-2.
+const ONE_PART = /^[ -Z_a-z]{1,160}$/;
+
+/** The `data` of each type that has any, given something that a user typed. */
+const SAMPLE_DATA = {
+    barredPinUsed: (guestName) => ({ guestName, state: 'revoked', usedAt: AT }),
+    checkInDue: () => ({ dueAt: AT, alertAt: AT }),
+    geofenceEntry: (fenceName) => ({ fenceName, seenAt: AT }),
+    geofenceExit: (fenceName) => ({ fenceName, seenAt: AT }),
+    incident: () => ({ kind: 'smoke', clearedAt: AT }),
+    lowBattery: () => ({ batteryPct: 19 }),
+    neighbourNotTexted: (name) => ({ name }),
+    neighbourTexted: (name) => ({ name }),
+    outage: (name) => ({ area: 'home', since: AT, devices: Array(200).fill({ name }) }),
+    phoneSignedIn: () => ({ trusted: true }),
+    pinMayStillOpen: (name) => ({ guests: Array(20).fill({ name }) }),
+    pinResetAsked: () => ({ pinResetAt: AT }),
+    silentInAlarm: () => ({ since: AT }),
+    trackerPowerLost: () => ({ seenAt: AT }),
+    trackerSilent: () => ({ seenAt: AT }),
+    wrongEntries: () => ({ count: 5, triedAt: AT }),
+};
+
+const names = fc.oneof(
+    fc.constantFrom(
+        'W'.repeat(NAME_MAX_CHARS),
+        'Mama`s [back] kitchen ~ {gas} | 100€ ^',
+        'Ilé ìdáná Olúwafúnmiláyọ̀ 🔥',
+    ),
+    fc.string({ unit: 'grapheme', minLength: 1, maxLength: NAME_MAX_CHARS, size: 'max' }),
+);
+
+/** The text is one part, and its last sentence was not cut off to make it so. */
+function assertWhole(text) {
+    assert.match(text, ONE_PART);
+    assert.match(text, /\.$/);
+    assert.doesNotMatch(text, /undefined|NaN/, 'Give this type its data in SAMPLE_DATA.');
+}
+
+for (const [type, { level }] of Object.entries(EVENT_TYPES)) {
+    test(`${type} has a level, and its text is one GSM-7 part whatever the names`, () => {
+        assert.ok(level in LEVELS);
+        const fits = (name, place, typed) => {
+            const device = { kind: 'smokeDetector', name, place };
+            const event = { type, at: AT, device, data: SAMPLE_DATA[type]?.(typed) ?? {} };
+            assertWhole(onePartText(event, (short) => describeEvent(short, NOW)));
+        };
+        check(fc.property(names, names, names, fits), { numRuns: 40 });
+    });
+}
+
+const STANDINGS = [
+    { status: 'active', round: 2 },
+    { status: 'cleared', clearedAt: AT },
+    { status: 'cleared', clearedAt: AT, alarmCount: 2 },
+    { status: 'cleared', clearedAt: AT, events: [{ type: 'lateAlarm' }] },
+    { status: 'ended', clearedAt: AT },
+    ...['checked', 'removed', 'replaced'].map((ending) => ({ status: 'ended', ending, endedAt: AT })),
+];
+
+for (const [kind, { steps, neighbourAdvice }] of Object.entries(INCIDENT_KINDS)) {
+    test(`every text about a ${kind} incident is one part, and a live one keeps what to do first`, () => {
+        const fits = (name, place, ownerName, standing) => {
+            const times = { startedAt: AT, activeSince: AT };
+            const incident = {
+                kind,
+                device: { name, place },
+                alarmCount: 1,
+                events: [{}],
+                people: [],
+                ...times,
+                ...standing,
+            };
+            const owner = { name: ownerName, phone: '+2348030000001' };
+            const toOwner = onePartText(incident, (short) => incidentNotice(short, 'owner', NOW));
+            const toNeighbour = onePartText({ incident, owner }, (short) =>
+                neighbourNotice(short.incident, short.owner, NOW),
+            );
+            [toOwner, toNeighbour].forEach(assertWhole);
+            if (standing.status !== 'active') return;
+            assert.ok(toOwner.includes(Object.values(steps)[0]), toOwner);
+            assert.ok(toNeighbour.includes(owner.phone) && toNeighbour.endsWith(neighbourAdvice), toNeighbour);
+        };
+        check(fc.property(names, names, names, fc.constantFrom(...STANDINGS), fits));
+    });
+}
+
+test('Activity words an event under its device’s present name, and shows what it cannot word', () => {
+    const entry = { type: 'lockJammed', at: AT, device: { name: 'Door' }, data: {} };
+    assert.match(describeEntry(entry).body, /^Door is jammed/);
+    assert.match(describeEntry(entry, { name: 'Gate' }).body, /^Gate is jammed/);
+    assert.equal(describeEntry({ title: 'Lock jammed', body: 'From format 1.' }).body, 'From format 1.');
+    assert.equal(describeEntry({ ...entry, type: 'constructor' }).body, 'Update Maigadi to read it.');
+});
