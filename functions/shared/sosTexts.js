@@ -8,7 +8,6 @@ import { FRESH_FIX_MS } from './sos.js';
 import { ageInWords, lagosMoment } from './time.js';
 
 export const PART_CHARS = 160;
-const CUT_NAME_CHARS = 35;
 const TITLE = /^(mr|mrs|ms|miss|dr|prof|engr|barr|chief|pastor|rev|alh|alhaji|alhaja|hajiya|hajia|mallam|malam)\.?$/i;
 
 /** A name in characters that GSM-7 has. `toAscii` can bring more scripts. */
@@ -22,13 +21,17 @@ function shorterNames(name) {
     return Array.from({ length: words.length - fewest + 1 }, (_, cut) => words.slice(0, words.length - cut).join(' '));
 }
 
-/** `wordings` say everything, ever more tersely. `lastResorts` say less, for a first name of unusual length. */
+/**
+ * `wordings` say everything, ever more tersely. `lastResorts` say less, for a long link or first name. If even the
+ * last of those is too long, the name is cut short.
+ */
 function fit({ name, link = '' }, wordings, lastResorts) {
+    const withLink = (words) => `${words} ${link}`.replace(/ +/g, ' ').trim();
     const names = shorterNames(name);
-    const texts = [...names.flatMap((who) => wordings(who)), ...lastResorts(names.at(-1))].map((words) =>
-        `${words} ${link}`.replace(/ +/g, ' ').trim(),
-    );
-    return texts.find((text) => text.length <= PART_CHARS) ?? texts[0];
+    const firstName = names.at(-1);
+    const texts = [...names.flatMap((who) => wordings(who)), ...lastResorts(firstName)].map(withLink);
+    const cutName = firstName.slice(0, PART_CHARS - texts.at(-1).length);
+    return texts.find((text) => text.length <= PART_CHARS) ?? withLink(lastResorts(cutName).at(-1));
 }
 
 const when = (at, now) => lagosMoment(at, now).replace(',', '');
@@ -39,6 +42,15 @@ function where(fix, now) {
     return `${fix.lat.toFixed(4)},${fix.lng.toFixed(4)}${age}`;
 }
 
+/** The coordinates outlast the time and the number, because a contact with no data cannot open the link. */
+const keepingPlace =
+    (opening, { phone, fix, startedAt }, now) =>
+    (who) => {
+        const [time, place] = [when(startedAt, now), fix ? where(fix, now) : ''];
+        const facts = [`${who} ${phone} ${time}`, `${who} ${phone}`, `${who || phone} ${time}`, who || phone];
+        return facts.map((each) => `${opening} ${each} ${place}`);
+    };
+
 export function alertText(sos, now) {
     const [time, place] = [when(sos.startedAt, now), where(sos.fix, now)];
     return fit(
@@ -48,7 +60,7 @@ export function alertText(sos, now) {
             `SOS from ${who} ${sos.phone} at ${time}, ${place}`,
             `SOS ${who} ${sos.phone} ${time} ${place}`,
         ],
-        (who) => [`SOS ${who} ${sos.phone} ${time}`, `SOS ${who}`],
+        keepingPlace('SOS', sos, now),
     );
 }
 
@@ -62,7 +74,7 @@ export function pastText(sos, now) {
             `Past SOS, ended: ${who} ${sos.phone} ${time} ${place}`,
             `Past SOS ${who} ${sos.phone} ${time} ${place}`,
         ],
-        (who) => [`Past SOS ${who} ${sos.phone} ${time}`, `Past SOS ${who}`],
+        keepingPlace('Past SOS', sos, now),
     );
 }
 
@@ -77,14 +89,14 @@ export function endedText({ name, phone, startedAt, endedAt }, now, { anotherAct
 }
 
 export function silenceText(sos, now) {
-    const time = when(sos.lastHeardAt, now);
+    const [time, place] = [when(sos.lastHeardAt, now), where(sos.fix, now)];
     return fit(
         sos,
         (who) => [
-            `SOS from ${who} is still on. No signal since ${time}, ${where(sos.fix, now)}`,
-            `SOS ${who}: No signal since ${time}, ${where(sos.fix, now)}`,
+            `SOS from ${who} is still on. No signal since ${time}, ${place}`,
+            `SOS ${who}: No signal since ${time}, ${place}`,
         ],
-        (who) => [`SOS ${who}: No signal since ${time}`, `No signal ${who}`],
+        (who) => [`SOS ${who}: No signal, ${place}`, `No signal ${who} ${place}`],
     );
 }
 
@@ -103,7 +115,7 @@ export function threatText(sos, { endedSos }) {
     return fit(
         sos,
         (who) => [`${opening} ${who} ${sos.phone} ${threat}`, `SOS ${who} ${sos.phone} ${threat}`],
-        (who) => [`SOS ${who} ${threat}`, `${who.slice(0, CUT_NAME_CHARS)} ${threat}`],
+        (who) => [`SOS ${who} ${threat}`, `${who} ${threat}`],
     );
 }
 
