@@ -44,10 +44,15 @@ test('a spare phone becomes a tracker, and its address can be replaced', async (
     await app.tap('Replace');
     await app.sees('Waiting for a report');
     await app.look('own-phone-replaced');
+    await app.tap('Close');
+    await app.sees('Have you copied the address?');
+    await app.tap('Stay');
     const second = await copy(app, 'Server URL');
     expect([await sendQuery(first), await sendQuery(second, { id: '1' })]).toEqual([410, 200]);
     await app.sees(`${CAR} has reported`);
     expect(await app.page.evaluate('JSON.stringify(localStorage)')).not.toContain(second.slice(-32));
+    for (const name of ['Close', 'Leave']) await app.tap(name);
+    await expect(app.page.getByRole('dialog')).toHaveCount(0);
 });
 
 test('a wired tracker reports and is cut through Traccar', async ({ app, request }) => {

@@ -6,6 +6,13 @@ import Icon from '../../../components/Icon.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { selectLive } from '../../../services/connection.js';
+import { selectDevice } from '../../devices/slice.js';
+
+/** The `device` to which an address was `issued`, and whether it has been `heard` there yet. */
+export function useFirstReport(issued) {
+    const device = useSelector((state) => selectDevice(state, issued.deviceId));
+    return { device, heard: device?.lastSeenAt > issued.madeAt };
+}
 
 function nudgeFor(guide, device, live) {
     if (!live) return 'This phone has no connection, so it cannot tell.';

@@ -1,10 +1,28 @@
-import AddressRow from './AddressRow.jsx';
 import Card from '../../../components/Card.jsx';
+import IconButton from '../../../components/IconButton.jsx';
 import NumberedSteps from '../../../components/NumberedSteps.jsx';
+import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Notice from '../../../components/states/Notice.jsx';
+import Text from '../../../components/Text.jsx';
+import { useCopy } from '../../../hooks/useCopy.js';
 
-/** The steps, and the one showing of a secret `address`. */
+/** What `LeaveDialog` asks before a secret address goes off the screen for good. */
+export const LEAVING_ADDRESS = { title: 'Have you copied the address?', text: 'It will not be shown again.' };
+
+function AddressRow({ label, address }) {
+    const { copy, icon } = useCopy();
+    const onPress = () => copy(address, `${label} copied`);
+    return (
+        <Row title={label} end={<IconButton icon={icon} ink="accent" label={`Copy ${label}`} onPress={onPress} />}>
+            <Text variant="small" ink="inkSoft" selectable>
+                {address}
+            </Text>
+        </Row>
+    );
+}
+
+/** The steps for setting a device up, with its secret `address`, which is shown only this once. */
 export default function Instructions({ guide: { steps, addresses, care }, address }) {
     return (
         <>

@@ -1,7 +1,8 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
-import ConnectStep from './ConnectStep.jsx';
+import FirstReport, { useFirstReport } from './FirstReport.jsx';
+import Instructions, { LEAVING_ADDRESS } from './Instructions.jsx';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/fields/Field.jsx';
 import LeaveDialog from '../../../components/overlays/LeaveDialog.jsx';
@@ -13,15 +14,10 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { useStepBack } from '../../../hooks/useStepBack.js';
 import { callOwner } from '../../../services/server.js';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
+import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
 import { GUIDES } from '../guides.js';
 
 const goHome = () => router.dismissTo('/');
-
-const LEAVING_ADDRESS = {
-    title: 'Have you copied the address?',
-    text: 'It will not be shown again.',
-    onConfirm: goHome,
-};
 
 function DetailsStep({ title, guide, hardware, form }) {
     const { kind, adapter } = OWN_HARDWARE[hardware];
@@ -50,6 +46,21 @@ function DetailsStep({ title, guide, hardware, form }) {
     );
 }
 
+/** Shows the address that was `issued` until Done, since an alarm may report before it has all three. */
+function ConnectStep({ title, guide, issued, onDone }) {
+    const { device, heard } = useFirstReport(issued);
+    const report = <FirstReport guide={guide} device={device} heard={heard} />;
+    const footer = heard ? <Button title="Done" onPress={onDone} /> : report;
+    return (
+        // The key scrolls it back to the top, where the news is.
+        <Screen key={heard} title={title} subtitle="Step 2 of 2" footer={footer}>
+            {heard && report}
+            {heard && <FirstDeviceStep />}
+            <Instructions guide={guide} address={issued.address} />
+        </Screen>
+    );
+}
+
 function OwnDevice({ hardware }) {
     const [issued, setIssued] = useState(null);
     const [leaving, setLeaving] = useState(null);
@@ -70,7 +81,7 @@ function OwnDevice({ hardware }) {
             )}
             <LeaveDialog
                 title="Leave without adding it?"
-                {...(issued && LEAVING_ADDRESS)}
+                {...(issued && { ...LEAVING_ADDRESS, onConfirm: goHome })}
                 leaving={leaving}
                 onClose={() => setLeaving(null)}
             />
