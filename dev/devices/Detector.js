@@ -38,6 +38,10 @@ export class Detector extends SimulatedDevice {
         return { ok: true };
     }
 
+    erase() {
+        this.sensitivity = 'med';
+    }
+
     react({ alarm = this.alarm, fault = this.fault, testing }) {
         this.#alarmUntold ||= alarm && !this.alarm;
         Object.assign(this, { alarm, fault });

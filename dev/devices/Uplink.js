@@ -11,7 +11,7 @@ const newSecret = () => randomBytes(24).toString('hex');
 
 /** A simulated device's only way to the server. It speaks `docs/device-protocol.md`, over HTTP. */
 export class Uplink {
-    /** "unclaimed", "claimed" or "removed". */
+    /** "claimed", or else why it is waiting to be: "unclaimed" or "removed". */
     status = 'unclaimed';
 
     #device;
@@ -43,17 +43,22 @@ export class Uplink {
         this.#secret = newSecret();
         this.#acks = [];
         this.#takenRevs.clear();
-        this.#device.wifi?.enterSetUp();
+        const { wifi } = this.#device;
+        // One that was removed while it was unplugged hears of that on the network that its next owner has just given it.
+        if (status !== 'removed' || !wifi?.inSetUp) wifi?.enterSetUp();
         this.#device.erase();
     }
 
     // One exchange at a time, as on a microcontroller.
     #enqueue(held) {
         this.#exchanges = this.#exchanges.then(async () => {
-            if (!this.#device.reachesServer || this.status === 'removed') return;
+            if (!this.#device.reachesServer) return;
             const pauseMs = await this.#exchange(held).catch((error) => {
-                if (error.status === 410) this.startAfresh('removed');
-                else if (error.status) console.error(`${this.#device.name}: ${JSON.stringify(error.body)}`);
+                if (error.status === 410) {
+                    this.startAfresh('removed');
+                    return 0;
+                }
+                if (error.status) console.error(`${this.#device.name}: ${JSON.stringify(error.body)}`);
                 return RETRY_MS;
             });
             if (!held?.signal.aborted) this.#pause(pauseMs);
@@ -75,7 +80,7 @@ export class Uplink {
         const device = this.#device;
         const post = (path, body) =>
             postJson(`${device.serverUrl}/device/v1/${path}`, body, { token: this.#secret, signal: held?.signal });
-        if (this.status === 'unclaimed') {
+        if (this.status !== 'claimed') {
             const { pairingCode, kind, model, capabilities, heartbeatSec } = device;
             const { claimed } = await post('hello', { pairingCode, kind, model, capabilities, heartbeatSec });
             if (!claimed) return RETRY_MS;

@@ -26,6 +26,10 @@ export const supports = (device, capability) => device.capabilities.includes(cap
 
 export const isBatteryLow = (device) => device.batteryPct !== null && device.batteryPct < LOW_BATTERY_PCT;
 
+/** Whether another account has claimed this device's pairing code, and it has not reported to this one since. */
+export const isClaimedElsewhere = ({ claimedElsewhereAt, online, lastSeenAt }) =>
+    Boolean(claimedElsewhereAt) && !online && claimedElsewhereAt >= lastSeenAt;
+
 export const pairingCodeSchema = z
     .string('Enter the pairing code.')
     .overwrite((code) => withoutSeparators(code).toUpperCase())

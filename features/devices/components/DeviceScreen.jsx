@@ -7,11 +7,29 @@ import IconButton from '../../../components/IconButton.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import EmptyState from '../../../components/states/EmptyState.jsx';
 import Loading from '../../../components/states/Loading.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
 import { SPACE } from '../../../constants/metrics.js';
+import { isClaimedElsewhere } from '../../../functions/shared/devices.js';
+import { lagosMoment } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { goTo } from '../../../services/navigation.js';
 import { useRouteDevice } from '../hooks/useRouteDevice.js';
 import { selectDevicesUpdatedAt } from '../slice.js';
 import { placeOrKind } from '../utils/describe.js';
+
+function ClaimedElsewhere({ device }) {
+    const when = lagosMoment(device.claimedElsewhereAt, useNow());
+    return (
+        <Notice
+            icon="account-alert-outline"
+            title={`Reset and added to another account, ${when}`}
+            text="It no longer reports to you, so all that you see here is old. To get it back, reset it to factory settings and add it again. If you gave it away, remove it."
+        >
+            <Button kind="caution" size="small" title="Add it again" onPress={goTo('/add-device')} />
+        </Notice>
+    );
+}
 
 /** The frame of the screen for the device that the route's `id` names. `children(device)` draws its body. */
 export default function DeviceScreen({ children, ...screen }) {
@@ -26,6 +44,7 @@ export default function DeviceScreen({ children, ...screen }) {
         return (
             <Screen title={device.name} subtitle={placeOrKind(device)} actions={settings} {...screen}>
                 <OfflineNotice updatedAt={updatedAt} />
+                {isClaimedElsewhere(device) && <ClaimedElsewhere device={device} />}
                 {children(device)}
             </Screen>
         );

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 
+import { isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectLive } from '../../../services/connection.js';
 import { connectionStatus } from '../utils/describe.js';
@@ -9,6 +10,9 @@ const REASSURING_TONES = ['safe', 'live'];
 /** The `{ tone, words }` of `describe(device, now)`. Good news loses its colour while it comes from the cache. */
 export function useDeviceStatus(device, describe = connectionStatus) {
     const live = useSelector(selectLive);
-    const status = describe(device, useNow());
+    const now = useNow();
+    const described = describe(device, now);
+    // What it last reported no longer matters, unless that was an alarm.
+    const status = isClaimedElsewhere(device) && described.tone !== 'alarm' ? connectionStatus(device, now) : described;
     return !live && REASSURING_TONES.includes(status.tone) ? { ...status, tone: 'neutral' } : status;
 }

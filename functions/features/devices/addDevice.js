@@ -1,5 +1,6 @@
 import { keyPath } from './credentials.js';
 import { callFamilies } from './families.js';
+import { updateDevice } from './records.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
@@ -7,7 +8,18 @@ import { devicePath, userPath } from '../../shared/paths.js';
 
 const MAX_DEVICES = 200;
 
-/** `traits` is `{ ownerId, kind, model, name, place, capabilities, heartbeatSec }`. It is not online until it reports. */
+/**
+ * Puts a device on an account. It is not online until it reports. Each family adds its own part to the document, and
+ * these are the fields that all devices have:
+ *
+ * - the `traits`: `ownerId`, `kind`, `model`, `name`, `place`, `capabilities` and `heartbeatSec`
+ * - `id`, `addedAt`, `online`, `lastSeenAt` and `batteryPct`
+ * - `lastReport`: the `{ boot, seq }` of its newest report
+ * - `channels`: how its owner hears of it
+ * - `requests`, and their latest revision `rev`: see `requests.js`
+ * - `resets`, `bootOffset`: absent until `restoreDevice` sets them
+ * - `claimedElsewhereAt`: absent until another account claims its pairing code
+ */
 export async function addDevice(tx, secretHash, traits) {
     const { ownerId, kind } = traits;
     const { notificationDefaults, deviceCount = 0 } = await tx.get(userPath(ownerId));
@@ -31,5 +43,30 @@ export async function addDevice(tx, secretHash, traits) {
     tx.set(deviceVaultPath(device), { secretHash });
     tx.set(keyPath(secretHash), { ownerId, deviceId: device.id, kind });
     await callFamilies(tx, device, 'onClaim');
+    return tx.current(devicePath(device));
+}
+
+/**
+ * Gives a device that its owner has reset and added again its old entry back, with its history. `resets` counts how
+ * often that has happened, and only the secret that was stored with the present count is accepted.
+ */
+export async function restoreDevice(tx, device, secretHash, traits) {
+    const { ownerId, id: deviceId, kind, lastReport } = device;
+    const vault = await tx.get(deviceVaultPath(device));
+    const resets = (device.resets ?? 0) + 1;
+    tx.set(keyPath(vault.secretHash), { removed: true });
+    tx.set(keyPath(secretHash), { ownerId, deviceId, kind, resets });
+    tx.update(deviceVaultPath(device), { secretHash });
+    updateDevice(tx, device, {
+        ...traits,
+        resets,
+        // Its count of starts may begin again, and its reports, alarms above all, must not be taken for old ones.
+        bootOffset: lastReport ? lastReport.boot + 1 : 0,
+        online: false,
+        silenceDueAt: null,
+        claimedElsewhereAt: null,
+        requests: {},
+    });
+    await callFamilies(tx, device, 'onReset');
     return tx.current(devicePath(device));
 }

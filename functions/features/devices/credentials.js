@@ -5,7 +5,7 @@ import { keyedHash } from '../../services/secrets.js';
 
 const MAX_REMEMBERED = 20000;
 
-// A secret never changes hands, and a removal shows as a missing device, so a remembered key cannot go stale.
+// A remembered key is safe to use, because the device's own document shows whether it was since removed or reset.
 const remembered = new BoundedMap(MAX_REMEMBERED);
 
 export const keyPath = (secretHash) => `deviceKeys/${secretHash}`;
@@ -19,7 +19,7 @@ export function secretHashOf(request) {
     throw new Refusal('badSecret', message, { status: 'unauthenticated' });
 }
 
-/** `{ ownerId, deviceId, kind }` for the secret of a claimed device. */
+/** `{ ownerId, deviceId, kind, resets }` for the secret of a claimed device. */
 export async function identifyDevice(server, secretHash) {
     if (remembered.has(secretHash)) return remembered.get(secretHash);
 

@@ -13,7 +13,7 @@ function pathsOf(server, { ownerId, deviceId: id, kind }, report) {
 /** Reads, in one trip, all that a sync needs. */
 export async function loadDevice(tx, key, report) {
     const [device] = await Promise.all(pathsOf(tx.server, key, report).map((path) => tx.get(path)));
-    if (!device) throw removed();
+    if (!device || device.resets !== key.resets) throw removed();
     return device;
 }
 

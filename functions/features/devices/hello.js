@@ -7,9 +7,13 @@ import { keyedHash } from '../../services/secrets.js';
 import { transact } from '../../services/transact.js';
 import { CAPABILITIES, DEVICE_KINDS, pairingCodeSchema } from '../../shared/devices.js';
 import { nameSchema } from '../../shared/fields.js';
-import { HOUR_MS, MINUTE_MS } from '../../shared/time.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../shared/time.js';
 
 const ANNOUNCEMENT_LIFE_MS = 30 * MINUTE_MS;
+// A waiting device says hello every few seconds, and not every one is worth a write.
+const NOTE_HELLO_EVERY_MS = 4 * SECOND_MS;
+// A device that is reset while it waits comes back with a new secret, and its old one is never heard again.
+const ABANDONED_AFTER_MS = 20 * SECOND_MS;
 const ANNOUNCEMENTS = {
     name: 'announcements',
     max: 2000,
@@ -28,9 +32,15 @@ const helloSchema = z.object({
 export const hashCode = (pairingCode) => keyedHash('pairingCode', pairingCode);
 export const announcementPath = (codeHash) => `announcements/${codeHash}`;
 
+/**
+ * An announcement is a device that is waiting to be claimed: `{ secretHash, traits, heardAt, expiresAt }`. `traits` is
+ * what it said of itself, and `heardAt` the time of its latest hello, which format 1 did not store.
+ */
 export async function liveAnnouncement(tx, codeHash) {
     const announcement = await tx.get(announcementPath(codeHash));
-    return announcement?.expiresAt > tx.now ? announcement : null;
+    return announcement?.expiresAt > tx.now
+        ? { heardAt: announcement.expiresAt - ANNOUNCEMENT_LIFE_MS, ...announcement }
+        : null;
 }
 
 export function hello(server, { secretHash, body, address }) {
@@ -42,12 +52,15 @@ export function hello(server, { secretHash, body, address }) {
         if (key?.removed) throw removed();
         if (key) return { claimed: true, time: tx.now };
 
-        if (!announcement) {
+        const path = announcementPath(codeHash);
+        const silentForMs = tx.now - (announcement?.heardAt ?? 0);
+        if (announcement?.secretHash === secretHash) {
+            if (silentForMs >= NOTE_HELLO_EVERY_MS) tx.update(path, { heardAt: tx.now });
+        } else if (silentForMs >= ABANDONED_AFTER_MS) {
             const spend = await openAllowance(tx, ANNOUNCEMENTS, address);
             spend();
-            const expiresAt = tx.now + ANNOUNCEMENT_LIFE_MS;
-            tx.set(announcementPath(codeHash), { secretHash, traits, expiresAt });
-        } else if (announcement.secretHash !== secretHash) {
+            tx.set(path, { secretHash, traits, heardAt: tx.now, expiresAt: tx.now + ANNOUNCEMENT_LIFE_MS });
+        } else {
             const message = 'Another device has announced this pairing code.';
             throw new Refusal('codeInUse', message, { status: 'already-exists' });
         }

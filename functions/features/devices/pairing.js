@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
-import { addDevice } from './addDevice.js';
+import { addDevice, restoreDevice } from './addDevice.js';
 import { keyPath } from './credentials.js';
 import { announcementPath, hashCode, liveAnnouncement } from './hello.js';
-import { findDevice } from './records.js';
-import { deviceVaultPath } from '../../services/privatePaths.js';
+import { findDevice, updateDevice } from './records.js';
+import { deviceVaultPath, vaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
-import { claimSchema, pairingCodeSchema } from '../../shared/devices.js';
+import { claimSchema, DEVICE_KINDS, pairingCodeSchema } from '../../shared/devices.js';
 import { timeSchema } from '../../shared/fields.js';
 import { MINUTE_MS } from '../../shared/time.js';
 
@@ -24,6 +24,7 @@ const LOOK_UPS = {
     message: 'Too many tries at adding a device.',
 };
 
+/** A pairing is `{ ownerId, deviceId, kind }`: the entry that last claimed a code. */
 export const pairingPath = (codeHash) => `pairings/${codeHash}`;
 
 function unclaimable(pairing) {
@@ -35,9 +36,36 @@ function unclaimable(pairing) {
     return new Refusal('wrongPairingCode', message, { status: 'not-found', field: 'pairingCode' });
 }
 
+function wrongKind(chosen, kind) {
+    const [expected, real] = [chosen, kind].map((each) => DEVICE_KINDS[each].label.toLowerCase());
+    return new Refusal('wrongKind', `You chose a ${expected}, but this code belongs to a ${real}.`, { kind });
+}
+
+/** The caller's own entry for a device that has been reset, even if somebody else has held the device since. */
+async function earlierEntry(tx, uid, codeHash) {
+    const vaults = await tx.server.store.query(vaultPath(uid, 'devices'), { where: [['codeHash', '==', codeHash]] });
+    const ids = vaults.map(({ path }) => path.split('/').at(-1));
+    const devices = await Promise.all(ids.map((deviceId) => findDevice(tx, { ownerId: uid, deviceId })));
+    // Format 1 made a new entry at each reset, so there can be several.
+    return devices.filter(Boolean).sort((one, other) => other.addedAt - one.addedAt)[0];
+}
+
 /**
- * Lets the phone follow a device onto Wi-Fi. `waiting` means that it can be claimed, and `heard` that it has an owner
- * and has reported after `since`. `deviceId` is given only to that owner.
+ * Anybody who has seen a label can announce its code, so a claim does not prove that the device was reset. The old entry
+ * therefore keeps its secret and everything else, and its next report, if one comes, puts it back online.
+ */
+async function markClaimedElsewhere(tx, pairing) {
+    const device = await findDevice(tx, pairing);
+    if (!device) return;
+    updateDevice(tx, device, { online: false, silenceDueAt: null, claimedElsewhereAt: tx.now });
+}
+
+/**
+ * Lets the phone follow a device onto Wi-Fi. It answers with:
+ *
+ * - `waiting`: it can be claimed, as a device of this `kind`. It is `announced` if it has also said hello after `since`
+ * - `owned`: an account holds its code. It is `heard` if it has also reported to that account after `since`
+ * - `deviceId`: given only to that account
  */
 export const lookUp = {
     schema: z.object({ pairingCode: pairingCodeSchema, since: timeSchema.optional() }),
@@ -54,21 +82,26 @@ export const lookUp = {
         return {
             time: tx.now,
             waiting: Boolean(announcement),
+            kind: announcement?.traits.kind ?? null,
+            announced: announcement?.heardAt > since,
+            owned: Boolean(device),
             heard: Boolean(device) && device.lastSeenAt > since,
             deviceId: device?.ownerId === uid ? device.id : null,
         };
     },
 };
 
+/** With a `kind`, a device of any other kind is refused. A repeat gives the same entry, and changes nothing. */
 export const claim = {
-    schema: claimSchema,
+    schema: claimSchema.extend({ kind: z.enum(Object.keys(DEVICE_KINDS)).optional() }),
     repeatable: true,
-    async run(tx, { pairingCode, name, place }, { uid }) {
+    async run(tx, { pairingCode, kind, name, place }, { uid }) {
         const codeHash = hashCode(pairingCode);
-        const [countWrongCode, announcement, pairing] = await Promise.all([
+        const [countWrongCode, announcement, pairing, earlier] = await Promise.all([
             openAllowance(tx, WRONG_CODES, uid),
             liveAnnouncement(tx, codeHash),
             tx.get(pairingPath(codeHash)),
+            earlierEntry(tx, uid, codeHash),
         ]);
         // One secret may have announced two codes, and it can have only one owner.
         if (!announcement || (await tx.get(keyPath(announcement.secretHash)))) {
@@ -78,11 +111,17 @@ export const claim = {
         }
 
         const { secretHash, traits } = announcement;
-        const device = await addDevice(tx, secretHash, { ...traits, ownerId: uid, name, place });
+        if (kind && kind !== traits.kind) throw wrongKind(kind, traits.kind);
+        if (pairing && pairing.ownerId !== uid) await markClaimedElsewhere(tx, pairing);
+
+        const restored = earlier?.kind === traits.kind;
+        const device = restored
+            ? await restoreDevice(tx, earlier, secretHash, { ...traits, name, place })
+            : await addDevice(tx, secretHash, { ...traits, ownerId: uid, name, place });
         const claimed = { deviceId: device.id, kind: device.kind };
         tx.delete(announcementPath(codeHash));
         tx.set(pairingPath(codeHash), { ...claimed, ownerId: uid });
         tx.update(deviceVaultPath(device), { codeHash });
-        return claimed;
+        return { ...claimed, restored };
     },
 };

@@ -37,8 +37,9 @@ export const reportSchema = (server, kind) => (schemas[kind] ??= buildSchema(fam
 
 /** Applies one parsed report, from our protocol or an adapter, and gives the device as it then stands. */
 export async function applyReport(tx, device, report) {
-    const { boot, seq, state, acks } = report;
-    const fresh = comesAfter(report, device.lastReport);
+    const { seq, state, acks } = report;
+    const boot = report.boot + (device.bootOffset ?? 0);
+    const fresh = comesAfter({ boot, seq }, device.lastReport);
     const heard = updateDevice(tx, device, {
         online: !reportsAlarmsOnly(device),
         lastSeenAt: tx.now,
@@ -46,6 +47,6 @@ export async function applyReport(tx, device, report) {
     });
     if (heard.online) watchForSilence(tx, heard);
     applyAcks(tx, heard, acks);
-    await callFamilies(tx, device, 'onReport', { ...report, fresh });
+    await callFamilies(tx, device, 'onReport', { ...report, boot, fresh });
     return tx.current(devicePath(device));
 }
