@@ -3,7 +3,7 @@ const PURPOSES = {
     location: 'Maigadi shares where you are with your trusted contacts during an SOS.',
     backgroundLocation:
         'During an SOS, Maigadi keeps sharing where you are while the phone is locked or in a pocket. It stops when the SOS ends.',
-    camera: 'Maigadi takes photos as evidence during an SOS, if you turn that on.',
+    camera: 'Maigadi scans the label of a device that you add, and takes photos during an SOS if you turn that on.',
     microphone: 'Maigadi lets you talk through your cameras, and records sound during an SOS if you turn that on.',
     contacts: 'Maigadi lets you pick trusted contacts from your address book. Only the number you pick is uploaded.',
     faceId: 'Maigadi uses Face ID to check that it is you who ends an SOS.',

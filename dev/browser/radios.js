@@ -1,3 +1,4 @@
+import './labelCamera.js';
 import { platform } from '../../services/platform.js';
 import { pause } from '../../utils/pause.js';
 import { Problem } from '../../utils/problemWords.js';
@@ -27,19 +28,31 @@ export const bluetooth = {
     },
 };
 
+// Android binds the whole app to a device's hotspot, so no call reaches the server until the session is closed.
+let hotspot = null;
+const fetchOnline = window.fetch;
+window.fetch = (url, options) =>
+    hotspot && String(url).startsWith(URLS.functions)
+        ? Promise.reject(new TypeError('Network request failed'))
+        : fetchOnline(url, options);
+
 export const provisioning = {
     prepare: async (transport) => transport === 'ble' && bluetooth.prepare(),
 
     open(target) {
         const session = { ...target };
-        async function send(part) {
-            await pause(STEP_MS);
-            await overTheAir('session', Object.assign(session, part));
-        }
+        // The device acts before the phone hears that it has, so a try that is cancelled can still take effect.
+        const send = (part) => overTheAir('session', Object.assign(session, part)).finally(() => pause(STEP_MS));
         return {
-            connect: (pairingCode) => send({ pairingCode }),
+            connect(pairingCode) {
+                if (target.transport === 'softap') hotspot = session;
+                return send({ pairingCode });
+            },
+            listNetworks: () => send(),
             sendNetwork: (network) => send({ network }),
-            close() {},
+            close() {
+                if (hotspot === session) hotspot = null;
+            },
         };
     },
 };

@@ -81,7 +81,6 @@ export class SimulatedDevice {
     joinWifi(network) {
         const failure = this.wifi.join(network);
         if (failure) return failure;
-        if (this.#uplink.status === 'removed') this.#uplink.status = 'unclaimed';
         this.reportNow();
     }
 
@@ -110,6 +109,12 @@ export class SimulatedDevice {
 
     get reachesServer() {
         return this.powered && this.internet && (!this.wifi || this.wifi.network?.internet);
+    }
+
+    /** What the QR code on its label says. */
+    get labelText() {
+        const { kind, pairingCode, wifi } = this;
+        return JSON.stringify({ kind, pop: pairingCode.replaceAll('-', ''), name: wifi?.name });
     }
 
     /** What the workbench shows. `controls` are this kind's own, and `mishaps` can befall any device. */

@@ -6,9 +6,9 @@ const PROVING_MS = 30 * SECOND_MS;
 
 /** The 2.4 GHz networks in range of every simulated device. */
 const NETWORKS = [
-    { name: 'Okafor Home', password: 'jollof rice 24', internet: true },
-    { name: 'Shop MiFi ', password: ' spaces count ', internet: true },
-    { name: 'No Data', password: 'recharge me', internet: false },
+    { name: 'Okafor Home', password: 'jollof rice 24', internet: true, rssi: -48 },
+    { name: 'Shop MiFi ', password: ' spaces count ', internet: true, rssi: -66 },
+    { name: 'No Data', password: 'recharge me', internet: false, rssi: -83 },
 ];
 
 /** A device's Wi-Fi, and the set-up mode in which a phone can give it a network. */
@@ -30,8 +30,15 @@ export class WifiRadio {
         Object.assign(this, { network: null, inSetUp: true });
     }
 
-    /** Gives the failure, if any. */
+    /** What a scan finds, in no order. The home network has a second access point, as a mesh or a repeater gives. */
+    scan() {
+        const repeater = { ...NETWORKS[0], rssi: -80 };
+        return [repeater, ...NETWORKS.toReversed()].map(({ name, rssi }) => ({ ssid: name, rssi, isOpen: false }));
+    }
+
+    /** Gives the failure, if any. Either way it has left the network that it was on. */
     join({ ssid, password }) {
+        this.network = null;
         const network = NETWORKS.find(({ name }) => name === ssid);
         if (!network) return 'noSuchNetwork';
         if (network.password !== password) return 'wrongPassword';

@@ -6,6 +6,7 @@ import { phoneSchema } from '../../functions/shared/phone.js';
 import { SIMULATORS } from '../devices/simulators.js';
 import { URLS } from '../thisCopy.js';
 import { ownerFor } from './owners.js';
+import { drawLabel } from '../devices/label.js';
 
 export const fleet = new Map();
 
@@ -42,6 +43,7 @@ export const fleetRoutes = Router()
     .get('/', (_request, response) => response.json([...fleet.values()].map((device) => device.describe())))
     .post('/', async ({ body }, response) => response.json(await startDevice(body)))
     .get('/:id', ({ device }, response) => response.json(device.describe()))
+    .get('/:id/label.svg', ({ device }, response) => response.type('svg').send(drawLabel(device)))
     .post('/:id', async ({ device, body }, response) => response.json(await device.change(body)))
     .delete('/:id', ({ device }, response) => {
         device.unplug();

@@ -27,14 +27,14 @@ function scan(request) {
     return { failure, found: devices?.map(({ wifi: { name, rssi } }) => ({ name, rssi })) };
 }
 
-/** Opens a session with the code as proof of possession, and passes on the `network` if there is one. */
+/** Opens a session with the code as proof of possession, and passes on the `network`, or lists those in range. */
 function session({ name, pairingCode, network, ...request }) {
     const { failure, devices } = inRange(request);
     const named = devices?.filter(({ wifi }) => wifi.name === name);
     if (!named?.length) return { failure: failure ?? 'nothingFound' };
     const device = named.find((candidate) => pairingCodeSchema.parse(candidate.pairingCode) === pairingCode);
     if (!device) return { failure: 'wrongCode' };
-    return { failure: network && device.joinWifi(network) };
+    return network ? { failure: device.joinWifi(network) } : { found: device.wifi.scan() };
 }
 
 /** The air between a browser's stand-in radios and the simulated devices. */

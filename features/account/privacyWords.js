@@ -18,7 +18,7 @@ export const PRIVACY_SECTIONS = {
         {
             icon: 'microphone-outline',
             title: 'Camera and microphone',
-            detail: 'Used for SOS evidence if you turn it on, and while you hold Talk.',
+            detail: 'Used to scan a device’s label, for SOS evidence if you turn it on, and while you hold Talk. On Android the label reader is Google’s. It tells Google how well it ran, and sends no picture.',
         },
         {
             icon: 'account-group-outline',

@@ -12,6 +12,82 @@ async function fill(app, fields) {
     for (const [label, text] of Object.entries(fields)) await app.type(label, text);
 }
 
+/** Holds the label that the workbench prints for a device in front of the phone's camera. */
+const holdUpLabel = (app, { id }) =>
+    app.page.evaluate(
+        (labelInView) => globalThis.postMessage({ labelInView }),
+        `${URLS.workbench}/api/devices/${id}/label.svg`,
+    );
+
+test('two devices are added from their labels, and the Wi-Fi password is typed once', async ({ app, addDevice }) => {
+    const detector = await addDevice({ kind: 'gasDetector', ...UNBOXED });
+    const lock = await addDevice({ kind: 'lock', ...UNBOXED });
+    await holdUpLabel(app, detector);
+    await app.tap('Add your first device');
+    await app.tap('Smoke detector');
+    await app.tap('Choose a network');
+    await app.sees('Scan or type the whole pairing code first.');
+    await app.tap('Scan the label');
+    await app.sees('This is a gas detector');
+    await expect(app.field('Pairing code')).toHaveValue(detector.pairingCode);
+    await app.look('pairing-scanned');
+    await app.tap('Choose a network');
+    await expect(app.button(/signal/)).toHaveText([/Okafor Home/, /Shop MiFi/, /No Data/]);
+    await app.look('pairing-networks');
+    await app.tap(/^Okafor Home/);
+    await fill(app, { 'Wi-Fi password': 'jollof rice 24', Name: 'Cooker' });
+
+    // The device gets the first network, but the phone is kept from hearing so until the try is cancelled.
+    await app.page.route('**/api/radios/session', (route) =>
+        route.request().postData()?.includes('jollof') ? route.fetch() : route.fallback(),
+    );
+    await app.doubleTap('Save');
+    await expect.poll(detector.facts).toMatchObject({ 'Wi-Fi': 'Okafor Home' });
+    await app.tap('Cancel');
+    await fill(app, { 'Network name': 'Shop MiFi ', 'Wi-Fi password': ' spaces count ' });
+    await app.tap('Save');
+    await app.sees('Cooker was added', { timeout: 40_000 });
+    expect((await detector.facts())['Wi-Fi']).toBe('Shop MiFi ');
+
+    await holdUpLabel(app, lock);
+    await app.tap('Add another device');
+    await app.tap('Scan the label');
+    await app.type('Name', 'Shop door');
+    await app.look('pairing-remembered');
+    await app.tap('Save');
+    await app.sees('Shop door was added');
+    expect((await lock.facts())['Wi-Fi']).toBe('Shop MiFi ');
+});
+
+test('a second-hand detector is added once it is reset, and keeps one card', async ({ app, addDevice }) => {
+    const detector = await addDevice({ kind: 'gasDetector', ownerPhone: newNumber() });
+    const code = { 'Pairing code': detector.pairingCode };
+    await detector.change({ setUp: true });
+    await app.tap('Add your first device');
+    await app.tap('Smoke detector');
+    await fill(app, { ...code, 'Network name': 'Okafor Home', 'Wi-Fi password': 'jollof rice 24', Name: 'Bedroom' });
+    await app.tap('Save');
+    await app.sees('Already owned');
+    await detector.change({ factoryReset: true });
+    await app.tap('Retry');
+    await app.sees('You chose a smoke detector, but this code belongs to a gas detector.');
+    await app.look('pairing-wrong-kind');
+    await app.type('Name', 'Cooker');
+    await app.tap('Add it as a gas detector');
+    await app.sees('It is online and reporting.');
+
+    await detector.change({ factoryReset: true });
+    await app.tap('Add another device');
+    await app.tap('Gas detector');
+    await fill(app, { ...code, Name: 'Cooker' });
+    await app.tap('Save');
+    await app.sees('Cooker was added again');
+    await app.look('pairing-restored');
+    await app.tap('Done');
+    await app.sees(/^Normal$/);
+    await expect(app.button(/^Cooker/)).toHaveCount(1);
+});
+
 test('a lock is found on the radar, and each slip on the way has its own words', async ({ app, addDevice, phone }) => {
     const neighbours = await addDevice({ kind: 'lock', rssi: -42, ...UNBOXED });
     const lock = await addDevice({ kind: 'lock', rssi: -70, ...UNBOXED });

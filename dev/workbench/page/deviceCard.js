@@ -1,4 +1,4 @@
-import { api, element, redraw } from './dom.js';
+import { api, byId, element, redraw } from './dom.js';
 
 const asBase64 = (file) =>
     new Promise((resolve) => {
@@ -37,12 +37,30 @@ const CONTROLS = {
 
 const drawFact = ([term, value]) => element('div', {}, element('dt', {}, term), element('dd', {}, value));
 
+/** The label of a device that is waiting to be added. A webcam cannot see the screen, so the app is sent its picture. */
+function drawLabel(id) {
+    const src = `${location.origin}/api/devices/${id}/label.svg`;
+    const advice = element('p', {}, 'Add it in the app. Type its code, or hold this label up and scan it.');
+    function onclick() {
+        const app = byId('app');
+        app.contentWindow.postMessage({ labelInView: src }, new URL(app.src).origin);
+        advice.textContent = 'The phone’s camera will see it. In the app, tap Add device and then Scan the label.';
+    }
+    const picture = element('img', { src, alt: 'Its label, with a QR code', width: 270, loading: 'lazy' });
+    const hold = element(
+        'div',
+        { className: 'controls' },
+        element('button', { onclick }, 'Hold label up to the phone'),
+    );
+    return element('div', {}, advice, picture, hold);
+}
+
 /** A device's card, and the function that brings it up to date with `SimulatedDevice.describe()`. */
 export function createDeviceCard({ id, name, model, pairingCode }) {
     const factList = element('dl');
     const controlList = element('div', { className: 'controls' });
     const mishapList = element('div', { className: 'controls' });
-    const hint = element('p', {}, 'Add it in the app with the pairing code above.');
+    const hint = drawLabel(id);
     const problem = element('output');
     const label = element('small', {}, `${model} · `, element('code', { title: 'Pairing code' }, pairingCode));
     const heading = element('div', { className: 'bar' }, element('h3', {}, name), label);
@@ -66,7 +84,7 @@ export function createDeviceCard({ id, name, model, pairingCode }) {
             more,
         ),
         update({ facts, controls, mishaps }) {
-            hint.hidden = facts.Link !== 'unclaimed';
+            hint.hidden = !['unclaimed', 'removed'].includes(facts.Link);
             redraw(factList, facts, () => Object.entries(facts).map(drawFact));
             redraw(controlList, controls, drawControls);
             redraw(mishapList, mishaps, drawControls);

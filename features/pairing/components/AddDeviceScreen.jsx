@@ -1,47 +1,68 @@
 import { useState } from 'react';
 
 import KindChooser from './KindChooser.jsx';
+import LabelScanner from './LabelScanner.jsx';
 import OwnDeviceLinks from './OwnDeviceLinks.jsx';
 import PairingSteps from './PairingSteps.jsx';
+import Button from '../../../components/Button.jsx';
 import LeaveDialog from '../../../components/overlays/LeaveDialog.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
-import { claimSchema, DEVICE_KINDS } from '../../../functions/shared/devices.js';
+import Notice from '../../../components/states/Notice.jsx';
+import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
 import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
 import { usePairing } from '../hooks/usePairing.js';
-import { usePairingBack } from '../hooks/usePairingBack.js';
-import { useSetUpTarget } from '../hooks/useSetUpTarget.js';
-import { wifiClaimSchema } from '../utils/schemas.js';
 
-export default function AddDeviceScreen() {
-    const [kind, setKind] = useState(null);
-    const setUp = useSetUpTarget(kind);
-    const pairing = usePairing({ schema: setUp.target ? wifiClaimSchema : claimSchema, target: setUp.target });
-    const leave = usePairingBack({ pairing, setUp, toStart: kind && (() => setKind(null)) });
+function OneDevice({ onAnother, children }) {
+    const pairing = usePairing();
+    const { kind, scanner, label } = pairing;
+
+    const done = (device) => (
+        <>
+            {children?.(device)}
+            <FirstDeviceStep />
+            <Button kind="plain" icon="plus" title="Add another device" onPress={onAnother} />
+        </>
+    );
 
     if (kind) {
         return (
-            <PairingSteps
-                title="Add device"
-                subtitle={DEVICE_KINDS[kind].label}
-                setUp={setUp}
-                pairing={pairing}
-                doneWords="was added"
-                lastStep={<FirstDeviceStep />}
-            >
+            <PairingSteps title="Add device" subtitle={DEVICE_KINDS[kind].label} pairing={pairing} done={done}>
                 <Section title="In the app">
                     <DetailsFields form={pairing.form} kind={kind} />
                 </Section>
-                <OwnDeviceLinks kind={kind} />
+                {!label && <OwnDeviceLinks kind={kind} />}
             </PairingSteps>
         );
     }
+    if (scanner.isOpen) return <LabelScanner scanner={scanner} />;
     return (
         <Screen title="Add device" subtitle="What are you adding?">
-            <KindChooser onChoose={setKind} />
+            {label ? (
+                <Notice
+                    tone="safe"
+                    title="The code was read"
+                    text="Its label does not say what it is, so choose below."
+                />
+            ) : (
+                <Button icon="qrcode-scan" title="Scan the label" onPress={scanner.open} />
+            )}
+            <Section title={label ? 'Choose its type' : 'Or choose its type'}>
+                <KindChooser onChoose={pairing.chooseKind} />
+            </Section>
             <OwnDeviceLinks />
-            <LeaveDialog title="Leave without adding it?" {...leave} />
+            <LeaveDialog title="Leave without adding it?" {...pairing.leaveDialog} />
         </Screen>
+    );
+}
+
+/** `children(device)` draws whatever other features have to say about a device that was just added. */
+export default function AddDeviceScreen({ children }) {
+    const [count, setCount] = useState(0);
+    return (
+        <OneDevice key={count} onAnother={() => setCount(count + 1)}>
+            {children}
+        </OneDevice>
     );
 }

@@ -6,7 +6,7 @@ import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Text from '../../../components/Text.jsx';
-import { detailsSchema } from '../../../functions/shared/devices.js';
+import { detailsSchema, isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { isOwnHardware } from '../../../functions/shared/hardware.js';
 import { devicePath } from '../../../functions/shared/paths.js';
 import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
@@ -30,7 +30,7 @@ function DeviceSettings({ device, children }) {
             <RowGroup>
                 <Row icon="pencil-outline" title="Name" detail={name} onPress={form.open} />
                 <Row icon="map-marker-outline" title="Place" detail={place || 'Not set'} onPress={form.open} />
-                {!isOwnHardware(device) && setUpRadioOf(kind) && (
+                {!isOwnHardware(device) && !isClaimedElsewhere(device) && setUpRadioOf(kind) && (
                     <Row
                         icon="wifi"
                         title="Wi-Fi network"

@@ -10,8 +10,9 @@ import { useColumns } from '../../../hooks/useColumns.js';
 import { inRows } from '../../../utils/inRows.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
 
-// In pairs, so that like sits beside like.
-const KINDS = ['lock', 'videoLock', 'smokeDetector', 'gasDetector', 'camera', 'dashCam', 'tracker'];
+// These come first, so that like sits beside like. Every other kind follows them.
+const IN_PAIRS = ['lock', 'videoLock', 'smokeDetector', 'gasDetector', 'camera', 'dashCam'];
+const KINDS = [...new Set([...IN_PAIRS, ...Object.keys(DEVICE_KINDS)])];
 
 export default function KindChooser({ onChoose }) {
     const fitting = useColumns();

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import OpenSettingsButton from './OpenSettingsButton.jsx';
+import { OpenSettingsButton } from './FailureNotice.jsx';
 import Radar from './Radar.jsx';
 import Button from '../../../components/Button.jsx';
 import Row from '../../../components/rows/Row.jsx';
@@ -10,7 +10,8 @@ import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import EmptyState from '../../../components/states/EmptyState.jsx';
 import Text from '../../../components/Text.jsx';
-import { useLockScan } from '../hooks/useLockScan.js';
+import { scanForLocks } from '../services/scanForLocks.js';
+import { describeFailure } from '../utils/failures.js';
 import { signalBand } from '../utils/signal.js';
 
 function NearbyLocks({ locks, onPick }) {
@@ -37,8 +38,11 @@ function NearbyLocks({ locks, onPick }) {
 }
 
 function OneScan({ header, onPick, onAgain }) {
-    const { locks, scanning, failure } = useLockScan();
-    if (failure) {
+    const [{ locks, scanning, error }, setScan] = useState({ locks: [], scanning: true });
+    useEffect(() => scanForLocks(setScan), []);
+
+    if (error) {
+        const failure = describeFailure(error);
         return (
             <Screen {...header} footer={<Button title="Retry" onPress={onAgain} />}>
                 <View role="alert">

@@ -1,22 +1,38 @@
+import LabelScanner from './LabelScanner.jsx';
 import LockFinder from './LockFinder.jsx';
 import PairingProgress from './PairingProgress.jsx';
 import SetUpField from './SetUpField.jsx';
 import Button from '../../../components/Button.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
+import Section from '../../../components/Section.jsx';
 import Notice from '../../../components/states/Notice.jsx';
+import { kindInWords } from '../utils/failures.js';
 
 function adviceFor(target) {
     if (!target) return 'Put in its SIM and switch it on. It needs no Wi-Fi.';
-    if (target.transport === 'ble') return `Stay beside ${target.name} until this is done.`;
+    if (target.transport === 'ble') {
+        return `Stay beside ${target.name} until this is done. If its light is not blinking, hold its set-up button.`;
+    }
     return 'Switch it on and hold its set-up button until the light blinks. Your phone will ask to join its hotspot.';
 }
 
-/** The radar, the form and then the progress. `children` join the form, and `lastStep` follows success. */
-export default function PairingSteps({ setUp, pairing, doneWords, lastStep, children, ...header }) {
-    const { target, needsRadar, pickLock } = setUp;
-    const { form, progress } = pairing;
+function OtherKindNotice({ label }) {
+    const { kind, chosenKind } = label ?? {};
+    if (!kind || !chosenKind || kind === chosenKind) return null;
+    return (
+        <Notice
+            title={`This is a ${kindInWords(kind)}`}
+            text={`You chose a ${kindInWords(chosenKind)}, but its label says otherwise. It will be added as what it is.`}
+        />
+    );
+}
 
-    if (progress) return <PairingProgress {...{ header, pairing, doneWords, lastStep }} wifi={Boolean(target)} />;
+/** The scanner, the radar, the form and then the progress. `children` join the form, and `done` follows success. */
+export default function PairingSteps({ pairing, done, children, ...header }) {
+    const { target, needsRadar, pickLock, scanner, label, form, progress } = pairing;
+
+    if (scanner.isOpen) return <LabelScanner scanner={scanner} />;
+    if (progress) return <PairingProgress header={header} pairing={pairing} done={done} />;
     if (needsRadar) return <LockFinder header={header} onPick={pickLock} />;
 
     const footer = (
@@ -27,10 +43,15 @@ export default function PairingSteps({ setUp, pairing, doneWords, lastStep, chil
     );
     return (
         <Screen {...header} footer={footer}>
+            {!pairing.isMoving && <OtherKindNotice label={label} />}
             <Notice tone="accent" text={adviceFor(target)} />
-            {target && <SetUpField form={form} name="ssid" />}
-            {target && <SetUpField form={form} name="password" />}
-            <SetUpField form={form} name="pairingCode" />
+            <SetUpField pairing={pairing} name="pairingCode" />
+            {target && (
+                <Section title="Wi-Fi">
+                    <SetUpField pairing={pairing} name="ssid" />
+                    <SetUpField pairing={pairing} name="password" />
+                </Section>
+            )}
             {children}
         </Screen>
     );

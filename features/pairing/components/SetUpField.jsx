@@ -1,29 +1,43 @@
 import { useWatch } from 'react-hook-form';
 
+import NetworkChooser from './NetworkChooser.jsx';
 import Field from '../../../components/fields/Field.jsx';
+import FieldButton from '../../../components/fields/FieldButton.jsx';
 import PasswordField from '../../../components/fields/PasswordField.jsx';
 
-const FIELDS = {
-    ssid: { label: 'Network name', hint: 'A 2.4 GHz Wi-Fi network.' },
-    password: { label: 'Wi-Fi password', hint: 'It goes only to the device, encrypted.' },
-    pairingCode: { label: 'Pairing code', hint: 'It is on the device’s label.', autoCapitalize: 'characters' },
-};
+const EXACTLY_AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };
 
-export default function SetUpField({ form, name }) {
+// A keyboard's suggestion adds a space that nobody sees, and a network's name and password are never trimmed.
+const strayHint = (typed) => typed !== typed.trim() && 'It starts or ends with a space, which counts.';
+
+/** The field of `usePairing`'s form that is called `name`, with the way to fill it in without typing. */
+export default function SetUpField({ pairing: { form, target, scanner, label, remembered }, name }) {
     const typed = useWatch({ control: form.control, name });
-    // A keyboard's suggestion adds a space that nobody sees, and it is never trimmed.
-    const strayHint = name !== 'pairingCode' &&
-        typed !== typed.trim() && { hint: 'It starts or ends with a space, which counts.' };
-    const Input = name === 'password' ? PasswordField : Field;
+    const field = { form, name, ...EXACTLY_AS_TYPED };
+
+    if (name === 'name') return <Field form={form} name="name" label="Name" hint="Alerts use this name." />;
+    if (name === 'pairingCode') {
+        return (
+            <Field
+                {...field}
+                label="Pairing code"
+                hint={typed === label?.pairingCode ? 'Read from the label.' : 'Scan the device’s label, or type it.'}
+                autoCapitalize="characters"
+                end={<FieldButton icon="qrcode-scan" label="Scan the label" onPress={scanner.open} />}
+            />
+        );
+    }
+    if (name === 'password') {
+        const isRemembered = typed && typed === remembered?.password;
+        const hint = isRemembered
+            ? 'Filled in from the last device that you set up.'
+            : 'It goes only to the device, encrypted.';
+        return <PasswordField {...field} label="Wi-Fi password" hint={strayHint(typed) || hint} />;
+    }
     return (
-        <Input
-            form={form}
-            name={name}
-            autoCapitalize="none"
-            autoCorrect={false}
-            autoComplete="off"
-            {...FIELDS[name]}
-            {...strayHint}
-        />
+        <>
+            <NetworkChooser form={form} target={target} />
+            <Field {...field} label="Network name" hint={strayHint(typed) || 'It must be a 2.4 GHz network.'} />
+        </>
     );
 }

@@ -1,42 +1,129 @@
-import { useEffect, useRef, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useRef, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
 
+import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { useStepBack } from '../../../hooks/useStepBack.js';
 import { logError } from '../../../services/log.js';
-import { platform } from '../../../services/platform.js';
-import { callOwner } from '../../../services/server.js';
+import { selectUid } from '../../../services/session.js';
+import { Problem } from '../../../utils/problemWords.js';
+import { selectDevices } from '../../devices/slice.js';
 import { createPairing } from '../services/createPairing.js';
+import { recentWifi, rememberWifi } from '../services/recentWifi.js';
 import { describeFailure } from '../utils/failures.js';
+import { formSchemaFor } from '../utils/schemas.js';
 
-const BLANK = { ssid: '', password: '', pairingCode: '', name: '', place: '' };
-
-/** The form, which alone holds the Wi-Fi password, and `progress`: null, or `{ step, failure, deviceId }`. */
-export function usePairing({ schema, target, deviceId }) {
-    const [pair] = useState(() => createPairing({ provisioning: platform.provisioning, call: callOwner }));
+/** One try at a time. `progress` is null, or `{ step }` with its `failure` or its `outcome` once it has ended. */
+function useAttempt() {
     const [progress, setProgress] = useState(null);
-    const latest = useRef(null);
-    useEffect(() => () => void (latest.current = null), []);
+    const running = useRef(null);
 
-    async function attempt(values) {
-        latest.current = values;
-        const isWanted = () => latest.current === values;
-        function enter(step, outcome) {
-            if (!isWanted()) throw new Error('Cancelled.');
-            setProgress({ step, ...outcome });
-        }
+    const stop = useCallback((ending) => {
+        if (!running.current) return;
+        running.current.abort();
+        running.current = null;
+        setProgress((reached) => ({ ...reached, ...ending }));
+    }, []);
+
+    // An SOS or an alarm that opens over this screen needs the internet at once.
+    useFocusEffect(useCallback(() => () => stop({ failure: describeFailure(new Problem('interrupted')) }), [stop]));
+
+    async function start(work) {
+        running.current?.abort();
+        running.current = new AbortController();
+        const { signal } = running.current;
         try {
-            enter('done', { deviceId: await pair({ ...values, target, deviceId }, enter) });
+            const outcome = await work({ signal, enter: (step) => signal.aborted || setProgress({ step }) });
+            if (!signal.aborted) stop({ outcome });
         } catch (error) {
-            if (!isWanted()) return;
             logError(error, 'adding a device');
-            setProgress((reached) => ({ ...reached, failure: describeFailure(error) }));
+            if (!signal.aborted) stop({ failure: describeFailure(error) });
         }
     }
 
     function cancel() {
-        latest.current = null;
+        stop();
         setProgress(null);
     }
 
-    const form = useSchemaForm({ schema, defaultValues: BLANK, save: (values) => void attempt(values) });
-    return { form, progress, cancel };
+    return { progress, start, cancel };
+}
+
+/** All the state of adding a device, or of moving the given `device` to another Wi-Fi network. */
+export function usePairing(device) {
+    const store = useStore();
+    const uid = useSelector(selectUid);
+    const [ways] = useState(createPairing);
+    const [remembered] = useState(() => recentWifi(uid));
+    const [devicesBefore] = useState(() => selectDevices(store.getState()));
+    const [chosenKind, chooseKind] = useState(null);
+    const [lockName, pickLock] = useState(null);
+    const [label, setLabel] = useState(null);
+    const [scanning, setScanning] = useState(false);
+    const [leaving, setLeaving] = useState(null);
+    const { progress, start, cancel } = useAttempt();
+
+    const kind = device?.kind ?? chosenKind;
+    const radio = kind && setUpRadioOf(kind);
+    const usesBluetooth = radio?.transport === 'ble';
+    const target = radio && { ...radio, ...(usesBluetooth && { name: lockName }) };
+
+    async function pair(values, attempt) {
+        // After these failures the device is already on the network, and only the user's agreement was missing.
+        const { offer } = progress?.failure ?? {};
+        const way = offer ? ways.claim : ways[device ? 'move' : 'add'];
+        const known = device && { deviceId: device.id, name: device.name, place: device.place };
+        const outcome = await way({ ...values, ...known, target, kind: offer?.kind ?? kind }, attempt);
+        if (target && !outcome.keptItsWifi && setUpRadioOf(outcome.kind ?? kind)) rememberWifi(uid, values);
+        return { ...outcome, wasOurs: devicesBefore.some(({ id }) => id === outcome.deviceId) };
+    }
+
+    const form = useSchemaForm({
+        schema: formSchemaFor({ isNew: !device, usesWifi: Boolean(target) }),
+        defaultValues: { pairingCode: '', ssid: '', password: '', name: '', place: '', ...remembered },
+        save: (values) => void start((attempt) => pair(values, attempt)),
+    });
+    const { isDirty } = form.formState;
+
+    function onLabel(scanned) {
+        setScanning(false);
+        setLabel({ ...scanned, chosenKind });
+        form.setValue('pairingCode', scanned.pairingCode, { shouldValidate: true });
+        if (scanned.kind) chooseKind(scanned.kind);
+        if (scanned.lockName) pickLock(scanned.lockName);
+        cancel();
+    }
+
+    function backToKinds() {
+        chooseKind(null);
+        pickLock(null);
+        setLabel(null);
+    }
+
+    /** Back undoes one step at a time, and then asks before typing is lost. */
+    function stepBack() {
+        if (scanning) return () => setScanning(false);
+        if (progress) return !progress.outcome && cancel;
+        if (usesBluetooth && lockName) return () => pickLock(null);
+        if (!device && kind) return backToKinds;
+        return isDirty && ((leave) => setLeaving({ leave }));
+    }
+    useStepBack(stepBack());
+
+    return {
+        kind,
+        chooseKind,
+        target,
+        needsRadar: usesBluetooth && !lockName,
+        pickLock,
+        scanner: { isOpen: scanning, open: () => setScanning(true), close: () => setScanning(false), onLabel },
+        label,
+        remembered,
+        form,
+        progress,
+        cancel,
+        isMoving: Boolean(device),
+        leaveDialog: { leaving, onClose: () => setLeaving(null) },
+    };
 }

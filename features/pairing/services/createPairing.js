@@ -1,96 +1,112 @@
+import { sendNetwork, STEP_LIMITS_MS, stopIfCancelled } from './setUpSession.js';
+import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
-import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
+import { callOwner } from '../../../services/server.js';
 import { pause } from '../../../utils/pause.js';
 import { isPassing, Problem } from '../../../utils/problemWords.js';
 
-export const STEP_LIMITS_MS = { searching: 40 * SECOND_MS, connecting: 45 * SECOND_MS, registering: 30 * SECOND_MS };
-
 const POLL_MS = SECOND_MS;
 
-function within(step, work, lateReason) {
-    return withTimeLimit(work, STEP_LIMITS_MS[step]).catch((error) => {
-        throw error.name === 'TimeoutError' ? new Problem(lateReason) : error;
-    });
+// Every hotspot of one kind has the same name, so a refused code can also mean that another device answered.
+const wasNotReached = ({ reason }, { transport }) =>
+    reason === 'nothingFound' || (reason === 'wrongCode' && transport === 'softap');
+
+/** Repeats `ask` until it gives something. The phone itself may be offline at first, on its way back from a hotspot. */
+async function keepAsking(ask, { signal, enter }) {
+    const giveUpAt = Date.now() + STEP_LIMITS_MS.registering;
+    let failure;
+    enter('registering');
+    while (Date.now() < giveUpAt) {
+        stopIfCancelled(signal);
+        try {
+            const answer = await ask();
+            if (answer) return answer;
+            failure = new Problem('noInternet');
+        } catch (error) {
+            if (!isPassing(error)) throw error;
+            failure = error;
+        }
+        await pause(POLL_MS);
+    }
+    throw failure;
+}
+
+/** Waits until the device reaches the server after the server's time `since`, or from now on if there is none. */
+function awaitDevice({ pairingCode, since }, attempt) {
+    return keepAsking(async () => {
+        const found = await callOwner('devices.lookUp', { pairingCode, since });
+        since ??= found.time;
+        return (found.announced || found.heard) && found;
+    }, attempt);
 }
 
 /**
- * Gives `pair(request, enter)`, which resolves to the device's id. The request is `{ pairingCode, name, place }`, with
- * `{ target, ssid, password }` for Wi-Fi, and `deviceId` to move a device that is already ours. `enter(step)` hears
- * each step, and may throw to cancel. The network goes to `provisioning` alone, never to `call`.
+ * The ways to put a device on the account. Each takes a request and an attempt, and resolves to `{ deviceId }`, with
+ * `restored` if it was ours and had been reset, and `keptItsWifi` if it was not given the network.
+ *
+ * The request is `{ kind, pairingCode, name, place }`, with `{ target, ssid, password }` for Wi-Fi. The network goes
+ * only to the device, never to the server. The attempt is `{ signal, enter }`, and `enter(step)` hears each step.
  */
-export function createPairing({ provisioning, call }) {
-    // The server's time at the first try of each code, so that a retry notices what an earlier try achieved.
-    const firstTries = new Map();
-    let lastJoin = Promise.resolve();
+export function createPairing() {
+    // The request of a claim that may have worked though its answer never came.
+    let unanswered = null;
+    const codesGivenWifi = new Set();
 
-    async function provision({ target, pairingCode, ssid, password }, enter) {
-        await provisioning.prepare(target.transport);
-        const session = provisioning.open(target);
+    async function claim(request, attempt) {
+        const { pairingCode, kind, name, place } = request;
+        const claimed = await keepAsking(() => {
+            unanswered = request;
+            return callOwner('devices.claim', { pairingCode, kind, name, place });
+        }, attempt);
+        if (!attempt.signal.aborted) unanswered = null;
+        return claimed;
+    }
+
+    async function add(request, attempt) {
+        const { target, pairingCode, ssid, password } = request;
+        if (!target) return claim(request, attempt);
+
+        attempt.enter('searching');
+        const before = await callOwner('devices.lookUp', { pairingCode });
+        // That claim did work, and the device has left set-up mode.
+        if (unanswered?.pairingCode === pairingCode && before.deviceId && !before.waiting) {
+            const keptItsWifi = unanswered.ssid !== ssid || unanswered.password !== password;
+            return { deviceId: before.deviceId, keptItsWifi };
+        }
+        // It has no Wi-Fi, so there is nothing to look for, and the server will say what it really is.
+        if (before.waiting && !setUpRadioOf(before.kind)) return claim(request, attempt);
+
+        // It may have a cable, or an installer may have given it a network.
+        const cameOnlineAlone = before.waiting && !codesGivenWifi.has(pairingCode);
+        function enter(step) {
+            codesGivenWifi.add(pairingCode);
+            attempt.enter(step);
+        }
         try {
-            await within('searching', session.connect(pairingCode), 'nothingFound');
-            enter('connecting');
-            await within('connecting', session.sendNetwork({ ssid, password }), 'joinFailed');
-        } finally {
-            session.close();
+            await sendNetwork(request, { ...attempt, enter });
+        } catch (error) {
+            if (!wasNotReached(error, target)) throw error;
+            if (cameOnlineAlone) return { ...(await claim(request, attempt)), keptItsWifi: true };
+            if (before.waiting || !before.owned) throw error;
+            throw new Problem(before.deviceId ? 'oursNotInSetUp' : 'ownedNotInSetUp');
         }
+        // A device that was already waiting may have said hello over an earlier network.
+        await awaitDevice({ pairingCode, since: before.waiting ? undefined : before.time }, attempt);
+        return claim(request, attempt);
     }
 
-    /** A cancelled try may still hold the radio, and would hang up on this one. */
-    function joinWifi(request, enter) {
-        lastJoin = lastJoin.catch(() => {}).then(() => provision(request, enter));
-        return lastJoin;
-    }
-
-    /** The phone itself may be off the internet at first, on its way back from the device's hotspot. */
-    async function awaitDevice({ pairingCode, since }, enter) {
-        const giveUpAt = Date.now() + STEP_LIMITS_MS.registering;
-        let failure;
-        while (Date.now() < giveUpAt) {
-            enter('registering');
-            try {
-                const found = await call('devices.lookUp', { pairingCode, since });
-                since ??= found.time;
-                if (found.waiting || found.heard) return found;
-                failure = new Problem('noInternet');
-            } catch (error) {
-                if (!isPassing(error)) throw error;
-                failure = error;
-            }
-            await pause(POLL_MS);
-        }
-        throw failure;
-    }
-
-    async function claim({ pairingCode, name, place }, enter) {
-        enter('registering');
-        return (await call('devices.claim', { pairingCode, name, place })).deviceId;
-    }
-
-    async function add(request, enter) {
-        const { pairingCode } = request;
-        const before = await call('devices.lookUp', { pairingCode, since: firstTries.get(pairingCode) });
-        if (!firstTries.has(pairingCode)) firstTries.set(pairingCode, before.time);
-        if (!before.waiting && !before.heard) {
-            await joinWifi(request, enter);
-            await awaitDevice({ pairingCode, since: before.time }, enter);
-        }
-        return claim(request, enter);
-    }
-
-    async function move(request, enter) {
+    /** Gives another network to the device `request.deviceId`, which is already ours. */
+    async function move(request, attempt) {
         const { pairingCode, deviceId } = request;
-        const before = await call('devices.lookUp', { pairingCode });
+        attempt.enter('searching');
+        const before = await callOwner('devices.lookUp', { pairingCode });
         if (before.deviceId !== deviceId) throw new Problem('wrongCode');
-        await joinWifi(request, enter);
+        await sendNetwork(request, attempt);
         // Only a report from now on counts, since an earlier one may have come by the old network.
-        const { heard } = await awaitDevice({ pairingCode }, enter);
+        const { heard } = await awaitDevice({ pairingCode }, attempt);
         if (!heard) throw new Problem('wasReset');
-        return deviceId;
+        return { deviceId };
     }
 
-    return async function pair(request, enter) {
-        if (!request.target) return claim(request, enter);
-        enter('searching');
-        return (request.deviceId ? move : add)(request, enter);
-    };
+    return { add, move, claim };
 }

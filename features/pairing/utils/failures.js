@@ -1,10 +1,19 @@
 import { Platform } from 'react-native';
 
+import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { problemWords } from '../../../utils/problemWords.js';
 
 const allow = (android, ios) => `In settings, allow ${Platform.select({ android, default: ios })}.`;
 
+export const kindInWords = (kind) => DEVICE_KINDS[kind].label.toLowerCase();
+
 const FAILURES = {
+    cameraDenied: {
+        title: 'The camera is not allowed',
+        text: `Maigadi uses it here only to read the label. ${allow('Camera', 'Camera')}`,
+        inSettings: true,
+    },
+    noCamera: { title: 'The camera did not start', text: 'Close any other app that is using it, or type the code.' },
     bluetoothDenied: {
         title: 'Bluetooth is not allowed',
         text: `Maigadi uses it only to find your lock and set it up. ${allow('Nearby devices and Location', 'Bluetooth')}`,
@@ -25,7 +34,7 @@ const FAILURES = {
     nothingFound: {
         icon: 'radar',
         title: 'Nothing found',
-        text: 'Stand beside the device and check that it has power. Hold its set-up button until the light blinks.',
+        text: 'Stand beside the device and check that it has power. Hold its set-up button until the light blinks. Check too that you chose the right type of device.',
     },
     wrongCode: {
         title: 'Wrong pairing code',
@@ -43,21 +52,46 @@ const FAILURES = {
         text: 'The device cannot see 5 GHz networks. Check the name, where capitals and spaces count, and that the router is on and near.',
         field: 'ssid',
     },
+    scanFailed: { title: 'The device did not list its networks', text: 'Try again, or type the network’s name.' },
     joinFailed: { title: 'The device did not join the network', text: 'Bring the router closer, or restart it.' },
     noInternet: {
         title: 'That network has no internet',
-        text: 'The device joined it but could not reach Maigadi. Check that the router has data, or use another network.',
+        text: 'The device joined it but could not reach Maigadi. Check that the router has data, or use another network. A second-hand device may only need one more try.',
     },
     alreadyOwned: { title: 'Already owned' },
+    ownedNotInSetUp: {
+        title: 'Already owned',
+        text: 'This device belongs to another account. If it is yours now, reset it to factory settings, stand beside it and retry.',
+    },
+    oursNotInSetUp: {
+        title: 'This device is already on your account',
+        text: 'If you have reset it, stand beside it, check that its light is blinking, and retry.',
+    },
     wasReset: {
         title: 'This device was reset',
-        text: 'It is on the network, but as a new device. Remove it here, then add it again.',
+        text: 'It is on the network, but it will not report until you add it again. It keeps its name and its history.',
+        offer: { title: 'Add it again' },
+    },
+    interrupted: {
+        title: 'Set-up was stopped',
+        text: 'Another screen opened, so Maigadi let go of the device to keep your phone online. Retry when you are ready.',
     },
 };
 
-/** `{ title, text }`, with the `field` that would put it right, or `inSettings` where the phone's settings would. */
+const wrongKind = ({ message, details: { kind } }) => ({
+    title: `This is a ${kindInWords(kind)}`,
+    text: `${message} Check that its name still fits.`,
+    field: 'name',
+    offer: { title: `Add it as a ${kindInWords(kind)}`, kind },
+});
+
+/**
+ * Gives `{ title, text }`, with the `field` that would put it right, or `inSettings` where the phone's settings would.
+ * An `offer` takes the place of Retry when the device is ready, and only needs the user's agreement to be claimed.
+ */
 export const describeFailure = (error) => ({
     title: 'That did not finish',
     text: problemWords(error),
     ...FAILURES[error.reason],
+    ...(error.reason === 'wrongKind' && error.details.kind in DEVICE_KINDS && wrongKind(error)),
 });

@@ -16,6 +16,8 @@ const network = {
     password: z.string().refine(fitsIn(PASSWORD_MAX_BYTES), 'That is too long for a Wi-Fi password.'),
 };
 
-export const wifiClaimSchema = claimSchema.extend(network);
-
-export const wifiChangeSchema = claimSchema.pick({ pairingCode: true }).extend(network);
+/** A device that is only moving to another network already has its name and place. */
+export function formSchemaFor({ isNew, usesWifi }) {
+    const details = isNew ? claimSchema : claimSchema.pick({ pairingCode: true });
+    return usesWifi ? details.extend(network) : details;
+}

@@ -1,5 +1,6 @@
+import { signInOwner } from '../../../bench/support/owner.js';
 import { URLS } from '../../../dev/thisCopy.js';
-import { expect, test } from '../../support/fixtures.js';
+import { expect, test, workbench } from '../../support/fixtures.js';
 import { holdPosts } from '../../support/holdPosts.js';
 import { announceDevice } from '../../support/ownerClient.js';
 
@@ -87,4 +88,47 @@ test('a tracker that is slow to register, has yet to report and has no Wi-Fi', a
         await app.open(`/${screen}/${id}`);
         await app.sees(words);
     }
+});
+
+test('the scanner, a label on the workbench, and a detector that another account has taken', async ({
+    app,
+    addDevice,
+    context,
+}) => {
+    const detector = await addDevice({ kind: 'gasDetector', name: NAME });
+    await app.tap('Add device');
+    await app.look('add-device-scan');
+    await app.tap('Scan the label');
+    await app.sees('The camera is not allowed');
+    await app.look('scanner-denied');
+
+    // Without its decoder the scanner stays open, so that it can be pictured.
+    await app.page.route('**/qr-reader/*', () => {});
+    const labelInView = `${URLS.workbench}/api/devices/${detector.id}/label.svg`;
+    await app.page.evaluate((message) => globalThis.postMessage(message), { labelInView });
+    await app.tap('Try again');
+    await app.sees('Point the camera');
+    await app.look('scanner');
+    for (const name of ['Type the code instead', 'Back']) await app.tap(name);
+
+    await detector.change({ factoryReset: true });
+    const bench = await context.newPage();
+    await bench.setViewportSize({ width: 1440, height: 900 });
+    await bench.goto(URLS.workbench);
+    const card = bench.locator(`[id="${detector.id}"]`);
+    await card.getByRole('button', { name: 'Hold label up to the phone' }).click();
+    await card.screenshot({ path: '.cache/screens/workbench-label.png' });
+    await bench.close();
+
+    const pairingCode = detector.pairingCode.replaceAll('-', '');
+    const network = { ssid: 'Okafor Home', password: 'jollof rice 24' };
+    await workbench.post('radios/session', { transport: 'softap', name: 'Maigadi-Detector', pairingCode, network });
+    await detector.change({});
+    const buyer = await signInOwner();
+    await buyer.call('devices.claim', { pairingCode, name: 'Mine now' });
+    await buyer.close();
+    await app.sees('Now on another account');
+    await app.look('home-claimed-elsewhere');
+    await app.tap(new RegExp(`^${NAME}`));
+    await app.look('detector-claimed-elsewhere');
 });

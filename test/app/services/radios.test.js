@@ -3,7 +3,7 @@ import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 
 // Both libraries' own JavaScript runs, over native halves that answer as their Kotlin and Swift do.
 const resolving = (...names) => Object.fromEntries(names.map((name) => [name, jest.fn(async () => {})]));
 const ble = resolving('createClient', 'state', 'startDeviceScan', 'stopDeviceScan', 'addListener', 'removeListeners');
-const esp = resolving('createESPDevice', 'connect', 'provision', 'disconnect');
+const esp = resolving('createESPDevice', 'connect', 'scanWifiList', 'provision', 'disconnect');
 NativeModules.BlePlx = Object.assign(ble, { ScanEvent: 'ScanEvent', StateChangeEvent: 'StateChangeEvent' });
 NativeModules.EspIdfProvisioning = esp;
 
@@ -52,6 +52,27 @@ test('the code is the proof of possession, and the network goes as typed', async
     expect(esp.createESPDevice).toHaveBeenCalledWith('Maigadi-Camera', 'softap', 2, 'Y3DY87J279NX', '', 'maigadi');
     expect(esp.provision).toHaveBeenCalledWith('Maigadi-Camera', 'Shop MiFi ', ' spaces count ');
     expect(esp.disconnect).toHaveBeenCalledWith('Maigadi-Camera');
+});
+
+test('a scan says which networks need no password, and on Android is where a wrong code shows', async () => {
+    const session = provisioning.open({ transport: 'softap', name: 'Maigadi-Camera' });
+    esp.scanWifiList.mockResolvedValueOnce([0, 3].map((auth) => ({ ssid: 'Home', rssi: -50, auth })));
+    expect((await session.listNetworks()).map(({ isOpen }) => isOpen)).toEqual([true, false]);
+    esp.scanWifiList.mockRejectedValueOnce(new Error('Failed to create session.'));
+    await expect(session.listNetworks()).rejects.toMatchObject({ reason: 'wrongCode' });
+});
+
+test('a hotspot that is joined after its session was closed is left at once, before the next try begins', async () => {
+    let join;
+    esp.connect.mockReturnValueOnce(new Promise((resolve) => (join = resolve)));
+    const session = provisioning.open({ transport: 'softap', name: 'Maigadi-Camera' });
+    session.connect('Y3DY87J279NX');
+    session.close();
+    esp.disconnect.mockClear();
+
+    const hangUpsBeforeNextTry = provisioning.prepare('softap').then(() => esp.disconnect.mock.calls.length);
+    setTimeout(join);
+    expect(await hangUpsBeforeNextTry).toBe(1);
 });
 
 test.each([
