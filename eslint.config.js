@@ -66,5 +66,8 @@ export default [
     { files: [`{${LAYERS},functions}/**`, ...ENTRIES], rules: { 'no-console': 'error' } },
     { files: ['{functions,dev,test,bench,plugins}/**', '*.config.*'], languageOptions: { globals: globals.node } },
     { files: ['dev/browser/**', 'dev/workbench/page/**'], languageOptions: { globals: globals.browser } },
-    { files: ['test/app/**', 'test/support/jestSetup.js'], languageOptions: { globals: globals.jest } },
+    {
+        files: ['test/app/**', 'test/format1/app/**', 'test/support/jestSetup.js'],
+        languageOptions: { globals: globals.jest },
+    },
 ];

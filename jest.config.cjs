@@ -6,7 +6,7 @@ function project(platform) {
     const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
     return {
         ...preset,
-        roots: ['<rootDir>/test/app'],
+        roots: ['<rootDir>/test/app', '<rootDir>/test/format1/app'],
         testMatch: ['**/*.test.{js,jsx}'],
         transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
         transformIgnorePatterns: [UNTRANSFORMED, 'node_modules/@react-native/babel-preset/'],

@@ -30,7 +30,10 @@ const SUITES = {
     app: { run: (filters) => runToEnd('node_modules/.bin/jest', filters) },
     release: { run: (filters) => nodeTests(['test/release'], filters) },
     faults: { run: (filters) => nodeTests(['test/faults'], filters) },
-    server: { stack: {}, run: (filters) => nodeTests(['test/functions', 'test/rules'], filters) },
+    server: {
+        stack: {},
+        run: (filters) => nodeTests(['test/functions', 'test/rules', 'test/format1/server'], filters),
+    },
     contracts: { stack: { functions }, run: (filters) => nodeTests(['test/contracts'], filters) },
     acceptance: {
         stack: { functions, app: 'built' },

@@ -37,6 +37,7 @@ export function createFakeTime(fire) {
         clock: { now: () => now },
         timers: { at: async (dueAt, job) => void waiting.push({ dueAt, job }) },
         loseTimers: () => void (waiting = []),
+        setClock: (at) => void (now = at),
 
         async pass(spanMs) {
             const end = now + spanMs;

@@ -16,7 +16,7 @@ import { firebaseServices, functionsOf } from '../../functions/createFunctions.j
 import { createServer } from '../../functions/createServer.js';
 
 /** The Auth emulator exchanges custom tokens for its default project only; its ID tokens are unsigned, like this. */
-function toIdToken(customToken) {
+export function toIdToken(customToken) {
     const { uid, claims } = JSON.parse(Buffer.from(customToken.split('.')[1], 'base64url'));
     const project = process.env.GCLOUD_PROJECT;
     const iat = Math.ceil(Date.now() / 1000);
@@ -79,6 +79,7 @@ export async function startTestServer(overrides = {}) {
         now: time.clock.now,
         pass: time.pass,
         loseTimers: time.loseTimers,
+        setClock: time.setClock,
         sweep: () => functions.sweep.run(),
         list: async (path, options) => (await (overrides.store ?? store).query(path, options)).map(({ data }) => data),
         async stop() {

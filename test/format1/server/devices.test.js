@@ -1,0 +1,193 @@
+import assert from 'node:assert/strict';
+import { createHmac } from 'node:crypto';
+import { describe, test } from 'node:test';
+
+import { assertToldOnce, keys, load, traccarCalls, world } from './savedWorld.js';
+import { MOCK_TOKEN, MOCK_TRACKER } from '../../../dev/hardware/mockTraccar.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { drive } from '../../support/drives.js';
+import { forwarded, osmandFields, sendJson, sendQuery } from '../../support/ownHardware.js';
+
+describe('every kind', () => {
+    test('each device syncs with its old secret, and is asked only for what it had yet to answer', async () => {
+        const furnished = await load('furnished');
+        const asked = {};
+        for (const device of Object.values(furnished.devices).filter(({ secret }) => secret)) {
+            const { desired } = await device.sync();
+            if (desired.length > 0) asked[device.name] = desired.map(({ item }) => item.split(':')[0]);
+            assert.equal((await device.read()).online, true, device.name);
+        }
+        const expected = { 'Landing smoke': ['sensitivity'], 'Gate camera': ['powerSave'] };
+        assert.deepEqual(asked, { ...expected, 'Back door': ['pin', 'pin', 'pin'] });
+        assert.deepEqual(furnished.pushes(), []);
+    });
+
+    test('a setting that was waiting is confirmed, or reads as unconfirmed after its 30 seconds', async () => {
+        const furnished = await load('furnished');
+        const { landingSmoke, gateCamera } = furnished.devices;
+        await landingSmoke.obey();
+        await world.pass(30 * SECOND_MS);
+        assert.equal((await landingSmoke.read()).detector.sensitivity, 'low');
+        assert.equal((await gateCamera.read()).requests.powerSave.status, 'unconfirmed');
+    });
+
+    test('a device that had said hello can be claimed', async () => {
+        const noPin = await load('noPin');
+        const claim = { pairingCode: keys.unclaimedDevice.pairingCode, name: 'Stairs smoke' };
+        assert.equal((await noPin.call('devices.claim', claim)).kind, 'smokeDetector');
+    });
+
+    test('a removed device is told so, and its history is deleted', async () => {
+        const { removedDevice } = await load('furnished');
+        assert.equal((await removedDevice.list('accessEvents')).length, 1);
+        await assert.rejects(removedDevice.sync(), { status: 410 });
+        await world.pass(SECOND_MS);
+        assert.deepEqual(await removedDevice.list('accessEvents'), []);
+    });
+
+    test('each camera accepts a new token with the key that it already holds', async () => {
+        const furnished = await load('furnished');
+        const { gateCamera, frontDoor, dashCam } = furnished.devices;
+        for (const camera of [gateCamera, frontDoor, dashCam]) {
+            const { token, localUrl } = await camera.call('cameras.open', { challenge: 'a-challenge' });
+            const [expiresAt, signature] = token.split('-');
+            assert.equal(signature, createHmac('sha256', camera.cameraKey).update(`phone:${expiresAt}`).digest('hex'));
+            assert.equal(localUrl, camera.state.camera.localUrl);
+        }
+    });
+});
+
+describe('locks', () => {
+    const statuses = async (lock) =>
+        Object.fromEntries((await lock.list('passwords')).map(({ name, status }) => [name, status]));
+
+    test('the lock gets the digits and the revoke that it had missed', async () => {
+        const { devices, guestPins } = await load('furnished');
+        const offer = ({ id, pin, validFrom, validTo }) => [`pin:${id}`, { state: 'active', pin, validFrom, validTo }];
+        assert.deepEqual(
+            (await devices.backDoor.obey()).map(({ item, value }) => [item, value]),
+            [
+                [`pin:${guestPins.revokeUnconfirmed.id}`, { state: 'revoked' }],
+                offer(guestPins.syncFailed),
+                offer(guestPins.pendingSync),
+            ],
+        );
+        assert.deepEqual(await statuses(devices.backDoor), {
+            ...{ Aisha: 'active', Chidi: 'active', Driver: 'active', 'Mama Nkechi': 'active', Plumber: 'active' },
+            ...{ Bisi: 'frozen', Musa: 'revoked', Tunde: 'revoked', Gardener: 'syncFailed' },
+        });
+    });
+
+    test('a PIN that was pending fails after its 30 seconds', async () => {
+        const furnished = await load('furnished');
+        await world.pass(30 * SECOND_MS);
+        assert.equal((await statuses(furnished.devices.backDoor)).Aisha, 'syncFailed');
+    });
+
+    test('old PINs can be frozen, unfrozen, retried and revoked, and their digits are still taken', async () => {
+        const furnished = await load('furnished');
+        const { backDoor } = furnished.devices;
+        const { active, frozen, refused, upcoming } = furnished.guestPins;
+        const changes = { freeze: active, unfreeze: frozen, retry: refused, revoke: upcoming };
+        for (const [verb, { id }] of Object.entries(changes))
+            await backDoor.call(`locks.${verb}Pin`, { passwordId: id });
+        const desired = await backDoor.obey();
+        assert.equal(desired.find(({ item }) => item === `pin:${refused.id}`).value.pin, refused.pin);
+        const after = await statuses(backDoor);
+        const changed = Object.values(changes).map(({ name }) => after[name]);
+        assert.deepEqual(changed, ['frozen', 'active', 'active', 'revoked']);
+
+        const twin = { name: 'Twin', pin: active.pin, validFrom: world.now(), validTo: world.now() + DAY_MS };
+        await assert.rejects(backDoor.call('locks.createPin', twin), { reason: 'duplicatePin' });
+    });
+
+    test('a call that is retried across the upgrade makes no second PIN', async () => {
+        const furnished = await load('furnished');
+        const { id, callId, ...input } = furnished.guestPins.pendingSync;
+        assert.equal((await furnished.call('locks.createPin', input, callId)).passwordId, id);
+    });
+
+    test('the log grows by a new entry, which names an old guest, and not by a repeated one', async () => {
+        const furnished = await load('furnished');
+        const { backDoor } = furnished.devices;
+        const { lastEvent } = backDoor;
+        await backDoor.sync({ events: [lastEvent, { ...lastEvent, seq: lastEvent.seq + 1, at: world.now() }] });
+        const log = await backDoor.list('accessEvents', { orderBy: ['at', 'desc'] });
+        assert.equal(log.length, lastEvent.seq + 1);
+        assert.deepEqual([log[0].guestName, log[0].at], ['Chidi', world.now()]);
+    });
+
+    test('an unlock request that was refused is not told again, and a new one is', async () => {
+        const { devices, pushes } = await load('furnished');
+        const { lastUnlockRequest } = devices.frontDoor;
+        await devices.frontDoor.sync({ unlockRequest: lastUnlockRequest });
+        assert.deepEqual(pushes(), []);
+        await devices.frontDoor.sync({ unlockRequest: { ...lastUnlockRequest, seq: lastUnlockRequest.seq + 1 } });
+        assertToldOnce(pushes(), /Front door/);
+    });
+});
+
+describe('vehicles', () => {
+    const distances = async (tracker) =>
+        (await tracker.list('trips', { orderBy: ['startAt'] })).map(({ distanceKm }) => distanceKm.toFixed(1));
+    const commands = async (tracker) =>
+        (await tracker.list('engineCommands', { orderBy: ['at'] })).map(({ action, status }) => `${action} ${status}`);
+
+    /** Drives on from where a tracker last was, and reports each fix at its own time. */
+    async function driveOn({ lastFix }, stretch, report) {
+        const stretches = [stretch, { kmh: 0, seconds: 30 }];
+        for (const fix of drive(world.now(), stretches, { from: lastFix, everySec: 30 }).slice(1)) {
+            await world.pass(fix.at - world.now());
+            await report(fix);
+        }
+        await world.pass(6 * MINUTE_MS);
+    }
+
+    test('a trip that was under way goes on as one, into an old geofence', async () => {
+        const furnished = await load('furnished');
+        const { corolla } = furnished.devices;
+        await driveOn(corolla, { kmh: 40, seconds: 300 }, (fix) => corolla.sync({ positions: [fix] }));
+        assert.deepEqual(await distances(corolla), ['4.0', '4.0', '4.0']);
+        assertToldOnce(furnished.pushes(), /Corolla (entered|left)/);
+        assertToldOnce(furnished.pushes(), /Corolla entered Office/);
+    });
+
+    test('a tracker that was moving and is never heard again is reported, and its trip is kept', async () => {
+        const furnished = await load('furnished');
+        await world.pass(11 * MINUTE_MS);
+        assertToldOnce(furnished.pushes(), /Corolla was moving/);
+        assert.deepEqual(await distances(furnished.devices.corolla), ['4.0', '4.0', '0.7']);
+    });
+
+    test('a cut reaches the tracker and joins the old commands', async () => {
+        const { devices, safetyPin: pin } = await load('furnished');
+        const { corolla } = devices;
+        await corolla.sync({ positions: [{ ...corolla.lastFix, at: world.now(), speedKmh: 0 }] });
+        await corolla.call('vehicles.commandEngine', { action: 'cut', pin });
+        assert.equal((await corolla.obey({ engineCut: true }))[0].value.action, 'cut');
+        const expected = ['cut failed', 'cut acknowledged', 'restore acknowledged', 'cut acknowledged'];
+        assert.deepEqual(await commands(corolla), expected);
+    });
+
+    test('a spare phone’s address takes another trip, and the address that it replaced stays dead', async () => {
+        const furnished = await load('furnished');
+        const { keke } = furnished.devices;
+        assert.equal(await sendQuery(world.url + keke.replacedAddress, osmandFields(keke.lastFix)), 410);
+        const report = async (fix) => assert.equal(await sendQuery(keke.url, osmandFields(fix)), 200);
+        await driveOn(keke, { kmh: 30, seconds: 120 }, report);
+        assert.deepEqual(await distances(keke), ['1.5', '1.0']);
+    });
+
+    test('an engine that was cut through Traccar is restored with the stored token', async () => {
+        const { devices, safetyPin: pin } = await load('furnished');
+        const { hilux } = devices;
+        await hilux.call('vehicles.commandEngine', { action: 'restore', pin });
+        assert.deepEqual(
+            traccarCalls.map(({ url, headers, body }) => [url, headers.Authorization, body.deviceId, body.type]),
+            [['https://gps.example/api/commands/send', `Bearer ${MOCK_TOKEN}`, MOCK_TRACKER.id, 'engineResume']],
+        );
+        const reply = { heardAt: world.now(), madeAt: world.now(), attributes: { result: 'HFYD=Success!' } };
+        assert.equal(await sendJson(hilux.url, forwarded(hilux.lastFix, reply)), 200);
+        assert.deepEqual(await commands(hilux), ['cut acknowledged', 'restore acknowledged']);
+    });
+});
