@@ -1,4 +1,4 @@
-import { isBatteryLow } from '../../../functions/shared/devices.js';
+import { isBatteryLow, isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { connectionStatus } from '../../devices/utils/describe.js';
@@ -34,6 +34,7 @@ export function adviceFor(device) {
     if (reportsAlarmsOnly(device)) return adviceWithoutHeartbeat(device);
     const { status } = device.detector;
     if (status === 'alarm') return device.online ? null : 'It went silent during the alarm. Treat the danger as real.';
+    if (isClaimedElsewhere(device)) return 'An alarm there will not reach your phone.';
     if (!device.online) return 'An alarm there will not reach your phone. Check its power and the Wi-Fi router.';
     if (status === 'fault') return 'It may not sense danger. Clean it and restart it. Replace it if the fault stays.';
     return isBatteryLow(device) ? 'Change the battery soon, or it may stop in the next power cut.' : null;

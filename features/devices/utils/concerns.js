@@ -1,14 +1,17 @@
 import { connectionStatus, deviceRoute } from './describe.js';
-import { DEVICE_KINDS, isBatteryLow } from '../../../functions/shared/devices.js';
+import { DEVICE_KINDS, isBatteryLow, isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { areaOf, cutBy } from '../../../functions/shared/outages.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { KIND_LOOKS } from '../constants.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../slice.js';
 
-/** A device's entries for the protection list. `found` maps a name for each check to its concern, if it has one. */
+/**
+ * A device's entries for the protection list. `found` maps a name for each check to its concern, if it has one.
+ * Once it is on another account, nothing else about it is listed.
+ */
 export function concernsAbout(device, found) {
     return Object.entries(found)
-        .filter(([, concern]) => concern)
+        .filter(([check, concern]) => concern && (check === 'claimedElsewhere' || !isClaimedElsewhere(device)))
         .map(([check, { words, ...concern }]) => ({
             key: `${device.id}:${check}`,
             icon: KIND_LOOKS[device.kind].icon,
@@ -33,6 +36,12 @@ export const silenceOf = (device, now, detail) =>
 
 const checkDevice = (device) =>
     concernsAbout(device, {
+        claimedElsewhere: isClaimedElsewhere(device) && {
+            type: 'unmonitored',
+            icon: 'account-alert-outline',
+            words: connectionStatus(device).words,
+            detail: 'Somebody reset it and added it to their own account, so it no longer reports to you.',
+        },
         battery: isBatteryLow(device) && {
             type: 'upkeep',
             icon: 'battery-alert-variant-outline',
@@ -48,7 +57,11 @@ const checkDevice = (device) =>
     });
 
 export const isSilentAtHome = (device) =>
-    areaOf(device) === 'home' && hasHeartbeat(device) && !device.online && Boolean(device.lastSeenAt);
+    areaOf(device) === 'home' &&
+    hasHeartbeat(device) &&
+    !device.online &&
+    Boolean(device.lastSeenAt) &&
+    !isClaimedElsewhere(device);
 
 /** Groups the silent devices of the home by the cut that took them. */
 function cutsAmong(devices) {

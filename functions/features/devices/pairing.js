@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { addDevice, restoreDevice } from './addDevice.js';
 import { keyPath } from './credentials.js';
+import { callFamilies } from './families.js';
 import { announcementPath, hashCode, liveAnnouncement } from './hello.js';
 import { findDevice, updateDevice } from './records.js';
 import { deviceVaultPath, vaultPath } from '../../services/privatePaths.js';
@@ -10,6 +11,7 @@ import { Refusal } from '../../services/refusal.js';
 import { claimSchema, DEVICE_KINDS, pairingCodeSchema } from '../../shared/devices.js';
 import { timeSchema } from '../../shared/fields.js';
 import { MINUTE_MS } from '../../shared/time.js';
+import { emit } from '../notifications/emit.js';
 
 const WRONG_CODES = {
     name: 'wrongPairingCodes',
@@ -58,6 +60,8 @@ async function markClaimedElsewhere(tx, pairing) {
     const device = await findDevice(tx, pairing);
     if (!device) return;
     updateDevice(tx, device, { online: false, silenceDueAt: null, claimedElsewhereAt: tx.now });
+    if (device.online) await callFamilies(tx, device, 'onSilence');
+    await emit(tx, device, 'claimedElsewhere');
 }
 
 /**

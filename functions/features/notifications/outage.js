@@ -9,6 +9,7 @@ import { messageOf, routeEvent } from './emit.js';
 import { addSilent, expectsMore, isOver, noteReturns, startOf } from './outageRules.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
+import { isClaimedElsewhere } from '../../shared/devices.js';
 import { newEvent, quietAfterTelling } from '../../shared/events/index.js';
 import { areaOf, OUTAGE_AREAS, outageTag } from '../../shared/outages.js';
 import { userPath } from '../../shared/paths.js';
@@ -23,8 +24,8 @@ const GATHER_MS = 15 * SECOND_MS;
 const gather = (tx, ownerId) => tx.schedule({ type: OUTAGE_TASK, key: ownerId, ownerId, at: tx.now + GATHER_MS });
 
 export function noteSilence(tx, device) {
-    // That is no ordinary power cut, and the detector tells of it at once.
-    if (device.detector?.status === 'alarm') return;
+    // Neither is an ordinary power cut, and each has an alert of its own.
+    if (device.detector?.status === 'alarm' || isClaimedElsewhere(device)) return;
     updatePart(tx, device, 'notices', { silenceUntold: true, silent: true, backAt: null });
     gather(tx, device.ownerId);
 }
@@ -104,7 +105,7 @@ export async function outageDue(tx, { ownerId }) {
     if (!user) return;
     for (const area of OUTAGE_AREAS) {
         const waitMs = area === 'home' ? (user.outageWaitHours ?? 0) * HOUR_MS : 0;
-        const inArea = devices.filter((device) => areaOf(device) === area);
+        const inArea = devices.filter((device) => areaOf(device) === area && !isClaimedElsewhere(device));
         await reviewArea(tx, { ownerId, area, waitMs }, inArea);
     }
 }

@@ -1,4 +1,4 @@
-import { isBatteryLow } from '../devices.js';
+import { isBatteryLow, isClaimedElsewhere } from '../devices.js';
 import { HOUR_MS, lagosMoment, MINUTE_MS, spanInWords } from '../time.js';
 
 const NAMED_DEVICES = 3;
@@ -29,6 +29,16 @@ function outageBody({ area, since, devices }, now) {
 }
 
 export const deviceEvents = {
+    claimedElsewhere: {
+        level: 'security',
+        icon: 'account-alert-outline',
+        holds: isClaimedElsewhere,
+        words: ({ device, at }, now) => ({
+            title: 'Device added to another account',
+            body: `${device.name} was reset and added to another account at ${lagosMoment(at, now)}. It no longer reports to you.`,
+            advice: ['If you did not give it away, check on it.'],
+        }),
+    },
     lowBattery: {
         level: 'upkeep',
         icon: 'battery-alert-variant-outline',

@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { Detector } from '../../../dev/devices/Detector.js';
 import { isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { homeWithDetector, newHousehold } from '../../support/household.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const world = await startTestServer();
@@ -80,14 +81,18 @@ test('a device that its owner resets keeps its one entry, and its alarms count t
     assert.equal((await again.read()).detector.status, 'normal');
 });
 
-test('when another account claims a reset device, its old entry shows that, and can be won back', async () => {
-    const seller = await world.signIn();
+test('when another account claims a reset device, its old owner is told that alone, and can win it back', async () => {
+    const seller = await newHousehold(world);
     const before = await seller.addDevice({ kind: 'gasDetector', name: 'Cooker', heartbeatSec: 60 });
     await before.sync(NORMAL);
     const { pairingCode } = before;
     const bought = await buyer.addDevice({ kind: 'gasDetector', pairingCode });
     assert.notEqual(bought.id, before.id);
     assert.ok(isClaimedElsewhere(await before.read()));
+    assert.equal((await before.detector()).status, 'offline');
+    assert.match(seller.pushes()[0].body, /^Cooker was reset and added to another account at/);
+    await world.pass(10 * MINUTE_MS);
+    assert.deepEqual([seller.pushes().length, (await seller.activity()).length], [1, 1]);
 
     assert.equal((await seller.addDevice({ kind: 'gasDetector', pairingCode })).id, before.id);
     assert.deepEqual([await before.read(), await bought.read()].map(isClaimedElsewhere), [false, true]);
@@ -117,4 +122,24 @@ test('a detector that was removed while unplugged joins its next owner, with fac
     await detector.reportNow();
     const { Link, Sensitivity } = detector.describe().facts;
     assert.deepEqual([Link, Sensitivity], ['claimed', 'Medium']);
+});
+
+test('removal deletes a device’s Activity and incidents, but not before an all-clear that is owed has gone', async () => {
+    const { home, gas } = await homeWithDetector(world);
+    const other = await home.addDevice({ name: 'Store' });
+    for (const status of ['fault', 'alarm', 'normal']) await gas.report(status);
+    await other.report('fault');
+    await world.pass(10 * MINUTE_MS);
+    await gas.report('alarm');
+    await world.pass(MINUTE_MS);
+    const left = async () => [(await home.activity()).map(({ deviceId }) => deviceId), (await home.incidents()).length];
+
+    world.sms.behaviour = () => Promise.reject(new Error('Refused.'));
+    await home.call('devices.remove', { deviceId: gas.id });
+    await world.pass(SECOND_MS);
+    assert.deepEqual(await left(), [[other.id], 1]);
+    world.sms.behaviour = null;
+    await world.pass(2 * MINUTE_MS);
+    assert.match(home.texts().at(-1), /It was removed/);
+    assert.deepEqual(await left(), [[other.id], 0]);
 });
