@@ -3,6 +3,7 @@ import { HttpsError, onCall } from 'firebase-functions/https';
 import { withSafeLog } from './log.js';
 import { Refusal } from './refusal.js';
 import { isTrustedProxy } from './settings.js';
+import { SECOND_MS } from '../shared/time.js';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 const MAX_BODY_DEPTH = 20;
@@ -105,6 +106,7 @@ export const jsonHandler = (handle) => async (request, response) => {
     } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const { httpStatus = toHttpsError(error).httpErrorCode.status, ...details } = error.details;
+        if (details.retryInMs) response.set('Retry-After', Math.ceil(details.retryInMs / SECOND_MS));
         response.status(httpStatus).json({ error: { reason: error.reason, message: error.message, ...details } });
     }
 };

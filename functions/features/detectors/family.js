@@ -44,6 +44,7 @@ export const detectorFamily = {
         testing: z.boolean().optional(),
     },
     reads,
+    isAlarm: ({ state }) => state.status === 'alarm',
     onClaim: (tx, device) => updateDevice(tx, device, { detector: UNHEARD_DETECTOR }),
     onReport,
     onSilence,

@@ -5,6 +5,7 @@
  * - `kinds`
  * - `stateFields`, `reportFields`: zod shapes that it adds to a report's `state` and to the report itself
  * - `reads({ ownerId, id }, report)`: paths to fetch in one trip with the device; with no report, those that `desired` needs
+ * - `isAlarm(report)`, `reportBurst`: what the limit on its reports must let through (see `pace.js`)
  * - `onClaim(tx, device)`
  * - `onReport(tx, device, report)`: `report.fresh` is false for a repeat, or one overtaken by a newer report
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge

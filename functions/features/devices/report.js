@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { callFamilies, familiesOf } from './families.js';
 import { comesAfter, counterSchema } from './order.js';
+import { paceAfter } from './pace.js';
 import { updateDevice } from './records.js';
 import { applyAcks } from './requests.js';
 import { watchForSilence } from './silence.js';
@@ -43,6 +44,7 @@ export async function applyReport(tx, device, report) {
     const heard = updateDevice(tx, device, {
         online: !reportsAlarmsOnly(device),
         lastSeenAt: tx.now,
+        pace: paceAfter(tx, device, { ...report, fresh }),
         ...(fresh && { lastReport: { boot, seq }, batteryPct: state.batteryPct ?? device.batteryPct }),
     });
     if (heard.online) watchForSilence(tx, heard);

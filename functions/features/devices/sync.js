@@ -1,5 +1,6 @@
 import { identifyDevice } from './credentials.js';
 import { awaitDesired, desiredOf, loadDevice, readDesired } from './desired.js';
+import { refuseOutOfTurn } from './pace.js';
 import { updateDevice } from './records.js';
 import { applyReport, reportSchema } from './report.js';
 import { BoundedMap } from '../../services/BoundedMap.js';
@@ -42,6 +43,7 @@ async function exchange(tx, key, report) {
 export async function sync(server, { secretHash, body, closed }) {
     const key = await identifyDevice(server, secretHash);
     const report = parseOrRefuse(reportSchema(server, key.kind), body);
+    refuseOutOfTurn(server, key, report);
 
     const assumed = recordsAnsweredBy(key, report.acks);
     const reply = await transact(server, (tx) => exchange(tx, key, report), { assumed });

@@ -29,6 +29,9 @@ const onReport = (tx, device, { positions, state, acks, fresh }) =>
 
 export const trackerFamily = {
     kinds: ['tracker'],
+    isAlarm: ({ state }) => state.externalPower === false,
+    // Traccar and a spare phone send what they kept while out of coverage one fix at a time.
+    reportBurst: 10000,
     stateFields: { ignition: flagSchema, externalPower: flagSchema, engineCut: flagSchema },
     reportFields: { positions: positionsSchema.default([]) },
     onClaim: (tx, device) => updateDevice(tx, device, { vehicle: NEW_VEHICLE }),
