@@ -60,6 +60,7 @@ test('however a detector chatters, every new alarm is taken, and at most two rep
 test('past its burst, chatter costs one read, and an alarm still goes at once', async (t) => {
     const detector = await owner.addDevice({ kind: 'gasDetector' });
     const report = (status) => detector.sync({ state: { status } });
+    await report('normal');
     await useUpBurst(detector);
 
     const [reads, commits] = ['read', 'commit'].map((name) => t.mock.method(world.server.store, name).mock);
