@@ -3,6 +3,7 @@ import { KEY_PREFIX } from 'redux-persist';
 
 import { sliceEntries } from './rootReducer.js';
 import { forgetLogins } from '../features/cameras/services/recorder/logins.js';
+import { forgetUnseenPins } from '../features/locks/services/unseenPins.js';
 import { platform } from '../services/platform.js';
 import { forgetSafetyPin } from '../services/safetyPin.js';
 import { sessionSlice } from '../services/session.js';
@@ -16,6 +17,7 @@ const cacheKeys = sliceEntries
 export const clearPhone = (storage) => [
     forgetSafetyPin(),
     forgetLogins(),
+    forgetUnseenPins(),
     platform.files.clear(),
     platform.localNotifications.clear(),
     Image.clearDiskCache(),

@@ -1,8 +1,8 @@
 import { withCamera } from './camera/withCamera.js';
-import { Lock } from './Lock.js';
+import { Lock, LOCK_CAPABILITIES } from './Lock.js';
 
 export class VideoLock extends withCamera(Lock) {
     constructor(options) {
-        super({ capabilities: ['battery', 'talk', 'localRecord'], ...options });
+        super({ capabilities: [...LOCK_CAPABILITIES, 'talk', 'localRecord'], ...options });
     }
 }

@@ -1,7 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { shutOutsSlice } from './shutOutsSlice.js';
-import { MAX_CACHED_LOCKS, selectKeptLock } from './slice.js';
+import { MAX_CACHED_LOCKS, pendingRevocationsSlice, selectKeptLock, selectUnseenPins } from './slice.js';
 import { selectDevices } from '../devices/slice.js';
 
 const AS_ASKED = {
@@ -9,11 +8,11 @@ const AS_ASKED = {
     revoke: { status: 'revoked', state: 'revoked' },
 };
 
-function withShutOut(password, shutOut) {
-    if (!shutOut || shutOut.follows !== password.asked.at) return password;
-    const unsent = shutOut.taken ? null : shutOut;
-    if (shutOut.problem) return { ...password, unsent };
-    const { status, state } = AS_ASKED[shutOut.verb];
+function withRevocation(password, revocation) {
+    if (!revocation || revocation.follows !== password.asked.at) return password;
+    const unsent = revocation.taken ? null : revocation;
+    if (revocation.problem) return { ...password, unsent };
+    const { status, state } = AS_ASKED[revocation.verb];
     return { ...password, unsent, status, asked: { ...password.asked, state, rev: null }, failed: false };
 }
 
@@ -22,11 +21,17 @@ function withShutOut(password, shutOut) {
  * has not taken is on its password as `unsent`.
  */
 export const selectPasswords = createSelector(
-    [(state, id) => selectKeptLock(state, id).passwords, shutOutsSlice.selectSlice],
-    (passwords, shutOuts) => passwords?.map((password) => withShutOut(password, shutOuts[password.id])),
+    [(state, id) => selectKeptLock(state, id).passwords, pendingRevocationsSlice.selectSlice],
+    (passwords, revocations) => passwords?.map((password) => withRevocation(password, revocations[password.id])),
 );
 
 /** The locks that are always kept up to date. One place in the cache is left for whichever other is on screen. */
 export const selectFollowedLocks = createSelector([selectDevices], (devices) =>
     devices.filter((device) => device.lock).slice(0, MAX_CACHED_LOCKS - 1),
 );
+
+/** Whether the lock has a working PIN whose digits this phone has yet to show. */
+export const selectHasPinToShow = (state, id, now) =>
+    (selectKeptLock(state, id).passwords ?? []).some(
+        ({ digitsId, status, validTo }) => selectUnseenPins(state)[digitsId] && status === 'active' && validTo > now,
+    );

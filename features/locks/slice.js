@@ -1,6 +1,8 @@
+import { createSlice } from '@reduxjs/toolkit';
+
 import { createDeviceCache } from '../devices/createDeviceCache.js';
 
-// A full lock takes about 60 KB, so this keeps the stored slice under half a megabyte.
+// A full lock takes about 75 KB, so this keeps the stored slice well under a megabyte.
 export const MAX_CACHED_LOCKS = 8;
 
 /** Each lock's `passwords`, and the newest page of its log as `events`. */
@@ -8,3 +10,29 @@ export const locksSlice = createDeviceCache('locks', MAX_CACHED_LOCKS);
 
 export const { received: lockReceived } = locksSlice.actions;
 export const { selectKept: selectKeptLock } = locksSlice.selectors;
+
+/**
+ * The last freeze or revoke that this phone tried on each password, as `{ verb, follows, taken, problem }`. `follows`
+ * is the time of the request that it replaces. It is not stored, since a call does not outlive the app.
+ */
+export const pendingRevocationsSlice = createSlice({
+    name: 'pendingRevocations',
+    initialState: {},
+    reducers: {
+        revocationNoted(state, { payload: { passwords, ...outcome } }) {
+            for (const { id, asked } of passwords) state[id] = { ...outcome, follows: asked.at };
+        },
+    },
+});
+
+export const { revocationNoted } = pendingRevocationsSlice.actions;
+
+/** A copy of what `services/unseenPins.js` keeps in the secure store. It must never be given a stored version. */
+export const unseenPinsSlice = createSlice({
+    name: 'unseenPins',
+    initialState: {},
+    reducers: { unseenPinsChanged: (_state, { payload }) => payload },
+});
+
+export const { unseenPinsChanged } = unseenPinsSlice.actions;
+export const selectUnseenPins = unseenPinsSlice.selectSlice;

@@ -12,7 +12,16 @@ export const DEVICE_KINDS = {
     dashCam: { label: 'Dash cam', group: 'vehicles' },
 };
 
-export const CAPABILITIES = ['ptz', 'talk', 'localRecord', 'engineControl', 'battery'];
+export const CAPABILITIES = [
+    'ptz',
+    'talk',
+    'localRecord',
+    'engineControl',
+    'battery',
+    'oneTimePins',
+    'weeklyPins',
+    'handOver',
+];
 
 export const SENSITIVITIES = { low: 'Low', med: 'Medium', high: 'High' };
 

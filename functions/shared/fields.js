@@ -22,6 +22,9 @@ export const withoutBlanks = (text) => text.replace(/[\s\p{Cf}]/gu, '');
 
 export const withoutSeparators = (text) => withoutBlanks(text).replace(/\p{Pd}/gu, '');
 
+/** "A", "A and B" or "A, B and C". */
+export const listInWords = (items) => [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(' and ');
+
 export const optionalNameSchema = z
     .string()
     .overwrite(tidy)

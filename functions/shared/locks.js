@@ -1,12 +1,15 @@
 import { z } from 'zod';
 
+import { supports } from './devices.js';
 import { nameSchema, timeSchema, withoutSeparators } from './fields.js';
 import { DAY_MS } from './time.js';
+import { EVERY_DAY, nextShift, weeklyHoursSchema } from './weeklyHours.js';
 
 export const LOCK_KINDS = ['lock', 'videoLock'];
 export const ACCESS_METHODS = ['fingerprint', 'pin', 'card', 'guestPin'];
 export const MAX_GUEST_PINS = 100;
 const MAX_VALID_DAYS = 365;
+const MAX_VALID_MS = MAX_VALID_DAYS * DAY_MS;
 
 export const NOT_SAVED = 'Not saved to the lock. Bring your phone near the lock and retry.';
 export const MAY_STILL_OPEN = 'This PIN may still open the door';
@@ -39,24 +42,69 @@ export function generatePin(pinLength, fillRandom) {
     }
 }
 
-function validityProblem({ validFrom, validTo }, now) {
+/** The `{ from, to }` in which a PIN's dates and weekly hours let it open, at `at` or next. Null if there is none. */
+export function nextOpening({ validFrom, validTo, weekly }, at) {
+    const shift = weekly ? nextShift(weekly, Math.max(at, validFrom)) : { from: validFrom, to: validTo };
+    if (!shift || Math.max(at, shift.from) >= validTo) return null;
+    return { from: Math.max(shift.from, validFrom), to: Math.min(shift.to, validTo) };
+}
+
+function validityProblem(guest, now) {
+    const { validFrom, validTo, weekly } = guest;
     if (validTo <= validFrom) return 'The end must be after the start.';
     if (validTo <= now) return 'That end is already past.';
-    if (validTo - validFrom > MAX_VALID_DAYS * DAY_MS) return `A PIN can last at most ${MAX_VALID_DAYS} days.`;
+    if (validTo - validFrom > MAX_VALID_MS) return `A PIN can last at most ${MAX_VALID_DAYS} days.`;
+    if (weekly?.days.length > 0 && !nextOpening(guest, now)) return 'None of the chosen days comes before this end.';
     return null;
 }
 
-/** The one rule for a new guest PIN. The form passes a `time` that reads its own day and time fields. */
-export function guestPinSchema({ pinLength, clock, time = timeSchema }) {
-    const flag = (context, message, path) => message && context.addIssue({ code: 'custom', message, path });
+const flag = (context, message, path) => void (message && context.addIssue({ code: 'custom', message, path }));
+
+const isAllWeek = ({ days, startMin, endMin }) => days.length === EVERY_DAY.length && startMin === endMin;
+
+/** A lock is never sent a limit that it has not said it enforces, because it would let the guest in regardless. */
+function checkLimits({ once, weekly }, device, context) {
+    flag(context, once && !supports(device, 'oneTimePins') && 'This lock cannot limit a PIN to one use.', ['once']);
+    if (!weekly) return;
+    flag(context, !supports(device, 'weeklyPins') && 'This lock cannot limit a PIN to weekly hours.', ['weekly']);
+    flag(context, once && 'A PIN works either once or weekly, not both.', ['once']);
+    flag(context, isAllWeek(weekly) && 'That is every hour of the week. Choose Dates instead.', ['weekly', 'days']);
+}
+
+/** The one rule for a new guest PIN on `device`. With neither `once` nor `weekly`, only its dates limit it. */
+export function guestPinSchema(device, clock) {
     const pin = z
         .string('Enter a PIN.')
         .overwrite(withoutSeparators)
-        .superRefine((digits, context) => void flag(context, pinProblem(digits, pinLength), []));
+        .superRefine((digits, context) => flag(context, pinProblem(digits, device.lock.pinLength), []));
     return z
-        .object({ name: nameSchema, pin, validFrom: time, validTo: time })
-        .superRefine((guest, context) => void flag(context, validityProblem(guest, clock.now()), ['validTo']));
+        .object({
+            name: nameSchema,
+            pin,
+            validFrom: timeSchema,
+            validTo: timeSchema,
+            once: z.boolean().default(false),
+            weekly: weeklyHoursSchema.nullable().default(null),
+        })
+        .superRefine((guest, context) => {
+            checkLimits(guest, device, context);
+            flag(context, validityProblem(guest, clock.now()), ['validTo']);
+        });
 }
+
+/** A PIN's dates with a later end. Days that are over are dropped from its start, where it would pass 365 days. */
+export const extendedDates = ({ validFrom }, validTo, now) => ({
+    validFrom: Math.max(validFrom, Math.min(now, validTo - MAX_VALID_MS)),
+    validTo,
+});
+
+/** The one rule for a later end to `password`. */
+export const extensionSchema = (password, clock) =>
+    z.object({ validTo: timeSchema }).superRefine(({ validTo }, context) => {
+        const extended = { ...password, ...extendedDates(password, validTo, clock.now()) };
+        const tooEarly = validTo <= password.validTo && 'Choose an end that is later than the present one.';
+        flag(context, tooEarly || validityProblem(extended, clock.now()), ['validTo']);
+    });
 
 /** True once the lock has confirmed the latest thing that the owner asked for. */
 export const isSettled = ({ asked, confirmed }) => confirmed?.rev === asked.rev;
@@ -64,8 +112,13 @@ export const isSettled = ({ asked, confirmed }) => confirmed?.rev === asked.rev;
 /** These refusals say that the lock does not hold the PIN. After any other, it may. */
 export const isOffTheLock = ({ asked, refusal }) => asked.state !== 'revoked' && ['full', 'unknown'].includes(refusal);
 
-/** The owner has frozen or revoked it, and the lock may hold it. */
-export const needsShuttingOut = (password) => password.asked.state !== 'active' && !isOffTheLock(password);
+/** The lock has said that the PIN is used up or frozen, and has not been asked to unfreeze it since. */
+export const isKnownShut = (password) =>
+    Boolean(password.used || password.stillFrozen || (password.confirmed?.state === 'frozen' && isSettled(password)));
+
+/** The owner has frozen or revoked it, and the lock would go on opening for it if it did not hear. */
+export const needsShuttingOut = (password) =>
+    password.asked.state !== 'active' && !isOffTheLock(password) && !isKnownShut(password);
 
 /** A lock enforces the dates by itself, so the doubt ends with them. */
 export const mayStillOpen = (password, now) => password.inDoubt && password.validTo > now;

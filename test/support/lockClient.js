@@ -2,8 +2,8 @@ import { activityOf } from './household.js';
 import { DAY_MS } from '../../functions/shared/time.js';
 
 /** A six-digit lock on `owner`'s account in a test server's `world`, with both ends of its PIN sync. */
-export async function addLock(world, owner) {
-    const device = await owner.addDevice({ kind: 'lock', model: 'MG-L6', name: 'Back door' });
+export async function addLock(world, owner, traits) {
+    const device = await owner.addDevice({ kind: 'lock', model: 'MG-L6', name: 'Back door', ...traits });
     const sync = (report) => device.sync({ state: { bolt: 'locked' }, ...report });
     const answer = (desired, verdict = { ok: true }) =>
         sync({ acks: desired.map(({ item, rev }) => ({ item, rev, ...verdict })) });

@@ -1,64 +1,92 @@
-import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import MomentField from './MomentField.jsx';
-import MonthCalendar from './MonthCalendar.jsx';
-import Button from '../../../components/Button.jsx';
+import MomentField, { TimeField } from './MomentField.jsx';
+import WeekdayPicker from './WeekdayPicker.jsx';
 import Field from '../../../components/fields/Field.jsx';
 import FieldButton from '../../../components/fields/FieldButton.jsx';
-import Sheet from '../../../components/overlays/Sheet.jsx';
+import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
-import Text from '../../../components/Text.jsx';
-import { DAY_MS, HOUR_MS } from '../../../functions/shared/time.js';
+import { SPACE } from '../../../constants/metrics.js';
 import { selectOffline } from '../../../services/connection.js';
 import { Problem } from '../../../utils/problemWords.js';
-import { momentSchema, toMoment } from '../utils/moments.js';
+import { draftSchema, endOf, KINDS, kindsFor } from '../utils/pinDraft.js';
+import { whenSentence } from '../utils/validity.js';
 
-const SPANS = { [3 * HOUR_MS]: '3 hours', [DAY_MS]: '1 day', [7 * DAY_MS]: '1 week', [30 * DAY_MS]: '30 days' };
+const optionsOf = (values, titleOf = (value) => value) =>
+    Object.fromEntries(values.map((value) => [value, titleOf(value)]));
 
-function Validity({ form, onPickDay }) {
-    const moments = useWatch({ control: form.control, name: ['validFrom', 'validTo'] });
-    const [from, to] = moments.map((moment) => momentSchema.safeParse(moment).data ?? moment.day);
+function WeeklyHours({ form, days }) {
+    const timeField = (name, label) => (
+        <TimeField form={form} name={name} label={label} onChangeText={(time) => form.change(name, time)} />
+    );
+    return (
+        <>
+            <WeekdayPicker
+                value={days}
+                problem={form.formState.errors.weekly?.days?.message}
+                onChange={(chosen) => form.change('weekly.days', chosen)}
+            />
+            <View style={styles.pair}>
+                {timeField('weekly.start', 'Start time')}
+                {timeField('weekly.end', 'End time')}
+            </View>
+        </>
+    );
+}
+
+function Dates({ form, draft }) {
+    const wholeDays = draft.kind === 'weekly';
+    const momentField = (name, label, value) => (
+        <MomentField {...{ form, name, label, value, wholeDays }} onChange={(moment) => form.change(name, moment)} />
+    );
     return (
         <Section title="Valid for">
             <Segments
                 label="Valid for"
-                options={SPANS}
-                value={String(to - from)}
-                onChange={(spanMs) => form.put('validTo', toMoment(from + Number(spanMs)))}
+                options={optionsOf(KINDS[draft.kind].spans)}
+                value={draft.span}
+                onChange={(span) => form.change('span', span)}
             />
-            <MomentField form={form} name="validFrom" label="Start" moment={moments[0]} onPickDay={onPickDay} />
-            <MomentField form={form} name="validTo" label="End" moment={moments[1]} onPickDay={onPickDay} />
-            <Text variant="small" ink="inkSoft">
-                Lagos time, on the 24-hour clock.
-            </Text>
+            {momentField('validFrom', 'Start', draft.validFrom)}
+            {momentField('validTo', 'End', endOf(draft))}
         </Section>
     );
 }
 
-export default function GuestPinSheet({ device, form, onClose }) {
+function Limits({ device, form }) {
+    const draft = useWatch({ control: form.control });
+    const kinds = kindsFor(device);
+    const guest = draftSchema.safeParse(draft).data;
+    return (
+        <>
+            {kinds.length > 1 && (
+                <Section title="When it works">
+                    <Segments
+                        label="When it works"
+                        options={optionsOf(kinds, (kind) => KINDS[kind].title)}
+                        value={draft.kind}
+                        onChange={(kind) => form.change('kind', kind)}
+                    />
+                    {draft.kind === 'weekly' && <WeeklyHours form={form} days={draft.weekly.days} />}
+                </Section>
+            )}
+            <Dates form={form} draft={draft} />
+            {guest && guest.validTo > guest.validFrom && (
+                <Notice tone="accent" icon="clock-outline" text={whenSentence(guest, form.subject.openedAt)} />
+            )}
+        </>
+    );
+}
+
+export default function GuestPinSheet({ device, form }) {
     const offline = useSelector(selectOffline);
     const problem = offline ? new Problem('offline').message : form.problem;
-    const [picking, setPicking] = useState(null);
-
-    function pick(day) {
-        form.put(`${picking.name}.day`, day);
-        setPicking(null);
-    }
-
-    if (picking) {
-        return (
-            <Sheet open title={picking.title} onClose={onClose}>
-                <MonthCalendar value={form.getValues(picking.name).day} onChange={pick} />
-                <Button kind="plain" title="Cancel" onPress={() => setPicking(null)} />
-            </Sheet>
-        );
-    }
     return (
-        <Sheet open title="New guest PIN" onClose={onClose}>
+        <FormSheet form={{ ...form, problem }} title="New guest PIN">
             <Field form={form} name="name" label="Guest name" autoCapitalize="words" />
             <Field
                 form={form}
@@ -70,9 +98,9 @@ export default function GuestPinSheet({ device, form, onClose }) {
                 selectTextOnFocus
                 end={<FieldButton icon="refresh" label="Generate another" onPress={form.regenerate} />}
             />
-            <Validity form={form} onPickDay={setPicking} />
-            <Notice text={problem} />
-            <Button title="Save" busy={form.busy} onPress={form.submit} />
-        </Sheet>
+            <Limits device={device} form={form} />
+        </FormSheet>
     );
 }
+
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: SPACE.sm } });

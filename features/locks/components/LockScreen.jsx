@@ -32,14 +32,14 @@ function RefusedUnlock({ at }) {
     );
 }
 
-function Overview({ device, sheets }) {
+function Overview({ device, openSheet }) {
     const { bolt, refusedUnlock } = device.lock;
     return (
         <>
             <DeviceSummary device={device} describe={lockStatus} icon={boltIcon(device)} />
             {bolt === 'jammed' && <Notice text={JAM_ADVICE} />}
             {refusedUnlock && <RefusedUnlock at={refusedUnlock.at} />}
-            <Passwords device={device} sheets={sheets} />
+            <Passwords device={device} openSheet={openSheet} />
             <Notice
                 tone="neutral"
                 icon="door"
@@ -60,12 +60,12 @@ function OpenLock({ device, renderLive }) {
     const tabs = { overview: 'Overview', ...(hasLive && { live: 'Live' }), log: 'Access log' };
     return (
         <DeviceScreen
-            footer={tab === 'overview' && <Button title="New guest PIN" icon="plus" onPress={sheets.startNew} />}
+            footer={tab === 'overview' && <Button title="New guest PIN" icon="plus" onPress={sheets.form.startNew} />}
         >
             {() => (
                 <>
                     <Segments tabs label="Lock" options={tabs} value={tab} onChange={setTab} />
-                    {tab === 'overview' && <Overview device={device} sheets={sheets} />}
+                    {tab === 'overview' && <Overview device={device} openSheet={sheets.open} />}
                     {tab === 'live' && renderLive(device)}
                     {tab === 'log' && <AccessLog device={device} />}
                     <PinSheets device={device} sheets={sheets} />

@@ -1,15 +1,18 @@
 import { memo } from 'react';
+import { useSelector } from 'react-redux';
 
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { mayStillOpenWords } from '../../../functions/shared/locks.js';
 import { useNow } from '../../../hooks/useNow.js';
 import DeviceTile from '../../devices/components/DeviceTile.jsx';
+import { selectHasPinToShow } from '../selectors.js';
 import { guestsInDoubt, lockStatus } from '../utils/lockStatus.js';
 
 export default memo(function LockTile({ device }) {
     const now = useNow();
     const names = guestsInDoubt(device, now);
+    const hasPinToShow = useSelector((state) => selectHasPinToShow(state, device.id, now));
     return (
         <DeviceTile device={device} describe={lockStatus}>
             {names.length > 0 && (
@@ -20,6 +23,7 @@ export default memo(function LockTile({ device }) {
                     </Text>
                 </>
             )}
+            {hasPinToShow && <Status tone="accent" words="A guest PIN is ready to share" />}
         </DeviceTile>
     );
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
+import ExtendPin from './ExtendPin.jsx';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/fields/Field.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
@@ -16,24 +17,18 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
-import { changePin } from '../services/changePin.js';
-import { shutOut } from '../services/shutOut.js';
-import { validityWords } from '../utils/validity.js';
+import { changePin, freezeOrRevoke } from '../services/changePins.js';
+import { verbsFor } from '../utils/passwordStatus.js';
 
 const renameSchema = z.object({ name: nameSchema });
 
 const ACTIONS = {
     rename: { icon: 'pencil-outline', title: 'Rename' },
+    extend: { icon: 'calendar-plus', title: 'Extend' },
     freeze: { icon: 'snowflake', title: 'Freeze' },
     unfreeze: { icon: 'snowflake-off', title: 'Unfreeze' },
     revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke' },
 };
-
-function verbsFor({ asked, validTo }, now) {
-    if (asked.state === 'revoked') return ['rename'];
-    if (validTo <= now) return ['rename', 'revoke'];
-    return ['rename', asked.state === 'frozen' ? 'unfreeze' : 'freeze', 'revoke'];
-}
 
 function Rename({ password, onDone }) {
     const form = useSchemaForm({
@@ -53,19 +48,19 @@ function Rename({ password, onDone }) {
 export default function PasswordActions({ device, password, onClose }) {
     const now = useNow();
     const dispatch = useDispatch();
-    const { tone, words } = usePasswordStatus(device, password);
+    const { tone, words, dates } = usePasswordStatus(device, password);
     const [step, setStep] = useState('choose');
     const [problem, setProblem] = useState(null);
     const change = useWrite(async (verb) => {
         if (verb === 'unfreeze') await changePin(verb, password);
-        else void shutOut(verb, password, dispatch);
+        else void freezeOrRevoke(verb, [password], dispatch);
         onClose();
     }, setProblem);
 
     function choose(verb) {
         setProblem(null);
-        if (verb === 'rename' || verb === 'revoke') setStep(verb);
-        else change.run(verb);
+        if (verb === 'freeze' || verb === 'unfreeze') change.run(verb);
+        else setStep(verb);
     }
 
     const drawAction = (verb) => <Row key={verb} {...ACTIONS[verb]} end={false} onPress={() => choose(verb)} />;
@@ -75,12 +70,13 @@ export default function PasswordActions({ device, password, onClose }) {
             <View>
                 {change.busy ? <Status tone="accent" words="Sending" /> : <Status tone={tone} words={words} />}
                 <Text variant="small" ink="inkSoft">
-                    {validityWords(password)}
+                    {dates}
                 </Text>
             </View>
             <Notice text={problem} />
             {step === 'choose' && <RowGroup>{verbsFor(password, now).map(drawAction)}</RowGroup>}
             {step === 'rename' && <Rename password={password} onDone={onClose} />}
+            {step === 'extend' && <ExtendPin password={password} onDone={onClose} />}
             {step === 'revoke' && (
                 <>
                     <Text>This PIN stops working once the lock confirms it. You cannot bring it back.</Text>

@@ -1,36 +1,44 @@
 import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import SyncTrouble from './SyncTrouble.jsx';
 import Button from '../../../components/Button.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import Status from '../../../components/states/Status.jsx';
+import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
+import { selectUnseenPins } from '../slice.js';
 
-const ICONS = {
-    pendingSync: 'sync',
-    syncFailed: 'sync-alert',
-    active: 'account-key-outline',
-    frozen: 'snowflake',
-    revoked: 'key-remove',
-};
-
-export default function PasswordRow({ device, password, onOpen, onReveal }) {
-    const { tone, words, dates, trouble } = usePasswordStatus(device, password);
+export default function PasswordRow({ device, password, openSheet }) {
+    const { id, name, live, status, digitsId } = password;
+    const { icon, tone, words, note, dates, trouble } = usePasswordStatus(device, password);
+    const pin = useSelector((state) => selectUnseenPins(state)[digitsId]?.pin);
     return (
         <>
             <Row
-                icon={ICONS[password.status]}
+                icon={icon}
                 tone={tone}
-                title={password.name}
+                title={name}
                 detail={dates}
-                onPress={password.live ? onOpen : undefined}
+                onPress={live ? () => openSheet({ name: 'actions', id }) : undefined}
             >
                 <Status tone={tone} words={words} />
+                {note && (
+                    <Text variant="small" ink="inkSoft">
+                        {note}
+                    </Text>
+                )}
             </Row>
             <SyncTrouble password={password} trouble={trouble} style={styles.under} />
-            {onReveal && password.status === 'active' && (
-                <Button kind="plain" size="small" title="Show PIN once" onPress={onReveal} style={styles.under} />
+            {pin && status === 'active' && (
+                <Button
+                    kind="plain"
+                    size="small"
+                    title="Show PIN once"
+                    onPress={() => openSheet({ name: 'reveal', id, pin })}
+                    style={styles.under}
+                />
             )}
         </>
     );

@@ -1,30 +1,39 @@
 import { useSelector } from 'react-redux';
 
 import PasswordRow from './PasswordRow.jsx';
+import Button from '../../../components/Button.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Loading from '../../../components/states/Loading.jsx';
-import { useNow } from '../../../hooks/useNow.js';
+import { usePinClock } from '../hooks/usePasswordStatus.js';
 import { selectPasswords } from '../selectors.js';
+import { verbsFor } from '../utils/passwordStatus.js';
+
+const FOR_SEVERAL = {
+    freeze: { icon: 'snowflake', title: 'Freeze several' },
+    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze several' },
+};
 
 const doubtsThenNewest = (one, other) => other.inDoubt - one.inDoubt || other.createdAt - one.createdAt;
 
-export default function Passwords({ device, sheets: { digits, open } }) {
+export default function Passwords({ device, openSheet }) {
     const passwords = useSelector((state) => selectPasswords(state, device.id));
-    const now = useNow();
+    const now = usePinClock(passwords ?? []);
     if (!passwords) return <Loading what="this lock’s guest PINs" />;
 
-    const isPast = (password) => !password.live || password.validTo <= now;
+    const isPast = (password) => !password.live || password.used || password.validTo <= now;
     const current = passwords.filter((password) => !isPast(password)).sort(doubtsThenNewest);
     const past = passwords.filter(isPast).sort(doubtsThenNewest);
-    const drawRow = (password) => (
-        <PasswordRow
-            key={password.id}
-            device={device}
-            password={password}
-            onOpen={() => open('actions', password.id)}
-            onReveal={digits[password.id] && (() => open('reveal', password.id))}
+    const suitsSeveral = (verb) => current.filter((password) => verbsFor(password, now).includes(verb)).length > 1;
+    const drawRow = (password) => <PasswordRow key={password.id} {...{ device, password, openSheet }} />;
+    const drawButton = (verb) => (
+        <Button
+            key={verb}
+            kind="plain"
+            size="small"
+            {...FOR_SEVERAL[verb]}
+            onPress={() => openSheet({ name: 'several', verb })}
         />
     );
 
@@ -41,6 +50,7 @@ export default function Passwords({ device, sheets: { digits, open } }) {
                     )}
                     {current.map(drawRow)}
                 </RowGroup>
+                {Object.keys(FOR_SEVERAL).filter(suitsSeveral).map(drawButton)}
             </Section>
             {past.length > 0 && (
                 <Section title="Past">

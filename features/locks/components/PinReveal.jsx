@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useStore } from 'react-redux';
 
 import SyncTrouble from './SyncTrouble.jsx';
 import Button from '../../../components/Button.jsx';
@@ -12,21 +13,23 @@ import { SPACE } from '../../../constants/metrics.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
-import { validityWords } from '../utils/validity.js';
+import { forgetSeenPin } from '../services/unseenPins.js';
+import { whenSentence } from '../utils/validity.js';
 
 function Progress({ device, password, pin }) {
     const { tone, words, trouble } = usePasswordStatus(device, password);
     const [problem, setProblem] = useState(null);
-    const validity = `${validityWords(password)}, Lagos time`;
-    const invitation = `Hello ${password.name}. Your door PIN is ${pin}. It works from ${validity}.`;
+    const when = whenSentence(password, password.updatedAt);
+    const invitation = `Hello ${password.name}. Your door PIN is ${pin}. ${when}`;
     const share = useWrite(() => platform.shareText(invitation), setProblem, { local: true });
+    const detail = { active: when, pendingSync: 'You can share it once the lock has it.' }[password.status];
     return (
         <>
             <View aria-live="polite" style={styles.status}>
                 <Status tone={tone} words={words} />
-                {!trouble && (
+                {detail && (
                     <Text variant="small" ink="inkSoft" centred>
-                        {password.status === 'active' ? validity : 'You can share it once the lock has it.'}
+                        {detail}
                     </Text>
                 )}
             </View>
@@ -37,8 +40,19 @@ function Progress({ device, password, pin }) {
     );
 }
 
-/** The one showing of a new PIN. `password` is missing for the moment before the server's copy arrives. */
+/**
+ * Shows a new PIN. The phone forgets the digits only when Done is tapped after the lock has them, so a sheet that is
+ * closed early or by accident loses nothing. `password` is missing for the moment before the server's copy arrives.
+ */
 export default function PinReveal({ device, password, pin, onClose }) {
+    const store = useStore();
+    const isOnTheLock = password?.status === 'active';
+
+    function finish() {
+        if (isOnTheLock) forgetSeenPin(store, password.digitsId);
+        onClose();
+    }
+
     return (
         <Sheet open title={password ? `PIN for ${password.name}` : 'Guest PIN'} onClose={onClose}>
             <Card>
@@ -46,11 +60,13 @@ export default function PinReveal({ device, password, pin, onClose }) {
                     {pin}
                 </Text>
                 <Text variant="small" ink="inkSoft" centred>
-                    You will see it only once.
+                    {isOnTheLock
+                        ? 'Share it or write it down now. After you tap Done, it cannot be shown again.'
+                        : 'You can leave. This phone keeps the digits, and shows them again when the lock has them.'}
                 </Text>
             </Card>
             {password && <Progress device={device} password={password} pin={pin} />}
-            <Button kind="plain" title="Done" onPress={onClose} />
+            <Button kind="plain" title="Done" onPress={finish} />
         </Sheet>
     );
 }

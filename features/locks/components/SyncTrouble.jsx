@@ -5,14 +5,14 @@ import Button from '../../../components/Button.jsx';
 import FieldProblem from '../../../components/fields/FieldProblem.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { changePin } from '../services/changePin.js';
-import { shutOut } from '../services/shutOut.js';
+import { changePin, freezeOrRevoke } from '../services/changePins.js';
 
 function RetryButton({ password }) {
     const dispatch = useDispatch();
     const [problem, setProblem] = useState(null);
     const retry = useWrite(
-        () => (password.unsent ? shutOut(password.unsent.verb, password, dispatch) : changePin('retry', password)),
+        () =>
+            password.unsent ? freezeOrRevoke(password.unsent.verb, [password], dispatch) : changePin('retry', password),
         setProblem,
     );
     return (

@@ -1,6 +1,34 @@
-import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import { nextOpening } from '../../../functions/shared/locks.js';
+import { SECOND_MS } from '../../../functions/shared/time.js';
+import { selectLive } from '../../../services/connection.js';
 import { passwordStatus } from '../utils/passwordStatus.js';
 
-/** The screen's clock ticks slowly, so a PIN made a moment ago is judged at the time that it was made. */
-export const usePasswordStatus = (device, password) =>
-    useDeviceStatus(device, (_device, now) => passwordStatus(password, device, Math.max(now, password.updatedAt)));
+const LONGEST_WAIT_MS = 30 * SECOND_MS;
+
+function comingChanges(password, now) {
+    const opening = nextOpening(password, now);
+    return [opening?.from, opening?.to, password.validTo, password.extendedFrom].filter((at) => at > now);
+}
+
+/** The time, renewed at the instant when any of `passwords` starts or stops working. */
+export function usePinClock(passwords) {
+    const [now, setNow] = useState(Date.now);
+    const dueAt = Math.min(...passwords.flatMap((password) => comingChanges(password, now)));
+    useEffect(() => {
+        const timer = setTimeout(() => setNow(Date.now()), Math.min(dueAt - Date.now(), LONGEST_WAIT_MS));
+        return () => clearTimeout(timer);
+    }, [now, dueAt]);
+    return now;
+}
+
+/** As `passwordStatus`. Active is green only while the server is answering. */
+export function usePasswordStatus(device, password) {
+    const live = useSelector(selectLive);
+    // A phone's clock can be behind the server's, which would make a new PIN look as if it had not started.
+    const now = Math.max(usePinClock([password]), password.updatedAt);
+    const status = passwordStatus(password, device, now);
+    return status.tone === 'safe' && !live ? { ...status, tone: 'neutral' } : status;
+}

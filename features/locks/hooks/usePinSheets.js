@@ -1,27 +1,44 @@
+import { getRandomValues } from 'expo-crypto';
 import { useState } from 'react';
+import { useStore } from 'react-redux';
 
-import { useGuestPinForm } from './useGuestPinForm.js';
+import { generatePin, guestPinSchema } from '../../../functions/shared/locks.js';
+import { useSheetForm } from '../../../hooks/useSheetForm.js';
+import { callOwner } from '../../../services/server.js';
+import { keepUnseenPin } from '../services/unseenPins.js';
+import { draftChanges, draftSchema, newDraft } from '../utils/pinDraft.js';
 
-/** Which `sheet` is open, as `{ name, id }`. New PINs' `digits` live only here, until they have been seen active. */
-export function usePinSheets(device) {
-    const [sheet, setSheet] = useState({});
-    const [digits, setDigits] = useState({});
-    const open = (name, id) => setSheet({ name, id });
-    const form = useGuestPinForm(device, ({ passwordId, pin }) => {
-        setDigits((known) => ({ ...known, [passwordId]: pin }));
-        open('reveal', passwordId);
+function useGuestPinForm(device, onSaved) {
+    const store = useStore();
+    const form = useSheetForm({
+        schema: draftSchema.pipe(guestPinSchema(device, Date)),
+        valuesOf: ({ pin = '', openedAt = 0 }) => newDraft(pin, openedAt),
+        async save(guest) {
+            const digitsId = await keepUnseenPin(store, device.id, guest.pin);
+            const { passwordId } = await callOwner('locks.createPin', { ...guest, deviceId: device.id, digitsId });
+            onSaved(passwordId, guest.pin);
+        },
     });
+    const newPin = () => generatePin(device.lock.pinLength, getRandomValues);
+
+    function change(name, value) {
+        for (const [field, next] of Object.entries(draftChanges(form.getValues(), name, value))) {
+            form.setValue(field, next, { shouldDirty: true });
+        }
+        if (form.formState.isSubmitted) form.trigger();
+    }
 
     return {
-        sheet,
-        digits,
-        form,
-        open,
-        close: () => setSheet({}),
-        forgetDigits: (id) => setDigits(({ [id]: _seen, ...rest }) => rest),
-        startNew() {
-            form.prepare();
-            open('new');
-        },
+        ...form,
+        change,
+        regenerate: () => change('pin', newPin()),
+        startNew: () => form.open({ isNew: true, pin: newPin(), openedAt: Date.now() }),
     };
+}
+
+/** The `form` for a new PIN, and which other `sheet` is open: `{ name }`, with the `id` or `pin` that it is about. */
+export function usePinSheets(device) {
+    const [sheet, open] = useState({});
+    const form = useGuestPinForm(device, (id, pin) => open({ name: 'reveal', id, pin }));
+    return { form, sheet, open, close: () => open({}) };
 }

@@ -1,5 +1,6 @@
 import { followPasswords } from './followPasswords.js';
 import { openLog } from './logPages.js';
+import { forgetDeadPins } from './unseenPins.js';
 import { watchList } from '../../../services/liveData.js';
 import { observe } from '../../../services/observe.js';
 import { selectFollowedLocks } from '../selectors.js';
@@ -9,7 +10,10 @@ import { lockReceived, selectKeptLock } from '../slice.js';
 export function followLock(device, store) {
     const receive = (part) => store.dispatch(lockReceived({ id: device.id, ...part }));
     const kept = selectKeptLock(store.getState(), device.id);
-    const stopPasswords = followPasswords({ device, kept, watchList }, receive);
+    const stopPasswords = followPasswords({ device, kept, watchList }, (answer) => {
+        receive(answer);
+        forgetDeadPins(store, device.id, answer.passwords);
+    });
     const log = openLog({ device, watchList }, ({ events }) => receive({ events }));
     return () => {
         stopPasswords();

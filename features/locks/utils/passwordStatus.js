@@ -1,5 +1,12 @@
-import { remainingWords, startWords } from './validity.js';
-import { isOffTheLock, isSettled, MAY_STILL_OPEN, mayStillOpen, NOT_SAVED } from '../../../functions/shared/locks.js';
+import { momentWords, remainingWords, startWords } from './validity.js';
+import {
+    isOffTheLock,
+    isSettled,
+    MAY_STILL_OPEN,
+    mayStillOpen,
+    nextOpening,
+    NOT_SAVED,
+} from '../../../functions/shared/locks.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 
 const REFUSALS = new Map([
@@ -12,29 +19,70 @@ const REFUSALS = new Map([
 // No retry can put these right.
 const FINAL_REFUSALS = ['duplicate', 'unknown'];
 
-function headline(password, now) {
-    const { status, validFrom, validTo } = password;
-    const expired = validTo <= now;
-    if (status === 'revoked') {
-        if (isSettled(password) || expired) return { tone: 'neutral', words: 'Revoked' };
-        return password.inDoubt
-            ? { tone: 'caution', words: 'Revoked, not confirmed' }
-            : { tone: 'accent', words: 'Revoked, telling the lock' };
+/** Which change the lock has yet to confirm. */
+function pendingChange({ asked, confirmed, extendedFrom, stillFrozen }) {
+    if (asked.state === 'frozen') return stillFrozen ? 'extending' : 'freezing';
+    if (!confirmed) return 'adding';
+    return extendedFrom && confirmed.state === 'active' ? 'extending' : 'unfreezing';
+}
+
+const PENDING = {
+    adding: { icon: 'sync', words: 'Pending sync' },
+    extending: { icon: 'calendar-sync-outline', words: 'Pending sync: extending' },
+    freezing: {
+        icon: 'snowflake',
+        words: 'Pending sync: freezing',
+        note: 'It may still open the door until the lock confirms.',
+    },
+    unfreezing: {
+        icon: 'snowflake-off',
+        words: 'Pending sync: unfreezing',
+        note: 'It may not open the door until the lock confirms.',
+    },
+};
+
+function revokedHeadline(password, now) {
+    if (password.used) return { icon: 'check', tone: 'neutral', words: 'Used' };
+    const icon = 'key-remove';
+    if (password.erased) return { icon, tone: 'neutral', words: 'Erased by a reset' };
+    if (isSettled(password) || password.validTo <= now) return { icon, tone: 'neutral', words: 'Revoked' };
+    return password.inDoubt
+        ? { icon, tone: 'caution', words: 'Revoked, not confirmed' }
+        : { icon, tone: 'accent', words: 'Revoked, telling the lock' };
+}
+
+/** A PIN reads Active only while it would open the door. */
+function activeHeadline(password, device, now) {
+    const icon = 'account-key-outline';
+    const opening = nextOpening(password, now);
+    if (!opening) return { icon, tone: 'neutral', words: 'No days left' };
+    if (opening.from > now) {
+        const verb = password.validFrom > now ? 'Starts' : 'Next opens';
+        return { icon, tone: 'accent', words: `${verb} ${startWords(opening.from, now)}` };
     }
-    if (expired) return { tone: 'neutral', words: 'Expired' };
-    if (status === 'pendingSync') return { tone: 'accent', words: 'Pending sync' };
-    if (status === 'syncFailed') return { tone: 'caution', words: 'Sync failed' };
-    if (status === 'frozen') return { tone: 'neutral', words: 'Frozen' };
-    return validFrom > now
-        ? { tone: 'accent', words: `Starts ${startWords(validFrom, now)}` }
-        : { tone: 'safe', words: 'Active' };
+    const note = password.once && !device.online ? 'The lock is offline, so it may have been used already.' : undefined;
+    return { icon, tone: 'safe', words: 'Active', note };
+}
+
+function headline(password, device, now) {
+    const { status, validTo } = password;
+    if (status === 'revoked') return revokedHeadline(password, now);
+    if (validTo <= now) return { icon: 'timer-sand-complete', tone: 'neutral', words: 'Expired' };
+    if (status === 'pendingSync') return { tone: 'accent', ...PENDING[pendingChange(password)] };
+    if (status === 'syncFailed') return { icon: 'sync-alert', tone: 'caution', words: 'Sync failed' };
+    if (status === 'frozen') return { icon: 'snowflake', tone: 'neutral', words: 'Frozen' };
+    return activeHeadline(password, device, now);
 }
 
 function atTheDoor(password, now) {
+    const { refusal, confirmed, extendedFrom } = password;
     if (mayStillOpen(password, now)) return MAY_STILL_OPEN;
     if (isOffTheLock(password)) return 'This PIN will not open the door';
-    if (password.refusal === 'duplicate') return 'Do not give this PIN to your guest';
-    return password.confirmed ? 'This PIN may still be frozen' : 'This PIN may not open the door yet';
+    if (refusal === 'duplicate') return 'Do not give this PIN to your guest';
+    if (pendingChange(password) === 'extending') {
+        return `This PIN may ${extendedFrom > now ? 'still end' : 'have ended'} on ${momentWords(extendedFrom, now)}`;
+    }
+    return confirmed ? 'This PIN may still be frozen' : 'This PIN may not open the door yet';
 }
 
 function causeOf({ refusal }, { online, lastSeenAt }, now) {
@@ -44,21 +92,29 @@ function causeOf({ refusal }, { online, lastSeenAt }, now) {
 }
 
 function troubleOf(password, device, now) {
-    const { failed, inDoubt, refusal, unsent, validTo } = password;
+    const { status, failed, inDoubt, refusal, unsent, validTo } = password;
     if (validTo <= now) return null;
     if (unsent?.problem) {
         const advice = `The ${unsent.verb} may not have gone through.`;
         return { meaning: MAY_STILL_OPEN, advice, cause: unsent.problem, canRetry: true };
     }
-    if (!failed && !inDoubt) return null;
+    // Revoking a PIN that is already used or frozen only frees its place, so a delay needs nothing from the owner.
+    if (!inDoubt && (!failed || status === 'revoked')) return null;
     const trouble = { meaning: atTheDoor(password, now), cause: causeOf(password, device, now) };
     if (FINAL_REFUSALS.includes(refusal)) return { ...trouble, advice: null, canRetry: false };
     return { ...trouble, advice: failed ? NOT_SAVED : 'Trying again now.', canRetry: failed };
 }
 
-/** `{ tone, words, dates, trouble }`. `trouble` says what a failed change means at the door, and why it failed. */
+/** `{ icon, tone, words, note, dates, trouble }`. `trouble` says what a failed change means at the door, and why. */
 export const passwordStatus = (password, device, now) => ({
-    ...headline(password, now),
+    ...headline(password, device, now),
     dates: remainingWords(password, now),
     trouble: troubleOf(password, device, now),
 });
+
+/** What the owner can do with a password. An expired PIN stays on the lock for a week, so it can still be extended. */
+export function verbsFor({ asked, validTo }, now) {
+    if (asked.state === 'revoked') return ['rename'];
+    if (validTo <= now) return ['rename', 'extend', 'revoke'];
+    return ['rename', 'extend', asked.state === 'frozen' ? 'unfreeze' : 'freeze', 'revoke'];
+}

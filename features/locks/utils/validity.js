@@ -1,29 +1,78 @@
-import { DAY_MS, formatLagos, lagosClock, lagosDayStart } from '../../../functions/shared/time.js';
+/** When a guest PIN works, in words. */
+import { listInWords } from '../../../functions/shared/fields.js';
+import { DAY_MS, formatLagos, lagosClock, lagosDayStart, MINUTE_MS } from '../../../functions/shared/time.js';
+import { endsNextDay, EVERY_DAY, shiftOn } from '../../../functions/shared/weeklyHours.js';
 
-const WEEK_DAYS = 7;
+const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+
+export const dayName = (day) => DAY_NAMES[day - 1];
+
+export const clockWords = (minuteOfDay) => lagosClock(lagosDayStart(0) + minuteOfDay * MINUTE_MS);
+
+/** "every day", "Monday to Friday" or "on Tuesday and Saturday". */
+export function daysWords(days) {
+    if (days.length === EVERY_DAY.length) return 'every day';
+    const isRun = days.length > 2 && days.at(-1) - days[0] === days.length - 1;
+    return isRun ? `${dayName(days[0])} to ${dayName(days.at(-1))}` : `on ${listInWords(days.map(dayName))}`;
+}
+
+function hoursWords(weekly) {
+    const { startMin, endMin } = weekly;
+    if (endMin === 0) return startMin === 0 ? 'all day' : `from ${clockWords(startMin)} to midnight`;
+    return `from ${clockWords(startMin)} to ${clockWords(endMin)}${endsNextDay(weekly) ? ' the next day' : ''}`;
+}
+
+const weeklyWords = (weekly) => `${daysWords(weekly.days)} ${hoursWords(weekly)}`;
+
+export const capitalised = (words) => words[0].toUpperCase() + words.slice(1);
 
 /** The year shows only when it is not that of `seenAt`. */
-function dated(at, seenAt) {
-    const sameYear = formatLagos(at, 'y') === formatLagos(seenAt, 'y');
-    return formatLagos(at, sameYear ? 'd MMM, HH:mm' : 'd MMM y, HH:mm');
-}
+const dateWords = (at, seenAt) =>
+    formatLagos(at, formatLagos(at, 'y') === formatLagos(seenAt, 'y') ? 'd MMM' : 'd MMM y');
+
+export const momentWords = (at, seenAt) => `${dateWords(at, seenAt)}, ${lagosClock(at)}`;
+
+const isOneDay = ({ validFrom, validTo }) => lagosDayStart(validFrom) === lagosDayStart(validTo);
 
 /** "8 Jan, 14:05 to 18:00", with the second day only where it differs. */
-export function validityWords({ validFrom, validTo, createdAt }) {
-    const oneDay = lagosDayStart(validFrom) === lagosDayStart(validTo);
-    return `${dated(validFrom, createdAt)} to ${oneDay ? lagosClock(validTo) : dated(validTo, createdAt)}`;
+function spanWords(guest, now) {
+    const { validFrom, validTo } = guest;
+    return `${momentWords(validFrom, now)} to ${isOneDay(guest) ? lagosClock(validTo) : momentWords(validTo, now)}`;
 }
 
-/** The dates that still matter: only the end once a PIN has started, and none once it is off the lock. */
+/** "until 7 Feb" or "starting 15 Jan and ending 7 Feb". A time is added where the day alone would mislead. */
+function weeklyDatesWords({ validFrom, validTo, weekly }, now) {
+    const lastShift = shiftOn(weekly, lagosDayStart(validTo - 1));
+    const end = validTo < lastShift.to ? momentWords(validTo, now) : dateWords(validTo - 1, now);
+    if (validFrom <= now) return `until ${end}`;
+    const firstShift = shiftOn(weekly, lagosDayStart(validFrom));
+    return `starting ${(validFrom > firstShift.from ? momentWords : dateWords)(validFrom, now)} and ending ${end}`;
+}
+
+function whenWords(guest, now) {
+    if (guest.weekly) return `${weeklyWords(guest.weekly)}, Lagos time, ${weeklyDatesWords(guest, now)}`;
+    const span = `from ${spanWords(guest, now)}, Lagos time`;
+    if (guest.once) return `only once, at any time ${span}`;
+    return `any number of times${isOneDay(guest) ? '' : ', day and night,'} ${span}`;
+}
+
+/** The sentence that the form, the PIN's own sheet and the message to the guest all use. */
+export const whenSentence = (guest, now) => `This PIN opens the door ${whenWords(guest, now)}.`;
+
+/** What still matters of a PIN's limits, for its row: only the end once it has started, and nothing once it is gone. */
 export function remainingWords(password, now) {
-    if (!password.live) return '';
-    if (password.validFrom > now) return validityWords(password);
-    return `${password.validTo > now ? 'Until' : 'Ended'} ${dated(password.validTo, now)}`;
+    const { live, used, usedAt, once, weekly, validFrom, validTo } = password;
+    if (used) return usedAt ? `Opened the door on ${momentWords(usedAt, now)}` : '';
+    if (!live) return '';
+    if (validTo <= now) return `Ended ${momentWords(validTo, now)}`;
+    if (weekly) return capitalised(`${weeklyWords(weekly)}, ${weeklyDatesWords(password, now)}`);
+    const dates = validFrom > now ? spanWords(password, now) : `until ${momentWords(validTo, now)}`;
+    return capitalised(once ? `works once, ${dates}` : dates);
 }
 
 /** "at 16:00", "Monday" or "15 Jan". */
 export function startWords(at, now) {
     const days = (lagosDayStart(at) - lagosDayStart(now)) / DAY_MS;
     if (days === 0) return `at ${lagosClock(at)}`;
-    return formatLagos(at, days < WEEK_DAYS ? 'EEEE' : 'd MMM');
+    return formatLagos(at, days < EVERY_DAY.length ? 'EEEE' : 'd MMM');
 }

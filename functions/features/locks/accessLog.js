@@ -70,4 +70,5 @@ export async function logEvents(tx, device, events) {
     const entries = await storeNewEvents(tx, device, events);
     await alertOnBarredUse(tx, device, entries);
     await alertOnWrongEntries(tx, device, entries);
+    return entries;
 }

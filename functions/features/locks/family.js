@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import { eventsSchema, logEvents, stampSchema } from './accessLog.js';
 import { NO_WRONG_ENTRIES } from './doorRules.js';
-import { applyPinAcks, desiredPins, revokeAllPins, unconfirmedPinNames } from './pinSync.js';
+import { applyPinReport, desiredPins, mentionsPins, revokeAllPins, unconfirmedPinNames } from './pinSync.js';
 import { summaryOf, tablePath, updateLock } from './pinTable.js';
 import { refuseUnlock } from './unlockRequests.js';
-import { LOCK_KINDS, pinLengthOf } from '../../shared/locks.js';
 import { emit } from '../notifications/emit.js';
+import { idSchema } from '../../shared/fields.js';
+import { LOCK_KINDS, MAX_GUEST_PINS, pinLengthOf } from '../../shared/locks.js';
 
 function onClaim(tx, device) {
     const quietDoor = { bolt: null, wrongEntries: NO_WRONG_ENTRIES, refusedUnlock: null };
@@ -18,10 +19,11 @@ async function applyBolt(tx, device, bolt) {
     if (bolt === 'jammed' && device.lock.bolt !== 'jammed') await emit(tx, device, 'lockJammed');
 }
 
-async function onReport(tx, device, { fresh, state, events, acks, unlockRequest }) {
+async function onReport(tx, device, report) {
+    const { fresh, state, events, unlockRequest } = report;
     if (fresh) await applyBolt(tx, device, state.bolt);
-    await logEvents(tx, device, events);
-    await applyPinAcks(tx, device, acks);
+    const entries = await logEvents(tx, device, events);
+    if (mentionsPins(report)) await applyPinReport(tx, device, report, entries);
     if (unlockRequest) await refuseUnlock(tx, device, unlockRequest);
 }
 
@@ -32,9 +34,12 @@ async function windDown(tx, device) {
 
 export const lockFamily = {
     kinds: LOCK_KINDS,
-    stateFields: { bolt: z.enum(['locked', 'unlocked', 'jammed']) },
+    stateFields: {
+        bolt: z.enum(['locked', 'unlocked', 'jammed']),
+        usedPins: z.array(idSchema).max(MAX_GUEST_PINS).optional(),
+    },
     reportFields: { events: eventsSchema, unlockRequest: stampSchema.omit({ at: true }).optional() },
-    reads: (device, report) => (!report || report.acks.length > 0 ? [tablePath(device)] : []),
+    reads: (device, report) => (!report || mentionsPins(report) ? [tablePath(device)] : []),
     desired: desiredPins,
     onClaim,
     onReport,

@@ -1,14 +1,16 @@
 import { z } from 'zod';
 
+import { extend } from './pinRules.js';
 import { hashGuestPin, sealPin } from './pinSecrets.js';
 import { askLock } from './pinSync.js';
 import { readPins, savePins, tablePath } from './pinTable.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
-import { idSchema, nameSchema } from '../../shared/fields.js';
-import { guestPinSchema, isSettled, LOCK_KINDS, MAX_GUEST_PINS } from '../../shared/locks.js';
+import { idSchema, nameSchema, timeSchema } from '../../shared/fields.js';
+import { extensionSchema, guestPinSchema, isSettled, LOCK_KINDS, MAX_GUEST_PINS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { ownDevice } from '../devices/records.js';
+import { nextRevision } from '../devices/requests.js';
 
 const reads = ({ deviceId: id }, ownerId) => [devicePath({ ownerId, id }), tablePath({ ownerId, id })];
 
@@ -27,26 +29,28 @@ function refuseClash(pins, pinHash) {
 }
 
 const createPin = {
-    // The rest of the rule depends on the lock's model.
-    schema: z.looseObject({ deviceId: idSchema }),
+    // The rest of the rule depends on the lock's model and capabilities.
+    schema: z.looseObject({ deviceId: idSchema, digitsId: idSchema.nullable().default(null) }),
     reads,
-    async run(tx, { deviceId, ...input }, caller) {
+    async run(tx, { deviceId, digitsId, ...input }, caller) {
         const [device, pins] = await ownLockAndPins(tx, caller, deviceId);
-        const schema = guestPinSchema({ pinLength: device.lock.pinLength, clock: tx.server.clock });
-        const { pin: digits, ...guest } = parseOrRefuse(schema, input);
+        const { pin: digits, ...guest } = parseOrRefuse(guestPinSchema(device, tx.server.clock), input);
         const pinHash = hashGuestPin(deviceId, digits);
         refuseClash(pins, pinHash);
 
-        const id = newId();
-        const pin = { ...guest, id, deviceId, createdAt: tx.now, pinHash, sealedPin: sealPin(deviceId, digits) };
+        const secrets = { pinHash, sealedPin: sealPin(deviceId, digits) };
+        const pin = { ...guest, ...secrets, id: newId(), deviceId, digitsId, createdAt: tx.now };
         await savePins(tx, device, [...pins, askLock(tx, device, pin, 'active')]);
-        return { passwordId: id };
+        return { passwordId: pin.id };
     },
 };
 
+const ONE = z.object({ deviceId: idSchema, passwordId: idSchema });
+const SEVERAL = z.object({ deviceId: idSchema, passwordIds: z.array(idSchema).min(1).max(MAX_GUEST_PINS) });
+
 /** An action that replaces one PIN with `change(tx, device, pin, input)`. */
-const pinAction = (change, fields) => ({
-    schema: z.object({ deviceId: idSchema, passwordId: idSchema, ...fields }),
+const pinAction = (change, schema = ONE) => ({
+    schema,
     reads,
     async run(tx, input, caller) {
         const [device, pins] = await ownLockAndPins(tx, caller, input.deviceId);
@@ -56,20 +60,48 @@ const pinAction = (change, fields) => ({
     },
 });
 
+function refuseIfRevoked(pin) {
+    if (pin.asked.state !== 'revoked') return;
+    throw new Refusal('pinRevoked', `That PIN ${pin.used ? 'has been used' : 'was revoked'}. Make a new one.`);
+}
+
 const moveTo = (state) =>
     pinAction((tx, device, pin) => {
         if (pin.asked.state === state) return pin;
-        if (pin.asked.state === 'revoked') throw new Refusal('pinRevoked', 'That PIN was revoked. Make a new one.');
+        refuseIfRevoked(pin);
         return askLock(tx, device, pin, state);
     });
 
+/** A PIN that was used or revoked meanwhile is passed over, so that it cannot hold back the others. */
+const moveSeveral = (from, to) => ({
+    schema: SEVERAL,
+    reads,
+    async run(tx, { deviceId, passwordIds }, caller) {
+        const [device, pins] = await ownLockAndPins(tx, caller, deviceId);
+        const moves = (pin) => passwordIds.includes(pin.id) && pin.asked.state === from;
+        const moved = pins.map((pin) => (moves(pin) ? askLock(tx, device, pin, to) : pin));
+        await savePins(tx, device, moved);
+    },
+});
+
+function extendPin(tx, device, pin, input) {
+    refuseIfRevoked(pin);
+    const { validTo } = parseOrRefuse(extensionSchema(pin, tx.server.clock), input);
+    return extend(pin, { validTo, rev: nextRevision(tx, device) }, tx.now);
+}
+
+const retryPin = (tx, device, pin) => (isSettled(pin) ? pin : askLock(tx, device, pin, pin.asked.state));
+
+const renamePin = (_tx, _device, pin, { name }) => ({ ...pin, name });
+
 export const pinActions = {
     'locks.createPin': createPin,
+    'locks.extendPin': pinAction(extendPin, ONE.extend({ validTo: timeSchema })),
     'locks.freezePin': moveTo('frozen'),
+    'locks.freezePins': moveSeveral('active', 'frozen'),
     'locks.unfreezePin': moveTo('active'),
+    'locks.unfreezePins': moveSeveral('frozen', 'active'),
     'locks.revokePin': moveTo('revoked'),
-    'locks.retryPin': pinAction((tx, device, pin) =>
-        isSettled(pin) ? pin : askLock(tx, device, pin, pin.asked.state),
-    ),
-    'locks.renamePin': pinAction((_tx, _device, pin, { name }) => ({ ...pin, name }), { name: nameSchema }),
+    'locks.retryPin': pinAction(retryPin),
+    'locks.renamePin': pinAction(renamePin, ONE.extend({ name: nameSchema })),
 };

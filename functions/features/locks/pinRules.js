@@ -1,10 +1,21 @@
 /**
- * The life of one guest PIN. `asked` is the owner's latest wish and `confirmed` the lock's latest word, each
- * `{ state, rev, at }` with a state of "active", "frozen" or "revoked". `failed` means that the wish was refused or
- * went unanswered, `inDoubt` that this happened to a freeze or a revoke, and `barredAt` when the owner shut it out.
+ * The life of one guest PIN. Its fields, of which a PIN from format 1 lacks those marked with a star:
+ *
+ * - `id`, `deviceId`, `name`, `createdAt`, `validFrom`, `validTo`
+ * - `once`*, `weekly`*: its other limits. `shared/weeklyHours.js` describes the second.
+ * - `pinHash`, and `sealedPin` until the lock has the digits
+ * - `digitsId`*: what the phone that made it calls its own copy of the digits
+ * - `asked`, `confirmed`: the owner's latest request and the lock's latest answer. Each is `{ state, rev, at }`, with a
+ *   state of "active", "frozen" or "revoked".
+ * - `failed`: the request went unanswered, or the lock gave a `refusal`
+ * - `inDoubt`: that happened to a freeze or a revoke, so the PIN may still open the door
+ * - `barredAt`: when the owner froze or revoked it
+ * - `stillFrozen`*: the lock had confirmed a freeze before the latest request, which does not undo that
+ * - `extendedFrom`*: the end that the lock keeps to until it confirms a later one
+ * - `used`*, `usedAt`*: a one-time PIN has opened the door, and when, if the lock has said
  */
-import { isSettled, needsShuttingOut } from '../../shared/locks.js';
-import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
+import { extendedDates, isKnownShut, isOffTheLock, isSettled, needsShuttingOut } from '../../shared/locks.js';
+import { DAY_MS, LAGOS_OFFSET_MS, MINUTE_MS } from '../../shared/time.js';
 import { ANSWER_LIMIT_MS } from '../devices/requests.js';
 
 const ASK_AGAIN_MS = MINUTE_MS;
@@ -31,41 +42,64 @@ export function ask(pin, { state, rev }, now) {
         failed: false,
         refusal: null,
         inDoubt: bars && Boolean(pin.inDoubt),
-        barredAt: bars ? (pin.barredAt ?? now) : null,
+        barredAt: bars ? (pin.barredAt ?? (pin.used ? null : now)) : null,
+        stillFrozen: bars && !pin.used && isKnownShut(pin),
         sealedPin: state === 'revoked' ? null : pin.sealedPin,
     };
 }
 
+/** Asks for a later end. The PIN keeps its digits, and stays frozen if it is. */
+export function extend(pin, { validTo, rev }, now) {
+    const extendedFrom = pin.confirmed && (pin.extendedFrom ?? pin.validTo);
+    return ask({ ...pin, ...extendedDates(pin, validTo, now), extendedFrom }, { state: pin.asked.state, rev }, now);
+}
+
+/** The lock says that a one-time PIN has opened the door. Revoking it frees its place on the lock. */
+export function markUsed(pin, usedAt, takeRev, now) {
+    if (!pin.once || pin.usedAt || (pin.used && !usedAt)) return pin;
+    const used = { ...pin, used: true, usedAt, inDoubt: false };
+    return pin.asked.state === 'revoked' ? used : ask(used, { state: 'revoked', rev: takeRev() }, now);
+}
+
 const fail = (pin) => ({ ...pin, failed: true, inDoubt: needsShuttingOut(pin) });
 
-/** Only an answer to the latest wish counts, however late it comes. */
+/** Only an answer to the latest request counts, however late it comes. */
 export function acknowledge(pin, { rev, ok, reason }, now) {
     if (rev !== pin.asked.rev || isSettled(pin)) return pin;
     if (!ok) return fail({ ...pin, refusal: reason || 'refused' });
     const confirmed = { state: pin.asked.state, rev, at: now };
-    return { ...pin, confirmed, failed: false, refusal: null, inDoubt: false, sealedPin: null };
+    return { ...pin, confirmed, failed: false, refusal: null, inDoubt: false, sealedPin: null, extendedFrom: null };
 }
+
+const isAskedAgain = (pin) => pin.refusal && pin.asked.state !== 'active' && !isOffTheLock(pin);
 
 /** When time alone next changes `pin`, or Infinity. */
 export function deadlineOf(pin) {
     if (!isSettled(pin) && !pin.failed) return pin.asked.at + ANSWER_LIMIT_MS;
-    if (pin.refusal && needsShuttingOut(pin)) return pin.asked.at + ASK_AGAIN_MS;
+    if (isAskedAgain(pin)) return pin.asked.at + ASK_AGAIN_MS;
     return pin.asked.state === 'revoked' ? Infinity : pin.validTo + EXPIRED_KEPT_MS;
 }
 
-/** Times out a wish, repeats a refused freeze or revoke, or frees the slot of a PIN that expired long ago. */
+/** Times out a request, repeats a refused freeze or revoke, or frees the slot of a PIN that expired long ago. */
 export function passTime(pin, takeRev, now) {
     if (now < deadlineOf(pin)) return pin;
     if (!isSettled(pin) && !pin.failed) return fail(pin);
-    if (pin.refusal && needsShuttingOut(pin)) return fail(ask(pin, { state: pin.asked.state, rev: takeRev() }, now));
+    if (isAskedAgain(pin)) return fail(ask(pin, { state: pin.asked.state, rev: takeRev() }, now));
     return ask(pin, { state: 'revoked', rev: takeRev() }, now);
 }
 
 /** The desired item for the lock. It carries the digits for as long as the lock may lack them. */
 export function offerOf(pin, unseal) {
     const { state, rev } = pin.asked;
-    const { validFrom, validTo, sealedPin } = pin;
-    const value =
-        state === 'revoked' ? { state } : { state, validFrom, validTo, ...(sealedPin && { pin: unseal(pin) }) };
+    const { validFrom, validTo, once, weekly, sealedPin } = pin;
+    if (state === 'revoked') return { item: itemOf(pin.id), rev, value: { state } };
+    const value = {
+        state,
+        validFrom,
+        validTo,
+        ...(once && { once }),
+        ...(weekly && { weekly: { ...weekly, utcOffsetMin: LAGOS_OFFSET_MS / MINUTE_MS } }),
+        ...(sealedPin && { pin: unseal(pin) }),
+    };
     return { item: itemOf(pin.id), rev, value };
 }

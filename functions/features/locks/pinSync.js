@@ -1,4 +1,4 @@
-import { acknowledge, ask, isOnOffer, itemOf, offerOf, passTime } from './pinRules.js';
+import { acknowledge, ask, isOnOffer, itemOf, markUsed, offerOf, passTime } from './pinRules.js';
 import { unsealPin } from './pinSecrets.js';
 import { readPins, savePins } from './pinTable.js';
 import { findDevice } from '../devices/records.js';
@@ -13,11 +13,21 @@ export async function desiredPins(tx, device) {
     return offers.sort((one, other) => one.rev - other.rev);
 }
 
-export async function applyPinAcks(tx, device, acks) {
-    if (acks.length === 0) return;
-    const answered = (pin) =>
+const isGuestEntry = ({ result, passwordId }) => result === 'success' && passwordId;
+
+export const mentionsPins = ({ acks, events, state }) =>
+    acks.length > 0 || state.usedPins?.length > 0 || events.some(isGuestEntry);
+
+/** Takes in a lock's answers, and the one-time PINs that it has used up. A use counts even in an overtaken report. */
+export async function applyPinReport(tx, device, { acks, state }, entries) {
+    function withUse(pin) {
+        const entry = entries.find((each) => isGuestEntry(each) && each.passwordId === pin.id);
+        if (!entry && !state.usedPins?.includes(pin.id)) return pin;
+        return markUsed(pin, entry && !entry.clockWrong ? entry.at : null, () => nextRevision(tx, device), tx.now);
+    }
+    const withAnswers = (pin) =>
         acks.filter(({ item }) => item === itemOf(pin.id)).reduce((next, ack) => acknowledge(next, ack, tx.now), pin);
-    await savePins(tx, device, (await readPins(tx, device)).map(answered));
+    await savePins(tx, device, (await readPins(tx, device)).map(withUse).map(withAnswers));
 }
 
 export async function pinsDue(tx, ids) {

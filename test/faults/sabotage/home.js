@@ -57,6 +57,26 @@ export const home = {
         file: 'functions/features/locks/pinRules.js',
         swap: ['rev !== pin.asked.rev || isSettled(pin)', '((rev = pin.asked.rev), isSettled(pin))'],
     },
+    weeklyHoursAreNotSent: {
+        check: 'pinOpensAsShown',
+        file: 'functions/features/locks/pinRules.js',
+        swap: ['...(weekly && {', '...(false && {'],
+    },
+    nightShiftEndsAtMidnight: {
+        check: 'pinOpensAsShown',
+        file: 'functions/shared/weeklyHours.js',
+        swap: ['(index - 1) * DAY_MS', 'index * DAY_MS'],
+    },
+    oneTimeLimitIsNotSent: {
+        check: 'pinOpensOnce',
+        file: 'functions/features/locks/pinRules.js',
+        swap: ['...(once && { once })', '...{}'],
+    },
+    useIsKnownOnlyFromTheLog: {
+        check: 'pinOpensOnce',
+        file: 'functions/features/locks/pinSync.js',
+        swap: ['!state.usedPins?.includes(pin.id)', 'true'],
+    },
     commitIgnoresARace: {
         check: 'pinAgrees',
         file: 'functions/services/transact.js',

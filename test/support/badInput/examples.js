@@ -18,6 +18,7 @@ const recorder = {
     ...{ snapshots: false, moves: false, recorderLogin: false, cameraLogin: false },
 };
 
+const weekly = { days: [1, 2, 3, 4, 5, 6, 7], startMin: 420, endMin: 1020 };
 const guestPin = (digits, now) => ({ name: 'Chidi', pin: digits, validFrom: now, validTo: now + DAY_MS });
 
 /** A report with the fields of every kind of device. Each kind ignores those of the others. */
@@ -38,7 +39,7 @@ export async function furnishHome(world) {
     const [owner, now] = [await world.signIn(), world.now()];
     const devices = {};
     for (const kind of Object.keys(DEVICE_KINDS)) {
-        const device = await owner.addDevice({ kind, capabilities: ['battery', 'engineControl'] });
+        const device = await owner.addDevice({ kind, capabilities: ['battery', 'engineControl', 'weeklyPins'] });
         devices[kind] = { ...device, deviceId: device.id };
     }
     for (const name of Object.keys(OWN_HARDWARE)) devices[name] = await addOwn(owner, name, world);
@@ -96,12 +97,15 @@ export const ACTION_EXAMPLES = {
     'hardware.unlinkTraccar': ({ on }) => on('wiredTracker'),
     'incidents.markChecked': async (home) => ({ incidentId: await shortAlarm(home), since: home.now }),
     'incidents.markSeen': async (home) => ({ incidentId: await shortAlarm(home), round: 1, dismissed: true }),
-    'locks.createPin': ({ on, now }) => on('lock', guestPin('9153062', now)),
+    'locks.createPin': ({ on, now }) => on('lock', { ...guestPin('9153062', now), weekly, digitsId: newKey() }),
+    'locks.extendPin': ({ guest, now }) => ({ ...guest, validTo: now + 2 * DAY_MS }),
     'locks.freezePin': ({ guest }) => guest,
+    'locks.freezePins': ({ on, guest }) => on('lock', { passwordIds: [guest.passwordId] }),
     'locks.renamePin': ({ guest }) => ({ ...guest, name: 'Ngozi' }),
     'locks.retryPin': ({ guest }) => guest,
     'locks.revokePin': ({ guest }) => guest,
     'locks.unfreezePin': ({ guest }) => guest,
+    'locks.unfreezePins': ({ on, guest }) => on('lock', { passwordIds: [guest.passwordId] }),
     'notifications.markRead': ({ now }) => ({ upTo: now }),
     'notifications.registerPush': () => ({ pushToken: 'a-push-token', allowed: true }),
     'notifications.testPush': () => ({}),

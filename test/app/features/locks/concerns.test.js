@@ -1,6 +1,6 @@
 import { devicesReceived } from '../../../../features/devices/slice.js';
 import { selectPasswords } from '../../../../features/locks/selectors.js';
-import { shutOut } from '../../../../features/locks/services/shutOut.js';
+import { freezeOrRevoke } from '../../../../features/locks/services/changePins.js';
 import { lockReceived, MAX_CACHED_LOCKS } from '../../../../features/locks/slice.js';
 import { lockConcerns } from '../../../../features/locks/utils/concerns.js';
 import { callOwner } from '../../../../services/server.js';
@@ -59,7 +59,7 @@ test.each([
     const home = household({ passwords: [PLUMBER], locksBefore });
     const shown = () => [selectPasswords(home.getState(), 'door')[0].status, home.concerns()];
     callOwner.mockRejectedValue(new Problem('offline'));
-    const sending = shutOut(verb, PLUMBER, home.dispatch);
+    const sending = freezeOrRevoke(verb, [PLUMBER], home.dispatch);
     expect(shown()).toEqual([status, NOT_REMOVED]);
     await sending;
     expect(shown()).toEqual(['active', NOT_REMOVED]);

@@ -1,6 +1,11 @@
+import { act, screen } from '@testing-library/react-native';
+
+import Passwords from '../../../../features/locks/components/Passwords.jsx';
+import { lockReceived } from '../../../../features/locks/slice.js';
 import { lockStatus } from '../../../../features/locks/utils/lockStatus.js';
 import { passwordStatus } from '../../../../features/locks/utils/passwordStatus.js';
 import { DAY_MS, HOUR_MS } from '../../../../functions/shared/time.js';
+import { renderScreen } from '../../../support/renderScreen.jsx';
 
 const FRIDAY = Date.parse('2027-01-08T15:00+01:00');
 const offlineLock = { online: false, lastSeenAt: Date.parse('2027-01-08T14:05+01:00'), lock: { bolt: 'locked' } };
@@ -62,4 +67,43 @@ test('a lock that has gone quiet is not called locked', () => {
         words: 'Offline, was locked at 14:05',
         headline: 'Was locked',
     });
+});
+
+const MORNINGS = { days: [1, 2, 3, 4, 5], startMin: 420, endMin: 720 };
+const pending = (state, fields) => ({ status: 'pendingSync', asked: { state, rev: 2 }, ...fields });
+
+test.each([
+    [{ weekly: MORNINGS }, 'Next opens Monday'],
+    [{ weekly: { ...MORNINGS, startMin: 1140 } }, 'Next opens at 19:00'],
+    [{ weekly: { ...MORNINGS, endMin: 1020 } }, 'Active'],
+    [{ weekly: MORNINGS, validTo: FRIDAY + DAY_MS }, 'No days left'],
+    [{ once: true, used: true, status: 'revoked' }, 'Used'],
+    [pending('active', { confirmed: null }), 'Pending sync'],
+    [pending('frozen'), 'Pending sync: freezing'],
+    [pending('active', { confirmed: { state: 'frozen', rev: 1 } }), 'Pending sync: unfreezing'],
+    [pending('active', { extendedFrom: FRIDAY }), 'Pending sync: extending'],
+])('a PIN with %j reads %s', (fields, words) => {
+    expect(statusWith(fields).words).toBe(words);
+});
+
+test('an offline lock does not vouch for a one-time PIN or an extension', () => {
+    expect(statusWith({ once: true }).note).toBe('The lock is offline, so it may have been used already.');
+    const unanswered = pending('active', { status: 'syncFailed', failed: true, extendedFrom: FRIDAY + HOUR_MS });
+    expect(statusWith(unanswered).trouble.meaning).toBe('This PIN may still end on 8 Jan, 16:00');
+});
+
+test('a PIN stops reading Active at the instant when its hours or its dates end', () => {
+    jest.useFakeTimers({ now: FRIDAY - 7000 });
+    const earlier = { ...ACTIVE, validFrom: 0, updatedAt: 0 };
+    const passwords = [
+        { ...earlier, id: 'cook', name: 'Cook', weekly: { ...MORNINGS, endMin: 900 } },
+        { ...earlier, id: 'tiler', name: 'Tiler', validTo: FRIDAY + 1500 },
+    ];
+    renderScreen(<Passwords device={{ ...offlineLock, id: 'door' }} />, [lockReceived({ id: 'door', passwords })]);
+    function activeAfter(spanMs) {
+        act(() => jest.advanceTimersByTime(spanMs));
+        return screen.queryAllByText('Active').length;
+    }
+    expect([6999, 1, 1499, 1].map(activeAfter)).toEqual([2, 1, 1, 0]);
+    expect(screen.getByText('Past')).toBeVisible();
 });
