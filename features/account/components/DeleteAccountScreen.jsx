@@ -50,7 +50,7 @@ export default function DeleteAccountScreen({ sosUnderway }) {
                 open={confirming}
                 icon="trash-can-outline"
                 title="Delete your account?"
-                text="Your guest PINs are revoked and your data is erased. Nobody can undo this."
+                text="Your guest PINs and all your data are erased. Nobody can undo this."
                 confirm="Delete"
                 onConfirm={() => (hasPin ? setAskingPin(true) : tryToDelete())}
                 onClose={() => setConfirming(false)}

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import AccessLog from './AccessLog.jsx';
+import HandOverNotices from './HandOverNotices.jsx';
 import Passwords from './Passwords.jsx';
 import PinSheets from './PinSheets.jsx';
 import Button from '../../../components/Button.jsx';
@@ -39,6 +40,7 @@ function Overview({ device, openSheet }) {
             <DeviceSummary device={device} describe={lockStatus} icon={boltIcon(device)} />
             {bolt === 'jammed' && <Notice text={JAM_ADVICE} />}
             {refusedUnlock && <RefusedUnlock at={refusedUnlock.at} />}
+            <HandOverNotices device={device} />
             <Passwords device={device} openSheet={openSheet} />
             <Notice
                 tone="neutral"

@@ -23,6 +23,7 @@ export default memo(function LockTile({ device }) {
                     </Text>
                 </>
             )}
+            {device.lock.pinsErased && <Status tone="caution" words="It was reset, so its guest PINs are gone" />}
             {hasPinToShow && <Status tone="accent" words="A guest PIN is ready to share" />}
         </DeviceTile>
     );

@@ -6,6 +6,7 @@ import Sheet from '../../../components/overlays/Sheet.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
+import { supports } from '../../../functions/shared/devices.js';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { isOwnHardware } from '../../../functions/shared/hardware.js';
 import { mayStillOpenWords } from '../../../functions/shared/locks.js';
@@ -14,14 +15,37 @@ import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
 import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
 
-function Unconfirmed({ device, names }) {
+function Consequences({ device }) {
+    const keysAdvice = supports(device, 'handOver')
+        ? 'It erases them when another account adds it, or when you reset it to factory settings.'
+        : 'Before you sell it or move out, clear them at the lock, as its manual describes.';
+    return (
+        <>
+            <Text ink="inkSoft">
+                {device.recorder
+                    ? 'Your phones forget its passwords. The recorder keeps its recordings.'
+                    : 'Its alerts stop and its history is deleted.'}
+                {device.lock && ' It erases its guest PINs when it hears of the removal.'}
+                {!isOwnHardware(device) && ' You can add it again with the code on its label.'}
+            </Text>
+            {device.lock && !device.claimedElsewhereAt && (
+                <Notice title="Your household’s fingerprints, cards and PINs will still open it" text={keysAdvice} />
+            )}
+        </>
+    );
+}
+
+function WorkingPins({ device, names, revoked }) {
     const connection = useDeviceStatus(device);
     return (
         <>
-            <Status {...(device.online ? { tone: 'accent', words: 'Waiting for the lock' } : connection)} />
+            <Status {...(revoked && device.online ? { tone: 'accent', words: 'Waiting for the lock' } : connection)} />
             <Notice title={mayStillOpenWords(names.length)} text={names.join(', ')} />
             <Text ink="inkSoft">
-                Wait here, and it is removed once it confirms the revoke. If you remove it now, reset it at the door.
+                {revoked
+                    ? 'You have revoked its guest PINs. Wait here, and the lock is removed as soon as it confirms that.'
+                    : 'Nothing has changed yet. To be sure that your guests are shut out, revoke their PINs first. That cannot be undone.'}
+                {' If you remove it anyway, reset it at the door.'}
             </Text>
         </>
     );
@@ -29,36 +53,32 @@ function Unconfirmed({ device, names }) {
 
 function RemoveSheet({ device, onClose }) {
     const navigation = useNavigation();
-    const [unconfirmed, setUnconfirmed] = useState(null);
+    const [guestNames, setGuestNames] = useState(null);
+    const [revoked, setRevoked] = useState(false);
     const [problem, setProblem] = useState(null);
     const removal = useWrite(async (anyway) => {
         const answer = await callOwner('devices.remove', { deviceId: device.id, anyway });
         setProblem(null);
-        if (!answer.removed) return setUnconfirmed(answer.unconfirmed);
+        if (!answer.removed) return setGuestNames(answer.unconfirmed);
         showToast(`${device.name} was removed.`);
         // An alarm or an SOS may have opened over this screen meanwhile, and must stay.
         if (navigation.isFocused()) router.dismissTo('/');
     }, setProblem);
+    const revocation = useWrite(async () => {
+        await callOwner('locks.revokeAllPins', { deviceId: device.id });
+        setProblem(null);
+        setRevoked(true);
+    }, setProblem);
 
-    const confirmedSince = Boolean(unconfirmed) && device.lock.pinCount === 0;
+    const lockHasConfirmed = revoked && device.lock.pinCount === 0;
     const finish = useEffectEvent(() => removal.run(false));
     useEffect(() => {
-        if (confirmedSince) finish();
-    }, [confirmedSince]);
+        if (lockHasConfirmed) finish();
+    }, [lockHasConfirmed]);
 
     return (
         <Sheet open title={`Remove ${device.name}?`} onClose={onClose}>
-            {unconfirmed ? (
-                <Unconfirmed device={device} names={unconfirmed} />
-            ) : (
-                <Text ink="inkSoft">
-                    {device.lock && 'Its guest PINs are revoked first, for good. '}
-                    {device.recorder
-                        ? 'Your phones forget its passwords. The recorder keeps its recordings.'
-                        : 'Its alerts stop and its history is deleted.'}
-                    {!isOwnHardware(device) && ' You can add it again with the code on its label.'}
-                </Text>
-            )}
+            {guestNames ? <WorkingPins device={device} names={guestNames} revoked={revoked} /> : <Consequences device={device} />}
             {mayEngineBeCut(device) && (
                 <Notice
                     title="The engine may still be cut"
@@ -66,13 +86,16 @@ function RemoveSheet({ device, onClose }) {
                 />
             )}
             <Notice text={problem} />
+            {guestNames && !revoked && (
+                <Button kind="caution" title="Revoke PINs, then remove" busy={revocation.busy} onPress={revocation.run} />
+            )}
             <Button
                 kind="caution"
-                title={unconfirmed ? 'Remove anyway' : 'Remove'}
+                title={guestNames ? 'Remove anyway' : 'Remove'}
                 busy={removal.busy}
-                onPress={() => removal.run(Boolean(unconfirmed))}
+                onPress={() => removal.run(Boolean(guestNames))}
             />
-            <Button kind="plain" title="Keep it" onPress={onClose} />
+            <Button kind="plain" title={revoked ? 'Keep it without its PINs' : 'Keep it'} onPress={onClose} />
         </Sheet>
     );
 }

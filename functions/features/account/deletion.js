@@ -15,9 +15,9 @@ import { refuseWhileWatched } from '../sos/underway.js';
 
 const MAX_ACCEPTED = 200;
 
-/** Revokes the device's guest PINs, and gives what would be left unsafe, and beyond repair, if it went now. */
-async function windDown(tx, device) {
-    const unconfirmedPins = (await callFamilies(tx, device, 'windDown')).flat();
+/** What would be left unsafe, and beyond repair, if the device went now. */
+async function risksOf(tx, device) {
+    const unconfirmedPins = (await callFamilies(tx, device, 'removalRisks')).flat();
     const engineCut = mayEngineBeCut(device);
     const risk = { deviceId: device.id, name: device.name, unconfirmedPins, engineCut };
     return unconfirmedPins.length > 0 || engineCut ? [risk] : [];
@@ -33,7 +33,7 @@ async function closeAccount(tx, { uid, vault }, devices) {
     tx.schedule({ type: ERASE_TASK, key: uid, at: tx.now, ownerId: uid });
 }
 
-/** Holds back, and gives the `risks`, until the owner has `accepted` each by its device's id. */
+/** Changes nothing, and gives the `risks`, until the owner has `accepted` each by its device's id. */
 export const deleteAccount = {
     schema: z.object({ pin: safetyPinSchema.optional(), accepted: z.array(idSchema).max(MAX_ACCEPTED).default([]) }),
     repeatable: true,
@@ -45,7 +45,7 @@ export const deleteAccount = {
         // Read first, so that a device claimed after the list is read makes the commit fail.
         await tx.get(userPath(caller.uid));
         const devices = await tx.list(userPath(caller.uid, 'devices'));
-        const risks = (await Promise.all(devices.map((device) => windDown(tx, device)))).flat();
+        const risks = (await Promise.all(devices.map((device) => risksOf(tx, device)))).flat();
         const deleted = risks.every(({ deviceId }) => accepted.includes(deviceId));
         if (deleted) await closeAccount(tx, caller, devices);
         return { deleted, risks };

@@ -12,7 +12,8 @@
  * - `onVehicleChange(tx, device)`: a tracker's rules have run, so an engine command may be ready to carry
  * - `onSilence(tx, device)`: it has missed its heartbeats
  * - `onAlertDismissed(tx, device)`, `onChecked(tx, device)`: somebody dismissed, or ended, an incident that it raised
- * - `windDown(tx, device)`: the owner wants it removed; gives the names of what the device has yet to confirm
+ * - `onReset(tx, device)`: its owner has added it again after a factory reset, so it holds nothing that it was sent
+ * - `removalRisks(tx, device)`: names what might go on working if it were removed now. It changes nothing
  * - `onRemove(tx, device)`: it is being removed; whatever lies under its document and its vault is purged for it
  */
 import { devicePath } from '../../shared/paths.js';

@@ -36,12 +36,12 @@ export async function purgeDevice(tx, { ownerId, deviceId: id }) {
     await Promise.all(trees.map((path) => tx.server.store.removeTree(path)));
 }
 
-/** Holds back, and names what the device has yet to confirm, unless the owner says to remove it `anyway`. */
+/** Changes nothing, and names the guest PINs that might go on working, unless the owner says to remove it `anyway`. */
 export const remove = {
     schema: z.object({ deviceId: idSchema, anyway: z.boolean().default(false) }),
     async run(tx, { deviceId, anyway }, caller) {
         const device = await ownDevice(tx, caller, deviceId);
-        const unconfirmed = (await callFamilies(tx, device, 'windDown')).flat();
+        const unconfirmed = (await callFamilies(tx, device, 'removalRisks')).flat();
         const removed = anyway || unconfirmed.length === 0;
         if (removed) await removeDevice(tx, device);
         return { removed, unconfirmed };

@@ -2,16 +2,40 @@ import { z } from 'zod';
 
 import { eventsSchema, logEvents, stampSchema } from './accessLog.js';
 import { NO_WRONG_ENTRIES } from './doorRules.js';
-import { applyPinReport, desiredPins, mentionsPins, revokeAllPins, unconfirmedPinNames } from './pinSync.js';
+import { announceOwner, notePinsErased } from './handOver.js';
+import { applyPinReport, desiredPins, mentionsPins, workingPinNames } from './pinSync.js';
 import { summaryOf, tablePath, updateLock } from './pinTable.js';
 import { refuseUnlock } from './unlockRequests.js';
 import { emit } from '../notifications/emit.js';
 import { idSchema } from '../../shared/fields.js';
 import { LOCK_KINDS, MAX_GUEST_PINS, pinLengthOf } from '../../shared/locks.js';
 
+/**
+ * The fields of `device.lock`, of which a lock from format 1 lacks those marked with a star:
+ *
+ * - `bolt`: "locked", "unlocked" or "jammed", or null until it reports
+ * - `pinLength`
+ * - `pinCount`, `offerCount`, `doubts`: how many guest PINs it may hold, how many changes to them are waiting for it,
+ *   and the `{ name, validTo }` of each guest whom it has failed to shut out
+ * - `wrongEntries`: see `doorRules.js`
+ * - `refusedUnlock`: the `{ boot, seq, at }` of its last request to be opened
+ * - `householdKeys`*: how many fingerprints, cards and household PINs it holds, or null if it does not say
+ * - `keysUnchecked`*, `pinsErased`*: notices that the owner has yet to dismiss
+ */
+function startAfresh(tx, device) {
+    const unheard = { bolt: null, householdKeys: null, wrongEntries: NO_WRONG_ENTRIES, refusedUnlock: null };
+    updateLock(tx, device, { ...unheard, pinLength: pinLengthOf(device.model) });
+    announceOwner(tx, device);
+}
+
 function onClaim(tx, device) {
-    const quietDoor = { bolt: null, wrongEntries: NO_WRONG_ENTRIES, refusedUnlock: null };
-    updateLock(tx, device, { ...quietDoor, pinLength: pinLengthOf(device.model), ...summaryOf([]) });
+    startAfresh(tx, device);
+    updateLock(tx, device, { ...summaryOf([]), keysUnchecked: true });
+}
+
+async function onReset(tx, device) {
+    startAfresh(tx, device);
+    await notePinsErased(tx, device);
 }
 
 async function applyBolt(tx, device, bolt) {
@@ -22,14 +46,10 @@ async function applyBolt(tx, device, bolt) {
 async function onReport(tx, device, report) {
     const { fresh, state, events, unlockRequest } = report;
     if (fresh) await applyBolt(tx, device, state.bolt);
+    if (fresh) updateLock(tx, device, { householdKeys: state.householdKeys ?? null });
     const entries = await logEvents(tx, device, events);
     if (mentionsPins(report)) await applyPinReport(tx, device, report, entries);
     if (unlockRequest) await refuseUnlock(tx, device, unlockRequest);
-}
-
-async function windDown(tx, device) {
-    await revokeAllPins(tx, device);
-    return unconfirmedPinNames(tx, device);
 }
 
 export const lockFamily = {
@@ -37,11 +57,13 @@ export const lockFamily = {
     stateFields: {
         bolt: z.enum(['locked', 'unlocked', 'jammed']),
         usedPins: z.array(idSchema).max(MAX_GUEST_PINS).optional(),
+        householdKeys: z.int().min(0).optional(),
     },
     reportFields: { events: eventsSchema, unlockRequest: stampSchema.omit({ at: true }).optional() },
     reads: (device, report) => (!report || mentionsPins(report) ? [tablePath(device)] : []),
     desired: desiredPins,
     onClaim,
     onReport,
-    windDown,
+    onReset,
+    removalRisks: workingPinNames,
 };

@@ -72,14 +72,14 @@ const moveTo = (state) =>
         return askLock(tx, device, pin, state);
     });
 
-/** A PIN that was used or revoked meanwhile is passed over, so that it cannot hold back the others. */
-const moveSeveral = (from, to) => ({
-    schema: SEVERAL,
+/** Without `passwordIds` it takes every PIN. One that was used or revoked meanwhile does not hold back the others. */
+const moveSeveralTo = (state, schema = SEVERAL) => ({
+    schema,
     reads,
     async run(tx, { deviceId, passwordIds }, caller) {
         const [device, pins] = await ownLockAndPins(tx, caller, deviceId);
-        const moves = (pin) => passwordIds.includes(pin.id) && pin.asked.state === from;
-        const moved = pins.map((pin) => (moves(pin) ? askLock(tx, device, pin, to) : pin));
+        const moves = ({ id, asked }) => (passwordIds?.includes(id) ?? true) && ![state, 'revoked'].includes(asked.state);
+        const moved = pins.map((pin) => (moves(pin) ? askLock(tx, device, pin, state) : pin));
         await savePins(tx, device, moved);
     },
 });
@@ -98,10 +98,11 @@ export const pinActions = {
     'locks.createPin': createPin,
     'locks.extendPin': pinAction(extendPin, ONE.extend({ validTo: timeSchema })),
     'locks.freezePin': moveTo('frozen'),
-    'locks.freezePins': moveSeveral('active', 'frozen'),
+    'locks.freezePins': moveSeveralTo('frozen'),
     'locks.unfreezePin': moveTo('active'),
-    'locks.unfreezePins': moveSeveral('frozen', 'active'),
+    'locks.unfreezePins': moveSeveralTo('active'),
     'locks.revokePin': moveTo('revoked'),
+    'locks.revokeAllPins': moveSeveralTo('revoked', z.object({ deviceId: idSchema })),
     'locks.retryPin': pinAction(retryPin),
     'locks.renamePin': pinAction(renamePin, ONE.extend({ name: nameSchema })),
 };

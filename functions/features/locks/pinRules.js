@@ -13,6 +13,7 @@
  * - `stillFrozen`*: the lock had confirmed a freeze before the latest request, which does not undo that
  * - `extendedFrom`*: the end that the lock keeps to until it confirms a later one
  * - `used`*, `usedAt`*: a one-time PIN has opened the door, and when, if the lock has said
+ * - `erased`*: a factory reset took it off the lock before the owner had revoked it
  */
 import { extendedDates, isKnownShut, isOffTheLock, isSettled, needsShuttingOut } from '../../shared/locks.js';
 import { DAY_MS, LAGOS_OFFSET_MS, MINUTE_MS } from '../../shared/time.js';
@@ -59,6 +60,13 @@ export function markUsed(pin, usedAt, takeRev, now) {
     if (!pin.once || pin.usedAt || (pin.used && !usedAt)) return pin;
     const used = { ...pin, used: true, usedAt, inDoubt: false };
     return pin.asked.state === 'revoked' ? used : ask(used, { state: 'revoked', rev: takeRev() }, now);
+}
+
+/** A lock that has been reset holds no PINs, so there is nothing left for it to confirm. */
+export function markErased(pin, now) {
+    const { state, rev } = pin.asked;
+    const revoked = ask({ ...pin, erased: state !== 'revoked' }, { state: 'revoked', rev: rev + 1 }, now);
+    return acknowledge(revoked, { rev: rev + 1, ok: true }, now);
 }
 
 const fail = (pin) => ({ ...pin, failed: true, inDoubt: needsShuttingOut(pin) });

@@ -1,6 +1,7 @@
 import { acknowledge, ask, isOnOffer, itemOf, markUsed, offerOf, passTime } from './pinRules.js';
 import { unsealPin } from './pinSecrets.js';
 import { readPins, savePins } from './pinTable.js';
+import { isKnownShut, isOffTheLock } from '../../shared/locks.js';
 import { findDevice } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
 
@@ -37,13 +38,8 @@ export async function pinsDue(tx, ids) {
     await savePins(tx, device, (await readPins(tx, device)).map(aged));
 }
 
-/** Asks a lock that `tx` has read to drop every guest PIN. */
-export async function revokeAllPins(tx, device) {
-    const revoked = (pin) => (pin.asked.state === 'revoked' ? pin : askLock(tx, device, pin, 'revoked'));
-    await savePins(tx, device, (await readPins(tx, device)).map(revoked));
-}
-
-/** The guests whose PINs have not expired, and whose revoke the lock has not confirmed. */
-export async function unconfirmedPinNames(tx, device) {
-    return (await readPins(tx, device)).filter((pin) => pin.validTo > tx.now).map((pin) => pin.name);
+/** The guests whose PINs may open the door, now or later. */
+export async function workingPinNames(tx, device) {
+    const mayWork = (pin) => pin.validTo > tx.now && !isKnownShut(pin) && !isOffTheLock(pin);
+    return (await readPins(tx, device)).filter(mayWork).map((pin) => pin.name);
 }

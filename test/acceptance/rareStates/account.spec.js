@@ -18,6 +18,9 @@ test('a deletion that waits for a lock says when it has confirmed', async ({ app
     await lock.change({ ackDelaySec: null });
     await app.tap('Back');
     await tryToDelete(app);
+    for (const name of ['Revoke them first', 'Revoke']) await app.tap(name);
+    await app.sees('has not confirmed the revoke yet');
+    await app.look('delete-account-waiting');
     await lock.change({ ackDelaySec: 0 });
     await app.sees('Your devices have confirmed');
     await app.look('delete-account-confirmed');

@@ -120,7 +120,7 @@ test('a number that signs in while its account is being erased gets a new, empty
     await assert.doesNotReject(fresh.addDevice({ kind: 'tracker' }));
 });
 
-test('deletion needs the PIN, revokes guest PINs first, and waits for the lock to confirm', async () => {
+test('deletion needs the PIN, changes nothing while it warns of guest PINs, and goes ahead once they are off the lock', async () => {
     const owner = await world.signIn();
     await owner.call('account.setSafetyPin', { pin: SAFETY_PIN });
     const lock = await addLockWithGuest(owner, world.now());
@@ -132,8 +132,10 @@ test('deletion needs the PIN, revokes guest PINs first, and waits for the lock t
 
     const risks = [{ deviceId: lock.id, name: 'Back door', unconfirmedPins: ['Chidi'], engineCut: false }];
     assert.deepEqual(await owner.call('account.delete', { pin: SAFETY_PIN }), { deleted: false, risks });
-    assert.equal(await pinStatus(), 'revoked');
+    assert.equal(await pinStatus(), 'active');
 
+    await owner.call('locks.revokeAllPins', { deviceId: lock.id });
+    assert.deepEqual(await owner.call('account.delete', { pin: SAFETY_PIN }), { deleted: false, risks });
     await obey(lock, { bolt: 'locked' });
     assert.deepEqual(await owner.call('account.delete', { pin: SAFETY_PIN }), { deleted: true, risks: [] });
 });

@@ -12,7 +12,7 @@ const stranger = await world.signIn();
 
 const newLock = () => addLock(world, owner);
 
-test('removal revokes first, names what is unconfirmed, and purges even if the job was lost', async () => {
+test('removal names the working PINs before it changes anything, and purges even if the job was lost', async () => {
     const count = async () => (await world.read(`users/${owner.uid}`)).deviceCount;
     const lock = await newLock();
     const countBefore = await count();
@@ -20,7 +20,8 @@ test('removal revokes first, names what is unconfirmed, and purges even if the j
     await lock.confirm();
     const remove = (anyway) => owner.call('devices.remove', { deviceId: lock.id, anyway });
     assert.deepEqual(await remove(), { removed: false, unconfirmed: ['Chidi'] });
-    assert.deepEqual((await lock.sync({ events: [lock.event()] })).desired[0].value, { state: 'revoked' });
+    assert.deepEqual((await lock.sync({ events: [lock.event()] })).desired, []);
+    assert.equal((await pin.read()).status, 'active');
     assert.deepEqual(await remove(true), { removed: true, unconfirmed: ['Chidi'] });
     await assert.rejects(lock.sync(), { status: 410 });
     await assert.rejects(lock.hello(), { status: 410 });

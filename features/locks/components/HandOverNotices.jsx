@@ -1,0 +1,49 @@
+import Button from '../../../components/Button.jsx';
+import Notice from '../../../components/states/Notice.jsx';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { callOwner } from '../../../services/server.js';
+
+function DismissibleNotice({ device, notice, dismissal, ...words }) {
+    const dismiss = useWrite(() => callOwner('locks.dismissNotice', { deviceId: device.id, notice }));
+    return (
+        <Notice icon="key-alert-outline" {...words}>
+            <Button kind="plain" size="small" title={dismissal} busy={dismiss.busy} onPress={dismiss.run} />
+        </Notice>
+    );
+}
+
+/** What the owner of a lock that was reset, or may have had another owner, must know about who can open it. */
+export default function HandOverNotices({ device }) {
+    const { pinsErased, keysUnchecked, householdKeys } = device.lock;
+    const erasesOldKeys = ['pending', 'confirmed'].includes(device.requests.owner?.status);
+    if (device.claimedElsewhereAt) return null;
+    return (
+        <>
+            {pinsErased && (
+                <DismissibleNotice
+                    device={device}
+                    notice="pinsErased"
+                    title="This lock was reset, so its guest PINs are gone"
+                    text="Make a new PIN for each guest who still needs one."
+                    dismissal="I understand"
+                />
+            )}
+            {householdKeys === 0 && (
+                <Notice
+                    icon="fingerprint-off"
+                    title="No fingerprint, card or household PIN opens this lock"
+                    text="A reset or a new owner erases them all. Add your own at the lock before you close the door."
+                />
+            )}
+            {keysUnchecked && !erasesOldKeys && householdKeys !== 0 && (
+                <DismissibleNotice
+                    device={device}
+                    notice="keysUnchecked"
+                    title="Did this lock have another owner?"
+                    text="If so, their fingerprints, cards and PINs may still open it. Clear them at the lock, as its manual describes, and add your own."
+                    dismissal="It holds only ours"
+                />
+            )}
+        </>
+    );
+}
