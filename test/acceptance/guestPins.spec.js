@@ -30,6 +30,7 @@ test.describe('on a phone set to another time zone', () => {
         expect((await lock.facts())['Guest PINs']).toBe('0 of 20');
 
         await app.tap('New guest PIN');
+        await app.tap('Restore my changes');
         await expect(app.field('Guest name')).toHaveValue(GUEST);
         await app.tap('Generate another');
         const pin = await app.field('PIN').inputValue();
@@ -37,7 +38,7 @@ test.describe('on a phone set to another time zone', () => {
         await app.look('guest-pin-calendar');
         await app.tap('Next month');
         await app.tap(/day 15 /, 'radio');
-        await app.sees('The end must be after the start.');
+        await expect(app.button(/^End day, .*16 /)).toBeVisible();
         await app.type('Start time', '2:30 pm');
         await app.tap('3 hours', 'radio');
         await app.tap('Save');
@@ -119,10 +120,14 @@ test('4. Sync failure', async ({ app, addDevice, phone }) => {
     expect(await opens(lock, '905172')).toBe(true);
     await expect.poll(() => pushTitles(phone)).toContain('A revoked PIN was used');
 
+    await app.page.reload();
     await lock.change({ ackDelaySec: 0 });
+    await expect(app.button(startsWith(LOCK))).toContainText('A guest PIN is ready to share');
     await expect(app.button(startsWith(LOCK))).not.toContainText('may still open');
     await app.tap(startsWith(LOCK));
     await app.sees(/^Active$/);
+    await app.tap('Show PIN once');
+    await app.sees('048213');
     expect([await opens(lock, '905172'), await opens(lock, '048213')]).toEqual([false, true]);
 });
 

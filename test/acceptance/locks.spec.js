@@ -45,18 +45,29 @@ test('6. No unlock', async ({ app, addDevice, phone }) => {
     await expect.poll(async () => (await pushTitles(phone)).join()).toMatch(/Lock jammed.*battery/i);
 });
 
-test('removing a lock revokes its PINs first, and names one that is unconfirmed', async ({ app, addDevice }) => {
+test('removing a lock names its PINs before anything changes, and can revoke them first', async ({
+    app,
+    addDevice,
+}) => {
     const lock = await openLock({ app, addDevice });
     await addActivePin(app, GUEST, '048213');
     await lock.change({ internet: false });
     await app.tap('Device settings');
     await app.tap('Remove device');
+    await app.sees('It erases them when another account adds it');
+    await app.look('remove-lock-keys');
     await app.tap('Remove');
     await expect(app.page.getByRole('alert').filter({ hasText: 'may still open the door' }).last()).toContainText(
         GUEST,
     );
     await app.look('remove-lock');
+    await app.tap('Keep it');
+    await lock.change({ internet: true });
+    expect(await opens(lock, '048213')).toBe(true);
 
+    await lock.change({ internet: false });
+    for (const name of ['Remove device', 'Remove', 'Revoke PINs, then remove']) await app.tap(name);
+    await app.sees('You have revoked its guest PINs.');
     await lock.change({ internet: true });
     await app.sees('Add your first device');
     expect(await opens(lock, '048213')).toBe(false);

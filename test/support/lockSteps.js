@@ -19,10 +19,14 @@ export async function openLock({ app, addDevice }, options) {
     return lock;
 }
 
-export async function savePin(app, name, pin) {
+export async function startPin(app, name, pin) {
     await app.tap('New guest PIN');
     await app.type('Guest name', name);
     await app.type('PIN', pin);
+}
+
+export async function savePin(app, name, pin) {
+    await startPin(app, name, pin);
     await app.tap('Save');
 }
 

@@ -5,7 +5,11 @@ import Text from '../../../components/Text.jsx';
 
 const WHAT_GOES = [
     { icon: 'shield-home-outline', title: 'Your devices', detail: 'They stop reporting, and no alarm will reach you.' },
-    { icon: 'lock-outline', title: 'Guest PINs and door logs', detail: 'Your household’s own fingerprints, cards and PINs will still open your locks.' },
+    {
+        icon: 'lock-outline',
+        title: 'Guest PINs and door logs',
+        detail: 'Your household’s own fingerprints, cards and PINs will still open your locks.',
+    },
     { icon: 'car-outline', title: 'Positions, trips and geofences' },
     {
         icon: 'account-group-outline',

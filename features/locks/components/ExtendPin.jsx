@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import MomentField from './MomentField.jsx';
+import MomentField, { CalendarSheet } from './MomentField.jsx';
 import Button from '../../../components/Button.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
@@ -14,7 +15,7 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { changePin } from '../services/changePins.js';
 import { momentSchema, toMoment } from '../utils/moments.js';
 import { KINDS, SPANS_MS } from '../utils/pinDraft.js';
-import { whenSentence } from '../utils/validity.js';
+import { momentWords, whenSentence } from '../utils/validity.js';
 
 /** Each length on offer, with the end that it gives. For a weekly PIN that is the day on which its last shift starts. */
 function laterEnds({ validTo, weekly }, now) {
@@ -29,23 +30,28 @@ function endSchema({ weekly }) {
 }
 
 /** A later end for a PIN, counted from its present end, or from now if that has passed. */
-export default function ExtendPin({ password, onDone }) {
+export default function ExtendPin({ password, onClose }) {
     const [openedAt] = useState(Date.now);
+    const [picking, setPicking] = useState(null);
     const ends = laterEnds(password, openedAt);
     const spans = Object.keys(ends);
     const form = useSchemaForm({
         schema: endSchema(password).pipe(extensionSchema(password, Date)),
         defaultValues: { validTo: ends[KINDS[password.weekly ? 'weekly' : 'dates'].usualSpan] },
-        save: (fields) => changePin('extend', password, fields).then(onDone),
+        save: (fields) => changePin('extend', password, fields).then(onClose),
     });
     const end = useWatch({ control: form.control, name: 'validTo' });
     const { validTo } = endSchema(password).safeParse({ validTo: end }).data ?? {};
     const setEnd = (moment) =>
         form.setValue('validTo', moment, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
 
+    if (picking) return <CalendarSheet picking={picking} onClose={() => setPicking(null)} />;
     return (
-        <>
-            <Text>Your guest keeps the same digits. How much longer should they work?</Text>
+        <Sheet open title={`Extend the PIN for ${password.name}`} onClose={onClose}>
+            <Text ink="inkSoft">
+                It {password.validTo > openedAt ? 'ends' : 'ended'} on {momentWords(password.validTo, openedAt)}. How
+                much longer should the same digits work?
+            </Text>
             <Segments
                 label="Extend by"
                 options={Object.fromEntries(spans.map((span) => [span, span]))}
@@ -59,6 +65,7 @@ export default function ExtendPin({ password, onDone }) {
                 value={end}
                 wholeDays={Boolean(password.weekly)}
                 onChange={setEnd}
+                onPickDay={setPicking}
             />
             {validTo > password.validTo && (
                 <Notice
@@ -69,6 +76,6 @@ export default function ExtendPin({ password, onDone }) {
             )}
             <Notice text={form.problem} />
             <Button title="Save" busy={form.busy} onPress={form.submit} />
-        </>
+        </Sheet>
     );
 }

@@ -1,8 +1,9 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import MomentField, { TimeField } from './MomentField.jsx';
+import MomentField, { CalendarSheet, TimeField } from './MomentField.jsx';
 import WeekdayPicker from './WeekdayPicker.jsx';
 import Field from '../../../components/fields/Field.jsx';
 import FieldButton from '../../../components/fields/FieldButton.jsx';
@@ -21,7 +22,9 @@ const optionsOf = (values, titleOf = (value) => value) =>
 
 function WeeklyHours({ form, days }) {
     const timeField = (name, label) => (
-        <TimeField form={form} name={name} label={label} onChangeText={(time) => form.change(name, time)} />
+        <View style={styles.half}>
+            <TimeField form={form} name={name} label={label} onChangeText={(time) => form.change(name, time)} />
+        </View>
     );
     return (
         <>
@@ -38,10 +41,13 @@ function WeeklyHours({ form, days }) {
     );
 }
 
-function Dates({ form, draft }) {
+function Dates({ form, draft, onPickDay }) {
     const wholeDays = draft.kind === 'weekly';
     const momentField = (name, label, value) => (
-        <MomentField {...{ form, name, label, value, wholeDays }} onChange={(moment) => form.change(name, moment)} />
+        <MomentField
+            {...{ form, name, label, value, wholeDays, onPickDay }}
+            onChange={(moment) => form.change(name, moment)}
+        />
     );
     return (
         <Section title="Valid for">
@@ -57,7 +63,7 @@ function Dates({ form, draft }) {
     );
 }
 
-function Limits({ device, form }) {
+function Limits({ device, form, onPickDay }) {
     const draft = useWatch({ control: form.control });
     const kinds = kindsFor(device);
     const guest = draftSchema.safeParse(draft).data;
@@ -74,7 +80,7 @@ function Limits({ device, form }) {
                     {draft.kind === 'weekly' && <WeeklyHours form={form} days={draft.weekly.days} />}
                 </Section>
             )}
-            <Dates form={form} draft={draft} />
+            <Dates form={form} draft={draft} onPickDay={onPickDay} />
             {guest && guest.validTo > guest.validFrom && (
                 <Notice tone="accent" icon="clock-outline" text={whenSentence(guest, form.subject.openedAt)} />
             )}
@@ -85,6 +91,8 @@ function Limits({ device, form }) {
 export default function GuestPinSheet({ device, form }) {
     const offline = useSelector(selectOffline);
     const problem = offline ? new Problem('offline').message : form.problem;
+    const [picking, setPicking] = useState(null);
+    if (picking) return <CalendarSheet picking={picking} onClose={() => setPicking(null)} />;
     return (
         <FormSheet form={{ ...form, problem }} title="New guest PIN">
             <Field form={form} name="name" label="Guest name" autoCapitalize="words" />
@@ -98,9 +106,9 @@ export default function GuestPinSheet({ device, form }) {
                 selectTextOnFocus
                 end={<FieldButton icon="refresh" label="Generate another" onPress={form.regenerate} />}
             />
-            <Limits device={device} form={form} />
+            <Limits device={device} form={form} onPickDay={setPicking} />
         </FormSheet>
     );
 }
 
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: SPACE.sm } });
+const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: SPACE.sm }, half: { flex: 1 } });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import MonthCalendar from './MonthCalendar.jsx';
@@ -13,28 +12,33 @@ import { lagosDay } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 
-/** A typed time of day, for a row of fields. */
 export function TimeField(field) {
+    return <Field keyboardType="numbers-and-punctuation" autoCorrect={false} selectTextOnFocus {...field} />;
+}
+
+/** The calendar that a `MomentField` asked for through `onPickDay`. It takes the place of the form's sheet. */
+export function CalendarSheet({ picking, onClose }) {
+    function pick(day) {
+        picking.onPick(day);
+        onClose();
+    }
     return (
-        <View style={styles.time}>
-            <Field keyboardType="numbers-and-punctuation" autoCorrect={false} selectTextOnFocus {...field} />
-        </View>
+        <Sheet open title={picking.title} onClose={onClose}>
+            <MonthCalendar value={picking.day} onChange={pick} />
+        </Sheet>
     );
 }
 
 /** A day to pick from a calendar, beside a typed time unless it counts `wholeDays`. `value` is a moment. */
-export default function MomentField({ form, name, label, value, wholeDays, onChange }) {
+export default function MomentField({ form, name, label, value, wholeDays, onChange, onPickDay }) {
     const palette = usePalette();
     const now = useNow();
-    const [picking, setPicking] = useState(false);
     const problem = form.formState.errors[name]?.message;
     const dayWords = lagosDay(value.day, now);
     const borderColor = problem ? palette.caution : palette.outline;
 
-    function pick(day) {
-        onChange({ ...value, day });
-        setPicking(false);
-    }
+    const pickDay = () =>
+        onPickDay({ title: `${label} day`, day: value.day, onPick: (day) => onChange({ ...value, day }) });
 
     return (
         <View style={styles.stack}>
@@ -45,7 +49,7 @@ export default function MomentField({ form, name, label, value, wholeDays, onCha
                     </Text>
                     <Tappable
                         label={`${label} day, ${dayWords}`}
-                        onPress={() => setPicking(true)}
+                        onPress={pickDay}
                         style={[styles.capsule, { backgroundColor: palette.card, borderColor }]}
                     >
                         <Text style={styles.words}>{dayWords}</Text>
@@ -53,19 +57,18 @@ export default function MomentField({ form, name, label, value, wholeDays, onCha
                     </Tappable>
                 </View>
                 {!wholeDays && (
-                    <TimeField
-                        form={form}
-                        name={`${name}.time`}
-                        label={`${label} time`}
-                        value={value.time}
-                        onChangeText={(time) => onChange({ ...value, time })}
-                    />
+                    <View style={styles.time}>
+                        <TimeField
+                            form={form}
+                            name={`${name}.time`}
+                            label={`${label} time`}
+                            value={value.time}
+                            onChangeText={(time) => onChange({ ...value, time })}
+                        />
+                    </View>
                 )}
             </View>
             <FieldProblem words={problem} />
-            <Sheet open={picking} title={`${label} day`} onClose={() => setPicking(false)}>
-                <MonthCalendar value={value.day} onChange={pick} />
-            </Sheet>
         </View>
     );
 }

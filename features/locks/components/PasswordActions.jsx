@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { z } from 'zod';
 
-import ExtendPin from './ExtendPin.jsx';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/fields/Field.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
@@ -45,7 +44,8 @@ function Rename({ password, onDone }) {
     );
 }
 
-export default function PasswordActions({ device, password, onClose }) {
+/** `elsewhere` gives the function for each verb that has a sheet of its own. */
+export default function PasswordActions({ device, password, elsewhere, onClose }) {
     const now = useNow();
     const dispatch = useDispatch();
     const { tone, words, dates } = usePasswordStatus(device, password);
@@ -60,6 +60,7 @@ export default function PasswordActions({ device, password, onClose }) {
     function choose(verb) {
         setProblem(null);
         if (verb === 'freeze' || verb === 'unfreeze') change.run(verb);
+        else if (elsewhere[verb]) elsewhere[verb]();
         else setStep(verb);
     }
 
@@ -76,7 +77,6 @@ export default function PasswordActions({ device, password, onClose }) {
             <Notice text={problem} />
             {step === 'choose' && <RowGroup>{verbsFor(password, now).map(drawAction)}</RowGroup>}
             {step === 'rename' && <Rename password={password} onDone={onClose} />}
-            {step === 'extend' && <ExtendPin password={password} onDone={onClose} />}
             {step === 'revoke' && (
                 <>
                     <Text>This PIN stops working once the lock confirms it. You cannot bring it back.</Text>

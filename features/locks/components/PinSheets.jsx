@@ -1,12 +1,13 @@
 import { useSelector } from 'react-redux';
 
+import ExtendPin from './ExtendPin.jsx';
 import FreezeSeveral from './FreezeSeveral.jsx';
 import GuestPinSheet from './GuestPinSheet.jsx';
 import PasswordActions from './PasswordActions.jsx';
 import PinReveal from './PinReveal.jsx';
 import { selectPasswords } from '../selectors.js';
 
-export default function PinSheets({ device, sheets: { form, sheet, close } }) {
+export default function PinSheets({ device, sheets: { form, sheet, open, close } }) {
     const passwords = useSelector((state) => selectPasswords(state, device.id));
     const password = passwords?.find(({ id }) => id === sheet.id);
 
@@ -15,5 +16,10 @@ export default function PinSheets({ device, sheets: { form, sheet, close } }) {
         return <PinReveal device={device} password={password} pin={sheet.pin} onClose={close} />;
     if (sheet.name === 'several') return <FreezeSeveral verb={sheet.verb} passwords={passwords} onClose={close} />;
     if (!password?.live) return null;
-    return <PasswordActions device={device} password={password} onClose={close} />;
+    if (sheet.name === 'extend') return <ExtendPin password={password} onClose={close} />;
+
+    const elsewhere = {
+        extend: () => open({ ...sheet, name: 'extend' }),
+    };
+    return <PasswordActions device={device} password={password} elsewhere={elsewhere} onClose={close} />;
 }

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { nextOpening } from '../../../functions/shared/locks.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
+import { onReturnToApp } from '../../../services/appState.js';
 import { selectLive } from '../../../services/connection.js';
 import { passwordStatus } from '../utils/passwordStatus.js';
 
@@ -21,6 +22,7 @@ export function usePinClock(passwords) {
         const timer = setTimeout(() => setNow(Date.now()), Math.min(dueAt - Date.now(), LONGEST_WAIT_MS));
         return () => clearTimeout(timer);
     }, [now, dueAt]);
+    useEffect(() => onReturnToApp(() => setNow(Date.now())), []);
     return now;
 }
 

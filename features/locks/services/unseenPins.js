@@ -4,6 +4,7 @@
  */
 import { HOUR_MS } from '../../../functions/shared/time.js';
 import { newId } from '../../../services/ids.js';
+import { logFailure } from '../../../services/log.js';
 import { platform } from '../../../services/platform.js';
 import { selectUid } from '../../../services/session.js';
 import { selectDevice, selectDevicesUpdatedAt } from '../../devices/slice.js';
@@ -32,11 +33,12 @@ const write = (unseen) =>
  */
 const change = (store, next) =>
     inTurn(async () => {
-        const stored = await read().catch(() => null);
+        const stored = await read().catch(logFailure('reading unseen guest PINs', null));
         if (!selectUid(store.getState())) return;
         const unseen = next({ ...stored, ...selectUnseenPins(store.getState()) });
         store.dispatch(unseenPinsChanged(unseen));
-        if (stored && JSON.stringify(stored) !== JSON.stringify(unseen)) await write(unseen).catch(() => {});
+        if (stored && JSON.stringify(stored) !== JSON.stringify(unseen))
+            await write(unseen).catch(logFailure('keeping unseen guest PINs'));
     });
 
 const forgetWhere = (store, isUnwanted) =>

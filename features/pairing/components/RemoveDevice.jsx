@@ -78,7 +78,11 @@ function RemoveSheet({ device, onClose }) {
 
     return (
         <Sheet open title={`Remove ${device.name}?`} onClose={onClose}>
-            {guestNames ? <WorkingPins device={device} names={guestNames} revoked={revoked} /> : <Consequences device={device} />}
+            {guestNames ? (
+                <WorkingPins device={device} names={guestNames} revoked={revoked} />
+            ) : (
+                <Consequences device={device} />
+            )}
             {mayEngineBeCut(device) && (
                 <Notice
                     title="The engine may still be cut"
@@ -87,7 +91,12 @@ function RemoveSheet({ device, onClose }) {
             )}
             <Notice text={problem} />
             {guestNames && !revoked && (
-                <Button kind="caution" title="Revoke PINs, then remove" busy={revocation.busy} onPress={revocation.run} />
+                <Button
+                    kind="caution"
+                    title="Revoke PINs, then remove"
+                    busy={revocation.busy}
+                    onPress={revocation.run}
+                />
             )}
             <Button
                 kind="caution"

@@ -6,9 +6,9 @@ import { announceOwner, notePinsErased } from './handOver.js';
 import { applyPinReport, desiredPins, mentionsPins, workingPinNames } from './pinSync.js';
 import { summaryOf, tablePath, updateLock } from './pinTable.js';
 import { refuseUnlock } from './unlockRequests.js';
-import { emit } from '../notifications/emit.js';
 import { idSchema } from '../../shared/fields.js';
 import { LOCK_KINDS, MAX_GUEST_PINS, pinLengthOf } from '../../shared/locks.js';
+import { emit } from '../notifications/emit.js';
 
 /**
  * The fields of `device.lock`, of which a lock from format 1 lacks those marked with a star:

@@ -78,7 +78,8 @@ const moveSeveralTo = (state, schema = SEVERAL) => ({
     reads,
     async run(tx, { deviceId, passwordIds }, caller) {
         const [device, pins] = await ownLockAndPins(tx, caller, deviceId);
-        const moves = ({ id, asked }) => (passwordIds?.includes(id) ?? true) && ![state, 'revoked'].includes(asked.state);
+        const moves = ({ id, asked }) =>
+            (passwordIds?.includes(id) ?? true) && ![state, 'revoked'].includes(asked.state);
         const moved = pins.map((pin) => (moves(pin) ? askLock(tx, device, pin, state) : pin));
         await savePins(tx, device, moved);
     },

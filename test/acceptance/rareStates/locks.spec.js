@@ -46,7 +46,7 @@ test('PINs that start later, have expired, or were refused while on show', async
     await app.sees('Expired');
     await app.look('guest-pins-dated', app.text(/^Past$/));
     await app.tap(startsWith(LEFT_GUEST));
-    await expect(app.button(/^(Rename|Freeze|Revoke)$/)).toHaveText([/Rename/, /Revoke/]);
+    await expect(app.button(/^(Rename|Extend|Freeze|Revoke)$/)).toHaveText([/Rename/, /Extend/, /Revoke/]);
     await app.look('guest-pin-expired');
     await app.tap('Close');
 
