@@ -1,0 +1,117 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { openPhone, pass, visit } from './savedPhone.jsx';
+import { sealWith } from '../../support/sosClient.js';
+import keys from '../saved/keys.json';
+import phones from '../saved/phones.json';
+
+const { uid, devices, contacts, guestPins, safetyPin, duressPin } = keys.accounts.furnished;
+
+const textOf = (node) => (typeof node === 'string' ? node : node.children.map(textOf).join(''));
+
+/** The words on the screen in front, in reading order and split by bars. */
+const shown = () => screen.getAllByText(/\S/).map(textOf).join(' | ');
+
+function expectShown(...phrases) {
+    const words = shown();
+    for (const phrase of phrases) expect(words).toMatch(phrase);
+}
+
+async function press(words) {
+    fireEvent.press(screen.getAllByText(words).at(-1));
+    await pass(600);
+}
+
+function agree(action, input) {
+    if (action === 'sos.report') return { status: input.status, texts: {} };
+    return action === 'sos.recordEvidence' ? { storagePath: `${input.id}.${input.format}` } : {};
+}
+
+const inputsOf = (phone, wanted) =>
+    phone.calls.filter(({ action }) => action.endsWith(wanted)).map(({ input }) => input);
+
+test('with no network, it opens on its unsent SOS, and shows every card, alarm, PIN, log, trip and clip', async () => {
+    const phone = await openPhone('furnished');
+    expectShown('Unsent', /1 on this phone only.*1 on this phone only/);
+
+    await visit('/');
+    expectShown(...Object.values(devices).map(({ name }) => name), '2 alarms', 'last updated');
+    await visit('/contacts');
+    expectShown(...Object.values(contacts).map(({ name }) => name));
+    await visit('/media');
+    expectShown('2 items');
+    expect(screen.getByLabelText(/^Clip, 0:15, Compound camera/)).toBeTruthy();
+    await visit('/alarm');
+    expectShown(/Kitchen gas.*dismissed.*Hall smoke.*dismissed/);
+    await visit('/activity');
+    expectShown('Smoke alarm', 'TEST', 'Lock jammed', 'Time to check in', 'Low battery', 'Back to normal');
+    await visit('/check-in');
+    expectShown('Driving home from Ikeja');
+
+    await visit(`/lock/${devices.backDoor.id}`);
+    const STATUSES = {
+        ...{ active: 'Active', frozen: 'Frozen', expired: 'Expired', upcoming: 'Starts', pendingSync: 'Pending' },
+        ...{ syncFailed: 'Sync failed', refused: 'Sync failed', revokeUnconfirmed: 'Revoked, not confirmed' },
+    };
+    const rowOf = ([key, status]) => new RegExp(`${guestPins[key].name} \\| ([^|]*\\| ){0,2}${status}`);
+    expectShown('Locked', ...Object.entries(STATUSES).map(rowOf));
+    await press('Access log');
+    expectShown('Chidi', 'Tunde', 'Fingerprint', 'Card', 'clock was wrong', /(Refused.*){5}/);
+
+    await visit(`/vehicle/${devices.corolla.id}`);
+    await press('Trips');
+    expectShown(/14:13.*4\skm.*11:06.*4\skm/);
+    await press('Geofences');
+    expectShown('Office');
+    await visit(`/vehicle/${devices.hilux.id}`);
+    expectShown('Engine is cut');
+
+    expect([...phone.files.keys()]).toEqual(Object.keys(phones.furnished.files));
+    // Both alarms had been dismissed.
+    expect(phone.localNotifications.show).not.toHaveBeenCalledWith(expect.objectContaining({ urgent: true }));
+});
+
+test('back online, it is still signed in, and sends its two SOSes, their evidence and its Dismiss', async () => {
+    const phone = await openPhone('furnished');
+    const pins = JSON.parse(phones.furnished.keychain.safetyPin);
+    await phone.goOnline(agree);
+    await pass(3000);
+
+    const [, claims] = phone.calls[0].authorization.split('.');
+    expect(JSON.parse(Buffer.from(claims, 'base64url')).sub).toBe(uid);
+    const reportThatIs = (wanted) => inputsOf(phone, 'sos.report').findLast(({ status }) => status === wanted);
+    const [ended, active] = ['ended', 'active'].map(reportThatIs);
+    expect(ended).toMatchObject({ seal: sealWith(pins, duressPin, ended.id), fixes: [{ lat: 6.4541 }] });
+    const queued = Object.entries(phones.furnished.files).filter(([path]) => path.startsWith('evidenceQueue/'));
+    const uploaded = [...phone.mediaStore.files].map(([name, bytes]) => [`evidenceQueue/${name}`, bytes.length]);
+    expect(uploaded.sort()).toEqual(queued);
+    expect(inputsOf(phone, 'markSeen')).toMatchObject([{ dismissed: true }]);
+
+    // The keychain still checks the PIN, with no help from the server.
+    await press('End SOS');
+    fireEvent.changeText(screen.getByLabelText('Safety PIN'), safetyPin);
+    await pass(1000);
+    expect(reportThatIs('ended')).toMatchObject({ id: active.id, seal: sealWith(pins, safetyPin, active.id) });
+    expect(inputsOf(phone, 'confirmPin')).toEqual([]);
+});
+
+test('an IP camera’s recorder gets the password from the keychain', async () => {
+    const phone = await openPhone('furnished');
+    const refusal = { status: 401, headers: new Map([['www-authenticate', 'mediamtx']]), text: async () => '' };
+    phone.answerOthers = jest.fn(async () => refusal);
+    await phone.goOnline(agree);
+    await visit(`/camera/${devices.compoundCamera.id}`);
+    const { username, password } = devices.compoundCamera.logins.recorder;
+    const sent = phone.answerOthers.mock.calls.map(([, { headers }]) => headers?.Authorization);
+    expect(sent).toContain(`Basic ${btoa(`${username}:${password}`)}`);
+});
+
+test('the phone of an account with no safety PIN opens on its devices', async () => {
+    await openPhone('noPin');
+    expectShown(/Shop door.*Locked/, /Shop gas.*Normal/, 'Okada');
+});
+
+test('a phone that had not given the PIN still asks for it', async () => {
+    await openPhone('untrusted');
+    expect(screen.getByLabelText('Safety PIN')).toBeTruthy();
+});
