@@ -1,6 +1,5 @@
 import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
-import { getFirestore } from 'firebase-admin/firestore';
 import { onRequest } from 'firebase-functions/https';
 import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
@@ -13,6 +12,7 @@ import { runAction } from './services/guard.js';
 import { addressOf, bearerOf, callable, jsonHandler, route, withOrWithoutName } from './services/http.js';
 import { runJob, sweep } from './services/jobs.js';
 import { withSafeLog } from './services/log.js';
+import { QUEUES } from './services/queues.js';
 import { declaredSecrets, REGION, warmInstances } from './services/settings.js';
 import { createStore } from './services/store.js';
 
@@ -26,13 +26,7 @@ let connected;
 
 /** The store and Auth of the project that this process runs in. */
 export function firebaseServices() {
-    if (!connected) {
-        const app = initializeApp();
-        const db = getFirestore(app);
-        db.settings({ ignoreUndefinedProperties: true });
-        connected = { store: createStore(db), auth: getAuth(app) };
-    }
-    return connected;
+    return (connected ??= { store: createStore(), auth: getAuth(initializeApp()) });
 }
 
 export function functionsOf(server) {
@@ -42,6 +36,7 @@ export function functionsOf(server) {
         runAction(server, actions, { idToken: bearerOf(request), claims, data });
     const serveDevices = jsonHandler((request) => route(server, server.deviceRoutes, request));
     const servePage = withSafeLog('SOS page', (request, response) => serveSosPage(server, request, response));
+    const runTimer = withSafeLog('timer', ({ data }) => runJob(server, data));
 
     return {
         requestCode: callable(plain, (data, request) => requestCode(server, data, addressOf(request))),
@@ -53,10 +48,7 @@ export function functionsOf(server) {
             withOrWithoutName('device', serveDevices),
         ),
         s: onRequest(plain, withOrWithoutName('s', servePage)),
-        timer: onTaskDispatched(
-            plain,
-            withSafeLog('timer', ({ data }) => runJob(server, data)),
-        ),
+        ...Object.fromEntries(QUEUES.map((queue) => [queue, onTaskDispatched(plain, runTimer)])),
         sweep: onSchedule(
             { ...plain, schedule: 'every 1 minutes' },
             withSafeLog('sweep', () => sweep(server)),

@@ -9,9 +9,11 @@ export const createServer = (services) => ({
     ...services,
     actions: merged('actions'),
     sosActions: merged('sosActions'),
-    tasks: { ...outboxTasks, ...merged('tasks') },
+    tasks: { ...outboxTasks, ...merged('tasks'), ...merged('upkeepTasks') },
+    upkeepTasks: merged('upkeepTasks'),
+    neverSetAside: joined('neverSetAside'),
     messages: merged('messages'),
     deviceRoutes: joined('deviceRoutes'),
     deviceFamilies: joined('deviceFamily'),
-    expiring: ['rateLimits', 'receipts', ...joined('expiring')],
+    expiring: ['jobs', 'rateLimits', 'receipts', ...joined('expiring')],
 });

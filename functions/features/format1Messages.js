@@ -46,7 +46,10 @@ const CONTACT_TEXT_HOLDS = {
 /** An alarm that is over becomes a quiet note to its owner, and a neighbour hears nothing of it. */
 async function alarmWords(tx, ownerId, old, { sender = '', hazard, event }) {
     const devices = await tx.list(userPath(ownerId, 'devices'));
-    const stands = ({ detector }) => detector?.status === 'alarm' && detector.alarmSince <= old.queuedAt;
+    const stands = ({ kind, detector }) =>
+        kind === `${hazard.toLowerCase()}Detector` &&
+        detector.status === 'alarm' &&
+        detector.alarmSince <= old.queuedAt;
     if (devices.some(stands)) return old;
     if (old.to) return null;
     const earlier = `Earlier ${hazard.toLowerCase()}`;

@@ -1,22 +1,30 @@
 import { isDeepStrictEqual } from 'node:util';
 
 import { queueMessage } from './outbox.js';
+import { queueFor, URGENT_QUEUE } from './queues.js';
+import { MINUTE_MS } from '../shared/time.js';
 
-const jobPath = (type, key) => `jobs/${type}:${key}`;
+const SWEEP_EVERY_MS = MINUTE_MS;
+
+export const jobPath = (type, key) => `jobs/${type}:${key}`;
 
 /**
- * One atomic change. Reads take no locks; the commit fails if a document that was read and then written has changed
- * meanwhile, and the work runs again. So the work must not touch the outside world, or change what it read in place.
+ * One atomic change. Reads take no locks. The commit fails if any document that was read has changed meanwhile, and the
+ * work runs again. So the work must not touch the outside world, or change what it read in place.
  */
 export class Transaction {
     followUps = [];
     /** The tries of messages that this transaction begins, each a `{ message, delivery }`. */
     tries = [];
+    /** The timers of an earlier request that this one sets again. See `resumeFrom`. */
+    resumedTimers = [];
 
     #reads = new Map();
     #seen = new Map();
     #written = new Map();
+    #checked = new Set();
     #batch = null;
+    #resumePath = null;
 
     /** It takes the `assumed` records as read. */
     constructor(server, assumed = []) {
@@ -26,7 +34,16 @@ export class Transaction {
     }
 
     /** Reads that start together, as under `Promise.all`, share one round trip. */
-    async get(path) {
+    get(path) {
+        this.#checked.add(path);
+        return this.peek(path);
+    }
+
+    /**
+     * As `get`, but the commit does not check the document unless it is written. A check is billed as a write, and fails
+     * often on a busy document, so this is for one that may be a moment out of date without harm.
+     */
+    async peek(path) {
         if (!this.#written.has(path) && !this.#seen.has(path)) {
             if (!this.#reads.has(path)) this.#reads.set(path, this.#joinBatch(path));
             await this.#reads.get(path);
@@ -34,10 +51,11 @@ export class Transaction {
         return this.current(path);
     }
 
-    /** The stored documents that match. Guards none that another writer adds: see `serialiseOn`. */
-    async list(collection, options) {
+    /** The stored documents that match, which are checked unless `peek` is set. For one that is added, see `serialiseOn`. */
+    async list(collection, { peek = false, ...options } = {}) {
         const records = await this.server.store.query(collection, options);
         this.#remember(records);
+        if (!peek) for (const { path } of records) this.#checked.add(path);
         return records.map(({ path }) => this.current(path)).filter(Boolean);
     }
 
@@ -68,8 +86,9 @@ export class Transaction {
     }
 
     /** Stores a deadline for the task `type`. The same `key` again moves it. */
-    schedule({ type, key, at, ownerId, payload = {} }) {
-        this.set(jobPath(type, key), { type, key, ownerId, payload, dueAt: at });
+    schedule({ type, key, at, ownerId, payload = {}, upkeep }) {
+        const queue = queueFor(this.server, { type, key, upkeep });
+        this.set(jobPath(type, key), { type, key, ownerId, payload, dueAt: at, queue });
     }
 
     unschedule(type, key) {
@@ -86,6 +105,32 @@ export class Transaction {
         this.followUps.push(work);
     }
 
+    /**
+     * The server may die between a commit and its messages. So a change that has urgent work to do at once notes its
+     * timers as `timersAtRisk` in the document at `path`, and the sender's next request, which may be a retry, sets them
+     * again. The document must be read or written by the end of the work.
+     */
+    resumeFrom(path) {
+        this.#resumePath = path;
+    }
+
+    /** `transact` calls this once the work is done. */
+    finish() {
+        if (!this.#resumePath || !this.current(this.#resumePath)) return;
+        const earlier = this.#seen.get(this.#resumePath)?.data?.timersAtRisk ?? [];
+        this.resumedTimers = earlier.filter(({ dueAt }) => dueAt > this.now - SWEEP_EVERY_MS);
+
+        const urgent = this.deadlines().filter(({ queue }) => queue === URGENT_QUEUE);
+        const isAtRisk = urgent.some((deadline) => deadline.dueAt <= this.now || this.isTrying(deadline));
+        const { timersAtRisk, ...rest } = this.current(this.#resumePath);
+        this.set(this.#resumePath, isAtRisk ? { ...rest, timersAtRisk: urgent } : rest);
+    }
+
+    /** Whether this job is a message that goes out with this commit. */
+    isTrying({ key }) {
+        return this.tries.some(({ message }) => message.id === key);
+    }
+
     getJob(type, key) {
         return this.get(jobPath(type, key));
     }
@@ -96,16 +141,20 @@ export class Transaction {
         return records.some(({ path, data }) => !isDeepStrictEqual(data, this.#seen.get(path).data));
     }
 
+    /** What the store commits: each change, and an `isCheck` for each document that was only read. Empty if no change. */
     writes() {
-        return [...this.#written]
-            .map(([path, data]) => ({ path, data, seen: this.#seen.get(path) }))
-            .filter(({ data, seen }) => !seen || !isDeepStrictEqual(seen.data, data));
+        const read = [...this.#checked].filter((path) => this.#seen.has(path));
+        const writes = [...new Set([...this.#written.keys(), ...read])].map((path) => {
+            const [data, seen] = [this.current(path), this.#seen.get(path)];
+            return { path, data, seen, isCheck: Boolean(seen) && isDeepStrictEqual(seen.data, data) };
+        });
+        return writes.every(({ isCheck }) => isCheck) ? [] : writes;
     }
 
-    /** The `{ type, key, dueAt }` of each job that this transaction stores. */
+    /** The `{ type, key, dueAt, queue }` of each job that this transaction stores to be run. */
     deadlines() {
-        const jobs = [...this.#written].filter(([path, job]) => job && path.startsWith('jobs/'));
-        return jobs.map(([, { type, key, dueAt }]) => ({ type, key, dueAt }));
+        const jobs = [...this.#written].filter(([path, job]) => job?.dueAt && path.startsWith('jobs/'));
+        return jobs.map(([, { type, key, dueAt, queue }]) => ({ type, key, dueAt, queue }));
     }
 
     #joinBatch(path) {

@@ -60,7 +60,9 @@ export async function askProvider(server, channel, letter) {
             await server[channel].send(letter);
             return 'accepted';
         } catch (error) {
-            logFailure(`${channel} provider`)(error);
+            logFailure(`${channel} provider`, {
+                sent: [letter.title, letter.body, ...Object.values(letter.data ?? {})],
+            })(error);
             return GAVE_UP_WAITING.includes(error?.name) ? 'unanswered' : 'refused';
         }
     };

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
+import { logFailure } from './log.js';
 import { vaultPath } from './privatePaths.js';
 import { parseOrRefuse, Refusal } from './refusal.js';
 import { transact } from './transact.js';
 import { CALL_LIMIT_MS } from '../shared/calls.js';
 import { idSchema } from '../shared/fields.js';
-import { DAY_MS } from '../shared/time.js';
+import { DAY_MS, SECOND_MS } from '../shared/time.js';
+import { withTimeLimit } from '../shared/timeLimit.js';
 
 const RECEIPT_KEPT_MS = DAY_MS;
+const AUTH_LIMIT_MS = SECOND_MS;
 const BAD_TOKEN = /^auth\/(argument-error|id-token-|invalid-id-token|invalid-uid|user-)/;
 
 const callSchema = z.object({
@@ -22,12 +25,21 @@ const signedOut = () => new Refusal('signedOut', 'Sign in again to continue.', {
 const untrusted = () =>
     new Refusal('untrustedPhone', 'Give your safety PIN on this phone first.', { status: 'permission-denied' });
 
-async function identify(server, idToken) {
+/**
+ * The callable has checked the signature of the token whose `claims` it gives. Auth adds only whether an operator has
+ * since disabled or deleted the user, and the vault knows which phones have signed out. So a call goes ahead without Auth.
+ */
+async function identify(server, idToken, claims) {
+    const verified = server.auth.verifyIdToken(idToken, true);
+    const canGoAhead = Boolean(claims?.uid && claims.phoneId);
     try {
-        return await server.auth.verifyIdToken(idToken, true);
+        return await (canGoAhead ? withTimeLimit(verified, AUTH_LIMIT_MS) : verified);
     } catch (error) {
+        if (BAD_TOKEN.test(error.code)) throw signedOut();
         // An outage of Auth must not read as "signed out".
-        throw BAD_TOKEN.test(error.code) ? signedOut() : error;
+        if (!canGoAhead) throw error;
+        logFailure('Firebase Auth, so a call went ahead without it')(error);
+        return claims;
     }
 }
 
@@ -55,6 +67,7 @@ async function runAs(server, actions, { identity, claims, data }) {
         if (!vault?.phones[phoneId]) throw signedOut();
         const trusted = vault.phones[phoneId].trusted === true;
         if (!trusted && !action.evenUntrusted) throw untrusted();
+        if (receiptPath) tx.resumeFrom(receiptPath);
         if (receipt) return receipt.result;
 
         const result = (await action.run(tx, input, { uid, phoneId, trusted, vault, callId: call.id })) ?? {};
@@ -79,6 +92,6 @@ async function runAs(server, actions, { identity, claims, data }) {
 export async function runAction(server, actions, { idToken, claims, data }) {
     if (!idToken) throw signedOut();
     // Asking Auth is a round trip, so reads start meanwhile from the token's `claims`. Its refusal overrides any other.
-    const identity = identify(server, idToken);
+    const identity = identify(server, idToken, claims);
     return runAs(server, actions, { identity, claims, data }).finally(() => identity);
 }

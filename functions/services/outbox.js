@@ -5,7 +5,8 @@
  * - `queuedAt` is when it was stored, and `giveUpAt` when its retries stop;
  * - `deliveries` are the recipients who are not done with yet (see `outboxRules.js`).
  *
- * A type is `{ compose, onOutcomes, giveUpMs }`, and each of its functions gets `{ ownerId, about, queuedAt }`:
+ * A type is `{ compose, onOutcomes, giveUpMs, upkeep }`. The retries of one that is `upkeep` stay out of the urgent
+ * queue. The `message` that its functions get is `{ ownerId, about, queuedAt }`:
  * - `compose(tx, message, recipient)` is asked at every try, and only reads. It gives null if the message no longer
  *   holds, or else its words: `{ body }` for a text, and `{ tag, title, body, data, urgent }` for a push.
  * - `onOutcomes(tx, message, outcomes)` hears a list of `{ recipient, outcome, words }`.
@@ -29,7 +30,8 @@ const GIVE_UP_MS = DAY_MS;
 function saveMessage(tx, { ownerId, ...payload }) {
     if (payload.deliveries.length === 0) return tx.unschedule(MESSAGE_TASK, payload.id);
     const at = Math.min(...payload.deliveries.map(({ dueAt }) => dueAt));
-    tx.schedule({ type: MESSAGE_TASK, key: payload.id, at, ownerId, payload });
+    const { upkeep } = tx.server.messages[payload.type];
+    tx.schedule({ type: MESSAGE_TASK, key: payload.id, at, ownerId, payload, upkeep });
 }
 
 /** Begins a try for each delivery that is due. `delivery.js` carries them out once `tx` has committed. */

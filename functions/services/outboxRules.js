@@ -28,13 +28,12 @@ export const newDelivery = (recipient, number, now) => ({
     unanswered: [],
 });
 
-export const beginTry = (delivery, now) => ({
-    ...delivery,
-    status: 'sending',
-    dueAt: now + TRY_LASTS_MS,
-    tries: delivery.tries + 1,
-    cutShort: delivery.cutShort + (delivery.status === 'sending' ? 1 : 0),
-});
+/** Each crash doubles the wait for the next try, so that one which follows every send cannot flood anybody. */
+export function beginTry(delivery, now) {
+    const cutShort = delivery.cutShort + (delivery.status === 'sending' ? 1 : 0);
+    const dueAt = now + TRY_LASTS_MS * 2 ** cutShort;
+    return { ...delivery, status: 'sending', dueAt, tries: delivery.tries + 1, cutShort };
+}
 
 function pauseAfter({ tries, unanswered }) {
     const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** (tries - 1), LONGEST_RETRY_MS);

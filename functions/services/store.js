@@ -1,8 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { FieldPath, FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+
+import { FirestoreConnection } from './FirestoreConnection.js';
 
 const CONFLICTS = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS, GrpcStatus.NOT_FOUND, GrpcStatus.ABORTED];
+
+// Firestore checks the precondition of a write that changes nothing, but keeps the version and wakes no listener.
+const NO_CHANGE = { noSuchField: FieldValue.delete() };
 
 const toRecord = (snapshot) => ({
     path: snapshot.ref.path,
@@ -12,50 +17,61 @@ const toRecord = (snapshot) => ({
 
 function changedFields(before, after) {
     const names = Object.keys({ ...before, ...after }).filter((name) => !isDeepStrictEqual(before[name], after[name]));
-    return Object.fromEntries(
-        names.map((name) => [name, after[name] === undefined ? FieldValue.delete() : after[name]]),
-    );
+    const changes = names.map((name) => [name, after[name] === undefined ? FieldValue.delete() : after[name]]);
+    return changes.length > 0 ? Object.fromEntries(changes) : NO_CHANGE;
 }
 
-/** The server's only door to Firestore. A record is `{ path, data, version }`, with null data where there is none. */
-export function createStore(db) {
-    function addWrite(batch, { path, data, seen }) {
+async function commit(db, writes) {
+    const batch = db.batch();
+    for (const { path, data, seen } of writes) {
         const ref = db.doc(path);
-        const unchanged = seen?.data ? { lastUpdateTime: seen.version } : {};
-        if (!data) batch.delete(ref, unchanged);
+        const asSeen = seen && (seen.data ? { lastUpdateTime: seen.version } : { exists: false });
+        if (!data) batch.delete(ref, asSeen);
         else if (!seen) batch.set(ref, data);
         else if (!seen.data) batch.create(ref, data);
-        else batch.update(ref, changedFields(seen.data, data), unchanged);
+        else batch.update(ref, changedFields(seen.data, data), asSeen);
     }
+    try {
+        await batch.commit();
+        return true;
+    } catch (error) {
+        if (CONFLICTS.includes(error.code)) return false;
+        throw error;
+    }
+}
 
+async function query(db, collection, { where = [], orderBy, after, limit, group = false } = {}) {
+    let asked = group ? db.collectionGroup(collection) : db.collection(collection);
+    for (const filter of where) asked = asked.where(...filter);
+    if (orderBy) asked = asked.orderBy(...orderBy);
+    if (after) {
+        const values = orderBy ? [after.data[orderBy[0]]] : [];
+        asked = asked.orderBy(FieldPath.documentId(), orderBy?.[1]).startAfter(...values, db.doc(after.path));
+    }
+    if (limit) asked = asked.limit(limit);
+    return (await asked.get()).docs.map(toRecord);
+}
+
+const read = async (db, paths) => (await db.getAll(...paths.map((path) => db.doc(path)))).map(toRecord);
+
+/** The server's only door to Firestore. A record is `{ path, data, version }`, with null data where there is none. */
+export function createStore(firestore) {
+    const connection = new FirestoreConnection(firestore);
     return {
-        read: async (paths) => (await db.getAll(...paths.map((path) => db.doc(path)))).map(toRecord),
+        read: (paths) => connection.ask((db) => read(db, paths)),
 
-        /** `where` is a list of `[field, operator, value]`; `group` searches every collection of that name. */
-        async query(collection, { where = [], orderBy, limit, group = false } = {}) {
-            let query = group ? db.collectionGroup(collection) : db.collection(collection);
-            for (const filter of where) query = query.where(...filter);
-            if (orderBy) query = query.orderBy(...orderBy);
-            if (limit) query = query.limit(limit);
-            return (await query.get()).docs.map(toRecord);
-        },
+        /**
+         * `where` is a list of `[field, operator, value]`, and `group` searches every collection of that name. `after`
+         * is the last record of the page before.
+         */
+        query: (collection, options) => connection.ask((db) => query(db, collection, options)),
 
-        /** All or nothing. False when a document has changed since it was `seen`. */
-        async commit(writes) {
-            const batch = db.batch();
-            for (const write of writes) addWrite(batch, write);
-            try {
-                await batch.commit();
-                return true;
-            } catch (error) {
-                if (CONFLICTS.includes(error.code)) return false;
-                throw error;
-            }
-        },
+        /** Applies every `{ path, data, seen }` or none. False when a document has changed since it was `seen`. */
+        commit: (writes) => connection.ask((db) => commit(db, writes)),
 
         watch: (path, onRecord, onError) =>
-            db.doc(path).onSnapshot((snapshot) => onRecord(toRecord(snapshot)), onError),
+            connection.watch((db) => db.doc(path).onSnapshot((snapshot) => onRecord(toRecord(snapshot)), onError)),
 
-        removeTree: (path) => db.recursiveDelete(db.doc(path)),
+        removeTree: (path) => connection.db.recursiveDelete(connection.db.doc(path)),
     };
 }

@@ -3,13 +3,17 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { draftTry, sendDraft } from './delivery.js';
 import { logFailure } from './log.js';
 import { recordAnswers, recordAnswersAlone } from './outbox.js';
+import { setTimer } from './queues.js';
 import { Refusal } from './refusal.js';
 import { Transaction } from './Transaction.js';
 import { SECOND_MS } from '../shared/time.js';
+import { withTimeLimit } from '../shared/timeLimit.js';
 
 const MAX_TRIES = 25;
 const BACKOFF_STEP_MS = 20;
 const WORDS_STAY_FRESH_MS = 2 * SECOND_MS;
+// Long enough to hear that a connection timed out, which is a refusal, and so earns the message more tries.
+const LATE_ANSWER_WAIT_MS = 10 * SECOND_MS;
 
 const draftAll = (tx, tries) => Promise.all(tries.map((each) => draftTry(tx, each)));
 
@@ -23,25 +27,28 @@ function record(server, answers) {
 }
 
 /** Sends every message of a commit at once, and records all their answers in one transaction. */
-async function deliver({ server, now, tries }, drafted) {
+async function deliver({ server, now, tries }, drafted, awaitsLateAnswers) {
     if (tries.length === 0) return;
     let drafts = await drafted;
     if (server.clock.now() - now > WORDS_STAY_FRESH_MS) drafts = await draftAll(new Transaction(server), tries);
     const answers = await Promise.all(drafts.map((draft) => sendDraft(server, draft)));
     await record(server, answers);
-    for (const { late } of answers) late?.then((answer) => record(server, [answer]));
+
+    const recorded = Promise.all(answers.map(({ late }) => late?.then((answer) => record(server, [answer]))));
+    // An answer that is later still is recorded too, as long as the instance lives.
+    if (awaitsLateAnswers) await Promise.allSettled([withTimeLimit(recorded, LATE_ANSWER_WAIT_MS)]);
 }
 
-/** A message that is being tried needs no timer until its answer is recorded. The sweep makes good one that fails. */
-function setTimers(tx) {
-    const untried = tx.deadlines().filter(({ key }) => !tx.tries.some(({ message }) => message.id === key));
-    return untried.map(({ dueAt, ...job }) => tx.server.timers.at(dueAt, job).catch(logFailure(job.type)));
-}
+/** Each job is stored, so the sweep makes good a timer that could not be set. */
+const setTimers = (server, deadlines) =>
+    Promise.all(deadlines.map((each) => setTimer(server, each).catch(logFailure(`timer for ${each.type}`))));
 
 /** Null if the work failed on `assumed` records, or on reads from either side of another's commit. */
 async function attempt(tx, work, assumed) {
     try {
-        return { result: await work(tx) };
+        const result = await work(tx);
+        tx.finish();
+        return { result };
     } catch (error) {
         if (assumed.length > 0) return null;
         if (error instanceof Refusal || !(await tx.isOutOfDate())) throw error;
@@ -61,16 +68,27 @@ async function commit(tx, assumed) {
  * nothing. One that it returns is thrown after the commit, so that a failure counter holds.
  *
  * Records from an earlier read may be `assumed`, which saves reading them. If one is stale, the work runs again.
+ * Work that nobody is waiting for may say that it `awaitsLateAnswers` from providers, since an instance may be paused
+ * as soon as it has replied.
  */
-export async function transact(server, work, { assumed = [] } = {}) {
+export async function transact(server, work, { assumed = [], awaitsLateAnswers = false } = {}) {
     for (let tries = 1; tries <= MAX_TRIES; tries++) {
         const tx = new Transaction(server, assumed);
         const done = await attempt(tx, work, assumed);
+        // The commit erases the note of these timers, so they must not wait for it.
+        const resumed = setTimers(server, tx.resumedTimers);
         const committed = done && commit(tx, assumed);
         // Messages are worded and addressed while the commit is in flight, which saves an alarm one round trip.
         const drafted = done && draftAll(tx, tx.tries);
         if (await committed) {
-            await Promise.all([deliver(tx, drafted), ...setTimers(tx), ...tx.followUps.map((followUp) => followUp())]);
+            // A message that is being tried needs no timer until its answer is recorded.
+            const deadlines = tx.deadlines().filter((deadline) => !tx.isTrying(deadline));
+            await Promise.all([
+                deliver(tx, drafted, awaitsLateAnswers),
+                setTimers(server, deadlines),
+                resumed,
+                ...tx.followUps.map((followUp) => followUp()),
+            ]);
             if (done.result instanceof Refusal) throw done.result;
             return done.result;
         }

@@ -21,23 +21,30 @@ if (!to) throw new Error('Set MAIGADI_CONTRACT_PHONE to a number of yours, which
 if (push && !token) throw new Error('Set MAIGADI_CONTRACT_PUSH_TOKEN to the push token of a phone of yours.');
 
 const inTime = (call) => withTimeLimit(call, PROVIDER_LIMIT_MS);
-const isRefusal = (error) => error.name !== 'TimeoutError';
+const isRefusal = (error) => !['TimeoutError', 'AbortError'].includes(error.name);
+const send = (provider, message) => provider.send({ idempotencyKey: randomUUID(), ...message });
 
 test('the module exports all three providers', () => assert.deepEqual(missing, []));
 
 describe('sms', { skip: !sms }, () => {
     test('accepts a full-length text with a link, within the server’s time limit', async () => {
         const body = 'Maigadi test, not an SOS. 6.52440,3.37920 https://example.com/s/'.padEnd(160, 'x');
-        await assert.doesNotReject(inTime(sms.send({ to, body })));
+        await assert.doesNotReject(inTime(send(sms, { to, body })));
     });
 
     test('accepts five texts at once, as an SOS sends them', async () => {
-        const texts = [1, 2, 3, 4, 5].map((count) => sms.send({ to, body: `Maigadi test ${count} of 5.` }));
+        const texts = [1, 2, 3, 4, 5].map((count) => send(sms, { to, body: `Maigadi test ${count} of 5.` }));
         await assert.doesNotReject(inTime(Promise.all(texts)));
     });
 
+    test('accepts a repeated key, if it says that it is idempotent', { skip: !sms?.idempotent }, async () => {
+        const text = { to, body: 'Maigadi test. This must arrive only once.', idempotencyKey: randomUUID() };
+        await assert.doesNotReject(inTime(send(sms, text)));
+        await assert.doesNotReject(inTime(send(sms, text)));
+    });
+
     test('rejects a text that it cannot send, so that Maigadi never calls it sent', async () => {
-        await assert.rejects(inTime(sms.send({ to: 'not a number', body: 'Maigadi test.' })), isRefusal);
+        await assert.rejects(inTime(send(sms, { to: 'not a number', body: 'Maigadi test.' })), isRefusal);
     });
 });
 
@@ -46,16 +53,16 @@ describe('push', { skip: !push }, () => {
 
     test('accepts an urgent and an ordinary message, within the server’s time limit', async () => {
         for (const urgent of [true, false]) {
-            await assert.doesNotReject(inTime(push.send({ ...message, tokens: [token], urgent })));
+            await assert.doesNotReject(inTime(send(push, { ...message, tokens: [token], urgent })));
         }
     });
 
     test('one dead token does not fail the message for the owner’s other phones', async () => {
-        await assert.doesNotReject(inTime(push.send({ ...message, tokens: ['not a token', token], urgent: false })));
+        await assert.doesNotReject(inTime(send(push, { ...message, tokens: ['not a token', token], urgent: false })));
     });
 
     test('rejects when no phone can be reached, so that an alarm goes by text', async () => {
-        await assert.rejects(inTime(push.send({ ...message, tokens: ['not a token'], urgent: true })), isRefusal);
+        await assert.rejects(inTime(send(push, { ...message, tokens: ['not a token'], urgent: true })), isRefusal);
     });
 });
 

@@ -7,6 +7,7 @@ import { after, test } from 'node:test';
 import { promisify } from 'node:util';
 
 import { LOOPBACK_ENV } from '../../dev/launcher/environment.js';
+import { QUEUES } from '../../functions/services/queues.js';
 
 const RUNNING = {
     FUNCTION_TARGET: 'owner',
@@ -50,7 +51,7 @@ function load(settings, providers) {
 test('a copy of functions/ installs, and loads as a deploy loads it, with no secret', async () => {
     assert.equal(existsSync(join(cwd, 'node_modules/expo')), false, 'the app’s packages are absent');
     const names = (await load({})).stdout.trim().split(' ');
-    assert.deepEqual(names, ['device', 'owner', 'requestCode', 's', 'sos', 'sweep', 'timer', 'verifyCode']);
+    assert.deepEqual(names, ['device', 'owner', 'requestCode', 's', 'sos', 'sweep', ...QUEUES, 'verifyCode']);
 });
 
 test('it gets only the versions that the project has locked', () => {

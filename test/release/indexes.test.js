@@ -3,11 +3,12 @@ import { test } from 'node:test';
 
 import { createServer } from '../../functions/createServer.js';
 import { sweep } from '../../functions/services/jobs.js';
+import { createMemoryStore } from '../faults/world/memoryStore.js';
 import { missingIndex, serverQuery } from '../support/indexes.js';
 
 test('every query of the sweep has its index', async () => {
     const queries = [];
-    const store = { query: async (...query) => queries.push(serverQuery(...query)) && [] };
+    const store = { ...createMemoryStore(), query: async (...query) => queries.push(serverQuery(...query)) && [] };
     const server = createServer({ store, clock: Date });
     await sweep(server);
     assert.ok(queries.length > server.expiring.length);

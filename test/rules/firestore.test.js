@@ -41,6 +41,7 @@ const SERVER_ONLY = [
         'rateLimits',
         'shareLinks',
         'signInCodes',
+        'upgrades',
     ]),
     `${USER}/unlisted/one`,
 ];

@@ -19,6 +19,8 @@ export const account = {
     },
     // On the warm function, since a phone that lacks the PIN's hashes needs it to end an SOS.
     sosActions: { 'sos.confirmPin': confirmSafetyPin },
-    tasks: { [ERASE_TASK]: eraseAccount },
+    upkeepTasks: { [ERASE_TASK]: eraseAccount },
+    // A deletion has to finish, however long the media store is down.
+    neverSetAside: [ERASE_TASK],
     expiring: ['signInCodes'],
 };

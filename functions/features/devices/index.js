@@ -22,12 +22,14 @@ const post = (path, handle) => ({
 
 export const devices = {
     actions: { 'devices.lookUp': lookUp, 'devices.claim': claim, 'devices.remove': remove },
-    tasks: {
-        'devices.answerDue': answerDue,
+    tasks: { 'devices.answerDue': answerDue },
+    upkeepTasks: {
         [HEARTBEAT_TASK]: heartbeatDue,
         [GROUP_TASK]: groupDue,
         [PURGE_TASK]: purgeDevice,
     },
+    // Without its timer, no device of a group would ever show as offline.
+    neverSetAside: [GROUP_TASK],
     deviceRoutes: [post(/^\/v1\/hello$/, hello), post(/^\/v1\/sync$/, sync)],
     expiring: ['announcements'],
 };

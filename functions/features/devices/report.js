@@ -38,6 +38,7 @@ export const reportSchema = (server, kind) => (schemas[kind] ??= buildSchema(fam
 
 /** Applies one parsed report, from our protocol or an adapter, and gives the device as it then stands. */
 export async function applyReport(tx, device, report) {
+    tx.resumeFrom(devicePath(device));
     const { seq, state, acks } = report;
     const boot = report.boot + (device.bootOffset ?? 0);
     const fresh = comesAfter({ boot, seq }, device.lastReport);

@@ -10,6 +10,7 @@ import { createHash } from 'node:crypto';
 
 import { callFamilies } from './families.js';
 import { findDevice, scheduleForDevice, updateDevice } from './records.js';
+import { jobPath } from '../../services/Transaction.js';
 import { SECOND_MS } from '../../shared/time.js';
 
 export const HEARTBEAT_TASK = 'devices.heartbeatDue';
@@ -42,7 +43,7 @@ export function watchForSilence(tx, device) {
 
 async function joinGroup(tx, device) {
     const { silenceGroup, silenceDueAt } = noteDeadline(tx, device);
-    const groupDueAt = (await tx.getJob(GROUP_TASK, silenceGroup))?.dueAt ?? Infinity;
+    const groupDueAt = (await tx.peek(jobPath(GROUP_TASK, silenceGroup)))?.dueAt ?? Infinity;
     // A timer that is overdue may be failing, or may be running on a list that lacks this device.
     if (groupDueAt <= tx.now) setOwnTimer(tx, device);
     else if (silenceDueAt < groupDueAt) setGroupTimer(tx, silenceGroup, silenceDueAt);
@@ -63,7 +64,7 @@ export async function groupDue(tx, { group }) {
             ['silenceGroup', '==', group],
             ['silenceDueAt', operator, tx.now + GRACE_MS],
         ];
-        return tx.list('devices', { group: true, where, orderBy: ['silenceDueAt'], limit });
+        return tx.list('devices', { group: true, peek: true, where, orderBy: ['silenceDueAt'], limit });
     }
     // In this order, a device that reports between the two queries is found by both, and never by neither.
     const late = await soonest('<=', DEVICES_AT_ONCE);

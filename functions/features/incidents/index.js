@@ -8,7 +8,8 @@ import { DEVICE_KINDS } from '../../shared/devices.js';
 export const incidents = {
     actions: incidentActions,
     messages: { [ALERT_MESSAGE]: alertMessage },
-    tasks: { [DUE_TASK]: onDue, [ERASE_TASK]: eraseForDevice, ...format1Tasks },
+    tasks: { [DUE_TASK]: onDue, ...format1Tasks },
+    upkeepTasks: { [ERASE_TASK]: eraseForDevice },
     deviceFamily: { kinds: Object.keys(DEVICE_KINDS), onRemove: onDeviceRemoved },
     expiring: ['incidents'],
 };

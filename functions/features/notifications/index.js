@@ -31,7 +31,8 @@ export const notifications = {
         'notifications.testPush': testPush,
     },
     messages: { [EVENT_MESSAGE]: eventMessage, [OUTAGE_MESSAGE]: outageMessage, [TEST_MESSAGE]: testMessage },
-    tasks: { [OUTAGE_TASK]: outageDue, [QUIET_OVER_TASK]: quietOver, 'notifications.testDue': testDue },
+    tasks: { 'notifications.testDue': testDue },
+    upkeepTasks: { [OUTAGE_TASK]: outageDue, [QUIET_OVER_TASK]: quietOver },
     deviceFamily: {
         kinds: Object.keys(DEVICE_KINDS),
         onClaim: (tx, device) => updateDevice(tx, device, { notices: NOTHING_TOLD }),

@@ -101,7 +101,10 @@ async function reviewArea(tx, { ownerId, area, waitMs }, devices) {
 }
 
 export async function outageDue(tx, { ownerId }) {
-    const [devices, user] = await Promise.all([tx.list(userPath(ownerId, 'devices')), tx.get(userPath(ownerId))]);
+    const [devices, user] = await Promise.all([
+        tx.list(userPath(ownerId, 'devices'), { peek: true }),
+        tx.get(userPath(ownerId)),
+    ]);
     if (!user) return;
     for (const area of OUTAGE_AREAS) {
         const waitMs = area === 'home' ? (user.outageWaitHours ?? 0) * HOUR_MS : 0;

@@ -27,11 +27,13 @@ export const sos = {
     tasks: {
         'sos.countdownDue': countdownDue,
         'sos.silenceDue': silenceDue,
+        'sos.warningDue': warningDue,
+        'sos.checkInDue': checkInDue,
+    },
+    upkeepTasks: {
         [EVIDENCE_TASK]: evidenceDue,
         'sos.deletionDue': deletionDue,
-        'sos.warningDue': warningDue,
         'sos.threatOver': threatOver,
-        'sos.checkInDue': checkInDue,
     },
     messages: {
         'sos.alert': alertMessage,

@@ -80,12 +80,12 @@ export const home = {
     commitIgnoresARace: {
         check: 'pinAgrees',
         file: 'functions/services/transact.js',
-        swap: ['store.commit(writes)', 'store.commit(writes.map(({ path, data }) => ({ path, data })))'],
+        swap: ['store.commit(writes)', 'store.commit(writes.map(({ seen, ...write }) => write))'],
     },
     taskThrows: {
         check: 'noError',
         file: 'functions/services/jobs.js',
-        swap: ['!job || ', ''],
+        swap: ['job?.dueAt', 'job.dueAt'],
     },
 };
 

@@ -9,6 +9,26 @@ export const sos = {
         file: 'features/sos/services/reporter.js',
         swap: ["error.reason === 'noContacts'", 'true'],
     },
+    alertOutlivesItsSos: {
+        check: 'messageTrue',
+        file: 'functions/features/sos/session/contactTexts.js',
+        swap: ["return session?.status === 'active' ?", 'return session ?'],
+    },
+    endedTextFollowsAWarning: {
+        check: 'messageTrue',
+        file: 'functions/features/sos/session/contactTexts.js',
+        swap: ['isFirstText ? standing : null', '{ body: endedText(facts, tx.now) }'],
+    },
+    testTextFollowsAnSos: {
+        check: 'messageTrue',
+        file: 'functions/features/contacts/drill.js',
+        swap: [' || alertedSince(news, vault, phone)', ''],
+    },
+    noAnswerCountsAsARefusal: {
+        check: 'notFlooded',
+        file: 'functions/services/delivery.js',
+        swap: ["{ answer: 'unanswered', late }", "{ answer: 'refused' }"],
+    },
     locationOutlivesAnSos: {
         check: 'sosStops',
         file: 'features/sos/services/locator.js',

@@ -1,4 +1,5 @@
 import { MESSAGE_TASK } from '../../../functions/services/outbox.js';
+import { vaultPath } from '../../../functions/services/privatePaths.js';
 import { HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
 
 const CLEAR_FOR_MS = 5 * MINUTE_MS;
@@ -18,6 +19,10 @@ const CLAIMS = [
     [/Not monitored since/, ({ devices }, body) => devices.some(({ name, online }) => !online && body.includes(name))],
     [/needs help|is still on/, ({ sosSessions }) => sosSessions.some(({ status }) => status !== 'ended')],
     [/^Past SOS|SOS from .* ended.* Please check on them/, (stored) => !isSosActive(stored)],
+    [/STILL ACTIVE/, isSosActive],
+    [/^TEST, no emergency|^TEST only/, (stored) => !isSosActive(stored) && !stored.threat],
+    [/Please check on them/, ({ threat }) => !threat],
+    [/warning was real/, ({ threat }) => threat],
     [/or your contacts will be texted/, checkInIs('reminded')],
     [/missed a .*check-in/, checkInIs('missed')],
 ];
@@ -55,16 +60,21 @@ export function messages({ time, providers, events, owner, check }) {
         spell.since = detector.alarmSince;
     }
 
+    function noteChange(change) {
+        const last = Object.assign(history.at(-1), { until: time.now() });
+        history.push({ until: Infinity, stored: { ...last.stored, ...change } });
+    }
+
     function onChange(path, data) {
         for (const delivery of data?.type === MESSAGE_TASK ? data.payload.deliveries : []) {
             cutShort.set(`${data.key}-${delivery.number}`, delivery.cutShort);
         }
+        if (path === vaultPath(owner.uid)) noteChange({ threat: data?.threat });
         const [, collection, id] = watched.exec(path) ?? [];
         if (!collection) return;
         if (data?.detector) noteSpell(data);
-        const last = Object.assign(history.at(-1), { until: time.now() });
-        const documents = [...last.stored[collection].filter((other) => other.id !== id), ...(data ? [data] : [])];
-        history.push({ until: Infinity, stored: { ...last.stored, [collection]: documents } });
+        const others = history.at(-1).stored[collection].filter((other) => other.id !== id);
+        noteChange({ [collection]: data ? [...others, data] : others });
     }
     events.on('write', onChange).on('delete', onChange);
 
@@ -86,6 +96,10 @@ export function messages({ time, providers, events, owner, check }) {
             copies <= MOST_COPIES + cutShort.get(idempotencyKey),
             `${to} has ${copies} copies: ${body}`,
         );
+
+        const link = /needs help.*(http\S+)$/.exec(body)?.[1];
+        const repeat = link && recent.find((other) => other.body.includes('needs help') && other.body.endsWith(link));
+        if (repeat) check('notFlooded', repeat.idempotencyKey === idempotencyKey, `${to} was alerted again: ${body}`);
 
         for (const { what, most, perSpell, counts } of LIMITS.filter((limit) => limit.counts(message))) {
             const alike = recent.filter((other) => counts(other) && kindIn(other.body) === kindIn(body));

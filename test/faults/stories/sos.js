@@ -7,8 +7,8 @@ import { sealWith } from '../../support/sosClient.js';
 import { switchOnPhone } from '../world/phone.js';
 
 const FIX_EVERY_TICKS = 5;
-// An SOS that ends while another is active, or under duress, is told without its link, whose page would say "ended".
-const TOLD_WITHOUT_LINK = /STILL ACTIVE|ended under threat/;
+// A text leaves the link out if the SOS has been deleted, or if its page would say "ended" while there is still danger.
+const TOLD_WITHOUT_LINK = /STILL ACTIVE|ended under threat|Someone ended an SOS|^Past SOS(?!.*http)/;
 
 // Each position is one step further north, so that its latitude tells when it was truly taken.
 const latOf = (step) => 6 + step / 1000;
@@ -101,6 +101,7 @@ export function sos(world) {
         if (!phone.isOn) return;
         if (weather.strikes('clockWrong', 'phone')) phone.jump(weather.clockErrorMs() + time.now() - phone.now());
         if (weather.strikes('appKilled', 'phone')) phone.kill();
+        if (!underway() && dice.chance(0.5)) owner.tap('contacts.drill');
         if (!dice.chance(0.4)) return;
         if (!underway()) act(begin);
         else if (underway().status === 'active') act(dice.pick([end, end, endElsewhere]));

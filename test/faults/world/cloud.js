@@ -31,7 +31,7 @@ export function createCloud({ dice, time, weather, providers, events, fail }) {
     async function commit(writes, cause) {
         if (weather.strikes('commitStalls', cause.name)) await time.sleep(dice.between(0, LONGEST_STALL_MS));
         const committed = await store.commit(writes);
-        for (const { path, data } of committed ? writes : []) {
+        for (const { path, data } of committed ? writes.filter(({ isCheck }) => !isCheck) : []) {
             everWritten.add(path);
             events.emit(data ? 'write' : 'delete', path, data, cause);
         }

@@ -41,25 +41,28 @@ export function createMemoryStore() {
         queueMicrotask(() => watchers.has(watcher) && watcher.onRecord(record));
     }
 
-    const conflicts = ({ path, data, seen }) =>
-        seen && (data || seen.data) && documents.get(path)?.version !== seen.version;
+    const conflicts = ({ path, seen }) => seen && documents.get(path)?.version !== seen.version;
 
     return {
         read: async (paths) => paths.map(recordOf),
 
-        async query(collection, { where = [], orderBy: [field, direction] = [], limit, group = false } = {}) {
+        async query(collection, { where = [], orderBy: [field, direction] = [], after, limit, group = false } = {}) {
             const matches = (data) =>
                 (!field || field in data) && where.every(([name, is, value]) => OPERATORS[is](data[name], value));
-            const found = [...documents]
+            const order = (one, other) =>
+                (direction === 'desc' ? -1 : 1) *
+                (compare(one.data[field], other.data[field]) || compare(one.path, other.path));
+            return [...documents]
                 .filter(([path, { data }]) => isIn(path, collection, group) && matches(data))
                 .map(([path]) => recordOf(path))
-                .sort((one, other) => compare(one.data[field], other.data[field]) || compare(one.path, other.path));
-            return (direction === 'desc' ? found.reverse() : found).slice(0, limit);
+                .filter((record) => !after || order(record, after) > 0)
+                .sort(order)
+                .slice(0, limit);
         },
 
         async commit(writes) {
             if (writes.some(conflicts)) return false;
-            for (const { path, data } of writes) put(path, data);
+            for (const { path, data, isCheck } of writes) if (!isCheck) put(path, data);
             return true;
         },
 

@@ -1,5 +1,8 @@
 import { InjectedFault } from './weather.js';
 import { PROVIDER_LIMIT_MS } from '../../../functions/services/providers.js';
+import { SECOND_MS } from '../../../functions/shared/time.js';
+
+const SLUGGISH_ANSWER_SEC = [6, 25, 60, 600];
 
 /** Auth, SMS, push and the media store, with what each holds. `events` hears each message as it is "sent". */
 export function createProviders({ dice, time, weather, events, note }) {
@@ -15,12 +18,16 @@ export function createProviders({ dice, time, weather, events, note }) {
             act(...values);
         };
 
-    const sender = (channel) =>
-        flaky(channel, (message) => {
+    /** A gateway that is sluggish sends each message as usual, but for a while answers only after the server's limit. */
+    const sender = (channel) => async (message) => {
+        const isSluggish = weather.holds('gatewaySluggish', `${channel} gateway`);
+        await flaky(channel, () => {
             note(`${channel} to ${message.to}`, message.body);
             sent.push({ ...message, channel, at: time.now() });
             events.emit('sent', sent.at(-1));
-        });
+        })();
+        if (isSluggish) await time.sleep(dice.pick(SLUGGISH_ANSWER_SEC) * SECOND_MS);
+    };
 
     function put(path, bytes) {
         note('media store takes', path);

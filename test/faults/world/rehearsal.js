@@ -17,7 +17,9 @@ export async function rehearse({ time, providers }, { documents, textsGo, handle
 
     async function commit(writes) {
         const committed = await store.commit(writes);
-        for (const { path, data } of writes.filter((write) => committed && write.path.startsWith('users/'))) {
+        for (const { path, data } of writes.filter(
+            (write) => committed && !write.isCheck && write.path.startsWith('users/'),
+        )) {
             first[path] ??= data;
             last[path] = data;
         }

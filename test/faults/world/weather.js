@@ -11,6 +11,7 @@ export const WORST_ODDS = {
     providerDown: 0.3,
     providerRefuses: 0.5,
     providerSlow: 0.4,
+    gatewaySluggish: 0.15,
     timerLost: 0.8,
     timerDoubled: 0.5,
     timerLate: 0.5,

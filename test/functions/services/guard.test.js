@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
+import { runAction } from '../../../functions/services/guard.js';
 import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { newNumber } from '../../support/numbers.js';
+import { newSosHousehold } from '../../support/sosHousehold.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const world = await startTestServer();
@@ -26,6 +28,31 @@ test('every action refuses a missing, junk or deleted user’s token', async () 
             }
         }
     }
+});
+
+const AUTH_OUTAGES = {
+    'refuses connections': () => Promise.reject(Object.assign(new Error('Down'), { code: 'app/network-error' })),
+    'does not answer': () => new Promise(() => {}),
+};
+for (const [name, verifyIdToken] of Object.entries(AUTH_OUTAGES)) {
+    test(`while Auth ${name}, an SOS goes out, but not from a signed-out phone or a junk token`, async (t) => {
+        const [home, gone] = [await newSosHousehold(world), await newSosHousehold(world)];
+        await gone.call('account.signOut');
+        const { auth } = world.server;
+        t.after(() => (world.server.auth = auth));
+        t.mock.method(process.stderr, 'write', () => true);
+        world.server.auth = { verifyIdToken };
+
+        await home.newSos().report();
+        await assert.rejects(gone.newSos().report(), { reason: 'signedOut' });
+        await assert.rejects(world.call('sos', { action: 'sos.report', id: randomUUID() }, 'junk'), { status: 401 });
+        assert.deepEqual([home.texts().length, gone.texts().length], [1, 0]);
+    });
+}
+
+test('a junk token is refused even where the callable lets it through, as the Functions emulator does', async () => {
+    const request = { idToken: 'junk', claims: {}, data: { action: 'sos.report', id: randomUUID() } };
+    await assert.rejects(runAction(world.server, world.server.sosActions, request), { reason: 'signedOut' });
 });
 
 test('a retry with the same id changes nothing', async () => {

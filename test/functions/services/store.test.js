@@ -36,6 +36,9 @@ function keepsTheContract(store) {
     test('a commit changes nothing if what it saw has since been made, changed or deleted', async () => {
         const races = [
             [null, { n: 2 }, { n: 3 }],
+            [null, { n: 2 }, null],
+            [{ n: 1 }, { n: 2 }, { n: 1 }],
+            [{ n: 1 }, null, { n: 1 }],
             [{ n: 1 }, { n: 2 }, { n: 3 }],
             [{ n: 1 }, { n: 2 }, null],
             [{ n: 1 }, null, { n: 3 }],
@@ -52,6 +55,21 @@ function keepsTheContract(store) {
             assert.equal(await store.commit(writes), false);
             assert.deepEqual(await dataOf('race/a', 'race/b'), [meanwhile, null]);
         }
+    });
+
+    test('checking that a document is as it was seen does not change its version', async () => {
+        await put({ 'check/a': { n: 1 } });
+        const records = await store.read(['check/a', 'check/none']);
+        assert.ok(await store.commit(records.map((seen) => ({ ...seen, seen, isCheck: true }))));
+        assert.deepEqual(await store.read(['check/a', 'check/none']), records);
+    });
+
+    test('a page begins just after the last one, among equal values too', async () => {
+        await put({ 'pages/a': { at: 1 }, 'pages/b': { at: 1 }, 'pages/c': { at: 1 }, 'pages/d': { at: 0 } });
+        const after = await see('pages/b');
+        assert.deepEqual(await found('pages', { after }), ['pages/c', 'pages/d']);
+        assert.deepEqual(await found('pages', { after, orderBy: ['at'], group: true }), ['pages/c']);
+        assert.deepEqual(await found('pages', { after, orderBy: ['at', 'desc'] }), ['pages/a', 'pages/d']);
     });
 
     test('a query filters, orders and limits one collection or a group', async () => {

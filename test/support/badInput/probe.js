@@ -42,7 +42,10 @@ export function createProbe(world) {
         async commit(writes) {
             touched.push(...writes.map(({ path }) => path));
             const unseen = writes.filter(({ seen }) => !seen).map(({ path }) => path);
-            overwritten.push(...(await store.read(unseen)), ...writes.flatMap(({ seen }) => seen ?? []));
+            overwritten.push(
+                ...(await store.read(unseen)),
+                ...writes.flatMap(({ seen, isCheck }) => (isCheck ? [] : (seen ?? []))),
+            );
             return store.commit(writes);
         },
     };

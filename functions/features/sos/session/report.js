@@ -76,6 +76,7 @@ export const report = {
 
     async run(tx, input, caller) {
         const session = await sessionFor(tx, input, caller);
+        tx.resumeFrom(senderPath({ userId: caller.uid, id: input.id }));
         const underThreat = takeDuress(tx, input, caller);
         // Another phone may have ended it first, and the contacts must still hear of the threat.
         if (underThreat && (!session || session.status === 'ended')) await warnIfUnderThreat(tx, caller.uid, true);
