@@ -57,7 +57,7 @@ service cloud.firestore {
 
             match /{collection}/{id} {
                 allow read: if isOwner(uid)
-                    && collection in ['devices', 'activity', 'incidents', 'contacts', 'checkIns', 'phones', 'sosSessions'];
+                    && collection in ['devices', 'activity', 'incidents', 'contacts', 'checkIns', 'keyHolders', 'phones', 'sosSessions'];
             }
 
             match /devices/{deviceId}/{collection}/{id} {

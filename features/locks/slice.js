@@ -11,6 +11,17 @@ export const locksSlice = createDeviceCache('locks', MAX_CACHED_LOCKS);
 export const { received: lockReceived } = locksSlice.actions;
 export const { selectKept: selectKeptLock } = locksSlice.selectors;
 
+/** The people whom the owner has named, as `functions/features/locks/keyHolders.js` describes them. */
+export const keyHoldersSlice = createSlice({
+    name: 'keyHolders',
+    initialState: { list: [] },
+    reducers: { keyHoldersReceived: (_state, { payload: list }) => ({ list }) },
+    selectors: { selectKeyHolders: (state) => state.list },
+});
+
+export const { keyHoldersReceived } = keyHoldersSlice.actions;
+export const { selectKeyHolders } = keyHoldersSlice.selectors;
+
 /**
  * The last freeze or revoke that this phone tried on each password, as `{ verb, follows, taken, problem }`. `follows`
  * is the time of the request that it replaces. It is not stored, since a call does not outlive the app.

@@ -1,6 +1,6 @@
 import { DAY_MS, HOUR_MS, lagosDayStart } from '../../functions/shared/time.js';
 import { expect, test } from '../support/fixtures.js';
-import { addActivePin, GUEST, openLock, opens, startPin, startsWith } from '../support/lockSteps.js';
+import { addActivePin, GUEST, openLock, opens, pushTitles, startPin, startsWith } from '../support/lockSteps.js';
 
 test('a one-time PIN, a night shift, an extension and a trip', async ({ app, addDevice }) => {
     await app.page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -26,8 +26,7 @@ test('a one-time PIN, a night shift, an extension and a trip', async ({ app, add
     await app.tap('Done');
 
     const guardOpens = async (days, hour) =>
-        (await lock.change({ keypad: '771204', clock: lagosDayStart(Date.now()) + days * DAY_MS + hour * HOUR_MS }))
-            .opened;
+        (await lock.change({ keypad: '771204', clock: lagosDayStart(Date.now()) + days * DAY_MS + hour * HOUR_MS })).opened;
     await lock.change({ internet: false });
     expect(await opens(lock, '905172')).toBe(true);
     for (const powered of [false, true]) await lock.change({ powered });
@@ -55,4 +54,42 @@ test('a one-time PIN, a night shift, an extension and a trip', async ({ app, add
     expect([await guardOpens(2, 3), await opens(lock, '048213')]).toEqual([false, false]);
     for (const name of ['Unfreeze several', 'Unfreeze 2 PINs']) await app.tap(name);
     await expect(app.button(startsWith(GUEST))).toContainText('Active');
+
+    await app.tap('Access log', 'tab');
+    for (const reason of ['Outside its weekly hours', 'It had been used', 'The lock had lost the time']) await app.sees(reason);
+});
+
+test('a finger is named from the log, and the owner hears who came in', async ({ app, addDevice, phone }) => {
+    const lock = await openLock({ app, addDevice });
+    await addActivePin(app, 'Ngozi', '048213');
+    await app.tap(/^Ngozi/);
+    await app.tap('Arrival alerts');
+    await app.tap('Tell me when Ngozi comes in', 'switch');
+    await app.tap('Save');
+    await app.sees('You are told when they come in.');
+
+    for (const key of [{ fingerprint: 1 }, { card: 1 }]) await lock.change(key);
+    await app.tap('Access log', 'tab');
+    await app.tap(/^Fingerprint.*Tap to say whose/);
+    await app.type('Name', 'Ada');
+    await app.look('key-holder-new');
+    await app.tap('Tell me when Ada comes in', 'switch');
+    await app.tap(/^Tell me if Ada has not/, 'switch');
+    await app.type('Expected by', '4pm');
+    await app.look('key-holder-expected', app.text('if Ada has not opened the door between 10:00 and 16:00'));
+    await app.tap('Save');
+    await app.tap(/^Card.*Tap to say whose/);
+    await app.tap('Ada');
+    await expect(app.button(/^Ada.*Accepted/)).toHaveCount(2);
+
+    for (const key of [{ fingerprint: 2 }, { card: 1 }, { keypad: '048213' }]) await lock.change(key);
+    const arrivals = async () => (await pushTitles(phone)).filter((title) => title.endsWith('came in'));
+    await expect.poll(arrivals).toEqual(['Ada came in', 'Ngozi came in']);
+    await app.look('access-log-named');
+    await app.tap('Overview', 'tab');
+    await app.look('lock-people', app.text('Expected by 16:00 Monday to Friday.'));
+    await app.tap(/^Ada.*Last came in at/);
+    await app.look('key-holder-keys', app.text('Forget only takes the name off'));
+    await app.tap(/^Forget the card/);
+    await expect(app.button(/^Forget the/)).toHaveCount(1);
 });

@@ -124,6 +124,7 @@ test('4. Sync failure', async ({ app, addDevice, phone }) => {
     await lock.change({ ackDelaySec: 0 });
     await expect(app.button(startsWith(LOCK))).toContainText('A guest PIN is ready to share');
     await expect(app.button(startsWith(LOCK))).not.toContainText('may still open');
+    await expect.poll(() => pushTitles(phone)).toContain('The guest PIN is ready');
     await app.tap(startsWith(LOCK));
     await app.sees(/^Active$/);
     await app.tap('Show PIN once');

@@ -1,4 +1,5 @@
 import { alarms } from './stories/alarms.js';
+import { arrivals } from './stories/arrivals.js';
 import { checkIns } from './stories/checkIns.js';
 import { deletion } from './stories/deletion.js';
 import { duress } from './stories/duress.js';
@@ -16,7 +17,7 @@ import { traccarCuts } from './stories/traccarCuts.js';
  * which waits while any story `isBusy()`, and is skipped after the account's deletion unless it `outlivesAccount`.
  */
 export const SCENARIOS = [
-    { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins] },
+    { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins, arrivals] },
     { name: 'wavering', stormMin: 25, stories: [alarms, hookAlarms, neighbour] },
     { name: 'road', stormMin: 4, stories: [engineCuts, traccarCuts, sparePhone] },
     { name: 'sos', stormMin: 5, stories: [sos, duress, evidence] },

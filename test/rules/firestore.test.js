@@ -23,7 +23,7 @@ const under = (parent, collections) => collections.map((name) => `${parent}${nam
 const OWNER_READS = [
     USER,
     DEVICE,
-    ...under(`${USER}/`, ['activity', 'incidents', 'contacts', 'checkIns', 'phones', 'sosSessions']),
+    ...under(`${USER}/`, ['activity', 'incidents', 'contacts', 'checkIns', 'keyHolders', 'phones', 'sosSessions']),
     ...under(`${DEVICE}/`, ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands']),
     ...under(`${USER}/sosSessions/one/`, ['trail', 'evidence']),
 ];

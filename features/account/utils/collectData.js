@@ -7,6 +7,7 @@ export const OWNER_COLLECTIONS = {
     incidents: [],
     contacts: [],
     checkIns: [],
+    keyHolders: [],
     phones: [],
     sosSessions: ['trail', 'evidence'],
 };

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import LogEntry, { METHOD_TITLES } from './LogEntry.jsx';
+import LogEntry from './LogEntry.jsx';
 import Button from '../../../components/Button.jsx';
 import Chips from '../../../components/Chips.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
@@ -13,10 +13,11 @@ import { lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectOffline } from '../../../services/connection.js';
 import { useAccessLog } from '../hooks/useAccessLog.js';
+import { METHOD_TITLES } from '../utils/keyWords.js';
 
 const FILTERS = { all: 'All', ...METHOD_TITLES };
 
-export default function AccessLog({ device }) {
+export default function AccessLog({ device, onName }) {
     const now = useNow();
     const offline = useSelector(selectOffline);
     const [filter, setFilter] = useState('all');
@@ -44,7 +45,7 @@ export default function AccessLog({ device }) {
                         {events
                             .filter(({ at }) => lagosDayStart(at) === day)
                             .map((event) => (
-                                <LogEntry key={event.id} event={event} />
+                                <LogEntry key={event.id} event={event} onName={onName} />
                             ))}
                     </RowGroup>
                 </Section>

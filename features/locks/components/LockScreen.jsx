@@ -4,6 +4,8 @@ import { useStore } from 'react-redux';
 
 import AccessLog from './AccessLog.jsx';
 import HandOverNotices from './HandOverNotices.jsx';
+import KeyHolders from './KeyHolders.jsx';
+import KeyHolderSheet from './KeyHolderSheet.jsx';
 import Passwords from './Passwords.jsx';
 import PinSheets from './PinSheets.jsx';
 import Button from '../../../components/Button.jsx';
@@ -16,6 +18,7 @@ import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
 import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
 import { deviceRoute } from '../../devices/utils/describe.js';
+import { useKeyHolderForm } from '../hooks/useKeyHolderForm.js';
 import { usePinSheets } from '../hooks/usePinSheets.js';
 import { followLock } from '../services/followLock.js';
 import { boltIcon, JAM_ADVICE, lockStatus } from '../utils/lockStatus.js';
@@ -33,7 +36,7 @@ function RefusedUnlock({ at }) {
     );
 }
 
-function Overview({ device, openSheet }) {
+function Overview({ device, openSheet, openHolder }) {
     const { bolt, refusedUnlock } = device.lock;
     return (
         <>
@@ -42,6 +45,7 @@ function Overview({ device, openSheet }) {
             {refusedUnlock && <RefusedUnlock at={refusedUnlock.at} />}
             <HandOverNotices device={device} />
             <Passwords device={device} openSheet={openSheet} />
+<KeyHolders device={device} onOpen={openHolder} />
             <Notice
                 tone="neutral"
                 icon="door"
@@ -55,6 +59,7 @@ function OpenLock({ device, renderLive }) {
     const { id, ownerId } = device;
     const store = useStore();
     const sheets = usePinSheets(device);
+    const holderForm = useKeyHolderForm();
     const [tab, setTab] = useState('overview');
     useEffect(() => followLock({ id, ownerId }, store), [id, ownerId, store]);
 
@@ -67,10 +72,11 @@ function OpenLock({ device, renderLive }) {
             {() => (
                 <>
                     <Segments tabs label="Lock" options={tabs} value={tab} onChange={setTab} />
-                    {tab === 'overview' && <Overview device={device} openSheet={sheets.open} />}
+                    {tab === 'overview' && <Overview device={device} openSheet={sheets.open} openHolder={holderForm.openFor} />}
                     {tab === 'live' && renderLive(device)}
-                    {tab === 'log' && <AccessLog device={device} />}
-                    <PinSheets device={device} sheets={sheets} />
+                    {tab === 'log' && <AccessLog device={device} onName={holderForm.openFor} />}
+                    <PinSheets device={device} sheets={sheets} openHolder={holderForm.openFor} />
+{holderForm.isOpen && <KeyHolderSheet form={holderForm} />}
                 </>
             )}
         </DeviceScreen>

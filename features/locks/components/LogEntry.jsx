@@ -1,31 +1,43 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import Row from '../../../components/rows/Row.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
+import { holderOf, keyOfEntry } from '../../../functions/shared/keyHolders.js';
 import { lagosClock } from '../../../functions/shared/time.js';
+import { selectKeyHolders } from '../slice.js';
+import { METHOD_ICONS, METHOD_TITLES } from '../utils/keyWords.js';
 
-export const METHOD_TITLES = { guestPin: 'Guest PIN', pin: 'PIN', card: 'Card', fingerprint: 'Fingerprint' };
+const REASONS = new Map([
+    ['frozen', 'It was frozen'],
+    ['used', 'It had been used already'],
+    ['outsideDates', 'Outside its dates'],
+    ['outsideHours', 'Outside its weekly hours'],
+    ['clockUnset', 'The lock had lost the time'],
+    ['jammed', 'The bolt was jammed'],
+]);
 
-const METHOD_ICONS = {
-    fingerprint: 'fingerprint',
-    pin: 'dialpad',
-    card: 'credit-card-wireless-outline',
-    guestPin: 'account-key-outline',
-};
-
-export default memo(function LogEntry({ event: { method, result, guestName, at, clockWrong } }) {
+/** `onName(key)` is called when the owner taps a fingerprint, card or household PIN that the lock has identified. */
+export default memo(function LogEntry({ event, onName }) {
+    const { method, result, reason, guestName, at, clockWrong } = event;
     const accepted = result === 'success';
-    const details = [guestName && METHOD_TITLES[method], clockWrong && 'The lock’s clock was wrong'];
+    const key = method === 'guestPin' ? null : keyOfEntry(event);
+    const name = useSelector((state) => guestName ?? holderOf(selectKeyHolders(state), key)?.name);
+    const details = [
+        name ? METHOD_TITLES[method] : key && 'Tap to say whose it is',
+        REASONS.get(reason) ?? (clockWrong && 'The lock’s clock was wrong'),
+    ];
     return (
         <Row
             accessible
             icon={METHOD_ICONS[method]}
             tone={accepted ? 'accent' : 'caution'}
-            title={guestName ?? METHOD_TITLES[method]}
+            title={name ?? METHOD_TITLES[method]}
             detail={details.filter(Boolean).join(' · ')}
+            onPress={key ? () => onName(key) : undefined}
         >
             <View style={styles.outcome}>
                 {accepted ? <Status tone="neutral" words="Accepted" /> : <Status tone="caution" words="Refused" />}

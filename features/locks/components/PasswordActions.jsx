@@ -24,6 +24,7 @@ const renameSchema = z.object({ name: nameSchema });
 const ACTIONS = {
     rename: { icon: 'pencil-outline', title: 'Rename' },
     extend: { icon: 'calendar-plus', title: 'Extend' },
+    alerts: { icon: 'bell-outline', title: 'Arrival alerts' },
     freeze: { icon: 'snowflake', title: 'Freeze' },
     unfreeze: { icon: 'snowflake-off', title: 'Unfreeze' },
     revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke' },

@@ -5,9 +5,10 @@ import FreezeSeveral from './FreezeSeveral.jsx';
 import GuestPinSheet from './GuestPinSheet.jsx';
 import PasswordActions from './PasswordActions.jsx';
 import PinReveal from './PinReveal.jsx';
+import { keyOfPassword } from '../../../functions/shared/keyHolders.js';
 import { selectPasswords } from '../selectors.js';
 
-export default function PinSheets({ device, sheets: { form, sheet, open, close } }) {
+export default function PinSheets({ device, sheets: { form, sheet, open, close }, openHolder }) {
     const passwords = useSelector((state) => selectPasswords(state, device.id));
     const password = passwords?.find(({ id }) => id === sheet.id);
 
@@ -20,6 +21,10 @@ export default function PinSheets({ device, sheets: { form, sheet, open, close }
 
     const elsewhere = {
         extend: () => open({ ...sheet, name: 'extend' }),
+        alerts() {
+ close();
+ openHolder(keyOfPassword(password), password);
+ },
     };
     return <PasswordActions device={device} password={password} elsewhere={elsewhere} onClose={close} />;
 }

@@ -1,10 +1,12 @@
 import { followPasswords } from './followPasswords.js';
 import { openLog } from './logPages.js';
 import { forgetDeadPins } from './unseenPins.js';
+import { KEY_HOLDERS_DOCUMENT } from '../../../functions/shared/keyHolders.js';
+import { userPath } from '../../../functions/shared/paths.js';
 import { watchList } from '../../../services/liveData.js';
 import { observe } from '../../../services/observe.js';
 import { selectFollowedLocks } from '../selectors.js';
-import { lockReceived, selectKeptLock } from '../slice.js';
+import { keyHoldersReceived, lockReceived, selectKeptLock } from '../slice.js';
 
 /** Keeps a lock's cache up to date until the function that it gives is called. */
 export function followLock(device, store) {
@@ -38,5 +40,25 @@ export function followLocks({ store }) {
     return () => {
         stopObserving();
         follow([]);
+    };
+}
+
+/** Follows the account's key holders for as long as it has a lock. */
+export function followKeyHolders({ uid, store }) {
+    const receive = (list) => store.dispatch(keyHoldersReceived(list));
+    const [collection] = KEY_HOLDERS_DOCUMENT;
+    let stopWatching;
+    const stopObserving = observe(
+        store,
+        (state) => selectFollowedLocks(state).length > 0,
+        (hasLock) => {
+            stopWatching?.();
+            stopWatching = hasLock ? watchList(userPath(uid, collection), [], ([all]) => receive(all?.holders ?? [])) : null;
+            if (!hasLock) receive([]);
+        },
+    );
+    return () => {
+        stopObserving();
+        stopWatching?.();
     };
 }

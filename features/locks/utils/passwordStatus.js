@@ -116,5 +116,5 @@ export const passwordStatus = (password, device, now) => ({
 export function verbsFor({ asked, validTo }, now) {
     if (asked.state === 'revoked') return ['rename'];
     if (validTo <= now) return ['rename', 'extend', 'revoke'];
-    return ['rename', 'extend', asked.state === 'frozen' ? 'unfreeze' : 'freeze', 'revoke'];
+    return ['rename', 'extend', 'alerts', asked.state === 'frozen' ? 'unfreeze' : 'freeze', 'revoke'];
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { countWrongEntry, doorTime, WRONG_ENTRIES } from './doorRules.js';
 import { passwordPath, updateLock } from './pinTable.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
+import { credentialIdSchema } from '../../shared/keyHolders.js';
 import { ACCESS_METHODS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { ACCESS_LOG_KEPT_MS } from '../../shared/retention.js';
@@ -10,6 +11,8 @@ import { counterSchema } from '../devices/order.js';
 import { emit } from '../notifications/emit.js';
 
 const MAX_EVENTS = 100;
+// These refusals are the lock's own fault, not a sign that somebody is guessing.
+const LOCK_FAULTS = ['clockUnset', 'jammed'];
 
 export const stampSchema = z.object({ boot: counterSchema, seq: counterSchema, at: timeSchema });
 
@@ -17,25 +20,31 @@ const eventSchema = stampSchema.extend({
     method: z.enum(ACCESS_METHODS),
     result: z.enum(['success', 'fail']),
     passwordId: idSchema.nullable().default(null),
+    credentialId: credentialIdSchema.nullable().default(null),
+    reason: z.string().max(40).nullable().default(null),
 });
 
 export const eventsSchema = z.array(eventSchema).max(MAX_EVENTS).default([]);
 
-// Padded, so that events of one instant sort as they happened.
-const idOf = ({ boot, seq }) => [boot, seq].map((count) => String(count).padStart(8, '0')).join('-');
+// Padded, so that events of one instant sort as they happened. A lock's counts may start again after a factory reset.
+const idOf = ({ resets }, { boot, seq }) =>
+    [...(resets ? [resets] : []), boot, seq].map((count) => String(count).padStart(8, '0')).join('-');
 
-/** Stores the events that are not repeats, and gives each with the password that it used, oldest first. */
+/**
+ * Stores the events that are not repeats, and gives each with the password that it used, oldest first. An entry has the
+ * fields of its event, the `guestName` on that password, and `clockWrong` if its `at` is only when it was heard.
+ */
 async function storeNewEvents(tx, device, events) {
-    const pathOf = (event) => devicePath(device, 'accessEvents', idOf(event));
+    const pathOf = (event) => devicePath(device, 'accessEvents', idOf(device, event));
     const [passwords] = await Promise.all([
         Promise.all(events.map(({ passwordId }) => passwordId && tx.get(passwordPath(device, passwordId)))),
         ...events.map((event) => tx.get(pathOf(event))),
     ]);
     const stored = events.flatMap((event, index) => {
         if (tx.current(pathOf(event))) return [];
-        const { method, result, passwordId } = event;
+        const { method, result, passwordId, credentialId, reason } = event;
         const entry = tx.set(pathOf(event), {
-            ...{ id: idOf(event), deviceId: device.id, method, result, passwordId },
+            ...{ id: idOf(device, event), deviceId: device.id, method, result, passwordId, credentialId, reason },
             ...doorTime(event.at, device, tx.now),
             guestName: passwords[index]?.name ?? null,
             expiresAt: tx.now + ACCESS_LOG_KEPT_MS,
@@ -57,7 +66,7 @@ async function alertOnBarredUse(tx, device, entries) {
 async function alertOnWrongEntries(tx, device, entries) {
     let { wrongEntries } = device.lock;
     let alerts = false;
-    for (const { at } of entries.filter(({ result }) => result === 'fail')) {
+    for (const { at } of entries.filter(({ result, reason }) => result === 'fail' && !LOCK_FAULTS.includes(reason))) {
         const { state, effects } = countWrongEntry(wrongEntries, at);
         wrongEntries = state;
         alerts ||= effects.includes('alert');

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 
 import { eventsSchema, logEvents, stampSchema } from './accessLog.js';
+import { isArrival, noteArrivals, noteLogComplete } from './arrivals.js';
 import { NO_WRONG_ENTRIES } from './doorRules.js';
 import { announceOwner, notePinsErased } from './handOver.js';
+import { forgetKeys, keyHoldersPath } from './keyHolders.js';
 import { applyPinReport, desiredPins, mentionsPins, workingPinNames } from './pinSync.js';
 import { summaryOf, tablePath, updateLock } from './pinTable.js';
 import { refuseUnlock } from './unlockRequests.js';
@@ -21,6 +23,8 @@ import { emit } from '../notifications/emit.js';
  * - `refusedUnlock`: the `{ boot, seq, at }` of its last request to be opened
  * - `householdKeys`*: how many fingerprints, cards and household PINs it holds, or null if it does not say
  * - `keysUnchecked`*, `pinsErased`*: notices that the owner has yet to dismiss
+ * - `logWantedTo`*, `logKnownTo`*: for somebody who is overdue, the time up to which its log is awaited, and the time up
+ *   to which it was last known to be complete
  */
 function startAfresh(tx, device) {
     const unheard = { bolt: null, householdKeys: null, wrongEntries: NO_WRONG_ENTRIES, refusedUnlock: null };
@@ -33,9 +37,12 @@ function onClaim(tx, device) {
     updateLock(tx, device, { ...summaryOf([]), keysUnchecked: true });
 }
 
+const forgetKeysOf = (tx, { ownerId, id }) => forgetKeys(tx, ownerId, ({ deviceId }) => deviceId === id);
+
 async function onReset(tx, device) {
     startAfresh(tx, device);
     await notePinsErased(tx, device);
+    await forgetKeysOf(tx, device);
 }
 
 async function applyBolt(tx, device, bolt) {
@@ -48,9 +55,16 @@ async function onReport(tx, device, report) {
     if (fresh) await applyBolt(tx, device, state.bolt);
     if (fresh) updateLock(tx, device, { householdKeys: state.householdKeys ?? null });
     const entries = await logEvents(tx, device, events);
+    await noteArrivals(tx, device, entries);
     if (mentionsPins(report)) await applyPinReport(tx, device, report, entries);
     if (unlockRequest) await refuseUnlock(tx, device, unlockRequest);
+    if (fresh && events.length === 0) await noteLogComplete(tx, device);
 }
+
+const reads = (device, report) => [
+    ...(!report || mentionsPins(report) ? [tablePath(device)] : []),
+    ...(report?.events.some(isArrival) ? [keyHoldersPath(device.ownerId)] : []),
+];
 
 export const lockFamily = {
     kinds: LOCK_KINDS,
@@ -60,10 +74,11 @@ export const lockFamily = {
         householdKeys: z.int().min(0).optional(),
     },
     reportFields: { events: eventsSchema, unlockRequest: stampSchema.omit({ at: true }).optional() },
-    reads: (device, report) => (!report || mentionsPins(report) ? [tablePath(device)] : []),
+    reads,
     desired: desiredPins,
     onClaim,
     onReport,
     onReset,
+    onRemove: forgetKeysOf,
     removalRisks: workingPinNames,
 };

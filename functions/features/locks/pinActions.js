@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { renameGuest } from './keyHolderActions.js';
 import { extend } from './pinRules.js';
 import { hashGuestPin, sealPin } from './pinSecrets.js';
 import { askLock } from './pinSync.js';
@@ -56,7 +57,7 @@ const pinAction = (change, schema = ONE) => ({
         const [device, pins] = await ownLockAndPins(tx, caller, input.deviceId);
         const index = pins.findIndex(({ id }) => id === input.passwordId);
         if (index < 0) throw new Refusal('noSuchPin', 'That PIN is no longer on this lock.', { status: 'not-found' });
-        await savePins(tx, device, pins.with(index, change(tx, device, pins[index], input)));
+        await savePins(tx, device, pins.with(index, await change(tx, device, pins[index], input)));
     },
 });
 
@@ -93,7 +94,10 @@ function extendPin(tx, device, pin, input) {
 
 const retryPin = (tx, device, pin) => (isSettled(pin) ? pin : askLock(tx, device, pin, pin.asked.state));
 
-const renamePin = (_tx, _device, pin, { name }) => ({ ...pin, name });
+async function renamePin(tx, device, pin, { name }) {
+ await renameGuest(tx, device, pin, name);
+ return { ...pin, name };
+}
 
 export const pinActions = {
     'locks.createPin': createPin,

@@ -1,9 +1,14 @@
-import { acknowledge, ask, isOnOffer, itemOf, markUsed, offerOf, passTime } from './pinRules.js';
+import { acknowledge, ask, isOnOffer, itemOf, markUsed, offerOf, passTime, statusOf } from './pinRules.js';
 import { unsealPin } from './pinSecrets.js';
 import { readPins, savePins } from './pinTable.js';
 import { isKnownShut, isOffTheLock } from '../../shared/locks.js';
+import { SECOND_MS } from '../../shared/time.js';
 import { findDevice } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
+import { emit } from '../notifications/emit.js';
+
+// If the lock takes longer than this over a new PIN, its owner has probably stopped watching.
+const OWNER_WAITS_MS = 10 * SECOND_MS;
 
 export const askLock = (tx, device, pin, state) => ask(pin, { state, rev: nextRevision(tx, device) }, tx.now);
 
@@ -28,7 +33,14 @@ export async function applyPinReport(tx, device, { acks, state }, entries) {
     }
     const withAnswers = (pin) =>
         acks.filter(({ item }) => item === itemOf(pin.id)).reduce((next, ack) => acknowledge(next, ack, tx.now), pin);
-    await savePins(tx, device, (await readPins(tx, device)).map(withUse).map(withAnswers));
+    const before = await readPins(tx, device);
+    const pins = before.map(withUse).map(withAnswers);
+    await savePins(tx, device, pins);
+
+    const isNew = (pin, index) => !before[index].confirmed && statusOf(pin) === 'active' && pin.validTo > tx.now;
+    for (const { id, deviceId, name, createdAt } of pins.filter(isNew)) {
+        if (tx.now - createdAt > OWNER_WAITS_MS) await emit(tx, device, 'pinSaved', { deviceId, passwordId: id, guestName: name });
+    }
 }
 
 export async function pinsDue(tx, ids) {

@@ -2,8 +2,10 @@
  * A lock's working PINs are one document in the vault, so that any change costs one read. Each change is copied, less
  * its secrets, to the password that the owner reads, and summed up on the device for Home.
  */
+import { forgetKeys } from './keyHolders.js';
 import { deadlineOf, isFinished, isOnOffer, statusOf } from './pinRules.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
+import { isSameKey, keyOfPassword } from '../../shared/keyHolders.js';
 import { mayStillOpen } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { DAY_MS } from '../../shared/time.js';
@@ -66,6 +68,9 @@ export async function savePins(tx, device, all) {
     if (dueAt < setFor) scheduleForDevice(tx, device, { type: PINS_DUE_TASK, at: dueAt });
     tx.set(tablePath(device), { pins: JSON.stringify(pins), change, dueAt: Number.isFinite(dueAt) ? dueAt : null });
     updateLock(tx, device, summaryOf(pins));
+
+    const goneKeys = changed.filter(isFinished).map(keyOfPassword);
+    if (goneKeys.length > 0) await forgetKeys(tx, device.ownerId, (key) => goneKeys.some((gone) => isSameKey(gone, key)));
 
     const wasInDoubt = ({ id }) => before.some((pin) => pin.id === id && pin.inDoubt);
     const newDoubts = changed.filter((pin) => mayStillOpen(pin, tx.now) && !wasInDoubt(pin));

@@ -1,3 +1,4 @@
+import { listInWords } from '../fields.js';
 import { isBatteryLow, isClaimedElsewhere } from '../devices.js';
 import { HOUR_MS, lagosMoment, MINUTE_MS, spanInWords } from '../time.js';
 
@@ -11,7 +12,7 @@ const OUTAGE_WORDS = {
 function namesOf(devices) {
     const names = devices.slice(0, NAMED_DEVICES).map(({ name }) => name);
     if (devices.length > NAMED_DEVICES) names.push(`${devices.length - NAMED_DEVICES} more`);
-    return names.length === 1 ? names[0] : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
+    return listInWords(names);
 }
 
 function outageBody({ area, since, devices }, now) {

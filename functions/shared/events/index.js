@@ -19,6 +19,7 @@
  * - `icon`: its icon in Activity, where that is not its level's.
  */
 import { accountEvents } from './account.js';
+import { arrivalEvents } from './arrivals.js';
 import { detectorEvents } from './detectors.js';
 import { deviceEvents } from './devices.js';
 import { incidentEvents } from './incidents.js';
@@ -31,6 +32,7 @@ const SETTLED_MS = HOUR_MS;
 
 export const EVENT_TYPES = {
     ...accountEvents,
+    ...arrivalEvents,
     ...detectorEvents,
     ...deviceEvents,
     ...incidentEvents,

@@ -28,6 +28,17 @@ export const lockEvents = {
                 `after you ${state === 'frozen' ? 'froze' : 'revoked'} it.`,
         }),
     },
+    pinSaved: {
+        level: 'news',
+        icon: 'account-key-outline',
+        subject: ({ deviceId, passwordId }) => ['devices', deviceId, 'passwords', passwordId],
+        holds: ({ status, validTo }, _event, now) => status === 'active' && validTo > now,
+        words: ({ device, data }) => ({
+            title: 'The guest PIN is ready',
+            body: `${device.name} now has the PIN for ${data.guestName}.`,
+            advice: ['To share it, open the lock on the phone that made it.'],
+        }),
+    },
     pinMayStillOpen: {
         level: 'security',
         holds: (device, { data }) =>

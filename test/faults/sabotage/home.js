@@ -77,6 +77,11 @@ export const home = {
         file: 'functions/features/locks/pinSync.js',
         swap: ['!state.usedPins?.includes(pin.id)', 'true'],
     },
+    silenceMeansAbsent: {
+        check: 'absenceTrue',
+        file: 'functions/features/locks/arrivalRules.js',
+        swap: ['lock.logKnownTo >= deadline', 'true'],
+    },
     commitIgnoresARace: {
         check: 'pinAgrees',
         file: 'functions/services/transact.js',

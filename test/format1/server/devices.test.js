@@ -101,6 +101,23 @@ describe('locks', () => {
         await assert.rejects(backDoor.call('locks.createPin', twin), { reason: 'duplicatePin' });
     });
 
+    test('an old PIN can be extended and its guest awaited, but an old lock is sent no new limit', async () => {
+        const { devices, guestPins, pushes } = await load('furnished');
+        const { backDoor } = devices;
+        const { id: passwordId, name, validFrom, validTo: oldEnd } = guestPins.active;
+        const validTo = oldEnd + DAY_MS;
+        await backDoor.call('locks.extendPin', { passwordId, validTo });
+        const { value } = (await backDoor.obey()).find(({ item }) => item === `pin:${passwordId}`);
+        assert.deepEqual(value, { state: 'active', validFrom, validTo });
+        const oneTime = { name, pin: '730418', validFrom, validTo, once: true };
+        await assert.rejects(backDoor.call('locks.createPin', oneTime), { field: 'once' });
+
+        await backDoor.call('locks.saveKeyHolder', { method: 'guestPin', credentialId: passwordId, name, tellsArrival: true });
+        const entry = { ...backDoor.lastEvent, seq: 999, at: world.now(), result: 'success', passwordId };
+        await backDoor.sync({ events: [entry] });
+        assert.equal(pushes().filter((push) => /came in/.test(JSON.stringify(push))).length, 1);
+    });
+
     test('a call that is retried across the upgrade makes no second PIN', async () => {
         const furnished = await load('furnished');
         const { id, callId, ...input } = furnished.guestPins.pendingSync;

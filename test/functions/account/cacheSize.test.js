@@ -9,7 +9,7 @@ import { stillsSlice, stillTaken } from '../../../features/cameras/slice.js';
 import { contactsReceived, contactsSlice } from '../../../features/contacts/slice.js';
 import { devicesReceived, devicesSlice } from '../../../features/devices/slice.js';
 import * as incidents from '../../../features/incidents/slice.js';
-import { lockReceived, locksSlice } from '../../../features/locks/slice.js';
+import { keyHoldersReceived, keyHoldersSlice, lockReceived, locksSlice } from '../../../features/locks/slice.js';
 import * as notices from '../../../features/notifications/slice.js';
 import { checkInReceived, checkInSlice } from '../../../features/sos/checkInSlice.js';
 import { evidenceQueued, evidenceSlice } from '../../../features/sos/evidenceSlice.js';
@@ -21,6 +21,7 @@ import { NOTE_MAX_CHARS } from '../../../functions/shared/checkIn.js';
 import { MAX_CONTACTS } from '../../../functions/shared/contacts.js';
 import { NAME_MAX_CHARS } from '../../../functions/shared/fields.js';
 import { MAX_GEOFENCES } from '../../../functions/shared/geofences.js';
+import { KEY_HOLDERS_DOCUMENT, MAX_KEY_HOLDERS, MAX_KEYS_EACH } from '../../../functions/shared/keyHolders.js';
 import { MAX_GUEST_PINS } from '../../../functions/shared/locks.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { HOUR_MS } from '../../../functions/shared/time.js';
@@ -54,6 +55,7 @@ const devices = (await grown(200, userPath(owner.uid, 'devices'))).map(({ vehicl
 }));
 const passwords = await grown(MAX_GUEST_PINS + 10, `${lock.path}/passwords`);
 const [events, trips] = [await grown(30, `${lock.path}/accessEvents`), await grown(30, `${tracker.path}/trips`)];
+const [holder] = (await world.read(userPath(owner.uid, ...KEY_HOLDERS_DOCUMENT))).holders;
 const listed = async (count, collection) => ({ list: await grown(count, userPath(owner.uid, collection)), at });
 
 function clip() {
@@ -80,6 +82,7 @@ const A_YEAR = [
     [sessionSlice, [profileReceived(await world.read(userPath(owner.uid)))]],
     [devicesSlice, times(DAYS, () => devicesReceived({ list: devices, at }))],
     [locksSlice, times(DAYS, () => lockReceived({ id: newId(), passwords, events }))],
+    [keyHoldersSlice, [keyHoldersReceived(copies(MAX_KEY_HOLDERS, [{ ...holder, keys: Array(MAX_KEYS_EACH).fill(holder.keys[0]) }]))]],
     [tripsSlice, times(DAYS, () => tripsReceived({ id: newId(), trips }))],
     [stillsSlice, devices.map(({ id }) => stillTaken({ deviceId: id, path: `stills/${id}-${at}.jpg`, at }))],
     [incidents.alarmsSlice, times(DAYS, () => incidents.alertDismissed({ incidentId: newId(), round: 1 }))],

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { DAY_MS, MINUTE_MS } from '../../../functions/shared/time.js';
+import { activityOf } from '../../support/household.js';
 import { addLock } from '../../support/lockClient.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -116,4 +117,16 @@ test('several PINs are frozen and unfrozen at once, with one warning, and a revo
     await owner.call('locks.unfreezePins', several);
     await lock.confirm();
     assert.deepEqual(await statuses(), ['active', 'active', 'revoked', 'active']);
+});
+
+test('the owner is told when the lock takes a new PIN late, and of no other answer', async () => {
+    const lock = await newLock();
+    const prompt = await lock.createPin();
+    await lock.confirm();
+    await lock.createPin({ name: 'Ngozi', pin: '905172' });
+    await prompt.ask('extend', { validTo: world.now() + 2 * DAY_MS });
+    await world.pass(MINUTE_MS);
+    await lock.confirm();
+    const told = (await activityOf(world, owner.uid, lock.id)).map(({ body }) => body);
+    assert.deepEqual(told, ['Back door now has the PIN for Ngozi.']);
 });

@@ -20,7 +20,9 @@ const ONE_PART = /^[ -Z_a-z]{1,160}$/;
 
 /** The `data` of each type that has any, given something that a user typed. */
 const SAMPLE_DATA = {
+    arrivalUnknown: (name) => ({ name, finding: 'lockSilent', deadline: AT, lastHeardAt: AT }),
     barredPinUsed: (guestName) => ({ guestName, state: 'revoked', usedAt: AT }),
+    cameIn: (name) => ({ name, method: 'fingerprint', enteredAt: null }),
     checkInDue: () => ({ dueAt: AT, alertAt: AT }),
     geofenceEntry: (fenceName) => ({ fenceName, seenAt: AT }),
     geofenceExit: (fenceName) => ({ fenceName, seenAt: AT }),
@@ -28,10 +30,12 @@ const SAMPLE_DATA = {
     lowBattery: () => ({ batteryPct: 19 }),
     neighbourNotTexted: (name) => ({ name }),
     neighbourTexted: (name) => ({ name }),
+    notCameIn: (name) => ({ name, doors: [{ name }, { name }], since: AT, deadline: AT }),
     outage: (name) => ({ area: 'home', since: AT, devices: Array(200).fill({ name }) }),
     phoneSignedIn: () => ({ trusted: true }),
     pinMayStillOpen: (name) => ({ guests: Array(20).fill({ name }) }),
     pinResetAsked: () => ({ pinResetAt: AT }),
+    pinSaved: (guestName) => ({ guestName }),
     silentInAlarm: () => ({ since: AT }),
     trackerPowerLost: () => ({ seenAt: AT }),
     trackerSilent: () => ({ seenAt: AT }),

@@ -18,6 +18,7 @@ const recorder = {
     ...{ snapshots: false, moves: false, recorderLogin: false, cameraLogin: false },
 };
 
+const finger = { method: 'fingerprint', credentialId: '3' };
 const weekly = { days: [1, 2, 3, 4, 5, 6, 7], startMin: 420, endMin: 1020 };
 const guestPin = (digits, now) => ({ name: 'Chidi', pin: digits, validFrom: now, validTo: now + DAY_MS });
 
@@ -26,11 +27,11 @@ export const fullReport = (now) => ({
     ...{ boot: 2, seq: 1, waitSec: 0, unlockRequest: { boot: 2, seq: 1 } },
     state: {
         ...{ batteryPct: 80, status: 'normal', sensitivity: 'med', testing: false, bolt: 'locked' },
-        ...{ ignition: true, externalPower: true, engineCut: false },
+        ...{ ignition: true, externalPower: true, engineCut: false, usedPins: ['a-guest-pin'], householdKeys: 4 },
         camera: { keyId: 'none', localUrl: 'http://127.0.0.1', motionSensitivity: 'low', powerSave: false },
     },
     acks: [{ item: 'sensitivity', rev: 1, ok: false, reason: 'fault' }],
-    events: [{ boot: 2, seq: 1, at: now, method: 'guestPin', result: 'fail', passwordId: 'a-guest-pin' }],
+    events: [{ boot: 2, seq: 1, at: now, method: 'guestPin', result: 'fail', passwordId: 'a-guest-pin', credentialId: '3', reason: 'used' }],
     positions: [{ ...HOME, at: now, speedKmh: 42, heading: 80, valid: true }],
 });
 
@@ -97,6 +98,10 @@ export const ACTION_EXAMPLES = {
     'hardware.unlinkTraccar': ({ on }) => on('wiredTracker'),
     'incidents.markChecked': async (home) => ({ incidentId: await shortAlarm(home), since: home.now }),
     'incidents.markSeen': async (home) => ({ incidentId: await shortAlarm(home), round: 1, dismissed: true }),
+    async 'locks.assignKey'({ owner, on }) {
+        const { holderId } = await owner.call('locks.saveKeyHolder', on('lock', { ...finger, name: 'Ada' }));
+        return on('videoLock', { ...finger, holderId });
+    },
     'locks.createPin': ({ on, now }) => on('lock', { ...guestPin('9153062', now), weekly, digitsId: newKey() }),
     'locks.dismissNotice': ({ on }) => on('lock', { notice: 'keysUnchecked' }),
     'locks.extendPin': ({ guest, now }) => ({ ...guest, validTo: now + 2 * DAY_MS }),
@@ -106,6 +111,7 @@ export const ACTION_EXAMPLES = {
     'locks.retryPin': ({ guest }) => guest,
     'locks.revokeAllPins': ({ on }) => on('lock'),
     'locks.revokePin': ({ guest }) => guest,
+    'locks.saveKeyHolder': ({ on }) => on('lock', { ...finger, name: 'Ada', tellsArrival: true, expected: { days: [1], byMin: 960, windowMin: 360 } }),
     'locks.unfreezePin': ({ guest }) => guest,
     'locks.unfreezePins': ({ on, guest }) => on('lock', { passwordIds: [guest.passwordId] }),
     'notifications.markRead': ({ now }) => ({ upTo: now }),

@@ -1,0 +1,123 @@
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useSelector } from 'react-redux';
+
+import { TimeField } from './MomentField.jsx';
+import WeekdayPicker from './WeekdayPicker.jsx';
+import Button from '../../../components/Button.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import FormSheet from '../../../components/overlays/FormSheet.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import ToggleRow from '../../../components/rows/ToggleRow.jsx';
+import Section from '../../../components/Section.jsx';
+import Segments from '../../../components/Segments.jsx';
+import Notice from '../../../components/states/Notice.jsx';
+import Status from '../../../components/states/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { holderOf, isSameKey, KEY_NAMES } from '../../../functions/shared/keyHolders.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { callOwner } from '../../../services/server.js';
+import { selectDevice } from '../../devices/slice.js';
+import { expectedDraftSchema } from '../hooks/useKeyHolderForm.js';
+import { selectKeyHolders } from '../slice.js';
+import { expectedSentence, METHOD_ICONS, METHOD_TITLES } from '../utils/keyWords.js';
+
+const WINDOWS = { 180: '3 hours', 360: '6 hours', 720: '12 hours' };
+const WINDOW_LABEL = 'Count an entry that is early by up to';
+
+function Alerts({ form }) {
+    const { name: typedName, tellsArrival, isExpected, expected } = useWatch({ control: form.control });
+    const name = typedName.trim() || 'this person';
+    const deadline = expected.days.length > 0 && expectedDraftSchema.safeParse(expected).data;
+    const setter = (field) => (value) => form.setValue(field, value, { shouldValidate: form.formState.isSubmitted });
+    return (
+        <>
+            <RowGroup>
+                <ToggleRow title={`Tell me when ${name} comes in`} value={tellsArrival} onChange={setter('tellsArrival')} />
+                <ToggleRow title={`Tell me if ${name} has not come in by a set time`} value={isExpected} onChange={setter('isExpected')} />
+            </RowGroup>
+            {isExpected && (
+                <>
+                    <WeekdayPicker
+                        value={expected.days}
+                        problem={form.formState.errors.expected?.days?.message}
+                        onChange={setter('expected.days')}
+                    />
+                    <TimeField form={form} name="expected.by" label="Expected by" />
+                    <Section title={WINDOW_LABEL}>
+                        <Segments
+                            label={WINDOW_LABEL}
+                            options={WINDOWS}
+                            value={String(expected.windowMin)}
+                            onChange={(minutes) => setter('expected.windowMin')(Number(minutes))}
+                        />
+                    </Section>
+                    {deadline && <Notice tone="accent" icon="clock-outline" text={expectedSentence(name, deadline)} />}
+                </>
+            )}
+        </>
+    );
+}
+
+function KeyRow({ heldKey: { deviceId, method }, onForget }) {
+    const lockName = useSelector((state) => selectDevice(state, deviceId)?.name);
+    const label = `Forget the ${KEY_NAMES[method]} for ${lockName}`;
+    const forget = <Button kind="quiet" size="small" title="Forget" label={label} onPress={onForget} />;
+    return <Row icon={METHOD_ICONS[method]} title={METHOD_TITLES[method]} detail={lockName} end={forget} />;
+}
+
+function HeldKeys({ holder, onForget }) {
+    return (
+        <Section title="Opens the door with">
+            <RowGroup>
+                {holder.keys.map((key) => (
+                    <KeyRow key={`${key.deviceId} ${key.method} ${key.credentialId}`} heldKey={key} onForget={() => onForget(key)} />
+                ))}
+            </RowGroup>
+            <Text variant="small" ink="inkSoft">
+                Forget only takes the name off. It does not stop anybody from opening the door.
+            </Text>
+        </Section>
+    );
+}
+
+function KnownPeople({ holders, onChoose }) {
+    return (
+        <Section title="Or somebody you have named">
+            <RowGroup>
+                {holders.map(({ id, name }) => (
+                    <Row key={id} icon="account-outline" title={name} end={false} onPress={() => onChoose(id)} />
+                ))}
+            </RowGroup>
+        </Section>
+    );
+}
+
+/** Names whoever holds the key that `form` was opened for, and chooses the alerts about them. */
+export default function KeyHolderSheet({ form }) {
+    const { key, password } = form.subject;
+    const holders = useSelector(selectKeyHolders);
+    const holder = holderOf(holders, key);
+    const [problem, setProblem] = useState(null);
+    const assign = useWrite(async (assigned, holderId) => {
+        await callOwner('locks.assignKey', { ...assigned, holderId });
+        setProblem(null);
+        if (isSameKey(assigned, key)) form.finish();
+    }, setProblem);
+
+    const keys = (
+        <>
+            {holder && <HeldKeys holder={holder} onForget={(held) => assign.run(held, null)} />}
+            {!holder && holders.length > 0 && <KnownPeople holders={holders} onChoose={(id) => assign.run(key, id)} />}
+            {assign.busy && <Status tone="accent" words="Saving" />}
+            <Notice text={problem} />
+        </>
+    );
+    return (
+        <FormSheet form={form} title={(holder ?? password)?.name ?? `Whose ${KEY_NAMES[key.method]} is this?`} actions={keys}>
+            <Field form={form} name="name" label="Name" autoCapitalize="words" />
+            <Alerts form={form} />
+        </FormSheet>
+    );
+}
