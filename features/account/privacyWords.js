@@ -54,7 +54,11 @@ export const PRIVACY_SECTIONS = {
         { title: 'Positions, trips and engine commands', detail: days(HISTORY_KEPT_MS) },
         {
             title: 'Guest PINs',
-            detail: 'The digits, until the lock has them. The name and dates, until a week after the lock drops the PIN',
+            detail: 'The digits, until the lock has them and you have seen them. The name and dates, until a week after the lock drops the PIN',
+        },
+        {
+            title: 'Names that you give to fingerprints, cards and PINs',
+            detail: 'Until you take them off or remove the lock',
         },
         { title: 'Saved clips and snapshots', detail: 'On this phone only, until you delete them or sign out' },
     ],

@@ -4,7 +4,12 @@ import { keyHoldersSlice, locksSlice, pendingRevocationsSlice, unseenPinsSlice }
 import { lockConcerns } from './utils/concerns.js';
 
 export const locksFeature = {
-    slices: [{ slice: locksSlice, version: 1 }, { slice: keyHoldersSlice, version: 1 }, { slice: pendingRevocationsSlice }, { slice: unseenPinsSlice }],
+    slices: [
+        { slice: locksSlice, version: 1 },
+        { slice: keyHoldersSlice, version: 1 },
+        { slice: pendingRevocationsSlice },
+        { slice: unseenPinsSlice },
+    ],
     whileSignedIn(session) {
         loadUnseenPins(session.store);
         const stops = [followLocks(session), followKeyHolders(session)];

@@ -19,7 +19,11 @@ export const KEY_NAMES = { fingerprint: 'fingerprint', pin: 'PIN', card: 'card',
 
 export const credentialIdSchema = z.union([z.string().min(1).max(64), z.int().min(0).transform(String)]);
 
-export const keySchema = z.object({ deviceId: idSchema, method: z.enum(ACCESS_METHODS), credentialId: credentialIdSchema });
+export const keySchema = z.object({
+    deviceId: idSchema,
+    method: z.enum(ACCESS_METHODS),
+    credentialId: credentialIdSchema,
+});
 
 /** What the owner chooses. Somebody who is `expected` should come in within `windowMin` before `byMin` on `days`. */
 export const keyHolderSchema = z.object({

@@ -26,7 +26,8 @@ test('a one-time PIN, a night shift, an extension and a trip', async ({ app, add
     await app.tap('Done');
 
     const guardOpens = async (days, hour) =>
-        (await lock.change({ keypad: '771204', clock: lagosDayStart(Date.now()) + days * DAY_MS + hour * HOUR_MS })).opened;
+        (await lock.change({ keypad: '771204', clock: lagosDayStart(Date.now()) + days * DAY_MS + hour * HOUR_MS }))
+            .opened;
     await lock.change({ internet: false });
     expect(await opens(lock, '905172')).toBe(true);
     for (const powered of [false, true]) await lock.change({ powered });
@@ -56,7 +57,8 @@ test('a one-time PIN, a night shift, an extension and a trip', async ({ app, add
     await expect(app.button(startsWith(GUEST))).toContainText('Active');
 
     await app.tap('Access log', 'tab');
-    for (const reason of ['Outside its weekly hours', 'It had been used', 'The lock had lost the time']) await app.sees(reason);
+    for (const reason of ['Outside its weekly hours', 'It had been used', 'The lock had lost the time'])
+        await app.sees(reason);
 });
 
 test('a finger is named from the log, and the owner hears who came in', async ({ app, addDevice, phone }) => {

@@ -70,7 +70,13 @@ export async function exerciseEveryFeature(owner, { now, mediaStore }) {
 
     const lock = await addLockWithGuest(owner, now());
     const expected = { days: [1], byMin: 960, windowMin: 360 };
-    await owner.call('locks.saveKeyHolder', { deviceId: lock.id, method: 'card', credentialId: 1, name: 'Ada', expected });
+    await owner.call('locks.saveKeyHolder', {
+        deviceId: lock.id,
+        method: 'card',
+        credentialId: 1,
+        name: 'Ada',
+        expected,
+    });
     const tracker = await addDrivenTracker(owner, now());
     const dashCam = await owner.addDevice({ kind: 'dashCam', name: 'Dash cam' });
     await owner.call('cameras.linkTracker', { deviceId: dashCam.id, trackerId: tracker.id });

@@ -34,8 +34,16 @@ function Alerts({ form }) {
     return (
         <>
             <RowGroup>
-                <ToggleRow title={`Tell me when ${name} comes in`} value={tellsArrival} onChange={setter('tellsArrival')} />
-                <ToggleRow title={`Tell me if ${name} has not come in by a set time`} value={isExpected} onChange={setter('isExpected')} />
+                <ToggleRow
+                    title={`Tell me when ${name} comes in`}
+                    value={tellsArrival}
+                    onChange={setter('tellsArrival')}
+                />
+                <ToggleRow
+                    title={`Tell me if ${name} has not come in by a set time`}
+                    value={isExpected}
+                    onChange={setter('isExpected')}
+                />
             </RowGroup>
             {isExpected && (
                 <>
@@ -72,7 +80,11 @@ function HeldKeys({ holder, onForget }) {
         <Section title="Opens the door with">
             <RowGroup>
                 {holder.keys.map((key) => (
-                    <KeyRow key={`${key.deviceId} ${key.method} ${key.credentialId}`} heldKey={key} onForget={() => onForget(key)} />
+                    <KeyRow
+                        key={`${key.deviceId} ${key.method} ${key.credentialId}`}
+                        heldKey={key}
+                        onForget={() => onForget(key)}
+                    />
                 ))}
             </RowGroup>
             <Text variant="small" ink="inkSoft">
@@ -115,7 +127,11 @@ export default function KeyHolderSheet({ form }) {
         </>
     );
     return (
-        <FormSheet form={form} title={(holder ?? password)?.name ?? `Whose ${KEY_NAMES[key.method]} is this?`} actions={keys}>
+        <FormSheet
+            form={form}
+            title={(holder ?? password)?.name ?? `Whose ${KEY_NAMES[key.method]} is this?`}
+            actions={keys}
+        >
             <Field form={form} name="name" label="Name" autoCapitalize="words" />
             <Alerts form={form} />
         </FormSheet>

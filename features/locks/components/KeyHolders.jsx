@@ -18,7 +18,13 @@ export default function KeyHolders({ device, onOpen }) {
     function drawHolder(holder) {
         const [key, status] = [keyToThisLock(holder), holderStatus(holder, now)];
         return (
-            <Row key={holder.id} icon={METHOD_ICONS[key.method]} title={holder.name} detail={alertWords(holder)} onPress={() => onOpen(key)}>
+            <Row
+                key={holder.id}
+                icon={METHOD_ICONS[key.method]}
+                title={holder.name}
+                detail={alertWords(holder)}
+                onPress={() => onOpen(key)}
+            >
                 {status && <Status {...status} />}
             </Row>
         );

@@ -45,7 +45,7 @@ function Overview({ device, openSheet, openHolder }) {
             {refusedUnlock && <RefusedUnlock at={refusedUnlock.at} />}
             <HandOverNotices device={device} />
             <Passwords device={device} openSheet={openSheet} />
-<KeyHolders device={device} onOpen={openHolder} />
+            <KeyHolders device={device} onOpen={openHolder} />
             <Notice
                 tone="neutral"
                 icon="door"
@@ -72,11 +72,13 @@ function OpenLock({ device, renderLive }) {
             {() => (
                 <>
                     <Segments tabs label="Lock" options={tabs} value={tab} onChange={setTab} />
-                    {tab === 'overview' && <Overview device={device} openSheet={sheets.open} openHolder={holderForm.openFor} />}
+                    {tab === 'overview' && (
+                        <Overview device={device} openSheet={sheets.open} openHolder={holderForm.openFor} />
+                    )}
                     {tab === 'live' && renderLive(device)}
                     {tab === 'log' && <AccessLog device={device} onName={holderForm.openFor} />}
                     <PinSheets device={device} sheets={sheets} openHolder={holderForm.openFor} />
-{holderForm.isOpen && <KeyHolderSheet form={holderForm} />}
+                    {holderForm.isOpen && <KeyHolderSheet form={holderForm} />}
                 </>
             )}
         </DeviceScreen>

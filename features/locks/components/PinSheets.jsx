@@ -22,9 +22,9 @@ export default function PinSheets({ device, sheets: { form, sheet, open, close }
     const elsewhere = {
         extend: () => open({ ...sheet, name: 'extend' }),
         alerts() {
- close();
- openHolder(keyOfPassword(password), password);
- },
+            close();
+            openHolder(keyOfPassword(password), password);
+        },
     };
     return <PasswordActions device={device} password={password} elsewhere={elsewhere} onClose={close} />;
 }

@@ -53,7 +53,9 @@ export function followKeyHolders({ uid, store }) {
         (state) => selectFollowedLocks(state).length > 0,
         (hasLock) => {
             stopWatching?.();
-            stopWatching = hasLock ? watchList(userPath(uid, collection), [], ([all]) => receive(all?.holders ?? [])) : null;
+            stopWatching = hasLock
+                ? watchList(userPath(uid, collection), [], ([all]) => receive(all?.holders ?? []))
+                : null;
             if (!hasLock) receive([]);
         },
     );

@@ -24,7 +24,10 @@ export function alertWords({ tellsArrival, expected }) {
 export function holderStatus({ keys, overdue }, now) {
     if (overdue?.told) {
         const deadline = lagosMoment(overdue.deadline, now);
-        const words = overdue.told === 'absent' ? `Had not come in by ${deadline}` : `The lock has not said whether they came in by ${deadline}`;
+        const words =
+            overdue.told === 'absent'
+                ? `Had not come in by ${deadline}`
+                : `The lock has not said whether they came in by ${deadline}`;
         return { tone: 'caution', words };
     }
     const lastAt = Math.max(...keys.map((key) => key.lastAt));

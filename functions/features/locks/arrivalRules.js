@@ -11,7 +11,8 @@ const WAIT_FOR_LOCKS_MS = 5 * MINUTE_MS;
 const NEWS_LASTS_MS = 12 * HOUR_MS;
 
 /** The first time after `now` by which somebody is `expected`. */
-export const nextDeadline = ({ days, byMin }, now) => nextShift({ days, startMin: byMin, endMin: byMin }, now + DAY_MS).from;
+export const nextDeadline = ({ days, byMin }, now) =>
+    nextShift({ days, startMin: byMin, endMin: byMin }, now + DAY_MS).from;
 
 export const withEntry = (key, { at, clockWrong }) =>
     clockWrong ? { ...key, undatedAt: Math.max(key.undatedAt, at) } : { ...key, lastAt: Math.max(key.lastAt, at) };
@@ -19,7 +20,9 @@ export const withEntry = (key, { at, clockWrong }) =>
 /** Takes in a holder's accepted `entries`, oldest first. Gives the holder, and the `arrival` to tell of, if any. */
 export function noteEntries(holder, entries, now) {
     const { overdue, tellsArrival, toldAt } = holder;
-    const keys = holder.keys.map((key) => entries.filter((entry) => isSameKey(keyOfEntry(entry), key)).reduce(withEntry, key));
+    const keys = holder.keys.map((key) =>
+        entries.filter((entry) => isSameKey(keyOfEntry(entry), key)).reduce(withEntry, key),
+    );
     const arrival = entries.at(-1);
     const endsWorry = overdue?.told && arrival.at >= overdue.since;
     const isNews = tellsArrival && arrival.at >= toldAt + SAME_ARRIVAL_MS && now - arrival.at < NEWS_LASTS_MS;

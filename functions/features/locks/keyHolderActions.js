@@ -51,7 +51,10 @@ async function withKey(tx, device, holder, key) {
         throw new Refusal('tooManyKeys', `One person can have at most ${MAX_KEYS_EACH} fingerprints, cards and PINs.`);
     }
     const isGuestPin = key.method === 'guestPin';
-    const password = isGuestPin && idSchema.safeParse(key.credentialId).success && (await tx.get(passwordPath(device, key.credentialId)));
+    const password =
+        isGuestPin &&
+        idSchema.safeParse(key.credentialId).success &&
+        (await tx.get(passwordPath(device, key.credentialId)));
     if (isGuestPin && !password?.live) {
         throw new Refusal('noSuchPin', 'That PIN is no longer on this lock.', { status: 'not-found' });
     }
@@ -101,7 +104,8 @@ const assignKey = {
         if (!holderId) return saveKeyHolders(tx, device.ownerId, holders);
 
         const index = holders.findIndex(({ id }) => id === holderId);
-        if (index < 0) throw new Refusal('noSuchKeyHolder', 'That person is no longer listed.', { status: 'not-found' });
+        if (index < 0)
+            throw new Refusal('noSuchKeyHolder', 'That person is no longer listed.', { status: 'not-found' });
         saveKeyHolders(tx, device.ownerId, holders.with(index, await withKey(tx, device, holders[index], key)));
     },
 };

@@ -95,8 +95,8 @@ function extendPin(tx, device, pin, input) {
 const retryPin = (tx, device, pin) => (isSettled(pin) ? pin : askLock(tx, device, pin, pin.asked.state));
 
 async function renamePin(tx, device, pin, { name }) {
- await renameGuest(tx, device, pin, name);
- return { ...pin, name };
+    await renameGuest(tx, device, pin, name);
+    return { ...pin, name };
 }
 
 export const pinActions = {

@@ -39,7 +39,8 @@ export async function applyPinReport(tx, device, { acks, state }, entries) {
 
     const isNew = (pin, index) => !before[index].confirmed && statusOf(pin) === 'active' && pin.validTo > tx.now;
     for (const { id, deviceId, name, createdAt } of pins.filter(isNew)) {
-        if (tx.now - createdAt > OWNER_WAITS_MS) await emit(tx, device, 'pinSaved', { deviceId, passwordId: id, guestName: name });
+        if (tx.now - createdAt > OWNER_WAITS_MS)
+            await emit(tx, device, 'pinSaved', { deviceId, passwordId: id, guestName: name });
     }
 }
 

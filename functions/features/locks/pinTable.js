@@ -70,7 +70,8 @@ export async function savePins(tx, device, all) {
     updateLock(tx, device, summaryOf(pins));
 
     const goneKeys = changed.filter(isFinished).map(keyOfPassword);
-    if (goneKeys.length > 0) await forgetKeys(tx, device.ownerId, (key) => goneKeys.some((gone) => isSameKey(gone, key)));
+    if (goneKeys.length > 0)
+        await forgetKeys(tx, device.ownerId, (key) => goneKeys.some((gone) => isSameKey(gone, key)));
 
     const wasInDoubt = ({ id }) => before.some((pin) => pin.id === id && pin.inDoubt);
     const newDoubts = changed.filter((pin) => mayStillOpen(pin, tx.now) && !wasInDoubt(pin));

@@ -10,7 +10,8 @@ const WHILE_OVERDUE = {
     },
 };
 
-const doorWords = (doors) => doors.length > 2 ? `any of ${doors.length} doors` : doors.map(({ name }) => name).join(' or ');
+const doorWords = (doors) =>
+    doors.length > 2 ? `any of ${doors.length} doors` : doors.map(({ name }) => name).join(' or ');
 
 export const arrivalEvents = {
     cameIn: {

@@ -1,5 +1,5 @@
-import { listInWords } from '../fields.js';
 import { isBatteryLow, isClaimedElsewhere } from '../devices.js';
+import { listInWords } from '../fields.js';
 import { HOUR_MS, lagosMoment, MINUTE_MS, spanInWords } from '../time.js';
 
 const NAMED_DEVICES = 3;

@@ -77,3 +77,23 @@ test('a link to a lock as if it were a vehicle opens the lock', async ({ app }) 
     await app.open(`/vehicle/${lock.id}`);
     await app.sees('Unlocking happens at the door');
 });
+
+test('a lock with older firmware that is reset and added again', async ({ app }) => {
+    const owner = await credentialsOf(app);
+    const { id: deviceId, pairingCode, answer } = await addBareLock(owner);
+    const dates = { validFrom: Date.now(), validTo: Date.now() + DAY_MS };
+    await owner.call('locks.createPin', { deviceId, name: GUEST, pin: '048213', ...dates });
+    await answer({ ok: true });
+    await app.tap(startsWith(LOCK));
+    await app.look('lock-second-hand', app.text('Did this lock have another owner?'));
+    await app.tap('It holds only ours');
+    await app.seesNo('Did this lock have another owner?');
+
+    const reset = await owner.addDevice({ kind: 'lock', model: 'MG-L6', name: LOCK, pairingCode });
+    await reset.sync({ state: { bolt: 'locked', householdKeys: 0 } });
+    await app.sees('Erased by a reset');
+    await app.look('lock-reset', app.text('No fingerprint, card or household PIN opens this lock'));
+    await app.tap('Back');
+    await expect(app.button(startsWith(LOCK))).toContainText('its guest PINs are gone');
+    await app.look('home-lock-reset');
+});

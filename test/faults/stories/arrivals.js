@@ -31,19 +31,32 @@ export async function arrivals(world) {
     for (const name of CHILDREN) {
         const byMin = Math.floor((time.now() - lagosDayStart(time.now())) / MINUTE_MS) + dice.between(1, 3);
         const choices = { name, expected: { days: EVERY_DAY, byMin, windowMin: 60 } };
-        await owner.call('locks.saveKeyHolder', { deviceId: lock.id, method: 'fingerprint', credentialId: name, ...choices });
+        await owner.call('locks.saveKeyHolder', {
+            deviceId: lock.id,
+            method: 'fingerprint',
+            credentialId: name,
+            ...choices,
+        });
         if (dice.chance(0.7)) events.once('storm', () => time.after(dice.between(0, 3 * MINUTE_MS), () => enter(name)));
     }
 
     events.on('write', (path, { type, data }) => {
         if (!path.includes('/activity/') || type !== 'notCameIn') return;
         calledAbsent.add(data.name);
-        check('absenceTrue', !(enteredAt.get(data.name) <= data.deadline), `${data.name} was in, but is called absent.`);
+        check(
+            'absenceTrue',
+            !(enteredAt.get(data.name) <= data.deadline),
+            `${data.name} was in, but is called absent.`,
+        );
     });
 
     function lastCheck() {
         for (const name of CHILDREN) {
-            check('absenceTrue', enteredAt.has(name) || calledAbsent.has(name), `Nobody is told that ${name} never came.`);
+            check(
+                'absenceTrue',
+                enteredAt.has(name) || calledAbsent.has(name),
+                `Nobody is told that ${name} never came.`,
+            );
         }
     }
 

@@ -112,7 +112,12 @@ describe('locks', () => {
         const oneTime = { name, pin: '730418', validFrom, validTo, once: true };
         await assert.rejects(backDoor.call('locks.createPin', oneTime), { field: 'once' });
 
-        await backDoor.call('locks.saveKeyHolder', { method: 'guestPin', credentialId: passwordId, name, tellsArrival: true });
+        await backDoor.call('locks.saveKeyHolder', {
+            method: 'guestPin',
+            credentialId: passwordId,
+            name,
+            tellsArrival: true,
+        });
         const entry = { ...backDoor.lastEvent, seq: 999, at: world.now(), result: 'success', passwordId };
         await backDoor.sync({ events: [entry] });
         assert.equal(pushes().filter((push) => /came in/.test(JSON.stringify(push))).length, 1);

@@ -82,7 +82,10 @@ const A_YEAR = [
     [sessionSlice, [profileReceived(await world.read(userPath(owner.uid)))]],
     [devicesSlice, times(DAYS, () => devicesReceived({ list: devices, at }))],
     [locksSlice, times(DAYS, () => lockReceived({ id: newId(), passwords, events }))],
-    [keyHoldersSlice, [keyHoldersReceived(copies(MAX_KEY_HOLDERS, [{ ...holder, keys: Array(MAX_KEYS_EACH).fill(holder.keys[0]) }]))]],
+    [
+        keyHoldersSlice,
+        [keyHoldersReceived(copies(MAX_KEY_HOLDERS, [{ ...holder, keys: Array(MAX_KEYS_EACH).fill(holder.keys[0]) }]))],
+    ],
     [tripsSlice, times(DAYS, () => tripsReceived({ id: newId(), trips }))],
     [stillsSlice, devices.map(({ id }) => stillTaken({ deviceId: id, path: `stills/${id}-${at}.jpg`, at }))],
     [incidents.alarmsSlice, times(DAYS, () => incidents.alertDismissed({ incidentId: newId(), round: 1 }))],

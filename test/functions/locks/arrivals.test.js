@@ -27,7 +27,8 @@ async function household() {
     return {
         ...{ owner, lock, newLock },
         enter: (key, door = lock) => door.sync({ events: [door.event(key)] }),
-        name: (key, choices) => owner.call('locks.saveKeyHolder', { deviceId: lock.id, ...key, name: 'Ada', ...choices }),
+        name: (key, choices) =>
+            owner.call('locks.saveKeyHolder', { deviceId: lock.id, ...key, name: 'Ada', ...choices }),
         holders: async () => (await world.read(`users/${owner.uid}/keyHolders/all`))?.holders ?? [],
         told(part = 'title') {
             const fresh = world.push.to(owner.phone).slice(count);
@@ -52,7 +53,9 @@ test('only the named key is told of, once for each arrival, with the time at the
     assert.deepEqual(told(), ['Ada came in']);
 
     await passTo('09:00');
-    await lock.sync({ events: [1, 2].map((hours) => lock.event({ ...ADAS_FINGER, at: world.now() - hours * HOUR_MS })) });
+    await lock.sync({
+        events: [1, 2].map((hours) => lock.event({ ...ADAS_FINGER, at: world.now() - hours * HOUR_MS })),
+    });
     assert.deepEqual(told('body'), ['Ada opened Back door with a fingerprint at 08:00.']);
 });
 
@@ -154,7 +157,10 @@ test('two people cannot share a name, and names go with their lock', async () =>
     await name(ADAS_FINGER);
     await assert.rejects(name({ ...ADAS_FINGER, credentialId: 4 }, { name: ' ada' }), { reason: 'duplicateName' });
     await name(ADAS_FINGER, { name: 'Adaeze' });
-    assert.deepEqual((await holders()).map((holder) => holder.name), ['Adaeze']);
+    assert.deepEqual(
+        (await holders()).map((holder) => holder.name),
+        ['Adaeze'],
+    );
     await owner.call('devices.remove', { deviceId: lock.id });
     assert.deepEqual(await holders(), []);
 });

@@ -43,7 +43,12 @@ function unbox(t, options) {
     }
 
     async function whatOpens() {
-        const keys = { guest: { keypad: GUEST_PIN }, pin: { keypad: '7391582' }, card: { card: true }, finger: { fingerprint: true } };
+        const keys = {
+            guest: { keypad: GUEST_PIN },
+            pin: { keypad: '7391582' },
+            card: { card: true },
+            finger: { fingerprint: true },
+        };
         const opening = [];
         for (const [name, key] of Object.entries(keys)) {
             if ((await lock.change({ ...key, clock: world.now() + 1000 })).opened) opening.push(name);
@@ -84,7 +89,10 @@ test('a lock that is reset and added again says that its PINs are gone, and its 
     const { deviceId, path, invite } = await lock.addTo(seller);
     const { status, erased, live } = await world.read(`${path}/passwords/${passwordId}`);
     const { pinsErased, pinCount } = (await world.read(path)).lock;
-    assert.deepEqual([deviceId, status, erased, live, pinsErased, pinCount], [before.deviceId, 'revoked', true, false, true, 0]);
+    assert.deepEqual(
+        [deviceId, status, erased, live, pinsErased, pinCount],
+        [before.deviceId, 'revoked', true, false, true, 0],
+    );
     assert.equal(await world.read(`users/${seller.uid}/keyHolders/all`), null);
 
     await invite();

@@ -31,7 +31,18 @@ export const fullReport = (now) => ({
         camera: { keyId: 'none', localUrl: 'http://127.0.0.1', motionSensitivity: 'low', powerSave: false },
     },
     acks: [{ item: 'sensitivity', rev: 1, ok: false, reason: 'fault' }],
-    events: [{ boot: 2, seq: 1, at: now, method: 'guestPin', result: 'fail', passwordId: 'a-guest-pin', credentialId: '3', reason: 'used' }],
+    events: [
+        {
+            boot: 2,
+            seq: 1,
+            at: now,
+            method: 'guestPin',
+            result: 'fail',
+            passwordId: 'a-guest-pin',
+            credentialId: '3',
+            reason: 'used',
+        },
+    ],
     positions: [{ ...HOME, at: now, speedKmh: 42, heading: 80, valid: true }],
 });
 
@@ -111,7 +122,8 @@ export const ACTION_EXAMPLES = {
     'locks.retryPin': ({ guest }) => guest,
     'locks.revokeAllPins': ({ on }) => on('lock'),
     'locks.revokePin': ({ guest }) => guest,
-    'locks.saveKeyHolder': ({ on }) => on('lock', { ...finger, name: 'Ada', tellsArrival: true, expected: { days: [1], byMin: 960, windowMin: 360 } }),
+    'locks.saveKeyHolder': ({ on }) =>
+        on('lock', { ...finger, name: 'Ada', tellsArrival: true, expected: { days: [1], byMin: 960, windowMin: 360 } }),
     'locks.unfreezePin': ({ guest }) => guest,
     'locks.unfreezePins': ({ on, guest }) => on('lock', { passwordIds: [guest.passwordId] }),
     'notifications.markRead': ({ now }) => ({ upTo: now }),
