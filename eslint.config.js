@@ -64,7 +64,10 @@ export default [
     },
     // A log line could carry a PIN, a number or a place. The server logs through services/log.js alone.
     { files: [`{${LAYERS},functions}/**`, ...ENTRIES], rules: { 'no-console': 'error' } },
-    { files: ['{functions,dev,test,bench,plugins}/**', '*.config.*'], languageOptions: { globals: globals.node } },
+    {
+        files: ['{functions,deploy,dev,test,bench,plugins}/**', '*.config.*'],
+        languageOptions: { globals: globals.node },
+    },
     { files: ['dev/browser/**', 'dev/workbench/page/**'], languageOptions: { globals: globals.browser } },
     {
         files: ['test/app/**', 'test/format1/app/**', 'test/support/jestSetup.js'],

@@ -1,6 +1,7 @@
 import { account } from './account/index.js';
 import { cameras } from './cameras/index.js';
 import { contacts } from './contacts/index.js';
+import { deployment } from './deployment/index.js';
 import { detectors } from './detectors/index.js';
 import { devices } from './devices/index.js';
 import { format1Messages } from './format1Messages.js';
@@ -26,6 +27,7 @@ export const features = [
     account,
     cameras,
     contacts,
+    deployment,
     detectors,
     devices,
     format1Messages,

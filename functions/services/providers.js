@@ -6,6 +6,7 @@ export const PROVIDER_LIMIT_MS = 5 * SECOND_MS;
 
 /** The methods of each provider that an operator supplies. `docs/deploying.md` says what each must do. */
 const PROVIDER_METHODS = { sms: ['send'], push: ['send'], mediaStore: ['put', 'get', 'delete'] };
+export const PROVIDER_ROLES = Object.keys(PROVIDER_METHODS);
 
 const FUNCTIONS_FOLDER = new URL('..', import.meta.url);
 
@@ -22,8 +23,7 @@ async function importProviders(name) {
 /** Gives the `providers` that the module `name` exports, and the names of those `missing` from it. */
 export async function loadProviders(name) {
     const exported = name ? await importProviders(name) : {};
-    const roles = Object.keys(PROVIDER_METHODS);
-    const given = roles.filter((role) => exported[role]);
+    const given = PROVIDER_ROLES.filter((role) => exported[role]);
 
     const lacking = given.flatMap((role) =>
         PROVIDER_METHODS[role]
@@ -34,6 +34,6 @@ export async function loadProviders(name) {
 
     return {
         providers: Object.fromEntries(given.map((role) => [role, exported[role]])),
-        missing: roles.filter((role) => !given.includes(role)),
+        missing: PROVIDER_ROLES.filter((role) => !given.includes(role)),
     };
 }

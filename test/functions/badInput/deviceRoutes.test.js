@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 
+import { operatorToken } from '../../../functions/features/deployment/index.js';
 import { reportSchema } from '../../../functions/features/devices/report.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { fullReport, furnishHome } from '../../support/badInput/examples.js';
@@ -31,6 +32,7 @@ const DEVICE_REQUESTS = [
         ...{ name: `a ${kind}’s sync`, address: 'device/v1/sync' },
         ...{ token: devices[kind].secret, json: reportSchema(world.server, kind).parse(fullReport(now)) },
     })),
+    { name: 'the operator’s check', address: 'device/check/job', token: operatorToken(), json: { key: newKey() } },
     { name: 'OsmAnd as JSON', address: devices.sparePhone.address, json: osmandJson(fix) },
     { name: 'OsmAnd as a query', address: devices.sparePhone.address, query: osmandFields(fix) },
     { name: 'an alarm’s hook', address: `${devices.gasAlarm.address}/alarm`, query: { battery: 80 } },
