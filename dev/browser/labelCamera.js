@@ -22,6 +22,10 @@ async function filmLabel(src) {
     const canvas = Object.assign(document.createElement('canvas'), { width: SIDE_PX, height: SIDE_PX });
     const pen = canvas.getContext('2d');
     const stream = canvas.captureStream();
+    // expo-camera mirrors the picture of any camera that does not say that it faces away.
+    const [track] = stream.getVideoTracks();
+    const settings = { ...track.getSettings(), facingMode: 'environment' };
+    track.getSettings = () => settings;
     const timer = setInterval(() => {
         if (!stream.active) clearInterval(timer);
         pen.reset();

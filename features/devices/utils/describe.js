@@ -13,7 +13,8 @@ export const kindAndPlace = (device) => [DEVICE_KINDS[device.kind].label, device
 export function connectionStatus(device, now) {
     if (device.recorder) return { tone: 'neutral', words: 'Not monitored' };
     if (device.online) return { tone: 'safe', words: 'Online' };
-    if (isClaimedElsewhere(device)) return { tone: 'caution', words: 'Now on another account' };
+    if (isClaimedElsewhere(device))
+        return { tone: 'caution', words: 'Now on another account', headline: 'Not monitored' };
     if (!device.lastSeenAt) return { tone: 'caution', words: 'Not heard from yet' };
     if (reportsAlarmsOnly(device)) return { tone: 'neutral', words: 'Reports alarms only' };
     return { tone: 'caution', words: `Offline since ${lagosMoment(device.lastSeenAt, now)}` };

@@ -74,6 +74,7 @@ export default function NetworkChooser({ form, target }) {
     function open() {
         // The device talks only to somebody who knows its code.
         const { data: pairingCode } = pairingCodeSchema.safeParse(form.getValues('pairingCode'));
+        form.clearErrors('pairingCode');
         if (pairingCode) return setDevice({ target, pairingCode });
         form.setError('pairingCode', { message: 'Scan or type the whole pairing code first.' }, { shouldFocus: true });
     }

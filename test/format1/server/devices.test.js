@@ -37,6 +37,15 @@ describe('every kind', () => {
         assert.equal((await noPin.call('devices.claim', claim)).kind, 'smokeDetector');
     });
 
+    test('a device that is reset and added again keeps its entry, and its next alarm is told', async () => {
+        const furnished = await load('furnished');
+        const { id, kind, name, pairingCode } = furnished.devices.storeGas;
+        const reset = await world.announce({ kind, pairingCode });
+        assert.equal((await furnished.call('devices.claim', { pairingCode, name })).deviceId, id);
+        await reset.sync({ boot: 0, state: { status: 'alarm' } });
+        assertToldOnce(furnished.pushes(), /Gas alarm: Store gas/);
+    });
+
     test('a removed device is told so, and its history is deleted', async () => {
         const { removedDevice } = await load('furnished');
         assert.equal((await removedDevice.list('accessEvents')).length, 1);
