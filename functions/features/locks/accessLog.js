@@ -47,7 +47,8 @@ async function storeNewEvents(tx, device, events) {
             ...{ id: idOf(device, event), deviceId: device.id, method, result, passwordId, credentialId, reason },
             ...doorTime(event.at, device, tx.now),
             guestName: passwords[index]?.name ?? null,
-            expiresAt: tx.now + ACCESS_LOG_KEPT_MS,
+            // Whole days, because every lock shares this index, and one of rising times takes only 500 writes a second.
+            expiresAt: tx.now - (tx.now % DAY_MS) + ACCESS_LOG_KEPT_MS,
         });
         return { ...entry, password: passwords[index] };
     });

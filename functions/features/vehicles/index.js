@@ -8,7 +8,7 @@ export const vehicles = {
         'vehicles.deleteGeofence': deleteGeofence,
         'vehicles.commandEngine': commandEngine,
     },
-    tasks: { [DUE_TASK]: onDue },
+    upkeepTasks: { [DUE_TASK]: onDue },
     deviceFamily: trackerFamily,
     expiring: ['tracks', 'trips', 'engineCommands'],
 };

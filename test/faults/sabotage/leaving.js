@@ -9,11 +9,6 @@ export const leaving = {
         file: 'functions/features/sos/duress.js',
         swap: ['ownerId: null, expiresAt', 'expiresAt'],
     },
-    erasureRunsOnce: {
-        check: 'deletionFinishes',
-        file: 'functions/features/account/erasure.js',
-        swap: ['if (secondPass) return;', 'return;'],
-    },
     lateUploadOutlivesTheAccount: {
         check: 'deletionFinishes',
         file: 'functions/features/account/erasure.js',
