@@ -54,6 +54,9 @@ function revokedHeadline(password, now) {
 /** A PIN reads Active only while it would open the door. */
 function activeHeadline(password, device, now) {
     const icon = 'account-key-outline';
+    if (device.claimedElsewhereAt) {
+        return { icon, tone: 'neutral', words: 'Probably erased', note: 'Another account has added this lock.' };
+    }
     const opening = nextOpening(password, now);
     if (!opening) return { icon, tone: 'neutral', words: 'No days left' };
     if (opening.from > now) {

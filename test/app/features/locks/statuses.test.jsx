@@ -92,6 +92,12 @@ test('an offline lock does not vouch for a one-time PIN or an extension', () => 
     expect(statusWith(unanswered).trouble.meaning).toBe('This PIN may still end on 8 Jan, 16:00');
 });
 
+test('a PIN on a lock that another account has added does not read Active', () => {
+    expect(passwordStatus(ACTIVE, { ...offlineLock, claimedElsewhereAt: FRIDAY }, FRIDAY).words).toBe(
+        'Probably erased',
+    );
+});
+
 test('a PIN stops reading Active at the instant when its hours or its dates end', () => {
     jest.useFakeTimers({ now: FRIDAY - 7000 });
     const earlier = { ...ACTIVE, validFrom: 0, updatedAt: 0 };
