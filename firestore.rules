@@ -62,7 +62,7 @@ service cloud.firestore {
 
             match /devices/{deviceId}/{collection}/{id} {
                 allow read: if isOwner(uid)
-                    && collection in ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands'];
+                    && collection in ['passwords', 'accessEvents', 'vehicle', 'tracks', 'trips', 'engineCommands'];
             }
 
             match /sosSessions/{sessionId}/{collection}/{id} {

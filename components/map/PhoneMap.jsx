@@ -6,9 +6,11 @@ import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 import { RADIUS } from '../../constants/metrics.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Icon from '../Icon.jsx';
+import Text from '../Text.jsx';
 
 const STREET_SPAN = { latitudeDelta: 0.01, longitudeDelta: 0.01 };
-const EDGE_PADDING = { top: 32, right: 32, bottom: 32, left: 32 };
+const EDGE_PADDING = { top: 40, right: 56, bottom: 40, left: 56 };
+const DASHES = [4, 10];
 
 const toCoordinate = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
 
@@ -19,7 +21,18 @@ function Pin({ pin }) {
     const turn = Platform.OS === 'ios' && { transform: [{ rotate: `${heading}deg` }] };
     return (
         <Marker coordinate={toCoordinate(pin)} title={pin.label} anchor={{ x: 0.5, y: 0.5 }} rotation={heading} flat>
-            <View style={[styles.pin, { backgroundColor: palette[pin.ink], borderColor: palette.card }]}>
+            <View
+                style={[
+                    styles.pin,
+                    pin.text && styles.tag,
+                    { backgroundColor: palette[pin.ink], borderColor: palette.card },
+                ]}
+            >
+                {Boolean(pin.text) && (
+                    <Text variant="smallStrong" ink="card" numberOfLines={1} allowFontScaling={false}>
+                        {pin.text}
+                    </Text>
+                )}
                 {Number.isFinite(pin.heading) && <Icon name="navigation" size={18} ink="card" style={turn} />}
             </View>
         </Marker>
@@ -70,12 +83,18 @@ function NativeMap({ focus, following, pins, lines, circles, onPress, onDrag }) 
                     fillColor={`${palette[circle.ink]}22`}
                 />
             ))}
-            {lines.map(({ id, points, ink }) => (
-                <Polyline key={id} coordinates={points.map(toCoordinate)} strokeWidth={4} strokeColor={palette[ink]} />
+            {lines.map(({ id, points, ink, dashed }) => (
+                <Polyline
+                    key={id}
+                    coordinates={points.map(toCoordinate)}
+                    strokeWidth={4}
+                    strokeColor={palette[ink]}
+                    lineDashPattern={dashed ? DASHES : undefined}
+                />
             ))}
             {/* Android draws a marker once as a bitmap, so a stale pin would keep its live colour. */}
             {pins.map((pin) => (
-                <Pin key={`${pin.id} ${pin.ink}`} pin={pin} />
+                <Pin key={`${pin.id} ${pin.ink} ${pin.text}`} pin={pin} />
             ))}
         </MapView>
     );
@@ -90,4 +109,7 @@ export default function PhoneMap(map) {
 export const usablePhoneMap = () =>
     Platform.OS !== 'android' || Constants.expoConfig?.extra?.hasAndroidMapsKey ? PhoneMap : null;
 
-const styles = StyleSheet.create({ pin: { padding: 6, borderWidth: 3, borderRadius: RADIUS.capsule } });
+const styles = StyleSheet.create({
+    pin: { padding: 6, borderWidth: 3, borderRadius: RADIUS.capsule },
+    tag: { maxWidth: 120, paddingHorizontal: 8, paddingVertical: 2, borderWidth: 2 },
+});

@@ -23,6 +23,7 @@ function pinLayer(pin, palette) {
             role: 'img',
             ariaLabel: `${pin.label}: ${coordinatesOf(pin)}`,
         });
+        if (pin.text) node.dataset.text = pin.text;
         node.style.setProperty('--pin', palette[pin.ink]);
         node.style.setProperty('--heading', `${pin.heading}deg`);
     });
@@ -54,7 +55,6 @@ export default function LeafletMap({ focus, following, pins, lines, circles, onP
             fadeAnimation: false,
             layers: [TILE_URL ? L.tileLayer(TILE_URL) : new Grid()],
         });
-        leaflet.zoomControl.setPosition('topright');
         L.control.scale({ imperial: false }).addTo(leaflet);
         leaflet.on({ click: ({ latlng }) => press(latlng.wrap()), dragstart: () => drag(), resize: () => showFocus() });
         // A screen behind another has no size, and measuring it would lose the centre.
@@ -75,9 +75,9 @@ export default function LeafletMap({ focus, following, pins, lines, circles, onP
             ...circles.map((circle) =>
                 L.circle(circle, { ...look(circle.ink), radius: circle.radiusM, weight: 2, fillOpacity: 0.12 }),
             ),
-            ...lines.flatMap(({ points, ink }) => [
+            ...lines.flatMap(({ points, ink, dashed }) => [
                 L.polyline(points, { ...look('card'), weight: 8 }),
-                L.polyline(points, { ...look(ink), weight: 4 }),
+                L.polyline(points, { ...look(ink), weight: 4, dashArray: dashed ? '4 10' : null }),
             ]),
             ...pins.map((pin) => pinLayer(pin, palette)),
         ]).addTo(map.current);

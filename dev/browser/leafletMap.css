@@ -37,6 +37,27 @@
     background: var(--pin);
 }
 
+.map .pin[data-text] {
+    place-content: center;
+    background: none;
+}
+
+.map .pin[data-text]::before {
+    content: attr(data-text);
+    width: auto;
+    max-width: 100px;
+    height: auto;
+    padding: 2px 8px;
+    overflow: hidden;
+    border-width: 2px;
+    border-radius: 999px;
+    color: var(--card);
+    font-size: 14px;
+    line-height: 20px;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+}
+
 .map .pin.headed::before {
     width: 28px;
     height: 28px;

@@ -1,7 +1,7 @@
 import { button, SimulatedDevice } from './SimulatedDevice.js';
 import { CUT_LIMIT_KMH } from '../../functions/shared/engine.js';
 import { HISTORY_KEPT_MS } from '../../functions/shared/retention.js';
-import { SECOND_MS } from '../../functions/shared/time.js';
+import { MINUTE_MS, SECOND_MS } from '../../functions/shared/time.js';
 import { lagosDrive } from '../drives/lagosDrive.js';
 import { readDrive } from '../drives/readDrive.js';
 
@@ -11,6 +11,7 @@ const WORTH_LISTENING_MS = 10 * SECOND_MS;
 
 /** It has no position until it is given a `fix` or a drive. Without internet it buffers, as a real one does. */
 export class Tracker extends SimulatedDevice {
+    clockAheadMin = 0;
     engineCut = false;
     externalPower = true;
     gps = true;
@@ -50,7 +51,8 @@ export class Tracker extends SimulatedDevice {
     }
 
     react({ fix, driveFile, drive, ...world }) {
-        for (const name of ['externalPower', 'gps', 'ignition']) this[name] = world[name] ?? this[name];
+        for (const name of ['clockAheadMin', 'externalPower', 'gps', 'ignition'])
+            this[name] = world[name] ?? this[name];
         if (fix) {
             this.#stopPlaying();
             this.#moveTo(fix);
@@ -83,6 +85,9 @@ export class Tracker extends SimulatedDevice {
             button('Play Lagos drive', { drive: 'lagos' }),
             button('Park', { drive: 'park' }),
             { type: 'file', label: 'Play a recorded drive', field: 'driveFile', accept: '.csv,.tsv,.txt' },
+            button(this.clockAheadMin ? 'Put clock right' : 'Set clock to Lagos time', {
+                clockAheadMin: this.clockAheadMin ? 0 : 60,
+            }),
             button(this.gps ? 'Lose GPS' : 'Find GPS', { gps: !this.gps }),
             button(this.externalPower ? 'Unplug from car' : 'Plug into car', { externalPower: !this.externalPower }),
         ];
@@ -90,7 +95,7 @@ export class Tracker extends SimulatedDevice {
 
     #moveTo(fix) {
         this.#fix = { at: Date.now(), ...fix };
-        if (this.gps) this.#unsent.push(this.#fix);
+        if (this.gps) this.#unsent.push({ ...this.#fix, at: this.#fix.at + this.clockAheadMin * MINUTE_MS });
     }
 
     #takeFix(changes) {

@@ -1,13 +1,8 @@
-import { readKmh } from '../../functions/features/hardware/values.js';
+import { unitOf } from './speedUnits.js';
 
 export const NEEDED_FIELDS = ['at', 'lat', 'lng'];
 
-const SPEED_UNITS = { kmh: /^(|kmp?hr?|kph)$/, mph: /^mph$/, mps: /^mp?s$/, knots: /^(knots?|kn|kts?)$/ };
-
 const plainName = (cell) => cell.toLowerCase().replace(/[^a-z0-9]/g, '');
-
-const unitOf = (cell) =>
-    Object.keys(SPEED_UNITS).find((unit) => SPEED_UNITS[unit].test(plainName(cell).replace('speed', '')));
 
 const named = (pattern) => (cell) => pattern.test(plainName(cell));
 
@@ -29,12 +24,4 @@ export function columnOf({ line, cells }, field) {
     const [name, rival] = exact.length > 0 ? exact : cells.filter(IS_COLUMN_OF[field]);
     if (rival) throw new Error(`Line ${line}: both "${name}" and "${rival}" could be ${field}. Remove one.`);
     return cells.indexOf(name);
-}
-
-/** What turns the speed column into km/h, by the unit in its heading or else in the cell under that. */
-export function kmhPerUnit(heading, cellUnder) {
-    const stated = /^speed$/i.test(heading) ? cellUnder : heading;
-    const unit = unitOf(stated);
-    if (!unit) throw new Error(`The unit of speed in "${stated}" is not known. Use km/h, mph, m/s or knots.`);
-    return readKmh(1, unit);
 }

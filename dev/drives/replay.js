@@ -3,10 +3,11 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { readDrive } from './readDrive.js';
-import { replayDrive } from './replayDrive.js';
+import { crossingsOf, replayDrive } from './replayDrive.js';
 import { geofenceSchema } from '../../functions/shared/geofences.js';
 
-const USAGE = 'Usage: npm run -s replay -- FILE.csv [--fence LAT,LNG,RADIUS_M]';
+const USAGE = 'Usage: npm run -s replay -- FILE.csv [--fence LAT,LNG,RADIUS_M] [--batch ROWS]';
+const MAX_BATCH = 1000;
 
 const iso = (at) => new Date(at).toISOString();
 
@@ -26,20 +27,29 @@ function joinFence(arg, index, args) {
 
 async function main() {
     const args = process.argv.slice(2).flatMap(joinFence);
-    const options = { fence: { type: 'string', multiple: true, default: [] } };
+    const options = { fence: { type: 'string', multiple: true, default: [] }, batch: { type: 'string', default: '1' } };
     const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
     if (positionals.length !== 1) throw new Error(USAGE);
+    const batch = Number(values.batch);
+    if (!Number.isInteger(batch) || batch < 1 || batch > MAX_BATCH) {
+        throw new Error(`--batch "${values.batch}" must be a whole number from 1 to ${MAX_BATCH}.`);
+    }
 
     const rows = readDrive(await readFile(resolve(process.env.INIT_CWD ?? '', positionals[0])));
-    const { trips, alerts, setAside } = replayDrive(rows, values.fence.map(readFence));
+    const { trips, events, setAside } = await replayDrive(rows, { fences: values.fence.map(readFence), batch });
     if (setAside > 0) console.error(`Set aside ${setAside} of ${rows.length} rows for their position or date.`);
     const result = {
-        trips: trips.map(({ startAt, endAt, distanceKm }) => ({
+        trips: trips.map(({ startAt, endAt, distanceKm, approximate }) => ({
             startAt: iso(startAt),
             endAt: iso(endAt),
             distanceKm,
+            ...(approximate && { approximate }),
         })),
-        alerts: alerts.map(({ type, at }) => ({ type, at: iso(at) })),
+        alerts: crossingsOf(events).map(({ type, at, crossedAt }) => ({
+            type,
+            at: iso(at),
+            ...(crossedAt !== at && { crossedAt: iso(crossedAt) }),
+        })),
     };
     console.log(JSON.stringify(result, null, 2));
 }

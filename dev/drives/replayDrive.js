@@ -1,35 +1,74 @@
+import { NEW_VEHICLE } from '../../functions/features/vehicles/records.js';
 import { placeFence } from '../../functions/features/vehicles/rules/geofences.js';
-import { advanceVehicle, UNHEARD_VEHICLE, vehicleDueAt } from '../../functions/features/vehicles/rules/steps.js';
-import { EMPTY_LOGBOOK, logFixes, openTrips } from '../../functions/features/vehicles/rules/trips.js';
-import { usableFixes } from '../../functions/features/vehicles/rules/usableFixes.js';
+import { runSteps, vehicleDueAt } from '../../functions/features/vehicles/steps.js';
+import { Transaction } from '../../functions/services/Transaction.js';
+import { devicePath } from '../../functions/shared/paths.js';
 import { HISTORY_KEPT_MS } from '../../functions/shared/retention.js';
-import { onePerSecond } from '../../functions/shared/tracks.js';
+import { secondOf, unpackFixes } from '../../functions/shared/tracks.js';
+import { createMemoryStore } from '../../test/faults/world/memoryStore.js';
+import { inRows } from '../../utils/inRows.js';
 
-/** Feeds `rows` to the server's rules one by one, with the newest so far as the clock, and lets the timers run out. */
-export function replayDrive(rows, fences = []) {
-    let vehicle = { ...UNHEARD_VEHICLE, geofences: fences.map((fence) => placeFence(fence, null)) };
-    let now = -Infinity;
-    const [stored, alerts] = [[], []];
+const DEVICE = { ownerId: 'owner', id: 'tracker' };
 
-    function advance(fixes, at) {
-        const { state, effects } = advanceVehicle(vehicle, { fixes }, at);
-        vehicle = state;
-        alerts.push(...effects.filter(({ fenceName }) => fenceName).map(({ type }) => ({ type, at })));
+/**
+ * A vehicle on the server's own steps, with its tracks and trips in memory and a clock that the caller moves. It starts
+ * with these `fences` and any other `fields` of a vehicle. Each of its `events` is `{ type, data, at }`.
+ */
+export function vehicleInMemory({ fences = [], ...fields } = {}) {
+    const store = createMemoryStore();
+    const list = async (name) =>
+        (await store.query(devicePath(DEVICE, name), { orderBy: ['startAt'] })).map(({ data }) => data);
+
+    async function step(report, at) {
+        const tx = new Transaction({ store, clock: { now: () => at } });
+        const { vehicle, events } = await runSteps(tx, DEVICE, car.vehicle, report);
+        await store.commit(tx.writes());
+        car.vehicle = vehicle;
+        car.events.push(...events.map((event) => ({ ...event, at })));
     }
 
-    function runTimersBefore(end) {
-        while (vehicleDueAt(vehicle) < end) advance([], vehicleDueAt(vehicle));
-    }
+    const car = {
+        vehicle: { ...NEW_VEHICLE, geofences: fences.map((fence) => placeFence(fence, null)), ...fields },
+        events: [],
+        trips: async () => (await list('trips')).map(({ deviceId, expiresAt, ...trip }) => trip),
+        fixes: async () => [...(await list('tracks')), car.vehicle.history.unfiled].flatMap(unpackFixes),
 
-    // As the clock, a row that is dated years from today would make all the others too old to keep.
-    for (const row of rows.filter(({ at }) => at !== null && at < Date.now() + HISTORY_KEPT_MS)) {
-        now = Math.max(now, row.at);
-        runTimersBefore(now);
-        const fixes = usableFixes([row], now);
-        stored.push(...fixes);
-        advance(fixes, now);
-    }
-    runTimersBefore(Infinity);
-    const { logbook, ended } = logFixes(EMPTY_LOGBOOK, onePerSecond(stored));
-    return { trips: [...ended, ...openTrips(logbook).trips], alerts, setAside: rows.length - stored.length };
+        /** Fires each timer that is due by `end`. */
+        async waitUntil(end) {
+            const dueAt = () => vehicleDueAt(car.vehicle);
+            while (dueAt() <= end && dueAt() < Infinity) await step({}, dueAt());
+        },
+
+        async report({ positions, state = {} }, at) {
+            await car.waitUntil(at);
+            await step({ positions, state }, at);
+        },
+    };
+    return car;
 }
+
+/** Reports `rows` in file order, `batch` at a time, with the newest so far as the clock, and lets the timers run out. */
+export async function replayDrive(rows, { batch = 1, ...vehicle } = {}) {
+    const car = vehicleInMemory(vehicle);
+    // As the clock, a row that is dated years from today would make all the others too old to keep.
+    const dated = rows.filter(({ at }) => at !== null && at < Date.now() + HISTORY_KEPT_MS);
+    let now = 0;
+    for (const positions of inRows(dated, batch)) {
+        now = Math.max(now, ...positions.map(({ at }) => at));
+        await car.report({ positions }, now);
+    }
+    await car.waitUntil(Infinity);
+
+    // A track keeps one fix for each second, and the others of that second are not worth a mention.
+    const kept = new Set((await car.fixes()).map(secondOf));
+    const setAside = rows.filter((row) => !kept.has(secondOf(row))).length;
+    return { trips: await car.trips(), events: car.events, setAside };
+}
+
+/** The geofence crossings among `events`, each as `{ type, at, crossedAt }`. `at` is when the owner was told. */
+export const crossingsOf = (events) =>
+    events.flatMap(({ type, data, at }) => {
+        const single = { geofenceEntry: true, geofenceExit: false }[type];
+        const crossings = single === undefined ? (data?.crossings ?? []) : [{ inside: single, at: data.seenAt }];
+        return crossings.map((crossing) => ({ type: crossing.inside ? 'enter' : 'exit', at, crossedAt: crossing.at }));
+    });

@@ -21,6 +21,7 @@ export function createMockTraccar() {
         version: '6.18.0',
         token: MOCK_TOKEN,
         types: ['custom', 'engineStop', 'engineResume', 'positionSingle'],
+        limitCommands: false,
         commands: [],
         answerCommand: (response) => response.json({}),
     };
@@ -30,6 +31,11 @@ export function createMockTraccar() {
     mock.routes = express
         .Router()
         .get('/api/server', (_request, response) => response.json({ version: mock.version }))
+        .get('/api/session', ({ query }, response) =>
+            query.token === mock.token
+                ? response.json({ limitCommands: mock.limitCommands })
+                : response.sendStatus(401),
+        )
         .get('/api/devices', signedIn, ({ query }, response) =>
             response.json([MOCK_TRACKER].filter(({ uniqueId }) => uniqueId === query.uniqueId)),
         )
@@ -37,6 +43,7 @@ export function createMockTraccar() {
             response.json(mock.types.map((type) => ({ type }))),
         )
         .post('/api/commands/send', signedIn, express.json(), ({ body }, response) => {
+            if (mock.limitCommands) return response.status(400).send('Operation restricted');
             mock.commands.push(body);
             mock.answerCommand(response);
         });

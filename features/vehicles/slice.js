@@ -1,9 +1,37 @@
 import { createDeviceCache } from '../devices/createDeviceCache.js';
 
 const MAX_CACHED_VEHICLES = 20;
+export const MAX_KEPT_TRIPS = 60;
 
-/** The newest `trips` of the vehicles that were opened last. */
+/** The newest `trips` of the vehicles that were opened last. None is missing after the time `completeFrom`. */
 export const tripsSlice = createDeviceCache('trips', MAX_CACHED_VEHICLES);
 
+/** What their screens last heard of the same vehicles' `live` and `limits` documents. */
+export const vehiclesSlice = createDeviceCache('vehicles', MAX_CACHED_VEHICLES);
+
 export const { received: tripsReceived } = tripsSlice.actions;
-export const selectKeptTrips = (state, id) => tripsSlice.selectors.selectKept(state, id).trips;
+export const { selectKept: selectKeptTrips } = tripsSlice.selectors;
+export const { selectKept: selectKeptVehicle } = vehiclesSlice.selectors;
+
+const asShown = ({ id, name, lat, lng, radiusM, onEnter, onExit, inside }) => ({
+    id,
+    name,
+    lat,
+    lng,
+    radiusM,
+    onEnter,
+    onExit,
+    inside,
+});
+
+/** Keeps what screens need from a vehicle's `documents`, and none of the server's working state. */
+export function vehicleReceived(id, documents) {
+    const { live, limits } = Object.fromEntries(
+        documents.map(({ id: part, memory, contact, ...shown }) => [part, shown]),
+    );
+    return vehiclesSlice.actions.received({
+        id,
+        live,
+        limits: limits && { drivingAlerts: limits.drivingAlerts, geofences: limits.geofences.map(asShown) },
+    });
+}

@@ -23,6 +23,7 @@ export class Transaction {
     #seen = new Map();
     #written = new Map();
     #checked = new Set();
+    #neverChecked = new Set();
     #batch = null;
     #resumePath = null;
 
@@ -49,6 +50,11 @@ export class Transaction {
             await this.#reads.get(path);
         }
         return this.current(path);
+    }
+
+    /** Treats a document as if it had only been peeked at, however it is read. A change to it is still guarded. */
+    skipCheck(path) {
+        this.#neverChecked.add(path);
     }
 
     /** The stored documents that match, which are checked unless `peek` is set. For one that is added, see `serialiseOn`. */
@@ -148,7 +154,9 @@ export class Transaction {
             const [data, seen] = [this.current(path), this.#seen.get(path)];
             return { path, data, seen, isCheck: Boolean(seen) && isDeepStrictEqual(seen.data, data) };
         });
-        return writes.every(({ isCheck }) => isCheck) ? [] : writes;
+        return writes.every(({ isCheck }) => isCheck)
+            ? []
+            : writes.filter(({ path, isCheck }) => !(isCheck && this.#neverChecked.has(path)));
     }
 
     /** The `{ type, key, dueAt, queue }` of each job that this transaction stores to be run. */

@@ -21,6 +21,9 @@ export const takesCommand = (device, action) =>
     supports(device, 'engineControl') ||
     (action === 'restore' && mayEngineBeCut(device) && Boolean(device.traccar?.host));
 
+export const LIMITED_COMMANDS_WORDS =
+    'Your Traccar account has “Limit commands” switched on. Ask whoever runs Traccar to switch it off.';
+
 export function tooFastWords(speedKmh) {
     // Rounded up, so that a refused speed never reads as the limit itself.
     const shownKmh = Math.ceil(Math.round(speedKmh * 100) / 10) / 10;

@@ -1,10 +1,14 @@
 import { z } from 'zod';
 
 import { latSchema, lngSchema, nameSchema } from './fields.js';
+import { distanceM } from './geo.js';
 
 export const MIN_RADIUS_M = 100;
 export const MAX_RADIUS_M = 50000;
 export const MAX_GEOFENCES = 30;
+
+// A wider geofence is a district or a city, not somewhere that a car is parked at.
+const WIDEST_PLACE_M = 2000;
 
 const RADIUS_RANGE = 'Enter a radius from 100 m to 50 km (50,000 m).';
 
@@ -30,3 +34,11 @@ export const geofenceSchema = z.object({
     onEnter: z.boolean(),
     onExit: z.boolean(),
 });
+
+export const isInside = (fence, point) => distanceM(point, fence) <= fence.radiusM;
+
+/** What the owner calls `point`: `{ id, name, isArea }` for the smallest geofence round it, or null if there is none. */
+export function placeAt(geofences, point) {
+    const [fence] = geofences.filter((each) => isInside(each, point)).sort((one, other) => one.radiusM - other.radiusM);
+    return fence ? { id: fence.id, name: fence.name, isArea: fence.radiusM > WIDEST_PLACE_M } : null;
+}

@@ -2,3 +2,6 @@
 export const userPath = (uid, ...rest) => ['users', uid, ...rest].join('/');
 
 export const devicePath = ({ ownerId, id }, ...rest) => userPath(ownerId, 'devices', id, ...rest);
+
+/** `part` is "live" or "limits". With none, this is the collection that holds both. */
+export const vehiclePath = (device, ...part) => devicePath(device, 'vehicle', ...part);

@@ -5,16 +5,17 @@ export const trackStart = (at) => Math.floor(at / HOUR_MS) * HOUR_MS;
 
 export const secondOf = (fix) => Math.floor(fix.at / SECOND_MS);
 
-const packFix = ({ at, lat, lng, speedKmh, heading }) =>
-    `${at % HOUR_MS},${lat},${lng},${speedKmh ?? ''},${heading ?? ''}\n`;
+const packFix = ({ at, lat, lng, speedKmh, heading, accuracyM }) =>
+    `${at % HOUR_MS},${lat},${lng},${speedKmh ?? ''},${heading ?? ''}${accuracyM ? `,${accuracyM}` : ''}\n`;
 
 export const packFixes = (fixes) => fixes.map(packFix).join('');
 
 export function unpackFixes({ startAt, points }) {
     const lines = points.split('\n').slice(0, -1);
     return lines.map((line) => {
-        const [offsetMs, lat, lng, speedKmh, heading] = line.split(',').map((cell) => (cell ? Number(cell) : null));
-        return { at: startAt + offsetMs, lat, lng, speedKmh, heading };
+        const cells = line.split(',').map((cell) => (cell ? Number(cell) : null));
+        const [offsetMs, lat, lng, speedKmh, heading, accuracyM] = cells;
+        return { at: startAt + offsetMs, lat, lng, speedKmh, heading, ...(accuracyM && { accuracyM }) };
     });
 }
 

@@ -1,7 +1,9 @@
+import { dayOfErrands, ERRANDS, SCHOOL_RUN_PLACES } from '../../dev/drives/schoolRun.js';
 import { URLS } from '../../dev/thisCopy.js';
-import { DAY_MS, HOUR_MS, lagosDayStart } from '../../functions/shared/time.js';
-import { drive, HOME, north } from '../support/drives.js';
+import { DAY_MS, lagosDayStart } from '../../functions/shared/time.js';
+import { HOME, north } from '../support/drives.js';
 import { expect, test, workbench } from '../support/fixtures.js';
+import { credentialsOf } from '../support/phoneCredentials.js';
 
 const CAR = 'Ọkọ̀ Bàbá Olúwadámilọ́lá';
 const CAR_CARD = new RegExp(`^${CAR}`);
@@ -41,6 +43,13 @@ test('the pin and speed follow the Lagos drive, then a recorded one from abroad'
     await app.sees(/^Moving/);
     await app.sees('In progress', JUMP_BELIEVED);
     await app.look('vehicle');
+    await app.page
+        .getByRole('group', { name: `Map of ${CAR}` })
+        .getByRole('button', { name: 'Fullscreen map' })
+        .click();
+    await expect(app.page.getByRole('dialog').getByRole('button', { name: 'SOS' })).toBeInViewport();
+    await app.look('vehicle-fullscreen');
+    await app.tap('Exit fullscreen');
 
     const choose = (text) =>
         card
@@ -50,7 +59,7 @@ test('the pin and speed follow the Lagos drive, then a recorded one from abroad'
     await expect(card.getByRole('status')).toContainText('no column named lng');
     await choose('at;lat;lng;speedKmh\n2020-01-01T10:00:00Z;51,5;-0,1;31\n2020-01-01T10:00:02Z;51,5;-0,1003;42');
     await app.sees('42 km/h');
-    await expect(app.page.getByRole('img', { name: `${CAR}: 51.50000, -0.10030` })).toBeVisible();
+    await expect(app.page.getByRole('img', { name: `${CAR}: 51.50000, -0.10030` }).first()).toBeVisible();
 
     await app.tap('Back');
     await app.tap(/^Hilux.*Offline since/);
@@ -58,33 +67,64 @@ test('the pin and speed follow the Lagos drive, then a recorded one from abroad'
     await app.look('vehicle-silent');
 });
 
-test('trips from a dead zone are listed by Lagos day, drawn, and kept for offline', async ({ app, addDevice }) => {
-    const tracker = await addDevice({ kind: 'tracker', name: CAR });
-    const yesterday = lagosDayStart(Date.now()) - DAY_MS;
-    const legs = (...headings) => headings.map((heading) => ({ kmh: 30, seconds: 240, heading }));
-    const early = drive(yesterday + HOUR_MS / 4, legs(10, 80, 30), { everySec: 120 });
-    const late = drive(yesterday + 18 * HOUR_MS, legs(170, 260), { everySec: 120, from: early.at(-1) });
-    await tracker.change({ internet: false });
-    for (const fix of [...early, ...late]) await tracker.change({ fix });
-    await tracker.change({ internet: true, gps: false, externalPower: false });
+test('a week reads as days of named trips and stops, which are kept for offline', async ({ app }) => {
+    const owner = await credentialsOf(app);
+    const tracker = await owner.addDevice({ kind: 'tracker', name: 'Corolla' });
+    const { toSchool, backFromSchool, dashToMarket, backFromMarket, nightOut } = ERRANDS;
+    const dayOf = (daysAgo, ...errands) =>
+        dayOfErrands(lagosDayStart(Date.now()) - daysAgo * DAY_MS, [toSchool, ...errands]);
+    const schoolDays = [20, 6, 3, 2].flatMap((daysAgo) => dayOf(daysAgo, backFromSchool));
+    const positions = [
+        ...schoolDays,
+        ...dayOf(5, dashToMarket, backFromMarket),
+        ...dayOf(1, dashToMarket, backFromMarket, nightOut),
+    ];
+    await tracker.sync({ positions });
+    for (const place of SCHOOL_RUN_PLACES) {
+        const fence = { ...place, id: `fence-${place.name}`, onEnter: false, onExit: true };
+        await owner.call('vehicles.saveGeofence', { deviceId: tracker.id, ...fence });
+    }
 
-    await app.tap(new RegExp(`^${CAR}.*Last seen`));
-    await app.sees('Last known position');
-    await app.sees('Tracker lost power');
-    await app.sees('Yesterday · 10 km');
-    await app.look('vehicle-trips');
-    await app.tap(/^00:17 – 00:27\s*6 km · 10 min/);
-    await expect(app.page.getByRole('img', { name: 'Start: 6.45410, 3.39470' })).toBeVisible();
-    await app.sees('Top speed');
+    await app.tap(/^Corolla.*Parked at Home since 23:4\d yesterday/);
+    await expect(app.button(/: 4 trips · 30\.\d km/, 'radio')).toBeChecked();
+    await app.look('vehicle-parked');
+    await app.look('vehicle-week', app.text('Yesterday'));
+    await expect(app.button(/\d\d:\d\d – \d\d:\d\d/)).toHaveText([
+        /^Home to School07:10/,
+        /^School to Stop 107:45.*Top speed 128 km\/h/,
+        /^Stop 1 to Home10:40/,
+        /^Round trip from Home23:30.*Night driving/,
+    ]);
+    await app.look('vehicle-day', app.text(/Parked for 2 h 4\d min/));
+
+    await app.tap('Save as a place');
+    await app.tap('Name this place');
+    await app.type('Name', 'Market');
+    await app.tap('Save');
+    await app.tap(/^School to Market/);
+    await expect(app.page.getByRole('img', { name: /^Fastest point/ })).toBeVisible();
     await app.look('vehicle-route');
     await app.tap('Close');
 
+    await app.tap(/^Driving alerts/);
+    await app.tap('Alert on speeding', 'switch');
+    await app.type('Speed limit in km/h', '80');
+    await app.tap('Alert on use outside set hours', 'switch');
+    await app.type('Allowed until', '9:30 pm');
+    await app.look('driving-alerts');
+    await app.tap('Save');
+    await app.sees('You are told of speeds over 80 km/h and use outside 06:00 to 21:30.');
+    await app.look('vehicle-day-end', app.text('Outside your hours'));
+
+    await app.tap('Earlier trips');
+    await app.sees('School to Home');
+    await expect(app.button('Earlier trips')).toHaveCount(0);
     await app.tap('Geofences', 'tab');
     await app.goOffline();
     await app.tap('Trips', 'tab');
-    await app.look('vehicle-offline');
-    await app.tap(/^18:02 – 18:08/);
-    await app.sees('A rough outline');
+    await app.sees('Parked at Home since');
+    await app.tap(/^School to Market/);
+    await app.sees('This is a rough outline');
     await app.look('vehicle-route-offline');
 });
 
@@ -99,6 +139,7 @@ test('10. Geofence exit', async ({ app, addDevice, phone }) => {
     await app.tap('Save');
     await app.sees('Enter a radius from 100 m to 50 km');
     await app.type('Radius in metres', '500');
+    await expect(app.button('Save')).toBeInViewport({ ratio: 1 });
     await app.look('geofence-new');
     await app.tap('Save');
     await app.sees('Vehicle inside');
@@ -130,6 +171,8 @@ test('11. Engine cut at speed', async ({ app, addDevice }) => {
     const tracker = await addDevice({ kind: 'tracker', name: CAR });
     await app.tap(CAR_CARD);
     await app.tap('Controls', 'tab');
+    await app.sees('Engine can run');
+    await expect(app.button('Restore engine')).toHaveCount(0);
     await tracker.change({ fix: { ...HOME, speedKmh: 40 } });
     await app.tap('Cut engine');
     await app.sees('people aboard');
@@ -156,7 +199,7 @@ test('11. Engine cut at speed', async ({ app, addDevice }) => {
     await app.sees('Whoever has the key');
     await app.look('engine-restore');
     await app.tap('Restore engine');
-    await app.sees('The tracker has not answered the restore');
+    await app.sees('The tracker has not confirmed the restore');
     await app.seesNo('Engine is cut');
     await app.look('engine-waiting');
     await app.tap('Back');

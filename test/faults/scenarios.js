@@ -5,6 +5,7 @@ import { deletion } from './stories/deletion.js';
 import { duress } from './stories/duress.js';
 import { engineCuts } from './stories/engineCuts.js';
 import { evidence } from './stories/evidence.js';
+import { geofences } from './stories/geofences.js';
 import { guestPins } from './stories/guestPins.js';
 import { hookAlarms } from './stories/hookAlarms.js';
 import { neighbour } from './stories/neighbour.js';
@@ -19,7 +20,7 @@ import { traccarCuts } from './stories/traccarCuts.js';
 export const SCENARIOS = [
     { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins, arrivals] },
     { name: 'wavering', stormMin: 25, stories: [alarms, hookAlarms, neighbour] },
-    { name: 'road', stormMin: 4, stories: [engineCuts, traccarCuts, sparePhone] },
+    { name: 'road', stormMin: 4, stories: [engineCuts, traccarCuts, sparePhone, geofences] },
     { name: 'sos', stormMin: 5, stories: [sos, duress, evidence] },
     { name: 'checkIn', stormMin: 70, stories: [checkIns, duress] },
     {

@@ -24,7 +24,7 @@ const OWNER_READS = [
     USER,
     DEVICE,
     ...under(`${USER}/`, ['activity', 'incidents', 'contacts', 'checkIns', 'keyHolders', 'phones', 'sosSessions']),
-    ...under(`${DEVICE}/`, ['passwords', 'accessEvents', 'tracks', 'trips', 'engineCommands']),
+    ...under(`${DEVICE}/`, ['passwords', 'accessEvents', 'vehicle', 'tracks', 'trips', 'engineCommands']),
     ...under(`${USER}/sosSessions/one/`, ['trail', 'evidence']),
 ];
 const SERVER_ONLY = [

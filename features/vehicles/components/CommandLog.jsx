@@ -23,7 +23,7 @@ export default function CommandLog({ device }) {
                 {commands.map((command) => (
                     <Row
                         key={command.id}
-                        title={ACTIONS[command.action].name}
+                        title={command.isAutomatic ? 'Automatic restore' : ACTIONS[command.action].name}
                         end={
                             <Text variant="small" ink="inkSoft">
                                 {lagosMoment(command.at, now)}

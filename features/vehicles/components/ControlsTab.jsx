@@ -7,18 +7,17 @@ import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { isEngineCut, isUnderway, mayEngineBeCut, takesCommand } from '../../../functions/shared/engine.js';
-import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { callOwner } from '../../../services/server.js';
-import { ACTIONS, engineStatus, outcomeOf } from '../utils/engineWords.js';
+import { ACTIONS, engineStatus, outcomeOf, requestWords } from '../utils/engineWords.js';
 
 /** What became of the latest command, unless it simply worked. */
 function Outcome({ command, onRetry }) {
     const now = useNow();
     const { tone, words, explain } = outcomeOf(command);
-    const asked = `You asked for a ${command.action} at ${lagosMoment(command.at, now)}.`;
+    const asked = requestWords(command, now);
     if (isUnderway(command)) return <Notice tone={tone} icon="timer-sand" title={words} text={asked} />;
-    if (!explain) return null;
+    if (!explain) return command.isAutomatic ? <Notice title="The cut was called off" text={asked} /> : null;
     return (
         <Notice title={words} text={`${asked} ${explain(command)}`}>
             {onRetry && command.reason === 'noAnswer' && (
@@ -32,6 +31,8 @@ export default function ControlsTab({ device }) {
     const [asking, setAsking] = useState(null);
     const { command } = device.vehicle.engine;
     const { tone, words, detail } = engineStatus(device);
+    // A restore also calls off a cut that is still waiting for the speed.
+    const canRestore = mayEngineBeCut(device) || command?.status === 'checking';
     const buttonFor = (action) => ({
         icon: ACTIONS[action].icon,
         title: ACTIONS[action].button,
@@ -56,7 +57,7 @@ export default function ControlsTab({ device }) {
                 />
             )}
             {!isEngineCut(device) && takesCommand(device, 'cut') && <Button kind="caution" {...buttonFor('cut')} />}
-            <Button kind={mayEngineBeCut(device) ? 'main' : 'plain'} {...buttonFor('restore')} />
+            {canRestore && <Button kind={mayEngineBeCut(device) ? 'main' : 'plain'} {...buttonFor('restore')} />}
             <CommandLog device={device} />
             {asking && (
                 <Dialog

@@ -8,7 +8,7 @@ import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { radiusSchema } from '../../../functions/shared/geofences.js';
 import { platform } from '../../../services/platform.js';
-import { useVehiclePin } from '../hooks/useVehiclePin.js';
+import { useVehiclePin } from '../hooks/useLiveVehicle.js';
 import { rimOf } from '../utils/mapShapes.js';
 
 const NIGERIA = [
@@ -37,6 +37,20 @@ export default function GeofenceMap({ device, form }) {
         return radiusM ? rimOf(centre) : [centre];
     }
 
+    const panel = (
+        <View style={styles.strip}>
+            <View style={styles.hint}>
+                {unplaced ? (
+                    <FieldProblem words={hint} />
+                ) : (
+                    <Text variant="small" ink="inkSoft">
+                        {hint}
+                    </Text>
+                )}
+            </View>
+            {vehicle && <IconButton icon="car-outline" label="Centre on the vehicle" onPress={() => place(vehicle)} />}
+        </View>
+    );
     return (
         <MapFrame
             label="Map of the geofence"
@@ -46,21 +60,9 @@ export default function GeofenceMap({ device, form }) {
             pins={[centre, vehicle].filter(Boolean)}
             circles={circles}
             onPress={place}
+            fullscreen={{ panel }}
         >
-            <View style={styles.strip}>
-                <View style={styles.hint}>
-                    {unplaced ? (
-                        <FieldProblem words={hint} />
-                    ) : (
-                        <Text variant="small" ink="inkSoft">
-                            {hint}
-                        </Text>
-                    )}
-                </View>
-                {vehicle && (
-                    <IconButton icon="car-outline" label="Centre on the vehicle" onPress={() => place(vehicle)} />
-                )}
-            </View>
+            {panel}
         </MapFrame>
     );
 }

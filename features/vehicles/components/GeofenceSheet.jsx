@@ -13,7 +13,7 @@ import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 
-function AlertChoice({ form, name, ...row }) {
+export function AlertChoice({ form, name, ...row }) {
     const { field } = useController({ control: form.control, name });
     return <ToggleRow {...row} value={field.value} onChange={field.onChange} />;
 }
@@ -46,9 +46,9 @@ export default function GeofenceSheet({ device, editor: { form, remove } }) {
     );
     return (
         <FormSheet form={form} title={isNew ? 'New geofence' : 'Edit geofence'} actions={!isNew && deleteButton}>
+            <Field form={form} name="name" label="Name" placeholder="Home, work or school" autoCapitalize="words" />
             <GeofenceMap device={device} form={form} />
             <RadiusField form={form} />
-            <Field form={form} name="name" label="Name" placeholder="Home, work or school" autoCapitalize="words" />
             <RowGroup>
                 <AlertChoice form={form} name="onEnter" title="Alert on enter" />
                 <AlertChoice form={form} name="onExit" title="Alert on exit" />

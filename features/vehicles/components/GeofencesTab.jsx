@@ -1,9 +1,13 @@
 import Button from '../../../components/Button.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Loading from '../../../components/states/Loading.jsx';
 import Status from '../../../components/states/Status.jsx';
-import { useVehiclePin } from '../hooks/useVehiclePin.js';
-import { radiusWords } from '../utils/measures.js';
+import { lengthInWords } from '../../../functions/shared/geo.js';
+import { useVehiclePin } from '../hooks/useLiveVehicle.js';
+
+/** To the metre, since the owner typed it. */
+const radiusWords = (metres) => lengthInWords(metres, 3);
 
 function alertWords({ onEnter, onExit }) {
     if (onEnter) return onExit ? 'Enter and exit alerts' : 'Enter alerts';
@@ -21,6 +25,7 @@ function sideOf({ inside }, isCurrent) {
 export default function GeofencesTab({ device, onEdit }) {
     const { geofences } = device.vehicle;
     const isCurrent = useVehiclePin(device)?.isCurrent;
+    if (!geofences) return <Loading what="geofences" />;
     return (
         <>
             <RowGroup>

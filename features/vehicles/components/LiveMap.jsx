@@ -1,12 +1,12 @@
 import Speedometer from './Speedometer.jsx';
 import MapFrame from '../../../components/map/MapFrame.jsx';
-import { useTrail } from '../hooks/useTrail.js';
-import { useVehiclePin } from '../hooks/useVehiclePin.js';
+import { useTrail, useVehiclePin } from '../hooks/useLiveVehicle.js';
 
 export default function LiveMap({ device }) {
-    const { position, geofences } = device.vehicle;
+    const geofences = device.vehicle.geofences ?? [];
     const pin = useVehiclePin(device);
-    const trail = useTrail(position);
+    const trail = useTrail(device.vehicle);
+    const panel = <Speedometer device={device} />;
     return (
         <MapFrame
             label={`Map of ${device.name}`}
@@ -16,8 +16,9 @@ export default function LiveMap({ device }) {
             pins={[pin]}
             lines={trail.length > 1 ? [{ id: 'trail', points: trail, ink: pin.ink }] : []}
             circles={geofences.map((fence) => ({ ...fence, ink: 'accent' }))}
+            fullscreen={{ panel }}
         >
-            <Speedometer device={device} />
+            {panel}
         </MapFrame>
     );
 }

@@ -17,12 +17,14 @@ import { motionStatus } from '../utils/vehicleStatus.js';
 export default function Speedometer({ device }) {
     const now = useNow(SECOND_MS);
     const { position } = device.vehicle;
-    const { tone, words, stale } = useDeviceStatus(device, () => motionStatus(device, now));
-    const isHeading = !stale && isMoving(position) && position.heading !== null;
+    const { tone, words, stale, atRest } = useDeviceStatus(device, () => motionStatus(device, now));
+    // The last fix of a vehicle that has parked may be of it pulling in.
+    const showsSpeed = position.speedKmh !== null && !(atRest && isMoving(position));
+    const isHeading = !stale && !atRest && isMoving(position) && position.heading !== null;
     return (
         <View style={styles.panel}>
             <View style={styles.line}>
-                {position.speedKmh !== null && (
+                {showsSpeed && (
                     <Text variant="smallStrong" ink="inkSoft">
                         {stale && 'was '}
                         {position.derived && 'about '}
@@ -39,7 +41,7 @@ export default function Speedometer({ device }) {
                     {coordinatesOf(position)}
                 </Text>
                 <Text variant="small" ink={stale ? 'caution' : 'inkSoft'}>
-                    Seen {ageInWords(position.at, now)}
+                    {atRest ? 'Located' : 'Seen'} {ageInWords(position.at, now)}
                 </Text>
             </View>
             <View style={styles.line}>

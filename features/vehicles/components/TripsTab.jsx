@@ -1,39 +1,53 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import TripRow from './TripRow.jsx';
-import TripSheet from './TripSheet.jsx';
-import Button from '../../../components/Button.jsx';
+import DayCard from './DayCard.jsx';
+import DrivingAlerts from './DrivingAlerts.jsx';
+import WeekChart, { daySummary } from './WeekChart.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
-import Section from '../../../components/Section.jsx';
 import Loading from '../../../components/states/Loading.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import { lagosDay } from '../../../functions/shared/time.js';
+import { SPACE } from '../../../constants/metrics.js';
+import { DAY_MS, formatLagos, lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectOffline } from '../../../services/connection.js';
-import { useTripDays } from '../hooks/useTripDays.js';
-import { distanceWords } from '../utils/measures.js';
+import { useTrips } from '../hooks/useTrips.js';
+import { WEEK_DAYS, weekOf } from '../utils/dayStory.js';
 
-function DayTitle({ day, withTotal }) {
+const WEEK_MS = WEEK_DAYS * DAY_MS;
+
+function Day({ day, now, ...card }) {
     return (
         <>
-            {lagosDay(day.startAt, useNow())}
-            {withTotal && (
-                <Text variant="label" ink="inkSoft" style={styles.total}>{` · ${distanceWords(day.distanceKm)}`}</Text>
-            )}
+            <View style={styles.dayTitle}>
+                <Text variant="title" level={2}>
+                    {lagosDay(day.startAt, now)}
+                </Text>
+                <Text variant="small" ink="inkSoft">
+                    {daySummary(day)}
+                </Text>
+            </View>
+            {day.trips.length > 0 && <DayCard key={day.startAt} trips={day.trips} {...card} />}
         </>
     );
 }
 
-export default function TripsTab({ device }) {
-    const { days, showMore, loadingMore } = useTripDays(device);
+function Weeks({ device, places }) {
+    // A phone whose clock is slow must still show the day that the vehicle is in.
+    const now = Math.max(useNow(), device.vehicle.position?.at ?? 0);
     const offline = useSelector(selectOffline);
-    const [openId, setOpenId] = useState(null);
-    if (!days) return <Loading what="trips" />;
-    if (days.length === 0) {
+    // Each step back skips the weeks that have no trips, so the way forward retraces the steps.
+    const [steps, setSteps] = useState([]);
+    const [chosenAt, setChosenAt] = useState(null);
+    const from = steps.at(-1) ?? lagosDayStart(now) + DAY_MS - WEEK_MS;
+    const found = useTrips(device, { from, until: from + WEEK_MS, isLatest: steps.length === 0 });
+    if (!found) return <Loading what="trips" />;
+
+    const { trips, before, partial } = found;
+    if (trips.length === 0 && !before && steps.length === 0) {
         return (
             <RowGroup>
                 <Row
@@ -45,29 +59,58 @@ export default function TripsTab({ device }) {
         );
     }
 
-    const opened = days.flatMap(({ trips }) => trips).find(({ id }) => id === openId);
-    const hasMore = Boolean(showMore) || loadingMore;
-    // The oldest day on show may go on past the page, and then its total would be too low.
-    const isWhole = (day) => !hasMore || day !== days.at(-1);
+    const isLoading = partial && !offline;
+    const days = weekOf(isLoading ? [] : trips, from);
+    const day =
+        days.find(({ startAt }) => startAt === chosenAt) ??
+        days.findLast((each) => each.trips.length > 0) ??
+        days.at(-1);
+    const dates = [days[0], days.at(-1)].map(({ startAt }) => formatLagos(startAt, 'd MMM')).join(' – ');
+    const stepBack = () => setSteps([...steps, from - Math.ceil((from - before.startAt) / WEEK_MS) * WEEK_MS]);
+    const tripBefore = trips.findLast(({ startAt }) => startAt < day.startAt) ?? before;
     return (
         <>
-            {days.map((day) => (
-                <Section key={day.startAt} title={<DayTitle day={day} withTotal={isWhole(day)} />}>
-                    <RowGroup>
-                        {day.trips.map((trip) => (
-                            <TripRow key={trip.id} trip={trip} onOpen={setOpenId} />
-                        ))}
-                    </RowGroup>
-                </Section>
-            ))}
-            {hasMore && offline && <Notice tone="neutral" text="Connect to the internet for earlier trips." />}
-            {hasMore && !offline && (
-                <Button kind="plain" title="Show earlier trips" busy={loadingMore} onPress={showMore} />
+            <WeekChart
+                title={steps.length === 0 ? 'Last 7 days' : dates}
+                days={days}
+                chosenAt={isLoading ? null : day.startAt}
+                onChoose={setChosenAt}
+                onEarlier={before && stepBack}
+                onLater={steps.length > 0 && (() => setSteps(steps.slice(0, -1)))}
+            />
+            {partial && offline && (
+                <Notice
+                    tone="neutral"
+                    text="This phone may not have every trip of these days. Connect to the internet to load them."
+                />
             )}
-            {opened && <TripSheet device={device} trip={opened} onClose={() => setOpenId(null)} />}
+            {isLoading ? (
+                <Loading what="trips" />
+            ) : (
+                <Day day={day} now={now} device={device} before={tripBefore} places={places} />
+            )}
         </>
     );
 }
 
-// In capitals, "200 M" would not read as metres.
-const styles = StyleSheet.create({ total: { textTransform: 'none' } });
+/** `places` saves and renames the stops, as `DayTimeline` describes. */
+export default function TripsTab({ device, places }) {
+    return (
+        <>
+            <Weeks device={device} places={places} />
+            {device.vehicle.geofences && <DrivingAlerts device={device} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    dayTitle: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'baseline',
+        justifyContent: 'space-between',
+        columnGap: SPACE.md,
+        marginTop: SPACE.sm,
+        marginBottom: -SPACE.xs,
+    },
+});

@@ -14,21 +14,29 @@ import { takesCommand } from '../../../functions/shared/engine.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { deviceRoute } from '../../devices/utils/describe.js';
 import { useGeofenceEditor } from '../hooks/useGeofenceEditor.js';
+import { useLiveVehicle } from '../hooks/useLiveVehicle.js';
+import { FAULTS, whereaboutsOf } from '../utils/vehicleStatus.js';
 
 function Whereabouts({ device }) {
     if (device.vehicle.position) return <LiveMap device={device} />;
+    const fault = FAULTS[whereaboutsOf(device.vehicle).fault];
     return (
         <Card>
             <EmptyState
                 icon="satellite-variant"
                 title="No position yet"
-                text="Park under open sky. The first one can take a few minutes."
+                text={
+                    fault
+                        ? `${fault.title}. ${fault.text}`
+                        : 'Park under open sky. The first one can take a few minutes.'
+                }
             />
         </Card>
     );
 }
 
-function Vehicle({ device, dashCam }) {
+function Vehicle({ tracker, dashCam }) {
+    const device = useLiveVehicle(tracker);
     const [chosen, setChosen] = useState(useLocalSearchParams().tab);
     const editor = useGeofenceEditor(device);
     const tabs = {
@@ -45,7 +53,7 @@ function Vehicle({ device, dashCam }) {
             {/* A phone has no room for both the map and the dash cam's picture. */}
             {tab !== 'dashCam' && <Whereabouts device={device} />}
             <Segments tabs label="Vehicle" options={tabs} value={tab} onChange={setChosen} />
-            {tab === 'trips' && <TripsTab device={device} />}
+            {tab === 'trips' && <TripsTab device={device} places={editor.places} />}
             {tab === 'geofences' && <GeofencesTab device={device} onEdit={editor.begin} />}
             {tab === 'dashCam' && dashCam}
             {tab === 'controls' && <ControlsTab device={device} />}
@@ -60,7 +68,7 @@ export default function VehicleScreen({ dashCam = null }) {
         <DeviceScreen>
             {(device) =>
                 device.vehicle ? (
-                    <Vehicle key={device.id} device={device} dashCam={dashCam} />
+                    <Vehicle key={device.id} tracker={device} dashCam={dashCam} />
                 ) : (
                     <Redirect href={deviceRoute(device)} />
                 )

@@ -1,8 +1,50 @@
+import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { callOwner } from '../../../services/server.js';
 import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { durationWords } from '../utils/tripWords.js';
+import { FAULTS, whereaboutsOf } from '../utils/vehicleStatus.js';
+
+function PowerWarning({ device }) {
+    const clearing = useWrite(() => callOwner('vehicles.clearPowerWarning', { deviceId: device.id }));
+    return (
+        <Notice
+            icon="power-plug-off-outline"
+            title="Tracker lost power"
+            text="It may have been unplugged, or the vehicle’s battery taken out."
+        >
+            {/* Our own trackers always say when the power is back. Other makers' may not. */}
+            {Boolean(device.hardware) && (
+                <Button
+                    kind="caution"
+                    size="small"
+                    title="I have checked, and it has power"
+                    busy={clearing.busy}
+                    onPress={clearing.run}
+                />
+            )}
+        </Notice>
+    );
+}
+
+function clockWords({ aheadMs, rolledOver }) {
+    const errors = [
+        rolledOver && 'date is about 19 years behind',
+        aheadMs > 0 && `clock is ${durationWords(aheadMs)} ahead`,
+    ];
+    return `The tracker’s ${errors.filter(Boolean).join(', and its ')}. Maigadi corrects this, so the times here are right.`;
+}
 
 export default function VehicleWarnings({ device }) {
     const connection = useDeviceStatus(device);
+    const { powerLost, setAside, clockError, position } = device.vehicle;
+    const whereabouts = whereaboutsOf(device.vehicle);
+    // With no position at all, the place of the map says why.
+    const fault = device.online && position && FAULTS[setAside?.fault ?? whereabouts.fault];
+    const isNoWorry = fault?.isNormalIndoors && whereabouts.state !== 'lost';
+    // One poor fix under a bridge is not worth making the screen jump.
+    const isPassing = isNoWorry && whereabouts.state === 'driving';
     return (
         <>
             {!device.online && (
@@ -12,13 +54,16 @@ export default function VehicleWarnings({ device }) {
                     text="The vehicle may have moved. No alert can come until the tracker is back."
                 />
             )}
-            {device.vehicle.powerLost && (
+            {powerLost && <PowerWarning device={device} />}
+            {fault && !isPassing && (
                 <Notice
-                    icon="power-plug-off-outline"
-                    title="Tracker lost power"
-                    text="It may have been unplugged, or the vehicle’s battery taken out."
+                    tone={isNoWorry ? 'neutral' : 'caution'}
+                    icon="satellite-variant"
+                    title={fault.title}
+                    text={fault.text}
                 />
             )}
+            {clockError && <Notice tone="neutral" icon="clock-check-outline" text={clockWords(clockError)} />}
         </>
     );
 }

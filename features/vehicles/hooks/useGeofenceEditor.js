@@ -3,6 +3,7 @@ import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { newId } from '../../../services/ids.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
+import { PLACE_RADIUS_M, unusedPlaceName } from '../utils/dayStory.js';
 
 const BLANK = { name: '', lat: null, lng: null, radiusM: '500', onEnter: true, onExit: true };
 
@@ -20,7 +21,7 @@ export function useGeofenceEditor(device) {
     const { geofences, position } = device.vehicle;
     const form = useSheetForm({
         schema: geofenceSchema,
-        valuesOf: (subject) => fieldsOf(geofences.find(({ id }) => id === subject.id) ?? { ...BLANK, ...subject }),
+        valuesOf: (subject) => fieldsOf(geofences?.find(({ id }) => id === subject.id) ?? { ...BLANK, ...subject }),
         async save(values, { id }) {
             await callOwner('vehicles.saveGeofence', { deviceId: device.id, id, ...values });
             showToast('Geofence saved');
@@ -38,5 +39,16 @@ export function useGeofenceEditor(device) {
         showToast('Geofence deleted');
     }
 
-    return { form, begin, remove };
+    const places = {
+        /** A place is a geofence with its alerts off. */
+        async save({ lat, lng }) {
+            const name = unusedPlaceName(geofences);
+            const place = { id: newId(), name, lat, lng, radiusM: PLACE_RADIUS_M };
+            await callOwner('vehicles.saveGeofence', { deviceId: device.id, ...place, onEnter: false, onExit: false });
+            showToast(`Saved as ${name}`);
+        },
+        rename: ({ fenceId }) => begin(geofences.find(({ id }) => id === fenceId)),
+    };
+
+    return { form, begin, remove, places };
 }

@@ -1,6 +1,13 @@
 import { engineStatus } from './engineWords.js';
-import { vehicleStatus } from './vehicleStatus.js';
+import { FAULTS, vehicleStatus, whereaboutsOf } from './vehicleStatus.js';
 import { checkEach, concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
+
+function whyUnlocated(vehicle) {
+    const { state, fault } = whereaboutsOf(vehicle);
+    if (fault) return `${FAULTS[fault].title}. ${FAULTS[fault].text}`;
+    if (state === 'unheard') return 'The tracker cannot tell where it is. Park under open sky.';
+    return 'The vehicle was moving when its tracker stopped sending positions. Check where it is.';
+}
 
 function checkVehicle(device, now) {
     const [position, engine] = [vehicleStatus(device, now), engineStatus(device)];
@@ -15,7 +22,7 @@ function checkVehicle(device, now) {
         position: unlocated && {
             type: 'silent',
             words: position.words,
-            detail: 'The tracker cannot tell where it is. Park under open sky.',
+            detail: whyUnlocated(device.vehicle),
         },
         engine: engine.tone === 'caution' && {
             type: 'engineCut',

@@ -26,3 +26,20 @@ export function fitSketch(sketch) {
         0.5 - (lat - (least.lat + most.lat) / 2) / span,
     ]);
 }
+
+export const pinOf = ({ lat, lng, name, number }) => ({
+    id: `${name} ${lat}`,
+    lat,
+    lng,
+    label: name,
+    text: number ? String(number) : name,
+    ink: 'accent',
+});
+
+/** A trip's line, through its `fixes` if they have loaded. Its own two ends may lie a little beyond those. */
+export function lineOf(trip, fixes) {
+    const sketch = sketchPoints(trip.sketch);
+    const route = fixes?.filter(({ at }) => at >= trip.routeFrom && at <= trip.routeTo) ?? [];
+    const points = route.length > sketch.length - 2 ? [sketch[0], ...route, sketch.at(-1)] : sketch;
+    return { id: trip.id, points, ink: trip.underway ? 'live' : 'accent', dashed: trip.approximate };
+}

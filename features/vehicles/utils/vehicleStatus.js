@@ -1,28 +1,72 @@
 import { isMoving } from '../../../functions/shared/fixes.js';
-import { ageInWords, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { placeAt } from '../../../functions/shared/geofences.js';
+import { lagosClock, lagosDay, lagosMoment, MINUTE_MS } from '../../../functions/shared/time.js';
 import { connectionStatus } from '../../devices/utils/describe.js';
 
 const MOVING_FRESH_MS = 2 * MINUTE_MS;
-const STOPPED_FRESH_MS = 10 * MINUTE_MS;
-// The clock on screen ticks more slowly than fixes arrive, and a tracker's may run a little fast.
-const CLOCK_SLACK_MS = 90 * SECOND_MS;
 
-/** What the newest fix lets us say. Only the fix's own age counts: a heartbeat does not make it fresh. */
-export function motionStatus({ online, vehicle: { position } }, now) {
-    if (!position) return { tone: 'caution', words: 'No position yet' };
-    const ageMs = now - position.at;
-    const isFresh = ageMs > -CLOCK_SLACK_MS && ageMs < (isMoving(position) ? MOVING_FRESH_MS : STOPPED_FRESH_MS);
-    if (!online || !isFresh) return { tone: 'caution', words: 'Last known position', stale: true };
-    if (position.speedKmh === null) return { tone: 'live', words: 'Located' };
-    return isMoving(position) ? { tone: 'live', words: 'Moving' } : { tone: 'safe', words: 'Stopped' };
+/** Why the server is setting a tracker's fixes aside. One that `isNormalIndoors` is no worry while the vehicle is parked. */
+export const FAULTS = {
+    noSignal: {
+        title: 'No GPS signal',
+        text: 'The tracker is in contact, but it cannot see the satellites. It needs a view of the sky.',
+        isNormalIndoors: true,
+    },
+    inaccurate: {
+        title: 'Weak GPS signal',
+        text: 'The tracker’s positions may be over 100 m out, so they are not used. It needs a view of the sky. If it is a phone, set its accuracy to high.',
+        isNormalIndoors: true,
+    },
+    inFuture: {
+        title: 'Positions are dated in the future',
+        text: 'The tracker’s clock is ahead. Maigadi will correct for it if the next report is ahead by the same amount. If not, set the tracker’s time zone to UTC.',
+    },
+    tooOld: {
+        title: 'Positions are dated over a year ago',
+        text: 'The tracker’s clock is wrong, so its positions are not used. Restart it under open sky, or ask its installer to set the date.',
+    },
+    unreadableTime: {
+        title: 'The tracker’s times cannot be read',
+        text: 'Its positions are not used. Set it to send the time like 2027-01-08T09:00:00Z, or as seconds since 1970.',
+    },
+    unreadablePlace: {
+        title: 'The tracker’s positions cannot be read',
+        text: 'Set it to send latitude and longitude in decimal degrees, like 6.4541 and 3.3947.',
+    },
+};
+
+/** What the server says that the vehicle is doing. One of format 1 that has not reported since has only its last fix. */
+export function whereaboutsOf({ whereabouts, position, geofences }) {
+    if (whereabouts) return whereabouts;
+    if (!position) return { state: 'unheard' };
+    return {
+        state: isMoving(position) ? 'lost' : 'parked',
+        since: position.at,
+        place: placeAt(geofences ?? [], position),
+    };
 }
 
+/** `{ tone, words }` for Home's card. The phone's clock has no say in it, and only decides how the day is named. */
 export function vehicleStatus(device, now) {
-    const { position } = device.vehicle;
     if (!device.online) return connectionStatus(device, now);
-    const { tone, words, stale } = motionStatus(device, now);
-    if (!position) return { tone, words };
-    const age = ageInWords(position.at, now);
-    if (stale) return { tone, words: `Last seen ${age}` };
-    return { tone, words: `${isMoving(position) ? `${Math.round(position.speedKmh)} km/h` : words}, ${age}` };
+    const { state, since, place } = whereaboutsOf(device.vehicle);
+    if (state === 'unheard') return { tone: 'caution', words: 'No position yet' };
+    const moment = lagosDay(since, now) === 'Yesterday' ? `${lagosClock(since)} yesterday` : lagosMoment(since, now);
+    if (state === 'lost') return { tone: 'caution', words: `Last seen ${moment}` };
+    if (state === 'driving') return { tone: 'live', words: `On a trip since ${moment}` };
+    const where = place ? ` ${place.isArea ? 'in' : 'at'} ${place.name}` : '';
+    const [tone, doing] = state === 'parked' ? ['safe', 'Parked'] : ['live', 'Stopped'];
+    return { tone, words: `${doing}${where} since ${moment}` };
+}
+
+/** The same for the vehicle's own screen, which has every fix. The position is `stale` if the vehicle may have left it. */
+export function motionStatus(device, now) {
+    const { position, reportGapMs = 0 } = device.vehicle;
+    const { state } = whereaboutsOf(device.vehicle);
+    if (!position) return { tone: 'caution', words: 'No position yet' };
+    const isOverdue = state === 'driving' && isMoving(position) && now - position.at > MOVING_FRESH_MS + reportGapMs;
+    if (!device.online || state === 'lost' || isOverdue)
+        return { tone: 'caution', words: 'Last known position', stale: true };
+    if (state !== 'driving') return { ...vehicleStatus(device, now), atRest: true };
+    return { tone: 'live', words: isMoving(position) ? 'Moving' : 'Stopped' };
 }

@@ -8,8 +8,10 @@
  * - `isAlarm(report)`, `reportBurst`: what the limit on its reports must let through (see `pace.js`)
  * - `onClaim(tx, device)`
  * - `onReport(tx, device, report)`: `report.fresh` is false for a repeat, or one overtaken by a newer report
+ * - `afterReport(tx, device, stored)`: it may put back the document as it was `stored`, to spare listeners a report
+ *   that brought no news. It must then keep what the report changed, and give that from `latestContact(tx, device)`
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge
- * - `onVehicleChange(tx, device)`: a tracker's rules have run, so an engine command may be ready to carry
+ * - `onVehicleChange(tx, device, vehicle)`: a tracker's rules have run, so an engine command may be ready to carry
  * - `onSilence(tx, device)`: it has missed its heartbeats
  * - `onAlertDismissed(tx, device)`, `onChecked(tx, device)`: somebody dismissed, or ended, an incident that it raised
  * - `onReset(tx, device)`: its owner has added it again after a factory reset, so it holds nothing that it was sent
@@ -27,4 +29,9 @@ export async function callFamilies(tx, device, hook, ...rest) {
         if (family[hook]) results.push(await family[hook](tx, tx.current(devicePath(device)), ...rest));
     }
     return results;
+}
+
+/** The device with its true `lastSeenAt` and `lastReport`. Those in a moving tracker's document may be minutes old. */
+export async function withLatestContact(tx, device) {
+    return Object.assign({}, device, ...(await callFamilies(tx, device, 'latestContact')));
 }

@@ -18,7 +18,7 @@ export const updatePart = (tx, device, part, fields) =>
     updateDevice(tx, device, { [part]: { ...tx.current(devicePath(device))[part], ...fields } });
 
 /** A deadline of which each device has one, or one for each `subject`. The task gets `deviceId` and `subject`. */
-export function scheduleForDevice(tx, device, { type, at, subject = '' }) {
+export function scheduleForDevice(tx, device, { type, at, subject = '', upkeep }) {
     const payload = { deviceId: device.id, subject };
-    tx.schedule({ type, key: `${device.id}:${subject}`, at, ownerId: device.ownerId, payload });
+    tx.schedule({ type, key: `${device.id}:${subject}`, at, ownerId: device.ownerId, payload, upkeep });
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { callFamilies, familiesOf } from './families.js';
+import { callFamilies, familiesOf, withLatestContact } from './families.js';
 import { comesAfter, counterSchema } from './order.js';
 import { paceAfter } from './pace.js';
 import { updateDevice } from './records.js';
@@ -37,7 +37,8 @@ const schemas = {};
 export const reportSchema = (server, kind) => (schemas[kind] ??= buildSchema(familiesOf(server, kind)));
 
 /** Applies one parsed report, from our protocol or an adapter, and gives the device as it then stands. */
-export async function applyReport(tx, device, report) {
+export async function applyReport(tx, stored, report) {
+    const device = tx.set(devicePath(stored), await withLatestContact(tx, tx.current(devicePath(stored))));
     tx.resumeFrom(devicePath(device));
     const { seq, state, acks } = report;
     const boot = report.boot + (device.bootOffset ?? 0);
@@ -48,8 +49,10 @@ export async function applyReport(tx, device, report) {
         pace: paceAfter(tx, device, { ...report, fresh }),
         ...(fresh && { lastReport: { boot, seq }, batteryPct: state.batteryPct ?? device.batteryPct }),
     });
+    if (report.waitSec > 0) updateDevice(tx, device, { holdCount: (device.holdCount ?? 0) + 1 });
     if (heard.online) watchForSilence(tx, heard);
     applyAcks(tx, heard, acks);
     await callFamilies(tx, device, 'onReport', { ...report, boot, fresh });
+    await callFamilies(tx, device, 'afterReport', stored);
     return tx.current(devicePath(device));
 }

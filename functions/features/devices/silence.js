@@ -8,7 +8,7 @@
  */
 import { createHash } from 'node:crypto';
 
-import { callFamilies } from './families.js';
+import { callFamilies, withLatestContact } from './families.js';
 import { findDevice, scheduleForDevice, updateDevice } from './records.js';
 import { jobPath } from '../../services/Transaction.js';
 import { SECOND_MS } from '../../shared/time.js';
@@ -50,8 +50,9 @@ async function joinGroup(tx, device) {
 }
 
 export async function heartbeatDue(tx, ids) {
-    const device = await findDevice(tx, ids);
-    if (!device) return;
+    const stored = await findDevice(tx, ids);
+    if (!stored) return;
+    const device = updateDevice(tx, stored, await withLatestContact(tx, stored));
     if (device.online && silentAt(device) > tx.now) return joinGroup(tx, device);
     updateDevice(tx, device, { online: false, silenceDueAt: null });
     if (device.online) await callFamilies(tx, device, 'onSilence');

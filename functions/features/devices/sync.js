@@ -1,7 +1,6 @@
 import { identifyDevice } from './credentials.js';
 import { awaitDesired, desiredOf, loadDevice, readDesired } from './desired.js';
 import { refuseOutOfTurn } from './pace.js';
-import { updateDevice } from './records.js';
 import { applyReport, reportSchema } from './report.js';
 import { BoundedMap } from '../../services/BoundedMap.js';
 import { parseOrRefuse } from '../../services/refusal.js';
@@ -35,8 +34,7 @@ async function exchange(tx, key, report) {
     const device = await applyReport(tx, await loadDevice(tx, key, report), report);
     const desired = await desiredOf(tx, device);
     if (desired.length > 0 || report.waitSec === 0) return { desired };
-
-    const { holdCount } = updateDevice(tx, device, { holdCount: (device.holdCount ?? 0) + 1 });
+    const { holdCount } = device;
     return { desired, wait: { waitMs: report.waitSec * SECOND_MS, settledRev: device.rev, holdCount } };
 }
 

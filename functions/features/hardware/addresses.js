@@ -68,16 +68,20 @@ export const replaceAddress = {
     },
 };
 
-/** The route of `adapter`'s addresses, which end in the pattern `tail`. `take(tx, device, request, params)` reads one. */
-export const addressRoute = ({ adapter, methods, tail = '', take }) => ({
+/**
+ * The route of `adapter`'s addresses, which end in the pattern `tail`. `take(tx, device, request, params)` reads one,
+ * and the paths that it `reads({ ownerId, id })` are fetched with the device.
+ */
+export const addressRoute = ({ adapter, methods, tail = '', reads = () => [], take }) => ({
     methods,
     path: new RegExp(`^/${adapter}/(?<secret>\\w+)${tail}/?$`),
     async handle(server, request, { secret, ...params }) {
         const secretHash = hashOf(adapter, secret);
         const key = await identifyDevice(server, secretHash);
         await transact(server, async (tx) => {
-            const vaultPath = deviceVaultPath({ ownerId: key.ownerId, id: key.deviceId });
-            const [device, vault] = await Promise.all([findDevice(tx, key), tx.get(vaultPath)]);
+            const ids = { ownerId: key.ownerId, id: key.deviceId };
+            const others = [deviceVaultPath(ids), ...reads(ids)].map((path) => tx.peek(path));
+            const [device, vault] = await Promise.all([findDevice(tx, key), ...others]);
             // An instance may still remember the key of an address that has been replaced.
             if (!device || vault?.secretHash !== secretHash) throw removed();
             await take(tx, device, request, params);

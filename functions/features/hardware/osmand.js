@@ -1,15 +1,17 @@
 /** The OsmAnd protocol, which Traccar Client speaks: as a query, a form or JSON. */
 import { addressRoute } from './addresses.js';
-import { trackerReport } from './trackerReport.js';
+import { loadTracker, trackerReport } from './trackerReport.js';
 import { readKmh, readMoment, readNumber, readText } from './values.js';
 import { applyReport } from '../devices/report.js';
+import { vehiclePaths } from '../vehicles/records.js';
 
 function fromParameters({ timestamp, location, speed, speedUnit = 'knots', batt, ...named }, now) {
     const at = timestamp === undefined ? now : readMoment(timestamp);
     const [lat, lng] = location ? readText(location).split(',') : [named.lat, named.lon];
+    const motion = { speedKmh: readKmh(speed, speedUnit), heading: named.bearing ?? named.heading };
     return {
         madeAt: at,
-        fix: { ...named, at, lat, lng, speedKmh: readKmh(speed, speedUnit), heading: named.bearing ?? named.heading },
+        fix: lat === undefined && lng === undefined ? null : { ...named, at, lat, lng, ...motion },
         attributes: { ignition: named.ignition, charge: named.charge, alarm: named.alarm, batteryLevel: batt },
     };
 }
@@ -19,7 +21,7 @@ function fromJson({ timestamp, coords, battery, alarm, extras }) {
     const { latitude, longitude, speed, heading, accuracy } = coords ?? {};
     return {
         madeAt: at,
-        fix: { at, lat: latitude, lng: longitude, speedKmh: readKmh(speed, 'mps'), heading, accuracy },
+        fix: coords && { at, lat: latitude, lng: longitude, speedKmh: readKmh(speed, 'mps'), heading, accuracy },
         attributes: {
             charge: battery?.is_charging,
             alarm: alarm ?? extras?.alarm,
@@ -37,9 +39,11 @@ export function readOsmand({ headers, query, body }, now) {
 export const osmandRoute = addressRoute({
     adapter: 'osmand',
     methods: ['GET', 'POST'],
+    reads: vehiclePaths,
     async take(tx, device, request) {
         // A chat's link preview fetches the bare address, and must not pass for the phone.
         if (request.method === 'GET' && Object.keys(request.query).length === 0) return;
-        await applyReport(tx, device, trackerReport(readOsmand(request, tx.now), device.lastReport, tx.now));
+        const tracker = await loadTracker(tx, device);
+        await applyReport(tx, device, trackerReport(readOsmand(request, tx.now), tracker, tx.now));
     },
 });

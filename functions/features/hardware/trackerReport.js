@@ -1,9 +1,15 @@
+/** Turns another maker's message into a report of our own protocol. */
 import { readFlag, readNumber, readPercent, readText } from './values.js';
 import { SECOND_MS } from '../../shared/time.js';
+import { withLatestContact } from '../devices/families.js';
+import { loadVehicle } from '../vehicles/records.js';
+import { trueTime } from '../vehicles/rules/clock.js';
 
 const CURRENT_MS = 10 * SECOND_MS;
-// A phone that has lost the sky guesses from masts, which would carry a parked car out of its geofence.
-const POOR_FIX_M = 100;
+// A tracker's own cell gives about 4 V, and a vehicle's battery over 6 V even while the engine cranks.
+const VEHICLE_VOLTS = 6;
+// SinoTrack never says that the power is back. This bit of its status does.
+const SINOTRACK_POWER_BIT = 1 << 19;
 
 const fixOf = ({ at, lat, lng, speedKmh, heading, valid, accuracy }) => ({
     at,
@@ -11,16 +17,39 @@ const fixOf = ({ at, lat, lng, speedKmh, heading, valid, accuracy }) => ({
     lat: readNumber(lat),
     lng: readNumber(lng),
     heading: readNumber(heading),
-    valid: readFlag(valid) !== false && !(readNumber(accuracy) > POOR_FIX_M),
+    accuracyM: readNumber(accuracy),
+    valid: readFlag(valid) !== false,
 });
 
-const stateOf = ({ ignition, blocked, charge, batteryLevel }, alarms) => ({
-    batteryPct: readPercent(batteryLevel),
-    ignition: readFlag(ignition),
-    engineCut: readFlag(blocked),
-    // "Not charging" is no loss: the battery may be full, or the socket off with the engine.
-    externalPower: alarms.includes('powerRestored') || (readFlag(charge) ?? readFlag(ignition)) || undefined,
-});
+/** True or false where the message shows whether the vehicle's supply reaches the tracker. The ignition does not. */
+function supplyOf({ protocol, attributes: { power, charge, status, batteryLevel } }, alarms) {
+    const isSinoTrackPowered = protocol === 'h02' && (readNumber(status) & SINOTRACK_POWER_BIT) > 0;
+    const volts = readNumber(power);
+    if (alarms.includes('powerRestored') || readFlag(charge) || volts >= VEHICLE_VOLTS || isSinoTrackPowered)
+        return true;
+    // Some trackers stop charging when their own cell is full.
+    const isDraining = readFlag(charge) === false && readPercent(batteryLevel) !== 100;
+    return isDraining || volts < VEHICLE_VOLTS ? false : undefined;
+}
+
+/**
+ * Gives `externalPower` where the message proves a loss or a return, and the notes `poweredAt` and `powerCutAt`, which
+ * keep a buffered message from undoing a later one. A tracker that was never seen powered may simply not measure it.
+ */
+function readPower(message, { poweredAt = null, powerCutAt = 0 }, at) {
+    const alarms = readText(message.attributes.alarm).split(/\s*,\s*/);
+    const supply = supplyOf(message, alarms);
+    // A spare phone stops charging whenever the engine does.
+    const hasStopped = message.isWired && supply === false && poweredAt !== null && at >= poweredAt;
+    if (alarms.includes('powerCut') || hasStopped) return { externalPower: false, poweredAt: null, powerCutAt: at };
+    return supply && at >= powerCutAt ? { externalPower: true, poweredAt: Math.max(at, poweredAt) } : {};
+}
+
+/** What an adapter needs to know of a tracker before it can read a message: its device, with the whole `vehicle`. */
+export async function loadTracker(tx, device) {
+    const [heard, vehicle] = await Promise.all([withLatestContact(tx, device), loadVehicle(tx, device)]);
+    return { ...heard, vehicle };
+}
 
 /** Adds `news` to a report's state. It is said only once, so it counts even when a later message has overtaken it. */
 export function withNews(report, lastReport, news) {
@@ -29,14 +58,28 @@ export function withNews(report, lastReport, news) {
 }
 
 /**
- * Makes our report from a tracker's message: when it was `madeAt`, its place in the sender's `order`, its `fix`, and
- * its `attributes` as Traccar names them.
+ * A `message` has the time that it was `madeAt`, its `fix` unless it is only a heartbeat, and its `attributes` as
+ * Traccar names them. One that Traccar forwards also `isWired`, and has its `protocol` and when Traccar `heardAt` it.
  */
-export function trackerReport({ madeAt, order = madeAt, fix, attributes }, lastReport, now) {
-    const alarms = readText(attributes.alarm).split(',');
-    const { ignition, engineCut, ...lasting } = stateOf(attributes, alarms);
+export function trackerReport(message, { lastReport, vehicle: { clock, adapterNotes } }, now) {
+    const { heardAt, fix, attributes } = message;
+    // Traccar dates a heartbeat by its own clock, and all else by the tracker's.
+    const madeAt = message.madeAt === heardAt ? heardAt : trueTime(clock, message.madeAt, now);
+    const { externalPower, ...notes } = readPower(message, adapterNotes, madeAt < now ? madeAt : now);
     // A buffered "ignition off" would pass for the present, and allow a cut at speed.
-    const state = Math.abs(now - madeAt) <= CURRENT_MS ? { ...lasting, ignition, engineCut } : lasting;
-    const report = { boot: 0, seq: Math.min(order ?? 0, now), state, positions: [fixOf(fix)], acks: [] };
-    return alarms.includes('powerCut') ? withNews(report, lastReport, { externalPower: false }) : report;
+    const isCurrent = Math.abs(now - madeAt) <= CURRENT_MS;
+    const state = {
+        batteryPct: readPercent(attributes.batteryLevel),
+        externalPower,
+        ...(isCurrent && { ignition: readFlag(attributes.ignition), engineCut: readFlag(attributes.blocked) }),
+    };
+    const report = {
+        boot: 0,
+        seq: Math.min(heardAt ?? (madeAt || 0), now),
+        state,
+        positions: fix ? [fixOf(fix)] : [],
+        acks: [],
+        adapterNotes: notes,
+    };
+    return externalPower === false ? withNews(report, lastReport, { externalPower }) : report;
 }

@@ -4,8 +4,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { SECOND_MS } from '../../shared/time.js';
 
 const FIRST_MILLISECONDS = 2147483647;
-const ZONED_TIME = /^\d{4}-\d\d-\d\dT[\d:.]+(Z|[+-]\d\d(:?\d\d)?)$/;
-const PLAIN_TIME = /^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d$/;
+const FIRST_MICROSECONDS = 1e14;
+// The plus of a zone arrives as a space when the sender did not escape it.
+const WRITTEN_TIME =
+    /^(\d{4})[-/]?(\d\d)[-/]?(\d\d)[T ]*(\d\d:\d\d(?::\d\d(?:[.,]\d+)?)?|\d{6}(?:\.\d+)?)(?: ?(?:Z|UTC|GMT))?(?: ?([ +-])(\d\d(?::?\d\d)?))?$/i;
 
 const FLAGS = new Map(Object.entries({ true: true, 1: true, false: false, 0: false }));
 const KMH_IN = new Map(Object.entries({ knots: 1.852, mps: 3.6, kmh: 1, mph: 1.609344 }));
@@ -25,10 +27,18 @@ export function readPercent(value) {
     return percent >= 0 && percent <= 100 ? Math.round(percent) : undefined;
 }
 
+function fromEpoch(count) {
+    if (count < FIRST_MILLISECONDS) return count * SECOND_MS;
+    return count < FIRST_MICROSECONDS ? count : fromEpoch(count / 1000);
+}
+
+/** Takes seconds, or any thousandth of them, since 1970, or a date that starts with its year. With no zone it is UTC. */
 export function readMoment(value) {
-    const [number, text] = [readNumber(value), readText(value)];
-    if (number !== undefined) return finite(Math.round(number < FIRST_MILLISECONDS ? number * SECOND_MS : number));
-    // The plus of a zone arrives as a space when the sender did not escape it.
-    const zoned = PLAIN_TIME.test(text) ? `${text.replace(' ', 'T')}Z` : text.replace(' ', '+');
-    return ZONED_TIME.test(zoned) ? finite(parseISO(zoned).getTime()) : undefined;
+    const [isWritten, year, month, day, time, sign, zone] = WRITTEN_TIME.exec(readText(value)) ?? [];
+    if (isWritten) {
+        const offset = zone ? `${sign.trim() || '+'}${zone}` : 'Z';
+        return finite(parseISO(`${year}-${month}-${day}T${time}${offset}`).getTime());
+    }
+    const count = readNumber(value);
+    return count === undefined ? undefined : finite(Math.round(fromEpoch(count)));
 }

@@ -5,7 +5,7 @@ import { refuseWhileWatched } from './underway.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { idSchema } from '../../shared/fields.js';
-import { devicePath, userPath } from '../../shared/paths.js';
+import { devicePath, userPath, vehiclePath } from '../../shared/paths.js';
 import { ownDevice } from '../devices/records.js';
 
 const MAX_BEACONS = 5;
@@ -18,8 +18,12 @@ export function vehiclesFor(tx, subject) {
     return (ids ?? []).map((id) => ({ path: devicePath({ ownerId: subject.userId, id }), last: null }));
 }
 
-/** All that a contact may learn of a tracker. */
-export const beaconOf = ({ name, vehicle }) => ({ name, position: vehicle.position, powerLost: vehicle.powerLost });
+/** All that a contact may learn of a tracker. Its `live` document has the newest position, if it has one yet. */
+export const beaconOf = ({ name, vehicle }, live) => ({
+    name,
+    position: (live ?? vehicle).position,
+    powerLost: vehicle.powerLost,
+});
 
 export const setBeacon = {
     schema: z.object({ deviceId: idSchema, shown: z.boolean() }),
@@ -40,7 +44,7 @@ export const setBeacon = {
 /** A refusal would give a duress PIN away, so the tracker goes, and the link keeps where it last was. */
 async function keepLastPlace(tx, linkPath, device) {
     if (!(await tx.get(linkPath))) return;
-    const last = { ...beaconOf(device), removedAt: tx.now };
+    const last = { ...beaconOf(device, await tx.get(vehiclePath(device, 'live'))), removedAt: tx.now };
     const withLast = (vehicle) => (vehicle.path === devicePath(device) ? { ...vehicle, last } : vehicle);
     tx.update(linkPath, { vehicles: tx.current(linkPath).vehicles.map(withLast) });
 }

@@ -1,23 +1,31 @@
 import { z } from 'zod';
 
 import { advance } from './advance.js';
+import { loadVehicle, vehiclePaths } from './records.js';
 import { startCommand } from './rules/engine.js';
 import { placeFence } from './rules/geofences.js';
 import { Refusal } from '../../services/refusal.js';
+import { drivingAlertsSchema } from '../../shared/driving.js';
 import { takesCommand, tooFastWords } from '../../shared/engine.js';
 import { idSchema } from '../../shared/fields.js';
 import { geofenceSchema, MAX_GEOFENCES } from '../../shared/geofences.js';
+import { devicePath } from '../../shared/paths.js';
 import { ownDevice } from '../devices/records.js';
 
-const ownTracker = (tx, caller, deviceId) => ownDevice(tx, caller, deviceId, ['tracker']);
+/** An action on one of the caller's trackers. `run` gets the input without its `deviceId`, the device and its vehicle. */
+const vehicleAction = ({ schema, run, ...traits }) => ({
+    ...traits,
+    schema: schema.safeExtend({ deviceId: idSchema }),
+    reads: ({ deviceId: id }, ownerId) => [devicePath({ ownerId, id }), ...vehiclePaths({ ownerId, id })],
+    async run(tx, { deviceId, ...input }, caller) {
+        const device = await ownDevice(tx, caller, deviceId, ['tracker']);
+        return run(tx, input, { device, vehicle: await loadVehicle(tx, device), caller });
+    },
+});
 
-const fenceIds = { deviceId: idSchema, id: idSchema };
-
-export const saveGeofence = {
-    schema: geofenceSchema.extend(fenceIds),
-    async run(tx, { deviceId, ...drawn }, caller) {
-        const device = await ownTracker(tx, caller, deviceId);
-        const { geofences, position } = device.vehicle;
+export const saveGeofence = vehicleAction({
+    schema: geofenceSchema.extend({ id: idSchema }),
+    async run(tx, drawn, { device, vehicle: { geofences, position } }) {
         const index = geofences.findIndex(({ id }) => id === drawn.id);
         if (index < 0 && geofences.length >= MAX_GEOFENCES) {
             const message = `A vehicle holds at most ${MAX_GEOFENCES} geofences. Delete one first.`;
@@ -27,28 +35,35 @@ export const saveGeofence = {
         const changes = { geofences: index < 0 ? [...geofences, fence] : geofences.with(index, fence) };
         await advance(tx, device, { changes });
     },
-};
+});
 
-export const deleteGeofence = {
-    schema: z.object(fenceIds),
+export const deleteGeofence = vehicleAction({
+    schema: z.object({ id: idSchema }),
     repeatable: true,
-    async run(tx, { deviceId, id }, caller) {
-        const device = await ownTracker(tx, caller, deviceId);
-        const geofences = device.vehicle.geofences.filter((fence) => fence.id !== id);
-        await advance(tx, device, { changes: { geofences } });
-    },
-};
+    run: (tx, { id }, { device, vehicle }) =>
+        advance(tx, device, { changes: { geofences: vehicle.geofences.filter((fence) => fence.id !== id) } }),
+});
 
-export const commandEngine = {
-    schema: z.object({ deviceId: idSchema, action: z.enum(['cut', 'restore']) }),
-    async run(tx, { deviceId, action }, caller) {
-        const device = await ownTracker(tx, caller, deviceId);
+export const setDrivingAlerts = vehicleAction({
+    schema: drivingAlertsSchema,
+    run: (tx, drivingAlerts, { device }) => advance(tx, device, { changes: { drivingAlerts } }),
+});
+
+/** Some trackers say that the power was cut, but never that it is back. One that is still without it says so again. */
+export const clearPowerWarning = vehicleAction({
+    schema: z.object({}),
+    run: (tx, _input, { device }) => advance(tx, device, { changes: { powerLost: false } }),
+});
+
+export const commandEngine = vehicleAction({
+    schema: z.object({ action: z.enum(['cut', 'restore']) }),
+    async run(tx, { action }, { device, vehicle, caller }) {
         if (!takesCommand(device, action)) throw new Refusal('unsupported', 'This tracker has no engine control.');
 
-        const engine = startCommand(device.vehicle, { id: caller.callId, action }, tx.now);
+        const engine = startCommand(vehicle, { id: caller.callId, action }, tx.now);
         const { id, status, reason, speedKmh } = engine.command;
         if (reason === 'tooFast') throw new Refusal(reason, `Refused. ${tooFastWords(speedKmh)}`);
         await advance(tx, device, { changes: { engine } });
         return { id, status };
     },
-};
+});

@@ -1,40 +1,34 @@
-import { recordCommand } from './commandLog.js';
 import { dispatchCommand } from './engineLink.js';
-import { historyDueAt, recordHistory } from './history.js';
-import { advanceVehicle, vehicleDueAt } from './rules/steps.js';
+import { loadVehicle, saveVehicle } from './records.js';
+import { runSteps, vehicleDueAt } from './steps.js';
+import { MINUTE_MS } from '../../shared/time.js';
 import { callFamilies } from '../devices/families.js';
-import { findDevice, scheduleForDevice, updateDevice } from '../devices/records.js';
+import { findDevice, scheduleForDevice } from '../devices/records.js';
 import { emit } from '../notifications/emit.js';
 
 export const DUE_TASK = 'vehicles.due';
 
-const EVENT_OF_ALERT = {
-    enter: 'geofenceEntry',
-    exit: 'geofenceExit',
-    silent: 'trackerSilent',
-    powerLost: 'trackerPowerLost',
-};
+// A crossing or an engine command falls due this soon. The end of a trip does not, and can wait behind other upkeep.
+const URGENT_WITHIN_MS = 2 * MINUTE_MS;
 
 /** One timer serves all of a vehicle's deadlines. It is only ever moved earlier, so a routine report writes none. */
 function armTimer(tx, device, vehicle) {
-    const at = Math.min(vehicleDueAt(vehicle), historyDueAt(vehicle.history));
+    const at = vehicleDueAt(vehicle);
     if (at >= (vehicle.timerAt ?? Infinity)) return vehicle.timerAt;
-    scheduleForDevice(tx, device, { type: DUE_TASK, at });
+    scheduleForDevice(tx, device, { type: DUE_TASK, at, upkeep: at - tx.now > URGENT_WITHIN_MS });
     return at;
 }
 
-/** The one way in which a vehicle changes: takes `changes`, runs the rules, stores the result and sends its alerts. */
-export async function advance(tx, device, { changes, fixes = [], state }) {
-    const { state: advanced, effects } = advanceVehicle({ ...device.vehicle, ...changes }, { fixes, state }, tx.now);
-    const history = await recordHistory(tx, device, fixes);
-    const vehicle = { ...advanced, history, engine: dispatchCommand(tx, device, advanced.engine) };
-    recordCommand(tx, device, vehicle.engine.command);
+/** The one way in which a vehicle changes: takes `changes`, runs the steps, stores the result and emits its events. */
+export async function advance(tx, device, { changes, ...report }) {
+    const before = await loadVehicle(tx, device);
+    const { vehicle: stepped, events } = await runSteps(tx, device, { ...before, ...changes }, report);
+    const engine = dispatchCommand(tx, device, before.engine, stepped.engine);
+    const vehicle = { ...stepped, engine, timerAt: armTimer(tx, device, stepped) };
 
-    const updated = updateDevice(tx, device, { vehicle: { ...vehicle, timerAt: armTimer(tx, device, vehicle) } });
-    for (const { type, ...data } of effects) {
-        await emit(tx, updated, EVENT_OF_ALERT[type], { ...data, seenAt: vehicle.position?.at ?? null });
-    }
-    await callFamilies(tx, updated, 'onVehicleChange');
+    const saved = saveVehicle(tx, device, vehicle);
+    for (const { type, data } of events) await emit(tx, saved, type, { seenAt: vehicle.position?.at ?? null, ...data });
+    await callFamilies(tx, saved, 'onVehicleChange', vehicle);
 }
 
 export async function onDue(tx, ids) {

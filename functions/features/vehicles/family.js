@@ -2,30 +2,23 @@ import { z } from 'zod';
 
 import { advance } from './advance.js';
 import { desiredCommands, withAnswer } from './engineLink.js';
-import { NO_HISTORY } from './history.js';
-import { noteListedSpeed } from './rules/cutSafety.js';
-import { UNHEARD_VEHICLE } from './rules/steps.js';
-import { usableFixes } from './rules/usableFixes.js';
-import { updateDevice } from '../devices/records.js';
+import { createVehicle, forgetVehicle, latestContact, loadVehicle, spareHome, vehiclePaths } from './records.js';
 
 const MAX_FIXES = 1000;
-
-const NEW_VEHICLE = { ...UNHEARD_VEHICLE, history: NO_HISTORY, timerAt: null };
 
 const flagSchema = z.boolean().optional();
 
 // Each fix is judged by `usableFixes`, so that one of rubbish does not fail the rest of the report.
 const positionsSchema = z.array(z.unknown()).max(MAX_FIXES, `Send at most ${MAX_FIXES} fixes in a report.`);
 
-const onReport = (tx, device, { positions, state, acks, fresh }) =>
-    advance(tx, device, {
-        changes: {
-            engine: withAnswer(device.vehicle.engine, acks),
-            ...(fresh && noteListedSpeed(positions, tx.now)),
-        },
-        fixes: usableFixes(positions, tx.now),
-        state: fresh ? state : null,
-    });
+async function onReport(tx, device, { positions, state, acks, fresh, adapterNotes }) {
+    const vehicle = await loadVehicle(tx, device);
+    const changes = {
+        engine: withAnswer(vehicle.engine, acks),
+        adapterNotes: { ...vehicle.adapterNotes, ...adapterNotes },
+    };
+    await advance(tx, device, { changes, positions, state: fresh ? state : null });
+}
 
 export const trackerFamily = {
     kinds: ['tracker'],
@@ -34,7 +27,11 @@ export const trackerFamily = {
     reportBurst: 10000,
     stateFields: { ignition: flagSchema, externalPower: flagSchema, engineCut: flagSchema },
     reportFields: { positions: positionsSchema.default([]) },
-    onClaim: (tx, device) => updateDevice(tx, device, { vehicle: NEW_VEHICLE }),
+    reads: (device, report) => (report ? vehiclePaths(device) : []),
+    onClaim: createVehicle,
+    latestContact,
     onReport,
+    afterReport: spareHome,
+    onRemove: forgetVehicle,
     desired: desiredCommands,
 };

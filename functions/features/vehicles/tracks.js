@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { logFixes } from './rules/trips.js';
+import { logFixes, newestIn } from './rules/trips.js';
 import { devicePath } from '../../shared/paths.js';
 import { HISTORY_KEPT_MS } from '../../shared/retention.js';
 import { DAY_MS, HOUR_MS } from '../../shared/time.js';
@@ -25,6 +25,20 @@ async function trackAfter(tx, device, startAt) {
     return (await tx.list(devicePath(device, 'tracks'), query))[0];
 }
 
+/** The stored fixes of the hours `from` one time `to` another, and of the track on either side. */
+export async function fixesAround(tx, device, { from, to }) {
+    const [first, last] = [trackStart(from), trackStart(to)];
+    const hours = Array.from({ length: (last - first) / HOUR_MS + 1 }, (_, index) => first + index * HOUR_MS);
+    const justBefore = { where: [['startAt', '<', first]], orderBy: ['startAt', 'desc'], limit: 1 };
+    const tracks = await Promise.all([
+        tx.list(devicePath(device, 'tracks'), justBefore),
+        ...hours.map((startAt) => tx.get(trackPath(device, startAt))),
+        trackAfter(tx, device, last),
+    ]);
+    return tracks.flat().filter(Boolean).flatMap(unpackFixes);
+}
+
+/** `points` are the hour's packed fixes. `tripIds` are the trips that one of those fixes ended. */
 const emptyTrack = (startAt, logbook) => ({
     id: String(startAt),
     startAt,
@@ -57,7 +71,7 @@ function refold({ startAt, stored, arrived }, logbookBefore) {
  */
 export async function storeFixes(tx, device, newestLogbook, fixes) {
     const arrivals = await loadArrivals(tx, device, fixes);
-    const newest = newestLogbook.held ?? newestLogbook.last ?? { at: -Infinity };
+    const newest = newestIn(newestLogbook);
     const hoursToDo = [...arrivals.keys()];
     const ended = [];
     const staleIds = [];

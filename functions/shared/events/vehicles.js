@@ -1,28 +1,67 @@
 import { WAVERING_QUIET_MS } from '../notices.js';
 import { lagosMoment } from '../time.js';
 
-/** A fix may have waited out a dead zone, so each of these says when the vehicle was really seen. */
-const vehicleAlert = (title, newsOf) => ({
+const lastSeen = ({ seenAt }, now) => (seenAt ? ` Last seen ${lagosMoment(seenAt, now)}.` : '');
+
+/** A crossing `isRough` if the tracker had long been silent when it was first seen on the other side. */
+const whenCrossed = ({ at, isRough }, now) => `${isRough ? 'before' : 'at'} ${lagosMoment(at, now)}`;
+
+function crossingsWords({ fenceName, crossings }, now) {
+    const [first, last] = [crossings[0], crossings.at(-1)];
+    const opening = `${first.inside ? 'entered' : 'left'} ${fenceName} ${whenCrossed(first, now)}`;
+    const ending = `${last.inside ? 'was back' : 'left'} ${whenCrossed(last, now)}`;
+    if (crossings.length === 2) return `${opening} and ${ending}.`;
+    if (crossings.length === 3)
+        return `${opening}, ${last.inside ? 'left' : 'was back'} ${whenCrossed(crossings[1], now)} and ${ending}.`;
+    return `${opening}, crossed its edge ${crossings.length - 2} more times, and ${ending}.`;
+}
+
+/** A fix may have waited out a dead zone, so each of these gives the time at which it really happened. */
+const vehicleAlert = (title, bodyOf) => ({
     level: 'security',
-    words({ device, data }, now) {
-        const seen = data.seenAt ? ` Last seen ${lagosMoment(data.seenAt, now)}.` : '';
-        return { title, body: newsOf(device.name, data) + seen };
-    },
+    words: ({ device, data }, now) => ({ title, body: bodyOf(device.name, data, now) }),
 });
 
+const crossing = (title, verb) =>
+    vehicleAlert(
+        title,
+        (name, { fenceName, seenAt: at, isRough }, now) =>
+            `${name} ${verb} ${fenceName} ${whenCrossed({ at, isRough }, now)}.`,
+    );
+
 export const vehicleEvents = {
-    geofenceEntry: vehicleAlert('Geofence entry', (name, { fenceName }) => `${name} entered ${fenceName}.`),
-    geofenceExit: vehicleAlert('Geofence exit', (name, { fenceName }) => `${name} left ${fenceName}.`),
+    geofenceEntry: crossing('Geofence entry', 'entered'),
+    geofenceExit: crossing('Geofence exit', 'left'),
+    geofenceCrossings: vehicleAlert(
+        'Geofence exit and entry',
+        (name, data, now) => `${name} ${crossingsWords(data, now)}`,
+    ),
+    speeding: vehicleAlert(
+        'Speeding',
+        (name, { speedKmh, speedLimitKmh, seenAt }, now) =>
+            `${name} reached ${speedKmh} km/h at ${lagosMoment(seenAt, now)}. The limit that you chose is ${speedLimitKmh} km/h.`,
+    ),
+    outsideHours: vehicleAlert(
+        'Driven outside your hours',
+        (name, { from, to, seenAt }, now) =>
+            `${name} was driven at ${lagosMoment(seenAt, now)}. The hours that you chose are ${from} to ${to}.`,
+    ),
     trackerSilent: vehicleAlert(
         'Tracker silent',
-        (name) => `${name} was moving, and then its tracker was silent for 10 minutes.`,
+        (name, data, now) =>
+            `${name} was moving, and then its tracker was silent for 10 minutes or more.${lastSeen(data, now)}`,
     ),
     trackerPowerLost: {
         ...vehicleAlert(
             'Tracker lost power',
-            (name) => `The tracker in ${name} lost the vehicle's power. It may have been unplugged.`,
+            (name, data, now) =>
+                `The tracker in ${name} lost the vehicle's power. It may have been unplugged.${lastSeen(data, now)}`,
         ),
         quietMs: WAVERING_QUIET_MS,
         holds: (device) => device.vehicle.powerLost,
     },
+    engineCutCalledOff: vehicleAlert(
+        'Engine cut called off',
+        (name) => `${name} sped up before its tracker confirmed the cut, so a restore is following it for safety.`,
+    ),
 };

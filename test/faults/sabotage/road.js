@@ -31,7 +31,27 @@ export const road = {
     },
     lateFixIsDropped: {
         check: 'fixKept',
-        file: 'functions/features/vehicles/advance.js',
-        swap: ['recordHistory(tx, device, fixes)', 'recordHistory(tx, device, state ? fixes : [])'],
+        file: 'functions/features/vehicles/family.js',
+        swap: ['{ changes, positions,', '{ changes, positions: fresh ? positions : [],'],
+    },
+    onlyTheNewestFixCrossesFences: {
+        check: 'crossingTold',
+        file: 'functions/features/vehicles/steps.js',
+        swap: ['seeFixes(fence, previous, fixes)', 'seeFixes(fence, previous, fixes.slice(-1))'],
+    },
+    backlogCrossesNoFence: {
+        check: 'crossingTold',
+        file: 'functions/features/vehicles/steps.js',
+        swap: ['    gatherLateFixes,', ''],
+    },
+    repeatedBacklogIsToldAgain: {
+        check: 'crossingTrue',
+        file: 'functions/features/vehicles/rules/geofences.js',
+        swap: ['fence.crossings.some(isSame)', 'false'],
+    },
+    edgeIsCrossedAllDay: {
+        check: 'edgeQuiet',
+        file: 'functions/features/vehicles/rules/geofences.js',
+        swap: ['onEdge: !isClear', 'onEdge: false'],
     },
 };

@@ -18,13 +18,14 @@ export async function sparePhone(world) {
     }
 
     async function lastCheck() {
-        const stored = (await cloud.store.query(`${phone.path}/tracks`)).flatMap(({ data }) => unpackFixes(data));
+        const [{ data: live }] = await cloud.store.read([`${phone.path}/vehicle/live`]);
+        const tracks = (await cloud.store.query(`${phone.path}/tracks`)).map(({ data }) => data);
+        const stored = [...tracks, live.unfiled].flatMap(unpackFixes);
         for (const at of takenAt) {
             const copies = stored.filter((fix) => fix.at === at).length;
             check('fixKept', copies === 1, `The track holds the fix of ${at} ${copies} times.`);
         }
-        const [{ data }] = await cloud.store.read([phone.path]);
-        check('fixKept', data.vehicle.position.at === Math.max(...takenAt), 'The map does not show the newest fix.');
+        check('fixKept', live.position.at === Math.max(...takenAt), 'The map does not show the newest fix.');
     }
 
     await reportFix();

@@ -7,7 +7,7 @@ import { InjectedFault } from '../world/weather.js';
 
 const KMH_PER_KNOT = 1.852;
 const UNIT = { id: 7, uniqueId: '868120145233604' };
-const REPLIES = { engineStop: 'DYD=Success!', engineResume: 'HFYD=Success!' };
+const REPLIES = { engineStop: 'Cut off the fuel supply: Success!', engineResume: 'Restore fuel supply: Success!' };
 
 const PAGES = {
     '/api/server': { version: '6.7' },

@@ -17,13 +17,15 @@ export function driveCar({ dice, time, events, owner, check, nowAndThen }, track
 
     const newer = (fix, { name, body }) => (name === tracker.name && fixIn(body).lat > fix.lat ? fixIn(body) : fix);
 
+    const livePath = `${tracker.path}/vehicle/live`;
     events.on('write', (path, data, cause) => {
-        if (path !== tracker.path) return;
-        stored = { fix: newer(stored.fix, cause), ...data.vehicle.engine };
+        if (path === livePath) stored = { ...stored, fix: newer(stored.fix, cause) };
+        else if (path === tracker.path) stored = { ...stored, ...data.vehicle.engine };
+        else return;
         knownTo.set(cause, stored);
     });
     // A report that is stored after a request's last read or write is one that no server could have acted on.
-    events.on('read', (path, cause) => path === tracker.path && knownTo.set(cause, stored));
+    events.on('read', (path, cause) => path === livePath && knownTo.set(cause, stored));
 
     nowAndThen(dice.pick([15, 60]), () => {
         speedKmh = dice.pick(SPEEDS_KMH);

@@ -183,6 +183,21 @@ describe('vehicles', () => {
         assertToldOnce(furnished.pushes(), /Corolla entered Office/);
     });
 
+    test('a heartbeat moves the position and every geofence off the device, with no alert', async () => {
+        const furnished = await load('furnished');
+        const { corolla } = furnished.devices;
+        const asDrawn = ({ geofences }) =>
+            geofences.map(({ id, name, lat, lng, radiusM, onEnter, onExit, inside }) =>
+                [id, name, lat, lng, radiusM, onEnter, onExit, inside].join(),
+            );
+        const { vehicle } = await corolla.read();
+        await corolla.sync();
+        const [limits, live] = await corolla.list('vehicle');
+        assert.deepEqual([asDrawn(limits), live.position], [asDrawn(vehicle), vehicle.position]);
+        assert.equal(live.underway.distanceKm, vehicle.history.underway.distanceKm);
+        assert.deepEqual([(await corolla.read()).vehicle.whereabouts.state, furnished.pushes()], ['driving', []]);
+    });
+
     test('a tracker that was moving and is never heard again is reported, and its trip is kept', async () => {
         const furnished = await load('furnished');
         await world.pass(11 * MINUTE_MS);

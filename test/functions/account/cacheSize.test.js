@@ -15,7 +15,13 @@ import { checkInReceived, checkInSlice } from '../../../features/sos/checkInSlic
 import { evidenceQueued, evidenceSlice } from '../../../features/sos/evidenceSlice.js';
 import * as sos from '../../../features/sos/slice.js';
 import { MAX_QUEUED_ITEMS } from '../../../features/sos/utils/evidenceRules.js';
-import { tripsReceived, tripsSlice } from '../../../features/vehicles/slice.js';
+import {
+    MAX_KEPT_TRIPS,
+    tripsReceived,
+    tripsSlice,
+    vehicleReceived,
+    vehiclesSlice,
+} from '../../../features/vehicles/slice.js';
 import { newId } from '../../../functions/services/secrets.js';
 import { NOTE_MAX_CHARS } from '../../../functions/shared/checkIn.js';
 import { MAX_CONTACTS } from '../../../functions/shared/contacts.js';
@@ -49,12 +55,14 @@ async function grown(count, path) {
     return copies(count, samples);
 }
 
-const devices = (await grown(200, userPath(owner.uid, 'devices'))).map(({ vehicle, ...device }) => ({
-    ...device,
-    vehicle: vehicle && { ...vehicle, geofences: copies(MAX_GEOFENCES, vehicle.geofences) },
-}));
+const devices = await grown(200, userPath(owner.uid, 'devices'));
+const [limits, live] = await world.list(`${tracker.path}/vehicle`);
+const vehicle = [live, { ...limits, geofences: copies(MAX_GEOFENCES, limits.geofences) }];
 const passwords = await grown(MAX_GUEST_PINS + 10, `${lock.path}/passwords`);
-const [events, trips] = [await grown(30, `${lock.path}/accessEvents`), await grown(30, `${tracker.path}/trips`)];
+const [events, trips] = [
+    await grown(30, `${lock.path}/accessEvents`),
+    await grown(MAX_KEPT_TRIPS, `${tracker.path}/trips`),
+];
 const [holder] = (await world.read(userPath(owner.uid, ...KEY_HOLDERS_DOCUMENT))).holders;
 const listed = async (count, collection) => ({ list: await grown(count, userPath(owner.uid, collection)), at });
 
@@ -87,6 +95,7 @@ const A_YEAR = [
         [keyHoldersReceived(copies(MAX_KEY_HOLDERS, [{ ...holder, keys: Array(MAX_KEYS_EACH).fill(holder.keys[0]) }]))],
     ],
     [tripsSlice, times(DAYS, () => tripsReceived({ id: newId(), trips }))],
+    [vehiclesSlice, times(DAYS, () => vehicleReceived(newId(), vehicle))],
     [stillsSlice, devices.map(({ id }) => stillTaken({ deviceId: id, path: `stills/${id}-${at}.jpg`, at }))],
     [incidents.alarmsSlice, times(DAYS, () => incidents.alertDismissed({ incidentId: newId(), round: 1 }))],
     [incidents.incidentsSlice, [incidents.incidentsReceived(await listed(incidents.KEPT_INCIDENTS, 'incidents'))]],

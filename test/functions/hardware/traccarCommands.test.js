@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { describe, mock, test } from 'node:test';
 
-import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
-import { answerWith, car, driveEachMinute, sentTypes, traccar, world } from '../../support/traccarWorld.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { HOME } from '../../support/drives.js';
+import { forwarded, sendJson } from '../../support/ownHardware.js';
+import { answerWith, car, driveEachMinute, owner, sentTypes, traccar, world } from '../../support/traccarWorld.js';
 
 describe('a cut', () => {
     test('is refused at 11 knots, and sent once with noQueue at 10.7, even if its commit runs twice', async () => {
@@ -83,6 +85,68 @@ describe('a cut', () => {
         await car.command('cut');
         assert.deepEqual(sentTypes(), ['engineStop', 'engineResume', 'engineResume']);
     });
+});
+
+describe('when the vehicle speeds up', () => {
+    const toldCount = () => owner.pushes().filter(({ title }) => title === 'Engine cut called off').length;
+    const UNCONFIRMED = {
+        'at once': () => car.drives(45),
+        'ten minutes later': () => driveEachMinute(10).then(() => car.drives(45)),
+        'after its relay read "not cut"': () => world.pass(MINUTE_MS).then(() => car.says({ blocked: false })),
+        'after a reply in unknown words': () => car.says({ result: 'Operation delay execution!' }),
+        'while a second cut waits for the speed': () => world.pass(MINUTE_MS).then(() => car.command('cut')),
+    };
+    for (const [when, happen] of Object.entries(UNCONFIRMED)) {
+        test(`${when}, an unconfirmed cut gets one restore behind it, and the owner is told`, async () => {
+            const toldBefore = toldCount();
+            await car.command('cut');
+            await happen();
+            await car.drives(50);
+            await car.drives(60);
+            assert.deepEqual(
+                sentTypes().filter((type) => type !== 'positionSingle'),
+                ['engineStop', 'engineResume'],
+            );
+            assert.equal(toldCount() - toldBefore, 1);
+            for (const result of ['S20,DONE', 'S20,OK']) await car.says({ result });
+            assert.equal(await car.outcome(), 'acknowledged, running');
+        });
+    }
+
+    for (const result of ['DYD=Success!', 'DYD=Unvalued Fix']) {
+        test(`a cut that was answered "${result}" gets none`, async () => {
+            await car.command('cut');
+            await car.says({ result });
+            await car.drives(45);
+            assert.deepEqual(sentTypes(), ['engineStop']);
+        });
+    }
+});
+
+test('"Limit commands" is named as the cause, and a restore is not sent into it for ever', async () => {
+    traccar.limitCommands = true;
+    for (const action of ['cut', 'restore']) {
+        await car.command(action);
+        assert.equal(await car.outcome(), 'restricted, running');
+    }
+    await assert.rejects(car.link(), { reason: 'restricted', message: /Limit commands/ });
+    traccar.limitCommands = false;
+    await driveEachMinute(2);
+    assert.deepEqual(sentTypes(), []);
+});
+
+test('a tracker on Lagos time can be cut on its ignition, but not on one that it buffered an hour ago', async () => {
+    async function reports(speedKmh, aheadMs) {
+        const fix = { ...HOME, at: world.now() + aheadMs, speedKmh };
+        await sendJson(car.address, forwarded(fix, { heardAt: world.now() + 300, attributes: { ignition: false } }));
+    }
+    for (let count = 0; count < 2; count++) await reports(0, HOUR_MS).then(() => world.pass(MINUTE_MS));
+    await car.command('cut');
+    await reports(NaN, 0);
+    assert.deepEqual(sentTypes(), ['positionSingle']);
+    await world.pass(SECOND_MS);
+    await reports(NaN, HOUR_MS);
+    assert.deepEqual(sentTypes(), ['positionSingle', 'engineStop']);
 });
 
 test('a restore goes at any speed, may be queued, and is sent until Traccar takes it', async () => {

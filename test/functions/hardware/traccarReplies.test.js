@@ -9,6 +9,9 @@ describe('the reply', () => {
     const [CUT, RESTORED] = ['acknowledged, cut', 'acknowledged, running'];
     const REPLIES = [
         ['cut', { result: 'DYD=Success!\0\0' }, CUT],
+        ['cut', { result: 'Cut off the fuel supply: Success!' }, CUT],
+        ['cut', { result: 'Already in the state of  fuel supply cut off, the command is not running!' }, CUT],
+        ['cut', { result: 'GPS not fixed, Cut off the fuel supply operation delay execution!' }, 'sent, in doubt'],
         ['cut', { result: 'DYD=Unvalued Fix' }, 'declined, running'],
         ['cut', { result: 'DYD=Speed Limit, Speed 40km/h' }, 'declined, running'],
         ['cut', { result: 'S20,DONE,101500' }, CUT],
@@ -19,6 +22,9 @@ describe('the reply', () => {
         ['cut', { blocked: false, result: 'Relay OK' }, 'sent, in doubt'],
         ['cut', { result: 'HFYD=Success!' }, 'sent, in doubt'],
         ['restore', { result: 'HFYD=Success!' }, RESTORED],
+        ['restore', { result: 'Restore fuel supply: Success!\0' }, RESTORED],
+        ['restore', { result: 'Already in the state of fuel supply to resume,the command is not running!' }, RESTORED],
+        ['restore', { result: 'S20,OK,101500' }, RESTORED],
         ['restore', { result: 'HFYD=Fail!' }, 'declined, cut'],
         ['restore', { result: 'S20,DONE,101500' }, RESTORED],
         ['restore', { event: 'kt' }, RESTORED],
@@ -35,6 +41,27 @@ describe('the reply', () => {
         });
     }
 
+    test('in unknown words is kept for the owner, and the next is credited to the next command', async () => {
+        await car.command('cut');
+        await car.says({ result: 'Corte\r\nactivo\0' });
+        await world.pass(MINUTE_MS);
+        assert.deepEqual(
+            [await car.outcome(), (await car.read()).vehicle.engine.command.reply],
+            ['noAnswer, in doubt', 'Corte activo'],
+        );
+        await car.command('restore');
+        await car.says({ result: 'S20,OK' });
+        assert.equal(await car.outcome(), RESTORED);
+    });
+
+    test('is not spent on a command that was lost hours ago', async () => {
+        await car.command('cut');
+        await world.pass(90 * MINUTE_MS);
+        await car.command('restore');
+        await car.says({ result: 'S20,OK' });
+        assert.equal(await car.outcome(), RESTORED);
+    });
+
     test('of an unchanged relay confirms no restore that Traccar never took', async () => {
         await car.command('cut');
         answerWith(502);
@@ -47,14 +74,13 @@ describe('the reply', () => {
         await car.command('cut');
         const repliedAt = world.now();
         await world.pass(MINUTE_MS);
-        await car.command('cut');
-        await car.drives(45);
+        await car.drives(0);
         await car.says({ result: 'DYD=Success!' }, { heardAt: repliedAt });
-        assert.equal(await car.outcome(), 'tooFast, cut');
+        assert.equal(await car.outcome(), CUT);
 
         await car.says({ blocked: true });
         await car.says({ result: 'HFYD=Success!' }, { heardAt: repliedAt + MINUTE_MS });
-        assert.equal(await car.outcome(), 'tooFast, cut');
+        assert.equal(await car.outcome(), CUT);
     });
 
     test('to a restore, if spent on a lost cut, is asked for again', async () => {

@@ -99,7 +99,7 @@ test('neither a derived speed nor a buffered fix counts, so the cut is refused',
     await car.command('cut');
     assert.equal(await car.offered({ positions: [{ ...HOME, at: world.now() - MINUTE_MS, speedKmh: 0 }] }), undefined);
     assert.equal(await car.reports(null), undefined);
-    assert.equal((await car.read()).vehicle.position.speedKmh, 0);
+    assert.equal((await world.read(`${car.path}/vehicle/live`)).position.speedKmh, 0);
     await world.pass(30 * SECOND_MS);
     assert.equal(await car.outcome(), 'noReport');
     assert.equal(mayEngineBeCut(await car.read()), false);

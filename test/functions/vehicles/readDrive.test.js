@@ -9,6 +9,7 @@ import fc from 'fast-check';
 
 import { readDrive } from '../../../dev/drives/readDrive.js';
 import { replayDrive } from '../../../dev/drives/replayDrive.js';
+import { drive, START } from '../../support/drives.js';
 import { check } from '../../support/properties.js';
 
 const HEADER = 'at,lat,lng,speedKmh,heading';
@@ -59,8 +60,32 @@ test('a speed is read in its stated unit, and an unknown unit is never taken for
     }
 });
 
-test('a row with no time is counted as set aside', () => {
-    assert.equal(replayDrive(read(`${HEADER}\n,6,3,40,0\n${ROW}`)).setAside, 1);
+test('a speed with no unit is read in the one that fits the distances, and one that does not fit is named', () => {
+    const fixes = drive(
+        START,
+        [15, 50, 0, 30].map((kmh) => ({ kmh, seconds: 60 })),
+    );
+    function readAs(column, kmhPerUnit) {
+        const rows = fixes.map(({ at, lat, lng, speedKmh }) => [at, lat, lng, speedKmh / kmhPerUnit].join());
+        const warnings = [];
+        const found = readDrive(Buffer.from([`at,lat,lng,${column}`, ...rows].join('\n')), (words) =>
+            warnings.push(words),
+        );
+        return { topKmh: Math.round(Math.max(...found.map(({ speedKmh }) => speedKmh))), said: warnings.join() };
+    }
+    assert.deepEqual(readAs('speed', 1), { topKmh: 50, said: '' });
+    for (const [unit, kmhPerUnit] of Object.entries({ 'm/s': 3.6, knots: 1.852, mph: 1.609 })) {
+        const { topKmh, said } = readAs('speed', kmhPerUnit);
+        assert.equal(topKmh, 50);
+        assert.ok(said.includes(`read as ${unit}`), said);
+    }
+    assert.match(readAs('speedKmh', 3.6).said, /do not fit the distances.*3\.6 times.*"speed \(m\/s\)"/);
+    assert.match(readAs('speed (mph)', 1).said, /do not fit the distances.*look like km\/h/);
+    assert.match(readAs('speed', 0.036).said, /do not fit the distances.*Check their unit/);
+});
+
+test('a row with no time is counted as set aside', async () => {
+    assert.equal((await replayDrive(read(`${HEADER}\n,6,3,40,0\n${ROW}`))).setAside, 1);
 });
 
 test('what cannot be read is named', () => {

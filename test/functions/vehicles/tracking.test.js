@@ -4,28 +4,34 @@ import { after, test } from 'node:test';
 import fc from 'fast-check';
 
 import { replayDrive } from '../../../dev/drives/replayDrive.js';
+import { NO_DRIVING_ALERTS } from '../../../functions/shared/driving.js';
 import { MAX_GEOFENCES } from '../../../functions/shared/geofences.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { DAY_MS, HOUR_MS, lagosClock, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { unpackFixes } from '../../../functions/shared/tracks.js';
 import { drive, fenceAt, HOME, north } from '../../support/drives.js';
-import { activityOf } from '../../support/household.js';
+import { newHousehold } from '../../support/household.js';
 import { check } from '../../support/properties.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const world = await startTestServer();
 after(world.stop);
 
-const owner = await world.signIn();
-const addTracker = () => owner.addDevice({ kind: 'tracker', name: 'Corolla', heartbeatSec: 86400 });
+const owner = await newHousehold(world);
+const addTracker = (traits) => owner.addDevice({ kind: 'tracker', name: 'Corolla', ...traits });
 const fixNow = (metres, speedKmh = 36) => ({ ...north(metres), at: world.now(), speedKmh });
 const report = (tracker, ...fix) => tracker.sync({ positions: [fixNow(...fix)] });
-const vehicleOf = async (tracker) => (await tracker.read()).vehicle;
+const liveOf = (tracker) => world.read(`${tracker.path}/vehicle/live`);
+const fixTimesOf = async (tracker) =>
+    [...(await world.list(`${tracker.path}/tracks`)), (await liveOf(tracker)).unfiled]
+        .flatMap(unpackFixes)
+        .map(({ at }) => at);
 const tripsOf = async (tracker) =>
     (await world.list(`${tracker.path}/trips`)).map(({ deviceId, expiresAt, ...trip }) => trip);
 const saveFence = (tracker, fields, who = owner) =>
     who.call('vehicles.saveGeofence', fenceAt(HOME, { deviceId: tracker.id, id: 'fence-home', ...fields }));
 
-const alertsOf = async (tracker) => (await activityOf(world, owner.uid, tracker.id)).map(({ title }) => title);
+const pushesOf = (tracker) => owner.pushes().filter(({ data }) => data.deviceId === tracker.id);
+const alertsOf = (tracker) => pushesOf(tracker).map(({ title }) => title);
 
 test('rubbish is set aside without failing the report, and a repeat changes nothing', async () => {
     const tracker = await addTracker();
@@ -40,17 +46,13 @@ test('rubbish is set aside without failing the report, and a repeat changes noth
     ];
     const positions = [...rubbish.map((fault) => ({ ...fixNow(50), ...fault })), null, good];
     await tracker.sync({ positions });
-    const tracks = await world.list(`${tracker.path}/tracks`);
-    assert.deepEqual(
-        tracks.flatMap(unpackFixes).map(({ at }) => at),
-        [good.at],
-    );
+    assert.deepEqual(await fixTimesOf(tracker), [good.at]);
 
     await tracker.sync({ positions });
     await world.pass(MINUTE_MS);
     await tracker.sync({});
-    assert.deepEqual(await world.list(`${tracker.path}/tracks`), tracks);
-    assert.equal((await vehicleOf(tracker)).position.at, good.at);
+    assert.deepEqual(await fixTimesOf(tracker), [good.at]);
+    assert.equal((await liveOf(tracker)).position.at, good.at);
     await assert.rejects(tracker.sync({ positions: Array(1001).fill(good) }), { status: 400 });
 });
 
@@ -64,12 +66,12 @@ test('silence ends a trip and alerts, and fixes from the dead zone then carry th
     await world.pass(1);
     assert.deepEqual(await distances(), [1]);
     await world.pass(10 * MINUTE_MS);
-    assert.deepEqual(await alertsOf(tracker), ['Tracker silent']);
+    assert.deepEqual(alertsOf(tracker), ['Tracker silent']);
 
     await tracker.sync({ positions: fixes.slice(-3) });
     await tracker.sync({ positions: fixes.slice(11, -3) });
     assert.deepEqual(await distances(), []);
-    assert.equal((await vehicleOf(tracker)).history.underway.distanceKm, 10);
+    assert.equal((await liveOf(tracker)).underway.distanceKm, 10);
     await world.pass(5 * MINUTE_MS);
     assert.deepEqual(await distances(), [10]);
 });
@@ -104,8 +106,8 @@ test('the same fixes give the same trips in any order and any batching', async (
         );
         if (atOnce) await Promise.all(sends.map((send) => send()));
         else for (const send of sends) await send().then(() => world.pass(2 * MINUTE_MS));
-        await world.pass(5 * MINUTE_MS);
-        assert.deepEqual(await tripsOf(tracker), replayDrive(fixes).trips);
+        await world.pass(20 * MINUTE_MS);
+        assert.deepEqual(await tripsOf(tracker), (await replayDrive(fixes)).trips);
     }
     const cases = [stretches, fc.infiniteStream(fate), fc.constantFrom(1, 7, 30), fc.boolean()];
     await check(fc.asyncProperty(...cases, holds), { numRuns: 20, endOnFailure: true });
@@ -113,7 +115,8 @@ test('the same fixes give the same trips in any order and any batching', async (
 
 test('a fence is set silently when saved, alerts on a crossing, and stops once deleted', async () => {
     const tracker = await addTracker();
-    const inside = async () => (await vehicleOf(tracker)).geofences.map((fence) => fence.inside);
+    const inside = async () =>
+        (await world.read(`${tracker.path}/vehicle/limits`)).geofences.map((fence) => fence.inside);
     await saveFence(tracker);
     assert.deepEqual(await inside(), [null]);
     await report(tracker, 800);
@@ -121,31 +124,82 @@ test('a fence is set silently when saved, alerts on a crossing, and stops once d
     assert.deepEqual(await inside(), [true]);
     await saveFence(tracker);
     await world.pass(2 * MINUTE_MS);
-    assert.deepEqual([await inside(), await alertsOf(tracker)], [[false], []]);
+    assert.deepEqual([await inside(), alertsOf(tracker)], [[false], []]);
 
     await report(tracker, 100);
     await world.pass(30 * SECOND_MS);
     await report(tracker, 800);
     await world.pass(29 * SECOND_MS);
-    assert.deepEqual(await alertsOf(tracker), ['Geofence entry']);
+    assert.deepEqual(alertsOf(tracker), ['Geofence entry']);
     await world.pass(SECOND_MS);
     await owner.call('vehicles.deleteGeofence', { deviceId: tracker.id, id: 'fence-home' });
     await report(tracker, 0);
     await world.pass(2 * MINUTE_MS);
-    assert.deepEqual(await alertsOf(tracker), ['Geofence entry', 'Geofence exit']);
+    assert.deepEqual(alertsOf(tracker), ['Geofence entry', 'Geofence exit']);
 });
 
-test('a report in mid-trip writes two documents, with as many fences as a vehicle may have', async (context) => {
+test('in mid-trip a report writes at most two documents, and none that Home hears', async (context) => {
     const tracker = await addTracker();
     for (let count = 0; count < MAX_GEOFENCES; count++)
         await saveFence(tracker, { id: `fence-no-${count}`, radiusM: 9000 });
     await assert.rejects(saveFence(tracker), { reason: 'tooManyGeofences' });
     await tracker.sync({ positions: drive(world.now() - 100 * SECOND_MS, [{ kmh: 36, seconds: 100 }]) });
-    await world.pass(10 * SECOND_MS);
 
     const { mock } = context.mock.method(world.server.store, 'commit');
-    await report(tracker, 1100);
-    assert.equal(mock.calls.flatMap((call) => call.arguments[0]).length, 2);
+    for (let metres = 1100; metres <= 2200; metres += 100)
+        await world.pass(10 * SECOND_MS).then(() => report(tracker, metres));
+    const commits = mock.calls.map((call) =>
+        call.arguments[0]
+            .map(({ path }) => path.split('/').at(-2))
+            .sort()
+            .join(),
+    );
+    assert.deepEqual(new Set(commits), new Set(['vehicle', 'tracks,vehicle']));
+    assert.equal((await liveOf(tracker)).position.at, world.now());
+});
+
+test('a moving tracker stays online, keeps the order of its reports, and goes offline from its last', async () => {
+    const tracker = await addTracker({ heartbeatSec: 20 });
+    for (let metres = 0; metres < 1800; metres += 100)
+        await world.pass(10 * SECOND_MS).then(() => report(tracker, metres));
+    await tracker.sync({ seq: 17, state: { externalPower: false } });
+    const lastSeenAt = world.now();
+    const statusAfter = async (waitMs) => {
+        const device = await world.pass(waitMs).then(tracker.read);
+        return [device.online, device.vehicle.powerLost];
+    };
+    assert.deepEqual(await statusAfter(40 * SECOND_MS), [true, false]);
+    assert.deepEqual(await statusAfter(15 * SECOND_MS), [false, false]);
+    assert.equal((await tracker.read()).lastSeenAt, lastSeenAt);
+});
+
+test('an outing with no data, at speed and out of hours, is told in three pushes with its real times', async () => {
+    const tracker = await addTracker();
+    const leftAt = world.now();
+    const clock = (seconds) => lagosClock(leftAt + seconds * SECOND_MS);
+    const hours = { onHours: true, from: clock(7200), to: clock(-3600) };
+    await owner.call('vehicles.setDrivingAlerts', {
+        ...NO_DRIVING_ALERTS,
+        deviceId: tracker.id,
+        onSpeed: true,
+        ...hours,
+    });
+    await report(tracker, 0, 0);
+    await saveFence(tracker);
+
+    await world.pass(30 * MINUTE_MS);
+    const outAndBack = [0, 180].map((heading) => ({ kmh: 128, seconds: 600, heading }));
+    await tracker.sync({ positions: drive(leftAt, [...outAndBack, { kmh: 0, seconds: 600 }]) });
+    assert.deepEqual(
+        pushesOf(tracker)
+            .map(({ body }) => body)
+            .sort(),
+        [
+            `Corolla left Home at ${clock(20)} and was back at ${clock(1190)}.`,
+            `Corolla reached 128 km/h at ${clock(10)}. The limit that you chose is 100 km/h.`,
+            `Corolla was driven at ${clock(10)}. The hours that you chose are ${hours.from} to ${hours.to}.`,
+        ],
+    );
 });
 
 test('another user’s tracker, and a device that is no tracker, are refused', async () => {

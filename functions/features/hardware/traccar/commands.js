@@ -1,20 +1,23 @@
 /** Carries engine commands through Traccar. `handover.js` decides what goes. */
 import { callTraccar, COMMANDS } from './api.js';
-import { nextHandover, wasTaken, weighStatus } from './handover.js';
+import { needsRestoreBehindCut, nextHandover, wasTaken, weighStatus } from './handover.js';
 import { logFailure } from '../../../services/log.js';
 import { deviceVaultPath } from '../../../services/privatePaths.js';
+import { newId } from '../../../services/secrets.js';
 import { transact } from '../../../services/transact.js';
 import { devicePath } from '../../../shared/paths.js';
 import { updateDevice, updatePart } from '../../devices/records.js';
+import { emit } from '../../notifications/emit.js';
 import { advance } from '../../vehicles/advance.js';
-import { abandonCommand, commandDueAt } from '../../vehicles/rules/engine.js';
+import { abandonCommand, commandDueAt, startCommand } from '../../vehicles/rules/engine.js';
+import { loadTracker } from '../trackerReport.js';
 
 const note = (tx, device, notes) => updatePart(tx, device, 'traccar', notes);
 
-/** Gives Traccar's status, or null if it gave none. */
+/** Gives Traccar's answer as `{ status, text }`. The status is null if it gave none. */
 async function send(server, link, name) {
     const sending = callTraccar(server, link, 'commands/send', { deviceId: link.deviceId, ...COMMANDS[name] });
-    return (await sending.catch(logFailure('Traccar command')))?.status ?? null;
+    return (await sending.catch(logFailure('Traccar command'))) ?? { status: null };
 }
 
 /** Runs `change(tx, stored)` on the device as it now stands, and gives false if it has been removed. */
@@ -25,11 +28,12 @@ const revisit = (server, device, change) =>
         return Boolean(stored);
     });
 
-function recordStatus(tx, device, command, status) {
-    const { notes, queuesCuts, failure } = weighStatus(device, command, status, tx.now);
+async function recordAnswer(tx, device, command, answer) {
+    const tracker = await loadTracker(tx, device);
+    const { notes, queuesCuts, failure } = weighStatus(tracker, command, answer, tx.now);
     if (queuesCuts) updateDevice(tx, device, { capabilities: [] });
-    const changes = failure ? { engine: abandonCommand(device.vehicle.engine, failure) } : {};
-    return advance(tx, note(tx, device, notes), { changes });
+    const changes = failure ? { engine: abandonCommand(tracker.vehicle.engine, failure) } : {};
+    await advance(tx, note(tx, device, notes), { changes });
 }
 
 const SENDERS = {
@@ -38,23 +42,31 @@ const SENDERS = {
         const isCut = command.action === 'cut';
         // A slow commit can outlast a cut that was in time when it was chosen.
         if (isCut && server.clock.now() >= commandDueAt({ command })) return;
-        const status = await send(server, link, command.action);
-        const kept = await revisit(server, device, (tx, stored) => recordStatus(tx, stored, command, status));
+        const answer = await send(server, link, command.action);
+        const kept = await revisit(server, device, (tx, stored) => recordAnswer(tx, stored, command, answer));
         // The owner of a removed tracker has no way left to restore it.
         if (isCut && !kept) await send(server, link, 'restore');
     },
 
     async owedRestore(server, link, device) {
-        if (!wasTaken(await send(server, link, 'restore'))) return;
+        if (!wasTaken((await send(server, link, 'restore')).status)) return;
         await revisit(server, device, (tx, stored) => note(tx, stored, { restoreOwedAt: null }));
     },
 
     report: async (server, link) => link.reportsOnDemand && send(server, link, 'report'),
 };
 
+async function restoreBehindCut(tx, device, vehicle) {
+    const engine = startCommand(vehicle, { id: newId(), action: 'restore', isAutomatic: true }, tx.now);
+    await advance(tx, device, { changes: { engine } });
+    await emit(tx, device, 'engineCutCalledOff');
+}
+
 /** Notes in `tx` what is to be sent, and sends it once that is committed. */
-export async function carryCommands(tx, device) {
-    const handover = device.traccar?.host && nextHandover(device, tx.now);
+export async function carryCommands(tx, device, vehicle) {
+    if (!device.traccar?.host) return;
+    if (needsRestoreBehindCut({ ...device, vehicle })) return restoreBehindCut(tx, device, vehicle);
+    const handover = nextHandover({ ...device, vehicle }, tx.now);
     if (!handover) return;
     const { traccar: link } = await tx.get(deviceVaultPath(device));
     note(tx, device, handover.notes);

@@ -5,7 +5,7 @@ import { deviceVaultPath } from '../../../services/privatePaths.js';
 import { openAllowance } from '../../../services/rateLimit.js';
 import { Refusal } from '../../../services/refusal.js';
 import { transact } from '../../../services/transact.js';
-import { isUnderway, mayEngineBeCut } from '../../../shared/engine.js';
+import { isUnderway, LIMITED_COMMANDS_WORDS, mayEngineBeCut } from '../../../shared/engine.js';
 import { idSchema } from '../../../shared/fields.js';
 import { traccarLinkSchema } from '../../../shared/hardware.js';
 import { MINUTE_MS } from '../../../shared/time.js';
@@ -20,6 +20,7 @@ const REFUSALS = {
     oldTraccar: ['url', 'This needs Traccar 6.7 or newer. An older one could deliver a cut later, at any speed.'],
     wrongToken: ['token', 'Traccar refused that token. It may have expired.'],
     unknownTracker: ['token', 'That Traccar account does not have this tracker.'],
+    restricted: ['token', LIMITED_COMMANDS_WORDS],
     noEngineCommands: [undefined, 'Traccar has no engine commands for this tracker. It must report once first.'],
 };
 
@@ -44,9 +45,16 @@ function knowsNoQueue(version) {
     return major > 6 || (major === 6 && minor >= 7);
 }
 
+/** It is better learnt now than during a theft. A Traccar that will not say is given the benefit of the doubt. */
+async function limitsCommands(server, account, settings) {
+    const path = `session?token=${encodeURIComponent(account.token)}`;
+    const user = await ask(server, account, path, z.looseObject({})).catch(() => null);
+    return user && !user.administrator && (user.limitCommands || settings.limitCommands);
+}
+
 async function findTracker(server, account, uniqueId) {
-    const { version } = await ask(server, account, 'server', z.object({ version: z.string() }));
-    if (!knowsNoQueue(version)) refuse('oldTraccar');
+    const settings = await ask(server, account, 'server', z.looseObject({ version: z.string() }));
+    if (!knowsNoQueue(settings.version)) refuse('oldTraccar');
 
     const devicesSchema = z.array(z.object({ id: z.int(), uniqueId: z.string() }));
     const devices = await ask(server, account, `devices?uniqueId=${uniqueId}`, devicesSchema);
@@ -55,6 +63,7 @@ async function findTracker(server, account, uniqueId) {
     const types = await ask(server, account, `commands/types?deviceId=${id}`, z.array(z.object({ type: z.string() })));
     const takes = (name) => types.some(({ type }) => type === COMMANDS[name].type);
     if (!takes('cut') || !takes('restore')) refuse('noEngineCommands');
+    if (await limitsCommands(server, account, settings)) refuse('restricted');
     return { deviceId: id, reportsOnDemand: takes('report') };
 }
 

@@ -1,47 +1,62 @@
 import { wasTaken } from './handover.js';
+import { tidy } from '../../../shared/fields.js';
 import { readText } from '../values.js';
 
-// SinoTrack's S20 does not say which action it answers.
-const REPLIES = [
-    ['result', /^DYD=Success/i, { action: 'cut', ok: true }],
-    ['result', /^DYD=(Unvalued Fix|Speed Limit|Fail)/i, { action: 'cut', ok: false }],
-    ['result', /^HFYD=Success/i, { action: 'restore', ok: true }],
-    ['result', /^HFYD=Fail/i, { action: 'restore', ok: false }],
-    ['result', /^S20,DONE/i, { ok: true }],
-    ['result', /^S20,ERROR/i, { ok: false }],
-    ['event', /^jt$/, { action: 'cut', ok: true }],
-    ['event', /^kt$/, { action: 'restore', ok: true }],
+const QUOTED_CHARS = 120;
+
+const [CUT, NOT_CUT] = [true, false].map((ok) => ({ action: 'cut', ok }));
+const [RESTORED, NOT_RESTORED] = [true, false].map((ok) => ({ action: 'restore', ok }));
+
+const RESULTS = [
+    [/^(DYD ?=|Cut[ -]off (the )?fuel supply ?:) ?Success/i, CUT],
+    [/^(DYD ?=|Cut[ -]off (the )?fuel supply ?:) ?(Unvalued Fix|Speed Limit|Fail)/i, NOT_CUT],
+    [/^(HFYD ?=|Restore (the )?fuel supply ?:) ?Success/i, RESTORED],
+    [/^(HFYD ?=|Restore (the )?fuel supply ?:) ?Fail/i, NOT_RESTORED],
+    [/^Already in the state of fuel supply cut[ -]?off/i, CUT],
+    [/^Already in the state of fuel supply to resume/i, RESTORED],
+    // SinoTrack does not say which action it answers.
+    [/^S20, ?(DONE|OK)\b/i, { ok: true }],
+    [/^S20, ?ERROR/i, { ok: false }],
 ];
 
-/** `{ action, ok }` for a reply to an engine command. Wording that we do not know is no reply. */
-export function readReply(attributes) {
-    const says = ([name, pattern]) => pattern.test(readText(attributes[name]).replaceAll('\0', ''));
-    return REPLIES.find(says)?.[2];
+const COBAN_EVENTS = new Map(Object.entries({ jt: CUT, kt: RESTORED }));
+
+/** `{ action, ok }` for a reply to an engine command, `{ text }` for one in words that we do not know, or nothing. */
+export function readReply({ result, event }) {
+    const text = tidy(readText(result).slice(0, QUOTED_CHARS).toWellFormed());
+    const known = RESULTS.find(([pattern]) => pattern.test(text))?.[1] ?? COBAN_EVENTS.get(readText(event));
+    return known ?? (text ? { text } : undefined);
 }
 
 /**
- * Turns a `reply` that Traccar heard `at` some time, or else the relay's being `blocked`, into `acks` and `engineCut`.
+ * Turns a `reply` that Traccar heard `at` some time, or the relay's being `blocked`, into `acks` and `engineCut`.
  * Replies carry no id, so one that names no action answers the oldest command that is still unanswered.
  */
-export function matchReply({ traccar, vehicle }, reply, at, blocked) {
-    const { command, cut } = vehicle.engine;
-    const blockedAt = blocked === undefined ? traccar.blockedAt : (at ?? 0);
+export function matchReply({ traccar, vehicle: { engine, adapterNotes } }, { reply, blocked }, at) {
+    const { command } = engine;
+    const blockedAt = (blocked === undefined ? adapterNotes.blockedAt : at) ?? 0;
     const wasHanded = command?.rev && command.rev === traccar.handedRev;
-    const acksOf = (action, ok) =>
-        wasHanded && action === command.action ? [{ item: 'engine', rev: command.rev, ok }] : [];
+    const acksOf = (action, answer) =>
+        wasHanded && action === command.action ? [{ item: 'engine', rev: command.rev, ...answer }] : [];
 
+    // A relay that has not moved says nothing of a command that may never have left Traccar.
+    const relayAnswers = blocked !== undefined && (blocked !== engine.cut || wasTaken(traccar.status));
+    const relayAcks = relayAnswers ? acksOf(blocked ? 'cut' : 'restore', { ok: true }) : [];
     // Traccar repeats a post that it thinks was lost, and an old reply must not answer a new command.
-    if (!reply || !(at > traccar.repliedAt)) {
-        // A relay that has not moved says nothing of a command that may never have left Traccar.
-        const answers = blocked !== undefined && (blocked !== cut || wasTaken(traccar.status));
-        const acks = answers ? acksOf(blocked ? 'cut' : 'restore', true) : [];
-        return { traccar: { ...traccar, blockedAt }, acks, engineCut: blocked };
+    if (!reply || !(at > traccar.repliedAt)) return { traccar, acks: relayAcks, engineCut: blocked, blockedAt };
+
+    const { unanswered } = traccar;
+    const later = unanswered.slice(reply.action ? unanswered.indexOf(reply.action) + 1 : 1);
+    if (reply.text) {
+        const quoted = unanswered.length > 0 ? acksOf(command?.action, { reply: reply.text }) : [];
+        const acks = relayAcks.length > 0 ? relayAcks : quoted;
+        return { traccar: { ...traccar, unanswered: later, repliedAt: at }, acks, engineCut: blocked, blockedAt };
     }
-    const [oldest, ...later] = traccar.unanswered;
-    const acks = acksOf(reply.action ?? oldest, reply.ok);
+    const acks = acksOf(reply.action ?? unanswered[0], { ok: reply.ok });
     return {
-        traccar: { ...traccar, unanswered: acks.length > 0 ? [] : later, repliedAt: at, blockedAt },
+        traccar: { ...traccar, unanswered: acks.length > 0 ? [] : later, repliedAt: at },
         acks,
         engineCut: reply.ok && reply.action && at >= blockedAt ? reply.action === 'cut' : blocked,
+        blockedAt,
     };
 }

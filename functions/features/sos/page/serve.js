@@ -30,10 +30,13 @@ const privateHeaders = (tileUrl) => ({
 async function readShown(store, link) {
     const ids = { userId: link.ownerId, id: link.sessionId };
     const ofSession = link.kind === 'sos' ? [sessionPath(ids), trailPath(ids)] : [];
-    const paths = [...link.vehicles.map(({ path }) => path), ...ofSession];
+    const paths = [...link.vehicles.flatMap(({ path }) => [path, `${path}/vehicle/live`]), ...ofSession];
     const found = paths.length > 0 ? (await store.read(paths)).map(({ data }) => data) : [];
 
-    const beacons = link.vehicles.flatMap(({ last }, index) => (found[index] ? beaconOf(found[index]) : (last ?? [])));
+    const beacons = link.vehicles.flatMap(({ last }, index) => {
+        const [device, live] = found.slice(2 * index);
+        return device ? beaconOf(device, live) : (last ?? []);
+    });
     const [session, trail] = link.kind === 'sos' ? found.slice(-2) : [link.session, link.trail];
     return link.kind === 'sos' && !session ? null : { link, session, trail: unpackTrail(trail?.points), beacons };
 }

@@ -15,8 +15,8 @@ export function noteOwnSpeed({ ownSpeed }, { fixes, reported, now }) {
 }
 
 /** `listedFastAt` is set while the last fix that a report listed is too fast. A wrong clock cannot hide this. */
-export function noteListedSpeed(positions, now) {
-    const last = positions.findLast((fix) => Number.isFinite(fix?.speedKmh) && (fix.valid ?? true));
+export function noteListedSpeed(_vehicle, { positions, state, now }) {
+    const last = state && positions.findLast((fix) => Number.isFinite(fix?.speedKmh) && (fix.valid ?? true));
     return last ? { listedFastAt: last.speedKmh > CUT_LIMIT_KMH ? now : null } : {};
 }
 

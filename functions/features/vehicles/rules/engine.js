@@ -29,10 +29,11 @@ export function reviewCommand(vehicle, now) {
     return verdict === 'safe' ? { ...withCommand(engine, { status: 'sent' }), inDoubt: true } : engine;
 }
 
-export function startCommand(vehicle, { id, action }, now) {
+/** A `request` is `{ id, action }`. It `isAutomatic` if the server sends it for safety, unasked. */
+export function startCommand(vehicle, request, now) {
     const { cut, inDoubt } = vehicle.engine;
-    const restores = action === 'restore';
-    const command = { id, action, at: now, status: restores ? 'sent' : 'checking', reason: null, wasInDoubt: inDoubt };
+    const restores = request.action === 'restore';
+    const command = { ...request, at: now, status: restores ? 'sent' : 'checking', reason: null, wasInDoubt: inDoubt };
     return reviewCommand({ ...vehicle, engine: { cut, inDoubt: inDoubt || (restores && cut), command } }, now);
 }
 
@@ -48,6 +49,13 @@ export function answerCommand(engine, ok) {
 export function abandonCommand(engine, reason) {
     if (engine.command.status === 'acknowledged') return engine;
     return { ...failed(engine, reason), inDoubt: reason === 'queued' || engine.command.wasInDoubt };
+}
+
+/** Takes the tracker's word for its relay. A command that is still on its way keeps the engine in doubt. */
+export function noteRelay({ engine }, { state }) {
+    if (state?.engineCut === undefined) return {};
+    const isOnItsWay = engine.command?.status === 'sent' && !(state.engineCut && engine.command.action === 'cut');
+    return { engine: { ...engine, cut: state.engineCut, inDoubt: engine.inDoubt && isOnItsWay } };
 }
 
 /** The command that may go to the tracker at this instant, if any. Only a restore outlives its 30 s. */

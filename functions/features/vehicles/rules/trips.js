@@ -2,23 +2,43 @@
  * Trips are a fold over fixes in time order. Its state, the logbook, depends on the fixes alone and never on the
  * clock, so folding again from any saved logbook gives the same trips.
  */
-import { isJump, isMoving, weighFix, withMotion } from '../../../shared/fixes.js';
+import {
+    DRIFT_M,
+    isJump,
+    isJumpOrStray,
+    isMoving,
+    provenKmh,
+    STRAY_M,
+    weighFix,
+    withMotion,
+} from '../../../shared/fixes.js';
 import { distanceM } from '../../../shared/geo.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
 
-const STOPPED_MS = 5 * MINUTE_MS;
-const DRIFT_M = 100;
+export const STOPPED_MS = 5 * MINUTE_MS;
 const RECEIVER_LAG_MS = 15 * SECOND_MS;
 const SLEEP_GAP_MS = MINUTE_MS;
 const SKETCH_POINTS = 24;
 const FIRST_SKETCH_STEP_M = 40;
 
+// With longer than this between two fixes, the road that was taken is a guess.
+const SPARSE_GAP_MS = 90 * SECOND_MS;
+const SLOWEST_REPORTS_MS = 15 * MINUTE_MS;
+const LONGEST_GAP_MS = HOUR_MS;
+const SLOW_TRAFFIC_KMH = 15;
+const APPROXIMATE_SHARE = 0.25;
+
 // `last` and `held` are as in `weighFix`. A `drive` is the trip in the making, which may yet prove to be drift.
 export const EMPTY_LOGBOOK = { last: null, held: null, drive: null };
 
+export const newestIn = ({ last, held }) => held ?? last ?? { at: -Infinity };
+
+// A drive that was stored in format 1 lacks these.
+const NO_MEASURES = { guessedM: 0, reportGapMs: 0, topSpeedKmh: 0, topSpeedAt: null };
+
 const sketchPoint = ({ lat, lng }) => `${lat.toFixed(4)},${lng.toFixed(4)}`;
 
-/** A few points for the list's thumbnail. When there are too many, every other one goes and the step doubles. */
+/** A few points that outline the route. When there are too many, every other one goes and the step doubles. */
 function sketchOn(sketch, fix, metres) {
     if (metres < sketch.points.length * sketch.stepM) return sketch;
     const points = [...sketch.points, sketchPoint(fix)];
@@ -26,25 +46,47 @@ function sketchOn(sketch, fix, metres) {
     return { points: points.filter((_point, index) => index % 2 === 0), stepM: 2 * sketch.stepM };
 }
 
-// The leg up to the first fast fix was driven too, and a derived speed is the speed of that very leg.
-const startDrive = (origin, fix) => ({
-    origin,
-    startAt: fix.derived ? origin.at : fix.at,
-    metres: 0,
-    frozenMs: 0,
-    gotAway: false,
-    sketch: { points: [sketchPoint(origin)], stepM: FIRST_SKETCH_STEP_M },
-});
+const isSparse = (previous, fix) => fix.at - previous.at > SPARSE_GAP_MS && distanceM(previous, fix) >= DRIFT_M;
+
+/** How much of a long gap between two fixes may have been spent driving, going by the ground that was covered. */
+function drivingMsOf(previous, fix) {
+    const [gapMs, metres] = [fix.at - previous.at, distanceM(previous, fix)];
+    const isMoreThanAStray = metres >= STRAY_M || (gapMs >= STOPPED_MS && (isMoving(previous) || isMoving(fix)));
+    if (!isSparse(previous, fix) || !isMoreThanAStray) return 0;
+    return Math.min(gapMs, Math.round((metres / 1000 / SLOW_TRAFFIC_KMH) * HOUR_MS));
+}
 
 /** A receiver that lags or freezes catches up in one leap, which was really driven. A longer leap was not. */
 const wasDriven = (drive, previous, fix) => !isJump(previous, fix, drive.frozenMs + RECEIVER_LAG_MS);
 
 /** A parked tracker reports seldom, so a stop that is heard of late is dated as if the last leg was spent braking. */
 function arrivalAt(previous, fix) {
-    if (isMoving(fix) || fix.at - previous.at <= SLEEP_GAP_MS) return fix.at;
+    if (isMoving(fix) || !isMoving(previous) || fix.at - previous.at <= SLEEP_GAP_MS) return fix.at;
     const brakingMs = (distanceM(previous, fix) / 1000 / (previous.speedKmh / 2)) * HOUR_MS;
     return Math.min(fix.at, previous.at + Math.round(brakingMs));
 }
+
+/** `guessedM` is the distance that lay between sparse fixes, and `reportGapMs` the longest time between two of them. */
+function measureLeg(drive, previous, fix, legM) {
+    const { guessedM, reportGapMs, topSpeedKmh, topSpeedAt } = { ...NO_MEASURES, ...drive };
+    const gapMs = isSparse(previous, fix) ? Math.min(fix.at - previous.at, SLOWEST_REPORTS_MS) : 0;
+    const kmh = provenKmh(previous, fix);
+    return {
+        guessedM: guessedM + (gapMs > 0 ? legM : 0),
+        reportGapMs: Math.max(reportGapMs, gapMs),
+        topSpeedKmh: Math.max(topSpeedKmh, kmh),
+        topSpeedAt: kmh > topSpeedKmh ? (previous.speedKmh === kmh ? previous : fix).at : topSpeedAt,
+    };
+}
+
+const endOf = (fix, { at = fix.at, metres = 0, gotAway = false } = {}) => ({
+    at,
+    fixAt: fix.at,
+    lat: fix.lat,
+    lng: fix.lng,
+    metres,
+    gotAway,
+});
 
 /** `end` is the drive as it stood when the vehicle stopped. Slow legs after that count once it moves on. */
 function extendDrive(drive, previous, fix) {
@@ -52,39 +94,97 @@ function extendDrive(drive, previous, fix) {
     const isFrozen = previous.lat === fix.lat && previous.lng === fix.lng;
     const metres = drive.metres + legM;
     const gotAway = drive.gotAway || Math.min(metres, distanceM(drive.origin, fix)) >= DRIFT_M;
+    // A sparse fix often catches the vehicle at a red light, a long way from the one before.
+    const movingMs = isMoving(fix) ? fix.at - previous.at : drivingMsOf(previous, fix);
+    const hasMoved = movingMs > 0;
     return {
         origin: drive.origin,
         startAt: drive.startAt,
         metres,
         frozenMs: isFrozen ? drive.frozenMs + fix.at - previous.at : 0,
         gotAway,
-        movedAt: isMoving(fix) ? fix.at : drive.movedAt,
-        sketch: isMoving(fix) ? sketchOn(drive.sketch, fix, metres) : drive.sketch,
-        end:
-            isMoving(fix) || isMoving(previous)
-                ? { at: arrivalAt(previous, fix), fixAt: fix.at, lat: fix.lat, lng: fix.lng, metres, gotAway }
-                : drive.end,
+        movedAt: hasMoved ? previous.at + movingMs : drive.movedAt,
+        sketch: hasMoved ? sketchOn(drive.sketch, fix, metres) : drive.sketch,
+        end: hasMoved || isMoving(previous) ? endOf(fix, { at: arrivalAt(previous, fix), metres, gotAway }) : drive.end,
+        ...measureLeg(drive, previous, fix, legM),
     };
 }
 
-function tripsOfDrive(drive) {
+/** The leg from `origin` to the first fast fix was driven too. The two are the same fix if that leg is not known. */
+function startDrive(origin, fix) {
+    const drive = {
+        origin,
+        // A derived speed is the speed of that very leg.
+        startAt: isMoving(fix) && !fix.derived ? fix.at : origin.at,
+        metres: 0,
+        frozenMs: 0,
+        gotAway: false,
+        movedAt: origin.at,
+        sketch: { points: [sketchPoint(origin)], stepM: FIRST_SKETCH_STEP_M },
+        end: endOf(origin),
+        ...NO_MEASURES,
+    };
+    return origin === fix ? drive : extendDrive(drive, origin, fix);
+}
+
+/**
+ * Starts a drive at a fix that comes after a long silence, some way from where the vehicle was `parked`. If the tracker
+ * turns out to report only every few minutes, it was driven from there just now, so the drive keeps that place.
+ */
+function startAfterSilence(parked, fix) {
+    const leftFrom = { ...parked, at: fix.at - STOPPED_MS };
+    const isInReach = drivingMsOf(parked, fix) > 0 && !isMoving(parked) && !isJump(leftFrom, fix);
+    return { ...startDrive(fix, fix), ...(isInReach && { leftFrom }) };
+}
+
+const withFirstLeg = (drive, previous, fix) =>
+    drive.leftFrom && isSparse(previous, fix) ? startDrive(drive.leftFrom, previous) : drive;
+
+/** A sparse tracker may say nothing of the arrival until long after it, but the last leg still belongs to the drive. */
+function isLastLeg(drive, previous, fix) {
+    const wasOnItsWay = drive.reportGapMs > 0 && drive.movedAt === previous.at;
+    const isInReach = !isJump(previous, { ...fix, at: previous.at + drive.reportGapMs });
+    return wasOnItsWay && isInReach && !isMoving(fix) && drivingMsOf(previous, fix) > 0;
+}
+
+/**
+ * A trip runs from `startAt` to `endAt`, and its points are the fixes from `routeFrom` to `routeTo`. `sketch` outlines
+ * them, as "lat,lng lat,lng". It is `approximate` if much of its `distanceKm` lay between sparse fixes. `topSpeedKmh`
+ * is 0 if no speed was proven. Trips of format 1 have no `approximate`, `topSpeedKmh` or `topSpeedAt`.
+ */
+export function tripsOfDrive(drive) {
     if (!drive?.end.gotAway) return [];
-    const { origin, startAt, end, sketch } = drive;
-    const times = { routeFrom: origin.at, routeTo: end.fixAt, startAt, endAt: end.at };
-    const outline = [...sketch.points, sketchPoint(end)].join(' ');
-    return [{ id: String(startAt), ...times, distanceKm: Math.round(end.metres) / 1000, sketch: outline }];
+    const { origin, startAt, end, sketch, guessedM, topSpeedKmh, topSpeedAt } = { ...NO_MEASURES, ...drive };
+    const trip = {
+        id: String(startAt),
+        startAt,
+        endAt: end.at,
+        routeFrom: origin.at,
+        routeTo: end.fixAt,
+        distanceKm: Math.round(end.metres) / 1000,
+        approximate: guessedM > APPROXIMATE_SHARE * end.metres,
+        topSpeedKmh,
+        topSpeedAt,
+        sketch: [...sketch.points, sketchPoint(end)].join(' '),
+    };
+    return [trip];
 }
 
 /** Gives the drive after `fix`, and adds the trip that it ends, if any, to `ended`. */
-function driveOn(drive, previous, fix, ended) {
-    const joins = previous !== null && fix.at - previous.at < STOPPED_MS && !isJump(previous, fix, STOPPED_MS);
-    const goesOn = drive && joins && fix.at - drive.movedAt < STOPPED_MS;
+function driveOn(driveSoFar, previous, fix, ended) {
+    if (!previous) return isMoving(fix) ? startDrive(fix, fix) : null;
+    const drive = driveSoFar && withFirstLeg(driveSoFar, previous, fix);
+    const [gapMs, drivingMs] = [fix.at - previous.at, drivingMsOf(previous, fix)];
+    const joins = gapMs - drivingMs < STOPPED_MS && gapMs <= LONGEST_GAP_MS && !isJump(previous, fix, STOPPED_MS);
+    const goesOn = drive && joins && fix.at - drive.movedAt - drivingMs < STOPPED_MS;
     // A drive that opens with a leap began at a false place, as after a cold start.
     if (goesOn && (drive.metres > 0 || wasDriven(drive, previous, fix))) return extendDrive(drive, previous, fix);
-    ended.push(...tripsOfDrive(drive));
-    if (!isMoving(fix)) return null;
-    const origin = joins && !isJump(previous, fix) ? previous : fix;
-    return extendDrive(startDrive(origin, fix), origin, fix);
+
+    const hasArrived = drive && isLastLeg(drive, previous, fix);
+    ended.push(...tripsOfDrive(hasArrived ? extendDrive(drive, previous, fix) : drive));
+    if (hasArrived || (!isMoving(fix) && drivingMs === 0)) return null;
+    if (!joins) return startAfterSilence(previous, fix);
+    return startDrive(isJump(previous, fix) ? fix : previous, fix);
 }
 
 /** Folds fixes that are newer than all in `logbook`. Gives the next logbook and the trips that they `ended`. */
@@ -92,7 +192,7 @@ export function logFixes(logbook, fixes) {
     let { last, held, drive } = logbook;
     const ended = [];
     for (const fix of fixes) {
-        const weighed = weighFix({ last, held }, fix);
+        const weighed = weighFix({ last, held }, fix, isJumpOrStray);
         for (const believed of weighed.believed) {
             drive = driveOn(drive, last, believed, ended);
             last = believed;
@@ -102,10 +202,20 @@ export function logFixes(logbook, fixes) {
     return { logbook: { last, held, drive }, ended };
 }
 
-/** The trips that are still open, as they will stand at `dueAt` if no other fix ever comes. */
+/**
+ * The `trips` that are still open, as they will stand at `dueAt` if no other fix ever comes. `reportGapMs` is how long
+ * this tracker may leave between two fixes on the move, or 0 if it reports often.
+ */
 export function openTrips({ last, held, drive }) {
     const trips = [];
     const final = held ? driveOn(drive, last, withMotion(last, held), trips) : drive;
     trips.push(...tripsOfDrive(final));
-    return { trips, dueAt: trips.length > 0 ? (final ?? drive).movedAt + STOPPED_MS : Infinity };
+    const latest = final ?? drive;
+    const reportGapMs = latest?.leftFrom ? STOPPED_MS : (latest?.reportGapMs ?? 0);
+    if (trips.length === 0) return { trips, reportGapMs, dueAt: Infinity };
+
+    // A sparse tracker gets the time to send its next fix, even if this one caught it standing still.
+    const newest = held ?? last;
+    const nextFixBy = newest.at + reportGapMs + (isMoving(newest) ? STOPPED_MS : Math.min(reportGapMs, MINUTE_MS));
+    return { trips, reportGapMs, dueAt: Math.max(latest.movedAt + STOPPED_MS, nextFixBy) };
 }

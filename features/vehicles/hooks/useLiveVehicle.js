@@ -1,0 +1,56 @@
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { NO_DRIVING_ALERTS } from '../../../functions/shared/driving.js';
+import { isJump, withoutSpikes } from '../../../functions/shared/fixes.js';
+import { vehiclePath } from '../../../functions/shared/paths.js';
+import { MINUTE_MS } from '../../../functions/shared/time.js';
+import { unpackFixes } from '../../../functions/shared/tracks.js';
+import { useOnScreen } from '../../../hooks/useOnScreen.js';
+import { watchList } from '../../../services/liveData.js';
+import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { selectKeptVehicle, vehicleReceived } from '../slice.js';
+import { motionStatus } from '../utils/vehicleStatus.js';
+
+const TRAIL_POINTS = 120;
+const LONGEST_GAP_MS = 2 * MINUTE_MS;
+
+/**
+ * The device with its whole `vehicle`, which follows every fix while the screen shows. The device's own document has
+ * only what Home needs. `geofences` is null until the server or the phone's own copy has answered.
+ */
+export function useLiveVehicle(device) {
+    const { id, vehicle } = device;
+    const [path, onScreen, dispatch] = [vehiclePath(device), useOnScreen(), useDispatch()];
+    useEffect(() => {
+        if (onScreen) return watchList(path, [], (documents) => dispatch(vehicleReceived(id, documents)));
+    }, [dispatch, id, path, onScreen]);
+
+    const { live, limits } = useSelector((state) => selectKeptVehicle(state, id));
+    const isOutdated = vehicle.position && !(live?.position?.at >= vehicle.position.at);
+    // Until it next reports, a vehicle of format 1 has its geofences and its trip on the device.
+    const unheard = { geofences: null, drivingAlerts: NO_DRIVING_ALERTS, underway: vehicle.history?.underway };
+    return { ...device, vehicle: { ...unheard, ...vehicle, ...limits, ...(!isOutdated && live) } };
+}
+
+/** The vehicle's pin, or null before its first fix. It `isCurrent` while the position holds and the server answers. */
+export function useVehiclePin(device) {
+    const { position } = device.vehicle;
+    const { stale, tone } = useDeviceStatus(device, motionStatus);
+    const isCurrent = !stale && tone !== 'neutral';
+    return (
+        position && { ...position, id: device.id, label: device.name, isCurrent, ink: isCurrent ? 'live' : 'inkSoft' }
+    );
+}
+
+/** The positions seen since the screen opened, and the few just before, which cost no extra data. A gap starts it anew. */
+export function useTrail({ position, unfiled, underway }) {
+    const justBefore = () => (underway && unfiled ? withoutSpikes(unpackFixes(unfiled)) : []);
+    const [trail, setTrail] = useState(() => [...justBefore().filter(({ at }) => at < position.at), position]);
+    const last = trail.at(-1);
+    if (last.at !== position.at) {
+        const joins = position.at - last.at < LONGEST_GAP_MS && !isJump(last, position);
+        setTrail([...(joins ? trail.slice(-TRAIL_POINTS) : []), position]);
+    }
+    return trail;
+}

@@ -1,0 +1,143 @@
+/**
+ * A vehicle is stored in three documents, because Firestore sends a listener the whole of any document that changes.
+ *
+ * - `vehicle/live` changes with every report, and only the vehicle's own screen listens to it.
+ * - `vehicle/limits` holds the geofences and the driving alerts, and changes only when one is edited or crossed.
+ * - The device's `vehicle` field is a copy of the little that Home shows. A routine report leaves it alone.
+ */
+import { isDeepStrictEqual } from 'node:util';
+
+import { NO_HISTORY } from './history.js';
+import { TRUE_CLOCK } from './rules/clock.js';
+import { NO_SPEED_KNOWN } from './rules/cutSafety.js';
+import { UNTOUCHED_ENGINE } from './rules/engine.js';
+import { fenceFromFormat1 } from './rules/geofences.js';
+import { NO_DRIVING_ALERTS } from '../../shared/driving.js';
+import { devicePath, vehiclePath } from '../../shared/paths.js';
+import { MINUTE_MS } from '../../shared/time.js';
+import { removed } from '../devices/credentials.js';
+import { updateDevice } from '../devices/records.js';
+
+export const NEW_VEHICLE = {
+    // The newest fix that is believed, and a `jump` that waits for a second opinion, as `{ fix, believeAt }`.
+    position: null,
+    jump: null,
+    // How old the newest fix was when it arrived.
+    lagMs: 0,
+    clock: TRUE_CLOCK,
+    // `{ fault, since }` while every fix is being set aside.
+    setAside: null,
+    // `{ from, to, since, dueAt }` while fixes that came out of order wait to be checked against the geofences.
+    lateFixes: null,
+    ...NO_SPEED_KNOWN,
+    powerLost: false,
+    engine: UNTOUCHED_ENGINE,
+    history: NO_HISTORY,
+    // These six are described in `rules/whereabouts.js`.
+    whereabouts: { state: 'unheard', since: null, place: null, fault: null },
+    rest: null,
+    elsewhere: null,
+    switchedOff: false,
+    silentAt: null,
+    wentSilent: false,
+    geofences: [],
+    drivingAlerts: NO_DRIVING_ALERTS,
+    drivingTold: [],
+    // What an adapter in `hardware/` needs to remember from one report to the next.
+    adapterNotes: {},
+    // When the vehicle's one timer is set for.
+    timerAt: null,
+};
+
+// What every report changes on a device. While the device's document is left alone, `live.contact` has the latest.
+const CONTACT_FIELDS = ['lastSeenAt', 'lastReport', 'holdCount', 'pace'];
+const HOLDS_FOR_ONE_WRITE = 6;
+const PARKED_REFRESH_MS = MINUTE_MS;
+
+const livePath = (device) => vehiclePath(device, 'live');
+const limitsPath = (device) => vehiclePath(device, 'limits');
+
+export const vehiclePaths = (device) => [livePath(device), limitsPath(device)];
+
+/** Format 1 kept everything in the device's `vehicle` field. The first change to such a vehicle moves it. */
+function fromFormat1({ geofences, history, ...vehicle }) {
+    const { logbook, underway, timedOut } = history;
+    const { lat, lng, at } = vehicle.position ?? {};
+    return {
+        ...vehicle,
+        geofences: geofences.map((fence) => fenceFromFormat1(fence, at)),
+        history: { ...NO_HISTORY, logbook, underway, timedOut },
+        rest: vehicle.position && { lat, lng, at },
+    };
+}
+
+/** A field that was added after the vehicle was stored has its value from `NEW_VEHICLE`. */
+export async function loadVehicle(tx, device) {
+    const [live, limits] = await Promise.all(vehiclePaths(device).map((path) => tx.get(path)));
+    if (!live && !device.vehicle.history) throw removed();
+    if (!live) return { ...NEW_VEHICLE, ...fromFormat1(device.vehicle) };
+    const { id, deviceId, ...chosen } = limits;
+    const { position, underway, unfiled, reportGapMs, setAside } = live;
+    const memory = JSON.parse(live.memory);
+    const history = { ...memory.history, underway, unfiled, reportGapMs };
+    return { ...NEW_VEHICLE, ...memory, ...chosen, position, setAside, history };
+}
+
+/** Stores a vehicle whose documents `tx` has read, and gives its device. */
+export function saveVehicle(tx, device, vehicle) {
+    const { geofences, drivingAlerts, drivingTold, position, setAside, ...memory } = vehicle;
+    const { underway, unfiled, reportGapMs, ...history } = vehicle.history;
+    const { whereabouts, powerLost, engine, clock } = vehicle;
+    tx.update(livePath(device), {
+        id: 'live',
+        deviceId: device.id,
+        position,
+        underway,
+        unfiled,
+        reportGapMs,
+        setAside,
+        clockError: clock.aheadMs || clock.rolledOver ? { aheadMs: clock.aheadMs, rolledOver: clock.rolledOver } : null,
+        // The rules' working state. As one text it costs a phone a third of what it would as fields.
+        memory: JSON.stringify({ ...memory, history }),
+    });
+    // Every change to a vehicle writes the live document, so that one guards the limits too.
+    tx.serialiseOn(livePath(device));
+    tx.set(limitsPath(device), { id: 'limits', deviceId: device.id, geofences, drivingAlerts, drivingTold });
+    tx.skipCheck(limitsPath(device));
+    return updateDevice(tx, device, { vehicle: { whereabouts, position, powerLost, engine } });
+}
+
+export function createVehicle(tx, device) {
+    tx.set(livePath(device), {});
+    saveVehicle(tx, device, NEW_VEHICLE);
+}
+
+/** A report that is under way does not look at the device again, but it cannot commit without the live document. */
+export const forgetVehicle = (tx, device) => tx.delete(livePath(device));
+
+export async function latestContact(tx, device) {
+    return (await tx.get(livePath(device)))?.contact;
+}
+
+/** The device, less what changes with every fix. */
+function newsOf({ vehicle: { position, ...vehicle }, silenceDueAt, ...device }) {
+    return {
+        ...Object.fromEntries(Object.entries(device).filter(([name]) => !CONTACT_FIELDS.includes(name))),
+        vehicle,
+        boot: device.lastReport?.boot,
+        // A deadline that moves is routine, since its timer recalls the contact. One that is newly set is not.
+        isWatched: Boolean(silenceDueAt),
+        // An abandoned hold ends when it sees a higher count, so only a few can be open at once.
+        holdRound: Math.floor((device.holdCount ?? 0) / HOLDS_FOR_ONE_WRITE),
+    };
+}
+
+/** Puts the device back as it was `before` a report, unless the report changed something that Home shows. */
+export function spareHome(tx, device, before) {
+    const contact = Object.fromEntries(Object.entries(device).filter(([name]) => CONTACT_FIELDS.includes(name)));
+    tx.update(livePath(device), { contact });
+    const isFrequent = device.vehicle.whereabouts.state === 'driving' || tx.now - before.lastSeenAt < PARKED_REFRESH_MS;
+    if (!isFrequent || !isDeepStrictEqual(newsOf(device), newsOf(before))) return;
+    tx.set(devicePath(device), before);
+    tx.skipCheck(devicePath(device));
+}

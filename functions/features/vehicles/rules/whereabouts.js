@@ -1,0 +1,98 @@
+/** Decides what a vehicle is doing. The server decides it, so that a phone that is offline or has a wrong clock cannot. */
+import { STOPPED_MS } from './trips.js';
+import { DRIFT_M, isMoving } from '../../../shared/fixes.js';
+import { distanceM } from '../../../shared/geo.js';
+import { placeAt } from '../../../shared/geofences.js';
+import { MINUTE_MS } from '../../../shared/time.js';
+
+const SILENCE_MS = 10 * MINUTE_MS;
+const LONGER_THAN_A_RED_LIGHT_MS = 2 * MINUTE_MS;
+const LASTING_FAULT_MS = 2 * MINUTE_MS;
+// Many trackers sleep as soon as the vehicle stops, so their last fix is of it pulling in.
+const PULLING_IN_KMH = 20;
+// These are normal under a roof. Any other fault means that the tracker is set up wrongly.
+const SIGNAL_FAULTS = ['noSignal', 'inaccurate'];
+
+const spotOf = ({ lat, lng, at }) => ({ lat, lng, at });
+const isNear = (spot, fix) => spot !== null && distanceM(spot, fix) < DRIFT_M + (fix.accuracyM ?? 0);
+
+/**
+ * `rest` is where the vehicle came to rest, and when. `elsewhere` is one fix away from there, which takes its place
+ * only if the next fix agrees, so that a stray does not restart "parked since".
+ */
+export function noteRest(vehicle, { fixes, trips }) {
+    let { rest, elsewhere } = vehicle;
+    for (const fix of fixes) {
+        if (isNear(elsewhere, fix) && !isNear(rest, fix)) rest = elsewhere;
+        rest ??= spotOf(fix);
+        elsewhere = isNear(rest, fix) ? null : spotOf(fix);
+    }
+    // A trip knows best when it ended, and the day's list of stops must agree with this.
+    const trip = trips.at(-1);
+    const [lat, lng] = trip?.sketch.split(' ').at(-1).split(',').map(Number) ?? [];
+    const isArrival = trip && trip.routeTo >= (elsewhere ?? rest).at && isNear({ lat, lng }, elsewhere ?? rest);
+    return isArrival ? { rest: { lat, lng, at: trip.endAt }, elsewhere: null } : { rest, elsewhere };
+}
+
+/** A fast fix beside "ignition off" is a vehicle on tow, but "ignition off" after it is one that is `switchedOff`. */
+export function noteSwitchOff({ ignitionOffAt, switchedOff }, { fixes, state }) {
+    if (state?.ignition || (fixes.length > 0 && isMoving(fixes.at(-1)))) return { switchedOff: false };
+    return { switchedOff: switchedOff || ignitionOffAt !== null };
+}
+
+/** One stray fix from a tracker that sends no speed looks like motion, so a derived speed counts only on a trip. */
+const wasMoving = ({ position, history }) =>
+    position !== null && isMoving(position) && (!position.derived || Boolean(history.underway ?? history.timedOut[0]));
+
+/** Alerts at `silentAt` if the tracker of a moving vehicle has said nothing, not even a heartbeat. It then `wentSilent`. */
+export function watchSilence(vehicle, { fixes, state, now }) {
+    const { position, history, switchedOff, silentAt } = vehicle;
+    if (!state && fixes.length === 0) {
+        if (silentAt === null || now < silentAt) return {};
+        return { silentAt: null, wentSilent: true, events: [{ type: 'trackerSilent' }] };
+    }
+    const silenceMs = Math.max(SILENCE_MS, 2 * history.reportGapMs + MINUTE_MS);
+    const isOnTheMove = wasMoving(vehicle) && now - position.at < silenceMs && !switchedOff;
+    return { silentAt: isOnTheMove ? now + silenceMs : null, wentSilent: false };
+}
+
+const nextFixDueAt = ({ position, history }) => position.at + STOPPED_MS + history.reportGapMs;
+
+function stateOf(vehicle, now) {
+    const { position, history, setAside, ignition } = vehicle;
+    const hasLastingFault = setAside && now - setAside.since >= LASTING_FAULT_MS;
+    if (hasLastingFault && (ignition === 'on' || !SIGNAL_FAULTS.includes(setAside.fault))) return 'lost';
+    if (vehicle.switchedOff) return 'parked';
+    if (wasMoving(vehicle)) {
+        if (now < nextFixDueAt(vehicle)) return 'driving';
+        return position.speedKmh > PULLING_IN_KMH || ignition === 'on' || vehicle.wentSilent ? 'lost' : 'parked';
+    }
+    if (!history.underway) return 'parked';
+    return now - history.underway.endAt < LONGER_THAN_A_RED_LIGHT_MS ? 'driving' : 'stopped';
+}
+
+/**
+ * `whereabouts` is `{ state, since, place, fault }`, and stays the same from one fix to the next. The state is
+ * "unheard", "driving", "stopped" (for less than a trip's five minutes), "parked" or "lost".
+ */
+export function noteWhereabouts(vehicle, { now }) {
+    const { position, history, geofences, setAside } = vehicle;
+    const state = position ? stateOf(vehicle, now) : 'unheard';
+    const whereabouts = { state, since: null, place: null, fault: null };
+    if (state === 'driving') {
+        const isSameDrive = vehicle.whereabouts.state === 'driving';
+        whereabouts.since = history.underway?.startAt ?? (isSameDrive ? vehicle.whereabouts.since : position.at);
+    } else if (state === 'stopped' || state === 'parked') {
+        const spot = vehicle.elsewhere ?? vehicle.rest;
+        whereabouts.since = spot.at;
+        // If its last fix was at speed, it has parked somewhere further on.
+        whereabouts.place = wasMoving(vehicle) && position.speedKmh > PULLING_IN_KMH ? null : placeAt(geofences, spot);
+    } else {
+        whereabouts.since = position?.at ?? null;
+        whereabouts.fault = setAside?.fault ?? null;
+    }
+    return { whereabouts };
+}
+
+export const whereaboutsDueAt = (vehicle) =>
+    vehicle.whereabouts.state === 'driving' && wasMoving(vehicle) ? nextFixDueAt(vehicle) : Infinity;
