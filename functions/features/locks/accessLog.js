@@ -7,6 +7,7 @@ import { credentialIdSchema } from '../../shared/keyHolders.js';
 import { ACCESS_METHODS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { ACCESS_LOG_KEPT_MS } from '../../shared/retention.js';
+import { DAY_MS } from '../../shared/time.js';
 import { counterSchema } from '../devices/order.js';
 import { emit } from '../notifications/emit.js';
 

@@ -113,7 +113,8 @@ export const ACTION_EXAMPLES = {
         const { holderId } = await owner.call('locks.saveKeyHolder', on('lock', { ...finger, name: 'Ada' }));
         return on('videoLock', { ...finger, holderId });
     },
-    'locks.createPin': ({ on, now }) => on('lock', { ...guestPin('9153062', now), weekly, digitsId: newKey() }),
+    'locks.createPin': ({ on, now }) =>
+        on('lock', { ...guestPin('9153062', now), weekly, digitsId: 'known-only-to-a-phone' }),
     'locks.dismissNotice': ({ on }) => on('lock', { notice: 'keysUnchecked' }),
     'locks.extendPin': ({ guest, now }) => ({ ...guest, validTo: now + 2 * DAY_MS }),
     'locks.freezePin': ({ guest }) => guest,
