@@ -7,10 +7,13 @@ export const COUNTDOWN_MS = 5 * SECOND_MS;
 export const REPORT_EVERY_MS = 10 * SECOND_MS;
 export const FRESH_FIX_MS = MINUTE_MS;
 export const MAX_FIXES_PER_REPORT = 120;
+const EXACT_WITHIN_M = 200;
 // Two readings of the time can differ by this much through delay alone.
 export const CLOCK_TOLERANCE_MS = 30 * SECOND_MS;
 
-export const EVIDENCE_FORMATS = { jpg: 'image/jpeg', m4a: 'audio/mp4', webm: 'audio/webm' };
+// This is clear speech, and at about 45 KB for a clip it still uploads on 2G.
+export const AUDIO_BITS_PER_SEC = 24000;
+export const EVIDENCE_FORMATS = { jpg: 'image/jpeg', aac: 'audio/aac', m4a: 'audio/mp4', webm: 'audio/webm' };
 
 /** A receiver with no fix reports 0,0, which would send help to the Gulf of Guinea. */
 export const sosFixSchema = z
@@ -46,6 +49,9 @@ export const shareLink = (functionsUrl, shareToken) => `${functionsUrl}/s/${shar
 
 export const lastFixOf = ({ lastLat, lastLng, lastAccuracyM, lastFixAt }) =>
     lastFixAt ? { lat: lastLat, lng: lastLng, accuracyM: lastAccuracyM, at: lastFixAt } : null;
+
+/** A position from the mobile network, or from a phone without precise location, must not pass for an exact one. */
+export const isApproximate = ({ accuracyM }) => accuracyM > EXACT_WITHIN_M;
 
 /** A last known place from hours before is no part of the trail. */
 export const isOnTheWay = ({ startedAt }, { at }) => at > startedAt - FRESH_FIX_MS;

@@ -4,7 +4,7 @@
  */
 import { NAME_MAX_CHARS } from './fields.js';
 import { foldLatin } from './foldLatin.js';
-import { FRESH_FIX_MS } from './sos.js';
+import { FRESH_FIX_MS, isApproximate } from './sos.js';
 import { ageInWords, lagosMoment } from './time.js';
 
 export const PART_CHARS = 160;
@@ -36,10 +36,16 @@ function fit({ name, link = '' }, wordings, lastResorts) {
 
 const when = (at, now) => lagosMoment(at, now).replace(',', '');
 
+/** Two decimals are about a kilometre and four about 11 m, so a rough position gets no more than it can vouch for. */
+function coordinates(fix) {
+    const rounded = (decimals) => `${fix.lat.toFixed(decimals)},${fix.lng.toFixed(decimals)}`;
+    return isApproximate(fix) ? `about ${rounded(fix.accuracyM > 1000 ? 2 : 3)}` : rounded(4);
+}
+
 function where(fix, now) {
     if (!fix) return 'no location yet';
     const age = now - fix.at < FRESH_FIX_MS ? '' : ` ${ageInWords(fix.at, now).replace(' ', '')}`;
-    return `${fix.lat.toFixed(4)},${fix.lng.toFixed(4)}${age}`;
+    return `${coordinates(fix)}${age}`;
 }
 
 /** The coordinates outlast the time and the number, because a contact with no data cannot open the link. */
@@ -56,7 +62,7 @@ export function alertText(sos, now) {
     return fit(
         sos,
         (who) => [
-            `SOS! ${who} ${sos.phone} needs help. ${time} WAT, ${sos.fix ? 'near' : ''} ${place}`,
+            `SOS! ${who} ${sos.phone} needs help. ${time} WAT, ${sos.fix && !isApproximate(sos.fix) ? 'near' : ''} ${place}`,
             `SOS from ${who} ${sos.phone} at ${time}, ${place}`,
             `SOS ${who} ${sos.phone} ${time} ${place}`,
         ],

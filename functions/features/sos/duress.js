@@ -49,12 +49,12 @@ export async function standingWarning(tx, userId, { phone: to, deed }) {
 
 /**
  * Texts a warning after the reply, to all `besides` those contacts. It does the same when there is no warning, so that
- * neither the time taken nor the fate of a waiting TEST text shows which PIN was typed.
+ * neither the time taken nor the fate of a waiting TEST or closing text shows which PIN was typed.
  */
 export function warnLater(tx, userId, warning, { besides = [] } = {}) {
     const phones = warning?.phones.filter((phone) => !besides.some((contact) => contact.phone === phone)) ?? [];
     tx.schedule({ type: 'sos.warningDue', key: newId(), at: tx.now, ownerId: null, payload: { ...warning, phones } });
-    tx.update(vaultPath(userId), { drillId: null });
+    tx.update(vaultPath(userId), { drillId: null, closingSosId: null });
 }
 
 /** For a PIN that was accepted where the contacts would otherwise hear nothing. */

@@ -37,12 +37,12 @@ export const alertedSince = (news, vault, phone) =>
 export const warnedSince = (news, vault, phone) =>
     Boolean(vault?.threat?.phones.includes(phone)) && latestNews(vault).warning !== news.warning;
 
-/** Notes how each text went, as the `state` of its contact in the session or check-in at `path`. */
-export async function noteOutcomes(tx, path, outcomes) {
+/** Notes how each text went, in a `field` of its contact in the session or check-in at `path`. */
+export async function noteOutcomes(tx, path, outcomes, field = 'state') {
     function noted(contact) {
         const { outcome } = outcomes.find(({ recipient }) => recipient.contactId === contact.id) ?? {};
-        const stands = contact.state === 'sent' || (contact.state === 'unknown' && outcome === 'dropped');
-        return outcome && !stands ? { ...contact, state: outcome } : contact;
+        const stands = contact[field] === 'sent' || (contact[field] === 'unknown' && outcome === 'dropped');
+        return outcome && !stands ? { ...contact, [field]: outcome } : contact;
     }
     const subject = outcomes.length > 0 && (await tx.get(path));
     if (subject) tx.update(path, { contacts: subject.contacts.map(noted) });

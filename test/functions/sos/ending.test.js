@@ -158,3 +158,15 @@ test('silence is told once, never becomes "ended", and closes as contact lost af
     await sos.report();
     assert.deepEqual([home.texts().length, /SOS active/.test(await sos.page())], [5, true]);
 });
+
+test('the record follows each contact’s text about the end, apart from the alert', async () => {
+    const { home, sos } = await world.beginSos();
+    const states = async () => (await sos.read()).contacts.map(({ state, endState }) => `${state} ${endState}`);
+    world.refuseTextsTo(home.contacts[0]);
+    await sos.end();
+    await world.pass(1);
+    assert.deepEqual(await states(), ['sent retrying', 'sent sent']);
+    world.sms.behaviour = null;
+    await world.pass(MINUTE_MS);
+    assert.deepEqual(await states(), ['sent sent', 'sent sent']);
+});

@@ -35,6 +35,15 @@ test('an alert has the name, number, Lagos time, coordinates and link', () => {
     assert.match(alertText({ ...SOS, fix: { ...FIX, at: NOW - 12 * MINUTE_MS } }, NOW), /13\.5920 12min ago/);
 });
 
+test('a rough position says "about" in every text that gives one', () => {
+    const roughly = (accuracyM) => ({ ...SOS, endedAt: NOW, lastHeardAt: NOW, fix: { ...FIX, accuracyM } });
+    for (const write of [alertText, pastText, silenceText]) {
+        assert.match(write(roughly(2000), NOW), / about 12\.00,13\.59 https/);
+        assert.match(write(roughly(400), NOW), / about 12\.002,13\.592 https/);
+        assert.doesNotMatch(write(roughly(null), NOW), /about/);
+    }
+});
+
 test('names are folded, and the surname goes before the first name or the link', () => {
     const textFor = (name) => alertText({ ...SOS, name, fix: { ...FIX, at: NOW - HOUR_MS } }, NOW);
     assert.match(textFor('Ɗanjuma Bello'), / Danjuma Bello \+234/);

@@ -1,4 +1,7 @@
-/** The texts that contacts get about a session. A contact's `state` follows the text that first tells them of it. */
+/**
+ * The texts that contacts get about a session. A contact's `state` follows the text that first tells them of it, and
+ * their `endState` follows the text that tells them it has closed.
+ */
 import { sessionPath } from './records.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { userPath } from '../../../shared/paths.js';
@@ -90,10 +93,15 @@ export const closingMessage = {
         if (about.status === 'ended') return endedWords(tx, about, recipient, { session, vault });
         return session?.status === 'contactLost' ? { body: contactLostText(about.facts, tx.now) } : null;
     },
-    onOutcomes(tx, { about }, outcomes) {
-        const shown = outcomes
-            .filter(({ recipient }) => recipient.isFirstText)
-            .map(({ recipient, outcome, words }) => ({ recipient, outcome: words?.shownAs ?? outcome }));
-        return noteOutcomes(tx, sessionPath(about), shown);
+    async onOutcomes(tx, { about }, outcomes) {
+        const shown = outcomes.map(({ recipient, outcome, words }) => ({
+            recipient,
+            outcome: words?.shownAs ?? outcome,
+        }));
+        const firstTexts = shown.filter(({ recipient }) => recipient.isFirstText);
+        const [vault] = await Promise.all([tx.get(vaultPath(about.userId)), tx.get(sessionPath(about))]);
+        await noteOutcomes(tx, sessionPath(about), firstTexts);
+        // A later duress PIN drops a waiting text. So that this cannot be seen, any later PIN freezes `endState`.
+        if (vault?.closingSosId === about.id) await noteOutcomes(tx, sessionPath(about), shown, 'endState');
     },
 };

@@ -6,6 +6,7 @@ import { textClosing, withPeople } from './contactTexts.js';
 import { ownSession, sessionPath, trailPath } from './records.js';
 import { isOpen } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
+import { vaultPath } from '../../../services/privatePaths.js';
 import { safetyPinSchema } from '../../../shared/account.js';
 import { idSchema } from '../../../shared/fields.js';
 import { isDuressPin } from '../../account/pinHashes.js';
@@ -24,7 +25,8 @@ async function warningOf(tx, session) {
 
 /** The one way that a session closes. `closed` has its `endedAt`, and the status "ended" or "contactLost". */
 export async function closeSession(tx, closed, { underThreat = false } = {}) {
-    const session = closed.contacts.length > 0 ? closed : await withPeople(tx, closed);
+    const told = closed.contacts.length > 0 ? closed : await withPeople(tx, closed);
+    const session = { ...told, contacts: told.contacts.map((contact) => ({ ...contact, endState: 'sending' })) };
     tx.set(sessionPath(session), session);
     saveLink(tx, session);
     scheduleDeletion(tx, session);
@@ -34,6 +36,7 @@ export async function closeSession(tx, closed, { underThreat = false } = {}) {
     const warning = underThreat ? await warningOf(tx, session) : null;
     textClosing(tx, session, warning);
     warnLater(tx, session.userId, warning, { besides: session.contacts });
+    tx.update(vaultPath(session.userId), { closingSosId: session.id });
 }
 
 /** Ends a session from a phone other than the one that began it. */
