@@ -70,7 +70,7 @@ export default [
     },
     { files: ['dev/browser/**', 'dev/workbench/page/**'], languageOptions: { globals: globals.browser } },
     {
-        files: ['test/app/**', 'test/format1/app/**', 'test/support/jestSetup.js'],
+        files: ['test/app/**', 'test/format1/app/**', 'test/support/{jestSetup.js,android/*}'],
         languageOptions: { globals: globals.jest },
     },
 ];

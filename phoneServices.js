@@ -4,10 +4,13 @@ import { getReactNativePersistence } from 'firebase/auth';
 import { usablePhoneMap } from './components/map/PhoneMap.jsx';
 import PhoneFullscreen from './components/video/PhoneFullscreen.jsx';
 import { addressBook } from './services/phone/addressBook.js';
+import { audioRecorder } from './services/phone/audioRecorder.js';
 import { battery } from './services/phone/battery.js';
 import { bluetooth } from './services/phone/bluetooth.js';
 import { composer } from './services/phone/composer.js';
 import { files } from './services/phone/files.js';
+import { foregroundService } from './services/phone/foregroundService.js';
+import { homeScreen } from './services/phone/homeScreen.jsx';
 import { localNotifications } from './services/phone/localNotifications.js';
 import { location } from './services/phone/location.js';
 import { microphone } from './services/phone/microphone.js';
@@ -20,12 +23,15 @@ import { videoSource } from './services/phone/videoSource.js';
 /** The phone's real libraries, each behind a thin wrapper. */
 export const phoneServices = {
     addressBook,
+    audioRecorder,
     authPersistence: getReactNativePersistence(AsyncStorage),
     battery,
     bluetooth,
     composer,
     files,
+    foregroundService,
     Fullscreen: PhoneFullscreen,
+    homeScreen,
     location,
     MapCanvas: usablePhoneMap(),
     microphone,

@@ -4,8 +4,8 @@ import { usePhoneReading } from './usePhoneReading.js';
 import { openLocationSettings } from '../services/phoneSettings.js';
 import { platform } from '../services/platform.js';
 
-// Positions are also what keeps a hidden app awake.
-const UNLOCATED = 'Your contacts cannot see where you are, and sending pauses when the screen goes off.';
+const UNLOCATED = 'Your contacts cannot see where you are.';
+const APPROXIMATE = 'The place that your contacts see can be kilometres out.';
 
 const SHORTFALLS = {
     none: {
@@ -18,6 +18,16 @@ const SHORTFALLS = {
         text: UNLOCATED,
         remedy: 'Turn on location',
     },
+    approximate: {
+        title: 'Location is only approximate',
+        text: APPROXIMATE,
+        remedy: 'Allow precise location',
+    },
+    approximateWhileUsing: {
+        title: 'Location is approximate, and only “While using”',
+        text: `${APPROXIMATE} Sharing may also stop when the screen goes off.`,
+        remedy: 'Allow “Precise” and “Always”',
+    },
     whileUsing: {
         title: 'Location is only “While using”',
         text: 'Sharing may stop when the screen goes off or you leave Maigadi.',
@@ -27,8 +37,13 @@ const SHORTFALLS = {
 
 const readAccess = () => platform.location.access();
 
-// The permission is mended first, and the phone's own switch after it.
-const standingOf = ({ level, switchedOn }) => (level !== 'none' && !switchedOn ? 'switchedOff' : level);
+/** The worst thing that is wrong comes first: no permission, then the phone's own switch, then a weak permission. */
+function standingOf({ level, switchedOn, approximate }) {
+    if (level === 'none') return level;
+    if (!switchedOn) return 'switchedOff';
+    if (approximate) return level === 'always' ? 'approximate' : 'approximateWhileUsing';
+    return level;
+}
 
 /** `shortfall` says what keeps an SOS from sharing location, if anything. `mend` takes the user to where it is fixed. */
 export function useLocationAccess() {
@@ -37,7 +52,8 @@ export function useLocationAccess() {
 
     async function mend() {
         if (standing === 'switchedOff') await openLocationSettings();
-        else if (standing !== 'always') await (access?.canAsk === false ? openSettings() : platform.location.ask());
+        else if (access?.approximate || access?.canAsk === false) await openSettings();
+        else await platform.location.ask();
         await renew();
     }
 

@@ -2,6 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { connectsWithin, selectConnecting, selectLive, selectOffline, serverLost } from '../services/connection.js';
+import { wordsDuringSos } from '../services/discreetSos.js';
 import { logError } from '../services/log.js';
 import { answersWithin } from '../services/probe.js';
 import { showToast } from '../services/toast.js';
@@ -57,7 +58,8 @@ export function useWrite(write, onProblem, { local = false } = {}) {
             return true;
         } catch (error) {
             logError(error, 'a change that the user asked for');
-            const words = problemWords(error);
+            const isAboutSos = error?.reason === 'sosActive';
+            const words = isAboutSos ? wordsDuringSos(store.getState(), error.message) : problemWords(error);
             onProblem?.(words, error);
             if (!onProblem || !mounted.current) showToast(words, 'caution');
             return false;

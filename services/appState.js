@@ -1,5 +1,7 @@
 import { AppState } from 'react-native';
 
+export const isOnScreen = () => AppState.currentState === 'active';
+
 /** Gives the function that stops listening. */
 export function watchAppState(onChange) {
     const listener = AppState.addEventListener('change', onChange);

@@ -8,3 +8,10 @@ export function showToast(message, tone = 'safe') {
     if (last?.tone === 'safe' || last?.message === message) Toast.update(last.id, '');
     last = { id: Toast.show(message, { type: tone }), message, tone };
 }
+
+/** Takes the latest toast away at once. */
+export function clearToast() {
+    if (!last) return;
+    Toast.update(last.id, '');
+    last = null;
+}

@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 
 import { EmergencyContext } from '../../components/screen/EmergencyContext.js';
 import SignOutRow from '../../features/account/components/SignOutRow.jsx';
@@ -10,7 +10,7 @@ import NoticeOpener from '../../features/notifications/components/NoticeOpener.j
 import NewPhoneScreen from '../../features/phones/components/NewPhoneScreen.jsx';
 import SosBanner from '../../features/sos/components/SosBanner.jsx';
 import SosCompanion from '../../features/sos/components/SosCompanion.jsx';
-import { useStartSos } from '../../features/sos/hooks/useStartSos.js';
+import { tapSos } from '../../features/sos/services/runSos.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { selectNeedsPin } from '../../services/session.js';
 import { selectAtStake } from '../../store/selectors.js';
@@ -42,8 +42,8 @@ const behindPin = ({ route, children }) => <BehindPin name={route.name}>{childre
 
 export default function OwnerLayout() {
     const palette = usePalette();
-    const onSos = useStartSos();
-    const emergency = useMemo(() => ({ banner: BANNERS, onSos }), [onSos]);
+    const store = useStore();
+    const emergency = useMemo(() => ({ banner: BANNERS, onSos: () => tapSos(store) }), [store]);
 
     return (
         <EmergencyContext value={emergency}>

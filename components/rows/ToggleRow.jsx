@@ -5,19 +5,23 @@ import Row from './Row.jsx';
 import { RADIUS } from '../../constants/metrics.js';
 import { usePalette } from '../../hooks/usePalette.js';
 
-/** The whole row is the switch, which makes one large target and one stop for a screen reader. */
-export default function ToggleRow({ value, onChange, ...row }) {
+/** The picture of a switch, for a control that takes the tap itself. */
+export function SwitchMark({ value }) {
     const palette = usePalette();
     const track = value
         ? { backgroundColor: palette.accentFill, borderColor: palette.accent, alignItems: 'flex-end' }
         : { backgroundColor: palette.raised, borderColor: palette.outline };
-    const toggle = (
+    return (
         <View style={[styles.track, track]}>
             <View style={[styles.thumb, { backgroundColor: value ? palette.onFill : palette.outline }]}>
                 {value && <Icon name="check" size={16} ink="accentFill" />}
             </View>
         </View>
     );
+}
+
+/** The whole row is the switch, which makes one large target and one stop for a screen reader. */
+export default function ToggleRow({ value, onChange, ...row }) {
     return (
         <Row
             role="switch"
@@ -25,7 +29,7 @@ export default function ToggleRow({ value, onChange, ...row }) {
             accessibilityHint={row.detail || undefined}
             aria-checked={value}
             onPress={() => onChange(!value)}
-            end={toggle}
+            end={<SwitchMark value={value} />}
             {...row}
         />
     );

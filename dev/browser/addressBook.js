@@ -8,7 +8,7 @@ const card = (name, numbers) => ({
 
 const CARDS = [
     card('Chidi Eze', { MTN: '0803 000 0011', WhatsApp: '+234 803 000 0011', Glo: '0805-000-0012' }),
-    card('Mama', { Mobile: '08030000013' }),
+    card('Mama', { Mobile: '08030000013 / 0805 000 0014' }),
     card('Ngozi in London', { Mobile: '+44 7400 123456' }),
     card('Estate office', { Work: '01 270 0000' }),
 ];

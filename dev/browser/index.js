@@ -1,10 +1,12 @@
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { addressBook } from './addressBook.js';
+import { audioRecorder } from './audioRecorder.js';
 import { battery } from './battery.js';
 import { composer } from './composer.js';
 import { files } from './files.js';
 import Fullscreen from './Fullscreen.jsx';
+import { homeScreen } from './homeScreen.js';
 import LeafletMap from './LeafletMap.jsx';
 import { localNotifications } from './localNotifications.js';
 import { location } from './location.js';
@@ -19,12 +21,16 @@ import { videoSource } from './videoSource.js';
 /** Stand-ins for what a browser lacks, one for each member of `phoneServices`. */
 export const browserServices = {
     addressBook,
+    audioRecorder,
     authPersistence: browserLocalPersistence,
     battery,
     bluetooth,
     composer,
     files,
+    // A browser's timers keep running by themselves.
+    foregroundService: { hold() {}, release() {} },
     Fullscreen,
+    homeScreen,
     location,
     MapCanvas: phoneWorld().drawsMaps ? LeafletMap : null,
     microphone,

@@ -1,4 +1,5 @@
 const BLOCKED_KEY = 'tray:blocked';
+const SILENCER_KEY = 'tray:silencer';
 const SHOWN_KEY = 'tray:shown';
 
 // Opening the app at /?tapped=<a push's data, as JSON> stands for a tap from a cold start.
@@ -12,6 +13,8 @@ const keep = (messages) => localStorage.setItem(SHOWN_KEY, JSON.stringify(messag
 export const localNotifications = {
     isAllowed: async () => !localStorage.getItem(BLOCKED_KEY),
     askToAllow: async () => localStorage.removeItem(BLOCKED_KEY),
+    silencer: async () => localStorage.getItem(SILENCER_KEY),
+    allowThroughSilence: async () => localStorage.removeItem(SILENCER_KEY),
     show: async (message) => keep([...shownExcept(message.tag), message]),
     withdraw: async (tag) => keep(shownExcept(tag)),
     clear: async () => localStorage.removeItem(SHOWN_KEY),

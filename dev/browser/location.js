@@ -20,19 +20,29 @@ async function browserFix() {
     return { lat: coords.latitude, lng: coords.longitude, accuracyM: coords.accuracy };
 }
 
-async function readFix() {
+/** Android moves an approximate position onto a grid of about two kilometres. */
+const blur = ({ lat, lng }) => ({ lat: Math.round(lat * 50) / 50, lng: Math.round(lng * 50) / 50, accuracyM: 2000 });
+
+async function exactFix() {
     const { place } = phoneWorld();
-    if ((await location.access()).level === 'none') return null;
     if (place === 'browser') return browserFix().catch(() => null);
     return place in LAP_MS ? pretendFix(LAP_MS[place]) : null;
+}
+
+async function readFix() {
+    const { level, approximate } = await location.access();
+    const fix = level === 'none' ? null : await exactFix();
+    return fix && { ...(approximate ? blur(fix) : fix), at: Date.now() };
 }
 
 export const location = {
     async access() {
         const { place, permission } = phoneWorld();
         const { state } = await navigator.permissions.query({ name: 'geolocation' });
-        const level = place === 'browser' && state !== 'granted' ? 'none' : permission;
-        return { level, canAsk: true, switchedOn: place !== 'off' };
+        const approximate = permission === 'approximate';
+        const granted = approximate ? 'always' : permission;
+        const level = place === 'browser' && state !== 'granted' ? 'none' : granted;
+        return { level, approximate, canAsk: true, switchedOn: place !== 'off' };
     },
 
     async ask() {
@@ -40,11 +50,12 @@ export const location = {
     },
 
     lastKnown: async () => null,
+    current: readFix,
 
     async start(onFix) {
         async function deliver() {
             const fix = await readFix();
-            if (fix) onFix({ ...fix, at: Date.now() });
+            if (fix) onFix(fix);
         }
         clearInterval(timer);
         timer = setInterval(deliver, FIX_EVERY_MS);

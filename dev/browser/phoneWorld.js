@@ -8,8 +8,13 @@ const DEFAULTS = { place: 'browser', permission: 'always', lock: 'none', battery
 /** What the pretend phone is like, as the workbench's "This phone" controls last set it. */
 export const phoneWorld = () => ({ ...DEFAULTS, ...JSON.parse(localStorage.getItem(KEY)) });
 
-// By message, not by request, so that the controls still work while the app is offline.
-window.addEventListener('message', ({ origin, data }) => {
-    const fromWorkbench = origin.replace('localhost', '127.0.0.1') === URLS.workbench;
-    if (fromWorkbench && data?.phoneWorld) localStorage.setItem(KEY, JSON.stringify(data.phoneWorld));
-});
+/** The workbench uses messages and not requests, so that its controls still work while the app is offline. */
+export function onWorkbenchMessage(onMessage) {
+    function hear({ origin, data }) {
+        if (origin.replace('localhost', '127.0.0.1') === URLS.workbench && data) onMessage(data);
+    }
+    window.addEventListener('message', hear);
+    return () => window.removeEventListener('message', hear);
+}
+
+onWorkbenchMessage((data) => data.phoneWorld && localStorage.setItem(KEY, JSON.stringify(data.phoneWorld)));

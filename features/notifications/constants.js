@@ -33,3 +33,21 @@ export const REACH_WARNINGS = {
     },
     failed: { title: 'Push could not be set up', text: 'An alarm may not ring on this phone. Maigadi keeps trying.' },
 };
+
+export const SILENCER_WARNINGS = {
+    doNotDisturb: {
+        title: 'Do Not Disturb can silence alarms',
+        text: 'In the settings for Maigadi’s alarms, turn on “Override Do Not Disturb”.',
+        remedy: 'Open the alarm settings',
+    },
+    criticalAlertsOff: {
+        title: 'Silent mode silences alarms',
+        text: 'Allow Critical Alerts, so that an alarm sounds even when this iPhone is on silent.',
+        remedy: 'Allow Critical Alerts',
+    },
+    silentSwitch: {
+        title: 'Silent mode silences alarms',
+        text: 'Keep this iPhone’s ringer on at night, and allow Time Sensitive Notifications so that a Focus lets alarms through.',
+        remedy: 'Open Maigadi’s settings',
+    },
+};

@@ -16,16 +16,21 @@ export const activitySlice = createSlice({
         }),
 });
 
-/** Whether a push can reach this phone, and the tapped notice that is waiting for its screen. */
+/** Whether a push can reach this phone, what could still silence an alarm, and the tapped notice that is waiting for its screen. */
 export const pushSlice = createSlice({
     name: 'push',
-    initialState: { reach: 'checking', tapped: null },
+    initialState: { reach: 'checking', silencer: null, tapped: null },
     reducers: {
         reachFound: (state, { payload: reach }) => ({ ...state, reach }),
+        silencerFound: (state, { payload: silencer }) => ({ ...state, silencer }),
         noticeOpened: (state) => ({ ...state, tapped: null }),
     },
     extraReducers: (builder) => builder.addCase(noticeTapped, (state, { payload: tapped }) => ({ ...state, tapped })),
-    selectors: { selectReach: (state) => state.reach, selectTapped: (state) => state.tapped },
+    selectors: {
+        selectReach: (state) => state.reach,
+        selectSilencer: (state) => state.silencer,
+        selectTapped: (state) => state.tapped,
+    },
 });
 
 export const trayPromptSlice = createSlice({
@@ -36,8 +41,8 @@ export const trayPromptSlice = createSlice({
 });
 
 export const { activityReceived } = activitySlice.actions;
-export const { reachFound, noticeOpened } = pushSlice.actions;
-export const { selectReach, selectTapped } = pushSlice.selectors;
+export const { reachFound, silencerFound, noticeOpened } = pushSlice.actions;
+export const { selectReach, selectSilencer, selectTapped } = pushSlice.selectors;
 export const { trayPrompted } = trayPromptSlice.actions;
 export const { selectTrayPrompted } = trayPromptSlice.selectors;
 

@@ -5,11 +5,20 @@ import { redate } from './utils/clock.js';
 
 const NO_COUNT = { uploaded: 0, dropped: 0 };
 
-/** `waiting` is the queue, whose bytes are in the phone's files. `tally` counts what left it in the latest SOS. */
+/**
+ * `waiting` is the upload queue, whose bytes are in the phone's files. `tally` counts what has left it in the latest SOS.
+ * `recording` lists the audio clips that are not finished, so that the next start can keep them if the app is killed.
+ */
 export const evidenceSlice = createSlice({
     name: 'evidence',
-    initialState: { waiting: [], tally: null },
+    initialState: { waiting: [], tally: null, recording: [] },
     reducers: {
+        clipBegun(state, { payload: item }) {
+            state.recording.push(item);
+        },
+        clipClosed(state, { payload: id }) {
+            state.recording = state.recording.filter((item) => item.id !== id);
+        },
         evidenceQueued(state, { payload: item }) {
             state.waiting.push({ ...item, tries: 0 });
             if (state.tally?.sessionId === item.sessionId) return;
@@ -32,6 +41,7 @@ export const evidenceSlice = createSlice({
             for (const item of affected) item.createdAt = redate(item.createdAt, change);
         }),
     selectors: {
+        selectRecording: (state) => state.recording,
         selectWaiting: (state) => state.waiting,
         selectUnsentEvidenceWords: ({ waiting }) =>
             waiting.length > 0 && `SOS photos and audio not yet uploaded:\u00a0${waiting.length}`,
@@ -39,5 +49,5 @@ export const evidenceSlice = createSlice({
     },
 });
 
-export const { evidenceQueued, uploadFailed, evidenceLeft } = evidenceSlice.actions;
-export const { selectWaiting, selectUnsentEvidenceWords, selectTally } = evidenceSlice.selectors;
+export const { clipBegun, clipClosed, evidenceQueued, uploadFailed, evidenceLeft } = evidenceSlice.actions;
+export const { selectRecording, selectWaiting, selectUnsentEvidenceWords, selectTally } = evidenceSlice.selectors;

@@ -7,13 +7,19 @@ import { extendTrail, thinTrail } from '../../functions/shared/sosTrail.js';
 const SHOWN_TRAIL_POINTS = 120;
 const MAX_UNSENT_CANCELS = 20;
 
+/** What the owner chooses beforehand. They are kept on the phone, since each phone has its own permissions. */
+const DEFAULT_OPTIONS = { photo: false, audio: false, discreet: false };
+
+/** A session also has its `id`, its link's `shareToken`, the `senderKey` that proves this phone began it, and `startedAt`. */
 const NEW_SESSION = {
     status: 'countdown',
-    // The server may have been left the rest of the countdown.
+    // The app left the screen during the countdown, so the server was asked to finish it.
     handedOver: false,
-    // The server has answered for it as active.
+    // The server has confirmed that it is active.
     opened: false,
+    // The latest report has not reached the server.
     unsent: false,
+    // How far the phone's clock has been set forward since the tap.
     clockSetMs: 0,
     // Positions that the server has not acknowledged.
     fixes: [],
@@ -21,8 +27,12 @@ const NEW_SESSION = {
     trail: [],
     // The state of each contact's text, by contact id.
     texts: {},
+    // Which kinds of evidence are switched on, and why each is not being recorded, if it is not.
     capture: { photo: false, audio: false },
     captureProblems: { photo: null, audio: null },
+    // A discreet SOS shows nowhere in the app, until the owner has `revealed` its screen by tapping SOS.
+    discreet: false,
+    revealed: false,
 };
 
 /** Contacts are waiting to hear that it is over, or may be alerted if the server does not hear of it. */
@@ -43,9 +53,15 @@ function finish(state, status, endedAt) {
     if (cancels.length > MAX_UNSENT_CANCELS) forget(state, cancels[0].id);
 }
 
-function noteEnd(state, endedAt) {
+function noteEnd(state, endedAt, cancel = null) {
     const { id, startedAt, texts } = state.session;
-    state.lastEnded = { id, startedAt, endedAt, texts };
+    state.lastEnded = { id, startedAt, endedAt, texts, cancel, seen: false };
+}
+
+function noteEndHeard({ lastEnded }, id, answer) {
+    if (lastEnded?.id !== id) return;
+    lastEnded.texts = answer.texts;
+    if (lastEnded.cancel) lastEnded.cancel = answer.status === 'cancelled' ? 'inTime' : 'tooLate';
 }
 
 function redateSpan(span, change) {
@@ -61,20 +77,47 @@ function redateSession(session, change) {
     session.clockSetMs += change.to - change.from;
 }
 
-/** `session` is the SOS underway. `finished` holds those whose end the server has yet to hear, and blocks no new one. */
+/**
+ * `session` is the SOS underway. `finished` holds those whose end the server has yet to hear, and blocks no new one.
+ * `lastEnded` describes the latest end. If that was a Cancel that only the server could carry out, its `cancel` is
+ * "unconfirmed", and then "inTime" or "tooLate". `screenWanted` asks for the SOS screen, once the app has screens.
+ */
 export const sosSlice = createSlice({
     name: 'sos',
-    initialState: { session: null, finished: [], lastEnded: null, refused: false },
+    initialState: {
+        session: null,
+        finished: [],
+        lastEnded: null,
+        refused: false,
+        screenWanted: false,
+        options: DEFAULT_OPTIONS,
+    },
     reducers: {
+        optionsChosen(state, { payload: chosen }) {
+            Object.assign(state.options, chosen);
+        },
         sosTapped(state, { payload: { id, shareToken, senderKey, startedAt } }) {
+            const { discreet, ...capture } = state.options;
             state.refused = false;
-            state.session ??= { ...NEW_SESSION, id, shareToken, senderKey, startedAt };
+            if (state.session?.status === 'active') state.session.revealed = true;
+            state.session ??= { ...NEW_SESSION, id, shareToken, senderKey, startedAt, capture, discreet };
+        },
+        screenAskedFor(state, { payload: wanted }) {
+            state.screenWanted = wanted;
+        },
+        sosConcealed({ session }) {
+            if (session) session.revealed = false;
         },
         countdownHandedOver(state) {
             if (state.session?.status === 'countdown') state.session.handedOver = true;
         },
         sosCancelled(state, { payload: at }) {
-            if (state.session?.status === 'countdown') finish(state, 'cancelled', at);
+            if (state.session?.status !== 'countdown') return;
+            if (state.session.handedOver) noteEnd(state, at, 'unconfirmed');
+            finish(state, 'cancelled', at);
+        },
+        endSeen({ lastEnded }) {
+            if (lastEnded) lastEnded.seen = true;
         },
         countdownFinished({ session }, { payload: at }) {
             Object.assign(session, { status: 'active', startedAt: Math.min(session.startedAt, at) });
@@ -90,8 +133,8 @@ export const sosSlice = createSlice({
             session.capture[type] = on;
             session.captureProblems[type] = problem;
         },
-        captureLimited({ session }, { payload: { type, problem } }) {
-            if (session) session.captureProblems[type] = problem;
+        captureTried({ session }, { payload: { type, problem } }) {
+            if (session?.capture[type]) session.captureProblems[type] = problem;
         },
         sosEnded(state, { payload: { at, seal = null } }) {
             if (state.session?.status !== 'active') return;
@@ -102,7 +145,11 @@ export const sosSlice = createSlice({
         reportAnswered(state, { payload: { report, answer, at } }) {
             const session = find(state, report.id);
             if (session?.status !== report.status || report.status === 'countdown') return;
-            if (report.status !== 'active') return forget(state, report.id);
+            if (report.status !== 'active') {
+                noteEndHeard(state, report.id, answer);
+                forget(state, report.id);
+                return;
+            }
             if (answer.status !== 'active') {
                 noteEnd(state, at);
                 state.session = null;
@@ -132,16 +179,21 @@ export const sosSlice = createSlice({
     selectors: {
         selectSession: (state) => state.session,
         selectQueuedSessions: queued,
+        selectOptions: (state) => state.options,
+        selectScreenWanted: (state) => state.screenWanted,
+        selectConcealed: ({ session }) =>
+            Boolean(session?.discreet) && session.status === 'active' && !session.revealed,
         selectLastEnded: (state) => state.lastEnded,
-        selectUntoldEnd: (state) => state.finished.find(matters),
+        selectUntoldEnd: (state) => state.finished.findLast(matters),
         selectSosUnderway: (state) => Boolean(state.session) || state.finished.some(matters),
     },
 });
 
 export const { sosTapped, countdownHandedOver, sosCancelled, countdownFinished, sosEnded, clockSet } = sosSlice.actions;
-export const { fixTaken, captureSet, captureLimited, reportAnswered, reportFailed, sosRefused } = sosSlice.actions;
-export const { selectSession, selectQueuedSessions, selectLastEnded, selectUntoldEnd, selectSosUnderway } =
-    sosSlice.selectors;
+export const { fixTaken, captureSet, captureTried, reportAnswered, reportFailed, sosRefused } = sosSlice.actions;
+export const { optionsChosen, screenAskedFor, sosConcealed, endSeen } = sosSlice.actions;
+export const { selectSession, selectQueuedSessions, selectLastEnded, selectUntoldEnd } = sosSlice.selectors;
+export const { selectSosUnderway, selectOptions, selectScreenWanted, selectConcealed } = sosSlice.selectors;
 
 export const selectRecipients = (state) => state.contacts.list;
 

@@ -1,6 +1,7 @@
 import {
     Accuracy,
     getBackgroundPermissionsAsync,
+    getCurrentPositionAsync,
     getForegroundPermissionsAsync,
     getLastKnownPositionAsync,
     hasServicesEnabledAsync,
@@ -12,41 +13,16 @@ import {
 } from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 
-import { MINUTE_MS, SECOND_MS } from '../../functions/shared/time.js';
+import { CLAIM_WITHIN_MS, keepAppOpen, releaseUnlessWanted } from './foregroundService.js';
+import { logFailure } from '../log.js';
 
 const TASK = 'maigadi-sos-location';
-const CLAIM_WITHIN_MS = 12 * SECOND_MS;
-const RENEW_HOLD_MS = 5 * MINUTE_MS;
 
-const UPDATES = {
-    accuracy: Accuracy.High,
-    timeInterval: 5000,
-    // The defaults silence a phone that lies still.
-    distanceInterval: 0,
-    pausesUpdatesAutomatically: false,
-    showsBackgroundLocationIndicator: true,
-    // Whoever takes the phone can read this on its lock screen, so it does not say "SOS".
-    foregroundService: { notificationTitle: 'Maigadi', notificationBody: 'Using your location' },
-};
+const READING = { accuracy: Accuracy.High, timeInterval: 5000 };
+// With the defaults, a phone that lies still gives no positions.
+const UPDATES = { ...READING, distanceInterval: 0, pausesUpdatesAutomatically: false };
 
 let onFix = null;
-let hold = null;
-
-function releaseHold() {
-    hold?.finishTask();
-    hold = null;
-}
-
-/**
- * Android runs a hidden app's timers only while a task is unfinished, so each lasts until the next has begun. Such a run
- * of tasks is given ten minutes, so it is broken before then, and the next position starts a new one.
- */
-async function holdTask() {
-    const since = hold?.since ?? Date.now();
-    releaseHold();
-    if (Math.abs(Date.now() - since) >= RENEW_HOLD_MS) return;
-    await new Promise((finishTask) => (hold = { since, finishTask }));
-}
 
 const toFix = ({ coords, timestamp }) => ({
     lat: coords.latitude,
@@ -56,7 +32,10 @@ const toFix = ({ coords, timestamp }) => ({
 });
 
 export const location = {
-    /** `level` is "always", "whileUsing" or "none". `canAsk` is false once only the phone's settings can raise it. */
+    /**
+     * `level` is "always", "whileUsing" or "none". `canAsk` is false once only the phone's settings can raise it.
+     * `approximate` means that the owner has not allowed precise location, which both systems still report as granted.
+     */
     async access() {
         const [foreground, background, switchedOn] = await Promise.all([
             getForegroundPermissionsAsync(),
@@ -64,7 +43,12 @@ export const location = {
             hasServicesEnabledAsync(),
         ]);
         if (!foreground.granted) return { level: 'none', canAsk: foreground.canAskAgain, switchedOn };
-        return { level: background.granted ? 'always' : 'whileUsing', canAsk: background.canAskAgain, switchedOn };
+        return {
+            level: background.granted ? 'always' : 'whileUsing',
+            canAsk: background.canAskAgain,
+            switchedOn,
+            approximate: foreground.android?.accuracy === 'coarse' || foreground.ios?.accuracy === 'reduced',
+        };
     },
 
     async ask() {
@@ -76,23 +60,34 @@ export const location = {
         return position && toFix(position);
     },
 
-    /** Android refuses while the app is hidden. A service that is already running still reaches `listener`. */
-    start(listener) {
+    /** One new position. Under the foreground service, Android gives it to a hidden app that has only "While using". */
+    current: async () => toFix(await getCurrentPositionAsync({ ...READING, mayShowUserSettingsDialog: false })),
+
+    /**
+     * Gives `listener` every position, and has the phone start the app again for one if it was closed. Android refuses
+     * without "Always". With `discreet`, an iPhone that has "Always" does not turn its status bar blue.
+     */
+    start(listener, { discreet }) {
         onFix = listener;
-        return startLocationUpdatesAsync(TASK, UPDATES);
+        return startLocationUpdatesAsync(TASK, { ...UPDATES, showsBackgroundLocationIndicator: !discreet });
     },
 
     async stop() {
         onFix = null;
-        releaseHold();
         if (await hasStartedLocationUpdatesAsync(TASK)) await stopLocationUpdatesAsync(TASK);
     },
 };
 
+/** The updates outlive the app, and must not go on when it restarts and finds no SOS. */
+async function stopUnlessClaimed() {
+    if (onFix) return;
+    await location.stop().catch(logFailure('stopping location that no SOS uses'));
+    releaseUnlessWanted();
+}
+
 defineTask(TASK, async ({ data }) => {
     const newest = data?.locations?.at(-1);
     if (newest) onFix?.(toFix(newest));
-    // The service outlives the app. One that no SOS claims must not go on.
-    if (!onFix) setTimeout(() => onFix || location.stop().catch(() => {}), CLAIM_WITHIN_MS);
-    await holdTask();
+    if (!onFix) setTimeout(stopUnlessClaimed, CLAIM_WITHIN_MS);
+    await keepAppOpen();
 });

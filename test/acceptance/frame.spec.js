@@ -4,7 +4,7 @@ import { expect, test } from '../support/fixtures.js';
 test('a screen says what it is loading, and stops spinning when the phone goes offline', async ({ app }) => {
     await app.sees('Add your first device');
     await app.page.route(`${URLS.firestore}/**`, () => {});
-    for (const name of ['Settings', /^SOS history/]) await app.tap(name);
+    for (const name of ['Contacts', /^SOS history/]) await app.tap(name);
     await app.sees(/^Loading .+…$/);
     await app.look('loading');
 

@@ -175,6 +175,7 @@ test('a replacement phone ends the SOS of one that had no fix and went flat', as
     await spare.tap('End SOS');
     await enterPin(spare, '2580');
     await expect.poll(sos.texts).toContainEqual(expect.stringContaining('ended'));
+    await spare.sees(/Location sharing stopped after .* Your contacts have been texted/);
     await spare.page.close();
 });
 

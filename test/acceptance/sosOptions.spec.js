@@ -21,7 +21,7 @@ test('a duress PIN ends an SOS offline like any other, and only the contacts kno
     await app.tap('Fingerprint or face', 'switch');
     await app.look('sos-pin-only');
     await enterPin(app, '2580');
-    await app.sees('Off: only a PIN ends it');
+    await app.sees('Only a PIN ends your SOS.');
     await app.look('sos-options');
     const screen = app.page.getByRole('main').last();
     const beforeSetting = await screen.textContent();
@@ -55,7 +55,7 @@ test('a duress PIN ends an SOS offline like any other, and only the contacts kno
 
     await app.open('/sos');
     await app.goOnline();
-    await app.sees('Your contacts are being texted. The link stops working in 24 hours.');
+    await app.sees('Your contacts have been texted. The link stops working in 24 hours.');
     const second = new AppDriver(await sos.openLink('ended under threat; do not call them'));
     await second.sees('Do not call or text them.');
     await second.sees('6.60180, 3.35150');
@@ -70,6 +70,7 @@ test('by consent, the link follows the car until the SOS ends', async ({ app, so
     const [corolla] = await Promise.all([addDevice(COROLLA), sos.getReady()]);
     await addDevice({ ...COROLLA, name: 'Hilux' });
     await app.tap('Settings');
+    await app.tap(/^Contacts and SOS/);
     await app.tap(/^SOS options/);
     await showCorolla(app);
     await app.tap('SOS');
@@ -81,7 +82,7 @@ test('by consent, the link follows the car until the SOS ends', async ({ app, so
     await link.look('link-car');
 
     await app.tap('Hide this screen. The SOS goes on');
-    await app.sees('Not during an SOS');
+    await app.sees('They cannot be changed during an SOS.');
     await app.look('sos-options-shut');
     await app.tap('Your SOS is on');
 
@@ -91,4 +92,45 @@ test('by consent, the link follows the car until the SOS ends', async ({ app, so
     await link.page.reload();
     await link.sees('SOS ended');
     await link.seesNo('Corolla');
+});
+
+test('the widget starts a discreet SOS that records at once, and only tapping SOS shows it', async ({ app, sos }) => {
+    const seesNoSign = () => app.seesNo(/SOS (active|is on|is unsent)|during an SOS|Not safe|Still active/);
+    await sos.getReady();
+    await app.tap(/^SOS options/);
+    for (const name of ['Record audio', 'Take photos', 'Discreet mode']) {
+        await expect(app.button(name, 'switch')).toBeInViewport();
+        await app.tap(name, 'switch');
+        await expect(app.button(name, 'switch')).toBeChecked();
+    }
+    await app.look('sos-options-chosen');
+
+    await app.open('/sos');
+    await app.sees('No SOS is on');
+    await app.open('/settings');
+    await app.tap('Sign out');
+    await sos.setPhone({ permission: 'approximate' });
+    await sos.tapWidget();
+    await app.sees('Sending SOS in');
+    await app.sees('Add your first device');
+    await seesNoSign();
+    await app.look('sos-discreet');
+    await expect.poll(sos.texts).toEqual([expect.stringMatching(/ about 6\.46,3\.40 /)]);
+
+    await app.open('/contacts');
+    await app.sees('Trusted · 1 of 5');
+    await seesNoSign();
+    await app.tap(/^SOS options/);
+    await app.sees('This is not available right now.');
+    await app.tap('SOS');
+    await app.sees('Text sent to 1 of 1 contact');
+    await app.sees('Location is only approximate');
+    for (const name of ['Record audio', 'Take photos']) {
+        await expect(app.button(name, 'switch')).toBeInViewport({ ratio: 1 });
+        await expect(app.button(name, 'switch')).toBeChecked();
+    }
+    await app.sees(/\d uploaded/);
+    await app.look('sos-approximate');
+    await app.tap('Hide this screen. The SOS goes on');
+    await seesNoSign();
 });

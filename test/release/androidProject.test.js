@@ -28,3 +28,16 @@ test('Hermes keeps its default flags, so a crash names its functions', () => {
 test('the alarm channel’s sound is in the app', () => {
     assert.ok(generated('src/main/res/raw/alarm.wav').equals(readFileSync('assets/sounds/alarm.wav')));
 });
+
+test('the SOS service, widget and shortcut each find the resources that they name', () => {
+    assert.match(String(generated('src/main/res/xml/widgetprovider_sos.xml')), /@drawable\/sos_preview/);
+    for (const path of [
+        'res/drawable-xhdpi/notification_icon.png',
+        'res/drawable/sos_preview.png',
+        'res/mipmap-anydpi-v26/sos_shortcut.xml',
+        'assets/fonts/SpaceGrotesk_700Bold.ttf',
+        'java/ng/maigadi/app/widget/Sos.java',
+    ]) {
+        assert.ok(generated(`src/main/${path}`).length > 0, path);
+    }
+});

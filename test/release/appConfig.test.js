@@ -11,8 +11,9 @@ const ANDROID_PERMISSIONS = {
     server: ['INTERNET', 'ACCESS_NETWORK_STATE'],
     alarms: ['POST_NOTIFICATIONS', 'VIBRATE'],
     sosLocation: ['ACCESS_COARSE_LOCATION', 'ACCESS_FINE_LOCATION', 'ACCESS_BACKGROUND_LOCATION'],
-    sosService: ['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_LOCATION', 'RECEIVE_BOOT_COMPLETED'],
-    evidenceAndTalk: ['CAMERA', 'RECORD_AUDIO', 'MODIFY_AUDIO_SETTINGS', 'FOREGROUND_SERVICE_MICROPHONE'],
+    sosService: ['FOREGROUND_SERVICE', 'WAKE_LOCK', 'RECEIVE_BOOT_COMPLETED'],
+    sosServiceTypes: ['LOCATION', 'MICROPHONE', 'SPECIAL_USE'].map((type) => `FOREGROUND_SERVICE_${type}`),
+    evidenceAndTalk: ['CAMERA', 'RECORD_AUDIO', 'MODIFY_AUDIO_SETTINGS'],
     endingSos: ['USE_BIOMETRIC', 'USE_FINGERPRINT'],
     contacts: ['READ_CONTACTS'],
     radar: ['BLUETOOTH', 'BLUETOOTH_ADMIN', 'BLUETOOTH_CONNECT', 'BLUETOOTH_SCAN'],
@@ -28,7 +29,11 @@ function readConfig(type, env, cwd) {
     return JSON.parse(execFileSync(EXPO, ['config', '--type', type, '--json'], options));
 }
 
-const config = readConfig('introspect', { MAIGADI_ANDROID_MAPS_KEY: 'a-maps-key' });
+const config = readConfig('introspect', {
+    MAIGADI_ANDROID_MAPS_KEY: 'a-maps-key',
+    MAIGADI_IOS_CRITICAL_ALERTS: 'true',
+});
+const unsetDevConfig = readConfig('public', { MAIGADI_ANDROID_MAPS_KEY: ' ', MAIGADI_IOS_CRITICAL_ALERTS: '' }, 'dev');
 const { android, ios } = config._internal.modResults;
 const { manifest } = android.manifest;
 const [application] = manifest.application;
@@ -79,6 +84,30 @@ test('Android keeps no backup, reaches cameras over plain HTTP, and has room for
     assert.equal(android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB').value, '32');
 });
 
+test('Android has one service for an SOS, with every type that it may ask for, and no other app can start it', () => {
+    const typed = application.service.filter(({ $ }) => $['android:foregroundServiceType']);
+    assert.deepEqual(
+        typed.map(({ $ }) => $),
+        [
+            {
+                'android:name': 'com.asterinet.react.bgactions.RNBackgroundActionsTask',
+                'android:exported': 'false',
+                'android:foregroundServiceType': 'location|microphone|specialUse',
+            },
+        ],
+    );
+    const source = `${typed[0].$['android:name'].replaceAll('.', '/')}.java`;
+    assert.ok(existsSync(`node_modules/react-native-background-actions/android/src/main/java/${source}`));
+    assert.equal(typed[0].property[0].$['android:name'], 'android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE');
+});
+
+test('no other app can tap the widget, and neither system has a fixed shortcut, which could carry no key', () => {
+    const widget = application.receiver.find(({ $ }) => $['android:name'] === '.widget.Sos');
+    assert.equal(widget.$['android:exported'], 'false');
+    assert.doesNotMatch(JSON.stringify(application), /android\.app\.shortcuts/);
+    assert.equal(ios.infoPlist.UIApplicationShortcutItems, undefined);
+});
+
 test('iOS gives our own purpose for each permission, and asks for no other', () => {
     const purposes = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
     assert.deepEqual(purposes.map(([key]) => key.replace(/^NS|UsageDescription$/g, '')).sort(), IOS_PURPOSES);
@@ -101,5 +130,14 @@ test('the app is told whether Android has a maps key, from the dev entry too', (
     const key = application['meta-data'].find(({ $ }) => $['android:name'] === 'com.google.android.geo.API_KEY');
     assert.equal(key.$['android:value'], 'a-maps-key');
     assert.equal(config.extra.hasAndroidMapsKey, true);
-    assert.equal(readConfig('public', { MAIGADI_ANDROID_MAPS_KEY: ' ' }, 'dev').extra.hasAndroidMapsKey, false);
+    assert.equal(unsetDevConfig.extra.hasAndroidMapsKey, false);
+});
+
+test('iOS claims critical alerts only for an operator who has been granted them', () => {
+    const entitlement = 'com.apple.developer.usernotifications.critical-alerts';
+    assert.deepEqual([ios.entitlements[entitlement], config.extra.hasCriticalAlerts], [true, true]);
+    assert.deepEqual(
+        [unsetDevConfig.ios.entitlements[entitlement], unsetDevConfig.extra.hasCriticalAlerts],
+        [undefined, false],
+    );
 });

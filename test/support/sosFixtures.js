@@ -2,6 +2,7 @@ import { bringForward } from './bringForward.js';
 import { documentsIn } from './emulatorData.js';
 import { expect, test as base, workbench } from './fixtures.js';
 import { newNumber } from './numbers.js';
+import { URLS } from '../../dev/thisCopy.js';
 
 /** A phone that has a position, and has allowed all that an SOS asks for. */
 export const IN_LAGOS = {
@@ -30,7 +31,7 @@ export async function enterPin(app, pin) {
 export async function showCorolla(app) {
     await expect(app.button('Show Corolla to contacts', 'switch')).not.toBeChecked();
     await app.tap('Show Corolla to contacts', 'switch');
-    await app.sees('Shown in an emergency');
+    await app.sees('Your contacts will see it in an emergency');
 }
 
 export const test = base.extend({
@@ -85,8 +86,16 @@ export const test = base.extend({
             await app.page.evaluate(hold, at);
         }
 
+        /** As the workbench's button does. */
+        const tapWidget = () =>
+            app.page.evaluate(
+                (origin) =>
+                    globalThis.dispatchEvent(new MessageEvent('message', { origin, data: { widgetTapped: true } })),
+                URLS.workbench,
+            );
+
         await give({
-            ...{ contact, stored, texts, reports, addContact, getReady, openLink, holdClock },
+            ...{ contact, stored, texts, reports, addContact, getReady, openLink, holdClock, tapWidget },
             sessions: async () => sessionsOf(await stored('session', 'uid')),
             hurryCheckIn: async () => hurryCheckIn(await stored('checkIn', 'current')),
             setPhone: (world) => app.page.evaluate((json) => (localStorage['dev:phone'] = json), JSON.stringify(world)),

@@ -28,6 +28,7 @@ function createFakeLocation() {
         starts: 0,
         access: async () => ({ level: 'always' }),
         lastKnown: async () => null,
+        current: async () => null,
         start: async (listener) => void Object.assign(location, { listener, starts: location.starts + 1 }),
         stop: async () => void (location.listener = null),
     };
@@ -48,6 +49,8 @@ export function createSosPhone({ call, mediaStore, now = Date.UTC(2027, 0, 8, 9)
     const phone = {
         location: createFakeLocation(),
         files: createFakeFiles(),
+        foregroundService: { hold() {}, release() {} },
+        vibrate() {},
         now: () => now,
         isOnScreen: () => false,
         knownPast: () => 0,

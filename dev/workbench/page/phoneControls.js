@@ -14,7 +14,12 @@ const SETTINGS = {
     },
     permission: {
         label: 'Location permission',
-        choices: { always: 'Allowed always', whileUsing: 'Allowed while using', none: 'Not allowed' },
+        choices: {
+            always: 'Allowed always',
+            whileUsing: 'Allowed while using',
+            approximate: 'Only approximate',
+            none: 'Not allowed',
+        },
     },
     lock: { label: 'Screen lock', choices: { biometric: 'Fingerprint', passcode: 'Passcode', none: 'No screen lock' } },
     addressBook: { label: 'Address book', choices: { allowed: 'Allowed', denied: 'Not allowed' } },
@@ -40,13 +45,17 @@ function drawSetting([name, { label, choices }]) {
 export function offerPhoneControls() {
     const [form, app] = [byId('phone'), byId('app')];
 
+    const tellApp = (message) => app.contentWindow.postMessage(message, new URL(app.src).origin);
+
     function apply() {
         const { radios, ...phoneWorld } = Object.fromEntries(new FormData(form));
-        app.contentWindow.postMessage({ phoneWorld }, new URL(app.src).origin);
+        tellApp({ phoneWorld });
         api('radios/condition', { condition: radios });
     }
 
-    form.append(...Object.entries(SETTINGS).map(drawSetting));
+    const widget = element('button', { type: 'button' }, 'Tap the SOS widget');
+    widget.addEventListener('click', () => tellApp({ widgetTapped: true }));
+    form.append(...Object.entries(SETTINGS).map(drawSetting), widget);
     form.addEventListener('change', apply);
     app.addEventListener('load', apply);
 }

@@ -6,9 +6,9 @@ import Sheet from '../../../components/overlays/Sheet.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import NewPinEntry from '../../../components/safetyPin/NewPinEntry.jsx';
 import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
+import { useUnlessSos } from '../../../services/discreetSos.js';
 import { confirmSafetyPin, saveSafetyPin } from '../../../services/safetyPin.js';
 import { showToast } from '../../../services/toast.js';
-import { unlessSos } from '../services/unlessSos.js';
 
 function PinSteps({ hasPin, onSaved, onForgotten }) {
     const [needsOldPin] = useState(hasPin);
@@ -32,6 +32,7 @@ function PinSteps({ hasPin, onSaved, onForgotten }) {
 }
 
 export default function SafetyPinRow({ hasPin, sosUnderway }) {
+    const unlessSos = useUnlessSos(sosUnderway);
     const [open, setOpen] = useState(false);
     const title = hasPin ? 'Change safety PIN' : 'Set safety PIN';
 
@@ -52,7 +53,7 @@ export default function SafetyPinRow({ hasPin, sosUnderway }) {
                 tone={hasPin ? 'accent' : 'caution'}
                 title={title}
                 detail="It ends an SOS and lets a new phone in"
-                onPress={unlessSos(sosUnderway, () => setOpen(true))}
+                onPress={unlessSos(() => setOpen(true))}
             />
             <Sheet open={open} title={title} onClose={() => setOpen(false)}>
                 <PinSteps hasPin={hasPin} onSaved={finish} onForgotten={reset} />

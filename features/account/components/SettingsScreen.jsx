@@ -7,8 +7,6 @@ import SafetyPinRow from './SafetyPinRow.jsx';
 import SignOutRow from './SignOutRow.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
-import SosHistoryRow from '../../../components/rows/SosHistoryRow.jsx';
-import SosOptionsRow from '../../../components/rows/SosOptionsRow.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
@@ -16,14 +14,15 @@ import Loading from '../../../components/states/Loading.jsx';
 import Text from '../../../components/Text.jsx';
 import { userPath } from '../../../functions/shared/paths.js';
 import { useSetting } from '../../../hooks/useSetting.js';
+import { useUnlessSos } from '../../../services/discreetSos.js';
 import { savePreference } from '../../../services/liveData.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectProfile } from '../../../services/session.js';
-import { unlessSos } from '../services/unlessSos.js';
 
 const THEMES = { light: 'Light', dark: 'Dark', system: 'System' };
 
 export default function SettingsScreen({ sosUnderway, onlyHere }) {
+    const unlessSos = useUnlessSos(sosUnderway);
     const profile = useSelector(selectProfile);
     const theme = useSetting(profile?.theme, (chosen) => savePreference(userPath(profile.id), { theme: chosen }));
     const signOut = <SignOutRow onlyHere={onlyHere} sosUnderway={sosUnderway} />;
@@ -50,8 +49,12 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                         onPress={goTo('/notifications')}
                     />
                     <SafetyPinRow hasPin={profile.hasSafetyPin} sosUnderway={sosUnderway} />
-                    <SosOptionsRow />
-                    <SosHistoryRow />
+                    <Row
+                        icon="account-heart-outline"
+                        title="Contacts and SOS"
+                        detail="Choose who hears your SOS, and how it works"
+                        onPress={goTo('/contacts')}
+                    />
                 </RowGroup>
             </Section>
             <Section title="Theme">
@@ -71,7 +74,7 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                         icon="trash-can-outline"
                         tone="caution"
                         title="Delete account"
-                        onPress={unlessSos(sosUnderway, goTo('/delete-account'))}
+                        onPress={unlessSos(goTo('/delete-account'))}
                     />
                 </RowGroup>
             </Section>

@@ -4,16 +4,17 @@ import { useDispatch } from 'react-redux';
 import Dialog from '../../../components/overlays/Dialog.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import Notice from '../../../components/states/Notice.jsx';
+import { useUnlessSos } from '../../../services/discreetSos.js';
 import { signOutOfPhone } from '../services/leave.js';
-import { unlessSos } from '../services/unlessSos.js';
 
 /** `onlyHere` names what exists on this phone alone, and so would be lost. */
 export default function SignOutRow({ onlyHere, sosUnderway }) {
     const dispatch = useDispatch();
+    const unlessSos = useUnlessSos(sosUnderway);
     const [open, setOpen] = useState(false);
     return (
         <>
-            <Row icon="logout" title="Sign out" onPress={unlessSos(sosUnderway, () => setOpen(true))} />
+            <Row icon="logout" title="Sign out" onPress={unlessSos(() => setOpen(true))} />
             <Dialog
                 open={open}
                 icon="logout"

@@ -9,11 +9,33 @@ import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
+import { contactSchema } from '../../../functions/shared/contacts.js';
+import { displayPhone } from '../../../functions/shared/phone.js';
+import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { useWrite } from '../../../hooks/useWrite.js';
+import { newId } from '../../../services/ids.js';
 import { platform } from '../../../services/platform.js';
+import { callOwner } from '../../../services/server.js';
 import { readCard } from '../utils/readCard.js';
 
 const DENIED = 'Allow contacts in the phone’s settings, or type the number.';
+
+/** One form for adding a contact and for editing any of `contacts`. `onFirstAdded` hears when the first is saved. */
+export function useContactForm(contacts, onFirstAdded) {
+    const form = useSheetForm({
+        schema: contactSchema,
+        valuesOf(subject) {
+            const { name = '', phone } = contacts.find(({ id }) => id === subject.id) ?? subject;
+            return { name, phone: phone ? displayPhone(phone) : '' };
+        },
+        async save(contact, { id, isFirst }) {
+            await callOwner('contacts.save', { ...contact, id });
+            if (isFirst) onFirstAdded();
+        },
+    });
+
+    return { ...form, add: () => form.open({ id: newId(), isNew: true, isFirst: contacts.length === 0 }) };
+}
 
 export default function ContactSheet({ form, onDelete }) {
     const { isNew } = form.subject;

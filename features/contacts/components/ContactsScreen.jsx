@@ -1,23 +1,101 @@
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 
-import ContactList from './ContactList.jsx';
-import ContactSheet from './ContactSheet.jsx';
+import ContactSheet, { useContactForm } from './ContactSheet.jsx';
 import DrillSheet from './DrillSheet.jsx';
 import SosReadiness, { ALL_STEPS } from './SosReadiness.jsx';
-import SosTools from './SosTools.jsx';
+import Button from '../../../components/Button.jsx';
 import Dialog from '../../../components/overlays/Dialog.jsx';
+import PersonRow from '../../../components/rows/PersonRow.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
+import Section from '../../../components/Section.jsx';
+import EmptyState from '../../../components/states/EmptyState.jsx';
 import Loading from '../../../components/states/Loading.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
+import Status from '../../../components/states/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { MAX_CONTACTS } from '../../../functions/shared/contacts.js';
+import { displayPhone } from '../../../functions/shared/phone.js';
+import { selectDiscreetSos } from '../../../services/discreetSos.js';
+import { goTo } from '../../../services/navigation.js';
 import { callOwner } from '../../../services/server.js';
-import { useContactForm } from '../hooks/useContactForm.js';
+import { isTextFailing } from '../../../utils/textStatus.js';
 import { contactsSlice } from '../slice.js';
 
-/** `fixedDuring` names what is underway that depends on the contacts, if anything is. */
+/** `onOpen` is given the contact to edit, or nothing to add one. Without it the list can only be read. */
+function ContactList({ contacts, onOpen }) {
+    const add = onOpen && <Button title="Add contact" icon="plus" onPress={onOpen} />;
+    if (contacts.length === 0) {
+        const text = `An SOS texts up to ${MAX_CONTACTS} people you trust a private link to where you are. They do not need the app.`;
+        return (
+            <EmptyState icon="account-heart-outline" title="Who should hear your SOS?" text={text}>
+                {add}
+            </EmptyState>
+        );
+    }
+
+    return (
+        <Section title={`Trusted · ${contacts.length} of ${MAX_CONTACTS}`}>
+            <RowGroup>
+                {contacts.map((contact) => (
+                    <PersonRow
+                        key={contact.id}
+                        name={contact.name}
+                        detail={displayPhone(contact.phone)}
+                        {...(onOpen && { onPress: () => onOpen(contact) })}
+                    >
+                        {isTextFailing(contact.drill?.state) && (
+                            <Status tone="caution" words="A test did not reach them" />
+                        )}
+                    </PersonRow>
+                ))}
+            </RowGroup>
+            {contacts.length < MAX_CONTACTS ? (
+                add
+            ) : (
+                <Text variant="small" ink="inkSoft">
+                    You can have up to {MAX_CONTACTS} contacts. Delete one to add another.
+                </Text>
+            )}
+        </Section>
+    );
+}
+
+const TOOLS = {
+    options: {
+        icon: 'tune-variant',
+        title: 'SOS options',
+        detail: 'Choose how it starts, what it records and how it ends.',
+    },
+    checkIn: { icon: 'timer-outline', title: 'Check-in', detail: 'Your contacts are told if you do not arrive.' },
+    drill: { icon: 'message-check-outline', title: 'Send a test', detail: 'Check that each contact gets your texts.' },
+    history: { icon: 'history', title: 'SOS history', detail: 'Trails, photos and audio are kept for 30 days.' },
+};
+
+/** Without `onDrill`, no test is offered. */
+function SosTools({ hasContacts, onDrill }) {
+    return (
+        <Section title="Your SOS">
+            <RowGroup>
+                <Row {...TOOLS.options} onPress={goTo('/sos-options')} />
+                {hasContacts && <Row {...TOOLS.checkIn} onPress={goTo('/check-in')} />}
+                {onDrill && <Row {...TOOLS.drill} onPress={onDrill} />}
+                <Row {...TOOLS.history} onPress={goTo('/sos-history')} />
+            </RowGroup>
+        </Section>
+    );
+}
+
+/**
+ * The one place for the contacts, check-in, and every SOS option and record. `fixedDuring` names what is underway that
+ * depends on the contacts, if anything is.
+ */
 export default function ContactsScreen({ fixedDuring }) {
     const { list, updatedAt } = useSelector(contactsSlice.selectSlice);
+    const discreet = useSelector(selectDiscreetSos);
     const [showing, setShowing] = useState(null);
     const [steps, setSteps] = useState([]);
     const close = () => setShowing(null);
@@ -31,9 +109,9 @@ export default function ContactsScreen({ fixedDuring }) {
     }
 
     return (
-        <Screen docked title="Contacts">
+        <Screen docked title="Contacts and SOS">
             <OfflineNotice updatedAt={updatedAt} />
-            {fixedDuring && (
+            {fixedDuring && !discreet && (
                 <Notice tone="neutral" icon="lock-outline" text={`Contacts cannot be changed during ${fixedDuring}.`} />
             )}
             {updatedAt ? (

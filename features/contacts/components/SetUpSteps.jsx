@@ -87,7 +87,7 @@ export function EvidenceStep(step) {
         <PermissionStep
             {...step}
             why="An SOS can take photos and record audio, and upload them in case the phone is taken. Allow it now, not in the emergency."
-            promise="Both stay off until you switch them on. Your contacts never see them."
+            promise="Both stay off until you switch them on, in SOS options or during an SOS. Your contacts never see them."
             ask="Allow camera and microphone"
         />
     );

@@ -1,3 +1,7 @@
+import { openSettings } from 'expo-linking';
+import { useCallback } from 'react';
+import { useSelector } from 'react-redux';
+
 import { EvidenceStep, LocationStep, NameStep, PinStep } from './SetUpSteps.jsx';
 import Button from '../../../components/Button.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
@@ -5,7 +9,11 @@ import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Status from '../../../components/states/Status.jsx';
-import { useReadiness } from '../hooks/useReadiness.js';
+import { useLocationAccess } from '../../../hooks/useLocationAccess.js';
+import { usePhoneReading } from '../../../hooks/usePhoneReading.js';
+import { allowCapture, captureAccess } from '../../../services/capturePermissions.js';
+import { holdsSafetyPin } from '../../../services/safetyPin.js';
+import { selectProfile } from '../../../services/session.js';
 
 const STEPS = {
     pin: { icon: 'dialpad', title: 'Safety PIN', question: 'A PIN to end an SOS', Step: PinStep },
@@ -15,6 +23,35 @@ const STEPS = {
 };
 
 export const ALL_STEPS = Object.keys(STEPS);
+
+async function readCapture() {
+    const both = await Promise.all([captureAccess('photo'), captureAccess('audio')]);
+    const lacking = both.filter(({ granted }) => !granted);
+    return { granted: lacking.length === 0, canAsk: lacking.every(({ canAskAgain }) => canAskAgain) };
+}
+
+/** What an SOS needs to have been settled beforehand. Each has words for its `lack`, once it is known to have one. */
+function useReadiness() {
+    const profile = useSelector(selectProfile);
+    const { shortfall, mend } = useLocationAccess();
+    const [capture, renewCapture] = usePhoneReading(readCapture);
+    const [holdsPin, renewPin] = usePhoneReading(useCallback(() => holdsSafetyPin(profile), [profile]));
+
+    async function mendCapture() {
+        if (!capture.canAsk) return openSettings();
+        await allowCapture('photo');
+        await allowCapture('audio');
+        await renewCapture();
+    }
+
+    const pinLack = profile?.hasSafetyPin ? holdsPin === false && 'Not on this phone yet' : 'Not set';
+    return {
+        pin: { lack: profile && pinLack, renew: renewPin },
+        name: { lack: profile && !profile.displayName && 'Not set' },
+        location: { lack: shortfall?.title, remedy: shortfall?.remedy, mend },
+        evidence: { lack: capture?.granted === false && 'Not allowed', mend: mendCapture },
+    };
+}
 
 /** Lists what an SOS would lack, if anything, and walks through those of `steps` that are among them. */
 export default function SosReadiness({ steps, onSteps }) {

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import BatterySaverSteps from './BatterySaverSteps.jsx';
 import LockScreenTest from './LockScreenTest.jsx';
 import PowerCutChoice from './PowerCutChoice.jsx';
-import ReachWarning from './ReachWarning.jsx';
+import ReachWarning, { SilencerWarning } from './ReachWarning.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import Loading from '../../../components/states/Loading.jsx';
@@ -16,6 +16,7 @@ export default function NotificationsScreen() {
     return (
         <Screen title="Notifications">
             <ReachWarning />
+            <SilencerWarning />
             <Section title="Defaults for new devices">
                 {profile ? (
                     <ChannelToggles

@@ -10,7 +10,7 @@ import { observe } from '../../../services/observe.js';
 import { platform } from '../../../services/platform.js';
 import { callInBackground } from '../../../services/server.js';
 import { selectNeedsPin } from '../../../services/session.js';
-import { reachFound, selectReach, selectTrayPrompted, trayPrompted } from '../slice.js';
+import { reachFound, selectReach, selectTrayPrompted, silencerFound, trayPrompted } from '../slice.js';
 
 const RETRY_MS = 15 * SECOND_MS;
 
@@ -25,7 +25,9 @@ async function register(allowed) {
 
 /** Finds whether an alarm would ring here, as "ready", "blocked", "notSetUp" or "failed", and tells the server. */
 async function checkReach(store) {
-    const allowed = await platform.localNotifications.isAllowed();
+    const { localNotifications } = platform;
+    const [allowed, silencer] = await Promise.all([localNotifications.isAllowed(), localNotifications.silencer()]);
+    store.dispatch(silencerFound(allowed ? silencer : null));
     if (!allowed) store.dispatch(reachFound('blocked'));
     else if (selectReach(store.getState()) === 'blocked') store.dispatch(reachFound('checking'));
     if (!selectLive(store.getState())) return;
@@ -39,6 +41,11 @@ async function checkReach(store) {
 export async function turnNotificationsOn(store) {
     await platform.localNotifications.askToAllow();
     await ((await platform.localNotifications.isAllowed()) ? checkReach(store) : openSettings());
+}
+
+export async function letAlarmsThrough(store) {
+    await platform.localNotifications.allowThroughSilence();
+    await checkReach(store);
 }
 
 async function promptOnce(store) {

@@ -1,20 +1,39 @@
 import { describeEntry } from '../../../functions/shared/events/index.js';
 import { selectProfile, selectThisPhone } from '../../../services/session.js';
 import { selectDevice } from '../../devices/slice.js';
-import { REACH_WARNINGS } from '../constants.js';
-import { turnNotificationsOn } from '../services/reach.js';
-import { ACTIVITY_PAGE_ROWS, selectActivity, selectReach, selectReadAt, selectUnread } from '../slice.js';
+import { REACH_WARNINGS, SILENCER_WARNINGS } from '../constants.js';
+import { letAlarmsThrough, turnNotificationsOn } from '../services/reach.js';
+import {
+    ACTIVITY_PAGE_ROWS,
+    selectActivity,
+    selectReach,
+    selectReadAt,
+    selectSilencer,
+    selectUnread,
+} from '../slice.js';
+
+function silencerConcerns(state) {
+    const silencer = selectSilencer(state);
+    if (!silencer) return [];
+    const { title, text: detail, remedy } = SILENCER_WARNINGS[silencer];
+    // No app can read an iPhone's silent switch, so without critical alerts this can be neither checked nor put right.
+    const type = silencer === 'silentSwitch' ? 'unverifiable' : 'alarmsUnheard';
+    return [{ type, key: 'silencer', icon: 'bell-sleep-outline', title, detail, remedy, mend: letAlarmsThrough }];
+}
 
 export function reachConcerns(state) {
     const reach = selectReach(state);
     if (reach === 'checking') return null;
-    if (reach === 'ready') return [];
+    if (reach === 'ready') return silencerConcerns(state);
     const { title, text: detail } = REACH_WARNINGS[reach];
     const way =
         reach === 'blocked'
             ? { remedy: 'Turn on notifications', mend: turnNotificationsOn }
             : { remedy: 'Go to notification settings', route: '/notifications' };
-    return [{ type: 'alarmsUnheard', key: 'reach', icon: 'bell-off-outline', title, detail, ...way }];
+    return [
+        { type: 'alarmsUnheard', key: 'reach', icon: 'bell-off-outline', title, detail, ...way },
+        ...silencerConcerns(state),
+    ];
 }
 
 const UNREAD = {

@@ -7,10 +7,10 @@ import Section from '../../../components/Section.jsx';
 import Status from '../../../components/states/Status.jsx';
 import { textStatus } from '../../../utils/textStatus.js';
 
-export default function ContactsNotified({ contacts, unsent }) {
+export default function ContactsNotified({ title = 'Contacts notified', contacts, unsent }) {
     if (contacts.length === 0) return null;
     return (
-        <Section title="Contacts notified">
+        <Section title={title}>
             <RowGroup>
                 {contacts.map(({ id, name, phone, state }) => (
                     <PersonRow

@@ -8,11 +8,11 @@ import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { coordinatesOf, lengthInWords } from '../../../functions/shared/geo.js';
-import { FRESH_FIX_MS } from '../../../functions/shared/sos.js';
+import { FRESH_FIX_MS, isApproximate } from '../../../functions/shared/sos.js';
 import { ageInWords, lagosMoment, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 
-// Each leaves room for a contact and the evidence.
+// On a tall screen the map grows, but leaves this much room for what is below it.
 const LIVE_SIZE = { height: 190, leavePx: 660 };
 const PAST_SIZE = { height: 240, leavePx: 700 };
 
@@ -52,6 +52,7 @@ export default function SosMap({ fix, trail, live }) {
             <View style={styles.caption}>
                 <FixAge fix={fix} live={live} />
                 <Text variant="small" ink="inkSoft" selectable>
+                    {isApproximate(fix) ? 'About ' : ''}
                     {coordinatesOf(fix)}
                     {fix.accuracyM ? ` ±${lengthInWords(fix.accuracyM)}` : ''}
                 </Text>

@@ -1,10 +1,11 @@
+import { queuedPath } from './evidenceQueue.js';
 import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { EVIDENCE_FORMATS } from '../../../functions/shared/sos.js';
 import { formatLagos } from '../../../functions/shared/time.js';
 import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
+import { logFailure } from '../../../services/log.js';
 import { platform } from '../../../services/platform.js';
 import { Problem } from '../../../utils/problemWords.js';
-import { queuedPath } from '../utils/evidenceRules.js';
 
 const FOLDER = 'sosCopies';
 
@@ -23,7 +24,7 @@ async function copyOf(item) {
     if (copies.has(path)) return path;
     const read = async () =>
         item.onPhone ? platform.files.read(queuedPath(item)) : platform.mediaStore.get(item.storagePath);
-    const bytes = await withTimeLimit(read(), 3 * CALL_LIMIT_MS).catch(() => null);
+    const bytes = await withTimeLimit(read(), 3 * CALL_LIMIT_MS).catch(logFailure('loading evidence', null));
     if (!bytes) throw new Problem('noEvidence', { message: 'It did not load. Check your connection.' });
     await writeCopy(path, bytes);
     return path;
@@ -43,5 +44,5 @@ export async function shareTrail({ startedAt }, trail) {
 /** A copy made for playing or sharing must not outlive the evidence itself. */
 export async function discardCopies() {
     copies.clear();
-    await platform.files.clearFolder(FOLDER).catch(() => {});
+    await platform.files.clearFolder(FOLDER).catch(logFailure('discarding copies of evidence'));
 }

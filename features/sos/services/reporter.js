@@ -36,7 +36,7 @@ export function createReporter({ store, call, clock, locator }) {
     function isDue(session, last) {
         if (session.status === 'countdown') return session.handedOver && !last;
         if (last?.status !== session.status || last.followUp) return true;
-        if (last.outcome === 'answered' && locator.hasNews(session)) return true;
+        if (session.status === 'active' && last.outcome === 'answered' && locator.hasNews(session)) return true;
         return hasPassed(REPORT_EVERY_MS - SLACK_MS, last.at, clock.now());
     }
 

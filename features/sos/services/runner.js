@@ -1,24 +1,121 @@
-import { createClockWatcher } from './clockWatcher.js';
-import { createEvidenceUploader } from './evidenceUploader.js';
+import { createEvidenceUploader } from './evidenceQueue.js';
 import { createLocator } from './locator.js';
+import { createAudioRecorder, createPhotoRecorder } from './recorders.js';
 import { createReporter } from './reporter.js';
 import { COUNTDOWN_MS } from '../../../functions/shared/sos.js';
-import { SECOND_MS } from '../../../functions/shared/time.js';
-import { selectWaiting } from '../evidenceSlice.js';
-import { countdownFinished, selectQueuedSessions, selectSession } from '../slice.js';
-import { hasPassed } from '../utils/clock.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { selectRecording, selectWaiting } from '../evidenceSlice.js';
+import {
+    clockSet,
+    countdownFinished,
+    selectLastEnded,
+    selectQueuedSessions,
+    selectSession,
+    selectUntoldEnd,
+} from '../slice.js';
+import { hasPassed, wasClockSet } from '../utils/clock.js';
 
 const TICK_MS = SECOND_MS;
+// A haptic tap lasts 60 ms at a quarter of the motor's strength, which nobody feels through a pocket.
+const BUZZ_MS = 400;
+// Staying awake drains the battery. After these spans, what is left goes when the app is next opened.
+const AWAKE_FOR_AN_END_MS = DAY_MS;
+const AWAKE_FOR_UPLOADS_MS = 30 * MINUTE_MS;
+
+const timesOf = ({ startedAt, endedAt, lastFix }) => [startedAt, endedAt ?? 0, lastFix?.at ?? 0];
 
 /**
- * Carries out whatever the stored SOS calls for, with no screen. All of it happens in `tick`, by comparing times, and a
- * timer, a position or a change of state may each set that off: a hidden app's timers can stop.
+ * Re-dates the SOS when the phone's clock is set. A phone that has been flat often gets the right time from the same
+ * network that then carries its first report.
  */
-export function startSosRunner({ store, call, clock, location, battery, files, mediaStore, timers = globalThis }) {
-    const locator = createLocator({ store, location, battery, clock, onFix: tick });
-    const clockWatcher = createClockWatcher({ store, clock, onSet: locator.followClock });
-    const reporter = createReporter({ store, call, clock, locator });
-    const uploader = createEvidenceUploader({ store, call, clock, files, mediaStore, mayUpload: reporter.isUpToDate });
+function createClockWatcher({ store, clock, onSet }) {
+    let last = null;
+    return {
+        tick() {
+            const sessions = selectQueuedSessions(store.getState());
+            const next = { at: clock.now(), onScreen: clock.isOnScreen() };
+            // After a restart, the stored times are all that is known of the clock.
+            const previous = last ?? { at: Math.min(next.at, Math.max(...sessions.flatMap(timesOf))), onScreen: false };
+            last = sessions.length > 0 ? next : null;
+            if (!last || !wasClockSet(previous, next, clock.knownPast())) return;
+
+            const change = { from: previous.at, to: next.at, sessionIds: sessions.map(({ id }) => id) };
+            store.dispatch(clockSet(change));
+            onSet(change);
+        },
+    };
+}
+
+/** Finishes the countdown. Until then it buzzes once a second, so that an SOS pressed in a pocket is noticed. */
+function createCountdown({ store, clock, vibrate }) {
+    let lastBuzz = null;
+    return {
+        tick() {
+            const [session, now] = [selectSession(store.getState()), clock.now()];
+            if (session?.status !== 'countdown') return;
+            if (hasPassed(COUNTDOWN_MS, session.startedAt - COUNTDOWN_MS, now)) {
+                store.dispatch(countdownFinished(now));
+                return;
+            }
+            const buzz = `${session.id} ${Math.ceil((session.startedAt - now) / SECOND_MS)}`;
+            if (buzz !== lastBuzz) vibrate(BUZZ_MS);
+            lastBuzz = buzz;
+        },
+    };
+}
+
+/** Holds the foreground service from the tap until the server has heard the end and has the evidence. */
+function createServiceHolder({ store, clock, mediaStore, foregroundService }) {
+    // Undefined until the first tick, which releases a service that outlived an earlier run of the app.
+    let held;
+
+    function hasWorkLeft(state) {
+        const endedWithin = (spanMs, ended) => Boolean(ended) && !hasPassed(spanMs, ended.endedAt, clock.now());
+        const hasUploads = Boolean(mediaStore) && selectWaiting(state).length + selectRecording(state).length > 0;
+        return (
+            endedWithin(AWAKE_FOR_AN_END_MS, selectUntoldEnd(state)) ||
+            (hasUploads && endedWithin(AWAKE_FOR_UPLOADS_MS, selectLastEnded(state)))
+        );
+    }
+
+    function notificationNeeded(state) {
+        const session = selectSession(state);
+        if (session && !session.discreet) return 'usual';
+        return session || hasWorkLeft(state) ? 'plain' : null;
+    }
+
+    return {
+        tick() {
+            const needed = notificationNeeded(store.getState());
+            if (needed === held) return;
+            held = needed;
+            if (needed) foregroundService.hold({ plain: needed === 'plain' });
+            else foregroundService.release();
+        },
+        stop: () => foregroundService.release(),
+    };
+}
+
+/**
+ * Carries out whatever the stored SOS calls for, and needs no screen. Each part does its work in `tick`, by comparing
+ * times. A timer, a new position or a change of state may each cause a tick, so an SOS goes on even where Android has
+ * refused the foreground service and stopped the timers.
+ */
+export function startSosRunner({ timers = globalThis, ...given }) {
+    const { store, clock } = given;
+    const locator = createLocator({ ...given, onFix: tick });
+    const reporter = createReporter({ ...given, locator });
+    const uploader = createEvidenceUploader({ ...given, mayUpload: reporter.isUpToDate });
+    const parts = [
+        createClockWatcher({ ...given, onSet: locator.followClock }),
+        createServiceHolder(given),
+        createCountdown(given),
+        locator,
+        reporter,
+        createAudioRecorder(given),
+        createPhotoRecorder(given),
+        uploader,
+    ];
     let timer;
     let paused = false;
 
@@ -27,24 +124,17 @@ export function startSosRunner({ store, call, clock, location, battery, files, m
         const session = selectSession(state);
         timers.clearTimeout(timer);
         if (selectQueuedSessions(state).length + selectWaiting(state).length === 0) return;
-        const untilStartMs = session?.status === 'countdown' ? session.startedAt - clock.now() : Infinity;
-        timer = timers.setTimeout(tick, Math.min(TICK_MS, untilStartMs));
+        // In the countdown it wakes on each whole second before the start, which keeps the buzzes even.
+        const untilStartMs = session?.status === 'countdown' ? session.startedAt - clock.now() : 0;
+        timer = timers.setTimeout(tick, untilStartMs % TICK_MS || TICK_MS);
     }
 
     function tick() {
         if (paused) return;
-        // Its own dispatches would otherwise set it off again halfway through.
+        // The parts dispatch actions, which would otherwise start another tick in the middle of this one.
         paused = true;
         try {
-            clockWatcher.tick();
-            const session = selectSession(store.getState());
-            const now = clock.now();
-            if (session?.status === 'countdown' && hasPassed(COUNTDOWN_MS, session.startedAt - COUNTDOWN_MS, now)) {
-                store.dispatch(countdownFinished(now));
-            }
-            locator.tick();
-            reporter.tick();
-            uploader.tick();
+            for (const part of parts) part.tick();
         } finally {
             paused = false;
             wakeLater();
@@ -65,7 +155,7 @@ export function startSosRunner({ store, call, clock, location, battery, files, m
             paused = true;
             unsubscribe();
             timers.clearTimeout(timer);
-            locator.stop();
+            for (const part of parts) part.stop?.();
         },
     };
 }

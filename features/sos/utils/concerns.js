@@ -1,4 +1,5 @@
 import { checkInStanding } from './checkIn.js';
+import { UNSENT_ENDS } from './words.js';
 import { checkInSlice } from '../checkInSlice.js';
 import { selectSession, selectSosElsewhere, selectUntoldEnd } from '../slice.js';
 
@@ -17,16 +18,16 @@ const END_UNSENT = {
     type: 'contactsWaiting',
     key: 'sosEnd',
     icon: 'cloud-off-outline',
-    title: 'The end of your SOS is unsent',
     brief: 'Check your SOS',
-    detail: 'Your contacts have not been told that it is over.',
     remedy: 'Text them yourself',
     route: '/sos',
 };
 
 export function sosConcerns(state) {
-    const isOn = selectSession(state) || selectSosElsewhere(state);
-    return [isOn && SOS_ON, selectUntoldEnd(state)?.unsent && END_UNSENT].filter(Boolean);
+    const [session, untold] = [selectSession(state), selectUntoldEnd(state)];
+    if (session?.discreet) return [];
+    const isOn = session || selectSosElsewhere(state);
+    return [isOn && SOS_ON, untold?.unsent && { ...END_UNSENT, ...UNSENT_ENDS[untold.status] }].filter(Boolean);
 }
 
 export function checkInConcerns(state, now) {

@@ -9,6 +9,32 @@ export const OUTCOMES = {
     contactLost: { tone: 'caution', icon: 'access-point-off', words: 'Contact lost' },
 };
 
+export const EVIDENCE_KINDS = {
+    audio: {
+        name: 'Audio',
+        icon: 'microphone-outline',
+        title: 'Record audio',
+        detail: 'It keeps recording in your pocket.',
+        notAllowed: 'To record audio, allow the microphone in the phone’s settings.',
+    },
+    photo: {
+        name: 'Photos',
+        icon: 'camera-outline',
+        title: 'Take photos',
+        detail: 'They are taken without flash, and the screen stays on for them.',
+        notAllowed: 'To take photos, allow the camera in the phone’s settings.',
+    },
+};
+
+/** For an SOS that is over on this phone, while the server has not heard so. */
+export const UNSENT_ENDS = {
+    ended: { title: 'The end of your SOS is unsent', detail: 'Your contacts have not been told that it is over.' },
+    cancelled: {
+        title: 'Your Cancel has not got through',
+        detail: 'Your contacts may have been texted that you need help.',
+    },
+};
+
 export const hasFailedText = ({ texts }) => Object.values(texts).some(isTextFailing);
 
 export function whoIsTexted(contacts) {
@@ -24,7 +50,8 @@ export function whoKnows({ texts, opened, unsent }) {
     const sent = states.filter((state) => state === 'sent').length;
     if (sent === 0) {
         const trying = !unsent && (!opened || states.includes('sending'));
-        return trying ? 'Texting your contacts…' : 'No contact reached yet';
+        if (trying) return 'Texting your contacts…';
+        return states.includes('unknown') ? 'No text is confirmed yet' : 'No contact reached yet';
     }
     return `Text sent to ${sent} of ${states.length} ${states.length === 1 ? 'contact' : 'contacts'}`;
 }

@@ -1,7 +1,12 @@
+import Constants from 'expo-constants';
+import { openSettings, sendIntent } from 'expo-linking';
 import * as library from 'expo-notifications';
+import { Platform } from 'react-native';
 
 import { localNotifications } from '../../../services/phone/localNotifications.js';
 
+jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'ng.maigadi.app' }, extra: {} } }));
+jest.mock('expo-linking', () => ({ openSettings: jest.fn(), sendIntent: jest.fn() }));
 jest.mock('expo-notifications', () => ({
     AndroidAudioUsage: { ALARM: 4 },
     AndroidImportance: { LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 },
@@ -11,6 +16,7 @@ jest.mock('expo-notifications', () => ({
     getLastNotificationResponse: jest.fn(),
     dismissNotificationAsync: jest.fn(),
     getPermissionsAsync: jest.fn(async () => ({ granted: true, status: 'granted' })),
+    requestPermissionsAsync: jest.fn(),
     scheduleNotificationAsync: jest.fn(),
     setNotificationHandler: jest.fn(),
     setNotificationChannelAsync: jest.fn(async (_id, channel) => channel),
@@ -60,3 +66,43 @@ test('the tap that opened the app is handed over and forgotten, and later taps f
     library.addNotificationResponseReceivedListener.mock.calls[0][0](tapOn({ level: 'upkeep' }));
     expect(onTap.mock.calls).toEqual([[{ level: 'alarm' }], [{ level: 'upkeep' }]]);
 });
+
+test('a push that an iPhone got from any provider still opens what it is about', () => {
+    const trigger = { type: 'push', payload: { aps: { alert: 'Gas alarm' }, level: 'alarm', deviceId: 'cooker' } };
+    const onTap = jest.fn();
+    library.getLastNotificationResponse.mockReturnValue({
+        notification: { request: { content: { data: null }, trigger } },
+    });
+    localNotifications.onTap(onTap);
+    expect(onTap.mock.calls).toEqual([[{ level: 'alarm', deviceId: 'cooker' }]]);
+});
+
+if (Platform.OS === 'android') {
+    test('an alarm channel that may not bypass Do Not Disturb is found, and its own settings are opened', async () => {
+        expect(await localNotifications.silencer()).toBeNull();
+        library.setNotificationChannelAsync.mockResolvedValueOnce({ bypassDnd: false });
+        expect(await localNotifications.silencer()).toBe('doNotDisturb');
+        await localNotifications.allowThroughSilence();
+        expect(sendIntent.mock.calls).toMatchObject([
+            ['android.settings.CHANNEL_NOTIFICATION_SETTINGS', [{ value: 'ng.maigadi.app' }, { value: 'alarms' }]],
+        ]);
+    });
+} else {
+    test('an iPhone is silenced by its switch until critical alerts are granted, asked for and allowed', async () => {
+        expect(await localNotifications.silencer()).toBe('silentSwitch');
+        Constants.expoConfig.extra.hasCriticalAlerts = true;
+        expect(await localNotifications.silencer()).toBe('criticalAlertsOff');
+        await localNotifications.allowThroughSilence();
+        expect(library.requestPermissionsAsync.mock.calls).toMatchObject([[{ ios: { allowCriticalAlerts: true } }]]);
+        expect(openSettings).toHaveBeenCalled();
+
+        library.getPermissionsAsync.mockResolvedValue({ status: 'granted', ios: { allowsCriticalAlerts: true } });
+        library.scheduleNotificationAsync.mockClear();
+        for (const urgent of [true, false]) await localNotifications.show({ tag: 'one', urgent });
+        expect(await localNotifications.silencer()).toBeNull();
+        expect(library.scheduleNotificationAsync.mock.calls).toMatchObject([
+            [{ content: { interruptionLevel: 'critical', sound: 'defaultCritical' } }],
+            [{ content: { sound: true } }],
+        ]);
+    });
+}

@@ -64,7 +64,7 @@ export const sos = {
     },
     failedUploadIsDropped: {
         check: 'evidenceKept',
-        file: 'features/sos/services/evidenceUploader.js',
+        file: 'features/sos/services/evidenceQueue.js',
         swap: ["'dropped' : null", "'dropped' : 'dropped'"],
     },
     lateUploadOutlivesDeletion: {

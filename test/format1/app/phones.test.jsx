@@ -33,6 +33,7 @@ const inputsOf = (phone, wanted) =>
 test('with no network, it opens on its unsent SOS, and shows every card, alarm, PIN, log, trip and clip', async () => {
     const phone = await openPhone('furnished');
     expectShown('Unsent', /1 on this phone only.*1 on this phone only/);
+    expect(phone.foregroundService.hold.mock.calls).toEqual([[{ plain: false }]]);
 
     await visit('/');
     expectShown(...Object.values(devices).map(({ name }) => name), '2 alarms', 'last updated');
@@ -93,6 +94,10 @@ test('back online, it is still signed in, and sends its two SOSes, their evidenc
     await pass(1000);
     expect(reportThatIs('ended')).toMatchObject({ id: active.id, seal: sealWith(pins, safetyPin, active.id) });
     expect(inputsOf(phone, 'confirmPin')).toEqual([]);
+
+    // It has stored no SOS options, so a new SOS starts with the defaults.
+    await press('SOS');
+    expectShown('Sending SOS in');
 });
 
 test('an IP camera’s recorder gets the password from the keychain', async () => {

@@ -33,7 +33,7 @@ jest.mock('expo-video', () => {
     const player = { status: 'idle', addListener: () => ({ remove() {} }), replace() {} };
     return { VideoView: () => null, useVideoPlayer: jest.fn(() => player) };
 });
-jest.mock('expo-audio', () => ({ RecordingPresets: {}, useAudioRecorder: () => null }));
+jest.mock('expo-audio', () => ({}));
 jest.mock('expo-camera', () => ({ Camera: {}, CameraView: () => null }));
 // Nothing scrolls here, so a list draws all of its rows at once.
 jest.mock('react-native/Libraries/Lists/FlatList', () => {
@@ -84,10 +84,11 @@ export async function openPhone(name) {
         files: new Map(Object.entries(files)),
         mediaStore: createFakeMediaStore(),
         localNotifications: {
-            ...doesNothing('show', 'withdraw', 'clear'),
+            ...doesNothing('show', 'withdraw', 'clear', 'silencer'),
             isAllowed: async () => true,
             onTap: () => () => {},
         },
+        foregroundService: doesNothing('hold', 'release'),
         calls: [],
         answerOthers: () => Promise.reject(new TypeError('Network request failed')),
         async goOnline(answer) {
@@ -107,6 +108,7 @@ export async function openPhone(name) {
     await AsyncStorage.multiSet(Object.entries(storage));
     const authPersistence = getReactNativePersistence(AsyncStorage);
     provide({
+        audioRecorder: { startClip: () => new Promise(() => {}) },
         backend: createBackend({
             projectId: 'demo-maigadi',
             apiKey: 'local',
@@ -115,10 +117,12 @@ export async function openPhone(name) {
         }),
         battery: { percent: async () => 64 },
         files: createFiles(phone.files),
+        foregroundService: phone.foregroundService,
         Fullscreen: PhoneFullscreen,
+        homeScreen: { offerSos: () => () => {} },
         localNotifications: phone.localNotifications,
         location: {
-            ...doesNothing('lastKnown', 'start', 'stop'),
+            ...doesNothing('lastKnown', 'current', 'start', 'stop'),
             access: async () => ({ level: 'always', switchedOn: true }),
         },
         logger,

@@ -13,8 +13,8 @@ import { keyHoldersReceived, keyHoldersSlice, lockReceived, locksSlice } from '.
 import * as notices from '../../../features/notifications/slice.js';
 import { checkInReceived, checkInSlice } from '../../../features/sos/checkInSlice.js';
 import { evidenceQueued, evidenceSlice } from '../../../features/sos/evidenceSlice.js';
+import { MAX_QUEUED_ITEMS } from '../../../features/sos/services/evidenceQueue.js';
 import * as sos from '../../../features/sos/slice.js';
-import { MAX_QUEUED_ITEMS } from '../../../features/sos/utils/evidenceRules.js';
 import {
     MAX_KEPT_TRIPS,
     tripsReceived,

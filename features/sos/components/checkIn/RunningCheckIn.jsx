@@ -20,9 +20,9 @@ import { useNow } from '../../../../hooks/useNow.js';
 import { selectOffline } from '../../../../services/connection.js';
 import { callOwner } from '../../../../services/server.js';
 import { showToast } from '../../../../services/toast.js';
-import { useBeacons } from '../../hooks/useBeacons.js';
 import { checkInStanding } from '../../utils/checkIn.js';
 import ContactsNotified from '../ContactsNotified.jsx';
+import { useBeacons } from '../options/BeaconToggles.jsx';
 
 const MORE_TIME = `${CHECK_IN_MORE_MS / MINUTE_MS} more minutes`;
 const OFFLINE_WORDS = 'Your check-in is still on. Get online to confirm it, or ring your contacts.';

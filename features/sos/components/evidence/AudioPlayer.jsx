@@ -7,10 +7,13 @@ import Text from '../../../../components/Text.jsx';
 import { RADIUS, SPACE } from '../../../../constants/metrics.js';
 import { SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
+import { logFailure } from '../../../../services/log.js';
+import { platform } from '../../../../services/platform.js';
 
 export default function AudioPlayer({ uri, durationSec, onFinish }) {
     const palette = usePalette();
-    const player = useAudioPlayer(uri);
+    // Otherwise a pause would close the audio session on iOS, and stop the recording of an SOS that is on.
+    const player = useAudioPlayer(uri, { keepAudioSessionActive: true });
     const { playing, currentTime, didJustFinish } = useAudioPlayerStatus(player);
     const playedSec = Math.min(currentTime, durationSec);
 
@@ -19,7 +22,14 @@ export default function AudioPlayer({ uri, durationSec, onFinish }) {
         player.pause();
         player.seekTo(0);
     });
-    useEffect(() => void player.play(), [player]);
+    useEffect(() => {
+        let isShown = true;
+        platform.audioRecorder
+            .allowPlayback()
+            .catch(logFailure('letting evidence play on silent'))
+            .then(() => isShown && player.play());
+        return () => void (isShown = false);
+    }, [player]);
     useEffect(() => void (didJustFinish && finish()), [didJustFinish]);
 
     return (

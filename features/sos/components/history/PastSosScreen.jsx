@@ -1,26 +1,69 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useStore } from 'react-redux';
 
-import PastSosSummary from './PastSosSummary.jsx';
 import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
 import Row from '../../../../components/rows/Row.jsx';
 import PinGate from '../../../../components/safetyPin/PinGate.jsx';
 import Screen from '../../../../components/screen/Screen.jsx';
+import Section from '../../../../components/Section.jsx';
 import EmptyState from '../../../../components/states/EmptyState.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import Status from '../../../../components/states/Status.jsx';
+import Text from '../../../../components/Text.jsx';
+import { lastFixOf } from '../../../../functions/shared/sos.js';
 import { formatLagos } from '../../../../functions/shared/time.js';
+import { useWrite } from '../../../../hooks/useWrite.js';
 import { goBack } from '../../../../services/navigation.js';
 import { platform } from '../../../../services/platform.js';
 import { callOwner } from '../../../../services/server.js';
-import { useEvidence } from '../../hooks/useEvidence.js';
-import { useSosRecord } from '../../hooks/useSosRecord.js';
-import { discardCopies } from '../../services/evidenceFiles.js';
+import { useEvidence, useSosRecord } from '../../hooks/useSosRecord.js';
+import { discardCopies, shareTrail } from '../../services/evidenceFiles.js';
 import { leaveQueue } from '../../services/evidenceQueue.js';
 import { outcomeWords } from '../../utils/words.js';
+import ContactsNotified from '../ContactsNotified.jsx';
 import EvidenceSheet, { evidenceTitle } from '../evidence/EvidenceSheet.jsx';
 import RecordStatus from '../RecordStatus.jsx';
+import SosMap from '../SosMap.jsx';
+
+function PastSosSummary({ session, trail, evidence }) {
+    const fix = useMemo(() => lastFixOf(session), [session]);
+    const sharing = useWrite(() => shareTrail(session, trail), undefined, { local: true });
+    if (session.status === 'cancelled') {
+        const text = 'No text or location was sent.';
+        return <EmptyState icon="close" tone="neutral" title="Cancelled in the countdown" text={text} />;
+    }
+
+    // The oldest evidence goes before the rest does.
+    const deleteAt = evidence.reduce((first, item) => Math.min(first, item.deleteAt), session.deleteAt ?? Infinity);
+    return (
+        <>
+            <SosMap fix={fix} trail={trail} />
+            {trail.length > 0 && (
+                <Button
+                    kind="plain"
+                    size="small"
+                    icon="share-variant-outline"
+                    title="Share trail"
+                    onPress={sharing.run}
+                />
+            )}
+            {deleteAt < Infinity && (
+                <Notice
+                    tone="neutral"
+                    icon="calendar-clock-outline"
+                    title={`Will be deleted on ${formatLagos(deleteAt, 'd MMM y')}`}
+                    text="Share what you need to keep."
+                />
+            )}
+            <ContactsNotified contacts={session.contacts} />
+            <Section title="Evidence">
+                {evidence.length === 0 && <Text ink="inkSoft">No photos or audio.</Text>}
+            </Section>
+        </>
+    );
+}
 
 function EvidenceRow({ item, onPress }) {
     return (

@@ -13,6 +13,7 @@ import { useNewestFirst } from '../../../../hooks/useNewestFirst.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { selectUid } from '../../../../services/session.js';
 import { selectUnsentEvidenceWords } from '../../evidenceSlice.js';
+import { selectSession } from '../../slice.js';
 import { OUTCOMES, outcomeWords } from '../../utils/words.js';
 import RecordStatus from '../RecordStatus.jsx';
 
@@ -43,11 +44,12 @@ export default function SosHistoryScreen() {
     const now = useNow();
     const path = userPath(useSelector(selectUid), 'sosSessions');
     const [sessions, pageAfter] = useNewestFirst(path, 'startedAt', PAGE_ROWS);
+    const discreetId = useSelector((state) => selectSession(state)?.discreet && selectSession(state).id);
     const unsentEvidence = useSelector(selectUnsentEvidenceWords);
 
     const text = 'After an SOS, its trail, photos and audio are kept here for 30 days.';
     const list = {
-        data: sessions,
+        data: sessions?.filter(({ id }) => id !== discreetId),
         renderItem: ({ item }) => <PastSosRow session={item} now={now} />,
         onEndReached: pageAfter(sessions),
         ListEmptyComponent: sessions && <EmptyState icon="history" title="No SOS on record" text={text} />,
@@ -55,7 +57,7 @@ export default function SosHistoryScreen() {
     return (
         <Screen title="SOS history" list={list}>
             <RecordStatus what="your history" loaded={Boolean(sessions)} />
-            <Notice icon="cloud-upload-outline" text={unsentEvidence} />
+            <Notice icon="cloud-upload-outline" text={!discreetId && unsentEvidence} />
         </Screen>
     );
 }

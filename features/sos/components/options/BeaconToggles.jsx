@@ -1,14 +1,27 @@
+import { useSelector } from 'react-redux';
+
 import RowGroup from '../../../../components/rows/RowGroup.jsx';
 import ToggleRow from '../../../../components/rows/ToggleRow.jsx';
 import Section from '../../../../components/Section.jsx';
 import Text from '../../../../components/Text.jsx';
 import { useSetting } from '../../../../hooks/useSetting.js';
 import { callOwner } from '../../../../services/server.js';
-import { useBeacons } from '../../hooks/useBeacons.js';
+import { selectProfile } from '../../../../services/session.js';
+import { selectDevices } from '../../../devices/slice.js';
+
+/** The owner's trackers, each with whether it is `shown` to contacts in an emergency. */
+export function useBeacons() {
+    const beaconIds = useSelector(selectProfile)?.beaconIds ?? [];
+    return useSelector(selectDevices)
+        .filter(({ kind }) => kind === 'tracker')
+        .map(({ id, name }) => ({ id, name, shown: beaconIds.includes(id) }));
+}
 
 function BeaconToggle({ id: deviceId, name, shown }) {
     const beacon = useSetting(shown, (next) => callOwner('sos.setBeacon', { deviceId, shown: next }));
-    const standing = beacon.value ? 'Shown in an emergency' : 'Never shown';
+    const standing = beacon.value
+        ? 'Your contacts will see it in an emergency'
+        : 'Your contacts will not see this vehicle';
     return (
         <ToggleRow
             icon="car-outline"
@@ -22,8 +35,8 @@ function BeaconToggle({ id: deviceId, name, shown }) {
 }
 
 /**
- * Consent, vehicle by vehicle. `children` are shown to an owner who has no tracker. It names no duress PIN, since it
- * is on the screen that follows a forced check-in.
+ * Lets the owner choose which vehicles contacts may see. `children` are shown to an owner who has no tracker. It never
+ * mentions a duress PIN, because it is on the screen that follows a forced check-in.
  */
 export default function BeaconToggles({ children }) {
     const beacons = useBeacons();

@@ -48,14 +48,14 @@ export default function DuressPinSection() {
                 <Row
                     icon="shield-key-outline"
                     title="Set a duress PIN"
-                    detail="Or replace yours"
+                    detail="A new one replaces any that you have."
                     onPress={() => setShowing('set')}
                 />
                 <Row
                     icon="shield-off-outline"
                     tone="neutral"
                     title="Remove it"
-                    detail="If you have one"
+                    detail="If you have one, it stops working."
                     onPress={() => setShowing('remove')}
                 />
             </RowGroup>

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import BeaconToggles from './BeaconToggles.jsx';
 import DuressPinSection from './DuressPinSection.jsx';
+import StartingOptions from './StartingOptions.jsx';
 import Row from '../../../../components/rows/Row.jsx';
 import RowGroup from '../../../../components/rows/RowGroup.jsx';
 import ToggleRow from '../../../../components/rows/ToggleRow.jsx';
@@ -13,6 +14,7 @@ import Screen from '../../../../components/screen/Screen.jsx';
 import Section from '../../../../components/Section.jsx';
 import EmptyState from '../../../../components/states/EmptyState.jsx';
 import Loading from '../../../../components/states/Loading.jsx';
+import { wordsDuringSos } from '../../../../services/discreetSos.js';
 import { callOwner } from '../../../../services/server.js';
 import { selectProfile } from '../../../../services/session.js';
 import { selectDuringSos } from '../../slice.js';
@@ -25,7 +27,11 @@ function BiometricToggle({ allowed }) {
             <ToggleRow
                 icon="fingerprint"
                 title="Fingerprint or face"
-                detail={allowed ? 'Quick, but can be forced' : 'Off: only a PIN ends it'}
+                detail={
+                    allowed
+                        ? 'It is faster than a PIN, but someone could force you to use it.'
+                        : 'Only a PIN ends your SOS.'
+                }
                 value={allowed}
                 onChange={setWanted}
             />
@@ -43,6 +49,7 @@ function BiometricToggle({ allowed }) {
 function Options({ profile }) {
     return (
         <>
+            <StartingOptions />
             <SafetyPinOffer title="No safety PIN" />
             {profile.hasSafetyPin && (
                 <>
@@ -61,15 +68,16 @@ function Options({ profile }) {
     );
 }
 
-/** Shut during an SOS, so that whoever has the phone reads nothing of a duress PIN just before asking for the PIN. */
+/** It is locked during an SOS, so that whoever has the phone reads nothing of a duress PIN just before asking for the PIN. */
 export default function SosOptionsScreen() {
     const profile = useSelector(selectProfile);
     const duringSos = useSelector(selectDuringSos);
+    const reason = useSelector((state) => wordsDuringSos(state, 'They cannot be changed during an SOS. End it first.'));
     const options = profile ? <Options profile={profile} /> : <Loading what="your options" />;
     return (
         <Screen title="SOS options">
             {duringSos ? (
-                <EmptyState icon="lock-outline" tone="neutral" title="Not during an SOS" text="End it first." />
+                <EmptyState icon="lock-outline" tone="neutral" title="These options are locked" text={reason} />
             ) : (
                 options
             )}

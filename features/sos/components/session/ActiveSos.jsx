@@ -1,19 +1,77 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ContactsNotified from '../ContactsNotified.jsx';
-import EndSosPrompt from './EndSosPrompt.jsx';
-import LocationWarning from './LocationWarning.jsx';
+import EndSosPrompt, { ENDING_WORDS } from './EndSosPrompt.jsx';
 import SosFooter from './SosFooter.jsx';
-import SosHeadline from './SosHeadline.jsx';
-import SosMap from '../SosMap.jsx';
 import UnsentNotice from './UnsentNotice.jsx';
+import Button from '../../../../components/Button.jsx';
+import Icon from '../../../../components/Icon.jsx';
+import IconButton from '../../../../components/IconButton.jsx';
+import PinGate from '../../../../components/safetyPin/PinGate.jsx';
 import Screen from '../../../../components/screen/Screen.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
+import Text from '../../../../components/Text.jsx';
+import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { lastFixOf } from '../../../../functions/shared/sos.js';
+import { SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';
+import { useLocationAccess } from '../../../../hooks/useLocationAccess.js';
+import { useNow } from '../../../../hooks/useNow.js';
+import { usePalette } from '../../../../hooks/usePalette.js';
+import { useWrite } from '../../../../hooks/useWrite.js';
 import { goBack } from '../../../../services/navigation.js';
+import { callSos } from '../../../../services/sosServer.js';
+import { useSosRecord } from '../../hooks/useSosRecord.js';
 import { selectRecipients, sosEnded } from '../../slice.js';
 import { whoKnows } from '../../utils/words.js';
-import CaptureToggles from '../evidence/CaptureToggles.jsx';
-import CaptureWarning from '../evidence/CaptureWarning.jsx';
+import CaptureToggles, { EvidenceTally } from '../evidence/CaptureToggles.jsx';
+import RecordStatus from '../RecordStatus.jsx';
+import SosMap from '../SosMap.jsx';
+
+function SosHeadline({ startedAt, summary, onHide }) {
+    const { alarmFill, onFill } = usePalette();
+    const now = useNow(SECOND_MS);
+    return (
+        <View style={[styles.card, { backgroundColor: alarmFill }]}>
+            <View style={styles.state}>
+                <Icon name="access-point" ink="onFill" />
+                <Text variant="heading" ink="onFill" level={1}>
+                    SOS active
+                </Text>
+            </View>
+            {Boolean(startedAt) && (
+                <Text role="timer" variant="display" ink="onFill" maxFontSizeMultiplier={1.2} style={styles.elapsed}>
+                    {stopwatch(now - startedAt)}
+                </Text>
+            )}
+            <Text variant="strong" ink="onFill" aria-live="polite">
+                {summary}
+            </Text>
+            {onHide && (
+                <IconButton
+                    icon="chevron-down"
+                    ink="onFill"
+                    label="Hide this screen. The SOS goes on"
+                    onPress={onHide}
+                    style={[styles.hide, { backgroundColor: alarmFill, borderColor: onFill }]}
+                />
+            )}
+        </View>
+    );
+}
+
+/** It never asks by itself, since a system dialog would cover the screen in an emergency. */
+function LocationWarning() {
+    const { shortfall, mend } = useLocationAccess();
+    const mending = useWrite(mend, undefined, { local: true });
+    if (!shortfall) return null;
+    return (
+        <Notice icon="map-marker-alert-outline" title={shortfall.title} text={shortfall.text}>
+            <Button kind="caution" size="small" title={shortfall.remedy} onPress={mending.run} />
+        </Notice>
+    );
+}
 
 export default function ActiveSos({ session }) {
     const dispatch = useDispatch();
@@ -21,16 +79,60 @@ export default function ActiveSos({ session }) {
     const [ending, setEnding] = useState(false);
     const end = (seal) => dispatch(sosEnded({ at: Date.now(), seal }));
 
+    const footer = (
+        <>
+            <CaptureToggles session={session} />
+            <SosFooter title="End SOS" onPress={() => setEnding(true)} />
+        </>
+    );
     return (
-        <Screen footer={<SosFooter title="End SOS" onPress={() => setEnding(true)} />}>
+        <Screen footer={footer}>
             <SosHeadline startedAt={session.startedAt} summary={whoKnows(session)} onHide={goBack} />
             <UnsentNotice session={session} />
             <LocationWarning />
-            <CaptureWarning session={session} />
+            <Notice icon="microphone-off" text={session.captureProblems.audio} />
+            <Notice icon="camera-off-outline" text={session.captureProblems.photo} />
             <SosMap live fix={session.lastFix} trail={session.trail} />
             <ContactsNotified contacts={contacts} unsent={session.unsent} />
-            <CaptureToggles session={session} />
+            <EvidenceTally session={session} />
             {ending && <EndSosPrompt sessionId={session.id} onEnd={end} onClose={() => setEnding(false)} />}
         </Screen>
     );
 }
+
+/** An SOS from a phone that is lost, stolen or flat, as the owner's replacement phone shows it. */
+export function SosElsewhere({ id }) {
+    const { session, trail } = useSosRecord(id);
+    const [ending, setEnding] = useState(false);
+
+    return (
+        <Screen title="Emergency" footer={<SosFooter title="End SOS" onPress={() => setEnding(true)} />}>
+            <SosHeadline
+                startedAt={session?.startedAt}
+                summary="From another phone. This one is not sharing its location."
+            />
+            <RecordStatus what="this SOS" loaded={Boolean(session)} />
+            {session && (
+                <>
+                    <SosMap live fix={lastFixOf(session)} trail={trail} />
+                    <ContactsNotified contacts={session.contacts} />
+                </>
+            )}
+            <PinGate
+                open={ending}
+                title="End this SOS?"
+                text={ENDING_WORDS}
+                confirm="End SOS"
+                onConfirm={(pin) => callSos('sos.end', { id, pin })}
+                onClose={() => setEnding(false)}
+            />
+        </Screen>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { marginTop: SPACE.md, padding: SPACE.gutter, paddingVertical: SPACE.lg, borderRadius: RADIUS.xl },
+    state: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginRight: 52 },
+    elapsed: { fontSize: 48, lineHeight: 56, fontVariant: ['tabular-nums'] },
+    hide: { position: 'absolute', top: SPACE.lg, right: SPACE.lg },
+});

@@ -6,6 +6,7 @@ import Dialog from '../../../../components/overlays/Dialog.jsx';
 import Sheet from '../../../../components/overlays/Sheet.jsx';
 import SafetyPinEntry from '../../../../components/safetyPin/SafetyPinEntry.jsx';
 import Text from '../../../../components/Text.jsx';
+import { logFailure } from '../../../../services/log.js';
 import { platform } from '../../../../services/platform.js';
 import { holdsSafetyPin, sealWithPin } from '../../../../services/safetyPin.js';
 import { selectNeedsPin, selectProfile } from '../../../../services/session.js';
@@ -15,7 +16,8 @@ export const ENDING_WORDS = 'Sharing stops, and your contacts are texted that th
 // All that an untrusted phone knows of the account.
 const BEHIND_A_PIN = { hasSafetyPin: true };
 
-const unlock = (biometricOnly) => platform.phoneLock.unlock('End SOS', { biometricOnly }).catch(() => false);
+const unlock = (biometricOnly) =>
+    platform.phoneLock.unlock('End SOS', { biometricOnly }).catch(logFailure('asking for the phone’s lock', false));
 
 /**
  * Calls `onEnd` after the best proof of the owner that there is: the PIN or a biometric, the phone's lock, or a yes.

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import SosFooter from './SosFooter.jsx';
 import UnsentNotice from './UnsentNotice.jsx';
@@ -9,15 +10,98 @@ import Screen from '../../../../components/screen/Screen.jsx';
 import EmptyState from '../../../../components/states/EmptyState.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
 import { HOUR_MS } from '../../../../functions/shared/time.js';
+import { useLiveDocument } from '../../../../hooks/useLiveDocument.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { goBack } from '../../../../services/navigation.js';
 import { selectNeedsPin } from '../../../../services/session.js';
-import { selectLastEnded, selectToldNobody, selectUntoldEnd } from '../../slice.js';
+import { isTextFailing } from '../../../../utils/textStatus.js';
+import { useSosPath } from '../../hooks/useSosRecord.js';
+import { endSeen, selectLastEnded, selectToldNobody, selectUntoldEnd } from '../../slice.js';
 import { hasFailedText, lasted } from '../../utils/words.js';
+import ContactsNotified from '../ContactsNotified.jsx';
 
-function Situation({ untold }) {
-    const hasNobody = useSelector(selectToldNobody);
+const NONE = {
+    icon: 'access-point-off',
+    tone: 'neutral',
+    title: 'No SOS is on',
+    text: 'Maigadi is not using your location.',
+};
+
+const CANCELS = {
+    unconfirmed: {
+        icon: 'timer-sand',
+        tone: 'caution',
+        title: 'Still cancelling',
+        text: 'The phone was put away during the countdown, so only Maigadi’s server can stop the texts. It has not answered yet.',
+    },
+    inTime: { icon: 'close', tone: 'neutral', title: 'SOS cancelled', text: 'Nobody was texted.' },
+    tooLate: {
+        icon: 'message-alert-outline',
+        tone: 'caution',
+        title: 'Cancel arrived too late',
+        text: 'Your SOS had already gone out, and it has now ended. Let your contacts know that it was a mistake.',
+    },
+};
+
+const TEXTS_FAILED = { title: 'Some texts failed', text: 'Tell your contacts yourself that the SOS has ended.' };
+
+const Ended = ({ text, children }) => (
+    <EmptyState icon="stop-circle-outline" title="SOS ended" text={text}>
+        {children}
+    </EmptyState>
+);
+
+const stoppedWords = (span) => `Location sharing stopped${span ? ` after ${lasted(span)}` : ''}.`;
+
+function textingWords(states) {
+    if (states.every((state) => state === 'sent')) return ' Your contacts have been texted.';
+    return states.every((state) => ['sent', 'sending'].includes(state)) ? ' Your contacts are being texted.' : '';
+}
+
+/** An end that the server has heard. Its record says how the texts about the end are going. `own` is this phone's note. */
+function RecordedEnd({ id, own }) {
+    const record = useLiveDocument(useSosPath(id));
+    const closed = record?.endedAt ? record : null;
+    const contacts =
+        closed?.contacts.map((contact) => ({ ...contact, state: contact.endState ?? contact.state })) ?? [];
+    const untold = contacts.filter(({ state }) => isTextFailing(state));
+    const outcome = closed
+        ? `${textingWords(contacts.map(({ state }) => state))} The link stops working in 24 hours.`
+        : '';
+    return (
+        <>
+            <Ended text={stoppedWords(own ?? closed) + outcome}>
+                <Button
+                    kind="quiet"
+                    title="See trail and evidence"
+                    onPress={() => router.replace(`/sos-history/${id}`)}
+                />
+            </Ended>
+            {untold.length > 0 && <Notice {...TEXTS_FAILED} />}
+            <ContactsNotified title="Not told yet" contacts={untold} />
+        </>
+    );
+}
+
+function OwnEnd({ ended, isUntold }) {
+    const dispatch = useDispatch();
     const needsPin = useSelector(selectNeedsPin);
+    const { id, cancel } = ended;
+    useEffect(() => void (cancel === 'tooLate' && dispatch(endSeen())), [dispatch, id, cancel]);
+
+    if (cancel) return <EmptyState {...CANCELS[cancel]} />;
+    if (!isUntold && !needsPin) return <RecordedEnd id={id} own={ended} />;
+    // A phone that has not given the safety PIN may not read the record, so it knows only the server's last answer.
+    return (
+        <>
+            <Ended text={stoppedWords(ended)} />
+            {!isUntold && hasFailedText(ended) && <Notice {...TEXTS_FAILED} />}
+        </>
+    );
+}
+
+function Situation({ endedElsewhereId, untold }) {
+    const hasNobody = useSelector(selectToldNobody);
     const ended = useSelector(selectLastEnded);
     const now = useNow();
 
@@ -29,41 +113,21 @@ function Situation({ untold }) {
             </EmptyState>
         );
     }
-    if (!ended || (now - ended.endedAt > HOUR_MS && untold?.id !== ended.id)) {
-        const text = 'Maigadi is not using your location.';
-        return <EmptyState icon="access-point-off" tone="neutral" title="No SOS is on" text={text} />;
-    }
+    if (endedElsewhereId) return <RecordedEnd id={endedElsewhereId} />;
+    if (!ended) return <EmptyState {...NONE} />;
 
-    const failed = !untold && hasFailedText(ended);
-    const texting = failed ? '' : ' Your contacts are being texted.';
-    const told = untold ? '' : `${texting} The link stops working in 24 hours.`;
-    return (
-        <>
-            <EmptyState
-                icon="stop-circle-outline"
-                title="SOS ended"
-                text={`Location sharing stopped after ${lasted(ended)}.${told}`}
-            >
-                {!untold && !needsPin && (
-                    <Button
-                        kind="quiet"
-                        title="See trail and evidence"
-                        onPress={() => router.replace(`/sos-history/${ended.id}`)}
-                    />
-                )}
-            </EmptyState>
-            {failed && <Notice title="Some texts failed" text="Tell your contacts yourself." />}
-        </>
-    );
+    const isUntold = untold?.id === ended.id;
+    const isRecent = isUntold || ended.cancel === 'tooLate' || now - ended.endedAt <= HOUR_MS;
+    return isRecent ? <OwnEnd ended={ended} isUntold={isUntold} /> : <EmptyState {...NONE} />;
 }
 
-/** The SOS screen while none is on: just ended, blocked for want of a contact, or opened by a link. */
-export default function RestingSos() {
+/** The SOS screen while none is on: one has just ended, there is no contact to tell, or a link opened the screen. */
+export default function RestingSos({ endedElsewhereId }) {
     const untold = useSelector(selectUntoldEnd);
     return (
         <Screen title="Emergency" footer={<SosFooter title="Done" onPress={goBack} />}>
             <View style={styles.middle}>
-                <Situation untold={untold} />
+                <Situation endedElsewhereId={endedElsewhereId} untold={untold} />
                 {untold && <UnsentNotice session={untold} />}
             </View>
         </Screen>

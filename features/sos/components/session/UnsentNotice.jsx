@@ -4,24 +4,55 @@ import { useStore } from 'react-redux';
 import Button from '../../../../components/Button.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
+import { shareLink } from '../../../../functions/shared/sos.js';
+import { alertText, endedText, pastText } from '../../../../functions/shared/sosTexts.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
-import { composeOwnText } from '../../services/ownText.js';
-import { hasFailedText } from '../../utils/words.js';
+import { platform } from '../../../../services/platform.js';
+import { selectProfile } from '../../../../services/session.js';
+import { Problem } from '../../../../utils/problemWords.js';
+import { selectRecipients } from '../../slice.js';
+import { hasFailedText, UNSENT_ENDS } from '../../utils/words.js';
 
 const RETRYING = 'Trying again every 10 seconds.';
 
 function unsentWords({ status, opened }) {
     if (status === 'active' && opened) return `Your contacts cannot see where you are now. ${RETRYING}`;
     if (status === 'active') return `${RETRYING} A text from your own SIM needs no data.`;
-    if (status === 'cancelled') return `Your contacts may be alerted, though you cancelled. ${RETRYING}`;
-    if (opened) return `Your contacts have not been told that it is over. ${RETRYING}`;
+    if (status === 'cancelled' || opened) return `${UNSENT_ENDS[status].detail} ${RETRYING}`;
     return `Your contacts may know nothing of this SOS. ${RETRYING}`;
+}
+
+function failureTitle(states) {
+    if (states.includes('unknown')) return 'Some texts may not have gone';
+    return states.includes('sent') ? 'Not everyone was texted' : 'Nobody has been texted';
 }
 
 function describe(session) {
     if (session.unsent) return { icon: 'cloud-off-outline', title: 'Unsent', text: unsentWords(session) };
-    const title = Object.values(session.texts).includes('sent') ? 'Not everyone was texted' : 'Nobody has been texted';
-    return hasFailedText(session) && { title, text: 'Try from your own SIM.' };
+    return (
+        hasFailedText(session) && {
+            title: failureTitle(Object.values(session.texts)),
+            text: 'You can text them from your own SIM instead.',
+        }
+    );
+}
+
+function textFor({ status, opened }) {
+    if (status === 'active') return alertText;
+    return status === 'ended' && !opened ? pastText : endedText;
+}
+
+/** Opens the phone's own composer with the text that the server would have sent for `session`. */
+async function composeOwnText(state, session) {
+    // A phone that lost its data just after signing in has no profile yet.
+    const { displayName: name = '', phone = '' } = selectProfile(state) ?? {};
+    const link = shareLink(platform.backend.functionsUrl, session.shareToken);
+    const body = textFor(session)({ ...session, name, phone, link, fix: session.lastFix }, Date.now());
+    const numbers = selectRecipients(state).map((contact) => contact.phone);
+
+    await platform.composer.open(numbers, body).catch(() => {
+        throw new Problem('noComposer', { message: 'This phone cannot send texts. Call someone instead.' });
+    });
 }
 
 export default function UnsentNotice({ session }) {

@@ -25,7 +25,7 @@ beforeEach(jest.clearAllMocks);
 test.each([/Sign out/, /Delete account/, /Change safety PIN/])('%s is refused during an SOS', (name) => {
     renderSettings({ sosUnderway: true });
     tap(name);
-    expect(showToast).toHaveBeenCalledWith('Not during an SOS. End it first.', 'caution');
+    expect(showToast).toHaveBeenCalledWith('You cannot do this during an SOS. End it first.', 'caution');
     expect(router.navigate).not.toHaveBeenCalled();
     expect(screen.queryByText(/Sign out\?|Type your current PIN/)).toBeNull();
 });

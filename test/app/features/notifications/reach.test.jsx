@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
-import ReachWarning from '../../../../features/notifications/components/ReachWarning.jsx';
+import ReachWarning, { SilencerWarning } from '../../../../features/notifications/components/ReachWarning.jsx';
 import { followReach } from '../../../../features/notifications/services/reach.js';
+import { reachConcerns } from '../../../../features/notifications/utils/concerns.js';
 import { serverAnswered } from '../../../../services/connection.js';
 import { provide } from '../../../../services/platform.js';
 import { callInBackground } from '../../../../services/server.js';
@@ -10,17 +11,29 @@ import { renderScreen } from '../../../support/renderScreen.jsx';
 
 jest.mock('../../../../services/server.js', () => ({ callInBackground: jest.fn() }));
 
-let stop;
+let stop, store;
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => stop());
 
 const pass = (spanMs) => act(() => jest.advanceTimersByTimeAsync(spanMs));
 
-async function startWith({ allowed = true, pushSetUp = true, ...services }) {
-    const localNotifications = { isAllowed: async () => allowed, askToAllow: jest.fn() };
+async function startWith({ allowed = true, pushSetUp = true, silencer = null, ...services }) {
+    const localNotifications = {
+        isAllowed: async () => allowed,
+        askToAllow: jest.fn(),
+        silencer: async () => silencer,
+        allowThroughSilence: async () => (silencer = null),
+    };
     provide({ localNotifications, push: { register: async () => 'token' }, ...services });
     callInBackground.mockResolvedValue({ pushSetUp });
-    stop = followReach({ store: renderScreen(<ReachWarning />, [serverAnswered()]) });
+    store = renderScreen(
+        <>
+            <ReachWarning />
+            <SilencerWarning />
+        </>,
+        [serverAnswered()],
+    );
+    stop = followReach({ store });
     await pass(0);
     return localNotifications;
 }
@@ -64,4 +77,12 @@ test.each([true, false])('a slow registration never undoes a later change to all
     await pass(5000);
     expect(callInBackground.mock.lastCall[1]).toEqual({ pushToken: 'token', allowed });
     expect(screen.queryAllByText('Notifications are off')).toHaveLength(allowed ? 0 : 1);
+});
+
+test('Do Not Disturb is a concern, with a link that clears it', async () => {
+    await startWith({ silencer: 'doNotDisturb' });
+    expect(reachConcerns(store.getState())).toMatchObject([{ type: 'alarmsUnheard', key: 'silencer' }]);
+    fireEvent.press(screen.getByText('Open the alarm settings'));
+    await pass(0);
+    expect([screen.queryByText(/Do Not Disturb/), reachConcerns(store.getState())]).toEqual([null, []]);
 });

@@ -28,6 +28,7 @@ test.each([
 
 test.each([
     [{ ada: 'retrying' }, 'Nobody has been texted'],
+    [{ ada: 'unknown' }, 'Some texts may not have gone'],
     [{ ada: 'retrying', bola: 'sent' }, 'Not everyone was texted'],
 ])('refused texts %j read as "%s"', (texts, words) => {
     renderScreen(<UnsentNotice session={{ texts }} />);
