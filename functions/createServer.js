@@ -9,6 +9,7 @@ export const createServer = (services) => ({
     ...services,
     actions: merged('actions'),
     sosActions: merged('sosActions'),
+    access: merged('access'),
     tasks: { ...outboxTasks, ...merged('tasks'), ...merged('upkeepTasks') },
     upkeepTasks: merged('upkeepTasks'),
     neverSetAside: joined('neverSetAside'),

@@ -3,14 +3,14 @@ import { limit, orderBy } from 'firebase/firestore';
 import { claimPushToken, followReach } from './services/reach.js';
 import { ACTIVITY_PAGE_ROWS, activityReceived, activitySlice, pushSlice, trayPromptSlice } from './slice.js';
 import { reachConcerns, unreadConcerns } from './utils/concerns.js';
-import { outageTag } from '../../functions/shared/outages.js';
+import { byOutageTag } from '../../functions/shared/outages.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { watchList } from '../../services/liveData.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
 import { noticeTapped, pushArrived } from '../../services/pushService.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
-import { isSilentAtHome } from '../devices/utils/concerns.js';
+import { isSilent } from '../devices/utils/concerns.js';
 
 const watchActivity = ({ uid, store }) =>
     watchList(userPath(uid, 'activity'), [orderBy('at', 'desc'), limit(ACTIVITY_PAGE_ROWS)], (list) =>
@@ -32,9 +32,17 @@ const receiveTaps = ({ store }) => platform.localNotifications.onTap((data) => s
 /** The power's return sends no push, so the app takes the last one down once the server says that all are back. */
 function withdrawOldOutage({ store }) {
     const startedAt = Date.now();
-    const areAllBack = (state) =>
-        selectDevicesUpdatedAt(state) >= startedAt && !selectDevices(state).some(isSilentAtHome);
-    return observe(store, areAllBack, (allBack) => allBack && platform.localNotifications.withdraw(outageTag('home')));
+    const withdrawn = new Set();
+    return observe(store, selectDevices, (devices) => {
+        if (selectDevicesUpdatedAt(store.getState()) < startedAt) return;
+        for (const [tag, group] of Object.entries(byOutageTag(devices))) {
+            if (group.some(isSilent)) withdrawn.delete(tag);
+            else if (!withdrawn.has(tag)) {
+                withdrawn.add(tag);
+                platform.localNotifications.withdraw(tag);
+            }
+        }
+    });
 }
 
 export const notificationsFeature = {

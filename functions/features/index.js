@@ -6,6 +6,7 @@ import { detectors } from './detectors/index.js';
 import { devices } from './devices/index.js';
 import { format1Messages } from './format1Messages.js';
 import { hardware } from './hardware/index.js';
+import { homes } from './homes/index.js';
 import { incidents } from './incidents/index.js';
 import { locks } from './locks/index.js';
 import { notifications } from './notifications/index.js';
@@ -15,7 +16,8 @@ import { vehicles } from './vehicles/index.js';
 
 /**
  * Each feature may give:
- * - `actions` and `sosActions`, by name, for the two callables (see `services/guard.js`);
+ * - `actions` and `sosActions`, by name, for the two callables (see `services/guard.js`). Each also needs a line
+ *   in `homes/actionAccess.js`, which that feature gives as `access`;
  * - `tasks`, by name, for `tx.schedule`, and `upkeepTasks` for those that may wait their turn (see `services/queues.js`);
  * - `neverSetAside`, the names of tasks that are retried however often they throw (see `services/jobs.js`);
  * - `messages`, the types of message, by name, for `tx.send` (see `services/outbox.js`);
@@ -32,6 +34,7 @@ export const features = [
     devices,
     format1Messages,
     hardware,
+    homes,
     incidents,
     locks,
     notifications,

@@ -88,7 +88,7 @@ export class Transaction {
 
     /** Makes transactions that name the same document run one after another, as a limit over a list needs. */
     serialiseOn(path) {
-        this.update(path, { changeCount: (this.current(path).changeCount ?? 0) + 1 });
+        this.update(path, { changeCount: (this.current(path)?.changeCount ?? 0) + 1 });
     }
 
     /** Stores a deadline for the task `type`. The same `key` again moves it. */

@@ -56,21 +56,29 @@ async function runAs(server, actions, { identity, claims, data }) {
     if (!Object.hasOwn(actions, call.action)) {
         throw new Refusal('unknownAction', 'The server does not know that action.', { status: 'invalid-argument' });
     }
-    const action = actions[call.action];
+    const [action, access] = [actions[call.action], server.access[call.action]];
+    if (!access) throw new Error(`Nothing declares who may run ${call.action}.`);
     const input = parseOrRefuse(action.schema, call.input);
     const receiptPath = action.repeatable ? null : vaultPath(uid, 'receipts', `${phoneId}:${call.action}:${call.id}`);
-    const paths = [vaultPath(uid), receiptPath, ...(action.reads?.(input, uid) ?? [])];
+    const readsFor = (ownerId) => action.reads?.(input, ownerId) ?? [];
 
     const outcome = await transact(server, async (tx) => {
-        const reads = paths.map((path) => path && tx.get(path));
-        const [vault, receipt] = await Promise.all([...reads, identity]);
+        const [vault, receipt] = await Promise.all([
+            tx.get(vaultPath(uid)),
+            receiptPath && tx.get(receiptPath),
+            ...readsFor(uid).map((path) => tx.get(path)),
+            ...access.reads(input, uid).map((path) => tx.peek(path)),
+            identity,
+        ]);
         if (!vault?.phones[phoneId]) throw signedOut();
         const trusted = vault.phones[phoneId].trusted === true;
         if (!trusted && !action.evenUntrusted) throw untrusted();
         if (receiptPath) tx.resumeFrom(receiptPath);
         if (receipt) return receipt.result;
 
-        const result = (await action.run(tx, input, { uid, phoneId, trusted, vault, callId: call.id })) ?? {};
+        const standing = await access.check(tx, input, { uid, readsFor });
+        const caller = { ...standing, uid, phoneId, trusted, vault, callId: call.id };
+        const result = (await action.run(tx, input, caller)) ?? {};
         if (receiptPath && !(result instanceof Refusal)) {
             tx.set(receiptPath, { result, expiresAt: tx.now + RECEIPT_KEPT_MS });
         }
@@ -81,8 +89,9 @@ async function runAs(server, actions, { identity, claims, data }) {
 
 /**
  * The one way in for a signed-in caller. Checks the token, that the account and this phone's sign-in still exist, and
- * the action's schema. Actions build every path from `caller.uid`, so another user's id finds nothing. A phone that has
- * yet to give the safety PIN may run only an action that is marked `evenUntrusted`.
+ * the action's schema. A phone that has yet to give the safety PIN may run only an action that is marked `evenUntrusted`.
+ * It then enforces who may run the action, which `server.access` declares (see `features/homes/access.js`). Actions
+ * build every path from `caller.uid` or from the `caller.ownerId` that this check gives, so a stranger's id finds nothing.
  *
  * An action is `{ schema, run(tx, input, caller), repeatable }`. Its result is kept under the call's id, so a retry
  * changes nothing; a `repeatable` action is harmless to run twice and keeps none. An urgent one may give the paths

@@ -6,14 +6,15 @@ import { idSchema, nameSchema, optionalNameSchema, timeSchema } from './fields.j
 import { reportsAlarmsOnly } from './hardware.js';
 import { userPath } from './paths.js';
 import { lagosMoment, MINUTE_MS } from './time.js';
+import { TRANSLATIONS } from './translations.js';
 
 /** An incident ends once its alarm has stayed clear for this long. An alarm that returns sooner belongs to it. */
 export const CLEAR_FOR_MS = 5 * MINUTE_MS;
 
 /**
- * Each kind has a `label` for its danger, a `title`, the `steps` to take with the most important first, and the
- * `neighbourAdvice` that is texted to somebody without the app. `canEndWhileActive(device)` says whether a person may
- * end it before it has cleared.
+ * Each kind has a `label` for its danger, a `title`, and the `steps` to take with the most important first. A text to
+ * somebody without the app begins with its `keyWord` in any language, and gives its `neighbourAdvice`.
+ * `canEndWhileActive(device)` says whether a person may end it before it has cleared.
  *
  * When several are active, the alert screen gives their steps in this order. Gas comes before smoke, because whoever
  * runs from smoke reaches for a light switch.
@@ -22,6 +23,7 @@ export const INCIDENT_KINDS = {
     gas: {
         label: 'Gas',
         title: 'Gas alarm',
+        keyWord: 'GAS',
         steps: {
             leave: 'Get everyone out.',
             switches: 'Touch no switch.',
@@ -36,6 +38,7 @@ export const INCIDENT_KINDS = {
     smoke: {
         label: 'Smoke',
         title: 'Smoke alarm',
+        keyWord: 'FIRE',
         steps: {
             leave: 'Get everyone out.',
             smoke: 'Stay low, under the smoke.',
@@ -79,13 +82,25 @@ export const alarmSchema = z.object({
     deviceKind: z.enum(Object.keys(DEVICE_KINDS)),
     name: nameSchema,
     place: optionalNameSchema.default(''),
+    homeName: z.string().default(''),
 });
 
 export function alarmOf(incident, personId) {
     const { id: incidentId, kind, round, activeSince: since, deviceId, device } = incident;
     const { kind: deviceKind, name, place } = device;
     const ring = personIn(incident, personId)?.rings ?? 0;
-    return { incidentId, kind, round, ring, since, deviceId, deviceKind, name, place };
+    return {
+        incidentId,
+        kind,
+        round,
+        ring,
+        since,
+        deviceId,
+        deviceKind,
+        name,
+        place,
+        homeName: incident.home?.name ?? '',
+    };
 }
 
 /** The same notice whether the server pushes it or the phone raises it, under one tag so that it shows once. */
@@ -95,12 +110,15 @@ export function alarmNotice(alarm, now) {
     return {
         level: 'alarm',
         tag: alarm.incidentId,
+        homeName: alarm.homeName,
         title,
         body: `${title}: ${nameAndPlace(alarm)} ${when}.`,
         advice: Object.values(steps),
-        data: Object.fromEntries(Object.keys(alarmSchema.shape).map((field) => [field, String(alarm[field])])),
+        data: Object.fromEntries(Object.keys(alarmSchema.shape).map((field) => [field, String(alarm[field] ?? '')])),
     };
 }
+
+const isAllClear = ({ status, clearedAt, ending }) => status === 'ended' && Boolean(clearedAt || ending === 'checked');
 
 function quietWords(incident, now) {
     const { title } = INCIDENT_KINDS[incident.kind];
@@ -115,8 +133,7 @@ function quietWords(incident, now) {
         incident.events[0].type === 'lateAlarm' && incident.alarmCount === 1
             ? `${earlier}: ${source}. It was over when it reached Maigadi at ${startedAt}.`
             : `${earlier}: ${source} at ${startedAt}. ${outcomeOf(incident, now)}`;
-    const isAllClear = incident.status === 'ended' && (incident.clearedAt || incident.ending === 'checked');
-    return isAllClear
+    return isAllClear(incident)
         ? { title: 'All clear', body, advice: [] }
         : { title: earlier, body, advice: ['Check the place.'] };
 }
@@ -125,14 +142,26 @@ function quietWords(incident, now) {
 export function incidentNotice(incident, personId, now) {
     if (incident.status === 'active') return alarmNotice(alarmOf(incident, personId), now);
     const data = { incidentId: incident.id, round: String(incident.round) };
-    return { level: 'news', tag: incident.id, data, ...quietWords(incident, now) };
+    return { level: 'news', tag: incident.id, homeName: incident.home?.name, data, ...quietWords(incident, now) };
 }
 
-/** The same for somebody without the app, who must also be told whose it is. `owner` is `{ name, phone }`. */
-export function neighbourNotice(incident, owner, now) {
-    const { title, body } = incidentNotice(incident, null, now);
-    const who = `${owner.name} ${owner.phone}`.trim();
-    if (incident.status === 'ended') return { title, body, advice: [`The owner is ${who}.`] };
-    const advice = incident.status === 'active' ? INCIDENT_KINDS[incident.kind].neighbourAdvice : 'Check on them.';
-    return { title, body: `${body} ${who} has not answered.`, advice: [advice] };
+function phaseOf(incident) {
+    if (incident.status === 'active') return 'active';
+    return isAllClear(incident) ? 'over' : 'earlier';
+}
+
+/** The text for somebody without the app, in their `language`. `owner` is `{ name, phone }`. */
+export function neighbourNotice({ incident, homeName, owner, language }, now) {
+    const [kind, words, phase] = [INCIDENT_KINDS[incident.kind], TRANSLATIONS[language], phaseOf(incident)];
+    const at = {
+        active: incident.activeSince,
+        earlier: incident.startedAt,
+        over: incident.clearedAt ?? incident.endedAt,
+    };
+    const where = `${homeName}, ${incident.device.place || incident.device.name}, ${lagosMoment(at[phase], now)}`;
+    const advice = phase === 'active' ? ` ${words.advice?.[incident.kind] ?? kind.neighbourAdvice}` : '';
+    return {
+        body: `${kind.keyWord}${words[phase](where)}${advice}`,
+        advice: [`${words.owner}: ${owner.phone}`, `${owner.name} (Maigadi)`],
+    };
 }

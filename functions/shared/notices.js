@@ -1,4 +1,7 @@
-/** A notice is an event or an incident in words: `{ level, title, body, advice }`, and for a push a `tag` and `data`. */
+/**
+ * A notice is an event or an incident in words: `{ level, title, body, advice }`, the `homeName` where it needs one, and
+ * for a push a `tag` and `data`.
+ */
 import { MINUTE_MS, SECOND_MS } from './time.js';
 
 export const LOCK_SCREEN_WAIT_MS = 10 * SECOND_MS;
@@ -27,8 +30,11 @@ const URGENT_LEVELS = ['alarm', 'test'];
 /** The `{ push, sms, inApp }` that carry a type of event, given a person's toggles. */
 export const channelsFor = ({ level, channels }, toggles) => ({ ...toggles, ...LEVELS[level], ...channels });
 
+export const titleWithHome = ({ title, homeName }) => (homeName ? `${title} · ${homeName}` : title);
+
 /** A notice as a push message. An `urgent` one rings on the phone's alarm channel. */
-export function pushMessageOf({ level, tag, title, body, advice = [], data }) {
+export function pushMessageOf(notice) {
+    const { level, tag, body, advice = [], data } = notice;
     const urgent = URGENT_LEVELS.includes(level);
-    return { tag, title, body: [body, ...advice].join(' '), data: { ...data, level }, urgent };
+    return { tag, title: titleWithHome(notice), body: [body, ...advice].join(' '), data: { ...data, level }, urgent };
 }

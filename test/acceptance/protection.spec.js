@@ -122,7 +122,7 @@ test('an alarm that nobody sees goes to the chosen neighbour, and a deleted one 
     await app.sees('Touch no switch.');
     expect(await sos.texts()).toEqual([]);
     await hurryTexts(app, episodeId(gas.id, 1));
-    await expect.poll(sos.texts).toEqual([expect.stringMatching(/Gas alarm: Cooker \(Kitchen\) .* Amina Okafor/)]);
+    await expect.poll(sos.texts).toEqual([expect.stringMatching(/^GAS alarm at Amina Okafor's home, Kitchen/)]);
     await gas.change({ alarm: false });
     await app.tap('Back');
     await app.tap(/^Activity/);

@@ -23,14 +23,24 @@ const under = (parent, collections) => collections.map((name) => `${parent}${nam
 const OWNER_READS = [
     USER,
     DEVICE,
-    ...under(`${USER}/`, ['activity', 'incidents', 'contacts', 'checkIns', 'keyHolders', 'phones', 'sosSessions']),
+    ...under(`${USER}/`, [
+        'activity',
+        'incidents',
+        'homes',
+        'joinRequests',
+        'contacts',
+        'checkIns',
+        'keyHolders',
+        'phones',
+        'sosSessions',
+    ]),
     ...under(`${DEVICE}/`, ['passwords', 'accessEvents', 'vehicle', 'tracks', 'trips', 'engineCommands']),
     ...under(`${USER}/sosSessions/one/`, ['trail', 'evidence']),
 ];
 const SERVER_ONLY = [
     'vaults/ada',
     'vaults/ada/devices/door/pinTables/guests',
-    ...under('vaults/ada/', ['devices', 'openIncidents', 'outages', 'receipts', 'sosSenders']),
+    ...under('vaults/ada/', ['devices', 'household', 'openIncidents', 'outages', 'receipts', 'sosSenders']),
     ...under('', [
         'announcements',
         'deviceKeys',
@@ -93,6 +103,7 @@ test('only the owner writes their preferences', async () => {
             displayName: 'Ọláṣùbọ̀mí',
             theme: 'dark',
             outageWaitHours: 6,
+            language: 'yo',
             notificationDefaults: { ...channels, sms: true },
         },
         [DEVICE]: { name: 'ọ'.repeat(60), place: 'Yard', channels: { ...channels, push: false } },
@@ -117,6 +128,8 @@ test('an owner cannot take a role or plan, change identity, write device state o
         [USER]: [
             { role: 'admin' },
             { plan: 'paid' },
+            { memberships: { bola: { ownerId: 'bola', role: 'family' } } },
+            { language: 'xx' },
             { phone: '+2348030000009' },
             { hasSafetyPin: false },
             { endsByPinOnly: false },
@@ -128,6 +141,8 @@ test('an owner cannot take a role or plan, change identity, write device state o
         ],
         [DEVICE]: [
             { ownerId: 'bola' },
+            { homeId: 'bola' },
+            { shownTo: 'everybody' },
             { online: true },
             { lock: { bolt: 'locked', doubts: [] } },
             { camera: { remoteUrl: 'https://cam.example' } },

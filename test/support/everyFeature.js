@@ -68,6 +68,9 @@ export async function exerciseEveryFeature(owner, { now, mediaStore }) {
     await owner.call('incidents.markSeen', { incidentId: episodeId(detector.id, 1), round: 1, dismissed: false });
     await owner.call('detectors.setSensitivity', { deviceId: detector.id, sensitivity: 'high' });
 
+    const invitation = { homeId: owner.uid, name: 'Ngozi', phone: newNumber(), role: 'family' };
+    await owner.call('homes.invite', { ...invitation, pin: SAFETY_PIN });
+
     const lock = await addLockWithGuest(owner, now());
     const expected = { days: [1], byMin: 960, windowMin: 360 };
     await owner.call('locks.saveKeyHolder', {

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { newNumber } from './numbers.js';
 import { transact } from '../../functions/services/transact.js';
 import { describeEntry } from '../../functions/shared/events/index.js';
 import { userPath } from '../../functions/shared/paths.js';
+
+export const HOUSEHOLD_PIN = '2580';
 
 /** An account's Activity, oldest first, each entry with the words that the app would give it. */
 export async function activityOf(world, uid, deviceId) {
@@ -25,9 +28,9 @@ export async function newHousehold(world, registration = { pushToken: randomUUID
             );
         const incident = async () =>
             world.read(userPath(owner.uid, 'incidents', (await device.read()).detector.incidentId));
-        async function see({ dismissed = false } = {}) {
+        async function see({ dismissed = false, by = owner } = {}) {
             const { id: incidentId, round } = await incident();
-            await owner.call('incidents.markSeen', { incidentId, round, dismissed });
+            await by.call('incidents.markSeen', { incidentId, round, dismissed });
         }
         return {
             ...device,
@@ -38,8 +41,44 @@ export async function newHousehold(world, registration = { pushToken: randomUUID
         };
     }
 
+    let hasPin = false;
+    async function setPin() {
+        if (!hasPin) await owner.call('account.setSafetyPin', { pin: HOUSEHOLD_PIN });
+        hasPin = true;
+    }
+
+    /** Invites a new person, who has a safety PIN and can then `accept`. */
+    async function invite(role, { name = 'Ngozi', homeId = owner.uid } = {}) {
+        const [person] = await Promise.all([newHousehold(world), setPin()]);
+        const { phone } = person;
+        await Promise.all([
+            person.setPin(),
+            owner.call('homes.invite', { homeId, name, phone, role, pin: HOUSEHOLD_PIN }),
+        ]);
+        const [{ id: invitationId }] = await world.list('invitations', { where: [['phone', '==', phone]] });
+        return { ...person, invitationId, accept: () => person.call('homes.accept', { invitationId }) };
+    }
+
+    /** A new member. What was sent about their joining is taken out, so that a test sees only what it caused. */
+    async function addMember(role, options) {
+        const member = await invite(role, options);
+        await member.accept();
+        const isAboutJoining = ({ to, data }) =>
+            to === member.phone || (to === owner.phone && data?.type === 'memberJoined');
+        for (const { sent } of [world.sms, world.push])
+            sent.splice(0, Infinity, ...sent.filter((one) => !isAboutJoining(one)));
+        return member;
+    }
+
+    async function addNeighbour(fields) {
+        const neighbour = { homeId: owner.uid, id: randomUUID(), name: 'Ada', phone: newNumber(), ...fields };
+        await owner.call('homes.saveNeighbour', neighbour);
+        return { ...neighbour, texts: () => world.sms.to(neighbour.phone).map(({ body }) => body) };
+    }
+
     return {
         ...owner,
+        ...{ setPin, invite, addMember, addNeighbour },
         addDevice,
         pushes: () => world.push.to(owner.phone),
         texts: () => world.sms.to(owner.phone).map(({ body }) => body),

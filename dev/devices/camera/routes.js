@@ -20,7 +20,17 @@ const sceneIn = (camera, view, second) => camera.sceneAt(view, (second + 1) * SE
 
 const only = (allowed, status) => (request, response, next) =>
     allowed(request) ? next() : response.sendStatus(status);
-const needs = (capability) => only(({ camera }) => supports(camera, capability), 404);
+// A viewer's token opens the live picture and nothing else.
+const needs = (capability) => [
+    only(({ camera }) => supports(camera, capability), 404),
+    only(({ isViewer }) => !isViewer, 403),
+];
+
+function checkToken(request, response, next) {
+    const { camera, params } = request;
+    request.isViewer = camera.accepts(params.token, 'viewer');
+    return request.isViewer || camera.accepts(params.token, 'phone') ? next() : response.sendStatus(401);
+}
 
 /** A frozen camera goes on offering its last seconds, as one does whose encoder has hung. */
 const playlist = (camera) => playlistOf(camera.filmingSince, camera.frozenAt ?? Date.now());
@@ -47,7 +57,7 @@ const viewRoutes = Router({ mergeParams: true })
         response.type('mp4').end(fragmentOf(sceneIn(camera, params.view, second), second, firstSecond));
     })
     .get('/snapshot.jpg', (request, response) => {
-        const at = whole.default(Date.now()).parse(request.query.at);
+        const at = request.isViewer ? Date.now() : whole.default(Date.now()).parse(request.query.at);
         sendFile(request, response, 'jpg', stillOf(request.camera.sceneAt(request.params.view, at)));
     })
     .get('/recordings', needs('localRecord'), ({ camera, query }, response) =>
@@ -65,7 +75,7 @@ const command = (obey) => (request, response) => {
 };
 
 const tokenRoutes = Router({ mergeParams: true })
-    .use(only(({ camera, params }) => camera.accepts(params.token), 401))
+    .use(checkToken)
     .use(({ camera, params }, _response, next) => {
         camera.served.address = `${params.address} address`;
         next();

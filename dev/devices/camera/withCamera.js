@@ -30,10 +30,10 @@ export const withCamera = (Device) =>
             return createHmac('sha256', this.cameraKey.key).update(text).digest('hex');
         }
 
-        accepts(token) {
+        accepts(token, holder) {
             const [, expiresAt, signature] = /^(\d{1,15})-([0-9a-f]{64})$/.exec(token) ?? [];
             if (!signature || Number(expiresAt) <= Date.now()) return false;
-            return timingSafeEqual(Buffer.from(signature), Buffer.from(this.sign(`phone:${expiresAt}`)));
+            return timingSafeEqual(Buffer.from(signature), Buffer.from(this.sign(`${holder}:${expiresAt}`)));
         }
 
         sceneAt(view, at) {

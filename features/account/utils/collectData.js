@@ -5,6 +5,8 @@ export const OWNER_COLLECTIONS = {
     devices: ['passwords', 'accessEvents', 'vehicle', 'tracks', 'trips', 'engineCommands'],
     activity: [],
     incidents: [],
+    homes: [],
+    joinRequests: [],
     contacts: [],
     checkIns: [],
     keyHolders: [],

@@ -1,6 +1,6 @@
 import { connectionStatus, deviceRoute } from './describe.js';
 import { DEVICE_KINDS, isBatteryLow, isClaimedElsewhere } from '../../../functions/shared/devices.js';
-import { areaOf, cutBy } from '../../../functions/shared/outages.js';
+import { areaOf, byOutageTag, cutBy } from '../../../functions/shared/outages.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { KIND_LOOKS } from '../constants.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../slice.js';
@@ -56,16 +56,13 @@ const checkDevice = (device) =>
         },
     });
 
-export const isSilentAtHome = (device) =>
-    areaOf(device) === 'home' &&
-    hasHeartbeat(device) &&
-    !device.online &&
-    Boolean(device.lastSeenAt) &&
-    !isClaimedElsewhere(device);
+export const isSilent = (device) => hasHeartbeat(device) && !device.online && Boolean(device.lastSeenAt);
 
-/** Groups the silent devices of the home by the cut that took them. */
+/** Groups the silent devices of one home by the cut that took them. */
 function cutsAmong(devices) {
-    const silent = devices.filter((device) => isSilentAtHome(device) && device.detector?.status !== 'alarm');
+    const silent = devices.filter(
+        (device) => areaOf(device) === 'home' && isSilent(device) && device.detector?.status !== 'alarm',
+    );
     const cuts = [];
     for (const device of silent.sort((one, other) => one.lastSeenAt - other.lastSeenAt)) {
         if (cuts.length > 0 && device.lastSeenAt <= cutBy(cuts.at(-1))) cuts.at(-1).push(device);
@@ -93,6 +90,8 @@ function powerCutConcern(devices, now) {
 /** What can be wrong with a device of any kind, and with several at once. */
 export function deviceConcerns(state, now) {
     if (!selectDevicesUpdatedAt(state)) return null;
-    const cuts = cutsAmong(selectDevices(state)).filter((devices) => devices.length > 1);
+    const cuts = Object.values(byOutageTag(selectDevices(state)))
+        .flatMap(cutsAmong)
+        .filter((devices) => devices.length > 1);
     return [...cuts.map((devices) => powerCutConcern(devices, now)), ...selectDevices(state).flatMap(checkDevice)];
 }

@@ -10,6 +10,7 @@ import { idSchema } from '../../shared/fields.js';
 import { userPath } from '../../shared/paths.js';
 import { callFamilies } from '../devices/families.js';
 import { removeDevice } from '../devices/remove.js';
+import { closeHousehold } from '../homes/members.js';
 import { listPhones, removePhones } from '../phones/records.js';
 import { refuseWhileWatched } from '../sos/underway.js';
 
@@ -26,6 +27,7 @@ async function risksOf(tx, device) {
 /** One commit shuts out every phone and device. `erasure.js` then deletes the rest. */
 async function closeAccount(tx, { uid, vault }, devices) {
     await Promise.all(devices.map((device) => removeDevice(tx, device)));
+    await closeHousehold(tx, uid);
     await removePhones(tx, uid, await listPhones(tx, uid));
     tx.delete(userPath(uid));
     tx.delete(codePath(vault.phone));

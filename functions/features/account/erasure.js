@@ -7,7 +7,7 @@ import { EVIDENCE_TASK } from '../sos/session/retention.js';
 export const ERASE_TASK = 'account.erase';
 
 /** The top-level collections whose documents name their account in `ownerId`. Links go first, as anyone can open one. */
-const OWNED_COLLECTIONS = ['shareLinks', 'jobs', 'pairings', 'pushTokens'];
+const OWNED_COLLECTIONS = ['shareLinks', 'jobs', 'invitations', 'pairings', 'pushTokens'];
 const BATCH = 200;
 // A change or an upload that was under way when the account closed has landed by then.
 const SECOND_PASS_MS = HOUR_MS;

@@ -6,13 +6,17 @@ import { Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
 import { CAMERA_KINDS, TOKEN_LIFE_MS } from '../../shared/cameras.js';
 import { idSchema } from '../../shared/fields.js';
+import { may } from '../../shared/homes.js';
 import { ownDevice } from '../devices/records.js';
 
-/** The key with which a camera checks tokens by itself. It is derived, so it is stored nowhere on the server. */
-export const keyOf = (device) => ({
-    id: keyedHash('cameraKeyId', device.id).slice(0, 16),
-    key: keyedHash('cameraKey', device.id),
-});
+/**
+ * The key with which a camera checks tokens by itself. It is derived, so it is stored nowhere on the server. Each time
+ * that somebody loses access the camera is given the key of a new `version`, which voids every token made before.
+ */
+export function keyOf({ id }, version = 0) {
+    const subject = version === 0 ? [id] : [id, version];
+    return { id: keyedHash('cameraKeyId', ...subject).slice(0, 16), key: keyedHash('cameraKey', ...subject) };
+}
 
 /** Where the camera is, a token for it, and the proof of the `challenge` that only it can give at each address. */
 export const openCamera = {
@@ -24,8 +28,10 @@ export const openCamera = {
         if (!ready) throw new Refusal('cameraNotReady', 'The camera has not finished setting up. Check that it is on.');
 
         const expiresAt = tx.now + TOKEN_LIFE_MS;
-        const sign = (text) => createHmac('sha256', keyOf(device).key).update(text).digest('hex');
-        const token = `${expiresAt}-${sign(`phone:${expiresAt}`)}`;
+        const sign = (text) =>
+            createHmac('sha256', keyOf(device, device.camera.heldKey).key).update(text).digest('hex');
+        const holder = may(caller.role, 'control') ? 'phone' : 'viewer';
+        const token = `${expiresAt}-${sign(`${holder}:${expiresAt}`)}`;
         const proofs = { local: sign(`local:${challenge}`), remote: sign(`remote:${challenge}`) };
         return { localUrl, remoteUrl, expiresAt, token, proofs };
     },

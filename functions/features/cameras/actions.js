@@ -6,6 +6,7 @@ import { supports } from '../../shared/devices.js';
 import { idSchema } from '../../shared/fields.js';
 import { ownDevice, updateDevice, updatePart } from '../devices/records.js';
 import { askDevice } from '../devices/requests.js';
+import { reshare, sharingOf } from '../homes/sharing.js';
 
 export const configure = {
     schema: cameraSettingsSchema.extend({ deviceId: idSchema }),
@@ -25,6 +26,8 @@ export const linkTracker = {
             trackerId && ownDevice(tx, caller, trackerId, ['tracker']),
         ]);
         updatePart(tx, dashCam, 'camera', { trackerId });
-        if (tracker) updateDevice(tx, tracker, { dashCamId: deviceId });
+        if (!tracker) return;
+        updateDevice(tx, tracker, { dashCamId: deviceId });
+        await reshare(tx, dashCam, sharingOf(tracker));
     },
 };

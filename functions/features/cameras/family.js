@@ -7,6 +7,9 @@ import { nextRevision } from '../devices/requests.js';
 
 const UNHEARD_CAMERA = {
     ready: false,
+    // The versions of the key that it holds and should hold, which format 1 lacks, and the revision that offers it.
+    heldKey: 0,
+    wantedKey: 0,
     keyRev: null,
     localUrl: null,
     remoteUrl: null,
@@ -24,10 +27,19 @@ const stateSchema = cameraSettingsSchema.extend({
 function onReport(tx, device, { fresh, state }) {
     if (!fresh || !state.camera) return;
     const { keyId, ...reported } = state.camera;
-    const hasKey = keyId === keyOf(device).id;
-    const keyRev = hasKey ? null : (device.camera.keyRev ?? nextRevision(tx, device));
-    const ready = hasKey && Boolean(reported.localUrl ?? reported.remoteUrl);
-    updatePart(tx, device, 'camera', { ...reported, keyRev, ready });
+    const { wantedKey = 0, heldKey: lastHeld = 0 } = device.camera;
+    const versions = Array.from({ length: wantedKey - lastHeld + 1 }, (_, index) => lastHeld + index);
+    const heldKey = versions.find((version) => keyId === keyOf(device, version).id);
+    const keyRev = heldKey === wantedKey ? null : (device.camera.keyRev ?? nextRevision(tx, device));
+    const ready = heldKey !== undefined && Boolean(reported.localUrl ?? reported.remoteUrl);
+    updatePart(tx, device, 'camera', { ...reported, heldKey: heldKey ?? lastHeld, keyRev, ready });
+}
+
+/** The rest of the household keeps using the old key until the camera says that it has the new one. */
+function replaceKey(tx, device) {
+    if (device.recorder) return;
+    const wantedKey = (device.camera.wantedKey ?? 0) + 1;
+    updatePart(tx, device, 'camera', { wantedKey, keyRev: nextRevision(tx, device) });
 }
 
 export const cameraFamily = {
@@ -35,7 +47,10 @@ export const cameraFamily = {
     stateFields: { camera: stateSchema.optional() },
     onClaim: (tx, device) => updateDevice(tx, device, { camera: UNHEARD_CAMERA }),
     onReport,
+    onAccessLost: replaceKey,
     // Not an `askDevice` request, since the owner's phone can read those.
     desired: (_tx, device) =>
-        device.camera.keyRev ? [{ item: 'cameraKey', rev: device.camera.keyRev, value: keyOf(device) }] : [],
+        device.camera.keyRev
+            ? [{ item: 'cameraKey', rev: device.camera.keyRev, value: keyOf(device, device.camera.wantedKey) }]
+            : [],
 };

@@ -15,7 +15,7 @@ const fieldsOf = (recorder) => ({
 
 /** The server only keeps these addresses for the owner's phones. It never calls them, and is never called by them. */
 export const addRecorder = {
-    schema: detailsSchema.extend({ recorder: recorderSchema }),
+    schema: detailsSchema.extend({ recorder: recorderSchema, homeId: idSchema.optional() }),
     async run(tx, { recorder, ...details }, caller) {
         const nobodysSecret = keyedHash('noSecret', newId());
         const traits = { ownerId: caller.uid, kind: 'camera', model: 'MediaMTX', heartbeatSec: null };

@@ -4,6 +4,7 @@ import { updateDevice } from './records.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
+import { homeIdOf, shownToOf } from '../../shared/homes.js';
 import { devicePath, userPath } from '../../shared/paths.js';
 
 const MAX_DEVICES = 200;
@@ -14,6 +15,7 @@ const MAX_DEVICES = 200;
  *
  * - the `traits`: `ownerId`, `kind`, `model`, `name`, `place`, `capabilities` and `heartbeatSec`
  * - `id`, `addedAt`, `online`, `lastSeenAt` and `batteryPct`
+ * - `homeId`, which is the first home unless the traits give one, and who it is `shownTo` there
  * - `lastReport`: the `{ boot, seq }` of its newest report
  * - `channels`: how its owner hears of it
  * - `requests`, and their latest revision `rev`: see `requests.js`
@@ -29,6 +31,8 @@ export async function addDevice(tx, secretHash, traits) {
     const device = {
         ...traits,
         id: newId(),
+        homeId: homeIdOf(traits),
+        shownTo: shownToOf(traits),
         addedAt: tx.now,
         online: false,
         lastSeenAt: null,

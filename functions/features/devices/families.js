@@ -13,6 +13,7 @@
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge
  * - `onVehicleChange(tx, device, vehicle)`: a tracker's rules have run, so an engine command may be ready to carry
  * - `onSilence(tx, device)`: it has missed its heartbeats
+ * - `onAccessLost(tx, device)`: a member who could see it no longer may, so it must stop trusting what they were given
  * - `onAlertDismissed(tx, device)`, `onChecked(tx, device)`: somebody dismissed, or ended, an incident that it raised
  * - `onReset(tx, device)`: its owner has added it again after a factory reset, so it holds nothing that it was sent
  * - `removalRisks(tx, device)`: names what might go on working if it were removed now. It changes nothing

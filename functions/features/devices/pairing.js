@@ -9,8 +9,9 @@ import { deviceVaultPath, vaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
 import { claimSchema, DEVICE_KINDS, pairingCodeSchema } from '../../shared/devices.js';
-import { timeSchema } from '../../shared/fields.js';
+import { idSchema, timeSchema } from '../../shared/fields.js';
 import { MINUTE_MS } from '../../shared/time.js';
+import { reshare } from '../homes/sharing.js';
 import { emit } from '../notifications/emit.js';
 
 const WRONG_CODES = {
@@ -31,7 +32,8 @@ export const pairingPath = (codeHash) => `pairings/${codeHash}`;
 
 function unclaimable(pairing) {
     if (pairing) {
-        const message = 'This device belongs to another account. Reset it to factory settings, then try again.';
+        const message =
+            'This device is already in somebody’s home. If you share that home, ask its owner for an invitation.';
         return new Refusal('alreadyOwned', message, { status: 'already-exists' });
     }
     const message = 'No device is waiting with that code. Check the label, and that the device is on and connected.';
@@ -97,9 +99,9 @@ export const lookUp = {
 
 /** With a `kind`, a device of any other kind is refused. A repeat gives the same entry, and changes nothing. */
 export const claim = {
-    schema: claimSchema.extend({ kind: z.enum(Object.keys(DEVICE_KINDS)).optional() }),
+    schema: claimSchema.extend({ kind: z.enum(Object.keys(DEVICE_KINDS)).optional(), homeId: idSchema.optional() }),
     repeatable: true,
-    async run(tx, { pairingCode, kind, name, place }, { uid }) {
+    async run(tx, { pairingCode, kind, name, place, homeId }, { uid }) {
         const codeHash = hashCode(pairingCode);
         const [countWrongCode, announcement, pairing, earlier] = await Promise.all([
             openAllowance(tx, WRONG_CODES, uid),
@@ -121,7 +123,8 @@ export const claim = {
         const restored = earlier?.kind === traits.kind;
         const device = restored
             ? await restoreDevice(tx, earlier, secretHash, { ...traits, name, place })
-            : await addDevice(tx, secretHash, { ...traits, ownerId: uid, name, place });
+            : await addDevice(tx, secretHash, { ...traits, ownerId: uid, homeId, name, place });
+        if (homeId) await reshare(tx, device, { homeId });
         const claimed = { deviceId: device.id, kind: device.kind };
         tx.delete(announcementPath(codeHash));
         tx.set(pairingPath(codeHash), { ...claimed, ownerId: uid });

@@ -1,14 +1,19 @@
 import { Refusal } from '../../services/refusal.js';
+import { homeIdOf, maySee } from '../../shared/homes.js';
 import { devicePath } from '../../shared/paths.js';
 
 /** Null once it has been removed, which every task must expect. */
 export const findDevice = (tx, { ownerId, deviceId }) => tx.get(devicePath({ ownerId, id: deviceId }));
 
-/** The caller's own device, of one of `kinds` where they are given. */
-export async function ownDevice(tx, caller, deviceId, kinds) {
-    const device = await findDevice(tx, { ownerId: caller.uid, deviceId });
-    if (device && (!kinds || kinds.includes(device.kind))) return device;
-    throw new Refusal('noSuchDevice', 'That device is not on your account.', { status: 'not-found' });
+export const noSuchDevice = () =>
+    new Refusal('noSuchDevice', 'That device is not on your account.', { status: 'not-found' });
+
+/** A device that the caller owns, or is shown in the home that the guard let them into, of one of `kinds` if given. */
+export async function ownDevice(tx, { uid, ownerId, home, role }, deviceId, kinds) {
+    const device = await findDevice(tx, { ownerId, deviceId });
+    const isTheirs = device && (ownerId === uid || (homeIdOf(device) === home.id && maySee(role, device)));
+    if (isTheirs && (!kinds || kinds.includes(device.kind))) return device;
+    throw noSuchDevice();
 }
 
 export const updateDevice = (tx, device, fields) => tx.update(devicePath(device), fields);

@@ -28,7 +28,7 @@ async function makeAddress(tx, { uid, callId }, hardware) {
 }
 
 export const addOwnDevice = {
-    schema: ownDeviceSchema,
+    schema: ownDeviceSchema.and(z.object({ homeId: idSchema.optional() })),
     repeatable: true,
     async run(tx, { uniqueId, ...details }, caller) {
         const { address, secretHash, issued } = await makeAddress(tx, caller, details.hardware);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { adoptAlarmById } from './format1.js';
-import { applySeen } from './ladder.js';
+import { applySeen, changePerson } from './ladder.js';
 import { advance, end, withEvent } from './lifecycle.js';
 import { Refusal } from '../../services/refusal.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
@@ -10,7 +10,7 @@ import { callFamilies } from '../devices/families.js';
 import { findDevice } from '../devices/records.js';
 import { emit } from '../notifications/emit.js';
 
-async function ownIncident(tx, { uid: ownerId }, id) {
+async function ownIncident(tx, { ownerId }, id) {
     const incident = (await tx.get(incidentPath({ ownerId, id }))) ?? (await adoptAlarmById(tx, { ownerId, id }));
     if (incident) return incident;
     throw new Refusal('noSuchIncident', 'That alarm is not on your account.', { status: 'not-found' });
@@ -26,6 +26,19 @@ const markSeen = {
         const dismissesAlert = dismissed && incident.status === 'active' && round >= incident.round;
         const device = dismissesAlert && (await findDevice(tx, incident));
         if (device) await callFamilies(tx, device, 'onAlertDismissed');
+    },
+};
+
+/** Tells the others that the caller is on the way there, or no longer is. It counts as seeing the alarm. */
+const setGoing = {
+    schema: z.object({ incidentId: idSchema, going: z.boolean() }),
+    async run(tx, { incidentId, going }, caller) {
+        const incident = await ownIncident(tx, caller, incidentId);
+        const seen = applySeen(incident, { personId: caller.uid, round: incident.round }, tx.now);
+        await advance(
+            tx,
+            changePerson(seen, caller.uid, ({ goingAt }) => ({ goingAt: going ? (goingAt ?? tx.now) : null })),
+        );
     },
 };
 
@@ -46,10 +59,14 @@ const markChecked = {
             }
         }
         const seen = applySeen(incident, { personId: caller.uid, round: incident.round }, tx.now);
-        const event = await emit(tx, device, 'markedChecked', { incidentId, personId: caller.uid });
+        const event = await emit(tx, device, 'markedChecked', { incidentId }, { by: caller.by });
         await end(tx, withEvent(seen, event), { ending: 'checked', endedBy: caller.uid });
         await callFamilies(tx, device, 'onChecked');
     },
 };
 
-export const incidentActions = { 'incidents.markSeen': markSeen, 'incidents.markChecked': markChecked };
+export const incidentActions = {
+    'incidents.markSeen': markSeen,
+    'incidents.markChecked': markChecked,
+    'incidents.setGoing': setGoing,
+};

@@ -1,39 +1,45 @@
 /** The ladder's pushes and texts. Each is worded from the incident as it stands at that try. */
 import { applyUnheard, changePerson, isAnswered, newPerson } from './ladder.js';
-import { advance, ALERT_MESSAGE, findOpen, loadContext } from './lifecycle.js';
+import { advance, ALERT_MESSAGE, findOpen, isToBeSent, loadContext } from './lifecycle.js';
+import { homeName, ownerEntry } from '../../shared/homes.js';
 import { incidentNotice, incidentPath, neighbourNotice, personIn } from '../../shared/incidents.js';
 import { pushMessageOf } from '../../shared/notices.js';
 import { userPath } from '../../shared/paths.js';
 import { findDevice } from '../devices/records.js';
+import { homeOf } from '../homes/records.js';
 import { emit } from '../notifications/emit.js';
 import { onePartText } from '../notifications/onePartText.js';
 
 const WORST_FIRST = ['dropped', 'retrying', 'failed', 'notSetUp', 'unknown', 'muted', 'sent'];
 
 /** A later ring or text replaces one that is still being tried, and so does the all-clear. */
-function isStillOwed(incident, listed, { step, number }) {
-    const person = personIn(incident, listed.id);
+function isStillOwed(incident, person, { step, number }) {
     const [ended, answered] = [incident.status === 'ended', isAnswered(incident, person)];
     if (step === 'ring') return number === person.rings && !answered && !ended;
     if (step !== 'text') return true;
-    return number === person.texts && (listed.textAtOnce || !answered) && !(ended && person.owedAllClear);
+    return number === person.texts && (person.textAtOnce || !answered) && !(ended && person.owedAllClear);
+}
+
+async function textForNeighbour(tx, incident, { language }) {
+    const [user, home] = await Promise.all([tx.peek(userPath(incident.ownerId)), homeOf(tx, incident)]);
+    if (!user) return null;
+    const owner = ownerEntry(user);
+    const facts = { incident, owner, language, homeName: homeName({ ...home, people: [owner] }, { shared: true }) };
+    return { body: onePartText(facts, (short) => neighbourNotice(short, tx.now)) };
 }
 
 async function compose(tx, { ownerId, about }, recipient) {
     const stored = await tx.get(incidentPath({ ownerId, id: about.incidentId }));
     if (!stored) return null;
     const { incident, audience } = await loadContext(tx, stored);
-    const listed = audience.find(({ id }) => id === recipient.personId);
-    if (!listed || !isStillOwed(incident, listed, recipient)) return null;
+    const person = personIn(incident, recipient.personId);
+    if (!isToBeSent(incident, audience, recipient) || !isStillOwed(incident, person, recipient)) return null;
     // Nobody may read "All clear" while the same device has a newer incident open.
     if (incident.status === 'ended' && (await findOpen(tx, incident))) return null;
 
-    if (recipient.channel === 'push') return pushMessageOf(incidentNotice(incident, listed.id, tx.now));
-    if (listed.hasApp) return { body: onePartText(incident, (short) => incidentNotice(short, listed.id, tx.now)) };
-    const user = listed.phone && (await tx.get(userPath(ownerId)));
-    if (!user) return null;
-    const facts = { incident, owner: { name: user.displayName, phone: user.phone } };
-    return { body: onePartText(facts, (short) => neighbourNotice(short.incident, short.owner, tx.now)) };
+    if (recipient.channel === 'push') return pushMessageOf(incidentNotice(incident, person.id, tx.now));
+    if (person.hasApp) return { body: onePartText(incident, (short) => incidentNotice(short, person.id, tx.now)) };
+    return textForNeighbour(tx, incident, person);
 }
 
 /** A person's record keeps the first message of each step that may have reached them, or else the latest failure. */
@@ -45,20 +51,20 @@ function noteOutcome(incident, { personId, step }, outcome, now) {
     });
 }
 
-/** The owner hears once whether the neighbour's text went. */
-async function reportNeighbourText(tx, incident, { personId, number, phone }, outcome) {
+/** Activity notes a neighbour's first text, and the household is warned if it could not be sent. */
+async function reportNeighbourText(tx, incident, { personId, number }, outcome) {
     const device = number === 1 && (await findDevice(tx, incident));
     if (!device) return;
-    const data = { incidentId: incident.id, name: phone && personIn(incident, personId).name };
+    const data = { incidentId: incident.id, name: personIn(incident, personId).name };
     if (outcome === 'sent') await emit(tx, device, 'neighbourTexted', data);
-    else if (!phone || ['failed', 'notSetUp'].includes(outcome)) await emit(tx, device, 'neighbourNotTexted', data);
+    else if (['failed', 'notSetUp'].includes(outcome)) await emit(tx, device, 'neighbourNotTexted', data);
 }
 
 /** An all-clear that a newer incident held back becomes that incident's to give. */
 async function handOverAllClear(tx, incident, recipient) {
     const [{ audience }, newer] = await Promise.all([loadContext(tx, incident), findOpen(tx, incident)]);
-    const listed = audience.find(({ id, hasApp, phone }) => id === recipient.personId && (hasApp || phone));
-    if (!listed) return;
+    if (!isToBeSent(incident, audience, recipient) || !(await tx.peek(userPath(incident.ownerId)))) return;
+    const listed = personIn(incident, recipient.personId);
     const { ownerId, id: incidentId } = incident;
     // The newer one has ended in the meantime.
     if (!newer) return tx.send(ALERT_MESSAGE, { ownerId, about: { incidentId }, to: [recipient] });
@@ -78,7 +84,7 @@ async function onOutcomes(tx, { ownerId, about }, outcomes) {
         if (step === 'text' && !recipient.uid) await reportNeighbourText(tx, incident, recipient, outcome);
         if (step === 'allClearText' && outcome === 'dropped') await handOverAllClear(tx, incident, recipient);
     }
-    await advance(tx, incident);
+    await advance(tx, incident, { withToggles: true });
 }
 
 export const alertMessage = { compose, onOutcomes };

@@ -19,13 +19,17 @@ const MOST_RINGS_WITH_REPEATS = 12;
 const MOST_ALARM_TEXTS = 2;
 
 /** One entry of an incident's `people`, made from what `peopleToTell` gives. */
-export const newPerson = ({ id, name, hasApp }) => ({
+export const newPerson = ({ id, name, phone, hasApp, language = null, textAtOnce = false }) => ({
     id,
     name,
+    phone,
     hasApp,
-    // The last round that this person saw, and when.
+    language,
+    textAtOnce,
+    // The last round that this person saw, when that was, and when they said that they were going there.
     seenRound: 0,
     seenAt: null,
+    goingAt: null,
     // How often they have been rung in all, when last, and how many rings of this round remain.
     rings: 0,
     rungAt: null,
@@ -59,18 +63,24 @@ export const isAnswered = (incident, person) =>
 
 const NOTHING_DUE = { ringsLeft: 0, textAt: null, textStands: false };
 
-function joinRound(person, listed, now) {
+function joinRound(person, now) {
     const needsText = person.texts < MOST_ALARM_TEXTS && !person.textStands;
     // An earlier deadline stands, so that an alarm which comes and goes cannot keep putting the text off.
-    const textAt = needsText ? (person.textAt ?? now + textWaitMs(listed)) : null;
+    const textAt = needsText ? (person.textAt ?? now + textWaitMs(person)) : null;
     return { ringsLeft: person.hasApp ? RINGS_IN_A_ROUND : 0, textAt };
+}
+
+/** A member's SMS toggle is read only after their first push has gone, and then brings their text forward. */
+function refresh(person, { name, phone, language = null, textAtOnce = person.textAtOnce }, now) {
+    const textAt = textAtOnce && person.textAt !== null ? now : person.textAt;
+    return { ...person, name, phone, language, textAtOnce, textAt };
 }
 
 /** Somebody who is no longer to be told stays on the list only if they were told. */
 function followAudience(incident, audience, now) {
     const known = incident.people.flatMap((person) => {
         const listed = audience.find(({ id }) => id === person.id);
-        if (listed) return { ...person, name: listed.name ?? person.name };
+        if (listed) return refresh(person, listed, now);
         return person.rings + person.texts > 0 || person.owedAllClear ? { ...person, ...NOTHING_DUE } : [];
     });
     const added = audience
@@ -78,7 +88,7 @@ function followAudience(incident, audience, now) {
         .map((listed) => {
             const person = newPerson(listed);
             return incident.round > 0 && !isAnswered(incident, person)
-                ? { ...person, ...joinRound(person, listed, now) }
+                ? { ...person, ...joinRound(person, now) }
                 : person;
         });
     return { ...incident, people: [...known, ...added] };
@@ -95,7 +105,7 @@ function beginRound(incident, audience, now) {
     const next = { ...incident, round: incident.round + 1, roundAt: now, needsRound: false };
     return changePeople(next, (person) => {
         const listed = audience.find(({ id }) => id === person.id);
-        return listed && joinRound(person, listed, now);
+        return listed && joinRound(person, now);
     });
 }
 

@@ -9,14 +9,16 @@ import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
 import { EVENT_TYPES } from '../../shared/events/index.js';
 import { LATEST_TIME } from '../../shared/fields.js';
-import { incidentPath } from '../../shared/incidents.js';
+import { incidentPath, personIn } from '../../shared/incidents.js';
 import { ACTIVITY_KEPT_MS } from '../../shared/retention.js';
 import { findDevice } from '../devices/records.js';
+import { homeFieldsOf, homeOf } from '../homes/records.js';
 import { saveEntry } from '../notifications/activity.js';
 import { addressOf, peopleToTell } from '../notifications/audience.js';
 
 export const ALERT_MESSAGE = 'incidents.alert';
 export const DUE_TASK = 'incidents.due';
+export const REVIEW_TASK = 'incidents.review';
 
 const STEP_CHANNELS = { ring: 'push', text: 'sms', allClearPush: 'push', allClearText: 'sms' };
 const MOST_EVENTS = 40;
@@ -30,6 +32,13 @@ export const newIncident = ({ ownerId, kind, subjectId }, id, { at, deviceId, de
     // The device that raised it, and its `{ kind, name, place }` as last known.
     deviceId,
     device,
+    // What `homeFieldsOf` gives for that device, the home's address and who to call there, and who may read this.
+    homeId: ownerId,
+    home: null,
+    shownTo: 'owner',
+    address: '',
+    contact: null,
+    readerIds: [],
     // "active" while the alarm is on, "cleared" while it may still return, and then "ended".
     status: 'active',
     startedAt: at,
@@ -68,20 +77,37 @@ export async function markOpen(tx, incident, id) {
     tx.set(openIncidentsPath(incident), Object.keys(open).length > 0 ? open : null);
 }
 
-/** Gives the incident under its device's present name, and the people who are to be told of it at this moment. */
-export async function loadContext(tx, incident) {
-    const device = await findDevice(tx, incident);
-    const renamed = device && { device: { kind: device.kind, name: device.name, place: device.place } };
-    const alreadyTexted = incident.people.filter(({ owedAllClear }) => owedAllClear).map(({ id }) => id);
-    const audience = await peopleToTell(tx, { ownerId: incident.ownerId, device, alreadyTexted });
-    return { incident: { ...incident, ...renamed }, audience };
+/**
+ * Gives the incident under its device's present name and home, and the `audience` that is to be told of it at this
+ * moment. `withToggles` also reads each member's channel choices, which costs a trip.
+ */
+export async function loadContext(tx, incident, { withToggles = false } = {}) {
+    const { ownerId, homeId, shownTo } = incident;
+    const device = (await findDevice(tx, incident)) ?? { ...incident.device, ownerId, homeId, shownTo };
+    const [audience, homeFields, { address, contact }] = await Promise.all([
+        peopleToTell(tx, { ownerId, device, quick: !withToggles }),
+        homeFieldsOf(tx, device),
+        homeOf(tx, device),
+    ]);
+    const readerIds = audience.filter(({ hasApp }) => hasApp).map(({ id }) => id);
+    const { kind, name, place } = device;
+    return {
+        incident: { ...incident, ...homeFields, device: { kind, name, place }, address, contact, readerIds },
+        audience,
+    };
+}
+
+/** A neighbour who was taken off the list still gets their all-clear. A member who has left gets nothing more. */
+export function isToBeSent(incident, audience, { personId, step }) {
+    return (
+        audience.some(({ id }) => id === personId) || (step === 'allClearText' && !personIn(incident, personId).hasApp)
+    );
 }
 
 function sendSteps(tx, incident, audience, steps) {
-    const to = steps.flatMap((step) => {
-        const listed = audience.find(({ id }) => id === step.personId);
-        return listed ? { ...step, ...addressOf(listed, STEP_CHANNELS[step.step]) } : [];
-    });
+    const to = steps
+        .filter((step) => isToBeSent(incident, audience, step))
+        .map((step) => ({ ...step, ...addressOf(personIn(incident, step.personId), STEP_CHANNELS[step.step]) }));
     tx.send(ALERT_MESSAGE, { ownerId: incident.ownerId, about: { incidentId: incident.id }, to });
 }
 
@@ -94,9 +120,10 @@ function store(tx, incident) {
     return tx.set(incidentPath(incident), { ...incident, timerAt: at });
 }
 
-function listInActivity(tx, { id, ownerId, startedAt: at, deviceId, device, kind, clearedAt, ending, endedAt }) {
+function listInActivity(tx, { id, ownerId, startedAt: at, deviceId, device, homeId, home, shownTo, ...incident }) {
+    const { kind, clearedAt, ending, endedAt } = incident;
     const data = { incidentId: id, kind, clearedAt, ending, endedAt };
-    saveEntry(tx, ownerId, id, { type: 'incident', at, deviceId, device, data });
+    saveEntry(tx, ownerId, id, { type: 'incident', at, deviceId, device, homeId, home, shownTo, data });
 }
 
 /** The first event is always kept, because it says how the incident began. */
@@ -121,11 +148,10 @@ export async function end(tx, open, { ending, endedBy = null }) {
 }
 
 /** Stores a changed incident, after taking every step that is due. */
-export async function advance(tx, changed) {
+export async function advance(tx, changed, options) {
     if (changed.status === 'ended') return store(tx, changed);
-    const { incident: named, audience } = await loadContext(tx, changed);
-    const present = audience.filter(({ former }) => !former);
-    const { incident, steps } = climb(named, present, tx.now);
+    const { incident: named, audience } = await loadContext(tx, changed, options);
+    const { incident, steps } = climb(named, audience, tx.now);
     sendSteps(tx, incident, audience, steps);
     return endDueAt(incident) <= tx.now ? end(tx, incident, { ending: 'cleared' }) : store(tx, incident);
 }
@@ -162,6 +188,17 @@ export async function join(tx, scope, event) {
 export async function onDue(tx, ids) {
     const incident = await tx.get(incidentPath(ids));
     if (incident) await advance(tx, { ...incident, timerAt: null });
+}
+
+/** For a change in who is to be told. An alarm that has stood for a while has no timer left that would notice it. */
+export const reviewSoon = (tx, ownerId) => tx.schedule({ type: REVIEW_TASK, key: newId(), at: tx.now, ownerId });
+
+export async function reviewOpen(tx, { ownerId }) {
+    const ids = (await tx.list(vaultPath(ownerId, 'openIncidents'))).flatMap(Object.values);
+    for (const id of ids) {
+        const incident = await tx.get(incidentPath({ ownerId, id }));
+        if (incident) await advance(tx, incident);
+    }
 }
 
 export async function endWithDevice(tx, { ownerId, id: subjectId }) {

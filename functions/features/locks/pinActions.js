@@ -12,11 +12,28 @@ import { extensionSchema, guestPinSchema, isSettled, LOCK_KINDS, MAX_GUEST_PINS 
 import { devicePath } from '../../shared/paths.js';
 import { ownDevice } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
+import { recordDeed } from '../notifications/emit.js';
 
 const reads = ({ deviceId: id }, ownerId) => [devicePath({ ownerId, id }), tablePath({ ownerId, id })];
 
 const ownLockAndPins = (tx, caller, id) =>
-    Promise.all([ownDevice(tx, caller, id, LOCK_KINDS), readPins(tx, { ownerId: caller.uid, id })]);
+    Promise.all([ownDevice(tx, caller, id, LOCK_KINDS), readPins(tx, { ownerId: caller.ownerId, id })]);
+
+function changeBetween(before, pin) {
+    if (!before) return 'made';
+    if (before.asked.state !== pin.asked.state) return pin.asked.state;
+    return before.validTo === pin.validTo ? null : 'extended';
+}
+
+/** Saves the list `after` in place of `before`, which has the same order, and notes in Activity who changed it. */
+async function saveChange(tx, caller, device, before, after) {
+    await savePins(tx, device, after);
+    const changes = after
+        .map((pin, index) => ({ change: changeBetween(before[index], pin), guestName: pin.name }))
+        .filter(({ change }) => change);
+    if (changes.length > 0)
+        await recordDeed(tx, caller, device, 'pinsChanged', { ...changes[0], count: changes.length });
+}
 
 function refuseClash(pins, pinHash) {
     const twin = pins.find((pin) => pin.pinHash === pinHash);
@@ -40,8 +57,8 @@ const createPin = {
         refuseClash(pins, pinHash);
 
         const secrets = { pinHash, sealedPin: sealPin(deviceId, digits) };
-        const pin = { ...guest, ...secrets, id: newId(), deviceId, digitsId, createdAt: tx.now };
-        await savePins(tx, device, [...pins, askLock(tx, device, pin, 'active')]);
+        const pin = { ...guest, ...secrets, id: newId(), deviceId, digitsId, createdAt: tx.now, madeBy: caller.by };
+        await saveChange(tx, caller, device, pins, [...pins, askLock(tx, device, pin, 'active')]);
         return { passwordId: pin.id };
     },
 };
@@ -57,7 +74,7 @@ const pinAction = (change, schema = ONE) => ({
         const [device, pins] = await ownLockAndPins(tx, caller, input.deviceId);
         const index = pins.findIndex(({ id }) => id === input.passwordId);
         if (index < 0) throw new Refusal('noSuchPin', 'That PIN is no longer on this lock.', { status: 'not-found' });
-        await savePins(tx, device, pins.with(index, await change(tx, device, pins[index], input)));
+        await saveChange(tx, caller, device, pins, pins.with(index, await change(tx, device, pins[index], input)));
     },
 });
 
@@ -82,7 +99,7 @@ const moveSeveralTo = (state, schema = SEVERAL) => ({
         const moves = ({ id, asked }) =>
             (passwordIds?.includes(id) ?? true) && ![state, 'revoked'].includes(asked.state);
         const moved = pins.map((pin) => (moves(pin) ? askLock(tx, device, pin, state) : pin));
-        await savePins(tx, device, moved);
+        await saveChange(tx, caller, device, pins, moved);
     },
 });
 

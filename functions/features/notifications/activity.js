@@ -7,11 +7,18 @@ import { ACTIVITY_KEPT_MS } from '../../shared/retention.js';
 
 /**
  * Writes `users/{ownerId}/activity/{id}`, which is an event with its `id`, `level` and `expiresAt`. The app words it.
+ * It is `hiddenFrom` the people whose In-app toggle was off.
  * An entry from format 1 has a finished `title` and `body` in place of `type`, `device` and `data`.
  */
 export function saveEntry(tx, ownerId, id, event) {
     const { level } = EVENT_TYPES[event.type];
-    tx.set(userPath(ownerId, 'activity', id), { ...event, id, level, expiresAt: tx.now + ACTIVITY_KEPT_MS });
+    tx.set(userPath(ownerId, 'activity', id), {
+        hiddenFrom: [],
+        ...event,
+        id,
+        level,
+        expiresAt: tx.now + ACTIVITY_KEPT_MS,
+    });
 }
 
 /** `upTo` is the time of the newest entry that was shown, so that one which arrives meanwhile stays unread. */

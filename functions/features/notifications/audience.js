@@ -1,36 +1,57 @@
 import { vaultPath } from '../../services/privatePaths.js';
+import { channelsOf, maySee } from '../../shared/homes.js';
+import { areaOf } from '../../shared/outages.js';
 import { userPath } from '../../shared/paths.js';
+import { homeOf, householdPath } from '../homes/records.js';
 
 const NO_CHANNELS = { push: false, sms: false, inApp: false };
 
-/** What `peopleToTell` reads for a device. Fetch these with the device, and an alarm takes one trip. */
-export const audiencePaths = (ownerId) => [vaultPath(ownerId)];
+/** What a new alarm reads to find who is told. Fetch these with the device, and it takes one trip. */
+export const audiencePaths = (ownerId) => [householdPath(ownerId), vaultPath(ownerId)];
 
-async function neighboursOf(tx, { ownerId, device, alreadyTexted }) {
-    const chosenId = device?.detector?.neighbourId;
-    const ids = [...new Set([chosenId, ...alreadyTexted])].filter((id) => id && id !== ownerId);
-    const contacts = (ids.length > 0 && (await tx.get(vaultPath(ownerId)))?.contacts) || [];
-    return ids.map((id) => {
-        const { name = null, phone = null } = contacts.find((contact) => contact.id === id) ?? {};
-        return { id, name, hasApp: false, phone, textAtOnce: false, former: id !== chosenId };
-    });
+async function togglesOf(tx, uid, device) {
+    if (uid === device?.ownerId) return device.channels ?? NO_CHANNELS;
+    const profile = await tx.peek(userPath(uid));
+    if (!profile) return NO_CHANNELS;
+    return device ? channelsOf(device, profile) : profile.notificationDefaults;
+}
+
+/** A detector from format 1 names one contact, until `homes/format1.js` makes that contact a neighbour of the home. */
+async function format1Neighbours(tx, { ownerId, detector }) {
+    const contacts = (detector?.neighbourId && (await tx.peek(vaultPath(ownerId)))?.contacts) || [];
+    return contacts.filter(({ id }) => id === detector.neighbourId);
 }
 
 /**
  * The one answer to "who is told?" about `device`, or about the account itself when there is no device. It is asked
  * again at every step and every try, so that a change takes effect at once.
  *
- * Each person is `{ id, name, hasApp, textAtOnce }`. One with the app has their account's id, and their `toggles`. One
- * without it hears only of incidents, and has a `phone`, which is null if the contact has been deleted. Somebody in
- * `alreadyTexted` who is no longer chosen is marked `former`, and gets only the all-clear.
+ * Each person is `{ id, name, phone, hasApp, textAtOnce }`. One with the app has their account's id, a `role` and their
+ * `toggles`. One without it has a `language`, and hears only of incidents.
+ *
+ * Members' toggles cost a second trip. An alarm rings whatever they are, so it leaves them out with `quick`.
  */
-export async function peopleToTell(tx, { ownerId, device = null, alreadyTexted = [] }) {
-    const [user, neighbours] = await Promise.all([
-        device ? null : tx.get(userPath(ownerId)),
-        neighboursOf(tx, { ownerId, device, alreadyTexted }),
-    ]);
-    const toggles = device?.channels ?? user?.notificationDefaults ?? NO_CHANNELS;
-    return [{ id: ownerId, name: null, hasApp: true, toggles, textAtOnce: toggles.sms }, ...neighbours];
+export async function peopleToTell(tx, { ownerId, device = null, quick = false }) {
+    const home = device && (await homeOf(tx, device));
+    const listed = home?.people.length ? home.people : [{ id: ownerId, name: '', phone: null, role: 'owner' }];
+    const withApp = listed
+        .filter(({ role }) => !device || maySee(role, device))
+        .map(async ({ id, name, phone, role }) => {
+            const toggles = quick && id !== ownerId ? undefined : await togglesOf(tx, id, device);
+            return { id, name, phone, role, hasApp: true, toggles, textAtOnce: toggles?.sms };
+        });
+    // A vehicle may be anywhere, so the people next door can do nothing for it.
+    const nearby =
+        device && areaOf(device) === 'home' ? [...home.neighbours, ...(await format1Neighbours(tx, device))] : [];
+    const without = nearby.map(({ id, name, phone, language = 'en', textAtOnce = false }) => ({
+        id,
+        name,
+        phone,
+        hasApp: false,
+        language,
+        textAtOnce,
+    }));
+    return [...(await Promise.all(withApp)), ...without];
 }
 
 /** How the outbox reaches one of those people on `channel`. */

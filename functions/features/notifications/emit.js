@@ -4,19 +4,33 @@ import { addressOf, peopleToTell } from './audience.js';
 import { onePartText } from './onePartText.js';
 import { newId } from '../../services/secrets.js';
 import { describeEvent, EVENT_TYPES, newEvent, quietAfterTelling } from '../../shared/events/index.js';
+import { may } from '../../shared/homes.js';
 import { channelsFor, pushMessageOf } from '../../shared/notices.js';
 import { devicePath, userPath } from '../../shared/paths.js';
 import { findDevice, scheduleForDevice, updatePart } from '../devices/records.js';
+import { homeFieldsOf } from '../homes/records.js';
 
 export const EVENT_MESSAGE = 'notifications.event';
 export const QUIET_OVER_TASK = 'notifications.quietOver';
 
-/** Gives the recipients of a type of event, and whether it belongs in Activity. */
+async function peopleFor(tx, type, source) {
+    const people = await peopleToTell(tx, source);
+    return people.filter(({ hasApp, role }) => hasApp && (EVENT_TYPES[type].toStaff || may(role, 'history')));
+}
+
+/** Gives the recipients of a type of event, whether it belongs in Activity, and who has chosen not to see it there. */
 export async function routeEvent(tx, type, source) {
-    const people = (await peopleToTell(tx, source)).filter(({ hasApp }) => hasApp);
+    const people = await peopleFor(tx, type, source);
     const wanting = (channel) => people.filter(({ toggles }) => channelsFor(EVENT_TYPES[type], toggles)[channel]);
     const to = ['push', 'sms'].flatMap((channel) => wanting(channel).map((person) => addressOf(person, channel)));
-    return { to, inActivity: wanting('inApp').length > 0 };
+    const hiddenFrom = people.filter((person) => !wanting('inApp').includes(person)).map(({ id }) => id);
+    return { to, inActivity: hiddenFrom.length < people.length, hiddenFrom };
+}
+
+/** False once `uid` has left the device's home, or is no longer shown the device. */
+export async function isStillTold(tx, uid, type, device) {
+    const people = await peopleFor(tx, type, { ownerId: device.ownerId, device, quick: true });
+    return people.some(({ id }) => id === uid);
 }
 
 /** Words an event for the outbox. A push replaces any earlier one with the same `tag`. */
@@ -29,8 +43,8 @@ export function messageOf(event, { channel, tag, entryId }, now) {
 
 async function tell(tx, source, event, phones) {
     const id = newId();
-    const { to, inActivity } = await routeEvent(tx, event.type, source);
-    if (inActivity) saveEntry(tx, source.ownerId, id, event);
+    const { to, inActivity, hiddenFrom } = await routeEvent(tx, event.type, source);
+    if (inActivity) saveEntry(tx, source.ownerId, id, { ...event, hiddenFrom });
     tx.send(EVENT_MESSAGE, {
         ownerId: source.ownerId,
         about: { id, event },
@@ -56,11 +70,21 @@ function passesQuietPeriod(tx, device, { type, data }) {
     return false;
 }
 
-/** Tells of something that happened to a device which `tx` has read, and gives the event. */
-export async function emit(tx, device, type, data = {}) {
-    const event = newEvent(type, { device, data, at: tx.now });
+/** An event of a device which `tx` has read, at this moment. `by` is the `{ id, name }` of whoever caused it. */
+async function eventOf(tx, device, type, data = {}, { by = null } = {}) {
+    return { ...newEvent(type, { device, data, at: tx.now }), ...(await homeFieldsOf(tx, device)), by };
+}
+
+/** Tells of something that happened to a device, and gives the event. It takes what `eventOf` takes. */
+export async function emit(tx, device, type, data, options) {
+    const event = await eventOf(tx, device, type, data, options);
     if (passesQuietPeriod(tx, device, event)) await tell(tx, { ownerId: device.ownerId, device }, event);
     return event;
+}
+
+/** Notes in Activity what an action's `caller` did. Somebody who shares their home with nobody needs no such note. */
+export async function recordDeed(tx, { home, by }, device, type, data) {
+    if (home.people.length > 1) await emit(tx, device, type, data, { by });
 }
 
 /** Tells a person about their own account. `phones` may limit the push to `{ phoneId }` or `{ exceptPhoneId }`. */
@@ -82,10 +106,12 @@ function subjectPathOf({ type, deviceId, data }, ownerId) {
 }
 
 export const eventMessage = {
-    async compose(tx, { ownerId, about: { id, event } }, { channel }) {
+    async compose(tx, { ownerId, about: { id, event } }, { channel, uid }) {
         const { holds, quietMs } = EVENT_TYPES[event.type];
         const subject = await tx.get(subjectPathOf(event, ownerId));
         if (!subject || (holds && !holds(subject, event, tx.now))) return null;
+        const device = event.deviceId && uid !== ownerId && (await findDevice(tx, { ownerId, ...event }));
+        if (device && !(await isStillTold(tx, uid, event.type, device))) return null;
         // A condition that comes and goes has one place among the phone's notifications.
         const tag = holds && quietMs ? `${event.deviceId}-${event.type}` : id;
         return messageOf({ ...event, subject }, { channel, tag, entryId: id }, tx.now);

@@ -25,9 +25,11 @@ function withShortNames(value, mostChars, key = '') {
     return Object.fromEntries(fields);
 }
 
-function write({ title, body, advice = [] }, adviceCount) {
-    const news = body.startsWith(title) ? body : `${title}. ${body}`;
-    return toGsm(['Maigadi:', news, ...advice.slice(0, adviceCount)].join(' '));
+/** A notice with no title has its own opening, as a neighbour's text does. */
+function write({ title, homeName, body, advice = [] }, adviceCount) {
+    const opening = title ? [homeName ? `Maigadi, ${homeName}:` : 'Maigadi:'] : [];
+    if (title && !body.startsWith(title)) opening.push(`${title}.`);
+    return toGsm([...opening, body, ...advice.slice(0, adviceCount)].join(' '));
 }
 
 /** From the fullest to the shortest: long names give way first, then the later advice, and the first advice last. */

@@ -11,6 +11,7 @@ import { idSchema } from '../../shared/fields.js';
 import { geofenceSchema, MAX_GEOFENCES } from '../../shared/geofences.js';
 import { devicePath } from '../../shared/paths.js';
 import { ownDevice } from '../devices/records.js';
+import { recordDeed } from '../notifications/emit.js';
 
 /** An action on one of the caller's trackers. `run` gets the input without its `deviceId`, the device and its vehicle. */
 const vehicleAction = ({ schema, run, ...traits }) => ({
@@ -64,6 +65,7 @@ export const commandEngine = vehicleAction({
         const { id, status, reason, speedKmh } = engine.command;
         if (reason === 'tooFast') throw new Refusal(reason, `Refused. ${tooFastWords(speedKmh)}`);
         await advance(tx, device, { changes: { engine } });
+        await recordDeed(tx, caller, device, 'engineCommanded', { action });
         return { id, status };
     },
 });

@@ -33,6 +33,7 @@ export const detectorEvents = {
     },
     silentInAlarm: {
         level: 'security',
+        toStaff: true,
         quietMs: WAVERING_QUIET_MS,
         holds: (device) => !device.online && device.detector.status === 'alarm',
         words: ({ device, data }, now) => ({
@@ -52,6 +53,7 @@ export const detectorEvents = {
     },
     detectorTest: {
         level: 'test',
+        toStaff: true,
         holds: (device, { at }, now) => device.detector.status !== 'alarm' && now - at < TEST_HOLDS_MS,
         words: ({ device }) => ({
             title: `TEST: ${alarmTitle(device)}`,

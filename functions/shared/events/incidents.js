@@ -2,11 +2,6 @@ import { nameAndPlace } from '../devices.js';
 import { INCIDENT_KINDS, outcomeOf } from '../incidents.js';
 import { lagosMoment } from '../time.js';
 
-// The ladder has already texted the owner about the alarm itself.
-const ABOUT_A_NEIGHBOUR = { level: 'security', channels: { sms: false } };
-
-const unseen = (device) => `Nobody saw the alarm from ${nameAndPlace(device)}`;
-
 /** The `data` of each of these has an `incidentId`, so a tap opens that incident. */
 export const incidentEvents = {
     /** An incident's one entry in Activity, which is rewritten as the incident goes on. */
@@ -19,25 +14,26 @@ export const incidentEvents = {
     },
     markedChecked: {
         level: 'record',
-        words: ({ device }) => ({
+        words: ({ by, device }) => ({
             title: 'Marked as checked',
-            body: `The alarm from ${nameAndPlace(device)} was marked as checked in the app.`,
+            body: `${by.name} marked the alarm from ${nameAndPlace(device)} as checked.`,
         }),
     },
     neighbourTexted: {
-        ...ABOUT_A_NEIGHBOUR,
+        level: 'record',
+        icon: 'message-text-outline',
         words: ({ device, data }) => ({
             title: 'Neighbour texted',
-            body: `${unseen(device)}, so ${data.name} was texted.`,
+            body: `${data.name} was texted about the alarm from ${nameAndPlace(device)}.`,
         }),
     },
     neighbourNotTexted: {
-        ...ABOUT_A_NEIGHBOUR,
+        level: 'security',
+        // The ladder does the texting about an alarm.
+        channels: { sms: false },
         words: ({ device, data }) => ({
             title: 'Neighbour not texted',
-            body: data.name
-                ? `${unseen(device)}, and the text to ${data.name} could not be sent.`
-                : `${unseen(device)}, and the contact chosen for it was deleted.`,
+            body: `The text to ${data.name} about the alarm from ${nameAndPlace(device)} could not be sent.`,
         }),
     },
 };

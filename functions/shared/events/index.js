@@ -3,10 +3,11 @@
  *
  * An event is `{ type, at, deviceId, device, data }`. `device` is the `{ kind, name, place }` that the device had at
  * the time, so that the event can still be worded after its removal. Both are null for an event about an account.
+ * The server adds the device's `homeId`, `home` and `shownTo`, and `by` for something that a person did.
  *
  * Each type gives the first two of these, and may give the rest:
  * - `level`: a key of `LEVELS` in `../notices.js`, which decides the channels that carry it.
- * - `words({ at, device, data, subject }, now)`: gives `{ title, body, advice }`. `advice` is a list of sentences
+ * - `words({ at, device, data, by, subject }, now)`: gives `{ title, body, advice }`. `advice` is a list of sentences
  *   about what to do at this moment, most important first. Activity leaves it out, and a text keeps as many as fit.
  *   A text also shortens every field whose key is `place` or ends in `name`, so keep what users typed under such keys.
  * - `holds(subject, event, now)`: whether a message about it is still true. It is asked at every try.
@@ -15,6 +16,7 @@
  * - `quietMs`: the quiet period that follows each telling, for one device. The last one repeats. An event with `holds`
  *   that comes within a period is told when the period ends, if it still holds. Any other is left out.
  * - `channels`: those of `{ push, sms, inApp }` that differ from its level.
+ * - `toStaff`: staff are told too. Otherwise they hear only of incidents.
  * - `route`: the screen that a tap opens, where that is not the device's.
  * - `icon`: its icon in Activity, where that is not its level's.
  */
@@ -22,9 +24,11 @@ import { accountEvents } from './account.js';
 import { arrivalEvents } from './arrivals.js';
 import { detectorEvents } from './detectors.js';
 import { deviceEvents } from './devices.js';
+import { homeEvents } from './homes.js';
 import { incidentEvents } from './incidents.js';
 import { lockEvents } from './locks.js';
 import { vehicleEvents } from './vehicles.js';
+import { titleWithHome } from '../notices.js';
 import { HOUR_MS } from '../time.js';
 
 // After this long with nothing to tell, a type's quiet periods start again from the shortest.
@@ -35,6 +39,7 @@ export const EVENT_TYPES = {
     ...arrivalEvents,
     ...detectorEvents,
     ...deviceEvents,
+    ...homeEvents,
     ...incidentEvents,
     ...lockEvents,
     ...vehicleEvents,
@@ -45,10 +50,10 @@ export function newEvent(type, { device = null, data = {}, at }) {
     return { type, at, deviceId, device: device && { kind, name, place }, data };
 }
 
-/** Gives `{ level, title, body, advice }`. */
+/** Gives `{ level, homeName, title, body, advice }`. */
 export function describeEvent(event, now) {
     const { level, words } = EVENT_TYPES[event.type];
-    return { level, ...words(event, now) };
+    return { level, homeName: event.home?.name, ...words(event, now) };
 }
 
 /**
@@ -56,8 +61,11 @@ export function describeEvent(event, now) {
  * takes an entry from format 1, which was stored in words, and a type that is newer than this app.
  */
 export function describeEntry(entry, device = entry.device) {
-    if (Object.hasOwn(EVENT_TYPES, entry.type)) return describeEvent({ ...entry, device }, entry.at);
-    return { title: 'New kind of alert', body: 'Update Maigadi to read it.', ...entry };
+    if (!Object.hasOwn(EVENT_TYPES, entry.type)) {
+        return { title: 'New kind of alert', body: 'Update Maigadi to read it.', ...entry };
+    }
+    const notice = describeEvent({ ...entry, device }, entry.at);
+    return { ...notice, title: titleWithHome(notice) };
 }
 
 /** The quiet period that begins when an event of `type` is told, given the `last` one: `{ count, until }`. */

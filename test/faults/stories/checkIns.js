@@ -77,7 +77,8 @@ export function checkIns({ dice, time, providers, cloud, events, owner, check, n
         isBusy: () => current() && time.now() < current().alertAt + 5 * MINUTE_MS,
         async lastCheck() {
             for (const truth of truths.values()) {
-                if (truth.status === 'missed') checkReminder(truth);
+                // A reminder that is still being refused when its check-in is confirmed is rightly dropped.
+                if (truth.status === 'missed' && !truth.confirmedAt) checkReminder(truth);
                 for (const { phone } of owner.contacts) await checkTexts(truth, phone);
             }
         },

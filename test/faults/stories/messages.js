@@ -14,7 +14,7 @@ const checkInIs = (wanted) => (stored) => stored.checkIns.some(({ status }) => s
 /** What a message that has these words claims about the stored documents. */
 const CLAIMS = [
     [/Get everyone out|call 112|went silent at/, (stored, body) => statusIn(stored, body) === 'alarm'],
-    [/Back to normal|It was over/, (stored, body) => statusIn(stored, body) !== 'alarm'],
+    [/Back to normal|It was over|alarm is over/, (stored, body) => statusIn(stored, body) !== 'alarm'],
     [/reports a fault/, (stored, body) => statusIn(stored, body) === 'fault'],
     [/Not monitored since/, ({ devices }, body) => devices.some(({ name, online }) => !online && body.includes(name))],
     [/needs help|is still on/, ({ sosSessions }) => sosSessions.some(({ status }) => status !== 'ended')],
@@ -34,9 +34,9 @@ const LIMITS = [
         what: 'texts',
         most: 3,
         perSpell: true,
-        counts: ({ channel, body }) => channel === 'sms' && / alarm: /.test(body),
+        counts: ({ channel, body }) => channel === 'sms' && / alarm: |^(GAS|FIRE) /.test(body),
     },
-    { what: 'fault notices', most: 3, counts: ({ title }) => title === 'Detector fault' },
+    { what: 'fault notices', most: 3, counts: ({ data }) => data?.type === 'detectorFault' },
 ];
 
 /**

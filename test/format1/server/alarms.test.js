@@ -3,7 +3,9 @@ import { test } from 'node:test';
 
 import { assertToldOnce, load, world } from './savedWorld.js';
 import { episodeId } from '../../../functions/shared/detectors.js';
+import { homePath } from '../../../functions/shared/homes.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { newHousehold } from '../../support/household.js';
 import { sendQuery } from '../../support/ownHardware.js';
 
 const statusOf = async (device) => (await device.read()).detector.status;
@@ -43,13 +45,42 @@ test('an alarm that was only pushed goes on to the owner’s text, and then to t
     assertToldOnce(texts(), /Gas alarm.*Kitchen gas/);
     assert.deepEqual(contacts.neighbour.texts(), []);
     await world.pass(90 * SECOND_MS);
-    assertToldOnce(contacts.neighbour.texts(), /Gas alarm.*112/);
+    assertToldOnce(contacts.neighbour.texts(), /^GAS alarm.*112/);
+});
+
+test('the account becomes a home that keeps its neighbour, in mid-alarm, and that a member can join', async () => {
+    const { uid, call, safetyPin, devices, contacts } = await load('furnished');
+    const wife = await newHousehold(world);
+    await wife.setPin();
+    await call('homes.invite', { homeId: uid, name: 'Ngozi', phone: wife.phone, role: 'family', pin: safetyPin });
+    const [{ id: invitationId }] = await world.list('invitations');
+    await wife.call('homes.accept', { invitationId });
+
+    const { neighbours } = await world.read(homePath({ ownerId: uid, id: uid }));
+    assert.deepEqual(
+        neighbours.map(({ phone }) => phone),
+        [contacts.neighbour.phone],
+    );
+    const { homeId, shownTo } = await devices.kitchenGas.read();
+    assert.deepEqual([homeId, shownTo], [uid, 'everybody']);
+    await devices.kitchenGas.sync();
+    await world.pass(SECOND_MS);
+    assert.equal(assertToldOnce(wife.pushes(), /Gas alarm.*Kitchen gas/).urgent, true);
+    await world.pass(2 * MINUTE_MS);
+    assertToldOnce(contacts.neighbour.texts(), /^GAS alarm.*112/);
+});
+
+test('an alarm whose "clear" was lost can be marked as checked', async () => {
+    const { call, devices } = await load('furnished');
+    const { episode, alarmSince: since } = (await devices.hallSmoke.read()).detector;
+    await call('incidents.markChecked', { incidentId: episodeId(devices.hallSmoke.id, episode), since });
+    assert.notEqual(await statusOf(devices.hallSmoke), 'alarm');
 });
 
 test('an alarm that was texted goes on to the neighbour, and is not texted again', async () => {
     const { contacts, texts } = await load('unanswered');
     await world.pass(MINUTE_MS);
-    assertToldOnce(contacts.friend.texts(), /Gas alarm.*112/);
+    assertToldOnce(contacts.friend.texts(), /^GAS alarm.*112/);
     assert.deepEqual(texts(), []);
 });
 

@@ -4,8 +4,10 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { onePartText } from '../../../functions/features/notifications/onePartText.js';
+import { accountEvents } from '../../../functions/shared/events/account.js';
 import { describeEntry, describeEvent, EVENT_TYPES } from '../../../functions/shared/events/index.js';
 import { NAME_MAX_CHARS } from '../../../functions/shared/fields.js';
+import { LANGUAGES } from '../../../functions/shared/homes.js';
 import { INCIDENT_KINDS, incidentNotice, neighbourNotice } from '../../../functions/shared/incidents.js';
 import { LEVELS } from '../../../functions/shared/notices.js';
 import { DAY_MS } from '../../../functions/shared/time.js';
@@ -30,6 +32,16 @@ const SAMPLE_DATA = {
     }),
     geofenceEntry: (fenceName) => ({ fenceName, seenAt: AT }),
     geofenceExit: (fenceName) => ({ fenceName, seenAt: AT }),
+    engineCommanded: () => ({ action: 'restore' }),
+    homeClosed: (homeName) => ({ homeName }),
+    invitationDeclined: (name) => ({ name, homeName: name }),
+    invited: (name) => ({ ownerName: name, homeName: name, ownerPhone: '+2348030000001', expiresAt: AT }),
+    joinAsked: (deviceName) => ({ deviceName, phone: '+2348030000001' }),
+    memberJoined: (name) => ({ name, homeName: name, role: 'family' }),
+    memberLeft: (name) => ({ name, homeName: name, pinCount: 12 }),
+    pinsChanged: (guestName) => ({ guestName, change: 'extended', count: 100 }),
+    removedFromHome: (homeName) => ({ homeName }),
+    roleChanged: (homeName) => ({ homeName, role: 'staff' }),
     incident: () => ({ kind: 'smoke', clearedAt: AT }),
     lowBattery: () => ({ batteryPct: 19 }),
     neighbourNotTexted: (name) => ({ name }),
@@ -69,7 +81,8 @@ for (const [type, { level }] of Object.entries(EVENT_TYPES)) {
         assert.ok(level in LEVELS);
         const fits = (name, place, typed) => {
             const device = { kind: 'smokeDetector', name, place };
-            const event = { type, at: AT, device, data: SAMPLE_DATA[type]?.(typed) ?? {} };
+            const home = type in accountEvents ? null : { name: place };
+            const event = { type, at: AT, device, home, by: { name: typed }, data: SAMPLE_DATA[type]?.(typed) ?? {} };
             assertWhole(onePartText(event, (short) => describeEvent(short, NOW)));
         };
         check(fc.property(names, names, names, fits), { numRuns: 40 });
@@ -85,13 +98,14 @@ const STANDINGS = [
     ...['checked', 'removed', 'replaced'].map((ending) => ({ status: 'ended', ending, endedAt: AT })),
 ];
 
-for (const [kind, { steps, neighbourAdvice }] of Object.entries(INCIDENT_KINDS)) {
+for (const [kind, { steps, keyWord }] of Object.entries(INCIDENT_KINDS)) {
     test(`every text about a ${kind} incident is one part, and a live one keeps what to do first`, () => {
-        const fits = (name, place, ownerName, standing) => {
+        const fits = (name, place, ownerName, standing, language) => {
             const times = { startedAt: AT, activeSince: AT };
             const incident = {
                 kind,
                 device: { name, place },
+                home: { name: ownerName },
                 alarmCount: 1,
                 events: [{}],
                 people: [],
@@ -100,15 +114,25 @@ for (const [kind, { steps, neighbourAdvice }] of Object.entries(INCIDENT_KINDS))
             };
             const owner = { name: ownerName, phone: '+2348030000001' };
             const toOwner = onePartText(incident, (short) => incidentNotice(short, 'owner', NOW));
-            const toNeighbour = onePartText({ incident, owner }, (short) =>
-                neighbourNotice(short.incident, short.owner, NOW),
-            );
-            [toOwner, toNeighbour].forEach(assertWhole);
+            const facts = { incident, homeName: ownerName, owner, language };
+            const toNeighbour = onePartText(facts, (short) => neighbourNotice(short, NOW));
+            assertWhole(toOwner);
+            assert.match(toNeighbour, ONE_PART);
+            assert.ok(toNeighbour.startsWith(keyWord) && toNeighbour.includes(owner.phone), toNeighbour);
             if (standing.status !== 'active') return;
             assert.ok(toOwner.includes(Object.values(steps)[0]), toOwner);
-            assert.ok(toNeighbour.includes(owner.phone) && toNeighbour.endsWith(neighbourAdvice), toNeighbour);
+            assert.ok(toNeighbour.includes(' 112. '), toNeighbour);
         };
-        check(fc.property(names, names, names, fc.constantFrom(...STANDINGS), fits));
+        check(
+            fc.property(
+                names,
+                names,
+                names,
+                fc.constantFrom(...STANDINGS),
+                fc.constantFrom(...Object.keys(LANGUAGES)),
+                fits,
+            ),
+        );
     });
 }
 

@@ -89,7 +89,7 @@ test('each outage push replaces the last, and a router that keeps dropping is to
     }
     assert.deepEqual(
         home.pushes().map(({ tag }) => tag),
-        Array(3).fill('outage-home'),
+        Array(3).fill(`outage-home-${home.uid}`),
     );
 });
 

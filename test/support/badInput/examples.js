@@ -7,6 +7,7 @@ import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
 import { DAY_MS, HOUR_MS } from '../../../functions/shared/time.js';
 import { fenceAt, HOME } from '../drives.js';
+import { newHousehold } from '../household.js';
 import { newNumber } from '../numbers.js';
 import { addOwn } from '../ownHardware.js';
 import { addContacts, newKey, sosIdentity } from '../sosClient.js';
@@ -72,6 +73,31 @@ const waitingDevice = async ({ world }) => ({ pairingCode: (await world.announce
 const checkIn = ({ now }) => ({ dueAt: now + HOUR_MS, note: 'On the Ibadan road' });
 const runningCheckIn = async (home) => ({ ...(await home.owner.call('sos.startCheckIn', checkIn(home))), pin });
 
+const homeDetails = { name: 'Lekki', address: '4 Admiralty Way', contact: { name: 'Musa', phone: '+2348030000009' } };
+const inHome = ({ owner }, fields) => ({ homeId: owner.uid, ...fields });
+const secondHome = ({ owner }) => owner.call('homes.add', homeDetails);
+
+/** Has `host` invite `guest` to their first home, and gives the input that answers it. */
+export async function invitationFrom(world, host, { phone }, role = 'family') {
+    await host.call('homes.invite', { homeId: host.uid, name: 'Ngozi', phone, role, pin });
+    const invitations = await world.list('invitations', { where: [['phone', '==', phone]] });
+    return { invitationId: invitations.find(({ ownerId }) => ownerId === host.uid).id };
+}
+
+export async function personWithPin(world) {
+    const person = await world.signIn();
+    await person.call('account.setSafetyPin', { pin });
+    return person;
+}
+
+const invitationToOwner = async ({ world, owner }) => invitationFrom(world, await personWithPin(world), owner);
+
+async function newMember(home) {
+    const member = await personWithPin(home.world);
+    await member.call('homes.accept', await invitationFrom(home.world, home.owner, member));
+    return inHome(home, { memberId: member.uid });
+}
+
 async function shortAlarm({ devices: { gasDetector } }) {
     for (const status of ['alarm', 'normal']) await gasDetector.sync({ state: { status } });
     return (await gasDetector.read()).detector.incidentId;
@@ -85,7 +111,7 @@ export const ACTION_EXAMPLES = {
     'account.setEndsByPinOnly': () => ({ pin, endsByPinOnly: true }),
     'account.setSafetyPin': () => ({ pin: '7391', oldPin: pin }),
     'account.signOut': () => ({}),
-    'cameras.addRecorder': () => ({ ...details, recorder }),
+    'cameras.addRecorder': (home) => inHome(home, { ...details, recorder }),
     'cameras.changeRecorder': ({ on }) => on('recorder', { recorder }),
     'cameras.configure': ({ on }) => on('camera', { motionSensitivity: 'low', powerSave: true }),
     'cameras.linkTracker': ({ on, devices }) => on('dashCam', { trackerId: devices.tracker.id }),
@@ -100,15 +126,40 @@ export const ACTION_EXAMPLES = {
     'detectors.setNeighbour': ({ on, contact }) => on('gasDetector', { contactId: contact.id }),
     'detectors.setSensitivity': ({ on }) => on('gasDetector', { sensitivity: 'low' }),
     'detectors.test': ({ on }) => on('smokeDetector'),
-    'devices.claim': async (home) => ({ ...(await waitingDevice(home)), ...details }),
+    'devices.claim': async (home) => inHome(home, { ...(await waitingDevice(home)), ...details }),
     'devices.lookUp': async (home) => ({ ...(await waitingDevice(home)), since: home.now }),
     'devices.remove': ({ on }) => on('lock', { anyway: true }),
-    'hardware.add': () => ({ ...details, hardware: 'wiredTracker', uniqueId: MOCK_TRACKER.uniqueId }),
+    'hardware.add': (home) => inHome(home, { ...details, hardware: 'wiredTracker', uniqueId: MOCK_TRACKER.uniqueId }),
     'hardware.linkTraccar': ({ on }) => on('wiredTracker', { url: 'https://gps.example.com', token: 'a-token' }),
     'hardware.replaceAddress': ({ on }) => on('sparePhone'),
     'hardware.unlinkTraccar': ({ on }) => on('wiredTracker'),
+    'homes.accept': invitationToOwner,
+    'homes.add': () => homeDetails,
+    'homes.adopt': () => ({}),
+    'homes.askToJoin': async ({ world }) => ({
+        pairingCode: (await (await newHousehold(world)).addDevice()).pairingCode,
+    }),
+    'homes.cancelInvitation': (home) => inHome(home, { phone: newNumber() }),
+    'homes.decline': invitationToOwner,
+    'homes.invite': (home) => inHome(home, { name: 'Ngozi', phone: newNumber(), role: 'family', pin }),
+    'homes.leave': async (home) => ({
+        ...(await home.owner.call('homes.accept', await invitationToOwner(home))),
+        revokePins: true,
+    }),
+    'homes.listGuestPins': newMember,
+    'homes.moveDevice': async (home) => home.on('lock', await secondHome(home)),
+    'homes.remove': secondHome,
+    'homes.removeMember': async (home) => ({ ...(await newMember(home)), revokePins: true }),
+    'homes.removeNeighbour': (home) => inHome(home, { id: 'a-neighbour' }),
+    'homes.save': (home) => inHome(home, homeDetails),
+    'homes.saveNeighbour': (home) =>
+        inHome(home, { id: 'a-neighbour', name: 'Musa', phone: newNumber(), language: 'ha', textAtOnce: true }),
+    'homes.setChannel': ({ on }) => on('lock', { channel: 'sms', on: true }),
+    'homes.setRole': async (home) => ({ ...(await newMember(home)), role: 'staff', pin }),
+    'homes.shareDevice': ({ on }) => on('camera', { shownTo: 'owner' }),
     'incidents.markChecked': async (home) => ({ incidentId: await shortAlarm(home), since: home.now }),
     'incidents.markSeen': async (home) => ({ incidentId: await shortAlarm(home), round: 1, dismissed: true }),
+    'incidents.setGoing': async (home) => ({ incidentId: await shortAlarm(home), going: true }),
     async 'locks.assignKey'({ owner, on }) {
         const { holderId } = await owner.call('locks.saveKeyHolder', on('lock', { ...finger, name: 'Ada' }));
         return on('videoLock', { ...finger, holderId });

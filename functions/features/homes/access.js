@@ -1,0 +1,89 @@
+/**
+ * The kinds of access that an action can declare in `actionAccess.js`, for the guard to enforce. Each gives the paths
+ * that it `reads` in the guard's own round trip, and a `check` that either refuses or gives the caller's standing:
+ * `{ ownerId, home, role, by }`, where `by` is the `{ id, name }` that Activity shows.
+ */
+import { getHousehold, householdPath, peekHousehold } from './records.js';
+import { Refusal } from '../../services/refusal.js';
+import { homeIdOf, may, maySee, roleIn } from '../../shared/homes.js';
+import { incidentPath } from '../../shared/incidents.js';
+import { devicePath } from '../../shared/paths.js';
+import { noSuchDevice } from '../devices/records.js';
+
+const noSuchHome = () => new Refusal('noSuchHome', 'That home is not on your account.', { status: 'not-found' });
+
+export function notAllowed(permission) {
+    const who = permission === 'manage' ? 'the owner of this home' : 'the owner and family';
+    return new Refusal('notAllowed', `Only ${who} can do that.`, { status: 'permission-denied' });
+}
+
+/** Null for somebody who is not in that home. A member's standing is checked again at the commit. */
+async function standingIn(tx, uid, { ownerId, homeId }) {
+    const home = (await (ownerId === uid ? peekHousehold : getHousehold)(tx, ownerId)).homes[homeId];
+    const role = home?.id === homeId && roleIn(home, uid);
+    if (!role) return null;
+    const name = home.people.find(({ id }) => id === uid)?.name || 'The owner';
+    return { ownerId, home, role, by: { id: uid, name } };
+}
+
+function requirePermission(standing, permission) {
+    if (!may(standing.role, permission)) throw notAllowed(permission);
+    return standing;
+}
+
+/** Looks under the caller's own account first. Only a member pays a second trip, which also brings the action's reads. */
+async function standingOver(tx, { uid, readsFor }, pathUnder) {
+    let found = await tx.peek(pathUnder(uid));
+    if (!found) {
+        const ownerIds = [
+            ...new Set(Object.values((await peekHousehold(tx, uid)).memberships).map(({ ownerId }) => ownerId)),
+        ];
+        const paths = ownerIds.flatMap((ownerId) => [pathUnder(ownerId), householdPath(ownerId), ...readsFor(ownerId)]);
+        await Promise.all(paths.map((path) => tx.peek(path)));
+        const path = ownerIds.map(pathUnder).find((each) => tx.current(each));
+        found = path && (await tx.get(path));
+    }
+    const standing = found && (await standingIn(tx, uid, { ownerId: found.ownerId, homeId: homeIdOf(found) }));
+    return standing && maySee(standing.role, found) ? standing : null;
+}
+
+/** The action touches only the caller's own account. */
+export const SELF = { reads: () => [], check: (_tx, _input, { uid }) => ({ ownerId: uid }) };
+
+/** The caller needs `permission` in the home of the input's `deviceId`, and must be shown that device. */
+export const onDevice = (permission) => ({
+    on: 'device',
+    permission,
+    reads: ({ deviceId: id }, uid) => [householdPath(uid), devicePath({ ownerId: uid, id })],
+    async check(tx, { deviceId: id }, caller) {
+        const standing = await standingOver(tx, caller, (ownerId) => devicePath({ ownerId, id }));
+        if (!standing) throw noSuchDevice();
+        return requirePermission(standing, permission);
+    },
+});
+
+/** The same for an `incidentId`. One that is not found may be the caller's own alarm from format 1, so the action looks. */
+export const onIncident = (permission) => ({
+    on: 'incident',
+    permission,
+    reads: ({ incidentId: id }, uid) => [householdPath(uid), incidentPath({ ownerId: uid, id })],
+    async check(tx, { incidentId: id }, caller) {
+        const standing = await standingOver(tx, caller, (ownerId) => incidentPath({ ownerId, id }));
+        const { uid } = caller;
+        return requirePermission(standing ?? (await standingIn(tx, uid, { ownerId: uid, homeId: uid })), permission);
+    },
+});
+
+/** The caller needs `permission` in the input's `homeId`, which is their own first home if it is left out. */
+export const onHome = (permission) => ({
+    on: 'home',
+    permission,
+    reads: (_input, uid) => [householdPath(uid)],
+    async check(tx, input, { uid }) {
+        const { homeId = uid } = input;
+        const ownerId = (await getHousehold(tx, uid)).memberships[homeId]?.ownerId ?? uid;
+        const standing = await standingIn(tx, uid, { ownerId, homeId });
+        if (!standing) throw noSuchHome();
+        return requirePermission(standing, permission);
+    },
+});
