@@ -73,9 +73,9 @@ function gatherLateFixes({ geofences, lateFixes }, { reported, previous, now }) 
     return { lateFixes: { from: Math.min(from, late[0].at), to: Math.max(to, late.at(-1).at), since, dueAt } };
 }
 
-async function crossFencesLate({ geofences, lateFixes }, { tx, device, now }) {
+async function crossFencesLate({ geofences, lateFixes, history }, { tx, device, now }) {
     if (!lateFixes || now < lateFixes.dueAt) return {};
-    const fixes = await fixesAround(tx, device, lateFixes);
+    const fixes = await fixesAround(tx, device, lateFixes, history.unfiled);
     return { geofences: geofences.map((fence) => seeLateFixes(fence, fixes, lateFixes)), lateFixes: null };
 }
 

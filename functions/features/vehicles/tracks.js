@@ -25,8 +25,8 @@ async function trackAfter(tx, device, startAt) {
     return (await tx.list(devicePath(device, 'tracks'), query))[0];
 }
 
-/** The stored fixes of the hours `from` one time `to` another, and of the track on either side. */
-export async function fixesAround(tx, device, { from, to }) {
+/** The stored fixes of the hours `from` one time `to` another, and of the track on either side, `unfiled` or not. */
+export async function fixesAround(tx, device, { from, to }, unfiled) {
     const [first, last] = [trackStart(from), trackStart(to)];
     const hours = Array.from({ length: (last - first) / HOUR_MS + 1 }, (_, index) => first + index * HOUR_MS);
     const justBefore = { where: [['startAt', '<', first]], orderBy: ['startAt', 'desc'], limit: 1 };
@@ -35,7 +35,8 @@ export async function fixesAround(tx, device, { from, to }) {
         ...hours.map((startAt) => tx.get(trackPath(device, startAt))),
         trackAfter(tx, device, last),
     ]);
-    return tracks.flat().filter(Boolean).flatMap(unpackFixes);
+    const reachesNewest = unfiled.startAt <= (tracks.at(-1)?.startAt ?? Infinity);
+    return [...tracks.flat(), reachesNewest && unfiled].filter(Boolean).flatMap(unpackFixes);
 }
 
 /** `points` are the hour's packed fixes. `tripIds` are the trips that one of those fixes ended. */

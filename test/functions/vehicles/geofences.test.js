@@ -126,6 +126,15 @@ describe('an outing with no data is told as one, with its real times', () => {
         });
     }
 
+    test('even if it is only a few late fixes, which have no track yet', async () => {
+        const reports = [
+            [0, read('0s@0v0')],
+            [900, read('900s@0v0')],
+            [905, read('300s@2000v40 600s@2100v40')],
+        ];
+        assert.deepEqual((await upload(reports)).crossings, ['exit 300', 'enter 900']);
+    });
+
     test('even if only exits alert, but not if both are off', async () => {
         const reports = [
             [0, [atHome]],

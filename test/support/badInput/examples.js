@@ -204,9 +204,12 @@ export const ACTION_EXAMPLES = {
     }),
     'sos.setBeacon': ({ on }) => on('tracker', { shown: true }),
     'sos.startCheckIn': checkIn,
+    'vehicles.clearPowerWarning': ({ on }) => on('tracker', {}),
     'vehicles.commandEngine': ({ on }) => on('tracker', { action: 'cut' }),
     'vehicles.deleteGeofence': ({ on }) => on('tracker', { id: 'a-geofence' }),
     'vehicles.saveGeofence': ({ on }) => on('tracker', fenceAt(HOME, { id: 'a-geofence' })),
+    'vehicles.setDrivingAlerts': ({ on }) =>
+        on('tracker', { onSpeed: true, speedLimitKmh: 80, onHours: true, from: '06:00', to: '21:00' }),
 };
 
 const TRACCAR_ANSWERS = {
