@@ -22,9 +22,10 @@ const remind = (tx, { id: checkInId, userId, dueAt, alertAt }) =>
 
 function alert(tx, checkIn) {
     const { id, userId, status, dueAt, note } = checkIn;
-    const link = issueLink(tx, { kind: 'checkIn', userId, status, dueAt, note, expiresAt: nextLookAt(checkIn) });
-    const vault = tx.update(vaultPath(userId), { checkIn: { id, linkPath: link.path } });
-    const contacts = vault.contacts.map((contact) => ({ ...contact, state: 'sending' }));
+    const contacts = tx.current(vaultPath(userId)).contacts.map((contact) => ({ ...contact, state: 'sending' }));
+    const expiresAt = nextLookAt(checkIn);
+    const link = issueLink(tx, { kind: 'checkIn', userId, status, dueAt, note, contacts, expiresAt });
+    tx.update(vaultPath(userId), { checkIn: { id, linkPath: link.path } });
     textMissed(tx, tx.update(checkInPath(checkIn), { contacts }), link);
 }
 

@@ -1,15 +1,16 @@
-import { describeVehicle } from './vehicles.js';
+import { helpersOf, readerAmong } from './answers.js';
+import { positionFact, vehiclePlace } from '../../../services/linkPage/places.js';
 import { LOW_BATTERY_PCT } from '../../../shared/devices.js';
 import { coordinatesOf, lengthInWords } from '../../../shared/geo.js';
 import { displayPhone } from '../../../shared/phone.js';
 import { FRESH_FIX_MS, lastFixOf } from '../../../shared/sos.js';
-import { ageInWords, formatLagos, lagosMoment } from '../../../shared/time.js';
+import { lagosMoment } from '../../../shared/time.js';
 import { SILENT_AFTER_MS } from '../session/silenceRules.js';
 
 function describeSos({ session: { status, startedAt, endedAt, lastHeardAt } }, who, now) {
     const at = (time) => lagosMoment(time, now);
     if (status === 'ended') {
-        const detail = `It began at ${at(startedAt)} and ended at ${at(endedAt)}. Please check on them.`;
+        const detail = `It began at ${at(startedAt)} and ended at ${at(endedAt)}. Their phone has stopped sharing.`;
         return { tone: 'calm', state: 'SOS ended', headline: who, detail, over: true };
     }
     if (status === 'contactLost') {
@@ -35,7 +36,7 @@ function describeThreat({ link, session }, who, now) {
 function describeCheckIn({ link: { status, dueAt, confirmedAt } }, who, now) {
     const due = lagosMoment(dueAt, now);
     if (status === 'confirmed') {
-        const detail = `It was due at ${due} and confirmed at ${lagosMoment(confirmedAt, now)}. Please check on them.`;
+        const detail = `It was due at ${due} and confirmed at ${lagosMoment(confirmedAt, now)}.`;
         return { tone: 'calm', state: 'Check-in confirmed', headline: who, detail, over: true };
     }
     const detail = `They were due to check in by ${due}. Their phone may only be flat, or they may need help.`;
@@ -57,14 +58,10 @@ function describeFacts({ batteryPct, lastHeardAt }, fix, over, now) {
         worrying: batteryPct !== null && batteryPct < LOW_BATTERY_PCT,
     };
     if (!fix) return [battery];
+    const position = positionFact(fix, now, { worrying: now - fix.at >= FRESH_FIX_MS });
     return [
-        {
-            label: 'Last position',
-            value: lagosMoment(fix.at, now),
-            // The page of an SOS that is over does not refresh, so an age on it would go stale.
-            note: !over && ageInWords(fix.at, now),
-            worrying: !over && now - fix.at >= FRESH_FIX_MS,
-        },
+        // The page of an SOS that is over does not refresh, so an age on it would go stale.
+        over ? { label: position.label, value: position.value } : position,
         {
             label: 'Coordinates',
             value: coordinatesOf(fix),
@@ -86,20 +83,29 @@ function describePhone({ session, trail }, over, now) {
     };
 }
 
-/** Everything that the link page says, and nothing else of the session. A link with no session shows no phone. */
-export function pageModel(shown, now) {
+/**
+ * Everything that the link page says, and nothing else of the session. A link with no session shows no phone. `who` is
+ * the helper that the reader has said they are.
+ */
+export function pageModel(shown, now, who) {
     const { link, session, beacons = [] } = shown;
-    const { name, phone } = { ...session, ...link };
-    const number = displayPhone(phone);
-    const summary = DESCRIBE[link.kind](shown, name.trim() || number, now);
+    const subject = link.kind === 'sos' ? session : link;
+    const number = displayPhone(subject.phone);
+    const summary = DESCRIBE[link.kind](shown, subject.name.trim() || number, now);
+    const helpers = helpersOf(subject);
+    const reader = readerAmong(helpers, who);
     return {
         ...summary,
-        ...(session && describePhone(shown, summary.over, now)),
-        vehicles: beacons.map((beacon) => describeVehicle(beacon, now)),
+        phonePlace: session ? describePhone(shown, summary.over, now) : null,
+        vehicles: beacons.map((beacon) => vehiclePlace(beacon, now)),
         note: link.note,
-        phone,
+        phone: subject.phone,
         number,
-        shownAt: formatLagos(now, 'HH:mm:ss'),
-        expires: link.expiresAt && formatLagos(link.expiresAt, 'd MMM, HH:mm'),
+        helpers,
+        reader,
+        mayBeAbroad: reader?.isAbroad ?? helpers.some(({ isAbroad }) => isAbroad),
+        answers: subject.answers ?? [],
+        now,
+        expiresAt: link.expiresAt,
     };
 }

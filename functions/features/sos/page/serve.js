@@ -1,35 +1,20 @@
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
-
 import { beaconOf } from '../beacons.js';
-import { findLink } from '../links.js';
+import { findLink, linkPath } from '../links.js';
+import { recordAnswer } from './answers.js';
 import { pageModel } from './model.js';
-import { drillPage, missingPage, sosPage } from './view.js';
-import { settings } from '../../../services/settings.js';
+import { answerFailedPage, drillPage, missingPage, sosPage, whoAreYouPage } from './view.js';
+import { drawingOptions, sendPage, tokenIn } from '../../../services/linkPage/frame.js';
+import { Refusal } from '../../../services/refusal.js';
+import { transact } from '../../../services/transact.js';
+import { ANSWER_DEEDS } from '../../../shared/contacts.js';
 import { unpackTrail } from '../../../shared/sosTrail.js';
 import { sessionPath, trailPath } from '../session/records.js';
 
-// Messaging apps often take the full stop or bracket after a link for part of it.
-const TOKEN_IN_PATH = /^\/([\w-]{32})(?![\w-])/;
-
-const compress = promisify(gzip);
-
-const privateHeaders = (tileUrl) => ({
-    'Content-Type': 'text/html; charset=utf-8',
-    'Cache-Control': 'no-store',
-    'Referrer-Policy': 'no-referrer',
-    'X-Robots-Tag': 'noindex, nofollow, noarchive, nosnippet',
-    'X-Content-Type-Options': 'nosniff',
-    'Content-Security-Policy': [
-        "default-src 'none'; style-src 'unsafe-inline'; base-uri 'none'; frame-ancestors 'none'; img-src data:",
-        ...(tileUrl ? [new URL(tileUrl).origin] : []),
-    ].join(' '),
-});
+const idsOf = (link) => ({ userId: link.ownerId, id: link.sessionId });
 
 /** An SOS's own link points to its session. Any other holds what it shows, apart from where its vehicles are now. */
 async function readShown(store, link) {
-    const ids = { userId: link.ownerId, id: link.sessionId };
-    const ofSession = link.kind === 'sos' ? [sessionPath(ids), trailPath(ids)] : [];
+    const ofSession = link.kind === 'sos' ? [sessionPath(idsOf(link)), trailPath(idsOf(link))] : [];
     const paths = [...link.vehicles.flatMap(({ path }) => [path, `${path}/vehicle/live`]), ...ofSession];
     const found = paths.length > 0 ? (await store.read(paths)).map(({ data }) => data) : [];
 
@@ -41,27 +26,34 @@ async function readShown(store, link) {
     return link.kind === 'sos' && !session ? null : { link, session, trail: unpackTrail(trail?.points), beacons };
 }
 
-async function pageFor(server, request, tiles) {
-    const [, shareToken] = TOKEN_IN_PATH.exec(request.path) ?? [];
-    const link = shareToken && (await findLink(server, shareToken));
-    const shown = link && (await readShown(server.store, link));
-    if (!shown) return null;
-
-    const draw = link.kind === 'drill' ? drillPage : sosPage;
-    return draw(pageModel(shown, server.clock.now()), {
-        tiles,
-        wholeTrail: request.query.view === 'trail',
-        onApple: /iPhone|iPad|Macintosh/.test(request.get('User-Agent')),
-    });
+/** Only a POST answers, because chat apps open links on their own to make previews. */
+function answerIn({ method, body }) {
+    const deed = method === 'POST' && ANSWER_DEEDS.find((each) => [body?.did, body?.undo].includes(each));
+    return deed ? { deed, withdrawn: body.undo === deed } : null;
 }
 
-/** Only reads, because chat apps open links on their own to make previews. */
-export async function serveSosPage(server, request, response) {
-    const { MAIGADI_TILE_URL: url, MAIGADI_TILE_CREDIT: credit } = settings();
-    const page = await pageFor(server, request, url ? { url, credit } : null);
-    const body = String(page ?? missingPage());
+async function takeAnswer(server, request, response, { link, model, answer }) {
+    if (!model.reader) return sendPage(request, response, whoAreYouPage(model, answer));
+    const path = link.kind === 'sos' ? sessionPath(idsOf(link)) : linkPath(tokenIn(request));
+    try {
+        await transact(server, (tx) => recordAnswer(tx, path, model.reader, answer));
+    } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        return sendPage(request, response, answerFailedPage(error.message), 429);
+    }
+    // The address now names the reader, so that their next answer takes one tap, and a refresh posts nothing again.
+    response.status(303).set('Location', `?as=${model.reader.who}`).end();
+}
 
-    response.status(page ? 200 : 404).set(privateHeaders(url));
-    if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').end(await compress(body));
-    else response.end(body);
+export async function serveSosPage(server, request, response) {
+    const shareToken = tokenIn(request);
+    const link = shareToken && (await findLink(server, shareToken));
+    const shown = link && (await readShown(server.store, link));
+    if (!shown) return sendPage(request, response, missingPage(), 404);
+
+    const model = pageModel(shown, server.clock.now(), request.query.as);
+    const answer = !model.over && answerIn(request);
+    if (answer) return takeAnswer(server, request, response, { link, model, answer });
+    const draw = link.kind === 'drill' ? drillPage : sosPage;
+    return sendPage(request, response, draw(model, drawingOptions(request)));
 }

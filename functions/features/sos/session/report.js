@@ -7,6 +7,7 @@ import { scheduleDeletion } from './retention.js';
 import { watchSession } from './silence.js';
 import { Refusal } from '../../../services/refusal.js';
 import { keyedHash, sameHash } from '../../../services/secrets.js';
+import { namesByDeed } from '../../../shared/contacts.js';
 import { userPath } from '../../../shared/paths.js';
 import { isOnTheWay, sosReportSchema } from '../../../shared/sos.js';
 import { extendTrail, packTrail, unpackTrail } from '../../../shared/sosTrail.js';
@@ -89,7 +90,8 @@ export const report = {
         if (staysActive && state.untrusted !== session.untrusted) await followTrust(tx, state);
         if (effect) await EFFECTS[effect](tx, state, { underThreat });
 
-        const { status, contacts } = tx.current(sessionPath(state));
-        return { status, texts: Object.fromEntries(contacts.map((contact) => [contact.id, contact.state])) };
+        const { status, contacts, answers } = tx.current(sessionPath(state));
+        const texts = Object.fromEntries(contacts.map((contact) => [contact.id, contact.state]));
+        return { status, texts, ...(answers?.length > 0 && { answers: namesByDeed(answers) }) };
     },
 };

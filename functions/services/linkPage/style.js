@@ -35,6 +35,7 @@ export const STYLE = markup`
     .scale{fill:none;stroke:currentColor;stroke-width:2}
     table{width:100%;border-collapse:collapse}
     th,td{padding:9px 16px;border-top:1px solid #D9D7E8}
+    table:first-child tr:first-child *{border-top:0}
     th{padding-right:0;text-align:left;font-weight:400;white-space:nowrap}
     td{padding-left:8px;text-align:right}
     td small{white-space:nowrap}
@@ -43,15 +44,18 @@ export const STYLE = markup`
     a{color:#52218F;font-weight:700}
     .link{display:block;padding:13px;text-align:center}
     .ruled{border-top:1px solid #D9D7E8}
-    .button{display:block;margin-bottom:12px;padding:14px;border:1px solid #716F8F;border-radius:28px;
-        color:inherit;text-align:center;text-decoration:none}
-    .pair{overflow:hidden}
-    .pair .button{float:left;width:49%;padding:14px 4px}
-    .pair .main{float:right}
+    .button{display:block;width:100%;margin-bottom:12px;padding:14px;border:1px solid #716F8F;border-radius:28px;
+        background:none;color:inherit;font:inherit;font-weight:700;text-align:center;text-decoration:none}
+    .pair{margin-top:12px;overflow:hidden}
+    .pair .button{float:left;width:49%;margin:0;padding:14px 0;font-size:14px;border-color:#602FBE;color:#52218F}
+    .pair .button+.button{float:right}
     .button:active{opacity:.8}
     .button.main{background:#602FBE;border-color:#602FBE;color:#fff}
     .button.alarm{border-color:#B00F1A;color:#fff}
     .warning{margin-bottom:10px;padding:10px 16px;border-radius:16px;background:#FFF0CC;font-size:14px}
+    .no-signal{display:none;position:sticky;top:0;z-index:1;padding:10px 16px;background:#FFC14D;color:#13132A}
+    .offline .no-signal{display:block}
+    .offline .live{fill:#716F8F;stroke:#716F8F}
     .foot{padding:6px 8px 0;text-align:center}
     .credit{display:block;padding:4px 16px;text-align:right}
     @media (min-width:720px){
@@ -69,5 +73,6 @@ export const STYLE = markup`
         th,small,.foot{color:#B4BAD6}
         .worrying *,.warning b{color:#FFC14D}
         .warning{background:#33260F}
-        a{color:#D0B2F5}
+        a,.pair .button{color:#D0B2F5}
+        .pair .button{border-color:#A273EE}
     }`;

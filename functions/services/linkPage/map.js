@@ -1,7 +1,7 @@
 import { markup } from './markup.js';
 import { frameView, scaleBar, TILE_PX } from './projection.js';
-import { lengthInWords } from '../../../shared/geo.js';
-import { MINUTE_MS } from '../../../shared/time.js';
+import { lengthInWords } from '../../shared/geo.js';
+import { MINUTE_MS } from '../../shared/time.js';
 
 const WIDTH_PX = 360;
 const HEIGHT_PX = 240;

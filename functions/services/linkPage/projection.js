@@ -1,4 +1,4 @@
-import { clamp } from '../../../shared/clamp.js';
+import { clamp } from '../../shared/clamp.js';
 
 export const TILE_PX = 256;
 
