@@ -61,6 +61,9 @@ const REFRESH_SCRIPT = markup`(function () {
 
 const SCRIPT_HASH = createHash('sha256').update(String(REFRESH_SCRIPT)).digest('base64');
 
+const NO_SIGNAL = markup`<p class="no-signal" role="alert"><b>This page cannot update.</b> Check your signal. It shows
+    what last reached you, and keeps trying.</p>`;
+
 /** Chat apps show the `preview` to everyone in a group, and keep it, so it must name nobody and no place. */
 export const frame = (body, { refreshing, preview }) => markup`<!doctype html>
     <html lang="en"><head>
@@ -77,9 +80,7 @@ export const frame = (body, { refreshing, preview }) => markup`<!doctype html>
     <link rel="icon" href="data:,">
     <style>${STYLE}</style>
     ${refreshing && markup`<noscript><meta http-equiv="refresh" content="${REFRESH_SEC}"></noscript>`}
-    </head><body>
-    <p class="no-signal" role="alert"><b>This page cannot update.</b> Check your signal. It shows what last reached you,
-    and keeps trying.</p>
+    </head><body>${refreshing && NO_SIGNAL}
     <main data-live="${refreshing}">${body}</main>
     ${refreshing && markup`<script>${REFRESH_SCRIPT}</script>`}</body></html>`;
 

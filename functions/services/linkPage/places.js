@@ -39,9 +39,11 @@ function drawing(place, options) {
         ${credit && markup`<small class="credit">${credit}</small>`}${viewSwitch(place, options)}`;
 }
 
-const factRow = ({ label, value, note, ageMs, worrying }) => markup`<tr><th scope="row">${label}</th>
-    <td class="${worrying && 'worrying'}"><b>${value}</b>
-    <small${ageMs >= 0 && markup` data-age="${ageMs}"`}>${note}</small></td></tr>`;
+function factRow({ label, value, note, ageMs, worrying }) {
+    const age = ageMs >= 0 && markup` data-age="${ageMs}"`;
+    return markup`<tr><th scope="row">${label}</th>
+        <td class="${worrying && 'worrying'}"><b>${value}</b> <small${age}>${note}</small></td></tr>`;
+}
 
 /** A card may have a `title` with a `note` under it. With `mapLinkWords` it ends in a link to the map app. */
 export function placeCard(place, { title, note, mapLinkWords }, options) {
