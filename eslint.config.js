@@ -15,8 +15,8 @@ const zones = [
     ...readdirSync(new URL('features', import.meta.url)).map((feature) => ({
         target: `features/${feature}`,
         from: 'features',
-        except: [...new Set([feature, 'devices', 'incidents'])],
-        message: 'A feature imports no other feature except devices and incidents.',
+        except: [...new Set([feature, 'devices', 'homes', 'incidents'])],
+        message: 'A feature imports no other feature except devices, homes and incidents.',
     })),
     {
         target: [...LAYERS, ...ENTRIES],

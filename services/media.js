@@ -1,4 +1,4 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSlice, original } from '@reduxjs/toolkit';
 
 /** Keeps the stored list under 1 MB. */
 export const MAX_MEDIA_ITEMS = 3000;
@@ -27,6 +27,10 @@ export const mediaSlice = createSlice({
         },
         filesRemoved(state, { payload: ids }) {
             state.loose = without(state.loose, ids);
+            const inUse = new Set(original(state).items.map(({ deviceId }) => deviceId));
+            for (const deviceId of Object.keys(state.deviceNames)) {
+                if (!inUse.has(deviceId)) delete state.deviceNames[deviceId];
+            }
         },
     },
     selectors: {

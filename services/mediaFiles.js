@@ -31,15 +31,15 @@ export const saveMedia =
         }
         const id = newId();
         const kind = clip ? { type: 'clip', uri: `media/${id}.mp4` } : { type: 'photo', uri: pictureOf({ id }) };
-        const item = { id, deviceId: device.id, ...kind, view, durationSec, takenAt };
+        const item = { id, deviceId: device.id, ownerId: device.ownerId, ...kind, view, durationSec, takenAt };
 
         dispatch(savingBegan(item));
         try {
             let bytes = picture ? await download(pictureOf(item), picture) : 0;
             if (clip) bytes += await download(item.uri, clip);
-            // Signing out empties the list, and the next person to sign in must not be handed this.
+            // Signing out or leaving its home takes it off the list, and it must not come back.
             if (!selectLooseMedia(getState()).some((loose) => loose.id === id)) {
-                throw new Problem('signedOut', { message: 'You signed out.' });
+                throw new Problem('signedOut', { message: 'This camera is no longer on this phone.' });
             }
             dispatch(mediaSaved({ item: { ...item, bytes, createdAt: Date.now() }, deviceName: device.name }));
         } catch (error) {

@@ -12,7 +12,7 @@ const READ_TRIES = 3;
 const READ_AGAIN_MS = 200;
 
 /**
- * Guards a `{ getItem, setItem, removeItem }` for redux-persist, which takes a failed read for an empty one and writes
+ * Guards AsyncStorage for redux-persist, which takes a failed read for an empty one and writes
  * over it. Here a key that could not be read is never written, and a failed write is tried again with the newest value.
  * `onHealth(working)` hears when any key starts failing, and when none is any more.
  */
@@ -26,13 +26,31 @@ export function createSafeStorage(storage, onHealth) {
         if (allWell !== working) onHealth((working = allWell));
     }
 
-    async function read(key, triesLeft) {
+    function entryOf(key) {
+        if (!keys.has(key)) keys.set(key, { turns: 0, queue: Promise.resolve() });
+        return keys.get(key);
+    }
+
+    async function tryAgain(ask, triesLeft) {
         try {
-            return await storage.getItem(key);
+            return await ask();
         } catch (error) {
             if (triesLeft === 1) throw error;
             await pause(READ_AGAIN_MS);
-            return read(key, triesLeft - 1);
+            return tryAgain(ask, triesLeft - 1);
+        }
+    }
+
+    /** Gives null if the storage fails, or does not answer in time. */
+    async function read(key, ask) {
+        try {
+            const answer = await withTimeLimit(tryAgain(ask, READ_TRIES), READ_LIMIT_MS);
+            mark(entryOf(key), { unread: false });
+            return answer;
+        } catch (error) {
+            logError(error, 'reading from storage');
+            mark(entryOf(key), { unread: true });
+            return null;
         }
     }
 
@@ -44,7 +62,7 @@ export function createSafeStorage(storage, onHealth) {
 
     /** A key's writes go one at a time, and one that a newer write has overtaken is dropped. */
     function write(key, value) {
-        const entry = keys.get(key);
+        const entry = entryOf(key);
         const turn = ++entry.turns;
         clearTimeout(entry.retry);
         entry.queue = entry.queue.then(async () => {
@@ -62,25 +80,24 @@ export function createSafeStorage(storage, onHealth) {
     }
 
     return {
-        async getItem(key) {
-            const entry = { turns: 0, queue: Promise.resolve() };
-            keys.set(key, entry);
-            try {
-                return await withTimeLimit(read(key, READ_TRIES), READ_LIMIT_MS);
-            } catch (error) {
-                logError(error, 'reading from storage');
-                mark(entry, { unread: true });
-                return null;
-            }
-        },
+        getItem: (key) => read(key, () => storage.getItem(key)),
 
+        wasUnreadable: (key) => Boolean(entryOf(key).unread),
+
+        /** The keys that begin with `prefix`, or null if they could not be listed. */
+        keysUnder: (prefix) =>
+            read(prefix, async () => (await storage.getAllKeys()).filter((key) => key.startsWith(prefix))),
+
+        /** Gives whether it was written. A null `value` removes the key. */
         async setItem(key, value) {
-            if (!keys.get(key).unread) await write(key, value);
+            const entry = entryOf(key);
+            if (!entry.unread) await write(key, value);
+            return !entry.unread && !entry.unwritten;
         },
 
         /** Removes even what could not be read, and rejects if it is still there. */
         async removeItem(key) {
-            const entry = keys.get(key);
+            const entry = entryOf(key);
             mark(entry, { unread: false });
             await write(key, null);
             await entry.queue;

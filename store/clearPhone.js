@@ -1,7 +1,6 @@
 import { Image } from 'expo-image';
 import { KEY_PREFIX } from 'redux-persist';
 
-import { sliceEntries } from './rootReducer.js';
 import { forgetLogins } from '../features/cameras/services/recorder/logins.js';
 import { forgetUnseenPins } from '../features/locks/services/unseenPins.js';
 import { platform } from '../services/platform.js';
@@ -9,17 +8,18 @@ import { forgetSafetyPin } from '../services/safetyPin.js';
 import { sessionSlice } from '../services/session.js';
 
 // The session's own key stays, because it records that a clearing is unfinished.
-const cacheKeys = sliceEntries
-    .filter(({ slice, version }) => version && slice !== sessionSlice)
-    .map(({ slice }) => KEY_PREFIX + slice.name);
+const removeSlices = (storages) =>
+    Object.entries(storages)
+        .filter(([name]) => name !== sessionSlice.name)
+        .map(([name, storage]) => storage.removeItem(KEY_PREFIX + name));
 
 /** Starts removing all that the phone keeps of an account, and gives a promise for each part. */
-export const clearPhone = (storage) => [
+export const clearPhone = (storages) => [
     forgetSafetyPin(),
     forgetLogins(),
     forgetUnseenPins(),
     platform.files.clear(),
     platform.localNotifications.clear(),
     Image.clearDiskCache(),
-    ...cacheKeys.map((key) => storage.removeItem(key)),
+    ...removeSlices(storages),
 ];

@@ -3,6 +3,7 @@ import { camerasFeature } from '../features/cameras/index.js';
 import { contactsFeature } from '../features/contacts/index.js';
 import { detectorsFeature } from '../features/detectors/index.js';
 import { devicesFeature } from '../features/devices/index.js';
+import { homesFeature } from '../features/homes/index.js';
 import { incidentsFeature } from '../features/incidents/index.js';
 import { locksFeature } from '../features/locks/index.js';
 import { mediaFeature } from '../features/media/index.js';
@@ -25,7 +26,8 @@ const SHARED_SLICES = [
  * Each feature may give:
  * - `slices`: `{ slice, version, migrations }`. One with a version is kept on the phone under a key of its own.
  *   Each is emptied at sign-out and when the phone loses its trust. One that holds what began on this phone, and no
- *   copy of the account, sets `outlastsDistrust`. One that sets `outlastsSignOut` is never emptied.
+ *   copy of the account, sets `outlastsDistrust`. One that sets `outlastsSignOut` is never emptied. One that sets
+ *   `byRecord` has each record of its `byId` stored apart.
  * - `whileSignedIn({ uid, store })`: starts its listeners or queues, and returns the function that stops them.
  *   They wait until the phone is trusted.
  * - `evenUntrusted({ uid, store })`: the same, for what must also run before the phone has given the safety PIN.
@@ -38,6 +40,7 @@ export const features = [
     contactsFeature,
     detectorsFeature,
     devicesFeature,
+    homesFeature,
     incidentsFeature,
     locksFeature,
     mediaFeature,

@@ -22,14 +22,14 @@ const phoneInToken = (user) =>
     );
 
 /** Keeps the session in step with Firebase Auth, and clears the phone after a sign-out, at the next start if need be. */
-export function followAuth(store, storage) {
+export function followAuth(store, storages) {
     const { auth } = platform.backend;
     let cleared;
     let newcomer = null;
     let atStart = true;
 
     async function clear() {
-        const outcomes = await Promise.allSettled([newcomer ?? signOut(auth), ...clearPhone(storage)]);
+        const outcomes = await Promise.allSettled([newcomer ?? signOut(auth), ...clearPhone(storages)]);
         if (outcomes.every(({ status }) => status === 'fulfilled')) store.dispatch(phoneCleared());
     }
 

@@ -5,22 +5,23 @@ import { persistStore } from 'redux-persist';
 import { followAuth } from './followAuth.js';
 import { followNetwork } from './followNetwork.js';
 import { followSession } from './followSession.js';
-import { createRootReducer } from './rootReducer.js';
+import { createRootReducer, createSliceStorages } from './rootReducer.js';
 import { createSafeStorage } from '../services/safeStorage.js';
 import { storageHealthChanged } from '../services/storageHealth.js';
 
 /** Opens what the phone has stored, then follows the session and the network. Needs no screen. */
 export function startStore() {
     const storage = createSafeStorage(AsyncStorage, (working) => store.dispatch(storageHealthChanged(working)));
+    const storages = createSliceStorages(storage);
     const store = configureStore({
-        reducer: createRootReducer(storage),
+        reducer: createRootReducer(storages),
         // redux-persist's actions carry functions, and walking a large cache on each action slows development.
         middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
     });
     const persistor = persistStore(store, null, () => {
         followNetwork(store);
         followSession(store);
-        followAuth(store, storage);
+        followAuth(store, storages);
     });
     return { store, persistor };
 }

@@ -1,12 +1,12 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { devicesReceived } from './slice.js';
+import { devicesSettled } from './slice.js';
 
 const NOTHING_KEPT = {};
 
 /**
- * A slice that keeps something for each of the `maxDevices` heard of last, and forgets a device that is removed.
- * `received({ id, ...fields })` adds to what it has for one.
+ * A slice that keeps something for each of the `maxDevices` heard of last. It forgets a device that is removed, or whose
+ * history this person may no longer read. `received({ id, ...fields })` adds to what it has for one.
  */
 export const createDeviceCache = (name, maxDevices) =>
     createSlice({
@@ -20,9 +20,9 @@ export const createDeviceCache = (name, maxDevices) =>
             },
         },
         extraReducers: (builder) =>
-            builder.addCase(devicesReceived, (state, { payload }) => {
-                const owned = state.list.filter((entry) => payload.list.some(({ id }) => id === entry.id));
-                if (owned.length < state.list.length) state.list = owned;
+            builder.addCase(devicesSettled, (state, { payload: { historyIds } }) => {
+                const allowed = state.list.filter(({ id }) => historyIds.includes(id));
+                if (allowed.length < state.list.length) state.list = allowed;
             }),
         selectors: { selectKept: (state, id) => state.list.find((entry) => entry.id === id) ?? NOTHING_KEPT },
     });

@@ -1,7 +1,8 @@
 import { followKeyHolders, followLocks } from './services/followLock.js';
-import { loadUnseenPins } from './services/unseenPins.js';
+import { forgetPinsExcept, loadUnseenPins } from './services/unseenPins.js';
 import { keyHoldersSlice, locksSlice, pendingRevocationsSlice, unseenPinsSlice } from './slice.js';
 import { lockConcerns } from './utils/concerns.js';
+import { whenDevicesSettle } from '../devices/services/followDevices.js';
 
 export const locksFeature = {
     slices: [
@@ -11,8 +12,13 @@ export const locksFeature = {
         { slice: unseenPinsSlice },
     ],
     whileSignedIn(session) {
-        loadUnseenPins(session.store);
-        const stops = [followLocks(session), followKeyHolders(session)];
+        const { store } = session;
+        loadUnseenPins(store);
+        const stops = [
+            followLocks(session),
+            followKeyHolders(session),
+            whenDevicesSettle(store, (devices) => forgetPinsExcept(store, devices)),
+        ];
         return () => stops.forEach((stop) => stop());
     },
     concerns: lockConcerns,

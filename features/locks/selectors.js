@@ -1,6 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { MAX_CACHED_LOCKS, pendingRevocationsSlice, selectKeptLock, selectUnseenPins } from './slice.js';
+import { may } from '../../functions/shared/homes.js';
+import { roleFor, selectMemberships } from '../../services/memberships.js';
 import { selectDevices } from '../devices/slice.js';
 
 const AS_ASKED = {
@@ -26,8 +28,10 @@ export const selectPasswords = createSelector(
 );
 
 /** The locks that are always kept up to date. One place in the cache is left for whichever other is on screen. */
-export const selectFollowedLocks = createSelector([selectDevices], (devices) =>
-    devices.filter((device) => device.lock).slice(0, MAX_CACHED_LOCKS - 1),
+export const selectFollowedLocks = createSelector([selectDevices, selectMemberships], (devices, memberships) =>
+    devices
+        .filter((device) => device.lock && may(roleFor(memberships, device), 'history'))
+        .slice(0, MAX_CACHED_LOCKS - 1),
 );
 
 /** Whether the lock has a working PIN whose digits this phone has yet to show. */

@@ -105,7 +105,10 @@ test('Wi-Fi with no internet refuses writes, and keeps the cache and the alarm b
 test('failing storage and a lost sign-in erase nothing that was saved', async ({ app, phone, addDevice }) => {
     await addDevice({ kind: 'smokeDetector', name: 'Landing smoke' });
     await untilSaved(app.page, 'Landing smoke');
-    const savedDevices = async () => (await readPhoneStorage(app.page)).values['persist:devices'];
+    const savedDevices = async () =>
+        Object.entries((await readPhoneStorage(app.page)).values)
+            .filter(([key]) => key.startsWith('persist:devices:'))
+            .join();
 
     await app.page.addInitScript(() => {
         const { location, Storage } = globalThis;

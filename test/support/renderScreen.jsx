@@ -3,12 +3,12 @@ import { configureStore } from '@reduxjs/toolkit';
 import { render } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
-import { createRootReducer } from '../../store/rootReducer.js';
+import { createRootReducer, createSliceStorages } from '../../store/rootReducer.js';
 
 /** The real reducers, brought to a state by `actions`. */
 export function storeAfter(actions = []) {
     const store = configureStore({
-        reducer: createRootReducer(AsyncStorage),
+        reducer: createRootReducer(createSliceStorages(AsyncStorage)),
         middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
     });
     actions.forEach((action) => store.dispatch(action));

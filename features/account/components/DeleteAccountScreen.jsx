@@ -11,13 +11,13 @@ import Screen from '../../../components/screen/Screen.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { selectProfile } from '../../../services/session.js';
-import { selectDevices } from '../../devices/slice.js';
+import { selectOwnDevices } from '../../devices/slice.js';
 import { deleteAccount } from '../services/leave.js';
 import { risksStillOpen } from '../utils/deletionRisks.js';
 
 export default function DeleteAccountScreen({ sosUnderway }) {
     const dispatch = useDispatch();
-    const devices = useSelector(selectDevices);
+    const devices = useSelector(selectOwnDevices);
     const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
     const [confirming, setConfirming] = useState(false);
     const [askingPin, setAskingPin] = useState(false);

@@ -65,3 +65,7 @@ export function linkTo(device) {
 export const forgetLink = (device) => void links.delete(device.id);
 
 export const forgetLinks = () => links.clear();
+
+export function forgetLinksExcept(deviceIds) {
+    for (const id of links.keys()) if (!deviceIds.includes(id)) links.delete(id);
+}

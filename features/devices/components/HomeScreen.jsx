@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { createSelector } from '@reduxjs/toolkit';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -11,8 +11,10 @@ import EmptyState from '../../../components/states/EmptyState.jsx';
 import Loading from '../../../components/states/Loading.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
 import StorageNotice from '../../../components/states/StorageNotice.jsx';
+import { homeIdOf } from '../../../functions/shared/homes.js';
 import { useColumns } from '../../../hooks/useColumns.js';
 import { goTo } from '../../../services/navigation.js';
+import { selectChosenHome, selectHasSeveralHomes } from '../../homes/selectors.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../slice.js';
 import { homeRows } from '../utils/homeRows.js';
 
@@ -20,10 +22,27 @@ const FIRST_PAINT_ROWS = 4;
 
 const addDevice = goTo('/add-device');
 
-const DeviceGrid = memo(function DeviceGrid({ devices, updatedAt, tiles, actions, children }) {
+const selectHomeFilter = (state) => (selectHasSeveralHomes(state) ? selectChosenHome(state).id : null);
+
+const selectDevicesOnHome = createSelector([selectDevices, selectHomeFilter], (devices, homeId) =>
+    devices.filter((device) => !homeId || homeIdOf(device) === homeId),
+);
+
+// The rows depend only on which devices there are and what they are called.
+const sameLayout = (one, other) =>
+    one.length === other.length && one.every(({ id, name }, at) => id === other[at].id && name === other[at].name);
+
+function LastUpdated() {
+    return <OfflineNotice updatedAt={useSelector(selectDevicesUpdatedAt)} />;
+}
+
+/** `tiles` are the cards, by kind of device. `actions` join the greeting, and `children` follow it. */
+export default function HomeScreen({ tiles, actions, children }) {
+    const devices = useSelector(selectDevicesOnHome, sameLayout);
+    const loaded = useSelector((state) => Boolean(selectDevicesUpdatedAt(state)));
     const { rows, wide } = homeRows(devices, useColumns(), useWindowDimensions());
 
-    const empty = updatedAt ? (
+    const empty = loaded ? (
         <EmptyState
             icon="shield-home-outline"
             title="Nothing is being watched yet"
@@ -49,16 +68,8 @@ const DeviceGrid = memo(function DeviceGrid({ devices, updatedAt, tiles, actions
                 <IconButton icon="plus" label="Add device" onPress={addDevice} />
             </Greeting>
             {children}
-            <OfflineNotice updatedAt={updatedAt} />
+            <LastUpdated />
             <StorageNotice />
         </Screen>
     );
-});
-
-/** `tiles` are the cards, by kind of device. `actions` join the greeting, and `children` follow it. */
-export default function HomeScreen(props) {
-    // Deferred, so that the report which raises an alarm paints the alert screen before it redraws the list behind it.
-    const devices = useDeferredValue(useSelector(selectDevices));
-    const updatedAt = useDeferredValue(useSelector(selectDevicesUpdatedAt));
-    return <DeviceGrid {...props} devices={devices} updatedAt={updatedAt} />;
 }

@@ -5,6 +5,7 @@
 import { HOUR_MS } from '../../../functions/shared/time.js';
 import { newId } from '../../../services/ids.js';
 import { logFailure } from '../../../services/log.js';
+import { selectMay } from '../../../services/memberships.js';
 import { platform } from '../../../services/platform.js';
 import { selectUid } from '../../../services/session.js';
 import { selectDevice, selectDevicesUpdatedAt } from '../../devices/slice.js';
@@ -50,6 +51,12 @@ export const loadUnseenPins = (store) =>
         const state = store.getState();
         return selectDevicesUpdatedAt(state) > keptAt && !selectDevice(state, deviceId);
     });
+
+/** Forgets the digits for every lock but those of `devices` whose PINs this person may still use. */
+export function forgetPinsExcept(store, devices) {
+    const usable = devices.filter((device) => selectMay(store.getState(), device, 'control'));
+    return forgetWhere(store, (_id, { deviceId }) => !usable.some(({ id }) => id === deviceId));
+}
 
 /** Call this before saving, since a save can land although its reply is lost. A retry is given the same `digitsId`. */
 export async function keepUnseenPin(store, deviceId, pin) {

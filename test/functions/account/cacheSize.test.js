@@ -8,6 +8,7 @@ import { createPersistoid } from 'redux-persist';
 import { stillsSlice, stillTaken } from '../../../features/cameras/slice.js';
 import { contactsReceived, contactsSlice } from '../../../features/contacts/slice.js';
 import { devicesReceived, devicesSlice } from '../../../features/devices/slice.js';
+import * as homes from '../../../features/homes/slice.js';
 import * as incidents from '../../../features/incidents/slice.js';
 import { keyHoldersReceived, keyHoldersSlice, lockReceived, locksSlice } from '../../../features/locks/slice.js';
 import * as notices from '../../../features/notifications/slice.js';
@@ -27,6 +28,14 @@ import { NOTE_MAX_CHARS } from '../../../functions/shared/checkIn.js';
 import { MAX_CONTACTS } from '../../../functions/shared/contacts.js';
 import { NAME_MAX_CHARS } from '../../../functions/shared/fields.js';
 import { MAX_GEOFENCES } from '../../../functions/shared/geofences.js';
+import {
+    ADDRESS_MAX_CHARS,
+    MAX_HOMES,
+    MAX_MEMBERSHIPS,
+    MAX_NEIGHBOURS,
+    MAX_PEOPLE,
+    newHome,
+} from '../../../functions/shared/homes.js';
 import { KEY_HOLDERS_DOCUMENT, MAX_KEY_HOLDERS, MAX_KEYS_EACH } from '../../../functions/shared/keyHolders.js';
 import { MAX_GUEST_PINS } from '../../../functions/shared/locks.js';
 import { userPath } from '../../../functions/shared/paths.js';
@@ -85,10 +94,25 @@ const recording = { sessionId: newId(), type: 'audio', format: 'm4a', createdAt:
 await owner.call('sos.startCheckIn', { dueAt: at + HOUR_MS, note: 'ọ'.repeat(NOTE_MAX_CHARS) });
 const checkIns = await grown(DAYS, userPath(owner.uid, 'checkIns'));
 
+const person = { phone: '+2348030000001', role: 'family', joinedAt: at };
+const fullHome = {
+    ...newHome(owner.uid),
+    address: 'ọ'.repeat(ADDRESS_MAX_CHARS),
+    people: copies(MAX_PEOPLE, [person]),
+    neighbours: copies(MAX_NEIGHBOURS, [person]),
+};
+
 /** For each stored slice, a year of the heaviest use that its limits allow. */
 const A_YEAR = [
     [sessionSlice, [profileReceived(await world.read(userPath(owner.uid)))]],
     [devicesSlice, times(DAYS, () => devicesReceived({ list: devices, at }))],
+    [
+        homes.homesSlice,
+        [
+            homes.ownHomesReceived({ list: copies(MAX_HOMES, [fullHome]), at }),
+            ...copies(MAX_MEMBERSHIPS, [fullHome]).map(homes.joinedHomeReceived),
+        ],
+    ],
     [locksSlice, times(DAYS, () => lockReceived({ id: newId(), passwords, events }))],
     [
         keyHoldersSlice,

@@ -1,7 +1,9 @@
 import { camerasFeature } from '../../../../features/cameras/index.js';
 import { forgetLogins, keepLogins, loginsFor } from '../../../../features/cameras/services/recorder/logins.js';
+import { SETTLE_MS } from '../../../../features/devices/services/followDevices.js';
 import { devicesReceived } from '../../../../features/devices/slice.js';
 import { provide } from '../../../../services/platform.js';
+import { profileReceived } from '../../../../services/session.js';
 import { storeAfter } from '../../../support/renderScreen.jsx';
 
 const LOGINS = { recorder: { username: 'app', password: 'secret' } };
@@ -10,9 +12,10 @@ const [gate, yard] = ['gate', 'yard'].map((id) => ({
     recorder: { liveUrl: 'http://a.local', recorderLogin: true },
 }));
 const keychain = new Map();
-const settle = () => new Promise((resolve) => setTimeout(resolve));
+const settle = () => jest.advanceTimersByTimeAsync(SETTLE_MS);
 
 beforeEach(() => {
+    jest.useFakeTimers();
     keychain.clear();
     const secureStore = {
         get: async (key) => keychain.get(key) ?? null,
@@ -29,7 +32,7 @@ test('a password is never offered to an address that it was not typed for', asyn
 });
 
 test('a camera that the server no longer lists is forgotten, but not one that only the cache lacks', async () => {
-    const store = storeAfter([devicesReceived({ list: [], at: 1 })]);
+    const store = storeAfter([profileReceived({}), devicesReceived({ list: [], at: 1 })]);
     const stop = camerasFeature.whileSignedIn({ store });
     await settle();
     expect(await loginsFor(yard)).toEqual(LOGINS);

@@ -1,0 +1,41 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { homeIdOf, ownHomes } from '../../functions/shared/homes.js';
+import { selectProfile, selectUid } from '../../services/session.js';
+import { selectDevices } from '../devices/slice.js';
+
+/** The homes that this person can put a device in, oldest first. There are none until the profile has come. */
+export const selectOwnHomes = createSelector([(state) => state.homes.own, selectProfile], (stored, profile) =>
+    profile ? ownHomes(stored, profile) : [],
+);
+
+export const selectJoinedHomes = createSelector([(state) => state.homes.joined], (joined) => Object.values(joined));
+
+const selectFirstHomeIsEmpty = createSelector(
+    [selectDevices, selectUid],
+    (devices, uid) => !devices.some((device) => homeIdOf(device) === uid),
+);
+
+const isUntouched = ({ name, people, neighbours }) => !name && people.length === 1 && neighbours.length === 0;
+
+/** The homes to show. Everybody has a first home, but somebody who only joined another's does not need to see theirs. */
+export const selectHomes = createSelector(
+    [selectOwnHomes, selectJoinedHomes, selectFirstHomeIsEmpty],
+    (own, joined, firstIsEmpty) => {
+        const isUnused = (home) => home.id === home.ownerId && joined.length > 0 && firstIsEmpty && isUntouched(home);
+        return [...own.filter((home) => !isUnused(home)), ...joined];
+    },
+);
+
+export const selectHome = (state, homeId) =>
+    [...selectOwnHomes(state), ...selectJoinedHomes(state)].find(({ id }) => id === homeId);
+
+export const selectHomeOfDevice = (state, device) => selectHome(state, homeIdOf(device));
+
+/** The home that Home shows. It is undefined until the profile has come. */
+export function selectChosenHome(state) {
+    const homes = selectHomes(state);
+    return homes.find(({ id }) => id === state.homes.chosenId) ?? homes[0];
+}
+
+export const selectHasSeveralHomes = (state) => selectHomes(state).length > 1;
