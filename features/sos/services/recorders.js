@@ -29,7 +29,7 @@ const tellOutcome = (store, type, works) =>
  * Records one clip after another while audio is switched on. When a call or a video takes the microphone, it keeps what
  * it has and tries again until it gets the microphone back.
  */
-export function createAudioRecorder({ store, clock, files, audioRecorder, newId }) {
+export function createClipRecorder({ store, clock, files, audioRecorder, newId }) {
     // The clip that is recording, as `{ clip, item }`.
     let current = null;
     let changingSince = null;

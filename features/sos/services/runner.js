@@ -1,6 +1,6 @@
 import { createEvidenceUploader } from './evidenceQueue.js';
 import { createLocator } from './locator.js';
-import { createAudioRecorder, createPhotoRecorder } from './recorders.js';
+import { createClipRecorder, createPhotoRecorder } from './recorders.js';
 import { createReporter } from './reporter.js';
 import { COUNTDOWN_MS } from '../../../functions/shared/sos.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
@@ -112,7 +112,7 @@ export function startSosRunner({ timers = globalThis, ...given }) {
         createCountdown(given),
         locator,
         reporter,
-        createAudioRecorder(given),
+        createClipRecorder(given),
         createPhotoRecorder(given),
         uploader,
     ];

@@ -78,6 +78,14 @@ describe('no reply, document, message or link of the owner’s tells the two PIN
         ],
         'ending from another phone': [raise, (home, pin) => home.sos('sos.end', { id: home.session.id, pin })],
         'an end that another phone beat': [raise, (home) => home.sos('sos.end', { ...home.session, pin: SAFETY }), end],
+        'an end that another phone beat, whose text is still waiting': [
+            raise,
+            refuseTexts,
+            (home) => home.sos('sos.end', { ...home.session, pin: SAFETY }),
+            end,
+            () => (world.sms.behaviour = null),
+            MINUTE_MS,
+        ],
         'deleting the session': [
             raise,
             (home) => home.end(SAFETY),

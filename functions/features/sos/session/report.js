@@ -50,12 +50,12 @@ async function addToTrail(tx, session, fixes) {
     tx.set(trailPath(session), { id: 'route', points: packTrail(extendTrail(trail, onTheWay, MAX_TRAIL_POINTS)) });
 }
 
-/** True the first time that a session's end arrives sealed with a duress PIN. */
-function takeDuress(tx, { id, seal }, { uid, vault }) {
+/** True the first time that a session's end arrives sealed with a PIN. */
+function takeSeal(tx, { id, seal }, { uid }) {
     const path = senderPath({ userId: uid, id });
     if (!seal || tx.current(path).sealRead) return false;
     tx.update(path, { sealRead: true });
-    return isDuressSeal(vault, id, seal);
+    return true;
 }
 
 /** Once its phone has given the PIN, an SOS that is on shows the vehicles and guards the contacts like any other. */
@@ -78,9 +78,12 @@ export const report = {
     async run(tx, input, caller) {
         const session = await sessionFor(tx, input, caller);
         tx.resumeFrom(senderPath({ userId: caller.uid, id: input.id }));
-        const underThreat = takeDuress(tx, input, caller);
-        // Another phone may have ended it first, and the contacts must still hear of the threat.
-        if (underThreat && (!session || session.status === 'ended')) await warnIfUnderThreat(tx, caller.uid, true);
+        const hasNewSeal = takeSeal(tx, input, caller);
+        const underThreat = hasNewSeal && isDuressSeal(caller.vault, input.id, input.seal);
+        // Another phone may have ended it first, and the contacts must still hear of a threat. Both PINs take this path,
+        // so that its other effects cannot tell them apart.
+        if (hasNewSeal && (!session || session.status === 'ended'))
+            await warnIfUnderThreat(tx, caller.uid, underThreat);
         if (!session) return { status: 'ended', texts: {} };
 
         const { state, fixes, effect } = applyReport({ ...session, untrusted: !caller.trusted }, input, tx.now);

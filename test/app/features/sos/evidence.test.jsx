@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import AudioPlayer from '../../../../features/sos/components/evidence/AudioPlayer.jsx';
 import EvidenceCamera from '../../../../features/sos/components/evidence/EvidenceCamera.jsx';
 import { selectWaiting } from '../../../../features/sos/evidenceSlice.js';
-import { createAudioRecorder, createPhotoRecorder } from '../../../../features/sos/services/recorders.js';
+import { createClipRecorder, createPhotoRecorder } from '../../../../features/sos/services/recorders.js';
 import { countdownFinished, optionsChosen, selectSession, sosTapped } from '../../../../features/sos/slice.js';
 import { newId } from '../../../../services/ids.js';
 import { audioRecorder } from '../../../../services/phone/audioRecorder.js';
@@ -101,7 +101,7 @@ test('evidence is heard on an iPhone that is on silent, and playing it stops no 
 
 if (Platform.OS === 'ios') {
     test('an iPhone keeps the clip and records again after a camera’s video, a call, and a change of clock', async () => {
-        const audio = record('audio', createAudioRecorder, { audioRecorder });
+        const audio = record('audio', createClipRecorder, { audioRecorder });
         await audio.pass(6);
         // This is what expo-video's VideoManager.swift does, even for a muted picture.
         mockSession.category = 'playback';
