@@ -146,7 +146,7 @@ const incident = (status, seenRound) => ({
 const entry = (fields) => ({
     activity: activityReceived({ list: [{ id: 'entry', level: 'security', at: at('23:00'), ...fields }], at: NOW }),
 });
-const EXIT = entry({ type: 'geofenceExit', device: { name: 'Car' }, data: { fenceName: 'Home' } });
+const EXIT = entry({ type: 'geofenceExit', device: { name: 'Car' }, data: { fenceName: 'Home', seenAt: NOW } });
 const READ = { profile: profileReceived({ displayName: 'Amina', hasSafetyPin: true, activityReadAt: at('23:00') }) };
 
 test.each([
