@@ -8,7 +8,7 @@ const hookAddresses = (testQuery = '') => [
 
 const ALARM = {
     limit: 'It reports alarms only. Maigadi cannot tell when its power or the Wi-Fi fails, so test it every week.',
-    care: 'Never paste these into a chat. Its link preview would raise an alarm.',
+    care: 'Keep these addresses private. Anyone who has them could raise or clear an alarm.',
     nudge: 'Press its test button.',
     stillUnproven: 'That proves one address. Check that it has the others too.',
 };

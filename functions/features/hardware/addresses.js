@@ -1,6 +1,7 @@
 /** Hardware that can send no header of ours proves itself by a secret in its address. */
 import { z } from 'zod';
 
+import { isPreview, previewRefusal } from './previews.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
@@ -60,7 +61,7 @@ export const replaceAddress = {
         if (!issued) {
             tx.set(keyPath(vault.secretHash), { removed: true });
             tx.set(keyPath(secretHash), { ownerId: caller.uid, deviceId, kind: device.kind });
-            tx.update(deviceVaultPath(device), { secretHash });
+            tx.update(deviceVaultPath(device), { secretHash, calledByShelly: false });
             // It is cut off until it has the new address, and must not go on looking as if it were watching.
             updateDevice(tx, device, reportsAlarmsOnly(device) ? { lastSeenAt: null } : { online: false });
         }
@@ -76,6 +77,7 @@ export const addressRoute = ({ adapter, methods, tail = '', reads = () => [], ta
     methods,
     path: new RegExp(`^/${adapter}/(?<secret>\\w+)${tail}/?$`),
     async handle(server, request, { secret, ...params }) {
+        if (isPreview(request)) throw previewRefusal();
         const secretHash = hashOf(adapter, secret);
         const key = await identifyDevice(server, secretHash);
         await transact(server, async (tx) => {

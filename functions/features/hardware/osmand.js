@@ -36,13 +36,16 @@ export function readOsmand({ headers, query, body }, now) {
     return fromParameters({ ...(/urlencoded/i.test(type) && body), ...query }, now);
 }
 
+/** The address as a person sends it to the phone: with no report in it, or with OsmAnd's "{0}" not yet filled in. */
+const isBareAddress = ({ speedUnit: _unit, ...fields }) =>
+    Object.keys(fields).length === 0 || /^[{%]/.test(readText(fields.lat));
+
 export const osmandRoute = addressRoute({
     adapter: 'osmand',
     methods: ['GET', 'POST'],
     reads: vehiclePaths,
     async take(tx, device, request) {
-        // A chat's link preview fetches the bare address, and must not pass for the phone.
-        if (request.method === 'GET' && Object.keys(request.query).length === 0) return;
+        if (request.method === 'GET' && isBareAddress(request.query)) return;
         const tracker = await loadTracker(tx, device);
         await applyReport(tx, device, trackerReport(readOsmand(request, tx.now), tracker, tx.now));
     },
