@@ -6,7 +6,7 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 
 import { createServer } from './createServer.js';
 import { requestCode, verifyCode } from './features/account/signIn.js';
-import { MAX_WAIT_SEC } from './features/devices/report.js';
+import { MAX_WAIT_SEC } from './features/devices/readReport.js';
 import { serveSosPage } from './features/sos/page/serve.js';
 import { runAction } from './services/guard.js';
 import { addressOf, bearerOf, callable, jsonHandler, route, withOrWithoutName } from './services/http.js';

@@ -76,7 +76,8 @@ export class Lock extends SimulatedDevice {
     }
 
     /** `card` and `fingerprint` are the number of one that the household enrolled, true for the first, or false. */
-    react({ keypad, card, fingerprint, jammed, askUnlock, pinSlots, factoryReset, enrol, clock, skipHours }) {
+    react({ keypad, card, fingerprint, jammed, askUnlock, pinSlots, factoryReset, enrol, clock, skipHours, brownOut }) {
+        if (brownOut) this.#eventCount = 0;
         if (factoryReset) this.#household.factoryReset();
         if (enrol) this.#household.enrol();
         if (clock !== undefined) this.#clockAheadMs = clock === null ? null : new Date(clock) - Date.now();

@@ -97,6 +97,7 @@ export class SimulatedDevice {
         if (world.factoryReset) this.#uplink.startAfresh('unclaimed');
         if (world.powered === false) this.unplug();
         if (world.powered && !this.powered) Object.assign(this, { powered: true, boot: this.boot + 1, seq: 0 });
+        if (world.brownOut) Object.assign(this, { boot: 1, seq: 0 });
         const answer = await this.react(world);
         await this.reportNow();
         return answer ?? {};
@@ -122,6 +123,7 @@ export class SimulatedDevice {
         const { id, kind, name, model, pairingCode, powered, batteryPct } = this;
         const facts = {
             Link: powered ? this.#uplink.status : 'no power',
+            ...(this.#uplink.setAside && { 'Set aside': this.#uplink.setAside }),
             ...(batteryPct !== undefined && { Battery: `${batteryPct}%` }),
             ...this.wifi?.facts(),
             ...this.facts(),
@@ -134,6 +136,7 @@ export class SimulatedDevice {
         const [deaf, low] = [this.ackDelaySec === null, isBatteryLow(this)];
         return [
             button(powered ? 'Cut power' : 'Restore power', { powered: !powered }),
+            button('Brown-out', { brownOut: true }),
             button(internet ? 'Cut internet' : 'Restore internet', { internet: !internet }),
             button(deaf ? 'Take commands' : 'Ignore commands', { ackDelaySec: deaf ? 0 : null }),
             this.batteryPct >= 0 && button(low ? 'New battery' : 'Drain battery', { batteryPct: low ? 100 : 12 }),

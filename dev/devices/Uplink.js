@@ -13,6 +13,8 @@ const newSecret = () => randomBytes(24).toString('hex');
 export class Uplink {
     /** "claimed", or else why it is waiting to be: "unclaimed" or "removed". */
     status = 'unclaimed';
+    /** The fields of the last report that the server did not take. */
+    setAside = '';
 
     #device;
     #secret = newSecret();
@@ -90,7 +92,7 @@ export class Uplink {
         const gapSec = device.wifi?.isProving ? PROVING_GAP_SEC : device.heartbeatSec;
         const report = device.report();
         const acks = [...this.#acks];
-        const { desired } = await post('sync', {
+        const { desired, setAside = [] } = await post('sync', {
             ...report,
             boot: device.boot,
             seq: ++device.seq,
@@ -98,6 +100,7 @@ export class Uplink {
             acks,
             waitSec: held ? Math.min(MAX_WAIT_SEC, gapSec) : 0,
         });
+        this.setAside = setAside.map(({ field }) => field).join(', ');
         this.#acks.splice(0, acks.length);
         if (device.wifi?.network) device.wifi.inSetUp = false;
         device.delivered(report);

@@ -10,16 +10,19 @@ export class Refusal extends Error {
 }
 
 /** Half an emoji, as a field's length limit can leave, is not UTF-8, and Firestore would fail the whole commit. */
-function withWholeText(value) {
+export function withWholeText(value) {
     if (typeof value === 'string') return value.toWellFormed();
     if (Array.isArray(value)) return value.map(withWholeText);
     if (typeof value !== 'object' || value === null) return value;
     return Object.fromEntries(Object.entries(value).map(([name, member]) => [name, withWholeText(member)]));
 }
 
+/** The refusal for one of zod's issues. */
+export const invalid = ({ path, message }) =>
+    new Refusal('invalid', message, { status: 'invalid-argument', field: path.join('.') || 'body' });
+
 export function parseOrRefuse(schema, input) {
     const { success, data, error } = schema.safeParse(input);
     if (success) return withWholeText(data);
-    const [{ path, message }] = error.issues;
-    throw new Refusal('invalid', message, { status: 'invalid-argument', field: path.join('.') || 'body' });
+    throw invalid(error.issues[0]);
 }

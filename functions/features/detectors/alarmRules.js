@@ -1,4 +1,4 @@
-import { comesAfter } from '../devices/order.js';
+import { comesAfter, LONGEST_DELAY_MS } from '../devices/order.js';
 
 /** A detector's `detector` field. */
 export const UNHEARD_DETECTOR = {
@@ -13,9 +13,12 @@ export const UNHEARD_DETECTOR = {
     neighbourId: null,
     // `{ since, endedAt }` of the last alarm that it said was over.
     lastAlarm: null,
-    // Each a `{ boot, seq }`: the newest report of each status, and the one up to which every alarm has been told.
+    // Each a `{ boot, seq }`: the newest report of each status, the first report of the last alarm that was told, and
+    // the "normal" that ended that alarm, which the server took in at `toldAt`.
     newest: { alarm: null, normal: null },
+    toldFrom: null,
     toldThrough: null,
+    toldAt: null,
     testing: false,
     testedAt: null,
 };
@@ -25,13 +28,13 @@ const change = (state, fields, ...effects) => ({ state: { ...state, ...fields },
 function onAlarm(state, now) {
     if (state.status === 'alarm') return change(state);
     const episode = { episode: state.episode + 1, alarmSince: now, alertDismissedAt: null };
-    return change(state, { ...episode, status: 'alarm' }, 'alarm');
+    return change(state, { ...episode, status: 'alarm', toldFrom: state.newest.alarm }, 'alarm');
 }
 
 function onNormal(state, now, status = 'normal') {
     if (state.status !== 'alarm') return change(state, { status });
-    const ended = { lastAlarm: { since: state.alarmSince, endedAt: now }, toldThrough: state.newest.normal };
-    return change(state, { ...ended, status, alarmSince: null, alertDismissedAt: null }, 'allClear');
+    const ended = { lastAlarm: { since: state.alarmSince, endedAt: now }, alarmSince: null, alertDismissedAt: null };
+    return change(state, { ...ended, status, toldThrough: state.newest.normal, toldAt: now }, 'allClear');
 }
 
 function onFault(state) {
@@ -59,15 +62,25 @@ export function applyReading(before, report, now) {
     return change(next.state, { testing }, ...next.effects);
 }
 
+/** Whether the report's counters lie within the last alarm that was told. */
+export const isOfToldAlarm = ({ toldFrom, toldThrough, newest }, report) =>
+    !comesAfter(report, toldThrough) && !comesAfter(toldFrom ?? newest.alarm, report);
+
+/** An alarm with even lower counters was covered by that one, unless it comes too late to be a report held up. */
+const isTold = (state, report, now) =>
+    isOfToldAlarm(state, report) || (!comesAfter(report, state.toldThrough) && now - state.toldAt < LONGEST_DELAY_MS);
+
 /** An overtaken report counts only for its place among alarms and "normal"s, so that no alarm goes untold. */
 export function applyLateReading(before, report, now) {
     const state = noteOrder(before, report);
     const { alarm, normal } = state.newest;
-    if (alarm && comesAfter(alarm, normal)) return onAlarm(state, now);
+    if (report.status === 'alarm' && comesAfter(alarm, normal)) return onAlarm(state, now);
     // Something newer than this "normal" has come, so the present status is unknown until the next report.
-    if (state.status === 'alarm') return comesAfter(normal, alarm) ? onNormal(state, now, 'offline') : change(state);
-    const untold = report.status === 'alarm' && comesAfter(report, state.toldThrough);
-    return untold ? change(state, { toldThrough: normal }, 'lateAlarm') : change(state);
+    if (state.status === 'alarm')
+        return normal && comesAfter(normal, alarm) ? onNormal(state, now, 'offline') : change(state);
+    const untold = report.status === 'alarm' && !isTold(state, report, now);
+    const told = { toldFrom: { boot: report.boot, seq: report.seq }, toldThrough: normal, toldAt: now };
+    return untold ? change(state, told, 'lateAlarm') : change(state);
 }
 
 export const applySilence = (state) => ({

@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { applyChecked, applyLateReading, applyReading, applySilence, UNHEARD_DETECTOR } from './alarmRules.js';
+import {
+    applyChecked,
+    applyLateReading,
+    applyReading,
+    applySilence,
+    isOfToldAlarm,
+    UNHEARD_DETECTOR,
+} from './alarmRules.js';
 import { EFFECTS, tellOfSilenceInAlarm } from './alarms.js';
 import { DETECTOR_KINDS } from '../../shared/detectors.js';
 import { sensitivitySchema } from '../../shared/devices.js';
@@ -12,6 +19,9 @@ import { audiencePaths } from '../notifications/audience.js';
 /** All that a new alarm needs, so that it takes one read trip before its commit. */
 const reads = ({ ownerId, id }, report) =>
     report?.state.status === 'alarm' ? [openIncidentsPath({ ownerId, subjectId: id }), ...audiencePaths(ownerId)] : [];
+
+const unshownAlarm = ({ detector }, report) =>
+    report.state.status === 'alarm' && detector.status !== 'alarm' && { mayBeRepeat: isOfToldAlarm(detector, report) };
 
 function confirmedSensitivity({ detector, requests }, { fresh, state, acks }) {
     if (fresh && state.sensitivity) return state.sensitivity;
@@ -45,6 +55,7 @@ export const detectorFamily = {
     },
     reads,
     isAlarm: ({ state }) => state.status === 'alarm',
+    unshownAlarm,
     onClaim: (tx, device) => updateDevice(tx, device, { detector: UNHEARD_DETECTOR }),
     onReport,
     onSilence,

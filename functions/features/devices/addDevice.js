@@ -16,10 +16,10 @@ const MAX_DEVICES = 200;
  * - the `traits`: `ownerId`, `kind`, `model`, `name`, `place`, `capabilities` and `heartbeatSec`
  * - `id`, `addedAt`, `online`, `lastSeenAt` and `batteryPct`
  * - `homeId`, which is the first home unless the traits give one, and who it is `shownTo` there
- * - `lastReport`: the `{ boot, seq }` of its newest report
+ * - `lastReport`, `bootOffset`, `possibleRun` and `formerRun`: see `order.js`
  * - `channels`: how its owner hears of it
  * - `requests`, and their latest revision `rev`: see `requests.js`
- * - `resets`, `bootOffset`: absent until `restoreDevice` sets them
+ * - `resets`: absent until `restoreDevice` sets it
  * - `claimedElsewhereAt`: absent until another account claims its pairing code
  */
 export async function addDevice(tx, secretHash, traits) {
@@ -66,6 +66,7 @@ export async function restoreDevice(tx, device, secretHash, traits) {
         resets,
         // Its count of starts may begin again, and its reports, alarms above all, must not be taken for old ones.
         bootOffset: lastReport ? lastReport.boot + 1 : 0,
+        formerRun: null,
         online: false,
         silenceDueAt: null,
         claimedElsewhereAt: null,

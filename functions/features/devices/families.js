@@ -6,8 +6,11 @@
  * - `stateFields`, `reportFields`: zod shapes that it adds to a report's `state` and to the report itself
  * - `reads({ ownerId, id }, report)`: paths to fetch in one trip with the device; with no report, those that `desired` needs
  * - `isAlarm(report)`, `reportBurst`: what the limit on its reports must let through (see `pace.js`)
+ * - `unshownAlarm(device, report)`: `{ mayBeRepeat }` if the report tells of an alarm that the device is not showing.
+ *   Counters that have fallen back are then followed sooner (see `order.js`)
  * - `onClaim(tx, device)`
- * - `onReport(tx, device, report)`: `report.fresh` is false for a repeat, or one overtaken by a newer report
+ * - `onReport(tx, device, report)`: `report.fresh` is false for a repeat, for one overtaken by a newer report, and
+ *   for one that lacks a required field of its state
  * - `afterReport(tx, device, stored)`: it may put back the document as it was `stored`, to spare listeners a report
  *   that brought no news. It must then keep what the report changed, and give that from `latestContact(tx, device)`
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge
@@ -22,6 +25,8 @@
 import { devicePath } from '../../shared/paths.js';
 
 export const familiesOf = (server, kind) => server.deviceFamilies.filter((family) => family.kinds.includes(kind));
+
+export const isAlarm = (server, kind, report) => familiesOf(server, kind).some((family) => family.isAlarm?.(report));
 
 /** Calls `hook` on each family in turn, so that each sees what the one before it changed. */
 export async function callFamilies(tx, device, hook, ...rest) {

@@ -5,7 +5,7 @@
  * The device's `pace` holds `paidUntil`, when its reports so far would have ended at the steady rate, and `inAlarm`,
  * whether the newest of them told of an alarm.
  */
-import { familiesOf } from './families.js';
+import { familiesOf, isAlarm } from './families.js';
 import { BoundedMap } from '../../services/BoundedMap.js';
 import { Refusal } from '../../services/refusal.js';
 import { SECOND_MS } from '../../shared/time.js';
@@ -16,8 +16,6 @@ const MAX_REMEMBERED = 2000;
 
 // By device: when this instance told it to try again.
 const turns = new BoundedMap(MAX_REMEMBERED);
-
-const isAlarm = (server, kind, report) => familiesOf(server, kind).some((family) => family.isAlarm?.(report));
 
 const tooMany = (retryInMs) =>
     new Refusal('tooMany', 'This device is reporting too often.', { status: 'resource-exhausted', retryInMs });

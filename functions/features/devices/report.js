@@ -1,58 +1,50 @@
-import { z } from 'zod';
-
 import { callFamilies, familiesOf, withLatestContact } from './families.js';
-import { comesAfter, counterSchema } from './order.js';
+import { comesAfter, lastCountersOf, placeReport } from './order.js';
 import { paceAfter } from './pace.js';
 import { updateDevice } from './records.js';
 import { applyAcks } from './requests.js';
 import { watchForSilence } from './silence.js';
-import { reportsAlarmsOnly } from '../../shared/hardware.js';
+import { isOwnHardware, reportsAlarmsOnly } from '../../shared/hardware.js';
 import { devicePath } from '../../shared/paths.js';
 
-// Each sync is a write, so a device that listens all day costs less the longer that it may wait.
-export const MAX_WAIT_SEC = 120;
-const MAX_ACKS = 100;
+/** A report whose state is ignored does not show that the device is well, so it does not count as `heard`. */
+function weighSync(tx, device, report) {
+    // An alarm whose counters are malformed is given those of the newest report.
+    const hasCounters = report.boot !== undefined && report.seq !== undefined;
+    const { boot, seq } = hasCounters ? report : (lastCountersOf(device) ?? { boot: 0, seq: 0 });
+    const counters = { boot: boot + (device.bootOffset ?? 0), seq };
+    if (report.lacksState) return { ...counters, fresh: false, heard: false };
 
-const ackSchema = z.object({
-    item: z.string().max(80),
-    rev: counterSchema,
-    ok: z.boolean(),
-    reason: z.string().max(40).optional(),
-});
-
-function buildSchema(families) {
-    const fields = (part) => Object.assign({}, ...families.map((family) => family[part]));
-    return z.object({
-        boot: counterSchema,
-        seq: counterSchema,
-        waitSec: z.int().min(0).max(MAX_WAIT_SEC).default(0),
-        state: z.object({ batteryPct: z.int().min(0).max(100).optional(), ...fields('stateFields') }).prefault({}),
-        acks: z.array(ackSchema).max(MAX_ACKS).default([]),
-        ...fields('reportFields'),
-    });
+    const alarms = familiesOf(tx.server, device.kind).map((family) =>
+        family.unshownAlarm?.(device, { ...report, ...counters }),
+    );
+    const place = placeReport(device, { boot, seq, alarm: alarms.find(Boolean) }, tx.now);
+    return { ...place, seq, heard: place.fresh };
 }
 
-const schemas = {};
-
-export const reportSchema = (server, kind) => (schemas[kind] ??= buildSchema(familiesOf(server, kind)));
+/** An adapter numbers a report by its time, and a healthy tracker's heartbeat may repeat the time of its last fix. */
+function weighAdapted(_tx, device, { boot, seq }) {
+    const fresh = comesAfter({ boot, seq }, device.lastReport);
+    return { boot, seq, fresh, heard: true, changes: fresh && { lastReport: { boot, seq } } };
+}
 
 /** Applies one parsed report, from our protocol or an adapter, and gives the device as it then stands. */
-export async function applyReport(tx, stored, report) {
+export async function applyReport(tx, stored, parsed) {
     const device = tx.set(devicePath(stored), await withLatestContact(tx, tx.current(devicePath(stored))));
     tx.resumeFrom(devicePath(device));
-    const { seq, state, acks } = report;
-    const boot = report.boot + (device.bootOffset ?? 0);
-    const fresh = comesAfter({ boot, seq }, device.lastReport);
-    const heard = updateDevice(tx, device, {
-        online: !reportsAlarmsOnly(device),
-        lastSeenAt: tx.now,
-        pace: paceAfter(tx, device, { ...report, fresh }),
-        ...(fresh && { lastReport: { boot, seq }, batteryPct: state.batteryPct ?? device.batteryPct }),
+    const { heard, changes, ...place } = (isOwnHardware(device) ? weighAdapted : weighSync)(tx, device, parsed);
+    const report = { ...parsed, ...place };
+    const hasNewestBattery = report.fresh || (report.lacksState && comesAfter(report, device.lastReport));
+    const updated = updateDevice(tx, device, {
+        ...changes,
+        ...(heard && { online: !reportsAlarmsOnly(device), lastSeenAt: tx.now }),
+        ...(hasNewestBattery && { batteryPct: report.state.batteryPct ?? device.batteryPct }),
+        pace: paceAfter(tx, device, report),
     });
     if (report.waitSec > 0) updateDevice(tx, device, { holdCount: (device.holdCount ?? 0) + 1 });
-    if (heard.online) watchForSilence(tx, heard);
-    applyAcks(tx, heard, acks);
-    await callFamilies(tx, device, 'onReport', { ...report, boot, fresh });
+    if (heard && updated.online) watchForSilence(tx, updated);
+    applyAcks(tx, updated, report.acks);
+    await callFamilies(tx, device, 'onReport', report);
     await callFamilies(tx, device, 'afterReport', stored);
     return tx.current(devicePath(device));
 }

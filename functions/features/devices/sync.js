@@ -1,13 +1,16 @@
 import { identifyDevice } from './credentials.js';
 import { awaitDesired, desiredOf, loadDevice, readDesired } from './desired.js';
+import { awaitsProof, hasSameCounters, lastCountersOf } from './order.js';
 import { refuseOutOfTurn } from './pace.js';
-import { applyReport, reportSchema } from './report.js';
+import { readReport } from './readReport.js';
+import { applyReport } from './report.js';
 import { BoundedMap } from '../../services/BoundedMap.js';
-import { parseOrRefuse } from '../../services/refusal.js';
 import { transact } from '../../services/transact.js';
 import { SECOND_MS } from '../../shared/time.js';
 
 const MAX_OFFERS = 200;
+// A device whose counters may have fallen back is held only this long, so that its next report comes soon.
+const PROVING_WAIT_SEC = 5;
 
 // By device: what woke its held sync. The answer follows at once, so the records are most likely still current.
 const offers = new BoundedMap(MAX_OFFERS);
@@ -29,18 +32,29 @@ async function hold(server, key, wait) {
     return desired;
 }
 
+/** What was malformed in a report, and its counters if they made the server ignore its state. */
+function setAsideIn(report, device) {
+    const last = lastCountersOf(device);
+    if (report.lacksState || hasSameCounters({ ...last, ...report }, last)) return report.setAside;
+    const message = `The state was ignored, because the newest report is boot ${last.boot}, seq ${last.seq}.`;
+    return [...report.setAside, { field: 'state', message }];
+}
+
 /** Gives what is `desired` now, and how to `wait` for more if the device will wait and there is nothing yet. */
 async function exchange(tx, key, report) {
     const device = await applyReport(tx, await loadDevice(tx, key, report), report);
     const desired = await desiredOf(tx, device);
-    if (desired.length > 0 || report.waitSec === 0) return { desired };
+    const setAside = setAsideIn(report, device);
+    if (desired.length > 0 || report.waitSec === 0) return { desired, setAside };
+
     const { holdCount } = device;
-    return { desired, wait: { waitMs: report.waitSec * SECOND_MS, settledRev: device.rev, holdCount } };
+    const waitSec = awaitsProof(device, tx.now) ? Math.min(report.waitSec, PROVING_WAIT_SEC) : report.waitSec;
+    return { desired, setAside, wait: { waitMs: waitSec * SECOND_MS, settledRev: device.rev, holdCount } };
 }
 
 export async function sync(server, { secretHash, body, closed }) {
     const key = await identifyDevice(server, secretHash);
-    const report = parseOrRefuse(reportSchema(server, key.kind), body);
+    const report = readReport(server, key.kind, body);
     refuseOutOfTurn(server, key, report);
 
     const assumed = recordsAnsweredBy(key, report.acks);
@@ -49,5 +63,6 @@ export async function sync(server, { secretHash, body, closed }) {
 
     // A slow commit or provider can outlast an item that was in time when it was chosen.
     const time = server.clock.now();
-    return { time, desired: desired.filter((item) => time < expiryOf(item)) };
+    const { setAside } = reply;
+    return { time, desired: desired.filter((item) => time < expiryOf(item)), ...(setAside.length > 0 && { setAside }) };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { countWrongEntry, doorTime, WRONG_ENTRIES } from './doorRules.js';
+import { countWrongEntry, doorTime, isRepeatOf, WRONG_ENTRIES } from './doorRules.js';
 import { passwordPath, updateLock } from './pinTable.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
 import { credentialIdSchema } from '../../shared/keyHolders.js';
@@ -8,7 +8,7 @@ import { ACCESS_METHODS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { ACCESS_LOG_KEPT_MS } from '../../shared/retention.js';
 import { DAY_MS } from '../../shared/time.js';
-import { counterSchema } from '../devices/order.js';
+import { counterSchema, hasSameCounters } from '../devices/order.js';
 import { emit } from '../notifications/emit.js';
 
 const MAX_EVENTS = 100;
@@ -31,21 +31,37 @@ export const eventsSchema = z.array(eventSchema).max(MAX_EVENTS).default([]);
 const idOf = ({ resets }, { boot, seq }) =>
     [...(resets ? [resets] : []), boot, seq].map((count) => String(count).padStart(8, '0')).join('-');
 
+const entryPath = (device, id) => devicePath(device, 'accessEvents', id);
+
+/** Gives each event the id of its entry, and reads that. One whose counters another event has used gets a longer id. */
+function identifyEvents(tx, device, events) {
+    async function identify(event) {
+        const shortId = idOf(device, event);
+        const first = events.find((other) => hasSameCounters(other, event));
+        if (isRepeatOf((await tx.get(entryPath(device, shortId))) ?? first, event, device, tx.now)) return shortId;
+        const id = [shortId, event.at, event.method, event.result].join('-');
+        await tx.get(entryPath(device, id));
+        return id;
+    }
+    return Promise.all(events.map(identify));
+}
+
 /**
  * Stores the events that are not repeats, and gives each with the password that it used, oldest first. An entry has the
- * fields of its event, the `guestName` on that password, and `clockWrong` if its `at` is only when it was heard.
+ * fields of its event, the `guestName` on that password, and `clockWrong` if its `at` is only when it was heard. The
+ * lock's own time is then in `reportedAt`.
  */
 async function storeNewEvents(tx, device, events) {
-    const pathOf = (event) => devicePath(device, 'accessEvents', idOf(device, event));
-    const [passwords] = await Promise.all([
+    const [passwords, ids] = await Promise.all([
         Promise.all(events.map(({ passwordId }) => passwordId && tx.get(passwordPath(device, passwordId)))),
-        ...events.map((event) => tx.get(pathOf(event))),
+        identifyEvents(tx, device, events),
     ]);
     const stored = events.flatMap((event, index) => {
-        if (tx.current(pathOf(event))) return [];
+        const id = ids[index];
+        if (tx.current(entryPath(device, id))) return [];
         const { method, result, passwordId, credentialId, reason } = event;
-        const entry = tx.set(pathOf(event), {
-            ...{ id: idOf(device, event), deviceId: device.id, method, result, passwordId, credentialId, reason },
+        const entry = tx.set(entryPath(device, id), {
+            ...{ id, deviceId: device.id, method, result, passwordId, credentialId, reason },
             ...doorTime(event.at, device, tx.now),
             guestName: passwords[index]?.name ?? null,
             // Whole days, because every lock shares this index, and one of rising times takes only 500 writes a second.

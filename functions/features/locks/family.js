@@ -57,7 +57,7 @@ async function onReport(tx, device, report) {
     const entries = await logEvents(tx, device, events);
     await noteArrivals(tx, device, entries);
     if (mentionsPins(report)) await applyPinReport(tx, device, report, entries);
-    if (unlockRequest) await refuseUnlock(tx, device, unlockRequest);
+    if (unlockRequest) await refuseUnlock(tx, device, report);
     if (fresh && events.length === 0) await noteLogComplete(tx, device);
 }
 

@@ -135,3 +135,9 @@ test('an outage that was about to be told is told, and devices that fall silent 
     assertToldOnce(noPin.pushes(), /offline.*Shop gas/);
     assert.equal((await noPin.devices.gas.read()).online, false);
 });
+
+test('a detector that had counted to boot 3, seq 5000 is followed when a brown-out restarts its counters', async () => {
+    const { devices, pushes } = await load('furnished');
+    await devices.landingSmoke.sync({ boot: 1, seq: 1, state: { status: 'alarm', batteryPct: 87.5 } });
+    assert.equal(assertToldOnce(pushes(), /Smoke alarm.*Landing smoke/).urgent, true);
+});

@@ -148,6 +148,13 @@ describe('locks', () => {
         assert.deepEqual([log[0].guestName, log[0].at], ['Chidi', world.now()]);
     });
 
+    test('after a brown-out, an entry that has the counters of an old one is kept beside it', async () => {
+        const { backDoor } = (await load('furnished')).devices;
+        const event = { boot: backDoor.boot, seq: 1, at: world.now(), method: 'fingerprint', result: 'success' };
+        for (const seq of [1, 2]) await backDoor.sync({ seq, events: [event] });
+        assert.equal((await backDoor.list('accessEvents')).length, backDoor.lastEvent.seq + 1);
+    });
+
     test('an unlock request that was refused is not told again, and a new one is', async () => {
         const { devices, pushes } = await load('furnished');
         const { lastUnlockRequest } = devices.frontDoor;

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 
 import { operatorToken } from '../../../functions/features/deployment/index.js';
-import { reportSchema } from '../../../functions/features/devices/report.js';
+import { reportSchema } from '../../../functions/features/devices/readReport.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { fullReport, furnishHome } from '../../support/badInput/examples.js';
 import { createProbe } from '../../support/badInput/probe.js';

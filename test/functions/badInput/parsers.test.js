@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { createServer } from '../../../functions/createServer.js';
-import { reportSchema } from '../../../functions/features/devices/report.js';
+import { readReport } from '../../../functions/features/devices/readReport.js';
 import { readOsmand } from '../../../functions/features/hardware/osmand.js';
 import { readForwarded } from '../../../functions/features/hardware/traccar/forwarding.js';
 import { trackerReport } from '../../../functions/features/hardware/trackerReport.js';
@@ -40,16 +40,11 @@ const parsesOrRefuses = (schema, inputs) =>
     });
 
 test('every shared schema gives what can be stored, or names the field that it refuses', async () => {
-    const modules = await Promise.all(readdirSync(SHARED).map((file) => import(new URL(file, SHARED))));
+    const files = readdirSync(SHARED, { recursive: true }).filter((file) => file.endsWith('.js'));
+    const modules = await Promise.all(files.map((file) => import(new URL(file, SHARED))));
     const schemas = modules.flatMap(Object.values).filter((exported) => exported?.safeParse);
     assert.ok(schemas.length > 20);
     for (const schema of schemas) check(parsesOrRefuses(schema, rubbish));
-});
-
-test('so does the schema of each kind’s report', () => {
-    for (const kind of Object.keys(DEVICE_KINDS)) {
-        check(parsesOrRefuses(reportSchema(server, kind), spoiled(fullReport(NOW))), { numRuns: 500 });
-    }
 });
 
 test('an adapter makes a valid report of any message', () => {
@@ -66,4 +61,26 @@ test('an adapter makes a valid report of any message', () => {
         });
         check(property, { numRuns: 1000 });
     }
+});
+
+test('a spoiled report is refused only for its counters, and what is left of it can be stored', () => {
+    for (const kind of Object.keys(DEVICE_KINDS)) {
+        const reads = (body) => {
+            try {
+                assertStorable(readReport(server, kind, body));
+            } catch (error) {
+                if (!(error instanceof Refusal)) throw error;
+                assert.match(error.details.field, /^(body|boot|seq|positions)$/);
+            }
+        };
+        check(fc.property(spoiled(fullReport(NOW)), reads), { numRuns: 500 });
+    }
+});
+
+test('no rubbish beside an alarm hides it', () => {
+    const keepsAlarm = (body, state) => {
+        const report = readReport(server, 'gasDetector', { ...body, state: { ...state, status: 'alarm' } });
+        assert.deepEqual([report.state.status, Boolean(report.lacksState)], ['alarm', false]);
+    };
+    check(fc.property(spoiled(fullReport(NOW)), spoiled(fullReport(NOW).state), keepsAlarm), { numRuns: 500 });
 });
