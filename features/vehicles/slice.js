@@ -31,7 +31,7 @@ export function vehicleReceived(id, documents) {
     );
     return vehiclesSlice.actions.received({
         id,
-        live,
-        limits: limits && { drivingAlerts: limits.drivingAlerts, geofences: limits.geofences.map(asShown) },
+        ...(live && { live }),
+        ...(limits && { limits: { drivingAlerts: limits.drivingAlerts, geofences: limits.geofences.map(asShown) } }),
     });
 }

@@ -7,7 +7,7 @@ import { vehiclePath } from '../../../functions/shared/paths.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { unpackFixes } from '../../../functions/shared/tracks.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';
-import { watchList } from '../../../services/liveData.js';
+import { watchDocument } from '../../../services/liveData.js';
 import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
 import { selectKeptVehicle, vehicleReceived } from '../slice.js';
 import { motionStatus } from '../utils/vehicleStatus.js';
@@ -23,7 +23,11 @@ export function useLiveVehicle(device) {
     const { id, vehicle } = device;
     const [path, onScreen, dispatch] = [vehiclePath(device), useOnScreen(), useDispatch()];
     useEffect(() => {
-        if (onScreen) return watchList(path, [], (documents) => dispatch(vehicleReceived(id, documents)));
+        if (!onScreen) return;
+        // Each has its own listener, so that a fix never brings the geofences with it.
+        const hear = (document) => document && dispatch(vehicleReceived(id, [document]));
+        const stops = ['live', 'limits'].map((part) => watchDocument(`${path}/${part}`, hear));
+        return () => stops.forEach((stop) => stop());
     }, [dispatch, id, path, onScreen]);
 
     const { live, limits } = useSelector((state) => selectKeptVehicle(state, id));

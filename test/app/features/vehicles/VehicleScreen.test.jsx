@@ -17,7 +17,7 @@ import { fenceAt, HOME, north } from '../../../support/drives.js';
 import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
-jest.mock('../../../../services/liveData.js', () => ({ watchList: () => () => {} }));
+jest.mock('../../../../services/liveData.js', () => ({ watchDocument: () => () => {}, watchList: () => () => {} }));
 jest.mock('react-native-maps', () => {
     const { View } = require('react-native');
     const MapView = (props) => <View testID="map" {...props} />;
