@@ -1,3 +1,5 @@
 import { openURL } from 'expo-linking';
 
-export const callEmergency = () => openURL('tel:112');
+export const callNumber = (phone) => openURL(`tel:${phone}`);
+
+export const callEmergency = () => callNumber('112');

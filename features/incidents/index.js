@@ -1,4 +1,4 @@
-import { limit, orderBy } from 'firebase/firestore';
+import { limit, orderBy, where } from 'firebase/firestore';
 
 import { reportSightings } from './services/reportSightings.js';
 import { ringForAlarms } from './services/ringForAlarms.js';
@@ -6,13 +6,25 @@ import { ALARM_MIGRATIONS, alarmsSlice, incidentsReceived, incidentsSlice, KEPT_
 import { incidentConcerns } from './utils/concerns.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { watchList } from '../../services/liveData.js';
+import { followMemberships } from '../../services/memberships.js';
 import { platform } from '../../services/platform.js';
 import { callInBackground } from '../../services/server.js';
 
 // An open incident has the latest expiry there is, so no number of ended ones can push it off this list.
-const watchIncidents = ({ uid, store }) =>
-    watchList(userPath(uid, 'incidents'), [orderBy('expiresAt', 'desc'), limit(KEPT_INCIDENTS)], (list) =>
-        store.dispatch(incidentsReceived({ list, at: Date.now() })),
+const OPEN_FIRST = [orderBy('expiresAt', 'desc'), limit(KEPT_INCIDENTS)];
+
+const watchOwnIncidents = ({ uid, store }) =>
+    watchList(userPath(uid, 'incidents'), OPEN_FIRST, (list) =>
+        store.dispatch(incidentsReceived({ list, at: Date.now(), ownerId: uid })),
+    );
+
+const watchSharedIncidents = ({ uid, store }) =>
+    followMemberships(store, ({ homeId, ownerId }) =>
+        watchList(
+            userPath(ownerId, 'incidents'),
+            [where('homeId', '==', homeId), where('readerIds', 'array-contains', uid), ...OPEN_FIRST],
+            (list) => store.dispatch(incidentsReceived({ list, at: Date.now(), ownerId, homeId })),
+        ),
     );
 
 export const incidentsFeature = {
@@ -21,7 +33,8 @@ export const incidentsFeature = {
         { slice: alarmsSlice, version: 2, migrations: ALARM_MIGRATIONS },
     ],
     whileSignedIn: [
-        watchIncidents,
+        watchOwnIncidents,
+        watchSharedIncidents,
         ({ store }) => ringForAlarms(store, platform.localNotifications),
         ({ store }) => reportSightings(store, (sighting) => callInBackground('incidents.markSeen', sighting)),
     ],

@@ -2,15 +2,30 @@ import { createSlice } from '@reduxjs/toolkit';
 
 import { alarmOfEpisode, alarmOfPush } from './utils/alarms.js';
 import { episodeId } from '../../functions/shared/detectors.js';
+import { DAY_MS } from '../../functions/shared/time.js';
 import { noticeTapped, pushArrived } from '../../services/pushService.js';
+import { profileReceived } from '../../services/session.js';
 
 export const KEPT_INCIDENTS = 12;
+
+/** A list replaces one source's part: all of the person's own homes, or with a `homeId` one that is shared with them. */
+function receive(state, { payload: { list, at, ownerId, homeId } }) {
+    const others = state.list.filter((one) => one.ownerId !== ownerId || (homeId && one.homeId !== homeId));
+    state.list = [...list, ...others].sort((one, other) => other.expiresAt - one.expiresAt);
+    state.updatedAt = at;
+}
+
+function forgetLeftHomes(state, { payload: { id, memberships } }) {
+    const isKept = ({ ownerId, homeId }) => ownerId === id || memberships?.[homeId];
+    if (!state.list.every(isKept)) state.list = state.list.filter(isKept);
+}
 
 /** The open incidents, and then those that ended most recently. */
 export const incidentsSlice = createSlice({
     name: 'incidents',
     initialState: { list: [], updatedAt: null },
-    reducers: { incidentsReceived: (_state, { payload: { list, at } }) => ({ list, updatedAt: at }) },
+    reducers: { incidentsReceived: receive },
+    extraReducers: (builder) => builder.addCase(profileReceived, forgetLeftHomes),
     selectors: {
         selectIncidents: (state) => state.list,
         selectIncident: (state, id) => state.list.find((incident) => incident.id === id),
@@ -39,10 +54,11 @@ function onTap(state, { payload: data }) {
     if (tapped.incidentId && tapped.round > 0) see(state, tapped, false);
 }
 
-function forgetOutdated(state, { payload: { list } }) {
+function forgetOutdated(state, { payload: { list, at } }) {
     const incidentOf = (id) => list.find((incident) => incident.id === id);
     for (const { incidentId, since } of Object.values(state.pushed)) {
-        if (since <= (incidentOf(incidentId)?.activeSince ?? Infinity)) delete state.pushed[incidentId];
+        // One that this list lacks may belong to another home's list, so it is kept for a day.
+        if (since <= (incidentOf(incidentId)?.activeSince ?? at - DAY_MS)) delete state.pushed[incidentId];
     }
     for (const { incidentId, reported } of Object.values(state.sightings)) {
         if (reported && incidentOf(incidentId)?.status === 'ended') delete state.sightings[incidentId];

@@ -10,16 +10,16 @@ import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { selectAlarms } from '../selectors.js';
-import { alarmTitle, alertTimes } from '../utils/alarms.js';
+import { alarmTitle, alertTimes, sourceName } from '../utils/alarms.js';
 
 // The banner is pinned above every screen, which it must leave usable.
 const MOST_LINES = 3;
 
 function bannerLines(alarms, now) {
     const [newest] = alarms;
-    if (alarms.length === 1) return [`${alarmTitle(newest)}: ${newest.name}`, alertTimes(newest, now)];
+    if (alarms.length === 1) return [`${alarmTitle(newest)}: ${sourceName(newest)}`, alertTimes(newest, now)];
     const kinds = [...new Set(alarms.map(({ kind }) => INCIDENT_KINDS[kind].label.toLowerCase()))].sort().join(', ');
-    return [`${alarms.length} alarms: ${kinds}`, alarms.map(({ name }) => name).join(', ')];
+    return [`${alarms.length} alarms: ${kinds}`, alarms.map(sourceName).join(', ')];
 }
 
 function Banner({ alarms }) {

@@ -7,6 +7,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import AlertSource from './AlertSource.jsx';
 import MarkChecked from './MarkChecked.jsx';
+import Responders from './Responders.jsx';
 import SafetySteps from './SafetySteps.jsx';
 import Button from '../../../components/Button.jsx';
 import SosButton from '../../../components/screen/SosButton.jsx';
@@ -48,7 +49,11 @@ export default function AlarmScreen() {
     const alerts = useSelector(selectAlerts);
     const offline = useSelector(selectOffline);
     const focused = useIsFocused();
-    const roomy = useWindowDimensions().height >= ROOMY_HEIGHT_PX && alerts.length === 1;
+    const incident = useSelector((state) => selectIncident(state, alerts[0]?.incidentId));
+    const hasResponders = Boolean(incident && (incident.people.length > 1 || incident.contact));
+    // A push names the home before its incident has arrived, so the steps do not shrink while they are being read.
+    const isAlone = alerts.length === 1 && !alerts[0].homeName && !hasResponders;
+    const roomy = useWindowDimensions().height >= ROOMY_HEIGHT_PX && isAlone;
     const open = alerts.filter((alert) => !alert.dismissed);
 
     // The banner reopens this screen with everything dismissed, so that alone must not close it.
@@ -105,6 +110,12 @@ export default function AlarmScreen() {
                             {note}
                         </Text>
                     )}
+                    {Boolean(incident?.address) && (
+                        <Text variant="small" ink="onFill" selectable>
+                            Address for 112: {incident.address}
+                        </Text>
+                    )}
+                    {hasResponders && <Responders incident={incident} />}
                     {alerts.length === 1 && open.length === 0 && !leaving && <FollowUp alarm={alerts[0]} />}
                 </ScrollView>
                 {!test && <Button kind="onAlarm" size="large" icon="phone" title="Call emergency 112" onPress={call} />}

@@ -8,7 +8,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
 import { kindAndPlace } from '../../devices/utils/describe.js';
-import { alertTimes } from '../utils/alarms.js';
+import { alertTimes, sourceName } from '../utils/alarms.js';
 
 /** Which detector, where and since when. It has a button of its own when it is one of several to dismiss. */
 export default function AlertSource({ alert, roomy, onDismiss }) {
@@ -28,14 +28,14 @@ export default function AlertSource({ alert, roomy, onDismiss }) {
             )}
             <View role="alert" style={styles.words}>
                 <Text variant={title} ink="onFill">
-                    {alert.name}
+                    {sourceName(alert)}
                 </Text>
                 <Text variant={detail} ink="onFill">
                     {kindAndPlace({ kind: alert.deviceKind, place: alert.place })}
                 </Text>
                 <Text variant={detail} ink="onFill">
                     {alertTimes(alert, now)}
-                    {alert.dismissed && ' · dismissed, not over'}
+                    {alert.dismissed && ', and still on'}
                 </Text>
             </View>
             {onDismiss && (

@@ -8,6 +8,7 @@ import Timeline from './Timeline.jsx';
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
+import IconButton from '../../../components/IconButton.jsx';
 import PersonRow from '../../../components/rows/PersonRow.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
@@ -25,6 +26,7 @@ import { lagosClock, lagosDay } from '../../../functions/shared/time.js';
 import { useCramped } from '../../../hooks/useCramped.js';
 import { useLiveDocument } from '../../../hooks/useLiveDocument.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { callNumber } from '../../../services/emergencyCall.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectUid } from '../../../services/session.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
@@ -64,14 +66,24 @@ function useNextAction(incident, uid) {
     return incident.status === 'cleared' ? <MarkChecked alarm={alarm} cleared /> : null;
 }
 
+const callButton = (person, uid) =>
+    person.id !== uid && (
+        <IconButton
+            icon="phone-outline"
+            label={`Call ${nameOf(person, uid)}`}
+            onPress={() => callNumber(person.phone)}
+        />
+    );
+
 function Incident({ incident, uid }) {
     const now = useNow();
     const device = useSelector((state) => selectDevice(state, incident.deviceId));
+    const when = `${lagosDay(incident.startedAt, now)}, ${lagosClock(incident.startedAt)}`;
     const source = device ?? incident.device;
     return (
         <Screen
             title={alarmTitle(incident)}
-            subtitle={`${lagosDay(incident.startedAt, now)}, ${lagosClock(incident.startedAt)}`}
+            subtitle={incident.home ? `${incident.home.name} · ${when}` : when}
             footer={useNextAction(incident, uid)}
         >
             <OfflineNotice updatedAt={useSelector(selectIncidentsUpdatedAt)} />
@@ -91,7 +103,7 @@ function Incident({ incident, uid }) {
             <Section title="Who was told">
                 <RowGroup>
                     {incident.people.map((person) => (
-                        <PersonRow key={person.id} name={nameOf(person, uid)}>
+                        <PersonRow key={person.id} name={nameOf(person, uid)} end={callButton(person, uid)}>
                             {toldLines(incident, person, now).map((line) => (
                                 <Status key={line.words} {...line} />
                             ))}

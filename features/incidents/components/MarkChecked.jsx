@@ -4,17 +4,20 @@ import { useSelector } from 'react-redux';
 import Button from '../../../components/Button.jsx';
 import Dialog from '../../../components/overlays/Dialog.jsx';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
+import { selectMay } from '../../../services/memberships.js';
 import { callOwner } from '../../../services/server.js';
 import { selectDevice } from '../../devices/slice.js';
 
 const CONSEQUENCE = 'This ends the alarm in Maigadi, and sends the all-clear to everyone who was texted.';
 
-/** Ends an incident by hand. It draws nothing while only the device itself may end the alarm. */
+/** Ends an incident by hand. It draws nothing for staff, or while only the device itself may end the alarm. */
 export default function MarkChecked({ alarm, cleared, ...button }) {
     const device = useSelector((state) => selectDevice(state, alarm.deviceId));
     // The alarm that was showing at the tap, so that the answer cannot end one which went off while the dialog was open.
     const [asked, setAsked] = useState(null);
-    if (!cleared && !(device && INCIDENT_KINDS[alarm.kind].canEndWhileActive(device))) return null;
+    const mayEnd = useSelector((state) => Boolean(device) && selectMay(state, device, 'control'));
+    if (!mayEnd) return null;
+    if (!cleared && !INCIDENT_KINDS[alarm.kind].canEndWhileActive(device)) return null;
 
     const warning = cleared ? '' : 'The alarm has not said that it has stopped, so be sure that the place is safe. ';
     return (

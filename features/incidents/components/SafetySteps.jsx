@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import Icon from '../../../components/Icon.jsx';
 import Text from '../../../components/Text.jsx';
 import { RADIUS, SPACE } from '../../../constants/metrics.js';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
+import { TRANSLATIONS } from '../../../functions/shared/translations.js';
+import { selectProfile } from '../../../services/session.js';
 
-const SHADE = 'rgba(0, 0, 0, 0.28)';
+export const SHADE = 'rgba(0, 0, 0, 0.28)';
 
 const ICONS = {
     switches: 'light-switch-off',
@@ -21,6 +24,9 @@ const ICONS = {
 
 export default function SafetySteps({ kind, roomy, test }) {
     const { label, steps } = INCIDENT_KINDS[kind];
+    const translated = useSelector((state) => TRANSLATIONS[selectProfile(state)?.language]?.steps);
+    // The heading's typeface lacks the Yoruba, Igbo and Hausa letters.
+    const large = translated ? 'name' : 'heading';
     return (
         <View style={[styles.panel, roomy && styles.roomy]}>
             <Text variant="label" ink="onFill" level={2}>
@@ -29,8 +35,8 @@ export default function SafetySteps({ kind, roomy, test }) {
             {Object.entries(steps).map(([step, words]) => (
                 <View key={step} style={styles.step}>
                     <Icon name={ICONS[step]} size={roomy ? 28 : 22} ink="onFill" />
-                    <Text variant={roomy ? 'heading' : 'strong'} ink="onFill" style={styles.words}>
-                        {words}
+                    <Text variant={roomy ? large : 'strong'} ink="onFill" style={styles.words}>
+                        {translated?.[step] ?? words}
                     </Text>
                 </View>
             ))}

@@ -7,6 +7,8 @@ export const incidentRoute = (id) => `/incident/${id}`;
 
 export const alarmTitle = ({ kind }) => INCIDENT_KINDS[kind].title;
 
+export const sourceName = ({ name, homeName }) => (homeName ? `${name} at ${homeName}` : name);
+
 export function alertTimes({ since, lostAt, test }, now) {
     const began = `${test ? 'Tested' : 'Alarm'} at ${lagosMoment(since, now)}`;
     return lostAt ? `${began}, contact lost ${lagosMoment(lostAt, now)}` : began;

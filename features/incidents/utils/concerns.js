@@ -1,6 +1,8 @@
-import { alarmTitle, alertTimes, incidentRoute } from './alarms.js';
+import { alarmTitle, alertTimes, incidentRoute, sourceName } from './alarms.js';
+import { homeIdOf } from '../../../functions/shared/homes.js';
 import { INCIDENT_KINDS, outcomeOf } from '../../../functions/shared/incidents.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
+import { selectDevice } from '../../devices/slice.js';
 import { selectAlarms, selectHasSeen } from '../selectors.js';
 import { selectIncidents, selectIncidentsUpdatedAt } from '../slice.js';
 
@@ -8,7 +10,7 @@ const alarmConcern = (alarm, now) => ({
     type: 'emergency',
     key: alarm.incidentId,
     icon: 'alarm-light-outline',
-    title: `${alarm.name}: ${alarmTitle(alarm)}`,
+    title: `${sourceName(alarm)}: ${alarmTitle(alarm)}`,
     brief: 'Not safe right now',
     detail: `${alertTimes(alarm, now)}. ${Object.values(INCIDENT_KINDS[alarm.kind].steps)[0]}`,
     remedy: 'See what to do',
@@ -16,14 +18,15 @@ const alarmConcern = (alarm, now) => ({
 });
 
 function earlierAlarmConcern(incident, now) {
+    const source = sourceName({ name: incident.device.name, homeName: incident.home?.name });
     const startedAt = lagosMoment(incident.startedAt, now);
     return {
         type: 'earlierAlarm',
         key: incident.id,
         icon: 'history',
-        title: `${incident.device.name}: ${alarmTitle(incident)} at ${startedAt}`,
+        title: `${source}: ${alarmTitle(incident)} at ${startedAt}`,
         // In the past tense, so that nobody takes it for the banner of an alarm that is still on.
-        brief: `${incident.device.name} went off at ${startedAt}. Check the place`,
+        brief: `${source} went off at ${startedAt}. Check the place`,
         detail: outcomeOf(incident, now),
         remedy: 'See what happened',
         route: incidentRoute(incident.id),
@@ -37,5 +40,13 @@ export function incidentConcerns(state, now) {
     const earlier = selectIncidents(state)
         .filter(({ id }) => !alarms.some(({ incidentId }) => incidentId === id))
         .filter((incident) => incident.status !== 'ended' || !selectHasSeen(state, incident));
-    return [...alarms.map((one) => alarmConcern(one, now)), ...earlier.map((one) => earlierAlarmConcern(one, now))];
+
+    function inItsHome({ deviceId, homeId }, concern) {
+        const device = selectDevice(state, deviceId);
+        return { ...concern, homeId: device ? homeIdOf(device) : homeId, namesItsHome: true };
+    }
+    return [
+        ...alarms.map((one) => inItsHome(one, alarmConcern(one, now))),
+        ...earlier.map((one) => inItsHome(one, earlierAlarmConcern(one, now))),
+    ];
 }

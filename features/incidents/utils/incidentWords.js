@@ -48,21 +48,50 @@ export function standingOf({ status, ending, activeSince, clearedAt }, now) {
     };
 }
 
-export const nameOf = (person, uid) => (person.id === uid ? 'You' : (person.name ?? 'A deleted contact'));
+export const nameOf = (person, uid) => (person.id === uid ? 'You' : person.name || 'The owner');
 
-/** Each `{ at, tone, title, body }`, oldest first: the events, who saw it, and the end. */
+function responseOf(incident, person, now) {
+    if (person.goingAt) return { rank: 0, words: `Going there, since ${lagosMoment(person.goingAt, now)}` };
+    if (hasSeen(incident, person)) return { rank: 2, words: `Saw it at ${lagosMoment(person.seenAt, now)}` };
+    if (person.hasApp) return { rank: 3, words: 'Has not seen it yet' };
+    const { text } = person.told;
+    return {
+        rank: 4,
+        words: text?.outcome === 'sent' ? `Texted at ${lagosMoment(text.at, now)}` : 'Has not been texted',
+    };
+}
+
+/** Everybody else who could help, as `{ name, phone, words }`: whoever is going, then the person to call at the home. */
+export function peopleToCall(incident, uid, now) {
+    const { people, contact, readerIds } = incident;
+    const others = people
+        .filter(({ id, hasApp }) => id !== uid && (!hasApp || readerIds.includes(id)))
+        .map((person) => ({ name: nameOf(person, uid), phone: person.phone, ...responseOf(incident, person, now) }));
+    const isListed = people.some(({ phone }) => phone === contact?.phone);
+    const atHome = contact && !isListed ? [{ ...contact, rank: 1, words: 'The person to call at this home' }] : [];
+    return [...others, ...atHome].sort((one, other) => one.rank - other.rank);
+}
+
+/** Each `{ at, tone, title, body }`, oldest first: the events, who saw it or went, and the end. */
 export function timelineOf(incident, uid) {
     const events = incident.events.map((event) => {
-        const { level, title, body } = describeEntry(event);
+        const { level, title, body } = describeEntry({ ...event, home: null });
         return { at: event.at, tone: LEVEL_TONES[level] ?? 'neutral', title, body };
     });
     const sightings = incident.people
         .filter(({ seenAt }) => seenAt && seenAt !== incident.endedAt)
         .map((person) => ({ at: person.seenAt, tone: 'accent', title: `${nameOf(person, uid)} saw it` }));
+    const goers = incident.people
+        .filter(({ goingAt }) => goingAt)
+        .map((person) => ({
+            at: person.goingAt,
+            tone: 'accent',
+            title: `${nameOf(person, uid)} set off for the home`,
+        }));
     // Being marked as checked is already one of the events.
     const ending = incident.ending !== 'checked' && ENDINGS[incident.ending];
     const end = ending ? [{ at: incident.endedAt, tone: ending.tone, title: ending.headline }] : [];
-    return [...events, ...sightings, ...end].sort((one, other) => one.at - other.at);
+    return [...events, ...sightings, ...goers, ...end].sort((one, other) => one.at - other.at);
 }
 
 const STEP_NAMES = { ring: 'Push', text: 'Text', allClearText: 'All-clear text' };
@@ -93,6 +122,7 @@ export function toldLines(incident, person, now) {
         lines.push({ tone: 'neutral', words: 'Did not need to be texted' });
     }
     if (!person.hasApp) return lines;
+    if (person.goingAt) return [...lines, { tone: 'safe', words: `Set off at ${lagosMoment(person.goingAt, now)}` }];
     return hasSeen(incident, person)
         ? [...lines, { tone: 'safe', words: `Saw it at ${lagosMoment(person.seenAt, now)}` }]
         : [...lines, { tone: 'caution', words: person.seenAt ? 'Not seen since it rang again' : 'Not seen yet' }];

@@ -62,11 +62,13 @@ const invite = {
     schema: invitationSchema.extend({ homeId: idSchema, pin: safetyPinSchema.optional() }),
     async run(tx, { name, phone, role, pin }, caller) {
         refuseWithoutPin(caller.vault);
-        const refusal = await checkSafetyPin(tx, caller, pin);
-        if (refusal) return refusal;
         const home = await saveHome(tx, await adoptedHome(tx, caller));
         await refuseWithoutRoom(tx, home, phone, caller.vault.phone);
-        (await openAllowance(tx, INVITATIONS, caller.uid))();
+        const spend = await openAllowance(tx, INVITATIONS, caller.uid);
+        // Last, because a refusal that was thrown after it would undo the warning of a duress PIN.
+        const refusal = await checkSafetyPin(tx, caller, pin);
+        if (refusal) return refusal;
+        spend();
 
         const [id, owner] = [idOf(home, phone), home.people[0]];
         const { expiresAt } = tx.set(invitationPath(id), {
@@ -132,6 +134,8 @@ const accept = {
         const { name, phone, role } = invitation;
         await saveHome(tx, {
             ...home,
+            // Somebody who now has the app must not be texted twice.
+            neighbours: home.neighbours.filter((neighbour) => neighbour.phone !== phone),
             people: [...home.people, { id: caller.uid, name, phone, role, joinedAt: tx.now }],
         });
         await saveMembership(tx, home, caller.uid, role);

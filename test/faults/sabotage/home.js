@@ -94,6 +94,24 @@ export const home = {
     },
 };
 
+export const household = {
+    staffAreNotRung: {
+        check: 'memberReached',
+        file: 'functions/features/notifications/audience.js',
+        swap: ['maySee(role, device))', "role !== 'staff')"],
+    },
+    waitingAlarmFollowsSomebodyOut: {
+        check: 'outsiderShutOut',
+        file: 'functions/features/incidents/alerts.js',
+        swap: ['!isToBeSent(incident, audience, recipient) || !isStillOwed', '!isStillOwed'],
+    },
+    rulesForgetThatSomebodyLeft: {
+        check: 'outsiderShutOut',
+        file: 'functions/features/homes/members.js',
+        swap: ['await saveMembership(tx, home, member.id, null);', ''],
+    },
+};
+
 export const wavering = {
     everyReturnRings: {
         check: 'notFlooded',

@@ -93,7 +93,7 @@ export function messages({ time, providers, events, owner, check }) {
         const copies = recent.filter((other) => other.idempotencyKey === idempotencyKey).length;
         check(
             'notFlooded',
-            copies <= MOST_COPIES + cutShort.get(idempotencyKey),
+            copies <= MOST_COPIES + (cutShort.get(idempotencyKey) ?? 0),
             `${to} has ${copies} copies: ${body}`,
         );
 

@@ -6,16 +6,13 @@ const PHONE = '+2348030000001';
 
 export const SAFETY_PIN = '2580';
 
-/**
- * Signs in as the app does, and sets up contacts, a safety PIN and perhaps push. `call` and `sos` run an action once;
- * `tap` also retries, as an owner might. `pins` are those that the owner may type.
- */
-export async function signInOwner({ dice, time, providers, request }) {
-    const send = (body, handle) => request({ name: 'phone', body, limitMs: CALL_LIMIT_MS }, handle);
+/** Signs in as the app does. `call` and `sos` run an action once; `tap` also retries, as a person might. */
+export async function signInPerson({ dice, time, providers, request }, phone, name = phone) {
+    const send = (body, handle) => request({ name, body, limitMs: CALL_LIMIT_MS }, handle);
 
-    await send({ phone: PHONE }, (server, data) => requestCode(server, data, 'direct'));
+    await send({ phone }, (server, data) => requestCode(server, data, 'direct'));
     const [code] = /\d+/.exec(providers.sent.pop().body);
-    const { token: idToken } = await send({ phone: PHONE, code }, verifyCode);
+    const { token: idToken } = await send({ phone, code }, verifyCode);
 
     const guarded = (actions) => (server, data) => runAction(server, server[actions], { idToken, data });
     const call = (action, input, id = dice.id()) => send({ action, id, input, sentAt: time.now() }, guarded('actions'));
@@ -23,6 +20,13 @@ export async function signInOwner({ dice, time, providers, request }) {
     const tap = (action, input, id = dice.id()) =>
         call(action, input, id).catch((error) => !error.reason && dice.chance(0.7) && tap(action, input, id));
 
+    return { call, sos, tap, uid: JSON.parse(idToken).uid, phone };
+}
+
+/** The owner has contacts, a safety PIN and perhaps push. `pins` are those that they may type. */
+export async function signInOwner(world) {
+    const owner = await signInPerson(world, PHONE, 'phone');
+    const [{ dice }, { call }] = [world, owner];
     const contacts = Array.from({ length: dice.between(1, 3) }, (_, index) => ({
         id: dice.id(),
         name: 'Contact',
@@ -33,6 +37,5 @@ export async function signInOwner({ dice, time, providers, request }) {
     const hasPush = dice.chance(0.7);
     await call('notifications.registerPush', { pushToken: hasPush ? dice.id() : null });
 
-    const { uid } = JSON.parse(idToken);
-    return { call, sos, tap, uid, phone: PHONE, contacts, keychain, hasPush, pins: [SAFETY_PIN], hasLeft: false };
+    return { ...owner, contacts, keychain, hasPush, pins: [SAFETY_PIN], hasLeft: false };
 }

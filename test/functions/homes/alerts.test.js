@@ -46,6 +46,16 @@ test('every member is rung at once, and one dismissal silences nobody else', asy
     );
 });
 
+test('a neighbour who becomes a member is texted once', async () => {
+    const { home, gas } = await homeWithDetector(world);
+    const gateman = await home.invite('staff');
+    await home.addNeighbour({ phone: gateman.phone });
+    await gateman.accept();
+    await gas.report('alarm');
+    await world.pass(3 * MINUTE_MS);
+    assert.equal(gateman.texts().filter((text) => /gas/i.test(text)).length, 1);
+});
+
 test('one person with two homes is told which, and a member hears only of their own', async () => {
     const { home, gas } = await homeWithDetector(world);
     const { homeId } = await home.call('homes.add', { name: 'Shop' });

@@ -1,7 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
 import { useLocalSearchParams } from 'expo-router';
 
 import { devicesReceived } from '../../../../features/devices/slice.js';
+import AlarmScreen from '../../../../features/incidents/components/AlarmScreen.jsx';
 import IncidentScreen from '../../../../features/incidents/components/IncidentScreen.jsx';
 import {
     selectAlarms,
@@ -16,9 +18,10 @@ import { pushMessageOf } from '../../../../functions/shared/notices.js';
 import { serverAnswered } from '../../../../services/connection.js';
 import { noticeTapped, pushArrived } from '../../../../services/pushService.js';
 import { callOwner } from '../../../../services/server.js';
-import { signedIn } from '../../../../services/session.js';
+import { profileReceived, signedIn } from '../../../../services/session.js';
 import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';
 
+jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => {}) }));
 jest.mock('../../../../services/server.js');
 beforeEach(() => jest.useFakeTimers({ now: at('02:06') }).clearAllMocks());
 
@@ -106,3 +109,67 @@ test.each([{}, CLEARED])(
         expect(selectUnreportedSighting(state)).toMatchObject({ round: 1 });
     },
 );
+
+function inLekki(role, fields) {
+    const person = (id, name, more) => ({
+        id,
+        name,
+        phone: `+234${id}`,
+        hasApp: true,
+        seenRound: 0,
+        told: {},
+        ...more,
+    });
+    const [home, going] = [
+        { ownerId: 'chidi', homeId: 'lekki' },
+        { seenRound: 1, seenAt: at('02:04'), goingAt: at('02:04') },
+    ];
+    const people = [
+        person('chidi', ''),
+        person('amina', 'Amina'),
+        person('ngozi', 'Ngozi', going),
+        person('gone', 'Bisi'),
+    ];
+    const incident = leak({
+        ...home,
+        home: { name: 'Lekki' },
+        people,
+        readerIds: ['chidi', 'amina', 'ngozi'],
+        ...fields,
+    });
+    return [
+        ...signedInWith({ ...COOKER, ...home }),
+        profileReceived({ id: 'amina', language: 'ha', memberships: { lekki: { ownerId: 'chidi', role } } }),
+        incidentsReceived({ ...home, list: [incident], at: at('02:06') }),
+        incidentsReceived({ ownerId: 'amina', list: [], at: at('02:06') }),
+    ];
+}
+
+test('a member’s alert names the home, speaks their language, and says who is going and whom to call', async () => {
+    renderScreen(<AlarmScreen />, inLekki('staff'));
+    for (const words of ['Cooker at Lekki', 'Fitar da kowa waje.', 'Going there, since 02:04', 'Has not seen it yet']) {
+        expect(screen.getByText(words)).toBeVisible();
+    }
+    expect([button('Call Amina'), button('Call Bisi')]).toEqual([null, null]);
+    fireEvent.press(button('Call Ngozi'));
+    expect(openURL).toHaveBeenCalledWith('tel:+234ngozi');
+    fireEvent.press(button('I am going there'));
+    await waitFor(() =>
+        expect(callOwner).toHaveBeenCalledWith('incidents.setGoing', { incidentId: 'cooker-id-1', going: true }),
+    );
+});
+
+test.each([
+    ['family', true],
+    ['staff', false],
+])('%s can mark an alarm as checked: %s', (role, can) => {
+    useLocalSearchParams.mockReturnValue({ id: 'cooker-id-1' });
+    renderScreen(<IncidentScreen />, inLekki(role, CLEARED));
+    fireEvent.press(button('I have seen this'));
+    expect(Boolean(button('Mark as checked'))).toBe(can);
+});
+
+test('leaving a home takes its alarms off this phone', () => {
+    const state = storeAfter([...inLekki('family'), profileReceived({ id: 'amina', memberships: {} })]).getState();
+    expect([selectAlarms(state), state.incidents.list]).toEqual([[], []]);
+});
