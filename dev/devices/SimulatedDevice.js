@@ -1,7 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
-import { Uplink } from './Uplink.js';
 import { WifiRadio } from './WifiRadio.js';
+import { Uplink } from '../../bridge/protocol/Uplink.js';
 import { isBatteryLow } from '../../functions/shared/devices.js';
 import { setUpRadioOf } from '../../functions/shared/setUpRadio.js';
 

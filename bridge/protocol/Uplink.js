@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 
+import { postJson } from './postJson.js';
 import { SECOND_MS } from '../../functions/shared/time.js';
-import { postJson } from '../postJson.js';
 
 const RETRY_MS = 2 * SECOND_MS;
 const MAX_WAIT_SEC = 25;
