@@ -7,6 +7,38 @@ const LAYERS = ['app', 'store', 'features', 'components', 'hooks', 'services', '
 const ENTRIES = ['index.js', 'start.jsx', 'Maigadi.jsx', 'phoneServices.js'];
 const OUTSIDE_PROTOCOLS = ['matter', 'zigbee', 'onvif', 'rtsp'];
 
+// A server feature may import only those before it here. One that is not listed may import any that is.
+const SERVER_ORDER = [
+    'notifications',
+    'devices',
+    'incidents',
+    'phones',
+    'contacts',
+    'safetyPin',
+    'locks',
+    'homes',
+    'vehicles',
+    'sos',
+];
+// These two lie beneath every feature, since all of them read devices and homes.
+const SERVER_RECORDS = ['devices/records.js', 'homes/records.js'];
+
+const serverZones = [
+    ...readdirSync(new URL('functions/features', import.meta.url), { withFileTypes: true })
+        .filter((entry) => entry.isDirectory())
+        .map(({ name }) => ({
+            target: `functions/features/${name}`,
+            from: 'functions/features',
+            except: [name, ...SERVER_RECORDS, ...SERVER_ORDER.slice(0, [...SERVER_ORDER, name].indexOf(name))],
+            message: 'Server features import one way. See SERVER_ORDER in eslint.config.js.',
+        })),
+    {
+        target: SERVER_RECORDS.map((file) => `functions/features/${file}`),
+        from: 'functions/features',
+        message: 'Every server feature may import this file, so it imports none of them.',
+    },
+];
+
 const zones = [
     ...LAYERS.slice(1).map((layer, index) => ({
         target: layer,
@@ -31,6 +63,7 @@ const zones = [
         from: ['functions/features', 'functions/services'],
         message: 'Shared rules do no I/O.',
     },
+    ...serverZones,
     { target: 'functions/services', from: 'functions/features', message: 'Services know no feature.' },
     {
         target: [...LAYERS, ...ENTRIES, 'functions'],

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { firebaseServices } from '../../functions/createFunctions.js';
 import { createServer } from '../../functions/createServer.js';
-import { openAccount } from '../../functions/features/account/session.js';
-import { findOrCreateUid } from '../../functions/features/account/signInRecord.js';
+import { findOrCreateUid, openAccount } from '../../functions/features/account/session.js';
 import { vaultPath } from '../../functions/services/privatePaths.js';
 import { transact } from '../../functions/services/transact.js';
 import * as providers from '../functions/providers.js';

@@ -11,6 +11,7 @@ import { incidents } from './incidents/index.js';
 import { locks } from './locks/index.js';
 import { notifications } from './notifications/index.js';
 import { phones } from './phones/index.js';
+import { safetyPin } from './safetyPin/index.js';
 import { sos } from './sos/index.js';
 import { vehicles } from './vehicles/index.js';
 
@@ -39,6 +40,7 @@ export const features = [
     locks,
     notifications,
     phones,
+    safetyPin,
     sos,
     vehicles,
 ];

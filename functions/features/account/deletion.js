@@ -1,18 +1,18 @@
 import { z } from 'zod';
 
 import { ERASE_TASK } from './erasure.js';
-import { checkSafetyPin } from './safetyPin.js';
 import { codePath } from './signIn.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { mayEngineBeCut } from '../../shared/engine.js';
 import { idSchema } from '../../shared/fields.js';
 import { userPath } from '../../shared/paths.js';
+import { refuseWhileWatched } from '../contacts/refusals.js';
 import { callFamilies } from '../devices/families.js';
 import { removeDevice } from '../devices/remove.js';
 import { closeHousehold } from '../homes/members.js';
 import { listPhones, removePhones } from '../phones/records.js';
-import { refuseWhileWatched } from '../sos/underway.js';
+import { checkSafetyPin } from '../safetyPin/checks.js';
 
 const MAX_ACCEPTED = 200;
 

@@ -1,4 +1,4 @@
-import { deleteSignInRecord } from './signInRecord.js';
+import { deleteSignInRecord } from './session.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { userPath } from '../../shared/paths.js';
 import { HOUR_MS } from '../../shared/time.js';

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 
-import { removePhone } from '../phones/records.js';
-import { refuseWhileWatched } from '../sos/underway.js';
+import { safetyPinSchema } from '../../shared/account.js';
+import { refuseDuringSos, refuseWhileWatched } from '../contacts/refusals.js';
+import { otherPhones, removePhone, removePhones } from '../phones/records.js';
+import { checkSafetyPin } from '../safetyPin/checks.js';
 
 export const signOut = {
     schema: z.object({}),
@@ -11,5 +13,16 @@ export const signOut = {
         // A refusal would tell a stranger that the owner is out.
         if (trusted) refuseWhileWatched(vault, 'sign out');
         await removePhone(tx, uid, phoneId);
+    },
+};
+
+/** Takes the PIN, so that whoever holds one phone cannot cut the rest of the household off. */
+export const signOutOthers = {
+    schema: z.object({ pin: safetyPinSchema.optional() }),
+    async run(tx, { pin }, caller) {
+        refuseDuringSos(caller.vault, 'sign other phones out');
+        const refusal = await checkSafetyPin(tx, caller, pin);
+        if (!refusal) await removePhones(tx, caller.uid, await otherPhones(tx, caller));
+        return refusal;
     },
 };

@@ -1,15 +1,15 @@
 import { z } from 'zod';
 
+import { alertedSince, factsOf, latestNews, recipientOf } from './contactTexts.js';
+import { standingWarning } from './duressWarnings.js';
+import { issueLink, LINK_OUTLIVES_MS } from './links.js';
+import { refuseWhileWatched, refuseWithoutContacts } from './refusals.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { DRILLS_PER_DAY } from '../../shared/contacts.js';
 import { userPath } from '../../shared/paths.js';
 import { drillText } from '../../shared/sosTexts.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
-import { standingWarning } from '../sos/duress.js';
-import { issueLink, LINK_OUTLIVES_MS } from '../sos/links.js';
-import { alertedSince, factsOf, latestNews, recipientOf, refuseWithoutContacts } from '../sos/texts.js';
-import { refuseWhileWatched } from '../sos/underway.js';
 
 const DAILY = {
     name: 'drills',

@@ -17,8 +17,8 @@ import { transact } from '../../services/transact.js';
 import { jobPath, Transaction } from '../../services/Transaction.js';
 import { idSchema } from '../../shared/fields.js';
 import { MINUTE_MS, SECOND_MS } from '../../shared/time.js';
+import { linkPath, linkUrl } from '../contacts/links.js';
 import { MAX_WAIT_SEC } from '../devices/readReport.js';
-import { linkPath, linkUrl } from '../sos/links.js';
 
 const PROBE_TASK = 'deployment.probe';
 

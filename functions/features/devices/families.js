@@ -15,6 +15,7 @@
  *   that brought no news. It must then keep what the report changed, and give that from `latestContact(tx, device)`
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge
  * - `onVehicleChange(tx, device, vehicle)`: a tracker's rules have run, so an engine command may be ready to carry
+ * - `onPlaced(tx, device, homeId)`: it was paired for that home, which after a reset may not be the one that it was in
  * - `onSilence(tx, device)`: it has missed its heartbeats
  * - `onAccessLost(tx, device)`: a member who could see it no longer may, so it must stop trusting what they were given
  * - `onAlertDismissed(tx, device)`, `onChecked(tx, device)`: somebody dismissed, or ended, an incident that it raised

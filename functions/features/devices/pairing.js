@@ -11,7 +11,6 @@ import { Refusal } from '../../services/refusal.js';
 import { claimSchema, DEVICE_KINDS, pairingCodeSchema } from '../../shared/devices.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
 import { MINUTE_MS } from '../../shared/time.js';
-import { reshare } from '../homes/sharing.js';
 import { emit } from '../notifications/emit.js';
 
 const WRONG_CODES = {
@@ -124,7 +123,7 @@ export const claim = {
         const device = restored
             ? await restoreDevice(tx, earlier, secretHash, { ...traits, name, place })
             : await addDevice(tx, secretHash, { ...traits, ownerId: uid, homeId, name, place });
-        if (homeId) await reshare(tx, device, { homeId });
+        if (homeId) await callFamilies(tx, device, 'onPlaced', homeId);
         const claimed = { deviceId: device.id, kind: device.kind };
         tx.delete(announcementPath(codeHash));
         tx.set(pairingPath(codeHash), { ...claimed, ownerId: uid });

@@ -1,6 +1,14 @@
 import { Refusal } from '../../services/refusal.js';
 import { homeIdOf, maySee } from '../../shared/homes.js';
 import { devicePath } from '../../shared/paths.js';
+import { SECOND_MS } from '../../shared/time.js';
+
+const MISSED_HEARTBEATS = 2;
+export const SILENCE_GRACE_MS = 15 * SECOND_MS;
+
+/** When a device that sends nothing more will count as silent. */
+export const silentAt = (device) =>
+    device.lastSeenAt + MISSED_HEARTBEATS * device.heartbeatSec * SECOND_MS + SILENCE_GRACE_MS;
 
 /** Null once it has been removed, which every task must expect. */
 export const findDevice = (tx, { ownerId, deviceId }) => tx.get(devicePath({ ownerId, id: deviceId }));

@@ -9,9 +9,8 @@
 import { createHash } from 'node:crypto';
 
 import { callFamilies, withLatestContact } from './families.js';
-import { findDevice, scheduleForDevice, updateDevice } from './records.js';
+import { findDevice, scheduleForDevice, SILENCE_GRACE_MS, silentAt, updateDevice } from './records.js';
 import { jobPath } from '../../services/Transaction.js';
-import { SECOND_MS } from '../../shared/time.js';
 
 export const HEARTBEAT_TASK = 'devices.heartbeatDue';
 export const GROUP_TASK = 'devices.groupDue';
@@ -19,10 +18,6 @@ export const GROUP_TASK = 'devices.groupDue';
 // Firestore takes about 500 writes a second to one run of rising times in an index, and each group is such a run.
 export const SILENCE_GROUPS = 256;
 const DEVICES_AT_ONCE = 100;
-const MISSED_HEARTBEATS = 2;
-const GRACE_MS = 15 * SECOND_MS;
-
-export const silentAt = (device) => device.lastSeenAt + MISSED_HEARTBEATS * device.heartbeatSec * SECOND_MS + GRACE_MS;
 
 // By owner, so that an operator with one household pays for one timer.
 const groupOf = ({ ownerId }) => createHash('sha256').update(ownerId).digest().readUInt32BE() % SILENCE_GROUPS;
@@ -63,7 +58,7 @@ export async function groupDue(tx, { group }) {
     function soonest(operator, limit) {
         const where = [
             ['silenceGroup', '==', group],
-            ['silenceDueAt', operator, tx.now + GRACE_MS],
+            ['silenceDueAt', operator, tx.now + SILENCE_GRACE_MS],
         ];
         return tx.list('devices', { group: true, peek: true, where, orderBy: ['silenceDueAt'], limit });
     }

@@ -20,12 +20,12 @@ import {
 } from '../../shared/homes.js';
 import { userPath } from '../../shared/paths.js';
 import { DAY_MS } from '../../shared/time.js';
-import { checkSafetyPin, refuseWithoutPin } from '../account/safetyPin.js';
 import { hashCode } from '../devices/hello.js';
 import { pairingPath } from '../devices/pairing.js';
 import { findDevice } from '../devices/records.js';
 import { reviewSoon } from '../incidents/lifecycle.js';
 import { emitForAccount, messageOf } from '../notifications/emit.js';
+import { checkSafetyPin, refuseWithoutPin } from '../safetyPin/checks.js';
 
 export const INVITATION_MESSAGE = 'homes.invitation';
 

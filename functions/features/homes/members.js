@@ -7,12 +7,12 @@ import { Refusal } from '../../services/refusal.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { idSchema } from '../../shared/fields.js';
 import { homeName, maySee, memberRoleSchema } from '../../shared/homes.js';
-import { checkSafetyPin } from '../account/safetyPin.js';
 import { callFamilies } from '../devices/families.js';
 import { reviewSoon } from '../incidents/lifecycle.js';
 import { askLock } from '../locks/pinSync.js';
 import { readPins, savePins } from '../locks/pinTable.js';
 import { emit, emitForAccount } from '../notifications/emit.js';
+import { checkSafetyPin } from '../safetyPin/checks.js';
 
 const ONE_MEMBER = z.object({ homeId: idSchema, memberId: idSchema });
 

@@ -2,7 +2,6 @@ import { markRead } from './activity.js';
 import { emit, EVENT_MESSAGE, eventMessage, QUIET_OVER_TASK, quietOver } from './emit.js';
 import { TEST_MESSAGE, testDue, testMessage, testPush } from './lockScreenTest.js';
 import { noteContact, noteSilence, OUTAGE_MESSAGE, OUTAGE_TASK, outageDue, outageMessage } from './outage.js';
-import { registerPush } from './registration.js';
 import { DEVICE_KINDS, isBatteryLow } from '../../shared/devices.js';
 import { updateDevice, updatePart } from '../devices/records.js';
 
@@ -27,7 +26,6 @@ async function watchBattery(tx, device) {
 export const notifications = {
     actions: {
         'notifications.markRead': markRead,
-        'notifications.registerPush': registerPush,
         'notifications.testPush': testPush,
     },
     messages: { [EVENT_MESSAGE]: eventMessage, [OUTAGE_MESSAGE]: outageMessage, [TEST_MESSAGE]: testMessage },

@@ -5,7 +5,7 @@
  */
 import { cutBy } from '../../shared/outages.js';
 import { MINUTE_MS } from '../../shared/time.js';
-import { silentAt } from '../devices/silence.js';
+import { silentAt } from '../devices/records.js';
 
 const LONGEST_WAIT_MS = 5 * MINUTE_MS;
 

@@ -1,27 +1,31 @@
 import { z } from 'zod';
 
-import { askPinReset, finishPinReset, RESET_MESSAGE, resetMessage } from './pinReset.js';
-import { otherPhones, removePhones } from './records.js';
-import { safetyPinSchema } from '../../shared/account.js';
-import { checkSafetyPin } from '../account/safetyPin.js';
-import { refuseDuringSos } from '../sos/underway.js';
+import { savePrivately } from './records.js';
+import { vaultPath } from '../../services/privatePaths.js';
+import { keyedHash } from '../../services/secrets.js';
 
-/** Takes the PIN, so that whoever holds one phone cannot cut the rest of the household off. */
-const signOutOthers = {
-    schema: z.object({ pin: safetyPinSchema.optional() }),
-    async run(tx, { pin }, caller) {
-        refuseDuringSos(caller.vault, 'sign other phones out');
-        const refusal = await checkSafetyPin(tx, caller, pin);
-        if (!refusal) await removePhones(tx, caller.uid, await otherPhones(tx, caller));
-        return refusal;
+const holderPath = (pushToken) => `pushTokens/${keyedHash('pushToken', pushToken)}`;
+
+/** A token serves one sign-in. The last may have ended offline, so it cannot be trusted to have given the token up. */
+async function takeOver(tx, holder, pushToken) {
+    const previous = await tx.get(holderPath(pushToken));
+    const vault = previous && (await tx.get(vaultPath(previous.ownerId)));
+    if (vault?.phones[previous.phoneId]?.pushToken === pushToken) {
+        savePrivately(tx, previous.ownerId, previous.phoneId, { pushToken: null });
+    }
+    tx.set(holderPath(pushToken), holder);
+}
+
+/** A phone that is not `allowed` to ring may still show a push, so it gets them all, and its alarms are texted too. */
+const registerPush = {
+    schema: z.object({ pushToken: z.string().min(1).max(4096).nullable(), allowed: z.boolean().default(true) }),
+    repeatable: true,
+    evenUntrusted: true,
+    async run(tx, { pushToken, allowed }, { uid, phoneId }) {
+        if (pushToken) await takeOver(tx, { ownerId: uid, phoneId }, pushToken);
+        savePrivately(tx, uid, phoneId, { pushToken, muted: !allowed });
+        return { pushSetUp: Boolean(tx.server.push) };
     },
 };
 
-export const phones = {
-    actions: {
-        'phones.askPinReset': askPinReset,
-        'phones.finishPinReset': finishPinReset,
-        'phones.signOutOthers': signOutOthers,
-    },
-    messages: { [RESET_MESSAGE]: resetMessage },
-};
+export const phones = { actions: { 'notifications.registerPush': registerPush } };

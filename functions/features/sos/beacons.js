@@ -1,22 +1,14 @@
 /** Vehicles that the owner lets their contacts see in an emergency. The consent is `beaconIds`, on the profile. */
 import { z } from 'zod';
 
-import { refuseWhileWatched } from './underway.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { idSchema } from '../../shared/fields.js';
 import { devicePath, userPath, vehiclePath } from '../../shared/paths.js';
+import { refuseWhileWatched } from '../contacts/refusals.js';
 import { ownDevice } from '../devices/records.js';
 
 const MAX_BEACONS = 5;
-
-/** The one place that decides which vehicles a link shows. `subject` is its session, check-in, threat or drill. */
-export function vehiclesFor(tx, subject) {
-    const inDanger = subject.kind === 'threat' || subject.status === 'active' || subject.status === 'missed';
-    // Whoever holds the SIM can start an SOS, and their phone knows its link.
-    const ids = inDanger && !subject.untrusted ? tx.current(userPath(subject.userId)).beaconIds : null;
-    return (ids ?? []).map((id) => ({ path: devicePath({ ownerId: subject.userId, id }), last: null }));
-}
 
 /** All that a contact may learn of a tracker. Its `live` document has the newest position, if it has one yet. */
 export const beaconOf = ({ name, vehicle }, live) => ({

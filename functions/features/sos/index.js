@@ -2,14 +2,12 @@ import { beaconFamily, setBeacon } from './beacons.js';
 import { confirmCheckIn, putOffCheckIn, startCheckIn } from './checkIn/actions.js';
 import { confirmedMessage, missedMessage } from './checkIn/contactTexts.js';
 import { checkInDue } from './checkIn/timer.js';
-import { threatOver, warningDue, warningMessage } from './duress.js';
 import { alertMessage, closingMessage, silenceMessage } from './session/contactTexts.js';
-import { end } from './session/ending.js';
 import { recordEvidence } from './session/evidence.js';
-import { countdownDue } from './session/opening.js';
+import { countdownDue, end, silenceDue } from './session/lifecycle.js';
 import { report } from './session/report.js';
 import { deleteEarly, deletionDue, EVIDENCE_TASK, evidenceDue } from './session/retention.js';
-import { silenceDue } from './session/silence.js';
+import { threatOver, warningDue, warningMessage } from '../contacts/duressWarnings.js';
 
 export const sos = {
     actions: {

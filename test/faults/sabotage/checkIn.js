@@ -6,7 +6,7 @@ export const checkIn = {
     },
     graceIsCutShort: {
         check: 'checkInQuiet',
-        file: 'functions/features/sos/checkIn/rules.js',
+        file: 'functions/features/sos/checkIn/timer.js',
         swap: ['alertAt: now + CHECK_IN_GRACE_MS', 'alertAt: now + CHECK_IN_GRACE_MS - 30000'],
     },
 };

@@ -6,7 +6,7 @@ export const leaving = {
     },
     deletionTakesTheWarningAlong: {
         check: 'duressReaches',
-        file: 'functions/features/sos/duress.js',
+        file: 'functions/features/contacts/duressWarnings.js',
         swap: ['ownerId: null, expiresAt', 'expiresAt'],
     },
     lateUploadOutlivesTheAccount: {

@@ -36,7 +36,7 @@ export const sos = {
     },
     serverTakesLatePositions: {
         check: 'sosStops',
-        file: 'functions/features/sos/session/ending.js',
+        file: 'functions/features/sos/session/lifecycle.js',
         swap: ['endedElsewhere: true', 'endedAt: tx.now + 60000'],
     },
     deletedSosComesBack: {
@@ -51,16 +51,13 @@ export const sos = {
     },
     everySealIsDuress: {
         check: 'duressMeant',
-        file: 'functions/features/account/pinHashes.js',
+        file: 'functions/features/safetyPin/hashes.js',
         swap: ['=== seal', "!== ''"],
     },
     sessionRecordsDuress: {
         check: 'duressHidden',
-        file: 'functions/features/sos/session/ending.js',
-        swap: [
-            'tx.set(sessionPath(session), session)',
-            'tx.set(sessionPath(session), { ...session, ...arguments[2] })',
-        ],
+        file: 'functions/features/sos/session/lifecycle.js',
+        swap: ['const session = { ...told,', 'const session = { underThreat, ...told,'],
     },
     failedUploadIsDropped: {
         check: 'evidenceKept',

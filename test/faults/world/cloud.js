@@ -1,7 +1,7 @@
 import { createMemoryStore } from './memoryStore.js';
 import { InjectedFault, never } from './weather.js';
 import { createServer } from '../../../functions/createServer.js';
-import { findLink } from '../../../functions/features/sos/links.js';
+import { findLink } from '../../../functions/features/contacts/links.js';
 import { runJob, sweep } from '../../../functions/services/jobs.js';
 import { Refusal } from '../../../functions/services/refusal.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';

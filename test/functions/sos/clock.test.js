@@ -2,8 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { countdownHandedOver } from '../../../features/sos/slice.js';
-import { byServerClock } from '../../../functions/features/sos/session/phoneClock.js';
-import { applyReport, blankSession } from '../../../functions/features/sos/session/reportRules.js';
+import { applyReport, blankSession, byServerClock } from '../../../functions/features/sos/session/reportRules.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { createLinkedPhone, refuse } from '../../support/sosPhone.js';
 

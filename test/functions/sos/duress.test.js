@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { withChangedPin, withDuressPin } from '../../../functions/features/account/pinHashes.js';
+import { withChangedPin, withDuressPin } from '../../../functions/features/safetyPin/hashes.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { allDocuments } from '../../support/emulatorData.js';

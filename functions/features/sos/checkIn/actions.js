@@ -2,8 +2,7 @@
 import { z } from 'zod';
 
 import { checkInPath, textConfirmed } from './contactTexts.js';
-import { isInReach, putOff, waitingUntil } from './rules.js';
-import { deleteCheckIn, saveCheckIn } from './timer.js';
+import { deleteCheckIn, isInReach, putOff, saveCheckIn, waitingUntil } from './timer.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { Refusal } from '../../../services/refusal.js';
 import { safetyPinSchema } from '../../../shared/account.js';
@@ -11,11 +10,11 @@ import { noteSchema } from '../../../shared/checkIn.js';
 import { idSchema, timeSchema } from '../../../shared/fields.js';
 import { userPath } from '../../../shared/paths.js';
 import { lagosClock } from '../../../shared/time.js';
-import { isDuressPin } from '../../account/pinHashes.js';
-import { checkSafetyPin, countPinTry } from '../../account/safetyPin.js';
-import { openThreat, warnLater } from '../duress.js';
-import { LINK_OUTLIVES_MS } from '../links.js';
-import { refuseWithoutContacts } from '../texts.js';
+import { openThreat, warnLater } from '../../contacts/duressWarnings.js';
+import { LINK_OUTLIVES_MS } from '../../contacts/links.js';
+import { refuseWithoutContacts } from '../../contacts/refusals.js';
+import { checkSafetyPin, countPinTry } from '../../safetyPin/checks.js';
+import { isDuressPin } from '../../safetyPin/hashes.js';
 
 const withPin = z.object({ id: idSchema, pin: safetyPinSchema.optional() });
 

@@ -2,8 +2,16 @@
 import { vaultPath } from '../../../services/privatePaths.js';
 import { userPath } from '../../../shared/paths.js';
 import { checkedInText, missedCheckInText } from '../../../shared/sosTexts.js';
-import { standingWarning, warningWords } from '../duress.js';
-import { alertedSince, factsOf, latestNews, noteAlert, noteOutcomes, recipientOf, warnedSince } from '../texts.js';
+import {
+    alertedSince,
+    factsOf,
+    latestNews,
+    noteAlert,
+    noteOutcomes,
+    recipientOf,
+    warnedSince,
+} from '../../contacts/contactTexts.js';
+import { standingWarning, warningWords } from '../../contacts/duressWarnings.js';
 
 export const checkInPath = ({ userId, id }) => userPath(userId, 'checkIns', id);
 

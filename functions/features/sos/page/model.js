@@ -5,7 +5,7 @@ import { coordinatesOf, lengthInWords } from '../../../shared/geo.js';
 import { displayPhone } from '../../../shared/phone.js';
 import { FRESH_FIX_MS, lastFixOf } from '../../../shared/sos.js';
 import { lagosMoment } from '../../../shared/time.js';
-import { SILENT_AFTER_MS } from '../session/silenceRules.js';
+import { SILENT_AFTER_MS } from '../session/lifecycle.js';
 
 function describeSos({ session: { status, startedAt, endedAt, lastHeardAt } }, who, now) {
     const at = (time) => lagosMoment(time, now);

@@ -1,5 +1,3 @@
-import { beaconOf } from '../beacons.js';
-import { findLink, linkPath } from '../links.js';
 import { recordAnswer } from './answers.js';
 import { pageModel } from './model.js';
 import { answerFailedPage, drillPage, missingPage, sosPage, whoAreYouPage } from './view.js';
@@ -8,6 +6,8 @@ import { Refusal } from '../../../services/refusal.js';
 import { transact } from '../../../services/transact.js';
 import { ANSWER_DEEDS } from '../../../shared/contacts.js';
 import { unpackTrail } from '../../../shared/sosTrail.js';
+import { findLink, linkPath } from '../../contacts/links.js';
+import { beaconOf } from '../beacons.js';
 import { sessionPath, trailPath } from '../session/records.js';
 
 const idsOf = (link) => ({ userId: link.ownerId, id: link.sessionId });

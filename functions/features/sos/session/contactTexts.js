@@ -7,9 +7,17 @@ import { vaultPath } from '../../../services/privatePaths.js';
 import { userPath } from '../../../shared/paths.js';
 import { lastFixOf } from '../../../shared/sos.js';
 import { alertText, contactLostText, endedText, pastText, silenceText } from '../../../shared/sosTexts.js';
-import { standingWarning, warningWords } from '../duress.js';
-import { linkUrl } from '../links.js';
-import { alertedSince, latestNews, nameForText, noteAlert, noteOutcomes, recipientOf, warnedSince } from '../texts.js';
+import {
+    alertedSince,
+    latestNews,
+    nameForText,
+    noteAlert,
+    noteOutcomes,
+    recipientOf,
+    warnedSince,
+} from '../../contacts/contactTexts.js';
+import { standingWarning, warningWords } from '../../contacts/duressWarnings.js';
+import { linkUrl } from '../../contacts/links.js';
 
 /** Fixes who the session is about and who hears of it, so that no later edit changes its page or its texts. */
 export async function withPeople(tx, session) {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { byServerClock } from './phoneClock.js';
 import { ownSession, sessionPath } from './records.js';
+import { byServerClock } from './reportRules.js';
 import { scheduleEvidenceDeletion } from './retention.js';
 import { Refusal } from '../../../services/refusal.js';
 import { clamp } from '../../../shared/clamp.js';

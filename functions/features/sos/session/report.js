@@ -1,20 +1,17 @@
-import { closeSession } from './ending.js';
-import { linkPath, saveLink } from '../links.js';
-import { finishCountdownLater, raiseSession } from './opening.js';
-import { senderPath, sessionPath, trailPath } from './records.js';
+import { closeSession, finishCountdownLater, raiseSession, watchSession } from './lifecycle.js';
+import { recountUnderway, saveLink, senderPath, sessionPath, trailPath } from './records.js';
 import { applyReport, blankSession } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
-import { watchSession } from './silence.js';
 import { Refusal } from '../../../services/refusal.js';
 import { keyedHash, sameHash } from '../../../services/secrets.js';
 import { namesByDeed } from '../../../shared/contacts.js';
 import { userPath } from '../../../shared/paths.js';
 import { isOnTheWay, sosReportSchema } from '../../../shared/sos.js';
 import { extendTrail, packTrail, unpackTrail } from '../../../shared/sosTrail.js';
-import { isDuressSeal } from '../../account/pinHashes.js';
-import { warnIfUnderThreat } from '../duress.js';
-import { refuseWithoutContacts } from '../texts.js';
-import { recountUnderway } from '../underway.js';
+import { warnIfUnderThreat } from '../../contacts/duressWarnings.js';
+import { linkPath } from '../../contacts/links.js';
+import { refuseWithoutContacts } from '../../contacts/refusals.js';
+import { isDuressSeal } from '../../safetyPin/hashes.js';
 
 const MAX_TRAIL_POINTS = 720;
 

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 
-import { jobKey } from '../jobKey.js';
-import { linkPath } from '../links.js';
-import { ownSession, scheduleForSession, sessionPath, sessionTask, trailPath } from './records.js';
+import { jobKey, ownSession, scheduleForSession, sessionPath, sessionTask, trailPath } from './records.js';
 import { logFailure } from '../../../services/log.js';
 import { PROVIDER_LIMIT_MS } from '../../../services/providers.js';
 import { Refusal } from '../../../services/refusal.js';
@@ -11,8 +9,9 @@ import { idSchema } from '../../../shared/fields.js';
 import { SOS_KEPT_MS } from '../../../shared/retention.js';
 import { HOUR_MS } from '../../../shared/time.js';
 import { withTimeLimit } from '../../../shared/timeLimit.js';
-import { checkSafetyPin } from '../../account/safetyPin.js';
-import { refuseDuringSos } from '../underway.js';
+import { linkPath } from '../../contacts/links.js';
+import { refuseDuringSos } from '../../contacts/refusals.js';
+import { checkSafetyPin } from '../../safetyPin/checks.js';
 
 export const EVIDENCE_TASK = 'sos.evidenceDue';
 

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import { hashesForPhone, hashSafetyPin, withChangedPin, withDuressPin } from './pinHashes.js';
-import { checkSafetyPin, refuseWithoutPin, saveSafetyPins, withSalt } from './safetyPin.js';
+import { checkSafetyPin, refuseWithoutPin, saveSafetyPins, withSalt } from './checks.js';
+import { hashesForPhone, hashSafetyPin, withChangedPin, withDuressPin } from './hashes.js';
+import { askPinReset, finishPinReset, RESET_MESSAGE, resetMessage } from './reset.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { userPath } from '../../shared/paths.js';
+import { refuseDuringSos } from '../contacts/refusals.js';
 import { distrustOthers, trustPhone } from '../phones/trust.js';
-import { refuseDuringSos } from '../sos/underway.js';
 
-export const setSafetyPin = {
+const setSafetyPin = {
     schema: z.object({ pin: safetyPinSchema, oldPin: safetyPinSchema.optional() }),
     unstored: withSalt,
     async run(tx, { pin, oldPin }, caller) {
@@ -21,7 +22,7 @@ export const setSafetyPin = {
 };
 
 /** A null `duressPin` removes it. The answer is the same whether or not there was one. */
-export const setDuressPin = {
+const setDuressPin = {
     schema: z
         .object({ pin: safetyPinSchema, duressPin: safetyPinSchema.nullable() })
         .refine(({ pin, duressPin }) => pin !== duressPin, 'Choose different digits from your safety PIN.'),
@@ -37,7 +38,7 @@ export const setDuressPin = {
 };
 
 /** A finger can be forced onto the sensor, and gives no way to signal it. */
-export const setEndsByPinOnly = {
+const setEndsByPinOnly = {
     schema: z.object({ pin: safetyPinSchema, endsByPinOnly: z.boolean() }),
     async run(tx, { pin, endsByPinOnly }, caller) {
         refuseDuringSos(caller.vault, 'change how it is ended');
@@ -49,7 +50,7 @@ export const setEndsByPinOnly = {
 };
 
 /** Gives the phone what it needs to check the PIN offline, and trusts it if it is new. */
-export const confirmSafetyPin = {
+const confirmSafetyPin = {
     schema: z.object({ pin: safetyPinSchema }),
     evenUntrusted: true,
     unstored: withSalt,
@@ -59,4 +60,17 @@ export const confirmSafetyPin = {
         if (!refusal && !caller.trusted) await trustPhone(tx, caller);
         return refusal ?? { safetyPinId, hashes: hashesForPhone(caller.uid, caller.vault) };
     },
+};
+
+export const safetyPin = {
+    actions: {
+        'account.setDuressPin': setDuressPin,
+        'account.setEndsByPinOnly': setEndsByPinOnly,
+        'account.setSafetyPin': setSafetyPin,
+        'phones.askPinReset': askPinReset,
+        'phones.finishPinReset': finishPinReset,
+    },
+    // On the warm function, since a phone that lacks the PIN's hashes needs it to end an SOS.
+    sosActions: { 'sos.confirmPin': confirmSafetyPin },
+    messages: { [RESET_MESSAGE]: resetMessage },
 };

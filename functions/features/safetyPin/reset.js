@@ -4,8 +4,8 @@
  */
 import { z } from 'zod';
 
-import { cancelPinResets, savePhone } from './records.js';
-import { tellOthers, trustPhone } from './trust.js';
+import { refuseWithoutPin, saveSafetyPins, withSalt } from './checks.js';
+import { hashSafetyPin, withChangedPin } from './hashes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
@@ -14,9 +14,9 @@ import { userPath } from '../../shared/paths.js';
 import { pinResetText, pinWasResetText } from '../../shared/sosTexts.js';
 import { DAY_MS } from '../../shared/time.js';
 import { NO_WRONG_PINS } from '../../shared/wrongPins.js';
-import { hashSafetyPin, withChangedPin } from '../account/pinHashes.js';
-import { refuseWithoutPin, saveSafetyPins, withSalt } from '../account/safetyPin.js';
-import { nameForText } from '../sos/texts.js';
+import { nameForText } from '../contacts/contactTexts.js';
+import { cancelPinResets, savePhone } from '../phones/records.js';
+import { tellOthers, trustPhone } from '../phones/trust.js';
 
 const RESETS_DAILY = { name: 'pinResets', max: 3, windowMs: DAY_MS, message: 'Too many resets were asked for.' };
 

@@ -2,8 +2,8 @@
  * What follows a duress PIN. It writes nothing that the owner can read. Its link and texts carry no `ownerId` and all
  * that they need, so deleting the session or the account does not cut the contacts off.
  */
+import { factsOf, nameForText } from './contactTexts.js';
 import { issueLink } from './links.js';
-import { factsOf, nameForText } from './texts.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
 import { userPath } from '../../shared/paths.js';

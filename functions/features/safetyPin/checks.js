@@ -1,11 +1,11 @@
-import { acceptsPin, hashesForPhone, isDuressPin, pinSalt } from './pinHashes.js';
+import { acceptsPin, hashesForPhone, isDuressPin, pinSalt } from './hashes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { userPath } from '../../shared/paths.js';
 import { afterWrongPin, NO_WRONG_PINS, PIN_REFUSALS } from '../../shared/wrongPins.js';
+import { warnIfUnderThreat } from '../contacts/duressWarnings.js';
 import { cancelPinResets } from '../phones/records.js';
-import { warnIfUnderThreat } from '../sos/duress.js';
 
 /**
  * Null when `pin` is the safety PIN or a duress PIN, or the account has none. Otherwise a Refusal to return, so that

@@ -1,10 +1,16 @@
+/**
+ * The private links that contacts are texted. A link is the document `shareLinks/<hash of its token>`, and holds:
+ * - `kind`: "sos", "threat", "checkIn" or "drill";
+ * - `ownerId`, which is null for one that must outlive the account, and `expiresAt`, which is null while an SOS is on;
+ * - `vehicles`: a `{ path, last }` for each tracker that it shows, where `last` is the final place of a removed one;
+ * - for an SOS, the `sessionId`. Any other kind holds all that its page says.
+ */
 import { randomBytes } from 'node:crypto';
 
-import { vehiclesFor } from './beacons.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { keyedHash } from '../../services/secrets.js';
 import { settings } from '../../services/settings.js';
-import { userPath } from '../../shared/paths.js';
+import { devicePath, userPath } from '../../shared/paths.js';
 import { shareLink } from '../../shared/sos.js';
 import { DAY_MS } from '../../shared/time.js';
 
@@ -16,13 +22,12 @@ export const linkPath = (shareToken) => `shareLinks/${keyedHash('shareToken', sh
 export const linkUrl = (shareToken) =>
     shareLink(settings().MAIGADI_LINK_URL ?? settings().MAIGADI_PUBLIC_URL, shareToken);
 
-/** A session's own link, whose token the phone made. */
-export function saveLink(tx, session) {
-    const { id: sessionId, userId: ownerId, shareToken, endedAt } = session;
-    // An end may be heard late, or dated by a wrong clock, and no contact should be sent a link that is already dead.
-    const allTold = session.contacts.every(({ state }) => state === 'sent');
-    const expiresAt = endedAt === null ? null : (allTold ? endedAt : tx.now) + LINK_OUTLIVES_MS;
-    tx.set(linkPath(shareToken), { kind: 'sos', ownerId, sessionId, expiresAt, vehicles: vehiclesFor(tx, session) });
+/** The one place that decides which vehicles a link shows. `subject` is its session, check-in, threat or drill. */
+export function vehiclesFor(tx, subject) {
+    const inDanger = subject.kind === 'threat' || subject.status === 'active' || subject.status === 'missed';
+    // Whoever holds the SIM can start an SOS, and their phone knows its link.
+    const ids = inDanger && !subject.untrusted ? tx.current(userPath(subject.userId)).beaconIds : null;
+    return (ids ?? []).map((id) => ({ path: devicePath({ ownerId: subject.userId, id }), last: null }));
 }
 
 /** A link that no phone knows, and that holds what its page says. `tx` must have read the vault and the profile. */

@@ -1,14 +1,9 @@
-/** What the texts about a session, a check-in and a drill have in common. */
+/** What the texts about an SOS, a check-in and a drill have in common. */
 import anyAscii from 'any-ascii';
 
 import { vaultPath } from '../../services/privatePaths.js';
-import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { foldName } from '../../shared/sosTexts.js';
-
-export function refuseWithoutContacts(vault, what) {
-    if (!vault.contacts?.length) throw new Refusal('noContacts', `${what} needs a trusted contact. Add one first.`);
-}
 
 export const nameForText = (name) => foldName(name, anyAscii);
 
