@@ -50,6 +50,26 @@ export async function dated(sendAt) {
 /** The rules cannot say why they refuse. This throws "outOfDate" if the reason was `sentAt`. */
 export const checkDate = (sentAt) => callFunction('owner', { action: 'account.checkDate', id: newId(), sentAt });
 
+let promptForPin = null;
+
+/** Registers the app's one `prompt(sendWith)`, which asks for the safety PIN and settles as `sendWith(pin)` does. */
+export function onPinNeeded(prompt) {
+    promptForPin = prompt;
+    return () => void (promptForPin = null);
+}
+
+/** During an SOS the server wants the safety PIN for some actions. Closing the prompt cannot undo a PIN that was sent. */
+async function sendAskingForPin(sendWith) {
+    try {
+        return await sendWith();
+    } catch (refusal) {
+        if (refusal.reason !== 'pinDuringSos' || !promptForPin) throw refusal;
+    }
+    let underway = null;
+    const send = (pin) => (underway = sendWith(pin).finally(() => (underway = null)));
+    return promptForPin(send).catch((error) => underway ?? Promise.reject(error));
+}
+
 let unanswered = null;
 
 /** Runs one of the owner's actions. A retry of the last unanswered one keeps its id, so it cannot happen twice. */
@@ -58,7 +78,9 @@ export async function callOwner(action, input = {}, options) {
     const id = unanswered?.request === request ? unanswered.id : newId();
     unanswered = null;
     try {
-        return await dated((sentAt) => callFunction('owner', { action, id, input, sentAt }, options));
+        return await sendAskingForPin((safetyPin) =>
+            dated((sentAt) => callFunction('owner', { action, id, input, safetyPin, sentAt }, options)),
+        );
     } catch (error) {
         if (isPassing(error)) unanswered = { request, id };
         throw error;

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
+import PinPrompt from '../../components/safetyPin/PinPrompt.jsx';
 import { EmergencyContext } from '../../components/screen/EmergencyContext.js';
 import SignOutRow from '../../features/account/components/SignOutRow.jsx';
 import AlarmBanner from '../../features/incidents/components/AlarmBanner.jsx';
@@ -58,6 +59,7 @@ export default function OwnerLayout() {
             <NoticeOpener neverOver="/sos" />
             <AlarmOpener neverOver="/sos" />
             <SosCompanion />
+            <PinPrompt />
         </EmergencyContext>
     );
 }

@@ -4,6 +4,7 @@ import { logFailure } from './log.js';
 import { vaultPath } from './privatePaths.js';
 import { parseOrRefuse, Refusal } from './refusal.js';
 import { transact } from './transact.js';
+import { safetyPinSchema } from '../shared/account.js';
 import { CALL_LIMIT_MS } from '../shared/calls.js';
 import { idSchema } from '../shared/fields.js';
 import { DAY_MS, SECOND_MS } from '../shared/time.js';
@@ -17,6 +18,8 @@ const callSchema = z.object({
     action: z.string().max(60),
     id: idSchema,
     sentAt: z.number().optional(),
+    // For an action that takes the safety PIN only during an SOS. It is apart from the input, whose `pin` may be a guest's.
+    safetyPin: safetyPinSchema.optional(),
     input: z.unknown().default({}),
 });
 
@@ -78,7 +81,8 @@ async function runAs(server, actions, { identity, claims, data }) {
 
         const standing = await access.check(tx, input, { uid, readsFor });
         const caller = { ...standing, uid, phoneId, trusted, vault, callId: call.id };
-        const result = (await action.run(tx, input, caller)) ?? {};
+        const pinRefusal = await access.checkPin?.(tx, input, caller, call.safetyPin);
+        const result = pinRefusal ?? (await action.run(tx, input, caller)) ?? {};
         if (receiptPath && !(result instanceof Refusal)) {
             tx.set(receiptPath, { result, expiresAt: tx.now + RECEIPT_KEPT_MS });
         }

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { addContacts, sosIdentity } from './sosClient.js';
+import { addContacts, newKey, sosIdentity } from './sosClient.js';
 import { transact } from '../../functions/services/transact.js';
 import { userPath } from '../../functions/shared/paths.js';
 
@@ -50,7 +50,8 @@ export async function newSosHousehold(world, { name = 'Amina Okafor', contactCou
             'account.delete': { pin: '2580' },
         };
         for (const [action, input] of Object.entries(changes)) {
-            await assert.rejects(owner.call(action, input), { reason }, action);
+            const call = { action, id: newKey(), input, safetyPin: '2580' };
+            await assert.rejects(world.call('owner', call, owner.idToken), { reason }, action);
         }
     }
 

@@ -1,4 +1,5 @@
 import { onDevice, onHome, onIncident, SELF } from './access.js';
+import { withPinDuringSos } from '../safetyPin/checks.js';
 
 /** Who may run each action. The guard refuses one that is not listed. `shared/homes.js` gives each permission's roles. */
 export const ACTION_ACCESS = {
@@ -25,12 +26,12 @@ export const ACTION_ACCESS = {
 
     'devices.claim': onHome('manage'),
     'devices.lookUp': SELF,
-    'devices.remove': onDevice('manage'),
+    'devices.remove': withPinDuringSos(onDevice('manage')),
 
     'hardware.add': onHome('manage'),
-    'hardware.linkTraccar': onDevice('manage'),
-    'hardware.replaceAddress': onDevice('manage'),
-    'hardware.unlinkTraccar': onDevice('manage'),
+    'hardware.linkTraccar': withPinDuringSos(onDevice('manage')),
+    'hardware.replaceAddress': withPinDuringSos(onDevice('manage')),
+    'hardware.unlinkTraccar': withPinDuringSos(onDevice('manage')),
 
     'homes.accept': SELF,
     'homes.add': SELF,
@@ -41,33 +42,33 @@ export const ACTION_ACCESS = {
     'homes.invite': onHome('manage'),
     'homes.leave': onHome('view'),
     'homes.listGuestPins': onHome('view'),
-    'homes.moveDevice': onDevice('manage'),
-    'homes.remove': onHome('manage'),
-    'homes.removeMember': onHome('manage'),
+    'homes.moveDevice': withPinDuringSos(onDevice('manage')),
+    'homes.remove': withPinDuringSos(onHome('manage')),
+    'homes.removeMember': withPinDuringSos(onHome('manage')),
     'homes.removeNeighbour': onHome('manage'),
     'homes.save': onHome('manage'),
     'homes.saveNeighbour': onHome('manage'),
     'homes.setChannel': onDevice('view'),
     'homes.setRole': onHome('manage'),
-    'homes.shareDevice': onDevice('manage'),
+    'homes.shareDevice': withPinDuringSos(onDevice('manage')),
 
     'incidents.markChecked': onIncident('control'),
     'incidents.markSeen': onIncident('view'),
     'incidents.setGoing': onIncident('view'),
 
     'locks.assignKey': onDevice('manage'),
-    'locks.createPin': onDevice('control'),
+    'locks.createPin': withPinDuringSos(onDevice('control')),
     'locks.dismissNotice': onDevice('manage'),
-    'locks.extendPin': onDevice('control'),
+    'locks.extendPin': withPinDuringSos(onDevice('control')),
     'locks.freezePin': onDevice('control'),
     'locks.freezePins': onDevice('control'),
     'locks.renamePin': onDevice('control'),
-    'locks.retryPin': onDevice('control'),
+    'locks.retryPin': withPinDuringSos(onDevice('control')),
     'locks.revokeAllPins': onDevice('manage'),
     'locks.revokePin': onDevice('control'),
     'locks.saveKeyHolder': onDevice('manage'),
-    'locks.unfreezePin': onDevice('control'),
-    'locks.unfreezePins': onDevice('control'),
+    'locks.unfreezePin': withPinDuringSos(onDevice('control')),
+    'locks.unfreezePins': withPinDuringSos(onDevice('control')),
 
     'notifications.markRead': SELF,
     'notifications.registerPush': SELF,
@@ -88,7 +89,7 @@ export const ACTION_ACCESS = {
     'sos.startCheckIn': SELF,
 
     'vehicles.clearPowerWarning': onDevice('control'),
-    'vehicles.commandEngine': onDevice('control'),
+    'vehicles.commandEngine': withPinDuringSos(onDevice('control')),
     'vehicles.deleteGeofence': onDevice('control'),
     'vehicles.saveGeofence': onDevice('control'),
     'vehicles.setDrivingAlerts': onDevice('control'),

@@ -5,6 +5,7 @@ import { newId } from '../../services/secrets.js';
 import { userPath } from '../../shared/paths.js';
 import { afterWrongPin, NO_WRONG_PINS, PIN_REFUSALS } from '../../shared/wrongPins.js';
 import { warnIfUnderThreat } from '../contacts/duressWarnings.js';
+import { refuseDuringSos } from '../contacts/refusals.js';
 import { cancelPinResets } from '../phones/records.js';
 
 /**
@@ -38,6 +39,20 @@ export async function checkSafetyPin(tx, caller, pin, about) {
     await warnIfUnderThreat(tx, caller.uid, isDuressPin(caller, pin), about);
     return null;
 }
+
+/**
+ * Adds to an action's `access` that it takes the safety PIN while the caller's SOS is on, since a robber may be holding
+ * the phone. The app asks for the PIN when it meets the refusal. `applies(input, caller)` can narrow this to some calls.
+ */
+export const withPinDuringSos = (access, applies = () => true) => ({
+    ...access,
+    checkPin(tx, input, caller, pin) {
+        if (!caller.vault.activeSosId || !applies(input, caller)) return null;
+        if (!caller.vault.safetyPinHash) refuseDuringSos(caller.vault, 'do this');
+        if (!pin) throw new Refusal('pinDuringSos', 'An SOS is on, so this needs your safety PIN.');
+        return checkSafetyPin(tx, caller, pin);
+    },
+});
 
 export const withSalt = (uid) => ({ salt: pinSalt(uid) });
 

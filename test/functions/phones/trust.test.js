@@ -25,7 +25,9 @@ test('with the code alone, every action is refused but SOS, the PIN, its reset a
         for (const [name, action] of Object.entries(actions)) {
             actions[name] = { ...action, schema: z.any(), reads: null, run: () => void allowed.push(name) };
             t.after(() => (actions[name] = action));
-            await send(name).catch(({ reason }) => assert.equal(reason, 'untrustedPhone', name));
+            await send(name, { deviceId: newKey(), incidentId: newKey() }).catch(({ reason }) =>
+                assert.equal(reason, 'untrustedPhone', name),
+            );
         }
     }
     assert.deepEqual(allowed.sort(), [

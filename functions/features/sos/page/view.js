@@ -17,7 +17,7 @@ const DO_NOT_CALL = markup`<p class="warning"><b>Do not call or text them.</b> W
 
 // Whoever holds the phone can open this page too, so it has to be the same after a duress PIN.
 const AFTER_THE_END = markup`<p class="warning"><b>Read your latest text from Maigadi before you do anything.</b>
-    It says what to do next. This page cannot tell whether they are safe.</p>`;
+    It says what to do next. This page cannot tell how they are.</p>`;
 
 const DEED_BUTTONS = {
     going: { did: markup`I'm on my way`, undo: 'Undo: not going' },
