@@ -1,5 +1,6 @@
 import { alarms } from './stories/alarms.js';
 import { arrivals } from './stories/arrivals.js';
+import { brownOuts } from './stories/brownOuts.js';
 import { checkIns } from './stories/checkIns.js';
 import { deletion } from './stories/deletion.js';
 import { duress } from './stories/duress.js';
@@ -22,6 +23,8 @@ export const SCENARIOS = [
     { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins, arrivals] },
     { name: 'household', stormMin: 6, stories: [alarms, hookAlarms, members, neighbour] },
     { name: 'wavering', stormMin: 20, stories: [alarms, hookAlarms, neighbour] },
+    { name: 'wavering', stormMin: 25, stories: [alarms, hookAlarms, neighbour] },
+    { name: 'brownOut', stormMin: 4, stories: [brownOuts, guestPins, engineCuts] },
     { name: 'road', stormMin: 4, stories: [engineCuts, traccarCuts, sparePhone, geofences] },
     { name: 'sos', stormMin: 5, stories: [sos, duress, evidence] },
     { name: 'checkIn', stormMin: 70, stories: [checkIns, duress] },

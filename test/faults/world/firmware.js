@@ -9,8 +9,12 @@ const RETRY_MS = 2 * SECOND_MS;
 /**
  * Pairs a device that follows `docs/device-protocol.md` and suffers power cuts and a wrong clock. Its kind supplies
  * `report(stamp)`, and may supply `obey(desired)` and `delivered(report)`. Nothing is sent until the first `reportNow`.
+ *
+ * In a world that `hasBrownOuts` it loses its counters too. Each report's `serial`, which the server does not read, then
+ * gives the true order.
  */
-export async function pairDevice({ dice, time, weather, request, owner }, { report, obey, delivered, ...traits }) {
+export async function pairDevice(world, { report, obey, delivered, ...traits }) {
+    const { dice, time, weather, events, request, owner, hasBrownOuts } = world;
     const name = traits.kind;
     const headers = { authorization: `Bearer ${dice.id()}` };
     const post = (path, body) =>
@@ -26,6 +30,8 @@ export async function pairDevice({ dice, time, weather, request, owner }, { repo
     const answers = new Map();
     const acks = new Set();
     let [boot, seq, clockErrorMs, powered, removed, next] = [1, 0, 0, true, false];
+    let [serial, serialAtStart] = [0, 0];
+    if (hasBrownOuts && dice.chance(0.7)) [boot, seq] = [3, 5000];
 
     /** An item that is offered again is answered again, but carried out only once. */
     function take({ item, rev, value }) {
@@ -33,8 +39,9 @@ export async function pairDevice({ dice, time, weather, request, owner }, { repo
         if (rev === answers.get(item).rev) acks.add(answers.get(item));
     }
 
-    function cutPower() {
-        [powered, boot, seq] = [false, boot + 1, 0];
+    function cutPower(nextBoot = boot + 1) {
+        if (nextBoot <= boot) events.emit('countersLost', name, seq);
+        [powered, boot, seq, serialAtStart] = [false, nextBoot, 0, serial];
         acks.clear();
         time.after(dice.between(0, dice.pick([RETRY_MS, 1.5 * MINUTE_MS])), () => {
             powered = true;
@@ -47,21 +54,28 @@ export async function pairDevice({ dice, time, weather, request, owner }, { repo
     async function reportNow() {
         clearTimeout(next);
         if (!powered || removed) return;
+        if (hasBrownOuts && weather.strikes('countersLost', name)) return cutPower(dice.pick([0, 1, boot]));
         if (weather.strikes('powerCut', name)) return cutPower();
         if (weather.strikes('clockWrong', name)) clockErrorMs = weather.clockErrorMs();
 
         const stamp = { boot, seq: ++seq };
-        const body = { ...stamp, ...report(stamp), acks: [...acks], waitSec: listens ? HEARTBEAT_SEC : 0 };
+        const body = {
+            ...stamp,
+            serial: ++serial,
+            ...report(stamp),
+            acks: [...acks],
+            waitSec: listens ? HEARTBEAT_SEC : 0,
+        };
         const leftAt = time.now() + clockErrorMs;
         const reply = await sync(body);
-        if (boot !== stamp.boot) return;
+        if (body.serial <= serialAtStart) return;
         if (reply) {
             if (reply.time < leftAt || reply.time > time.now() + clockErrorMs) clockErrorMs = reply.time - time.now();
             for (const ack of body.acks) acks.delete(ack);
             delivered?.(body);
             reply.desired.forEach(take);
         }
-        if (seq !== stamp.seq) return;
+        if (body.serial !== serial) return;
         const restMs = listens || acks.size > 0 ? 0 : HEARTBEAT_SEC * SECOND_MS;
         next = time.after(reply ? restMs : RETRY_MS, reportNow);
     }

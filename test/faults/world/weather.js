@@ -23,6 +23,7 @@ export const WORST_ODDS = {
     crash: 0.04,
     clockWrong: 0.15,
     powerCut: 0.1,
+    countersLost: 0.1,
     appKilled: 0.3,
 };
 
