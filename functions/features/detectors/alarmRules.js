@@ -66,9 +66,14 @@ export function applyReading(before, report, now) {
 export const isOfToldAlarm = ({ toldFrom, toldThrough, newest }, report) =>
     !comesAfter(report, toldThrough) && !comesAfter(toldFrom ?? newest.alarm, report);
 
-/** An alarm with even lower counters was covered by that one, unless it comes too late to be a report held up. */
-const isTold = (state, report, now) =>
-    isOfToldAlarm(state, report) || (!comesAfter(report, state.toldThrough) && now - state.toldAt < LONGEST_DELAY_MS);
+/**
+ * A report that was held up is covered by the last alarm that was told. Once it is too late for that, only a repeat of
+ * that very alarm is, and not after a silence, in which a brown-out may have brought the same counters round again.
+ */
+function isTold(state, report, now) {
+    if (now - state.toldAt < LONGEST_DELAY_MS) return !comesAfter(report, state.toldThrough);
+    return isOfToldAlarm(state, report) && !report.followsSilence;
+}
 
 /** An overtaken report counts only for its place among alarms and "normal"s, so that no alarm goes untold. */
 export function applyLateReading(before, report, now) {

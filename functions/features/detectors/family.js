@@ -11,6 +11,7 @@ import {
 import { EFFECTS, tellOfSilenceInAlarm } from './alarms.js';
 import { DETECTOR_KINDS } from '../../shared/detectors.js';
 import { sensitivitySchema } from '../../shared/devices.js';
+import { LONGEST_DELAY_MS } from '../devices/order.js';
 import { updateDevice, updatePart } from '../devices/records.js';
 import { adoptAlarm } from '../incidents/format1.js';
 import { openIncidentsPath } from '../incidents/lifecycle.js';
@@ -31,7 +32,8 @@ function confirmedSensitivity({ detector, requests }, { fresh, state, acks }) {
 
 async function onReport(tx, stored, report) {
     const device = await adoptAlarm(tx, stored);
-    const reading = { ...report.state, boot: report.boot, seq: report.seq };
+    const followsSilence = tx.now - device.lastSeenAt >= LONGEST_DELAY_MS;
+    const reading = { ...report.state, boot: report.boot, seq: report.seq, followsSilence };
     const { state, effects } = report.fresh
         ? applyReading(device.detector, reading, tx.now)
         : applyLateReading(device.detector, reading, tx.now);

@@ -69,3 +69,12 @@ test('an alarm that arrives is always told, and reports that arrive again tell n
         { numRuns: 2000 },
     );
 });
+
+test('after a long silence, an alarm with the counters of the last one is told as a new one', () => {
+    const alarm = { boot: 0, seq: 1, status: 'alarm' };
+    const { state } = replay([alarm, { boot: 0, seq: 3, status: 'normal' }]);
+    const threeMinutesLater = 180_000;
+    assert.deepEqual(applyLateReading(state, alarm, threeMinutesLater).effects, []);
+    const afterSilence = { ...alarm, followsSilence: true };
+    assert.deepEqual(applyLateReading(state, afterSilence, threeMinutesLater).effects, ['lateAlarm']);
+});

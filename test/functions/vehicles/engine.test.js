@@ -65,6 +65,14 @@ test('a slow fix from a clock that ran ahead does not hide the speed after it', 
     await assert.rejects(car.command('cut'), { reason: 'tooFast' });
 });
 
+test('a fast report whose counters have fallen back holds a cut back', async () => {
+    const car = await carAt(0);
+    await car.offered({ boot: 0, seq: 0, positions: [{ ...HOME, at: 0, speedKmh: 110 }] });
+    await car.command('cut');
+    assert.equal(await car.offered(), undefined);
+    assert.equal((await car.reports(0)).value.action, 'cut');
+});
+
 test('a speed that comes with a reset clock holds a cut back until the car is slow again', async () => {
     const car = await carAt(0);
     await car.sync({ positions: [{ ...HOME, at: 1000, speedKmh: 60 }], state: { ignition: false } });

@@ -14,10 +14,14 @@ export function noteOwnSpeed({ ownSpeed }, { fixes, reported, now }) {
     return newest ? { ownSpeed: { kmh: newest.speedKmh, at: Math.min(newest.at, now) } } : {};
 }
 
-/** `listedFastAt` is set while the last fix that a report listed is too fast. A wrong clock cannot hide this. */
+/**
+ * `listedFastAt` is set while the last fix that a report listed is too fast. A wrong clock cannot hide this. A report
+ * that seems late, and so has no `state`, may be the first after a brown-out, so it can set this but never clear it.
+ */
 export function noteListedSpeed(_vehicle, { positions, state, now }) {
-    const last = state && positions.findLast((fix) => Number.isFinite(fix?.speedKmh) && (fix.valid ?? true));
-    return last ? { listedFastAt: last.speedKmh > CUT_LIMIT_KMH ? now : null } : {};
+    const last = positions.findLast((fix) => Number.isFinite(fix?.speedKmh) && (fix.valid ?? true));
+    if (last?.speedKmh > CUT_LIMIT_KMH) return { listedFastAt: now };
+    return last && state ? { listedFastAt: null } : {};
 }
 
 /**
