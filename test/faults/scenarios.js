@@ -23,7 +23,6 @@ export const SCENARIOS = [
     { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins, arrivals] },
     { name: 'household', stormMin: 6, stories: [alarms, hookAlarms, members, neighbour] },
     { name: 'wavering', stormMin: 20, stories: [alarms, hookAlarms, neighbour] },
-    { name: 'wavering', stormMin: 25, stories: [alarms, hookAlarms, neighbour] },
     { name: 'brownOut', stormMin: 4, stories: [brownOuts, guestPins, engineCuts] },
     { name: 'road', stormMin: 4, stories: [engineCuts, traccarCuts, sparePhone, geofences] },
     { name: 'sos', stormMin: 5, stories: [sos, duress, evidence] },

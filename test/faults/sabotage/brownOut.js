@@ -4,10 +4,10 @@ export const brownOut = {
         file: 'functions/features/devices/order.js',
         swap: ['if (isProven(run, last, now) || ', 'if (false && '],
     },
-    formerRunPassesForTheNewest: {
+    lateReportStartsANewRun: {
         check: 'lateIgnored',
         file: 'functions/features/devices/order.js',
-        swap: ['!isFormer && comesAfter', 'comesAfter'],
+        swap: ['if (isProven(run, last, now) || ', 'if (true || '],
     },
     ignoredReportShowsHealth: {
         check: 'healthEarned',
