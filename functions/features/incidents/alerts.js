@@ -1,5 +1,5 @@
 /** The ladder's pushes and texts. Each is worded from the incident as it stands at that try. */
-import { applyUnheard, changePerson, isAnswered, newPerson } from './ladder.js';
+import { applyTextDropped, applyUnheard, changePerson, isAnswered, newPerson } from './ladder.js';
 import { advance, ALERT_MESSAGE, findOpen, isToBeSent, loadContext } from './lifecycle.js';
 import { homeName, ownerEntry } from '../../shared/homes.js';
 import { incidentNotice, incidentPath, neighbourNotice, personIn } from '../../shared/incidents.js';
@@ -76,11 +76,13 @@ async function handOverAllClear(tx, incident, recipient) {
 async function onOutcomes(tx, { ownerId, about }, outcomes) {
     let incident = await tx.get(incidentPath({ ownerId, id: about.incidentId }));
     if (!incident) return;
-    for (const { recipient, outcome } of outcomes) {
+    for (const { recipient, outcome, words } of outcomes) {
         const { personId, step } = recipient;
         incident = noteOutcome(incident, recipient, outcome, tx.now);
         const unheard = step === 'ring' && !['sent', 'dropped'].includes(outcome);
         if (unheard) incident = applyUnheard(incident, personId, tx.now);
+        if (step === 'text' && !words && ['dropped', 'unknown'].includes(outcome))
+            incident = applyTextDropped(incident, personId);
         if (step === 'text' && !recipient.uid) await reportNeighbourText(tx, incident, recipient, outcome);
         if (step === 'allClearText' && outcome === 'dropped') await handOverAllClear(tx, incident, recipient);
     }

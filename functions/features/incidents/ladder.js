@@ -34,8 +34,9 @@ export const newPerson = ({ id, name, phone, hasApp, language = null, textAtOnce
     rings: 0,
     rungAt: null,
     ringsLeft: 0,
-    // How many texts they have been sent about the alarm, and when the next is due.
+    // How many texts about the alarm were begun, how many were called off, and when the next is due.
     texts: 0,
+    textsDropped: 0,
     textAt: null,
     // True when their last text may say that the alarm is still on.
     owedAllClear: false,
@@ -64,7 +65,7 @@ export const isAnswered = (incident, person) =>
 const NOTHING_DUE = { ringsLeft: 0, textAt: null, textStands: false };
 
 function joinRound(person, now) {
-    const needsText = person.texts < MOST_ALARM_TEXTS && !person.textStands;
+    const needsText = person.texts - person.textsDropped < MOST_ALARM_TEXTS && !person.textStands;
     // An earlier deadline stands, so that an alarm which comes and goes cannot keep putting the text off.
     const textAt = needsText ? (person.textAt ?? now + textWaitMs(person)) : null;
     return { ringsLeft: person.hasApp ? RINGS_IN_A_ROUND : 0, textAt };
@@ -172,6 +173,10 @@ export function applySeen(incident, { personId, round }, now) {
 /** A ring may not have reached this person, so the text that they are owed goes now. */
 export const applyUnheard = (incident, personId, now) =>
     changePerson(incident, personId, ({ textAt }) => textAt !== null && { textAt: now });
+
+/** A text that was called off before it was known to have gone must not use up the few that an incident may send. */
+export const applyTextDropped = (incident, personId) =>
+    changePerson(incident, personId, ({ textsDropped }) => ({ textsDropped: textsDropped + 1 }));
 
 /** Calls off whatever was due, and gives the all-clear's steps. Whoever ended the incident needs no push about it. */
 export function standDown(incident) {

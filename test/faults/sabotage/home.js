@@ -121,7 +121,7 @@ export const wavering = {
     everyRoundIsTexted: {
         check: 'notFlooded',
         file: 'functions/features/incidents/ladder.js',
-        swap: ['person.texts < MOST_ALARM_TEXTS && !person.textStands', 'true'],
+        swap: ['person.texts - person.textsDropped < MOST_ALARM_TEXTS && !person.textStands', 'true'],
     },
     everyFaultIsTold: {
         check: 'notFlooded',

@@ -21,7 +21,7 @@ const CLAIMS = [
     [/^Past SOS|SOS from .* ended.* Please check on them/, (stored) => !isSosActive(stored)],
     [/STILL ACTIVE/, isSosActive],
     [/^TEST, no emergency|^TEST only/, (stored) => !isSosActive(stored) && !stored.threat],
-    [/Please check on them/, ({ threat }) => !threat],
+    [/(SOS|check-in).* Please check on them/, ({ threat }) => !threat],
     [/warning was real/, ({ threat }) => threat],
     [/or your contacts will be texted/, checkInIs('reminded')],
     [/missed a .*check-in/, checkInIs('missed')],
@@ -103,7 +103,8 @@ export function messages({ time, providers, events, owner, check }) {
 
         for (const { what, most, perSpell, counts } of LIMITS.filter((limit) => limit.counts(message))) {
             const alike = recent.filter((other) => counts(other) && kindIn(other.body) === kindIn(body));
-            const count = new Set(alike.map((other) => other.idempotencyKey)).size;
+            const keys = new Set(alike.map((other) => other.idempotencyKey));
+            const count = [...keys].filter((key) => !cutShort.get(key)).length;
             const allowed = most * (perSpell ? Math.max(1, spells[kindIn(body)].count) : 1);
             check('notFlooded', count <= allowed, `${to} has had ${count} ${what} about the ${kindIn(body)}.`);
         }

@@ -19,6 +19,10 @@ async function watchDetector({ dice, time, providers, events, owner, check, nowA
         if (!path.startsWith(userPath(owner.uid, 'incidents')) || incident.deviceId !== device.id) return;
         const { id, round, roundAt, startedAt, people } = incident;
         if (round !== incidents.get(id)?.round) rounds.push({ id, since: roundAt, startedAt, seenAt: Infinity });
+        if (incident.ending === 'cleared' && !incidents.get(id).ending) {
+            const clearMs = incident.endedAt - incident.clearedAt;
+            check('allClearGiven', clearMs >= 5 * MINUTE_MS, `The all-clear came after only ${clearMs} ms.`);
+        }
         incidents.set(id, incident);
         if (people.every(({ seenRound }) => seenRound < round)) return;
         for (const each of rounds) if (each.id === id) each.seenAt = Math.min(each.seenAt, time.now());

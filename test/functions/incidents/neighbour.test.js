@@ -119,6 +119,22 @@ test('an all-clear that a new alarm overtakes waits for the end of that one', as
     assert.match(adasTexts().slice(1).join('\n'), /^GAS alarm is over .*$/);
 });
 
+test('texts that were refused and then called off leave room for the one that is needed', async () => {
+    const { home, gas, adasTexts } = await homeWithNeighbour();
+    world.sms.behaviour = () => Promise.reject(new Error('Down'));
+    for (let round = 0; round < 2; round++) {
+        await gas.report('alarm');
+        await world.pass(2 * MINUTE_MS);
+        await gas.see();
+        await gas.report('normal');
+        await world.pass(2 * MINUTE_MS);
+    }
+    world.sms.behaviour = null;
+    await gas.report('alarm');
+    await world.pass(2 * MINUTE_MS);
+    assert.deepEqual([home.texts().length, adasTexts().length], [1, 1]);
+});
+
 test('a gateman is texted at once in his own language, even if the owner has seen it', async () => {
     const { home, gas, adasTexts } = await homeWithNeighbour();
     await home.call('homes.save', { homeId: home.uid, name: 'Lekki' });
