@@ -9,6 +9,7 @@ import Button from '../../../../components/Button.jsx';
 import Screen from '../../../../components/screen/Screen.jsx';
 import EmptyState from '../../../../components/states/EmptyState.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
+import { SPACE } from '../../../../constants/metrics.js';
 import { HOUR_MS } from '../../../../functions/shared/time.js';
 import { useLiveDocument } from '../../../../hooks/useLiveDocument.js';
 import { useNow } from '../../../../hooks/useNow.js';
@@ -134,4 +135,4 @@ export default function RestingSos({ endedElsewhereId }) {
     );
 }
 
-const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: 'center' } });
+const styles = StyleSheet.create({ middle: { flexGrow: 1, justifyContent: 'center', gap: SPACE.md } });
