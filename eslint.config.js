@@ -17,6 +17,7 @@ const SERVER_ORDER = [
     'safetyPin',
     'locks',
     'homes',
+    'cameras',
     'vehicles',
     'sos',
 ];

@@ -6,7 +6,6 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 
 import { createServer } from './createServer.js';
 import { requestCode, verifyCode } from './features/account/signIn.js';
-import { MAX_WAIT_SEC } from './features/devices/readReport.js';
 import { serveSosPage } from './features/sos/page/serve.js';
 import { runAction } from './services/guard.js';
 import { addressOf, bearerOf, callable, jsonHandler, route, withOrWithoutName } from './services/http.js';
@@ -20,7 +19,8 @@ import { createStore } from './services/store.js';
 export const MEMORY_MIB = 512;
 // Devices hold requests open, which is cheap only when many share an instance.
 export const DEVICE_CONCURRENCY = 1000;
-const DEVICE_TIMEOUT_SEC = MAX_WAIT_SEC + 60;
+// Far longer than a held sync, because a five-minute clip may be relayed over a slow link.
+const DEVICE_TIMEOUT_SEC = 1800;
 
 let connected;
 

@@ -33,6 +33,13 @@ export class Uplink {
         return this.#enqueue(null);
     }
 
+    /** Calls a route under `device/v1/` as this device, apart from its syncs. */
+    async call(path, { body, ...options }) {
+        const { reachesServer, serverUrl } = this.#device;
+        if (!reachesServer) throw new Error('The device has no connection.');
+        return postJson(`${serverUrl}/device/v1/${path}`, body, { ...options, token: this.#secret });
+    }
+
     /** Drops the held request and the next heartbeat. */
     interrupt() {
         clearTimeout(this.#timer);

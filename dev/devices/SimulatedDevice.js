@@ -108,6 +108,10 @@ export class SimulatedDevice {
         return this.#uplink.reportNow();
     }
 
+    callServer(path, options) {
+        return this.#uplink.call(path, options);
+    }
+
     get reachesServer() {
         return this.powered && this.internet && (!this.wifi || this.wifi.network?.internet);
     }

@@ -23,11 +23,12 @@ const aims = [0, 1, 2].flatMap((column) =>
     [0, 1, 2].map((row) => ({ name: `gate-${column}-${row}`, x: column * 160, y: row * 90 })),
 );
 
+// The moving scenes are compressed harder, to stay within the 220 kbit/s that the protocol asks of live video.
 const SCENES = [
     { draw: gate, sound: BIRDS, cuts: aims },
     { draw: porch, sound: CHIME, cuts: [{ name: 'porch' }] },
-    { draw: front, sound: ENGINE, cuts: [{ name: 'front' }] },
-    { draw: cabin, sound: ENGINE, cuts: [{ name: 'cabin' }] },
+    { draw: front, sound: ENGINE, cuts: [{ name: 'front' }], crf: 34 },
+    { draw: cabin, sound: ENGINE, cuts: [{ name: 'cabin' }], crf: 31 },
 ];
 
 const folder = mkdtempSync(join(tmpdir(), 'footage-'));
@@ -37,7 +38,7 @@ function ffmpeg(options, file) {
 }
 
 mkdirSync(CLIPS, { recursive: true });
-for (const { draw, sound, cuts } of SCENES) {
+for (const { draw, sound, cuts, crf = 28 } of SCENES) {
     for (let frame = 0; frame < FRAMES; frame++) writeFileSync(join(folder, `${frame}.svg`), draw(frame / FRAMES));
     for (const { name, x = 0, y = 0 } of cuts) {
         const crop = `-vf crop=640:360:${x}:${y}`;
@@ -45,7 +46,7 @@ for (const { draw, sound, cuts } of SCENES) {
         // One fragment a second, each beginning with a key frame, so that any second can follow any other.
         ffmpeg(
             `-framerate ${FRAMES_PER_SEC} -i %d.svg -f lavfi -i aevalsrc='${sound}':s=${TICKS_PER_SEC}:d=${LOOP_SEC}
-            ${crop} -pix_fmt yuv420p -c:v libx264 -profile:v main -crf 28 -bf 0
+            ${crop} -pix_fmt yuv420p -c:v libx264 -profile:v main -crf ${crf} -bf 0
             -x264-params keyint=${FRAMES_PER_SEC}:scenecut=0:stitchable=1 -video_track_timescale ${TICKS_PER_SEC}
             -af atrim=end_sample=${SOUND_SAMPLES},asetpts=PTS+${LEAD_SAMPLES} -c:a aac -b:a 24k
             -movflags frag_keyframe+empty_moov+default_base_moof+skip_trailer`,

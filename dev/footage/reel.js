@@ -51,19 +51,14 @@ export const secondOf = (at) => Math.floor(at / SECOND_MS);
 
 export const firstLiveSecond = (startedAt) => secondOf(startedAt) - LIVE_WINDOW_SEC;
 
-/** The HLS playlist of a live video as it stands `at` some time. Each segment is named for its second. */
-export function playlistOf(startedAt, at) {
-    const oldest = secondOf(at) - LIVE_WINDOW_SEC;
-    return [
-        '#EXTM3U',
-        '#EXT-X-VERSION:7',
-        '#EXT-X-TARGETDURATION:1',
-        `#EXT-X-MEDIA-SEQUENCE:${oldest - firstLiveSecond(startedAt)}`,
-        '#EXT-X-MAP:URI="init.mp4"',
-        ...Array.from({ length: LIVE_WINDOW_SEC }, (_, index) => `#EXTINF:1.000,\n${oldest + index}.m4s`),
-        '',
-    ].join('\n');
-}
+/** The segments of a live video as it stands `at` some time. Each is named for its second, whose scene `sceneAt` gives. */
+export const liveSegmentsOf = (sceneAt, at) =>
+    Array.from({ length: LIVE_WINDOW_SEC }, (_, index) => {
+        const seq = firstLiveSecond(at) + index;
+        const { moofs, mdats } = reelOf(sceneAt(seq));
+        const size = moofs[seq % LOOP_SEC].length + mdats[seq % LOOP_SEC].length;
+        return { seq, at: seq * SECOND_MS, durationMs: SECOND_MS, size };
+    });
 
 /** A `sidx` box, without which Android cannot seek in a fragmented file. */
 function indexOf(fragments) {

@@ -1,6 +1,8 @@
+import { pipeline } from 'node:stream/promises';
+
 import { HttpsError, onCall } from 'firebase-functions/https';
 
-import { withSafeLog } from './log.js';
+import { logFailure, withSafeLog } from './log.js';
 import { Refusal } from './refusal.js';
 import { isTrustedProxy } from './settings.js';
 import { SECOND_MS } from '../shared/time.js';
@@ -9,6 +11,8 @@ export const MAX_BODY_BYTES = 256 * 1024;
 const MAX_BODY_DEPTH = 20;
 // Above the limit, so that a caller who is only a little over it still hears why.
 const MAX_CHUNKED_BYTES = 2 * MAX_BODY_BYTES;
+// Cloud Run refuses a reply over 32 MiB unless it is sent in chunks, with no length.
+const MAX_SIZED_REPLY_BYTES = 30e6;
 
 export const bearerOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
 
@@ -96,13 +100,31 @@ export function callable(options, handle) {
     });
 }
 
-/** Makes an HTTPS handler that answers with what `handle(request)` gives, or with `{ error }`, as JSON. */
+/** What a handler gives in place of JSON: a file of `size` bytes, whose `pieces` may be an async iterable. */
+export class FileReply {
+    constructor(type, { size, pieces }) {
+        Object.assign(this, { type, size, pieces });
+    }
+
+    /** Once the headers have gone, a failure can only break the connection, which tells the caller that it is cut short. */
+    async sendTo(response) {
+        response.set({ 'Content-Type': this.type, 'X-Content-Type-Options': 'nosniff' });
+        if (this.size < MAX_SIZED_REPLY_BYTES) response.set('Content-Length', this.size);
+        await pipeline(this.pieces, response).catch((error) => {
+            if (!(error instanceof Refusal) && !/^ERR_STREAM_/.test(error.code)) logFailure('sending a file')(error);
+        });
+    }
+}
+
+/** Makes an HTTPS handler that answers with what `handle(request)` gives, or with `{ error }`, as JSON or as a file. */
 export const jsonHandler = (handle) => async (request, response) => {
     response.set('Cache-Control', 'no-store');
     try {
         const refusal = bodyRefusal(request);
         if (refusal) throw refusal;
-        response.json(await withSafeLog('request', handle)(request));
+        const reply = await withSafeLog('request', handle)(request);
+        if (reply instanceof FileReply) await reply.sendTo(response);
+        else response.json(reply);
     } catch (error) {
         if (!(error instanceof Refusal)) throw error;
         const { httpStatus = toHttpsError(error).httpErrorCode.status, ...details } = error.details;

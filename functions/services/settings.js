@@ -42,6 +42,10 @@ const schema = z.object({
         .transform((list) => list.split(/[\s,]+/).filter(Boolean))
         .refine((list) => list.every((each) => range.safeParse(each).success), 'must list IP addresses or ranges')
         .transform(listOfRanges),
+    MAIGADI_RELAY_MINUTES: z.preprocess(
+        (minutes) => minutes || undefined,
+        z.coerce.number('must be a number of minutes').min(0, 'must be 0 or more').default(1000),
+    ),
     MAIGADI_TILE_URL: z
         .string()
         .regex(/^$|^https?:\/\/[\w.:-]+\/(?=.*\{z\})(?=.*\{x\})(?=.*\{y\})/, 'must be an address with {z}, {x} and {y}')

@@ -2,12 +2,27 @@ import { z } from 'zod';
 
 import { sensitivitySchema } from './devices.js';
 import { timeSchema } from './fields.js';
-import { MINUTE_MS, SECOND_MS } from './time.js';
+import { DAY_MS, MINUTE_MS, SECOND_MS } from './time.js';
 
 export const CAMERA_KINDS = ['camera', 'videoLock', 'dashCam'];
 
 export const TOKEN_LIFE_MS = 15 * MINUTE_MS;
+/** A pass lets a phone into a camera on the same Wi-Fi, with no help from the server. */
+export const PASS_LIFE_MS = 30 * DAY_MS;
 export const MAX_CLIP_MS = 5 * MINUTE_MS;
+
+/** The most that one upload from a camera holds, which is within the `device` function's limit on a body. */
+export const PIECE_BYTES = 192 * 1024;
+
+/** A player needs this much video to start without stalling, so a camera begins a relay by sending as much. */
+export const RELAY_START_MS = 2.5 * SECOND_MS;
+
+export const MAX_CAMERA_EVENTS = 20;
+
+/** When a camera's motion is pushed. */
+export const MOTION_ALERTS = { armed: 'When armed', always: 'Always', never: 'Never' };
+
+export const motionAlertsOf = (device) => device.camera.motionAlerts ?? 'armed';
 
 /** A camera stops by itself this long after the last move that reached it. */
 export const MOVE_LIFE_MS = SECOND_MS;
@@ -42,7 +57,11 @@ export const cameraSettingsSchema = z
     .partial();
 
 const recordingSchema = z
-    .object({ from: timeSchema, to: timeSchema, trigger: z.enum(['motion', 'impact', 'loop']).catch('loop') })
+    .object({
+        from: timeSchema,
+        to: timeSchema,
+        trigger: z.enum(['motion', 'doorbell', 'impact', 'loop']).catch('loop'),
+    })
     .refine(({ from, to }) => to > from && to - from <= MAX_CLIP_MS);
 
 export const recordingsSchema = z.object({

@@ -3,7 +3,8 @@ import { once } from 'node:events';
 import express from 'express';
 
 import { HOST } from '../../dev/addresses.js';
-import { clipOf, firstLiveSecond, fragmentOf, headerOf, playlistOf, secondOf } from '../../dev/footage/reel.js';
+import { clipOf, firstLiveSecond, fragmentOf, headerOf, liveSegmentsOf, secondOf } from '../../dev/footage/reel.js';
+import { writePlaylist } from '../../functions/shared/playlists.js';
 import { DAY_MS, SECOND_MS } from '../../functions/shared/time.js';
 
 const SCENE = 'gate-1-1';
@@ -34,13 +35,14 @@ export async function startMockRecorder() {
 
     const index = () =>
         `#EXTM3U\n#EXT-X-STREAM-INF:BANDWIDTH=300000,CODECS="${CODECS[recorder.codec]},mp4a.40.2"\nlive.m3u8\n`;
+    const playlist = () => writePlaylist(liveSegmentsOf(() => SCENE, Date.now()));
     const segment = (second) => fragmentOf(SCENE, Number(second), firstLiveSecond(startedAt));
     const clip = ({ start, duration }) => clipOf(() => SCENE, secondOf(Date.parse(start)), Math.ceil(duration));
 
     const listener = express()
         .use(admit)
         .get('/camera/index.m3u8', (_request, response) => response.type(HLS).end(index()))
-        .get('/camera/live.m3u8', (_request, response) => response.type(HLS).end(playlistOf(startedAt, Date.now())))
+        .get('/camera/live.m3u8', (_request, response) => response.type(HLS).end(playlist()))
         .get('/camera/init.mp4', (_request, response) => response.type('mp4').end(headerOf(SCENE)))
         .get('/camera/:second.m4s', ({ params }, response) => response.type('mp4').end(segment(params.second)))
         .get('/list', list)

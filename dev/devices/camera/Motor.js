@@ -2,7 +2,7 @@ import { MOVE_LIFE_MS } from '../../../functions/shared/cameras.js';
 import { clamp } from '../../../functions/shared/clamp.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 
-export const DIRECTIONS = { left: [-1, 0], right: [1, 0], up: [0, 1], down: [0, -1] };
+const DIRECTIONS = { left: [-1, 0], right: [1, 0], up: [0, 1], down: [0, -1] };
 
 const DEGREES_PER_SEC = 30;
 const REACH_DEGREES = 45;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { safetyPinSchema } from '../../shared/account.js';
+import { voidPassesOf } from '../cameras/access.js';
 import { refuseDuringSos, refuseWhileWatched } from '../contacts/refusals.js';
 import { otherPhones, removePhone, removePhones } from '../phones/records.js';
 import { checkSafetyPin } from '../safetyPin/checks.js';
@@ -22,7 +23,8 @@ export const signOutOthers = {
     async run(tx, { pin }, caller) {
         refuseDuringSos(caller.vault, 'sign other phones out');
         const refusal = await checkSafetyPin(tx, caller, pin);
-        if (!refusal) await removePhones(tx, caller.uid, await otherPhones(tx, caller));
-        return refusal;
+        if (refusal) return refusal;
+        await removePhones(tx, caller.uid, await otherPhones(tx, caller));
+        voidPassesOf(tx, caller.uid);
     },
 };

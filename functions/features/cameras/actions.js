@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { Refusal } from '../../services/refusal.js';
-import { CAMERA_KINDS, cameraSettingsSchema } from '../../shared/cameras.js';
+import { CAMERA_KINDS, cameraSettingsSchema, MOTION_ALERTS } from '../../shared/cameras.js';
 import { supports } from '../../shared/devices.js';
 import { idSchema } from '../../shared/fields.js';
 import { ownDevice, updateDevice, updatePart } from '../devices/records.js';
@@ -14,6 +14,20 @@ export const configure = {
         const device = await ownDevice(tx, caller, deviceId, CAMERA_KINDS);
         if (!supports(device, 'battery')) throw new Refusal('unsupported', 'Only a battery camera has these settings.');
         for (const [item, value] of Object.entries(settings)) askDevice(tx, device, { item, value });
+    },
+};
+
+export const setRelay = {
+    schema: z.object({ deviceId: idSchema, on: z.boolean() }),
+    async run(tx, { deviceId, on }, caller) {
+        updatePart(tx, await ownDevice(tx, caller, deviceId, CAMERA_KINDS), 'camera', { relayOff: !on });
+    },
+};
+
+export const setMotionAlerts = {
+    schema: z.object({ deviceId: idSchema, motionAlerts: z.enum(Object.keys(MOTION_ALERTS)) }),
+    async run(tx, { deviceId, motionAlerts }, caller) {
+        updatePart(tx, await ownDevice(tx, caller, deviceId, CAMERA_KINDS), 'camera', { motionAlerts });
     },
 };
 

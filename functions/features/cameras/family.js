@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { keyOf } from './access.js';
+import { keyOf, replaceKey } from './access.js';
+import { eraseStillsSoon } from './stills.js';
 import { CAMERA_KINDS, cameraAddressSchema, cameraSettingsSchema } from '../../shared/cameras.js';
 import { updateDevice, updatePart } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
@@ -13,6 +14,9 @@ const UNHEARD_CAMERA = {
     keyRev: null,
     localUrl: null,
     remoteUrl: null,
+    // Whether its firmware can use the relay, and whether its owner has forbidden that. Format 1 lacks both.
+    relays: false,
+    relayOff: false,
     motionSensitivity: null,
     powerSave: null,
     trackerId: null,
@@ -22,6 +26,7 @@ const stateSchema = cameraSettingsSchema.extend({
     keyId: z.string().max(32).nullable().default(null),
     localUrl: cameraAddressSchema.nullable().default(null),
     remoteUrl: cameraAddressSchema.nullable().default(null),
+    relays: z.boolean().default(false),
 });
 
 function onReport(tx, device, { fresh, state }) {
@@ -31,15 +36,8 @@ function onReport(tx, device, { fresh, state }) {
     const versions = Array.from({ length: wantedKey - lastHeld + 1 }, (_, index) => lastHeld + index);
     const heldKey = versions.find((version) => keyId === keyOf(device, version).id);
     const keyRev = heldKey === wantedKey ? null : (device.camera.keyRev ?? nextRevision(tx, device));
-    const ready = heldKey !== undefined && Boolean(reported.localUrl ?? reported.remoteUrl);
+    const ready = heldKey !== undefined && Boolean(reported.localUrl ?? reported.remoteUrl ?? reported.relays);
     updatePart(tx, device, 'camera', { ...reported, heldKey: heldKey ?? lastHeld, keyRev, ready });
-}
-
-/** The rest of the household keeps using the old key until the camera says that it has the new one. */
-function replaceKey(tx, device) {
-    if (device.recorder) return;
-    const wantedKey = (device.camera.wantedKey ?? 0) + 1;
-    updatePart(tx, device, 'camera', { wantedKey, keyRev: nextRevision(tx, device) });
 }
 
 export const cameraFamily = {
@@ -48,6 +46,7 @@ export const cameraFamily = {
     onClaim: (tx, device) => updateDevice(tx, device, { camera: UNHEARD_CAMERA }),
     onReport,
     onAccessLost: replaceKey,
+    onRemove: eraseStillsSoon,
     // Not an `askDevice` request, since the owner's phone can read those.
     desired: (_tx, device) =>
         device.camera.keyRev

@@ -1,15 +1,31 @@
-import { openCamera } from './access.js';
-import { configure, linkTracker } from './actions.js';
+import { openCamera, REPLACE_KEYS_TASK, replaceKeys } from './access.js';
+import { configure, linkTracker, setMotionAlerts, setRelay } from './actions.js';
 import { cameraFamily } from './family.js';
 import { addRecorder, changeRecorder } from './recorders.js';
+import { ERASE_RELAYED_TASK, eraseRelayed } from './relay/session.js';
+import { cameraRoutes } from './routes.js';
+import { ERASE_STILL_TASK, ERASE_STILLS_TASK, eraseStill, eraseStills } from './stills.js';
+
+const ERASING = {
+    [ERASE_RELAYED_TASK]: eraseRelayed,
+    [ERASE_STILL_TASK]: eraseStill,
+    [ERASE_STILLS_TASK]: eraseStills,
+};
 
 export const cameras = {
     actions: {
         'cameras.open': openCamera,
         'cameras.configure': configure,
+        'cameras.setMotionAlerts': setMotionAlerts,
+        'cameras.setRelay': setRelay,
         'cameras.linkTracker': linkTracker,
         'cameras.addRecorder': addRecorder,
         'cameras.changeRecorder': changeRecorder,
     },
+    tasks: { [REPLACE_KEYS_TASK]: replaceKeys },
+    upkeepTasks: ERASING,
+    // These jobs are all that knows where the pictures are, so they outlast any outage of the media store.
+    neverSetAside: Object.keys(ERASING),
+    deviceRoutes: cameraRoutes,
     deviceFamily: cameraFamily,
 };

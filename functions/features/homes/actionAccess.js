@@ -15,6 +15,8 @@ export const ACTION_ACCESS = {
     'cameras.configure': onDevice('control'),
     'cameras.linkTracker': onDevice('manage'),
     'cameras.open': onDevice('view'),
+    'cameras.setMotionAlerts': onDevice('control'),
+    'cameras.setRelay': onDevice('manage'),
 
     'contacts.drill': SELF,
     'contacts.remove': SELF,

@@ -32,6 +32,17 @@ const DEVICE_REQUESTS = [
         ...{ name: `a ${kind}’s sync`, address: 'device/v1/sync' },
         ...{ token: devices[kind].secret, json: reportSchema(world.server, kind).parse(fullReport(now)) },
     })),
+    {
+        name: 'a camera’s wait for asks',
+        address: 'device/v1/relay/asks',
+        token: devices.camera.secret,
+        json: { after: 0 },
+    },
+    // These take bytes or a phone's token. `cameras/relay.test.js` spoils them while a relay is open.
+    ...['relay/live/main', 'relay/answers/1', 'stills/an-event', 'watch/a-token/stop'].map((path) => ({
+        ...{ name: `JSON sent to ${path}`, address: `device/v1/${path}` },
+        ...{ token: devices.camera.secret, json: {}, isRefused: true },
+    })),
     { name: 'the operator’s check', address: 'device/check/job', token: operatorToken(), json: { key: newKey() } },
     { name: 'OsmAnd as JSON', address: devices.sparePhone.address, json: osmandJson(fix) },
     { name: 'OsmAnd as a query', address: devices.sparePhone.address, query: osmandFields(fix) },
@@ -54,7 +65,11 @@ describe('each device route', () => {
         }
     });
 
-    for (const { name, address, token, json, query } of DEVICE_REQUESTS) {
+    for (const { name, address, token, json, query, isRefused } of DEVICE_REQUESTS) {
+        if (isRefused) {
+            test(`${name} is refused`, async () => assert.ok((await post(address, json, token)).reason));
+            continue;
+        }
         test(`${name} survives a spoiled field`, () => {
             const attempt = (input) =>
                 json ? post(address, input, token) : send(`${address}?${asQuery(input)}`, { method: 'GET' });

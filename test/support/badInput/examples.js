@@ -120,6 +120,8 @@ export const ACTION_EXAMPLES = {
         await report((await report(null)).desired[0].value.id);
         return on('camera', { challenge: 'a-challenge' });
     },
+    'cameras.setMotionAlerts': ({ on }) => on('camera', { motionAlerts: 'always' }),
+    'cameras.setRelay': ({ on }) => on('camera', { on: false }),
     'contacts.drill': () => ({}),
     'contacts.remove': ({ contact }) => ({ id: contact.id }),
     'contacts.save': ({ contact }) => ({ ...contact, phone: newNumber() }),

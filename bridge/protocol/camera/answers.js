@@ -1,0 +1,48 @@
+/** Answers a phone's request from a camera's source, whether it came directly or through the relay. */
+import { readCameraRequest } from '../../../functions/shared/cameraRequests.js';
+import { writePlaylist } from '../../../functions/shared/playlists.js';
+
+const LISTED_SEGMENTS = 4;
+
+async function obeyed(work) {
+    await work;
+    return '{}';
+}
+
+const ANSWERS = {
+    async playlist(source, { view }) {
+        const segments = (await source.segments(view)) ?? [];
+        return segments.length > 0 ? writePlaylist(segments.slice(-LISTED_SEGMENTS)) : null;
+    },
+    header: (source, { view }) => source.header(view),
+    segment: (source, { view, seq }) => source.segment(view, seq),
+    snapshot: (source, { view, query }) => source.snapshot(view, query.at),
+    recordings: async (source, { view, query }) => JSON.stringify(await source.recordings(view, query)),
+    clip: (source, { view, query }) => source.clip(view, query),
+    move: (source, { query }) => obeyed(source.move(query.direction)),
+    stop: (source) => obeyed(source.stop()),
+    talk: (source, { query }, body) => obeyed(source.talk(query, body)),
+};
+
+export const jsonAnswer = (status, value) => ({
+    status,
+    type: 'application/json',
+    body: new Blob([JSON.stringify(value)]),
+});
+
+export const refusalAnswer = ({ httpStatus, reason, message }) =>
+    jsonAnswer(httpStatus, { error: { reason, message } });
+
+/** Gives `{ status, type, body }` for a `{ method, path, query, body }`. The answer's body is a Blob. */
+export async function answerRequest({ source, now, onError }, request, holder) {
+    const asked = readCameraRequest(source, request, { holder, now: now() });
+    if (asked.refusal) return refusalAnswer(asked.refusal);
+    try {
+        const content = await ANSWERS[asked.name](source, asked, request.body);
+        if (content) return { status: 200, type: asked.type, body: new Blob([content]) };
+        return refusalAnswer({ httpStatus: 404, reason: 'notRecorded', message: 'The camera has no such video.' });
+    } catch (error) {
+        onError(error);
+        return refusalAnswer({ httpStatus: 502, reason: 'cameraFault', message: 'The camera could not do that.' });
+    }
+}

@@ -1,0 +1,30 @@
+/** The cameras' use of the media store. A store that fails or hangs becomes a refusal that the caller may try again. */
+import { logFailure } from '../../services/log.js';
+import { PROVIDER_LIMIT_MS } from '../../services/providers.js';
+import { Refusal } from '../../services/refusal.js';
+import { withTimeLimit } from '../../shared/timeLimit.js';
+
+const DELETES_AT_ONCE = 25;
+
+export async function putBytes({ mediaStore }, path, bytes) {
+    try {
+        await withTimeLimit(mediaStore.put(path, bytes), PROVIDER_LIMIT_MS);
+    } catch (error) {
+        logFailure('media store')(error);
+        throw new Refusal('serverFault', 'The server could not store the video. Try again.', { status: 'unavailable' });
+    }
+}
+
+/** Null where there are none. A store may say so by rejecting, which cannot be told from a failure. */
+export async function getBytes({ mediaStore }, path) {
+    const bytes = await withTimeLimit(mediaStore.get(path), PROVIDER_LIMIT_MS).catch(() => null);
+    return bytes ? Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length) : null;
+}
+
+/** Throws if any is left, so that the job which called it runs again. */
+export async function deleteBytes({ mediaStore }, paths) {
+    for (let from = 0; from < paths.length; from += DELETES_AT_ONCE) {
+        const deleting = paths.slice(from, from + DELETES_AT_ONCE).map((path) => mediaStore?.delete(path));
+        await withTimeLimit(Promise.all(deleting), PROVIDER_LIMIT_MS);
+    }
+}
