@@ -18,11 +18,12 @@ const SERVER_ORDER = [
     'locks',
     'homes',
     'cameras',
+    'arming',
     'vehicles',
     'sos',
 ];
-// These two lie beneath every feature, since all of them read devices and homes.
-const SERVER_RECORDS = ['devices/records.js', 'homes/records.js'];
+// These lie beneath every feature, since all of them read devices and homes.
+const SERVER_RECORDS = ['devices/families.js', 'devices/records.js', 'homes/records.js'];
 
 const serverZones = [
     ...readdirSync(new URL('functions/features', import.meta.url), { withFileTypes: true })

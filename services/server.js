@@ -35,9 +35,12 @@ export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS } = {})
 
 let serverAheadMs = 0;
 
+/** A time of this phone's, corrected if the server has found the phone's clock to be wrong. */
+export const onServerClock = (at) => at + serverAheadMs;
+
 /** Dates a change, so that the server refuses one that the network held up. A refusal that we hear corrects our clock. */
 export async function dated(sendAt) {
-    const send = () => sendAt(Date.now() + serverAheadMs);
+    const send = () => sendAt(onServerClock(Date.now()));
     try {
         return await send();
     } catch (error) {

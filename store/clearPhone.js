@@ -3,6 +3,7 @@ import { KEY_PREFIX } from 'redux-persist';
 
 import { forgetLogins } from '../features/cameras/services/recorder/logins.js';
 import { forgetUnseenPins } from '../features/locks/services/unseenPins.js';
+import { forgetFingerprintKey } from '../services/fingerprintKey.js';
 import { platform } from '../services/platform.js';
 import { forgetSafetyPin } from '../services/safetyPin.js';
 import { sessionSlice } from '../services/session.js';
@@ -16,6 +17,7 @@ const removeSlices = (storages) =>
 /** Starts removing all that the phone keeps of an account, and gives a promise for each part. */
 export const clearPhone = (storages) => [
     forgetSafetyPin(),
+    forgetFingerprintKey(),
     forgetLogins(),
     forgetUnseenPins(),
     platform.files.clear(),

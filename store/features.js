@@ -1,4 +1,5 @@
 import { accountFeature } from '../features/account/index.js';
+import { armingFeature } from '../features/arming/index.js';
 import { camerasFeature } from '../features/cameras/index.js';
 import { contactsFeature } from '../features/contacts/index.js';
 import { detectorsFeature } from '../features/detectors/index.js';
@@ -10,6 +11,7 @@ import { mediaFeature } from '../features/media/index.js';
 import { notificationsFeature } from '../features/notifications/index.js';
 import { phonesFeature } from '../features/phones/index.js';
 import { protectionFeature } from '../features/protection/index.js';
+import { sensorsFeature } from '../features/sensors/index.js';
 import { sosFeature } from '../features/sos/index.js';
 import { vehiclesFeature } from '../features/vehicles/index.js';
 import { connectionSlice } from '../services/connection.js';
@@ -36,6 +38,7 @@ const SHARED_SLICES = [
 export const features = [
     { slices: SHARED_SLICES },
     accountFeature,
+    armingFeature,
     camerasFeature,
     contactsFeature,
     detectorsFeature,
@@ -47,6 +50,7 @@ export const features = [
     notificationsFeature,
     phonesFeature,
     protectionFeature,
+    sensorsFeature,
     sosFeature,
     vehiclesFeature,
 ];

@@ -5,6 +5,7 @@ import { useSelector, useStore } from 'react-redux';
 import PinPrompt from '../../components/safetyPin/PinPrompt.jsx';
 import { EmergencyContext } from '../../components/screen/EmergencyContext.js';
 import SignOutRow from '../../features/account/components/SignOutRow.jsx';
+import EntryBanner from '../../features/arming/components/EntryBanner.jsx';
 import AlarmBanner from '../../features/incidents/components/AlarmBanner.jsx';
 import AlarmOpener from '../../features/incidents/components/AlarmOpener.jsx';
 import NoticeOpener from '../../features/notifications/components/NoticeOpener.jsx';
@@ -22,6 +23,7 @@ export const unstable_settings = { anchor: '(dock)' };
 const BANNERS = (
     <>
         <AlarmBanner />
+        <EntryBanner />
         <SosBanner />
     </>
 );

@@ -55,6 +55,7 @@ export class Uplink {
         const { wifi } = this.#device;
         // One that was removed while it was unplugged hears of that on the network that its next owner has just given it.
         if (status !== 'removed' || !wifi?.inSetUp) wifi?.enterSetUp();
+        this.#device.triggers.forget();
         this.#device.erase();
     }
 
@@ -98,18 +99,21 @@ export class Uplink {
 
         const gapSec = device.wifi?.isProving ? PROVING_GAP_SEC : device.heartbeatSec;
         const report = device.report();
+        const triggers = device.triggers.forReport();
         const acks = [...this.#acks];
         const { desired, setAside = [] } = await post('sync', {
             ...report,
             boot: device.boot,
             seq: ++device.seq,
-            state: { batteryPct: device.batteryPct, ...report.state },
+            state: { batteryPct: device.batteryPct, tampered: device.tampered, ...report.state },
+            triggers,
             acks,
             waitSec: held ? Math.min(MAX_WAIT_SEC, gapSec) : 0,
         });
         this.setAside = setAside.map(({ field }) => field).join(', ');
         this.#acks.splice(0, acks.length);
         if (device.wifi?.network) device.wifi.inSetUp = false;
+        device.triggers.forget(triggers);
         device.delivered(report);
         this.#take(desired);
 

@@ -59,6 +59,10 @@ export default function Field({ form, name, label, hint, start, end, large, ...i
     );
 }
 
+export function TimeField(field) {
+    return <Field keyboardType="numbers-and-punctuation" autoCorrect={false} selectTextOnFocus {...field} />;
+}
+
 const styles = StyleSheet.create({
     field: { gap: 6 },
     capsule: {

@@ -76,7 +76,21 @@ export class Lock extends SimulatedDevice {
     }
 
     /** `card` and `fingerprint` are the number of one that the household enrolled, true for the first, or false. */
-    react({ keypad, card, fingerprint, jammed, askUnlock, pinSlots, factoryReset, enrol, clock, skipHours, brownOut }) {
+    react({
+        keypad,
+        card,
+        fingerprint,
+        jammed,
+        forced,
+        askUnlock,
+        pinSlots,
+        factoryReset,
+        enrol,
+        clock,
+        skipHours,
+        brownOut,
+    }) {
+        if (forced) this.triggers.add('forced');
         if (brownOut) this.#eventCount = 0;
         if (factoryReset) this.#household.factoryReset();
         if (enrol) this.#household.enrol();
@@ -111,6 +125,7 @@ export class Lock extends SimulatedDevice {
             button('Card', { card: true }),
             this.#household.count === 0 && button('Enrol new keys', { enrol: true }),
             button(jammed ? 'Free the bolt' : 'Jam the bolt', { jammed: !jammed }),
+            button('Force the lock', { forced: true }),
             button('Ask for remote unlock', { askUnlock: true }),
             size < capacity
                 ? button('Fill memory', { pinSlots: size })

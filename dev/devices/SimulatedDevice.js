@@ -1,5 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 
+import { TriggerLog } from './TriggerLog.js';
 import { WifiRadio } from './WifiRadio.js';
 import { Uplink } from '../../bridge/protocol/Uplink.js';
 import { isBatteryLow } from '../../functions/shared/devices.js';
@@ -24,6 +25,8 @@ export class SimulatedDevice {
     ackDelaySec = 0;
     boot = 1;
     seq = 0;
+    tampered = false;
+    triggers = new TriggerLog(this);
 
     #uplink = new Uplink(this);
 
@@ -98,6 +101,8 @@ export class SimulatedDevice {
         if (world.powered === false) this.unplug();
         if (world.powered && !this.powered) Object.assign(this, { powered: true, boot: this.boot + 1, seq: 0 });
         if (world.brownOut) Object.assign(this, { boot: 1, seq: 0 });
+        if (world.tampered && !this.tampered) this.triggers.add('tampered');
+        if ('tampered' in world) this.tampered = Boolean(world.tampered);
         const answer = await this.react(world);
         await this.reportNow();
         return answer ?? {};
@@ -136,7 +141,7 @@ export class SimulatedDevice {
     }
 
     #mishaps() {
-        const { powered, internet } = this;
+        const { powered, internet, tampered } = this;
         const [deaf, low] = [this.ackDelaySec === null, isBatteryLow(this)];
         return [
             button(powered ? 'Cut power' : 'Restore power', { powered: !powered }),
@@ -144,6 +149,7 @@ export class SimulatedDevice {
             button(internet ? 'Cut internet' : 'Restore internet', { internet: !internet }),
             button(deaf ? 'Take commands' : 'Ignore commands', { ackDelaySec: deaf ? 0 : null }),
             this.batteryPct >= 0 && button(low ? 'New battery' : 'Drain battery', { batteryPct: low ? 100 : 12 }),
+            button(tampered ? 'Close its cover' : 'Tamper with it', { tampered: !tampered }),
             this.wifi && button('Hold set-up button', { setUp: true }),
             button('Factory reset', { factoryReset: true }),
         ].filter(Boolean);

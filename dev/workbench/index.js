@@ -13,7 +13,7 @@ import { cameraRoutes } from '../devices/camera/routes.js';
 import { PORTS, URLS } from '../thisCopy.js';
 import { fleet, fleetRoutes } from './fleet.js';
 import { createInbox } from './inbox.js';
-import { addMember } from './members.js';
+import { addMember, setMode } from './members.js';
 import { radioRoutes } from './radios.js';
 import { setTimer, startSweeping } from './timerDriver.js';
 import { createMockTraccar, MOCK_HOST } from '../hardware/mockTraccar.js';
@@ -62,6 +62,7 @@ express()
     .get('/api/traccar-commands', (_request, response) => response.json(traccar.commands))
     .get('/api/set-up', (_request, response) => response.json(setUp))
     .post('/api/members', async ({ body }, response) => response.json(await addMember(body)))
+    .post('/api/mode', async ({ body }, response) => response.json(await setMode(body)))
     .post('/api/timers', ({ body }, response) => {
         setTimer(body);
         response.json({});

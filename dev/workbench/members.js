@@ -2,6 +2,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import { ownerFor } from './owners.js';
+import { modeSchema } from '../../functions/shared/arming.js';
 import { memberRoleSchema } from '../../functions/shared/homes.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { displayPhone, phoneSchema } from '../../functions/shared/phone.js';
@@ -32,4 +33,11 @@ export async function addMember(request) {
     const invited = getFirestore().collection('invitations').where('phone', '==', phone);
     const { docs } = await invited.where('homeId', '==', owner.uid).get();
     return { uid: member.uid, ...(await member.call('homes.accept', { invitationId: docs[0].id })) };
+}
+
+/** Sets the mode of the owner's first home, through the real functions. */
+export async function setMode(request) {
+    const { ownerPhone, mode } = z.object({ ownerPhone: phoneSchema(), mode: modeSchema }).parse(request);
+    const owner = await personWithPin(ownerPhone);
+    return owner.call('arming.setMode', { homeId: owner.uid, mode, pin: DEMO.safetyPin });
 }

@@ -1,4 +1,5 @@
 import { account } from './account/index.js';
+import { arming } from './arming/index.js';
 import { cameras } from './cameras/index.js';
 import { contacts } from './contacts/index.js';
 import { deployment } from './deployment/index.js';
@@ -12,6 +13,7 @@ import { locks } from './locks/index.js';
 import { notifications } from './notifications/index.js';
 import { phones } from './phones/index.js';
 import { safetyPin } from './safetyPin/index.js';
+import { sensors } from './sensors/index.js';
 import { sos } from './sos/index.js';
 import { vehicles } from './vehicles/index.js';
 
@@ -23,11 +25,12 @@ import { vehicles } from './vehicles/index.js';
  * - `neverSetAside`, the names of tasks that are retried however often they throw (see `services/jobs.js`);
  * - `messages`, the types of message, by name, for `tx.send` (see `services/outbox.js`);
  * - `deviceRoutes` for the `device` function (see `services/http.js`);
- * - `deviceFamily`, its part in a device's life (see `devices/families.js`);
+ * - `deviceFamily`, its part in a device's life, or a list of them (see `devices/families.js`);
  * - `expiring`, the collections whose documents the sweep deletes at their `expiresAt`.
  */
 export const features = [
     account,
+    arming,
     cameras,
     contacts,
     deployment,
@@ -41,6 +44,7 @@ export const features = [
     notifications,
     phones,
     safetyPin,
+    sensors,
     sos,
     vehicles,
 ];

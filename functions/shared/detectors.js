@@ -1,5 +1,5 @@
 /** What each kind of detector senses, which is also the kind of incident that it raises. */
-export const HAZARDS = { gasDetector: 'gas', smokeDetector: 'smoke' };
+export const HAZARDS = { gasDetector: 'gas', smokeDetector: 'smoke', coDetector: 'carbonMonoxide' };
 
 export const DETECTOR_KINDS = Object.keys(HAZARDS);
 

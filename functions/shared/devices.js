@@ -8,6 +8,10 @@ export const DEVICE_KINDS = {
     lock: { label: 'Lock', group: 'locks' },
     smokeDetector: { label: 'Smoke detector', group: 'detectors' },
     gasDetector: { label: 'Gas detector', group: 'detectors' },
+    coDetector: { label: 'Carbon monoxide alarm', group: 'detectors' },
+    doorSensor: { label: 'Door sensor', group: 'sensors' },
+    motionSensor: { label: 'Motion sensor', group: 'sensors' },
+    siren: { label: 'Siren', group: 'sensors' },
     tracker: { label: 'Tracker', group: 'vehicles' },
     dashCam: { label: 'Dash cam', group: 'vehicles' },
 };

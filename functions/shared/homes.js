@@ -44,6 +44,12 @@ const SHOWN_BY_GROUP = { detectors: 'everybody', vehicles: 'owner' };
 export const homeIdOf = (device) => device.homeId ?? device.ownerId;
 export const shownToOf = (device) => device.shownTo ?? SHOWN_BY_GROUP[DEVICE_KINDS[device.kind].group] ?? 'family';
 
+/** A device as a break-in shows it, since that rings everybody. One that only the owner is shown goes by its kind. */
+export function asShownToAll(device) {
+    const unnamed = shownToOf(device) === 'owner' && { name: DEVICE_KINDS[device.kind].label, place: '' };
+    return { ...device, ...unnamed, shownTo: 'everybody' };
+}
+
 export const maySee = (role, device) => Boolean(SHOWN_TO_ROLE[role]?.includes(shownToOf(device)));
 
 export const roleIn = (home, uid) => (home.ownerId === uid ? 'owner' : home.people.find(({ id }) => id === uid)?.role);
@@ -56,7 +62,7 @@ export const channelsOf = (device, profile) =>
 
 export const homePath = ({ ownerId, id }) => userPath(ownerId, 'homes', id);
 
-/** `users/{ownerId}/homes/{id}`. */
+/** `users/{ownerId}/homes/{id}`. It may also have `arming`, which `arming.js` describes. */
 export const newHome = (ownerId, id = ownerId) => ({
     id,
     ownerId,

@@ -1,6 +1,7 @@
 /** The kinds of incident and their words. `features/incidents/lifecycle.js` describes the stored document. */
 import { z } from 'zod';
 
+import { TRIGGERS, triggerWords } from './arming.js';
 import { DEVICE_KINDS, nameAndPlace } from './devices.js';
 import { idSchema, nameSchema, optionalNameSchema, timeSchema } from './fields.js';
 import { reportsAlarmsOnly } from './hardware.js';
@@ -14,7 +15,8 @@ export const CLEAR_FOR_MS = 5 * MINUTE_MS;
 /**
  * Each kind has a `label` for its danger, a `title`, and the `steps` to take with the most important first. A text to
  * somebody without the app begins with its `keyWord` in any language, and gives its `neighbourAdvice`.
- * `canEndWhileActive(device)` says whether a person may end it before it has cleared.
+ * `canEndWhileActive(device)` says whether a person may end it before it has cleared. One that `soundsSirens` sounds
+ * those of its home. One that is about the `wholeHome` has a home for its subject, and rings everybody there.
  *
  * When several are active, the alert screen gives their steps in this order. Gas comes before smoke, because whoever
  * runs from smoke reaches for a light switch.
@@ -34,6 +36,7 @@ export const INCIDENT_KINDS = {
         neighbourAdvice: 'Warn them or call 112. No doorbell or flame.',
         // Such an alarm says only once that it has stopped, and that call can be lost.
         canEndWhileActive: reportsAlarmsOnly,
+        soundsSirens: true,
     },
     smoke: {
         label: 'Smoke',
@@ -48,6 +51,38 @@ export const INCIDENT_KINDS = {
         },
         neighbourAdvice: 'Warn them or call 112. Do not go in.',
         canEndWhileActive: reportsAlarmsOnly,
+        soundsSirens: true,
+    },
+    carbonMonoxide: {
+        label: 'Carbon monoxide',
+        title: 'Carbon monoxide alarm',
+        keyWord: 'FUMES',
+        steps: {
+            freshAir: 'Get everyone into fresh air.',
+            wake: 'Wake anybody who is asleep.',
+            generatorOff: 'Turn the generator off if it is outdoors.',
+            hospital: 'Take anybody dizzy or sick to hospital.',
+            stayOut: 'Do not go back inside.',
+        },
+        neighbourAdvice: 'Wake them or call 112. Do not go in.',
+        canEndWhileActive: reportsAlarmsOnly,
+        soundsSirens: true,
+    },
+    breakIn: {
+        label: 'Break-in',
+        title: 'Break-in alarm',
+        keyWord: 'BURGLAR',
+        steps: {
+            keepAway: 'Do not confront anybody.',
+            lockIn: 'If you are inside, lock yourself in a room.',
+            waitOutside: 'If you are out, do not go in alone.',
+            callHelp: 'Call 112, your guard or a neighbour.',
+        },
+        neighbourAdvice: 'Call them or 112. Do not go in.',
+        // Ending it takes the safety PIN, so it has an action of its own.
+        canEndWhileActive: () => false,
+        soundsSirens: true,
+        wholeHome: true,
     },
 };
 
@@ -59,9 +94,12 @@ export const personIn = (incident, id) => incident.people.find((person) => perso
 export const hasSeen = (incident, person) => person.seenRound >= incident.round;
 
 /** One sentence on how an incident stands, or how it ended. */
-export function outcomeOf({ clearedAt, ending, endedAt }, now) {
+export function outcomeOf({ kind, clearedAt, ending, endedAt }, now) {
     if (clearedAt) return `Back to normal at ${lagosMoment(clearedAt, now)}.`;
     if (ending === 'checked') return `Marked as checked at ${lagosMoment(endedAt, now)}.`;
+    if (ending === 'falseAlarm') return `Ended as a false alarm at ${lagosMoment(endedAt, now)}.`;
+    if (ending === 'keyUsed') return 'The lock has since said that a key was used.';
+    if (kind === 'breakIn') return ending ? 'A new alarm followed.' : 'Nobody has ended it.';
     if (ending === 'removed') return `It was removed at ${lagosMoment(endedAt, now)}, while still in alarm.`;
     return ending ? 'It never said that it had stopped.' : 'It has not stopped.';
 }
@@ -83,6 +121,9 @@ export const alarmSchema = z.object({
     name: nameSchema,
     place: optionalNameSchema.default(''),
     homeName: z.string().default(''),
+    // For a break-in: what set it off, and when that truly was. The time is 0 if the device could not tell.
+    trigger: z.enum(Object.keys(TRIGGERS)).optional().catch(undefined),
+    happenedAt: countSchema.optional(),
 });
 
 export function alarmOf(incident, personId) {
@@ -100,25 +141,32 @@ export function alarmOf(incident, personId) {
         name,
         place,
         homeName: incident.home?.name ?? '',
+        ...incident.cause,
     };
 }
+
+const CAUSE_FIELDS = ['trigger', 'happenedAt'];
 
 /** The same notice whether the server pushes it or the phone raises it, under one tag so that it shows once. */
 export function alarmNotice(alarm, now) {
     const { title, steps } = INCIDENT_KINDS[alarm.kind];
     const when = `${alarm.round > 1 ? 'again ' : ''}at ${lagosMoment(alarm.since, now)}`;
+    const fields = Object.keys(alarmSchema.shape).filter((field) => alarm.trigger || !CAUSE_FIELDS.includes(field));
     return {
         level: 'alarm',
         tag: alarm.incidentId,
         homeName: alarm.homeName,
         title,
-        body: `${title}: ${nameAndPlace(alarm)} ${when}.`,
+        body: `${title}: ${alarm.trigger ? triggerWords(alarm, alarm, now) : `${nameAndPlace(alarm)} ${when}`}.`,
         advice: Object.values(steps),
-        data: Object.fromEntries(Object.keys(alarmSchema.shape).map((field) => [field, String(alarm[field] ?? '')])),
+        data: Object.fromEntries(fields.map((field) => [field, String(alarm[field] ?? '')])),
     };
 }
 
-const isAllClear = ({ status, clearedAt, ending }) => status === 'ended' && Boolean(clearedAt || ending === 'checked');
+const SAFE_ENDINGS = ['checked', 'falseAlarm', 'keyUsed'];
+
+const isAllClear = ({ status, clearedAt, ending }) =>
+    status === 'ended' && Boolean(clearedAt || SAFE_ENDINGS.includes(ending));
 
 function quietWords(incident, now) {
     const { title } = INCIDENT_KINDS[incident.kind];

@@ -29,6 +29,8 @@ export const keySchema = z.object({
 export const keyHolderSchema = z.object({
     name: nameSchema,
     tellsArrival: z.boolean().default(false),
+    // Null leaves it to the kind of key: see `turnsAwayOff`.
+    endsAway: z.boolean().nullable().default(null),
     expected: z
         .object({ days: daysSchema, byMin: minuteOfDaySchema, windowMin: z.int().min(1).max(LONGEST_WINDOW_MIN) })
         .nullable()
@@ -47,5 +49,8 @@ export const isSameKey = (one, other) =>
     one.deviceId === other.deviceId && one.method === other.method && one.credentialId === other.credentialId;
 
 export const holdsKey = (holder, key) => Boolean(key) && holder.keys.some((held) => isSameKey(held, key));
+
+/** Unless the owner has chosen for its `holder`, a household key turns Away off and a guest PIN does not. */
+export const turnsAwayOff = (holder, { method }) => holder?.endsAway ?? method !== 'guestPin';
 
 export const holderOf = (holders, key) => holders.find((holder) => holdsKey(holder, key));

@@ -19,6 +19,8 @@ export const TRANSLATIONS = {
         advice: {
             gas: 'Warn dem or call 112. No press bell, no light fire.',
             smoke: 'Warn dem or call 112. No enter inside.',
+            carbonMonoxide: 'Wake dem or call 112. No enter inside.',
+            breakIn: 'Call dem or 112. No enter inside.',
         },
         steps: {
             leave: 'Make everybody comot.',
@@ -30,6 +32,14 @@ export const TRANSLATIONS = {
             hotDoor: 'No open door wey hot.',
             doors: 'Close door as you dey comot.',
             stayOut: 'No go back inside.',
+            freshAir: 'Make everybody comot go outside.',
+            wake: 'Wake anybody wey dey sleep.',
+            generatorOff: 'Off the generator if e dey outside.',
+            hospital: 'Carry anybody wey head dey turn go hospital.',
+            keepAway: 'No face anybody.',
+            lockIn: 'If you dey inside, lock yourself for room.',
+            waitOutside: 'If you dey outside, no enter alone.',
+            callHelp: 'Call 112, your maigadi or your neighbour.',
         },
     },
     ha: {
@@ -40,6 +50,8 @@ export const TRANSLATIONS = {
         advice: {
             gas: 'Gargaɗe su ko kira 112. Kada a danna ƙararrawa ko kunna wuta.',
             smoke: 'Gargaɗe su ko kira 112. Kada a shiga.',
+            carbonMonoxide: 'Tashe su ko kira 112. Kada a shiga.',
+            breakIn: 'Kira su ko 112. Kada a shiga.',
         },
         steps: {
             leave: 'Fitar da kowa waje.',
@@ -51,6 +63,14 @@ export const TRANSLATIONS = {
             hotDoor: 'Kada a buɗe ƙofa mai zafi.',
             doors: 'Rufe ƙofofi bayan an fita.',
             stayOut: 'Kada a koma ciki.',
+            freshAir: 'Fitar da kowa zuwa iska mai kyau.',
+            wake: 'Tashi duk mai barci.',
+            generatorOff: 'Kashe janareta idan yana waje.',
+            hospital: 'Kai duk mai jin jiri ko amai asibiti.',
+            keepAway: 'Kada a tunkari kowa.',
+            lockIn: 'Idan kuna ciki, ku kulle kanku a ɗaki.',
+            waitOutside: 'Idan kuna waje, kada ku shiga ku kaɗai.',
+            callHelp: 'Kira 112, maigadi ko maƙwabci.',
         },
     },
     yo: {
@@ -61,6 +81,8 @@ export const TRANSLATIONS = {
         advice: {
             gas: 'Kìlọ̀ fún wọn tàbí pe 112. Má ṣe tẹ agogo, má ṣe tan iná.',
             smoke: 'Kìlọ̀ fún wọn tàbí pe 112. Má ṣe wọlé.',
+            carbonMonoxide: 'Jí wọn tàbí pe 112. Má ṣe wọlé.',
+            breakIn: 'Pè wọ́n tàbí 112. Má ṣe wọlé.',
         },
         steps: {
             leave: 'Kó gbogbo ènìyàn jáde.',
@@ -72,6 +94,14 @@ export const TRANSLATIONS = {
             hotDoor: 'Má ṣe ṣí ilẹ̀kùn tó gbóná.',
             doors: 'Ti àwọn ilẹ̀kùn lẹ́yìn rẹ.',
             stayOut: 'Má ṣe padà wọlé.',
+            freshAir: 'Kó gbogbo ènìyàn jáde sí atẹ́gùn.',
+            wake: 'Jí ẹnikẹ́ni tó ń sùn.',
+            generatorOff: 'Pa jẹnẹrétọ̀ bí ó bá wà níta.',
+            hospital: 'Gbé ẹni tí òòyì ń kọ́ lọ sí ilé ìwòsàn.',
+            keepAway: 'Má ṣe kojú ẹnikẹ́ni.',
+            lockIn: 'Bí o bá wà nínú ilé, ti ara rẹ mọ́ yàrá.',
+            waitOutside: 'Bí o bá wà níta, má ṣe dá wọlé.',
+            callHelp: 'Pe 112, aṣọ́gbà tàbí aládùúgbò.',
         },
     },
     ig: {
@@ -82,6 +112,8 @@ export const TRANSLATIONS = {
         advice: {
             gas: 'Gwa ha ma ọ bụ kpọọ 112. Apịla mgbịrịgba, amụnyela ọkụ.',
             smoke: 'Gwa ha ma ọ bụ kpọọ 112. Abanyela n’ime.',
+            carbonMonoxide: 'Kpọtee ha ma ọ bụ kpọọ 112. Abanyela n’ime.',
+            breakIn: 'Kpọọ ha ma ọ bụ 112. Abanyela n’ime.',
         },
         steps: {
             leave: 'Kpọpụta onye ọ bụla.',
@@ -93,6 +125,14 @@ export const TRANSLATIONS = {
             hotDoor: 'Emepela ụzọ dị ọkụ.',
             doors: 'Mechie ụzọ ma ị pụọ.',
             stayOut: 'Alaghachila n’ime ụlọ.',
+            freshAir: 'Kpọpụta onye ọ bụla n’èzí.',
+            wake: 'Kpọtee onye ọ bụla na-ehi ụra.',
+            generatorOff: 'Gbanyụọ jenereto ma ọ dị n’èzí.',
+            hospital: 'Kpọga onye ajụ na-ebu n’ụlọ ọgwụ.',
+            keepAway: 'Ebusola onye ọ bụla ọgụ.',
+            lockIn: 'Ọ bụrụ na ị nọ n’ime, kpọchie onwe gị n’ọnụ ụlọ.',
+            waitOutside: 'Ọ bụrụ na ị nọ n’èzí, abanyela naanị gị.',
+            callHelp: 'Kpọọ 112, onye nche ma ọ bụ onye agbata obi.',
         },
     },
 };

@@ -50,3 +50,16 @@ export function createFakeTime(fire) {
         },
     };
 }
+
+/** Gives the function that counts the round trips to `store` from now on. Calls that overlap share one trip. */
+export function countTrips(context, store) {
+    let [trips, underWay] = [0, 0];
+    for (const name of ['read', 'query', 'commit']) {
+        const real = store[name];
+        context.mock.method(store, name, (...values) => {
+            if (underWay++ === 0) trips++;
+            return real(...values).finally(() => underWay--);
+        });
+    }
+    return () => trips;
+}

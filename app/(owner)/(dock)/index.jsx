@@ -1,3 +1,4 @@
+import ModeSwitch from '../../../features/arming/components/ModeSwitch.jsx';
 import CameraTile from '../../../features/cameras/components/CameraTile.jsx';
 import DetectorTile from '../../../features/detectors/components/DetectorTile.jsx';
 import HomeScreen from '../../../features/devices/components/HomeScreen.jsx';
@@ -7,14 +8,19 @@ import ReachWarning from '../../../features/notifications/components/ReachWarnin
 import PinResetNotice from '../../../features/phones/components/PinResetNotice.jsx';
 import ProtectionPill from '../../../features/protection/components/ProtectionPill.jsx';
 import { useVerdict } from '../../../features/protection/hooks/useVerdict.js';
+import SensorTile from '../../../features/sensors/components/SensorTile.jsx';
 import VehicleTile from '../../../features/vehicles/components/VehicleTile.jsx';
 import { features } from '../../../store/features.js';
 
 const TILES = {
     camera: CameraTile,
+    coDetector: DetectorTile,
     dashCam: CameraTile,
+    doorSensor: SensorTile,
     gasDetector: DetectorTile,
     lock: LockTile,
+    motionSensor: SensorTile,
+    siren: SensorTile,
     smokeDetector: DetectorTile,
     tracker: VehicleTile,
     videoLock: LockTile,
@@ -28,6 +34,7 @@ function Protection() {
     return (
         <>
             <ProtectionPill verdict={verdict} />
+            <ModeSwitch />
             {!pillNamesReach && <ReachWarning />}
         </>
     );

@@ -5,6 +5,7 @@ const EXAMPLES = {
     cameras: ['Gate camera', 'Front gate'],
     locks: ['Front door', 'Porch'],
     detectors: ['Cooker', 'Kitchen'],
+    sensors: ['Back door', 'Kitchen'],
     vehicles: ['Corolla', 'Ikeja'],
 };
 

@@ -6,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 
 import AlertSource from './AlertSource.jsx';
+import EndBreakIn from './EndBreakIn.jsx';
 import MarkChecked from './MarkChecked.jsx';
 import Responders from './Responders.jsx';
 import SafetySteps from './SafetySteps.jsx';
@@ -115,6 +116,9 @@ export default function AlarmScreen() {
                             Address for 112: {incident.address}
                         </Text>
                     )}
+                    {alerts.map(({ incidentId }) => (
+                        <EndBreakIn key={incidentId} incidentId={incidentId} kind="onAlarmPlain" size="small" />
+                    ))}
                     {hasResponders && <Responders incident={incident} />}
                     {alerts.length === 1 && open.length === 0 && !leaving && <FollowUp alarm={alerts[0]} />}
                 </ScrollView>

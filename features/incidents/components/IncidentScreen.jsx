@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import EndBreakIn from './EndBreakIn.jsx';
 import MarkChecked from './MarkChecked.jsx';
 import Timeline from './Timeline.jsx';
 import Button from '../../../components/Button.jsx';
@@ -89,6 +90,7 @@ function Incident({ incident, uid }) {
             <OfflineNotice updatedAt={useSelector(selectIncidentsUpdatedAt)} />
             <Standing incident={incident} now={now} />
             {incident.status === 'active' && <MarkChecked alarm={alarmOf(incident, uid)} kind="plain" />}
+            <EndBreakIn incidentId={incident.id} kind="plain" />
             <RowGroup>
                 <Row
                     icon={KIND_LOOKS[source.kind].icon}

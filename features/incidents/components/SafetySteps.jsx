@@ -20,6 +20,14 @@ const ICONS = {
     hotDoor: 'fire-alert',
     doors: 'door-closed',
     stayOut: 'home-off-outline',
+    freshAir: 'weather-windy',
+    wake: 'sleep-off',
+    generatorOff: 'engine-off-outline',
+    hospital: 'hospital-box-outline',
+    keepAway: 'hand-back-left-outline',
+    lockIn: 'door-closed-lock',
+    waitOutside: 'home-off-outline',
+    callHelp: 'phone-outline',
 };
 
 export default function SafetySteps({ kind, roomy, test }) {

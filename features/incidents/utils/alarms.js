@@ -1,3 +1,4 @@
+import { TRIGGERS, whenWords } from '../../../functions/shared/arming.js';
 import { episodeId, HAZARDS } from '../../../functions/shared/detectors.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { alarmSchema, INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
@@ -9,8 +10,10 @@ export const alarmTitle = ({ kind }) => INCIDENT_KINDS[kind].title;
 
 export const sourceName = ({ name, homeName }) => (homeName ? `${name} at ${homeName}` : name);
 
-export function alertTimes({ since, lostAt, test }, now) {
-    const began = `${test ? 'Tested' : 'Alarm'} at ${lagosMoment(since, now)}`;
+export function alertTimes({ since, lostAt, test, trigger, happenedAt }, now) {
+    const began = trigger
+        ? `${TRIGGERS[trigger].title} ${whenWords(happenedAt, now)}`
+        : `${test ? 'Tested' : 'Alarm'} at ${lagosMoment(since, now)}`;
     return lostAt ? `${began}, contact lost ${lagosMoment(lostAt, now)}` : began;
 }
 

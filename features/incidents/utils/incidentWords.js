@@ -18,6 +18,18 @@ const ENDINGS = {
         headline: 'Checked',
         text: 'Somebody looked at the place and ended this alarm in the app.',
     },
+    falseAlarm: {
+        tone: 'neutral',
+        icon: 'bell-off-outline',
+        headline: 'False alarm',
+        text: 'One of the household said that nobody broke in.',
+    },
+    keyUsed: {
+        tone: 'safe',
+        icon: 'key-outline',
+        headline: 'A key was used',
+        text: 'The lock had accepted a key just before the door opened, but its report came late.',
+    },
     removed: {
         tone: 'neutral',
         icon: 'link-off',
@@ -28,7 +40,7 @@ const ENDINGS = {
         tone: 'neutral',
         icon: 'history',
         headline: 'A new alarm followed',
-        text: 'The device went off again without ever saying that this alarm had stopped.',
+        text: 'It went off again before this alarm was known to be over.',
     },
 };
 
@@ -88,8 +100,8 @@ export function timelineOf(incident, uid) {
             tone: 'accent',
             title: `${nameOf(person, uid)} set off for the home`,
         }));
-    // Being marked as checked is already one of the events.
-    const ending = incident.ending !== 'checked' && ENDINGS[incident.ending];
+    // A person's ending it is already one of the events.
+    const ending = !['checked', 'falseAlarm'].includes(incident.ending) && ENDINGS[incident.ending];
     const end = ending ? [{ at: incident.endedAt, tone: ending.tone, title: ending.headline }] : [];
     return [...events, ...sightings, ...goers, ...end].sort((one, other) => one.at - other.at);
 }

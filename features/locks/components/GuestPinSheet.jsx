@@ -3,10 +3,10 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import MomentField, { CalendarSheet, TimeField } from './MomentField.jsx';
-import WeekdayPicker from './WeekdayPicker.jsx';
-import Field from '../../../components/fields/Field.jsx';
+import MomentField, { CalendarSheet } from './MomentField.jsx';
+import Field, { TimeField } from '../../../components/fields/Field.jsx';
 import FieldButton from '../../../components/fields/FieldButton.jsx';
+import WeekdayPicker from '../../../components/fields/WeekdayPicker.jsx';
 import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';

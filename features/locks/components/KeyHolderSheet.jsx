@@ -2,10 +2,9 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 
-import { TimeField } from './MomentField.jsx';
-import WeekdayPicker from './WeekdayPicker.jsx';
 import Button from '../../../components/Button.jsx';
-import Field from '../../../components/fields/Field.jsx';
+import Field, { TimeField } from '../../../components/fields/Field.jsx';
+import WeekdayPicker from '../../../components/fields/WeekdayPicker.jsx';
 import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
@@ -27,13 +26,18 @@ const WINDOWS = { 180: '3 hours', 360: '6 hours', 720: '12 hours' };
 const WINDOW_LABEL = 'Count an entry that is early by up to';
 
 function Alerts({ form }) {
-    const { name: typedName, tellsArrival, isExpected, expected } = useWatch({ control: form.control });
+    const { name: typedName, tellsArrival, endsAway, isExpected, expected } = useWatch({ control: form.control });
     const name = typedName.trim() || 'this person';
     const deadline = expected.days.length > 0 && expectedDraftSchema.safeParse(expected).data;
     const setter = (field) => (value) => form.setValue(field, value, { shouldValidate: form.formState.isSubmitted });
     return (
         <>
             <RowGroup>
+                <ToggleRow
+                    title={`Turn Away off when ${name} opens the door`}
+                    value={endsAway}
+                    onChange={setter('endsAway')}
+                />
                 <ToggleRow
                     title={`Tell me when ${name} comes in`}
                     value={tellsArrival}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import MonthCalendar from './MonthCalendar.jsx';
-import Field from '../../../components/fields/Field.jsx';
+import { TimeField } from '../../../components/fields/Field.jsx';
 import FieldProblem from '../../../components/fields/FieldProblem.jsx';
 import Icon from '../../../components/Icon.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
@@ -11,10 +11,6 @@ import { RADIUS, SPACE } from '../../../constants/metrics.js';
 import { lagosDay } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
-
-export function TimeField(field) {
-    return <Field keyboardType="numbers-and-punctuation" autoCorrect={false} selectTextOnFocus {...field} />;
-}
 
 /** The calendar that a `MomentField` asked for through `onPickDay`. It takes the place of the form's sheet. */
 export function CalendarSheet({ picking, onClose }) {

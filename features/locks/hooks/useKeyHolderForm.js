@@ -2,13 +2,12 @@ import { useCallback, useEffect, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { z } from 'zod';
 
-import { holderOf, keyHolderSchema } from '../../../functions/shared/keyHolders.js';
+import { holderOf, keyHolderSchema, turnsAwayOff } from '../../../functions/shared/keyHolders.js';
 import { EVERY_DAY, MONDAY_TO_FRIDAY } from '../../../functions/shared/weeklyHours.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { callOwner } from '../../../services/server.js';
+import { clockWords, minuteSchema } from '../../../utils/weeklyWords.js';
 import { selectKeyHolders } from '../slice.js';
-import { minuteSchema } from '../utils/moments.js';
-import { clockWords } from '../utils/validity.js';
 
 const USUAL_DEADLINE_MIN = 18 * 60;
 const USUAL_WINDOW_MIN = 6 * 60;
@@ -29,11 +28,12 @@ function suggestedDeadline(password) {
     return { days: password.weekly.days, byMin: password.weekly.startMin + LATE_FOR_WORK_MIN };
 }
 
-function draftOf(holder, password) {
+function draftOf(holder, { key, password }) {
     const { days, byMin, windowMin = USUAL_WINDOW_MIN } = holder?.expected ?? suggestedDeadline(password);
     return {
         name: holder?.name ?? password?.name ?? '',
         tellsArrival: Boolean(holder?.tellsArrival),
+        endsAway: Boolean(key) && turnsAwayOff(holder, key),
         isExpected: Boolean(holder?.expected),
         expected: { days, by: clockWords(byMin), windowMin },
     };
@@ -44,7 +44,7 @@ export function useKeyHolderForm() {
     const holders = useSelector(selectKeyHolders);
     const form = useSheetForm({
         schema: draftSchema.pipe(keyHolderSchema),
-        valuesOf: ({ key, password }) => draftOf(holderOf(holders, key), password),
+        valuesOf: (subject) => draftOf(holderOf(holders, subject.key), subject),
         save: (choices, { key }) => callOwner('locks.saveKeyHolder', { ...key, ...choices }),
     });
 

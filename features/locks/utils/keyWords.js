@@ -1,5 +1,5 @@
-import { clockWords, daysWords } from './validity.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
+import { clockWords, daysWords } from '../../../utils/weeklyWords.js';
 
 export const METHOD_TITLES = { guestPin: 'Guest PIN', pin: 'PIN', card: 'Card', fingerprint: 'Fingerprint' };
 

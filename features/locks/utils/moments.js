@@ -3,28 +3,13 @@ import { addMonths } from 'date-fns/addMonths';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { z } from 'zod';
 
-import {
-    DAY_MS,
-    formatLagos,
-    LAGOS_OFFSET_MS,
-    lagosClock,
-    lagosDayStart,
-    MINUTE_MS,
-    readClock,
-} from '../../../functions/shared/time.js';
+import { DAY_MS, formatLagos, LAGOS_OFFSET_MS, lagosClock, lagosDayStart } from '../../../functions/shared/time.js';
+import { typedTimeSchema } from '../../../utils/weeklyWords.js';
 
 /** A time as the form holds it: the start of a Lagos day, and a typed time of day. */
 export const toMoment = (at) => ({ day: lagosDayStart(at), time: lagosClock(at) });
 
-// People write the end of a day as 24:00.
-const readTime = (typed) => (/^\s*24([:.]?00)?\s*$/.test(typed) ? DAY_MS : readClock(typed));
-
-const typedTimeSchema = z.string().transform(readTime).pipe(z.int('Enter a time like 14:30.'));
-
 export const momentSchema = z.object({ day: z.int(), time: typedTimeSchema }).transform(({ day, time }) => day + time);
-
-/** Reads a typed time of day as minutes after midnight. */
-export const minuteSchema = typedTimeSchema.transform((timeMs) => (timeMs % DAY_MS) / MINUTE_MS);
 
 /** The start of the Lagos month that is `offset` months on from the one that holds `at`. */
 export const monthStart = (at, offset = 0) =>

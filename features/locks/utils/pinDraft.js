@@ -5,10 +5,11 @@
  */
 import { z } from 'zod';
 
-import { minuteSchema, momentSchema, toMoment } from './moments.js';
+import { momentSchema, toMoment } from './moments.js';
 import { supports } from '../../../functions/shared/devices.js';
 import { DAY_MS, HOUR_MS, lagosDayStart } from '../../../functions/shared/time.js';
 import { daysSchema, MONDAY_TO_FRIDAY, shiftOn } from '../../../functions/shared/weeklyHours.js';
+import { minuteSchema } from '../../../utils/weeklyWords.js';
 
 export const SPANS_MS = {
     '3 hours': 3 * HOUR_MS,

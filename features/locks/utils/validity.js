@@ -1,30 +1,7 @@
 /** When a guest PIN works, in words. */
-import { listInWords } from '../../../functions/shared/fields.js';
-import { DAY_MS, formatLagos, lagosClock, lagosDayStart, MINUTE_MS } from '../../../functions/shared/time.js';
-import { endsNextDay, EVERY_DAY, shiftOn } from '../../../functions/shared/weeklyHours.js';
-
-const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
-
-export const dayName = (day) => DAY_NAMES[day - 1];
-
-export const clockWords = (minuteOfDay) => lagosClock(lagosDayStart(0) + minuteOfDay * MINUTE_MS);
-
-/** "every day", "Monday to Friday" or "on Tuesday and Saturday". */
-export function daysWords(days) {
-    if (days.length === EVERY_DAY.length) return 'every day';
-    const isRun = days.length > 2 && days.at(-1) - days[0] === days.length - 1;
-    return isRun ? `${dayName(days[0])} to ${dayName(days.at(-1))}` : `on ${listInWords(days.map(dayName))}`;
-}
-
-function hoursWords(weekly) {
-    const { startMin, endMin } = weekly;
-    if (endMin === 0) return startMin === 0 ? 'all day' : `from ${clockWords(startMin)} to midnight`;
-    return `from ${clockWords(startMin)} to ${clockWords(endMin)}${endsNextDay(weekly) ? ' the next day' : ''}`;
-}
-
-const weeklyWords = (weekly) => `${daysWords(weekly.days)} ${hoursWords(weekly)}`;
-
-export const capitalised = (words) => words[0].toUpperCase() + words.slice(1);
+import { DAY_MS, formatLagos, lagosClock, lagosDayStart } from '../../../functions/shared/time.js';
+import { EVERY_DAY, shiftOn } from '../../../functions/shared/weeklyHours.js';
+import { capitalised, weeklyWords } from '../../../utils/weeklyWords.js';
 
 /** The year shows only when it is not that of `seenAt`. */
 const dateWords = (at, seenAt) =>

@@ -11,7 +11,16 @@ import { inRows } from '../../../utils/inRows.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
 
 // These come first, so that like sits beside like. Every other kind follows them.
-const IN_PAIRS = ['lock', 'videoLock', 'smokeDetector', 'gasDetector', 'camera', 'dashCam'];
+const IN_PAIRS = [
+    'lock',
+    'videoLock',
+    'smokeDetector',
+    'gasDetector',
+    'camera',
+    'dashCam',
+    'doorSensor',
+    'motionSensor',
+];
 const KINDS = [...new Set([...IN_PAIRS, ...Object.keys(DEVICE_KINDS)])];
 
 export default function KindChooser({ onChoose }) {

@@ -12,7 +12,11 @@ function pathsOf(server, { ownerId, deviceId: id, kind }, report) {
 
 /** Reads, in one trip, all that a sync needs. */
 export async function loadDevice(tx, key, report) {
-    const [device] = await Promise.all(pathsOf(tx.server, key, report).map((path) => tx.get(path)));
+    const peeks = familiesOf(tx.server, key.kind).flatMap((family) => (report && family.peeks?.(key, report)) ?? []);
+    const [device] = await Promise.all([
+        ...pathsOf(tx.server, key, report).map((path) => tx.get(path)),
+        ...peeks.map((path) => tx.peek(path)),
+    ]);
     if (!device || device.resets !== key.resets) throw removed();
     return device;
 }

@@ -5,12 +5,14 @@
  * - `kinds`
  * - `stateFields`, `reportFields`: zod shapes that it adds to a report's `state` and to the report itself
  * - `reads({ ownerId, id }, report)`: paths to fetch in one trip with the device; with no report, those that `desired` needs
+ * - `peeks({ ownerId }, report)`: the same, for paths that it may not need, and that the commit therefore does not check
  * - `isAlarm(report)`, `reportBurst`: what the limit on its reports must let through (see `pace.js`)
  * - `unshownAlarm(device, report)`: `{ mayBeRepeat }` if the report tells of an alarm that the device is not showing.
  *   Counters that have fallen back are then followed sooner (see `order.js`)
  * - `onClaim(tx, device)`
  * - `onReport(tx, device, report)`: `report.fresh` is false for a repeat, for one overtaken by a newer report, and
- *   for one that lacks a required field of its state
+ *   for one that lacks a required field of its state. `unheardSince` is when the device was last heard, and
+ *   `wasInTouch` whether it has stayed online since then without restarting
  * - `afterReport(tx, device, stored)`: it may put back the document as it was `stored`, to spare listeners a report
  *   that brought no news. It must then keep what the report changed, and give that from `latestContact(tx, device)`
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge
@@ -19,6 +21,9 @@
  * - `onSilence(tx, device)`: it has missed its heartbeats
  * - `onAccessLost(tx, device)`: a member who could see it no longer may, so it must stop trusting what they were given
  * - `onAlertDismissed(tx, device)`, `onChecked(tx, device)`: somebody dismissed, or ended, an incident that it raised
+ * - `onEvent(tx, device, event)`: one of its events has been emitted
+ * - `onModeChange(tx, device, { mode, previous, cause })`: its home's mode has changed
+ * - `onKeysAccepted`, `onWrongEntries`: a lock has logged these (see `arming/keys.js`)
  * - `onReset(tx, device)`: its owner has added it again after a factory reset, so it holds nothing that it was sent
  * - `removalRisks(tx, device)`: names what might go on working if it were removed now. It changes nothing
  * - `onRemove(tx, device)`: it is being removed; whatever lies under its document and its vault is purged for it

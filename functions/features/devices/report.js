@@ -33,7 +33,8 @@ export async function applyReport(tx, stored, parsed) {
     const device = tx.set(devicePath(stored), await withLatestContact(tx, tx.current(devicePath(stored))));
     tx.resumeFrom(devicePath(device));
     const { heard, changes, ...place } = (isOwnHardware(device) ? weighAdapted : weighSync)(tx, device, parsed);
-    const report = { ...parsed, ...place };
+    const wasInTouch = device.online && place.boot === device.lastReport?.boot;
+    const report = { ...parsed, ...place, wasInTouch, unheardSince: device.lastSeenAt ?? device.addedAt };
     const hasNewestBattery = report.fresh || (report.lacksState && comesAfter(report, device.lastReport));
     const updated = updateDevice(tx, device, {
         ...changes,

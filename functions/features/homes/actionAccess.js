@@ -10,6 +10,12 @@ export const ACTION_ACCESS = {
     'account.setSafetyPin': SELF,
     'account.signOut': SELF,
 
+    'arming.allowFingerprint': SELF,
+    'arming.endBreakIn': onIncident('control'),
+    'arming.saveSchedule': onHome('control'),
+    'arming.setChoice': onDevice('control'),
+    'arming.setMode': onHome('control'),
+
     'cameras.addRecorder': onHome('manage'),
     'cameras.changeRecorder': onDevice('manage'),
     'cameras.configure': onDevice('control'),
@@ -79,6 +85,8 @@ export const ACTION_ACCESS = {
     'phones.askPinReset': SELF,
     'phones.finishPinReset': SELF,
     'phones.signOutOthers': SELF,
+
+    'sensors.testSiren': onDevice('control'),
 
     'sos.confirmCheckIn': SELF,
     'sos.confirmPin': SELF,

@@ -1,5 +1,6 @@
 /** Deletes a removed device's incidents and Activity entries, which are stored under the account and not under it. */
 import { endWithDevice } from './lifecycle.js';
+import { INCIDENT_KINDS } from '../../shared/incidents.js';
 import { userPath } from '../../shared/paths.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 import { scheduleForDevice } from '../devices/records.js';
@@ -13,6 +14,9 @@ const STILL_TRYING = [undefined, 'retrying', 'unknown'];
 const owesAllClear = ({ people, endedAt }, now) =>
     now < endedAt + DAY_MS &&
     people.some(({ owedAllClear, told }) => owedAllClear && STILL_TRYING.includes(told.allClearText?.outcome));
+
+/** A break-in belongs to the home, and outlives the sensor that raised it. */
+const isAboutHome = ({ type, data }) => type === 'incident' && Boolean(INCIDENT_KINDS[data.kind].wholeHome);
 
 /** Deletes the documents that match, a page at a time. Gives the data of those that it had to `keep`. */
 async function deleteWhere({ store }, collection, filter, keep = () => false) {
@@ -33,7 +37,7 @@ export async function eraseForDevice(tx, { ownerId, deviceId: id }) {
     const isNeeded = (incident) => owesAllClear(incident, tx.now);
     const [kept] = await Promise.all([
         deleteWhere(tx.server, userPath(ownerId, 'incidents'), ['subjectId', '==', id], isNeeded),
-        deleteWhere(tx.server, userPath(ownerId, 'activity'), ['deviceId', '==', id]),
+        deleteWhere(tx.server, userPath(ownerId, 'activity'), ['deviceId', '==', id], isAboutHome),
     ]);
     if (kept.length === 0) return;
     // Each wait is as long as all those before it.

@@ -2,14 +2,16 @@
  * An incident is one emergency, from its alarm to its all-clear. Features call `raise`, `clear`, `join` and `end`.
  *
  * A `scope` is `{ ownerId, kind, subjectId }`. Its subject is whatever can have one open incident of each kind, which
- * for gas and smoke is the detector.
+ * for gas and smoke is the detector, and for a break-in the home.
  */
 import { applyRaised, climb, endDueAt, ladderDueAt, standDown } from './ladder.js';
+import { followWithSirens } from './sirens.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
 import { EVENT_TYPES } from '../../shared/events/index.js';
 import { LATEST_TIME } from '../../shared/fields.js';
-import { incidentPath, personIn } from '../../shared/incidents.js';
+import { asShownToAll } from '../../shared/homes.js';
+import { INCIDENT_KINDS, incidentPath, personIn } from '../../shared/incidents.js';
 import { ACTIVITY_KEPT_MS } from '../../shared/retention.js';
 import { findDevice } from '../devices/records.js';
 import { homeFieldsOf, homeOf } from '../homes/records.js';
@@ -47,6 +49,7 @@ export const newIncident = ({ ownerId, kind, subjectId }, id, { at, deviceId, de
     activeSince: at,
     clearedAt: null,
     // "cleared", "checked" by the person `endedBy`, "removed" with its device, or "replaced" by a new incident.
+    // A break-in has two more endings, and some fields of its own: see `arming/breakIn.js`.
     ending: null,
     endedAt: null,
     endedBy: null,
@@ -63,17 +66,25 @@ export const newIncident = ({ ownerId, kind, subjectId }, id, { at, deviceId, de
     expiresAt: LATEST_TIME,
 });
 
-/** A map from kind to the id of the subject's open incident. Read it with the device, and an alarm takes one trip. */
-export const openIncidentsPath = ({ ownerId, subjectId }) => vaultPath(ownerId, 'openIncidents', subjectId);
+const isAboutHome = ({ kind }) => Boolean(INCIDENT_KINDS[kind]?.wholeHome);
+
+/**
+ * A map from kind to the id of the subject's open incident. Read it with the device, and an alarm takes one trip. For the
+ * same reason an owner's homes share one map, since which home a device is in is not known until it has been read.
+ */
+export const openIncidentsPath = (scope) =>
+    vaultPath(scope.ownerId, 'openIncidents', isAboutHome(scope) ? 'homes' : scope.subjectId);
+
+const keyOf = (scope) => (isAboutHome(scope) ? `${scope.kind}-${scope.subjectId}` : scope.kind);
 
 export async function findOpen(tx, scope) {
-    const id = (await tx.get(openIncidentsPath(scope)))?.[scope.kind];
+    const id = (await tx.get(openIncidentsPath(scope)))?.[keyOf(scope)];
     return id ? tx.get(incidentPath({ ownerId: scope.ownerId, id })) : null;
 }
 
 export async function markOpen(tx, incident, id) {
-    const { [incident.kind]: _last, ...open } = (await tx.get(openIncidentsPath(incident))) ?? {};
-    if (id) open[incident.kind] = id;
+    const { [keyOf(incident)]: _last, ...open } = (await tx.get(openIncidentsPath(incident))) ?? {};
+    if (id) open[keyOf(incident)] = id;
     tx.set(openIncidentsPath(incident), Object.keys(open).length > 0 ? open : null);
 }
 
@@ -83,7 +94,8 @@ export async function markOpen(tx, incident, id) {
  */
 export async function loadContext(tx, incident, { withToggles = false } = {}) {
     const { ownerId, homeId, shownTo } = incident;
-    const device = (await findDevice(tx, incident)) ?? { ...incident.device, ownerId, homeId, shownTo };
+    const source = (await findDevice(tx, incident)) ?? { ...incident.device, ownerId, homeId, shownTo };
+    const device = isAboutHome(incident) ? { ...asShownToAll(source), homeId: incident.subjectId } : source;
     const [audience, homeFields, { address, contact }] = await Promise.all([
         peopleToTell(tx, { ownerId, device, quick: !withToggles }),
         homeFieldsOf(tx, device),
@@ -112,7 +124,8 @@ function sendSteps(tx, incident, audience, steps) {
 }
 
 /** The timer is only ever brought forward, so that an alarm which comes and goes does not set one each time. */
-function store(tx, incident) {
+function store(tx, changed) {
+    const incident = followWithSirens(tx, changed);
     const { id, ownerId, timerAt } = incident;
     const at = ladderDueAt(incident);
     if (at >= (timerAt ?? Infinity)) return tx.set(incidentPath(incident), incident);
@@ -156,8 +169,11 @@ export async function advance(tx, changed, options) {
     return endDueAt(incident) <= tx.now ? end(tx, incident, { ending: 'cleared' }) : store(tx, incident);
 }
 
-/** Raises the alarm because of `event`, in the scope's open incident or else in a new one called `id`. */
-export async function raise(tx, scope, event, id = newId()) {
+/**
+ * Raises the alarm because of `event`, in the scope's open incident or else in a new one called `id`. `fields` are any
+ * that its kind adds.
+ */
+export async function raise(tx, scope, event, id = newId(), fields = {}) {
     let open = await findOpen(tx, scope);
     // Its timer may be late, and an alarm after five clear minutes must not be treated as a return.
     if (open && endDueAt(open) <= tx.now) {
@@ -166,7 +182,7 @@ export async function raise(tx, scope, event, id = newId()) {
     }
     const before = open ?? newIncident(scope, id, event);
     await markOpen(tx, before, before.id);
-    const raised = await advance(tx, applyRaised(before, tx.now));
+    const raised = await advance(tx, applyRaised({ ...before, ...fields }, tx.now));
     listInActivity(tx, raised);
     return store(tx, raised.round > before.round ? withEvent(raised, event) : withoutClear(raised, before.clearedAt));
 }

@@ -8,6 +8,7 @@ import { ACCESS_METHODS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { ACCESS_LOG_KEPT_MS } from '../../shared/retention.js';
 import { DAY_MS } from '../../shared/time.js';
+import { callFamilies } from '../devices/families.js';
 import { counterSchema, hasSameCounters } from '../devices/order.js';
 import { emit } from '../notifications/emit.js';
 
@@ -72,30 +73,37 @@ async function storeNewEvents(tx, device, events) {
     return stored.sort((one, other) => one.at - other.at);
 }
 
+const isBarred = ({ at, password }) => password?.barredAt && at >= password.barredAt;
+
+export const isAccepted = (entry) => entry.result === 'success' && !isBarred(entry);
+
 async function alertOnBarredUse(tx, device, entries) {
-    const uses = entries.filter(
-        ({ result, at, password }) => result === 'success' && password?.barredAt && at >= password.barredAt,
-    );
+    const uses = entries.filter((entry) => entry.result === 'success' && isBarred(entry));
     for (const { at, password } of new Map(uses.map((use) => [use.passwordId, use])).values()) {
         await emit(tx, device, 'barredPinUsed', { guestName: password.name, state: password.asked.state, usedAt: at });
     }
 }
 
-async function alertOnWrongEntries(tx, device, entries) {
+async function alertOnWrongEntries(tx, device, entries, report) {
     let { wrongEntries } = device.lock;
-    let alerts = false;
-    for (const { at } of entries.filter(({ result, reason }) => result === 'fail' && !LOCK_FAULTS.includes(reason))) {
-        const { state, effects } = countWrongEntry(wrongEntries, at);
+    const runEnds = [];
+    for (const entry of entries.filter(({ result, reason }) => result === 'fail' && !LOCK_FAULTS.includes(reason))) {
+        const { state, effects } = countWrongEntry(wrongEntries, entry.at);
         wrongEntries = state;
-        alerts ||= effects.includes('alert');
+        if (effects.includes('alert')) runEnds.push(entry);
     }
     updateLock(tx, device, { wrongEntries });
-    if (alerts) await emit(tx, device, 'wrongEntries', { count: WRONG_ENTRIES, triedAt: wrongEntries.alertedAt });
+    let triedAt = null;
+    for (const entry of runEnds) {
+        const isTold = (await callFamilies(tx, device, 'onWrongEntries', entry, report)).includes(true);
+        if (!isTold) triedAt = entry.at;
+    }
+    if (triedAt) await emit(tx, device, 'wrongEntries', { count: WRONG_ENTRIES, triedAt });
 }
 
-export async function logEvents(tx, device, events) {
-    const entries = await storeNewEvents(tx, device, events);
+export async function logEvents(tx, device, report) {
+    const entries = await storeNewEvents(tx, device, report.events);
     await alertOnBarredUse(tx, device, entries);
-    await alertOnWrongEntries(tx, device, entries);
+    await alertOnWrongEntries(tx, device, entries, report);
     return entries;
 }

@@ -13,8 +13,8 @@ const SLOWEST_REPORT_MS = MINUTE_MS;
 
 export const isArrival = (entry) => entry.result === 'success' && keyOfEntry(entry) !== null;
 
-/** Takes the new `entries` of a lock's log, oldest first. */
-export async function noteArrivals(tx, device, entries) {
+/** Takes the new `entries` of a lock's log, oldest first, and those of them that the household was `alreadyTold` of. */
+export async function noteArrivals(tx, device, entries, alreadyTold) {
     const arrivals = entries.filter(isArrival);
     if (arrivals.length === 0) return;
     const holders = [];
@@ -22,7 +22,7 @@ export async function noteArrivals(tx, device, entries) {
         const theirs = arrivals.filter((entry) => holdsKey(before, keyOfEntry(entry)));
         const { holder, arrival } = theirs.length > 0 ? noteEntries(before, theirs, tx.now) : { holder: before };
         holders.push(holder);
-        if (!arrival) continue;
+        if (!arrival || alreadyTold.includes(arrival)) continue;
         const enteredAt = arrival.clockWrong ? null : arrival.at;
         await emit(tx, device, 'cameIn', { name: holder.name, method: arrival.method, enteredAt });
     }

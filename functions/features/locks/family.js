@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { eventsSchema, logEvents, stampSchema } from './accessLog.js';
+import { eventsSchema, isAccepted, logEvents, stampSchema } from './accessLog.js';
 import { isArrival, noteArrivals, noteLogComplete } from './arrivals.js';
 import { NO_WRONG_ENTRIES } from './doorRules.js';
 import { announceOwner, notePinsErased } from './handOver.js';
@@ -10,6 +10,7 @@ import { summaryOf, tablePath, updateLock } from './pinTable.js';
 import { refuseUnlock } from './unlockRequests.js';
 import { idSchema } from '../../shared/fields.js';
 import { LOCK_KINDS, MAX_GUEST_PINS, pinLengthOf } from '../../shared/locks.js';
+import { callFamilies } from '../devices/families.js';
 import { emit } from '../notifications/emit.js';
 
 /**
@@ -54,8 +55,9 @@ async function onReport(tx, device, report) {
     const { fresh, state, events, unlockRequest } = report;
     if (fresh) await applyBolt(tx, device, state.bolt);
     if (fresh) updateLock(tx, device, { householdKeys: state.householdKeys ?? null });
-    const entries = await logEvents(tx, device, events);
-    await noteArrivals(tx, device, entries);
+    const entries = await logEvents(tx, device, report);
+    const alreadyTold = await callFamilies(tx, device, 'onKeysAccepted', entries.filter(isAccepted), report);
+    await noteArrivals(tx, device, entries, alreadyTold.flat());
     if (mentionsPins(report)) await applyPinReport(tx, device, report, entries);
     if (unlockRequest) await refuseUnlock(tx, device, report);
     if (fresh && events.length === 0) await noteLogComplete(tx, device);

@@ -2,7 +2,7 @@
  * An account's key holders are one document, so that an entry at any door costs one read: `{ id, holders, reviewAt }`,
  * where `reviewAt` is the time that its timer is set for. A holder has these fields:
  *
- * - `id`, and the `name`, `tellsArrival` and `expected` of `shared/keyHolders.js`
+ * - `id`, and the `name`, `tellsArrival`, `endsAway` and `expected` of `shared/keyHolders.js`
  * - `keys`: each also has `lastAt`, when it last opened the door, and `undatedAt`, when the server last heard that it
  *   had done so from a lock that did not know the time. Each is 0 for never.
  * - `formerKeyAt`: the latest `lastAt` of any key of theirs that has gone, such as a one-time PIN

@@ -7,6 +7,7 @@ import { describeEvent, EVENT_TYPES, newEvent, quietAfterTelling } from '../../s
 import { may } from '../../shared/homes.js';
 import { channelsFor, pushMessageOf } from '../../shared/notices.js';
 import { devicePath, userPath } from '../../shared/paths.js';
+import { callFamilies } from '../devices/families.js';
 import { findDevice, scheduleForDevice, updatePart } from '../devices/records.js';
 import { homeFieldsOf } from '../homes/records.js';
 
@@ -79,6 +80,7 @@ async function eventOf(tx, device, type, data = {}, { by = null } = {}) {
 export async function emit(tx, device, type, data, options) {
     const event = await eventOf(tx, device, type, data, options);
     if (passesQuietPeriod(tx, device, event)) await tell(tx, { ownerId: device.ownerId, device }, event);
+    await callFamilies(tx, device, 'onEvent', event);
     return event;
 }
 

@@ -10,6 +10,7 @@ import { isStillTold, messageOf, routeEvent } from './emit.js';
 import { addSilent, expectsMore, isOver, noteReturns, startOf } from './outageRules.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
+import { armingOf, watchesIn } from '../../shared/arming.js';
 import { isClaimedElsewhere } from '../../shared/devices.js';
 import { newEvent, quietAfterTelling } from '../../shared/events/index.js';
 import { maySee } from '../../shared/homes.js';
@@ -17,7 +18,7 @@ import { areaOf, byOutageTag, outageTag } from '../../shared/outages.js';
 import { userPath } from '../../shared/paths.js';
 import { HOUR_MS, SECOND_MS } from '../../shared/time.js';
 import { findDevice, updatePart } from '../devices/records.js';
-import { homeFieldsOf } from '../homes/records.js';
+import { homeFieldsOf, homeOf } from '../homes/records.js';
 
 export const OUTAGE_TASK = 'notifications.outageDue';
 export const OUTAGE_MESSAGE = 'notifications.outage';
@@ -44,7 +45,15 @@ export function noteContact(tx, device) {
 async function outageEvent(tx, named, at) {
     const [{ device }] = named;
     const devices = named.map(({ entry }) => entry);
-    const event = newEvent('outage', { data: { area: areaOf(device), since: startOf(devices), devices }, at });
+    const { mode } = armingOf(await homeOf(tx, device));
+    const unwatched = named
+        .filter((one) => !one.entry.backAt && watchesIn(one.device, mode))
+        .map((one) => ({ place: one.device.place || one.device.name }));
+    const armed = unwatched.length > 0 && { mode, unwatched };
+    const event = newEvent('outage', {
+        data: { area: areaOf(device), since: startOf(devices), devices, ...armed },
+        at,
+    });
     return { ...event, ...(await homeFieldsOf(tx, device)), deviceId: named.length === 1 ? device.id : null };
 }
 

@@ -13,16 +13,22 @@ const WHILE_OVERDUE = {
 const doorWords = (doors) =>
     doors.length > 2 ? `any of ${doors.length} doors` : doors.map(({ name }) => name).join(' or ');
 
+const awayAdvice = ({ graceEndsAt }, now) =>
+    graceEndsAt > now
+        ? [`Away is still on, and can ring again from ${lagosClock(graceEndsAt)}.`, 'Turn it off if they are staying.']
+        : ['Away is still on.'];
+
 export const arrivalEvents = {
     cameIn: {
         level: 'news',
         icon: 'door-open',
-        words({ device, data: { name, method, enteredAt } }, now) {
+        words({ device, data: { name, method, enteredAt, away } }, now) {
             const opened = `${name} opened ${device.name} with a ${KEY_NAMES[method]}`;
             const body = enteredAt
                 ? `${opened} at ${lagosMoment(enteredAt, now)}.`
                 : `${opened}. The lock had lost the time, so it is not known when.`;
-            return { title: `${name} came in`, body };
+            if (away?.isOff) return { title: `${name} came in`, body: `${body} That turned Away off.` };
+            return { title: `${name} came in`, body, advice: away ? awayAdvice(away, now) : [] };
         },
     },
     notCameIn: {

@@ -8,27 +8,28 @@ import { lagosMoment, MINUTE_MS } from '../time.js';
 const TEST_HOLDS_MS = MINUTE_MS;
 
 const alarmTitle = ({ kind }) => INCIDENT_KINDS[HAZARDS[kind]].title;
+const hazardOf = ({ kind }) => INCIDENT_KINDS[HAZARDS[kind]].label.toLowerCase();
 
 export const detectorEvents = {
     detectorAlarm: {
         level: 'alarm',
         words: ({ device }) => ({
             title: alarmTitle(device),
-            body: `${nameAndPlace(device)} sensed ${HAZARDS[device.kind]}.`,
+            body: `${nameAndPlace(device)} sensed ${hazardOf(device)}.`,
         }),
     },
     lateAlarm: {
         level: 'alarm',
         words: ({ device }) => ({
             title: alarmTitle(device),
-            body: `${nameAndPlace(device)} sensed ${HAZARDS[device.kind]} earlier, but its report reached Maigadi late.`,
+            body: `${nameAndPlace(device)} sensed ${hazardOf(device)} earlier, but its report reached Maigadi late.`,
         }),
     },
     detectorNormal: {
         level: 'allClear',
         words: ({ device }) => ({
             title: 'Back to normal',
-            body: `${nameAndPlace(device)} stopped sensing ${HAZARDS[device.kind]}.`,
+            body: `${nameAndPlace(device)} stopped sensing ${hazardOf(device)}.`,
         }),
     },
     silentInAlarm: {
@@ -48,7 +49,7 @@ export const detectorEvents = {
         holds: (device) => device.detector.status === 'fault',
         words: ({ device }) => ({
             title: 'Detector fault',
-            body: `${nameAndPlace(device)} reports a fault and may not sense ${HAZARDS[device.kind]}. Check or replace it.`,
+            body: `${nameAndPlace(device)} reports a fault and may not sense ${hazardOf(device)}. Check or replace it.`,
         }),
     },
     detectorTest: {

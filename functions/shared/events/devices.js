@@ -1,3 +1,4 @@
+import { MODES } from '../arming.js';
 import { isBatteryLow, isClaimedElsewhere } from '../devices.js';
 import { listInWords } from '../fields.js';
 import { HOUR_MS, lagosMoment, MINUTE_MS, spanInWords } from '../time.js';
@@ -29,6 +30,11 @@ function outageBody({ area, since, devices }, now) {
     ].join(' ');
 }
 
+function unwatchedAdvice({ mode, unwatched = [] }) {
+    const places = [...new Set(unwatched.map(({ place }) => place))].map((name) => ({ name }));
+    return places.length > 0 ? [`${MODES[mode]} is on, but it is no longer watching ${namesOf(places)}.`] : [];
+}
+
 export const deviceEvents = {
     claimedElsewhere: {
         level: 'security',
@@ -50,7 +56,10 @@ export const deviceEvents = {
             body: `Low battery: ${device.name} is at ${data.batteryPct}%. Charge or replace it soon.`,
         }),
     },
-    /** `data` is `{ area, since, devices }`, and each of those devices is `{ id, name, backAt }`. */
+    /**
+     * `data` is `{ area, since, devices }`, and each of those devices is `{ id, name, backAt }`. An armed home adds its
+     * `mode`, and the `{ place }` of each part that is `unwatched`.
+     */
     outage: {
         level: 'upkeep',
         icon: 'power-plug-off-outline',
@@ -59,6 +68,7 @@ export const deviceEvents = {
         words: ({ data }, now) => ({
             title: data.devices.length === 1 ? 'Device offline' : `${data.devices.length} devices offline`,
             body: outageBody(data, now),
+            advice: unwatchedAdvice(data),
         }),
     },
 };

@@ -21,6 +21,7 @@
  * - `icon`: its icon in Activity, where that is not its level's.
  */
 import { accountEvents } from './account.js';
+import { armingEvents } from './arming.js';
 import { arrivalEvents } from './arrivals.js';
 import { detectorEvents } from './detectors.js';
 import { deviceEvents } from './devices.js';
@@ -36,6 +37,7 @@ const SETTLED_MS = HOUR_MS;
 
 export const EVENT_TYPES = {
     ...accountEvents,
+    ...armingEvents,
     ...arrivalEvents,
     ...detectorEvents,
     ...deviceEvents,

@@ -21,7 +21,7 @@ after(world.stop);
 // Written out, and not read from the server's own table, so that widening an action's access fails here.
 const STAFF_MAY = /^(cameras\.open|homes\.setChannel|incidents\.(markSeen|setGoing))$/;
 const FAMILY_ALSO_MAY =
-    /^(locks\.(create|extend|freeze|unfreeze|rename|retry|revoke)Pins?$|vehicles\.|cameras\.configure$|detectors\.(setSensitivity|test)$|incidents\.markChecked$)/;
+    /^(locks\.(create|extend|freeze|unfreeze|rename|retry|revoke)Pins?$|vehicles\.|arming\.|sensors\.|cameras\.configure$|detectors\.(setSensitivity|test)$|incidents\.markChecked$)/;
 
 const home = await furnishHome(world);
 const { owner } = home;
@@ -83,7 +83,8 @@ for (const name of Object.keys(actions).filter((each) => each !== 'homes.leave')
             if (!on) return assert.ok(!input.deviceId && !input.homeId && !input.incidentId);
 
             const hidden = { device: 'noSuchDevice', home: 'noSuchHome', incident: 'noSuchIncident' }[on];
-            const deviceId = on === 'incident' ? home.devices.gasDetector.id : input.deviceId;
+            // A break-in is shown to everybody, whoever is shown the device that raised it.
+            const deviceId = name.startsWith('incidents.') ? home.devices.gasDetector.id : input.deviceId;
             const answers = {
                 family: STAFF_MAY.test(name) || FAMILY_ALSO_MAY.test(name) ? undefined : 'notAllowed',
                 staff: STAFF_MAY.test(name) ? undefined : 'notAllowed',

@@ -4,6 +4,7 @@ import { after, afterEach, test } from 'node:test';
 import { applyReport } from '../../../functions/features/devices/report.js';
 import { Transaction } from '../../../functions/services/Transaction.js';
 import { lagosClock, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { countTrips } from '../../support/fakeWorld.js';
 import { homeWithDetector } from '../../support/household.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -52,18 +53,9 @@ test('a new alarm takes one read and one commit before its push, in a shared sec
     await home.addNeighbour({ homeId });
     for (const role of ['family', 'staff']) await home.addMember(role, { homeId });
     await gas.report('normal');
-    const { store } = world.server;
-    let [trips, underWay] = [0, 0];
-    for (const name of ['read', 'query', 'commit']) {
-        const real = store[name];
-        // Calls that overlap share one trip, as the members' push tokens do with the commit.
-        context.mock.method(store, name, (...values) => {
-            if (underWay++ === 0) trips++;
-            return real(...values).finally(() => underWay--);
-        });
-    }
+    const trips = countTrips(context, world.server.store);
     const tripsBeforePush = [];
-    world.push.behaviour = () => void tripsBeforePush.push(trips);
+    world.push.behaviour = () => void tripsBeforePush.push(trips());
     await gas.report('alarm');
     assert.deepEqual(tripsBeforePush, [2, 2, 2]);
 });

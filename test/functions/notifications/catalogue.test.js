@@ -20,16 +20,26 @@ const NOW = AT + DAY_MS;
 // The ASCII characters of GSM-7's basic table. The rest take two places, or force the whole text into UCS-2.
 const ONE_PART = /^[ -Z_a-z]{1,160}$/;
 
+const A_TRIGGER = { trigger: 'wrongEntries', happenedAt: AT };
+
 /** The `data` of each type that has any, given something that a user typed. */
 const SAMPLE_DATA = {
+    armedWithGap: () => ({ mode: 'night', gap: 'tampered', otherCount: 12 }),
     arrivalUnknown: (name) => ({ name, finding: 'lockSilent', deadline: AT, lastHeardAt: AT }),
     barredPinUsed: (guestName) => ({ guestName, state: 'revoked', usedAt: AT }),
-    cameIn: (name) => ({ name, method: 'fingerprint', enteredAt: null }),
+    cameIn: (name) => ({ name, method: 'fingerprint', enteredAt: null, away: { isOff: true } }),
     checkInDue: () => ({ dueAt: AT, alertAt: AT }),
     geofenceCrossings: (fenceName) => ({
         fenceName,
         crossings: [true, false, true].map((inside) => ({ inside, at: AT, isRough: true })),
     }),
+    earlierTrigger: () => ({ ...A_TRIGGER, mode: 'night', certain: false }),
+    entryDelay: () => ({ ...A_TRIGGER, dueAt: NOW + 30000 }),
+    forced: () => A_TRIGGER,
+    intrusion: () => A_TRIGGER,
+    modeChanged: (byName) => ({ mode: 'off', previous: 'away', cause: 'key', byName }),
+    silentInBreakIn: () => ({ since: AT }),
+    tampered: () => A_TRIGGER,
     geofenceEntry: (fenceName) => ({ fenceName, seenAt: AT }),
     geofenceExit: (fenceName) => ({ fenceName, seenAt: AT }),
     engineCommanded: () => ({ action: 'restore' }),
@@ -95,7 +105,11 @@ const STANDINGS = [
     { status: 'cleared', clearedAt: AT, alarmCount: 2 },
     { status: 'cleared', clearedAt: AT, events: [{ type: 'lateAlarm' }] },
     { status: 'ended', clearedAt: AT },
-    ...['checked', 'removed', 'replaced'].map((ending) => ({ status: 'ended', ending, endedAt: AT })),
+    ...['checked', 'removed', 'replaced', 'falseAlarm', 'keyUsed'].map((ending) => ({
+        status: 'ended',
+        ending,
+        endedAt: AT,
+    })),
 ];
 
 for (const [kind, { steps, keyWord }] of Object.entries(INCIDENT_KINDS)) {
@@ -107,6 +121,7 @@ for (const [kind, { steps, keyWord }] of Object.entries(INCIDENT_KINDS)) {
                 device: { name, place },
                 home: { name: ownerName },
                 alarmCount: 1,
+                cause: kind === 'breakIn' ? A_TRIGGER : undefined,
                 events: [{}],
                 people: [],
                 ...times,

@@ -5,6 +5,7 @@ import { vaultPath } from '../../../functions/services/privatePaths.js';
 import { transact } from '../../../functions/services/transact.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
+import { homePath } from '../../../functions/shared/homes.js';
 import { DAY_MS, HOUR_MS } from '../../../functions/shared/time.js';
 import { fenceAt, HOME } from '../drives.js';
 import { newHousehold } from '../household.js';
@@ -29,6 +30,7 @@ export const fullReport = (now) => ({
     state: {
         ...{ batteryPct: 80, status: 'normal', sensitivity: 'med', testing: false, bolt: 'locked' },
         ...{ ignition: true, externalPower: true, engineCut: false, usedPins: ['a-guest-pin'], householdKeys: 4 },
+        ...{ open: true, sounding: false, tampered: false },
         camera: { keyId: 'none', localUrl: 'http://127.0.0.1', motionSensitivity: 'low', powerSave: false },
     },
     acks: [{ item: 'sensitivity', rev: 1, ok: false, reason: 'fault' }],
@@ -44,6 +46,7 @@ export const fullReport = (now) => ({
             reason: 'used',
         },
     ],
+    triggers: [{ id: '9f2c41d7', type: 'tampered', ageMs: 40, at: now }],
     positions: [{ ...HOME, at: now, speedKmh: 42, heading: 80, valid: true }],
 });
 
@@ -111,6 +114,17 @@ export const ACTION_EXAMPLES = {
     'account.setEndsByPinOnly': () => ({ pin, endsByPinOnly: true }),
     'account.setSafetyPin': () => ({ pin: '7391', oldPin: pin }),
     'account.signOut': () => ({}),
+    'arming.allowFingerprint': () => ({ pin, fingerprintKey: newKey() }),
+    async 'arming.endBreakIn'(home) {
+        const { world, owner, devices } = home;
+        await owner.call('arming.setMode', inHome(home, { mode: 'night' }));
+        await devices.motionSensor.sync({ triggers: [{ id: newKey(), type: 'tampered', ageMs: 0 }] });
+        const { arming } = await world.read(homePath({ ownerId: owner.uid, id: owner.uid }));
+        return { incidentId: arming.breakInId, falseAlarm: true, turnOff: true, pin };
+    },
+    'arming.saveSchedule': (home) => inHome(home, { schedule: [{ ...weekly, mode: 'away' }], pin }),
+    'arming.setChoice': ({ on }) => on('doorSensor', { armedFrom: 'away', wayIn: false, pin }),
+    'arming.setMode': (home) => inHome(home, { mode: 'away', pin, fingerprintKey: newKey() }),
     'cameras.addRecorder': (home) => inHome(home, { ...details, recorder }),
     'cameras.changeRecorder': ({ on }) => on('recorder', { recorder }),
     'cameras.configure': ({ on }) => on('camera', { motionSensitivity: 'low', powerSave: true }),
@@ -191,6 +205,7 @@ export const ACTION_EXAMPLES = {
             return { pin: '7391' };
         }),
     'phones.signOutOthers': () => ({ pin }),
+    'sensors.testSiren': ({ on }) => on('siren'),
     'sos.confirmCheckIn': runningCheckIn,
     'sos.confirmPin': () => ({ pin }),
     'sos.delete': ({ session }) => ({ id: session.id, pin }),

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import FieldProblem from '../../../components/fields/FieldProblem.jsx';
-import Tappable from '../../../components/Tappable.jsx';
-import Text from '../../../components/Text.jsx';
-import { FIXED_TEXT_SCALE, RADIUS, SPACE, TOUCH_PX } from '../../../constants/metrics.js';
-import { EVERY_DAY } from '../../../functions/shared/weeklyHours.js';
-import { usePalette } from '../../../hooks/usePalette.js';
-import { dayName } from '../utils/validity.js';
+import FieldProblem from './FieldProblem.jsx';
+import { FIXED_TEXT_SCALE, RADIUS, SPACE, TOUCH_PX } from '../../constants/metrics.js';
+import { EVERY_DAY } from '../../functions/shared/weeklyHours.js';
+import { usePalette } from '../../hooks/usePalette.js';
+import { dayName } from '../../utils/weeklyWords.js';
+import Tappable from '../Tappable.jsx';
+import Text from '../Text.jsx';
 
 const DISC_PX = 40;
 

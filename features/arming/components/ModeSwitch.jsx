@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import ModeSheet, { setMode } from './ModeSheet.jsx';
+import IconButton from '../../../components/IconButton.jsx';
+import Segments from '../../../components/Segments.jsx';
+import Status from '../../../components/states/Status.jsx';
+import { SPACE } from '../../../constants/metrics.js';
+import { armingOf, EXIT_MS, exitEndsAt, gapsIn, isLower, MODES } from '../../../functions/shared/arming.js';
+import { useMay } from '../../../hooks/useMay.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { selectLive } from '../../../services/connection.js';
+import { goTo } from '../../../services/navigation.js';
+import { onServerClock } from '../../../services/server.js';
+import { selectProfile } from '../../../services/session.js';
+import { selectChosenHome } from '../../homes/selectors.js';
+import { useSecondsLeft } from '../hooks/useSecondsLeft.js';
+import { selectDevicesIn, selectHasModes } from '../selectors.js';
+import { modeStatus } from '../utils/modeWords.js';
+
+/** Gives way to `children` when the time to leave is up. */
+function ExitCountdown({ endsAt, children }) {
+    const seconds = useSecondsLeft(endsAt, EXIT_MS);
+    return seconds > 0 ? <Status tone="accent" words={`Leave now. Away starts watching in ${seconds} s.`} /> : children;
+}
+
+function ModeStatus({ arming, gaps, seesEveryDevice }) {
+    const live = useSelector(selectLive);
+    const now = useNow();
+    const { tone, words } = modeStatus(arming, gaps, now);
+    const status = <Status tone={tone === 'safe' && !(live && seesEveryDevice) ? 'neutral' : tone} words={words} />;
+    const isLeaving = arming.mode === 'away' && onServerClock(now) < exitEndsAt(arming);
+    return isLeaving ? <ExitCountdown endsAt={exitEndsAt(arming)}>{status}</ExitCountdown> : status;
+}
+
+function HomeMode({ home }) {
+    const may = useMay(home);
+    const devices = useSelector((state) => selectDevicesIn(state, home));
+    const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
+    const [asking, setAsking] = useState(null);
+    const raise = useWrite((mode) => setMode(home, mode));
+    const arming = armingOf(home);
+
+    const status = <ModeStatus arming={arming} gaps={gapsIn(devices, arming.mode)} seesEveryDevice={may('control')} />;
+    if (!may('control')) return arming.mode !== 'off' && status;
+
+    function choose(mode) {
+        if (mode === arming.mode) return;
+        if (!hasPin || isLower(mode, arming.mode) || gapsIn(devices, mode).length > 0) setAsking(mode);
+        else raise.run(mode);
+    }
+
+    return (
+        <View style={styles.stack}>
+            <View style={styles.row}>
+                <View style={styles.choice}>
+                    {/* The chosen mode is always the server's, so it never shows as on before it is. */}
+                    <Segments label="Mode" options={MODES} value={arming.mode} onChange={choose} />
+                </View>
+                <IconButton icon="calendar-clock-outline" label="Modes and schedule" onPress={goTo('/modes')} />
+            </View>
+            <View style={styles.status}>
+                {raise.busy ? <Status tone="neutral" words="Sending. It is not on yet." /> : status}
+            </View>
+            {asking && (
+                <ModeSheet home={home} mode={asking} gaps={gapsIn(devices, asking)} onClose={() => setAsking(null)} />
+            )}
+        </View>
+    );
+}
+
+/** Off, Night and Away for the home that Home shows. It draws nothing for a home with nothing to arm. */
+export default function ModeSwitch() {
+    const home = useSelector(selectChosenHome);
+    const hasModes = useSelector((state) => selectHasModes(state, home));
+    return hasModes ? <HomeMode key={home.id} home={home} /> : null;
+}
+
+const styles = StyleSheet.create({
+    stack: { gap: SPACE.sm },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    choice: { flex: 1 },
+    status: { paddingHorizontal: SPACE.md },
+});

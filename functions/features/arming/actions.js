@@ -1,0 +1,112 @@
+import { z } from 'zod';
+
+import { endBreakIn, silenceBreakIn } from './breakIn.js';
+import { changeMode, followSchedule, planSchedule } from './mode.js';
+import { allowFingerprint, checkProof, PROOF_FIELDS } from './proof.js';
+import { getArming, getLog, logsPath, saveArming, saveLog } from './records.js';
+import { reviewTriggers } from './triggers.js';
+import { Refusal } from '../../services/refusal.js';
+import {
+    alarmChoiceOf,
+    alarmChoiceSchema,
+    exitEndsAt,
+    isLower,
+    modeSchema,
+    scheduleSchema,
+} from '../../shared/arming.js';
+import { idSchema } from '../../shared/fields.js';
+import { incidentPath } from '../../shared/incidents.js';
+import { areaOf } from '../../shared/outages.js';
+import { userPath } from '../../shared/paths.js';
+import { noSuchDevice, ownDevice, updateDevice } from '../devices/records.js';
+import { refuseWithoutPin } from '../safetyPin/checks.js';
+
+const reads = (_input, ownerId) => [logsPath(ownerId), userPath(ownerId)];
+
+/** Gives the caller's `house`, and its `arming` once the schedule has caught up. */
+async function enter(tx, { ownerId, home }) {
+    const house = { ownerId, homeId: home.id };
+    await followSchedule(tx, house);
+    return { house, arming: await getArming(tx, house) };
+}
+
+const setMode = {
+    schema: z.object({ homeId: idSchema, mode: modeSchema, ...PROOF_FIELDS }),
+    reads,
+    async run(tx, { mode, ...proof }, caller) {
+        const { house, arming } = await enter(tx, caller);
+        const lowers = isLower(mode, arming.mode);
+        // Without a PIN, anybody who picked up the phone could lower it again.
+        if (mode !== 'off') refuseWithoutPin(caller.vault);
+        const refusal = lowers && (await checkProof(tx, caller, proof));
+        if (refusal) return refusal;
+
+        await changeMode(tx, house, { mode, cause: 'person', byName: caller.by.name });
+        if (lowers) await silenceBreakIn(tx, house, caller.by);
+        await reviewTriggers(tx, house);
+        return { mode, watchingFrom: exitEndsAt(await getArming(tx, house)) };
+    },
+};
+
+/** Either of these could switch off what a mode is watching, so while one is on they take the same proof as lowering it. */
+const setting = (schema, save) => ({
+    schema: schema.extend(PROOF_FIELDS),
+    async run(tx, { pin, fingerprintKey, ...input }, caller) {
+        const { house, arming } = await enter(tx, caller);
+        const refusal = arming.mode !== 'off' && (await checkProof(tx, caller, { pin, fingerprintKey }));
+        return refusal || save(tx, input, { ...caller, house });
+    },
+});
+
+const saveSchedule = setting(
+    z.object({ homeId: idSchema, schedule: scheduleSchema }),
+    async (tx, { schedule }, { house, vault }) => {
+        if (schedule.length > 0) refuseWithoutPin(vault);
+        await planSchedule(tx, house, schedule);
+    },
+);
+
+const setChoice = setting(
+    alarmChoiceSchema.partial().extend({ deviceId: idSchema }),
+    async (tx, { deviceId, ...changes }, caller) => {
+        const device = await ownDevice(tx, caller, deviceId);
+        if (areaOf(device) !== 'home') throw noSuchDevice();
+        updateDevice(tx, device, { alarmChoice: { ...alarmChoiceOf(device), ...changes } });
+    },
+);
+
+/** `turnOff` also sets the home to Off, for somebody who is inside and would only set it off again. */
+const finishBreakIn = {
+    schema: z.object({
+        incidentId: idSchema,
+        falseAlarm: z.boolean(),
+        turnOff: z.boolean().default(false),
+        ...PROOF_FIELDS,
+    }),
+    reads,
+    async run(tx, { incidentId: id, falseAlarm, turnOff, ...proof }, caller) {
+        const path = incidentPath({ ownerId: caller.ownerId, id });
+        if ((await tx.get(path))?.kind !== 'breakIn') {
+            throw new Refusal('noSuchIncident', 'That break-in is not on your account.', { status: 'not-found' });
+        }
+        const refusal = await checkProof(tx, caller, proof);
+        if (refusal) return refusal;
+
+        const { house } = await enter(tx, caller);
+        if (turnOff) await changeMode(tx, house, { mode: 'off', cause: 'person', byName: caller.by.name });
+        if (tx.current(path).status === 'ended') return;
+        await endBreakIn(tx, tx.current(path), { ending: falseAlarm ? 'falseAlarm' : 'checked', by: caller.by });
+        // What was still waiting belongs to the alarm that has just been explained.
+        await getLog(tx, house);
+        saveLog(tx, house, { pending: [] });
+        await saveArming(tx, house, { entryDueAt: null });
+    },
+};
+
+export const armingActions = {
+    'arming.allowFingerprint': allowFingerprint,
+    'arming.endBreakIn': finishBreakIn,
+    'arming.saveSchedule': saveSchedule,
+    'arming.setChoice': setChoice,
+    'arming.setMode': setMode,
+};

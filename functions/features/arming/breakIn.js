@@ -1,0 +1,102 @@
+/**
+ * A home's break-in, as an incident. No sensor can say that a burglar has gone, so it stands until a person ends it as
+ * "checked" or a "falseAlarm", or until a lock shows that it was a "keyUsed". It adds these fields:
+ *
+ * - `cause`: the `{ trigger, happenedAt }` that last rang it
+ * - `explainable`: its first trigger, for as long as nothing has happened that a key could not explain
+ * - `silencedAt`: when somebody stopped its sirens by lowering the mode
+ */
+import { getArming, houseOf, saveArming } from './records.js';
+import { happenedAtOf, isExplainedByKey } from './triggerRules.js';
+import { newId } from '../../services/secrets.js';
+import { armingOf, isPassage, SIREN_MS } from '../../shared/arming.js';
+import { newEvent } from '../../shared/events/index.js';
+import { asShownToAll, shownToOf } from '../../shared/homes.js';
+import { incidentPath } from '../../shared/incidents.js';
+import { areaOf } from '../../shared/outages.js';
+import { HOUR_MS, MINUTE_MS } from '../../shared/time.js';
+import { homeOf } from '../homes/records.js';
+import { applySeen } from '../incidents/ladder.js';
+import { advance, end, findOpen, join, raise, withEvent } from '../incidents/lifecycle.js';
+
+// Somebody who walks about sets off one sensor many times, and the timeline keeps only so many lines.
+const SAME_EVENT_MS = MINUTE_MS;
+// A break-in that nobody ended must not muffle the next one, which gets its own texts and sirens.
+const STALE_MS = HOUR_MS;
+
+const scopeOf = ({ ownerId, homeId }) => ({ ownerId, kind: 'breakIn', subjectId: homeId });
+
+export const triggerData = (trigger) => ({ trigger: trigger.type, happenedAt: happenedAtOf(trigger) });
+
+export const intrusionEvent = (tx, device, trigger) =>
+    newEvent('intrusion', { device: asShownToAll(device), data: triggerData(trigger), at: tx.now });
+
+/** It costs no read of its own while there is none. */
+export async function findBreakIn(tx, house) {
+    return armingOf(await homeOf(tx, house)).breakInId ? findOpen(tx, scopeOf(house)) : null;
+}
+
+/** Adds a device's `event` to its home's break-in, if there is one. A vehicle may be anywhere, so it adds nothing. */
+export async function joinBreakIn(tx, device, event) {
+    const open = areaOf(device) === 'home' && (await findBreakIn(tx, houseOf(device)));
+    // Everybody in the home reads the incident, so a device that is shown only to the owner adds only its triggers.
+    if (!open || (shownToOf(device) === 'owner' && event.type !== 'intrusion')) return;
+    const isSame = ({ type, deviceId, data, at }) =>
+        type === event.type &&
+        deviceId === event.deviceId &&
+        data.trigger === event.data.trigger &&
+        event.at - at < SAME_EVENT_MS;
+    if (!open.events.some(isSame)) await join(tx, scopeOf(houseOf(device)), event);
+}
+
+export const isSounding = (open, now) => Boolean(open) && !open.silencedAt && now - open.activeSince < SIREN_MS;
+
+/** Rings for `trigger`. While the sirens of the last one are still sounding, it only joins the timeline. */
+export async function raiseBreakIn(tx, house, device, trigger) {
+    const event = intrusionEvent(tx, device, trigger);
+    let open = await findBreakIn(tx, house);
+    if (open && tx.now - open.activeSince >= STALE_MS) {
+        await end(tx, open, { ending: 'replaced' });
+        open = null;
+    }
+    const { type, from, to, choice } = trigger;
+    const firstTrigger = open ? open.explainable : { type, from, to, choice };
+    const explainable = isPassage(type) && choice.wayIn ? firstTrigger : null;
+    if (isSounding(open, tx.now)) {
+        tx.update(incidentPath(open), { explainable });
+        return joinBreakIn(tx, device, event);
+    }
+    const cause = { trigger: type, happenedAt: happenedAtOf(trigger) ?? 0 };
+    const fields = {
+        deviceId: device.id,
+        device: event.device,
+        shownTo: 'everybody',
+        cause,
+        explainable,
+        silencedAt: null,
+    };
+    const { id: breakInId } = await raise(tx, scopeOf(house), event, newId(), fields);
+    await saveArming(tx, house, { breakInId });
+}
+
+const seenBy = (incident, { id }, now) => applySeen(incident, { personId: id, round: incident.round }, now);
+
+export async function endBreakIn(tx, open, { ending, by = null }) {
+    const house = { ownerId: open.ownerId, homeId: open.subjectId };
+    const data = { falseAlarm: ending === 'falseAlarm' };
+    const told = by && withEvent(seenBy(open, by, tx.now), { ...newEvent('breakInEnded', { data, at: tx.now }), by });
+    await end(tx, told ?? open, { ending, endedBy: by?.id });
+    if ((await getArming(tx, house)).breakInId === open.id) await saveArming(tx, house, { breakInId: null });
+}
+
+/** Somebody has lowered the mode. That stops the sirens, but does not tell the others that all is well. */
+export async function silenceBreakIn(tx, house, by) {
+    const open = await findBreakIn(tx, house);
+    if (open) await advance(tx, { ...seenBy(open, by, tx.now), silencedAt: tx.now });
+}
+
+/** Ends a break-in that rang only because a lock was slow to say that it had accepted a key. */
+export async function withdrawIfExplained(tx, house, log) {
+    const open = await findBreakIn(tx, house);
+    if (open?.explainable && isExplainedByKey(open.explainable, log)) await endBreakIn(tx, open, { ending: 'keyUsed' });
+}

@@ -1,0 +1,72 @@
+/** What a PIN, card or finger that a lock has accepted, or refused, means to an armed home. */
+import { withdrawIfExplained } from './breakIn.js';
+import { changeMode, followSchedule } from './mode.js';
+import { getLog, houseOf, peekLog, saveLog } from './records.js';
+import { periodAt, wasArmedSince } from './triggerRules.js';
+import { applyTriggers, reviewTriggers } from './triggers.js';
+import { exitEndsAt, KEY_GRACE_MS } from '../../shared/arming.js';
+import { holderOf, keyOfEntry, turnsAwayOff } from '../../shared/keyHolders.js';
+import { readKeyHolders } from '../locks/keyHolders.js';
+import { emit } from '../notifications/emit.js';
+
+const KEY_SPANS_KEPT = 100;
+
+/** When an entry of a lock's log happened. With a wrong clock, that is any time since the lock was last heard. */
+function spanOfEntry({ at, clockWrong }, { unheardSince }, now) {
+    return clockWrong ? { from: unheardSince, to: now } : { from: Math.min(at, now), to: Math.min(at, now) };
+}
+
+/** Somebody who steps back in for their bag during the time to leave is still leaving. */
+function endsAway({ from }, log) {
+    const present = log.periods.at(-1);
+    return present.mode === 'away' && from >= exitEndsAt(present);
+}
+
+/** Gives whether the household was told of it. */
+async function admit(tx, device, entry, span) {
+    const house = houseOf(device);
+    const [log, holders] = await Promise.all([getLog(tx, house), readKeyHolders(tx, device.ownerId)]);
+    const mode = [span.to, span.from].map((at) => periodAt(log, at).mode).find((each) => each !== 'off');
+    if (!mode) return false;
+
+    const holder = holderOf(holders, keyOfEntry(entry));
+    const name = holder?.name ?? entry.guestName ?? 'Somebody';
+    const graceEndsAt = span.to + KEY_GRACE_MS[mode];
+    saveLog(tx, house, {
+        keySpans: [...log.keySpans, { from: span.from, to: graceEndsAt, name }].slice(-KEY_SPANS_KEPT),
+    });
+
+    const isAway = endsAway(span, log);
+    const awayOff = isAway && turnsAwayOff(holder, entry);
+    if (awayOff) await changeMode(tx, house, { mode: 'off', cause: 'key', byName: name, at: span.from });
+
+    // Somebody who carries the shopping in opens the door several times.
+    const isRepeat = log.keySpans.some((earlier) => earlier.name === name && span.from <= earlier.to);
+    if (awayOff || !isRepeat) {
+        const enteredAt = entry.clockWrong ? null : entry.at;
+        const away = isAway ? { isOff: awayOff, graceEndsAt } : null;
+        await emit(tx, device, 'cameIn', { name, method: entry.method, enteredAt, away });
+    }
+    return true;
+}
+
+/** Takes the `accepted` entries in a lock's `report`, oldest first. Gives those that the household has been told of. */
+export async function onKeysAccepted(tx, device, accepted, report) {
+    if (accepted.length === 0) return [];
+    const house = houseOf(device);
+    await followSchedule(tx, house);
+    const spans = accepted.map((entry) => spanOfEntry(entry, report, tx.now));
+    if (!wasArmedSince(await peekLog(tx, house), Math.min(...spans.map(({ from }) => from)))) return [];
+
+    const told = [];
+    for (const [index, entry] of accepted.entries()) if (await admit(tx, device, entry, spans[index])) told.push(entry);
+    await withdrawIfExplained(tx, house, await getLog(tx, house));
+    await reviewTriggers(tx, house);
+    return told;
+}
+
+/** Takes the `entry` that completed a run of wrong ones, and gives whether the mode has dealt with it. */
+export async function onWrongEntries(tx, device, entry, report) {
+    const ignored = await applyTriggers(tx, device, [{ type: 'wrongEntries', ...spanOfEntry(entry, report, tx.now) }]);
+    return ignored.length === 0;
+}

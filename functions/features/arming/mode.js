@@ -1,0 +1,70 @@
+/** Changes a home's mode, for a person, a key or the schedule. */
+import { findHome, getArming, getLog, saveArming, saveLog } from './records.js';
+import { newId } from '../../services/secrets.js';
+import { armingOf, gapsIn, isLower, modeAfterBoundary, nextBoundary } from '../../shared/arming.js';
+import { newEvent } from '../../shared/events/index.js';
+import { LOCK_KINDS } from '../../shared/locks.js';
+import { callFamilies } from '../devices/families.js';
+import { devicesIn, homeFieldsOf, homeOf } from '../homes/records.js';
+import { saveEntry } from '../notifications/activity.js';
+import { emit } from '../notifications/emit.js';
+
+export const SCHEDULE_TASK = 'arming.scheduleDue';
+
+// About two weeks of ordinary use. A trigger from before them counts as having happened in Off.
+const PERIODS_KEPT = 60;
+
+async function listInActivity(tx, house, data) {
+    const homeFields = await homeFieldsOf(tx, { ...house, shownTo: 'family' });
+    saveEntry(tx, house.ownerId, newId(), { ...newEvent('modeChanged', { data, at: tx.now }), ...homeFields });
+}
+
+/** Nobody was shown what is open or offline, as a person is when they arm the home themselves. */
+async function tellOfGaps(tx, { homeId }, devices, mode) {
+    const [first, ...others] = gapsIn(devices, mode);
+    if (first)
+        await emit(tx, first.device, 'armedWithGap', { homeId, mode, gap: first.gap, otherCount: others.length });
+}
+
+/** `at` may be in the past, for a lowering that the server learns of late. */
+export async function changeMode(tx, house, { mode, cause, byName = null, at = tx.now }) {
+    const [home, log] = await Promise.all([findHome(tx, house), getLog(tx, house)]);
+    const { mode: previous, since: previousSince } = armingOf(home);
+    if (mode === previous) return;
+
+    const devices = await devicesIn(tx, home);
+    // Two servers' clocks can differ a little, and a person's answer must come after the triggers that it answers.
+    const answered = cause === 'person' ? log.pending.map(({ to }) => to + 1) : [];
+    const since = Math.max(at, previousSince, ...answered);
+    await saveArming(tx, house, { mode, since, cause, byName });
+    saveLog(tx, house, {
+        periods: [...log.periods, { mode, since, cause }].slice(-PERIODS_KEPT),
+        lockIds: devices.filter(({ kind }) => LOCK_KINDS.includes(kind)).map(({ id }) => id),
+    });
+    await listInActivity(tx, house, { mode, previous, cause, byName });
+    for (const device of devices) await callFamilies(tx, device, 'onModeChange', { mode, previous, cause });
+    if (cause === 'schedule' && isLower(previous, mode)) await tellOfGaps(tx, house, devices, mode);
+}
+
+export async function planSchedule(tx, house, schedule) {
+    const { ownerId, homeId } = house;
+    const nextChangeAt = nextBoundary(schedule, tx.now);
+    await saveArming(tx, house, { schedule, nextChangeAt });
+    if (nextChangeAt) tx.schedule({ type: SCHEDULE_TASK, key: homeId, at: nextChangeAt, ownerId, payload: { homeId } });
+    else tx.unschedule(SCHEDULE_TASK, homeId);
+}
+
+/**
+ * Makes every change of the schedule that is due. Call it before judging anything by the mode, since its timer may be
+ * late. A late lowering counts from the time on the schedule, and a late raising only from now.
+ */
+export async function followSchedule(tx, house) {
+    const { schedule, nextChangeAt } = armingOf(await homeOf(tx, house));
+    if (!nextChangeAt || nextChangeAt > tx.now) return;
+    for (let at = nextChangeAt; at <= tx.now; at = nextBoundary(schedule, at)) {
+        const arming = await getArming(tx, house);
+        const mode = modeAfterBoundary(arming, at);
+        await changeMode(tx, house, { mode, cause: 'schedule', at: isLower(mode, arming.mode) ? at : tx.now });
+    }
+    await planSchedule(tx, house, schedule);
+}
