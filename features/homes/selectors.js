@@ -1,6 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import { homeIdOf, ownHomes } from '../../functions/shared/homes.js';
+import { selectMemberships } from '../../services/memberships.js';
 import { selectProfile, selectUid } from '../../services/session.js';
 import { selectDevices } from '../devices/slice.js';
 
@@ -39,3 +40,18 @@ export function selectChosenHome(state) {
 }
 
 export const selectHasSeveralHomes = (state) => selectHomes(state).length > 1;
+
+/** A person adds devices only to a home that they own: the one that Home shows, or else their first. */
+export function selectHomeForNewDevice(state) {
+    const own = selectOwnHomes(state);
+    return own.find(({ id }) => id === state.homes.chosenId) ?? own[0];
+}
+
+export const selectDevicesIn = createSelector([selectDevices, (_state, homeId) => homeId], (devices, homeId) =>
+    devices.filter((device) => homeIdOf(device) === homeId),
+);
+
+/** Whether every home that this person owns or has joined has come from the server, now or earlier. */
+export const selectHomesKnown = (state) =>
+    Boolean(selectProfile(state) && state.homes.updatedAt) &&
+    Object.keys(selectMemberships(state)).every((homeId) => state.homes.joined[homeId]);

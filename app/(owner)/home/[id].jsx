@@ -1,0 +1,1 @@
+export { default } from '../../../features/homes/components/HomeDetails.jsx';
