@@ -9,6 +9,7 @@ import {
     query,
     runTransaction,
     startAfter,
+    where,
 } from 'firebase/firestore';
 
 import { logError } from './log.js';
@@ -99,9 +100,10 @@ function asProblem(error) {
     throw new Problem(PROBLEMS[error.code ?? error.name] ?? 'offline');
 }
 
-/** Every document of a collection, from the server. */
-export async function readAll(path) {
-    const all = collection(platform.backend.db, path);
+/** Every document of a collection, from the server, or only those whose fields have the values in `matching`. */
+export async function readAll(path, matching = {}) {
+    const filters = Object.entries(matching).map(([field, value]) => where(field, '==', value));
+    const all = query(collection(platform.backend.db, path), ...filters);
     const found = [];
     let page = [];
     do {

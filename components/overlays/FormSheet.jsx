@@ -6,11 +6,11 @@ import Notice from '../states/Notice.jsx';
  * The sheet of a `useSheetForm`. `children` are its fields, and `actions` go under them. Save is always in view.
  * Closing it asks no question, because a sheet covers the SOS button.
  */
-export default function FormSheet({ form, title, actions, children }) {
+export default function FormSheet({ form, title, submitTitle = 'Save', actions, children }) {
     const footer = (
         <>
             <Notice text={form.problem} />
-            <Button title="Save" busy={form.busy} onPress={form.submit} />
+            <Button title={submitTitle} busy={form.busy} onPress={form.submit} />
         </>
     );
     return (

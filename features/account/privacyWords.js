@@ -1,3 +1,4 @@
+import { INVITATION_LASTS_MS } from '../../functions/shared/homes.js';
 import {
     ACCESS_LOG_KEPT_MS,
     ACTIVITY_KEPT_MS,
@@ -28,6 +29,16 @@ export const PRIVACY_SECTIONS = {
     ],
     'Who sees what': [
         {
+            icon: 'home-account',
+            title: 'The people in your home',
+            detail: 'Your name and number, the home’s address, the devices that its owner shows them, the alarms that you have seen, and what you change there. They never see your phone’s location, your SOS or your contacts.',
+        },
+        {
+            icon: 'message-text-outline',
+            title: 'People without the app whom a home texts',
+            detail: 'The kind of alarm, the home, the room, the time and the owner’s number.',
+        },
+        {
             icon: 'link-variant',
             title: 'Anyone with your SOS link',
             detail: 'Your name, number, position and battery level, until a day after the SOS ends. In an emergency, also your check-in note and any vehicle that you chose to show.',
@@ -39,12 +50,14 @@ export const PRIVACY_SECTIONS = {
         },
         {
             icon: 'cctv',
-            title: 'Only you',
-            detail: 'Video and talk go straight between your camera and this phone.',
+            title: 'Only those who are shown a camera',
+            detail: 'Video and talk go straight between the camera and their phones.',
         },
     ],
     'How long we keep it': [
         { title: 'Number, name, contacts, devices and geofences', detail: 'Until you delete them' },
+        { title: 'A home’s address and people', detail: 'Until its owner deletes them, or a member leaves' },
+        { title: 'Invitations, and requests to join a home', detail: days(INVITATION_LASTS_MS) },
         { title: 'Each phone’s model, and when it signed in', detail: 'Until it signs out' },
         { title: 'SOS photos and recordings', detail: days(SOS_KEPT_MS) },
         { title: 'SOS trails', detail: `${days(SOS_KEPT_MS)} after the SOS ends` },
@@ -60,7 +73,10 @@ export const PRIVACY_SECTIONS = {
             title: 'Names that you give to fingerprints, cards and PINs',
             detail: 'Until you take them off or remove the lock',
         },
-        { title: 'Saved clips and snapshots', detail: 'On this phone only, until you delete them or sign out' },
+        {
+            title: 'Saved clips and snapshots',
+            detail: 'On this phone only, until you delete them or sign out. Those from somebody else’s camera also go when it is no longer shown to you',
+        },
     ],
     'Your choice': [
         {

@@ -7,8 +7,11 @@ import { cameraConcerns } from './utils/concerns.js';
 import { onReturnToApp } from '../../services/appState.js';
 import { selectNetworkType } from '../../services/connection.js';
 import { logFailure } from '../../services/log.js';
+import { selectMemberships } from '../../services/memberships.js';
 import { observe } from '../../services/observe.js';
 import { whenDevicesSettle } from '../devices/services/followDevices.js';
+
+const selectRolesAsText = (state) => JSON.stringify(selectMemberships(state));
 
 /** A camera that is removed, or no longer shown to this person, leaves no picture, token or password on the phone. */
 const forgetGoneCameras = (store) =>
@@ -29,6 +32,8 @@ export const camerasFeature = {
             // A proof holds only on the network where it was given, and a suspended app hears of no change.
             observe(store, selectNetworkType, forgetLinks),
             onReturnToApp(forgetLinks),
+            // A token opens only what the role allowed when it was given.
+            observe(store, selectRolesAsText, forgetLinks),
             forgetLinks,
         ];
         return () => stops.forEach((stop) => stop());

@@ -1,5 +1,6 @@
 import { where } from 'firebase/firestore';
 
+import { keepHomesCurrent } from './services/keepHomesCurrent.js';
 import {
     homesSlice,
     invitationsReceived,
@@ -44,5 +45,5 @@ function watchInvitations({ store }) {
 
 export const homesFeature = {
     slices: [{ slice: homesSlice, version: 1 }],
-    whileSignedIn: [watchOwnHomes, watchJoinedHomes, watchJoinRequests, watchInvitations],
+    whileSignedIn: [watchOwnHomes, watchJoinedHomes, watchJoinRequests, watchInvitations, keepHomesCurrent],
 };

@@ -55,3 +55,7 @@ export const selectDevicesIn = createSelector([selectDevices, (_state, homeId) =
 export const selectHomesKnown = (state) =>
     Boolean(selectProfile(state) && state.homes.updatedAt) &&
     Object.keys(selectMemberships(state)).every((homeId) => state.homes.joined[homeId]);
+
+/** When this person joined somebody else's home, or 0 for any other. */
+export const selectJoinedAt = (state, homeId) =>
+    state.homes.joined[homeId]?.people.find(({ id }) => id === selectUid(state))?.joinedAt ?? 0;

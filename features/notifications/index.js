@@ -1,20 +1,17 @@
-import { limit, orderBy } from 'firebase/firestore';
-
 import { claimPushToken, followReach } from './services/reach.js';
+import { watchActivity } from './services/watchActivity.js';
 import { ACTIVITY_PAGE_ROWS, activityReceived, activitySlice, pushSlice, trayPromptSlice } from './slice.js';
 import { reachConcerns, unreadConcerns } from './utils/concerns.js';
 import { byOutageTag } from '../../functions/shared/outages.js';
-import { userPath } from '../../functions/shared/paths.js';
-import { watchList } from '../../services/liveData.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
 import { noticeTapped, pushArrived } from '../../services/pushService.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
 import { isSilent } from '../devices/utils/concerns.js';
 
-const watchActivity = ({ uid, store }) =>
-    watchList(userPath(uid, 'activity'), [orderBy('at', 'desc'), limit(ACTIVITY_PAGE_ROWS)], (list) =>
-        store.dispatch(activityReceived({ list, at: Date.now() })),
+const keepNewestActivity = (session) =>
+    watchActivity(session, ACTIVITY_PAGE_ROWS, (list, homeId) =>
+        session.store.dispatch(activityReceived({ list, homeId, at: Date.now() })),
     );
 
 function receivePushes({ store }) {
@@ -51,7 +48,7 @@ export const notificationsFeature = {
         { slice: trayPromptSlice, version: 1, outlastsDistrust: true },
         { slice: pushSlice, outlastsDistrust: true },
     ],
-    whileSignedIn: [watchActivity, receivePushes, receiveTaps, withdrawOldOutage, followReach],
+    whileSignedIn: [keepNewestActivity, receivePushes, receiveTaps, withdrawOldOutage, followReach],
     evenUntrusted: claimPushToken,
     concerns: [reachConcerns, unreadConcerns],
 };

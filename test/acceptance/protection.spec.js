@@ -97,25 +97,18 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await app.look('protection-offline');
 });
 
-test('an alarm that nobody sees goes to the chosen neighbour, and a deleted one is pointed out', async ({
-    app,
-    sos,
-    addDevice,
-}) => {
+test('an alarm that nobody sees goes to a neighbour who has no app', async ({ app, sos, addDevice }) => {
     const gas = await addDevice(COOKER);
-    await app.tap(/^Cooker/);
-    await app.tap(/^Text a neighbour/);
-    await app.look('neighbour-no-contacts');
-    await app.tap('Add a contact');
-    await expect(app.button('Add contact')).toBeVisible();
     await sos.getReady();
-    await app.tap('Home');
-    await app.tap(/^Cooker/);
-    await app.tap(/^Text a neighbour/);
-    await expect(app.button('Nobody', 'radio')).toBeChecked();
-    await app.look('neighbour-choice');
-    await app.tap(new RegExp(CONTACT_NAME), 'radio');
-    await app.sees(`${CONTACT_NAME}, after 2 minutes`);
+    for (const name of ['Home', /^Cooker/, /Add your family/, 'Add somebody to text']) await app.tap(name);
+    await app.type('Name', CONTACT_NAME);
+    await app.type('Phone number', sos.contact);
+    await expect(app.button(/^After 2 minutes/, 'radio')).toBeChecked();
+    await app.look('neighbour-form');
+    await app.tap('Save');
+    await app.sees('Texted after 2 minutes, in English');
+    await app.tap('Back');
+    await app.sees(`And ${CONTACT_NAME}, by text`);
     await app.look('neighbour-chosen');
 
     await gas.change({ alarm: true });
@@ -134,15 +127,8 @@ test('an alarm that nobody sees goes to the chosen neighbour, and a deleted one 
     await app.sees('All-clear text sent at');
     expect((await sos.texts()).at(-1)).toContain('All clear');
     await app.look('incident-ended', app.text('All-clear text sent at').last());
-    await app.tap('Back');
 
-    await app.tap('Back');
-    await app.tap('Contacts');
-    await app.tap(new RegExp(CONTACT_NAME));
-    await app.tap(/^Delete/);
-    await app.tap('Delete');
+    for (const name of ['Back', 'Back', 'Settings', /^Home and people/, new RegExp(CONTACT_NAME)]) await app.tap(name);
+    for (const name of ['Stop texting them', 'Stop texting']) await app.tap(name);
     await app.seesNo(CONTACT_NAME);
-    await app.tap('Home');
-    await follow(app, /^Cooker: No neighbour to text/);
-    await app.sees('That contact was deleted');
 });

@@ -2,6 +2,8 @@ import ModeSwitch from '../../../features/arming/components/ModeSwitch.jsx';
 import CameraTile from '../../../features/cameras/components/CameraTile.jsx';
 import DetectorTile from '../../../features/detectors/components/DetectorTile.jsx';
 import HomeScreen from '../../../features/devices/components/HomeScreen.jsx';
+import HomeSwitcher from '../../../features/homes/components/HomeSwitcher.jsx';
+import Invitations from '../../../features/homes/components/Invitations.jsx';
 import LockTile from '../../../features/locks/components/LockTile.jsx';
 import ActivityBell from '../../../features/notifications/components/ActivityBell.jsx';
 import ReachWarning from '../../../features/notifications/components/ReachWarning.jsx';
@@ -36,6 +38,8 @@ function Protection() {
             <ProtectionPill verdict={verdict} />
             <ModeSwitch />
             {!pillNamesReach && <ReachWarning />}
+            <Invitations />
+            <HomeSwitcher concerns={verdict.concerns} />
         </>
     );
 }

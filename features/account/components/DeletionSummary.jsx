@@ -1,10 +1,20 @@
+import { useSelector } from 'react-redux';
+
 import EngineWarnings from './EngineWarnings.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
+import { listInWords } from '../../../functions/shared/fields.js';
+import { homeName } from '../../../functions/shared/homes.js';
+import { selectJoinedHomes, selectOwnHomes } from '../../homes/selectors.js';
 
 const WHAT_GOES = [
-    { icon: 'shield-home-outline', title: 'Your devices', detail: 'They stop reporting, and no alarm will reach you.' },
+    {
+        icon: 'shield-home-outline',
+        title: 'Your homes and devices',
+        detail: 'They stop reporting, and no alarm will reach you.',
+    },
     {
         icon: 'lock-outline',
         title: 'Guest PINs and door logs',
@@ -19,6 +29,31 @@ const WHAT_GOES = [
     { icon: 'play-box-multiple-outline', title: 'Saved clips and snapshots' },
 ];
 
+function HouseholdWarnings() {
+    const [own, joined] = [useSelector(selectOwnHomes), useSelector(selectJoinedHomes)];
+    const namesOf = (people) => listInWords([...new Set(people.map(({ name }) => name))]);
+    const members = own.flatMap(({ people }) => people.slice(1));
+    const neighbours = own.flatMap((home) => home.neighbours);
+    const whoIsTold = [
+        members.length > 0 && `Maigadi tells ${namesOf(members)}.`,
+        neighbours.length > 0 && `Tell ${namesOf(neighbours)} yourself.`,
+    ].filter(Boolean);
+    return (
+        <>
+            {whoIsTold.length > 0 && (
+                <Notice title="Other people will stop getting your alarms" text={whoIsTold.join(' ')} />
+            )}
+            {joined.length > 0 && (
+                <Notice
+                    icon="exit-run"
+                    title={`You will leave ${listInWords(joined.map((home) => homeName(home)))}`}
+                    text="The owner is told. The devices there, any guest PINs that you made, and your name in the history all stay."
+                />
+            )}
+        </>
+    );
+}
+
 export default function DeletionSummary({ devices }) {
     return (
         <>
@@ -27,6 +62,7 @@ export default function DeletionSummary({ devices }) {
             </Text>
             <Text ink="inkSoft">It cannot be undone. To keep a copy, export your data first.</Text>
             <EngineWarnings devices={devices} />
+            <HouseholdWarnings />
             <RowGroup>
                 {WHAT_GOES.map((row) => (
                     <Row key={row.title} tone="neutral" {...row} />

@@ -5,6 +5,7 @@ import ExportRow from './ExportRow.jsx';
 import ProfileRow from './ProfileRow.jsx';
 import SafetyPinRow from './SafetyPinRow.jsx';
 import SignOutRow from './SignOutRow.jsx';
+import ChoiceRow from '../../../components/rows/ChoiceRow.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
@@ -12,19 +13,24 @@ import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Loading from '../../../components/states/Loading.jsx';
 import Text from '../../../components/Text.jsx';
+import { LANGUAGES } from '../../../functions/shared/homes.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { useSetting } from '../../../hooks/useSetting.js';
 import { useUnlessSos } from '../../../services/discreetSos.js';
 import { savePreference } from '../../../services/liveData.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectProfile } from '../../../services/session.js';
+import { selectHasSeveralHomes } from '../../homes/selectors.js';
 
 const THEMES = { light: 'Light', dark: 'Dark', system: 'System' };
+
+const LANGUAGE_OPTIONS = Object.fromEntries(Object.entries(LANGUAGES).map(([code, title]) => [code, { title }]));
 
 export default function SettingsScreen({ sosUnderway, onlyHere }) {
     const unlessSos = useUnlessSos(sosUnderway);
     const profile = useSelector(selectProfile);
     const theme = useSetting(profile?.theme, (chosen) => savePreference(userPath(profile.id), { theme: chosen }));
+    const hasSeveralHomes = useSelector(selectHasSeveralHomes);
     const signOut = <SignOutRow onlyHere={onlyHere} sosUnderway={sosUnderway} />;
 
     if (!profile) {
@@ -39,6 +45,12 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
         <Screen docked title="Settings">
             <RowGroup>
                 <ProfileRow profile={profile} />
+                <Row
+                    icon="home-account"
+                    title={hasSeveralHomes ? 'Homes and people' : 'Home and people'}
+                    detail="Who shares your home, and who hears its alarms"
+                    onPress={goTo('/homes')}
+                />
             </RowGroup>
             <Section title="Safety">
                 <RowGroup>
@@ -47,6 +59,15 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                         title="Notification defaults"
                         detail="Channels, and a test"
                         onPress={goTo('/notifications')}
+                    />
+                    <ChoiceRow
+                        icon="translate"
+                        title="Alert language"
+                        question="Which language in an alarm?"
+                        note="The alert screen tells you what to do in this language. The translations were made by a computer, and no native speaker has checked them."
+                        options={LANGUAGE_OPTIONS}
+                        value={profile.language ?? 'en'}
+                        save={(language) => savePreference(userPath(profile.id), { language })}
                     />
                     <SafetyPinRow hasPin={profile.hasSafetyPin} sosUnderway={sosUnderway} />
                     <Row

@@ -20,7 +20,10 @@ const byName = async (names, read) =>
 // A share token opens an SOS link, and an export is made to be passed on.
 const withoutTokens = (field, value) => (field === 'shareToken' ? undefined : value);
 
-/** The whole account as JSON. `readAll(path)` gives a collection's documents. */
+/**
+ * The whole account as JSON. A home that this person has only joined belongs to its owner's export, so here it is just
+ * one of the profile's `memberships`. `readAll(path, matching)` gives a collection's documents.
+ */
 export async function collectData(profile, readAll, now) {
     async function readTree(name) {
         const trees = [];
@@ -33,6 +36,10 @@ export async function collectData(profile, readAll, now) {
     }
 
     const about = { exportedAt: now, times: 'Milliseconds since 1 January 1970, UTC' };
-    const account = { about, profile, ...(await byName(Object.keys(OWNER_COLLECTIONS), readTree)) };
+    const invitations = {
+        sent: await readAll('invitations', { ownerId: profile.id }),
+        received: await readAll('invitations', { phone: profile.phone }),
+    };
+    const account = { about, profile, invitations, ...(await byName(Object.keys(OWNER_COLLECTIONS), readTree)) };
     return JSON.stringify(account, withoutTokens, 1);
 }

@@ -10,20 +10,23 @@ import Segments from '../../../components/Segments.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { DASH_CAM_VIEWS } from '../../../functions/shared/cameras.js';
 import { supports } from '../../../functions/shared/devices.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useCamera } from '../hooks/useCamera.js';
 
 /** A camera's tabs, on its own screen or in its vehicle's. */
 export default function CameraPanel({ device }) {
     const camera = useCamera(device);
-    const [tab, setTab] = useState('live');
+    const may = useMay(device);
+    const [chosenTab, setTab] = useState('live');
     const [view, setView] = useState(camera.views[0]);
     const feed = { device, camera, view };
 
     const tabs = {
         live: 'Live',
         ...(camera.can.replay && { playback: device.kind === 'dashCam' ? 'Clips' : 'Playback' }),
-        ...(supports(device, 'battery') && { settings: 'Settings' }),
+        ...(supports(device, 'battery') && may('control') && { settings: 'Settings' }),
     };
+    const tab = chosenTab in tabs ? chosenTab : 'live';
     const switches = [
         Object.keys(tabs).length > 1 && { label: 'Camera', tabs: true, options: tabs, value: tab, onChange: setTab },
         camera.views.length > 1 && { label: 'View', options: DASH_CAM_VIEWS, value: view, onChange: setView },

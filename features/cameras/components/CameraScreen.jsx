@@ -6,6 +6,7 @@ import TrackerLink from './TrackerLink.jsx';
 import { hasCamera } from '../../../functions/shared/cameras.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { deviceRoute } from '../../devices/utils/describe.js';
+import { WhoCanSee } from '../../homes/components/DeviceSharing.jsx';
 
 function drawCamera(device) {
     if (!hasCamera(device)) return <Redirect href={deviceRoute(device)} />;
@@ -13,6 +14,7 @@ function drawCamera(device) {
     return (
         <>
             <CameraPanel key={device.id} device={device} />
+            {device.kind === 'dashCam' && <WhoCanSee device={device} />}
             {device.kind === 'dashCam' && <TrackerLink dashCam={device} />}
         </>
     );

@@ -4,12 +4,14 @@ import LiveView from './live/LiveView.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import { supports } from '../../../functions/shared/devices.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useCamera } from '../hooks/useCamera.js';
 
 /** A video lock's camera, on the lock's own screen. */
 export default function DoorView({ device }) {
     const camera = useCamera(device);
-    const more = [camera.can.replay && 'playback', supports(device, 'battery') && 'settings'].filter(Boolean);
+    const hasSettings = useMay(device)('control') && supports(device, 'battery');
+    const more = [camera.can.replay && 'playback', hasSettings && 'settings'].filter(Boolean);
     return (
         <>
             <LiveView feed={{ device, camera, view: camera.views[0] }} />

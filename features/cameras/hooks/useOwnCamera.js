@@ -7,6 +7,7 @@ import { newId } from '../../../services/ids.js';
 import { logFailure } from '../../../services/log.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
+import { useHomeForNewDevice } from '../../homes/components/HomeForNewDevice.jsx';
 import { keepLogins } from '../services/recorder/logins.js';
 import { NO_ONVIF, surveyCamera, surveyRecorder } from '../services/recorder/survey.js';
 import { loginIn, onvifFormSchema, recorderFormSchema, usualPlaybackUrl } from '../utils/recorderForms.js';
@@ -21,6 +22,7 @@ const suggestSettings = () => ({ stream: 'camera', recorderUser: 'maigadi', reco
 /** The steps that add an IP camera, or change the addresses of `device`. Each proves what was typed before the next. */
 export function useOwnCamera(device, keptLogins) {
     const focused = useIsFocused();
+    const { homeId, show: showHome } = useHomeForNewDevice();
     const steps = [...(device ? [] : ['prepare']), 'recorder', 'onvif', 'picture'];
     const [step, setStep] = useState(steps[0]);
     const [draft, setDraft] = useState({});
@@ -65,7 +67,9 @@ export function useOwnCamera(device, keptLogins) {
         async save(details) {
             const { recorder, logins } = draft;
             if (device) await callOwner('cameras.changeRecorder', { deviceId: device.id, recorder });
-            const id = device?.id ?? (await callOwner('cameras.addRecorder', { ...details, recorder })).deviceId;
+            const id =
+                device?.id ?? (await callOwner('cameras.addRecorder', { ...details, homeId, recorder })).deviceId;
+            if (!device) showHome();
             // The camera is on the account by now. If the keychain fails, its screen asks for the passwords.
             await keepLogins({ id, recorder }, logins).catch(logFailure('keeping a camera’s passwords'));
             showToast(`${details.name} was ${device ? 'updated' : 'added'}.`);

@@ -1,6 +1,4 @@
 import { isTextFailing } from '../../../utils/textStatus.js';
-import { selectDevices } from '../../devices/slice.js';
-import { concernsAbout } from '../../devices/utils/concerns.js';
 import { selectKnownContacts } from '../slice.js';
 
 const NO_CONTACTS = {
@@ -23,26 +21,11 @@ const failedDrill = ({ id, name }) => ({
     route: '/contacts',
 });
 
-const DELETED_NEIGHBOUR = {
-    type: 'upkeep',
-    icon: 'account-remove-outline',
-    words: 'No neighbour to text',
-    detail: 'That contact was deleted, so nobody else is texted if you miss an alarm.',
-    remedy: 'Choose someone else',
-};
-
-function checkNeighbour(device, contacts) {
-    const neighbourId = device.detector?.neighbourId;
-    const isDeleted = neighbourId && !contacts.some(({ id }) => id === neighbourId);
-    return concernsAbout(device, { neighbour: isDeleted && DELETED_NEIGHBOUR });
-}
-
 export function contactConcerns(state) {
     const contacts = selectKnownContacts(state);
     if (!contacts) return null;
     return [
         ...(contacts.length === 0 ? [NO_CONTACTS] : []),
         ...contacts.filter(({ drill }) => isTextFailing(drill?.state)).map(failedDrill),
-        ...selectDevices(state).flatMap((device) => checkNeighbour(device, contacts)),
     ];
 }

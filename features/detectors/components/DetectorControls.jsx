@@ -5,6 +5,7 @@ import Text from '../../../components/Text.jsx';
 import { SENSITIVITIES } from '../../../functions/shared/devices.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useSetting } from '../../../hooks/useSetting.js';
 import { useWrite } from '../../../hooks/useWrite.js';
@@ -26,6 +27,7 @@ function historyWords({ testedAt, lastAlarm }, now) {
 export default function DetectorControls({ device }) {
     const { id: deviceId, detector, requests } = device;
     const now = useNow();
+    const may = useMay(device);
     const test = useWrite(() => callOwner('detectors.test', { deviceId }));
     const tune = useSetting(detector.sensitivity, (sensitivity) =>
         callOwner('detectors.setSensitivity', { deviceId, sensitivity }),
@@ -35,6 +37,7 @@ export default function DetectorControls({ device }) {
             {historyWords(detector, now)}
         </Text>
     );
+    if (!may('control')) return null;
     if (reportsAlarmsOnly(device)) return history;
 
     return (

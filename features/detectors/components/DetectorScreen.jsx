@@ -1,23 +1,22 @@
 import { useSelector } from 'react-redux';
 
 import DetectorControls from './DetectorControls.jsx';
-import NeighbourChoice from './NeighbourChoice.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Notice from '../../../components/states/Notice.jsx';
-import { devicePath } from '../../../functions/shared/paths.js';
 import { goTo } from '../../../services/navigation.js';
 import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
+import { WhoIsTold } from '../../homes/components/DeviceSharing.jsx';
 import MarkChecked from '../../incidents/components/MarkChecked.jsx';
 import { selectIncidents } from '../../incidents/slice.js';
 import { incidentRoute, standingAlarm } from '../../incidents/utils/alarms.js';
 import { useDescribeDetector } from '../hooks/useDescribeDetector.js';
 import { adviceFor } from '../utils/detectorStatus.js';
 
-function DetectorPanel({ device, contacts }) {
+function DetectorPanel({ device }) {
     const describe = useDescribeDetector(device.id);
     const alarm = standingAlarm(device);
     const incident = useSelector((state) => selectIncidents(state).find(({ deviceId }) => deviceId === device.id));
@@ -37,14 +36,14 @@ function DetectorPanel({ device, contacts }) {
                 </RowGroup>
             )}
             <DetectorControls device={device} />
-            <NeighbourChoice device={device} contacts={contacts} />
+            <WhoIsTold device={device} />
             <Section title="Advanced settings">
-                <ChannelToggles path={devicePath(device)} field="channels" value={device.channels} device={device} />
+                <ChannelToggles device={device} />
             </Section>
         </>
     );
 }
 
-export default function DetectorScreen({ contacts }) {
-    return <DeviceScreen>{(device) => <DetectorPanel device={device} contacts={contacts} />}</DeviceScreen>;
+export default function DetectorScreen() {
+    return <DeviceScreen>{(device) => <DetectorPanel device={device} />}</DeviceScreen>;
 }

@@ -1,12 +1,18 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import ToggleRow from '../../../components/rows/ToggleRow.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
+import { channelsOf } from '../../../functions/shared/homes.js';
+import { devicePath, userPath } from '../../../functions/shared/paths.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useSetting } from '../../../hooks/useSetting.js';
 import { savePreference } from '../../../services/liveData.js';
+import { callOwner } from '../../../services/server.js';
+import { selectProfile } from '../../../services/session.js';
 
 const CHANNELS = {
     push: { title: 'Push', detail: 'Faults, battery, offline', icon: 'bell-outline' },
@@ -16,14 +22,17 @@ const CHANNELS = {
 
 const WITHOUT_HEARTBEAT = { ...CHANNELS, push: { ...CHANNELS.push, detail: 'Low battery' } };
 
+// Staff hear only of alarms, which always push, and they have no Activity.
+const FOR_ALARMS_ONLY = { sms: { ...CHANNELS.sms, detail: 'A text for every alarm, at once' } };
+
 // Each row saves by itself, so that a quick tap on the next one is not dropped.
-function ChannelRow({ path, field, value, detail, ...row }) {
+function ChannelRow({ save, value, detail, ...row }) {
     const [problem, setProblem] = useState(null);
     const channel = useSetting(
         value,
         (on) => {
             setProblem(null);
-            return savePreference(path, { [field]: on });
+            return save(on);
         },
         setProblem,
     );
@@ -34,24 +43,31 @@ function ChannelRow({ path, field, value, detail, ...row }) {
     );
 }
 
-/** The channel choices `value`, which are stored as `field` of the document at `path`: a `device`'s, or the user's. */
-export default function ChannelToggles({ path, field, value, device }) {
-    const channels = device && reportsAlarmsOnly(device) ? WITHOUT_HEARTBEAT : CHANNELS;
+/** This person's own channel choices for a `device`, or with none, their defaults. */
+export default function ChannelToggles({ device }) {
+    const profile = useSelector(selectProfile);
+    const may = useMay(device);
+    const isShared = device && !may('manage');
+    const value = isShared ? channelsOf(device, profile) : (device?.channels ?? profile.notificationDefaults);
+
+    function save(channel, on) {
+        if (isShared) return callOwner('homes.setChannel', { deviceId: device.id, channel, on });
+        if (device) return savePreference(devicePath(device), { [`channels.${channel}`]: on });
+        return savePreference(userPath(profile.id), { [`notificationDefaults.${channel}`]: on });
+    }
+
+    const forDevice = device && reportsAlarmsOnly(device) ? WITHOUT_HEARTBEAT : CHANNELS;
+    const channels = isShared && !may('history') ? FOR_ALARMS_ONLY : forDevice;
     return (
         <>
             <RowGroup>
                 {Object.entries(channels).map(([channel, row]) => (
-                    <ChannelRow
-                        key={channel}
-                        {...row}
-                        path={path}
-                        field={`${field}.${channel}`}
-                        value={value[channel]}
-                    />
+                    <ChannelRow key={channel} {...row} value={value[channel]} save={(on) => save(channel, on)} />
                 ))}
             </RowGroup>
             <Text variant="small" ink="inkSoft">
                 Alarms and security alerts always push. An alarm that nobody sees in 30 seconds also comes by text.
+                {isShared && ' These choices are yours alone.'}
             </Text>
         </>
     );

@@ -12,6 +12,7 @@ import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { goTo } from '../../../services/navigation.js';
 import { useRouteDevice } from '../hooks/useRouteDevice.js';
@@ -20,13 +21,17 @@ import { placeOrKind } from '../utils/describe.js';
 
 function ClaimedElsewhere({ device }) {
     const when = lagosMoment(device.claimedElsewhereAt, useNow());
+    const isOwner = useMay(device)('manage');
+    const advice = isOwner
+        ? 'To get it back, reset it to factory settings and add it again. If you gave it away, remove it.'
+        : 'Tell the owner of this home.';
     return (
         <Notice
             icon="account-alert-outline"
             title={`Reset and added to another account, ${when}`}
-            text="It no longer reports to you, so all that you see here is old. To get it back, reset it to factory settings and add it again. If you gave it away, remove it."
+            text={`It no longer reports to you, so all that you see here is old. ${advice}`}
         >
-            <Button kind="caution" size="small" title="Add it again" onPress={goTo('/add-device')} />
+            {isOwner && <Button kind="caution" size="small" title="Add it again" onPress={goTo('/add-device')} />}
         </Notice>
     );
 }
@@ -56,7 +61,7 @@ export default function DeviceScreen({ children, ...screen }) {
                     icon="magnify"
                     tone="neutral"
                     title="Not on your account"
-                    text="This device may have been removed."
+                    text="This device may have been removed, or it is no longer shown to you."
                 >
                     <Button title="Go to Home" onPress={() => router.dismissTo('/')} />
                 </EmptyState>

@@ -1,4 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 
@@ -11,26 +10,51 @@ import EmptyState from '../../../components/states/EmptyState.jsx';
 import Loading from '../../../components/states/Loading.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
 import StorageNotice from '../../../components/states/StorageNotice.jsx';
-import { homeIdOf } from '../../../functions/shared/homes.js';
+import Text from '../../../components/Text.jsx';
+import { homeName } from '../../../functions/shared/homes.js';
 import { useColumns } from '../../../hooks/useColumns.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { goTo } from '../../../services/navigation.js';
-import { selectChosenHome, selectHasSeveralHomes } from '../../homes/selectors.js';
-import { selectDevices, selectDevicesUpdatedAt } from '../slice.js';
+import { selectChosenHome, selectDevicesIn, selectHasSeveralHomes } from '../../homes/selectors.js';
+import { selectDevices, selectDevicesUpdatedAt, selectOwnDevices } from '../slice.js';
 import { homeRows } from '../utils/homeRows.js';
 
 const FIRST_PAINT_ROWS = 4;
 
 const addDevice = goTo('/add-device');
 
-const selectHomeFilter = (state) => (selectHasSeveralHomes(state) ? selectChosenHome(state).id : null);
-
-const selectDevicesOnHome = createSelector([selectDevices, selectHomeFilter], (devices, homeId) =>
-    devices.filter((device) => !homeId || homeIdOf(device) === homeId),
-);
+const selectDevicesOnHome = (state) =>
+    selectHasSeveralHomes(state) ? selectDevicesIn(state, selectChosenHome(state).id) : selectDevices(state);
 
 // The rows depend only on which devices there are and what they are called.
 const sameLayout = (one, other) =>
     one.length === other.length && one.every(({ id, name }, at) => id === other[at].id && name === other[at].name);
+
+function NoDevices() {
+    const loaded = useSelector((state) => Boolean(selectDevicesUpdatedAt(state)));
+    const home = useSelector(selectChosenHome);
+    const hasOthers = useSelector((state) => selectOwnDevices(state).length > 0);
+    const may = useMay(home);
+    if (!loaded) return <Loading what="your devices" />;
+    if (home && !may('manage')) {
+        const text = `No alarm from ${homeName(home)} can reach you until its owner adds a device, or shows one to you.`;
+        return <EmptyState icon="eye-off-outline" tone="neutral" title="No device is shown to you" text={text} />;
+    }
+    return (
+        <EmptyState
+            icon="shield-home-outline"
+            title={hasOthers ? 'Nothing is being watched here' : 'Nothing is being watched yet'}
+            text="Add a camera, a lock, a smoke or gas detector, or your car’s tracker."
+        >
+            <Button title={hasOthers ? 'Add a device here' : 'Add your first device'} icon="plus" onPress={addDevice} />
+            {!hasOthers && (
+                <Text variant="small" ink="inkSoft" centred>
+                    Does somebody at home already use Maigadi? Ask them to invite your number from their Settings.
+                </Text>
+            )}
+        </EmptyState>
+    );
+}
 
 function LastUpdated() {
     return <OfflineNotice updatedAt={useSelector(selectDevicesUpdatedAt)} />;
@@ -39,26 +63,14 @@ function LastUpdated() {
 /** `tiles` are the cards, by kind of device. `actions` join the greeting, and `children` follow it. */
 export default function HomeScreen({ tiles, actions, children }) {
     const devices = useSelector(selectDevicesOnHome, sameLayout);
-    const loaded = useSelector((state) => Boolean(selectDevicesUpdatedAt(state)));
     const { rows, wide } = homeRows(devices, useColumns(), useWindowDimensions());
 
-    const empty = loaded ? (
-        <EmptyState
-            icon="shield-home-outline"
-            title="Nothing is being watched yet"
-            text="Add a camera, a lock, a smoke or gas detector, or your car’s tracker."
-        >
-            <Button title="Add your first device" icon="plus" onPress={addDevice} />
-        </EmptyState>
-    ) : (
-        <Loading what="your devices" />
-    );
     const list = {
         data: rows,
         renderItem: ({ item }) => <TileRow row={item} tiles={tiles} />,
         initialNumToRender: FIRST_PAINT_ROWS,
         windowSize: 5,
-        ListEmptyComponent: empty,
+        ListEmptyComponent: <NoDevices />,
     };
 
     return (

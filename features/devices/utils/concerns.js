@@ -1,7 +1,9 @@
 import { connectionStatus, deviceRoute } from './describe.js';
 import { DEVICE_KINDS, isBatteryLow, isClaimedElsewhere } from '../../../functions/shared/devices.js';
+import { homeIdOf } from '../../../functions/shared/homes.js';
 import { areaOf, byOutageTag, cutBy } from '../../../functions/shared/outages.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
+import { selectMay } from '../../../services/memberships.js';
 import { KIND_LOOKS } from '../constants.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../slice.js';
 
@@ -14,6 +16,7 @@ export function concernsAbout(device, found) {
         .filter(([check, concern]) => concern && (check === 'claimedElsewhere' || !isClaimedElsewhere(device)))
         .map(([check, { words, ...concern }]) => ({
             key: `${device.id}:${check}`,
+            homeId: homeIdOf(device),
             icon: KIND_LOOKS[device.kind].icon,
             title: `${device.name}: ${words}`,
             brief: `Check ${device.name}`,
@@ -71,19 +74,25 @@ function cutsAmong(devices) {
     return cuts;
 }
 
-function powerCutConcern(devices, now) {
+// Staff are not told of power cuts, so they have no choice to make about them.
+const wayToCut = (state, [device]) =>
+    selectMay(state, device, 'history')
+        ? { remedy: 'Choose which power cuts you are told of', route: '/notifications' }
+        : { remedy: `Go to ${device.name}`, route: deviceRoute(device) };
+
+function powerCutConcern(state, devices, now) {
     const since = lagosMoment(devices[0].lastSeenAt, now);
     const hasDetector = devices.some(({ detector }) => detector);
     const risk = hasDetector ? 'An alarm there will not reach your phone.' : 'No alert can come from them.';
     return {
         type: hasDetector ? 'unmonitored' : 'silent',
         key: `${devices[0].id}:powerCut`,
+        homeId: homeIdOf(devices[0]),
         replaces: devices.map(({ id }) => `${id}:silence`),
         icon: 'power-plug-off-outline',
         title: `${devices.length} devices have been offline since ${since}. The power may be out`,
         detail: `${devices.map(({ name }) => name).join(', ')}. ${risk}`,
-        remedy: 'Choose which power cuts you are told of',
-        route: '/notifications',
+        ...wayToCut(state, devices),
     };
 }
 
@@ -93,5 +102,8 @@ export function deviceConcerns(state, now) {
     const cuts = Object.values(byOutageTag(selectDevices(state)))
         .flatMap(cutsAmong)
         .filter((devices) => devices.length > 1);
-    return [...cuts.map((devices) => powerCutConcern(devices, now)), ...selectDevices(state).flatMap(checkDevice)];
+    return [
+        ...cuts.map((devices) => powerCutConcern(state, devices, now)),
+        ...selectDevices(state).flatMap(checkDevice),
+    ];
 }

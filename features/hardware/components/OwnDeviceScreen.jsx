@@ -15,6 +15,7 @@ import { useStepBack } from '../../../hooks/useStepBack.js';
 import { callOwner } from '../../../services/server.js';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
 import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
+import HomeForNewDevice, { useHomeForNewDevice } from '../../homes/components/HomeForNewDevice.jsx';
 import { GUIDES } from '../guides.js';
 
 const goHome = () => router.dismissTo('/');
@@ -41,6 +42,7 @@ function DetailsStep({ title, guide, hardware, form }) {
                     autoCorrect={false}
                 />
             )}
+            <HomeForNewDevice />
             <Notice tone="accent" text={guide.limit} />
         </Screen>
     );
@@ -64,10 +66,14 @@ function ConnectStep({ title, guide, issued, onDone }) {
 function OwnDevice({ hardware }) {
     const [issued, setIssued] = useState(null);
     const [leaving, setLeaving] = useState(null);
+    const home = useHomeForNewDevice();
     const form = useSchemaForm({
         schema: ownDeviceSchema,
         defaultValues: { hardware, name: '', place: '', uniqueId: '' },
-        save: async (details) => setIssued(await callOwner('hardware.add', details)),
+        async save(details) {
+            setIssued(await callOwner('hardware.add', { ...details, homeId: home.homeId }));
+            home.show();
+        },
     });
     useStepBack(form.formState.isDirty && ((leave) => setLeaving({ leave })));
 

@@ -13,7 +13,7 @@ import { useMay } from '../../../hooks/useMay.js';
 import { goTo } from '../../../services/navigation.js';
 import { callOwner } from '../../../services/server.js';
 import { selectUid } from '../../../services/session.js';
-import { selectHomeOfDevice, selectOwnHomes } from '../selectors.js';
+import { selectHomeOfDevice, selectHomesKnown, selectOwnHomes } from '../selectors.js';
 import { AUDIENCES, homeRoute, peopleInWords, viewersOf } from '../utils/words.js';
 
 const WHAT_IS_SHARED = {
@@ -27,7 +27,7 @@ const WHAT_IS_SHARED = {
 const groupOf = (device) => DEVICE_KINDS[device.kind].group;
 
 function useViewers(device) {
-    const home = useSelector((state) => selectHomeOfDevice(state, device));
+    const home = useSelector((state) => (selectHomesKnown(state) ? selectHomeOfDevice(state, device) : undefined));
     const uid = useSelector(selectUid);
     return { home, inWords: (shownTo = shownToOf(device)) => peopleInWords(viewersOf(home, { shownTo }), uid) };
 }
@@ -36,7 +36,10 @@ function useViewers(device) {
 export const AudienceRow = memo(function AudienceRow({ device, ...row }) {
     const { home, inWords } = useViewers(device);
     if (!home) return null;
-    const optionFor = ([shownTo, title]) => [shownTo, { title, detail: shownTo !== 'owner' && `Now: ${inWords(shownTo)}` }];
+    const optionFor = ([shownTo, title]) => [
+        shownTo,
+        { title, detail: shownTo !== 'owner' && `Now: ${inWords(shownTo)}` },
+    ];
     return (
         <ChoiceRow
             icon="eye-outline"

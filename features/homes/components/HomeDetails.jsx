@@ -34,7 +34,12 @@ function SharedDevices({ home }) {
         <Section title="Who can see each device">
             <RowGroup>
                 {devices.map((device) => (
-                    <AudienceRow key={device.id} device={device} icon={KIND_LOOKS[device.kind].icon} title={device.name} />
+                    <AudienceRow
+                        key={device.id}
+                        device={device}
+                        icon={KIND_LOOKS[device.kind].icon}
+                        title={device.name}
+                    />
                 ))}
             </RowGroup>
         </Section>
@@ -103,7 +108,11 @@ function JoinedHome({ home, uid }) {
     return (
         <>
             <RowGroup>
-                <Row icon="home-outline" title={homeName(home)} detail={address || 'The owner has not added an address'} />
+                <Row
+                    icon="home-outline"
+                    title={homeName(home)}
+                    detail={address || 'The owner has not added an address'}
+                />
                 {contact && <CallRow {...contact} detail={`To call there · ${displayPhone(contact.phone)}`} />}
             </RowGroup>
             <PeopleList home={home} />
@@ -123,7 +132,11 @@ function JoinedHome({ home, uid }) {
 /** All about one home: to change for its owner, and to read for a member. */
 export function HomeDetails({ home }) {
     const uid = useSelector(selectUid);
-    return home.ownerId === uid ? <OwnHome key={home.id} home={home} /> : <JoinedHome key={home.id} home={home} uid={uid} />;
+    return home.ownerId === uid ? (
+        <OwnHome key={home.id} home={home} />
+    ) : (
+        <JoinedHome key={home.id} home={home} uid={uid} />
+    );
 }
 
 export default function HomeDetailsScreen() {

@@ -48,7 +48,12 @@ function AddHome({ shown }) {
     return (
         <>
             {own.length < MAX_HOMES && (
-                <Button kind={shown.length > 1 ? 'plain' : 'quiet'} icon="home-plus-outline" title={title} onPress={form.open} />
+                <Button
+                    kind={shown.length > 1 ? 'plain' : 'quiet'}
+                    icon="home-plus-outline"
+                    title={title}
+                    onPress={form.open}
+                />
             )}
             <HomeSheet form={form} title="New home" />
         </>

@@ -22,14 +22,21 @@ import { homeChosen, selectInvitations, selectJoinRequests } from '../slice.js';
 import { nameAndNumber } from '../utils/words.js';
 
 const WHAT_YOU_MAY_DO = {
-    family: { title: 'You can use its devices', detail: 'Those that the owner shows to family. You can make guest PINs too.' },
+    family: {
+        title: 'You can use its devices',
+        detail: 'Those that the owner shows to family. You can make guest PINs too.',
+    },
     staff: { title: 'You can look at some devices', detail: 'Those that the owner shows to everybody.' },
 };
 
 function WhatJoiningMeans({ role }) {
     return (
         <RowGroup>
-            <Row icon="alarm-light-outline" title="Its alarms ring your phone" detail="One that you miss comes by text." />
+            <Row
+                icon="alarm-light-outline"
+                title="Its alarms ring your phone"
+                detail="One that you miss comes by text."
+            />
             <Row icon="shield-home-outline" {...WHAT_YOU_MAY_DO[role]} />
             <Row
                 icon="eye-lock-outline"
@@ -72,7 +79,11 @@ function InvitationSheet({ invitation: { id, homeName, role, expiresAt }, from, 
     const footer = (
         <>
             <Notice text={problem} />
-            <Button title="Accept" busy={accepting.busy} onPress={hasPin ? accepting.run : () => setChoosingPin(true)} />
+            <Button
+                title="Accept"
+                busy={accepting.busy}
+                onPress={hasPin ? accepting.run : () => setChoosingPin(true)}
+            />
             <Button kind="plain" title="Decline" busy={declining.busy} onPress={declining.run} />
         </>
     );
@@ -165,7 +176,7 @@ export function AskToJoin({ pairingCode }) {
                 title="Do you live or work there?"
                 text="Do not reset it, because its owner would stop getting its alerts. Ask to join their home, and you both get them. They will see your number."
             >
-                <Button kind="plain" title="Ask for an invitation" busy={asking.busy} onPress={asking.run} />
+                <Button title="Ask for an invitation" busy={asking.busy} onPress={asking.run} />
             </Notice>
             <Notice text={problem} />
         </>

@@ -40,7 +40,12 @@ export default function MemberSheet({ home, member, onClose }) {
         <Sheet open title={member.name} onClose={onClose}>
             <RoleChoice home={home} value={member.role} onChange={(role) => role !== member.role && setNewRole(role)} />
             <Notice text={problem} />
-            <Button kind="plain" icon="phone-outline" title={`Call ${displayPhone(member.phone)}`} onPress={calling.run} />
+            <Button
+                kind="plain"
+                icon="phone-outline"
+                title={`Call ${displayPhone(member.phone)}`}
+                onPress={calling.run}
+            />
             <Button
                 kind="caution"
                 icon="account-remove-outline"

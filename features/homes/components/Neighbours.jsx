@@ -36,7 +36,11 @@ function NeighbourSheet({ form, onRemove }) {
             form={form}
             title={isNew ? 'Who else should be texted?' : form.subject.name}
             phoneHint="Ask them first. The text names this home and gives your number."
-            actions={!isNew && <Button kind="caution" icon="trash-can-outline" title="Stop texting them" onPress={onRemove} />}
+            actions={
+                !isNew && (
+                    <Button kind="caution" icon="trash-can-outline" title="Stop texting them" onPress={onRemove} />
+                )
+            }
         >
             <Section title="When">
                 <ChoiceList

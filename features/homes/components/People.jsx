@@ -39,7 +39,12 @@ export function PeopleList({ home }) {
         person.id === uid ? (
             <PersonRow key={person.id} name={`${person.name} (you)`} detail={roleAndNumber(person)} />
         ) : (
-            <CallRow key={person.id} name={person.name || 'The owner'} phone={person.phone} detail={roleAndNumber(person)} />
+            <CallRow
+                key={person.id}
+                name={person.name || 'The owner'}
+                phone={person.phone}
+                detail={roleAndNumber(person)}
+            />
         );
     return (
         <Section title="People">
@@ -73,7 +78,12 @@ export default function People({ home }) {
     }
 
     const drawPerson = (person, status) => (
-        <PersonRow key={person.id} name={person.name} detail={roleAndNumber(person)} onPress={() => setOpenId(person.id)}>
+        <PersonRow
+            key={person.id}
+            name={person.name}
+            detail={roleAndNumber(person)}
+            onPress={() => setOpenId(person.id)}
+        >
             {status}
         </PersonRow>
     );
@@ -89,7 +99,11 @@ export default function People({ home }) {
                 {invitations.map((person) => drawPerson(person, <Status tone="accent" words="Has not accepted yet" />))}
             </RowGroup>
             {count < MAX_PEOPLE ? (
-                <Button icon="account-plus-outline" title="Invite somebody" onPress={() => form.open({ isNew: true })} />
+                <Button
+                    icon="account-plus-outline"
+                    title="Invite somebody"
+                    onPress={() => form.open({ isNew: true })}
+                />
             ) : (
                 <Text variant="small" ink="inkSoft">
                     A home holds {MAX_PEOPLE} people. Remove one to invite another.

@@ -1,13 +1,17 @@
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
+import { useMay } from '../../../hooks/useMay.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 
 function DismissibleNotice({ device, notice, dismissal, ...words }) {
     const dismiss = useWrite(() => callOwner('locks.dismissNotice', { deviceId: device.id, notice }));
+    const may = useMay(device);
     return (
         <Notice icon="key-alert-outline" {...words}>
-            <Button kind="plain" size="small" title={dismissal} busy={dismiss.busy} onPress={dismiss.run} />
+            {may('manage') && (
+                <Button kind="plain" size="small" title={dismissal} busy={dismiss.busy} onPress={dismiss.run} />
+            )}
         </Notice>
     );
 }
@@ -16,7 +20,8 @@ function DismissibleNotice({ device, notice, dismissal, ...words }) {
 export default function HandOverNotices({ device }) {
     const { pinsErased, keysUnchecked, householdKeys } = device.lock;
     const erasesOldKeys = ['pending', 'confirmed'].includes(device.requests.owner?.status);
-    if (device.claimedElsewhereAt) return null;
+    const may = useMay(device);
+    if (device.claimedElsewhereAt || !may('control')) return null;
     return (
         <>
             {pinsErased && (
@@ -35,7 +40,7 @@ export default function HandOverNotices({ device }) {
                     text="A reset or a new owner erases them all. Add your own at the lock before you close the door."
                 />
             )}
-            {keysUnchecked && !erasesOldKeys && householdKeys !== 0 && (
+            {keysUnchecked && may('manage') && !erasesOldKeys && householdKeys !== 0 && (
                 <DismissibleNotice
                     device={device}
                     notice="keysUnchecked"

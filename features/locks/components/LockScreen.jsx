@@ -13,6 +13,7 @@ import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { NO_REMOTE_UNLOCK } from '../../../functions/shared/locks.js';
 import { HOUR_MS, lagosMoment } from '../../../functions/shared/time.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
@@ -38,14 +39,15 @@ function RefusedUnlock({ at }) {
 
 function Overview({ device, openSheet, openHolder }) {
     const { bolt, refusedUnlock } = device.lock;
+    const may = useMay(device);
     return (
         <>
             <DeviceSummary device={device} describe={lockStatus} icon={boltIcon(device)} />
             {bolt === 'jammed' && <Notice text={JAM_ADVICE} />}
-            {refusedUnlock && <RefusedUnlock at={refusedUnlock.at} />}
+            {refusedUnlock && may('history') && <RefusedUnlock at={refusedUnlock.at} />}
             <HandOverNotices device={device} />
-            <Passwords device={device} openSheet={openSheet} />
-            <KeyHolders device={device} onOpen={openHolder} />
+            {may('history') && <Passwords device={device} openSheet={openSheet} />}
+            {may('manage') && <KeyHolders device={device} onOpen={openHolder} />}
             <Notice
                 tone="neutral"
                 icon="door"
@@ -60,24 +62,36 @@ function OpenLock({ device, renderLive }) {
     const store = useStore();
     const sheets = usePinSheets(device);
     const holderForm = useKeyHolderForm();
-    const [tab, setTab] = useState('overview');
-    useEffect(() => followLock({ id, ownerId }, store), [id, ownerId, store]);
+    const may = useMay(device);
+    const hasHistory = may('history');
+    const [chosenTab, setTab] = useState('overview');
+    useEffect(() => {
+        if (hasHistory) return followLock({ id, ownerId }, store);
+    }, [id, ownerId, hasHistory, store]);
 
     const hasLive = device.kind === 'videoLock';
-    const tabs = { overview: 'Overview', ...(hasLive && { live: 'Live' }), log: 'Access log' };
+    const tabs = { overview: 'Overview', ...(hasLive && { live: 'Live' }), ...(hasHistory && { log: 'Access log' }) };
+    const tab = chosenTab in tabs ? chosenTab : 'overview';
     return (
         <DeviceScreen
-            footer={tab === 'overview' && <Button title="New guest PIN" icon="plus" onPress={sheets.form.startNew} />}
+            footer={
+                tab === 'overview' &&
+                may('control') && <Button title="New guest PIN" icon="plus" onPress={sheets.form.startNew} />
+            }
         >
             {() => (
                 <>
-                    <Segments tabs label="Lock" options={tabs} value={tab} onChange={setTab} />
+                    {Object.keys(tabs).length > 1 && (
+                        <Segments tabs label="Lock" options={tabs} value={tab} onChange={setTab} />
+                    )}
                     {tab === 'overview' && (
                         <Overview device={device} openSheet={sheets.open} openHolder={holderForm.openFor} />
                     )}
                     {tab === 'live' && renderLive(device)}
-                    {tab === 'log' && <AccessLog device={device} onName={holderForm.openFor} />}
-                    <PinSheets device={device} sheets={sheets} openHolder={holderForm.openFor} />
+                    {tab === 'log' && <AccessLog device={device} onName={may('manage') && holderForm.openFor} />}
+                    {may('control') && (
+                        <PinSheets device={device} sheets={sheets} openHolder={may('manage') && holderForm.openFor} />
+                    )}
                     {holderForm.isOpen && <KeyHolderSheet form={holderForm} />}
                 </>
             )}

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { mayStillOpenWords } from '../../../functions/shared/locks.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import DeviceTile from '../../devices/components/DeviceTile.jsx';
 import { selectHasPinToShow } from '../selectors.js';
@@ -11,7 +12,8 @@ import { guestsInDoubt, lockStatus } from '../utils/lockStatus.js';
 
 export default memo(function LockTile({ device }) {
     const now = useNow();
-    const names = guestsInDoubt(device, now);
+    const seesPins = useMay(device)('history');
+    const names = seesPins ? guestsInDoubt(device, now) : [];
     const hasPinToShow = useSelector((state) => selectHasPinToShow(state, device.id, now));
     return (
         <DeviceTile device={device} describe={lockStatus}>
@@ -23,7 +25,9 @@ export default memo(function LockTile({ device }) {
                     </Text>
                 </>
             )}
-            {device.lock.pinsErased && <Status tone="caution" words="It was reset, so its guest PINs are gone" />}
+            {seesPins && device.lock.pinsErased && (
+                <Status tone="caution" words="It was reset, so its guest PINs are gone" />
+            )}
             {hasPinToShow && <Status tone="accent" words="A guest PIN is ready to share" />}
         </DeviceTile>
     );

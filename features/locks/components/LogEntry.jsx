@@ -25,9 +25,10 @@ export default memo(function LogEntry({ event, onName }) {
     const { method, result, reason, guestName, at, clockWrong } = event;
     const accepted = result === 'success';
     const key = method === 'guestPin' ? null : keyOfEntry(event);
+    const canName = Boolean(key && onName);
     const name = useSelector((state) => guestName ?? holderOf(selectKeyHolders(state), key)?.name);
     const details = [
-        name ? METHOD_TITLES[method] : key && 'Tap to say whose it is',
+        name ? METHOD_TITLES[method] : canName && 'Tap to say whose it is',
         REASONS.get(reason) ?? (clockWrong && 'The lock’s clock was wrong'),
     ];
     return (
@@ -37,7 +38,7 @@ export default memo(function LogEntry({ event, onName }) {
             tone={accepted ? 'accent' : 'caution'}
             title={name ?? METHOD_TITLES[method]}
             detail={details.filter(Boolean).join(' · ')}
-            onPress={key ? () => onName(key) : undefined}
+            onPress={canName ? () => onName(key) : undefined}
         >
             <View style={styles.outcome}>
                 {accepted ? <Status tone="neutral" words="Accepted" /> : <Status tone="caution" words="Refused" />}

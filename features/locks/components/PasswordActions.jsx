@@ -45,7 +45,7 @@ function Rename({ password, onDone }) {
     );
 }
 
-/** `elsewhere` gives the function for each verb that has a sheet of its own. */
+/** `elsewhere` gives the function for each verb that has a sheet of its own, or false to hide that verb. */
 export default function PasswordActions({ device, password, elsewhere, onClose }) {
     const now = useNow();
     const dispatch = useDispatch();
@@ -65,6 +65,7 @@ export default function PasswordActions({ device, password, elsewhere, onClose }
         else setStep(verb);
     }
 
+    const verbs = verbsFor(password, now).filter((verb) => elsewhere[verb] !== false);
     const drawAction = (verb) => <Row key={verb} {...ACTIONS[verb]} end={false} onPress={() => choose(verb)} />;
 
     return (
@@ -76,7 +77,7 @@ export default function PasswordActions({ device, password, elsewhere, onClose }
                 </Text>
             </View>
             <Notice text={problem} />
-            {step === 'choose' && <RowGroup>{verbsFor(password, now).map(drawAction)}</RowGroup>}
+            {step === 'choose' && <RowGroup>{verbs.map(drawAction)}</RowGroup>}
             {step === 'rename' && <Rename password={password} onDone={onClose} />}
             {step === 'revoke' && (
                 <>

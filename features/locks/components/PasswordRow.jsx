@@ -7,11 +7,13 @@ import Row from '../../../components/rows/Row.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
+import { selectUid } from '../../../services/session.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
 import { selectUnseenPins } from '../slice.js';
 
 export default function PasswordRow({ device, password, openSheet }) {
-    const { id, name, live, status, digitsId } = password;
+    const { id, name, live, status, digitsId, madeBy } = password;
+    const isOwnPin = useSelector((state) => !madeBy || madeBy.id === selectUid(state));
     const { icon, tone, words, note, dates, trouble } = usePasswordStatus(device, password);
     const pin = useSelector((state) => selectUnseenPins(state)[digitsId]?.pin);
     return (
@@ -20,7 +22,7 @@ export default function PasswordRow({ device, password, openSheet }) {
                 icon={icon}
                 tone={tone}
                 title={name}
-                detail={dates}
+                detail={isOwnPin ? dates : `${dates} · Made by ${madeBy.name}`}
                 onPress={live ? () => openSheet({ name: 'actions', id }) : undefined}
             >
                 <Status tone={tone} words={words} />

@@ -19,12 +19,13 @@ export default function PinSheets({ device, sheets: { form, sheet, open, close }
     if (!password?.live) return null;
     if (sheet.name === 'extend') return <ExtendPin password={password} onClose={close} />;
 
+    function openAlerts() {
+        close();
+        openHolder(keyOfPassword(password), password);
+    }
     const elsewhere = {
         extend: () => open({ ...sheet, name: 'extend' }),
-        alerts() {
-            close();
-            openHolder(keyOfPassword(password), password);
-        },
+        alerts: openHolder && openAlerts,
     };
     return <PasswordActions device={device} password={password} elsewhere={elsewhere} onClose={close} />;
 }

@@ -25,6 +25,7 @@ function guestsNotShutOut(device, passwords, now) {
 
 const pinConcern = (words, who) => ({
     type: 'doorAtRisk',
+    needs: 'history',
     icon: 'dialpad',
     words,
     detail: `${who} may still get in. Touch the keypad to wake the lock.`,

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useSelector } from 'react-redux';
 
 import ActivityEntry from './ActivityEntry.jsx';
 import Button from '../../../components/Button.jsx';
@@ -6,17 +7,28 @@ import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import EmptyState from '../../../components/states/EmptyState.jsx';
 import Loading from '../../../components/states/Loading.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
+import { listInWords } from '../../../functions/shared/fields.js';
+import { homeName } from '../../../functions/shared/homes.js';
 import { lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { selectMay } from '../../../services/memberships.js';
+import { selectJoinedHomes } from '../../homes/selectors.js';
 import { useActivity } from '../hooks/useActivity.js';
 
+function selectUnlistedHomes(state) {
+    const homes = selectJoinedHomes(state).filter((home) => !selectMay(state, home, 'history'));
+    return homes.length > 0 ? listInWords(homes.map((home) => homeName(home))) : null;
+}
+
 export default function ActivityScreen() {
-    const { entries, readAt, updatedAt, loadOlder } = useActivity();
+    const { entries, newIds, updatedAt, loadOlder } = useActivity();
     const now = useNow();
+    const unlisted = useSelector(selectUnlistedHomes);
 
     function renderItem({ item, index }) {
-        const row = <ActivityEntry entry={item} unread={item.at > readAt} />;
+        const row = <ActivityEntry entry={item} unread={newIds.includes(item.id)} />;
         const startsDay = index === 0 || lagosDayStart(entries[index - 1].at) !== lagosDayStart(item.at);
         return startsDay ? <Section title={lagosDay(item.at, now)}>{row}</Section> : row;
     }
@@ -39,6 +51,13 @@ export default function ActivityScreen() {
             list={{ data: entries, renderItem, onEndReached: loadOlder, ListEmptyComponent: empty }}
         >
             <OfflineNotice updatedAt={updatedAt} />
+            <Notice
+                tone="neutral"
+                text={
+                    unlisted &&
+                    `You are staff at ${unlisted}, so you get the alarms there, but they are not listed here.`
+                }
+            />
         </Screen>
     );
 }

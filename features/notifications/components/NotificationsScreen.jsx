@@ -7,7 +7,6 @@ import ReachWarning, { SilencerWarning } from './ReachWarning.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import Loading from '../../../components/states/Loading.jsx';
-import { userPath } from '../../../functions/shared/paths.js';
 import { selectProfile } from '../../../services/session.js';
 import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
 
@@ -18,15 +17,7 @@ export default function NotificationsScreen() {
             <ReachWarning />
             <SilencerWarning />
             <Section title="Defaults for new devices">
-                {profile ? (
-                    <ChannelToggles
-                        path={userPath(profile.id)}
-                        field="notificationDefaults"
-                        value={profile.notificationDefaults}
-                    />
-                ) : (
-                    <Loading what="your defaults" />
-                )}
+                {profile ? <ChannelToggles /> : <Loading what="your defaults" />}
             </Section>
             {profile && <PowerCutChoice profile={profile} />}
             <LockScreenTest />

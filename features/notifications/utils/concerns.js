@@ -1,11 +1,13 @@
 import { describeEntry } from '../../../functions/shared/events/index.js';
 import { selectProfile, selectThisPhone } from '../../../services/session.js';
 import { selectDevice } from '../../devices/slice.js';
+import { selectJoinedAt } from '../../homes/selectors.js';
 import { REACH_WARNINGS, SILENCER_WARNINGS } from '../constants.js';
 import { letAlarmsThrough, turnNotificationsOn } from '../services/reach.js';
 import {
     ACTIVITY_PAGE_ROWS,
     selectActivity,
+    selectNewestEntries,
     selectReach,
     selectReadAt,
     selectSilencer,
@@ -45,8 +47,7 @@ const UNREAD = {
 };
 
 export function unreadConcerns(state) {
-    const { list, updatedAt } = selectActivity(state);
-    if (!updatedAt || !selectProfile(state)) return null;
+    if (!selectActivity(state).updatedAt || !selectProfile(state)) return null;
     // A phone needs no warning of its own sign-in.
     const isOwnDoing = ({ data }) => Boolean(data?.phoneId) && data.phoneId === selectThisPhone(state)?.id;
     const alerts = selectUnread(state).filter((entry) => entry.level === 'security' && !isOwnDoing(entry));
@@ -57,7 +58,8 @@ export function unreadConcerns(state) {
             { ...UNREAD, title: `${alerts.length} unread security alerts`, detail: `The latest: ${title}. ${body}` },
         ];
     }
-    const mayHideOne = list.length === ACTIVITY_PAGE_ROWS && list.at(-1).at > selectReadAt(state);
+    const lastKept = selectNewestEntries(state)[ACTIVITY_PAGE_ROWS - 1];
+    const mayHideOne = lastKept?.at > Math.max(selectReadAt(state), selectJoinedAt(state, lastKept?.homeId));
     return mayHideOne
         ? [{ ...UNREAD, title: 'Many unread alerts', detail: 'An older one may be about security.' }]
         : [];

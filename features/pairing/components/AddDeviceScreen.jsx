@@ -12,6 +12,7 @@ import Notice from '../../../components/states/Notice.jsx';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
 import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
+import HomeForNewDevice from '../../homes/components/HomeForNewDevice.jsx';
 import { usePairing } from '../hooks/usePairing.js';
 
 function OneDevice({ onAnother, children }) {
@@ -31,6 +32,7 @@ function OneDevice({ onAnother, children }) {
             <PairingSteps title="Add device" subtitle={DEVICE_KINDS[kind].label} pairing={pairing} done={done}>
                 <Section title="In the app">
                     <DetailsFields form={pairing.form} kind={kind} />
+                    <HomeForNewDevice />
                 </Section>
                 {!label && <OwnDeviceLinks kind={kind} />}
             </PairingSteps>

@@ -3,6 +3,7 @@ import { Redirect } from 'expo-router';
 import PairingSteps from './PairingSteps.jsx';
 import LeaveDialog from '../../../components/overlays/LeaveDialog.jsx';
 import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
+import { useMay } from '../../../hooks/useMay.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
 import { usePairing } from '../hooks/usePairing.js';
@@ -19,6 +20,7 @@ function MoveDevice({ device }) {
 
 export default function ChangeWifiScreen() {
     const { id, device } = useRouteDevice();
-    if (device && setUpRadioOf(device.kind)) return <MoveDevice device={device} />;
+    const may = useMay(device);
+    if (may('manage') && setUpRadioOf(device.kind)) return <MoveDevice device={device} />;
     return <DeviceScreen>{() => <Redirect href={`/device-settings/${id}`} />}</DeviceScreen>;
 }

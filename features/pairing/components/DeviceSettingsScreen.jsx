@@ -5,19 +5,41 @@ import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { detailsSchema, isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { isOwnHardware } from '../../../functions/shared/hardware.js';
 import { devicePath } from '../../../functions/shared/paths.js';
 import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
 import { formatLagos } from '../../../functions/shared/time.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { savePreference } from '../../../services/liveData.js';
 import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
+import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
+import { SharingSettings } from '../../homes/components/DeviceSharing.jsx';
 
-function DeviceSettings({ device, children }) {
+function Channels({ device }) {
+    if (device.recorder) return null;
+    return (
+        <Section title="Notifications">
+            <ChannelToggles device={device} />
+        </Section>
+    );
+}
+
+function MemberSettings({ device }) {
+    return (
+        <>
+            <Channels device={device} />
+            <Notice tone="neutral" text="Only the owner of this home can rename, share, move or remove this device." />
+        </>
+    );
+}
+
+function OwnerSettings({ device, children }) {
     const { id, kind, name, place } = device;
     const form = useSheetForm({
         schema: detailsSchema,
@@ -39,17 +61,9 @@ function DeviceSettings({ device, children }) {
                     />
                 )}
             </RowGroup>
+            <SharingSettings device={device} />
             {children}
-            {!device.recorder && (
-                <Section title="Notifications">
-                    <ChannelToggles
-                        path={devicePath(device)}
-                        field="channels"
-                        value={device.channels}
-                        device={device}
-                    />
-                </Section>
-            )}
+            <Channels device={device} />
             <RemoveDevice device={device} />
             <Text variant="small" ink="inkSoft" centred>
                 {device.model} · added {formatLagos(device.addedAt, 'd MMM y')}
@@ -61,14 +75,16 @@ function DeviceSettings({ device, children }) {
     );
 }
 
-/** `children(device)` draws the settings that other features add. */
+/** `children(device)` draws the owner's settings that other features add. */
 export default function DeviceSettingsScreen({ children }) {
+    const may = useMay(useRouteDevice().device);
+    const Settings = may('manage') ? OwnerSettings : MemberSettings;
     return (
         <DeviceScreen subtitle="Device settings" actions={null}>
             {(device) => (
-                <DeviceSettings key={device.id} device={device}>
+                <Settings key={device.id} device={device}>
                     {children(device)}
-                </DeviceSettings>
+                </Settings>
             )}
         </DeviceScreen>
     );

@@ -12,6 +12,7 @@ import Notice from '../../../components/states/Notice.jsx';
 import { goBack } from '../../../services/navigation.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
 import { selectDevice } from '../../devices/slice.js';
+import { AskToJoin } from '../../homes/components/Invitations.jsx';
 
 function outcomeWords({ restored, wasOurs }, isMoving) {
     if (restored) return 'was added again';
@@ -45,6 +46,20 @@ function Outcome({ outcome, isMoving, done }) {
     );
 }
 
+function OwnedDevice({ pairingCode }) {
+    return (
+        <>
+            <AskToJoin pairingCode={pairingCode} />
+            <Notice
+                tone="neutral"
+                icon="swap-horizontal"
+                title="Was it sold or given to you?"
+                text="Then reset it to factory settings, stand beside it and retry. Its old owner is told."
+            />
+        </>
+    );
+}
+
 /** A try that has worked, has failed or is running. `done(device)` draws what follows success. */
 export default function PairingProgress({ header, pairing, done }) {
     const { form, target, progress, cancel, isMoving } = pairing;
@@ -57,13 +72,21 @@ export default function PairingProgress({ header, pairing, done }) {
         );
     }
     if (failure) {
-        const goOn = <Button title={failure.offer?.title ?? 'Retry'} busy={form.busy} onPress={form.submit} />;
+        const goOn = (
+            <Button
+                kind={failure.isOwned ? 'plain' : 'main'}
+                title={failure.offer?.title ?? 'Retry'}
+                busy={form.busy}
+                onPress={form.submit}
+            />
+        );
         return (
             <Screen {...header} footer={goOn}>
                 <Notice text={form.problem} />
                 <FailureNotice failure={failure} />
                 {failure.field && <SetUpField pairing={pairing} name={failure.field} />}
-                {target && !failure.offer && <ProgressList step={step} failed wifi />}
+                {failure.isOwned && <OwnedDevice pairingCode={form.getValues('pairingCode')} />}
+                {target && !failure.offer && !failure.isOwned && <ProgressList step={step} failed wifi />}
                 <Button kind="plain" title="Edit details" onPress={cancel} />
             </Screen>
         );

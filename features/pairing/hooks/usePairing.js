@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
+import { homeIdOf } from '../../../functions/shared/homes.js';
 import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { useStepBack } from '../../../hooks/useStepBack.js';
@@ -9,6 +10,7 @@ import { logError } from '../../../services/log.js';
 import { selectUid } from '../../../services/session.js';
 import { Problem } from '../../../utils/problemWords.js';
 import { selectDevices } from '../../devices/slice.js';
+import { useHomeForNewDevice } from '../../homes/components/HomeForNewDevice.jsx';
 import { createPairing } from '../services/createPairing.js';
 import { recentWifi, rememberWifi } from '../services/recentWifi.js';
 import { describeFailure } from '../utils/failures.js';
@@ -54,6 +56,7 @@ function useAttempt() {
 export function usePairing(device) {
     const store = useStore();
     const uid = useSelector(selectUid);
+    const home = useHomeForNewDevice();
     const [ways] = useState(createPairing);
     const [remembered] = useState(() => recentWifi(uid));
     const [devicesBefore] = useState(() => selectDevices(store.getState()));
@@ -73,9 +76,18 @@ export function usePairing(device) {
         // After these failures the device is already on the network, and only the user's agreement was missing.
         const { offer } = progress?.failure ?? {};
         const way = offer ? ways.claim : ways[device ? 'move' : 'add'];
-        const known = device && { deviceId: device.id, name: device.name, place: device.place };
-        const outcome = await way({ ...values, ...known, target, kind: offer?.kind ?? kind }, attempt);
+        const known = device && {
+            deviceId: device.id,
+            homeId: homeIdOf(device),
+            name: device.name,
+            place: device.place,
+        };
+        const outcome = await way(
+            { ...values, homeId: home.homeId, ...known, target, kind: offer?.kind ?? kind },
+            attempt,
+        );
         if (target && !outcome.keptItsWifi && setUpRadioOf(outcome.kind ?? kind)) rememberWifi(uid, values);
+        if (!device) home.show();
         return { ...outcome, wasOurs: devicesBefore.some(({ id }) => id === outcome.deviceId) };
     }
 

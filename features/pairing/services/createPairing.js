@@ -53,10 +53,10 @@ export function createPairing() {
     const codesGivenWifi = new Set();
 
     async function claim(request, attempt) {
-        const { pairingCode, kind, name, place } = request;
+        const { pairingCode, kind, name, place, homeId } = request;
         const claimed = await keepAsking(() => {
             unanswered = request;
-            return callOwner('devices.claim', { pairingCode, kind, name, place });
+            return callOwner('devices.claim', { pairingCode, kind, name, place, homeId });
         }, attempt);
         if (!attempt.signal.aborted) unanswered = null;
         return claimed;

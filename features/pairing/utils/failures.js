@@ -7,6 +7,12 @@ const allow = (android, ios) => `In settings, allow ${Platform.select({ android,
 
 export const kindInWords = (kind) => DEVICE_KINDS[kind].label.toLowerCase();
 
+const ALREADY_OWNED = {
+    title: 'Already owned',
+    text: 'This device is already in somebody’s home on Maigadi.',
+    isOwned: true,
+};
+
 const FAILURES = {
     cameraDenied: {
         title: 'The camera is not allowed',
@@ -58,11 +64,8 @@ const FAILURES = {
         title: 'That network has no internet',
         text: 'The device joined it but could not reach Maigadi. Check that the router has data, or use another network. A second-hand device may only need one more try.',
     },
-    alreadyOwned: { title: 'Already owned' },
-    ownedNotInSetUp: {
-        title: 'Already owned',
-        text: 'This device belongs to another account. If it is yours now, reset it to factory settings, stand beside it and retry.',
-    },
+    alreadyOwned: ALREADY_OWNED,
+    ownedNotInSetUp: ALREADY_OWNED,
     oursNotInSetUp: {
         title: 'This device is already on your account',
         text: 'If you have reset it, stand beside it, check that its light is blinking, and retry.',
@@ -87,7 +90,8 @@ const wrongKind = ({ message, details: { kind } }) => ({
 
 /**
  * Gives `{ title, text }`, with the `field` that would put it right, or `inSettings` where the phone's settings would.
- * An `offer` takes the place of Retry when the device is ready, and only needs the user's agreement to be claimed.
+ * It sets `isOwned` when the device is on another account. An `offer` takes the place of Retry when the device is ready,
+ * and only needs the user's agreement to be claimed.
  */
 export const describeFailure = (error) => ({
     title: 'That did not finish',

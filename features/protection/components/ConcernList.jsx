@@ -8,7 +8,7 @@ import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Text from '../../../components/Text.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 
-function ConcernRow({ concern: { icon, tone, title, detail, remedy, route, mend }, onLeave }) {
+function ConcernRow({ concern: { icon, tone, homeName, title, detail, remedy, route, mend }, onLeave }) {
     const store = useStore();
     const [problem, setProblem] = useState(null);
     const mending = useWrite(mend, setProblem, { local: true });
@@ -22,7 +22,7 @@ function ConcernRow({ concern: { icon, tone, title, detail, remedy, route, mend 
         <Row
             icon={icon}
             tone={tone}
-            title={title}
+            title={homeName ? `${homeName} · ${title}` : title}
             detail={detail}
             end={false}
             onPress={route ? go : () => mending.run(store)}

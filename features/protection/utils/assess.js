@@ -2,6 +2,9 @@
  * A concern is `{ type, key, icon, title, detail, remedy }`, with the `route` where it is put right or a `mend(store)`
  * that does it. Its `brief` stands for it on the pill, where the title would repeat a card or a banner.
  * One that sums up others, as a power cut does, lists their keys in `replaces`.
+ *
+ * One about a home has its `homeId`. It is left out for a member who lacks the permission that it `needs`. Somebody with
+ * several homes is also told the home's name, unless the concern sets `namesItsHome`.
  */
 const WORST_FIRST = [
     'emergency',
@@ -37,7 +40,10 @@ export function assess(lists, deviceCount) {
         .map((concern) => ({ ...concern, tone: TONES_BY_TYPE[concern.type] ?? 'caution' }))
         .sort((one, other) => rankOf(one) - rankOf(other));
     const [worst] = concerns;
-    if (worst) return { concerns, tone: worst.tone, words: worst.brief ?? worst.title };
+    if (worst) {
+        const words = [worst.homeName, worst.brief ?? worst.title].filter(Boolean).join(': ');
+        return { concerns, tone: worst.tone, words };
+    }
     if (lists.includes(null)) return { concerns, tone: 'neutral', words: 'Still checking' };
     if (deviceCount === 0) return { concerns, tone: 'accent', words: 'Only SOS is set up' };
     return { concerns, tone: 'safe', words: 'Nothing needs you' };

@@ -11,8 +11,10 @@ import Card from '../../../components/Card.jsx';
 import Segments from '../../../components/Segments.jsx';
 import EmptyState from '../../../components/states/EmptyState.jsx';
 import { takesCommand } from '../../../functions/shared/engine.js';
+import { useMay } from '../../../hooks/useMay.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { deviceRoute } from '../../devices/utils/describe.js';
+import { WhoCanSee } from '../../homes/components/DeviceSharing.jsx';
 import { useGeofenceEditor } from '../hooks/useGeofenceEditor.js';
 import { useLiveVehicle } from '../hooks/useLiveVehicle.js';
 import { FAULTS, whereaboutsOf } from '../utils/vehicleStatus.js';
@@ -39,20 +41,23 @@ function Vehicle({ tracker, dashCam }) {
     const device = useLiveVehicle(tracker);
     const [chosen, setChosen] = useState(useLocalSearchParams().tab);
     const editor = useGeofenceEditor(device);
+    const may = useMay(device);
     const tabs = {
-        trips: 'Trips',
-        geofences: 'Geofences',
+        ...(may('history') ? { trips: 'Trips', geofences: 'Geofences' } : { map: 'Map' }),
         ...(dashCam && { dashCam: 'Dash cam' }),
-        ...(takesCommand(device, 'restore') && { controls: 'Controls' }),
+        ...(may('control') && takesCommand(device, 'restore') && { controls: 'Controls' }),
     };
-    const tab = Object.hasOwn(tabs, chosen) ? chosen : 'trips';
+    const tab = Object.hasOwn(tabs, chosen) ? chosen : Object.keys(tabs)[0];
 
     return (
         <>
             <VehicleWarnings device={device} />
             {/* A phone has no room for both the map and the dash cam's picture. */}
             {tab !== 'dashCam' && <Whereabouts device={device} />}
-            <Segments tabs label="Vehicle" options={tabs} value={tab} onChange={setChosen} />
+            <WhoCanSee device={tracker} />
+            {Object.keys(tabs).length > 1 && (
+                <Segments tabs label="Vehicle" options={tabs} value={tab} onChange={setChosen} />
+            )}
             {tab === 'trips' && <TripsTab device={device} places={editor.places} />}
             {tab === 'geofences' && <GeofencesTab device={device} onEdit={editor.begin} />}
             {tab === 'dashCam' && dashCam}

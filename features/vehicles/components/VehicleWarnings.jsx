@@ -1,5 +1,6 @@
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
+import { useMay } from '../../../hooks/useMay.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
@@ -8,6 +9,7 @@ import { FAULTS, whereaboutsOf } from '../utils/vehicleStatus.js';
 
 function PowerWarning({ device }) {
     const clearing = useWrite(() => callOwner('vehicles.clearPowerWarning', { deviceId: device.id }));
+    const may = useMay(device);
     return (
         <Notice
             icon="power-plug-off-outline"
@@ -15,7 +17,7 @@ function PowerWarning({ device }) {
             text="It may have been unplugged, or the vehicle’s battery taken out."
         >
             {/* Our own trackers always say when the power is back. Other makers' may not. */}
-            {Boolean(device.hardware) && (
+            {Boolean(device.hardware) && may('control') && (
                 <Button
                     kind="caution"
                     size="small"

@@ -6,6 +6,7 @@ import { isJump, withoutSpikes } from '../../../functions/shared/fixes.js';
 import { vehiclePath } from '../../../functions/shared/paths.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { unpackFixes } from '../../../functions/shared/tracks.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';
 import { watchDocument } from '../../../services/liveData.js';
 import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
@@ -22,13 +23,15 @@ const LONGEST_GAP_MS = 2 * MINUTE_MS;
 export function useLiveVehicle(device) {
     const { id, vehicle } = device;
     const [path, onScreen, dispatch] = [vehiclePath(device), useOnScreen(), useDispatch()];
+    const readsLimits = useMay(device)('history');
     useEffect(() => {
         if (!onScreen) return;
         // Each has its own listener, so that a fix never brings the geofences with it.
         const hear = (document) => document && dispatch(vehicleReceived(id, [document]));
-        const stops = ['live', 'limits'].map((part) => watchDocument(`${path}/${part}`, hear));
+        const parts = readsLimits ? ['live', 'limits'] : ['live'];
+        const stops = parts.map((part) => watchDocument(`${path}/${part}`, hear));
         return () => stops.forEach((stop) => stop());
-    }, [dispatch, id, path, onScreen]);
+    }, [dispatch, id, path, onScreen, readsLimits]);
 
     const { live, limits } = useSelector((state) => selectKeptVehicle(state, id));
     const isOutdated = vehicle.position && !(live?.position?.at >= vehicle.position.at);

@@ -26,6 +26,7 @@ function checkVehicle(device, now) {
         },
         engine: engine.tone === 'caution' && {
             type: 'engineCut',
+            needs: 'control',
             icon: 'engine-off-outline',
             words: engine.words,
             detail: engine.detail,

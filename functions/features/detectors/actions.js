@@ -5,13 +5,13 @@ import { DETECTOR_KINDS } from '../../shared/detectors.js';
 import { sensitivitySchema } from '../../shared/devices.js';
 import { idSchema } from '../../shared/fields.js';
 import { reportsAlarmsOnly } from '../../shared/hardware.js';
-import { ownDevice, updatePart } from '../devices/records.js';
+import { ownDevice } from '../devices/records.js';
 import { askDevice } from '../devices/requests.js';
 
 const onDetector = (fields, act) => ({
     schema: z.object({ deviceId: idSchema, ...fields }),
     async run(tx, input, caller) {
-        act(tx, await ownDevice(tx, caller, input.deviceId, DETECTOR_KINDS), input, caller);
+        act(tx, await ownDevice(tx, caller, input.deviceId, DETECTOR_KINDS), input);
     },
 });
 
@@ -31,15 +31,7 @@ const test = onDetector({}, (tx, device) => {
     askDetector(tx, device, { item: 'test', value: true, lapses: true });
 });
 
-const setNeighbour = onDetector({ contactId: idSchema.nullable() }, (tx, device, { contactId }, { vault }) => {
-    if (contactId && !vault.contacts?.some(({ id }) => id === contactId)) {
-        throw new Refusal('noSuchContact', 'That person is no longer one of your contacts.', { status: 'not-found' });
-    }
-    updatePart(tx, device, 'detector', { neighbourId: contactId });
-});
-
 export const detectorActions = {
-    'detectors.setNeighbour': setNeighbour,
     'detectors.setSensitivity': setSensitivity,
     'detectors.test': test,
 };

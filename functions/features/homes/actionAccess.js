@@ -28,7 +28,6 @@ export const ACTION_ACCESS = {
     'contacts.remove': SELF,
     'contacts.save': SELF,
 
-    'detectors.setNeighbour': onDevice('manage'),
     'detectors.setSensitivity': onDevice('control'),
     'detectors.test': onDevice('control'),
 

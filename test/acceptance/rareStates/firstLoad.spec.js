@@ -41,14 +41,12 @@ test('each screen says what it is waiting for, and the pill is not green meanwhi
     await visitor.look('activity-nothing-saved');
 });
 
-test('contacts that have not come yet are not taken for none', async ({ app, addDevice }) => {
-    const { id } = await addDevice({ kind: 'gasDetector', name: 'Ilé ìdáná Olúwafúnmiláyọ̀' });
-    await untilSaved(app.page, 'gasDetector');
-    await app.page.addInitScript(() => localStorage.removeItem('persist:contacts'));
+test('a home that has not come yet is not taken for an empty one', async ({ app }) => {
+    await untilSaved(app.page, 'notificationDefaults');
+    await app.page.addInitScript(() => localStorage.removeItem('persist:homes'));
     await withholdLists(app);
-    await app.open(`/detector/${id}`);
-    await app.tap(/^Text a neighbour/);
-    await app.sees('Loading your contacts…');
-    await app.seesNo('Add a contact');
-    await app.look('neighbour-loading');
+    await app.open('/homes');
+    await app.sees('Loading your home…');
+    await app.seesNo('Invite somebody');
+    await app.look('home-loading');
 });

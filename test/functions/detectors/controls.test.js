@@ -53,9 +53,9 @@ test('a test says TEST, sends no text, and neither hides nor ends a real alarm',
 test('each action refuses another user’s detector, and a device that is no detector', async () => {
     const [{ gas }, stranger] = [await homeWithDetector(world), await world.signIn()];
     const tracker = await stranger.addDevice({ kind: 'tracker' });
-    for (const action of ['setSensitivity', 'test', 'setNeighbour']) {
+    for (const action of ['setSensitivity', 'test']) {
         for (const deviceId of [gas.id, tracker.id]) {
-            const input = { deviceId, sensitivity: 'low', contactId: null };
+            const input = { deviceId, sensitivity: 'low' };
             await assert.rejects(stranger.call(`detectors.${action}`, input), { reason: 'noSuchDevice' });
         }
     }

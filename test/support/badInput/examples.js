@@ -139,7 +139,6 @@ export const ACTION_EXAMPLES = {
     'contacts.drill': () => ({}),
     'contacts.remove': ({ contact }) => ({ id: contact.id }),
     'contacts.save': ({ contact }) => ({ ...contact, phone: newNumber() }),
-    'detectors.setNeighbour': ({ on, contact }) => on('gasDetector', { contactId: contact.id }),
     'detectors.setSensitivity': ({ on }) => on('gasDetector', { sensitivity: 'low' }),
     'detectors.test': ({ on }) => on('smokeDetector'),
     'devices.claim': async (home) => inHome(home, { ...(await waitingDevice(home)), ...details }),

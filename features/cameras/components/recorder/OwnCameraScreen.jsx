@@ -4,6 +4,7 @@ import { OnvifStep, RecorderStep } from './AddressSteps.jsx';
 import PictureStep from './PictureStep.jsx';
 import PrepareStep from './PrepareStep.jsx';
 import LeaveDialog from '../../../../components/overlays/LeaveDialog.jsx';
+import { useMay } from '../../../../hooks/useMay.js';
 import { useStepBack } from '../../../../hooks/useStepBack.js';
 import { useRouteDevice } from '../../../devices/hooks/useRouteDevice.js';
 import { useLogins } from '../../hooks/useLogins.js';
@@ -39,5 +40,6 @@ function ChangeSteps({ device }) {
 /** Adds an IP camera that the owner already has. With the `id` of one, it changes that camera's addresses. */
 export default function OwnCameraScreen() {
     const { device } = useRouteDevice();
-    return device?.recorder ? <ChangeSteps device={device} /> : <Steps />;
+    const may = useMay(device);
+    return may('manage') && device.recorder ? <ChangeSteps device={device} /> : <Steps />;
 }

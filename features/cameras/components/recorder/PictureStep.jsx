@@ -11,6 +11,7 @@ import VideoPicture from '../../../../components/video/VideoPicture.jsx';
 import { useOnScreen } from '../../../../hooks/useOnScreen.js';
 import DetailsFields from '../../../devices/components/DetailsFields.jsx';
 import FirstDeviceStep from '../../../devices/components/FirstDeviceStep.jsx';
+import HomeForNewDevice from '../../../homes/components/HomeForNewDevice.jsx';
 import { useLiveStream } from '../../hooks/useLiveStream.js';
 import { recorderCamera } from '../../services/recorder/recorderCamera.js';
 import StreamCover from '../live/StreamCover.jsx';
@@ -57,6 +58,7 @@ export default function PictureStep({ header, setUp: { draft, unguarded, details
             </Card>
             {unguarded && <Notice text="The recorder asks for no password, so anyone who can reach it can watch." />}
             {seen && isNew && <DetailsFields form={form} kind="camera" alerts={false} />}
+            {seen && isNew && <HomeForNewDevice />}
             {seen && isNew && <FirstDeviceStep unsaved />}
         </Screen>
     );

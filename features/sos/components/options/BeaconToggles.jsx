@@ -7,12 +7,12 @@ import Text from '../../../../components/Text.jsx';
 import { useSetting } from '../../../../hooks/useSetting.js';
 import { callOwner } from '../../../../services/server.js';
 import { selectProfile } from '../../../../services/session.js';
-import { selectDevices } from '../../../devices/slice.js';
+import { selectOwnDevices } from '../../../devices/slice.js';
 
 /** The owner's trackers, each with whether it is `shown` to contacts in an emergency. */
 export function useBeacons() {
     const beaconIds = useSelector(selectProfile)?.beaconIds ?? [];
-    return useSelector(selectDevices)
+    return useSelector(selectOwnDevices)
         .filter(({ kind }) => kind === 'tracker')
         .map(({ id, name }) => ({ id, name, shown: beaconIds.includes(id) }));
 }
