@@ -16,6 +16,7 @@ import { useColumns } from '../../../hooks/useColumns.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectChosenHome, selectDevicesIn, selectHasSeveralHomes } from '../../homes/selectors.js';
+import { selectInvitations } from '../../homes/slice.js';
 import { selectDevices, selectDevicesUpdatedAt, selectOwnDevices } from '../slice.js';
 import { homeRows } from '../utils/homeRows.js';
 
@@ -34,6 +35,7 @@ function NoDevices() {
     const loaded = useSelector((state) => Boolean(selectDevicesUpdatedAt(state)));
     const home = useSelector(selectChosenHome);
     const hasOthers = useSelector((state) => selectOwnDevices(state).length > 0);
+    const isInvited = useSelector((state) => selectInvitations(state).length > 0);
     const may = useMay(home);
     if (!loaded) return <Loading what="your devices" />;
     if (home && !may('manage')) {
@@ -47,7 +49,7 @@ function NoDevices() {
             text="Add a camera, a lock, a smoke or gas detector, or your car’s tracker."
         >
             <Button title={hasOthers ? 'Add a device here' : 'Add your first device'} icon="plus" onPress={addDevice} />
-            {!hasOthers && (
+            {!hasOthers && !isInvited && (
                 <Text variant="small" ink="inkSoft" centred>
                     Does somebody at home already use Maigadi? Ask them to invite your number from their Settings.
                 </Text>

@@ -38,7 +38,12 @@ export const AudienceRow = memo(function AudienceRow({ device, ...row }) {
     if (!home) return null;
     const optionFor = ([shownTo, title]) => [
         shownTo,
-        { title, detail: shownTo !== 'owner' && `Now: ${inWords(shownTo)}` },
+        {
+            title,
+            detail:
+                shownTo !== 'owner' &&
+                (viewersOf(home, { shownTo }).length > 1 ? inWords(shownTo) : 'Only you, so far'),
+        },
     ];
     return (
         <ChoiceRow
@@ -97,7 +102,7 @@ export function WhoIsTold({ device }) {
             <RowGroup>
                 <Row
                     icon="account-group-outline"
-                    title={texted.length > 0 ? inWords().replace('Only you', 'You') : inWords()}
+                    title={texted.length > 0 && viewersOf(home, device).length === 1 ? 'You' : inWords()}
                     detail={texted.length > 0 && `And ${listInWords(texted)}, by text`}
                     onPress={goTo(homeRoute(home.id))}
                 >

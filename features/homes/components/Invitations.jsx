@@ -106,7 +106,7 @@ function Invitation({ invitation }) {
             tone="accent"
             icon="email-outline"
             title={`You are invited to ${invitation.homeName}`}
-            text={`${from} wants its alarms to reach you too.`}
+            text={`${from} invited you. That home’s alarms reach you only once you accept.`}
         >
             <Button kind="plain" size="small" title="See the invitation" onPress={() => setOpen(true)} />
             {open && <InvitationSheet invitation={invitation} from={from} onClose={() => setOpen(false)} />}

@@ -29,7 +29,7 @@ const roleAndNumber = ({ role, phone }) => `${ROLES[role]} · ${displayPhone(pho
 export function CallRow({ name, phone, detail }) {
     const calling = useWrite(() => callNumber(phone), undefined, { local: true });
     const end = <Icon name="phone-outline" ink="accent" />;
-    return <PersonRow name={name} detail={detail} label={`Call ${name}, ${detail}`} end={end} onPress={calling.run} />;
+    return <PersonRow name={name} detail={detail} accessibilityHint="Calls them" end={end} onPress={calling.run} />;
 }
 
 /** A member's view of who else is in the home. */
@@ -91,7 +91,8 @@ export default function People({ home }) {
     return (
         <Section title={count > 1 ? `People · ${count} of ${MAX_PEOPLE}` : 'People'}>
             <Text variant="small" ink="inkSoft">
-                An alarm rings everybody here at once. Each keeps their own SOS, contacts and safety PIN.
+                An alarm rings everybody who can see that detector, all at once. Each keeps their own SOS, contacts and
+                safety PIN.
             </Text>
             <RowGroup>
                 <PersonRow name={owner.name ? `${owner.name} (you)` : 'You'} detail={roleAndNumber(owner)} />

@@ -11,7 +11,7 @@ export const ROLE_MEANINGS = {
     staff: 'Gets alarms and can look at the devices shown to everybody. No history, PINs or commands.',
 };
 
-export const AUDIENCES = { owner: 'Only you', family: 'Family', everybody: 'Everybody' };
+export const AUDIENCES = { owner: 'Only you', family: 'Family', everybody: 'Everybody in the home' };
 
 /** An owner may not have given a name. */
 export const nameOf = ({ name, phone }) => name || displayPhone(phone);

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { readCard } from '../../../features/contacts/utils/readCard.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
+import { readCard } from '../../../utils/readCard.js';
 import { newNumber } from '../../support/numbers.js';
 import { newKey } from '../../support/sosClient.js';
 import { newSosHousehold } from '../../support/sosHousehold.js';

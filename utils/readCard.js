@@ -1,5 +1,5 @@
-import { NAME_MAX_CHARS, tidy } from '../../../functions/shared/fields.js';
-import { displayPhone, phonesIn } from '../../../functions/shared/phone.js';
+import { NAME_MAX_CHARS, tidy } from '../functions/shared/fields.js';
+import { displayPhone, phonesIn } from '../functions/shared/phone.js';
 
 // iOS wraps its own labels, as in "_$!<Mobile>!$_".
 const plainLabel = (label) => (label ?? '').replace(/^_\$!<|>!\$_$/g, '');
