@@ -107,7 +107,7 @@ export const CHECKS = {
         claim: 'The functions that the app calls answer',
         fix: 'Check EXPO_PUBLIC_FUNCTIONS_URL, then run: firebase deploy --only functions',
         run: ({ app }) =>
-            needEach(['requestCode', 'verifyCode', 'owner', 'sos'], async (name) => {
+            needEach(['requestCode', 'verifyCode', 'checkSignIn', 'owner', 'sos'], async (name) => {
                 const { status, reply } = await send(`${app.functionsUrl}/${name}`, { body: { data: {} } });
                 need(reply.error?.details?.reason, functionFault(`${app.functionsUrl}/${name}`, status));
             }),

@@ -5,6 +5,7 @@ import { onSchedule } from 'firebase-functions/scheduler';
 import { onTaskDispatched } from 'firebase-functions/tasks';
 
 import { createServer } from './createServer.js';
+import { checkSignIn } from './features/account/session.js';
 import { requestCode, verifyCode } from './features/account/signIn.js';
 import { serveSosPage } from './features/sos/page/serve.js';
 import { runAction } from './services/guard.js';
@@ -41,6 +42,7 @@ export function functionsOf(server) {
     return {
         requestCode: callable(plain, (data, request) => requestCode(server, data, addressOf(request))),
         verifyCode: callable(plain, (data) => verifyCode(server, data)),
+        checkSignIn: callable(plain, (data) => checkSignIn(server, data)),
         owner: callable(plain, guarded(server.actions)),
         sos: callable(warm, guarded(server.sosActions)),
         device: onRequest(

@@ -33,10 +33,23 @@ if (isServing) {
     }
 }
 
-export const { requestCode, verifyCode, owner, sos, device, s, timer, upkeep1, upkeep2, upkeep3, upkeep4, sweep } =
-    createFunctions({
-        ...providers,
-        outbound: publicOutbound,
-        timers: cloudTimers,
-        clock: Date,
-    });
+export const {
+    requestCode,
+    verifyCode,
+    checkSignIn,
+    owner,
+    sos,
+    device,
+    s,
+    timer,
+    upkeep1,
+    upkeep2,
+    upkeep3,
+    upkeep4,
+    sweep,
+} = createFunctions({
+    ...providers,
+    outbound: publicOutbound,
+    timers: cloudTimers,
+    clock: Date,
+});

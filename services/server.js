@@ -11,8 +11,8 @@ export async function idToken() {
     return auth.currentUser?.getIdToken();
 }
 
-async function post(name, body, signal) {
-    const token = await idToken();
+async function post(name, body, { signal, withoutToken }) {
+    const token = !withoutToken && (await idToken());
     const headers = { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) };
     const url = `${platform.backend.functionsUrl}/${name}`;
     const response = await fetch(url, { method: 'POST', headers, body, signal });
@@ -20,10 +20,11 @@ async function post(name, body, signal) {
 }
 
 /** Speaks the callable protocol itself, because the SDK cannot abort a call, which could then land much later. */
-export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS } = {}) {
+export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS, withoutToken = false } = {}) {
     const body = JSON.stringify({ data });
     const abort = new AbortController();
-    const { result, error } = await withTimeLimit(post(name, body, abort.signal), limitMs).catch((failure) => {
+    const answered = post(name, body, { signal: abort.signal, withoutToken });
+    const { result, error } = await withTimeLimit(answered, limitMs).catch((failure) => {
         abort.abort();
         throw new Problem(failure.name === 'TimeoutError' ? 'noAnswer' : 'offline');
     });

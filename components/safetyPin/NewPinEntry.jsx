@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { SAFETY_PIN_DIGITS } from '../../functions/shared/account.js';
+import { newSafetyPinSchema, SAFETY_PIN_DIGITS } from '../../functions/shared/account.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import CodeEntry from '../fields/CodeEntry.jsx';
 import Text from '../Text.jsx';
@@ -12,6 +12,8 @@ export default function NewPinEntry({ label = 'Safety PIN', save }) {
     const saving = useWrite(save, setProblem);
 
     async function complete(pin) {
+        const weakness = !first && newSafetyPinSchema.safeParse(pin).error;
+        if (weakness) return setProblem(weakness.issues[0].message);
         setProblem(first && pin !== first ? 'The two did not match. Start again.' : null);
         if (pin === first) await saving.run(pin);
         setFirst(first ? null : pin);

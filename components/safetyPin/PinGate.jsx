@@ -14,6 +14,7 @@ export default function PinGate({ open, title, text, onConfirm, onClose, ...dial
     return (
         <Sheet open={open} title={title} onClose={onClose}>
             <Text ink="inkSoft">{text}</Text>
+            {dialog.children}
             <SafetyPinEntry submit={(pin) => onConfirm(pin).then(onClose)} />
         </Sheet>
     );

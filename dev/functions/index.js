@@ -8,7 +8,7 @@ import { userPath } from '../../functions/shared/paths.js';
 
 const functions = createFunctions({ ...providers, clock: Date });
 
-export const { requestCode, verifyCode, owner, sos, device, s, timer } = functions;
+export const { requestCode, verifyCode, checkSignIn, owner, sos, device, s, timer } = functions;
 
 /** The emulator runs no schedule, so the timer driver calls this instead. */
 export const sweep = onRequest({ region: REGION, secrets: [keySecret] }, async (_request, response) => {

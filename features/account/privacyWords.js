@@ -41,7 +41,7 @@ export const PRIVACY_SECTIONS = {
         {
             icon: 'link-variant',
             title: 'Anyone with your SOS link',
-            detail: 'Your name, number, position and battery level, until a day after the SOS ends. In an emergency, also your check-in note and any vehicle that you chose to show.',
+            detail: 'Your name, number, position and battery level, until a day after the SOS ends. In an emergency, also your contacts’ names, your check-in note and any vehicle that you chose to show.',
         },
         {
             icon: 'server-outline',
@@ -82,7 +82,7 @@ export const PRIVACY_SECTIONS = {
         {
             icon: 'tray-arrow-down',
             title: 'Take it or erase it',
-            detail: 'In Settings you can export your data, or delete your account and all of the above, at any time. A warning already sent to your contacts stays with them for a day.',
+            detail: 'In Settings you can export your data, or delete your account and all of the above. After an SOS with photos or audio, deleting has to wait for a day. A warning already sent to your contacts stays with them for a day.',
         },
     ],
 };

@@ -1,8 +1,11 @@
+import { openURL } from 'expo-linking';
+
 import { claimPushToken, followReach } from './services/reach.js';
 import { watchActivity } from './services/watchActivity.js';
 import { ACTIVITY_PAGE_ROWS, activityReceived, activitySlice, pushSlice, trayPromptSlice } from './slice.js';
 import { reachConcerns, unreadConcerns } from './utils/concerns.js';
 import { byOutageTag } from '../../functions/shared/outages.js';
+import { logFailure } from '../../services/log.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
 import { noticeTapped, pushArrived } from '../../services/pushService.js';
@@ -24,7 +27,12 @@ function receivePushes({ store }) {
     return () => stop?.();
 }
 
-const receiveTaps = ({ store }) => platform.localNotifications.onTap((data) => store.dispatch(noticeTapped(data)));
+/** Somebody else's SOS has no screen in the app, so a tap on it opens its link. */
+const receiveTaps = ({ store }) =>
+    platform.localNotifications.onTap((data) => {
+        if (/^https?:/.test(data.sosLink)) openURL(data.sosLink).catch(logFailure('opening an SOS link'));
+        else store.dispatch(noticeTapped(data));
+    });
 
 /** The power's return sends no push, so the app takes the last one down once the server says that all are back. */
 function withdrawOldOutage({ store }) {

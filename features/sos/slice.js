@@ -27,6 +27,8 @@ const NEW_SESSION = {
     trail: [],
     // The state of each contact's text, by contact id.
     texts: {},
+    // The names of those who have answered on the link's page, by what they answered. It may be missing.
+    answers: {},
     // Which kinds of evidence are switched on, and why each is not being recorded, if it is not.
     capture: { photo: false, audio: false },
     captureProblems: { photo: null, audio: null },
@@ -157,7 +159,13 @@ export const sosSlice = createSlice({
             }
             const sent = new Set(report.fixes.map((fix) => fix.at));
             const fixes = session.fixes.filter((fix) => !sent.has(fix.at));
-            Object.assign(session, { opened: true, unsent: false, texts: answer.texts, fixes });
+            Object.assign(session, {
+                opened: true,
+                unsent: false,
+                texts: answer.texts,
+                answers: answer.answers,
+                fixes,
+            });
         },
         reportFailed(state, { payload: id }) {
             const session = find(state, id);

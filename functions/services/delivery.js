@@ -2,6 +2,7 @@
  * One try of a message: its words, its address, and the call to the provider. A recipient is one of:
  * - `{ channel: 'sms', phone }`, or `{ channel: 'sms', uid }` for an account's own number;
  * - `{ channel: 'push', uid }` for an account's trusted phones. It may name one `phoneId`, or an `exceptPhoneId`.
+ *   For a phone that has just been signed out, it gives that phone's `pushToken` instead.
  */
 import { logFailure } from './log.js';
 import { vaultPath } from './privatePaths.js';
@@ -16,7 +17,10 @@ function addressSms({ phone }, vault, { body }) {
     return to && { letter: { to, body }, ifAccepted: 'sent' };
 }
 
-function addressPush({ phoneId, exceptPhoneId }, vault, { tag, title, body, data, urgent }) {
+function addressPush({ phoneId, exceptPhoneId, pushToken }, vault, { tag, title, body, data, urgent }) {
+    const letterTo = (tokens) => ({ to: vault.phone, tokens, tag, title, body, data, urgent });
+    if (pushToken) return vault?.phone && { letter: letterTo([pushToken]), ifAccepted: 'sent' };
+
     const meant = Object.entries(vault?.phones ?? {})
         .filter(([id]) => (phoneId ? id === phoneId : id !== exceptPhoneId))
         .map(([, phone]) => phone);
@@ -24,7 +28,7 @@ function addressPush({ phoneId, exceptPhoneId }, vault, { tag, title, body, data
     if (phones.length === 0) return null;
     const unheard = phones.every((phone) => phone.muted) || meant.some((phone) => !phone.trusted);
     return {
-        letter: { to: vault.phone, tokens: phones.map((phone) => phone.pushToken), tag, title, body, data, urgent },
+        letter: letterTo(phones.map((phone) => phone.pushToken)),
         ifAccepted: urgent && unheard ? 'muted' : 'sent',
     };
 }

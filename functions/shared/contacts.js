@@ -8,6 +8,8 @@ export const DRILLS_PER_DAY = 3;
 
 export const contactSchema = z.object({ name: nameSchema, phone: phoneSchema({ abroad: true }) });
 
+export const isAbroad = ({ phone }) => !phone.startsWith('+234');
+
 /** What a contact can answer on the link's page, and how that is said of one person and of several. */
 const ANSWER_WORDS = {
     going: ['is on the way', 'are on the way'],

@@ -6,7 +6,7 @@ import { mediaStore } from '../../dev/functions/providers.js';
 import { URLS } from '../../dev/thisCopy.js';
 import { AppDriver } from '../support/AppDriver.js';
 import { bringForward } from '../support/bringForward.js';
-import { allDocuments, signInRecordsOf } from '../support/emulatorData.js';
+import { allDocuments, signInRecordsOf, skipEvidenceHold } from '../support/emulatorData.js';
 import { cutEngine, exerciseEveryFeature, SAFETY_PIN } from '../support/everyFeature.js';
 import { expect, test, workbench } from '../support/fixtures.js';
 import { savePin } from '../support/lockSteps.js';
@@ -44,7 +44,11 @@ test('Settings saves theme, name and PIN, and sign-out leaves nothing for the ne
     addDevice,
 }) => {
     await addDevice({ kind: 'camera', name: 'Gate camera' });
+    await app.sees('Protect your devices with a safety PIN');
+    await app.look('home-asks-for-pin');
+    await app.tap('Not now');
     await saveSnapshot(app);
+    await app.seesNo('Protect your devices with a safety PIN');
     await app.seesNo('Snapshot saved to Media');
     await app.tap('Settings');
     await app.look('settings-new');
@@ -110,6 +114,8 @@ test('an account that used every feature is exported, deleted, and found nowhere
 
     const otherPhone = new AppDriver(await browser.newPage());
     await otherPhone.signIn(owner.phone, SAFETY_PIN);
+    await otherPhone.sees('Gate camera');
+    await otherPhone.page.goto('about:blank');
     await app.signIn(owner.phone, SAFETY_PIN);
     await saveSnapshot(app);
     await app.tap(/Side door/);
@@ -137,7 +143,10 @@ test('an account that used every feature is exported, deleted, and found nowhere
     await app.tap('Delete');
     await typePins(app, 'Safety PIN', ['0000']);
     await app.sees('Wrong PIN');
+    await typePins(app, 'Safety PIN', [SAFETY_PIN]);
+    await app.sees('so you cannot delete your account before');
     await app.look('delete-account-pin');
+    await skipEvidenceHold(used.sessionPath);
     await typePins(app, 'Safety PIN', [SAFETY_PIN]);
     await app.sees('This PIN may still open the door: Chidi');
     await app.sees('This PIN may still open the door: Bisi');
@@ -158,6 +167,9 @@ test('an account that used every feature is exported, deleted, and found nowhere
     expect(await signInRecordsOf(PROJECT_ID, owner.phone)).toEqual([]);
     expect((await workbench.get('media')).filter(isMarked)).toEqual([]);
     expect((await fetch(`${URLS.functions}/s/${used.shareToken}`)).status).toBe(404);
+    await otherPhone.open('/');
+    await otherPhone.sees('The account was deleted');
+    await otherPhone.look('phone-account-deleted');
     for (const each of [app, otherPhone]) await expectPhoneCleared(each, marks);
     await otherPhone.page.close();
 

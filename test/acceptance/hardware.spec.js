@@ -35,6 +35,7 @@ test('a spare phone becomes a tracker, and its address can be replaced', async (
     await sendForm(first, osmandFields(going(42)));
     await app.sees(`${CAR} has reported`);
     await app.tap('Done');
+    await app.choosePin();
     await app.tap(new RegExp(`^${CAR}.*42 km/h`));
 
     await app.tap('Device settings');
@@ -68,6 +69,7 @@ test('a wired tracker reports and is cut through Traccar', async ({ app, request
     await app.look('own-tracker-waiting');
     await sendJson(address, forwarded(going(0)));
     await app.tap('Done');
+    await app.choosePin();
     await app.tap(new RegExp(`^${CAR}`));
     await app.sees('No trips yet');
     await expect(app.button('Controls', 'tab')).toHaveCount(0);
@@ -113,6 +115,7 @@ test('a Shelly smoke alarm reports alarms only', async ({ app }) => {
     await app.sees('That proves one address');
     await app.look('own-alarm-heard');
     await app.tap('Done');
+    await app.choosePin();
 
     await app.sees('Reports alarms only');
     await app.seesNo(/online|offline|reporting/i);

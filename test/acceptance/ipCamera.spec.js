@@ -55,6 +55,7 @@ test('an IP camera is saved only once its picture is live, and then plays its re
     await app.tap('Retry');
     await app.type('Name', GATE.name);
     await app.tap('Save');
+    await app.choosePin();
 
     await cardOf(app, GATE).click();
     await app.sees(LIVE);
@@ -104,6 +105,7 @@ test('ONVIF adds snapshots and pan/tilt, and the passwords stay on each phone', 
     await app.look('own-camera-picture');
     await app.type('Name', GATE.name);
     await app.tap('Save');
+    await app.choosePin();
 
     await cardOf(app, GATE).click();
     await app.sees(LIVE);
@@ -122,7 +124,7 @@ test('ONVIF adds snapshots and pan/tilt, and the passwords stay on each phone', 
     }
 
     const second = new AppDriver(await (await browser.newContext()).newPage());
-    await second.signIn(phone);
+    await second.signIn(phone, '2580');
     await cardOf(second, GATE).click();
     await second.sees('This phone needs the passwords');
     await second.look('own-camera-passwords');

@@ -1,5 +1,6 @@
 import { URLS } from '../../dev/thisCopy.js';
 import { expect, test, workbench } from '../support/fixtures.js';
+import { givePinBeforehand } from '../support/phoneCredentials.js';
 import { newNumber } from '../support/numbers.js';
 
 const UNBOXED = { ownerPhone: undefined };
@@ -18,6 +19,8 @@ const holdUpLabel = (app, { id }) =>
         (labelInView) => globalThis.postMessage({ labelInView }),
         `${URLS.workbench}/api/devices/${id}/label.svg`,
     );
+
+test.beforeEach(givePinBeforehand);
 
 test('two devices are added from their labels, and the Wi-Fi password is typed once', async ({ app, addDevice }) => {
     const detector = await addDevice({ kind: 'gasDetector', ...UNBOXED });

@@ -2,8 +2,10 @@ import { userPath } from '../../functions/shared/paths.js';
 import { DAY_MS } from '../../functions/shared/time.js';
 import { AppDriver } from '../support/AppDriver.js';
 import { expect, workbench } from '../support/fixtures.js';
+import { savePin } from '../support/lockSteps.js';
 import { credentialsOf } from '../support/phoneCredentials.js';
 import { readPhoneStorage } from '../support/phoneStorage.js';
+import { sosIdentity } from '../support/sosClient.js';
 import { enterPin, test as base } from '../support/sosFixtures.js';
 
 const test = base.extend({
@@ -44,7 +46,7 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
     await owner.call('sos.setBeacon', { deviceId: car.id, shown: true });
 
     await second.signIn(phone);
-    await second.sees('Is it you?');
+    await second.sees('Enter your safety PIN to use this phone');
     await second.look('new-phone');
     await second.open(`/lock/${lock.id}`);
     await second.sees('PIN needed');
@@ -75,6 +77,10 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
     expect(await (await sos.openLink('SOS')).content()).not.toContain('Corolla');
     await app.sees('SOS is on, from another phone');
     await app.seesNo('Contacts cannot be changed');
+    for (const name of ['Settings', /^Phones/, 'Sign out the others']) await app.tap(name);
+    await app.sees('An SOS is running on one of them');
+    await app.look('phones-sign-out-sos');
+    for (const name of ['Close', 'Back']) await app.tap(name);
     await second.tap('End SOS');
     await second.look('new-phone-end-sos');
     await second.tap('End without the PIN');
@@ -90,22 +96,23 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
     await app.tap('Dismiss alert');
     await gas.change({ alarm: false });
 
-    expect((await workbench.pushTo(phone)).map(({ title }) => title)).toEqual(['A new phone signed in', 'Gas alarm']);
+    expect((await workbench.pushTo(phone)).map(({ title }) => title)).toEqual(['A new phone signed in', 'SOS from another of your phones', 'Gas alarm']);
     for (const name of ['Home', /^Activity/, /^A new phone signed in/]) await app.tap(name);
-    await app.sees('No PIN given: SOS only');
+    await app.sees('Has not given your PIN');
     for (const name of ['Back', 'Back', 'Settings', /^Phones/]) await app.tap(name);
     await expect(app.text('Signed in:')).toHaveCount(2);
     await app.look('phones');
-    await app.tap('Sign out the others');
+    await app.tap(/^Sign out (?!the others)/);
     await app.look('phones-sign-out');
     await enterPin(app, '2580');
     await app.sees('No other phone is signed in.');
     await app.look('phones-alone');
-    await second.sees('Sign in with your mobile number');
+    await second.sees('Its alarms have stopped');
+    await second.look('phone-signed-out');
     await expect(thief.sos('sos.confirmPin', { pin: '2580' })).rejects.toMatchObject({ reason: 'signedOut' });
 });
 
-test('the first device offers a PIN, which another phone gives once and then holds offline', async ({
+test('the first device requires a PIN, which another phone gives once and then holds offline', async ({
     app,
     second,
     phone,
@@ -121,13 +128,17 @@ test('the first device offers a PIN, which another phone gives once and then hol
     await app.type('Name', 'Corolla');
     await app.tap('Save');
     await app.sees('Last step');
+    await enterPin(app, '1234');
+    await app.sees('too easy to guess');
     await app.look('first-device-pin');
+    await app.tap('Back');
+    await app.sees('Choose your safety PIN to finish.');
     await second.tap(/Corolla/);
 
-    await app.tap('Set safety PIN');
-    for (const pin of ['2580', '2580']) await enterPin(app, pin);
-    await app.sees('Safety PIN saved');
-    await second.sees('Is it you?');
+    await app.choosePin();
+    await app.sees('Corolla was added');
+    await second.sees('A safety PIN was set on another of your phones');
+    await second.look('phone-lost-trust');
     await expect.poll(() => stored(second)).not.toMatch(/Corolla|Ngozi/);
     await second.tap('Back');
     await enterPin(second, '2580');
@@ -168,4 +179,24 @@ test('a forgotten PIN is reset after the wait, unless the right one stops it', a
     await second.look('forgot-pin-ready');
     await second.type('New safety PIN', '4826');
     await second.sees('Add your first device');
+});
+
+test('during an SOS a door PIN takes the safety PIN, and nothing typed is lost', async ({ app, sos, addDevice }) => {
+    const owner = await withContact(app, sos);
+    await owner.call('account.setSafetyPin', { pin: '2580' });
+    const lock = await addDevice({ kind: 'lock', name: 'Back door', pinLength: 6 });
+    await owner.sos('sos.report', { ...sosIdentity(Date.now()), status: 'active' });
+
+    await app.tap(/Back door/);
+    await savePin(app, 'Bisi', '582047');
+    await enterPin(app, '1111');
+    await app.sees('Wrong PIN.');
+    await app.look('pin-during-sos');
+    await app.tap('Close');
+    await app.sees('so nothing was changed');
+    expect((await lock.change({ keypad: '582047' })).opened).toBe(false);
+
+    await app.tap('Save');
+    await enterPin(app, '2580');
+    await expect.poll(async () => (await lock.change({ keypad: '582047' })).opened).toBe(true);
 });

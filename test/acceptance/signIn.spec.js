@@ -49,8 +49,11 @@ test('five wrong codes lock sign-in and show the time left', async ({ visitor, p
 
 test('a network failure is not a wrong code, and Retry finishes', async ({ visitor, phone }) => {
     const code = await visitor.requestCode(phone);
+    const loseReply = (route) => route.fetch().then(() => route.abort());
+    await visitor.page.route('**/verifyCode', loseReply, { times: 1 });
     await visitor.page.route('**/accounts:signInWithCustomToken*', (route) => route.abort());
     await visitor.type('Sign-in code', code);
+    await Promise.all([visitor.page.waitForRequest('**/accounts:signInWithCustomToken*'), visitor.tap('Retry')]);
     await visitor.sees('No connection');
     await visitor.seesNo('Wrong code');
     await visitor.look('sign-in-no-connection');
@@ -58,4 +61,6 @@ test('a network failure is not a wrong code, and Retry finishes', async ({ visit
     await visitor.page.unrouteAll();
     await visitor.tap('Retry');
     await visitor.sees('Add your first device');
+    for (const name of ['Settings', /^Phones/]) await visitor.tap(name);
+    await visitor.sees('No other phone is signed in.');
 });

@@ -1,7 +1,8 @@
 import { lagosClock } from '../../functions/shared/time.js';
 import { AppDriver } from '../support/AppDriver.js';
+import { skipEvidenceHold } from '../support/emulatorData.js';
 import { expect, workbench } from '../support/fixtures.js';
-import { enterPin, IN_LAGOS, test } from '../support/sosFixtures.js';
+import { CONTACT_NAME, enterPin, IN_LAGOS, test } from '../support/sosFixtures.js';
 
 test.use(IN_LAGOS);
 
@@ -57,7 +58,11 @@ test('9. SOS end', async ({ app, sos, phone, addDevice }) => {
     await app.page.context().setGeolocation({ latitude: 6.4562, longitude: 3.3981, accuracy: 25 });
     await expect(link.getByText('6.45620, 3.39810')).toBeVisible({ timeout: 40000 });
     await app.look('sos-active');
+    await link.getByRole('button', { name: "I'm on my way" }).click();
+    await expect(link.getByText(`${CONTACT_NAME} is on the way.`)).toBeVisible();
     await new AppDriver(link).look('link-active');
+    await app.sees(`${CONTACT_NAME} is on the way.`);
+    await app.look('sos-answered');
 
     await sos.setPhone({ permission: 'whileUsing', lock: 'biometric' });
     await app.sees('Location is only “While using”');
@@ -138,6 +143,12 @@ test('an SOS begun offline survives a restart, and arrives once with its evidenc
     expect(shared.suggestedFilename()).toMatch(/^SOS-photo-.*\.jpg$/);
     await app.tap('Close');
 
+    await app.tap('Stop its link now');
+    await enterPin(app, '2580');
+    await app.sees('Its link has been stopped.');
+    await app.look('sos-held', app.text('You can delete this SOS from'));
+    const [{ userId, id }] = await sos.sessions();
+    await skipEvidenceHold(`users/${userId}/sosSessions/${id}`);
     await app.tap('Delete this SOS');
     await app.look('sos-delete');
     await enterPin(app, '2580');

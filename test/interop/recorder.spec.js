@@ -42,6 +42,7 @@ async function addCamera(app, home) {
     await app.sees('It is being recorded');
     await app.type('Name', 'Back gate');
     await app.tap('Save');
+    await app.choosePin();
 }
 
 test('a real MediaMTX gives live video, a timeline and clips, and keeps them through the camera’s power cut', async ({

@@ -51,7 +51,17 @@ function load(settings, providers) {
 test('a copy of functions/ installs, and loads as a deploy loads it, with no secret', async () => {
     assert.equal(existsSync(join(cwd, 'node_modules/expo')), false, 'the app’s packages are absent');
     const names = (await load({})).stdout.trim().split(' ');
-    assert.deepEqual(names, ['device', 'owner', 'requestCode', 's', 'sos', 'sweep', ...QUEUES, 'verifyCode']);
+    assert.deepEqual(names, [
+        'checkSignIn',
+        'device',
+        'owner',
+        'requestCode',
+        's',
+        'sos',
+        'sweep',
+        ...QUEUES,
+        'verifyCode',
+    ]);
 });
 
 test('it gets only the versions that the project has locked', () => {

@@ -71,6 +71,15 @@ export class AppDriver {
         await this.button('Settings').waitFor();
     }
 
+    /** Types a new safety PIN twice, as the last step of adding a first device asks. */
+    async choosePin(pin = '2580') {
+        for (const prompt of ['Choose four digits', 'Type it once more']) {
+            await this.sees(prompt);
+            await expect(this.field('Safety PIN')).toHaveValue('');
+            await this.type('Safety PIN', pin);
+        }
+    }
+
     /** Airplane mode. The app's own files still load, as they would on a phone, so a reload is a cold start. */
     async goOffline() {
         await this.page.route(`${URLS.app}/**`, async (route) => route.fulfill({ response: await route.fetch() }));

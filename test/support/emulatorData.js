@@ -1,6 +1,7 @@
 import { PROJECT_ID } from '../../dev/addresses.js';
 import { postJson } from '../../dev/postJson.js';
 import { URLS } from '../../dev/thisCopy.js';
+import { EVIDENCE_HELD_MS, SOS_KEPT_MS } from '../../functions/shared/retention.js';
 
 // The emulators' own name for a caller whom no rule limits.
 const AS_ADMIN = { token: 'owner' };
@@ -33,6 +34,10 @@ export function changeField(path, fieldPath, fields) {
     };
     return postJson(`${URLS.firestore}/v1/${DOCUMENTS}:commit`, { writes: [write] }, AS_ADMIN);
 }
+
+/** Makes an SOS look as if it had ended more than a day ago, so that it can be deleted. */
+export const skipEvidenceHold = (sessionPath) =>
+    changeField(sessionPath, 'deleteAt', { deleteAt: { integerValue: Date.now() + SOS_KEPT_MS - 2 * EVIDENCE_HELD_MS } });
 
 export async function signInRecordsOf(project, phone) {
     const url = `${URLS.auth}/identitytoolkit.googleapis.com/v1/projects/${project}/accounts:lookup`;

@@ -1,6 +1,7 @@
 import { newNumber } from './numbers.js';
 import { newKey, sosIdentity } from './sosClient.js';
 import { episodeId } from '../../functions/shared/detectors.js';
+import { userPath } from '../../functions/shared/paths.js';
 import { DAY_MS, MINUTE_MS } from '../../functions/shared/time.js';
 
 export const SAFETY_PIN = '7391';
@@ -54,7 +55,7 @@ async function runSosWithEvidence(owner, now, mediaStore) {
     const { storagePath } = await owner.sos('sos.recordEvidence', photo);
     await mediaStore.put(storagePath, new Uint8Array([1, 2, 3]));
     await owner.sos('sos.end', { id: session.id, pin: SAFETY_PIN });
-    return { shareToken: session.shareToken, storagePath };
+    return { shareToken: session.shareToken, storagePath, sessionPath: userPath(owner.uid, 'sosSessions', session.id) };
 }
 
 /** Leaves something of each feature on the account. */

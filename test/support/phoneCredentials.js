@@ -25,3 +25,6 @@ async function skipResetWait(uid, phoneId) {
     await changeField(`vaults/${uid}`, `phones.\`${phoneId}\`.pinResetAt`, { phones: map({ [phoneId]: map(due) }) });
     await changeField(`users/${uid}/phones/${phoneId}`, 'pinResetAt', due);
 }
+
+/** For a flow that adds a first device, and is not about the step that then asks for a safety PIN. */
+export const givePinBeforehand = async ({ app }) => void (await (await credentialsOf(app)).call('account.setSafetyPin', { pin: '2580' }));

@@ -1,3 +1,4 @@
+import SafetyPinRequest from '../../../features/account/components/SafetyPinRequest.jsx';
 import ModeSwitch from '../../../features/arming/components/ModeSwitch.jsx';
 import CameraTile from '../../../features/cameras/components/CameraTile.jsx';
 import DetectorTile from '../../../features/detectors/components/DetectorTile.jsx';
@@ -49,6 +50,7 @@ export default function Home() {
         <HomeScreen tiles={TILES} actions={<ActivityBell />}>
             <Protection />
             <PinResetNotice />
+            <SafetyPinRequest />
         </HomeScreen>
     );
 }

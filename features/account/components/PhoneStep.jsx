@@ -5,7 +5,7 @@ import Button from '../../../components/Button.jsx';
 import Field from '../../../components/fields/Field.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import { selectKeptFor } from '../../../services/session.js';
+import { selectEndedBecause, selectKeptFor } from '../../../services/session.js';
 
 const WELCOME = {
     title: 'Your\u00a0home, your\u00a0car, your\u00a0people.',
@@ -19,9 +19,21 @@ const SIGN_IN_LOST = {
     hint: 'Use the same number. Any other erases what is saved on this phone.',
 };
 
+const ENDINGS = {
+    signedOut: {
+        title: 'This phone was signed out',
+        text: 'Its alarms have stopped, and SOS does not work, until you sign in again. Another phone on the account signed it out, so what it had saved was erased.',
+    },
+    accountDeleted: {
+        title: 'The account was deleted',
+        text: 'It was deleted on another phone, so what this one had saved was erased. Its alarms have stopped, and SOS does not work. Signing in starts a new account.',
+    },
+};
+
 export default function PhoneStep({ form }) {
     const lost = Boolean(useSelector(selectKeptFor));
-    const { title, text, hint } = lost ? SIGN_IN_LOST : WELCOME;
+    const ending = ENDINGS[useSelector(selectEndedBecause)];
+    const { title, text, hint } = lost ? SIGN_IN_LOST : { ...WELCOME, ...ending };
     return (
         <>
             <Text variant="display" level={1}>

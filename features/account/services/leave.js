@@ -1,5 +1,5 @@
 import { callOwner } from '../../../services/server.js';
-import { selectUid, signedOut } from '../../../services/session.js';
+import { selectUid, signedOut, whileLeaving } from '../../../services/session.js';
 import { showToast } from '../../../services/toast.js';
 
 const ALREADY_ENDED = ['signedOut', 'badToken'];
@@ -9,7 +9,7 @@ const endSession = (dispatch, getState) => selectUid(getState()) && dispatch(sig
 
 /** The server goes first, so that this account's alarms cannot reach whoever uses the phone next. */
 export const signOutOfPhone = () => async (dispatch) => {
-    await callOwner('account.signOut').catch((error) => {
+    await whileLeaving(() => callOwner('account.signOut')).catch((error) => {
         if (!ALREADY_ENDED.includes(error.reason)) throw error;
     });
     dispatch(endSession);
@@ -20,7 +20,7 @@ export const deleteAccount =
     (pin, acceptedRisks = []) =>
     async (dispatch) => {
         const accepted = acceptedRisks.map(({ deviceId }) => deviceId);
-        const { deleted, risks } = await callOwner('account.delete', { pin, accepted });
+        const { deleted, risks } = await whileLeaving(() => callOwner('account.delete', { pin, accepted }));
         if (!deleted) return risks;
         dispatch(endSession);
         showToast('Your account was deleted');

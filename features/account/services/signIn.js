@@ -1,6 +1,7 @@
 import { modelName } from 'expo-device';
 import { signInWithCustomToken } from 'firebase/auth';
 
+import { newId } from '../../../services/ids.js';
 import { platform } from '../../../services/platform.js';
 import { callFunction } from '../../../services/server.js';
 import { Problem } from '../../../utils/problemWords.js';
@@ -19,13 +20,17 @@ export async function requestCode(phone) {
 
 // A code works once, so its token is kept in case the network fails between the two steps.
 let verified = null;
+// Every try carries the same id until one works. If a reply is lost, the next try is then known to be the same phone.
+let attemptId = null;
 
 export async function signInWithCode(phone, code) {
     if (verified?.phone !== phone || verified.code !== code) {
-        verified = { phone, code, ...(await callFunction('verifyCode', { phone, code, phoneName: modelName })) };
+        attemptId ??= newId();
+        const { token } = await callFunction('verifyCode', { phone, code, attemptId, phoneName: modelName });
+        verified = { phone, code, token };
     }
     await signInWithCustomToken(platform.backend.auth, verified.token).catch((error) => {
         throw new Problem(error.code === 'auth/network-request-failed' ? 'offline' : 'serverFault');
     });
-    verified = null;
+    [verified, attemptId] = [null, null];
 }

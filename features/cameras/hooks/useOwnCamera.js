@@ -1,5 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 
 import { detailsSchema } from '../../../functions/shared/devices.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
@@ -21,7 +20,6 @@ const suggestSettings = () => ({ stream: 'camera', recorderUser: 'maigadi', reco
 
 /** The steps that add an IP camera, or change the addresses of `device`. Each proves what was typed before the next. */
 export function useOwnCamera(device, keptLogins) {
-    const focused = useIsFocused();
     const { homeId, show: showHome } = useHomeForNewDevice();
     const steps = [...(device ? [] : ['prepare']), 'recorder', 'onvif', 'picture'];
     const [step, setStep] = useState(steps[0]);
@@ -76,11 +74,6 @@ export function useOwnCamera(device, keptLogins) {
             setDone(true);
         },
     });
-
-    // An alarm or an SOS may have opened over this screen meanwhile, and must stay.
-    useEffect(() => {
-        if (done && focused) router.dismissTo('/');
-    }, [done, focused]);
 
     const skipOnvif = () => advance('picture', NO_ONVIF, { camera: null });
     return { steps, step, setStep, done, draft, unguarded, suggested, recorderForm, onvifForm, detailsForm, skipOnvif };

@@ -1,4 +1,4 @@
-import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import FirstReport, { useFirstReport } from './FirstReport.jsx';
@@ -14,11 +14,9 @@ import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { useStepBack } from '../../../hooks/useStepBack.js';
 import { callOwner } from '../../../services/server.js';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
-import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
+import FirstDeviceStep, { useFinishAdding } from '../../devices/components/FirstDeviceStep.jsx';
 import HomeForNewDevice, { useHomeForNewDevice } from '../../homes/components/HomeForNewDevice.jsx';
 import { GUIDES } from '../guides.js';
-
-const goHome = () => router.dismissTo('/');
 
 function DetailsStep({ title, guide, hardware, form }) {
     const { kind, adapter } = OWN_HARDWARE[hardware];
@@ -57,7 +55,6 @@ function ConnectStep({ title, guide, issued, onDone }) {
         // The key scrolls it back to the top, where the news is.
         <Screen key={heard} title={title} subtitle="Step 2 of 2" footer={footer}>
             {heard && report}
-            {heard && <FirstDeviceStep />}
             <Instructions guide={guide} address={issued.address} />
         </Screen>
     );
@@ -66,6 +63,7 @@ function ConnectStep({ title, guide, issued, onDone }) {
 function OwnDevice({ hardware }) {
     const [issued, setIssued] = useState(null);
     const [leaving, setLeaving] = useState(null);
+    const [done, setDone] = useState(false);
     const home = useHomeForNewDevice();
     const form = useSchemaForm({
         schema: ownDeviceSchema,
@@ -75,19 +73,21 @@ function OwnDevice({ hardware }) {
             home.show();
         },
     });
-    useStepBack(form.formState.isDirty && ((leave) => setLeaving({ leave })));
+    useStepBack(!done && form.formState.isDirty && ((leave) => setLeaving({ leave })));
+    const finish = () => setDone(true);
+    if (useFinishAdding(done)) return <FirstDeviceStep />;
 
     const step = { title: OWN_HARDWARE[hardware].model, guide: GUIDES[hardware] };
     return (
         <>
             {issued ? (
-                <ConnectStep {...step} issued={issued} onDone={goHome} />
+                <ConnectStep {...step} issued={issued} onDone={finish} />
             ) : (
                 <DetailsStep {...step} hardware={hardware} form={form} />
             )}
             <LeaveDialog
                 title="Leave without adding it?"
-                {...(issued && { ...LEAVING_ADDRESS, onConfirm: goHome })}
+                {...(issued && { ...LEAVING_ADDRESS, onConfirm: finish })}
                 leaving={leaving}
                 onClose={() => setLeaving(null)}
             />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import KindChooser from './KindChooser.jsx';
 import LabelScanner from './LabelScanner.jsx';
@@ -11,22 +12,23 @@ import Section from '../../../components/Section.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
-import FirstDeviceStep from '../../devices/components/FirstDeviceStep.jsx';
+import FirstDeviceStep, { selectOwesFirstPin } from '../../devices/components/FirstDeviceStep.jsx';
 import HomeForNewDevice from '../../homes/components/HomeForNewDevice.jsx';
 import { usePairing } from '../hooks/usePairing.js';
 
 function OneDevice({ onAnother, children }) {
     const pairing = usePairing();
     const { kind, scanner, label } = pairing;
+    const owesPin = useSelector(selectOwesFirstPin);
 
     const done = (device) => (
         <>
             {children?.(device)}
-            <FirstDeviceStep />
             <Button kind="plain" icon="plus" title="Add another device" onPress={onAnother} />
         </>
     );
 
+    if (pairing.progress?.outcome && owesPin) return <FirstDeviceStep />;
     if (kind) {
         return (
             <PairingSteps title="Add device" subtitle={DEVICE_KINDS[kind].label} pairing={pairing} done={done}>

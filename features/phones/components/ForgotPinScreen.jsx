@@ -1,11 +1,11 @@
 import { useSelector } from 'react-redux';
 
-import PinCard from './PinCard.jsx';
-import StopPinReset from './StopPinReset.jsx';
+import { StopPinReset } from './PinResetNotice.jsx';
 import Button from '../../../components/Button.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import NewPinEntry from '../../../components/safetyPin/NewPinEntry.jsx';
+import PinCard from '../../../components/safetyPin/PinCard.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import EmptyState from '../../../components/states/EmptyState.jsx';
 import Text from '../../../components/Text.jsx';

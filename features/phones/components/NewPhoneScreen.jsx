@@ -1,8 +1,8 @@
 import { useSelector } from 'react-redux';
 
-import PinCard from './PinCard.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
+import PinCard from '../../../components/safetyPin/PinCard.jsx';
 import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import SosButton from '../../../components/screen/SosButton.jsx';
@@ -12,6 +12,11 @@ import { goTo } from '../../../services/navigation.js';
 import { confirmSafetyPin } from '../../../services/safetyPin.js';
 import { selectThisPhone } from '../../../services/session.js';
 
+function whyAsked(trustLostAt, now) {
+    if (!trustLostAt) return 'You need to do this only once. It keeps out anybody who has only your SIM.';
+    return `A safety PIN was set on another of your phones at ${lagosMoment(trustLostAt, now)}. If that was not you, tap “Forgot your PIN?”.`;
+}
+
 function resetWords(pinResetAt, now) {
     if (!pinResetAt) return null;
     return pinResetAt > now ? `Choose a new one from ${lagosMoment(pinResetAt, now)}` : 'Choose a new one now';
@@ -19,7 +24,7 @@ function resetWords(pinResetAt, now) {
 
 /** Stands in for Home, and any other screen, until this phone gives the safety PIN. `children` are further rows. */
 export default function NewPhoneScreen({ isHome, children }) {
-    const { pinResetAt } = useSelector(selectThisPhone) ?? {};
+    const { pinResetAt, trustLostAt } = useSelector(selectThisPhone) ?? {};
     const now = useNow();
 
     // SOS is at the top, where the keyboard cannot cover it.
@@ -27,9 +32,9 @@ export default function NewPhoneScreen({ isHome, children }) {
     return (
         <Screen {...header}>
             <PinCard
-                title="Is it you?"
-                text="A new phone gives the PIN once, so that a SIM alone cannot open your home."
-                note="Without it, SOS works and alarms come by text."
+                title="Enter your safety PIN to use this phone"
+                text={whyAsked(trustLostAt, now)}
+                note="Until you do, SOS still works, and alarms reach you by text."
             >
                 <SafetyPinEntry submit={confirmSafetyPin} />
             </PinCard>

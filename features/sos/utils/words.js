@@ -60,3 +60,13 @@ export const lasted = ({ startedAt, endedAt }) => spanInWords(endedAt - startedA
 
 export const outcomeWords = (session) =>
     session.status === 'ended' ? `Ended after ${lasted(session)}` : OUTCOMES[session.status].words;
+
+/** By a session's `deletion`. */
+export const DELETIONS = {
+    underway: { tone: 'neutral', title: 'Being deleted', text: 'Its link has stopped and its trail is gone.' },
+    stalled: {
+        tone: 'caution',
+        title: 'Its photos and audio could not be deleted yet',
+        text: 'The storage is not answering, so Maigadi will try again every hour. Its link has stopped and its trail is gone.',
+    },
+};

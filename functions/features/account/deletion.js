@@ -13,6 +13,7 @@ import { removeDevice } from '../devices/remove.js';
 import { closeHousehold } from '../homes/members.js';
 import { listPhones, removePhones } from '../phones/records.js';
 import { checkSafetyPin } from '../safetyPin/checks.js';
+import { holdOnAccount } from '../sos/session/retention.js';
 
 const MAX_ACCEPTED = 200;
 
@@ -41,7 +42,7 @@ export const deleteAccount = {
     repeatable: true,
     async run(tx, { pin, accepted }, caller) {
         refuseWhileWatched(caller.vault, 'delete your account');
-        const refusal = await checkSafetyPin(tx, caller, pin);
+        const refusal = (await checkSafetyPin(tx, caller, pin)) ?? (await holdOnAccount(tx, caller.uid));
         if (refusal) return refusal;
 
         // Read first, so that a device claimed after the list is read makes the commit fail.

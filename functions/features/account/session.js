@@ -1,6 +1,13 @@
+import { z } from 'zod';
+
+import { codeExpired } from './codeRules.js';
 import { vaultPath } from '../../services/privatePaths.js';
+import { parseOrRefuse } from '../../services/refusal.js';
+import { newId } from '../../services/secrets.js';
 import { transact } from '../../services/transact.js';
+import { idSchema } from '../../shared/fields.js';
 import { userPath } from '../../shared/paths.js';
+import { findUid } from '../phones/records.js';
 import { addPhone } from '../phones/trust.js';
 
 export async function deleteSignInRecord(auth, uid) {
@@ -12,8 +19,8 @@ export async function deleteSignInRecord(auth, uid) {
 /** The uid of a number's account. One that is still being erased gives way to a new one. */
 export async function findOrCreateUid({ auth, store }, phoneNumber) {
     // The vault is asked first, because any signed-in phone can unlink the number from its record in Auth.
-    const [known] = await store.query('vaults', { where: [['phone', '==', phoneNumber]], limit: 1 });
-    if (known) return known.path.split('/').at(-1);
+    const known = await findUid(store, phoneNumber);
+    if (known) return known;
 
     const uid = (await auth.getUsers([{ phoneNumber }])).users[0]?.uid;
     if (uid) {
@@ -42,12 +49,29 @@ export async function openAccount(tx, uid, phone) {
     return tx.set(vaultPath(uid), { phone, phones: {} });
 }
 
-/** Signs one more phone in to the account of a proven number. */
-export async function openSession(server, phone, phoneName = '') {
+/**
+ * Signs a phone in to the account of a proven number. The same `phoneId` again adds no second phone. A try that
+ * `isRepeat` of a used code cannot bring back a phone that has since been signed out.
+ */
+export async function openSession(server, phone, { phoneName = '', phoneId = newId(), isRepeat = false } = {}) {
     const uid = await findOrCreateUid(server, phone);
-    const { phoneId, trusted } = await transact(server, async (tx) =>
-        addPhone(tx, { uid, vault: await openAccount(tx, uid, phone) }, phoneName),
-    );
+    const trusted = await transact(server, async (tx) => {
+        const vault = await openAccount(tx, uid, phone);
+        if (vault.phones[phoneId]) return vault.phones[phoneId].trusted;
+        if (isRepeat && vault.newestPhoneId === phoneId) throw codeExpired();
+        tx.update(vaultPath(uid), { newestPhoneId: phoneId });
+        return addPhone(tx, { uid, vault, phoneId }, phoneName);
+    });
     // `askForPin` only picks the app's first screen. Neither the guard nor the rules read it.
     return { uid, phoneId, token: await server.auth.createCustomToken(uid, { phoneId, askForPin: !trusted }) };
+}
+
+const signInSchema = z.object({ uid: idSchema, phoneId: idSchema.nullish() });
+
+/** Tells a phone that has lost its token what became of its sign-in. The two random ids are all that it has left. */
+export async function checkSignIn({ store }, data) {
+    const { uid, phoneId } = parseOrRefuse(signInSchema, data);
+    const [{ data: vault }] = await store.read([vaultPath(uid)]);
+    if (!vault || vault.closed) return { standing: 'accountDeleted' };
+    return { standing: !phoneId || Object.hasOwn(vault.phones, phoneId) ? 'signedIn' : 'signedOut' };
 }

@@ -23,11 +23,14 @@ const CALLER_HOURLY = {
 
 export const codePath = (phone) => `signInCodes/${keyedHash('phone', phone)}`;
 
-async function applyCodeRule(tx, rule, phone, code) {
+/** Gives the rule's `{ refusal, isRepeat }`. */
+async function applyCodeRule(tx, rule, { phone, code, attemptId }) {
     const before = (await tx.get(codePath(phone))) ?? NO_CODE;
-    const { state, refusal } = rule(before, keyedHash('signInCode', phone, code), tx.now);
+    const codeHash = keyedHash('signInCode', phone, code);
+    const tryHash = attemptId ? keyedHash('signInTry', codeHash, attemptId) : null;
+    const { state, ...outcome } = rule(before, { codeHash, tryHash }, tx.now);
     if (state !== before) tx.set(codePath(phone), state);
-    return refusal;
+    return outcome;
 }
 
 /** Gives "sent", or "unknown" if the provider did not answer. It skips the outbox, which would store the code. */
@@ -50,8 +53,8 @@ export async function requestCode(server, data, callerAddress) {
 
     const code = String(randomInt(10 ** SIGN_IN_CODE_DIGITS)).padStart(SIGN_IN_CODE_DIGITS, '0');
     await transact(server, async (tx) => {
-        const [refusal, ...allowances] = await Promise.all([
-            applyCodeRule(tx, issueCode, phone, code),
+        const [{ refusal }, ...allowances] = await Promise.all([
+            applyCodeRule(tx, issueCode, { phone, code }),
             openAllowance(tx, NUMBER_HOURLY, phone),
             openAllowance(tx, NUMBER_DAILY, phone),
             openAllowance(tx, CALLER_HOURLY, callerAddress),
@@ -63,8 +66,13 @@ export async function requestCode(server, data, callerAddress) {
 }
 
 export async function verifyCode(server, data) {
-    const { phone, code, phoneName } = parseOrRefuse(verifyCodeSchema, data);
-    await transact(server, (tx) => applyCodeRule(tx, tryCode, phone, code));
-    const { token } = await openSession(server, phone, phoneName);
+    const { phone, code, attemptId, phoneName } = parseOrRefuse(verifyCodeSchema, data);
+    const { isRepeat } = await transact(server, async (tx) => {
+        const outcome = await applyCodeRule(tx, tryCode, { phone, code, attemptId });
+        return outcome.refusal ?? outcome;
+    });
+    // The id follows from the attempt, so a lost reply leaves no second phone, even if a new code is asked for.
+    const phoneId = attemptId && keyedHash('phoneId', phone, attemptId).slice(0, 32);
+    const { token } = await openSession(server, phone, { phoneName, phoneId, isRepeat });
     return { token };
 }

@@ -14,6 +14,13 @@ const THREAT_LASTS_MS = DAY_MS;
 // A robber may have the PIN typed several times over, and one text says it all.
 const BETWEEN_TEXTS_MS = HOUR_MS;
 const MAX_LINKS = 20;
+const NEW_NUMBER_MS = DAY_MS;
+
+/** A number that was added or changed in the last day may be the robber's own, so it is left out if there are others. */
+function numbersToWarn(contacts, now) {
+    const settled = contacts.filter(({ addedAt, phoneSetAt = addedAt }) => now - phoneSetAt >= NEW_NUMBER_MS);
+    return (settled.length > 0 ? settled : contacts).map(({ phone }) => phone);
+}
 
 /**
  * Makes the contacts' new link, and gives the warning to text: `{ phones, facts, endedSos }`. `about` may hold the
@@ -22,9 +29,10 @@ const MAX_LINKS = 20;
 export function openThreat(tx, userId, about) {
     const { threat, contacts = [] } = tx.current(vaultPath(userId));
     // Whoever has held the phone since the first warning may have swapped the contacts for a number of their own.
-    const phones = threat?.phones ?? contacts.map(({ phone }) => phone);
+    const phones = threat?.phones ?? numbersToWarn(contacts, tx.now);
+    const warned = contacts.filter(({ phone }) => phones.includes(phone));
     const expiresAt = tx.now + THREAT_LASTS_MS;
-    const link = issueLink(tx, { ...about, kind: 'threat', userId, ownerId: null, expiresAt });
+    const link = issueLink(tx, { ...about, kind: 'threat', contacts: warned, userId, ownerId: null, expiresAt });
 
     const linkPaths = [...(threat?.linkPaths ?? []), link.path].slice(-MAX_LINKS);
     tx.update(vaultPath(userId), { threat: { at: tx.now, phones, linkPaths } });

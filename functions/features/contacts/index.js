@@ -26,8 +26,9 @@ const saveContact = {
         const twin = others.find((other) => other.phone === phone);
         if (twin) throw new Refusal('duplicateContact', `${twin.name} already has that number.`, { field: 'phone' });
 
-        const addedAt = vault.contacts?.find((contact) => contact.id === id)?.addedAt ?? tx.now;
-        const contact = { id, name, phone, addedAt };
+        const stored = vault.contacts?.find((contact) => contact.id === id);
+        const phoneSetAt = stored?.phone === phone ? (stored.phoneSetAt ?? stored.addedAt) : tx.now;
+        const contact = { id, name, phone, addedAt: stored?.addedAt ?? tx.now, phoneSetAt };
         tx.update(vaultPath(uid), { contacts: [...others, contact].sort((a, b) => a.addedAt - b.addedAt) });
         const path = userPath(uid, 'contacts', id);
         const before = await tx.get(path);

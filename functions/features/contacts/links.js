@@ -3,7 +3,8 @@
  * - `kind`: "sos", "threat", "checkIn" or "drill";
  * - `ownerId`, which is null for one that must outlive the account, and `expiresAt`, which is null while an SOS is on;
  * - `vehicles`: a `{ path, last }` for each tracker that it shows, where `last` is the final place of a removed one;
- * - for an SOS, the `sessionId`. Any other kind holds all that its page says.
+ * - for an SOS, the `sessionId`, and `continuedBy`, the path of a later link whose page it shows instead.
+ * Any other kind holds all that its page says, with its `contacts` and their `answers`.
  */
 import { randomBytes } from 'node:crypto';
 
@@ -47,6 +48,10 @@ export function issueLink(tx, subject) {
 
 /** Null alike for a link that has expired and one that never was. */
 export async function findLink({ store, clock }, shareToken) {
-    const [{ data: link }] = await store.read([linkPath(shareToken)]);
-    return link && (link.expiresAt ?? Infinity) > clock.now() ? link : null;
+    async function liveLinkAt(path) {
+        const [{ data: link }] = await store.read([path]);
+        return link && (link.expiresAt ?? Infinity) > clock.now() ? link : null;
+    }
+    const link = await liveLinkAt(linkPath(shareToken));
+    return (link?.continuedBy && (await liveLinkAt(link.continuedBy))) || link;
 }

@@ -83,6 +83,7 @@ export const ACTION_ACCESS = {
 
     'phones.askPinReset': SELF,
     'phones.finishPinReset': SELF,
+    'phones.signOut': SELF,
     'phones.signOutOthers': SELF,
 
     'sensors.testSiren': onDevice('control'),
@@ -96,6 +97,7 @@ export const ACTION_ACCESS = {
     'sos.report': SELF,
     'sos.setBeacon': onDevice('manage'),
     'sos.startCheckIn': SELF,
+    'sos.stopLink': SELF,
 
     'vehicles.clearPowerWarning': onDevice('control'),
     'vehicles.commandEngine': withPinDuringSos(onDevice('control')),

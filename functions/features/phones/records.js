@@ -1,6 +1,8 @@
 /**
  * Each sign-in is a phone. The guard and the pushes read `vault.phones`; the rules and the app read the copy in
- * `users/{uid}/phones`, which leaves out the push token. `tx` must have read the vault.
+ * `users/{uid}/phones`, which leaves out `pushToken` and `muted`. Both hold its `name`, `signedInAt` and whether it is
+ * `trusted`, `trustLostAt` if another phone set the first PIN, and `pinResetAt` if it has asked for a reset.
+ * `tx` must have read the vault.
  */
 import { vaultPath } from '../../services/privatePaths.js';
 import { userPath } from '../../shared/paths.js';
@@ -9,6 +11,12 @@ const MAX_TRUSTED = 20;
 const MAX_UNTRUSTED = 5;
 
 const phonesOf = (tx, uid) => tx.current(vaultPath(uid)).phones;
+
+/** The uid of the account that has this number, or null. */
+export async function findUid(store, phoneNumber) {
+    const [vault] = await store.query('vaults', { where: [['phone', '==', phoneNumber]], limit: 1 });
+    return vault?.path.split('/').at(-1) ?? null;
+}
 
 export const listPhones = (tx, uid) => tx.list(userPath(uid, 'phones'));
 
@@ -23,8 +31,8 @@ export function savePrivately(tx, uid, id, fields) {
 }
 
 export function savePhone(tx, uid, id, fields) {
-    const { name, signedInAt, trusted, pinResetAt } = savePrivately(tx, uid, id, fields);
-    tx.set(userPath(uid, 'phones', id), { id, name, signedInAt, trusted, pinResetAt });
+    const { name, signedInAt, trusted, trustLostAt = null, pinResetAt } = savePrivately(tx, uid, id, fields);
+    tx.set(userPath(uid, 'phones', id), { id, name, signedInAt, trusted, trustLostAt, pinResetAt });
 }
 
 /** Ends a sign-in, and its push registration with it. */

@@ -1,20 +1,19 @@
 /** A code by SMS proves only who holds the SIM. Where there is a safety PIN, a phone is trusted once it has given it. */
 import { listPhones, makeRoom, otherPhones, savePhone } from './records.js';
-import { newId } from '../../services/secrets.js';
 import { emitForAccount } from '../notifications/emit.js';
 
 /** Tells of something that one phone did. Its push goes to every trusted phone but that one. */
 export const tellOthers = (tx, { uid, phoneId }, type, data) =>
     emitForAccount(tx, uid, type, { ...data, phoneId }, { exceptPhoneId: phoneId });
 
-export async function addPhone(tx, { uid, vault }, name) {
-    const phoneId = newId();
+/** Gives whether the new phone is trusted. */
+export async function addPhone(tx, { uid, vault, phoneId }, name) {
     const trusted = !vault.safetyPinHash;
     const others = await listPhones(tx, uid);
     await makeRoom(tx, uid, others, { trusted });
     savePhone(tx, uid, phoneId, { name, signedInAt: tx.now, trusted, pinResetAt: null, pushToken: null });
     if (others.length > 0) await tellOthers(tx, { uid, phoneId }, 'phoneSignedIn', { trusted });
-    return { phoneId, trusted };
+    return trusted;
 }
 
 export async function trustPhone(tx, caller, eventType = 'phoneTrusted') {
@@ -27,7 +26,7 @@ export async function trustPhone(tx, caller, eventType = 'phoneTrusted') {
 /** For the first PIN. Any other phone got in by the code alone, and may be the very reason that a PIN is being set. */
 export async function distrustOthers(tx, caller) {
     for (const { id } of await otherPhones(tx, caller)) {
-        savePhone(tx, caller.uid, id, { trusted: false });
+        savePhone(tx, caller.uid, id, { trusted: false, trustLostAt: tx.now });
         await emitForAccount(tx, caller.uid, 'pinNeeded', { phoneId: id }, { phoneId: id });
     }
 }

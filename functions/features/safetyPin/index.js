@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { checkSafetyPin, refuseWithoutPin, saveSafetyPins, withSalt } from './checks.js';
 import { hashesForPhone, hashSafetyPin, withChangedPin, withDuressPin } from './hashes.js';
 import { askPinReset, finishPinReset, RESET_MESSAGE, resetMessage } from './reset.js';
-import { safetyPinSchema } from '../../shared/account.js';
+import { newSafetyPinSchema, safetyPinSchema } from '../../shared/account.js';
 import { userPath } from '../../shared/paths.js';
 import { refuseDuringSos } from '../contacts/refusals.js';
 import { distrustOthers, trustPhone } from '../phones/trust.js';
 
 const setSafetyPin = {
-    schema: z.object({ pin: safetyPinSchema, oldPin: safetyPinSchema.optional() }),
+    schema: z.object({ pin: newSafetyPinSchema, oldPin: safetyPinSchema.optional() }),
     unstored: withSalt,
     async run(tx, { pin, oldPin }, caller) {
         const { uid, vault } = caller;
@@ -24,7 +24,7 @@ const setSafetyPin = {
 /** A null `duressPin` removes it. The answer is the same whether or not there was one. */
 const setDuressPin = {
     schema: z
-        .object({ pin: safetyPinSchema, duressPin: safetyPinSchema.nullable() })
+        .object({ pin: safetyPinSchema, duressPin: newSafetyPinSchema.nullable() })
         .refine(({ pin, duressPin }) => pin !== duressPin, 'Choose different digits from your safety PIN.'),
     unstored: withSalt,
     async run(tx, { pin, duressPin }, caller) {

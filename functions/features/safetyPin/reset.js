@@ -9,7 +9,7 @@ import { hashSafetyPin, withChangedPin } from './hashes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
-import { PIN_RESET_WAIT_MS, safetyPinSchema } from '../../shared/account.js';
+import { newSafetyPinSchema, PIN_RESET_WAIT_MS } from '../../shared/account.js';
 import { userPath } from '../../shared/paths.js';
 import { pinResetText, pinWasResetText } from '../../shared/sosTexts.js';
 import { DAY_MS } from '../../shared/time.js';
@@ -56,7 +56,7 @@ export const askPinReset = {
 };
 
 export const finishPinReset = {
-    schema: z.object({ pin: safetyPinSchema }),
+    schema: z.object({ pin: newSafetyPinSchema }),
     evenUntrusted: true,
     unstored: withSalt,
     async run(tx, { pin }, caller) {

@@ -4,14 +4,16 @@ import { confirmedMessage, missedMessage } from './checkIn/contactTexts.js';
 import { checkInDue } from './checkIn/timer.js';
 import { alertMessage, closingMessage, silenceMessage } from './session/contactTexts.js';
 import { recordEvidence } from './session/evidence.js';
-import { countdownDue, end, silenceDue } from './session/lifecycle.js';
+import { countdownDue, end, silenceDue, turnDue } from './session/lifecycle.js';
 import { report } from './session/report.js';
-import { deleteEarly, deletionDue, EVIDENCE_TASK, evidenceDue } from './session/retention.js';
+import { deleteEarly, deletionDue, EVIDENCE_TASK, evidenceDue, stopLink } from './session/retention.js';
+import { ringDue, ringMessage } from './session/ringing.js';
 import { threatOver, warningDue, warningMessage } from '../contacts/duressWarnings.js';
 
 export const sos = {
     actions: {
         'sos.delete': deleteEarly,
+        'sos.stopLink': stopLink,
         'sos.setBeacon': setBeacon,
         'sos.startCheckIn': startCheckIn,
         'sos.putOffCheckIn': putOffCheckIn,
@@ -25,6 +27,8 @@ export const sos = {
     tasks: {
         'sos.countdownDue': countdownDue,
         'sos.silenceDue': silenceDue,
+        'sos.turnDue': turnDue,
+        'sos.ringDue': ringDue,
         'sos.warningDue': warningDue,
         'sos.checkInDue': checkInDue,
     },
@@ -35,6 +39,7 @@ export const sos = {
     },
     messages: {
         'sos.alert': alertMessage,
+        'sos.ring': ringMessage,
         'sos.silence': silenceMessage,
         'sos.closing': closingMessage,
         'sos.warning': warningMessage,

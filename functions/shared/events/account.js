@@ -48,6 +48,25 @@ export const accountEvents = {
         route: '/phones',
         words: () => ({ title: 'Your safety PIN was reset', body: 'The old PIN no longer works.' }),
     },
+    signedOut: {
+        level: 'security',
+        words: () => ({
+            title: 'This phone was signed out',
+            body: 'Its alarms have stopped, and SOS does not work, until you sign in again.',
+        }),
+    },
+    sosStarted: {
+        level: 'security',
+        // A text, or an entry in Activity, would show on the phone that began the SOS, which a robber may be holding.
+        channels: { sms: false, inApp: false },
+        route: '/sos',
+        subject: ({ sessionId }) => ['sosSessions', sessionId],
+        holds: (session) => session.status === 'active',
+        words: () => ({
+            title: 'SOS from another of your phones',
+            body: 'An SOS was started on another phone on your account. Tap to see where that phone is.',
+        }),
+    },
     checkInDue: {
         level: 'checkIn',
         route: '/check-in',

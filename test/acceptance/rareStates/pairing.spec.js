@@ -1,6 +1,7 @@
 import { signInOwner } from '../../../bench/support/owner.js';
 import { URLS } from '../../../dev/thisCopy.js';
 import { expect, test, workbench } from '../../support/fixtures.js';
+import { givePinBeforehand } from '../../support/phoneCredentials.js';
 import { holdPosts } from '../../support/holdPosts.js';
 import { announceDevice } from '../../support/ownerClient.js';
 
@@ -29,6 +30,8 @@ async function save(app, fields) {
     for (const [label, text] of Object.entries(fields)) await app.type(label, text);
     await app.tap('Save');
 }
+
+test.beforeEach(givePinBeforehand);
 
 test('each reason why the radar finds no lock', async ({ app }) => {
     await app.tap('Add your first device');

@@ -64,6 +64,11 @@ export const sos = {
         file: 'features/sos/services/evidenceQueue.js',
         swap: ["'dropped' : null", "'dropped' : 'dropped'"],
     },
+    robberDeletesTheEvidence: {
+        check: 'evidenceHeld',
+        file: 'functions/features/sos/session/retention.js',
+        swap: ['if (!until) return null;', 'return null;'],
+    },
     lateUploadOutlivesDeletion: {
         check: 'evidenceErased',
         file: 'functions/features/sos/session/retention.js',

@@ -16,6 +16,8 @@ export async function deletion(world) {
         for (let count = 0; count < CALLS_MEANWHILE; count++) owner.tap('notifications.testPush');
     }
 
+    events.on('endStored', ({ id }) => dice.chance(0.9) && time.after(0, () => world.skipHold(id)));
+
     // The server refuses it during an SOS, so the owner tries from the end of the first one.
     events.once('endStored', async () => {
         while (!owner.hasLeft && phone.isOn) {

@@ -7,11 +7,13 @@ const KEPT_MS = 30 * DAY_MS;
 
 /**
  * The app's own evidence queue, and an owner who sometimes deletes an SOS as soon as it ends. What was captured is
- * uploaded and recorded in the end. Its bytes and record go when it is deleted, or else after 30 days.
+ * uploaded and recorded in the end. Its bytes and record go when it is deleted, which is never within a day, or else
+ * after 30 days.
  */
 export function evidence(world) {
     const { dice, time, phone, providers, cloud, events, owner, check } = world;
     const captures = [];
+    const heldUntil = new Map();
     const [deletionsAsked, deletionsAccepted] = [new Set(), new Set()];
 
     async function tracesOf({ id, sessionId }) {
@@ -32,9 +34,23 @@ export function evidence(world) {
     // The last clip is kept as the SOS ends, so its upload meets the deletion.
     events.on('endTyped', capture);
 
+    // A day cannot pass in a storm, so an SOS is made to look a day old. Its uploads can then still meet its deletion.
+    world.skipHold = async (id) => {
+        const [seen] = await cloud.store.read([userPath(owner.uid, 'sosSessions', id)]);
+        if (!seen.data || seen.data.deletion || !heldUntil.get(id)) return;
+        heldUntil.set(id, 0);
+        await cloud.store.commit([{ ...seen, data: { ...seen.data, deleteAt: seen.data.deleteAt - DAY_MS }, seen }]);
+    };
+    events.on('endStored', ({ id }) => heldUntil.set(id, time.now() + DAY_MS));
+    events.on('delete', (path) => {
+        const [, id] = /sosSessions\/([^/]+)\/evidence\//.exec(path) ?? [];
+        if (heldUntil.has(id)) check('evidenceHeld', time.now() >= heldUntil.get(id), `${path} was deleted within a day of its SOS.`);
+    });
+
     events.on('endStored', async ({ id }) => {
         if (!dice.chance(0.4)) return;
         await time.sleep(dice.between(0, 20 * SECOND_MS));
+        if (dice.chance(0.7)) await world.skipHold(id);
         deletionsAsked.add(id);
         if (await owner.tap('sos.delete', { id, pin: dice.pick(owner.pins) })) deletionsAccepted.add(id);
     });

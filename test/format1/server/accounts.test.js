@@ -4,6 +4,7 @@ import { describe, test } from 'node:test';
 
 import { assertToldOnce, documents, DOCUMENTS_PATH, keys, load, openLink, phones, world } from './savedWorld.js';
 import { URLS } from '../../../dev/thisCopy.js';
+import { hashSafetyPin } from '../../../functions/features/safetyPin/hashes.js';
 import { PIN_RESET_WAIT_MS } from '../../../functions/shared/account.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { allDocuments } from '../../support/emulatorData.js';
@@ -62,6 +63,15 @@ describe('the account', () => {
         await sos('sos.confirmPin', { pin: duressPin });
         await world.pass(SECOND_MS);
         for (const { texts } of Object.values(contacts)) assertToldOnce(texts(), /Amina Okafor.*under threat/);
+    });
+
+    test('a PIN that could no longer be chosen still works, and can be changed', async () => {
+        const { uid, call, sos } = await load('threatened');
+        const [seen] = await world.server.store.read([`vaults/${uid}`]);
+        const data = { ...seen.data, safetyPinHash: hashSafetyPin(uid, '1234') };
+        await world.server.store.commit([{ ...seen, data, seen }]);
+        assert.ok((await sos('sos.confirmPin', { pin: '1234' })).hashes);
+        assert.ok((await call('account.setSafetyPin', { oldPin: '1234', pin: '6047' })).hashes);
     });
 
     test('a reset of a forgotten PIN keeps its wait', async () => {
@@ -125,6 +135,18 @@ describe('SOS', () => {
         await report({ status: 'ended', endedAt: world.now() });
         assert.match(await openLink(session.shareToken), /ended/);
         for (const contact of Object.values(contacts)) assert.match(contact.texts().at(-1), /ended/);
+    });
+
+    test('a running SOS guards the devices and the other phones, and its contacts can answer', async () => {
+        const { call, devices, safetyPin, sessions } = await load('furnished');
+        await assert.rejects(devices.landingSmoke.call('devices.remove'), { reason: 'pinDuringSos' });
+        await assert.rejects(call('phones.signOutOthers', { pin: safetyPin }), { reason: 'sosActive' });
+        const { shareToken } = sessions.running;
+        await fetch(`${world.url}/s/${shareToken}?as=0`, {
+            method: 'POST',
+            body: new URLSearchParams({ did: 'going' }),
+        });
+        assert.match(await openLink(shareToken), /is on the way/);
     });
 
     test('the contacts hear when the phone of a running SOS goes silent', async () => {

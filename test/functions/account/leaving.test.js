@@ -32,6 +32,9 @@ async function passSecondErasure() {
 async function fullAccount() {
     const owner = await world.signIn();
     const used = await exerciseEveryFeature(owner, { now: world.now, mediaStore });
+    // As if its SOS had ended a day ago, so that the evidence is no longer held, but with its link still working.
+    const [seen] = await world.server.store.read([used.sessionPath]);
+    await world.server.store.commit([{ ...seen, data: { ...seen.data, deleteAt: seen.data.deleteAt - DAY_MS }, seen }]);
     const close = () => owner.call('account.delete', { pin: SAFETY_PIN, accepted: [used.lock.id] });
     return { ...used, owner, close };
 }

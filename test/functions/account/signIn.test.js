@@ -5,7 +5,8 @@ import { after, test } from 'node:test';
 
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { newNumber } from '../../support/numbers.js';
-import { startTestServer } from '../../support/testServer.js';
+import { ownerClient } from '../../support/ownerClient.js';
+import { startTestServer, toIdToken } from '../../support/testServer.js';
 
 const world = await startTestServer();
 after(world.stop);
@@ -28,6 +29,23 @@ test('a code keeps its leading zero, is stored only as a hash, and works once', 
     assert.doesNotMatch(JSON.stringify(await world.list('signInCodes')), /"012345"|\+234/);
     assert.ok((await verify(phone, '012 345')).token);
     await assert.rejects(verify(phone, code), { reason: 'codeExpired' });
+});
+
+test('after a lost reply the same try, or a new code, signs the same phone in, and nobody else', async () => {
+    const phone = newNumber();
+    const attempt = async (code, attemptId = 'the-first-phones-secret') =>
+        toIdToken((await world.call('verifyCode', { phone, code, attemptId })).token);
+    const { code } = await request(phone);
+    const tries = [await attempt(code), await attempt(code)];
+    await assert.rejects(attempt(code, 'another-phones-secret'), { reason: 'codeExpired' });
+    await assert.rejects(verify(phone, code), { reason: 'codeExpired' });
+    const resent = await request(phone);
+    tries.push(await attempt(resent.code));
+    const [only, ...ghosts] = await world.list(`users/${tries[0].uid}/phones`);
+    assert.deepEqual([tries.map(({ phoneId }) => phoneId), ghosts], [Array(3).fill(only.id), []]);
+
+    await ownerClient(world.url, tries[0]).call('account.signOut');
+    await assert.rejects(attempt(resent.code), { reason: 'codeExpired' });
 });
 
 test('a code expires after ten minutes', async () => {

@@ -60,5 +60,6 @@ test('signing in survives a spoiled field', async () => {
 });
 
 test('a huge or deeply nested call is refused before anything is read', async () => {
-    for (const name of ['requestCode', 'verifyCode', 'owner', 'sos']) await refusesOversized(name, owner.idToken);
+    for (const name of ['requestCode', 'verifyCode', 'checkSignIn', 'owner', 'sos'])
+        await refusesOversized(name, owner.idToken);
 });

@@ -4,6 +4,7 @@ import { after, test } from 'node:test';
 import { z } from 'zod';
 
 import { openSession } from '../../../functions/features/account/session.js';
+import { newSafetyPinSchema } from '../../../functions/shared/account.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { give, homeAndNewcomer, standing, withPush } from '../../support/newcomer.js';
 import { newNumber } from '../../support/numbers.js';
@@ -76,7 +77,8 @@ test('its SOS names no contact, shows no vehicle, and blocks nothing', async () 
     await assert.rejects(home.call('sos.delete', { id: sos.id, pin: PIN }), { reason: 'sosActive' });
     await home.call('contacts.save', { id: newKey(), name: 'Ada', phone: newNumber() });
     await home.call('account.setSafetyPin', { oldPin: PIN, pin: NEW_PIN });
-    await home.call('phones.signOutOthers', { pin: NEW_PIN });
+    await assert.rejects(home.call('phones.signOutOthers', { pin: NEW_PIN }), { reason: 'sosOnThatPhone' });
+    await home.call('phones.signOutOthers', { pin: NEW_PIN, evenDuringSos: true });
     await assert.rejects(report(), { reason: 'signedOut' });
     await home.sos('sos.end', { id: sos.id, pin: NEW_PIN });
     assert.equal((await world.read(userPath(home.uid))).untrustedSosId, null);
@@ -121,6 +123,7 @@ test('the first PIN must be given by every other phone, and a changed one need n
     const owner = await world.signIn(early.phone);
     await owner.call('account.setSafetyPin', { pin: PIN });
     assert.deepEqual([await standing(early), early.pushTitles().at(-1)], ['untrustedPhone', 'Give your safety PIN']);
+    assert.equal((await world.read(userPath(early.uid, 'phones', early.phoneId))).trustLostAt, world.now());
 
     await give(early, PIN);
     await owner.call('account.setSafetyPin', { oldPin: PIN, pin: NEW_PIN });
@@ -143,4 +146,62 @@ test('a phone that unlinks the number in Auth does not part it from its account'
     const { home } = await homeAndNewcomer(world);
     await world.server.auth.updateUser(home.uid, { phoneNumber: null });
     assert.equal((await world.signIn(home.phone)).uid, home.uid);
+});
+
+test('one chosen phone is signed out, with a warning if an SOS runs on it, and is told that its alarms stop', async () => {
+    const { home, newcomer } = await homeAndNewcomer(world);
+    const spare = await withPush(world, await world.signIn(home.phone));
+    for (const phone of [newcomer, spare]) await give(phone, PIN);
+    await newcomer.sos('sos.report', { ...sosIdentity(world.now()), status: 'active' });
+    const heard = (phone) => phone.pushTitles().includes('SOS from another of your phones');
+    assert.deepEqual([home, spare, newcomer].map(heard), [true, true, false]);
+    assert.deepEqual(world.sms.to(home.phone), []);
+
+    const signOut = (caller, { phoneId }, input) => caller.call('phones.signOut', { phoneId, pin: PIN, ...input });
+    await assert.rejects(signOut(newcomer, home, { evenDuringSos: true }), { reason: 'sosActive' });
+    await assert.rejects(signOut(home, newcomer), { reason: 'sosOnThatPhone' });
+    await assert.rejects(signOut(home, spare, { pin: NEW_PIN }), { reason: 'wrongPin' });
+    await signOut(home, spare);
+    assert.deepEqual(await Promise.all([home, newcomer, spare].map(standing)), ['trusted', 'trusted', 'signedOut']);
+    assert.equal(spare.pushTitles().at(-1), 'This phone was signed out');
+    await signOut(home, newcomer, { evenDuringSos: true });
+    assert.equal(await standing(newcomer), 'signedOut');
+});
+
+test('a phone that has no token can learn whether it was signed out or its account deleted', async () => {
+    const { home, newcomer } = await homeAndNewcomer(world);
+    const ask = async ({ uid, phoneId }) => (await world.call('checkSignIn', { uid, phoneId })).standing;
+    await home.call('phones.signOutOthers', { pin: PIN });
+    assert.deepEqual(await Promise.all([home, { uid: home.uid }, newcomer].map(ask)), [
+        'signedIn',
+        'signedIn',
+        'signedOut',
+    ]);
+    await home.call('account.delete', { pin: PIN });
+    assert.equal(await ask(home), 'accountDeleted');
+    await world.pass(1);
+    assert.equal(await ask({ uid: home.uid }), 'accountDeleted');
+});
+
+test('with SMS on, a new phone is texted about', async () => {
+    const owner = await world.signIn();
+    const [seen] = await world.server.store.read([userPath(owner.uid)]);
+    const notificationDefaults = { push: true, sms: true, inApp: true };
+    await world.server.store.commit([{ path: seen.path, data: { ...seen.data, notificationDefaults }, seen }]);
+    await world.signIn(owner.phone);
+    assert.match(world.sms.to(owner.phone).at(-1).body, /A new phone signed in/);
+});
+
+test('a PIN that is easy to guess cannot be chosen, as a safety PIN, a duress PIN or after a reset', async () => {
+    const { home } = await homeAndNewcomer(world);
+    const isWeak = (pin) => !newSafetyPinSchema.safeParse(pin).success;
+    assert.ok(['0000', '9999', '1234', '0123', '7890', '4321', '0987', '1212', '1122', '2000', '1311'].every(isWeak));
+    assert.ok(!['2580', '7391', '1357', '4604'].some(isWeak));
+    for (const [action, input] of Object.entries({
+        'account.setSafetyPin': { oldPin: PIN, pin: '1234' },
+        'account.setDuressPin': { pin: PIN, duressPin: '0000' },
+        'phones.finishPinReset': { pin: '1111' },
+    })) {
+        await assert.rejects(home.call(action, input), /too easy to guess/);
+    }
 });

@@ -7,6 +7,7 @@ import { withChangedPin, withDuressPin } from '../../../functions/features/safet
 import { userPath } from '../../../functions/shared/paths.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { allDocuments } from '../../support/emulatorData.js';
+import { newNumber } from '../../support/numbers.js';
 import { check } from '../../support/properties.js';
 import { addContacts, hashAsPhone, sealWith } from '../../support/sosClient.js';
 import { newSosHousehold } from '../../support/sosHousehold.js';
@@ -91,6 +92,7 @@ describe('no reply, document, message or link of the owner’s tells the two PIN
             (home) => home.end(SAFETY),
             call('sos.delete', (home) => home.session.identity),
         ],
+        'stopping its link': [raise, (home) => home.end(SAFETY), call('sos.stopLink', (home) => home.session.identity)],
         'a new phone': [async (home, pin) => (await world.signIn(home.phone)).sos('sos.confirmPin', { pin })],
         'ending a new phone’s SOS': [
             async (home) => {
@@ -173,6 +175,28 @@ test('whatever a robber does next, the contacts keep their warning and link, and
     assert.ok(!JSON.stringify(await allDocuments(process.env.GCLOUD_PROJECT)).includes(home.uid));
 });
 
+test('a number that was added or changed in the last day is not warned while there are older ones', async () => {
+    const home = await newHome();
+    const [edited] = await addContacts(home, 1);
+    await world.pass(DAY_MS);
+    const [added] = await addContacts(home, 1);
+    const swapped = { ...edited, phone: newNumber() };
+    for (const contact of [swapped, { ...home.contacts[0], name: 'Mama' }]) await home.call('contacts.save', contact);
+    await home.raise();
+    await home.end(DURESS);
+    await world.pass(SECOND_MS);
+
+    assert.equal(home.warnings().length, 1);
+    for (const { phone } of [added, swapped])
+        assert.match(world.sms.to(phone).at(-1).body, /ended at .* check on them/);
+
+    const before = await ownerView(home);
+    const url = world.url + /\/s\/\w+$/.exec(home.warnings()[0])[0];
+    const answered = await fetch(url, { method: 'POST', body: new URLSearchParams({ did: 'called112' }) });
+    assert.match(await answered.text(), /Mama has called 112/);
+    assert.deepEqual(await ownerView(home), before);
+});
+
 test('a test cannot pass the warning off as a drill', async () => {
     const home = await newHome();
     await home.end(DURESS);
@@ -230,7 +254,7 @@ test('setting it takes the safety PIN and other digits, and not during an SOS', 
     const set = (pin, duressPin, owner = home) => owner.call('account.setDuressPin', { pin, duressPin });
     const pinOnly = (pin) => home.call('account.setEndsByPinOnly', { pin, endsByPinOnly: true });
     await assert.rejects(set(SAFETY, DURESS, await world.signIn()), { reason: 'noSafetyPin' });
-    await assert.rejects(set('1111', '2222'), { reason: 'wrongPin' });
+    await assert.rejects(set('1111', '4826'), { reason: 'wrongPin' });
     await assert.rejects(pinOnly('1111'), { reason: 'wrongPin' });
     await assert.rejects(set(SAFETY, SAFETY), /different digits/);
     await home.raise();

@@ -10,6 +10,7 @@ import { MAX_FIXES_PER_REPORT } from '../../../functions/shared/sos.js';
 import { DAY_MS, HOUR_MS, lagosClock, MINUTE_MS } from '../../../functions/shared/time.js';
 import { inRows } from '../../../utils/inRows.js';
 import { anyPoint, degrees } from '../../support/anyPoint.js';
+import { withPush } from '../../support/newcomer.js';
 import { check } from '../../support/properties.js';
 import { newKey, windingDrive } from '../../support/sosClient.js';
 import { newSosHousehold } from '../../support/sosHousehold.js';
@@ -103,6 +104,24 @@ describe('the people who help', () => {
         const page = await pageAfter(sos.url, { did: 'going' });
         assert.match(page, /The number ending \d{3} is on the way/);
         assert.doesNotMatch(page + JSON.stringify(await report()), /Contact 1/);
+    });
+
+    test('a contact who uses Maigadi is rung until they answer, three times at most', async () => {
+        const home = await newSosHousehold(world, { contactCount: 3 });
+        const signIn = async ({ phone }) => withPush(world, await world.signIn(phone));
+        const users = await Promise.all(home.contacts.slice(1).map(signIn));
+        const sos = home.newSos();
+        await sos.report();
+        await world.pass(1);
+        const [{ title, urgent, data }] = world.push.to(users[0].phone);
+        assert.deepEqual([title, urgent], ['SOS from Amina Okafor', true]);
+
+        await post(sos.url + data.sosLink.split(sos.shareToken)[1], { did: 'going' });
+        await world.pass(HOUR_MS);
+        assert.deepEqual(
+            users.map((user) => user.pushTitles().length),
+            [1, 3],
+        );
     });
 
     test('a contact who may be abroad is not led to 112', async () => {

@@ -203,6 +203,7 @@ export const ACTION_EXAMPLES = {
             savePhone(tx, owner.uid, owner.phoneId, { pinResetAt: now });
             return { pin: '7391' };
         }),
+    'phones.signOut': () => ({ phoneId: newKey(), pin, evenDuringSos: true }),
     'phones.signOutOthers': () => ({ pin }),
     'sensors.testSiren': ({ on }) => on('siren'),
     'sos.confirmCheckIn': runningCheckIn,
@@ -220,6 +221,7 @@ export const ACTION_EXAMPLES = {
     }),
     'sos.setBeacon': ({ on }) => on('tracker', { shown: true }),
     'sos.startCheckIn': checkIn,
+    'sos.stopLink': ({ session }) => ({ id: session.id, pin }),
     'vehicles.clearPowerWarning': ({ on }) => on('tracker', {}),
     'vehicles.commandEngine': ({ on }) => on('tracker', { action: 'cut' }),
     'vehicles.deleteGeofence': ({ on }) => on('tracker', { id: 'a-geofence' }),

@@ -6,6 +6,7 @@ import PrepareStep from './PrepareStep.jsx';
 import LeaveDialog from '../../../../components/overlays/LeaveDialog.jsx';
 import { useMay } from '../../../../hooks/useMay.js';
 import { useStepBack } from '../../../../hooks/useStepBack.js';
+import FirstDeviceStep, { useFinishAdding } from '../../../devices/components/FirstDeviceStep.jsx';
 import { useRouteDevice } from '../../../devices/hooks/useRouteDevice.js';
 import { useLogins } from '../../hooks/useLogins.js';
 import { useOwnCamera } from '../../hooks/useOwnCamera.js';
@@ -21,6 +22,7 @@ function Steps({ device, logins }) {
 
     const stepBack = index > 0 ? () => setStep(steps[index - 1]) : isDirty && ((leave) => setLeaving({ leave }));
     useStepBack(!done && stepBack);
+    if (useFinishAdding(done)) return <FirstDeviceStep />;
 
     const Step = STEPS[step];
     const header = { title: device?.name ?? 'IP camera', subtitle: `Step ${index + 1} of ${steps.length}` };

@@ -10,7 +10,6 @@ import VideoFrame from '../../../../components/video/VideoFrame.jsx';
 import VideoPicture from '../../../../components/video/VideoPicture.jsx';
 import { useOnScreen } from '../../../../hooks/useOnScreen.js';
 import DetailsFields from '../../../devices/components/DetailsFields.jsx';
-import FirstDeviceStep from '../../../devices/components/FirstDeviceStep.jsx';
 import HomeForNewDevice from '../../../homes/components/HomeForNewDevice.jsx';
 import { useLiveStream } from '../../hooks/useLiveStream.js';
 import { recorderCamera } from '../../services/recorder/recorderCamera.js';
@@ -59,7 +58,6 @@ export default function PictureStep({ header, setUp: { draft, unguarded, details
             {unguarded && <Notice text="The recorder asks for no password, so anyone who can reach it can watch." />}
             {seen && isNew && <DetailsFields form={form} kind="camera" alerts={false} />}
             {seen && isNew && <HomeForNewDevice />}
-            {seen && isNew && <FirstDeviceStep unsaved />}
         </Screen>
     );
 }

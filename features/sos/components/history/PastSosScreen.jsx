@@ -1,11 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { useStore } from 'react-redux';
 
+import SosRemoval from './SosRemoval.jsx';
 import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
 import Row from '../../../../components/rows/Row.jsx';
-import PinGate from '../../../../components/safetyPin/PinGate.jsx';
 import Screen from '../../../../components/screen/Screen.jsx';
 import Section from '../../../../components/Section.jsx';
 import EmptyState from '../../../../components/states/EmptyState.jsx';
@@ -15,13 +14,9 @@ import Text from '../../../../components/Text.jsx';
 import { lastFixOf } from '../../../../functions/shared/sos.js';
 import { formatLagos } from '../../../../functions/shared/time.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
-import { goBack } from '../../../../services/navigation.js';
-import { platform } from '../../../../services/platform.js';
-import { callOwner } from '../../../../services/server.js';
 import { useEvidence, useSosRecord } from '../../hooks/useSosRecord.js';
 import { discardCopies, shareTrail } from '../../services/evidenceFiles.js';
-import { leaveQueue } from '../../services/evidenceQueue.js';
-import { outcomeWords } from '../../utils/words.js';
+import { DELETIONS, outcomeWords } from '../../utils/words.js';
 import ContactsNotified from '../ContactsNotified.jsx';
 import EvidenceSheet, { evidenceTitle } from '../evidence/EvidenceSheet.jsx';
 import RecordStatus from '../RecordStatus.jsx';
@@ -82,27 +77,17 @@ function EvidenceRow({ item, onPress }) {
 
 export default function PastSosScreen() {
     const { id } = useLocalSearchParams();
-    const store = useStore();
     const { session, trail } = useSosRecord(id);
     const evidence = useEvidence(id);
     const [shownId, setShownId] = useState(null);
-    const [deleting, setDeleting] = useState(false);
     useEffect(() => () => void discardCopies(), []);
 
+    const isKept = Boolean(session) && !session.deletion;
     const list = {
-        data: evidence,
-        ListFooterComponent: session?.deleteAt ? (
-            <Button kind="caution" icon="trash-can-outline" title="Delete this SOS" onPress={() => setDeleting(true)} />
-        ) : null,
+        data: session?.deletion ? [] : evidence,
+        ListFooterComponent: isKept && session.deleteAt ? <SosRemoval session={session} evidence={evidence} /> : null,
         renderItem: ({ item }) => <EvidenceRow item={item} onPress={() => setShownId(item.id)} />,
     };
-
-    async function deleteNow(pin) {
-        await callOwner('sos.delete', { id, pin });
-        const unsent = evidence.filter((item) => item.onPhone);
-        await Promise.all(unsent.map((item) => leaveQueue({ store, files: platform.files }, item, 'dropped')));
-        goBack();
-    }
 
     return (
         <Screen
@@ -111,7 +96,8 @@ export default function PastSosScreen() {
             list={list}
         >
             <RecordStatus what="this SOS" loaded={session !== undefined} />
-            {session && <PastSosSummary session={session} trail={trail} evidence={evidence} />}
+            {isKept && <PastSosSummary session={session} trail={trail} evidence={evidence} />}
+            {session?.deletion && <EmptyState icon="trash-can-outline" {...DELETIONS[session.deletion]} />}
             {session === null && (
                 <EmptyState
                     icon="history"
@@ -121,15 +107,6 @@ export default function PastSosScreen() {
                 />
             )}
             <EvidenceSheet evidence={evidence} shownId={shownId} onShow={setShownId} />
-            <PinGate
-                open={deleting}
-                icon="trash-can-outline"
-                title="Delete this SOS?"
-                text="Its trail, photos and audio go for good, and its link stops working."
-                confirm="Delete"
-                onConfirm={deleteNow}
-                onClose={() => setDeleting(false)}
-            />
         </Screen>
     );
 }

@@ -14,7 +14,7 @@ import { useNow } from '../../../../hooks/useNow.js';
 import { selectUid } from '../../../../services/session.js';
 import { selectUnsentEvidenceWords } from '../../evidenceSlice.js';
 import { selectSession } from '../../slice.js';
-import { OUTCOMES, outcomeWords } from '../../utils/words.js';
+import { DELETIONS, OUTCOMES, outcomeWords } from '../../utils/words.js';
 import RecordStatus from '../RecordStatus.jsx';
 
 const PAGE_ROWS = 30;
@@ -32,7 +32,7 @@ function PastSosRow({ session, now }) {
             >
                 {Boolean(session.deleteAt) && (
                     <Text variant="small" ink="inkSoft">
-                        Kept until {formatLagos(session.deleteAt, 'd MMM')}
+                        {DELETIONS[session.deletion]?.title ?? `Kept until ${formatLagos(session.deleteAt, 'd MMM')}`}
                     </Text>
                 )}
             </Row>

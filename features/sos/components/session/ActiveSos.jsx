@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import ContactsNotified from '../ContactsNotified.jsx';
+import ContactsNotified, { ContactAnswers } from '../ContactsNotified.jsx';
 import EndSosPrompt, { ENDING_WORDS } from './EndSosPrompt.jsx';
 import SosFooter from './SosFooter.jsx';
 import UnsentNotice from './UnsentNotice.jsx';
@@ -14,6 +14,7 @@ import Screen from '../../../../components/screen/Screen.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
 import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { namesByDeed } from '../../../../functions/shared/contacts.js';
 import { lastFixOf } from '../../../../functions/shared/sos.js';
 import { SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';
 import { useLocationAccess } from '../../../../hooks/useLocationAccess.js';
@@ -89,6 +90,7 @@ export default function ActiveSos({ session }) {
         <Screen footer={footer}>
             <SosHeadline startedAt={session.startedAt} summary={whoKnows(session)} onHide={goBack} />
             <UnsentNotice session={session} />
+            <ContactAnswers answers={session.answers} />
             <LocationWarning />
             <Notice icon="microphone-off" text={session.captureProblems.audio} />
             <Notice icon="camera-off-outline" text={session.captureProblems.photo} />
@@ -114,6 +116,7 @@ export function SosElsewhere({ id }) {
             <RecordStatus what="this SOS" loaded={Boolean(session)} />
             {session && (
                 <>
+                    <ContactAnswers answers={namesByDeed(session.answers)} />
                     <SosMap live fix={lastFixOf(session)} trail={trail} />
                     <ContactsNotified contacts={session.contacts} />
                 </>

@@ -6,6 +6,7 @@
  * warning are nowhere that the owner's phone can read.
  */
 import { openAllowance } from '../../../services/rateLimit.js';
+import { isAbroad } from '../../../shared/contacts.js';
 import { HOUR_MS } from '../../../shared/time.js';
 
 const SOMEBODY_ELSE = { who: 'other', name: 'Somebody else' };
@@ -18,7 +19,7 @@ export function helpersOf({ contacts = [], untrusted }) {
     const helperOf = ({ name, phone }, index) => ({
         who: String(index),
         name: untrusted ? `The number ending ${phone.slice(-3)}` : name,
-        isAbroad: !phone.startsWith('+234'),
+        isAbroad: isAbroad({ phone }),
     });
     return [...contacts.map(helperOf), SOMEBODY_ELSE];
 }

@@ -103,7 +103,7 @@ export function pageModel(shown, now, who) {
         number,
         helpers,
         reader,
-        mayBeAbroad: reader?.isAbroad ?? helpers.some(({ isAbroad }) => isAbroad),
+        mayBeAbroad: reader?.isAbroad ?? helpers.some((helper) => helper.isAbroad),
         answers: subject.answers ?? [],
         now,
         expiresAt: link.expiresAt,

@@ -85,7 +85,8 @@ async function endedWords(tx, { userId, news, facts }, { phone, isFirstText }, {
     // The owner sees how a first text goes, so dropping that one would show that a duress PIN has been typed.
     if (warnedSince(news, vault, phone)) return isFirstText ? standing : null;
     if (vault.activeSosId || vault.untrustedSosId) return { body: endedText(facts, tx.now, { anotherActive: true }) };
-    if (isFirstText) return { body: pastText({ ...facts, link: session ? facts.link : '' }, tx.now) };
+    const link = session && !session.linkStopped ? facts.link : '';
+    if (isFirstText) return { body: pastText({ ...facts, link }, tx.now) };
     return standing ?? { body: endedText(facts, tx.now) };
 }
 

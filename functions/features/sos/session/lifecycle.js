@@ -15,11 +15,14 @@ import {
 } from './records.js';
 import { isOpen } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
+import { ringContacts } from './ringing.js';
+import { continueLastLink, dropIfOvertaken, takeSilenceTurn, takeTurn } from './textLimits.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { safetyPinSchema } from '../../../shared/account.js';
 import { idSchema } from '../../../shared/fields.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
 import { openThreat, warnIfUnderThreat, warnLater } from '../../contacts/duressWarnings.js';
+import { tellOthers } from '../../phones/trust.js';
 import { countPinTry } from '../../safetyPin/checks.js';
 import { isDuressPin } from '../../safetyPin/hashes.js';
 
@@ -30,15 +33,37 @@ const LOST_AFTER_MS = 7 * DAY_MS;
 // Patchy data makes many short silences, and a text for each would teach contacts to ignore them.
 const BETWEEN_TEXTS_MS = 15 * MINUTE_MS;
 
+function alertContacts(tx, session) {
+    textAlert(tx, session);
+    ringContacts(tx, session);
+}
+
+/** The phone that began the SOS is told nothing, since a sound or a text could give its owner away. */
+async function tellOtherPhones(tx, { userId: uid, id: sessionId, phoneId }) {
+    const hasOthers = Object.keys(tx.current(vaultPath(uid)).phones).length > 1;
+    if (phoneId && hasOthers) await tellOthers(tx, { uid, phoneId }, 'sosStarted', { sessionId });
+}
+
 /** Makes the link work and alerts every contact. */
 export async function raiseSession(tx, draft) {
-    const session = await withPeople(tx, { ...draft, status: 'active', endedAt: null, deleteAt: null });
+    const fresh = { status: 'active', endedAt: null, deleteAt: null, linkStopped: false, answers: [] };
+    const session = await withPeople(tx, { ...draft, ...fresh });
     tx.set(sessionPath(session), session);
     saveLink(tx, session);
-    textAlert(tx, session);
+    if (takeTurn(tx, session)) alertContacts(tx, session);
+    else await continueLastLink(tx, session);
     watchSession(tx, session);
     await markUnderway(tx, session);
+    await tellOtherPhones(tx, session);
 }
+
+/** Sends the texts of a session that had to wait for its turn. */
+export const turnDue = sessionTask(async (tx, session) => {
+    await tx.get(vaultPath(session.userId));
+    if (!session.waitsForTurn || dropIfOvertaken(tx, session) || !takeTurn(tx, session)) return;
+    if (session.status === 'active') alertContacts(tx, session);
+    else textClosing(tx, session, null);
+});
 
 /** A phone that is pocketed mid-countdown may be put to sleep before it ends, so it hands the rest to the server. */
 export function finishCountdownLater(tx, session) {
@@ -68,18 +93,18 @@ export const silenceDue = sessionTask(async (tx, session) => {
     if (effect === 'lose') return closeSession(tx, { ...session, status: 'contactLost', endedAt: tx.now });
     if (effect === 'tell') {
         tx.update(sessionPath(session), { silenceToldAt: tx.now });
-        textSilence(tx, session);
+        if (await takeSilenceTurn(tx, session)) textSilence(tx, session);
     }
     watchSession(tx, session, nextAt);
 });
 
-/** The new link gets its own copy of where the phone was, since the session may be deleted next. */
-async function warningOf(tx, session) {
+/** A warning's link gets its own copy of where the phone was, since the session may be deleted next. */
+async function lastPlaceOf(tx, session) {
     const { status, endedAt, lastHeardAt, batteryPct, lastLat, lastLng, lastAccuracyM, lastFixAt } = session;
-    return openThreat(tx, session.userId, {
+    return {
         session: { status, endedAt, lastHeardAt, batteryPct, lastLat, lastLng, lastAccuracyM, lastFixAt },
         trail: await tx.get(trailPath(session)),
-    });
+    };
 }
 
 /** The one way that a session closes. `closed` has its `endedAt`, and the status "ended" or "contactLost". */
@@ -89,12 +114,19 @@ export async function closeSession(tx, closed, { underThreat = false } = {}) {
     tx.set(sessionPath(session), session);
     saveLink(tx, session);
     scheduleDeletion(tx, session);
-    tx.unschedule('sos.silenceDue', jobKey(session));
+    for (const type of ['sos.silenceDue', 'sos.ringDue']) tx.unschedule(type, jobKey(session));
     await recountUnderway(tx, session.userId);
 
-    const warning = underThreat ? await warningOf(tx, session) : null;
-    textClosing(tx, session, warning);
-    warnLater(tx, session.userId, warning, { besides: session.contacts });
+    const lastPlace = underThreat && (await lastPlaceOf(tx, session));
+    const hadItsTurn = closed.contacts.length > 0 && !closed.waitsForTurn;
+    if (hadItsTurn || takeTurn(tx, session)) {
+        const warning = underThreat ? openThreat(tx, session.userId, lastPlace) : null;
+        textClosing(tx, session, warning);
+        warnLater(tx, session.userId, warning, { besides: session.contacts });
+    } else {
+        // A duress warning waits for no turn. It has a limit of its own.
+        await warnIfUnderThreat(tx, session.userId, underThreat, lastPlace);
+    }
     tx.update(vaultPath(session.userId), { closingSosId: session.id });
 }
 

@@ -1,3 +1,13 @@
+/**
+ * A session is the document `users/<uid>/sosSessions/<id>`, which its owner can read. It holds:
+ * - `id`, `userId` and `shareToken`, and the `phoneId` of the phone that runs it, which may be `untrusted`;
+ * - `status`: "countdown", "active", "ended", "cancelled" or "contactLost". `endedElsewhere` means by another phone;
+ * - `startedAt` and `endedAt`, by the server's clock, and `phoneClock`, which says how wrong the phone's is;
+ * - `lastHeardAt`, `batteryPct`, `lastLat`, `lastLng`, `lastAccuracyM` and `lastFixAt`, from the newest report;
+ * - the owner's `name` and `phone`, the `contacts` (see `contactTexts.js`) and their `answers` (see `page/answers.js`);
+ * - `silenceToldAt`, and `waitsForTurn` (see `textLimits.js`);
+ * - `deleteAt`, `linkStopped`, and `deletion`, which is "underway" or "stalled" while its evidence is being deleted.
+ */
 import { vaultPath } from '../../../services/privatePaths.js';
 import { Refusal } from '../../../services/refusal.js';
 import { userPath } from '../../../shared/paths.js';
@@ -11,15 +21,16 @@ export const senderPath = ({ userId, id }) => vaultPath(userId, 'sosSenders', id
 
 export async function ownSession(tx, uid, id) {
     const session = await tx.get(sessionPath({ userId: uid, id }));
-    if (!session) throw new Refusal('noSuchSos', 'That SOS is not on this account.', { status: 'not-found' });
+    if (!session || session.deletion)
+        throw new Refusal('noSuchSos', 'That SOS is not on this account.', { status: 'not-found' });
     return session;
 }
 
 /** Names a job about a session or a check-in. Phones choose their ids, so two accounts can have the same one. */
 export const jobKey = ({ userId, id }, ...rest) => [userId, id, ...rest].join(':');
 
-export function scheduleForSession(tx, session, type, at) {
-    tx.schedule({ type, key: jobKey(session), at, ownerId: session.userId, payload: { id: session.id } });
+export function scheduleForSession(tx, session, type, at, payload) {
+    tx.schedule({ type, key: jobKey(session), at, ownerId: session.userId, payload: { ...payload, id: session.id } });
 }
 
 /** Makes a task of `run(tx, session, payload)`, which does nothing once the session or account is deleted. */
@@ -49,14 +60,22 @@ async function saveMarks(tx, uid, marks) {
     tx.serialiseOn(vaultPath(uid));
 }
 
-export const markUnderway = (tx, session) => saveMarks(tx, session.userId, markOf(session));
+// A format 1 session has no `phoneId` until its next report.
+const phoneIdsOf = (sessions) => sessions.flatMap(({ phoneId }) => phoneId ?? []);
 
-/** For when a session has closed, or its trust has changed. Gives those that are still active. */
+/** `tx` must have read the vault. */
+export function markUnderway(tx, session) {
+    const { sosPhoneIds = [] } = tx.current(vaultPath(session.userId));
+    const marks = { ...markOf(session), sosPhoneIds: [...new Set([...sosPhoneIds, ...phoneIdsOf([session])])] };
+    return saveMarks(tx, session.userId, marks);
+}
+
+/** For when a session has closed, or its phone or trust has changed. */
 export async function recountUnderway(tx, uid) {
     // The vault is read first, so that a session raised after the query below makes this run again.
     await tx.get(vaultPath(uid));
     const stored = await tx.list(userPath(uid, 'sosSessions'), { where: [['status', '==', 'active']] });
     const active = stored.filter(({ status }) => status === 'active');
-    await saveMarks(tx, uid, Object.assign({ activeSosId: null, untrustedSosId: null }, ...active.map(markOf)));
-    return active;
+    const marks = { activeSosId: null, untrustedSosId: null, sosPhoneIds: [...new Set(phoneIdsOf(active))] };
+    await saveMarks(tx, uid, Object.assign(marks, ...active.map(markOf)));
 }

@@ -31,7 +31,7 @@ async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vaul
     const ids = { userId: uid, id };
     const keyHash = keyedHash('sosSender', senderKey);
     const [stored, sender] = await Promise.all([tx.get(sessionPath(ids)), tx.get(senderPath(ids))]);
-    if (stored && sameHash(sender.keyHash, keyHash)) return stored;
+    if (stored && sameHash(sender.keyHash, keyHash)) return stored.deletion ? null : stored;
     if (stored) throw new Refusal('otherPhone', 'Another phone began this SOS. End it with your safety PIN.');
     if (sender) return null;
     if (await tx.get(linkPath(shareToken))) throw new Refusal('tokenTaken', 'That link belongs to another SOS.');
@@ -83,11 +83,13 @@ export const report = {
             await warnIfUnderThreat(tx, caller.uid, underThreat);
         if (!session) return { status: 'ended', texts: {} };
 
-        const { state, fixes, effect } = applyReport({ ...session, untrusted: !caller.trusted }, input, tx.now);
+        const sender = { phoneId: caller.phoneId, untrusted: !caller.trusted };
+        const { state, fixes, effect } = applyReport({ ...session, ...sender }, input, tx.now);
         tx.set(sessionPath(state), state);
         await addToTrail(tx, state, fixes);
         const staysActive = session.status === 'active' && state.status === 'active';
-        if (staysActive && state.untrusted !== session.untrusted) await followTrust(tx, state);
+        const hasNewSender = state.phoneId !== session.phoneId || state.untrusted !== session.untrusted;
+        if (staysActive && hasNewSender) await followTrust(tx, state);
         if (effect) await EFFECTS[effect](tx, state, { underThreat });
 
         const { status, contacts, answers } = tx.current(sessionPath(state));

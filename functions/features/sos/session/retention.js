@@ -6,8 +6,9 @@ import { PROVIDER_LIMIT_MS } from '../../../services/providers.js';
 import { Refusal } from '../../../services/refusal.js';
 import { safetyPinSchema } from '../../../shared/account.js';
 import { idSchema } from '../../../shared/fields.js';
-import { SOS_KEPT_MS } from '../../../shared/retention.js';
-import { HOUR_MS } from '../../../shared/time.js';
+import { userPath } from '../../../shared/paths.js';
+import { EVIDENCE_HELD_MS, evidenceHeldUntil, SOS_KEPT_MS } from '../../../shared/retention.js';
+import { HOUR_MS, lagosMoment } from '../../../shared/time.js';
 import { withTimeLimit } from '../../../shared/timeLimit.js';
 import { linkPath } from '../../contacts/links.js';
 import { refuseDuringSos } from '../../contacts/refusals.js';
@@ -16,6 +17,8 @@ import { checkSafetyPin } from '../../safetyPin/checks.js';
 export const EVIDENCE_TASK = 'sos.evidenceDue';
 
 const RETRY_MS = HOUR_MS;
+// A day's SOS has about 8,600 items, and deleting each takes two writes.
+const ITEMS_AT_ONCE = 100;
 
 /** Counts from the server's own time, so that a phone's wrong clock cannot destroy the record. */
 export function scheduleDeletion(tx, session, deleteAt = tx.now + SOS_KEPT_MS) {
@@ -48,18 +51,30 @@ async function deleteEvidence(tx, item) {
     return deleted;
 }
 
+function stopLinkOf(tx, session) {
+    tx.delete(linkPath(session.shareToken));
+    tx.update(sessionPath(session), { linkStopped: true });
+}
+
+/** Erases at once all that needs no media store, and leaves the rest to a job `at` that time. */
+function beginDeletion(tx, session, { deletion = 'underway', at = tx.now } = {}) {
+    stopLinkOf(tx, session);
+    tx.delete(trailPath(session));
+    tx.update(sessionPath(session), { deletion, lastLat: null, lastLng: null, lastAccuracyM: null, lastFixAt: null });
+    scheduleDeletion(tx, session, at);
+}
+
 /** Its sender stays, so that neither a report that was held up nor a phone that missed the end can raise it again. */
 async function deleteSession(tx, session) {
-    const evidence = await tx.list(sessionPath(session, 'evidence'));
+    const evidence = await tx.list(sessionPath(session, 'evidence'), { limit: ITEMS_AT_ONCE });
     const deleted = await Promise.all(evidence.map((item) => deleteEvidence(tx, item)));
-    if (deleted.includes(false)) {
-        scheduleDeletion(tx, session, tx.now + RETRY_MS);
-        return false;
+    if (evidence.length < ITEMS_AT_ONCE && !deleted.includes(false)) {
+        for (const path of [trailPath(session), sessionPath(session), linkPath(session.shareToken)]) tx.delete(path);
+    } else if (deleted.includes(true)) {
+        beginDeletion(tx, session);
+    } else {
+        beginDeletion(tx, session, { deletion: 'stalled', at: tx.now + RETRY_MS });
     }
-    for (const pathOf of [trailPath, sessionPath]) tx.delete(pathOf(session));
-    tx.delete(linkPath(session.shareToken));
-    tx.unschedule('sos.deletionDue', jobKey(session));
-    return true;
 }
 
 export const evidenceDue = (tx, { item }) => deleteEvidence(tx, item);
@@ -67,16 +82,45 @@ export const evidenceDue = (tx, { item }) => deleteEvidence(tx, item);
 /** A lost phone that was heard again has no deletion date any more. */
 export const deletionDue = sessionTask((tx, session) => session.deleteAt && deleteSession(tx, session));
 
-/** Takes the PIN, so that whoever holds the phone cannot destroy the evidence against them. */
-export const deleteEarly = {
+/** A Refusal to return if any of these sessions has evidence that is still held, and otherwise null. */
+async function holdOn(tx, sessions, what) {
+    async function heldUntil(session) {
+        // One that is still on has no deletion date yet, and will be held for at least as long from now.
+        const until = session.deleteAt ? evidenceHeldUntil(session) : tx.now + EVIDENCE_HELD_MS;
+        const isHeld = until > tx.now && (await tx.list(sessionPath(session, 'evidence'), { limit: 1 })).length > 0;
+        return isHeld ? until : 0;
+    }
+    const until = Math.max(0, ...(await Promise.all(sessions.map(heldUntil))));
+    if (!until) return null;
+    const rule = 'Photos and audio are kept for 24 hours after an SOS ends';
+    return new Refusal('evidenceHeld', `${rule}, so you cannot delete ${what} before ${lagosMoment(until, tx.now)}.`);
+}
+
+/** Deleting the account would delete its evidence too, so the same hold applies. */
+export async function holdOnAccount(tx, uid) {
+    const sessionsWhere = (filter) => tx.list(userPath(uid, 'sosSessions'), { where: [filter] });
+    const found = await Promise.all([
+        sessionsWhere(['status', '==', 'active']),
+        sessionsWhere(['deleteAt', '>', tx.now + SOS_KEPT_MS - EVIDENCE_HELD_MS]),
+    ]);
+    return holdOn(tx, found.flat(), 'your account');
+}
+
+/** Makes an action of `change(tx, session)`. It takes the PIN, so that whoever holds the phone cannot cover their tracks. */
+const onPastSos = (deed, change) => ({
     schema: z.object({ id: idSchema, pin: safetyPinSchema.optional() }),
     async run(tx, { id, pin }, caller) {
         const session = await ownSession(tx, caller.uid, id);
-        refuseDuringSos(caller.vault, 'delete your SOS history');
+        refuseDuringSos(caller.vault, deed);
         if (session.endedAt === null) throw new Refusal('sosActive', 'That SOS is still on. End it first.');
-        const refusal = await checkSafetyPin(tx, caller, pin);
-        if (refusal) return refusal;
-        // As a job, so that no byte goes before the PIN's try has been committed.
-        scheduleDeletion(tx, session, tx.now);
+        return (await checkSafetyPin(tx, caller, pin)) ?? change(tx, session);
     },
-};
+});
+
+export const stopLink = onPastSos('stop a link', stopLinkOf);
+
+/** The hold is the same for either PIN, and its refusal is returned, so that a duress PIN still warns the contacts. */
+export const deleteEarly = onPastSos(
+    'delete your SOS history',
+    async (tx, session) => (await holdOn(tx, [session], 'this one')) ?? beginDeletion(tx, session),
+);

@@ -1,9 +1,9 @@
 import { useIsFocused } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import Card from '../../../components/Card.jsx';
-import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../constants/metrics.js';
+import Card from '../Card.jsx';
+import Text from '../Text.jsx';
 
 /** Heads a screen that asks for a PIN. `children` are its field, and the `note` goes under the card. */
 export default function PinCard({ title, text, note, children }) {
