@@ -9,7 +9,7 @@ import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { CHECKER, operatorToken } from '../functions/features/deployment/index.js';
-import { MAX_WAIT_SEC } from '../functions/features/devices/report.js';
+import { MAX_WAIT_SEC } from '../functions/features/devices/readReport.js';
 import { QUEUES } from '../functions/services/queues.js';
 import { userPath } from '../functions/shared/paths.js';
 import { SECOND_MS } from '../functions/shared/time.js';

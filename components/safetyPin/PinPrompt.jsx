@@ -10,7 +10,19 @@ import { Problem } from '../../utils/problemWords.js';
 import Sheet from '../overlays/Sheet.jsx';
 import Text from '../Text.jsx';
 
+const FIELD_DELAY_MS = 100;
+
 const declined = () => new Problem('pinDeclined', { message: 'This needs your safety PIN, so nothing was changed.' });
+
+/** A sheet or dialog underneath holds on to the focus until this one has opened, so the field comes a moment later. */
+function LateEntry({ submit }) {
+    const [ready, setReady] = useState(false);
+    useEffect(() => {
+        const timer = setTimeout(() => setReady(true), FIELD_DELAY_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return ready && <SafetyPinEntry submit={submit} />;
+}
 
 /** Asks for the safety PIN whenever the server wants it for a change during an SOS, so that no screen has to. */
 export default function PinPrompt() {
@@ -46,7 +58,7 @@ export default function PinPrompt() {
             <Text ink="inkSoft">
                 {discreet ? 'This change needs your safety PIN.' : 'While an SOS is on, this needs your safety PIN.'}
             </Text>
-            <SafetyPinEntry submit={submit} />
+            <LateEntry submit={submit} />
         </Sheet>
     );
 }

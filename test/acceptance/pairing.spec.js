@@ -1,7 +1,7 @@
 import { URLS } from '../../dev/thisCopy.js';
 import { expect, test, workbench } from '../support/fixtures.js';
-import { givePinBeforehand } from '../support/phoneCredentials.js';
 import { newNumber } from '../support/numbers.js';
+import { givePinBeforehand } from '../support/phoneCredentials.js';
 
 const UNBOXED = { ownerPhone: undefined };
 const SHOP_DOOR = 'Ilẹ̀kùn ṣọ́ọ̀bù Ìyá Olúwaṣeun';

@@ -96,7 +96,11 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
     await app.tap('Dismiss alert');
     await gas.change({ alarm: false });
 
-    expect((await workbench.pushTo(phone)).map(({ title }) => title)).toEqual(['A new phone signed in', 'SOS from another of your phones', 'Gas alarm']);
+    expect((await workbench.pushTo(phone)).map(({ title }) => title)).toEqual([
+        'A new phone signed in',
+        'SOS from another of your phones',
+        'Gas alarm',
+    ]);
     for (const name of ['Home', /^Activity/, /^A new phone signed in/]) await app.tap(name);
     await app.sees('Has not given your PIN');
     for (const name of ['Back', 'Back', 'Settings', /^Phones/]) await app.tap(name);

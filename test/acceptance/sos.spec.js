@@ -147,8 +147,7 @@ test('an SOS begun offline survives a restart, and arrives once with its evidenc
     await enterPin(app, '2580');
     await app.sees('Its link has been stopped.');
     await app.look('sos-held', app.text('You can delete this SOS from'));
-    const [{ userId, id }] = await sos.sessions();
-    await skipEvidenceHold(`users/${userId}/sosSessions/${id}`);
+    await skipEvidenceHold(`users/${await sos.stored('session', 'uid')}/sosSessions/${id}`);
     await app.tap('Delete this SOS');
     await app.look('sos-delete');
     await enterPin(app, '2580');

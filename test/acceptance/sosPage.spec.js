@@ -42,7 +42,10 @@ test('the link page fits a small phone in the states that take hours or days to 
     }
 });
 
-test('through a gap in the signal the page keeps the position and its age, and then goes on', async ({ visitor, page }) => {
+test('through a gap in the signal the page keeps the position and its age, and then goes on', async ({
+    visitor,
+    page,
+}) => {
     const owner = await signInOwner();
     await owner.close();
     await addContacts(owner, 1);

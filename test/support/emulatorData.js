@@ -37,7 +37,9 @@ export function changeField(path, fieldPath, fields) {
 
 /** Makes an SOS look as if it had ended more than a day ago, so that it can be deleted. */
 export const skipEvidenceHold = (sessionPath) =>
-    changeField(sessionPath, 'deleteAt', { deleteAt: { integerValue: Date.now() + SOS_KEPT_MS - 2 * EVIDENCE_HELD_MS } });
+    changeField(sessionPath, 'deleteAt', {
+        deleteAt: { integerValue: Date.now() + SOS_KEPT_MS - 2 * EVIDENCE_HELD_MS },
+    });
 
 export async function signInRecordsOf(project, phone) {
     const url = `${URLS.auth}/identitytoolkit.googleapis.com/v1/projects/${project}/accounts:lookup`;

@@ -27,4 +27,5 @@ async function skipResetWait(uid, phoneId) {
 }
 
 /** For a flow that adds a first device, and is not about the step that then asks for a safety PIN. */
-export const givePinBeforehand = async ({ app }) => void (await (await credentialsOf(app)).call('account.setSafetyPin', { pin: '2580' }));
+export const givePinBeforehand = async ({ app }) =>
+    void (await (await credentialsOf(app)).call('account.setSafetyPin', { pin: '2580' }));

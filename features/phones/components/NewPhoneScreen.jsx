@@ -14,7 +14,7 @@ import { selectThisPhone } from '../../../services/session.js';
 
 function whyAsked(trustLostAt, now) {
     if (!trustLostAt) return 'You need to do this only once. It keeps out anybody who has only your SIM.';
-    return `A safety PIN was set on another of your phones at ${lagosMoment(trustLostAt, now)}. If that was not you, tap “Forgot your PIN?”.`;
+    return `A safety PIN was set on another of your phones at ${lagosMoment(trustLostAt, now)}. If that was not you, start a reset below.`;
 }
 
 function resetWords(pinResetAt, now) {

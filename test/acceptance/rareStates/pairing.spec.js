@@ -1,9 +1,9 @@
 import { signInOwner } from '../../../bench/support/owner.js';
 import { URLS } from '../../../dev/thisCopy.js';
 import { expect, test, workbench } from '../../support/fixtures.js';
-import { givePinBeforehand } from '../../support/phoneCredentials.js';
 import { holdPosts } from '../../support/holdPosts.js';
 import { announceDevice } from '../../support/ownerClient.js';
+import { givePinBeforehand } from '../../support/phoneCredentials.js';
 
 const NAME = 'Gáàsì ilé ìdáná Ìyá Olúwaṣeun';
 const CAR = 'Ọkọ̀ Bàbá Olúwadámilọ́lá';

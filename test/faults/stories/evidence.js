@@ -44,7 +44,8 @@ export function evidence(world) {
     events.on('endStored', ({ id }) => heldUntil.set(id, time.now() + DAY_MS));
     events.on('delete', (path) => {
         const [, id] = /sosSessions\/([^/]+)\/evidence\//.exec(path) ?? [];
-        if (heldUntil.has(id)) check('evidenceHeld', time.now() >= heldUntil.get(id), `${path} was deleted within a day of its SOS.`);
+        if (heldUntil.has(id))
+            check('evidenceHeld', time.now() >= heldUntil.get(id), `${path} was deleted within a day of its SOS.`);
     });
 
     events.on('endStored', async ({ id }) => {

@@ -72,7 +72,11 @@ export function sos(world) {
 
     function onSession(truth, session, cause) {
         if (truth.stored?.status === 'ended') {
-            check('sosStops', session.status === 'ended' && (!truth.deleted || session.deletion), `SOS ${session.id} has come back.`);
+            check(
+                'sosStops',
+                session.status === 'ended' && (!truth.deleted || session.deletion),
+                `SOS ${session.id} has come back.`,
+            );
             truth.deleted ||= Boolean(session.deletion);
         } else if (session.status === 'ended') {
             noteEnd(session.id);

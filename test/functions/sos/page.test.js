@@ -38,6 +38,9 @@ describe('the link page', () => {
         assert.match(headers.join(), /^no-store,no-referrer,noindex/);
         assert.equal(commit.mock.callCount(), 0);
 
+        await sos.report({ fixes: [{ lat: 6.4541, lng: 3.3947, accuracyM: 2000, at: world.now() }] });
+        assert.match(await sos.page(), /About 6\.454, 3\.395.*within 2/);
+
         const onIphone = await fetch(sos.url, { headers: { 'User-Agent': 'Mozilla/5.0 (iPhone)' } });
         assert.match(await onIphone.text(), /maps:\/\/\?ll=6\.45410,3\.39470/);
     });

@@ -3,7 +3,7 @@ import { positionFact, vehiclePlace } from '../../../services/linkPage/places.js
 import { LOW_BATTERY_PCT } from '../../../shared/devices.js';
 import { coordinatesOf, lengthInWords } from '../../../shared/geo.js';
 import { displayPhone } from '../../../shared/phone.js';
-import { FRESH_FIX_MS, lastFixOf } from '../../../shared/sos.js';
+import { FRESH_FIX_MS, isApproximate, lastFixOf } from '../../../shared/sos.js';
 import { lagosMoment } from '../../../shared/time.js';
 import { SILENT_AFTER_MS } from '../session/lifecycle.js';
 
@@ -64,7 +64,8 @@ function describeFacts({ batteryPct, lastHeardAt }, fix, over, now) {
         over ? { label: position.label, value: position.value } : position,
         {
             label: 'Coordinates',
-            value: coordinatesOf(fix),
+            value: isApproximate(fix) ? `About ${fix.lat.toFixed(3)}, ${fix.lng.toFixed(3)}` : coordinatesOf(fix),
+            worrying: isApproximate(fix),
             note: fix.accuracyM ? `within ${lengthInWords(fix.accuracyM)}` : 'accuracy not known',
         },
         battery,

@@ -86,8 +86,8 @@ export function sosPage(model, options) {
         ${headlineCard(model, model.now)}
         ${firstActions(model, options)}
         ${model.note && markup`<div class="card words"><h2>Their note</h2><p>${model.note}</p></div>`}
-        ${!model.over && answersCard(model)}
         ${placeCards(model, options)}
+        ${!model.over && answersCard(model)}
         ${!model.over && !model.mustNotCall && callThem(model)}
         ${footnotes({ refreshing, expiresAt: model.expiresAt })}`;
     return frame(body, { refreshing, preview: PREVIEW });
