@@ -17,12 +17,12 @@ export async function announceDevice(url, options) {
     return { secret, pairingCode, hello, sync: (report) => post('sync', { boot: 1, seq: ++seq, ...report }) };
 }
 
-/** Calls the functions at `url` as the signed-in `{ uid, idToken }`. */
+/** Calls the functions at `url` as the signed-in `{ uid, idToken }`. With a `safetyPin`, an SOS does not hold it back. */
 export function ownerClient(url, session) {
     const through =
         (name) =>
         (action, input, id = randomUUID()) =>
-            callCallable(`${url}/${name}`, { action, id, input }, session.idToken);
+            callCallable(`${url}/${name}`, { action, id, input, safetyPin: session.safetyPin }, session.idToken);
     const call = through('owner');
 
     async function addDevice({ name = 'Test device', place, ...traits }) {

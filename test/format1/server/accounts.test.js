@@ -138,8 +138,9 @@ describe('SOS', () => {
     });
 
     test('a running SOS guards the devices and the other phones, and its contacts can answer', async () => {
-        const { call, devices, safetyPin, sessions } = await load('furnished');
-        await assert.rejects(devices.landingSmoke.call('devices.remove'), { reason: 'pinDuringSos' });
+        const { call, devices, idToken, safetyPin, sessions } = await load('furnished');
+        const removal = { action: 'devices.remove', id: 'without-a-pin', input: { deviceId: devices.landingSmoke.id } };
+        await assert.rejects(world.call('owner', removal, idToken), { reason: 'pinDuringSos' });
         await assert.rejects(call('phones.signOutOthers', { pin: safetyPin }), { reason: 'sosActive' });
         const { shareToken } = sessions.running;
         await fetch(`${world.url}/s/${shareToken}?as=0`, {

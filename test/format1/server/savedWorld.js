@@ -63,7 +63,7 @@ async function accountOf({ sos, ...account }) {
     const textsTo = (number) => () => world.sms.to(number).map(({ body }) => body);
     const signedIn = await mapValues(account.phones, async ({ id: phoneId, pushToken }) => {
         const session = toIdToken(await world.server.auth.createCustomToken(uid, { phoneId }));
-        return ownerClient(world.url, { ...session, phone, pushToken });
+        return ownerClient(world.url, { ...session, phone, pushToken, safetyPin: account.safetyPin });
     });
     return {
         ...account,
