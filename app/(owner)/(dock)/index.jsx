@@ -37,10 +37,10 @@ function Protection() {
     return (
         <>
             <ProtectionPill verdict={verdict} />
+            <HomeSwitcher concerns={verdict.concerns} />
             <ModeSwitch />
             {!pillNamesReach && <ReachWarning />}
             <Invitations />
-            <HomeSwitcher concerns={verdict.concerns} />
         </>
     );
 }
