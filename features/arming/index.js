@@ -5,14 +5,28 @@ import { selectHomes } from '../homes/selectors.js';
 
 /** An open door is no cause for worry until a mode relies on it. Every other gap is a concern in any mode. */
 function openDoorConcerns(state, home) {
-    const { mode, entryDueAt, breakInId } = armingOf(home);
-    if (mode === 'off' || entryDueAt || breakInId) return [];
+    const { mode, breakInId } = armingOf(home);
+    if (mode === 'off' || breakInId) return [];
     const open = { type: 'doorAtRisk', words: 'Open', detail: `${MODES[mode]} cannot watch it until it is shut.` };
     return gapsIn(selectDevicesIn(state, home), mode)
         .filter(({ gap }) => gap === 'open')
         .flatMap(({ device }) => concernsAbout(device, { open }));
 }
 
+const entryConcern = ({ id }) => ({
+    type: 'doorAtRisk',
+    key: `${id}:entry`,
+    homeId: id,
+    icon: 'timer-sand',
+    title: 'Somebody has come in',
+    detail: 'The alarm rings unless one of the family turns Away off.',
+    remedy: 'See what set it off',
+    route: '/activity',
+    needs: 'control',
+});
+
+const concernsOf = (state, home) => (armingOf(home).entryDueAt ? [entryConcern(home)] : openDoorConcerns(state, home));
+
 export const armingFeature = {
-    concerns: (state) => selectHomes(state).flatMap((home) => openDoorConcerns(state, home)),
+    concerns: (state) => selectHomes(state).flatMap((home) => concernsOf(state, home)),
 };

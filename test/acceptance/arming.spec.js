@@ -64,7 +64,7 @@ test('a schedule and a device’s choice are saved, and a fingerprint lowers the
     await workbench.post('mode', { ownerPhone: phone, mode: 'away' });
     // Setting the first PIN from the workbench makes every other phone ask for it.
     await app.type('Safety PIN', PIN);
-    await app.sees(/Away starts watching in \d+ s/);
+    await app.sees(/You have \d+ s to leave/);
     await app.look('modes-leaving');
 
     await app.tap('Modes and schedule');

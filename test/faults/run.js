@@ -30,17 +30,19 @@ console.error = (line) => EXPECTED_IN_LOG.test(line) || logged.push({ check: 'no
 process.env.MAIGADI_KEY = 'a-key-for-the-fault-simulation-only';
 process.env.MAIGADI_PUBLIC_URL = 'http://127.0.0.1';
 const { scenarioOf, SCENARIOS } = await import('./scenarios.js');
+const { MONTH } = await import('./stories/familyMonth.js');
 const { simulate } = await import('./simulate.js');
 
-const [only, names] = [sabotage?.scenario ?? options.scenario, SCENARIOS.map(({ name }) => name)];
+const [only, names] = [sabotage?.scenario ?? options.scenario, [...SCENARIOS, MONTH].map(({ name }) => name)];
 if (only && !names.includes(only)) throw new Error(`--scenario takes one of: ${names.join(', ')}.`);
 
 const summary = { faults: {}, checks: {}, failures: [], digests: {} };
 const print = options.json ? () => {} : console.log;
 
 for (let seed = from; seed < from + seeds; seed++) {
-    if (only && scenarioOf(seed).name !== only) continue;
-    const { trace, ...outcome } = await simulate(seed);
+    const scenario = only === MONTH.name ? MONTH : scenarioOf(seed);
+    if (only && scenario.name !== only) continue;
+    const { trace, ...outcome } = await simulate(seed, scenario);
     summary.digests[seed] = createHash('sha256').update(JSON.stringify(trace)).digest('hex');
     for (const part of ['faults', 'checks']) {
         for (const [name, count] of Object.entries(outcome[part])) {

@@ -1,5 +1,6 @@
 import { alarms } from './stories/alarms.js';
 import { arrivals } from './stories/arrivals.js';
+import { breakIns } from './stories/breakIns.js';
 import { brownOuts } from './stories/brownOuts.js';
 import { checkIns } from './stories/checkIns.js';
 import { deletion } from './stories/deletion.js';
@@ -22,6 +23,7 @@ import { traccarCuts } from './stories/traccarCuts.js';
 export const SCENARIOS = [
     { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins, arrivals] },
     { name: 'household', stormMin: 6, stories: [alarms, hookAlarms, members, neighbour] },
+    { name: 'breakIn', stormMin: 6, stories: [breakIns] },
     { name: 'wavering', stormMin: 20, stories: [alarms, hookAlarms, neighbour] },
     { name: 'brownOut', stormMin: 4, stories: [brownOuts, guestPins, engineCuts] },
     { name: 'road', stormMin: 4, stories: [engineCuts, traccarCuts, sparePhone, geofences] },

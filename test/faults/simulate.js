@@ -1,4 +1,3 @@
-import { scenarioOf } from './scenarios.js';
 import { messages } from './stories/messages.js';
 import { createWorld } from './world/index.js';
 import { signInOwner } from './world/owner.js';
@@ -34,9 +33,9 @@ async function live(world, scenario) {
 }
 
 /** Lives one seed through. It takes over the process's time and randomness for good, so run one at a time. */
-export async function simulate(seed) {
+export async function simulate(seed, scenario) {
     const record = { trace: [], checks: {}, failures: [] };
     const world = createWorld(seed, record);
-    await world.time.runUntil(live(world, scenarioOf(seed)));
+    await world.time.runUntil(live(world, scenario));
     return { ...record, faults: world.weather.struck };
 }

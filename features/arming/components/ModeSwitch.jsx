@@ -23,7 +23,7 @@ import { modeStatus } from '../utils/modeWords.js';
 /** Gives way to `children` when the time to leave is up. */
 function ExitCountdown({ endsAt, children }) {
     const seconds = useSecondsLeft(endsAt, EXIT_MS);
-    return seconds > 0 ? <Status tone="accent" words={`Leave now. Away starts watching in ${seconds} s.`} /> : children;
+    return seconds > 0 ? <Status tone="accent" words={`You have ${seconds} s to leave.`} /> : children;
 }
 
 function ModeStatus({ arming, gaps, seesEveryDevice }) {

@@ -13,10 +13,14 @@ const WHILE_OVERDUE = {
 const doorWords = (doors) =>
     doors.length > 2 ? `any of ${doors.length} doors` : doors.map(({ name }) => name).join(' or ');
 
-const awayAdvice = ({ graceEndsAt }, now) =>
-    graceEndsAt > now
-        ? [`Away is still on, and can ring again from ${lagosClock(graceEndsAt)}.`, 'Turn it off if they are staying.']
-        : ['Away is still on.'];
+function awayAdvice({ isOff, graceEndsAt }, now) {
+    if (isOff) return ['That turned Away off.'];
+    if (graceEndsAt <= now) return ['Away is still on.'];
+    return [
+        `Away is still on, and can ring again from ${lagosClock(graceEndsAt)}.`,
+        'Turn it off if they are staying.',
+    ];
+}
 
 export const arrivalEvents = {
     cameIn: {
@@ -27,7 +31,6 @@ export const arrivalEvents = {
             const body = enteredAt
                 ? `${opened} at ${lagosMoment(enteredAt, now)}.`
                 : `${opened}. The lock had lost the time, so it is not known when.`;
-            if (away?.isOff) return { title: `${name} came in`, body: `${body} That turned Away off.` };
             return { title: `${name} came in`, body, advice: away ? awayAdvice(away, now) : [] };
         },
     },

@@ -1,3 +1,4 @@
+import { breakIn, month } from './arming.js';
 import { brownOut } from './brownOut.js';
 import { checkIn } from './checkIn.js';
 import { home, household, wavering } from './home.js';
@@ -5,7 +6,7 @@ import { leaving } from './leaving.js';
 import { road } from './road.js';
 import { sos } from './sos.js';
 
-const BY_SCENARIO = { home, household, wavering, brownOut, road, sos, checkIn, leaving };
+const BY_SCENARIO = { home, household, breakIn, month, wavering, brownOut, road, sos, checkIn, leaving };
 
 /** Deliberate faults, by name. Each makes a `swap` of text in a `file`, which `check` must catch in its `scenario`. */
 export const SABOTAGE = {};

@@ -101,7 +101,9 @@ export function messages({ time, providers, events, owner, check }) {
         const repeat = link && recent.find((other) => other.body.includes('needs help') && other.body.endsWith(link));
         if (repeat) check('notFlooded', repeat.idempotencyKey === idempotencyKey, `${to} was alerted again: ${body}`);
 
-        for (const { what, most, perSpell, counts } of LIMITS.filter((limit) => limit.counts(message))) {
+        for (const { what, most, perSpell, counts } of LIMITS.filter(
+            (limit) => kindIn(body) && limit.counts(message),
+        )) {
             const alike = recent.filter((other) => counts(other) && kindIn(other.body) === kindIn(body));
             const keys = new Set(alike.map((other) => other.idempotencyKey));
             const count = [...keys].filter((key) => !cutShort.get(key)).length;

@@ -95,20 +95,21 @@ export function createCloud({ dice, time, weather, providers, events, fail }) {
         }
     }
 
-    function sweepEachMinute() {
-        nextSweep = time.after(MINUTE_MS, sweepEachMinute);
+    function keepSweeping() {
+        nextSweep = time.after(cloud.sweepEveryMs, keepSweeping);
         if (!weather.strikes('sweepMissed', 'sweep')) cloud.sweep();
     }
 
     const cloud = {
         store,
         run,
+        sweepEveryMs: MINUTE_MS,
         sweep: () => run({ name: 'sweep' }, sweep),
         documents: async () => (await store.read([...everWritten])).filter(({ data }) => data),
         /** What stands behind the link that `text` ends in, or null if it does not work. */
         openLink: (text) => findLink({ store, clock: time }, text.split('/').at(-1)),
     };
     events.once('switchOff', () => clearTimeout(nextSweep));
-    time.after(dice.between(0, MINUTE_MS), sweepEachMinute);
+    time.after(dice.between(0, MINUTE_MS), keepSweeping);
     return cloud;
 }

@@ -8,12 +8,16 @@ const RETRY_MS = 2 * SECOND_MS;
 
 /**
  * Pairs a device that follows `docs/device-protocol.md` and suffers power cuts and a wrong clock. Its kind supplies
- * `report(stamp)`, and may supply `obey(desired)` and `delivered(report)`. Nothing is sent until the first `reportNow`.
+ * `report(stamp)`, and may supply `obey(desired)` and `delivered(report)`. Nothing is sent until the first `reportNow`,
+ * or from when it `isCutOff()` until the next one after that.
  *
  * In a world that `hasBrownOuts` it loses its counters too. Each report's `serial`, which the server does not read, then
  * gives the true order.
  */
-export async function pairDevice(world, { report, obey, delivered, ...traits }) {
+export async function pairDevice(
+    world,
+    { report, obey, delivered, isCutOff, heartbeatSec = HEARTBEAT_SEC, ...traits },
+) {
     const { dice, time, weather, events, request, owner, hasBrownOuts } = world;
     const name = traits.kind;
     const headers = { authorization: `Bearer ${dice.id()}` };
@@ -23,7 +27,7 @@ export async function pairDevice(world, { report, obey, delivered, ...traits }) 
         );
 
     const pairingCode = dice.id();
-    await post('hello', { ...traits, pairingCode, model: 'Simulated', heartbeatSec: HEARTBEAT_SEC });
+    await post('hello', { ...traits, pairingCode, model: 'Simulated', heartbeatSec });
     const { deviceId: id } = await owner.call('devices.claim', { pairingCode, name });
 
     const listens = Boolean(obey) && dice.chance(0.7);
@@ -53,7 +57,7 @@ export async function pairDevice(world, { report, obey, delivered, ...traits }) 
 
     async function reportNow() {
         clearTimeout(next);
-        if (!powered || removed) return;
+        if (!powered || removed || isCutOff?.()) return;
         if (hasBrownOuts && weather.strikes('countersLost', name)) return cutPower(dice.pick([0, 1, boot]));
         if (weather.strikes('powerCut', name)) return cutPower();
         if (weather.strikes('clockWrong', name)) clockErrorMs = weather.clockErrorMs();
@@ -64,7 +68,7 @@ export async function pairDevice(world, { report, obey, delivered, ...traits }) 
             serial: ++serial,
             ...report(stamp),
             acks: [...acks],
-            waitSec: listens ? HEARTBEAT_SEC : 0,
+            waitSec: listens ? heartbeatSec : 0,
         };
         const leftAt = time.now() + clockErrorMs;
         const reply = await sync(body);
@@ -76,7 +80,7 @@ export async function pairDevice(world, { report, obey, delivered, ...traits }) 
             reply.desired.forEach(take);
         }
         if (body.serial !== serial) return;
-        const restMs = listens || acks.size > 0 ? 0 : HEARTBEAT_SEC * SECOND_MS;
+        const restMs = listens || acks.size > 0 ? 0 : heartbeatSec * SECOND_MS;
         next = time.after(reply ? restMs : RETRY_MS, reportNow);
     }
 

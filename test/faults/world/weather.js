@@ -46,9 +46,11 @@ export function createWeather({ dice, time, note }) {
     const weather = {
         stormy: false,
         struck: {},
+        // A story may narrow this to the faults that its checks can hold under.
+        possible: new Set(Object.keys(WORST_ODDS)),
 
         strikes(fault, victim) {
-            if (!weather.stormy || !dice.chance(odds[fault])) return false;
+            if (!weather.stormy || !weather.possible.has(fault) || !dice.chance(odds[fault])) return false;
             weather.struck[fault] = (weather.struck[fault] ?? 0) + 1;
             note(`FAULT ${fault}: ${victim}`);
             return true;

@@ -141,3 +141,14 @@ test('a detector that had counted to boot 3, seq 5000 is followed when a brown-o
     await devices.landingSmoke.sync({ boot: 1, seq: 1, state: { status: 'alarm', batteryPct: 87.5 } });
     assert.equal(assertToldOnce(pushes(), /Smoke alarm.*Landing smoke/).urgent, true);
 });
+
+test('a home with no document is Off, and once it is armed an old device rings if it is tampered with', async () => {
+    const { devices, call, pushes } = await load('furnished');
+    const tamper = (id) =>
+        devices.landingSmoke.sync({ state: { status: 'normal' }, triggers: [{ id, type: 'tampered', ageMs: 0 }] });
+    await tamper(1);
+    assert.equal(assertToldOnce(pushes(), /tampered with/).urgent, false);
+    await call('arming.setMode', { homeId: (await devices.landingSmoke.read()).ownerId, mode: 'night' });
+    await tamper(2);
+    assert.equal(assertToldOnce(pushes(), /Break-in alarm: Landing smoke/).urgent, true);
+});

@@ -1,0 +1,69 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import EntryBanner from '../../../../features/arming/components/EntryBanner.jsx';
+import ModeSwitch from '../../../../features/arming/components/ModeSwitch.jsx';
+import { devicesReceived } from '../../../../features/devices/slice.js';
+import { ownHomesReceived } from '../../../../features/homes/slice.js';
+import { armingOf } from '../../../../functions/shared/arming.js';
+import { newHome } from '../../../../functions/shared/homes.js';
+import { serverAnswered, serverLost } from '../../../../services/connection.js';
+import { callOwner } from '../../../../services/server.js';
+import { profileReceived, signedIn } from '../../../../services/session.js';
+import { renderScreen } from '../../../support/renderScreen.jsx';
+
+jest.mock('../../../../services/server.js', () => ({
+    callOwner: jest.fn(async () => ({})),
+    onServerClock: (at) => at,
+}));
+jest.mock('../../../../services/probe.js', () => ({ answersWithin: async () => true }));
+
+const NOW = Date.parse('2027-01-08T22:00+01:00');
+const DOOR = {
+    id: 'door',
+    ownerId: 'amina',
+    kind: 'doorSensor',
+    name: 'Front door',
+    online: true,
+    sensor: { open: false },
+};
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }).clearAllMocks());
+
+const homeIs = (arming) =>
+    ownHomesReceived({ list: [{ ...newHome('amina'), arming: { ...armingOf(), since: NOW, ...arming } }], at: NOW });
+
+const show = (element, devices, arming) =>
+    renderScreen(element, [
+        signedIn('amina'),
+        profileReceived({ id: 'amina', hasSafetyPin: true }),
+        devicesReceived({ list: devices, at: NOW }),
+        homeIs(arming),
+        serverAnswered(),
+    ]);
+
+test('a home with only a gas detector is not shown modes', () => {
+    show(<ModeSwitch />, [{ id: 'gas', ownerId: 'amina', kind: 'gasDetector' }]);
+    expect(screen.queryByText('Night')).toBeNull();
+});
+
+test('one tap asks for Night, which shows as on only once the server has it', async () => {
+    const store = show(<ModeSwitch />, [DOOR]);
+    await act(async () => fireEvent.press(screen.getByText('Night')));
+    expect(callOwner).toHaveBeenCalledWith('arming.setMode', { homeId: 'amina', mode: 'night' });
+    expect(screen.getByRole('radio', { name: 'Off' })).toBeChecked();
+    act(() => void store.dispatch(homeIs({ mode: 'night' })));
+    expect(screen.getByRole('radio', { name: 'Night' })).toBeChecked();
+});
+
+test('an armed home names the sensor that a power cut has taken', () => {
+    show(<ModeSwitch />, [{ ...DOOR, online: false }], { mode: 'night' });
+    expect(screen.getByText('Night is on, but is not watching Front door.')).toBeTruthy();
+});
+
+test('the entry delay counts down, and is not shown from the cache', () => {
+    const store = show(<EntryBanner />, [DOOR], { mode: 'away', entryDueAt: NOW + 30000 });
+    act(() => jest.advanceTimersByTime(12000));
+    expect(screen.getByText(/The alarm rings in 18 s/)).toBeTruthy();
+    act(() => void store.dispatch(serverLost()));
+    expect(screen.queryByText(/The alarm/)).toBeNull();
+});
