@@ -17,6 +17,7 @@ import { vehiclesFeature } from '../features/vehicles/index.js';
 import { connectionSlice } from '../services/connection.js';
 import { sessionSlice } from '../services/session.js';
 import { storageSlice } from '../services/storageHealth.js';
+import { bridgesFeature } from '../features/bridges/index.js';
 
 const SHARED_SLICES = [
     { slice: sessionSlice, version: 1, outlastsDistrust: true },
@@ -39,6 +40,7 @@ export const features = [
     { slices: SHARED_SLICES },
     accountFeature,
     armingFeature,
+    bridgesFeature,
     camerasFeature,
     contactsFeature,
     detectorsFeature,

@@ -1,6 +1,12 @@
 import HandOverNotices from '../../features/locks/components/HandOverNotices.jsx';
 import AddDeviceScreen from '../../features/pairing/components/AddDeviceScreen.jsx';
+import { AddItsDevices } from '../../features/bridges/components/BridgeScreen.jsx';
+
+function afterAdding(device) {
+    if (device.bridge) return <AddItsDevices bridge={device} kind="plain" />;
+    return device.lock && <HandOverNotices device={device} />;
+}
 
 export default function AddDevice() {
-    return <AddDeviceScreen>{(device) => device.lock && <HandOverNotices device={device} />}</AddDeviceScreen>;
+    return <AddDeviceScreen>{afterAdding}</AddDeviceScreen>;
 }

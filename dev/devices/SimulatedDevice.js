@@ -1,15 +1,11 @@
-import { randomBytes, randomInt } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 import { TriggerLog } from './TriggerLog.js';
 import { WifiRadio } from './WifiRadio.js';
-import { Uplink } from '../../bridge/protocol/Uplink.js';
+import { Uplink } from './Uplink.js';
+import { labelText, newPairingCode } from '../../bridge/protocol/SyncClient.js';
 import { isBatteryLow } from '../../functions/shared/devices.js';
 import { setUpRadioOf } from '../../functions/shared/setUpRadio.js';
-
-// No 0, O, 1 or I, which are easily mistaken on a label.
-const LABEL_LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
-
-const labelGroup = () => Array.from({ length: 4 }, () => LABEL_LETTERS[randomInt(LABEL_LETTERS.length)]).join('');
 
 export const button = (label, change) => ({ type: 'button', label, change });
 
@@ -19,7 +15,7 @@ export const button = (label, change) => ({ type: 'button', label, change });
  */
 export class SimulatedDevice {
     id = randomBytes(8).toString('hex');
-    pairingCode = [labelGroup(), labelGroup(), labelGroup()].join('-');
+    pairingCode = newPairingCode();
     powered = true;
     internet = true;
     ackDelaySec = 0;
@@ -28,7 +24,7 @@ export class SimulatedDevice {
     tampered = false;
     triggers = new TriggerLog(this);
 
-    #uplink = new Uplink(this);
+    #uplink;
 
     /** One that `listens` holds its request open, so that commands reach it at once. */
     constructor({
@@ -43,6 +39,7 @@ export class SimulatedDevice {
         rssi,
     }) {
         Object.assign(this, { kind, name, model, serverUrl, capabilities, heartbeatSec, batteryPct, listens });
+        this.#uplink = new Uplink(this);
         const radio = setUpRadioOf(kind);
         this.wifi = radio && new WifiRadio(radio, rssi);
     }
@@ -124,7 +121,7 @@ export class SimulatedDevice {
     /** What the QR code on its label says. */
     get labelText() {
         const { kind, pairingCode, wifi } = this;
-        return JSON.stringify({ kind, pop: pairingCode.replaceAll('-', ''), name: wifi?.name });
+        return labelText({ kind, pairingCode, name: wifi?.name });
     }
 
     /** What the workbench shows. `controls` are this kind's own, and `mishaps` can befall any device. */

@@ -14,7 +14,7 @@ export function drawLabel({ kind, pairingCode, wifi, labelText }) {
             ${line(68, 16, DEVICE_KINDS[kind].label)}
             ${line(104, 12, 'Pairing code')}
             ${line(126, 19, pairingCode, 'font-family="monospace" font-weight="700"')}
-            ${line(156, 13, wifi?.name ?? 'Works with a SIM')}
+            ${line(156, 13, wifi?.name ?? (kind === 'bridge' ? 'Plugs into the router' : 'Works with a SIM'))}
         </g>
     </svg>`;
 }

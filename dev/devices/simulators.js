@@ -4,8 +4,10 @@ import { Lock } from './Lock.js';
 import { DoorSensor, MotionSensor, Siren } from './sensors.js';
 import { Tracker } from './Tracker.js';
 import { VideoLock } from './VideoLock.js';
+import { SimulatedBridge } from './bridge/SimulatedBridge.js';
 
 export const SIMULATORS = {
+    bridge: SimulatedBridge,
     camera: Camera,
     coDetector: Detector,
     dashCam: DashCam,

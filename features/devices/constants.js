@@ -4,6 +4,7 @@ export const GROUP_TITLES = {
     detectors: 'Detectors',
     sensors: 'Sensors and sirens',
     vehicles: 'Vehicles',
+    bridges: 'Bridge',
 };
 
 export const KIND_LOOKS = {
@@ -18,4 +19,5 @@ export const KIND_LOOKS = {
     siren: { icon: 'bullhorn-outline', route: 'sensor' },
     tracker: { icon: 'car-outline', route: 'vehicle' },
     dashCam: { icon: 'video-outline', route: 'camera' },
+    bridge: { icon: 'router-network', route: 'bridge' },
 };

@@ -16,6 +16,7 @@ import { safetyPin } from './safetyPin/index.js';
 import { sensors } from './sensors/index.js';
 import { sos } from './sos/index.js';
 import { vehicles } from './vehicles/index.js';
+import { bridges } from './bridges/index.js';
 
 /**
  * Each feature may give:
@@ -31,6 +32,7 @@ import { vehicles } from './vehicles/index.js';
 export const features = [
     account,
     arming,
+    bridges,
     cameras,
     contacts,
     deployment,

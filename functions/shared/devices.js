@@ -14,6 +14,7 @@ export const DEVICE_KINDS = {
     siren: { label: 'Siren', group: 'sensors' },
     tracker: { label: 'Tracker', group: 'vehicles' },
     dashCam: { label: 'Dash cam', group: 'vehicles' },
+    bridge: { label: 'Bridge', group: 'bridges' },
 };
 
 export const CAPABILITIES = [
@@ -25,6 +26,10 @@ export const CAPABILITIES = [
     'oneTimePins',
     'weeklyPins',
     'handOver',
+    // Only a device behind a bridge names these. See `offers` in bridges.js.
+    'guestPins',
+    'selfTest',
+    'sensitivity',
 ];
 
 export const SENSITIVITIES = { low: 'Low', med: 'Medium', high: 'High' };

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { supports } from './devices.js';
-import { nameSchema, timeSchema, withoutSeparators } from './fields.js';
+import { LATEST_TIME, nameSchema, timeSchema, withoutSeparators } from './fields.js';
 import { DAY_MS } from './time.js';
 import { EVERY_DAY, nextShift, weeklyHoursSchema } from './weeklyHours.js';
+import { offers } from './bridges.js';
 
 export const LOCK_KINDS = ['lock', 'videoLock'];
 export const ACCESS_METHODS = ['fingerprint', 'pin', 'card', 'guestPin'];
@@ -87,6 +88,7 @@ export function guestPinSchema(device, clock) {
             weekly: weeklyHoursSchema.nullable().default(null),
         })
         .superRefine((guest, context) => {
+            flag(context, !offers(device, 'guestPins') && 'This lock does not take guest PINs.', ['pin']);
             checkLimits(guest, device, context);
             flag(context, validityProblem(guest, clock.now()), ['validTo']);
         });
@@ -120,5 +122,8 @@ export const isKnownShut = (password) =>
 export const needsShuttingOut = (password) =>
     password.asked.state !== 'active' && !isOffTheLock(password) && !isKnownShut(password);
 
-/** A lock enforces the dates by itself, so the doubt ends with them. */
-export const mayStillOpen = (password, now) => password.inDoubt && password.validTo > now;
+/** A lock ends a PIN at its date by itself, unless a bridge must take it off, and has yet to say that it has. */
+export const doubtEndsAt = ({ validTo, removeAt }) => (removeAt ? LATEST_TIME : validTo);
+
+export const mayStillOpen = (password, now) =>
+    Boolean(password.inDoubt || password.overstays) && doubtEndsAt(password) > now;

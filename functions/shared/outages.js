@@ -2,6 +2,7 @@
 import { DEVICE_KINDS } from './devices.js';
 import { homeIdOf } from './homes.js';
 import { SECOND_MS } from './time.js';
+import { offlineSince } from './bridges.js';
 
 const SAME_CUT_MS = 15 * SECOND_MS;
 
@@ -23,6 +24,6 @@ export function byOutageTag(devices) {
  * any of them missed, so a device that was heard after this outlived it.
  */
 export function cutBy(devices) {
-    const missedAt = devices.map(({ lastSeenAt, heartbeatSec }) => lastSeenAt + heartbeatSec * SECOND_MS);
+    const missedAt = devices.map((device) => offlineSince(device) + device.heartbeatSec * SECOND_MS);
     return Math.min(...missedAt) + SAME_CUT_MS;
 }

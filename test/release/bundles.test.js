@@ -25,9 +25,11 @@ for (const platform of ['android', 'ios']) {
         }
     });
 
-    test(`the ${platform} bundle holds nothing from dev/`, () => {
+    test(`the ${platform} bundle holds nothing from dev/ or the bridge`, () => {
         assert.deepEqual(
-            sources.filter((source) => /^\/?(dev|test|bench)\/|node_modules\/leaflet\//.test(source)),
+            sources.filter((source) =>
+                /^\/?(dev|test|bench|bridge)\/|node_modules\/(leaflet|@matter|mqtt|onvif)\//.test(source),
+            ),
             [],
         );
         assert.equal(/demo-maigadi|8030000001|workbench/.exec(readFileSync(path, 'utf8'))?.[0], undefined);

@@ -14,8 +14,10 @@ import { useVerdict } from '../../../features/protection/hooks/useVerdict.js';
 import SensorTile from '../../../features/sensors/components/SensorTile.jsx';
 import VehicleTile from '../../../features/vehicles/components/VehicleTile.jsx';
 import { features } from '../../../store/features.js';
+import { BridgeTile } from '../../../features/bridges/components/BridgeScreen.jsx';
 
 const TILES = {
+    bridge: BridgeTile,
     camera: CameraTile,
     coDetector: DetectorTile,
     dashCam: CameraTile,

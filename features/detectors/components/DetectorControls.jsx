@@ -2,6 +2,7 @@ import Button from '../../../components/Button.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Text from '../../../components/Text.jsx';
+import { offers } from '../../../functions/shared/bridges.js';
 import { SENSITIVITIES } from '../../../functions/shared/devices.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
@@ -38,7 +39,7 @@ export default function DetectorControls({ device }) {
         </Text>
     );
     if (!may('control')) return null;
-    if (reportsAlarmsOnly(device)) return history;
+    if (reportsAlarmsOnly(device) || !offers(device, 'selfTest')) return history;
 
     return (
         <>
@@ -49,24 +50,26 @@ export default function DetectorControls({ device }) {
                     <RequestStatus device={device} item="test" what="test alarm" />
                 </>
             )}
-            <Section title="Sensitivity">
-                <Segments
-                    label="Sensitivity"
-                    options={SENSITIVITIES}
-                    value={detector.sensitivity}
-                    onChange={tune.choose}
-                />
-                <Text variant="small" ink="inkSoft">
-                    {SENSITIVITY_NOTES[detector.sensitivity]}
-                </Text>
-                <RequestStatus
-                    device={device}
-                    item="sensitivity"
-                    what={`${SENSITIVITIES[requests.sensitivity?.value]?.toLowerCase()} sensitivity`}
-                    onRetry={tune.choose}
-                    sending={tune.busy}
-                />
-            </Section>
+            {offers(device, 'sensitivity') && (
+                <Section title="Sensitivity">
+                    <Segments
+                        label="Sensitivity"
+                        options={SENSITIVITIES}
+                        value={detector.sensitivity}
+                        onChange={tune.choose}
+                    />
+                    <Text variant="small" ink="inkSoft">
+                        {SENSITIVITY_NOTES[detector.sensitivity]}
+                    </Text>
+                    <RequestStatus
+                        device={device}
+                        item="sensitivity"
+                        what={`${SENSITIVITIES[requests.sensitivity?.value]?.toLowerCase()} sensitivity`}
+                        onRetry={tune.choose}
+                        sending={tune.busy}
+                    />
+                </Section>
+            )}
         </>
     );
 }

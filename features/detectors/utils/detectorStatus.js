@@ -1,8 +1,9 @@
 import { isBatteryLow, isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
-import { connectionStatus } from '../../devices/utils/describe.js';
+import { connectionStatus, whatToCheck } from '../../devices/utils/describe.js';
 import { alarmTitle, alertTimes, standingAlarm } from '../../incidents/utils/alarms.js';
+import { offlineSince } from '../../../functions/shared/bridges.js';
 
 /** The `headline`, where there is one, heads the detector's screen, which gives the times apart. */
 export function detectorStatus(device, now, alarm = standingAlarm(device)) {
@@ -15,7 +16,7 @@ export function detectorStatus(device, now, alarm = standingAlarm(device)) {
     if (reportsAlarmsOnly(device)) return { ...connectionStatus(device, now), headline: 'No alarm heard' };
     if (!online) {
         const headline = 'Not monitored';
-        return { tone: 'caution', headline, words: `${headline} since ${lagosMoment(lastSeenAt, now)}` };
+        return { tone: 'caution', headline, words: `${headline} since ${lagosMoment(offlineSince(device), now)}` };
     }
     // In contact again, but so far only with an old report.
     if (detector.status === 'offline') return { tone: 'caution', words: 'Waiting for a reading' };
@@ -35,7 +36,7 @@ export function adviceFor(device) {
     const { status } = device.detector;
     if (status === 'alarm') return device.online ? null : 'It went silent during the alarm. Treat the danger as real.';
     if (isClaimedElsewhere(device)) return 'An alarm there will not reach your phone.';
-    if (!device.online) return 'An alarm there will not reach your phone. Check its power and the Wi-Fi router.';
+    if (!device.online) return `An alarm there will not reach your phone. ${whatToCheck(device)}`;
     if (status === 'fault') return 'It may not sense danger. Clean it and restart it. Replace it if the fault stays.';
     return isBatteryLow(device) ? 'Change the battery soon, or it may stop in the next power cut.' : null;
 }

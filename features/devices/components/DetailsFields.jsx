@@ -7,6 +7,7 @@ const EXAMPLES = {
     detectors: ['Cooker', 'Kitchen'],
     sensors: ['Back door', 'Kitchen'],
     vehicles: ['Corolla', 'Ikeja'],
+    bridges: ['Home bridge', 'Beside the router'],
 };
 
 export default function DetailsFields({ form, kind, alerts = true }) {

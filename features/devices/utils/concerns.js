@@ -1,4 +1,5 @@
 import { connectionStatus, deviceRoute } from './describe.js';
+import { offlineSince } from '../../../functions/shared/bridges.js';
 import { DEVICE_KINDS, isBatteryLow, isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { homeIdOf } from '../../../functions/shared/homes.js';
 import { areaOf, byOutageTag, cutBy } from '../../../functions/shared/outages.js';
@@ -67,8 +68,8 @@ function cutsAmong(devices) {
         (device) => areaOf(device) === 'home' && isSilent(device) && device.detector?.status !== 'alarm',
     );
     const cuts = [];
-    for (const device of silent.sort((one, other) => one.lastSeenAt - other.lastSeenAt)) {
-        if (cuts.length > 0 && device.lastSeenAt <= cutBy(cuts.at(-1))) cuts.at(-1).push(device);
+    for (const device of silent.sort((one, other) => offlineSince(one) - offlineSince(other))) {
+        if (cuts.length > 0 && offlineSince(device) <= cutBy(cuts.at(-1))) cuts.at(-1).push(device);
         else cuts.push([device]);
     }
     return cuts;
@@ -81,7 +82,7 @@ const wayToCut = (state, [device]) =>
         : { remedy: `Go to ${device.name}`, route: deviceRoute(device) };
 
 function powerCutConcern(state, devices, now) {
-    const since = lagosMoment(devices[0].lastSeenAt, now);
+    const since = lagosMoment(offlineSince(devices[0]), now);
     const hasDetector = devices.some(({ detector }) => detector);
     const risk = hasDetector ? 'An alarm there will not reach your phone.' : 'No alert can come from them.';
     return {

@@ -2,6 +2,7 @@ import { DEVICE_KINDS, isClaimedElsewhere } from '../../../functions/shared/devi
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { KIND_LOOKS } from '../constants.js';
+import { offlineSince } from '../../../functions/shared/bridges.js';
 
 export const deviceRoute = (device) => `/${KIND_LOOKS[device.kind].route}/${device.id}`;
 
@@ -17,5 +18,17 @@ export function connectionStatus(device, now) {
         return { tone: 'caution', words: 'Now on another account', headline: 'Not monitored' };
     if (!device.lastSeenAt) return { tone: 'caution', words: 'Not heard from yet' };
     if (reportsAlarmsOnly(device)) return { tone: 'neutral', words: 'Reports alarms only' };
-    return { tone: 'caution', words: `Offline since ${lagosMoment(device.lastSeenAt, now)}` };
+    return { tone: 'caution', words: `Offline since ${lagosMoment(offlineSince(device), now)}` };
+}
+
+export const BRIDGE_ADVICE =
+    'No alarm from the devices that use it can reach your phone. Check its power, its cable and the router.';
+
+/** What to look at when a device in the home is not heard. */
+export function whatToCheck({ via, lastSeenAt, lostWithBridgeAt }) {
+    if (!via) return 'Check its power and the Wi-Fi router.';
+    if (lostWithBridgeAt) return 'Check that its bridge and the router have power.';
+    return lastSeenAt
+        ? 'Check its battery, and that it is within reach of the bridge.'
+        : 'Press its button once, so that the bridge hears from it.';
 }

@@ -11,6 +11,7 @@ import PinSheets from './PinSheets.jsx';
 import Button from '../../../components/Button.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
+import { offers } from '../../../functions/shared/bridges.js';
 import { NO_REMOTE_UNLOCK } from '../../../functions/shared/locks.js';
 import { HOUR_MS, lagosMoment } from '../../../functions/shared/time.js';
 import { useMay } from '../../../hooks/useMay.js';
@@ -76,7 +77,10 @@ function OpenLock({ device, renderLive }) {
         <DeviceScreen
             footer={
                 tab === 'overview' &&
-                may('control') && <Button title="New guest PIN" icon="plus" onPress={sheets.form.startNew} />
+                may('control') &&
+                offers(device, 'guestPins') && (
+                    <Button title="New guest PIN" icon="plus" onPress={sheets.form.startNew} />
+                )
             }
         >
             {() => (

@@ -9,6 +9,8 @@ import Loading from '../../../components/states/Loading.jsx';
 import { usePinClock } from '../hooks/usePasswordStatus.js';
 import { selectPasswords } from '../selectors.js';
 import { verbsFor } from '../utils/passwordStatus.js';
+import { offers } from '../../../functions/shared/bridges.js';
+import { mayStillOpen } from '../../../functions/shared/locks.js';
 
 const FOR_SEVERAL = {
     freeze: { icon: 'snowflake', title: 'Freeze several' },
@@ -20,9 +22,11 @@ const doubtsThenNewest = (one, other) => other.inDoubt - one.inDoubt || other.cr
 export default function Passwords({ device, openSheet }) {
     const passwords = useSelector((state) => selectPasswords(state, device.id));
     const now = usePinClock(passwords ?? []);
+    if (!offers(device, 'guestPins')) return null;
     if (!passwords) return <Loading what="this lock’s guest PINs" />;
 
-    const isPast = (password) => !password.live || password.used || password.validTo <= now;
+    const isPast = (password) =>
+        !password.live || password.used || (password.validTo <= now && !mayStillOpen(password, now));
     const current = passwords.filter((password) => !isPast(password)).sort(doubtsThenNewest);
     const past = passwords.filter(isPast).sort(doubtsThenNewest);
     const suitsSeveral = (verb) => current.filter((password) => verbsFor(password, now).includes(verb)).length > 1;

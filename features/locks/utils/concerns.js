@@ -3,6 +3,7 @@ import { isSettled, needsShuttingOut } from '../../../functions/shared/locks.js'
 import { selectDevices } from '../../devices/slice.js';
 import { concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
 import { selectFollowedLocks, selectPasswords } from '../selectors.js';
+import { whatToCheck } from '../../devices/utils/describe.js';
 
 const BOLTS = {
     jammed: { type: 'doorAtRisk', words: 'Jammed', detail: JAM_ADVICE },
@@ -41,11 +42,13 @@ function checkPins(device, passwords, now) {
     return device.lock.offerCount > seenCount && pinConcern('PIN change not confirmed', 'A guest whom you shut out');
 }
 
+const silenceAdvice = (device) => (device.via ? whatToCheck(device) : 'Check its batteries and the Wi-Fi router.');
+
 const checkLock = (device, passwords, now) =>
     concernsAbout(device, {
         bolt: BOLTS[device.lock.bolt],
         pins: checkPins(device, passwords, now),
-        silence: silenceOf(device, now, 'Who comes in is not known. Check its batteries and the Wi-Fi router.'),
+        silence: silenceOf(device, now, `Who comes in is not known. ${silenceAdvice(device)}`),
     });
 
 export const lockConcerns = (state, now) =>

@@ -1,5 +1,6 @@
 import { momentWords, remainingWords, startWords } from './validity.js';
 import {
+    doubtEndsAt,
     isOffTheLock,
     isSettled,
     MAY_STILL_OPEN,
@@ -8,11 +9,13 @@ import {
     NOT_SAVED,
 } from '../../../functions/shared/locks.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
+import { offlineSince } from '../../../functions/shared/bridges.js';
 
 const REFUSALS = new Map([
     ['full', 'The lock is full. Revoke a PIN that you no longer need.'],
     ['duplicate', 'Not saved to the lock, which has it for someone else. Revoke this PIN and choose another.'],
     ['unknown', 'The lock no longer has this PIN. Revoke it and make a new one.'],
+    ['notTaken', 'The lock did not take this PIN. It may have these digits already, so revoke it and choose others.'],
     ['lowBattery', 'The lock’s battery is too low to save changes.'],
 ]);
 
@@ -45,7 +48,7 @@ function revokedHeadline(password, now) {
     if (password.used) return { icon: 'check', tone: 'neutral', words: 'Used' };
     const icon = 'key-remove';
     if (password.erased) return { icon, tone: 'neutral', words: 'Erased by a reset' };
-    if (isSettled(password) || password.validTo <= now) return { icon, tone: 'neutral', words: 'Revoked' };
+    if (isSettled(password) || doubtEndsAt(password) <= now) return { icon, tone: 'neutral', words: 'Revoked' };
     return password.inDoubt
         ? { icon, tone: 'caution', words: 'Revoked, not confirmed' }
         : { icon, tone: 'accent', words: 'Revoked, telling the lock' };
@@ -63,6 +66,15 @@ function activeHeadline(password, device, now) {
         const verb = password.validFrom > now ? 'Starts' : 'Next opens';
         return { icon, tone: 'accent', words: `${verb} ${startWords(opening.from, now)}` };
     }
+    // A bridge puts such a PIN on the lock at each start, which it cannot do without power.
+    if (password.missing || (password.removeAt && !device.online && opening.from > offlineSince(device))) {
+        return {
+            icon,
+            tone: 'caution',
+            words: 'May not work',
+            note: 'The bridge has not said that it is on the lock.',
+        };
+    }
     const note = password.once && !device.online ? 'The lock is offline, so it may have been used already.' : undefined;
     return { icon, tone: 'safe', words: 'Active', note };
 }
@@ -70,6 +82,10 @@ function activeHeadline(password, device, now) {
 function headline(password, device, now) {
     const { status, validTo } = password;
     if (status === 'revoked') return revokedHeadline(password, now);
+    if (password.overstays) return { icon: 'key-alert-outline', tone: 'caution', words: 'Not removed on time' };
+    if (password.removeAt && password.removeAt <= now) {
+        return { icon: 'sync', tone: 'accent', words: 'Ended, telling the lock' };
+    }
     if (validTo <= now) return { icon: 'timer-sand-complete', tone: 'neutral', words: 'Expired' };
     if (status === 'pendingSync') return { tone: 'accent', ...PENDING[pendingChange(password)] };
     if (status === 'syncFailed') return { icon: 'sync-alert', tone: 'caution', words: 'Sync failed' };
@@ -88,15 +104,20 @@ function atTheDoor(password, now) {
     return confirmed ? 'This PIN may still be frozen' : 'This PIN may not open the door yet';
 }
 
-function causeOf({ refusal }, { online, lastSeenAt }, now) {
+function causeOf({ refusal }, device, now) {
+    const since = offlineSince(device);
     if (refusal) return REFUSALS.get(refusal) ?? `The lock refused it: “${refusal}”.`;
-    if (online) return 'The lock may be asleep. Touch its keypad.';
-    return lastSeenAt ? `Lock offline since ${lagosMoment(lastSeenAt, now)}.` : 'The lock has not been online yet.';
+    if (device.online) return 'The lock may be asleep. Touch its keypad.';
+    return since ? `Lock offline since ${lagosMoment(since, now)}.` : 'The lock has not been online yet.';
 }
 
 function troubleOf(password, device, now) {
-    const { status, failed, inDoubt, refusal, unsent, validTo } = password;
-    if (validTo <= now) return null;
+    const { status, failed, inDoubt, refusal, unsent, overstays } = password;
+    if (doubtEndsAt(password) <= now) return null;
+    if (overstays) {
+        const cause = 'This lock cannot end a PIN by itself, and the bridge has not said that it removed this one.';
+        return { meaning: MAY_STILL_OPEN, cause, advice: 'It will as soon as it can reach the lock.', canRetry: false };
+    }
     if (unsent?.problem) {
         const advice = `The ${unsent.verb} may not have gone through.`;
         return { meaning: MAY_STILL_OPEN, advice, cause: unsent.problem, canRetry: true };

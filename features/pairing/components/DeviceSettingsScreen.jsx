@@ -52,7 +52,7 @@ function OwnerSettings({ device, children }) {
             <RowGroup>
                 <Row icon="pencil-outline" title="Name" detail={name} onPress={form.open} />
                 <Row icon="map-marker-outline" title="Place" detail={place || 'Not set'} onPress={form.open} />
-                {!isOwnHardware(device) && !isClaimedElsewhere(device) && setUpRadioOf(kind) && (
+                {!isOwnHardware(device) && !device.via && !isClaimedElsewhere(device) && setUpRadioOf(kind) && (
                     <Row
                         icon="wifi"
                         title="Wi-Fi network"

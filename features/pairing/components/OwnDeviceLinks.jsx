@@ -4,11 +4,21 @@ import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
+import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 
 function linkTo(hardware, icon, detail) {
     const { kind, model } = OWN_HARDWARE[hardware];
     return { kind, icon, title: model, detail, route: `/own-device/${hardware}` };
 }
+
+const BRIDGED_GROUPS = ['locks', 'detectors', 'sensors'];
+
+const THROUGH_BRIDGE = {
+    icon: 'router-network',
+    title: 'Zigbee or Matter device',
+    detail: 'A lock, sensor, alarm or siren from another maker, through a bridge',
+    route: '/through-bridge',
+};
 
 const LINKS = [
     {
@@ -27,6 +37,7 @@ const LINKS = [
 /** The ways to add hardware that has no pairing code: all of them, or those for one `kind`. */
 export default function OwnDeviceLinks({ kind }) {
     const links = LINKS.filter((link) => !kind || link.kind === kind);
+    if (!kind || BRIDGED_GROUPS.includes(DEVICE_KINDS[kind].group)) links.unshift(THROUGH_BRIDGE);
     if (links.length === 0) return null;
     return (
         <Section title="I already have one">

@@ -8,7 +8,8 @@ import Section from '../../../components/Section.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { kindInWords } from '../utils/failures.js';
 
-function adviceFor(target) {
+function adviceFor({ kind, target }) {
+    if (kind === 'bridge') return 'Plug it into your router and switch it on. Whoever set it up has its pairing code.';
     if (!target) return 'Put in its SIM and switch it on. It needs no Wi-Fi.';
     if (target.transport === 'ble') {
         return `Stay beside ${target.name} until this is done. If its light is not blinking, hold its set-up button.`;
@@ -44,7 +45,7 @@ export default function PairingSteps({ pairing, done, children, ...header }) {
     return (
         <Screen {...header} footer={footer}>
             {!pairing.isMoving && <OtherKindNotice label={label} />}
-            <Notice tone="accent" text={adviceFor(target)} />
+            <Notice tone="accent" text={adviceFor(pairing)} />
             <SetUpField pairing={pairing} name="pairingCode" />
             {target && (
                 <Section title="Wi-Fi">

@@ -16,6 +16,7 @@ import { showToast } from '../../../services/toast.js';
 import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
 
 function Consequences({ device }) {
+    const hasLabel = !isOwnHardware(device) && !device.via && !device.bridge;
     const keysAdvice = supports(device, 'handOver')
         ? 'It erases them when another account adds it, or when you reset it to factory settings.'
         : 'Before you sell it or move out, clear them at the lock, as its manual describes.';
@@ -26,7 +27,9 @@ function Consequences({ device }) {
                     ? 'Your phones forget its passwords. The recorder keeps its recordings.'
                     : 'Its alerts stop and its history is deleted.'}
                 {device.lock && ' It erases its guest PINs when it hears of the removal.'}
-                {!isOwnHardware(device) && ' You can add it again with the code on its label.'}
+                {device.bridge && ' Every device that uses this bridge is removed too, with its history.'}
+                {device.via && ' You can add it again through its bridge.'}
+                {hasLabel && ' You can add it again with the code on its label.'}
             </Text>
             {device.lock && !device.claimedElsewhereAt && (
                 <Notice title="Your household’s fingerprints, cards and PINs will still open it" text={keysAdvice} />
@@ -45,7 +48,7 @@ function WorkingPins({ device, names, revoked }) {
                 {revoked
                     ? 'You have revoked its guest PINs. Wait here, and the lock is removed as soon as it confirms that.'
                     : 'Nothing has changed yet. To be sure that your guests are shut out, revoke their PINs first. That cannot be undone.'}
-                {' If you remove it anyway, reset it at the door.'}
+                {` If you remove it anyway, reset ${device.lock ? 'it' : 'each lock'} at the door.`}
             </Text>
         </>
     );
@@ -90,7 +93,7 @@ function RemoveSheet({ device, onClose }) {
                 />
             )}
             <Notice text={problem} />
-            {guestNames && !revoked && (
+            {guestNames && !revoked && device.lock && (
                 <Button
                     kind="caution"
                     title="Revoke PINs, then remove"

@@ -1,4 +1,4 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
@@ -60,7 +60,7 @@ export function usePairing(device) {
     const [ways] = useState(createPairing);
     const [remembered] = useState(() => recentWifi(uid));
     const [devicesBefore] = useState(() => selectDevices(store.getState()));
-    const [chosenKind, chooseKind] = useState(null);
+    const [chosenKind, chooseKind] = useState(useLocalSearchParams().kind === 'bridge' ? 'bridge' : null);
     const [lockName, pickLock] = useState(null);
     const [label, setLabel] = useState(null);
     const [scanning, setScanning] = useState(false);

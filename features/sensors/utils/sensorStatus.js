@@ -1,5 +1,5 @@
 import { lagosMoment, MINUTE_MS } from '../../../functions/shared/time.js';
-import { connectionStatus } from '../../devices/utils/describe.js';
+import { connectionStatus, whatToCheck } from '../../devices/utils/describe.js';
 
 /** The `headline`, where there is one, heads the sensor's screen, which gives the times apart. */
 export function sensorStatus(device, now) {
@@ -18,7 +18,7 @@ export function sensorStatus(device, now) {
     return { tone: 'safe', headline, words: lastAt ? `Still since ${lagosMoment(lastAt, now)}` : headline };
 }
 
-export const silenceAdvice = ({ kind }) =>
-    `${kind === 'siren' ? 'It will not sound in an alarm.' : 'A break-in there will not reach your phone.'} Check its power and the Wi-Fi router.`;
+export const silenceAdvice = (device) =>
+    `${device.kind === 'siren' ? 'It will not sound in an alarm.' : 'A break-in there will not reach your phone.'} ${whatToCheck(device)}`;
 
 export const TAMPER_ADVICE = 'Its cover is open, or it has come off its mount. Look at it, and fix it back in place.';

@@ -18,8 +18,9 @@ import { idSchema } from '../../shared/fields.js';
 import { incidentPath } from '../../shared/incidents.js';
 import { areaOf } from '../../shared/outages.js';
 import { userPath } from '../../shared/paths.js';
-import { noSuchDevice, ownDevice, updateDevice } from '../devices/records.js';
+import { noSuchDevice, ownDevice, updateDevice, wakeBridge } from '../devices/records.js';
 import { refuseWithoutPin } from '../safetyPin/checks.js';
+import { devicesIn } from '../homes/records.js';
 
 const reads = (_input, ownerId) => [logsPath(ownerId), userPath(ownerId)];
 
@@ -60,9 +61,12 @@ const setting = (schema, save) => ({
 
 const saveSchedule = setting(
     z.object({ homeId: idSchema, schedule: scheduleSchema }),
-    async (tx, { schedule }, { house, vault }) => {
+    async (tx, { schedule }, { house, home, vault }) => {
         if (schedule.length > 0) refuseWithoutPin(vault);
         await planSchedule(tx, house, schedule);
+        // A bridge follows the schedule by itself while the internet is down.
+        for (const bridge of (await devicesIn(tx, home)).filter(({ kind }) => kind === 'bridge'))
+            wakeBridge(tx, bridge);
     },
 );
 

@@ -7,6 +7,7 @@ import { idSchema } from '../../shared/fields.js';
 import { reportsAlarmsOnly } from '../../shared/hardware.js';
 import { ownDevice } from '../devices/records.js';
 import { askDevice } from '../devices/requests.js';
+import { offers } from '../../shared/bridges.js';
 
 const onDetector = (fields, act) => ({
     schema: z.object({ deviceId: idSchema, ...fields }),
@@ -16,7 +17,9 @@ const onDetector = (fields, act) => ({
 });
 
 function askDetector(tx, device, request) {
-    if (reportsAlarmsOnly(device)) throw new Refusal('unsupported', 'This alarm only reports. Use its own button.');
+    if (reportsAlarmsOnly(device) || !offers(device, request.item === 'test' ? 'selfTest' : 'sensitivity')) {
+        throw new Refusal('unsupported', 'This alarm only reports. Use its own button.');
+    }
     askDevice(tx, device, request);
 }
 

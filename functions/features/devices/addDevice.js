@@ -20,6 +20,7 @@ const MAX_DEVICES = 200;
  * - `channels`: how its owner hears of it
  * - `requests`, and their latest revision `rev`: see `requests.js`
  * - `resets`: absent until `restoreDevice` sets it
+ * - `via` and `lostWithBridgeAt`: only for a device behind a bridge. See `bridges/records.js`
  * - `claimedElsewhereAt`: absent until another account claims its pairing code
  */
 export async function addDevice(tx, secretHash, traits) {

@@ -39,31 +39,39 @@ async function offerFrom(server, key, [deviceRecord, ...others], settledRev) {
 }
 
 /**
- * Watches until something new is `desired`, and gives it with the `records` that say so. It gives nothing after
+ * Watches `paths`, of which the first is a device's, until `look(records)` gives something. It gives nothing after
  * `waitMs`, when the request has `closed`, or when the device's `holdCount` shows that it has begun a later hold. Cloud
  * Run does not say when a device hangs up, and the later hold may be on any instance, so only the document can tell.
  */
-export function awaitDesired(server, key, { waitMs, settledRev, holdCount, closed }) {
-    const paths = pathsOf(server, key);
+export function watchUntil(server, paths, { waitMs, holdCount, closed }, look) {
     const latest = new Map();
     let timer, stops;
 
     return new Promise((resolve, reject) => {
-        const giveUp = () => resolve({ desired: [], records: [] });
+        const giveUp = () => resolve(undefined);
 
-        function onRecord(record) {
+        async function onRecord(record) {
             latest.set(record.path, record);
             if (latest.size < paths.length) return;
             const records = paths.map((path) => latest.get(path));
             if (records[0].data?.holdCount > holdCount) return giveUp();
-            const settle = (offer) => offer.desired.length > 0 && resolve(offer);
-            offerFrom(server, key, records, settledRev).then(settle, reject);
+            const found = await look(records);
+            if (found) resolve(found);
         }
         timer = setTimeout(giveUp, waitMs);
         closed.then(giveUp);
-        stops = paths.map((path) => server.store.watch(path, onRecord, reject));
+        stops = paths.map((path) => server.store.watch(path, (record) => onRecord(record).catch(reject), reject));
     }).finally(() => {
         clearTimeout(timer);
         for (const stop of stops) stop();
     });
+}
+
+/** Waits until something new is `desired`, and gives it with the `records` that say so. Both are empty if nothing is. */
+export async function awaitDesired(server, key, { settledRev, ...wait }) {
+    async function look(records) {
+        const offer = await offerFrom(server, key, records, settledRev);
+        return offer.desired.length > 0 && offer;
+    }
+    return (await watchUntil(server, pathsOf(server, key), wait, look)) ?? { desired: [], records: [] };
 }

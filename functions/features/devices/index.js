@@ -1,24 +1,10 @@
-import { secretHashOf } from './credentials.js';
+import { deviceRoute } from './credentials.js';
 import { hello } from './hello.js';
 import { claim, lookUp } from './pairing.js';
 import { PURGE_TASK, purgeDevice, remove } from './remove.js';
 import { answerDue } from './requests.js';
 import { GROUP_TASK, groupDue, HEARTBEAT_TASK, heartbeatDue } from './silence.js';
 import { sync } from './sync.js';
-import { addressOf, whenClosed } from '../../services/http.js';
-
-const partsOf = (request) => ({
-    secretHash: secretHashOf(request),
-    body: request.body,
-    address: addressOf(request),
-    closed: whenClosed(request),
-});
-
-const post = (path, handle) => ({
-    methods: ['POST'],
-    path,
-    handle: (server, request) => handle(server, partsOf(request)),
-});
 
 export const devices = {
     actions: { 'devices.lookUp': lookUp, 'devices.claim': claim, 'devices.remove': remove },
@@ -30,6 +16,6 @@ export const devices = {
     },
     // Without its timer, no device of a group would ever show as offline.
     neverSetAside: [GROUP_TASK],
-    deviceRoutes: [post(/^\/v1\/hello$/, hello), post(/^\/v1\/sync$/, sync)],
+    deviceRoutes: [deviceRoute(/^\/v1\/hello$/, hello), deviceRoute(/^\/v1\/sync$/, sync)],
     expiring: ['announcements'],
 };

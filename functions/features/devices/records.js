@@ -2,6 +2,8 @@ import { Refusal } from '../../services/refusal.js';
 import { homeIdOf, maySee } from '../../shared/homes.js';
 import { devicePath } from '../../shared/paths.js';
 import { SECOND_MS } from '../../shared/time.js';
+import { deviceVaultPath } from '../../services/privatePaths.js';
+import { newId } from '../../services/secrets.js';
 
 const MISSED_HEARTBEATS = 2;
 export const SILENCE_GRACE_MS = 15 * SECOND_MS;
@@ -24,7 +26,21 @@ export async function ownDevice(tx, { uid, ownerId, home, role }, deviceId, kind
     throw noSuchDevice();
 }
 
-export const updateDevice = (tx, device, fields) => tx.update(devicePath(device), fields);
+/** Holds `{ cursor }`, which changes whenever a bridge has something new to learn. Its held sync watches this. */
+export const wakeUpPath = (bridge) => deviceVaultPath(bridge, 'bridge', 'wakeUp');
+
+/** It writes without reading, so changes to several of a bridge's devices never contend. */
+export const wakeBridge = (tx, bridge) => void tx.set(wakeUpPath(bridge), { cursor: newId() });
+
+// A new `rev` means that something is desired. The other two decide when the bridge sounds sirens by itself.
+const FOLLOWED_BY_BRIDGE = ['rev', 'homeId', 'alarmChoice'];
+
+export function updateDevice(tx, device, fields) {
+    const { ownerId, via } = device;
+    const isNew = (name) => name in fields && fields[name] !== tx.current(devicePath(device))[name];
+    if (via && FOLLOWED_BY_BRIDGE.some(isNew)) wakeBridge(tx, { ownerId, id: via.bridgeId });
+    return tx.update(devicePath(device), fields);
+}
 
 /** Merges into one `part` of the device as `tx` now has it, so that a stale `device` undoes nothing. */
 export const updatePart = (tx, device, part, fields) =>

@@ -13,12 +13,14 @@ function weighSync(tx, device, report) {
     const hasCounters = report.boot !== undefined && report.seq !== undefined;
     const { boot, seq } = hasCounters ? report : (lastCountersOf(device) ?? { boot: 0, seq: 0 });
     const counters = { boot: boot + (device.bootOffset ?? 0), seq };
-    if (report.lacksState) return { ...counters, fresh: false, heard: false };
+    if (report.lacksState && !report.silent) return { ...counters, fresh: false, heard: false };
 
     const alarms = familiesOf(tx.server, device.kind).map((family) =>
         family.unshownAlarm?.(device, { ...report, ...counters }),
     );
     const place = placeReport(device, { boot, seq, alarm: alarms.find(Boolean) }, tx.now);
+    // A bridge sends this for a device that it cannot hear, so the state in it is only what was last known.
+    if (report.silent) return { ...place, seq, fresh: false, heard: false, fellSilent: place.fresh };
     return { ...place, seq, heard: place.fresh };
 }
 
@@ -27,6 +29,9 @@ function weighAdapted(_tx, device, { boot, seq }) {
     const fresh = comesAfter({ boot, seq }, device.lastReport);
     return { boot, seq, fresh, heard: true, changes: fresh && { lastReport: { boot, seq } } };
 }
+
+/** A bridge says how long ago it heard the device itself, so that it never vouches for one that has gone quiet. */
+const heardAt = ({ lastSeenAt }, { heardAgoMs }, now) => (heardAgoMs ? Math.max(lastSeenAt, now - heardAgoMs) : now);
 
 /** Applies one parsed report, from our protocol or an adapter, and gives the device as it then stands. */
 export async function applyReport(tx, stored, parsed) {
@@ -38,7 +43,8 @@ export async function applyReport(tx, stored, parsed) {
     const hasNewestBattery = report.fresh || (report.lacksState && comesAfter(report, device.lastReport));
     const updated = updateDevice(tx, device, {
         ...changes,
-        ...(heard && { online: !reportsAlarmsOnly(device), lastSeenAt: tx.now }),
+        ...(heard && { online: !reportsAlarmsOnly(device), lastSeenAt: heardAt(device, report, tx.now) }),
+        ...(report.fellSilent && report.heardAgoMs >= 0 && { lastSeenAt: heardAt(device, report, tx.now) }),
         ...(hasNewestBattery && { batteryPct: report.state.batteryPct ?? device.batteryPct }),
         pace: paceAfter(tx, device, report),
     });

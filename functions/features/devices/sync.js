@@ -23,6 +23,14 @@ function recordsAnsweredBy({ deviceId }, acks) {
 
 const expiryOf = ({ value }) => value?.expiresAt ?? Infinity;
 
+export const inTime = (desired, time) => desired.filter((item) => time < expiryOf(item));
+
+/** How a device's sync is to be held, once its report has been applied. */
+export function waitOf(device, report, now) {
+    const waitSec = awaitsProof(device, now) ? Math.min(report.waitSec, PROVING_WAIT_SEC) : report.waitSec;
+    return { waitMs: waitSec * SECOND_MS, settledRev: device.rev, holdCount: device.holdCount };
+}
+
 async function hold(server, key, wait) {
     const { desired, records } = await awaitDesired(server, key, wait);
     // A watch can lag, and what expires, like an engine cut, is unsafe on old news.
@@ -33,7 +41,7 @@ async function hold(server, key, wait) {
 }
 
 /** What was malformed in a report, and its counters if they made the server ignore its state. */
-function setAsideIn(report, device) {
+export function setAsideIn(report, device) {
     const last = lastCountersOf(device);
     if (report.lacksState || hasSameCounters({ ...last, ...report }, last)) return report.setAside;
     const message = `The state was ignored, because the newest report is boot ${last.boot}, seq ${last.seq}.`;
@@ -46,10 +54,7 @@ async function exchange(tx, key, report) {
     const desired = await desiredOf(tx, device);
     const setAside = setAsideIn(report, device);
     if (desired.length > 0 || report.waitSec === 0) return { desired, setAside };
-
-    const { holdCount } = device;
-    const waitSec = awaitsProof(device, tx.now) ? Math.min(report.waitSec, PROVING_WAIT_SEC) : report.waitSec;
-    return { desired, setAside, wait: { waitMs: waitSec * SECOND_MS, settledRev: device.rev, holdCount } };
+    return { desired, setAside, wait: waitOf(device, report, tx.now) };
 }
 
 export async function sync(server, { secretHash, body, closed }) {
@@ -64,5 +69,5 @@ export async function sync(server, { secretHash, body, closed }) {
     // A slow commit or provider can outlast an item that was in time when it was chosen.
     const time = server.clock.now();
     const { setAside } = reply;
-    return { time, desired: desired.filter((item) => time < expiryOf(item)), ...(setAside.length > 0 && { setAside }) };
+    return { time, desired: inTime(desired, time), ...(setAside.length > 0 && { setAside }) };
 }

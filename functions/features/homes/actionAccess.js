@@ -16,6 +16,9 @@ export const ACTION_ACCESS = {
     'arming.setChoice': onDevice('control'),
     'arming.setMode': onHome('control'),
 
+    'bridges.addDevices': onDevice('manage'),
+    'bridges.search': onDevice('manage'),
+
     'cameras.addRecorder': onHome('manage'),
     'cameras.changeRecorder': onDevice('manage'),
     'cameras.configure': onDevice('control'),

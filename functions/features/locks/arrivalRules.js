@@ -47,6 +47,8 @@ function verdictOn({ keys, overdue: { since, deadline } }, locks, now) {
         const silent = unheard.find(({ online }) => !online || now >= deadline + WAIT_FOR_LOCKS_MS);
         return silent && { finding: 'lockSilent', lock: silent };
     }
+    const broken = locks.find(({ lock }) => lock.logKnownFrom > since);
+    if (broken) return { finding: 'logBroken', lock: broken };
     const undated = keys.find(({ undatedAt }) => undatedAt >= since);
     if (undated) return { finding: 'clockWrong', lock: locks.find(({ id }) => id === undated.deviceId) };
     return { finding: 'absent', lock: locks[0] };

@@ -7,6 +7,7 @@ import { nextOpening } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { emit } from '../notifications/emit.js';
+import { askDevice } from '../devices/requests.js';
 
 // A report speaks for the moment when it left the lock, which can be this long before it arrives.
 const SLOWEST_REPORT_MS = MINUTE_MS;
@@ -30,16 +31,22 @@ export async function noteArrivals(tx, device, entries, alreadyTold) {
 }
 
 /** Call this for a fresh report that carries no entries, which shows that the lock has none left to send. */
-export async function noteLogComplete(tx, device) {
-    const [{ logWantedTo }, logKnownTo] = [device.lock, tx.now - SLOWEST_REPORT_MS];
+export async function noteLogComplete(tx, device, { logUnbrokenMs }) {
+    const [{ logWantedTo }, logKnownTo] = [device.lock, device.lastSeenAt - SLOWEST_REPORT_MS];
     if (!logWantedTo || logKnownTo < logWantedTo) return;
-    updateLock(tx, device, { logKnownTo, logWantedTo: null });
+    const logKnownFrom = logUnbrokenMs === undefined ? null : tx.now - logUnbrokenMs;
+    updateLock(tx, device, { logKnownFrom, logKnownTo, logWantedTo: null });
     await reviewArrivals(tx, device);
 }
 
 function awaitLogs(tx, locks, deadline) {
     for (const device of locks.filter((lock) => !isLogKnown(lock, deadline))) {
-        updateLock(tx, device, { logWantedTo: Math.min(device.lock.logWantedTo ?? Infinity, deadline) });
+        const logWantedTo = Math.min(device.lock.logWantedTo ?? Infinity, deadline);
+        updateLock(tx, device, { logWantedTo });
+        // A lock behind a bridge sends no heartbeats of its own, so it must be asked.
+        if (device.via && logWantedTo !== device.lock.logWantedTo) {
+            askDevice(tx, device, { item: 'log', value: { at: logWantedTo + SLOWEST_REPORT_MS } });
+        }
     }
 }
 

@@ -8,7 +8,7 @@ import { forgetKeys, keyHoldersPath } from './keyHolders.js';
 import { applyPinReport, desiredPins, mentionsPins, workingPinNames } from './pinSync.js';
 import { summaryOf, tablePath, updateLock } from './pinTable.js';
 import { refuseUnlock } from './unlockRequests.js';
-import { idSchema } from '../../shared/fields.js';
+import { idSchema, timeSchema } from '../../shared/fields.js';
 import { LOCK_KINDS, MAX_GUEST_PINS, pinLengthOf } from '../../shared/locks.js';
 import { callFamilies } from '../devices/families.js';
 import { emit } from '../notifications/emit.js';
@@ -26,10 +26,11 @@ import { emit } from '../notifications/emit.js';
  * - `keysUnchecked`*, `pinsErased`*: notices that the owner has yet to dismiss
  * - `logWantedTo`*, `logKnownTo`*: for somebody who is overdue, the time up to which its log is awaited, and the time up
  *   to which it was last known to be complete
+ * - `logKnownFrom`*: for a lock whose entries are lost while its bridge is off, when that complete stretch began
  */
 function startAfresh(tx, device) {
     const unheard = { bolt: null, householdKeys: null, wrongEntries: NO_WRONG_ENTRIES, refusedUnlock: null };
-    updateLock(tx, device, { ...unheard, pinLength: pinLengthOf(device.model) });
+    updateLock(tx, device, { ...unheard, pinLength: device.via?.pinLength ?? pinLengthOf(device.model) });
     announceOwner(tx, device);
 }
 
@@ -60,13 +61,15 @@ async function onReport(tx, device, report) {
     await noteArrivals(tx, device, entries, alreadyTold.flat());
     if (mentionsPins(report)) await applyPinReport(tx, device, report, entries);
     if (unlockRequest) await refuseUnlock(tx, device, report);
-    if (fresh && events.length === 0) await noteLogComplete(tx, device);
+    if (fresh && events.length === 0) await noteLogComplete(tx, device, report);
 }
 
 const reads = (device, report) => [
     ...(!report || mentionsPins(report) ? [tablePath(device)] : []),
     ...(report?.events.some(isArrival) ? [keyHoldersPath(device.ownerId)] : []),
 ];
+
+const timedPinSchema = z.object({ id: idSchema, removeAt: timeSchema, missing: z.boolean().default(false) });
 
 export const lockFamily = {
     kinds: LOCK_KINDS,
@@ -75,7 +78,12 @@ export const lockFamily = {
         usedPins: z.array(idSchema).max(MAX_GUEST_PINS).optional(),
         householdKeys: z.int().min(0).optional(),
     },
-    reportFields: { events: eventsSchema, unlockRequest: stampSchema.omit({ at: true }).optional() },
+    reportFields: {
+        events: eventsSchema,
+        unlockRequest: stampSchema.omit({ at: true }).optional(),
+        timedPins: z.array(timedPinSchema).max(MAX_GUEST_PINS).optional(),
+        logUnbrokenMs: z.int().min(0).optional(),
+    },
     reads,
     desired: desiredPins,
     onClaim,

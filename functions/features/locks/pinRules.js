@@ -14,12 +14,17 @@
  * - `extendedFrom`*: the end that the lock keeps to until it confirms a later one
  * - `used`*, `usedAt`*: a one-time PIN has opened the door, and when, if the lock has said
  * - `erased`*: a factory reset took it off the lock before the owner had revoked it
+ * - `removeAt`*: only where a bridge times it, for a lock with no schedules: when the bridge must next take it off
+ * - `overstays`*: that time has passed and the bridge has not said that it did, so the PIN may still open the door
+ * - `missing`*: the bridge could not put it on the lock when its time came
  */
 import { extendedDates, isKnownShut, isOffTheLock, isSettled, needsShuttingOut } from '../../shared/locks.js';
 import { DAY_MS, LAGOS_OFFSET_MS, MINUTE_MS } from '../../shared/time.js';
 import { ANSWER_LIMIT_MS } from '../devices/requests.js';
 
 const ASK_AGAIN_MS = MINUTE_MS;
+// Time for a bridge to wake the lock, try again and report.
+const REMOVAL_LIMIT_MS = 2 * MINUTE_MS;
 const EXPIRED_KEPT_MS = 7 * DAY_MS;
 
 export const itemOf = (id) => `pin:${id}`;
@@ -69,6 +74,14 @@ export function markErased(pin, now) {
     return acknowledge(revoked, { rev: rev + 1, ok: true }, now);
 }
 
+/** Takes a bridge's entry for this PIN in `timedPins`. With none, it has no removal left to make. */
+export function followTiming(pin, { removeAt = null, missing = false } = {}) {
+    if (removeAt === (pin.removeAt ?? null)) return missing === Boolean(pin.missing) ? pin : { ...pin, missing };
+    return { ...pin, removeAt, missing, overstays: false };
+}
+
+const overstaysAt = ({ removeAt, overstays }) => (removeAt && !overstays ? removeAt + REMOVAL_LIMIT_MS : Infinity);
+
 const fail = (pin) => ({ ...pin, failed: true, inDoubt: needsShuttingOut(pin) });
 
 /** Only an answer to the latest request counts, however late it comes. */
@@ -76,21 +89,28 @@ export function acknowledge(pin, { rev, ok, reason }, now) {
     if (rev !== pin.asked.rev || isSettled(pin)) return pin;
     if (!ok) return fail({ ...pin, refusal: reason || 'refused' });
     const confirmed = { state: pin.asked.state, rev, at: now };
-    return { ...pin, confirmed, failed: false, refusal: null, inDoubt: false, sealedPin: null, extendedFrom: null };
+    const timed = pin.asked.state === 'active' ? pin : followTiming(pin);
+    return { ...timed, confirmed, failed: false, refusal: null, inDoubt: false, sealedPin: null, extendedFrom: null };
 }
 
 const isAskedAgain = (pin) => pin.refusal && pin.asked.state !== 'active' && !isOffTheLock(pin);
 
-/** When time alone next changes `pin`, or Infinity. */
-export function deadlineOf(pin) {
+function requestDeadlineOf(pin) {
     if (!isSettled(pin) && !pin.failed) return pin.asked.at + ANSWER_LIMIT_MS;
     if (isAskedAgain(pin)) return pin.asked.at + ASK_AGAIN_MS;
     return pin.asked.state === 'revoked' ? Infinity : pin.validTo + EXPIRED_KEPT_MS;
 }
 
-/** Times out a request, repeats a refused freeze or revoke, or frees the slot of a PIN that expired long ago. */
-export function passTime(pin, takeRev, now) {
-    if (now < deadlineOf(pin)) return pin;
+/** When time alone next changes `pin`, or Infinity. */
+export const deadlineOf = (pin) => Math.min(requestDeadlineOf(pin), overstaysAt(pin));
+
+/**
+ * Times out a request or a bridge's removal, repeats a refused freeze or revoke, or frees the slot of a PIN that expired
+ * long ago.
+ */
+export function passTime(before, takeRev, now) {
+    const pin = now < overstaysAt(before) ? before : { ...before, overstays: true };
+    if (now < requestDeadlineOf(pin)) return pin;
     if (!isSettled(pin) && !pin.failed) return fail(pin);
     if (isAskedAgain(pin)) return fail(ask(pin, { state: pin.asked.state, rev: takeRev() }, now));
     return ask(pin, { state: 'revoked', rev: takeRev() }, now);

@@ -1,7 +1,17 @@
-import { acknowledge, ask, isOnOffer, itemOf, markUsed, offerOf, passTime, statusOf } from './pinRules.js';
+import {
+    acknowledge,
+    ask,
+    followTiming,
+    isOnOffer,
+    itemOf,
+    markUsed,
+    offerOf,
+    passTime,
+    statusOf,
+} from './pinRules.js';
 import { unsealPin } from './pinSecrets.js';
 import { readPins, savePins } from './pinTable.js';
-import { isKnownShut, isOffTheLock } from '../../shared/locks.js';
+import { doubtEndsAt, isKnownShut, isOffTheLock } from '../../shared/locks.js';
 import { SECOND_MS } from '../../shared/time.js';
 import { findDevice } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
@@ -21,11 +31,11 @@ export async function desiredPins(tx, device) {
 
 const isGuestEntry = ({ result, passwordId }) => result === 'success' && passwordId;
 
-export const mentionsPins = ({ acks, events, state }) =>
-    acks.length > 0 || state.usedPins?.length > 0 || events.some(isGuestEntry);
+export const mentionsPins = ({ acks, events, state, timedPins }) =>
+    Boolean(timedPins) || acks.length > 0 || state.usedPins?.length > 0 || events.some(isGuestEntry);
 
 /** Takes in a lock's answers, and the one-time PINs that it has used up. A use counts even in an overtaken report. */
-export async function applyPinReport(tx, device, { acks, state }, entries) {
+export async function applyPinReport(tx, device, { acks, state, timedPins, fresh, fellSilent }, entries) {
     function withUse(pin) {
         const entry = entries.find((each) => isGuestEntry(each) && each.passwordId === pin.id);
         if (!entry && !state.usedPins?.includes(pin.id)) return pin;
@@ -33,8 +43,10 @@ export async function applyPinReport(tx, device, { acks, state }, entries) {
     }
     const withAnswers = (pin) =>
         acks.filter(({ item }) => item === itemOf(pin.id)).reduce((next, ack) => acknowledge(next, ack, tx.now), pin);
+    const entryOf = (pin) => timedPins.find(({ id }) => id === pin.id);
+    const withTiming = (pin) => (timedPins && (fresh || fellSilent) ? followTiming(pin, entryOf(pin)) : pin);
     const before = await readPins(tx, device);
-    const pins = before.map(withUse).map(withAnswers);
+    const pins = before.map(withUse).map(withTiming).map(withAnswers);
     await savePins(tx, device, pins);
 
     const isNew = (pin, index) => !before[index].confirmed && statusOf(pin) === 'active' && pin.validTo > tx.now;
@@ -53,6 +65,6 @@ export async function pinsDue(tx, ids) {
 
 /** The guests whose PINs may open the door, now or later. */
 export async function workingPinNames(tx, device) {
-    const mayWork = (pin) => pin.validTo > tx.now && !isKnownShut(pin) && !isOffTheLock(pin);
+    const mayWork = (pin) => doubtEndsAt(pin) > tx.now && !isKnownShut(pin) && !isOffTheLock(pin);
     return (await readPins(tx, device)).filter(mayWork).map((pin) => pin.name);
 }

@@ -6,7 +6,7 @@ import { forgetKeys } from './keyHolders.js';
 import { deadlineOf, isFinished, isOnOffer, statusOf } from './pinRules.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { isSameKey, keyOfPassword } from '../../shared/keyHolders.js';
-import { mayStillOpen } from '../../shared/locks.js';
+import { doubtEndsAt, mayStillOpen } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { DAY_MS } from '../../shared/time.js';
 import { scheduleForDevice, updatePart } from '../devices/records.js';
@@ -49,7 +49,9 @@ function passwordOf(pin, change, now) {
 export const summaryOf = (pins) => ({
     pinCount: pins.length,
     offerCount: pins.filter(isOnOffer).length,
-    doubts: pins.filter((pin) => pin.inDoubt).map(({ name, validTo }) => ({ name, validTo })),
+    doubts: pins
+        .filter(({ inDoubt, overstays }) => inDoubt || overstays)
+        .map((pin) => ({ name: pin.name, validTo: doubtEndsAt(pin) })),
 });
 
 /** Replaces the list that `readPins` gave. An entry that is the same object as before is not written again. */
@@ -73,7 +75,7 @@ export async function savePins(tx, device, all) {
     if (goneKeys.length > 0)
         await forgetKeys(tx, device.ownerId, (key) => goneKeys.some((gone) => isSameKey(gone, key)));
 
-    const wasInDoubt = ({ id }) => before.some((pin) => pin.id === id && pin.inDoubt);
+    const wasInDoubt = ({ id }) => before.some((pin) => pin.id === id && (pin.inDoubt || pin.overstays));
     const newDoubts = changed.filter((pin) => mayStillOpen(pin, tx.now) && !wasInDoubt(pin));
     const guests = newDoubts.map(({ name }) => ({ name }));
     if (guests.length > 0) await emit(tx, device, 'pinMayStillOpen', { guests });

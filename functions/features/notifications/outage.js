@@ -30,6 +30,8 @@ const gather = (tx, ownerId) => tx.schedule({ type: OUTAGE_TASK, key: ownerId, o
 export function noteSilence(tx, device) {
     // Neither is an ordinary power cut, and each has an alert of its own.
     if (device.detector?.status === 'alarm' || isClaimedElsewhere(device)) return;
+    // The notice about its bridge speaks for it.
+    if (device.lostWithBridgeAt) return;
     updatePart(tx, device, 'notices', { silenceUntold: true, silent: true, backAt: null });
     gather(tx, device.ownerId);
 }

@@ -1,7 +1,7 @@
 /**
  * Devices that fall silent together are one outage. An outage is `{ id, at, cutAt, devices, told }`: when it was
  * noticed, the latest that the cut can have begun, each device's `{ id, name, lastSeenAt, backAt }`, and who has been
- * told on which channel.
+ * told on which channel. A bridge also has the `lostCount` of the devices behind it, which are not listed.
  */
 import { cutBy } from '../../shared/outages.js';
 import { MINUTE_MS } from '../../shared/time.js';
@@ -30,7 +30,10 @@ export function noteReturns(outage, devices) {
 
 export const isOver = (outage) => outage.devices.every(({ backAt }) => backAt);
 
-const entryOf = ({ id, name, lastSeenAt }) => ({ id, name, lastSeenAt, backAt: null });
+const entryOf = ({ id, name, lastSeenAt, bridge }) => ({
+    ...{ id, name, lastSeenAt, backAt: null },
+    ...(bridge && { lostCount: bridge.lostCount }),
+});
 
 /** A device with a slow heartbeat joins the outage that took it. The rest of `silent` begin a new one, called `id`. */
 export function addSilent(outages, silent, { id, at }) {

@@ -54,6 +54,9 @@ export const arrivalEvents = {
             if (finding === 'clockWrong') {
                 return { title, body: `${expected}, and opened ${device.name} while it had lost the time.` };
             }
+            if (finding === 'logBroken') {
+                return { title, body: `${expected}, but the bridge may have missed an entry at ${device.name}.` };
+            }
             const silence = lastHeardAt ? `since ${lagosMoment(lastHeardAt, now)}` : 'yet';
             const advice = ['You will be told when it reconnects.'];
             return { title, body: `${expected}, but ${device.name} has not reported ${silence}.`, advice };

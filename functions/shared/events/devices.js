@@ -10,8 +10,11 @@ const OUTAGE_WORDS = {
     vehicles: { cause: 'There may be no power or signal.', back: 'Contact returned' },
 };
 
+const nameOf = ({ name, lostCount }) =>
+    lostCount > 0 ? `${name} with its ${lostCount === 1 ? 'device' : `${lostCount} devices`}` : name;
+
 function namesOf(devices) {
-    const names = devices.slice(0, NAMED_DEVICES).map(({ name }) => name);
+    const names = devices.slice(0, NAMED_DEVICES).map(nameOf);
     if (devices.length > NAMED_DEVICES) names.push(`${devices.length - NAMED_DEVICES} more`);
     return listInWords(names);
 }

@@ -33,6 +33,10 @@ const DEVICE_REQUESTS = [
         ...{ token: devices[kind].secret, json: reportSchema(world.server, kind).parse(fullReport(now)) },
     })),
     {
+        ...{ name: 'a bridge’s sync for its home', address: 'device/v1/bridge/sync' },
+        ...{ token: devices.bridge.secret, json: reportSchema(world.server, 'bridge').parse(fullReport(now)) },
+    },
+    {
         name: 'a camera’s wait for asks',
         address: 'device/v1/relay/asks',
         token: devices.camera.secret,

@@ -12,7 +12,8 @@ import { startTestServer } from '../../support/testServer.js';
 const world = await startTestServer();
 after(world.stop);
 
-const heartbeat = (device, batteryPct) => device.sync({ state: { status: 'normal', bolt: 'locked', batteryPct } });
+const heartbeat = (device, batteryPct) =>
+    device.sync({ state: { status: 'normal', bolt: 'locked', open: false, sounding: false, batteryPct } });
 const titles = (messages) => messages.map(({ title }) => title);
 
 describe('every toggle against every kind of alert', () => {

@@ -24,10 +24,18 @@ const finger = { method: 'fingerprint', credentialId: '3' };
 const weekly = { days: [1, 2, 3, 4, 5, 6, 7], startMin: 420, endMin: 1020 };
 const guestPin = (digits, now) => ({ name: 'Chidi', pin: digits, validFrom: now, validTo: now + DAY_MS });
 
+const foundSensor = {
+    ...{ id: 'matter:contact:1-1', through: 'matter', kind: 'doorSensor', name: 'Door', model: 'P2' },
+    ...{ capabilities: [], heartbeatSec: 3600 },
+};
+
 /** A report with the fields of every kind of device. Each kind ignores those of the others. */
 export const fullReport = (now) => ({
     ...{ boot: 2, seq: 1, waitSec: 0, unlockRequest: { boot: 2, seq: 1 } },
+    ...{ found: [foundSensor], cursor: 'start', heardAgoMs: 0, silent: false, logUnbrokenMs: 1000 },
+    timedPins: [{ id: 'a-guest-pin', removeAt: now, missing: false }],
     state: {
+        ...{ links: { matter: true }, search: { id: 'a-search', status: 'failed', reason: 'notFound' } },
         ...{ batteryPct: 80, status: 'normal', sensitivity: 'med', testing: false, bolt: 'locked' },
         ...{ ignition: true, externalPower: true, engineCut: false, usedPins: ['a-guest-pin'], householdKeys: 4 },
         ...{ open: true, sounding: false, tampered: false },
@@ -106,6 +114,11 @@ async function shortAlarm({ devices: { gasDetector } }) {
     return (await gasDetector.read()).detector.incidentId;
 }
 
+async function bridgeWithSensor({ on, devices }) {
+    await devices.bridge.sync({ state: { links: { matter: true } }, found: [foundSensor] });
+    return on('bridge');
+}
+
 /** Each is given a furnished home. */
 export const ACTION_EXAMPLES = {
     'account.checkDate': () => ({}),
@@ -125,6 +138,14 @@ export const ACTION_EXAMPLES = {
     'arming.saveSchedule': (home) => inHome(home, { schedule: [{ ...weekly, mode: 'away' }], pin }),
     'arming.setChoice': ({ on }) => on('doorSensor', { armedFrom: 'away', wayIn: false, pin }),
     'arming.setMode': (home) => inHome(home, { mode: 'away', pin, fingerprintKey: newKey() }),
+    'bridges.addDevices': async (home) => ({
+        ...(await bridgeWithSensor(home)),
+        devices: [{ foundId: foundSensor.id, ...details }],
+    }),
+    'bridges.search': async (home) => ({
+        ...(await bridgeWithSensor(home)),
+        search: { through: 'matter', code: '3497-011-2332' },
+    }),
     'cameras.addRecorder': (home) => inHome(home, { ...details, recorder }),
     'cameras.changeRecorder': ({ on }) => on('recorder', { recorder }),
     'cameras.configure': ({ on }) => on('camera', { motionSensitivity: 'low', powerSave: true }),

@@ -9,6 +9,7 @@ let mockCoverScreen;
 
 jest.mock('expo-router', () => ({
     useIsFocused: () => true,
+    useLocalSearchParams: () => ({}),
     usePathname: () => '/add-device',
     useFocusEffect: (effect) => require('react').useEffect(() => (mockCoverScreen = effect()), [effect]),
 }));

@@ -1,13 +1,9 @@
-import { randomBytes } from 'node:crypto';
-
-import { postJson } from './postJson.js';
+import { newSecret, SyncClient } from '../../bridge/protocol/SyncClient.js';
 import { SECOND_MS } from '../../functions/shared/time.js';
 
 const RETRY_MS = 2 * SECOND_MS;
 const MAX_WAIT_SEC = 25;
 const PROVING_GAP_SEC = 3;
-
-const newSecret = () => randomBytes(24).toString('hex');
 
 /** A simulated device's only way to the server. It speaks `docs/device-protocol.md`, over HTTP. */
 export class Uplink {
@@ -17,15 +13,14 @@ export class Uplink {
     setAside = '';
 
     #device;
-    #secret = newSecret();
-    #acks = [];
-    #takenRevs = new Map();
+    #client;
     #held = null;
     #timer = null;
     #exchanges = Promise.resolve();
 
     constructor(device) {
         this.#device = device;
+        this.#client = new SyncClient(device.serverUrl, newSecret());
     }
 
     reportNow() {
@@ -34,10 +29,9 @@ export class Uplink {
     }
 
     /** Calls a route under `device/v1/` as this device, apart from its syncs. */
-    async call(path, { body, ...options }) {
-        const { reachesServer, serverUrl } = this.#device;
-        if (!reachesServer) throw new Error('The device has no connection.');
-        return postJson(`${serverUrl}/device/v1/${path}`, body, { ...options, token: this.#secret });
+    async call(path, options) {
+        if (!this.#device.reachesServer) throw new Error('The device has no connection.');
+        return this.#client.call(path, options);
     }
 
     /** Drops the held request and the next heartbeat. */
@@ -49,9 +43,7 @@ export class Uplink {
     /** Gives the device a new identity, after a removal or a factory reset. */
     startAfresh(status) {
         this.status = status;
-        this.#secret = newSecret();
-        this.#acks = [];
-        this.#takenRevs.clear();
+        this.#client = new SyncClient(this.#device.serverUrl, newSecret());
         const { wifi } = this.#device;
         // One that was removed while it was unplugged hears of that on the network that its next owner has just given it.
         if (status !== 'removed' || !wifi?.inSetUp) wifi?.enterSetUp();
@@ -88,11 +80,10 @@ export class Uplink {
     /** Gives the pause before the next exchange. */
     async #exchange(held) {
         const device = this.#device;
-        const post = (path, body) =>
-            postJson(`${device.serverUrl}/device/v1/${path}`, body, { token: this.#secret, signal: held?.signal });
         if (this.status !== 'claimed') {
             const { pairingCode, kind, model, capabilities, heartbeatSec } = device;
-            const { claimed } = await post('hello', { pairingCode, kind, model, capabilities, heartbeatSec });
+            const body = { pairingCode, kind, model, capabilities, heartbeatSec };
+            const { claimed } = await this.#client.call('hello', { body, signal: held?.signal });
             if (!claimed) return RETRY_MS;
             this.status = 'claimed';
         }
@@ -100,18 +91,16 @@ export class Uplink {
         const gapSec = device.wifi?.isProving ? PROVING_GAP_SEC : device.heartbeatSec;
         const report = device.report();
         const triggers = device.triggers.forReport();
-        const acks = [...this.#acks];
-        const { desired, setAside = [] } = await post('sync', {
+        const whole = {
             ...report,
             boot: device.boot,
             seq: ++device.seq,
             state: { batteryPct: device.batteryPct, tampered: device.tampered, ...report.state },
             triggers,
-            acks,
             waitSec: held ? Math.min(MAX_WAIT_SEC, gapSec) : 0,
-        });
+        };
+        const { desired, setAside = [] } = await this.#client.sync(whole, held?.signal);
         this.setAside = setAside.map(({ field }) => field).join(', ');
-        this.#acks.splice(0, acks.length);
         if (device.wifi?.network) device.wifi.inSetUp = false;
         device.triggers.forget(triggers);
         device.delivered(report);
@@ -124,12 +113,11 @@ export class Uplink {
 
     #take(desired) {
         const { ackDelaySec } = this.#device;
-        const fresh = desired.filter(({ item, rev }) => rev > (this.#takenRevs.get(item) ?? -1));
-        if (fresh.length === 0 || ackDelaySec === null) return;
-        for (const { item, rev } of fresh) this.#takenRevs.set(item, rev);
+        const fresh = ackDelaySec === null ? [] : this.#client.take(desired);
+        if (fresh.length === 0) return;
         setTimeout(() => {
-            for (const entry of fresh.filter(({ item, rev }) => this.#takenRevs.get(item) === rev)) {
-                this.#acks.push({ item: entry.item, rev: entry.rev, ...this.#device.obey(entry) });
+            for (const entry of fresh.filter((each) => this.#client.isLatest(each))) {
+                this.#client.answer(entry, this.#device.obey(entry));
             }
             this.reportNow();
         }, ackDelaySec * SECOND_MS);

@@ -1,0 +1,249 @@
+import { BridgedDevice, REFRESH_MS } from './BridgedDevice.js';
+import { Clock } from './Clock.js';
+import { HomeSync } from './HomeSync.js';
+import { OfflineAlarm } from './OfflineAlarm.js';
+import { newPairingCode, newSecret } from './protocol/SyncClient.js';
+import { ROLES } from './roles/index.js';
+import { MAX_FOUND, SEARCH_SEC } from '../functions/shared/bridges.js';
+import { DEVICE_KINDS } from '../functions/shared/devices.js';
+import { NAME_MAX_CHARS, tidy } from '../functions/shared/fields.js';
+import { DAY_MS, SECOND_MS } from '../functions/shared/time.js';
+
+const HEARTBEAT_SEC = 120;
+const RETIRE_AGAIN_MS = 30 * SECOND_MS;
+
+const newIdentity = () => ({ pairingCode: newPairingCode(), secret: newSecret() });
+
+const asName = (text, kind) => tidy(tidy(text ?? '').slice(0, NAME_MAX_CHARS)) || DEVICE_KINDS[kind].label;
+
+/** A smoke and carbon monoxide alarm in one box has two roles, and is two devices in the app. */
+function describeFound(through, outside, roleName) {
+    const { kind, traits } = ROLES[roleName];
+    return {
+        ...{ id: `${through}:${roleName}:${outside.id}`, through, kind },
+        ...{ name: asName(outside.name, kind), model: asName(outside.model, kind) },
+        heartbeatSec: Math.min(outside.heartbeatSec * SECOND_MS + REFRESH_MS, DAY_MS) / SECOND_MS,
+        ...traits?.(outside),
+    };
+}
+
+/** What `npm run bridge -- list` says of one of a link's devices. */
+export const listingOf = ({ name, roles }) => ({ name, kinds: roles.map((roleName) => ROLES[roleName].kind) });
+
+/**
+ * Speaks Maigadi's device protocol for the devices that its `links` can reach. docs/bridge.md describes a link.
+ * Its `file` holds:
+ *
+ * - `identity`: its `{ pairingCode, secret }`
+ * - `boot`: how many times it has started
+ * - `devices`: the record of each `BridgedDevice`, by its id in the app
+ * - `arming`: by home, its mode and schedule
+ * - `listings`: by link, what that could last see
+ */
+export class Bridge {
+    /** Each `BridgedDevice`, by its id in the app. */
+    devices = new Map();
+
+    #file;
+    #sync;
+    #onStatus;
+    #alarms = new Map();
+    // By link and id, the last that was heard of each device, so that one which is added later is online at once.
+    #lastHeard = new Map();
+    #retiringAtMs = new Map();
+    #search = null;
+    #searching = null;
+    #toldReport = null;
+    #timer = null;
+
+    /** `log(doing, error)` takes each failure, and `onStatus(status)` each change in the `HomeSync`'s status. */
+    constructor({ serverUrl, file, links, log, onStatus, uptimeMs, heartbeatSec = HEARTBEAT_SEC }) {
+        file.data = { identity: newIdentity(), boot: 0, devices: {}, arming: {}, listings: {}, ...file.data };
+        Object.assign(this, { serverUrl, links, log, clock: new Clock(++file.data.boot, uptimeMs) });
+        this.#file = file;
+        this.#onStatus = onStatus;
+        this.#sync = new HomeSync(this, heartbeatSec);
+    }
+
+    get identity() {
+        return this.#file.data.identity;
+    }
+
+    get status() {
+        return this.#sync.status;
+    }
+
+    async start() {
+        // Nothing is sent before the count of starts is safe, since the server orders reports by it.
+        await this.#file.save();
+        for (const record of Object.values(this.#file.data.devices)) this.#open(record);
+        for (const [through, link] of Object.entries(this.links)) this.#listenTo(through, link);
+        this.#timer = setInterval(() => this.review(), SECOND_MS);
+        this.#sync.start();
+        const startLink = ([through, link]) => link.start().catch((error) => this.log(`starting ${through}`, error));
+        await Promise.all(Object.entries(this.links).map(startLink));
+    }
+
+    async stop() {
+        clearInterval(this.#timer);
+        this.#searching?.abort();
+        for (const link of Object.values(this.links)) link.removeAllListeners();
+        await Promise.all([this.#sync, ...this.devices.values()].map((part) => part.stop()));
+        await Promise.all(Object.values(this.links).map((link) => link.stop()));
+        await this.#file.save();
+    }
+
+    /** A failure is logged here, so only a caller that must not go on without the save needs to wait for it. */
+    save() {
+        const saved = this.#file.save();
+        saved.catch((error) => this.log('saving to the disk', error));
+        return saved;
+    }
+
+    /** Resolves to whether the server answered. */
+    syncNow() {
+        return this.#sync.syncNow();
+    }
+
+    review() {
+        for (const device of this.devices.values()) {
+            if (device.record.isRetired) this.#retire(device);
+            else device.review();
+        }
+        for (const alarm of this.#alarms.values()) alarm.review();
+    }
+
+    alarmOf(homeId) {
+        if (this.#alarms.has(homeId)) return this.#alarms.get(homeId);
+        const alarm = new OfflineAlarm({
+            clock: this.clock,
+            arming: () => this.#file.data.arming[homeId],
+            save: () => this.save(),
+            sirens: () => this.#inApp().filter(({ kind, record }) => kind === 'siren' && record.homeId === homeId),
+            reachServer: () => this.syncNow(),
+        });
+        return this.#alarms.set(homeId, alarm).get(homeId);
+    }
+
+    report() {
+        const links = Object.entries(this.links);
+        const added = new Set(this.#inApp().map(({ record }) => record.foundId));
+        const found = links.flatMap(([through, { devices }]) =>
+            devices.flatMap((outside) => outside.roles.map((roleName) => describeFound(through, outside, roleName))),
+        );
+        return {
+            state: {
+                links: Object.fromEntries(links.map(([name, link]) => [name, link.isReady])),
+                search: this.#search,
+            },
+            found: found.filter(({ id }) => !added.has(id)).slice(0, MAX_FOUND),
+        };
+    }
+
+    onStatus(status) {
+        this.#onStatus?.(status);
+        if (status === 'online') for (const device of this.#inApp()) device.reportNow();
+    }
+
+    onHome({ devices, arming, search }) {
+        this.#file.data.arming = arming;
+        for (const { record } of this.#inApp()) record.isRetired = !devices.some(({ id }) => id === record.id);
+        for (const entry of devices) (this.devices.get(entry.id) ?? this.#add(entry)).follow(entry);
+        this.save();
+        if (search && search.id !== this.#search?.id) this.#runSearch(search);
+        this.review();
+        this.#reportChanges();
+    }
+
+    /** The old pairing code may be on a former owner's phone, so the bridge makes a new one. */
+    async onRemoved() {
+        for (const { record } of this.devices.values()) record.isRetired = true;
+        this.#file.data.identity = newIdentity();
+        await Promise.allSettled([this.save()]);
+        this.review();
+    }
+
+    #inApp() {
+        return [...this.devices.values()].filter(({ record }) => !record.isRetired);
+    }
+
+    #open(record) {
+        return this.devices.set(record.id, new BridgedDevice(record, this)).get(record.id);
+    }
+
+    #add({ id, secret, foundId, homeId, alarmChoice }) {
+        const unheard = { reading: {}, heard: null, triggers: [], memory: {}, isRetired: false };
+        const device = this.#open({ id, secret, foundId, homeId, alarmChoice, ...unheard });
+        this.#file.data.devices[id] = device.record;
+        const last = this.#lastHeard.get(`${device.through}:${device.outsideId}`);
+        if (last?.stamp) device.hear(last.reading, { ageMs: this.clock.ageOf(last.stamp) });
+        return device;
+    }
+
+    #listenTo(through, link) {
+        const each = (id, act) =>
+            this.#inApp()
+                .filter((one) => one.through === through && one.outsideId === id)
+                .forEach(act);
+        link.on('heard', (id, reading = {}, when = {}) => {
+            const last = this.#lastHeard.get(`${through}:${id}`);
+            const stamp = when.isInferred ? last?.stamp : this.clock.stamp({ ageMs: when.ageMs });
+            this.#lastHeard.set(`${through}:${id}`, { reading: { ...last?.reading, ...reading }, stamp });
+            each(id, (device) => device.hear(reading, when));
+        });
+        link.on('sensed', (id, type, when, details) => each(id, ({ role }) => role.onSensed?.(type, when, details)));
+        link.on('change', () => {
+            const [{ listings }, listing] = [this.#file.data, link.devices.map(listingOf)];
+            if (JSON.stringify(listing) !== JSON.stringify(listings[through])) this.save();
+            listings[through] = listing;
+            this.review();
+            this.#reportChanges();
+        });
+    }
+
+    #reportChanges() {
+        const report = JSON.stringify(this.report());
+        if (report !== this.#toldReport) this.#sync.syncNow();
+        this.#toldReport = report;
+    }
+
+    /** A new search ends the one before it. */
+    async #runSearch({ id, through, ...details }) {
+        this.#searching?.abort();
+        const searching = (this.#searching = new AbortController());
+        const timer = setTimeout(() => searching.abort(), SEARCH_SEC * SECOND_MS).unref();
+        this.#search = { id, status: 'running' };
+        let outcome;
+        try {
+            const found = await this.links[through].search({ ...details, limitSec: SEARCH_SEC }, searching.signal);
+            outcome = found.length > 0 ? { status: 'done' } : { status: 'failed', reason: 'notFound' };
+        } catch (error) {
+            this.log(`looking for a device through ${through}`, error);
+            outcome = { status: 'failed', reason: typeof error.reason === 'string' ? error.reason : 'fault' };
+        }
+        clearTimeout(timer);
+        if (this.#searching === searching) this.#search = { id, ...outcome };
+        this.#reportChanges();
+    }
+
+    /** A removed device is forgotten only once its role has tidied up, as by taking guest PINs off a lock. */
+    async #retire(device) {
+        const { id, through, outsideId } = device;
+        if (this.clock.uptimeMs() < this.#retiringAtMs.get(id)) return;
+        this.#retiringAtMs.set(id, Infinity);
+        try {
+            await device.role.retire?.();
+            await device.stop();
+            this.devices.delete(id);
+            delete this.#file.data.devices[id];
+            this.save();
+            const idsInUse = [...this.devices.values()]
+                .filter((one) => one.through === through)
+                .map((one) => one.outsideId);
+            if (!idsInUse.includes(outsideId)) await this.links[through]?.release?.(outsideId, idsInUse);
+        } catch (error) {
+            this.log('tidying up after a removed device', error);
+            this.#retiringAtMs.set(id, this.clock.uptimeMs() + RETIRE_AGAIN_MS);
+        }
+    }
+}

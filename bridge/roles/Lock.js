@@ -1,0 +1,115 @@
+import { GuestPins } from './GuestPins.js';
+
+const MAX_EVENTS = 100;
+// About a month of a busy door. Beyond that, the oldest unsent entries give way.
+const MAX_KEPT_ENTRIES = 2000;
+
+/**
+ * A lock's bolt, log and guest PINs. It has no way to open the door. Its memory holds:
+ *
+ * - `pins`: see `GuestPins.js`
+ * - `entries`: the log entries that the server has yet to answer, each with a `stamp`
+ * - `lastNumber`: for a lock that numbers its entries, the latest, since it may give one again after a power cut
+ * - `enrolments`: by the lock's number for a user, how often that user's keys have changed; "all" is for every user
+ */
+class Lock {
+    #device;
+    #memory;
+    #pins;
+    #entrySeq = 0;
+    #toldTimedPins = null;
+    #listeningSinceMs = null;
+    #logRequest = null;
+
+    constructor(device) {
+        this.#device = device;
+        this.#memory = Object.assign(device.memory, { pins: {}, entries: [], enrolments: {}, ...device.memory });
+        this.#pins = new GuestPins(device, this.#memory.pins);
+    }
+
+    state() {
+        const { bolt } = this.#device.reading;
+        return bolt ? { bolt } : null;
+    }
+
+    hasNews() {
+        return this.#memory.entries.length > 0 || JSON.stringify(this.#pins.timed()) !== this.#toldTimedPins;
+    }
+
+    report() {
+        const { clock, outside, client } = this.#device;
+        const timedPins = this.#pins.timed();
+        const events = this.#memory.entries.slice(0, MAX_EVENTS).map(({ stamp, ...entry }) => {
+            // Kept, because the server knows a repeat by its time.
+            stamp.at ??= clock.timeOf(stamp);
+            return { ...entry, at: stamp.at ?? 0 };
+        });
+        const listeningMs = outside?.log === 'live' ? clock.uptimeMs() - (this.#listeningSinceMs ?? Infinity) : 0;
+        return {
+            events,
+            ...((client.hasAnswers || JSON.stringify(timedPins) !== this.#toldTimedPins) && { timedPins }),
+            ...(outside?.log !== 'kept' && { logUnbrokenMs: Math.max(0, Math.round(listeningMs)) }),
+        };
+    }
+
+    delivered({ events, timedPins }) {
+        const isSent = (entry) => events.some(({ boot, seq }) => boot === entry.boot && seq === entry.seq);
+        this.#memory.entries = this.#memory.entries.filter((entry) => !isSent(entry));
+        if (timedPins) this.#toldTimedPins = JSON.stringify(timedPins);
+    }
+
+    async obey({ item, value }) {
+        if (item.startsWith('pin:')) return this.#pins.apply(item.slice('pin:'.length), value);
+        if (item !== 'log') return undefined;
+        // The server wants to know that nobody came in, so the lock must be heard at or after `value.at`.
+        if (this.#device.clock.now() < value.at) {
+            await new Promise((resolve) => (this.#logRequest = { at: value.at, resolve }));
+        }
+        await this.#device.outside.refresh();
+        return { ok: true };
+    }
+
+    onSensed(type, when, details) {
+        const { enrolments } = this.#memory;
+        if (type === 'forced' || type === 'tampered') this.#device.trigger(type, when);
+        if (type === 'entry') this.#logEntry(details, when);
+        if (type === 'keysChanged') enrolments[details.user] = (enrolments[details.user] ?? 0) + 1;
+        this.#device.save();
+    }
+
+    review() {
+        const { clock, isReachable } = this.#device;
+        this.#listeningSinceMs = isReachable ? (this.#listeningSinceMs ?? clock.uptimeMs()) : null;
+        if (clock.now() >= this.#logRequest?.at) this.#logRequest.resolve();
+        this.#pins.review();
+    }
+
+    retire() {
+        return this.#pins.revokeAll();
+    }
+
+    #logEntry({ method, opened, user = null, key = 0, reason, number }, when) {
+        if (number <= this.#memory.lastNumber) return;
+        this.#memory.lastNumber = number;
+        const { clock, alarm } = this.#device;
+        const { entries, enrolments } = this.#memory;
+        const passwordId = method === 'pin' ? this.#pins.idOfUser(user) : undefined;
+        // A lock gives a deleted user's number to the next person, who must not inherit the name.
+        const credentialId = user === null ? null : [user, key, enrolments.all ?? 0, enrolments[user] ?? 0].join('-');
+        const entry = {
+            ...{ boot: clock.boot, seq: ++this.#entrySeq, stamp: clock.stamp(when), reason },
+            ...(passwordId ? { method: 'guestPin', passwordId } : { method, credentialId }),
+            result: opened ? 'success' : 'fail',
+        };
+        this.#memory.entries = [...entries, entry].slice(-MAX_KEPT_ENTRIES);
+        this.#device.reportNow();
+        if (opened && entry.stamp.boot) alarm.onKey({ isGuest: Boolean(passwordId) });
+    }
+}
+
+export const lockRole = {
+    kind: 'lock',
+    // A one-time PIN is not offered, because it would open the door again and again while the bridge had no power.
+    traits: ({ keypad }) => keypad && { capabilities: ['guestPins', 'weeklyPins'], pinLength: keypad.pinLength },
+    create: (device) => new Lock(device),
+};

@@ -1,0 +1,104 @@
+/** The roles of detectors, door and motion sensors, and sirens. */
+import { SECOND_MS } from '../../functions/shared/time.js';
+
+const CHIRP_MS = SECOND_MS;
+const SOUND_AGAIN_MS = 5 * SECOND_MS;
+
+/** `hazard` is the field of a reading that is true during an alarm. */
+export const detectorRole = (kind, hazard) => ({
+    kind,
+    traits: ({ selfTest }) => ({ capabilities: selfTest ? ['selfTest'] : [] }),
+    create(device) {
+        // The server must hear of an alarm even if the air has cleared first, so the two counts are stored.
+        const memory = Object.assign(device.memory, { alarmCount: 0, toldCount: 0, ...device.memory });
+        const hasUntoldAlarm = () => memory.alarmCount > memory.toldCount;
+        let [isSounding, reportedCount] = [false, 0];
+
+        function state() {
+            const { [hazard]: inAlarm, fault, testing = false } = device.reading;
+            if (inAlarm || hasUntoldAlarm()) return { status: 'alarm' };
+            return inAlarm === undefined ? null : { status: fault ? 'fault' : 'normal', testing };
+        }
+
+        function onHeard(before) {
+            const inAlarm = Boolean(device.reading[hazard]);
+            if (inAlarm && !before[hazard]) {
+                memory.alarmCount++;
+                device.reportNow();
+            }
+            if (inAlarm !== isSounding) device.alarm.onHazard(device, (isSounding = inAlarm));
+        }
+
+        async function obey({ item }) {
+            if (item !== 'test' || !device.outside?.selfTest) return undefined;
+            await device.outside.selfTest();
+            return { ok: true };
+        }
+
+        return {
+            ...{ state, onHeard, obey, hasUntoldAlarm, hasNews: hasUntoldAlarm },
+            report: () => void (reportedCount = memory.alarmCount),
+            delivered: () => void (memory.toldCount = reportedCount),
+        };
+    },
+});
+
+export const contactRole = {
+    kind: 'doorSensor',
+    create: (device) => ({
+        state: () => (device.reading.open === undefined ? null : { open: device.reading.open }),
+        onHeard: (before, when) => device.reading.open && before.open === false && device.trigger('opened', when),
+        onSensed: (type, when) => type === 'opened' && device.trigger('opened', when),
+    }),
+};
+
+export const motionRole = {
+    kind: 'motionSensor',
+    create: (device) => ({ onSensed: (type, when) => type === 'motion' && device.trigger('motion', when) }),
+};
+
+export const sirenRole = {
+    kind: 'siren',
+    create(device) {
+        const { clock } = device;
+        let soundsUntilMs = 0;
+        // What the bridge itself wants of the siren, and has yet to get through to it.
+        let unasked = null;
+
+        /** The siren is given the duration, so that it stops by itself if the bridge loses power. */
+        async function soundFor(spanMs) {
+            if (!device.isReachable) throw new Error('The siren cannot be reached.');
+            await device.outside.sound(Math.ceil(Math.max(0, spanMs) / SECOND_MS));
+            soundsUntilMs = clock.uptimeMs() + spanMs;
+        }
+
+        async function obey({ item, value }) {
+            if (item === 'siren') {
+                unasked = null;
+                await soundFor(value.sounding ? value.expiresAt - clock.now() : 0);
+            } else if (item === 'test' && clock.uptimeMs() >= soundsUntilMs) await soundFor(CHIRP_MS);
+            return item === 'siren' || item === 'test' ? { ok: true } : undefined;
+        }
+
+        async function review() {
+            const wanted = unasked;
+            if (!wanted || clock.uptimeMs() < wanted.tryAtMs) return;
+            wanted.tryAtMs = Infinity;
+            try {
+                await soundFor(wanted.untilMs - clock.uptimeMs());
+            } catch (error) {
+                device.log('setting a siren', error);
+                if (clock.uptimeMs() < Math.max(wanted.untilMs, soundsUntilMs)) {
+                    wanted.tryAtMs = clock.uptimeMs() + SOUND_AGAIN_MS;
+                }
+            }
+        }
+
+        function soundUnasked(spanMs) {
+            unasked = { untilMs: clock.uptimeMs() + spanMs, tryAtMs: 0 };
+            review();
+        }
+
+        return { state: () => ({ sounding: clock.uptimeMs() < soundsUntilMs }), obey, review, soundUnasked };
+    },
+};

@@ -1,0 +1,96 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { useSelector } from 'react-redux';
+
+import DevicesBehind from './DevicesBehind.jsx';
+import FoundDevices from './FoundDevices.jsx';
+import WaysToFind from './WaysToFind.jsx';
+import Button from '../../../components/Button.jsx';
+import Card from '../../../components/Card.jsx';
+import NumberedSteps from '../../../components/NumberedSteps.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Screen from '../../../components/screen/Screen.jsx';
+import Section from '../../../components/Section.jsx';
+import EmptyState from '../../../components/states/EmptyState.jsx';
+import Loading from '../../../components/states/Loading.jsx';
+import Notice from '../../../components/states/Notice.jsx';
+import { KIND_LOOKS } from '../../devices/constants.js';
+import { selectDevicesUpdatedAt, selectOwnDevices } from '../../devices/slice.js';
+
+const { icon: BRIDGE_ICON } = KIND_LOOKS.bridge;
+
+const FIRST_STEPS = [
+    'Get a small computer, such as a Raspberry Pi. Zigbee devices also need a Zigbee USB stick.',
+    'Ask an installer to put the Maigadi bridge on it, and plug it into your router.',
+    'It shows a pairing code. Add it here with that code, and then add your devices.',
+];
+
+function NoBridge() {
+    return (
+        <>
+            <EmptyState
+                icon={BRIDGE_ICON}
+                title="You need a bridge first"
+                text="Locks, sensors and sirens from other makers cannot reach Maigadi by themselves. One bridge in your home speaks for all of them."
+            />
+            <Card>
+                <NumberedSteps steps={FIRST_STEPS} />
+            </Card>
+            <Button title="I have its pairing code" onPress={() => router.replace('/add-device?kind=bridge')} />
+        </>
+    );
+}
+
+function BridgeChoice({ bridges, onChoose }) {
+    return (
+        <Section title="Which bridge is it near?">
+            <RowGroup>
+                {bridges.map(({ id, name, place }) => (
+                    <Row key={id} icon={BRIDGE_ICON} title={name} detail={place} onPress={() => onChoose(id)} />
+                ))}
+            </RowGroup>
+        </Section>
+    );
+}
+
+function ThroughBridge({ bridge }) {
+    return (
+        <>
+            <FoundDevices bridge={bridge} />
+            {bridge.online ? (
+                <WaysToFind bridge={bridge} />
+            ) : (
+                <Notice
+                    title={`${bridge.name} is offline`}
+                    text="It cannot look for devices now. Check its power and its network cable."
+                />
+            )}
+            <DevicesBehind bridge={bridge} title="Already added" />
+        </>
+    );
+}
+
+/** Adds what a bridge can reach. The route's `id` may name the bridge. */
+export default function AddThroughBridgeScreen() {
+    const { id } = useLocalSearchParams();
+    const [chosenId, choose] = useState(id);
+    const isLoaded = Boolean(useSelector(selectDevicesUpdatedAt));
+    const bridges = useSelector(selectOwnDevices).filter(({ kind }) => kind === 'bridge');
+    const bridge = bridges.length === 1 ? bridges[0] : bridges.find((one) => one.id === chosenId);
+
+    function body() {
+        if (bridge) return <ThroughBridge bridge={bridge} />;
+        if (bridges.length > 0) return <BridgeChoice bridges={bridges} onChoose={choose} />;
+        return isLoaded ? <NoBridge /> : <Loading what="your devices" />;
+    }
+    return (
+        <Screen
+            title="Add device"
+            subtitle={`Through ${bridge?.name ?? 'a bridge'}`}
+            footer={bridge && <Button kind="plain" title="Done" onPress={() => router.dismissTo('/')} />}
+        >
+            {body()}
+        </Screen>
+    );
+}

@@ -1,0 +1,100 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import Card from '../../../components/Card.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import NumberedSteps from '../../../components/NumberedSteps.jsx';
+import FormSheet from '../../../components/overlays/FormSheet.jsx';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Section from '../../../components/Section.jsx';
+import Notice from '../../../components/states/Notice.jsx';
+import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
+import { matterCodeSchema } from '../../../functions/shared/bridges.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { usePalette } from '../../../hooks/usePalette.js';
+import { useSheetForm } from '../../../hooks/useSheetForm.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { callOwner } from '../../../services/server.js';
+import { isSearching, recentFailure } from '../utils/bridgeStatus.js';
+import { failureWords, WHILE_SEARCHING } from '../utils/searchWords.js';
+
+const SHARING_STEPS = [
+    'Set the device up in its maker’s app first.',
+    'In that app, open its settings. Look for “Matter”, “Share” or “Turn on pairing mode”.',
+    'Enter the code that it shows you. The code on the device’s own label will not work.',
+];
+
+function zigbeeDetail(isWorking) {
+    if (isWorking) return 'A sensor, alarm, siren or lock whose box says Zigbee';
+    return isWorking === false
+        ? 'Zigbee is not working on this bridge. Switch it off and on again, or ask whoever set it up.'
+        : 'This bridge has no Zigbee stick. Ask whoever set it up to add one.';
+}
+
+function Searching({ through }) {
+    const { accent } = usePalette();
+    const { title, text } = WHILE_SEARCHING[through];
+    return (
+        <Card>
+            <View style={styles.headline}>
+                <ActivityIndicator color={accent} aria-hidden />
+                <Text variant="strong" style={styles.words} aria-live="polite">
+                    {title}
+                </Text>
+            </View>
+            <Text ink="inkSoft">{text}</Text>
+        </Card>
+    );
+}
+
+/** The ways to make a bridge look for a new device, and how its latest search is going. */
+export default function WaysToFind({ bridge }) {
+    const { links, search } = bridge.bridge;
+    const failure = recentFailure(bridge, useNow());
+    const startSearch = (details) => callOwner('bridges.search', { deviceId: bridge.id, search: details });
+    const zigbee = useWrite(() => startSearch({ through: 'zigbee' }));
+    const matter = useSheetForm({
+        schema: matterCodeSchema,
+        valuesOf: () => ({ code: '' }),
+        save: ({ code }) => startSearch({ through: 'matter', code }),
+    });
+
+    return (
+        <Section title="Find a new device">
+            {isSearching(bridge) && <Searching through={search.through} />}
+            {failure && <Notice title="Nothing was added" text={failureWords(failure)} />}
+            <RowGroup>
+                <Row
+                    icon="zigbee"
+                    tone={links.zigbee ? undefined : 'neutral'}
+                    title="Zigbee device"
+                    detail={zigbee.busy ? 'Asking the bridge…' : zigbeeDetail(links.zigbee)}
+                    onPress={links.zigbee ? zigbee.run : undefined}
+                />
+                <Row
+                    icon="share-variant-outline"
+                    title="Matter device"
+                    detail="A lock, alarm or sensor whose box says Matter"
+                    onPress={() => matter.open()}
+                />
+            </RowGroup>
+            <FormSheet form={matter} title="Add a Matter device">
+                <NumberedSteps steps={SHARING_STEPS} />
+                <Field
+                    form={matter}
+                    name="code"
+                    label="Sharing code"
+                    hint="It has 11 digits, and lasts a few minutes."
+                    inputMode="numeric"
+                    autoComplete="off"
+                />
+            </FormSheet>
+        </Section>
+    );
+}
+
+const styles = StyleSheet.create({
+    headline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
+    words: { flex: 1 },
+});

@@ -1,0 +1,67 @@
+/** What an owner asks of a bridge: to look for a device, and to put what it has found in the app. */
+import { z } from 'zod';
+
+import { devicesBehind, searchPath, updateBridge, viaAndSecret } from './records.js';
+import { Refusal } from '../../services/refusal.js';
+import { newId, seal } from '../../services/secrets.js';
+import { additionSchema, LINKS, MAX_ADDED_AT_ONCE, searchSchema } from '../../shared/bridges.js';
+import { idSchema } from '../../shared/fields.js';
+import { homeIdOf } from '../../shared/homes.js';
+import { addDevice } from '../devices/addDevice.js';
+import { findDevice, ownDevice, scheduleForDevice, wakeBridge } from '../devices/records.js';
+import { ANSWER_LIMIT_MS } from '../devices/requests.js';
+
+export const SEARCH_TASK = 'bridges.searchDue';
+
+/** The details may hold a password, so they are sealed where no phone can read them, and kept for 30 s at most. */
+export const search = {
+    schema: z.object({ deviceId: idSchema, search: searchSchema }),
+    async run(tx, { deviceId, search: details }, caller) {
+        const bridge = await ownDevice(tx, caller, deviceId, ['bridge']);
+        const { through } = details;
+        if (!bridge.online) {
+            throw new Refusal('bridgeOffline', `${bridge.name} is offline. Check its power and its network cable.`);
+        }
+        if (!bridge.bridge.links[through]) {
+            throw new Refusal('linkDown', `${LINKS[through]} is not working on ${bridge.name}. Ask whoever set it up.`);
+        }
+        const id = newId();
+        tx.set(searchPath(bridge), { sealed: seal('bridgeSearchKey', bridge.id, JSON.stringify({ ...details, id })) });
+        updateBridge(tx, bridge, { search: { id, through, askedAt: tx.now, status: 'asked', reason: null } });
+        scheduleForDevice(tx, bridge, { type: SEARCH_TASK, at: tx.now + ANSWER_LIMIT_MS });
+        wakeBridge(tx, bridge);
+        return { searchId: id };
+    },
+};
+
+export async function searchDue(tx, ids) {
+    const bridge = await findDevice(tx, ids);
+    if (bridge?.bridge.search?.status !== 'asked') return;
+    tx.delete(searchPath(bridge));
+    updateBridge(tx, bridge, { search: { ...bridge.bridge.search, status: 'failed', reason: 'noAnswer' } });
+}
+
+async function addFound(tx, bridge, { foundId, name, place }) {
+    const found = bridge.bridge.found.find(({ id }) => id === foundId);
+    if (!found) throw new Refusal('notFound', `${bridge.name} can no longer see ${name}.`, { status: 'not-found' });
+    const { kind, model, capabilities, heartbeatSec } = found;
+    const { via, secretHash } = viaAndSecret(bridge, found);
+    const home = { ownerId: bridge.ownerId, homeId: homeIdOf(bridge) };
+    return addDevice(tx, secretHash, { ...home, kind, model, capabilities, heartbeatSec, name, place, via });
+}
+
+/** Gives the `deviceIds` in the order asked. One that is already in the app is left as it is. */
+export const addDevices = {
+    schema: z.object({ deviceId: idSchema, devices: z.array(additionSchema).min(1).max(MAX_ADDED_AT_ONCE) }),
+    repeatable: true,
+    async run(tx, { deviceId, devices: additions }, caller) {
+        const bridge = await ownDevice(tx, caller, deviceId, ['bridge']);
+        const added = new Map((await devicesBehind(tx, bridge)).map(({ id, via }) => [via.foundId, id]));
+        for (const addition of additions) {
+            if (!added.has(addition.foundId)) added.set(addition.foundId, (await addFound(tx, bridge, addition)).id);
+        }
+        updateBridge(tx, bridge, { found: bridge.bridge.found.filter(({ id }) => !added.has(id)) });
+        wakeBridge(tx, bridge);
+        return { deviceIds: additions.map(({ foundId }) => added.get(foundId)) };
+    },
+};

@@ -1,0 +1,131 @@
+/** What a bridge reports of itself, and what follows for its devices when it falls silent or is removed. */
+import { z } from 'zod';
+
+import { devicesBehind, searchPath, UNHEARD_BRIDGE, updateBridge } from './records.js';
+import { foundIdSchema, LINKS, MAX_FOUND } from '../../shared/bridges.js';
+import { CAPABILITIES, DEVICE_KINDS } from '../../shared/devices.js';
+import { idSchema, nameSchema } from '../../shared/fields.js';
+import { areaOf } from '../../shared/outages.js';
+import { MINUTE_MS } from '../../shared/time.js';
+import { callFamilies } from '../devices/families.js';
+import { findDevice, scheduleForDevice, updateDevice, wakeBridge } from '../devices/records.js';
+import { removeDevice } from '../devices/remove.js';
+import { noteSilence } from '../notifications/outage.js';
+
+export const LOST_TASK = 'bridges.lostDue';
+export const REMOVED_TASK = 'bridges.removed';
+
+// A bridge that is back makes its own sync well within this time of reporting for a device.
+const OWN_SYNC_WITHIN_MS = 2 * MINUTE_MS;
+
+const BRIDGED_KINDS = Object.keys(DEVICE_KINDS).filter((kind) => kind !== 'bridge' && areaOf({ kind }) === 'home');
+
+const linkSchema = z.enum(Object.keys(LINKS));
+
+const foundSchema = z.object({
+    id: foundIdSchema,
+    through: linkSchema,
+    kind: z.enum(BRIDGED_KINDS),
+    name: nameSchema,
+    model: nameSchema,
+    capabilities: z.array(z.enum(CAPABILITIES)).max(CAPABILITIES.length).default([]),
+    heartbeatSec: z.int().min(5).max(86400),
+    pinLength: z.int().min(4).max(10).nullable().default(null),
+});
+
+const progressSchema = z.object({
+    id: idSchema,
+    status: z.enum(['running', 'done', 'failed']),
+    reason: z.string().max(40).nullable().default(null),
+});
+
+const bridgeOf = ({ ownerId, via }) => ({ ownerId, id: via.bridgeId });
+
+function followSearch(tx, bridge, progress) {
+    const { search } = bridge.bridge;
+    if (search && search.id === progress?.id) {
+        if (search.status === 'asked') tx.delete(searchPath(bridge));
+        updateBridge(tx, bridge, { search: { ...search, ...progress } });
+    } else if (search?.status === 'running') {
+        updateBridge(tx, bridge, { search: { ...search, status: 'failed', reason: 'restarted' } });
+    }
+}
+
+function onBridgeReport(tx, bridge, { fresh, state, found }) {
+    if (!fresh) return;
+    updateBridge(tx, bridge, { links: state.links, ...(found && { found }) });
+    followSearch(tx, bridge, state.search);
+}
+
+/** Takes a silent bridge's devices offline. `noteSilence` leaves them out, so that the household gets one notice. */
+async function loseDevices(tx, bridge) {
+    const devices = await devicesBehind(tx, bridge);
+    for (const device of devices.filter(({ online }) => online)) {
+        const lostWithBridgeAt = Math.max(bridge.lastSeenAt, device.lastSeenAt);
+        updateDevice(tx, device, { online: false, silenceDueAt: null, lostWithBridgeAt });
+        await callFamilies(tx, device, 'onSilence');
+    }
+    updateBridge(tx, bridge, { lostCount: devices.length });
+    // The bridge may not know that it was missed, and must learn that these devices are waiting to be heard again.
+    wakeBridge(tx, bridge);
+}
+
+export async function lostDue(tx, ids) {
+    const bridge = await findDevice(tx, ids);
+    if (bridge && !bridge.online) await loseDevices(tx, bridge);
+}
+
+async function removalRisks(tx, bridge) {
+    const devices = await devicesBehind(tx, bridge);
+    return (await Promise.all(devices.map((device) => callFamilies(tx, device, 'removalRisks')))).flat(2);
+}
+
+/** Removes the devices of a bridge that has been removed, one in each commit. */
+export async function bridgeRemoved(tx, { ownerId, deviceId: id }) {
+    const [device, next] = await devicesBehind(tx, { ownerId, id });
+    if (device) await removeDevice(tx, device);
+    if (next) scheduleForDevice(tx, { ownerId, id }, { type: REMOVED_TASK, at: tx.now, subject: next.id });
+}
+
+/** A bridge says `silent` for a device that it can no longer hear, long before that device's heartbeats are missed. */
+async function onDeviceReport(tx, device, { fresh, fellSilent }) {
+    if (!device.via || !(fresh || fellSilent)) return;
+    const { online, lostWithBridgeAt } = device;
+    if (lostWithBridgeAt) updateDevice(tx, device, { lostWithBridgeAt: null });
+    if (fellSilent) {
+        const silent = updateDevice(tx, device, { online: false, silenceDueAt: null });
+        if (online) await callFamilies(tx, device, 'onSilence');
+        else if (lostWithBridgeAt) noteSilence(tx, silent);
+    } else if (lostWithBridgeAt) {
+        // The power may fail again before the bridge itself is heard, and nothing else would then notice.
+        scheduleForDevice(tx, bridgeOf(device), { type: LOST_TASK, at: tx.now + OWN_SYNC_WITHIN_MS });
+    }
+}
+
+async function onDeviceRemove(tx, { ownerId, via }) {
+    const bridge = via && (await findDevice(tx, { ownerId, deviceId: via.bridgeId }));
+    if (bridge) wakeBridge(tx, bridge);
+}
+
+export const bridgeFamilies = [
+    {
+        kinds: ['bridge'],
+        stateFields: {
+            links: z.partialRecord(linkSchema, z.boolean()).default({}),
+            search: progressSchema.nullish(),
+        },
+        reportFields: { found: z.array(foundSchema).max(MAX_FOUND).optional(), cursor: z.string().max(64).nullish() },
+        onClaim: (tx, bridge) => updateDevice(tx, bridge, { bridge: UNHEARD_BRIDGE }),
+        onReport: onBridgeReport,
+        onSilence: loseDevices,
+        removalRisks,
+        onRemove: (tx, bridge) => scheduleForDevice(tx, bridge, { type: REMOVED_TASK, at: tx.now }),
+    },
+    {
+        kinds: BRIDGED_KINDS,
+        reportFields: { heardAgoMs: z.int().min(0).optional(), silent: z.boolean().optional() },
+        onReport: onDeviceReport,
+        onModeChange: (tx, device) => device.via && wakeBridge(tx, bridgeOf(device)),
+        onRemove: onDeviceRemove,
+    },
+];

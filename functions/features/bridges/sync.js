@@ -1,0 +1,79 @@
+/**
+ * The one sync that a bridge holds for its whole home. A routine one touches only the bridge's own document. The
+ * devices are read when `wakeBridge` has changed the cursor, which means that something is new for one of them.
+ */
+import { devicesBehind, searchPath, secretOf } from './records.js';
+import { Refusal } from '../../services/refusal.js';
+import { unseal } from '../../services/secrets.js';
+import { transact } from '../../services/transact.js';
+import { Transaction } from '../../services/Transaction.js';
+import { alarmChoiceOf, armingOf } from '../../shared/arming.js';
+import { homeIdOf } from '../../shared/homes.js';
+import { devicePath } from '../../shared/paths.js';
+import { identifyDevice } from '../devices/credentials.js';
+import { desiredOf, loadDevice, watchUntil } from '../devices/desired.js';
+import { refuseOutOfTurn } from '../devices/pace.js';
+import { readReport } from '../devices/readReport.js';
+import { wakeUpPath } from '../devices/records.js';
+import { applyReport } from '../devices/report.js';
+import { inTime, setAsideIn, waitOf } from '../devices/sync.js';
+import { peekHousehold } from '../homes/records.js';
+
+const cursorIn = (wakeUp) => wakeUp?.cursor ?? 'start';
+
+async function describeDevice(tx, device) {
+    const { id, kind, via, online } = device;
+    const homeId = homeIdOf(device);
+    const [secret, alarmChoice] = [secretOf(via), alarmChoiceOf(device)];
+    const desired = inTime(await desiredOf(tx, device), tx.server.clock.now());
+    return { id, kind, foundId: via.foundId, secret, online, homeId, alarmChoice, desired };
+}
+
+function describeArming(home) {
+    const { mode, since, cause, schedule, nextChangeAt } = armingOf(home);
+    return { mode, since, cause, schedule, nextChangeAt };
+}
+
+/** All that the bridge must know. The `cursor` was read first, so a change that this misses has a later one. */
+async function describeHome(server, key, cursor) {
+    const tx = new Transaction(server);
+    const [bridge, devices, { homes }] = await Promise.all([
+        loadDevice(tx, key),
+        devicesBehind(tx, { ownerId: key.ownerId, id: key.deviceId }),
+        peekHousehold(tx, key.ownerId),
+    ]);
+    const { search } = bridge.bridge;
+    const waiting = search?.status === 'asked' && (await tx.peek(searchPath(bridge)));
+    return {
+        cursor,
+        devices: await Promise.all(devices.map((device) => describeDevice(tx, device))),
+        arming: Object.fromEntries(devices.map(homeIdOf).map((homeId) => [homeId, describeArming(homes[homeId])])),
+        search: waiting ? JSON.parse(unseal('bridgeSearchKey', bridge.id, waiting.sealed)) : null,
+    };
+}
+
+/** Gives the cursor once it is not the one that the bridge has, or nothing if it stays the same. */
+async function newCursor(server, bridge, report, closed) {
+    const ifNew = (wakeUp) => (cursorIn(wakeUp.data) === report.cursor ? undefined : cursorIn(wakeUp.data));
+    if (report.waitSec === 0) return ifNew((await server.store.read([wakeUpPath(bridge)]))[0]);
+    const wait = { ...waitOf(bridge, report, server.clock.now()), closed };
+    // For a bridge that has been removed, any cursor will do, since `describeHome` then refuses it.
+    return watchUntil(server, [devicePath(bridge), wakeUpPath(bridge)], wait, ([own, wakeUp]) =>
+        own.data ? ifNew(wakeUp) : cursorIn(null),
+    );
+}
+
+export async function bridgeSync(server, { secretHash, body, closed }) {
+    const key = await identifyDevice(server, secretHash);
+    if (key.kind !== 'bridge') {
+        throw new Refusal('unsupported', 'Only a bridge makes this sync.', { status: 'permission-denied' });
+    }
+    const report = readReport(server, key.kind, body);
+    refuseOutOfTurn(server, key, report);
+
+    const bridge = await transact(server, async (tx) => applyReport(tx, await loadDevice(tx, key, report), report));
+    const cursor = await newCursor(server, bridge, report, closed);
+    const home = cursor && (await describeHome(server, key, cursor));
+    const setAside = setAsideIn(report, bridge);
+    return { time: server.clock.now(), ...(home && { home }), ...(setAside.length > 0 && { setAside }) };
+}

@@ -1,0 +1,40 @@
+/** What the app, the server and a home's bridge must agree on. */
+import { z } from 'zod';
+
+import { detailsSchema, supports } from './devices.js';
+import { withoutBlanks, withoutSeparators } from './fields.js';
+
+/** The ways in which a bridge reaches a device. A device's `via.through` is one of these keys. */
+export const LINKS = { zigbee: 'Zigbee', matter: 'Matter' };
+
+/** How long a bridge looks for a new device. */
+export const SEARCH_SEC = 180;
+export const MAX_FOUND = 200;
+export const MAX_ADDED_AT_ONCE = 50;
+
+export const isBehind = (bridge) => (device) => device.via?.bridgeId === bridge.id;
+
+/** For `guestPins`, `selfTest` and `sensitivity`, which firmware always has and a device behind a bridge may lack. */
+export const offers = (device, capability) => !device.via || supports(device, capability);
+
+/** A device behind a bridge may have been quiet for hours before the bridge went offline, and was watched until then. */
+export const offlineSince = (device) => device.lostWithBridgeAt ?? device.lastSeenAt;
+
+export const foundIdSchema = z.string().min(1).max(140);
+
+export const additionSchema = detailsSchema.extend({ foundId: foundIdSchema });
+
+const isQrText = (code) => /^MT:/i.test(withoutBlanks(code));
+
+export const matterCodeSchema = z.object({
+    code: z
+        .string('Enter the sharing code.')
+        .overwrite((code) => (isQrText(code) ? withoutBlanks(code).toUpperCase() : withoutSeparators(code)))
+        .regex(/^(\d{11}|\d{21}|MT:[0-9A-Z.-]{19,200})$/, 'A sharing code has 11 digits, like 3497-011-2332.'),
+});
+
+/** What a bridge can be asked to look for. Everything but `through` is treated as a secret. */
+export const searchSchema = z.discriminatedUnion('through', [
+    z.object({ through: z.literal('zigbee') }),
+    matterCodeSchema.extend({ through: z.literal('matter') }),
+]);
