@@ -9,7 +9,7 @@ import { withTimeLimit } from '../functions/shared/timeLimit.js';
  */
 export const connectionSlice = createSlice({
     name: 'connection',
-    initialState: { hasNetwork: true, networkType: null, server: 'idle' },
+    initialState: { hasNetwork: true, networkType: null, networkReports: 0, server: 'idle' },
     reducers: {
         networkChanged(state, { payload: hasNetwork }) {
             if (hasNetwork !== state.hasNetwork && state.server !== 'idle') state.server = 'connecting';
@@ -17,6 +17,8 @@ export const connectionSlice = createSlice({
         },
         networkTypeFound(state, { payload: networkType }) {
             state.networkType = networkType;
+            // Any report from the system may stand for a hop to another network of the same type.
+            state.networkReports++;
         },
         serverSought(state) {
             state.server = 'connecting';
@@ -34,6 +36,7 @@ export const connectionSlice = createSlice({
     selectors: {
         selectHasNetwork: (state) => state.hasNetwork,
         selectNetworkType: (state) => state.networkType,
+        selectNetworkReports: (state) => state.networkReports,
         selectConnecting: (state) => state.hasNetwork && state.server === 'connecting',
         selectUnreachable: (state) => state.hasNetwork && state.server === 'lost',
         selectOffline: (state) => !state.hasNetwork || state.server === 'lost',
@@ -43,8 +46,15 @@ export const connectionSlice = createSlice({
 
 export const { networkChanged, networkTypeFound, serverSought, serverAnswered, serverLost, serverLeft } =
     connectionSlice.actions;
-export const { selectHasNetwork, selectNetworkType, selectConnecting, selectUnreachable, selectOffline, selectLive } =
-    connectionSlice.selectors;
+export const {
+    selectHasNetwork,
+    selectNetworkType,
+    selectNetworkReports,
+    selectConnecting,
+    selectUnreachable,
+    selectOffline,
+    selectLive,
+} = connectionSlice.selectors;
 
 /** Waits up to `limitMs` for a connection that is being made, and gives whether it reached the server. */
 export async function connectsWithin(store, limitMs) {

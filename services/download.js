@@ -8,11 +8,20 @@ const STALL_LIMIT_MS = 20 * SECOND_MS;
 const RESERVED_BYTES = 50e6;
 const NO_SPACE = /ENOSPC|no space|enough space|quota/i;
 
+// A refused download tells only its status, and that only in the words of its error.
+const STATUS = /status:? (\d{3})/;
+const REFUSALS = {
+    403: 'The relay is off for this camera, or its minutes are used up. Try again on the camera’s own Wi-Fi.',
+    404: 'The camera has no video from that time.',
+    413: 'That clip is too large to fetch from away. Try again on the camera’s own Wi-Fi.',
+    504: 'The camera did not answer. Check its power and its network.',
+};
+
 const phoneFull = () => new Problem('phoneFull', { message: 'This phone is full. Free some space, then try again.' });
 const brokenOff = () => new Problem('brokenDownload', { message: 'The download broke off. Try again.' });
 
 /** Fetches a source into the app's file at `path` and gives its size in bytes. A failure leaves no file. */
-export async function download(path, { uri, headers }, cancel) {
+export async function download(path, { uri, headers, onFetched }, cancel) {
     const { files } = platform;
     const isFull = async () => (await files.freeBytes()) < RESERVED_BYTES;
     if (await isFull()) throw phoneFull();
@@ -27,9 +36,12 @@ export async function download(path, { uri, headers }, cancel) {
     try {
         onProgress();
         const bytes = await files.download(path, uri, { headers, signal, onProgress });
+        onFetched?.(bytes);
         if (bytes > 0 && !signal.aborted) return bytes;
     } catch (error) {
         if (NO_SPACE.test(error) || (await isFull())) throw phoneFull();
+        const [, status] = STATUS.exec(error) ?? [];
+        if (status in REFUSALS) throw new Problem('refusedDownload', { message: REFUSALS[status] });
     } finally {
         clearTimeout(timer);
     }

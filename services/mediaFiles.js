@@ -1,5 +1,6 @@
 import { download } from './download.js';
 import { newId } from './ids.js';
+import { logFailure } from './log.js';
 import {
     deletingBegan,
     filesRemoved,
@@ -35,8 +36,11 @@ export const saveMedia =
 
         dispatch(savingBegan(item));
         try {
-            let bytes = picture ? await download(pictureOf(item), picture) : 0;
-            if (clip) bytes += await download(item.uri, clip);
+            let bytes = 0;
+            // A clip is worth keeping without the picture that stands for it.
+            if (clip && picture)
+                bytes = await download(pictureOf(item), picture).catch(logFailure('a clip’s picture', 0));
+            bytes += await download(item.uri, clip ?? picture);
             // Signing out or leaving its home takes it off the list, and it must not come back.
             if (!selectLooseMedia(getState()).some((loose) => loose.id === id)) {
                 throw new Problem('signedOut', { message: 'This camera is no longer on this phone.' });

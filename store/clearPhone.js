@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { KEY_PREFIX } from 'redux-persist';
 
+import { forgetPasses } from '../features/cameras/services/passes.js';
 import { forgetLogins } from '../features/cameras/services/recorder/logins.js';
 import { forgetUnseenPins } from '../features/locks/services/unseenPins.js';
 import { forgetFingerprintKey } from '../services/fingerprintKey.js';
@@ -18,6 +19,7 @@ const removeSlices = (storages) =>
 export const clearPhone = (storages) => [
     forgetSafetyPin(),
     forgetFingerprintKey(),
+    forgetPasses(),
     forgetLogins(),
     forgetUnseenPins(),
     platform.files.clear(),

@@ -1,1 +1,6 @@
-export { default } from '../../features/notifications/components/ActivityScreen.jsx';
+import EventPicture from '../../features/cameras/components/events/EventPicture.jsx';
+import ActivityScreen from '../../features/notifications/components/ActivityScreen.jsx';
+
+export default function Activity() {
+    return <ActivityScreen Picture={EventPicture} />;
+}

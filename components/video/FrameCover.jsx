@@ -8,7 +8,7 @@ import Icon from '../Icon.jsx';
 import Text from '../Text.jsx';
 
 /** Lies over a picture that is not moving. With an `icon` it reports a failure, and without one a wait. */
-export default function FrameCover({ icon, title, text, onRetry }) {
+export default function FrameCover({ icon, title, text, onRetry, retryButton }) {
     const { accent } = usePalette();
     return (
         <ScrollView
@@ -27,7 +27,9 @@ export default function FrameCover({ icon, title, text, onRetry }) {
                     {text}
                 </Text>
             )}
-            {onRetry && <Button kind="plain" size="small" icon="refresh" title="Retry" onPress={onRetry} />}
+            {onRetry && (
+                <Button kind="plain" size="small" icon="refresh" title="Retry" {...retryButton} onPress={onRetry} />
+            )}
         </ScrollView>
     );
 }

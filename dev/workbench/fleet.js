@@ -15,12 +15,14 @@ const startSchema = z.looseObject({
     name: z.string().optional(),
     place: z.string().optional(),
     ownerPhone: phoneSchema().optional(),
+    // A benchmark puts a slow link in between.
+    serverUrl: z.url({ hostname: /^127\.0\.0\.1$/ }).default(URLS.functions),
 });
 
 export async function startDevice(request) {
     const { ownerPhone, place, ...options } = startSchema.parse(request);
     const name = options.name || DEVICE_KINDS[options.kind].label;
-    const device = new SIMULATORS[options.kind]({ ...options, name, serverUrl: URLS.functions });
+    const device = new SIMULATORS[options.kind]({ ...options, name });
     await device.plugIn({ installed: Boolean(ownerPhone) });
     if (ownerPhone) {
         const owner = await ownerFor(ownerPhone);

@@ -4,6 +4,7 @@ import {
     ACTIVITY_KEPT_MS,
     HISTORY_KEPT_MS,
     SOS_KEPT_MS,
+    STILL_KEPT_MS,
 } from '../../functions/shared/retention.js';
 import { DAY_MS } from '../../functions/shared/time.js';
 
@@ -50,8 +51,8 @@ export const PRIVACY_SECTIONS = {
         },
         {
             icon: 'cctv',
-            title: 'Only those who are shown a camera',
-            detail: 'Video and talk go straight between the camera and their phones.',
+            title: 'Those who are shown a camera',
+            detail: 'At home, video and talk go straight between the camera and their phones. Away, they pass through the service, and only while somebody watches. The owner can turn that off for each camera.',
         },
     ],
     'How long we keep it': [
@@ -63,6 +64,8 @@ export const PRIVACY_SECTIONS = {
         { title: 'SOS trails', detail: `${days(SOS_KEPT_MS)} after the SOS ends` },
         { title: 'Check-in notes', detail: 'Until you check in, or a week after you miss it' },
         { title: 'Alerts in Activity', detail: days(ACTIVITY_KEPT_MS) },
+        { title: 'Pictures of motion, doorbells and impacts', detail: days(STILL_KEPT_MS) },
+        { title: 'Video and talk that pass through the service', detail: 'A few minutes' },
         { title: 'Door logs', detail: days(ACCESS_LOG_KEPT_MS) },
         { title: 'Positions, trips and engine commands', detail: days(HISTORY_KEPT_MS) },
         {

@@ -1,4 +1,7 @@
+import { savesInterrupted, savesSlice } from './savesSlice.js';
+import { forgetAccessExcept, keepPassesFresh } from './services/access.js';
 import { forgetLinks, forgetLinksExcept } from './services/cameraLink.js';
+import { forgetPasses } from './services/passes.js';
 import { dropPlayedClips } from './services/playing.js';
 import { forgetLogins } from './services/recorder/logins.js';
 import { dropOrphanedStills } from './services/stills.js';
@@ -13,28 +16,32 @@ import { whenDevicesSettle } from '../devices/services/followDevices.js';
 
 const selectRolesAsText = (state) => JSON.stringify(selectMemberships(state));
 
-/** A camera that is removed, or no longer shown to this person, leaves no picture, token or password on the phone. */
+/** A camera that is removed, or no longer shown to this person, leaves no picture, token, pass or password on the phone. */
 const forgetGoneCameras = (store) =>
     whenDevicesSettle(store, (devices) => {
         const ids = devices.map(({ id }) => id);
         store.dispatch(dropOrphanedStills);
         forgetLinksExcept(ids);
+        forgetAccessExcept(ids);
         // What a failing keychain keeps is tried again at the next start.
-        forgetLogins(ids).catch(logFailure('erasing camera passwords'));
+        Promise.all([forgetPasses(ids), forgetLogins(ids)]).catch(logFailure('erasing camera passwords'));
     });
 
 export const camerasFeature = {
-    slices: [{ slice: stillsSlice, version: 1, outlastsDistrust: true }],
+    slices: [stillsSlice, savesSlice].map((slice) => ({ slice, version: 1, outlastsDistrust: true })),
     whileSignedIn({ store }) {
         dropPlayedClips();
+        store.dispatch(savesInterrupted());
         const stops = [
             forgetGoneCameras(store),
+            keepPassesFresh(store),
             // A proof holds only on the network where it was given, and a suspended app hears of no change.
             observe(store, selectNetworkType, forgetLinks),
             onReturnToApp(forgetLinks),
             // A token opens only what the role allowed when it was given.
             observe(store, selectRolesAsText, forgetLinks),
             forgetLinks,
+            () => forgetAccessExcept([]),
         ];
         return () => stops.forEach((stop) => stop());
     },

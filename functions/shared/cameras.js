@@ -72,3 +72,6 @@ export const recordingsSchema = z.object({
 /** A link holds only while each end names the other, so removing or relinking either one ends it. */
 export const areLinked = (dashCam, tracker) =>
     dashCam.camera?.trackerId === tracker.id && tracker.dashCamId === dashCam.id;
+
+export const isLinkedDashCam = (device, devices) =>
+    device.kind === 'dashCam' && devices.some((other) => areLinked(device, other));

@@ -30,7 +30,7 @@ test('Home shows a still, the camera plays live through fullscreen, and stops wh
 }) => {
     const requests = [];
     app.page.on('request', (request) => request.url().includes('/cameras/') && requests.push(request));
-    const camera = await addDevice(GATE);
+    const camera = await addDevice({ ...GATE, hasPublicAddress: true });
     await expect(cardOf(app, GATE).locator('img')).toHaveJSProperty('naturalWidth', 640);
     expect(await camera.facts()).toMatchObject({ 'Video sent': 'none', 'Reached by': 'local address' });
 
@@ -39,6 +39,8 @@ test('Home shows a still, the camera plays live through fullscreen, and stops wh
     await app.tap('Turn sound on');
     await expect(videoOf(app)).toHaveJSProperty('muted', false);
     await expectPlaying(app);
+    await app.sees(/^Direct, on this Wi-Fi · \d+ s behind$/);
+    await app.seesNo('of data used');
     await app.look('camera-live');
 
     const width = async () => Math.round((await videoOf(app).boundingBox()).width);
@@ -64,6 +66,7 @@ test('Home shows a still, the camera plays live through fullscreen, and stops wh
     await camera.change({ awayFromPhone: true });
     await app.tap('Back');
     await app.sees(LIVE);
+    await app.sees('Direct, over the internet');
     await expectFact(camera, 'Reached by').toBe('remote address');
     expect(requests.filter((request) => request.headers().authorization || request.url().includes('eyJ'))).toEqual([]);
 });
@@ -159,7 +162,7 @@ test('each capability’s control is absent without it', async ({ app, addDevice
         const capabilities = Object.keys(controls).filter((capability) => capability !== lacking);
         await addDevice({ kind: 'camera', name: `Without ${lacking}`, capabilities });
         await app.tap(new RegExp(`Without ${lacking}`));
-        await expect(app.button('Snapshot')).toBeVisible();
+        await app.sees(LIVE);
         for (const [capability, own] of Object.entries(controls)) {
             for (const control of own) await expect(control).toHaveCount(capability === lacking ? 0 : 1);
         }
@@ -210,6 +213,12 @@ test('a video lock shows its door, and a dash cam works alone or in its tracker�
     await app.sees('Link to a tracker');
     await app.tap('Back');
     await cardOf(app, CAR).click();
-    await expect(app.button('Trips', 'tab')).toBeVisible();
-    await expect(app.button('Dash cam', 'tab')).toHaveCount(0);
+    await app.tap('Dash cam', 'tab');
+    await app.sees('Is your dash cam in this vehicle?');
+    await app.look('vehicle-dash-cam-offer');
+    await app.tap(`Link ${DASH_CAM.name}`);
+    await app.sees(LIVE);
+    await app.tap('Back');
+    await expect(cardOf(app, CAR)).toBeVisible();
+    await expect(cardOf(app, DASH_CAM)).toHaveCount(0);
 });

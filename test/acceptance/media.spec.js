@@ -55,6 +55,10 @@ test('snapshots and clips are saved, play offline after a restart, and are share
     await app.tap('Settings');
     await app.tap(/^Sign out/);
     await app.sees('Saved clips and snapshots: 4');
+    await app.look('sign-out-with-clips');
+    await app.tap('Share my clips first');
+    await Promise.all([app.page.waitForEvent('download'), app.tap('Share 1 of 4')]);
+    await expect(app.button('Share 2 of 4')).toBeVisible();
     await app.open('/media');
     await expect(tiles(app)).toHaveCount(4);
 
@@ -89,7 +93,8 @@ test('snapshots and clips are saved, play offline after a restart, and are share
 
     await app.tap('All', 'radio');
     await app.tap('Select');
-    for (const index of [0, 1, 2]) await app.page.getByRole('checkbox').nth(index).click();
+    await app.page.getByRole('checkbox').first().click();
+    await app.tap('Select all');
     await app.look('media-select');
     await app.tap('Delete 3 items');
     await app.tap('Delete');
@@ -107,13 +112,17 @@ test('a broken download, a full phone or a lost file says so, and leaves no half
     await cardOf(app, GATE).click();
     await app.sees(LIVE);
     await app.tap('Record');
+    await app.sees(/Recording 0:0[1-9]/);
+    await app.page.reload();
+    await app.sees('The app closed before it was saved');
     await camera.change({ breaksDownloads: true });
-    await app.tap('Stop');
+    await app.tap('Save again');
     await app.sees('The download broke off');
+    await app.tap('Playback', 'tab');
     await app.look('camera-not-saved');
     expect(await fileCount(app)).toBe(0);
 
-    await camera.change({ breaksDownloads: false });
+    await camera.change({ breaksDownloads: false, losesPictures: true });
     const browser = await context.newCDPSession(app.page);
     const { origin } = new URL(app.page.url());
     await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });

@@ -128,6 +128,7 @@ test('an owner cannot take a role or plan, change identity, write device state o
         [USER]: [
             { role: 'admin' },
             { plan: 'paid' },
+            { relayMinutes: 9999 },
             { memberships: { bola: { ownerId: 'bola', role: 'family' } } },
             { language: 'xx' },
             { phone: '+2348030000009' },

@@ -9,6 +9,8 @@ jest.mock('expo-font', () => ({ isLoaded: () => true, useFonts: () => [true, nul
 jest.mock('expo-crypto', () => ({
     randomUUID: () => require('node:crypto').randomUUID(),
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digest: async (kind, bytes) =>
+        Uint8Array.from(require('node:crypto').createHash(kind).update(bytes).digest()).buffer,
     digestStringAsync: async (kind, text) => require('node:crypto').createHash(kind).update(text).digest('hex'),
     getRandomValues: (bytes) => require('node:crypto').randomFillSync(bytes),
 }));

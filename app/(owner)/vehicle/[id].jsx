@@ -1,9 +1,8 @@
-import CameraPanel from '../../../features/cameras/components/CameraPanel.jsx';
-import { useVehicleLink } from '../../../features/cameras/hooks/useVehicleLink.js';
+import { useDashCamTab } from '../../../features/cameras/hooks/useDashCamTab.jsx';
 import { useRouteDevice } from '../../../features/devices/hooks/useRouteDevice.js';
 import VehicleScreen from '../../../features/vehicles/components/VehicleScreen.jsx';
 
 export default function Vehicle() {
-    const dashCam = useVehicleLink(useRouteDevice().id);
-    return <VehicleScreen dashCam={dashCam && <CameraPanel key={dashCam.id} device={dashCam} />} />;
+    const dashCam = useDashCamTab(useRouteDevice().device);
+    return <VehicleScreen dashCam={dashCam} />;
 }

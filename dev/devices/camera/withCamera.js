@@ -45,7 +45,7 @@ export const withCamera = (Device) =>
         });
 
         /** It holds its sync, so that a phone's call for the relay reaches it at once. */
-        constructor({ hasPublicAddress = true, ...options }) {
+        constructor({ hasPublicAddress = false, ...options }) {
             super({ listens: true, ...options });
             this.hasPublicAddress = hasPublicAddress;
         }

@@ -1,19 +1,20 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import CameraPanel from './CameraPanel.jsx';
 import RecorderPanel from './recorder/RecorderPanel.jsx';
 import TrackerLink from './TrackerLink.jsx';
 import { hasCamera } from '../../../functions/shared/cameras.js';
+import { timeSchema } from '../../../functions/shared/fields.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { deviceRoute } from '../../devices/utils/describe.js';
 import { WhoCanSee } from '../../homes/components/DeviceSharing.jsx';
 
-function drawCamera(device) {
+function drawCamera(device, eventAt) {
     if (!hasCamera(device)) return <Redirect href={deviceRoute(device)} />;
     if (device.recorder) return <RecorderPanel key={device.id} device={device} />;
     return (
         <>
-            <CameraPanel key={device.id} device={device} />
+            <CameraPanel key={`${device.id}:${eventAt}`} device={device} eventAt={eventAt} />
             {device.kind === 'dashCam' && <WhoCanSee device={device} />}
             {device.kind === 'dashCam' && <TrackerLink dashCam={device} />}
         </>
@@ -21,5 +22,6 @@ function drawCamera(device) {
 }
 
 export default function CameraScreen() {
-    return <DeviceScreen wide>{drawCamera}</DeviceScreen>;
+    const eventAt = timeSchema.safeParse(Number(useLocalSearchParams().at)).data;
+    return <DeviceScreen wide>{(device) => drawCamera(device, eventAt)}</DeviceScreen>;
 }

@@ -25,7 +25,7 @@ const FADE = [`${PICTURE_GROUND}00`, PICTURE_SHADE];
 /** A camera's card on Home: a still with its time, so that it never passes for live. */
 export default function CameraTile({ device }) {
     const camera = useCamera(device);
-    const still = useStill(device, camera, device.online && device.camera.ready);
+    const still = useStill(device, camera, { inReach: device.online && device.camera.ready });
     const status = useDeviceStatus(device);
     const now = useNow();
     if (!camera.can.snapshot) return <DeviceTile device={device} />;

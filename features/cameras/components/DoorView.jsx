@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 
+import { DataUsed } from './CameraFacts.jsx';
 import LiveView from './live/LiveView.jsx';
+import UnsavedNotices from './UnsavedNotices.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import { supports } from '../../../functions/shared/devices.js';
@@ -15,6 +17,8 @@ export default function DoorView({ device }) {
     return (
         <>
             <LiveView feed={{ device, camera, view: camera.views[0] }} />
+            <UnsavedNotices deviceId={device.id} />
+            <DataUsed device={device} />
             {more.length > 0 && (
                 <RowGroup>
                     <Row

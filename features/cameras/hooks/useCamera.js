@@ -5,10 +5,16 @@ import { useMay } from '../../../hooks/useMay.js';
 import { cameraFor } from '../services/camera.js';
 
 // JSON.stringify keeps only these keys, at any depth and in this order.
-const TRAITS = ['id', 'kind', 'capabilities', 'camera', 'localUrl', 'recorder', ...Object.keys(recorderSchema.shape)];
-
-// Staff may see the picture as it is now, but play nothing back and send the camera nothing.
-const forWatchingOnly = (camera) => ({ ...camera, can: { snapshot: camera.can.snapshot } });
+const TRAITS = [
+    'id',
+    'kind',
+    'capabilities',
+    'camera',
+    'localUrl',
+    'relays',
+    'recorder',
+    ...Object.keys(recorderSchema.shape),
+];
 
 /** All that a camera depends on, as text that changes with nothing else. */
 export const traitsOf = (device) => JSON.stringify(device, TRAITS);
@@ -16,9 +22,6 @@ export const traitsOf = (device) => JSON.stringify(device, TRAITS);
 /** The device's camera. It stays the same object through the device's reports, so that none restarts a stream. */
 export function useCamera(device) {
     const traits = traitsOf(device);
-    const mayControl = useMay(device)('control');
-    return useMemo(() => {
-        const camera = cameraFor(JSON.parse(traits));
-        return mayControl ? camera : forWatchingOnly(camera);
-    }, [traits, mayControl]);
+    const onlyWatch = !useMay(device)('control');
+    return useMemo(() => cameraFor(JSON.parse(traits), { onlyWatch }), [traits, onlyWatch]);
 }

@@ -1,23 +1,27 @@
 import { useEffect, useState } from 'react';
 
 import { useCameraProblem } from './useCameraProblem.js';
+import { useNetworkHop } from './useNetworkHop.js';
 import { openClip } from '../services/playing.js';
 
 /** Fetches a recording once `play` is called. `clip` is null before, then `{}`, and then `{ uri }` or `{ problem }`. */
-export function useClip({ camera, view }, { from, to }) {
+export function useClip({ camera, view }, { from, to }, { playsAtOnce }) {
     const explain = useCameraProblem(camera);
-    const [tries, setTries] = useState(0);
+    const [tries, setTries] = useState(playsAtOnce ? 1 : 0);
     const [clip, setClip] = useState(null);
 
     useEffect(() => {
         if (tries === 0) return;
         const leaving = new AbortController();
         openClip({ camera, view }, { from, to }, leaving.signal).then(
-            (uri) => leaving.signal.aborted || setClip({ uri }),
+            (opened) => leaving.signal.aborted || setClip(opened),
             (error) => leaving.signal.aborted || setClip({ problem: explain(error) }),
         );
         return () => leaving.abort();
     }, [camera, view, from, to, tries, explain]);
+
+    // Only a clip that streams has a route. One that was downloaded plays on.
+    useNetworkHop(camera, clip?.route, () => clip?.route && setClip(null));
 
     function play() {
         setClip({});

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
 /**
- * Asks the camera for its live `view` at each `attempt`, and gives `{ source, playlist }` or `{ problem }` once it has
- * answered. `onEvent` hears of a failure, and of a token to "renew".
+ * Asks the camera for its live `view` at each `attempt`, and gives its answer or the `{ problem }`. `onEvent` hears of a
+ * failure, and is told to "renew" for a new token, or when a relayed camera turns out to be in direct reach.
  */
 export function useLiveSource({ camera, view }, attempt, onEvent) {
     const [answer, setAnswer] = useState({});
@@ -14,10 +14,11 @@ export function useLiveSource({ camera, view }, attempt, onEvent) {
         // The old picture plays on until the new token is in hand.
         const renew = () => Promise.allSettled([camera.connect()]).then(() => wanted && report('renew'));
         camera.live(view).then(
-            ({ renewInMs, ...found }) => {
+            ({ renewInMs, direct, ...found }) => {
                 if (!wanted) return;
                 setAnswer({ ...found, attempt });
                 if (renewInMs) renewal = setTimeout(renew, renewInMs);
+                direct?.then((link) => link && wanted && report('renew'));
             },
             (problem) => {
                 if (!wanted) return;

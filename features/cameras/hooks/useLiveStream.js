@@ -2,10 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { useLiveSource } from './useLiveSource.js';
+import { useNetworkHop } from './useNetworkHop.js';
+import { useSignsOfLife } from './useSignsOfLife.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { usePlayer } from '../../../hooks/usePlayer.js';
-import { selectNetworkType, selectOffline } from '../../../services/connection.js';
-import { watchPicture, watchPlaylist } from '../services/signsOfLife.js';
+import { selectOffline } from '../../../services/connection.js';
+import { watchForReturn } from '../services/signsOfLife.js';
 import { FIRST_TRY, isTrying, judgeStream } from '../utils/streamRules.js';
 
 const AUTO_RETRY_MS = 4 * SECOND_MS;
@@ -13,24 +15,30 @@ const RESUME_AFTER_TALK_MS = 500;
 
 /** Plays `feed` live, tries again when it fails, and says in `phase` whether to believe the picture. */
 export function useLiveStream(feed, { muted }) {
-    const { device, camera } = feed;
+    const { device, camera, view } = feed;
     const offline = useSelector(selectOffline);
     const [stream, setStream] = useState(FIRST_TRY);
+    const [refusal, setRefusal] = useState(null);
     const { phase, attempt, failures } = stream;
     const trying = isTrying(stream);
 
     const send = (type, spanMs) => setStream((current) => judgeStream(current, { type, spanMs, offline }));
     const report = useEffectEvent(send);
-    const { problem, ...found } = useLiveSource(feed, attempt, send);
-    const { source = null, playlist } = trying ? found : {};
+    const { problem, ...answer } = useLiveSource(feed, attempt, send);
+    const found = trying ? answer : {};
+    const { source = null, route } = found;
     const player = usePlayer(source, { muted, onStatus: (status) => status === 'error' && send('error') });
 
-    useEffect(() => playlist && watchPlaylist(playlist, (type) => report(type)), [playlist]);
+    // A player reports only that it failed, so the reason comes from the app's own fetch of the playlist.
+    function onRefusal(refused) {
+        if (refused.attempt !== attempt) return;
+        setRefusal(refused);
+        send('error');
+    }
+    const { shownAt, behindSec } = useSignsOfLife(feed, { player, found, trying }, { onEvent: send, onRefusal });
+    useNetworkHop(camera, route, () => send(trying ? 'renew' : 'retry'));
 
-    useEffect(() => {
-        if (trying) return watchPicture(player, (type, spanMs) => report(type, spanMs));
-        camera.reconnect();
-    }, [camera, player, trying]);
+    useEffect(() => void (trying || camera.reconnect()), [camera, trying]);
 
     // Closing the microphone after a talk ends iOS's audio session, which pauses the player a moment later.
     const resume = useEffectEvent(() => player.status === 'readyToPlay' && !player.playing && player.play());
@@ -39,11 +47,14 @@ export function useLiveStream(feed, { muted }) {
         return () => clearTimeout(timer);
     }, [muted]);
 
+    // The preview of a camera that is being set up has no device, and waits for Retry.
+    const awaitsReturn = Boolean(device);
     useEffect(() => {
-        if (offline || !['failed', 'noConnection'].includes(phase)) return;
+        if (trying) return;
+        if (phase !== 'failed') return awaitsReturn ? watchForReturn(camera, view, () => report('retry')) : undefined;
         const timer = setTimeout(() => report('retry'), AUTO_RETRY_MS);
         return () => clearTimeout(timer);
-    }, [phase, offline]);
+    }, [camera, view, phase, trying, awaitsReturn]);
 
     // Tries at once when the phone is back online, or the server hears that the camera's power is back.
     const reachableBoot = !offline && device?.online && device.camera.ready ? device.lastReport.boot : null;
@@ -53,19 +64,13 @@ export function useLiveStream(feed, { muted }) {
         if (reachableBoot !== null) send('retry');
     }
 
-    // Left alone, the player would take its token or password to whatever holds that address on the new network.
-    const networkType = useSelector(selectNetworkType);
-    const [triedNetworkType, setTriedNetworkType] = useState(networkType);
-    if (networkType !== triedNetworkType) {
-        setTriedNetworkType(networkType);
-        send('renew');
-    }
-
     return {
-        phase: offline && phase !== 'live' ? 'noConnection' : phase,
+        phase: offline && !trying ? 'noConnection' : phase,
+        hasPicture: trying && phase !== 'connecting',
         failures,
-        problem,
+        problem: problem ?? (refusal?.attempt === attempt && !trying ? refusal.problem : undefined),
         picture: source && { player, onFirstFrameRender: () => send('firstFrame') },
         retry: () => send('retry'),
+        ...{ route, shownAt, behindSec },
     };
 }

@@ -1,62 +1,33 @@
-import { useEffect, useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useEffect, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
 import { useCameraProblem } from './useCameraProblem.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
-import { showToast } from '../../../services/toast.js';
-import { saveClip, saveSnapshot } from '../services/saving.js';
+import { selectSaves } from '../savesSlice.js';
+import { saveToMedia } from '../services/saving.js';
 
 const SAVED_SHOWN_MS = 3 * SECOND_MS;
 
 /**
- * Saves from `feed`, a `{ device, camera, view }`, to Media. `saved` is true for a moment after a save, and `problem`
- * holds the last failure, or one given to `fail`. A save outlives the screen, and then reports by toast.
+ * Saves a `{ from, to }` of `feed`, which is a `{ device, camera, view }`, to Media. A save outlives the screen.
+ * `underway` lists this view's saves that are being fetched, and `saved` is true for a moment after one.
  */
 export function useSaving(feed) {
     const dispatch = useDispatch();
     const explain = useCameraProblem(feed.camera);
-    const [busy, setBusy] = useState({});
     const [saved, setSaved] = useState(false);
-    const [problem, setProblem] = useState(null);
-    const shown = useRef(false);
+    const place = { deviceId: feed.device.id, view: feed.view };
+    const underway = useSelector(selectSaves).filter(
+        ({ deviceId, view, status }) => status === 'saving' && deviceId === place.deviceId && view === place.view,
+    );
 
-    useEffect(() => {
-        shown.current = true;
-        return () => void (shown.current = false);
-    }, []);
     useEffect(() => {
         if (!saved) return;
         const timer = setTimeout(() => setSaved(false), SAVED_SHOWN_MS);
         return () => clearTimeout(timer);
     }, [saved]);
 
-    function fail(title, error, onRetry) {
-        const text = explain(error);
-        if (shown.current) setProblem({ title, text, reason: error.reason, onRetry });
-        else showToast(`${title}. ${text}`, 'caution');
-    }
-
-    async function save(what, work) {
-        setProblem(null);
-        setBusy((current) => ({ ...current, [what]: true }));
-        try {
-            await dispatch(work);
-            setSaved(true);
-            showToast(`${what} saved to Media`);
-        } catch (error) {
-            fail(`${what} not saved`, error, () => save(what, work));
-        }
-        setBusy((current) => ({ ...current, [what]: false }));
-    }
-
-    return {
-        savingSnapshot: busy.Snapshot,
-        savingClip: busy.Clip,
-        saved,
-        problem,
-        fail,
-        clearProblem: () => setProblem(null),
-        snapshot: () => save('Snapshot', saveSnapshot(feed)),
-        clip: (span) => save('Clip', saveClip(feed, span)),
-    };
+    const save = async ({ from, to, problem }) =>
+        setSaved(await dispatch(saveToMedia(feed, { ...place, from, to, problem }, explain)));
+    return { underway, saved, save };
 }

@@ -1,31 +1,45 @@
 import { useEffect, useEffectEvent, useState } from 'react';
+import { useDispatch } from 'react-redux';
 
 import { MAX_CLIP_MS } from '../../../functions/shared/cameras.js';
+import { clamp } from '../../../functions/shared/clamp.js';
+import { SECOND_MS } from '../../../functions/shared/time.js';
+import { saveChanged } from '../savesSlice.js';
 
-/** Marks a span of the camera's own recording. Stopping, reaching the limit or leaving hands it to `onSpan`. */
-export function useTake(camera, { onSpan, onError }) {
+const MARK_EVERY_MS = 2 * SECOND_MS;
+
+/**
+ * Record. It marks a span of the camera's own recording, between the moments that were on screen by `shownAt()`.
+ * Stopping, reaching the limit or leaving hands the span to `onSpan`. It is stored as it grows, in case the app is closed.
+ */
+export function useTake({ device, camera, view }, { shownAt, onSpan, onError }) {
+    const dispatch = useDispatch();
     const [take, setTake] = useState(null);
-    // The clip must hold what was on screen at the tap.
-    const leadInMs = camera.lagMs;
-    const finish = useEffectEvent(onSpan);
+
+    const spanOf = ({ from }, to) => ({ from, to: clamp(to, from + SECOND_MS, from + MAX_CLIP_MS) });
+    const finish = useEffectEvent((begun) => onSpan(spanOf(begun, shownAt())));
+    const mark = useEffectEvent((begun) => {
+        // It reaches to the next mark, so that nothing which was on screen is lost.
+        const span = spanOf(begun, shownAt() + MARK_EVERY_MS);
+        dispatch(saveChanged({ deviceId: device.id, view, ...span, status: 'marking' }));
+    });
 
     useEffect(() => {
         if (!take) return;
-        const limit = setTimeout(() => setTake(null), MAX_CLIP_MS - leadInMs);
+        mark(take);
+        const marking = setInterval(() => mark(take), MARK_EVERY_MS);
+        const limit = setTimeout(() => setTake(null), MAX_CLIP_MS);
         return () => {
+            clearInterval(marking);
             clearTimeout(limit);
-            const spanMs = leadInMs + Math.max(0, Date.now() - take.startedAt);
-            finish({ from: take.from, to: take.from + Math.min(MAX_CLIP_MS, spanMs) });
+            finish(take);
         };
-    }, [take, leadInMs]);
+    }, [take]);
 
-    function start(cameraTime) {
-        const begun = { from: cameraTime - leadInMs, startedAt: Date.now() };
-        setTake((current) => current ?? begun);
+    function start() {
+        const begun = { from: shownAt(), startedAt: Date.now() };
+        return camera.recordingNow().then(() => setTake((current) => current ?? begun), onError);
     }
 
-    return {
-        startedAt: take?.startedAt,
-        toggle: () => (take ? setTake(null) : camera.recordingNow().then(start, onError)),
-    };
+    return { startedAt: take?.startedAt, toggle: () => (take ? setTake(null) : start()) };
 }

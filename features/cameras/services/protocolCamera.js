@@ -1,57 +1,88 @@
-import { fetchFromCamera, forgetLink, linkTo } from './cameraLink.js';
+import { forgetLink, isStillLocal, linkTo } from './cameraLink.js';
+import { countData } from './dataMeter.js';
+import { fetchFromCamera } from './request.js';
 import { recordingsSchema, viewsOf } from '../../../functions/shared/cameras.js';
 import { supports } from '../../../functions/shared/devices.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { Problem } from '../../../utils/problemWords.js';
 
 const RENEW_EARLY_MS = 20 * SECOND_MS;
+// The relay may have to wake the camera, and says so itself if that fails.
+const RELAY_LIMIT_MS = 22 * SECOND_MS;
+const AS_BYTES = { 'Content-Type': 'application/octet-stream' };
 
 /** The camera interface (see `camera.js`) for a device that speaks `docs/device-protocol.md`. */
 export function protocolCamera(device) {
     const reconnect = () => forgetLink(device);
-    const now = () => linkTo(device).then(({ aheadMs }) => Date.now() + aheadMs);
+    const now = () => linkTo(device, { asItIs: true }).then(({ aheadMs }) => Date.now() + aheadMs);
+    // Firmware from before the relay can give an earlier moment only from a recording.
+    const remembers = supports(device, 'localRecord') || device.camera.relays;
 
-    async function urlOf(path, query) {
-        const { base } = await linkTo(device);
-        return query ? `${base}/${path}?${new URLSearchParams(query)}` : `${base}/${path}`;
-    }
+    const sourceOn = ({ base, route }, path, query) => ({
+        uri: query ? `${base}/${path}?${new URLSearchParams(query)}` : `${base}/${path}`,
+        onFetched: (bytes) => route !== 'local' && countData(device.id, bytes),
+    });
 
-    async function ask(path, query, options) {
-        return fetchFromCamera(await urlOf(path, query), options).catch((error) => {
+    const sourceOf = async (path, query) => sourceOn(await linkTo(device), path, query);
+
+    async function ask(path, query, options = {}) {
+        const link = await linkTo(device, { asItIs: options.method === 'POST' });
+        const { uri, onFetched } = sourceOn(link, path, query);
+        onFetched(options.body?.length ?? 0);
+        const limit = link.route === 'relay' && { limitMs: RELAY_LIMIT_MS };
+        return fetchFromCamera(uri, { ...options, ...limit }).catch((error) => {
             reconnect();
             throw error;
         });
     }
 
-    const tell = (path, query, body) => ask(path, query, { method: 'POST', body });
+    const tell = (path, query, body) => ask(path, query, { method: 'POST', ...(body && { body, headers: AS_BYTES }) });
 
     return {
         can: {
             snapshot: true,
             replay: supports(device, 'localRecord'),
             thumbnail: true,
-            streamClips: true,
             move: supports(device, 'ptz'),
             talk: supports(device, 'talk'),
         },
         views: viewsOf(device.kind),
         lagMs: 4 * SECOND_MS,
-        connect: () => linkTo(device),
+        async connect() {
+            const link = await linkTo(device);
+            return (await link.direct)?.route ?? link.route;
+        },
+        isStillLocal: () => isStillLocal(device),
         reconnect,
         now,
         recordingNow: now,
 
         async live(view) {
-            const { base, endsAt } = await linkTo(device);
+            const { base, route, aheadMs, endsAt, direct } = await linkTo(device);
             const source = { uri: `${base}/${view}/live.m3u8`, contentType: 'hls' };
-            return { source, playlist: source, renewInMs: endsAt - RENEW_EARLY_MS - Date.now() };
+            return {
+                source,
+                playlist: source,
+                route,
+                aheadMs,
+                direct,
+                renewInMs: endsAt - RENEW_EARLY_MS - Date.now(),
+            };
         },
 
-        snapshot: async (view) => ({ uri: await urlOf(`${view}/snapshot.jpg`) }),
-        thumbnail: async (view, at) => ({ uri: await urlOf(`${view}/snapshot.jpg`, { at }) }),
+        snapshot: (view, at) => sourceOf(`${view}/snapshot.jpg`, at && remembers ? { at } : null),
+        thumbnail: (view, at) => sourceOf(`${view}/snapshot.jpg`, { at }),
 
         async clip(view, { from, to }) {
-            return { source: { uri: await urlOf(`${view}/clip.mp4`, { from, to }) }, span: { from, to } };
+            const link = await linkTo(device);
+            const span = { from, to };
+            // The relay takes no byte ranges, which a player needs.
+            return {
+                source: sourceOn(link, `${view}/clip.mp4`, span),
+                span,
+                route: link.route,
+                streams: link.route !== 'relay',
+            };
         },
 
         async recordings(view, { from, to }) {

@@ -31,3 +31,14 @@ export function readJson(text) {
         return null;
     }
 }
+
+/** The Problem in a refusal that the relay or a camera has put into words, or else that it is `unreachable`. */
+export function problemIn({ text }) {
+    const { reason, message } = readJson(text)?.error ?? {};
+    return typeof reason === 'string' && typeof message === 'string' ? new Problem(reason, { message }) : unreachable();
+}
+
+export async function fetchFromCamera(url, options) {
+    const answer = await request(url, options);
+    return (answer.ok && readJson(answer.text)) || Promise.reject(problemIn(answer));
+}

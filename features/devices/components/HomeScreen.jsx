@@ -11,6 +11,7 @@ import Loading from '../../../components/states/Loading.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
 import StorageNotice from '../../../components/states/StorageNotice.jsx';
 import Text from '../../../components/Text.jsx';
+import { isLinkedDashCam } from '../../../functions/shared/cameras.js';
 import { homeName } from '../../../functions/shared/homes.js';
 import { useColumns } from '../../../hooks/useColumns.js';
 import { useMay } from '../../../hooks/useMay.js';
@@ -24,8 +25,13 @@ const FIRST_PAINT_ROWS = 4;
 
 const addDevice = goTo('/add-device');
 
-const selectDevicesOnHome = (state) =>
-    selectHasSeveralHomes(state) ? selectDevicesIn(state, selectChosenHome(state).id) : selectDevices(state);
+/** A vehicle has one card, so a dash cam that is linked to a tracker is reached through the tracker's. */
+function selectDevicesOnHome(state) {
+    const devices = selectHasSeveralHomes(state)
+        ? selectDevicesIn(state, selectChosenHome(state).id)
+        : selectDevices(state);
+    return devices.filter((device) => !isLinkedDashCam(device, devices));
+}
 
 // The rows depend only on which devices there are and what they are called.
 const sameLayout = (one, other) =>

@@ -76,7 +76,7 @@ const callButton = (person, uid) =>
         />
     );
 
-function Incident({ incident, uid }) {
+function Incident({ incident, uid, Picture }) {
     const now = useNow();
     const device = useSelector((state) => selectDevice(state, incident.deviceId));
     const when = `${lagosDay(incident.startedAt, now)}, ${lagosClock(incident.startedAt)}`;
@@ -100,7 +100,7 @@ function Incident({ incident, uid }) {
                 />
             </RowGroup>
             <Section title="What happened">
-                <Timeline entries={timelineOf(incident, uid)} />
+                <Timeline entries={timelineOf(incident, uid)} Picture={Picture} />
             </Section>
             <Section title="Who was told">
                 <RowGroup>
@@ -118,9 +118,9 @@ function Incident({ incident, uid }) {
 }
 
 /** One that is too old to be kept on the phone is listened to only while this screen shows. */
-function OlderIncident({ id, uid }) {
+function OlderIncident({ id, uid, Picture }) {
     const incident = useLiveDocument(incidentPath({ ownerId: uid, id: encodeURIComponent(id) }));
-    if (incident) return <Incident incident={incident} uid={uid} />;
+    if (incident) return <Incident {...{ incident, uid, Picture }} />;
     return (
         <Screen title="Alarm">
             {incident === null ? (
@@ -139,12 +139,13 @@ function OlderIncident({ id, uid }) {
     );
 }
 
-export default function IncidentScreen() {
+/** `Picture` draws the picture of an `event` in the timeline that has one. */
+export default function IncidentScreen({ Picture }) {
     const { id } = useLocalSearchParams();
     // Held, because the screen renders once more after a sign-out.
     const [uid] = useState(useSelector(selectUid));
     const incident = useSelector((state) => selectIncident(state, id));
-    return incident ? <Incident incident={incident} uid={uid} /> : <OlderIncident id={id} uid={uid} />;
+    return incident ? <Incident {...{ incident, uid, Picture }} /> : <OlderIncident {...{ id, uid, Picture }} />;
 }
 
 const styles = StyleSheet.create({

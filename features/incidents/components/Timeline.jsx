@@ -8,12 +8,12 @@ import { TONES } from '../../../constants/tones.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 
-/** `entries` are `{ at, tone, title, body }`, oldest first. A time gets its date once the first day is over. */
-export default function Timeline({ entries }) {
+/** `entries` are `{ at, tone, title, body, event }`, oldest first. A time gets its date once the first day is over. */
+export default function Timeline({ entries, Picture }) {
     const palette = usePalette();
     return (
         <Card role="list" style={styles.timeline}>
-            {entries.map(({ at, tone, title, body }, index) => {
+            {entries.map(({ at, tone, title, body, event }, index) => {
                 const isLast = index === entries.length - 1;
                 return (
                     <View key={index} role="listitem" style={styles.entry}>
@@ -29,6 +29,7 @@ export default function Timeline({ entries }) {
                             </Text>
                             <Text variant="strong">{title}</Text>
                             {Boolean(body) && <Text variant="small">{body}</Text>}
+                            {event && Picture && <Picture event={event} />}
                         </View>
                     </View>
                 );

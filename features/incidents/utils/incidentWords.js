@@ -88,7 +88,7 @@ export function peopleToCall(incident, uid, now) {
 export function timelineOf(incident, uid) {
     const events = incident.events.map((event) => {
         const { level, title, body } = describeEntry({ ...event, home: null });
-        return { at: event.at, tone: LEVEL_TONES[level] ?? 'neutral', title, body };
+        return { at: event.at, tone: LEVEL_TONES[level] ?? 'neutral', title, body, event };
     });
     const sightings = incident.people
         .filter(({ seenAt }) => seenAt && seenAt !== incident.endedAt)

@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import DeleteDialog from './DeleteDialog.jsx';
 import MediaTile from './MediaTile.jsx';
+import SelectionActions from './SelectionActions.jsx';
 import Button from '../../../components/Button.jsx';
 import Chips from '../../../components/Chips.jsx';
 import GridRow from '../../../components/GridRow.jsx';
@@ -40,7 +41,8 @@ function filtered(all, wantedId) {
     };
 }
 
-export default function MediaScreen() {
+/** `children` lie above the grid. The route's `share` opens it with everything selected. */
+export default function MediaScreen({ children }) {
     const all = useSelector(selectMedia);
     const names = useDeviceNames();
     const columns = useColumns();
@@ -51,6 +53,15 @@ export default function MediaScreen() {
     const { items, filter, deviceIds, bytes } = useMemo(() => filtered(all, wantedId), [all, wantedId]);
     const rows = useMemo(() => mediaRows(items, columns), [items, columns]);
     const ticked = ticks ? items.filter(({ id }) => ticks[id]) : [];
+    const allTicks = (list) => Object.fromEntries(list.map(({ id }) => [id, true]));
+
+    const { share } = useLocalSearchParams();
+    const [lastShare, setLastShare] = useState();
+    if (share !== lastShare) {
+        setLastShare(share);
+        setWantedId('all');
+        setTicks(share ? allTicks(all) : null);
+    }
 
     function drawTile(item) {
         const tick = () => setTicks({ ...ticks, [item.id]: !ticks?.[item.id] });
@@ -96,18 +107,18 @@ export default function MediaScreen() {
                 windowSize: 3,
                 ListEmptyComponent: EMPTY,
             }}
-            footer={
-                ticked.length > 0 && (
-                    <Button
-                        kind="caution"
-                        icon="trash-can-outline"
-                        title={`Delete ${countInWords(ticked)}`}
-                        onPress={() => setDeleting(true)}
-                    />
-                )
-            }
+            footer={ticked.length > 0 && <SelectionActions items={ticked} onDelete={() => setDeleting(true)} />}
         >
+            {children}
             {deviceIds.length > 1 && <Chips label="Device" options={devices} value={filter} onChange={setWantedId} />}
+            {any && ticks && (
+                <Button
+                    kind="plain"
+                    size="small"
+                    title={ticked.length < items.length ? 'Select all' : 'Select none'}
+                    onPress={() => setTicks(ticked.length < items.length ? allTicks(items) : {})}
+                />
+            )}
             <DeleteDialog
                 open={deleting}
                 items={ticked}

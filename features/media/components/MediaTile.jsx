@@ -27,7 +27,7 @@ export default function MediaTile({ item, deviceName, ticked, ...press }) {
             style={[styles.tile, ticked && { borderColor: palette.accent }]}
         >
             <View style={[styles.picture, { backgroundColor: palette.raised }]}>
-                {/* A recorder gives no picture of its clips. */}
+                {/* A clip may have come with no picture. */}
                 <View style={[StyleSheet.absoluteFill, styles.blank]}>
                     <Icon name="filmstrip" size={28} ink="inkSoft" />
                 </View>

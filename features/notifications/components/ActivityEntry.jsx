@@ -28,7 +28,7 @@ const LOOKS = {
 /** A body stands alone in a text, so it may repeat the title that the row already shows. */
 const detailOf = ({ title, body }) => body.replace(`${title}: `, '');
 
-export default memo(function ActivityEntry({ entry, unread }) {
+export default memo(function ActivityEntry({ entry, unread, Picture }) {
     const route = useSelector((state) => selectEntryRoute(state, entry));
     const device = useSelector((state) => selectDevice(state, entry.deviceId));
     const words = describeEntry(entry, device);
@@ -49,6 +49,7 @@ export default memo(function ActivityEntry({ entry, unread }) {
                 {route && <Icon name="chevron-right" ink="inkSoft" />}
             </View>
             <Text variant="small">{detailOf(words)}</Text>
+            {Picture && <Picture event={entry} />}
         </Card>
     );
 });

@@ -22,13 +22,14 @@ function selectUnlistedHomes(state) {
     return homes.length > 0 ? listInWords(homes.map((home) => homeName(home))) : null;
 }
 
-export default function ActivityScreen() {
+/** `Picture` draws the picture of an `event` that has one. */
+export default function ActivityScreen({ Picture }) {
     const { entries, newIds, updatedAt, loadOlder } = useActivity();
     const now = useNow();
     const unlisted = useSelector(selectUnlistedHomes);
 
     function renderItem({ item, index }) {
-        const row = <ActivityEntry entry={item} unread={newIds.includes(item.id)} />;
+        const row = <ActivityEntry entry={item} Picture={Picture} unread={newIds.includes(item.id)} />;
         const startsDay = index === 0 || lagosDayStart(entries[index - 1].at) !== lagosDayStart(item.at);
         return startsDay ? <Section title={lagosDay(item.at, now)}>{row}</Section> : row;
     }

@@ -13,7 +13,9 @@ function format1Route({ about, level }) {
 function selectRoute(state, notice, incidentId) {
     if (incidentId) return incidentRoute(encodeURIComponent(incidentId));
     const device = selectDevice(state, notice.deviceId);
-    return EVENT_TYPES[notice.type]?.route ?? (device ? deviceRoute(device) : format1Route(notice));
+    const route = EVENT_TYPES[notice.type]?.route;
+    if (typeof route === 'function') return route({ ...notice, ...notice.data });
+    return route ?? (device ? deviceRoute(device) : format1Route(notice));
 }
 
 /** The screen that an entry of Activity is about, or null. */

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import { keyOf, replaceKey } from './access.js';
+import { applyCameraEvents, cameraEventsSchema } from './events.js';
 import { eraseStillsSoon } from './stills.js';
 import { CAMERA_KINDS, cameraAddressSchema, cameraSettingsSchema } from '../../shared/cameras.js';
 import { updateDevice, updatePart } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
+import { audiencePaths } from '../notifications/audience.js';
 
 const UNHEARD_CAMERA = {
     ready: false,
@@ -20,6 +22,7 @@ const UNHEARD_CAMERA = {
     motionSensitivity: null,
     powerSave: null,
     trackerId: null,
+    // It gains `motionAlerts` once somebody chooses, and `events` (see `events.js`) at its first event.
 };
 
 const stateSchema = cameraSettingsSchema.extend({
@@ -29,7 +32,7 @@ const stateSchema = cameraSettingsSchema.extend({
     relays: z.boolean().default(false),
 });
 
-function onReport(tx, device, { fresh, state }) {
+function applyState(tx, device, { fresh, state }) {
     if (!fresh || !state.camera) return;
     const { keyId, ...reported } = state.camera;
     const { wantedKey = 0, heldKey: lastHeld = 0 } = device.camera;
@@ -40,9 +43,16 @@ function onReport(tx, device, { fresh, state }) {
     updatePart(tx, device, 'camera', { ...reported, heldKey: heldKey ?? lastHeld, keyRev, ready });
 }
 
+function onReport(tx, device, report) {
+    applyState(tx, device, report);
+    return applyCameraEvents(tx, device, report.cameraEvents ?? []);
+}
+
 export const cameraFamily = {
     kinds: CAMERA_KINDS,
     stateFields: { camera: stateSchema.optional() },
+    reportFields: { cameraEvents: cameraEventsSchema },
+    reads: ({ ownerId }, report) => (report?.cameraEvents?.length > 0 ? audiencePaths(ownerId) : []),
     onClaim: (tx, device) => updateDevice(tx, device, { camera: UNHEARD_CAMERA }),
     onReport,
     onAccessLost: replaceKey,

@@ -28,8 +28,9 @@ const recordsPath = (deviceId) => `stills/${deviceId}/kept`;
 const recordPath = (deviceId, stillId) => `${recordsPath(deviceId)}/${stillId}`;
 const bytesPath = (deviceId, stillId) => `stills/${deviceId}/${stillId}.jpg`;
 
-/** The server's own name for the event that a camera calls `eventId`. */
-export const stillIdOf = (deviceId, eventId) => keyedHash('still', deviceId, eventId).slice(0, 12);
+/** The server's own name for the event that a camera calls `eventId`. After a factory reset its ids may begin again. */
+export const stillIdOf = ({ deviceId, resets = 0 }, eventId) =>
+    keyedHash('still', deviceId, resets, eventId).slice(0, 12);
 
 function scheduleErasing(tx, deviceId, stillId, at) {
     tx.schedule({
@@ -48,14 +49,14 @@ export function expectStill(tx, device, id) {
 
 export async function wantsStill(server, key, eventId) {
     const tx = new Transaction(server);
-    const [, record] = await readAsCamera(tx, key, recordPath(key.deviceId, stillIdOf(key.deviceId, eventId)));
+    const [, record] = await readAsCamera(tx, key, recordPath(key.deviceId, stillIdOf(key, eventId)));
     return { wanted: Boolean(server.mediaStore) && tx.now + DAY_MS < record?.deleteAt };
 }
 
 export async function takeStill(server, key, eventId, body) {
     if (!body.subarray(0, JPEG_START.length).equals(JPEG_START)) throw invalid({ path: [], message: 'Send a JPEG.' });
     const { wanted } = await wantsStill(server, key, eventId);
-    if (wanted) await putBytes(server, bytesPath(key.deviceId, stillIdOf(key.deviceId, eventId)), body);
+    if (wanted) await putBytes(server, bytesPath(key.deviceId, stillIdOf(key, eventId)), body);
     return { wanted };
 }
 

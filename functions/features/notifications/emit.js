@@ -39,7 +39,8 @@ export function messageOf(event, { channel, tag, entryId }, now) {
     if (channel === 'sms') return { body: onePartText(event, (short) => describeEvent(short, now)) };
     const { type, deviceId, data } = event;
     const about = Object.entries({ type, entryId, deviceId, incidentId: data.incidentId }).filter(([, value]) => value);
-    return pushMessageOf({ ...describeEvent(event, now), tag, data: Object.fromEntries(about) });
+    const carried = (EVENT_TYPES[type].pushFields ?? []).map((field) => [field, String(data[field] ?? '')]);
+    return pushMessageOf({ ...describeEvent(event, now), tag, data: Object.fromEntries([...about, ...carried]) });
 }
 
 async function tell(tx, source, event, phones) {

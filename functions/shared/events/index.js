@@ -17,12 +17,14 @@
  *   that comes within a period is told when the period ends, if it still holds. Any other is left out.
  * - `channels`: those of `{ push, sms, inApp }` that differ from its level.
  * - `toStaff`: staff are told too. Otherwise they hear only of incidents.
- * - `route`: the screen that a tap opens, where that is not the device's.
+ * - `route`: the screen that a tap opens, where that is not the device's. It may be a function of the event's `type` and
+ *   `deviceId` and of its `pushFields`, which are the fields of `data` that a push carries too.
  * - `icon`: its icon in Activity, where that is not its level's.
  */
 import { accountEvents } from './account.js';
 import { armingEvents } from './arming.js';
 import { arrivalEvents } from './arrivals.js';
+import { cameraEvents } from './cameras.js';
 import { detectorEvents } from './detectors.js';
 import { deviceEvents } from './devices.js';
 import { homeEvents } from './homes.js';
@@ -39,6 +41,7 @@ export const EVENT_TYPES = {
     ...accountEvents,
     ...armingEvents,
     ...arrivalEvents,
+    ...cameraEvents,
     ...detectorEvents,
     ...deviceEvents,
     ...homeEvents,

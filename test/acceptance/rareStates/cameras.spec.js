@@ -37,6 +37,7 @@ test('a recording that waits for the camera to be found again', async ({ app, ad
     await app.page.route('**/clip.mp4?*', (route) => route.abort());
     await app.tap('Play');
     await neverAnswer(app, '**/proof?*');
+    await neverAnswer(app, '**/clip.mp4?*');
     await app.tap('Retry');
     await app.sees('Loading the recording');
     await app.look('camera-recording-loading');
@@ -51,7 +52,7 @@ test('a slow save, and talk that has not yet reached the camera', async ({ app, 
     await app.look('camera-saved');
 
     await context.grantPermissions(['microphone']);
-    await neverAnswer(app, '**/snapshot.jpg');
+    await neverAnswer(app, '**/snapshot.jpg?*');
     await neverAnswer(app, '**/talk?*');
     await app.tap('Snapshot');
     await app.sees('Saving');

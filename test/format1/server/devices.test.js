@@ -58,10 +58,11 @@ describe('every kind', () => {
         const furnished = await load('furnished');
         const { gateCamera, frontDoor, dashCam } = furnished.devices;
         for (const camera of [gateCamera, frontDoor, dashCam]) {
-            const { token, localUrl } = await camera.call('cameras.open', { challenge: 'a-challenge' });
+            const { token, localUrl, noRelay } = await camera.call('cameras.open', { challenge: 'a-challenge' });
             const [expiresAt, signature] = token.split('-');
             assert.equal(signature, createHmac('sha256', camera.cameraKey).update(`phone:${expiresAt}`).digest('hex'));
             assert.equal(localUrl, camera.state.camera.localUrl);
+            assert.equal(noRelay.reason, 'relayUnsupported');
         }
     });
 });

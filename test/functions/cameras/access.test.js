@@ -1,14 +1,18 @@
 import assert from 'node:assert/strict';
+import { createHmac } from 'node:crypto';
 import { once } from 'node:events';
 import { after, test } from 'node:test';
 
 import express from 'express';
 import fc from 'fast-check';
 
+import { holderOf } from '../../../bridge/protocol/camera/tokens.js';
 import { HOST } from '../../../dev/addresses.js';
 import { cameraRoutes } from '../../../dev/devices/camera/routes.js';
 import { Camera } from '../../../dev/devices/Camera.js';
-import { cameraAddressSchema, TOKEN_LIFE_MS } from '../../../functions/shared/cameras.js';
+import { cameraAddressSchema, PASS_LIFE_MS, TOKEN_LIFE_MS } from '../../../functions/shared/cameras.js';
+import { addRiggedCamera } from '../../support/cameraRig.js';
+import { HOUSEHOLD_PIN, newHousehold } from '../../support/household.js';
 import { check } from '../../support/properties.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -80,6 +84,35 @@ test('a camera refuses a missing, expired, altered or foreign token on every pat
     }
     clock.mock.mockImplementation(() => expiresAt);
     assert.deepEqual(await statusesWith(`/${token}`), [401]);
+});
+
+test('a pass opens the local address in its holder’s role, until it ends or the camera hears of a removal', async () => {
+    const home = await newHousehold(world);
+    const [camera, staff] = [await addRiggedCamera(world, home), await home.addMember('staff')];
+    await home.call('homes.shareDevice', { deviceId: camera.id, shownTo: 'everybody' });
+    const passOf = async (person) => (await camera.watchAs(person)).access.pass;
+    function enter({ id, secret }, { address = 'local', now = world.now() } = {}) {
+        const signature = createHmac('sha256', secret)
+            .update(`${id.split('-')[0]}:${now + 1}`)
+            .digest('hex');
+        return holderOf(camera.endpoint.key.key, `${id}.${now + 1}-${signature}`, { address, now });
+    }
+
+    const pass = await passOf(staff);
+    assert.deepEqual([enter(pass), enter(pass, { now: 0 })], ['viewer', 'viewer']);
+    assert.equal(enter({ ...pass, id: pass.id.replace('viewer', 'phone') }), undefined);
+    assert.equal(enter(pass, { address: 'remote' }), undefined);
+    assert.equal(enter(pass, { now: world.now() + PASS_LIFE_MS }), undefined);
+
+    await home.call('homes.removeMember', { homeId: home.uid, memberId: staff.uid, revokePins: false });
+    await camera.sync();
+    const ownersPass = await passOf(home);
+    assert.deepEqual([enter(pass), enter(ownersPass)], [undefined, 'phone']);
+
+    await home.call('phones.signOutOthers', { pin: HOUSEHOLD_PIN });
+    await world.pass(0);
+    await camera.sync();
+    assert.equal(enter(ownersPass), undefined);
 });
 
 test('another user gets no token', async () => {

@@ -20,11 +20,13 @@ const NOW = AT + DAY_MS;
 // The ASCII characters of GSM-7's basic table. The rest take two places, or force the whole text into UCS-2.
 const ONE_PART = /^[ -Z_a-z]{1,160}$/;
 
+const seenByCamera = () => ({ stillId: 'a-still', happenedAt: AT });
 const A_TRIGGER = { trigger: 'wrongEntries', happenedAt: AT };
 
 /** The `data` of each type that has any, given something that a user typed. */
 const SAMPLE_DATA = {
     armedWithGap: () => ({ mode: 'night', gap: 'tampered', otherCount: 12 }),
+    ...{ doorbell: seenByCamera, impact: seenByCamera, motionAlert: seenByCamera, motionSeen: seenByCamera },
     arrivalUnknown: (name) => ({ name, finding: 'lockSilent', deadline: AT, lastHeardAt: AT }),
     barredPinUsed: (guestName) => ({ guestName, state: 'revoked', usedAt: AT }),
     cameIn: (name) => ({ name, method: 'fingerprint', enteredAt: null, away: { isOff: true } }),

@@ -55,6 +55,7 @@ export const fullReport = (now) => ({
         },
     ],
     triggers: [{ id: '9f2c41d7', type: 'tampered', ageMs: 40, at: now }],
+    cameraEvents: [{ id: 'an-event', type: 'motion', ageMs: 20, at: now }],
     positions: [{ ...HOME, at: now, speedKmh: 42, heading: 80, valid: true }],
 });
 

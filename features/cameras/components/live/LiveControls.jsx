@@ -40,21 +40,21 @@ function Tool({ icon, label, on, busy, onPress }) {
 }
 
 /** Talk, record, snapshot and pan/tilt, each only where the camera `can`. `compact` ones lie on the picture. */
-export default function LiveControls({ can, compact, talk, take, saving, onSteer }) {
+export default function LiveControls({ can, compact, talk, take, underway, onSnapshot, onSteer }) {
     const { width, height } = useWindowDimensions();
     const recording = Boolean(take.startedAt);
     const tools = [
         can.snapshot && {
             icon: 'camera-outline',
             label: 'Snapshot',
-            busy: saving.savingSnapshot,
-            onPress: saving.snapshot,
+            busy: underway.some(({ to }) => !to),
+            onPress: onSnapshot,
         },
         can.replay && {
             icon: recording ? 'stop-circle' : 'record-circle-outline',
             label: recording ? 'Stop' : 'Record',
             on: recording,
-            busy: saving.savingClip,
+            busy: !recording && underway.some(({ to }) => to),
             onPress: take.toggle,
         },
         can.move && !compact && { icon: 'arrow-all', label: 'Pan/tilt', onPress: onSteer },

@@ -1,41 +1,76 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import LiveControls from './LiveControls.jsx';
 import PanTiltSheet from './PanTiltSheet.jsx';
-import ProblemNotice from '../ProblemNotice.jsx';
 import RecordingTag from './RecordingTag.jsx';
 import StreamCover from './StreamCover.jsx';
-import StreamTag from './StreamTag.jsx';
+import StreamTag, { RouteLine } from './StreamTag.jsx';
 import FilePicture from '../../../../components/video/FilePicture.jsx';
+import FrameCover from '../../../../components/video/FrameCover.jsx';
 import PictureButton from '../../../../components/video/PictureButton.jsx';
 import PictureTag from '../../../../components/video/PictureTag.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
 import VideoPicture from '../../../../components/video/VideoPicture.jsx';
+import { MINUTE_MS } from '../../../../functions/shared/time.js';
 import { useOnScreen } from '../../../../hooks/useOnScreen.js';
+import { useCameraProblem } from '../../hooks/useCameraProblem.js';
 import { useLiveStream } from '../../hooks/useLiveStream.js';
 import { useSaving } from '../../hooks/useSaving.js';
 import { useStill } from '../../hooks/useStill.js';
 import { useTake } from '../../hooks/useTake.js';
 import { useTalk } from '../../hooks/useTalk.js';
+import ProblemNotice from '../ProblemNotice.jsx';
+import UnsavedNotices from '../UnsavedNotices.jsx';
 
-function Watching({ feed, saving }) {
+const IDLE_MINUTES = 3;
+
+/** Calls `onIdle` once `activity` has stayed the same for a few minutes, as soon as it `mayStop`. */
+function useIdleStop(activity, mayStop, onIdle) {
+    const [idleSince, setIdleSince] = useState(null);
+    useEffect(() => {
+        const timer = setTimeout(() => setIdleSince(activity), IDLE_MINUTES * MINUTE_MS);
+        return () => clearTimeout(timer);
+    }, [activity]);
+    useEffect(() => void (mayStop && idleSince === activity && onIdle()), [mayStop, idleSince, activity, onIdle]);
+}
+
+function Watching({ feed, onIdle }) {
     const { device, camera } = feed;
     const [fullscreen, setFullscreen] = useState(false);
     const [steering, setSteering] = useState(false);
     // Silent at first: someone who is checking on a noise outside may not want to be heard.
     const [sound, setSound] = useState(false);
+    const [problem, setProblem] = useState(null);
+    const [taps, setTaps] = useState(0);
 
-    const talk = useTalk(camera, (error) => saving.fail('You were not heard', error));
-    const take = useTake(camera, {
-        onSpan: saving.clip,
-        onError: (error) => saving.fail('Not recording', error),
-    });
+    const explain = useCameraProblem(camera);
+    const failure = (title) => (error) => setProblem({ title, text: explain(error), reason: error.reason });
+    const saving = useSaving(feed);
+    const talk = useTalk(camera, failure('You were not heard'));
     const stream = useLiveStream(feed, { muted: !sound || talk.held });
-    // Home never calls an IP camera, since the phone may be on a stranger's Wi-Fi. Its still is taken here.
-    const still = useStill(device, camera, Boolean(device.recorder) && stream.phase === 'live');
+    const { hasPicture, shownAt, route } = stream;
+    const take = useTake(feed, { shownAt, onSpan: saving.save, onError: failure('Not recording') });
+    const still = useStill(device, camera, { inReach: stream.phase === 'live', isWatched: true });
+    useIdleStop(taps, Boolean(route) && route !== 'local' && !take.startedAt && !talk.held, onIdle);
+
+    // Their controls go with the picture, so a press on one would never be released.
+    if (!hasPicture && talk.held) talk.release();
+    if (!hasPicture && steering) setSteering(false);
+
+    const onTap =
+        (act) =>
+        (...values) => {
+            setTaps((count) => count + 1);
+            setProblem(null);
+            act?.(...values);
+        };
+
+    function snapshot() {
+        if (hasPicture) return saving.save({ from: shownAt() });
+        return camera.now().then((from) => saving.save({ from }), failure('Snapshot not saved'));
+    }
 
     function onTalk() {
-        saving.clearProblem();
         setSound(true);
         talk.hold();
     }
@@ -46,20 +81,21 @@ function Watching({ feed, saving }) {
         setFullscreen(wanted);
     }
 
-    const notice = <ProblemNotice problem={saving.problem} />;
+    const notice = <ProblemNotice problem={problem} />;
     const controls = (
         <LiveControls
-            can={camera.can}
+            can={hasPicture ? camera.can : { snapshot: camera.can.snapshot, replay: Boolean(take.startedAt) }}
             compact={fullscreen}
-            talk={{ ...talk, hold: onTalk }}
-            take={take}
-            saving={saving}
-            onSteer={() => setSteering(true)}
+            talk={{ ...talk, hold: onTap(onTalk) }}
+            take={{ ...take, toggle: onTap(take.toggle) }}
+            underway={saving.underway}
+            onSnapshot={onTap(snapshot)}
+            onSteer={onTap(() => setSteering(true))}
         />
     );
     const tags = (
         <>
-            <StreamTag stream={stream} />
+            <StreamTag stream={stream} withDelay={fullscreen} />
             {take.startedAt && <RecordingTag startedAt={take.startedAt} stream={stream} />}
             {talk.state === 'heard' && <PictureTag icon="microphone" words="Talking" />}
             {fullscreen && saving.saved && <PictureTag icon="check" ink="safe" words="Saved" />}
@@ -69,7 +105,7 @@ function Watching({ feed, saving }) {
         <PictureButton
             icon={sound ? 'volume-high' : 'volume-off'}
             label={sound ? 'Turn sound off' : 'Turn sound on'}
-            onPress={() => setSound(!sound)}
+            onPress={onTap(() => setSound(!sound))}
         />
     );
 
@@ -77,10 +113,10 @@ function Watching({ feed, saving }) {
         <>
             <VideoFrame
                 fullscreen={fullscreen}
-                onFullscreen={(fullscreen || stream.picture) && onFullscreen}
-                cover={<StreamCover stream={stream} />}
+                onFullscreen={(fullscreen || stream.picture) && onTap(onFullscreen)}
+                cover={<StreamCover stream={stream} device={device} />}
                 tags={tags}
-                notice={notice}
+                notice={problem ? notice : <UnsavedNotices deviceId={device.id} onlyLatest />}
                 controls={
                     <>
                         {fullscreen && controls}
@@ -91,15 +127,29 @@ function Watching({ feed, saving }) {
                 {stream.phase === 'connecting' && feed.view === camera.views[0] && <FilePicture path={still?.path} />}
                 {stream.picture && <VideoPicture {...stream.picture} />}
             </VideoFrame>
+            {!fullscreen && hasPicture && <RouteLine stream={stream} />}
             {!fullscreen && notice}
             {!fullscreen && controls}
-            {steering && <PanTiltSheet camera={camera} onClose={() => setSteering(false)} />}
+            {steering && <PanTiltSheet camera={camera} onTurn={onTap()} onClose={() => setSteering(false)} />}
         </>
     );
 }
 
 /** The live picture of `feed` and its controls. Out of sight, the stream, talk, turning and recording all end. */
 export default function LiveView({ feed }) {
-    const saving = useSaving(feed);
-    return useOnScreen() ? <Watching feed={feed} saving={saving} /> : <VideoFrame />;
+    const onScreen = useOnScreen();
+    const [paused, setPaused] = useState(false);
+    if (paused && !onScreen) setPaused(false);
+
+    if (!paused) return onScreen ? <Watching feed={feed} onIdle={() => setPaused(true)} /> : <VideoFrame />;
+    const cover = (
+        <FrameCover
+            icon="pause-circle-outline"
+            title="Paused to save data"
+            text={`Live video stops when no control has been used for ${IDLE_MINUTES} minutes.`}
+            retryButton={{ icon: 'play', title: 'Keep watching' }}
+            onRetry={() => setPaused(false)}
+        />
+    );
+    return <VideoFrame cover={cover} />;
 }

@@ -21,7 +21,7 @@ const ARROWS = {
 const PAD_PX = { least: 164, most: 232 };
 const ABOVE_PAD_PX = 520;
 
-export default function PanTiltSheet({ camera, onClose }) {
+export default function PanTiltSheet({ camera, onTurn, onClose }) {
     const palette = usePalette();
     const { height } = useWindowDimensions();
     const explain = useCameraProblem(camera);
@@ -32,6 +32,7 @@ export default function PanTiltSheet({ camera, onClose }) {
     function hold(direction) {
         setProblem(null);
         steering.hold(direction);
+        onTurn();
     }
 
     const size = Math.min(height - ABOVE_PAD_PX, PAD_PX.most);

@@ -2,32 +2,42 @@ import FrameCover from '../../../../components/video/FrameCover.jsx';
 import { problemWords } from '../../../../utils/problemWords.js';
 import { MAX_TRIES } from '../../utils/streamRules.js';
 
-export default function StreamCover({ stream: { phase, failures, problem, retry } }) {
+const RELAY_CLOSED = ['relayNotSetUp', 'relayUnsupported', 'relayOff', 'relayUsedUp'];
+
+function coverFor({ phase, failures, problem }, device) {
+    if (phase === 'connecting') return { title: 'Connecting', onRetry: null };
     if (problem?.reason === 'wrongLogin') {
         const text = 'Enter the new one in Device settings, under Recorder.';
-        return <FrameCover icon="key-outline" title="Password refused" text={text} onRetry={retry} />;
+        return { icon: 'key-outline', title: 'Password refused', text };
     }
-    const cover = {
-        connecting: { title: 'Connecting' },
+    const isRelayClosed = RELAY_CLOSED.includes(problem?.reason);
+    // A camera that is reporting to the server is not offline, even though this phone has no way to it.
+    if (isRelayClosed && device.online) {
+        return { icon: 'wifi-off', title: 'Out of this phone’s reach', text: problemWords(problem) };
+    }
+    return {
         failed: {
             icon: 'alert-outline',
             title: 'No picture',
             text: `Try ${failures} of ${MAX_TRIES} failed. Trying again shortly.`,
-            onRetry: retry,
         },
         cameraOffline: {
             icon: 'cctv-off',
             title: 'Camera offline',
-            text: problem ? problemWords(problem) : 'Check its power and its network.',
-            onRetry: retry,
+            text:
+                problem && !isRelayClosed
+                    ? problemWords(problem)
+                    : 'No video is arriving. Check its power and its network.',
         },
         noConnection: {
             icon: 'cloud-off-outline',
             title: 'No connection',
-            text: 'The picture returns as soon as this phone is back online.',
-            // A camera on the same Wi-Fi may answer while the internet is down.
-            onRetry: retry,
+            text: 'With no internet, you can still watch on the camera’s own Wi-Fi.',
         },
     }[phase];
-    return cover ? <FrameCover {...cover} /> : null;
+}
+
+export default function StreamCover({ stream, device }) {
+    const cover = coverFor(stream, device);
+    return cover ? <FrameCover onRetry={stream.retry} {...cover} /> : null;
 }

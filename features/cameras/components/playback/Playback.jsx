@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 
 import DayPicker from './DayPicker.jsx';
 import DayTrack from './DayTrack.jsx';
@@ -7,12 +6,12 @@ import Filmstrip from './Filmstrip.jsx';
 import Recording from './Recording.jsx';
 import SaveClip from './SaveClip.jsx';
 import Card from '../../../../components/Card.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import FrameCover from '../../../../components/video/FrameCover.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
-import { lagosDayStart } from '../../../../functions/shared/time.js';
-import { selectNetworkType } from '../../../../services/connection.js';
+import { lagosClock, lagosDayStart } from '../../../../functions/shared/time.js';
 import { useRecordings } from '../../hooks/useRecordings.js';
-import { nearestTo } from '../../utils/recordings.js';
+import { holds, nearestTo } from '../../utils/recordings.js';
 
 function coverFor({ recordings, problem, retry }) {
     if (problem) return { icon: 'alert-outline', title: 'Cannot load recordings', text: problem, onRetry: retry };
@@ -20,15 +19,14 @@ function coverFor({ recordings, problem, retry }) {
     return { icon: 'filmstrip-off', title: 'Nothing recorded', text: 'There is no video from this day.' };
 }
 
-/** What the camera has recorded, a day at a time. */
-export default function Playback({ feed }) {
-    const [day, setDay] = useState(() => lagosDayStart(Date.now()));
-    const [wantedAt, setWantedAt] = useState(null);
-    // A recording stops when the network changes, since its address holds the token.
-    const networkType = useSelector(selectNetworkType);
+/** What the camera has recorded, a day at a time. It begins by playing the recording of `eventAt`, if that is given. */
+export default function Playback({ feed, eventAt = null }) {
+    const [day, setDay] = useState(() => lagosDayStart(eventAt ?? Date.now()));
+    const [wantedAt, setWantedAt] = useState(eventAt);
     const answer = useRecordings(feed, day);
     const { recordings, oldestAt } = answer;
     const chosen = recordings?.length > 0 && (wantedAt ? nearestTo(recordings, wantedAt) : recordings[0]);
+    const seeksEvent = Boolean(chosen && eventAt) && wantedAt === eventAt;
     const choice = { recordings, chosen, onChoose: setWantedAt };
 
     function showDay(next) {
@@ -39,9 +37,17 @@ export default function Playback({ feed }) {
     return (
         <>
             {chosen ? (
-                <Recording key={`${networkType}:${feed.view}:${chosen.from}`} feed={feed} recording={chosen} />
+                <Recording
+                    key={`${feed.view}:${chosen.from}`}
+                    feed={feed}
+                    recording={chosen}
+                    playsAtOnce={seeksEvent && holds(chosen, eventAt)}
+                />
             ) : (
                 <VideoFrame cover={<FrameCover {...coverFor(answer)} />} />
+            )}
+            {seeksEvent && !holds(chosen, eventAt) && (
+                <Notice text={`The camera has no recording from ${lagosClock(eventAt)}. This is the nearest one.`} />
             )}
             {oldestAt !== undefined && (
                 <Card flush>

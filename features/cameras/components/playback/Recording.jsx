@@ -12,10 +12,10 @@ import { selectOffline } from '../../../../services/connection.js';
 import { useClip } from '../../hooks/useClip.js';
 import { recordingTitle, secondsIn, TRIGGERS } from '../../utils/recordings.js';
 
-/** One recording, fetched from the camera only once the user presses Play. */
-export default function Recording({ feed, recording }) {
+/** One recording, fetched from the camera only once the user presses Play, unless it `playsAtOnce`. */
+export default function Recording({ feed, recording, playsAtOnce }) {
     const offline = useSelector(selectOffline);
-    const { clip, play } = useClip(feed, recording);
+    const { clip, play } = useClip(feed, recording, { playsAtOnce });
     const { icon, ink } = TRIGGERS[recording.trigger];
     const tags = <PictureTag icon={icon} ink={ink} words={recordingTitle(recording)} />;
     const poster = <RecordingPicture feed={feed} at={recording.from} />;

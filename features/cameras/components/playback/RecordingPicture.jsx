@@ -4,14 +4,26 @@ import { StyleSheet } from 'react-native';
 
 // A picture that is only scrolled or dragged past is never fetched.
 const SETTLE_MS = 150;
+// An image does not say how large it was, so the data meter takes this for each.
+const TYPICAL_BYTES = 35e3;
 
 /** The camera's picture at the time `at`, filling its parent. */
-export default function RecordingPicture({ feed: { camera, view }, at }) {
+export default function RecordingPicture({ feed: { device, camera, view }, at }) {
     const [source, setSource] = useState(null);
     useEffect(() => {
         if (!camera.can.thumbnail) return;
         const timer = setTimeout(() => camera.thumbnail(view, at).then(setSource, () => setSource(null)), SETTLE_MS);
         return () => clearTimeout(timer);
     }, [camera, view, at]);
-    return source && <Image aria-hidden source={source} cachePolicy="memory" style={StyleSheet.absoluteFill} />;
+    if (!source) return null;
+    const { onFetched, ...address } = source;
+    return (
+        <Image
+            aria-hidden
+            source={{ ...address, cacheKey: `${device.id}:${view}:${at}` }}
+            onLoad={({ cacheType }) => cacheType === 'none' && onFetched(TYPICAL_BYTES)}
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+        />
+    );
 }

@@ -21,7 +21,7 @@ export function recorderCamera(recorder, getLogins) {
         now: async () => mediaMtx.now(),
         async live() {
             const { source, playlist } = await mediaMtx.live();
-            return { source: await platform.videoSource(source), playlist };
+            return { source: await platform.videoSource(source), playlist, aheadMs: mediaMtx.now() - Date.now() };
         },
         async recordingNow() {
             if (await mediaMtx.isRecording()) return mediaMtx.now();

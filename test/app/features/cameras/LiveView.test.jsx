@@ -4,7 +4,8 @@ import { AppState } from 'react-native';
 
 import PhoneFullscreen from '../../../../components/video/PhoneFullscreen.jsx';
 import LiveView from '../../../../features/cameras/components/live/LiveView.jsx';
-import { networkTypeFound, serverAnswered } from '../../../../services/connection.js';
+import { selectSaves } from '../../../../features/cameras/savesSlice.js';
+import { networkChanged, networkTypeFound, serverAnswered } from '../../../../services/connection.js';
 import { provide } from '../../../../services/platform.js';
 import { Problem } from '../../../../utils/problemWords.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
@@ -50,15 +51,16 @@ const servePlaylist = (write) => (globalThis.fetch = jest.fn(async () => ({ text
 
 beforeEach(() => void servePlaylist(() => playlistFrom(Date.now())));
 
-async function watch(live = newToken) {
+async function watch(live = newToken, traits, device) {
     mockPlayers.length = 0;
     AppState.currentState = 'active';
     provide({ Fullscreen: PhoneFullscreen });
     const connect = () => new Promise((resolve) => setTimeout(resolve, 3000));
-    const camera = { can: {}, views: ['main'], live, connect, reconnect() {} };
-    const store = renderScreen(<LiveView feed={{ device: { id: 'gate', online: false }, camera, view: 'main' }} />, [
-        serverAnswered(),
-    ]);
+    const camera = { can: {}, views: ['main'], lagMs: 4000, live, connect, reconnect() {}, ...traits };
+    const store = renderScreen(
+        <LiveView feed={{ device: { id: 'gate', online: false, ...device }, camera, view: 'main' }} />,
+        [serverAnswered()],
+    );
     await pass(1);
     return store;
 }
@@ -120,7 +122,7 @@ test('a playlist that never grows costs few requests', async () => {
 test('a camera that never answers is offline after three tries', async () => {
     const live = jest.fn(() => new Promise(() => {}));
     await watch(live);
-    await pass(70);
+    await pass(54);
     expect(screen.getByText('Camera offline')).toBeVisible();
     expect(live).toHaveBeenCalledTimes(3);
 });
@@ -135,4 +137,83 @@ test('a phone whose data has run out says "No connection" before the app has not
     await watch(() => Promise.reject(new Problem('offline')));
     await pass(1);
     expect(screen.getByText('No connection')).toBeVisible();
+});
+
+const by = (route) => async () => ({ ...(await newToken()), route, renewInMs: null });
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+test('"Camera offline" hides the controls, and clears by itself once the camera is filming again', async () => {
+    const live = jest.fn(() => Promise.reject(new Problem('serverFault')));
+    await watch(live, { can: { talk: true, replay: true, move: true } });
+    await pass(30);
+    expect(screen.getByText('Camera offline')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /talk|Record|Pan/ })).toBeNull();
+    live.mockImplementation(newToken);
+    await pass(15);
+    expect(screen.getByText('LIVE')).toBeVisible();
+    expect(screen.getAllByRole('button', { name: /talk|Record|Pan/ })).toHaveLength(3);
+});
+
+test('on the home’s Wi-Fi the picture outlasts the internet and a change of signal, but not a hop', async () => {
+    const isStillLocal = jest.fn(async () => true);
+    const store = await watch(by('local'), { isStillLocal });
+    await act(async () => [networkChanged(false), networkTypeFound(null)].forEach((action) => store.dispatch(action)));
+    expect(screen.getByText('Direct, on this Wi-Fi · 4 s behind')).toBeVisible();
+    expect(sources()).toEqual(['token0']);
+    isStillLocal.mockResolvedValue(false);
+    await act(async () => void store.dispatch(networkTypeFound(null)));
+    expect(sources()[0]).toBeNull();
+});
+
+test('a relayed picture stops after three idle minutes, until it is asked for again', async () => {
+    await watch(by('relay'));
+    const skip = (seconds) => act(() => jest.advanceTimersByTimeAsync(seconds * 1000));
+    await skip(100);
+    await press('Turn sound on');
+    await skip(179);
+    expect(sources()).toEqual(['token0']);
+    await skip(2);
+    expect(sources()).toEqual([null]);
+    fetch.mockClear();
+    await skip(60);
+    expect(fetch).not.toHaveBeenCalled();
+    await press('Keep watching');
+    await pass(1);
+    expect(screen.getByText('LIVE')).toBeVisible();
+});
+
+test('a relay that refuses says why, and the camera is not called offline', async () => {
+    const error = { reason: 'relayUsedUp', message: 'The minutes are used up.' };
+    globalThis.fetch = async () => ({ status: 403, text: async () => JSON.stringify({ error }) });
+    await watch(by('relay'), {}, { online: true, camera: {} });
+    await pass(20);
+    expect(screen.getByText(error.message)).toBeVisible();
+    expect(screen.queryByText('Camera offline')).toBeNull();
+});
+
+test('Snapshot and Record ask for what was on screen, 40 s behind, and a second tap saves nothing twice', async () => {
+    const slow = () => jest.fn(() => new Promise(() => {}));
+    const camera = {
+        can: { snapshot: true, replay: true },
+        snapshot: slow(),
+        clip: slow(),
+        recordingNow: async () => {},
+    };
+    const store = await watch(by('local'), camera);
+    const [player] = mockPlayers;
+    const from = (player.currentLiveTimestamp = Date.now() - 40_000);
+    await pass(0.5);
+    expect(screen.getByText(/4[01] s behind/)).toBeVisible();
+
+    camera.snapshot.mockClear();
+    const button = screen.getByRole('button', { name: 'Snapshot' });
+    await act(async () => [1, 2].forEach(() => fireEvent.press(button)));
+    expect(camera.snapshot.mock.calls).toEqual([['main', from]]);
+
+    await press('Record');
+    player.currentLiveTimestamp += 7000;
+    await pass(2);
+    expect(selectSaves(store.getState())[1]).toMatchObject({ status: 'marking', from, to: from + 9000 });
+    await press('Stop');
+    expect(camera.clip.mock.calls).toEqual([['main', { from, to: from + 7000 }]]);
 });

@@ -49,6 +49,12 @@ test.each([
     expect([...disk, ...selectMedia(store.getState())]).toEqual([]);
 });
 
+test('a clip is kept although its picture is missing', async () => {
+    const { store } = phoneWhere(() => Promise.reject(new Error('response has status: 404')));
+    await store.dispatch(saveMedia({ ...CLIP, picture: { uri: 'clip' }, clip: { uri: 'whole' } }));
+    expect(selectMedia(store.getState())).toMatchObject([{ type: 'clip', bytes: 30_000 }]);
+});
+
 test('the next start removes what a killed save left', async () => {
     const { disk, store } = phoneWhere(() => new Promise(() => {}));
     store.dispatch(saveMedia(CLIP));

@@ -1,0 +1,75 @@
+/**
+ * Turns the events in a camera's report into ours. `device.camera.events` holds the ids of the last few that were `heard`,
+ * when motion was last pushed as `alertedAt`, when the last motion that was kept happened as `motionAt`, and the home's
+ * `breakInId` at the last event.
+ */
+import { z } from 'zod';
+
+import { expectStill, stillIdOf } from './stills.js';
+import { armingOf, exitEndsAt } from '../../shared/arming.js';
+import { MAX_CAMERA_EVENTS, motionAlertsOf } from '../../shared/cameras.js';
+import { timeSchema } from '../../shared/fields.js';
+import { areaOf } from '../../shared/outages.js';
+import { STILL_KEPT_MS } from '../../shared/retention.js';
+import { MINUTE_MS } from '../../shared/time.js';
+import { updatePart } from '../devices/records.js';
+import { homeOf } from '../homes/records.js';
+import { emit } from '../notifications/emit.js';
+
+export const ALERT_GAP_MS = 3 * MINUTE_MS;
+// Motion that is not pushed is kept this far apart, so that a busy gate does not bury everything else in Activity.
+export const SEEN_GAP_MS = { ordinary: 10 * MINUTE_MS, breakIn: MINUTE_MS };
+// After an outage, a report may hold one impatient visitor's every press of the bell.
+const SAME_VISIT_MS = MINUTE_MS;
+
+const eventSchema = z.object({
+    id: z.union([z.string().regex(/^[\w-]{1,32}$/), z.int().min(0).transform(String)]),
+    type: z.enum(['motion', 'doorbell', 'impact']),
+    ageMs: z.number().min(0).nullish(),
+    at: timeSchema.nullish(),
+});
+
+export const cameraEventsSchema = z.array(eventSchema).max(MAX_CAMERA_EVENTS).default([]);
+
+/** An event's age needs no clock, so it comes first. A camera's clock is believed only where it could be right. */
+function happenedAtOf({ ageMs, at }, now) {
+    if (typeof ageMs === 'number') return ageMs < now ? now - Math.round(ageMs) : null;
+    return at > now - STILL_KEPT_MS && at <= now + MINUTE_MS ? Math.min(at, now) : null;
+}
+
+/** Gives "motionAlert", "motionSeen", or null for motion that comes too soon after the last. */
+function judgeMotion({ device, arming, alertedAt, motionAt }, happenedAt, now) {
+    const atHome = areaOf(device) === 'home';
+    const isArmed = atHome && arming.mode !== 'off' && happenedAt >= exitEndsAt(arming);
+    const isWanted = { armed: isArmed, always: true }[motionAlertsOf(device)];
+    if (isWanted && now - alertedAt >= ALERT_GAP_MS) return 'motionAlert';
+    const gapMs = SEEN_GAP_MS[atHome && arming.breakInId ? 'breakIn' : 'ordinary'];
+    return Math.abs(happenedAt - motionAt) >= gapMs ? 'motionSeen' : null;
+}
+
+export async function applyCameraEvents(tx, device, reported) {
+    if (reported.length === 0) return;
+    const memory = { heard: [], alertedAt: 0, motionAt: 0, breakInId: null, ...device.camera.events };
+    const arming = armingOf(await homeOf(tx, device));
+    // The first motion of a break-in is always kept, however recent the last was.
+    if (arming.breakInId && arming.breakInId !== memory.breakInId) memory.motionAt = 0;
+    const [heardBefore, toldAt] = [memory.heard, {}];
+
+    for (const event of reported) {
+        const stillId = stillIdOf({ deviceId: device.id, resets: device.resets }, event.id);
+        if (heardBefore.includes(stillId) || memory.heard.includes(stillId)) continue;
+        memory.heard = [...memory.heard, stillId].slice(-MAX_CAMERA_EVENTS);
+
+        const happenedAt = happenedAtOf(event, tx.now);
+        const at = happenedAt ?? tx.now;
+        const type = event.type === 'motion' ? judgeMotion({ ...memory, device, arming }, at, tx.now) : event.type;
+        if (!type || Math.abs(at - toldAt[type]) < SAME_VISIT_MS) continue;
+        toldAt[type] = at;
+        if (event.type === 'motion') memory.motionAt = at;
+        if (type === 'motionAlert') memory.alertedAt = tx.now;
+
+        if (tx.server.mediaStore) expectStill(tx, device, stillId);
+        await emit(tx, device, type, { stillId, happenedAt });
+    }
+    updatePart(tx, device, 'camera', { events: { ...memory, breakInId: arming.breakInId } });
+}
