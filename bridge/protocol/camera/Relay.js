@@ -121,6 +121,8 @@ export class Relay {
         if (this.#files.size > KEPT_FILES) this.#files.delete(this.#files.keys().next().value);
 
         const piece = Buffer.from(await whole.slice(offset, offset + PIECE_BYTES).arrayBuffer());
-        await call(`answers/${n}?${new URLSearchParams({ status, size: whole.size })}`, piece);
+        const send = () => call(`answers/${n}?${new URLSearchParams({ status, size: whole.size })}`, piece);
+        // A connection that has been idle often fails once, and a repeated answer is harmless.
+        await send().catch((error) => (isFinal(error) ? Promise.reject(error) : send()));
     }
 }

@@ -11,6 +11,8 @@ import { startTestServer } from '../../support/testServer.js';
 
 const world = await startTestServer();
 after(world.stop);
+// An event's age is real time, which on the very turn of a minute would date it in the minute before.
+await world.pass(MINUTE_MS / 2);
 
 async function homeWithCamera(traits) {
     const home = await newHousehold(world);
@@ -61,7 +63,7 @@ test('motion is pushed while the home is armed or by choice, and at most once in
     await sense('motion');
     assert.deepEqual([pushes(), (await entries()).map(({ type }) => type)], [[], ['motionSeen']]);
 
-    await world.pass(EXIT_MS);
+    await world.pass(EXIT_MS + MINUTE_MS);
     for (let minute = 0; minute < 7; minute++) await sense('motion').then(() => world.pass(MINUTE_MS));
     assert.deepEqual([pushes().length, stored().length], [3, 4]);
     assert.equal(camera.calls.filter((call) => call.startsWith('POST stills')).length, 4);
@@ -85,6 +87,7 @@ test('a camera’s motion and its picture join an open break-in, even just after
     const door = await home.addDevice({ kind: 'doorSensor' });
     await door.sync({ state: { open: false } });
     await setMode('night');
+    await world.pass(MINUTE_MS);
     await sense('motion');
     await world.pass(10_000);
     await door.sync({ state: { open: true }, triggers: [{ id: 1, type: 'opened', ageMs: 0 }] });

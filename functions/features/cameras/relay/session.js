@@ -29,6 +29,8 @@ const ERASE_EVERY_MS = MINUTE_MS;
 // The camera goes on listening for this long, so that somebody who is browsing recordings does not wake it for each.
 const LINGER_MS = 30 * SECOND_MS;
 const MAX_ASKS = 40;
+// A watch can stall without an error, and somebody is waiting for a picture, so the document is also read this often.
+const REREAD_MS = 2 * SECOND_MS;
 
 export const relayPath = ({ id }) => `relays/${id}`;
 export const livePath = (camera, view) => `${relayPath(camera)}/views/${view}`;
@@ -108,12 +110,19 @@ export function addAsk(tx, device, ask, lifeMs) {
 
 /** Watches a document until `pick(data)` gives something, and gives that. It gives null after `waitMs`. */
 export function awaitChange({ store }, path, waitMs, pick) {
-    let timer, stop;
+    let timer, rereading, stop;
     return new Promise((resolve, reject) => {
+        const look = ({ data }) => data && pick(data) && resolve(pick(data));
+        function reread() {
+            rereading = setTimeout(reread, REREAD_MS);
+            store.read([path]).then(([record]) => look(record), reject);
+        }
         timer = setTimeout(resolve, waitMs, null);
-        stop = store.watch(path, ({ data }) => data && pick(data) && resolve(pick(data)), reject);
+        rereading = setTimeout(reread, REREAD_MS);
+        stop = store.watch(path, look, reject);
     }).finally(() => {
         clearTimeout(timer);
+        clearTimeout(rereading);
         stop();
     });
 }
