@@ -114,6 +114,27 @@ export default [
     // A log line could carry a PIN, a number or a place. The server logs through services/log.js alone.
     { files: [`{${LAYERS},functions}/**`, ...ENTRIES], rules: { 'no-console': 'error' } },
     {
+        files: [`{${LAYERS}}/**`],
+        // These time only waits of their own, or keep a camera's or an SOS's clock.
+        ignores: [
+            'services/clock.js',
+            'features/{cameras,pairing,sos}/services/**',
+            'features/account/services/signIn.js',
+        ],
+        rules: {
+            'no-restricted-syntax': [
+                'error',
+                ...[
+                    'MemberExpression[object.name="Date"][property.name="now"]',
+                    'NewExpression[callee.name="Date"][arguments.length=0]',
+                ].map((selector) => ({
+                    selector,
+                    message: 'The phone’s clock may be wrong. Use useNow, or timeNow from services/clock.js.',
+                })),
+            ],
+        },
+    },
+    {
         files: ['{functions,bridge,deploy,dev,test,bench,plugins}/**', '*.config.*'],
         languageOptions: { globals: globals.node },
     },

@@ -1,3 +1,4 @@
+import { timeNow } from './clock.js';
 import { download } from './download.js';
 import { newId } from './ids.js';
 import { logFailure } from './log.js';
@@ -45,7 +46,7 @@ export const saveMedia =
             if (!selectLooseMedia(getState()).some((loose) => loose.id === id)) {
                 throw new Problem('signedOut', { message: 'This camera is no longer on this phone.' });
             }
-            dispatch(mediaSaved({ item: { ...item, bytes, createdAt: Date.now() }, deviceName: device.name }));
+            dispatch(mediaSaved({ item: { ...item, bytes, createdAt: timeNow() }, deviceName: device.name }));
         } catch (error) {
             await dispatch(removeFiles([item]));
             throw error;

@@ -1,5 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 
+import { phoneNow } from './clock.js';
 import { logFailure } from './log.js';
 import { platform } from './platform.js';
 import { callOwner } from './server.js';
@@ -46,7 +47,7 @@ export async function saveDuressPin(duressPin, pin) {
 }
 
 async function confirmOnPhone(kept, pin) {
-    const now = Date.now();
+    const now = phoneNow();
     const refuse = (reason, tries) =>
         new Problem(reason, { message: PIN_REFUSALS[reason], retryInMs: pinWaitMs(tries, now) });
     if (pinWaitMs(kept.tries, now) > 0) throw refuse('pinLocked', kept.tries);

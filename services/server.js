@@ -1,3 +1,4 @@
+import { noteServerTime, phoneNow, timeNow } from './clock.js';
 import { newId } from './ids.js';
 import { platform } from './platform.js';
 import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
@@ -34,19 +35,15 @@ export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS, withou
     throw new Problem(error?.status === 'UNAUTHENTICATED' ? 'badToken' : 'serverFault');
 }
 
-let serverAheadMs = 0;
-
-/** A time of this phone's, corrected if the server has found the phone's clock to be wrong. */
-export const onServerClock = (at) => at + serverAheadMs;
-
 /** Dates a change, so that the server refuses one that the network held up. A refusal that we hear corrects our clock. */
 export async function dated(sendAt) {
-    const send = () => sendAt(onServerClock(Date.now()));
+    const send = () => sendAt(timeNow());
+    const askedAt = phoneNow();
     try {
         return await send();
     } catch (error) {
         if (error.reason !== 'outOfDate') throw error;
-        serverAheadMs = error.details.serverTime - Date.now();
+        noteServerTime(error.details.serverTime, askedAt);
         return send();
     }
 }

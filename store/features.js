@@ -1,5 +1,6 @@
 import { accountFeature } from '../features/account/index.js';
 import { armingFeature } from '../features/arming/index.js';
+import { bridgesFeature } from '../features/bridges/index.js';
 import { camerasFeature } from '../features/cameras/index.js';
 import { contactsFeature } from '../features/contacts/index.js';
 import { detectorsFeature } from '../features/detectors/index.js';
@@ -14,13 +15,14 @@ import { protectionFeature } from '../features/protection/index.js';
 import { sensorsFeature } from '../features/sensors/index.js';
 import { sosFeature } from '../features/sos/index.js';
 import { vehiclesFeature } from '../features/vehicles/index.js';
+import { clockSlice } from '../services/clock.js';
 import { connectionSlice } from '../services/connection.js';
 import { sessionSlice } from '../services/session.js';
 import { storageSlice } from '../services/storageHealth.js';
-import { bridgesFeature } from '../features/bridges/index.js';
 
 const SHARED_SLICES = [
     { slice: sessionSlice, version: 1, outlastsDistrust: true },
+    { slice: clockSlice, version: 1, outlastsDistrust: true },
     { slice: connectionSlice, outlastsSignOut: true },
     { slice: storageSlice, outlastsSignOut: true },
 ];

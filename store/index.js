@@ -3,6 +3,7 @@ import { configureStore } from '@reduxjs/toolkit';
 import { persistStore } from 'redux-persist';
 
 import { followAuth } from './followAuth.js';
+import { followClock } from './followClock.js';
 import { followNetwork } from './followNetwork.js';
 import { followSession } from './followSession.js';
 import { createRootReducer, createSliceStorages } from './rootReducer.js';
@@ -19,6 +20,7 @@ export function startStore() {
         middleware: (defaults) => defaults({ serializableCheck: false, immutableCheck: false }),
     });
     const persistor = persistStore(store, null, () => {
+        followClock(store);
         followNetwork(store);
         followSession(store);
         followAuth(store, storages);

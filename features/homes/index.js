@@ -10,13 +10,14 @@ import {
 } from './slice.js';
 import { homePath } from '../../functions/shared/homes.js';
 import { userPath } from '../../functions/shared/paths.js';
+import { timeNow } from '../../services/clock.js';
 import { watchDocument, watchList } from '../../services/liveData.js';
 import { followMemberships } from '../../services/memberships.js';
 import { observe } from '../../services/observe.js';
 import { selectProfile } from '../../services/session.js';
 
 const watchOwnHomes = ({ uid, store }) =>
-    watchList(userPath(uid, 'homes'), [], (list) => store.dispatch(ownHomesReceived({ list, at: Date.now() })));
+    watchList(userPath(uid, 'homes'), [], (list) => store.dispatch(ownHomesReceived({ list, at: timeNow() })));
 
 const watchJoinedHomes = ({ store }) =>
     followMemberships(store, ({ homeId, ownerId }) =>

@@ -5,6 +5,7 @@ import { ringForAlarms } from './services/ringForAlarms.js';
 import { ALARM_MIGRATIONS, alarmsSlice, incidentsReceived, incidentsSlice, KEPT_INCIDENTS } from './slice.js';
 import { incidentConcerns } from './utils/concerns.js';
 import { userPath } from '../../functions/shared/paths.js';
+import { timeNow } from '../../services/clock.js';
 import { watchList } from '../../services/liveData.js';
 import { followMemberships } from '../../services/memberships.js';
 import { platform } from '../../services/platform.js';
@@ -15,7 +16,7 @@ const OPEN_FIRST = [orderBy('expiresAt', 'desc'), limit(KEPT_INCIDENTS)];
 
 const watchOwnIncidents = ({ uid, store }) =>
     watchList(userPath(uid, 'incidents'), OPEN_FIRST, (list) =>
-        store.dispatch(incidentsReceived({ list, at: Date.now(), ownerId: uid })),
+        store.dispatch(incidentsReceived({ list, at: timeNow(), ownerId: uid })),
     );
 
 const watchSharedIncidents = ({ uid, store }) =>
@@ -23,7 +24,7 @@ const watchSharedIncidents = ({ uid, store }) =>
         watchList(
             userPath(ownerId, 'incidents'),
             [where('homeId', '==', homeId), where('readerIds', 'array-contains', uid), ...OPEN_FIRST],
-            (list) => store.dispatch(incidentsReceived({ list, at: Date.now(), ownerId, homeId })),
+            (list) => store.dispatch(incidentsReceived({ list, at: timeNow(), ownerId, homeId })),
         ),
     );
 

@@ -5,6 +5,7 @@ import { watchActivity } from './services/watchActivity.js';
 import { ACTIVITY_PAGE_ROWS, activityReceived, activitySlice, pushSlice, trayPromptSlice } from './slice.js';
 import { reachConcerns, unreadConcerns } from './utils/concerns.js';
 import { byOutageTag } from '../../functions/shared/outages.js';
+import { fromPhoneTime, phoneNow, timeNow } from '../../services/clock.js';
 import { logFailure } from '../../services/log.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
@@ -14,7 +15,7 @@ import { isSilent } from '../devices/utils/concerns.js';
 
 const keepNewestActivity = (session) =>
     watchActivity(session, ACTIVITY_PAGE_ROWS, (list, homeId) =>
-        session.store.dispatch(activityReceived({ list, homeId, at: Date.now() })),
+        session.store.dispatch(activityReceived({ list, homeId, at: timeNow() })),
     );
 
 function receivePushes({ store }) {
@@ -36,10 +37,10 @@ const receiveTaps = ({ store }) =>
 
 /** The power's return sends no push, so the app takes the last one down once the server says that all are back. */
 function withdrawOldOutage({ store }) {
-    const startedAt = Date.now();
+    const startedAt = phoneNow();
     const withdrawn = new Set();
     return observe(store, selectDevices, (devices) => {
-        if (selectDevicesUpdatedAt(store.getState()) < startedAt) return;
+        if (selectDevicesUpdatedAt(store.getState()) < fromPhoneTime(startedAt)) return;
         for (const [tag, group] of Object.entries(byOutageTag(devices))) {
             if (group.some(isSilent)) withdrawn.delete(tag);
             else if (!withdrawn.has(tag)) {

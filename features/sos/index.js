@@ -4,11 +4,12 @@ import { runSos } from './services/runSos.js';
 import { sosSlice } from './slice.js';
 import { checkInConcerns, sosConcerns } from './utils/concerns.js';
 import { userPath } from '../../functions/shared/paths.js';
+import { timeNow } from '../../services/clock.js';
 import { watchList } from '../../services/liveData.js';
 
 const watchCheckIn = ({ uid, store }) =>
     watchList(userPath(uid, 'checkIns'), [], ([current]) =>
-        store.dispatch(checkInReceived({ current, at: Date.now() })),
+        store.dispatch(checkInReceived({ current, at: timeNow() })),
     );
 
 export const sosFeature = {

@@ -100,6 +100,16 @@ export function callable(options, handle) {
     });
 }
 
+/** Lets a callable also answer `GET ?time`, with no sign-in and no read. The app tests its link and sets its clock so. */
+export const tellingTime = (clock, handler) =>
+    new Proxy(handler, {
+        apply(_target, _this, [request, response]) {
+            if (request.method !== 'GET' || request.query.time === undefined) return handler(request, response);
+            response.set({ 'Cache-Control': 'no-store', 'Access-Control-Allow-Origin': '*' });
+            response.json({ time: clock.now() });
+        },
+    });
+
 /** What a handler gives in place of JSON: a file of `size` bytes, whose `pieces` may be an async iterable. */
 export class FileReply {
     constructor(type, { size, pieces }) {

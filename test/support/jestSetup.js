@@ -28,7 +28,10 @@ jest.mock('expo-router', () => ({
     useLocalSearchParams: jest.fn(() => ({})),
     usePathname: jest.fn(() => '/'),
 }));
-jest.mock('../../services/probe.js', () => ({ answersWithin: jest.fn(async () => true) }));
+jest.mock('../../services/probe.js', () => ({
+    answersWithin: jest.fn(async () => true),
+    probe: jest.fn(async () => 0),
+}));
 // On iOS a sheet waits for the last one to go, which here would be that of the test before.
 jest.mock('../../components/overlays/nativeModal.js', () => ({
     ...jest.requireActual('../../components/overlays/nativeModal.js'),

@@ -9,6 +9,7 @@ import { displayPhone } from '../../../functions/shared/phone.js';
 import { SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
+import { phoneNow } from '../../../services/clock.js';
 import { isPassing } from '../../../utils/problemWords.js';
 import { requestCode, signInWithCode } from '../services/signIn.js';
 
@@ -25,7 +26,7 @@ function Step({ title, onAttempt, children }) {
 }
 
 export default function CodeStep({ attempt: { phone, outcome, resendAt, lockedUntil }, onAttempt }) {
-    const now = useNow(SECOND_MS);
+    const now = useNow(SECOND_MS, phoneNow);
     const [problem, setProblem] = useState(null);
     const [lastCode, setLastCode] = useState(null);
 
@@ -37,7 +38,7 @@ export default function CodeStep({ attempt: { phone, outcome, resendAt, lockedUn
         (code) => signInWithCode(phone, code),
         (words, error) => {
             if (error.reason !== 'locked') return setProblem({ words, canRetry: isPassing(error) });
-            const until = Date.now() + error.details.retryInMs;
+            const until = phoneNow() + error.details.retryInMs;
             onAttempt({ phone, resendAt: until, lockedUntil: until });
         },
     );

@@ -1,3 +1,4 @@
+import { timeNow } from '../../../services/clock.js';
 import { readAll } from '../../../services/liveData.js';
 import { platform } from '../../../services/platform.js';
 import { collectData } from '../utils/collectData.js';
@@ -6,7 +7,7 @@ import { collectData } from '../utils/collectData.js';
 const FILE = 'maigadi-data.json';
 
 export async function shareMyData(profile) {
-    const json = await collectData(profile, readAll, Date.now());
+    const json = await collectData(profile, readAll, timeNow());
     await platform.files.write(FILE, new TextEncoder().encode(json));
     await platform.files.share(FILE, 'application/json');
 }

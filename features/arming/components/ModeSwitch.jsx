@@ -13,7 +13,6 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { selectLive } from '../../../services/connection.js';
 import { goTo } from '../../../services/navigation.js';
-import { onServerClock } from '../../../services/server.js';
 import { selectProfile } from '../../../services/session.js';
 import { selectChosenHome } from '../../homes/selectors.js';
 import { useSecondsLeft } from '../hooks/useSecondsLeft.js';
@@ -31,7 +30,7 @@ function ModeStatus({ arming, gaps, seesEveryDevice }) {
     const now = useNow();
     const { tone, words } = modeStatus(arming, gaps, now);
     const status = <Status tone={tone === 'safe' && !(live && seesEveryDevice) ? 'neutral' : tone} words={words} />;
-    const isLeaving = arming.mode === 'away' && onServerClock(now) < exitEndsAt(arming);
+    const isLeaving = arming.mode === 'away' && now < exitEndsAt(arming);
     return isLeaving ? <ExitCountdown endsAt={exitEndsAt(arming)}>{status}</ExitCountdown> : status;
 }
 

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 
 import { STILL_KEPT_MS } from '../../../functions/shared/retention.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
+import { timeNow } from '../../../services/clock.js';
 import { selectOffline } from '../../../services/connection.js';
 import { problemWords } from '../../../utils/problemWords.js';
 import { accessTo, distrustAccess } from '../services/access.js';
@@ -20,7 +21,7 @@ const NOT_SENT = 'The camera has not sent its picture.';
  */
 export function useEventStill(deviceId, { stillId, at }) {
     const offline = useSelector(selectOffline);
-    const [isExpired] = useState(() => Date.now() - at > STILL_KEPT_MS);
+    const [isExpired] = useState(() => timeNow() - at > STILL_KEPT_MS);
     const [tries, setTries] = useState({ failures: 0 });
     const [found, setFound] = useState({});
     const { uri, isShown = false, problem } = found;

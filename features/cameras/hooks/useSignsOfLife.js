@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 
 import { SECOND_MS } from '../../../functions/shared/time.js';
+import { phoneNow } from '../../../services/clock.js';
 import { countData } from '../services/dataMeter.js';
 import { watchPicture, watchPlaylist } from '../services/signsOfLife.js';
 
@@ -25,7 +26,7 @@ export function useSignsOfLife({ device, camera }, { player, found, trying }, { 
     useEffect(() => {
         if (!trying) return;
         const usesData = Boolean(route) && route !== 'local';
-        const video = { startsAt: Date.now() + aheadMs - camera.lagMs, playedMs: 0, bytesPerMs: 0, isDated: false };
+        const video = { startsAt: phoneNow() + aheadMs - camera.lagMs, playedMs: 0, bytesPerMs: 0, isDated: false };
 
         function onRead({ startsAt, bytesPerMs }) {
             if (startsAt && !video.isDated) Object.assign(video, { startsAt, isDated: true });
@@ -36,7 +37,7 @@ export function useSignsOfLife({ device, camera }, { player, found, trying }, { 
             video.playedMs += spanMs;
             // A phone's player knows the time of its frame only if the playlist gives times, and a browser's never does.
             shown.current = Math.round(player.currentLiveTimestamp ?? video.startsAt + video.playedMs);
-            const behindMs = Math.max(SECOND_MS, Date.now() + aheadMs - shown.current);
+            const behindMs = Math.max(SECOND_MS, phoneNow() + aheadMs - shown.current);
             const isClose = (seconds) => Math.abs(seconds * SECOND_MS - behindMs) < DELAY_SLACK_MS;
             setBehindSec((seconds) => (isClose(seconds) ? seconds : Math.round(behindMs / SECOND_MS)));
             if (usesData && video.bytesPerMs) countData(deviceId, spanMs * (video.bytesPerMs + OVERHEAD_BYTES_PER_MS));

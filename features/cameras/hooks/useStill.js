@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';
+import { timeNow } from '../../../services/clock.js';
 import { selectOffline } from '../../../services/connection.js';
 import { takeStill } from '../services/stills.js';
 import { selectStill } from '../slice.js';
@@ -24,7 +25,7 @@ export function useStill(device, camera, { inReach, isWatched = false }) {
     async function renew() {
         const freshMs = device.camera?.powerSave ? POWER_SAVE_FRESH_MS : FRESH_MS;
         const mayAsk = isWatched || (await camera.connect()) !== 'relay';
-        const isFresh = still && Math.abs(Date.now() - still.at) < freshMs;
+        const isFresh = still && Math.abs(timeNow() - still.at) < freshMs;
         if (mayAsk && !isFresh && camera.can.snapshot) await dispatch(takeStill(device.id, camera));
     }
 

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { MAX_CLIP_MS } from '../../../functions/shared/cameras.js';
 import { clamp } from '../../../functions/shared/clamp.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
+import { phoneNow } from '../../../services/clock.js';
 import { saveChanged } from '../savesSlice.js';
 
 const MARK_EVERY_MS = 2 * SECOND_MS;
@@ -37,7 +38,7 @@ export function useTake({ device, camera, view }, { shownAt, onSpan, onError }) 
     }, [take]);
 
     function start() {
-        const begun = { from: shownAt(), startedAt: Date.now() };
+        const begun = { from: shownAt(), startedAt: phoneNow() };
         return camera.recordingNow().then(() => setTake((current) => current ?? begun), onError);
     }
 

@@ -1,3 +1,4 @@
+import { timeNow } from '../../../services/clock.js';
 import { download } from '../../../services/download.js';
 import { newId } from '../../../services/ids.js';
 import { platform } from '../../../services/platform.js';
@@ -18,7 +19,7 @@ export const takeStill = (deviceId, camera) => async (dispatch, getState) => {
     const path = `stills/${newId()}.jpg`;
     await download(path, await camera.snapshot(camera.views[0]));
     const previous = selectStill(getState(), deviceId);
-    dispatch(stillTaken({ deviceId, path, at: Date.now() }));
+    dispatch(stillTaken({ deviceId, path, at: timeNow() }));
     dispatch(dropOrphanedStills);
     if (previous) await platform.files.remove(previous.path);
 };

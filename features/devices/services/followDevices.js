@@ -2,6 +2,7 @@ import { orderBy, where } from 'firebase/firestore';
 
 import { SHOWN_TO_ROLE } from '../../../functions/shared/homes.js';
 import { userPath } from '../../../functions/shared/paths.js';
+import { timeNow } from '../../../services/clock.js';
 import { watchList } from '../../../services/liveData.js';
 import { followMemberships, selectMay, selectRole } from '../../../services/memberships.js';
 import { observe } from '../../../services/observe.js';
@@ -13,7 +14,7 @@ export const SETTLE_MS = 500;
 
 export const watchOwnDevices = ({ uid, store }) =>
     watchList(userPath(uid, 'devices'), [orderBy('addedAt')], (list) =>
-        store.dispatch(devicesReceived({ list, at: Date.now() })),
+        store.dispatch(devicesReceived({ list, at: timeNow() })),
     );
 
 export const watchSharedDevices = ({ store }) =>
@@ -21,7 +22,7 @@ export const watchSharedDevices = ({ store }) =>
         watchList(
             userPath(ownerId, 'devices'),
             [where('homeId', '==', homeId), where('shownTo', 'in', SHOWN_TO_ROLE[role])],
-            (list) => store.dispatch(devicesReceived({ list, at: Date.now(), homeId })),
+            (list) => store.dispatch(devicesReceived({ list, at: timeNow(), homeId })),
         ),
     );
 

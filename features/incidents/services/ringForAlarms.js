@@ -1,5 +1,6 @@
 import { alarmNotice } from '../../../functions/shared/incidents.js';
 import { pushMessageOf } from '../../../functions/shared/notices.js';
+import { timeNow } from '../../../services/clock.js';
 import { observe } from '../../../services/observe.js';
 import { selectAlarms } from '../selectors.js';
 
@@ -16,7 +17,7 @@ export function ringForAlarms(store, localNotifications) {
         for (const alarm of unseen) {
             if (alarm.ring <= lastRings.get(alarm.incidentId)) continue;
             lastRings.set(alarm.incidentId, alarm.ring);
-            showing.set(alarm.incidentId, localNotifications.show(pushMessageOf(alarmNotice(alarm, Date.now()))));
+            showing.set(alarm.incidentId, localNotifications.show(pushMessageOf(alarmNotice(alarm, timeNow()))));
         }
         for (const [tag, shown] of showing) {
             if (unseen.some(({ incidentId }) => incidentId === tag)) continue;

@@ -12,6 +12,7 @@ import { extendedDates, extensionSchema } from '../../../functions/shared/locks.
 import { DAY_MS, lagosDayStart } from '../../../functions/shared/time.js';
 import { endsNextDay, shiftOn } from '../../../functions/shared/weeklyHours.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
+import { timeNow } from '../../../services/clock.js';
 import { changePin } from '../services/changePins.js';
 import { momentSchema, toMoment } from '../utils/moments.js';
 import { KINDS, SPANS_MS } from '../utils/pinDraft.js';
@@ -31,7 +32,7 @@ function endSchema({ weekly }) {
 
 /** A later end for a PIN, counted from its present end, or from now if that has passed. */
 export default function ExtendPin({ password, onClose }) {
-    const [openedAt] = useState(Date.now);
+    const [openedAt] = useState(timeNow);
     const [picking, setPicking] = useState(null);
     const ends = laterEnds(password, openedAt);
     const spans = Object.keys(ends);

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { nextOpening } from '../../../functions/shared/locks.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { onReturnToApp } from '../../../services/appState.js';
+import { timeNow, watchClock } from '../../../services/clock.js';
 import { selectLive } from '../../../services/connection.js';
 import { passwordStatus } from '../utils/passwordStatus.js';
 
@@ -16,20 +17,21 @@ function comingChanges(password, now) {
 
 /** The time, renewed at the instant when any of `passwords` starts or stops working. */
 export function usePinClock(passwords) {
-    const [now, setNow] = useState(Date.now);
+    const [now, setNow] = useState(timeNow);
     const dueAt = Math.min(...passwords.flatMap((password) => comingChanges(password, now)));
     useEffect(() => {
-        const timer = setTimeout(() => setNow(Date.now()), Math.min(dueAt - Date.now(), LONGEST_WAIT_MS));
+        const timer = setTimeout(() => setNow(timeNow()), Math.min(dueAt - timeNow(), LONGEST_WAIT_MS));
         return () => clearTimeout(timer);
     }, [now, dueAt]);
-    useEffect(() => onReturnToApp(() => setNow(Date.now())), []);
+    useEffect(() => onReturnToApp(() => setNow(timeNow())), []);
+    useEffect(() => watchClock(() => setNow(timeNow())), []);
     return now;
 }
 
 /** As `passwordStatus`. Active is green only while the server is answering. */
 export function usePasswordStatus(device, password) {
     const live = useSelector(selectLive);
-    // A phone's clock can be behind the server's, which would make a new PIN look as if it had not started.
+    // The time was last read before a new PIN was made, which would make that PIN look as if it had not started.
     const now = Math.max(usePinClock([password]), password.updatedAt);
     const status = passwordStatus(password, device, now);
     return status.tone === 'safe' && !live ? { ...status, tone: 'neutral' } : status;

@@ -4,6 +4,7 @@ import { useStore } from 'react-redux';
 
 import { generatePin, guestPinSchema } from '../../../functions/shared/locks.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
+import { timeNow } from '../../../services/clock.js';
 import { callOwner } from '../../../services/server.js';
 import { keepUnseenPin } from '../services/unseenPins.js';
 import { draftChanges, draftSchema, newDraft } from '../utils/pinDraft.js';
@@ -32,7 +33,7 @@ function useGuestPinForm(device, onSaved) {
         ...form,
         change,
         regenerate: () => change('pin', newPin()),
-        startNew: () => form.open({ isNew: true, pin: newPin(), openedAt: Date.now() }),
+        startNew: () => form.open({ isNew: true, pin: newPin(), openedAt: timeNow() }),
     };
 }
 

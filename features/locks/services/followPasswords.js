@@ -3,6 +3,7 @@ import { where } from 'firebase/firestore';
 import { MAX_GUEST_PINS } from '../../../functions/shared/locks.js';
 import { devicePath } from '../../../functions/shared/paths.js';
 import { DAY_MS } from '../../../functions/shared/time.js';
+import { timeNow } from '../../../services/clock.js';
 
 // A full lock, and its last few revoked PINs.
 const MAX_PASSWORDS = MAX_GUEST_PINS + 10;
@@ -24,8 +25,8 @@ const withChanges = (passwords, changed) =>
  * what `onChange` gets are `{ passwords, loadedAt }`. Gives the function that stops it.
  */
 export function followPasswords({ device, kept, watchList }, onChange) {
-    const trusted = Math.abs(Date.now() - kept.loadedAt) < TRUSTED_MS;
-    const loadedAt = trusted ? kept.loadedAt : Date.now();
+    const trusted = Math.abs(timeNow() - kept.loadedAt) < TRUSTED_MS;
+    const loadedAt = trusted ? kept.loadedAt : timeNow();
     let stop;
 
     function listenAfter(known) {

@@ -3,6 +3,7 @@
  * their owner has seen that the lock has them. Each is `{ deviceId, pin, keptAt }`, under its password's `digitsId`.
  */
 import { HOUR_MS } from '../../../functions/shared/time.js';
+import { phoneNow } from '../../../services/clock.js';
 import { newId } from '../../../services/ids.js';
 import { logFailure } from '../../../services/log.js';
 import { selectMay } from '../../../services/memberships.js';
@@ -62,7 +63,7 @@ export function forgetPinsExcept(store, devices) {
 export async function keepUnseenPin(store, deviceId, pin) {
     const isSame = ([, kept]) => kept.deviceId === deviceId && kept.pin === pin;
     const [digitsId] = Object.entries(selectUnseenPins(store.getState())).find(isSame) ?? [newId()];
-    await change(store, (unseen) => ({ ...unseen, [digitsId]: { deviceId, pin, keptAt: Date.now() } }));
+    await change(store, (unseen) => ({ ...unseen, [digitsId]: { deviceId, pin, keptAt: phoneNow() } }));
     return digitsId;
 }
 
@@ -73,7 +74,7 @@ export function forgetDeadPins(store, deviceId, passwords) {
     function isDead(digitsId, kept) {
         if (kept.deviceId !== deviceId) return false;
         const password = passwords.find((each) => each.digitsId === digitsId);
-        return password ? password.status === 'revoked' : Date.now() - kept.keptAt > SAVE_LIMIT_MS;
+        return password ? password.status === 'revoked' : phoneNow() - kept.keptAt > SAVE_LIMIT_MS;
     }
     const anyDead = Object.entries(selectUnseenPins(store.getState())).some((entry) => isDead(...entry));
     return anyDead && forgetWhere(store, isDead);

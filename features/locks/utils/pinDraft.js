@@ -9,6 +9,7 @@ import { momentSchema, toMoment } from './moments.js';
 import { supports } from '../../../functions/shared/devices.js';
 import { DAY_MS, HOUR_MS, lagosDayStart } from '../../../functions/shared/time.js';
 import { daysSchema, MONDAY_TO_FRIDAY, shiftOn } from '../../../functions/shared/weeklyHours.js';
+import { timeNow } from '../../../services/clock.js';
 import { minuteSchema } from '../../../utils/weeklyWords.js';
 
 export const SPANS_MS = {
@@ -85,7 +86,7 @@ const weeklySchema = z
     .transform(({ validFrom: firstDay, validTo: lastDay, weekly: { days, start, end }, ...draft }) => {
         const weekly = { days, startMin: start, endMin: end };
         // Starting today includes what is left of last night's shift, for a guard who is already at the door.
-        const validFrom = firstDay > lagosDayStart(Date.now()) ? shiftOn(weekly, firstDay).from : firstDay;
+        const validFrom = firstDay > lagosDayStart(timeNow()) ? shiftOn(weekly, firstDay).from : firstDay;
         return { ...draft, validFrom, validTo: shiftOn(weekly, lastDay).to, once: false, weekly };
     });
 

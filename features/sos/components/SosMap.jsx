@@ -16,8 +16,8 @@ import { useNow } from '../../../hooks/useNow.js';
 const LIVE_SIZE = { height: 190, leavePx: 660 };
 const PAST_SIZE = { height: 240, leavePx: 700 };
 
-function FixAge({ fix, live }) {
-    const now = useNow(SECOND_MS);
+function FixAge({ fix, live, clock }) {
+    const now = useNow(SECOND_MS, clock);
     if (!live) return <Status tone="neutral" words={`Last position, ${lagosMoment(fix.at, now)}`} />;
     const fresh = now - fix.at < FRESH_FIX_MS;
     const words = `${fresh ? 'Located' : 'Last known place,'} ${ageInWords(fix.at, now)}`;
@@ -34,8 +34,8 @@ function shapesOf(fix, trail, live) {
     };
 }
 
-/** A `live` map follows the last position. Any other shows the whole trail. */
-export default function SosMap({ fix, trail, live }) {
+/** A `live` map follows the last position. Any other shows the whole trail. `clock` is the one that dated `fix`. */
+export default function SosMap({ fix, trail, live, clock }) {
     const shapes = useMemo(() => fix && shapesOf(fix, trail, live), [fix, trail, live]);
     if (!fix) {
         const words = live
@@ -50,7 +50,7 @@ export default function SosMap({ fix, trail, live }) {
     return (
         <MapFrame label="SOS map" {...(live ? LIVE_SIZE : PAST_SIZE)} {...shapes}>
             <View style={styles.caption}>
-                <FixAge fix={fix} live={live} />
+                <FixAge fix={fix} live={live} clock={clock} />
                 <Text variant="small" ink="inkSoft" selectable>
                     {isApproximate(fix) ? 'About ' : ''}
                     {coordinatesOf(fix)}

@@ -10,6 +10,7 @@ import {
     readClock,
     spanInWords,
 } from '../../../functions/shared/time.js';
+import { timeNow } from '../../../services/clock.js';
 
 const NO_AM_OR_PM = /^([1-9]|1[0-2])(\D?\d\d)?$/;
 
@@ -25,7 +26,7 @@ export function nextTimeOf(typed, now) {
 export const checkInFormSchema = z.object({
     dueAt: z
         .string()
-        .transform((typed) => nextTimeOf(typed, Date.now()))
+        .transform((typed) => nextTimeOf(typed, timeNow()))
         .pipe(z.int('Enter a time like 21:00.')),
     note: noteSchema,
 });

@@ -10,6 +10,7 @@ import Notice from '../../../../components/states/Notice.jsx';
 import FrameCover from '../../../../components/video/FrameCover.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
 import { lagosClock, lagosDayStart } from '../../../../functions/shared/time.js';
+import { timeNow } from '../../../../services/clock.js';
 import { useRecordings } from '../../hooks/useRecordings.js';
 import { holds, nearestTo } from '../../utils/recordings.js';
 
@@ -21,7 +22,7 @@ function coverFor({ recordings, problem, retry }) {
 
 /** What the camera has recorded, a day at a time. It begins by playing the recording of `eventAt`, if that is given. */
 export default function Playback({ feed, eventAt = null }) {
-    const [day, setDay] = useState(() => lagosDayStart(eventAt ?? Date.now()));
+    const [day, setDay] = useState(() => lagosDayStart(eventAt ?? timeNow()));
     const [wantedAt, setWantedAt] = useState(eventAt);
     const answer = useRecordings(feed, day);
     const { recordings, oldestAt } = answer;

@@ -21,6 +21,7 @@ import { useLocationAccess } from '../../../../hooks/useLocationAccess.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
+import { phoneNow } from '../../../../services/clock.js';
 import { goBack } from '../../../../services/navigation.js';
 import { callSos } from '../../../../services/sosServer.js';
 import { useSosRecord } from '../../hooks/useSosRecord.js';
@@ -30,9 +31,9 @@ import CaptureToggles, { EvidenceTally } from '../evidence/CaptureToggles.jsx';
 import RecordStatus from '../RecordStatus.jsx';
 import SosMap from '../SosMap.jsx';
 
-function SosHeadline({ startedAt, summary, onHide }) {
+function SosHeadline({ startedAt, clock, summary, onHide }) {
     const { alarmFill, onFill } = usePalette();
-    const now = useNow(SECOND_MS);
+    const now = useNow(SECOND_MS, clock);
     return (
         <View style={[styles.card, { backgroundColor: alarmFill }]}>
             <View style={styles.state}>
@@ -78,7 +79,7 @@ export default function ActiveSos({ session }) {
     const dispatch = useDispatch();
     const contacts = useSelector(selectRecipients).map((contact) => ({ ...contact, state: session.texts[contact.id] }));
     const [ending, setEnding] = useState(false);
-    const end = (seal) => dispatch(sosEnded({ at: Date.now(), seal }));
+    const end = (seal) => dispatch(sosEnded({ at: phoneNow(), seal }));
 
     const footer = (
         <>
@@ -88,13 +89,13 @@ export default function ActiveSos({ session }) {
     );
     return (
         <Screen footer={footer}>
-            <SosHeadline startedAt={session.startedAt} summary={whoKnows(session)} onHide={goBack} />
+            <SosHeadline startedAt={session.startedAt} clock={phoneNow} summary={whoKnows(session)} onHide={goBack} />
             <UnsentNotice session={session} />
             <ContactAnswers answers={session.answers} />
             <LocationWarning />
             <Notice icon="microphone-off" text={session.captureProblems.audio} />
             <Notice icon="camera-off-outline" text={session.captureProblems.photo} />
-            <SosMap live fix={session.lastFix} trail={session.trail} />
+            <SosMap live fix={session.lastFix} trail={session.trail} clock={phoneNow} />
             <ContactsNotified contacts={contacts} unsent={session.unsent} />
             <EvidenceTally session={session} />
             {ending && <EndSosPrompt sessionId={session.id} onEnd={end} onClose={() => setEnding(false)} />}

@@ -13,6 +13,7 @@ import { COUNTDOWN_MS } from '../../../../functions/shared/sos.js';
 import { SECOND_MS } from '../../../../functions/shared/time.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
+import { phoneNow } from '../../../../services/clock.js';
 import { selectOffline } from '../../../../services/connection.js';
 import { callEmergency } from '../../../../services/emergencyCall.js';
 import { goBack } from '../../../../services/navigation.js';
@@ -27,7 +28,7 @@ const AROUND = 2 * Math.PI * RING.r;
 
 const cancel = (dispatch, getState) => {
     const { status, handedOver } = selectSession(getState()) ?? {};
-    dispatch(sosCancelled(Date.now()));
+    dispatch(sosCancelled(phoneNow()));
     // A tap just as the countdown ends is too late, and one that was handed to the server is not cancelled until it says so.
     if (status !== 'countdown' || handedOver) return;
     showToast('SOS cancelled', 'neutral');
@@ -68,7 +69,7 @@ export default function Countdown({ session }) {
     const dispatch = useDispatch();
     const contacts = useSelector(selectRecipients);
     const offline = useSelector(selectOffline);
-    const leftMs = Math.max(0, session.startedAt - useNow(FRAME_MS));
+    const leftMs = Math.max(0, session.startedAt - useNow(FRAME_MS, phoneNow));
     const seconds = Math.ceil(leftMs / SECOND_MS);
 
     // A toast from before, such as "SOS cancelled", would pass for news of this SOS, and could cover Cancel.

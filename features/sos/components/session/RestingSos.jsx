@@ -13,6 +13,7 @@ import { SPACE } from '../../../../constants/metrics.js';
 import { HOUR_MS } from '../../../../functions/shared/time.js';
 import { useLiveDocument } from '../../../../hooks/useLiveDocument.js';
 import { useNow } from '../../../../hooks/useNow.js';
+import { fromPhoneTime } from '../../../../services/clock.js';
 import { goBack } from '../../../../services/navigation.js';
 import { selectNeedsPin } from '../../../../services/session.js';
 import { isTextFailing } from '../../../../utils/textStatus.js';
@@ -118,7 +119,7 @@ function Situation({ endedElsewhereId, untold }) {
     if (!ended) return <EmptyState {...NONE} />;
 
     const isUntold = untold?.id === ended.id;
-    const isRecent = isUntold || ended.cancel === 'tooLate' || now - ended.endedAt <= HOUR_MS;
+    const isRecent = isUntold || ended.cancel === 'tooLate' || now - fromPhoneTime(ended.endedAt) <= HOUR_MS;
     return isRecent ? <OwnEnd ended={ended} isUntold={isUntold} /> : <EmptyState {...NONE} />;
 }
 

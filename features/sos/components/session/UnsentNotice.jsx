@@ -7,6 +7,7 @@ import Text from '../../../../components/Text.jsx';
 import { shareLink } from '../../../../functions/shared/sos.js';
 import { alertText, endedText, pastText } from '../../../../functions/shared/sosTexts.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
+import { fromPhoneTime, timeNow } from '../../../../services/clock.js';
 import { platform } from '../../../../services/platform.js';
 import { selectProfile } from '../../../../services/session.js';
 import { Problem } from '../../../../utils/problemWords.js';
@@ -42,12 +43,19 @@ function textFor({ status, opened }) {
     return status === 'ended' && !opened ? pastText : endedText;
 }
 
+/** An SOS runs on the phone's own clock, but a contact must read the true time. */
+const trueTimesOf = ({ startedAt, endedAt, lastFix }) => ({
+    startedAt: fromPhoneTime(startedAt),
+    endedAt: endedAt && fromPhoneTime(endedAt),
+    fix: lastFix && { ...lastFix, at: fromPhoneTime(lastFix.at) },
+});
+
 /** Opens the phone's own composer with the text that the server would have sent for `session`. */
 async function composeOwnText(state, session) {
     // A phone that lost its data just after signing in has no profile yet.
     const { displayName: name = '', phone = '' } = selectProfile(state) ?? {};
     const link = shareLink(platform.backend.functionsUrl, session.shareToken);
-    const body = textFor(session)({ ...session, name, phone, link, fix: session.lastFix }, Date.now());
+    const body = textFor(session)({ ...session, ...trueTimesOf(session), name, phone, link }, timeNow());
     const numbers = selectRecipients(state).map((contact) => contact.phone);
 
     await platform.composer.open(numbers, body).catch(() => {
