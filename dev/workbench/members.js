@@ -1,7 +1,7 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
-import { ownerFor } from './owners.js';
+import { ensureSafetyPin, ownerFor } from './owners.js';
 import { modeSchema } from '../../functions/shared/arming.js';
 import { memberRoleSchema } from '../../functions/shared/homes.js';
 import { userPath } from '../../functions/shared/paths.js';
@@ -19,7 +19,7 @@ const memberSchema = z.object({
 export async function personWithPin(phone) {
     const person = await ownerFor(phone);
     const profile = (await getFirestore().doc(userPath(person.uid)).get()).data();
-    if (!profile.hasSafetyPin) await person.call('account.setSafetyPin', { pin: DEMO.safetyPin });
+    await ensureSafetyPin(person.uid, DEMO.safetyPin);
     return { ...person, profile };
 }
 

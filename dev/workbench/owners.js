@@ -3,6 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { firebaseServices } from '../../functions/createFunctions.js';
 import { createServer } from '../../functions/createServer.js';
 import { findOrCreateUid, openAccount } from '../../functions/features/account/session.js';
+import { saveSafetyPins } from '../../functions/features/safetyPin/checks.js';
+import { hashSafetyPin, withChangedPin } from '../../functions/features/safetyPin/hashes.js';
 import { vaultPath } from '../../functions/services/privatePaths.js';
 import { transact } from '../../functions/services/transact.js';
 import * as providers from '../functions/providers.js';
@@ -41,3 +43,10 @@ export function ownerFor(phone) {
     signingIn.set(phone, signedIn);
     return signedIn;
 }
+
+/** Stores a safety PIN for an account that has none. The action for that would lock out an app that is already open. */
+export const ensureSafetyPin = (uid, pin) =>
+    transact(server, async (tx) => {
+        const vault = await tx.get(vaultPath(uid));
+        if (!vault.safetyPinHash) await saveSafetyPins(tx, uid, withChangedPin(vault, null, hashSafetyPin(uid, pin)));
+    });

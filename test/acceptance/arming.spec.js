@@ -62,8 +62,6 @@ test('a schedule and a device’s choice are saved, and a fingerprint lowers the
     await addDevice(DOOR);
     await app.page.evaluate(() => localStorage.setItem('dev:phone', JSON.stringify({ lock: 'biometric' })));
     await workbench.post('mode', { ownerPhone: phone, mode: 'away' });
-    // Setting the first PIN from the workbench makes every other phone ask for it.
-    await app.type('Safety PIN', PIN);
     await app.sees(/You have \d+ s to leave/);
     await app.look('modes-leaving');
 

@@ -4,7 +4,6 @@ import { followSchedule } from './mode.js';
 import { findHome, getLog, houseOf, logsPath, peekLog, saveArming, saveLog } from './records.js';
 import { isLate, judge, sortTriggers } from './triggerRules.js';
 import { alarmChoiceOf } from '../../shared/arming.js';
-import { asShownToAll } from '../../shared/homes.js';
 import { areaOf } from '../../shared/outages.js';
 import { devicePath, userPath } from '../../shared/paths.js';
 import { householdPath } from '../homes/records.js';
@@ -31,15 +30,12 @@ async function locksHeardAt(tx, house, { lockIds }) {
     return Math.min(...locks.filter(Boolean).map(({ lastSeenAt }) => lastSeenAt));
 }
 
-/** The first trigger of each type from each device, each with its `device`. One that was removed keeps its name. */
+/** The first trigger of each type from each device, each with its `device`. */
 async function withDevices(tx, house, triggers) {
     const isFirst = (one) =>
         one === triggers.find(({ deviceId, type }) => deviceId === one.deviceId && type === one.type);
-    const found = triggers.filter(isFirst).map(async (trigger) => {
-        const device = await peekDevice(tx, house, trigger.deviceId);
-        return { trigger, isRemoved: !device, device: device ?? { ...trigger.device, ...house, id: trigger.deviceId } };
-    });
-    return Promise.all(found);
+    const withDevice = async (trigger) => ({ trigger, device: await peekDevice(tx, house, trigger.deviceId) });
+    return (await Promise.all(triggers.filter(isFirst).map(withDevice))).filter(({ device }) => device);
 }
 
 async function runEntryDelay(tx, house, entry, { entryToldFor }) {
@@ -74,7 +70,7 @@ export async function reviewTriggers(tx, { ownerId, homeId }, added = []) {
     for (const { device, trigger } of await withDevices(tx, house, sorted.ringing.length > 0 ? sorted.pending : [])) {
         await joinBreakIn(tx, device, intrusionEvent(tx, device, trigger));
     }
-    const [earlier] = (await withDevices(tx, house, sorted.earlier)).filter(({ isRemoved }) => !isRemoved);
+    const [earlier] = await withDevices(tx, house, sorted.earlier);
     if (earlier) {
         const { mode, verdict } = earlier.trigger;
         const data = { ...triggerData(earlier.trigger), mode, certain: verdict === 'earlier' };
@@ -95,8 +91,7 @@ export async function applyTriggers(tx, device, sensed) {
     await followSchedule(tx, house);
 
     const log = await peekLog(tx, house);
-    const { id: deviceId, kind, name, place } = asShownToAll(device);
-    const source = { deviceId, device: { kind, name, place }, choice: alarmChoiceOf(device), heardAt: tx.now };
+    const source = { deviceId: device.id, choice: alarmChoiceOf(device), heardAt: tx.now };
     const triggers = sensed.map((one) => ({ ...one, ...source, dueAt: null }));
     const ignored = triggers.filter((trigger) => judge(trigger, log).verdict === 'none');
 

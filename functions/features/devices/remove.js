@@ -7,6 +7,7 @@ import { ownDevice, scheduleForDevice } from './records.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { idSchema } from '../../shared/fields.js';
 import { devicePath, userPath } from '../../shared/paths.js';
+import { refuseWhileArmed } from '../homes/records.js';
 
 export const PURGE_TASK = 'devices.purge';
 
@@ -41,6 +42,7 @@ export const remove = {
     schema: z.object({ deviceId: idSchema, anyway: z.boolean().default(false) }),
     async run(tx, { deviceId, anyway }, caller) {
         const device = await ownDevice(tx, caller, deviceId);
+        refuseWhileArmed(caller.home, device, 'remove');
         const unconfirmed = (await callFamilies(tx, device, 'removalRisks')).flat();
         const removed = anyway || unconfirmed.length === 0;
         if (removed) await removeDevice(tx, device);

@@ -4,6 +4,8 @@
  * the rules read copies: `users/{uid}/homes/{id}`, and `memberships` on `users/{uid}`.
  */
 import { vaultPath } from '../../services/privatePaths.js';
+import { Refusal } from '../../services/refusal.js';
+import { armingOf, guardsHouse, MODES } from '../../shared/arming.js';
 import { homeIdOf, homeName, homePath, newHome, ownerEntry, shownToOf } from '../../shared/homes.js';
 import { userPath } from '../../shared/paths.js';
 
@@ -63,4 +65,11 @@ export async function saveMembership(tx, home, uid, role) {
 export async function devicesIn(tx, home) {
     const devices = await tx.list(userPath(home.ownerId, 'devices'), { peek: true });
     return devices.filter((device) => homeIdOf(device) === home.id);
+}
+
+/** Taking a sensor, siren or lock out of an armed home would lower its mode without the safety PIN. */
+export function refuseWhileArmed(home, device, deed) {
+    const { mode } = armingOf(home);
+    if (mode === 'off' || !guardsHouse(device)) return;
+    throw new Refusal('homeArmed', `${MODES[mode]} is on. Turn it off before you ${deed} ${device.name}.`);
 }

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { adoptDevices } from './format1.js';
-import { getHousehold, homeOf, householdPath } from './records.js';
+import { getHousehold, homeOf, householdPath, refuseWhileArmed } from './records.js';
 import { Refusal } from '../../services/refusal.js';
 import { idSchema } from '../../shared/fields.js';
 import { channelsOf, homeIdOf, maySee, SHOWN_TO_ROLE, shownToOf } from '../../shared/homes.js';
@@ -73,6 +73,7 @@ const moveDevice = {
         if (!Object.hasOwn((await getHousehold(tx, caller.uid)).homes, input.homeId)) {
             throw new Refusal('noSuchHome', 'A device can move only to a home that you own.', { status: 'not-found' });
         }
+        refuseWhileArmed(caller.home, await ownDevice(tx, caller, input.deviceId), 'move');
         await reshareWithPartner(tx, input, caller);
     },
 };

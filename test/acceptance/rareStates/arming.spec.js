@@ -1,4 +1,3 @@
-import { DEMO } from '../../../dev/demo/account.js';
 import { ENTRY_MS } from '../../../functions/shared/arming.js';
 import { homePath } from '../../../functions/shared/homes.js';
 import { changeField } from '../../support/emulatorData.js';
@@ -15,7 +14,6 @@ test('the entry delay, and a sensor that was tampered with', async ({ app, addDe
 
     const { uid } = await credentialsOf(app);
     await workbench.post('mode', { ownerPhone: phone, mode: 'away' });
-    await app.type('Safety PIN', DEMO.safetyPin);
     await app.sees(/s to leave/);
     for (const [field, integerValue] of Object.entries({
         since: Date.now() - 9e6,

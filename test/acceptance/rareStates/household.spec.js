@@ -67,8 +67,6 @@ test('somebody asks for an invitation, joins as staff, chooses a language and le
     await app.sees('You have asked its owner');
 
     await workbench.post('members', { ownerPhone, phone, role: 'staff', name: 'Musa' });
-    await app.type('Safety PIN', '2580');
-    await app.seesNo('PIN needed');
     await app.open('/');
     await app.sees('No device is shown to you');
     await app.look('homes-nothing-shown');

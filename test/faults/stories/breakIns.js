@@ -43,14 +43,11 @@ export async function breakIns(world) {
     const [intrusions, incidents] = [new Map(), new Map()];
     let [arming, sirenAsked, lastSoundAskedAt] = [armingOf(), undefined, 0];
 
+    // Tampering rings at once, which would hide a fault in the entry delay, so most seeds go without it.
+    const types = ['opened', 'opened', 'motion', ...(dice.chance(0.3) ? ['tampered'] : [])];
     nowAndThen(dice.pick([40, 200]), () => {
-        const [sensor, type] = dice.pick([
-            [door, 'opened'],
-            [door, 'opened'],
-            [hall, 'motion'],
-            [hall, 'tampered'],
-        ]);
-        const trigger = sensor.sense(type);
+        const type = dice.pick(types);
+        const trigger = (type === 'opened' ? door : hall).sense(type);
         if (type !== 'motion' || mode === 'away') intrusions.set(trigger.id, { ...trigger, heardAt: null });
     });
 

@@ -79,11 +79,14 @@ for (const mode of ['off', 'night']) {
     });
 }
 
-test('removing the sensor during the entry delay does not stop the alarm', async () => {
+test('the entry delay cannot be stopped by removing the sensor or moving it to another home', async () => {
     const home = await armedHome(world, 'away');
     await world.pass(EXIT_MS);
     await home.door.open();
-    await home.call('devices.remove', { deviceId: home.door.id, pin });
+    const elsewhere = { deviceId: home.door.id, ...(await home.call('homes.add', { name: 'Shop' })) };
+    for (const action of ['devices.remove', 'homes.moveDevice']) {
+        await assert.rejects(home.call(action, elsewhere), { reason: 'homeArmed' });
+    }
     await world.pass(ENTRY_MS);
     assert.match(home.rings()[0].body, /Front door/);
 });
@@ -187,7 +190,8 @@ test('a break-in does not name a device that only the owner is shown, and outliv
     assert.match(staff.pushes().at(-1).body, /^Break-in alarm: Door sensor was opened/);
     assert.doesNotMatch(JSON.stringify(await home.breakIn()), /Front door|Porch/);
 
-    await home.call('devices.remove', { deviceId: home.door.id, pin });
+    await home.setMode('off');
+    await home.call('devices.remove', { deviceId: home.door.id });
     await world.pass(SECOND_MS);
     assert.equal((await home.breakIn()).status, 'active');
     assert.ok((await home.activity()).some(({ type }) => type === 'incident'));
