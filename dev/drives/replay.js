@@ -3,10 +3,10 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { readDrive } from './readDrive.js';
-import { crossingsOf, replayDrive } from './replayDrive.js';
+import { ARMED, crossingsOf, replayDrive, theftSignsOf } from './replayDrive.js';
 import { geofenceSchema } from '../../functions/shared/geofences.js';
 
-const USAGE = 'Usage: npm run -s replay -- FILE.csv [--fence LAT,LNG,RADIUS_M] [--batch ROWS]';
+const USAGE = 'Usage: npm run -s replay -- FILE.csv [--armed] [--fence LAT,LNG,RADIUS_M] [--batch ROWS]';
 const MAX_BATCH = 1000;
 
 const iso = (at) => new Date(at).toISOString();
@@ -27,7 +27,7 @@ function joinFence(arg, index, args) {
 
 async function main() {
     const args = process.argv.slice(2).flatMap(joinFence);
-    const options = { fence: { type: 'string', multiple: true, default: [] }, batch: { type: 'string', default: '1' } };
+    const options = { armed: { type: 'boolean' }, fence: { type: 'string', multiple: true, default: [] }, batch: { type: 'string', default: '1' } };
     const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
     if (positionals.length !== 1) throw new Error(USAGE);
     const batch = Number(values.batch);
@@ -36,7 +36,9 @@ async function main() {
     }
 
     const rows = readDrive(await readFile(resolve(process.env.INIT_CWD ?? '', positionals[0])));
-    const { trips, events, setAside } = await replayDrive(rows, { fences: values.fence.map(readFence), batch });
+    const vehicle = { fences: values.fence.map(readFence), ...(values.armed && ARMED) };
+    const { trips, events, setAside } = await replayDrive(rows, { ...vehicle, batch });
+    const alerts = [...theftSignsOf(events), ...crossingsOf(events)].sort((one, other) => one.at - other.at);
     if (setAside > 0) console.error(`Set aside ${setAside} of ${rows.length} rows for their position or date.`);
     const result = {
         trips: trips.map(({ startAt, endAt, distanceKm, approximate }) => ({
@@ -45,7 +47,7 @@ async function main() {
             distanceKm,
             ...(approximate && { approximate }),
         })),
-        alerts: crossingsOf(events).map(({ type, at, crossedAt }) => ({
+        alerts: alerts.map(({ type, at, crossedAt = at }) => ({
             type,
             at: iso(at),
             ...(crossedAt !== at && { crossedAt: iso(crossedAt) }),

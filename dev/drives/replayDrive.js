@@ -1,5 +1,6 @@
 import { NEW_VEHICLE } from '../../functions/features/vehicles/records.js';
 import { placeFence } from '../../functions/features/vehicles/rules/geofences.js';
+import { newArmedPeriod } from '../../functions/features/vehicles/rules/movedAway.js';
 import { runSteps, vehicleDueAt } from '../../functions/features/vehicles/steps.js';
 import { Transaction } from '../../functions/services/Transaction.js';
 import { devicePath } from '../../functions/shared/paths.js';
@@ -9,6 +10,9 @@ import { createMemoryStore } from '../../test/faults/world/memoryStore.js';
 import { inRows } from '../../utils/inRows.js';
 
 const DEVICE = { ownerId: 'owner', id: 'tracker' };
+
+/** The fields of a vehicle that is armed wherever its first fix finds it. */
+export const ARMED = { armedByHand: true, armedPeriod: newArmedPeriod({ armedAt: 0 }) };
 
 /**
  * A vehicle on the server's own steps, with its tracks and trips in memory and a clock that the caller moves. It starts
@@ -39,9 +43,16 @@ export function vehicleInMemory({ fences = [], ...fields } = {}) {
             while (dueAt() <= end && dueAt() < Infinity) await step({}, dueAt());
         },
 
-        async report({ positions, state = {} }, at) {
+        async report({ positions = [], state = {}, ...rest }, at) {
             await car.waitUntil(at);
-            await step({ positions, state }, at);
+            await step({ positions, state, ...rest }, at);
+        },
+
+        /** Applies `changesTo(vehicle, at)`, as an action does. */
+        async change(changesTo, at) {
+            await car.waitUntil(at);
+            car.vehicle = { ...car.vehicle, ...changesTo(car.vehicle, at) };
+            await step({}, at);
         },
     };
     return car;
@@ -72,3 +83,7 @@ export const crossingsOf = (events) =>
         const crossings = single === undefined ? (data?.crossings ?? []) : [{ inside: single, at: data.seenAt }];
         return crossings.map((crossing) => ({ type: crossing.inside ? 'enter' : 'exit', at, crossedAt: crossing.at }));
     });
+
+/** The signs of theft among `events`, each as `{ type, at }`. */
+export const theftSignsOf = (events) =>
+    events.filter(({ type }) => type === 'theftSign').map(({ data, at }) => ({ type: data.trigger, at }));

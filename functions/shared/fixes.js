@@ -17,6 +17,9 @@ export const STRAY_M = 500;
 
 export const isMoving = (fix) => fix.speedKmh > MOVING_KMH;
 
+/** Where and when a fix was taken, and nothing else of it. */
+export const spotOf = ({ lat, lng, at }) => ({ lat, lng, at });
+
 /** The speed of a straight run from one fix to the next. */
 export const impliedKmh = (from, to, slackMs = 0) =>
     distanceM(from, to) / 1000 / ((to.at - from.at + slackMs) / HOUR_MS);
@@ -26,6 +29,13 @@ export const isJump = (from, to, slackMs) => impliedKmh(from, to, slackMs) > JUM
 
 /** Also true when a vehicle that was standing still turns up somewhere else, which may be one stray fix. */
 export const isJumpOrStray = (from, to) => isJump(from, to) || (!isMoving(from) && distanceM(from, to) >= DRIFT_M);
+
+/** Both fixes say that the vehicle is moving, and the ground between them agrees. No stray fix looks like that. */
+export function wasDriven(previous, fix) {
+    const kmh = impliedKmh(previous, fix);
+    const mostKmh = 2 * Math.max(previous.speedKmh, fix.speedKmh);
+    return isMoving(previous) && isMoving(fix) && isMoving({ speedKmh: kmh }) && kmh <= mostKmh;
+}
 
 /** Fills in a missing speed and heading from the leg that led here. `derived` marks a speed that is ours. */
 export function withMotion(previous, fix) {

@@ -2,12 +2,13 @@
  * A vehicle is stored in three documents, because Firestore sends a listener the whole of any document that changes.
  *
  * - `vehicle/live` changes with every report, and only the vehicle's own screen listens to it.
- * - `vehicle/limits` holds the geofences and the driving alerts, and changes only when one is edited or crossed.
+ * - `vehicle/limits` holds the geofences, the driving alerts and all else that seldom changes. Staff cannot read it.
  * - The device's `vehicle` field is a copy of the little that Home shows. A routine report leaves it alone.
  */
 import { isDeepStrictEqual } from 'node:util';
 
 import { NO_HISTORY } from './history.js';
+import { armingShown, UNARMED } from './rules/arming.js';
 import { TRUE_CLOCK } from './rules/clock.js';
 import { NO_SPEED_KNOWN } from './rules/cutSafety.js';
 import { UNTOUCHED_ENGINE } from './rules/engine.js';
@@ -43,6 +44,12 @@ export const NEW_VEHICLE = {
     geofences: [],
     drivingAlerts: NO_DRIVING_ALERTS,
     drivingTold: [],
+    ...UNARMED,
+    // See `newTheft` in `rules/theft.js`.
+    theft: null,
+    // The `{ plate, make, colour, phone }` that it was last reported stolen with, and that report: see `stolen/report.js`.
+    description: null,
+    stolenReport: null,
     // What an adapter in `hardware/` needs to remember from one report to the next.
     adapterNotes: {},
     // When the vehicle's one timer is set for.
@@ -85,7 +92,8 @@ export async function loadVehicle(tx, device) {
 
 /** Stores a vehicle whose documents `tx` has read, and gives its device. */
 export function saveVehicle(tx, device, vehicle) {
-    const { geofences, drivingAlerts, drivingTold, position, setAside, ...memory } = vehicle;
+    const { geofences, drivingAlerts, drivingTold, nightSpots, description, stolenReport, ...changing } = vehicle;
+    const { position, setAside, ...memory } = changing;
     const { underway, unfiled, reportGapMs, ...history } = vehicle.history;
     const { whereabouts, powerLost, engine, clock } = vehicle;
     tx.update(livePath(device), {
@@ -102,9 +110,12 @@ export function saveVehicle(tx, device, vehicle) {
     });
     // Every change to a vehicle writes the live document, so that one guards the limits too.
     tx.serialiseOn(livePath(device));
-    tx.set(limitsPath(device), { id: 'limits', deviceId: device.id, geofences, drivingAlerts, drivingTold });
+    const limits = { geofences, drivingAlerts, drivingTold, nightSpots, description, stolenReport };
+    tx.set(limitsPath(device), { id: 'limits', deviceId: device.id, ...limits });
     tx.skipCheck(limitsPath(device));
-    return updateDevice(tx, device, { vehicle: { whereabouts, position, powerLost, engine } });
+    const theft = vehicle.theft && { since: vehicle.theft.since, isReported: vehicle.theft.isReported };
+    const shown = { whereabouts, position, powerLost, engine, arming: armingShown(vehicle), theft };
+    return updateDevice(tx, device, { vehicle: shown });
 }
 
 export function createVehicle(tx, device) {

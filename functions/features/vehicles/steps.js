@@ -5,6 +5,7 @@
  * the catalogue, as `{ type, data }`, and what it has `found`, which later steps get as part of the report.
  */
 import { recordHistory } from './history.js';
+import { armingDueAt, armWhenDue, noteNightSpot, noteStart } from './rules/arming.js';
 import { noteIgnition, noteListedSpeed, noteOwnSpeed } from './rules/cutSafety.js';
 import { watchDriving } from './rules/driving.js';
 import { commandDueAt, noteRelay, reviewCommand } from './rules/engine.js';
@@ -17,6 +18,7 @@ import {
     settleBy,
     tellCrossings,
 } from './rules/geofences.js';
+import { findTheft, noteTheftSilence, offerCut, ringsForTheft } from './rules/theft.js';
 import { usableFixes } from './rules/usableFixes.js';
 import { noteRest, noteSwitchOff, noteWhereabouts, watchSilence, whereaboutsDueAt } from './rules/whereabouts.js';
 import { fixesAround } from './tracks.js';
@@ -41,10 +43,11 @@ function takeFixes(vehicle, { positions, now }) {
     return fault ? { ...changes, setAside: { since: now, ...vehicle.setAside, fault } } : changes;
 }
 
-function notePower({ powerLost }, { state }) {
+function notePower(vehicle, { state }) {
     if (state?.externalPower === undefined) return {};
-    const lost = !state.externalPower;
-    return { powerLost: lost, events: lost && !powerLost ? [{ type: 'trackerPowerLost' }] : [] };
+    const hasLostPower = !state.externalPower && !vehicle.powerLost;
+    const events = hasLostPower && !ringsForTheft(vehicle) ? [{ type: 'trackerPowerLost' }] : [];
+    return { powerLost: !state.externalPower, events, found: { hasLostPower } };
 }
 
 function movePin({ position, jump }, { fixes, now }) {
@@ -87,9 +90,11 @@ function tellOfFences({ geofences }, { now }) {
 const reviewEngine = (vehicle, { now }) => ({ engine: reviewCommand(vehicle, now) });
 
 const STEPS = [
+    noteNightSpot,
     takeFixes,
     noteListedSpeed,
     noteOwnSpeed,
+    noteStart,
     noteIgnition,
     noteSwitchOff,
     notePower,
@@ -106,14 +111,19 @@ const STEPS = [
     noteWhereabouts,
     reviewEngine,
     noteRelay,
+    findTheft,
+    offerCut,
+    noteTheftSilence,
+    armWhenDue,
 ];
 
 /**
  * Brings a vehicle up to the present, and gives it with its `events`. `positions` are as the tracker sent them, and
- * `state` is that of a fresh report. A timer brings neither. Only tracks and trips are read or written here.
+ * `state` is that of a fresh report. A timer brings neither. Anything else in the report is for the step that names it.
+ * Only tracks and trips are read or written here.
  */
-export async function runSteps(tx, device, before, { positions = [], state = null }) {
-    const report = { tx, device, positions, state, now: tx.now };
+export async function runSteps(tx, device, before, heard) {
+    const report = { positions: [], state: null, sensed: [], ...heard, tx, device, now: tx.now };
     const events = [];
     let vehicle = before;
     for (const step of STEPS) {
@@ -132,6 +142,8 @@ export function vehicleDueAt(vehicle) {
         vehicle.lateFixes?.dueAt,
         vehicle.silentAt,
         vehicle.history.endsAt,
+        vehicle.theft?.silentAt,
+        armingDueAt(vehicle),
         whereaboutsDueAt(vehicle),
         commandDueAt(vehicle.engine),
         ...vehicle.geofences.map((fence) => fenceDueAt(fence, vehicle.lagMs)),

@@ -10,7 +10,7 @@
  * - `crossings`: the latest that counted. `untold` are those that the owner has yet to hear of.
  * - `quietUntil`: when it may next send an alert.
  */
-import { DRIFT_M, impliedKmh, isJump, isMoving, STRAY_M, withMotion } from '../../../shared/fixes.js';
+import { DRIFT_M, isJump, isMoving, STRAY_M, wasDriven, withMotion } from '../../../shared/fixes.js';
 import { distanceM } from '../../../shared/geo.js';
 import { isInside } from '../../../shared/geofences.js';
 import { MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
@@ -47,13 +47,6 @@ export function settleBy(fence, at) {
     if (!fence.pending || at < fence.pending.settleAt) return fence;
     const { settleAt, isClear, isImpossible, ...crossing } = fence.pending;
     return { ...withCrossings(fence, [crossing]), settled: crossing.inside, onEdge: !isClear, pending: null };
-}
-
-/** Both fixes say that the vehicle is moving, and the ground between them agrees. No stray fix looks like that. */
-function wasDriven(previous, fix) {
-    const kmh = impliedKmh(previous, fix);
-    const mostKmh = 2 * Math.max(previous.speedKmh, fix.speedKmh);
-    return isMoving(previous) && isMoving(fix) && isMoving({ speedKmh: kmh }) && kmh <= mostKmh;
 }
 
 /** How long a fix that is well past the edge waits for another to contradict it. */

@@ -1,6 +1,6 @@
 /** Decides what a vehicle is doing. The server decides it, so that a phone that is offline or has a wrong clock cannot. */
 import { STOPPED_MS } from './trips.js';
-import { DRIFT_M, isMoving } from '../../../shared/fixes.js';
+import { DRIFT_M, isMoving, spotOf } from '../../../shared/fixes.js';
 import { distanceM } from '../../../shared/geo.js';
 import { placeAt } from '../../../shared/geofences.js';
 import { MINUTE_MS } from '../../../shared/time.js';
@@ -13,7 +13,6 @@ const PULLING_IN_KMH = 20;
 // These are normal under a roof. Any other fault means that the tracker is set up wrongly.
 const SIGNAL_FAULTS = ['noSignal', 'inaccurate'];
 
-const spotOf = ({ lat, lng, at }) => ({ lat, lng, at });
 const isNear = (spot, fix) => spot !== null && distanceM(spot, fix) < DRIFT_M + (fix.accuracyM ?? 0);
 
 /**
@@ -41,7 +40,7 @@ export function noteSwitchOff({ ignitionOffAt, switchedOff }, { fixes, state }) 
 }
 
 /** One stray fix from a tracker that sends no speed looks like motion, so a derived speed counts only on a trip. */
-const wasMoving = ({ position, history }) =>
+export const wasMoving = ({ position, history }) =>
     position !== null && isMoving(position) && (!position.derived || Boolean(history.underway ?? history.timedOut[0]));
 
 /** Alerts at `silentAt` if the tracker of a moving vehicle has said nothing, not even a heartbeat. It then `wentSilent`. */
@@ -49,12 +48,15 @@ export function watchSilence(vehicle, { fixes, state, now }) {
     const { position, history, switchedOff, silentAt } = vehicle;
     if (!state && fixes.length === 0) {
         if (silentAt === null || now < silentAt) return {};
-        return { silentAt: null, wentSilent: true, events: [{ type: 'trackerSilent' }] };
+        return { silentAt: null, wentSilent: true, events: vehicle.theft ? [] : [{ type: 'trackerSilent' }] };
     }
     const silenceMs = Math.max(SILENCE_MS, 2 * history.reportGapMs + MINUTE_MS);
     const isOnTheMove = wasMoving(vehicle) && now - position.at < silenceMs && !switchedOff;
     return { silentAt: isOnTheMove ? now + silenceMs : null, wentSilent: false };
 }
+
+/** Its last fix was at speed, so if it has parked, that was somewhere further on. */
+export const wentFurther = (vehicle) => wasMoving(vehicle) && vehicle.position.speedKmh > PULLING_IN_KMH;
 
 const nextFixDueAt = ({ position, history }) => position.at + STOPPED_MS + history.reportGapMs;
 
@@ -85,8 +87,7 @@ export function noteWhereabouts(vehicle, { now }) {
     } else if (state === 'stopped' || state === 'parked') {
         const spot = vehicle.elsewhere ?? vehicle.rest;
         whereabouts.since = spot.at;
-        // If its last fix was at speed, it has parked somewhere further on.
-        whereabouts.place = wasMoving(vehicle) && position.speedKmh > PULLING_IN_KMH ? null : placeAt(geofences, spot);
+        whereabouts.place = wentFurther(vehicle) ? null : placeAt(geofences, spot);
     } else {
         whereabouts.since = position?.at ?? null;
         whereabouts.fault = setAside?.fault ?? null;

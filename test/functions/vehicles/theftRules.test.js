@@ -1,0 +1,237 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import fc from 'fast-check';
+
+import { ARMED, replayDrive, theftSignsOf, vehicleInMemory } from '../../../dev/drives/replayDrive.js';
+import {
+    armByHand,
+    armingShown,
+    disarmByHand,
+    followNight,
+    isArmed,
+} from '../../../functions/features/vehicles/rules/arming.js';
+import { distanceM, travel } from '../../../functions/shared/geo.js';
+import { lagosClock } from '../../../functions/shared/time.js';
+import { at, drive, fenceAt, HOME, north, secondOf } from '../../support/drives.js';
+import { check } from '../../support/properties.js';
+
+// Second 0 is 10:00 in Lagos.
+const HOUR = 3600;
+const TEN_AT_NIGHT = 12 * HOUR;
+
+const fixOf = ([second, metres, speedKmh = 0, accuracyM]) => ({ ...north(metres), at: at(second), speedKmh, accuracyM });
+const signsIn = ({ events }) => theftSignsOf(events).map((sign) => `${sign.type} ${secondOf(sign.at)}`);
+
+/** A vehicle whose methods take their time in seconds. */
+async function parkedCar(fields) {
+    const car = vehicleInMemory(fields);
+    const actions = {
+        fix: (second, metres, speedKmh, report) =>
+            car.report({ positions: [fixOf([second, metres, speedKmh])], canCut: true, ...report }, at(second)),
+        say: (second, state, report) => car.report({ state, ...report }, at(second)),
+        arm: (second) => car.change(armByHand, at(second)),
+        disarm: (second) => car.change((_vehicle, now) => disarmByHand(now), at(second)),
+        night: (second, isOn = true) => car.change((vehicle, now) => followNight(vehicle, isOn, now), at(second)),
+        isArmedAt: (second) => car.waitUntil(at(second)).then(() => isArmed(car.vehicle)),
+
+        /** Drives at 36 km/h with a fix each 10 s, and stops. Gives the second of the fix that shows it stopped. */
+        async drive(second, fromM, toM) {
+            const legs = Math.abs(toM - fromM) / 100;
+            for (let leg = 1; leg <= legs; leg++) await car.fix(second + 10 * leg, fromM + ((toM - fromM) * leg) / legs, 36);
+            await car.fix(second + 10 * legs + 10, toM, 0);
+            return second + 10 * legs + 10;
+        },
+    };
+    await Object.assign(car, actions).fix(0, 0);
+    return car;
+}
+
+describe('whether an armed vehicle has left', () => {
+    // Each fix is [second, metres from home, km/h, accuracy]. The last number is the second at which it rings.
+    const CASES = {
+        'a drive': ['10,100,36 20,210,36 30,320,36', 30],
+        'a drive with no speeds': ['10,130,x 20,260,x 30,390,x', 30],
+        'a push at walking pace': ['60,70,4 120,140,4 180,210,4 240,280,4', 240],
+        'a tracker that reports every five minutes': ['300,3000,50 600,6000,0', 600],
+        'a tow that ends before the next fix': ['300,2000 600,2005', 600],
+        'a short tow': ['300,300 600,300 900,300', 900],
+        'speeds with no distance': ['10,5,42 20,10,40 30,5,38'],
+        'drift from one side to the other': ['60,90 120,190,8 180,180 240,195'],
+        'one wild fix, and then silence': ['10,5000,90'],
+        'one wild fix at a time': ['10,400,40 20,0 30,420,40 40,5 50,900'],
+        'a wild fix that is given twice': ['10,400,40 12,400 14,0'],
+        'wild fixes on either side': ['10,900 11,-900 12,900 13,0'],
+        'fixes that admit to being rough': ['60,230,0,100 120,240,0,100 180,235,0,100'],
+    };
+    for (const [name, [written, ringsAt]] of Object.entries(CASES)) {
+        test(`${name} ${ringsAt ? 'rings' : 'does not ring'}`, async () => {
+            const fixes = `0,0 1,0 ${written}`.split(' ').map((fix) => fixOf(fix.split(',').map(Number)));
+            assert.deepEqual(signsIn(await replayDrive(fixes, ARMED)), ringsAt ? [`moved ${ringsAt}`] : []);
+        });
+    }
+
+    test('a first fix that was wild is not taken for its place', async () => {
+        const fixes = [[0, 700], ...[1, 2, 3, 200].map((second) => [second, 0])].map(fixOf);
+        assert.deepEqual(signsIn(await replayDrive(fixes, ARMED)), []);
+    });
+
+    const hasLeft = (fixes) => followFixes(ARMED.armedPeriod, null, fixes).hasLeft;
+
+    test('any drive rings by its third fix beyond 250 m', () => {
+        const stretch = fc.record({ kmh: fc.nat(120), seconds: fc.constantFrom(30, 120, 600), heading: fc.nat(120) });
+        function holds(stretches, everySec, hasSpeed) {
+            const driven = drive(at(0), stretches, { everySec }).slice(0, 300);
+            const fixes = driven.map((fix) => ({ ...fix, speedKmh: hasSpeed ? fix.speedKmh : null }));
+            const isFar = (fix) => distanceM(HOME, fix) >= 250;
+            const third = fixes.findIndex((_fix, index) => index > 2 && fixes.slice(index - 2, index + 1).every(isFar));
+            fc.pre(third > 0);
+            assert.ok(hasLeft(fixes.slice(0, third + 1)));
+        }
+        const [stretches, gaps] = [fc.array(stretch, { minLength: 2, maxLength: 5 }), fc.constantFrom(1, 5, 30, 300)];
+        return check(fc.property(stretches, gaps, fc.boolean(), holds));
+    });
+
+    test('no mix of drift, made-up speeds and lone wild fixes rings', () => {
+        const noise = fc.record({ heading: fc.nat(359), driftM: fc.nat(99), wildM: fc.nat(5000), kmh: fc.nat(45) });
+        function holds(noises, everySec, wildEvery) {
+            const fixes = noises.map(({ heading, driftM, wildM, kmh }, index) => ({
+                ...travel(HOME, heading, index % wildEvery === wildEvery - 1 ? wildM : driftM),
+                at: at(index * everySec),
+                speedKmh: kmh,
+            }));
+            assert.ok(!hasLeft(fixes));
+        }
+        const noises = fc.array(noise, { minLength: 20, maxLength: 40 });
+        return check(fc.property(noises, fc.constantFrom(1, 10, 60, 600), fc.constantFrom(3, 7, 99), holds));
+    });
+});
+
+describe('when it is armed', () => {
+    test('by hand, it is armed the moment that it has stopped, and rings for ignition and lost power', async () => {
+        const car = await parkedCar();
+        const stoppedAt = await car.drive(10, 0, 2000);
+        await car.arm(stoppedAt + 5);
+        await car.fix(300, 2010);
+        await car.say(400, { ignition: true });
+        await car.say(410, { ignition: true, externalPower: false });
+        assert.deepEqual(signsIn(car), ['ignition 400', 'powerLost 410']);
+        assert.ok(car.events.every(({ type }) => type === 'theftSign'));
+    });
+
+    test('by hand on the move, it lets a red light pass and waits until it has parked', async () => {
+        const car = await parkedCar();
+        await car.fix(10, 100, 36).then(() => car.fix(20, 200, 36));
+        await car.arm(21);
+        const parkedAt = await car.drive((await car.drive(20, 200, 1000)) + 90, 1000, 2000);
+        assert.deepEqual([await car.isArmedAt(parkedAt + 200), await car.isArmedAt(parkedAt + 300)], [false, true]);
+        assert.deepEqual(signsIn(car), []);
+    });
+
+    test('the way to the market may be uploaded after it was armed there', async () => {
+        const car = await parkedCar();
+        await car.arm(700);
+        await car.report({ positions: drive(at(10), [{ kmh: 36, seconds: 600 }]) }, at(800));
+        for (const second of [810, 900, 1000]) await car.fix(second, 6000);
+        assert.deepEqual(signsIn(car), []);
+    });
+
+    test('a clock that is an hour slow neither hides a theft nor makes one of the morning’s drive', async () => {
+        for (const isNightOver of [false, true]) {
+            const car = await parkedCar();
+            const slowFix = (second, ...rest) => car.report({ positions: [fixOf([second, ...rest])] }, at(second + HOUR));
+            await slowFix(10, 0);
+            await car.night(HOUR + 20);
+            if (isNightOver) await car.night(HOUR + 200, false);
+            for (const leg of [1, 2, 3, 4]) await slowFix(200 + 10 * leg, 110 * leg, 40);
+            assert.equal(signsIn(car).length, isNightOver ? 0 : 1);
+        }
+    });
+
+    test('Night waits for one that is out, through dinner, a fuel stop and the gate', async () => {
+        const car = await parkedCar();
+        const evening = 24 * HOUR + TEN_AT_NIGHT;
+        await car.drive(evening - 2 * HOUR, 0, 5000);
+        await car.night(evening);
+        const { isAway, dueAt } = armingShown(car.vehicle);
+        assert.deepEqual([isAway, lagosClock(dueAt)], [true, '03:00']);
+
+        await car.say(evening + 600, { ignition: true });
+        const atGate = await car.drive((await car.drive(evening + 600, 5000, 2000)) + 900, 2000, 0);
+        await car.say(atGate + 1, { ignition: false });
+        await car.say(atGate + 60, { ignition: true });
+        await car.say(atGate + 90, { ignition: false });
+        assert.deepEqual([await car.isArmedAt(atGate + 209), await car.isArmedAt(atGate + 210)], [false, true]);
+        assert.deepEqual(signsIn(car), []);
+    });
+
+    test('Night arms it anywhere until its home is known, and in a new place from 03:00', async () => {
+        const [unknown, elsewhere] = [await parkedCar(), await parkedCar({ fences: [fenceAt(north(9000))] })];
+        for (const car of [unknown, elsewhere]) await car.night(TEN_AT_NIGHT);
+        assert.deepEqual([isArmed(unknown.vehicle), isArmed(elsewhere.vehicle)], [true, false]);
+        assert.ok(await elsewhere.isArmedAt(TEN_AT_NIGHT + 5 * HOUR));
+        await elsewhere.night(TEN_AT_NIGHT + 8 * HOUR, false);
+        await elsewhere.night(TEN_AT_NIGHT + 24 * HOUR);
+        assert.ok(isArmed(elsewhere.vehicle));
+    });
+
+    test('Night spares one that is warming up, but not one whose ignition always reads on', async () => {
+        const car = await parkedCar();
+        await car.say(TEN_AT_NIGHT - 60, { ignition: true });
+        await car.night(TEN_AT_NIGHT);
+        assert.equal(await car.isArmedAt(TEN_AT_NIGHT + 600), false);
+        await car.say(TEN_AT_NIGHT + HOUR, { ignition: true });
+        assert.deepEqual([isArmed(car.vehicle), signsIn(car)], [true, []]);
+    });
+
+    test('after it is disarmed, Night arms it again once it is back, or in an hour if it never left', async () => {
+        const [driven, left] = [await parkedCar(), await parkedCar()];
+        for (const car of [driven, left]) await car.night(10).then(() => car.disarm(20));
+        const backAt = await driven.drive(await driven.drive(600, 0, 1000), 1000, 0);
+        assert.deepEqual([await driven.isArmedAt(backAt + 300), signsIn(driven)], [true, []]);
+        assert.deepEqual([await left.isArmedAt(HOUR + 19), await left.isArmedAt(HOUR + 20)], [false, true]);
+    });
+
+    test('the end of Night leaves one that was armed by hand, and hides no theft that is uploaded later', async () => {
+        const [byHand, jammed] = [await parkedCar(), await parkedCar()];
+        await byHand.arm(5);
+        for (const car of [byHand, jammed]) await car.night(10).then(() => car.night(HOUR, false));
+        assert.deepEqual([isArmed(byHand.vehicle), isArmed(jammed.vehicle)], [true, false]);
+        await jammed.report({ positions: drive(at(100), [{ kmh: 50, seconds: 60 }]) }, at(2 * HOUR));
+        assert.deepEqual(signsIn(jammed), [`moved ${2 * HOUR}`]);
+    });
+});
+
+describe('during a theft', () => {
+    async function stolenCar() {
+        const car = await parkedCar();
+        await car.arm(1);
+        await car.fix(10, 150, 54).then(() => car.fix(20, 300, 54));
+        return car;
+    }
+
+    test('each stop is told once, and so is a crawl, but not a corner', async () => {
+        const car = await stolenCar();
+        const speeds = [15, 50, 15, 0, 0, 10, 60, 20, 18, 15, 0];
+        for (const [index, kmh] of speeds.entries()) await car.fix(30 + 10 * index, 350 + 50 * index, kmh);
+        assert.deepEqual(signsIn(car), ['moved 20', 'stopped 60', 'movingAgain 90', 'slowed 120']);
+        assert.equal(car.vehicle.engine.command, null);
+    });
+
+    test('no cut is offered without engine control, or on an old fix', async () => {
+        const [plain, late] = [await stolenCar(), await stolenCar()];
+        await plain.fix(30, 350, 0, { canCut: false });
+        await late.report({ positions: [fixOf([30, 350])], canCut: true }, at(90));
+        assert.deepEqual([signsIn(plain), signsIn(late)], [['moved 20'], ['moved 20']]);
+    });
+
+    test('a repeated alarm is told once, and silence belongs to the theft', async () => {
+        const car = await stolenCar();
+        for (const second of [30, 40]) {
+            await car.say(second, {}, { sensed: [{ type: 'towed', at: at(second) }], nextReportDueAt: at(second + 55) });
+        }
+        await car.waitUntil(Infinity);
+        assert.deepEqual(signsIn(car), ['moved 20', 'towed 30', 'silent 95']);
+        assert.equal(car.events.length, 3);
+    });
+});
