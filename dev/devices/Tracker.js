@@ -50,7 +50,8 @@ export class Tracker extends SimulatedDevice {
         return { ok: true };
     }
 
-    react({ fix, driveFile, drive, ...world }) {
+    react({ fix, driveFile, drive, alarm, ...world }) {
+        if (alarm) this.triggers.add(alarm);
         for (const name of ['clockAheadMin', 'externalPower', 'gps', 'ignition'])
             this[name] = world[name] ?? this[name];
         if (fix) {
@@ -88,6 +89,8 @@ export class Tracker extends SimulatedDevice {
             button(this.clockAheadMin ? 'Put clock right' : 'Set clock to Lagos time', {
                 clockAheadMin: this.clockAheadMin ? 0 : 60,
             }),
+            button(this.ignition ? 'Switch off' : 'Start the engine', { ignition: !this.ignition }),
+            button('Press SOS', { alarm: 'sos' }),
             button(this.gps ? 'Lose GPS' : 'Find GPS', { gps: !this.gps }),
             button(this.externalPower ? 'Unplug from car' : 'Plug into car', { externalPower: !this.externalPower }),
         ];

@@ -87,8 +87,10 @@ export function responseTo(type, mode, { armedFrom, wayIn }) {
 export const responseAt = (type, period, choice, at) =>
     isPassage(type) && at < exitEndsAt(period) ? 'none' : responseTo(type, period.mode, choice);
 
-/** The devices that a mode is for. A home with none of them has no use for one. */
+/** The devices of the house that a mode is for. Night also arms the home's vehicles. */
 export const guardsHouse = ({ kind }) => DEVICE_KINDS[kind].group === 'sensors' || LOCK_KINDS.includes(kind);
+
+export const canBeArmed = (device) => guardsHouse(device) || device.kind === 'tracker';
 
 /** Whether `mode` relies on this device to notice a break-in. */
 export const watchesIn = (device, mode) =>
@@ -111,10 +113,12 @@ function gapOf({ online, sensor, lock, tampered }) {
     return tampered ? 'tampered' : null;
 }
 
+const ALSO_RELIED_ON = { off: [], night: ['siren', 'tracker'], away: ['siren'] };
+
 /** The `{ device, gap }` of each of a home's `devices` that would leave a hole in `mode`. `gap` is a key of `GAPS`. */
 export const gapsIn = (devices, mode) =>
     devices
-        .filter((device) => watchesIn(device, mode) || (device.kind === 'siren' && mode !== 'off'))
+        .filter((device) => watchesIn(device, mode) || ALSO_RELIED_ON[mode].includes(device.kind))
         .filter((device) => gapOf(device) && !isClaimedElsewhere(device))
         .map((device) => ({ device, gap: gapOf(device) }));
 

@@ -30,6 +30,12 @@ export function travel(from, heading, metres) {
 
 export const coordinatesOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 
+/** Opens the position in whichever map app the reader's phone has. */
+export function mapAppUrl({ lat, lng }, { onApple }) {
+    const point = `${lat.toFixed(5)},${lng.toFixed(5)}`;
+    return onApple ? `maps://?ll=${point}&q=${point}` : `geo:${point}?q=${point}`;
+}
+
 export const compassPoint = (heading) => COMPASS[Math.round(heading / 45) % COMPASS.length];
 
 export const lengthInWords = (metres, kmDecimals = 1) =>

@@ -6,6 +6,7 @@ import { DEVICE_KINDS, nameAndPlace } from './devices.js';
 import { idSchema, nameSchema, optionalNameSchema, timeSchema } from './fields.js';
 import { reportsAlarmsOnly } from './hardware.js';
 import { userPath } from './paths.js';
+import { THEFT_SIGNS, theftAlarmWords } from './theft.js';
 import { lagosMoment, MINUTE_MS } from './time.js';
 import { TRANSLATIONS } from './translations.js';
 
@@ -14,7 +15,8 @@ export const CLEAR_FOR_MS = 5 * MINUTE_MS;
 
 /**
  * Each kind has a `label` for its danger, a `title`, and the `steps` to take with the most important first. A text to
- * somebody without the app begins with its `keyWord` in any language, and gives its `neighbourAdvice`.
+ * somebody without the app begins with its `keyWord` in any language, and gives its `neighbourAdvice`. A vehicle's
+ * kinds have neither, since no neighbour is told of them.
  * `canEndWhileActive(device)` says whether a person may end it before it has cleared. One that `soundsSirens` sounds
  * those of its home. One that is about the `wholeHome` has a home for its subject, and rings everybody there.
  *
@@ -84,6 +86,26 @@ export const INCIDENT_KINDS = {
         soundsSirens: true,
         wholeHome: true,
     },
+    theft: {
+        label: 'Theft',
+        title: 'Theft alarm',
+        steps: {
+            keepAway: 'Do not chase it or confront anybody.',
+            askFamily: 'Ask whether one of the family has it.',
+            callHelp: 'If not, report it stolen and call 112.',
+        },
+        canEndWhileActive: () => false,
+    },
+    panic: {
+        label: 'SOS button',
+        title: 'Vehicle SOS',
+        steps: {
+            locate: 'See where the vehicle is.',
+            callHelp: 'Call 112 and give them the place.',
+            spareCall: 'Think before you call the driver. It could put them in danger.',
+        },
+        canEndWhileActive: () => false,
+    },
 };
 
 export const incidentPath = ({ ownerId, id }) => userPath(ownerId, 'incidents', id);
@@ -93,16 +115,22 @@ export const personIn = (incident, id) => incident.people.find((person) => perso
 /** An alarm that rings again after it was seen has to be seen again. */
 export const hasSeen = (incident, person) => person.seenRound >= incident.round;
 
+// No device can say that one of these is over.
+const ENDED_BY_A_PERSON = ['breakIn', 'theft', 'panic'];
+
 /** One sentence on how an incident stands, or how it ended. */
 export function outcomeOf({ kind, clearedAt, ending, endedAt }, now) {
     if (clearedAt) return `Back to normal at ${lagosMoment(clearedAt, now)}.`;
     if (ending === 'checked') return `Marked as checked at ${lagosMoment(endedAt, now)}.`;
     if (ending === 'falseAlarm') return `Ended as a false alarm at ${lagosMoment(endedAt, now)}.`;
     if (ending === 'keyUsed') return 'The lock has since said that a key was used.';
-    if (kind === 'breakIn') return ending ? 'A new alarm followed.' : 'Nobody has ended it.';
+    if (ENDED_BY_A_PERSON.includes(kind) && ending !== 'removed') return ending ? 'A new alarm followed.' : 'Nobody has ended it.';
     if (ending === 'removed') return `It was removed at ${lagosMoment(endedAt, now)}, while still in alarm.`;
     return ending ? 'It never said that it had stopped.' : 'It has not stopped.';
 }
+
+/** What can set off a break-in or a vehicle's alarm, each with its `title`. */
+export const CAUSES = { ...TRIGGERS, ...THEFT_SIGNS };
 
 const countSchema = z.coerce.number().int().min(0);
 
@@ -121,8 +149,8 @@ export const alarmSchema = z.object({
     name: nameSchema,
     place: optionalNameSchema.default(''),
     homeName: z.string().default(''),
-    // For a break-in: what set it off, and when that truly was. The time is 0 if the device could not tell.
-    trigger: z.enum(Object.keys(TRIGGERS)).optional().catch(undefined),
+    // For a break-in or a vehicle: what set it off, and when that truly was. The time is 0 if the device could not tell.
+    trigger: z.enum(Object.keys(CAUSES)).optional().catch(undefined),
     happenedAt: countSchema.optional(),
 });
 
@@ -147,17 +175,23 @@ export function alarmOf(incident, personId) {
 
 const CAUSE_FIELDS = ['trigger', 'happenedAt'];
 
+function whatHappened(alarm, now) {
+    if (alarm.trigger in THEFT_SIGNS) return theftAlarmWords(alarm, now);
+    if (alarm.trigger) return `${triggerWords(alarm, alarm, now)}.`;
+    const when = `${alarm.round > 1 ? 'again ' : ''}at ${lagosMoment(alarm.since, now)}`;
+    return `${nameAndPlace(alarm)} ${when}.`;
+}
+
 /** The same notice whether the server pushes it or the phone raises it, under one tag so that it shows once. */
 export function alarmNotice(alarm, now) {
     const { title, steps } = INCIDENT_KINDS[alarm.kind];
-    const when = `${alarm.round > 1 ? 'again ' : ''}at ${lagosMoment(alarm.since, now)}`;
     const fields = Object.keys(alarmSchema.shape).filter((field) => alarm.trigger || !CAUSE_FIELDS.includes(field));
     return {
         level: 'alarm',
         tag: alarm.incidentId,
         homeName: alarm.homeName,
         title,
-        body: `${title}: ${alarm.trigger ? triggerWords(alarm, alarm, now) : `${nameAndPlace(alarm)} ${when}`}.`,
+        body: `${title}: ${whatHappened(alarm, now)}`,
         advice: Object.values(steps),
         data: Object.fromEntries(fields.map((field) => [field, String(alarm[field] ?? '')])),
     };
@@ -176,7 +210,7 @@ function quietWords(incident, now) {
         const body = `${title}: ${source} has been on and off since ${startedAt}.`;
         return { title, body, advice: ['Treat it as real until you have checked.'] };
     }
-    const earlier = `Earlier ${title.toLowerCase()}`;
+    const earlier = `Earlier ${title[0].toLowerCase()}${title.slice(1)}`;
     const body =
         incident.events[0].type === 'lateAlarm' && incident.alarmCount === 1
             ? `${earlier}: ${source}. It was over when it reached Maigadi at ${startedAt}.`

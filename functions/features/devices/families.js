@@ -23,6 +23,8 @@
  * - `onAlertDismissed(tx, device)`, `onChecked(tx, device)`: somebody dismissed, or ended, an incident that it raised
  * - `onEvent(tx, device, event)`: one of its events has been emitted
  * - `onModeChange(tx, device, { mode, previous, cause })`: its home's mode has changed
+ * - `onHomeChange(tx, device)`: it has been moved to another home
+ * - `onSensed(tx, device, sensed)`: its report has new triggers, each a `{ type, from, to }`
  * - `onKeysAccepted`, `onWrongEntries`: a lock has logged these (see `arming/keys.js`)
  * - `onReset(tx, device)`: its owner has added it again after a factory reset, so it holds nothing that it was sent
  * - `removalRisks(tx, device)`: names what might go on working if it were removed now. It changes nothing

@@ -11,6 +11,9 @@ const VEHICLE_VOLTS = 6;
 // SinoTrack never says that the power is back. This bit of its status does.
 const SINOTRACK_POWER_BIT = 1 << 19;
 
+// Traccar's alarms, by our names for them. Vibration is not one, because a passing lorry sets it off.
+const TRIGGER_TYPES = new Map(Object.entries({ sos: 'sos', tow: 'towed', jamming: 'jammed' }));
+
 const fixOf = ({ at, lat, lng, speedKmh, heading, valid, accuracy }) => ({
     at,
     speedKmh,
@@ -20,6 +23,8 @@ const fixOf = ({ at, lat, lng, speedKmh, heading, valid, accuracy }) => ({
     accuracyM: readNumber(accuracy),
     valid: readFlag(valid) !== false,
 });
+
+const alarmsIn = ({ attributes }) => readText(attributes.alarm).split(/\s*,\s*/);
 
 /** True or false where the message shows whether the vehicle's supply reaches the tracker. The ignition does not. */
 function supplyOf({ protocol, attributes: { power, charge, status, batteryLevel } }, alarms) {
@@ -37,12 +42,25 @@ function supplyOf({ protocol, attributes: { power, charge, status, batteryLevel 
  * keep a buffered message from undoing a later one. A tracker that was never seen powered may simply not measure it.
  */
 function readPower(message, { poweredAt = null, powerCutAt = 0 }, at) {
-    const alarms = readText(message.attributes.alarm).split(/\s*,\s*/);
+    const alarms = alarmsIn(message);
     const supply = supplyOf(message, alarms);
     // A spare phone stops charging whenever the engine does.
     const hasStopped = message.isWired && supply === false && poweredAt !== null && at >= poweredAt;
     if (alarms.includes('powerCut') || hasStopped) return { externalPower: false, poweredAt: null, powerCutAt: at };
     return supply && at >= powerCutAt ? { externalPower: true, poweredAt: Math.max(at, poweredAt) } : {};
+}
+
+/** A repeat of a message has the same `stamp`, and so gives the same ids. */
+function readTriggers(message, stamp, ageMs) {
+    const types = [...new Set(alarmsIn(message))].flatMap((alarm) => TRIGGER_TYPES.get(alarm) ?? []);
+    return types.map((type) => ({ id: `${type}-${stamp}`, type, ageMs }));
+}
+
+/** Gives `startedAt` if this is the first message to show the ignition on, and the notes by which the next is judged. */
+function readStart({ attributes }, { wasIgnitionOn, ignitionReadAt = 0 }, at) {
+    const isOn = readFlag(attributes.ignition);
+    if (isOn === undefined || at < ignitionReadAt) return {};
+    return { startedAt: isOn && wasIgnitionOn === false ? at : null, wasIgnitionOn: isOn, ignitionReadAt: at };
 }
 
 /** What an adapter needs to know of a tracker before it can read a message: its device, with the whole `vehicle`. */
@@ -65,7 +83,10 @@ export function trackerReport(message, { lastReport, vehicle: { clock, adapterNo
     const { heardAt, fix, attributes } = message;
     // Traccar dates a heartbeat by its own clock, and all else by the tracker's.
     const madeAt = message.madeAt === heardAt ? heardAt : trueTime(clock, message.madeAt, now);
-    const { externalPower, ...notes } = readPower(message, adapterNotes, madeAt < now ? madeAt : now);
+    const at = madeAt < now ? madeAt : now;
+    const { externalPower, ...powerNotes } = readPower(message, adapterNotes, at);
+    // A start that is too old to allow or refuse a cut must still ring an armed vehicle.
+    const { startedAt, ...ignitionNotes } = readStart(message, adapterNotes, at);
     // A buffered "ignition off" would pass for the present, and allow a cut at speed.
     const isCurrent = Math.abs(now - madeAt) <= CURRENT_MS;
     const state = {
@@ -79,7 +100,10 @@ export function trackerReport(message, { lastReport, vehicle: { clock, adapterNo
         state,
         positions: fix ? [fixOf(fix)] : [],
         acks: [],
-        adapterNotes: notes,
+        // A wired tracker often dates an alarm by its last fix, which may be hours old, so that counts as new.
+        triggers: readTriggers(message, heardAt ?? message.madeAt ?? now, heardAt ? 0 : now - at),
+        startedAt,
+        adapterNotes: { ...powerNotes, ...ignitionNotes },
     };
     return externalPower === false ? withNews(report, lastReport, { externalPower }) : report;
 }

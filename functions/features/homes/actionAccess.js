@@ -102,9 +102,15 @@ export const ACTION_ACCESS = {
     'sos.startCheckIn': SELF,
     'sos.stopLink': SELF,
 
+    'vehicles.arm': onDevice('control'),
     'vehicles.clearPowerWarning': onDevice('control'),
     'vehicles.commandEngine': withPinDuringSos(onDevice('control')),
     'vehicles.deleteGeofence': onDevice('control'),
+    'vehicles.disarm': onDevice('control'),
+    'vehicles.endPanic': onDevice('control'),
+    'vehicles.reportStolen': onDevice('control'),
     'vehicles.saveGeofence': onDevice('control'),
+    'vehicles.seePowerWarning': onDevice('history'),
     'vehicles.setDrivingAlerts': onDevice('control'),
+    'vehicles.stopStolenLink': onDevice('control'),
 };

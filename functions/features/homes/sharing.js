@@ -34,6 +34,7 @@ export async function reshare(tx, device, changes) {
 
     const [before, after] = [await viewersOf(tx, device), await viewersOf(tx, updateDevice(tx, device, sharing))];
     if (before.some((viewer) => !after.includes(viewer))) await callFamilies(tx, device, 'onAccessLost');
+    if (sharing.homeId !== homeIdOf(device)) await callFamilies(tx, device, 'onHomeChange');
     scheduleForDevice(tx, device, { type: RESHARE_TASK, at: tx.now });
     await reviewOpen(tx, device);
 }

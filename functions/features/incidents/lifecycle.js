@@ -12,6 +12,7 @@ import { EVENT_TYPES } from '../../shared/events/index.js';
 import { LATEST_TIME } from '../../shared/fields.js';
 import { asShownToAll } from '../../shared/homes.js';
 import { INCIDENT_KINDS, incidentPath, personIn } from '../../shared/incidents.js';
+import { areaOf } from '../../shared/outages.js';
 import { ACTIVITY_KEPT_MS } from '../../shared/retention.js';
 import { findDevice } from '../devices/records.js';
 import { homeFieldsOf, homeOf } from '../homes/records.js';
@@ -99,7 +100,8 @@ export async function loadContext(tx, incident, { withToggles = false } = {}) {
     const [audience, homeFields, { address, contact }] = await Promise.all([
         peopleToTell(tx, { ownerId, device, quick: !withToggles }),
         homeFieldsOf(tx, device),
-        homeOf(tx, device),
+        // A vehicle may be anywhere, so the home's address would send help to the wrong place.
+        areaOf(device) === 'home' ? homeOf(tx, device) : { address: '', contact: null },
     ]);
     const readerIds = audience.filter(({ hasApp }) => hasApp).map(({ id }) => id);
     const { kind, name, place } = device;

@@ -13,6 +13,9 @@ import { homeFieldsOf } from '../homes/records.js';
 
 export const EVENT_MESSAGE = 'notifications.event';
 export const QUIET_OVER_TASK = 'notifications.quietOver';
+export const UNSEEN_TASK = 'notifications.textIfUnseen';
+
+const unseenKey = (deviceId, type) => `${deviceId}:${type}`;
 
 async function peopleFor(tx, type, source) {
     const people = await peopleToTell(tx, source);
@@ -43,6 +46,25 @@ export function messageOf(event, { channel, tag, entryId }, now) {
     return pushMessageOf({ ...describeEvent(event, now), tag, data: Object.fromEntries([...about, ...carried]) });
 }
 
+/** Whoever was texted at once needs no second text. */
+function awaitSighting(tx, ownerId, about, to) {
+    const { type, deviceId } = about.event;
+    const uidsOn = (wanted) => to.filter(({ channel }) => channel === wanted).map(({ uid }) => uid);
+    const payload = { about, pushed: uidsOn('push'), texted: uidsOn('sms') };
+    const at = tx.now + EVENT_TYPES[type].textIfUnseenMs;
+    tx.schedule({ type: UNSEEN_TASK, key: unseenKey(deviceId, type), at, ownerId, payload });
+}
+
+export const callOffText = (tx, device, type) => tx.unschedule(UNSEEN_TASK, unseenKey(device.id, type));
+
+/** Reading Activity counts as seeing it too. */
+export async function textIfUnseen(tx, { ownerId, about, pushed, texted }) {
+    const profiles = await Promise.all(pushed.map((uid) => tx.peek(userPath(uid))));
+    if (profiles.some((profile) => profile?.activityReadAt >= about.event.at)) return;
+    const to = pushed.filter((uid) => !texted.includes(uid)).map((uid) => ({ channel: 'sms', uid }));
+    tx.send(EVENT_MESSAGE, { ownerId, about, to });
+}
+
 async function tell(tx, source, event, phones) {
     const id = newId();
     const { to, inActivity, hiddenFrom } = await routeEvent(tx, event.type, source);
@@ -52,6 +74,7 @@ async function tell(tx, source, event, phones) {
         about: { id, event },
         to: to.map((recipient) => (recipient.channel === 'push' ? { ...recipient, ...phones } : recipient)),
     });
+    if (EVENT_TYPES[event.type].textIfUnseenMs) awaitSighting(tx, source.ownerId, { id, event }, to);
 }
 
 /**

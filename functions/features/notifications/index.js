@@ -1,5 +1,5 @@
 import { markRead } from './activity.js';
-import { emit, EVENT_MESSAGE, eventMessage, QUIET_OVER_TASK, quietOver } from './emit.js';
+import { emit, EVENT_MESSAGE, eventMessage, QUIET_OVER_TASK, quietOver, textIfUnseen, UNSEEN_TASK } from './emit.js';
 import { TEST_MESSAGE, testDue, testMessage, testPush } from './lockScreenTest.js';
 import { noteContact, noteSilence, OUTAGE_MESSAGE, OUTAGE_TASK, outageDue, outageMessage } from './outage.js';
 import { DEVICE_KINDS, isBatteryLow } from '../../shared/devices.js';
@@ -29,7 +29,7 @@ export const notifications = {
         'notifications.testPush': testPush,
     },
     messages: { [EVENT_MESSAGE]: eventMessage, [OUTAGE_MESSAGE]: outageMessage, [TEST_MESSAGE]: testMessage },
-    tasks: { 'notifications.testDue': testDue },
+    tasks: { 'notifications.testDue': testDue, [UNSEEN_TASK]: textIfUnseen },
     upkeepTasks: { [OUTAGE_TASK]: outageDue, [QUIET_OVER_TASK]: quietOver },
     deviceFamily: {
         kinds: Object.keys(DEVICE_KINDS),

@@ -28,8 +28,9 @@ const GATHER_MS = 15 * SECOND_MS;
 const gather = (tx, ownerId) => tx.schedule({ type: OUTAGE_TASK, key: ownerId, ownerId, at: tx.now + GATHER_MS });
 
 export function noteSilence(tx, device) {
-    // Neither is an ordinary power cut, and each has an alert of its own.
-    if (device.detector?.status === 'alarm' || isClaimedElsewhere(device)) return;
+    const isWatchedVehicle = device.vehicle?.arming?.armedAt || device.vehicle?.theft;
+    // None of these is an ordinary power cut, and each has an alert of its own.
+    if (device.detector?.status === 'alarm' || isWatchedVehicle || isClaimedElsewhere(device)) return;
     // The notice about its bridge speaks for it.
     if (device.lostWithBridgeAt) return;
     updatePart(tx, device, 'notices', { silenceUntold: true, silent: true, backAt: null });

@@ -5,12 +5,13 @@
 import { z } from 'zod';
 
 import { readTriggers, triggersSchema } from './triggerReports.js';
-import { isPassage } from '../../shared/arming.js';
+import { isPassage, TRIGGERS } from '../../shared/arming.js';
 import { DEVICE_KINDS } from '../../shared/devices.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { triggerData } from '../arming/breakIn.js';
 import { happenedAtOf } from '../arming/triggerRules.js';
 import { applyTriggers, breakInPaths } from '../arming/triggers.js';
+import { callFamilies } from '../devices/families.js';
 import { updateDevice, updatePart } from '../devices/records.js';
 import { noteSiren } from '../incidents/sirens.js';
 import { emit } from '../notifications/emit.js';
@@ -39,8 +40,9 @@ async function onReport(tx, device, report) {
     const times = sensed.filter(({ type }) => isPassage(type)).flatMap((passage) => happenedAtOf(passage) ?? []);
     if (times.length > 0) updatePart(tx, device, 'sensor', { recent: times.reduce(withTime, device.sensor.recent) });
 
+    if (sensed.length > 0) await callFamilies(tx, device, 'onSensed', sensed);
     const ignored = await applyTriggers(tx, device, sensed);
-    for (const trigger of ignored.filter(({ type }) => !isPassage(type))) {
+    for (const trigger of ignored.filter(({ type }) => type in TRIGGERS && !isPassage(type))) {
         await emit(tx, device, trigger.type, triggerData(trigger));
     }
 }

@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { PASSAGES } from '../../shared/arming.js';
 import { timeSchema } from '../../shared/fields.js';
 import { LOCK_KINDS } from '../../shared/locks.js';
+import { TRACKER_ALARMS } from '../../shared/theft.js';
 import { MINUTE_MS } from '../../shared/time.js';
 
 const MAX_TRIGGERS = 100;
@@ -22,7 +23,7 @@ const triggerSchema = z.object({
 export const triggersSchema = z.array(triggerSchema).max(MAX_TRIGGERS).default([]);
 
 const senses = ({ kind }, type) =>
-    type === 'tampered' || type === PASSAGES[kind] || (type === 'forced' && LOCK_KINDS.includes(kind));
+    type === 'tampered' || type === PASSAGES[kind] || (type === 'forced' && LOCK_KINDS.includes(kind)) || (kind === 'tracker' && TRACKER_ALARMS.includes(type));
 
 /**
  * The `{ from, to }` within which a trigger happened. Its age needs no clock, but leaves out the time that the report

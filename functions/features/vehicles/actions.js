@@ -11,10 +11,10 @@ import { idSchema } from '../../shared/fields.js';
 import { geofenceSchema, MAX_GEOFENCES } from '../../shared/geofences.js';
 import { devicePath } from '../../shared/paths.js';
 import { ownDevice } from '../devices/records.js';
-import { recordDeed } from '../notifications/emit.js';
+import { callOffText, recordDeed } from '../notifications/emit.js';
 
 /** An action on one of the caller's trackers. `run` gets the input without its `deviceId`, the device and its vehicle. */
-const vehicleAction = ({ schema, run, ...traits }) => ({
+export const vehicleAction = ({ schema, run, ...traits }) => ({
     ...traits,
     schema: schema.safeExtend({ deviceId: idSchema }),
     reads: ({ deviceId: id }, ownerId) => [devicePath({ ownerId, id }), ...vehiclePaths({ ownerId, id })],
@@ -54,6 +54,13 @@ export const setDrivingAlerts = vehicleAction({
 export const clearPowerWarning = vehicleAction({
     schema: z.object({}),
     run: (tx, _input, { device }) => advance(tx, device, { changes: { powerLost: false } }),
+});
+
+/** The app sends this when it shows the warning, which spares everybody the text that would follow. */
+export const seePowerWarning = vehicleAction({
+    schema: z.object({}),
+    repeatable: true,
+    run: (tx, _input, { device }) => callOffText(tx, device, 'trackerPowerLost'),
 });
 
 export const commandEngine = vehicleAction({

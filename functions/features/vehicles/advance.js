@@ -1,6 +1,9 @@
+import { nightEndsAt, tellOfTheftSign } from './alarms.js';
 import { dispatchCommand } from './engineLink.js';
 import { loadVehicle, saveVehicle } from './records.js';
+import { followNight, isArmed } from './rules/arming.js';
 import { runSteps, vehicleDueAt } from './steps.js';
+import { takesCommand } from '../../shared/engine.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { callFamilies } from '../devices/families.js';
 import { findDevice, scheduleForDevice } from '../devices/records.js';
@@ -11,23 +14,46 @@ export const DUE_TASK = 'vehicles.due';
 // A crossing or an engine command falls due this soon. The end of a trip does not, and can wait behind other upkeep.
 const URGENT_WITHIN_MS = 2 * MINUTE_MS;
 
+/** During a theft no deadline can wait, and nor can the end of a trip that will arm the vehicle. */
+const isAlwaysUrgent = (vehicle) =>
+    vehicle.theft !== null || ((vehicle.armedByHand || vehicle.isNight) && !isArmed(vehicle));
+
 /** One timer serves all of a vehicle's deadlines. It is only ever moved earlier, so a routine report writes none. */
-function armTimer(tx, device, vehicle) {
+function setTimer(tx, device, before, vehicle) {
     const at = vehicleDueAt(vehicle);
-    if (at >= (vehicle.timerAt ?? Infinity)) return vehicle.timerAt;
-    scheduleForDevice(tx, device, { type: DUE_TASK, at, upkeep: at - tx.now > URGENT_WITHIN_MS });
+    const mayBeInWrongQueue = isAlwaysUrgent(vehicle) && !isAlwaysUrgent(before);
+    if (at >= ((!mayBeInWrongQueue && vehicle.timerAt) || Infinity)) return vehicle.timerAt;
+    const upkeep = at - tx.now > URGENT_WITHIN_MS && !isAlwaysUrgent(vehicle);
+    scheduleForDevice(tx, device, { type: DUE_TASK, at, upkeep });
     return at;
 }
 
-/** The one way in which a vehicle changes: takes `changes`, runs the steps, stores the result and emits its events. */
+const isTheftSign = ({ type }) => type === 'theftSign';
+
+/** Takes back a theft that began only because the timer which ends Night is late. */
+async function unlessNightIsOver(tx, device, before, { vehicle, events }) {
+    const restsOnNight = vehicle.theft && !before.theft && vehicle.isNight && !vehicle.armedByHand;
+    if (!restsOnNight || vehicle.theft.since < (await nightEndsAt(tx, device))) return { vehicle, events };
+    return {
+        vehicle: { ...vehicle, ...followNight(vehicle, false, tx.now), armedPeriod: null, theft: null },
+        events: events.filter((event) => !isTheftSign(event)),
+    };
+}
+
+/** The one way in which a vehicle changes: takes `changes`, runs the steps, stores the result and tells its events. */
 export async function advance(tx, device, { changes, ...report }) {
     const before = await loadVehicle(tx, device);
-    const { vehicle: stepped, events } = await runSteps(tx, device, { ...before, ...changes }, report);
+    const changed = { ...before, ...changes };
+    const outcome = await runSteps(tx, device, changed, { ...report, canCut: takesCommand(device, 'cut') });
+    const { vehicle: stepped, events } = await unlessNightIsOver(tx, device, changed, outcome);
     const engine = dispatchCommand(tx, device, before.engine, stepped.engine);
-    const vehicle = { ...stepped, engine, timerAt: armTimer(tx, device, stepped) };
+    const vehicle = { ...stepped, engine, timerAt: setTimer(tx, device, before, stepped) };
 
     const saved = saveVehicle(tx, device, vehicle);
-    for (const { type, data } of events) await emit(tx, saved, type, { seenAt: vehicle.position?.at ?? null, ...data });
+    for (const event of events) {
+        if (isTheftSign(event)) await tellOfTheftSign(tx, saved, event.data);
+        else await emit(tx, saved, event.type, { seenAt: vehicle.position?.at ?? null, ...event.data });
+    }
     await callFamilies(tx, saved, 'onVehicleChange', vehicle);
 }
 

@@ -1,6 +1,8 @@
-import { clearPowerWarning, commandEngine, deleteGeofence, saveGeofence, setDrivingAlerts } from './actions.js';
+import { clearPowerWarning, commandEngine, deleteGeofence, saveGeofence, seePowerWarning, setDrivingAlerts } from './actions.js';
 import { DUE_TASK, onDue } from './advance.js';
+import { armingActions } from './armingActions.js';
 import { trackerFamily } from './family.js';
+import { stolenActions } from './stolen/report.js';
 
 export const vehicles = {
     actions: {
@@ -8,7 +10,10 @@ export const vehicles = {
         'vehicles.deleteGeofence': deleteGeofence,
         'vehicles.setDrivingAlerts': setDrivingAlerts,
         'vehicles.clearPowerWarning': clearPowerWarning,
+        'vehicles.seePowerWarning': seePowerWarning,
         'vehicles.commandEngine': commandEngine,
+        ...armingActions,
+        ...stolenActions,
     },
     upkeepTasks: { [DUE_TASK]: onDue },
     deviceFamily: trackerFamily,

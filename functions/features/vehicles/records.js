@@ -118,9 +118,9 @@ export function saveVehicle(tx, device, vehicle) {
     return updateDevice(tx, device, { vehicle: shown });
 }
 
-export function createVehicle(tx, device) {
+export function createVehicle(tx, device, fields) {
     tx.set(livePath(device), {});
-    saveVehicle(tx, device, NEW_VEHICLE);
+    saveVehicle(tx, device, { ...NEW_VEHICLE, ...fields });
 }
 
 /** A report that is under way does not look at the device again, but it cannot commit without the live document. */

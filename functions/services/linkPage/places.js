@@ -5,7 +5,7 @@
 import { drawMap, recentPart } from './map.js';
 import { markup } from './markup.js';
 import { isMoving } from '../../shared/fixes.js';
-import { compassPoint, coordinatesOf } from '../../shared/geo.js';
+import { compassPoint, coordinatesOf, mapAppUrl } from '../../shared/geo.js';
 import { ageInWords, lagosMoment, MINUTE_MS } from '../../shared/time.js';
 
 const VEHICLE_FIX_LIVE_MS = 2 * MINUTE_MS;
@@ -17,12 +17,6 @@ export const positionFact = (fix, now, { worrying }) => ({
     ageMs: Math.max(0, now - fix.at),
     worrying,
 });
-
-/** Opens the position in whichever map app the reader's phone has. */
-export function mapAppUrl({ lat, lng }, { onApple }) {
-    const point = `${lat.toFixed(5)},${lng.toFixed(5)}`;
-    return onApple ? `maps://?ll=${point}&q=${point}` : `geo:${point}?q=${point}`;
-}
 
 function viewSwitch({ trail }, { wholeTrail }) {
     if (wholeTrail) return markup`<a class="link" href="?">Show the latest part</a>`;

@@ -15,6 +15,7 @@
  *   device unless this says otherwise. A message is dropped once its subject has been deleted.
  * - `quietMs`: the quiet period that follows each telling, for one device. The last one repeats. An event with `holds`
  *   that comes within a period is told when the period ends, if it still holds. Any other is left out.
+ * - `textIfUnseenMs`: a text follows the push after this long, unless somebody has seen it.
  * - `channels`: those of `{ push, sms, inApp }` that differ from its level.
  * - `toStaff`: staff are told too. Otherwise they hear only of incidents.
  * - `route`: the screen that a tap opens, where that is not the device's. It may be a function of the event's `type` and
@@ -30,6 +31,7 @@ import { deviceEvents } from './devices.js';
 import { homeEvents } from './homes.js';
 import { incidentEvents } from './incidents.js';
 import { lockEvents } from './locks.js';
+import { theftEvents } from './theft.js';
 import { vehicleEvents } from './vehicles.js';
 import { titleWithHome } from '../notices.js';
 import { HOUR_MS } from '../time.js';
@@ -47,6 +49,7 @@ export const EVENT_TYPES = {
     ...homeEvents,
     ...incidentEvents,
     ...lockEvents,
+    ...theftEvents,
     ...vehicleEvents,
 };
 

@@ -1,5 +1,5 @@
 import { WAVERING_QUIET_MS } from '../notices.js';
-import { lagosMoment } from '../time.js';
+import { lagosMoment, SECOND_MS } from '../time.js';
 
 const lastSeen = ({ seenAt }, now) => (seenAt ? ` Last seen ${lagosMoment(seenAt, now)}.` : '');
 
@@ -57,6 +57,7 @@ export const vehicleEvents = {
             (name, data, now) =>
                 `The tracker in ${name} lost the vehicle's power. It may have been unplugged.${lastSeen(data, now)}`,
         ),
+        textIfUnseenMs: 30 * SECOND_MS,
         quietMs: WAVERING_QUIET_MS,
         holds: (device) => device.vehicle.powerLost,
     },

@@ -25,6 +25,7 @@ const A_TRIGGER = { trigger: 'wrongEntries', happenedAt: AT };
 
 /** The `data` of each type that has any, given something that a user typed. */
 const SAMPLE_DATA = {
+    armedVehicleSilent: () => ({ since: AT }),
     armedWithGap: () => ({ mode: 'night', gap: 'tampered', otherCount: 12 }),
     ...{ doorbell: seenByCamera, impact: seenByCamera, motionAlert: seenByCamera, motionSeen: seenByCamera },
     arrivalUnknown: (name) => ({ name, finding: 'lockSilent', deadline: AT, lastHeardAt: AT }),
@@ -67,8 +68,11 @@ const SAMPLE_DATA = {
     pinSaved: (guestName) => ({ guestName }),
     silentInAlarm: () => ({ since: AT }),
     speeding: () => ({ seenAt: AT, speedKmh: 128, speedLimitKmh: 100 }),
+    silentInTheft: () => ({ since: AT }),
+    theftSign: () => ({ trigger: 'towed', happenedAt: AT }),
     trackerPowerLost: () => ({ seenAt: AT }),
     trackerSilent: () => ({ seenAt: AT }),
+    vehicleAlarmEnded: () => ({ outcome: 'safe' }),
     wrongEntries: () => ({ count: 5, triedAt: AT }),
 };
 
@@ -101,6 +105,8 @@ for (const [type, { level }] of Object.entries(EVENT_TYPES)) {
     });
 }
 
+const CAUSES = { breakIn: A_TRIGGER, theft: { trigger: 'slowed', happenedAt: AT }, panic: { trigger: 'sos', happenedAt: AT } };
+
 const STANDINGS = [
     { status: 'active', round: 2 },
     { status: 'cleared', clearedAt: AT },
@@ -123,7 +129,7 @@ for (const [kind, { steps, keyWord }] of Object.entries(INCIDENT_KINDS)) {
                 device: { name, place },
                 home: { name: ownerName },
                 alarmCount: 1,
-                cause: kind === 'breakIn' ? A_TRIGGER : undefined,
+                cause: CAUSES[kind],
                 events: [{}],
                 people: [],
                 ...times,
@@ -131,14 +137,14 @@ for (const [kind, { steps, keyWord }] of Object.entries(INCIDENT_KINDS)) {
             };
             const owner = { name: ownerName, phone: '+2348030000001' };
             const toOwner = onePartText(incident, (short) => incidentNotice(short, 'owner', NOW));
+            assertWhole(toOwner);
+            if (standing.status === 'active') assert.ok(toOwner.includes(Object.values(steps)[0]), toOwner);
+            if (!keyWord) return;
             const facts = { incident, homeName: ownerName, owner, language };
             const toNeighbour = onePartText(facts, (short) => neighbourNotice(short, NOW));
-            assertWhole(toOwner);
             assert.match(toNeighbour, ONE_PART);
             assert.ok(toNeighbour.startsWith(keyWord) && toNeighbour.includes(owner.phone), toNeighbour);
-            if (standing.status !== 'active') return;
-            assert.ok(toOwner.includes(Object.values(steps)[0]), toOwner);
-            assert.ok(toNeighbour.includes(' 112. '), toNeighbour);
+            if (standing.status === 'active') assert.ok(toNeighbour.includes(' 112. '), toNeighbour);
         };
         check(
             fc.property(

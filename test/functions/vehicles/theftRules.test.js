@@ -11,6 +11,7 @@ import {
     followNight,
     isArmed,
 } from '../../../functions/features/vehicles/rules/arming.js';
+import { followFixes } from '../../../functions/features/vehicles/rules/movedAway.js';
 import { distanceM, travel } from '../../../functions/shared/geo.js';
 import { lagosClock } from '../../../functions/shared/time.js';
 import { at, drive, fenceAt, HOME, north, secondOf } from '../../support/drives.js';
@@ -60,6 +61,7 @@ describe('whether an armed vehicle has left', () => {
         'drift from one side to the other': ['60,90 120,190,8 180,180 240,195'],
         'one wild fix, and then silence': ['10,5000,90'],
         'one wild fix at a time': ['10,400,40 20,0 30,420,40 40,5 50,900'],
+        'an earlier wild fix that is sent again': ['10,400,40 20,0 30,450,40 10,400,40'],
         'a wild fix that is given twice': ['10,400,40 12,400 14,0'],
         'wild fixes on either side': ['10,900 11,-900 12,900 13,0'],
         'fixes that admit to being rough': ['60,230,0,100 120,240,0,100 180,235,0,100'],
@@ -74,6 +76,11 @@ describe('whether an armed vehicle has left', () => {
     test('a first fix that was wild is not taken for its place', async () => {
         const fixes = [[0, 700], ...[1, 2, 3, 200].map((second) => [second, 0])].map(fixOf);
         assert.deepEqual(signsIn(await replayDrive(fixes, ARMED)), []);
+    });
+
+    test('the way there may come after the one fix of where it is now, even one fix at a time', async () => {
+        const way = drive(at(0), [{ kmh: 36, seconds: 200 }, { kmh: 0, seconds: 10 }]);
+        assert.deepEqual(signsIn(await replayDrive([way[0], way.at(-1), ...way.slice(1, -1)], ARMED)), ['moved 210']);
     });
 
     const hasLeft = (fixes) => followFixes(ARMED.armedPeriod, null, fixes).hasLeft;
@@ -206,7 +213,7 @@ describe('during a theft', () => {
     async function stolenCar() {
         const car = await parkedCar();
         await car.arm(1);
-        await car.fix(10, 150, 54).then(() => car.fix(20, 300, 54));
+        await car.fix(10, 210, 54).then(() => car.fix(20, 320, 54));
         return car;
     }
 

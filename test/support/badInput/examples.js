@@ -244,9 +244,16 @@ export const ACTION_EXAMPLES = {
     'sos.setBeacon': ({ on }) => on('tracker', { shown: true }),
     'sos.startCheckIn': checkIn,
     'sos.stopLink': ({ session }) => ({ id: session.id, pin }),
+    'vehicles.arm': ({ on }) => on('tracker', {}),
     'vehicles.clearPowerWarning': ({ on }) => on('tracker', {}),
     'vehicles.commandEngine': ({ on }) => on('tracker', { action: 'cut' }),
     'vehicles.deleteGeofence': ({ on }) => on('tracker', { id: 'a-geofence' }),
+    'vehicles.disarm': ({ on }) => on('tracker', { pin }),
+    'vehicles.endPanic': ({ on }) => on('tracker', { pin }),
+    'vehicles.reportStolen': ({ on }) =>
+        on('tracker', { plate: 'LND 482 KJ', make: 'Corolla', colour: 'Silver', phone: '+2348030000009', takenHoursAgo: 1 }),
+    'vehicles.seePowerWarning': ({ on }) => on('tracker', {}),
+    'vehicles.stopStolenLink': ({ on }) => on('tracker', { pin }),
     'vehicles.saveGeofence': ({ on }) => on('tracker', fenceAt(HOME, { id: 'a-geofence' })),
     'vehicles.setDrivingAlerts': ({ on }) =>
         on('tracker', { onSpeed: true, speedLimitKmh: 80, onHours: true, from: '06:00', to: '21:00' }),

@@ -7,6 +7,7 @@ import { transact } from '../../../services/transact.js';
 import { ANSWER_DEEDS } from '../../../shared/contacts.js';
 import { unpackTrail } from '../../../shared/sosTrail.js';
 import { findLink, linkPath } from '../../contacts/links.js';
+import { serveStolenPage } from '../../vehicles/stolen/page.js';
 import { beaconOf } from '../beacons.js';
 import { sessionPath, trailPath } from '../session/records.js';
 
@@ -48,6 +49,7 @@ async function takeAnswer(server, request, response, { link, model, answer }) {
 export async function serveSosPage(server, request, response) {
     const shareToken = tokenIn(request);
     const link = shareToken && (await findLink(server, shareToken));
+    if (link?.kind === 'stolen') return serveStolenPage(server, request, response, link);
     const shown = link && (await readShown(server.store, link));
     if (!shown) return sendPage(request, response, missingPage(), 404);
 

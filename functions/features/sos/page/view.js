@@ -1,7 +1,8 @@
 import { footnotes, frame, headlineCard } from '../../../services/linkPage/frame.js';
 import { markup } from '../../../services/linkPage/markup.js';
-import { mapAppUrl, placeCard } from '../../../services/linkPage/places.js';
+import { placeCard } from '../../../services/linkPage/places.js';
 import { ANSWER_DEEDS, answerInWords } from '../../../shared/contacts.js';
+import { mapAppUrl } from '../../../shared/geo.js';
 import { formatLagos, lagosMoment } from '../../../shared/time.js';
 
 const PREVIEW = { title: 'Maigadi SOS', description: 'A private link for a trusted contact. Open it now.' };

@@ -6,6 +6,7 @@ import { CLOCK_SLACK_MS } from './clock.js';
 import { DRIFT_M, isJump, isMoving, spotOf, STRAY_M, wasDriven } from '../../../shared/fixes.js';
 import { distanceM } from '../../../shared/geo.js';
 import { MINUTE_MS } from '../../../shared/time.js';
+import { onePerSecond } from '../../../shared/tracks.js';
 
 // The fix that marked its place may have drifted one way, and the newest one the other.
 const FAR_M = 2 * DRIFT_M;
@@ -22,6 +23,8 @@ export const newArmedPeriod = ({ armedAt, lagMs = 0, spots = [] }) => ({
     lagMs,
     // Where it stands. There are two if either may have been a wild fix, and none until its place is known.
     spots: spots.map(spotOf),
+    // The time of the newest fix that found it there.
+    seenThereAt: 0,
     // How many fixes in a row have been far from there, the time of the first, and whether the fix before was on the way.
     farFixes: 0,
     farSince: null,
@@ -45,7 +48,7 @@ function provesIt({ spots, farFixes, wasSeenLeaving }, previous, fix) {
 
 function seeFix(period, previous, fix) {
     const { armedAt, lagMs, spots } = period;
-    const atHome = { ...period, farFixes: 0, farSince: null };
+    const atHome = { ...period, seenThereAt: fix.at, farFixes: 0, farSince: null };
     // The way to where it was armed can be uploaded afterwards.
     if (spots.length === 0 || fix.at + lagMs < armedAt) return { ...atHome, spots: [...spots.slice(-1), spotOf(fix)] };
 
@@ -69,3 +72,13 @@ export const followFixes = (before, previous, fixes) =>
             period.hasLeft || isAfter(period, fix) ? period : seeFix(period, fixes[index - 1] ?? previous, fix),
         before,
     );
+
+/** Many trackers come out of a dead zone with their `newest` fix, which alone proves nothing, and then send the way there. */
+export function followLateFixes(period, reported, newest) {
+    const { hasLeft, spots, seenThereAt, armedAt, lagMs } = period;
+    const late = reported.filter(({ at }) => at < newest?.at && at > spots.at(-1)?.at && at + lagMs >= armedAt);
+    if (hasLeft || late.length === 0) return period;
+    const inARow = late.at(-1).at > seenThereAt ? [...late, newest] : late;
+    const judged = followFixes({ ...period, farFixes: 0 }, spots.at(-1), onePerSecond(inARow));
+    return judged.hasLeft ? judged : period;
+}

@@ -1,7 +1,7 @@
 /** Finds the signs of a theft, and follows one that has begun. Each is a `theftSign` event: see `shared/theft.js`. */
 import { isArmed } from './arming.js';
 import { judgeCut } from './cutSafety.js';
-import { followFixes, isAfter } from './movedAway.js';
+import { followFixes, followLateFixes, isAfter } from './movedAway.js';
 import { CUT_LIMIT_KMH, isUnderway } from '../../../shared/engine.js';
 import { isMoving } from '../../../shared/fixes.js';
 import { MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
@@ -22,7 +22,8 @@ export const newTheft = (since) => ({
     slowSince: null,
     // The last that the household heard: "cutOffered", "engineCut" or null.
     standing: null,
-    // When its tracker will count as silent. It is null once that has been told.
+    // When its tracker was last heard, and when it will count as silent. That is null once it has been told.
+    heardAt: null,
     silentAt: null,
 });
 
@@ -32,16 +33,17 @@ export const ringsForTheft = (vehicle) => isArmed(vehicle) || vehicle.theft !== 
 const signEvent = (trigger, happenedAt) => ({ type: 'theftSign', data: { trigger, happenedAt } });
 
 /** `sensed` are the tracker's own alarms, each `{ type, at }`. */
-export function findTheft({ armedPeriod: before, theft }, { previous, fixes, startedAt, hasLostPower, sensed, now }) {
+export function findTheft({ armedPeriod: before, theft }, report) {
     if (!before && !theft) return {};
-    const period = before && followFixes(before, previous, fixes);
+    const { previous, fixes, reported, startedAt, hasLostPower, sensed, now } = report;
+    const period = before && followFixes(followLateFixes(before, reported, previous), previous, fixes);
     const wasArmedAt = (at) => period !== null && at >= period.armedAt && at < (period.endedAt ?? Infinity);
-    const reported = [
+    const alarms = [
         ...(startedAt ? [{ type: 'ignition', at: startedAt }] : []),
         ...(hasLostPower ? [{ type: 'powerLost', at: now }] : []),
         ...sensed,
     ];
-    const signs = reported
+    const signs = alarms
         .filter(({ at }) => wasArmedAt(at) || at >= theft?.since)
         .filter(({ type }, index, all) => index === all.findIndex((other) => other.type === type))
         .filter(({ type }) => now >= (theft?.toldAt[type] ?? -Infinity) + SAME_SIGN_MS);
@@ -80,10 +82,10 @@ export function offerCut(vehicle, { canCut, now }) {
     return now - slowSince >= CRAWLING_MS ? tell('slowed', offered) : { theft: { ...theft, slowSince } };
 }
 
-/** A report gives the time by which the `nextReportDueAt`. */
+/** Only a report has `nextReportDueAt`, and a timer does not. */
 export function noteTheftSilence({ theft }, { nextReportDueAt, now }) {
     if (!theft) return {};
-    if (nextReportDueAt) return { theft: { ...theft, silentAt: nextReportDueAt } };
+    if (nextReportDueAt) return { theft: { ...theft, heardAt: now, silentAt: nextReportDueAt } };
     if (now < (theft.silentAt ?? Infinity)) return {};
-    return { theft: { ...theft, silentAt: null }, events: [signEvent('silent', now)] };
+    return { theft: { ...theft, silentAt: null }, events: [signEvent('silent', theft.heardAt)] };
 }
