@@ -24,6 +24,13 @@ const asShown = ({ id, name, lat, lng, radiusM, onEnter, onExit, inside }) => ({
     inside,
 });
 
+const shownLimits = ({ drivingAlerts, geofences, description = null, stolenReport = null }) => ({
+    drivingAlerts,
+    geofences: geofences.map(asShown),
+    description,
+    stolenReport,
+});
+
 /** Keeps what screens need from a vehicle's `documents`, and none of the server's working state. */
 export function vehicleReceived(id, documents) {
     const { live, limits } = Object.fromEntries(
@@ -32,6 +39,6 @@ export function vehicleReceived(id, documents) {
     return vehiclesSlice.actions.received({
         id,
         ...(live && { live }),
-        ...(limits && { limits: { drivingAlerts: limits.drivingAlerts, geofences: limits.geofences.map(asShown) } }),
+        ...(limits && { limits: shownLimits(limits) }),
     });
 }

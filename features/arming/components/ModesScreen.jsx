@@ -9,7 +9,7 @@ import Section from '../../../components/Section.jsx';
 import Loading from '../../../components/states/Loading.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
-import { guardsHouse, PASSAGES } from '../../../functions/shared/arming.js';
+import { canBeArmed, PASSAGES } from '../../../functions/shared/arming.js';
 import { homeName } from '../../../functions/shared/homes.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { goTo } from '../../../services/navigation.js';
@@ -24,7 +24,7 @@ const isSensor = ({ kind }) => kind in PASSAGES;
 
 function Watchers({ home }) {
     const may = useMay(home);
-    const devices = useSelector((state) => selectDevicesIn(state, home)).filter(guardsHouse);
+    const devices = useSelector((state) => selectDevicesIn(state, home)).filter(canBeArmed);
     return (
         <Section title="What rings">
             {!devices.some(isSensor) && (
@@ -42,7 +42,7 @@ function Watchers({ home }) {
                             icon={KIND_LOOKS[device.kind].icon}
                             title={device.name}
                             detail={choiceWords(device)}
-                            onPress={goTo(isSensor(device) ? deviceRoute(device) : `/device-settings/${device.id}`)}
+                            onPress={goTo(isSensor(device) || device.vehicle ? deviceRoute(device) : `/device-settings/${device.id}`)}
                         />
                     ))}
                 </RowGroup>
@@ -62,7 +62,7 @@ export default function ModesScreen() {
                 <Row
                     icon={MODE_ICONS.night}
                     title="Night"
-                    detail="For when you are in. Doors ring at once, and you can move about inside."
+                    detail="For when you are in. Doors ring at once, parked vehicles are armed, and you can move about inside."
                 />
                 <Row
                     icon={MODE_ICONS.away}

@@ -54,6 +54,7 @@ export function modeStatus(arming, gaps, now) {
 /** One line on when a device rings. */
 export function choiceWords(device) {
     const { armedFrom, wayIn } = alarmChoiceOf(device);
+    if (device.vehicle) return 'Rings in Night if it is started, moved or unplugged';
     if (armedFrom === 'never') return 'Never rings';
     const modes = armedFrom === 'night' ? 'in Night and Away' : 'only in Away';
     if (!PASSAGES[device.kind]) return `Rings in Night and Away if it is ${device.lock ? 'forced' : 'tampered with'}`;

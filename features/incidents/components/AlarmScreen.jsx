@@ -10,6 +10,7 @@ import EndBreakIn from './EndBreakIn.jsx';
 import MarkChecked from './MarkChecked.jsx';
 import Responders from './Responders.jsx';
 import SafetySteps from './SafetySteps.jsx';
+import VehicleAlarm from './VehicleAlarm.jsx';
 import Button from '../../../components/Button.jsx';
 import SosButton from '../../../components/screen/SosButton.jsx';
 import Text from '../../../components/Text.jsx';
@@ -53,7 +54,7 @@ export default function AlarmScreen() {
     const incident = useSelector((state) => selectIncident(state, alerts[0]?.incidentId));
     const hasResponders = Boolean(incident && (incident.people.length > 1 || incident.contact));
     // A push names the home before its incident has arrived, so the steps do not shrink while they are being read.
-    const isAlone = alerts.length === 1 && !alerts[0].homeName && !hasResponders;
+    const isAlone = alerts.length === 1 && !alerts[0].homeName && !hasResponders && alerts[0].deviceKind !== 'tracker';
     const roomy = useWindowDimensions().height >= ROOMY_HEIGHT_PX && isAlone;
     const open = alerts.filter((alert) => !alert.dismissed);
 
@@ -118,6 +119,9 @@ export default function AlarmScreen() {
                     )}
                     {alerts.map(({ incidentId }) => (
                         <EndBreakIn key={incidentId} incidentId={incidentId} kind="onAlarmPlain" size="small" />
+                    ))}
+                    {alerts.map((alert) => (
+                        <VehicleAlarm key={alert.incidentId} alarm={alert} isOneOfSeveral={alerts.length > 1} />
                     ))}
                     {hasResponders && <Responders incident={incident} />}
                     {alerts.length === 1 && open.length === 0 && !leaving && <FollowUp alarm={alerts[0]} />}

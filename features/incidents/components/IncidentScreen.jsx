@@ -6,6 +6,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import EndBreakIn from './EndBreakIn.jsx';
 import MarkChecked from './MarkChecked.jsx';
 import Timeline from './Timeline.jsx';
+import { EndVehicleAlarm } from './VehicleAlarm.jsx';
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
@@ -90,6 +91,7 @@ function Incident({ incident, uid, Picture }) {
             <OfflineNotice updatedAt={useSelector(selectIncidentsUpdatedAt)} />
             <Standing incident={incident} now={now} />
             {incident.status === 'active' && <MarkChecked alarm={alarmOf(incident, uid)} kind="plain" />}
+            {incident.status === 'active' && <EndVehicleAlarm alarm={incident} kind="plain" />}
             <EndBreakIn incidentId={incident.id} kind="plain" />
             <RowGroup>
                 <Row

@@ -78,7 +78,8 @@ export default function Responders({ incident }) {
                     />
                 </View>
             ))}
-            {me && incident.readerIds.length > 1 && <Going incident={incident} me={me} />}
+            {/* Nobody is invited to go after a vehicle. */}
+            {me && incident.readerIds.length > 1 && incident.device.kind !== 'tracker' && <Going incident={incident} me={me} />}
         </View>
     );
 }

@@ -28,6 +28,9 @@ const ICONS = {
     lockIn: 'door-closed-lock',
     waitOutside: 'home-off-outline',
     callHelp: 'phone-outline',
+    askFamily: 'account-question-outline',
+    locate: 'map-marker-outline',
+    spareCall: 'phone-alert-outline',
 };
 
 export default function SafetySteps({ kind, roomy, test }) {

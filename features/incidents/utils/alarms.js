@@ -1,7 +1,7 @@
-import { TRIGGERS, whenWords } from '../../../functions/shared/arming.js';
+import { whenWords } from '../../../functions/shared/arming.js';
 import { episodeId, HAZARDS } from '../../../functions/shared/detectors.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
-import { alarmSchema, INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
+import { alarmSchema, CAUSES, INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 
 export const incidentRoute = (id) => `/incident/${id}`;
@@ -12,7 +12,7 @@ export const sourceName = ({ name, homeName }) => (homeName ? `${name} at ${home
 
 export function alertTimes({ since, lostAt, test, trigger, happenedAt }, now) {
     const began = trigger
-        ? `${TRIGGERS[trigger].title} ${whenWords(happenedAt, now)}`
+        ? `${CAUSES[trigger].title} ${whenWords(happenedAt, now)}`
         : `${test ? 'Tested' : 'Alarm'} at ${lagosMoment(since, now)}`;
     return lostAt ? `${began}, contact lost ${lagosMoment(lostAt, now)}` : began;
 }

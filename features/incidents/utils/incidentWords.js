@@ -22,7 +22,7 @@ const ENDINGS = {
         tone: 'neutral',
         icon: 'bell-off-outline',
         headline: 'False alarm',
-        text: 'One of the household said that nobody broke in.',
+        text: 'One of the household said that nothing was wrong.',
     },
     keyUsed: {
         tone: 'safe',

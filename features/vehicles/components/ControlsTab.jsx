@@ -27,6 +27,22 @@ function Outcome({ command, onRetry }) {
     );
 }
 
+/** The confirmation that every engine command needs. */
+export function EngineDialog({ device, action, onSent, onClose }) {
+    const { icon, question, warning, button } = ACTIONS[action];
+    return (
+        <Dialog
+            open
+            icon={icon}
+            title={question(device.name)}
+            text={warning}
+            confirm={button}
+            onConfirm={() => callOwner('vehicles.commandEngine', { deviceId: device.id, action }).then(onSent)}
+            onClose={onClose}
+        />
+    );
+}
+
 export default function ControlsTab({ device }) {
     const [asking, setAsking] = useState(null);
     const { command } = device.vehicle.engine;
@@ -59,17 +75,7 @@ export default function ControlsTab({ device }) {
             {!isEngineCut(device) && takesCommand(device, 'cut') && <Button kind="caution" {...buttonFor('cut')} />}
             {canRestore && <Button kind={mayEngineBeCut(device) ? 'main' : 'plain'} {...buttonFor('restore')} />}
             <CommandLog device={device} />
-            {asking && (
-                <Dialog
-                    open
-                    icon={ACTIONS[asking].icon}
-                    title={ACTIONS[asking].question(device.name)}
-                    text={ACTIONS[asking].warning}
-                    confirm={ACTIONS[asking].button}
-                    onConfirm={() => callOwner('vehicles.commandEngine', { deviceId: device.id, action: asking })}
-                    onClose={() => setAsking(null)}
-                />
-            )}
+            {asking && <EngineDialog device={device} action={asking} onClose={() => setAsking(null)} />}
         </>
     );
 }

@@ -1,10 +1,13 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
+import ArmingControl from './ArmingControl.jsx';
 import ControlsTab from './ControlsTab.jsx';
 import GeofenceSheet from './GeofenceSheet.jsx';
 import GeofencesTab from './GeofencesTab.jsx';
 import LiveMap from './LiveMap.jsx';
+import StolenSheet, { useStolenForm } from './StolenSheet.jsx';
+import TheftNotice from './TheftNotice.jsx';
 import TripsTab from './TripsTab.jsx';
 import VehicleWarnings from './VehicleWarnings.jsx';
 import Card from '../../../components/Card.jsx';
@@ -39,6 +42,8 @@ function Whereabouts({ device }) {
 
 function Vehicle({ tracker, dashCam }) {
     const device = useLiveVehicle(tracker);
+    const stolenForm = useStolenForm(device);
+    const reportStolen = () => stolenForm.open();
     const [chosen, setChosen] = useState(useLocalSearchParams().tab);
     const editor = useGeofenceEditor(device);
     const may = useMay(device);
@@ -51,9 +56,11 @@ function Vehicle({ tracker, dashCam }) {
 
     return (
         <>
+            {device.vehicle.theft && <TheftNotice device={device} onReport={reportStolen} onCommanded={() => setChosen('controls')} />}
             <VehicleWarnings device={device} />
             {/* A phone has no room for both the map and the dash cam's picture. */}
             {tab !== 'dashCam' && <Whereabouts device={device} />}
+            {tab !== 'dashCam' && <ArmingControl device={device} onReport={reportStolen} />}
             <WhoCanSee device={tracker} />
             {Object.keys(tabs).length > 1 && (
                 <Segments tabs label="Vehicle" options={tabs} value={tab} onChange={setChosen} />
@@ -63,6 +70,7 @@ function Vehicle({ tracker, dashCam }) {
             {tab === 'dashCam' && dashCam}
             {tab === 'controls' && <ControlsTab device={device} />}
             {editor.form.isOpen && <GeofenceSheet device={device} editor={editor} />}
+            <StolenSheet device={device} form={stolenForm} />
         </>
     );
 }

@@ -1,13 +1,27 @@
+import { useEffect } from 'react';
+
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { useMay } from '../../../hooks/useMay.js';
+import { useOnScreen } from '../../../hooks/useOnScreen.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { callOwner } from '../../../services/server.js';
+import { logFailure } from '../../../services/log.js';
+import { callInBackground, callOwner } from '../../../services/server.js';
 import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
 import { durationWords } from '../utils/tripWords.js';
 import { FAULTS, whereaboutsOf } from '../utils/vehicleStatus.js';
 
+/** Tells the server that the warning has been seen, so that no text follows the push. */
+function useSighting(device) {
+    const [{ id: deviceId }, onScreen, isTold] = [device, useOnScreen(), useMay(device)('history')];
+    useEffect(() => {
+        if (!onScreen || !isTold) return;
+        callInBackground('vehicles.seePowerWarning', { deviceId }).catch(logFailure('reporting a seen warning'));
+    }, [deviceId, onScreen, isTold]);
+}
+
 function PowerWarning({ device }) {
+    useSighting(device);
     const clearing = useWrite(() => callOwner('vehicles.clearPowerWarning', { deviceId: device.id }));
     const may = useMay(device);
     return (

@@ -13,6 +13,12 @@ function checkVehicle(device, now) {
     const [position, engine] = [vehicleStatus(device, now), engineStatus(device)];
     const unlocated = device.online && position.tone === 'caution';
     return concernsAbout(device, {
+        stolen: device.vehicle.theft?.isReported && {
+            type: 'vehicleAtRisk',
+            words: 'Reported stolen',
+            brief: `${device.name} is reported stolen`,
+            detail: 'Send its link to the police. Do not go after it yourself.',
+        },
         power: device.vehicle.powerLost && {
             type: 'vehicleAtRisk',
             words: 'Tracker lost power',

@@ -56,7 +56,8 @@ export function vehicleStatus(device, now) {
     if (state === 'driving') return { tone: 'live', words: `On a trip since ${moment}` };
     const where = place ? ` ${place.isArea ? 'in' : 'at'} ${place.name}` : '';
     const [tone, doing] = state === 'parked' ? ['safe', 'Parked'] : ['live', 'Stopped'];
-    return { tone, words: `${doing}${where} since ${moment}` };
+    // Parked in a thief's yard is not good news.
+    return { tone: device.vehicle.theft ? 'live' : tone, words: `${doing}${where} since ${moment}` };
 }
 
 /** The same for the vehicle's own screen, which has every fix. The position is `stale` if the vehicle may have left it. */

@@ -1,0 +1,99 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import SharePosition from './SharePosition.jsx';
+import Button from '../../../components/Button.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import NewPinEntry from '../../../components/safetyPin/NewPinEntry.jsx';
+import Status from '../../../components/states/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
+import { useMay } from '../../../hooks/useMay.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { saveSafetyPin } from '../../../services/safetyPin.js';
+import { callOwner } from '../../../services/server.js';
+import { selectProfile } from '../../../services/session.js';
+import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { ProvenButton } from '../../incidents/components/VehicleAlarm.jsx';
+import { armingStatus } from '../utils/armingWords.js';
+
+function ArmButton({ device }) {
+    const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
+    const [choosingPin, setChoosingPin] = useState(false);
+    const arm = () => callOwner('vehicles.arm', { deviceId: device.id });
+    const arming = useWrite(arm);
+
+    async function savePinAndArm(pin) {
+        if (!hasPin) await saveSafetyPin(pin);
+        await arm();
+        setChoosingPin(false);
+    }
+
+    return (
+        <>
+            <Button
+                kind="plain"
+                size="small"
+                icon="shield-car"
+                title="Arm this car"
+                busy={arming.busy}
+                onPress={hasPin ? arming.run : () => setChoosingPin(true)}
+                style={styles.fill}
+            />
+            <Sheet open={choosingPin} title="Arm this car" onClose={() => setChoosingPin(false)}>
+                <Text ink="inkSoft">First choose a safety PIN, so that nobody who takes your phone can disarm it.</Text>
+                <NewPinEntry save={savePinAndArm} />
+            </Sheet>
+        </>
+    );
+}
+
+function DisarmButton({ device }) {
+    const nightReturns = ' Night arms it again when it has parked at home, or in an hour if it stays where it is.';
+    return (
+        <ProvenButton
+            deviceId={device.id}
+            action="vehicles.disarm"
+            kind="plain"
+            size="small"
+            icon="shield-off-outline"
+            title="Disarm this car"
+            text={`You can then drive it without an alarm.${device.vehicle.arming.by === 'night' ? nightReturns : ''}`}
+            style={styles.fill}
+        />
+    );
+}
+
+/** The line under the map: arming the vehicle, sharing its position and reporting it stolen. */
+export default function ArmingControl({ device, onReport }) {
+    const { arming, theft, position } = device.vehicle;
+    const mayArm = useMay(device)('control') && !theft;
+    const status = useDeviceStatus(device, armingStatus);
+    const isAskedFor = arming?.armedAt || arming?.by === 'person';
+    return (
+        <View style={styles.stack}>
+            <View style={styles.row}>
+                {mayArm && (isAskedFor ? <DisarmButton device={device} /> : <ArmButton device={device} />)}
+                {position && <SharePosition device={device} isAlone={!mayArm} />}
+            </View>
+            {!theft && (
+                <View style={[styles.row, styles.wrapping]}>
+                    <View aria-live="polite" style={styles.status}>
+                        <Status {...status} />
+                    </View>
+                    {mayArm && <Button kind="quiet" size="small" title="Report stolen" onPress={onReport} style={styles.report} />}
+                </View>
+            )}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    stack: { gap: SPACE.xs },
+    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+    fill: { flex: 1 },
+    wrapping: { flexWrap: 'wrap', rowGap: 0 },
+    status: { flexGrow: 1, flexBasis: 140, paddingLeft: SPACE.sm },
+    report: { paddingHorizontal: SPACE.sm },
+});

@@ -1,0 +1,65 @@
+import { openURL } from 'expo-linking';
+import { useState } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import Button from '../../../components/Button.jsx';
+import IconButton from '../../../components/IconButton.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Notice from '../../../components/states/Notice.jsx';
+import Text from '../../../components/Text.jsx';
+import { coordinatesOf, mapAppUrl } from '../../../functions/shared/geo.js';
+import { formatLagos } from '../../../functions/shared/time.js';
+import { useCopy } from '../../../hooks/useCopy.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { platform } from '../../../services/platform.js';
+
+const TITLE = 'Share this position';
+
+/** It may be read days later, so it gives the date as well as the time. */
+const positionWords = ({ name, vehicle: { position } }) =>
+    `${name} was at ${coordinatesOf(position)} on ${formatLagos(position.at, "d MMM 'at' HH:mm")}, Lagos time.`;
+
+function Ways({ device }) {
+    const [problem, setProblem] = useState(null);
+    const { position } = device.vehicle;
+    const clipboard = useCopy();
+    const share = useWrite(() => platform.shareText(positionWords(device)), setProblem, { local: true });
+    const openMaps = useWrite(
+        () => openURL(mapAppUrl(position, { onApple: Platform.OS === 'ios' })),
+        () => setProblem('This phone has no maps app that can open it. Copy the coordinates instead.'),
+        { local: true },
+    );
+    return (
+        <>
+            <Text selectable>{positionWords(device)}</Text>
+            <Notice text={problem} />
+            <Button icon="share-variant-outline" title="Share" onPress={share.run} />
+            <Button
+                kind="plain"
+                icon={clipboard.icon}
+                title="Copy coordinates"
+                onPress={() => clipboard.copy(coordinatesOf(position), 'Coordinates copied')}
+            />
+            <Button kind="plain" icon="map-marker-outline" title="Open in maps" onPress={openMaps.run} />
+        </>
+    );
+}
+
+export default function SharePosition({ device, isAlone }) {
+    const [open, setOpen] = useState(false);
+    const button = { icon: 'share-variant-outline', label: TITLE, onPress: () => setOpen(true) };
+    return (
+        <>
+            {isAlone ? (
+                <Button kind="plain" size="small" title={TITLE} style={styles.fill} {...button} />
+            ) : (
+                <IconButton {...button} />
+            )}
+            <Sheet open={open} title={TITLE} onClose={() => setOpen(false)}>
+                <Ways device={device} />
+            </Sheet>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

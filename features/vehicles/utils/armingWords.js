@@ -1,0 +1,25 @@
+import { lagosClock, lagosMoment } from '../../../functions/shared/time.js';
+
+/** The `{ tone, words }` for Home's card, or null while nothing asks for the vehicle to be armed. */
+export function armingTag({ online, vehicle: { arming, theft } }) {
+    if (theft) return { tone: 'alarm', words: theft.isReported ? 'Reported stolen' : 'Theft alarm' };
+    if (!arming) return null;
+    if (!arming.armedAt) return { tone: 'neutral', words: 'Not armed yet' };
+    return online ? { tone: 'safe', words: 'Armed' } : { tone: 'caution', words: 'Armed, but silent' };
+}
+
+function waitingWords({ by, dueAt, isAway }) {
+    const time = dueAt && lagosClock(dueAt);
+    if (by === 'person') return `Not armed yet. It will be ${time ? `at ${time}` : 'once it has parked'}.`;
+    if (isAway) return `Not armed, because it is away from home. If it stays here, Night arms it at ${time}.`;
+    return `Not armed yet. Night arms it ${time ? `at ${time}` : 'once it has parked at home'}.`;
+}
+
+/** The same in a sentence, for the vehicle's own screen. */
+export function armingStatus({ online, vehicle: { arming } }, now) {
+    if (!arming) return { tone: 'neutral', words: 'Not armed. A theft will not ring.' };
+    if (!arming.armedAt) return { tone: 'neutral', words: waitingWords(arming) };
+    if (!online) return { tone: 'caution', words: 'Armed, but it cannot ring until its tracker is back.' };
+    const since = lagosMoment(arming.armedAt, now);
+    return { tone: 'safe', words: `Armed ${arming.by === 'night' ? 'by Night ' : ''}since ${since}. A theft will ring.` };
+}
