@@ -27,7 +27,11 @@ function joinFence(arg, index, args) {
 
 async function main() {
     const args = process.argv.slice(2).flatMap(joinFence);
-    const options = { armed: { type: 'boolean' }, fence: { type: 'string', multiple: true, default: [] }, batch: { type: 'string', default: '1' } };
+    const options = {
+        armed: { type: 'boolean' },
+        fence: { type: 'string', multiple: true, default: [] },
+        batch: { type: 'string', default: '1' },
+    };
     const { values, positionals } = parseArgs({ args, options, allowPositionals: true });
     if (positionals.length !== 1) throw new Error(USAGE);
     const batch = Number(values.batch);

@@ -124,7 +124,8 @@ export function outcomeOf({ kind, clearedAt, ending, endedAt }, now) {
     if (ending === 'checked') return `Marked as checked at ${lagosMoment(endedAt, now)}.`;
     if (ending === 'falseAlarm') return `Ended as a false alarm at ${lagosMoment(endedAt, now)}.`;
     if (ending === 'keyUsed') return 'The lock has since said that a key was used.';
-    if (ENDED_BY_A_PERSON.includes(kind) && ending !== 'removed') return ending ? 'A new alarm followed.' : 'Nobody has ended it.';
+    if (ENDED_BY_A_PERSON.includes(kind) && ending !== 'removed')
+        return ending ? 'A new alarm followed.' : 'Nobody has ended it.';
     if (ending === 'removed') return `It was removed at ${lagosMoment(endedAt, now)}, while still in alarm.`;
     return ending ? 'It never said that it had stopped.' : 'It has not stopped.';
 }

@@ -34,7 +34,9 @@ export const signWords = ({ name }, { trigger, happenedAt }, now) =>
 /** What an alarm's push or text says has happened. */
 export function theftAlarmWords(alarm, now) {
     const { question } = THEFT_SIGNS[alarm.trigger];
-    return question ? `${alarm.name}, at ${lagosMoment(alarm.happenedAt, now)}. ${question}` : signWords(alarm, alarm, now);
+    return question
+        ? `${alarm.name}, at ${lagosMoment(alarm.happenedAt, now)}. ${question}`
+        : signWords(alarm, alarm, now);
 }
 
 const detailSchema = (mostChars) => z.string().overwrite(tidy).max(mostChars, `Use at most ${mostChars} characters.`);

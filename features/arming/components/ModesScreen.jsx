@@ -42,7 +42,11 @@ function Watchers({ home }) {
                             icon={KIND_LOOKS[device.kind].icon}
                             title={device.name}
                             detail={choiceWords(device)}
-                            onPress={goTo(isSensor(device) || device.vehicle ? deviceRoute(device) : `/device-settings/${device.id}`)}
+                            onPress={goTo(
+                                isSensor(device) || device.vehicle
+                                    ? deviceRoute(device)
+                                    : `/device-settings/${device.id}`,
+                            )}
                         />
                     ))}
                 </RowGroup>

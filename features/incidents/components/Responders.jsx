@@ -79,7 +79,9 @@ export default function Responders({ incident }) {
                 </View>
             ))}
             {/* Nobody is invited to go after a vehicle. */}
-            {me && incident.readerIds.length > 1 && incident.device.kind !== 'tracker' && <Going incident={incident} me={me} />}
+            {me && incident.readerIds.length > 1 && incident.device.kind !== 'tracker' && (
+                <Going incident={incident} me={me} />
+            )}
         </View>
     );
 }

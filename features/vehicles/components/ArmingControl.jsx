@@ -82,7 +82,15 @@ export default function ArmingControl({ device, onReport }) {
                     <View aria-live="polite" style={styles.status}>
                         <Status {...status} />
                     </View>
-                    {mayArm && <Button kind="quiet" size="small" title="Report stolen" onPress={onReport} style={styles.report} />}
+                    {mayArm && (
+                        <Button
+                            kind="quiet"
+                            size="small"
+                            title="Report stolen"
+                            onPress={onReport}
+                            style={styles.report}
+                        />
+                    )}
                 </View>
             )}
         </View>

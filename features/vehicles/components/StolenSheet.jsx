@@ -35,7 +35,12 @@ function WhenTaken({ form }) {
             <Text variant="smallStrong" ink="inkSoft">
                 {TAKEN_LABEL} The page shows its trail since then.
             </Text>
-            <Segments label={TAKEN_LABEL} options={HOURS_AGO} value={String(value)} onChange={(hours) => onChange(Number(hours))} />
+            <Segments
+                label={TAKEN_LABEL}
+                options={HOURS_AGO}
+                value={String(value)}
+                onChange={(hours) => onChange(Number(hours))}
+            />
         </>
     );
 }

@@ -41,10 +41,18 @@ function CutOffer({ device, onCommanded }) {
             {mayCut && pin?.isCurrent && pin.speedKmh <= CUT_LIMIT_KMH && (
                 <>
                     <Text variant="strong">It has {isMoving(pin) ? 'slowed down' : 'stopped'}. Cut the engine?</Text>
-                    <Button kind="caution" size="small" icon={ACTIONS.cut.icon} title="Cut the engine" onPress={() => setAsking(true)} />
+                    <Button
+                        kind="caution"
+                        size="small"
+                        icon={ACTIONS.cut.icon}
+                        title="Cut the engine"
+                        onPress={() => setAsking(true)}
+                    />
                 </>
             )}
-            {asking && <EngineDialog device={device} action="cut" onSent={onCommanded} onClose={() => setAsking(false)} />}
+            {asking && (
+                <EngineDialog device={device} action="cut" onSent={onCommanded} onClose={() => setAsking(false)} />
+            )}
         </>
     );
 }
@@ -56,7 +64,13 @@ function LinkActions({ device, onEdit }) {
     const share = useWrite(() => platform.shareText(message), undefined, { local: true });
     return (
         <>
-            <Button kind="alarm" icon="share-variant-outline" title="Send the link" onPress={share.run} style={styles.whole} />
+            <Button
+                kind="alarm"
+                icon="share-variant-outline"
+                title="Send the link"
+                onPress={share.run}
+                style={styles.whole}
+            />
             <Button {...HALF} title="Copy the link" onPress={() => clipboard.copy(stolenReport.url, 'Link copied')} />
             <Button {...HALF} title="Edit or renew" onPress={onEdit} />
             <ProvenButton {...HALF} {...STOP_LINK} deviceId={device.id} />
@@ -79,7 +93,11 @@ export default function TheftNotice({ device, onReport, onCommanded }) {
     const { theft, stolenReport } = device.vehicle;
     const reportTitle = theft.isReported ? 'Make a new link' : 'Report stolen';
     return (
-        <Notice tone="alarm" title={theft.isReported ? 'Reported stolen' : 'This vehicle may be stolen'} text={standingWords(device.vehicle, now)}>
+        <Notice
+            tone="alarm"
+            title={theft.isReported ? 'Reported stolen' : 'This vehicle may be stolen'}
+            text={standingWords(device.vehicle, now)}
+        >
             {may('control') && (
                 <>
                     <CutOffer device={device} onCommanded={onCommanded} />
@@ -89,7 +107,11 @@ export default function TheftNotice({ device, onReport, onCommanded }) {
                         ) : (
                             <Button {...HALF} kind="alarm" title={reportTitle} onPress={onReport} />
                         )}
-                        <ProvenButton {...HALF} {...(theft.isReported ? RECOVERED : VEHICLE_ALARM_ENDINGS.theft)} deviceId={device.id} />
+                        <ProvenButton
+                            {...HALF}
+                            {...(theft.isReported ? RECOVERED : VEHICLE_ALARM_ENDINGS.theft)}
+                            deviceId={device.id}
+                        />
                     </View>
                 </>
             )}

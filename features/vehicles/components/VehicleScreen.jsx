@@ -56,7 +56,9 @@ function Vehicle({ tracker, dashCam }) {
 
     return (
         <>
-            {device.vehicle.theft && <TheftNotice device={device} onReport={reportStolen} onCommanded={() => setChosen('controls')} />}
+            {device.vehicle.theft && (
+                <TheftNotice device={device} onReport={reportStolen} onCommanded={() => setChosen('controls')} />
+            )}
             <VehicleWarnings device={device} />
             {/* A phone has no room for both the map and the dash cam's picture. */}
             {tab !== 'dashCam' && <Whereabouts device={device} />}

@@ -21,5 +21,8 @@ export function armingStatus({ online, vehicle: { arming } }, now) {
     if (!arming.armedAt) return { tone: 'neutral', words: waitingWords(arming) };
     if (!online) return { tone: 'caution', words: 'Armed, but it cannot ring until its tracker is back.' };
     const since = lagosMoment(arming.armedAt, now);
-    return { tone: 'safe', words: `Armed ${arming.by === 'night' ? 'by Night ' : ''}since ${since}. A theft will ring.` };
+    return {
+        tone: 'safe',
+        words: `Armed ${arming.by === 'night' ? 'by Night ' : ''}since ${since}. A theft will ring.`,
+    };
 }

@@ -23,7 +23,10 @@ const triggerSchema = z.object({
 export const triggersSchema = z.array(triggerSchema).max(MAX_TRIGGERS).default([]);
 
 const senses = ({ kind }, type) =>
-    type === 'tampered' || type === PASSAGES[kind] || (type === 'forced' && LOCK_KINDS.includes(kind)) || (kind === 'tracker' && TRACKER_ALARMS.includes(type));
+    type === 'tampered' ||
+    type === PASSAGES[kind] ||
+    (type === 'forced' && LOCK_KINDS.includes(kind)) ||
+    (kind === 'tracker' && TRACKER_ALARMS.includes(type));
 
 /**
  * The `{ from, to }` within which a trigger happened. Its age needs no clock, but leaves out the time that the report

@@ -31,7 +31,9 @@ async function onReport(tx, device, { positions, state, acks, fresh, adapterNote
 }
 
 async function onSensed(tx, device, triggers) {
-    const alarms = triggers.filter(({ type }) => TRACKER_ALARMS.includes(type)).map(({ type, to }) => ({ type, at: to }));
+    const alarms = triggers
+        .filter(({ type }) => TRACKER_ALARMS.includes(type))
+        .map(({ type, to }) => ({ type, at: to }));
     const [press, sensed] = [alarms.find(({ type }) => type === 'sos'), alarms.filter(({ type }) => type !== 'sos')];
     if (press) await tellOfSosButton(tx, device, press.at);
     if (sensed.length > 0) await advance(tx, device, { sensed, state: {}, nextReportDueAt: silentAt(device) });

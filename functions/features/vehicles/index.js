@@ -1,4 +1,11 @@
-import { clearPowerWarning, commandEngine, deleteGeofence, saveGeofence, seePowerWarning, setDrivingAlerts } from './actions.js';
+import {
+    clearPowerWarning,
+    commandEngine,
+    deleteGeofence,
+    saveGeofence,
+    seePowerWarning,
+    setDrivingAlerts,
+} from './actions.js';
 import { DUE_TASK, onDue } from './advance.js';
 import { armingActions } from './armingActions.js';
 import { trackerFamily } from './family.js';

@@ -35,8 +35,8 @@ const newestFixOf = ({ jump, position }) =>
 
 /** Finds all the usable fixes that were `reported`, and those `fixes` among them that are newer than any before. */
 function takeFixes(vehicle, { positions, now }) {
-    const { fixes: reported, clock, fault } = usableFixes(positions, vehicle.clock, now);
     const previous = newestFixOf(vehicle);
+    const { fixes: reported, clock, fault } = usableFixes(positions, vehicle.clock, now, previous);
     const fixes = reported.filter(({ at }, index) => at > (previous?.at ?? 0) && at !== reported[index - 1]?.at);
     const changes = { clock, found: { reported, fixes, previous } };
     if (fixes.length > 0) return { ...changes, setAside: null, lagMs: now - fixes.at(-1).at };

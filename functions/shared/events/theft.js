@@ -25,7 +25,10 @@ export const theftEvents = {
     // These two are lines of an incident's timeline.
     theftSign: {
         level: 'alarm',
-        words: ({ device, data }, now) => ({ title: THEFT_SIGNS[data.trigger].title, body: signWords(device, data, now) }),
+        words: ({ device, data }, now) => ({
+            title: THEFT_SIGNS[data.trigger].title,
+            body: signWords(device, data, now),
+        }),
     },
     vehicleAlarmEnded: {
         level: 'record',

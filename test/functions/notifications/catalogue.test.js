@@ -105,7 +105,11 @@ for (const [type, { level }] of Object.entries(EVENT_TYPES)) {
     });
 }
 
-const CAUSES = { breakIn: A_TRIGGER, theft: { trigger: 'slowed', happenedAt: AT }, panic: { trigger: 'sos', happenedAt: AT } };
+const CAUSES = {
+    breakIn: A_TRIGGER,
+    theft: { trigger: 'slowed', happenedAt: AT },
+    panic: { trigger: 'sos', happenedAt: AT },
+};
 
 const STANDINGS = [
     { status: 'active', round: 2 },

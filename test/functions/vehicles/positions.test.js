@@ -169,6 +169,7 @@ describe('a vehicle is', () => {
         ['parked at Home since 150', 'last seen pulling in', [...COMING_HOME, seen(150, 20, 12), ...heartbeats()]],
         ['parked at Home since 0', 'drifting', [seen(0, 0, 0), seen(300, 40, 1), seen(600, 10, 0)]],
         ['parked at Home since 0', 'back from a stray fix', [seen(0, 0), seen(60, 400), seen(120, 0), seen(180, 5)]],
+        ['parked at Home since 0', 'silent after a made-up speed', [seen(0, 0, 0), seen(300, 3, 42), [1800]]],
         ['parked at Home since 0', 'under a roof', [seen(0, 0, 0), noSignal(300), noSignal(900)]],
         [
             'parked since 120',
@@ -201,6 +202,12 @@ test('only a moving tracker’s silence alerts, once, after ten minutes', async 
     assert.deepEqual(await alertsOf(seen(0, 0, 60), [1300]), ['trackerSilent']);
     assert.deepEqual(await alertsOf(seen(0, 0, 0), [600]), []);
     assert.deepEqual(await alertsOf(seen(0, 0, 12), beat(30, { ignition: false }), [900]), []);
+});
+
+test('a tracker that sleeps as it pulls in is given until its next heartbeat', async () => {
+    const [second, report] = seen(0, 0, 12);
+    const pullingIn = [second, { ...report, nextReportDueAt: at(1815) }];
+    assert.deepEqual([await alertsOf(pullingIn, [1814]), await alertsOf(pullingIn, [1815])], [[], ['trackerSilent']]);
 });
 
 test('lost power alerts once for each loss', async () => {

@@ -25,7 +25,12 @@ const titlesOf = (person) => person.pushes().map(({ title }) => title);
 async function homeWithCar(traits) {
     const home = await newHousehold(world);
     await home.setPin();
-    const tracker = await home.addDevice({ kind: 'tracker', name: 'Corolla', capabilities: ['engineControl'], ...traits });
+    const tracker = await home.addDevice({
+        kind: 'tracker',
+        name: 'Corolla',
+        capabilities: ['engineControl'],
+        ...traits,
+    });
     const car = {
         ...tracker,
         act: (action, input, who = home) => who.call(`vehicles.${action}`, { deviceId: tracker.id, ...input }),
@@ -50,7 +55,10 @@ describe('an armed car', () => {
         await world.pass(30 * SECOND_MS);
         for (const person of [home, family]) {
             assert.equal(ringsOf(person).length, 1);
-            assert.match(person.texts()[0], /Theft alarm: Corolla was driven or towed away at \d\d:\d\d\. Do not chase/);
+            assert.match(
+                person.texts()[0],
+                /Theft alarm: Corolla was driven or towed away at \d\d:\d\d\. Do not chase/,
+            );
         }
 
         await assert.rejects(car.act('disarm', {}, family), { reason: 'pinNeeded' });
@@ -77,7 +85,10 @@ describe('an armed car', () => {
 
         assert.deepEqual([family.pushes(), family.texts(), neighbour.texts()], [[], [], []]);
         const incidents = await home.incidents();
-        assert.deepEqual(incidents.map(({ kind, readerIds }) => [kind, ...readerIds]).sort(), [['panic', home.uid], ['theft', home.uid]]);
+        assert.deepEqual(incidents.map(({ kind, readerIds }) => [kind, ...readerIds]).sort(), [
+            ['panic', home.uid],
+            ['theft', home.uid],
+        ]);
         const entries = (await home.activity()).filter(({ deviceId }) => deviceId === car.id);
         assert.ok([...incidents, ...entries].every(({ shownTo }) => shownTo === 'owner'));
         assert.doesNotMatch(JSON.stringify([incidents, entries, home.pushes(), home.texts()]), /6\.45|\/s\//);
@@ -100,7 +111,10 @@ describe('an armed car', () => {
         assert.equal((await world.read(`jobs/vehicles.due:${car.id}:`)).queue, URGENT_QUEUE);
         await world.pass(20 * MINUTE_MS);
         const [{ events }] = await home.incidents();
-        assert.deepEqual(events.map(({ data }) => data.trigger), ['ignition', 'moved', 'powerLost', 'silent']);
+        assert.deepEqual(
+            events.map(({ data }) => data.trigger),
+            ['ignition', 'moved', 'powerLost', 'silent'],
+        );
         assert.deepEqual(titlesOf(home), ['Theft alarm', 'Contact lost in a theft']);
     });
 
@@ -108,7 +122,10 @@ describe('an armed car', () => {
         const { home, car } = await homeWithCar({ heartbeatSec: 20 });
         await car.act('arm');
         await world.pass(5 * MINUTE_MS);
-        assert.deepEqual(home.pushes().map(({ title, data }) => [title, data.level]), [['Armed vehicle silent', 'security']]);
+        assert.deepEqual(
+            home.pushes().map(({ title, data }) => [title, data.level]),
+            [['Armed vehicle silent', 'security']],
+        );
     });
 
     test('Away does not arm it, nor does a Night that it has been moved out of', async () => {
@@ -214,7 +231,10 @@ test('lost power in a car that is not armed is texted, unless somebody sees it o
         await car.sync({ state: { externalPower: false } });
         await answer({ home, car });
         await world.pass(MINUTE_MS);
-        assert.deepEqual([titlesOf(home), home.texts().length], [['Tracker lost power'], answer === answers[0] ? 1 : 0]);
+        assert.deepEqual(
+            [titlesOf(home), home.texts().length],
+            [['Tracker lost power'], answer === answers[0] ? 1 : 0],
+        );
     }
 });
 
@@ -227,7 +247,12 @@ describe('Report stolen', () => {
     test('its page has the description, the live position, and the trail since the theft alone', async () => {
         const { home, car } = await homeWithCar();
         await world.pass(3 * HOUR_MS);
-        await car.sync({ positions: drive(world.now() - 2 * HOUR_MS, [{ kmh: 36, seconds: 200 }, { kmh: 0, seconds: 10 }]) });
+        await car.sync({
+            positions: drive(world.now() - 2 * HOUR_MS, [
+                { kmh: 36, seconds: 200 },
+                { kmh: 0, seconds: 10 },
+            ]),
+        });
         const { url } = await car.act('reportStolen', DESCRIPTION);
         for (const metres of [2100, 2250, 2400]) await car.isAt(metres, 54);
         await world.pass(5 * SECOND_MS);
@@ -270,7 +295,10 @@ describe('Report stolen', () => {
             await car.share('family');
             urls.unshift((await car.act('reportStolen', DESCRIPTION, family)).url);
             const statuses = () => Promise.all(urls.map(async (url) => (await open(url)).status));
-            assert.deepEqual(await statuses(), urls.map((_url, index) => (index === 0 ? 200 : 404)));
+            assert.deepEqual(
+                await statuses(),
+                urls.map((_url, index) => (index === 0 ? 200 : 404)),
+            );
             await end();
             assert.match((await open(urls[0])).page, /This link has ended/);
         }

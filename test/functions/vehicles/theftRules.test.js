@@ -21,7 +21,12 @@ import { check } from '../../support/properties.js';
 const HOUR = 3600;
 const TEN_AT_NIGHT = 12 * HOUR;
 
-const fixOf = ([second, metres, speedKmh = 0, accuracyM]) => ({ ...north(metres), at: at(second), speedKmh, accuracyM });
+const fixOf = ([second, metres, speedKmh = 0, accuracyM]) => ({
+    ...north(metres),
+    at: at(second),
+    speedKmh,
+    accuracyM,
+});
 const signsIn = ({ events }) => theftSignsOf(events).map((sign) => `${sign.type} ${secondOf(sign.at)}`);
 
 /** A vehicle whose methods take their time in seconds. */
@@ -39,7 +44,8 @@ async function parkedCar(fields) {
         /** Drives at 36 km/h with a fix each 10 s, and stops. Gives the second of the fix that shows it stopped. */
         async drive(second, fromM, toM) {
             const legs = Math.abs(toM - fromM) / 100;
-            for (let leg = 1; leg <= legs; leg++) await car.fix(second + 10 * leg, fromM + ((toM - fromM) * leg) / legs, 36);
+            for (let leg = 1; leg <= legs; leg++)
+                await car.fix(second + 10 * leg, fromM + ((toM - fromM) * leg) / legs, 36);
             await car.fix(second + 10 * legs + 10, toM, 0);
             return second + 10 * legs + 10;
         },
@@ -79,7 +85,10 @@ describe('whether an armed vehicle has left', () => {
     });
 
     test('the way there may come after the one fix of where it is now, even one fix at a time', async () => {
-        const way = drive(at(0), [{ kmh: 36, seconds: 200 }, { kmh: 0, seconds: 10 }]);
+        const way = drive(at(0), [
+            { kmh: 36, seconds: 200 },
+            { kmh: 0, seconds: 10 },
+        ]);
         assert.deepEqual(signsIn(await replayDrive([way[0], way.at(-1), ...way.slice(1, -1)], ARMED)), ['moved 210']);
     });
 
@@ -146,7 +155,8 @@ describe('when it is armed', () => {
     test('a clock that is an hour slow neither hides a theft nor makes one of the morning’s drive', async () => {
         for (const isNightOver of [false, true]) {
             const car = await parkedCar();
-            const slowFix = (second, ...rest) => car.report({ positions: [fixOf([second, ...rest])] }, at(second + HOUR));
+            const slowFix = (second, ...rest) =>
+                car.report({ positions: [fixOf([second, ...rest])] }, at(second + HOUR));
             await slowFix(10, 0);
             await car.night(HOUR + 20);
             if (isNightOver) await car.night(HOUR + 200, false);
@@ -235,7 +245,11 @@ describe('during a theft', () => {
     test('a repeated alarm is told once, and silence belongs to the theft', async () => {
         const car = await stolenCar();
         for (const second of [30, 40]) {
-            await car.say(second, {}, { sensed: [{ type: 'towed', at: at(second) }], nextReportDueAt: at(second + 55) });
+            await car.say(
+                second,
+                {},
+                { sensed: [{ type: 'towed', at: at(second) }], nextReportDueAt: at(second + 55) },
+            );
         }
         await car.waitUntil(Infinity);
         assert.deepEqual(signsIn(car), ['moved 20', 'towed 30', 'silent 95']);

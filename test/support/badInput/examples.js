@@ -251,7 +251,13 @@ export const ACTION_EXAMPLES = {
     'vehicles.disarm': ({ on }) => on('tracker', { pin }),
     'vehicles.endPanic': ({ on }) => on('tracker', { pin }),
     'vehicles.reportStolen': ({ on }) =>
-        on('tracker', { plate: 'LND 482 KJ', make: 'Corolla', colour: 'Silver', phone: '+2348030000009', takenHoursAgo: 1 }),
+        on('tracker', {
+            plate: 'LND 482 KJ',
+            make: 'Corolla',
+            colour: 'Silver',
+            phone: '+2348030000009',
+            takenHoursAgo: 1,
+        }),
     'vehicles.seePowerWarning': ({ on }) => on('tracker', {}),
     'vehicles.stopStolenLink': ({ on }) => on('tracker', { pin }),
     'vehicles.saveGeofence': ({ on }) => on('tracker', fenceAt(HOME, { id: 'a-geofence' })),

@@ -75,6 +75,12 @@ function pendingAfter(fence, previous, fix, isClear) {
     };
 }
 
+/** How far past the edge a fix must be to be no drift. A speed alone does not narrow that, since a still receiver gives some. */
+function marginOf({ radiusM }, previous, fix, inside) {
+    if (!wasDriven(previous, fix) && distanceM(previous, fix) < 2 * DRIFT_M) return DRIFT_M;
+    return isMoving(fix) ? MOVING_MARGIN_M : Math.min(DRIFT_M, inside ? radiusM / 2 : Infinity);
+}
+
 function seeFix(before, previous, fix) {
     if (before.inside === null) return placeFence(before, fix);
     const pastEdgeM = distanceM(fix, before) - before.radiusM;
@@ -83,8 +89,7 @@ function seeFix(before, previous, fix) {
     // One fix from further than any vehicle could have gone is wrong, however long the next one took to say so.
     const caughtUp = isContradicted && before.pending.isImpossible ? before : settleBy(before, fix.at);
 
-    const marginM = isMoving(fix) ? MOVING_MARGIN_M : Math.min(DRIFT_M, inside ? before.radiusM / 2 : Infinity);
-    const isClear = fromEdgeM > Math.max(marginM, fix.accuracyM ?? 0);
+    const isClear = fromEdgeM > Math.max(marginOf(before, previous, fix, inside), fix.accuracyM ?? 0);
     const onEdge = caughtUp.onEdge && !isClear && !wasDriven(previous, fix);
     const fence = { ...caughtUp, inside, onEdge, pending: isContradicted ? null : caughtUp.pending };
 

@@ -54,7 +54,8 @@ function seeFix(period, previous, fix) {
 
     // A receiver's first fix after a cold start can be far out, and it then leaps to the truth.
     const followsFirstFix = spots.length === 1 && previous.at === spots[0].at && previous.at + lagMs > armedAt;
-    if (followsFirstFix && isJump(previous, fix) && !isMoving(fix)) return { ...atHome, spots: [...spots, spotOf(fix)] };
+    if (followsFirstFix && isJump(previous, fix) && !isMoving(fix))
+        return { ...atHome, spots: [...spots, spotOf(fix)] };
 
     if (metresFrom(spots, fix) < Math.max(FAR_M, ACCURACY_MARGIN * (fix.accuracyM ?? 0))) return atHome;
     const first = period.farFixes === 0 && { farSince: fix.at, wasSeenLeaving: metresFrom(spots, previous) > DRIFT_M };

@@ -1,4 +1,5 @@
 import { CLOCK_SLACK_MS, correctClock } from './clock.js';
+import { distanceM } from '../../../shared/geo.js';
 import { HISTORY_KEPT_MS } from '../../../shared/retention.js';
 import { inTimeOrder } from '../../../shared/tracks.js';
 
@@ -7,6 +8,9 @@ const MAX_SPEED_KMH = 400;
 const NOWHERE_DEGREES = 0.001;
 // A phone that has lost the sky guesses from masts, which would carry a parked car out of its geofence.
 const POOR_FIX_M = 100;
+// Even such a guess shows that a vehicle is no longer where it was, if it is this good and this far from there.
+const ROUGH_FIX_M = 300;
+const SURELY_ELSEWHERE_M = 1500;
 const LAST_DATE = Date.UTC(2200, 0);
 
 const within = (value, least, most) => typeof value === 'number' && value >= least && value <= most;
@@ -15,11 +19,13 @@ const within = (value, least, most) => typeof value === 'number' && value >= lea
 const rounded = (value, scale) => Math.round(value * scale) / scale + 0;
 
 /** What is wrong with a fix, whatever the tracker's clock may be doing, or null. */
-function faultOf(fix) {
+function faultOf(fix, previous) {
     if (!(fix?.valid ?? true)) return 'noSignal';
     if (!within(fix?.lat, -90, 90) || !within(fix.lng, -180, 180)) return 'unreadablePlace';
     if (Math.hypot(fix.lat, fix.lng) <= NOWHERE_DEGREES) return 'noSignal';
-    if (within(fix.accuracyM, 0, Infinity) && fix.accuracyM > POOR_FIX_M) return 'inaccurate';
+    const isElsewhere = previous && distanceM(previous, fix) > SURELY_ELSEWHERE_M;
+    if (within(fix.accuracyM, 0, Infinity) && fix.accuracyM > (isElsewhere ? ROUGH_FIX_M : POOR_FIX_M))
+        return 'inaccurate';
     return within(fix.at, 0, LAST_DATE) ? null : 'unreadableTime';
 }
 
@@ -29,21 +35,21 @@ const tidy = ({ at, lat, lng, speedKmh, heading, accuracyM }) => ({
     lng: rounded(lng, 1e7),
     speedKmh: within(speedKmh, 0, MAX_SPEED_KMH) ? rounded(speedKmh, 100) : null,
     heading: within(heading, 0, 360) ? rounded(heading, 1) % 360 : null,
-    ...(within(accuracyM, 1, POOR_FIX_M) && { accuracyM: Math.ceil(accuracyM) }),
+    ...(within(accuracyM, 1, ROUGH_FIX_M) && { accuracyM: Math.ceil(accuracyM) }),
 });
 
 /**
  * The `fixes` worth keeping from whatever a tracker sent, oldest first and with their real times, and its `clock` anew.
- * If there are none, `fault` says why.
+ * If there are none, `fault` says why. `previous` is the newest fix before these.
  */
-export function usableFixes(positions, clockBefore, now) {
-    const readable = positions.filter((fix) => !faultOf(fix)).map(tidy);
+export function usableFixes(positions, clockBefore, now, previous) {
+    const readable = positions.filter((fix) => !faultOf(fix, previous)).map(tidy);
     const { clock, fixes: dated } = correctClock(clockBefore, readable, now);
     const fixes = inTimeOrder(dated.filter(({ at }) => within(at, now - HISTORY_KEPT_MS, now + CLOCK_SLACK_MS)));
 
     function fault() {
         if (fixes.length > 0 || positions.length === 0) return null;
-        if (readable.length === 0) return faultOf(positions.at(-1));
+        if (readable.length === 0) return faultOf(positions.at(-1), previous);
         if (dated.length > 0) return 'tooOld';
         return clock.doubt.leadMs > clock.aheadMs ? 'inFuture' : null;
     }

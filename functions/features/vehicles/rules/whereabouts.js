@@ -43,31 +43,40 @@ export function noteSwitchOff({ ignitionOffAt, switchedOff }, { fixes, state }) 
 export const wasMoving = ({ position, history }) =>
     position !== null && isMoving(position) && (!position.derived || Boolean(history.underway ?? history.timedOut[0]));
 
+/** A receiver that stands still can give a speed too, and that must not pass for a vehicle that then vanished. */
+function wasUnderWay(vehicle) {
+    const { history, rest, elsewhere, position, ignition } = vehicle;
+    const hasStayedPut = !history.underway && !history.timedOut[0] && !elsewhere && rest?.at < position?.at;
+    return wasMoving(vehicle) && (ignition === 'on' || !hasStayedPut);
+}
+
 /** Alerts at `silentAt` if the tracker of a moving vehicle has said nothing, not even a heartbeat. It then `wentSilent`. */
-export function watchSilence(vehicle, { fixes, state, now }) {
+export function watchSilence(vehicle, { fixes, state, nextReportDueAt, now }) {
     const { position, history, switchedOff, silentAt } = vehicle;
     if (!state && fixes.length === 0) {
         if (silentAt === null || now < silentAt) return {};
         return { silentAt: null, wentSilent: true, events: vehicle.theft ? [] : [{ type: 'trackerSilent' }] };
     }
     const silenceMs = Math.max(SILENCE_MS, 2 * history.reportGapMs + MINUTE_MS);
-    const isOnTheMove = wasMoving(vehicle) && now - position.at < silenceMs && !switchedOff;
-    return { silentAt: isOnTheMove ? now + silenceMs : null, wentSilent: false };
+    const isOnTheMove = wasUnderWay(vehicle) && now - position.at < silenceMs && !switchedOff;
+    // One that has gone to sleep on pulling in says nothing until its next heartbeat.
+    const wakesAt = (position?.speedKmh <= PULLING_IN_KMH && nextReportDueAt) || 0;
+    return { silentAt: isOnTheMove ? Math.max(now + silenceMs, wakesAt) : null, wentSilent: false };
 }
 
 /** Its last fix was at speed, so if it has parked, that was somewhere further on. */
-export const wentFurther = (vehicle) => wasMoving(vehicle) && vehicle.position.speedKmh > PULLING_IN_KMH;
+export const wentFurther = (vehicle) => wasUnderWay(vehicle) && vehicle.position.speedKmh > PULLING_IN_KMH;
 
 const nextFixDueAt = ({ position, history }) => position.at + STOPPED_MS + history.reportGapMs;
 
 function stateOf(vehicle, now) {
-    const { position, history, setAside, ignition } = vehicle;
+    const { history, setAside, ignition } = vehicle;
     const hasLastingFault = setAside && now - setAside.since >= LASTING_FAULT_MS;
     if (hasLastingFault && (ignition === 'on' || !SIGNAL_FAULTS.includes(setAside.fault))) return 'lost';
     if (vehicle.switchedOff) return 'parked';
     if (wasMoving(vehicle)) {
         if (now < nextFixDueAt(vehicle)) return 'driving';
-        return position.speedKmh > PULLING_IN_KMH || ignition === 'on' || vehicle.wentSilent ? 'lost' : 'parked';
+        return wentFurther(vehicle) || ignition === 'on' || vehicle.wentSilent ? 'lost' : 'parked';
     }
     if (!history.underway) return 'parked';
     return now - history.underway.endAt < LONGER_THAN_A_RED_LIGHT_MS ? 'driving' : 'stopped';

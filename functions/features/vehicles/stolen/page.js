@@ -52,7 +52,10 @@ async function readTrail(tx, device, { theft, history, position }) {
 function stolenPage(vehicle, now, options) {
     const { description, stolenReport } = vehicle;
     const place = vehiclePlace(vehicle, now);
-    const facts = [...place.facts, ...(isEngineCut({ vehicle }) ? [{ label: 'Engine', value: 'Cut by the owner' }] : [])];
+    const facts = [
+        ...place.facts,
+        ...(isEngineCut({ vehicle }) ? [{ label: 'Engine', value: 'Cut by the owner' }] : []),
+    ];
     const headline = {
         tone: 'alarm',
         state: 'Reported stolen',
