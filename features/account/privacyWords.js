@@ -45,6 +45,11 @@ export const PRIVACY_SECTIONS = {
             detail: 'Your name, number, position and battery level, until a day after the SOS ends. In an emergency, also your contacts’ names, your check-in note and any vehicle that you chose to show.',
         },
         {
+            icon: 'car-search-outline',
+            title: 'Anyone with a stolen vehicle’s link',
+            detail: 'Its plate, make, colour, position and trail, and the number that you gave, for seven days or until you stop it.',
+        },
+        {
             icon: 'server-outline',
             title: 'The service that runs Maigadi',
             detail: 'It stores what is listed below, and its text and push providers carry your alerts.',

@@ -1,6 +1,7 @@
 import { DEMO } from '../../dev/demo/account.js';
 import { HOME, north } from '../support/drives.js';
 import { expect, test, workbench } from '../support/fixtures.js';
+import { credentialsOf } from '../support/phoneCredentials.js';
 
 const PARKED = { ...HOME, speedKmh: 0 };
 
@@ -13,6 +14,7 @@ test('a car that is taken at Night rings, is reported stolen, is cut once it sto
     await context.grantPermissions(['clipboard-read', 'clipboard-write']);
     const clipboard = () => app.page.evaluate(() => navigator.clipboard.readText());
     const tracker = await addDevice({ kind: 'tracker', name: 'Corolla', fix: PARKED });
+    await (await credentialsOf(app)).call('account.setSafetyPin', { pin: DEMO.safetyPin });
     await workbench.post('mode', { ownerPhone: phone, mode: 'night' });
     await expect(app.button(/^Corolla/)).toContainText('Armed');
     await app.look('theft-home-armed');

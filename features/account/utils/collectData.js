@@ -17,8 +17,8 @@ export const OWNER_COLLECTIONS = {
 const byName = async (names, read) =>
     Object.fromEntries(await Promise.all(names.map(async (name) => [name, await read(name)])));
 
-// A share token opens an SOS link, and an export is made to be passed on.
-const withoutTokens = (field, value) => (field === 'shareToken' ? undefined : value);
+// Each of these opens a private link, and an export is made to be passed on.
+const withoutTokens = (field, value) => (['shareToken', 'stolenReport'].includes(field) ? undefined : value);
 
 /**
  * The whole account as JSON. A home that this person has only joined belongs to its owner's export, so here it is just

@@ -27,9 +27,9 @@ async function addBareTracker(app, positions = []) {
     return { ...tracker, open: () => app.tap(new RegExp(`^${CAR}`)) };
 }
 
-/** Trips that all start from the same place, from a tracker that reports every five minutes. */
+/** Trips that all start from the same place and end far from it, from a tracker that reports every five minutes. */
 function pastTrips(count) {
-    const legs = [10, 80].map((heading) => ({ kmh: 30, seconds: 600, heading }));
+    const legs = [10, 80].map((heading) => ({ kmh: 90, seconds: 600, heading }));
     const dayStart = lagosDayStart(Date.now()) - 5 * DAY_MS;
     return Array.from({ length: count }, (_, index) =>
         drive(dayStart + (8 + 3 * index) * HOUR_MS, legs, { everySec: 300 }),
