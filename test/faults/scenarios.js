@@ -14,6 +14,7 @@ import { members } from './stories/members.js';
 import { neighbour } from './stories/neighbour.js';
 import { sos } from './stories/sos.js';
 import { sparePhone } from './stories/sparePhone.js';
+import { thefts } from './stories/thefts.js';
 import { traccarCuts } from './stories/traccarCuts.js';
 
 /**
@@ -27,6 +28,7 @@ export const SCENARIOS = [
     { name: 'wavering', stormMin: 20, stories: [alarms, hookAlarms, neighbour] },
     { name: 'brownOut', stormMin: 4, stories: [brownOuts, guestPins, engineCuts] },
     { name: 'road', stormMin: 4, stories: [engineCuts, traccarCuts, sparePhone, geofences] },
+    { name: 'theft', stormMin: 6, stories: [thefts] },
     { name: 'sos', stormMin: 5, stories: [sos, duress, evidence] },
     { name: 'checkIn', stormMin: 70, stories: [checkIns, duress] },
     {

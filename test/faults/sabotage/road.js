@@ -55,3 +55,21 @@ export const road = {
         swap: ['onEdge: !isClear', 'onEdge: false'],
     },
 };
+
+export const theft = {
+    onlyTheNewestFixShowsATheft: {
+        check: 'theftRings',
+        file: 'functions/features/vehicles/rules/theft.js',
+        swap: ['previous), previous, fixes)', 'previous), previous, fixes.slice(-1))'],
+    },
+    oneWildFixIsATheft: {
+        check: 'theftTrue',
+        file: 'functions/features/vehicles/rules/movedAway.js',
+        swap: ['if (farFixes === 1) return false', 'if (farFixes === 1) return true'],
+    },
+    everybodyHearsOfAPrivateCar: {
+        check: 'theftPrivate',
+        file: 'functions/features/notifications/audience.js',
+        swap: ['!device || maySee(role, device)', 'role'],
+    },
+};

@@ -3,21 +3,10 @@ import { homePath } from '../../../functions/shared/homes.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { pairDevice } from '../world/firmware.js';
-import { SAFETY_PIN as pin, signInPerson } from '../world/owner.js';
+import { addMember, SAFETY_PIN as pin } from '../world/owner.js';
 import { pairSensor } from '../world/sensors.js';
 
 const MEMBERS = { '+2348030000401': 'family', '+2348030000402': 'staff' };
-
-async function addMember(world, phone, role) {
-    const { dice, owner, cloud } = world;
-    const person = await signInPerson(world, phone);
-    await person.call('account.setSafetyPin', { pin });
-    await person.call('notifications.registerPush', { pushToken: dice.id() });
-    await owner.call('homes.invite', { homeId: owner.uid, phone, name: 'Member', role, pin });
-    const [{ data: invitation }] = await cloud.store.query('invitations');
-    await person.call('homes.accept', { invitationId: invitation.id });
-    return person;
-}
 
 /**
  * The home is armed throughout, and burglars come and go. Every trigger that the server hears of belongs to a break-in

@@ -1,3 +1,4 @@
+import { addFamilyCar } from './familyCar.js';
 import { DAY_MS, HOUR_MS, lagosDayStart, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { EVERY_DAY } from '../../../functions/shared/weeklyHours.js';
 import { pairDevice } from '../world/firmware.js';
@@ -37,7 +38,7 @@ async function furnish(world, traits) {
 
 /**
  * A month of ordinary life, with Night on a schedule, Away on most days, and the router off for hours at least once a
- * day. Nobody is rung or alarmed. A burglar at the end shows that the home was being watched all along.
+ * day. Nobody is rung or alarmed. A burglar and a car thief at the end show that both were being watched all along.
  */
 async function familyMonth(world) {
     const { dice, time, providers, events, owner, check } = world;
@@ -52,6 +53,7 @@ async function familyMonth(world) {
         isCutOff: () => cutOff.has(kind),
     }));
     const { lock, door, hall } = devices;
+    const car = await addFamilyCar(world, { kind: 'tracker', heartbeatSec: 2 * 3600 });
     await owner.call('notifications.registerPush', { pushToken: dice.id() });
     await owner.call('arming.saveSchedule', { homeId, schedule: [NIGHTS] });
 
@@ -111,7 +113,7 @@ async function familyMonth(world) {
     events.once('storm', async () => {
         const firstDay = lagosDayStart(time.now()) + DAY_MS;
         for (let day = 0; day < MONTH_DAYS; day++) {
-            await liveDay(firstDay + day * DAY_MS);
+            await Promise.all([liveDay, car.liveDay].map((live) => live(firstDay + day * DAY_MS)));
             const alarming = providers.sent.find(({ urgent, data }) => urgent || data?.level === 'security');
             check('familyLifeIsQuiet', !alarming, `Ordinary life sent: ${alarming?.body}`);
         }
@@ -132,6 +134,9 @@ async function familyMonth(world) {
             providers.sent.some(({ urgent }) => urgent),
             'The home was not being watched at all.',
         );
+        await car.steal();
+        const rang = providers.sent.some(({ urgent, data }) => urgent && data.kind === 'theft');
+        check('familyLifeIsQuiet', rang, 'The car was not being watched at all.');
     }
 
     return { lastCheck };

@@ -13,7 +13,7 @@ const checkInIs = (wanted) => (stored) => stored.checkIns.some(({ status }) => s
 
 /** What a message that has these words claims about the stored documents. */
 const CLAIMS = [
-    [/Get everyone out|call 112|went silent at/, (stored, body) => statusIn(stored, body) === 'alarm'],
+    [/Get everyone out|or call 112|went silent at/, (stored, body) => statusIn(stored, body) === 'alarm'],
     [/Back to normal|It was over|alarm is over/, (stored, body) => statusIn(stored, body) !== 'alarm'],
     [/reports a fault/, (stored, body) => statusIn(stored, body) === 'fault'],
     [/Not monitored since/, ({ devices }, body) => devices.some(({ name, online }) => !online && body.includes(name))],

@@ -39,3 +39,15 @@ export async function signInOwner(world) {
 
     return { ...owner, contacts, keychain, hasPush, pins: [SAFETY_PIN], hasLeft: false };
 }
+
+/** Somebody with push who has joined the owner's home. */
+export async function addMember(world, phone, role) {
+    const { dice, owner, cloud } = world;
+    const person = await signInPerson(world, phone);
+    await person.call('account.setSafetyPin', { pin: SAFETY_PIN });
+    await person.call('notifications.registerPush', { pushToken: dice.id() });
+    await owner.call('homes.invite', { homeId: owner.uid, phone, name: 'Member', role, pin: SAFETY_PIN });
+    const [{ data: invitation }] = await cloud.store.query('invitations');
+    await person.call('homes.accept', { invitationId: invitation.id });
+    return { ...person, role };
+}
