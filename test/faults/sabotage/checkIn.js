@@ -2,7 +2,7 @@ export const checkIn = {
     onlyOneContactHearsOfAMiss: {
         check: 'checkInReaches',
         file: 'functions/features/sos/checkIn/timer.js',
-        swap: ['vault.contacts.map', 'vault.contacts.slice(0, 1).map'],
+        swap: ['.contacts.map', '.contacts.slice(0, 1).map'],
     },
     graceIsCutShort: {
         check: 'checkInQuiet',
