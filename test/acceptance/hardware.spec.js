@@ -36,7 +36,7 @@ test('a spare phone becomes a tracker, and its address can be replaced', async (
     await app.sees(`${CAR} has reported`);
     await app.tap('Done');
     await app.choosePin();
-    await app.tap(new RegExp(`^${CAR}.*42 km/h`));
+    await app.tap(new RegExp(`^${CAR}.*On a trip`));
 
     await app.tap('Device settings');
     await app.tap(/^Secret address/);
