@@ -21,7 +21,7 @@ after(world.stop);
 // Written out, and not read from the server's own table, so that widening an action's access fails here.
 const STAFF_MAY = /^(cameras\.open|homes\.setChannel|incidents\.(markSeen|setGoing))$/;
 const FAMILY_ALSO_MAY =
-    /^(locks\.(create|extend|freeze|unfreeze|rename|retry|revoke)Pins?$|vehicles\.|arming\.|sensors\.|cameras\.configure$|detectors\.(setSensitivity|test)$|incidents\.markChecked$)/;
+    /^(locks\.(create|extend|freeze|unfreeze|rename|retry|revoke)Pins?$|vehicles\.|arming\.|sensors\.|cameras\.(configure|setMotionAlerts)$|detectors\.(setSensitivity|test)$|incidents\.markChecked$)/;
 
 const home = await furnishHome(world);
 const { owner } = home;
