@@ -140,9 +140,15 @@ export class Bridge {
         };
     }
 
+    /** By device id, how long ago each device was heard that has been heard since its last report. */
+    signsOfLife() {
+        const ages = this.#inApp().map(({ id, heardSinceReportMs }) => [id, heardSinceReportMs]);
+        return Object.fromEntries(ages.filter(([, ageMs]) => ageMs !== null));
+    }
+
     onStatus(status) {
         this.#onStatus?.(status);
-        if (status === 'online') for (const device of this.#inApp()) device.reportNow();
+        if (status === 'online') for (const device of this.#inApp()) device.retryNow();
     }
 
     onHome({ devices, arming, search }) {

@@ -2,10 +2,10 @@ import { randomBytes } from 'node:crypto';
 
 import { SyncClient } from './protocol/SyncClient.js';
 import { ROLES } from './roles/index.js';
-import { MINUTE_MS, SECOND_MS } from '../functions/shared/time.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../functions/shared/time.js';
 
-/** A sign of life that brings no news is passed on at most this often, because each report costs the operator. */
-export const REFRESH_MS = 30 * MINUTE_MS;
+/** A sign of life that brings no news goes in the bridge's own sync. It earns a report only this often. */
+export const REFRESH_MS = 6 * HOUR_MS;
 // After a power cut, Zigbee2MQTT and a Thread network take longer to start than the bridge does.
 const RECONNECT_MS = 2 * MINUTE_MS;
 const MISSED_HEARTBEATS = 2;
@@ -69,6 +69,12 @@ export class BridgedDevice {
         return this.record.triggers.length > 0 || Boolean(this.role.hasNews?.());
     }
 
+    /** How long ago it was heard, if that was after its last report. Otherwise null. */
+    get heardSinceReportMs() {
+        const { heard } = this.record;
+        return heard && heard !== this.#told.heard && this.#told.summary ? this.clock.ageOf(heard) : null;
+    }
+
     save() {
         return this.#bridge.save();
     }
@@ -128,6 +134,11 @@ export class BridgedDevice {
         this.#sending ??= Promise.resolve().then(() => this.#send());
     }
 
+    /** The server is answering again, so a report that had failed need not wait. */
+    retryNow() {
+        if (this.#pause) this.reportNow();
+    }
+
     stop() {
         this.#isStopped = true;
         clearTimeout(this.#pause);
@@ -179,12 +190,15 @@ export class BridgedDevice {
         const { clock, record, role } = this;
         const told = { summary: this.#summary(), atMs: clock.uptimeMs(), heard: record.heard };
         const { triggers } = record;
+        // A moment from before the bridge knew the time can be dated only until its next start.
+        if (record.heard) record.heard.at = clock.timeOf(record.heard);
         const report = {
             boot: clock.boot,
             seq: ++this.#seq,
             state: this.#state(),
             heardAgoMs: (record.heard && clock.ageOf(record.heard)) ?? undefined,
             silent: this.#contact() === 'silent' || undefined,
+            homeIsOff: this.alarm.isOff,
             triggers: triggers.map(({ id, type, stamp }) => ({
                 ...{ id, type, at: clock.timeOf(stamp) },
                 ageMs: stamp.boot === clock.boot ? clock.ageOf(stamp) : null,

@@ -98,7 +98,7 @@ export class HomeSync {
         const { state, found } = bridge.report();
         const foundText = JSON.stringify(found);
         const report = {
-            ...{ boot: bridge.clock.boot, seq: ++this.#seq, cursor: this.#cursor, state },
+            ...{ boot: bridge.clock.boot, seq: ++this.#seq, cursor: this.#cursor, state, heard: bridge.signsOfLife() },
             waitSec: this.#isHurried || !this.#cursor ? 0 : heartbeatSec,
             // The list can be long, and data is dear, so it is sent only when it has changed.
             ...(foundText !== this.#toldFound && { found }),

@@ -38,6 +38,10 @@ export class OfflineAlarm {
         this.#home = home;
     }
 
+    get isOff() {
+        return this.#arming().mode === 'off';
+    }
+
     onHazard(device, isOn) {
         const isItsOwn = (cause) => cause.device === device && cause.type === 'hazard';
         if (isOn) this.#expect({ device, type: 'hazard' }, 0);
@@ -68,6 +72,10 @@ export class OfflineAlarm {
     }
 
     review() {
+        this.#withdraw(
+            ({ device, type }) =>
+                type !== 'hazard' && responseTo(type, this.#arming().mode, device.record.alarmChoice) === 'none',
+        );
         const isDue = ({ dueMs }) => dueMs <= this.#home.clock.uptimeMs();
         for (const cause of this.#pending.filter(isDue)) this.#decide(cause);
     }
@@ -116,17 +124,17 @@ export class OfflineAlarm {
         const serverActs = (await this.#serverAnswers()) && !cause.device.isUntold;
         const stillHolds = this.#pending.includes(cause);
         this.#pending = this.#pending.filter((other) => other !== cause);
-        if (serverActs || !stillHolds || !(cause.type === 'hazard' || this.#maySoundFor(cause))) return;
+        if (serverActs || !stillHolds || !(cause.type === 'hazard' || this.#maySoundForBreakIn())) return;
         this.#sounded = [...this.#sounding(), { ...cause, untilMs: this.#home.clock.uptimeMs() + SIREN_MS }];
         this.#setSirens(SIREN_MS);
     }
 
-    #maySoundFor({ device, type }) {
+    #maySoundForBreakIn() {
         const nowMs = this.#home.clock.uptimeMs();
         this.#breakInsMs = this.#breakInsMs.filter((atMs) => nowMs - atMs < SOUNDINGS_COUNT_MS);
         const isSpent =
             this.#breakInsMs.length >= MOST_SOUNDINGS || this.#sounding().some((one) => one.type !== 'hazard');
-        if (isSpent || responseTo(type, this.#arming().mode, device.record.alarmChoice) === 'none') return false;
+        if (isSpent) return false;
         this.#breakInsMs.push(nowMs);
         return true;
     }

@@ -1,4 +1,4 @@
-import { ChangeNotificationService, ControllerBehavior, Seconds, ServerNode } from '@matter/main';
+import { ChangeNotificationService, ControllerBehavior, NetworkClient, Seconds, ServerNode } from '@matter/main';
 import { ManualPairingCodeCodec, QrPairingCodeCodec } from '@matter/main/types';
 
 import { isolatedEnvironment, MATTER_FORMAT } from './environment.js';
@@ -34,7 +34,7 @@ export class MatterController {
     #node = null;
     #file = null;
     #saveTimer = null;
-    #followed = new WeakSet();
+    #subscriptions = new WeakMap();
 
     constructor(options) {
         this.#options = options;
@@ -99,27 +99,32 @@ export class MatterController {
     #list() {
         const peers = [...this.#node.peers].filter((peer) => peer.lifecycle.isCommissioned);
         const known = (endpoint) => this.devices.find((device) => device.endpoint === endpoint);
-        this.devices = peers.flatMap((peer) =>
-            [...peer.endpoints]
+        const { emit } = this.#options;
+        this.devices = peers.flatMap((peer) => {
+            const subscription = this.#subscriptions.get(peer) ?? this.#follow(peer);
+            return [...peer.endpoints]
                 .filter((endpoint) => rolesOf(endpoint).length > 0)
-                .map((endpoint) => known(endpoint) ?? new MatterDevice(peer, endpoint, this.#options.emit)),
-        );
-        for (const peer of peers.filter((one) => !this.#followed.has(one))) this.#follow(peer);
-        this.#options.emit('change');
+                .map((endpoint) => known(endpoint) ?? new MatterDevice({ peer, endpoint, subscription, emit }));
+        });
+        emit('change');
     }
 
+    /** Gives an object whose `isActive` says from now on whether the node is reporting to the bridge. */
     #follow(peer) {
-        this.#followed.add(peer);
+        const subscription = { isActive: peer.act((agent) => agent.get(NetworkClient).subscriptionActive) === true };
+        this.#subscriptions.set(peer, subscription);
         const tellAll = (when) =>
             this.devices.filter((device) => device.peer === peer).forEach((one) => one.tell(when));
         const { subscriptionStatusChanged, subscriptionAlive } = peer.events.network;
         subscriptionAlive.on(() => tellAll());
         subscriptionStatusChanged.on((isActive) => {
+            subscription.isActive = isActive;
             if (!isActive) return void this.#options.emit('change');
             this.#list();
             // Whatever has changed did so at some time while the device could not be heard.
             tellAll({ at: null });
         });
+        return subscription;
     }
 
     #onChange({ kind, endpoint, event, payload, timestamp, number }) {

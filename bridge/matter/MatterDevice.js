@@ -1,4 +1,3 @@
-import { NetworkClient } from '@matter/main';
 import { DoorLockClient } from '@matter/main/behaviors/door-lock';
 import { SmokeCoAlarmClient } from '@matter/main/behaviors/smoke-co-alarm';
 import { DoorLock } from '@matter/main/clusters/door-lock';
@@ -60,10 +59,12 @@ export class MatterDevice {
     log = 'kept';
 
     #emit;
+    #subscription;
     #wasOccupied = true;
     #jammedIn = null;
 
-    constructor(peer, endpoint, emit) {
+    constructor({ peer, endpoint, subscription, emit }) {
+        this.#subscription = subscription;
         const id = `${peer.state.commissioning.peerAddress.nodeId}-${endpoint.number}`;
         Object.assign(this, { id, peer, endpoint, roles: rolesOf(endpoint) });
         this.#emit = (event, ...rest) => emit(event, id, ...rest);
@@ -79,9 +80,7 @@ export class MatterDevice {
 
     /** A maker's hub may be in touch while a device behind it is not. */
     get isReachable() {
-        const isSubscribed =
-            this.peer.lifecycle.isReady && this.peer.act((agent) => agent.get(NetworkClient).subscriptionActive);
-        return isSubscribed === true && this.#inherited('bridgedDeviceBasicInformation')?.reachable !== false;
+        return this.#subscription.isActive && this.#inherited('bridgedDeviceBasicInformation')?.reachable !== false;
     }
 
     /** Reads a lock's bolt from the lock itself. */

@@ -40,9 +40,9 @@ export function weekDaySchedules({ days, startMin, endMin }) {
         }));
 }
 
-const holds = (answer, wanted) =>
+const matches = (answer, wanted) =>
     Object.entries(wanted).every(([name, value]) =>
-        typeof value === 'object' ? holds(answer[name] ?? {}, value) : answer[name] === value,
+        typeof value === 'object' ? matches(answer[name] ?? {}, value) : answer[name] === value,
     );
 
 /**
@@ -103,7 +103,7 @@ export class MatterKeypad {
         const operationType = DataOperationType.Add;
         await lock.setUser({ ...user, operationType, userName: 'Maigadi', credentialRule: CredentialRule.Single });
         // A lock that does not keep the tag could never be told to clear this user, so it is not given the digits.
-        if (!holds(await lock.getUser({ userIndex }), user)) {
+        if (!matches(await lock.getUser({ userIndex }), user)) {
             await lock.clearUser({ userIndex });
             throw refusal('notTaken');
         }
@@ -115,21 +115,24 @@ export class MatterKeypad {
         });
         if (status !== Status.Success) throw refusal(REFUSALS[status] ?? 'notTaken');
         const { credentials } = await lock.getUser({ userIndex });
-        if (!credentials?.some((one) => holds(one, pinAt(credential)))) throw refusal('notTaken');
+        if (!credentials?.some((one) => matches(one, pinAt(credential)))) throw refusal('notTaken');
+    }
+
+    async holds({ user: userIndex }, { tag }) {
+        return (await this.#lock.getUser({ userIndex })).userUniqueId === tag;
     }
 
     /** Clearing a user also clears their PIN and schedules. */
-    async clear({ user: userIndex }, { tag }) {
-        const isOurs = async () => (await this.#lock.getUser({ userIndex })).userUniqueId === tag;
-        if (!(await isOurs())) return;
-        await this.#lock.clearUser({ userIndex });
-        if (await isOurs()) throw new Error('The lock still has the PIN.');
+    async clear(slot, pin) {
+        if (!(await this.holds(slot, pin))) return;
+        await this.#lock.clearUser({ userIndex: slot.user });
+        if (await this.holds(slot, pin)) throw new Error('The lock still has the PIN.');
     }
 
     async #writeSchedules(userIndex, { localFrom, localTo, weekly }) {
         const put = async (kind, place, schedule) => {
             await this.#lock[`set${kind}Schedule`]({ ...place, ...schedule });
-            if (!holds(await this.#lock[`get${kind}Schedule`](place), schedule)) throw refusal('notTaken');
+            if (!matches(await this.#lock[`get${kind}Schedule`](place), schedule)) throw refusal('notTaken');
         };
         const [localStartTime, localEndTime] = [Math.floor(localFrom / SECOND_MS), Math.ceil(localTo / SECOND_MS)];
         await put('YearDay', { userIndex, yearDayIndex: 1 }, { localStartTime, localEndTime });

@@ -4,6 +4,7 @@ import { nextOpening } from '../../functions/shared/locks.js';
 import { LAGOS_OFFSET_MS, MINUTE_MS, SECOND_MS } from '../../functions/shared/time.js';
 
 const TRY_AGAIN_MS = 20 * SECOND_MS;
+const OFFER_AGAIN_MS = 10 * MINUTE_MS;
 // After a power cut, the router usually has the internet again within this time, and with it the bridge has a clock.
 const CLOCK_WAIT_MS = 5 * MINUTE_MS;
 
@@ -22,6 +23,7 @@ const limitsOf = ({ validFrom, validTo, weekly = null }) => ({
  * - `wanted`: the server's latest `{ state, validFrom, validTo, weekly }`
  * - `slot`: where it may be on the lock, or null. It is stored before the lock is told, so that none is ever forgotten
  * - `written`: the limits that have been read back from that slot, as text, or null
+ * - `isDeleted`: somebody has deleted it at the lock, or in its maker's app
  * - `removeAt`: only if the lock has no schedule for it, so that the bridge puts it on and takes it off. It is the end
  *   of the earliest opening after which the PIN has not been seen to be off the lock
  */
@@ -29,9 +31,10 @@ export class GuestPins {
     #device;
     #pins;
     #queue = Promise.resolve();
-    #reviewAtMs = 0;
+    #isReviewing = false;
     #startedMs;
-    #failedIds = new Set();
+    // By id, the `{ atMs, isRefusal }` of each PIN whose latest change failed.
+    #failures = new Map();
 
     constructor(device, pins) {
         this.#device = device;
@@ -45,15 +48,15 @@ export class GuestPins {
             return wanted.state === 'revoked' ? { ok: true } : { ok: false, reason: 'unknown' };
         const unwritten = { slot: null, written: null, removeAt: null };
         const pin = (this.#pins[id] ??= { digits, tag: randomInt(1, 2 ** 31), ...unwritten });
-        pin.wanted = wanted;
+        Object.assign(pin, { wanted, isDeleted: false });
         try {
-            await this.#inTurn(id);
+            await this.#settleInTurn(id);
             return { ok: true };
         } catch (error) {
             if (!error.refusal) throw error;
             // The app now says that this PIN does not work, so it must not start to work later.
             if (pin.wanted === wanted) pin.wanted = { ...wanted, state: 'frozen' };
-            await this.#inTurn(id);
+            await this.#settleInTurn(id);
             return { ok: false, reason: error.refusal };
         }
     }
@@ -64,21 +67,34 @@ export class GuestPins {
 
     /** Puts on and takes off what time alone has made due, and finishes what a power cut left half done. */
     async review() {
-        const { clock, isReachable, log } = this.#device;
-        if (!isReachable || clock.uptimeMs() < this.#reviewAtMs) return;
-        const due = Object.keys(this.#pins).filter((id) => !this.#isSettled(this.#pins[id]));
-        if (due.length === 0) return;
-        this.#reviewAtMs = Infinity;
-        const failures = (await Promise.allSettled(due.map((id) => this.#inTurn(id)))).filter(({ reason }) => reason);
-        for (const { reason } of failures) log('changing a guest PIN on time', reason);
-        this.#reviewAtMs = clock.uptimeMs() + (failures.length > 0 ? TRY_AGAIN_MS : 0);
+        const { isReachable, log } = this.#device;
+        if (!isReachable || this.#isReviewing) return;
+        const due = Object.keys(this.#pins).filter((id) => this.#isDue(id));
+        this.#isReviewing = due.length > 0;
+        const settle = (id) => this.#settleInTurn(id).catch((error) => log('changing a guest PIN on time', error));
+        await Promise.all(due.map(settle));
+        this.#isReviewing = false;
+    }
+
+    /** Somebody has changed this `user`, or "all". A guest whom they deleted is not put back until the app next asks. */
+    async noticeDeletions(user) {
+        const check = async (pin) => {
+            if (pin.written === null || (await this.#device.outside.keypad.holds(pin.slot, pin))) return;
+            Object.assign(pin, { slot: null, written: null, removeAt: null, isDeleted: true });
+            await this.#device.save();
+        };
+        const affected = Object.values(this.#pins).filter(({ slot }) => user === 'all' || slot?.user === user);
+        await Promise.all(affected.map((pin) => this.#inTurn(() => check(pin))));
     }
 
     /** The report's `timedPins`, from which the server can tell by itself that a removal is overdue. */
     timed() {
         return Object.entries(this.#pins)
-            .filter(([, { removeAt }]) => removeAt !== null)
-            .map(([id, { removeAt, written }]) => ({ id, removeAt, missing: !written && this.#failedIds.has(id) }));
+            .filter(([, { removeAt, isDeleted }]) => removeAt !== null || isDeleted)
+            .map(([id, { removeAt, written, isDeleted }]) => ({
+                ...{ id, removeAt },
+                missing: isDeleted || (!written && this.#failures.has(id)),
+            }));
     }
 
     idOfUser(user) {
@@ -89,7 +105,7 @@ export class GuestPins {
     #planFor(pin) {
         const { clock, outside } = this.#device;
         const [{ wanted }, now] = [pin, clock.now()];
-        if (wanted.state !== 'active') return { written: null, removeAt: null };
+        if (wanted.state !== 'active' || pin.isDeleted) return { written: null, removeAt: null };
 
         const limits = limitsOf(wanted);
         if (outside.keypad.canEnforce(limits)) {
@@ -105,24 +121,29 @@ export class GuestPins {
         return { written: opening?.from <= now ? 'always' : null, removeAt: opening?.to ?? null, limits: null };
     }
 
-    #isSettled(pin) {
+    #isDue(id) {
+        const [pin, failure] = [this.#pins[id], this.#failures.get(id)];
         const { written, removeAt } = this.#planFor(pin);
+        // Offering a refused PIN every few seconds would drain the lock's battery, but taking one off cannot wait.
+        const waitMs = failure?.isRefusal && written !== null ? OFFER_AGAIN_MS : TRY_AGAIN_MS;
+        if (this.#device.clock.uptimeMs() - failure?.atMs < waitMs) return false;
         const isHalfDone = pin.slot !== null && pin.written === null;
-        return written === pin.written && removeAt === pin.removeAt && !isHalfDone && pin.wanted.state !== 'revoked';
+        return written !== pin.written || removeAt !== pin.removeAt || isHalfDone || pin.wanted.state === 'revoked';
     }
 
     /** One change at a time, so that two PINs never choose the same slot. */
-    #inTurn(id) {
-        const settle = async () => {
-            try {
-                await this.#settle(id);
-                this.#failedIds.delete(id);
-            } catch (error) {
-                this.#failedIds.add(id);
-                throw error;
-            }
-        };
-        return (this.#queue = this.#queue.then(settle, settle));
+    #inTurn(work) {
+        return (this.#queue = this.#queue.then(work, work));
+    }
+
+    async #settleInTurn(id) {
+        try {
+            await this.#inTurn(() => this.#settle(id));
+            this.#failures.delete(id);
+        } catch (error) {
+            this.#failures.set(id, { atMs: this.#device.clock.uptimeMs(), isRefusal: Boolean(error.refusal) });
+            throw error;
+        }
     }
 
     async #settle(id) {

@@ -70,10 +70,9 @@ class Lock {
     }
 
     onSensed(type, when, details) {
-        const { enrolments } = this.#memory;
         if (type === 'forced' || type === 'tampered') this.#device.trigger(type, when);
         if (type === 'entry') this.#logEntry(details, when);
-        if (type === 'keysChanged') enrolments[details.user] = (enrolments[details.user] ?? 0) + 1;
+        if (type === 'keysChanged') this.#onKeysChanged(details);
         this.#device.save();
     }
 
@@ -86,6 +85,12 @@ class Lock {
 
     retire() {
         return this.#pins.revokeAll();
+    }
+
+    #onKeysChanged({ user }) {
+        const { enrolments } = this.#memory;
+        enrolments[user] = (enrolments[user] ?? 0) + 1;
+        this.#pins.noticeDeletions(user).catch((error) => this.#device.log('checking a guest PIN', error));
     }
 
     #logEntry({ method, opened, user = null, key = 0, reason, number }, when) {

@@ -52,7 +52,7 @@ export class ZigbeeKeypad {
 
     async clear({ user }, { digits, tag }) {
         const { slots, save, set } = this.#line;
-        if (slots[user] !== tag) return;
+        if (!this.holds({ user }, { tag })) return;
         if (!hasOtherDigits(await this.#read(user), digits)) {
             await set({ user });
             const slot = await this.#readUntil(user, (one) => !isEnabled(one));
@@ -60,6 +60,10 @@ export class ZigbeeKeypad {
         }
         delete slots[user];
         await save();
+    }
+
+    holds({ user }, { tag }) {
+        return this.#line.slots[user] === tag;
     }
 
     /** Somebody has changed this slot at the lock, so whatever is in it now is theirs. */

@@ -17,6 +17,9 @@ export const isBehind = (bridge) => (device) => device.via?.bridgeId === bridge.
 /** For `guestPins`, `selfTest` and `sensitivity`, which firmware always has and a device behind a bridge may lack. */
 export const offers = (device, capability) => !device.via || supports(device, capability);
 
+/** A mere sign of life is stored on the bridge's document, so that a routine sync writes no document for each device. */
+export const lastHeardAt = ({ id, lastSeenAt }, bridge) => Math.max(lastSeenAt, bridge?.bridge.heardAt[id] ?? 0);
+
 /** A device behind a bridge may have been quiet for hours before the bridge went offline, and was watched until then. */
 export const offlineSince = (device) => device.lostWithBridgeAt ?? device.lastSeenAt;
 

@@ -14,6 +14,7 @@ test('a householder adds a bridge and what it finds, and those are then ordinary
     await app.type('Pairing code', bridge.pairingCode);
     await app.type('Name', 'Hall bridge');
     await app.tap('Save');
+    await app.choosePin();
     await app.button('Add the 4 devices it found').waitFor();
     await app.look('bridge-added');
     await app.tap('Add the 4 devices it found');

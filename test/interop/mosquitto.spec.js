@@ -64,6 +64,7 @@ test('the bridge’s own program works through Mosquitto, and after a power cut 
     await app.type('Pairing code', await bridge.pairingCode());
     await app.type('Name', 'Hall bridge');
     await app.tap('Save');
+    await app.choosePin();
     await app.tap('Add the 2 devices it found');
     await app.tap('Add all 2');
     await app.tap(/^Side gate.*Online/);

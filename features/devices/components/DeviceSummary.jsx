@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import BatteryLevel from './BatteryLevel.jsx';
 import Card from '../../../components/Card.jsx';
@@ -7,17 +8,20 @@ import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { TONES } from '../../../constants/tones.js';
+import { lastHeardAt } from '../../../functions/shared/bridges.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { KIND_LOOKS } from '../constants.js';
 import { useDeviceStatus } from '../hooks/useDeviceStatus.js';
+import { selectDevice } from '../slice.js';
 
 /** The card that heads a device's screen: its status with that status's age, its connection and its battery. */
 export default function DeviceSummary({ device, describe, icon = KIND_LOOKS[device.kind].icon }) {
     const { hairline } = usePalette();
     const now = useNow(5 * SECOND_MS);
     const status = useDeviceStatus(device, describe);
+    const bridge = useSelector((state) => device.via && selectDevice(state, device.via.bridgeId));
     const connection = useDeviceStatus(device);
     return (
         <Card>
@@ -29,7 +33,7 @@ export default function DeviceSummary({ device, describe, icon = KIND_LOOKS[devi
                     </Text>
                     {Boolean(device.lastSeenAt) && (
                         <Text variant="small" ink="inkSoft">
-                            Reported {ageInWords(device.lastSeenAt, now)}
+                            Reported {ageInWords(lastHeardAt(device, bridge), now)}
                         </Text>
                     )}
                 </View>

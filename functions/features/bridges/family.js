@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { devicesBehind, searchPath, UNHEARD_BRIDGE, updateBridge } from './records.js';
-import { foundIdSchema, LINKS, MAX_FOUND } from '../../shared/bridges.js';
+import { foundIdSchema, lastHeardAt, LINKS, MAX_FOUND } from '../../shared/bridges.js';
 import { CAPABILITIES, DEVICE_KINDS } from '../../shared/devices.js';
 import { idSchema, nameSchema } from '../../shared/fields.js';
 import { areaOf } from '../../shared/outages.js';
@@ -51,9 +51,14 @@ function followSearch(tx, bridge, progress) {
     }
 }
 
-function onBridgeReport(tx, bridge, { fresh, state, found }) {
+function onBridgeReport(tx, bridge, { fresh, state, found, heard }) {
     if (!fresh) return;
-    updateBridge(tx, bridge, { links: state.links, ...(found && { found }) });
+    const heardAt = Object.fromEntries(
+        Object.entries(heard)
+            .slice(0, MAX_FOUND)
+            .map(([id, ageMs]) => [id, tx.now - ageMs]),
+    );
+    updateBridge(tx, bridge, { heardAt, links: state.links, ...(found && { found }) });
     followSearch(tx, bridge, state.search);
 }
 
@@ -62,7 +67,12 @@ async function loseDevices(tx, bridge) {
     const devices = await devicesBehind(tx, bridge);
     for (const device of devices.filter(({ online }) => online)) {
         const lostWithBridgeAt = Math.max(bridge.lastSeenAt, device.lastSeenAt);
-        updateDevice(tx, device, { online: false, silenceDueAt: null, lostWithBridgeAt });
+        updateDevice(tx, device, {
+            online: false,
+            silenceDueAt: null,
+            lostWithBridgeAt,
+            lastSeenAt: lastHeardAt(device, bridge),
+        });
         await callFamilies(tx, device, 'onSilence');
     }
     updateBridge(tx, bridge, { lostCount: devices.length });
@@ -78,6 +88,11 @@ export async function lostDue(tx, ids) {
 async function removalRisks(tx, bridge) {
     const devices = await devicesBehind(tx, bridge);
     return (await Promise.all(devices.map((device) => callFamilies(tx, device, 'removalRisks')))).flat(2);
+}
+
+function onBridgeRemove(tx, bridge) {
+    wakeBridge(tx, bridge);
+    scheduleForDevice(tx, bridge, { type: REMOVED_TASK, at: tx.now });
 }
 
 /** Removes the devices of a bridge that has been removed, one in each commit. */
@@ -114,16 +129,24 @@ export const bridgeFamilies = [
             links: z.partialRecord(linkSchema, z.boolean()).default({}),
             search: progressSchema.nullish(),
         },
-        reportFields: { found: z.array(foundSchema).max(MAX_FOUND).optional(), cursor: z.string().max(64).nullish() },
+        reportFields: {
+            found: z.array(foundSchema).max(MAX_FOUND).optional(),
+            heard: z.record(idSchema, z.int().min(0)).default({}),
+            cursor: z.string().max(64).nullish(),
+        },
         onClaim: (tx, bridge) => updateDevice(tx, bridge, { bridge: UNHEARD_BRIDGE }),
         onReport: onBridgeReport,
         onSilence: loseDevices,
         removalRisks,
-        onRemove: (tx, bridge) => scheduleForDevice(tx, bridge, { type: REMOVED_TASK, at: tx.now }),
+        onRemove: onBridgeRemove,
     },
     {
         kinds: BRIDGED_KINDS,
-        reportFields: { heardAgoMs: z.int().min(0).optional(), silent: z.boolean().optional() },
+        reportFields: {
+            heardAgoMs: z.int().min(0).optional(),
+            silent: z.boolean().optional(),
+            homeIsOff: z.boolean().optional(),
+        },
         onReport: onDeviceReport,
         onModeChange: (tx, device) => device.via && wakeBridge(tx, bridgeOf(device)),
         onRemove: onDeviceRemove,

@@ -7,10 +7,10 @@
  */
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { keyedHash, newId } from '../../services/secrets.js';
+import { isBehind } from '../../shared/bridges.js';
 import { userPath } from '../../shared/paths.js';
 import { hashSecret } from '../devices/credentials.js';
 import { updatePart } from '../devices/records.js';
-import { isBehind } from '../../shared/bridges.js';
 
 /** A bridge's `bridge` field. */
 export const UNHEARD_BRIDGE = {
@@ -20,6 +20,8 @@ export const UNHEARD_BRIDGE = {
     found: [],
     // The latest `{ id, through, askedAt, status, reason }`, with a status of "asked", "running", "done" or "failed".
     search: null,
+    // By device id, when it last heard each device that has had no news since its last report.
+    heardAt: {},
     // How many devices went offline with it the last time.
     lostCount: 0,
 };

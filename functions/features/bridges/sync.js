@@ -10,6 +10,7 @@ import { Transaction } from '../../services/Transaction.js';
 import { alarmChoiceOf, armingOf } from '../../shared/arming.js';
 import { homeIdOf } from '../../shared/homes.js';
 import { devicePath } from '../../shared/paths.js';
+import { SECOND_MS } from '../../shared/time.js';
 import { identifyDevice } from '../devices/credentials.js';
 import { desiredOf, loadDevice, watchUntil } from '../devices/desired.js';
 import { refuseOutOfTurn } from '../devices/pace.js';
@@ -18,6 +19,9 @@ import { wakeUpPath } from '../devices/records.js';
 import { applyReport } from '../devices/report.js';
 import { inTime, setAsideIn, waitOf } from '../devices/sync.js';
 import { peekHousehold } from '../homes/records.js';
+
+// Nearly the longest wait, so that a bridge which syncs this seldom cannot pile up holds.
+const STEADY_GAP_MS = 100 * SECOND_MS;
 
 const cursorIn = (wakeUp) => wakeUp?.cursor ?? 'start';
 
@@ -53,14 +57,21 @@ async function describeHome(server, key, cursor) {
 }
 
 /** Gives the cursor once it is not the one that the bridge has, or nothing if it stays the same. */
-async function newCursor(server, bridge, report, closed) {
+async function newCursor(server, { bridge, isSteady }, report, closed) {
     const ifNew = (wakeUp) => (cursorIn(wakeUp.data) === report.cursor ? undefined : cursorIn(wakeUp.data));
     if (report.waitSec === 0) return ifNew((await server.store.read([wakeUpPath(bridge)]))[0]);
     const wait = { ...waitOf(bridge, report, server.clock.now()), closed };
-    // For a bridge that has been removed, any cursor will do, since `describeHome` then refuses it.
-    return watchUntil(server, [devicePath(bridge), wakeUpPath(bridge)], wait, ([own, wakeUp]) =>
-        own.data ? ifNew(wakeUp) : cursorIn(null),
-    );
+    // Watching its own document ends this hold when the next begins. That costs a read, which a steady bridge is spared.
+    const paths = [...(isSteady ? [] : [devicePath(bridge)]), wakeUpPath(bridge)];
+    return watchUntil(server, paths, wait, (records) => ifNew(records.at(-1)));
+}
+
+async function takeReport(tx, key, report) {
+    const stored = await loadDevice(tx, key, report);
+    return {
+        bridge: await applyReport(tx, stored, report),
+        isSteady: tx.now - stored.pace?.paidUntil >= STEADY_GAP_MS,
+    };
 }
 
 export async function bridgeSync(server, { secretHash, body, closed }) {
@@ -71,9 +82,9 @@ export async function bridgeSync(server, { secretHash, body, closed }) {
     const report = readReport(server, key.kind, body);
     refuseOutOfTurn(server, key, report);
 
-    const bridge = await transact(server, async (tx) => applyReport(tx, await loadDevice(tx, key, report), report));
-    const cursor = await newCursor(server, bridge, report, closed);
+    const taken = await transact(server, (tx) => takeReport(tx, key, report));
+    const cursor = await newCursor(server, taken, report, closed);
     const home = cursor && (await describeHome(server, key, cursor));
-    const setAside = setAsideIn(report, bridge);
+    const setAside = setAsideIn(report, taken.bridge);
     return { time: server.clock.now(), ...(home && { home }), ...(setAside.length > 0 && { setAside }) };
 }

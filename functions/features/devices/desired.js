@@ -39,7 +39,7 @@ async function offerFrom(server, key, [deviceRecord, ...others], settledRev) {
 }
 
 /**
- * Watches `paths`, of which the first is a device's, until `look(records)` gives something. It gives nothing after
+ * Watches `paths`, of which the first may be a device's, until `look(records)` gives something. It gives nothing after
  * `waitMs`, when the request has `closed`, or when the device's `holdCount` shows that it has begun a later hold. Cloud
  * Run does not say when a device hangs up, and the later hold may be on any instance, so only the document can tell.
  */

@@ -69,7 +69,7 @@ const reads = (device, report) => [
     ...(report?.events.some(isArrival) ? [keyHoldersPath(device.ownerId)] : []),
 ];
 
-const timedPinSchema = z.object({ id: idSchema, removeAt: timeSchema, missing: z.boolean().default(false) });
+const timedPinSchema = z.object({ id: idSchema, removeAt: timeSchema.nullable(), missing: z.boolean().default(false) });
 
 export const lockFamily = {
     kinds: LOCK_KINDS,

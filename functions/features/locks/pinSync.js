@@ -11,7 +11,7 @@ import {
 } from './pinRules.js';
 import { unsealPin } from './pinSecrets.js';
 import { readPins, savePins } from './pinTable.js';
-import { doubtEndsAt, isKnownShut, isOffTheLock } from '../../shared/locks.js';
+import { doubtEndsAt, isKnownShut, isOffTheLock, nextOpening } from '../../shared/locks.js';
 import { SECOND_MS } from '../../shared/time.js';
 import { findDevice } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
@@ -20,7 +20,12 @@ import { emit } from '../notifications/emit.js';
 // If the lock takes longer than this over a new PIN, its owner has probably stopped watching.
 const OWNER_WAITS_MS = 10 * SECOND_MS;
 
-export const askLock = (tx, device, pin, state) => ask(pin, { state, rev: nextRevision(tx, device) }, tx.now);
+export function askLock(tx, device, pin, state) {
+    const asked = ask(pin, { state, rev: nextRevision(tx, device) }, tx.now);
+    // A bridge may put the PIN on the lock, and lose power before it can say when that must come off.
+    const isInBridgesHands = device.via && device.online && state === 'active' && !pin.removeAt;
+    return isInBridgesHands ? followTiming(asked, { removeAt: nextOpening(pin, tx.now)?.to }) : asked;
+}
 
 export async function desiredPins(tx, device) {
     if (device.lock.offerCount === 0) return [];

@@ -49,11 +49,14 @@ async function onReport(tx, device, report) {
 
 const hasTriggers = ({ triggers = [] }) => triggers.length > 0;
 
+// If a bridge is wrong about the mode, the break-in still rings, after one more read.
+const mayBeBreakIn = (report) => !report.homeIsOff && (hasTriggers(report) || report.events?.length > 0);
+
 const anyDevice = {
     kinds: Object.keys(DEVICE_KINDS),
     stateFields: { tampered: z.boolean().optional() },
     reportFields: { triggers: triggersSchema },
-    peeks: ({ ownerId }, report) => (hasTriggers(report) || report.events?.length > 0 ? breakInPaths(ownerId) : []),
+    peeks: ({ ownerId }, report) => (mayBeBreakIn(report) ? breakInPaths(ownerId) : []),
     onReport,
 };
 

@@ -52,7 +52,7 @@ test('the library’s own lock', async (t) => {
     await t.test('is given the dates and an overnight shift as its own schedules', async () => {
         const [validFrom, validTo] = [world.now(), world.now() + 14 * DAY_MS];
         const guest = await createPin(lock, { validFrom, validTo, weekly: { days: [7], startMin: 1140, endMin: 360 } });
-        assert.equal((await guest.answered()).removeAt, undefined);
+        assert.equal((await guest.answered()).removeAt, null);
 
         const [{ localStartTime, localEndTime }] = door.state().yearDaySchedules;
         assert.deepEqual(
@@ -91,6 +91,7 @@ test('the library’s own lock', async (t) => {
         await guest.answered();
         const [{ userIndex }] = guestsOnLock();
         await door.removeUser(userIndex);
+        await guest.becomes(({ missing }) => missing);
         await door.addHouseholdPin(userIndex, '739173');
         await guest.change('revoke');
         assert.equal(await door.tryPin('739173'), true);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
 import { ENTRY_MS, EXIT_MS } from '../../../functions/shared/arming.js';
+import { lastHeardAt } from '../../../functions/shared/bridges.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { bridgedHome, until } from '../../support/bridgedHome.js';
 import { HOUSEHOLD_PIN } from '../../support/household.js';
@@ -47,17 +48,22 @@ test('a search opens the radio, and closes it once a device has joined', async (
     await until(() => !rig.zigbee.permitsJoining);
 });
 
-test('a routine sync touches no device behind the bridge', async (t) => {
-    const { rig, add } = await bridgedHome(t, world, ['smoke', 'door']);
+test('a routine sync gives each device’s own age, and touches none of their documents', async (t) => {
+    const { rig, radios, bridge, add, live } = await bridgedHome(t, world, ['smoke', 'door']);
     const devices = await add('smokeDetector', 'doorSensor');
-    await rig.bridge.syncNow();
+    const addedAt = world.now();
+    await live(HOUR_MS);
     const calls = ['read', 'query', 'commit', 'watch'].map((name) => t.mock.method(world.server.store, name).mock);
+    await radios.smoke.say();
+    await until(() => devices[0].id in rig.bridge.signsOfLife());
     assert.equal(await rig.bridge.syncNow(), true);
     await until(() => calls.at(-1).callCount() > 0);
 
     const asked = JSON.stringify(calls.flatMap((mock) => mock.calls.map((call) => call.arguments[0])));
-    for (const { id } of devices) assert.ok(!asked.includes(id));
+    for (const { path } of devices) assert.ok(!asked.includes(path));
     assert.equal(calls[1].callCount(), 0);
+    const ages = devices.map(async (device) => lastHeardAt(await device.read(), await bridge.read()));
+    assert.deepEqual(await Promise.all(ages), [addedAt + HOUR_MS, addedAt]);
 });
 
 test('a live bridge never vouches for a silent sensor, and a remembered state is no sign of life', async (t) => {
@@ -71,7 +77,7 @@ test('a live bridge never vouches for a silent sensor, and a remembered state is
     await rig.zigbee.setRunning(false);
     await rig.zigbee.setRunning(true);
     await radios.smoke.say();
-    await smoke.becomes((stored) => stored.lastSeenAt === world.now());
+    await smoke.becomes((stored) => stored.lastSeenAt > world.now() - MINUTE_MS);
     assert.equal((await door.read()).lastSeenAt, lastSeenAt);
 
     await live(12.5 * HOUR_MS);
@@ -134,6 +140,22 @@ test('with the internet down, gas sounds the siren, and the alarm is told after 
     rig.router.setUp(true);
     await rig.powerOn();
     await until(() => titles().some((title) => /Gas/.test(title)));
+});
+
+test('with the internet up, a break-in rings the household, and the server sets and stops the siren', async (t) => {
+    const { home, radios, add } = await bridgedHome(t, world, ['door', 'siren']);
+    const [, siren] = await add('doorSensor', 'siren');
+    await home.setPin();
+    await home.call('arming.setMode', { homeId: home.uid, mode: 'night' });
+    await world.pass(SECOND_MS);
+    await radios.door.say({ contact: false });
+    await until(() => home.pushes().some(({ urgent }) => urgent));
+    await until(() => world.pass(0).then(() => isSounding(radios.siren)));
+    await siren.becomes(({ sensor }) => sensor.sounding);
+
+    const [{ id: incidentId }] = await home.incidents();
+    await home.call('arming.endBreakIn', { incidentId, falseAlarm: true, pin: HOUSEHOLD_PIN });
+    await until(() => world.pass(0).then(() => !isSounding(radios.siren)));
 });
 
 test('with no internet and no clock, an armed door sounds the siren, and a household PIN stops it', async (t) => {

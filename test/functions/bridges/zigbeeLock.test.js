@@ -45,6 +45,7 @@ test('a slot that somebody has taken over at the keypad is left alone', async (t
     await guest.answered();
     door.pins.set(3, '258025');
     await door.say({}, { action: 'pin_code_changed', action_user: 3, action_source_name: 'keypad' });
+    await guest.becomes(({ missing }) => missing);
     await guest.change('revoke');
     assert.deepEqual([...door.pins], [[3, '258025']]);
 });

@@ -113,3 +113,18 @@ test('a PIN stops reading Active at the instant when its hours or its dates end'
     expect([6999, 1, 1499, 1].map(activeAfter)).toEqual([2, 1, 1, 0]);
     expect(screen.getByText('Past')).toBeVisible();
 });
+
+test('a PIN that a bridge must remove is not called expired until it has', () => {
+    const ended = { validTo: FRIDAY - HOUR_MS, removeAt: FRIDAY - HOUR_MS };
+    expect(statusWith(ended).words).toBe('Ended, telling the lock');
+    expect(statusWith({ ...ended, overstays: true })).toMatchObject({
+        words: 'Not removed on time',
+        trouble: { meaning: 'This PIN may still open the door' },
+    });
+    expect(statusWith({ ...ended, removeAt: null })).toMatchObject({ words: 'Expired', trouble: null });
+});
+
+test('a PIN that began while its bridge was offline is not called active', () => {
+    expect(statusWith({ removeAt: FRIDAY + HOUR_MS }).words).toBe('May not work');
+    expect(statusWith({ validFrom: FRIDAY - DAY_MS, removeAt: FRIDAY + HOUR_MS }).words).toBe('Active');
+});
