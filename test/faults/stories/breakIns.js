@@ -34,7 +34,7 @@ export async function breakIns(world) {
 
     // Tampering rings at once, which would hide a fault in the entry delay, so most seeds go without it.
     const types = ['opened', 'opened', 'motion', ...(dice.chance(0.3) ? ['tampered'] : [])];
-    nowAndThen(dice.pick([40, 200]), () => {
+    nowAndThen(dice.pick([40, 200, 450, 450]), () => {
         const type = dice.pick(types);
         const trigger = (type === 'opened' ? door : hall).sense(type);
         if (type !== 'motion' || mode === 'away') intrusions.set(trigger.id, { ...trigger, heardAt: null });
