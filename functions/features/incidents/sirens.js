@@ -4,6 +4,7 @@ import { SIREN_MS } from '../../shared/arming.js';
 import { homeIdOf } from '../../shared/homes.js';
 import { INCIDENT_KINDS, incidentPath } from '../../shared/incidents.js';
 import { userPath } from '../../shared/paths.js';
+import { MINUTE_MS } from '../../shared/time.js';
 import { askDevice } from '../devices/requests.js';
 import { getHousehold, householdPath } from '../homes/records.js';
 
@@ -11,6 +12,7 @@ export const SIRENS_TASK = 'incidents.sirensDue';
 
 // A door that swings in the wind must not keep the street awake all night.
 const MOST_SOUNDINGS_FOR_A_BREAK_IN = 3;
+const LATEST_START_MS = 20 * MINUTE_MS;
 
 /** When an incident's sirens stop. It is 0 for one that sounds none. */
 function soundsUntil(incident) {
@@ -35,18 +37,30 @@ export function followWithSirens(tx, incident) {
     return { ...incident, sirensUntil };
 }
 
+/** A task that runs only after the sirens should have stopped still sounds them once, since the alarm is still on. */
+function endFor({ addedAt, requests: { siren: last } }, incident, now) {
+    const until = soundsUntil(incident);
+    if (now < until || now > until + LATEST_START_MS + SIREN_MS) return until;
+    if (last?.askedAt >= until) return last.value.expiresAt ?? 0;
+    const wasMissed = (last?.askedAt ?? addedAt) < incident.activeSince && now <= until + LATEST_START_MS;
+    return wasMissed ? now + SIREN_MS : 0;
+}
+
 export async function sirensDue(tx, { ownerId }) {
     const [open, devices] = await Promise.all([
         tx.list(vaultPath(ownerId, 'openIncidents')),
         tx.list(userPath(ownerId, 'devices'), { peek: true }),
     ]);
     const incidents = await Promise.all(open.flatMap(Object.values).map((id) => tx.get(incidentPath({ ownerId, id }))));
-    const sounding = incidents.filter((incident) => soundsUntil(incident) > tx.now);
 
+    const ends = [];
     for (const siren of devices.filter(({ kind }) => kind === 'siren')) {
-        const expiresAt = Math.max(0, ...sounding.filter(({ homeId }) => homeId === homeIdOf(siren)).map(soundsUntil));
+        const inItsHome = incidents.filter((incident) => incident?.homeId === homeIdOf(siren));
+        const running = inItsHome.map((incident) => endFor(siren, incident, tx.now)).filter((at) => at > tx.now);
+        const expiresAt = Math.max(0, ...running);
+        if (expiresAt) ends.push(expiresAt);
         if (expiresAt === (siren.requests.siren?.value.expiresAt ?? 0)) continue;
         askDevice(tx, siren, { item: 'siren', value: expiresAt ? { sounding: true, expiresAt } : { sounding: false } });
     }
-    if (sounding.length > 0) setSirensAt(tx, ownerId, Math.min(...sounding.map(soundsUntil)));
+    if (ends.length > 0) setSirensAt(tx, ownerId, Math.min(...ends));
 }

@@ -17,7 +17,7 @@ export const breakIn = {
     sirensAreNeverStopped: {
         check: 'sirenFollows',
         file: 'functions/features/incidents/sirens.js',
-        swap: ['if (sounding.length > 0)', 'if (false)'],
+        swap: ['if (ends.length > 0)', 'if (false)'],
     },
 };
 

@@ -196,3 +196,16 @@ test('a break-in does not name a device that only the owner is shown, and outliv
     assert.equal((await home.breakIn()).status, 'active');
     assert.ok((await home.activity()).some(({ type }) => type === 'incident'));
 });
+
+test('sirens whose timer was lost for longer than they sound still sound, once', async () => {
+    const home = await armedHome(world, 'night');
+    const sirenIsAsked = await addSiren(home);
+    await world.pass(SECOND_MS);
+    await home.door.open();
+    world.loseTimers();
+    await world.pass(SIREN_MS + MINUTE_MS);
+    await world.sweep();
+    assert.equal(await sirenIsAsked(), true);
+    await world.pass(SIREN_MS);
+    assert.equal(await sirenIsAsked(), false);
+});
