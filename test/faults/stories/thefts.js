@@ -3,7 +3,7 @@ import { userPath } from '../../../functions/shared/paths.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { HOME } from '../../support/drives.js';
 import { pairDevice } from '../world/firmware.js';
-import { addMember, SAFETY_PIN as pin } from '../world/owner.js';
+import { addMember } from '../world/owner.js';
 
 const REPORT_EVERY_MS = 15 * SECOND_MS;
 const FIXES_IN_A_GETAWAY = 4;

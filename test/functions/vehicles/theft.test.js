@@ -281,6 +281,13 @@ describe('Report stolen', () => {
         assert.equal((await car.act('commandEngine', { action: 'cut' })).status, 'sent');
     });
 
+    test('a tracker that is never heard from again is missed', async () => {
+        const { home, car } = await homeWithCar({ heartbeatSec: 20 });
+        await car.act('reportStolen', DESCRIPTION);
+        await world.pass(2 * MINUTE_MS);
+        assert.deepEqual(titlesOf(home), ['Reported stolen', 'Contact lost in a theft']);
+    });
+
     test('its link ends when it is stopped, when the car is back, when its maker is shut out, and in a week', async () => {
         const { home, car } = await homeWithCar();
         const family = await home.addMember('family');

@@ -7,6 +7,8 @@ import { may, maySee, roleIn } from '../../../shared/homes.js';
 import { STOLEN_LINK_DAYS, stolenReportSchema } from '../../../shared/theft.js';
 import { DAY_MS, HOUR_MS } from '../../../shared/time.js';
 import { linkPath, linkUrl } from '../../contacts/links.js';
+import { withLatestContact } from '../../devices/families.js';
+import { silentAt } from '../../devices/records.js';
 import { homeOf } from '../../homes/records.js';
 import { emit } from '../../notifications/emit.js';
 import { vehicleAction } from '../actions.js';
@@ -17,6 +19,12 @@ import { newTheft } from '../rules/theft.js';
 
 // Until then, a dead link says that it has ended. After that it looks like any other unknown link.
 const LINK_REMEMBERED_MS = 30 * DAY_MS;
+
+/** A theft that no alarm began. Its tracker may never report again, so its silence is awaited from its last report. */
+async function theftSince(tx, device, since) {
+    const heard = await withLatestContact(tx, device);
+    return { ...newTheft(since), ...(heard.online && { heardAt: heard.lastSeenAt, silentAt: silentAt(heard) }) };
+}
 
 /** Reporting it again corrects the details and renews the same link, which the police may already have. */
 const reportStolen = vehicleAction({
@@ -29,7 +37,8 @@ const reportStolen = vehicleAction({
         tx.set(linkPath(token), { ...link, expiresAt: expiresAt + LINK_REMEMBERED_MS });
 
         const stolenReport = { url: linkUrl(token), expiresAt, byId: standing?.byId ?? caller.uid };
-        const theft = { ...(vehicle.theft ?? newTheft(tx.now - takenHoursAgo * HOUR_MS)), isReported: true };
+        const known = vehicle.theft ?? (await theftSince(tx, device, tx.now - takenHoursAgo * HOUR_MS));
+        const theft = { ...known, isReported: true };
         await advance(tx, device, { changes: { description, stolenReport, theft } });
         if (!standing) await emit(tx, device, 'reportedStolen', {}, { by: caller.by });
         return { url: stolenReport.url, expiresAt };

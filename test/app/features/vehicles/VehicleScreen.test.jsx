@@ -179,3 +179,22 @@ test('a dash cam gets its tab, where its picture takes the map’s place', async
     expect(screen.getByText('Front view')).toBeVisible();
     expect(screen.queryByTestId('map')).toBeNull();
 });
+
+test('Night says why it has not armed a vehicle, which can still be armed by hand', async () => {
+    const dueAt = Date.parse('2027-01-09T03:00+01:00');
+    show({ ...PARKED, arming: { by: 'night', armedAt: null, dueAt, isAway: true } });
+    expect(await screen.findByText(/away from home. If it stays here, Night arms it at 03:00/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Arm this car' })).toBeVisible();
+});
+
+test('a theft offers a cut only while the vehicle is slow, and still asks first', async () => {
+    const theft = { since: Date.now(), isReported: false };
+    show({ theft });
+    expect(await screen.findByRole('button', { name: "It's me" })).toBeVisible();
+    expect(screen.queryByText(/Cut the engine/)).toBeNull();
+
+    show({ ...PARKED, theft });
+    expect(await screen.findByText('It has stopped. Cut the engine?')).toBeVisible();
+    fireEvent.press(screen.getByRole('button', { name: 'Cut the engine' }));
+    expect(await screen.findByText(/people aboard/)).toBeVisible();
+});
