@@ -112,7 +112,7 @@ service cloud.firestore {
 
                 allow get: if collection == 'vehicle' && id == 'live' && memberSees(uid, device());
                 allow read: if (isOwner(uid) || familySees(uid, device()))
-                    && collection in ['passwords', 'accessEvents', 'vehicle', 'tracks', 'trips', 'engineCommands'];
+                    && collection in ['passwords', 'accessEvents', 'keyNames', 'vehicle', 'tracks', 'trips', 'engineCommands'];
             }
 
             match /sosSessions/{sessionId}/{collection}/{id} {

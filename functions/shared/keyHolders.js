@@ -6,10 +6,14 @@ import { z } from 'zod';
 
 import { idSchema, nameSchema } from './fields.js';
 import { ACCESS_METHODS } from './locks.js';
+import { devicePath } from './paths.js';
 import { daysSchema, minuteOfDaySchema } from './weeklyHours.js';
 
 /** The path, under the account, of the one document that lists them. */
 export const KEY_HOLDERS_DOCUMENT = ['keyHolders', 'all'];
+
+/** The names for one lock's keys, which family can read too. */
+export const keyNamesPath = (lock) => devicePath(lock, 'keyNames', 'all');
 
 export const MAX_KEY_HOLDERS = 50;
 export const MAX_KEYS_EACH = 20;

@@ -2,7 +2,7 @@ import { userPath } from '../../../functions/shared/paths.js';
 
 /** Every collection that the rules let an owner read, with those under each of its documents. */
 export const OWNER_COLLECTIONS = {
-    devices: ['passwords', 'accessEvents', 'vehicle', 'tracks', 'trips', 'engineCommands'],
+    devices: ['passwords', 'accessEvents', 'keyNames', 'vehicle', 'tracks', 'trips', 'engineCommands'],
     activity: [],
     incidents: [],
     homes: [],

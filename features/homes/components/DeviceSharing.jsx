@@ -20,6 +20,7 @@ const WHAT_IS_SHARED = {
     cameras: 'Whoever can see it can watch it live. Family can also play its recordings.',
     locks: 'Family can also make guest PINs and read who came in. Staff see only how it is now.',
     detectors: 'Only those who can see it are rung for its alarm.',
+    sensors: 'Whoever can see it can tell what it senses now. Family can also change its settings.',
     vehicles:
         'Whoever can see it knows where it is. Family can also read its past trips and use its engine controls. A tracker and its dash cam are shared together.',
 };

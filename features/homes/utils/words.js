@@ -7,7 +7,7 @@ const MOST_NAMED_DEVICES = 4;
 export const homeRoute = (homeId) => `/home/${homeId}`;
 
 export const ROLE_MEANINGS = {
-    family: 'Gets alarms, uses the devices shown to family, sees their history and makes guest PINs.',
+    family: 'Gets alarms, uses the devices shown to family, sees their history, makes guest PINs and changes the mode.',
     staff: 'Gets alarms and can look at the devices shown to everybody. No history, PINs or commands.',
 };
 

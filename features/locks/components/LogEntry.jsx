@@ -8,7 +8,7 @@ import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { holderOf, keyOfEntry } from '../../../functions/shared/keyHolders.js';
 import { lagosClock } from '../../../functions/shared/time.js';
-import { selectKeyHolders } from '../slice.js';
+import { selectKeptLock, selectKeyHolders } from '../slice.js';
 import { METHOD_ICONS, METHOD_TITLES } from '../utils/keyWords.js';
 
 const REASONS = new Map([
@@ -26,7 +26,8 @@ export default memo(function LogEntry({ event, onName }) {
     const accepted = result === 'success';
     const key = method === 'guestPin' ? null : keyOfEntry(event);
     const canName = Boolean(key && onName);
-    const name = useSelector((state) => guestName ?? holderOf(selectKeyHolders(state), key)?.name);
+    const selectHolders = (state) => selectKeptLock(state, event.deviceId).holders ?? selectKeyHolders(state);
+    const name = useSelector((state) => guestName ?? holderOf(selectHolders(state), key)?.name);
     const details = [
         name ? METHOD_TITLES[method] : canName && 'Tap to say whose it is',
         REASONS.get(reason) ?? (clockWrong && 'The lock’s clock was wrong'),

@@ -1,10 +1,11 @@
 import { followPasswords } from './followPasswords.js';
 import { openLog } from './logPages.js';
 import { forgetDeadPins } from './unseenPins.js';
-import { KEY_HOLDERS_DOCUMENT } from '../../../functions/shared/keyHolders.js';
+import { KEY_HOLDERS_DOCUMENT, keyNamesPath } from '../../../functions/shared/keyHolders.js';
 import { userPath } from '../../../functions/shared/paths.js';
-import { watchList } from '../../../services/liveData.js';
+import { watchDocument, watchList } from '../../../services/liveData.js';
 import { observe } from '../../../services/observe.js';
+import { selectUid } from '../../../services/session.js';
 import { selectFollowedLocks } from '../selectors.js';
 import { keyHoldersReceived, lockReceived, selectKeptLock } from '../slice.js';
 
@@ -17,7 +18,13 @@ export function followLock(device, store) {
         forgetDeadPins(store, device.id, answer.passwords);
     });
     const log = openLog({ device, watchList }, ({ events }) => receive({ events }));
+    // The owner's phone has the account's whole list of key holders instead.
+    const isShared = device.ownerId !== selectUid(store.getState());
+    const stopNames = isShared
+        ? watchDocument(keyNamesPath(device), (names) => receive({ holders: names?.holders ?? [] }))
+        : null;
     return () => {
+        stopNames?.();
         stopPasswords();
         log.close();
     };

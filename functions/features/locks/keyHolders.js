@@ -11,8 +11,10 @@
  * - `overdue`: null, or `{ since, deadline, told }` while no entry is known from `since` on although `deadline` has
  *   passed. `told` is what the owner last heard of that: null, "lockSilent", "clockWrong" or "absent".
  */
+import { isDeepStrictEqual } from 'node:util';
+
 import { reviewTimeOf } from './arrivalRules.js';
-import { KEY_HOLDERS_DOCUMENT } from '../../shared/keyHolders.js';
+import { KEY_HOLDERS_DOCUMENT, keyNamesPath } from '../../shared/keyHolders.js';
 import { userPath } from '../../shared/paths.js';
 
 export const ARRIVALS_DUE_TASK = 'locks.arrivalsDue';
@@ -21,10 +23,31 @@ export const keyHoldersPath = (ownerId) => userPath(ownerId, ...KEY_HOLDERS_DOCU
 
 export const readKeyHolders = async (tx, ownerId) => (await tx.get(keyHoldersPath(ownerId)))?.holders ?? [];
 
+function namesOnLock(holders, deviceId) {
+    const keysOnLock = (keys) =>
+        keys
+            .filter((key) => key.deviceId === deviceId)
+            .map(({ method, credentialId }) => ({ deviceId, method, credentialId }));
+    return holders.map(({ name, keys }) => ({ name, keys: keysOnLock(keys) })).filter(({ keys }) => keys.length > 0);
+}
+
+/**
+ * Family may not read the account's list, which spans every home. So each lock also has `{ id, holders }`, with only the
+ * `name` and `keys` that its own log needs. An entry at the door changes no name, and so writes none of these.
+ */
+function copyNamesToLocks(tx, ownerId, before, after) {
+    for (const id of new Set([...before, ...after].flatMap(({ keys }) => keys.map(({ deviceId }) => deviceId)))) {
+        const [path, holders] = [keyNamesPath({ ownerId, id }), namesOnLock(after, id)];
+        if (holders.length === 0) tx.delete(path);
+        else if (!isDeepStrictEqual(holders, namesOnLock(before, id))) tx.set(path, { id: 'all', holders });
+    }
+}
+
 /** Replaces the list that `readKeyHolders` gave. Somebody who has no key left is forgotten. */
 export function saveKeyHolders(tx, ownerId, all) {
     const path = keyHoldersPath(ownerId);
     const holders = all.filter(({ keys }) => keys.length > 0);
+    copyNamesToLocks(tx, ownerId, tx.current(path)?.holders ?? [], holders);
     if (holders.length === 0) return tx.delete(path);
 
     const soonest = Math.min(...holders.map(reviewTimeOf));

@@ -43,7 +43,7 @@ test('with no network, it opens on its unsent SOS, and shows every card, alarm, 
     expectShown('2 items');
     expect(screen.getByLabelText(/^Clip, 0:15, Compound camera/)).toBeTruthy();
     await visit('/alarm');
-    expectShown(/Kitchen gas.*dismissed.*Hall smoke.*dismissed/);
+    expectShown(/Kitchen gas.*and still on.*Hall smoke.*and still on/);
     await visit('/activity');
     expectShown('Smoke alarm', 'TEST', 'Lock jammed', 'Time to check in', 'Low battery', 'Back to normal');
     await visit('/check-in');
@@ -61,7 +61,7 @@ test('with no network, it opens on its unsent SOS, and shows every card, alarm, 
 
     await visit(`/vehicle/${devices.corolla.id}`);
     await press('Trips');
-    expectShown(/14:13.*4\skm.*11:06.*4\skm/);
+    expectShown(/11:06.*4\skm.*14:13.*4\skm/);
     await press('Geofences');
     expectShown('Office');
     await visit(`/vehicle/${devices.hilux.id}`);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, afterEach, test } from 'node:test';
 
+import { keyNamesPath } from '../../../functions/shared/keyHolders.js';
 import { DAY_MS, HOUR_MS, lagosDayStart, MINUTE_MS, readClock } from '../../../functions/shared/time.js';
 import { EVERY_DAY } from '../../../functions/shared/weeklyHours.js';
 import { addLock } from '../../support/lockClient.js';
@@ -163,4 +164,18 @@ test('two people cannot share a name, and names go with their lock', async () =>
     );
     await owner.call('devices.remove', { deviceId: lock.id });
     assert.deepEqual(await holders(), []);
+});
+
+test('each lock has a copy of only its own names, for the family who read its log', async () => {
+    const { owner, lock, newLock, name } = await household();
+    const shop = await newLock('Shop');
+    const namesOn = async ({ id }) => (await world.read(keyNamesPath({ ownerId: owner.uid, id })))?.holders;
+    await name(ADAS_FINGER, { expected: BY_FOUR });
+    await name({ ...ADAS_FINGER, deviceId: shop.id }, { name: 'Tunde' });
+    await name(ADAS_FINGER, { name: 'Adaeze' });
+    const key = { deviceId: lock.id, method: 'fingerprint', credentialId: '3' };
+    assert.deepEqual(await namesOn(lock), [{ name: 'Adaeze', keys: [key] }]);
+
+    await owner.call('locks.assignKey', { ...key, holderId: null });
+    assert.deepEqual([await namesOn(lock), (await namesOn(shop))[0].name], [undefined, 'Tunde']);
 });

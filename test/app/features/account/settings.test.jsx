@@ -47,6 +47,6 @@ test('sign-out warns of unsent evidence, and waits for the server unless it has 
 });
 
 test('the export covers every collection that the rules let an owner read', () => {
-    const lists = readFileSync('firestore.rules', 'utf8').match(/(?<=collection in \[).+(?=\])/g);
+    const lists = readFileSync('firestore.rules', 'utf8').match(/(?<=collection in \[)[^\]]+/g);
     expect(Object.entries(OWNER_COLLECTIONS).flat(2).sort()).toEqual(lists.join().match(/\w+/g).sort());
 });

@@ -1,4 +1,4 @@
-import { renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen } from '@testing-library/react-native';
 import { useLocalSearchParams } from 'expo-router';
 import { Provider } from 'react-redux';
 
@@ -14,11 +14,15 @@ import { activityReceived, selectNewestEntries, selectUnread } from '../../../..
 import { useVerdict } from '../../../../features/protection/hooks/useVerdict.js';
 import { newHome } from '../../../../functions/shared/homes.js';
 import { serverAnswered } from '../../../../services/connection.js';
+import { watchDocument } from '../../../../services/liveData.js';
 import { callInBackground } from '../../../../services/server.js';
 import { profileReceived, signedIn } from '../../../../services/session.js';
 import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';
 
-jest.mock('../../../../services/liveData.js', () => ({ watchList: () => () => {} }));
+jest.mock('../../../../services/liveData.js', () => ({
+    watchDocument: jest.fn(() => () => {}),
+    watchList: () => () => {},
+}));
 jest.mock('../../../../services/server.js', () => ({ callInBackground: jest.fn() }));
 jest.mock('../../../../hooks/useLocationAccess.js', () => ({ useLocationAccess: () => ({ ready: true }) }));
 
@@ -60,7 +64,7 @@ function resultOf(useHook, actions) {
         .current;
 }
 
-beforeEach(() => callInBackground.mockReset().mockResolvedValue({ holders: [] }));
+beforeEach(() => callInBackground.mockReset().mockResolvedValue({}));
 
 test.each([
     ['family', true],
@@ -74,6 +78,26 @@ test.each([
     }
     const { can } = resultOf(() => useCamera(GATE), joinedAs(role, [GATE]));
     expect([can.talk, can.move, can.replay].map(Boolean)).toEqual([offered, offered, offered]);
+});
+
+test('family read the names in a lock’s log, and are not asked to name a key', async () => {
+    const entry = (credentialId) => ({
+        id: credentialId,
+        deviceId: DOOR.id,
+        method: 'card',
+        credentialId,
+        result: 'success',
+        at: 1,
+    });
+    const events = [entry('3'), entry('4')];
+    useLocalSearchParams.mockReturnValue({ id: DOOR.id });
+    renderScreen(<LockScreen />, [...joinedAs('family', [DOOR]), lockReceived({ id: DOOR.id, passwords: [], events })]);
+    const [path, answer] = watchDocument.mock.lastCall;
+    expect(path).toBe('users/emeka/devices/door/keyNames/all');
+    act(() => answer({ holders: [{ name: 'Ada', keys: [events[0]] }] }));
+    fireEvent.press(screen.getByText('Access log'));
+    await screen.findByText('Ada');
+    expect(screen.queryByText(/Tap to say/)).toBeNull();
 });
 
 test('Home never sends staff to a PIN list or to a choice that they do not have', () => {
