@@ -36,7 +36,9 @@ test('with no network, it opens on its unsent SOS, and shows every card, alarm, 
     expect(phone.foregroundService.hold.mock.calls).toEqual([[{ plain: false }]]);
 
     await visit('/');
-    expectShown(...Object.values(devices).map(({ name }) => name), '2 alarms', 'last updated');
+    // A linked dash cam has no card of its own. It is a tab on its vehicle's screen.
+    const cards = Object.values(devices).filter(({ name }) => name !== 'Dash cam');
+    expectShown(...cards.map(({ name }) => name), '2 alarms', 'last updated');
     await visit('/contacts');
     expectShown(...Object.values(contacts).map(({ name }) => name));
     await visit('/media');
@@ -63,7 +65,7 @@ test('with no network, it opens on its unsent SOS, and shows every card, alarm, 
     await press('Trips');
     expectShown(/11:06.*4\skm.*14:13.*4\skm/);
     await press('Geofences');
-    expectShown('Office');
+    expectShown('Office', 'Dash cam');
     await visit(`/vehicle/${devices.hilux.id}`);
     expectShown('Engine is cut');
 
