@@ -1,28 +1,38 @@
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'react-redux';
 
-import { connectsWithin, selectConnecting, selectLive, selectOffline, serverLost } from '../services/connection.js';
+import {
+    selectHasNetwork,
+    selectLive,
+    selectOffline,
+    selectServer,
+    selectSlow,
+    serverLost,
+} from '../services/connection.js';
 import { wordsDuringSos } from '../services/discreetSos.js';
 import { logError } from '../services/log.js';
 import { answersWithin } from '../services/probe.js';
 import { showToast } from '../services/toast.js';
 import { Problem, problemWords } from '../utils/problemWords.js';
 
-// Wi-Fi with no internet looks like a connection that is still being made, so nothing is sent into one.
-const CONNECT_WAIT_MS = 3000;
-// One round trip on a link that is already open, with room for 2G.
-const PROBE_WAIT_MS = 5000;
+// A new connection and one round trip, with room for 2G.
+const PROBE_WAIT_MS = 8000;
+// The screen already says "Offline", so this only catches a link that has just come back.
+const OFFLINE_PROBE_WAIT_MS = 3000;
 
+/** A change does not wait for the listeners. But nothing is sent into a dead link, where its fate would be unknown. */
 async function reachesServer(store) {
-    if (selectConnecting(store.getState())) return connectsWithin(store, CONNECT_WAIT_MS);
-    if (!selectLive(store.getState())) return !selectOffline(store.getState());
-    if (await answersWithin(PROBE_WAIT_MS)) return true;
+    const state = store.getState();
+    if (!selectHasNetwork(state)) return false;
+    // A link that is called slow has answered a probe in the last few seconds.
+    if (selectServer(state) === 'idle' || selectSlow(state)) return true;
+    if (await answersWithin(selectOffline(state) ? OFFLINE_PROBE_WAIT_MS : PROBE_WAIT_MS)) return true;
     if (selectLive(store.getState())) store.dispatch(serverLost());
     return false;
 }
 
 /**
- * Wraps a change that needs the server. `run` refuses at once when offline, ignores a second tap, and resolves to
+ * Wraps a change that needs the server. `run` refuses if it is out of reach, ignores a second tap, and resolves to
  * whether it worked. A failure goes to `onProblem(words, error)`. It is a toast when there is none, or when the dialog
  * or screen that would show it has closed meanwhile. A `local` change needs no server, so it runs offline too.
  * For a switch or a choice, where a second tap must not be ignored, use `useSetting`.

@@ -1,15 +1,18 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { observe } from './observe.js';
-import { withTimeLimit } from '../functions/shared/timeLimit.js';
+const hearsServer = (state) => state.hasNetwork && state.server === 'reached';
+const isLive = (state) => hearsServer(state) && !state.catchingUp;
+const isBehind = (state) => state.hasNetwork && state.server !== 'idle' && !isLive(state);
+const isCutOff = ({ server, link }) => link === 'down' || (server === 'lost' && link !== 'slow');
 
 /**
- * Offline means that the phone has no network, or has one that does not reach the server. `server` is "connecting",
- * "reached" or "lost", and "idle" while nobody is signed in, since nothing is listening then.
+ * - `server` is what the listeners say: "connecting", "reached" or "lost", and "idle" while nobody is signed in.
+ * - `catchingUp` holds from the start until every list has come once. The urgent ones come first.
+ * - `link` is what the probe says while the listeners are behind: "quick", "slow" or "down", and null before it knows.
  */
 export const connectionSlice = createSlice({
     name: 'connection',
-    initialState: { hasNetwork: true, networkType: null, networkReports: 0, server: 'idle' },
+    initialState: { hasNetwork: true, networkType: null, networkReports: 0, server: 'idle', catchingUp: false, link: null },
     reducers: {
         networkChanged(state, { payload: hasNetwork }) {
             if (hasNetwork !== state.hasNetwork && state.server !== 'idle') state.server = 'connecting';
@@ -20,11 +23,18 @@ export const connectionSlice = createSlice({
             // Any report from the system may stand for a hop to another network of the same type.
             state.networkReports++;
         },
+        linkJudged(state, { payload: link }) {
+            state.link = link;
+        },
+        catchingUpChanged(state, { payload: catchingUp }) {
+            state.catchingUp = catchingUp;
+        },
         serverSought(state) {
             state.server = 'connecting';
         },
         serverAnswered(state) {
             state.server = 'reached';
+            if (state.link === 'down') state.link = null;
         },
         serverLost(state) {
             state.server = 'lost';
@@ -37,32 +47,20 @@ export const connectionSlice = createSlice({
         selectHasNetwork: (state) => state.hasNetwork,
         selectNetworkType: (state) => state.networkType,
         selectNetworkReports: (state) => state.networkReports,
+        selectServer: (state) => state.server,
         selectConnecting: (state) => state.hasNetwork && state.server === 'connecting',
-        selectUnreachable: (state) => state.hasNetwork && state.server === 'lost',
-        selectOffline: (state) => !state.hasNetwork || state.server === 'lost',
-        selectLive: (state) => state.hasNetwork && state.server === 'reached',
+        /** The urgent lists are current, although the others may still be on their way. */
+        selectHearsServer: hearsServer,
+        /** Nothing on screen comes only from the phone's storage. */
+        selectLive: isLive,
+        selectBehind: isBehind,
+        selectSlow: (state) => isBehind(state) && state.link === 'slow',
+        /** The phone has no network, or has one that brings nothing from the server. */
+        selectOffline: (state) => !state.hasNetwork || (isBehind(state) && isCutOff(state)),
     },
 });
 
-export const { networkChanged, networkTypeFound, serverSought, serverAnswered, serverLost, serverLeft } =
-    connectionSlice.actions;
-export const {
-    selectHasNetwork,
-    selectNetworkType,
-    selectNetworkReports,
-    selectConnecting,
-    selectUnreachable,
-    selectOffline,
-    selectLive,
-} = connectionSlice.selectors;
-
-/** Waits up to `limitMs` for a connection that is being made, and gives whether it reached the server. */
-export async function connectsWithin(store, limitMs) {
-    let stop;
-    const settled = new Promise((resolve) => {
-        stop = observe(store, selectConnecting, (connecting) => connecting || resolve());
-    });
-    await withTimeLimit(settled, limitMs).catch(() => {});
-    stop();
-    return selectLive(store.getState());
-}
+export const { networkChanged, networkTypeFound, linkJudged, catchingUpChanged } = connectionSlice.actions;
+export const { serverSought, serverAnswered, serverLost, serverLeft } = connectionSlice.actions;
+export const { selectHasNetwork, selectNetworkType, selectNetworkReports, selectServer, selectConnecting } = connectionSlice.selectors;
+export const { selectHearsServer, selectLive, selectBehind, selectSlow, selectOffline } = connectionSlice.selectors;

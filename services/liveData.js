@@ -12,16 +12,20 @@ import {
     where,
 } from 'firebase/firestore';
 
+import { takeTurn } from './loadOrder.js';
 import { logError } from './log.js';
 import { platform } from './platform.js';
 import { checkDate, dated, idToken } from './server.js';
 import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
+import { clamp } from '../functions/shared/clamp.js';
 import { withTimeLimit } from '../functions/shared/timeLimit.js';
 import { Problem } from '../utils/problemWords.js';
 
 const LISTEN_AGAIN_MS = 10000;
-const PAGE_DOCUMENTS = 200;
-const PAGE_LIMIT_MS = 120000;
+// An hour of driving is one document of up to 130 KB, which takes a minute on 2G.
+const PAGE_DOCUMENTS = { first: 4, most: 200, growth: 4 };
+const PAGE_AIM_MS = 10000;
+const PAGE_LIMIT_MS = 300000;
 
 /** Firestore gives these codes for a malformed request or a missing index. An error with no code is our own. */
 function logIfOurFault(error, during) {
@@ -34,19 +38,21 @@ export function redial() {
     enableNetwork(platform.backend.db);
 }
 
-function listen(target, read, onAnswer, onLost = () => {}) {
+function listen({ path, target }, read, onAnswer, onLost = () => {}) {
     let stop, timer, answered;
 
     // With the server out of reach Firestore reports an empty list from its cache, which must never replace ours.
     function onNext(snapshot) {
         const value = read(snapshot);
         answered ||= !snapshot.metadata.fromCache;
-        if (snapshot.metadata.fromCache) onLost();
-        else onAnswer(value);
+        if (snapshot.metadata.fromCache) return onLost();
+        endTurn();
+        onAnswer(value);
     }
 
     // Firestore ends a listener for good at its first error.
     function onError(error) {
+        endTurn();
         timer = setTimeout(begin, LISTEN_AGAIN_MS);
         logIfOurFault(error, 'listening to the server');
         onLost(error);
@@ -59,10 +65,11 @@ function listen(target, read, onAnswer, onLost = () => {}) {
         stop = onSnapshot(target, { includeMetadataChanges: true }, onNext, onError);
     }
 
-    begin();
+    const endTurn = takeTurn(path, begin);
     return () => {
+        endTurn();
         clearTimeout(timer);
-        stop();
+        stop?.();
     };
 }
 
@@ -71,7 +78,8 @@ function listen(target, read, onAnswer, onLost = () => {}) {
  * the error if it refused. Gives the function that stops listening.
  */
 export function watchDocument(path, onData, onLost) {
-    return listen(doc(platform.backend.db, path), (snapshot) => snapshot.data() ?? null, onData, onLost);
+    const target = doc(platform.backend.db, path);
+    return listen({ path, target }, (snapshot) => snapshot.data() ?? null, onData, onLost);
 }
 
 /** As `watchDocument`, for a query. An unchanged document stays the same object, so its row is not drawn again. */
@@ -84,7 +92,8 @@ export function watchList(path, constraints, onList, onLost) {
         }
         return snapshot.docs.map(({ id }) => known.get(id));
     }
-    return listen(query(collection(platform.backend.db, path), ...constraints), read, onList, onLost);
+    const target = query(collection(platform.backend.db, path), ...constraints);
+    return listen({ path, target }, read, onList, onLost);
 }
 
 const PROBLEMS = {
@@ -100,18 +109,28 @@ function asProblem(error) {
     throw new Problem(PROBLEMS[error.code ?? error.name] ?? 'offline');
 }
 
-/** Every document of a collection, from the server, or only those whose fields have the values in `matching`. */
-export async function readAll(path, matching = {}) {
+/**
+ * Gives a function that reads the next page of a collection from the server, and an empty one at the end. After a
+ * failure it can be called again. Pages are sized to the link. `matching` has values that the documents must have.
+ */
+export function openPages(path, matching = {}) {
     const filters = Object.entries(matching).map(([field, value]) => where(field, '==', value));
     const all = query(collection(platform.backend.db, path), ...filters);
-    const found = [];
-    let page = [];
-    do {
-        const next = query(all, limit(PAGE_DOCUMENTS), ...page.slice(-1).map((last) => startAfter(last)));
-        page = (await withTimeLimit(getDocsFromServer(next), PAGE_LIMIT_MS).catch(asProblem)).docs;
-        found.push(...page.map((snapshot) => snapshot.data()));
-    } while (page.length === PAGE_DOCUMENTS);
-    return found;
+    let [size, cursor, ended] = [PAGE_DOCUMENTS.first, [], false];
+
+    return async function nextPage() {
+        if (ended) return [];
+        const [asked, startedMs] = [size, performance.now()];
+        // If this page fails, the next try asks for the least.
+        size = 1;
+        const reading = getDocsFromServer(query(all, limit(asked), ...cursor));
+        const { docs } = await withTimeLimit(reading, PAGE_LIMIT_MS).catch(asProblem);
+        const growth = Math.min(PAGE_AIM_MS / (performance.now() - startedMs), PAGE_DOCUMENTS.growth);
+        size = clamp(Math.round(asked * growth), 1, PAGE_DOCUMENTS.most);
+        cursor = docs.slice(-1).map((last) => startAfter(last));
+        ended = docs.length < asked;
+        return docs.map((snapshot) => snapshot.data());
+    };
 }
 
 /** Writes fields that the rules leave to the owner. A transaction fails offline, where a plain write would queue. */

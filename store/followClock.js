@@ -1,9 +1,7 @@
 import { onReturnToApp } from '../services/appState.js';
 import { clockSlice, phoneNow, resumeClock, watchClock } from '../services/clock.js';
 import { selectHasNetwork } from '../services/connection.js';
-import { observe } from '../services/observe.js';
 import { probe } from '../services/probe.js';
-import { selectUid } from '../services/session.js';
 
 const CHECK_EVERY_MS = 10000;
 const LEAP_MS = 2000;
@@ -11,7 +9,10 @@ const LEAP_MS = 2000;
 // This stays the same until the phone's clock is set, or the phone sleeps, which stops `performance.now`.
 const clockOrigin = () => phoneNow() - performance.now();
 
-/** Keeps the clock's setting across restarts, and asks the server again when the phone's own clock has leapt. */
+/**
+ * Keeps the clock's setting across restarts. The probe sets it whenever the app connects, and this asks again when the
+ * phone's own clock has leapt.
+ */
 export function followClock(store) {
     let origin = clockOrigin();
 
@@ -26,6 +27,4 @@ export function followClock(store) {
     resumeClock(clockSlice.selectSlice(store.getState()));
     setInterval(checkForLeap, CHECK_EVERY_MS);
     onReturnToApp(checkForLeap);
-    const selectOnlineUid = (state) => selectHasNetwork(state) && selectUid(state);
-    observe(store, selectOnlineUid, (uid) => uid && probe());
 }

@@ -4,12 +4,13 @@ import { useSelector } from 'react-redux';
 import EmptyState from './EmptyState.jsx';
 import { SPACE } from '../../constants/metrics.js';
 import { usePalette } from '../../hooks/usePalette.js';
-import { selectOffline } from '../../services/connection.js';
+import { selectOffline, selectSlow } from '../../services/connection.js';
 import Text from '../Text.jsx';
 
 /** Stands in for `what` until the server first answers. It never spins while offline. */
 export default function Loading({ what }) {
     const { accent } = usePalette();
+    const slow = useSelector(selectSlow);
     if (useSelector(selectOffline)) {
         const text = `Connect to the internet to load ${what}.`;
         return <EmptyState icon="cloud-off-outline" tone="neutral" title="Nothing saved on this phone" text={text} />;
@@ -20,6 +21,11 @@ export default function Loading({ what }) {
             <Text variant="small" ink="inkSoft" centred>
                 Loading {what}…
             </Text>
+            {slow && (
+                <Text variant="small" ink="inkSoft" centred>
+                    Slow connection. This may take a few minutes.
+                </Text>
+            )}
         </View>
     );
 }

@@ -23,6 +23,12 @@ export const files = {
         forgetUrl(path);
         return blob.size;
     },
+    async writeInPieces(path, produce) {
+        const pieces = [];
+        await files.remove(path);
+        await produce((bytes) => pieces.push(new Blob([bytes])));
+        return files.write(path, new Blob(pieces));
+    },
     async download(path, url, { headers, signal, onProgress } = {}) {
         const response = await fetch(url, { headers, signal });
         if (!response.ok) throw new Error(`The download's response has status ${response.status}`);

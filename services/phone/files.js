@@ -26,6 +26,12 @@ async function fill(path, writeTo) {
 /** The app's own files. `write`, `download` and `adopt`, which moves a file in, resolve to the size in bytes. */
 export const files = {
     write: (path, bytes) => fill(path, (file) => file.write(bytes)),
+    /** Runs `produce(append)`, which adds bytes to the end of the file as often as it likes. */
+    writeInPieces: (path, produce) =>
+        fill(path, (file) => {
+            file.create({ overwrite: true });
+            return produce((bytes) => file.write(bytes, { append: true }));
+        }),
     download: (path, url, options) =>
         fill(path, (file) => File.downloadFileAsync(url, file, { idempotent: true, ...options })),
     adopt: (path, uri) => fill(path, (file) => new File(uri).move(file)),

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import ModeSheet, { useEntryWords } from './ModeSheet.jsx';
 import Banner from '../../../components/screen/Banner.jsx';
 import { homeName } from '../../../functions/shared/homes.js';
-import { selectLive } from '../../../services/connection.js';
+import { selectHearsServer } from '../../../services/connection.js';
 import { selectHasSeveralHomes } from '../../homes/selectors.js';
 import { selectHomeBeingEntered } from '../selectors.js';
 
@@ -22,6 +22,6 @@ function Countdown({ home }) {
 
 /** The entry delay, above every screen. One that is known only from the cache has long been over. */
 export default function EntryBanner() {
-    const home = useSelector((state) => selectLive(state) && selectHomeBeingEntered(state));
+    const home = useSelector((state) => selectHearsServer(state) && selectHomeBeingEntered(state));
     return home ? <Countdown home={home} /> : null;
 }

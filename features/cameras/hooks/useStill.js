@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';
 import { timeNow } from '../../../services/clock.js';
-import { selectOffline } from '../../../services/connection.js';
+import { selectOffline, selectSlow } from '../../../services/connection.js';
 import { takeStill } from '../services/stills.js';
 import { selectStill } from '../slice.js';
 
@@ -19,8 +19,10 @@ export function useStill(device, camera, { inReach, isWatched = false }) {
     const dispatch = useDispatch();
     const still = useSelector((state) => selectStill(state, device.id));
     const offline = useSelector(selectOffline);
+    // A slow link has alarms and devices to load first.
+    const mustWait = useSelector(selectSlow) && !isWatched;
     // At a cold start this goes by the cached device, so the token does not wait for the listeners.
-    const wanted = useOnScreen() && !offline && inReach;
+    const wanted = useOnScreen() && !offline && !mustWait && inReach;
 
     async function renew() {
         const freshMs = device.camera?.powerSave ? POWER_SAVE_FRESH_MS : FRESH_MS;

@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
-import { useContactForm } from '../../../features/contacts/hooks/useContactForm.js';
+import { useContactForm } from '../../../features/contacts/components/ContactSheet.jsx';
 import { useGeofenceEditor } from '../../../features/vehicles/hooks/useGeofenceEditor.js';
 import { callOwner } from '../../../services/server.js';
 import { storeAfter } from '../../support/renderScreen.jsx';
