@@ -12,7 +12,14 @@ const isCutOff = ({ server, link }) => link === 'down' || (server === 'lost' && 
  */
 export const connectionSlice = createSlice({
     name: 'connection',
-    initialState: { hasNetwork: true, networkType: null, networkReports: 0, server: 'idle', catchingUp: false, link: null },
+    initialState: {
+        hasNetwork: true,
+        networkType: null,
+        networkReports: 0,
+        server: 'idle',
+        catchingUp: false,
+        link: null,
+    },
     reducers: {
         networkChanged(state, { payload: hasNetwork }) {
             if (hasNetwork !== state.hasNetwork && state.server !== 'idle') state.server = 'connecting';
@@ -62,5 +69,6 @@ export const connectionSlice = createSlice({
 
 export const { networkChanged, networkTypeFound, linkJudged, catchingUpChanged } = connectionSlice.actions;
 export const { serverSought, serverAnswered, serverLost, serverLeft } = connectionSlice.actions;
-export const { selectHasNetwork, selectNetworkType, selectNetworkReports, selectServer, selectConnecting } = connectionSlice.selectors;
+export const { selectHasNetwork, selectNetworkType, selectNetworkReports, selectServer, selectConnecting } =
+    connectionSlice.selectors;
 export const { selectHearsServer, selectLive, selectBehind, selectSlow, selectOffline } = connectionSlice.selectors;

@@ -40,6 +40,7 @@ import { KEY_HOLDERS_DOCUMENT, MAX_KEY_HOLDERS, MAX_KEYS_EACH } from '../../../f
 import { MAX_GUEST_PINS } from '../../../functions/shared/locks.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { HOUR_MS } from '../../../functions/shared/time.js';
+import { clockSlice } from '../../../services/clock.js';
 import { MAX_MEDIA_ITEMS, mediaSaved, mediaSlice } from '../../../services/media.js';
 import { profileReceived, sessionSlice } from '../../../services/session.js';
 import { exerciseEveryFeature } from '../../support/everyFeature.js';
@@ -105,6 +106,7 @@ const fullHome = {
 /** For each stored slice, a year of the heaviest use that its limits allow. */
 const A_YEAR = [
     [sessionSlice, [profileReceived(await world.read(userPath(owner.uid)))]],
+    [clockSlice, [clockSlice.actions.clockSet({ aheadMs: -at, checkedAt: at })]],
     [devicesSlice, times(DAYS, () => devicesReceived({ list: devices, at }))],
     [
         homes.homesSlice,
