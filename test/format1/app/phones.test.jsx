@@ -63,6 +63,7 @@ test('with no network, it opens on its unsent SOS, and shows every card, alarm, 
 
     await visit(`/vehicle/${devices.corolla.id}`);
     await press('Trips');
+    await press('Fri');
     expectShown(/11:06.*4\skm.*14:13.*4\skm/);
     await press('Geofences');
     expectShown('Office', 'Dash cam');
