@@ -12,6 +12,12 @@ import { startTestServer } from '../../support/testServer.js';
 const world = await startTestServer();
 after(world.stop);
 
+test('the SOS function tells anybody the time, and nothing else', async () => {
+    const answer = await fetch(`${world.url}/sos?time`);
+    assert.deepEqual([await answer.json(), answer.headers.get('cache-control')], [{ time: world.now() }, 'no-store']);
+    assert.equal((await fetch(`${world.url}/sos`)).status, 400);
+});
+
 test('every action refuses a missing, junk or deleted user’s token', async () => {
     const deleted = await world.signIn();
     await world.server.auth.deleteUser(deleted.uid);

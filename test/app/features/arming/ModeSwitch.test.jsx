@@ -11,10 +11,7 @@ import { callOwner } from '../../../../services/server.js';
 import { profileReceived, signedIn } from '../../../../services/session.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 
-jest.mock('../../../../services/server.js', () => ({
-    callOwner: jest.fn(async () => ({})),
-    onServerClock: (at) => at,
-}));
+jest.mock('../../../../services/server.js', () => ({ callOwner: jest.fn(async () => ({})) }));
 jest.mock('../../../../services/probe.js', () => ({ answersWithin: async () => true }));
 
 const NOW = Date.parse('2027-01-08T22:00+01:00');
