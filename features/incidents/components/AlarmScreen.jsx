@@ -104,6 +104,9 @@ export default function AlarmScreen() {
                             onDismiss={open.length > 1 && !alert.dismissed && dismiss}
                         />
                     ))}
+                    {alerts.map((alert) => (
+                        <VehicleAlarm key={alert.incidentId} alarm={alert} isOneOfSeveral={alerts.length > 1} />
+                    ))}
                     {kindsIn(alerts).map((kind) => (
                         <SafetySteps key={kind} kind={kind} roomy={roomy} test={test} />
                     ))}
@@ -119,9 +122,6 @@ export default function AlarmScreen() {
                     )}
                     {alerts.map(({ incidentId }) => (
                         <EndBreakIn key={incidentId} incidentId={incidentId} kind="onAlarmPlain" size="small" />
-                    ))}
-                    {alerts.map((alert) => (
-                        <VehicleAlarm key={alert.incidentId} alarm={alert} isOneOfSeveral={alerts.length > 1} />
                     ))}
                     {hasResponders && <Responders incident={incident} />}
                     {alerts.length === 1 && open.length === 0 && !leaving && <FollowUp alarm={alerts[0]} />}
