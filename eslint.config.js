@@ -77,7 +77,7 @@ const zones = [
     ...OUTSIDE_PROTOCOLS.map((protocol) => ({
         target: `bridge/${protocol}`,
         from: ['bridge', 'functions'],
-        except: [protocol, 'node_modules', 'shared/time.js'],
+        except: [protocol, 'node_modules', 'shared/time.js', 'shared/timeLimit.js'],
         message: 'The folder of an outside protocol knows nothing of Maigadi, or of another protocol.',
     })),
     {

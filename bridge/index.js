@@ -5,6 +5,8 @@ import { parseArgs } from 'node:util';
 import { renderANSI } from 'uqr';
 
 import { Bridge, listingOf } from './Bridge.js';
+import { CameraLink } from './cameras/CameraLink.js';
+import { cameraNetwork } from './cameras/homeNetwork.js';
 import { DurableFile } from './DurableFile.js';
 import { MatterLink } from './matter/MatterLink.js';
 import { labelText } from './protocol/SyncClient.js';
@@ -23,6 +25,11 @@ const fileOpener = (settings) => (name, format) =>
 
 const brokerOf = (settings) =>
     settings.MAIGADI_MQTT_URL && { url: settings.MAIGADI_MQTT_URL, topic: settings.MAIGADI_MQTT_TOPIC };
+
+const recordingsOf = (settings) => ({
+    folder: settings.MAIGADI_RECORDINGS_DIR ?? join(settings.MAIGADI_BRIDGE_DIR, 'recordings'),
+    budgetBytes: settings.MAIGADI_RECORDINGS_GB * 1e9,
+});
 
 async function homeNetwork() {
     const { Environment, Network } = await import('@matter/main');
@@ -45,6 +52,12 @@ async function run(settings) {
         links: {
             ...(broker && { zigbee: new ZigbeeLink({ broker, file: openFile('zigbee'), log }) }),
             matter: new MatterLink({ openNetwork: homeNetwork, openFile, log }),
+            camera: new CameraLink({
+                file: openFile('cameras'),
+                network: cameraNetwork(settings.MAIGADI_BRIDGE_ADDRESS),
+                recordings: recordingsOf(settings),
+                log,
+            }),
         },
         log,
         onStatus: (status) => showStatus(status, bridge.identity),

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 
 import { z } from 'zod';
 
+import { isLocalHost } from '../functions/shared/cameras.js';
 import { parseSettings } from '../functions/shared/parseSettings.js';
 
 const LOOPBACK_HOSTS = ['127.0.0.1', 'localhost', '[::1]'];
@@ -24,6 +25,12 @@ const schema = z.object({
         .string()
         .regex(/^[^#+]*[^#+/]$/, 'must be the base topic of Zigbee2MQTT')
         .default('zigbee2mqtt'),
+    MAIGADI_RECORDINGS_DIR: z.string().optional(),
+    MAIGADI_RECORDINGS_GB: z.coerce.number('must be a number of gigabytes, like 200').positive().default(16),
+    MAIGADI_BRIDGE_ADDRESS: z
+        .ipv4('must be an address like 192.168.1.20')
+        .refine(isLocalHost, 'must be the bridge’s address on the home network')
+        .optional(),
 });
 
 /** A setting that is left empty counts as absent. */

@@ -10,6 +10,7 @@
  * - `stop()`: the bridge is stopping
  * - `retire()`: the owner has removed it. A throw is tried again
  */
+import { cameraRole } from './Camera.js';
 import { lockRole } from './Lock.js';
 import { contactRole, detectorRole, motionRole, sirenRole } from './sensors.js';
 
@@ -21,4 +22,5 @@ export const ROLES = {
     contact: contactRole,
     motion: motionRole,
     siren: sirenRole,
+    camera: cameraRole,
 };

@@ -3,9 +3,10 @@ import { z } from 'zod';
 
 import { detailsSchema, supports } from './devices.js';
 import { withoutBlanks, withoutSeparators } from './fields.js';
+import { cameraSearchSchema } from './ipCameras.js';
 
 /** The ways in which a bridge reaches a device. A device's `via.through` is one of these keys. */
-export const LINKS = { zigbee: 'Zigbee', matter: 'Matter' };
+export const LINKS = { zigbee: 'Zigbee', matter: 'Matter', camera: 'Video' };
 
 /** How long a bridge looks for a new device. */
 export const SEARCH_SEC = 180;
@@ -40,4 +41,5 @@ export const matterCodeSchema = z.object({
 export const searchSchema = z.discriminatedUnion('through', [
     z.object({ through: z.literal('zigbee') }),
     matterCodeSchema.extend({ through: z.literal('matter') }),
+    cameraSearchSchema,
 ]);

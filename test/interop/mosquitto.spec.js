@@ -1,9 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { writeFileSync } from 'node:fs';
-import { createServer } from 'node:net';
 
-import { findProgram } from './programs.js';
+import { findProgram, freePort } from './programs.js';
 import { HOST } from '../../dev/addresses.js';
 import { startZigbee2Mqtt } from '../../dev/devices/bridge/zigbee2mqtt.js';
 import { URLS } from '../../dev/thisCopy.js';
@@ -15,14 +14,6 @@ const stops = [];
 test.afterEach(async () => {
     for (const stop of stops.splice(0).reverse()) await stop();
 });
-
-async function freePort() {
-    const probe = createServer().listen(0, HOST);
-    await once(probe, 'listening');
-    const { port } = probe.address();
-    await once(probe.close(), 'close');
-    return port;
-}
 
 async function startMosquitto(settingsPath, port) {
     writeFileSync(settingsPath, `listener ${port} ${HOST}\nallow_anonymous true\n`);

@@ -1,3 +1,7 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+import { HOST } from '../../dev/addresses.js';
 import { findOnPath } from '../../dev/launcher/prerequisites.js';
 
 export function findProgram(program) {
@@ -12,3 +16,11 @@ export const findPrograms = () => ({
     mediamtx: findProgram('mediamtx'),
     mosquitto: findProgram('mosquitto'),
 });
+
+export async function freePort() {
+    const probe = createServer().listen(0, HOST);
+    await once(probe, 'listening');
+    const { port } = probe.address();
+    await once(probe.close(), 'close');
+    return port;
+}

@@ -7,10 +7,21 @@ import { pipeline } from 'node:stream';
 
 import { startBroker, startZigbee2Mqtt, TOPIC } from './zigbee2mqtt.js';
 import { Bridge } from '../../../bridge/Bridge.js';
+import { CameraLink } from '../../../bridge/cameras/CameraLink.js';
 import { DurableFile } from '../../../bridge/DurableFile.js';
 import { MatterLink } from '../../../bridge/matter/MatterLink.js';
 import { ZigbeeLink } from '../../../bridge/zigbee/ZigbeeLink.js';
 import { HOST } from '../../addresses.js';
+
+/** Nothing announces itself here, and a camera is reached only on loopback, at a port that was named. */
+export const LOOPBACK_CAMERAS = {
+    discover: async () => [],
+    usualPorts: [],
+    reaches: (host, port) => host === HOST && Boolean(port),
+    addressFor: () => HOST,
+};
+
+const RECORDINGS_BYTES = 200e6;
 
 /** The home's line to the server at `serverUrl`, which can be cut. Gives the address to use instead. */
 async function startRouter(serverUrl) {
@@ -70,6 +81,12 @@ export class BridgeRig {
         const links = {
             zigbee: new ZigbeeLink({ broker: { url: this.broker.url, topic: TOPIC }, file: openFile('zigbee'), log }),
             matter: new MatterLink({ openNetwork: async () => (await this.matter()).openNetwork(), openFile, log }),
+            camera: new CameraLink({
+                file: openFile('cameras'),
+                network: LOOPBACK_CAMERAS,
+                recordings: { folder: join(this.folder, 'recordings'), budgetBytes: RECORDINGS_BYTES },
+                log,
+            }),
         };
         this.bridge = new Bridge({
             serverUrl: this.router.url,

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 
 import DevicesBehind from './DevicesBehind.jsx';
 import FoundDevices from './FoundDevices.jsx';
+import MoveCamera from './MoveCamera.jsx';
 import WaysToFind from './WaysToFind.jsx';
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
@@ -32,7 +33,7 @@ function NoBridge() {
             <EmptyState
                 icon={BRIDGE_ICON}
                 title="You need a bridge first"
-                text="Locks, sensors and sirens from other makers cannot reach Maigadi by themselves. One bridge in your home speaks for all of them."
+                text="Cameras, locks, sensors and sirens from other makers cannot reach Maigadi by themselves. One bridge in your home speaks for all of them."
             />
             <Card>
                 <NumberedSteps steps={FIRST_STEPS} />
@@ -54,12 +55,12 @@ function BridgeChoice({ bridges, onChoose }) {
     );
 }
 
-function ThroughBridge({ bridge }) {
+function ThroughBridge({ bridge, moving, onlyCameras }) {
     return (
         <>
-            <FoundDevices bridge={bridge} />
+            {moving ? <MoveCamera bridge={bridge} camera={moving} /> : <FoundDevices bridge={bridge} />}
             {bridge.online ? (
-                <WaysToFind bridge={bridge} />
+                <WaysToFind bridge={bridge} onlyCameras={onlyCameras} />
             ) : (
                 <Notice
                     title={`${bridge.name} is offline`}
@@ -71,22 +72,27 @@ function ThroughBridge({ bridge }) {
     );
 }
 
-/** Adds what a bridge can reach. The route's `id` may name the bridge. */
+/**
+ * Adds what a bridge can reach. The route's `id` may name the bridge, its `kind` may be "camera", and its `cameraId` may
+ * name an older camera that is moving to a bridge.
+ */
 export default function AddThroughBridgeScreen() {
-    const { id } = useLocalSearchParams();
+    const { id, kind, cameraId } = useLocalSearchParams();
     const [chosenId, choose] = useState(id);
     const isLoaded = Boolean(useSelector(selectDevicesUpdatedAt));
-    const bridges = useSelector(selectOwnDevices).filter(({ kind }) => kind === 'bridge');
+    const devices = useSelector(selectOwnDevices);
+    const moving = devices.find((device) => device.id === cameraId && device.recorder);
+    const bridges = devices.filter((device) => device.kind === 'bridge');
     const bridge = bridges.length === 1 ? bridges[0] : bridges.find((one) => one.id === chosenId);
 
     function body() {
-        if (bridge) return <ThroughBridge bridge={bridge} />;
+        if (bridge) return <ThroughBridge bridge={bridge} moving={moving} onlyCameras={kind === 'camera'} />;
         if (bridges.length > 0) return <BridgeChoice bridges={bridges} onChoose={choose} />;
         return isLoaded ? <NoBridge /> : <Loading what="your devices" />;
     }
     return (
         <Screen
-            title="Add device"
+            title={moving ? 'Move to a bridge' : 'Add device'}
             subtitle={`Through ${bridge?.name ?? 'a bridge'}`}
             footer={bridge && <Button kind="plain" title="Done" onPress={() => router.dismissTo('/')} />}
         >

@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import CameraSheet from './CameraSheet.jsx';
 import Card from '../../../components/Card.jsx';
 import Field from '../../../components/fields/Field.jsx';
 import NumberedSteps from '../../../components/NumberedSteps.jsx';
@@ -11,13 +13,14 @@ import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';
 import { matterCodeSchema } from '../../../functions/shared/bridges.js';
+import { cameraSearchSchema } from '../../../functions/shared/ipCameras.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
-import { isSearching, recentFailure } from '../utils/bridgeStatus.js';
-import { failureWords, WHILE_SEARCHING } from '../utils/searchWords.js';
+import { isSearching, searchJust } from '../utils/bridgeStatus.js';
+import { failureTitle, failureWords, WHILE_SEARCHING } from '../utils/searchWords.js';
 
 const SHARING_STEPS = [
     'Set the device up in its maker’s app first.',
@@ -49,9 +52,12 @@ function Searching({ through }) {
 }
 
 /** The ways to make a bridge look for a new device, and how its latest search is going. */
-export default function WaysToFind({ bridge }) {
+export default function WaysToFind({ bridge, onlyCameras }) {
     const { links, search } = bridge.bridge;
-    const failure = recentFailure(bridge, useNow());
+    const now = useNow();
+    const failure = searchJust('failed', bridge, now);
+    // A wrong password is told only after the sheet has closed, and must not cost the address too.
+    const [lastCamera, setLastCamera] = useState({ user: 'admin', address: '' });
     const startSearch = (details) => callOwner('bridges.search', { deviceId: bridge.id, search: details });
     const zigbee = useWrite(() => startSearch({ through: 'zigbee' }));
     const matter = useSheetForm({
@@ -59,24 +65,45 @@ export default function WaysToFind({ bridge }) {
         valuesOf: () => ({ code: '' }),
         save: ({ code }) => startSearch({ through: 'matter', code }),
     });
+    const camera = useSheetForm({
+        schema: cameraSearchSchema,
+        valuesOf: () => ({ through: 'camera', password: '', ...lastCamera }),
+        async save(details) {
+            await startSearch(details);
+            setLastCamera({ user: details.user, address: details.address });
+        },
+    });
 
     return (
         <Section title="Find a new device">
             {isSearching(bridge) && <Searching through={search.through} />}
-            {failure && <Notice title="Nothing was added" text={failureWords(failure)} />}
+            {failure && <Notice title={failureTitle(failure)} text={failureWords(failure)} />}
+            {searchJust('done', bridge, now)?.through === 'camera' && (
+                <Notice tone="safe" text="The password was accepted, and video reached the bridge." />
+            )}
             <RowGroup>
+                {!onlyCameras && (
+                    <Row
+                        icon="zigbee"
+                        tone={links.zigbee ? undefined : 'neutral'}
+                        title="Zigbee device"
+                        detail={zigbee.busy ? 'Asking the bridge…' : zigbeeDetail(links.zigbee)}
+                        onPress={links.zigbee ? zigbee.run : undefined}
+                    />
+                )}
+                {!onlyCameras && (
+                    <Row
+                        icon="share-variant-outline"
+                        title="Matter device"
+                        detail="A lock, alarm or sensor whose box says Matter"
+                        onPress={() => matter.open()}
+                    />
+                )}
                 <Row
-                    icon="zigbee"
-                    tone={links.zigbee ? undefined : 'neutral'}
-                    title="Zigbee device"
-                    detail={zigbee.busy ? 'Asking the bridge…' : zigbeeDetail(links.zigbee)}
-                    onPress={links.zigbee ? zigbee.run : undefined}
-                />
-                <Row
-                    icon="share-variant-outline"
-                    title="Matter device"
-                    detail="A lock, alarm or sensor whose box says Matter"
-                    onPress={() => matter.open()}
+                    icon="cctv"
+                    title="IP camera"
+                    detail="One camera, or all those on a CCTV recorder"
+                    onPress={() => camera.open()}
                 />
             </RowGroup>
             <FormSheet form={matter} title="Add a Matter device">
@@ -90,6 +117,7 @@ export default function WaysToFind({ bridge }) {
                     autoComplete="off"
                 />
             </FormSheet>
+            <CameraSheet form={camera} />
         </Section>
     );
 }

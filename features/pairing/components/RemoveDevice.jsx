@@ -28,6 +28,7 @@ function Consequences({ device }) {
                     : 'Its alerts stop and its history is deleted.'}
                 {device.lock && ' It erases its guest PINs when it hears of the removal.'}
                 {device.bridge && ' Every device that uses this bridge is removed too, with its history.'}
+                {device.via && device.camera && ' The bridge erases its recordings and forgets its password.'}
                 {device.via && ' You can add it again through its bridge.'}
                 {hasLabel && ' You can add it again with the code on its label.'}
             </Text>

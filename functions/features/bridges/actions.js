@@ -4,10 +4,10 @@ import { z } from 'zod';
 import { devicesBehind, searchPath, updateBridge, viaAndSecret } from './records.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId, seal } from '../../services/secrets.js';
-import { additionSchema, LINKS, MAX_ADDED_AT_ONCE, searchSchema } from '../../shared/bridges.js';
+import { additionSchema, foundIdSchema, LINKS, MAX_ADDED_AT_ONCE, searchSchema } from '../../shared/bridges.js';
 import { idSchema } from '../../shared/fields.js';
 import { homeIdOf } from '../../shared/homes.js';
-import { addDevice } from '../devices/addDevice.js';
+import { addDevice, restoreDevice } from '../devices/addDevice.js';
 import { findDevice, ownDevice, scheduleForDevice, wakeBridge } from '../devices/records.js';
 import { ANSWER_LIMIT_MS } from '../devices/requests.js';
 
@@ -41,13 +41,17 @@ export async function searchDue(tx, ids) {
     updateBridge(tx, bridge, { search: { ...bridge.bridge.search, status: 'failed', reason: 'noAnswer' } });
 }
 
-async function addFound(tx, bridge, { foundId, name, place }) {
+/** The `secretHash` and the traits that a device has because of what its bridge found. */
+function asFound(bridge, foundId, name) {
     const found = bridge.bridge.found.find(({ id }) => id === foundId);
     if (!found) throw new Refusal('notFound', `${bridge.name} can no longer see ${name}.`, { status: 'not-found' });
     const { kind, model, capabilities, heartbeatSec } = found;
-    const { via, secretHash } = viaAndSecret(bridge, found);
-    const home = { ownerId: bridge.ownerId, homeId: homeIdOf(bridge) };
-    return addDevice(tx, secretHash, { ...home, kind, model, capabilities, heartbeatSec, name, place, via });
+    return { kind, model, capabilities, heartbeatSec, ...viaAndSecret(bridge, found) };
+}
+
+function addFound(tx, bridge, { foundId, name, place }) {
+    const { secretHash, ...traits } = asFound(bridge, foundId, name);
+    return addDevice(tx, secretHash, { ownerId: bridge.ownerId, homeId: homeIdOf(bridge), name, place, ...traits });
 }
 
 /** Gives the `deviceIds` in the order asked. One that is already in the app is left as it is. */
@@ -63,5 +67,29 @@ export const addDevices = {
         updateBridge(tx, bridge, { found: bridge.bridge.found.filter(({ id }) => !added.has(id)) });
         wakeBridge(tx, bridge);
         return { deviceIds: additions.map(({ foundId }) => added.get(foundId)) };
+    },
+};
+
+/**
+ * Format 1 stored an IP camera with the addresses of a `recorder`, which phones called themselves. This gives its card to
+ * a camera that a bridge has found, so that it keeps its name, its sharing and its saved clips.
+ */
+export const moveCamera = {
+    schema: z.object({ deviceId: idSchema, bridgeId: idSchema, foundId: foundIdSchema }),
+    repeatable: true,
+    async run(tx, { deviceId, bridgeId, foundId }, caller) {
+        const camera = await ownDevice(tx, caller, deviceId, ['camera']);
+        const bridge = await ownDevice(tx, caller, bridgeId, ['bridge']);
+        if (camera.via?.foundId === foundId) return;
+        const { secretHash, ...traits } = asFound(bridge, foundId, 'that camera');
+        if (!camera.recorder || traits.kind !== 'camera') {
+            throw new Refusal('unsupported', 'Only an IP camera that has no bridge can be moved to one.');
+        }
+        if (homeIdOf(camera) !== homeIdOf(bridge)) {
+            throw new Refusal('otherHome', `${bridge.name} is in another home. Choose a bridge in this camera’s home.`);
+        }
+        await restoreDevice(tx, camera, secretHash, { ...traits, recorder: null });
+        updateBridge(tx, bridge, { found: bridge.bridge.found.filter(({ id }) => id !== foundId) });
+        wakeBridge(tx, bridge);
     },
 };

@@ -17,6 +17,7 @@ export const ACTION_ACCESS = {
     'arming.setMode': onHome('control'),
 
     'bridges.addDevices': onDevice('manage'),
+    'bridges.moveCamera': onDevice('manage'),
     'bridges.search': onDevice('manage'),
 
     'cameras.addRecorder': onHome('manage'),

@@ -3,6 +3,7 @@ import { createHmac } from 'node:crypto';
 import { describe, test } from 'node:test';
 
 import { assertToldOnce, keys, load, traccarCalls, world } from './savedWorld.js';
+import { SyncClient } from '../../../bridge/protocol/SyncClient.js';
 import { MOCK_TOKEN, MOCK_TRACKER } from '../../../dev/hardware/mockTraccar.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { drive } from '../../support/drives.js';
@@ -64,6 +65,25 @@ describe('every kind', () => {
             assert.equal(localUrl, camera.state.camera.localUrl);
             assert.equal(noRelay.reason, 'relayUnsupported');
         }
+    });
+
+    test('an IP camera moves to a bridge under its old id and name, and is then an ordinary camera', async () => {
+        const furnished = await load('furnished');
+        const { compoundCamera, gateCamera } = furnished.devices;
+        const { pairingCode, secret } = await world.announce({ kind: 'bridge' });
+        const { deviceId: bridgeId } = await furnished.call('devices.claim', { pairingCode, name: 'Bridge' });
+        const found = { id: 'camera:camera:1', through: 'camera', kind: 'camera', name: 'Camera 1', model: 'Eye 2' };
+        const report = (as, path, fields) => new SyncClient(world.url, as).call(path, { body: { boot: 1, ...fields } });
+        await report(secret, 'bridge/sync', { seq: 1, state: {}, found: [{ ...found, heartbeatSec: 60 }] });
+
+        const move = (camera) => camera.call('bridges.moveCamera', { bridgeId, foundId: found.id });
+        await assert.rejects(move(gateCamera), { reason: 'unsupported' });
+        await move(compoundCamera);
+        const [entry] = (await report(secret, 'bridge/sync', { seq: 2, state: {} })).home.devices;
+        const { desired } = await report(entry.secret, 'sync', { seq: 1, state: { camera: { relays: true } } });
+        await report(entry.secret, 'sync', { seq: 2, state: { camera: { relays: true, keyId: desired[0].value.id } } });
+        const { name, online, recorder, camera } = await compoundCamera.read();
+        assert.deepEqual([name, online, recorder, camera.ready], ['Compound camera', true, null, true]);
     });
 });
 

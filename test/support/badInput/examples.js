@@ -5,7 +5,7 @@ import { vaultPath } from '../../../functions/services/privatePaths.js';
 import { transact } from '../../../functions/services/transact.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
-import { homePath } from '../../../functions/shared/homes.js';
+import { devicePath, homePath } from '../../../functions/shared/homes.js';
 import { DAY_MS, HOUR_MS } from '../../../functions/shared/time.js';
 import { fenceAt, HOME } from '../drives.js';
 import { newHousehold } from '../household.js';
@@ -143,6 +143,15 @@ export const ACTION_EXAMPLES = {
         ...(await bridgeWithSensor(home)),
         devices: [{ foundId: foundSensor.id, ...details }],
     }),
+    async 'bridges.moveCamera'({ world, owner, devices, on }) {
+        const path = devicePath({ ownerId: owner.uid, id: devices.camera.id });
+        await world.server.store.commit([
+            { path, data: { ...(await world.read(path)), recorder: { stream: 'gate' } } },
+        ]);
+        const found = { ...foundSensor, id: 'camera:camera:1', through: 'camera', kind: 'camera' };
+        await devices.bridge.sync({ state: { links: { camera: true } }, found: [found] });
+        return on('camera', { bridgeId: devices.bridge.id, foundId: found.id });
+    },
     'bridges.search': async (home) => ({
         ...(await bridgeWithSensor(home)),
         search: { through: 'matter', code: '3497-011-2332' },

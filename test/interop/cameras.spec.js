@@ -1,0 +1,123 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import { HOST } from '../../dev/addresses.js';
+import { URLS } from '../../dev/thisCopy.js';
+import { runBridge } from '../support/bridgeProcess.js';
+import { expect, test } from '../support/fixtures.js';
+import { startOnvifCamera } from '../support/onvif/mockCamera.js';
+import { CAMERA_LOGIN, startRtspCameras } from '../support/rtspCameras.js';
+import { cardOf, expectPlaying, holdDown, LIVE, readVideo } from '../support/video.js';
+
+// A search waits for a key frame, and the porch's are 10 s apart.
+const PATIENTLY = { timeout: 45_000 };
+
+const stops = [];
+test.afterEach(async () => {
+    for (const stop of stops.splice(0).reverse()) await stop();
+});
+
+async function lookFor(app, address, password = CAMERA_LOGIN.password) {
+    await app.tap(/^IP camera/);
+    await app.type('Camera password', password);
+    await app.type('Camera address', address);
+    await app.tap('Save');
+}
+
+async function addAs(app, found, name) {
+    await app.button(found).click(PATIENTLY);
+    await app.type('Name', name);
+    await app.tap('Save');
+}
+
+async function watch(app, name) {
+    await app.open('/');
+    await cardOf(app, { name: `.*${name}` }).click();
+    await app.sees(LIVE, PATIENTLY);
+    await expectPlaying(app);
+}
+
+test('two real RTSP cameras are watched, turned and played back through the bridge, and outlast a power cut', async ({
+    app,
+}, info) => {
+    test.setTimeout(240_000);
+    const folder = info.outputPath('bridge');
+    function plugIn() {
+        const bridge = runBridge({ serverUrl: URLS.functions, folder });
+        stops.push(async () => info.attach('bridge', { body: (await (bridge.cutPower() || bridge.ended)).stderr }));
+        return bridge;
+    }
+    const bridge = plugIn();
+    const rtsp = await startRtspCameras(info.outputPath('rtsp'), {
+        main: 'h265',
+        sub: 'g711',
+        porch: 'sparseKeyFrames',
+    });
+    // Like many, it calls its H.265 stream H.264.
+    const streams = [
+        { source: 'lens', width: 1920, url: rtsp.urlOf('main') },
+        { source: 'lens', url: rtsp.urlOf('sub') },
+    ];
+    const gate = await startOnvifCamera({ login: CAMERA_LOGIN, streams, moves: true, profileT: true, hasStop: false });
+    stops.push(rtsp.cutPower, gate.stop);
+
+    await app.open('/add-device?kind=bridge');
+    await app.type('Pairing code', await bridge.pairingCode());
+    await app.type('Name', 'Hall bridge');
+    await app.tap('Save');
+    await app.tap('Add its devices');
+    await lookFor(app, rtsp.urlOf('main'), 'wrong');
+    await app.sees(/refused that user name or password/, PATIENTLY);
+    await lookFor(app, rtsp.urlOf('main'));
+    await app.sees(/set the sub-stream to H\.264/, PATIENTLY);
+    await lookFor(app, `${HOST}:${gate.port}`);
+    await addAs(app, /^Camera 1/, 'Back gate');
+    await lookFor(app, rtsp.urlOf('porch'));
+    await addAs(app, /^Camera 2/, 'Porch');
+
+    await watch(app, 'Back gate');
+    await app.tap('Snapshot');
+    await app.sees('Snapshot saved to Media');
+    await app.tap('Pan/tilt');
+    await holdDown(app, /left/i);
+    await expect.poll(() => gate.commands).toContain('-0.5,0 for PT1S');
+    await app.page.mouse.up();
+    await expect.poll(() => gate.commands.at(-1)).toBe('0,0');
+
+    await watch(app, 'Porch');
+    await app.sees(/\b\d s behind/);
+    await app.tap('Record');
+    await app.sees(/Recording 0:0[3-9]/);
+    await app.tap('Stop');
+    await app.sees('Clip saved to Media');
+    await app.open('/media');
+    const [, seconds] = /0:(\d\d)/.exec(await app.button(/^Clip, /).getAttribute('aria-label'));
+    await app.tap(/^Clip, /);
+    await expect.poll(async () => Math.abs((await readVideo(app, 'duration')) - seconds)).toBeLessThan(1.5);
+
+    const { stderr } = await bridge.cutPower();
+    expect(stderr).toContain('401');
+    expect(stderr).not.toContain('wrong');
+    rtsp.cutPower();
+    plugIn();
+    await rtsp.powerOn();
+    // Away from home, the phone cannot reach the bridge, and everything goes through the relay.
+    await app.page.route(/\/v1\/proof/, (route) => route.abort());
+    await watch(app, 'Porch');
+    await watch(app, 'Back gate');
+    await app.tap('Playback', 'tab');
+    await app
+        .button(/^Motion at /, 'radio')
+        .last()
+        .click();
+    await app.tap('Play');
+    await expectPlaying(app);
+
+    await app.tap('Device settings');
+    await app.tap(/^Remove/);
+    await app.sees(/The bridge erases its recordings/);
+    await app.tap(/^Remove/);
+    const kept = () => Object.keys(JSON.parse(readFileSync(join(folder, 'cameras.json'))));
+    await expect.poll(kept).toHaveLength(1);
+    await expect.poll(() => readdirSync(join(folder, 'recordings'))).toEqual(kept());
+});
