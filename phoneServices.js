@@ -18,7 +18,6 @@ import { phoneLock } from './services/phone/phoneLock.js';
 import { provisioning } from './services/phone/provisioning.js';
 import { secureStore } from './services/phone/secureStore.js';
 import { shareText } from './services/phone/shareText.js';
-import { videoSource } from './services/phone/videoSource.js';
 
 /** The phone's real libraries, each behind a thin wrapper. */
 export const phoneServices = {
@@ -40,5 +39,4 @@ export const phoneServices = {
     secureStore,
     shareText,
     localNotifications,
-    videoSource,
 };

@@ -21,7 +21,7 @@ const phoneFull = () => new Problem('phoneFull', { message: 'This phone is full.
 const brokenOff = () => new Problem('brokenDownload', { message: 'The download broke off. Try again.' });
 
 /** Fetches a source into the app's file at `path` and gives its size in bytes. A failure leaves no file. */
-export async function download(path, { uri, headers, onFetched }, cancel) {
+export async function download(path, { uri, onFetched }, cancel) {
     const { files } = platform;
     const isFull = async () => (await files.freeBytes()) < RESERVED_BYTES;
     if (await isFull()) throw phoneFull();
@@ -35,7 +35,7 @@ export async function download(path, { uri, headers, onFetched }, cancel) {
     }
     try {
         onProgress();
-        const bytes = await files.download(path, uri, { headers, signal, onProgress });
+        const bytes = await files.download(path, uri, { signal, onProgress });
         onFetched?.(bytes);
         if (bytes > 0 && !signal.aborted) return bytes;
     } catch (error) {

@@ -2,8 +2,8 @@ import { Image } from 'expo-image';
 import { KEY_PREFIX } from 'redux-persist';
 
 import { forgetPasses } from '../features/cameras/services/passes.js';
-import { forgetLogins } from '../features/cameras/services/recorder/logins.js';
 import { forgetUnseenPins } from '../features/locks/services/unseenPins.js';
+import { formerLogins } from '../services/cameraKeychain.js';
 import { forgetFingerprintKey } from '../services/fingerprintKey.js';
 import { platform } from '../services/platform.js';
 import { forgetSafetyPin } from '../services/safetyPin.js';
@@ -20,7 +20,7 @@ export const clearPhone = (storages) => [
     forgetSafetyPin(),
     forgetFingerprintKey(),
     forgetPasses(),
-    forgetLogins(),
+    formerLogins.forget(),
     forgetUnseenPins(),
     platform.files.clear(),
     platform.localNotifications.clear(),

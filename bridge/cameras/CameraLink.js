@@ -4,6 +4,7 @@ import { EventEmitter } from 'node:events';
 import { findCameras } from './findCameras.js';
 import { IpCamera } from './IpCamera.js';
 import { MAX_IP_CAMERAS } from '../../functions/shared/ipCameras.js';
+import { failure } from '../rtsp/ffmpeg.js';
 import { VideoStore } from '../rtsp/VideoStore.js';
 
 // Cheap cameras share serial numbers, so a camera is known by where it is.
@@ -39,18 +40,22 @@ export class CameraLink extends EventEmitter {
 
     /** Looking for a camera that is already here gives it the new password. */
     async search(details, signal) {
-        const { cameras, error } = await findCameras(details, this.network, signal);
-        const ids = cameras.map((settings) => this.#keep(settings));
+        const working = this.devices.filter(({ isReachable }) => isReachable);
+        const home = { network: this.network, workingHosts: working.map(({ host }) => host) };
+        const { cameras, error } = await findCameras(details, home, signal);
+        const kept = cameras.map((settings) => this.#keep(settings));
         await this.#file.save();
         this.emit('change');
-        if (ids.includes(null)) throw Object.assign(new Error('There are too many cameras.'), { reason: 'tooMany' });
-        if (!error) return ids;
-        if (ids.length === 0) throw error;
-        // An NVR lists its empty channels too, and those are no failure.
-        const reason = { notH264: 'someNotH264', wrongLogin: 'someWrongLogin' }[error.reason];
-        if (reason) throw Object.assign(error, { reason });
-        this.log('trying one of the cameras', error);
-        return ids;
+
+        const news = kept.filter((camera) => !working.includes(camera));
+        if (kept.includes(null)) throw failure('tooMany', 'There are too many cameras.');
+        if (error && kept.length === 0) throw error;
+        // An NVR lists its empty channels too, so only what its owner can mend counts as a failure.
+        const reason = { notH264: 'someNotH264', wrongLogin: 'someWrongLogin' }[error?.reason];
+        if (reason) throw failure(reason, error.message);
+        if (error) this.log('trying one of the cameras', error);
+        if (kept.length > 0 && news.length === 0) throw failure('nothingNew', 'Each camera was already added.');
+        return news.map(({ id }) => id);
     }
 
     async release(id) {
@@ -83,12 +88,12 @@ export class CameraLink extends EventEmitter {
         );
         if (known) {
             known.change({ ...found, onvif: found.onvif ?? known.settings.onvif });
-            return known.id;
+            return known;
         }
         if (this.devices.length >= MAX_IP_CAMERAS) return null;
         const id = randomBytes(8).toString('hex');
         const name = found.channel ? `Channel ${found.channel}` : `Camera ${this.devices.length + 1}`;
         this.devices.push(new IpCamera(id, (this.#file.data[id] = { ...found, name }), this));
-        return id;
+        return this.devices.at(-1);
     }
 }

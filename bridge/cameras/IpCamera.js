@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 
 import { CameraControls } from './CameraControls.js';
 import { urlWithLogin } from './findCameras.js';
@@ -66,8 +67,9 @@ export class IpCamera {
 
     /** Takes new settings, as when its password or its address has changed. */
     change(settings) {
+        const isSame = isDeepStrictEqual(this.settings, { ...this.settings, ...settings });
         Object.assign(this.settings, settings);
-        if (this.#running) this.#connect();
+        if (this.#running && !(isSame && this.isReachable)) this.#connect();
     }
 
     async close() {

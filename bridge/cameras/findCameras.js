@@ -9,7 +9,7 @@
  *   network, and `source` and `sourceNames` are how its profiles and its events name this channel
  */
 import { OnvifDevice } from '../onvif/OnvifDevice.js';
-import { capture } from '../rtsp/ffmpeg.js';
+import { capture, failure } from '../rtsp/ffmpeg.js';
 
 // About 6 MB a minute, which a home's uplink and a phone's data can bear.
 const MOST_KBPS = 768;
@@ -18,8 +18,6 @@ const PIXELS_PER_KBPS = 600;
 const CHANNELS_AT_ONCE = 4;
 // When several things went wrong, the owner is told the one that is nearest to success.
 const REASONS = ['noFfmpeg', 'notH264', 'wrongLogin', 'noStream', 'noVideo', 'refused', 'notOnvif', 'unreachable'];
-
-const failure = (reason, message) => Object.assign(new Error(message), { reason });
 
 const mostTelling = (errors) =>
     REASONS.map((reason) => errors.find((error) => error.reason === reason)).find(Boolean) ?? errors[0];
@@ -104,9 +102,16 @@ async function channelsAt(places, login, signal) {
     });
 }
 
-async function look({ address, ...login }, network, signal) {
-    if (!address) return gather(await network.discover(), (place) => channelsAt([place], login, signal));
+/** A camera that already works may have another password, so its refusal is no news. */
+async function lookEverywhere(login, { network, workingHosts }, signal) {
+    const ask = (place) =>
+        channelsAt([place], login, signal).catch((error) => ({
+            errors: workingHosts.includes(place.host) ? [] : [error],
+        }));
+    return gather(await network.discover(), ask);
+}
 
+async function lookAt(address, login, network, signal) {
     const { protocol, hostname: host, port, pathname } = new URL(address);
     if (!network.reaches(host, port)) throw failure('unreachable', `${host} is not on this network.`);
     if (protocol === 'rtsp:') {
@@ -123,7 +128,10 @@ async function look({ address, ...login }, network, signal) {
 }
 
 /** Gives the `cameras` that work, and the `error` that best explains any that do not. */
-export async function findCameras({ address, user, password }, network, signal) {
-    const { cameras, errors } = await look({ address, user, password }, network, signal);
+export async function findCameras({ address, user, password }, home, signal) {
+    const login = { user, password };
+    const { cameras, errors } = await (address
+        ? lookAt(address, login, home.network, signal)
+        : lookEverywhere(login, home, signal));
     return { cameras, error: mostTelling(errors) };
 }

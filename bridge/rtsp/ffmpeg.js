@@ -24,7 +24,8 @@ const words = (text) => text.trim().split(/\s+/);
 
 const seconds = (spanMs) => (spanMs / SECOND_MS).toFixed(3);
 
-const failure = (reason, message) => Object.assign(new Error(message), { reason });
+/** The app has words for each `reason`. */
+export const failure = (reason, message) => Object.assign(new Error(message), { reason });
 
 /** `ended` gives nothing if all went well, and otherwise an error that has a `reason`. */
 function run(args, signal) {

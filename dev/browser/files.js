@@ -29,8 +29,8 @@ export const files = {
         await produce((bytes) => pieces.push(new Blob([bytes])));
         return files.write(path, new Blob(pieces));
     },
-    async download(path, url, { headers, signal, onProgress } = {}) {
-        const response = await fetch(url, { headers, signal });
+    async download(path, url, { signal, onProgress } = {}) {
+        const response = await fetch(url, { signal });
         if (!response.ok) throw new Error(`The download's response has status ${response.status}`);
         const totalBytes = Number(response.headers.get('Content-Length') ?? -1);
         const chunks = [];

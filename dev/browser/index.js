@@ -16,7 +16,6 @@ import { phoneWorld } from './phoneWorld.js';
 import { bluetooth, provisioning } from './radios.js';
 import { secureStore } from './secureStore.js';
 import { shareText } from './shareText.js';
-import { videoSource } from './videoSource.js';
 
 /** Stand-ins for what a browser lacks, one for each member of `phoneServices`. */
 export const browserServices = {
@@ -39,5 +38,4 @@ export const browserServices = {
     secureStore,
     shareText,
     localNotifications,
-    videoSource,
 };

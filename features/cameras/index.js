@@ -3,11 +3,11 @@ import { forgetAccessExcept, keepPassesFresh } from './services/access.js';
 import { forgetLinks, forgetLinksExcept } from './services/cameraLink.js';
 import { forgetPasses } from './services/passes.js';
 import { dropPlayedClips } from './services/playing.js';
-import { forgetLogins } from './services/recorder/logins.js';
 import { dropOrphanedStills } from './services/stills.js';
 import { stillsSlice } from './slice.js';
 import { cameraConcerns } from './utils/concerns.js';
 import { onReturnToApp } from '../../services/appState.js';
+import { formerLogins } from '../../services/cameraKeychain.js';
 import { selectNetworkType } from '../../services/connection.js';
 import { logFailure } from '../../services/log.js';
 import { selectMemberships } from '../../services/memberships.js';
@@ -20,11 +20,12 @@ const selectRolesAsText = (state) => JSON.stringify(selectMemberships(state));
 const forgetGoneCameras = (store) =>
     whenDevicesSettle(store, (devices) => {
         const ids = devices.map(({ id }) => id);
+        const unmovedIds = devices.filter(({ recorder }) => recorder).map(({ id }) => id);
         store.dispatch(dropOrphanedStills);
         forgetLinksExcept(ids);
         forgetAccessExcept(ids);
         // What a failing keychain keeps is tried again at the next start.
-        Promise.all([forgetPasses(ids), forgetLogins(ids)]).catch(logFailure('erasing camera passwords'));
+        Promise.all([forgetPasses(ids), formerLogins.forget(unmovedIds)]).catch(logFailure('erasing camera passwords'));
     });
 
 export const camerasFeature = {

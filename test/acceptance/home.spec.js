@@ -41,9 +41,8 @@ test('Back goes to Home when there is no previous screen', async ({ app }) => {
     await app.tap('Back');
     await app.sees('Add your first device');
 
-    await app.open('/own-camera');
-    await app.sees('It needs a recorder at home');
-    await app.look('own-camera');
+    await app.open('/through-bridge?kind=camera');
+    await app.sees('You need a bridge first');
     await app.tap('Back');
     await app.sees('Add your first device');
 });

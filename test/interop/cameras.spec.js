@@ -4,8 +4,10 @@ import { join } from 'node:path';
 import { HOST } from '../../dev/addresses.js';
 import { URLS } from '../../dev/thisCopy.js';
 import { runBridge } from '../support/bridgeProcess.js';
+import { changeField, documentsIn } from '../support/emulatorData.js';
 import { expect, test } from '../support/fixtures.js';
 import { startOnvifCamera } from '../support/onvif/mockCamera.js';
+import { credentialsOf, givePinBeforehand } from '../support/phoneCredentials.js';
 import { CAMERA_LOGIN, startRtspCameras } from '../support/rtspCameras.js';
 import { cardOf, expectPlaying, holdDown, LIVE, readVideo } from '../support/video.js';
 
@@ -13,6 +15,7 @@ import { cardOf, expectPlaying, holdDown, LIVE, readVideo } from '../support/vid
 const PATIENTLY = { timeout: 45_000 };
 
 const stops = [];
+test.beforeEach(givePinBeforehand);
 test.afterEach(async () => {
     for (const stop of stops.splice(0).reverse()) await stop();
 });
@@ -21,13 +24,16 @@ async function lookFor(app, address, password = CAMERA_LOGIN.password) {
     await app.tap(/^IP camera/);
     await app.type('Camera password', password);
     await app.type('Camera address', address);
+    if (password === 'wrong') await app.look('bridge-camera-form');
     await app.tap('Save');
 }
 
-async function addAs(app, found, name) {
-    await app.button(found).click(PATIENTLY);
-    await app.type('Name', name);
-    await app.tap('Save');
+/** Makes the account's only device look like an IP camera that format 1 stored. */
+async function giveItARecorder(app) {
+    const { uid } = await credentialsOf(app);
+    const [{ name }] = await documentsIn(`users/${uid}`, 'devices');
+    const recorder = { mapValue: { fields: { stream: { stringValue: 'camera' } } } };
+    await changeField(name.slice(name.indexOf('users/')), 'recorder', { recorder });
 }
 
 async function watch(app, name) {
@@ -39,6 +45,7 @@ async function watch(app, name) {
 
 test('two real RTSP cameras are watched, turned and played back through the bridge, and outlast a power cut', async ({
     app,
+    addDevice,
 }, info) => {
     test.setTimeout(240_000);
     const folder = info.outputPath('bridge');
@@ -61,6 +68,8 @@ test('two real RTSP cameras are watched, turned and played back through the brid
     const gate = await startOnvifCamera({ login: CAMERA_LOGIN, streams, moves: true, profileT: true, hasStop: false });
     stops.push(rtsp.cutPower, gate.stop);
 
+    await (await addDevice({ kind: 'camera', name: 'Back gate' })).change({ powered: false });
+    await giveItARecorder(app);
     await app.open('/add-device?kind=bridge');
     await app.type('Pairing code', await bridge.pairingCode());
     await app.type('Name', 'Hall bridge');
@@ -70,10 +79,22 @@ test('two real RTSP cameras are watched, turned and played back through the brid
     await app.sees(/refused that user name or password/, PATIENTLY);
     await lookFor(app, rtsp.urlOf('main'));
     await app.sees(/set the sub-stream to H\.264/, PATIENTLY);
-    await lookFor(app, `${HOST}:${gate.port}`);
-    await addAs(app, /^Camera 1/, 'Back gate');
+    await app.look('bridge-camera-h265');
     await lookFor(app, rtsp.urlOf('porch'));
-    await addAs(app, /^Camera 2/, 'Porch');
+    await app.button(/^Camera 1/).click(PATIENTLY);
+    await app.type('Name', 'Porch');
+    await app.tap('Save');
+    await app.sees('Porch was added.');
+
+    await app.open('/');
+    await app.tap(/Back gate.*Needs a bridge/);
+    await app.look('camera-needs-bridge');
+    await app.tap('Move it to a bridge');
+    await lookFor(app, `${HOST}:${gate.port}`);
+    await app.sees('Tap the one that is Back gate.', PATIENTLY);
+    await app.look('camera-moving');
+    await app.tap(/^Camera 2/);
+    await app.sees('Back gate now uses Hall bridge.');
 
     await watch(app, 'Back gate');
     await app.tap('Snapshot');

@@ -60,7 +60,7 @@ function ThroughBridge({ bridge, moving, onlyCameras }) {
         <>
             {moving ? <MoveCamera bridge={bridge} camera={moving} /> : <FoundDevices bridge={bridge} />}
             {bridge.online ? (
-                <WaysToFind bridge={bridge} onlyCameras={onlyCameras} />
+                <WaysToFind bridge={bridge} moving={moving} onlyCameras={onlyCameras} />
             ) : (
                 <Notice
                     title={`${bridge.name} is offline`}

@@ -18,6 +18,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { useWrite } from '../../../hooks/useWrite.js';
+import { formerDetailsOf } from '../../../services/cameraKeychain.js';
 import { callOwner } from '../../../services/server.js';
 import { isSearching, searchJust } from '../utils/bridgeStatus.js';
 import { failureTitle, failureWords, WHILE_SEARCHING } from '../utils/searchWords.js';
@@ -52,12 +53,12 @@ function Searching({ through }) {
 }
 
 /** The ways to make a bridge look for a new device, and how its latest search is going. */
-export default function WaysToFind({ bridge, onlyCameras }) {
+export default function WaysToFind({ bridge, moving, onlyCameras }) {
     const { links, search } = bridge.bridge;
     const now = useNow();
     const failure = searchJust('failed', bridge, now);
     // A wrong password is told only after the sheet has closed, and must not cost the address too.
-    const [lastCamera, setLastCamera] = useState({ user: 'admin', address: '' });
+    const [lastCamera, setLastCamera] = useState(null);
     const startSearch = (details) => callOwner('bridges.search', { deviceId: bridge.id, search: details });
     const zigbee = useWrite(() => startSearch({ through: 'zigbee' }));
     const matter = useSheetForm({
@@ -67,7 +68,13 @@ export default function WaysToFind({ bridge, onlyCameras }) {
     });
     const camera = useSheetForm({
         schema: cameraSearchSchema,
-        valuesOf: () => ({ through: 'camera', password: '', ...lastCamera }),
+        valuesOf: (known) => ({
+            through: 'camera',
+            user: 'admin',
+            password: '',
+            address: '',
+            ...(lastCamera ?? known),
+        }),
         async save(details) {
             await startSearch(details);
             setLastCamera({ user: details.user, address: details.address });
@@ -103,7 +110,7 @@ export default function WaysToFind({ bridge, onlyCameras }) {
                     icon="cctv"
                     title="IP camera"
                     detail="One camera, or all those on a CCTV recorder"
-                    onPress={() => camera.open()}
+                    onPress={async () => camera.open(moving && (await formerDetailsOf(moving)))}
                 />
             </RowGroup>
             <FormSheet form={matter} title="Add a Matter device">

@@ -32,13 +32,15 @@ const FAILURES = {
     camera: {
         notFound:
             'No camera answered. Check that it is on the same router as the bridge, and that ONVIF is turned on in its settings. If both are so, enter its address too.',
+        nothingNew:
+            'The bridge found only cameras that you have already added. For another, check that ONVIF is turned on, or enter its address.',
         unreachable: 'Nothing answered at that address. Check the address, and that the camera has power.',
         notOnvif:
             'Something is at that address, but it does not answer as a camera. Turn on ONVIF in its settings, or enter its rtsp:// address from its manual.',
         refused: 'The camera would not say where its video is. Enter its rtsp:// address from its manual instead.',
         wrongLogin:
             'The camera refused that user name or password. Some cameras have a separate one for ONVIF. After a few wrong tries, a camera may lock for half an hour.',
-        someWrongLogin: 'Another camera refused that password. Add these first, then look again with its password.',
+        someWrongLogin: 'Another camera refused that password. Look again with its own password.',
         noStream: 'The camera has no video at that address. Check the end of the address against its manual.',
         noVideo: 'The camera answered, but sent no video. Switch it off and on again, and try once more.',
         notH264: `This camera’s video is of a kind that many phones cannot play, such as H.265. ${USE_H264}`,

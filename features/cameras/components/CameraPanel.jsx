@@ -5,7 +5,6 @@ import CameraFacts, { DataUsed } from './CameraFacts.jsx';
 import CameraSettings from './CameraSettings.jsx';
 import LiveView from './live/LiveView.jsx';
 import Playback from './playback/Playback.jsx';
-import UnmonitoredNotice from './recorder/UnmonitoredNotice.jsx';
 import UnsavedNotices from './UnsavedNotices.jsx';
 import Segments from '../../../components/Segments.jsx';
 import { SPACE } from '../../../constants/metrics.js';
@@ -49,7 +48,7 @@ export default function CameraPanel({ device, eventAt }) {
             {tab === 'settings' && <CameraSettings device={device} />}
             <UnsavedNotices deviceId={device.id} />
             <DataUsed device={device} />
-            {tab === 'live' && (device.recorder ? <UnmonitoredNotice /> : <CameraFacts device={device} />)}
+            {tab === 'live' && <CameraFacts device={device} />}
         </>
     );
 }

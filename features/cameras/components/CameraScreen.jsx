@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
 
 import CameraPanel from './CameraPanel.jsx';
-import RecorderPanel from './recorder/RecorderPanel.jsx';
+import NeedsBridge from './NeedsBridge.jsx';
 import TrackerLink from './TrackerLink.jsx';
 import { hasCamera } from '../../../functions/shared/cameras.js';
 import { timeSchema } from '../../../functions/shared/fields.js';
@@ -11,7 +11,7 @@ import { WhoCanSee } from '../../homes/components/DeviceSharing.jsx';
 
 function drawCamera(device, eventAt) {
     if (!hasCamera(device)) return <Redirect href={deviceRoute(device)} />;
-    if (device.recorder) return <RecorderPanel key={device.id} device={device} />;
+    if (device.recorder) return <NeedsBridge device={device} />;
     return (
         <>
             <CameraPanel key={`${device.id}:${eventAt}`} device={device} eventAt={eventAt} />

@@ -28,7 +28,7 @@ export default function CameraTile({ device }) {
     const still = useStill(device, camera, { inReach: device.online && device.camera.ready });
     const status = useDeviceStatus(device);
     const now = useNow();
-    if (!camera.can.snapshot) return <DeviceTile device={device} />;
+    if (device.recorder) return <DeviceTile device={device} />;
     return (
         <OnPicture>
             <Card flush onPress={() => router.navigate(deviceRoute(device))} style={styles.tile}>

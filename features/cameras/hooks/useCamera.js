@@ -1,23 +1,13 @@
 import { useMemo } from 'react';
 
-import { recorderSchema } from '../../../functions/shared/recorders.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { cameraFor } from '../services/camera.js';
 
 // JSON.stringify keeps only these keys, at any depth and in this order.
-const TRAITS = [
-    'id',
-    'kind',
-    'capabilities',
-    'camera',
-    'localUrl',
-    'relays',
-    'recorder',
-    ...Object.keys(recorderSchema.shape),
-];
+const TRAITS = ['id', 'kind', 'capabilities', 'camera', 'localUrl', 'relays'];
 
 /** All that a camera depends on, as text that changes with nothing else. */
-export const traitsOf = (device) => JSON.stringify(device, TRAITS);
+const traitsOf = (device) => JSON.stringify(device, TRAITS);
 
 /** The device's camera. It stays the same object through the device's reports, so that none restarts a stream. */
 export function useCamera(device) {

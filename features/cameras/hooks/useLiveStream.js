@@ -47,17 +47,15 @@ export function useLiveStream(feed, { muted }) {
         return () => clearTimeout(timer);
     }, [muted]);
 
-    // The preview of a camera that is being set up has no device, and waits for Retry.
-    const awaitsReturn = Boolean(device);
     useEffect(() => {
         if (trying) return;
-        if (phase !== 'failed') return awaitsReturn ? watchForReturn(camera, view, () => report('retry')) : undefined;
+        if (phase !== 'failed') return watchForReturn(camera, view, () => report('retry'));
         const timer = setTimeout(() => report('retry'), AUTO_RETRY_MS);
         return () => clearTimeout(timer);
-    }, [camera, view, phase, trying, awaitsReturn]);
+    }, [camera, view, phase, trying]);
 
     // Tries at once when the phone is back online, or the server hears that the camera's power is back.
-    const reachableBoot = !offline && device?.online && device.camera.ready ? device.lastReport.boot : null;
+    const reachableBoot = !offline && device.online && device.camera.ready ? device.lastReport.boot : null;
     const [triedBoot, setTriedBoot] = useState(reachableBoot);
     if (reachableBoot !== triedBoot) {
         setTriedBoot(reachableBoot);

@@ -21,7 +21,7 @@ export function useSignsOfLife({ device, camera }, { player, found, trying }, { 
     const [behindSec, setBehindSec] = useState(null);
     const report = useEffectEvent(onEvent);
     const refuse = useEffectEvent(onRefusal);
-    const deviceId = device?.id;
+    const deviceId = device.id;
 
     useEffect(() => {
         if (!trying) return;

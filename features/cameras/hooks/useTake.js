@@ -39,7 +39,7 @@ export function useTake({ device, camera, view }, { shownAt, onSpan, onError }) 
 
     function start() {
         const begun = { from: shownAt(), startedAt: phoneNow() };
-        return camera.recordingNow().then(() => setTake((current) => current ?? begun), onError);
+        return camera.now().then(() => setTake((current) => current ?? begun), onError);
     }
 
     return { startedAt: take?.startedAt, toggle: () => (take ? setTake(null) : start()) };

@@ -4,7 +4,7 @@
  */
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
-import { createKeychainTable } from './keychainTable.js';
+import { createKeychainTable } from '../../../services/cameraKeychain.js';
 import { logFailure } from '../../../services/log.js';
 
 const passes = createKeychainTable('cameraPasses');

@@ -7,13 +7,10 @@ const ANSWER_LIMIT_MS = 8 * SECOND_MS;
 export const unreachable = (message = 'The camera did not answer. Check its power and its network.') =>
     new Problem('cameraUnreachable', { message });
 
-/** `{ ok, status, headers, text }` from a camera or a recorder. With `headOnly`, the body is left unread. */
-export async function request(url, { limitMs = ANSWER_LIMIT_MS, headOnly, ...options } = {}) {
+/** `{ ok, status, text }` from a camera or the relay. */
+export async function request(url, { limitMs = ANSWER_LIMIT_MS, ...options } = {}) {
     const abort = new AbortController();
-    async function read(response) {
-        const { ok, status, headers } = response;
-        return { ok, status, headers, text: headOnly ? '' : await response.text() };
-    }
+    const read = async (response) => ({ ok: response.ok, status: response.status, text: await response.text() });
     try {
         return await withTimeLimit(fetch(url, { ...options, signal: abort.signal }).then(read), limitMs);
     } catch {

@@ -17,7 +17,7 @@ export const selectCopyOf = (state, save) =>
 async function partsOf(camera, { view, from, to }) {
     if (!to) return { takenAt: from, picture: await camera.snapshot(view, from) };
     const { source: clip, span } = await camera.clip(view, { from, to });
-    const picture = camera.can.thumbnail && (await camera.thumbnail(view, span.from));
+    const picture = await camera.thumbnail(view, span.from);
     return { takenAt: span.from, picture, clip, durationSec: secondsIn(span) };
 }
 

@@ -29,8 +29,8 @@ export function watchPicture(player, report) {
 }
 
 /** Gives what `readPlaylist` finds, or the `refusal` if the answer was one. It gives neither if none came. */
-async function fetchPlaylist({ uri, headers }) {
-    const answer = await request(uri, { headers, cache: 'no-store', limitMs: PLAYLIST_LIMIT_MS }).catch(() => ({
+async function fetchPlaylist({ uri }) {
+    const answer = await request(uri, { cache: 'no-store', limitMs: PLAYLIST_LIMIT_MS }).catch(() => ({
         text: '',
     }));
     return answer.status >= 400 ? { refusal: problemIn(answer) } : { ...readPlaylist(answer.text) };

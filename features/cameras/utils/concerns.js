@@ -7,6 +7,13 @@ const SILENT_DETAILS = {
 };
 
 const checkCamera = (device, now) =>
-    concernsAbout(device, { silence: silenceOf(device, now, SILENT_DETAILS[device.kind]) });
+    concernsAbout(device, {
+        silence: silenceOf(device, now, SILENT_DETAILS[device.kind]),
+        needsBridge: device.recorder && {
+            type: 'silent',
+            words: 'Needs a bridge',
+            detail: 'You cannot watch it, and it sends no alerts, until it is moved to a bridge.',
+        },
+    });
 
 export const cameraConcerns = checkEach(({ kind }) => kind in SILENT_DETAILS, checkCamera);

@@ -52,12 +52,13 @@ const checkDevice = (device) =>
             words: `Battery at ${device.batteryPct}%`,
             detail: 'Charge or replace it before the next power cut.',
         },
-        heartbeat: !hasHeartbeat(device) && {
-            type: 'unverifiable',
-            words: 'Not known to be working',
-            brief: `Cannot check ${device.name}`,
-            detail: 'It sends no sign of life, so Maigadi cannot tell when it fails. Try it every week.',
-        },
+        heartbeat: !hasHeartbeat(device) &&
+            !device.recorder && {
+                type: 'unverifiable',
+                words: 'Not known to be working',
+                brief: `Cannot check ${device.name}`,
+                detail: 'It sends no sign of life, so Maigadi cannot tell when it fails. Try it every week.',
+            },
     });
 
 export const isSilent = (device) => hasHeartbeat(device) && !device.online && Boolean(device.lastSeenAt);

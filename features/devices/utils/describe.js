@@ -1,8 +1,8 @@
+import { offlineSince } from '../../../functions/shared/bridges.js';
 import { DEVICE_KINDS, isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { KIND_LOOKS } from '../constants.js';
-import { offlineSince } from '../../../functions/shared/bridges.js';
 
 export const deviceRoute = (device) => `/${KIND_LOOKS[device.kind].route}/${device.id}`;
 
@@ -12,7 +12,7 @@ export const kindAndPlace = (device) => [DEVICE_KINDS[device.kind].label, device
 
 /** `{ tone, words }` for whether the server hears from the device. */
 export function connectionStatus(device, now) {
-    if (device.recorder) return { tone: 'neutral', words: 'Not monitored' };
+    if (device.recorder) return { tone: 'caution', words: 'Needs a bridge' };
     if (device.online) return { tone: 'safe', words: 'Online' };
     if (isClaimedElsewhere(device))
         return { tone: 'caution', words: 'Now on another account', headline: 'Not monitored' };

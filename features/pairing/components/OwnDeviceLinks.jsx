@@ -3,8 +3,8 @@ import { router } from 'expo-router';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
-import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
+import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
 
 function linkTo(hardware, icon, detail) {
     const { kind, model } = OWN_HARDWARE[hardware];
@@ -25,8 +25,8 @@ const LINKS = [
         kind: 'camera',
         icon: 'cctv',
         title: 'IP camera',
-        detail: 'RTSP and ONVIF, through MediaMTX',
-        route: '/own-camera',
+        detail: 'One camera or a CCTV recorder, through a bridge',
+        route: '/through-bridge?kind=camera',
     },
     linkTo('sparePhone', 'cellphone-marker', 'Left in the car, as its tracker'),
     linkTo('wiredTracker', 'car-connected', 'GT06, SinoTrack or Coban, through Traccar'),

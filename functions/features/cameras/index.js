@@ -1,7 +1,6 @@
 import { openCamera, REPLACE_KEYS_TASK, replaceKeys } from './access.js';
 import { configure, linkTracker, setMotionAlerts, setRelay } from './actions.js';
 import { cameraFamily } from './family.js';
-import { addRecorder, changeRecorder } from './recorders.js';
 import { ERASE_RELAYED_TASK, eraseRelayed } from './relay/session.js';
 import { cameraRoutes } from './routes.js';
 import { ERASE_STILL_TASK, ERASE_STILLS_TASK, eraseStill, eraseStills } from './stills.js';
@@ -19,8 +18,6 @@ export const cameras = {
         'cameras.setMotionAlerts': setMotionAlerts,
         'cameras.setRelay': setRelay,
         'cameras.linkTracker': linkTracker,
-        'cameras.addRecorder': addRecorder,
-        'cameras.changeRecorder': changeRecorder,
     },
     tasks: { [REPLACE_KEYS_TASK]: replaceKeys },
     upkeepTasks: ERASING,

@@ -20,8 +20,6 @@ export const ACTION_ACCESS = {
     'bridges.moveCamera': onDevice('manage'),
     'bridges.search': onDevice('manage'),
 
-    'cameras.addRecorder': onHome('manage'),
-    'cameras.changeRecorder': onDevice('manage'),
     'cameras.configure': onDevice('control'),
     'cameras.linkTracker': onDevice('manage'),
     'cameras.open': onDevice('view'),

@@ -20,13 +20,4 @@ test('the set-up forms ask before what was typed is lost', async ({ app }) => {
     await app.sees('Leave without adding it?');
     await app.look('own-form-leaving');
     await app.tap('Leave');
-
-    await app.tap(/IP camera/);
-    await app.tap('Next');
-    await app.type('Recorder address', '127.0.0.1');
-    await app.tap('Back');
-    await app.sees(/^Step 1 of/);
-    await app.tap('Back');
-    await app.sees('Leave without saving?');
-    await app.look('own-camera-leaving');
 });

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { openPhone, pass, visit } from './savedPhone.jsx';
+import { formerDetailsOf } from '../../../services/cameraKeychain.js';
 import { sealWith } from '../../support/sosClient.js';
 import keys from '../saved/keys.json';
 import phones from '../saved/phones.json';
@@ -103,15 +104,23 @@ test('back online, it is still signed in, and sends its two SOSes, their evidenc
     expectShown('Sending SOS in');
 });
 
-test('an IP camera’s recorder gets the password from the keychain', async () => {
+test('an IP camera keeps its card, calls no recorder, and leads to a bridge with the login that was stored', async () => {
     const phone = await openPhone('furnished');
-    const refusal = { status: 401, headers: new Map([['www-authenticate', 'mediamtx']]), text: async () => '' };
-    phone.answerOthers = jest.fn(async () => refusal);
-    await phone.goOnline(agree);
-    await visit(`/camera/${devices.compoundCamera.id}`);
-    const { username, password } = devices.compoundCamera.logins.recorder;
-    const sent = phone.answerOthers.mock.calls.map(([, { headers }]) => headers?.Authorization);
-    expect(sent).toContain(`Basic ${btoa(`${username}:${password}`)}`);
+    const { id, name, logins } = devices.compoundCamera;
+    await visit('/');
+    expectShown(new RegExp(`${name}.*Needs a bridge`));
+    phone.answerOthers = jest.fn(phone.answerOthers);
+    await visit(`/camera/${id}`);
+    expectShown('This camera now needs a bridge');
+    await press('Move it to a bridge');
+    expectShown('You need a bridge first');
+
+    const stored = JSON.parse(JSON.parse(phones.furnished.storage['persist:devices']).list).find(
+        (one) => one.id === id,
+    );
+    expect(phone.answerOthers.mock.calls.filter(([url]) => url.startsWith(stored.recorder.liveUrl))).toEqual([]);
+    const { username: user, password } = logins.camera;
+    expect(await formerDetailsOf(stored)).toEqual({ address: stored.recorder.onvifUrl, user, password });
 });
 
 test('the phone of an account with no safety PIN opens on its devices', async () => {

@@ -129,7 +129,6 @@ export async function openPhone(name) {
         mediaStore: phone.mediaStore,
         phoneLock: { kind: async () => 'biometric' },
         secureStore: createSecureStore(new Map(Object.entries(keychain))),
-        videoSource: async (source) => source,
     });
     const { store } = startStore();
     await jest.advanceTimersByTimeAsync(SETTLE_MS);

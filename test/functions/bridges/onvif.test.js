@@ -95,6 +95,19 @@ describe('an ONVIF device', { timeout: 60000 }, () => {
         listening.abort();
     });
 
+    test('that announces itself is tried, and the owner is told what stands in the way', async (t) => {
+        const { place } = await meet(t);
+        const network = { discover: () => [{ host: HOST, port: place.port }] };
+        const link = new CameraLink({ file: { data: {}, save() {} }, network, recordings: {}, log: assert.fail });
+        const search = (password) => link.search({ address: '', user: 'admin', password }, t.signal);
+        const usualPath = process.env.PATH;
+        t.after(() => (process.env.PATH = usualPath));
+        process.env.PATH = import.meta.dirname;
+        await assert.rejects(search('wrong'), { reason: 'wrongLogin' });
+        await assert.rejects(search(LOGIN.password), { reason: 'noFfmpeg' });
+        assert.deepEqual(link.devices, []);
+    });
+
     test('is followed to a new address, unless another announces the same name', async () => {
         const file = { data: { gate: { url: 'rtsp://192.168.1.64:554/sub', onvif: { urn: 'urn:gate' } } }, save() {} };
         const announced = ['192.168.1.70', '192.168.1.71'].map((host) => ({ urn: 'urn:gate', host }));

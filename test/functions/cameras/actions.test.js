@@ -5,17 +5,6 @@ import { areLinked } from '../../../functions/shared/cameras.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { startTestServer } from '../../support/testServer.js';
 
-const RECORDER = {
-    liveUrl: 'http://192.168.1.20:8888',
-    stream: 'gate',
-    playbackUrl: 'http://192.168.1.20:9996',
-    onvifUrl: null,
-    snapshots: false,
-    moves: false,
-    recorderLogin: true,
-    cameraLogin: false,
-};
-
 const world = await startTestServer();
 after(world.stop);
 
@@ -67,20 +56,6 @@ test('a tracker has one dash cam and a dash cam one tracker, even when links are
     await link(dashCams[0], null);
     assert.deepEqual(await trackerOfEach(), [[], []]);
     await assert.rejects(link(dashCams[0], dashCams[1]), { reason: 'noSuchDevice' });
-});
-
-test('the server keeps a recorder’s addresses for its owner alone, and never a login', async () => {
-    const stranger = await world.signIn();
-    const add = (changes) => owner.call('cameras.addRecorder', { name: 'Gate', recorder: { ...RECORDER, ...changes } });
-    for (const changes of [{ password: 'x' }, { liveUrl: 'http://cam.example' }, { onvifUrl: 'http://a:b@10.0.0.2' }]) {
-        await assert.rejects(add(changes), { reason: 'invalid' });
-    }
-    const { deviceId } = await add();
-    const change = (who, id) => who.call('cameras.changeRecorder', { deviceId: id, recorder: RECORDER });
-    await change(owner, deviceId);
-    await assert.rejects(change(stranger, deviceId), { reason: 'noSuchDevice' });
-    await assert.rejects(change(owner, (await owner.addDevice({ kind: 'camera' })).id), { reason: 'unsupported' });
-    assert.equal((await owner.call('devices.remove', { deviceId })).removed, true);
 });
 
 test('another user’s ids are refused', async () => {

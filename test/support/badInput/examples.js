@@ -5,7 +5,8 @@ import { vaultPath } from '../../../functions/services/privatePaths.js';
 import { transact } from '../../../functions/services/transact.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { OWN_HARDWARE } from '../../../functions/shared/hardware.js';
-import { devicePath, homePath } from '../../../functions/shared/homes.js';
+import { homePath } from '../../../functions/shared/homes.js';
+import { devicePath } from '../../../functions/shared/paths.js';
 import { DAY_MS, HOUR_MS } from '../../../functions/shared/time.js';
 import { fenceAt, HOME } from '../drives.js';
 import { newHousehold } from '../household.js';
@@ -15,10 +16,6 @@ import { addContacts, newKey, sosIdentity } from '../sosClient.js';
 
 const pin = '2580';
 const details = { name: 'Gate', place: 'Lekki' };
-const recorder = {
-    ...{ liveUrl: 'http://127.0.0.1:8888', stream: 'gate', playbackUrl: null, onvifUrl: null },
-    ...{ snapshots: false, moves: false, recorderLogin: false, cameraLogin: false },
-};
 
 const finger = { method: 'fingerprint', credentialId: '3' };
 const weekly = { days: [1, 2, 3, 4, 5, 6, 7], startMin: 420, endMin: 1020 };
@@ -68,7 +65,6 @@ export async function furnishHome(world) {
         devices[kind] = { ...device, deviceId: device.id };
     }
     for (const name of Object.keys(OWN_HARDWARE)) devices[name] = await addOwn(owner, name, world);
-    devices.recorder = await owner.call('cameras.addRecorder', { ...details, recorder });
     const on = (name, fields) => ({ deviceId: devices[name].deviceId, ...fields });
 
     const [contact] = await addContacts(owner, 1);
@@ -156,12 +152,10 @@ export const ACTION_EXAMPLES = {
         ...(await bridgeWithSensor(home)),
         search: { through: 'matter', code: '3497-011-2332' },
     }),
-    'cameras.addRecorder': (home) => inHome(home, { ...details, recorder }),
-    'cameras.changeRecorder': ({ on }) => on('recorder', { recorder }),
     'cameras.configure': ({ on }) => on('camera', { motionSensitivity: 'low', powerSave: true }),
     'cameras.linkTracker': ({ on, devices }) => on('dashCam', { trackerId: devices.tracker.id }),
     async 'cameras.open'({ on, devices }) {
-        const report = (keyId) => devices.camera.sync({ state: { camera: { keyId, localUrl: recorder.liveUrl } } });
+        const report = (keyId) => devices.camera.sync({ state: { camera: { keyId, localUrl: 'http://127.0.0.1' } } });
         await report((await report(null)).desired[0].value.id);
         return on('camera', { challenge: 'a-challenge' });
     },

@@ -6,10 +6,6 @@ const RELAY_CLOSED = ['relayNotSetUp', 'relayUnsupported', 'relayOff', 'relayUse
 
 function coverFor({ phase, failures, problem }, device) {
     if (phase === 'connecting') return { title: 'Connecting', onRetry: null };
-    if (problem?.reason === 'wrongLogin') {
-        const text = 'Enter the new one in Device settings, under Recorder.';
-        return { icon: 'key-outline', title: 'Password refused', text };
-    }
     const isRelayClosed = RELAY_CLOSED.includes(problem?.reason);
     // A camera that is reporting to the server is not offline, even though this phone has no way to it.
     if (isRelayClosed && device.online) {

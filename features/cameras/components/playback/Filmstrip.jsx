@@ -30,7 +30,7 @@ export default function Filmstrip({ feed, recordings, chosen, onChoose }) {
                 aria-checked={item === chosen}
                 label={`${recordingTitle(item)}, ${secondsIn(item)} seconds`}
                 onPress={() => onChoose(item.from)}
-                style={[styles.frame, look, !feed.camera.can.thumbnail && styles.bare]}
+                style={[styles.frame, look]}
             >
                 <RecordingPicture feed={feed} at={item.from} />
                 <PictureTag icon={icon} ink={ink} words={`${lagosClock(item.from)} · ${secondsIn(item)} s`} />
@@ -69,5 +69,4 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.md,
         overflow: 'hidden',
     },
-    bare: { height: 52, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'center', justifyContent: 'center' },
 });

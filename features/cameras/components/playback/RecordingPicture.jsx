@@ -11,7 +11,6 @@ const TYPICAL_BYTES = 35e3;
 export default function RecordingPicture({ feed: { device, camera, view }, at }) {
     const [source, setSource] = useState(null);
     useEffect(() => {
-        if (!camera.can.thumbnail) return;
         const timer = setTimeout(() => camera.thumbnail(view, at).then(setSource, () => setSource(null)), SETTLE_MS);
         return () => clearTimeout(timer);
     }, [camera, view, at]);

@@ -197,7 +197,7 @@ test('Snapshot and Record ask for what was on screen, 40 s behind, and a second 
         can: { snapshot: true, replay: true },
         snapshot: slow(),
         clip: slow(),
-        recordingNow: async () => {},
+        now: async () => Date.now(),
     };
     const store = await watch(by('local'), camera);
     const [player] = mockPlayers;

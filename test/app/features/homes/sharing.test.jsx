@@ -2,7 +2,6 @@ import { act, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
 import { camerasFeature } from '../../../../features/cameras/index.js';
-import { keepLogins } from '../../../../features/cameras/services/recorder/logins.js';
 import { stillTaken } from '../../../../features/cameras/slice.js';
 import HomeScreen from '../../../../features/devices/components/HomeScreen.jsx';
 import { devicesFeature } from '../../../../features/devices/index.js';
@@ -14,6 +13,7 @@ import { locksFeature } from '../../../../features/locks/index.js';
 import { keepUnseenPin } from '../../../../features/locks/services/unseenPins.js';
 import { mediaFeature } from '../../../../features/media/index.js';
 import { newHome } from '../../../../functions/shared/homes.js';
+import { formerLogins } from '../../../../services/cameraKeychain.js';
 import { mediaSaved } from '../../../../services/media.js';
 import { provide } from '../../../../services/platform.js';
 import { profileReceived, signedIn } from '../../../../services/session.js';
@@ -67,7 +67,7 @@ async function familyPhone() {
     for (const feature of [camerasFeature, devicesFeature, homesFeature, locksFeature, mediaFeature]) {
         for (const start of [feature.whileSignedIn].flat()) start({ uid: 'amina', store });
     }
-    await keepLogins(GATE, { recorder: { username: 'app', password: 'secret' } });
+    await formerLogins.set(GATE.id, { logins: { recorder: { username: 'app', password: 'secret' } } });
     answer('users/amina/devices', []);
     await settle();
     expect(selectDevicesUpdatedAt(store.getState())).toBeNull();

@@ -1,4 +1,5 @@
-import { platform } from '../../../services/platform.js';
+import { logFailure } from './log.js';
+import { platform } from './platform.js';
 
 const read = async (key) => JSON.parse(await platform.secureStore.get(key));
 const write = (key, value) => platform.secureStore.set(key, JSON.stringify(value));
@@ -30,4 +31,15 @@ export function createKeychainTable(indexKey) {
                 await (left.length > 0 ? write(indexKey, left) : platform.secureStore.delete(indexKey));
             }),
     };
+}
+
+/** Format 1 kept an IP camera's logins on the phone. They stay only until the camera has moved to a bridge. */
+export const formerLogins = createKeychainTable('cameraLogins');
+
+/** What format 1 stored that a bridge can use to find the camera. A login goes only to the address it was typed for. */
+export async function formerDetailsOf({ id, recorder: { onvifUrl } }) {
+    if (!onvifUrl) return {};
+    const entry = await formerLogins.get(id).catch(logFailure('reading a camera’s login', null));
+    const login = entry?.addresses.endsWith(` ${onvifUrl}`) && entry.logins.camera;
+    return { address: onvifUrl, ...(login && { user: login.username, password: login.password }) };
 }

@@ -1,1 +1,0 @@
-export { default } from '../../features/cameras/components/recorder/OwnCameraScreen.jsx';
