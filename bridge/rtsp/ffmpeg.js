@@ -10,6 +10,7 @@ import { MINUTE_MS, SECOND_MS } from '../../functions/shared/time.js';
 // Nothing comes until the first key frame, and those can be 10 s apart.
 const FIRST_VIDEO_LIMIT_MS = 30 * SECOND_MS;
 const STALL_LIMIT_MS = 10 * SECOND_MS;
+const LONGEST_FIRST_FRAME_MS = 100;
 const JOB_LIMIT_MS = MINUTE_MS;
 const KEPT_COMPLAINT_CHARS = 4000;
 
@@ -66,6 +67,13 @@ const captureArgs = ({ url, withSound, onGlimpses }) => [
         -video_track_timescale ${VIDEO.ticksPerMs * SECOND_MS} pipe:1 ${onGlimpses ? AS_GLIMPSES : ''}`),
 ];
 
+/** ffmpeg stretches the first frame back over the wait for it, which would pass for seconds of recorded stillness. */
+function shortenFirstFrame(samples) {
+    const [first] = framesIn(samples);
+    const excess = first?.duration - LONGEST_FIRST_FRAME_MS * VIDEO.ticksPerMs;
+    if (excess > 0) Object.assign(first, { time: first.time + excess, duration: first.duration - excess });
+}
+
 /**
  * Yields `{ header, samples }` from the RTSP stream at `url`, several times a second, with each key frame at the start
  * of its own. `onGlimpses` is given the bytes of small grey pictures. It ends only by throwing, with a `reason`.
@@ -83,6 +91,7 @@ export async function* capture(stream, signal) {
                 continue;
             }
             const samples = readSamples(part);
+            if (reachedMs === -Infinity) shortenFirstFrame(samples);
             const { fromMs, toMs } = spanOf(samples) ?? {};
             // A camera that sets its clock can make its stream's time leap or stand still. Connecting again mends both.
             if (toMs - fromMs > STALL_LIMIT_MS) throw failure('noVideo', 'The time in its video jumped.');
