@@ -163,6 +163,16 @@ export function applyRaised(incident, now) {
     return changePeople(next, (person) => person.texts > 0 && { owedAllClear: true });
 }
 
+/**
+ * The alarm has stopped. After a first alarm, a text that is still being tried will now say that it is back to normal, so
+ * that text cannot stand for the alarm's return.
+ */
+export function applyCleared(incident, now) {
+    const next = { ...incident, status: 'cleared', clearedAt: now };
+    const maySayOver = ({ told }) => incident.alarmCount === 1 && told.text?.outcome !== 'sent';
+    return changePeople(next, (person) => maySayOver(person) && { textStands: false });
+}
+
 /** A sighting of an earlier round is recorded, but calls nothing off. */
 export function applySeen(incident, { personId, round }, now) {
     const seenRound = Math.min(round, incident.round);

@@ -4,7 +4,7 @@
  * A `scope` is `{ ownerId, kind, subjectId }`. Its subject is whatever can have one open incident of each kind, which
  * for gas and smoke is the detector, and for a break-in the home.
  */
-import { applyRaised, climb, endDueAt, ladderDueAt, standDown } from './ladder.js';
+import { applyCleared, applyRaised, climb, endDueAt, ladderDueAt, standDown } from './ladder.js';
 import { followWithSirens } from './sirens.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
@@ -193,7 +193,7 @@ export async function raise(tx, scope, event, id = newId(), fields = {}) {
 export async function clear(tx, scope, event) {
     const open = await findOpen(tx, scope);
     if (open?.status !== 'active') return;
-    const cleared = withEvent({ ...open, status: 'cleared', clearedAt: tx.now }, event);
+    const cleared = withEvent(applyCleared(open, tx.now), event);
     listInActivity(tx, await advance(tx, cleared));
 }
 

@@ -2,8 +2,13 @@ import { userPath } from '../../../functions/shared/paths.js';
 import { pairDevice } from '../world/firmware.js';
 
 const ABOUT_AN_ALARM = /gas alarm/i;
+const STILL_ON = /Get everyone out|on and off/;
 
 const placeOf = ({ boot, seq }) => boot * 1e6 + seq;
+
+/** Every round is pushed. Texts are few, so the `last` serves for later rounds too, if it says that the alarm is on. */
+export const tellsOfRound = (last, { since, startedAt }, { hasPush }) =>
+    last?.at >= since || (!hasPush && last?.at >= startedAt && STILL_ON.test(last.body));
 
 /** Gas comes and goes. Every alarm reaches the owner, and silence clears none. */
 export async function alarms(world) {
@@ -26,7 +31,7 @@ export async function alarms(world) {
 
     const newestHeard = { alarm: 0, normal: 0, fault: 0 };
     let [showing, lastShownAt, lastSeenAt] = [false, 0, 0];
-    const [roundsAt, incidents] = [[], new Map()];
+    const [rounds, incidents] = [[], new Map()];
 
     function onDetector({ detector: shown }, { name, body }) {
         if (showing) lastShownAt = time.now();
@@ -43,8 +48,7 @@ export async function alarms(world) {
         const before = incidents.get(incident.id);
         incidents.set(incident.id, incident);
         if (incident.alarmCount !== before?.alarmCount) lastShownAt = time.now();
-        // Every round is pushed, but only the first is sure of a text.
-        if (incident.round !== before?.round) roundsAt.push(owner.hasPush ? incident.roundAt : incident.startedAt);
+        if (incident.round !== before?.round) rounds.push({ since: incident.roundAt, startedAt: incident.startedAt });
         lastSeenAt = Math.max(lastSeenAt, incident.people[0].seenAt);
     }
 
@@ -71,8 +75,8 @@ export async function alarms(world) {
 
     function lastCheck() {
         const told = providers.sent.filter(({ to, body }) => to === owner.phone && ABOUT_AN_ALARM.test(body));
-        for (const since of roundsAt) {
-            const reached = lastSeenAt >= since || told.some(({ at }) => at >= since);
+        for (const round of rounds) {
+            const reached = lastSeenAt >= round.since || tellsOfRound(told.at(-1), round, owner);
             check('alarmReaches', reached, 'An alarm was raised, but nobody saw it and no message followed.');
         }
         const rungFor = active().filter(({ needsRound }) => !needsRound).length;

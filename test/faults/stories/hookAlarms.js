@@ -1,3 +1,4 @@
+import { tellsOfRound } from './alarms.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { addOwnHardware } from '../world/ownHardware.js';
@@ -12,14 +13,14 @@ export async function hookAlarms(world) {
     const { dice, providers, events, owner, check } = world;
     const alarm = await addOwnHardware(world, { hardware: 'smokeAlarm' });
     const eventOf = ({ name, body }) => name === alarm.name && body.tail.slice(1);
-    const answeredAt = [];
+    const answered = [];
     const standingSince = new WeakMap();
-    let [shown, lastSeenAt, lastRoundAt] = [{}, 0, 0];
+    let [shown, lastSeenAt, lastRound] = [{}, 0, { since: 0 }];
 
     events.on('write', (path, { deviceId, startedAt, roundAt, people }) => {
         if (!path.startsWith(userPath(owner.uid, 'incidents')) || deviceId !== alarm.id) return;
         lastSeenAt = Math.max(lastSeenAt, people[0].seenAt);
-        lastRoundAt = Math.max(lastRoundAt, owner.hasPush ? roundAt : startedAt);
+        if (roundAt > lastRound.since) lastRound = { since: roundAt, startedAt };
     });
 
     events.on('write', (path, { detector }, cause) => {
@@ -37,17 +38,17 @@ export async function hookAlarms(world) {
         const isRaised = cause.landedAt - (standingSince.get(cause) ?? shown.alarmSince) <= SAME_ALARM_MS;
         check('hookAlarmReaches', isRaised, 'A new alarm was taken for a repeat of an old one.');
         // An alarm that keeps returning may belong to a round that has been rung already.
-        answeredAt.push(lastRoundAt);
+        answered.push(lastRound);
     });
 
     function lastCheck() {
-        const told = providers.sent.filter(({ to, body }) => to === owner.phone && /Smoke alarm: /.test(body));
-        for (const since of answeredAt) {
-            const reached = lastSeenAt >= since || told.some(({ at }) => at >= since);
+        const told = providers.sent.filter(({ to, body }) => to === owner.phone && /smoke alarm: /i.test(body));
+        for (const round of answered) {
+            const reached = lastSeenAt >= round.since || tellsOfRound(told.at(-1), round, owner);
             check(
                 'hookAlarmReaches',
                 reached,
-                `Nobody saw the alarm that called at ${since}, and no message followed.`,
+                `Nobody saw the alarm that called at ${round.since}, and no message followed.`,
             );
         }
     }

@@ -34,6 +34,8 @@ const LIMITS = [
         what: 'texts',
         most: 3,
         perSpell: true,
+        // A text that a crash cut short may never have left, and the ladder would rather repeat it than send none.
+        excusesCrashes: true,
         counts: ({ channel, body }) => channel === 'sms' && / alarm: |^(GAS|FIRE) /.test(body),
     },
     { what: 'fault notices', most: 3, counts: ({ data }) => data?.type === 'detectorFault' },
@@ -101,12 +103,12 @@ export function messages({ time, providers, events, owner, check }) {
         const repeat = link && recent.find((other) => other.body.includes('needs help') && other.body.endsWith(link));
         if (repeat) check('notFlooded', repeat.idempotencyKey === idempotencyKey, `${to} was alerted again: ${body}`);
 
-        for (const { what, most, perSpell, counts } of LIMITS.filter(
+        for (const { what, most, perSpell, excusesCrashes, counts } of LIMITS.filter(
             (limit) => kindIn(body) && limit.counts(message),
         )) {
             const alike = recent.filter((other) => counts(other) && kindIn(other.body) === kindIn(body));
             const keys = new Set(alike.map((other) => other.idempotencyKey));
-            const count = [...keys].filter((key) => !cutShort.get(key)).length;
+            const count = [...keys].filter((key) => !(excusesCrashes && cutShort.get(key))).length;
             const allowed = most * (perSpell ? Math.max(1, spells[kindIn(body)].count) : 1);
             check('notFlooded', count <= allowed, `${to} has had ${count} ${what} about the ${kindIn(body)}.`);
         }

@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../../functions/shared/time.js';
 
 const SLUGGISH_ANSWER_SEC = [6, 25, 60, 600];
 
-/** Auth, SMS, push and the media store, with what each holds. `events` hears each message as it is "sent". */
+/** Auth, SMS, push and the media store, with what each holds. `events` hears each message as it is "tried" and "sent". */
 export function createProviders({ dice, time, weather, events, note }) {
     const [sent, media, uids] = [[], new Map(), new Set()];
 
@@ -20,6 +20,7 @@ export function createProviders({ dice, time, weather, events, note }) {
 
     /** A gateway that is sluggish sends each message as usual, but for a while answers only after the server's limit. */
     const sender = (channel) => async (message) => {
+        events.emit('tried', { ...message, channel });
         const isSluggish = weather.holds('gatewaySluggish', `${channel} gateway`);
         await flaky(channel, () => {
             note(`${channel} to ${message.to}`, message.body);

@@ -3,7 +3,14 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { applyRaised, applySeen, climb, ladderDueAt, standDown } from '../../../functions/features/incidents/ladder.js';
+import {
+    applyCleared,
+    applyRaised,
+    applySeen,
+    climb,
+    ladderDueAt,
+    standDown,
+} from '../../../functions/features/incidents/ladder.js';
 import { newIncident } from '../../../functions/features/incidents/lifecycle.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { check } from '../../support/properties.js';
@@ -20,7 +27,7 @@ const HOUSEHOLD = [
 
 const HAPPENINGS = {
     alarm: applyRaised,
-    normal: (incident, now) => ({ ...incident, status: 'cleared', clearedAt: now }),
+    normal: applyCleared,
     ownerSees: (incident, now) => applySeen(incident, { personId: 'owner', round: incident.round }, now),
 };
 

@@ -135,6 +135,22 @@ test('texts that were refused and then called off leave room for the one that is
     assert.deepEqual([home.texts().length, adasTexts().length], [1, 1]);
 });
 
+test('a text that was held up until the alarm had stopped is followed by another when it returns', async () => {
+    const { home, gas, adasTexts } = await homeWithNeighbour();
+    world.sms.behaviour = () => Promise.reject(new Error('Down'));
+    await gas.report('alarm');
+    await world.pass(2 * MINUTE_MS);
+    await gas.report('normal');
+    world.sms.behaviour = null;
+    await world.pass(2 * MINUTE_MS);
+    assert.match(home.texts().at(-1), /Back to normal/);
+
+    await gas.report('alarm');
+    await world.pass(2 * MINUTE_MS);
+    assert.match(home.texts().at(-1), /Get everyone out/);
+    assert.match(adasTexts().at(-1), /call 112/);
+});
+
 test('a gateman is texted at once in his own language, even if the owner has seen it', async () => {
     const { home, gas, adasTexts } = await homeWithNeighbour();
     await home.call('homes.save', { homeId: home.uid, name: 'Lekki' });
