@@ -29,6 +29,7 @@ import { useCramped } from '../../../hooks/useCramped.js';
 import { useLiveDocument } from '../../../hooks/useLiveDocument.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { callNumber } from '../../../services/emergencyCall.js';
+import { selectMemberships } from '../../../services/memberships.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectUid } from '../../../services/session.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
@@ -120,8 +121,9 @@ function Incident({ incident, uid, Picture }) {
 }
 
 /** One that is too old to be kept on the phone is listened to only while this screen shows. */
-function OlderIncident({ id, uid, Picture }) {
-    const incident = useLiveDocument(incidentPath({ ownerId: uid, id: encodeURIComponent(id) }));
+function OlderIncident({ id, homeId, uid, Picture }) {
+    const ownerId = useSelector((state) => selectMemberships(state)[homeId]?.ownerId) ?? uid;
+    const incident = useLiveDocument(incidentPath({ ownerId, id: encodeURIComponent(id) }));
     if (incident) return <Incident {...{ incident, uid, Picture }} />;
     return (
         <Screen title="Alarm">
@@ -143,11 +145,15 @@ function OlderIncident({ id, uid, Picture }) {
 
 /** `Picture` draws the picture of an `event` in the timeline that has one. */
 export default function IncidentScreen({ Picture }) {
-    const { id } = useLocalSearchParams();
+    const { id, home: homeId } = useLocalSearchParams();
     // Held, because the screen renders once more after a sign-out.
     const [uid] = useState(useSelector(selectUid));
     const incident = useSelector((state) => selectIncident(state, id));
-    return incident ? <Incident {...{ incident, uid, Picture }} /> : <OlderIncident {...{ id, uid, Picture }} />;
+    return incident ? (
+        <Incident {...{ incident, uid, Picture }} />
+    ) : (
+        <OlderIncident {...{ id, homeId, uid, Picture }} />
+    );
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
 import { EVENT_TYPES } from '../../../functions/shared/events/index.js';
+import { selectMemberships } from '../../../services/memberships.js';
 import { selectDevice } from '../../devices/slice.js';
 import { deviceRoute } from '../../devices/utils/describe.js';
 import { selectAlarms } from '../../incidents/selectors.js';
@@ -11,7 +12,9 @@ function format1Route({ about, level }) {
 }
 
 function selectRoute(state, notice, incidentId) {
-    if (incidentId) return incidentRoute(encodeURIComponent(incidentId));
+    // An incident that the phone does not keep is fetched from its owner's account, so another's home is named.
+    const joinedHome = selectMemberships(state)[notice.homeId] ? `?home=${notice.homeId}` : '';
+    if (incidentId) return incidentRoute(encodeURIComponent(incidentId)) + joinedHome;
     const device = selectDevice(state, notice.deviceId);
     const route = EVENT_TYPES[notice.type]?.route;
     if (typeof route === 'function') return route({ ...notice, ...notice.data });

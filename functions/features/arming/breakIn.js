@@ -11,7 +11,7 @@ import { happenedAtOf, isExplainedByKey } from './triggerRules.js';
 import { newId } from '../../services/secrets.js';
 import { armingOf, isPassage, SIREN_MS } from '../../shared/arming.js';
 import { newEvent } from '../../shared/events/index.js';
-import { asShownToAll, shownToOf } from '../../shared/homes.js';
+import { asShownToAll, may, shownToOf } from '../../shared/homes.js';
 import { incidentPath } from '../../shared/incidents.js';
 import { areaOf } from '../../shared/outages.js';
 import { HOUR_MS, MINUTE_MS } from '../../shared/time.js';
@@ -36,11 +36,24 @@ export async function findBreakIn(tx, house) {
     return armingOf(await homeOf(tx, house)).breakInId ? findOpen(tx, scopeOf(house)) : null;
 }
 
+const holdsAName = (data) =>
+    Object.entries(data ?? {}).some(
+        ([key, value]) => /name$/i.test(key) || (typeof value === 'object' && holdsAName(value)),
+    );
+
+/**
+ * Everybody in the home reads the incident. So a device that is shown only to the owner adds only its triggers, and where
+ * there are staff, who have no history or PINs, nothing is added that names a guest or somebody who came in.
+ */
+function mayAllRead({ people }, device, { type, data }) {
+    if (shownToOf(device) === 'owner') return type === 'intrusion';
+    return !holdsAName(data) || people.every(({ role }) => may(role, 'history'));
+}
+
 /** Adds a device's `event` to its home's break-in, if there is one. A vehicle may be anywhere, so it adds nothing. */
 export async function joinBreakIn(tx, device, event) {
     const open = areaOf(device) === 'home' && (await findBreakIn(tx, houseOf(device)));
-    // Everybody in the home reads the incident, so a device that is shown only to the owner adds only its triggers.
-    if (!open || (shownToOf(device) === 'owner' && event.type !== 'intrusion')) return;
+    if (!open || !mayAllRead(await homeOf(tx, device), device, event)) return;
     const isSame = ({ type, deviceId, data, at }) =>
         type === event.type &&
         deviceId === event.deviceId &&

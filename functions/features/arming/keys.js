@@ -44,7 +44,7 @@ async function admit(tx, device, entry, span) {
     const isRepeat = log.keySpans.some((earlier) => earlier.name === name && span.from <= earlier.to);
     if (awayOff || !isRepeat) {
         const enteredAt = entry.clockWrong ? null : entry.at;
-        const away = isAway ? { isOff: awayOff, graceEndsAt } : null;
+        const away = isAway ? { homeId: house.homeId, isOff: awayOff, graceEndsAt } : null;
         await emit(tx, device, 'cameIn', { name, method: entry.method, enteredAt, away });
     }
     return true;

@@ -3,6 +3,7 @@ import { findHome, getArming, getLog, saveArming, saveLog } from './records.js';
 import { newId } from '../../services/secrets.js';
 import { armingOf, gapsIn, isLower, modeAfterBoundary, nextBoundary } from '../../shared/arming.js';
 import { newEvent } from '../../shared/events/index.js';
+import { maySee } from '../../shared/homes.js';
 import { LOCK_KINDS } from '../../shared/locks.js';
 import { callFamilies } from '../devices/families.js';
 import { devicesIn, homeFieldsOf, homeOf } from '../homes/records.js';
@@ -19,11 +20,17 @@ async function listInActivity(tx, house, data) {
     saveEntry(tx, house.ownerId, newId(), { ...newEvent('modeChanged', { data, at: tx.now }), ...homeFields });
 }
 
-/** Nobody was shown what is open or offline, as a person is when they arm the home themselves. */
+/**
+ * Nobody was shown what is open or offline, as a person is when they arm the home themselves. The owner's private devices
+ * get a notice of their own, so that they neither hide a gap from family nor are counted in theirs.
+ */
 async function tellOfGaps(tx, { homeId }, devices, mode) {
-    const [first, ...others] = gapsIn(devices, mode);
-    if (first)
+    const gaps = gapsIn(devices, mode);
+    for (const isShared of [true, false]) {
+        const [first, ...others] = gaps.filter(({ device }) => maySee('family', device) === isShared);
+        if (!first) continue;
         await emit(tx, first.device, 'armedWithGap', { homeId, mode, gap: first.gap, otherCount: others.length });
+    }
 }
 
 /** `at` may be in the past, for a lowering that the server learns of late. */

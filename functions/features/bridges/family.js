@@ -5,11 +5,13 @@ import { devicesBehind, searchPath, UNHEARD_BRIDGE, updateBridge } from './recor
 import { foundIdSchema, lastHeardAt, LINKS, MAX_FOUND } from '../../shared/bridges.js';
 import { CAPABILITIES, DEVICE_KINDS } from '../../shared/devices.js';
 import { idSchema, nameSchema } from '../../shared/fields.js';
+import { homeIdOf, maySee } from '../../shared/homes.js';
 import { areaOf } from '../../shared/outages.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { callFamilies } from '../devices/families.js';
 import { findDevice, scheduleForDevice, updateDevice, wakeBridge } from '../devices/records.js';
 import { removeDevice } from '../devices/remove.js';
+import { homeOf, refuseWhileArmed } from '../homes/records.js';
 import { noteSilence } from '../notifications/outage.js';
 
 export const LOST_TASK = 'bridges.lostDue';
@@ -62,6 +64,10 @@ function onBridgeReport(tx, bridge, { fresh, state, found, heard }) {
     followSearch(tx, bridge, state.search);
 }
 
+/** Whether everybody who hears of `device` also hears of its bridge. */
+const speaksFor = (bridge, device) =>
+    homeIdOf(bridge) === homeIdOf(device) && (maySee('family', bridge) || !maySee('family', device));
+
 /** Takes a silent bridge's devices offline. `noteSilence` leaves them out, so that the household gets one notice. */
 async function loseDevices(tx, bridge) {
     const devices = await devicesBehind(tx, bridge);
@@ -74,6 +80,7 @@ async function loseDevices(tx, bridge) {
             lastSeenAt: lastHeardAt(device, bridge),
         });
         await callFamilies(tx, device, 'onSilence');
+        if (!speaksFor(bridge, device)) noteSilence(tx, device);
     }
     updateBridge(tx, bridge, { lostCount: devices.length });
     // The bridge may not know that it was missed, and must learn that these devices are waiting to be heard again.
@@ -88,6 +95,12 @@ export async function lostDue(tx, ids) {
 async function removalRisks(tx, bridge) {
     const devices = await devicesBehind(tx, bridge);
     return (await Promise.all(devices.map((device) => callFamilies(tx, device, 'removalRisks')))).flat(2);
+}
+
+async function refuseRemoval(tx, bridge) {
+    for (const device of await devicesBehind(tx, bridge)) {
+        refuseWhileArmed(await homeOf(tx, device), device, `remove ${bridge.name}, and with it`);
+    }
 }
 
 function onBridgeRemove(tx, bridge) {
@@ -110,7 +123,7 @@ async function onDeviceReport(tx, device, { fresh, fellSilent }) {
     if (fellSilent) {
         const silent = updateDevice(tx, device, { online: false, silenceDueAt: null });
         if (online) await callFamilies(tx, device, 'onSilence');
-        else if (lostWithBridgeAt) noteSilence(tx, silent);
+        else if (lostWithBridgeAt && !device.notices.silent) noteSilence(tx, silent);
     } else if (lostWithBridgeAt) {
         // The power may fail again before the bridge itself is heard, and nothing else would then notice.
         scheduleForDevice(tx, bridgeOf(device), { type: LOST_TASK, at: tx.now + OWN_SYNC_WITHIN_MS });
@@ -137,6 +150,7 @@ export const bridgeFamilies = [
         onClaim: (tx, bridge) => updateDevice(tx, bridge, { bridge: UNHEARD_BRIDGE }),
         onReport: onBridgeReport,
         onSilence: loseDevices,
+        refuseRemoval,
         removalRisks,
         onRemove: onBridgeRemove,
     },

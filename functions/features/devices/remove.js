@@ -43,6 +43,7 @@ export const remove = {
     async run(tx, { deviceId, anyway }, caller) {
         const device = await ownDevice(tx, caller, deviceId);
         refuseWhileArmed(caller.home, device, 'remove');
+        await callFamilies(tx, device, 'refuseRemoval');
         const unconfirmed = (await callFamilies(tx, device, 'removalRisks')).flat();
         const removed = anyway || unconfirmed.length === 0;
         if (removed) await removeDevice(tx, device);

@@ -1,14 +1,17 @@
 /** Which home a device is in, who is shown it, and how each of them hears of it. */
+import { isDeepStrictEqual } from 'node:util';
+
 import { z } from 'zod';
 
 import { adoptDevices } from './format1.js';
 import { getHousehold, homeOf, householdPath, refuseWhileArmed } from './records.js';
 import { Refusal } from '../../services/refusal.js';
 import { idSchema } from '../../shared/fields.js';
-import { channelsOf, homeIdOf, maySee, SHOWN_TO_ROLE, shownToOf } from '../../shared/homes.js';
+import { channelsOf, homeIdOf, maySee, roleIn, SHOWN_TO_ROLE, shownToOf } from '../../shared/homes.js';
 import { userPath } from '../../shared/paths.js';
 import { callFamilies } from '../devices/families.js';
 import { findDevice, ownDevice, scheduleForDevice, updateDevice } from '../devices/records.js';
+import { isAboutHome } from '../incidents/erasure.js';
 import { reviewOpen } from '../incidents/lifecycle.js';
 
 export const RESHARE_TASK = 'homes.reshareActivity';
@@ -39,21 +42,37 @@ export async function reshare(tx, device, changes) {
     await reviewOpen(tx, device);
 }
 
-export async function reshareActivity(tx, ids) {
-    const { store } = tx.server;
-    const device = await findDevice(tx, ids);
-    if (!device) return;
-    const sharing = sharingOf(device);
+/** Gives each document that matches `filter` the fields that `changesFor` it gives. */
+async function changeWhere({ store }, collection, filter, changesFor) {
     for (;;) {
-        const entries = await store.query(userPath(ids.ownerId, 'activity'), {
-            where: [['deviceId', '==', device.id]],
-        });
-        const writes = entries
-            .filter(({ data }) => !isSharedAs(data, sharing))
-            .map((seen) => ({ path: seen.path, data: { ...seen.data, ...sharing }, seen }));
+        const writes = (await store.query(collection, { where: [filter] }))
+            .map((seen) => ({ path: seen.path, data: { ...seen.data, ...changesFor(seen.data) }, seen }))
+            .filter(({ data, seen }) => !isDeepStrictEqual(data, seen.data));
         if (writes.length === 0) return;
         while (writes.length > 0) await store.commit(writes.splice(0, ENTRIES_AT_ONCE));
     }
+}
+
+/** A past alarm names its home's address and people, so it stays there, for the owner alone, when its device moves out. */
+export async function reshareActivity(tx, ids) {
+    const device = await findDevice(tx, ids);
+    if (!device) return;
+    const [{ id, ownerId }, sharing, home] = [device, sharingOf(device), await homeOf(tx, device)];
+    const alarmShownTo = ({ homeId }) => (homeId === sharing.homeId ? sharing.shownTo : 'owner');
+
+    function forEntry(entry) {
+        if (isAboutHome(entry)) return null;
+        return entry.data?.incidentId ? { shownTo: alarmShownTo(entry) } : sharing;
+    }
+    function forIncident(incident) {
+        if (incident.status !== 'ended') return null;
+        const shownTo = alarmShownTo(incident);
+        return { shownTo, readerIds: incident.readerIds.filter((uid) => maySee(roleIn(home, uid), { shownTo })) };
+    }
+    await Promise.all([
+        changeWhere(tx.server, userPath(ownerId, 'activity'), ['deviceId', '==', id], forEntry),
+        changeWhere(tx.server, userPath(ownerId, 'incidents'), ['subjectId', '==', id], forIncident),
+    ]);
 }
 
 /** A tracker and its dash cam are one vehicle. Each must name the other, since a link that was replaced leaves one end. */

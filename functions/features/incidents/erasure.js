@@ -16,7 +16,7 @@ const owesAllClear = ({ people, endedAt }, now) =>
     people.some(({ owedAllClear, told }) => owedAllClear && STILL_TRYING.includes(told.allClearText?.outcome));
 
 /** A break-in belongs to the home, and outlives the sensor that raised it. */
-const isAboutHome = ({ type, data }) => type === 'incident' && Boolean(INCIDENT_KINDS[data.kind].wholeHome);
+export const isAboutHome = ({ type, data }) => type === 'incident' && Boolean(INCIDENT_KINDS[data.kind].wholeHome);
 
 /** Deletes the documents that match, a page at a time. Gives the data of those that it had to `keep`. */
 async function deleteWhere({ store }, collection, filter, keep = () => false) {

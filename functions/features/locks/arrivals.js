@@ -2,6 +2,7 @@
 import { isLogKnown, judgeOverdue, noteEntries, passDeadline } from './arrivalRules.js';
 import { readKeyHolders, saveKeyHolders } from './keyHolders.js';
 import { passwordPath, updateLock } from './pinTable.js';
+import { homeIdOf, maySee } from '../../shared/homes.js';
 import { holdsKey, keyOfEntry } from '../../shared/keyHolders.js';
 import { nextOpening } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
@@ -53,7 +54,14 @@ function awaitLogs(tx, locks, deadline) {
 function tellVerdict(tx, { id: holderId, name, overdue: { since, deadline } }, locks, { finding, lock }) {
     const data = { holderId, name, since, deadline, finding };
     if (finding !== 'absent') return emit(tx, lock, 'arrivalUnknown', { ...data, lastHeardAt: lock.lastSeenAt });
-    return emit(tx, lock, 'notCameIn', { ...data, doors: locks.map((door) => ({ name: door.name })) });
+    // Whoever is told must not read of a door in another home, or of one that they are not shown.
+    const told = locks.find((door) => homeIdOf(door) === homeIdOf(lock) && maySee('family', door)) ?? lock;
+    const isSharedAlike = (door) =>
+        homeIdOf(door) === homeIdOf(told) && maySee('family', door) === maySee('family', told);
+    return emit(tx, told, 'notCameIn', {
+        ...data,
+        doors: locks.filter(isSharedAlike).map((door) => ({ name: door.name })),
+    });
 }
 
 export async function reviewArrivals(tx, { ownerId }) {

@@ -126,8 +126,8 @@ export async function quietOver(tx, { subject: type, ...ids }) {
 }
 
 function subjectPathOf({ type, deviceId, data }, ownerId) {
-    const { subject } = EVENT_TYPES[type];
-    if (subject) return userPath(ownerId, ...subject(data));
+    const path = EVENT_TYPES[type].subject?.(data);
+    if (path) return userPath(ownerId, ...path);
     return deviceId ? devicePath({ ownerId, id: deviceId }) : userPath(ownerId);
 }
 
@@ -136,8 +136,10 @@ export const eventMessage = {
         const { holds, quietMs } = EVENT_TYPES[event.type];
         const subject = await tx.get(subjectPathOf(event, ownerId));
         if (!subject || (holds && !holds(subject, event, tx.now))) return null;
-        const device = event.deviceId && uid !== ownerId && (await findDevice(tx, { ownerId, ...event }));
-        if (device && !(await isStillTold(tx, uid, event.type, device))) return null;
+        if (event.deviceId && uid !== ownerId) {
+            const device = await findDevice(tx, { ownerId, ...event });
+            if (!device || !(await isStillTold(tx, uid, event.type, device))) return null;
+        }
         // A condition that comes and goes has one place among the phone's notifications.
         const tag = holds && quietMs ? `${event.deviceId}-${event.type}` : id;
         return messageOf({ ...event, subject }, { channel, tag, entryId: id }, tx.now);

@@ -1,8 +1,10 @@
 /**
  * Devices that fall silent together are one outage. An outage is `{ id, at, cutAt, devices, told }`: when it was
  * noticed, the latest that the cut can have begun, each device's `{ id, name, lastSeenAt, backAt }`, and who has been
- * told on which channel. A bridge also has the `lostCount` of the devices behind it, which are not listed.
+ * told on which channel. A bridge also has the `lostCount` of the devices behind it. One of those is listed, with its
+ * `lostWithBridgeAt`, only if somebody is shown it and not the bridge.
  */
+import { offlineSince } from '../../shared/bridges.js';
 import { cutBy } from '../../shared/outages.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { silentAt } from '../devices/records.js';
@@ -30,9 +32,10 @@ export function noteReturns(outage, devices) {
 
 export const isOver = (outage) => outage.devices.every(({ backAt }) => backAt);
 
-const entryOf = ({ id, name, lastSeenAt, bridge }) => ({
+const entryOf = ({ id, name, lastSeenAt, bridge, lostWithBridgeAt }) => ({
     ...{ id, name, lastSeenAt, backAt: null },
     ...(bridge && { lostCount: bridge.lostCount }),
+    ...(lostWithBridgeAt && { lostWithBridgeAt }),
 });
 
 /** A device with a slow heartbeat joins the outage that took it. The rest of `silent` begin a new one, called `id`. */
@@ -47,4 +50,4 @@ export function addSilent(outages, silent, { id, at }) {
     return [...joined, { id, at, cutAt: cutBy(rest), devices: rest.map(entryOf), told: [] }];
 }
 
-export const startOf = (entries) => Math.min(...entries.map(({ lastSeenAt }) => lastSeenAt));
+export const startOf = (entries) => Math.min(...entries.map(offlineSince));

@@ -16,6 +16,9 @@ function modeChangeWords({ mode, previous, cause, byName }) {
     return cause === 'key' ? `${byName} ${deed} by opening the door with a key.` : `${byName} ${deed}.`;
 }
 
+// A door may have been shut by the time that a held-up push goes, or that Activity is read.
+const inThePast = (words) => words.replace(/^is/, 'was').replace(/^has/, 'had');
+
 const ABOUT_THE_HOME = { subject: ({ homeId }) => ['homes', homeId] };
 
 export const armingEvents = {
@@ -74,10 +77,10 @@ export const armingEvents = {
         level: 'news',
         icon: 'shield-alert-outline',
         holds: (home, { data }) => armingOf(home).mode === data.mode,
-        words: ({ device, data: { mode, gap, otherCount } }) => ({
-            title: `${MODES[mode]} is on, with a gap`,
-            body: `The schedule turned ${MODES[mode]} on, but ${device.name} ${GAPS[gap]}.`,
-            advice: otherCount > 0 ? [`Check ${otherCount} more on Home.`] : [],
+        words: ({ at, device, data: { mode, gap, otherCount } }, now) => ({
+            title: `${MODES[mode]} is on, but a device needs checking`,
+            body: `When the schedule turned ${MODES[mode]} on at ${lagosMoment(at, now)}, ${device.name} ${inThePast(GAPS[gap])}.`,
+            advice: otherCount > 0 ? [`Open Maigadi to see all ${otherCount + 1} devices that need checking.`] : [],
         }),
         route: '/',
     },

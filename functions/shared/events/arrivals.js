@@ -1,3 +1,4 @@
+import { armingOf } from '../arming.js';
 import { KEY_HOLDERS_DOCUMENT, KEY_NAMES } from '../keyHolders.js';
 import { lagosClock, lagosMoment } from '../time.js';
 
@@ -13,8 +14,9 @@ const WHILE_OVERDUE = {
 const doorWords = (doors) =>
     doors.length > 2 ? `any of ${doors.length} doors` : doors.map(({ name }) => name).join(' or ');
 
-function awayAdvice({ isOff, graceEndsAt }, now) {
+function awayAdvice({ isOff, graceEndsAt }, home, now) {
     if (isOff) return ['That turned Away off.'];
+    if (armingOf(home).mode !== 'away') return [];
     if (graceEndsAt <= now) return ['Away is still on.'];
     return [
         `Away is still on, and can ring again from ${lagosClock(graceEndsAt)}.`,
@@ -26,12 +28,13 @@ export const arrivalEvents = {
     cameIn: {
         level: 'news',
         icon: 'door-open',
-        words({ device, data: { name, method, enteredAt, away } }, now) {
+        subject: ({ away }) => away && ['homes', away.homeId],
+        words({ device, subject: home, data: { name, method, enteredAt, away } }, now) {
             const opened = `${name} opened ${device.name} with a ${KEY_NAMES[method]}`;
             const body = enteredAt
                 ? `${opened} at ${lagosMoment(enteredAt, now)}.`
                 : `${opened}. The lock had lost the time, so it is not known when.`;
-            return { title: `${name} came in`, body, advice: away ? awayAdvice(away, now) : [] };
+            return { title: `${name} came in`, body, advice: away ? awayAdvice(away, home, now) : [] };
         },
     },
     notCameIn: {

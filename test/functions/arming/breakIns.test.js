@@ -197,6 +197,38 @@ test('a break-in does not name a device that only the owner is shown, and outliv
     assert.ok((await home.activity()).some(({ type }) => type === 'incident'));
 });
 
+test('staff do not read in a break-in who came in, or who has a guest PIN', async () => {
+    for (const [role, expected] of [
+        ['family', ['intrusion', 'cameIn', 'pinsChanged', 'lockJammed']],
+        ['staff', ['intrusion', 'lockJammed']],
+    ]) {
+        const home = await armedHome(world, 'night');
+        await home.addMember(role);
+        const lock = await home.addLock();
+        await home.door.send(trigger('tampered'));
+        await world.pass(SECOND_MS);
+        await lock.accept();
+        const dates = { validFrom: world.now(), validTo: world.now() + HOUR_MS };
+        await home.call('locks.createPin', { deviceId: lock.id, name: 'Chidi', pin: '0482137', ...dates });
+        await lock.sync({ state: { bolt: 'jammed' } });
+        assert.deepEqual(
+            (await home.breakIn()).events.map(({ type }) => type),
+            expected,
+        );
+    }
+});
+
+test('a break-in stays in its home’s Activity when its sensor moves to another', async () => {
+    const home = await armedHome(world, 'night');
+    await home.door.open();
+    await home.setMode('off');
+    const { homeId } = await home.call('homes.add', { name: 'Shop' });
+    await home.call('homes.moveDevice', { deviceId: home.door.id, homeId });
+    await world.pass(SECOND_MS);
+    const entry = (await home.activity()).find(({ type }) => type === 'incident');
+    assert.deepEqual([entry.homeId, entry.shownTo], [home.homeId, 'everybody']);
+});
+
 test('sirens whose timer was lost for longer than they sound still sound, once', async () => {
     const home = await armedHome(world, 'night');
     const sirenIsAsked = await addSiren(home);

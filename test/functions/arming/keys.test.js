@@ -89,6 +89,16 @@ test('a guest, or somebody whom the owner has not allowed, leaves Away on and ha
     }
 });
 
+test('a push that was held up does not say that Away is on once it has been turned off', async () => {
+    const { lock, setMode, pushes } = await homeWithLock('away', { endsAway: false });
+    world.push.behaviour = () => Promise.reject(new Error('Down'));
+    await lock.accept();
+    await setMode('off');
+    world.push.behaviour = null;
+    await world.pass(MINUTE_MS);
+    assert.match(pushes().at(-1).body, /^Ada opened Front lock with a fingerprint at [^.]+\.$/);
+});
+
 test('coming home in a power cut is quiet, although the sensors reconnect two minutes before the lock', async () => {
     const { lock, door, hall, titles, arming } = await homeWithLock('away');
     await world.pass(HOUR_MS);

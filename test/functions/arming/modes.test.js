@@ -90,12 +90,27 @@ test('the schedule arms each night, names a gap, and leaves an Away that somebod
     await home.call('arming.saveSchedule', { homeId, schedule: [NIGHTS] });
     await home.door.sync({ state: { open: true } });
     assert.equal(await modeAt(22), 'night');
-    assert.equal(home.pushes().at(-1).body, 'The schedule turned Night on, but Front door is open.');
+    assert.equal(home.pushes().at(-1).body, 'When the schedule turned Night on at 22:00, Front door was open.');
     assert.equal(await modeAt(6), 'off');
 
     await home.setMode('away');
     assert.deepEqual([await modeAt(22), await modeAt(6)], ['away', 'away']);
     await home.call('arming.saveSchedule', { homeId, schedule: [], pin });
+});
+
+test('a gap in one of the owner’s private devices does not keep another gap from family', async () => {
+    const home = await armedHome(world);
+    const wife = await home.addMember('family');
+    const study = await home.add('doorSensor', 'Study', { open: true });
+    await home.call('homes.shareDevice', { deviceId: study.id, shownTo: 'owner' });
+    await home.door.sync({ state: { open: true } });
+    await home.call('arming.saveSchedule', { homeId: home.homeId, schedule: [NIGHTS] });
+    await world.pass(untilHour(22));
+    const gapsToldTo = (person) => person.pushes().map(({ body }) => body.split(', ').at(-1));
+    assert.deepEqual(gapsToldTo(wife), ['Front door was open.']);
+    assert.deepEqual(gapsToldTo(home).sort(), ['Front door was open.', 'Study was open.']);
+    await world.pass(untilHour(6));
+    await home.call('arming.saveSchedule', { homeId: home.homeId, schedule: [] });
 });
 
 test('a door opened just after the schedule’s Night has ended is quiet, even if its timer was lost', async () => {

@@ -125,6 +125,25 @@ test('a dead bridge is one notice, and its devices come back with their own ages
     assert.equal((await home.activity()).filter(({ type }) => type === 'outage').length, 1);
 });
 
+test('family who are not shown the bridge still hear that its detector is offline', async (t) => {
+    const { home, rig, bridge, add } = await bridgedHome(t, world, ['gas']);
+    await add('gasDetector');
+    const wife = await home.addMember('family');
+    await home.call('homes.shareDevice', { deviceId: bridge.id, shownTo: 'owner' });
+    await rig.powerOff();
+    await world.pass(10 * MINUTE_MS);
+    assert.deepEqual([home.pushes().length, wife.pushes().length], [1, 1]);
+    assert.match(wife.pushes()[0].body, /^Not monitored since .*: The gas\./);
+});
+
+test('a bridge cannot take its sensors out of an armed home', async (t) => {
+    const { home, bridge, add } = await bridgedHome(t, world, ['door']);
+    await add('doorSensor');
+    await home.setPin();
+    await home.call('arming.setMode', { homeId: home.uid, mode: 'night' });
+    await assert.rejects(home.call('devices.remove', { deviceId: bridge.id, anyway: true }), { reason: 'homeArmed' });
+});
+
 test('with the internet down, gas sounds the siren, and the alarm is told after a power cut too', async (t) => {
     const { rig, radios, add, titles } = await bridgedHome(t, world, ['gas', 'siren']);
     await add('gasDetector', 'siren');

@@ -110,3 +110,21 @@ test('a power cut names to family only the devices that they are shown, and hidi
     const forFamily = (await home.activity()).filter(({ shownTo }) => ['family', 'everybody'].includes(shownTo));
     assert.match(forFamily.map(({ body }) => body).join('\n'), /^Not monitored since \S+ Cooker\. .*$/);
 });
+
+test('a past alarm is hidden with its device, and does not follow it to another home’s people', async () => {
+    const { home, gas, wife } = await household();
+    for (const status of ['alarm', 'normal']) await gas.report(status);
+    await world.pass(5 * MINUTE_MS);
+    async function sharingAfter(action, changes) {
+        await home.call(action, { deviceId: gas.id, ...changes });
+        await world.pass(SECOND_MS);
+        const { id, homeId, shownTo, readerIds } = await gas.incident();
+        const entry = (await home.activity()).find((each) => each.id === id);
+        assert.deepEqual([entry.homeId, entry.shownTo], [homeId, shownTo]);
+        return [homeId, shownTo, readerIds];
+    }
+    const hidden = await sharingAfter('homes.shareDevice', { shownTo: 'family' });
+    assert.deepEqual(hidden, [home.uid, 'family', [home.uid, wife.uid]]);
+    const moved = await sharingAfter('homes.moveDevice', await home.call('homes.add', { name: 'Shop' }));
+    assert.deepEqual(moved, [home.uid, 'owner', [home.uid]]);
+});

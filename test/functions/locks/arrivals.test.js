@@ -104,6 +104,17 @@ for (const [cameIn, outcome] of [
     });
 }
 
+test('a notice that family read does not name a door that only the owner is shown', async () => {
+    const { owner, lock, newLock, name, told } = await household();
+    const gate = await newLock('Gate');
+    const { holderId } = await name(ADAS_FINGER, { expected: BY_FOUR });
+    await owner.call('locks.assignKey', { deviceId: gate.id, method: 'card', credentialId: 'A1', holderId });
+    await owner.call('homes.shareDevice', { deviceId: lock.id, shownTo: 'owner' });
+    await passTo('16:02');
+    for (const door of [lock, gate]) await door.sync();
+    assert.match(told('body').join(), /^Ada did not open Gate between/);
+});
+
 test('an entry before she was named counts, and one whose time is lost proves nothing either way', async () => {
     const { lock, enter, name, told } = await household();
     await passTo('15:00');

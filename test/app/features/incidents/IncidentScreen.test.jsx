@@ -12,9 +12,10 @@ import {
 } from '../../../../features/incidents/selectors.js';
 import { ringForAlarms } from '../../../../features/incidents/services/ringForAlarms.js';
 import { alertDismissed, incidentsReceived } from '../../../../features/incidents/slice.js';
-import { selectPushRoute } from '../../../../features/notifications/utils/noticeRoute.js';
+import { selectEntryRoute, selectPushRoute } from '../../../../features/notifications/utils/noticeRoute.js';
 import { incidentNotice } from '../../../../functions/shared/incidents.js';
 import { pushMessageOf } from '../../../../functions/shared/notices.js';
+import { useLiveDocument } from '../../../../hooks/useLiveDocument.js';
 import { serverAnswered } from '../../../../services/connection.js';
 import { noticeTapped, pushArrived } from '../../../../services/pushService.js';
 import { callOwner } from '../../../../services/server.js';
@@ -22,6 +23,7 @@ import { profileReceived, signedIn } from '../../../../services/session.js';
 import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => {}) }));
+jest.mock('../../../../hooks/useLiveDocument.js');
 jest.mock('../../../../services/server.js');
 beforeEach(() => jest.useFakeTimers({ now: at('02:06') }).clearAllMocks());
 
@@ -167,6 +169,15 @@ test.each([
     renderScreen(<IncidentScreen />, inLekki(role, CLEARED));
     fireEvent.press(button('I have seen this'));
     expect(Boolean(button('Mark as checked'))).toBe(can);
+});
+
+test('an alarm in a member’s Activity that the phone does not keep is fetched from its owner', () => {
+    const entry = { homeId: 'lekki', data: { incidentId: 'before-they-joined' } };
+    const route = selectEntryRoute(storeAfter(inLekki('family')).getState(), entry);
+    expect(route).toBe('/incident/before-they-joined?home=lekki');
+    useLocalSearchParams.mockReturnValue({ id: 'before-they-joined', home: 'lekki' });
+    renderScreen(<IncidentScreen />, inLekki('family'));
+    expect(useLiveDocument).toHaveBeenLastCalledWith('users/chidi/incidents/before-they-joined');
 });
 
 test('leaving a home takes its alarms off this phone', () => {
