@@ -26,7 +26,7 @@ const callSchema = z.object({
 const signedOut = () => new Refusal('signedOut', 'Sign in again to continue.', { status: 'unauthenticated' });
 
 const untrusted = () =>
-    new Refusal('untrustedPhone', 'Give your safety PIN on this phone first.', { status: 'permission-denied' });
+    new Refusal('untrustedPhone', 'Enter your safety PIN on this phone first.', { status: 'permission-denied' });
 
 /**
  * The callable has checked the signature of the token whose `claims` it gives. Auth adds only whether an operator has

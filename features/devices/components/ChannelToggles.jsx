@@ -66,7 +66,8 @@ export default function ChannelToggles({ device }) {
                 ))}
             </RowGroup>
             <Text variant="small" ink="inkSoft">
-                Alarms and security alerts always push. An alarm that nobody sees in 30 seconds also comes by text.
+                Alarms and security alerts always come by push. If you have not seen an alarm after 30 seconds, you are
+                texted too.
                 {isShared && ' These choices are yours alone.'}
             </Text>
         </>

@@ -124,7 +124,7 @@ function JoinRequest({ request, home }) {
             tone="accent"
             icon="account-question-outline"
             title={`${displayPhone(phone)} asks to join ${home.name || 'your home'}`}
-            text={`They have seen the label of ${deviceName}. Invite them only if you know this number.`}
+            text={`They tried to add ${deviceName} to their app. Invite them only if you know this number.`}
         >
             <Button kind="plain" size="small" title="Invite them" onPress={() => form.open(request)} />
             <Button kind="quiet" size="small" title="Ignore this request" busy={refusing.busy} onPress={refusing.run} />

@@ -45,7 +45,14 @@ const ENDINGS = {
 };
 
 /** `{ tone, icon, headline, text }` for how the incident stands, or how it ended. */
-export function standingOf({ status, ending, activeSince, clearedAt }, now) {
+export function standingOf({ status, ending, activeSince, clearedAt, device }, now) {
+    if (ending === 'checked' && device.kind === 'tracker') {
+        return {
+            ...ENDINGS.checked,
+            headline: 'It is over',
+            text: 'One of the household ended this alarm in the app.',
+        };
+    }
     if (status === 'ended') return ENDINGS[ending];
     if (status === 'active') {
         const text = `It has been in alarm since ${lagosMoment(activeSince, now)}.`;
@@ -67,10 +74,8 @@ function responseOf(incident, person, now) {
     if (hasSeen(incident, person)) return { rank: 2, words: `Saw it at ${lagosMoment(person.seenAt, now)}` };
     if (person.hasApp) return { rank: 3, words: 'Has not seen it yet' };
     const { text } = person.told;
-    return {
-        rank: 4,
-        words: text?.outcome === 'sent' ? `Texted at ${lagosMoment(text.at, now)}` : 'Has not been texted',
-    };
+    if (text?.outcome === 'sent') return { rank: 4, words: `Texted at ${lagosMoment(text.at, now)}` };
+    return { rank: 4, words: text?.outcome === 'unknown' ? 'The text may not have arrived' : 'Has not been texted' };
 }
 
 /** Everybody else who could help, as `{ name, phone, words }`: whoever is going, then the person to call at the home. */

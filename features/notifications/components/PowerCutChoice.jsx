@@ -16,7 +16,7 @@ const NOTES = {
     6: 'You are told only when devices at home have been offline for six hours.',
 };
 
-const ALWAYS = 'Home shows every cut, and a detector that goes silent during an alarm is told at once.';
+const ALWAYS = 'Home shows every cut. If a detector goes offline during an alarm, you are always told at once.';
 
 export default function PowerCutChoice({ profile: { id, outageWaitHours = 0 } }) {
     const [problem, setProblem] = useState(null);

@@ -1,6 +1,6 @@
 import { lagosClock, lagosMoment } from '../time.js';
 
-const IF_NOT_YOU = 'If it was not you, sign it out in Settings and call your network.';
+const IF_NOT_YOU = 'If it was not you, sign it out in Settings.';
 
 // None of these quotes the phone's name, because whoever signed in chose it.
 const ABOUT_A_PHONE = { level: 'security', route: '/phones', subject: ({ phoneId }) => ['phones', phoneId] };
@@ -12,15 +12,16 @@ export const accountEvents = {
         words: ({ data }) => ({
             title: 'A new phone signed in',
             body: data.trusted
-                ? `It can see and change everything, as you have no safety PIN. ${IF_NOT_YOU}`
-                : `It sees nothing until it gives your safety PIN. ${IF_NOT_YOU}`,
+                ? `It can see and change everything, because you had no safety PIN. ${IF_NOT_YOU}`
+                : `It sees nothing until somebody enters your safety PIN on it. ${IF_NOT_YOU}`,
+            advice: ['Then call your mobile network, because somebody may have taken your number.'],
         }),
     },
     phoneTrusted: {
         ...ABOUT_A_PHONE,
         holds: (phone) => phone.trusted,
         words: () => ({
-            title: 'A new phone gave your PIN',
+            title: 'Your safety PIN was used on a new phone',
             body: 'It can now see and change everything. If it was not you, change the PIN and sign it out in Settings.',
         }),
     },
@@ -29,7 +30,7 @@ export const accountEvents = {
         channels: { sms: false, inApp: false },
         holds: (phone) => !phone.trusted,
         words: () => ({
-            title: 'Give your safety PIN',
+            title: 'Enter your safety PIN',
             body: 'A safety PIN was set on another phone. Enter it once to keep using this phone.',
         }),
     },
@@ -40,7 +41,7 @@ export const accountEvents = {
         holds: (phone, { data }) => phone.pinResetAt === data.pinResetAt,
         words: ({ data }, now) => ({
             title: 'Someone asked to reset your safety PIN',
-            body: `They can choose a new one from ${lagosMoment(data.pinResetAt, now)}. To stop it, open Maigadi and give your PIN.`,
+            body: `They can choose a new one from ${lagosMoment(data.pinResetAt, now)}. To stop it, enter your PIN in Maigadi.`,
         }),
     },
     pinWasReset: {

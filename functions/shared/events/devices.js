@@ -54,9 +54,9 @@ export const deviceEvents = {
         icon: 'battery-alert-variant-outline',
         quietMs: [1, 6, 24].map((hours) => hours * HOUR_MS),
         holds: isBatteryLow,
-        words: ({ device, data }) => ({
+        words: ({ device, subject, data }) => ({
             title: 'Low battery',
-            body: `Low battery: ${device.name} is at ${data.batteryPct}%. Charge or replace it soon.`,
+            body: `Low battery: ${device.name} is at ${(subject ?? data).batteryPct}%. Charge or replace it soon.`,
         }),
     },
     /**

@@ -29,7 +29,7 @@ export const homeEvents = {
         ...ABOUT_PEOPLE,
         words: ({ data }) => ({
             title: 'Someone asks to join your home',
-            body: `${displayPhone(data.phone)} has the label of ${data.deviceName}. Invite them only if you know them.`,
+            body: `${displayPhone(data.phone)} tried to add ${data.deviceName} to their app. Invite them only if you know this number.`,
         }),
     },
     invitationDeclined: {
@@ -87,7 +87,7 @@ export const homeEvents = {
         icon: 'engine-outline',
         words: ({ by, device, data }) => ({
             title: `${by.name} sent an engine command`,
-            body: `It was to ${data.action} the engine of ${device.name}.`,
+            body: `${by.name} asked to ${data.action} the engine of ${device.name}.`,
         }),
     },
 };

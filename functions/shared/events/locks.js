@@ -2,6 +2,9 @@ import { MAY_STILL_OPEN, NO_REMOTE_UNLOCK } from '../locks.js';
 import { WAVERING_QUIET_MS } from '../notices.js';
 import { lagosMoment, MINUTE_MS } from '../time.js';
 
+const stillInDoubt = ({ lock }, guests) =>
+    guests.filter((guest) => lock.doubts.some(({ name }) => name === guest.name));
+
 export const lockEvents = {
     lockJammed: {
         level: 'security',
@@ -25,7 +28,7 @@ export const lockEvents = {
             title: `A ${state} PIN was used`,
             body:
                 `The PIN for ${guestName} opened ${device.name} at ${lagosMoment(usedAt, now)}, ` +
-                `after you ${state === 'frozen' ? 'froze' : 'revoked'} it.`,
+                `after it had been ${state}.`,
         }),
     },
     pinSaved: {
@@ -41,11 +44,11 @@ export const lockEvents = {
     },
     pinMayStillOpen: {
         level: 'security',
-        holds: (device, { data }) =>
-            data.guests.some((guest) => device.lock.doubts.some(({ name }) => name === guest.name)),
-        words: ({ device, data: { guests } }) => {
+        holds: (device, { data }) => stillInDoubt(device, data.guests).length > 0,
+        words: ({ device, subject, data }) => {
+            const guests = subject ? stillInDoubt(subject, data.guests) : data.guests;
             const whom = guests.length > 1 ? `${guests[0].name} and ${guests.length - 1} more` : guests[0].name;
-            const body = `${device.name} has not confirmed shutting out ${whom}. Maigadi keeps trying.`;
+            const body = `${device.name} has not confirmed that ${whom} can no longer get in. Maigadi keeps trying.`;
             return { title: MAY_STILL_OPEN, body };
         },
     },

@@ -37,8 +37,11 @@ export const theftEvents = {
             return { title, body: `${by.name} ${words}.` };
         },
     },
-    silentInTheft: silence('Contact lost in a theft', ['Give the police its last position.']),
-    armedVehicleSilent: silence('Armed vehicle silent', ['Check the vehicle.', 'It may only be out of coverage.']),
+    silentInTheft: silence('Tracker went silent during a theft', ['Give the police its last position.']),
+    armedVehicleSilent: silence('An armed vehicle has stopped reporting', [
+        'Check the vehicle.',
+        'It may only be out of coverage.',
+    ]),
     vehicleArmed: {
         level: 'record',
         icon: 'shield-car',

@@ -39,12 +39,12 @@ export const vehicleEvents = {
     speeding: vehicleAlert(
         'Speeding',
         (name, { speedKmh, speedLimitKmh, seenAt }, now) =>
-            `${name} reached ${speedKmh} km/h at ${lagosMoment(seenAt, now)}. The limit that you chose is ${speedLimitKmh} km/h.`,
+            `${name} reached ${speedKmh} km/h at ${lagosMoment(seenAt, now)}. Its limit is set to ${speedLimitKmh} km/h.`,
     ),
     outsideHours: vehicleAlert(
-        'Driven outside your hours',
+        'Driven outside its allowed hours',
         (name, { from, to, seenAt }, now) =>
-            `${name} was driven at ${lagosMoment(seenAt, now)}. The hours that you chose are ${from} to ${to}.`,
+            `${name} was driven at ${lagosMoment(seenAt, now)}. Its allowed hours are ${from} to ${to}.`,
     ),
     trackerSilent: vehicleAlert(
         'Tracker silent',
@@ -63,6 +63,7 @@ export const vehicleEvents = {
     },
     engineCutCalledOff: vehicleAlert(
         'Engine cut called off',
-        (name) => `${name} sped up before its tracker confirmed the cut, so a restore is following it for safety.`,
+        (name) =>
+            `${name} sped up before its tracker confirmed the cut, so Maigadi has asked it to restore the engine.`,
     ),
 };

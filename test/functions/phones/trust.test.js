@@ -51,7 +51,7 @@ test('the PIN admits that phone alone, and the others hear of each step', async 
     assert.deepEqual(await Promise.all([newcomer, third].map(standing)), ['trusted', 'untrustedPhone']);
     assert.deepEqual(
         [home, newcomer, third].map((phone) => phone.pushTitles()),
-        [['A new phone signed in', 'A new phone signed in', 'A new phone gave your PIN'], [], []],
+        [['A new phone signed in', 'A new phone signed in', 'Your safety PIN was used on a new phone'], [], []],
     );
 });
 
@@ -122,7 +122,7 @@ test('the first PIN must be given by every other phone, and a changed one need n
     const early = await withPush(world, await world.signIn());
     const owner = await world.signIn(early.phone);
     await owner.call('account.setSafetyPin', { pin: PIN });
-    assert.deepEqual([await standing(early), early.pushTitles().at(-1)], ['untrustedPhone', 'Give your safety PIN']);
+    assert.deepEqual([await standing(early), early.pushTitles().at(-1)], ['untrustedPhone', 'Enter your safety PIN']);
     assert.equal((await world.read(userPath(early.uid, 'phones', early.phoneId))).trustLostAt, world.now());
 
     await give(early, PIN);

@@ -115,7 +115,7 @@ describe('an armed car', () => {
             events.map(({ data }) => data.trigger),
             ['ignition', 'moved', 'powerLost', 'silent'],
         );
-        assert.deepEqual(titlesOf(home), ['Theft alarm', 'Contact lost in a theft']);
+        assert.deepEqual(titlesOf(home), ['Theft alarm', 'Tracker went silent during a theft']);
     });
 
     test('other silence is one security notice', async () => {
@@ -124,7 +124,7 @@ describe('an armed car', () => {
         await world.pass(5 * MINUTE_MS);
         assert.deepEqual(
             home.pushes().map(({ title, data }) => [title, data.level]),
-            [['Armed vehicle silent', 'security']],
+            [['An armed vehicle has stopped reporting', 'security']],
         );
     });
 
@@ -285,7 +285,7 @@ describe('Report stolen', () => {
         const { home, car } = await homeWithCar({ heartbeatSec: 20 });
         await car.act('reportStolen', DESCRIPTION);
         await world.pass(2 * MINUTE_MS);
-        assert.deepEqual(titlesOf(home), ['Reported stolen', 'Contact lost in a theft']);
+        assert.deepEqual(titlesOf(home), ['Reported stolen', 'Tracker went silent during a theft']);
     });
 
     test('its link ends when it is stopped, when the car is back, when its maker is shut out, and in a week', async () => {
