@@ -36,6 +36,22 @@ export async function addDrivenTracker(owner, now) {
     return tracker;
 }
 
+async function addBridgeWithSensor(owner) {
+    const bridge = await owner.addDevice({ kind: 'bridge', name: 'Hall bridge' });
+    const door = {
+        id: 'the-door',
+        through: 'zigbee',
+        kind: 'doorSensor',
+        name: 'Door',
+        model: 'D1',
+        heartbeatSec: 3600,
+    };
+    await bridge.sync({ state: { links: { zigbee: true } }, found: [door] });
+    await owner.call('bridges.addDevices', { deviceId: bridge.id, devices: [{ foundId: door.id, name: door.name }] });
+    await owner.call('bridges.search', { deviceId: bridge.id, search: { through: 'zigbee' } });
+    return bridge;
+}
+
 export async function cutEngine(owner, tracker) {
     await tracker.sync({ state: { ignition: false } });
     await owner.call('vehicles.commandEngine', { deviceId: tracker.id, action: 'cut' });
@@ -86,6 +102,15 @@ export async function exerciseEveryFeature(owner, { now, mediaStore }) {
     await owner.call('cameras.linkTracker', { deviceId: dashCam.id, trackerId: tracker.id });
     await owner.call('hardware.add', { hardware: 'smokeAlarm', name: 'Hall smoke' });
 
+    const siren = await owner.addDevice({ kind: 'siren', name: 'Yard siren' });
+    await owner.call('sensors.testSiren', { deviceId: siren.id });
+    await owner.call('arming.allowFingerprint', { pin: SAFETY_PIN, fingerprintKey: newKey() });
+    const schedule = [{ mode: 'night', days: [1], startMin: 1320, endMin: 1321 }];
+    await owner.call('arming.saveSchedule', { homeId: owner.uid, schedule });
+    for (const mode of ['away', 'off'])
+        await owner.call('arming.setMode', { homeId: owner.uid, mode, pin: SAFETY_PIN });
+    const bridge = await addBridgeWithSensor(owner);
+
     const sos = await runSosWithEvidence(owner, now(), mediaStore);
-    return { ...sos, lock, tracker, devices: [detector, lock, tracker, dashCam] };
+    return { ...sos, lock, tracker, devices: [detector, lock, tracker, dashCam, siren, bridge] };
 }

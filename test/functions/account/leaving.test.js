@@ -32,6 +32,8 @@ async function passSecondErasure() {
 async function fullAccount() {
     const owner = await world.signIn();
     const used = await exerciseEveryFeature(owner, { now: world.now, mediaStore });
+    // Jobs that are due at once, such as a camera's new key, run now, so that the account is at rest.
+    await world.pass(SECOND_MS);
     // As if its SOS had ended a day ago, so that the evidence is no longer held, but with its link still working.
     const [seen] = await world.server.store.read([used.sessionPath]);
     await world.server.store.commit([{ ...seen, data: { ...seen.data, deleteAt: seen.data.deleteAt - DAY_MS }, seen }]);
