@@ -117,6 +117,8 @@ export function assertToldOnce(messages, pattern) {
 await Promise.all(
     Object.values(keys.accounts).map(({ uid, phone }) => world.server.auth.createUser({ uid, phoneNumber: phone })),
 );
+// A cold emulator takes seconds over its first commit, which the server would log as a stuck connection.
+await load('furnished');
 const logged = mock.method(process.stderr, 'write').mock;
 
 beforeEach(async () => {
