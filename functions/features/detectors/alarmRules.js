@@ -9,8 +9,6 @@ export const UNHEARD_DETECTOR = {
     incidentId: null,
     alarmSince: null,
     alertDismissedAt: null,
-    // The contact who is texted when nobody sees an alarm.
-    neighbourId: null,
     // `{ since, endedAt }` of the last alarm that it said was over.
     lastAlarm: null,
     // Each a `{ boot, seq }`: the newest report of each status, the first report of the last alarm that was told, and
