@@ -27,9 +27,12 @@ export function useSignsOfLife({ device, camera }, { player, found, trying }, { 
         if (!trying) return;
         const usesData = Boolean(route) && route !== 'local';
         const video = { startsAt: phoneNow() + aheadMs - camera.lagMs, playedMs: 0, bytesPerMs: 0, isDated: false };
+        // Snapshot and Record can be tapped on the first frame, before the picture has been seen to move.
+        if (playlist) shown.current = Math.round(video.startsAt);
 
         function onRead({ startsAt, bytesPerMs }) {
             if (startsAt && !video.isDated) Object.assign(video, { startsAt, isDated: true });
+            if (video.playedMs === 0) shown.current = Math.round(video.startsAt);
             video.bytesPerMs = bytesPerMs ?? video.bytesPerMs;
         }
 

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { lockAsync, unlockAsync } from 'expo-screen-orientation';
+import { VideoView } from 'expo-video';
 import { AppState } from 'react-native';
 
 import PhoneFullscreen from '../../../../components/video/PhoneFullscreen.jsx';
@@ -216,4 +217,13 @@ test('Snapshot and Record ask for what was on screen, 40 s behind, and a second 
     expect(selectSaves(store.getState())[1]).toMatchObject({ status: 'marking', from, to: from + 9000 });
     await press('Stop');
     expect(camera.clip.mock.calls).toEqual([['main', { from, to: from + 7000 }]]);
+});
+
+test('Record that is tapped on the very first frame marks that frame’s time', async () => {
+    const answersLate = () => new Promise((resolve) => setTimeout(resolve, 1000)).then(by('local'));
+    const camera = { can: { replay: true }, recordingNow: async () => {}, clip: () => new Promise(() => {}) };
+    const store = await watch(answersLate, camera);
+    act(() => screen.UNSAFE_getByType(VideoView).props.onFirstFrameRender());
+    await press('Record');
+    expect(selectSaves(store.getState())).toMatchObject([{ from: Date.now() - 4000 }]);
 });
