@@ -7,8 +7,8 @@ import { holdsKey, keyOfEntry } from '../../shared/keyHolders.js';
 import { nextOpening } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { MINUTE_MS } from '../../shared/time.js';
-import { emit } from '../notifications/emit.js';
 import { askDevice } from '../devices/requests.js';
+import { emit } from '../notifications/emit.js';
 
 // A report speaks for the moment when it left the lock, which can be this long before it arrives.
 const SLOWEST_REPORT_MS = MINUTE_MS;
