@@ -57,8 +57,10 @@ const isProven = (run, last, now) =>
 
 /** An alarm cannot wait for proof, so it is enough that a late report is unlikely. */
 function isLikely(run, last, { mayBeRepeat, quietMs }) {
-    if (run.count >= 3 || hasSameCounters(run, last)) return true;
     const isJustBehind = run.boot === last.boot && run.seq < last.seq && run.seq > last.seq / 2;
+    // Several late reports can come in order. Taking them for a new run would let a late "normal" clear a newer alarm.
+    const wasOvertaken = isJustBehind && run.seq > Math.max(MOST_OVERTAKING, last.seq - MOST_OVERTAKING);
+    if ((run.count >= 3 && !(wasOvertaken && quietMs < LONGEST_DELAY_MS)) || hasSameCounters(run, last)) return true;
     return !mayBeRepeat && (looksRestarted(run, last) || (quietMs >= LONGEST_DELAY_MS && !isJustBehind));
 }
 

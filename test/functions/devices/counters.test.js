@@ -55,6 +55,16 @@ describe('the order of reports', () => {
         check(property, { numRuns: 2000 });
     });
 
+    test('late alarms that happen to arrive in order do not pass for a new run', () => {
+        const late = [80, 82, 89, 92].map((seq) => ({ seq, alarm: { mayBeRepeat: false } }));
+        const arrivals = [{ seq: 105 }, ...late, { seq: 107 }, { seq: 106 }];
+        const newest = taken(arrivals.map((report, index) => ({ ...report, boot: 6, at: index * SECOND_MS })));
+        assert.deepEqual(
+            newest.map(({ seq }) => seq),
+            [105, 107],
+        );
+    });
+
     for (const [name, last, first] of [
         ['after a short run', { boot: 3, seq: 12 }, { boot: 1, seq: 1 }],
         ['to a count that was saved long ago', LONG_RUN, { boot: 3, seq: 4000 }],
