@@ -16,6 +16,7 @@
  * deleted account for the minute or two that it takes to delete the bytes that they name.
  */
 import { relayRefusal, spendRelayTime } from './allowance.js';
+import { logFailure } from '../../../services/log.js';
 import { Refusal } from '../../../services/refusal.js';
 import { devicePath } from '../../../shared/paths.js';
 import { MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
@@ -29,7 +30,7 @@ const ERASE_EVERY_MS = MINUTE_MS;
 // The camera goes on listening for this long, so that somebody who is browsing recordings does not wake it for each.
 const LINGER_MS = 30 * SECOND_MS;
 const MAX_ASKS = 40;
-// A watch can stall without an error, and somebody is waiting for a picture, so the document is also read this often.
+// A watch can stall or fail, and somebody is waiting for a picture, so the document is also read this often.
 const REREAD_MS = 2 * SECOND_MS;
 
 export const relayPath = ({ id }) => `relays/${id}`;
@@ -119,7 +120,7 @@ export function awaitChange({ store }, path, waitMs, pick) {
         }
         timer = setTimeout(resolve, waitMs, null);
         rereading = setTimeout(reread, REREAD_MS);
-        stop = store.watch(path, look, reject);
+        stop = store.watch(path, look, logFailure('watch of a relay'));
     }).finally(() => {
         clearTimeout(timer);
         clearTimeout(rereading);

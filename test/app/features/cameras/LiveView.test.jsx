@@ -221,7 +221,7 @@ test('Snapshot and Record ask for what was on screen, 40 s behind, and a second 
 
 test('Record that is tapped on the very first frame marks that frame’s time', async () => {
     const answersLate = () => new Promise((resolve) => setTimeout(resolve, 1000)).then(by('local'));
-    const camera = { can: { replay: true }, recordingNow: async () => {}, clip: () => new Promise(() => {}) };
+    const camera = { can: { replay: true }, now: async () => {}, clip: () => new Promise(() => {}) };
     const store = await watch(answersLate, camera);
     act(() => screen.UNSAFE_getByType(VideoView).props.onFirstFrameRender());
     await press('Record');
