@@ -6,7 +6,7 @@ export const TYPE_SCALE = {
     title: { fontFamily: FONTS.display, fontSize: 24, lineHeight: 30, letterSpacing: -0.4 },
     heading: { fontFamily: FONTS.display, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
     label: { fontFamily: FONTS.display, fontSize: 13, lineHeight: 18, letterSpacing: 1.4, textTransform: 'uppercase' },
-    bigName: { fontFamily: FONTS.strong, fontSize: 36, lineHeight: 46, letterSpacing: -1.2 },
+    status: { fontFamily: FONTS.strong, fontSize: 24, lineHeight: 30, letterSpacing: -0.6 },
     name: { fontFamily: FONTS.strong, fontSize: 20, lineHeight: 28, letterSpacing: -0.3 },
     strong: { fontFamily: FONTS.strong, fontSize: 16, lineHeight: 23 },
     body: { fontFamily: FONTS.body, fontSize: 16, lineHeight: 23 },

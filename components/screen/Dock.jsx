@@ -11,24 +11,26 @@ import Text from '../Text.jsx';
 
 const LEFT = [
     { name: 'index', title: 'Home', icon: 'home-variant-outline', currentIcon: 'home-variant' },
-    { name: 'media', title: 'Media', icon: 'play-box-multiple-outline', currentIcon: 'play-box-multiple' },
+    { name: 'activity', title: 'Activity', icon: 'bell-outline', currentIcon: 'bell' },
 ];
 const RIGHT = [
     { name: 'contacts', title: 'Contacts', icon: 'account-heart-outline', currentIcon: 'account-heart' },
     { name: 'settings', title: 'Settings', icon: 'cog-outline', currentIcon: 'cog' },
 ];
 
-export default function Dock({ current, onSelect }) {
+/** `unread` gives a count for any destination, by its name. */
+export default function Dock({ current, unread, onSelect }) {
     const palette = usePalette();
     const insets = useSafeAreaInsets();
 
     const destination = ({ name, title, icon, currentIcon }) => {
         const isCurrent = name === current;
         const ink = isCurrent ? 'accent' : 'inkSoft';
+        const count = unread[name];
         return (
             <Tappable
                 key={name}
-                label={title}
+                label={count ? `${title}, ${count} unread` : title}
                 aria-current={isCurrent ? 'page' : undefined}
                 accessibilityState={{ selected: isCurrent }}
                 onPress={() => onSelect(name)}
@@ -38,6 +40,13 @@ export default function Dock({ current, onSelect }) {
                 <Text variant="smallStrong" ink={ink} allowFontScaling={false} style={styles.title}>
                     {title}
                 </Text>
+                {Boolean(count) && (
+                    <View style={[styles.count, { backgroundColor: palette.accentFill, borderColor: palette.card }]}>
+                        <Text variant="smallStrong" ink="onFill" allowFontScaling={false} centred style={styles.title}>
+                            {count}
+                        </Text>
+                    </View>
+                )}
             </Tappable>
         );
     };
@@ -79,6 +88,15 @@ const styles = StyleSheet.create({
     },
     destination: { flex: 1, alignItems: 'center', justifyContent: 'center' },
     title: { fontSize: 11, lineHeight: 16 },
+    count: {
+        position: 'absolute',
+        top: 3,
+        left: '52%',
+        minWidth: 20,
+        paddingHorizontal: SPACE.xs,
+        borderWidth: 2,
+        borderRadius: RADIUS.capsule,
+    },
     gap: { width: SOS_CIRCLE_PX + SPACE.sm },
     sos: { position: 'absolute', top: 0 },
 });

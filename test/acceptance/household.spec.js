@@ -122,7 +122,7 @@ test('a spouse is invited, is rung by the gas alarm, sees less as staff, and is 
     });
 
     await test.step('as staff she has only the detector, and no controls', async () => {
-        await tapEach(owner, 'Back', 'Settings', /^Home and people/, /^Ngozi/);
+        await tapEach(owner, 'Settings', /^Home and people/, /^Ngozi/);
         await owner.look('home-member');
         await owner.tap(/^Staff/, 'radio');
         await owner.type('Safety PIN', OWNER_PIN);

@@ -103,7 +103,7 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
     ]);
     for (const name of ['Home', /^Activity/, /^A new phone signed in/]) await app.tap(name);
     await app.sees('Has not given your PIN');
-    for (const name of ['Back', 'Back', 'Settings', /^Phones/]) await app.tap(name);
+    for (const name of ['Back', 'Settings', /^Phones/]) await app.tap(name);
     await expect(app.text('Signed in:')).toHaveCount(2);
     await app.look('phones');
     await app.tap(/^Sign out (?!the others)/);

@@ -128,7 +128,7 @@ test('an alarm that nobody sees goes to a neighbour who has no app', async ({ ap
     expect((await sos.texts()).at(-1)).toContain('All clear');
     await app.look('incident-ended', app.text('All-clear text sent at').last());
 
-    for (const name of ['Back', 'Back', 'Settings', /^Home and people/, new RegExp(CONTACT_NAME)]) await app.tap(name);
+    for (const name of ['Back', 'Settings', /^Home and people/, new RegExp(CONTACT_NAME)]) await app.tap(name);
     for (const name of ['Stop texting them', 'Stop texting']) await app.tap(name);
     await app.seesNo(CONTACT_NAME);
 });

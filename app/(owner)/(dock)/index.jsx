@@ -1,20 +1,19 @@
 import SafetyPinRequest from '../../../features/account/components/SafetyPinRequest.jsx';
 import ModeSwitch from '../../../features/arming/components/ModeSwitch.jsx';
+import { BridgeTile } from '../../../features/bridges/components/BridgeScreen.jsx';
 import CameraTile from '../../../features/cameras/components/CameraTile.jsx';
 import DetectorTile from '../../../features/detectors/components/DetectorTile.jsx';
 import HomeScreen from '../../../features/devices/components/HomeScreen.jsx';
 import HomeSwitcher from '../../../features/homes/components/HomeSwitcher.jsx';
 import Invitations from '../../../features/homes/components/Invitations.jsx';
 import LockTile from '../../../features/locks/components/LockTile.jsx';
-import ActivityBell from '../../../features/notifications/components/ActivityBell.jsx';
 import ReachWarning from '../../../features/notifications/components/ReachWarning.jsx';
 import PinResetNotice from '../../../features/phones/components/PinResetNotice.jsx';
-import ProtectionPill from '../../../features/protection/components/ProtectionPill.jsx';
+import HomeStatus from '../../../features/protection/components/HomeStatus.jsx';
 import { useVerdict } from '../../../features/protection/hooks/useVerdict.js';
 import SensorTile from '../../../features/sensors/components/SensorTile.jsx';
 import VehicleTile from '../../../features/vehicles/components/VehicleTile.jsx';
 import { features } from '../../../store/features.js';
-import { BridgeTile } from '../../../features/bridges/components/BridgeScreen.jsx';
 
 const TILES = {
     bridge: BridgeTile,
@@ -35,13 +34,13 @@ const CHECKS = features.flatMap((feature) => feature.concerns ?? []);
 
 function Protection() {
     const verdict = useVerdict(CHECKS);
-    const pillNamesReach = verdict.concerns[0]?.type === 'alarmsUnheard';
+    const statusNamesReach = verdict.concerns[0]?.type === 'alarmsUnheard';
     return (
         <>
-            <ProtectionPill verdict={verdict} />
+            <HomeStatus verdict={verdict} />
             <HomeSwitcher concerns={verdict.concerns} />
             <ModeSwitch />
-            {!pillNamesReach && <ReachWarning />}
+            {!statusNamesReach && <ReachWarning />}
             <Invitations />
         </>
     );
@@ -49,7 +48,7 @@ function Protection() {
 
 export default function Home() {
     return (
-        <HomeScreen tiles={TILES} actions={<ActivityBell />}>
+        <HomeScreen tiles={TILES}>
             <Protection />
             <PinResetNotice />
             <SafetyPinRequest />

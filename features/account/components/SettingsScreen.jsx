@@ -57,7 +57,7 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                     <Row
                         icon="bell-outline"
                         title="Notification defaults"
-                        detail="Channels, and a test"
+                        detail="Choose how alerts reach you"
                         onPress={goTo('/notifications')}
                     />
                     <ChoiceRow

@@ -1,40 +1,47 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Text from '../../../components/Text.jsx';
-import { SPACE, TOUCH_PX } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/metrics.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectProfile } from '../../../services/session.js';
-import { wordsFit } from '../../../utils/titleFit.js';
 
-const BESIDE_NAME_PX = 2 * (SPACE.gutter + SPACE.sm + TOUCH_PX);
-// Allows for large text, or for wide letters as in Mohammed.
-const MOST_STRETCH = 1.2;
+const TITLES = new Set(
+    `alhaja alhaji alh amb apostle arc barr barrister bishop capt chief col comrade dame deacon deaconess doctor dr
+    elder engineer engr evang fr gen hajia hajiya high hon imam lady lolo madam malam mallam miss mr mrs ms oba otunba
+    pastor pharm prof professor pst rev sen senator sheikh sir surv`.split(/\s+/),
+);
+
+const isTitle = (word) => TITLES.has(word.toLowerCase().replace(/[.(),]/g, ''));
+
+/** The first name, after any titles that come before it: "Dr. Emeka" for Dr. Emeka Okafor. */
+export function nameToGreet(fullName) {
+    const words = fullName.split(' ');
+    const nameAt = words.findIndex((word) => !isTitle(word));
+    return nameAt < 0 ? fullName : words.slice(0, nameAt + 1).join(' ');
+}
 
 function partOfDay(hour) {
     if (hour < 12) return 'morning';
     return hour < 17 ? 'afternoon' : 'evening';
 }
 
+/** Home's top line. `children` are the buttons beside the greeting. */
 export default function Greeting({ children }) {
-    const hour = new Date(useNow()).getHours();
-    const name = useSelector((state) => selectProfile(state)?.displayName.split(' ')[0]) || 'Welcome';
-    const roomPx = (useWindowDimensions().width - BESIDE_NAME_PX) / MOST_STRETCH;
-    const variant = wordsFit(name, 'bigName', roomPx) ? 'bigName' : 'name';
+    const greeting = `Good ${partOfDay(new Date(useNow()).getHours())}`;
+    const name = useSelector((state) => nameToGreet(selectProfile(state)?.displayName ?? ''));
     return (
         <View style={styles.greeting}>
-            <View style={styles.words}>
-                <Text ink="inkSoft">Good {partOfDay(hour)}</Text>
-                <Text variant={variant} level={1} maxFontSizeMultiplier={MOST_STRETCH}>
-                    {name}
-                </Text>
-            </View>
+            <Text ink="inkSoft" level={1} style={styles.words}>
+                {name ? `${greeting}, ${name}` : greeting}
+            </Text>
             {children}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    greeting: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, paddingTop: SPACE.lg },
+    // The status below belongs with the greeting, so the screen's usual gap is taken back.
+    greeting: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginBottom: -SPACE.lg },
     words: { flex: 1 },
 });

@@ -21,7 +21,7 @@ import { selectInvitations } from '../../homes/slice.js';
 import { selectDevices, selectDevicesUpdatedAt, selectOwnDevices } from '../slice.js';
 import { homeRows } from '../utils/homeRows.js';
 
-const FIRST_PAINT_ROWS = 4;
+const FIRST_PAINT_ROWS = 6;
 
 const addDevice = goTo('/add-device');
 
@@ -33,9 +33,10 @@ function selectDevicesOnHome(state) {
     return devices.filter((device) => !isLinkedDashCam(device, devices));
 }
 
-// The rows depend only on which devices there are and what they are called.
+// The rows depend only on which devices there are, what they are called and where they are.
 const sameLayout = (one, other) =>
-    one.length === other.length && one.every(({ id, name }, at) => id === other[at].id && name === other[at].name);
+    one.length === other.length &&
+    one.every((device, at) => ['id', 'name', 'place'].every((field) => device[field] === other[at][field]));
 
 function NoDevices() {
     const loaded = useSelector((state) => Boolean(selectDevicesUpdatedAt(state)));
@@ -68,8 +69,8 @@ function LastUpdated() {
     return <OfflineNotice updatedAt={useSelector(selectDevicesUpdatedAt)} />;
 }
 
-/** `tiles` are the cards, by kind of device. `actions` join the greeting, and `children` follow it. */
-export default function HomeScreen({ tiles, actions, children }) {
+/** `tiles` are the cards, by kind of device. `children` follow the greeting. */
+export default function HomeScreen({ tiles, children }) {
     const devices = useSelector(selectDevicesOnHome, sameLayout);
     const { rows, wide } = homeRows(devices, useColumns(), useWindowDimensions());
 
@@ -84,7 +85,7 @@ export default function HomeScreen({ tiles, actions, children }) {
     return (
         <Screen docked wide={wide} list={list}>
             <Greeting>
-                {actions}
+                <IconButton icon="play-box-multiple-outline" label="Media" onPress={goTo('/media')} />
                 <IconButton icon="plus" label="Add device" onPress={addDevice} />
             </Greeting>
             {children}

@@ -1,8 +1,10 @@
 import { createContext, memo, useDeferredValue } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import GridRow from '../../../components/GridRow.jsx';
-import Section from '../../../components/Section.jsx';
+import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/metrics.js';
 import { selectDevice } from '../slice.js';
 
 /** Whether a card has its whole row to itself. */
@@ -15,16 +17,46 @@ const LiveTile = memo(function LiveTile({ id, Tile }) {
     return device && <Tile device={device} />;
 });
 
-/** One of `homeRows`. `tiles` maps each kind of device to its card. */
-export default function TileRow({ row: { title, columns, devices }, tiles }) {
-    const cards = (
-        <AloneInRow value={columns === 1}>
-            <GridRow columns={columns}>
-                {devices.map(({ id, kind }) => (
-                    <LiveTile key={id} id={id} Tile={tiles[kind]} />
-                ))}
-            </GridRow>
-        </AloneInRow>
+function ScrollingRow({ cardPx, children }) {
+    return (
+        <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            style={styles.edgeToEdge}
+            contentContainerStyle={styles.cards}
+        >
+            {children.map((card) => (
+                <View key={card.key} style={{ width: cardPx }}>
+                    {card}
+                </View>
+            ))}
+        </ScrollView>
     );
-    return title ? <Section title={title}>{cards}</Section> : cards;
 }
+
+/** One of `homeRows`. `tiles` maps each kind of device to its card. */
+export default function TileRow({ row: { title, columns, cardPx, devices }, tiles }) {
+    const cards = devices.map(({ id, kind }) => <LiveTile key={id} id={id} Tile={tiles[kind]} />);
+    return (
+        <View style={styles.group}>
+            {title && (
+                <Text variant="label" ink="inkSoft" level={2}>
+                    {title}
+                </Text>
+            )}
+            <AloneInRow value={columns === 1}>
+                {cardPx ? (
+                    <ScrollingRow cardPx={cardPx}>{cards}</ScrollingRow>
+                ) : (
+                    <GridRow columns={columns}>{cards}</GridRow>
+                )}
+            </AloneInRow>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    group: { gap: SPACE.xs },
+    edgeToEdge: { marginHorizontal: -SPACE.gutter },
+    cards: { gap: SPACE.sm, paddingHorizontal: SPACE.gutter },
+});

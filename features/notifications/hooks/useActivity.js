@@ -41,16 +41,19 @@ export function useActivity() {
     const updatedAt = useSelector((state) => selectActivity(state).updatedAt);
 
     const storedReadAt = useSelector(selectReadAt);
-    const [readAt] = useState(storedReadAt);
+    const isShowing = useIsFocused();
+    // The screen stays mounted in the dock, so what was new on this visit is let go when the visit ends.
+    const [readAt, setReadAt] = useState(storedReadAt);
+    if (!isShowing && readAt !== storedReadAt) setReadAt(storedReadAt);
     const newIds = useSelector(
         (state) => entries.filter((entry) => entry.at > readAt && selectIsNews(state, entry)).map(({ id }) => id),
         shallowEqual,
     );
     const live = useSelector(selectLive);
     const upTo = newest[0]?.at ?? 0;
-    const marksRead = useIsFocused() && live && upTo > storedReadAt;
+    const marksRead = isShowing && live && upTo > storedReadAt;
     useEffect(() => {
-        // If this fails the count stays on the bell, and the next visit tries again.
+        // If this fails the count stays in the dock, and the next visit tries again.
         if (marksRead)
             callInBackground('notifications.markRead', { upTo }).catch(logFailure('marking Activity as read'));
     }, [marksRead, upTo]);

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { nameToGreet } from '../../../../features/devices/components/Greeting.jsx';
 import HomeScreen from '../../../../features/devices/components/HomeScreen.jsx';
 import { devicesReceived } from '../../../../features/devices/slice.js';
 import { networkChanged, serverAnswered } from '../../../../services/connection.js';
@@ -15,3 +16,12 @@ test('offline with nothing cached, Home does not claim that there are no devices
     expect(await screen.findByText('Nothing saved on this phone')).toBeVisible();
     expect(screen.queryByText('Add your first device')).toBeNull();
 });
+
+test.each([
+    ['Dr. Emeka Okafor', 'Dr. Emeka'],
+    ['Chief (Mrs.) Bọ́lá Adé', 'Chief (Mrs.) Bọ́lá'],
+    ['ALHAJI Musa Bello', 'ALHAJI Musa'],
+    ['Engr Tunde', 'Engr Tunde'],
+    ['Ngozi Eze', 'Ngozi'],
+    ['Chief', 'Chief'],
+])('%s is greeted as %s', (fullName, greeted) => expect(nameToGreet(fullName)).toBe(greeted));

@@ -9,8 +9,9 @@ function layOut(kinds, fittingColumns, { name = 'Back door', width = 390, fontSc
 
 const THREE_LOCKS = ['camera', 'lock', 'lock', 'videoLock'];
 
-test('on a phone, a group of one fills its row and a short last row does not', () => {
-    expect(layOut(THREE_LOCKS, 2)).toEqual({ wide: false, rows: ['1/1', '2/2', '1/2'] });
+test('on a phone, a group of one fills its row, a small group shares one row and a large group is a grid', () => {
+    expect(layOut(THREE_LOCKS, 2)).toEqual({ wide: false, rows: ['1/1', '3/2'] });
+    expect(layOut(Array(7).fill('lock'), 2).rows).toEqual(['2/2', '2/2', '2/2', '1/2']);
 });
 
 test('a tablet adds only the columns that some group fills', () => {
