@@ -21,49 +21,65 @@ import { TILE_ICON_PX, TILE_PADDING_PX } from '../utils/homeRows.js';
 
 const TROUBLE_TONES = ['alarm', 'caution'];
 
-/** A device's card on Home. `describe(device, now)` gives its status, and `children` any warning under it. */
-export default function DeviceTile({ device, describe, children }) {
+/**
+ * A device's card on Home. `describe(device, now)` gives its status, and `children` any warning under it. A `picture`
+ * lies beside the words, or above them in a narrow card.
+ */
+export default function DeviceTile({ device, describe, picture, children }) {
     const { alarmRing } = usePalette();
     const alone = useContext(AloneInRow);
     const status = useDeviceStatus(device, describe);
     const tone = TROUBLE_TONES.includes(status.tone) ? status.tone : 'accent';
     const { icon } = KIND_LOOKS[device.kind];
     return (
-        <Card onPress={goTo(deviceRoute(device))} style={[styles.tile, tone === 'alarm' && { borderColor: alarmRing }]}>
-            {alone && <IconBadge icon={icon} tone={tone} size={40} />}
-            <View style={styles.fill}>
-                <View style={styles.heading}>
-                    <Text variant="smallStrong" style={styles.fill}>
-                        {device.name}
-                    </Text>
-                    {alone ? (
-                        <Text variant="small" ink="inkSoft" style={styles.place}>
-                            {device.place}
+        <Card
+            flush
+            onPress={goTo(deviceRoute(device))}
+            style={[styles.tile, alone && styles.abreast, tone === 'alarm' && { borderColor: alarmRing }]}
+        >
+            <View style={styles.body}>
+                {alone && !picture && <IconBadge icon={icon} tone={tone} size={40} />}
+                <View style={styles.fill}>
+                    <View style={styles.heading}>
+                        <Text variant="smallStrong" style={styles.fill}>
+                            {device.name}
                         </Text>
-                    ) : (
-                        <LineMark>
-                            <Icon name={icon} size={TILE_ICON_PX} ink={TONES[tone].ink} />
-                        </LineMark>
-                    )}
-                </View>
-                <View style={styles.facts}>
-                    <Status {...status} />
-                    {isBatteryLow(device) && <BatteryLevel device={device} />}
-                    {children}
+                        {alone ? (
+                            <Text variant="small" ink="inkSoft" style={styles.place}>
+                                {device.place}
+                            </Text>
+                        ) : (
+                            <LineMark>
+                                <Icon name={icon} size={TILE_ICON_PX} ink={TONES[tone].ink} />
+                            </LineMark>
+                        )}
+                    </View>
+                    <View style={styles.facts}>
+                        <Status {...status} />
+                        {isBatteryLow(device) && <BatteryLevel device={device} />}
+                        {children}
+                    </View>
                 </View>
             </View>
+            {picture && <View style={[styles.picture, alone && styles.pictureBeside]}>{picture}</View>}
         </Card>
     );
 }
 
 const styles = StyleSheet.create({
-    tile: {
+    // Reversed, so that the picture is last in the tree and a screen reader starts with the name.
+    tile: { flexGrow: 1, flexDirection: 'column-reverse', borderRadius: RADIUS.md },
+    abreast: { flexDirection: 'row-reverse' },
+    body: {
         flexGrow: 1,
+        flexShrink: 1,
         flexDirection: 'row',
+        gap: SPACE.md,
         paddingHorizontal: TILE_PADDING_PX,
         paddingVertical: SPACE.sm,
-        borderRadius: RADIUS.md,
     },
+    picture: { minHeight: 72 },
+    pictureBeside: { width: 128 },
     fill: { flex: 1 },
     heading: { flexDirection: 'row', gap: SPACE.xs },
     place: { maxWidth: '40%', textAlign: 'right' },
