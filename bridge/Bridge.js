@@ -118,7 +118,10 @@ export class Bridge {
         const alarm = new OfflineAlarm({
             clock: this.clock,
             arming: () => this.#file.data.arming[homeId],
-            save: () => this.save(),
+            onModeGuessed: () => {
+                this.#sync.forgetHome();
+                this.save();
+            },
             sirens: () => this.#inApp().filter(({ kind, record }) => kind === 'siren' && record.homeId === homeId),
             reachServer: () => this.syncNow(),
         });

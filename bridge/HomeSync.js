@@ -49,6 +49,11 @@ export class HomeSync {
         return new Promise((resolve) => this.#awaitingAnswer.push(resolve));
     }
 
+    /** Has the next answer describe the whole home again. */
+    forgetHome() {
+        this.#cursor = null;
+    }
+
     async #run() {
         while (!this.#isStopped) {
             const { signal } = (this.#round = new AbortController());
@@ -62,7 +67,7 @@ export class HomeSync {
 
     async #onFailure(error) {
         // The mode may have changed on either side meanwhile, so the next answer must describe the whole home.
-        this.#cursor = null;
+        this.forgetHome();
         if (error.status === 401 || error.status === 410) [this.#isClaimed, this.#toldFound] = [false, null];
         if (error.status === 410) {
             await this.#bridge.onRemoved();

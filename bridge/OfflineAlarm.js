@@ -58,7 +58,7 @@ export class OfflineAlarm {
 
     /** A lock has accepted a key. With no internet, one of the household's own is the only way to stop a siren. */
     async onKey({ isGuest }) {
-        const { clock, save, sirens } = this.#home;
+        const { clock, onModeGuessed, sirens } = this.#home;
         const arming = this.#arming();
         if (arming.mode === 'off' || sirens().length === 0) return;
         this.#keyGraceEndsMs = clock.uptimeMs() + KEY_GRACE_MS[arming.mode];
@@ -68,7 +68,7 @@ export class OfflineAlarm {
 
         if (!endsAway || (await this.#serverAnswers())) return;
         Object.assign(arming, { mode: 'off', cause: 'key' });
-        save();
+        onModeGuessed();
     }
 
     review() {

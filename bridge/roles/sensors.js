@@ -67,7 +67,8 @@ export const sirenRole = {
 
         /** The siren is given the duration, so that it stops by itself if the bridge loses power. */
         async function soundFor(spanMs) {
-            if (!device.isReachable) throw new Error('The siren cannot be reached.');
+            // One that is thought to be offline is tried too, since it may only have missed a check.
+            if (!device.outside) throw new Error('The siren is not listed yet.');
             await device.outside.sound(Math.ceil(Math.max(0, spanMs) / SECOND_MS));
             soundsUntilMs = clock.uptimeMs() + spanMs;
         }

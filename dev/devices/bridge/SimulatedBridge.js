@@ -52,7 +52,7 @@ export class SimulatedBridge {
     }
 
     unplug() {
-        return this.#rig.stop();
+        return this.#rig.stop().catch(console.error);
     }
 
     async change(world) {
