@@ -1,5 +1,6 @@
 import { identifyDevice } from './credentials.js';
 import { awaitDesired, desiredOf, loadDevice, readDesired } from './desired.js';
+import { withLatestContact } from './families.js';
 import { awaitsProof, hasSameCounters, lastCountersOf } from './order.js';
 import { refuseOutOfTurn } from './pace.js';
 import { readReport } from './readReport.js';
@@ -52,7 +53,7 @@ export function setAsideIn(report, device) {
 async function exchange(tx, key, report) {
     const device = await applyReport(tx, await loadDevice(tx, key, report), report);
     const desired = await desiredOf(tx, device);
-    const setAside = setAsideIn(report, device);
+    const setAside = setAsideIn(report, await withLatestContact(tx, device));
     if (desired.length > 0 || report.waitSec === 0) return { desired, setAside };
     return { desired, setAside, wait: waitOf(device, report, tx.now) };
 }

@@ -156,6 +156,8 @@ test('in mid-trip a report writes at most two documents, and none that Home hear
     );
     assert.deepEqual(new Set(commits), new Set(['vehicle', 'tracks,vehicle']));
     assert.equal((await liveOf(tracker)).position.at, world.now());
+    // The device's own document now has old counters, and the reply must not take that for an ignored state.
+    assert.deepEqual(await tracker.sync({}), { time: world.now(), desired: [] });
 });
 
 test('a moving tracker stays online, keeps the order of its reports, and goes offline from its last', async () => {
