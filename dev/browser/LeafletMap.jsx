@@ -6,8 +6,10 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { coordinatesOf } from '../../functions/shared/geo.js';
 import { usePalette } from '../../hooks/usePalette.js';
+import { URLS } from '../standIns/servedFrom.js';
 
 const TILE_URL = process.env.EXPO_PUBLIC_TILE_URL;
+const IS_SKETCH = TILE_URL?.startsWith(URLS.workbench);
 const STREET_ZOOM = 15;
 const FIT = { padding: [68, 44], maxZoom: 17, animate: false };
 const THEME_COLOURS = ['accentTint', 'card', 'hairline', 'ink', 'inkSoft', 'outline', 'raised'];
@@ -53,8 +55,10 @@ export default function LeafletMap({ focus, following, pins, lines, circles, onP
             attributionControl: false,
             zoomAnimation: false,
             fadeAnimation: false,
-            layers: [TILE_URL ? L.tileLayer(TILE_URL) : new Grid()],
+            // It shows wherever there is no tile to cover it.
+            layers: [new Grid()],
         });
+        if (IS_SKETCH) L.control.attribution({ position: 'bottomleft', prefix: 'Sketch: invented streets' }).addTo(leaflet);
         L.control.scale({ imperial: false }).addTo(leaflet);
         leaflet.on({ click: ({ latlng }) => press(latlng.wrap()), dragstart: () => drag(), resize: () => showFocus() });
         // A screen behind another has no size, and measuring it would lose the centre.
@@ -68,6 +72,12 @@ export default function LeafletMap({ focus, following, pins, lines, circles, onP
     }, []);
 
     useEffect(() => showFocus(), [focusKey, following]);
+
+    useEffect(() => {
+        if (!TILE_URL) return;
+        const tiles = L.tileLayer(TILE_URL, { theme: palette.scheme, maxZoom: 19, zIndex: 2 }).addTo(map.current);
+        return () => void tiles.remove();
+    }, [palette.scheme]);
 
     useEffect(() => {
         const look = (ink) => ({ color: palette[ink], interactive: false });

@@ -97,3 +97,12 @@
     color: var(--inkSoft);
     text-shadow: none;
 }
+
+.map.leaflet-container .leaflet-control-attribution {
+    margin: 0 0 8px 12px;
+    padding: 1px 8px;
+    border-radius: 999px;
+    background: var(--card);
+    color: var(--inkSoft);
+    font-size: 11px;
+}

@@ -1,16 +1,25 @@
 import { phoneWorld } from './phoneWorld.js';
+import { distanceM } from '../../functions/shared/geo.js';
+import { partWay, point, ROADS } from '../drives/schoolRun.js';
 
 const FIX_EVERY_MS = 2000;
-const IKEJA = { lat: 6.6018, lng: 3.3515 };
+const CORNERS = ROADS.roundTheIsland.map(point);
+const LEGS = CORNERS.slice(1).map((to, index) => ({
+    from: CORNERS[index],
+    to,
+    lengthM: distanceM(CORNERS[index], to),
+}));
+const LAP_M = LEGS.reduce((sum, { lengthM }) => sum + lengthM, 0);
 const LAP_MS = { still: Infinity, walking: 80 * 60000, driving: 10 * 60000 };
 
 let timer;
 
-/** A winding loop about two kilometres across. */
+/** A loop of the sketch map's roads, west of the demo's home. */
 function pretendFix(lapMs) {
-    const angle = (2 * Math.PI * Date.now()) / lapMs;
-    const reach = 0.009 + 0.0012 * Math.sin(7 * angle);
-    return { lat: IKEJA.lat + reach * Math.sin(angle), lng: IKEJA.lng + reach * Math.cos(angle), accuracyM: 14 };
+    let [index, alongM] = [0, ((Date.now() / lapMs) % 1) * LAP_M];
+    while (index < LEGS.length - 1 && alongM > LEGS[index].lengthM) alongM -= LEGS[index++].lengthM;
+    const { from, to, lengthM } = LEGS[index];
+    return { ...partWay(from, to, alongM / lengthM), accuracyM: 14 };
 }
 
 async function browserFix() {

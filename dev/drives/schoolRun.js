@@ -5,11 +5,18 @@ import { readClock, SECOND_MS } from '../../functions/shared/time.js';
 
 const FIX_EVERY_SEC = 20;
 
-const point = ([eastKm, northKm]) => travel(travel(LAGOS_HOME, 90, 1000 * eastKm), 0, 1000 * northKm);
+/** The position that lies so many kilometres east and north of home. */
+export const point = ([eastKm, northKm]) => travel(travel(LAGOS_HOME, 90, 1000 * eastKm), 0, 1000 * northKm);
 
-// Each road is its corners, in kilometres east and north of home.
+export const partWay = (from, to, share) => ({
+    lat: from.lat + (to.lat - from.lat) * share,
+    lng: from.lng + (to.lng - from.lng) * share,
+});
+
+// Each road is its corners. Near home they share corners with the Lagos drive, so that the sketch map draws one street.
 const TO_SCHOOL = [
     [0, 0],
+    [0.225, 0.04],
     [0.9, 0.1],
     [1.1, 1.3],
     [2.6, 1.6],
@@ -39,8 +46,20 @@ const ROUND_THE_ISLAND = [
     [-2.3, 2.6],
     [-0.8, 2.3],
     [-0.5, 1],
+    [-0.1, 0.277],
+    [-0.109, 0.252],
+    [-0.049, 0.029],
     [0, 0],
 ];
+
+export const ROADS = {
+    toSchool: TO_SCHOOL,
+    toMarket: TO_MARKET,
+    fromMarket: FROM_MARKET,
+    roundTheIsland: ROUND_THE_ISLAND,
+};
+
+export const MARKET = { name: 'Market', ...point(FROM_MARKET[0]), radiusM: 250 };
 
 export const SCHOOL_RUN_PLACES = [
     { name: 'Home', ...point(TO_SCHOOL[0]), radiusM: 200 },
@@ -65,7 +84,7 @@ function errandFixes(dayStart, [leaves, road, kmh]) {
         const [heading, metres] = [bearing(from, to), distanceM(from, to)];
         const steps = Math.ceil(metres / ((speedKmh / 3.6) * FIX_EVERY_SEC));
         for (let step = 1; step <= steps; step++)
-            add({ ...travel(from, heading, (metres * step) / steps), speedKmh, heading });
+            add({ ...partWay(from, to, step / steps), speedKmh, heading });
     }
     add({ ...fixes.at(-1), speedKmh: 0 });
     return fixes;
