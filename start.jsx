@@ -10,4 +10,5 @@ export function start(services) {
     provide(services);
     const { store, persistor } = startStore();
     registerRootComponent(() => <Maigadi store={store} persistor={persistor} />);
+    return store;
 }

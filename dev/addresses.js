@@ -3,6 +3,7 @@ export const PROJECT_ID = 'demo-maigadi';
 
 export const BASE_PORTS = {
     app: 8081,
+    secondApp: 8096,
     workbench: 8090,
     functions: 5001,
     firestore: 8080,
@@ -20,6 +21,7 @@ export function addressesAt(shift) {
     const origin = (name) => `http://${HOST}:${ports[name]}`;
     const urls = {
         app: origin('app'),
+        secondApp: origin('secondApp'),
         workbench: origin('workbench'),
         auth: origin('auth'),
         firestore: origin('firestore'),

@@ -26,10 +26,12 @@ const backend = createBackend({
 connectAuthEmulator(backend.auth, URLS.auth, { disableWarnings: true });
 connectFirestoreEmulator(backend.db, HOST, PORTS.firestore);
 
-start({
+const store = start({
     ...services,
     backend,
     logger: { error: (error, during) => console.error(`Failed: ${during}`, error) },
     mediaStore: createLocalMediaStore(services.files),
     push: createLocalPush(backend.auth),
 });
+
+if (Platform.OS === 'web') require('./browser/demoSignIn.js').offerDemoSignIn(store, backend.auth);

@@ -39,8 +39,15 @@ const SUITES = {
         stack: { functions, app: 'built' },
         run: (filters) => runToEnd('node_modules/.bin/playwright', ['test', ...filters]),
     },
+    // It plays the workbench's stories at their own pace, on the stack of `npm run dev`, so it runs only when named.
+    demo: {
+        onlyByName: true,
+        stack: { functions, app: 'live', demo: true },
+        run: (filters) => runToEnd('node_modules/.bin/playwright', ['test', '--config=test/demo', ...filters]),
+    },
     // It needs programs that the rest do not, so it runs only when it is named.
     interop: {
+        onlyByName: true,
         needs: findPrograms,
         stack: { functions: 'oneProcess', app: 'built' },
         run: (filters) => runToEnd('node_modules/.bin/playwright', ['test', '--config=test/interop', ...filters]),
@@ -52,7 +59,7 @@ supervise(async () => {
     process.exitCode = 1;
     const [only, ...filters] = process.argv.slice(2);
     if (only && !SUITES[only]) throw new Error(`Name one of these suites, or none: ${Object.keys(SUITES).join(', ')}.`);
-    const names = only ? [only] : Object.keys(SUITES).filter((name) => !SUITES[name].needs);
+    const names = only ? [only] : Object.keys(SUITES).filter((name) => !SUITES[name].onlyByName);
     SUITES[only]?.needs?.();
 
     const failed = [];

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 
 import { TriggerLog } from './TriggerLog.js';
-import { WifiRadio } from './WifiRadio.js';
 import { Uplink } from './Uplink.js';
+import { WifiRadio } from './WifiRadio.js';
 import { labelText, newPairingCode } from '../../bridge/protocol/SyncClient.js';
 import { isBatteryLow } from '../../functions/shared/devices.js';
 import { setUpRadioOf } from '../../functions/shared/setUpRadio.js';
@@ -37,9 +37,10 @@ export class SimulatedDevice {
         batteryPct,
         listens = false,
         rssi,
+        secret,
     }) {
         Object.assign(this, { kind, name, model, serverUrl, capabilities, heartbeatSec, batteryPct, listens });
-        this.#uplink = new Uplink(this);
+        this.#uplink = new Uplink(this, secret);
         const radio = setUpRadioOf(kind);
         this.wifi = radio && new WifiRadio(radio, rssi);
     }

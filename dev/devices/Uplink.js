@@ -18,9 +18,9 @@ export class Uplink {
     #timer = null;
     #exchanges = Promise.resolve();
 
-    constructor(device) {
+    constructor(device, secret = newSecret()) {
         this.#device = device;
-        this.#client = new SyncClient(device.serverUrl, newSecret());
+        this.#client = new SyncClient(device.serverUrl, secret);
     }
 
     reportNow() {

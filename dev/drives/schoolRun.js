@@ -83,8 +83,7 @@ function errandFixes(dayStart, [leaves, road, kmh]) {
         const [from, speedKmh] = [corners[leg], kmh[leg] ?? kmh];
         const [heading, metres] = [bearing(from, to), distanceM(from, to)];
         const steps = Math.ceil(metres / ((speedKmh / 3.6) * FIX_EVERY_SEC));
-        for (let step = 1; step <= steps; step++)
-            add({ ...partWay(from, to, step / steps), speedKmh, heading });
+        for (let step = 1; step <= steps; step++) add({ ...partWay(from, to, step / steps), speedKmh, heading });
     }
     add({ ...fixes.at(-1), speedKmh: 0 });
     return fixes;

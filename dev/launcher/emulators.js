@@ -45,7 +45,7 @@ const waitForFunction = (name) =>
         return !(await response.text()).includes('does not exist');
     });
 
-export async function startEmulators({ functions }) {
+export async function startEmulators({ functions, heldSyncs = 0 }) {
     const [config, home] = [writeConfig(), writeCliHome()];
     process.on('exit', () => [config, home].forEach((path) => rmSync(path, { recursive: true, force: true })));
 
@@ -71,7 +71,7 @@ export async function startEmulators({ functions }) {
     if (functions === 'oneProcess') {
         startService('functions', 'node', ['--watch', 'dev/functions/oneProcess.js'], { env: SERVER_ENV });
     }
-    for (const [name, count] of Object.entries(WARM_PROCESSES)) {
+    for (const [name, count] of Object.entries({ ...WARM_PROCESSES, device: WARM_PROCESSES.device + heldSyncs })) {
         await Promise.all(Array.from({ length: count }, () => waitForFunction(name)));
     }
 }

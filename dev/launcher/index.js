@@ -3,7 +3,6 @@ import { parseArgs } from 'node:util';
 
 import { displayPhone } from '../../functions/shared/phone.js';
 import { DEMO } from '../demo/account.js';
-import { postJson } from '../postJson.js';
 import { URLS } from '../thisCopy.js';
 import { ROOT, supervise, WORK_DIR } from './processes.js';
 import { startStack } from './stack.js';
@@ -11,8 +10,7 @@ import { startStack } from './stack.js';
 supervise(async () => {
     const { values } = parseArgs({ options: { 'one-process': { type: 'boolean' } } });
     console.log('Starting the emulators, the workbench and the app. The first run takes a minute or two.');
-    await startStack({ functions: values['one-process'] ? 'oneProcess' : 'emulator', app: 'live' });
-    await postJson(`${URLS.workbench}/api/demo`, {});
+    await startStack({ functions: values['one-process'] ? 'oneProcess' : 'emulator', app: 'live', demo: true });
 
     console.log(`
   Workbench   ${URLS.workbench}   (start here)

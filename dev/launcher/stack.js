@@ -1,3 +1,5 @@
+import { DEMO } from '../demo/account.js';
+import { postJson } from '../postJson.js';
 import { URLS } from '../thisCopy.js';
 import { serveBuiltApp, startLiveApp } from './app.js';
 import { startEmulators } from './emulators.js';
@@ -12,9 +14,31 @@ function startWorkbench() {
     return waitForPage('The workbench', URLS.workbench);
 }
 
-/** Auth and Firestore always start. `functions` is "emulator" or "oneProcess", and `app` is "live" or "built". */
-export async function startStack({ functions, app }) {
+/** Points the app's and the link pages' tile settings at the workbench's sketch, unless they are already set. */
+function offerSketchMap() {
+    const { env } = process;
+    const tiles = `${URLS.workbench}/tiles/{z}/{x}/{y}.svg`;
+    env.EXPO_PUBLIC_TILE_URL ??= `${tiles}?theme={theme}`;
+    if (env.MAIGADI_TILE_URL !== undefined) return;
+    Object.assign(env, {
+        MAIGADI_TILE_URL: tiles,
+        MAIGADI_TILE_CREDIT: 'This map is a sketch. Its streets are invented.',
+    });
+}
+
+async function startServer({ functions, demo }) {
+    const heldSyncs = demo ? DEMO.heldSyncs : 0;
+    await Promise.all([startEmulators({ functions, heldSyncs }), functions && startWorkbench()]);
+    if (demo) await postJson(`${URLS.workbench}/api/demo`, {});
+}
+
+/**
+ * Auth and Firestore always start. `functions` is "emulator" or "oneProcess", and `app` is "live" or "built". The `demo`
+ * household, if it is asked for, is seeded while the app is being built.
+ */
+export async function startStack({ functions, app, demo = false }) {
     await checkPrerequisites();
-    await Promise.all([startEmulators({ functions }), functions && startWorkbench(), APPS[app]?.()]);
+    if (demo) offerSketchMap();
+    await Promise.all([startServer({ functions, demo }), APPS[app]?.()]);
     noteDescendants();
 }

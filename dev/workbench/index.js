@@ -1,3 +1,5 @@
+import { connect, createServer } from 'node:net';
+import { pipeline } from 'node:stream';
 import { fileURLToPath } from 'node:url';
 
 import express from 'express';
@@ -8,7 +10,7 @@ import { displayPhone } from '../../functions/shared/phone.js';
 import { HOST } from '../addresses.js';
 import { mediaShelfRoutes } from './mediaShelf.js';
 import { DEMO } from '../demo/account.js';
-import { seedDemo } from '../demo/seed.js';
+import { demoRoutes } from '../demo/routes.js';
 import { cameraRoutes } from '../devices/camera/routes.js';
 import { PORTS, URLS } from '../thisCopy.js';
 import { fleet, fleetRoutes } from './fleet.js';
@@ -17,8 +19,9 @@ import { addMember, setMode } from './members.js';
 import { radioRoutes } from './radios.js';
 import { setTimer, startSweeping } from './timerDriver.js';
 import { createMockTraccar, MOCK_HOST } from '../hardware/mockTraccar.js';
+import { serveTile } from '../map/tiles.js';
 
-const APP_ORIGINS = [URLS.app, URLS.app.replace(HOST, 'localhost')];
+const APP_ORIGINS = [URLS.app, URLS.secondApp, URLS.app.replace(HOST, 'localhost')];
 
 const folder = (path) => express.static(fileURLToPath(new URL(path, import.meta.url)));
 
@@ -38,6 +41,7 @@ function explain(error, _request, response, _next) {
 
 const setUp = {
     appUrl: URLS.app,
+    secondAppUrl: URLS.secondApp,
     kinds: DEVICE_KINDS,
     demoNumber: displayPhone(DEMO.phone),
     safetyPin: DEMO.safetyPin,
@@ -53,11 +57,14 @@ express()
     .use(folder('page'))
     .use('/assets', folder('../../assets'))
     .use('/qr-reader', folder('../../node_modules/zxing-wasm/dist/reader'))
+    .use('/footage', folder('../footage/clips'))
+    .get('/tiles/:zoom/:x/:y.svg', serveTile)
     .use('/cameras', cameraRoutes(fleet))
     .use('/api/sms', createInbox())
     .use('/api/push', createInbox())
     .use('/api/media', mediaShelfRoutes)
     .use('/api/devices', fleetRoutes)
+    .use('/api/demo', demoRoutes)
     .use('/api/radios', radioRoutes)
     .get('/api/traccar-commands', (_request, response) => response.json(traccar.commands))
     .get('/api/set-up', (_request, response) => response.json(setUp))
@@ -67,11 +74,13 @@ express()
         setTimer(body);
         response.json({});
     })
-    .post('/api/demo', async (_request, response) => {
-        await seedDemo();
-        response.json({});
-    })
     .use(explain)
     .listen(PORTS.workbench, HOST);
+
+// A browser keeps storage by origin, so the same app on another port is another phone. Either end may hang up at any time.
+createServer((phone) => pipeline(phone, connect(PORTS.app, HOST), phone, () => phone.destroy())).listen(
+    PORTS.secondApp,
+    HOST,
+);
 
 startSweeping();

@@ -11,27 +11,29 @@ import * as providers from '../functions/providers.js';
 import { callCallable, postJson } from '../postJson.js';
 import { URLS } from '../thisCopy.js';
 
-const PHONE_ID = 'workbench';
+export const PHONE_ID = 'workbench';
 const EXCHANGE_URL = `${URLS.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithCustomToken?key=local`;
 
-const server = createServer({ ...firebaseServices(), ...providers, clock: Date });
+export const server = createServer({ ...firebaseServices(), ...providers, clock: Date });
 
 /**
  * The workbench as one more phone of an account. It writes itself into the vault alone, where the guard and the pushes
  * find it. Being on no list of phones, it is never shown, announced, distrusted or signed out.
  */
+export async function admitWorkbench(tx, uid, phone) {
+    const { phones } = await openAccount(tx, uid, phone);
+    tx.update(vaultPath(uid), { phones: { ...phones, [PHONE_ID]: { trusted: true, pushToken: `workbench:${uid}` } } });
+}
+
+const functionFor = (action) => (action in server.sosActions ? 'sos' : 'owner');
+
 async function signIn(phone) {
     const uid = await findOrCreateUid(server, phone);
-    await transact(server, async (tx) => {
-        const { phones } = await openAccount(tx, uid, phone);
-        tx.update(vaultPath(uid), {
-            phones: { ...phones, [PHONE_ID]: { trusted: true, pushToken: `workbench:${uid}` } },
-        });
-    });
+    await transact(server, (tx) => admitWorkbench(tx, uid, phone));
     const token = await server.auth.createCustomToken(uid, { phoneId: PHONE_ID });
     const { idToken } = await postJson(EXCHANGE_URL, { token, returnSecureToken: true });
     const call = (action, input) =>
-        callCallable(`${URLS.functions}/owner`, { action, id: randomUUID(), input }, idToken);
+        callCallable(`${URLS.functions}/${functionFor(action)}`, { action, id: randomUUID(), input }, idToken);
     return { uid, call };
 }
 

@@ -24,7 +24,7 @@ input[type='text'] {
 }
 select {
     padding-right: 32px;
-    background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' width='10' height='6'%3E%3Cpath d='m1 1 4 4 4-4' fill='none' stroke='%23ededf5' stroke-width='1.5'/%3E%3C/svg%3E")
+    background: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' width='10' height='6'%3E%3Cpath d='m1 1 4 4 4-4' fill='none' stroke='%237c80a3' stroke-width='1.5'/%3E%3C/svg%3E")
         right 12px center no-repeat var(--raised);
     appearance: none;
 }
@@ -45,13 +45,20 @@ button,
 }
 
 /* A device's first control is the one to try first. */
+button.main,
+button[aria-pressed='true'],
 article > .controls > button:first-child,
 article > .controls > form:first-child button {
     border-color: transparent;
+    color: #fff;
     background: #4f25a3;
 }
-:is(button, .button, nav a):hover {
-    filter: brightness(1.35);
+:is(button:enabled, .button, nav a):hover {
+    box-shadow: 0 0 0 1px var(--accent) inset;
+}
+button:disabled {
+    opacity: 0.5;
+    cursor: default;
 }
 
 .button {

@@ -10,20 +10,25 @@ const withLinks = (text) =>
         .split(/(http:\/\/127\.0\.0\.1:\S+)/)
         .map((part, index) => (index % 2 ? element('a', { href: part, target: '_blank' }, part) : part));
 
-function openAppByTap(data) {
-    const app = byId('app');
-    app.src = new URL(`/?tapped=${encodeURIComponent(JSON.stringify(data))}`, app.src);
-}
-
-const drawMessage = ({ to, title, body, at, data }) =>
-    element(
+function drawMessage({ to, name, title, body, at, data, canOpen }, phones) {
+    return element(
         'li',
         { className: 'card' },
-        element('small', {}, `To ${to} · ${lagosTime.format(at)}`),
+        element('small', {}, `To ${name ? `${name}, ` : ''}${to} · ${lagosTime.format(at)}`),
         title ? element('b', {}, title) : '',
         element('p', {}, ...withLinks(body)),
-        data ? element('button', { onclick: () => openAppByTap(data) }, 'Tap to open') : '',
+        canOpen ? element('button', { onclick: () => phones.withNumber(to).openByTap(data) }, 'Tap to open') : '',
     );
+}
 
-export const showInbox = (id, messages) =>
-    redraw(byId(id), messages.slice(-SHOWN_MESSAGES).reverse(), (newest) => newest.map(drawMessage));
+export function showInbox(id, messages, { phones, people }) {
+    const newest = messages
+        .slice(-SHOWN_MESSAGES)
+        .reverse()
+        .map((message) => ({
+            ...message,
+            name: people?.find(({ phone }) => phone === message.to)?.displayName.split(' ')[0],
+            canOpen: Boolean(message.data && phones.withNumber(message.to)),
+        }));
+    redraw(byId(id), newest, () => newest.map((message) => drawMessage(message, phones)));
+}

@@ -10,33 +10,42 @@
         <script type="module" src="main.js"></script>
     </head>
     <body>
-        <iframe
-            id="app"
-            title="The Maigadi app"
-            allow="geolocation *; camera *; microphone *; autoplay *; fullscreen *; clipboard-write *; web-share *"
-        ></iframe>
+        <div id="phones"></div>
         <main>
             <header>
                 <img src="/assets/icon.png" alt="" />
                 <div>
                     <h1>Maigadi workbench</h1>
-                    <p>Sign in as <b id="demo-number"></b>. The safety PIN is <b id="safety-pin"></b>.</p>
+                    <p>Amina is <b id="demo-number"></b>. Her safety PIN is <b id="safety-pin"></b>.</p>
                 </div>
+                <button id="second-phone" disabled>Add Emeka’s phone</button>
             </header>
             <p id="stopped" role="alert" hidden>The workbench has stopped. Start it with <code>npm run dev</code>.</p>
-            <details class="card">
-                <summary><b>This phone:</b> place, permission, lock, battery and radios</summary>
-                <form id="phone"></form>
-            </details>
-            <div class="bar">
-                <h2>Devices</h2>
-                <form id="unbox" class="controls">
-                    <select name="kind" aria-label="Kind of device"></select>
-                    <button>Unbox</button>
-                </form>
+            <section class="card" aria-label="Stories">
+                <div id="stories"></div>
+                <p id="watch" aria-live="polite"></p>
+                <div id="playing" class="controls" hidden>
+                    <small id="progress"></small>
+                    <button value="wait">Wait here</button>
+                    <button value="stop">Stop</button>
+                    <button value="next" class="main">Next</button>
+                </div>
+            </section>
+            <div id="world">
+                <details class="card">
+                    <summary><b>This phone:</b> place, permission, lock, battery and radios</summary>
+                    <form id="phone"></form>
+                </details>
+                <div class="bar">
+                    <h2>Devices</h2>
+                    <form id="unbox" class="controls">
+                        <select name="kind" aria-label="Kind of device"></select>
+                        <button>Unbox</button>
+                    </form>
+                </div>
+                <nav id="shortcuts" aria-label="Go to a device"></nav>
+                <div id="devices"></div>
             </div>
-            <nav id="shortcuts" aria-label="Go to a device"></nav>
-            <div id="devices"></div>
         </main>
         <aside>
             <h2>SMS inbox</h2>

@@ -14,64 +14,105 @@
 }
 
 :root {
-    --ink: #ededf5;
-    --ink-soft: #b4bad6;
-    --accent: #d0b2f5;
-    --caution: #ffc14d;
-    --line: #2a2b45;
-    --raised: #1e1f35;
-    color-scheme: dark;
+    --page: light-dark(#f5f4fb, #09091a);
+    --card: light-dark(#fff, #13132a);
+    --raised: light-dark(#eae8f5, #1e1f35);
+    --line: light-dark(#d9d7e8, #2a2b45);
+    --ink: light-dark(#13132a, #ededf5);
+    --ink-soft: light-dark(#3f415c, #b4bad6);
+    --accent: light-dark(#52218f, #d0b2f5);
+    --caution: light-dark(#5f3a00, #ffc14d);
+    color-scheme: dark light;
 }
 * {
     box-sizing: border-box;
     margin: 0;
     scrollbar-width: thin;
 }
+[hidden] {
+    display: none !important;
+}
 
 body {
     display: grid;
-    grid-template: minmax(0, 1fr) / 406px minmax(280px, 1fr) clamp(240px, 21vw, 340px);
-    gap: 24px;
+    grid-template: minmax(0, 1fr) / auto minmax(280px, 1fr) clamp(240px, 22vw, 340px);
+    gap: 12px 20px;
     height: 100vh;
-    padding: 20px 20px 0;
+    padding: 12px 16px;
     color: var(--ink);
-    background: radial-gradient(70% 340px at 50% 0, #7b2fbe44, transparent), #09091a;
+    background: radial-gradient(70% 340px at 50% 0, light-dark(#7b2fbe1a, #7b2fbe44), transparent), var(--page);
     font:
         14px/1.45 Inter,
         sans-serif;
 }
+#phones {
+    display: flex;
+    gap: 12px;
+}
+#phones section {
+    width: 372px;
+}
+#phones .bar {
+    min-height: 32px;
+    padding: 0 10px;
+}
 iframe {
-    align-self: center;
-    width: 406px;
-    height: min(860px, 100vh - 40px);
-    margin-bottom: 20px;
-    border: 8px solid var(--line);
-    border-radius: 36px;
+    flex: 1;
+    width: 100%;
+    max-height: 856px;
+    border: 6px solid #2a2b45;
+    border-radius: 32px;
 }
 main,
-aside {
+section,
+#world {
     display: flex;
     flex-direction: column;
-    gap: 12px;
+    gap: 10px;
+}
+#world {
+    flex: 1;
+    overflow-y: auto;
+}
+aside {
+    display: grid;
+    grid-template: repeat(2, auto minmax(0, 1fr)) / minmax(0, 1fr);
+    gap: 8px 12px;
+    padding-top: 6px;
 }
 header,
 .bar {
     display: flex;
     align-items: center;
-    gap: 12px;
+    gap: 10px;
 }
 .bar {
     flex-wrap: wrap;
     justify-content: space-between;
-    margin-top: 4px;
 }
 header img {
-    width: 48px;
-    border-radius: 14px;
+    width: 40px;
+    border-radius: 12px;
+}
+header div {
+    flex: 1;
+    font-size: 13px;
+}
+
+#stories {
+    display: grid;
+    grid-template-columns: repeat(3, 1fr);
+    gap: 6px;
+}
+#watch:has(+ :not([hidden])) {
+    color: var(--ink);
+}
+#progress {
+    flex: 1;
 }
 
 h1 {
-    font: 700 24px Grotesk;
+    font: 700 20px Grotesk;
 }
 h2 {
     color: var(--ink-soft);
@@ -109,20 +150,21 @@ output:empty {
     padding: 12px 16px;
     border: 1px solid var(--line);
     border-radius: 16px;
-    background: #13132a;
+    background: var(--card);
     overflow-wrap: anywhere;
 }
 #devices,
 ol {
     display: grid;
-    flex: 1;
     grid-auto-rows: max-content;
-    gap: 12px;
-    padding: 0 0 20px;
+    gap: 10px;
+}
+ol {
+    padding: 0;
     overflow-y: auto;
 }
 #devices {
-    grid-template-columns: repeat(auto-fill, minmax(min(320px, 100%), 1fr));
+    grid-template-columns: repeat(auto-fill, minmax(min(290px, 100%), 1fr));
 }
 article,
 li {
@@ -159,12 +201,35 @@ ol:empty::after {
     color: var(--ink-soft);
 }
 
+/* On a laptop, two phones leave room for one more column, so the inboxes go under the devices. */
+@media (max-width: 1640px) {
+    body:has(#secondApp) {
+        grid-template: minmax(0, 1fr) 26vh / auto minmax(280px, 1fr);
+    }
+    #phones:has(#secondApp) {
+        grid-row: span 2;
+    }
+    body:has(#secondApp) aside {
+        grid-template: auto minmax(0, 1fr) / repeat(2, minmax(0, 1fr));
+        grid-auto-flow: column;
+        border-top: 1px solid var(--line);
+    }
+}
+
 @media (max-width: 1000px) {
-    body {
+    body,
+    body:has(#secondApp) {
         grid-template: none / minmax(0, 1fr);
         height: auto;
     }
-    iframe {
+    #phones {
+        flex-wrap: wrap;
+    }
+    #phones section {
         max-width: 100%;
+        height: calc(100vh - 24px);
+    }
+    #world {
+        flex: none;
     }
 }

@@ -2,25 +2,31 @@ import { offerBoxes, showDevices } from './devices.js';
 import { api, byId } from './dom.js';
 import { showInbox } from './inbox.js';
 import { offerPhoneControls } from './phoneControls.js';
+import { offerPhones } from './phones.js';
+import { offerStories } from './stories.js';
 
 const POLL_MS = 700;
 
+const setUp = await api('set-up');
+const phones = offerPhones(setUp);
+const showStories = offerStories(phones.first);
+
 async function refresh() {
-    const answers = await Promise.all([api('sms'), api('push'), api('devices')]).catch(() => null);
+    const answers = await Promise.all(['sms', 'push', 'devices', 'demo'].map((path) => api(path))).catch(() => null);
     byId('stopped').hidden = Boolean(answers);
     if (!answers) return;
-    const [sms, push, devices] = answers;
-    showInbox('sms', sms);
-    showInbox('push', push);
+    const [sms, push, devices, demo] = answers;
+    phones.giveTo(demo.people);
+    showStories(demo);
+    showInbox('sms', sms, { phones, people: demo.people });
+    showInbox('push', push, { phones, people: demo.people });
     showDevices(devices);
 }
 
-const { appUrl, kinds, demoNumber, safetyPin } = await api('set-up');
-byId('app').src = appUrl;
-byId('demo-number').append(demoNumber);
-byId('safety-pin').append(safetyPin);
-offerPhoneControls();
-offerBoxes(kinds, refresh);
+byId('demo-number').append(setUp.demoNumber);
+byId('safety-pin').append(setUp.safetyPin);
+offerPhoneControls(phones.first);
+offerBoxes(setUp.kinds, refresh);
 
 refresh();
 setInterval(refresh, POLL_MS);

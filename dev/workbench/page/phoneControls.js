@@ -4,8 +4,8 @@ const SETTINGS = {
     place: {
         label: 'Place',
         choices: {
-            driving: 'Driving in Ikeja',
-            walking: 'Walking in Ikeja',
+            driving: 'Driving near home',
+            walking: 'Walking near home',
             still: 'Lying still',
             noFix: 'No fix',
             off: 'Location off',
@@ -42,19 +42,17 @@ function drawSetting([name, { label, choices }]) {
     return element('label', {}, label, element('select', { name }, ...options));
 }
 
-export function offerPhoneControls() {
+export function offerPhoneControls({ tell }) {
     const [form, app] = [byId('phone'), byId('app')];
-
-    const tellApp = (message) => app.contentWindow.postMessage(message, new URL(app.src).origin);
 
     function apply() {
         const { radios, ...phoneWorld } = Object.fromEntries(new FormData(form));
-        tellApp({ phoneWorld });
+        tell({ phoneWorld });
         api('radios/condition', { condition: radios });
     }
 
     const widget = element('button', { type: 'button' }, 'Tap the SOS widget');
-    widget.addEventListener('click', () => tellApp({ widgetTapped: true }));
+    widget.addEventListener('click', () => tell({ widgetTapped: true }));
     form.append(...Object.entries(SETTINGS).map(drawSetting), widget);
     form.addEventListener('change', apply);
     app.addEventListener('load', apply);
