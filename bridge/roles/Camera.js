@@ -34,7 +34,7 @@ function sourceOf(camera) {
         capabilities: capabilitiesOf(camera),
         segments: () => camera.live?.segments,
         header: () => camera.live?.header.bytes,
-        segment: (_view, seq) => camera.live?.fetch(seq),
+        segment: (_view, seq, route) => camera.live?.fetch(seq, route),
         snapshot: (_view, at) => picture(at, PICTURE_WIDTHS.snapshot),
         still: (_view, at) => picture(at, PICTURE_WIDTHS.small),
         recordings: (_view, span) => timelineOf(recorder, span),

@@ -80,13 +80,15 @@ export class LiveVideo {
     }
 
     /**
-     * The bytes of a segment. Once it has been fetched as often as the one before it, whoever asks now did not get that
-     * one, and needs the lead-in. A wrong guess costs only data, or a wait for the next key frame.
+     * The bytes of a segment. Once it has been fetched by a `route` as often as the one before it, whoever asks now did
+     * not get that one, and needs the lead-in. A wrong guess costs only data, or a wait for the next key frame.
      */
-    fetch(seq) {
+    fetch(seq, route) {
         const [before, segment] = [seq - 1, seq].map((wanted) => this.segments.find((each) => each.seq === wanted));
         if (!segment) return null;
-        const isNewViewer = segment.fetches++ >= (before?.fetches ?? 0);
+        const [earlierCount, count] = [before, segment].map((each) => each?.fetches[route] ?? 0);
+        const isNewViewer = count >= earlierCount;
+        segment.fetches[route] = count + 1;
         if (segment.isKey || !isNewViewer) return segment.bytes;
         const whole = writeFragment(withLeadIn(segment.earlier, segment.samples), seq);
         return whole.length <= MOST_SEGMENT_BYTES ? whole : segment.bytes;
@@ -106,7 +108,7 @@ export class LiveVideo {
         const [{ time: firstTime }] = framesIn(samples);
         this.#followDrift(span);
         const segment = {
-            ...{ ...span, seq, bytes, size: bytes.length, samples, fetches: 0 },
+            ...{ ...span, seq, bytes, size: bytes.length, samples, fetches: {} },
             at: Math.round(this.#startedAt + span.fromMs),
             durationMs: Math.max(1, Math.round(span.toMs - span.fromMs)),
             earlier: this.#sinceKey.filter(({ time }) => time < firstTime),

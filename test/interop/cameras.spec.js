@@ -75,7 +75,10 @@ test('two RTSP cameras are watched at home, and through the relay after a power 
     await addAs(app, /^Camera 2/, 'Back gate');
     await watch(app, 'Back gate');
     await watch(app, 'Porch');
-    await app.sees(/Direct, on this Wi-Fi · \d s behind/);
+    await app.sees(/Direct, on this Wi-Fi/);
+    // A player starts three segments from the end, so their length sets its delay.
+    const playlist = await (await fetch(await readVideo(app, 'currentSrc'))).text();
+    expect(playlist).toContain('#EXT-X-TARGETDURATION:1\n');
 
     await bridge.cutPower();
     rtsp.cutPower();

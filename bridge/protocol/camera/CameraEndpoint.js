@@ -11,7 +11,7 @@ const HANG_UPS = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE', 'EC
  * The pictures come from a `source`, which has the `kind` and `capabilities` that the device announced. Any of its
  * methods may be async, and gives null where it has nothing:
  * - `segments(view)`: the last four or so, oldest first, each `{ seq, at, durationMs, size }`. `seq` counts up by one
- * - `header(view)`, `segment(view, seq)`: Buffers of fragmented MP4
+ * - `header(view)`, `segment(view, seq, route)`: Buffers of fragmented MP4. `route` is "direct" or "relay"
  * - `snapshot(view, at)`: a JPEG, as a Buffer or a Blob. Without `at` it is of the present
  * - `still(view, at)`: optional, a smaller JPEG for an event
  * - with `localRecord`: `recordings(view, { from, to })`, and `clip(view, { from, to })` as a Buffer or a Blob

@@ -85,7 +85,7 @@ export class Relay {
             const header = await source.header(view);
             const files = sent.header?.equals(header) ? [] : [{ header: true, bytes: header }];
             for (const { seq, at, durationMs } of segments) {
-                const bytes = await source.segment(view, seq);
+                const bytes = await source.segment(view, seq, 'relay');
                 if (bytes) files.push({ seq, at: Math.round(at), durationMs: Math.round(durationMs), bytes });
             }
             let reply = { wanted: true };

@@ -15,7 +15,7 @@ const ANSWERS = {
         return segments.length > 0 ? writePlaylist(segments.slice(-LISTED_SEGMENTS)) : null;
     },
     header: (source, { view }) => source.header(view),
-    segment: (source, { view, seq }) => source.segment(view, seq),
+    segment: (source, { view, seq }) => source.segment(view, seq, 'direct'),
     snapshot: (source, { view, query }) => source.snapshot(view, query.at),
     recordings: async (source, { view, query }) => JSON.stringify(await source.recordings(view, query)),
     clip: (source, { view, query }) => source.clip(view, query),

@@ -78,8 +78,10 @@ describe('live video', () => {
         const { live, now } = await film({ seconds: 28, keyMs: 10000 });
         const [first, second] = live.segments.slice(-3);
         assert.equal(now - first.at, 3000 + FRAME_MS);
+        // The relay often starts first, and may be one segment behind the phone.
+        live.fetch(first.seq - 1, 'relay');
         for (const viewer of ['first viewer', 'second viewer']) {
-            const [start, next] = [first, second].map(({ seq }) => readSamples(live.fetch(seq)));
+            const [start, next] = [first, second].map(({ seq }) => readSamples(live.fetch(seq, 'direct')));
             assert.deepEqual([numbersIn(start), numbersIn(next)], [range(100, 130), range(130, 135)], viewer);
             assert.deepEqual(spanOf(start), { fromMs: 25000, toMs: 26000, isKey: true });
         }
