@@ -99,7 +99,6 @@ class Camera {
         this.#endpoint.noteEvent(type);
         this.#save();
         this.#device.reportNow();
-        this.#device.alarm.onTrigger(this.#device, type);
     }
 
     review() {
