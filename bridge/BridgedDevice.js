@@ -35,6 +35,7 @@ export class BridgedDevice {
     #pause = null;
     #isDue = false;
     #isStopped = false;
+    #startedMs;
     #reachedMs;
     #triggeredMs = {};
     #waitingItems = new Map();
@@ -45,7 +46,7 @@ export class BridgedDevice {
         Object.assign(this, { clock: bridge.clock, log: bridge.log, memory: record.memory });
         this.#bridge = bridge;
         this.#link = bridge.links[through];
-        this.#reachedMs = this.clock.uptimeMs();
+        this.#startedMs = this.#reachedMs = this.clock.uptimeMs();
         this.client = new SyncClient(bridge.serverUrl, record.secret);
         this.kind = ROLES[roleName].kind;
         this.role = ROLES[roleName].create(this);
@@ -153,7 +154,9 @@ export class BridgedDevice {
         if (!this.isReachable) return nowMs - this.#reachedMs < RECONNECT_MS ? 'waiting' : 'silent';
         if (this.clock.now() === null || !this.record.heard || this.role.state?.() === null) return 'waiting';
         const quietMs = this.clock.ageOf(this.record.heard) ?? Infinity;
-        return quietMs < MISSED_HEARTBEATS * this.outside.heartbeatSec * SECOND_MS ? 'inTouch' : 'silent';
+        if (quietMs < MISSED_HEARTBEATS * this.outside.heartbeatSec * SECOND_MS) return 'inTouch';
+        // After a long power cut, it is the bridge that has not been listening.
+        return nowMs - this.#startedMs < RECONNECT_MS ? 'waiting' : 'silent';
     }
 
     #state() {
