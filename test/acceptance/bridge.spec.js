@@ -23,7 +23,7 @@ test('a householder adds a bridge and what it finds, and those are then ordinary
     await app.sees('Already added');
 
     await app.tap(/^Zigbee device/);
-    await app.sees('Now put the device into pairing');
+    await app.sees('Now put the device into pairing mode');
     await app.look('bridge-searching');
     await expect(() => bridge.change({ pairMotionSensor: true })).toPass();
     await app.tap(/^Motion sensor/);

@@ -3,7 +3,7 @@ import { MAX_IP_CAMERAS } from '../../../functions/shared/ipCameras.js';
 
 export const WHILE_SEARCHING = {
     zigbee: {
-        title: 'Now put the device into pairing',
+        title: 'Now put the device into pairing mode',
         text: 'Bring it near the bridge. Hold its small button for about 5 seconds, until its light blinks. The bridge listens for 3 minutes.',
     },
     matter: {
