@@ -49,6 +49,8 @@ export async function startTestServer(overrides = {}) {
     const server = createServer({ auth, store: noteMissingIndexes(store, missingIndexes), ...services });
     const functions = functionsOf(server);
     const listener = mountFunctions(functions).listen(0, HOST);
+    // A property test can block this process for seconds, and an idle socket would then close under the next request.
+    listener.keepAliveTimeout = 0;
     await once(listener, 'listening');
 
     const url = `http://${HOST}:${listener.address().port}`;
