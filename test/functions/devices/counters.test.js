@@ -113,11 +113,22 @@ describe('a detector that loses its counters', () => {
         await gas.report('normal', { boot: 3, seq: 9 });
         await world.pass(10 * MINUTE_MS);
         const before = titlesOf(home).length;
+        await gas.report('normal', { boot: 3, seq: 10 });
         await gas.report('alarm', { boot: 3, seq: 8 });
         await gas.report('normal', { boot: 3, seq: 14 });
         assert.equal(titlesOf(home).length, before, 'a repeat tells nothing');
         for (const seq of [1, 2, 3]) await gas.report('alarm', { boot: 1, seq });
         assert.deepEqual(titlesOf(home).slice(before), ['Earlier gas alarm', 'Gas alarm']);
+    });
+
+    test('after a silence, is told of even with the counters of an old alarm', async () => {
+        const { home, gas } = await homeWithDetector(world);
+        await gas.report('alarm', { boot: 3, seq: 8 });
+        await gas.report('normal', { boot: 3, seq: 9 });
+        await world.pass(10 * MINUTE_MS);
+        const before = titlesOf(home).length;
+        await gas.report('alarm', { boot: 3, seq: 8 });
+        assert.deepEqual(titlesOf(home).slice(before), ['Earlier gas alarm']);
     });
 
     test('goes offline while its reports are ignored, and each reply says why', async () => {
