@@ -55,21 +55,22 @@ async function refuseWithoutRoom(tx, home, phone, ownPhone) {
         const message = `A home holds ${MAX_PEOPLE} people, counting you and those invited. Remove somebody first.`;
         throw new Refusal('homeFull', message);
     }
-    tx.serialiseOn(householdPath(home.ownerId));
 }
 
 const invite = {
     schema: invitationSchema.extend({ homeId: idSchema, pin: safetyPinSchema.optional() }),
     async run(tx, { name, phone, role, pin }, caller) {
         refuseWithoutPin(caller.vault);
-        const home = await saveHome(tx, await adoptedHome(tx, caller));
-        await refuseWithoutRoom(tx, home, phone, caller.vault.phone);
+        await refuseWithoutRoom(tx, caller.home, phone, caller.vault.phone);
         const spend = await openAllowance(tx, INVITATIONS, caller.uid);
         // Last, because a refusal that was thrown after it would undo the warning of a duress PIN.
         const refusal = await checkSafetyPin(tx, caller, pin);
         if (refusal) return refusal;
         spend();
 
+        const home = await saveHome(tx, await adoptedHome(tx, caller));
+        // Two invitations that are sent at once must not both take the last place.
+        tx.serialiseOn(householdPath(home.ownerId));
         const [id, owner] = [idOf(home, phone), home.people[0]];
         const { expiresAt } = tx.set(invitationPath(id), {
             id,
