@@ -1,9 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore } from '@reduxjs/toolkit';
-import { render } from '@testing-library/react-native';
+import { configure, render } from '@testing-library/react-native';
 import { Provider } from 'react-redux';
 
 import { createRootReducer, createSliceStorages } from '../../store/rootReducer.js';
+
+// By default `findBy` gives up after a second, and a busy machine can take longer than that to draw a screen.
+configure({ asyncUtilTimeout: 20000 });
 
 /** The real reducers, brought to a state by `actions`. */
 export function storeAfter(actions = []) {

@@ -25,6 +25,18 @@ const CLOSE_HEADLESS_AFTER_MS = 2 * SECOND_MS;
 const QUICK_JOB_MS = 50;
 const JOB_QUOTA_MS = 10 * MINUTE_MS;
 
+const replaced = [];
+
+/** A Jest spy would do, but it records every call, and hours of an SOS read the clock a great many times. */
+function replaceForTest(holder, name, standIn) {
+    replaced.unshift({ holder, name, original: holder[name] });
+    holder[name] = standIn;
+}
+
+afterEach(() => {
+    for (const { holder, name, original } of replaced.splice(0)) holder[name] = original;
+});
+
 /** Loads the app's JavaScript afresh, as a new process does, over what the last one had stored. */
 function loadApp(phone, app) {
     jest.resetModules();
@@ -201,10 +213,10 @@ export function createAndroidPhone({ without = [], ...settings } = {}) {
         ...{ read: async () => 'bytes', remove: async () => {}, clearFolder: async () => {} },
     };
 
-    jest.spyOn(Date, 'now').mockImplementation(() => phone.now);
-    jest.spyOn(performance, 'now').mockImplementation(() => phone.now);
-    jest.spyOn(globalThis, 'clearTimeout').mockImplementation((timer) => phone.app?.timers.delete(timer));
-    jest.spyOn(globalThis, 'setTimeout').mockImplementation((fire, delayMs) => {
+    replaceForTest(Date, 'now', () => phone.now);
+    replaceForTest(performance, 'now', () => phone.now);
+    replaceForTest(globalThis, 'clearTimeout', (timer) => phone.app?.timers.delete(timer));
+    replaceForTest(globalThis, 'setTimeout', (fire, delayMs) => {
         const timer = { fire, at: phone.now + delayMs };
         phone.app?.timers.add(timer);
         return timer;

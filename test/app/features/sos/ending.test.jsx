@@ -51,12 +51,13 @@ test('Back does nothing during the countdown', () => {
 });
 
 test('after three wrong PINs even the right one must wait, with no need of the server', async () => {
+    const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-08T21:14+01:00'));
     const { onEnd } = ask({ profile: WITH_PIN });
     for (const pin of ['1111', '2222', '3333', '2580']) await enter(pin);
     expect(screen.getByText(/Too many wrong PINs\. Try again in 0:\d\d/)).toBeTruthy();
     expect(onEnd).not.toHaveBeenCalled();
 
-    jest.spyOn(Date, 'now').mockReturnValue(new Date().getTime() + 15000);
+    now.mockReturnValue(Date.now() + 15000);
     await enter('2580');
     expect(onEnd).toHaveBeenCalled();
     expect(callSos).not.toHaveBeenCalled();

@@ -1,8 +1,6 @@
 import { redirectSystemPath } from '../../../../app/+native-intent.js';
 import { createAndroidPhone } from '../../../support/android/phone.js';
 
-afterEach(() => jest.restoreAllMocks());
-
 async function phoneInUse() {
     const phone = createAndroidPhone();
     phone.open();

@@ -2,8 +2,6 @@ import { AUDIO_BITS_PER_SEC } from '../../../../functions/shared/sos.js';
 import { HOUR_MS, MINUTE_MS } from '../../../../functions/shared/time.js';
 import { createAndroidPhone } from '../../../support/android/phone.js';
 
-afterEach(() => jest.restoreAllMocks());
-
 /** A phone one second into its countdown. */
 async function tapSos({ options = {}, ...settings } = {}) {
     const phone = createAndroidPhone(settings);

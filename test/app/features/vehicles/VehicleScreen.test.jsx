@@ -30,6 +30,8 @@ const PARKED = {
     whereabouts: { state: 'parked', since: PARKED_AT, place: { name: 'Home' } },
 };
 
+jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-09T12:00+01:00'));
+
 const trackerWith = (vehicle) => ({
     ...{ id: 'tracker-1', ownerId: 'owner', kind: 'tracker', name: 'Corolla', capabilities: ['engineControl'] },
     ...{ online: true, lastSeenAt: Date.now(), batteryPct: null },
