@@ -4,6 +4,7 @@ import { INCIDENT_KINDS } from '../../shared/incidents.js';
 import { userPath } from '../../shared/paths.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 import { scheduleForDevice } from '../devices/records.js';
+import { forgetInOutages } from '../notifications/activity.js';
 
 export const ERASE_TASK = 'incidents.eraseForDevice';
 
@@ -38,6 +39,7 @@ export async function eraseForDevice(tx, { ownerId, deviceId: id }) {
     const [kept] = await Promise.all([
         deleteWhere(tx.server, userPath(ownerId, 'incidents'), ['subjectId', '==', id], isNeeded),
         deleteWhere(tx.server, userPath(ownerId, 'activity'), ['deviceId', '==', id], isAboutHome),
+        forgetInOutages(tx.server, ownerId, id),
     ]);
     if (kept.length === 0) return;
     // Each wait is as long as all those before it.

@@ -81,6 +81,24 @@ test('a power cut’s one entry later says when the power returned, and what is 
     assert.deepEqual([await bodies(), home.pushes().length], [[returned], 1]);
 });
 
+test('a removed device is taken out of past power cuts, and an entry goes with its last device', async () => {
+    const { home, devices } = await homeWithHeartbeats([60, 120]);
+    await world.pass(HOUR_MS);
+    await Promise.all(devices.map((device) => device.report('normal')));
+    await world.pass(20 * SECOND_MS);
+    async function activityWithout({ id: deviceId }) {
+        await home.call('devices.remove', { deviceId });
+        await world.pass(SECOND_MS);
+        return home.activity();
+    }
+
+    const left = await activityWithout(devices[0]);
+    assert.deepEqual(titles(left), ['Device offline']);
+    assert.match(left[0].body, /^Every 120 went offline/);
+    assert.doesNotMatch(JSON.stringify(left), /Every 60/);
+    assert.deepEqual(await activityWithout(devices[1]), []);
+});
+
 test('each outage push replaces the last, and a router that keeps dropping is told of three times an hour', async () => {
     const { home, devices } = await homeWithHeartbeats([10]);
     for (let drop = 0; drop < 20; drop++) {
