@@ -3,6 +3,7 @@ import { newId } from './ids.js';
 import { platform } from './platform.js';
 import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
 import { withTimeLimit } from '../functions/shared/timeLimit.js';
+import { PIN_PROMPTS } from '../functions/shared/wrongPins.js';
 import { isPassing, Problem } from '../utils/problemWords.js';
 
 /** The ID token, renewed if it has expired, or undefined when nobody is signed in. */
@@ -53,22 +54,24 @@ export const checkDate = (sentAt) => callFunction('owner', { action: 'account.ch
 
 let promptForPin = null;
 
-/** Registers the app's one `prompt(sendWith)`, which asks for the safety PIN and settles as `sendWith(pin)` does. */
+/** Registers the app's one `prompt(sendWith, why)`, which asks for the safety PIN and settles as `sendWith(pin)` does. */
 export function onPinNeeded(prompt) {
     promptForPin = prompt;
     return () => void (promptForPin = null);
 }
 
-/** During an SOS the server wants the safety PIN for some actions. Closing the prompt cannot undo a PIN that was sent. */
+/** The server may want the safety PIN for a change, as during an SOS. Closing the prompt cannot undo a PIN that was sent. */
 async function sendAskingForPin(sendWith) {
+    let why;
     try {
         return await sendWith();
     } catch (refusal) {
-        if (refusal.reason !== 'pinDuringSos' || !promptForPin) throw refusal;
+        why = PIN_PROMPTS[refusal.reason];
+        if (!why || !promptForPin) throw refusal;
     }
     let underway = null;
     const send = (pin) => (underway = sendWith(pin).finally(() => (underway = null)));
-    return promptForPin(send).catch((error) => underway ?? Promise.reject(error));
+    return promptForPin(send, why).catch((error) => underway ?? Promise.reject(error));
 }
 
 let unanswered = null;

@@ -24,7 +24,7 @@ function LateEntry({ submit }) {
     return ready && <SafetyPinEntry submit={submit} />;
 }
 
-/** Asks for the safety PIN whenever the server wants it for a change during an SOS, so that no screen has to. */
+/** Asks for the safety PIN whenever the server wants it for a change that usually takes none, so that no screen has to. */
 export default function PinPrompt() {
     const [request, setRequest] = useState(null);
     const discreet = useSelector(selectDiscreetSos);
@@ -32,11 +32,11 @@ export default function PinPrompt() {
 
     useEffect(() => {
         let decline;
-        const stopListening = onPinNeeded((sendWith) =>
+        const stopListening = onPinNeeded((sendWith, why) =>
             new Promise((resolve, reject) => {
                 decline?.();
                 decline = () => reject(declined());
-                setRequest({ sendWith, resolve, reject });
+                setRequest({ sendWith, why, resolve, reject });
             }).finally(() => setRequest((shown) => (shown?.sendWith === sendWith ? null : shown))),
         );
         // The prompt belongs to the screen that asked, and must not cover an alarm that opens over it.
@@ -55,9 +55,7 @@ export default function PinPrompt() {
 
     return (
         <Sheet open={Boolean(request)} title="Enter your safety PIN" onClose={() => request.reject(declined())}>
-            <Text ink="inkSoft">
-                {discreet ? 'This change needs your safety PIN.' : 'While an SOS is on, this needs your safety PIN.'}
-            </Text>
+            <Text ink="inkSoft">{discreet ? 'This change needs your safety PIN.' : request?.why}</Text>
             <LateEntry submit={submit} />
         </Sheet>
     );

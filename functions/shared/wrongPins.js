@@ -22,3 +22,9 @@ export function pinWaitMs({ count, waitUntil }, now) {
     const leftMs = waitUntil - now;
     return leftMs > 0 && leftMs <= waitAfter(count) ? leftMs : 0;
 }
+
+/** Why a change that usually takes no PIN needs one now, by the reason of its refusal. */
+export const PIN_PROMPTS = {
+    pinDuringSos: 'While an SOS is on, this needs your safety PIN.',
+    pinForContact: 'This needs your safety PIN, so that nobody else can take away all of your contacts.',
+};

@@ -10,15 +10,19 @@ import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
+import { wordsDuringSos } from '../../../services/discreetSos.js';
 import { selectProfile } from '../../../services/session.js';
 import { selectOwnDevices } from '../../devices/slice.js';
 import { deleteAccount } from '../services/leave.js';
 import { risksStillOpen } from '../utils/deletionRisks.js';
 
+const selectRefusal = (state) => wordsDuringSos(state, 'Your account cannot be deleted during an SOS. End it first.');
+
 export default function DeleteAccountScreen({ sosUnderway }) {
     const dispatch = useDispatch();
     const devices = useSelector(selectOwnDevices);
     const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
+    const refusal = useSelector(selectRefusal);
     const [confirming, setConfirming] = useState(false);
     const [askingPin, setAskingPin] = useState(false);
     const [heldBack, setHeldBack] = useState(null);
@@ -32,7 +36,7 @@ export default function DeleteAccountScreen({ sosUnderway }) {
     const finish = useWrite(() => tryToDelete(heldBack.pin, risks));
 
     const footer = sosUnderway ? (
-        <Notice text="Your account cannot be deleted during an SOS. End it first." />
+        <Notice text={refusal} />
     ) : (
         <Button
             kind="caution"

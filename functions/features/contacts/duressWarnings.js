@@ -16,10 +16,19 @@ const BETWEEN_TEXTS_MS = HOUR_MS;
 const MAX_LINKS = 20;
 const NEW_NUMBER_MS = DAY_MS;
 
-/** A number that was added or changed in the last day may be the robber's own, so it is left out if there are others. */
+/** The contacts whose numbers are over a day old. One that was added or changed since then may be the robber's own. */
+const settledContacts = (contacts, now) =>
+    contacts.filter(({ addedAt, phoneSetAt = addedAt }) => now - phoneSetAt >= NEW_NUMBER_MS);
+
 function numbersToWarn(contacts, now) {
-    const settled = contacts.filter(({ addedAt, phoneSetAt = addedAt }) => now - phoneSetAt >= NEW_NUMBER_MS);
+    const settled = settledContacts(contacts, now);
     return (settled.length > 0 ? settled : contacts).map(({ phone }) => phone);
+}
+
+/** True if removing the contact `id`, or giving them this `phone`, would leave only new numbers to be warned. */
+export function dropsLastSettledNumber({ contacts = [] }, { id, phone }, now) {
+    const [first, ...others] = settledContacts(contacts, now);
+    return others.length === 0 && first?.id === id && first.phone !== phone;
 }
 
 /**

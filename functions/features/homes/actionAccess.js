@@ -1,5 +1,5 @@
 import { onDevice, onHome, onIncident, SELF } from './access.js';
-import { withPinDuringSos } from '../safetyPin/checks.js';
+import { withPinDuringSos, withPinForLastContact } from '../safetyPin/checks.js';
 
 /** Who may run each action. The guard refuses one that is not listed. `shared/homes.js` gives each permission's roles. */
 export const ACTION_ACCESS = {
@@ -27,8 +27,8 @@ export const ACTION_ACCESS = {
     'cameras.setRelay': onDevice('manage'),
 
     'contacts.drill': SELF,
-    'contacts.remove': SELF,
-    'contacts.save': SELF,
+    'contacts.remove': withPinForLastContact(SELF),
+    'contacts.save': withPinForLastContact(SELF),
 
     'detectors.setSensitivity': onDevice('control'),
     'detectors.test': onDevice('control'),
@@ -54,9 +54,9 @@ export const ACTION_ACCESS = {
     'homes.moveDevice': withPinDuringSos(onDevice('manage')),
     'homes.remove': withPinDuringSos(onHome('manage')),
     'homes.removeMember': withPinDuringSos(onHome('manage')),
-    'homes.removeNeighbour': onHome('manage'),
+    'homes.removeNeighbour': withPinDuringSos(onHome('manage')),
     'homes.save': onHome('manage'),
-    'homes.saveNeighbour': onHome('manage'),
+    'homes.saveNeighbour': withPinDuringSos(onHome('manage')),
     'homes.setChannel': onDevice('view'),
     'homes.setRole': onHome('manage'),
     'homes.shareDevice': withPinDuringSos(onDevice('manage')),
@@ -65,7 +65,7 @@ export const ACTION_ACCESS = {
     'incidents.markSeen': onIncident('view'),
     'incidents.setGoing': onIncident('view'),
 
-    'locks.assignKey': onDevice('manage'),
+    'locks.assignKey': withPinDuringSos(onDevice('manage')),
     'locks.createPin': withPinDuringSos(onDevice('control')),
     'locks.dismissNotice': onDevice('manage'),
     'locks.extendPin': withPinDuringSos(onDevice('control')),
@@ -75,7 +75,7 @@ export const ACTION_ACCESS = {
     'locks.retryPin': withPinDuringSos(onDevice('control')),
     'locks.revokeAllPins': onDevice('manage'),
     'locks.revokePin': onDevice('control'),
-    'locks.saveKeyHolder': onDevice('manage'),
+    'locks.saveKeyHolder': withPinDuringSos(onDevice('manage')),
     'locks.unfreezePin': withPinDuringSos(onDevice('control')),
     'locks.unfreezePins': withPinDuringSos(onDevice('control')),
 

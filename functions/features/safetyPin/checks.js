@@ -3,9 +3,9 @@ import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { userPath } from '../../shared/paths.js';
-import { afterWrongPin, NO_WRONG_PINS, PIN_REFUSALS } from '../../shared/wrongPins.js';
-import { warnIfUnderThreat } from '../contacts/duressWarnings.js';
-import { refuseDuringSos } from '../contacts/refusals.js';
+import { afterWrongPin, NO_WRONG_PINS, PIN_PROMPTS, PIN_REFUSALS } from '../../shared/wrongPins.js';
+import { dropsLastSettledNumber, warnIfUnderThreat } from '../contacts/duressWarnings.js';
+import { refuseDuringSos, refuseWhileWatched } from '../contacts/refusals.js';
 import { cancelPinResets } from '../phones/records.js';
 
 /**
@@ -40,17 +40,35 @@ export async function checkSafetyPin(tx, caller, pin, about) {
     return null;
 }
 
+/** The app opens its PIN prompt when it meets this refusal, and then sends the call again. */
+function checkPromptedPin(tx, caller, pin, reason) {
+    if (!pin) throw new Refusal(reason, PIN_PROMPTS[reason]);
+    return checkSafetyPin(tx, caller, pin);
+}
+
 /**
  * Adds to an action's `access` that it takes the safety PIN while the caller's SOS is on, since a robber may be holding
- * the phone. The app asks for the PIN when it meets the refusal. `applies(input, caller)` can narrow this to some calls.
+ * the phone. `applies(input, caller)` can narrow this to some calls.
  */
 export const withPinDuringSos = (access, applies = () => true) => ({
     ...access,
     checkPin(tx, input, caller, pin) {
         if (!caller.vault.activeSosId || !applies(input, caller)) return null;
         if (!caller.vault.safetyPinHash) refuseDuringSos(caller.vault, 'do this');
-        if (!pin) throw new Refusal('pinDuringSos', 'An SOS is on, so this needs your safety PIN.');
-        return checkSafetyPin(tx, caller, pin);
+        return checkPromptedPin(tx, caller, pin, 'pinDuringSos');
+    },
+});
+
+/**
+ * A robber who replaced every contact would be the only one to get a duress warning. So the last older number goes only
+ * with the PIN, and a duress PIN warns that number before it goes.
+ */
+export const withPinForLastContact = (access) => ({
+    ...access,
+    checkPin(tx, input, caller, pin) {
+        if (!caller.vault.safetyPinHash || !dropsLastSettledNumber(caller.vault, input, tx.now)) return null;
+        refuseWhileWatched(caller.vault, 'change your contacts');
+        return checkPromptedPin(tx, caller, pin, 'pinForContact');
     },
 });
 

@@ -9,7 +9,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared
 import { allDocuments } from '../../support/emulatorData.js';
 import { newNumber } from '../../support/numbers.js';
 import { check } from '../../support/properties.js';
-import { addContacts, hashAsPhone, sealWith } from '../../support/sosClient.js';
+import { addContacts, hashAsPhone, newKey, sealWith } from '../../support/sosClient.js';
 import { newSosHousehold } from '../../support/sosHousehold.js';
 import { startSosWorld } from '../../support/sosWorld.js';
 
@@ -195,6 +195,28 @@ test('a number that was added or changed in the last day is not warned while the
     const answered = await fetch(url, { method: 'POST', body: new URLSearchParams({ did: 'called112' }) });
     assert.match(await answered.text(), /Mama has called 112/);
     assert.deepEqual(await ownerView(home), before);
+});
+
+test('a robber cannot replace every contact without the PIN, and the duress PIN warns the one that goes', async () => {
+    const [free, forced] = await Promise.all([newHome(), newHome()]);
+    await world.pass(DAY_MS);
+    const [[robber], [friend]] = await Promise.all([addContacts(forced, 1), addContacts(free, 1)]);
+    const renumbered = { ...forced.contacts[0], phone: newNumber() };
+    await assert.rejects(forced.call('contacts.save', renumbered), { reason: 'pinForContact' });
+    const remove = ({ contacts: [input], idToken }, safetyPin) =>
+        world.call('owner', { action: 'contacts.remove', id: newKey(), input, safetyPin }, idToken);
+    await assert.rejects(remove(forced), { reason: 'pinForContact' });
+    await assert.rejects(remove(forced, '1111'), { reason: 'wrongPin' });
+    assert.deepEqual(await remove(forced, DURESS), await remove(free, SAFETY));
+    await world.pass(SECOND_MS);
+    assert.equal(forced.warnings().length, 1);
+
+    await Promise.all([forced.end(DURESS), free.end(DURESS)]);
+    await world.pass(SECOND_MS);
+    const wasWarned = ({ phone }) => world.sms.to(phone).some(({ body }) => WARNING.test(body));
+    assert.deepEqual([forced.warnings().length, wasWarned(robber)], [2, false]);
+    // Somebody whom the owner really removed hears nothing more.
+    assert.deepEqual([free.texts(), wasWarned(friend)], [[], true]);
 });
 
 test('a test cannot pass the warning off as a drill', async () => {

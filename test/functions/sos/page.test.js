@@ -127,6 +127,22 @@ describe('the people who help', () => {
         );
     });
 
+    test('a contact whose own SOS is on is texted, and is not rung until it has ended', async () => {
+        const home = await newSosHousehold(world, { contactCount: 1 });
+        const hiding = await withPush(world, await world.signIn(home.contacts[0].phone));
+        await hiding.call('contacts.save', { id: newKey(), name: 'Amina', phone: home.phone });
+        const theirSos = home.newSos().identity;
+        await hiding.sos('sos.report', { ...theirSos, status: 'active' });
+        await home.newSos().report();
+        await world.pass(1);
+        assert.match(home.texts().at(-1), /Amina Okafor .* needs help/);
+        assert.deepEqual(hiding.pushTitles(), []);
+
+        await hiding.sos('sos.report', { ...theirSos, status: 'ended', endedAt: world.now() });
+        await world.pass(HOUR_MS);
+        assert.deepEqual(hiding.pushTitles(), Array(2).fill('SOS from Amina Okafor'));
+    });
+
     test('a contact who may be abroad is not led to 112', async () => {
         const home = await newSosHousehold(world, { contactCount: 1 });
         await home.call('contacts.save', { id: newKey(), name: 'Ngozi', phone: '+447911123456' });

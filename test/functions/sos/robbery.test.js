@@ -20,35 +20,58 @@ const NEED_THE_PIN = [
     'homes.moveDevice',
     'homes.remove',
     'homes.removeMember',
+    'homes.removeNeighbour',
+    'homes.saveNeighbour',
     'homes.shareDevice',
+    'locks.assignKey',
     'locks.createPin',
     'locks.extendPin',
     'locks.retryPin',
+    'locks.saveKeyHolder',
     'locks.unfreezePin',
     'locks.unfreezePins',
     'vehicles.commandEngine',
 ];
 
 const { post, undoing } = createProbe(world);
-const raiseSos = (phone) => phone.sos('sos.report', { ...sosIdentity(world.now()), status: 'active' });
+
+/** It waits for the texts to go, so that their writes are not taken for those of the next call. */
+async function raiseSos(phone) {
+    await phone.sos('sos.report', { ...sosIdentity(world.now()), status: 'active' });
+    await world.pass(1);
+}
+
 const callWith = ({ idToken }, safetyPin, action, input) =>
     world.call('owner', { action, id: newKey(), input, safetyPin }, idToken);
 
 test('during an SOS the phone alone opens no door, stops no engine and cuts nobody off', async () => {
     const home = await furnishHome(world);
-    await raiseSos(home.owner);
     const reasonFor = async (action, input, safetyPin) =>
         (await post('owner', { data: { action, id: newKey(), input, safetyPin } }, home.owner.idToken)).reason;
 
     for (const action of NEED_THE_PIN) {
         await undoing(async () => {
             const [input, reasons] = [await ACTION_EXAMPLES[action](home), []];
+            await raiseSos(home.owner);
             for (const pin of [undefined, '4826', '2580']) reasons.push(await reasonFor(action, input, pin));
             assert.deepEqual(reasons, ['pinDuringSos', 'wrongPin', undefined], action);
         });
     }
+    await raiseSos(home.owner);
     assert.ok(await reasonFor('homes.invite', { ...ACTION_EXAMPLES['homes.invite'](home), pin: undefined }));
     for (const action of ['locks.freezePin', 'locks.revokePin']) assert.ifError(await reasonFor(action, home.guest));
+});
+
+test('during an SOS a fingerprint, which can be forced, does not lower the mode', async () => {
+    const { owner } = await furnishHome(world);
+    const fingerprintKey = newKey();
+    const setMode = (mode, proof) => owner.call('arming.setMode', { homeId: owner.uid, mode, ...proof });
+    await owner.call('arming.allowFingerprint', { pin: '2580', fingerprintKey });
+    await setMode('away');
+    await setMode('night', { fingerprintKey });
+    await raiseSos(owner);
+    await assert.rejects(setMode('off', { fingerprintKey }), { reason: 'pinNeeded' });
+    assert.equal((await setMode('off', { pin: '2580' })).mode, 'off');
 });
 
 test('wrong PINs are counted there too, and the duress PIN works and warns', async () => {

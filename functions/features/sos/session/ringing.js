@@ -3,6 +3,7 @@
  * that follows the texts. The owner is shown nothing of it, since that would tell anybody which numbers have an account.
  */
 import { scheduleForSession, sessionPath, sessionTask } from './records.js';
+import { vaultPath } from '../../../services/privatePaths.js';
 import { displayPhone } from '../../../shared/phone.js';
 import { MINUTE_MS } from '../../../shared/time.js';
 import { linkUrl } from '../../contacts/links.js';
@@ -24,12 +25,16 @@ export const ringDue = sessionTask(async (tx, session, { round }) => {
     if (to.length > 0 && round < RINGS) ringContacts(tx, session, { at: tx.now + BETWEEN_RINGS_MS, round: round + 1 });
 });
 
-/** Somebody who has answered on the link's page is not rung again. */
+/**
+ * Somebody who has answered on the link's page is not rung again. Nor is anybody rung whose own SOS is on, since they may
+ * be hiding from the same robber.
+ */
 export const ringMessage = {
     giveUpMs: BETWEEN_RINGS_MS,
-    async compose(tx, { about }, { who }) {
-        const session = await tx.get(sessionPath(about));
-        if (session?.status !== 'active' || session.answers?.some((answer) => answer.who === who)) return null;
+    async compose(tx, { about }, { uid, who }) {
+        const [session, theirVault] = await Promise.all([tx.get(sessionPath(about)), tx.get(vaultPath(uid))]);
+        if (session?.status !== 'active' || theirVault?.activeSosId) return null;
+        if (session.answers?.some((answer) => answer.who === who)) return null;
         const [name, number] = [session.name.trim(), displayPhone(session.phone)];
         return {
             tag: `sos-${session.id}`,
