@@ -5,7 +5,7 @@ import { openLocationSettings } from '../services/phoneSettings.js';
 import { platform } from '../services/platform.js';
 
 const UNLOCATED = 'Your contacts cannot see where you are.';
-const APPROXIMATE = 'The place that your contacts see can be kilometres out.';
+const APPROXIMATE = 'Your contacts may be sent to a place that is kilometres from you.';
 
 const SHORTFALLS = {
     none: {

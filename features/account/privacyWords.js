@@ -20,7 +20,7 @@ export const PRIVACY_SECTIONS = {
         {
             icon: 'microphone-outline',
             title: 'Camera and microphone',
-            detail: 'Used to scan a device’s label, for SOS evidence if you turn it on, and while you hold Talk. On Android the label reader is Google’s. It tells Google how well it ran, and sends no picture.',
+            detail: 'Used to scan a device’s label, for SOS evidence if you turn it on, and while you hold Talk.',
         },
         {
             icon: 'account-group-outline',
@@ -53,6 +53,11 @@ export const PRIVACY_SECTIONS = {
             icon: 'server-outline',
             title: 'The service that runs Maigadi',
             detail: 'It stores what is listed below, and its text and push providers carry your alerts.',
+        },
+        {
+            icon: 'qrcode-scan',
+            title: 'Google, if you scan a label on Android',
+            detail: 'The scanner is Google’s. It sends Google details of this phone and app, and figures on how well it ran, but never the picture or the code. You can type the code instead.',
         },
         {
             icon: 'cctv',

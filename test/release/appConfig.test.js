@@ -108,6 +108,13 @@ test('no other app can tap the widget, and neither system has a fixed shortcut, 
     assert.equal(ios.infoPlist.UIApplicationShortcutItems, undefined);
 });
 
+test('both systems are built with the scanner that reads a device’s label', () => {
+    const switchName = 'expo.camera.barcode-scanner-enabled';
+    assert.ok(readFileSync('node_modules/expo-camera/android/build.gradle', 'utf8').includes(switchName));
+    assert.notEqual(android.gradleProperties.find(({ key }) => key === switchName)?.value, 'false');
+    assert.notEqual(ios.podfileProperties[switchName], 'false');
+});
+
 test('iOS gives our own purpose for each permission, and asks for no other', () => {
     const purposes = Object.entries(ios.infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
     assert.deepEqual(purposes.map(([key]) => key.replace(/^NS|UsageDescription$/g, '')).sort(), IOS_PURPOSES);

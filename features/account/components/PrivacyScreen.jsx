@@ -11,7 +11,7 @@ export default function PrivacyScreen() {
             <Text variant="title" level={2}>
                 We keep only what the features need
             </Text>
-            <Text ink="inkSoft">Maigadi shows no ads, and has no analytics or silent tracking.</Text>
+            <Text ink="inkSoft">Maigadi shows no ads, and never tracks you in secret.</Text>
             {Object.entries(PRIVACY_SECTIONS).map(([title, rows]) => (
                 <Section key={title} title={title}>
                     <RowGroup>

@@ -46,7 +46,7 @@ export default function HandOverNotices({ device }) {
                     notice="keysUnchecked"
                     title="Did this lock have another owner?"
                     text="If so, their fingerprints, cards and PINs may still open it. Clear them at the lock, as its manual describes, and add your own."
-                    dismissal="It holds only ours"
+                    dismissal="Only our keys open it"
                 />
             )}
         </>

@@ -23,7 +23,7 @@ import { selectKeyHolders } from '../slice.js';
 import { expectedSentence, METHOD_ICONS, METHOD_TITLES } from '../utils/keyWords.js';
 
 const WINDOWS = { 180: '3 hours', 360: '6 hours', 720: '12 hours' };
-const WINDOW_LABEL = 'Count an entry that is early by up to';
+const WINDOW_LABEL = 'How early they might come';
 
 function Alerts({ form }) {
     const { name: typedName, tellsArrival, endsAway, isExpected, expected } = useWatch({ control: form.control });

@@ -23,7 +23,7 @@ function OtherKindNotice({ label }) {
     return (
         <Notice
             title={`This is a ${kindInWords(kind)}`}
-            text={`You chose a ${kindInWords(chosenKind)}, but its label says otherwise. It will be added as what it is.`}
+            text={`You chose a ${kindInWords(chosenKind)}, but its label says otherwise. It will be added as a ${kindInWords(kind)}.`}
         />
     );
 }
