@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import Dialog from '../../../components/overlays/Dialog.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import Notice from '../../../components/states/Notice.jsx';
+import { useUnlessSos } from '../../../services/discreetSos.js';
 import { shareMyData } from '../services/exportData.js';
 
 const PART_WORDS = {
@@ -66,11 +67,13 @@ function ExportDialog({ profile, onClose }) {
     );
 }
 
-export default function ExportRow({ profile }) {
+/** The file would show a robber the home's address, every trip, and that an SOS is on. */
+export default function ExportRow({ profile, sosUnderway }) {
+    const unlessSos = useUnlessSos(sosUnderway);
     const [open, setOpen] = useState(false);
     return (
         <>
-            <Row icon="tray-arrow-down" title="Export my data" onPress={() => setOpen(true)} />
+            <Row icon="tray-arrow-down" title="Export my data" onPress={unlessSos(() => setOpen(true))} />
             {open && <ExportDialog profile={profile} onClose={() => setOpen(false)} />}
         </>
     );

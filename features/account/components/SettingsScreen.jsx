@@ -84,7 +84,7 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
             <Section title="Your data">
                 <RowGroup>
                     <Row icon="eye-lock-outline" title="Privacy" onPress={goTo('/privacy')} />
-                    <ExportRow profile={profile} />
+                    <ExportRow profile={profile} sosUnderway={sosUnderway} />
                 </RowGroup>
             </Section>
             <Section title="Account">

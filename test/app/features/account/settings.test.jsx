@@ -22,7 +22,7 @@ const tap = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at
 
 beforeEach(jest.clearAllMocks);
 
-test.each([/Sign out/, /Delete account/, /Change safety PIN/])('%s is refused during an SOS', (name) => {
+test.each([/Sign out/, /Delete account/, /Change safety PIN/, /Export/])('%s is refused during an SOS', (name) => {
     renderSettings({ sosUnderway: true });
     tap(name);
     expect(showToast).toHaveBeenCalledWith('You cannot do this during an SOS. End it first.', 'caution');
