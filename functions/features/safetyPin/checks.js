@@ -14,7 +14,8 @@ import { cancelPinResets } from '../phones/records.js';
  */
 export function countPinTry(tx, { uid, trusted, vault }, pin) {
     if (!vault.safetyPinHash) return null;
-    if (!pin) return new Refusal('pinNeeded', 'Enter your safety PIN.');
+    // There is no try to count, so this one is thrown, which undoes whatever the action has written so far.
+    if (!pin) throw new Refusal('pinNeeded', 'Enter your safety PIN.');
 
     const refuse = (reason, status, { waitUntil }) =>
         new Refusal(reason, PIN_REFUSALS[reason], { status, retryInMs: waitUntil - tx.now });
