@@ -12,7 +12,7 @@ const { values: options } = parseArgs({
         seeds: { type: 'string', default: '10000' },
         replay: { type: 'string' },
         scenario: { type: 'string' },
-        sabotage: { type: 'string' },
+        sabotage: { type: 'string', multiple: true, default: [] },
         json: { type: 'boolean' },
     },
 });
@@ -20,9 +20,10 @@ const [from, seeds] = (options.replay ? [options.replay, 1] : [options.from, opt
 if (![from, seeds].every((count) => Number.isInteger(count) && count > 0)) {
     throw new Error('--from, --seeds and --replay each take a whole number above 0.');
 }
-const sabotage = SABOTAGE[options.sabotage];
-if (options.sabotage && !sabotage) throw new Error(`--sabotage takes one of: ${Object.keys(SABOTAGE).join(', ')}.`);
-if (sabotage) register('./sabotage/hooks.js', import.meta.url, { data: sabotage });
+if (!options.sabotage.every((name) => name in SABOTAGE)) {
+    throw new Error(`--sabotage takes one of: ${Object.keys(SABOTAGE).join(', ')}.`);
+}
+if (options.sabotage.length > 0) register('./sabotage/hooks.js', import.meta.url);
 
 // The server survives some errors by logging them, through the console that its logger finds as it loads.
 const logged = [];
@@ -33,16 +34,18 @@ const { scenarioOf, SCENARIOS } = await import('./scenarios.js');
 const { MONTH } = await import('./stories/familyMonth.js');
 const { simulate } = await import('./simulate.js');
 
-const [only, names] = [sabotage?.scenario ?? options.scenario, [...SCENARIOS, MONTH].map(({ name }) => name)];
-if (only && !names.includes(only)) throw new Error(`--scenario takes one of: ${names.join(', ')}.`);
+const names = [...SCENARIOS, MONTH].map(({ name }) => name);
+if (options.scenario && !names.includes(options.scenario)) {
+    throw new Error(`--scenario takes one of: ${names.join(', ')}.`);
+}
 
-const summary = { faults: {}, checks: {}, failures: [], digests: {} };
+const summary = { seedsRun: 0, faults: {}, checks: {}, failures: [], digests: {} };
 const print = options.json ? () => {} : console.log;
 
-for (let seed = from; seed < from + seeds; seed++) {
-    const scenario = only === MONTH.name ? MONTH : scenarioOf(seed);
-    if (only && scenario.name !== only) continue;
+/** Adds one seed to the summary, and gives its failures. */
+async function runSeed(seed, scenario) {
     const { trace, ...outcome } = await simulate(seed, scenario);
+    summary.seedsRun++;
     summary.digests[seed] = createHash('sha256').update(JSON.stringify(trace)).digest('hex');
     for (const part of ['faults', 'checks']) {
         for (const [name, count] of Object.entries(outcome[part])) {
@@ -50,16 +53,30 @@ for (let seed = from; seed < from + seeds; seed++) {
         }
     }
     for (const [ms, what, detail] of options.replay ? trace : []) print(ms, what, JSON.stringify(detail) ?? '');
-
-    const failures = [...outcome.failures, ...logged.splice(0)];
-    const failure = failures.find(({ check }) => !sabotage || check === sabotage.check);
-    if (!failure) continue;
-    summary.failures.push({ seed, ...failure });
-    print(`Seed ${seed} broke ${failure.check}: ${failure.words}`);
-    if (sabotage) break;
+    return [...outcome.failures, ...logged.splice(0)];
 }
+
+/** With the name of a `sabotage`, it stops at the first seed in which that one's check catches it. */
+async function runSeeds(sabotage) {
+    const { check: wanted, scenario: only = options.scenario, stories, faults } = SABOTAGE[sabotage] ?? {};
+    globalThis.sabotage = sabotage;
+    for (let seed = from; seed < from + seeds; seed++) {
+        const scenario = only === MONTH.name ? MONTH : scenarioOf(seed);
+        if (only && scenario.name !== only) continue;
+        const needed = scenario.stories.filter(({ name }) => stories?.includes(name) ?? true);
+        const failures = await runSeed(seed, { ...scenario, stories: needed, worstFaults: faults, stopsAt: wanted });
+        const failure = failures.find(({ check }) => !sabotage || check === wanted);
+        if (!failure) continue;
+        summary.failures.push({ seed, sabotage, ...failure });
+        print(`Seed ${seed}${sabotage ? `, with ${sabotage},` : ''} broke ${failure.check}: ${failure.words}`);
+        if (sabotage) return;
+    }
+}
+
+if (options.sabotage.length === 0) await runSeeds();
+for (const sabotage of options.sabotage) await runSeeds(sabotage);
 
 if (options.json) console.log(JSON.stringify(summary));
 print({ faults: summary.faults, checks: summary.checks });
-print(`${summary.failures.length} of ${Object.keys(summary.digests).length} seeds failed.`);
+print(`${summary.failures.length} of ${summary.seedsRun} seeds failed.`);
 process.exitCode = summary.failures.length > 0 ? 1 : 0;

@@ -32,10 +32,14 @@ async function live(world, scenario) {
     for (const story of stories) if (story.outlivesAccount || !world.owner.hasLeft) await story.lastCheck?.();
 }
 
-/** Lives one seed through. It takes over the process's time and randomness for good, so run one at a time. */
+/**
+ * Lives one seed through, or until the check that the scenario `stopsAt` is broken. It takes over the process's time and
+ * randomness for good, so run one at a time.
+ */
 export async function simulate(seed, scenario) {
     const record = { trace: [], checks: {}, failures: [] };
-    const world = createWorld(seed, record);
-    await world.time.runUntil(live(world, scenario));
+    const world = createWorld(seed, record, scenario.worstFaults);
+    const stopped = new Promise((stop) => world.events.on('broken', (check) => check === scenario.stopsAt && stop()));
+    await world.time.runUntil(Promise.race([live(world, scenario), stopped]));
     return { ...record, faults: world.weather.struck };
 }

@@ -4,7 +4,7 @@ export const breakIn = {
         file: 'functions/features/arming/triggers.js',
         swap: ['if (sorted.pending.length > 0) {', 'if (false) {'],
     },
-    staffAreNotRung: {
+    staffSleepThroughABreakIn: {
         check: 'breakInRings',
         file: 'functions/shared/homes.js',
         swap: ["...unnamed, shownTo: 'everybody'", '...unnamed'],

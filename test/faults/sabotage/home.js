@@ -1,16 +1,22 @@
 export const home = {
     refusedMessageIsDropped: {
         check: 'alarmReaches',
+        stories: ['alarms'],
+        faults: ['providerDown', 'providerRefuses'],
         file: 'functions/services/outboxRules.js',
         swap: ['now < giveUpAt', 'false'],
     },
     overtakenAlarmIsIgnored: {
         check: 'alarmReaches',
+        stories: ['alarms'],
+        faults: ['networkDown', 'requestLost', 'requestLate'],
         file: 'functions/features/detectors/alarmRules.js',
         swap: ['return untold ?', 'return false ?'],
     },
     silenceClearsAnAlarm: {
         check: 'alarmStands',
+        stories: ['alarms'],
+        faults: ['networkDown', 'requestLost', 'powerCut'],
         file: 'functions/features/detectors/alarmRules.js',
         swap: ["? 'alarm' : 'offline'", "? 'offline' : 'offline'"],
     },
@@ -44,51 +50,66 @@ export const home = {
     },
     lateRetryRingsForAClearedAlarm: {
         check: 'messageTrue',
+        stories: ['alarms'],
+        faults: ['providerDown', 'providerRefuses'],
         file: 'functions/shared/incidents.js',
         swap: ["if (incident.status === 'active') return alarmNotice", 'if (!incident.endedAt) return alarmNotice'],
     },
     passedFaultIsStillTold: {
         check: 'messageTrue',
+        stories: ['alarms'],
+        faults: ['providerDown', 'providerRefuses'],
         file: 'functions/features/notifications/emit.js',
         swap: ['(holds && !holds(subject, event, tx.now))', 'false'],
     },
     oldAnswerConfirmsAPin: {
         check: 'pinAgrees',
+        stories: ['guestPins'],
         file: 'functions/features/locks/pinRules.js',
         swap: ['rev !== pin.asked.rev || isSettled(pin)', '((rev = pin.asked.rev), isSettled(pin))'],
     },
     weeklyHoursAreNotSent: {
         check: 'pinOpensAsShown',
+        stories: ['guestPins'],
         file: 'functions/features/locks/pinRules.js',
         swap: ['...(weekly && {', '...(false && {'],
     },
     nightShiftEndsAtMidnight: {
         check: 'pinOpensAsShown',
+        stories: ['guestPins'],
         file: 'functions/shared/weeklyHours.js',
         swap: ['(index - 1) * DAY_MS', 'index * DAY_MS'],
     },
     oneTimeLimitIsNotSent: {
         check: 'pinOpensOnce',
+        stories: ['guestPins'],
         file: 'functions/features/locks/pinRules.js',
         swap: ['...(once && { once })', '...{}'],
     },
     useIsKnownOnlyFromTheLog: {
         check: 'pinOpensOnce',
+        stories: ['guestPins'],
+        faults: ['networkDown', 'requestLost', 'powerCut'],
         file: 'functions/features/locks/pinSync.js',
         swap: ['!state.usedPins?.includes(pin.id)', 'true'],
     },
     silenceMeansAbsent: {
         check: 'absenceTrue',
+        stories: ['arrivals'],
+        faults: ['networkDown', 'requestLost', 'powerCut'],
         file: 'functions/features/locks/arrivalRules.js',
         swap: ['lock.logKnownTo >= deadline', 'true'],
     },
     commitIgnoresARace: {
         check: 'pinAgrees',
+        stories: ['guestPins'],
+        faults: ['commitStalls'],
         file: 'functions/services/transact.js',
         swap: ['store.commit(writes)', 'store.commit(writes.map(({ seen, ...write }) => write))'],
     },
     taskThrows: {
         check: 'noError',
+        faults: ['timerDoubled'],
         file: 'functions/services/jobs.js',
         swap: ['job?.dueAt', 'job.dueAt'],
     },
@@ -116,7 +137,7 @@ export const wavering = {
     everyReturnRings: {
         check: 'notFlooded',
         file: 'functions/features/incidents/ladder.js',
-        swap: ['[0, 0, 0, 2, 5, 10]', '[0]'],
+        swap: ['gapMs === 0 ?', 'true ?'],
     },
     everyRoundIsTexted: {
         check: 'notFlooded',

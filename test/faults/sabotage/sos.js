@@ -1,16 +1,22 @@
 export const sos = {
     sweepSkipsLostTimers: {
         check: 'sosReaches',
+        stories: ['sos'],
+        faults: ['providerDown', 'providerRefuses', 'timerLost'],
         file: 'functions/services/jobs.js',
         swap: ['due.map(', '[].map('],
     },
     phoneDropsAnUnsentSos: {
         check: 'sosReaches',
+        stories: ['sos'],
+        faults: ['networkDown', 'requestLost'],
         file: 'features/sos/services/reporter.js',
         swap: ["error.reason === 'noContacts'", 'true'],
     },
     alertOutlivesItsSos: {
         check: 'messageTrue',
+        stories: ['sos'],
+        faults: ['providerDown', 'providerRefuses'],
         file: 'functions/features/sos/session/contactTexts.js',
         swap: ["return session?.status === 'active' ?", 'return session ?'],
     },
@@ -21,11 +27,15 @@ export const sos = {
     },
     testTextFollowsAnSos: {
         check: 'messageTrue',
+        stories: ['sos'],
+        faults: ['providerDown', 'providerRefuses'],
         file: 'functions/features/contacts/drill.js',
         swap: [' || alertedSince(news, vault, phone)', ''],
     },
     noAnswerCountsAsARefusal: {
         check: 'notFlooded',
+        stories: ['sos'],
+        faults: ['gatewaySluggish', 'providerSlow'],
         file: 'functions/services/delivery.js',
         swap: ["{ answer: 'unanswered', late }", "{ answer: 'refused' }"],
     },
@@ -41,6 +51,7 @@ export const sos = {
     },
     deletedSosComesBack: {
         check: 'sosStops',
+        faults: ['requestLate', 'requestRepeated'],
         file: 'functions/features/sos/session/report.js',
         swap: ['if (sender) return null;', ''],
     },
@@ -61,6 +72,7 @@ export const sos = {
     },
     failedUploadIsDropped: {
         check: 'evidenceKept',
+        faults: ['providerDown', 'providerRefuses'],
         file: 'features/sos/services/evidenceQueue.js',
         swap: ["'dropped' : null", "'dropped' : 'dropped'"],
     },
@@ -71,6 +83,7 @@ export const sos = {
     },
     lateUploadOutlivesDeletion: {
         check: 'evidenceErased',
+        faults: ['providerSlow'],
         file: 'functions/features/sos/session/retention.js',
         swap: ['record || !deleted', '!deleted'],
     },

@@ -9,6 +9,11 @@ import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 const SLOWEST_STORE_MS = 8 * SECOND_MS;
 const LONGEST_STALL_MS = 45 * SECOND_MS;
 
+/** By its contract, a provider whose message may have gone rejects with this name. Any other means that it has not. */
+class AnswerLost extends Error {
+    name = 'TimeoutError';
+}
+
 const isExpected = (error) =>
     error instanceof Refusal ? error.reason !== 'invalid' : ['InjectedFault', 'TimeoutError'].includes(error.name);
 
@@ -53,20 +58,23 @@ export function createCloud({ dice, time, weather, providers, events, fail }) {
         let crashed = false;
         const dies = () => (crashed ||= weather.strikes('crash', cause.name));
 
-        async function travel() {
+        async function travel(Fault = InjectedFault) {
             await time.sleep(weather.delayMs('storeSlow', cause.name, SLOWEST_STORE_MS));
             if (dies()) await never();
-            if (weather.strikes('storeFails', cause.name)) throw new InjectedFault();
+            if (weather.strikes('storeFails', cause.name)) throw new Fault();
         }
 
         const step =
-            (act) =>
+            (act, FaultAfterwards) =>
             async (...values) => {
                 await travel();
                 const result = await act(...values);
-                await travel();
+                await travel(FaultAfterwards);
                 return result;
             };
+
+        const sendBy = (provider) => (message) =>
+            step(provider.send, AnswerLost)({ ...message, invokedAt, askedAt: time.now() });
 
         return {
             ...base,
@@ -77,8 +85,8 @@ export function createCloud({ dice, time, weather, providers, events, fail }) {
                 removeTree: step(store.removeTree),
                 watch: store.watch,
             },
-            sms: { send: step((text) => providers.sms.send({ ...text, invokedAt })) },
-            push: { send: step((push) => providers.push.send({ ...push, invokedAt })) },
+            sms: { send: sendBy(providers.sms) },
+            push: { send: sendBy(providers.push) },
             mediaStore: { delete: step(providers.mediaStore.delete) },
             timers: { at: step(setTimer) },
             outbound: (url, options) => (dies() ? never() : cloud.outbound(url, options, cause)),

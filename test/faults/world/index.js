@@ -11,7 +11,7 @@ import { HOUR_MS, SECOND_MS } from '../../../functions/shared/time.js';
 const SWEPT_HOURS = 3;
 
 /** All that a story is handed, but for the `owner`. What happens in it is written to `trace`, `checks` and `failures`. */
-export function createWorld(seed, { trace, checks, failures }) {
+export function createWorld(seed, { trace, checks, failures }, worstFaults = []) {
     const [dice, time, events] = [loadDice(seed), takeOverTime(), new EventEmitter().setMaxListeners(0)];
     const world = {
         ...{ dice, time, events },
@@ -20,6 +20,7 @@ export function createWorld(seed, { trace, checks, failures }) {
         fail(check, words) {
             world.note(`BROKEN ${check}`, words);
             failures.push({ check, words });
+            events.emit('broken', check);
         },
 
         check(name, holds, words) {
@@ -46,7 +47,7 @@ export function createWorld(seed, { trace, checks, failures }) {
             }
         },
     };
-    world.weather = createWeather(world);
+    world.weather = createWeather(world, worstFaults);
     world.providers = createProviders(world);
     world.cloud = createCloud(world);
     world.request = createNetwork(world);

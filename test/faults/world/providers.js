@@ -6,7 +6,7 @@ const SLUGGISH_ANSWER_SEC = [6, 25, 60, 600];
 
 /** Auth, SMS, push and the media store, with what each holds. `events` hears each message as it is "tried" and "sent". */
 export function createProviders({ dice, time, weather, events, note }) {
-    const [sent, media, uids] = [[], new Map(), new Set()];
+    const [sent, media, uids, refusedLate] = [[], new Map(), new Set(), new Set()];
 
     const flaky =
         (name, act) =>
@@ -18,15 +18,27 @@ export function createProviders({ dice, time, weather, events, note }) {
             act(...values);
         };
 
+    /**
+     * A crash can lose a refusal that comes late, and the outbox stops after two tries whose end it does not know. Nothing
+     * could get through a gateway that lost both, so this one refuses a message late only once.
+     */
+    function mayRefuse({ idempotencyKey, askedAt }) {
+        if (time.now() - askedAt < PROVIDER_LIMIT_MS) return true;
+        const isFirst = !refusedLate.has(idempotencyKey);
+        refusedLate.add(idempotencyKey);
+        return isFirst;
+    }
+
     /** A gateway that is sluggish sends each message as usual, but for a while answers only after the server's limit. */
     const sender = (channel) => async (message) => {
         events.emit('tried', { ...message, channel });
         const isSluggish = weather.holds('gatewaySluggish', `${channel} gateway`);
-        await flaky(channel, () => {
+        function send() {
             note(`${channel} to ${message.to}`, message.body);
             sent.push({ ...message, channel, at: time.now() });
             events.emit('sent', sent.at(-1));
-        })();
+        }
+        await flaky(channel, send)().catch((refusal) => (mayRefuse(message) ? Promise.reject(refusal) : send()));
         if (isSluggish) await time.sleep(dice.pick(SLUGGISH_ANSWER_SEC) * SECOND_MS);
     };
 

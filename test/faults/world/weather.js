@@ -37,10 +37,11 @@ export class InjectedFault extends Error {
 export const never = () => new Promise(() => {});
 
 /** Decides when faults strike. Each seed has its own mix, since a fault that is always on hides those behind it. */
-export function createWeather({ dice, time, note }) {
+export function createWeather({ dice, time, note }, worstFaults) {
     const odds = Object.fromEntries(
         Object.entries(WORST_ODDS).map(([fault, worst]) => [fault, worst * dice.pick([0, 0.3, 1])]),
     );
+    for (const fault of worstFaults) odds[fault] = WORST_ODDS[fault];
     const outageEnds = new Map();
 
     const weather = {
