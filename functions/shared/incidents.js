@@ -116,7 +116,7 @@ export const personIn = (incident, id) => incident.people.find((person) => perso
 export const hasSeen = (incident, person) => person.seenRound >= incident.round;
 
 // No device can say that one of these is over.
-const ENDED_BY_A_PERSON = ['breakIn', 'theft', 'panic'];
+export const ENDED_BY_A_PERSON = ['breakIn', 'theft', 'panic'];
 
 /** One sentence on how an incident stands, or how it ended. */
 export function outcomeOf({ kind, clearedAt, ending, endedAt }, now) {

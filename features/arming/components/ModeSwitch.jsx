@@ -25,10 +25,10 @@ function ExitCountdown({ endsAt, children }) {
     return seconds > 0 ? <Status tone="accent" words={`You have ${seconds} s to leave.`} /> : children;
 }
 
-function ModeStatus({ arming, gaps, seesEveryDevice }) {
+function ModeStatus({ arming, devices, seesEveryDevice }) {
     const live = useSelector(selectLive);
     const now = useNow();
-    const { tone, words } = modeStatus(arming, gaps, now);
+    const { tone, words } = modeStatus(arming, devices, now, { seesEveryDevice });
     const status = <Status tone={tone === 'safe' && !(live && seesEveryDevice) ? 'neutral' : tone} words={words} />;
     const isLeaving = arming.mode === 'away' && now < exitEndsAt(arming);
     return isLeaving ? <ExitCountdown endsAt={exitEndsAt(arming)}>{status}</ExitCountdown> : status;
@@ -42,7 +42,7 @@ function HomeMode({ home }) {
     const raise = useWrite((mode) => setMode(home, mode));
     const arming = armingOf(home);
 
-    const status = <ModeStatus arming={arming} gaps={gapsIn(devices, arming.mode)} seesEveryDevice={may('control')} />;
+    const status = <ModeStatus arming={arming} devices={devices} seesEveryDevice={may('control')} />;
     if (!may('control')) return arming.mode !== 'off' && status;
 
     function choose(mode) {
@@ -61,7 +61,7 @@ function HomeMode({ home }) {
                 <IconButton icon="calendar-clock-outline" label="Modes and schedule" onPress={goTo('/modes')} />
             </View>
             <View style={styles.status}>
-                {raise.busy ? <Status tone="neutral" words="Sending. It is not on yet." /> : status}
+                {raise.busy ? <Status tone="neutral" words="Changing the mode. The new one is not on yet." /> : status}
             </View>
             {asking && (
                 <ModeSheet home={home} mode={asking} gaps={gapsIn(devices, asking)} onClose={() => setAsking(null)} />

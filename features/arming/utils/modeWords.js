@@ -1,4 +1,11 @@
-import { alarmChoiceOf, MODES, nextScheduledChange, PASSAGES } from '../../../functions/shared/arming.js';
+import {
+    alarmChoiceOf,
+    gapsIn,
+    MODES,
+    nextScheduledChange,
+    PASSAGES,
+    watchesIn,
+} from '../../../functions/shared/arming.js';
 import { listInWords } from '../../../functions/shared/fields.js';
 import { DAY_MS, formatLagos, lagosClock, lagosMoment } from '../../../functions/shared/time.js';
 
@@ -27,10 +34,16 @@ export function nextChangeWords(arming, now) {
 }
 
 /** The `{ tone, words }` under the choice of mode. It is green only while nothing that the mode relies on is missing. */
-export function modeStatus(arming, gaps, now) {
+export function modeStatus(arming, devices, now, { seesEveryDevice }) {
     const { mode, since } = arming;
     const next = nextChangeWords(arming, now);
-    if (mode === 'off') return { tone: 'neutral', words: next || 'A break-in will not ring.' };
+    if (mode === 'off') return { tone: 'neutral', words: next || 'Nobody will be alerted to a break-in.' };
+    const gaps = gapsIn(devices, mode);
+    if (gaps.length === 0 && seesEveryDevice && !devices.some((device) => watchesIn(device, mode))) {
+        return mode === 'night' && devices.some(({ vehicle }) => vehicle)
+            ? { tone: 'neutral', words: 'Night is on for your vehicles. Nothing is watching for a break-in.' }
+            : { tone: 'caution', words: `${MODES[mode]} is on, but none of your devices is watching for a break-in.` };
+    }
     if (gaps.length === 0) {
         return {
             tone: 'safe',

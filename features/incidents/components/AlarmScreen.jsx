@@ -16,6 +16,7 @@ import SosButton from '../../../components/screen/SosButton.jsx';
 import Text from '../../../components/Text.jsx';
 import { READING_WIDTH_PX, SPACE } from '../../../constants/metrics.js';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { selectOffline } from '../../../services/connection.js';
 import { callEmergency } from '../../../services/emergencyCall.js';
@@ -43,6 +44,22 @@ function FollowUp({ alarm }) {
             <MarkChecked alarm={alarm} kind="onAlarmPlain" size="small" />
         </>
     );
+}
+
+/** A picture is the quickest way to tell a burglar from a false alarm. */
+function SeePictures({ alarm }) {
+    const dispatch = useDispatch();
+    const incident = useSelector((state) => selectIncident(state, alarm.incidentId));
+    const may = useMay(incident);
+    if (!incident?.events.some(({ data }) => data?.stillId) || !may('history')) return null;
+
+    function open() {
+        // Otherwise the alert would open again over the pictures.
+        dispatch(alertDismissed(alarm));
+        router.replace(incidentRoute(alarm.incidentId));
+    }
+
+    return <Button kind="onAlarmPlain" size="small" icon="cctv" title="See the pictures" onPress={open} />;
 }
 
 export default function AlarmScreen() {
@@ -120,6 +137,9 @@ export default function AlarmScreen() {
                             Address for 112: {incident.address}
                         </Text>
                     )}
+                    {alerts.map((alert) => (
+                        <SeePictures key={alert.incidentId} alarm={alert} />
+                    ))}
                     {alerts.map(({ incidentId }) => (
                         <EndBreakIn key={incidentId} incidentId={incidentId} kind="onAlarmPlain" size="small" />
                     ))}

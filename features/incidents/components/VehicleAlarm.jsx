@@ -16,7 +16,7 @@ import { deviceRoute } from '../../devices/utils/describe.js';
 import { alertDismissed } from '../slice.js';
 
 /** How each of a vehicle's alarms is ended. */
-export const VEHICLE_ALARM_ENDINGS = {
+const VEHICLE_ALARM_ENDINGS = {
     theft: {
         action: 'vehicles.disarm',
         title: "It's me",
@@ -28,6 +28,16 @@ export const VEHICLE_ALARM_ENDINGS = {
         text: 'This ends the alarm for everybody. Be sure that whoever is in the vehicle is safe.',
     },
 };
+
+const RECOVERED = {
+    action: 'vehicles.disarm',
+    title: 'I have it back',
+    text: 'This stops the link, ends the alarm for everybody, and disarms the vehicle.',
+};
+
+/** Ending a theft that has been reported also stops the link that the police may have, so its button must say so. */
+export const endingFor = (kind, device) =>
+    kind === 'theft' && device?.vehicle?.theft?.isReported ? RECOVERED : VEHICLE_ALARM_ENDINGS[kind];
 
 /** A button for an `action` on a vehicle that takes the safety PIN. Somebody who has no PIN is only asked to confirm. */
 export function ProvenButton({ deviceId, action, title, text, ...button }) {
@@ -55,7 +65,7 @@ const useMayWith = (deviceId) => useMay(useSelector((state) => selectDevice(stat
 /** It draws nothing for any other kind of alarm, or for somebody who may not end one. */
 export function EndVehicleAlarm({ alarm: { kind, deviceId }, ...button }) {
     const may = useMayWith(deviceId);
-    const ending = VEHICLE_ALARM_ENDINGS[kind];
+    const ending = useSelector((state) => endingFor(kind, selectDevice(state, deviceId)));
     return ending && may('control') ? <ProvenButton deviceId={deviceId} {...ending} {...button} /> : null;
 }
 

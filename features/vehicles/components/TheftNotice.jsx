@@ -15,15 +15,9 @@ import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
-import { ProvenButton, VEHICLE_ALARM_ENDINGS } from '../../incidents/components/VehicleAlarm.jsx';
+import { endingFor, ProvenButton } from '../../incidents/components/VehicleAlarm.jsx';
 import { useVehiclePin } from '../hooks/useLiveVehicle.js';
 import { ACTIONS } from '../utils/engineWords.js';
-
-const RECOVERED = {
-    action: 'vehicles.disarm',
-    title: 'I have it back',
-    text: 'This stops the link, ends the alarm for everybody, and disarms the vehicle.',
-};
 
 const STOP_LINK = {
     action: 'vehicles.stopStolenLink',
@@ -107,11 +101,7 @@ export default function TheftNotice({ device, onReport, onCommanded }) {
                         ) : (
                             <Button {...HALF} kind="alarm" title={reportTitle} onPress={onReport} />
                         )}
-                        <ProvenButton
-                            {...HALF}
-                            {...(theft.isReported ? RECOVERED : VEHICLE_ALARM_ENDINGS.theft)}
-                            deviceId={device.id}
-                        />
+                        <ProvenButton {...HALF} {...endingFor('theft', device)} deviceId={device.id} />
                     </View>
                 </>
             )}

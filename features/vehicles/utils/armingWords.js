@@ -5,7 +5,7 @@ export function armingTag({ online, vehicle: { arming, theft } }) {
     if (theft) return { tone: 'alarm', words: theft.isReported ? 'Reported stolen' : 'Theft alarm' };
     if (!arming) return null;
     if (!arming.armedAt) return { tone: 'neutral', words: 'Not armed yet' };
-    return online ? { tone: 'safe', words: 'Armed' } : { tone: 'caution', words: 'Armed, but silent' };
+    return online ? { tone: 'safe', words: 'Armed' } : { tone: 'caution', words: 'Armed, but offline' };
 }
 
 function waitingWords({ by, dueAt, isAway }) {
@@ -17,12 +17,12 @@ function waitingWords({ by, dueAt, isAway }) {
 
 /** The same in a sentence, for the vehicle's own screen. */
 export function armingStatus({ online, vehicle: { arming } }, now) {
-    if (!arming) return { tone: 'neutral', words: 'Not armed. A theft will not ring.' };
+    if (!arming) return { tone: 'neutral', words: 'Not armed, so no alarm rings if it is taken.' };
     if (!arming.armedAt) return { tone: 'neutral', words: waitingWords(arming) };
-    if (!online) return { tone: 'caution', words: 'Armed, but it cannot ring until its tracker is back.' };
+    if (!online) return { tone: 'caution', words: 'Armed, but no alarm can ring while its tracker is offline.' };
     const since = lagosMoment(arming.armedAt, now);
     return {
         tone: 'safe',
-        words: `Armed ${arming.by === 'night' ? 'by Night ' : ''}since ${since}. A theft will ring.`,
+        words: `Armed ${arming.by === 'night' ? 'by Night ' : ''}since ${since}. The alarm rings if it is taken.`,
     };
 }

@@ -6,7 +6,7 @@
  * - `explainable`: its first trigger, for as long as nothing has happened that a key could not explain
  * - `silencedAt`: when somebody stopped its sirens by lowering the mode
  */
-import { getArming, houseOf, saveArming } from './records.js';
+import { getArming, getLog, houseOf, saveArming, saveLog } from './records.js';
 import { happenedAtOf, isExplainedByKey } from './triggerRules.js';
 import { newId } from '../../services/secrets.js';
 import { armingOf, isPassage, SIREN_MS } from '../../shared/arming.js';
@@ -21,8 +21,10 @@ import { advance, end, findOpen, join, raise, withEvent } from '../incidents/lif
 
 // Somebody who walks about sets off one sensor many times, and the timeline keeps only so many lines.
 const SAME_EVENT_MS = MINUTE_MS;
-// A break-in that nobody ended must not muffle the next one, which gets its own texts and sirens.
 const STALE_MS = HOUR_MS;
+// A camera sees a burglar arrive before a door does, and may have been smashed by the time that the entry delay is up.
+const LEAD_UP_MS = 3 * MINUTE_MS;
+const LEAD_UP_PICTURES = 6;
 
 const scopeOf = ({ ownerId, homeId }) => ({ ownerId, kind: 'breakIn', subjectId: homeId });
 
@@ -50,16 +52,39 @@ function mayAllRead({ people }, device, { type, data }) {
     return !holdsAName(data) || people.every(({ role }) => may(role, 'history'));
 }
 
+/**
+ * A break-in that nobody ended is stale after an hour, or once the home has been armed again. It must not muffle the next
+ * one, which gets its own texts and sirens, and it must not go on showing staff all that happens in the home.
+ */
+async function isStale(tx, house, { activeSince, silencedAt }) {
+    const { mode, since } = armingOf(await homeOf(tx, house));
+    return tx.now - activeSince >= STALE_MS || (mode !== 'off' && since > (silencedAt ?? Infinity));
+}
+
+async function keepForLeadUp(tx, house, event) {
+    if (!event.data.stillId || armingOf(await homeOf(tx, house)).mode === 'off') return;
+    const { pictures } = await getLog(tx, house);
+    saveLog(tx, house, { pictures: [...pictures, event].slice(-LEAD_UP_PICTURES) });
+}
+
+async function joinLeadUp(tx, house) {
+    const { pictures } = await getLog(tx, house);
+    for (const event of pictures.filter(({ at }) => tx.now - at <= LEAD_UP_MS)) await join(tx, scopeOf(house), event);
+}
+
 /** Adds a device's `event` to its home's break-in, if there is one. A vehicle may be anywhere, so it adds nothing. */
 export async function joinBreakIn(tx, device, event) {
-    const open = areaOf(device) === 'home' && (await findBreakIn(tx, houseOf(device)));
-    if (!open || !mayAllRead(await homeOf(tx, device), device, event)) return;
+    if (areaOf(device) !== 'home' || !mayAllRead(await homeOf(tx, device), device, event)) return;
+    const house = houseOf(device);
+    const open = await findBreakIn(tx, house);
+    if (!open || (await isStale(tx, house, open))) return keepForLeadUp(tx, house, event);
     const isSame = ({ type, deviceId, data, at }) =>
         type === event.type &&
         deviceId === event.deviceId &&
         data.trigger === event.data.trigger &&
+        at >= open.startedAt &&
         event.at - at < SAME_EVENT_MS;
-    if (!open.events.some(isSame)) await join(tx, scopeOf(houseOf(device)), event);
+    if (!open.events.some(isSame)) await join(tx, scopeOf(house), event);
 }
 
 export const isSounding = (open, now) => Boolean(open) && !open.silencedAt && now - open.activeSince < SIREN_MS;
@@ -68,7 +93,7 @@ export const isSounding = (open, now) => Boolean(open) && !open.silencedAt && no
 export async function raiseBreakIn(tx, house, device, trigger) {
     const event = intrusionEvent(tx, device, trigger);
     let open = await findBreakIn(tx, house);
-    if (open && tx.now - open.activeSince >= STALE_MS) {
+    if (open && (await isStale(tx, house, open))) {
         await end(tx, open, { ending: 'replaced' });
         open = null;
     }
@@ -90,6 +115,7 @@ export async function raiseBreakIn(tx, house, device, trigger) {
     };
     const { id: breakInId } = await raise(tx, scopeOf(house), event, newId(), fields);
     await saveArming(tx, house, { breakInId });
+    if (!open) await joinLeadUp(tx, house);
 }
 
 const seenBy = (incident, { id }, now) => applySeen(incident, { personId: id, round: incident.round }, now);
@@ -104,8 +130,8 @@ export async function endBreakIn(tx, open, { ending, by = null }) {
 
 /** Somebody has lowered the mode. That stops the sirens, but does not tell the others that all is well. */
 export async function silenceBreakIn(tx, house, by) {
-    const open = await findBreakIn(tx, house);
-    if (open) await advance(tx, { ...seenBy(open, by, tx.now), silencedAt: tx.now });
+    const [open, { since }] = await Promise.all([findBreakIn(tx, house), getArming(tx, house)]);
+    if (open) await advance(tx, { ...seenBy(open, by, tx.now), silencedAt: Math.max(tx.now, since) });
 }
 
 /** Ends a break-in that rang only because a lock was slow to say that it had accepted a key. */

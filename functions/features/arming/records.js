@@ -18,6 +18,8 @@ const EMPTY_LOG = {
     pending: [],
     // The end of the entry delay that the household was last told of.
     entryToldFor: null,
+    // Its cameras' latest events while it was armed, which a break-in that follows them takes into its timeline.
+    pictures: [],
 };
 
 export const houseOf = (device) => ({ ownerId: device.ownerId, homeId: homeIdOf(device) });

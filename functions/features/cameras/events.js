@@ -1,7 +1,7 @@
 /**
  * Turns the events in a camera's report into ours. `device.camera.events` holds the ids of the last few that were `heard`,
- * when motion was last pushed as `alertedAt`, when the last motion that was kept happened as `motionAt`, and the home's
- * `breakInId` at the last event.
+ * when motion was last pushed as `alertedAt`, when the last motion that was kept happened as `motionAt`, and as `alarmId`
+ * the home's break-in or entry delay at the last event.
  */
 import { z } from 'zod';
 
@@ -37,22 +37,25 @@ function happenedAtOf({ ageMs, at }, now) {
     return at > now - STILL_KEPT_MS && at <= now + MINUTE_MS ? Math.min(at, now) : null;
 }
 
+const alarmIdOf = ({ entryDueAt, breakInId }) => entryDueAt ?? breakInId;
+
 /** Gives "motionAlert", "motionSeen", or null for motion that comes too soon after the last. */
 function judgeMotion({ device, arming, alertedAt, motionAt }, happenedAt, now) {
     const atHome = areaOf(device) === 'home';
     const isArmed = atHome && arming.mode !== 'off' && happenedAt >= exitEndsAt(arming);
     const isWanted = { armed: isArmed, always: true }[motionAlertsOf(device)];
     if (isWanted && now - alertedAt >= ALERT_GAP_MS) return 'motionAlert';
-    const gapMs = SEEN_GAP_MS[atHome && arming.breakInId ? 'breakIn' : 'ordinary'];
+    const gapMs = SEEN_GAP_MS[atHome && alarmIdOf(arming) ? 'breakIn' : 'ordinary'];
     return Math.abs(happenedAt - motionAt) >= gapMs ? 'motionSeen' : null;
 }
 
 export async function applyCameraEvents(tx, device, reported) {
     if (reported.length === 0) return;
-    const memory = { heard: [], alertedAt: 0, motionAt: 0, breakInId: null, ...device.camera.events };
+    const memory = { heard: [], alertedAt: 0, motionAt: 0, alarmId: null, ...device.camera.events };
     const arming = armingOf(await homeOf(tx, device));
-    // The first motion of a break-in is always kept, however recent the last was.
-    if (arming.breakInId && arming.breakInId !== memory.breakInId) memory.motionAt = 0;
+    // The first motion of a break-in or of an entry delay is always kept, however recent the last was.
+    const alarmId = alarmIdOf(arming);
+    if (alarmId && alarmId !== memory.alarmId) memory.motionAt = 0;
     const [heardBefore, toldAt] = [memory.heard, {}];
 
     for (const event of reported) {
@@ -71,5 +74,5 @@ export async function applyCameraEvents(tx, device, reported) {
         if (tx.server.mediaStore) expectStill(tx, device, stillId);
         await emit(tx, device, type, { stillId, happenedAt });
     }
-    updatePart(tx, device, 'camera', { events: { ...memory, breakInId: arming.breakInId } });
+    updatePart(tx, device, 'camera', { events: { ...memory, alarmId } });
 }

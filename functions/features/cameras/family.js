@@ -4,6 +4,7 @@ import { keyOf, replaceKey } from './access.js';
 import { applyCameraEvents, cameraEventsSchema } from './events.js';
 import { eraseStillsSoon } from './stills.js';
 import { CAMERA_KINDS, cameraAddressSchema, cameraSettingsSchema } from '../../shared/cameras.js';
+import { logsPath } from '../arming/records.js';
 import { updateDevice, updatePart } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
 import { audiencePaths } from '../notifications/audience.js';
@@ -53,6 +54,7 @@ export const cameraFamily = {
     stateFields: { camera: stateSchema.optional() },
     reportFields: { cameraEvents: cameraEventsSchema },
     reads: ({ ownerId }, report) => (report?.cameraEvents?.length > 0 ? audiencePaths(ownerId) : []),
+    peeks: ({ ownerId }, report) => (report.cameraEvents?.length > 0 ? [logsPath(ownerId)] : []),
     onClaim: (tx, device) => updateDevice(tx, device, { camera: UNHEARD_CAMERA }),
     onReport,
     onAccessLost: replaceKey,

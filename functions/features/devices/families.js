@@ -27,7 +27,7 @@
  * - `onSensed(tx, device, sensed)`: its report has new triggers, each a `{ type, from, to }`
  * - `onKeysAccepted`, `onWrongEntries`: a lock has logged these (see `arming/keys.js`)
  * - `onReset(tx, device)`: its owner has added it again after a factory reset, so it holds nothing that it was sent
- * - `refuseRemoval(tx, device)`: throws a Refusal if its owner may not remove it now
+ * - `refuseRemoval(tx, device)`: throws if it may not be removed now. Deleting the account, which takes the PIN, skips this
  * - `removalRisks(tx, device)`: names what might go on working if it were removed now. It changes nothing
  * - `onRemove(tx, device)`: it is being removed; whatever lies under its document and its vault is purged for it
  */

@@ -2,9 +2,10 @@
 import { applyTextDropped, applyUnheard, changePerson, isAnswered, newPerson } from './ladder.js';
 import { advance, ALERT_MESSAGE, findOpen, isToBeSent, loadContext } from './lifecycle.js';
 import { homeName, ownerEntry } from '../../shared/homes.js';
-import { incidentNotice, incidentPath, neighbourNotice, personIn } from '../../shared/incidents.js';
+import { ENDED_BY_A_PERSON, incidentNotice, incidentPath, neighbourNotice, personIn } from '../../shared/incidents.js';
 import { pushMessageOf } from '../../shared/notices.js';
 import { userPath } from '../../shared/paths.js';
+import { standingWarning } from '../contacts/duressWarnings.js';
 import { findDevice } from '../devices/records.js';
 import { homeOf } from '../homes/records.js';
 import { emit } from '../notifications/emit.js';
@@ -28,6 +29,12 @@ async function textForNeighbour(tx, incident, { language }) {
     return { body: onePartText(facts, (short) => neighbourNotice(short, tx.now)) };
 }
 
+/** Somebody who was warned of a duress PIN must not then be texted that all is well. */
+function warningInPlaceOfAllClear(tx, { kind, endedBy }, { phone }) {
+    if (!endedBy || !ENDED_BY_A_PERSON.includes(kind)) return null;
+    return standingWarning(tx, endedBy, { phone, deed: 'ended an alarm' });
+}
+
 async function compose(tx, { ownerId, about }, recipient) {
     const stored = await tx.get(incidentPath({ ownerId, id: about.incidentId }));
     if (!stored) return null;
@@ -38,6 +45,8 @@ async function compose(tx, { ownerId, about }, recipient) {
     if (incident.status === 'ended' && (await findOpen(tx, incident))) return null;
 
     if (recipient.channel === 'push') return pushMessageOf(incidentNotice(incident, person.id, tx.now));
+    const warning = await warningInPlaceOfAllClear(tx, incident, person);
+    if (warning) return warning;
     if (person.hasApp) return { body: onePartText(incident, (short) => incidentNotice(short, person.id, tx.now)) };
     return textForNeighbour(tx, incident, person);
 }
@@ -81,10 +90,11 @@ async function onOutcomes(tx, { ownerId, about }, outcomes) {
         incident = noteOutcome(incident, recipient, outcome, tx.now);
         const unheard = step === 'ring' && !['sent', 'dropped'].includes(outcome);
         if (unheard) incident = applyUnheard(incident, personId, tx.now);
-        if (step === 'text' && !words && ['dropped', 'unknown'].includes(outcome))
-            incident = applyTextDropped(incident, personId);
+        // One that is called off after a try that nobody knows the end of is "unknown", and may never have gone.
+        const wasCalledOff = !words && ['dropped', 'unknown'].includes(outcome);
+        if (step === 'text' && wasCalledOff) incident = applyTextDropped(incident, personId);
         if (step === 'text' && !recipient.uid) await reportNeighbourText(tx, incident, recipient, outcome);
-        if (step === 'allClearText' && outcome === 'dropped') await handOverAllClear(tx, incident, recipient);
+        if (step === 'allClearText' && wasCalledOff) await handOverAllClear(tx, incident, recipient);
     }
     await advance(tx, incident, { withToggles: true });
 }

@@ -141,10 +141,10 @@ function listInActivity(tx, { id, ownerId, startedAt: at, deviceId, device, home
     saveEntry(tx, ownerId, id, { type: 'incident', at, deviceId, device, homeId, home, shownTo, data });
 }
 
-/** The first event is always kept, because it says how the incident began. */
+/** A full list loses its middle, because its first events and their pictures show how the incident began. */
 export function withEvent(incident, event) {
-    const [first, ...later] = [...incident.events, event];
-    return { ...incident, events: [first, ...later.slice(1 - MOST_EVENTS)] };
+    const events = [...incident.events, event];
+    return { ...incident, events: events.toSpliced(MOST_EVENTS / 2, events.length - MOST_EVENTS) };
 }
 
 /** A return that rings nobody takes back the clear before it, or a wavering detector would fill the list. */

@@ -30,13 +30,18 @@ function setTimer(tx, device, before, vehicle) {
 
 const isTheftSign = ({ type }) => type === 'theftSign';
 
+function asIfUnarmed(event) {
+    if (!isTheftSign(event)) return event;
+    return event.data.trigger === 'powerLost' ? { type: 'trackerPowerLost' } : [];
+}
+
 /** Takes back a theft that began only because the timer which ends Night is late. */
 async function unlessNightIsOver(tx, device, before, { vehicle, events }) {
     const restsOnNight = vehicle.theft && !before.theft && vehicle.isNight && !vehicle.armedByHand;
     if (!restsOnNight || vehicle.theft.since < (await nightEndsAt(tx, device))) return { vehicle, events };
     return {
         vehicle: { ...vehicle, ...followNight(vehicle, false, tx.now), armedPeriod: null, theft: null },
-        events: events.filter((event) => !isTheftSign(event)),
+        events: events.flatMap(asIfUnarmed),
     };
 }
 

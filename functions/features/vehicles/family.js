@@ -56,7 +56,6 @@ async function onSilence(tx, device) {
 function refuseWhileArmed(_tx, { vehicle: { arming, theft } }) {
     if (theft) throw new Refusal('inTheft', 'End this vehicle’s theft alarm first, on its own screen.');
     if (arming?.armedAt) throw new Refusal('armed', 'This vehicle is armed. Disarm it first, on its own screen.');
-    return [];
 }
 
 export const trackerFamily = {
@@ -76,7 +75,7 @@ export const trackerFamily = {
     onModeChange: followMode,
     onHomeChange: followMode,
     onAccessLost: stopLinkOfOutsider,
-    removalRisks: refuseWhileArmed,
+    refuseRemoval: refuseWhileArmed,
     onRemove: forgetVehicle,
     desired: desiredCommands,
 };

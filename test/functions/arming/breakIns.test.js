@@ -6,6 +6,7 @@ import { HOUR_MS, lagosClock, MINUTE_MS, SECOND_MS } from '../../../functions/sh
 import { createMemoryStore } from '../../faults/world/memoryStore.js';
 import { armedHome, trigger } from '../../support/armedHome.js';
 import { HOUSEHOLD_PIN as pin } from '../../support/household.js';
+import { addContacts } from '../../support/sosClient.js';
 import { startTestServer } from '../../support/testServer.js';
 
 // Each test leaves a ladder climbing, which makes the emulator's store slower with every one.
@@ -240,4 +241,39 @@ test('sirens whose timer was lost for longer than they sound still sound, once',
     assert.equal(await sirenIsAsked(), true);
     await world.pass(SIREN_MS);
     assert.equal(await sirenIsAsked(), false);
+});
+
+test('a contact who was warned of a duress PIN is not then texted that the break-in is over', async () => {
+    const home = await armedHome(world, 'night');
+    const [{ phone }] = await addContacts(home, 1);
+    const neighbour = await home.addNeighbour({ phone });
+    await home.call('account.setDuressPin', { pin, duressPin: '7391' });
+    await home.door.open();
+    await world.pass(2 * MINUTE_MS);
+    await home.call('arming.endBreakIn', { incidentId: (await home.breakIn()).id, falseAlarm: true, pin: '7391' });
+    await world.pass(SECOND_MS);
+    assert.doesNotMatch(neighbour.texts().join('\n'), /is over/);
+    assert.match(neighbour.texts().join('\n'), /ended an alarm .* warning was real/);
+    assert.equal((await home.breakIn()).people.at(-1).told.allClearText.outcome, 'sent');
+});
+
+test('alarms that were only turned off do not delay or silence a break-in after the home is armed again', async () => {
+    const home = await armedHome(world);
+    const sirenIsAsked = await addSiren(home);
+    for (let count = 1; count <= 5; count++) {
+        await world.pass(SECOND_MS);
+        await home.setMode('night');
+        await home.door.open();
+        assert.deepEqual([home.rings().length, await sirenIsAsked()], [count, true]);
+        await home.setMode('off');
+    }
+});
+
+test('a break-in that nobody ends keeps how it began, and stops taking events after an hour', async () => {
+    const home = await armedHome(world, 'night');
+    await home.door.open();
+    await (await home.addLock()).sync({ state: { bolt: 'jammed' } });
+    for (let minute = 1; minute <= 62; minute++) await world.pass(MINUTE_MS).then(() => home.hall.move());
+    const { events, startedAt } = await home.breakIn();
+    assert.deepEqual([events.length, events[1].type, events.at(-1).at], [40, 'lockJammed', startedAt + 59 * MINUTE_MS]);
 });

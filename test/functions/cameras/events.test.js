@@ -95,9 +95,28 @@ test('a camera’s motion and its picture join an open break-in, even just after
     const [{ events }] = await home.incidents();
     assert.deepEqual(
         events.map(({ type }) => type),
-        ['intrusion', 'motionSeen'],
+        ['intrusion', 'motionAlert', 'motionSeen'],
     );
-    assert.deepEqual((await stillOf(events[1])).bytes, jpegOf(`main ${world.now()}`));
+    assert.deepEqual((await stillOf(events[2])).bytes, jpegOf(`main ${world.now()}`));
+});
+
+test('a break-in holds the pictures of the way in and of the entry delay, but none from long before', async () => {
+    const { home, sense, setMode } = await homeWithCamera();
+    const door = await home.addDevice({ kind: 'doorSensor' });
+    await door.sync({ state: { open: false } });
+    await setMode('away');
+    for (const waitMs of [2 * EXIT_MS, 10 * MINUTE_MS]) await world.pass(waitMs).then(() => sense('motion'));
+    const arrivedAt = world.now();
+    await world.pass(20_000);
+    await door.sync({ state: { open: true } });
+    await world.pass(20_000);
+    await sense('motion');
+    await world.pass(10_000);
+    const [{ events }] = await home.incidents();
+    assert.deepEqual(
+        events.filter(({ data }) => data.stillId).map(({ at }) => at - arrivedAt),
+        [0, 40_000],
+    );
 });
 
 test('an impact from an outage is told with its true time, or with none if the camera’s clock was wrong', async () => {

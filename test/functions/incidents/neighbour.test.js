@@ -119,6 +119,23 @@ test('an all-clear that a new alarm overtakes waits for the end of that one', as
     assert.match(adasTexts().slice(1).join('\n'), /^GAS alarm is over .*$/);
 });
 
+test('so does an all-clear whose first try the gateway never answered', async () => {
+    const { gas, adasTexts } = await homeWithNeighbour();
+    await gas.report('alarm');
+    await world.pass(2 * MINUTE_MS);
+    await gas.report('normal');
+    world.sms.behaviour = () => Promise.reject(new DOMException('No answer', 'TimeoutError'));
+    await world.pass(5 * MINUTE_MS);
+    await gas.report('alarm');
+    await gas.see();
+    world.sms.behaviour = null;
+    await world.pass(HOUR_MS);
+    const textsBefore = adasTexts().length;
+    await gas.report('normal');
+    await world.pass(5 * MINUTE_MS);
+    assert.match(adasTexts().slice(textsBefore).join('\n'), /^GAS alarm is over .*$/);
+});
+
 test('texts that were refused and then called off leave room for the one that is needed', async () => {
     const { home, gas, adasTexts } = await homeWithNeighbour();
     world.sms.behaviour = () => Promise.reject(new Error('Down'));

@@ -151,10 +151,19 @@ describe('an armed car', () => {
         await setMode('night');
         world.loseTimers();
         await world.pass(HOUR_MS);
-        await car.sync({ state: { ignition: true } });
+        await car.sync({ state: { ignition: true, externalPower: false } });
         await car.driveOff();
-        assert.deepEqual(home.pushes(), []);
+        assert.deepEqual(
+            home.pushes().map(({ data }) => data.type),
+            ['trackerPowerLost'],
+        );
         await home.call('arming.saveSchedule', { homeId: home.uid, schedule: [], pin });
+    });
+
+    test('it does not stand in the way of deleting the account, which takes the PIN', async () => {
+        const { home, car } = await homeWithCar();
+        await car.act('arm');
+        assert.equal((await home.call('account.delete', { pin })).deleted, true);
     });
 
     test('the duress PIN disarms it, and warns the contacts', async () => {

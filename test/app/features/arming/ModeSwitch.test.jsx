@@ -64,3 +64,12 @@ test('the entry delay counts down, and is not shown from the cache', () => {
     act(() => void store.dispatch(serverLost()));
     expect(screen.queryByText(/The alarm/)).toBeNull();
 });
+
+test.each([
+    ['night', { ...DOOR, kind: 'motionSensor' }],
+    ['away', { ...DOOR, alarmChoice: { armedFrom: 'never' } }],
+    ['away', { ...DOOR, kind: 'tracker', vehicle: {} }],
+])('%s says so when no device watches in it', (mode, device) => {
+    show(<ModeSwitch />, [device], { mode, since: NOW - 120000 });
+    expect(screen.getByText(/is on, but none of your devices is watching for a break-in/)).toBeTruthy();
+});

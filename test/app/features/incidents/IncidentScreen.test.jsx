@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 
 import { devicesReceived } from '../../../../features/devices/slice.js';
 import AlarmScreen from '../../../../features/incidents/components/AlarmScreen.jsx';
@@ -183,4 +183,19 @@ test('an alarm in a member’s Activity that the phone does not keep is fetched 
 test('leaving a home takes its alarms off this phone', () => {
     const state = storeAfter([...inLekki('family'), profileReceived({ id: 'amina', memberships: {} })]).getState();
     expect([selectAlarms(state), state.incidents.list]).toEqual([[], []]);
+});
+
+test('the alert of a break-in leads to its pictures', () => {
+    const events = [{ type: 'motionSeen', at: at('02:03'), device: COOKER, data: { stillId: 'still' } }];
+    const store = renderScreen(<AlarmScreen />, [...signedInWith(COOKER), listed({ kind: 'breakIn', events })]);
+    fireEvent.press(button('See the pictures'));
+    expect(router.replace).toHaveBeenCalledWith('/incident/cooker-id-1');
+    expect(selectHasOpenAlert(store.getState())).toBe(false);
+});
+
+test('the alert of a car that has been reported stolen does not offer "It\'s me"', () => {
+    const car = { ...COOKER, kind: 'tracker', vehicle: { theft: { isReported: true } } };
+    renderScreen(<AlarmScreen />, [...signedInWith(car), listed({ kind: 'theft', device: car })]);
+    expect([button("It's me"), button('See the pictures')]).toEqual([null, null]);
+    expect(button('I have it back')).toBeVisible();
 });
