@@ -89,7 +89,7 @@ export const home = {
     useIsKnownOnlyFromTheLog: {
         check: 'pinOpensOnce',
         stories: ['guestPins'],
-        faults: ['networkDown', 'requestLost', 'powerCut'],
+        faults: ['powerCut'],
         file: 'functions/features/locks/pinSync.js',
         swap: ['!state.usedPins?.includes(pin.id)', 'true'],
     },
@@ -136,16 +136,19 @@ export const household = {
 export const wavering = {
     everyReturnRings: {
         check: 'notFlooded',
+        stories: ['alarms'],
         file: 'functions/features/incidents/ladder.js',
         swap: ['gapMs === 0 ?', 'true ?'],
     },
     everyRoundIsTexted: {
         check: 'notFlooded',
+        stories: ['alarms'],
         file: 'functions/features/incidents/ladder.js',
         swap: ['person.texts - person.textsDropped < MOST_ALARM_TEXTS && !person.textStands', 'true'],
     },
     everyFaultIsTold: {
         check: 'notFlooded',
+        stories: ['alarms'],
         file: 'functions/features/notifications/emit.js',
         swap: ['if (!quietMs) return true;', 'return true;'],
     },

@@ -83,7 +83,7 @@ export const sos = {
     },
     lateUploadOutlivesDeletion: {
         check: 'evidenceErased',
-        faults: ['providerSlow'],
+        faults: ['appKilled', 'replyLost'],
         file: 'functions/features/sos/session/retention.js',
         swap: ['record || !deleted', '!deleted'],
     },
