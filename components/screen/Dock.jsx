@@ -43,7 +43,7 @@ export default function Dock({ current, unread, onSelect }) {
                 {Boolean(count) && (
                     <View style={[styles.count, { backgroundColor: palette.accentFill, borderColor: palette.card }]}>
                         <Text variant="smallStrong" ink="onFill" allowFontScaling={false} centred style={styles.title}>
-                            {count}
+                            {` ${count} `}
                         </Text>
                     </View>
                 )}
@@ -93,7 +93,6 @@ const styles = StyleSheet.create({
         top: 3,
         left: '52%',
         minWidth: 20,
-        paddingHorizontal: SPACE.xs,
         borderWidth: 2,
         borderRadius: RADIUS.capsule,
     },

@@ -37,7 +37,7 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await sos.setPhone({ permission: 'none' });
     await app.page.evaluate(() => localStorage.setItem('tray:blocked', 'yes'));
     await app.page.reload();
-    await pillSays(app, 'Check Cooker +7 more');
+    await pillSays(app, 'Check Cooker and 7 more things to check');
     await expect(app.text('Notifications are off')).toHaveCount(1);
     await app.look('protection-pill');
 

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import ConcernList from './ConcernList.jsx';
 import Icon from '../../../components/Icon.jsx';
@@ -36,23 +36,20 @@ export default function HomeStatus({ verdict: { tone, words, concerns } }) {
     const [open, setOpen] = useState(false);
     const close = () => setOpen(false);
     const others = concerns.length - 1;
-    const label = `Protection: ${words}${others > 0 ? ` +${others} more` : ''}`;
+    const more = `and ${others} more ${others === 1 ? 'thing' : 'things'} to check`;
+    const label = `Protection: ${others > 0 ? `${words} ${more}` : words}`;
     return (
         <>
             <Tappable label={label} onPress={() => setOpen(true)} style={styles.status}>
                 <IconBadge icon={SHIELDS[tone]} tone={tone} size={40} />
-                <View style={styles.words}>
-                    <Text variant={variantFor(words)} ink={TONES[tone].ink}>
-                        {words}
-                    </Text>
+                <Text variant={variantFor(words)} ink={TONES[tone].ink} style={styles.words}>
+                    {words}
                     {others > 0 && (
                         <Text variant="small" ink="inkSoft">
-                            {others === 1
-                                ? 'There is one more thing to check.'
-                                : `There are ${others} more things to check.`}
+                            {`\n${more}`}
                         </Text>
                     )}
-                </View>
+                </Text>
                 <Icon name="chevron-right" size={20} ink="inkSoft" />
             </Tappable>
             <Sheet open={open} title="Am I protected right now?" onClose={close}>

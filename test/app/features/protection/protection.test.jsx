@@ -170,5 +170,5 @@ test('a power cut is one line, which leaves out a device that failed earlier', a
     const line = 'Protection: 3 devices have been offline since 23:10. The power may be out';
     expect(await showHome(cut)).toHaveAccessibleName(line);
     const broken = door({}, { id: 'broken', online: false, lastSeenAt: at('09:00') });
-    expect(await showHome([...cut, broken])).toHaveAccessibleName(`${line} +1 more`);
+    expect(await showHome([...cut, broken])).toHaveAccessibleName(`${line} and 1 more thing to check`);
 });
