@@ -45,6 +45,8 @@ const waitForFunction = (name) =>
         return !(await response.text()).includes('does not exist');
     });
 
+const callAtOnce = (name, count) => Promise.all(Array.from({ length: count }, () => waitForFunction(name)));
+
 export async function startEmulators({ functions, heldSyncs = 0 }) {
     const [config, home] = [writeConfig(), writeCliHome()];
     process.on('exit', () => [config, home].forEach((path) => rmSync(path, { recursive: true, force: true })));
@@ -71,7 +73,7 @@ export async function startEmulators({ functions, heldSyncs = 0 }) {
     if (functions === 'oneProcess') {
         startService('functions', 'node', ['--watch', 'dev/functions/oneProcess.js'], { env: SERVER_ENV });
     }
-    for (const [name, count] of Object.entries({ ...WARM_PROCESSES, device: WARM_PROCESSES.device + heldSyncs })) {
-        await Promise.all(Array.from({ length: count }, () => waitForFunction(name)));
-    }
+    for (const [name, count] of Object.entries(WARM_PROCESSES)) await callAtOnce(name, count);
+    // Each held sync keeps a process busy. They are added one by one, as the emulator gives up on one that boots slowly.
+    for (let held = 1; held <= heldSyncs; held++) await callAtOnce('device', WARM_PROCESSES.device + held);
 }
