@@ -23,6 +23,8 @@ async function signIn({ store, auth }, { phone, safetyPin }) {
     // The app first clears whatever another account left, and would clear the PIN with it.
     await whenTrue(store, (state) => selectUid(state) === user.uid);
     await confirmSafetyPin(safetyPin);
+    // Once the app hears that it is trusted, it drops every unfinished save. The profile comes after that.
+    await whenTrue(store, selectProfile);
     // Media lives on the phone alone, so the server's week cannot fill it.
     if (selectMedia(store.getState()).length > 0) return;
     for (const save of saves) await store.dispatch(saveMedia(save));
