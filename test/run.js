@@ -23,8 +23,8 @@ function nodeTests(folders, filters) {
     ]);
 }
 
-// The Functions emulator starts a process for each concurrent request, which a small or busy machine cannot afford.
-const functions = process.env.MAIGADI_ONE_PROCESS ? 'oneProcess' : 'emulator';
+// The Functions emulator starts a process for each held sync and relayed video, which two cores cannot afford.
+const functions = process.env.MAIGADI_FUNCTIONS_EMULATOR ? 'emulator' : 'oneProcess';
 
 const SUITES = {
     app: { run: (filters) => runToEnd('node_modules/.bin/jest', filters) },
