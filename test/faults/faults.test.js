@@ -7,7 +7,7 @@ import { SABOTAGE } from './sabotage/index.js';
 import { WORST_ODDS } from './world/weather.js';
 
 const RUNNER = fileURLToPath(new URL('run.js', import.meta.url));
-const SEEDS = 240;
+const SEEDS = 300;
 const MOST_SEEDS_TO_CATCH = 3000;
 
 const run = (...options) =>

@@ -134,11 +134,11 @@ export const household = {
 };
 
 export const wavering = {
-    everyReturnRings: {
+    ringsRepeatWithoutLimit: {
         check: 'notFlooded',
         stories: ['alarms'],
         file: 'functions/features/incidents/ladder.js',
-        swap: ['gapMs === 0 ?', 'true ?'],
+        swap: ['rings < MOST_RINGS_WITH_REPEATS ? rungAt + RING_GAP_MS : Infinity', 'rungAt + RING_GAP_MS / 6'],
     },
     everyRoundIsTexted: {
         check: 'notFlooded',

@@ -21,7 +21,6 @@ export const road = {
     slowCommitOutlastsACut: {
         check: 'cutOnlyFresh',
         stories: ['traccarCuts'],
-        faults: ['commitStalls', 'storeSlow'],
         file: 'functions/features/hardware/traccar/commands.js',
         swap: ['isCut && server.clock.now()', 'false && server.clock.now()'],
     },
