@@ -6,6 +6,7 @@ import { alarmOfEpisode, contactLostAt, standingAlarm } from './utils/alarms.js'
 import { alarmOf, hasSeen, personIn } from '../../functions/shared/incidents.js';
 import { selectUid } from '../../services/session.js';
 import { selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
+import { selectHomes } from '../homes/selectors.js';
 
 // Every heartbeat changes the list of devices, and must not redraw the banner on each open screen.
 const sameAlerts = (one, other) =>
@@ -19,12 +20,15 @@ function isNews({ since }, incident, device, listedAt) {
     return since > ((device ? device.detector?.lastAlarm?.endedAt : listedAt) ?? 0);
 }
 
-function findAlarms(incidents, devices, { pushed, sightings }, uid, listedAt) {
+function findAlarms(incidents, devices, { pushed, sightings }, uid, listedAt, homes) {
     const deviceOf = ({ deviceId }) => devices.find(({ id }) => id === deviceId);
     const active = incidents.filter(({ status }) => status === 'active');
     const alarms = new Map(active.map((incident) => [incident.id, alarmOf(incident, uid)]));
 
-    for (const alarm of [...devices.flatMap((device) => standingAlarm(device) ?? []), ...Object.values(pushed)]) {
+    for (const alarm of [
+        ...devices.flatMap((device) => standingAlarm(device, homes) ?? []),
+        ...Object.values(pushed),
+    ]) {
         const [known, incident] = [alarms.get(alarm.incidentId), incidents.find(({ id }) => id === alarm.incidentId)];
         if (known ? alarm.ring > known.ring : isNews(alarm, incident, deviceOf(alarm), listedAt)) {
             alarms.set(alarm.incidentId, { ...alarm, round: Math.max(alarm.round, incident?.round ?? 0) });
@@ -53,7 +57,7 @@ const selectKept = (state) => state.alarms;
 
 /** Every real alarm, newest first: an `alarmSchema` value with `lostAt`, and `seen` and `dismissed` on this phone. */
 export const selectAlarms = createSelector(
-    [selectIncidents, selectDevices, selectKept, selectUid, selectDevicesUpdatedAt],
+    [selectIncidents, selectDevices, selectKept, selectUid, selectDevicesUpdatedAt, selectHomes],
     findAlarms,
     STABLE,
 );

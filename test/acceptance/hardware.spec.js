@@ -127,7 +127,7 @@ test('a Shelly smoke alarm reports alarms only', async ({ app }) => {
 
     await fetch(alarm);
     await app.tap('Dismiss alert');
-    await app.sees('This stays until');
+    await app.sees('It has not said that it has stopped');
     await app.seesNo('contact lost');
     await fetch(clear);
     await app.sees('No alarm heard');

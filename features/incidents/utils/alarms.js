@@ -1,3 +1,4 @@
+import { homeIdOf, homeName as nameOfHome } from '../../../functions/shared/homes.js';
 import { whenWords } from '../../../functions/shared/arming.js';
 import { episodeId, HAZARDS } from '../../../functions/shared/detectors.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
@@ -30,9 +31,17 @@ export const alarmOfPush = (data) =>
     data.level === 'alarm' ? alarmSchema.safeParse(data.incidentId ? data : alarmOfEpisode(data)).data : undefined;
 
 /** The alarm that a detector's own document tells of, or null. */
-export function standingAlarm(device) {
+export function standingAlarm(device, homes = []) {
     if (device.detector?.status !== 'alarm') return null;
     const { incidentId, episode, alarmSince: since } = device.detector;
     const alarm = alarmOfEpisode({ ...device, deviceId: device.id, episode, since });
-    return { ...alarm, incidentId: incidentId ?? alarm.incidentId, lostAt: contactLostAt(device) };
+    // The device may arrive before its incident and ring first, so it names the home as the incident will.
+    const home = homes.find(({ id }) => id === homeIdOf(device));
+    const needsName = home && (homes.length > 1 || home.people.length > 1);
+    return {
+        ...alarm,
+        homeName: needsName ? nameOfHome(home) : '',
+        incidentId: incidentId ?? alarm.incidentId,
+        lostAt: contactLostAt(device),
+    };
 }

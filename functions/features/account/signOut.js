@@ -46,6 +46,9 @@ async function signOutPhones(tx, { phoneId, pin, evenDuringSos }, caller) {
     if (vault.sosPhoneIds?.includes(caller.phoneId) ?? true) refuseDuringSos(vault, 'sign other phones out');
 
     const chosen = (await otherPhones(tx, caller)).filter(({ id }) => !phoneId || id === phoneId);
+    if (phoneId && chosen.length === 0) {
+        throw new Refusal('noSuchPhone', 'That phone is no longer signed in.', { status: 'not-found' });
+    }
     if (!evenDuringSos && chosen.some(({ id }) => vault.sosPhoneIds?.includes(id))) {
         throw new Refusal('sosOnThatPhone', 'An SOS is running on that phone. Signing it out would stop its sharing.');
     }

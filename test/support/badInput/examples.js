@@ -228,7 +228,13 @@ export const ACTION_EXAMPLES = {
             savePhone(tx, owner.uid, owner.phoneId, { pinResetAt: now });
             return { pin: '7391' };
         }),
-    'phones.signOut': () => ({ phoneId: newKey(), pin, evenDuringSos: true }),
+    'phones.signOut': ({ world, owner, now }) =>
+        transact(world.server, async (tx) => {
+            const phoneId = newKey();
+            await tx.get(vaultPath(owner.uid));
+            savePhone(tx, owner.uid, phoneId, { name: 'Spare', signedInAt: now, trusted: true, pinResetAt: null });
+            return { phoneId, pin, evenDuringSos: true };
+        }),
     'phones.signOutOthers': () => ({ pin }),
     'sensors.testSiren': ({ on }) => on('siren'),
     'sos.confirmCheckIn': runningCheckIn,
