@@ -9,6 +9,7 @@ import { readReport } from '../../../functions/features/devices/readReport.js';
 import { readOsmand } from '../../../functions/features/hardware/osmand.js';
 import { readForwarded } from '../../../functions/features/hardware/traccar/forwarding.js';
 import { trackerReport } from '../../../functions/features/hardware/trackerReport.js';
+import { NEW_VEHICLE } from '../../../functions/features/vehicles/records.js';
 import { usableFixes } from '../../../functions/features/vehicles/rules/usableFixes.js';
 import { parseOrRefuse, Refusal } from '../../../functions/services/refusal.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
@@ -56,8 +57,8 @@ test('an adapter makes a valid report of any message', () => {
     ];
     for (const [valid, read] of readers) {
         const property = fc.property(spoiled(valid), (message) => {
-            const report = trackerReport(read(message), null, NOW);
-            assertStorable({ ...report, positions: usableFixes(report.positions, NOW) });
+            const report = trackerReport(read(message), { lastReport: null, vehicle: NEW_VEHICLE }, NOW);
+            assertStorable({ ...report, positions: usableFixes(report.positions, NEW_VEHICLE.clock, NOW).fixes });
         });
         check(property, { numRuns: 1000 });
     }

@@ -36,6 +36,7 @@ function leak({ rings = 1, ...fields } = {}) {
         ...{ id: 'cooker-id-1', kind: 'gas', deviceId: COOKER.id, device: COOKER, status: 'active' },
         ...{ startedAt: at('02:03'), activeSince: at('02:03'), alarmCount: 1, round: 1 },
         events: [{ type: 'detectorAlarm', at: at('02:03'), device: COOKER }],
+        readerIds: ['amina'],
         people: [
             { id: 'amina', hasApp: true, seenRound: 0, rings, told },
             { id: 'ada', name: 'Ada', texts: 1, told: { text: { outcome: 'sent', at: at('02:05') } } },
