@@ -9,7 +9,7 @@ test.use({ permissions: ['geolocation', 'camera', 'microphone'] });
 
 const COOKER = { kind: 'gasDetector', name: 'Cooker', place: 'Kitchen' };
 
-const pillSays = (app, words) => expect(app.button(/^Protection: /)).toHaveAccessibleName(`Protection: ${words}`);
+const headlineSays = (app, words) => expect(app.button(/^Protection: /)).toHaveAccessibleName(`Protection: ${words}`);
 const rows = (app) => app.page.getByRole('dialog').getByRole('button').filter({ hasText: '›' });
 
 async function follow(app, row) {
@@ -26,7 +26,7 @@ async function hurryTexts(app, id) {
     await bringForward('incidents.due', id);
 }
 
-test('the pill lists what is wrong, worst first, and is green only when all is put right', async ({
+test('the headline lists what is wrong, worst first, and is green only when all is put right', async ({
     app,
     sos,
     addDevice,
@@ -37,9 +37,9 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await sos.setPhone({ permission: 'none' });
     await app.page.evaluate(() => localStorage.setItem('tray:blocked', 'yes'));
     await app.page.reload();
-    await pillSays(app, 'Check Cooker and 7 more things to check');
+    await headlineSays(app, 'Check Cooker and 7 more things to check');
     await expect(app.text('Notifications are off')).toHaveCount(1);
-    await app.look('protection-pill');
+    await app.look('protection-headline');
 
     await app.tap(/^Protection: /);
     await expect(rows(app)).toContainText([
@@ -68,10 +68,11 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await expect(app.button('Add contact')).toBeVisible();
     await sos.getReady();
     await app.tap('Home');
-    await pillSays(app, 'Unread alert: Lock jammed');
+    await headlineSays(app, 'Unread alert: Lock jammed');
     await follow(app, /^Unread alert/);
-    await app.tap('Back');
-    await pillSays(app, 'Nothing needs you');
+    await app.button('Activity').waitFor();
+    await app.tap('Home');
+    await headlineSays(app, 'Nothing needs you');
     await app.tap(/^Protection: /);
     await app.sees('Every device is reporting');
     await app.look('protection-clear');
@@ -80,7 +81,7 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
 
     await gas.change({ alarm: true });
     await app.tap('Dismiss alert');
-    await pillSays(app, 'Not safe right now');
+    await headlineSays(app, 'Not safe right now');
     await follow(app, /^Cooker: Gas alarm/);
     await app.sees('Touch no switch.');
     await gas.change({ alarm: false });
@@ -91,9 +92,9 @@ test('the pill lists what is wrong, worst first, and is green only when all is p
     await app.tap('Yes, it is safe');
     await app.sees('Somebody looked at the place');
     await app.tap('Back');
-    await pillSays(app, 'Nothing needs you');
+    await headlineSays(app, 'Nothing needs you');
     await app.goOffline();
-    await pillSays(app, 'Cannot check now');
+    await headlineSays(app, 'Cannot check now');
     await app.look('protection-offline');
 });
 
