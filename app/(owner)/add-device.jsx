@@ -1,6 +1,6 @@
+import { AddItsDevices } from '../../features/bridges/components/BridgeScreen.jsx';
 import HandOverNotices from '../../features/locks/components/HandOverNotices.jsx';
 import AddDeviceScreen from '../../features/pairing/components/AddDeviceScreen.jsx';
-import { AddItsDevices } from '../../features/bridges/components/BridgeScreen.jsx';
 
 function afterAdding(device) {
     if (device.bridge) return <AddItsDevices bridge={device} kind="plain" />;

@@ -58,7 +58,8 @@ export default function LeafletMap({ focus, following, pins, lines, circles, onP
             // It shows wherever there is no tile to cover it.
             layers: [new Grid()],
         });
-        if (IS_SKETCH) L.control.attribution({ position: 'bottomleft', prefix: 'Sketch: invented streets' }).addTo(leaflet);
+        if (IS_SKETCH)
+            L.control.attribution({ position: 'bottomleft', prefix: 'Sketch: invented streets' }).addTo(leaflet);
         L.control.scale({ imperial: false }).addTo(leaflet);
         leaflet.on({ click: ({ latlng }) => press(latlng.wrap()), dragstart: () => drag(), resize: () => showFocus() });
         // A screen behind another has no size, and measuring it would lose the centre.

@@ -1,10 +1,10 @@
+import { SimulatedBridge } from './bridge/SimulatedBridge.js';
 import { Camera, DashCam } from './Camera.js';
 import { Detector } from './Detector.js';
 import { Lock } from './Lock.js';
 import { DoorSensor, MotionSensor, Siren } from './sensors.js';
 import { Tracker } from './Tracker.js';
 import { VideoLock } from './VideoLock.js';
-import { SimulatedBridge } from './bridge/SimulatedBridge.js';
 
 export const SIMULATORS = {
     bridge: SimulatedBridge,

@@ -1,5 +1,6 @@
 import { account } from './account/index.js';
 import { arming } from './arming/index.js';
+import { bridges } from './bridges/index.js';
 import { cameras } from './cameras/index.js';
 import { contacts } from './contacts/index.js';
 import { deployment } from './deployment/index.js';
@@ -16,7 +17,6 @@ import { safetyPin } from './safetyPin/index.js';
 import { sensors } from './sensors/index.js';
 import { sos } from './sos/index.js';
 import { vehicles } from './vehicles/index.js';
-import { bridges } from './bridges/index.js';
 
 /**
  * Each feature may give:

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { offers } from './bridges.js';
 import { supports } from './devices.js';
 import { LATEST_TIME, nameSchema, timeSchema, withoutSeparators } from './fields.js';
 import { DAY_MS } from './time.js';
 import { EVERY_DAY, nextShift, weeklyHoursSchema } from './weeklyHours.js';
-import { offers } from './bridges.js';
 
 export const LOCK_KINDS = ['lock', 'videoLock'];
 export const ACCESS_METHODS = ['fingerprint', 'pin', 'card', 'guestPin'];

@@ -1,8 +1,8 @@
 /** What the server and Home must agree on about a power cut. */
+import { offlineSince } from './bridges.js';
 import { DEVICE_KINDS } from './devices.js';
 import { homeIdOf } from './homes.js';
 import { SECOND_MS } from './time.js';
-import { offlineSince } from './bridges.js';
 
 const SAME_CUT_MS = 15 * SECOND_MS;
 

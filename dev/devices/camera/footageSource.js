@@ -1,6 +1,14 @@
 import { listRecordings } from './memoryCard.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
-import { clipOf, firstLiveSecond, fragmentOf, headerOf, liveSegmentsOf, secondOf, stillOf } from '../../footage/reel.js';
+import {
+    clipOf,
+    firstLiveSecond,
+    fragmentOf,
+    headerOf,
+    liveSegmentsOf,
+    secondOf,
+    stillOf,
+} from '../../footage/reel.js';
 
 /** The pictures of a simulated `camera`, as the source that `CameraEndpoint` takes. */
 export function footageSource(camera) {

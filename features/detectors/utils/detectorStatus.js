@@ -1,9 +1,9 @@
+import { offlineSince } from '../../../functions/shared/bridges.js';
 import { isBatteryLow, isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { connectionStatus, whatToCheck } from '../../devices/utils/describe.js';
 import { alarmTitle, alertTimes, standingAlarm } from '../../incidents/utils/alarms.js';
-import { offlineSince } from '../../../functions/shared/bridges.js';
 
 /** The `headline`, where there is one, heads the detector's screen, which gives the times apart. */
 export function detectorStatus(device, now, alarm = standingAlarm(device)) {

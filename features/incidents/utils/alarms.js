@@ -1,7 +1,7 @@
-import { homeIdOf, homeName as nameOfHome } from '../../../functions/shared/homes.js';
 import { whenWords } from '../../../functions/shared/arming.js';
 import { episodeId, HAZARDS } from '../../../functions/shared/detectors.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
+import { homeIdOf, homeName as nameOfHome } from '../../../functions/shared/homes.js';
 import { alarmSchema, CAUSES, INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 

@@ -6,11 +6,11 @@ import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Loading from '../../../components/states/Loading.jsx';
+import { offers } from '../../../functions/shared/bridges.js';
+import { mayStillOpen } from '../../../functions/shared/locks.js';
 import { usePinClock } from '../hooks/usePasswordStatus.js';
 import { selectPasswords } from '../selectors.js';
 import { verbsFor } from '../utils/passwordStatus.js';
-import { offers } from '../../../functions/shared/bridges.js';
-import { mayStillOpen } from '../../../functions/shared/locks.js';
 
 const FOR_SEVERAL = {
     freeze: { icon: 'snowflake', title: 'Freeze several' },

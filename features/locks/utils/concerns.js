@@ -2,8 +2,8 @@ import { guestsInDoubt, JAM_ADVICE } from './lockStatus.js';
 import { isSettled, needsShuttingOut } from '../../../functions/shared/locks.js';
 import { selectDevices } from '../../devices/slice.js';
 import { concernsAbout, silenceOf } from '../../devices/utils/concerns.js';
-import { selectFollowedLocks, selectPasswords } from '../selectors.js';
 import { whatToCheck } from '../../devices/utils/describe.js';
+import { selectFollowedLocks, selectPasswords } from '../selectors.js';
 
 const BOLTS = {
     jammed: { type: 'doorAtRisk', words: 'Jammed', detail: JAM_ADVICE },

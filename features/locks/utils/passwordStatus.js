@@ -1,4 +1,5 @@
 import { momentWords, remainingWords, startWords } from './validity.js';
+import { offlineSince } from '../../../functions/shared/bridges.js';
 import {
     doubtEndsAt,
     isOffTheLock,
@@ -9,7 +10,6 @@ import {
     NOT_SAVED,
 } from '../../../functions/shared/locks.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
-import { offlineSince } from '../../../functions/shared/bridges.js';
 
 const REFUSALS = new Map([
     ['full', 'The lock is full. Revoke a PIN that you no longer need.'],

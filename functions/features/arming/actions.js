@@ -19,8 +19,8 @@ import { incidentPath } from '../../shared/incidents.js';
 import { areaOf } from '../../shared/outages.js';
 import { userPath } from '../../shared/paths.js';
 import { noSuchDevice, ownDevice, updateDevice, wakeBridge } from '../devices/records.js';
-import { refuseWithoutPin } from '../safetyPin/checks.js';
 import { devicesIn } from '../homes/records.js';
+import { refuseWithoutPin } from '../safetyPin/checks.js';
 
 const reads = (_input, ownerId) => [logsPath(ownerId), userPath(ownerId)];
 
