@@ -88,6 +88,8 @@ export function startService(name, command, args, options) {
 
 /** Runs a command to its end, showing its output, and throws if it fails. */
 export async function runToEnd(command, args, options) {
+    // A command that started after Ctrl-C would outlive this process.
+    if (exiting) await exiting;
     const [code] = await once(launch(command, args, { stdio: ['ignore', 'inherit', 'inherit'], ...options }), 'exit');
     if (code !== 0) throw new Error(`${command} ${args.slice(0, 2).join(' ')} failed.`);
 }
