@@ -1,13 +1,15 @@
 import { expect, test } from '@playwright/test';
 import axe from 'axe-core';
 
-// The flows' own theme and size come last, so that a flow goes on as it was.
-const THEMES = ['light', 'dark'];
 const SIZES = {
+    // A browser has no large-text setting. This has the room of a 360 by 760 phone on which everything is half as large again.
+    magnified: { width: 240, height: 506 },
     small: { width: 320, height: 568 },
     tablet: { width: 820, height: 1180 },
     phone: { width: 390, height: 844 },
 };
+// The flows' own theme and size come last, so that a flow goes on as it was.
+const SIZES_BY_THEME = { light: ['tablet', 'small', 'phone'], dark: ['magnified', 'small', 'phone'] };
 const SETTLE_MS = 350;
 const ALLOWANCE_MS = 30_000;
 
@@ -46,13 +48,13 @@ export async function checkAccess(page, name) {
     expect.soft(await lastingViolations(page), name).toEqual([]);
 }
 
-/** Pictures the page in both themes at three sizes, and checks each theme's access. */
+/** Pictures the page in each theme at three sizes, and checks each theme's access. */
 export async function inspectScreen(page, name, inView) {
     test.setTimeout(test.info().timeout + ALLOWANCE_MS);
-    for (const colorScheme of THEMES) {
+    for (const [colorScheme, sizes] of Object.entries(SIZES_BY_THEME)) {
         await page.emulateMedia({ colorScheme });
-        for (const [size, viewport] of Object.entries(SIZES)) {
-            await page.setViewportSize(viewport);
+        for (const size of sizes) {
+            await page.setViewportSize(SIZES[size]);
             await page.waitForTimeout(SETTLE_MS);
             await inView?.evaluate((element) => element.scrollIntoView({ block: 'center' }));
             await page.screenshot({ path: `.cache/screens/${name}.${size}.${colorScheme}.png` });
