@@ -99,6 +99,9 @@ export function homeName({ name, people }, { shared = people.length > 1 } = {}) 
     return name || (ownerName ? `${ownerName}’s home` : 'Home');
 }
 
+/** An alert names its home unless the name would tell nobody anything: one person, with one home. */
+export const alertNamesHome = (home, homeCount) => homeCount > 1 || home.people.length > 1;
+
 export const homeSchema = z.object({
     name: nameSchema,
     address: z

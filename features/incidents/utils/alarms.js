@@ -1,7 +1,7 @@
 import { whenWords } from '../../../functions/shared/arming.js';
 import { episodeId, HAZARDS } from '../../../functions/shared/detectors.js';
 import { reportsAlarmsOnly } from '../../../functions/shared/hardware.js';
-import { homeIdOf, homeName as nameOfHome } from '../../../functions/shared/homes.js';
+import { alertNamesHome, homeIdOf, homeName as nameOfHome } from '../../../functions/shared/homes.js';
 import { alarmSchema, CAUSES, INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 
@@ -37,7 +37,7 @@ export function standingAlarm(device, homes = []) {
     const alarm = alarmOfEpisode({ ...device, deviceId: device.id, episode, since });
     // The device may arrive before its incident and ring first, so it names the home as the incident will.
     const home = homes.find(({ id }) => id === homeIdOf(device));
-    const needsName = home && (homes.length > 1 || home.people.length > 1);
+    const needsName = home && alertNamesHome(home, homes.length);
     return {
         ...alarm,
         homeName: needsName ? nameOfHome(home) : '',

@@ -6,7 +6,7 @@
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { armingOf, guardsHouse, MODES } from '../../shared/arming.js';
-import { homeIdOf, homeName, homePath, newHome, ownerEntry, shownToOf } from '../../shared/homes.js';
+import { alertNamesHome, homeIdOf, homeName, homePath, newHome, ownerEntry, shownToOf } from '../../shared/homes.js';
 import { userPath } from '../../shared/paths.js';
 
 export const householdPath = (uid) => vaultPath(uid, 'household', 'all');
@@ -30,11 +30,11 @@ export async function homeOf(tx, device) {
 
 /**
  * The fields that tie an event or an incident to a device's home, and by which the rules let members read it. `home` is
- * null where a name would tell nobody anything: one person, with one home.
+ * null where the alert does not name it.
  */
 export async function homeFieldsOf(tx, device) {
     const [{ homes, memberships }, home] = await Promise.all([peekHousehold(tx, device.ownerId), homeOf(tx, device)]);
-    const needsName = Object.keys({ ...homes, ...memberships }).length > 1 || home.people.length > 1;
+    const needsName = alertNamesHome(home, Object.keys({ ...homes, ...memberships }).length);
     return { homeId: home.id, home: needsName ? { name: homeName(home) } : null, shownTo: shownToOf(device) };
 }
 
