@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { selectUnsentEvidenceWords } from '../features/sos/evidenceSlice.js';
+import { selectUnsentEvidenceWords } from '../features/sos/services/evidenceQueue.js';
 import { selectSosUnderway } from '../features/sos/slice.js';
 import { selectSavedMediaWords } from '../services/media.js';
 

@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
 import PinPrompt from '../../components/safetyPin/PinPrompt.jsx';
-import { EmergencyContext } from '../../components/screen/EmergencyContext.js';
+import { EmergencyContext } from '../../components/screen/SosButton.jsx';
 import SignOutRow from '../../features/account/components/SignOutRow.jsx';
 import EntryBanner from '../../features/arming/components/EntryBanner.jsx';
 import AlarmBanner from '../../features/incidents/components/AlarmBanner.jsx';

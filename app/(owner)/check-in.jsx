@@ -1,1 +1,1 @@
-export { default } from '../../features/sos/components/checkIn/CheckInScreen.jsx';
+export { default } from '../../features/sos/components/CheckInScreen.jsx';

@@ -1,1 +1,1 @@
-export { default } from '../../features/sos/components/options/SosOptionsScreen.jsx';
+export { default } from '../../features/sos/components/SosOptionsScreen.jsx';

@@ -9,8 +9,7 @@ import { SPACE } from '../../constants/metrics.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { platform } from '../../services/platform.js';
 import Overlay from '../overlays/Overlay.jsx';
-import { EmergencyContext } from '../screen/EmergencyContext.js';
-import SosButton from '../screen/SosButton.jsx';
+import SosButton, { EmergencyContext } from '../screen/SosButton.jsx';
 
 const NO_SHAPES = { pins: [], lines: [], circles: [] };
 

@@ -1,11 +1,15 @@
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { SAFETY_PIN_DIGITS } from '../../functions/shared/account.js';
+import { SPACE } from '../../constants/metrics.js';
+import { newSafetyPinSchema, SAFETY_PIN_DIGITS } from '../../functions/shared/account.js';
 import { SECOND_MS, stopwatch } from '../../functions/shared/time.js';
 import { PIN_REFUSALS } from '../../functions/shared/wrongPins.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { phoneNow } from '../../services/clock.js';
+import Card from '../Card.jsx';
 import CodeEntry from '../fields/CodeEntry.jsx';
 import Text from '../Text.jsx';
 
@@ -40,3 +44,57 @@ export default function SafetyPinEntry({ prompt = 'Your four-digit safety PIN', 
         </>
     );
 }
+
+/** Asks for a new PIN twice, since a slip would go unnoticed until an emergency, then calls `save(pin)`. */
+export function NewPinEntry({ label = 'Safety PIN', save }) {
+    const [first, setFirst] = useState(null);
+    const [problem, setProblem] = useState(null);
+    const saving = useWrite(save, setProblem);
+
+    async function complete(pin) {
+        const weakness = !first && newSafetyPinSchema.safeParse(pin).error;
+        if (weakness) return setProblem(weakness.issues[0].message);
+        setProblem(first && pin !== first ? 'The two did not match. Start again.' : null);
+        if (pin === first) await saving.run(pin);
+        setFirst(first ? null : pin);
+    }
+
+    const prompt = first ? 'Type it once more' : 'Choose four digits';
+    return (
+        <>
+            <Text variant="strong" centred aria-live="polite">
+                {saving.busy ? 'Saving…' : prompt}
+            </Text>
+            <CodeEntry label={label} digits={SAFETY_PIN_DIGITS} secret problem={problem} onComplete={complete} />
+        </>
+    );
+}
+
+/** Heads a screen that asks for a PIN. `children` are its field, and the `note` goes under the card. */
+export function PinCard({ title, text, note, children }) {
+    // Under the SOS screen, the field would raise the keyboard over it.
+    const inFront = useIsFocused();
+    return (
+        <>
+            <Card style={styles.card}>
+                <View style={styles.words}>
+                    <Text variant="title" level={2} centred>
+                        {title}
+                    </Text>
+                    <Text ink="inkSoft" centred>
+                        {text}
+                    </Text>
+                </View>
+                {inFront && children}
+            </Card>
+            <Text variant="small" ink="inkSoft" centred>
+                {note}
+            </Text>
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { gap: SPACE.lg, paddingVertical: SPACE.gutter },
+    words: { gap: SPACE.sm },
+});

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Button from '../Button.jsx';
-import NewPinEntry from './NewPinEntry.jsx';
+import { NewPinEntry } from './SafetyPinEntry.jsx';
 import { SPACE } from '../../constants/metrics.js';
 import { saveSafetyPin } from '../../services/safetyPin.js';
 import { selectProfile } from '../../services/session.js';

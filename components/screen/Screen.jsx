@@ -2,7 +2,7 @@ import { useContext, useState } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmergencyContext } from './EmergencyContext.js';
+import { EmergencyContext } from './SosButton.jsx';
 import Fade from './Fade.jsx';
 import Glow from './Glow.jsx';
 import ScreenHeader, { useHeaderVariant } from './ScreenHeader.jsx';

@@ -1,11 +1,13 @@
-import { useContext } from 'react';
+import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { EmergencyContext } from './EmergencyContext.js';
 import { RADIUS, SMALL_SOS_PX } from '../../constants/metrics.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Tappable from '../Tappable.jsx';
 import Text from '../Text.jsx';
+
+/** What every signed-in screen carries: `{ banner, onSos }`. The layout fills it, as screens know no features. */
+export const EmergencyContext = createContext({ banner: null, onSos: null });
 
 export default function SosButton({ size = SMALL_SOS_PX, ring = 'alarmRing', style }) {
     const palette = usePalette();

@@ -8,8 +8,7 @@ import PinchZoom from './PinchZoom.jsx';
 import { RADIUS, SPACE } from '../../constants/metrics.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { platform } from '../../services/platform.js';
-import { EmergencyContext } from '../screen/EmergencyContext.js';
-import SosButton from '../screen/SosButton.jsx';
+import SosButton, { EmergencyContext } from '../screen/SosButton.jsx';
 
 // On a screen held sideways, this leaves room for what lies under the picture.
 const MOST_SHARE_OF_HEIGHT = 0.6;

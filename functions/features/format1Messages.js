@@ -8,7 +8,7 @@ import { drillMessage } from './contacts/drill.js';
 import { vaultPath } from '../services/privatePaths.js';
 import { userPath } from '../shared/paths.js';
 import { MINUTE_MS } from '../shared/time.js';
-import { checkInPath, missedMessage } from './sos/checkIn/contactTexts.js';
+import { checkInPath, missedMessage } from './sos/checkIn.js';
 import { alertMessage, closingMessage } from './sos/session/contactTexts.js';
 import { sessionPath } from './sos/session/records.js';
 

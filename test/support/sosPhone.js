@@ -4,8 +4,7 @@ import { configureStore } from '@reduxjs/toolkit';
 
 import { createFakeMediaStore } from './fakeWorld.js';
 import { sosIdentity } from './sosClient.js';
-import { evidenceSlice } from '../../features/sos/evidenceSlice.js';
-import { joinQueue } from '../../features/sos/services/evidenceQueue.js';
+import { evidenceSlice, joinQueue } from '../../features/sos/services/evidenceQueue.js';
 import { startSosRunner } from '../../features/sos/services/runner.js';
 import { sosEnded, sosSlice, sosTapped } from '../../features/sos/slice.js';
 import { COUNTDOWN_MS } from '../../functions/shared/sos.js';

@@ -1,7 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import ContactsScreen from '../../../features/contacts/components/ContactsScreen.jsx';
-import { selectCheckIn } from '../../../features/sos/checkInSlice.js';
+import { selectCheckIn } from '../../../features/sos/checkIn.js';
 import { selectDuringSos } from '../../../features/sos/slice.js';
 
 export default function Contacts() {

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import ExportRow from './ExportRow.jsx';
 import ProfileRow from './ProfileRow.jsx';
-import SafetyPinRow from './SafetyPinRow.jsx';
+import SafetyPinRow from '../../../components/safetyPin/SafetyPinRow.jsx';
 import SignOutRow from './SignOutRow.jsx';
 import ChoiceRow from '../../../components/rows/ChoiceRow.jsx';
 import Row from '../../../components/rows/Row.jsx';

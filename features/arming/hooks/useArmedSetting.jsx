@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import Sheet from '../../../components/overlays/Sheet.jsx';
-import ProofEntry from '../../../components/safetyPin/ProofEntry.jsx';
+import { ProofEntry } from '../../../components/safetyPin/PinPrompt.jsx';
 import Text from '../../../components/Text.jsx';
 import { callOwner } from '../../../services/server.js';
 import { Problem } from '../../../utils/problemWords.js';

@@ -3,8 +3,7 @@ import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/fields/Field.jsx';
-import NewPinEntry from '../../../components/safetyPin/NewPinEntry.jsx';
-import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
+import SafetyPinEntry, { NewPinEntry } from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { ownNameSchema } from '../../../functions/shared/account.js';

@@ -2,8 +2,7 @@ import { router, useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 
-import NewPinEntry from '../../../components/safetyPin/NewPinEntry.jsx';
-import PinCard from '../../../components/safetyPin/PinCard.jsx';
+import { NewPinEntry, PinCard } from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import { saveFirstPin, WHY_A_PIN } from '../../../components/safetyPin/SafetyPinOffer.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import { useStepBack } from '../../../hooks/useStepBack.js';

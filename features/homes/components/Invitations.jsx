@@ -6,7 +6,7 @@ import Button from '../../../components/Button.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
-import NewPinEntry from '../../../components/safetyPin/NewPinEntry.jsx';
+import { NewPinEntry } from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { displayPhone } from '../../../functions/shared/phone.js';

@@ -2,8 +2,7 @@ import { useSelector } from 'react-redux';
 
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
-import PinCard from '../../../components/safetyPin/PinCard.jsx';
-import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
+import SafetyPinEntry, { PinCard } from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import SosButton from '../../../components/screen/SosButton.jsx';
 import { lagosMoment } from '../../../functions/shared/time.js';

@@ -3,9 +3,8 @@ import { useSelector } from 'react-redux';
 
 import Banner from '../../../components/screen/Banner.jsx';
 import { useNow } from '../../../hooks/useNow.js';
-import { selectCheckIn } from '../checkInSlice.js';
+import { checkInStanding, selectCheckIn } from '../checkIn.js';
 import { selectLastEnded, selectSession, selectSosElsewhere, selectUntoldEnd } from '../slice.js';
-import { checkInStanding } from '../utils/checkIn.js';
 import { UNSENT_ENDS } from '../utils/words.js';
 
 /** The way to `route` from every other screen. */

@@ -1,8 +1,7 @@
 import { FRESH_FIX_MS, REPORT_EVERY_MS, sosFixSchema } from '../../../functions/shared/sos.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { logFailure } from '../../../services/log.js';
-import { fixTaken, selectSession } from '../slice.js';
-import { hasPassed, redate } from '../utils/clock.js';
+import { fixTaken, hasPassed, redate, selectSession } from '../slice.js';
 
 const QUIET_STREAM_MS = 7 * SECOND_MS;
 const ASK_EVERY_MS = 5 * SECOND_MS;

@@ -1,9 +1,7 @@
-import { joinQueue } from './evidenceQueue.js';
+import { clipBegun, clipClosed, joinQueue, selectRecording } from './evidenceQueue.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { logError, logFailure } from '../../../services/log.js';
-import { clipBegun, clipClosed, selectRecording } from '../evidenceSlice.js';
-import { captureTried, selectSession } from '../slice.js';
-import { hasPassed } from '../utils/clock.js';
+import { captureTried, hasPassed, selectSession } from '../slice.js';
 
 const CLIP_MS = 15 * SECOND_MS;
 const RETRY_AUDIO_MS = 3 * SECOND_MS;

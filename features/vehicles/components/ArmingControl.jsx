@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import SharePosition from './SharePosition.jsx';
 import Button from '../../../components/Button.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
-import NewPinEntry from '../../../components/safetyPin/NewPinEntry.jsx';
+import { NewPinEntry } from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/metrics.js';

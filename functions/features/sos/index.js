@@ -1,13 +1,9 @@
 import { beaconFamily, setBeacon } from './beacons.js';
-import { confirmCheckIn, putOffCheckIn, startCheckIn } from './checkIn/actions.js';
-import { confirmedMessage, missedMessage } from './checkIn/contactTexts.js';
-import { checkInDue } from './checkIn/timer.js';
+import { checkInDue, confirmCheckIn, confirmedMessage, missedMessage, putOffCheckIn, startCheckIn } from './checkIn.js';
 import { alertMessage, closingMessage, silenceMessage } from './session/contactTexts.js';
-import { recordEvidence } from './session/evidence.js';
-import { countdownDue, end, silenceDue, turnDue } from './session/lifecycle.js';
-import { report } from './session/report.js';
+import { recordEvidence, report } from './session/report.js';
+import { countdownDue, end, ringDue, ringMessage, silenceDue, turnDue } from './session/lifecycle.js';
 import { deleteEarly, deletionDue, EVIDENCE_TASK, evidenceDue, stopLink } from './session/retention.js';
-import { ringDue, ringMessage } from './session/ringing.js';
 import { threatOver, warningDue, warningMessage } from '../contacts/duressWarnings.js';
 
 export const sos = {

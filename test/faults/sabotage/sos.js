@@ -10,7 +10,7 @@ export const sos = {
         check: 'sosReaches',
         stories: ['sos'],
         faults: ['networkDown', 'requestLost'],
-        file: 'features/sos/services/reporter.js',
+        file: 'features/sos/services/runner.js',
         swap: ["error.reason === 'noContacts'", 'true'],
     },
     alertOutlivesItsSos: {

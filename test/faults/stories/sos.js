@@ -1,7 +1,6 @@
 import { countdownHandedOver, sosCancelled, sosEnded } from '../../../features/sos/slice.js';
 import { userPath } from '../../../functions/shared/paths.js';
-import { COUNTDOWN_MS } from '../../../functions/shared/sos.js';
-import { unpackTrail } from '../../../functions/shared/sosTrail.js';
+import { COUNTDOWN_MS, unpackTrail } from '../../../functions/shared/sos.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { sealWith } from '../../support/sosClient.js';
 import { switchOnPhone } from '../world/phone.js';

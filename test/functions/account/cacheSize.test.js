@@ -14,9 +14,8 @@ import * as homes from '../../../features/homes/slice.js';
 import * as incidents from '../../../features/incidents/slice.js';
 import { keyHoldersReceived, keyHoldersSlice, lockReceived, locksSlice } from '../../../features/locks/slice.js';
 import * as notices from '../../../features/notifications/slice.js';
-import { checkInReceived, checkInSlice } from '../../../features/sos/checkInSlice.js';
-import { evidenceQueued, evidenceSlice } from '../../../features/sos/evidenceSlice.js';
-import { MAX_QUEUED_ITEMS } from '../../../features/sos/services/evidenceQueue.js';
+import { checkInReceived, checkInSlice } from '../../../features/sos/checkIn.js';
+import { evidenceQueued, evidenceSlice, MAX_QUEUED_ITEMS } from '../../../features/sos/services/evidenceQueue.js';
 import * as sos from '../../../features/sos/slice.js';
 import {
     MAX_KEPT_TRIPS,
@@ -26,7 +25,7 @@ import {
     vehiclesSlice,
 } from '../../../features/vehicles/slice.js';
 import { newId } from '../../../functions/services/secrets.js';
-import { NOTE_MAX_CHARS } from '../../../functions/shared/checkIn.js';
+import { NOTE_MAX_CHARS } from '../../../functions/shared/sos.js';
 import { MAX_CONTACTS } from '../../../functions/shared/contacts.js';
 import { NAME_MAX_CHARS } from '../../../functions/shared/fields.js';
 import { MAX_GEOFENCES } from '../../../functions/shared/geofences.js';

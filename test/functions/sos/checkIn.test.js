@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { checkInStanding, nextTimeOf } from '../../../features/sos/utils/checkIn.js';
+import { checkInStanding, nextTimeOf } from '../../../features/sos/checkIn.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { DAY_MS, HOUR_MS, lagosClock, MINUTE_MS } from '../../../functions/shared/time.js';
 import { check } from '../../support/properties.js';

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { applyReport, blankSession } from '../../../functions/features/sos/session/reportRules.js';
-import { extendTrail, thinTrail } from '../../../functions/shared/sosTrail.js';
+import { extendTrail, thinTrail } from '../../../functions/shared/sos.js';
 import { HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
 import { anyPoint } from '../../support/anyPoint.js';
 import { check } from '../../support/properties.js';

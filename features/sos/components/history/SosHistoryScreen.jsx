@@ -12,7 +12,7 @@ import { formatLagos, lagosClock, lagosDay } from '../../../../functions/shared/
 import { useNewestFirst } from '../../../../hooks/useNewestFirst.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { selectUid } from '../../../../services/session.js';
-import { selectUnsentEvidenceWords } from '../../evidenceSlice.js';
+import { selectUnsentEvidenceWords } from '../../services/evidenceQueue.js';
 import { selectSession } from '../../slice.js';
 import { DELETIONS, OUTCOMES, outcomeWords } from '../../utils/words.js';
 import RecordStatus from '../RecordStatus.jsx';

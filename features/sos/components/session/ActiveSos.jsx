@@ -1,15 +1,14 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
-import ContactsNotified, { ContactAnswers } from '../ContactsNotified.jsx';
-import EndSosPrompt, { ENDING_WORDS } from './EndSosPrompt.jsx';
-import SosFooter from './SosFooter.jsx';
-import UnsentNotice from './UnsentNotice.jsx';
 import Button from '../../../../components/Button.jsx';
 import Icon from '../../../../components/Icon.jsx';
 import IconButton from '../../../../components/IconButton.jsx';
+import Dialog from '../../../../components/overlays/Dialog.jsx';
+import Sheet from '../../../../components/overlays/Sheet.jsx';
 import PinGate from '../../../../components/safetyPin/PinGate.jsx';
+import SafetyPinEntry from '../../../../components/safetyPin/SafetyPinEntry.jsx';
 import Screen from '../../../../components/screen/Screen.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
@@ -22,14 +21,72 @@ import { useNow } from '../../../../hooks/useNow.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
 import { phoneNow } from '../../../../services/clock.js';
+import { logFailure } from '../../../../services/log.js';
 import { goBack } from '../../../../services/navigation.js';
+import { platform } from '../../../../services/platform.js';
+import { holdsSafetyPin, sealWithPin } from '../../../../services/safetyPin.js';
+import { selectNeedsPin, selectProfile } from '../../../../services/session.js';
 import { callSos } from '../../../../services/sosServer.js';
 import { useSosRecord } from '../../hooks/useSosRecord.js';
 import { selectRecipients, sosEnded } from '../../slice.js';
 import { whoKnows } from '../../utils/words.js';
-import CaptureToggles, { EvidenceTally } from '../evidence/CaptureToggles.jsx';
-import RecordStatus from '../RecordStatus.jsx';
+import RecordStatus, { ContactAnswers, ContactsNotified } from '../RecordStatus.jsx';
 import SosMap from '../SosMap.jsx';
+import CaptureToggles, { EvidenceTally } from './CaptureToggles.jsx';
+import SosFooter from './SosFooter.jsx';
+import UnsentNotice from './UnsentNotice.jsx';
+
+const ENDING_WORDS = 'Sharing stops, and your contacts are texted that the SOS has ended.';
+
+// All that an untrusted phone knows of the account.
+const BEHIND_A_PIN = { hasSafetyPin: true };
+
+const unlock = (biometricOnly) =>
+    platform.phoneLock.unlock('End SOS', { biometricOnly }).catch(logFailure('asking for the phone’s lock', false));
+
+/**
+ * Calls `onEnd` after the best proof of the owner that there is: the PIN or a biometric, the phone's lock, or a yes.
+ * After a PIN it is given the seal to send with the end.
+ */
+export function EndSosPrompt({ sessionId, onEnd, onClose }) {
+    const needsPin = useSelector(selectNeedsPin);
+    const profile = useSelector((state) => (needsPin ? BEHIND_A_PIN : selectProfile(state)));
+    const [phone, setPhone] = useState(null);
+
+    const begin = useEffectEvent(async (lock) => {
+        if (profile?.hasSafetyPin) setPhone({ lock, holdsPin: await holdsSafetyPin(profile) });
+        else if (lock === 'none') setPhone({ lock });
+        else if (await unlock(false)) onEnd();
+        else onClose();
+    });
+    useEffect(() => void platform.phoneLock.kind().then(begin, () => begin('none')), []);
+
+    if (!phone) return null;
+    if (!profile?.hasSafetyPin) {
+        const words = { title: 'End this SOS?', text: ENDING_WORDS, confirm: 'End SOS', cancel: 'Keep sharing' };
+        return <Dialog open local {...words} onConfirm={onEnd} onClose={onClose} />;
+    }
+
+    // Whoever made the owner unlock the phone knows its passcode, so that counts only where the PIN is missing.
+    const biometric = phone.lock === 'biometric';
+    const offersLock = !profile.endsByPinOnly && (biometric || (phone.lock === 'passcode' && !phone.holdsPin));
+    return (
+        <Sheet open title="End this SOS?" onClose={onClose}>
+            <Text ink="inkSoft">{ENDING_WORDS}</Text>
+            <SafetyPinEntry submit={(pin) => sealWithPin(profile, pin, sessionId).then(onEnd)} />
+            {offersLock && (
+                <Button
+                    kind="plain"
+                    icon={biometric ? 'fingerprint' : 'cellphone-lock'}
+                    title={biometric ? 'Use fingerprint or face' : 'Use the phone’s lock'}
+                    onPress={async () => (await unlock(phone.holdsPin)) && onEnd()}
+                />
+            )}
+            {/* A recycled number's new holder has no PIN to give, and must be able to stop sharing where they are. */}
+            {needsPin && !offersLock && <Button kind="plain" title="End without the PIN" onPress={() => onEnd()} />}
+        </Sheet>
+    );
+}
 
 function SosHeadline({ startedAt, clock, summary, onHide }) {
     const { alarmFill, onFill } = usePalette();

@@ -20,7 +20,7 @@ import { isTextFailing } from '../../../../utils/textStatus.js';
 import { useSosPath } from '../../hooks/useSosRecord.js';
 import { endSeen, selectLastEnded, selectToldNobody, selectUntoldEnd } from '../../slice.js';
 import { hasFailedText, lasted } from '../../utils/words.js';
-import ContactsNotified from '../ContactsNotified.jsx';
+import { ContactsNotified } from '../RecordStatus.jsx';
 
 const NONE = {
     icon: 'access-point-off',

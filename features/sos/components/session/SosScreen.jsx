@@ -1,10 +1,123 @@
-import { useState } from 'react';
-import { useSelector } from 'react-redux';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { BackHandler, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import Svg, { Circle } from 'react-native-svg';
+import { useDispatch, useSelector } from 'react-redux';
 
+import Button from '../../../../components/Button.jsx';
+import Tappable from '../../../../components/Tappable.jsx';
+import Text from '../../../../components/Text.jsx';
+import { RADIUS, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../../../constants/metrics.js';
+import { COUNTDOWN_MS } from '../../../../functions/shared/sos.js';
+import { SECOND_MS } from '../../../../functions/shared/time.js';
+import { useNow } from '../../../../hooks/useNow.js';
+import { usePalette } from '../../../../hooks/usePalette.js';
+import { phoneNow } from '../../../../services/clock.js';
+import { selectOffline } from '../../../../services/connection.js';
+import { callEmergency } from '../../../../services/emergencyCall.js';
+import { goBack } from '../../../../services/navigation.js';
+import { clearToast, showToast } from '../../../../services/toast.js';
+import { selectConcealed, selectRecipients, selectSession, selectSosElsewhere, sosCancelled } from '../../slice.js';
+import { whoIsTexted } from '../../utils/words.js';
 import ActiveSos, { SosElsewhere } from './ActiveSos.jsx';
-import Countdown from './Countdown.jsx';
 import RestingSos from './RestingSos.jsx';
-import { selectConcealed, selectSession, selectSosElsewhere } from '../../slice.js';
+
+const FRAME_MS = 50;
+const RING_SHARE = 0.29;
+const RING = { cx: 50, cy: 50, r: 47, strokeWidth: 4.5, fill: 'none' };
+const AROUND = 2 * Math.PI * RING.r;
+
+const cancel = (dispatch, getState) => {
+    const { status, handedOver } = selectSession(getState()) ?? {};
+    dispatch(sosCancelled(phoneNow()));
+    // A tap just as the countdown ends is too late, and one that was handed to the server is not cancelled until it says so.
+    if (status !== 'countdown' || handedOver) return;
+    showToast('SOS cancelled', 'neutral');
+    goBack();
+};
+
+function CountdownRing({ leftMs, seconds, size }) {
+    const { onFill } = usePalette();
+    return (
+        <View style={[styles.ring, { width: size, height: size }]}>
+            <Svg aria-hidden viewBox="0 0 100 100" width={size} height={size} style={styles.drawing}>
+                <Circle {...RING} stroke={onFill} strokeOpacity={0.22} />
+                <Circle
+                    {...RING}
+                    stroke={onFill}
+                    strokeLinecap="round"
+                    strokeDasharray={[AROUND, AROUND]}
+                    strokeDashoffset={AROUND * (1 - leftMs / COUNTDOWN_MS)}
+                />
+            </Svg>
+            <Text
+                role="timer"
+                aria-live="assertive"
+                variant="display"
+                ink="onFill"
+                allowFontScaling={false}
+                style={{ fontSize: size * 0.54, lineHeight: size * 0.66 }}
+            >
+                {seconds}
+            </Text>
+        </View>
+    );
+}
+
+export function Countdown({ session }) {
+    const { alarmFill, onFill } = usePalette();
+    const { height } = useWindowDimensions();
+    const dispatch = useDispatch();
+    const contacts = useSelector(selectRecipients);
+    const offline = useSelector(selectOffline);
+    const leftMs = Math.max(0, session.startedAt - useNow(FRAME_MS, phoneNow));
+    const seconds = Math.ceil(leftMs / SECOND_MS);
+
+    // A toast from before, such as "SOS cancelled", would pass for news of this SOS, and could cover Cancel.
+    useEffect(clearToast, []);
+
+    useEffect(() => {
+        const back = BackHandler.addEventListener('hardwareBackPress', () => true);
+        return () => back.remove();
+    }, []);
+
+    return (
+        <SafeAreaView role="main" style={[styles.screen, { backgroundColor: alarmFill }]}>
+            <StatusBar style="light" />
+            <View style={styles.column}>
+                <Button
+                    kind="onAlarmPlain"
+                    size="small"
+                    icon="phone"
+                    title="Call 112"
+                    onPress={callEmergency}
+                    style={styles.call}
+                />
+                <ScrollView tabIndex={0} contentContainerStyle={styles.middle}>
+                    <Text variant="title" ink="onFill" level={1} centred>
+                        Sending SOS in
+                    </Text>
+                    <CountdownRing leftMs={leftMs} seconds={seconds} size={height * RING_SHARE} />
+                    <Text variant="strong" ink="onFill" centred>
+                        To {whoIsTexted(contacts)}
+                    </Text>
+                </ScrollView>
+                <Tappable onPress={() => dispatch(cancel)} style={[styles.cancel, { backgroundColor: onFill }]}>
+                    <Text variant="title" ink="alarmFill" centred>
+                        Cancel
+                    </Text>
+                </Tappable>
+                <View style={styles.underThumb}>
+                    <Text variant="small" ink="onFill" centred maxFontSizeMultiplier={1.4}>
+                        {offline ? 'There is no data, but you can text from your SIM.' : 'You can put the phone away.'}
+                        {'\n'}Only Cancel stops it.
+                    </Text>
+                </View>
+            </View>
+        </SafeAreaView>
+    );
+}
 
 export default function SosScreen() {
     const session = useSelector(selectSession);
@@ -25,3 +138,15 @@ export default function SosScreen() {
         <RestingSos endedElsewhereId={watchedId} />
     );
 }
+
+const styles = StyleSheet.create({
+    screen: { flex: 1, alignItems: 'center' },
+    column: { flex: 1, width: '100%', maxWidth: READING_WIDTH_PX, padding: SPACE.gutter, paddingBottom: 0 },
+    ring: { alignItems: 'center', justifyContent: 'center' },
+    drawing: { position: 'absolute', transform: [{ rotate: '-90deg' }] },
+    call: { alignSelf: 'flex-start' },
+    middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.gutter, padding: SPACE.md },
+    cancel: { minHeight: 72, justifyContent: 'center', borderRadius: RADIUS.capsule },
+    // No button lies where an SOS button was, so a frightened second tap cannot cancel the first.
+underThumb: { minHeight: SOS_CIRCLE_PX + SPACE.gutter, justifyContent: 'center' },
+});

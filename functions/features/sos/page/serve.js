@@ -1,11 +1,10 @@
-import { recordAnswer } from './answers.js';
-import { pageModel } from './model.js';
+import { pageModel, recordAnswer } from './model.js';
 import { answerFailedPage, drillPage, missingPage, sosPage, whoAreYouPage } from './view.js';
 import { drawingOptions, sendPage, tokenIn } from '../../../services/linkPage/frame.js';
 import { Refusal } from '../../../services/refusal.js';
 import { transact } from '../../../services/transact.js';
 import { ANSWER_DEEDS } from '../../../shared/contacts.js';
-import { unpackTrail } from '../../../shared/sosTrail.js';
+import { unpackTrail } from '../../../shared/sos.js';
 import { findLink, linkPath } from '../../contacts/links.js';
 import { serveStolenPage } from '../../vehicles/stolen/page.js';
 import { beaconOf } from '../beacons.js';

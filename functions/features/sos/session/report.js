@@ -1,17 +1,21 @@
-import { closeSession, finishCountdownLater, raiseSession, watchSession } from './lifecycle.js';
-import { recountUnderway, saveLink, senderPath, sessionPath, trailPath } from './records.js';
-import { applyReport, blankSession } from './reportRules.js';
-import { scheduleDeletion } from './retention.js';
+import { z } from 'zod';
+
 import { Refusal } from '../../../services/refusal.js';
 import { keyedHash, sameHash } from '../../../services/secrets.js';
+import { clamp } from '../../../shared/clamp.js';
 import { namesByDeed } from '../../../shared/contacts.js';
+import { idSchema, timeSchema } from '../../../shared/fields.js';
 import { userPath } from '../../../shared/paths.js';
-import { isOnTheWay, sosReportSchema } from '../../../shared/sos.js';
-import { extendTrail, packTrail, unpackTrail } from '../../../shared/sosTrail.js';
+import { SOS_KEPT_MS } from '../../../shared/retention.js';
+import { EVIDENCE_FORMATS, extendTrail, isOnTheWay, packTrail, sosReportSchema, unpackTrail } from '../../../shared/sos.js';
 import { warnIfUnderThreat } from '../../contacts/duressWarnings.js';
 import { linkPath } from '../../contacts/links.js';
 import { refuseWithoutContacts } from '../../contacts/refusals.js';
 import { isDuressSeal } from '../../safetyPin/hashes.js';
+import { closeSession, finishCountdownLater, raiseSession, watchSession } from './lifecycle.js';
+import { ownSession, recountUnderway, saveLink, senderPath, sessionPath, trailPath } from './records.js';
+import { applyReport, blankSession, byServerClock } from './reportRules.js';
+import { scheduleDeletion, scheduleEvidenceDeletion } from './retention.js';
 
 const MAX_TRAIL_POINTS = 720;
 
@@ -95,5 +99,40 @@ export const report = {
         const { status, contacts, answers } = tx.current(sessionPath(state));
         const texts = Object.fromEntries(contacts.map((contact) => [contact.id, contact.state]));
         return { status, texts, ...(answers?.length > 0 && { answers: namesByDeed(answers) }) };
+    },
+};
+
+/** Called before an upload and again after it, so that the store never holds bytes that no record would delete. */
+export const recordEvidence = {
+    schema: z.object({
+        id: idSchema,
+        sessionId: idSchema,
+        type: z.enum(['photo', 'audio']),
+        format: z.enum(Object.keys(EVIDENCE_FORMATS)),
+        createdAt: timeSchema,
+        durationSec: z.int().min(0).nullable().catch(null),
+        uploaded: z.boolean(),
+    }),
+    repeatable: true,
+    evenUntrusted: true,
+
+    async run(tx, { uploaded, ...item }, { uid }) {
+        const path = sessionPath({ userId: uid, id: item.sessionId }, 'evidence', item.id);
+        const [session, stored] = await Promise.all([ownSession(tx, uid, item.sessionId), tx.get(path)]);
+        if (!tx.server.mediaStore) throw new Refusal('notSetUp', 'Evidence storage is not set up.');
+
+        if (!stored) {
+            const takenAt = byServerClock(item.createdAt, session.phoneClock, tx.now);
+            const createdAt = clamp(takenAt, session.startedAt, tx.now);
+            const storagePath = `evidence/${uid}/${session.id}/${item.id}.${item.format}`;
+            // By the server's own time, so that a phone's wrong clock cannot destroy evidence.
+            const deleteAt = tx.now + SOS_KEPT_MS;
+            const record = tx.set(path, { ...item, ownerId: uid, createdAt, storagePath, deleteAt, uploaded });
+            scheduleEvidenceDeletion(tx, record, deleteAt);
+            // Otherwise a deletion of the session that has already listed its evidence would miss this.
+            tx.serialiseOn(sessionPath(session));
+        }
+        if (uploaded) tx.update(path, { uploaded });
+        return { storagePath: tx.current(path).storagePath };
     },
 };

@@ -8,7 +8,7 @@ import { withoutSpikes } from '../../../shared/fixes.js';
 import { mapAppUrl } from '../../../shared/geo.js';
 import { devicePath } from '../../../shared/paths.js';
 import { displayPhone } from '../../../shared/phone.js';
-import { extendTrail } from '../../../shared/sosTrail.js';
+import { extendTrail } from '../../../shared/sos.js';
 import { descriptionWords } from '../../../shared/theft.js';
 import { HOUR_MS, MINUTE_MS } from '../../../shared/time.js';
 import { trackStart, unpackFixes } from '../../../shared/tracks.js';

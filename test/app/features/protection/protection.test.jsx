@@ -7,7 +7,7 @@ import { devicesReceived } from '../../../../features/devices/slice.js';
 import { incidentsReceived } from '../../../../features/incidents/slice.js';
 import { activityReceived, reachFound } from '../../../../features/notifications/slice.js';
 import { phonesReceived } from '../../../../features/phones/slice.js';
-import { checkInReceived } from '../../../../features/sos/checkInSlice.js';
+import { checkInReceived } from '../../../../features/sos/checkIn.js';
 import { countdownFinished, reportFailed, sosEnded, sosTapped } from '../../../../features/sos/slice.js';
 import { networkChanged, serverAnswered } from '../../../../services/connection.js';
 import { provide } from '../../../../services/platform.js';

@@ -1,8 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { checkInReceived } from '../../../../features/sos/checkInSlice.js';
-import CheckInScreen from '../../../../features/sos/components/checkIn/CheckInScreen.jsx';
-import NewCheckIn from '../../../../features/sos/components/checkIn/NewCheckIn.jsx';
+import { checkInReceived } from '../../../../features/sos/checkIn.js';
+import CheckInScreen, { NewCheckIn } from '../../../../features/sos/components/CheckInScreen.jsx';
 import { callOwner } from '../../../../services/server.js';
 import { profileReceived } from '../../../../services/session.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';

@@ -3,8 +3,8 @@ import { createHash } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import Countdown from '../../../../features/sos/components/session/Countdown.jsx';
-import EndSosPrompt from '../../../../features/sos/components/session/EndSosPrompt.jsx';
+import { Countdown } from '../../../../features/sos/components/session/SosScreen.jsx';
+import { EndSosPrompt } from '../../../../features/sos/components/session/ActiveSos.jsx';
 import { provide } from '../../../../services/platform.js';
 import { profileReceived } from '../../../../services/session.js';
 import { callSos } from '../../../../services/sosServer.js';

@@ -2,9 +2,9 @@ import { act, render } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Platform } from 'react-native';
 
-import AudioPlayer from '../../../../features/sos/components/evidence/AudioPlayer.jsx';
-import EvidenceCamera from '../../../../features/sos/components/evidence/EvidenceCamera.jsx';
-import { selectWaiting } from '../../../../features/sos/evidenceSlice.js';
+import { AudioPlayer } from '../../../../features/sos/components/history/EvidenceSheet.jsx';
+import { EvidenceCamera } from '../../../../features/sos/components/SosCompanion.jsx';
+import { selectWaiting } from '../../../../features/sos/services/evidenceQueue.js';
 import { createClipRecorder, createPhotoRecorder } from '../../../../features/sos/services/recorders.js';
 import { countdownFinished, optionsChosen, selectSession, sosTapped } from '../../../../features/sos/slice.js';
 import { newId } from '../../../../services/ids.js';

@@ -5,7 +5,7 @@ import Toasts from '../../../../components/overlays/Toasts.jsx';
 import SosScreen from '../../../../features/sos/components/session/SosScreen.jsx';
 import SosBanner from '../../../../features/sos/components/SosBanner.jsx';
 import * as sos from '../../../../features/sos/slice.js';
-import { sosConcerns } from '../../../../features/sos/utils/concerns.js';
+import { sosConcerns } from '../../../../features/sos/index.js';
 import { MINUTE_MS } from '../../../../functions/shared/time.js';
 import { profileReceived, signedIn } from '../../../../services/session.js';
 import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';

@@ -1,19 +1,62 @@
+import { useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
 import { Image } from 'expo-image';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import AudioPlayer from './AudioPlayer.jsx';
 import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
 import IconButton from '../../../../components/IconButton.jsx';
 import Sheet from '../../../../components/overlays/Sheet.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
-import { SPACE } from '../../../../constants/metrics.js';
-import { formatLagos } from '../../../../functions/shared/time.js';
+import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { formatLagos, SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
+import { logFailure } from '../../../../services/log.js';
+import { platform } from '../../../../services/platform.js';
 import { evidenceUri, shareEvidence } from '../../services/evidenceFiles.js';
+
+export function AudioPlayer({ uri, durationSec, onFinish }) {
+    const palette = usePalette();
+    // Otherwise a pause would close the audio session on iOS, and stop the recording of an SOS that is on.
+    const player = useAudioPlayer(uri, { keepAudioSessionActive: true });
+    const { playing, currentTime, didJustFinish } = useAudioPlayerStatus(player);
+    const playedSec = Math.min(currentTime, durationSec);
+
+    const finish = useEffectEvent(() => {
+        if (onFinish) return onFinish();
+        player.pause();
+        player.seekTo(0);
+    });
+    useEffect(() => {
+        let isShown = true;
+        platform.audioRecorder
+            .allowPlayback()
+            .catch(logFailure('letting evidence play on silent'))
+            .then(() => isShown && player.play());
+        return () => void (isShown = false);
+    }, [player]);
+    useEffect(() => void (didJustFinish && finish()), [didJustFinish]);
+
+    return (
+        <View style={styles.player}>
+            <IconButton
+                icon={playing ? 'pause' : 'play'}
+                label={playing ? 'Pause' : 'Play'}
+                ink="accent"
+                onPress={() => (playing ? player.pause() : player.play())}
+                style={{ backgroundColor: palette.accentTint }}
+            />
+            <View style={[styles.track, { backgroundColor: palette.hairline }]}>
+                <View style={{ flex: playedSec / durationSec, backgroundColor: palette.accent }} />
+            </View>
+            <Text variant="small" ink="inkSoft" style={styles.time}>
+                {stopwatch(Math.floor(playedSec) * SECOND_MS)} / {stopwatch(durationSec * SECOND_MS)}
+            </Text>
+        </View>
+    );
+}
 
 export const evidenceTitle = ({ type, createdAt }) =>
     `${type === 'photo' ? 'Photo' : 'Audio'} at ${formatLagos(createdAt, 'HH:mm:ss')}`;
@@ -93,6 +136,9 @@ export default function EvidenceSheet({ evidence, shownId, onShow }) {
 }
 
 const styles = StyleSheet.create({
+    player: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.lg },
+    track: { flex: 1, flexDirection: 'row', height: 6, borderRadius: RADIUS.capsule, overflow: 'hidden' },
+    time: { fontVariant: ['tabular-nums'] },
     stage: { minHeight: 84, justifyContent: 'center' },
     photo: { aspectRatio: 1 },
     failure: { alignItems: 'center', gap: SPACE.md, padding: SPACE.gutter },

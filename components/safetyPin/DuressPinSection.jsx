@@ -1,16 +1,15 @@
 import { useState } from 'react';
 
-import Sheet from '../../../../components/overlays/Sheet.jsx';
-import Row from '../../../../components/rows/Row.jsx';
-import RowGroup from '../../../../components/rows/RowGroup.jsx';
-import NewPinEntry from '../../../../components/safetyPin/NewPinEntry.jsx';
-import PinGate from '../../../../components/safetyPin/PinGate.jsx';
-import SafetyPinEntry from '../../../../components/safetyPin/SafetyPinEntry.jsx';
-import Section from '../../../../components/Section.jsx';
-import Notice from '../../../../components/states/Notice.jsx';
-import Text from '../../../../components/Text.jsx';
-import { confirmSafetyPin, saveDuressPin } from '../../../../services/safetyPin.js';
-import { showToast } from '../../../../services/toast.js';
+import { confirmSafetyPin, saveDuressPin } from '../../services/safetyPin.js';
+import { showToast } from '../../services/toast.js';
+import Sheet from '../overlays/Sheet.jsx';
+import Row from '../rows/Row.jsx';
+import RowGroup from '../rows/RowGroup.jsx';
+import Section from '../Section.jsx';
+import Notice from '../states/Notice.jsx';
+import Text from '../Text.jsx';
+import PinGate from './PinGate.jsx';
+import SafetyPinEntry, { NewPinEntry } from './SafetyPinEntry.jsx';
 
 function DuressPinSteps({ onSaved }) {
     const [pin, setPin] = useState(null);

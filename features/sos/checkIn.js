@@ -1,16 +1,19 @@
+import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
-import { noteSchema } from '../../../functions/shared/checkIn.js';
-import {
-    ageInWords,
-    DAY_MS,
-    lagosClock,
-    lagosDayStart,
-    MINUTE_MS,
-    readClock,
-    spanInWords,
-} from '../../../functions/shared/time.js';
-import { timeNow } from '../../../services/clock.js';
+import { noteSchema } from '../../functions/shared/sos.js';
+import { ageInWords, DAY_MS, lagosClock, lagosDayStart, MINUTE_MS, readClock, spanInWords } from '../../functions/shared/time.js';
+import { timeNow } from '../../services/clock.js';
+
+export const checkInSlice = createSlice({
+    name: 'checkIn',
+    initialState: { current: null, updatedAt: null },
+    reducers: { checkInReceived: (_state, { payload: { current = null, at } }) => ({ current, updatedAt: at }) },
+    selectors: { selectCheckIn: (state) => state.current },
+});
+
+export const { checkInReceived } = checkInSlice.actions;
+export const { selectCheckIn } = checkInSlice.selectors;
 
 const NO_AM_OR_PM = /^([1-9]|1[0-2])(\D?\d\d)?$/;
 

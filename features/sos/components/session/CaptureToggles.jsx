@@ -15,7 +15,7 @@ import { usePalette } from '../../../../hooks/usePalette.js';
 import { allowCapture } from '../../../../services/capturePermissions.js';
 import { logFailure } from '../../../../services/log.js';
 import { hasMediaStore } from '../../../../services/mediaStore.js';
-import { selectTally, selectWaiting } from '../../evidenceSlice.js';
+import { selectTally, selectWaiting } from '../../services/evidenceQueue.js';
 import { captureSet } from '../../slice.js';
 import { EVIDENCE_KINDS } from '../../utils/words.js';
 

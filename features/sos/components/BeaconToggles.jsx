@@ -1,13 +1,13 @@
 import { useSelector } from 'react-redux';
 
-import RowGroup from '../../../../components/rows/RowGroup.jsx';
-import ToggleRow from '../../../../components/rows/ToggleRow.jsx';
-import Section from '../../../../components/Section.jsx';
-import Text from '../../../../components/Text.jsx';
-import { useSetting } from '../../../../hooks/useSetting.js';
-import { callOwner } from '../../../../services/server.js';
-import { selectProfile } from '../../../../services/session.js';
-import { selectOwnDevices } from '../../../devices/slice.js';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import ToggleRow from '../../../components/rows/ToggleRow.jsx';
+import Section from '../../../components/Section.jsx';
+import Text from '../../../components/Text.jsx';
+import { useSetting } from '../../../hooks/useSetting.js';
+import { callOwner } from '../../../services/server.js';
+import { selectProfile } from '../../../services/session.js';
+import { selectOwnDevices } from '../../devices/slice.js';
 
 /** The owner's trackers, each with whether it is `shown` to contacts in an emergency. */
 export function useBeacons() {

@@ -1,14 +1,13 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import Button from '../../../components/Button.jsx';
-import Sheet from '../../../components/overlays/Sheet.jsx';
-import Row from '../../../components/rows/Row.jsx';
-import NewPinEntry from '../../../components/safetyPin/NewPinEntry.jsx';
-import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
-import { useUnlessSos } from '../../../services/discreetSos.js';
-import { confirmSafetyPin, saveSafetyPin } from '../../../services/safetyPin.js';
-import { showToast } from '../../../services/toast.js';
+import { useUnlessSos } from '../../services/discreetSos.js';
+import { confirmSafetyPin, saveSafetyPin } from '../../services/safetyPin.js';
+import { showToast } from '../../services/toast.js';
+import Button from '../Button.jsx';
+import Sheet from '../overlays/Sheet.jsx';
+import Row from '../rows/Row.jsx';
+import SafetyPinEntry, { NewPinEntry } from './SafetyPinEntry.jsx';
 
 function PinSteps({ hasPin, onSaved, onForgotten }) {
     const [needsOldPin] = useState(hasPin);
