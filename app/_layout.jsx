@@ -10,8 +10,7 @@ import { useSelector } from 'react-redux';
 import DoubleTapShield from '../components/DoubleTapShield.jsx';
 import { ICON_FONT } from '../components/Icon.jsx';
 import Toasts from '../components/overlays/Toasts.jsx';
-import { PALETTES } from '../constants/palettes.js';
-import { FONTS } from '../constants/typeScale.js';
+import { FONTS, PALETTES } from '../constants/theme.js';
 import { PaletteContext } from '../hooks/usePalette.js';
 import { selectProfile, selectUid } from '../services/session.js';
 

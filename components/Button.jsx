@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
-import { SPACE, TOUCH_PX } from '../constants/metrics.js';
+import { SPACE, TOUCH_PX } from '../constants/theme.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 const KINDS = {

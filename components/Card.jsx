@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Tappable from './Tappable.jsx';
-import { RADIUS, SPACE } from '../constants/metrics.js';
+import { RADIUS, SPACE } from '../constants/theme.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 /** `flush` drops the padding, for a picture or rows that run to the edge. */

@@ -3,8 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
-import { RADIUS, SPACE, TOUCH_PX } from '../constants/metrics.js';
-import { TONES } from '../constants/tones.js';
+import { RADIUS, SPACE, TONES, TOUCH_PX } from '../constants/theme.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 /**

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../constants/metrics.js';
+import { SPACE } from '../constants/theme.js';
 
 /** One row of a grid. A short last row keeps its tiles the width of the others. */
 export default function GridRow({ columns, children }) {

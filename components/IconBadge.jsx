@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Icon from './Icon.jsx';
-import { TONES } from '../constants/tones.js';
+import { TONES } from '../constants/theme.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 export default function IconBadge({ icon, tone = 'accent', size = 42 }) {

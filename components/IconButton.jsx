@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
-import { RADIUS, TOUCH_PX } from '../constants/metrics.js';
+import { RADIUS, TOUCH_PX } from '../constants/theme.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 export default function IconButton({ icon, ink, style, children, ...rest }) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Text from './Text.jsx';
-import { SPACE } from '../constants/metrics.js';
+import { SPACE } from '../constants/theme.js';
 
 export default function Section({ title, children }) {
     return (

@@ -2,7 +2,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import Tappable from './Tappable.jsx';
 import Text from './Text.jsx';
-import { RADIUS, SPACE, TOUCH_PX } from '../constants/metrics.js';
+import { RADIUS, SPACE, TOUCH_PX } from '../constants/theme.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 const FOUR_ABREAST_PX = 360;

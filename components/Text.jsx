@@ -1,6 +1,6 @@
 import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { TYPE_SCALE } from '../constants/typeScale.js';
+import { TYPE_SCALE } from '../constants/theme.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 // The phone's text size enlarges nothing past this, or a heading would fill the screen with one word a line.

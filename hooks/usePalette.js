@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import { PALETTES } from '../constants/palettes.js';
+import { PALETTES } from '../constants/theme.js';
 
 export const PaletteContext = createContext(PALETTES.dark);
 

@@ -4,8 +4,8 @@
  */
 import { createSlice } from '@reduxjs/toolkit';
 
-import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
 import { SECOND_MS } from '../functions/shared/time.js';
+import { CALL_LIMIT_MS } from '../functions/shared/timeLimit.js';
 
 const TOLERANCE_MS = SECOND_MS;
 

@@ -16,9 +16,8 @@ import { takeTurn } from './loadOrder.js';
 import { logError } from './log.js';
 import { platform } from './platform.js';
 import { checkDate, dated, idToken } from './server.js';
-import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
 import { clamp } from '../functions/shared/clamp.js';
-import { withTimeLimit } from '../functions/shared/timeLimit.js';
+import { CALL_LIMIT_MS, withTimeLimit } from '../functions/shared/timeLimit.js';
 import { Problem } from '../utils/problemWords.js';
 
 const LISTEN_AGAIN_MS = 10000;

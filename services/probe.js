@@ -1,7 +1,6 @@
 import { noteServerTime, phoneNow } from './clock.js';
 import { platform } from './platform.js';
-import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
-import { withTimeLimit } from '../functions/shared/timeLimit.js';
+import { CALL_LIMIT_MS, withTimeLimit } from '../functions/shared/timeLimit.js';
 
 const awaitingAnswer = new Set();
 

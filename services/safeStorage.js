@@ -1,7 +1,6 @@
 import { logError } from './log.js';
-import { SECOND_MS } from '../functions/shared/time.js';
+import { pause, SECOND_MS } from '../functions/shared/time.js';
 import { withTimeLimit } from '../functions/shared/timeLimit.js';
-import { pause } from '../utils/pause.js';
 
 // Past this the app opens without the key, because SOS must not wait on a stuck disk.
 export const READ_LIMIT_MS = 15 * SECOND_MS;

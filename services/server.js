@@ -1,8 +1,7 @@
 import { noteServerTime, phoneNow, timeNow } from './clock.js';
 import { newId } from './ids.js';
 import { platform } from './platform.js';
-import { CALL_LIMIT_MS } from '../functions/shared/calls.js';
-import { withTimeLimit } from '../functions/shared/timeLimit.js';
+import { CALL_LIMIT_MS, withTimeLimit } from '../functions/shared/timeLimit.js';
 import { PIN_PROMPTS } from '../functions/shared/wrongPins.js';
 import { isPassing, Problem } from '../utils/problemWords.js';
 

@@ -2,7 +2,7 @@ import { Toast } from 'react-native-toast-notifications';
 
 let last = null;
 
-/** `tone` is one of `constants/tones.js`. A toast cannot show above a sheet, so a sheet shows its own problems. */
+/** `tone` is one of `constants/theme.js`. A toast cannot show above a sheet, so a sheet shows its own problems. */
 export function showToast(message, tone = 'safe') {
     // A pile would hide the screen, so only a different warning stays. An emptied toast is not drawn.
     if (last?.tone === 'safe' || last?.message === message) Toast.update(last.id, '');

@@ -1,4 +1,4 @@
-import { TYPE_SCALE } from '../constants/typeScale.js';
+import { TYPE_SCALE } from '../constants/theme.js';
 
 // Inter's average, in font sizes. A wrong guess makes the bar taller, and cuts nothing.
 const LETTER_WIDTH = 0.54;

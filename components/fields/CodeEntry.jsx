@@ -2,11 +2,16 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import OtpInput from 'react-native-otp-textinput';
 
-import FieldProblem from './FieldProblem.jsx';
-import { RADIUS, SPACE } from '../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
-import { readCode } from '../../utils/readCode.js';
 import Text from '../Text.jsx';
+import { FieldProblem } from './FieldParts.jsx';
+
+/** The digits of a typed or pasted code, even when the whole text message was pasted. */
+function readCode(text, digits) {
+    const whole = text.match(/\d+/g)?.find((run) => run.length === digits);
+    return whole ?? text.replace(/\D/g, '').slice(0, digits);
+}
 
 const PASTE_MAX_CHARS = 200;
 

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 
-import FieldProblem from './FieldProblem.jsx';
-import { RADIUS, SPACE } from '../../constants/metrics.js';
-import { FONTS } from '../../constants/typeScale.js';
+import { FieldProblem } from './FieldParts.jsx';
+import { FONTS, RADIUS, SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Text from '../Text.jsx';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import Field from './Field.jsx';
-import FieldButton from './FieldButton.jsx';
+import { FieldButton } from './FieldParts.jsx';
 
 export default function PasswordField(field) {
     const [hidden, setHidden] = useState(true);

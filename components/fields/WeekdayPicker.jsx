@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import FieldProblem from './FieldProblem.jsx';
-import { FIXED_TEXT_SCALE, RADIUS, SPACE, TOUCH_PX } from '../../constants/metrics.js';
+import { FieldProblem } from './FieldParts.jsx';
+import { FIXED_TEXT_SCALE, RADIUS, SPACE, TOUCH_PX } from '../../constants/theme.js';
 import { EVERY_DAY } from '../../functions/shared/weeklyHours.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { dayName } from '../../utils/weeklyWords.js';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/metrics.js';
+import { SPACE } from '../../constants/theme.js';
 import { coordinatesOf } from '../../functions/shared/geo.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Text from '../Text.jsx';

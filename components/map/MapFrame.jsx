@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Card from '../Card.jsx';
 import IconButton from '../IconButton.jsx';
 import MapCoordinates from './MapCoordinates.jsx';
-import { SPACE } from '../../constants/metrics.js';
+import { SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { platform } from '../../services/platform.js';
 import Overlay from '../overlays/Overlay.jsx';

@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
 
-import { RADIUS } from '../../constants/metrics.js';
+import { RADIUS } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Icon from '../Icon.jsx';
 import Text from '../Text.jsx';

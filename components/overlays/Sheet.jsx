@@ -7,7 +7,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import IconButton from '../IconButton.jsx';
 import Overlay from './Overlay.jsx';
-import { FIXED_TEXT_SCALE, RADIUS, READING_WIDTH_PX, SLIDE_MS, SPACE } from '../../constants/metrics.js';
+import { FIXED_TEXT_SCALE, RADIUS, READING_WIDTH_PX, SLIDE_MS, SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Text from '../Text.jsx';
 

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { ToastProvider } from 'react-native-toast-notifications';
 
-import { DIALOG_WIDTH_PX, SLIDE_MS, SOS_CIRCLE_PX, SPACE } from '../../constants/metrics.js';
+import { DIALOG_WIDTH_PX, SLIDE_MS, SOS_CIRCLE_PX, SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Notice from '../states/Notice.jsx';
 

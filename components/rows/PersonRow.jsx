@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Row from './Row.jsx';
-import { RADIUS } from '../../constants/metrics.js';
+import { RADIUS } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Text from '../Text.jsx';
 

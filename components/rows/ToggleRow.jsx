@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from '../Icon.jsx';
 import Row from './Row.jsx';
-import { RADIUS } from '../../constants/metrics.js';
+import { RADIUS } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 
 /** The picture of a switch, for a control that takes the tap itself. */

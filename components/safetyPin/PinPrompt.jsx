@@ -5,7 +5,12 @@ import { useSelector } from 'react-redux';
 import { PIN_REFUSALS } from '../../functions/shared/wrongPins.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { selectDiscreetSos } from '../../services/discreetSos.js';
-import { allowFingerprint, fingerprintStanding, forgetFingerprintKey, readFingerprintKey } from '../../services/fingerprintKey.js';
+import {
+    allowFingerprint,
+    fingerprintStanding,
+    forgetFingerprintKey,
+    readFingerprintKey,
+} from '../../services/fingerprintKey.js';
 import { logError, logFailure } from '../../services/log.js';
 import { onPinNeeded } from '../../services/server.js';
 import { selectProfile } from '../../services/session.js';

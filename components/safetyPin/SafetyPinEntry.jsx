@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/metrics.js';
+import { SPACE } from '../../constants/theme.js';
 import { newSafetyPinSchema, SAFETY_PIN_DIGITS } from '../../functions/shared/account.js';
 import { SECOND_MS, stopwatch } from '../../functions/shared/time.js';
 import { PIN_REFUSALS } from '../../functions/shared/wrongPins.js';

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import Button from '../Button.jsx';
 import { NewPinEntry } from './SafetyPinEntry.jsx';
-import { SPACE } from '../../constants/metrics.js';
+import { SPACE } from '../../constants/theme.js';
 import { saveSafetyPin } from '../../services/safetyPin.js';
 import { selectProfile } from '../../services/session.js';
 import { showToast } from '../../services/toast.js';

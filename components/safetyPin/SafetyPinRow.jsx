@@ -5,9 +5,9 @@ import { useUnlessSos } from '../../services/discreetSos.js';
 import { confirmSafetyPin, saveSafetyPin } from '../../services/safetyPin.js';
 import { showToast } from '../../services/toast.js';
 import Button from '../Button.jsx';
+import SafetyPinEntry, { NewPinEntry } from './SafetyPinEntry.jsx';
 import Sheet from '../overlays/Sheet.jsx';
 import Row from '../rows/Row.jsx';
-import SafetyPinEntry, { NewPinEntry } from './SafetyPinEntry.jsx';
 
 function PinSteps({ hasPin, onSaved, onForgotten }) {
     const [needsOldPin] = useState(hasPin);

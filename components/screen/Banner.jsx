@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACE, TOUCH_PX } from '../../constants/metrics.js';
-import { TONES } from '../../constants/tones.js';
+import { RADIUS, SPACE, TONES, TOUCH_PX } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Icon from '../Icon.jsx';
 import Tappable from '../Tappable.jsx';

@@ -3,8 +3,7 @@ import { useEffect } from 'react';
 import { ScrollView, StyleSheet, useColorScheme } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { DIALOG_WIDTH_PX, SPACE } from '../../constants/metrics.js';
-import { PALETTES } from '../../constants/palettes.js';
+import { DIALOG_WIDTH_PX, PALETTES, SPACE } from '../../constants/theme.js';
 import { PaletteContext } from '../../hooks/usePalette.js';
 import { callEmergency } from '../../services/emergencyCall.js';
 import { logError } from '../../services/log.js';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Fade from './Fade.jsx';
 import Icon from '../Icon.jsx';
 import SosButton from './SosButton.jsx';
-import { DOCK_HEIGHT_PX, RADIUS, SOS_CIRCLE_PX, SPACE } from '../../constants/metrics.js';
+import { DOCK_HEIGHT_PX, RADIUS, SOS_CIRCLE_PX, SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Tappable from '../Tappable.jsx';
 import Text from '../Text.jsx';

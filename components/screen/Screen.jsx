@@ -2,12 +2,12 @@ import { useContext, useState } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { EmergencyContext } from './SosButton.jsx';
 import Fade from './Fade.jsx';
 import Glow from './Glow.jsx';
 import ScreenHeader, { useHeaderVariant } from './ScreenHeader.jsx';
 import ScreenTitle from './ScreenTitle.jsx';
-import { GRID_WIDTH_PX, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../constants/metrics.js';
+import { EmergencyContext } from './SosButton.jsx';
+import { GRID_WIDTH_PX, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 
 /**

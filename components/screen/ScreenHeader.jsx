@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import IconButton from '../IconButton.jsx';
 import ScreenTitle from './ScreenTitle.jsx';
 import SosButton from './SosButton.jsx';
-import { FIXED_TEXT_SCALE, READING_WIDTH_PX, SMALL_SOS_PX, SPACE, TOUCH_PX } from '../../constants/metrics.js';
+import { FIXED_TEXT_SCALE, READING_WIDTH_PX, SMALL_SOS_PX, SPACE, TOUCH_PX } from '../../constants/theme.js';
 import { goBack } from '../../services/navigation.js';
 import { titleFit } from '../../utils/titleFit.js';
 import Text from '../Text.jsx';

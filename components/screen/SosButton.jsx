@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SMALL_SOS_PX } from '../../constants/metrics.js';
+import { RADIUS, SMALL_SOS_PX } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Tappable from '../Tappable.jsx';
 import Text from '../Text.jsx';

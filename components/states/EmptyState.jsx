@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { SPACE } from '../../constants/metrics.js';
-import { useCramped } from '../../hooks/useCramped.js';
+import { SPACE } from '../../constants/theme.js';
+import { useCramped } from '../../hooks/useWindowSize.js';
 import IconBadge from '../IconBadge.jsx';
 import Text from '../Text.jsx';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { TYPE_SCALE } from '../../constants/typeScale.js';
+import { TYPE_SCALE } from '../../constants/theme.js';
 
 /** Holds an icon or a dot level with the first line of the small text beside it, at any text size. */
 export default function LineMark({ children }) {

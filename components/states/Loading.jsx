@@ -2,7 +2,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import EmptyState from './EmptyState.jsx';
-import { SPACE } from '../../constants/metrics.js';
+import { SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { selectOffline, selectSlow } from '../../services/connection.js';
 import Text from '../Text.jsx';

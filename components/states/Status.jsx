@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from '../Icon.jsx';
 import LineMark from './LineMark.jsx';
-import { RADIUS } from '../../constants/metrics.js';
-import { TONES } from '../../constants/tones.js';
+import { RADIUS, TONES } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Text from '../Text.jsx';
 

@@ -2,10 +2,9 @@ import { useEvent } from 'expo';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { PICTURE_SHADE } from './OnPicture.jsx';
-import PictureButton from './PictureButton.jsx';
+import { PICTURE_SHADE, PictureButton } from './OnPicture.jsx';
 import SeekTrack from './SeekTrack.jsx';
-import { RADIUS, SPACE } from '../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../constants/theme.js';
 import { SECOND_MS, stopwatch } from '../../functions/shared/time.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Text from '../Text.jsx';

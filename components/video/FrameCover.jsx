@@ -1,7 +1,7 @@
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
 import { PICTURE_GROUND, PICTURE_SHADE } from './OnPicture.jsx';
-import { SPACE } from '../../constants/metrics.js';
+import { SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Button from '../Button.jsx';
 import Icon from '../Icon.jsx';

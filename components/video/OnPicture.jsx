@@ -1,5 +1,8 @@
-import { PALETTES } from '../../constants/palettes.js';
+import { StyleSheet } from 'react-native';
+
+import { PALETTES } from '../../constants/theme.js';
 import { PaletteContext } from '../../hooks/usePalette.js';
+import IconButton from '../IconButton.jsx';
 
 export const PICTURE_GROUND = PALETTES.dark.page;
 
@@ -10,3 +13,11 @@ export const PICTURE_SHADE = `${PICTURE_GROUND}E0`;
 export default function OnPicture({ children }) {
     return <PaletteContext value={PALETTES.dark}>{children}</PaletteContext>;
 }
+
+export function PictureButton({ style, ...button }) {
+    return <IconButton style={[styles.button, style]} {...button} />;
+}
+
+const styles = StyleSheet.create({
+    button: { backgroundColor: PICTURE_SHADE },
+});

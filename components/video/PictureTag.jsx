@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import OnPicture, { PICTURE_SHADE } from './OnPicture.jsx';
-import { RADIUS, SPACE } from '../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../constants/theme.js';
 import Icon from '../Icon.jsx';
 import Text from '../Text.jsx';
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { SPACE, TOUCH_PX } from '../../constants/metrics.js';
+import { SPACE, TOUCH_PX } from '../../constants/theme.js';
 import { clamp } from '../../functions/shared/clamp.js';
 
 const STEPS = { increment: 1, decrement: -1 };

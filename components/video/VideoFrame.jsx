@@ -2,10 +2,9 @@ import { useContext, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import OnPicture, { PICTURE_GROUND } from './OnPicture.jsx';
-import PictureButton from './PictureButton.jsx';
+import OnPicture, { PICTURE_GROUND, PictureButton } from './OnPicture.jsx';
 import PinchZoom from './PinchZoom.jsx';
-import { RADIUS, SPACE } from '../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { platform } from '../../services/platform.js';
 import SosButton, { EmergencyContext } from '../screen/SosButton.jsx';

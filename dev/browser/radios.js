@@ -1,6 +1,6 @@
 import './labelCamera.js';
+import { pause } from '../../functions/shared/time.js';
 import { platform } from '../../services/platform.js';
-import { pause } from '../../utils/pause.js';
 import { Problem } from '../../utils/problemWords.js';
 import { postJson } from '../postJson.js';
 import { URLS } from '../standIns/servedFrom.js';

@@ -4,8 +4,7 @@ import { TriggerLog } from './TriggerLog.js';
 import { Uplink } from './Uplink.js';
 import { WifiRadio } from './WifiRadio.js';
 import { labelText, newPairingCode } from '../../bridge/protocol/SyncClient.js';
-import { isBatteryLow } from '../../functions/shared/devices.js';
-import { setUpRadioOf } from '../../functions/shared/setUpRadio.js';
+import { isBatteryLow, setUpRadioOf } from '../../functions/shared/devices.js';
 
 export const button = (label, change) => ({ type: 'button', label, change });
 

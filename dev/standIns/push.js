@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { URLS } from './servedFrom.js';
+import { pause } from '../../functions/shared/time.js';
 import { newId } from '../../services/ids.js';
-import { pause } from '../../utils/pause.js';
 
 const RETRY_MS = 2000;
 const TOKEN_KEY = 'localPushToken';

@@ -1,11 +1,10 @@
+import { dropPlayedClips } from './hooks/useClip.js';
 import { savesInterrupted, savesSlice } from './savesSlice.js';
 import { forgetAccessExcept, keepPassesFresh } from './services/access.js';
 import { forgetLinks, forgetLinksExcept } from './services/cameraLink.js';
 import { forgetPasses } from './services/passes.js';
-import { dropPlayedClips } from './services/playing.js';
 import { dropOrphanedStills } from './services/stills.js';
 import { stillsSlice } from './slice.js';
-import { cameraConcerns } from './utils/concerns.js';
 import { onReturnToApp } from '../../services/appState.js';
 import { formerLogins } from '../../services/cameraKeychain.js';
 import { selectNetworkType } from '../../services/connection.js';
@@ -13,6 +12,25 @@ import { logFailure } from '../../services/log.js';
 import { selectMemberships } from '../../services/memberships.js';
 import { observe } from '../../services/observe.js';
 import { whenDevicesSettle } from '../devices/services/followDevices.js';
+import { checkEach, concernsAbout, silenceOf } from '../devices/utils/concerns.js';
+
+// A video lock's silence is told with the locks.
+const SILENT_DETAILS = {
+    camera: 'It may not be recording. Check its power and the Wi-Fi router.',
+    dashCam: 'It may not be recording. Check its power and its signal.',
+};
+
+const checkCamera = (device, now) =>
+    concernsAbout(device, {
+        silence: silenceOf(device, now, SILENT_DETAILS[device.kind]),
+        needsBridge: device.recorder && {
+            type: 'silent',
+            words: 'Needs a bridge',
+            detail: 'You cannot watch it, and it sends no alerts, until it is moved to a bridge.',
+        },
+    });
+
+const cameraConcerns = checkEach(({ kind }) => kind in SILENT_DETAILS, checkCamera);
 
 const selectRolesAsText = (state) => JSON.stringify(selectMemberships(state));
 

@@ -1,10 +1,39 @@
 import { orderBy } from 'firebase/firestore';
 
-import { contactsReceived, contactsSlice } from './slice.js';
-import { contactConcerns } from './utils/concerns.js';
+import { contactsReceived, contactsSlice, selectKnownContacts } from './slice.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { timeNow } from '../../services/clock.js';
 import { watchList } from '../../services/liveData.js';
+import { isTextFailing } from '../../utils/textStatus.js';
+
+const NO_CONTACTS = {
+    type: 'sosUnheard',
+    key: 'noContacts',
+    icon: 'account-heart-outline',
+    title: 'No SOS contacts',
+    detail: 'An SOS would reach nobody.',
+    remedy: 'Add a contact',
+    route: '/contacts',
+};
+
+const failedDrill = ({ id, name }) => ({
+    type: 'sosUnheard',
+    key: `drill:${id}`,
+    icon: 'message-alert-outline',
+    title: `A test did not reach ${name}`,
+    detail: 'An SOS may not reach them either.',
+    remedy: 'Check the number and test again',
+    route: '/contacts',
+});
+
+function contactConcerns(state) {
+    const contacts = selectKnownContacts(state);
+    if (!contacts) return null;
+    return [
+        ...(contacts.length === 0 ? [NO_CONTACTS] : []),
+        ...contacts.filter(({ drill }) => isTextFailing(drill?.state)).map(failedDrill),
+    ];
+}
 
 export const contactsFeature = {
     slices: [{ slice: contactsSlice, version: 1 }],

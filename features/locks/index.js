@@ -1,8 +1,64 @@
+import { selectFollowedLocks, selectPasswords } from './selectors.js';
+import { whenDevicesSettle } from '../devices/services/followDevices.js';
+import { selectDevices } from '../devices/slice.js';
 import { followKeyHolders, followLocks } from './services/followLock.js';
 import { forgetPinsExcept, loadUnseenPins } from './services/unseenPins.js';
 import { keyHoldersSlice, locksSlice, pendingRevocationsSlice, unseenPinsSlice } from './slice.js';
-import { lockConcerns } from './utils/concerns.js';
-import { whenDevicesSettle } from '../devices/services/followDevices.js';
+import { guestsInDoubt, JAM_ADVICE } from './utils/lockStatus.js';
+import { isSettled, needsShuttingOut } from '../../functions/shared/locks.js';
+import { concernsAbout, silenceOf } from '../devices/utils/concerns.js';
+import { whatToCheck } from '../devices/utils/describe.js';
+
+const BOLTS = {
+    jammed: { type: 'doorAtRisk', words: 'Jammed', detail: JAM_ADVICE },
+    unlocked: { type: 'unlocked', words: 'Unlocked', detail: 'Lock it at the door.' },
+};
+
+/** The kept list of a lock that is not followed may be stale, so only what this phone has not sent counts. */
+function currentPasswords(state, device) {
+    const passwords = selectPasswords(state, device.id) ?? [];
+    return selectFollowedLocks(state).includes(device) ? passwords : passwords.filter(({ unsent }) => unsent);
+}
+
+/** The phone's list knows at once. The device's own summary knows only after 30 s, but needs no list. */
+function guestsNotShutOut(device, passwords, now) {
+    const isUnconfirmed = (password) => password.unsent || (needsShuttingOut(password) && !isSettled(password));
+    const listed = passwords.filter((password) => isUnconfirmed(password) && password.validTo > now);
+    const overdue = guestsInDoubt(device, now);
+    return listed.length > overdue.length ? listed.map(({ name }) => name) : overdue;
+}
+
+const pinConcern = (words, who) => ({
+    type: 'doorAtRisk',
+    needs: 'history',
+    icon: 'dialpad',
+    words,
+    detail: `${who} may still get in. Touch the keypad to wake the lock.`,
+});
+
+function checkPins(device, passwords, now) {
+    const names = guestsNotShutOut(device, passwords, now);
+    if (names.length > 0) {
+        return pinConcern(`${names.length === 1 ? 'PIN' : `${names.length} PINs`} not yet removed`, names.join(', '));
+    }
+    // A change that waits for the lock, and that this phone has not seen, could be a revoke.
+    const seenCount = passwords.filter((password) => !isSettled(password) && !password.refusal).length;
+    return device.lock.offerCount > seenCount && pinConcern('PIN change not confirmed', 'A guest whom you shut out');
+}
+
+const silenceAdvice = (device) => (device.via ? whatToCheck(device) : 'Check its batteries and the Wi-Fi router.');
+
+const checkLock = (device, passwords, now) =>
+    concernsAbout(device, {
+        bolt: BOLTS[device.lock.bolt],
+        pins: checkPins(device, passwords, now),
+        silence: silenceOf(device, now, `Who comes in is not known. ${silenceAdvice(device)}`),
+    });
+
+export const lockConcerns = (state, now) =>
+    selectDevices(state)
+        .filter((device) => device.lock)
+        .flatMap((device) => checkLock(device, currentPasswords(state, device), now));
 
 export const locksFeature = {
     slices: [

@@ -1,17 +1,83 @@
 import { openURL } from 'expo-linking';
 
-import { claimPushToken, followReach } from './services/reach.js';
-import { watchActivity } from './services/watchActivity.js';
-import { ACTIVITY_PAGE_ROWS, activityReceived, activitySlice, pushSlice, trayPromptSlice } from './slice.js';
-import { reachConcerns, unreadConcerns } from './utils/concerns.js';
+import { REACH_WARNINGS, SILENCER_WARNINGS } from './constants.js';
+import { describeEntry } from '../../functions/shared/events/index.js';
 import { byOutageTag } from '../../functions/shared/outages.js';
 import { fromPhoneTime, phoneNow, timeNow } from '../../services/clock.js';
 import { logFailure } from '../../services/log.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
 import { noticeTapped, pushArrived } from '../../services/pushService.js';
-import { selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
+import { selectProfile, selectThisPhone } from '../../services/session.js';
+import { selectDevice, selectDevices, selectDevicesUpdatedAt } from '../devices/slice.js';
 import { isSilent } from '../devices/utils/concerns.js';
+import { selectJoinedAt } from '../homes/selectors.js';
+import { claimPushToken, followReach, letAlarmsThrough, turnNotificationsOn } from './services/reach.js';
+import { watchActivity } from './services/watchActivity.js';
+import {
+    ACTIVITY_PAGE_ROWS,
+    activityReceived,
+    activitySlice,
+    pushSlice,
+    selectActivity,
+    selectNewestEntries,
+    selectReach,
+    selectReadAt,
+    selectSilencer,
+    selectUnread,
+    trayPromptSlice,
+} from './slice.js';
+
+function silencerConcerns(state) {
+    const silencer = selectSilencer(state);
+    if (!silencer) return [];
+    const { title, text: detail, remedy } = SILENCER_WARNINGS[silencer];
+    // No app can read an iPhone's silent switch, so without critical alerts this can be neither checked nor put right.
+    const type = silencer === 'silentSwitch' ? 'unverifiable' : 'alarmsUnheard';
+    return [{ type, key: 'silencer', icon: 'bell-sleep-outline', title, detail, remedy, mend: letAlarmsThrough }];
+}
+
+export function reachConcerns(state) {
+    const reach = selectReach(state);
+    if (reach === 'checking') return null;
+    if (reach === 'ready') return silencerConcerns(state);
+    const { title, text: detail } = REACH_WARNINGS[reach];
+    const way =
+        reach === 'blocked'
+            ? { remedy: 'Turn on notifications', mend: turnNotificationsOn }
+            : { remedy: 'Go to notification settings', route: '/notifications' };
+    return [
+        { type: 'alarmsUnheard', key: 'reach', icon: 'bell-off-outline', title, detail, ...way },
+        ...silencerConcerns(state),
+    ];
+}
+
+const UNREAD = {
+    type: 'unreadAlert',
+    key: 'unread',
+    icon: 'shield-alert-outline',
+    remedy: 'Open Activity',
+    route: '/activity',
+};
+
+function unreadConcerns(state) {
+    if (!selectActivity(state).updatedAt || !selectProfile(state)) return null;
+    // A phone needs no warning of its own sign-in.
+    const isOwnDoing = ({ data }) => Boolean(data?.phoneId) && data.phoneId === selectThisPhone(state)?.id;
+    const alerts = selectUnread(state).filter((entry) => entry.level === 'security' && !isOwnDoing(entry));
+    if (alerts.length > 0) {
+        const { title, body } = describeEntry(alerts[0], selectDevice(state, alerts[0].deviceId));
+        if (alerts.length === 1) return [{ ...UNREAD, title: `Unread alert: ${title}`, detail: body }];
+        return [
+            { ...UNREAD, title: `${alerts.length} unread security alerts`, detail: `The latest: ${title}. ${body}` },
+        ];
+    }
+    const lastKept = selectNewestEntries(state)[ACTIVITY_PAGE_ROWS - 1];
+    const mayHideOne = lastKept?.at > Math.max(selectReadAt(state), selectJoinedAt(state, lastKept?.homeId));
+    return mayHideOne
+        ? [{ ...UNREAD, title: 'Many unread alerts', detail: 'An older one may be about security.' }]
+        : [];
+}
 
 const keepNewestActivity = (session) =>
     watchActivity(session, ACTIVITY_PAGE_ROWS, (list, homeId) =>

@@ -1,10 +1,24 @@
 import { orderBy } from 'firebase/firestore';
 
-import { phonesReceived, phonesSlice } from './slice.js';
-import { phoneConcerns } from './utils/concerns.js';
+import { phonesReceived, phonesSlice, selectPhones } from './slice.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { timeNow } from '../../services/clock.js';
 import { watchList } from '../../services/liveData.js';
+
+const concernFor = ({ id, pinResetAt }) => ({
+    type: 'strangePhone',
+    key: `strangePhone:${id}`,
+    icon: 'cellphone-lock',
+    title: pinResetAt ? 'A phone asked to reset your PIN' : 'A phone signed in without your PIN',
+    brief: 'Check your phones',
+    detail: 'If it is not yours, someone has your SIM or that phone.',
+    remedy: 'See your phones',
+    route: '/phones',
+});
+
+const isStrange = ({ trusted, pinResetAt }) => !trusted || pinResetAt;
+
+const phoneConcerns = (state) => selectPhones(state)?.filter(isStrange).map(concernFor) ?? null;
 
 export const phonesFeature = {
     slices: [{ slice: phonesSlice }],

@@ -2,7 +2,15 @@ import { createSlice } from '@reduxjs/toolkit';
 import { z } from 'zod';
 
 import { noteSchema } from '../../functions/shared/sos.js';
-import { ageInWords, DAY_MS, lagosClock, lagosDayStart, MINUTE_MS, readClock, spanInWords } from '../../functions/shared/time.js';
+import {
+    ageInWords,
+    DAY_MS,
+    lagosClock,
+    lagosDayStart,
+    MINUTE_MS,
+    readClock,
+    spanInWords,
+} from '../../functions/shared/time.js';
 import { timeNow } from '../../services/clock.js';
 
 export const checkInSlice = createSlice({

@@ -1,11 +1,11 @@
-import { userPath } from '../../functions/shared/paths.js';
-import { timeNow } from '../../services/clock.js';
-import { watchList } from '../../services/liveData.js';
 import { checkInReceived, checkInSlice, checkInStanding } from './checkIn.js';
 import { evidenceSlice } from './services/evidenceQueue.js';
 import { runSos } from './services/runSos.js';
 import { selectSession, selectSosElsewhere, selectUntoldEnd, sosSlice } from './slice.js';
 import { UNSENT_ENDS } from './utils/words.js';
+import { userPath } from '../../functions/shared/paths.js';
+import { timeNow } from '../../services/clock.js';
+import { watchList } from '../../services/liveData.js';
 
 const SOS_ON = {
     type: 'emergency',

@@ -1,6 +1,13 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-import { CLOCK_TOLERANCE_MS, COUNTDOWN_MS, extendTrail, isOnTheWay, MAX_FIXES_PER_REPORT, thinTrail } from '../../functions/shared/sos.js';
+import {
+    CLOCK_TOLERANCE_MS,
+    COUNTDOWN_MS,
+    extendTrail,
+    isOnTheWay,
+    MAX_FIXES_PER_REPORT,
+    thinTrail,
+} from '../../functions/shared/sos.js';
 
 /** A clock that was set back counts as time having passed, so that it can never stall an SOS. */
 export const hasPassed = (spanMs, since, now) => Math.abs(now - since) >= spanMs;

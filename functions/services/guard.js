@@ -5,10 +5,9 @@ import { vaultPath } from './privatePaths.js';
 import { parseOrRefuse, Refusal } from './refusal.js';
 import { transact } from './transact.js';
 import { safetyPinSchema } from '../shared/account.js';
-import { CALL_LIMIT_MS } from '../shared/calls.js';
 import { idSchema } from '../shared/fields.js';
 import { DAY_MS, SECOND_MS } from '../shared/time.js';
-import { withTimeLimit } from '../shared/timeLimit.js';
+import { CALL_LIMIT_MS, withTimeLimit } from '../shared/timeLimit.js';
 
 const RECEIPT_KEPT_MS = DAY_MS;
 const AUTH_LIMIT_MS = SECOND_MS;

@@ -59,3 +59,5 @@ export function readClock(typed) {
     if (minute > 59 || hour > (half ? 12 : 23)) return null;
     return (half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour) * HOUR_MS + minute * MINUTE_MS;
 }
+
+export const pause = (spanMs) => new Promise((resume) => setTimeout(resume, spanMs));

@@ -16,7 +16,7 @@ import {
     TextWidget,
 } from 'react-native-android-widget';
 
-import { PALETTES } from '../../constants/palettes.js';
+import { PALETTES } from '../../constants/theme.js';
 import { isOnScreen, onReturnToApp } from '../appState.js';
 import { newId } from '../ids.js';
 import { logFailure } from '../log.js';

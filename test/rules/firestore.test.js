@@ -6,7 +6,7 @@ import { setLogLevel } from 'firebase/firestore';
 
 import { HOST } from '../../dev/addresses.js';
 import { PORTS } from '../../dev/thisCopy.js';
-import { CALL_LIMIT_MS } from '../../functions/shared/calls.js';
+import { CALL_LIMIT_MS } from '../../functions/shared/timeLimit.js';
 
 const channels = { push: true, sms: false, inApp: true };
 const USER = 'users/ada';

@@ -1,5 +1,5 @@
 import { useDashCamTab } from '../../../features/cameras/hooks/useDashCamTab.jsx';
-import { useRouteDevice } from '../../../features/devices/hooks/useRouteDevice.js';
+import { useRouteDevice } from '../../../features/devices/hooks/useDevice.js';
 import VehicleScreen from '../../../features/vehicles/components/VehicleScreen.jsx';
 
 export default function Vehicle() {

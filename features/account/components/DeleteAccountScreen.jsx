@@ -9,12 +9,22 @@ import Sheet from '../../../components/overlays/Sheet.jsx';
 import SafetyPinEntry from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Notice from '../../../components/states/Notice.jsx';
+import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { wordsDuringSos } from '../../../services/discreetSos.js';
 import { selectProfile } from '../../../services/session.js';
 import { selectOwnDevices } from '../../devices/slice.js';
 import { deleteAccount } from '../services/leave.js';
-import { risksStillOpen } from '../utils/deletionRisks.js';
+
+/** Those of the server's `risks` that the devices, as they now stand, have not put to rest. */
+export function risksStillOpen(risks, devices) {
+    return risks.filter(({ deviceId, engineCut }) => {
+        const device = devices.find(({ id }) => id === deviceId);
+        // One that was removed meanwhile has confirmed nothing.
+        if (!device) return true;
+        return engineCut ? mayEngineBeCut(device) : device.lock.pinCount > 0;
+    });
+}
 
 const selectRefusal = (state) => wordsDuringSos(state, 'Your account cannot be deleted during an SOS. End it first.');
 

@@ -3,11 +3,11 @@ import { useSelector } from 'react-redux';
 
 import ExportRow from './ExportRow.jsx';
 import ProfileRow from './ProfileRow.jsx';
-import SafetyPinRow from '../../../components/safetyPin/SafetyPinRow.jsx';
 import SignOutRow from './SignOutRow.jsx';
 import ChoiceRow from '../../../components/rows/ChoiceRow.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
+import SafetyPinRow from '../../../components/safetyPin/SafetyPinRow.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';

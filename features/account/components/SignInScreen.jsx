@@ -1,15 +1,20 @@
+import { Image } from 'expo-image';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import CodeStep from './CodeStep.jsx';
 import PhoneStep from './PhoneStep.jsx';
-import BrandMark from '../../../components/BrandMark.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { requestCodeSchema } from '../../../functions/shared/account.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { requestCode } from '../services/signIn.js';
+
+function BrandMark({ size }) {
+    const shape = { width: size, height: size, borderRadius: size * 0.28 };
+    return <Image source={require('../../../assets/icon.png')} accessibilityLabel="" style={shape} />;
+}
 
 export default function SignInScreen() {
     const [attempt, setAttempt] = useState(null);

@@ -6,7 +6,7 @@ import ModeSheet, { setMode } from './ModeSheet.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Status from '../../../components/states/Status.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { armingOf, EXIT_MS, exitEndsAt, gapsIn, isLower, MODES } from '../../../functions/shared/arming.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';

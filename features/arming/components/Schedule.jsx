@@ -13,7 +13,7 @@ import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { armingOf, MAX_SCHEDULE_ENTRIES, MODES, scheduleEntrySchema } from '../../../functions/shared/arming.js';
 import { EVERY_DAY, MONDAY_TO_FRIDAY } from '../../../functions/shared/weeklyHours.js';
 import { useNow } from '../../../hooks/useNow.js';

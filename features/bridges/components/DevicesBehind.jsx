@@ -7,7 +7,7 @@ import Status from '../../../components/states/Status.jsx';
 import { isBehind } from '../../../functions/shared/bridges.js';
 import { goTo } from '../../../services/navigation.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
-import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 import { selectDevices } from '../../devices/slice.js';
 import { deviceRoute, kindAndPlace } from '../../devices/utils/describe.js';
 

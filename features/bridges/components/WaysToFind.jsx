@@ -11,7 +11,7 @@ import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { matterCodeSchema } from '../../../functions/shared/bridges.js';
 import { cameraSearchSchema } from '../../../functions/shared/ipCameras.js';
 import { useNow } from '../../../hooks/useNow.js';

@@ -2,11 +2,11 @@ import { StyleSheet, View } from 'react-native';
 
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import BatteryLevel from '../../devices/components/BatteryLevel.jsx';
-import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 import { useDataUsed } from '../services/dataMeter.js';
 
 /** The data that this camera has used since its screen opened. On the home's own Wi-Fi there is none to show. */

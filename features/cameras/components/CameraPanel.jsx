@@ -7,7 +7,7 @@ import LiveView from './live/LiveView.jsx';
 import Playback from './playback/Playback.jsx';
 import UnsavedNotices from './UnsavedNotices.jsx';
 import Segments from '../../../components/Segments.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { DASH_CAM_VIEWS } from '../../../functions/shared/cameras.js';
 import { supports } from '../../../functions/shared/devices.js';
 import { useMay } from '../../../hooks/useMay.js';

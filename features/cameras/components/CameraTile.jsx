@@ -4,7 +4,7 @@ import Icon from '../../../components/Icon.jsx';
 import FilePicture from '../../../components/video/FilePicture.jsx';
 import OnPicture, { PICTURE_GROUND } from '../../../components/video/OnPicture.jsx';
 import PictureTag from '../../../components/video/PictureTag.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import DeviceTile from '../../devices/components/DeviceTile.jsx';

@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { DASH_CAM_VIEWS } from '../../../functions/shared/cameras.js';
 import { lagosMoment, SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';

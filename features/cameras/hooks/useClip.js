@@ -2,7 +2,25 @@ import { useEffect, useState } from 'react';
 
 import { useCameraProblem } from './useCameraProblem.js';
 import { useNetworkHop } from './useNetworkHop.js';
-import { openClip } from '../services/playing.js';
+import { download } from '../../../services/download.js';
+import { newId } from '../../../services/ids.js';
+import { platform } from '../../../services/platform.js';
+
+const FOLDER = 'playing';
+
+/** The `uri` from which to play `span`. A clip that had to be downloaded is deleted when `signal` aborts. */
+async function openClip({ camera, view }, span, signal) {
+    const { source, streams, route } = await camera.clip(view, span);
+    if (streams) return { uri: source.uri, route };
+
+    const path = `${FOLDER}/${newId()}.mp4`;
+    signal.addEventListener('abort', () => platform.files.remove(path));
+    await download(path, source, signal);
+    return { uri: await platform.files.uri(path) };
+}
+
+/** Removes a clip that was playing when the app was last closed. */
+export const dropPlayedClips = () => platform.files.clearFolder(FOLDER);
 
 /** Fetches a recording once `play` is called. `clip` is null before, then `{}`, and then `{ uri }` or `{ problem }`. */
 export function useClip({ camera, view }, { from, to }, { playsAtOnce }) {

@@ -1,5 +1,5 @@
 import { MOVE_LIFE_MS } from '../../../functions/shared/cameras.js';
-import { pause } from '../../../utils/pause.js';
+import { pause } from '../../../functions/shared/time.js';
 
 const REPEAT_MS = 0.3 * MOVE_LIFE_MS;
 

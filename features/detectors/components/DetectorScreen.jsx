@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 
 import DetectorControls from './DetectorControls.jsx';
+import { useDescribeDetector } from './DetectorTile.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
@@ -13,7 +14,6 @@ import { WhoIsTold } from '../../homes/components/DeviceSharing.jsx';
 import MarkChecked from '../../incidents/components/MarkChecked.jsx';
 import { selectIncidents } from '../../incidents/slice.js';
 import { incidentRoute, standingAlarm } from '../../incidents/utils/alarms.js';
-import { useDescribeDetector } from '../hooks/useDescribeDetector.js';
 import { adviceFor } from '../utils/detectorStatus.js';
 
 function DetectorPanel({ device }) {

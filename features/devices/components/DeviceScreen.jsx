@@ -9,13 +9,13 @@ import EmptyState from '../../../components/states/EmptyState.jsx';
 import Loading from '../../../components/states/Loading.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { goTo } from '../../../services/navigation.js';
-import { useRouteDevice } from '../hooks/useRouteDevice.js';
+import { useRouteDevice } from '../hooks/useDevice.js';
 import { selectDevicesUpdatedAt } from '../slice.js';
 import { placeOrKind } from '../utils/describe.js';
 

@@ -6,14 +6,13 @@ import Card from '../../../components/Card.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
-import { TONES } from '../../../constants/tones.js';
+import { SPACE, TONES } from '../../../constants/theme.js';
 import { lastHeardAt } from '../../../functions/shared/bridges.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { KIND_LOOKS } from '../constants.js';
-import { useDeviceStatus } from '../hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../hooks/useDevice.js';
 import { selectDevice } from '../slice.js';
 
 /** The card that heads a device's screen: its status with that status's age, its connection and its battery. */

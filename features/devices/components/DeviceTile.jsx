@@ -9,13 +9,12 @@ import IconBadge from '../../../components/IconBadge.jsx';
 import LineMark from '../../../components/states/LineMark.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
-import { TONES } from '../../../constants/tones.js';
+import { RADIUS, SPACE, TONES } from '../../../constants/theme.js';
 import { isBatteryLow } from '../../../functions/shared/devices.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { goTo } from '../../../services/navigation.js';
 import { KIND_LOOKS } from '../constants.js';
-import { useDeviceStatus } from '../hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../hooks/useDevice.js';
 import { deviceRoute } from '../utils/describe.js';
 import { TILE_ICON_PX, TILE_PADDING_PX } from '../utils/homeRows.js';
 

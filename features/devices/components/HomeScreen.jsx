@@ -8,18 +8,29 @@ import IconButton from '../../../components/IconButton.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import EmptyState from '../../../components/states/EmptyState.jsx';
 import Loading from '../../../components/states/Loading.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
-import StorageNotice from '../../../components/states/StorageNotice.jsx';
 import Text from '../../../components/Text.jsx';
 import { isLinkedDashCam } from '../../../functions/shared/cameras.js';
 import { homeName } from '../../../functions/shared/homes.js';
-import { useColumns } from '../../../hooks/useColumns.js';
 import { useMay } from '../../../hooks/useMay.js';
+import { useColumns } from '../../../hooks/useWindowSize.js';
 import { goTo } from '../../../services/navigation.js';
+import { selectStorageWorking } from '../../../services/storageHealth.js';
 import { selectChosenHome, selectDevicesIn, selectHasSeveralHomes } from '../../homes/selectors.js';
 import { selectInvitations } from '../../homes/slice.js';
 import { selectDevices, selectDevicesUpdatedAt, selectOwnDevices } from '../slice.js';
 import { homeRows } from '../utils/homeRows.js';
+
+function StorageNotice() {
+    if (useSelector(selectStorageWorking)) return null;
+    return (
+        <Notice
+            title="This phone’s storage is not working"
+            text="New changes may be gone after a restart. Free some space, then reopen Maigadi."
+        />
+    );
+}
 
 const FIRST_PAINT_ROWS = 6;
 

@@ -2,7 +2,7 @@ import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
-import { useDeviceStatus } from '../hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../hooks/useDevice.js';
 
 // A device has 30 s to answer, so this leaves at least as long to read that it did not.
 const FAILURE_SHOWN_MS = MINUTE_MS;

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import GridRow from '../../../components/GridRow.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { selectDevice } from '../slice.js';
 
 /** Whether a card has its whole row to itself. */

@@ -1,4 +1,4 @@
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { inRows } from '../../../utils/inRows.js';
 import { wordsFit } from '../../../utils/titleFit.js';

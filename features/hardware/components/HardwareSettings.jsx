@@ -1,6 +1,142 @@
-import EngineControlRow from './EngineControlRow.jsx';
-import SecretAddressRow from './SecretAddressRow.jsx';
+import { useState } from 'react';
+
+import Button from '../../../components/Button.jsx';
+import Field from '../../../components/fields/Field.jsx';
+import PasswordField from '../../../components/fields/PasswordField.jsx';
+import FormSheet from '../../../components/overlays/FormSheet.jsx';
+import LeaveDialog from '../../../components/overlays/LeaveDialog.jsx';
+import Sheet from '../../../components/overlays/Sheet.jsx';
+import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Notice from '../../../components/states/Notice.jsx';
+import Status from '../../../components/states/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import { supports } from '../../../functions/shared/devices.js';
+import { traccarLinkSchema } from '../../../functions/shared/hardware.js';
+import { useSheetForm } from '../../../hooks/useSheetForm.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { callOwner } from '../../../services/server.js';
+import { showToast } from '../../../services/toast.js';
+import { GUIDES } from '../guides.js';
+import FirstReport, { useFirstReport } from './FirstReport.jsx';
+import Instructions, { LEAVING_ADDRESS } from './Instructions.jsx';
+
+function EngineControlRow({ device }) {
+    const { host } = device.traccar;
+    const form = useSheetForm({
+        schema: traccarLinkSchema,
+        valuesOf: () => ({ url: host ?? '', token: '' }),
+        async save(account) {
+            await callOwner('hardware.linkTraccar', { deviceId: device.id, ...account });
+            showToast('Engine control is on');
+        },
+    });
+    const unlink = useWrite(
+        async () => {
+            await callOwner('hardware.unlinkTraccar', { deviceId: device.id });
+            form.finish();
+            showToast('Engine control is off');
+        },
+        (message) => form.setError('root.server', { message }),
+    );
+    const turnOff = <Button kind="quiet" title="Turn off" busy={unlink.busy} onPress={unlink.run} />;
+
+    return (
+        <>
+            <Row
+                icon="engine-outline"
+                title="Engine control"
+                detail={supports(device, 'engineControl') ? `Through ${host}` : 'Not set up'}
+                onPress={form.open}
+            />
+            <FormSheet form={form} title="Engine control" actions={Boolean(host) && turnOff}>
+                <Text ink="inkSoft">
+                    Commands go through Traccar, and work only if a relay was wired in. Try a cut while parked.
+                </Text>
+                <Field
+                    form={form}
+                    name="url"
+                    label="Traccar address"
+                    hint="Where you open it, like gps.example.com."
+                    inputMode="url"
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                />
+                <PasswordField
+                    form={form}
+                    name="token"
+                    label="Token"
+                    hint="From Traccar’s Preferences. Choose a distant expiry, or it lasts only a week."
+                />
+            </FormSheet>
+        </>
+    );
+}
+
+function NewAddress({ guide, issued, onDone }) {
+    const { device, heard } = useFirstReport(issued);
+    return (
+        <>
+            <Instructions guide={guide} address={issued.address} />
+            <FirstReport guide={guide} device={device} heard={heard} />
+            {heard && <Button title="Done" onPress={onDone} />}
+        </>
+    );
+}
+
+function SecretAddressRow({ device: { id, name, hardware } }) {
+    // "sheet", "question" or null.
+    const [showing, setShowing] = useState(null);
+    const [issued, setIssued] = useState(null);
+    const [problem, setProblem] = useState(null);
+    const replace = useWrite(async () => {
+        setIssued(await callOwner('hardware.replaceAddress', { deviceId: id }));
+        // The old address is dead by now, so the new one is shown even if the sheet was closed meanwhile.
+        setShowing('sheet');
+    }, setProblem);
+
+    function close() {
+        setShowing(null);
+        setIssued(null);
+        setProblem(null);
+    }
+
+    return (
+        <>
+            <Row
+                icon="key-outline"
+                title="Secret address"
+                detail="Replace it if it is lost or leaked"
+                onPress={() => setShowing('sheet')}
+            >
+                {problem && !showing && <Status tone="caution" words={problem} />}
+            </Row>
+            <Sheet
+                open={showing === 'sheet'}
+                title={issued ? 'New address' : 'Replace the address?'}
+                onClose={issued ? () => setShowing('question') : close}
+            >
+                {issued ? (
+                    <NewAddress guide={GUIDES[hardware]} issued={issued} onDone={close} />
+                ) : (
+                    <>
+                        <Text ink="inkSoft">
+                            The old one stops working at once. Nothing from {name} reaches you until it has the new one.
+                        </Text>
+                        <Notice text={problem} />
+                        <Button kind="caution" title="Replace" busy={replace.busy} onPress={replace.run} />
+                        <Button kind="plain" title="Keep it" onPress={close} />
+                    </>
+                )}
+            </Sheet>
+            <LeaveDialog
+                {...LEAVING_ADDRESS}
+                leaving={showing === 'question' && { leave: close }}
+                onClose={() => setShowing((shown) => shown && 'sheet')}
+            />
+        </>
+    );
+}
 
 export default function HardwareSettings({ device }) {
     if (!device.hardware) return null;

@@ -15,7 +15,7 @@ import Text from '../../../components/Text.jsx';
 import { MAX_PEOPLE, ROLES } from '../../../functions/shared/homes.js';
 import { displayPhone } from '../../../functions/shared/phone.js';
 import { formatLagos } from '../../../functions/shared/time.js';
-import { useLiveList } from '../../../hooks/useLiveList.js';
+import { useLiveList } from '../../../hooks/useLiveData.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callNumber } from '../../../services/emergencyCall.js';

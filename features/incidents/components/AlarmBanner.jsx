@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import Icon from '../../../components/Icon.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../constants/theme.js';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';

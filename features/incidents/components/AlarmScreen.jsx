@@ -14,7 +14,7 @@ import VehicleAlarm from './VehicleAlarm.jsx';
 import Button from '../../../components/Button.jsx';
 import SosButton from '../../../components/screen/SosButton.jsx';
 import Text from '../../../components/Text.jsx';
-import { READING_WIDTH_PX, SPACE } from '../../../constants/metrics.js';
+import { READING_WIDTH_PX, SPACE } from '../../../constants/theme.js';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { usePalette } from '../../../hooks/usePalette.js';

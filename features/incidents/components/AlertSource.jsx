@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../components/Button.jsx';
 import Icon from '../../../components/Icon.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { KIND_LOOKS } from '../../devices/constants.js';

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { SHADE } from './SafetySteps.jsx';
 import Button from '../../../components/Button.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../constants/theme.js';
 import { personIn } from '../../../functions/shared/incidents.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';

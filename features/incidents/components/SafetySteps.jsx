@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 
 import Icon from '../../../components/Icon.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../constants/theme.js';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { TRANSLATIONS } from '../../../functions/shared/translations.js';
 import { selectProfile } from '../../../services/session.js';

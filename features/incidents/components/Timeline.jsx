@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Card from '../../../components/Card.jsx';
 import LineMark from '../../../components/states/LineMark.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
-import { TONES } from '../../../constants/tones.js';
+import { RADIUS, SPACE, TONES } from '../../../constants/theme.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 

@@ -5,13 +5,13 @@ import { useSelector } from 'react-redux';
 
 import MomentField, { CalendarSheet } from './MomentField.jsx';
 import Field, { TimeField } from '../../../components/fields/Field.jsx';
-import FieldButton from '../../../components/fields/FieldButton.jsx';
+import { FieldButton } from '../../../components/fields/FieldParts.jsx';
 import WeekdayPicker from '../../../components/fields/WeekdayPicker.jsx';
 import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { selectOffline } from '../../../services/connection.js';
 import { Problem } from '../../../utils/problemWords.js';
 import { draftSchema, endOf, KINDS, kindsFor } from '../utils/pinDraft.js';

@@ -18,7 +18,7 @@ import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
-import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
+import { useRouteDevice } from '../../devices/hooks/useDevice.js';
 import { deviceRoute } from '../../devices/utils/describe.js';
 import { useKeyHolderForm } from '../hooks/useKeyHolderForm.js';
 import { usePinSheets } from '../hooks/usePinSheets.js';

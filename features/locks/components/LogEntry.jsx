@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import Row from '../../../components/rows/Row.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { holderOf, keyOfEntry } from '../../../functions/shared/keyHolders.js';
 import { lagosClock } from '../../../functions/shared/time.js';
 import { selectKeptLock, selectKeyHolders } from '../slice.js';

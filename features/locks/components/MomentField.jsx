@@ -2,12 +2,12 @@ import { StyleSheet, View } from 'react-native';
 
 import MonthCalendar from './MonthCalendar.jsx';
 import { TimeField } from '../../../components/fields/Field.jsx';
-import FieldProblem from '../../../components/fields/FieldProblem.jsx';
+import { FieldProblem } from '../../../components/fields/FieldParts.jsx';
 import Icon from '../../../components/Icon.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../constants/theme.js';
 import { lagosDay } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import IconButton from '../../../components/IconButton.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE, TOUCH_PX } from '../../../constants/metrics.js';
+import { RADIUS, SPACE, TOUCH_PX } from '../../../constants/theme.js';
 import { formatLagos, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';

@@ -6,7 +6,7 @@ import Button from '../../../components/Button.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { selectUid } from '../../../services/session.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
 import { selectUnseenPins } from '../slice.js';

@@ -9,7 +9,7 @@ import Sheet from '../../../components/overlays/Sheet.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
-import FieldProblem from '../../../components/fields/FieldProblem.jsx';
+import { FieldProblem } from '../../../components/fields/FieldParts.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { changePin, freezeOrRevoke } from '../services/changePins.js';

@@ -11,13 +11,26 @@ import GridRow from '../../../components/GridRow.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import EmptyState from '../../../components/states/EmptyState.jsx';
-import { lagosDay } from '../../../functions/shared/time.js';
-import { useColumns } from '../../../hooks/useColumns.js';
+import { lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { useColumns } from '../../../hooks/useWindowSize.js';
 import { selectMedia } from '../../../services/media.js';
 import { useDeviceNames } from '../hooks/useDeviceNames.js';
 import { countInWords, sizeInWords } from '../utils/describe.js';
-import { mediaRows } from '../utils/mediaRows.js';
+
+/** The grid as flat rows, so that it draws only what is in view. The first row of a day carries `day`. */
+export function mediaRows(items, columns) {
+    const rows = [];
+    let lastDay;
+    for (const item of items) {
+        const day = lagosDayStart(item.createdAt);
+        if (day !== lastDay) rows.push({ key: item.id, day, items: [item] });
+        else if (rows.at(-1).items.length === columns) rows.push({ key: item.id, items: [item] });
+        else rows.at(-1).items.push(item);
+        lastDay = day;
+    }
+    return rows;
+}
 
 const FIRST_PAINT_ROWS = 4;
 

@@ -5,7 +5,7 @@ import Icon from '../../../components/Icon.jsx';
 import Text from '../../../components/Text.jsx';
 import FilePicture from '../../../components/video/FilePicture.jsx';
 import PictureTag from '../../../components/video/PictureTag.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../constants/theme.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { pictureOf } from '../../../services/mediaFiles.js';

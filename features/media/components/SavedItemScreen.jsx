@@ -13,7 +13,7 @@ import ClipPlayer from '../../../components/video/ClipPlayer.jsx';
 import FilePicture from '../../../components/video/FilePicture.jsx';
 import FrameCover from '../../../components/video/FrameCover.jsx';
 import VideoFrame from '../../../components/video/VideoFrame.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { formatLagos } from '../../../functions/shared/time.js';
 import { useFileUri } from '../../../hooks/useFileUri.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';

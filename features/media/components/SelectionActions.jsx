@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../components/Button.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
 import { countInWords, TYPES } from '../utils/describe.js';

@@ -7,7 +7,7 @@ import Icon from '../../../components/Icon.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { describeEntry, EVENT_TYPES } from '../../../functions/shared/events/index.js';
 import { lagosClock } from '../../../functions/shared/time.js';
 import { goTo } from '../../../services/navigation.js';

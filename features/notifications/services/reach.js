@@ -1,8 +1,7 @@
 import { openSettings } from 'expo-linking';
 
-import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
-import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
+import { CALL_LIMIT_MS, withTimeLimit } from '../../../functions/shared/timeLimit.js';
 import { onReturnToApp } from '../../../services/appState.js';
 import { selectLive } from '../../../services/connection.js';
 import { logFailure } from '../../../services/log.js';

@@ -2,10 +2,10 @@ import { Redirect } from 'expo-router';
 
 import PairingSteps from './PairingSteps.jsx';
 import LeaveDialog from '../../../components/overlays/LeaveDialog.jsx';
-import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
+import { setUpRadioOf } from '../../../functions/shared/devices.js';
 import { useMay } from '../../../hooks/useMay.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
-import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
+import { useRouteDevice } from '../../devices/hooks/useDevice.js';
 import { usePairing } from '../hooks/usePairing.js';
 
 function MoveDevice({ device }) {

@@ -7,10 +7,9 @@ import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import { detailsSchema, isClaimedElsewhere } from '../../../functions/shared/devices.js';
+import { detailsSchema, isClaimedElsewhere, setUpRadioOf } from '../../../functions/shared/devices.js';
 import { isOwnHardware } from '../../../functions/shared/hardware.js';
 import { devicePath } from '../../../functions/shared/paths.js';
-import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
 import { formatLagos } from '../../../functions/shared/time.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
@@ -18,7 +17,7 @@ import { savePreference } from '../../../services/liveData.js';
 import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
-import { useRouteDevice } from '../../devices/hooks/useRouteDevice.js';
+import { useRouteDevice } from '../../devices/hooks/useDevice.js';
 import { SharingSettings } from '../../homes/components/DeviceSharing.jsx';
 
 function Channels({ device }) {

@@ -4,9 +4,9 @@ import Card from '../../../components/Card.jsx';
 import GridRow from '../../../components/GridRow.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
-import { useColumns } from '../../../hooks/useColumns.js';
+import { useColumns } from '../../../hooks/useWindowSize.js';
 import { inRows } from '../../../utils/inRows.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
 

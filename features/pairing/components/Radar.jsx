@@ -4,7 +4,7 @@ import Animated, { Easing, useAnimatedStyle, useSharedValue, withRepeat, withTim
 import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import Icon from '../../../components/Icon.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { remoteness } from '../utils/signal.js';
 

@@ -13,7 +13,7 @@ import { mayStillOpenWords } from '../../../functions/shared/locks.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
-import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 
 function Consequences({ device }) {
     const hasLabel = !isOwnHardware(device) && !device.via && !device.bridge;

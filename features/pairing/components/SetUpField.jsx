@@ -2,7 +2,7 @@ import { useWatch } from 'react-hook-form';
 
 import NetworkChooser from './NetworkChooser.jsx';
 import Field from '../../../components/fields/Field.jsx';
-import FieldButton from '../../../components/fields/FieldButton.jsx';
+import { FieldButton } from '../../../components/fields/FieldParts.jsx';
 import PasswordField from '../../../components/fields/PasswordField.jsx';
 
 const EXACTLY_AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };

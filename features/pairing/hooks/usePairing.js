@@ -2,8 +2,8 @@ import { useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 
+import { setUpRadioOf } from '../../../functions/shared/devices.js';
 import { homeIdOf } from '../../../functions/shared/homes.js';
-import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
 import { useSchemaForm } from '../../../hooks/useSchemaForm.js';
 import { useStepBack } from '../../../hooks/useStepBack.js';
 import { logError } from '../../../services/log.js';

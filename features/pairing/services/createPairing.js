@@ -1,8 +1,7 @@
 import { sendNetwork, STEP_LIMITS_MS, stopIfCancelled } from './setUpSession.js';
-import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
-import { SECOND_MS } from '../../../functions/shared/time.js';
+import { setUpRadioOf } from '../../../functions/shared/devices.js';
+import { pause, SECOND_MS } from '../../../functions/shared/time.js';
 import { callOwner } from '../../../services/server.js';
-import { pause } from '../../../utils/pause.js';
 import { isPassing, Problem } from '../../../utils/problemWords.js';
 
 const POLL_MS = SECOND_MS;

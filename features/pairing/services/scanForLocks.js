@@ -1,4 +1,4 @@
-import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
+import { setUpRadioOf } from '../../../functions/shared/devices.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { platform } from '../../../services/platform.js';
 import { Problem } from '../../../utils/problemWords.js';

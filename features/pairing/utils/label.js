@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { DEVICE_KINDS, pairingCodeSchema } from '../../../functions/shared/devices.js';
-import { setUpRadioOf } from '../../../functions/shared/setUpRadio.js';
+import { DEVICE_KINDS, pairingCodeSchema, setUpRadioOf } from '../../../functions/shared/devices.js';
 
 // `pop` and `name` are the names that Espressif's tools print. A kind that this app does not know still leaves the code.
 const labelSchema = z.object({

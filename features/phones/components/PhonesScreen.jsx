@@ -15,7 +15,7 @@ import Notice from '../../../components/states/Notice.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { lagosClock, lagosDay } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { callOwner } from '../../../services/server.js';

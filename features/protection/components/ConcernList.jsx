@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 
-import FieldProblem from '../../../components/fields/FieldProblem.jsx';
+import { FieldProblem } from '../../../components/fields/FieldParts.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Text from '../../../components/Text.jsx';

@@ -8,8 +8,7 @@ import Sheet from '../../../components/overlays/Sheet.jsx';
 import EmptyState from '../../../components/states/EmptyState.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE, TOUCH_PX } from '../../../constants/metrics.js';
-import { TONES } from '../../../constants/tones.js';
+import { SPACE, TONES, TOUCH_PX } from '../../../constants/theme.js';
 
 const SHIELDS = {
     alarm: 'shield-alert',

@@ -7,8 +7,8 @@ import { useNow } from '../../../hooks/useNow.js';
 import { selectMay } from '../../../services/memberships.js';
 import { selectDevices } from '../../devices/slice.js';
 import { selectHasSeveralHomes, selectHome } from '../../homes/selectors.js';
+import { locationConcerns } from '../index.js';
 import { assess } from '../utils/assess.js';
-import { locationConcerns } from '../utils/concerns.js';
 
 function forThisPerson(state, concerns) {
     const isTheirs = (concern) => !concern.needs || selectMay(state, concern, concern.needs);

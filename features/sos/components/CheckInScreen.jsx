@@ -4,6 +4,8 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import BeaconToggles, { useBeacons } from './BeaconToggles.jsx';
+import { ContactsNotified } from './RecordStatus.jsx';
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import Field from '../../../components/fields/Field.jsx';
@@ -21,7 +23,7 @@ import Loading from '../../../components/states/Loading.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { CHECK_IN_GRACE_MS, CHECK_IN_MORE_MS } from '../../../functions/shared/sos.js';
 import { lagosClock, MINUTE_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -34,8 +36,6 @@ import { showToast } from '../../../services/toast.js';
 import { checkInFormSchema, checkInSlice, checkInStanding, howSoon, nextTimeOf } from '../checkIn.js';
 import { selectHasNobody, selectRecipients } from '../slice.js';
 import { whoIsTexted } from '../utils/words.js';
-import { ContactsNotified } from './RecordStatus.jsx';
-import BeaconToggles, { useBeacons } from './BeaconToggles.jsx';
 
 function CheckInPlan({ dueAt, alertAt }) {
     const steps = [

@@ -94,5 +94,5 @@ export default function SosCompanion() {
 
 const styles = StyleSheet.create({
     // A camera with no size never starts.
-unseen: { position: 'absolute', width: 2, height: 2, opacity: 0.01, pointerEvents: 'none' },
+    unseen: { position: 'absolute', width: 2, height: 2, opacity: 0.01, pointerEvents: 'none' },
 });

@@ -6,7 +6,7 @@ import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { coordinatesOf, lengthInWords } from '../../../functions/shared/geo.js';
 import { FRESH_FIX_MS, isApproximate } from '../../../functions/shared/sos.js';
 import { ageInWords, lagosMoment, SECOND_MS } from '../../../functions/shared/time.js';

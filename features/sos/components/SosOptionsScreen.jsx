@@ -3,10 +3,12 @@ import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
+import BeaconToggles from './BeaconToggles.jsx';
 import Button from '../../../components/Button.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import ToggleRow from '../../../components/rows/ToggleRow.jsx';
+import DuressPinSection from '../../../components/safetyPin/DuressPinSection.jsx';
 import PinGate from '../../../components/safetyPin/PinGate.jsx';
 import SafetyPinOffer from '../../../components/safetyPin/SafetyPinOffer.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
@@ -24,8 +26,6 @@ import { callOwner } from '../../../services/server.js';
 import { selectProfile } from '../../../services/session.js';
 import { optionsChosen, selectDuringSos, selectOptions } from '../slice.js';
 import { EVIDENCE_KINDS } from '../utils/words.js';
-import BeaconToggles from './BeaconToggles.jsx';
-import DuressPinSection from '../../../components/safetyPin/DuressPinSection.jsx';
 
 const ADD_WIDGET_YOURSELF = 'Hold an empty part of your home screen, tap Widgets, and choose Maigadi.';
 

@@ -5,8 +5,7 @@ import { useSelector } from 'react-redux';
 import { userPath } from '../../../functions/shared/paths.js';
 import { SOS_KEPT_MS } from '../../../functions/shared/retention.js';
 import { unpackTrail } from '../../../functions/shared/sos.js';
-import { useLiveDocument } from '../../../hooks/useLiveDocument.js';
-import { useLiveList } from '../../../hooks/useLiveList.js';
+import { useLiveDocument, useLiveList } from '../../../hooks/useLiveData.js';
 import { selectUid } from '../../../services/session.js';
 import { selectWaiting } from '../services/evidenceQueue.js';
 

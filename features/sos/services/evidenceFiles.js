@@ -1,8 +1,7 @@
 import { queuedPath } from './evidenceQueue.js';
-import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { EVIDENCE_FORMATS } from '../../../functions/shared/sos.js';
 import { formatLagos } from '../../../functions/shared/time.js';
-import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
+import { CALL_LIMIT_MS, withTimeLimit } from '../../../functions/shared/timeLimit.js';
 import { logFailure } from '../../../services/log.js';
 import { platform } from '../../../services/platform.js';
 import { Problem } from '../../../utils/problemWords.js';

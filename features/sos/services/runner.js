@@ -1,6 +1,18 @@
 import { COUNTDOWN_MS, REPORT_EVERY_MS } from '../../../functions/shared/sos.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
-import { clockSet, countdownFinished, hasPassed, reportAnswered, reportFailed, selectLastEnded, selectQueuedSessions, selectSession, selectUntoldEnd, sosRefused, wasClockSet } from '../slice.js';
+import {
+    clockSet,
+    countdownFinished,
+    hasPassed,
+    reportAnswered,
+    reportFailed,
+    selectLastEnded,
+    selectQueuedSessions,
+    selectSession,
+    selectUntoldEnd,
+    sosRefused,
+    wasClockSet,
+} from '../slice.js';
 import { createEvidenceUploader, selectRecording, selectWaiting } from './evidenceQueue.js';
 import { createLocator } from './locator.js';
 import { createClipRecorder, createPhotoRecorder } from './recorders.js';

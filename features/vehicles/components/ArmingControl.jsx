@@ -8,13 +8,13 @@ import Sheet from '../../../components/overlays/Sheet.jsx';
 import { NewPinEntry } from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { saveSafetyPin } from '../../../services/safetyPin.js';
 import { callOwner } from '../../../services/server.js';
 import { selectProfile } from '../../../services/session.js';
-import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 import { ProvenButton } from '../../incidents/components/VehicleAlarm.jsx';
 import { armingStatus } from '../utils/armingWords.js';
 

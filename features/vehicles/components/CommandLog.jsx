@@ -7,7 +7,7 @@ import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { devicePath } from '../../../functions/shared/paths.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
-import { useLiveList } from '../../../hooks/useLiveList.js';
+import { useLiveList } from '../../../hooks/useLiveData.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { ACTIONS, outcomeOf } from '../utils/engineWords.js';
 

@@ -7,7 +7,7 @@ import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { drivingAlertsSchema } from '../../../functions/shared/driving.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { callOwner } from '../../../services/server.js';

@@ -1,11 +1,11 @@
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import FieldProblem from '../../../components/fields/FieldProblem.jsx';
+import { FieldProblem } from '../../../components/fields/FieldParts.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import MapFrame from '../../../components/map/MapFrame.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { radiusSchema } from '../../../functions/shared/geofences.js';
 import { platform } from '../../../services/platform.js';
 import { useVehiclePin } from '../hooks/useLiveVehicle.js';

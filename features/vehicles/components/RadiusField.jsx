@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Field from '../../../components/fields/Field.jsx';
 import IconButton from '../../../components/IconButton.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { MAX_RADIUS_M, MIN_RADIUS_M, readMetres } from '../../../functions/shared/geofences.js';
 
 const STEPS_M = [MIN_RADIUS_M, 200, 300, 500, 750, 1000, 2000, 3000, 5000, 10000, 20000, 30000, MAX_RADIUS_M];

@@ -2,14 +2,14 @@ import { StyleSheet, View } from 'react-native';
 
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { isMoving } from '../../../functions/shared/fixes.js';
 import { compassPoint, coordinatesOf } from '../../../functions/shared/geo.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import BatteryLevel from '../../devices/components/BatteryLevel.jsx';
-import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 import { engineStatus } from '../utils/engineWords.js';
 import { motionStatus } from '../utils/vehicleStatus.js';
 

@@ -2,8 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from '../../../components/Icon.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../constants/metrics.js';
-import { TONES } from '../../../constants/tones.js';
+import { RADIUS, SPACE, TONES } from '../../../constants/theme.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 
 /** Small tinted labels, each `{ tone, icon, words }`, which wrap. */

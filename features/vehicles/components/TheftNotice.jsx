@@ -5,7 +5,7 @@ import { EngineDialog } from './ControlsTab.jsx';
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { CUT_LIMIT_KMH, isEngineCut, isUnderway, takesCommand } from '../../../functions/shared/engine.js';
 import { isMoving } from '../../../functions/shared/fixes.js';
 import { descriptionWords } from '../../../functions/shared/theft.js';

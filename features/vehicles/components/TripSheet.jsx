@@ -5,7 +5,7 @@ import MapFrame from '../../../components/map/MapFrame.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { provenKmh } from '../../../functions/shared/fixes.js';
 import { lagosClock } from '../../../functions/shared/time.js';
 import { useTrail } from '../hooks/useLiveVehicle.js';

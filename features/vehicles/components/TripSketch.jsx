@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Polyline } from 'react-native-svg';
 
-import { RADIUS } from '../../../constants/metrics.js';
+import { RADIUS } from '../../../constants/theme.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { fitSketch } from '../utils/mapShapes.js';
 

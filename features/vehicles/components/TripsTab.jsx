@@ -10,7 +10,7 @@ import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Loading from '../../../components/states/Loading.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/metrics.js';
+import { SPACE } from '../../../constants/theme.js';
 import { DAY_MS, formatLagos, lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectOffline } from '../../../services/connection.js';

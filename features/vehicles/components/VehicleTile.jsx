@@ -3,7 +3,7 @@ import { memo } from 'react';
 import Status from '../../../components/states/Status.jsx';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import DeviceTile from '../../devices/components/DeviceTile.jsx';
-import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 import { armingTag } from '../utils/armingWords.js';
 import { engineStatus } from '../utils/engineWords.js';
 import { vehicleStatus } from '../utils/vehicleStatus.js';

@@ -7,7 +7,7 @@ import { useOnScreen } from '../../../hooks/useOnScreen.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { logFailure } from '../../../services/log.js';
 import { callInBackground, callOwner } from '../../../services/server.js';
-import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 import { durationWords } from '../utils/tripWords.js';
 import { FAULTS, whereaboutsOf } from '../utils/vehicleStatus.js';
 

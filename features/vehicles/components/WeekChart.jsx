@@ -5,7 +5,7 @@ import IconButton from '../../../components/IconButton.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE, TOUCH_PX } from '../../../constants/metrics.js';
+import { RADIUS, SPACE, TOUCH_PX } from '../../../constants/theme.js';
 import { formatLagos } from '../../../functions/shared/time.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { totalsOf } from '../utils/dayStory.js';

@@ -9,7 +9,7 @@ import { unpackFixes } from '../../../functions/shared/tracks.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';
 import { watchDocument } from '../../../services/liveData.js';
-import { useDeviceStatus } from '../../devices/hooks/useDeviceStatus.js';
+import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 import { selectKeptVehicle, vehicleReceived } from '../slice.js';
 import { motionStatus } from '../utils/vehicleStatus.js';
 

@@ -7,11 +7,22 @@ import { announceOwner, notePinsErased } from './handOver.js';
 import { forgetKeys, keyHoldersPath } from './keyHolders.js';
 import { applyPinReport, desiredPins, mentionsPins, workingPinNames } from './pinSync.js';
 import { summaryOf, tablePath, updateLock } from './pinTable.js';
-import { refuseUnlock } from './unlockRequests.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
 import { LOCK_KINDS, MAX_GUEST_PINS, pinLengthOf } from '../../shared/locks.js';
 import { callFamilies } from '../devices/families.js';
+import { comesAfter, hasSameCounters } from '../devices/order.js';
+import { askDevice } from '../devices/requests.js';
 import { emit } from '../notifications/emit.js';
+
+/** A lock may ask to be opened, as when a visitor rings. The answer is always no, and the owner hears why. */
+async function refuseUnlock(tx, device, { fresh, unlockRequest: { boot, seq } }) {
+    const last = device.lock.refusedUnlock;
+    // In the newest report, counters lower than the last request's mean that the lock has lost count.
+    if (fresh ? hasSameCounters({ boot, seq }, last) : !comesAfter({ boot, seq }, last)) return;
+    askDevice(tx, device, { item: 'unlockRefused', value: { boot, seq }, lapses: true });
+    updateLock(tx, device, { refusedUnlock: { boot, seq, at: tx.now } });
+    await emit(tx, device, 'unlockRefused');
+}
 
 /**
  * The fields of `device.lock`, of which a lock from format 1 lacks those marked with a star:

@@ -2,9 +2,8 @@ import { z } from 'zod';
 
 import { renameGuest } from './keyHolderActions.js';
 import { extend } from './pinRules.js';
-import { hashGuestPin, sealPin } from './pinSecrets.js';
 import { askLock } from './pinSync.js';
-import { readPins, savePins, tablePath } from './pinTable.js';
+import { hashGuestPin, readPins, savePins, sealPin, tablePath } from './pinTable.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { idSchema, nameSchema, timeSchema } from '../../shared/fields.js';

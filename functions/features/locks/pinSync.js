@@ -9,8 +9,7 @@ import {
     passTime,
     statusOf,
 } from './pinRules.js';
-import { unsealPin } from './pinSecrets.js';
-import { readPins, savePins } from './pinTable.js';
+import { readPins, savePins, unsealPin } from './pinTable.js';
 import { doubtEndsAt, isKnownShut, isOffTheLock, nextOpening } from '../../shared/locks.js';
 import { SECOND_MS } from '../../shared/time.js';
 import { findDevice } from '../devices/records.js';

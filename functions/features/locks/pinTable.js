@@ -5,6 +5,7 @@
 import { forgetKeys } from './keyHolders.js';
 import { deadlineOf, isFinished, isOnOffer, statusOf } from './pinRules.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
+import { keyedHash, seal, unseal } from '../../services/secrets.js';
 import { isSameKey, keyOfPassword } from '../../shared/keyHolders.js';
 import { doubtEndsAt, mayStillOpen } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
@@ -80,3 +81,10 @@ export async function savePins(tx, device, all) {
     const guests = newDoubts.map(({ name }) => ({ name }));
     if (guests.length > 0) await emit(tx, device, 'pinMayStillOpen', { guests });
 }
+
+/** Differs from lock to lock, so that one PIN on two locks does not show. */
+export const hashGuestPin = (deviceId, digits) => keyedHash('guestPin', deviceId, digits);
+
+export const sealPin = (deviceId, digits) => seal('guestPinKey', deviceId, digits);
+
+export const unsealPin = ({ deviceId, sealedPin }) => unseal('guestPinKey', deviceId, sealedPin);

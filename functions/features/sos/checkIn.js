@@ -1,22 +1,30 @@
 /** "I should be home by 21:00." An account has one check-in at a time, and only the PIN stops it or puts it off. */
 import { z } from 'zod';
 
+import { jobKey } from './session/records.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { safetyPinSchema } from '../../shared/account.js';
-import { CHECK_IN_GRACE_MS, CHECK_IN_LONGEST_MS, CHECK_IN_MORE_MS, noteSchema } from '../../shared/sos.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
 import { userPath } from '../../shared/paths.js';
+import { CHECK_IN_GRACE_MS, CHECK_IN_LONGEST_MS, CHECK_IN_MORE_MS, noteSchema } from '../../shared/sos.js';
 import { checkedInText, missedCheckInText } from '../../shared/sosTexts.js';
 import { DAY_MS, lagosClock } from '../../shared/time.js';
-import { alertedSince, factsOf, latestNews, noteAlert, noteOutcomes, recipientOf, warnedSince } from '../contacts/contactTexts.js';
+import {
+    alertedSince,
+    factsOf,
+    latestNews,
+    noteAlert,
+    noteOutcomes,
+    recipientOf,
+    warnedSince,
+} from '../contacts/contactTexts.js';
 import { openThreat, standingWarning, warningWords, warnLater } from '../contacts/duressWarnings.js';
 import { issueLink, LINK_OUTLIVES_MS } from '../contacts/links.js';
 import { refuseWithoutContacts } from '../contacts/refusals.js';
 import { emitForAccount } from '../notifications/emit.js';
 import { checkSafetyPin, countPinTry } from '../safetyPin/checks.js';
 import { isDuressPin } from '../safetyPin/hashes.js';
-import { jobKey } from './session/records.js';
 
 export const checkInPath = ({ userId, id }) => userPath(userId, 'checkIns', id);
 
@@ -108,7 +116,6 @@ export async function checkInDue(tx, { ownerId: userId, id }) {
     saveCheckIn(tx, state);
     await EFFECTS[effect](tx, state);
 }
-
 
 const withPin = z.object({ id: idSchema, pin: safetyPinSchema.optional() });
 

@@ -1,6 +1,5 @@
 import { PICTURE_SHADE } from '../../../components/video/OnPicture.jsx';
-import { PALETTES } from '../../../constants/palettes.js';
-import { TONES } from '../../../constants/tones.js';
+import { PALETTES, TONES } from '../../../constants/theme.js';
 
 const WHITE = [255, 255, 255];
 const INKS = ['ink', ...Object.values(TONES).map(({ ink }) => ink)];

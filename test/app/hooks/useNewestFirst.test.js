@@ -1,7 +1,7 @@
 import { act, renderHook } from '@testing-library/react-native';
 import { limit, orderBy } from 'firebase/firestore';
 
-import { useNewestFirst } from '../../../hooks/useNewestFirst.js';
+import { useNewestFirst } from '../../../hooks/useLiveData.js';
 import { watchList } from '../../../services/liveData.js';
 
 jest.mock('../../../services/liveData.js', () => ({ watchList: jest.fn() }));

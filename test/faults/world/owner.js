@@ -1,6 +1,6 @@
 import { requestCode, verifyCode } from '../../../functions/features/account/signIn.js';
 import { runAction } from '../../../functions/services/guard.js';
-import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
+import { CALL_LIMIT_MS } from '../../../functions/shared/timeLimit.js';
 
 const PHONE = '+2348030000001';
 

@@ -25,7 +25,6 @@ import {
     vehiclesSlice,
 } from '../../../features/vehicles/slice.js';
 import { newId } from '../../../functions/services/secrets.js';
-import { NOTE_MAX_CHARS } from '../../../functions/shared/sos.js';
 import { MAX_CONTACTS } from '../../../functions/shared/contacts.js';
 import { NAME_MAX_CHARS } from '../../../functions/shared/fields.js';
 import { MAX_GEOFENCES } from '../../../functions/shared/geofences.js';
@@ -40,6 +39,7 @@ import {
 import { KEY_HOLDERS_DOCUMENT, MAX_KEY_HOLDERS, MAX_KEYS_EACH } from '../../../functions/shared/keyHolders.js';
 import { MAX_GUEST_PINS } from '../../../functions/shared/locks.js';
 import { userPath } from '../../../functions/shared/paths.js';
+import { NOTE_MAX_CHARS } from '../../../functions/shared/sos.js';
 import { HOUR_MS } from '../../../functions/shared/time.js';
 import { clockSlice } from '../../../services/clock.js';
 import { MAX_MEDIA_ITEMS, mediaSaved, mediaSlice } from '../../../services/media.js';

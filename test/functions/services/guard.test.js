@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 
 import { runAction } from '../../../functions/services/guard.js';
-import { CALL_LIMIT_MS } from '../../../functions/shared/calls.js';
 import { userPath } from '../../../functions/shared/paths.js';
+import { CALL_LIMIT_MS } from '../../../functions/shared/timeLimit.js';
 import { newNumber } from '../../support/numbers.js';
 import { newSosHousehold } from '../../support/sosHousehold.js';
 import { startTestServer } from '../../support/testServer.js';

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 
 import Icon from '../../../../components/Icon.jsx';
 import Text from '../../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../../constants/theme.js';
 import { useMay } from '../../../../hooks/useMay.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { selectDevice } from '../../../devices/slice.js';

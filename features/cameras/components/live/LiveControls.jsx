@@ -5,8 +5,8 @@ import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
 import Icon from '../../../../components/Icon.jsx';
 import Text from '../../../../components/Text.jsx';
-import PictureButton from '../../../../components/video/PictureButton.jsx';
-import { SPACE } from '../../../../constants/metrics.js';
+import { PictureButton } from '../../../../components/video/OnPicture.jsx';
+import { SPACE } from '../../../../constants/theme.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 
 const TALK_TITLES = { idle: 'Hold to talk', starting: 'Wait…', heard: 'Speak now' };

@@ -1,26 +1,53 @@
+import { openSettings } from 'expo-linking';
 import { useEffect, useState } from 'react';
 
-import LiveControls from './LiveControls.jsx';
-import PanTiltSheet from './PanTiltSheet.jsx';
-import RecordingTag from './RecordingTag.jsx';
-import StreamCover from './StreamCover.jsx';
-import StreamTag, { RouteLine } from './StreamTag.jsx';
+import Button from '../../../../components/Button.jsx';
+import Notice from '../../../../components/states/Notice.jsx';
 import FilePicture from '../../../../components/video/FilePicture.jsx';
 import FrameCover from '../../../../components/video/FrameCover.jsx';
-import PictureButton from '../../../../components/video/PictureButton.jsx';
+import { PictureButton } from '../../../../components/video/OnPicture.jsx';
 import PictureTag from '../../../../components/video/PictureTag.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
 import VideoPicture from '../../../../components/video/VideoPicture.jsx';
-import { MINUTE_MS } from '../../../../functions/shared/time.js';
+import { MINUTE_MS, SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';
+import { useNow } from '../../../../hooks/useNow.js';
 import { useOnScreen } from '../../../../hooks/useOnScreen.js';
+import { useWrite } from '../../../../hooks/useWrite.js';
+import { phoneNow } from '../../../../services/clock.js';
 import { useCameraProblem } from '../../hooks/useCameraProblem.js';
 import { useLiveStream } from '../../hooks/useLiveStream.js';
 import { useSaving } from '../../hooks/useSaving.js';
 import { useStill } from '../../hooks/useStill.js';
 import { useTake } from '../../hooks/useTake.js';
 import { useTalk } from '../../hooks/useTalk.js';
-import ProblemNotice from '../ProblemNotice.jsx';
+import { isTrying } from '../../utils/streamRules.js';
 import UnsavedNotices from '../UnsavedNotices.jsx';
+import LiveControls from './LiveControls.jsx';
+import PanTiltSheet from './PanTiltSheet.jsx';
+import StreamCover from './StreamCover.jsx';
+import StreamTag, { RouteLine } from './StreamTag.jsx';
+
+/** Why a control on the live picture did not work, with the way out where there is one. */
+function ProblemNotice({ problem }) {
+    const settings = useWrite(openSettings, undefined, { local: true });
+    if (!problem) return null;
+    const { title, text, reason } = problem;
+    return (
+        <Notice title={title} text={text}>
+            {reason === 'noMicrophone' && (
+                <Button kind="caution" size="small" title="Open settings" onPress={settings.run} />
+            )}
+        </Notice>
+    );
+}
+
+/** The camera does the recording, so only a live picture shows that it is. A failed stream's cover says enough. */
+function RecordingTag({ startedAt, stream }) {
+    const wholeSec = Math.round((useNow(SECOND_MS, phoneNow) - startedAt) / SECOND_MS);
+    if (!isTrying(stream)) return null;
+    if (stream.phase !== 'live') return <PictureTag icon="alert-outline" ink="caution" words="May not be recording" />;
+    return <PictureTag icon="record-circle" words={`Recording ${stopwatch(wholeSec * SECOND_MS)}`} />;
+}
 
 const IDLE_MINUTES = 3;
 

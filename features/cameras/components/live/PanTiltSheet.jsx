@@ -5,7 +5,7 @@ import Icon from '../../../../components/Icon.jsx';
 import IconButton from '../../../../components/IconButton.jsx';
 import Sheet from '../../../../components/overlays/Sheet.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
-import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../../constants/theme.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { useCameraProblem } from '../../hooks/useCameraProblem.js';
 import { createSteering } from '../../services/steering.js';

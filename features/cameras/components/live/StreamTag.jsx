@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '../../../../components/Icon.jsx';
 import Text from '../../../../components/Text.jsx';
 import PictureTag from '../../../../components/video/PictureTag.jsx';
-import { SPACE } from '../../../../constants/metrics.js';
+import { SPACE } from '../../../../constants/theme.js';
 
 const TAGS = {
     checking: { icon: 'timer-sand', words: 'Checking if live' },

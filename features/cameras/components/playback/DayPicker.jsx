@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import IconButton from '../../../../components/IconButton.jsx';
 import Text from '../../../../components/Text.jsx';
-import { SPACE, TOUCH_PX } from '../../../../constants/metrics.js';
+import { SPACE, TOUCH_PX } from '../../../../constants/theme.js';
 import { DAY_MS, lagosDay } from '../../../../functions/shared/time.js';
 import { useNow } from '../../../../hooks/useNow.js';
 

@@ -3,7 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import Text from '../../../../components/Text.jsx';
 import SeekTrack from '../../../../components/video/SeekTrack.jsx';
-import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../../constants/theme.js';
 import { DAY_MS, MINUTE_MS } from '../../../../functions/shared/time.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { recordingTitle, unbrokenSpans } from '../../utils/recordings.js';

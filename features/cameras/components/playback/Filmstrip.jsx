@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import RecordingPicture from './RecordingPicture.jsx';
 import Tappable from '../../../../components/Tappable.jsx';
 import PictureTag from '../../../../components/video/PictureTag.jsx';
-import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../../constants/theme.js';
 import { lagosClock } from '../../../../functions/shared/time.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { recordingTitle, secondsIn, TRIGGERS } from '../../utils/recordings.js';

@@ -9,7 +9,7 @@ import IconButton from '../../../../components/IconButton.jsx';
 import Sheet from '../../../../components/overlays/Sheet.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../../constants/theme.js';
 import { formatLagos, SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { useWrite } from '../../../../hooks/useWrite.js';

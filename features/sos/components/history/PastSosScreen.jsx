@@ -13,7 +13,7 @@ import EmptyState from '../../../../components/states/EmptyState.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
 import Status from '../../../../components/states/Status.jsx';
 import Text from '../../../../components/Text.jsx';
-import { SPACE } from '../../../../constants/metrics.js';
+import { SPACE } from '../../../../constants/theme.js';
 import { evidenceHeldUntil } from '../../../../functions/shared/retention.js';
 import { lastFixOf } from '../../../../functions/shared/sos.js';
 import { formatLagos, lagosMoment } from '../../../../functions/shared/time.js';

@@ -9,7 +9,7 @@ import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
 import { userPath } from '../../../../functions/shared/paths.js';
 import { formatLagos, lagosClock, lagosDay } from '../../../../functions/shared/time.js';
-import { useNewestFirst } from '../../../../hooks/useNewestFirst.js';
+import { useNewestFirst } from '../../../../hooks/useLiveData.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { selectUid } from '../../../../services/session.js';
 import { selectUnsentEvidenceWords } from '../../services/evidenceQueue.js';

@@ -12,7 +12,7 @@ import SafetyPinEntry from '../../../../components/safetyPin/SafetyPinEntry.jsx'
 import Screen from '../../../../components/screen/Screen.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
 import Text from '../../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../../constants/metrics.js';
+import { RADIUS, SPACE } from '../../../../constants/theme.js';
 import { namesByDeed } from '../../../../functions/shared/contacts.js';
 import { lastFixOf } from '../../../../functions/shared/sos.js';
 import { SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../components/Button.jsx';
-import { SPACE } from '../../../../constants/metrics.js';
+import { SPACE } from '../../../../constants/theme.js';
 import { callEmergency } from '../../../../services/emergencyCall.js';
 
 /** Call 112, beside the one other thing to do. */

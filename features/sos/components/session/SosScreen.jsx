@@ -5,10 +5,12 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 import { useDispatch, useSelector } from 'react-redux';
 
+import ActiveSos, { SosElsewhere } from './ActiveSos.jsx';
+import RestingSos from './RestingSos.jsx';
 import Button from '../../../../components/Button.jsx';
 import Tappable from '../../../../components/Tappable.jsx';
 import Text from '../../../../components/Text.jsx';
-import { RADIUS, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../../../constants/metrics.js';
+import { RADIUS, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../../../constants/theme.js';
 import { COUNTDOWN_MS } from '../../../../functions/shared/sos.js';
 import { SECOND_MS } from '../../../../functions/shared/time.js';
 import { useNow } from '../../../../hooks/useNow.js';
@@ -20,8 +22,6 @@ import { goBack } from '../../../../services/navigation.js';
 import { clearToast, showToast } from '../../../../services/toast.js';
 import { selectConcealed, selectRecipients, selectSession, selectSosElsewhere, sosCancelled } from '../../slice.js';
 import { whoIsTexted } from '../../utils/words.js';
-import ActiveSos, { SosElsewhere } from './ActiveSos.jsx';
-import RestingSos from './RestingSos.jsx';
 
 const FRAME_MS = 50;
 const RING_SHARE = 0.29;
@@ -148,5 +148,5 @@ const styles = StyleSheet.create({
     middle: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.gutter, padding: SPACE.md },
     cancel: { minHeight: 72, justifyContent: 'center', borderRadius: RADIUS.capsule },
     // No button lies where an SOS button was, so a frightened second tap cannot cancel the first.
-underThumb: { minHeight: SOS_CIRCLE_PX + SPACE.gutter, justifyContent: 'center' },
+    underThumb: { minHeight: SOS_CIRCLE_PX + SPACE.gutter, justifyContent: 'center' },
 });

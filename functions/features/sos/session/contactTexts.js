@@ -2,16 +2,24 @@
  * The texts that contacts get about a session. A contact's `state` follows the text that first tells them of it, and
  * their `endState` follows the text that tells them it has closed.
  */
+import { scheduleForSession, sessionPath } from './records.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { isAbroad } from '../../../shared/contacts.js';
 import { userPath } from '../../../shared/paths.js';
 import { lastFixOf } from '../../../shared/sos.js';
 import { alertText, contactLostText, endedText, pastText, silenceText } from '../../../shared/sosTexts.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../shared/time.js';
-import { alertedSince, latestNews, nameForText, noteAlert, noteOutcomes, recipientOf, warnedSince } from '../../contacts/contactTexts.js';
+import {
+    alertedSince,
+    latestNews,
+    nameForText,
+    noteAlert,
+    noteOutcomes,
+    recipientOf,
+    warnedSince,
+} from '../../contacts/contactTexts.js';
 import { standingWarning, warningWords } from '../../contacts/duressWarnings.js';
 import { linkPath, linkUrl } from '../../contacts/links.js';
-import { scheduleForSession, sessionPath } from './records.js';
 
 /** Fixes who the session is about and who hears of it, so that no later edit changes its page or its texts. */
 export async function withPeople(tx, session) {

@@ -1,6 +1,29 @@
 /** An SOS from its start to its end: how it is raised, watched for silence and closed. */
 import { z } from 'zod';
 
+import {
+    continueLastLink,
+    dropIfOvertaken,
+    takeSilenceTurn,
+    takeTurn,
+    textAlert,
+    textClosing,
+    textSilence,
+    withPeople,
+} from './contactTexts.js';
+import {
+    jobKey,
+    markUnderway,
+    ownSession,
+    recountUnderway,
+    saveLink,
+    scheduleForSession,
+    sessionPath,
+    sessionTask,
+    trailPath,
+} from './records.js';
+import { isOpen } from './reportRules.js';
+import { scheduleDeletion } from './retention.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { safetyPinSchema } from '../../../shared/account.js';
 import { idSchema } from '../../../shared/fields.js';
@@ -12,10 +35,6 @@ import { findUid } from '../../phones/records.js';
 import { tellOthers } from '../../phones/trust.js';
 import { countPinTry } from '../../safetyPin/checks.js';
 import { isDuressPin } from '../../safetyPin/hashes.js';
-import { continueLastLink, dropIfOvertaken, takeSilenceTurn, takeTurn, textAlert, textClosing, textSilence, withPeople } from './contactTexts.js';
-import { jobKey, markUnderway, ownSession, recountUnderway, saveLink, scheduleForSession, sessionPath, sessionTask, trailPath } from './records.js';
-import { isOpen } from './reportRules.js';
-import { scheduleDeletion } from './retention.js';
 
 /**
  * A contact who uses Maigadi is rung as for an alarm, besides being texted. Finding them takes queries, so it is a job

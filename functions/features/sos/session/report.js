@@ -1,5 +1,9 @@
 import { z } from 'zod';
 
+import { closeSession, finishCountdownLater, raiseSession, watchSession } from './lifecycle.js';
+import { ownSession, recountUnderway, saveLink, senderPath, sessionPath, trailPath } from './records.js';
+import { applyReport, blankSession, byServerClock } from './reportRules.js';
+import { scheduleDeletion, scheduleEvidenceDeletion } from './retention.js';
 import { Refusal } from '../../../services/refusal.js';
 import { keyedHash, sameHash } from '../../../services/secrets.js';
 import { clamp } from '../../../shared/clamp.js';
@@ -7,15 +11,18 @@ import { namesByDeed } from '../../../shared/contacts.js';
 import { idSchema, timeSchema } from '../../../shared/fields.js';
 import { userPath } from '../../../shared/paths.js';
 import { SOS_KEPT_MS } from '../../../shared/retention.js';
-import { EVIDENCE_FORMATS, extendTrail, isOnTheWay, packTrail, sosReportSchema, unpackTrail } from '../../../shared/sos.js';
+import {
+    EVIDENCE_FORMATS,
+    extendTrail,
+    isOnTheWay,
+    packTrail,
+    sosReportSchema,
+    unpackTrail,
+} from '../../../shared/sos.js';
 import { warnIfUnderThreat } from '../../contacts/duressWarnings.js';
 import { linkPath } from '../../contacts/links.js';
 import { refuseWithoutContacts } from '../../contacts/refusals.js';
 import { isDuressSeal } from '../../safetyPin/hashes.js';
-import { closeSession, finishCountdownLater, raiseSession, watchSession } from './lifecycle.js';
-import { ownSession, recountUnderway, saveLink, senderPath, sessionPath, trailPath } from './records.js';
-import { applyReport, blankSession, byServerClock } from './reportRules.js';
-import { scheduleDeletion, scheduleEvidenceDeletion } from './retention.js';
 
 const MAX_TRAIL_POINTS = 720;
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
+import { risksStillOpen } from '../../../../features/account/components/DeleteAccountScreen.jsx';
 import DeletionRisks from '../../../../features/account/components/DeletionRisks.jsx';
-import { risksStillOpen } from '../../../../features/account/utils/deletionRisks.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 
 test('a warning before deletion goes only when its own device has confirmed', () => {

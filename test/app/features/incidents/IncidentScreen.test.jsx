@@ -15,7 +15,7 @@ import { alertDismissed, incidentsReceived } from '../../../../features/incident
 import { selectEntryRoute, selectPushRoute } from '../../../../features/notifications/utils/noticeRoute.js';
 import { incidentNotice } from '../../../../functions/shared/incidents.js';
 import { pushMessageOf } from '../../../../functions/shared/notices.js';
-import { useLiveDocument } from '../../../../hooks/useLiveDocument.js';
+import { useLiveDocument } from '../../../../hooks/useLiveData.js';
 import { serverAnswered } from '../../../../services/connection.js';
 import { noticeTapped, pushArrived } from '../../../../services/pushService.js';
 import { callOwner } from '../../../../services/server.js';
@@ -23,7 +23,7 @@ import { profileReceived, signedIn } from '../../../../services/session.js';
 import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';
 
 jest.mock('expo-linking', () => ({ openURL: jest.fn(async () => {}) }));
-jest.mock('../../../../hooks/useLiveDocument.js');
+jest.mock('../../../../hooks/useLiveData.js');
 jest.mock('../../../../services/server.js');
 beforeEach(() => jest.useFakeTimers({ now: at('02:06') }).clearAllMocks());
 

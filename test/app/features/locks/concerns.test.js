@@ -1,8 +1,8 @@
 import { devicesReceived } from '../../../../features/devices/slice.js';
+import { lockConcerns } from '../../../../features/locks/index.js';
 import { selectPasswords } from '../../../../features/locks/selectors.js';
 import { freezeOrRevoke } from '../../../../features/locks/services/changePins.js';
 import { lockReceived, MAX_CACHED_LOCKS } from '../../../../features/locks/slice.js';
-import { lockConcerns } from '../../../../features/locks/utils/concerns.js';
 import { callOwner } from '../../../../services/server.js';
 import { Problem } from '../../../../utils/problemWords.js';
 import { storeAfter } from '../../../support/renderScreen.jsx';

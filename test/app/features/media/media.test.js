@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
+import { mediaRows } from '../../../../features/media/components/MediaScreen.jsx';
 import { mediaFeature } from '../../../../features/media/index.js';
-import { mediaRows } from '../../../../features/media/utils/mediaRows.js';
 import { DAY_MS, lagosDayStart } from '../../../../functions/shared/time.js';
 import { MAX_MEDIA_ITEMS, selectMedia } from '../../../../services/media.js';
 import { saveMedia } from '../../../../services/mediaFiles.js';

@@ -2,8 +2,8 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import ReachWarning, { SilencerWarning } from '../../../../features/notifications/components/ReachWarning.jsx';
+import { reachConcerns } from '../../../../features/notifications/index.js';
 import { followReach } from '../../../../features/notifications/services/reach.js';
-import { reachConcerns } from '../../../../features/notifications/utils/concerns.js';
 import { serverAnswered } from '../../../../services/connection.js';
 import { provide } from '../../../../services/platform.js';
 import { callInBackground } from '../../../../services/server.js';

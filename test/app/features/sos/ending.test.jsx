@@ -3,14 +3,15 @@ import { createHash } from 'node:crypto';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler } from 'react-native';
 
-import { Countdown } from '../../../../features/sos/components/session/SosScreen.jsx';
 import { EndSosPrompt } from '../../../../features/sos/components/session/ActiveSos.jsx';
+import { Countdown } from '../../../../features/sos/components/session/SosScreen.jsx';
 import { provide } from '../../../../services/platform.js';
 import { profileReceived } from '../../../../services/session.js';
 import { callSos } from '../../../../services/sosServer.js';
 import { Problem } from '../../../../utils/problemWords.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 
+jest.mock('../../../../services/capturePermissions.js', () => ({}));
 jest.mock('../../../../services/sosServer.js');
 
 const WITH_PIN = { hasSafetyPin: true, safetyPinId: 'first' };

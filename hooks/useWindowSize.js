@@ -1,6 +1,15 @@
 import { useWindowDimensions } from 'react-native';
 
-import { GRID_WIDTH_PX, SPACE } from '../constants/metrics.js';
+import { GRID_WIDTH_PX, SPACE } from '../constants/theme.js';
+
+// Below this, a long word no longer fits beside a badge.
+const ROOMY_PX = 260;
+
+/** True when text is so large for the screen that decoration should give way to it. */
+export function useCramped() {
+    const { width, fontScale } = useWindowDimensions();
+    return width / fontScale < ROOMY_PX;
+}
 
 const TILE_WIDTH_PX = 220;
 const LARGE_TEXT_SCALE = 1.5;

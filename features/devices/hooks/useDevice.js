@@ -1,9 +1,17 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useSelector } from 'react-redux';
 
 import { isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectLive } from '../../../services/connection.js';
+import { selectDevice } from '../slice.js';
 import { connectionStatus } from '../utils/describe.js';
+
+/** The route's `id`, and the `device` that it names if that is on the account. */
+export function useRouteDevice() {
+    const { id } = useLocalSearchParams();
+    return { id, device: useSelector((state) => selectDevice(state, id)) };
+}
 
 const REASSURING_TONES = ['safe', 'live'];
 

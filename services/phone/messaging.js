@@ -1,4 +1,6 @@
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
+import { sendSMSAsync } from 'expo-sms';
+import { Share } from 'react-native';
 
 export const addressBook = {
     allow: async () => (await requestPermissionsAsync()).granted,
@@ -11,3 +13,10 @@ export const addressBook = {
         return { name, numbers: phones.map(({ label, number }) => ({ label, number })) };
     },
 };
+
+export const composer = {
+    /** Opens the phone's messaging app with a text ready. Android cannot say whether it then went, so this never does. */
+    open: async (numbers, body) => void (await sendSMSAsync(numbers, body)),
+};
+
+export const shareText = (message) => Share.share({ message });

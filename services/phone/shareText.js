@@ -1,3 +1,0 @@
-import { Share } from 'react-native';
-
-export const shareText = (message) => Share.share({ message });

@@ -1,1 +1,0 @@
-export const pause = (spanMs) => new Promise((resume) => setTimeout(resume, spanMs));
