@@ -13,7 +13,7 @@ import { addressOf, bearerOf, callable, jsonHandler, route, tellingTime, withOrW
 import { runJob, sweep } from './services/jobs.js';
 import { withSafeLog } from './services/log.js';
 import { QUEUES } from './services/queues.js';
-import { declaredSecrets, REGION, warmInstances } from './services/settings.js';
+import { declaredSecrets, maxInstances, REGION, warmInstances } from './services/settings.js';
 import { createStore } from './services/store.js';
 
 // The default, 256, leaves Node 24 almost no room for a burst of requests.
@@ -31,7 +31,7 @@ export function firebaseServices() {
 }
 
 export function functionsOf(server) {
-    const plain = { region: REGION, memory: `${MEMORY_MIB}MiB`, secrets: declaredSecrets() };
+    const plain = { region: REGION, memory: `${MEMORY_MIB}MiB`, maxInstances, secrets: declaredSecrets() };
     const warm = { ...plain, minInstances: warmInstances };
     const guarded = (actions) => (data, request, claims) =>
         runAction(server, actions, { idToken: bearerOf(request), claims, data });

@@ -17,6 +17,11 @@ export const warmInstances = defineInt('MAIGADI_WARM_INSTANCES', {
     description: 'Instances of the SOS and device functions kept running, so that no alarm waits for a cold start',
 });
 
+export const maxInstances = defineInt('MAIGADI_MAX_INSTANCES', {
+    default: 100,
+    description: 'The most instances that each function may run. Allow one for every 100 households',
+});
+
 const address = (error) => z.url({ protocol: /^https?$/, error }).overwrite((url) => url.replace(/\/+$/, ''));
 
 const familyOf = (ip) => (isIP(ip) === 6 ? 'ipv6' : 'ipv4');

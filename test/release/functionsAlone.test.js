@@ -82,7 +82,7 @@ test('it starts quietly with its settings and providers', async () => {
     assert.doesNotMatch((await load(RUNNING, ownStart)).stderr, /ERROR|Not set up/);
 });
 
-test('a deploy learns of the providers’ secrets, the sign-in API and the function behind Hosting', async (t) => {
+test('a deploy learns of the providers’ secrets, the limit on instances, the sign-in API and the function behind Hosting', async (t) => {
     writeFileSync(join(cwd, 'ours.js'), ORDINARY_PROVIDERS);
     writeFileSync(join(cwd, '.env'), 'MAIGADI_PROVIDERS=./ours.js\n');
     t.after(() => rmSync(join(cwd, '.env')));
@@ -92,7 +92,8 @@ test('a deploy learns of the providers’ secrets, the sign-in API and the funct
     await run(process.execPath, ['node_modules/.bin/firebase-functions'], { cwd, env });
 
     const { endpoints, requiredAPIs } = readJson(scratch, 'manifest.json');
-    for (const { secretEnvironmentVariables } of Object.values(endpoints)) {
+    for (const { secretEnvironmentVariables, maxInstances } of Object.values(endpoints)) {
+        assert.equal(maxInstances, '{{ params.MAIGADI_MAX_INSTANCES }}');
         assert.deepEqual(secretEnvironmentVariables, [{ key: 'MAIGADI_KEY' }, { key: 'SMS_KEY' }]);
     }
     assert.ok(requiredAPIs.some(({ api }) => api === 'iamcredentials.googleapis.com'));
