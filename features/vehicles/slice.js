@@ -34,7 +34,10 @@ const shownLimits = ({ drivingAlerts, geofences, description = null, stolenRepor
 /** Keeps what screens need from a vehicle's `documents`, and none of the server's working state. */
 export function vehicleReceived(id, documents) {
     const { live, limits } = Object.fromEntries(
-        documents.map(({ id: part, memory, contact, ...shown }) => [part, shown]),
+        documents.map(({ id: part, memory, contact, silenceGroup, silenceDueAt, timersAtRisk, ...shown }) => [
+            part,
+            shown,
+        ]),
     );
     return vehiclesSlice.actions.received({
         id,

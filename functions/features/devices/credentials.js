@@ -3,7 +3,8 @@ import { addressOf, bearerOf, whenClosed } from '../../services/http.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
 
-const MAX_REMEMBERED = 20000;
+// A device's requests land on any instance. This is every device of 10,000 households, in about 20 MB.
+const MAX_REMEMBERED = 50000;
 
 // A remembered key is safe to use, because the device's own document shows whether it was since removed or reset.
 const remembered = new BoundedMap(MAX_REMEMBERED);

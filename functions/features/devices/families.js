@@ -15,10 +15,13 @@
  *   `wasInTouch` whether it has stayed online since then without restarting
  * - `afterReport(tx, device, stored)`: it may put back the document as it was `stored`, to spare listeners a report
  *   that brought no news. It must then keep what the report changed, and give that from `latestContact(tx, device)`
+ * - `keepsContactIn`: the `{ collection, pathOf(device) }` of the document that such a report does write, which must
+ *   have a `deviceId`, and which `latestContact` must read
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge
  * - `onVehicleChange(tx, device, vehicle)`: a tracker's rules have run, so an engine command may be ready to carry
  * - `onPlaced(tx, device, homeId)`: it was paired for that home, which after a reset may not be the one that it was in
  * - `onSilence(tx, device)`: it has missed its heartbeats
+ * - `onCutOff(tx, device)`: its owner has given it a new secret address, so it is offline and `onSilence` will not follow
  * - `onAccessLost(tx, device)`: a member who could see it no longer may, so it must stop trusting what they were given
  * - `onAlertDismissed(tx, device)`, `onChecked(tx, device)`: somebody dismissed, or ended, an incident that it raised
  * - `onEvent(tx, device, event)`: one of its events has been emitted
@@ -46,7 +49,14 @@ export async function callFamilies(tx, device, hook, ...rest) {
     return results;
 }
 
-/** The device with its true `lastSeenAt` and `lastReport`. Those in a moving tracker's document may be minutes old. */
+/** The device with its true `lastSeenAt` and `lastReport`. Those in a tracker's document may be minutes old. */
 export async function withLatestContact(tx, device) {
     return Object.assign({}, device, ...(await callFamilies(tx, device, 'latestContact')));
+}
+
+/** The document that every report of this device writes. `withLatestContact` must have read it. */
+export function contactPath(tx, device) {
+    const paths = familiesOf(tx.server, device.kind).flatMap((family) => family.keepsContactIn?.pathOf(device) ?? []);
+    // A format 1 device has no other document until its first change.
+    return paths.find((path) => tx.current(path)) ?? devicePath(device);
 }

@@ -5,6 +5,7 @@ import { keyPath } from './credentials.js';
 import { callFamilies } from './families.js';
 import { announcementPath, hashCode, liveAnnouncement } from './hello.js';
 import { findDevice, updateDevice } from './records.js';
+import { takeOffline } from './silence.js';
 import { deviceVaultPath, vaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
@@ -60,8 +61,7 @@ async function earlierEntry(tx, uid, codeHash) {
 async function markClaimedElsewhere(tx, pairing) {
     const device = await findDevice(tx, pairing);
     if (!device) return;
-    updateDevice(tx, device, { online: false, silenceDueAt: null, claimedElsewhereAt: tx.now });
-    if (device.online) await callFamilies(tx, device, 'onSilence');
+    await takeOffline(tx, updateDevice(tx, device, { claimedElsewhereAt: tx.now }));
     await emit(tx, device, 'claimedElsewhere');
 }
 

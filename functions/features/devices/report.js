@@ -1,4 +1,4 @@
-import { callFamilies, familiesOf, withLatestContact } from './families.js';
+import { callFamilies, contactPath, familiesOf, withLatestContact } from './families.js';
 import { comesAfter, lastCountersOf, placeReport } from './order.js';
 import { paceAfter } from './pace.js';
 import { updateDevice } from './records.js';
@@ -36,7 +36,7 @@ const heardAt = ({ lastSeenAt }, { heardAgoMs }, now) => (heardAgoMs ? Math.max(
 /** Applies one parsed report, from our protocol or an adapter, and gives the device as it then stands. */
 export async function applyReport(tx, stored, parsed) {
     const device = tx.set(devicePath(stored), await withLatestContact(tx, tx.current(devicePath(stored))));
-    tx.resumeFrom(devicePath(device));
+    tx.resumeFrom(contactPath(tx, device));
     const { heard, changes, ...place } = (isOwnHardware(device) ? weighAdapted : weighSync)(tx, device, parsed);
     const wasInTouch = device.online && place.boot === device.lastReport?.boot;
     const report = { ...parsed, ...place, wasInTouch, unheardSince: device.lastSeenAt ?? device.addedAt };

@@ -11,6 +11,7 @@ import { idSchema } from '../../shared/fields.js';
 import { OWN_HARDWARE, ownDeviceSchema, reportsAlarmsOnly } from '../../shared/hardware.js';
 import { addDevice } from '../devices/addDevice.js';
 import { identifyDevice, keyPath, removed } from '../devices/credentials.js';
+import { callFamilies } from '../devices/families.js';
 import { findDevice, ownDevice, updateDevice } from '../devices/records.js';
 
 const SECRET_CHARS = 32;
@@ -64,6 +65,7 @@ export const replaceAddress = {
             tx.update(deviceVaultPath(device), { secretHash, calledByShelly: false });
             // It is cut off until it has the new address, and must not go on looking as if it were watching.
             updateDevice(tx, device, reportsAlarmsOnly(device) ? { lastSeenAt: null } : { online: false });
+            await callFamilies(tx, device, 'onCutOff');
         }
         return { deviceId, address, madeAt: tx.now };
     },

@@ -1,29 +1,42 @@
 import { nightEndsAt, tellOfTheftSign } from './alarms.js';
 import { dispatchCommand } from './engineLink.js';
-import { loadVehicle, saveVehicle } from './records.js';
+import { latestContact, loadVehicle, saveVehicle, spareHome } from './records.js';
 import { followNight, isArmed } from './rules/arming.js';
 import { runSteps, vehicleDueAt } from './steps.js';
 import { takesCommand } from '../../shared/engine.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { callFamilies } from '../devices/families.js';
-import { findDevice, scheduleForDevice } from '../devices/records.js';
+import { findDevice, scheduleForDevice, silentAt } from '../devices/records.js';
 import { emit } from '../notifications/emit.js';
 
 export const DUE_TASK = 'vehicles.due';
 
 // A crossing or an engine command falls due this soon. The end of a trip does not, and can wait behind other upkeep.
 const URGENT_WITHIN_MS = 2 * MINUTE_MS;
+// Well before the end of a trip would count as urgent, so that its timer stays out of the alarms' queue.
+const ALWAYS_TIMED_WITHIN_MS = 2 * URGENT_WITHIN_MS;
 
 /** During a theft no deadline can wait, and nor can the end of a trip that will arm the vehicle. */
 const isAlwaysUrgent = (vehicle) =>
     vehicle.theft !== null || ((vehicle.armedByHand || vehicle.isNight) && !isArmed(vehicle));
 
-/** One timer serves all of a vehicle's deadlines. It is only ever moved earlier, so a routine report writes none. */
-function setTimer(tx, device, before, vehicle) {
+/** By this time a tracker that is online will have either reported or been found silent. */
+async function nextLookAt(tx, device) {
+    const lastSeenAt = Math.max(device.lastSeenAt, (await latestContact(tx, device))?.lastSeenAt ?? 0);
+    return device.online ? silentAt({ ...device, lastSeenAt }) : Infinity;
+}
+
+/**
+ * One timer serves all of a vehicle's deadlines. It is only ever moved earlier, so a routine report writes none. Each
+ * fix pushes back the end of a trip, so that gets no timer while the vehicle is sure to be looked at again before it.
+ */
+async function setTimer(tx, device, before, vehicle) {
     const at = vehicleDueAt(vehicle);
     const mayBeInWrongQueue = isAlwaysUrgent(vehicle) && !isAlwaysUrgent(before);
     if (at >= ((!mayBeInWrongQueue && vehicle.timerAt) || Infinity)) return vehicle.timerAt;
     const upkeep = at - tx.now > URGENT_WITHIN_MS && !isAlwaysUrgent(vehicle);
+    const canWait = upkeep && at > Math.max(tx.now + ALWAYS_TIMED_WITHIN_MS, await nextLookAt(tx, device));
+    if (canWait) return vehicle.timerAt;
     scheduleForDevice(tx, device, { type: DUE_TASK, at, upkeep });
     return at;
 }
@@ -52,7 +65,7 @@ export async function advance(tx, device, { changes, ...report }) {
     const outcome = await runSteps(tx, device, changed, { ...report, canCut: takesCommand(device, 'cut') });
     const { vehicle: stepped, events } = await unlessNightIsOver(tx, device, changed, outcome);
     const engine = dispatchCommand(tx, device, before.engine, stepped.engine);
-    const vehicle = { ...stepped, engine, timerAt: setTimer(tx, device, before, stepped) };
+    const vehicle = { ...stepped, engine, timerAt: await setTimer(tx, device, before, stepped) };
 
     const saved = saveVehicle(tx, device, vehicle);
     for (const event of events) {
@@ -62,7 +75,15 @@ export async function advance(tx, device, { changes, ...report }) {
     await callFamilies(tx, saved, 'onVehicleChange', vehicle);
 }
 
+/** A tracker that has gone offline is not looked at again, so a deadline that was left to wait now needs its timer. */
+export async function keepOwnTimer(tx, device) {
+    const vehicle = await loadVehicle(tx, device);
+    if (vehicleDueAt(vehicle) < (vehicle.timerAt ?? Infinity)) await advance(tx, device, {});
+}
+
 export async function onDue(tx, ids) {
     const device = await findDevice(tx, ids);
-    if (device) await advance(tx, device, { changes: { timerAt: null } });
+    if (!device) return;
+    await advance(tx, device, { changes: { timerAt: null } });
+    spareHome(tx, device);
 }

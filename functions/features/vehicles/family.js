@@ -1,9 +1,17 @@
 import { z } from 'zod';
 
-import { advance } from './advance.js';
+import { advance, keepOwnTimer } from './advance.js';
 import { tellOfSosButton } from './alarms.js';
 import { desiredCommands, withAnswer } from './engineLink.js';
-import { createVehicle, forgetVehicle, latestContact, loadVehicle, spareHome, vehiclePaths } from './records.js';
+import {
+    createVehicle,
+    forgetVehicle,
+    keepContact,
+    latestContact,
+    LIVE_DOCUMENTS,
+    loadVehicle,
+    vehiclePaths,
+} from './records.js';
 import { followNight } from './rules/arming.js';
 import { stopLinkOfOutsider } from './stolen/report.js';
 import { Refusal } from '../../services/refusal.js';
@@ -50,6 +58,7 @@ async function followMode(tx, device) {
 async function onSilence(tx, device) {
     const { arming, theft } = device.vehicle;
     if (arming?.armedAt && !theft) await emit(tx, device, 'armedVehicleSilent', { since: device.lastSeenAt });
+    await keepOwnTimer(tx, device);
 }
 
 /** Removing the tracker would do all that disarming it does, and with no PIN. */
@@ -69,9 +78,12 @@ export const trackerFamily = {
     onClaim: async (tx, device) => createVehicle(tx, device, { isNight: await isNightAt(tx, device) }),
     latestContact,
     onReport,
-    afterReport: spareHome,
+    afterReport: keepContact,
+    keepsContactIn: LIVE_DOCUMENTS,
     onSensed,
     onSilence,
+    onCutOff: keepOwnTimer,
+    onReset: keepOwnTimer,
     onModeChange: followMode,
     onHomeChange: followMode,
     onAccessLost: stopLinkOfOutsider,

@@ -1,7 +1,8 @@
 /**
  * A vehicle is stored in three documents, because Firestore sends a listener the whole of any document that changes.
  *
- * - `vehicle/live` changes with every report, and only the vehicle's own screen listens to it.
+ * - `vehicle/live` changes with every report, and only the vehicle's own screen listens to it. It also holds the
+ *   deadline for the next report: see `devices/silence.js`.
  * - `vehicle/limits` holds the geofences, the driving alerts and all else that seldom changes. Staff cannot read it.
  * - The device's `vehicle` field is a copy of the little that Home shows. A routine report leaves it alone.
  */
@@ -59,10 +60,13 @@ export const NEW_VEHICLE = {
 // What every report changes on a device. While the device's document is left alone, `live.contact` has the latest.
 const CONTACT_FIELDS = ['lastSeenAt', 'lastReport', 'holdCount', 'pace'];
 const HOLDS_FOR_ONE_WRITE = 6;
-const PARKED_REFRESH_MS = MINUTE_MS;
+// The device's copy of the position is all that a phone has if it goes offline before the vehicle's screen is opened.
+const REFRESH_MS = { driving: 4 * MINUTE_MS, atRest: 10 * MINUTE_MS };
 
 const livePath = (device) => vehiclePath(device, 'live');
 const limitsPath = (device) => vehiclePath(device, 'limits');
+
+export const LIVE_DOCUMENTS = { collection: 'vehicle', pathOf: livePath };
 
 export const vehiclePaths = (device) => [livePath(device), limitsPath(device)];
 
@@ -131,24 +135,28 @@ export async function latestContact(tx, device) {
 }
 
 /** The device, less what changes with every fix. */
-function newsOf({ vehicle: { position, ...vehicle }, silenceDueAt, ...device }) {
+function newsOf({ vehicle: { position, ...vehicle }, ...device }) {
     return {
         ...Object.fromEntries(Object.entries(device).filter(([name]) => !CONTACT_FIELDS.includes(name))),
         vehicle,
         boot: device.lastReport?.boot,
-        // A deadline that moves is routine, since its timer recalls the contact. One that is newly set is not.
-        isWatched: Boolean(silenceDueAt),
-        // An abandoned hold ends when it sees a higher count, so only a few can be open at once.
-        holdRound: Math.floor((device.holdCount ?? 0) / HOLDS_FOR_ONE_WRITE),
     };
 }
 
-/** Puts the device back as it was `before` a report, unless the report changed something that Home shows. */
-export function spareHome(tx, device, before) {
+/** Puts the device back as it was `before`, unless something has changed that Home shows. */
+export function spareHome(tx, before) {
+    if (!isDeepStrictEqual(newsOf(tx.current(devicePath(before))), newsOf(before))) return;
+    tx.set(devicePath(before), before);
+    // A message goes to those whom the device is shown to, so that must not have changed meanwhile.
+    if (tx.tries.length === 0) tx.skipCheck(devicePath(before));
+}
+
+/** Keeps what a report has changed on the device in the live document, so that the device need seldom be written. */
+export function keepContact(tx, device, before) {
     const contact = Object.fromEntries(Object.entries(device).filter(([name]) => CONTACT_FIELDS.includes(name)));
     tx.update(livePath(device), { contact });
-    const isFrequent = device.vehicle.whereabouts.state === 'driving' || tx.now - before.lastSeenAt < PARKED_REFRESH_MS;
-    if (!isFrequent || !isDeepStrictEqual(newsOf(device), newsOf(before))) return;
-    tx.set(devicePath(device), before);
-    tx.skipCheck(devicePath(device));
+    const refreshMs = device.vehicle.whereabouts.state === 'driving' ? REFRESH_MS.driving : REFRESH_MS.atRest;
+    // An abandoned hold ends when it sees a higher count, so only a few can be open at once.
+    const mayHaveManyHolds = device.holdCount - (before.holdCount ?? 0) >= HOLDS_FOR_ONE_WRITE;
+    if (tx.now - before.lastSeenAt < refreshMs && !mayHaveManyHolds) spareHome(tx, before);
 }
