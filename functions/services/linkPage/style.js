@@ -51,7 +51,7 @@ export const STYLE = markup`
     .pair .button+.button{float:right}
     .button:active{opacity:.8}
     .button.main{background:#602FBE;border-color:#602FBE;color:#fff}
-    .button.alarm{border-color:#B00F1A;color:#fff}
+    .button.alarm{background:#B00F1A;border-color:#B00F1A;color:#fff}
     .warning{margin-bottom:10px;padding:10px 16px;border-radius:16px;background:#FFF0CC;font-size:14px}
     .no-signal{display:none;position:sticky;top:0;z-index:1;padding:10px 16px;background:#FFC14D;color:#13132A}
     .offline .no-signal{display:block}
