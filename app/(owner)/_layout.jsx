@@ -15,7 +15,7 @@ import SosCompanion from '../../features/sos/components/SosCompanion.jsx';
 import { tapSos } from '../../features/sos/services/runSos.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import { selectNeedsPin } from '../../services/session.js';
-import { selectAtStake } from '../../store/selectors.js';
+import { selectSignOutLosses } from '../../store/selectors.js';
 
 // Puts Home under a screen that was opened by a link, so that the phone's own Back leads there.
 export const unstable_settings = { anchor: '(dock)' };
@@ -32,11 +32,11 @@ const OPEN_WITHOUT_PIN = ['sos', 'forgot-pin'];
 
 function BehindPin({ name, children }) {
     const needsPin = useSelector(selectNeedsPin);
-    const atStake = useSelector(selectAtStake);
+    const losses = useSelector(selectSignOutLosses);
     if (!needsPin || OPEN_WITHOUT_PIN.includes(name)) return children;
     return (
         <NewPhoneScreen isHome={name === '(dock)'}>
-            <SignOutRow {...atStake} />
+            <SignOutRow {...losses} />
         </NewPhoneScreen>
     );
 }

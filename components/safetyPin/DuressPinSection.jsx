@@ -27,7 +27,7 @@ function DuressPinSteps({ onSaved }) {
     );
 }
 
-/** The same for every owner, since neither the phone nor anything that it can read knows whether one is set. */
+/** It looks the same for every owner, since neither the phone nor anything that it can read knows whether one is set. */
 export default function DuressPinSection() {
     const [showing, setShowing] = useState(null);
     const close = () => setShowing(null);

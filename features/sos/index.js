@@ -1,7 +1,7 @@
 import { checkInReceived, checkInSlice, checkInStanding } from './checkIn.js';
 import { evidenceSlice } from './services/evidenceQueue.js';
 import { runSos } from './services/runSos.js';
-import { selectSession, selectSosElsewhere, selectUntoldEnd, sosSlice } from './slice.js';
+import { selectSession, selectSosElsewhere, selectUnsentEnd, sosSlice } from './slice.js';
 import { UNSENT_ENDS } from './utils/words.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { timeNow } from '../../services/clock.js';
@@ -28,10 +28,10 @@ const END_UNSENT = {
 };
 
 export function sosConcerns(state) {
-    const [session, untold] = [selectSession(state), selectUntoldEnd(state)];
+    const [session, unsentEnd] = [selectSession(state), selectUnsentEnd(state)];
     if (session?.discreet) return [];
     const isOn = session || selectSosElsewhere(state);
-    return [isOn && SOS_ON, untold?.unsent && { ...END_UNSENT, ...UNSENT_ENDS[untold.status] }].filter(Boolean);
+    return [isOn && SOS_ON, unsentEnd?.unsent && { ...END_UNSENT, ...UNSENT_ENDS[unsentEnd.status] }].filter(Boolean);
 }
 
 function checkInConcerns(state, now) {

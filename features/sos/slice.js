@@ -4,17 +4,18 @@ import {
     CLOCK_TOLERANCE_MS,
     COUNTDOWN_MS,
     extendTrail,
-    isOnTheWay,
+    belongsToTrail,
     MAX_FIXES_PER_REPORT,
     thinTrail,
 } from '../../functions/shared/sos.js';
 
-/** A clock that was set back counts as time having passed, so that it can never stall an SOS. */
+/** Whether `spanMs` has gone by. A clock that was set back counts too, so that it can never stall an SOS. */
 export const hasPassed = (spanMs, since, now) => Math.abs(now - since) >= spanMs;
 
 /**
- * Whether the clock was set between two readings. A hidden app may only have slept, and its old position must not pass
- * for a new one. So there a leap forward counts only from before `knownPast`, a time that the server has seen go by.
+ * Whether the phone's clock was changed between two readings. While the app is off the screen, a leap forward may only
+ * mean that it slept. Such a leap counts only if the clock was plainly wrong before it, by being earlier than
+ * `knownPast`, which is a time that the server has seen go by.
  */
 export function wasClockSet(previous, next, knownPast) {
     if (!hasPassed(CLOCK_TOLERANCE_MS, previous.at, next.at)) return false;
@@ -59,7 +60,7 @@ const NEW_SESSION = {
 };
 
 /** Contacts are waiting to hear that it is over, or may be alerted if the server does not hear of it. */
-const matters = (session) => session.status === 'ended' || session.handedOver;
+const mustReachServer = (session) => session.status === 'ended' || session.handedOver;
 
 const queued = (state) => [state.session, ...state.finished].filter(Boolean);
 
@@ -72,7 +73,7 @@ function forget(state, id) {
 function finish(state, status, endedAt) {
     state.finished.push({ ...state.session, status, endedAt, trail: [] });
     state.session = null;
-    const cancels = state.finished.filter((session) => !matters(session));
+    const cancels = state.finished.filter((session) => !mustReachServer(session));
     if (cancels.length > MAX_UNSENT_CANCELS) forget(state, cancels[0].id);
 }
 
@@ -149,7 +150,7 @@ export const sosSlice = createSlice({
             if (session?.status !== 'active') return;
             session.fixes = thinTrail([...session.fixes, fix], MAX_FIXES_PER_REPORT);
             session.lastFix = fix;
-            if (isOnTheWay(session, fix)) session.trail = extendTrail(session.trail, [fix], SHOWN_TRAIL_POINTS);
+            if (belongsToTrail(session, fix)) session.trail = extendTrail(session.trail, [fix], SHOWN_TRAIL_POINTS);
         },
         captureSet({ session }, { payload: { type, on, problem = null } }) {
             if (session?.status !== 'active') return;
@@ -213,24 +214,25 @@ export const sosSlice = createSlice({
         selectConcealed: ({ session }) =>
             Boolean(session?.discreet) && session.status === 'active' && !session.revealed,
         selectLastEnded: (state) => state.lastEnded,
-        selectUntoldEnd: (state) => state.finished.findLast(matters),
-        selectSosUnderway: (state) => Boolean(state.session) || state.finished.some(matters),
+        selectUnsentEnd: (state) => state.finished.findLast(mustReachServer),
+        selectSosUnderway: (state) => Boolean(state.session) || state.finished.some(mustReachServer),
     },
 });
 
 export const { sosTapped, countdownHandedOver, sosCancelled, countdownFinished, sosEnded, clockSet } = sosSlice.actions;
 export const { fixTaken, captureSet, captureTried, reportAnswered, reportFailed, sosRefused } = sosSlice.actions;
 export const { optionsChosen, screenAskedFor, sosConcealed, endSeen } = sosSlice.actions;
-export const { selectSession, selectQueuedSessions, selectLastEnded, selectUntoldEnd } = sosSlice.selectors;
+export const { selectSession, selectQueuedSessions, selectLastEnded, selectUnsentEnd } = sosSlice.selectors;
 export const { selectSosUnderway, selectOptions, selectScreenWanted, selectConcealed } = sosSlice.selectors;
 
 export const selectRecipients = (state) => state.contacts.list;
 
 /** A phone that has never loaded the contacts cannot know that there are none, so it lets the server decide. */
-export const selectHasNobody = ({ contacts }) => contacts.updatedAt !== null && contacts.list.length === 0;
+export const selectHasNoContacts = ({ contacts }) => contacts.updatedAt !== null && contacts.list.length === 0;
 
-/** As `selectHasNobody`, or the server said so to a phone that cannot read the contacts. */
-export const selectToldNobody = (state) => (state.contacts.updatedAt ? selectHasNobody(state) : state.sos.refused);
+/** A phone that cannot read the contacts learns that there are none from the server's refusal. */
+export const selectRefusedForNoContacts = (state) =>
+    state.contacts.updatedAt ? selectHasNoContacts(state) : state.sos.refused;
 
 const isElsewhere = (sos, id) => Boolean(id) && !find(sos, id) && id !== sos.lastEnded?.id;
 

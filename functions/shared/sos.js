@@ -55,7 +55,7 @@ export const lastFixOf = ({ lastLat, lastLng, lastAccuracyM, lastFixAt }) =>
 export const isApproximate = ({ accuracyM }) => accuracyM > EXACT_WITHIN_M;
 
 /** A last known place from hours before is no part of the trail. */
-export const isOnTheWay = ({ startedAt }, { at }) => at > startedAt - FRESH_FIX_MS;
+export const belongsToTrail = ({ startedAt }, { at }) => at > startedAt - FRESH_FIX_MS;
 
 const STILL_WITHIN_M = 5;
 

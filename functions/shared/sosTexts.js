@@ -61,7 +61,7 @@ function where(fix, now) {
     return `${coordinates(fix)}${age}`;
 }
 
-/** The coordinates outlast the time and the number, because a contact with no data cannot open the link. */
+/** Wordings that drop the time and the number but keep the coordinates, since a contact with no data has only those. */
 const keepingPlace =
     (opening, { phone, fix, startedAt }, now) =>
     (who) => {
@@ -97,7 +97,7 @@ export function pastText(sos, now) {
     );
 }
 
-/** Never "safe": the server knows only that someone ended it. */
+/** It never says "safe", because the server knows only that somebody ended the SOS. */
 export function endedText({ name, phone, startedAt, endedAt }, now, { anotherActive = false } = {}) {
     const advice = anotherActive ? 'Their other SOS is STILL ACTIVE.' : 'Please check on them.';
     return fit(
@@ -127,7 +127,7 @@ export function contactLostText(sos, now) {
     );
 }
 
-/** After a duress PIN. However long the name, it says not to call. */
+/** The warning that follows a duress PIN. However long the name is, it says not to call. */
 export function threatText(sos, { endedSos }) {
     const threat = `${endedSos ? 'ended' : 'is'} under threat; do not call them.`;
     const opening = endedSos ? 'SOS from' : 'SOS!';

@@ -16,7 +16,7 @@ import { selectProfile } from '../../../services/session.js';
 import { selectOwnDevices } from '../../devices/slice.js';
 import { deleteAccount } from '../services/leave.js';
 
-/** Those of the server's `risks` that the devices, as they now stand, have not put to rest. */
+/** The `risks` that the server named, without those that a device has since confirmed to be over. */
 export function risksStillOpen(risks, devices) {
     return risks.filter(({ deviceId, engineCut }) => {
         const device = devices.find(({ id }) => id === deviceId);

@@ -44,7 +44,7 @@ function RemovedWhileCut({ name }) {
     return <Notice icon="engine-off-outline" title={`${name}: the engine may still be cut`} text={text} />;
 }
 
-/** What stands between the owner and a safe deletion. It empties as the devices answer. */
+/** Lists the guest PINs that may still work and the engines that may be cut. Each goes once its device has confirmed. */
 export default function DeletionRisks({ risks, devices }) {
     if (risks.length === 0 && !devices.some(mayEngineBeCut)) {
         const text = 'The revoked PINs open no door, and no engine is cut.\nYour account is not deleted yet.';

@@ -4,7 +4,7 @@ import { showToast } from '../../../services/toast.js';
 
 const ALREADY_ENDED = ['signedOut', 'badToken'];
 
-// This phone's own listener may have heard first.
+// This phone's own listener may already have heard of the sign-out, and ended the session.
 const endSession = (dispatch, getState) => selectUid(getState()) && dispatch(signedOut());
 
 /** The server goes first, so that this account's alarms cannot reach whoever uses the phone next. */

@@ -30,7 +30,7 @@ async function readCapture() {
     return { granted: lacking.length === 0, canAsk: lacking.every(({ canAskAgain }) => canAskAgain) };
 }
 
-/** What an SOS needs to have been settled beforehand. Each has words for its `lack`, once it is known to have one. */
+/** What has to be set up before an SOS, by step. A step that is known to be missing has a `lack`, which says so in words. */
 function useReadiness() {
     const profile = useSelector(selectProfile);
     const { shortfall, mend } = useLocationAccess();

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import BeaconToggles, { useBeacons } from './BeaconToggles.jsx';
-import { ContactsNotified } from './RecordStatus.jsx';
+import ContactsNotified from './ContactsNotified.jsx';
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import Field from '../../../components/fields/Field.jsx';
@@ -34,7 +34,7 @@ import { callOwner } from '../../../services/server.js';
 import { selectProfile } from '../../../services/session.js';
 import { showToast } from '../../../services/toast.js';
 import { checkInFormSchema, checkInSlice, checkInStanding, howSoon, nextTimeOf } from '../checkIn.js';
-import { selectHasNobody, selectRecipients } from '../slice.js';
+import { selectHasNoContacts, selectRecipients } from '../slice.js';
 import { whoIsTexted } from '../utils/words.js';
 
 function CheckInPlan({ dueAt, alertAt }) {
@@ -189,17 +189,17 @@ function RunningCheckIn({ checkIn }) {
     );
 }
 
-function NotReady({ hasNobody }) {
+function NotReady({ hasNoContacts }) {
     return (
         <>
             <EmptyState
                 icon="timer-outline"
-                title={hasNobody ? 'Add a contact first' : 'Set a safety PIN first'}
+                title={hasNoContacts ? 'Add a contact first' : 'Set a safety PIN first'}
                 text="A check-in texts your contacts unless you confirm it with your safety PIN."
             >
-                {hasNobody && <Button title="Go to Contacts" onPress={() => router.dismissTo('/contacts')} />}
+                {hasNoContacts && <Button title="Go to Contacts" onPress={() => router.dismissTo('/contacts')} />}
             </EmptyState>
-            {!hasNobody && <SafetyPinOffer title="It guards your home too" />}
+            {!hasNoContacts && <SafetyPinOffer title="It guards your home too" />}
         </>
     );
 }
@@ -207,14 +207,14 @@ function NotReady({ hasNobody }) {
 export default function CheckInScreen() {
     const { current, updatedAt } = useSelector(checkInSlice.selectSlice);
     const profile = useSelector(selectProfile);
-    const hasNobody = useSelector(selectHasNobody);
+    const hasNoContacts = useSelector(selectHasNoContacts);
     const loaded = Boolean(updatedAt && profile);
 
     if (current) return <RunningCheckIn checkIn={current} />;
-    if (loaded && profile.hasSafetyPin && !hasNobody) return <NewCheckIn />;
+    if (loaded && profile.hasSafetyPin && !hasNoContacts) return <NewCheckIn />;
     return (
         <Screen title="Check-in">
-            {loaded ? <NotReady hasNobody={hasNobody} /> : <Loading what="your check-in" />}
+            {loaded ? <NotReady hasNoContacts={hasNoContacts} /> : <Loading what="your check-in" />}
         </Screen>
     );
 }

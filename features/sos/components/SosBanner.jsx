@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import Banner from '../../../components/screen/Banner.jsx';
 import { useNow } from '../../../hooks/useNow.js';
 import { checkInStanding, selectCheckIn } from '../checkIn.js';
-import { selectLastEnded, selectSession, selectSosElsewhere, selectUntoldEnd } from '../slice.js';
+import { selectLastEnded, selectSession, selectSosElsewhere, selectUnsentEnd } from '../slice.js';
 import { UNSENT_ENDS } from '../utils/words.js';
 
 /** The way to `route` from every other screen. */
@@ -13,11 +13,11 @@ function BannerTo({ route, ...banner }) {
 }
 
 function selectWords(state) {
-    const [session, untold, ended] = [selectSession(state), selectUntoldEnd(state), selectLastEnded(state)];
+    const [session, unsentEnd, ended] = [selectSession(state), selectUnsentEnd(state), selectLastEnded(state)];
     if (session?.discreet) return null;
     if (session) return session.unsent ? 'Your SOS is unsent' : 'Your SOS is on';
     if (selectSosElsewhere(state)) return 'SOS is on, from another phone';
-    if (untold?.unsent) return UNSENT_ENDS[untold.status].title;
+    if (unsentEnd?.unsent) return UNSENT_ENDS[unsentEnd.status].title;
     return ended?.cancel === 'tooLate' && !ended.seen ? 'Your SOS went out before your Cancel arrived' : null;
 }
 

@@ -12,7 +12,7 @@ import { observe } from '../../../services/observe.js';
 import { platform } from '../../../services/platform.js';
 import { selectThisPhone } from '../../../services/session.js';
 import { callSos } from '../../../services/sosServer.js';
-import { countdownHandedOver, screenAskedFor, selectHasNobody, sosConcealed, sosTapped } from '../slice.js';
+import { countdownHandedOver, screenAskedFor, selectHasNoContacts, sosConcealed, sosTapped } from '../slice.js';
 
 // Thirty-two letters, so that each is as likely as the next, and none that looks like another if it must be read out.
 const TOKEN_LETTERS = 'abcdefghijkmnpqrstuvwxyz23456789';
@@ -25,7 +25,7 @@ const newShareToken = () =>
 
 /** What every SOS button does, in the app or on the home screen: starts the countdown, or shows an SOS that is on. */
 export function tapSos(store) {
-    if (!selectHasNobody(store.getState())) {
+    if (!selectHasNoContacts(store.getState())) {
         const startedAt = Date.now() + COUNTDOWN_MS;
         store.dispatch(sosTapped({ id: newId(), shareToken: newShareToken(), senderKey: newId(), startedAt }));
     }

@@ -9,7 +9,7 @@ import {
     selectLastEnded,
     selectQueuedSessions,
     selectSession,
-    selectUntoldEnd,
+    selectUnsentEnd,
     sosRefused,
     wasClockSet,
 } from '../slice.js';
@@ -134,7 +134,7 @@ function createServiceHolder({ store, clock, mediaStore, foregroundService }) {
         const endedWithin = (spanMs, ended) => Boolean(ended) && !hasPassed(spanMs, ended.endedAt, clock.now());
         const hasUploads = Boolean(mediaStore) && selectWaiting(state).length + selectRecording(state).length > 0;
         return (
-            endedWithin(AWAKE_FOR_AN_END_MS, selectUntoldEnd(state)) ||
+            endedWithin(AWAKE_FOR_AN_END_MS, selectUnsentEnd(state)) ||
             (hasUploads && endedWithin(AWAKE_FOR_UPLOADS_MS, selectLastEnded(state)))
         );
     }

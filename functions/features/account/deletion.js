@@ -7,7 +7,7 @@ import { safetyPinSchema } from '../../shared/account.js';
 import { mayEngineBeCut } from '../../shared/engine.js';
 import { idSchema } from '../../shared/fields.js';
 import { userPath } from '../../shared/paths.js';
-import { refuseWhileWatched } from '../contacts/refusals.js';
+import { refuseDuringSosOrCheckIn } from '../contacts/refusals.js';
 import { callFamilies } from '../devices/families.js';
 import { removeDevice } from '../devices/remove.js';
 import { closeHousehold } from '../homes/members.js';
@@ -41,7 +41,7 @@ export const deleteAccount = {
     schema: z.object({ pin: safetyPinSchema.optional(), accepted: z.array(idSchema).max(MAX_ACCEPTED).default([]) }),
     repeatable: true,
     async run(tx, { pin, accepted }, caller) {
-        refuseWhileWatched(caller.vault, 'delete your account');
+        refuseDuringSosOrCheckIn(caller.vault, 'delete your account');
         const refusal = (await checkSafetyPin(tx, caller, pin)) ?? (await holdOnAccount(tx, caller.uid));
         if (refusal) return refusal;
 

@@ -12,7 +12,7 @@ const BATCH = 200;
 // A change or an upload that was under way when the account closed has landed by then.
 const SECOND_PASS_MS = HOUR_MS;
 
-/** Evidence's job is all that can find an upload that lands late, so it leaves the account to run once more. */
+/** A job that deletes evidence is kept, without its owner's id, so that it can still delete an upload that lands late. */
 const remainsOf = (data, now) =>
     data.type === EVIDENCE_TASK ? { ...data, ownerId: null, dueAt: now + SECOND_PASS_MS } : null;
 

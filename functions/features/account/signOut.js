@@ -6,7 +6,7 @@ import { safetyPinSchema } from '../../shared/account.js';
 import { newEvent } from '../../shared/events/index.js';
 import { idSchema } from '../../shared/fields.js';
 import { voidPassesOf } from '../cameras/access.js';
-import { refuseDuringSos, refuseWhileWatched } from '../contacts/refusals.js';
+import { refuseDuringSos, refuseDuringSosOrCheckIn } from '../contacts/refusals.js';
 import { messageOf } from '../notifications/emit.js';
 import { otherPhones, removePhone, removePhones } from '../phones/records.js';
 import { checkSafetyPin } from '../safetyPin/checks.js';
@@ -17,7 +17,7 @@ export const signOut = {
     evenUntrusted: true,
     async run(tx, _input, { uid, phoneId, trusted, vault }) {
         // A refusal would tell a stranger that the owner is out.
-        if (trusted) refuseWhileWatched(vault, 'sign out');
+        if (trusted) refuseDuringSosOrCheckIn(vault, 'sign out');
         await removePhone(tx, uid, phoneId);
     },
 };

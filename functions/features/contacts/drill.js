@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { alertedSince, factsOf, latestNews, recipientOf } from './contactTexts.js';
 import { standingWarning } from './duressWarnings.js';
 import { issueLink, LINK_OUTLIVES_MS } from './links.js';
-import { refuseWhileWatched, refuseWithoutContacts } from './refusals.js';
+import { refuseDuringSosOrCheckIn, refuseWithoutContacts } from './refusals.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { openAllowance } from '../../services/rateLimit.js';
 import { DRILLS_PER_DAY } from '../../shared/contacts.js';
@@ -24,7 +24,7 @@ const GIVE_UP_MS = MINUTE_MS;
 export const drill = {
     schema: z.object({}),
     async run(tx, _input, { uid: userId, vault, callId: id }) {
-        refuseWhileWatched(vault, 'send a test');
+        refuseDuringSosOrCheckIn(vault, 'send a test');
         refuseWithoutContacts(vault, 'A test');
         const paths = vault.contacts.map((contact) => userPath(userId, 'contacts', contact.id));
         const reads = [userPath(userId), ...paths].map((path) => tx.get(path));

@@ -11,7 +11,7 @@ import { threatStandsText, threatText } from '../../shared/sosTexts.js';
 import { DAY_MS, HOUR_MS } from '../../shared/time.js';
 
 const THREAT_LASTS_MS = DAY_MS;
-// A robber may have the PIN typed several times over, and one text says it all.
+// A robber may have the PIN typed several times in a row, and the contacts need to be warned only once.
 const BETWEEN_TEXTS_MS = HOUR_MS;
 const MAX_LINKS = 20;
 const NEW_NUMBER_MS = DAY_MS;

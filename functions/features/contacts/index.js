@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { drill, drillMessage } from './drill.js';
-import { refuseWhileWatched } from './refusals.js';
+import { refuseDuringSosOrCheckIn } from './refusals.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { contactSchema, MAX_CONTACTS } from '../../shared/contacts.js';
@@ -10,7 +10,7 @@ import { userPath } from '../../shared/paths.js';
 
 // The vault, which every call reads anyway, holds the list too, so that an SOS spends no query on it.
 function contactsBesides(vault, id) {
-    refuseWhileWatched(vault, 'change your contacts');
+    refuseDuringSosOrCheckIn(vault, 'change your contacts');
     return (vault.contacts ?? []).filter((contact) => contact.id !== id);
 }
 

@@ -11,7 +11,7 @@ export function refuseDuringSos(vault, deed) {
 }
 
 /** As `refuseDuringSos`, for a change that would also leave a check-in with nobody or nothing to show. */
-export function refuseWhileWatched(vault, deed) {
+export function refuseDuringSosOrCheckIn(vault, deed) {
     refuseDuringSos(vault, deed);
     if (vault.checkIn) throw new Refusal('checkInActive', `You cannot ${deed} during a check-in. Confirm it first.`);
 }

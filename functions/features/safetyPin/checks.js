@@ -5,7 +5,7 @@ import { newId } from '../../services/secrets.js';
 import { userPath } from '../../shared/paths.js';
 import { afterWrongPin, NO_WRONG_PINS, PIN_PROMPTS, PIN_REFUSALS } from '../../shared/wrongPins.js';
 import { dropsLastSettledNumber, warnIfUnderThreat } from '../contacts/duressWarnings.js';
-import { refuseDuringSos, refuseWhileWatched } from '../contacts/refusals.js';
+import { refuseDuringSos, refuseDuringSosOrCheckIn } from '../contacts/refusals.js';
 import { cancelPinResets } from '../phones/records.js';
 
 /**
@@ -68,7 +68,7 @@ export const withPinForLastContact = (access) => ({
     ...access,
     checkPin(tx, input, caller, pin) {
         if (!caller.vault.safetyPinHash || !dropsLastSettledNumber(caller.vault, input, tx.now)) return null;
-        refuseWhileWatched(caller.vault, 'change your contacts');
+        refuseDuringSosOrCheckIn(caller.vault, 'change your contacts');
         return checkPromptedPin(tx, caller, pin, 'pinForContact');
     },
 });

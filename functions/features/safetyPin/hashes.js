@@ -6,7 +6,7 @@ import { createHash } from 'node:crypto';
 
 import { keyedHash, sameHash } from '../../services/secrets.js';
 
-// The safety PIN, the duress PIN, and a chain of those that were each set with the one before.
+// A robber who has the duress PIN can set a further one with it, and so on, so a phone may have to accept many PINs.
 const HASHES_PER_PHONE = 10;
 const MAX_SEALING_HASHES = 10;
 
@@ -36,7 +36,7 @@ export function hashesForPhone(uid, vault) {
     return [...acceptedHashes(vault), ...padding].slice(0, HASHES_PER_PHONE).sort();
 }
 
-function settle(vault, safetyPinHash, duressHashes) {
+function pinFields(vault, safetyPinHash, duressHashes) {
     const others = (hashes) => [...new Set(hashes)].filter((hash) => hash && hash !== safetyPinHash);
     return {
         safetyPinHash,
@@ -49,12 +49,15 @@ function settle(vault, safetyPinHash, duressHashes) {
 /** The new PIN takes the place of the one typed, so a PIN that a robber chooses is a duress PIN too. */
 export function withChangedPin(vault, typed, chosen) {
     const [safety = chosen, ...duress] = acceptedHashes(vault).map((hash) => (hash === typed ? chosen : hash));
-    return settle(vault, safety, duress);
+    return pinFields(vault, safety, duress);
 }
 
-/** Null for `chosen` removes the duress PIN. The one typed and those that set it go on working, as the safety PIN would. */
+/**
+ * Sets the duress PIN, or removes it if `chosen` is null. If the PIN `typed` is itself a duress PIN, it must go on
+ * working as the safety PIN would, and so must any duress PIN that was set before it.
+ */
 export function withDuressPin(vault, typed, chosen) {
     const accepted = acceptedHashes(vault);
     const earlier = accepted.slice(0, Math.min(accepted.indexOf(typed), HASHES_PER_PHONE - 2));
-    return settle(vault, vault.safetyPinHash, [...earlier, typed, chosen]);
+    return pinFields(vault, vault.safetyPinHash, [...earlier, typed, chosen]);
 }

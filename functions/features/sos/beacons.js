@@ -5,7 +5,7 @@ import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { idSchema } from '../../shared/fields.js';
 import { devicePath, userPath, vehiclePath } from '../../shared/paths.js';
-import { refuseWhileWatched } from '../contacts/refusals.js';
+import { refuseDuringSosOrCheckIn } from '../contacts/refusals.js';
 import { ownDevice } from '../devices/records.js';
 
 const MAX_BEACONS = 5;
@@ -24,7 +24,7 @@ export const setBeacon = {
             tx.get(userPath(caller.uid)),
             ownDevice(tx, caller, deviceId, ['tracker']),
         ]);
-        refuseWhileWatched(caller.vault, 'change which vehicles are shown');
+        refuseDuringSosOrCheckIn(caller.vault, 'change which vehicles are shown');
         const others = beaconIds.filter((id) => id !== deviceId);
         if (shown && others.length >= MAX_BEACONS) {
             throw new Refusal('tooManyBeacons', `A link shows at most ${MAX_BEACONS} vehicles. Switch one off first.`);
@@ -48,7 +48,7 @@ export const beaconFamily = {
         const [vault] = await Promise.all([tx.get(vaultPath(device.ownerId)), tx.get(profilePath)]);
         const beaconIds = tx.current(profilePath)?.beaconIds;
         if (beaconIds?.includes(device.id)) {
-            refuseWhileWatched(vault, 'remove this tracker');
+            refuseDuringSosOrCheckIn(vault, 'remove this tracker');
             tx.update(profilePath, { beaconIds: beaconIds.filter((id) => id !== device.id) });
         }
         await Promise.all((vault?.threat?.linkPaths ?? []).map((path) => keepLastPlace(tx, path, device)));

@@ -175,6 +175,6 @@ export const confirmCheckIn = {
         warnLater(tx, caller.uid, warning, { besides: checkIn.contacts });
         deleteCheckIn(tx, checkIn);
     },
-    // In one trip with the vault, so that the two agree on whether it was missed.
+    // The check-in is read together with the vault, so that the two agree on whether it was missed.
     reads: ({ id }, userId) => [checkInPath({ userId, id }), userPath(userId)],
 };

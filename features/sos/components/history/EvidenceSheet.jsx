@@ -61,7 +61,7 @@ export function AudioPlayer({ uri, durationSec, onFinish }) {
 export const evidenceTitle = ({ type, createdAt }) =>
     `${type === 'photo' ? 'Photo' : 'Audio'} at ${formatLagos(createdAt, 'HH:mm:ss')}`;
 
-function Exhibit({ item, onPrevious, onNext, isLast }) {
+function EvidenceViewer({ item, onPrevious, onNext, isLast }) {
     const { accent } = usePalette();
     const [uri, setUri] = useState(null);
     const [problem, setProblem] = useState(null);
@@ -130,7 +130,13 @@ export default function EvidenceSheet({ evidence, shownId, onShow }) {
 
     return (
         <Sheet open title={evidenceTitle(item)} onClose={() => onShow(null)}>
-            <Exhibit key={item.id} item={item} onPrevious={step(-1)} onNext={step(1)} isLast={item === alike.at(-1)} />
+            <EvidenceViewer
+                key={item.id}
+                item={item}
+                onPrevious={step(-1)}
+                onNext={step(1)}
+                isLast={item === alike.at(-1)}
+            />
         </Sheet>
     );
 }

@@ -25,7 +25,8 @@ import { useEvidence, useSosRecord } from '../../hooks/useSosRecord.js';
 import { discardCopies, shareTrail } from '../../services/evidenceFiles.js';
 import { leaveQueue } from '../../services/evidenceQueue.js';
 import { DELETIONS, outcomeWords } from '../../utils/words.js';
-import RecordStatus, { ContactsNotified } from '../RecordStatus.jsx';
+import ContactsNotified from '../ContactsNotified.jsx';
+import RecordStatus from '../RecordStatus.jsx';
 import SosMap from '../SosMap.jsx';
 import EvidenceSheet, { evidenceTitle } from './EvidenceSheet.jsx';
 

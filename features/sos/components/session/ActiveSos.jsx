@@ -30,7 +30,8 @@ import { callSos } from '../../../../services/sosServer.js';
 import { useSosRecord } from '../../hooks/useSosRecord.js';
 import { selectRecipients, sosEnded } from '../../slice.js';
 import { whoKnows } from '../../utils/words.js';
-import RecordStatus, { ContactAnswers, ContactsNotified } from '../RecordStatus.jsx';
+import ContactsNotified, { ContactAnswers } from '../ContactsNotified.jsx';
+import RecordStatus from '../RecordStatus.jsx';
 import SosMap from '../SosMap.jsx';
 import CaptureToggles, { EvidenceTally } from './CaptureToggles.jsx';
 import SosFooter from './SosFooter.jsx';
@@ -38,8 +39,8 @@ import UnsentNotice from './UnsentNotice.jsx';
 
 const ENDING_WORDS = 'Sharing stops, and your contacts are texted that the SOS has ended.';
 
-// All that an untrusted phone knows of the account.
-const BEHIND_A_PIN = { hasSafetyPin: true };
+// An untrusted phone cannot read the profile. It knows only that the account has a safety PIN.
+const UNTRUSTED_PROFILE = { hasSafetyPin: true };
 
 const unlock = (biometricOnly) =>
     platform.phoneLock.unlock('End SOS', { biometricOnly }).catch(logFailure('asking for the phone’s lock', false));
@@ -50,7 +51,7 @@ const unlock = (biometricOnly) =>
  */
 export function EndSosPrompt({ sessionId, onEnd, onClose }) {
     const needsPin = useSelector(selectNeedsPin);
-    const profile = useSelector((state) => (needsPin ? BEHIND_A_PIN : selectProfile(state)));
+    const profile = useSelector((state) => (needsPin ? UNTRUSTED_PROFILE : selectProfile(state)));
     const [phone, setPhone] = useState(null);
 
     const begin = useEffectEvent(async (lock) => {

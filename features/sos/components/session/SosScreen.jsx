@@ -6,7 +6,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useDispatch, useSelector } from 'react-redux';
 
 import ActiveSos, { SosElsewhere } from './ActiveSos.jsx';
-import RestingSos from './RestingSos.jsx';
+import InactiveSos from './InactiveSos.jsx';
 import Button from '../../../../components/Button.jsx';
 import Tappable from '../../../../components/Tappable.jsx';
 import Text from '../../../../components/Text.jsx';
@@ -135,7 +135,7 @@ export default function SosScreen() {
     return elsewhereId ? (
         <SosElsewhere key={elsewhereId} id={elsewhereId} />
     ) : (
-        <RestingSos endedElsewhereId={watchedId} />
+        <InactiveSos endedElsewhereId={watchedId} />
     );
 }
 

@@ -1,4 +1,5 @@
-import { pageModel, recordAnswer } from './model.js';
+import { recordAnswer } from './answers.js';
+import { pageModel } from './model.js';
 import { answerFailedPage, drillPage, missingPage, sosPage, whoAreYouPage } from './view.js';
 import { drawingOptions, sendPage, tokenIn } from '../../../services/linkPage/frame.js';
 import { Refusal } from '../../../services/refusal.js';

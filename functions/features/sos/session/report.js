@@ -14,7 +14,7 @@ import { SOS_KEPT_MS } from '../../../shared/retention.js';
 import {
     EVIDENCE_FORMATS,
     extendTrail,
-    isOnTheWay,
+    belongsToTrail,
     packTrail,
     sosReportSchema,
     unpackTrail,
@@ -35,8 +35,8 @@ const EFFECTS = {
 };
 
 /**
- * Only the phone that began a session has its `senderKey`, which unlike its sign-in it cannot lose meanwhile. Null for a
- * session that has been deleted.
+ * Finds or begins the session that a report is about, or gives null if it has been deleted. The `senderKey` proves that
+ * the report is from the phone that began it, even if that phone has had to sign in again since.
  */
 async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vault }) {
     const ids = { userId: uid, id };
@@ -52,7 +52,7 @@ async function sessionFor(tx, { id, shareToken, senderKey, status }, { uid, vaul
 }
 
 async function addToTrail(tx, session, fixes) {
-    const onTheWay = fixes.filter((fix) => isOnTheWay(session, fix));
+    const onTheWay = fixes.filter((fix) => belongsToTrail(session, fix));
     if (onTheWay.length === 0) return;
     const trail = unpackTrail((await tx.get(trailPath(session)))?.points);
     tx.set(trailPath(session), { id: 'route', points: packTrail(extendTrail(trail, onTheWay, MAX_TRAIL_POINTS)) });
@@ -132,7 +132,7 @@ export const recordEvidence = {
             const takenAt = byServerClock(item.createdAt, session.phoneClock, tx.now);
             const createdAt = clamp(takenAt, session.startedAt, tx.now);
             const storagePath = `evidence/${uid}/${session.id}/${item.id}.${item.format}`;
-            // By the server's own time, so that a phone's wrong clock cannot destroy evidence.
+            // It is counted from the server's own time, so that a phone's wrong clock cannot destroy evidence.
             const deleteAt = tx.now + SOS_KEPT_MS;
             const record = tx.set(path, { ...item, ownerId: uid, createdAt, storagePath, deleteAt, uploaded });
             scheduleEvidenceDeletion(tx, record, deleteAt);

@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { contactsReceived } from '../../../../features/contacts/slice.js';
 import { devicesReceived } from '../../../../features/devices/slice.js';
-import RestingSos from '../../../../features/sos/components/session/RestingSos.jsx';
-import { selectHasNobody, selectSession, sosRefused, sosTapped } from '../../../../features/sos/slice.js';
+import InactiveSos from '../../../../features/sos/components/session/InactiveSos.jsx';
+import { selectHasNoContacts, selectSession, sosRefused, sosTapped } from '../../../../features/sos/slice.js';
 import { profileReceived, signedIn, thisPhoneReceived } from '../../../../services/session.js';
 import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';
 
@@ -24,7 +24,7 @@ test('a phone that loses trust forgets the account, and keeps its own SOS', () =
 });
 
 test('it says so when its SOS had nobody to go to, and may try again', () => {
-    const store = renderScreen(<RestingSos />, [signedIn('uid'), distrusted, tapped, sosRefused('an-sos')]);
+    const store = renderScreen(<InactiveSos />, [signedIn('uid'), distrusted, tapped, sosRefused('an-sos')]);
     expect(screen.getByText('SOS needs a trusted contact')).toBeVisible();
-    expect(selectHasNobody(store.getState())).toBe(false);
+    expect(selectHasNoContacts(store.getState())).toBe(false);
 });

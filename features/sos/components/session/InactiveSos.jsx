@@ -18,9 +18,9 @@ import { goBack } from '../../../../services/navigation.js';
 import { selectNeedsPin } from '../../../../services/session.js';
 import { isTextFailing } from '../../../../utils/textStatus.js';
 import { useSosPath } from '../../hooks/useSosRecord.js';
-import { endSeen, selectLastEnded, selectToldNobody, selectUntoldEnd } from '../../slice.js';
+import { endSeen, selectLastEnded, selectRefusedForNoContacts, selectUnsentEnd } from '../../slice.js';
 import { hasFailedText, lasted } from '../../utils/words.js';
-import { ContactsNotified } from '../RecordStatus.jsx';
+import ContactsNotified from '../ContactsNotified.jsx';
 
 const NONE = {
     icon: 'access-point-off',
@@ -66,7 +66,7 @@ function RecordedEnd({ id, own }) {
     const closed = record?.endedAt ? record : null;
     const contacts =
         closed?.contacts.map((contact) => ({ ...contact, state: contact.endState ?? contact.state })) ?? [];
-    const untold = contacts.filter(({ state }) => isTextFailing(state));
+    const unreached = contacts.filter(({ state }) => isTextFailing(state));
     const outcome = closed
         ? `${textingWords(contacts.map(({ state }) => state))} The link stops working in 24 hours.`
         : '';
@@ -79,35 +79,35 @@ function RecordedEnd({ id, own }) {
                     onPress={() => router.replace(`/sos-history/${id}`)}
                 />
             </Ended>
-            {untold.length > 0 && <Notice {...TEXTS_FAILED} />}
-            <ContactsNotified title="Not told yet" contacts={untold} />
+            {unreached.length > 0 && <Notice {...TEXTS_FAILED} />}
+            <ContactsNotified title="Not told yet" contacts={unreached} />
         </>
     );
 }
 
-function OwnEnd({ ended, isUntold }) {
+function OwnEnd({ ended, isUnsent }) {
     const dispatch = useDispatch();
     const needsPin = useSelector(selectNeedsPin);
     const { id, cancel } = ended;
     useEffect(() => void (cancel === 'tooLate' && dispatch(endSeen())), [dispatch, id, cancel]);
 
     if (cancel) return <EmptyState {...CANCELS[cancel]} />;
-    if (!isUntold && !needsPin) return <RecordedEnd id={id} own={ended} />;
+    if (!isUnsent && !needsPin) return <RecordedEnd id={id} own={ended} />;
     // A phone that has not given the safety PIN may not read the record, so it knows only the server's last answer.
     return (
         <>
             <Ended text={stoppedWords(ended)} />
-            {!isUntold && hasFailedText(ended) && <Notice {...TEXTS_FAILED} />}
+            {!isUnsent && hasFailedText(ended) && <Notice {...TEXTS_FAILED} />}
         </>
     );
 }
 
-function Situation({ endedElsewhereId, untold }) {
-    const hasNobody = useSelector(selectToldNobody);
+function Situation({ endedElsewhereId, unsentEnd }) {
+    const hasNoContacts = useSelector(selectRefusedForNoContacts);
     const ended = useSelector(selectLastEnded);
     const now = useNow();
 
-    if (hasNobody) {
+    if (hasNoContacts) {
         const text = 'Nothing was sent, as there is nobody to tell. If you are in danger, call 112 now.';
         return (
             <EmptyState icon="account-alert-outline" tone="caution" title="SOS needs a trusted contact" text={text}>
@@ -118,19 +118,19 @@ function Situation({ endedElsewhereId, untold }) {
     if (endedElsewhereId) return <RecordedEnd id={endedElsewhereId} />;
     if (!ended) return <EmptyState {...NONE} />;
 
-    const isUntold = untold?.id === ended.id;
-    const isRecent = isUntold || ended.cancel === 'tooLate' || now - fromPhoneTime(ended.endedAt) <= HOUR_MS;
-    return isRecent ? <OwnEnd ended={ended} isUntold={isUntold} /> : <EmptyState {...NONE} />;
+    const isUnsent = unsentEnd?.id === ended.id;
+    const isRecent = isUnsent || ended.cancel === 'tooLate' || now - fromPhoneTime(ended.endedAt) <= HOUR_MS;
+    return isRecent ? <OwnEnd ended={ended} isUnsent={isUnsent} /> : <EmptyState {...NONE} />;
 }
 
 /** The SOS screen while none is on: one has just ended, there is no contact to tell, or a link opened the screen. */
-export default function RestingSos({ endedElsewhereId }) {
-    const untold = useSelector(selectUntoldEnd);
+export default function InactiveSos({ endedElsewhereId }) {
+    const unsentEnd = useSelector(selectUnsentEnd);
     return (
         <Screen title="Emergency" footer={<SosFooter title="Done" onPress={goBack} />}>
             <View style={styles.middle}>
-                <Situation endedElsewhereId={endedElsewhereId} untold={untold} />
-                {untold && <UnsentNotice session={untold} />}
+                <Situation endedElsewhereId={endedElsewhereId} unsentEnd={unsentEnd} />
+                {unsentEnd && <UnsentNotice session={unsentEnd} />}
             </View>
         </Screen>
     );
