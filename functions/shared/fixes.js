@@ -50,8 +50,9 @@ export function withMotion(previous, fix) {
 function contradicts(fix, { last, held }) {
     const isNearerLast = distanceM(last, fix) <= distanceM(held, fix);
     if (isJump(last, held)) return isJump(held, fix) || (isNearerLast && !isJump(last, fix));
-    // A vehicle that was seen moving, and had the time, may really have gone there and come back.
-    return isNearerLast && distanceM(last, fix) < DRIFT_M && (isJump(held, fix) || !isMoving(held));
+    // A vehicle that was seen moving further off than a stray, and had the time, may really have gone there and come back.
+    const mayHaveGone = isMoving(held) && distanceM(last, held) > STRAY_M && !isJump(held, fix);
+    return isNearerLast && distanceM(last, fix) < DRIFT_M && !mayHaveGone;
 }
 
 /**

@@ -1,127 +1,14 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import fc from 'fast-check';
-
-import { ARMED, replayDrive, theftSignsOf, vehicleInMemory } from '../../../dev/drives/replayDrive.js';
-import {
-    armByHand,
-    armingShown,
-    disarmByHand,
-    followNight,
-    isArmed,
-} from '../../../functions/features/vehicles/rules/arming.js';
-import { followFixes } from '../../../functions/features/vehicles/rules/movedAway.js';
-import { distanceM, travel } from '../../../functions/shared/geo.js';
+import { armingShown, isArmed } from '../../../functions/features/vehicles/rules/arming.js';
 import { lagosClock } from '../../../functions/shared/time.js';
-import { at, drive, fenceAt, HOME, north, secondOf } from '../../support/drives.js';
-import { check } from '../../support/properties.js';
+import { at, drive, fenceAt, north } from '../../support/drives.js';
+import { fixOf, parkedCar, signsIn } from '../../support/parkedCar.js';
 
 // Second 0 is 10:00 in Lagos.
 const HOUR = 3600;
 const TEN_AT_NIGHT = 12 * HOUR;
-
-const fixOf = ([second, metres, speedKmh = 0, accuracyM]) => ({
-    ...north(metres),
-    at: at(second),
-    speedKmh,
-    accuracyM,
-});
-const signsIn = ({ events }) => theftSignsOf(events).map((sign) => `${sign.type} ${secondOf(sign.at)}`);
-
-/** A vehicle whose methods take their time in seconds. */
-async function parkedCar(fields) {
-    const car = vehicleInMemory(fields);
-    const actions = {
-        fix: (second, metres, speedKmh, report) =>
-            car.report({ positions: [fixOf([second, metres, speedKmh])], canCut: true, ...report }, at(second)),
-        say: (second, state, report) => car.report({ state, ...report }, at(second)),
-        arm: (second) => car.change(armByHand, at(second)),
-        disarm: (second) => car.change((_vehicle, now) => disarmByHand(now), at(second)),
-        night: (second, isOn = true) => car.change((vehicle, now) => followNight(vehicle, isOn, now), at(second)),
-        isArmedAt: (second) => car.waitUntil(at(second)).then(() => isArmed(car.vehicle)),
-
-        /** Drives at 36 km/h with a fix each 10 s, and stops. Gives the second of the fix that shows it stopped. */
-        async drive(second, fromM, toM) {
-            const legs = Math.abs(toM - fromM) / 100;
-            for (let leg = 1; leg <= legs; leg++)
-                await car.fix(second + 10 * leg, fromM + ((toM - fromM) * leg) / legs, 36);
-            await car.fix(second + 10 * legs + 10, toM, 0);
-            return second + 10 * legs + 10;
-        },
-    };
-    await Object.assign(car, actions).fix(0, 0);
-    return car;
-}
-
-describe('whether an armed vehicle has left', () => {
-    // Each fix is [second, metres from home, km/h, accuracy]. The last number is the second at which it rings.
-    const CASES = {
-        'a drive': ['10,100,36 20,210,36 30,320,36', 30],
-        'a drive with no speeds': ['10,130,x 20,260,x 30,390,x', 30],
-        'a push at walking pace': ['60,70,4 120,140,4 180,210,4 240,280,4', 240],
-        'a tracker that reports every five minutes': ['300,3000,50 600,6000,0', 600],
-        'a tow that ends before the next fix': ['300,2000 600,2005', 600],
-        'a short tow': ['300,300 600,300 900,300', 900],
-        'speeds with no distance': ['10,5,42 20,10,40 30,5,38'],
-        'drift from one side to the other': ['60,90 120,190,8 180,180 240,195'],
-        'one wild fix, and then silence': ['10,5000,90'],
-        'one wild fix at a time': ['10,400,40 20,0 30,420,40 40,5 50,900'],
-        'an earlier wild fix that is sent again': ['10,400,40 20,0 30,450,40 10,400,40'],
-        'a wild fix that is given twice': ['10,400,40 12,400 14,0'],
-        'wild fixes on either side': ['10,900 11,-900 12,900 13,0'],
-        'fixes that admit to being rough': ['60,230,0,100 120,240,0,100 180,235,0,100'],
-    };
-    for (const [name, [written, ringsAt]] of Object.entries(CASES)) {
-        test(`${name} ${ringsAt ? 'rings' : 'does not ring'}`, async () => {
-            const fixes = `0,0 1,0 ${written}`.split(' ').map((fix) => fixOf(fix.split(',').map(Number)));
-            assert.deepEqual(signsIn(await replayDrive(fixes, ARMED)), ringsAt ? [`moved ${ringsAt}`] : []);
-        });
-    }
-
-    test('a first fix that was wild is not taken for its place', async () => {
-        const fixes = [[0, 700], ...[1, 2, 3, 200].map((second) => [second, 0])].map(fixOf);
-        assert.deepEqual(signsIn(await replayDrive(fixes, ARMED)), []);
-    });
-
-    test('the way there may come after the one fix of where it is now, even one fix at a time', async () => {
-        const way = drive(at(0), [
-            { kmh: 36, seconds: 200 },
-            { kmh: 0, seconds: 10 },
-        ]);
-        assert.deepEqual(signsIn(await replayDrive([way[0], way.at(-1), ...way.slice(1, -1)], ARMED)), ['moved 210']);
-    });
-
-    const hasLeft = (fixes) => followFixes(ARMED.armedPeriod, null, fixes).hasLeft;
-
-    test('any drive rings by its third fix beyond 250 m', () => {
-        const stretch = fc.record({ kmh: fc.nat(120), seconds: fc.constantFrom(30, 120, 600), heading: fc.nat(120) });
-        function holds(stretches, everySec, hasSpeed) {
-            const driven = drive(at(0), stretches, { everySec }).slice(0, 300);
-            const fixes = driven.map((fix) => ({ ...fix, speedKmh: hasSpeed ? fix.speedKmh : null }));
-            const isFar = (fix) => distanceM(HOME, fix) >= 250;
-            const third = fixes.findIndex((_fix, index) => index > 2 && fixes.slice(index - 2, index + 1).every(isFar));
-            fc.pre(third > 0);
-            assert.ok(hasLeft(fixes.slice(0, third + 1)));
-        }
-        const [stretches, gaps] = [fc.array(stretch, { minLength: 2, maxLength: 5 }), fc.constantFrom(1, 5, 30, 300)];
-        return check(fc.property(stretches, gaps, fc.boolean(), holds));
-    });
-
-    test('no mix of drift, made-up speeds and lone wild fixes rings', () => {
-        const noise = fc.record({ heading: fc.nat(359), driftM: fc.nat(99), wildM: fc.nat(5000), kmh: fc.nat(45) });
-        function holds(noises, everySec, wildEvery) {
-            const fixes = noises.map(({ heading, driftM, wildM, kmh }, index) => ({
-                ...travel(HOME, heading, index % wildEvery === wildEvery - 1 ? wildM : driftM),
-                at: at(index * everySec),
-                speedKmh: kmh,
-            }));
-            assert.ok(!hasLeft(fixes));
-        }
-        const noises = fc.array(noise, { minLength: 20, maxLength: 40 });
-        return check(fc.property(noises, fc.constantFrom(1, 10, 60, 600), fc.constantFrom(3, 7, 99), holds));
-    });
-});
 
 describe('when it is armed', () => {
     test('by hand, it is armed the moment that it has stopped, and rings for ignition and lost power', async () => {

@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
+import fc from 'fast-check';
+
 import { lagosDrive } from '../../../dev/drives/lagosDrive.js';
 import { replayDrive, vehicleInMemory } from '../../../dev/drives/replayDrive.js';
-import { distanceM } from '../../../functions/shared/geo.js';
-import { at, drive, fixAt, north, secondOf, START } from '../../support/drives.js';
+import { distanceM, travel } from '../../../functions/shared/geo.js';
+import { at, drive, fixAt, HOME, north, secondOf, START } from '../../support/drives.js';
+import { check } from '../../support/properties.js';
 
 const summary = async (fixes) =>
     (await replayDrive(fixes)).trips.map((trip) => [secondOf(trip.startAt), secondOf(trip.endAt), trip.distanceKm]);
@@ -46,6 +49,37 @@ test('trips count the legs of a go-slow', async () => {
 test('trips leave out drift that never got 100 m from its start', async () => {
     const toAndFro = [0, 180, 0, 180].map((heading) => ({ kmh: 32, seconds: 10, heading }));
     assert.deepEqual(await tripsOn(...toAndFro), []);
+});
+
+test('trips are not made by a false speed that one wild fix follows', async () => {
+    const timeline = [
+        [0, 0, 0],
+        [60, 5, 42],
+        [120, 400, 0],
+        [180, 0, 0],
+        [900, 5, 0],
+    ];
+    assert.deepEqual(await summary(timeline.map((step) => ({ ...fixAt(step), speedKmh: step[2] }))), []);
+});
+
+test('trips are not made by any mix of drift, false speeds and lone wild fixes', () => {
+    const noise = fc.record({
+        heading: fc.nat(359),
+        driftM: fc.nat(45),
+        wildM: fc.integer({ min: 150, max: 450 }),
+        speedKmh: fc.constantFrom(0, 0, 8, 42, null),
+    });
+    async function holds(noises, everySec, wildEvery) {
+        const isWild = (index) => index % wildEvery === wildEvery - 1 && index < noises.length - 1;
+        const fixes = noises.map(({ heading, driftM, wildM, speedKmh }, index) => ({
+            ...travel(HOME, heading, isWild(index) ? wildM : driftM),
+            at: at(index * everySec),
+            speedKmh,
+        }));
+        assert.deepEqual(await summary(fixes), []);
+    }
+    const noises = fc.array(noise, { minLength: 8, maxLength: 20 });
+    return check(fc.asyncProperty(noises, fc.constantFrom(1, 10, 60, 300, 900), fc.constantFrom(2, 3, 7), holds));
 });
 
 test('trips derive a missing speed', async () => {

@@ -187,12 +187,16 @@ function driveOn(driveSoFar, previous, fix, ended) {
     return startDrive(isJump(previous, fix) ? fix : previous, fix);
 }
 
+/** A receiver that stands still can make up a speed, so the fix that would first turn a drive into a trip may be a stray. */
+const wouldGetAway = (drive, fix) => drive !== null && !drive.gotAway && distanceM(drive.origin, fix) >= DRIFT_M;
+
 /** Folds fixes that are newer than all in `logbook`. Gives the next logbook and the trips that they `ended`. */
 export function logFixes(logbook, fixes) {
     let { last, held, drive } = logbook;
     const ended = [];
+    const isDoubtful = (from, to) => isJumpOrStray(from, to) || (from === last && wouldGetAway(drive, to));
     for (const fix of fixes) {
-        const weighed = weighFix({ last, held }, fix, isJumpOrStray);
+        const weighed = weighFix({ last, held }, fix, isDoubtful);
         for (const believed of weighed.believed) {
             drive = driveOn(drive, last, believed, ended);
             last = believed;
