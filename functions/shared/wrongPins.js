@@ -27,4 +27,5 @@ export function pinWaitMs({ count, waitUntil }, now) {
 export const PIN_PROMPTS = {
     pinDuringSos: 'While an SOS is on, this needs your safety PIN.',
     pinForContact: 'This needs your safety PIN, so that nobody else can take away all of your contacts.',
+    pinForVehicle: 'While a vehicle is armed or stolen, this needs your safety PIN.',
 };

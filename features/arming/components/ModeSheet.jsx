@@ -18,7 +18,11 @@ import { KIND_LOOKS } from '../../devices/constants.js';
 import { useSecondsLeft } from '../hooks/useSecondsLeft.js';
 import { changeWords, GAP_CONSEQUENCES } from '../utils/modeWords.js';
 
-export const setMode = (home, mode, proof) => callOwner('arming.setMode', { homeId: home.id, mode, ...proof });
+const setMode = (home, mode, proof) => callOwner('arming.setMode', { homeId: home.id, mode, ...proof });
+
+/** Leaving Night takes the PIN if it disarms a vehicle. Only the server knows, since this person may not be shown it. */
+export const setModeUnlessPinNeeded = (home, mode, { onSet, onPinNeeded }) =>
+    setMode(home, mode).then(onSet, (error) => (error.reason === 'pinNeeded' ? onPinNeeded() : Promise.reject(error)));
 
 export function useEntryWords(dueAt) {
     const seconds = useSecondsLeft(dueAt, ENTRY_MS);
@@ -51,12 +55,15 @@ export default function ModeSheet({ home, mode, gaps = [], onClose }) {
     // Held, so that the words do not change under the reader when the server has the new mode.
     const [previous] = useState(present);
     const pinStep = (!hasPin && 'newPin') || (isLower(mode, previous) && 'proof');
-    const [step, setStep] = useState(gaps.length > 0 ? 'gaps' : pinStep);
+    const [step, setStep] = useState(gaps.length > 0 ? 'gaps' : pinStep || 'proof');
     const [problem, setProblem] = useState(null);
 
     const title = changeWords(mode, previous);
     const change = (proof) => setMode(home, mode, proof).then(onClose);
-    const goAhead = useWrite(() => change(), setProblem);
+    const goAhead = useWrite(
+        () => setModeUnlessPinNeeded(home, mode, { onSet: onClose, onPinNeeded: () => setStep('proof') }),
+        setProblem,
+    );
 
     async function savePinAndChange(pin) {
         if (!hasPin) await saveSafetyPin(pin);
@@ -77,6 +84,9 @@ export default function ModeSheet({ home, mode, gaps = [], onClose }) {
         <Sheet open title={step === 'gaps' ? `Before ${MODES[mode]} starts` : title} footer={footer} onClose={onClose}>
             {Boolean(entryDueAt) && <EntryCountdown dueAt={entryDueAt} />}
             {step === 'gaps' && <Gaps gaps={gaps} />}
+            {step === 'proof' && !pinStep && (
+                <Text ink="inkSoft">This disarms the vehicles that Night has armed, so that you can drive off.</Text>
+            )}
             {step === 'proof' && <ProofEntry purpose={title} submit={change} />}
             {step === 'newPin' && (
                 <>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
-import ModeSheet, { setMode } from './ModeSheet.jsx';
+import ModeSheet, { setModeUnlessPinNeeded } from './ModeSheet.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Status from '../../../components/states/Status.jsx';
@@ -39,7 +39,7 @@ function HomeMode({ home }) {
     const devices = useSelector((state) => selectDevicesIn(state, home));
     const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
     const [asking, setAsking] = useState(null);
-    const raise = useWrite((mode) => setMode(home, mode));
+    const raise = useWrite((mode) => setModeUnlessPinNeeded(home, mode, { onPinNeeded: () => setAsking(mode) }));
     const arming = armingOf(home);
 
     const status = <ModeStatus arming={arming} devices={devices} seesEveryDevice={may('control')} />;

@@ -31,6 +31,12 @@ async function enter(tx, { ownerId, home }) {
     return { house, arming: await getArming(tx, house) };
 }
 
+/** Away is the higher mode for the house, but it disarms the vehicles that Night has armed. */
+async function disarmsVehicle(tx, home, mode) {
+    const isArmedByNight = ({ vehicle }) => vehicle?.arming?.by === 'night' && vehicle.arming.armedAt;
+    return mode !== 'night' && (await devicesIn(tx, home)).some(isArmedByNight);
+}
+
 const setMode = {
     schema: z.object({ homeId: idSchema, mode: modeSchema, ...PROOF_FIELDS }),
     reads,
@@ -39,7 +45,8 @@ const setMode = {
         const lowers = isLower(mode, arming.mode);
         // Without a PIN, anybody who picked up the phone could lower it again.
         if (mode !== 'off') refuseWithoutPin(caller.vault);
-        const refusal = lowers && (await checkProof(tx, caller, proof));
+        const needsProof = lowers || (arming.mode === 'night' && (await disarmsVehicle(tx, caller.home, mode)));
+        const refusal = needsProof && (await checkProof(tx, caller, proof));
         if (refusal) return refusal;
 
         await changeMode(tx, house, { mode, cause: 'person', byName: caller.by.name });

@@ -1,4 +1,5 @@
 import { onDevice, onHome, onIncident, SELF } from './access.js';
+import { withPinForArmedVehicle } from './pinForVehicles.js';
 import { withPinDuringSos, withPinForLastContact } from '../safetyPin/checks.js';
 
 /** Who may run each action. The guard refuses one that is not listed. `shared/homes.js` gives each permission's roles. */
@@ -38,9 +39,9 @@ export const ACTION_ACCESS = {
     'devices.remove': withPinDuringSos(onDevice('manage')),
 
     'hardware.add': onHome('manage'),
-    'hardware.linkTraccar': withPinDuringSos(onDevice('manage')),
-    'hardware.replaceAddress': withPinDuringSos(onDevice('manage')),
-    'hardware.unlinkTraccar': withPinDuringSos(onDevice('manage')),
+    'hardware.linkTraccar': withPinForArmedVehicle(withPinDuringSos(onDevice('manage'))),
+    'hardware.replaceAddress': withPinForArmedVehicle(withPinDuringSos(onDevice('manage'))),
+    'hardware.unlinkTraccar': withPinForArmedVehicle(withPinDuringSos(onDevice('manage'))),
 
     'homes.accept': SELF,
     'homes.add': SELF,
@@ -51,15 +52,15 @@ export const ACTION_ACCESS = {
     'homes.invite': onHome('manage'),
     'homes.leave': onHome('view'),
     'homes.listGuestPins': onHome('view'),
-    'homes.moveDevice': withPinDuringSos(onDevice('manage')),
+    'homes.moveDevice': withPinForArmedVehicle(withPinDuringSos(onDevice('manage'))),
     'homes.remove': withPinDuringSos(onHome('manage')),
-    'homes.removeMember': withPinDuringSos(onHome('manage')),
+    'homes.removeMember': withPinForArmedVehicle(withPinDuringSos(onHome('manage'))),
     'homes.removeNeighbour': withPinDuringSos(onHome('manage')),
     'homes.save': onHome('manage'),
     'homes.saveNeighbour': withPinDuringSos(onHome('manage')),
     'homes.setChannel': onDevice('view'),
     'homes.setRole': onHome('manage'),
-    'homes.shareDevice': withPinDuringSos(onDevice('manage')),
+    'homes.shareDevice': withPinForArmedVehicle(withPinDuringSos(onDevice('manage'))),
 
     'incidents.markChecked': onIncident('control'),
     'incidents.markSeen': onIncident('view'),

@@ -42,7 +42,7 @@ export async function checkSafetyPin(tx, caller, pin, about) {
 }
 
 /** The app opens its PIN prompt when it meets this refusal, and then sends the call again. */
-function checkPromptedPin(tx, caller, pin, reason) {
+export function checkPromptedPin(tx, caller, pin, reason) {
     if (!pin) throw new Refusal(reason, PIN_PROMPTS[reason]);
     return checkSafetyPin(tx, caller, pin);
 }

@@ -2,12 +2,12 @@ import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
 
 import { URGENT_QUEUE } from '../../../functions/services/queues.js';
-import { coordinatesOf } from '../../../functions/shared/geo.js';
-import { DAY_MS, HOUR_MS, lagosClock, lagosDayStart, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { HOUR_MS, lagosClock, lagosDayStart, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { EVERY_DAY } from '../../../functions/shared/weeklyHours.js';
 import { trigger } from '../../support/armedHome.js';
-import { drive, HOME, north } from '../../support/drives.js';
+import { HOME } from '../../support/drives.js';
 import { countTrips } from '../../support/fakeWorld.js';
+import { DESCRIPTION, homeWithCar, ringsOf, titlesOf } from '../../support/homeWithCar.js';
 import { HOUSEHOLD_PIN as pin, newHousehold } from '../../support/household.js';
 import { addOwn, forwarded, sendJson, sendQuery } from '../../support/ownHardware.js';
 import { addContacts } from '../../support/sosClient.js';
@@ -16,38 +16,9 @@ import { startTestServer } from '../../support/testServer.js';
 const world = await startTestServer();
 after(world.stop);
 
-const DESCRIPTION = { plate: ' lnd  482 kj', make: 'Toyota <b>Corolla', colour: 'silver', phone: '0803 000 0009' };
-
-const ringsOf = (person) => person.pushes().flatMap(({ urgent, body }) => (urgent ? body : []));
-const titlesOf = (person) => person.pushes().map(({ title }) => title);
-
-/** A household with a safety PIN, and a `car` that is parked at home. */
-async function homeWithCar(traits) {
-    const home = await newHousehold(world);
-    await home.setPin();
-    const tracker = await home.addDevice({
-        kind: 'tracker',
-        name: 'Corolla',
-        capabilities: ['engineControl'],
-        ...traits,
-    });
-    const car = {
-        ...tracker,
-        act: (action, input, who = home) => who.call(`vehicles.${action}`, { deviceId: tracker.id, ...input }),
-        share: (shownTo) => home.call('homes.shareDevice', { deviceId: tracker.id, shownTo }),
-        async isAt(metres, speedKmh = 0) {
-            await world.pass(10 * SECOND_MS);
-            return tracker.sync({ positions: [{ ...north(metres), at: world.now(), speedKmh }] });
-        },
-        driveOff: () => car.isAt(210, 58).then(() => car.isAt(370, 58)),
-    };
-    await car.isAt(0);
-    return { home, car, setMode: (mode) => home.call('arming.setMode', { homeId: home.uid, mode, pin }) };
-}
-
 describe('an armed car', () => {
     test('driven off at Night, it rings and texts all who are shown it, and "It’s me" ends that with the PIN', async () => {
-        const { home, car, setMode } = await homeWithCar();
+        const { home, car, setMode } = await homeWithCar(world);
         const family = await home.addMember('family');
         await car.share('family');
         await setMode('night');
@@ -74,7 +45,7 @@ describe('an armed car', () => {
     });
 
     test('one that only its owner is shown tells nobody else anything', async () => {
-        const { home, car, setMode } = await homeWithCar({ heartbeatSec: 20 });
+        const { home, car, setMode } = await homeWithCar(world, { heartbeatSec: 20 });
         const [family, neighbour] = [await home.addMember('family'), await home.addNeighbour({ textAtOnce: true })];
         await setMode('night');
         await car.driveOff();
@@ -95,7 +66,7 @@ describe('an armed car', () => {
     });
 
     test('ignition, movement, lost power and silence are one theft, on timers that are not upkeep', async (t) => {
-        const { home, car } = await homeWithCar({ heartbeatSec: 120 });
+        const { home, car } = await homeWithCar(world, { heartbeatSec: 120 });
         await car.act('arm');
         const trips = countTrips(t, world.server.store);
         let tripsToPush;
@@ -119,7 +90,7 @@ describe('an armed car', () => {
     });
 
     test('other silence is one security notice', async () => {
-        const { home, car } = await homeWithCar({ heartbeatSec: 20 });
+        const { home, car } = await homeWithCar(world, { heartbeatSec: 20 });
         await car.act('arm');
         await world.pass(5 * MINUTE_MS);
         assert.deepEqual(
@@ -129,10 +100,10 @@ describe('an armed car', () => {
     });
 
     test('Away does not arm it, nor does a Night that it has been moved out of', async () => {
-        const { home, car, setMode } = await homeWithCar();
+        const { home, car, setMode, callWithPin } = await homeWithCar(world);
         await setMode('night');
         const shop = await home.call('homes.add', { name: 'Shop' });
-        await home.call('homes.moveDevice', { deviceId: car.id, ...shop });
+        await callWithPin('homes.moveDevice', { deviceId: car.id, ...shop });
         assert.equal((await car.read()).vehicle.arming, null);
         await home.call('homes.moveDevice', { deviceId: car.id, homeId: home.uid });
         assert.equal((await car.read()).vehicle.arming.armedAt, world.now());
@@ -142,8 +113,46 @@ describe('an armed car', () => {
         assert.deepEqual(home.pushes(), []);
     });
 
+    test('a snatched phone cannot disarm it, cut it off or hide it without the PIN', async () => {
+        const { home, car, setMode, callWithPin } = await homeWithCar(world);
+        const [family, shop] = [await home.addMember('family'), await home.call('homes.add', { name: 'Shop' })];
+        const dashCam = await home.addDevice({ kind: 'dashCam' });
+        const wired = { deviceId: (await addOwn(home, 'wiredTracker', world)).deviceId };
+        await home.call('cameras.linkTracker', { deviceId: dashCam.id, trackerId: car.id });
+        await car.share('family');
+        await home.call('vehicles.arm', wired);
+        await setMode('night');
+
+        const away = { homeId: home.uid, mode: 'away' };
+        await assert.rejects(home.call('arming.setMode', away), { reason: 'pinNeeded' });
+        for (const [action, input] of [
+            ['homes.moveDevice', { deviceId: car.id, ...shop }],
+            ['homes.moveDevice', { deviceId: dashCam.id, ...shop }],
+            ['homes.shareDevice', { deviceId: car.id, shownTo: 'owner' }],
+            ['homes.removeMember', { homeId: home.uid, memberId: family.uid }],
+            ['hardware.replaceAddress', wired],
+            ['hardware.unlinkTraccar', wired],
+        ]) {
+            await assert.rejects(home.call(action, input), { reason: 'pinForVehicle' }, action);
+        }
+        await assert.rejects(callWithPin('hardware.replaceAddress', wired, '1397'), { reason: 'wrongPin' });
+        await car.driveOff();
+        assert.equal(ringsOf(family).length, 1);
+    });
+
+    test('going from Night to Away takes the PIN only if that disarms a vehicle, even one that is not shown', async () => {
+        const { home, car, setMode } = await homeWithCar(world);
+        const family = await home.addMember('family');
+        const goAway = () => family.call('arming.setMode', { homeId: home.uid, mode: 'away' });
+        await setMode('night');
+        await assert.rejects(goAway(), { reason: 'pinNeeded' });
+        await car.act('arm');
+        assert.equal((await goAway()).mode, 'away');
+        assert.equal((await car.read()).vehicle.arming.by, 'person');
+    });
+
     test('leaving just after Night’s scheduled end does not ring, even if its timer is lost', async () => {
-        const { home, car, setMode } = await homeWithCar();
+        const { home, car, setMode } = await homeWithCar(world);
         const minuteOfDay = (at) => Math.floor((at - lagosDayStart(at)) / MINUTE_MS);
         const [startMin, endMin] = [world.now() - HOUR_MS, world.now() + HOUR_MS].map(minuteOfDay);
         const schedule = [{ mode: 'night', days: EVERY_DAY, startMin, endMin }];
@@ -161,13 +170,13 @@ describe('an armed car', () => {
     });
 
     test('it does not stand in the way of deleting the account, which takes the PIN', async () => {
-        const { home, car } = await homeWithCar();
+        const { home, car } = await homeWithCar(world);
         await car.act('arm');
         assert.equal((await home.call('account.delete', { pin })).deleted, true);
     });
 
     test('the duress PIN disarms it, and warns the contacts', async () => {
-        const { home, car } = await homeWithCar();
+        const { home, car } = await homeWithCar(world);
         const [contact] = await addContacts(home, 1);
         await home.call('account.setDuressPin', { pin, duressPin: '7391' });
         await car.act('arm');
@@ -236,7 +245,7 @@ test('lost power in a car that is not armed is texted, unless somebody sees it o
         ({ car }) => car.sync({ state: { externalPower: true } }),
     ];
     for (const answer of answers) {
-        const { home, car } = await homeWithCar();
+        const { home, car } = await homeWithCar(world);
         await car.sync({ state: { externalPower: false } });
         await answer({ home, car });
         await world.pass(MINUTE_MS);
@@ -245,78 +254,4 @@ test('lost power in a car that is not armed is texted, unless somebody sees it o
             [['Tracker lost power'], answer === answers[0] ? 1 : 0],
         );
     }
-});
-
-describe('Report stolen', () => {
-    async function open(url) {
-        const response = await fetch(`${world.url}/s/${url.split('/').at(-1)}?view=trail`);
-        return { status: response.status, page: await response.text() };
-    }
-
-    test('its page has the description, the live position, and the trail since the theft alone', async () => {
-        const { home, car } = await homeWithCar();
-        await world.pass(3 * HOUR_MS);
-        await car.sync({
-            positions: drive(world.now() - 2 * HOUR_MS, [
-                { kmh: 36, seconds: 200 },
-                { kmh: 0, seconds: 10 },
-            ]),
-        });
-        const { url } = await car.act('reportStolen', DESCRIPTION);
-        for (const metres of [2100, 2250, 2400]) await car.isAt(metres, 54);
-        await world.pass(5 * SECOND_MS);
-        const { page } = await open(url);
-        const shown = ['Silver Toyota &lt;b&gt;Corolla, LND 482 KJ', coordinatesOf(north(2400)), '5 s ago', '54 km/h'];
-        for (const words of [...shown, 'tel:+2348030000009']) assert.ok(page.includes(words), words);
-        assert.equal(/class="trail" points="([^"]+)/.exec(page)[1].split(' ').length, 3);
-        assert.ok(!page.includes(home.phone));
-        assert.equal((await car.act('reportStolen', { ...DESCRIPTION, colour: 'Grey' })).url, url);
-    });
-
-    test('each stop rings to offer a cut, which is never made unasked or at speed', async () => {
-        const { home, car } = await homeWithCar();
-        await car.driveOff();
-        await car.act('reportStolen', DESCRIPTION);
-        assert.deepEqual(ringsOf(home), []);
-        assert.deepEqual((await car.isAt(400)).desired, []);
-        assert.match(ringsOf(home)[0], /It has stopped\. Cut the engine\?/);
-
-        await car.isAt(500, 45);
-        await assert.rejects(car.act('commandEngine', { action: 'cut' }), { reason: 'tooFast' });
-        await world.pass(MINUTE_MS);
-        assert.match(`${ringsOf(home)[1]} ${home.texts()[0]}`, /drove on.*drove on/);
-        await car.isAt(1200);
-        assert.match(ringsOf(home)[2], /It has stopped/);
-        assert.equal((await car.act('commandEngine', { action: 'cut' })).status, 'sent');
-    });
-
-    test('a tracker that is never heard from again is missed', async () => {
-        const { home, car } = await homeWithCar({ heartbeatSec: 20 });
-        await car.act('reportStolen', DESCRIPTION);
-        await world.pass(2 * MINUTE_MS);
-        assert.deepEqual(titlesOf(home), ['Reported stolen', 'Tracker went silent during a theft']);
-    });
-
-    test('its link ends when it is stopped, when the car is back, when its maker is shut out, and in a week', async () => {
-        const { home, car } = await homeWithCar();
-        const family = await home.addMember('family');
-        const urls = [];
-        for (const end of [
-            () => car.act('stopStolenLink', { pin }),
-            () => car.act('disarm', { pin }),
-            () => car.share('owner'),
-            () => world.setClock(world.now() + 7 * DAY_MS),
-            () => home.call('homes.removeMember', { homeId: home.uid, memberId: family.uid }),
-        ]) {
-            await car.share('family');
-            urls.unshift((await car.act('reportStolen', DESCRIPTION, family)).url);
-            const statuses = () => Promise.all(urls.map(async (url) => (await open(url)).status));
-            assert.deepEqual(
-                await statuses(),
-                urls.map((_url, index) => (index === 0 ? 200 : 404)),
-            );
-            await end();
-            assert.match((await open(urls[0])).page, /This link has ended/);
-        }
-    });
 });

@@ -52,6 +52,15 @@ test('one tap asks for Night, which shows as on only once the server has it', as
     expect(screen.getByRole('radio', { name: 'Night' })).toBeChecked();
 });
 
+test('leaving Night asks for the PIN when the server says that it would disarm a vehicle', async () => {
+    show(<ModeSwitch />, [DOOR], { mode: 'night' });
+    callOwner.mockRejectedValueOnce({ reason: 'pinNeeded' });
+    await act(async () => fireEvent.press(screen.getByText('Away')));
+    expect(screen.getByText(/This disarms the vehicles that Night has armed/)).toBeTruthy();
+    await act(async () => fireEvent.changeText(screen.getByLabelText('Safety PIN'), '2580'));
+    expect(callOwner).toHaveBeenLastCalledWith('arming.setMode', { homeId: 'amina', mode: 'away', pin: '2580' });
+});
+
 test('an armed home names the sensor that a power cut has taken', () => {
     show(<ModeSwitch />, [{ ...DOOR, online: false }], { mode: 'night' });
     expect(screen.getByText('Night is on, but is not watching Front door.')).toBeTruthy();
