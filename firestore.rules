@@ -110,7 +110,10 @@ service cloud.firestore {
                     return get(/databases/$(database)/documents/users/$(uid)/devices/$(deviceId)).data;
                 }
 
-                allow get: if collection == 'vehicle' && id == 'live' && memberSees(uid, device());
+                // Staff may know where a vehicle is, but not where it has been.
+                allow get: if collection == 'vehicle' && id == 'position' && memberSees(uid, device());
+                allow get: if collection == 'stolenLinks' && isSignedIn(id)
+                    && (isOwner(uid) || familySees(uid, device()));
                 allow read: if (isOwner(uid) || familySees(uid, device()))
                     && collection in ['passwords', 'accessEvents', 'keyNames', 'vehicle', 'tracks', 'trips', 'engineCommands'];
             }

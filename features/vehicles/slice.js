@@ -6,11 +6,12 @@ export const MAX_KEPT_TRIPS = 60;
 /** The newest `trips` of the vehicles that were opened last. None is missing after the time `completeFrom`. */
 export const tripsSlice = createDeviceCache('trips', MAX_CACHED_VEHICLES);
 
-/** What their screens last heard of the same vehicles' `live` and `limits` documents. */
+/** What their screens last heard of the same vehicles' `live` and `limits` documents, and of any `stolenLink`. */
 export const vehiclesSlice = createDeviceCache('vehicles', MAX_CACHED_VEHICLES);
 
 export const { received: tripsReceived } = tripsSlice.actions;
 export const { selectKept: selectKeptTrips } = tripsSlice.selectors;
+export const stolenLinkReceived = (id, stolenLink) => vehiclesSlice.actions.received({ id, stolenLink });
 export const { selectKept: selectKeptVehicle } = vehiclesSlice.selectors;
 
 const asShown = ({ id, name, lat, lng, radiusM, onEnter, onExit, inside }) => ({
@@ -24,11 +25,10 @@ const asShown = ({ id, name, lat, lng, radiusM, onEnter, onExit, inside }) => ({
     inside,
 });
 
-const shownLimits = ({ drivingAlerts, geofences, description = null, stolenReport = null }) => ({
+const shownLimits = ({ drivingAlerts, geofences, description = null }) => ({
     drivingAlerts,
     geofences: geofences.map(asShown),
     description,
-    stolenReport,
 });
 
 /** Keeps what screens need from a vehicle's `documents`, and none of the server's working state. */

@@ -5,3 +5,5 @@ export const devicePath = ({ ownerId, id }, ...rest) => userPath(ownerId, 'devic
 
 /** `part` is "live" or "limits". With none, this is the collection that holds both. */
 export const vehiclePath = (device, ...part) => devicePath(device, 'vehicle', ...part);
+
+export const stolenLinkPath = (device, ...holderId) => devicePath(device, 'stolenLinks', ...holderId);

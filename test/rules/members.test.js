@@ -42,7 +42,10 @@ for (const [shownTo, seers] of Object.entries({ owner: [], family: ['family'], e
     const withHistory = seers.filter((who) => who !== 'staff');
     DOCUMENTS.push(
         [device, data, seers],
-        [`${device}/vehicle/live`, {}, seers],
+        [`${device}/vehicle/position`, {}, seers],
+        [`${device}/vehicle/live`, {}, withHistory],
+        [`${device}/stolenLinks/family`, {}, withHistory],
+        ...['ada', 'staff', 'removed'].map((holder) => [`${device}/stolenLinks/${holder}`, {}, []]),
         [`${USER}/activity/${shownTo}`, data, withHistory],
         [`${USER}/incidents/${shownTo}`, data, withHistory],
         ...OWNER_COLLECTIONS.devices.map((name) => [`${device}/${name}/one`, {}, withHistory]),
@@ -95,6 +98,7 @@ for (const who of EVERYBODY) {
             [isMember, inHome('incidents').where('readerIds', 'array-contains', who).orderBy('expiresAt', 'desc')],
             [isFamily, db.collection(`${USER}/devices/everybody/passwords`)],
             [false, db.collection(`${USER}/devices/owner/trips`)],
+            [false, db.collection(`${USER}/devices/everybody/stolenLinks`)],
             [who !== 'untrusted', db.collection('invitations').where('phone', '==', who)],
             [false, db.collection('invitations').where('ownerId', '==', 'ada')],
             [false, db.collection(`${USER}/homes`)],

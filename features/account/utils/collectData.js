@@ -25,8 +25,8 @@ const ONLY_WITH = {
     engineCommands: 'vehicle',
 };
 
-// Each of these opens a private link, and an export is made to be passed on.
-const withoutTokens = (field, value) => (['shareToken', 'stolenReport'].includes(field) ? undefined : value);
+// A token opens a private link, and an export is made to be passed on.
+const withoutTokens = (field, value) => (field === 'shareToken' ? undefined : value);
 const LINK_IN_TEXT = /\/s\/[\w-]{32,}/g;
 
 const toJson = (value) => JSON.stringify(value, withoutTokens).replace(LINK_IN_TEXT, '/s/removed');

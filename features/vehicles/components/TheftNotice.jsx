@@ -16,13 +16,13 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
 import { endingFor, ProvenButton } from '../../incidents/components/VehicleAlarm.jsx';
-import { useVehiclePin } from '../hooks/useLiveVehicle.js';
+import { useStolenLink, useVehiclePin } from '../hooks/useLiveVehicle.js';
 import { ACTIONS } from '../utils/engineWords.js';
 
 const STOP_LINK = {
     action: 'vehicles.stopStolenLink',
     title: 'Stop the link',
-    text: 'Nobody can follow the vehicle through it any more, the police included. You can then make a new one.',
+    text: 'This stops every link to this vehicle, so the police can no longer follow it either. You can then make a new one.',
 };
 
 /** The server judges the speed again, so a vehicle that drives on while the dialog is open is not cut. */
@@ -51,10 +51,10 @@ function CutOffer({ device, onCommanded }) {
     );
 }
 
-function LinkActions({ device, onEdit }) {
-    const { description, stolenReport } = device.vehicle;
+function LinkActions({ device, link, onEdit }) {
+    const { description } = device.vehicle;
     const clipboard = useCopy();
-    const message = `STOLEN: ${descriptionWords(description) || 'my vehicle'}. See where it is: ${stolenReport.url}`;
+    const message = `STOLEN: ${(description && descriptionWords(description)) || 'my vehicle'}. See where it is: ${link.url}`;
     const share = useWrite(() => platform.shareText(message), undefined, { local: true });
     return (
         <>
@@ -65,39 +65,39 @@ function LinkActions({ device, onEdit }) {
                 onPress={share.run}
                 style={styles.whole}
             />
-            <Button {...HALF} title="Copy the link" onPress={() => clipboard.copy(stolenReport.url, 'Link copied')} />
+            <Button {...HALF} title="Copy the link" onPress={() => clipboard.copy(link.url, 'Link copied')} />
             <Button {...HALF} title="Edit or renew" onPress={onEdit} />
             <ProvenButton {...HALF} {...STOP_LINK} deviceId={device.id} />
         </>
     );
 }
 
-function standingWords({ theft, stolenReport }, now) {
+function standingWords(theft, link, now) {
     if (!theft.isReported) return `It began at ${lagosMoment(theft.since, now)}. Do not chase it or confront anybody.`;
-    // It is undefined until the vehicle's own documents have come, and for staff, who cannot read it.
-    if (stolenReport === undefined) return 'Do not chase it or confront anybody.';
-    if (!(stolenReport?.expiresAt > now)) return 'Its link has ended, so nobody else can follow it now.';
-    return `Anybody who has the link can see where it is until ${lagosMoment(stolenReport.expiresAt, now)}.`;
+    if (link === undefined) return 'Do not chase it or confront anybody.';
+    if (!(link?.expiresAt > now)) return 'Its link has ended, so nobody else can follow it now.';
+    return `Anybody who has the link can see where it is until ${lagosMoment(link.expiresAt, now)}.`;
 }
 
 /** All that can be done about a theft. `onReport` opens the form, and `onCommanded` shows what becomes of a cut. */
 export default function TheftNotice({ device, onReport, onCommanded }) {
     const now = useNow();
     const may = useMay(device);
-    const { theft, stolenReport } = device.vehicle;
+    const { theft } = device.vehicle;
+    const link = useStolenLink(device);
     const reportTitle = theft.isReported ? 'Make a new link' : 'Report stolen';
     return (
         <Notice
             tone="alarm"
             title={theft.isReported ? 'Reported stolen' : 'This vehicle may be stolen'}
-            text={standingWords(device.vehicle, now)}
+            text={standingWords(theft, link, now)}
         >
             {may('control') && (
                 <>
                     <CutOffer device={device} onCommanded={onCommanded} />
                     <View style={styles.actions}>
-                        {stolenReport?.expiresAt > now ? (
-                            <LinkActions device={device} onEdit={onReport} />
+                        {link?.expiresAt > now ? (
+                            <LinkActions device={device} link={link} onEdit={onReport} />
                         ) : (
                             <Button {...HALF} kind="alarm" title={reportTitle} onPress={onReport} />
                         )}

@@ -1,6 +1,6 @@
 /**
  * The private links that contacts are texted. A link is the document `shareLinks/<hash of its token>`, and holds:
- * - `kind`: "sos", "threat", "checkIn" or "drill". For "stolen", see `vehicles/stolen/report.js`;
+ * - `kind`: "sos", "threat", "checkIn" or "drill". For "stolen", see `vehicles/stolen/links.js`;
  * - `ownerId`, which is null for one that must outlive the account, and `expiresAt`, which is null while an SOS is on;
  * - `vehicles`: a `{ path, last }` for each tracker that it shows, where `last` is the final place of a removed one;
  * - for an SOS, the `sessionId`, and `continuedBy`, the path of a later link whose page it shows instead.

@@ -4,6 +4,7 @@ import { vehicleAction } from './actions.js';
 import { advance } from './advance.js';
 import { endAlarm } from './alarms.js';
 import { armByHand, disarmByHand } from './rules/arming.js';
+import { stopLinks } from './stolen/links.js';
 import { checkProof, PROOF_FIELDS } from '../arming/proof.js';
 import { recordDeed } from '../notifications/emit.js';
 import { refuseWithoutPin } from '../safetyPin/checks.js';
@@ -24,9 +25,10 @@ const arm = vehicleAction({
     },
 });
 
-/** This is also "It's me" and "I have it back": it ends the theft, and stops the link. */
+/** This is also "It's me" and "I have it back": it ends the theft, and stops its links. */
 const disarm = actionWithProof(async (tx, { device, vehicle, caller }) => {
-    await advance(tx, device, { changes: { ...disarmByHand(tx.now), theft: null, stolenReport: null } });
+    await stopLinks(tx, device);
+    await advance(tx, device, { changes: { ...disarmByHand(tx.now), theft: null } });
     const outcome = vehicle.theft?.isReported ? 'recovered' : 'itsMe';
     await endAlarm(tx, device, { kind: 'theft', outcome, by: caller.by });
     await recordDeed(tx, caller, device, 'vehicleArmed', { armed: false });

@@ -13,7 +13,7 @@ import {
     vehiclePaths,
 } from './records.js';
 import { followNight } from './rules/arming.js';
-import { stopLinkOfOutsider } from './stolen/report.js';
+import { stopLinksOfOutsiders } from './stolen/links.js';
 import { Refusal } from '../../services/refusal.js';
 import { armingOf } from '../../shared/arming.js';
 import { TRACKER_ALARMS } from '../../shared/theft.js';
@@ -86,7 +86,7 @@ export const trackerFamily = {
     onReset: keepOwnTimer,
     onModeChange: followMode,
     onHomeChange: followMode,
-    onAccessLost: stopLinkOfOutsider,
+    onAccessLost: stopLinksOfOutsiders,
     refuseRemoval: refuseWhileArmed,
     onRemove: forgetVehicle,
     desired: desiredCommands,

@@ -3,8 +3,10 @@
  *
  * - `vehicle/live` changes with every report, and only the vehicle's own screen listens to it. It also holds the
  *   deadline for the next report: see `devices/silence.js`.
- * - `vehicle/limits` holds the geofences, the driving alerts and all else that seldom changes. Staff cannot read it.
+ * - `vehicle/limits` holds the geofences, the driving alerts and all else that seldom changes.
  * - The device's `vehicle` field is a copy of the little that Home shows. A routine report leaves it alone.
+ *
+ * The first two tell where it has been, which staff may not know. One that they are shown also has `vehicle/position`.
  */
 import { isDeepStrictEqual } from 'node:util';
 
@@ -15,6 +17,7 @@ import { NO_SPEED_KNOWN } from './rules/cutSafety.js';
 import { UNTOUCHED_ENGINE } from './rules/engine.js';
 import { fenceFromFormat1 } from './rules/geofences.js';
 import { NO_DRIVING_ALERTS } from '../../shared/driving.js';
+import { maySee } from '../../shared/homes.js';
 import { devicePath, vehiclePath } from '../../shared/paths.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { removed } from '../devices/credentials.js';
@@ -48,9 +51,8 @@ export const NEW_VEHICLE = {
     ...UNARMED,
     // See `newTheft` in `rules/theft.js`.
     theft: null,
-    // The `{ plate, make, colour, phone }` that it was last reported stolen with, and that report: see `stolen/report.js`.
+    // The `{ plate, make, colour, phone }` that it was last reported stolen with.
     description: null,
-    stolenReport: null,
     // What an adapter in `hardware/` needs to remember from one report to the next.
     adapterNotes: {},
     // When the vehicle's one timer is set for.
@@ -96,25 +98,25 @@ export async function loadVehicle(tx, device) {
 
 /** Stores a vehicle whose documents `tx` has read, and gives its device. */
 export function saveVehicle(tx, device, vehicle) {
-    const { geofences, drivingAlerts, drivingTold, nightSpots, description, stolenReport, ...changing } = vehicle;
+    const { geofences, drivingAlerts, drivingTold, nightSpots, description, ...changing } = vehicle;
     const { position, setAside, ...memory } = changing;
     const { underway, unfiled, reportGapMs, ...history } = vehicle.history;
     const { whereabouts, powerLost, engine, clock } = vehicle;
+    const clockError =
+        clock.aheadMs || clock.rolledOver ? { aheadMs: clock.aheadMs, rolledOver: clock.rolledOver } : null;
+    const present = { deviceId: device.id, position, reportGapMs, setAside, clockError };
+    if (maySee('staff', device)) tx.set(vehiclePath(device, 'position'), { id: 'position', ...present });
     tx.update(livePath(device), {
         id: 'live',
-        deviceId: device.id,
-        position,
+        ...present,
         underway,
         unfiled,
-        reportGapMs,
-        setAside,
-        clockError: clock.aheadMs || clock.rolledOver ? { aheadMs: clock.aheadMs, rolledOver: clock.rolledOver } : null,
         // The rules' working state. As one text it costs a phone a third of what it would as fields.
         memory: JSON.stringify({ ...memory, history }),
     });
     // Every change to a vehicle writes the live document, so that one guards the limits too.
     tx.serialiseOn(livePath(device));
-    const limits = { geofences, drivingAlerts, drivingTold, nightSpots, description, stolenReport };
+    const limits = { geofences, drivingAlerts, drivingTold, nightSpots, description };
     tx.set(limitsPath(device), { id: 'limits', deviceId: device.id, ...limits });
     tx.skipCheck(limitsPath(device));
     const theft = vehicle.theft && { since: vehicle.theft.since, isReported: vehicle.theft.isReported };

@@ -6,7 +6,7 @@ import { Transaction } from '../../../services/Transaction.js';
 import { isEngineCut } from '../../../shared/engine.js';
 import { withoutSpikes } from '../../../shared/fixes.js';
 import { mapAppUrl } from '../../../shared/geo.js';
-import { devicePath } from '../../../shared/paths.js';
+import { devicePath, stolenLinkPath } from '../../../shared/paths.js';
 import { displayPhone } from '../../../shared/phone.js';
 import { extendTrail } from '../../../shared/sos.js';
 import { descriptionWords } from '../../../shared/theft.js';
@@ -50,7 +50,7 @@ async function readTrail(tx, device, { theft, history, position }) {
 }
 
 function stolenPage(vehicle, now, options) {
-    const { description, stolenReport } = vehicle;
+    const { description, expiresAt } = vehicle;
     const place = vehiclePlace(vehicle, now);
     const facts = [
         ...place.facts,
@@ -69,7 +69,7 @@ function stolenPage(vehicle, now, options) {
         ${placeCard({ ...place, facts }, place.fix ? {} : unplaced, options)}
         <a class="button" href="tel:${description.phone}">Call the owner on ${displayPhone(description.phone)}</a>
         <a class="button alarm" href="tel:112">Call 112</a>
-        ${footnotes({ refreshing: true, expiresAt: stolenReport.expiresAt })}`;
+        ${footnotes({ refreshing: true, expiresAt })}`;
     return frame(body, { refreshing: true, preview: PREVIEW });
 }
 
@@ -79,15 +79,15 @@ const ENDED_PAGE = frame(
     { refreshing: false, preview: PREVIEW },
 );
 
-export async function serveStolenPage(server, request, response, { ownerId, deviceId }) {
+export async function serveStolenPage(server, request, response, { ownerId, deviceId, holderId }) {
     const tx = new Transaction(server);
-    const parts = vehiclePaths({ ownerId, id: deviceId }).map((path) => tx.peek(path));
-    const [device] = await Promise.all([findDevice(tx, { ownerId, deviceId }), ...parts]);
-    const vehicle = device && (await loadVehicle(tx, device));
-    const report = vehicle?.stolenReport;
-    if (!report?.url.endsWith(tokenIn(request)) || tx.now >= report.expiresAt) {
+    const ids = { ownerId, id: deviceId };
+    const parts = [stolenLinkPath(ids, holderId), ...vehiclePaths(ids)].map((path) => tx.peek(path));
+    const [device, link] = await Promise.all([findDevice(tx, { ownerId, deviceId }), ...parts]);
+    if (!device || !link?.url.endsWith(tokenIn(request)) || tx.now >= link.expiresAt) {
         return sendPage(request, response, ENDED_PAGE, 404);
     }
-    const trail = await readTrail(tx, device, vehicle);
-    return sendPage(request, response, stolenPage({ ...vehicle, trail }, tx.now, drawingOptions(request)));
+    const vehicle = await loadVehicle(tx, device);
+    const shown = { ...vehicle, trail: await readTrail(tx, device, vehicle), expiresAt: link.expiresAt };
+    return sendPage(request, response, stolenPage(shown, tx.now, drawingOptions(request)));
 }
