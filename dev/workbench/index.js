@@ -17,7 +17,7 @@ import { fleet, fleetRoutes } from './fleet.js';
 import { createInbox } from './inbox.js';
 import { addMember, setMode } from './members.js';
 import { radioRoutes } from './radios.js';
-import { setTimer, startSweeping } from './timerDriver.js';
+import { dropTimers, setTimer, startSweeping } from './timerDriver.js';
 import { createMockTraccar, MOCK_HOST } from '../hardware/mockTraccar.js';
 import { serveTile } from '../map/tiles.js';
 
@@ -72,6 +72,10 @@ express()
     .post('/api/mode', async ({ body }, response) => response.json(await setMode(body)))
     .post('/api/timers', ({ body }, response) => {
         setTimer(body);
+        response.json({});
+    })
+    .delete('/api/timers', (_request, response) => {
+        dropTimers();
         response.json({});
     })
     .use(explain)

@@ -5,13 +5,19 @@ import { URLS } from '../thisCopy.js';
 // Node can fire a timer a millisecond early, when its job would not yet be due.
 const MARGIN_MS = 3;
 
+const waiting = new Set();
+
 const call = (name, data) =>
     postJson(`${URLS.functions}/${name}`, { data }).catch((error) => console.error(`${name}: ${error.message}`));
 
 /** Stands in for Cloud Tasks, whose emulator ignores delays. The sweep is enough for anything a day away. */
 export function setTimer({ dueAt, job }) {
     const delayMs = dueAt - Date.now();
-    if (delayMs < DAY_MS) setTimeout(call, Math.max(0, delayMs) + MARGIN_MS, 'timer', job);
+    if (delayMs >= DAY_MS) return;
+    const timer = setTimeout(() => waiting.delete(timer) && call('timer', job), Math.max(0, delayMs) + MARGIN_MS);
+    waiting.add(timer);
 }
+
+export const dropTimers = () => waiting.clear();
 
 export const startSweeping = () => setInterval(call, MINUTE_MS, 'sweep', {});
