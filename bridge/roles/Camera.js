@@ -12,6 +12,13 @@ const ADDRESS_CHECK_MS = 10 * SECOND_MS;
 
 const capabilitiesOf = ({ turns }) => (turns ? ['localRecord', 'ptz'] : ['localRecord']);
 
+export const liveSourceOf = (camera) => ({
+    segments: () => camera.live?.segments,
+    header: () => camera.live?.header.bytes,
+    segment: (_view, seq) => camera.live?.segmentAt(seq)?.bytes,
+    withLeadIn: (_view, seq) => camera.live?.withLeadIn(seq),
+});
+
 /** The source that a `CameraEndpoint` asks for, from an `IpCamera`. */
 function sourceOf(camera) {
     const { store, recorder } = camera;
@@ -32,9 +39,7 @@ function sourceOf(camera) {
     return {
         kind: 'camera',
         capabilities: capabilitiesOf(camera),
-        segments: () => camera.live?.segments,
-        header: () => camera.live?.header.bytes,
-        segment: (_view, seq, route) => camera.live?.fetch(seq, route),
+        ...liveSourceOf(camera),
         snapshot: (_view, at) => picture(at, PICTURE_WIDTHS.snapshot),
         still: (_view, at) => picture(at, PICTURE_WIDTHS.small),
         recordings: (_view, span) => timelineOf(recorder, span),

@@ -5,17 +5,16 @@ const SEGMENT_MS = 0.9 * SECOND_MS;
 // With key frames further apart than this, segments are cut between them.
 const LONGEST_SEGMENT_MS = 2.5 * SECOND_MS;
 const CUT_AT_BYTES = 1024 * 1024;
-const MOST_SEGMENT_BYTES = 2 * CUT_AT_BYTES;
 // A camera that stops sending key frames must not fill the memory.
 const MOST_BYTES_SINCE_KEY = 16 * CUT_AT_BYTES;
-const KEPT_SEGMENTS = 8;
+const KEPT_SEGMENTS = 10;
 // Video that has been this late for this long shows that the camera's clock is slow, and not that the Wi-Fi stalled.
 const DRIFT = { lateMs: SECOND_MS, segments: 30 };
 
 const sizeOf = (samples) => samples.reduce((sum, { bytes }) => sum + bytes.length, 0);
 
 /** Squeezes the `earlier` frames, which a decoder needs, into the time of the first frame of `samples`. */
-function withLeadIn(earlier, samples) {
+function squeezedBefore(samples, earlier) {
     const [first] = framesIn(samples);
     const squeezed = [...earlier, first];
     const step = Math.max(1, Math.floor(first.duration / squeezed.length));
@@ -30,7 +29,8 @@ function withLeadIn(earlier, samples) {
 
 /**
  * Cuts one connection's video into segments, and keeps the last few. A segment is
- * `{ seq, at, durationMs, size, bytes, fromMs, toMs, isKey }`, where `at` is by `now()`, never by the camera's clock.
+ * `{ seq, at, durationMs, size, leadInBytes, bytes, fromMs, toMs, isKey }`, where `at` is by `now()`, never by the
+ * camera's clock.
  *
  * A player starts three segments from the end, so cutting only at key frames would put a camera whose key frames are 10 s
  * apart 40 s behind. Such video is cut every second instead, and a new viewer's first segment is given a lead-in.
@@ -79,19 +79,14 @@ export class LiveVideo {
         for (const segment of this.segments) segment.at += shiftMs;
     }
 
-    /**
-     * The bytes of a segment. Once it has been fetched by a `route` as often as the one before it, whoever asks now did
-     * not get that one, and needs the lead-in. A wrong guess costs only data, or a wait for the next key frame.
-     */
-    fetch(seq, route) {
-        const [before, segment] = [seq - 1, seq].map((wanted) => this.segments.find((each) => each.seq === wanted));
-        if (!segment) return null;
-        const [earlierCount, count] = [before, segment].map((each) => each?.fetches[route] ?? 0);
-        const isNewViewer = count >= earlierCount;
-        segment.fetches[route] = count + 1;
-        if (segment.isKey || !isNewViewer) return segment.bytes;
-        const whole = writeFragment(withLeadIn(segment.earlier, segment.samples), seq);
-        return whole.length <= MOST_SEGMENT_BYTES ? whole : segment.bytes;
+    segmentAt(seq) {
+        return this.segments.find((segment) => segment.seq === seq);
+    }
+
+    /** The bytes of a segment for a player that starts with it, and so lacks the frames since the last key frame. */
+    withLeadIn(seq) {
+        const segment = this.segmentAt(seq);
+        return segment && writeFragment(squeezedBefore(segment.samples, segment.earlier), seq);
     }
 
     #isDue(next) {
@@ -106,12 +101,13 @@ export class LiveVideo {
         const [samples, seq] = [this.#pending.splice(0), this.#nextSeq++];
         const [span, bytes] = [spanOf(samples), writeFragment(samples, seq)];
         const [{ time: firstTime }] = framesIn(samples);
+        const earlier = this.#sinceKey.filter(({ time }) => time < firstTime);
         this.#followDrift(span);
         const segment = {
-            ...{ ...span, seq, bytes, size: bytes.length, samples, fetches: {} },
+            ...{ ...span, seq, bytes, size: bytes.length, samples, earlier },
             at: Math.round(this.#startedAt + span.fromMs),
             durationMs: Math.max(1, Math.round(span.toMs - span.fromMs)),
-            earlier: this.#sinceKey.filter(({ time }) => time < firstTime),
+            leadInBytes: sizeOf(earlier),
         };
         this.segments = [...this.segments, segment].slice(-KEPT_SEGMENTS);
         this.#options.onSegment(segment);

@@ -10,13 +10,19 @@ import { MINUTE_MS } from './time.js';
 export const RECENT_MS = MINUTE_MS;
 
 const time = z.coerce.number().pipe(timeSchema);
+const nameSchema = z.string().regex(/^[\w-]{1,64}$/);
 const spanSchema = z.object({ from: time, to: time });
 
 /** A request that `needs` a capability is also closed to a viewer, who may only watch. */
 const REQUESTS = {
-    playlist: { path: /^(?<view>\w+)\/live\.m3u8$/, type: 'application/vnd.apple.mpegurl' },
+    playlist: {
+        path: /^(?<view>\w+)\/live\.m3u8$/,
+        type: 'application/vnd.apple.mpegurl',
+        schema: z.object({ player: nameSchema.optional() }),
+    },
     header: { path: /^(?<view>\w+)\/init\.mp4$/, type: 'video/mp4' },
     segment: { path: /^(?<view>\w+)\/(?<seq>\d{1,15})\.m4s$/, type: 'video/mp4' },
+    leadIn: { path: /^(?<view>\w+)\/(?<seq>\d{1,15})-lead-in\.m4s$/, type: 'video/mp4' },
     snapshot: { path: /^(?<view>\w+)\/snapshot\.jpg$/, type: 'image/jpeg', schema: z.object({ at: time.optional() }) },
     recordings: { path: /^(?<view>\w+)\/recordings$/, needs: 'localRecord', schema: spanSchema },
     clip: {
@@ -39,7 +45,7 @@ const REQUESTS = {
         path: /^talk$/,
         needs: 'talk',
         schema: z.object({
-            talkId: z.string().regex(/^[\w-]{1,64}$/),
+            talkId: nameSchema,
             rate: z.coerce.number().int().min(8000).max(48000),
         }),
     },

@@ -14,8 +14,7 @@ export const MAX_CLIP_MS = 5 * MINUTE_MS;
 /** The most that one upload from a camera holds, which is within the `device` function's limit on a body. */
 export const PIECE_BYTES = 192 * 1024;
 
-/** A player needs this much video to start without stalling, so a camera begins a relay by sending as much. */
-export const RELAY_START_MS = 2.5 * SECOND_MS;
+export const MAX_RELAYED_SEGMENT_BYTES = 2 * 1024 * 1024;
 
 export const MAX_CAMERA_EVENTS = 20;
 

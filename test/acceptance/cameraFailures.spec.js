@@ -60,7 +60,7 @@ test('LIVE waits for proof, and both it and "Recording" go when the camera hangs
     const camera = await addDevice(GATE);
     const held = { media: [], fetch: [] };
     await app.page.route(
-        '**/live.m3u8',
+        /live\.m3u8/,
         (route) => held[route.request().resourceType()]?.push(route) ?? route.continue(),
     );
     function release(type) {

@@ -11,7 +11,7 @@ import { credentialsOf, givePinBeforehand } from '../support/phoneCredentials.js
 import { CAMERA_LOGIN, startRtspCameras } from '../support/rtspCameras.js';
 import { cardOf, expectPlaying, holdDown, LIVE, readVideo } from '../support/video.js';
 
-// A search waits for a key frame, and the porch's are 10 s apart.
+// Each new connection to a camera waits for a key frame, and the porch's are 10 s apart.
 const PATIENTLY = { timeout: 45_000 };
 
 const stops = [];

@@ -23,15 +23,23 @@ export async function until(holds) {
  * A camera of `home` on the test server `world`: the real `CameraEndpoint` over a source whose bytes a test can predict.
  * It films by the fake clock, and `did` lists the commands that it has carried out.
  */
-export async function addRiggedCamera(world, home, { kind = 'camera', segmentBytes = 2000, ...traits } = {}) {
+export async function addRiggedCamera(world, home, options = {}) {
+    const { kind = 'camera', segmentBytes = 2000, keyFramesApartSec = 1, ...traits } = options;
     const device = await home.addDevice({ kind, name: 'Gate', capabilities: CAPABILITIES, ...traits });
     const [did, calls, errors] = [[], [], []];
-    const segmentAt = (seq) => ({ seq, at: seq * SECOND_MS, durationMs: SECOND_MS, size: segmentBytes });
+    const segmentAt = (seq) => ({
+        seq,
+        at: seq * SECOND_MS,
+        durationMs: SECOND_MS,
+        size: segmentBytes,
+        leadInBytes: (seq % keyFramesApartSec) * segmentBytes,
+    });
     const source = {
         ...{ kind, capabilities: CAPABILITIES },
         segments: () => [4, 3, 2, 1].map((ago) => segmentAt(Math.floor(world.now() / SECOND_MS) - ago)),
         header: (view) => bytesOf(`header ${view}`, 800),
         segment: (view, seq) => bytesOf(`${view} ${seq}`, segmentBytes),
+        withLeadIn: (view, seq) => bytesOf(`lead-in ${view} ${seq}`, segmentAt(seq).leadInBytes + segmentBytes),
         snapshot: (view, at = world.now()) => jpegOf(`${view} ${at}`),
         recordings: (_view, { from }) => ({ oldestAt: from, recordings: [] }),
         clip: (view, { from, to }) => (from === 0 ? null : bytesOf(`clip ${view}`, 25 * (to - from))),

@@ -10,8 +10,9 @@ const HANG_UPS = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE', 'EC
  *
  * The pictures come from a `source`, which has the `kind` and `capabilities` that the device announced. Any of its
  * methods may be async, and gives null where it has nothing:
- * - `segments(view)`: the last four or so, oldest first, each `{ seq, at, durationMs, size }`. `seq` counts up by one
- * - `header(view)`, `segment(view, seq, route)`: Buffers of fragmented MP4. `route` is "direct" or "relay"
+ * - `segments(view)`: the last four or more, oldest first, as `functions/shared/playlists.js` describes them
+ * - `header(view)`, `segment(view, seq)`: Buffers of fragmented MP4
+ * - `withLeadIn(view, seq)`: a segment behind its lead-in, which is needed only if some have `leadInBytes`
  * - `snapshot(view, at)`: a JPEG, as a Buffer or a Blob. Without `at` it is of the present
  * - `still(view, at)`: optional, a smaller JPEG for an event
  * - with `localRecord`: `recordings(view, { from, to })`, and `clip(view, { from, to })` as a Buffer or a Blob
@@ -24,6 +25,8 @@ const HANG_UPS = ['ERR_STREAM_PREMATURE_CLOSE', 'ERR_STREAM_UNABLE_TO_PIPE', 'EC
 export class CameraEndpoint {
     /** How a phone last reached it: "local", "remote" or "relay". */
     lastReachedBy = null;
+    /** Where each player that came directly was told to start. */
+    starts = [];
 
     #relay = new Relay(this);
     #events;

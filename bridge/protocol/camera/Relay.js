@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { answerRequest } from './answers.js';
-import { packUploads, segmentsToSend } from './liveUploads.js';
+import { fileOf, packUploads, segmentsToSend } from './liveUploads.js';
 import { PIECE_BYTES } from '../../../functions/shared/cameras.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 
@@ -84,9 +84,9 @@ export class Relay {
 
             const header = await source.header(view);
             const files = sent.header?.equals(header) ? [] : [{ header: true, bytes: header }];
-            for (const { seq, at, durationMs } of segments) {
-                const bytes = await source.segment(view, seq, 'relay');
-                if (bytes) files.push({ seq, at: Math.round(at), durationMs: Math.round(durationMs), bytes });
+            for (const [index, segment] of segments.entries()) {
+                const file = await fileOf(source, view, segment, index === 0 && segment.seq !== sent.segment?.seq + 1);
+                if (file) files.push(file);
             }
             let reply = { wanted: true };
             for (const upload of packUploads(files)) if (reply.wanted) reply = await send(upload);

@@ -1,6 +1,6 @@
 /** Answers a phone's request from a camera's source, whether it came directly or through the relay. */
 import { readCameraRequest } from '../../../functions/shared/cameraRequests.js';
-import { writePlaylist } from '../../../functions/shared/playlists.js';
+import { newStartFor, usesLeadIns, withStart, writePlaylist } from '../../../functions/shared/playlists.js';
 
 const LISTED_SEGMENTS = 4;
 
@@ -10,18 +10,24 @@ async function obeyed(work) {
 }
 
 const ANSWERS = {
-    async playlist(source, { view }) {
-        const segments = (await source.segments(view)) ?? [];
-        return segments.length > 0 ? writePlaylist(segments.slice(-LISTED_SEGMENTS)) : null;
+    async playlist(camera, { view, query: { player } }) {
+        const kept = (await camera.source.segments(view)) ?? [];
+        if (kept.length === 0) return null;
+        // A lead-in takes a while to fetch, and what follows it must still be listed by then.
+        const segments = usesLeadIns(kept) ? kept : kept.slice(-LISTED_SEGMENTS);
+        const first = newStartFor(player, camera.starts, segments);
+        if (first) camera.starts = withStart(camera.starts, { player, seq: first.seq });
+        return writePlaylist(segments, { player, starts: camera.starts });
     },
-    header: (source, { view }) => source.header(view),
-    segment: (source, { view, seq }) => source.segment(view, seq, 'direct'),
-    snapshot: (source, { view, query }) => source.snapshot(view, query.at),
-    recordings: async (source, { view, query }) => JSON.stringify(await source.recordings(view, query)),
-    clip: (source, { view, query }) => source.clip(view, query),
-    move: (source, { query }) => obeyed(source.move(query.direction)),
-    stop: (source) => obeyed(source.stop()),
-    talk: (source, { query }, body) => obeyed(source.talk(query, body)),
+    header: ({ source }, { view }) => source.header(view),
+    segment: ({ source }, { view, seq }) => source.segment(view, seq),
+    leadIn: ({ source }, { view, seq }) => source.withLeadIn?.(view, seq),
+    snapshot: ({ source }, { view, query }) => source.snapshot(view, query.at),
+    recordings: async ({ source }, { view, query }) => JSON.stringify(await source.recordings(view, query)),
+    clip: ({ source }, { view, query }) => source.clip(view, query),
+    move: ({ source }, { query }) => obeyed(source.move(query.direction)),
+    stop: ({ source }) => obeyed(source.stop()),
+    talk: ({ source }, { query }, body) => obeyed(source.talk(query, body)),
 };
 
 export const jsonAnswer = (status, value) => ({
@@ -34,11 +40,12 @@ export const refusalAnswer = ({ httpStatus, reason, message }) =>
     jsonAnswer(httpStatus, { error: { reason, message } });
 
 /** Gives `{ status, type, body }` for a `{ method, path, query, body }`. The answer's body is a Blob. */
-export async function answerRequest({ source, now, onError }, request, holder) {
+export async function answerRequest(camera, request, holder) {
+    const { source, now, onError } = camera;
     const asked = readCameraRequest(source, request, { holder, now: now() });
     if (asked.refusal) return refusalAnswer(asked.refusal);
     try {
-        const content = await ANSWERS[asked.name](source, asked, request.body);
+        const content = await ANSWERS[asked.name](camera, asked, request.body);
         if (content) return { status: 200, type: asked.type, body: new Blob([content]) };
         return refusalAnswer({ httpStatus: 404, reason: 'notRecorded', message: 'The camera has no such video.' });
     } catch (error) {

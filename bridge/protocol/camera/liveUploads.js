@@ -1,15 +1,27 @@
 /** Chooses and packs the live video that a camera sends to the relay. */
-import { PIECE_BYTES, RELAY_START_MS } from '../../../functions/shared/cameras.js';
-import { durationOf } from '../../../functions/shared/playlists.js';
+import { PIECE_BYTES } from '../../../functions/shared/cameras.js';
+import { isEnoughToStart, isLeadInRelayed } from '../../../functions/shared/playlists.js';
 
 /**
  * The `segments` that follow the one that was `sent` last, but no more than a player needs to start. On a link that
  * cannot keep up, the picture then jumps ahead and does not fall ever further behind.
  */
 export function segmentsToSend(segments, sent) {
-    const unsent = segments.slice(segments.findIndex(({ seq, at }) => seq === sent?.seq && at === sent.at) + 1);
-    while (unsent.length > 1 && durationOf(unsent.slice(1)) >= RELAY_START_MS) unsent.shift();
-    return unsent;
+    const sentIndex = segments.findIndex(({ seq, at }) => seq === sent?.seq && at === sent.at);
+    const unsent = segments.slice(sentIndex + 1);
+    // A jump to anything but a key frame would take a lead-in, which holds more than the jump saves.
+    const mayJumpTo = ({ leadInBytes }) => sentIndex < 0 || !leadInBytes;
+    const from = unsent.findLastIndex((segment, index) => mayJumpTo(segment) && isEnoughToStart(unsent.slice(index)));
+    return unsent.slice(Math.max(0, from));
+}
+
+/** A `segment` of `view` as a file to pack, or null if it has gone. One that `isFirst` follows nothing that was sent. */
+export async function fileOf(source, view, segment, isFirst) {
+    const { seq, at, durationMs, leadInBytes } = segment;
+    const hasLeadIn = isFirst && isLeadInRelayed(segment);
+    const bytes = await (hasLeadIn ? source.withLeadIn(view, seq) : source.segment(view, seq));
+    const leadIn = leadInBytes > 0 && { leadInBytes, hasLeadIn };
+    return bytes && { seq, at: Math.round(at), durationMs: Math.round(durationMs), ...leadIn, bytes };
 }
 
 /** Packs `files`, each with its `bytes`, end to end into uploads. An upload is `{ chunks, body }`. */

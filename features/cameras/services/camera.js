@@ -4,6 +4,7 @@ import { fetchFromCamera } from './request.js';
 import { recordingsSchema, viewsOf } from '../../../functions/shared/cameras.js';
 import { supports } from '../../../functions/shared/devices.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
+import { newId } from '../../../services/ids.js';
 import { Problem } from '../../../utils/problemWords.js';
 
 const RENEW_EARLY_MS = 20 * SECOND_MS;
@@ -79,10 +80,12 @@ export function cameraFor(device, { onlyWatch = false } = {}) {
 
         async live(view) {
             const { base, route, aheadMs, endsAt, direct } = await linkTo(device);
-            const source = { uri: `${base}/${view}/live.m3u8`, contentType: 'hls' };
+            const uri = `${base}/${view}/live.m3u8`;
+            // A player that has a name can be started between key frames. Firmware from before the relay expects none.
+            const playerUri = device.camera.relays ? `${uri}?player=${newId()}` : uri;
             return {
-                source,
-                playlist: source,
+                source: { uri: playerUri, contentType: 'hls' },
+                playlist: { uri },
                 route,
                 aheadMs,
                 direct,

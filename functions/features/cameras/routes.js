@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { readWatchToken } from './access.js';
 import { callingCamera } from './callingCamera.js';
 import { awaitAsks, relayCommand, relayFile, takeAnswer } from './relay/asks.js';
+import { relayedLeadIn } from './relay/leadIns.js';
 import { chunksSchema, relayedHeader, relayedPlaylist, relayedSegment, takeLive } from './relay/live.js';
 import { serveStill, takeStill, wantsStill } from './stills.js';
 import { FileReply } from '../../services/http.js';
@@ -36,7 +37,7 @@ function bytesOf({ body }) {
 
 const wholeFile = (type, bytes) => new FileReply(type, { size: bytes.length, pieces: [bytes] });
 
-const LIVE_PARTS = { playlist: relayedPlaylist, header: relayedHeader, segment: relayedSegment };
+const LIVE_PARTS = { playlist: relayedPlaylist, header: relayedHeader, segment: relayedSegment, leadIn: relayedLeadIn };
 
 /** The relay takes the same requests as the camera itself. */
 async function watch(server, request, { token, path }) {
@@ -50,9 +51,9 @@ async function watch(server, request, { token, path }) {
     if (stillId) return wholeFile('image/jpeg', await serveStill(server, watcher, stillId));
 
     const asked = readCameraRequest(watcher, { method, path, query: request.query }, { ...watcher, now });
-    const { refusal, name, view, seq, query, type } = asked;
+    const { refusal, name, query, type } = asked;
     if (refusal) throw new Refusal(refusal.reason, refusal.message, { httpStatus: refusal.httpStatus });
-    if (name in LIVE_PARTS) return wholeFile(type, await LIVE_PARTS[name](server, watcher, view, seq));
+    if (name in LIVE_PARTS) return wholeFile(type, await LIVE_PARTS[name](server, watcher, asked));
     if (method === 'GET') return new FileReply(type, await relayFile(server, watcher, { method, path, query }));
     await relayCommand(server, watcher, { method, path, query }, name === 'talk' && bytesOf(request));
     return {};

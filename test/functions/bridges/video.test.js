@@ -17,6 +17,9 @@ import { after, describe, test } from 'node:test';
 import fc from 'fast-check';
 
 import { timelineOf } from '../../../bridge/cameras/timeline.js';
+import { answerRequest } from '../../../bridge/protocol/camera/answers.js';
+import { CameraEndpoint } from '../../../bridge/protocol/camera/CameraEndpoint.js';
+import { liveSourceOf } from '../../../bridge/roles/Camera.js';
 import { LiveVideo } from '../../../bridge/rtsp/LiveVideo.js';
 import { GLIMPSE, MotionDetector } from '../../../bridge/rtsp/MotionDetector.js';
 import { framesIn, partsOf, readHeader, readSamples, spanOf, VIDEO, writeFragment } from '../../../bridge/rtsp/mp4.js';
@@ -43,18 +46,20 @@ const range = (from, to) => Array.from({ length: to - from }, (_, index) => from
 
 /** Films for `seconds` from `startAt`. Each second by the camera's clock really lasts `pace` seconds. */
 async function film({ seconds, keyMs = SECOND_MS, startAt = START, pace = 1, recorder }) {
-    let [now, written] = [startAt, null];
+    let [now, number, written] = [startAt, 0, null];
     const onSegment = (segment) => (written = recorder?.add(header, segment));
     const live = new LiveVideo({ header, firstSeq: 0, now: () => now, onSegment });
-    for (const number of range(0, (seconds * SECOND_MS) / FRAME_MS + 1)) {
-        const [duration, flags] = [FRAME_MS * VIDEO.ticksPerMs, (number * FRAME_MS) % keyMs ? 0x10000 : 0];
-        now += FRAME_MS * pace;
-        live.add([
-            { track: VIDEO.track, time: number * duration, duration, flags, delay: 0, bytes: Buffer.from(`${number}`) },
-        ]);
-        await written;
+    async function filmUntil(second) {
+        for (; number * FRAME_MS <= second * SECOND_MS; number++) {
+            const [duration, flags] = [FRAME_MS * VIDEO.ticksPerMs, (number * FRAME_MS) % keyMs ? 0x10000 : 0];
+            const bytes = Buffer.from(`${number}`);
+            now += FRAME_MS * pace;
+            live.add([{ track: VIDEO.track, time: number * duration, duration, flags, delay: 0, bytes }]);
+            await written;
+        }
     }
-    return { live, now };
+    await filmUntil(seconds);
+    return { live, now, filmUntil };
 }
 
 const newStore = (budgetBytes = 1e9, folder = mkdtempSync(join(root, 'store-'))) => ({
@@ -74,16 +79,38 @@ describe('live video', () => {
         assert.ok(live.segments.every(({ isKey, durationMs }) => isKey && durationMs === 2000));
     });
 
-    test('with key frames 10 s apart starts 3 s behind, and each new viewer can decode it at once', async () => {
-        const { live, now } = await film({ seconds: 28, keyMs: 10000 });
-        const [first, second] = live.segments.slice(-3);
-        assert.equal(now - first.at, 3000 + FRAME_MS);
-        // The relay often starts first, and may be one segment behind the phone.
-        live.fetch(first.seq - 1, 'relay');
-        for (const viewer of ['first viewer', 'second viewer']) {
-            const [start, next] = [first, second].map(({ seq }) => readSamples(live.fetch(seq, 'direct')));
-            assert.deepEqual([numbersIn(start), numbersIn(next)], [range(100, 130), range(130, 135)], viewer);
-            assert.deepEqual(spanOf(start), { fromMs: 25000, toMs: 26000, isKey: true });
+    test('with key frames 10 s apart starts any player at once and about 3 s behind, whatever else was fetched', async () => {
+        for (const seconds of range(20, 30)) {
+            const { live, now, filmUntil } = await film({ seconds, keyMs: 10000 });
+            const source = { kind: 'camera', ...liveSourceOf({ live }) };
+            const endpoint = new CameraEndpoint({ source, onError: assert.ifError });
+            async function get(name, query = {}) {
+                const { body } = await answerRequest(
+                    endpoint,
+                    { method: 'GET', path: `main/${name}`, query },
+                    'viewer',
+                );
+                return Buffer.from(await body.arrayBuffer());
+            }
+            const namesFor = async (player) => String(await get('live.m3u8', { player })).match(/^\S+\.m4s$/gm);
+
+            for (const [player, startSec] of Object.entries({ first: seconds - 3, second: seconds - 2 })) {
+                const names = await namesFor(player);
+                // Chromium fetches the first segment once to learn its format, and players retry.
+                for (const name of [names[0], ...names]) await get(name);
+                const samples = (await Promise.all(names.map((name) => get(name)))).flatMap(readSamples);
+                assert.deepEqual(spanOf(samples), {
+                    fromMs: startSec * 1000,
+                    toMs: startSec * 1000 + 3000,
+                    isKey: true,
+                });
+                assert.deepEqual(numbersIn(samples), range(5 * (startSec - (startSec % 10)), 5 * (startSec + 3)));
+
+                // An iPhone stops if a segment that it has seen listed changes its name.
+                await filmUntil(startSec + 4);
+                assert.deepEqual(await namesFor(player), [...names, `${live.segments.at(-1).seq}.m4s`]);
+            }
+            assert.equal(now - live.segments.at(-5).at, 3000 + FRAME_MS);
         }
     });
 

@@ -55,9 +55,27 @@ test('a camera that has fallen behind skips ahead, and starts a viewer on one lo
     assert.deepEqual(numbers([5, 6].map((seq) => segment(seq, 10_000))), [6]);
 });
 
+test('a camera whose key frames are far apart skips ahead only to one of them', () => {
+    const numbers = (from, sent) => {
+        const kept = [0, 1, 2, 3, 4, 5, 6, 7].map((later) => ({
+            ...segment(from + later),
+            leadInBytes: (from + later) % 10,
+        }));
+        return segmentsToSend(kept, segment(sent)).map(({ seq }) => seq);
+    };
+    assert.deepEqual(numbers(1, 2), [3, 4, 5, 6, 7, 8]);
+    assert.deepEqual(numbers(6, 7), [10, 11, 12, 13]);
+    assert.deepEqual(numbers(11, 2), [16, 17, 18]);
+});
+
 test('a playlist tells the app where a player starts and how much data it uses', () => {
     const text = writePlaylist([5, 6, 7, 8, 9].map((seq) => segment(seq)));
-    assert.deepEqual(readPlaylist(text), { count: 10, bytesPerMs: 25, startsAt: 7000 });
-    assert.deepEqual(readPlaylist('#EXTM3U\n#EXTINF:1,\n0.m4s\n'), { count: 1, bytesPerMs: null, startsAt: null });
+    assert.deepEqual(readPlaylist(text), { count: 10, bytesPerMs: 25, startsAt: 7000, leadInBytes: 0 });
+    assert.deepEqual(readPlaylist('#EXTM3U\n#EXTINF:1,\n0.m4s\n'), {
+        count: 1,
+        bytesPerMs: null,
+        startsAt: null,
+        leadInBytes: 0,
+    });
     assert.equal(readPlaylist('<html>'), null);
 });

@@ -26,7 +26,7 @@ async function watchedCamera(traits) {
 }
 
 const storedFor = ({ id }) => [...world.mediaStore.files.keys()].filter((path) => path.includes(id));
-const segmentsIn = ({ bytes }) => String(bytes).match(/^\d+\.m4s$/gm);
+const segmentsIn = ({ bytes }) => String(bytes).match(/^\S+\.m4s$/gm);
 const thisSecond = () => Math.floor(world.now() / SECOND_MS);
 
 /** Lets `seconds` pass as a player does, fetching the playlist whenever the camera has added to it. */
@@ -75,6 +75,37 @@ test('a dash cam’s two views stay apart, and a segment that is larger than one
         assert.ok(bytes.equals(bytesOf(`${view} ${thisSecond() - 2}`, segmentBytes)));
     }
     assert.equal((await phone.get(PLAYLIST)).status, 404);
+});
+
+test('each player that joins between key frames gets one lead-in, and then the same segments as the others', async () => {
+    const segmentBytes = 50_000;
+    await world.pass((15 - (thisSecond() % 10)) * SECOND_MS);
+    const { camera, phone } = await watchedCamera({ segmentBytes, keyFramesApartSec: 10 });
+    async function expectToStart(playlist, secondsAfterKey) {
+        const [first, ...rest] = await Promise.all(segmentsIn(playlist).map((name) => phone.get(`main/${name}`)));
+        const seq = thisSecond() - 3;
+        assert.ok(first.bytes.equals(bytesOf(`lead-in main ${seq}`, (secondsAfterKey + 1) * segmentBytes)));
+        assert.deepEqual(
+            rest.map(({ bytes }) => bytes),
+            [1, 2].map((later) => bytesOf(`main ${seq + later}`, segmentBytes)),
+        );
+        const { bytesPerMs, leadInBytes } = readPlaylist(String(playlist.bytes));
+        assert.deepEqual([bytesPerMs * SECOND_MS, leadInBytes], [segmentBytes, secondsAfterKey * segmentBytes]);
+    }
+    const answers = () => camera.calls.filter((call) => call.includes('relay/answers'));
+
+    const firstList = await phone.wake(`${PLAYLIST}?player=first`);
+    await expectToStart(firstList, 2);
+    assert.deepEqual(answers(), []);
+    await keepWatching(camera, phone, 3);
+    await expectToStart(await phone.get(`${PLAYLIST}?player=second`), 5);
+
+    const laterList = segmentsIn(await phone.get(`${PLAYLIST}?player=first`));
+    assert.deepEqual(
+        [laterList.slice(0, 3), laterList],
+        [segmentsIn(firstList), segmentsIn(await phone.get(PLAYLIST))],
+    );
+    assert.deepEqual(camera.errors, []);
 });
 
 test('snapshots, recordings, a long clip, turning and talk all go through the relay', async () => {

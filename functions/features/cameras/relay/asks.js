@@ -17,7 +17,7 @@ import {
 import { invalid, Refusal } from '../../../services/refusal.js';
 import { transact } from '../../../services/transact.js';
 import { Transaction } from '../../../services/Transaction.js';
-import { PIECE_BYTES } from '../../../shared/cameras.js';
+import { MAX_RELAYED_SEGMENT_BYTES, PIECE_BYTES } from '../../../shared/cameras.js';
 import { clamp } from '../../../shared/clamp.js';
 import { SECOND_MS } from '../../../shared/time.js';
 import { readAsCamera } from '../callingCamera.js';
@@ -64,6 +64,17 @@ async function askCamera(server, watcher, ask, { lifeMs, spentMs = 0 }) {
 export async function relayCommand(server, watcher, request, body) {
     const ask = { ...request, ...(body && (await storeBody(server, watcher, body))) };
     await askCamera(server, watcher, ask, { lifeMs: COMMAND_LIFE_MS });
+}
+
+/** Has the camera put the whole of a short answer in the media store, and gives the numbers of its pieces. */
+export async function storeAnswer(server, watcher, request) {
+    const ask = (more) =>
+        askCamera(server, watcher, { ...request, ...more }, { lifeMs: FILE_LIFE_MS, spentMs: SECOND_MS });
+    const { n: file, size } = await ask();
+    if (size > MAX_RELAYED_SEGMENT_BYTES) throw refusalFor(500);
+    const offsets = Array.from({ length: Math.ceil(size / PIECE_BYTES) - 1 }, (_, index) => (index + 1) * PIECE_BYTES);
+    const later = await Promise.all(offsets.map((offset) => ask({ file, offset })));
+    return [file, ...later.map(({ n }) => n)];
 }
 
 async function fetchPiece(server, watcher, ask, options) {

@@ -10,6 +10,7 @@
 import { z } from 'zod';
 
 import { relayRefusal } from './allowance.js';
+import { startPlayer } from './leadIns.js';
 import {
     addAsk,
     awaitChange,
@@ -21,13 +22,14 @@ import {
     piecePath,
     readAsWatcher,
     relayPath,
+    videoGone,
 } from './session.js';
 import { invalid, Refusal } from '../../../services/refusal.js';
 import { transact } from '../../../services/transact.js';
 import { Transaction } from '../../../services/Transaction.js';
-import { RELAY_START_MS } from '../../../shared/cameras.js';
+import { MAX_RELAYED_SEGMENT_BYTES } from '../../../shared/cameras.js';
 import { timeSchema } from '../../../shared/fields.js';
-import { durationOf, writePlaylist } from '../../../shared/playlists.js';
+import { isEnoughToStart, usesLeadIns, writePlaylist } from '../../../shared/playlists.js';
 import { SECOND_MS } from '../../../shared/time.js';
 import { readAsCamera } from '../callingCamera.js';
 import { getBytes, putBytes } from '../storedBytes.js';
@@ -36,9 +38,9 @@ import { getBytes, putBytes } from '../storedBytes.js';
 export const LEASE_MS = 10 * SECOND_MS;
 // Android's player gives up on a request after 8 s.
 const FIRST_PICTURE_WAIT_MS = 7 * SECOND_MS;
-const LISTED_SEGMENTS = 6;
+// A lead-in takes a while to fetch, and what follows it must still be listed by then.
+const LISTED_SEGMENTS = { usually: 6, withLeadIns: 10 };
 const MAX_HEADER_BYTES = 16 * 1024;
-const MAX_SEGMENT_BYTES = 2 * 1024 * 1024;
 const PIECES = { atOnce: 50, eachSecond: 5 };
 
 const lengthSchema = z.int().min(1);
@@ -48,9 +50,11 @@ const segmentChunk = z.object({
     seq: z.int().min(0),
     at: timeSchema,
     durationMs: lengthSchema.max(15 * SECOND_MS, 'A segment lasts at most 15 s.'),
-    size: lengthSchema.max(MAX_SEGMENT_BYTES, 'A segment holds at most 2 MB.'),
+    size: lengthSchema.max(MAX_RELAYED_SEGMENT_BYTES, 'A segment holds at most 2 MB.'),
     offset: z.int().min(0),
     length: lengthSchema,
+    leadInBytes: z.int().min(0).default(0),
+    hasLeadIn: z.boolean().default(false),
 });
 
 export const chunksSchema = z
@@ -64,15 +68,15 @@ function withSegment(live, segment) {
     const last = live.segments.at(-1);
     const breaks = live.breaks + (last && segment.cameraSeq !== last.cameraSeq + 1 ? 1 : 0);
     const segments = [...live.segments, { ...segment, seq: live.nextSeq, breaks }];
-    while (segments.length > LISTED_SEGMENTS && durationOf(segments.slice(1)) >= RELAY_START_MS) segments.shift();
-    return { ...live, segments, breaks, nextSeq: live.nextSeq + 1 };
+    const listed = usesLeadIns(segments) ? LISTED_SEGMENTS.withLeadIns : LISTED_SEGMENTS.usually;
+    return { ...live, segments: segments.slice(-listed), breaks, nextSeq: live.nextSeq + 1 };
 }
 
 /** The view's document once the `chunks` that make up `body` have been stored as its next piece. */
 export function withUpload(before, chunks, body) {
     let live = { ...before, next: before.next + 1 };
     let to = 0;
-    for (const { header, seq: cameraSeq, at, durationMs, size, offset, length } of chunks) {
+    for (const { header, seq: cameraSeq, size, offset, length, ...facts } of chunks) {
         const span = { piece: before.next, from: to, to: (to += length) };
         const { partial } = live;
         live = { ...live, partial: null };
@@ -81,7 +85,7 @@ export function withUpload(before, chunks, body) {
             if (text !== live.header) live = { ...live, header: text, segments: [] };
         } else if (live.header && (offset === 0 || (partial?.cameraSeq === cameraSeq && partial.size === offset))) {
             const spans = [...(offset === 0 ? [] : partial.spans), span];
-            const segment = { cameraSeq, at, durationMs, size: offset + length, spans };
+            const segment = { ...facts, cameraSeq, size: offset + length, spans };
             live = segment.size < size ? { ...live, partial: segment } : withSegment(live, segment);
         }
     }
@@ -129,34 +133,37 @@ async function wantView(tx, watcher, view) {
 }
 
 /** The first fetch of a playlist wakes the camera and waits for its video. Each later one keeps it sending. */
-export async function relayedPlaylist(server, watcher, view) {
-    const live = await transact(server, (tx) => wantView(tx, watcher, view));
+export async function relayedPlaylist(server, watcher, { view, query: { player } }) {
+    const { live, known } = await transact(server, async (tx) => ({
+        live: await wantView(tx, watcher, view),
+        known: tx.current(relayPath(watcher)).starts,
+    }));
     // A watch can lag, and so show the segments that were just cleared.
     const enough = ({ segments, nextSeq }) =>
-        (segments === live.segments || nextSeq > live.nextSeq) && durationOf(segments) >= RELAY_START_MS && segments;
+        (segments === live.segments || nextSeq > live.nextSeq) && isEnoughToStart(segments) && segments;
     const segments =
         enough(live) || (await awaitChange(server, livePath(watcher, view), FIRST_PICTURE_WAIT_MS, enough));
     if (!segments) throw cameraSilent();
-    return Buffer.from(writePlaylist(segments));
-}
 
-const gone = () => new Refusal('notRecorded', 'That video is no longer here.', { status: 'not-found' });
+    const starts = await startPlayer(server, watcher, { view, player, starts: known, segments });
+    return Buffer.from(writePlaylist(segments, { player, starts }));
+}
 
 async function readLive(server, watcher, view) {
     const [, live] = await readAsWatcher(new Transaction(server), watcher, livePath(watcher, view));
-    if (!live?.header) throw gone();
+    if (!live?.header) throw videoGone();
     return live;
 }
 
-export const relayedHeader = async (server, watcher, view) =>
+export const relayedHeader = async (server, watcher, { view }) =>
     Buffer.from((await readLive(server, watcher, view)).header, 'base64');
 
-export async function relayedSegment(server, watcher, view, seq) {
+export async function relayedSegment(server, watcher, { view, seq }) {
     const segment = (await readLive(server, watcher, view)).segments.find((each) => each.seq === seq);
-    if (!segment) throw gone();
+    if (!segment) throw videoGone();
     const parts = segment.spans.map(async ({ piece, from, to }) => {
         const bytes = await getBytes(server, piecePath(watcher, view, piece));
-        if (!bytes) throw gone();
+        if (!bytes) throw videoGone();
         return bytes.subarray(from, to);
     });
     return Buffer.concat(await Promise.all(parts));

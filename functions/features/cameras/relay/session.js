@@ -8,6 +8,8 @@
  *   was `renewedAt` and the view's count of `pieces` then;
  * - `asks`: what the camera has yet to do, each with its number `n` and when it `endsAt`. One is `{ live: view }`, or a
  *   request (see `asks.js`), which gains an `answer`;
+ * - `starts`: where each of the last few players was told to start, as `{ player, view, seq, pieces }`. `pieces`
+ *   numbers the bytes of its lead-in, if one had to be asked for (see `leadIns.js`);
  * - `first` and `next`: the numbers that its asks and their bytes have used.
  *
  * `relays/{deviceId}/views/{view}` holds that view's live segments: see `live.js`.
@@ -43,6 +45,8 @@ export const cameraSilent = () =>
     new Refusal('cameraUnreachable', 'The camera did not answer. Check its power and its network.', {
         httpStatus: 504,
     });
+
+export const videoGone = () => new Refusal('notRecorded', 'That video is no longer here.', { status: 'not-found' });
 
 /** Numbers begin at the time, so that no address or path is ever used twice. */
 export const newCounter = (now) => ({ first: now, next: now });
@@ -81,7 +85,7 @@ export async function keepOpen(tx, device, { view = null, spentMs = 0 }) {
     const path = relayPath(device);
     const relay = tx.current(path);
     if (!relay) {
-        tx.set(path, { ...newCounter(tx.now), views: {}, asks: [] });
+        tx.set(path, { ...newCounter(tx.now), views: {}, asks: [], starts: [] });
         scheduleErasing(tx, device);
     }
     if (!isListening(device, relay, tx.now)) {
