@@ -20,7 +20,7 @@ const closed = (reason, cause) => new Refusal(reason, `${cause} ${AT_HOME}`, { s
 export function relayRefusal({ mediaStore }, { camera }) {
     if (!mediaStore) return closed('relayNotSetUp', 'Watching from away is not set up on this server.');
     if (!camera.relays) return closed('relayUnsupported', 'This camera needs an update to be watched from away.');
-    return camera.relayOff ? closed('relayOff', 'The relay is turned off in this camera’s Device settings.') : null;
+    return camera.relayOff ? closed('relayOff', 'The relay is turned off in this camera’s settings.') : null;
 }
 
 /** Counts `spanMs` of relayed video against the account, or throws if its minutes are used up. */
