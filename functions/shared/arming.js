@@ -44,9 +44,8 @@ export const isPassage = (type) => Object.values(PASSAGES).includes(type);
 const NEVER_ARMED = {
     mode: 'off',
     since: 0,
-    // What set the mode: a "person" in the app, a "key" at a lock, or the "schedule". `byName` is who, where known.
+    // What set the mode: a "person" in the app, a "key" at a lock, or the "schedule".
     cause: null,
-    byName: null,
     // See `scheduleSchema`, and when it next asks for another mode.
     schedule: [],
     nextChangeAt: null,

@@ -53,7 +53,7 @@ export function nextOpening({ validFrom, validTo, weekly }, at) {
 function validityProblem(guest, now) {
     const { validFrom, validTo, weekly } = guest;
     if (validTo <= validFrom) return 'The end must be after the start.';
-    if (validTo <= now) return 'That end is already past.';
+    if (validTo <= now) return 'That end has already passed. Choose a later one.';
     if (validTo - validFrom > MAX_VALID_MS) return `A PIN can last at most ${MAX_VALID_DAYS} days.`;
     if (weekly?.days.length > 0 && !nextOpening(guest, now)) return 'None of the chosen days comes before this end.';
     return null;

@@ -17,6 +17,12 @@ async function onClaim(tx, device) {
     saveLog(tx, houseOf(device), { lockIds: [...lockIds, device.id] });
 }
 
+async function onRemove(tx, device) {
+    const { pictures } = await getLog(tx, houseOf(device));
+    const others = pictures.filter(({ deviceId }) => deviceId !== device.id);
+    if (others.length < pictures.length) saveLog(tx, houseOf(device), { pictures: others });
+}
+
 function onSilence(tx, device) {
     const event = newEvent('silentInBreakIn', { device, data: { since: device.lastSeenAt }, at: tx.now });
     return joinBreakIn(tx, device, event);
@@ -32,5 +38,13 @@ export const arming = {
     tasks: { [REVIEW_TASK]: review, [SCHEDULE_TASK]: review },
     // Each run sets the next, so a schedule that was set aside would never arm the home again.
     neverSetAside: [REVIEW_TASK, SCHEDULE_TASK],
-    deviceFamily: { kinds: Object.keys(DEVICE_KINDS), onClaim, onSilence, onEvent, onKeysAccepted, onWrongEntries },
+    deviceFamily: {
+        kinds: Object.keys(DEVICE_KINDS),
+        onClaim,
+        onRemove,
+        onSilence,
+        onEvent,
+        onKeysAccepted,
+        onWrongEntries,
+    },
 };

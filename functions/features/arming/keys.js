@@ -31,17 +31,21 @@ async function admit(tx, device, entry, span) {
 
     const holder = holderOf(holders, keyOfEntry(entry));
     const name = holder?.name ?? entry.guestName ?? 'Somebody';
+    // The log outlasts a lock that is removed, so it holds no names.
+    const enteredBy = holder?.id ?? entry.passwordId;
     const graceEndsAt = span.to + KEY_GRACE_MS[mode];
     saveLog(tx, house, {
-        keySpans: [...log.keySpans, { from: span.from, to: graceEndsAt, name }].slice(-KEY_SPANS_KEPT),
+        keySpans: [...log.keySpans, { from: span.from, to: graceEndsAt, enteredBy }].slice(-KEY_SPANS_KEPT),
     });
 
     const isAway = endsAway(span, log);
     const awayOff = isAway && turnsAwayOff(holder, entry);
-    if (awayOff) await changeMode(tx, house, { mode: 'off', cause: 'key', byName: name, at: span.from });
+    if (awayOff) {
+        await changeMode(tx, house, { mode: 'off', cause: 'key', byName: name, lockId: device.id, at: span.from });
+    }
 
     // Somebody who carries the shopping in opens the door several times.
-    const isRepeat = log.keySpans.some((earlier) => earlier.name === name && span.from <= earlier.to);
+    const isRepeat = log.keySpans.some((earlier) => earlier.enteredBy === enteredBy && span.from <= earlier.to);
     if (awayOff || !isRepeat) {
         const enteredAt = entry.clockWrong ? null : entry.at;
         const away = isAway ? { homeId: house.homeId, isOff: awayOff, graceEndsAt } : null;

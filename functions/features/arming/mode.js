@@ -33,8 +33,8 @@ async function tellOfGaps(tx, { homeId }, devices, mode) {
     }
 }
 
-/** `at` may be in the past, for a lowering that the server learns of late. */
-export async function changeMode(tx, house, { mode, cause, byName = null, at = tx.now }) {
+/** `at` may be in the past, for a lowering that the server learns of late. `lockId` is the lock where a key was used. */
+export async function changeMode(tx, house, { mode, cause, byName = null, lockId = null, at = tx.now }) {
     const [home, log] = await Promise.all([findHome(tx, house), getLog(tx, house)]);
     const { mode: previous, since: previousSince } = armingOf(home);
     if (mode === previous) return;
@@ -43,12 +43,12 @@ export async function changeMode(tx, house, { mode, cause, byName = null, at = t
     // Two servers' clocks can differ a little, and a person's answer must come after the triggers that it answers.
     const answered = cause === 'person' ? log.pending.map(({ to }) => to + 1) : [];
     const since = Math.max(at, previousSince, ...answered);
-    await saveArming(tx, house, { mode, since, cause, byName });
+    await saveArming(tx, house, { mode, since, cause });
     saveLog(tx, house, {
         periods: [...log.periods, { mode, since, cause }].slice(-PERIODS_KEPT),
         lockIds: devices.filter(({ kind }) => LOCK_KINDS.includes(kind)).map(({ id }) => id),
     });
-    await listInActivity(tx, house, { mode, previous, cause, byName });
+    await listInActivity(tx, house, { mode, previous, cause, byName, lockId });
     for (const device of devices) await callFamilies(tx, device, 'onModeChange', { mode, previous, cause });
     if (cause === 'schedule' && isLower(previous, mode)) await tellOfGaps(tx, house, devices, mode);
 }

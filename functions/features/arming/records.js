@@ -10,7 +10,7 @@ import { getHousehold, saveHome } from '../homes/records.js';
 const EMPTY_LOG = {
     // The `{ mode, since, cause }` of its latest modes, oldest first, by which a report that comes late is judged.
     periods: [],
-    // The `{ from, to, name }` of the latest spans in which somebody’s accepted key explains an open door.
+    // The `{ from, to, enteredBy }` of the latest spans in which somebody’s accepted key explains an open door.
     keySpans: [],
     // Its locks, so that a door's report can tell without a query whether a lock may be about to explain it.
     lockIds: [],

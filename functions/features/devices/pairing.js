@@ -36,7 +36,8 @@ function unclaimable(pairing) {
             'This device is already in somebody’s home. If you share that home, ask its owner for an invitation.';
         return new Refusal('alreadyOwned', message, { status: 'already-exists' });
     }
-    const message = 'No device is waiting with that code. Check the label, and that the device is on and connected.';
+    const message =
+        'No device is waiting with that code. Check the code on its label, that it is switched on, and that you chose the right type of device.';
     return new Refusal('wrongPairingCode', message, { status: 'not-found', field: 'pairingCode' });
 }
 

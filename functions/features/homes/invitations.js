@@ -176,7 +176,7 @@ const askToJoin = {
         if ((await tx.get(path))?.expiresAt > tx.now) return;
         const asker = { name, phone, deviceName: device.name };
         tx.set(path, { id: idOf(home, phone), homeId: home.id, ...asker, expiresAt: tx.now + INVITATION_LASTS_MS });
-        await emitForAccount(tx, home.ownerId, 'joinAsked', { phone, deviceName: device.name });
+        await emitForAccount(tx, home.ownerId, 'joinAsked', { phone, deviceId: device.id, deviceName: device.name });
     },
 };
 

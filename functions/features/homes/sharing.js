@@ -1,11 +1,10 @@
 /** Which home a device is in, who is shown it, and how each of them hears of it. */
-import { isDeepStrictEqual } from 'node:util';
-
 import { z } from 'zod';
 
 import { adoptDevices } from './format1.js';
 import { getHousehold, homeOf, householdPath, refuseWhileArmed } from './records.js';
 import { Refusal } from '../../services/refusal.js';
+import { rewriteDocuments } from '../../services/rewriteDocuments.js';
 import { idSchema } from '../../shared/fields.js';
 import { channelsOf, homeIdOf, maySee, roleIn, SHOWN_TO_ROLE, shownToOf } from '../../shared/homes.js';
 import { userPath } from '../../shared/paths.js';
@@ -15,8 +14,6 @@ import { isAboutHome } from '../incidents/erasure.js';
 import { reviewOpen } from '../incidents/lifecycle.js';
 
 export const RESHARE_TASK = 'homes.reshareActivity';
-
-const ENTRIES_AT_ONCE = 200;
 
 export const sharingOf = (device) => ({ homeId: homeIdOf(device), shownTo: shownToOf(device) });
 
@@ -42,17 +39,6 @@ export async function reshare(tx, device, changes) {
     await reviewOpen(tx, device);
 }
 
-/** Gives each document that matches `filter` the fields that `changesFor` it gives. */
-async function changeWhere({ store }, collection, filter, changesFor) {
-    for (;;) {
-        const writes = (await store.query(collection, { where: [filter] }))
-            .map((seen) => ({ path: seen.path, data: { ...seen.data, ...changesFor(seen.data) }, seen }))
-            .filter(({ data, seen }) => !isDeepStrictEqual(data, seen.data));
-        if (writes.length === 0) return;
-        while (writes.length > 0) await store.commit(writes.splice(0, ENTRIES_AT_ONCE));
-    }
-}
-
 /** A past alarm names its home's address and people, so it stays there, for the owner alone, when its device moves out. */
 export async function reshareActivity(tx, ids) {
     const device = await findDevice(tx, ids);
@@ -61,17 +47,18 @@ export async function reshareActivity(tx, ids) {
     const alarmShownTo = ({ homeId }) => (homeId === sharing.homeId ? sharing.shownTo : 'owner');
 
     function forEntry(entry) {
-        if (isAboutHome(entry)) return null;
-        return entry.data?.incidentId ? { shownTo: alarmShownTo(entry) } : sharing;
+        if (isAboutHome(entry)) return entry;
+        return { ...entry, ...(entry.data?.incidentId ? { shownTo: alarmShownTo(entry) } : sharing) };
     }
     function forIncident(incident) {
-        if (incident.status !== 'ended') return null;
+        if (incident.status !== 'ended') return incident;
         const shownTo = alarmShownTo(incident);
-        return { shownTo, readerIds: incident.readerIds.filter((uid) => maySee(roleIn(home, uid), { shownTo })) };
+        const readerIds = incident.readerIds.filter((uid) => maySee(roleIn(home, uid), { shownTo }));
+        return { ...incident, shownTo, readerIds };
     }
     await Promise.all([
-        changeWhere(tx.server, userPath(ownerId, 'activity'), ['deviceId', '==', id], forEntry),
-        changeWhere(tx.server, userPath(ownerId, 'incidents'), ['subjectId', '==', id], forIncident),
+        rewriteDocuments(tx.server, userPath(ownerId, 'activity'), [['deviceId', '==', id]], forEntry),
+        rewriteDocuments(tx.server, userPath(ownerId, 'incidents'), [['subjectId', '==', id]], forIncident),
     ]);
 }
 

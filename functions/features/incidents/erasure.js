@@ -1,14 +1,15 @@
-/** Deletes a removed device's incidents and Activity entries, which are stored under the account and not under it. */
+/** Takes a removed device out of the incidents and Activity, which are stored under the account and not under it. */
 import { endWithDevice } from './lifecycle.js';
+import { rewriteDocuments } from '../../services/rewriteDocuments.js';
+import { DEVICE_KINDS } from '../../shared/devices.js';
 import { INCIDENT_KINDS } from '../../shared/incidents.js';
 import { userPath } from '../../shared/paths.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
 import { scheduleForDevice } from '../devices/records.js';
-import { forgetInOutages } from '../notifications/activity.js';
+import { eraseMentions } from '../notifications/mentions.js';
 
 export const ERASE_TASK = 'incidents.eraseForDevice';
 
-const DOCUMENTS_AT_ONCE = 200;
 const STILL_TRYING = [undefined, 'retrying', 'unknown'];
 
 /** An all-clear is worded from its incident at each try, and a neighbour who was told of a fire must still get one. */
@@ -19,14 +20,18 @@ const owesAllClear = ({ people, endedAt }, now) =>
 /** A break-in belongs to the home, and outlives the sensor that raised it. */
 export const isAboutHome = ({ type, data }) => type === 'incident' && Boolean(INCIDENT_KINDS[data.kind].wholeHome);
 
-/** Deletes the documents that match, a page at a time. Gives the data of those that it had to `keep`. */
-async function deleteWhere({ store }, collection, filter, keep = () => false) {
-    for (;;) {
-        const found = await store.query(collection, { where: [filter], limit: DOCUMENTS_AT_ONCE });
-        const unwanted = found.filter(({ data }) => !keep(data));
-        if (unwanted.length === 0) return found.map(({ data }) => data);
-        await store.commit(unwanted.map(({ path }) => ({ path, data: null })));
-    }
+/** Takes the device's name and place off an incident, an event or an Activity entry. */
+function unnamed({ device: { kind }, ...rest }) {
+    return { ...rest, device: { kind, name: `${DEVICE_KINDS[kind].label} (removed)`, place: '' } };
+}
+
+/** An incident that is not the device's own keeps only the moments when the device set off a break-in alarm. */
+function incidentWithout(incident, deviceId) {
+    const events = incident.events.flatMap((event) => {
+        if (event.deviceId !== deviceId) return event;
+        return event.type === 'intrusion' ? unnamed(event) : [];
+    });
+    return { ...(incident.deviceId === deviceId ? unnamed(incident) : incident), events };
 }
 
 export async function onDeviceRemoved(tx, device) {
@@ -35,14 +40,23 @@ export async function onDeviceRemoved(tx, device) {
 }
 
 export async function eraseForDevice(tx, { ownerId, deviceId: id }) {
-    const isNeeded = (incident) => owesAllClear(incident, tx.now);
-    const [kept] = await Promise.all([
-        deleteWhere(tx.server, userPath(ownerId, 'incidents'), ['subjectId', '==', id], isNeeded),
-        deleteWhere(tx.server, userPath(ownerId, 'activity'), ['deviceId', '==', id], isAboutHome),
-        forgetInOutages(tx.server, ownerId, id),
+    const keptForMs = [];
+    function eraseIncident(incident) {
+        if (incident.subjectId !== id) return incidentWithout(incident, id);
+        if (!owesAllClear(incident, tx.now)) return null;
+        keptForMs.push(tx.now - incident.endedAt);
+        return incident;
+    }
+    const eraseEntry = (entry) => (isAboutHome(entry) ? unnamed(entry) : null);
+
+    await Promise.all([
+        rewriteDocuments(tx.server, userPath(ownerId, 'incidents'), [], eraseIncident),
+        eraseMentions(tx.server, ownerId, id),
     ]);
-    if (kept.length === 0) return;
+    // This comes second, because an open break-in copies its device's name to its entry.
+    await rewriteDocuments(tx.server, userPath(ownerId, 'activity'), [['deviceId', '==', id]], eraseEntry);
+    if (keptForMs.length === 0) return;
     // Each wait is as long as all those before it.
-    const waitMs = Math.max(MINUTE_MS, Math.min(...kept.map(({ endedAt }) => tx.now - endedAt)));
+    const waitMs = Math.max(MINUTE_MS, Math.min(...keptForMs));
     scheduleForDevice(tx, { ownerId, id }, { type: ERASE_TASK, at: tx.now + waitMs });
 }

@@ -60,7 +60,7 @@ function tellVerdict(tx, { id: holderId, name, overdue: { since, deadline } }, l
         homeIdOf(door) === homeIdOf(told) && maySee('family', door) === maySee('family', told);
     return emit(tx, told, 'notCameIn', {
         ...data,
-        doors: locks.filter(isSharedAlike).map((door) => ({ name: door.name })),
+        doors: locks.filter(isSharedAlike).map((door) => ({ id: door.id, name: door.name })),
     });
 }
 

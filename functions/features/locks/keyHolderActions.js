@@ -104,8 +104,9 @@ const assignKey = {
         if (!holderId) return saveKeyHolders(tx, device.ownerId, holders);
 
         const index = holders.findIndex(({ id }) => id === holderId);
-        if (index < 0)
+        if (index < 0) {
             throw new Refusal('noSuchKeyHolder', 'That person is no longer listed.', { status: 'not-found' });
+        }
         saveKeyHolders(tx, device.ownerId, holders.with(index, await withKey(tx, device, holders[index], key)));
     },
 };

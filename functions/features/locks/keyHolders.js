@@ -9,7 +9,8 @@
  * - `toldAt`: the time of the last arrival that the owner was told of
  * - `dueAt`: the next time by which they are expected, or null
  * - `overdue`: null, or `{ since, deadline, told }` while no entry is known from `since` on although `deadline` has
- *   passed. `told` is what the owner last heard of that: null, "lockSilent", "clockWrong" or "absent".
+ *   passed. `told` is what the owner last heard of that: null, "lockSilent", "logBroken", "clockWrong" or
+ *   "absent".
  */
 import { isDeepStrictEqual } from 'node:util';
 

@@ -3,7 +3,8 @@
  *
  * An event is `{ type, at, deviceId, device, data }`. `device` is the `{ kind, name, place }` that the device had at
  * the time, so that the event can still be worded after its removal. Both are null for an event about an account.
- * The server adds the device's `homeId`, `home` and `shownTo`, and `by` for something that a person did.
+ * The server adds the device's `homeId`, `home` and `shownTo`, and `by` for something that a person did. A type whose
+ * `data` speaks of any other device needs an entry in `features/notifications/mentions.js`.
  *
  * Each type gives the first two of these, and may give the rest:
  * - `level`: a key of `LEVELS` in `../notices.js`, which decides the channels that carry it.

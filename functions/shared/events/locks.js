@@ -1,4 +1,4 @@
-import { MAY_STILL_OPEN, NO_REMOTE_UNLOCK } from '../locks.js';
+import { mayStillOpenWords, NO_REMOTE_UNLOCK } from '../locks.js';
 import { WAVERING_QUIET_MS } from '../notices.js';
 import { lagosMoment, MINUTE_MS } from '../time.js';
 
@@ -19,7 +19,8 @@ export const lockEvents = {
         level: 'security',
         words: ({ device, data }, now) => ({
             title: 'Repeated wrong entries',
-            body: `${data.count} wrong tries at ${device.name}, at ${lagosMoment(data.triedAt, now)}.`,
+            body: `Somebody failed ${data.count} times to open ${device.name} at ${lagosMoment(data.triedAt, now)}.`,
+            advice: ['If it was not one of you, check who is there.'],
         }),
     },
     barredPinUsed: {
@@ -49,7 +50,7 @@ export const lockEvents = {
             const guests = subject ? stillInDoubt(subject, data.guests) : data.guests;
             const whom = guests.length > 1 ? `${guests[0].name} and ${guests.length - 1} more` : guests[0].name;
             const body = `${device.name} has not confirmed that ${whom} can no longer get in. Maigadi keeps trying.`;
-            return { title: MAY_STILL_OPEN, body };
+            return { title: mayStillOpenWords(guests.length), body, advice: ['Touch its keypad to wake it.'] };
         },
     },
     unlockRefused: {

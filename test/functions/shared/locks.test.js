@@ -48,7 +48,7 @@ test('a PIN ends after its start, in the future, and within 365 days', () => {
     assert.equal(problem(NOW + DAY_MS, NOW + 366 * DAY_MS), undefined);
     assert.match(problem(NOW, NOW + 365 * DAY_MS + 1), /365 days/);
     assert.match(problem(NOW + DAY_MS, NOW + DAY_MS), /after the start/);
-    assert.match(problem(NOW - DAY_MS, NOW), /past/);
+    assert.match(problem(NOW - DAY_MS, NOW), /already passed/);
 });
 
 test('a night shift belongs to the Lagos day on which it starts', () => {
