@@ -4,7 +4,7 @@ import AddDeviceScreen from '../../features/pairing/components/AddDeviceScreen.j
 
 function afterAdding(device) {
     if (device.bridge) return <AddItsDevices bridge={device} kind="plain" />;
-    return device.lock && <HandOverNotices device={device} />;
+    return device.lock && <HandOverNotices device={device} justAdded />;
 }
 
 export default function AddDevice() {

@@ -1,15 +1,23 @@
+import { useWindowDimensions } from 'react-native';
+
 import Sheet from './Sheet.jsx';
 import Button from '../Button.jsx';
 import Notice from '../states/Notice.jsx';
 
+// On a shorter screen, a summary beside Save would leave no room for a field above the keyboard.
+const TALL_SCREEN_PX = 700;
+
 /**
- * The sheet of a `useSheetForm`. `children` are its fields, and `actions` go under them. Save is always in view.
- * Closing it asks no question, because a sheet covers the SOS button.
+ * The sheet of a `useSheetForm`. `children` are its fields, and `actions` go under them. Save is always in view, and
+ * so is any `summary` of what it will do, where there is room. Closing it asks no question, because a sheet covers the
+ * SOS button.
  */
-export default function FormSheet({ form, title, submitTitle = 'Save', actions, children }) {
+export default function FormSheet({ form, title, submitTitle = 'Save', actions, summary, children }) {
+    const { height, fontScale } = useWindowDimensions();
+    const isTall = height / fontScale >= TALL_SCREEN_PX;
     const footer = (
         <>
-            <Notice text={form.problem} />
+            {form.problem ? <Notice text={form.problem} /> : isTall && summary}
             <Button title={submitTitle} busy={form.busy} onPress={form.submit} />
         </>
     );
@@ -21,6 +29,7 @@ export default function FormSheet({ form, title, submitTitle = 'Save', actions, 
                 </Notice>
             )}
             {children}
+            {!isTall && summary}
             {actions}
         </Sheet>
     );

@@ -4,10 +4,9 @@ import { selectDevices } from '../devices/slice.js';
 import { followKeyHolders, followLocks } from './services/followLock.js';
 import { forgetPinsExcept, loadUnseenPins } from './services/unseenPins.js';
 import { keyHoldersSlice, locksSlice, pendingRevocationsSlice, unseenPinsSlice } from './slice.js';
-import { guestsInDoubt, JAM_ADVICE } from './utils/lockStatus.js';
+import { guestsInDoubt, JAM_ADVICE, silenceAdvice } from './utils/lockStatus.js';
 import { isSettled, needsShuttingOut } from '../../functions/shared/locks.js';
 import { concernsAbout, silenceOf } from '../devices/utils/concerns.js';
-import { whatToCheck } from '../devices/utils/describe.js';
 
 const BOLTS = {
     jammed: { type: 'doorAtRisk', words: 'Jammed', detail: JAM_ADVICE },
@@ -46,13 +45,11 @@ function checkPins(device, passwords, now) {
     return device.lock.offerCount > seenCount && pinConcern('PIN change not confirmed', 'A guest whom you shut out');
 }
 
-const silenceAdvice = (device) => (device.via ? whatToCheck(device) : 'Check its batteries and the Wi-Fi router.');
-
 const checkLock = (device, passwords, now) =>
     concernsAbout(device, {
         bolt: BOLTS[device.lock.bolt],
         pins: checkPins(device, passwords, now),
-        silence: silenceOf(device, now, `Who comes in is not known. ${silenceAdvice(device)}`),
+        silence: silenceOf(device, now, silenceAdvice(device)),
     });
 
 export const lockConcerns = (state, now) =>

@@ -142,6 +142,7 @@ test('a lock is found on the radar, and each slip on the way has its own words',
     await app.tap('Retry');
     await app.sees(`${SHOP_DOOR} was added`);
     await app.sees('It is online and reporting.');
+    await app.sees('6 fingerprints, cards and PINs already open this lock');
     await app.look('pairing-done');
     await app.tap('Done');
 
@@ -192,7 +193,7 @@ test('a detector joins through its hotspot, and can be renamed, moved and remove
     await fill(app, { 'Network name': 'Shop MiFi ', 'Wi-Fi password': ' spaces count ', ...code });
     await app.look('change-wifi');
     await app.tap('Back');
-    await app.sees('Leave without moving it?');
+    await app.sees('Leave without changing its Wi-Fi?');
     await app.look('pairing-leave');
     await app.tap('Stay');
     await detector.change({ setUp: true });

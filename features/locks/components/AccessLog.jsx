@@ -51,7 +51,7 @@ export default function AccessLog({ device, onName }) {
                 </Section>
             ))}
             {offline && events.length > 0 && (
-                <Notice tone="neutral" text="Connect to the internet for any older entries." />
+                <Notice tone="neutral" text="Connect to the internet to see any older entries." />
             )}
             {!offline && (hasOlder || loading) && (
                 <Button kind="plain" title="Show older" busy={loading} onPress={loadOlder} />

@@ -3,8 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
 import MomentField, { CalendarSheet } from './MomentField.jsx';
-import Button from '../../../components/Button.jsx';
-import Sheet from '../../../components/overlays/Sheet.jsx';
+import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
@@ -34,10 +33,11 @@ function endSchema({ weekly }) {
 export default function ExtendPin({ password, onClose }) {
     const [openedAt] = useState(timeNow);
     const [picking, setPicking] = useState(null);
-    const ends = laterEnds(password, openedAt);
+    // These stay as they were at opening. Otherwise a second Save, after a lost reply, would extend the PIN twice.
+    const [ends] = useState(() => laterEnds(password, openedAt));
     const spans = Object.keys(ends);
     const form = useSchemaForm({
-        schema: endSchema(password).pipe(extensionSchema(password, Date)),
+        schema: endSchema(password).pipe(extensionSchema(password, { now: timeNow })),
         defaultValues: { validTo: ends[KINDS[password.weekly ? 'weekly' : 'dates'].usualSpan] },
         save: (fields) => changePin('extend', password, fields).then(onClose),
     });
@@ -47,8 +47,20 @@ export default function ExtendPin({ password, onClose }) {
         form.setValue('validTo', moment, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
 
     if (picking) return <CalendarSheet picking={picking} onClose={() => setPicking(null)} />;
+    const summary = validTo > password.validTo && (
+        <Notice
+            tone="accent"
+            icon="clock-outline"
+            title={password.asked.state === 'frozen' && 'It stays frozen until you unfreeze it'}
+            text={whenSentence({ ...password, ...extendedDates(password, validTo, openedAt) }, openedAt)}
+        />
+    );
     return (
-        <Sheet open title={`Extend the PIN for ${password.name}`} onClose={onClose}>
+        <FormSheet
+            form={{ ...form, isOpen: true, close: onClose }}
+            title={`Extend the PIN for ${password.name}`}
+            summary={summary}
+        >
             <Text ink="inkSoft">
                 It {password.validTo > openedAt ? 'ends' : 'ended'} on {momentWords(password.validTo, openedAt)}. How
                 much longer should the same digits work?
@@ -68,15 +80,6 @@ export default function ExtendPin({ password, onClose }) {
                 onChange={setEnd}
                 onPickDay={setPicking}
             />
-            {validTo > password.validTo && (
-                <Notice
-                    tone="accent"
-                    icon="clock-outline"
-                    text={whenSentence({ ...password, ...extendedDates(password, validTo, openedAt) }, openedAt)}
-                />
-            )}
-            <Notice text={form.problem} />
-            <Button title="Save" busy={form.busy} onPress={form.submit} />
-        </Sheet>
+        </FormSheet>
     );
 }

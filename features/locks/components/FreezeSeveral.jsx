@@ -47,8 +47,18 @@ export default function FreezeSeveral({ verb, passwords, onClose }) {
         onClose();
     }, setProblem);
 
+    const footer = chosen.length > 0 && (
+        <>
+            <Notice text={problem} />
+            <Button
+                title={`${title} ${chosen.length} ${chosen.length === 1 ? 'PIN' : 'PINs'}`}
+                busy={change.busy}
+                onPress={change.run}
+            />
+        </>
+    );
     return (
-        <Sheet open title={`${title} several PINs`} onClose={onClose}>
+        <Sheet open title={`${title} several PINs`} footer={footer} onClose={onClose}>
             <Text ink="inkSoft">{text}</Text>
             <RowGroup>
                 {candidates
@@ -63,14 +73,6 @@ export default function FreezeSeveral({ verb, passwords, onClose }) {
                         />
                     ))}
             </RowGroup>
-            <Notice text={problem} />
-            {chosen.length > 0 && (
-                <Button
-                    title={`${title} ${chosen.length} ${chosen.length === 1 ? 'PIN' : 'PINs'}`}
-                    busy={change.busy}
-                    onPress={change.run}
-                />
-            )}
         </Sheet>
     );
 }

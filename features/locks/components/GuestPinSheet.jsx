@@ -12,6 +12,7 @@ import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { SPACE } from '../../../constants/theme.js';
+import { useNow } from '../../../hooks/useNow.js';
 import { selectOffline } from '../../../services/connection.js';
 import { Problem } from '../../../utils/problemWords.js';
 import { draftSchema, endOf, KINDS, kindsFor } from '../utils/pinDraft.js';
@@ -66,7 +67,6 @@ function Dates({ form, draft, onPickDay }) {
 function Limits({ device, form, onPickDay }) {
     const draft = useWatch({ control: form.control });
     const kinds = kindsFor(device);
-    const guest = draftSchema.safeParse(draft).data;
     return (
         <>
             {kinds.length > 1 && (
@@ -81,11 +81,15 @@ function Limits({ device, form, onPickDay }) {
                 </Section>
             )}
             <Dates form={form} draft={draft} onPickDay={onPickDay} />
-            {guest && guest.validTo > guest.validFrom && (
-                <Notice tone="accent" icon="clock-outline" text={whenSentence(guest, form.subject.openedAt)} />
-            )}
         </>
     );
+}
+
+function Summary({ form }) {
+    const now = Math.max(useNow(), form.subject.openedAt);
+    const guest = draftSchema.safeParse(useWatch({ control: form.control })).data;
+    if (!guest || guest.validTo <= guest.validFrom) return null;
+    return <Notice tone="accent" icon="clock-outline" text={whenSentence(guest, now)} />;
 }
 
 export default function GuestPinSheet({ device, form }) {
@@ -94,13 +98,13 @@ export default function GuestPinSheet({ device, form }) {
     const [picking, setPicking] = useState(null);
     if (picking) return <CalendarSheet picking={picking} onClose={() => setPicking(null)} />;
     return (
-        <FormSheet form={{ ...form, problem }} title="New guest PIN">
+        <FormSheet form={{ ...form, problem }} title="New guest PIN" summary={<Summary form={form} />}>
             <Field form={form} name="name" label="Guest name" autoCapitalize="words" />
             <Field
                 form={form}
                 name="pin"
                 label="PIN"
-                hint={`${device.lock.pinLength} digits. Keep this one or type your own.`}
+                hint={`Keep these ${device.lock.pinLength} digits, or type your own.`}
                 inputMode="numeric"
                 autoComplete="off"
                 selectTextOnFocus

@@ -1,5 +1,6 @@
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
+import { isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
@@ -16,12 +17,15 @@ function DismissibleNotice({ device, notice, dismissal, ...words }) {
     );
 }
 
-/** What the owner of a lock that was reset, or may have had another owner, must know about who can open it. */
-export default function HandOverNotices({ device }) {
+/**
+ * What the owner of a lock that was reset, or may have had another owner, must know about who can open it. A lock keeps
+ * any keys from before its very first account, so one that was `justAdded` also says how many it has.
+ */
+export default function HandOverNotices({ device, justAdded }) {
     const { pinsErased, keysUnchecked, householdKeys } = device.lock;
     const erasesOldKeys = ['pending', 'confirmed'].includes(device.requests.owner?.status);
     const may = useMay(device);
-    if (device.claimedElsewhereAt || !may('control')) return null;
+    if (isClaimedElsewhere(device) || !may('control')) return null;
     return (
         <>
             {pinsErased && (
@@ -38,6 +42,18 @@ export default function HandOverNotices({ device }) {
                     icon="fingerprint-off"
                     title="No fingerprint, card or household PIN opens this lock"
                     text="A reset or a new owner erases them all. Add your own at the lock before you close the door."
+                />
+            )}
+            {justAdded && device.requests.owner?.status === 'confirmed' && householdKeys > 0 && (
+                <Notice
+                    tone="accent"
+                    icon="fingerprint"
+                    title={
+                        householdKeys === 1
+                            ? 'One fingerprint, card or PIN already opens this lock'
+                            : `${householdKeys} fingerprints, cards and PINs already open this lock`
+                    }
+                    text="Clear any that your household did not add. Do that at the lock, as its manual describes."
                 />
             )}
             {keysUnchecked && may('manage') && !erasesOldKeys && householdKeys !== 0 && (

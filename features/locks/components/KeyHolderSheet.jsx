@@ -34,11 +34,6 @@ function Alerts({ form }) {
         <>
             <RowGroup>
                 <ToggleRow
-                    title={`Turn Away off when ${name} opens the door`}
-                    value={endsAway}
-                    onChange={setter('endsAway')}
-                />
-                <ToggleRow
                     title={`Tell me when ${name} comes in`}
                     value={tellsArrival}
                     onChange={setter('tellsArrival')}
@@ -68,6 +63,14 @@ function Alerts({ form }) {
                     {deadline && <Notice tone="accent" icon="clock-outline" text={expectedSentence(name, deadline)} />}
                 </>
             )}
+            <RowGroup>
+                <ToggleRow
+                    title={`Turn Away off when ${name} opens the door`}
+                    detail="Away is the alarm for when nobody is home."
+                    value={endsAway}
+                    onChange={setter('endsAway')}
+                />
+            </RowGroup>
         </>
     );
 }
@@ -98,11 +101,15 @@ function HeldKeys({ holder, onForget }) {
     );
 }
 
-function KnownPeople({ holders, onChoose }) {
+/** The people who have been named already, narrowed to those whose name begins with what has been typed. */
+function KnownPeople({ form, holders, onChoose }) {
+    const typed = useWatch({ control: form.control, name: 'name' }).trim().toLowerCase();
+    const matches = holders.filter(({ name }) => name.toLowerCase().startsWith(typed));
+    if (matches.length === 0) return null;
     return (
-        <Section title="Or somebody you have named">
+        <Section title="Or choose somebody">
             <RowGroup>
-                {holders.map(({ id, name }) => (
+                {matches.map(({ id, name }) => (
                     <Row key={id} icon="account-outline" title={name} end={false} onPress={() => onChoose(id)} />
                 ))}
             </RowGroup>
@@ -122,22 +129,28 @@ export default function KeyHolderSheet({ form }) {
         if (isSameKey(assigned, key)) form.finish();
     }, setProblem);
 
-    const keys = (
+    const progress = (
         <>
-            {holder && <HeldKeys holder={holder} onForget={(held) => assign.run(held, null)} />}
-            {!holder && holders.length > 0 && <KnownPeople holders={holders} onChoose={(id) => assign.run(key, id)} />}
             {assign.busy && <Status tone="accent" words="Saving" />}
             <Notice text={problem} />
         </>
     );
     return (
-        <FormSheet
-            form={form}
-            title={(holder ?? password)?.name ?? `Whose ${KEY_NAMES[key.method]} is this?`}
-            actions={keys}
-        >
+        <FormSheet form={form} title={(holder ?? password)?.name ?? `Whose ${KEY_NAMES[key.method]} is this?`}>
             <Field form={form} name="name" label="Name" autoCapitalize="words" />
+            {!holder && (
+                <>
+                    {progress}
+                    <KnownPeople form={form} holders={holders} onChoose={(id) => assign.run(key, id)} />
+                </>
+            )}
             <Alerts form={form} />
+            {holder && (
+                <>
+                    <HeldKeys holder={holder} onForget={(held) => assign.run(held, null)} />
+                    {progress}
+                </>
+            )}
         </FormSheet>
     );
 }

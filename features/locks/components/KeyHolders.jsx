@@ -31,7 +31,7 @@ export default function KeyHolders({ device, onOpen }) {
     }
 
     return (
-        <Section title="People">
+        <Section title="People you have named">
             <RowGroup>{holders.map(drawHolder)}</RowGroup>
         </Section>
     );

@@ -12,6 +12,7 @@ import Button from '../../../components/Button.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { offers } from '../../../functions/shared/bridges.js';
+import { isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { NO_REMOTE_UNLOCK } from '../../../functions/shared/locks.js';
 import { HOUR_MS, lagosMoment } from '../../../functions/shared/time.js';
 import { useMay } from '../../../hooks/useMay.js';
@@ -19,11 +20,12 @@ import { useNow } from '../../../hooks/useNow.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
 import { useRouteDevice } from '../../devices/hooks/useDevice.js';
+import { isSilent } from '../../devices/utils/concerns.js';
 import { deviceRoute } from '../../devices/utils/describe.js';
 import { useKeyHolderForm } from '../hooks/useKeyHolderForm.js';
 import { usePinSheets } from '../hooks/usePinSheets.js';
 import { followLock } from '../services/followLock.js';
-import { boltIcon, JAM_ADVICE, lockStatus } from '../utils/lockStatus.js';
+import { boltIcon, JAM_ADVICE, lockStatus, silenceAdvice } from '../utils/lockStatus.js';
 
 const REFUSAL_SHOWN_MS = HOUR_MS;
 
@@ -44,6 +46,7 @@ function Overview({ device, openSheet, openHolder }) {
     return (
         <>
             <DeviceSummary device={device} describe={lockStatus} icon={boltIcon(device)} />
+            {isSilent(device) && !isClaimedElsewhere(device) && <Notice text={silenceAdvice(device)} />}
             {bolt === 'jammed' && <Notice text={JAM_ADVICE} />}
             {refusedUnlock && may('history') && <RefusedUnlock at={refusedUnlock.at} />}
             <HandOverNotices device={device} />
@@ -78,6 +81,7 @@ function OpenLock({ device, renderLive }) {
             footer={
                 tab === 'overview' &&
                 may('control') &&
+                !isClaimedElsewhere(device) &&
                 offers(device, 'guestPins') && (
                     <Button title="New guest PIN" icon="plus" onPress={sheets.form.startNew} />
                 )

@@ -29,7 +29,7 @@ export default memo(function LogEntry({ event, onName }) {
     const selectHolders = (state) => selectKeptLock(state, event.deviceId).holders ?? selectKeyHolders(state);
     const name = useSelector((state) => guestName ?? holderOf(selectHolders(state), key)?.name);
     const details = [
-        name ? METHOD_TITLES[method] : canName && 'Tap to say whose it is',
+        name && METHOD_TITLES[method],
         REASONS.get(reason) ?? (clockWrong && 'The lock’s clock was wrong'),
     ];
     return (
@@ -39,11 +39,17 @@ export default memo(function LogEntry({ event, onName }) {
             tone={accepted ? 'accent' : 'caution'}
             title={name ?? METHOD_TITLES[method]}
             detail={details.filter(Boolean).join(' · ')}
+            end={false}
             onPress={canName ? () => onName(key) : undefined}
         >
+            {canName && !name && (
+                <Text variant="small" ink="accent">
+                    Tap to say whose it is
+                </Text>
+            )}
             <View style={styles.outcome}>
                 {accepted ? <Status tone="neutral" words="Accepted" /> : <Status tone="caution" words="Refused" />}
-                <Text variant="smallStrong">{`${clockWrong ? 'by ' : ''}${lagosClock(at)}`}</Text>
+                <Text variant="smallStrong">{`${clockWrong ? 'before ' : ''}${lagosClock(at)}`}</Text>
             </View>
         </Row>
     );

@@ -22,12 +22,12 @@ import { verbsFor } from '../utils/passwordStatus.js';
 const renameSchema = z.object({ name: nameSchema });
 
 const ACTIONS = {
-    rename: { icon: 'pencil-outline', title: 'Rename' },
-    extend: { icon: 'calendar-plus', title: 'Extend' },
-    alerts: { icon: 'bell-outline', title: 'Arrival alerts' },
-    freeze: { icon: 'snowflake', title: 'Freeze' },
-    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze' },
-    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke' },
+    rename: { icon: 'pencil-outline', title: 'Rename', detail: 'Change the guest’s name' },
+    extend: { icon: 'calendar-plus', title: 'Extend', detail: 'Let it work for longer' },
+    alerts: { icon: 'bell-outline', title: 'Arrival alerts', detail: 'Be told when they come in' },
+    freeze: { icon: 'snowflake', title: 'Freeze', detail: 'Stop it working for now' },
+    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze', detail: 'Let it work again' },
+    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke', detail: 'Stop it working for good' },
 };
 
 function Rename({ password, onDone }) {
@@ -45,8 +45,8 @@ function Rename({ password, onDone }) {
     );
 }
 
-/** `elsewhere` gives the function for each verb that has a sheet of its own, or false to hide that verb. */
-export default function PasswordActions({ device, password, elsewhere, onClose }) {
+/** `sheetOpeners` has a function for each verb that has a sheet of its own, or false to hide that verb. */
+export default function PasswordActions({ device, password, sheetOpeners, onClose }) {
     const now = useNow();
     const dispatch = useDispatch();
     const { tone, words, dates } = usePasswordStatus(device, password);
@@ -61,12 +61,21 @@ export default function PasswordActions({ device, password, elsewhere, onClose }
     function choose(verb) {
         setProblem(null);
         if (verb === 'freeze' || verb === 'unfreeze') change.run(verb);
-        else if (elsewhere[verb]) elsewhere[verb]();
+        else if (sheetOpeners[verb]) sheetOpeners[verb]();
         else setStep(verb);
     }
 
-    const verbs = verbsFor(password, now).filter((verb) => elsewhere[verb] !== false);
-    const drawAction = (verb) => <Row key={verb} {...ACTIONS[verb]} end={false} onPress={() => choose(verb)} />;
+    const verbs = verbsFor(password, now).filter((verb) => sheetOpeners[verb] !== false);
+    const drawAction = (verb) => (
+        <Row
+            key={verb}
+            {...ACTIONS[verb]}
+            label={ACTIONS[verb].title}
+            accessibilityHint={ACTIONS[verb].detail}
+            end={false}
+            onPress={() => choose(verb)}
+        />
+    );
 
     return (
         <Sheet open title={password.name} onClose={onClose}>

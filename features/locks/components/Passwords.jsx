@@ -57,7 +57,7 @@ export default function Passwords({ device, openSheet }) {
                 {Object.keys(FOR_SEVERAL).filter(suitsSeveral).map(drawButton)}
             </Section>
             {past.length > 0 && (
-                <Section title="Past">
+                <Section title="Past guest PINs">
                     <RowGroup>{past.map(drawRow)}</RowGroup>
                 </Section>
             )}

@@ -10,19 +10,19 @@ import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/theme.js';
+import { useCramped } from '../../../hooks/useWindowSize.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
 import { forgetSeenPin } from '../services/unseenPins.js';
 import { whenSentence } from '../utils/validity.js';
 
-function Progress({ device, password, pin }) {
+function Progress({ device, password }) {
     const { tone, words, trouble } = usePasswordStatus(device, password);
-    const [problem, setProblem] = useState(null);
-    const when = whenSentence(password, password.updatedAt);
-    const invitation = `Hello ${password.name}. Your door PIN is ${pin}. ${when}`;
-    const share = useWrite(() => platform.shareText(invitation), setProblem, { local: true });
-    const detail = { active: when, pendingSync: 'You can share it once the lock has it.' }[password.status];
+    const detail = {
+        active: whenSentence(password, password.updatedAt),
+        pendingSync: 'You can share it once the lock has it.',
+    }[password.status];
     return (
         <>
             <View aria-live="polite" style={styles.status}>
@@ -34,10 +34,28 @@ function Progress({ device, password, pin }) {
                 )}
             </View>
             <SyncTrouble password={password} trouble={trouble} />
-            <Notice text={problem} />
-            {password.status === 'active' && <Button title="Share" icon="share-variant-outline" onPress={share.run} />}
         </>
     );
+}
+
+function ShareButton({ password, pin }) {
+    const [problem, setProblem] = useState(null);
+    const invitation = `Hello ${password.name}. Your door PIN is ${pin}. ${whenSentence(password, password.updatedAt)}`;
+    const share = useWrite(() => platform.shareText(invitation), setProblem, { local: true });
+    return (
+        <>
+            <Notice text={problem} />
+            <Button title="Share" icon="share-variant-outline" onPress={share.run} />
+        </>
+    );
+}
+
+function captionFor(password) {
+    if (password?.status === 'active') {
+        return 'Share it or write it down now. After you tap Done, it cannot be shown again.';
+    }
+    if (password?.refusal) return 'The lock did not save these digits.';
+    return 'You can leave. This phone keeps the digits, and shows them again when the lock has them.';
 }
 
 /**
@@ -46,6 +64,7 @@ function Progress({ device, password, pin }) {
  */
 export default function PinReveal({ device, password, pin, onClose }) {
     const store = useStore();
+    const cramped = useCramped();
     const isOnTheLock = password?.status === 'active';
 
     function finish() {
@@ -53,25 +72,34 @@ export default function PinReveal({ device, password, pin, onClose }) {
         onClose();
     }
 
+    const footer = (
+        <>
+            {isOnTheLock && <ShareButton password={password} pin={pin} />}
+            <Button kind="plain" title="Done" onPress={finish} />
+        </>
+    );
     return (
-        <Sheet open title={password ? `PIN for ${password.name}` : 'Guest PIN'} onClose={onClose}>
+        <Sheet open title={password ? `PIN for ${password.name}` : 'Guest PIN'} footer={footer} onClose={onClose}>
             <Card>
-                <Text variant="display" centred selectable maxFontSizeMultiplier={1.2} style={styles.digits}>
+                <Text
+                    variant="display"
+                    centred
+                    selectable
+                    maxFontSizeMultiplier={1.2}
+                    style={!cramped && styles.digits}
+                >
                     {pin}
                 </Text>
                 <Text variant="small" ink="inkSoft" centred>
-                    {isOnTheLock
-                        ? 'Share it or write it down now. After you tap Done, it cannot be shown again.'
-                        : 'You can leave. This phone keeps the digits, and shows them again when the lock has them.'}
+                    {captionFor(password)}
                 </Text>
             </Card>
-            {password && <Progress device={device} password={password} pin={pin} />}
-            <Button kind="plain" title="Done" onPress={finish} />
+            {password && <Progress device={device} password={password} />}
         </Sheet>
     );
 }
 
 const styles = StyleSheet.create({
-    digits: { letterSpacing: 6, marginTop: SPACE.sm },
+    digits: { letterSpacing: 6 },
     status: { alignItems: 'center', gap: SPACE.xs },
 });

@@ -13,8 +13,9 @@ export default function PinSheets({ device, sheets: { form, sheet, open, close }
     const password = passwords?.find(({ id }) => id === sheet.id);
 
     if (form.isOpen) return <GuestPinSheet device={device} form={form} />;
-    if (sheet.name === 'reveal')
+    if (sheet.name === 'reveal') {
         return <PinReveal device={device} password={password} pin={sheet.pin} onClose={close} />;
+    }
     if (sheet.name === 'several') return <FreezeSeveral verb={sheet.verb} passwords={passwords} onClose={close} />;
     if (!password?.live) return null;
     if (sheet.name === 'extend') return <ExtendPin password={password} onClose={close} />;
@@ -23,9 +24,9 @@ export default function PinSheets({ device, sheets: { form, sheet, open, close }
         close();
         openHolder(keyOfPassword(password), password);
     }
-    const elsewhere = {
+    const sheetOpeners = {
         extend: () => open({ ...sheet, name: 'extend' }),
         alerts: openHolder && openAlerts,
     };
-    return <PasswordActions device={device} password={password} elsewhere={elsewhere} onClose={close} />;
+    return <PasswordActions device={device} password={password} sheetOpeners={sheetOpeners} onClose={close} />;
 }

@@ -12,6 +12,7 @@ import { selectKeyHolders } from '../slice.js';
 const USUAL_DEADLINE_MIN = 18 * 60;
 const USUAL_WINDOW_MIN = 6 * 60;
 const LATE_FOR_WORK_MIN = 60;
+const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
 
 export const expectedDraftSchema = z
     .object({ days: z.array(z.int()), by: minuteSchema, windowMin: z.int() })
@@ -25,7 +26,8 @@ const draftSchema = z.preprocess(
 function suggestedDeadline(password) {
     if (!password) return { days: MONDAY_TO_FRIDAY, byMin: USUAL_DEADLINE_MIN };
     if (!password.weekly) return { days: EVERY_DAY, byMin: USUAL_DEADLINE_MIN };
-    return { days: password.weekly.days, byMin: password.weekly.startMin + LATE_FOR_WORK_MIN };
+    const { days, startMin } = password.weekly;
+    return { days, byMin: Math.min(startMin + LATE_FOR_WORK_MIN, LAST_MINUTE_OF_DAY) };
 }
 
 function draftOf(holder, { key, password }) {

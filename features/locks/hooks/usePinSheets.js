@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'react-redux';
 
 import { generatePin, guestPinSchema } from '../../../functions/shared/locks.js';
+import { useNow } from '../../../hooks/useNow.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { timeNow } from '../../../services/clock.js';
 import { callOwner } from '../../../services/server.js';
@@ -11,10 +12,15 @@ import { draftChanges, draftSchema, newDraft } from '../utils/pinDraft.js';
 
 function useGuestPinForm(device, onSaved) {
     const store = useStore();
+    const now = useNow();
+    const [firstSentAt, setFirstSentAt] = useState(null);
     const form = useSheetForm({
-        schema: draftSchema.pipe(guestPinSchema(device, Date)),
-        valuesOf: ({ pin = '', openedAt = 0 }) => newDraft(pin, openedAt),
+        schema: draftSchema.pipe(guestPinSchema(device, { now: timeNow })),
+        // An untouched start follows the clock, so that "3 hours" stays three hours however long the form is open. It
+        // stops at the first Save, because the server recognises a retry only if it is the same request.
+        valuesOf: ({ pin = '', openedAt = 0 }) => newDraft(pin, Math.max(openedAt, firstSentAt ?? now)),
         async save(guest) {
+            setFirstSentAt(firstSentAt ?? now);
             const digitsId = await keepUnseenPin(store, device.id, guest.pin);
             const { passwordId } = await callOwner('locks.createPin', { ...guest, deviceId: device.id, digitsId });
             onSaved(passwordId, guest.pin);
@@ -29,11 +35,16 @@ function useGuestPinForm(device, onSaved) {
         if (form.formState.isSubmitted) form.trigger();
     }
 
+    function startNew() {
+        setFirstSentAt(null);
+        form.open({ isNew: true, pin: newPin(), openedAt: timeNow() });
+    }
+
     return {
         ...form,
         change,
         regenerate: () => change('pin', newPin()),
-        startNew: () => form.open({ isNew: true, pin: newPin(), openedAt: timeNow() }),
+        startNew,
     };
 }
 

@@ -9,10 +9,10 @@ import { timeNow } from '../../../services/clock.js';
 const MAX_PASSWORDS = MAX_GUEST_PINS + 10;
 // A listener that has gathered more changes than this is started again after them, which keeps its query small.
 const MAX_WATCHED = 10;
-// A deletion is not a change, so a list that is older than this is loaded whole again.
+// The listener never hears of a deletion, so a list that is older than this is loaded whole again.
 const TRUSTED_MS = DAY_MS;
 
-// So that revoked ones can never crowd out those that may be on the lock.
+// Live PINs come first, so that revoked ones can never crowd out those that may be on the lock.
 const liveThenLatest = (one, other) => other.live - one.live || other.change - one.change;
 
 const withChanges = (passwords, changed) =>

@@ -1,5 +1,5 @@
 import { lagosMoment } from '../../../functions/shared/time.js';
-import { connectionStatus } from '../../devices/utils/describe.js';
+import { connectionStatus, whatToCheck } from '../../devices/utils/describe.js';
 
 const BOLTS = {
     locked: { tone: 'safe', words: 'Locked', icon: 'lock-outline' },
@@ -9,10 +9,15 @@ const BOLTS = {
 
 export const JAM_ADVICE = 'The door may not be locked. Free the bolt by hand.';
 
+export function silenceAdvice(device) {
+    const check = device.via ? whatToCheck(device) : 'Check its batteries and the Wi-Fi router.';
+    return `Until it reconnects, Maigadi cannot tell who comes in. ${check}`;
+}
+
 /** A lock that has gone quiet is never called locked, only what it was when last heard. */
 export function lockStatus(device, now) {
     const bolt = BOLTS[device.lock.bolt];
-    if (!bolt) return { ...connectionStatus(device, now), headline: 'Not known' };
+    if (!bolt) return { ...connectionStatus(device, now), headline: 'Status unknown' };
     if (device.online) return { tone: bolt.tone, words: bolt.words };
     const words = `Offline, was ${device.lock.bolt} at ${lagosMoment(device.lastSeenAt, now)}`;
     return { tone: 'caution', words, headline: `Was ${device.lock.bolt}` };
@@ -20,6 +25,6 @@ export function lockStatus(device, now) {
 
 export const boltIcon = (device) => (device.online ? BOLTS[device.lock.bolt].icon : 'lock-question');
 
-/** The guests whom the lock has not confirmed shutting out, and whose dates have not yet done it. */
+/** The guests whose PIN should have stopped working, but may not have, since the lock has not confirmed it. */
 export const guestsInDoubt = ({ lock }, now) =>
     lock.doubts.filter(({ validTo }) => validTo > now).map(({ name }) => name);

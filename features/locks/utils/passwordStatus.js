@@ -1,11 +1,13 @@
 import { momentWords, remainingWords, startWords } from './validity.js';
 import { offlineSince } from '../../../functions/shared/bridges.js';
+import { isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import {
     doubtEndsAt,
     isOffTheLock,
     isSettled,
     MAY_STILL_OPEN,
     mayStillOpen,
+    needsShuttingOut,
     nextOpening,
     NOT_SAVED,
 } from '../../../functions/shared/locks.js';
@@ -13,7 +15,7 @@ import { lagosMoment } from '../../../functions/shared/time.js';
 
 const REFUSALS = new Map([
     ['full', 'The lock is full. Revoke a PIN that you no longer need.'],
-    ['duplicate', 'Not saved to the lock, which has it for someone else. Revoke this PIN and choose another.'],
+    ['duplicate', 'Not saved to the lock, where somebody else has these digits. Revoke this PIN and make another.'],
     ['unknown', 'The lock no longer has this PIN. Revoke it and make a new one.'],
     ['notTaken', 'The lock did not take this PIN. It may have these digits already, so revoke it and choose others.'],
     ['lowBattery', 'The lock’s battery is too low to save changes.'],
@@ -29,13 +31,19 @@ function pendingChange({ asked, confirmed, extendedFrom, stillFrozen }) {
     return extendedFrom && confirmed.state === 'active' ? 'extending' : 'unfreezing';
 }
 
+const OPENS_UNTIL_CONFIRMED = 'It may still open the door until the lock confirms.';
+
 const PENDING = {
-    adding: { icon: 'sync', words: 'Pending sync' },
-    extending: { icon: 'calendar-sync-outline', words: 'Pending sync: extending' },
+    adding: { icon: 'sync', words: 'Pending sync', note: 'Waiting for the lock to save it.' },
+    extending: {
+        icon: 'calendar-sync-outline',
+        words: 'Pending sync: extending',
+        note: 'Waiting for the lock to save the later end.',
+    },
     freezing: {
         icon: 'snowflake',
         words: 'Pending sync: freezing',
-        note: 'It may still open the door until the lock confirms.',
+        note: OPENS_UNTIL_CONFIRMED,
     },
     unfreezing: {
         icon: 'snowflake-off',
@@ -49,19 +57,21 @@ function revokedHeadline(password, now) {
     const icon = 'key-remove';
     if (password.erased) return { icon, tone: 'neutral', words: 'Erased by a reset' };
     if (isSettled(password) || doubtEndsAt(password) <= now) return { icon, tone: 'neutral', words: 'Revoked' };
-    return password.inDoubt
-        ? { icon, tone: 'caution', words: 'Revoked, not confirmed' }
-        : { icon, tone: 'accent', words: 'Revoked, telling the lock' };
+    if (password.inDoubt) return { icon, tone: 'caution', words: 'Revoked, not confirmed' };
+    const note = needsShuttingOut(password) ? OPENS_UNTIL_CONFIRMED : undefined;
+    return { icon, tone: 'accent', words: 'Revoked, telling the lock', note };
 }
 
 /** A PIN reads Active only while it would open the door. */
 function activeHeadline(password, device, now) {
     const icon = 'account-key-outline';
-    if (device.claimedElsewhereAt) {
+    if (isClaimedElsewhere(device)) {
         return { icon, tone: 'neutral', words: 'Probably erased', note: 'Another account has added this lock.' };
     }
     const opening = nextOpening(password, now);
-    if (!opening) return { icon, tone: 'neutral', words: 'No days left' };
+    if (!opening) {
+        return { icon, tone: 'neutral', words: 'No days left', note: 'It ends before its weekly hours come again.' };
+    }
     if (opening.from > now) {
         const verb = password.validFrom > now ? 'Starts' : 'Next opens';
         return { icon, tone: 'accent', words: `${verb} ${startWords(opening.from, now)}` };
@@ -108,7 +118,7 @@ function causeOf({ refusal }, device, now) {
     const since = offlineSince(device);
     if (refusal) return REFUSALS.get(refusal) ?? `The lock refused it: “${refusal}”.`;
     if (device.online) return 'The lock may be asleep. Touch its keypad.';
-    return since ? `Lock offline since ${lagosMoment(since, now)}.` : 'The lock has not been online yet.';
+    return since ? `The lock has been offline since ${lagosMoment(since, now)}.` : 'The lock has not been online yet.';
 }
 
 function troubleOf(password, device, now) {
@@ -116,10 +126,11 @@ function troubleOf(password, device, now) {
     if (doubtEndsAt(password) <= now) return null;
     if (overstays) {
         const cause = 'This lock cannot end a PIN by itself, and the bridge has not said that it removed this one.';
-        return { meaning: MAY_STILL_OPEN, cause, advice: 'It will as soon as it can reach the lock.', canRetry: false };
+        const advice = 'Check that the bridge has power. It removes the PIN as soon as it can reach the lock.';
+        return { meaning: MAY_STILL_OPEN, cause, advice, canRetry: false };
     }
     if (unsent?.problem) {
-        const advice = `The ${unsent.verb} may not have gone through.`;
+        const advice = `It may not have been ${unsent.verb === 'freeze' ? 'frozen' : 'revoked'}.`;
         return { meaning: MAY_STILL_OPEN, advice, cause: unsent.problem, canRetry: true };
     }
     // Revoking a PIN that is already used or frozen only frees its place, so a delay needs nothing from the owner.

@@ -76,12 +76,27 @@ const datedSchema = z
     .looseObject({ kind: z.enum(['once', 'dates']), validFrom: momentSchema, validTo: momentSchema })
     .transform(({ kind, ...draft }) => ({ ...draft, once: kind === 'once', weekly: null }));
 
+const LONGEST_NIGHT_SHIFT_MIN = 14 * 60;
+const BARE_HOUR = /^\s*([1-9]|1[01])([:.]\d\d)?\s*$/;
+
+/** Somebody who types "7" and "5" means a working day, and must not be given a PIN that works all night. */
+function hasClearEnd({ start, end }) {
+    const [startMin, endMin] = [start, end].map((typed) => minuteSchema.safeParse(typed).data);
+    const isLongNight = endMin <= startMin && endMin + 24 * 60 - startMin > LONGEST_NIGHT_SHIFT_MIN;
+    return !(isLongNight && BARE_HOUR.test(end));
+}
+
+const hoursSchema = z
+    .looseObject({})
+    .refine(hasClearEnd, { message: 'Add am or pm to this time.', path: ['end'] })
+    .pipe(z.object({ days: daysSchema, start: minuteSchema, end: minuteSchema }));
+
 const weeklySchema = z
     .looseObject({
         kind: z.literal('weekly'),
         validFrom: daySchema,
         validTo: daySchema,
-        weekly: z.object({ days: daysSchema, start: minuteSchema, end: minuteSchema }),
+        weekly: hoursSchema,
     })
     .transform(({ validFrom: firstDay, validTo: lastDay, weekly: { days, start, end }, ...draft }) => {
         const weekly = { days, startMin: start, endMin: end };

@@ -30,9 +30,10 @@ function OneDevice({ onAnother, children }) {
 
     if (pairing.progress?.outcome && owesPin) return <FirstDeviceStep />;
     if (kind) {
+        const { label: subtitle } = DEVICE_KINDS[pairing.progress?.outcome?.kind ?? kind];
         return (
-            <PairingSteps title="Add device" subtitle={DEVICE_KINDS[kind].label} pairing={pairing} done={done}>
-                <Section title="In the app">
+            <PairingSteps title="Add device" subtitle={subtitle} pairing={pairing} done={done}>
+                <Section title="Name and place">
                     <DetailsFields form={pairing.form} kind={kind} />
                     <HomeForNewDevice />
                 </Section>

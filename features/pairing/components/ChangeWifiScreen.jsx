@@ -13,7 +13,7 @@ function MoveDevice({ device }) {
     return (
         <>
             <PairingSteps title={device.name} subtitle="Wi-Fi network" pairing={pairing} />
-            <LeaveDialog title="Leave without moving it?" {...pairing.leaveDialog} />
+            <LeaveDialog title="Leave without changing its Wi-Fi?" {...pairing.leaveDialog} />
         </>
     );
 }

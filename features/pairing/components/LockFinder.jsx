@@ -31,13 +31,13 @@ function NearbyLocks({ locks, onPick }) {
                 })}
             </RowGroup>
             <Text variant="small" ink="inkSoft">
-                The strongest may be a neighbour’s. Choose the name on your lock’s label.
+                Choose the name that is on your lock’s label. The strongest signal may be a neighbour’s lock.
             </Text>
         </Section>
     );
 }
 
-function OneScan({ header, onPick, onAgain }) {
+function OneScan({ header, onPick, onAgain, children }) {
     const [{ locks, scanning, error }, setScan] = useState({ locks: [], scanning: true });
     useEffect(() => scanForLocks(setScan), []);
 
@@ -55,6 +55,7 @@ function OneScan({ header, onPick, onAgain }) {
                         {failure.inSettings && <OpenSettingsButton />}
                     </EmptyState>
                 </View>
+                {children}
             </Screen>
         );
     }
@@ -62,10 +63,12 @@ function OneScan({ header, onPick, onAgain }) {
         <Screen {...header} footer={!scanning && <Button kind="plain" title="Scan again" onPress={onAgain} />}>
             <Radar locks={locks} scanning={scanning} heightShare={0.34} />
             <NearbyLocks locks={locks} onPick={onPick} />
+            {!scanning && children}
         </Screen>
     );
 }
 
+/** The radar. `children` offer another way on, once the scan has ended. */
 export default function LockFinder(props) {
     const [round, setRound] = useState(0);
     return <OneScan key={round} {...props} onAgain={() => setRound(round + 1)} />;

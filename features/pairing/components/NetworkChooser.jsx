@@ -53,7 +53,9 @@ function OneListing({ device, onPick, onAgain }) {
     return (
         <>
             <RowGroup>
-                {networks.length === 0 && <Row icon="wifi-off" tone="caution" title="It can see no network" />}
+                {networks.length === 0 && (
+                    <Row icon="wifi-off" tone="caution" title="The device cannot see any Wi-Fi network" />
+                )}
                 {networks.map((network) => (
                     <NetworkRow key={network.ssid} network={network} onPick={onPick} />
                 ))}

@@ -54,7 +54,7 @@ function OwnedDevice({ pairingCode }) {
                 tone="neutral"
                 icon="swap-horizontal"
                 title="Was it sold or given to you?"
-                text="Then reset it to factory settings, stand beside it and retry. Its old owner is told."
+                text="Then reset it to factory settings, stand beside it and retry. Its old owner will be told."
             />
         </>
     );
@@ -84,7 +84,9 @@ export default function PairingProgress({ header, pairing, done }) {
             <Screen {...header} footer={goOn}>
                 <Notice text={form.problem} />
                 <FailureNotice failure={failure} />
-                {failure.field && <SetUpField pairing={pairing} name={failure.field} />}
+                {failure.fields?.map((name) => (
+                    <SetUpField key={name} pairing={pairing} name={name} />
+                ))}
                 {failure.isOwned && <OwnedDevice pairingCode={form.getValues('pairingCode')} />}
                 {target && !failure.offer && !failure.isOwned && <ProgressList step={step} failed wifi />}
                 <Button kind="plain" title="Edit details" onPress={cancel} />

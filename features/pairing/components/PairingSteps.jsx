@@ -1,5 +1,6 @@
 import LabelScanner from './LabelScanner.jsx';
 import LockFinder from './LockFinder.jsx';
+import OwnDeviceLinks from './OwnDeviceLinks.jsx';
 import PairingProgress from './PairingProgress.jsx';
 import SetUpField from './SetUpField.jsx';
 import Button from '../../../components/Button.jsx';
@@ -12,9 +13,9 @@ function adviceFor({ kind, target }) {
     if (kind === 'bridge') return 'Plug it into your router and switch it on. Whoever set it up has its pairing code.';
     if (!target) return 'Put in its SIM and switch it on. It needs no Wi-Fi.';
     if (target.transport === 'ble') {
-        return `Stay beside ${target.name} until this is done. If its light is not blinking, hold its set-up button.`;
+        return `Stay beside your lock, ${target.name}, until this is done. If its light is not blinking, hold its set-up button.`;
     }
-    return 'Switch it on and hold its set-up button until the light blinks. Your phone will ask to join its hotspot.';
+    return `Switch it on and hold its set-up button until the light blinks. When your phone asks to join ${target.name}, agree.`;
 }
 
 function OtherKindNotice({ label }) {
@@ -34,7 +35,13 @@ export default function PairingSteps({ pairing, done, children, ...header }) {
 
     if (scanner.isOpen) return <LabelScanner scanner={scanner} />;
     if (progress) return <PairingProgress header={header} pairing={pairing} done={done} />;
-    if (needsRadar) return <LockFinder header={header} onPick={pickLock} />;
+    if (needsRadar) {
+        return (
+            <LockFinder header={header} onPick={pickLock}>
+                {!pairing.isMoving && !label && <OwnDeviceLinks kind={pairing.kind} />}
+            </LockFinder>
+        );
+    }
 
     const footer = (
         <>

@@ -13,7 +13,6 @@ const STEPS = {
         icon: 'shield-check-outline',
         title: 'Registering',
         doing: 'Waiting for it to reach Maigadi',
-        did: 'It is on your account',
     },
 };
 
@@ -21,7 +20,7 @@ const STEPS = {
 export default function ProgressList({ step, failed, wifi }) {
     const { accent } = usePalette();
     const names = wifi ? Object.keys(STEPS) : ['registering'];
-    const reached = step === 'done' ? names.length : names.indexOf(step);
+    const reached = names.indexOf(step);
 
     function stateOf({ doing, did }, index) {
         if (index < reached) return { tone: 'safe', detail: did, end: <Icon name="check-circle" ink="safe" /> };

@@ -6,8 +6,9 @@ import Sheet from '../../../components/overlays/Sheet.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { supports } from '../../../functions/shared/devices.js';
+import { isClaimedElsewhere, supports } from '../../../functions/shared/devices.js';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
+import { listInWords } from '../../../functions/shared/fields.js';
 import { isOwnHardware } from '../../../functions/shared/hardware.js';
 import { mayStillOpenWords } from '../../../functions/shared/locks.js';
 import { useWrite } from '../../../hooks/useWrite.js';
@@ -26,13 +27,13 @@ function Consequences({ device }) {
                 {device.recorder
                     ? 'Your phones forget its passwords. The recorder keeps its recordings.'
                     : 'Its alerts stop and its history is deleted.'}
-                {device.lock && ' It erases its guest PINs when it hears of the removal.'}
+                {device.lock && ' It erases its guest PINs the next time that it connects.'}
                 {device.bridge && ' Every device that uses this bridge is removed too, with its history.'}
                 {device.via && device.camera && ' The bridge erases its recordings and forgets its password.'}
                 {device.via && ' You can add it again through its bridge.'}
                 {hasLabel && ' You can add it again with the code on its label.'}
             </Text>
-            {device.lock && !device.claimedElsewhereAt && (
+            {device.lock && !isClaimedElsewhere(device) && (
                 <Notice title="Your household’s fingerprints, cards and PINs will still open it" text={keysAdvice} />
             )}
         </>
@@ -43,14 +44,15 @@ function WorkingPins({ device, names, revoked }) {
     const connection = useDeviceStatus(device);
     return (
         <>
-            <Status {...(revoked && device.online ? { tone: 'accent', words: 'Waiting for the lock' } : connection)} />
-            <Notice title={mayStillOpenWords(names.length)} text={names.join(', ')} />
+            <Notice title={mayStillOpenWords(names.length)} text={`${listInWords(names)} could still get in.`} />
             <Text ink="inkSoft">
                 {revoked
                     ? 'You have revoked its guest PINs. Wait here, and the lock is removed as soon as it confirms that.'
-                    : 'Nothing has changed yet. To be sure that your guests are shut out, revoke their PINs first. That cannot be undone.'}
-                {` If you remove it anyway, reset ${device.lock ? 'it' : 'each lock'} at the door.`}
+                    : 'To be sure that your guests are shut out, revoke their PINs first. You cannot undo that.'}
+                {` If you remove it anyway, reset ${device.lock ? 'the' : 'each'} lock at the door.`}
             </Text>
+            {!device.online && <Status {...connection} />}
+            {device.online && revoked && <Status tone="accent" words="Waiting for the lock" />}
         </>
     );
 }

@@ -8,7 +8,8 @@ import PasswordField from '../../../components/fields/PasswordField.jsx';
 const EXACTLY_AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };
 
 // A keyboard's suggestion adds a space that nobody sees, and a network's name and password are never trimmed.
-const strayHint = (typed) => typed !== typed.trim() && 'It starts or ends with a space, which counts.';
+const strayHint = (typed) =>
+    typed !== typed.trim() && 'This starts or ends with a space. Delete it unless it belongs there.';
 
 /** The field of `usePairing`'s form that is called `name`, with the way to fill it in without typing. */
 export default function SetUpField({ pairing: { form, target, scanner, label, remembered }, name }) {
@@ -21,7 +22,11 @@ export default function SetUpField({ pairing: { form, target, scanner, label, re
             <Field
                 {...field}
                 label="Pairing code"
-                hint={typed === label?.pairingCode ? 'Read from the label.' : 'Scan the device’s label, or type it.'}
+                hint={
+                    typed === label?.pairingCode
+                        ? 'This was read from the label.'
+                        : 'Scan or type the code on the device’s label.'
+                }
                 autoCapitalize="characters"
                 end={<FieldButton icon="qrcode-scan" label="Scan the label" onPress={scanner.open} />}
             />
@@ -37,7 +42,11 @@ export default function SetUpField({ pairing: { form, target, scanner, label, re
     return (
         <>
             <NetworkChooser form={form} target={target} />
-            <Field {...field} label="Network name" hint={strayHint(typed) || 'It must be a 2.4 GHz network.'} />
+            <Field
+                {...field}
+                label="Network name"
+                hint={strayHint(typed) || 'It must be 2.4 GHz Wi-Fi, which nearly every router has.'}
+            />
         </>
     );
 }

@@ -39,6 +39,16 @@ function awaitDevice({ pairingCode, since }, attempt) {
     }, attempt);
 }
 
+/** The server remembers a hello for half an hour, and the device may have lost its network since. */
+async function isStillOnline({ pairingCode }, { signal }) {
+    try {
+        return Boolean(await awaitDevice({ pairingCode }, { signal, enter() {} }));
+    } catch (error) {
+        if (error.reason === 'noInternet') return false;
+        throw error;
+    }
+}
+
 /**
  * The ways to put a device on the account. Each takes a request and an attempt, and resolves to `{ deviceId }`, with
  * `restored` if it was ours and had been reset, and `keptItsWifi` if it was not given the network.
@@ -85,7 +95,9 @@ export function createPairing() {
             await sendNetwork(request, { ...attempt, enter });
         } catch (error) {
             if (!wasNotReached(error, target)) throw error;
-            if (cameOnlineAlone) return { ...(await claim(request, attempt)), keptItsWifi: true };
+            if (cameOnlineAlone && (await isStillOnline(request, attempt))) {
+                return { ...(await claim(request, attempt)), keptItsWifi: true };
+            }
             if (before.waiting || !before.owned) throw error;
             throw new Problem(before.deviceId ? 'oursNotInSetUp' : 'ownedNotInSetUp');
         }

@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { problemWords } from '../../../utils/problemWords.js';
 
-const allow = (android, ios) => `In settings, allow ${Platform.select({ android, default: ios })}.`;
+const allow = (android, ios) => `In your phone’s settings, allow ${Platform.select({ android, default: ios })}.`;
 
 export const kindInWords = (kind) => DEVICE_KINDS[kind].label.toLowerCase();
 
@@ -26,11 +26,14 @@ const FAILURES = {
         inSettings: true,
     },
     bluetoothOff: { title: 'Bluetooth is off', text: 'Turn on Bluetooth on this phone, then retry.' },
-    noBluetooth: { title: 'No Bluetooth LE on this phone', text: 'Sign in on another phone to set the lock up.' },
+    noBluetooth: {
+        title: 'This phone cannot set up a lock',
+        text: 'It lacks the kind of Bluetooth that locks use. Sign in on another phone to set the lock up.',
+    },
     locationOff: {
         icon: 'map-marker-off-outline',
         title: 'Location is off',
-        text: 'Android finds Bluetooth devices only while Location is on.',
+        text: 'Android finds Bluetooth devices only while Location is on. Turn it on, then retry.',
     },
     localNetworkDenied: {
         title: 'Local network access is not allowed',
@@ -44,25 +47,26 @@ const FAILURES = {
     },
     wrongCode: {
         title: 'Wrong pairing code',
-        text: 'That code is not this device’s. Check the label, and that the device is yours.',
-        field: 'pairingCode',
+        text: 'The device that answered has a different code. Check the code on your label, and that you are beside the right device.',
+        fields: ['pairingCode'],
     },
-    wrongPairingCode: { title: 'Wrong pairing code', field: 'pairingCode' },
+    wrongPairingCode: { title: 'Wrong pairing code', fields: ['pairingCode'] },
     wrongPassword: {
         title: 'Wrong Wi-Fi password',
-        text: 'The network refused it. Capitals and spaces count.',
-        field: 'password',
+        text: 'The router refused that password. Type it exactly, with its capitals and spaces.',
+        fields: ['password'],
     },
     noSuchNetwork: {
         title: 'No 2.4 GHz network has that name',
-        text: 'The device cannot see 5 GHz networks. Check the name, where capitals and spaces count, and that the router is on and near.',
-        field: 'ssid',
+        text: 'Choose a network from the device’s own list, or type the name exactly. Check that the router is on and near. The device cannot use 5 GHz Wi-Fi.',
+        fields: ['ssid', 'password'],
     },
     scanFailed: { title: 'The device did not list its networks', text: 'Try again, or type the network’s name.' },
     joinFailed: { title: 'The device did not join the network', text: 'Bring the router closer, or restart it.' },
     noInternet: {
         title: 'That network has no internet',
         text: 'The device joined it but could not reach Maigadi. Check that the router has data, or use another network. A second-hand device may only need one more try.',
+        fields: ['ssid', 'password'],
     },
     alreadyOwned: ALREADY_OWNED,
     ownedNotInSetUp: ALREADY_OWNED,
@@ -84,12 +88,12 @@ const FAILURES = {
 const wrongKind = ({ message, details: { kind } }) => ({
     title: `This is a ${kindInWords(kind)}`,
     text: `${message} Check that its name still fits.`,
-    field: 'name',
+    fields: ['name'],
     offer: { title: `Add it as a ${kindInWords(kind)}`, kind },
 });
 
 /**
- * Gives `{ title, text }`, with the `field` that would put it right, or `inSettings` where the phone's settings would.
+ * Gives `{ title, text }`, with the `fields` that would put it right, or `inSettings` where the phone's settings would.
  * It sets `isOwned` when the device is on another account. An `offer` takes the place of Retry when the device is ready,
  * and only needs the user's agreement to be claimed.
  */

@@ -44,7 +44,7 @@ test('PINs that start later, have expired, or were refused while on show', async
     await app.open(`/lock/${lock.id}`);
     await app.sees(/^Starts \w+day$/);
     await app.sees('Expired');
-    await app.look('guest-pins-dated', app.text(/^Past$/));
+    await app.look('guest-pins-dated', app.text('Past guest PINs'));
     await app.tap(startsWith(LEFT_GUEST));
     await expect(app.button(/^(Rename|Extend|Freeze|Revoke)$/)).toHaveText([/Rename/, /Extend/, /Revoke/]);
     await app.look('guest-pin-expired');

@@ -11,7 +11,7 @@ const CAR = 'Ọkọ̀ Bàbá Olúwadámilọ́lá';
 const RADAR_FAILURES = {
     bluetoothOff: 'Bluetooth is off',
     locationOff: 'Location is off',
-    noBluetooth: 'No Bluetooth LE on this phone',
+    noBluetooth: 'This phone cannot set up a lock',
     nothingFound: 'Nothing found',
 };
 

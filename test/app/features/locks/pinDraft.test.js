@@ -47,6 +47,7 @@ test.each([
     ],
     [[set('kind', 'once'), set('span', '3 hours')], 'only once, at any time from 8 Jan, 15:00 to 18:00, Lagos time'],
     [[set('kind', 'weekly')], 'Monday to Friday from 07:00 to 17:00, Lagos time, until 6 Feb'],
+    [weekly([5], '18:00', '7'), 'on Friday from 18:00 to 07:00 the next day, Lagos time, until 7 Feb, 07:00'],
     [weekly([6, 7], '0', '24:00'), 'on Saturday and Sunday all day, Lagos time, until 6 Feb'],
     [
         [...weekly([1, 3, 5], '7pm', '6am'), set('span', '1 year'), start(daysOn(3))],
@@ -58,8 +59,11 @@ test.each([
 
 test.each([
     [weekly([], '7', '17'), 'Choose at least one day.'],
+    [weekly([1], '7', '5'), 'Add am or pm to this time.'],
+    [weekly([1], '8am', '4:30'), 'Add am or pm to this time.'],
+    [weekly([1], '2pm', '6'), 'Add am or pm to this time.'],
     [weekly([1], 'dawn', '17'), 'Enter a time like 14:30.'],
-    [weekly([1, 2, 3, 4, 5, 6, 7], '7', '7'), 'That is every hour of the week. Choose Dates instead.'],
+    [weekly([1, 2, 3, 4, 5, 6, 7], '7', '7am'), 'That is every hour of the week. Choose Dates instead.'],
     [[...weekly([3], '7', '17'), end(daysOn(2))], 'None of the chosen days comes before this end.'],
 ])('weekly hours that make no sense are refused, case %#', (steps, words) => {
     expect(outcomeOf(steps)).toBe(words);

@@ -39,7 +39,7 @@ test('a failed freeze says what it means at the door, and why', () => {
     expect(statusWith(failed).trouble).toEqual({
         meaning: 'This PIN may still open the door',
         advice: 'Not saved to the lock. Bring your phone near the lock and retry.',
-        cause: 'Lock offline since 14:05.',
+        cause: 'The lock has been offline since 14:05.',
         canRetry: true,
     });
     expect(statusWith({ ...failed, refusal: 'motor hot' }).trouble.cause).toContain('motor hot');
@@ -92,10 +92,10 @@ test('an offline lock does not vouch for a one-time PIN or an extension', () => 
     expect(statusWith(unanswered).trouble.meaning).toBe('This PIN may still end on 8 Jan, 16:00');
 });
 
-test('a PIN on a lock that another account has added does not read Active', () => {
-    expect(passwordStatus(ACTIVE, { ...offlineLock, claimedElsewhereAt: FRIDAY }, FRIDAY).words).toBe(
-        'Probably erased',
-    );
+test('a PIN on a lock that another account has added does not read Active, unless the lock has reported since', () => {
+    const wordsAfterClaim = (claimedElsewhereAt) =>
+        passwordStatus(ACTIVE, { ...offlineLock, claimedElsewhereAt }, FRIDAY).words;
+    expect([FRIDAY, FRIDAY - DAY_MS].map(wordsAfterClaim)).toEqual(['Probably erased', 'Active']);
 });
 
 test('a PIN stops reading Active at the instant when its hours or its dates end', () => {
@@ -111,7 +111,7 @@ test('a PIN stops reading Active at the instant when its hours or its dates end'
         return screen.queryAllByText('Active').length;
     }
     expect([6999, 1, 1499, 1].map(activeAfter)).toEqual([2, 1, 1, 0]);
-    expect(screen.getByText('Past')).toBeVisible();
+    expect(screen.getByText('Past guest PINs')).toBeVisible();
 });
 
 test('a PIN that a bridge must remove is not called expired until it has', () => {

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import AddDeviceScreen from '../../../../features/pairing/components/AddDeviceScreen.jsx';
 import { allowCapture } from '../../../../services/capturePermissions.js';
 import { provide } from '../../../../services/platform.js';
+import { Problem } from '../../../../utils/problemWords.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 
 let mockCoverScreen;
@@ -20,6 +21,14 @@ jest.mock('../../../../services/server.js', () => ({ callOwner: async () => ({ t
 jest.useFakeTimers();
 
 const tap = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+const type = (label, text) => act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+
+async function saveCamera() {
+    renderScreen(<AddDeviceScreen />);
+    await tap('Camera');
+    for (const label of ['Pairing code', 'Network name', 'Name']) await type(label, 'ABCDEFGH2345');
+    await tap('Save');
+}
 
 test.each([
     ['Cancel is tapped', () => tap('Cancel')],
@@ -28,12 +37,7 @@ test.each([
 ])('the phone leaves the device’s hotspot the moment that %s', async (_what, interrupt) => {
     const session = { connect() {}, sendNetwork: () => new Promise(() => {}), close: jest.fn() };
     provide({ provisioning: { prepare() {}, open: () => session } });
-    renderScreen(<AddDeviceScreen />);
-    await tap('Camera');
-    for (const label of ['Pairing code', 'Network name', 'Name']) {
-        await act(async () => fireEvent.changeText(screen.getByLabelText(label), 'ABCDEFGH2345'));
-    }
-    await tap('Save');
+    await saveCamera();
     expect(screen.getByText('Putting it on your Wi-Fi')).toBeOnTheScreen();
     expect(session.close).not.toHaveBeenCalled();
     await interrupt();
@@ -52,4 +56,16 @@ test('the scanner explains a refused camera, passes over other QR codes, and kee
     await show('ABCDEFGH2345');
     await tap('Tracker');
     expect(screen.getByLabelText('Pairing code')).toHaveDisplayValue('ABCD-EFGH-2345');
+});
+
+test('after a network was not found, another is chosen and given its password on the same screen', async () => {
+    const sendNetwork = jest.fn().mockRejectedValue(new Problem('noSuchNetwork'));
+    const listNetworks = async () => [{ ssid: 'Okafor Home', rssi: -50, isOpen: false }];
+    provide({ provisioning: { prepare() {}, open: () => ({ connect() {}, close() {}, sendNetwork, listNetworks }) } });
+    await saveCamera();
+    await tap('Choose a network');
+    await tap(/Okafor Home/);
+    await type('Wi-Fi password', 'jollof rice 24');
+    await tap('Retry');
+    expect(sendNetwork).toHaveBeenLastCalledWith({ ssid: 'Okafor Home', password: 'jollof rice 24' });
 });

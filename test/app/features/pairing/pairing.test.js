@@ -84,7 +84,8 @@ test('a device that an earlier try put online is never added without the newer d
 });
 
 test.each([
-    ['came online by itself', WAITING, { deviceId: 'door', keptItsWifi: true }],
+    ['came online by itself', ANNOUNCED, { deviceId: 'door', keptItsWifi: true }],
+    ['has lost the network or the power that it had', WAITING, 'nothingFound'],
     ['is somebody else’s', { owned: true }, 'ownedNotInSetUp'],
     ['is ours already', { owned: true, deviceId: 'door' }, 'oursNotInSetUp'],
 ])('a device that is not in set-up mode because it %s', async (_why, found, expected) => {
