@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { listInWords } from '../functions/shared/fields.js';
-import { DAY_MS, lagosClock, lagosDayStart, MINUTE_MS, readClock } from '../functions/shared/time.js';
+import { DAY_MS, HOUR_MS, lagosClock, lagosDayStart, MINUTE_MS, readClock } from '../functions/shared/time.js';
 import { endsNextDay, EVERY_DAY } from '../functions/shared/weeklyHours.js';
 
 const DAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
@@ -35,3 +35,18 @@ export const typedTimeSchema = z.string().transform(readTime).pipe(z.int('Enter 
 
 /** Reads a typed time of day as minutes after midnight. */
 export const minuteSchema = typedTimeSchema.transform((timeMs) => (timeMs % DAY_MS) / MINUTE_MS);
+
+const LONGEST_NIGHT_MS = 14 * HOUR_MS;
+const BARE_HOUR = /^\s*([1-9]|1[01])([:.]\d\d)?\s*$/;
+
+/**
+ * For a form with two typed times, to pipe into its own schema. Somebody who types "7" and "5" means a working day, and
+ * must not be given hours that run all night.
+ */
+export function clearHoursSchema(startField, endField) {
+    function isClear({ [startField]: start, [endField]: end }) {
+        const [startMs, endMs] = [start, end].map(readTime);
+        return !(BARE_HOUR.test(end) && endMs <= startMs && endMs + DAY_MS - startMs > LONGEST_NIGHT_MS);
+    }
+    return z.looseObject({}).refine(isClear, { message: 'Add am or pm to both times.', path: [endField] });
+}

@@ -10,7 +10,7 @@ import { supports } from '../../../functions/shared/devices.js';
 import { DAY_MS, HOUR_MS, lagosDayStart } from '../../../functions/shared/time.js';
 import { daysSchema, MONDAY_TO_FRIDAY, shiftOn } from '../../../functions/shared/weeklyHours.js';
 import { timeNow } from '../../../services/clock.js';
-import { minuteSchema } from '../../../utils/weeklyWords.js';
+import { clearHoursSchema, minuteSchema } from '../../../utils/weeklyWords.js';
 
 export const SPANS_MS = {
     '3 hours': 3 * HOUR_MS,
@@ -76,20 +76,9 @@ const datedSchema = z
     .looseObject({ kind: z.enum(['once', 'dates']), validFrom: momentSchema, validTo: momentSchema })
     .transform(({ kind, ...draft }) => ({ ...draft, once: kind === 'once', weekly: null }));
 
-const LONGEST_NIGHT_SHIFT_MIN = 14 * 60;
-const BARE_HOUR = /^\s*([1-9]|1[01])([:.]\d\d)?\s*$/;
-
-/** Somebody who types "7" and "5" means a working day, and must not be given a PIN that works all night. */
-function hasClearEnd({ start, end }) {
-    const [startMin, endMin] = [start, end].map((typed) => minuteSchema.safeParse(typed).data);
-    const isLongNight = endMin <= startMin && endMin + 24 * 60 - startMin > LONGEST_NIGHT_SHIFT_MIN;
-    return !(isLongNight && BARE_HOUR.test(end));
-}
-
-const hoursSchema = z
-    .looseObject({})
-    .refine(hasClearEnd, { message: 'Add am or pm to this time.', path: ['end'] })
-    .pipe(z.object({ days: daysSchema, start: minuteSchema, end: minuteSchema }));
+const hoursSchema = clearHoursSchema('start', 'end').pipe(
+    z.object({ days: daysSchema, start: minuteSchema, end: minuteSchema }),
+);
 
 const weeklySchema = z
     .looseObject({

@@ -59,9 +59,9 @@ test.each([
 
 test.each([
     [weekly([], '7', '17'), 'Choose at least one day.'],
-    [weekly([1], '7', '5'), 'Add am or pm to this time.'],
-    [weekly([1], '8am', '4:30'), 'Add am or pm to this time.'],
-    [weekly([1], '2pm', '6'), 'Add am or pm to this time.'],
+    [weekly([1], '7', '5'), 'Add am or pm to both times.'],
+    [weekly([1], '8am', '4:30'), 'Add am or pm to both times.'],
+    [weekly([1], '2pm', '6'), 'Add am or pm to both times.'],
     [weekly([1], 'dawn', '17'), 'Enter a time like 14:30.'],
     [weekly([1, 2, 3, 4, 5, 6, 7], '7', '7am'), 'That is every hour of the week. Choose Dates instead.'],
     [[...weekly([3], '7', '17'), end(daysOn(2))], 'None of the chosen days comes before this end.'],
