@@ -11,8 +11,9 @@ import DoubleTapShield from '../components/DoubleTapShield.jsx';
 import { ICON_FONT } from '../components/Icon.jsx';
 import Toasts from '../components/overlays/Toasts.jsx';
 import { FONTS, PALETTES } from '../constants/theme.js';
+import { selectTheme } from '../features/account/theme.js';
 import { PaletteContext } from '../hooks/usePalette.js';
-import { selectProfile, selectUid } from '../services/session.js';
+import { selectUid } from '../services/session.js';
 
 export { default as ErrorBoundary } from '../components/screen/CrashScreen.jsx';
 
@@ -26,7 +27,7 @@ const FONT_FILES = {
 export default function RootLayout() {
     const [fontsLoaded, fontError] = useFonts(FONT_FILES);
     const signedIn = Boolean(useSelector(selectUid));
-    const theme = useSelector((state) => selectProfile(state)?.theme);
+    const theme = useSelector(selectTheme);
     const systemScheme = useColorScheme();
     const palette = PALETTES[theme] ?? PALETTES[systemScheme] ?? PALETTES.dark;
     const ready = fontsLoaded || Boolean(fontError);

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { saveChosenTheme, themeSlice } from './theme.js';
 import { selectProfile } from '../../services/session.js';
 
 /** `pinDeclined` records that Home asked for a safety PIN on this phone, and was told "Not now". */
@@ -17,7 +18,7 @@ const NO_SAFETY_PIN = {
     type: 'noSafetyPin',
     key: 'noSafetyPin',
     icon: 'shield-key-outline',
-    title: 'No safety PIN',
+    title: 'You have no safety PIN',
     detail: 'Whoever gets your SIM could open your home, or call an SOS off.',
     remedy: 'Set a safety PIN',
     route: '/settings',
@@ -29,4 +30,11 @@ function accountConcerns(state) {
     return profile.hasSafetyPin ? [] : [NO_SAFETY_PIN];
 }
 
-export const accountFeature = { slices: [{ slice: accountSlice, version: 1 }], concerns: accountConcerns };
+export const accountFeature = {
+    slices: [
+        { slice: accountSlice, version: 1 },
+        { slice: themeSlice, version: 1 },
+    ],
+    whileSignedIn: saveChosenTheme,
+    concerns: accountConcerns,
+};

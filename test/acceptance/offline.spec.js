@@ -53,7 +53,7 @@ test('12. Offline lock', async ({ app, addDevice }) => {
     await app.sees('Bisi');
     await app.seesNo('Tunde');
     for (const name of ['Back', 'Settings']) await app.tap(name);
-    await app.tap('Light', 'radio');
+    await app.tap('SMS', 'switch');
     await expect(app.button('Light', 'radio')).toBeChecked();
 });
 
@@ -81,11 +81,11 @@ test('a slow link says so and carries a revoke, and a wrong clock changes no age
 });
 
 test('a link that dies without closing gets no write', async ({ app }) => {
-    await app.tap('Settings');
-    await app.sees('Theme');
+    for (const name of ['Settings', /^Notification defaults/]) await app.tap(name);
+    await app.sees('Power cuts');
     const swallowed = [];
     await app.page.route(isServer, (route) => void swallowed.push(route.request().url()));
-    await app.tap('Light', 'radio');
+    await app.tap('SMS', 'switch');
     await app.sees('No connection', PROMPTLY);
     expect(swallowed.filter((url) => url.includes(':commit'))).toEqual([]);
 });
@@ -104,7 +104,7 @@ test('Wi-Fi with no internet refuses writes, and keeps the cache and the alarm b
     await app.sees(/last updated/);
     await app.look('home-connecting');
     await app.tap('Settings');
-    await app.tap('Light', 'radio');
+    await app.tap('SMS', 'switch');
     await app.sees('No connection', PROMPTLY);
     expect(swallowed.filter((url) => url.includes(':commit'))).toEqual([]);
 

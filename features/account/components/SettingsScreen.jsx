@@ -1,5 +1,5 @@
 import Constants from 'expo-constants';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
 import ExportRow from './ExportRow.jsx';
 import ProfileRow from './ProfileRow.jsx';
@@ -15,12 +15,12 @@ import Loading from '../../../components/states/Loading.jsx';
 import Text from '../../../components/Text.jsx';
 import { LANGUAGES } from '../../../functions/shared/homes.js';
 import { userPath } from '../../../functions/shared/paths.js';
-import { useSetting } from '../../../hooks/useSetting.js';
 import { useUnlessSos } from '../../../services/discreetSos.js';
 import { savePreference } from '../../../services/liveData.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectProfile } from '../../../services/session.js';
 import { selectHasSeveralHomes } from '../../homes/selectors.js';
+import { selectTheme, themeChosen } from '../theme.js';
 
 const THEMES = { light: 'Light', dark: 'Dark', system: 'System' };
 
@@ -29,7 +29,8 @@ const LANGUAGE_OPTIONS = Object.fromEntries(Object.entries(LANGUAGES).map(([code
 export default function SettingsScreen({ sosUnderway, onlyHere }) {
     const unlessSos = useUnlessSos(sosUnderway);
     const profile = useSelector(selectProfile);
-    const theme = useSetting(profile?.theme, (chosen) => savePreference(userPath(profile.id), { theme: chosen }));
+    const dispatch = useDispatch();
+    const theme = useSelector(selectTheme);
     const hasSeveralHomes = useSelector(selectHasSeveralHomes);
     const signOut = <SignOutRow onlyHere={onlyHere} sosUnderway={sosUnderway} />;
 
@@ -48,7 +49,7 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                 <Row
                     icon="home-account"
                     title={hasSeveralHomes ? 'Homes and people' : 'Home and people'}
-                    detail="Who shares your home, and who hears its alarms"
+                    detail="Choose who shares your home and hears its alarms"
                     onPress={goTo('/homes')}
                 />
             </RowGroup>
@@ -63,7 +64,7 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                     <ChoiceRow
                         icon="translate"
                         title="Alert language"
-                        question="Which language in an alarm?"
+                        question="Which language should an alarm use?"
                         note="The alert screen tells you what to do in this language. The translations were made by a computer, and no native speaker has checked them."
                         options={LANGUAGE_OPTIONS}
                         value={profile.language ?? 'en'}
@@ -79,7 +80,12 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
                 </RowGroup>
             </Section>
             <Section title="Theme">
-                <Segments label="Theme" options={THEMES} value={theme.value} onChange={theme.choose} />
+                <Segments
+                    label="Theme"
+                    options={THEMES}
+                    value={theme}
+                    onChange={(chosen) => dispatch(themeChosen(chosen))}
+                />
             </Section>
             <Section title="Your data">
                 <RowGroup>
@@ -89,7 +95,12 @@ export default function SettingsScreen({ sosUnderway, onlyHere }) {
             </Section>
             <Section title="Account">
                 <RowGroup>
-                    <Row icon="cellphone" title="Phones" detail="Where you are signed in" onPress={goTo('/phones')} />
+                    <Row
+                        icon="cellphone"
+                        title="Phones"
+                        detail="See where you are signed in"
+                        onPress={goTo('/phones')}
+                    />
                     {signOut}
                     <Row
                         icon="trash-can-outline"
