@@ -5,13 +5,12 @@ import Tappable from './Tappable.jsx';
 import { RADIUS, TOUCH_PX } from '../constants/theme.js';
 import { usePalette } from '../hooks/usePalette.js';
 
-export default function IconButton({ icon, ink, style, children, ...rest }) {
+/** A `bare` one has no disc behind its icon. */
+export default function IconButton({ icon, ink, bare, style, children, ...rest }) {
     const palette = usePalette();
+    const disc = { backgroundColor: palette.card, borderColor: palette.hairline, borderWidth: 1 };
     return (
-        <Tappable
-            style={[styles.button, { backgroundColor: palette.card, borderColor: palette.hairline }, style]}
-            {...rest}
-        >
+        <Tappable style={[styles.button, !bare && disc, style]} {...rest}>
             <Icon name={icon} size={24} ink={ink} />
             {children}
         </Tappable>
@@ -23,7 +22,6 @@ const styles = StyleSheet.create({
         width: TOUCH_PX,
         height: TOUCH_PX,
         borderRadius: RADIUS.capsule,
-        borderWidth: 1,
         alignItems: 'center',
         justifyContent: 'center',
     },

@@ -7,6 +7,7 @@ export const PALETTES = {
         sheet: '#0F1028',
         raised: '#1E1F35',
         accentTint: '#2A1B4D',
+        safeTint: '#0E2A22',
         cautionTint: '#33260F',
         alarmTint: '#3A1119',
         ink: '#EDEDF5',
@@ -14,6 +15,7 @@ export const PALETTES = {
         accent: '#D0B2F5',
         live: '#5AD2D4',
         safe: '#5CDB95',
+        safeDot: '#5CDB95',
         caution: '#FFC14D',
         alarmInk: '#FFA39C',
         accentFill: '#602FBE',
@@ -34,6 +36,7 @@ export const PALETTES = {
         sheet: '#FFFFFF',
         raised: '#EAE8F5',
         accentTint: '#EBE0FA',
+        safeTint: '#DDF4E6',
         cautionTint: '#FFF0CC',
         alarmTint: '#FFE8E6',
         ink: '#13132A',
@@ -41,6 +44,7 @@ export const PALETTES = {
         accent: '#52218F',
         live: '#004A50',
         safe: '#094D2A',
+        safeDot: '#148A45',
         caution: '#5F3A00',
         alarmInk: '#8A0C14',
         accentFill: '#602FBE',
@@ -56,15 +60,17 @@ export const PALETTES = {
     },
 };
 
-/** A tone names the palette's ink and ground for one meaning. */
+/** A tone names the palette's ink and ground for one meaning. It has a `dot` where so little of its ink would look black. */
 export const TONES = {
     neutral: { ink: 'inkSoft', tint: 'raised', icon: 'information-outline' },
     accent: { ink: 'accent', tint: 'accentTint', icon: 'information-outline' },
-    safe: { ink: 'safe', tint: 'raised', icon: 'check-circle-outline' },
+    safe: { ink: 'safe', tint: 'safeTint', dot: 'safeDot', icon: 'check-circle-outline' },
     live: { ink: 'live', tint: 'raised', icon: 'access-point' },
     caution: { ink: 'caution', tint: 'cautionTint', icon: 'alert-outline' },
     alarm: { ink: 'alarmInk', tint: 'alarmTint', icon: 'alarm-light-outline' },
 };
+
+export const isTrouble = (tone) => tone === 'caution' || tone === 'alarm';
 
 export const FONTS = { display: 'SpaceGrotesk_700Bold', body: 'Inter_400Regular', strong: 'Inter_600SemiBold' };
 

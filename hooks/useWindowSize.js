@@ -18,5 +18,5 @@ const LARGE_TEXT_SCALE = 1.5;
 export function useColumns() {
     const { width, fontScale } = useWindowDimensions();
     const fitting = Math.max(2, Math.floor((Math.min(width, GRID_WIDTH_PX) - 2 * SPACE.gutter) / TILE_WIDTH_PX));
-    return fontScale >= LARGE_TEXT_SCALE ? Math.floor(fitting / 2) : fitting;
+    return useCramped() || fontScale >= LARGE_TEXT_SCALE ? Math.floor(fitting / 2) : fitting;
 }

@@ -4,7 +4,8 @@ import { TYPE_SCALE } from '../constants/theme.js';
 const LETTER_WIDTH = 0.54;
 const BAR_LINES = 3;
 
-function linesOf(text, variant, roomPx) {
+/** About how many lines a text takes within `roomPx`. */
+export function linesOf(text, variant, roomPx) {
     const letters = text.replace(/\p{M}/gu, '').length;
     return Math.ceil((letters * LETTER_WIDTH * TYPE_SCALE[variant].fontSize) / roomPx);
 }

@@ -6,7 +6,7 @@ import Status from '../states/Status.jsx';
 
 /** A button for the `end` of a field's capsule. */
 export function FieldButton(props) {
-    return <IconButton ink="accent" style={styles.button} {...props} />;
+    return <IconButton bare ink="accent" style={styles.button} {...props} />;
 }
 
 export function FieldProblem({ words }) {
@@ -19,6 +19,6 @@ export function FieldProblem({ words }) {
 }
 
 const styles = StyleSheet.create({
-    button: { borderWidth: 0, marginRight: -SPACE.lg },
+    button: { marginRight: -SPACE.lg },
     problem: { maxWidth: '100%' },
 });

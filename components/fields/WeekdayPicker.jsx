@@ -58,6 +58,7 @@ const styles = StyleSheet.create({
     cell: { flex: 1, height: TOUCH_PX, alignItems: 'center', justifyContent: 'center' },
     disc: {
         width: DISC_PX,
+        maxWidth: '100%',
         height: DISC_PX,
         alignItems: 'center',
         justifyContent: 'center',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Row from './Row.jsx';
 import { RADIUS } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
+import { useCramped } from '../../hooks/useWindowSize.js';
 import Text from '../Text.jsx';
 
 // A letter with its marks, so that the dot of Ọ or a tone mark is not cut off.
@@ -17,7 +18,7 @@ export default function PersonRow({ name, ...row }) {
             </Text>
         </View>
     );
-    return <Row start={badge} title={name} {...row} />;
+    return <Row start={!useCramped() && badge} title={name} {...row} />;
 }
 
 const styles = StyleSheet.create({

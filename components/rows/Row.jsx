@@ -16,7 +16,7 @@ export default function Row({ icon, tone, title, detail, start, end, children, .
         <Surface style={styles.row} {...(rest.onPress && { meaning: title })} {...rest}>
             {!cramped && badge}
             <View style={styles.words}>
-                {cramped && badge}
+                {cramped && start}
                 <Text variant="strong">{title}</Text>
                 {Boolean(detail) && (
                     <Text variant="small" ink="inkSoft">

@@ -4,6 +4,7 @@ import Icon from '../Icon.jsx';
 import Row from './Row.jsx';
 import { RADIUS } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
+import { useCramped } from '../../hooks/useWindowSize.js';
 
 /** The picture of a switch, for a control that takes the tap itself. */
 export function SwitchMark({ value }) {
@@ -21,7 +22,10 @@ export function SwitchMark({ value }) {
 }
 
 /** The whole row is the switch, which makes one large target and one stop for a screen reader. */
-export default function ToggleRow({ value, onChange, ...row }) {
+export default function ToggleRow({ value, onChange, children, ...row }) {
+    // Beside very large text, the switch would leave room for only one word a line.
+    const isBelow = useCramped();
+    const mark = <SwitchMark value={value} />;
     return (
         <Row
             role="switch"
@@ -29,9 +33,9 @@ export default function ToggleRow({ value, onChange, ...row }) {
             accessibilityHint={row.detail || undefined}
             aria-checked={value}
             onPress={() => onChange(!value)}
-            end={<SwitchMark value={value} />}
+            end={!isBelow && mark}
             {...row}
-        />
+        >{isBelow && mark}{children}</Row>
     );
 }
 

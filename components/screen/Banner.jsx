@@ -1,7 +1,8 @@
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACE, TONES, TOUCH_PX } from '../../constants/theme.js';
+import { FIXED_TEXT_SCALE, RADIUS, SPACE, TONES, TOUCH_PX } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
+import { useCramped } from '../../hooks/useWindowSize.js';
 import Icon from '../Icon.jsx';
 import Tappable from '../Tappable.jsx';
 import Text from '../Text.jsx';
@@ -13,8 +14,8 @@ export default function Banner({ tone, icon, words, onPress }) {
     const look = { backgroundColor: palette[tint], borderColor: palette[tone === 'alarm' ? 'alarmRing' : ink] };
     return (
         <Tappable label={words} onPress={onPress} style={[styles.banner, look]}>
-            <Icon name={icon} ink={ink} />
-            <Text variant="strong" ink={ink} style={styles.words}>
+            {!useCramped() && <Icon name={icon} ink={ink} />}
+            <Text variant="strong" ink={ink} maxFontSizeMultiplier={FIXED_TEXT_SCALE} style={styles.words}>
                 {words}
             </Text>
             <Icon name="chevron-right" ink={ink} />
@@ -26,7 +27,7 @@ const styles = StyleSheet.create({
     banner: {
         flexDirection: 'row',
         alignItems: 'center',
-        gap: SPACE.md,
+        gap: SPACE.sm,
         minHeight: TOUCH_PX,
         marginTop: SPACE.sm,
         padding: SPACE.md,

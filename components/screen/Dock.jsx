@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Fade from './Fade.jsx';
@@ -18,10 +18,14 @@ const RIGHT = [
     { name: 'settings', title: 'Settings', icon: 'cog-outline', currentIcon: 'cog' },
 ];
 
+// On a narrower screen the titles would run into each other, so only the icons show.
+const TITLES_FIT_PX = 300;
+
 /** `unread` gives a count for any destination, by its name. */
 export default function Dock({ current, unread, onSelect }) {
     const palette = usePalette();
     const insets = useSafeAreaInsets();
+    const showsTitles = useWindowDimensions().width >= TITLES_FIT_PX;
 
     const destination = ({ name, title, icon, currentIcon }) => {
         const isCurrent = name === current;
@@ -37,9 +41,11 @@ export default function Dock({ current, unread, onSelect }) {
                 style={styles.destination}
             >
                 <Icon name={isCurrent ? currentIcon : icon} size={24} ink={ink} />
-                <Text variant="smallStrong" ink={ink} allowFontScaling={false} style={styles.title}>
-                    {title}
-                </Text>
+                {showsTitles && (
+                    <Text variant="smallStrong" ink={ink} allowFontScaling={false} style={styles.title}>
+                        {title}
+                    </Text>
+                )}
                 {Boolean(count) && (
                     <View style={[styles.count, { backgroundColor: palette.accentFill, borderColor: palette.card }]}>
                         <Text variant="smallStrong" ink="onFill" allowFontScaling={false} centred style={styles.title}>

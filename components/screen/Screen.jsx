@@ -4,8 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Fade from './Fade.jsx';
 import Glow from './Glow.jsx';
-import ScreenHeader, { useHeaderVariant } from './ScreenHeader.jsx';
-import ScreenTitle from './ScreenTitle.jsx';
+import ScreenHeader, { ScreenTitle, useHeaderVariant } from './ScreenHeader.jsx';
 import { EmergencyContext } from './SosButton.jsx';
 import { GRID_WIDTH_PX, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';

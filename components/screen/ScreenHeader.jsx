@@ -1,7 +1,6 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import IconButton from '../IconButton.jsx';
-import ScreenTitle from './ScreenTitle.jsx';
 import SosButton from './SosButton.jsx';
 import { FIXED_TEXT_SCALE, READING_WIDTH_PX, SMALL_SOS_PX, SPACE, TOUCH_PX } from '../../constants/theme.js';
 import { goBack } from '../../services/navigation.js';
@@ -16,6 +15,21 @@ export function useHeaderVariant({ title, subtitle, docked, actions }) {
     if (docked || !title) return 'display';
     const roomPx = Math.min(width, READING_WIDTH_PX) - BESIDE_TITLE_PX - (actions ? TOUCH_PX : 0);
     return titleFit({ title, subtitle }, roomPx / Math.min(fontScale, FIXED_TEXT_SCALE));
+}
+
+export function ScreenTitle({ title, subtitle, variant, ...text }) {
+    return (
+        <View>
+            <Text variant={variant} level={1} {...text}>
+                {title}
+            </Text>
+            {Boolean(subtitle) && (
+                <Text variant="small" ink="inkSoft" {...text}>
+                    {subtitle}
+                </Text>
+            )}
+        </View>
+    );
 }
 
 /** A docked screen has its SOS button in the dock. Any other has Back and SOS here. */

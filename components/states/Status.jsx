@@ -2,24 +2,28 @@ import { StyleSheet, View } from 'react-native';
 
 import Icon from '../Icon.jsx';
 import LineMark from './LineMark.jsx';
-import { RADIUS, TONES } from '../../constants/theme.js';
+import { isTrouble, RADIUS, TONES } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Text from '../Text.jsx';
 
-/** A dot and its word. Trouble gets an icon instead, so that colour is never the only sign. */
-export default function Status({ tone, words }) {
+/**
+ * A dot and its words. Trouble gets an icon instead, so that colour is never the only sign. Among many, make them
+ * `quiet`: only the dot is then coloured, unless there is trouble.
+ */
+export default function Status({ tone, words, quiet }) {
     const palette = usePalette();
-    const { ink, icon } = TONES[tone];
+    const { ink, icon, dot = ink } = TONES[tone];
+    const look = quiet && !isTrouble(tone) ? { variant: 'small', ink: 'ink' } : { variant: 'smallStrong', ink };
     return (
         <View style={styles.status}>
             <LineMark>
-                {tone === 'caution' || tone === 'alarm' ? (
+                {isTrouble(tone) ? (
                     <Icon name={icon} size={16} ink={ink} />
                 ) : (
-                    <View style={[styles.dot, { backgroundColor: palette[ink] }]} />
+                    <View style={[styles.dot, { backgroundColor: palette[dot] }]} />
                 )}
             </LineMark>
-            <Text variant="smallStrong" ink={ink} style={styles.words}>
+            <Text {...look} style={styles.words}>
                 {words}
             </Text>
         </View>

@@ -37,9 +37,10 @@ function Protection() {
     const statusNamesReach = verdict.concerns[0]?.type === 'alarmsUnheard';
     return (
         <>
-            <HomeStatus verdict={verdict} />
             <HomeSwitcher concerns={verdict.concerns} />
-            <ModeSwitch />
+            <HomeStatus verdict={verdict}>
+                <ModeSwitch />
+            </HomeStatus>
             {!statusNamesReach && <ReachWarning />}
             <Invitations />
         </>
@@ -48,8 +49,7 @@ function Protection() {
 
 export default function Home() {
     return (
-        <HomeScreen tiles={TILES}>
-            <Protection />
+        <HomeScreen tiles={TILES} status={<Protection />}>
             <PinResetNotice />
             <SafetyPinRequest />
         </HomeScreen>

@@ -10,6 +10,7 @@ import { SPACE } from '../../../constants/theme.js';
 import { armingOf, EXIT_MS, exitEndsAt, gapsIn, isLower, MODES } from '../../../functions/shared/arming.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { useCramped } from '../../../hooks/useWindowSize.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { selectLive } from '../../../services/connection.js';
 import { goTo } from '../../../services/navigation.js';
@@ -17,7 +18,7 @@ import { selectProfile } from '../../../services/session.js';
 import { selectChosenHome } from '../../homes/selectors.js';
 import { useSecondsLeft } from '../hooks/useSecondsLeft.js';
 import { selectDevicesIn, selectHasModes } from '../selectors.js';
-import { modeStatus } from '../utils/modeWords.js';
+import { MODE_ICONS, modeStatus } from '../utils/modeWords.js';
 
 /** Gives way to `children` when the time to leave is up. */
 function ExitCountdown({ endsAt, children }) {
@@ -29,12 +30,15 @@ function ModeStatus({ arming, devices, seesEveryDevice }) {
     const live = useSelector(selectLive);
     const now = useNow();
     const { tone, words } = modeStatus(arming, devices, now, { seesEveryDevice });
-    const status = <Status tone={tone === 'safe' && !(live && seesEveryDevice) ? 'neutral' : tone} words={words} />;
+    const status = (
+        <Status quiet tone={tone === 'safe' && !(live && seesEveryDevice) ? 'neutral' : tone} words={words} />
+    );
     const isLeaving = arming.mode === 'away' && now < exitEndsAt(arming);
     return isLeaving ? <ExitCountdown endsAt={exitEndsAt(arming)}>{status}</ExitCountdown> : status;
 }
 
 function HomeMode({ home }) {
+    const cramped = useCramped();
     const may = useMay(home);
     const devices = useSelector((state) => selectDevicesIn(state, home));
     const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
@@ -43,7 +47,7 @@ function HomeMode({ home }) {
     const arming = armingOf(home);
 
     const status = <ModeStatus arming={arming} devices={devices} seesEveryDevice={may('control')} />;
-    if (!may('control')) return arming.mode !== 'off' && status;
+    if (!may('control')) return arming.mode !== 'off' && <View style={[styles.panel, styles.alone]}>{status}</View>;
 
     function choose(mode) {
         if (mode === arming.mode) return;
@@ -52,15 +56,20 @@ function HomeMode({ home }) {
     }
 
     return (
-        <View style={styles.stack}>
-            <View style={styles.row}>
-                <View style={styles.choice}>
-                    {/* The chosen mode is always the server's, so it never shows as on before it is. */}
-                    <Segments label="Mode" options={MODES} value={arming.mode} onChange={choose} />
-                </View>
-                <IconButton icon="calendar-clock-outline" label="Modes and schedule" onPress={goTo('/modes')} />
+        <View style={styles.panel}>
+            <View style={cramped ? styles.wholeLine : styles.fill}>
+                {/* The chosen mode is always the server's, so it never shows as on before it is. */}
+                <Segments
+                    onCard
+                    label="Mode"
+                    options={MODES}
+                    icons={MODE_ICONS}
+                    value={arming.mode}
+                    onChange={choose}
+                />
             </View>
-            <View style={styles.status}>
+            <IconButton bare icon="calendar-clock-outline" label="Modes and schedule" onPress={goTo('/modes')} />
+            <View style={[styles.status, cramped ? styles.fill : styles.wholeLine]}>
                 {raise.busy ? <Status tone="neutral" words="Changing the mode. The new one is not on yet." /> : status}
             </View>
             {asking && (
@@ -78,8 +87,16 @@ export default function ModeSwitch() {
 }
 
 const styles = StyleSheet.create({
-    stack: { gap: SPACE.sm },
-    row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-    choice: { flex: 1 },
+    panel: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        rowGap: SPACE.xs,
+        paddingHorizontal: SPACE.sm,
+        paddingBottom: SPACE.sm,
+    },
+    alone: { paddingHorizontal: SPACE.lg },
+    fill: { flex: 1, minWidth: '50%' },
+    wholeLine: { width: '100%' },
     status: { paddingHorizontal: SPACE.md },
 });

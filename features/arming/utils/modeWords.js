@@ -11,10 +11,10 @@ import { DAY_MS, formatLagos, lagosClock, lagosMoment } from '../../../functions
 
 const MOST_NAMED = 3;
 
-export const MODE_ICONS = { night: 'weather-night', away: 'home-export-outline' };
+export const MODE_ICONS = { off: 'shield-off-outline', night: 'weather-night', away: 'home-export-outline' };
 
 export const GAP_CONSEQUENCES = {
-    offline: 'It cannot help until it is back.',
+    offline: 'It cannot do its job until it is back online.',
     open: 'It is watched again once it has been shut.',
     unlocked: 'Lock it at the door.',
     jammed: 'The door may not be locked.',
@@ -37,7 +37,7 @@ export function nextChangeWords(arming, now) {
 export function modeStatus(arming, devices, now, { seesEveryDevice }) {
     const { mode, since } = arming;
     const next = nextChangeWords(arming, now);
-    if (mode === 'off') return { tone: 'neutral', words: next || 'Nobody will be alerted to a break-in.' };
+    if (mode === 'off') return { tone: 'neutral', words: next || 'The break-in alarm is off.' };
     const gaps = gapsIn(devices, mode);
     if (gaps.length === 0 && seesEveryDevice && !devices.some((device) => watchesIn(device, mode))) {
         return mode === 'night' && devices.some(({ vehicle }) => vehicle)

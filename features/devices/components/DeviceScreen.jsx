@@ -44,7 +44,7 @@ export default function DeviceScreen({ children, ...screen }) {
     if (device) {
         const openSettings = () => router.navigate(`/device-settings/${id}`);
         const settings = (
-            <IconButton icon="cog-outline" label="Device settings" onPress={openSettings} style={styles.cog} />
+            <IconButton bare icon="cog-outline" label="Device settings" onPress={openSettings} style={styles.cog} />
         );
         return (
             <Screen title={device.name} subtitle={placeOrKind(device)} actions={settings} {...screen}>
@@ -72,7 +72,7 @@ export default function DeviceScreen({ children, ...screen }) {
     );
 }
 
-// Bare, and drawn into the gaps beside it, to leave a small phone room for the device's name.
+// The button reaches into the gaps beside it, to leave a small phone room for the device's name.
 const styles = StyleSheet.create({
-    cog: { backgroundColor: 'transparent', borderWidth: 0, marginLeft: -SPACE.md, marginRight: -SPACE.sm },
+    cog: { marginLeft: -SPACE.md, marginRight: -SPACE.sm },
 });

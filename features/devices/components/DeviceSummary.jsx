@@ -11,6 +11,7 @@ import { lastHeardAt } from '../../../functions/shared/bridges.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
+import { useCramped } from '../../../hooks/useWindowSize.js';
 import { KIND_LOOKS } from '../constants.js';
 import { useDeviceStatus } from '../hooks/useDevice.js';
 import { selectDevice } from '../slice.js';
@@ -25,7 +26,7 @@ export default function DeviceSummary({ device, describe, icon = KIND_LOOKS[devi
     return (
         <Card>
             <View style={styles.headline}>
-                <IconBadge icon={icon} tone={status.tone} size={64} />
+                {!useCramped() && <IconBadge icon={icon} tone={status.tone} size={64} />}
                 <View style={styles.words}>
                     <Text variant="title" ink={TONES[status.tone].ink} aria-live="polite">
                         {status.headline ?? status.words}

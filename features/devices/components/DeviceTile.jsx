@@ -2,65 +2,65 @@ import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import BatteryLevel from './BatteryLevel.jsx';
-import { AloneInRow } from './TileRow.jsx';
+import { TileShape } from './TileRow.jsx';
 import Card from '../../../components/Card.jsx';
-import Icon from '../../../components/Icon.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
-import LineMark from '../../../components/states/LineMark.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE, TONES } from '../../../constants/theme.js';
+import { isTrouble, RADIUS, SPACE } from '../../../constants/theme.js';
 import { isBatteryLow } from '../../../functions/shared/devices.js';
 import { usePalette } from '../../../hooks/usePalette.js';
+import { useCramped } from '../../../hooks/useWindowSize.js';
 import { goTo } from '../../../services/navigation.js';
 import { KIND_LOOKS } from '../constants.js';
 import { useDeviceStatus } from '../hooks/useDevice.js';
 import { deviceRoute } from '../utils/describe.js';
-import { TILE_ICON_PX, TILE_PADDING_PX } from '../utils/homeRows.js';
+import { TILE_BADGE_PX, TILE_PADDING_PX } from '../utils/homeRows.js';
 
-const TROUBLE_TONES = ['alarm', 'caution'];
+const PICTURE_RATIO = 16 / 9;
 
-/**
- * A device's card on Home. `describe(device, now)` gives its status, and `children` any warning under it. A `picture`
- * lies beside the words, or above them in a narrow card.
- */
+/** A device's card on Home. `describe(device, now)` gives its status, and `children` are any warnings that follow it. */
 export default function DeviceTile({ device, describe, picture, children }) {
     const { alarmRing } = usePalette();
-    const alone = useContext(AloneInRow);
+    const { alone, pictureAbove, cardPx, picturePx } = useContext(TileShape);
+    const cramped = useCramped();
     const status = useDeviceStatus(device, describe);
-    const tone = TROUBLE_TONES.includes(status.tone) ? status.tone : 'accent';
-    const { icon } = KIND_LOOKS[device.kind];
+    const tone = isTrouble(status.tone) ? status.tone : 'accent';
+    const isBeside = !pictureAbove && !cramped;
     return (
         <Card
             flush
             onPress={goTo(deviceRoute(device))}
-            style={[styles.tile, alone && styles.abreast, tone === 'alarm' && { borderColor: alarmRing }]}
+            style={[styles.tile, isBeside && styles.abreast, tone === 'alarm' && { borderColor: alarmRing }]}
         >
-            <View style={styles.body}>
-                {alone && !picture && <IconBadge icon={icon} tone={tone} size={40} />}
-                <View style={styles.fill}>
-                    <View style={styles.heading}>
-                        <Text variant="smallStrong" style={styles.fill}>
-                            {device.name}
-                        </Text>
-                        {alone ? (
+            <View style={[styles.body, { minHeight: cardPx - 2 }]}>
+                {!picture && !cramped && (
+                    <IconBadge icon={KIND_LOOKS[device.kind].icon} tone={tone} size={TILE_BADGE_PX} />
+                )}
+                <View style={styles.words}>
+                    <Text variant="smallStrong">{device.name}</Text>
+                    <View style={styles.facts}>
+                        <Status quiet {...status} />
+                        {isBatteryLow(device) && <BatteryLevel device={device} />}
+                        {children}
+                        {alone && Boolean(device.place) && (
                             <Text variant="small" ink="inkSoft" style={styles.place}>
                                 {device.place}
                             </Text>
-                        ) : (
-                            <LineMark>
-                                <Icon name={icon} size={TILE_ICON_PX} ink={TONES[tone].ink} />
-                            </LineMark>
                         )}
-                    </View>
-                    <View style={styles.facts}>
-                        <Status {...status} />
-                        {isBatteryLow(device) && <BatteryLevel device={device} />}
-                        {children}
                     </View>
                 </View>
             </View>
-            {picture && <View style={[styles.picture, alone && styles.pictureBeside]}>{picture}</View>}
+            {picture && (
+                <View
+                    style={[
+                        { minHeight: picturePx },
+                        isBeside && [styles.beside, { width: picturePx * PICTURE_RATIO }],
+                    ]}
+                >
+                    {picture}
+                </View>
+            )}
         </Card>
     );
 }
@@ -73,14 +73,14 @@ const styles = StyleSheet.create({
         flexGrow: 1,
         flexShrink: 1,
         flexDirection: 'row',
-        gap: SPACE.md,
+        alignItems: 'center',
+        gap: SPACE.sm,
         paddingHorizontal: TILE_PADDING_PX,
-        paddingVertical: SPACE.sm,
+        paddingVertical: 5,
     },
-    picture: { minHeight: 72 },
-    pictureBeside: { width: 128 },
-    fill: { flex: 1 },
-    heading: { flexDirection: 'row', gap: SPACE.xs },
-    place: { maxWidth: '40%', textAlign: 'right' },
+    beside: { maxWidth: '48%' },
+    // With `flex: 1` the words would count for nothing in the width of a card that is sized by its content.
+    words: { flexGrow: 1, flexShrink: 1 },
     facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACE.sm },
+    place: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { useCramped } from '../../../hooks/useWindowSize.js';
 import { selectProfile } from '../../../services/session.js';
 
 const TITLES = new Set(
@@ -26,14 +27,15 @@ function partOfDay(hour) {
     return hour < 17 ? 'afternoon' : 'evening';
 }
 
-/** Home's top line. `children` are the buttons beside the greeting. */
+/** Home's top line. `children` are the buttons beside the greeting. With very large text the name gives way to them. */
 export default function Greeting({ children }) {
     const greeting = `Good ${partOfDay(new Date(useNow()).getHours())}`;
     const name = useSelector((state) => nameToGreet(selectProfile(state)?.displayName ?? ''));
+    const cramped = useCramped();
     return (
         <View style={styles.greeting}>
-            <Text ink="inkSoft" level={1} style={styles.words}>
-                {name ? `${greeting}, ${name}` : greeting}
+            <Text variant="strong" level={1} style={styles.words}>
+                {name && !cramped ? `${greeting}, ${name}` : greeting}
             </Text>
             {children}
         </View>
@@ -41,7 +43,7 @@ export default function Greeting({ children }) {
 }
 
 const styles = StyleSheet.create({
-    // The status below belongs with the greeting, so the screen's usual gap is taken back.
-    greeting: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginBottom: -SPACE.lg },
-    words: { flex: 1 },
+    // The buttons are mostly margin, so they take the place of the screen's usual gap and of some of its gutter.
+    greeting: { flexDirection: 'row', alignItems: 'center', marginBottom: -SPACE.lg, marginRight: -SPACE.sm },
+    words: { flex: 1, paddingLeft: 2 },
 });

@@ -1,4 +1,5 @@
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import Greeting from './Greeting.jsx';
@@ -80,10 +81,12 @@ function LastUpdated() {
     return <OfflineNotice updatedAt={useSelector(selectDevicesUpdatedAt)} />;
 }
 
-/** `tiles` are the cards, by kind of device. `children` follow the greeting. */
-export default function HomeScreen({ tiles, children }) {
+/** `tiles` are the cards, by kind of device. The home's `status` follows the greeting, and `children` are notices. */
+export default function HomeScreen({ tiles, status, children }) {
     const devices = useSelector(selectDevicesOnHome, sameLayout);
-    const { rows, wide } = homeRows(devices, useColumns(), useWindowDimensions());
+    const { width, height, fontScale } = useWindowDimensions();
+    const { top, bottom } = useSafeAreaInsets();
+    const { rows, wide } = homeRows(devices, useColumns(), { width, height: height - top - bottom, fontScale });
 
     const list = {
         data: rows,
@@ -96,11 +99,12 @@ export default function HomeScreen({ tiles, children }) {
     return (
         <Screen docked wide={wide} list={list}>
             <Greeting>
-                <IconButton icon="play-box-multiple-outline" label="Media" onPress={goTo('/media')} />
-                <IconButton icon="plus" label="Add device" onPress={addDevice} />
+                <IconButton bare icon="play-box-multiple-outline" label="Media" onPress={goTo('/media')} />
+                <IconButton bare icon="plus" label="Add device" onPress={addDevice} />
             </Greeting>
-            {children}
+            {status}
             <LastUpdated />
+            {children}
             <StorageNotice />
         </Screen>
     );

@@ -1,31 +1,72 @@
+/** Lays Home's cards out as generously as the screen allows, while every group still starts on the first screen. */
 import { SPACE } from '../../../constants/theme.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { inRows } from '../../../utils/inRows.js';
 import { wordsFit } from '../../../utils/titleFit.js';
 import { GROUP_TITLES } from '../constants.js';
 
-export const TILE_PADDING_PX = 12;
-export const TILE_ICON_PX = 18;
-// Enough of a third card shows to say that the row scrolls.
-const PEEK_PX = 32;
-const MOST_IN_SCROLLING_ROW = 6;
+export const TILE_PADDING_PX = 10;
+export const TILE_BADGE_PX = 32;
+
 const PHONE_COLUMNS = 2;
+const MOST_IN_SCROLLING_ROW = 6;
+// The greeting, the status and the mode are above the cards, and the dock is below them.
+const AROUND_CARDS_PX = 290;
 
-const halfRowPx = ({ width }) => (width - 2 * SPACE.gutter - SPACE.md) / PHONE_COLUMNS;
-const scrollingCardPx = ({ width }) => (width - SPACE.gutter - PEEK_PX) / PHONE_COLUMNS - SPACE.sm;
+// The heights of a card, of a camera's picture, and of a group's title with the space round it.
+const ROOMY = { cardPx: 56, picturePx: 88, titlePx: 26 };
+const COMPACT = { cardPx: 52, picturePx: 68, titlePx: 18 };
 
-/** A narrow card shows no place, so it must not break a name in mid-word, nor need its place to be told from another. */
-function fitNarrowCards(members, cardPx, { fontScale }) {
-    const roomPx = (cardPx - 2 * TILE_PADDING_PX - TILE_ICON_PX - SPACE.xs) / fontScale;
-    const placeOf = new Map(members.map(({ name, place }) => [name, place]));
-    return members.every(({ name, place }) => placeOf.get(name) === place && wordsFit(name, 'smallStrong', roomPx));
+// The first that fits is used. Where cards go `sideways`, a small group is one row that scrolls.
+const LAYOUTS = [
+    { size: ROOMY, sideways: false },
+    { size: ROOMY, sideways: true },
+    { size: COMPACT, sideways: true },
+];
+
+/** How a card is drawn. One that is `alone` in its row also shows its place. */
+export const WHOLE_ROW_SHAPE = { ...ROOMY, alone: true, pictureAbove: false };
+
+const hasPicture = ({ kind }) => kind === 'camera' || kind === 'dashCam';
+
+const needPlaces = (members) =>
+    members.some((one) => members.some((other) => one.name === other.name && one.place !== other.place));
+
+function fitHalfRows(members, { width, fontScale }) {
+    const cardPx = (width - 2 * SPACE.gutter - SPACE.md) / PHONE_COLUMNS;
+    const badgePx = members.every(hasPicture) ? 0 : TILE_BADGE_PX + SPACE.sm;
+    const roomPx = (cardPx - 2 * TILE_PADDING_PX - badgePx) / fontScale;
+    return members.every(({ name }) => wordsFit(name, 'smallStrong', roomPx));
+}
+
+function rowsOfGroup({ title, members }, { size, sideways }, { fittingColumns, mostColumns, screen }) {
+    const mayShareRows = members.length > 1 && fittingColumns > 1 && !needPlaces(members);
+    const isSmallOnPhone = fittingColumns === PHONE_COLUMNS && members.length <= MOST_IN_SCROLLING_ROW;
+    if (sideways && mayShareRows && isSmallOnPhone) {
+        const shape = { ...size, alone: false, pictureAbove: size === ROOMY && members.every(hasPicture) };
+        return [{ key: title, title, scrolls: true, shape, devices: members }];
+    }
+    const isGrid = mayShareRows && (!isSmallOnPhone || members.every(hasPicture)) && fitHalfRows(members, screen);
+    const columns = isGrid || mostColumns > PHONE_COLUMNS ? mostColumns : 1;
+    const shape = { ...size, alone: columns === 1, pictureAbove: columns > 1 };
+    return inRows(members, columns).map((devices, index) => ({
+        key: `${title}:${index}`,
+        title: index === 0 ? title : null,
+        columns,
+        shape,
+        devices,
+    }));
+}
+
+function heightOf({ title, devices, shape: { cardPx, picturePx, titlePx, pictureAbove } }) {
+    const withPicturePx = pictureAbove ? picturePx + cardPx : picturePx;
+    return SPACE.md + (title ? titlePx : 0) + (devices.some(hasPicture) ? withPicturePx : cardPx);
 }
 
 /**
- * Home as flat `rows`, so that a long list draws only what is in view. A group's first row carries its title. The grid
- * is `wide` only when some group can use the extra columns. Otherwise a group of one takes whole rows, and so does one
- * that does not fit narrow cards. On a phone a small group is one row that scrolls sideways, with cards `cardPx` wide,
- * so that every group starts on the first screen.
+ * Gives flat `rows`, so that a long list draws only what is in view. A group's first row carries its title. The grid is
+ * `wide` only when some group can use a tablet's extra columns. `screen` is `{ width, height, fontScale }`, without
+ * the system's bars.
  */
 export function homeRows(devices, fittingColumns, screen) {
     const groups = Object.entries(GROUP_TITLES).map(([group, title]) => ({
@@ -33,24 +74,10 @@ export function homeRows(devices, fittingColumns, screen) {
         members: devices.filter((device) => DEVICE_KINDS[device.kind].group === group),
     }));
     const mostColumns = Math.min(fittingColumns, Math.max(...groups.map(({ members }) => members.length)));
-    const wide = mostColumns > PHONE_COLUMNS;
-    const sharesRows = (members) => wide || (members.length > 1 && fitNarrowCards(members, halfRowPx(screen), screen));
-    const cardPx = scrollingCardPx(screen);
-    const scrolls = (members) =>
-        fittingColumns === PHONE_COLUMNS &&
-        members.length > PHONE_COLUMNS &&
-        members.length <= MOST_IN_SCROLLING_ROW &&
-        fitNarrowCards(members, cardPx, screen);
-
-    const rows = groups.flatMap(({ title, members }) => {
-        if (scrolls(members)) return { key: title, title, columns: PHONE_COLUMNS, cardPx, devices: members };
-        const columns = sharesRows(members) ? mostColumns : 1;
-        return inRows(members, columns).map((row, index) => ({
-            key: `${title}:${index}`,
-            title: index === 0 ? title : null,
-            columns,
-            devices: row,
-        }));
-    });
-    return { rows, wide };
+    const choices = LAYOUTS.map((layout) =>
+        groups.flatMap((group) => rowsOfGroup(group, layout, { fittingColumns, mostColumns, screen })),
+    );
+    const fits = (rows) =>
+        rows.reduce((sumPx, row) => sumPx + heightOf(row), AROUND_CARDS_PX) * screen.fontScale <= screen.height;
+    return { rows: choices.find(fits) ?? choices.at(-1), wide: mostColumns > PHONE_COLUMNS };
 }
