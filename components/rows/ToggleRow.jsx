@@ -35,7 +35,10 @@ export default function ToggleRow({ value, onChange, children, ...row }) {
             onPress={() => onChange(!value)}
             end={!isBelow && mark}
             {...row}
-        >{isBelow && mark}{children}</Row>
+        >
+            {isBelow && mark}
+            {children}
+        </Row>
     );
 }
 

@@ -7,7 +7,7 @@ import { selectHomes } from '../homes/selectors.js';
 function openDoorConcerns(state, home) {
     const { mode, breakInId } = armingOf(home);
     if (mode === 'off' || breakInId) return [];
-    const open = { type: 'doorAtRisk', words: 'Open', detail: `${MODES[mode]} cannot watch it until it is shut.` };
+    const open = { type: 'doorAtRisk', words: 'is open', detail: `${MODES[mode]} cannot watch it until it is shut.` };
     return gapsIn(selectDevicesIn(state, home), mode)
         .filter(({ gap }) => gap === 'open')
         .flatMap(({ device }) => concernsAbout(device, { open }));

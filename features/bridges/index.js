@@ -10,8 +10,8 @@ function checkBridge(device, now) {
         silence: silenceOf(device, now, BRIDGE_ADVICE),
         links: down && {
             type: 'silent',
-            words: `${down} is not working`,
-            detail: `It cannot hear its ${down} devices. Switch it off and on again, or ask whoever set it up.`,
+            words: `cannot hear its ${down} devices`,
+            detail: `${down} is not working. Switch the bridge off and on again, or ask whoever set it up.`,
         },
     });
 }

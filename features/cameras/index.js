@@ -25,7 +25,7 @@ const checkCamera = (device, now) =>
         silence: silenceOf(device, now, SILENT_DETAILS[device.kind]),
         needsBridge: device.recorder && {
             type: 'silent',
-            words: 'Needs a bridge',
+            words: 'needs a bridge',
             detail: 'You cannot watch it, and it sends no alerts, until it is moved to a bridge.',
         },
     });

@@ -1,11 +1,16 @@
 import { selectDevices } from '../devices/slice.js';
-import { concernsAbout } from '../devices/utils/concerns.js';
+import { concernsAbout, silenceWords } from '../devices/utils/concerns.js';
 import { selectAlarms } from '../incidents/selectors.js';
 import { adviceFor, detectorStatus } from './utils/detectorStatus.js';
 
+function troubleWords(device, now) {
+    if (!device.online) return silenceWords(device, now);
+    return device.detector.status === 'fault' ? 'has a fault' : 'has not sent a new reading yet';
+}
+
 function checkDetector(device, now) {
-    const { tone, words } = detectorStatus(device, now);
-    const concern = tone === 'caution' && { type: 'unmonitored', words, detail: adviceFor(device) };
+    if (detectorStatus(device, now).tone !== 'caution') return [];
+    const concern = { type: 'unmonitored', words: troubleWords(device, now), detail: adviceFor(device) };
     return concernsAbout(device, { [device.online ? 'status' : 'silence']: concern });
 }
 

@@ -9,8 +9,8 @@ import { isSettled, needsShuttingOut } from '../../functions/shared/locks.js';
 import { concernsAbout, silenceOf } from '../devices/utils/concerns.js';
 
 const BOLTS = {
-    jammed: { type: 'doorAtRisk', words: 'Jammed', detail: JAM_ADVICE },
-    unlocked: { type: 'unlocked', words: 'Unlocked', detail: 'Lock it at the door.' },
+    jammed: { type: 'doorAtRisk', words: 'is jammed', detail: JAM_ADVICE },
+    unlocked: { type: 'unlocked', words: 'is unlocked', detail: 'Lock it at the door.' },
 };
 
 /** The kept list of a lock that is not followed may be stale, so only what this phone has not sent counts. */
@@ -38,11 +38,16 @@ const pinConcern = (words, who) => ({
 function checkPins(device, passwords, now) {
     const names = guestsNotShutOut(device, passwords, now);
     if (names.length > 0) {
-        return pinConcern(`${names.length === 1 ? 'PIN' : `${names.length} PINs`} not yet removed`, names.join(', '));
+        return pinConcern(
+            `has not yet removed ${names.length === 1 ? 'a PIN' : `${names.length} PINs`}`,
+            names.join(', '),
+        );
     }
     // A change that waits for the lock, and that this phone has not seen, could be a revoke.
     const seenCount = passwords.filter((password) => !isSettled(password) && !password.refusal).length;
-    return device.lock.offerCount > seenCount && pinConcern('PIN change not confirmed', 'A guest whom you shut out');
+    return (
+        device.lock.offerCount > seenCount && pinConcern('has not confirmed a PIN change', 'A guest whom you shut out')
+    );
 }
 
 const checkLock = (device, passwords, now) =>

@@ -25,7 +25,7 @@ import {
     selectReadAt,
     selectSilencer,
     selectUnread,
-    trayPromptSlice,
+    permissionPromptSlice,
 } from './slice.js';
 
 function silencerConcerns(state) {
@@ -69,13 +69,17 @@ function unreadConcerns(state) {
         const { title, body } = describeEntry(alerts[0], selectDevice(state, alerts[0].deviceId));
         if (alerts.length === 1) return [{ ...UNREAD, title: `Unread alert: ${title}`, detail: body }];
         return [
-            { ...UNREAD, title: `${alerts.length} unread security alerts`, detail: `The latest: ${title}. ${body}` },
+            {
+                ...UNREAD,
+                title: `You have ${alerts.length} unread security alerts`,
+                detail: `The latest is “${title}”. ${body}`,
+            },
         ];
     }
     const lastKept = selectNewestEntries(state)[ACTIVITY_PAGE_ROWS - 1];
     const mayHideOne = lastKept?.at > Math.max(selectReadAt(state), selectJoinedAt(state, lastKept?.homeId));
     return mayHideOne
-        ? [{ ...UNREAD, title: 'Many unread alerts', detail: 'An older one may be about security.' }]
+        ? [{ ...UNREAD, title: 'You have many unread alerts', detail: 'One of the older ones may be about security.' }]
         : [];
 }
 
@@ -120,7 +124,7 @@ function withdrawOldOutage({ store }) {
 export const notificationsFeature = {
     slices: [
         { slice: activitySlice, version: 1 },
-        { slice: trayPromptSlice, version: 1, outlastsDistrust: true },
+        { slice: permissionPromptSlice, version: 1, outlastsDistrust: true },
         { slice: pushSlice, outlastsDistrust: true },
     ],
     whileSignedIn: [keepNewestActivity, receivePushes, receiveTaps, withdrawOldOutage, followReach],

@@ -61,18 +61,19 @@ export const pushSlice = createSlice({
     },
 });
 
-export const trayPromptSlice = createSlice({
+/** Whether this phone has been asked to allow notifications. Its name is the key under which format 1 stored it. */
+export const permissionPromptSlice = createSlice({
     name: 'trayPrompt',
     initialState: { shown: false },
-    reducers: { trayPrompted: () => ({ shown: true }) },
-    selectors: { selectTrayPrompted: (state) => state.shown },
+    reducers: { permissionPrompted: () => ({ shown: true }) },
+    selectors: { selectPermissionPrompted: (state) => state.shown },
 });
 
 export const { activityReceived } = activitySlice.actions;
 export const { reachFound, silencerFound, noticeOpened } = pushSlice.actions;
 export const { selectReach, selectSilencer, selectTapped } = pushSlice.selectors;
-export const { trayPrompted } = trayPromptSlice.actions;
-export const { selectTrayPrompted } = trayPromptSlice.selectors;
+export const { permissionPrompted } = permissionPromptSlice.actions;
+export const { selectPermissionPrompted } = permissionPromptSlice.selectors;
 
 export const selectActivity = (state) => state.activity;
 

@@ -6,8 +6,7 @@ const OFFLINE = {
     key: 'phoneOffline',
     icon: 'cloud-off-outline',
     title: 'This phone is offline',
-    brief: 'Cannot check now',
-    detail: 'Alarms can reach it only by text, and all else here may have changed.',
+    detail: 'Alarms can reach it only by text, and what Maigadi shows may be out of date.',
     remedy: 'Turn on data or Wi-Fi',
     mend: openNetworkSettings,
 };

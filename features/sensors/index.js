@@ -4,7 +4,7 @@ import { checkEach, concernsAbout, silenceOf } from '../devices/utils/concerns.j
 const check = (device, now) =>
     concernsAbout(device, {
         silence: device.sensor && silenceOf(device, now, silenceAdvice(device)),
-        tampered: device.tampered && { type: 'doorAtRisk', words: 'Tampered with', detail: TAMPER_ADVICE },
+        tampered: device.tampered && { type: 'doorAtRisk', words: 'has been tampered with', detail: TAMPER_ADVICE },
     });
 
 // A device of any kind can be tampered with.

@@ -1,6 +1,7 @@
 import { tripsSlice, vehiclesSlice } from './slice.js';
 import { engineStatus } from './utils/engineWords.js';
 import { FAULTS, vehicleStatus, whereaboutsOf } from './utils/vehicleStatus.js';
+import { isEngineCut } from '../../functions/shared/engine.js';
 import { checkEach, concernsAbout, silenceOf } from '../devices/utils/concerns.js';
 
 function whyUnlocated(vehicle) {
@@ -16,26 +17,25 @@ function checkVehicle(device, now) {
     return concernsAbout(device, {
         stolen: device.vehicle.theft?.isReported && {
             type: 'vehicleAtRisk',
-            words: 'Reported stolen',
-            brief: `${device.name} is reported stolen`,
+            words: 'is reported stolen',
             detail: 'Send its link to the police. Do not go after it yourself.',
         },
         power: device.vehicle.powerLost && {
             type: 'vehicleAtRisk',
-            words: 'Tracker lost power',
-            detail: 'It may have been unplugged. Check the vehicle.',
+            words: 'is no longer powering its tracker',
+            detail: 'The tracker may have been unplugged. Check the vehicle.',
         },
         silence: silenceOf(device, now, 'No alert can come if it moves. Check the tracker’s power and airtime.'),
         position: unlocated && {
             type: 'silent',
-            words: position.words,
+            words: device.vehicle.position ? 'has stopped sending its position' : 'has no position yet',
             detail: whyUnlocated(device.vehicle),
         },
         engine: engine.tone === 'caution' && {
             type: 'engineCut',
             needs: 'control',
             icon: 'engine-off-outline',
-            words: engine.words,
+            words: isEngineCut(device) ? 'has its engine cut' : 'may have its engine cut',
             detail: engine.detail,
             remedy: 'Go to the engine controls',
             route: `/vehicle/${device.id}?tab=controls`,

@@ -30,8 +30,8 @@ export const INCIDENT_KINDS = {
         keyWord: 'GAS',
         steps: {
             leave: 'Get everyone out.',
-            switches: 'Touch no switch.',
-            flames: 'Light no flame.',
+            switches: 'Do not touch any switch.',
+            flames: 'Do not light a flame.',
             generator: 'Do not start the generator.',
             cylinder: 'Close the cylinder if safe.',
         },

@@ -43,7 +43,7 @@ test('Night names an open door first, a break-in rings and sounds the siren, and
     await hall.change({ motion: true });
     await app.look('modes-break-in');
 
-    await app.tap('False alarm, or all over?');
+    await app.tap('End this alarm for everybody');
     await app.look('modes-end-break-in');
     await app.type('Safety PIN', PIN);
     await app.sees(/Night has been on since/);

@@ -134,9 +134,9 @@ test('a setting is pending until the camera confirms it', async ({ app, addDevic
 
     await camera.change({ ackDelaySec: null });
     await app.tap('High', 'radio');
-    await app.sees('Pending: high sensitivity');
+    await app.sees('to confirm high sensitivity');
     await app.tap('Power-save mode', 'switch');
-    await app.sees('Pending: power-save on');
+    await app.sees('to confirm power-save on');
     await expect(app.button('Medium', 'radio')).toBeChecked();
     await app.look('camera-settings');
 

@@ -70,7 +70,7 @@ test('a tapped push opens the alarm with data off, and so does a start whose pus
     await gas.change({ alarm: true });
     await app.goOffline();
     await tapFromColdStart(app, (await workbench.pushTo(phone)).at(-1));
-    await app.sees('Touch no switch.');
+    await app.sees('Do not touch any switch.');
     await app.look('alarm-offline');
     await app.tap('Dismiss alert');
     await app.sees('Gas alarm: Cooker');
@@ -80,7 +80,7 @@ test('a tapped push opens the alarm with data off, and so does a start whose pus
     await gas.change({ alarm: false });
     await Promise.all([gas, smoke].map((detector) => detector.change({ alarm: true })));
     await app.open('/');
-    for (const words of ['2 alarms', 'Touch no switch.', 'Stay low, under the smoke.']) await app.sees(words);
+    for (const words of ['2 alarms', 'Do not touch any switch.', 'Stay low, under the smoke.']) await app.sees(words);
     await app.look('alarm-two');
     await app.tap('Dismiss alert: Cooker');
     await expect.poll(() => ringing(app)).toEqual(['Smoke alarm']);
@@ -95,7 +95,7 @@ test('sensitivity and test wait for the detector, and a test gives way to a real
     await detector.change({ ackDelaySec: null });
     await app.tap(/^Cooker/);
     await app.tap('High', 'radio');
-    await app.sees('Pending: high sensitivity');
+    await app.sees('Waiting for Cooker to confirm high sensitivity');
     await expect(app.button('Medium', 'radio')).toBeChecked();
     await app.look('detector');
     await detector.change({ ackDelaySec: 0 });
@@ -103,14 +103,14 @@ test('sensitivity and test wait for the detector, and a test gives way to a real
 
     await detector.change({ ackDelaySec: null, fault: true });
     await app.tap('Test alarm');
-    await app.sees('Pending: test alarm');
+    await app.sees('Waiting for Cooker to confirm the test');
     await detector.change({ ackDelaySec: 0 });
-    await app.sees('Refused: test alarm');
+    await app.sees('Cooker refused the test');
     await app.look('detector-fault');
 
     await detector.change({ ackDelaySec: null, fault: false });
     await app.tap('Test alarm');
-    await app.sees('Pending: test alarm');
+    await app.sees('Waiting for Cooker to confirm the test');
     await detector.change({ ackDelaySec: 0 });
     await expect(app.button('TEST', 'heading')).toBeVisible();
     await expect(app.button('Call emergency 112')).toBeHidden();
@@ -124,7 +124,7 @@ test('a power cut is said with its time, and clears no alarm', async ({ app, add
     const gas = await addDevice({ ...COOKER, name: 'Ilé ìdáná Olúwafúnmiláyọ̀', heartbeatSec: 120 });
     const smoke = await addDevice({ kind: 'smokeDetector', name: 'Landing', heartbeatSec: 120 });
     await gas.change({ alarm: true });
-    await app.sees('Touch no switch.');
+    await app.sees('Do not touch any switch.');
     const { uid } = await credentialsOf(app);
     for (const detector of [gas, smoke]) await cutPower(uid, detector);
     await app.sees(/Alarm at .*, contact lost .*\d\d:\d\d/);

@@ -91,7 +91,7 @@ test('4. Sync failure', async ({ app, addDevice, phone }) => {
     await lock.change({ ackDelaySec: null });
     await revoke(app, PLUMBER);
     await app.tap('Back');
-    await app.sees(`Check ${LOCK}`);
+    await app.sees(`${LOCK} has not yet removed a PIN`);
     const gate = await addDevice({ kind: 'lock', name: 'Gate', heartbeatSec: 5 });
     await gate.change({ powered: false });
     await app.tap(startsWith(LOCK));
@@ -146,7 +146,7 @@ test('a revoke shows before the server answers, and is taken back if it never ar
 
     await app.page.unroute('**/owner');
     await app.tap('Back');
-    await app.sees(`Check ${LOCK}`);
+    await app.sees(`${LOCK} has not yet removed a PIN`);
     await app.tap(startsWith(LOCK));
     await app.tap('Retry');
     await app.sees(/^Revoked$/);

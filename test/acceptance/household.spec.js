@@ -66,7 +66,7 @@ test('a spouse is invited, is rung by the gas alarm, sees less as staff, and is 
         await owner.type('Phone number', '0803 000 0009');
         await tapEach(owner, 'Save', 'Invite somebody');
         await fill(owner, { Name: 'Ngozi', 'Phone number': spouse.phone });
-        await owner.sees('Sees Cooker, Back door and Gate camera.');
+        await owner.sees('They see Cooker, Back door and Gate camera.');
         await owner.look('home-invite');
         await owner.tap('Send invitation');
         await choosePin(owner, OWNER_PIN);

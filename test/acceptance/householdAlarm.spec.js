@@ -22,7 +22,7 @@ test('an alarm rings the whole home, and each person sees who is going', async (
     await gas.change({ alarm: true });
     for (const each of [app, wife]) await each.sees('Cooker at Lekki');
     await app.tap('I am going there');
-    for (const words of ['Kó gbogbo ènìyàn jáde.', 'Going there, since', 'Texted at']) await wife.sees(words);
+    for (const words of ['Kó gbogbo ènìyàn jáde.', 'On the way since', 'Texted at']) await wife.sees(words);
     expect([await ringing(app), await ringing(wife)]).toEqual([[], ['Gas alarm · Lekki']]);
     await wife.look('alarm-household');
 

@@ -37,31 +37,31 @@ test('the headline lists what is wrong, worst first, and is green only when all 
     await sos.setPhone({ permission: 'none' });
     await app.page.evaluate(() => localStorage.setItem('tray:blocked', 'yes'));
     await app.page.reload();
-    await headlineSays(app, 'Check Cooker and 7 more things to check');
+    await headlineSays(app, 'Cooker has a fault and 7 more things to check');
     await expect(app.text('Notifications are off')).toHaveCount(1);
     await app.look('protection-headline');
 
     await app.tap(/^Protection: /);
     await expect(rows(app)).toContainText([
-        'Cooker: Fault',
-        'Ilẹ̀kùn Olúwatóbilọ́ba Adéyẹmí: Jammed',
+        'Cooker has a fault',
+        'Ilẹ̀kùn Olúwatóbilọ́ba Adéyẹmí is jammed',
         'Unread alert: Lock jammed',
         'Notifications are off',
         'No SOS contacts',
         'Location is not allowed',
-        'No safety PIN',
-        'Cooker: Battery at 12%',
+        'You have no safety PIN',
+        'Cooker has 12% of its battery left',
     ]);
     await app.look('protection-list');
     await app.tap(/^Notifications are off/);
     await app.seesNo('Notifications are off');
-    await app.tap(/^Cooker: Fault/);
+    await app.tap(/^Cooker has a fault/);
     await app.sees('Clean it and restart it');
     await app.tap('Back');
 
     await Promise.all([gas.change({ fault: false, batteryPct: 90 }), lock.change({ jammed: false })]);
     await sos.setPhone({});
-    await follow(app, /^No safety PIN/);
+    await follow(app, /^You have no safety PIN/);
     await app.sees('Set safety PIN');
     await app.tap('Home');
     await follow(app, /^No SOS contacts/);
@@ -83,7 +83,7 @@ test('the headline lists what is wrong, worst first, and is green only when all 
     await app.tap('Dismiss alert');
     await headlineSays(app, 'Not safe right now');
     await follow(app, /^Cooker: Gas alarm/);
-    await app.sees('Touch no switch.');
+    await app.sees('Do not touch any switch.');
     await gas.change({ alarm: false });
     await expect(app.button(/^Protection: Cooker went off at .* Check the place/)).toBeVisible();
     await follow(app, /^Cooker: Gas alarm at/);
@@ -94,7 +94,7 @@ test('the headline lists what is wrong, worst first, and is green only when all 
     await app.tap('Back');
     await headlineSays(app, 'Nothing needs you');
     await app.goOffline();
-    await headlineSays(app, 'Cannot check now');
+    await headlineSays(app, 'This phone is offline');
     await app.look('protection-offline');
 });
 
@@ -113,7 +113,7 @@ test('an alarm that nobody sees goes to a neighbour who has no app', async ({ ap
     await app.look('neighbour-chosen');
 
     await gas.change({ alarm: true });
-    await app.sees('Touch no switch.');
+    await app.sees('Do not touch any switch.');
     expect(await sos.texts()).toEqual([]);
     await hurryTexts(app, episodeId(gas.id, 1));
     await expect.poll(sos.texts).toEqual([expect.stringMatching(/^GAS alarm at Amina Okafor's home, Kitchen/)]);

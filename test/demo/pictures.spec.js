@@ -52,7 +52,7 @@ test('the demo opens calm, with its week on every screen', async ({ visitor: app
     await picture('doorbell');
 
     await workbench.post('demo/story', { id: 'gasLeak' });
-    await app.sees('Going there, since', { timeout: 40000 });
+    await app.sees('On the way since', { timeout: 40000 });
     await picture('gas-alarm');
     await workbench.post('demo/story/stop', {});
     await expect

@@ -55,7 +55,7 @@ test('a gas leak rings both phones, which fit the screen', async () => {
     await bench.tap('A gas leak');
     for (const phone of [amina, emeka]) await phone.sees('Get everyone out.');
     await waitAt('Emeka has tapped');
-    await amina.sees('Going there, since');
+    await amina.sees('On the way since');
     await picture('gas');
     await bench.tap('Next');
     await bench.sees('He has closed the cylinder');
@@ -86,7 +86,7 @@ test('a night break-in sounds the siren until the PIN ends it', async () => {
     await bench.tap('A night break-in');
     await waitAt('No key was used', { timeout: 60000 });
     await expect(card('Roof siren')).toContainText('SOUNDING');
-    await amina.tap('False alarm, or all over?');
+    await amina.tap('End this alarm for everybody');
     await amina.type('Safety PIN', DEMO.safetyPin);
     await expectCalmEnding();
     await expect(amina.button('Off', 'radio')).toBeChecked();

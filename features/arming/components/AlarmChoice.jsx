@@ -25,9 +25,14 @@ function Choices({ device }) {
     const isSensor = Boolean(PASSAGES[device.kind]);
 
     return (
-        <Section title={isSensor ? 'Rings in' : 'Break-in alarm'}>
+        <Section title={isSensor ? 'When it rings the alarm' : 'Break-in alarm'}>
             {isSensor && (
-                <Segments label="Rings in" options={ARMED_FROM} value={armedFrom.value} onChange={armedFrom.choose} />
+                <Segments
+                    label="When it rings the alarm"
+                    options={ARMED_FROM}
+                    value={armedFrom.value}
+                    onChange={armedFrom.choose}
+                />
             )}
             {isSensor && armedFrom.value !== 'never' && (
                 <RowGroup>
@@ -49,8 +54,8 @@ function Choices({ device }) {
                         title="Ring in Night and Away"
                         detail={
                             device.lock
-                                ? 'If it is forced or tampered with, or after five wrong entries.'
-                                : 'If it is tampered with. Its other alarms do not depend on this.'
+                                ? 'The alarm rings if it is forced or tampered with, or after five wrong entries.'
+                                : 'The alarm rings if it is tampered with. Its other alarms do not depend on this.'
                         }
                         value={armedFrom.value !== 'never'}
                         onChange={(rings) => armedFrom.choose(rings ? 'night' : 'never')}

@@ -26,7 +26,7 @@ function Watchers({ home }) {
     const may = useMay(home);
     const devices = useSelector((state) => selectDevicesIn(state, home)).filter(canBeArmed);
     return (
-        <Section title="What rings">
+        <Section title="What rings the alarm">
             {!devices.some(isSensor) && (
                 <Notice text="This home has no door or motion sensor, so Maigadi cannot tell when a door is opened.">
                     {may('manage') && (
@@ -66,12 +66,12 @@ export default function ModesScreen() {
                 <Row
                     icon={MODE_ICONS.night}
                     title="Night"
-                    detail="For when you are in. Doors ring at once, parked vehicles are armed, and you can move about inside."
+                    detail="Use it when you are at home. Opening a door rings the alarm at once, and parked vehicles are armed. You can still move about inside."
                 />
                 <Row
                     icon={MODE_ICONS.away}
                     title="Away"
-                    detail="For an empty house. Movement rings too. You have 60 seconds to leave and 30 to come in."
+                    detail="Use it when the house is empty. Movement inside rings the alarm too. You have 60 seconds to leave, and 30 to turn it off when you come in."
                 />
             </RowGroup>
             {may('control') && <Schedule home={home} />}

@@ -14,9 +14,9 @@ import { callOwner } from '../../../services/server.js';
 import RequestStatus from '../../devices/components/RequestStatus.jsx';
 
 const SENSITIVITY_NOTES = {
-    low: 'Fewer false alarms, but a later warning.',
-    med: 'Right for most rooms.',
-    high: 'The earliest warning, but cooking may set it off.',
+    low: 'Low gives fewer false alarms, but warns you later.',
+    med: 'Medium is right for most rooms.',
+    high: 'High warns you soonest, but cooking may set it off.',
 };
 
 function historyWords({ testedAt, lastAlarm }, now) {
@@ -47,7 +47,7 @@ export default function DetectorControls({ device }) {
                 <>
                     <Button title="Test alarm" icon="bell-ring-outline" busy={test.busy} onPress={test.run} />
                     {history}
-                    <RequestStatus device={device} item="test" what="test alarm" />
+                    <RequestStatus device={device} item="test" what="the test" />
                 </>
             )}
             {offers(device, 'sensitivity') && (

@@ -27,7 +27,8 @@ export function detectorStatus(device, now, alarm = standingAlarm(device)) {
 function adviceWithoutHeartbeat({ detector, lastSeenAt }) {
     if (detector.status === 'alarm')
         return 'It has not said that it has stopped. If it is silent and the place is safe, mark it as checked.';
-    if (!lastSeenAt) return 'Give it its addresses, then press its test button. Device settings has new ones.';
+    if (!lastSeenAt)
+        return 'Finish setting it up in its own app, then press its test button. If you have lost its web addresses, make new ones in Device settings.';
     return 'Maigadi cannot tell when its power or the Wi-Fi fails. Press its test button every week.';
 }
 

@@ -15,15 +15,23 @@ import { callOwner } from '../../../services/server.js';
 import { selectProfile } from '../../../services/session.js';
 
 const CHANNELS = {
-    push: { title: 'Push', detail: 'Faults, battery, offline', icon: 'bell-outline' },
-    sms: { title: 'SMS', detail: 'A text for every alert', icon: 'message-text-outline' },
-    inApp: { title: 'In-app', detail: 'Listed in Activity', icon: 'format-list-bulleted' },
+    push: {
+        title: 'Push',
+        detail: 'Notify me of a fault, a low battery or a device going offline',
+        icon: 'bell-outline',
+    },
+    sms: { title: 'SMS', detail: 'Text me every alarm and alert at once', icon: 'message-text-outline' },
+    inApp: {
+        title: 'In-app',
+        detail: 'List faults, low batteries and power cuts in Activity',
+        icon: 'format-list-bulleted',
+    },
 };
 
-const WITHOUT_HEARTBEAT = { ...CHANNELS, push: { ...CHANNELS.push, detail: 'Low battery' } };
+const WITHOUT_HEARTBEAT = { ...CHANNELS, push: { ...CHANNELS.push, detail: 'Notify me of a low battery' } };
 
 // Staff hear only of alarms, which always push, and they have no Activity.
-const FOR_ALARMS_ONLY = { sms: { ...CHANNELS.sms, detail: 'A text for every alarm, at once' } };
+const FOR_ALARMS_ONLY = { sms: { ...CHANNELS.sms, detail: 'Text me every alarm at once' } };
 
 // Each row saves by itself, so that a quick tap on the next one is not dropped.
 function ChannelRow({ save, value, detail, ...row }) {

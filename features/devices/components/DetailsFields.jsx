@@ -14,8 +14,13 @@ export default function DetailsFields({ form, kind, alerts = true }) {
     const [name, place] = EXAMPLES[DEVICE_KINDS[kind].group];
     return (
         <>
-            <Field form={form} name="name" label="Name" hint={`Like “${name}”.${alerts ? ' Alerts use it.' : ''}`} />
-            <Field form={form} name="place" label="Place" hint={`Optional, like “${place}”.`} />
+            <Field
+                form={form}
+                name="name"
+                label="Name"
+                hint={`For example, “${name}”.${alerts ? ' Alerts use this name.' : ''}`}
+            />
+            <Field form={form} name="place" label="Place" hint={`Optional. For example, “${place}”.`} />
         </>
     );
 }

@@ -23,13 +23,14 @@ function failureWords({ status, reason, lapses }, unanswered) {
 export default function RequestStatus({ device, item, what, sending, onRetry }) {
     const connection = useDeviceStatus(device);
     const request = device.requests[item];
-    if (sending) return <Status tone="neutral" words="Sending" />;
+    if (sending) return <Status tone="neutral" words="Sending…" />;
     if (!request || request.status === 'confirmed' || isOldFailure(request, device)) return null;
-    if (request.status === 'pending') return <Status tone="accent" words={`Pending: ${what}`} />;
+    if (request.status === 'pending')
+        return <Status tone="accent" words={`Waiting for ${device.name} to confirm ${what}`} />;
 
     return (
         <Notice
-            title={`${request.status === 'refused' ? 'Refused' : 'Not confirmed'}: ${what}`}
+            title={`${device.name} ${request.status === 'refused' ? 'refused' : 'did not confirm'} ${what}`}
             text={failureWords(request, device.online ? 'The device did not answer.' : `${connection.words}.`)}
         >
             {onRetry && <Button kind="caution" size="small" title="Retry" onPress={() => onRetry(request.value)} />}

@@ -27,7 +27,7 @@ export default function HomeSheet({ form, title }) {
                 form={form}
                 name="name"
                 label="Home name"
-                hint="Like “Lekki” or “Village house”. Alerts use it."
+                hint="For example, “Lekki” or “Village house”. Alerts use this name."
                 autoCapitalize="words"
                 {...thenFocus('address')}
             />
@@ -47,7 +47,7 @@ export default function HomeSheet({ form, title }) {
                     form={form}
                     name="contact.name"
                     label="Their name"
-                    hint="Optional, like a caretaker. Maigadi does not text them."
+                    hint="Optional. In an alarm, the app offers to call them. It does not text them."
                     autoCapitalize="words"
                     {...thenFocus('contact.phone')}
                 />

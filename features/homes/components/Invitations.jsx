@@ -24,9 +24,9 @@ import { nameAndNumber } from '../utils/words.js';
 const WHAT_YOU_MAY_DO = {
     family: {
         title: 'You can use its devices',
-        detail: 'Those that the owner shows to family. You can make guest PINs too.',
+        detail: 'You see the ones that the owner shows to family. You can make guest PINs too.',
     },
-    staff: { title: 'You can look at some devices', detail: 'Those that the owner shows to everybody.' },
+    staff: { title: 'You can look at some devices', detail: 'You see the ones that the owner shows to everybody.' },
 };
 
 function WhatJoiningMeans({ role }) {
@@ -35,7 +35,7 @@ function WhatJoiningMeans({ role }) {
             <Row
                 icon="alarm-light-outline"
                 title="Its alarms ring your phone"
-                detail="One that you miss comes by text."
+                detail="If you miss one, you get a text too."
             />
             <Row icon="shield-home-outline" {...WHAT_YOU_MAY_DO[role]} />
             <Row

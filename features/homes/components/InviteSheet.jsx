@@ -53,7 +53,7 @@ function PinStep({ form: { ready, send, backToForm } }) {
     const { invitation, needsNewPin } = ready;
     const summary = `You are inviting ${nameAndNumber(invitation)} as ${invitation.role}.`;
     return (
-        <Sheet open title={needsNewPin ? 'First, set a safety PIN' : 'Is it you?'} onClose={backToForm}>
+        <Sheet open title={needsNewPin ? 'First, set a safety PIN' : 'Confirm this invitation'} onClose={backToForm}>
             <Text ink="inkSoft">
                 {needsNewPin ? `${summary} A PIN stops anybody who gets your SIM from doing the same.` : summary}
             </Text>

@@ -21,8 +21,11 @@ import { textTiming } from '../utils/words.js';
 const TITLE = 'People without the app';
 
 const TIMINGS = {
-    atOnce: { title: 'At once', detail: 'For somebody who is always there, like a gateman.' },
-    later: { title: 'After 2 minutes', detail: 'Only if nobody in the household has seen the alarm by then.' },
+    atOnce: { title: 'At once', detail: 'Choose this for somebody who is always there, such as a gateman.' },
+    later: {
+        title: 'After 2 minutes',
+        detail: 'They are texted only if nobody in the household has seen the alarm by then.',
+    },
 };
 
 const describe = (neighbour) => `${textTiming(neighbour)}, in ${LANGUAGES[neighbour.language]}`;
@@ -42,7 +45,7 @@ function NeighbourSheet({ form, onRemove }) {
                 )
             }
         >
-            <Section title="When">
+            <Section title="When to text them">
                 <ChoiceList
                     label="When to text them"
                     options={TIMINGS}
@@ -54,8 +57,8 @@ function NeighbourSheet({ form, onRemove }) {
                 <Chips wraps label="Language" options={LANGUAGES} value={language.value} onChange={language.onChange} />
                 {language.value !== 'en' && (
                     <Text variant="small" ink="inkSoft">
-                        The text still begins with GAS or FIRE. The rest was translated by a computer, and no native
-                        speaker has checked it.
+                        The text still begins with an English word, such as GAS or FIRE. The rest was translated by a
+                        computer, and no native speaker has checked it.
                     </Text>
                 )}
             </Section>

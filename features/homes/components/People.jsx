@@ -91,8 +91,8 @@ export default function People({ home }) {
     return (
         <Section title={count > 1 ? `People · ${count} of ${MAX_PEOPLE}` : 'People'}>
             <Text variant="small" ink="inkSoft">
-                An alarm rings everybody who can see that detector, all at once. Each keeps their own SOS, contacts and
-                safety PIN.
+                An alarm rings the phones of everybody here who can see that device. Each person keeps their own SOS,
+                contacts and safety PIN.
             </Text>
             <RowGroup>
                 <PersonRow name={owner.name ? `${owner.name} (you)` : 'You'} detail={roleAndNumber(owner)} />

@@ -7,8 +7,8 @@ const MOST_NAMED_DEVICES = 4;
 export const homeRoute = (homeId) => `/home/${homeId}`;
 
 export const ROLE_MEANINGS = {
-    family: 'Gets alarms, uses the devices shown to family, sees their history, makes guest PINs and changes the mode.',
-    staff: 'Gets alarms and can look at the devices shown to everybody. No history, PINs or commands.',
+    family: 'They get alarms, use the devices shown to family, see their history, make guest PINs and change the mode.',
+    staff: 'They get alarms, and can look at the devices shown to everybody. They cannot see history or change anything.',
 };
 
 export const AUDIENCES = { owner: 'Only you', family: 'Family', everybody: 'Everybody in the home' };
@@ -31,7 +31,7 @@ export function devicesSeenAs(role, devices) {
     const names = devices.filter((device) => maySee(role, device)).map(({ name }) => name);
     if (names.length === 0) return 'No device is shown to them yet.';
     const restCount = names.length - MOST_NAMED_DEVICES;
-    return `Sees ${listInWords(restCount > 1 ? [...names.slice(0, MOST_NAMED_DEVICES), `${restCount} more`] : names)}.`;
+    return `They see ${listInWords(restCount > 1 ? [...names.slice(0, MOST_NAMED_DEVICES), `${restCount} more`] : names)}.`;
 }
 
 export const textTiming = ({ textAtOnce }) => (textAtOnce ? 'Texted at once' : 'Texted after 2 minutes');

@@ -5,10 +5,11 @@ import { useSelector } from 'react-redux';
 import Icon from '../../../components/Icon.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
-import { RADIUS, SPACE } from '../../../constants/theme.js';
+import { FIXED_TEXT_SCALE, RADIUS, SPACE } from '../../../constants/theme.js';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
+import { useCramped } from '../../../hooks/useWindowSize.js';
 import { selectAlarms } from '../selectors.js';
 import { alarmTitle, alertTimes, sourceName } from '../utils/alarms.js';
 
@@ -27,12 +28,12 @@ function Banner({ alarms }) {
     const [headline, detail] = bannerLines(alarms, useNow());
     return (
         <Tappable onPress={() => router.navigate('/alarm')} style={[styles.banner, { backgroundColor: alarmFill }]}>
-            <Icon name="alarm-light-outline" ink="onFill" />
+            {!useCramped() && <Icon name="alarm-light-outline" ink="onFill" />}
             <View style={styles.words}>
-                <Text variant="strong" ink="onFill" numberOfLines={MOST_LINES} maxFontSizeMultiplier={1.4}>
+                <Text variant="strong" ink="onFill" numberOfLines={MOST_LINES} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
                     {headline}
                 </Text>
-                <Text variant="small" ink="onFill" numberOfLines={MOST_LINES} maxFontSizeMultiplier={1.4}>
+                <Text variant="small" ink="onFill" numberOfLines={MOST_LINES} maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
                     {detail}
                 </Text>
             </View>

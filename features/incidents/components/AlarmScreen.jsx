@@ -14,22 +14,33 @@ import VehicleAlarm from './VehicleAlarm.jsx';
 import Button from '../../../components/Button.jsx';
 import SosButton from '../../../components/screen/SosButton.jsx';
 import Text from '../../../components/Text.jsx';
-import { READING_WIDTH_PX, SPACE } from '../../../constants/theme.js';
+import { READING_WIDTH_PX, SMALL_SOS_PX, SPACE } from '../../../constants/theme.js';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 import { selectOffline } from '../../../services/connection.js';
 import { callEmergency } from '../../../services/emergencyCall.js';
 import { goBack } from '../../../services/navigation.js';
+import { linesOf } from '../../../utils/titleFit.js';
 import { selectAlerts } from '../selectors.js';
 import { alarmSeen, alertDismissed, selectIncident } from '../slice.js';
 import { alarmTitle, incidentRoute } from '../utils/alarms.js';
 
 const ROOMY_HEIGHT_PX = 740;
+// Below this, the margins and buttons shrink to leave the steps more of the screen.
+const SHORT_HEIGHT_PX = 640;
 
-function headline(alerts) {
-    if (alerts[0].test) return 'TEST';
-    return alerts.length === 1 ? alarmTitle(alerts[0]) : `${alerts.length} alarms`;
+/** A title that would wrap is set smaller, so that it does not push the steps down. */
+function Headline({ alerts }) {
+    const roomPx = useWindowDimensions().width - 2 * SPACE.gutter - SMALL_SOS_PX - SPACE.sm;
+    const title = alerts.length === 1 ? alarmTitle(alerts[0]) : `${alerts.length} alarms`;
+    const words = alerts[0].test ? 'TEST' : title;
+    const variant = linesOf(words, 'display', roomPx) === 1 ? 'display' : 'title';
+    return (
+        <Text variant={variant} ink="onFill" level={1} maxFontSizeMultiplier={1.2} style={styles.fill}>
+            {words}
+        </Text>
+    );
 }
 
 const kindsIn = (alerts) => Object.keys(INCIDENT_KINDS).filter((kind) => alerts.some((alert) => alert.kind === kind));
@@ -72,7 +83,8 @@ export default function AlarmScreen() {
     const hasResponders = Boolean(incident && (incident.people.length > 1 || incident.contact));
     // A push names the home before its incident has arrived, so the steps do not shrink while they are being read.
     const isAlone = alerts.length === 1 && !alerts[0].homeName && !hasResponders && alerts[0].deviceKind !== 'tracker';
-    const roomy = useWindowDimensions().height >= ROOMY_HEIGHT_PX && isAlone;
+    const { height } = useWindowDimensions();
+    const [roomy, isShort] = [height >= ROOMY_HEIGHT_PX && isAlone, height < SHORT_HEIGHT_PX];
     const open = alerts.filter((alert) => !alert.dismissed);
 
     // The banner reopens this screen with everything dismissed, so that alone must not close it.
@@ -94,18 +106,16 @@ export default function AlarmScreen() {
     const { test } = alerts[0];
     const note = test
         ? 'This is only a test. A real alarm is red.'
-        : offline && 'Offline. Treat the alarm as still on.';
+        : offline && 'This phone is offline. Treat the alarm as still on.';
     return (
         <SafeAreaView
             role="main"
             style={[styles.screen, { backgroundColor: palette[test ? 'accentFill' : 'alarmFill'] }]}
         >
             {focused && <StatusBar style="light" />}
-            <View style={styles.column}>
+            <View style={[styles.column, isShort && styles.short]}>
                 <View style={styles.top}>
-                    <Text variant="display" ink="onFill" level={1} maxFontSizeMultiplier={1.2} style={styles.fill}>
-                        {headline(alerts)}
-                    </Text>
+                    <Headline alerts={alerts} />
                     <SosButton ring="onFill" />
                 </View>
                 <ScrollView
@@ -134,7 +144,7 @@ export default function AlarmScreen() {
                     )}
                     {Boolean(incident?.address) && (
                         <Text variant="small" ink="onFill" selectable>
-                            Address for 112: {incident.address}
+                            Give 112 this address: {incident.address}
                         </Text>
                     )}
                     {alerts.map((alert) => (
@@ -146,12 +156,21 @@ export default function AlarmScreen() {
                     {hasResponders && <Responders incident={incident} />}
                     {alerts.length === 1 && open.length === 0 && !leaving && <FollowUp alarm={alerts[0]} />}
                 </ScrollView>
-                {!test && <Button kind="onAlarm" size="large" icon="phone" title="Call emergency 112" onPress={call} />}
+                {!test && (
+                    <Button
+                        kind="onAlarm"
+                        size={isShort ? 'regular' : 'large'}
+                        icon="phone"
+                        title="Call emergency 112"
+                        onPress={call}
+                    />
+                )}
                 {open.length <= 1 && (
                     // Keyed, so that a press which began on one alert cannot land on another that has just replaced it.
                     <Button
                         key={open[0]?.since}
                         kind="onAlarmPlain"
+                        size={isShort ? 'small' : 'regular'}
                         title="Dismiss alert"
                         onPress={() => dismiss(open[0])}
                     />
@@ -173,6 +192,7 @@ const styles = StyleSheet.create({
         gap: SPACE.md,
         padding: SPACE.gutter,
     },
+    short: { gap: SPACE.sm, paddingVertical: SPACE.md },
     roomy: { flexGrow: 1, justifyContent: 'center', gap: SPACE.gutter },
     tight: { gap: SPACE.md },
     top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

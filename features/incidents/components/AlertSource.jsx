@@ -16,7 +16,7 @@ export default function AlertSource({ alert, roomy, onDismiss }) {
     const now = useNow();
     const [title, detail] = onDismiss ? ['strong', 'small'] : ['name', 'body'];
     return (
-        <View style={styles.source}>
+        <View style={[styles.source, onDismiss && styles.wrapping]}>
             {roomy && (
                 <View style={[styles.badge, { backgroundColor: onFill }]}>
                     <Icon
@@ -55,6 +55,7 @@ export default function AlertSource({ alert, roomy, onDismiss }) {
 const styles = StyleSheet.create({
     source: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
     badge: { marginRight: SPACE.sm, padding: SPACE.lg, borderRadius: RADIUS.capsule },
-    words: { flex: 1 },
+    wrapping: { flexWrap: 'wrap' },
+    words: { flex: 1, minWidth: 140 },
     dismiss: { paddingHorizontal: SPACE.md },
 });

@@ -15,7 +15,7 @@ import { selectHome } from '../../homes/selectors.js';
 import { selectIncident } from '../slice.js';
 
 const TITLE = 'End this alarm';
-const REASONS = { falseAlarm: 'False alarm', real: 'Real, but over' };
+const REASONS = { falseAlarm: 'False alarm', real: 'It was real' };
 
 function EndingForm({ incident, onDone }) {
     const { mode } = armingOf(useSelector((state) => selectHome(state, incident.homeId)));
@@ -49,7 +49,7 @@ export default function EndBreakIn({ incidentId, ...button }) {
     const close = () => setOpen(false);
     return (
         <>
-            <Button title="False alarm, or all over?" onPress={() => setOpen(true)} {...button} />
+            <Button title="End this alarm for everybody" onPress={() => setOpen(true)} {...button} />
             <Sheet open={open} title={TITLE} onClose={close}>
                 <EndingForm incident={incident} onDone={close} />
             </Sheet>

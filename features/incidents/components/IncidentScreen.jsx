@@ -109,7 +109,7 @@ function Incident({ incident, uid, Picture }) {
                     {incident.people.map((person) => (
                         <PersonRow key={person.id} name={nameOf(person, uid)} end={callButton(person, uid)}>
                             {toldLines(incident, person, now).map((line) => (
-                                <Status key={line.words} {...line} />
+                                <Status key={line.words} quiet {...line} />
                             ))}
                         </PersonRow>
                     ))}

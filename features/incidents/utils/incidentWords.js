@@ -70,7 +70,7 @@ export function standingOf({ status, ending, activeSince, clearedAt, device }, n
 export const nameOf = (person, uid) => (person.id === uid ? 'You' : person.name || 'The owner');
 
 function responseOf(incident, person, now) {
-    if (person.goingAt) return { rank: 0, words: `Going there, since ${lagosMoment(person.goingAt, now)}` };
+    if (person.goingAt) return { rank: 0, words: `On the way since ${lagosMoment(person.goingAt, now)}` };
     if (hasSeen(incident, person)) return { rank: 2, words: `Saw it at ${lagosMoment(person.seenAt, now)}` };
     if (person.hasApp) return { rank: 3, words: 'Has not seen it yet' };
     const { text } = person.told;
@@ -133,8 +133,8 @@ export function toldLines(incident, person, now) {
         return { tone, words: `${name} ${words}` };
     });
     if (person.textAt) {
-        const unless = person.hasApp ? 'unless it is seen first' : 'unless somebody sees it first';
-        lines.push({ tone: 'accent', words: `Will be texted at ${lagosMoment(person.textAt, now)}, ${unless}` });
+        const condition = person.hasApp ? 'if still unseen' : 'if nobody sees it';
+        lines.push({ tone: 'accent', words: `Will be texted at ${lagosMoment(person.textAt, now)} ${condition}` });
     } else if (!person.hasApp && person.texts === 0) {
         lines.push({ tone: 'neutral', words: 'Did not need to be texted' });
     }

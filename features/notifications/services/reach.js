@@ -9,7 +9,7 @@ import { observe } from '../../../services/observe.js';
 import { platform } from '../../../services/platform.js';
 import { callInBackground } from '../../../services/server.js';
 import { selectNeedsPin } from '../../../services/session.js';
-import { reachFound, selectReach, selectTrayPrompted, silencerFound, trayPrompted } from '../slice.js';
+import { reachFound, selectReach, selectPermissionPrompted, silencerFound, permissionPrompted } from '../slice.js';
 
 const RETRY_MS = 15 * SECOND_MS;
 
@@ -49,8 +49,8 @@ export async function letAlarmsThrough(store) {
 
 async function promptOnce(store) {
     const allowed = await platform.localNotifications.isAllowed();
-    if (selectTrayPrompted(store.getState())) return;
-    store.dispatch(trayPrompted());
+    if (selectPermissionPrompted(store.getState())) return;
+    store.dispatch(permissionPrompted());
     if (allowed) return;
     await platform.localNotifications.askToAllow();
     await checkReach(store);

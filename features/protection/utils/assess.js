@@ -1,6 +1,6 @@
 /**
  * A concern is `{ type, key, icon, title, detail, remedy }`, with the `route` where it is put right or a `mend(store)`
- * that does it. Its `brief` stands for it in the headline, where the title would repeat a card or a banner.
+ * that does it. Its `brief` stands for it in the headline, where the title would repeat a banner.
  * One that sums up others, as a power cut does, lists their keys in `replaces`.
  *
  * One about a home has its `homeId`. It is left out for a member who lacks the permission that it `needs`. Somebody with

@@ -38,7 +38,7 @@ function SirenTest({ device }) {
     return (
         <>
             <Button title="Test siren" icon="bullhorn-outline" busy={test.busy} onPress={test.run} />
-            <RequestStatus device={device} item="test" what="test" />
+            <RequestStatus device={device} item="test" what="the test" />
         </>
     );
 }

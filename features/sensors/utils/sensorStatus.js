@@ -15,7 +15,7 @@ export function sensorStatus(device, now) {
     const [lastAt] = sensor.recent;
     if (now - lastAt < MINUTE_MS) return { tone: 'accent', words: 'Movement just now' };
     const headline = 'No movement';
-    return { tone: 'safe', headline, words: lastAt ? `Still since ${lagosMoment(lastAt, now)}` : headline };
+    return { tone: 'safe', headline, words: lastAt ? `Last movement ${lagosMoment(lastAt, now)}` : headline };
 }
 
 export const silenceAdvice = (device) =>

@@ -19,7 +19,10 @@ const onDetector = (fields, act) => ({
 
 function askDetector(tx, device, request) {
     if (reportsAlarmsOnly(device) || !offers(device, request.item === 'test' ? 'selfTest' : 'sensitivity')) {
-        throw new Refusal('unsupported', 'This alarm only reports. Use its own button.');
+        throw new Refusal(
+            'unsupported',
+            'Maigadi cannot send commands to this alarm. Use the button on the alarm itself.',
+        );
     }
     askDevice(tx, device, request);
 }

@@ -29,8 +29,18 @@ import { checkSafetyPin, refuseWithoutPin } from '../safetyPin/checks.js';
 
 export const INVITATION_MESSAGE = 'homes.invitation';
 
-const INVITATIONS = { name: 'invitations', max: 40, windowMs: DAY_MS, message: 'Too many invitations today.' };
-const JOIN_REQUESTS = { name: 'joinRequests', max: 10, windowMs: DAY_MS, message: 'Too many requests to join today.' };
+const INVITATIONS = {
+    name: 'invitations',
+    max: 40,
+    windowMs: DAY_MS,
+    message: 'You have sent too many invitations today.',
+};
+const JOIN_REQUESTS = {
+    name: 'joinRequests',
+    max: 10,
+    windowMs: DAY_MS,
+    message: 'You have asked to join too many homes today.',
+};
 
 // A number has one invitation, or one request, for each home.
 const idOf = (home, phone) => keyedHash('invitation', home.id, phone).slice(0, 32);

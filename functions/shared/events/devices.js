@@ -19,17 +19,25 @@ function namesOf(devices) {
     return listInWords(names);
 }
 
+const areAllBack = ({ devices }) => devices.every(({ backAt }) => backAt);
+
+function outageTitle(data) {
+    const { length: count } = data.devices;
+    if (areAllBack(data)) return count === 1 ? 'A device was offline' : `${count} devices were offline`;
+    return count === 1 ? 'Device offline' : `${count} devices offline`;
+}
+
 function outageBody({ area, since, devices }, now) {
     const { cause, back } = OUTAGE_WORDS[area];
     const offline = devices.filter(({ backAt }) => !backAt);
     if (offline.length === devices.length) {
-        return `Not monitored since ${lagosMoment(since, now)}: ${namesOf(devices)}. ${cause}`;
+        return `${namesOf(devices)} ${devices.length === 1 ? 'has' : 'have'} been offline since ${lagosMoment(since, now)}. ${cause}`;
     }
     const backAt = Math.min(...devices.map((device) => device.backAt ?? Infinity));
     return [
         `${namesOf(devices)} went offline at ${lagosMoment(since, now)}.`,
         `${back} at ${lagosMoment(backAt, now)}, after ${spanInWords(backAt - since)}.`,
-        ...(offline.length > 0 ? [`Still offline: ${namesOf(offline)}.`] : []),
+        ...(offline.length > 0 ? [`${namesOf(offline)} ${offline.length === 1 ? 'is' : 'are'} still offline.`] : []),
     ].join(' ');
 }
 
@@ -66,10 +74,11 @@ export const deviceEvents = {
     outage: {
         level: 'upkeep',
         icon: 'power-plug-off-outline',
+        isOver: areAllBack,
         // The power often fails again soon after it has returned, and that second cut is still news.
         quietMs: [0, 20, 40, 80].map((minutes) => minutes * MINUTE_MS),
         words: ({ data }, now) => ({
-            title: data.devices.length === 1 ? 'Device offline' : `${data.devices.length} devices offline`,
+            title: outageTitle(data),
             body: outageBody(data, now),
             advice: unwatchedAdvice(data),
         }),

@@ -79,7 +79,7 @@ export const homeEvents = {
         icon: 'dialpad',
         words: ({ by, device, data: { change, guestName, count } }) => ({
             title: `${by.name} ${PIN_CHANGES[change]} ${count > 1 ? `${count} guest PINs` : 'a guest PIN'}`,
-            body: `For ${guestName}${count > 1 ? ` and ${count - 1} more` : ''}, on ${device.name}.`,
+            body: `${count > 1 ? `They are for ${guestName} and ${count - 1} more` : `It is for ${guestName}`}, on ${device.name}.`,
         }),
     },
     engineCommanded: {

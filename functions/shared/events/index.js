@@ -22,6 +22,7 @@
  * - `route`: the screen that a tap opens, where that is not the device's. It may be a function of the event's `type` and
  *   `deviceId` and of its `pushFields`, which are the fields of `data` that a push carries too.
  * - `icon`: its icon in Activity, where that is not its level's.
+ * - `isOver(data)`: whether the trouble has passed, so that Activity no longer colours it as trouble.
  */
 import { accountEvents } from './account.js';
 import { armingEvents } from './arming.js';

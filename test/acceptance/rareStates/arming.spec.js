@@ -38,7 +38,8 @@ test('adding a siren, and a carbon monoxide alarm', async ({ app, addDevice }) =
         await app.type(label, text);
     }
     await app.tap('Save');
-    await app.sees('It is online and reporting.');
+    await app.choosePin();
+    await app.sees('Safety PIN saved');
     await app.open('/');
     await app.tap(/^Yard siren/);
 

@@ -77,7 +77,7 @@ test('a camera that tells neither its battery nor that it took a setting', async
     await app.tap('Settings', 'tab');
     await camera.change({ powered: false });
     await app.tap('High', 'radio');
-    await app.sees('Not confirmed: high sensitivity', { timeout: 45_000 });
+    await app.sees('did not confirm high sensitivity', { timeout: 45_000 });
 
     const [{ localId }] = await signInRecordsOf(PROJECT_ID, phone);
     const [{ name }] = await documentsIn(`users/${localId}`, 'devices');

@@ -27,7 +27,7 @@ test('two homes: a device is moved, its trouble shows from the other, and somebo
     await app.look('homes-device-settings');
     await app.tap('Back');
     await smoke.change({ fault: true });
-    await app.sees(`${VILLAGE}: Check Landing smoke`);
+    await app.sees(`${VILLAGE}: Landing smoke has a fault`);
     await expect(app.button(/^Landing smoke/)).toHaveCount(0);
     await app.look('homes-switcher');
     await app.tap(`${VILLAGE} · 1 to check`, 'radio');

@@ -54,5 +54,6 @@ test('a power cut is one line on Home and one entry, which later says when the p
     await app.look('power-cut-entry');
     for (const detector of detectors) await detector.change({ powered: true });
     await app.text('The power or network returned').waitFor(REAL_WAIT);
+    await app.text('2 devices were offline').waitFor(REAL_WAIT);
     await app.look('power-cut-over');
 });

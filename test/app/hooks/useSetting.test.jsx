@@ -36,7 +36,7 @@ test('on a slow link, choices go one at a time and the last one wins', async () 
     await answer();
     await answer();
     expect(sent()).toEqual(['low', 'med']);
-    expect(screen.queryByText('Sending')).toBeNull();
+    expect(screen.queryByText('Sending…')).toBeNull();
 });
 
 test('a switch can be turned back while its change is still being sent', async () => {

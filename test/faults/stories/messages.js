@@ -16,7 +16,7 @@ const CLAIMS = [
     [/Get everyone out|or call 112|went silent at/, (stored, body) => statusIn(stored, body) === 'alarm'],
     [/Back to normal|It was over|alarm is over/, (stored, body) => statusIn(stored, body) !== 'alarm'],
     [/reports a fault/, (stored, body) => statusIn(stored, body) === 'fault'],
-    [/Not monitored since/, ({ devices }, body) => devices.some(({ name, online }) => !online && body.includes(name))],
+    [/been offline since/, ({ devices }, body) => devices.some(({ name, online }) => !online && body.includes(name))],
     [/needs help|is still on/, ({ sosSessions }) => sosSessions.some(({ status }) => status !== 'ended')],
     [/^Past SOS|SOS from .* ended.* Please check on them/, (stored) => !isSosActive(stored)],
     [/STILL ACTIVE/, isSosActive],

@@ -133,7 +133,7 @@ const A_YEAR = [
     [incidents.incidentsSlice, [incidents.incidentsReceived(await listed(incidents.KEPT_INCIDENTS, 'incidents'))]],
     [contactsSlice, [contactsReceived(await listed(MAX_CONTACTS, 'contacts'))]],
     [notices.activitySlice, [notices.activityReceived(await listed(notices.ACTIVITY_PAGE_ROWS, 'activity'))]],
-    [notices.trayPromptSlice, [notices.trayPrompted()]],
+    [notices.permissionPromptSlice, [notices.permissionPrompted()]],
     [mediaSlice, [mediaSaved({ item: clip(), deviceName: name })], nearlyFull],
     [sos.sosSlice, times(52, unsentSos).flat()],
     [checkInSlice, checkIns.map((current) => checkInReceived({ current, at }))],

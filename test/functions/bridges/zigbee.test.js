@@ -133,7 +133,7 @@ test('family who are not shown the bridge still hear that its detector is offlin
     await rig.powerOff();
     await world.pass(10 * MINUTE_MS);
     assert.deepEqual([home.pushes().length, wife.pushes().length], [1, 1]);
-    assert.match(wife.pushes()[0].body, /^Not monitored since .*: The gas\./);
+    assert.match(wife.pushes()[0].body, /^The gas has been offline since /);
 });
 
 test('a bridge cannot take its sensors out of an armed home', async (t) => {

@@ -108,7 +108,7 @@ test('a power cut names to family only the devices that they are shown, and hidi
         ['2 devices offline · Lekki', 'Device offline · Lekki', []],
     );
     const forFamily = (await home.activity()).filter(({ shownTo }) => ['family', 'everybody'].includes(shownTo));
-    assert.match(forFamily.map(({ body }) => body).join('\n'), /^Not monitored since \S+ Cooker\. .*$/);
+    assert.match(forFamily.map(({ body }) => body).join('\n'), /^Cooker has been offline since \S+ .*$/);
 });
 
 test('a past alarm is hidden with its device, and does not follow it to another home’s people', async () => {

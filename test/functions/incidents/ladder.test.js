@@ -27,8 +27,8 @@ test('an unseen alarm is texted once, at 30 s, in plain letters and with what to
     await gas.report('alarm');
     await world.pass(MINUTE_MS);
     assert.deepEqual(home.texts(), [
-        `Maigadi: Gas alarm: Ile idana (Kitchen) at ${time}. Get everyone out. Touch no switch. Light no flame. ` +
-            'Do not start the generator. Close the cylinder if safe.',
+        `Maigadi: Gas alarm: Ile idana (Kitchen) at ${time}. Get everyone out. Do not touch any switch. ` +
+            'Do not light a flame. Do not start the generator.',
     ]);
 });
 

@@ -26,7 +26,7 @@ test('a power cut that takes five devices sends one notice, and the next cut ano
     const since = lagosClock(world.now());
     await world.pass(10 * MINUTE_MS);
     assert.deepEqual([home.pushes(), await home.activity()].map(titles), Array(2).fill(['5 devices offline']));
-    assert.ok(home.pushes()[0].body.startsWith(`Not monitored since ${since}: `));
+    assert.ok(home.pushes()[0].body.includes(` and 2 more have been offline since ${since}.`));
     assert.equal((await devices[0].detector()).status, 'offline');
 
     await devices[0].report('normal');
@@ -75,7 +75,7 @@ test('a power cut’s one entry later says when the power returned, and what is 
     const returned = `The power or network returned at ${lagosClock(world.now())}, after 2 h.`;
     await devices[0].report('normal');
     await world.pass(20 * SECOND_MS);
-    assert.deepEqual(await bodies(), [`${returned} Still offline: Every 120.`]);
+    assert.deepEqual(await bodies(), [`${returned} Every 120 is still offline.`]);
     await devices[1].report('normal');
     await world.pass(20 * SECOND_MS);
     assert.deepEqual([await bodies(), home.pushes().length], [[returned], 1]);

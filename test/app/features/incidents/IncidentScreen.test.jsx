@@ -150,7 +150,7 @@ function inLekki(role, fields) {
 
 test('a member’s alert names the home, speaks their language, and says who is going and whom to call', async () => {
     renderScreen(<AlarmScreen />, inLekki('staff'));
-    for (const words of ['Cooker at Lekki', 'Fitar da kowa waje.', 'Going there, since 02:04', 'Has not seen it yet']) {
+    for (const words of ['Cooker at Lekki', 'Fitar da kowa waje.', 'On the way since 02:04', 'Has not seen it yet']) {
         expect(screen.getByText(words)).toBeVisible();
     }
     expect([button('Call Amina'), button('Call Bisi')]).toEqual([null, null]);

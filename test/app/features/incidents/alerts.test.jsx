@@ -67,7 +67,7 @@ test('a cached card does not read Normal once a push has told of an alarm', () =
 test('a sensitivity that the detector never confirmed fails visibly, and is not shown as chosen', () => {
     const requests = { sensitivity: { value: 'high', status: 'unconfirmed' } };
     renderScreen(<DetectorControls device={cooker({ sensitivity: 'med' }, { requests })} />);
-    expect(screen.getByText('Not confirmed: high sensitivity')).toBeVisible();
+    expect(screen.getByText(/ did not confirm high sensitivity$/)).toBeVisible();
     expect(screen.getByRole('radio', { name: 'Medium' })).toBeChecked();
 });
 

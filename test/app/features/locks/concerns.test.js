@@ -11,8 +11,8 @@ jest.mock('../../../../services/server.js');
 jest.mock('../../../../services/toast.js');
 
 const NOW = Date.UTC(2027, 0, 8);
-const NOT_REMOVED = ['Door: PIN not yet removed'];
-const NOT_CONFIRMED = ['Door: PIN change not confirmed'];
+const NOT_REMOVED = ['Door has not yet removed a PIN'];
+const NOT_CONFIRMED = ['Door has not confirmed a PIN change'];
 const PLUMBER = {
     id: 'plumber',
     name: 'Plumber',

@@ -55,7 +55,7 @@ test('all is well only when every check has answered and passed', async () => {
     const sound = [cooker(), door({ doubts: [{ name: 'Plumber', validTo: NOW - 1 }] }), car()];
     expect(await showHome(sound)).toHaveAccessibleName('Protection: Nothing needs you');
     expect(await showHome([])).toHaveAccessibleName('Protection: Only SOS is set up');
-    expect(await showHome(sound, { network: networkChanged(false) })).toHaveAccessibleName(/Cannot check/);
+    expect(await showHome(sound, { network: networkChanged(false) })).toHaveAccessibleName(/This phone is offline/);
     for (const unknown of [
         'server',
         'checkIn',
@@ -73,31 +73,33 @@ test('all is well only when every check has answered and passed', async () => {
 
 test.each([
     [
-        'Gate: Needs a bridge',
+        'Gate needs a bridge',
         device('camera', 'Gate', { online: false, lastSeenAt: null, recorder: {}, heartbeatSec: null }),
         '/camera/camera',
     ],
-    ['Kitchen: Not monitored since 23:10', cooker(SILENT), '/detector/gasDetector'],
-    ['Door: PIN not yet removed', door({ doubts: [{ name: 'Plumber', validTo: at('23:59') }] }), '/lock/lock'],
-    ['Door: Unlocked', door({ bolt: 'unlocked' }), '/lock/lock'],
-    ['Door: Offline since 23:10', door({}, SILENT), '/lock/lock'],
-    ['Gate: Offline since 23:10', device('camera', 'Gate', SILENT), '/camera/camera'],
-    ['Dash: Offline since 23:10', device('dashCam', 'Dash', SILENT), '/camera/dashCam'],
-    ['Car: Offline since 23:10', car({}, SILENT), '/vehicle/tracker'],
-    ['Car: No position yet', car({ position: null }), '/vehicle/tracker'],
-    ['Car: Tracker lost power', car({ powerLost: true }), '/vehicle/tracker'],
-    ['Car: Engine is cut', car({ engine: { cut: true } }), '/vehicle/tracker?tab=controls'],
+    ['Kitchen has been offline since 23:10', cooker(SILENT), '/detector/gasDetector'],
+    ['Door has not yet removed a PIN', door({ doubts: [{ name: 'Plumber', validTo: at('23:59') }] }), '/lock/lock'],
+    ['Door is unlocked', door({ bolt: 'unlocked' }), '/lock/lock'],
+    ['Door has been offline since 23:10', door({}, SILENT), '/lock/lock'],
+    ['Gate has been offline since 23:10', device('camera', 'Gate', SILENT), '/camera/camera'],
+    ['Dash has been offline since 23:10', device('dashCam', 'Dash', SILENT), '/camera/dashCam'],
+    ['Car has been offline since 23:10', car({}, SILENT), '/vehicle/tracker'],
+    ['Car has no position yet', car({ position: null }), '/vehicle/tracker'],
+    ['Car is no longer powering its tracker', car({ powerLost: true }), '/vehicle/tracker'],
+    ['Car has its engine cut', car({ engine: { cut: true } }), '/vehicle/tracker?tab=controls'],
 ])('"%s" is listed once, and leads to its remedy', async (title, troubled, route) => {
-    const pill = await showHome([troubled]);
-    expect(pill).toHaveAccessibleName(`Protection: Check ${troubled.name}`);
-    fireEvent.press(pill);
-    fireEvent.press(screen.getByText(title));
+    const headline = await showHome([troubled]);
+    expect(headline).toHaveAccessibleName(`Protection: ${title}`);
+    fireEvent.press(headline);
+    const [, ...listed] = screen.getAllByText(title, { includeHiddenElements: true });
+    expect(listed).toHaveLength(1);
+    fireEvent.press(listed[0]);
     expect(router.navigate).toHaveBeenLastCalledWith(route);
 });
 
 test('an alarm with no heartbeat counts neither as working nor as offline', async () => {
     const unheard = cooker({ ...SILENT, hardware: 'gasAlarm', heartbeatSec: null });
-    expect(await showHome([unheard])).toHaveAccessibleName(`Protection: Cannot check ${unheard.name}`);
+    expect(await showHome([unheard])).toHaveAccessibleName(`Protection: ${unheard.name} must be tested by hand`);
 });
 
 test.each([[[]], [[cooker(SILENT)]]])('Home says exactly once that push is not set up', async (devices) => {
@@ -125,7 +127,7 @@ test.each([
     ['a test that went', 'Nothing needs you', drilled('sent')],
     ['a test that failed', 'A test did not reach Ada', drilled('failed')],
     ['an unsent end', 'Check your SOS', unsentEnd],
-])('with %s, the pill says "%s"', async (_name, words, changes) => {
+])('with %s, the headline says "%s"', async (_name, words, changes) => {
     expect(await showHome([cooker()], changes)).toHaveAccessibleName(`Protection: ${words}`);
 });
 
@@ -161,14 +163,16 @@ test.each([
     ['one whose push was tapped', 'Nothing needs you', { ...EXIT, tap: noticeTapped({ entryId: 'entry' }) }],
     ['an unread entry from format 1', 'Unread alert: Lock jammed', entry({ title: 'Lock jammed', body: 'Check it.' })],
     ['this phone’s own sign-in', 'Nothing needs you', entry({ type: 'phoneTrusted', data: { phoneId: 'this-phone' } })],
-])('with %s, the pill says "%s"', async (_name, words, changes) => {
+])('with %s, the headline says "%s"', async (_name, words, changes) => {
     expect(await showHome([cooker()], changes)).toHaveAccessibleName(`Protection: ${words}`);
 });
 
 test('a power cut is one line, which leaves out a device that failed earlier', async () => {
     const cut = [cooker(SILENT), door({}, SILENT), device('camera', 'Gate', { ...SILENT, lastSeenAt: at('23:11') })];
-    const line = 'Protection: 3 devices have been offline since 23:10. The power may be out';
+    const line = 'Protection: Your home has been offline since 23:10. The power may be out';
     expect(await showHome(cut)).toHaveAccessibleName(line);
+    const onBattery = device('camera', 'Yard', { id: 'yard' });
+    expect(await showHome([...cut, onBattery])).toHaveAccessibleName(line.replace('Your home has', '3 devices have'));
     const broken = door({}, { id: 'broken', online: false, lastSeenAt: at('09:00') });
     expect(await showHome([...cut, broken])).toHaveAccessibleName(`${line} and 1 more thing to check`);
 });
