@@ -1,4 +1,4 @@
-const oneAddress = (label) => [{ label, tail: '' }];
+const ONE_ADDRESS = [{ label: 'Secret address', tail: '' }];
 
 const hookAddresses = (testQuery = '') => [
     { label: 'Alarm address', tail: '/alarm' },
@@ -8,56 +8,77 @@ const hookAddresses = (testQuery = '') => [
 
 const ALARM = {
     limit: 'It reports alarms only. Maigadi cannot tell when its power or the Wi-Fi fails, so test it every week.',
-    care: 'Keep these addresses private. Anyone who has them could raise or clear an alarm.',
-    nudge: 'Press its test button.',
-    stillUnproven: 'That proves one address. Check that it has the others too.',
+    warning: 'Keep these addresses private. Anybody who has them could raise or clear an alarm.',
+    howToWake: 'Press its test button.',
+    stillUnproven: 'That shows that one address works. Check that the alarm has the other two as well.',
 };
 
-/** How each kind in `OWN_HARDWARE` is set up. Each of its `addresses` is the secret one with a `tail`. */
+/**
+ * How each kind in `OWN_HARDWARE` is set up. Each of its `addresses` is the secret one with a `tail`. `steps` are for a
+ * householder, and the terms of the trade belong in `installerSteps`. With a `sendTitle`, the address can be sent in a
+ * message. An alarm's cannot, since a chat app that previews it might set the alarm off.
+ */
 export const GUIDES = {
     sparePhone: {
-        about: 'Any Android phone or iPhone with data can track your car, with the free Traccar Client app.',
-        limit: 'Hide it in the car and keep it charging. It cannot cut the engine.',
+        about: 'An old Android phone or iPhone can be your car’s tracker. It needs mobile data and a free app.',
+        limit: 'Hide the phone in the car and keep it charging. It cannot cut the engine.',
         steps: [
-            'Install Traccar Client on the spare phone.',
-            'In its settings, set Server URL to the address below.',
-            'Set accuracy to High, and the heartbeat to 300 seconds.',
+            'On the spare phone, install the free app called “Traccar Client”.',
+            'Send the secret address to that phone, and paste it into the app’s settings as “Server URL”.',
+            'In the same settings, set “Location accuracy” to High and “Stationary heartbeat” to 300.',
         ],
-        addresses: oneAddress('Server URL'),
-        care: 'Send it only to the spare phone.',
-        nudge: 'Turn its tracking on.',
+        sendTitle: 'Send to the spare phone',
+        addresses: ONE_ADDRESS,
+        warning: 'Send it only to the spare phone. Anybody who has it could send false positions.',
+        howToWake: 'Turn on “Continuous tracking” in that app.',
     },
     wiredTracker: {
-        about: 'A GT06, SinoTrack or Coban tracker reaches Maigadi through a Traccar server: yours or your installer’s.',
-        limit: 'Once it reports, set up engine control in its Device settings.',
+        about: 'A GT06, SinoTrack or Coban tracker that is fitted in your car can report to Maigadi. Its installer connects it for you.',
+        limit: 'Once it reports, you can set up the engine cut in its Device settings.',
         steps: [
-            'Ask whoever runs Traccar to turn on JSON forwarding.',
-            'In Traccar, edit this tracker and add the attribute forward.url.',
-            'Paste the address below as its value, and save.',
+            'Send the set-up steps to whoever installed the tracker.',
+            'When they have followed them, start the car to wake the tracker.',
         ],
-        addresses: oneAddress('Forwarding address'),
-        care: 'Send it only to your installer.',
-        nudge: 'Start the car to wake it.',
+        installerSteps: [
+            'On the Traccar server, set forward.type to json and give it any forward.url.',
+            'Edit this tracker in Traccar, and add the attribute forward.url.',
+            'Paste the secret address as its value, and save.',
+        ],
+        sendTitle: 'Send to your installer',
+        addresses: ONE_ADDRESS,
+        warning: 'Send it only to your installer. Anybody who has it could send false positions.',
+        howToWake: 'Start the car to wake its tracker.',
     },
     smokeAlarm: {
         ...ALARM,
-        about: 'A Shelly Plus Smoke on your Wi-Fi can call Maigadi when it goes off.',
+        about: 'A Shelly Plus Smoke on your Wi-Fi can tell Maigadi when it goes off.',
         steps: [
-            'Press its button three times to wake it, and open its page in a browser.',
-            'Under Actions, add one each for Alarm, Alarm off and Alarm test.',
-            'Give each its address from below.',
+            'Press the alarm’s button three times to wake it, and open its settings page in a browser.',
+            'Under “Actions”, add one action each for Alarm, Alarm off and Alarm test.',
+            'Paste the matching address from below into each action.',
         ],
         // Shelly fills in its battery. Only the test carries that, so that it can never spoil an alarm's call.
         addresses: hookAddresses('?battery=${status["devicepower:0"].battery.percent}'),
     },
     gasAlarm: {
         ...ALARM,
-        about: 'Use a certified gas alarm whose contact is wired to a Wi-Fi relay that can call an HTTPS address.',
+        about: 'An electrician can connect a certified gas alarm to Maigadi, by wiring it to a small Wi-Fi switch.',
         steps: [
-            'Open the relay’s actions, or webhooks.',
-            'Have it call the first address when the alarm starts, and the second when it stops.',
-            'Use the third if it can tell a test apart.',
+            'Show this screen to whoever is installing the alarm.',
+            'When they have finished, press the alarm’s test button.',
+        ],
+        installerSteps: [
+            'Wire the alarm’s contact to a Wi-Fi relay that can call an HTTPS address.',
+            'In the relay’s actions or webhooks, have it call the first address when the alarm starts, and the second when it stops.',
+            'Use the third address if the relay can tell a test from an alarm.',
         ],
         addresses: hookAddresses(),
     },
 };
+
+export const ENGINE_CONTROL_STEPS = [
+    'Use Traccar 6.7 or newer, at a public HTTPS address.',
+    'Give the owner a Traccar account that has this tracker, with “Limit commands” off.',
+    'In that account’s Preferences, make a token with a distant expiry. Otherwise it lasts only a week.',
+    'Send the owner Traccar’s address and the token. Maigadi calls them the tracking website and the access key.',
+];

@@ -28,7 +28,7 @@ export const ownDeviceSchema = z.discriminatedUnion('hardware', [
         uniqueId: z
             .string('Enter the tracker’s ID.')
             .overwrite(withoutBlanks)
-            .regex(/^[\w-]{1,64}$/, 'Enter the tracker’s ID as Traccar shows it, in letters and digits.'),
+            .regex(/^[\w-]{1,64}$/, 'Enter the tracker’s ID in letters and digits. Your installer knows it.'),
     }),
 ]);
 
@@ -39,10 +39,10 @@ export const traccarLinkSchema = z.object({
         .string()
         .max(300, 'That address is too long.')
         .overwrite((typed) => withScheme(typed.trim()))
-        .regex(/^https:\/\//i, 'The address must start with https://, or the token could be read on the way.')
-        .pipe(z.url('Enter the address at which you open Traccar, like gps.example.com.')),
+        .regex(/^https:\/\//i, 'The address must start with https://, or the access key could be read on the way.')
+        .pipe(z.url('Enter the tracking website’s address, like gps.example.com.')),
     token: z
         .string()
         .overwrite((typed) => withoutBlanks(typed.replace(/^\s*Bearer\s/i, '')))
-        .regex(/^[\w.~+/=-]{1,1000}$/, 'Paste the token from your Traccar account.'),
+        .regex(/^[\w.~+/=-]{1,1000}$/, 'Paste the access key that your installer gave you.'),
 });

@@ -24,14 +24,14 @@ async function copy(app, label) {
 
 test('a spare phone becomes a tracker, and its address can be replaced', async ({ app }) => {
     await choose(app, /^Spare phone/, CAR);
-    await app.tap('Get its address');
+    await app.tap('Continue');
     await app.sees('Waiting for a report');
     await app.look('own-phone-waiting');
     await app.tap('Back');
     await app.sees('Have you copied the address?');
     await app.look('own-phone-leaving');
     await app.tap('Stay');
-    const first = await copy(app, 'Server URL');
+    const first = await copy(app, 'Secret address');
     await sendForm(first, osmandFields(going(42)));
     await app.sees(`${CAR} has reported`);
     await app.tap('Done');
@@ -48,7 +48,7 @@ test('a spare phone becomes a tracker, and its address can be replaced', async (
     await app.tap('Close');
     await app.sees('Have you copied the address?');
     await app.tap('Stay');
-    const second = await copy(app, 'Server URL');
+    const second = await copy(app, 'Secret address');
     expect([await sendQuery(first), await sendQuery(second, { id: '1' })]).toEqual([410, 200]);
     await app.sees(`${CAR} has reported`);
     expect(await app.page.evaluate('JSON.stringify(localStorage)')).not.toContain(second.slice(-32));
@@ -58,14 +58,18 @@ test('a spare phone becomes a tracker, and its address can be replaced', async (
 
 test('a wired tracker reports and is cut through Traccar', async ({ app, request }) => {
     await choose(app, /^Wired tracker/, CAR);
-    await app.tap('Get its address');
+    await app.tap('Continue');
     await app.sees('Enter the tracker’s ID');
     await app.type('Tracker ID', MOCK_TRACKER.uniqueId);
     await app.look('own-tracker-form');
-    await app.tap('Get its address');
-    const address = await copy(app, 'Forwarding address');
+    await app.tap('Continue');
+    const address = await copy(app, 'Secret address');
+    await app.seesNo(/Traccar/);
+    await app.tap('Send to your installer');
+    const message = () => app.page.evaluate('navigator.clipboard.readText()');
+    await expect.poll(message).toMatch(new RegExp(`${MOCK_TRACKER.uniqueId}.*forward\\.url.*${address}$`, 's'));
     await sendJson(address, forwarded(going(0), { device: { id: 18, uniqueId: '42' } }));
-    await app.sees(`nothing for ID ${MOCK_TRACKER.uniqueId}`);
+    await app.sees(`whether ${MOCK_TRACKER.uniqueId} is the right ID`);
     await app.look('own-tracker-waiting');
     await sendJson(address, forwarded(going(0)));
     await app.tap('Done');
@@ -76,17 +80,17 @@ test('a wired tracker reports and is cut through Traccar', async ({ app, request
 
     await app.tap('Device settings');
     await app.tap(/^Engine control/);
-    await app.type('Traccar address', 'gps.example');
-    await app.type('Token', 'expired');
+    await app.type('Tracking website', 'gps.example');
+    await app.type('Access key', 'expired');
     await app.tap('Save');
-    await app.sees('Traccar refused that token');
+    await app.sees('The website refused that access key');
     await app.look('own-tracker-link');
-    await app.type('Token', MOCK_TOKEN);
+    await app.type('Access key', MOCK_TOKEN);
     await app.tap('Save');
-    await app.sees('Through gps.example');
+    await app.sees('It is on, through gps.example');
     await app.look('own-tracker-settings');
     await app.tap(/^Engine control/);
-    await expect(app.field('Token')).toHaveValue('');
+    await expect(app.field('Access key')).toHaveValue('');
     await app.look('own-tracker-linked');
     await app.tap('Close');
     await app.tap('Back');
@@ -97,7 +101,7 @@ test('a wired tracker reports and is cut through Traccar', async ({ app, request
     await app.tap('Cut engine');
     const commands = async () => (await request.get(`${URLS.workbench}/api/traccar-commands`)).text();
     await expect.poll(commands).toContain('engineStop');
-    await app.sees('Engine state unknown');
+    await app.sees('Engine may be cut');
     await sendJson(address, forwarded(going(0), { attributes: { result: 'DYD=Success!' } }));
     await app.sees('Engine is cut');
 });
@@ -105,14 +109,14 @@ test('a wired tracker reports and is cut through Traccar', async ({ app, request
 test('a Shelly smoke alarm reports alarms only', async ({ app }) => {
     await choose(app, /^Smoke alarm/, LANDING);
     await app.look('own-alarm-form');
-    await app.tap('Get its address');
+    await app.tap('Continue');
     await app.sees('Press its test button');
     await app.look('own-alarm-waiting');
     const [alarm, clear] = [await copy(app, 'Alarm address'), await copy(app, 'Alarm off address')];
     await fetch((await copy(app, 'Test address')).replace(/\$\{.*\}/, '86'));
     await app.tap('Dismiss alert');
     await app.sees(`${LANDING} has reported`);
-    await app.sees('That proves one address');
+    await app.sees('That shows that one address works');
     await app.look('own-alarm-heard');
     await app.tap('Done');
     await app.choosePin();

@@ -14,10 +14,12 @@ export function useFirstReport(issued) {
     return { device, heard: device?.lastSeenAt > issued.madeAt };
 }
 
-function nudgeFor(guide, device, live) {
-    if (!live) return 'This phone has no connection, so it cannot tell.';
+function adviceFor(guide, device, live) {
+    if (!live) return 'This phone has no connection, so it cannot tell whether one has come.';
     const onlyOthers = device?.traccar?.heardOthers && !device.lastSeenAt;
-    return onlyOthers ? `Traccar is sending, but nothing for ID ${device.traccar.uniqueId}.` : guide.nudge;
+    return onlyOthers
+        ? `Only another tracker has reported. Ask your installer whether ${device.traccar.uniqueId} is the right ID.`
+        : guide.howToWake;
 }
 
 export default function FirstReport({ guide, device, heard }) {
@@ -35,7 +37,7 @@ export default function FirstReport({ guide, device, heard }) {
                 <Row
                     start={<ActivityIndicator aria-hidden color={accent} />}
                     title="Waiting for a report"
-                    detail={nudgeFor(guide, device, live)}
+                    detail={adviceFor(guide, device, live)}
                 />
             )}
         </Card>

@@ -17,9 +17,12 @@ import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
-import { GUIDES } from '../guides.js';
+import { ENGINE_CONTROL_STEPS, GUIDES } from '../guides.js';
 import FirstReport, { useFirstReport } from './FirstReport.jsx';
+import InstallerSteps, { messageOf, SendButton } from './InstallerSteps.jsx';
 import Instructions, { LEAVING_ADDRESS } from './Instructions.jsx';
+
+const ENGINE_REQUEST = messageOf('Please help me set up engine control in the Maigadi app.', ENGINE_CONTROL_STEPS);
 
 function EngineControlRow({ device }) {
     const { host } = device.traccar;
@@ -39,35 +42,37 @@ function EngineControlRow({ device }) {
         },
         (message) => form.setError('root.server', { message }),
     );
-    const turnOff = <Button kind="quiet" title="Turn off" busy={unlink.busy} onPress={unlink.run} />;
+    const turnOff = <Button kind="quiet" title="Turn engine control off" busy={unlink.busy} onPress={unlink.run} />;
 
     return (
         <>
             <Row
                 icon="engine-outline"
                 title="Engine control"
-                detail={supports(device, 'engineControl') ? `Through ${host}` : 'Not set up'}
+                detail={
+                    supports(device, 'engineControl')
+                        ? `It is on, through ${host}`
+                        : 'Set this up to cut the engine in a theft'
+                }
                 onPress={form.open}
             />
             <FormSheet form={form} title="Engine control" actions={Boolean(host) && turnOff}>
                 <Text ink="inkSoft">
-                    Commands go through Traccar, and work only if a relay was wired in. Try a cut while parked.
+                    Your installer has these two details. It works only if they wired the tracker to the engine, so try
+                    a cut while you are parked.
                 </Text>
                 <Field
                     form={form}
                     name="url"
-                    label="Traccar address"
-                    hint="Where you open it, like gps.example.com."
+                    label="Tracking website"
+                    hint="Its address looks like gps.example.com."
                     inputMode="url"
                     autoCapitalize="none"
                     autoCorrect={false}
                 />
-                <PasswordField
-                    form={form}
-                    name="token"
-                    label="Token"
-                    hint="From Traccar’s Preferences. Choose a distant expiry, or it lasts only a week."
-                />
+                <PasswordField form={form} name="token" label="Access key" />
+                <SendButton kind="plain" size="small" title="Ask your installer" message={ENGINE_REQUEST} />
+                <InstallerSteps steps={ENGINE_CONTROL_STEPS} />
             </FormSheet>
         </>
     );
@@ -77,7 +82,7 @@ function NewAddress({ guide, issued, onDone }) {
     const { device, heard } = useFirstReport(issued);
     return (
         <>
-            <Instructions guide={guide} address={issued.address} />
+            <Instructions guide={guide} address={issued.address} device={device} heard={heard} />
             <FirstReport guide={guide} device={device} heard={heard} />
             {heard && <Button title="Done" onPress={onDone} />}
         </>
@@ -106,7 +111,7 @@ function SecretAddressRow({ device: { id, name, hardware } }) {
             <Row
                 icon="key-outline"
                 title="Secret address"
-                detail="Replace it if it is lost or leaked"
+                detail="Get a new one if you lost it, or if somebody else has it"
                 onPress={() => setShowing('sheet')}
             >
                 {problem && !showing && <Status tone="caution" words={problem} />}
@@ -121,7 +126,8 @@ function SecretAddressRow({ device: { id, name, hardware } }) {
                 ) : (
                     <>
                         <Text ink="inkSoft">
-                            The old one stops working at once. Nothing from {name} reaches you until it has the new one.
+                            {name} sends its reports to this address. The old one stops working at once, and you get no
+                            alerts from it until it has the new one.
                         </Text>
                         <Notice text={problem} />
                         <Button kind="caution" title="Replace" busy={replace.busy} onPress={replace.run} />

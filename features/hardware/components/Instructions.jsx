@@ -1,3 +1,4 @@
+import InstallerSteps, { messageOf, SendButton } from './InstallerSteps.jsx';
 import Card from '../../../components/Card.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import NumberedSteps from '../../../components/NumberedSteps.jsx';
@@ -8,7 +9,10 @@ import Text from '../../../components/Text.jsx';
 import { useCopy } from '../../../hooks/useCopy.js';
 
 /** What `LeaveDialog` asks before a secret address goes off the screen for good. */
-export const LEAVING_ADDRESS = { title: 'Have you copied the address?', text: 'It will not be shown again.' };
+export const LEAVING_ADDRESS = {
+    title: 'Have you copied the address?',
+    text: 'It will not be shown again. If you lose it, get a new one in Device settings.',
+};
 
 function AddressRow({ label, address }) {
     const { copy, icon } = useCopy();
@@ -22,14 +26,24 @@ function AddressRow({ label, address }) {
     );
 }
 
+function setUpMessage({ installerSteps }, address, device) {
+    if (!installerSteps) return address;
+    const tracker = device?.traccar ? `tracker ${device.traccar.uniqueId}` : 'tracker';
+    return `${messageOf(`Please connect my ${tracker} to the Maigadi app.`, installerSteps)}\nSecret address: ${address}`;
+}
+
 /** The steps for setting a device up, with its secret `address`, which is shown only this once. */
-export default function Instructions({ guide: { steps, addresses, care }, address }) {
+export default function Instructions({ guide, address, device, heard }) {
+    const { steps, installerSteps, sendTitle, addresses, warning } = guide;
+    const title = `${addresses.length > 1 ? 'These addresses are' : 'This address is'} shown only once`;
     return (
         <>
             <Card>
                 <NumberedSteps steps={steps} />
+                {sendTitle && !heard && <SendButton title={sendTitle} message={setUpMessage(guide, address, device)} />}
             </Card>
-            <Notice tone="accent" icon="key-outline" title="Secret, and shown only once" text={care} />
+            {installerSteps && <InstallerSteps steps={installerSteps} />}
+            <Notice tone="accent" icon="key-outline" title={title} text={warning} />
             <RowGroup>
                 {addresses.map(({ label, tail }) => (
                     <AddressRow key={label} label={label} address={address + tail} />

@@ -23,7 +23,7 @@ function DetailsStep({ title, guide, hardware, form }) {
     const footer = (
         <>
             <Notice text={form.problem} />
-            <Button title="Get its address" busy={form.busy} onPress={form.submit} />
+            <Button title="Continue" busy={form.busy} onPress={form.submit} />
         </>
     );
     return (
@@ -35,7 +35,7 @@ function DetailsStep({ title, guide, hardware, form }) {
                     form={form}
                     name="uniqueId"
                     label="Tracker ID"
-                    hint="Its Identifier in Traccar, usually the IMEI."
+                    hint="This is usually the long IMEI number on its box. Your installer knows it."
                     autoCapitalize="none"
                     autoCorrect={false}
                 />
@@ -55,7 +55,7 @@ function ConnectStep({ title, guide, issued, onDone }) {
         // The key scrolls it back to the top, where the news is.
         <Screen key={heard} title={title} subtitle="Step 2 of 2" footer={footer}>
             {heard && report}
-            <Instructions guide={guide} address={issued.address} />
+            <Instructions guide={guide} address={issued.address} device={device} heard={heard} />
         </Screen>
     );
 }

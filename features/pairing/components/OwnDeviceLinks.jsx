@@ -28,10 +28,10 @@ const LINKS = [
         detail: 'One camera or a CCTV recorder, through a bridge',
         route: '/through-bridge?kind=camera',
     },
-    linkTo('sparePhone', 'cellphone-marker', 'Left in the car, as its tracker'),
-    linkTo('wiredTracker', 'car-connected', 'GT06, SinoTrack or Coban, through Traccar'),
-    linkTo('smokeAlarm', 'smoke-detector-variant', 'Shelly Plus Smoke'),
-    linkTo('gasAlarm', 'gas-cylinder', 'One that can call a web address'),
+    linkTo('sparePhone', 'cellphone-marker', 'An old phone that you leave in the car to track it'),
+    linkTo('wiredTracker', 'car-connected', 'One that an installer has already fitted in your car'),
+    linkTo('smokeAlarm', 'smoke-detector-variant', 'A Shelly Plus Smoke on your Wi-Fi'),
+    linkTo('gasAlarm', 'gas-cylinder', 'One that an electrician connects to your Wi-Fi'),
 ];
 
 /** The ways to add hardware that has no pairing code: all of them, or those for one `kind`. */

@@ -5,9 +5,11 @@ test.beforeEach(({ app }) => app.tap('Add your first device'));
 test('a gas alarm’s guide', async ({ app }) => {
     await app.tap(/^Gas alarm/);
     await app.type('Name', 'Ilé ìdáná Màmá Olúwadámilọ́lá');
-    await app.sees('Use a certified gas alarm');
-    await app.tap('Get its address');
-    await app.sees('Open the relay’s actions');
+    await app.sees('a certified gas alarm');
+    await app.tap('Continue');
+    await app.seesNo('webhooks');
+    await app.tap('Steps for the installer');
+    await app.sees('webhooks');
     await app.look('own-gas-alarm-waiting');
 });
 

@@ -11,17 +11,40 @@ import { traccarLinkSchema } from '../../../shared/hardware.js';
 import { MINUTE_MS } from '../../../shared/time.js';
 import { ownDevice, updateDevice } from '../../devices/records.js';
 
-const TRIES = { name: 'traccarLinks', max: 20, windowMs: 10 * MINUTE_MS, message: 'Too many tries at linking.' };
+const TRIES = {
+    name: 'traccarLinks',
+    max: 20,
+    windowMs: 10 * MINUTE_MS,
+    message: 'You have tried to set up engine control too many times.',
+};
 
 const REFUSALS = {
-    unreachable: ['url', 'Maigadi could not reach it. It must be a public address with a valid certificate.'],
-    redirects: ['url', 'That address redirects. Enter the one that it leads to.'],
-    notTraccar: ['url', 'That address does not answer as Traccar does.'],
-    oldTraccar: ['url', 'This needs Traccar 6.7 or newer. An older one could deliver a cut later, at any speed.'],
-    wrongToken: ['token', 'Traccar refused that token. It may have expired.'],
-    unknownTracker: ['token', 'That Traccar account does not have this tracker.'],
+    unreachable: [
+        'url',
+        'Maigadi could not reach that website. Check the spelling, or ask your installer whether it is public and has a valid certificate.',
+    ],
+    redirects: ['url', 'That address leads to another. Open it in a browser, and enter the one that you end up at.'],
+    notTraccar: [
+        'url',
+        'That is not a tracking website that Maigadi can use. Ask your installer for the address of their Traccar server.',
+    ],
+    oldTraccar: [
+        'url',
+        'That website is too old to be safe, since it could deliver a cut later, at any speed. Ask your installer to update it to Traccar 6.7 or newer.',
+    ],
+    wrongToken: [
+        'token',
+        'The website refused that access key. It may have expired, so ask your installer for a new one.',
+    ],
+    unknownTracker: [
+        'token',
+        'That access key is for an account that does not have this tracker. Ask your installer for the right one.',
+    ],
     restricted: ['token', LIMITED_COMMANDS_WORDS],
-    noEngineCommands: [undefined, 'Traccar has no engine commands for this tracker. It must report once first.'],
+    noEngineCommands: [
+        undefined,
+        'The website has no engine commands for this tracker. Start the car so that it reports, and try again. If that fails, ask your installer whether it can cut the engine.',
+    ],
 };
 
 function refuse(reason) {
@@ -70,7 +93,7 @@ async function findTracker(server, account, uniqueId) {
 async function ownWiredTracker(tx, caller, deviceId) {
     const device = await ownDevice(tx, caller, deviceId);
     if (device.traccar) return device;
-    throw new Refusal('unsupported', 'This device does not report through Traccar.');
+    throw new Refusal('unsupported', 'Engine control is set up only for a wired tracker.');
 }
 
 async function storeLink(tx, device, link) {
