@@ -21,7 +21,7 @@ export default function MapCoordinates({ pins }) {
                 </View>
             ))}
             <Text variant="small" ink="inkSoft">
-                The map is not set up.{pins.length > 0 && ' Copy these numbers into any map app.'}
+                This version of the app cannot show a map.{pins.length > 0 && ' Copy these numbers into any map app.'}
             </Text>
         </View>
     );

@@ -1,4 +1,5 @@
 import { DEMO } from '../../dev/demo/account.js';
+import { AppDriver } from '../support/AppDriver.js';
 import { HOME, north } from '../support/drives.js';
 import { expect, test, workbench } from '../support/fixtures.js';
 import { credentialsOf } from '../support/phoneCredentials.js';
@@ -23,6 +24,7 @@ test('a car that is taken at Night rings, is reported stolen, is cut once it sto
     await app.sees('Do not chase it');
     await app.look('theft-alarm');
     await app.tap('See where it is');
+    await app.look('theft-unreported');
     await app.tap('Report stolen');
     await app.type('Number plate', 'lnd 482 kj');
     await app.type('Make and model', 'Toyota Corolla');
@@ -41,6 +43,7 @@ test('a car that is taken at Night rings, is reported stolen, is cut once it sto
     const police = await context.newPage();
     await police.goto(url);
     await expect(police.getByRole('heading', { name: 'Silver Toyota Corolla, LND 482 KJ' })).toBeVisible();
+    await new AppDriver(police).look('stolen-page');
     await app.page.bringToFront();
     await app.tap('Cut the engine');
     await app.sees('people aboard');

@@ -88,7 +88,7 @@ test('a week reads as days of named trips and stops, which are kept for offline'
     await app.tap(/^Corolla.*Parked at Home since 23:4\d yesterday/);
     await expect(app.button(/: 4 trips · 30\.\d km/, 'radio')).toBeChecked();
     await app.look('vehicle-parked');
-    await app.look('vehicle-week', app.text('Yesterday'));
+    await app.look('vehicle-week', app.button('Yesterday', 'heading'));
     await expect(app.button(/\d\d:\d\d – \d\d:\d\d/)).toHaveText([
         /^Home to School07:10/,
         /^School to Stop 107:45.*Top speed 128 km\/h/,
@@ -107,14 +107,14 @@ test('a week reads as days of named trips and stops, which are kept for offline'
     await app.tap('Close');
 
     await app.tap(/^Driving alerts/);
-    await app.tap('Alert on speeding', 'switch');
+    await app.tap('Alert me when it is speeding', 'switch');
     await app.type('Speed limit in km/h', '80');
-    await app.tap('Alert on use outside set hours', 'switch');
+    await app.tap('Alert me when it is driven outside allowed hours', 'switch');
     await app.type('Allowed until', '9:30 pm');
     await app.look('driving-alerts');
     await app.tap('Save');
     await app.sees('You are told of speeds over 80 km/h and use outside 06:00 to 21:30.');
-    await app.look('vehicle-day-end', app.text('Outside your hours'));
+    await app.look('vehicle-day-end', app.text('Outside allowed hours'));
 
     await app.tap('Earlier trips');
     await app.sees('School to Home');
@@ -142,23 +142,23 @@ test('10. Geofence exit', async ({ app, addDevice, phone }) => {
     await expect(app.button('Save')).toBeInViewport({ ratio: 1 });
     await app.look('geofence-new');
     await app.tap('Save');
-    await app.sees('Vehicle inside');
+    await app.sees('The vehicle is inside');
     expect(await alerts()).toEqual([]);
 
     await tracker.change({ fix: { ...north(800), speedKmh: 30 } });
-    await app.sees('Vehicle outside', JUMP_BELIEVED);
+    await app.sees('The vehicle is outside', JUMP_BELIEVED);
     await tracker.change({ fix: { ...north(801), speedKmh: 0 } });
     await expect.poll(alerts).toEqual([expect.stringContaining(`${CAR} left ${FENCE}`)]);
     await app.look('geofences');
 
-    await app.tap(/500 m · Enter and exit/);
+    await app.tap(/500 m · Alerts when it enters or exits/);
     await app.page.getByRole('group', { name: 'Map of the geofence' }).click({ position: { x: 150, y: 60 } });
     await expect(app.page.getByRole('img', { name: /^Centre/ })).not.toHaveAccessibleName(/6\.45410/);
     await app.tap('Centre on the vehicle');
     await app.tap('Larger');
-    await app.tap('Alert on enter', 'switch');
+    await app.tap('Alert me when it enters', 'switch');
     await app.tap('Save');
-    await app.tap(/750 m · Exit alerts\s*Vehicle inside/);
+    await app.tap(/750 m · Alerts when it exits\s*The vehicle is inside/);
     await app.tap('Delete geofence');
     await app.look('geofence-delete');
     await app.tap('Delete');
@@ -203,7 +203,7 @@ test('11. Engine cut at speed', async ({ app, addDevice }) => {
     await app.seesNo('Engine is cut');
     await app.look('engine-waiting');
     await app.tap('Back');
-    await expect(app.button(CAR_CARD)).toContainText('Engine state unknown');
+    await expect(app.button(CAR_CARD)).toContainText('Engine may be cut');
     await app.look('home-engine-unknown');
     await app.tap(CAR_CARD);
     await app.tap('Controls', 'tab');

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import ButtonPairs, { HALF_WIDTH } from './ButtonPairs.jsx';
 import SharePosition from './SharePosition.jsx';
 import Button from '../../../components/Button.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
@@ -33,13 +34,10 @@ function ArmButton({ device }) {
     return (
         <>
             <Button
-                kind="plain"
-                size="small"
-                icon="shield-car"
+                {...HALF_WIDTH}
                 title="Arm this car"
                 busy={arming.busy}
                 onPress={hasPin ? arming.run : () => setChoosingPin(true)}
-                style={styles.fill}
             />
             <Sheet open={choosingPin} title="Arm this car" onClose={() => setChoosingPin(false)}>
                 <Text ink="inkSoft">First choose a safety PIN, so that nobody who takes your phone can disarm it.</Text>
@@ -55,53 +53,39 @@ function DisarmButton({ device }) {
         <ProvenButton
             deviceId={device.id}
             action="vehicles.disarm"
-            kind="plain"
-            size="small"
-            icon="shield-off-outline"
+            {...HALF_WIDTH}
             title="Disarm this car"
             text={`You can then drive it without an alarm.${device.vehicle.arming.by === 'night' ? nightReturns : ''}`}
-            style={styles.fill}
         />
     );
 }
 
-/** The line under the map: arming the vehicle, sharing its position and reporting it stolen. */
+/** What goes under the map on an ordinary day: arming the vehicle, sharing its position and reporting it stolen. */
 export default function ArmingControl({ device, onReport }) {
-    const { arming, theft, position } = device.vehicle;
-    const mayArm = useMay(device)('control') && !theft;
+    const { arming } = device.vehicle;
+    const may = useMay(device);
     const status = useDeviceStatus(device, armingStatus);
     const isAskedFor = arming?.armedAt || arming?.by === 'person';
     return (
         <View style={styles.stack}>
             <View style={styles.row}>
-                {mayArm && (isAskedFor ? <DisarmButton device={device} /> : <ArmButton device={device} />)}
-                {position && <SharePosition device={device} isAlone={!mayArm} />}
-            </View>
-            {!theft && (
-                <View style={[styles.row, styles.wrapping]}>
-                    <View aria-live="polite" style={styles.status}>
-                        <Status {...status} />
-                    </View>
-                    {mayArm && (
-                        <Button
-                            kind="quiet"
-                            size="small"
-                            title="Report stolen"
-                            onPress={onReport}
-                            style={styles.report}
-                        />
-                    )}
+                <View aria-live="polite" style={styles.status}>
+                    <Status {...status} />
                 </View>
+                <SharePosition device={device} asIcon />
+            </View>
+            {may('control') && (
+                <ButtonPairs>
+                    {isAskedFor ? <DisarmButton device={device} /> : <ArmButton device={device} />}
+                    <Button {...HALF_WIDTH} title="Report stolen" onPress={onReport} />
+                </ButtonPairs>
             )}
         </View>
     );
 }
 
 const styles = StyleSheet.create({
-    stack: { gap: SPACE.xs },
+    stack: { gap: SPACE.sm },
     row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-    fill: { flex: 1 },
-    wrapping: { flexWrap: 'wrap', rowGap: 0 },
-    status: { flexGrow: 1, flexBasis: 140, paddingLeft: SPACE.sm },
-    report: { paddingHorizontal: SPACE.sm },
+    status: { flex: 1, paddingLeft: SPACE.sm },
 });

@@ -47,15 +47,15 @@ export default function DrivingAlerts({ device }) {
                 />
             </RowGroup>
             <FormSheet form={form} title="Driving alerts">
-                <Text ink="inkSoft">You are told once in each trip.</Text>
+                <Text ink="inkSoft">You get each alert at most once in a trip.</Text>
                 <RowGroup>
-                    <AlertChoice form={form} name="onSpeed" title="Alert on speeding" />
+                    <AlertChoice form={form} name="onSpeed" title="Alert me when it is speeding" />
                 </RowGroup>
                 {(onSpeed || errors.speedLimitKmh) && (
                     <Field form={form} name="speedLimitKmh" label="Speed limit in km/h" inputMode="numeric" />
                 )}
                 <RowGroup>
-                    <AlertChoice form={form} name="onHours" title="Alert on use outside set hours" />
+                    <AlertChoice form={form} name="onHours" title="Alert me when it is driven outside allowed hours" />
                 </RowGroup>
                 {(onHours || errors.from || errors.to) && (
                     <View style={styles.hours}>

@@ -50,8 +50,8 @@ export default function GeofenceSheet({ device, editor: { form, remove } }) {
             <GeofenceMap device={device} form={form} />
             <RadiusField form={form} />
             <RowGroup>
-                <AlertChoice form={form} name="onEnter" title="Alert on enter" />
-                <AlertChoice form={form} name="onExit" title="Alert on exit" />
+                <AlertChoice form={form} name="onEnter" title="Alert me when it enters" />
+                <AlertChoice form={form} name="onExit" title="Alert me when it exits" />
             </RowGroup>
         </FormSheet>
     );

@@ -10,15 +10,15 @@ import { useVehiclePin } from '../hooks/useLiveVehicle.js';
 const radiusWords = (metres) => lengthInWords(metres, 3);
 
 function alertWords({ onEnter, onExit }) {
-    if (onEnter) return onExit ? 'Enter and exit alerts' : 'Enter alerts';
-    return onExit ? 'Exit alerts' : 'Alerts off';
+    if (onEnter) return onExit ? 'Alerts when it enters or exits' : 'Alerts when it enters';
+    return onExit ? 'Alerts when it exits' : 'Alerts are off';
 }
 
 function sideOf({ inside }, isCurrent) {
     if (inside === null) return { tone: 'neutral', words: 'Waiting for a position' };
     const side = inside ? 'inside' : 'outside';
     return isCurrent
-        ? { tone: inside ? 'live' : 'accent', words: `Vehicle ${side}` }
+        ? { tone: inside ? 'live' : 'accent', words: `The vehicle is ${side}` }
         : { tone: 'neutral', words: `Last seen ${side}` };
 }
 

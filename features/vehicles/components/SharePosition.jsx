@@ -1,7 +1,8 @@
 import { openURL } from 'expo-linking';
 import { useState } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
+import { HALF_WIDTH } from './ButtonPairs.jsx';
 import Button from '../../../components/Button.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
@@ -19,7 +20,7 @@ const TITLE = 'Share this position';
 const positionWords = ({ name, vehicle: { position } }) =>
     `${name} was at ${coordinatesOf(position)} on ${formatLagos(position.at, "d MMM 'at' HH:mm")}, Lagos time.`;
 
-function Ways({ device }) {
+function WaysToShare({ device }) {
     const [problem, setProblem] = useState(null);
     const { position } = device.vehicle;
     const clipboard = useCopy();
@@ -45,21 +46,19 @@ function Ways({ device }) {
     );
 }
 
-export default function SharePosition({ device, isAlone }) {
+export default function SharePosition({ device, asIcon }) {
     const [open, setOpen] = useState(false);
-    const button = { icon: 'share-variant-outline', label: TITLE, onPress: () => setOpen(true) };
+    if (!device.vehicle.position) return null;
     return (
         <>
-            {isAlone ? (
-                <Button kind="plain" size="small" title={TITLE} style={styles.fill} {...button} />
+            {asIcon ? (
+                <IconButton icon="share-variant-outline" label={TITLE} onPress={() => setOpen(true)} />
             ) : (
-                <IconButton {...button} />
+                <Button {...HALF_WIDTH} title={TITLE} onPress={() => setOpen(true)} />
             )}
             <Sheet open={open} title={TITLE} onClose={() => setOpen(false)}>
-                <Ways device={device} />
+                <WaysToShare device={device} />
             </Sheet>
         </>
     );
 }
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });

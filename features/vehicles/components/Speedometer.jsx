@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/theme.js';
+import { SPACE, TONES } from '../../../constants/theme.js';
 import { mayEngineBeCut } from '../../../functions/shared/engine.js';
 import { isMoving } from '../../../functions/shared/fixes.js';
 import { compassPoint, coordinatesOf } from '../../../functions/shared/geo.js';
@@ -13,28 +13,35 @@ import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 import { engineStatus } from '../utils/engineWords.js';
 import { motionStatus } from '../utils/vehicleStatus.js';
 
-/** The speed, and what the fix says and how old it is. */
+/** What the vehicle is doing, and how old that is. It leads with the speed, or with the place once the vehicle is at rest. */
 export default function Speedometer({ device }) {
     const now = useNow(SECOND_MS);
     const { position } = device.vehicle;
     const { tone, words, stale, atRest } = useDeviceStatus(device, () => motionStatus(device, now));
     // The last fix of a vehicle that has parked may be of it pulling in.
     const showsSpeed = position.speedKmh !== null && !(atRest && isMoving(position));
-    const isHeading = !stale && !atRest && isMoving(position) && position.heading !== null;
+    const isHeading = !stale && isMoving(position) && position.heading !== null;
     return (
         <View style={styles.panel}>
             <View style={styles.line}>
+                {atRest && (
+                    <Text variant="strong" ink={TONES[tone].ink} style={styles.place}>
+                        {words}
+                    </Text>
+                )}
                 {showsSpeed && (
                     <Text variant="smallStrong" ink="inkSoft">
                         {stale && 'was '}
                         {position.derived && 'about '}
-                        <Text variant="display" ink={stale ? 'inkSoft' : 'ink'}>
+                        <Text variant={atRest ? 'smallStrong' : 'display'} ink={stale || atRest ? 'inkSoft' : 'ink'}>
                             {Math.round(position.speedKmh)}
                         </Text>{' '}
                         km/h
                     </Text>
                 )}
-                <Status tone={tone} words={isHeading ? `${words} ${compassPoint(position.heading)}` : words} />
+                {!atRest && (
+                    <Status tone={tone} words={isHeading ? `${words} ${compassPoint(position.heading)}` : words} />
+                )}
             </View>
             <View style={styles.line}>
                 <Text variant="small" ink="inkSoft" selectable>
@@ -54,6 +61,7 @@ export default function Speedometer({ device }) {
 
 const styles = StyleSheet.create({
     panel: { gap: 2, paddingHorizontal: SPACE.lg, paddingVertical: SPACE.md },
+    place: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
     line: {
         flexDirection: 'row',
         flexWrap: 'wrap',

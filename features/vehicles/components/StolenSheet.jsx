@@ -6,7 +6,7 @@ import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Text from '../../../components/Text.jsx';
 import { displayPhone } from '../../../functions/shared/phone.js';
-import { MOST_HOURS_AGO, stolenReportSchema } from '../../../functions/shared/theft.js';
+import { MOST_HOURS_AGO, STOLEN_LINK_DAYS, stolenReportSchema } from '../../../functions/shared/theft.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { callOwner } from '../../../services/server.js';
 import { selectProfile } from '../../../services/session.js';
@@ -50,12 +50,13 @@ export default function StolenSheet({ device, form }) {
         <FormSheet form={form} title="Report stolen">
             <Text ink="inkSoft">
                 You get a link to send to the police or anybody else. It shows these details and where the vehicle is,
-                never where you are. Maigadi does not contact the police.
+                never where you are. It works for {STOLEN_LINK_DAYS} days from each time you save. Maigadi does not
+                contact the police.
             </Text>
             <Field form={form} name="plate" label="Number plate" autoCapitalize="characters" autoCorrect={false} />
             <Field form={form} name="make" label="Make and model" autoCapitalize="words" />
             <Field form={form} name="colour" label="Colour" />
-            <Field form={form} name="phone" label="Number to call" inputMode="tel" />
+            <Field form={form} name="phone" label="Number for the police to call" inputMode="tel" />
             {!device.vehicle.theft && <WhenTaken form={form} />}
         </FormSheet>
     );

@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
+import ButtonPairs, { HALF_WIDTH } from './ButtonPairs.jsx';
 import { EngineDialog } from './ControlsTab.jsx';
+import SharePosition from './SharePosition.jsx';
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/theme.js';
 import { CUT_LIMIT_KMH, isEngineCut, isUnderway, takesCommand } from '../../../functions/shared/engine.js';
 import { isMoving } from '../../../functions/shared/fixes.js';
 import { descriptionWords } from '../../../functions/shared/theft.js';
@@ -16,7 +16,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
 import { endingFor, ProvenButton } from '../../incidents/components/VehicleAlarm.jsx';
-import { useStolenLink, useVehiclePin } from '../hooks/useLiveVehicle.js';
+import { useVehiclePin } from '../hooks/useLiveVehicle.js';
 import { ACTIONS } from '../utils/engineWords.js';
 
 const STOP_LINK = {
@@ -51,68 +51,74 @@ function CutOffer({ device, onCommanded }) {
     );
 }
 
-function LinkActions({ device, link, onEdit }) {
+function SendLink({ device, link }) {
     const { description } = device.vehicle;
     const clipboard = useCopy();
     const message = `STOLEN: ${(description && descriptionWords(description)) || 'my vehicle'}. See where it is: ${link.url}`;
     const share = useWrite(() => platform.shareText(message), undefined, { local: true });
     return (
         <>
-            <Button
-                kind="alarm"
-                icon="share-variant-outline"
-                title="Send the link"
-                onPress={share.run}
-                style={styles.whole}
-            />
-            <Button {...HALF} title="Copy the link" onPress={() => clipboard.copy(link.url, 'Link copied')} />
-            <Button {...HALF} title="Edit or renew" onPress={onEdit} />
-            <ProvenButton {...HALF} {...STOP_LINK} deviceId={device.id} />
+            <Button {...HALF_WIDTH} kind="alarm" title="Send the link" onPress={share.run} />
+            <Button {...HALF_WIDTH} title="Copy the link" onPress={() => clipboard.copy(link.url, 'Link copied')} />
         </>
     );
 }
 
-function standingWords(theft, link, now) {
+const EndTheft = ({ device }) => <ProvenButton {...HALF_WIDTH} {...endingFor('theft', device)} deviceId={device.id} />;
+
+function theftWords(theft, link, now) {
     if (!theft.isReported) return `It began at ${lagosMoment(theft.since, now)}. Do not chase it or confront anybody.`;
     if (link === undefined) return 'Do not chase it or confront anybody.';
-    if (!(link?.expiresAt > now)) return 'Its link has ended, so nobody else can follow it now.';
+    if (!(link?.expiresAt > now)) return 'You have no link that works. Make a new one for the police.';
     return `Anybody who has the link can see where it is until ${lagosMoment(link.expiresAt, now)}.`;
 }
 
-/** All that can be done about a theft. `onReport` opens the form, and `onCommanded` shows what becomes of a cut. */
-export default function TheftNotice({ device, onReport, onCommanded }) {
+/**
+ * What to do at once about a theft. It is kept short, so that the map shows under it. `link` is from `useStolenLink`.
+ * `onReport` opens the form, and `onCommanded` shows what becomes of a cut.
+ */
+export default function TheftNotice({ device, link, onReport, onCommanded }) {
     const now = useNow();
     const may = useMay(device);
     const { theft } = device.vehicle;
-    const link = useStolenLink(device);
     const reportTitle = theft.isReported ? 'Make a new link' : 'Report stolen';
     return (
         <Notice
             tone="alarm"
             title={theft.isReported ? 'Reported stolen' : 'This vehicle may be stolen'}
-            text={standingWords(theft, link, now)}
+            text={theftWords(theft, link, now)}
         >
             {may('control') && (
                 <>
-                    <CutOffer device={device} onCommanded={onCommanded} />
-                    <View style={styles.actions}>
+                    <ButtonPairs>
                         {link?.expiresAt > now ? (
-                            <LinkActions device={device} link={link} onEdit={onReport} />
+                            <SendLink device={device} link={link} />
                         ) : (
-                            <Button {...HALF} kind="alarm" title={reportTitle} onPress={onReport} />
+                            <Button {...HALF_WIDTH} kind="alarm" title={reportTitle} onPress={onReport} />
                         )}
-                        <ProvenButton {...HALF} {...endingFor('theft', device)} deviceId={device.id} />
-                    </View>
+                        {!theft.isReported && <EndTheft device={device} />}
+                    </ButtonPairs>
+                    <CutOffer device={device} onCommanded={onCommanded} />
                 </>
             )}
         </Notice>
     );
 }
 
-const styles = StyleSheet.create({
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-    whole: { flexBasis: '100%' },
-    half: { flexGrow: 1, minWidth: '45%', paddingHorizontal: SPACE.sm },
-});
-
-const HALF = { kind: 'plain', size: 'small', style: styles.half };
+/** What goes under the map during a theft: all that can wait. */
+export function TheftActions({ device, link, onReport }) {
+    const now = useNow();
+    const may = useMay(device);
+    return (
+        <ButtonPairs>
+            {link?.expiresAt > now && (
+                <>
+                    <Button {...HALF_WIDTH} title="Edit the report" onPress={onReport} />
+                    <ProvenButton {...HALF_WIDTH} {...STOP_LINK} deviceId={device.id} />
+                </>
+            )}
+            <SharePosition device={device} />
+            {may('control') && device.vehicle.theft.isReported && <EndTheft device={device} />}
+        </ButtonPairs>
+    );
+}

@@ -27,8 +27,8 @@ function RouteMap({ trip, route }) {
     const note = noteOn(trip, route);
     const legend = (
         <View style={[styles.spread, styles.legend]}>
-            <Status tone="accent" words={`Left ${lagosClock(trip.startAt)}`} />
-            <Status tone="live" words={`${trip.underway ? 'Seen' : 'Arrived'} ${lagosClock(trip.endAt)}`} />
+            <Status tone="accent" words={`Left at ${lagosClock(trip.startAt)}`} />
+            <Status tone="live" words={`${trip.underway ? 'Seen' : 'Arrived'} at ${lagosClock(trip.endAt)}`} />
         </View>
     );
     return (

@@ -53,7 +53,7 @@ function Weeks({ device, places }) {
                 <Row
                     icon="map-marker-path"
                     title="No trips yet"
-                    detail="Each one appears here, and is kept for a year."
+                    detail="Each trip appears here once the vehicle is driven, and is kept for a year."
                 />
             </RowGroup>
         );

@@ -7,7 +7,7 @@ import GeofenceSheet from './GeofenceSheet.jsx';
 import GeofencesTab from './GeofencesTab.jsx';
 import LiveMap from './LiveMap.jsx';
 import StolenSheet, { useStolenForm } from './StolenSheet.jsx';
-import TheftNotice from './TheftNotice.jsx';
+import TheftNotice, { TheftActions } from './TheftNotice.jsx';
 import TripsTab from './TripsTab.jsx';
 import VehicleWarnings from './VehicleWarnings.jsx';
 import Card from '../../../components/Card.jsx';
@@ -19,7 +19,7 @@ import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import { deviceRoute } from '../../devices/utils/describe.js';
 import { WhoCanSee } from '../../homes/components/DeviceSharing.jsx';
 import { useGeofenceEditor } from '../hooks/useGeofenceEditor.js';
-import { useLiveVehicle } from '../hooks/useLiveVehicle.js';
+import { useLiveVehicle, useStolenLink } from '../hooks/useLiveVehicle.js';
 import { FAULTS, whereaboutsOf } from '../utils/vehicleStatus.js';
 
 function Whereabouts({ device }) {
@@ -33,7 +33,7 @@ function Whereabouts({ device }) {
                 text={
                     fault
                         ? `${fault.title}. ${fault.text}`
-                        : 'Park under open sky. The first one can take a few minutes.'
+                        : 'Park under open sky. The first position can take a few minutes.'
                 }
             />
         </Card>
@@ -43,7 +43,8 @@ function Whereabouts({ device }) {
 function Vehicle({ tracker, dashCam }) {
     const device = useLiveVehicle(tracker);
     const stolenForm = useStolenForm(device);
-    const reportStolen = () => stolenForm.open();
+    const reporting = { device, link: useStolenLink(device), onReport: () => stolenForm.open() };
+    const UnderMap = device.vehicle.theft ? TheftActions : ArmingControl;
     const [chosen, setChosen] = useState(useLocalSearchParams().tab);
     const editor = useGeofenceEditor(device);
     const may = useMay(device);
@@ -56,13 +57,11 @@ function Vehicle({ tracker, dashCam }) {
 
     return (
         <>
-            {device.vehicle.theft && (
-                <TheftNotice device={device} onReport={reportStolen} onCommanded={() => setChosen('controls')} />
-            )}
+            {device.vehicle.theft && <TheftNotice {...reporting} onCommanded={() => setChosen('controls')} />}
             <VehicleWarnings device={device} />
             {/* A phone has no room for both the map and the dash cam's picture. */}
             {tab !== 'dashCam' && <Whereabouts device={device} />}
-            {tab !== 'dashCam' && <ArmingControl device={device} onReport={reportStolen} />}
+            {tab !== 'dashCam' && <UnderMap {...reporting} />}
             <WhoCanSee device={tracker} />
             {Object.keys(tabs).length > 1 && (
                 <Segments tabs label="Vehicle" options={tabs} value={tab} onChange={setChosen} />

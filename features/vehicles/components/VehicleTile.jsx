@@ -15,7 +15,7 @@ export default memo(function VehicleTile({ device }) {
         <DeviceTile device={device} describe={vehicleStatus}>
             {armingTag(device) && <ArmingTag device={device} />}
             {mayEngineBeCut(device) && <Status {...engineStatus(device)} />}
-            {device.vehicle.powerLost && <Status tone="caution" words="Lost power" />}
+            {device.vehicle.powerLost && <Status tone="caution" words="Tracker lost power" />}
         </DeviceTile>
     );
 });

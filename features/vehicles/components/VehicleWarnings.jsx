@@ -12,7 +12,7 @@ import { durationWords } from '../utils/tripWords.js';
 import { FAULTS, whereaboutsOf } from '../utils/vehicleStatus.js';
 
 /** Tells the server that the warning has been seen, so that no text follows the push. */
-function useSighting(device) {
+function useMarkSeen(device) {
     const [{ id: deviceId }, onScreen, isTold] = [device, useOnScreen(), useMay(device)('history')];
     useEffect(() => {
         if (!onScreen || !isTold) return;
@@ -21,14 +21,14 @@ function useSighting(device) {
 }
 
 function PowerWarning({ device }) {
-    useSighting(device);
+    useMarkSeen(device);
     const clearing = useWrite(() => callOwner('vehicles.clearPowerWarning', { deviceId: device.id }));
     const may = useMay(device);
     return (
         <Notice
             icon="power-plug-off-outline"
             title="Tracker lost power"
-            text="It may have been unplugged, or the vehicle’s battery taken out."
+            text="It may have been unplugged, or the vehicle’s battery taken out. Check the vehicle."
         >
             {/* Our own trackers always say when the power is back. Other makers' may not. */}
             {Boolean(device.hardware) && may('control') && (
@@ -67,7 +67,7 @@ export default function VehicleWarnings({ device }) {
                 <Notice
                     icon="signal-off"
                     title={connection.words}
-                    text="The vehicle may have moved. No alert can come until the tracker is back."
+                    text="The vehicle may have moved. No alert can come until the tracker is back, so check its power and airtime."
                 />
             )}
             {powerLost && <PowerWarning device={device} />}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { NO_DRIVING_ALERTS } from '../../../functions/shared/driving.js';
-import { isJump, withoutSpikes } from '../../../functions/shared/fixes.js';
+import { isJump, isMoving, withoutSpikes } from '../../../functions/shared/fixes.js';
 import { stolenLinkPath, vehiclePath } from '../../../functions/shared/paths.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { unpackFixes } from '../../../functions/shared/tracks.js';
@@ -48,24 +48,25 @@ export function useLiveVehicle(device) {
 export function useStolenLink(device) {
     const [{ id, vehicle }, dispatch] = [device, useDispatch()];
     const path = stolenLinkPath(device, useSelector(selectUid));
-    const mayHaveOne = useMay(device)('control') && vehicle.theft.isReported;
+    const mayHaveOne = useMay(device)('control') && vehicle.theft?.isReported;
     useEffect(() => {
         if (mayHaveOne) return watchDocument(path, (link) => dispatch(stolenLinkReceived(id, link)));
     }, [dispatch, id, path, mayHaveOne]);
 
     const { stolenLink } = useSelector((state) => selectKeptVehicle(state, id));
-    const isFromEarlierTheft = stolenLink && stolenLink.theftSince !== vehicle.theft.since;
+    const isFromEarlierTheft = stolenLink && stolenLink.theftSince !== vehicle.theft?.since;
     return mayHaveOne && !isFromEarlierTheft ? stolenLink : undefined;
 }
 
 /** The vehicle's pin, or null before its first fix. It `isCurrent` while the position holds and the server answers. */
 export function useVehiclePin(device) {
     const { position } = device.vehicle;
-    const { stale, tone } = useDeviceStatus(device, motionStatus);
+    const { stale, tone, atRest } = useDeviceStatus(device, motionStatus);
+    if (!position) return null;
     const isCurrent = !stale && tone !== 'neutral';
-    return (
-        position && { ...position, id: device.id, label: device.name, isCurrent, ink: isCurrent ? 'live' : 'inkSoft' }
-    );
+    // An arrow would make a parked vehicle look as if it were driving off.
+    const heading = isMoving(position) && !atRest ? position.heading : null;
+    return { ...position, heading, id: device.id, label: device.name, isCurrent, ink: isCurrent ? 'live' : 'inkSoft' };
 }
 
 /** The positions seen since the screen opened, and the few just before, which cost no extra data. A gap starts it anew. */

@@ -9,14 +9,14 @@ import { lagosMoment } from '../../../functions/shared/time.js';
 
 export const ACTIONS = {
     cut: {
-        name: 'Cut request',
+        name: 'Request to cut',
         button: 'Cut engine',
         icon: 'engine-off-outline',
         question: (name) => `Cut the engine of ${name}?`,
         warning: 'Think of the people aboard. Steering and brakes get heavy, and they may be stranded with a thief.',
     },
     restore: {
-        name: 'Restore request',
+        name: 'Request to restore',
         button: 'Restore engine',
         icon: 'engine-outline',
         question: (name) => `Restore the engine of ${name}?`,
@@ -37,34 +37,39 @@ const OUTCOMES = {
         words: 'Refused',
         explain: () => 'The tracker did not report its speed, so the vehicle may be moving. No cut was sent.',
     },
-    declined: { tone: 'caution', words: 'Refused', explain: () => 'The tracker would not do it.' },
+    declined: {
+        tone: 'caution',
+        words: 'Refused',
+        explain: () => 'The tracker would not do it. Some refuse while they are moving or have no GPS signal.',
+    },
     notConnected: {
         tone: 'caution',
         words: 'Not sent',
-        explain: () => 'Traccar could not pass it on. The tracker may be out of coverage.',
+        explain: () => 'The tracker could not be reached. It may be out of coverage, so try again soon.',
     },
     badToken: {
         tone: 'caution',
         words: 'Not sent',
-        explain: () => 'Traccar refused your token. Enter a new one in Device settings, under Engine control.',
+        explain: () =>
+            'The tracking website refused your access key. Ask your installer for a new one, and enter it in Device settings, under Engine control.',
     },
     restricted: { tone: 'caution', words: 'Not sent', explain: () => LIMITED_COMMANDS_WORDS },
     noAccess: {
         tone: 'caution',
         words: 'Not sent',
-        explain: () => 'Your Traccar account no longer has this tracker. Ask whoever runs Traccar to give it back.',
+        explain: () => 'Your tracking account no longer has this tracker. Ask your installer to add it again.',
     },
     unsupported: {
         tone: 'caution',
         words: 'Not sent',
-        explain: () => 'Traccar has no such command for this kind of tracker.',
+        explain: () => 'This kind of tracker does not take that command. Ask your installer.',
     },
     queued: {
         tone: 'caution',
         words: 'Not confirmed',
         explain: () =>
-            'Traccar kept the cut for later, so the engine could stop at any speed when the tracker reconnects. ' +
-            'Cuts are now switched off. Have Traccar updated, and its queued commands deleted.',
+            'The tracking website kept the cut for later, so the engine could stop at any speed. Cuts are now switched ' +
+            'off. Before anybody drives, ask your installer to delete its queued commands and update it.',
     },
     spedUp: {
         tone: 'caution',
@@ -103,8 +108,12 @@ export function engineStatus(device) {
         const detail =
             cut || command?.action === 'restore'
                 ? 'The tracker has not confirmed the restore.'
-                : 'The tracker has not confirmed the cut. Restore to call it off.';
-        return { tone: 'caution', words: 'Engine state unknown', detail };
+                : 'The tracker has not confirmed the cut. Tap Restore engine to call it off.';
+        return { tone: 'caution', words: 'Engine may be cut', detail };
     }
-    return { tone: 'accent', words: 'Engine can run', detail: `It can be cut at ${CUT_LIMIT_KMH} km/h or slower.` };
+    return {
+        tone: 'accent',
+        words: 'Engine can run',
+        detail: `You can cut it while the vehicle is going at ${CUT_LIMIT_KMH} km/h or less.`,
+    };
 }

@@ -26,7 +26,7 @@ export function tagsOf(trip, drivingAlerts) {
             words: `Top speed ${kmh} km/h`,
         },
         isNightTrip(trip) && { tone: 'accent', icon: 'weather-night', words: 'Night driving' },
-        isOutOfHours && { tone: 'caution', icon: 'clock-alert-outline', words: 'Outside your hours' },
+        isOutOfHours && { tone: 'caution', icon: 'clock-alert-outline', words: 'Outside allowed hours' },
         trip.approximate && { tone: 'neutral', icon: 'approximately-equal', words: 'Approximate' },
     ].filter(Boolean);
 }

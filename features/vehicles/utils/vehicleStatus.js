@@ -19,7 +19,7 @@ export const FAULTS = {
     },
     inFuture: {
         title: 'Positions are dated in the future',
-        text: 'The tracker’s clock is ahead. Maigadi will correct for it if the next report is ahead by the same amount. If not, set the tracker’s time zone to UTC.',
+        text: 'The tracker’s clock is ahead. Maigadi will correct for it if the next report is ahead by the same amount. If this stays, ask its installer to set its time zone to UTC.',
     },
     tooOld: {
         title: 'Positions are dated over a year ago',
@@ -27,11 +27,11 @@ export const FAULTS = {
     },
     unreadableTime: {
         title: 'The tracker’s times cannot be read',
-        text: 'Its positions are not used. Set it to send the time like 2027-01-08T09:00:00Z, or as seconds since 1970.',
+        text: 'Maigadi cannot follow the vehicle until this is fixed. Ask its installer to have it send dates with the year first.',
     },
     unreadablePlace: {
         title: 'The tracker’s positions cannot be read',
-        text: 'Set it to send latitude and longitude in decimal degrees, like 6.4541 and 3.3947.',
+        text: 'Maigadi cannot follow the vehicle until this is fixed. Ask its installer to have it send positions like 6.4541, 3.3947.',
     },
 };
 

@@ -70,7 +70,7 @@ export const commandEngine = vehicleAction({
 
         const engine = startCommand(vehicle, { id: caller.callId, action }, tx.now);
         const { id, status, reason, speedKmh } = engine.command;
-        if (reason === 'tooFast') throw new Refusal(reason, `Refused. ${tooFastWords(speedKmh)}`);
+        if (reason === 'tooFast') throw new Refusal(reason, `The cut was refused. ${tooFastWords(speedKmh)}`);
         await advance(tx, device, { changes: { engine } });
         await recordDeed(tx, caller, device, 'engineCommanded', { action });
         return { id, status };

@@ -47,7 +47,7 @@ export const vehicleEvents = {
             `${name} was driven at ${lagosMoment(seenAt, now)}. Its allowed hours are ${from} to ${to}.`,
     ),
     trackerSilent: vehicleAlert(
-        'Tracker silent',
+        'Tracker went silent on the road',
         (name, data, now) =>
             `${name} was moving, and then its tracker was silent for 10 minutes or more.${lastSeen(data, now)}`,
     ),

@@ -60,7 +60,7 @@ test('a phone with no maps key', async ({ app }) => {
     await app.page.evaluate(() => localStorage.setItem('dev:phone', JSON.stringify({ drawsMaps: false })));
     await app.page.reload();
     await (await addBareTracker(app, pastTrips(1))).open();
-    await app.sees('The map is not set up');
+    await app.sees('cannot show a map');
     await app.look('vehicle-no-map');
     await app.tap(/\d\d:\d\d – /);
     await app.sees('Duration');
@@ -111,7 +111,7 @@ test('a cut that the tracker declines, one that it never answers, and one that T
         const nest = (inner, name) => ({ mapValue: { fields: { [name]: inner } } });
         await changeField(tracker.path, field, field.split('.').reduceRight(nest, value).mapValue.fields);
     }
-    await app.sees('Traccar kept the cut for later');
+    await app.sees('The tracking website kept the cut for later');
     await expect(app.button('Cut engine')).toHaveCount(0);
     await app.look('engine-queued', app.text('You asked for a cut'));
 });

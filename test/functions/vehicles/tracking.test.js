@@ -66,7 +66,7 @@ test('silence ends a trip and alerts, and fixes from the dead zone then carry th
     await world.pass(1);
     assert.deepEqual(await distances(), [1]);
     await world.pass(10 * MINUTE_MS);
-    assert.deepEqual(alertsOf(tracker), ['Tracker silent']);
+    assert.deepEqual(alertsOf(tracker), ['Tracker went silent on the road']);
 
     await tracker.sync({ positions: fixes.slice(-3) });
     await tracker.sync({ positions: fixes.slice(11, -3) });

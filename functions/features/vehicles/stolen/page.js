@@ -10,7 +10,7 @@ import { devicePath, stolenLinkPath } from '../../../shared/paths.js';
 import { displayPhone } from '../../../shared/phone.js';
 import { extendTrail } from '../../../shared/sos.js';
 import { descriptionWords } from '../../../shared/theft.js';
-import { HOUR_MS, MINUTE_MS } from '../../../shared/time.js';
+import { HOUR_MS, lagosMoment, MINUTE_MS } from '../../../shared/time.js';
 import { trackStart, unpackFixes } from '../../../shared/tracks.js';
 import { findDevice } from '../../devices/records.js';
 import { loadVehicle, vehiclePaths } from '../records.js';
@@ -50,17 +50,18 @@ async function readTrail(tx, device, { theft, history, position }) {
 }
 
 function stolenPage(vehicle, now, options) {
-    const { description, expiresAt } = vehicle;
+    const { description, expiresAt, theft } = vehicle;
     const place = vehiclePlace(vehicle, now);
     const facts = [
         ...place.facts,
+        { label: 'Missing since', value: `About ${lagosMoment(theft.since, now)}` },
         ...(isEngineCut({ vehicle }) ? [{ label: 'Engine', value: 'Cut by the owner' }] : []),
     ];
     const headline = {
         tone: 'alarm',
         state: 'Reported stolen',
         headline: descriptionWords(description) || 'A vehicle',
-        detail: 'Do not go near it or try to stop it. Show this page to the police.',
+        detail: 'If you are not the police, do not go near it or try to stop it. Show them this page.',
     };
     const unplaced = { title: 'No position yet', note: 'It will show here as soon as the tracker sends one.' };
     const body = markup`

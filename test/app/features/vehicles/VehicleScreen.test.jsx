@@ -124,7 +124,7 @@ test('a vehicle that the phone stored in format 1 opens with its geofences and t
     expect(await screen.findByText(/^Parked at Home since/)).toBeVisible();
     expect(screen.getByText('Stop 1 to Home')).toBeVisible();
     fireEvent.press(screen.getByRole('tab', { name: 'Geofences' }));
-    expect(screen.getByText('Vehicle inside')).toBeVisible();
+    expect(screen.getByText('The vehicle is inside')).toBeVisible();
 });
 
 test('a day’s story joins a cold start to the last stop, numbers each unnamed one once, and owns up to a gap', () => {
@@ -167,7 +167,7 @@ test('a reply in unknown words is quoted, and Restore shows only while the engin
 test('an unanswered cut reads "Not confirmed", and Retry warns again', async () => {
     const command = { id: 'command-1', action: 'cut', status: 'failed', reason: 'noAnswer', at: Date.now() };
     show({ engine: { cut: false, inDoubt: true, command } });
-    expect(await screen.findByText('Engine state unknown')).toBeVisible();
+    expect(await screen.findByText('Engine may be cut')).toBeVisible();
     fireEvent.press(screen.getByRole('tab', { name: 'Controls' }));
     expect(screen.getByText('Not confirmed')).toBeVisible();
     expect(screen.queryByText('Engine is cut')).toBeNull();
