@@ -1,12 +1,16 @@
 /**
  * While a discreet SOS is on, nothing outside its own screen may show that it is. This sits below the features because
- * any of them may have to say that something cannot be done during an SOS.
+ * any of them may have to stay silent during an SOS, or say that something cannot be done.
  */
 import { useSelector } from 'react-redux';
 
 import { showToast } from './toast.js';
+import { silencesAlert } from '../functions/shared/sos.js';
 
 export const selectDiscreetSos = (state) => Boolean(state.sos?.session?.discreet);
+
+/** Whether an alert about this `kind` of incident, or about anything else, must make no sound just now. */
+export const selectSilencedBySos = ({ sos }, kind) => Boolean(sos?.session) && silencesAlert(sos.session, kind);
 
 /** Gives `words` that mention the SOS, or during a discreet one, words that could have any cause. */
 export const wordsDuringSos = (state, words) =>

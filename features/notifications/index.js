@@ -4,6 +4,7 @@ import { REACH_WARNINGS, SILENCER_WARNINGS } from './constants.js';
 import { describeEntry } from '../../functions/shared/events/index.js';
 import { byOutageTag } from '../../functions/shared/outages.js';
 import { fromPhoneTime, phoneNow, timeNow } from '../../services/clock.js';
+import { selectSilencedBySos } from '../../services/discreetSos.js';
 import { logFailure } from '../../services/log.js';
 import { observe } from '../../services/observe.js';
 import { platform } from '../../services/platform.js';
@@ -92,7 +93,8 @@ function receivePushes({ store }) {
     function receive({ data = {}, ...message }) {
         store.dispatch(pushArrived(data));
         // The incidents feature rings for an alarm, once, whether the push or the listener brings it first.
-        if (data.level !== 'alarm') platform.localNotifications.show({ ...message, data });
+        if (data.level === 'alarm') return;
+        platform.localNotifications.show({ ...message, data, silent: selectSilencedBySos(store.getState()) });
     }
     const stop = platform.push?.onMessage(receive);
     return () => stop?.();

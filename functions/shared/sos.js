@@ -39,12 +39,21 @@ export const sosReportSchema = z.object({
     // How far the phone's clock has been set forward since the tap. Every time here is by the clock as it is now.
     clockSetMs: z.int().catch(0),
     opened: z.boolean().default(false),
+    discreet: z.boolean().catch(false),
     batteryPct: z.int().min(0).max(100).nullable().catch(null),
     fixes: z
         .array(sosFixSchema.catch(null))
         .catch([])
         .transform((fixes) => fixes.filter(Boolean).slice(-MAX_FIXES_PER_REPORT)),
 });
+
+const DANGERS_TO_LIFE = ['gas', 'smoke', 'carbonMonoxide'];
+
+/**
+ * Whether an alert must make no sound on the phone that is running this SOS, because its owner may be hiding. `kind` is
+ * the alert's kind of incident, if it has one. Gas and fire still ring, unless the owner has chosen discreet mode.
+ */
+export const silencesAlert = ({ discreet }, kind) => Boolean(discreet) || !DANGERS_TO_LIFE.includes(kind);
 
 export const shareLink = (functionsUrl, shareToken) => `${functionsUrl}/s/${shareToken}`;
 

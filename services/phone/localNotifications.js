@@ -46,6 +46,10 @@ const NOTICES = {
     content: { sound: true },
 };
 
+// expo-notifications silences one that has no sound and no `vibrate`, whatever its channel. It takes `vibrate: false` to
+// mean the usual vibration. On an iPhone, a passive one does not light the screen either.
+const SILENT = { ...NOTICES, content: { sound: false, interruptionLevel: 'passive' } };
+
 /** Android keeps what the user has changed in a channel, and gives it back as it stands. iOS gives null. */
 const openChannel = ({ channelId, channel }) => setNotificationChannelAsync(channelId, channel);
 
@@ -114,13 +118,13 @@ export const localNotifications = {
         if (!(await mayBeCritical())) await openSettings();
     },
 
-    async show({ tag, title, body, data, urgent }) {
-        const kind = urgent ? ALARMS : NOTICES;
+    async show({ tag, title, body, data, urgent, silent }) {
+        const kind = (silent && SILENT) || (urgent ? ALARMS : NOTICES);
         withdrawn.delete(tag);
         await openChannel(kind);
         const content = {
             ...kind.content,
-            ...(urgent && (await mayBeCritical()) && CRITICAL_CONTENT),
+            ...(kind === ALARMS && (await mayBeCritical()) && CRITICAL_CONTENT),
             title,
             body,
             data,

@@ -1,5 +1,6 @@
 import { AppDriver } from '../support/AppDriver.js';
-import { expect } from '../support/fixtures.js';
+import { expect, workbench } from '../support/fixtures.js';
+import { ringing } from '../support/phoneNotifications.js';
 import { readPhoneStorage } from '../support/phoneStorage.js';
 import { COROLLA, enterPin, IN_LAGOS, showCorolla, test } from '../support/sosFixtures.js';
 
@@ -94,7 +95,12 @@ test('by consent, the link follows the car until the SOS ends', async ({ app, so
     await link.seesNo('Corolla');
 });
 
-test('the widget starts a discreet SOS that records at once, and only tapping SOS shows it', async ({ app, sos }) => {
+test('the widget starts a discreet SOS that records at once, and only tapping SOS shows it', async ({
+    app,
+    sos,
+    phone,
+    addDevice,
+}) => {
     const seesNoSign = () => app.seesNo(/SOS (active|is on|is unsent)|during an SOS|Not safe|Still active/);
     await sos.getReady();
     await app.tap(/^SOS options/);
@@ -133,4 +139,9 @@ test('the widget starts a discreet SOS that records at once, and only tapping SO
     await app.look('sos-approximate');
     await app.tap('Hide this screen. The SOS goes on');
     await seesNoSign();
+
+    await (await addDevice({ kind: 'gasDetector', name: 'Kitchen gas' })).change({ alarm: true });
+    await app.button('Dismiss alert').waitFor();
+    expect(await ringing(app)).toEqual([]);
+    expect((await workbench.get('push')).filter(({ to }) => to === phone)).toEqual([]);
 });

@@ -17,6 +17,7 @@ import EmptyState from '../../../components/states/EmptyState.jsx';
 import Loading from '../../../components/states/Loading.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
+import Text from '../../../components/Text.jsx';
 import { usePhoneReading } from '../../../hooks/usePhoneReading.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { allowCapture, captureAccess } from '../../../services/capturePermissions.js';
@@ -95,11 +96,15 @@ function StartingOptions() {
                     <ToggleRow
                         icon="eye-off-outline"
                         title="Discreet mode"
-                        detail="After the countdown, Maigadi looks as usual. Tap SOS to see or end it."
+                        detail="It hides the SOS and silences alarms. Tap SOS again to see or end it."
                         value={discreet}
                         onChange={(wanted) => dispatch(optionsChosen({ discreet: wanted }))}
                     />
                 </RowGroup>
+                <Text variant="small" ink="inkSoft">
+                    In case you are hiding, only gas, smoke and carbon monoxide alarms ring this phone during an SOS. In
+                    discreet mode, those are silent too.
+                </Text>
             </Section>
             <HomeScreenOptions />
         </>

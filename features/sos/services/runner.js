@@ -29,11 +29,11 @@ function createReporter({ store, call, clock, locator }) {
     const sessions = () => selectQueuedSessions(store.getState());
 
     async function send(session) {
-        const { id, shareToken, senderKey, status, startedAt, clockSetMs, seal, opened, fixes } = session;
+        const { id, shareToken, senderKey, status, startedAt, clockSetMs, seal, opened, discreet, fixes } = session;
         const attempt = { status, at: clock.now(), outcome: 'waiting' };
         latestTries.set(id, attempt);
         const batteryPct = status === 'active' ? locator.batteryPct() : null;
-        const told = { id, shareToken, senderKey, status, startedAt, clockSetMs, seal, opened, fixes };
+        const told = { id, shareToken, senderKey, status, startedAt, clockSetMs, seal, opened, discreet, fixes };
         const report = { ...told, endedAt: endOf(session), batteryPct, sentAt: attempt.at };
         try {
             const answer = await call('sos.report', report);

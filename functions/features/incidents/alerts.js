@@ -47,8 +47,10 @@ async function compose(tx, { ownerId, about }, recipient) {
     if (recipient.channel === 'push') return pushMessageOf(incidentNotice(incident, person.id, tx.now));
     const warning = await warningInPlaceOfAllClear(tx, incident, person);
     if (warning) return warning;
-    if (person.hasApp) return { body: onePartText(incident, (short) => incidentNotice(short, person.id, tx.now)) };
-    return textForNeighbour(tx, incident, person);
+    if (!person.hasApp) return textForNeighbour(tx, incident, person);
+    const body = onePartText(incident, (short) => incidentNotice(short, person.id, tx.now));
+    // The kind decides whether the text waits while this person's SOS is on.
+    return { body, data: { kind: incident.kind } };
 }
 
 /** A person's record keeps the first message of each step that may have reached them, or else the latest failure. */

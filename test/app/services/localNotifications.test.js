@@ -37,6 +37,15 @@ test('an alarm rings on a channel of its own, at the highest priority, with its 
     ]);
 });
 
+test('a silent alarm has no sound or vibration', async () => {
+    await localNotifications.show({ tag: 'hiding', title: 'Break-in alarm', urgent: true, silent: true });
+    expect(library.scheduleNotificationAsync).toHaveBeenLastCalledWith({
+        identifier: 'hiding',
+        content: { title: 'Break-in alarm', sound: false, interruptionLevel: 'passive' },
+        trigger: { channelId: 'notices' },
+    });
+});
+
 test.each([
     ['the alarm channel is set to silent', { importance: library.AndroidImportance.LOW, sound: 'custom' }, {}],
     ['the alarm channel’s sound is None', { importance: library.AndroidImportance.MAX, sound: null }, {}],

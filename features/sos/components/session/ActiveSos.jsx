@@ -133,6 +133,17 @@ function LocationWarning() {
     );
 }
 
+function SilenceNotice({ discreet }) {
+    return (
+        <Notice
+            tone="neutral"
+            icon="volume-off"
+            title={discreet ? 'Alarms will not ring this phone' : 'Only gas and smoke alarms will ring'}
+            text="Calls and texts can still sound. If you are hiding, put your phone on silent."
+        />
+    );
+}
+
 export default function ActiveSos({ session }) {
     const dispatch = useDispatch();
     const contacts = useSelector(selectRecipients).map((contact) => ({ ...contact, state: session.texts[contact.id] }));
@@ -155,6 +166,7 @@ export default function ActiveSos({ session }) {
             <Notice icon="camera-off-outline" text={session.captureProblems.photo} />
             <SosMap live fix={session.lastFix} trail={session.trail} clock={phoneNow} />
             <ContactsNotified contacts={contacts} unsent={session.unsent} />
+            <SilenceNotice discreet={session.discreet} />
             <EvidenceTally session={session} />
             {ending && <EndSosPrompt sessionId={session.id} onEnd={end} onClose={() => setEnding(false)} />}
         </Screen>

@@ -94,7 +94,7 @@ export const report = {
             await warnIfUnderThreat(tx, caller.uid, underThreat);
         if (!session) return { status: 'ended', texts: {} };
 
-        const sender = { phoneId: caller.phoneId, untrusted: !caller.trusted };
+        const sender = { phoneId: caller.phoneId, untrusted: !caller.trusted, discreet: input.discreet };
         const { state, fixes, effect } = applyReport({ ...session, ...sender }, input, tx.now);
         tx.set(sessionPath(state), state);
         await addToTrail(tx, state, fixes);

@@ -1,0 +1,28 @@
+/**
+ * Keeps pushes and texts away from a phone whose SOS is on, since a sound could give away somebody who is hiding. The
+ * app runs for the whole of an SOS, so it still hears of an alarm from Firestore, and shows it silently.
+ */
+import { userPath } from '../shared/paths.js';
+import { silencesAlert } from '../shared/sos.js';
+import { HOUR_MS } from '../shared/time.js';
+
+// A phone with no data may have ended its SOS without our knowing, and a text is then its only way to hear of an alarm.
+const TEXTS_WAIT_MS = HOUR_MS;
+
+/**
+ * Gives the recipient's vault without the addresses at which these `words` must not arrive yet. A message that is left
+ * with no address waits, as if its provider had refused it.
+ */
+export async function withoutSilentPhones(tx, { uid, channel }, vault, words) {
+    if (!vault?.sosPhoneIds?.length) return vault;
+    const active = await tx.list(userPath(uid, 'sosSessions'), { where: [['status', '==', 'active']], peek: true });
+    const silent = active.filter((session) => silencesAlert(session, words.data?.kind));
+
+    if (channel === 'push') {
+        const maySound = ([id]) => !silent.some(({ phoneId }) => phoneId === id);
+        return { ...vault, phones: Object.fromEntries(Object.entries(vault.phones).filter(maySound)) };
+    }
+    // Somebody who has only a sign-in code must not be able to stop the owner's texts.
+    const holdsTexts = ({ untrusted, lastHeardAt }) => !untrusted && tx.now - lastHeardAt < TEXTS_WAIT_MS;
+    return silent.some(holdsTexts) ? { ...vault, phone: null } : vault;
+}
