@@ -1,4 +1,5 @@
 import { useIsFocused } from 'expo-router';
+import { useLayoutEffect, useState } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
@@ -6,8 +7,26 @@ import { InsideModal, useKeyboardInModal, useModalTurn } from './nativeModal.js'
 import { usePalette } from '../../hooks/usePalette.js';
 import DoubleTapShield, { useShieldedPress } from '../DoubleTapShield.jsx';
 
+// The `setCovered` of each window that is open, oldest first.
+const openWindows = [];
+
+/** Whether a newer sheet or dialog lies over this one, which a screen reader must then pass over. */
+function useIsCovered() {
+    const [covered, setCovered] = useState(false);
+    useLayoutEffect(() => {
+        openWindows.at(-1)?.(true);
+        openWindows.push(setCovered);
+        return () => {
+            openWindows.splice(openWindows.indexOf(setCovered), 1);
+            openWindows.at(-1)?.(false);
+        };
+    }, []);
+    return covered;
+}
+
 function ModalWindow({ label, undimmed, onClose, style, children }) {
     const { scrim } = usePalette();
+    const covered = useIsCovered();
     const onShow = useKeyboardInModal();
     const tapOutside = useShieldedPress(onClose);
     return (
@@ -17,6 +36,7 @@ function ModalWindow({ label, undimmed, onClose, style, children }) {
             navigationBarTranslucent
             supportedOrientations={['portrait', 'landscape']}
             aria-label={label}
+            aria-hidden={covered}
             onShow={onShow}
             onRequestClose={onClose}
         >

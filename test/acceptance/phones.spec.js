@@ -195,7 +195,7 @@ test('during an SOS a door PIN takes the safety PIN, and nothing typed is lost',
     await savePin(app, 'Bisi', '582047');
     await enterPin(app, '1111');
     await app.sees('Wrong PIN.');
-    // It is not looked at, because react-native-web strips the role of the sheet beneath, which axe-core refuses.
+    await app.look('pin-during-sos');
     await app.tap('Close');
     await app.sees('so nothing was changed');
     expect((await lock.change({ keypad: '582047' })).opened).toBe(false);
