@@ -20,8 +20,8 @@ function DuressPinSteps({ onSaved }) {
             <NewPinEntry label="Duress PIN" save={(duressPin) => saveDuressPin(duressPin, pin).then(onSaved)} />
             <Notice
                 tone="accent"
-                title="Do not try it out later"
-                text="It warns your contacts, and shows them your chosen vehicles for 24 hours. Nobody can call that off."
+                title="Do not test this PIN"
+                text="Using it warns your contacts, and shows them your chosen vehicles for 24 hours. Nobody can cancel that warning."
             />
         </>
     );
@@ -40,8 +40,8 @@ export default function DuressPinSection() {
     return (
         <Section title="Duress PIN">
             <Text variant="small" ink="inkSoft">
-                For when someone forces you. It works like your safety PIN, and secretly warns your contacts. Maigadi
-                never shows whether you have one.
+                Type a duress PIN if someone forces you to give your PIN. It works like your safety PIN, and secretly
+                warns your contacts. Maigadi never shows whether you have one.
             </Text>
             <RowGroup>
                 <Row
@@ -53,7 +53,7 @@ export default function DuressPinSection() {
                 <Row
                     icon="shield-off-outline"
                     tone="neutral"
-                    title="Remove it"
+                    title="Remove the duress PIN"
                     detail="If you have one, it stops working."
                     onPress={() => setShowing('remove')}
                 />

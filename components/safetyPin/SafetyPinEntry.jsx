@@ -13,10 +13,10 @@ import Card from '../Card.jsx';
 import CodeEntry from '../fields/CodeEntry.jsx';
 import Text from '../Text.jsx';
 
-const OFFLINE_WORDS = 'No connection. This phone needs one to check your PIN.';
+const OFFLINE_WORDS = 'No connection. This phone has to be online to check your PIN.';
 
 /** Hands the PIN to `submit`, shows why that failed, and counts down the wait after too many wrong ones. */
-export default function SafetyPinEntry({ prompt = 'Your four-digit safety PIN', submit }) {
+export default function SafetyPinEntry({ prompt = 'Type your safety PIN', submit }) {
     const now = useNow(SECOND_MS, phoneNow);
     const [problem, setProblem] = useState(null);
     const [wait, setWait] = useState({ from: 0, spanMs: 0 });
@@ -54,7 +54,7 @@ export function NewPinEntry({ label = 'Safety PIN', save }) {
     async function complete(pin) {
         const weakness = !first && newSafetyPinSchema.safeParse(pin).error;
         if (weakness) return setProblem(weakness.issues[0].message);
-        setProblem(first && pin !== first ? 'The two did not match. Start again.' : null);
+        setProblem(first && pin !== first ? 'The two PINs did not match. Start again.' : null);
         if (pin === first) await saving.run(pin);
         setFirst(first ? null : pin);
     }

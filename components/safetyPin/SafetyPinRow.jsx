@@ -51,7 +51,7 @@ export default function SafetyPinRow({ hasPin, sosUnderway }) {
                 icon="shield-key-outline"
                 tone={hasPin ? 'accent' : 'caution'}
                 title={title}
-                detail="It ends an SOS and lets a new phone in"
+                detail="You need it to end an SOS or use a new phone"
                 onPress={unlessSos(() => setOpen(true))}
             />
             <Sheet open={open} title={title} onClose={() => setOpen(false)}>

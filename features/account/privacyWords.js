@@ -36,7 +36,7 @@ export const PRIVACY_SECTIONS = {
         },
         {
             icon: 'message-text-outline',
-            title: 'People without the app whom a home texts',
+            title: 'Neighbours and others who are texted in an alarm',
             detail: 'The kind of alarm, the home, the room, the time and the owner’s number.',
         },
         {
@@ -61,7 +61,7 @@ export const PRIVACY_SECTIONS = {
         },
         {
             icon: 'cctv',
-            title: 'Those who are shown a camera',
+            title: 'People who can see your cameras',
             detail: 'At home, video and talk go straight between the camera and their phones. Away, they pass through the service, and only while somebody watches. The owner can turn that off for each camera.',
         },
     ],
@@ -94,7 +94,7 @@ export const PRIVACY_SECTIONS = {
     'Your choice': [
         {
             icon: 'tray-arrow-down',
-            title: 'Take it or erase it',
+            title: 'Export or delete your data',
             detail: 'In Settings you can export your data, or delete your account and all of the above. After an SOS with photos or audio, deleting has to wait for a day. A warning already sent to your contacts stays with them for a day.',
         },
     ],

@@ -61,7 +61,7 @@ export function checkInStanding({ status, dueAt, alertAt }, now) {
         };
     }
     if (status === 'reminded' || now >= dueAt) {
-        return { tone: 'caution', title: 'Time to check in', words: `Your contacts are texted at ${alert}` };
+        return { tone: 'caution', title: 'Time to check in', words: `Your contacts will be texted at ${alert}` };
     }
     return { tone: 'accent', title: `Check in by ${due}`, words: `Due in ${minutesUntil(dueAt, now)}` };
 }

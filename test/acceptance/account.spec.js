@@ -17,6 +17,8 @@ const ERASED = { timeout: 90_000 };
 
 async function saveSnapshot(app) {
     await app.tap(/^Gate camera/);
+    // The buttons move down as the picture starts, which would take one from under the tap.
+    await app.sees(/^LIVE$/);
     await app.tap('Snapshot');
     await app.sees(/saved/i);
     await app.tap('Back');

@@ -26,10 +26,10 @@ test('contacts come from the address book or the keyboard, and the first one set
     await app.tap('Save');
 
     for (const [step, question] of Object.entries({
-        pin: 'A PIN to end an SOS',
-        name: 'Who is it from?',
-        location: 'Let them find you',
-        evidence: 'Keep evidence',
+        pin: 'Set up your safety PIN',
+        name: 'What is your name?',
+        location: 'Let your contacts find you',
+        evidence: 'Allow photos and audio',
     })) {
         await app.sees(question);
         await app.look(`contacts-set-up-${step}`);
@@ -43,7 +43,7 @@ test('contacts come from the address book or the keyboard, and the first one set
     for (const [number, words] of [
         [phone, 'That is your own number.'],
         ['+234 805 000 0012', 'Chidi Eze already has that number.'],
-        ['+44 7400 123456', 'Trusted · 2 of 5'],
+        ['+44 7400 123456', 'Trusted contacts · 2 of 5'],
     ]) {
         await app.type('Phone number', number);
         await app.tap('Save');
@@ -69,7 +69,7 @@ test('contacts come from the address book or the keyboard, and the first one set
     await app.tap('Delete contact');
     await app.look('contact-delete');
     await app.tap('Delete');
-    await app.sees('Trusted · 1 of 5');
+    await app.sees('Trusted contacts · 1 of 5');
 
     await app.goOffline();
     await app.sees(/^Offline, last updated/);
@@ -86,7 +86,7 @@ test.describe('once SOS is set up', () => {
             await app.tap(/^Send a test/);
             await app.sees(count === 1 ? 'Not tested yet' : /^Text sent /);
             await app.tap('Send test');
-            await app.sees('Now ask each of them if it came');
+            await app.sees('Now ask each contact whether it arrived');
             if (count === 1) await app.look('drill-sent');
             await app.tap('Done');
         }

@@ -75,7 +75,7 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
     await second.seesNo('Ngozi');
     await second.look('new-phone-sos');
     expect(await (await sos.openLink('SOS')).content()).not.toContain('Corolla');
-    await app.sees('SOS is on, from another phone');
+    await app.sees('Your SOS is on, from another phone');
     await app.seesNo('Contacts cannot be changed');
     for (const name of ['Settings', /^Phones/, 'Sign out the others']) await app.tap(name);
     await app.sees('An SOS is running on one of them');
@@ -102,7 +102,7 @@ test('with only the SMS code, a second browser gets an SOS and nothing of the ho
         'Gas alarm',
     ]);
     for (const name of ['Home', /^Activity/, /^A new phone signed in/]) await app.tap(name);
-    await app.sees('Has not given your PIN');
+    await app.sees('Your PIN has not been entered on it');
     for (const name of ['Back', 'Settings', /^Phones/]) await app.tap(name);
     await expect(app.text('Signed in:')).toHaveCount(2);
     await app.look('phones');

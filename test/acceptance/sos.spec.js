@@ -125,7 +125,7 @@ test('an SOS begun offline survives a restart, and arrives once with its evidenc
     await app.look('sos-end-unsent');
     await app.goOnline();
     await app.tap('See trail and evidence');
-    await app.sees(/Will be deleted on \d+ \w+/);
+    await app.sees(/This SOS will be deleted on \d+ \w+/);
     await app.seesNo('On this phone only');
     await app.look('sos-past');
 
@@ -143,9 +143,9 @@ test('an SOS begun offline survives a restart, and arrives once with its evidenc
     expect(shared.suggestedFilename()).toMatch(/^SOS-photo-.*\.jpg$/);
     await app.tap('Close');
 
-    await app.tap('Stop its link now');
+    await app.tap('Stop the link now');
     await enterPin(app, '2580');
-    await app.sees('Its link has been stopped.');
+    await app.sees('The link has been stopped');
     await app.look('sos-held', app.text('You can delete this SOS from'));
     await skipEvidenceHold(`users/${await sos.stored('session', 'uid')}/sosSessions/${id}`);
     await app.tap('Delete this SOS');
@@ -178,7 +178,7 @@ test('a replacement phone ends the SOS of one that had no fix and went flat', as
     await spare.tap(/^SOS history/);
     await spare.sees('Still active');
     await spare.look('sos-history');
-    await spare.tap('SOS is on, from another phone');
+    await spare.tap('Your SOS is on, from another phone');
     await spare.sees('This one is not sharing its location');
     await expect(spare.button('SOS')).toBeVisible();
     await spare.look('sos-elsewhere');

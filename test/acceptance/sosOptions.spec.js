@@ -22,7 +22,7 @@ test('a duress PIN ends an SOS offline like any other, and only the contacts kno
     await app.tap('Fingerprint or face', 'switch');
     await app.look('sos-pin-only');
     await enterPin(app, '2580');
-    await app.sees('Only a PIN ends your SOS.');
+    await app.sees('Only your PIN can end an SOS.');
     await app.look('sos-options');
     const screen = app.page.getByRole('main').last();
     const beforeSetting = await screen.textContent();
@@ -35,7 +35,7 @@ test('a duress PIN ends an SOS offline like any other, and only the contacts kno
     await chooseDuressPin(app, '7391');
     await app.sees('Duress PIN saved');
     await expect(screen).toHaveText(beforeSetting);
-    await app.tap(/^Remove it/);
+    await app.tap(/^Remove the duress PIN/);
     await app.look('duress-remove');
     await app.tap('Close');
 
@@ -45,7 +45,7 @@ test('a duress PIN ends an SOS offline like any other, and only the contacts kno
     await app.goOffline();
     await app.open('/');
     await app.tap('End SOS');
-    await app.sees('Your four-digit safety PIN');
+    await app.sees('Type your safety PIN');
     await app.seesNo('Use fingerprint or face');
     await enterPin(app, '7391');
     await app.sees('SOS ended');
@@ -124,7 +124,7 @@ test('the widget starts a discreet SOS that records at once, and only tapping SO
     await expect.poll(sos.texts).toEqual([expect.stringMatching(/ about 6\.46,3\.40 /)]);
 
     await app.open('/contacts');
-    await app.sees('Trusted · 1 of 5');
+    await app.sees('Trusted contacts · 1 of 5');
     await seesNoSign();
     await app.tap(/^SOS options/);
     await app.sees('This is not available right now.');

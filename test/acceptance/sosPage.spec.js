@@ -5,6 +5,7 @@ import { missingPage, sosPage } from '../../functions/features/sos/page/view.js'
 import { REPORT_EVERY_MS } from '../../functions/shared/sos.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/shared/time.js';
 import { expect, test } from '../support/fixtures.js';
+import { checkAccess } from '../support/inspectScreen.js';
 import { addContacts, sosIdentity, windingDrive } from '../support/sosClient.js';
 
 const OWNER = { name: 'Ọláṣùbọ̀mí Ògúnlẹ́yẹ-Akínwándé', phone: '+2348031234567' };
@@ -24,7 +25,10 @@ const CONFIRMED = {
 
 const drawnAfter = (spanMs, shown) => sosPage(pageModel(shown, HEARD_AT + spanMs), {});
 
-test('the link page fits a small phone in the states that take hours or days to reach', async ({ visitor, page }) => {
+test('the link page can be read on a small phone, in the states that take hours to reach', async ({
+    visitor,
+    page,
+}) => {
     for (const [name, html, words] of [
         ['link-silent', drawnAfter(25 * MINUTE_MS, sos('active')), 'No signal since 22:13'],
         ['link-contact-lost', drawnAfter(7 * DAY_MS, sos('contactLost')), '7 days ago'],
@@ -38,6 +42,10 @@ test('the link page fits a small phone in the states that take hours or days to 
         await visitor.sees(words);
         const overflows = (boxes) => boxes.some((box) => box.scrollWidth > box.clientWidth);
         expect(await page.locator('html, .top, .card').evaluateAll(overflows), name).toBe(false);
+        for (const colorScheme of ['light', 'dark']) {
+            await page.emulateMedia({ colorScheme });
+            await checkAccess(page, `${name}, ${colorScheme}`);
+        }
         await visitor.look(name);
     }
 });

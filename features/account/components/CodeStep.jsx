@@ -83,7 +83,7 @@ export default function CodeStep({ attempt: { phone, outcome, resendAt, lockedUn
             {problem?.canRetry && <Button title="Retry" size="large" onPress={() => submit(lastCode)} />}
             {resendAt > now ? (
                 <Text ink="inkSoft" centred>
-                    You can ask for another in {stopwatch(resendAt - now)}
+                    You can ask for a new code in {stopwatch(resendAt - now)}
                 </Text>
             ) : (
                 <Button kind="plain" {...resendButton} />

@@ -69,7 +69,7 @@ export default function DeleteAccountScreen({ sosUnderway }) {
                 onConfirm={() => (hasPin ? setAskingPin(true) : tryToDelete())}
                 onClose={() => setConfirming(false)}
             />
-            <Sheet open={askingPin} title="Is it you?" onClose={() => setAskingPin(false)}>
+            <Sheet open={askingPin} title="Confirm that it is you" onClose={() => setAskingPin(false)}>
                 <SafetyPinEntry prompt="Type your safety PIN to delete" submit={(pin) => tryToDelete(pin)} />
             </Sheet>
         </Screen>

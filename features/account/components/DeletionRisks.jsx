@@ -20,7 +20,7 @@ function WorkingPins({ deviceId, name, unconfirmedPins, isOnAccount }) {
     return (
         <Notice
             icon="lock-alert-outline"
-            title={revoked ? `${name} has not confirmed the revoke yet` : `${name} has guest PINs`}
+            title={revoked ? `${name} has not yet confirmed that its PINs are revoked` : `${name} has guest PINs`}
             text={`${guests} ${advice}`}
         >
             {isOnAccount && !revoked && (
@@ -54,7 +54,7 @@ export default function DeletionRisks({ risks, devices }) {
     return (
         <>
             <Text variant="title" level={2}>
-                Before you go
+                Check these before you delete
             </Text>
             <Text ink="inkSoft">Your account is not deleted yet. If you go back now, it stays as it is.</Text>
             <EngineWarnings devices={devices} />

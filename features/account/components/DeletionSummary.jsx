@@ -24,7 +24,7 @@ const WHAT_GOES = [
     {
         icon: 'account-group-outline',
         title: 'Contacts and SOS history',
-        detail: 'With every link, photo and recording.',
+        detail: 'This includes every link, photo and recording.',
     },
     { icon: 'play-box-multiple-outline', title: 'Saved clips and snapshots' },
 ];

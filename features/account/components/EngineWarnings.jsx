@@ -9,7 +9,7 @@ function EngineWarning({ device }) {
         <Notice
             icon="engine-off-outline"
             title={`${device.name}: the engine ${isEngineCut(device) ? 'is still' : 'may still be'} cut`}
-            text="Restore it first. Once your account is gone, Maigadi cannot."
+            text="Restore the engine first. Maigadi cannot do that once your account is gone."
         >
             <Button
                 kind="caution"

@@ -8,15 +8,15 @@ import Text from '../../../components/Text.jsx';
 import { selectEndedBecause, selectKeptFor } from '../../../services/session.js';
 
 const WELCOME = {
-    title: 'Your\u00a0home, your\u00a0car, your\u00a0people.',
+    title: 'Your home,\nyour car,\nyour people.',
     text: 'Sign in with your mobile number, and we will text you a code.',
-    hint: 'With or without the first 0.',
+    hint: 'Type it with or without the first 0.',
 };
 
 const SIGN_IN_LOST = {
     title: 'This phone was signed out',
     text: 'SOS does not work, and alarms may not ring, until you sign in again.',
-    hint: 'Use the same number. Any other erases what is saved on this phone.',
+    hint: 'Use the same number. Signing in with another erases what is saved on this phone.',
 };
 
 const ENDINGS = {

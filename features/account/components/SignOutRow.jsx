@@ -37,7 +37,9 @@ export default function SignOutRow({ onlyHere, sosUnderway }) {
                 onConfirm={() => dispatch(signOutOfPhone())}
                 onClose={() => setOpen(false)}
             >
-                {onlyHere.length > 0 && <Notice title="Signing out erases" text={onlyHere.join('\n')} />}
+                {onlyHere.length > 0 && (
+                    <Notice title="Signing out erases these from this phone" text={onlyHere.join('\n')} />
+                )}
                 {mayShare && <Button icon="share-variant-outline" title="Share my clips first" onPress={shareFirst} />}
             </Dialog>
         </>

@@ -30,7 +30,7 @@ export default function ContactSheet({ form, onDelete }) {
         <PersonSheet
             form={form}
             title={isNew ? 'New contact' : 'Edit contact'}
-            phoneHint="Abroad? Start with the code, like +44."
+            phoneHint="For a number abroad, start with its country code, like +44."
             actions={!isNew && deleteButton}
         />
     );

@@ -1,10 +1,14 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import ContactSheet, { useContactForm } from './ContactSheet.jsx';
 import DrillSheet from './DrillSheet.jsx';
 import SosReadiness, { ALL_STEPS } from './SosReadiness.jsx';
 import Button from '../../../components/Button.jsx';
+import Card from '../../../components/Card.jsx';
+import GridRow from '../../../components/GridRow.jsx';
+import Icon from '../../../components/Icon.jsx';
 import Dialog from '../../../components/overlays/Dialog.jsx';
 import PersonRow from '../../../components/rows/PersonRow.jsx';
 import Row from '../../../components/rows/Row.jsx';
@@ -17,6 +21,7 @@ import Notice from '../../../components/states/Notice.jsx';
 import OfflineNotice from '../../../components/states/OfflineNotice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/theme.js';
 import { MAX_CONTACTS } from '../../../functions/shared/contacts.js';
 import { displayPhone } from '../../../functions/shared/phone.js';
 import { selectDiscreetSos } from '../../../services/discreetSos.js';
@@ -29,7 +34,7 @@ import { contactsSlice } from '../slice.js';
 function ContactList({ contacts, onOpen }) {
     const add = onOpen && <Button title="Add contact" icon="plus" onPress={onOpen} />;
     if (contacts.length === 0) {
-        const text = `An SOS texts up to ${MAX_CONTACTS} people you trust a private link to where you are. They do not need the app.`;
+        const text = `Add up to ${MAX_CONTACTS} people you trust. An SOS texts them a private link to where you are. They do not need the app.`;
         return (
             <EmptyState icon="account-heart-outline" title="Who should hear your SOS?" text={text}>
                 {add}
@@ -38,7 +43,7 @@ function ContactList({ contacts, onOpen }) {
     }
 
     return (
-        <Section title={`Trusted · ${contacts.length} of ${MAX_CONTACTS}`}>
+        <Section title={`Trusted contacts · ${contacts.length} of ${MAX_CONTACTS}`}>
             <RowGroup>
                 {contacts.map((contact) => (
                     <PersonRow
@@ -64,28 +69,35 @@ function ContactList({ contacts, onOpen }) {
     );
 }
 
-const TOOLS = {
-    options: {
-        icon: 'tune-variant',
-        title: 'SOS options',
-        detail: 'Choose how it starts, what it records and how it ends.',
-    },
-    checkIn: { icon: 'timer-outline', title: 'Check-in', detail: 'Your contacts are told if you do not arrive.' },
-    drill: { icon: 'message-check-outline', title: 'Send a test', detail: 'Check that each contact gets your texts.' },
-    history: { icon: 'history', title: 'SOS history', detail: 'Trails, photos and audio are kept for 30 days.' },
-};
-
-/** Without `onDrill`, no test is offered. */
-function SosTools({ hasContacts, onDrill }) {
+function Shortcut({ icon, title, route }) {
     return (
-        <Section title="Your SOS">
-            <RowGroup>
-                <Row {...TOOLS.options} onPress={goTo('/sos-options')} />
-                {hasContacts && <Row {...TOOLS.checkIn} onPress={goTo('/check-in')} />}
-                {onDrill && <Row {...TOOLS.drill} onPress={onDrill} />}
-                <Row {...TOOLS.history} onPress={goTo('/sos-history')} />
-            </RowGroup>
-        </Section>
+        <Card onPress={goTo(route)} style={styles.shortcut}>
+            <Icon name={icon} ink="accent" />
+            <Text variant="smallStrong" centred>
+                {title}
+            </Text>
+        </Card>
+    );
+}
+
+function SosTools({ hasContacts }) {
+    return (
+        <View style={styles.tools}>
+            {hasContacts && (
+                <RowGroup>
+                    <Row
+                        icon="timer-outline"
+                        title="Check-in"
+                        detail="Your contacts are told if you do not arrive on time."
+                        onPress={goTo('/check-in')}
+                    />
+                </RowGroup>
+            )}
+            <GridRow columns={2}>
+                <Shortcut icon="tune-variant" title="SOS options" route="/sos-options" />
+                <Shortcut icon="history" title="SOS history" route="/sos-history" />
+            </GridRow>
+        </View>
     );
 }
 
@@ -114,13 +126,24 @@ export default function ContactsScreen({ fixedDuring }) {
             {fixedDuring && !discreet && (
                 <Notice tone="neutral" icon="lock-outline" text={`Contacts cannot be changed during ${fixedDuring}.`} />
             )}
+            {list.length > 0 && <SosTools hasContacts />}
             {updatedAt ? (
                 <ContactList contacts={list} onOpen={fixedDuring ? null : open} />
             ) : (
                 <Loading what="your contacts" />
             )}
+            {mayPrepare && (
+                <RowGroup>
+                    <Row
+                        icon="message-check-outline"
+                        title="Send a test"
+                        detail="Check that each contact gets your texts."
+                        onPress={() => setShowing('drill')}
+                    />
+                </RowGroup>
+            )}
             {mayPrepare && <SosReadiness steps={steps} onSteps={setSteps} />}
-            <SosTools hasContacts={list.length > 0} onDrill={mayPrepare && (() => setShowing('drill'))} />
+            {list.length === 0 && <SosTools />}
             {showing === 'drill' && <DrillSheet contacts={list} onClose={close} />}
             {form.isOpen && <ContactSheet form={form} onDelete={askToDelete} />}
             <Dialog
@@ -139,3 +162,8 @@ export default function ContactsScreen({ fixedDuring }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    tools: { gap: SPACE.md },
+    shortcut: { flexGrow: 1, alignItems: 'center', gap: SPACE.xs, padding: SPACE.md },
+});

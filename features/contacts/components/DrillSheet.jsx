@@ -31,7 +31,7 @@ export default function DrillSheet({ contacts, onClose }) {
             {sent ? (
                 <Notice
                     tone="accent"
-                    title="Now ask each of them if it came"
+                    title="Now ask each contact whether it arrived"
                     text="A text to a wrong number shows as sent too."
                 />
             ) : (

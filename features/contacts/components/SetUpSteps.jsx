@@ -26,7 +26,7 @@ export function PinStep({ need, onDone }) {
         </>
     ) : (
         <>
-            <Text ink="inkSoft">Whoever takes your phone cannot call an SOS off without it.</Text>
+            <Text ink="inkSoft">You will need it to end an SOS, so nobody who takes your phone can end one.</Text>
             <NewPinEntry save={(pin) => saveSafetyPin(pin).then(finish)} />
         </>
     );
@@ -41,12 +41,14 @@ export function NameStep({ onDone }) {
     });
     return (
         <>
-            <Text ink="inkSoft">The text does not come from your number, so it starts with your name.</Text>
+            <Text ink="inkSoft">
+                Your SOS text comes from Maigadi, so your contacts need your name to know that it is you.
+            </Text>
             <Field
                 form={form}
                 name="displayName"
                 label="Your name"
-                hint="First name first."
+                hint="Start with your first name."
                 autoFocus
                 autoCapitalize="words"
                 autoComplete="name"
@@ -75,7 +77,7 @@ export function LocationStep(step) {
         <PermissionStep
             {...step}
             why="Choose “Always” or “Allow all the time”, so that an SOS shares your location even when Maigadi is closed."
-            promise="Your location is read only during an SOS. Never for ads, and never silently."
+            promise="Your location is read only during an SOS. It is never used for ads or to track you in secret."
             ask={step.need.remedy}
         />
     );
@@ -85,7 +87,7 @@ export function EvidenceStep(step) {
     return (
         <PermissionStep
             {...step}
-            why="An SOS can take photos and record audio, and upload them in case the phone is taken. Allow it now, not in the emergency."
+            why="An SOS can take photos and record audio, and upload them in case the phone is taken. Allow this now, so that you are not asked in an emergency."
             promise="Both stay off until you switch them on, in SOS options or during an SOS. Your contacts never see them."
             ask="Allow camera and microphone"
         />

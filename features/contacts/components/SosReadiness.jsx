@@ -16,10 +16,20 @@ import { holdsSafetyPin } from '../../../services/safetyPin.js';
 import { selectProfile } from '../../../services/session.js';
 
 const STEPS = {
-    pin: { icon: 'dialpad', title: 'Safety PIN', question: 'A PIN to end an SOS', Step: PinStep },
-    name: { icon: 'account-outline', title: 'Your name', question: 'Who is it from?', Step: NameStep },
-    location: { icon: 'map-marker-outline', title: 'Where you are', question: 'Let them find you', Step: LocationStep },
-    evidence: { icon: 'camera-outline', title: 'Camera and microphone', question: 'Keep evidence', Step: EvidenceStep },
+    pin: { icon: 'dialpad', title: 'Safety PIN', question: 'Set up your safety PIN', Step: PinStep },
+    name: { icon: 'account-outline', title: 'Your name', question: 'What is your name?', Step: NameStep },
+    location: {
+        icon: 'map-marker-outline',
+        title: 'Your location',
+        question: 'Let your contacts find you',
+        Step: LocationStep,
+    },
+    evidence: {
+        icon: 'camera-outline',
+        title: 'Camera and microphone',
+        question: 'Allow photos and audio',
+        Step: EvidenceStep,
+    },
 };
 
 export const ALL_STEPS = Object.keys(STEPS);
@@ -63,7 +73,7 @@ export default function SosReadiness({ steps, onSteps }) {
 
     if (!ALL_STEPS.some(isLacking)) return null;
     return (
-        <Section title="Finish setting up">
+        <Section title="Finish setting up SOS">
             <RowGroup>
                 {ALL_STEPS.filter(isLacking).map((step) => (
                     <Row key={step} icon={STEPS[step].icon} title={STEPS[step].title} onPress={() => onSteps([step])}>

@@ -26,7 +26,9 @@ function Explanation() {
             <Text variant="title" level={2}>
                 A reset takes {WAIT}
             </Text>
-            <Text ink="inkSoft">The wait keeps a thief with your SIM from doing it unnoticed.</Text>
+            <Text ink="inkSoft">
+                If somebody steals your SIM and asks for a reset, the wait gives you time to stop it.
+            </Text>
             <RowGroup>
                 <Row
                     icon="message-text-outline"
@@ -36,7 +38,7 @@ function Explanation() {
                 <Row
                     icon="timer-outline"
                     title="Meanwhile"
-                    detail="SOS still works. The old PIN, given on any phone, stops the reset."
+                    detail="SOS still works. Typing the old PIN on any of your phones stops the reset."
                 />
                 <Row icon="shield-key-outline" title={`After ${WAIT}`} detail="You choose a new PIN on this phone." />
             </RowGroup>

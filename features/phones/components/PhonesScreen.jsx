@@ -44,7 +44,9 @@ const justOne = ({ id, name }) => ({
 
 function standingOf({ trusted, pinResetAt }) {
     if (pinResetAt) return { tone: 'caution', words: 'Asked to reset your PIN' };
-    return trusted ? { tone: 'accent', words: 'Full access' } : { tone: 'caution', words: 'Has not given your PIN' };
+    return trusted
+        ? { tone: 'accent', words: 'Full access' }
+        : { tone: 'caution', words: 'Your PIN has not been entered on it' };
 }
 
 function PhoneRows({ phones, onSignOut }) {
@@ -120,7 +122,7 @@ export default function PhonesScreen() {
         <Screen title="Phones" footer={footer}>
             <OfflineNotice updatedAt={updatedAt} />
             <PinResetNotice />
-            <SafetyPinOffer title="No safety PIN" />
+            <SafetyPinOffer title="You have no safety PIN" />
             <Section title="This phone">
                 <PhoneRows phones={phones.filter(({ id }) => id === thisId)} />
             </Section>

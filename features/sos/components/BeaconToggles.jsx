@@ -44,8 +44,8 @@ export default function BeaconToggles({ children }) {
     return (
         <Section title="Show your vehicle">
             <Text variant="small" ink="inkSoft">
-                Phones get taken first. In an emergency, such as an SOS or a missed check-in, your contacts can follow a
-                vehicle too.
+                In an SOS or after a missed check-in, your contacts can follow your vehicle, even if your phone has been
+                taken.
             </Text>
             <RowGroup>
                 {beacons.length > 0 ? beacons.map((beacon) => <BeaconToggle key={beacon.id} {...beacon} />) : children}

@@ -39,15 +39,15 @@ import { whoIsTexted } from '../utils/words.js';
 
 function CheckInPlan({ dueAt, alertAt }) {
     const steps = [
-        `At ${lagosClock(dueAt)} we remind you, by notification and text.`,
-        `At ${lagosClock(alertAt)} we text ${whoIsTexted(useSelector(selectRecipients))}.`,
+        `At ${lagosClock(dueAt)} we will remind you, by notification and text.`,
+        `At ${lagosClock(alertAt)} we will text ${whoIsTexted(useSelector(selectRecipients))}.`,
     ];
     return (
         <Section title="If you do not check in">
             <Card>
                 <NumberedSteps steps={steps} />
                 <Text variant="small" ink="inkSoft">
-                    It works with this phone off, and never reads the phone’s location.
+                    A check-in works even if this phone is off, and never reads your location.
                 </Text>
             </Card>
         </Section>
@@ -99,7 +99,7 @@ export function NewCheckIn() {
                 form={form}
                 name="dueAt"
                 label="Check in by"
-                hint={dueAt && `${lagosClock(dueAt)} ${howSoon(dueAt, now)}. Lagos time.`}
+                hint={dueAt && `That is ${lagosClock(dueAt)} Lagos time ${howSoon(dueAt, now)}.`}
                 keyboardType="numbers-and-punctuation"
                 autoCorrect={false}
                 selectTextOnFocus
@@ -128,12 +128,12 @@ const OFFLINE_WORDS = 'Your check-in is still on. Get online to confirm it, or r
 
 const CONFIRM = { action: 'sos.confirmCheckIn', title: 'Check in?', confirm: 'Check in', done: 'Checked in' };
 const ASKS = {
-    confirm: { ...CONFIRM, text: 'The timer stops, and your note is deleted.' },
-    confirmLate: { ...CONFIRM, text: 'Your contacts are texted that you have checked in.' },
+    confirm: { ...CONFIRM, text: 'This stops the check-in and deletes your note.' },
+    confirmLate: { ...CONFIRM, text: 'Your contacts will be texted that you have checked in.' },
     putOff: {
         action: 'sos.putOffCheckIn',
         title: 'Running late?',
-        text: `You get ${MORE_TIME}.`,
+        text: `You will get ${MORE_TIME} to check in.`,
         confirm: 'Add time',
         done: 'Time added',
     },
@@ -171,11 +171,11 @@ function RunningCheckIn({ checkIn }) {
                 )}
             </Card>
             {missed ? <ContactsNotified contacts={checkIn.contacts} /> : <CheckInPlan {...checkIn} />}
-            <Section title={missed ? 'Their link shows' : 'Their link would show'}>
+            <Section title={missed ? 'Your contacts can see' : 'Your contacts would see'}>
                 <RowGroup>
-                    <Row icon="note-text-outline" title="Your note" detail={checkIn.note || 'None'} />
+                    <Row icon="note-text-outline" title="Your note" detail={checkIn.note || 'You did not write one.'} />
                     {vehicles.map((name, index) => (
-                        <Row key={index} icon="car-outline" title={name} detail="Where its tracker is" />
+                        <Row key={index} icon="car-outline" title={name} detail="Where this vehicle is" />
                     ))}
                 </RowGroup>
             </Section>
@@ -199,7 +199,7 @@ function NotReady({ hasNoContacts }) {
             >
                 {hasNoContacts && <Button title="Go to Contacts" onPress={() => router.dismissTo('/contacts')} />}
             </EmptyState>
-            {!hasNoContacts && <SafetyPinOffer title="It guards your home too" />}
+            {!hasNoContacts && <SafetyPinOffer title="A safety PIN protects your home too" />}
         </>
     );
 }

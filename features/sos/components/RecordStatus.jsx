@@ -14,7 +14,7 @@ export default function RecordStatus({ what, loaded }) {
             icon="cloud-off-outline"
             tone="neutral"
             title={`Connect to see ${what}`}
-            text="It is kept online, so that losing a phone does not lose it."
+            text="It is kept online, so that it is safe if you lose this phone."
         />
     );
 }

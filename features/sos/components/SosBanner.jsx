@@ -16,7 +16,7 @@ function selectWords(state) {
     const [session, unsentEnd, ended] = [selectSession(state), selectUnsentEnd(state), selectLastEnded(state)];
     if (session?.discreet) return null;
     if (session) return session.unsent ? 'Your SOS is unsent' : 'Your SOS is on';
-    if (selectSosElsewhere(state)) return 'SOS is on, from another phone';
+    if (selectSosElsewhere(state)) return 'Your SOS is on, from another phone';
     if (unsentEnd?.unsent) return UNSENT_ENDS[unsentEnd.status].title;
     return ended?.cancel === 'tooLate' && !ended.seen ? 'Your SOS went out before your Cancel arrived' : null;
 }

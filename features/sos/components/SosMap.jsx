@@ -39,8 +39,8 @@ export default function SosMap({ fix, trail, live, clock }) {
     const shapes = useMemo(() => fix && shapesOf(fix, trail, live), [fix, trail, live]);
     if (!fix) {
         const words = live
-            ? { title: 'No location yet', detail: 'It is shared as soon as there is one.' }
-            : { title: 'No location', detail: 'The phone never sent one.' };
+            ? { title: 'No location yet', detail: 'Your contacts will see it as soon as the phone finds it.' }
+            : { title: 'No location', detail: 'The phone never sent its location.' };
         return (
             <RowGroup>
                 <Row icon="crosshairs-question" tone="neutral" {...words} />

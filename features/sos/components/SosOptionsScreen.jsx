@@ -71,7 +71,11 @@ function HomeScreenOptions() {
                         onPress={adding.run}
                     />
                 )}
-                <Row icon="gesture-tap-hold" title="Hold Maigadi’s icon" detail={`Then choose “Start SOS”.${caveat}`} />
+                <Row
+                    icon="gesture-tap-hold"
+                    title="Press and hold Maigadi’s icon"
+                    detail={`Then choose “Start SOS”.${caveat}`}
+                />
             </RowGroup>
             <Notice tone="accent" text={advice} />
         </Section>
@@ -122,14 +126,14 @@ function BiometricToggle({ allowed }) {
                 detail={
                     allowed
                         ? 'It is faster than a PIN, but someone could force you to use it.'
-                        : 'Only a PIN ends your SOS.'
+                        : 'Only your PIN can end an SOS.'
                 }
                 value={allowed}
                 onChange={setWanted}
             />
             <PinGate
                 open={wanted !== null}
-                title={wanted ? 'Allow fingerprint or face?' : 'End by PIN only?'}
+                title={wanted ? 'Allow fingerprint or face?' : 'End an SOS only with your PIN?'}
                 text="Someone can force your finger onto the phone, and your contacts would not know."
                 onConfirm={(pin) => callOwner('account.setEndsByPinOnly', { pin, endsByPinOnly: !wanted })}
                 onClose={() => setWanted(null)}
@@ -142,7 +146,7 @@ function Options({ profile }) {
     return (
         <>
             <StartingOptions />
-            <SafetyPinOffer title="No safety PIN" />
+            <SafetyPinOffer title="You have no safety PIN" />
             {profile.hasSafetyPin && (
                 <>
                     <Section title="Ending an SOS">

@@ -24,7 +24,7 @@ async function copyOf(item) {
     const read = async () =>
         item.onPhone ? platform.files.read(queuedPath(item)) : platform.mediaStore.get(item.storagePath);
     const bytes = await withTimeLimit(read(), 3 * CALL_LIMIT_MS).catch(logFailure('loading evidence', null));
-    if (!bytes) throw new Problem('noEvidence', { message: 'It did not load. Check your connection.' });
+    if (!bytes) throw new Problem('noEvidence', { message: 'It did not load. Check your connection and try again.' });
     await writeCopy(path, bytes);
     return path;
 }

@@ -14,21 +14,24 @@ export const EVIDENCE_KINDS = {
         name: 'Audio',
         icon: 'microphone-outline',
         title: 'Record audio',
-        detail: 'It keeps recording in your pocket.',
+        detail: 'Recording goes on in your pocket.',
         notAllowed: 'To record audio, allow the microphone in the phone’s settings.',
     },
     photo: {
         name: 'Photos',
         icon: 'camera-outline',
         title: 'Take photos',
-        detail: 'They are taken without flash, and the screen stays on for them.',
+        detail: 'There is no flash, but the screen has to stay on.',
         notAllowed: 'To take photos, allow the camera in the phone’s settings.',
     },
 };
 
 /** For an SOS that is over on this phone, while the server has not heard so. */
 export const UNSENT_ENDS = {
-    ended: { title: 'The end of your SOS is unsent', detail: 'Your contacts have not been told that it is over.' },
+    ended: {
+        title: 'The end of your SOS has not been sent',
+        detail: 'Your contacts have not been told that it is over.',
+    },
     cancelled: {
         title: 'Your Cancel has not got through',
         detail: 'Your contacts may have been texted that you need help.',

@@ -64,7 +64,9 @@ export const finishPinReset = {
         const { pinResetAt } = vault.phones[phoneId];
         if (!pinResetAt) throw new Refusal('noPinReset', 'This phone has no reset waiting. It may have been stopped.');
         if (pinResetAt > tx.now) {
-            throw new Refusal('pinResetNotDue', 'The wait is not over.', { retryInMs: pinResetAt - tx.now });
+            throw new Refusal('pinResetNotDue', 'It is too soon to choose a new PIN.', {
+                retryInMs: pinResetAt - tx.now,
+            });
         }
         cancelPinResets(tx, uid);
         await Promise.all([trustPhone(tx, caller, 'pinWasReset'), tx.get(userPath(uid))]);

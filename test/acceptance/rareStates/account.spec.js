@@ -9,7 +9,7 @@ async function tryToDelete(app) {
     for (const name of ['Settings', 'Delete account']) await app.tap(name);
     await app.sees('This erases everything');
     for (const name of ['Delete account', 'Delete']) await app.tap(name);
-    await app.sees('Before you go');
+    await app.sees('Check these before you delete');
 }
 
 test('a deletion that waits for a lock says when it has confirmed', async ({ app, addDevice }) => {
@@ -19,7 +19,7 @@ test('a deletion that waits for a lock says when it has confirmed', async ({ app
     await app.tap('Back');
     await tryToDelete(app);
     for (const name of ['Revoke them first', 'Revoke']) await app.tap(name);
-    await app.sees('has not confirmed the revoke yet');
+    await app.sees('has not yet confirmed that its PINs are revoked');
     await app.look('delete-account-waiting');
     await lock.change({ ackDelaySec: 0 });
     await app.sees('Your devices have confirmed');

@@ -37,7 +37,7 @@ test('five contacts, one of whom neither a drill nor an SOS reaches', async ({ a
     await app.sees(/Not sent yet|Could not be texted/);
     await app.look('drill-failed');
     await app.tap('Done');
-    await app.text('Trusted · 5 of 5').scrollIntoViewIfNeeded();
+    await app.text('Trusted contacts · 5 of 5').scrollIntoViewIfNeeded();
     await app.sees('A test did not reach them');
     await expect(app.button('Add contact')).toHaveCount(0);
     await app.look('contacts-five');

@@ -6,7 +6,7 @@ test('Phones with no safety PIN, during a reset, and offline', async ({ app, bro
     const second = new AppDriver(await browser.newPage());
     await second.signIn(phone);
     for (const name of ['Settings', /^Phones/]) await app.tap(name);
-    await app.sees('No safety PIN');
+    await app.sees('You have no safety PIN');
     await app.sees('Sign out the others');
     await app.look('phones-no-pin');
     await app.tap('Sign out the others');

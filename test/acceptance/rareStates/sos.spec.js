@@ -24,7 +24,7 @@ test('an SOS with no PIN, whose text is refused and whose microphone is busy', a
     await app.sees('Keep sharing');
     await app.look('sos-end-no-pin');
     await app.tap('End SOS');
-    await app.sees('Some texts failed');
+    await expect(app.text('Some texts failed')).toBeInViewport();
     await app.look('sos-ended-text-failed');
 });
 

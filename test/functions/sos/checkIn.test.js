@@ -140,7 +140,7 @@ describe('a check-in’s time', () => {
         const checkIn = { status: 'waiting', dueAt: NOW, alertAt: NOW + 10 * MINUTE_MS };
         assert.deepEqual(
             [-60, 0, 10].map((minutes) => checkInStanding(checkIn, NOW + minutes * MINUTE_MS).words),
-            ['Due in 1 h', 'Your contacts are texted at 21:24', 'Your contacts may have been texted'],
+            ['Due in 1 h', 'Your contacts will be texted at 21:24', 'Your contacts may have been texted'],
         );
     });
 });

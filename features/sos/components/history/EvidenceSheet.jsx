@@ -12,6 +12,7 @@ import Text from '../../../../components/Text.jsx';
 import { RADIUS, SPACE } from '../../../../constants/theme.js';
 import { formatLagos, SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
+import { useCramped } from '../../../../hooks/useWindowSize.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
 import { logFailure } from '../../../../services/log.js';
 import { platform } from '../../../../services/platform.js';
@@ -63,6 +64,7 @@ export const evidenceTitle = ({ type, createdAt }) =>
 
 function EvidenceViewer({ item, onPrevious, onNext, isLast }) {
     const { accent } = usePalette();
+    const cramped = useCramped();
     const [uri, setUri] = useState(null);
     const [problem, setProblem] = useState(null);
     const sharing = useWrite(() => shareEvidence(item), setProblem, { local: true });
@@ -107,7 +109,7 @@ function EvidenceViewer({ item, onPrevious, onNext, isLast }) {
             <View style={styles.actions}>
                 {onPrevious && <IconButton icon="chevron-left" label="Previous" onPress={onPrevious} />}
                 <Button
-                    icon="share-variant-outline"
+                    icon={cramped ? null : 'share-variant-outline'}
                     title="Share"
                     busy={sharing.busy}
                     onPress={sharing.run}

@@ -48,9 +48,11 @@ function SosRemoval({ session, evidence }) {
 
     return (
         <View style={styles.actions}>
-            {linkStopped && <Notice tone="neutral" icon="link-off" text="Its link has been stopped." />}
+            {linkStopped && (
+                <Notice tone="neutral" icon="link-off" text="The link has been stopped, so nobody can open it." />
+            )}
             {isRecent && !linkStopped && (
-                <Button kind="plain" icon="link-off" title="Stop its link now" onPress={() => setAsking('stop')} />
+                <Button kind="plain" icon="link-off" title="Stop the link now" onPress={() => setAsking('stop')} />
             )}
             {isRecent && evidence.length > 0 ? (
                 <Notice
@@ -70,7 +72,7 @@ function SosRemoval({ session, evidence }) {
             <PinGate
                 open={asking === 'stop'}
                 icon="link-off"
-                title="Stop its link?"
+                title="Stop the link to this SOS?"
                 text="Nobody will be able to open it and see where you were. You keep the SOS and its evidence."
                 confirm="Stop the link"
                 onConfirm={(pin) => callOwner('sos.stopLink', { id, pin })}
@@ -80,7 +82,7 @@ function SosRemoval({ session, evidence }) {
                 open={asking === 'delete'}
                 icon="trash-can-outline"
                 title="Delete this SOS?"
-                text="Its trail, photos and audio go for good, and its link stops working."
+                text="Its trail, photos and audio will be deleted for good, and its link will stop working."
                 confirm="Delete"
                 onConfirm={deleteNow}
                 onClose={() => setAsking(null)}
@@ -115,14 +117,11 @@ function PastSosSummary({ session, trail, evidence }) {
                 <Notice
                     tone="neutral"
                     icon="calendar-clock-outline"
-                    title={`Will be deleted on ${formatLagos(deleteAt, 'd MMM y')}`}
-                    text="Share what you need to keep."
+                    title={`This SOS will be deleted on ${formatLagos(deleteAt, 'd MMM y')}`}
+                    text="Share anything that you want to keep before then."
                 />
             )}
             <ContactsNotified contacts={session.contacts} />
-            <Section title="Evidence">
-                {evidence.length === 0 && <Text ink="inkSoft">No photos or audio.</Text>}
-            </Section>
         </>
     );
 }
@@ -152,7 +151,6 @@ export default function PastSosScreen() {
     const isKept = Boolean(session) && !session.deletion;
     const list = {
         data: session?.deletion ? [] : evidence,
-        ListFooterComponent: isKept && session.deleteAt ? <SosRemoval session={session} evidence={evidence} /> : null,
         renderItem: ({ item }) => <EvidenceRow item={item} onPress={() => setShownId(item.id)} />,
     };
 
@@ -164,6 +162,13 @@ export default function PastSosScreen() {
         >
             <RecordStatus what="this SOS" loaded={session !== undefined} />
             {isKept && <PastSosSummary session={session} trail={trail} evidence={evidence} />}
+            {/* These come before the evidence, since an hour of it is hundreds of rows. */}
+            {isKept && Boolean(session.deleteAt) && <SosRemoval session={session} evidence={evidence} />}
+            {isKept && session.status !== 'cancelled' && (
+                <Section title="Evidence">
+                    {evidence.length === 0 && <Text ink="inkSoft">This SOS has no photos or audio.</Text>}
+                </Section>
+            )}
             {session?.deletion && <EmptyState icon="trash-can-outline" {...DELETIONS[session.deletion]} />}
             {session === null && (
                 <EmptyState

@@ -37,7 +37,7 @@ import CaptureToggles, { EvidenceTally } from './CaptureToggles.jsx';
 import SosFooter from './SosFooter.jsx';
 import UnsentNotice from './UnsentNotice.jsx';
 
-const ENDING_WORDS = 'Sharing stops, and your contacts are texted that the SOS has ended.';
+const ENDING_WORDS = 'This stops sharing your location, and texts your contacts that the SOS has ended.';
 
 // An untrusted phone cannot read the profile. It knows only that the account has a safety PIN.
 const UNTRUSTED_PROFILE = { hasSafetyPin: true };
@@ -182,7 +182,7 @@ export function SosElsewhere({ id }) {
         <Screen title="Emergency" footer={<SosFooter title="End SOS" onPress={() => setEnding(true)} />}>
             <SosHeadline
                 startedAt={session?.startedAt}
-                summary="From another phone. This one is not sharing its location."
+                summary="Another phone started it. This one is not sharing its location."
             />
             <RecordStatus what="this SOS" loaded={Boolean(session)} />
             {session && (

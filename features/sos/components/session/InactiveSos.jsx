@@ -72,6 +72,8 @@ function RecordedEnd({ id, own }) {
         : '';
     return (
         <>
+            {unreached.length > 0 && <Notice {...TEXTS_FAILED} />}
+            <ContactsNotified title="Not told yet" contacts={unreached} />
             <Ended text={stoppedWords(own ?? closed) + outcome}>
                 <Button
                     kind="quiet"
@@ -79,8 +81,6 @@ function RecordedEnd({ id, own }) {
                     onPress={() => router.replace(`/sos-history/${id}`)}
                 />
             </Ended>
-            {unreached.length > 0 && <Notice {...TEXTS_FAILED} />}
-            <ContactsNotified title="Not told yet" contacts={unreached} />
         </>
     );
 }
@@ -96,8 +96,8 @@ function OwnEnd({ ended, isUnsent }) {
     // A phone that has not given the safety PIN may not read the record, so it knows only the server's last answer.
     return (
         <>
-            <Ended text={stoppedWords(ended)} />
             {!isUnsent && hasFailedText(ended) && <Notice {...TEXTS_FAILED} />}
+            <Ended text={stoppedWords(ended)} />
         </>
     );
 }
@@ -129,8 +129,8 @@ export default function InactiveSos({ endedElsewhereId }) {
     return (
         <Screen title="Emergency" footer={<SosFooter title="Done" onPress={goBack} />}>
             <View style={styles.middle}>
-                <Situation endedElsewhereId={endedElsewhereId} unsentEnd={unsentEnd} />
                 {unsentEnd && <UnsentNotice session={unsentEnd} />}
+                <Situation endedElsewhereId={endedElsewhereId} unsentEnd={unsentEnd} />
             </View>
         </Screen>
     );

@@ -2,16 +2,18 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../components/Button.jsx';
 import { SPACE } from '../../../../constants/theme.js';
+import { useCramped } from '../../../../hooks/useWindowSize.js';
 import { callEmergency } from '../../../../services/emergencyCall.js';
 
 /** Call 112, beside the one other thing to do. */
 export default function SosFooter({ title, onPress }) {
+    const cramped = useCramped();
     return (
         <View style={styles.footer}>
             <Button
                 kind="alarm"
                 size="large"
-                icon="phone"
+                icon={cramped ? null : 'phone'}
                 title="Call 112"
                 onPress={callEmergency}
                 style={styles.half}

@@ -15,6 +15,7 @@ import { COUNTDOWN_MS } from '../../../../functions/shared/sos.js';
 import { SECOND_MS } from '../../../../functions/shared/time.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
+import { useCramped } from '../../../../hooks/useWindowSize.js';
 import { phoneNow } from '../../../../services/clock.js';
 import { selectOffline } from '../../../../services/connection.js';
 import { callEmergency } from '../../../../services/emergencyCall.js';
@@ -24,7 +25,7 @@ import { selectConcealed, selectRecipients, selectSession, selectSosElsewhere, s
 import { whoIsTexted } from '../../utils/words.js';
 
 const FRAME_MS = 50;
-const RING_SHARE = 0.29;
+const RING_SHARE_OF_HEIGHT = { usual: 0.29, cramped: 0.2 };
 const RING = { cx: 50, cy: 50, r: 47, strokeWidth: 4.5, fill: 'none' };
 const AROUND = 2 * Math.PI * RING.r;
 
@@ -68,6 +69,7 @@ function CountdownRing({ leftMs, seconds, size }) {
 export function Countdown({ session }) {
     const { alarmFill, onFill } = usePalette();
     const { height } = useWindowDimensions();
+    const ringPx = height * RING_SHARE_OF_HEIGHT[useCramped() ? 'cramped' : 'usual'];
     const dispatch = useDispatch();
     const contacts = useSelector(selectRecipients);
     const offline = useSelector(selectOffline);
@@ -98,7 +100,7 @@ export function Countdown({ session }) {
                     <Text variant="title" ink="onFill" level={1} centred>
                         Sending SOS in
                     </Text>
-                    <CountdownRing leftMs={leftMs} seconds={seconds} size={height * RING_SHARE} />
+                    <CountdownRing leftMs={leftMs} seconds={seconds} size={ringPx} />
                     <Text variant="strong" ink="onFill" centred>
                         To {whoIsTexted(contacts)}
                     </Text>
@@ -111,7 +113,7 @@ export function Countdown({ session }) {
                 <View style={styles.underThumb}>
                     <Text variant="small" ink="onFill" centred maxFontSizeMultiplier={1.4}>
                         {offline ? 'There is no data, but you can text from your SIM.' : 'You can put the phone away.'}
-                        {'\n'}Only Cancel stops it.
+                        {'\n'}Only Cancel stops the SOS.
                     </Text>
                 </View>
             </View>

@@ -14,7 +14,7 @@ import { Problem } from '../../../../utils/problemWords.js';
 import { selectRecipients } from '../../slice.js';
 import { hasFailedText, UNSENT_ENDS } from '../../utils/words.js';
 
-const RETRYING = 'Trying again every 10 seconds.';
+const RETRYING = 'Maigadi tries again every 10 seconds.';
 
 function unsentWords({ status, opened }) {
     if (status === 'active' && opened) return `Your contacts cannot see where you are now. ${RETRYING}`;

@@ -39,7 +39,7 @@ function describeCheckIn({ link: { status, dueAt, confirmedAt } }, who, now) {
         const detail = `It was due at ${due} and confirmed at ${lagosMoment(confirmedAt, now)}.`;
         return { tone: 'calm', state: 'Check-in confirmed', headline: who, detail, over: true };
     }
-    const detail = `They were due to check in by ${due}. Their phone may only be flat, or they may need help.`;
+    const detail = `They were due to check in by ${due}. Their battery may just be flat, or they may need help.`;
     return { tone: 'caution', state: 'Missed check-in', headline: `${who} is overdue`, detail };
 }
 

@@ -87,8 +87,8 @@ export function sosPage(model, options) {
         ${headlineCard(model, model.now)}
         ${firstActions(model, options)}
         ${model.note && markup`<div class="card words"><h2>Their note</h2><p>${model.note}</p></div>`}
-        ${placeCards(model, options)}
         ${!model.over && answersCard(model)}
+        ${placeCards(model, options)}
         ${!model.over && !model.mustNotCall && callThem(model)}
         ${footnotes({ refreshing, expiresAt: model.expiresAt })}`;
     return frame(body, { refreshing, preview: PREVIEW });

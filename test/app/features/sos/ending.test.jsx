@@ -68,7 +68,7 @@ test('a PIN that was changed on another phone no longer ends it', async () => {
     callSos.mockRejectedValue(new Problem('offline'));
     const { onEnd } = ask({ profile: { ...WITH_PIN, safetyPinId: 'second' }, lock: 'passcode' });
     await enter('2580');
-    expect(screen.getByText(/needs one to check your PIN/)).toBeTruthy();
+    expect(screen.getByText(/has to be online to check your PIN/)).toBeTruthy();
     expect(screen.getByText('Use the phone’s lock')).toBeTruthy();
     expect(onEnd).not.toHaveBeenCalled();
 });
