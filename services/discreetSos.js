@@ -4,13 +4,15 @@
  */
 import { useSelector } from 'react-redux';
 
+import { phoneNow } from './clock.js';
 import { showToast } from './toast.js';
 import { silencesAlert } from '../functions/shared/sos.js';
 
 export const selectDiscreetSos = (state) => Boolean(state.sos?.session?.discreet);
 
 /** Whether an alert about this `kind` of incident, or about anything else, must make no sound just now. */
-export const selectSilencedBySos = ({ sos }, kind) => Boolean(sos?.session) && silencesAlert(sos.session, kind);
+export const selectSilencedBySos = ({ sos }, kind) =>
+    Boolean(sos?.session) && silencesAlert(sos.session, kind, phoneNow());
 
 /** Gives `words` that mention the SOS, or during a discreet one, words that could have any cause. */
 export const wordsDuringSos = (state, words) =>

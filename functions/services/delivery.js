@@ -7,6 +7,7 @@
 import { logFailure } from './log.js';
 import { vaultPath } from './privatePaths.js';
 import { PROVIDER_LIMIT_MS } from './providers.js';
+import { withoutSilentPhones } from './sosSilence.js';
 import { withTimeLimit } from '../shared/timeLimit.js';
 
 // A provider that rejects with one of these has stopped waiting for its gateway, which may still send the message.
@@ -41,8 +42,9 @@ async function write(tx, { type, ownerId, about, queuedAt }, recipient) {
         recipient.uid && tx.get(vaultPath(recipient.uid)),
     ]);
     if (!words) return { words: null, answer: 'dropped' };
-    const addressed = tx.server[recipient.channel] && ADDRESSERS[recipient.channel](recipient, vault, words);
-    return addressed ? { words, ...addressed } : { words, answer: 'notSetUp' };
+    const address = (from) => tx.server[recipient.channel] && ADDRESSERS[recipient.channel](recipient, from, words);
+    const addressed = address(await withoutSilentPhones(tx, recipient, vault, words));
+    return addressed ? { words, ...addressed } : { words, answer: address(vault) ? 'refused' : 'notSetUp' };
 }
 
 /** Words one try from what `tx` can read. The draft has either a `letter` for the provider, or its `answer` already. */

@@ -4,10 +4,6 @@
  */
 import { userPath } from '../shared/paths.js';
 import { silencesAlert } from '../shared/sos.js';
-import { HOUR_MS } from '../shared/time.js';
-
-// A phone with no data may have ended its SOS without our knowing, and a text is then its only way to hear of an alarm.
-const TEXTS_WAIT_MS = HOUR_MS;
 
 /**
  * Gives the recipient's vault without the addresses at which these `words` must not arrive yet. A message that is left
@@ -16,13 +12,12 @@ const TEXTS_WAIT_MS = HOUR_MS;
 export async function withoutSilentPhones(tx, { uid, channel }, vault, words) {
     if (!vault?.sosPhoneIds?.length) return vault;
     const active = await tx.list(userPath(uid, 'sosSessions'), { where: [['status', '==', 'active']], peek: true });
-    const silent = active.filter((session) => silencesAlert(session, words.data?.kind));
+    const silent = active.filter((session) => silencesAlert(session, words.data?.kind, tx.now));
 
     if (channel === 'push') {
         const maySound = ([id]) => !silent.some(({ phoneId }) => phoneId === id);
         return { ...vault, phones: Object.fromEntries(Object.entries(vault.phones).filter(maySound)) };
     }
     // Somebody who has only a sign-in code must not be able to stop the owner's texts.
-    const holdsTexts = ({ untrusted, lastHeardAt }) => !untrusted && tx.now - lastHeardAt < TEXTS_WAIT_MS;
-    return silent.some(holdsTexts) ? { ...vault, phone: null } : vault;
+    return silent.some(({ untrusted }) => !untrusted) ? { ...vault, phone: null } : vault;
 }

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, latSchema, lngSchema, tidy, timeSchema } from './fields.js';
 import { distanceM } from './geo.js';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from './time.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from './time.js';
 
 export const COUNTDOWN_MS = 5 * SECOND_MS;
 export const REPORT_EVERY_MS = 10 * SECOND_MS;
@@ -47,13 +47,16 @@ export const sosReportSchema = z.object({
         .transform((fixes) => fixes.filter(Boolean).slice(-MAX_FIXES_PER_REPORT)),
 });
 
+// An SOS may be forgotten, or ended with no data to say so, and alarms must not stay silent all night.
+const SOS_SILENCE_MS = 2 * HOUR_MS;
 const DANGERS_TO_LIFE = ['gas', 'smoke', 'carbonMonoxide'];
 
 /**
  * Whether an alert must make no sound on the phone that is running this SOS, because its owner may be hiding. `kind` is
  * the alert's kind of incident, if it has one. Gas and fire still ring, unless the owner has chosen discreet mode.
  */
-export const silencesAlert = ({ discreet }, kind) => Boolean(discreet) || !DANGERS_TO_LIFE.includes(kind);
+export const silencesAlert = ({ startedAt, discreet }, kind, now) =>
+    now - startedAt < SOS_SILENCE_MS && (Boolean(discreet) || !DANGERS_TO_LIFE.includes(kind));
 
 export const shareLink = (functionsUrl, shareToken) => `${functionsUrl}/s/${shareToken}`;
 

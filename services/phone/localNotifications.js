@@ -121,6 +121,8 @@ export const localNotifications = {
     async show({ tag, title, body, data, urgent, silent }) {
         const kind = (silent && SILENT) || (urgent ? ALARMS : NOTICES);
         withdrawn.delete(tag);
+        // The notification that this replaces may still be sounding.
+        if (silent) await dismissNotificationAsync(tag);
         await openChannel(kind);
         const content = {
             ...kind.content,

@@ -7,28 +7,25 @@ import { selectAlarms } from '../selectors.js';
 
 /**
  * Rings once for each ring of the server's ladder, whether the push or the listener tells of it first, and stops when
- * the alarm is seen or over, or an SOS silences it. An alarm that returns without a new ring stays silent here too.
+ * the alarm is seen or over. An alarm that returns without a new ring stays silent here too. One that an SOS has
+ * silenced rings when that SOS ends.
  */
 export function ringForAlarms(store, localNotifications) {
     const lastRings = new Map();
     const showing = new Map();
 
-    function show(alarm) {
-        const silent = selectSilencedBySos(store.getState(), alarm.kind);
-        const shown = localNotifications.show({ ...pushMessageOf(alarmNotice(alarm, timeNow())), silent });
-        showing.set(alarm.incidentId, { shown, silent });
-    }
-
     function ring(alarms) {
         const unseen = alarms.filter((alarm) => !alarm.seen);
         for (const alarm of unseen) {
-            if (alarm.ring <= lastRings.get(alarm.incidentId)) continue;
+            const silent = selectSilencedBySos(store.getState(), alarm.kind);
+            const wasSilent = showing.get(alarm.incidentId)?.silent ?? silent;
+            if (alarm.ring <= lastRings.get(alarm.incidentId) && silent === wasSilent) continue;
             lastRings.set(alarm.incidentId, alarm.ring);
-            show(alarm);
+            const shown = localNotifications.show({ ...pushMessageOf(alarmNotice(alarm, timeNow())), silent });
+            showing.set(alarm.incidentId, { shown, silent });
         }
-        for (const [tag, { shown, silent }] of showing) {
-            const alarm = unseen.find(({ incidentId }) => incidentId === tag);
-            if (alarm && (silent || !selectSilencedBySos(store.getState(), alarm.kind))) continue;
+        for (const [tag, { shown }] of showing) {
+            if (unseen.some(({ incidentId }) => incidentId === tag)) continue;
             showing.delete(tag);
             // A withdrawal that overtook the showing would leave the phone ringing.
             shown.then(() => localNotifications.withdraw(tag));

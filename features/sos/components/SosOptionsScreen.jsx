@@ -106,8 +106,8 @@ function StartingOptions() {
                     />
                 </RowGroup>
                 <Text variant="small" ink="inkSoft">
-                    In case you are hiding, only gas, smoke and carbon monoxide alarms ring this phone during an SOS. In
-                    discreet mode, those are silent too.
+                    In case you are hiding, only gas, smoke and carbon monoxide alarms ring this phone in the first two
+                    hours of an SOS. In discreet mode, those are silent too.
                 </Text>
             </Section>
             <HomeScreenOptions />

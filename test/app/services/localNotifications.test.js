@@ -37,8 +37,9 @@ test('an alarm rings on a channel of its own, at the highest priority, with its 
     ]);
 });
 
-test('a silent alarm has no sound or vibration', async () => {
+test('a silent alarm stops the one that it replaces, and has no sound or vibration', async () => {
     await localNotifications.show({ tag: 'hiding', title: 'Break-in alarm', urgent: true, silent: true });
+    expect(library.dismissNotificationAsync).toHaveBeenLastCalledWith('hiding');
     expect(library.scheduleNotificationAsync).toHaveBeenLastCalledWith({
         identifier: 'hiding',
         content: { title: 'Break-in alarm', sound: false, interruptionLevel: 'passive' },

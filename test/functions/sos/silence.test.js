@@ -39,13 +39,18 @@ test('a break-in makes no sound on the phone whose SOS is on, reaches everybody 
     assert.match(home.texts()[0], /Break-in alarm/);
 });
 
-test('a gas alarm rings and is texted during an ordinary SOS, but not during a discreet one', async () => {
+test('a gas alarm rings and is texted during an ordinary SOS, and after the end of a discreet one', async () => {
     for (const discreet of [false, true]) {
         const { home, gas } = await homeWithDetector(world);
-        await startSos(home, { discreet });
+        const end = await startSos(home, { discreet });
         await gas.report('alarm');
         await world.pass(MINUTE_MS - 1);
         assert.deepEqual([home.pushes().length, home.texts().length], discreet ? [0, 0] : [1, 1]);
+
+        await world.pass(20 * MINUTE_MS);
+        await end();
+        await world.pass(10 * MINUTE_MS);
+        assert.deepEqual([home.pushes()[0].urgent, home.texts().length], [true, 1]);
     }
 });
 
@@ -59,13 +64,13 @@ test('the account’s other phones still ring', async () => {
     assert.deepEqual(home.rings()[0].tokens, ['tablet']);
 });
 
-test('texts go again once the phone has not been heard for an hour, since it may have ended its SOS offline', async () => {
+test('an SOS that is never ended silences nothing after two hours', async () => {
     const { home, gas } = await homeWithDetector(world);
     await startSos(home, { discreet: true });
-    await world.pass(HOUR_MS);
+    await world.pass(2 * HOUR_MS);
     await gas.report('alarm');
-    await world.pass(1);
-    assert.match(home.texts()[0], /Gas alarm/);
+    await world.pass(MINUTE_MS - 1);
+    assert.deepEqual([home.pushes().length, home.texts().length], [1, 1]);
 });
 
 test('an SOS from a phone that has not given the PIN silences nothing', async () => {

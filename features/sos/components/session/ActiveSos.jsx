@@ -21,6 +21,7 @@ import { useNow } from '../../../../hooks/useNow.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
 import { phoneNow } from '../../../../services/clock.js';
+import { selectSilencedBySos } from '../../../../services/discreetSos.js';
 import { logFailure } from '../../../../services/log.js';
 import { goBack } from '../../../../services/navigation.js';
 import { platform } from '../../../../services/platform.js';
@@ -134,11 +135,12 @@ function LocationWarning() {
 }
 
 function SilenceNotice({ discreet }) {
+    if (!useSelector(selectSilencedBySos)) return null;
     return (
         <Notice
             tone="neutral"
             icon="volume-off"
-            title={discreet ? 'Alarms will not ring this phone' : 'Only gas and smoke alarms will ring'}
+            title={discreet ? 'Alarms are silent for two hours' : 'For two hours, only gas and smoke alarms ring'}
             text="Calls and texts can still sound. If you are hiding, put your phone on silent."
         />
     );
