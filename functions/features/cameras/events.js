@@ -1,7 +1,10 @@
 /**
- * Turns the events in a camera's report into ours. `device.camera.events` holds the ids of the last few that were `heard`,
- * when motion was last pushed as `alertedAt`, when the last motion that was kept happened as `motionAt`, and as `alarmId`
- * the home's break-in or entry delay at the last event.
+ * Turns the events in a camera's report into Maigadi's events. `device.camera.events` holds:
+ *
+ * - `heard`: the ids of the last few events, so that a repeated report tells nobody twice
+ * - `alertedAt`: when motion was last pushed
+ * - `motionAt`: when the last motion that was kept happened
+ * - `alarmId`: the break-in or entry delay that the home was in at the last event, if any
  */
 import { z } from 'zod';
 
@@ -37,14 +40,22 @@ function happenedAtOf({ ageMs, at }, now) {
     return at > now - STILL_KEPT_MS && at <= now + MINUTE_MS ? Math.min(at, now) : null;
 }
 
+/** After an outage one report may hold hours of motion. It earns one push, which should be about the latest. */
+function isLatestOfItsType(event, reported, now) {
+    const happenedAt = happenedAtOf(event, now) ?? 0;
+    const isNewer = (other) =>
+        other.type === event.type && other.id !== event.id && (happenedAtOf(other, now) ?? now) >= happenedAt;
+    return !reported.slice(reported.indexOf(event)).some(isNewer);
+}
+
 const alarmIdOf = ({ entryDueAt, breakInId }) => entryDueAt ?? breakInId;
 
 /** Gives "motionAlert", "motionSeen", or null for motion that comes too soon after the last. */
-function judgeMotion({ device, arming, alertedAt, motionAt }, happenedAt, now) {
+function judgeMotion({ device, arming, alertedAt, motionAt, isLatest }, happenedAt, now) {
     const atHome = areaOf(device) === 'home';
     const isArmed = atHome && arming.mode !== 'off' && happenedAt >= exitEndsAt(arming);
     const isWanted = { armed: isArmed, always: true }[motionAlertsOf(device)];
-    if (isWanted && now - alertedAt >= ALERT_GAP_MS) return 'motionAlert';
+    if (isWanted && isLatest && now - alertedAt >= ALERT_GAP_MS) return 'motionAlert';
     const gapMs = SEEN_GAP_MS[atHome && alarmIdOf(arming) ? 'breakIn' : 'ordinary'];
     return Math.abs(happenedAt - motionAt) >= gapMs ? 'motionSeen' : null;
 }
@@ -56,7 +67,9 @@ export async function applyCameraEvents(tx, device, reported) {
     // The first motion of a break-in or of an entry delay is always kept, however recent the last was.
     const alarmId = alarmIdOf(arming);
     if (alarmId && alarmId !== memory.alarmId) memory.motionAt = 0;
-    const [heardBefore, toldAt] = [memory.heard, {}];
+    const heardBefore = memory.heard;
+    // By type: when the last event that this report has told of happened.
+    const toldAt = {};
 
     for (const event of reported) {
         const stillId = stillIdOf({ deviceId: device.id, resets: device.resets }, event.id);
@@ -65,7 +78,8 @@ export async function applyCameraEvents(tx, device, reported) {
 
         const happenedAt = happenedAtOf(event, tx.now);
         const at = happenedAt ?? tx.now;
-        const type = event.type === 'motion' ? judgeMotion({ ...memory, device, arming }, at, tx.now) : event.type;
+        const facts = { ...memory, device, arming, isLatest: isLatestOfItsType(event, reported, tx.now) };
+        const type = event.type === 'motion' ? judgeMotion(facts, at, tx.now) : event.type;
         if (!type || Math.abs(at - toldAt[type]) < SAME_VISIT_MS) continue;
         toldAt[type] = at;
         if (event.type === 'motion') memory.motionAt = at;

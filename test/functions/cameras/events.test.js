@@ -82,6 +82,20 @@ test('motion is pushed while the home is armed or by choice, and at most once in
     );
 });
 
+test('after an outage, the one push is about the latest motion, and the rest is kept in Activity', async () => {
+    for (const first of [{ ageMs: 2 * HOUR_MS }, { at: 5 }]) {
+        const { home, camera, pushes, entries } = await homeWithCamera({ name: 'Gate' });
+        await home.call('cameras.setMotionAlerts', { deviceId: camera.id, motionAlerts: 'always' });
+        const times = [first, { ageMs: HOUR_MS }, { ageMs: 40 }];
+        await camera.rawSync({ cameraEvents: times.map((time, id) => ({ id, type: 'motion', ...time })) });
+        assert.deepEqual(
+            pushes().map(({ body }) => body),
+            [`Gate saw motion at ${lagosClock(world.now() - 40)}.`],
+        );
+        assert.equal((await entries()).length, 3);
+    }
+});
+
 test('a camera’s motion and its picture join an open break-in, even just after a motion alert', async () => {
     const { home, sense, setMode, stillOf } = await homeWithCamera();
     const door = await home.addDevice({ kind: 'doorSensor' });
