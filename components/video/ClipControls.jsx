@@ -7,6 +7,7 @@ import SeekTrack from './SeekTrack.jsx';
 import { RADIUS, SPACE } from '../../constants/theme.js';
 import { SECOND_MS, stopwatch } from '../../functions/shared/time.js';
 import { usePalette } from '../../hooks/usePalette.js';
+import { useCramped } from '../../hooks/useWindowSize.js';
 import Text from '../Text.jsx';
 
 const REDRAW_MS = 250;
@@ -15,6 +16,7 @@ const END_SEC = 0.3;
 
 export default function ClipControls({ player, durationSec }) {
     const palette = usePalette();
+    const cramped = useCramped();
     const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
     const [atSec, setAtSec] = useState(player.currentTime);
     useEffect(() => {
@@ -50,9 +52,11 @@ export default function ClipControls({ player, durationSec }) {
                         <View style={[styles.line, { width: `${fraction * 100}%`, backgroundColor: palette.ink }]} />
                     </View>
                 </SeekTrack>
-                <Text variant="smallStrong" maxFontSizeMultiplier={1.3} style={styles.clock}>
-                    {clock}
-                </Text>
+                {!cramped && (
+                    <Text variant="smallStrong" maxFontSizeMultiplier={1.3} style={styles.clock}>
+                        {clock}
+                    </Text>
+                )}
             </View>
         </>
     );

@@ -1,4 +1,4 @@
-import { useContext, useState } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -9,13 +9,26 @@ import { usePalette } from '../../hooks/usePalette.js';
 import { platform } from '../../services/platform.js';
 import SosButton, { EmergencyContext } from '../screen/SosButton.jsx';
 
+const PICTURE_RATIO = 16 / 9;
 // On a screen held sideways, this leaves room for what lies under the picture.
 const MOST_SHARE_OF_HEIGHT = 0.6;
+// In a lower frame, the tags and controls would hide most of the picture.
+const LEAST_HEIGHT_PX = 150;
+
+/** A control for the top right corner of every frame within it, such as the switch between a dash cam's views. */
+export const FrameCornerContext = createContext(null);
+
+const paddingClearOf = ({ top, right, bottom, left }) => ({
+    paddingTop: top + SPACE.sm,
+    paddingRight: right + SPACE.sm,
+    paddingBottom: bottom + SPACE.sm,
+    paddingLeft: left + SPACE.sm,
+});
 
 /**
- * The 16:9 frame round a picture, which is `children`. `cover` lies over it, with `tags` at the top and `controls` at
- * the foot. With `onFullscreen` it can fill the screen, where it keeps the alarm banner and SOS and shows `notice`.
- * A tap on a `clearable` picture hides its controls, or brings them back.
+ * The frame round a picture, which is `children`. `cover` lies over it, with `tags` at the top and `controls` at the
+ * foot. It is 16:9, and taller where those need more room. With `onFullscreen` it can fill the screen, where it keeps
+ * the alarm banner and SOS and shows `notice`. A tap on a `clearable` picture hides its controls, or brings them back.
  */
 export default function VideoFrame({
     fullscreen = false,
@@ -29,39 +42,47 @@ export default function VideoFrame({
 }) {
     const { hairline } = usePalette();
     const { banner } = useContext(EmergencyContext);
+    const corner = useContext(FrameCornerContext);
     const insets = useSafeAreaInsets();
     const maxHeight = useWindowDimensions().height * MOST_SHARE_OF_HEIGHT;
+    const [width, setWidth] = useState(0);
     const [cleared, setCleared] = useState(false);
     const { Fullscreen } = platform;
 
+    // A view that has an aspect ratio cannot grow, so the ratio serves only until the width is known.
+    const size = width
+        ? { minHeight: Math.max(LEAST_HEIGHT_PX, Math.min(width / PICTURE_RATIO, maxHeight)) }
+        : { aspectRatio: PICTURE_RATIO, maxHeight };
+
     return (
-        <View style={[styles.frame, { maxHeight, borderColor: hairline }]}>
+        <View
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            style={[styles.frame, size, { borderColor: hairline }]}
+        >
             <OnPicture>
                 <Fullscreen open={fullscreen} label="Fullscreen picture" onClose={() => onFullscreen(false)}>
-                    <View style={styles.stage}>
+                    <View style={[styles.stage, fullscreen && [styles.filling, paddingClearOf(insets)]]}>
                         <PinchZoom onTap={() => setCleared(clearable && !cleared)}>{children}</PinchZoom>
+                        <View style={styles.top}>
+                            {fullscreen ? <SosButton /> : corner}
+                            <View style={styles.tags}>{tags}</View>
+                        </View>
+                        {fullscreen && (
+                            <View style={styles.notices}>
+                                {banner}
+                                {notice}
+                            </View>
+                        )}
                         {cover}
-                        <View style={[styles.chrome, fullscreen && insets]}>
-                            <View style={styles.top}>
-                                <View style={styles.tags}>{tags}</View>
-                                {fullscreen && <SosButton />}
-                            </View>
-                            {fullscreen && (
-                                <View style={styles.notices}>
-                                    {banner}
-                                    {notice}
-                                </View>
+                        <View style={[styles.foot, cleared && styles.hidden]}>
+                            {controls}
+                            {onFullscreen && (
+                                <PictureButton
+                                    icon={fullscreen ? 'fullscreen-exit' : 'fullscreen'}
+                                    label={fullscreen ? 'Exit fullscreen' : 'Fullscreen'}
+                                    onPress={() => onFullscreen(!fullscreen)}
+                                />
                             )}
-                            <View style={[styles.foot, cleared && styles.hidden]}>
-                                {controls}
-                                {onFullscreen && (
-                                    <PictureButton
-                                        icon={fullscreen ? 'fullscreen-exit' : 'fullscreen'}
-                                        label={fullscreen ? 'Exit fullscreen' : 'Fullscreen'}
-                                        onPress={() => onFullscreen(!fullscreen)}
-                                    />
-                                )}
-                            </View>
                         </View>
                     </View>
                 </Fullscreen>
@@ -70,32 +91,25 @@ export default function VideoFrame({
     );
 }
 
-const row = { flexDirection: 'row', gap: SPACE.sm, pointerEvents: 'box-none' };
+// These lie above a cover's backdrop, and let a touch between their children reach the picture.
+const floating = { zIndex: 1, pointerEvents: 'box-none' };
+const row = { ...floating, flexDirection: 'row', gap: SPACE.sm };
 
 const styles = StyleSheet.create({
     frame: {
         width: '100%',
-        aspectRatio: 16 / 9,
         alignSelf: 'center',
         borderWidth: 1,
         borderRadius: RADIUS.lg,
         overflow: 'hidden',
         backgroundColor: PICTURE_GROUND,
     },
-    stage: { flex: 1, overflow: 'hidden', backgroundColor: PICTURE_GROUND },
-    chrome: {
-        position: 'absolute',
-        top: 0,
-        right: 0,
-        bottom: 0,
-        left: 0,
-        justifyContent: 'space-between',
-        padding: SPACE.sm,
-        pointerEvents: 'box-none',
-    },
+    stage: { flexGrow: 1, padding: SPACE.sm, overflow: 'hidden', backgroundColor: PICTURE_GROUND },
+    filling: { flexBasis: 0 },
     hidden: { display: 'none' },
-    top: row,
-    tags: { ...row, flex: 1, flexWrap: 'wrap', padding: SPACE.xs },
-    notices: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 480, pointerEvents: 'box-none' },
-    foot: { ...row, flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+    // It fills from the right, so that the corner stays put and tags that do not fit beside it go underneath.
+    top: { ...floating, flexDirection: 'row-reverse', flexWrap: 'wrap', alignItems: 'flex-start' },
+    tags: { ...row, flexGrow: 1, maxWidth: '100%', flexWrap: 'wrap', padding: SPACE.xs },
+    notices: { ...floating, flexShrink: 1, alignSelf: 'center', width: '100%', maxWidth: 480 },
+    foot: { ...row, flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end', marginTop: 'auto' },
 });

@@ -24,6 +24,7 @@ test('a dead stream ends in "Camera offline", and an offline phone says "No conn
     await app.sees('Camera offline', { timeout: 2 * A_TRY.timeout });
     await app.seesNo(LIVE);
     await app.look('camera-offline');
+    await expect(app.button('Snapshot')).toBeVisible();
     for (const control of ['Hold to talk', 'Record', 'Pan/tilt']) await expect(app.button(control)).toHaveCount(0);
 
     await camera.change({ powered: true });
@@ -69,6 +70,7 @@ test('LIVE waits for proof, and both it and "Recording" go when the camera hangs
     }
     await cardOf(app, GATE).click();
     await app.sees('Connecting');
+    await expect(app.button('Snapshot')).toHaveCount(0);
     await app.look('camera-connecting');
     release('media');
     await expectPlaying(app);

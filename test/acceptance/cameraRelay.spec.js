@@ -73,14 +73,15 @@ test('the owner turns the relay off, and at home the camera plays with no intern
     await expectFact(camera, 'Motor').toBe('stopped after left');
     await app.tap('Close');
 
-    await app.tap('Device settings');
+    await app.tap('Settings', 'tab');
     await app.tap('Always', 'radio');
     await app.tap('Use the relay', 'switch');
-    await app.sees('Video goes only to a phone');
-    await app.look('camera-privacy');
-    await app.tap('Back');
+    await app.sees('You can watch only on the camera’s own Wi-Fi');
+    await app.look('camera-privacy', app.button('Use the relay', 'switch'));
+    await app.tap('Live', 'tab');
     await app.sees('The relay is turned off');
     await app.seesNo('Camera offline');
+    await expect(app.button('Snapshot')).toHaveCount(0);
     await app.look('camera-relay-off');
 
     await camera.change({ internet: false });

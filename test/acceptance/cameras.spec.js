@@ -61,7 +61,7 @@ test('Home shows a still, the camera plays live through fullscreen, and stops wh
     await expectPlaying(app);
     expect(await readVideo(app, 'restarts')).toBe(0);
 
-    await app.tap('Device settings');
+    await app.tap(/^\P{L}*Media/u);
     await expectSteady(app, camera, 'Video sent');
     await camera.change({ awayFromPhone: true });
     await app.tap('Back');
@@ -166,6 +166,8 @@ test('each capabilityâ€™s control is absent without it', async ({ app, addDevice
         for (const [capability, own] of Object.entries(controls)) {
             for (const control of own) await expect(control).toHaveCount(capability === lacking ? 0 : 1);
         }
+        // The gear stands in for the Settings tab, and never beside it.
+        await expect(app.button('Device settings')).toHaveCount(lacking === 'battery' ? 1 : 0);
         await app.tap('Back');
     }
 });
@@ -181,6 +183,9 @@ test('a video lock shows its door, and a dash cam works alone or in its trackerâ
     await app.sees(LIVE);
     await expectPlaying(app);
     await app.look('video-lock-live');
+    await app.tap('Device settings');
+    await expect(app.button('Power-save mode', 'switch')).toBeVisible();
+    await app.tap('Back');
     await app.tap('Back');
 
     await cardOf(app, DASH_CAM).click();
@@ -188,30 +193,33 @@ test('a video lock shows its door, and a dash cam works alone or in its trackerâ
     await app.tap('Cabin', 'radio');
     await expectFact(dashCam, 'Video sent').toContain('cabin');
     await expectPlaying(app);
-    await app.seesNo('Link to a tracker');
+    await app.seesNo('Link to a vehicle');
 
     const tracker = await addDevice(CAR);
     await tracker.change({ fix: { lat: 6.45, lng: 3.4, speedKmh: 0 } });
-    await app.tap('Link to a tracker');
+    await app.tap(/Link to a vehicle/);
     await app.tap(CAR.name, 'radio');
-    await app.sees('Map and trips');
+    await app.sees('See where this vehicle is');
     await app.look('dash-cam');
-    await app.tap(/Map and trips/);
+    await app.tap(/See where this vehicle is/);
     await app.tap('Dash cam', 'tab');
     await app.sees(LIVE);
+    await expect(app.page.getByRole('tablist')).toHaveCount(1);
     await app.look('vehicle-dash-cam');
-    await app.tap('Clips', 'tab');
+    await app.tap(/Watch what it recorded earlier/);
+    await expect(app.button('Clips', 'tab')).toHaveAttribute('aria-selected', 'true');
     await app.tap('Day before');
     await app.tap('Play');
     await expectPlaying(app);
     await app.look('vehicle-dash-cam-clip');
 
     await app.tap('Back');
-    await app.tap('Change tracker');
+    await app.tap(/Dash cam settings/);
+    await app.tap(/Linked vehicle/);
     await app.look('dash-cam-link');
     await app.tap('Unlink');
-    await app.sees('Link to a tracker');
-    await app.tap('Back');
+    await app.sees('Link to a vehicle');
+    await app.open('/');
     await cardOf(app, CAR).click();
     await app.tap('Dash cam', 'tab');
     await app.sees('Is your dash cam in this vehicle?');

@@ -107,7 +107,7 @@ test('a spouse is invited, is rung by the gas alarm, sees less as staff, and is 
         await spouse.sees('You and Emeka can see this vehicle');
         await spouse.look('home-shared-vehicle');
         await tapEach(spouse, 'Back', /Gate camera/, 'Snapshot');
-        await spouse.sees(/saved/i);
+        await spouse.sees('Snapshot saved to Media');
         await tapEach(spouse, 'Back', /^Back door/);
         await addActivePin(spouse, 'Bisi', GUEST_PIN);
         await spouse.tap('Device settings');

@@ -16,7 +16,7 @@ test('snapshots and clips are saved, play offline after a restart, and are share
     addDevice,
 }) => {
     await addDevice(GATE);
-    await addDevice(DASH_CAM);
+    const dashCam = await addDevice(DASH_CAM);
     await expect(cardOf(app, DASH_CAM).locator('img')).toBeVisible();
     await app.look('home-cameras');
     await cardOf(app, GATE).click();
@@ -52,6 +52,7 @@ test('snapshots and clips are saved, play offline after a restart, and are share
     await app.seesNo('saved to Media');
     await app.look('media');
 
+    await app.tap('Back');
     await app.tap('Settings');
     await app.tap(/^Sign out/);
     await app.sees('Saved clips and snapshots: 4');
@@ -59,8 +60,10 @@ test('snapshots and clips are saved, play offline after a restart, and are share
     await app.tap('Share my clips first');
     await Promise.all([app.page.waitForEvent('download'), app.tap('Share 1 of 4')]);
     await expect(app.button('Share 2 of 4')).toBeVisible();
-    await app.open('/media');
+    await app.tap('Stop selecting');
     await expect(tiles(app)).toHaveCount(4);
+    await app.open(`/media?deviceId=${dashCam.id}`);
+    await expect(tiles(app)).toHaveCount(1);
 
     await app.goOffline();
     await app.page.reload();
@@ -133,8 +136,7 @@ test('a broken download, a full phone or a lost file says so, and leaves no half
     await browser.send('Storage.overrideQuotaForOrigin', { origin });
     await app.tap('Save again');
     await app.sees('Clip saved to Media');
-    await app.tap('Back');
-    await app.tap('Media');
+    await app.tap(/^\P{L}*Media/u);
     await tiles(app).click();
     await expectPlaying(app);
 

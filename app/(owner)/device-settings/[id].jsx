@@ -1,5 +1,5 @@
 import AlarmChoice from '../../../features/arming/components/AlarmChoice.jsx';
-import CameraPrivacy from '../../../features/cameras/components/CameraPrivacy.jsx';
+import CameraSettings from '../../../features/cameras/components/CameraSettings.jsx';
 import HardwareSettings from '../../../features/hardware/components/HardwareSettings.jsx';
 import DeviceSettingsScreen from '../../../features/pairing/components/DeviceSettingsScreen.jsx';
 
@@ -10,7 +10,7 @@ export default function DeviceSettings() {
                 <>
                     <HardwareSettings device={device} />
                     <AlarmChoice device={device} />
-                    <CameraPrivacy device={device} />
+                    <CameraSettings device={device} />
                 </>
             )}
         </DeviceSettingsScreen>

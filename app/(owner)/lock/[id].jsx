@@ -1,6 +1,6 @@
-import DoorView from '../../../features/cameras/components/DoorView.jsx';
+import { EmbeddedCamera } from '../../../features/cameras/components/CameraPanel.jsx';
 import LockScreen from '../../../features/locks/components/LockScreen.jsx';
 
 export default function Lock() {
-    return <LockScreen renderLive={(device) => <DoorView device={device} />} />;
+    return <LockScreen renderLive={(device) => <EmbeddedCamera device={device} />} />;
 }

@@ -6,7 +6,6 @@ import Button from '../../../components/Button.jsx';
 import Dialog from '../../../components/overlays/Dialog.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import Notice from '../../../components/states/Notice.jsx';
-import { phoneNow } from '../../../services/clock.js';
 import { useUnlessSos } from '../../../services/discreetSos.js';
 import { selectMedia } from '../../../services/media.js';
 import { selectNeedsPin } from '../../../services/session.js';
@@ -22,7 +21,7 @@ export default function SignOutRow({ onlyHere, sosUnderway }) {
 
     function shareFirst() {
         setOpen(false);
-        router.navigate(`/media?share=${phoneNow()}`);
+        router.navigate('/media?share=all');
     }
 
     return (

@@ -1,59 +1,97 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import CameraFacts, { DataUsed } from './CameraFacts.jsx';
-import CameraSettings from './CameraSettings.jsx';
 import LiveView from './live/LiveView.jsx';
 import Playback from './playback/Playback.jsx';
 import UnsavedNotices from './UnsavedNotices.jsx';
-import Segments from '../../../components/Segments.jsx';
-import { SPACE } from '../../../constants/theme.js';
+import Row from '../../../components/rows/Row.jsx';
+import RowGroup from '../../../components/rows/RowGroup.jsx';
+import Status from '../../../components/states/Status.jsx';
+import Text from '../../../components/Text.jsx';
+import PictureSwitch from '../../../components/video/PictureSwitch.jsx';
+import { FrameCornerContext } from '../../../components/video/VideoFrame.jsx';
 import { DASH_CAM_VIEWS } from '../../../functions/shared/cameras.js';
-import { supports } from '../../../functions/shared/devices.js';
-import { useMay } from '../../../hooks/useMay.js';
+import { isBatteryLow } from '../../../functions/shared/devices.js';
+import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { goTo } from '../../../services/navigation.js';
+import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 import { useCamera } from '../hooks/useCamera.js';
+import { useDataUsed } from '../services/dataMeter.js';
 
-/** A camera's tabs, on its own screen or in its vehicle's. With `eventAt` it opens on the recording of that moment. */
-export default function CameraPanel({ device, eventAt }) {
-    const camera = useCamera(device);
-    const may = useMay(device);
-    const [chosen, setTab] = useState(eventAt ? 'playback' : 'live');
-    const [view, setView] = useState(camera.views[0]);
-    const feed = { device, camera, view };
+export const playbackTitle = ({ kind }) => (kind === 'dashCam' ? 'Clips' : 'Playback');
 
-    const tabs = {
-        live: 'Live',
-        ...(camera.can.replay && { playback: device.kind === 'dashCam' ? 'Clips' : 'Playback' }),
-        ...(supports(device, 'battery') && may('control') && { settings: 'Settings' }),
-    };
-    const tab = chosen in tabs ? chosen : 'live';
-    const switches = [
-        Object.keys(tabs).length > 1 && { label: 'Camera', tabs: true, options: tabs, value: tab, onChange: setTab },
-        camera.views.length > 1 && { label: 'View', options: DASH_CAM_VIEWS, value: view, onChange: setView },
-    ].filter(Boolean);
-
+/** What the server last heard tells a camera that is off from one that only this phone cannot reach. */
+function CameraFacts({ device, bytesUsed }) {
+    const status = useDeviceStatus(device);
+    const now = useNow(5 * SECOND_MS);
     return (
-        <>
-            {switches.length > 0 && (
-                <View style={styles.switches}>
-                    {switches.map((segments) => (
-                        <View key={segments.label} style={styles.switch}>
-                            <Segments {...segments} />
-                        </View>
-                    ))}
-                </View>
+        <View style={styles.facts}>
+            {bytesUsed > 0 && (
+                <Text variant="small" ink="inkSoft" centred>
+                    About {(bytesUsed / 1e6).toFixed(1)} MB of data used
+                </Text>
             )}
-            {tab === 'live' && <LiveView key={view} feed={feed} />}
-            {tab === 'playback' && <Playback feed={feed} eventAt={eventAt} />}
-            {tab === 'settings' && <CameraSettings device={device} />}
-            <UnsavedNotices deviceId={device.id} />
-            <DataUsed device={device} />
-            {tab === 'live' && <CameraFacts device={device} />}
-        </>
+            {device.online ? (
+                <Text variant="small" ink="inkSoft" centred>
+                    Last heard from the camera {ageInWords(device.lastSeenAt, now)}
+                </Text>
+            ) : (
+                <Status {...status} />
+            )}
+            {isBatteryLow(device) && <Status tone="caution" words={`Low battery ${device.batteryPct}%`} />}
+        </View>
     );
 }
 
-const styles = StyleSheet.create({
-    switches: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-    switch: { flexGrow: 1, maxWidth: '100%' },
-});
+/**
+ * A camera's picture for the `tab` "live" or "playback", and what lies under it. It stays mounted on any other tab, so
+ * that it keeps the chosen view and its count of data. `children` are rows to put above the one that opens Media.
+ */
+export default function CameraPanel({ device, tab, eventAt, children }) {
+    const camera = useCamera(device);
+    const bytesUsed = useDataUsed(device.id);
+    const [view, setView] = useState(camera.views[0]);
+    const feed = { device, camera, view };
+    const viewSwitch = camera.views.length > 1 && (
+        <PictureSwitch label="View" options={DASH_CAM_VIEWS} value={view} onChange={setView} />
+    );
+
+    const unsaved = <UnsavedNotices deviceId={device.id} />;
+    if (tab === 'settings') return unsaved;
+    return (
+        <FrameCornerContext value={viewSwitch}>
+            {tab === 'live' ? <LiveView key={view} feed={feed} /> : <Playback feed={feed} eventAt={eventAt} />}
+            {unsaved}
+            <CameraFacts device={device} bytesUsed={bytesUsed} />
+            <RowGroup>
+                {children}
+                <Row
+                    icon="play-box-multiple-outline"
+                    title="Media"
+                    detail="See what you kept on this phone"
+                    onPress={goTo(`/media?deviceId=${device.id}`)}
+                />
+            </RowGroup>
+        </FrameCornerContext>
+    );
+}
+
+/** The live picture on a lock's or a vehicle's screen. That has tabs already, so a row leads to the recordings. */
+export function EmbeddedCamera({ device }) {
+    const camera = useCamera(device);
+    return (
+        <CameraPanel device={device} tab="live">
+            {camera.can.replay && (
+                <Row
+                    icon="filmstrip"
+                    title={playbackTitle(device)}
+                    detail="Watch what it recorded earlier"
+                    onPress={goTo(`/camera/${device.id}?tab=playback`)}
+                />
+            )}
+        </CameraPanel>
+    );
+}
+
+const styles = StyleSheet.create({ facts: { alignItems: 'center', gap: 2 } });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { VehicleChoice } from './VehicleLink.jsx';
 import Card from '../../../components/Card.jsx';
 import IconBadge from '../../../components/IconBadge.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
@@ -8,10 +9,13 @@ import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/theme.js';
-import { isBatteryLow, SENSITIVITIES } from '../../../functions/shared/devices.js';
+import { hasCamera, MOTION_ALERTS, motionAlertsOf } from '../../../functions/shared/cameras.js';
+import { isBatteryLow, SENSITIVITIES, supports } from '../../../functions/shared/devices.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useSetting } from '../../../hooks/useSetting.js';
+import { useCramped } from '../../../hooks/useWindowSize.js';
 import { callOwner } from '../../../services/server.js';
 import RequestStatus from '../../devices/components/RequestStatus.jsx';
 
@@ -23,14 +27,15 @@ const BATTERY_BADGES = {
 
 function Battery({ device }) {
     const now = useNow(5 * SECOND_MS);
+    const cramped = useCramped();
     const low = isBatteryLow(device);
     const level = low ? 'low' : 'good';
     const known = device.batteryPct !== null;
     return (
         <Card style={styles.battery}>
-            <IconBadge {...BATTERY_BADGES[known ? level : 'unknown']} size={64} />
+            {!cramped && <IconBadge {...BATTERY_BADGES[known ? level : 'unknown']} size={52} />}
             <View style={styles.words}>
-                <Text variant="title" ink={low ? 'caution' : 'ink'}>
+                <Text variant="heading" ink={low ? 'caution' : 'ink'}>
                     {known ? `${low ? 'Low battery' : 'Battery'} ${device.batteryPct}%` : 'Battery unknown'}
                 </Text>
                 <Text variant="small" ink="inkSoft">
@@ -41,58 +46,116 @@ function Battery({ device }) {
     );
 }
 
-const isAwaited = (request) => ['pending', 'unconfirmed'].includes(request?.status);
+const configure = (device, item) => (value) => callOwner('cameras.configure', { deviceId: device.id, [item]: value });
 
-/**
- * What was asked of the camera shows under each control until it confirms. Meanwhile the sensitivity stays as the camera
- * reported it, but the switch moves at once, so that a second tap can undo the first.
- */
+/** It shows what the camera last reported, and under that any choice which the camera has yet to confirm. */
+function MotionSensitivity({ device }) {
+    const { motionSensitivity } = device.camera;
+    const { busy, choose } = useSetting(motionSensitivity, configure(device, 'motionSensitivity'));
+    return (
+        <Section title="Motion sensitivity">
+            <Segments label="Motion sensitivity" options={SENSITIVITIES} value={motionSensitivity} onChange={choose} />
+            <RequestStatus
+                device={device}
+                item="motionSensitivity"
+                what={`${SENSITIVITIES[device.requests.motionSensitivity?.value]?.toLowerCase()} sensitivity`}
+                sending={busy}
+                onRetry={choose}
+            />
+            <Text variant="small" ink="inkSoft">
+                A higher setting notices smaller movements, but uses more battery.
+            </Text>
+        </Section>
+    );
+}
+
+const MOTION_WORDS = {
+    armed: 'The family is told of motion while the home is in Night or Away, at most once in 3 minutes.',
+    always: 'The family is told of motion in every mode, at most once in 3 minutes.',
+    never: 'Nobody is told of motion. It is still listed in Activity, with its picture.',
+};
+
+function MotionAlerts({ device }) {
+    const { value, choose } = useSetting(motionAlertsOf(device), (motionAlerts) =>
+        callOwner('cameras.setMotionAlerts', { deviceId: device.id, motionAlerts }),
+    );
+    return (
+        <Section title="Motion alerts">
+            <Segments label="Motion alerts" options={MOTION_ALERTS} value={value} onChange={choose} />
+            <Text variant="small" ink="inkSoft">
+                {MOTION_WORDS[value]}
+            </Text>
+        </Section>
+    );
+}
+
+/** The switch moves before the camera confirms, so that a second tap can undo the first. */
+function PowerSave({ device }) {
+    const request = device.requests.powerSave;
+    const isAwaited = ['pending', 'unconfirmed'].includes(request?.status);
+    const wanted = isAwaited ? request.value : Boolean(device.camera.powerSave);
+    const { value, busy, choose } = useSetting(wanted, configure(device, 'powerSave'));
+    return (
+        <Section title="Power">
+            <RowGroup>
+                <ToggleRow
+                    title="Power-save mode"
+                    detail="The battery lasts longer, but the camera may miss some movement."
+                    value={value}
+                    onChange={choose}
+                />
+            </RowGroup>
+            <RequestStatus
+                device={device}
+                item="powerSave"
+                what={`power-save ${request?.value ? 'on' : 'off'}`}
+                sending={busy}
+                onRetry={choose}
+            />
+        </Section>
+    );
+}
+
+function RelayChoice({ device }) {
+    const { value, choose } = useSetting(!device.camera.relayOff, (on) =>
+        callOwner('cameras.setRelay', { deviceId: device.id, on }),
+    );
+    const withoutRelay = device.camera.remoteUrl
+        ? 'You can watch on the camera’s Wi-Fi, or at its own internet address.'
+        : 'You can watch only on the camera’s own Wi-Fi.';
+    return (
+        <Section title="Watching from away">
+            <RowGroup>
+                <ToggleRow
+                    title="Use the relay"
+                    detail={value ? 'You can watch from anywhere.' : withoutRelay}
+                    value={value}
+                    onChange={choose}
+                />
+            </RowGroup>
+            <Text variant="small" ink="inkSoft">
+                The relay passes video through Maigadi only while somebody watches, and deletes it within minutes. The
+                picture that comes with an alert is kept for 7 days, with or without the relay.
+            </Text>
+        </Section>
+    );
+}
+
+/** Those of a camera's own settings that this person may change. It draws nothing for a device with no camera. */
 export default function CameraSettings({ device }) {
-    const { motionSensitivity, powerSave } = device.requests;
-    const configure = (item) => (value) => callOwner('cameras.configure', { deviceId: device.id, [item]: value });
-    const sensitivity = useSetting(device.camera.motionSensitivity, configure('motionSensitivity'));
-    const wantsPowerSave = isAwaited(powerSave) ? powerSave.value : Boolean(device.camera.powerSave);
-    const powerSaving = useSetting(wantsPowerSave, configure('powerSave'));
-
+    const may = useMay(device);
+    if (!hasCamera(device) || device.recorder || !may('control')) return null;
+    const hasBattery = supports(device, 'battery');
+    // Firmware from before the relay reports no motion either.
+    const { relays } = device.camera;
     return (
         <>
-            <Battery device={device} />
-            <Section title="Motion sensitivity">
-                <Segments
-                    label="Motion sensitivity"
-                    options={SENSITIVITIES}
-                    value={device.camera.motionSensitivity}
-                    onChange={sensitivity.choose}
-                />
-                <RequestStatus
-                    device={device}
-                    item="motionSensitivity"
-                    what={`${SENSITIVITIES[motionSensitivity?.value]?.toLowerCase()} sensitivity`}
-                    sending={sensitivity.busy}
-                    onRetry={sensitivity.choose}
-                />
-                <Text variant="small" ink="inkSoft">
-                    Higher catches smaller movements, and uses more battery.
-                </Text>
-            </Section>
-            <Section title="Power">
-                <RowGroup>
-                    <ToggleRow
-                        icon="leaf"
-                        title="Power-save mode"
-                        detail="Lasts longer, but may miss some movement."
-                        value={powerSaving.value}
-                        onChange={powerSaving.choose}
-                    />
-                </RowGroup>
-                <RequestStatus
-                    device={device}
-                    item="powerSave"
-                    what={`power-save ${powerSave?.value ? 'on' : 'off'}`}
-                    sending={powerSaving.busy}
-                    onRetry={powerSaving.choose}
-                />
-            </Section>
+            {device.kind === 'dashCam' && <VehicleChoice dashCam={device} />}
+            {hasBattery && !device.lock && <Battery device={device} />}
+            {hasBattery && <MotionSensitivity device={device} />}
+            {hasBattery && <PowerSave device={device} />}
+            {relays && device.kind !== 'dashCam' && <MotionAlerts device={device} />}
+            {relays && may('manage') && <RelayChoice device={device} />}
         </>
     );
 }

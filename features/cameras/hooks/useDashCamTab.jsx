@@ -1,19 +1,18 @@
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { useVehicleLink } from './useVehicleLink.js';
 import Button from '../../../components/Button.jsx';
 import Card from '../../../components/Card.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
-import EmptyState from '../../../components/states/EmptyState.jsx';
+import Text from '../../../components/Text.jsx';
 import { isLinkedDashCam } from '../../../functions/shared/cameras.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { goTo } from '../../../services/navigation.js';
 import { callOwner } from '../../../services/server.js';
 import { selectOwnDevices } from '../../devices/slice.js';
-import { deviceRoute } from '../../devices/utils/describe.js';
-import CameraPanel from '../components/CameraPanel.jsx';
+import { EmbeddedCamera } from '../components/CameraPanel.jsx';
+import { useVehicleLink } from '../components/VehicleLink.jsx';
 
 function selectSpareDashCams(state) {
     const devices = selectOwnDevices(state);
@@ -36,13 +35,13 @@ export function useDashCamTab(tracker) {
     if (linked) {
         return (
             <>
-                <CameraPanel key={linked.id} device={linked} />
+                <EmbeddedCamera key={linked.id} device={linked} />
                 <RowGroup>
                     <Row
                         icon="cog-outline"
-                        title={linked.name}
-                        detail="Open the dash cam’s own screen"
-                        onPress={goTo(deviceRoute(linked))}
+                        title="Dash cam settings"
+                        detail={linked.name}
+                        onPress={goTo(`/device-settings/${linked.id}`)}
                     />
                 </RowGroup>
             </>
@@ -51,15 +50,13 @@ export function useDashCamTab(tracker) {
     if (!mayLink || spare.length === 0) return null;
     return (
         <Card>
-            <EmptyState
-                icon="link-variant"
-                title="Is your dash cam in this vehicle?"
-                text="Link them to watch it here. The two then share one card on Home."
-            >
-                {spare.map((dashCam) => (
-                    <LinkButton key={dashCam.id} {...{ dashCam, tracker }} kind={spare.length > 1 ? 'plain' : 'main'} />
-                ))}
-            </EmptyState>
+            <Text variant="heading" level={2}>
+                Is your dash cam in this vehicle?
+            </Text>
+            <Text ink="inkSoft">Link it to watch it here. The two then share one card on Home.</Text>
+            {spare.map((dashCam) => (
+                <LinkButton key={dashCam.id} {...{ dashCam, tracker }} kind={spare.length > 1 ? 'plain' : 'main'} />
+            ))}
         </Card>
     );
 }

@@ -11,7 +11,7 @@ import { accessTo, distrustAccess } from '../services/access.js';
 // An event never waits for its picture, which on a slow link may follow much later.
 const RETRY_WAITS_MS = [0.5, 1, 2, 4, 8].map((seconds) => seconds * SECOND_MS);
 
-const EXPIRED = 'Pictures are kept for 7 days.';
+const EXPIRED = 'The picture was deleted after 7 days.';
 const NOT_SET_UP = 'Pictures are not set up on this server.';
 const NOT_SENT = 'The camera has not sent its picture.';
 

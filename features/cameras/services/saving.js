@@ -34,8 +34,9 @@ export const saveToMedia =
         } catch (error) {
             // A sign-out has emptied the list, and nothing may come back into it.
             if (!selectSaves(getState()).some((other) => isSameSave(other, save))) return false;
-            dispatch(saveChanged({ ...save, status: 'unsaved', problem: explain(error) }));
-            showToast(`${saveTitle(save)} not saved`, 'caution');
+            const problem = explain(error);
+            dispatch(saveChanged({ ...save, status: 'unsaved', problem }));
+            showToast(`${saveTitle(save)} not saved. ${problem}`, 'caution');
             return false;
         }
         dispatch(saveEnded(save));

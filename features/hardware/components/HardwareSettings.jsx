@@ -13,6 +13,7 @@ import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { supports } from '../../../functions/shared/devices.js';
 import { traccarLinkSchema } from '../../../functions/shared/hardware.js';
+import { useMay } from '../../../hooks/useMay.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
@@ -145,7 +146,8 @@ function SecretAddressRow({ device: { id, name, hardware } }) {
 }
 
 export default function HardwareSettings({ device }) {
-    if (!device.hardware) return null;
+    const may = useMay(device);
+    if (!device.hardware || !may('manage')) return null;
     return (
         <RowGroup>
             <SecretAddressRow device={device} />

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import DeleteDialog from './DeleteDialog.jsx';
@@ -8,12 +9,15 @@ import SelectionActions from './SelectionActions.jsx';
 import Button from '../../../components/Button.jsx';
 import Chips from '../../../components/Chips.jsx';
 import GridRow from '../../../components/GridRow.jsx';
+import IconButton from '../../../components/IconButton.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import EmptyState from '../../../components/states/EmptyState.jsx';
+import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/theme.js';
 import { lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { useColumns } from '../../../hooks/useWindowSize.js';
+import { useColumns, useCramped } from '../../../hooks/useWindowSize.js';
 import { selectMedia } from '../../../services/media.js';
 import { useDeviceNames } from '../hooks/useDeviceNames.js';
 import { countInWords, sizeInWords } from '../utils/describe.js';
@@ -54,26 +58,28 @@ function filtered(all, wantedId) {
     };
 }
 
-/** `children` lie above the grid. The route's `share` opens it with everything selected. */
+const allTicked = (items) => Object.fromEntries(items.map(({ id }) => [id, true]));
+
+/** `children` lie above the grid. The route's `deviceId` is the first filter, and its `share` selects everything. */
 export default function MediaScreen({ children }) {
+    const { deviceId, share } = useLocalSearchParams();
     const all = useSelector(selectMedia);
     const names = useDeviceNames();
-    const columns = useColumns();
+    const fittingColumns = useColumns();
+    const columns = useCramped() ? 1 : fittingColumns;
     const now = useNow();
-    const [wantedId, setWantedId] = useState('all');
-    const [ticks, setTicks] = useState(null);
+    const [wantedId, setWantedId] = useState(deviceId);
+    // By item id, and null unless items are being selected.
+    const [ticks, setTicks] = useState(() => (share ? allTicked(all) : null));
     const [deleting, setDeleting] = useState(false);
     const { items, filter, deviceIds, bytes } = useMemo(() => filtered(all, wantedId), [all, wantedId]);
     const rows = useMemo(() => mediaRows(items, columns), [items, columns]);
     const ticked = ticks ? items.filter(({ id }) => ticks[id]) : [];
-    const allTicks = (list) => Object.fromEntries(list.map(({ id }) => [id, true]));
 
-    const { share } = useLocalSearchParams();
-    const [lastShare, setLastShare] = useState();
-    if (share !== lastShare) {
-        setLastShare(share);
-        setWantedId('all');
-        setTicks(share ? allTicks(all) : null);
+    function selectButton() {
+        if (!ticks) return { title: 'Select', onPress: () => setTicks({}) };
+        if (ticked.length === items.length) return { title: 'Select none', onPress: () => setTicks({}) };
+        return { title: 'Select all', onPress: () => setTicks(allTicked(items)) };
     }
 
     function drawTile(item) {
@@ -95,24 +101,14 @@ export default function MediaScreen({ children }) {
         return row.day ? <Section title={`Saved ${lagosDay(row.day, now)}`}>{tiles}</Section> : tiles;
     }
 
-    const any = items.length > 0;
-    const devices = { all: 'All', ...Object.fromEntries(deviceIds.map((id) => [id, names[id]])) };
+    // The route's device comes first, so that the chosen filter is not scrolled out of sight.
+    const chipIds = deviceIds.includes(deviceId) ? [deviceId, ...deviceIds] : deviceIds;
+    const devices = { all: 'All', ...Object.fromEntries(chipIds.map((id) => [id, names[id]])) };
     return (
         <Screen
-            docked
             wide
             title="Media"
-            subtitle={any && `${countInWords(items)} · ${sizeInWords(bytes)}`}
-            actions={
-                any && (
-                    <Button
-                        kind="plain"
-                        size="small"
-                        title={ticks ? 'Done' : 'Select'}
-                        onPress={() => setTicks(ticks ? null : {})}
-                    />
-                )
-            }
+            actions={ticks && <IconButton icon="close" label="Stop selecting" onPress={() => setTicks(null)} />}
             list={{
                 data: rows,
                 renderItem,
@@ -124,13 +120,13 @@ export default function MediaScreen({ children }) {
         >
             {children}
             {deviceIds.length > 1 && <Chips label="Device" options={devices} value={filter} onChange={setWantedId} />}
-            {any && ticks && (
-                <Button
-                    kind="plain"
-                    size="small"
-                    title={ticked.length < items.length ? 'Select all' : 'Select none'}
-                    onPress={() => setTicks(ticked.length < items.length ? allTicks(items) : {})}
-                />
+            {items.length > 0 && (
+                <View style={styles.summary}>
+                    <Text ink="inkSoft">
+                        {ticks ? `${ticked.length} selected` : `${countInWords(items)} · ${sizeInWords(bytes)}`}
+                    </Text>
+                    <Button kind="plain" size="small" {...selectButton()} />
+                </View>
             )}
             <DeleteDialog
                 open={deleting}
@@ -141,3 +137,13 @@ export default function MediaScreen({ children }) {
         </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    summary: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'space-between',
+        gap: SPACE.sm,
+    },
+});

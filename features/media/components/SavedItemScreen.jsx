@@ -25,7 +25,7 @@ import { platform } from '../../../services/platform.js';
 import { useDeviceNames } from '../hooks/useDeviceNames.js';
 import { lengthOf, sizeInWords, TYPES, withView } from '../utils/describe.js';
 
-const UNREADABLE = { title: 'Cannot open this', text: 'Its file is missing or damaged.' };
+const UNREADABLE = { title: 'This item cannot be opened', text: 'Its file is missing or damaged.' };
 
 function Picture({ item, label }) {
     const uri = useFileUri(item.uri);
@@ -58,7 +58,7 @@ function SavedItem({ item }) {
                 <Row
                     icon="calendar-clock-outline"
                     title={formatLagos(item.takenAt, 'd MMM y, HH:mm:ss')}
-                    detail="Taken, in Lagos time"
+                    detail="When it was taken, in Lagos time"
                 />
                 <Row
                     icon="cellphone"
@@ -94,7 +94,12 @@ export default function SavedItemScreen() {
     if (item) return <SavedItem item={item} />;
     return (
         <Screen title="Media">
-            <EmptyState icon="magnify" tone="neutral" title="Not on this phone" text="It may have been deleted.">
+            <EmptyState
+                icon="magnify"
+                tone="neutral"
+                title="Not on this phone"
+                text="This clip or snapshot may have been deleted."
+            >
                 <Button title="Go to Media" onPress={() => router.dismissTo('/media')} />
             </EmptyState>
         </Screen>

@@ -28,7 +28,13 @@ export default function SelectionActions({ items, onDelete }) {
                 onPress={share.run}
                 style={styles.button}
             />
-            <Button kind="caution" title={`Delete ${countInWords(items)}`} onPress={onDelete} style={styles.button} />
+            <Button
+                kind="caution"
+                title="Delete"
+                label={`Delete ${countInWords(items)}`}
+                onPress={onDelete}
+                style={styles.button}
+            />
         </View>
     );
 }

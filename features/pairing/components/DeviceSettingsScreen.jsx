@@ -17,7 +17,6 @@ import { savePreference } from '../../../services/liveData.js';
 import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
 import DetailsFields from '../../devices/components/DetailsFields.jsx';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
-import { useRouteDevice } from '../../devices/hooks/useDevice.js';
 import { SharingSettings } from '../../homes/components/DeviceSharing.jsx';
 
 function Channels({ device }) {
@@ -29,9 +28,10 @@ function Channels({ device }) {
     );
 }
 
-function MemberSettings({ device }) {
+function MemberSettings({ device, children }) {
     return (
         <>
+            {children}
             <Channels device={device} />
             <Notice tone="neutral" text="Only the owner of this home can rename, share, move or remove this device." />
         </>
@@ -74,17 +74,21 @@ function OwnerSettings({ device, children }) {
     );
 }
 
-/** `children(device)` draws the owner's settings that other features add. */
+/** The settings that every device has. `children` are those that other features add, and each checks the role. */
+export function DeviceSettings({ device, children }) {
+    const Settings = useMay(device)('manage') ? OwnerSettings : MemberSettings;
+    return (
+        <Settings key={device.id} device={device}>
+            {children}
+        </Settings>
+    );
+}
+
+/** `children(device)` draws the settings that other features add. */
 export default function DeviceSettingsScreen({ children }) {
-    const may = useMay(useRouteDevice().device);
-    const Settings = may('manage') ? OwnerSettings : MemberSettings;
     return (
         <DeviceScreen subtitle="Device settings" actions={null}>
-            {(device) => (
-                <Settings key={device.id} device={device}>
-                    {children(device)}
-                </Settings>
-            )}
+            {(device) => <DeviceSettings device={device}>{children(device)}</DeviceSettings>}
         </DeviceScreen>
     );
 }

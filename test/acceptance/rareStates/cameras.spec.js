@@ -57,8 +57,17 @@ test('a slow save, and talk that has not yet reached the camera', async ({ app, 
     await app.tap('Snapshot');
     await app.sees('Saving');
     await holdDown(app, 'Hold to talk');
-    await app.sees('Wait…');
+    await app.sees('Wait to speak');
     await app.look('camera-saving');
+});
+
+test('an alert whose picture never comes', async ({ app, addDevice }) => {
+    const { id } = await addDevice(GATE);
+    await app.open(`/camera-event/${id}?type=motionAlert&stillId=000000000000&at=${Date.now()}`);
+    await app.sees('Waiting for the picture');
+    await app.look('camera-event-waiting');
+    await app.sees('The camera has not sent its picture', { timeout: 45_000 });
+    await app.look('camera-event-no-picture');
 });
 
 test('a full phone', async ({ app, addDevice, context }) => {

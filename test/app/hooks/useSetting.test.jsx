@@ -12,6 +12,8 @@ jest.mock('../../../services/toast.js');
 
 const CAMERA = {
     id: 'gate',
+    kind: 'camera',
+    capabilities: ['battery'],
     online: true,
     batteryPct: 80,
     lastSeenAt: 1,

@@ -91,5 +91,9 @@ function EventOf({ device }) {
 
 /** What a tap on a doorbell, motion or impact opens. It needs only what the push carries, so it waits for no listener. */
 export default function EventScreen() {
-    return <DeviceScreen wide>{(device) => <EventOf device={device} />}</DeviceScreen>;
+    return (
+        <DeviceScreen wide actions={null}>
+            {(device) => <EventOf device={device} />}
+        </DeviceScreen>
+    );
 }

@@ -9,13 +9,19 @@ import { PictureButton } from '../../../../components/video/OnPicture.jsx';
 import { SPACE } from '../../../../constants/theme.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 
-const TALK_TITLES = { idle: 'Hold to talk', starting: 'Wait…', heard: 'Speak now' };
+const TALK_TITLES = { idle: 'Hold to talk', starting: 'Wait to speak', heard: 'Speak now' };
 
 // A thumb wanders while its owner speaks.
 const THUMB_DRIFT_PX = 120;
 
+// The longest label fits in this, and the tools wrap where three of them do not.
+const TOOL_WIDTH_PX = 78;
+const TOOL_TEXT_SCALE = 1.3;
+
 function Tool({ icon, label, on, busy, onPress }) {
     const palette = usePalette();
+    const { fontScale } = useWindowDimensions();
+    const flexBasis = TOOL_WIDTH_PX * Math.min(fontScale, TOOL_TEXT_SCALE);
     const words = busy ? 'Saving' : label;
     return (
         <Card
@@ -23,7 +29,11 @@ function Tool({ icon, label, on, busy, onPress }) {
             aria-busy={busy}
             disabled={busy}
             onPress={onPress}
-            style={[styles.tool, on && { backgroundColor: palette.accentTint, borderColor: palette.accent }]}
+            style={[
+                styles.tool,
+                { flexBasis },
+                on && { backgroundColor: palette.accentTint, borderColor: palette.accent },
+            ]}
         >
             <View style={styles.mark}>
                 {busy ? (
@@ -32,7 +42,7 @@ function Tool({ icon, label, on, busy, onPress }) {
                     <Icon name={icon} size={28} ink="accent" />
                 )}
             </View>
-            <Text variant="smallStrong" centred maxFontSizeMultiplier={1.3}>
+            <Text variant="smallStrong" centred maxFontSizeMultiplier={TOOL_TEXT_SCALE}>
                 {words}
             </Text>
         </Card>
@@ -40,9 +50,9 @@ function Tool({ icon, label, on, busy, onPress }) {
 }
 
 /** Talk, record, snapshot and pan/tilt, each only where the camera `can`. `compact` ones lie on the picture. */
-export default function LiveControls({ can, compact, talk, take, underway, onSnapshot, onSteer }) {
+export default function LiveControls({ can, compact, talk, recorder, underway, onSnapshot, onSteer }) {
     const { width, height } = useWindowDimensions();
-    const recording = Boolean(take.startedAt);
+    const recording = Boolean(recorder.startedAt);
     const tools = [
         can.snapshot && {
             icon: 'camera-outline',
@@ -55,7 +65,7 @@ export default function LiveControls({ can, compact, talk, take, underway, onSna
             label: recording ? 'Stop' : 'Record',
             on: recording,
             busy: !recording && underway.some(({ to }) => to),
-            onPress: take.toggle,
+            onPress: recorder.toggle,
         },
         can.move && !compact && { icon: 'arrow-all', label: 'Pan/tilt', onPress: onSteer },
     ].filter(Boolean);
@@ -106,8 +116,8 @@ export default function LiveControls({ can, compact, talk, take, underway, onSna
 }
 
 const styles = StyleSheet.create({
-    tools: { flexDirection: 'row', gap: SPACE.sm },
-    tool: { flex: 1, alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.md },
+    tools: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+    tool: { flexGrow: 1, alignItems: 'center', gap: SPACE.xs, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.md },
     mark: { height: 30, justifyContent: 'center' },
     talkBeside: { minWidth: 170, marginRight: 'auto' },
     talkAbove: { width: '100%' },

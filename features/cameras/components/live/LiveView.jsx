@@ -16,15 +16,15 @@ import { useWrite } from '../../../../hooks/useWrite.js';
 import { phoneNow } from '../../../../services/clock.js';
 import { useCameraProblem } from '../../hooks/useCameraProblem.js';
 import { useLiveStream } from '../../hooks/useLiveStream.js';
+import { useRecorder } from '../../hooks/useRecorder.js';
 import { useSaving } from '../../hooks/useSaving.js';
 import { useStill } from '../../hooks/useStill.js';
-import { useTake } from '../../hooks/useTake.js';
 import { useTalk } from '../../hooks/useTalk.js';
 import { isTrying } from '../../utils/streamRules.js';
 import UnsavedNotices from '../UnsavedNotices.jsx';
 import LiveControls from './LiveControls.jsx';
 import PanTiltSheet from './PanTiltSheet.jsx';
-import StreamCover from './StreamCover.jsx';
+import StreamCover, { isRelayClosed } from './StreamCover.jsx';
 import StreamTag, { RouteLine } from './StreamTag.jsx';
 
 /** Why a control on the live picture did not work, with the way out where there is one. */
@@ -41,7 +41,7 @@ function ProblemNotice({ problem }) {
     );
 }
 
-/** The camera does the recording, so only a live picture shows that it is. A failed stream's cover says enough. */
+/** Only a live picture proves that the camera is still recording. Once the stream has failed, its cover says so. */
 function RecordingTag({ startedAt, stream }) {
     const wholeSec = Math.round((useNow(SECOND_MS, phoneNow) - startedAt) / SECOND_MS);
     if (!isTrying(stream)) return null;
@@ -51,14 +51,14 @@ function RecordingTag({ startedAt, stream }) {
 
 const IDLE_MINUTES = 3;
 
-/** Calls `onIdle` once `activity` has stayed the same for a few minutes, as soon as it `mayStop`. */
-function useIdleStop(activity, mayStop, onIdle) {
-    const [idleSince, setIdleSince] = useState(null);
+/** Calls `onIdle` once the count of `taps` has stayed the same for a few minutes, as soon as it `mayStop`. */
+function useIdleStop(taps, mayStop, onIdle) {
+    const [idleAtTaps, setIdleAtTaps] = useState(null);
     useEffect(() => {
-        const timer = setTimeout(() => setIdleSince(activity), IDLE_MINUTES * MINUTE_MS);
+        const timer = setTimeout(() => setIdleAtTaps(taps), IDLE_MINUTES * MINUTE_MS);
         return () => clearTimeout(timer);
-    }, [activity]);
-    useEffect(() => void (mayStop && idleSince === activity && onIdle()), [mayStop, idleSince, activity, onIdle]);
+    }, [taps]);
+    useEffect(() => void (mayStop && idleAtTaps === taps && onIdle()), [mayStop, idleAtTaps, taps, onIdle]);
 }
 
 function Watching({ feed, onIdle }) {
@@ -76,11 +76,15 @@ function Watching({ feed, onIdle }) {
     const talk = useTalk(camera, failure('You were not heard'));
     const stream = useLiveStream(feed, { muted: !sound || talk.held });
     const { hasPicture, shownAt, route } = stream;
-    const take = useTake(feed, { shownAt, onSpan: saving.save, onError: failure('Not recording') });
+    const recorder = useRecorder(feed, {
+        shownAt,
+        onSpan: saving.save,
+        onError: failure('The recording did not start'),
+    });
     const still = useStill(device, camera, { inReach: stream.phase === 'live', isWatched: true });
-    useIdleStop(taps, Boolean(route) && route !== 'local' && !take.startedAt && !talk.held, onIdle);
+    useIdleStop(taps, Boolean(route) && route !== 'local' && !recorder.startedAt && !talk.held, onIdle);
 
-    // Their controls go with the picture, so a press on one would never be released.
+    // The talk button and the arrows disappear with the picture, so a press on one would never be released.
     if (!hasPicture && talk.held) talk.release();
     if (!hasPicture && steering) setSteering(false);
 
@@ -102,19 +106,26 @@ function Watching({ feed, onIdle }) {
         talk.hold();
     }
 
-    // The talk button is replaced, so a press on it would never be released.
+    // Fullscreen has a talk button of its own, so a press on the other one would never be released.
     function onFullscreen(wanted) {
         talk.release();
         setFullscreen(wanted);
     }
 
+    const canWithoutPicture = {
+        // A link that has proved too slow for video may still bring one picture. Snapshot is not offered during the
+        // first try, because the other controls would then arrive and move it from under the finger.
+        snapshot: camera.can.snapshot && stream.failures > 0 && !isRelayClosed(stream.problem),
+        // A recording that has begun can always be stopped.
+        replay: Boolean(recorder.startedAt),
+    };
     const notice = <ProblemNotice problem={problem} />;
     const controls = (
         <LiveControls
-            can={hasPicture ? camera.can : { snapshot: camera.can.snapshot, replay: Boolean(take.startedAt) }}
+            can={hasPicture ? camera.can : canWithoutPicture}
             compact={fullscreen}
             talk={{ ...talk, hold: onTap(onTalk) }}
-            take={{ ...take, toggle: onTap(take.toggle) }}
+            recorder={{ ...recorder, toggle: onTap(recorder.toggle) }}
             underway={saving.underway}
             onSnapshot={onTap(snapshot)}
             onSteer={onTap(() => setSteering(true))}
@@ -123,12 +134,12 @@ function Watching({ feed, onIdle }) {
     const tags = (
         <>
             <StreamTag stream={stream} withDelay={fullscreen} />
-            {take.startedAt && <RecordingTag startedAt={take.startedAt} stream={stream} />}
+            {recorder.startedAt && <RecordingTag startedAt={recorder.startedAt} stream={stream} />}
             {talk.state === 'heard' && <PictureTag icon="microphone" words="Talking" />}
             {fullscreen && saving.saved && <PictureTag icon="check" ink="safe" words="Saved" />}
         </>
     );
-    const soundButton = stream.picture && (
+    const soundButton = hasPicture && (
         <PictureButton
             icon={sound ? 'volume-high' : 'volume-off'}
             label={sound ? 'Turn sound off' : 'Turn sound on'}
@@ -140,7 +151,7 @@ function Watching({ feed, onIdle }) {
         <>
             <VideoFrame
                 fullscreen={fullscreen}
-                onFullscreen={(fullscreen || stream.picture) && onTap(onFullscreen)}
+                onFullscreen={(fullscreen || hasPicture) && onTap(onFullscreen)}
                 cover={<StreamCover stream={stream} device={device} />}
                 tags={tags}
                 notice={problem ? notice : <UnsavedNotices deviceId={device.id} onlyLatest />}

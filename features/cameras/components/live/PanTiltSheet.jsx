@@ -62,7 +62,13 @@ export default function PanTiltSheet({ camera, onTurn, onClose }) {
 
 const styles = StyleSheet.create({
     pad: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS.capsule },
-    row: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.sm },
-    inRow: { width: 56, height: 56, borderWidth: 0 },
+    row: {
+        flexDirection: 'row',
+        justifyContent: 'space-evenly',
+        width: '100%',
+        maxWidth: 264,
+        paddingVertical: SPACE.sm,
+    },
+    inRow: { borderWidth: 0 },
     onRim: { position: 'absolute', width: '31%', height: '31%', borderWidth: 0 },
 });

@@ -4,26 +4,27 @@ import { MAX_TRIES } from '../../utils/streamRules.js';
 
 const RELAY_CLOSED = ['relayNotSetUp', 'relayUnsupported', 'relayOff', 'relayUsedUp'];
 
+export const isRelayClosed = (problem) => RELAY_CLOSED.includes(problem?.reason);
+
 function coverFor({ phase, failures, problem }, device) {
-    if (phase === 'connecting') return { title: 'Connecting', onRetry: null };
-    const isRelayClosed = RELAY_CLOSED.includes(problem?.reason);
+    if (phase === 'connecting') return { title: 'Connecting to the camera', onRetry: null };
     // A camera that is reporting to the server is not offline, even though this phone has no way to it.
-    if (isRelayClosed && device.online) {
-        return { icon: 'wifi-off', title: 'Out of this phone’s reach', text: problemWords(problem) };
+    if (isRelayClosed(problem) && device.online) {
+        return { icon: 'wifi-off', title: 'You cannot watch from here', text: problemWords(problem) };
     }
     return {
         failed: {
             icon: 'alert-outline',
             title: 'No picture',
-            text: `Try ${failures} of ${MAX_TRIES} failed. Trying again shortly.`,
+            text: `Try ${failures} of ${MAX_TRIES} failed. Maigadi will try again in a moment.`,
         },
         cameraOffline: {
             icon: 'cctv-off',
             title: 'Camera offline',
             text:
-                problem && !isRelayClosed
+                problem && !isRelayClosed(problem)
                     ? problemWords(problem)
-                    : 'No video is arriving. Check its power and its network.',
+                    : 'No video is arriving. Check the camera’s power and its network.',
         },
         noConnection: {
             icon: 'cloud-off-outline',

@@ -5,21 +5,23 @@ import Text from '../../../../components/Text.jsx';
 import { SPACE, TOUCH_PX } from '../../../../constants/theme.js';
 import { DAY_MS, lagosDay } from '../../../../functions/shared/time.js';
 import { useNow } from '../../../../hooks/useNow.js';
+import { useCramped } from '../../../../hooks/useWindowSize.js';
 
 export default function DayPicker({ day, oldestAt, count, onChange }) {
     const now = useNow();
+    const cramped = useCramped();
     return (
-        <View style={styles.picker}>
+        <View style={[styles.picker, cramped && styles.tight]}>
             <View style={styles.end}>
                 {Boolean(oldestAt) && oldestAt < day && (
                     <IconButton icon="chevron-left" label="Day before" onPress={() => onChange(day - DAY_MS)} />
                 )}
             </View>
             <View aria-live="polite" style={styles.words}>
-                <Text variant="heading" level={2} centred>
+                <Text variant={cramped ? 'strong' : 'heading'} level={2} centred>
                     {lagosDay(day, now)}
                 </Text>
-                {count !== undefined && (
+                {count > 0 && (
                     <Text variant="small" ink="inkSoft" centred>
                         {count === 1 ? '1 recording' : `${count} recordings`}
                     </Text>
@@ -36,6 +38,7 @@ export default function DayPicker({ day, oldestAt, count, onChange }) {
 
 const styles = StyleSheet.create({
     picker: { flexDirection: 'row', alignItems: 'center', padding: SPACE.md },
+    tight: { paddingHorizontal: SPACE.xs },
     end: { width: TOUCH_PX, height: TOUCH_PX },
     words: { flex: 1 },
 });

@@ -1,23 +1,45 @@
 import { useState } from 'react';
+import { useSelector } from 'react-redux';
 
 import DayPicker from './DayPicker.jsx';
 import DayTrack from './DayTrack.jsx';
 import Filmstrip from './Filmstrip.jsx';
 import Recording from './Recording.jsx';
-import SaveClip from './SaveClip.jsx';
+import Button from '../../../../components/Button.jsx';
 import Card from '../../../../components/Card.jsx';
 import Notice from '../../../../components/states/Notice.jsx';
 import FrameCover from '../../../../components/video/FrameCover.jsx';
 import VideoFrame from '../../../../components/video/VideoFrame.jsx';
 import { lagosClock, lagosDayStart } from '../../../../functions/shared/time.js';
 import { timeNow } from '../../../../services/clock.js';
+import { goTo } from '../../../../services/navigation.js';
 import { useRecordings } from '../../hooks/useRecordings.js';
+import { useSaving } from '../../hooks/useSaving.js';
+import { selectCopyOf } from '../../services/saving.js';
 import { holds, nearestTo } from '../../utils/recordings.js';
 
 function coverFor({ recordings, problem, retry }) {
     if (problem) return { icon: 'alert-outline', title: 'Cannot load recordings', text: problem, onRetry: retry };
     if (!recordings) return { title: 'Loading recordings' };
-    return { icon: 'filmstrip-off', title: 'Nothing recorded', text: 'There is no video from this day.' };
+    return { icon: 'filmstrip-off', title: 'Nothing recorded', text: 'The camera has no video from this day.' };
+}
+
+/** A recording that is already on the phone is not fetched twice, unless it has grown since. */
+function SaveClip({ feed, recording }) {
+    const saving = useSaving(feed);
+    const copy = useSelector((state) =>
+        selectCopyOf(state, { deviceId: feed.device.id, view: feed.view, ...recording }),
+    );
+
+    if (copy) return <Button kind="plain" icon="check" title="Open in Media" onPress={goTo(`/saved/${copy.id}`)} />;
+    return (
+        <Button
+            icon="tray-arrow-down"
+            title="Save clip"
+            busy={saving.underway.some(({ from }) => from === recording.from)}
+            onPress={() => saving.save(recording)}
+        />
+    );
 }
 
 /** What the camera has recorded, a day at a time. It begins by playing the recording of `eventAt`, if that is given. */

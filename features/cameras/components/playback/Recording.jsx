@@ -34,8 +34,10 @@ export default function Recording({ feed, recording, playsAtOnce }) {
     }
 
     const failure = {
-        title: 'Cannot play this',
-        text: clip.problem ?? (offline ? 'No connection' : 'The camera did not send it.'),
+        title: 'Cannot play this recording',
+        text:
+            clip.problem ??
+            (offline ? 'No connection' : 'The camera did not send it. Check its power and its network.'),
         onRetry() {
             feed.camera.reconnect();
             play();

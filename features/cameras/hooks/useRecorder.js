@@ -10,12 +10,13 @@ import { saveChanged } from '../savesSlice.js';
 const MARK_EVERY_MS = 2 * SECOND_MS;
 
 /**
- * Record. It marks a span of the camera's own recording, between the moments that were on screen by `shownAt()`.
- * Stopping, reaching the limit or leaving hands the span to `onSpan`. It is stored as it grows, in case the app is closed.
+ * The Record button. The phone records nothing itself: it notes the camera's time of the picture on screen, `shownAt()`,
+ * at the start and at the end, and hands that span to `onSpan` to fetch. Reaching the limit or leaving also ends it. The
+ * span is stored as it grows, in case the app is closed.
  */
-export function useTake({ device, camera, view }, { shownAt, onSpan, onError }) {
+export function useRecorder({ device, camera, view }, { shownAt, onSpan, onError }) {
     const dispatch = useDispatch();
-    const [take, setTake] = useState(null);
+    const [recording, setRecording] = useState(null);
 
     const spanOf = ({ from }, to) => ({ from, to: clamp(to, from + SECOND_MS, from + MAX_CLIP_MS) });
     const finish = useEffectEvent((begun) => onSpan(spanOf(begun, shownAt())));
@@ -26,21 +27,21 @@ export function useTake({ device, camera, view }, { shownAt, onSpan, onError }) 
     });
 
     useEffect(() => {
-        if (!take) return;
-        mark(take);
-        const marking = setInterval(() => mark(take), MARK_EVERY_MS);
-        const limit = setTimeout(() => setTake(null), MAX_CLIP_MS);
+        if (!recording) return;
+        mark(recording);
+        const marking = setInterval(() => mark(recording), MARK_EVERY_MS);
+        const limit = setTimeout(() => setRecording(null), MAX_CLIP_MS);
         return () => {
             clearInterval(marking);
             clearTimeout(limit);
-            finish(take);
+            finish(recording);
         };
-    }, [take]);
+    }, [recording]);
 
     function start() {
         const begun = { from: shownAt(), startedAt: phoneNow() };
-        return camera.now().then(() => setTake((current) => current ?? begun), onError);
+        return camera.now().then(() => setRecording((current) => current ?? begun), onError);
     }
 
-    return { startedAt: take?.startedAt, toggle: () => (take ? setTake(null) : start()) };
+    return { startedAt: recording?.startedAt, toggle: () => (recording ? setRecording(null) : start()) };
 }
