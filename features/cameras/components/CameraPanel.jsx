@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import LiveView from './live/LiveView.jsx';
 import Playback from './playback/Playback.jsx';
@@ -10,12 +11,14 @@ import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import PictureSwitch from '../../../components/video/PictureSwitch.jsx';
 import { FrameCornerContext } from '../../../components/video/VideoFrame.jsx';
+import { lastHeardAt } from '../../../functions/shared/bridges.js';
 import { DASH_CAM_VIEWS } from '../../../functions/shared/cameras.js';
 import { isBatteryLow } from '../../../functions/shared/devices.js';
 import { ageInWords, SECOND_MS } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { goTo } from '../../../services/navigation.js';
 import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
+import { selectDevice } from '../../devices/slice.js';
 import { useCamera } from '../hooks/useCamera.js';
 import { useDataUsed } from '../services/dataMeter.js';
 
@@ -24,6 +27,7 @@ export const playbackTitle = ({ kind }) => (kind === 'dashCam' ? 'Clips' : 'Play
 /** What the server last heard tells a camera that is off from one that only this phone cannot reach. */
 function CameraFacts({ device, bytesUsed }) {
     const status = useDeviceStatus(device);
+    const bridge = useSelector((state) => device.via && selectDevice(state, device.via.bridgeId));
     const now = useNow(5 * SECOND_MS);
     return (
         <View style={styles.facts}>
@@ -34,7 +38,7 @@ function CameraFacts({ device, bytesUsed }) {
             )}
             {device.online ? (
                 <Text variant="small" ink="inkSoft" centred>
-                    Last heard from the camera {ageInWords(device.lastSeenAt, now)}
+                    Last heard from the camera {ageInWords(lastHeardAt(device, bridge), now)}
                 </Text>
             ) : (
                 <Status {...status} />
