@@ -34,7 +34,10 @@ export const matterCodeSchema = z.object({
     code: z
         .string('Enter the sharing code.')
         .overwrite((code) => (isQrText(code) ? withoutBlanks(code).toUpperCase() : withoutSeparators(code)))
-        .regex(/^(\d{11}|\d{21}|MT:[0-9A-Z.-]{19,200})$/, 'A sharing code has 11 digits, like 3497-011-2332.'),
+        .regex(
+            /^(\d{11}|\d{21}|MT:[0-9A-Z.-]{19,200})$/,
+            'A sharing code has 11 digits. Copy it from the maker’s app.',
+        ),
 });
 
 /** What a bridge can be asked to look for. Everything but `through` is treated as a secret. */

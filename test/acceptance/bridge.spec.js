@@ -33,7 +33,7 @@ test('a householder adds a bridge and what it finds, and those are then ordinary
 
     await app.tap(/^Matter device/);
     await app.type('Sharing code', '1234');
-    await app.tap('Save');
+    await app.tap('Connect');
     await app.sees(/A sharing code has 11 digits/);
     await app.look('bridge-matter-code');
     await app.tap('Close');
@@ -47,7 +47,8 @@ test('a householder adds a bridge and what it finds, and those are then ordinary
     await app.sees('Working');
     await app.look('bridge');
     await bridge.change({ zigbee: false });
-    await app.sees('It cannot hear its Zigbee devices');
+    await app.sees(/No alarm from the bridge’s Zigbee devices can reach you/);
+    await expect(app.button(/^Back door.*The bridge cannot hear it/)).toBeVisible();
     await app.look('bridge-zigbee-down');
     await bridge.change({ zigbee: true, status: 'alarm' });
     await app.sees('Call emergency 112');

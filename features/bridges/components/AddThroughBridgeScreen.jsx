@@ -23,8 +23,8 @@ const { icon: BRIDGE_ICON } = KIND_LOOKS.bridge;
 
 const FIRST_STEPS = [
     'Get a small computer, such as a Raspberry Pi. Zigbee devices also need a Zigbee USB stick.',
-    'Ask an installer to put the Maigadi bridge on it, and plug it into your router.',
-    'It shows a pairing code. Add it here with that code, and then add your devices.',
+    'Ask an installer to put the Maigadi bridge program on it, and to plug it into your router.',
+    'The installer gives you a pairing code. Enter it here, and then add your devices.',
 ];
 
 function NoBridge() {
@@ -33,19 +33,18 @@ function NoBridge() {
             <EmptyState
                 icon={BRIDGE_ICON}
                 title="You need a bridge first"
-                text="Cameras, locks, sensors and sirens from other makers cannot reach Maigadi by themselves. One bridge in your home speaks for all of them."
+                text="Cameras, locks, sensors and sirens from other makers cannot reach Maigadi by themselves. A bridge is a small computer in your home that connects them all."
             />
             <Card>
                 <NumberedSteps steps={FIRST_STEPS} />
             </Card>
-            <Button title="I have its pairing code" onPress={() => router.replace('/add-device?kind=bridge')} />
         </>
     );
 }
 
 function BridgeChoice({ bridges, onChoose }) {
     return (
-        <Section title="Which bridge is it near?">
+        <Section title="Which bridge is the device near?">
             <RowGroup>
                 {bridges.map(({ id, name, place }) => (
                     <Row key={id} icon={BRIDGE_ICON} title={name} detail={place} onPress={() => onChoose(id)} />
@@ -90,11 +89,17 @@ export default function AddThroughBridgeScreen() {
         if (bridges.length > 0) return <BridgeChoice bridges={bridges} onChoose={choose} />;
         return isLoaded ? <NoBridge /> : <Loading what="your devices" />;
     }
+
+    function footer() {
+        if (bridge) return <Button kind="plain" title="Done" onPress={() => router.dismissTo('/')} />;
+        if (bridges.length > 0 || !isLoaded) return null;
+        return <Button title="I have its pairing code" onPress={() => router.replace('/add-device?kind=bridge')} />;
+    }
     return (
         <Screen
             title={moving ? 'Move to a bridge' : 'Add device'}
             subtitle={`Through ${bridge?.name ?? 'a bridge'}`}
-            footer={bridge && <Button kind="plain" title="Done" onPress={() => router.dismissTo('/')} />}
+            footer={footer()}
         >
             {body()}
         </Screen>

@@ -4,14 +4,13 @@ import { memo } from 'react';
 import DevicesBehind from './DevicesBehind.jsx';
 import Button from '../../../components/Button.jsx';
 import Notice from '../../../components/states/Notice.jsx';
-import { LINKS } from '../../../functions/shared/bridges.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { goTo } from '../../../services/navigation.js';
 import DeviceScreen from '../../devices/components/DeviceScreen.jsx';
 import DeviceSummary from '../../devices/components/DeviceSummary.jsx';
 import DeviceTile from '../../devices/components/DeviceTile.jsx';
 import { BRIDGE_ADVICE, deviceRoute } from '../../devices/utils/describe.js';
-import { bridgeStatus, linksDown } from '../utils/bridgeStatus.js';
+import { bridgeStatus, linkAdvice, linksDown } from '../utils/bridgeStatus.js';
 
 export const BridgeTile = memo(function BridgeTile({ device }) {
     return <DeviceTile device={device} describe={bridgeStatus} />;
@@ -19,7 +18,7 @@ export const BridgeTile = memo(function BridgeTile({ device }) {
 
 export function AddItsDevices({ bridge, kind }) {
     const { length } = bridge.bridge.found;
-    const title = length > 1 ? `Add the ${length} devices it found` : 'Add its devices';
+    const title = ['Add a device to it', 'Add the device it found'][length] ?? `Add the ${length} devices it found`;
     return <Button kind={kind} icon="plus" title={title} onPress={goTo(`/through-bridge?id=${bridge.id}`)} />;
 }
 
@@ -29,19 +28,13 @@ function BridgePanel({ device }) {
         <>
             <DeviceSummary device={device} describe={bridgeStatus} />
             {!device.online && <Notice text={BRIDGE_ADVICE} />}
-            {linksDown(device).map((through) => (
-                <Notice
-                    key={through}
-                    title={`It cannot hear its ${LINKS[through]} devices`}
-                    text="Check that everything is plugged into it, then switch it off and on again. If that does not help, ask whoever set it up."
-                />
-            ))}
+            {linksDown(device).length > 0 && <Notice text={linkAdvice(device)} />}
             {may('manage') && <AddItsDevices bridge={device} />}
-            <DevicesBehind bridge={device} title="Devices that use it" />
+            <DevicesBehind bridge={device} title="Devices that use this bridge" />
             <Notice
                 tone="neutral"
                 icon="power-plug-battery-outline"
-                text="Keep it on an inverter or a small UPS. While it has power, it sounds its sirens for smoke, gas or a break-in even with no internet. It cannot unlock a door."
+                text="Keep the bridge on an inverter or a small UPS. While it has power, it sounds its sirens for smoke, gas or a break-in, even with no internet. It cannot unlock a door."
             />
         </>
     );

@@ -10,12 +10,18 @@ import { KIND_LOOKS } from '../../devices/constants.js';
 import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
 import { selectDevices } from '../../devices/slice.js';
 import { deviceRoute, kindAndPlace } from '../../devices/utils/describe.js';
+import { linksDown } from '../utils/bridgeStatus.js';
 
-function DeviceRow({ device }) {
+// A device counts as offline only two minutes after its link has failed, and must not look well until then.
+const CUT_OFF = { tone: 'caution', words: 'The bridge cannot hear it' };
+
+function DeviceRow({ device, bridge }) {
+    const status = useDeviceStatus(device);
+    const isCutOff = device.online && linksDown(bridge).includes(device.via.through);
     const { icon } = KIND_LOOKS[device.kind];
     return (
         <Row icon={icon} title={device.name} detail={kindAndPlace(device)} onPress={goTo(deviceRoute(device))}>
-            <Status {...useDeviceStatus(device)} />
+            <Status {...(isCutOff ? CUT_OFF : status)} />
         </Row>
     );
 }
@@ -28,7 +34,7 @@ export default function DevicesBehind({ bridge, title }) {
         <Section title={title}>
             <RowGroup>
                 {devices.map((device) => (
-                    <DeviceRow key={device.id} device={device} />
+                    <DeviceRow key={device.id} device={device} bridge={bridge} />
                 ))}
             </RowGroup>
         </Section>

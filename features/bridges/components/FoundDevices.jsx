@@ -43,7 +43,7 @@ export default function FoundDevices({ bridge }) {
     return (
         <>
             {found.length > 0 && (
-                <Section title="Found">
+                <Section title="Found by the bridge">
                     <Text ink="inkSoft">Tap a device to name it and add it.</Text>
                     <RowGroup>
                         {found.map((one) => (

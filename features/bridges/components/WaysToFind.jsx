@@ -12,7 +12,7 @@ import Section from '../../../components/Section.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/theme.js';
-import { matterCodeSchema } from '../../../functions/shared/bridges.js';
+import { LINKS, matterCodeSchema } from '../../../functions/shared/bridges.js';
 import { cameraSearchSchema } from '../../../functions/shared/ipCameras.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
@@ -25,15 +25,16 @@ import { failureTitle, failureWords, WHILE_SEARCHING } from '../utils/searchWord
 
 const SHARING_STEPS = [
     'Set the device up in its maker’s app first.',
-    'In that app, open its settings. Look for “Matter”, “Share” or “Turn on pairing mode”.',
+    'In that app, open the device’s settings. Look for “Matter”, “Share” or “Turn on pairing mode”.',
     'Enter the code that it shows you. The code on the device’s own label will not work.',
 ];
 
+const notWorking = (through) =>
+    `${LINKS[through]} is not working. Switch the bridge off and on again, or ask whoever set it up.`;
+
 function zigbeeDetail(isWorking) {
-    if (isWorking) return 'A sensor, alarm, siren or lock whose box says Zigbee';
-    return isWorking === false
-        ? 'Zigbee is not working on this bridge. Switch it off and on again, or ask whoever set it up.'
-        : 'This bridge has no Zigbee stick. Ask whoever set it up to add one.';
+    if (isWorking === undefined) return 'This bridge has no Zigbee stick. Ask whoever set it up to add one.';
+    return isWorking ? 'A sensor, alarm, siren or lock whose box says Zigbee' : notWorking('zigbee');
 }
 
 function Searching({ through }) {
@@ -101,9 +102,10 @@ export default function WaysToFind({ bridge, moving, onlyCameras }) {
                 {!onlyCameras && (
                     <Row
                         icon="share-variant-outline"
+                        tone={links.matter ? undefined : 'neutral'}
                         title="Matter device"
-                        detail="A lock, alarm or sensor whose box says Matter"
-                        onPress={() => matter.open()}
+                        detail={links.matter ? 'A lock, alarm or sensor whose box says Matter' : notWorking('matter')}
+                        onPress={links.matter ? () => matter.open() : undefined}
                     />
                 )}
                 <Row
@@ -113,13 +115,13 @@ export default function WaysToFind({ bridge, moving, onlyCameras }) {
                     onPress={async () => camera.open(moving && (await formerDetailsOf(moving)))}
                 />
             </RowGroup>
-            <FormSheet form={matter} title="Add a Matter device">
+            <FormSheet form={matter} title="Add a Matter device" submitTitle="Connect">
                 <NumberedSteps steps={SHARING_STEPS} />
                 <Field
                     form={matter}
                     name="code"
                     label="Sharing code"
-                    hint="It has 11 digits, and lasts a few minutes."
+                    hint="The code has 11 digits, and works for only a few minutes."
                     inputMode="numeric"
                     autoComplete="off"
                 />

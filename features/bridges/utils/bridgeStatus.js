@@ -1,4 +1,5 @@
 import { LINKS } from '../../../functions/shared/bridges.js';
+import { listInWords } from '../../../functions/shared/fields.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { connectionStatus } from '../../devices/utils/describe.js';
 
@@ -6,10 +7,18 @@ import { connectionStatus } from '../../devices/utils/describe.js';
 export const linksDown = ({ online, bridge }) =>
     online ? Object.keys(LINKS).filter((name) => bridge.links[name] === false) : [];
 
+const REACHED_THROUGH = { zigbee: 'Zigbee devices', matter: 'Matter devices', camera: 'cameras' };
+
+export const unheardDevices = (bridge) => listInWords(linksDown(bridge).map((through) => REACHED_THROUGH[through]));
+
+export const linkAdvice = (bridge) =>
+    `No alarm from the bridge’s ${unheardDevices(bridge)} can reach you. Check that everything is plugged into the bridge, then switch it off and on again. If that does not help, ask whoever set it up.`;
+
 export function bridgeStatus(device, now) {
     if (!device.online) return { ...connectionStatus(device, now), headline: 'Not watching' };
-    const [down] = linksDown(device);
-    return down ? { tone: 'caution', words: `${LINKS[down]} is not working` } : { tone: 'safe', words: 'Working' };
+    const down = linksDown(device).map((through) => LINKS[through]);
+    if (down.length === 0) return { tone: 'safe', words: 'Working' };
+    return { tone: 'caution', words: `${listInWords(down)} ${down.length > 1 ? 'are' : 'is'} not working` };
 }
 
 // Long enough to read how a search ended, after the longest one.
