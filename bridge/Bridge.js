@@ -1,42 +1,26 @@
-import { BridgedDevice, REFRESH_MS } from './BridgedDevice.js';
+import { BridgedDevice } from './BridgedDevice.js';
 import { Clock } from './Clock.js';
+import { DeviceFinder, listingOf } from './DeviceFinder.js';
 import { HomeSync } from './HomeSync.js';
 import { OfflineAlarm } from './OfflineAlarm.js';
 import { newPairingCode, newSecret } from './protocol/SyncClient.js';
-import { ROLES } from './roles/index.js';
-import { MAX_FOUND, SEARCH_SEC } from '../functions/shared/bridges.js';
-import { DEVICE_KINDS } from '../functions/shared/devices.js';
-import { NAME_MAX_CHARS, tidy } from '../functions/shared/fields.js';
-import { DAY_MS, SECOND_MS } from '../functions/shared/time.js';
+import { SECOND_MS } from '../functions/shared/time.js';
+import { withTimeLimit } from '../functions/shared/timeLimit.js';
 
 const HEARTBEAT_SEC = 120;
 const RETIRE_AGAIN_MS = 30 * SECOND_MS;
+const SAVE_WAIT_MS = SECOND_MS;
 
 const newIdentity = () => ({ pairingCode: newPairingCode(), secret: newSecret() });
 
-const asName = (text, kind) => tidy(tidy(text ?? '').slice(0, NAME_MAX_CHARS)) || DEVICE_KINDS[kind].label;
-
-/** A smoke and carbon monoxide alarm in one box has two roles, and is two devices in the app. */
-function describeFound(through, outside, roleName) {
-    const { kind, traits } = ROLES[roleName];
-    return {
-        ...{ id: `${through}:${roleName}:${outside.id}`, through, kind },
-        ...{ name: asName(outside.name, kind), model: asName(outside.model, kind) },
-        heartbeatSec: Math.min(outside.heartbeatSec * SECOND_MS + REFRESH_MS, DAY_MS) / SECOND_MS,
-        ...traits?.(outside),
-    };
-}
-
-/** What `npm run bridge -- list` says of one of a link's devices. */
-export const listingOf = ({ name, roles }) => ({ name, kinds: roles.map((roleName) => ROLES[roleName].kind) });
-
 /**
- * Speaks Maigadi's device protocol for the devices that its `links` can reach. docs/bridge.md describes a link.
+ * Speaks Maigadi's device protocol for the devices that its `links` can reach. docs/architecture.md describes a link.
  * Its `file` holds:
  *
  * - `identity`: its `{ pairingCode, secret }`
  * - `boot`: how many times it has started
  * - `devices`: the record of each `BridgedDevice`, by its id in the app
+ * - `lastHeard`: by link and id, each device's `{ reading, stamp }`, so that one which is added later is online at once
  * - `arming`: by home, its mode and schedule
  * - `listings`: by link, what that could last see
  */
@@ -46,23 +30,23 @@ export class Bridge {
 
     #file;
     #sync;
+    #finder;
     #onStatus;
     #alarms = new Map();
-    // By link and id, the last that was heard of each device, so that one which is added later is online at once.
-    #lastHeard = new Map();
     #retiringAtMs = new Map();
-    #search = null;
-    #searching = null;
     #toldReport = null;
     #timer = null;
+    #lastSave = Promise.resolve();
 
     /** `log(doing, error)` takes each failure, and `onStatus(status)` each change in the `HomeSync`'s status. */
     constructor({ serverUrl, file, links, log, onStatus, uptimeMs, heartbeatSec = HEARTBEAT_SEC }) {
-        file.data = { identity: newIdentity(), boot: 0, devices: {}, arming: {}, listings: {}, ...file.data };
+        const unused = { boot: 0, devices: {}, lastHeard: {}, arming: {}, listings: {} };
+        file.data = { identity: newIdentity(), ...unused, ...file.data };
         Object.assign(this, { serverUrl, links, log, clock: new Clock(++file.data.boot, uptimeMs) });
         this.#file = file;
         this.#onStatus = onStatus;
         this.#sync = new HomeSync(this, heartbeatSec);
+        this.#finder = new DeviceFinder(this);
     }
 
     get identity() {
@@ -86,9 +70,8 @@ export class Bridge {
 
     async stop() {
         clearInterval(this.#timer);
-        this.#searching?.abort();
         for (const link of Object.values(this.links)) link.removeAllListeners();
-        await Promise.all([this.#sync, ...this.devices.values()].map((part) => part.stop()));
+        await Promise.all([this.#sync, this.#finder, ...this.devices.values()].map((part) => part.stop()));
         await Promise.all(Object.values(this.links).map((link) => link.stop()));
         await this.#file.save();
     }
@@ -96,8 +79,13 @@ export class Bridge {
     /** A failure is logged here, so only a caller that must not go on without the save needs to wait for it. */
     save() {
         const saved = this.#file.save();
-        saved.catch((error) => this.log('saving to the disk', error));
+        this.#lastSave = saved.catch((error) => this.log('saving to the disk', error));
         return saved;
+    }
+
+    /** Waits for the saves that have been asked for, though not for long, since a failing disk must not stop reports. */
+    async awaitSaves() {
+        await Promise.allSettled([withTimeLimit(this.#lastSave, SAVE_WAIT_MS)]);
     }
 
     /** Resolves to whether the server answered. */
@@ -129,18 +117,9 @@ export class Bridge {
     }
 
     report() {
-        const links = Object.entries(this.links);
+        const links = Object.fromEntries(Object.entries(this.links).map(([name, link]) => [name, link.isReady]));
         const added = new Set(this.#inApp().map(({ record }) => record.foundId));
-        const found = links.flatMap(([through, { devices }]) =>
-            devices.flatMap((outside) => outside.roles.map((roleName) => describeFound(through, outside, roleName))),
-        );
-        return {
-            state: {
-                links: Object.fromEntries(links.map(([name, link]) => [name, link.isReady])),
-                search: this.#search,
-            },
-            found: found.filter(({ id }) => !added.has(id)).slice(0, MAX_FOUND),
-        };
+        return { state: { links, search: this.#finder.progress }, found: this.#finder.foundExcept(added) };
     }
 
     /** By device id, how long ago each device was heard that has been heard since its last report. */
@@ -159,7 +138,8 @@ export class Bridge {
         for (const { record } of this.#inApp()) record.isRetired = !devices.some(({ id }) => id === record.id);
         for (const entry of devices) (this.devices.get(entry.id) ?? this.#add(entry)).follow(entry);
         this.save();
-        if (search && search.id !== this.#search?.id) this.#runSearch(search);
+        const isNewSearch = search && search.id !== this.#finder.progress?.id;
+        if (isNewSearch) this.#finder.search(search).then(() => this.#reportChanges());
         this.review();
         this.#reportChanges();
     }
@@ -184,8 +164,9 @@ export class Bridge {
         const unheard = { reading: {}, heard: null, triggers: [], memory: {}, isRetired: false };
         const device = this.#open({ id, secret, foundId, homeId, alarmChoice, ...unheard });
         this.#file.data.devices[id] = device.record;
-        const last = this.#lastHeard.get(`${device.through}:${device.outsideId}`);
-        if (last?.stamp) device.hear(last.reading, { ageMs: this.clock.ageOf(last.stamp) });
+        const last = this.#file.data.lastHeard[`${device.through}:${device.outsideId}`];
+        device.record.heard = last?.stamp ?? null;
+        if (last) device.hear(last.reading, { isInferred: true, at: null });
         return device;
     }
 
@@ -195,12 +176,13 @@ export class Bridge {
                 .filter((one) => one.through === through && one.outsideId === id)
                 .forEach(act);
         link.on('heard', (id, reading = {}, when = {}) => {
-            const last = this.#lastHeard.get(`${through}:${id}`);
-            const stamp = when.isInferred ? last?.stamp : this.clock.stamp({ ageMs: when.ageMs });
-            this.#lastHeard.set(`${through}:${id}`, { reading: { ...last?.reading, ...reading }, stamp });
+            const last = (this.#file.data.lastHeard[`${through}:${id}`] ??= { reading: {}, stamp: null });
+            if (Object.keys(reading).some((name) => reading[name] !== last.reading[name])) this.save();
+            Object.assign(last.reading, reading);
+            if (!when.isInferred) last.stamp = this.clock.stamp({ ageMs: when.ageMs });
             each(id, (device) => device.hear(reading, when));
         });
-        link.on('sensed', (id, type, when, details) => each(id, ({ role }) => role.onSensed?.(type, when, details)));
+        link.on('sensed', (id, ...event) => each(id, (device) => device.sense(...event)));
         link.on('change', () => {
             const [{ listings }, listing] = [this.#file.data, link.devices.map(listingOf)];
             if (JSON.stringify(listing) !== JSON.stringify(listings[through])) this.save();
@@ -214,25 +196,6 @@ export class Bridge {
         const report = JSON.stringify(this.report());
         if (report !== this.#toldReport) this.#sync.syncNow();
         this.#toldReport = report;
-    }
-
-    /** A new search ends the one before it. */
-    async #runSearch({ id, through, ...details }) {
-        this.#searching?.abort();
-        const searching = (this.#searching = new AbortController());
-        const timer = setTimeout(() => searching.abort(), SEARCH_SEC * SECOND_MS).unref();
-        this.#search = { id, status: 'running' };
-        let outcome;
-        try {
-            const found = await this.links[through].search({ ...details, limitSec: SEARCH_SEC }, searching.signal);
-            outcome = found.length > 0 ? { status: 'done' } : { status: 'failed', reason: 'notFound' };
-        } catch (error) {
-            this.log(`looking for a device through ${through}`, error);
-            outcome = { status: 'failed', reason: typeof error.reason === 'string' ? error.reason : 'fault' };
-        }
-        clearTimeout(timer);
-        if (this.#searching === searching) this.#search = { id, ...outcome };
-        this.#reportChanges();
     }
 
     /** A removed device is forgotten only once its role has tidied up, as by taking guest PINs off a lock. */

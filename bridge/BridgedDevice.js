@@ -23,6 +23,7 @@ const SAME_TRIGGER_MS = { motion: 20 * SECOND_MS, other: SECOND_MS };
  * - `id`, `secret`, `foundId`, `homeId` and `alarmChoice`, as the server gave them
  * - `reading`: all that its link last said of it, and the stamp of when it was last `heard`
  * - `triggers`: the `{ id, type, stamp }` of each that the server has yet to answer
+ * - `lastEventNumber`: for a device that numbers its events, the latest, since it may give one again after a power cut
  * - `memory`: whatever its role keeps
  * - `isRetired`: it has been removed from the app, and its role has yet to tidy up
  */
@@ -84,11 +85,19 @@ export class BridgedDevice {
     hear(reading, { isInferred, ...when } = {}) {
         const before = this.reading;
         this.record.reading = { ...before, ...reading };
-        if (!isInferred) this.record.heard = this.clock.stamp({ ageMs: when.ageMs });
+        // The power may fail again before the bridge has learnt the time, and this stamp could then never be dated.
+        const notBefore = this.record.heard?.at ?? this.record.heard?.notBefore;
+        if (!isInferred) this.record.heard = { ...this.clock.stamp({ ageMs: when.ageMs }), notBefore };
         if (reading.tampered && before.tampered === false) this.trigger('tampered', when);
-        this.role.onHeard?.(before, when);
+        this.role.onHeard?.(before, when, reading);
         if (Object.keys(reading).some((name) => reading[name] !== before[name])) this.save();
         this.#reportIfDue();
+    }
+
+    sense(type, when, details) {
+        if (details?.number <= this.record.lastEventNumber) return;
+        this.record.lastEventNumber = details?.number ?? this.record.lastEventNumber;
+        this.role.onSensed?.(type, when, details);
     }
 
     trigger(type, when) {
@@ -108,8 +117,10 @@ export class BridgedDevice {
     }
 
     /** Takes the server's entry for it. The server takes every device offline with its bridge, and must hear again. */
-    follow({ homeId, alarmChoice, online, desired }) {
+    follow(entry) {
+        const { homeId, alarmChoice, online, desired } = entry;
         Object.assign(this.record, { homeId, alarmChoice });
+        this.role.follow?.(entry);
         if (online !== (this.#contact() === 'inTouch')) this.#told.summary = null;
         this.#take(desired);
         this.#reportIfDue();
@@ -150,7 +161,9 @@ export class BridgedDevice {
     #contact() {
         const nowMs = this.clock.uptimeMs();
         if (this.isReachable) this.#reachedMs = nowMs;
-        if (this.role.hasUntoldAlarm?.()) return 'inTouch';
+        // An alarm from before a power cut has no age until the server has given the time, and must not pass for new.
+        const canBeDated = this.clock.now() !== null || this.record.heard?.boot === this.clock.boot;
+        if (this.role.hasUntoldAlarm?.()) return canBeDated ? 'inTouch' : 'waiting';
         if (!this.isReachable) return nowMs - this.#reachedMs < RECONNECT_MS ? 'waiting' : 'silent';
         if (this.clock.now() === null || !this.record.heard || this.role.state?.() === null) return 'waiting';
         const quietMs = this.clock.ageOf(this.record.heard) ?? Infinity;
@@ -209,6 +222,8 @@ export class BridgedDevice {
             ...role.report?.(),
         };
         this.#isDue = false;
+        // If a power cut undid an all-clear that had been sent, the old alarm would ring again. An alarm never waits.
+        if (triggers.length === 0 && !role.hasUntoldAlarm?.()) await this.#bridge.awaitSaves();
         const { time, desired, setAside = [] } = await this.client.sync(report, AbortSignal.timeout(REPORT_LIMIT_MS));
         if (this.#isStopped) return;
         clock.set(time, told.atMs);

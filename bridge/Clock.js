@@ -34,10 +34,11 @@ export class Clock {
         };
     }
 
-    /** Null if it cannot be told. */
-    ageOf({ boot, uptimeMs, at }) {
+    /** Null if it cannot be told. A stamp that was never dated may have a `notBefore`, which gives its greatest age. */
+    ageOf({ boot, uptimeMs, at, notBefore = null }) {
         if (boot === this.boot) return Math.round(this.uptimeMs() - uptimeMs);
-        return at === null || this.now() === null ? null : Math.max(0, this.now() - at);
+        const earliest = at ?? notBefore;
+        return earliest === null || this.now() === null ? null : Math.max(0, this.now() - earliest);
     }
 
     /** Null if it cannot be told. */

@@ -1,17 +1,20 @@
 /** The bridge's two commands. This is the only file that hands the bridge a real network. */
+import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { renderANSI } from 'uqr';
 
-import { Bridge, listingOf } from './Bridge.js';
+import { Bridge } from './Bridge.js';
 import { CameraLink } from './cameras/CameraLink.js';
 import { cameraNetwork } from './cameras/homeNetwork.js';
+import { listingOf } from './DeviceFinder.js';
 import { DurableFile } from './DurableFile.js';
 import { MatterLink } from './matter/MatterLink.js';
 import { labelText } from './protocol/SyncClient.js';
 import { readSettings } from './settings.js';
-import { listZigbee, ZigbeeLink } from './zigbee/ZigbeeLink.js';
+import { connectToBroker, listZigbee } from './zigbee/broker.js';
+import { ZigbeeLink } from './zigbee/ZigbeeLink.js';
 import { DEVICE_KINDS } from '../functions/shared/devices.js';
 
 const USAGE = `Usage:
@@ -31,7 +34,12 @@ const recordingsOf = (settings) => ({
     budgetBytes: settings.MAIGADI_RECORDINGS_GB * 1e9,
 });
 
+/** The library listens only on the interfaces that are up when it starts, and after a power cut the router may be slower. */
 async function homeNetwork() {
+    const addresses = Object.values(networkInterfaces()).flat();
+    if (!addresses.some(({ family, internal }) => family === 'IPv6' && !internal)) {
+        throw new Error('Matter needs IPv6, and this computer has no IPv6 address on the home network.');
+    }
     const { Environment, Network } = await import('@matter/main');
     return Environment.default.get(Network);
 }
@@ -46,11 +54,12 @@ function showStatus(status, { pairingCode }) {
 
 async function run(settings) {
     const [openFile, broker] = [fileOpener(settings), brokerOf(settings)];
+    const zigbee = broker && { connect: () => connectToBroker(broker.url), topic: broker.topic };
     const bridge = new Bridge({
         serverUrl: settings.MAIGADI_PUBLIC_URL,
         file: openFile('bridge'),
         links: {
-            ...(broker && { zigbee: new ZigbeeLink({ broker, file: openFile('zigbee'), log }) }),
+            ...(zigbee && { zigbee: new ZigbeeLink({ ...zigbee, file: openFile('zigbee'), log }) }),
             matter: new MatterLink({ openNetwork: homeNetwork, openFile, log }),
             camera: new CameraLink({
                 file: openFile('cameras'),

@@ -1,4 +1,15 @@
-import { ChangeNotificationService, ControllerBehavior, NetworkClient, Seconds, ServerNode } from '@matter/main';
+import {
+    causedBy,
+    ChangeNotificationService,
+    ControllerBehavior,
+    NetworkClient,
+    Seconds,
+    ServerNode,
+} from '@matter/main';
+import {
+    DeviceAlreadyCommissionedToThisFabricError,
+    MaximumCommissionedFabricsReachedError,
+} from '@matter/main/protocol';
 import { ManualPairingCodeCodec, QrPairingCodeCodec } from '@matter/main/types';
 
 import { isolatedEnvironment, MATTER_FORMAT } from './environment.js';
@@ -11,6 +22,12 @@ const SAVE_DELAY_MS = 2000;
 
 const failure = (reason, cause) =>
     Object.assign(new Error(`The device was not added: ${reason}.`, { cause }), { reason });
+
+function reasonFor(error) {
+    // A power cut can fall after a device has accepted the bridge, and before the bridge has saved that.
+    if (causedBy(error, DeviceAlreadyCommissionedToThisFabricError)) return 'alreadyShared';
+    return causedBy(error, MaximumCommissionedFabricsReachedError) ? 'sharedTooWidely' : 'notFound';
+}
 
 function decode(code) {
     try {
@@ -41,12 +58,12 @@ export class MatterController {
     }
 
     async start() {
-        const { openNetwork, openFile } = this.#options;
+        const { network, openFile } = this.#options;
         this.#file = openFile('matter', MATTER_FORMAT);
         const stored = { values: this.#file.data, onChange: () => this.#saveSoon() };
         this.#node = await ServerNode.create(ServerNode.RootEndpoint.with(ControllerBehavior), {
             id: 'controller',
-            environment: isolatedEnvironment('bridge', await openNetwork(), stored),
+            environment: isolatedEnvironment('bridge', network, stored),
             // The maker's app shows this label among the services that a device is shared with.
             controller: { adminFabricLabel: 'Maigadi', ble: false },
             commissioning: { enabled: false },
@@ -70,7 +87,7 @@ export class MatterController {
         const discovery = this.#node.peers.commission({ ...decode(code), timeout });
         signal.addEventListener('abort', () => discovery.stop());
         const [{ value: peer, reason }] = await Promise.allSettled([discovery]);
-        if (!peer) throw failure('notFound', reason);
+        if (!peer) throw failure(reasonFor(reason), reason);
 
         await this.#file.save();
         this.#list();

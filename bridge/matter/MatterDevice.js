@@ -107,13 +107,14 @@ export class MatterDevice {
 
     onEvent(name, event, timestamp) {
         const when = this.isReachable ? {} : { at: timestamp > EARLIEST_DATE ? Math.round(timestamp) : null };
+        const { number } = event;
         // A door can open and close again between two reports of its state.
-        if (name === 'StateChange' && !event.stateValue) this.#emit('sensed', 'opened', when);
+        if (name === 'StateChange' && !event.stateValue) this.#emit('sensed', 'opened', when, { number });
         if (name === 'LockOperation' || name === 'LockOperationError') this.#onOperation(event, when);
         if (name === 'DoorLockAlarm') this.#onLockAlarm(event, when);
         if (name === 'LockUserChange' && event.dataOperationType === DataOperationType.Clear) {
             const user = event.userIndex === null || event.userIndex === EVERY_USER ? 'all' : event.userIndex;
-            this.#emit('sensed', 'keysChanged', when, { user });
+            this.#emit('sensed', 'keysChanged', when, { user, number });
         }
     }
 
@@ -126,8 +127,8 @@ export class MatterDevice {
         this.#emit('sensed', 'entry', when, { ...entry, key: credential?.credentialIndex });
     }
 
-    #onLockAlarm({ alarmCode }, when) {
-        if (ALARMS[alarmCode]) this.#emit('sensed', ALARMS[alarmCode], when);
+    #onLockAlarm({ alarmCode, number }, when) {
+        if (ALARMS[alarmCode]) this.#emit('sensed', ALARMS[alarmCode], when, { number });
         if (alarmCode !== AlarmCode.LockJammed || !this.isReachable) return;
         this.#jammedIn = this.endpoint.maybeStateOf('doorLock').lockState;
         this.tell();

@@ -1,6 +1,6 @@
 import { DoorLockClient } from '@matter/main/behaviors/door-lock';
 import { DoorLock } from '@matter/main/clusters/door-lock';
-import { Status } from '@matter/main/types';
+import { Status, StatusResponseError } from '@matter/main/types';
 
 import { SECOND_MS } from '../../functions/shared/time.js';
 
@@ -40,6 +40,12 @@ export function weekDaySchedules({ days, startMin, endMin }) {
         }));
 }
 
+function userTypeOf(once, limits) {
+    if (once) return UserType.DisposableUser;
+    if (!limits) return UserType.UnrestrictedUser;
+    return limits.weekly ? UserType.ScheduleRestrictedUser : UserType.YearDayScheduleUser;
+}
+
 const matches = (answer, wanted) =>
     Object.entries(wanted).every(([name, value]) =>
         typeof value === 'object' ? matches(answer[name] ?? {}, value) : answer[name] === value,
@@ -50,6 +56,8 @@ const matches = (answer, wanted) =>
  * unique id is the PIN's tag, so the lock itself says whether a slot is still ours.
  */
 export class MatterKeypad {
+    takesOneTimePins = true;
+
     #lock;
     #traits;
 
@@ -93,19 +101,23 @@ export class MatterKeypad {
     }
 
     /** The digits go last, so that a power cut half-way never leaves a PIN without its limits. */
-    async write({ user: userIndex, credential }, { digits, tag }, limits) {
-        const lock = this.#lock;
-        const scheduledType = limits?.weekly ? UserType.ScheduleRestrictedUser : UserType.YearDayScheduleUser;
+    async write({ user: userIndex, credential }, { digits, tag, once }, limits) {
+        const [lock, operationType] = [this.#lock, DataOperationType.Add];
         const user = {
-            ...{ userIndex, userUniqueId: tag, userStatus: UserStatus.OccupiedEnabled },
-            userType: limits ? scheduledType : UserType.UnrestrictedUser,
+            ...{ userIndex, userUniqueId: tag },
+            ...{ userStatus: UserStatus.OccupiedEnabled, userType: userTypeOf(once, limits) },
         };
-        const operationType = DataOperationType.Add;
-        await lock.setUser({ ...user, operationType, userName: 'Maigadi', credentialRule: CredentialRule.Single });
+        await lock
+            .setUser({ ...user, operationType, userName: 'Maigadi', credentialRule: CredentialRule.Single })
+            .catch((error) => {
+                // A lock does not list the types of user that it has, so only its refusal shows that it lacks one.
+                throw once && StatusResponseError.is(error, Status.InvalidCommand) ? refusal('noOneTimePins') : error;
+            });
         // A lock that does not keep the tag could never be told to clear this user, so it is not given the digits.
-        if (!matches(await lock.getUser({ userIndex }), user)) {
+        const stored = await lock.getUser({ userIndex });
+        if (!matches(stored, user)) {
             await lock.clearUser({ userIndex });
-            throw refusal('notTaken');
+            throw refusal(once && stored.userType !== user.userType ? 'noOneTimePins' : 'notTaken');
         }
         if (limits) await this.#writeSchedules(userIndex, limits);
 
@@ -118,15 +130,18 @@ export class MatterKeypad {
         if (!credentials?.some((one) => matches(one, pinAt(credential)))) throw refusal('notTaken');
     }
 
-    async holds({ user: userIndex }, { tag }) {
-        return (await this.#lock.getUser({ userIndex })).userUniqueId === tag;
+    /** "held", "gone", or "used" if the lock has disabled a one-time PIN, as it does when that opens the door. */
+    async inspect({ user: userIndex }, { tag, once }) {
+        const { userUniqueId, userStatus } = await this.#lock.getUser({ userIndex });
+        if (userUniqueId !== tag) return 'gone';
+        return once && userStatus === UserStatus.OccupiedDisabled ? 'used' : 'held';
     }
 
     /** Clearing a user also clears their PIN and schedules. */
     async clear(slot, pin) {
-        if (!(await this.holds(slot, pin))) return;
+        if ((await this.inspect(slot, pin)) === 'gone') return;
         await this.#lock.clearUser({ userIndex: slot.user });
-        if (await this.holds(slot, pin)) throw new Error('The lock still has the PIN.');
+        if ((await this.inspect(slot, pin)) !== 'gone') throw new Error('The lock still has the PIN.');
     }
 
     async #writeSchedules(userIndex, { localFrom, localTo, weekly }) {

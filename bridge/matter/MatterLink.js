@@ -1,8 +1,13 @@
 import { EventEmitter } from 'node:events';
 
+import { SECOND_MS } from '../../functions/shared/time.js';
+
+const OPEN_AGAIN_MS = 5 * SECOND_MS;
+
 /**
  * The Matter devices that have been shared with the bridge. The library is large and announces itself on the network,
- * so it is loaded only in a home that has such a device. `openNetwork()` gives the library's `Network` to use.
+ * so it is loaded only in a home that has such a device. `openNetwork()` gives the library's `Network` to use,
+ * or throws while there is none.
  */
 export class MatterLink extends EventEmitter {
     isReady = true;
@@ -11,6 +16,7 @@ export class MatterLink extends EventEmitter {
     #inUse;
     #opening = null;
     #controller = null;
+    #retryTimer = null;
 
     constructor(options) {
         super();
@@ -28,6 +34,7 @@ export class MatterLink extends EventEmitter {
 
     async stop() {
         await Promise.allSettled([this.#opening]);
+        clearTimeout(this.#retryTimer);
         await this.#controller?.stop();
     }
 
@@ -42,16 +49,26 @@ export class MatterLink extends EventEmitter {
     }
 
     #open() {
-        return (this.#opening ??= this.#load().catch((error) => {
-            this.isReady = false;
-            this.emit('change');
-            throw error;
-        }));
+        return (this.#opening ??= this.#load());
     }
 
     async #load() {
-        const { MatterController } = await import('./MatterController.js');
-        this.#controller = new MatterController({ ...this.#options, emit: (...event) => this.emit(...event) });
-        await this.#controller.start();
+        try {
+            const network = await this.#options.openNetwork();
+            const { MatterController } = await import('./MatterController.js');
+            const emit = (...event) => this.emit(...event);
+            this.#controller = new MatterController({ ...this.#options, network, emit });
+            await this.#controller.start();
+            this.isReady = true;
+        } catch (error) {
+            await Promise.allSettled([this.#controller?.stop()]);
+            [this.isReady, this.#controller, this.#opening] = [false, null, null];
+            // Whoever asked first is given the error, and logs it.
+            clearTimeout(this.#retryTimer);
+            this.#retryTimer = setTimeout(() => Promise.allSettled([this.#open()]), OPEN_AGAIN_MS);
+            throw error;
+        } finally {
+            this.emit('change');
+        }
     }
 }

@@ -20,10 +20,12 @@ const limitsOf = ({ validFrom, validTo, weekly = null }) => ({
  * not every lock can disable one. Each stored PIN has these fields:
  *
  * - `digits`, and a random `tag` by which the lock's `keypad` tells our slot from anybody else's
+ * - `once`, `isUsed`: it may open the door only once, and it has
  * - `wanted`: the server's latest `{ state, validFrom, validTo, weekly }`
  * - `slot`: where it may be on the lock, or null. It is stored before the lock is told, so that none is ever forgotten
  * - `written`: the limits that have been read back from that slot, as text, or null
- * - `isDeleted`: somebody has deleted it at the lock, or in its maker's app
+ * - `isDeleted`: somebody has deleted or replaced it, at the lock or in its maker's app. It is not put back until the app
+ *   next asks
  * - `removeAt`: only if the lock has no schedule for it, so that the bridge puts it on and takes it off. It is the end
  *   of the earliest opening after which the PIN has not been seen to be off the lock
  */
@@ -35,6 +37,8 @@ export class GuestPins {
     #startedMs;
     // By id, the `{ atMs, isRefusal }` of each PIN whose latest change failed.
     #failures = new Map();
+    // The ids of those that must be read back, because somebody else may have changed them.
+    #doubted = new Set();
 
     constructor(device, pins) {
         this.#device = device;
@@ -43,11 +47,11 @@ export class GuestPins {
     }
 
     /** Gives `{ ok, reason }` once the lock has been read back, and throws if it cannot be reached. */
-    async apply(id, { pin: digits, ...wanted }) {
+    async apply(id, { pin: digits, once = false, ...wanted }) {
         if (!this.#pins[id] && !digits)
             return wanted.state === 'revoked' ? { ok: true } : { ok: false, reason: 'unknown' };
         const unwritten = { slot: null, written: null, removeAt: null };
-        const pin = (this.#pins[id] ??= { digits, tag: randomInt(1, 2 ** 31), ...unwritten });
+        const pin = (this.#pins[id] ??= { digits, once, tag: randomInt(1, 2 ** 31), ...unwritten });
         Object.assign(pin, { wanted, isDeleted: false });
         try {
             await this.#settleInTurn(id);
@@ -67,7 +71,11 @@ export class GuestPins {
 
     /** Puts on and takes off what time alone has made due, and finishes what a power cut left half done. */
     async review() {
-        const { isReachable, log } = this.#device;
+        const { isReachable, log, clock } = this.#device;
+        // A used PIN is due off the lock at once, so the owner is warned if it stays on.
+        for (const pin of Object.values(this.#pins).filter(({ isUsed, removeAt }) => isUsed && removeAt)) {
+            pin.removeAt = Math.min(pin.removeAt, clock.now() ?? Infinity);
+        }
         if (!isReachable || this.#isReviewing) return;
         const due = Object.keys(this.#pins).filter((id) => this.#isDue(id));
         this.#isReviewing = due.length > 0;
@@ -76,15 +84,22 @@ export class GuestPins {
         this.#isReviewing = false;
     }
 
-    /** Somebody has changed this `user`, or "all". A guest whom they deleted is not put back until the app next asks. */
-    async noticeDeletions(user) {
-        const check = async (pin) => {
-            if (pin.written === null || (await this.#device.outside.keypad.holds(pin.slot, pin))) return;
-            Object.assign(pin, { slot: null, written: null, removeAt: null, isDeleted: true });
-            await this.#device.save();
-        };
-        const affected = Object.values(this.#pins).filter(({ slot }) => user === 'all' || slot?.user === user);
-        await Promise.all(affected.map((pin) => this.#inTurn(() => check(pin))));
+    /** Has the next review read back the PIN of this `user`, or of "all". */
+    doubt(user) {
+        for (const [id, { slot }] of Object.entries(this.#pins)) {
+            if (slot && (user === 'all' || slot.user === user)) this.#doubted.add(id);
+        }
+    }
+
+    /** The lock should now refuse a one-time PIN by itself. The bridge takes it off too, in case it does not. */
+    noteUse(id) {
+        if (!this.#pins[id].once) return;
+        this.#pins[id].isUsed = true;
+        this.review();
+    }
+
+    usedIds() {
+        return Object.keys(this.#pins).filter((id) => this.#pins[id].isUsed);
     }
 
     /** The report's `timedPins`, from which the server can tell by itself that a removal is overdue. */
@@ -105,10 +120,11 @@ export class GuestPins {
     #planFor(pin) {
         const { clock, outside } = this.#device;
         const [{ wanted }, now] = [pin, clock.now()];
-        if (wanted.state !== 'active' || pin.isDeleted) return { written: null, removeAt: null };
+        if (wanted.state !== 'active' || pin.isDeleted || pin.isUsed) return { written: null, removeAt: null };
 
         const limits = limitsOf(wanted);
-        if (outside.keypad.canEnforce(limits)) {
+        // A lock's user is either for one use or on a schedule, so the bridge keeps the dates of a one-time PIN.
+        if (!pin.once && outside.keypad.canEnforce(limits)) {
             // Taking it off at its end as well covers a lock whose own clock is wrong.
             const isOver = now === null ? pin.slot === null : now >= wanted.validTo;
             return { written: isOver ? null : JSON.stringify(limits), removeAt: null, limits };
@@ -128,7 +144,8 @@ export class GuestPins {
         const waitMs = failure?.isRefusal && written !== null ? OFFER_AGAIN_MS : TRY_AGAIN_MS;
         if (this.#device.clock.uptimeMs() - failure?.atMs < waitMs) return false;
         const isHalfDone = pin.slot !== null && pin.written === null;
-        return written !== pin.written || removeAt !== pin.removeAt || isHalfDone || pin.wanted.state === 'revoked';
+        const isUnsure = isHalfDone || this.#doubted.has(id);
+        return written !== pin.written || removeAt !== pin.removeAt || isUnsure || pin.wanted.state === 'revoked';
     }
 
     /** One change at a time, so that two PINs never choose the same slot. */
@@ -153,6 +170,7 @@ export class GuestPins {
         device.save();
         const needsLock = pin.slot !== null || pin.wanted.state === 'active';
         if (needsLock && !device.isReachable) throw new Error('The lock cannot be reached.');
+        await this.#readBack(id);
 
         const [{ written, removeAt, limits }, { state }] = [this.#planFor(pin), pin.wanted];
         if (pin.slot !== null && (written === null || written !== pin.written)) await this.#takeOff(pin);
@@ -160,6 +178,19 @@ export class GuestPins {
         if (written !== null && pin.slot === null) await this.#putOn(pin, written, limits);
         if (state === 'revoked') delete this.#pins[id];
         await device.save();
+    }
+
+    /** A one-time PIN is read before every change, since putting a used one back would give it a second use. */
+    async #readBack(id) {
+        const [pin, wasDoubted] = [this.#pins[id], this.#doubted.delete(id)];
+        if (pin.slot === null || !(wasDoubted || pin.once)) return;
+        const found = await this.#device.outside.keypad.inspect(pin.slot, pin).catch((error) => {
+            this.#doubted.add(id);
+            throw error;
+        });
+        if (found === 'used') pin.isUsed = true;
+        if (found === 'gone' && pin.written !== null)
+            Object.assign(pin, { slot: null, written: null, isDeleted: true });
     }
 
     async #takeOff(pin) {

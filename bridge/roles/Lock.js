@@ -9,7 +9,6 @@ const MAX_KEPT_ENTRIES = 2000;
  *
  * - `pins`: see `GuestPins.js`
  * - `entries`: the log entries that the server has yet to answer, each with a `stamp`
- * - `lastNumber`: for a lock that numbers its entries, the latest, since it may give one again after a power cut
  * - `enrolments`: by the lock's number for a user, how often that user's keys have changed; "all" is for every user
  */
 class Lock {
@@ -29,7 +28,7 @@ class Lock {
 
     state() {
         const { bolt } = this.#device.reading;
-        return bolt ? { bolt } : null;
+        return bolt ? { bolt, usedPins: this.#pins.usedIds() } : null;
     }
 
     hasNews() {
@@ -78,6 +77,8 @@ class Lock {
 
     review() {
         const { clock, isReachable } = this.#device;
+        // A lock runs on batteries, so its PINs can be used or changed while the bridge cannot hear it.
+        if (isReachable && this.#listeningSinceMs === null) this.#pins.doubt('all');
         this.#listeningSinceMs = isReachable ? (this.#listeningSinceMs ?? clock.uptimeMs()) : null;
         if (clock.now() >= this.#logRequest?.at) this.#logRequest.resolve();
         this.#pins.review();
@@ -90,12 +91,11 @@ class Lock {
     #onKeysChanged({ user }) {
         const { enrolments } = this.#memory;
         enrolments[user] = (enrolments[user] ?? 0) + 1;
-        this.#pins.noticeDeletions(user).catch((error) => this.#device.log('checking a guest PIN', error));
+        this.#pins.doubt(user);
+        this.#pins.review();
     }
 
-    #logEntry({ method, opened, user = null, key = 0, reason, number }, when) {
-        if (number <= this.#memory.lastNumber) return;
-        this.#memory.lastNumber = number;
+    #logEntry({ method, opened, user = null, key = 0, reason }, when) {
         const { clock, alarm } = this.#device;
         const { entries, enrolments } = this.#memory;
         const passwordId = method === 'pin' ? this.#pins.idOfUser(user) : undefined;
@@ -107,6 +107,7 @@ class Lock {
             result: opened ? 'success' : 'fail',
         };
         this.#memory.entries = [...entries, entry].slice(-MAX_KEPT_ENTRIES);
+        if (opened && passwordId) this.#pins.noteUse(passwordId);
         this.#device.reportNow();
         if (opened && entry.stamp.boot) alarm.onKey({ isGuest: Boolean(passwordId) });
     }
@@ -114,7 +115,10 @@ class Lock {
 
 export const lockRole = {
     kind: 'lock',
-    // A one-time PIN is not offered, because it would open the door again and again while the bridge had no power.
-    traits: ({ keypad }) => keypad && { capabilities: ['guestPins', 'weeklyPins'], pinLength: keypad.pinLength },
+    traits: ({ keypad }) =>
+        keypad && {
+            capabilities: ['guestPins', 'weeklyPins', ...(keypad.takesOneTimePins ? ['oneTimePins'] : [])],
+            pinLength: keypad.pinLength,
+        },
     create: (device) => new Lock(device),
 };

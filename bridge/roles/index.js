@@ -6,7 +6,8 @@
  * - `report()`, `delivered(report)`, `hasNews()`: its other fields of a report, forgetting them, and whether any wait
  * - `hasUntoldAlarm()`: it must report even if the device can no longer be reached
  * - `obey(desired)`: gives `{ ok, reason }`, or nothing for an item that it does not know. A throw is tried again
- * - `onHeard(readingBefore, when)`, `onSensed(type, when, details)`, and `review()`, which is called every second
+ * - `onHeard(readingBefore, when, news)`, `onSensed(type, when, details)`, and `review()`, which is called every second
+ * - `follow(entry)`: the server has described the device, as an entry of the `home`'s `devices`
  * - `stop()`: the bridge is stopping
  * - `retire()`: the owner has removed it. A throw is tried again
  */

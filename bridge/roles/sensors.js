@@ -9,10 +9,12 @@ export const detectorRole = (kind, hazard) => ({
     kind,
     traits: ({ selfTest }) => ({ capabilities: selfTest ? ['selfTest'] : [] }),
     create(device) {
-        // The server must hear of an alarm even if the air has cleared first, so the two counts are stored.
-        const memory = Object.assign(device.memory, { alarmCount: 0, toldCount: 0, ...device.memory });
+        // The server must hear of an alarm even if the air has cleared first, so the two counts are stored. It `owesAllClear`
+        // from the start of an alarm until the server has heard that it is over.
+        const unalarmed = { alarmCount: 0, toldCount: 0, owesAllClear: false };
+        const memory = Object.assign(device.memory, { ...unalarmed, ...device.memory });
         const hasUntoldAlarm = () => memory.alarmCount > memory.toldCount;
-        let [isSounding, reportedCount] = [false, 0];
+        let [isSounding, reportedCount, isReadingStored] = [false, 0, true];
 
         function state() {
             const { [hazard]: inAlarm, fault, testing = false } = device.reading;
@@ -20,13 +22,26 @@ export const detectorRole = (kind, hazard) => ({
             return inAlarm === undefined ? null : { status: fault ? 'fault' : 'normal', testing };
         }
 
-        function onHeard(before) {
-            const inAlarm = Boolean(device.reading[hazard]);
+        function onHeard(before, _when, { [hazard]: inAlarm }) {
+            if (inAlarm === undefined) return;
+            isReadingStored = false;
             if (inAlarm && !before[hazard]) {
                 memory.alarmCount++;
+                memory.owesAllClear = true;
                 device.reportNow();
             }
             if (inAlarm !== isSounding) device.alarm.onHazard(device, (isSounding = inAlarm));
+        }
+
+        /** An alarm is sent before it is saved. If the power failed in between, the older reading must not clear it. */
+        function follow({ inAlarm }) {
+            if (inAlarm && isReadingStored && !memory.owesAllClear) device.reading[hazard] = memory.owesAllClear = true;
+            isReadingStored = false;
+        }
+
+        function delivered(report) {
+            memory.toldCount = reportedCount;
+            if (report.state.status === 'normal' && !report.silent && !hasUntoldAlarm()) memory.owesAllClear = false;
         }
 
         async function obey({ item }) {
@@ -36,9 +51,8 @@ export const detectorRole = (kind, hazard) => ({
         }
 
         return {
-            ...{ state, onHeard, obey, hasUntoldAlarm, hasNews: hasUntoldAlarm },
+            ...{ state, onHeard, follow, delivered, obey, hasUntoldAlarm, hasNews: hasUntoldAlarm },
             report: () => void (reportedCount = memory.alarmCount),
-            delivered: () => void (memory.toldCount = reportedCount),
         };
     },
 });
@@ -47,7 +61,11 @@ export const contactRole = {
     kind: 'doorSensor',
     create: (device) => ({
         state: () => (device.reading.open === undefined ? null : { open: device.reading.open }),
-        onHeard: (before, when) => device.reading.open && before.open === false && device.trigger('opened', when),
+        onHeard(before, when) {
+            // With no earlier reading there is no change to see, yet a door that says now that it is open has been opened.
+            const wasClosed = before.open === undefined ? when.at !== null : !before.open;
+            if (device.reading.open && wasClosed) device.trigger('opened', when);
+        },
         onSensed: (type, when) => type === 'opened' && device.trigger('opened', when),
     }),
 };

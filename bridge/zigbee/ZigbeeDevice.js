@@ -1,5 +1,4 @@
 import { EventEmitter, on } from 'node:events';
-import { isDeepStrictEqual } from 'node:util';
 
 import { ZigbeeKeypad } from './ZigbeeKeypad.js';
 import { MINUTE_MS, SECOND_MS } from '../../functions/shared/time.js';
@@ -10,14 +9,19 @@ const LOCK_HEARTBEAT_SEC = 1500;
 // A sleeping lock collects its messages every 7.5 s at the slowest, and Zigbee2MQTT gives up after 10.
 const ANSWER_LIMIT_MS = 12 * SECOND_MS;
 const STILL_NEWS_MS = MINUTE_MS;
+// The message that movement has ended can be lost, and that must not hide the next movement.
+const SAME_MOVEMENT_MS = 3 * MINUTE_MS;
+const NO_USER = 0xffff;
 
 const METHODS = { keypad: 'pin', rfid: 'card', fingerprint: 'fingerprint' };
 
 const timeOf = ({ last_seen: lastSeen }) => (lastSeen ? new Date(lastSeen).getTime() || null : null);
 
+const isCalm = (reading) => !Object.values(reading).some((value) => value === true || value === 'jammed');
+
 /**
- * One device of Zigbee2MQTT. Every message repeats all that Zigbee2MQTT remembers of it, so the work here is to tell
- * what is new. Its `memory` holds its last `reading`, the `lastSeen` of that message, and its keypad's `slots`.
+ * One device of Zigbee2MQTT, which also publishes what it merely remembers, so the work here is to tell what is new. Its
+ * stored `memory` holds the `lastSeen` of its latest message, and whatever its keypad keeps.
  */
 export class ZigbeeDevice {
     isReachable = true;
@@ -25,6 +29,13 @@ export class ZigbeeDevice {
     #link;
     #profile;
     #answers = new EventEmitter();
+    // The latest value of each of its `sensedProperties`.
+    #sensed = {};
+    #movementEndsMs = 0;
+    // Whether its next message is the first since the bridge or Zigbee2MQTT started.
+    #isFirst = true;
+    // The cache is filtered as a message leaves, so the first message after `filtered_cache` is set still repeats it.
+    #mayRepeat = true;
 
     constructor(id, link) {
         this.id = id;
@@ -33,11 +44,11 @@ export class ZigbeeDevice {
 
     /** Takes its entry in `bridge/devices`, and what `recognise` made of that. */
     describe({ friendly_name: topic, definition }, profile) {
-        const { roles, hasKeypad, tellsWhoOpened } = profile;
+        const { roles, sensedProperties, hasKeypad, tellsWhoOpened } = profile;
         this.#profile = profile;
         if (hasKeypad) this.keypad ??= new ZigbeeKeypad(this.#keypadLine());
         return Object.assign(this, {
-            ...{ topic, roles, log: tellsWhoOpened ? 'live' : 'none' },
+            ...{ topic, roles, sensedProperties, log: tellsWhoOpened ? 'live' : 'none' },
             // Until somebody renames a device, Zigbee2MQTT calls it by its address.
             name: topic === this.id ? '' : topic,
             model: [definition.vendor, definition.model].filter(Boolean).join(' '),
@@ -45,30 +56,33 @@ export class ZigbeeDevice {
         });
     }
 
+    /** For many sensors, Zigbee2MQTT ends a movement by a timer of its own, which a restart loses. */
+    onRestart() {
+        this.#isFirst = true;
+        this.#movementEndsMs = 0;
+    }
+
     onMessage(message, origin) {
         const { memory, save, emit, log } = this.#link;
-        const [before, { motion, ...reading }] = [memory.reading ?? {}, this.#profile.read(message)];
-        const when = this.#whenOf(message, reading, origin);
-        // Movement that was only remembered is repeated in the next real message too, and is not new then either.
-        const hasMoved = motion && !memory.motion;
-        const isChanged =
-            (motion ?? memory.motion) !== memory.motion || !isDeepStrictEqual(before, { ...before, ...reading });
-        Object.assign(memory, {
-            reading: { ...before, ...reading },
-            motion: motion ?? memory.motion,
-            lastSeen: timeOf(message),
-        });
-        if (isChanged) save().catch((error) => log('saving to the disk', error));
-        if (!when) return;
+        const sensed = Object.entries(message).filter(([property]) => this.sensedProperties.includes(property));
+        const when = this.#whenOf(message, { ...origin, isBare: sensed.length === 0 });
+        const isNewDevice = memory.lastSeen === undefined;
+        memory.lastSeen = timeOf(message);
+        if (!origin.isRetained) [this.#isFirst, this.#mayRepeat] = [false, !origin.isUncached];
+        if (isNewDevice || sensed.some(([property, value]) => value !== this.#sensed[property])) {
+            save().catch((error) => log('saving to the disk', error));
+        }
+        if (!when) return this.#onOldNews(message, isNewDevice);
 
+        const before = this.#sensed;
+        const { motion, ...reading } = this.#profile.read(message, before);
+        this.#sensed = { ...before, ...Object.fromEntries(sensed) };
         if (!when.isInferred) this.isReachable = true;
         emit('heard', reading, when);
-        const { ageMs } = when;
-        if (hasMoved) emit('sensed', 'motion', { ageMs });
-        // With no earlier reading there is no change to see, yet a door that says it is open has been opened.
-        if (reading.open && before.open === undefined) emit('sensed', 'opened', { ageMs });
+        if (motion && performance.now() >= this.#movementEndsMs) emit('sensed', 'motion', { ageMs: when.ageMs });
+        if (motion !== undefined) this.#noteMovement(motion);
         if (origin.isRetained) return;
-        if (this.roles.includes('lock')) this.#onLockAction(message);
+        if (this.roles.includes('lock')) this.#onLockMessage(message, before);
         this.#answers.emit('message', message, when);
     }
 
@@ -82,39 +96,51 @@ export class ZigbeeDevice {
         await this.#ask('set', this.#profile.sirenMessage(seconds));
     }
 
-    /** How to date a message, or null if it is old news. */
-    #whenOf(message, reading, { isRetained, mayBeReplay }) {
-        const { memory } = this.#link;
-        const lastSeen = timeOf(message);
-        if (lastSeen === null) {
-            const isSame = memory.reading && isDeepStrictEqual(memory.reading, { ...memory.reading, ...reading });
-            const isNothingNew = isSame && !message.action && !(this.#profile.read(message).motion && !memory.motion);
-            return isRetained ? null : { isInferred: mayBeReplay && isNothingNew };
-        }
-        // Zigbee2MQTT also publishes by itself, as when it decides that movement has ended.
-        if (!isRetained && !mayBeReplay) return { isInferred: lastSeen === memory.lastSeen };
-        if (lastSeen === memory.lastSeen) return message.action && !isRetained ? {} : null;
-        // Something that happened just before the bridge started is still worth an alarm.
+    /** How to date a message, or null if it is old news. One that `isBare` holds nothing that the device senses. */
+    #whenOf(message, { isRetained, isStarting, isBare }) {
+        const [lastSeen, seenBefore] = [timeOf(message), this.#link.memory.lastSeen];
+        // Zigbee2MQTT never remembers an action, and publishes the rest once for each device when it starts.
+        if (message.action && !isRetained) return {};
+        const mayBeRemembered = isRetained || (isStarting && this.#isFirst);
+        if (lastSeen === null) return isRetained ? null : { isInferred: mayBeRemembered };
+
         const ageMs = Date.now() - lastSeen;
-        return Math.abs(ageMs) < STILL_NEWS_MS ? { ageMs: Math.max(0, ageMs) } : null;
+        const isRecent = Math.abs(ageMs) < STILL_NEWS_MS;
+        if (mayBeRemembered) {
+            // Something that happened just before the bridge started is still worth an alarm.
+            return isRecent && !isBare && lastSeen > (seenBefore ?? 0) ? { ageMs: Math.max(0, ageMs) } : null;
+        }
+        // The bridge may have connected while Zigbee2MQTT was starting, too late to be told so.
+        if (this.#isFirst && isBare && !isRecent) return null;
+        // Zigbee2MQTT also publishes by itself, as when it decides that movement has ended.
+        return { isInferred: lastSeen === seenBefore };
     }
 
-    #onLockAction({ action, action_user: user, action_source_name: source, door_state: door }) {
-        const { memory, emit } = this.#link;
-        if (door === 'error_forced_open' && memory.door !== door) emit('sensed', 'forced');
-        memory.door = door;
+    #onOldNews(message, isNewDevice) {
+        const { motion, ...reading } = this.#profile.read(message);
+        if (motion && this.#mayRepeat) this.#noteMovement(true);
+        // Some detectors give their state only when it changes, so what is remembered must serve as a first reading.
+        if (isNewDevice && isCalm(reading)) this.#link.emit('heard', reading, { isInferred: true });
+    }
+
+    #noteMovement(isMoving) {
+        const lastsMs = this.#mayRepeat ? Infinity : SAME_MOVEMENT_MS;
+        this.#movementEndsMs = isMoving ? performance.now() + lastsMs : 0;
+    }
+
+    #onLockMessage({ action, action_user: user, action_source_name: source, door_state: door }, before) {
+        const { emit } = this.#link;
+        if (door === 'error_forced_open' && before.door_state !== door) emit('sensed', 'forced');
         const method = Object.hasOwn(METHODS, String(source)) && METHODS[source];
+        const isKnownUser = Number.isInteger(user) && user < NO_USER;
         if (method && /^unlock(_failure.*)?$/.test(action)) {
             const opened = action === 'unlock';
-            // Locks give 0xFFFF when they know of no user.
-            const isKnown = opened && Number.isInteger(user) && user < 0xffff;
-            emit('sensed', 'entry', {}, { method, opened, user: isKnown ? user : null });
+            emit('sensed', 'entry', {}, { method, opened, user: opened && isKnownUser ? user : null });
         }
-        // A change over the radio is the bridge's own.
-        if (/^(pin|rfid)_code_/.test(action) && Number.isInteger(user) && source === 'keypad') {
-            if (action.startsWith('pin')) this.keypad?.disown(user);
-            emit('sensed', 'keysChanged', {}, { user });
-        }
+        const [, key, change] = /^(pin|rfid)_code_(\w+)$/.exec(action) ?? [];
+        if (!key || !isKnownUser) return;
+        if (key === 'pin') this.keypad?.onChanged(user, { change, isAtKeypad: source === 'keypad' });
+        emit('sensed', 'keysChanged', {}, { user });
     }
 
     /** Publishes to the device's `get` or `set`, and gives the first message from the device that `isAnswer`. */
@@ -134,16 +160,21 @@ export class ZigbeeDevice {
         }
     }
 
-    /** All that a keypad can send is a `pin_code`, so it cannot move the bolt. */
+    async #readSlot(user) {
+        const ask = () => this.#ask('get', { pin_code: { user } }, ({ users, action }) => users?.[user] && !action);
+        // While any message may repeat an old status for the slot, only a second answer counts.
+        if (this.#mayRepeat) await ask();
+        return (await ask()).users[user];
+    }
+
+    /** All that a keypad can set is a `pin_code`, so it cannot move the bolt. */
     #keypadLine() {
         const { memory, save, publish, log } = this.#link;
         return {
             ...{ save, log, slots: (memory.slots ??= {}) },
             set: (pinCode) => publish(`${this.topic}/set`, { pin_code: pinCode }),
-            get: async (user) => {
-                const answers = ({ users, action }) => Boolean(users?.[user]) && !action;
-                return (await this.#ask('get', { pin_code: { user } }, answers)).users[user];
-            },
+            read: (user) => this.#readSlot(user),
+            refresh: () => this.refresh(),
         };
     }
 }

@@ -1,119 +1,83 @@
 import { EventEmitter, on } from 'node:events';
 
-import mqtt from 'mqtt';
-
+import { isDevice, readPayload } from './broker.js';
 import { recognise } from './exposes.js';
 import { ZigbeeDevice } from './ZigbeeDevice.js';
+import { ZigbeeSettings } from './ZigbeeSettings.js';
 import { MINUTE_MS, SECOND_MS } from '../../functions/shared/time.js';
 
-const LIST_LIMIT_MS = 5 * SECOND_MS;
-// When Zigbee2MQTT starts, it publishes what it remembers of every device as if it were new.
-const REPLAY_MS = 20 * SECOND_MS;
-const POLL_LOCKS_MS = 20 * MINUTE_MS;
-
-function parsed(payload) {
-    try {
-        return JSON.parse(payload);
-    } catch {
-        return String(payload);
-    }
-}
+// Zigbee2MQTT says that it is online before it takes requests, and then publishes what it remembers of every device.
+const STARTING_MS = 20 * SECOND_MS;
+const ASK_AGAIN_MS = 20 * MINUTE_MS;
+const RESPONSE = 'bridge/response/';
 
 // Version 1 could send the bare word.
 const saysOnline = (message) => (message?.state ?? message) !== 'offline';
 
-const isDevice = (entry) =>
-    typeof entry?.ieee_address === 'string' && typeof entry.friendly_name === 'string' && entry.type !== 'Coordinator';
-
-/** Asks Zigbee2MQTT once for the `{ name, roles }` of each device. It publishes nothing. */
-export async function listZigbee({ url, topic }) {
-    const { host } = new URL(url);
-    const client = await mqtt
-        .connectAsync(url, { reconnectPeriod: 0, connectTimeout: LIST_LIMIT_MS }, false)
-        .catch((error) => {
-            throw new Error(`The MQTT broker at ${host} could not be used: ${error.message || error.code}.`);
-        });
-    const signal = AbortSignal.timeout(LIST_LIMIT_MS);
-    try {
-        client.subscribe(`${topic}/bridge/devices`);
-        for await (const [, payload] of on(client, 'message', { signal })) {
-            const entries = parsed(payload);
-            if (!Array.isArray(entries)) continue;
-            return entries.filter(isDevice).map(({ friendly_name: name, definition, disabled }) => ({
-                name,
-                roles: disabled ? [] : recognise(definition).roles,
-            }));
-        }
-    } catch (error) {
-        if (!signal.aborted) throw error;
-        throw new Error(`The broker at ${host} has no list of devices under "${topic}". Is Zigbee2MQTT running?`);
-    } finally {
-        await client.endAsync(true);
-    }
-}
-
-/** The devices of one Zigbee2MQTT, through its MQTT broker. `file` holds each device's memory, by its address. */
+/**
+ * The devices of one Zigbee2MQTT, under its base `topic`. `connect()` gives a client of its MQTT broker, and `file` holds
+ * each device's memory, by its address.
+ */
 export class ZigbeeLink extends EventEmitter {
     devices = [];
 
-    #broker;
-    #file;
-    #log;
+    #options;
+    #settings;
     #client = null;
-    #isOnline = true;
+    // "running", "stopped" or "unheard". After a power cut, a broker may still hold the "online" from before it.
+    #status = 'unheard';
     #hasList = false;
     #wasReady = false;
-    #hasAskedForOptions = false;
-    #replayEndsMs = 0;
-    #pollTimer = null;
+    #startingTimer = null;
+    #intervals = [];
     // What came for a name before the list of devices did, since a broker sends retained messages in any order.
     #early = new Map();
 
-    constructor({ broker, file, log }) {
+    constructor(options) {
         super();
-        this.#broker = broker;
-        this.#file = file;
-        this.#log = log;
+        this.#options = options;
+        this.#settings = new ZigbeeSettings({ publish: (...request) => this.#publish(...request), log: options.log });
     }
 
     get isReady() {
-        return Boolean(this.#client?.connected) && this.#isOnline && this.#hasList;
+        return Boolean(this.#client?.connected) && this.#status === 'running' && this.#hasList;
     }
 
     async start() {
-        const { url, topic } = this.#broker;
-        const client = (this.#client = mqtt.connect(url, {
-            // A command that waited in a queue could reach a lock long after the bridge had given up on it.
-            queueQoSZero: false,
-            resubscribe: false,
-            reconnectOnConnackError: true,
-        }));
+        const { connect, topic, log } = this.#options;
+        const client = (this.#client = connect());
         let lastFailure = null;
-        client.on('error', (error) => {
-            if (error.message !== lastFailure) this.#log('reaching the MQTT broker', error);
+        const onError = (error) => {
+            if (error.message !== lastFailure) log('reaching the MQTT broker', error);
             lastFailure = error.message;
-        });
+        };
+        const askIfRunning = () => {
+            if (!client.connected || this.#status !== 'unheard') return;
+            this.#publish('bridge/request/health_check', {}).catch(onError);
+        };
+        client.on('error', onError);
         client.on('connect', () => {
             lastFailure = null;
-            client.stream.setNoDelay?.(true);
+            this.#status = 'unheard';
             client.subscribe(`${topic}/#`);
-            this.#changed();
+            askIfRunning();
         });
         client.on('close', () => this.#changed());
         client.on('message', (name, payload, { retain }) => {
             try {
-                this.#onMessage(name.slice(topic.length + 1), parsed(payload), retain);
+                this.#onMessage(name.slice(topic.length + 1), readPayload(payload), retain);
             } catch (error) {
-                this.#log(`reading a message on ${name}`, error);
+                log(`reading a message on ${name}`, error);
             }
         });
-        this.#pollTimer = setInterval(() => this.#pollLocks(this.devices), POLL_LOCKS_MS);
+        this.#intervals = [setInterval(askIfRunning, STARTING_MS), setInterval(() => this.#askAgain(), ASK_AGAIN_MS)];
     }
 
     async stop() {
-        clearInterval(this.#pollTimer);
+        for (const interval of this.#intervals) clearInterval(interval);
         await this.#client?.endAsync(true);
-        await this.#file.save();
+        clearTimeout(this.#startingTimer);
+        await this.#options.file.save();
     }
 
     /** Lets new devices join, until one that has a role has done so. */
@@ -134,43 +98,70 @@ export class ZigbeeLink extends EventEmitter {
     }
 
     #publish(name, message) {
-        return this.#client.publishAsync(`${this.#broker.topic}/${name}`, JSON.stringify(message));
+        return this.#client.publishAsync(`${this.#options.topic}/${name}`, JSON.stringify(message));
     }
 
     #changed(added = []) {
+        if (this.isReady) this.#settings.request(this.devices);
         this.#pollLocks(this.#wasReady ? added : this.devices);
         this.#wasReady = this.isReady;
         this.emit('change');
     }
 
+    #askAgain() {
+        if (this.isReady) this.#settings.requestAgain(this.devices);
+        this.#pollLocks(this.devices);
+    }
+
     #pollLocks(devices) {
         if (!this.isReady) return;
         for (const lock of devices.filter(({ roles }) => roles.includes('lock'))) {
-            lock.refresh().catch((error) => this.#log(`asking ${lock.topic} for its state`, error));
+            lock.refresh().catch((error) => this.#options.log(`asking ${lock.topic} for its state`, error));
         }
     }
 
     #onMessage(name, message, isRetained) {
+        if (name === 'bridge/state') return this.#onState(saysOnline(message), isRetained);
         if (name === 'bridge/devices') return Array.isArray(message) && this.#onList(message);
-        if (name === 'bridge/info') return this.#askForSignsOfLife(message?.config);
-        if (name === 'bridge/state') {
-            this.#isOnline = saysOnline(message);
-            if (!isRetained) this.#replayEndsMs = performance.now() + REPLAY_MS;
-            return this.#changed();
+        if (name === 'bridge/info') {
+            this.#settings.follow(message?.config);
+            return this.isReady && this.#settings.request(this.devices);
+        }
+        if (name.startsWith(RESPONSE) && !isRetained) {
+            this.#noteRunning();
+            return this.#settings.onResponse(name.slice(RESPONSE.length), message);
         }
         if (!this.#hasList) return isRetained && this.#early.set(name, message);
 
         const speaker = this.devices.find(({ topic }) => name === topic);
         const subject = speaker ?? this.devices.find(({ topic }) => name === `${topic}/availability`);
         if (speaker && message && typeof message === 'object') {
-            speaker.onMessage(message, {
-                isRetained,
-                mayBeReplay: !this.#isOnline || performance.now() < this.#replayEndsMs,
-            });
+            if (!isRetained) this.#noteRunning();
+            const isStarting = this.#status === 'stopped' || this.#startingTimer !== null;
+            speaker.onMessage(message, { isRetained, isStarting, isUncached: this.#settings.isUncached(speaker) });
         } else if (subject && !speaker) {
             subject.isReachable = saysOnline(message);
             this.#changed();
         }
+    }
+
+    #noteRunning() {
+        if (this.#status !== 'unheard') return;
+        this.#status = 'running';
+        this.#changed();
+    }
+
+    #onState(isOnline, isRetained) {
+        if (isOnline && isRetained) return;
+        this.#status = isOnline ? 'running' : 'stopped';
+        this.#wasReady = false;
+        for (const device of this.devices) device.onRestart();
+        clearTimeout(this.#startingTimer);
+        this.#startingTimer = setTimeout(() => {
+            this.#startingTimer = null;
+            this.#askAgain();
+        }, STARTING_MS);
+        this.#changed();
     }
 
     #onList(entries) {
@@ -189,28 +180,13 @@ export class ZigbeeLink extends EventEmitter {
     }
 
     #open(id) {
+        const { file, log } = this.#options;
         return new ZigbeeDevice(id, {
-            memory: (this.#file.data[`device ${id}`] ??= {}),
-            save: () => this.#file.save(),
+            memory: (file.data[`device ${id}`] ??= {}),
+            save: () => file.save(),
             publish: (name, message) => this.#publish(name, message),
             emit: (event, ...rest) => this.emit(event, id, ...rest),
-            log: this.#log,
+            log,
         });
-    }
-
-    /**
-     * Both settings are off by default. Without `last_seen`, a remembered state cannot be told from a new one, and
-     * without `availability`, nothing checks that a siren is still plugged in. The second needs a restart.
-     */
-    #askForSignsOfLife(config) {
-        const options = {
-            ...(config?.advanced?.last_seen === 'disable' && { advanced: { last_seen: 'epoch' } }),
-            ...(config?.availability?.enabled === false && { availability: { enabled: true } }),
-        };
-        if (Object.keys(options).length === 0 || this.#hasAskedForOptions) return;
-        this.#hasAskedForOptions = true;
-        this.#publish('bridge/request/options', { options }).catch((error) =>
-            this.#log('setting up Zigbee2MQTT', error),
-        );
     }
 }

@@ -14,6 +14,8 @@ const SENSES = {
     motion: { binary: /^(occupancy(_alarm_1)?|presence)$/, choice: /^presence_state$/ },
 };
 
+const FLAGS = { tampered: /^tamper$/, fault: /^(fault|fault_alarm|device_fault)$/, testing: /^test$/ };
+
 const IS_OPEN = new Map([
     [true, false],
     ['ON', false],
@@ -81,10 +83,10 @@ function isOn({ type, name, property, value_on: on = true, value_off: off = fals
     return name === 'presence_state' ? !/^none$/i.test(value) : value === 'alarm';
 }
 
-/** A device with several inputs is on if any of them is. */
-function anyIsOn(senses, message) {
-    const values = senses.map((sense) => isOn(sense, message));
-    return values.includes(true) || (values.includes(false) ? false : undefined);
+/** A device with several inputs is on if any of them is. A message may name only one, so the `earlier` values count. */
+function anyIsOn(senses, message, earlier) {
+    if (senses.every((sense) => isOn(sense, message) === undefined)) return undefined;
+    return senses.some((sense) => isOn(sense, { ...earlier, ...message }));
 }
 
 function batteryOf(exposes, message) {
@@ -107,34 +109,42 @@ function boltOf(lock, message) {
     return { true: 'locked', false: 'unlocked' }[state && isOn(state, message)];
 }
 
-/** Gives a definition's `roles`, how to `read` its messages, and what it can be sent. */
+/** Gives a definition's `roles`, how to `read` its messages, which properties hold what it senses, and what it takes. */
 export function recognise(definition) {
-    const exposes = listOf(definition?.exposes);
-    const senses = sensesOf(exposes, listOf(definition?.options));
+    const [exposes, options] = [listOf(definition?.exposes), listOf(definition?.options)];
+    const senses = sensesOf(exposes, options);
     const lock = exposes.find(({ type, features }) => type === 'lock' && listOf(features).some(isBolt));
     const sirenMessage = sirenOf(exposes);
-    const flag = (name, message) => anyIsOn(named(exposes, name, 'binary'), message);
+    const { contact = [], ...others } = senses;
+    const inputs = [
+        ...Object.entries({ ...others, open: contact }),
+        ...Object.entries(FLAGS).map(([field, name]) => [field, named(exposes, name, 'binary')]),
+    ];
 
-    function read(message) {
-        const sensed = (role) => senses[role] && anyIsOn(senses[role], message);
-        const reading = {
-            ...{ smoke: sensed('smoke'), gas: sensed('gas'), carbonMonoxide: sensed('carbonMonoxide') },
-            ...{ open: sensed('contact'), motion: sensed('motion'), bolt: lock && boltOf(lock, message) },
-            tampered: flag(/^tamper$/, message),
-            fault: flag(/^(fault|fault_alarm|device_fault)$/, message),
-            testing: flag(/^test$/, message),
-            batteryPct: batteryOf(exposes, message),
-        };
-        return Object.fromEntries(Object.entries(reading).filter(([, value]) => value !== undefined));
+    function read(message, earlier) {
+        const reading = [
+            ...inputs.map(([field, sources]) => [field, anyIsOn(sources, message, earlier)]),
+            ['bolt', lock && boltOf(lock, message)],
+            ['batteryPct', batteryOf(exposes, message)],
+        ];
+        return Object.fromEntries(reading.filter(([, value]) => value !== undefined));
     }
 
+    const sensed = [...inputs.flatMap(([, sources]) => sources), ...listOf(lock?.features).filter(isBolt)];
     return {
         roles: [...(lock ? ['lock'] : []), ...Object.keys(senses), ...(sirenMessage ? ['siren'] : [])],
         read,
+        sensedProperties: [...sensed.map(({ property }) => property), ...(lock ? ['door_state', 'users'] : [])],
         sirenMessage,
-        hasKeypad: Boolean(lock) && named(exposes, /^pin_code$/, 'composite', SETTABLE).length > 0,
+        hasKeypad: Boolean(lock) && takesPins(exposes, options),
         tellsWhoOpened: exposes.some(({ name }) => name === 'action_user'),
     };
+}
+
+// A PIN counts only once it has been read back, and only the locks that can be read have the option `expose_pin`.
+function takesPins(exposes, options) {
+    const canBeRead = options.some(({ name }) => name === 'expose_pin');
+    return canBeRead && named(exposes, /^pin_code$/, 'composite', SETTABLE).length > 0;
 }
 
 // Older versions also describe the child lock of a plug or a thermostat as a lock.

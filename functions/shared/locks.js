@@ -112,7 +112,8 @@ export const extensionSchema = (password, clock) =>
 export const isSettled = ({ asked, confirmed }) => confirmed?.rev === asked.rev;
 
 /** These refusals say that the lock does not hold the PIN. After any other, it may. */
-export const isOffTheLock = ({ asked, refusal }) => asked.state !== 'revoked' && ['full', 'unknown'].includes(refusal);
+export const isOffTheLock = ({ asked, refusal }) =>
+    asked.state !== 'revoked' && ['full', 'unknown', 'noOneTimePins'].includes(refusal);
 
 /** The lock has said that the PIN is used up or frozen, and has not been asked to unfreeze it since. */
 export const isKnownShut = (password) =>

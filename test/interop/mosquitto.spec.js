@@ -62,7 +62,7 @@ test('the bridge’s own program works through Mosquitto, and after a power cut 
     await addActivePin(app, 'Chidi', '048213');
     expect(await lock.tryPin('048213')).toBe(true);
 
-    await Promise.all([bridge.cutPower(), stopMosquitto()]);
+    await Promise.all([bridge.cutPower(), zigbee.cutPower(), stopMosquitto()]);
     await revoke(app, 'Chidi');
     await plugIn().prints(/online/);
     await startMosquitto(settingsPath, port);

@@ -37,6 +37,7 @@ export async function bridgedHome(t, world, models = []) {
     const radios = {};
     for (const model of models) radios[model] = await rig.zigbee.add(model, `The ${model}`);
     await rig.powerOn();
+    await rig.wakeZigbeeDevices();
     await rig.bridge.syncNow();
     const { pairingCode } = rig.bridge.identity;
     const { deviceId } = await home.call('devices.claim', { pairingCode, name: 'Hall bridge' });
@@ -44,7 +45,6 @@ export async function bridgedHome(t, world, models = []) {
     const bridge = deviceOf(deviceId);
     await rig.bridge.syncNow();
     await bridge.becomes((stored) => stored.bridge.links.zigbee);
-    await rig.wakeZigbeeDevices();
 
     /** Adds one found device of each of `kinds`, and gives them once they are online. */
     async function add(...kinds) {
@@ -81,7 +81,15 @@ export async function bridgedHome(t, world, models = []) {
     }
 
     const search = (details) => home.call('bridges.search', { deviceId, search: details });
+
+    /** Gives the bridge a Matter device's sharing code, and gives the search once it has ended. */
+    async function share(code) {
+        const { searchId } = await search({ through: 'matter', code });
+        const hasEnded = ({ id, status }) => id === searchId && ['done', 'failed'].includes(status);
+        return (await bridge.becomes((stored) => hasEnded(stored.bridge.search))).bridge.search;
+    }
+
     const titles = () => home.pushes().map(({ title }) => title);
     const logOf = (lock) => world.list(`${lock.path}/accessEvents`);
-    return { home, rig, radios, bridge, add, createPin, live, search, titles, logOf };
+    return { home, rig, radios, bridge, add, createPin, live, search, share, titles, logOf };
 }

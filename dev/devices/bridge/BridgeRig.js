@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { readdirSync, readFileSync } from 'node:fs';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -10,6 +11,7 @@ import { Bridge } from '../../../bridge/Bridge.js';
 import { CameraLink } from '../../../bridge/cameras/CameraLink.js';
 import { DurableFile } from '../../../bridge/DurableFile.js';
 import { MatterLink } from '../../../bridge/matter/MatterLink.js';
+import { connectToBroker } from '../../../bridge/zigbee/broker.js';
 import { ZigbeeLink } from '../../../bridge/zigbee/ZigbeeLink.js';
 import { HOST } from '../../addresses.js';
 
@@ -58,6 +60,8 @@ export class BridgeRig {
 
     #options;
     #matter = null;
+    #matterNetwork = null;
+    #files = [];
 
     /** `brokerUrl` names a broker to use in place of one in this process. The other `options` go to the `Bridge`. */
     static async start({ serverUrl, brokerUrl, ...options }) {
@@ -75,12 +79,18 @@ export class BridgeRig {
         return (this.#matter ??= import('./matterDevices.js').then(({ createMatterHome }) => createMatterHome()));
     }
 
-    async powerOn() {
+    /** Zigbee2MQTT shares the bridge's computer, and is the slower to start. */
+    async powerOn({ startsZigbee = true } = {}) {
         const log = (doing, error) => this.failures.push(`${doing}: ${error.cause?.message ?? error.message}`);
-        const openFile = (name, format) => new DurableFile(join(this.folder, `${name}.json`), format);
+        const openFile = (name, format) => {
+            this.#files.push(new DurableFile(join(this.folder, `${name}.json`), format));
+            return this.#files.at(-1);
+        };
+        const broker = { connect: () => connectToBroker(this.broker.url), topic: TOPIC };
+        const openNetwork = async () => (this.#matterNetwork = (await this.matter()).openNetwork());
         const links = {
-            zigbee: new ZigbeeLink({ broker: { url: this.broker.url, topic: TOPIC }, file: openFile('zigbee'), log }),
-            matter: new MatterLink({ openNetwork: async () => (await this.matter()).openNetwork(), openFile, log }),
+            zigbee: new ZigbeeLink({ ...broker, file: openFile('zigbee'), log }),
+            matter: new MatterLink({ openNetwork, openFile, log }),
             camera: new CameraLink({
                 file: openFile('cameras'),
                 network: LOOPBACK_CAMERAS,
@@ -95,20 +105,44 @@ export class BridgeRig {
             log,
             ...this.#options,
         });
-        await this.bridge.start();
+        await Promise.all([once(this.zigbee, 'request'), this.bridge.start()]);
+        if (startsZigbee && !this.zigbee.isRunning) await this.zigbee.setRunning(true);
     }
 
     /** As when somebody presses each one's button, since a sleeping sensor may say nothing for hours. */
     async wakeZigbeeDevices() {
         const { zigbee } = this.bridge.links;
+        while (!this.zigbee.checksAvailability) await once(this.zigbee, 'start');
         while (!zigbee.isReady) await once(zigbee, 'change');
-        for (const device of this.zigbee.devices) await device.say();
+        for (const device of this.zigbee.devices) await device.pressButton();
     }
 
+    /**
+     * A power cut, at the instant of this call. The bridge shares this process, so it has to be stopped in good order, but
+     * nothing that it sends to a Matter device or saves while it stops is kept.
+     */
     async powerOff() {
         const { bridge } = this;
+        if (!bridge) return;
         this.bridge = null;
-        await bridge?.stop();
+        this.zigbee.cutPower();
+        this.#matterNetwork?.unplug();
+        const saved = new Map(this.#statePaths().map((path) => [path, readFileSync(path)]));
+        const lastWrites = this.#files.map((file) => file.save());
+        for (const file of this.#files.splice(0)) file.save = async () => {};
+
+        await Promise.all([bridge.stop(), ...lastWrites]);
+        for (const path of this.#statePaths()) await (saved.has(path) ? writeFile(path, saved.get(path)) : rm(path));
+    }
+
+    /** What the bridge would start with after a power cut now. */
+    get savedState() {
+        return new DurableFile(join(this.folder, 'bridge.json')).data;
+    }
+
+    #statePaths() {
+        const names = readdirSync(this.folder).filter((name) => name.endsWith('.json'));
+        return names.map((name) => join(this.folder, name));
     }
 
     async stop() {

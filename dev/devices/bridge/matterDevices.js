@@ -1,5 +1,5 @@
 /** The Matter library's own devices, on a network that exists only in this process. */
-import { CommissioningServer, ControllerBehavior, NetworkSimulator, ServerNode } from '@matter/main';
+import { CommissioningServer, ControllerBehavior, NetworkSimulator, ServerNode, Time } from '@matter/main';
 import { DoorLockClient, DoorLockServer } from '@matter/main/behaviors/door-lock';
 import { OccupancySensingServer } from '@matter/main/behaviors/occupancy-sensing';
 import { SmokeCoAlarmServer } from '@matter/main/behaviors/smoke-co-alarm';
@@ -8,6 +8,7 @@ import { ContactSensorDevice } from '@matter/main/devices/contact-sensor';
 import { DoorLockDevice } from '@matter/main/devices/door-lock';
 import { OccupancySensorDevice } from '@matter/main/devices/occupancy-sensor';
 import { SmokeCoAlarmDevice } from '@matter/main/devices/smoke-co-alarm';
+import { Status, StatusResponseError } from '@matter/main/types';
 
 import { isolatedEnvironment } from '../../../bridge/matter/environment.js';
 
@@ -24,6 +25,10 @@ const LOCK_STATE = {
 };
 const SCHEDULE_STATE = { numberOfWeekDaySchedulesSupportedPerUser: 2, numberOfYearDaySchedulesSupportedPerUser: 1 };
 
+const FIRST_BRIDGE_HOST = 100;
+
+let openHomes = 0;
+
 const bytesOf = (digits) => new TextEncoder().encode(digits);
 
 export function createMatterHome() {
@@ -31,6 +36,10 @@ export function createMatterHome() {
     const nodes = [];
     let hostCount = 1;
     let makersApp = null;
+    const unplugged = [];
+    const isFromUnplugged = ({ sourceAddress }) => unplugged.some((host) => host.shouldReceive(sourceAddress));
+    simulator.router.intercept((packet, deliver) => isFromUnplugged(packet) || deliver(packet));
+    openHomes++;
 
     async function startNode(type, options, parts = []) {
         const id = `node${++hostCount}`;
@@ -50,16 +59,25 @@ export function createMatterHome() {
             commissioning: { passcode: 20202021 + hostCount, discriminator: (hostCount % 16) * 256 },
         };
         const { node, endpoints } = await startNode(ServerNode.RootEndpoint, options, parts);
-        return { node, endpoints, code: node.state.commissioning.pairingCodes.manualPairingCode };
+        const share = () => node.act((agent) => agent.get(CommissioningServer).enterCommissionableMode());
+        return { node, endpoints, share, code: node.state.commissioning.pairingCodes.manualPairingCode };
     }
 
     /**
      * A lock that was set up in its maker's app, with one household PIN, and is now offered for sharing. The library's
-     * lock has no keypad, so `tryPin` has the maker's app offer it the digits, and the lock judges them itself.
+     * lock has no keypad, so `tryPin` has the maker's app offer it the digits, and the lock judges them itself. It
+     * stores schedules and one-time users, and enforces neither.
      */
-    async function addLock({ name = 'Matter lock', hasSchedules = true } = {}) {
+    async function addLock({ name = 'Matter lock', hasSchedules = true, hasOneTimeUsers = true } = {}) {
         const boltCommands = [];
         class WatchedLock extends DoorLockServer.with(...PIN_FEATURES, ...(hasSchedules ? SCHEDULE_FEATURES : [])) {
+            setUser(request) {
+                if (request.userType === DoorLock.UserType.DisposableUser && !hasOneTimeUsers) {
+                    throw new StatusResponseError('This lock has no one-time users.', Status.InvalidCommand);
+                }
+                return super.setUser(request);
+            }
+
             unlockDoor(request) {
                 boltCommands.push(this.context.session.fabric.label);
                 return super.unlockDoor(request);
@@ -71,7 +89,8 @@ export function createMatterHome() {
             }
         }
         const doorLock = { ...LOCK_STATE, ...(hasSchedules && SCHEDULE_STATE) };
-        const { node, endpoints, code } = await startDevice(name, [[DoorLockDevice.with(WatchedLock), { doorLock }]]);
+        const parts = [[DoorLockDevice.with(WatchedLock), { doorLock }]];
+        const { node, endpoints, code, share } = await startDevice(name, parts);
 
         const asController = { controller: { adminFabricLabel: 'Maker' }, commissioning: { enabled: false } };
         makersApp ??= await startNode(ServerNode.RootEndpoint.with(ControllerBehavior), asController);
@@ -90,7 +109,7 @@ export function createMatterHome() {
             await commands.setCredential({ ...change, credential, credentialData: bytesOf(digits) });
         }
         await addHouseholdPin(1, HOUSEHOLD_PIN);
-        await node.act((agent) => agent.get(CommissioningServer).enterCommissionableMode());
+        await share();
 
         async function tryPin(digits) {
             const [{ status }] = await Promise.allSettled([commands.unlockDoor({ pinCode: bytesOf(digits) })]);
@@ -98,13 +117,15 @@ export function createMatterHome() {
             return status === 'fulfilled';
         }
         const removeUser = (userIndex) => commands.clearUser({ userIndex });
+        const disableUser = (userIndex) =>
+            commands.setUser({
+                ...{ operationType: DoorLock.DataOperationType.Modify, userIndex },
+                ...{ userName: null, userUniqueId: null, userType: null, credentialRule: null },
+                userStatus: DoorLock.UserStatus.OccupiedDisabled,
+            });
         return {
-            code,
-            node,
-            tryPin,
-            addHouseholdPin,
-            removeUser,
-            boltCommands,
+            ...{ code, node, tryPin, addHouseholdPin, removeUser, disableUser, boltCommands },
+            events: endpoints[0].events.doorLock,
             state: () => endpoints[0].state.doorLock,
         };
     }
@@ -117,22 +138,30 @@ export function createMatterHome() {
     }
 
     async function addSensors() {
-        const { endpoints, code } = await startDevice('Matter sensor', [
+        const { node, endpoints, code, share } = await startDevice('Matter sensor', [
             [ContactSensorDevice, { booleanState: { stateValue: true } }],
             [OccupancySensorDevice.with(OccupancySensingServer.with('PassiveInfrared'))],
         ]);
         return {
-            code,
+            ...{ node, code, share },
             setOpen: (isOpen) => endpoints[0].set({ booleanState: { stateValue: !isOpen } }),
             setMotion: (occupied) => endpoints[1].set({ occupancySensing: { occupancy: { occupied } } }),
         };
     }
 
-    return {
-        ...{ addLock, addAlarm, addSensors },
-        openNetwork: () => simulator.addHost(1),
-        stop: () => Promise.all(nodes.map((node) => node.close())),
-    };
+    /** The bridge's place on the network. Once that is `unplug`ged, it comes back at a new address. */
+    function openNetwork() {
+        const host = simulator.addHost(FIRST_BRIDGE_HOST + unplugged.length);
+        return Object.assign(host, { unplug: () => unplugged.push(host) });
+    }
+
+    async function stop() {
+        await Promise.all(nodes.map((node) => node.close()));
+        // A controller that was unplugged in the middle of its work leaves timers, which would keep the process alive.
+        if (--openHomes === 0) for (const timer of [...Time.timers]) timer.stop();
+    }
+
+    return { addLock, addAlarm, addSensors, openNetwork, stop };
 }
 
 const discriminatorOf = (node) => ({ discriminator: node.state.commissioning.discriminator });

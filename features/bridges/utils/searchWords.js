@@ -7,8 +7,8 @@ export const WHILE_SEARCHING = {
         text: 'Bring it near the bridge. Hold its small button for about 5 seconds, until its light blinks. The bridge listens for 3 minutes.',
     },
     matter: {
-        title: 'The bridge is connecting to it',
-        text: 'This can take a minute. If it runs on batteries, touch it to keep it awake.',
+        title: 'The bridge is connecting to the device',
+        text: 'This can take a minute. If the device runs on batteries, touch it to keep it awake.',
     },
     camera: {
         title: 'The bridge is looking for cameras',
@@ -21,12 +21,16 @@ const USE_H264 = 'In the camera’s own settings, under Video, set the sub-strea
 const FAILURES = {
     zigbee: {
         notFound:
-            'No sensor, alarm, siren or lock answered. Check that its battery is in and that its box says Zigbee. Its leaflet says how to start pairing.',
+            'No sensor, alarm, siren or lock answered. Check that the device has its battery in, and that its box says Zigbee. Its leaflet says how to start pairing.',
     },
     matter: {
         badCode: 'That is not a sharing code. One of its digits may be wrong, so copy it again.',
         notFound:
             'No device accepted that code. A code lasts only a few minutes, so make a new one in the maker’s app. The maker’s hub must be on the same router as the bridge.',
+        alreadyShared:
+            'That device is already shared with this bridge. If you cannot see it here, remove Maigadi from its linked services in the maker’s app, and then make a new code.',
+        sharedTooWidely:
+            'That device cannot be shared with any more apps. Remove one of its linked services in the maker’s app, and then make a new code.',
         unsupported: 'That device is not a lock, a smoke or carbon monoxide alarm, or a door or motion sensor.',
     },
     camera: {

@@ -18,11 +18,12 @@ const REFUSALS = new Map([
     ['duplicate', 'Not saved to the lock, where somebody else has these digits. Revoke this PIN and make another.'],
     ['unknown', 'The lock no longer has this PIN. Revoke it and make a new one.'],
     ['notTaken', 'The lock did not take this PIN. It may have these digits already, so revoke it and choose others.'],
+    ['noOneTimePins', 'This lock cannot limit a PIN to one use. Revoke this PIN and make one with Dates.'],
     ['lowBattery', 'The lock’s battery is too low to save changes.'],
 ]);
 
 // No retry can put these right.
-const FINAL_REFUSALS = ['duplicate', 'unknown'];
+const FINAL_REFUSALS = ['duplicate', 'unknown', 'noOneTimePins'];
 
 /** Which change the lock has yet to confirm. */
 function pendingChange({ asked, confirmed, extendedFrom, stillFrozen }) {

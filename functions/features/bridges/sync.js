@@ -30,7 +30,8 @@ async function describeDevice(tx, device) {
     const homeId = homeIdOf(device);
     const [secret, alarmChoice] = [secretOf(via), alarmChoiceOf(device)];
     const desired = inTime(await desiredOf(tx, device), tx.server.clock.now());
-    return { id, kind, foundId: via.foundId, secret, online, homeId, alarmChoice, desired };
+    const inAlarm = device.detector?.status === 'alarm';
+    return { id, kind, foundId: via.foundId, secret, online, inAlarm, homeId, alarmChoice, desired };
 }
 
 function describeArming(home) {

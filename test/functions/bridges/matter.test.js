@@ -1,23 +1,20 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { DoorLock } from '@matter/main/clusters/door-lock';
+
 import { HOUSEHOLD_PIN } from '../../../dev/devices/bridge/matterDevices.js';
 import { searchPath } from '../../../functions/features/bridges/records.js';
+import { MAY_STILL_OPEN } from '../../../functions/shared/locks.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { bridgedHome, until } from '../../support/bridgedHome.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const world = await startTestServer();
 // One home serves every test, because each Matter device takes seconds to start.
-const { home, rig, bridge, add, createPin, live, search, titles, logOf } = await bridgedHome({ after }, world);
+const { home, rig, bridge, add, createPin, live, search, share, titles, logOf } = await bridgedHome({ after }, world);
 after(world.stop);
 const matter = await rig.matter();
-
-async function share(code) {
-    const { searchId } = await search({ through: 'matter', code });
-    const hasEnded = ({ id, status }) => id === searchId && ['done', 'failed'].includes(status);
-    return (await bridge.becomes((stored) => hasEnded(stored.bridge.search))).bridge.search;
-}
 
 test('a mistyped sharing code says so, and no code is left on the server', async () => {
     await assert.rejects(search({ through: 'matter', code: '1234' }), /11 digits/);
@@ -78,6 +75,41 @@ test('the library’s own lock', async (t) => {
         await guest.change('revoke');
     });
 
+    await t.test('is told that a one-time PIN is one, and loses it after its first use', async () => {
+        const guest = await createPin(lock, { once: true });
+        assert.equal((await guest.answered()).removeAt, world.now() + DAY_MS);
+        assert.equal(guestsOnLock()[0].userType, DoorLock.UserType.DisposableUser);
+        assert.equal(await door.tryPin('048213'), true);
+        assert.equal((await guest.becomes(({ live }) => !live)).usedAt, world.now());
+        assert.equal(await door.tryPin('048213'), false);
+    });
+
+    await t.test('may still open for a used PIN that the bridge cannot take off, and the owner is told', async (t) => {
+        const guest = await createPin(lock, { once: true });
+        await guest.answered();
+        const { keypad } = rig.bridge.devices.get(lock.id).outside;
+        const { mock } = t.mock.method(keypad, 'clear', () => Promise.reject(new Error('The lock did not answer.')));
+        await door.tryPin('048213');
+        await guest.becomes(({ used }) => used);
+        assert.ok(!titles().includes(MAY_STILL_OPEN));
+        await live(2 * MINUTE_MS);
+        await until(() => titles().includes(MAY_STILL_OPEN));
+
+        mock.restore();
+        await live(MINUTE_MS);
+        await guest.becomes(({ live: isLive }) => !isLive);
+        assert.deepEqual([guestsOnLock().length, (await lock.read()).lock.doubts], [0, []]);
+    });
+
+    await t.test('is not given back a one-time PIN that it has used up, even if its event was lost', async () => {
+        const guest = await createPin(lock, { once: true });
+        await guest.answered();
+        await door.disableUser(guestsOnLock()[0].userIndex);
+        await guest.ask('freeze');
+        assert.equal((await guest.becomes(({ live }) => !live)).used, true);
+        assert.equal(guestsOnLock().length, 0);
+    });
+
     await t.test('refuses the household’s own PIN for a guest, and is left with no half-made user', async () => {
         const guest = await createPin(lock, { pin: HOUSEHOLD_PIN });
         assert.equal((await guest.answered()).status, 'syncFailed');
@@ -121,10 +153,14 @@ test('the library’s own lock', async (t) => {
     });
 });
 
-test('on a lock with no schedules, the bridge keeps the time', async () => {
-    const door = await matter.addLock({ hasSchedules: false });
+test('a lock with no one-time users refuses such a PIN, and with no schedules the bridge keeps the time', async () => {
+    const door = await matter.addLock({ hasSchedules: false, hasOneTimeUsers: false });
     await share(door.code);
     const [lock] = await add('lock');
+    const oneTime = await createPin(lock, { pin: '915306', once: true });
+    assert.equal((await oneTime.answered()).refusal, 'noOneTimePins');
+    assert.equal(await door.tryPin('915306'), false);
+
     const guest = await createPin(lock, { validTo: world.now() + MINUTE_MS });
     assert.equal((await guest.answered()).removeAt, world.now() + MINUTE_MS);
     assert.equal(await door.tryPin('048213'), true);

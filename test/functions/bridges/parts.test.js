@@ -58,6 +58,19 @@ describe('a Zigbee device', () => {
         }
     });
 
+    test('with two inputs stays in alarm when a message names only the calm one', () => {
+        const { read } = recognise({ exposes: [flag('smoke'), expose('enum', 'smoke_state')] });
+        assert.deepEqual(read({ smoke_state: 'normal' }, { smoke: true }), { smoke: true });
+        assert.deepEqual(read({ smoke: false }, { smoke: true }), { smoke: false });
+        assert.deepEqual(read({}, { smoke: true }), {});
+    });
+
+    test('takes guest PINs only if it is a lock whose slots can be read back', () => {
+        const exposes = [{ type: 'lock', features: [flag('state')] }, expose('composite', 'pin_code', { access: 7 })];
+        assert.equal(recognise({ exposes, options: [{ name: 'expose_pin' }] }).hasKeypad, true);
+        assert.equal(recognise({ exposes, options: [{ name: 'voltage_precision' }] }).hasKeypad, false);
+    });
+
     test('with a low battery is low whatever its gauge says', () => {
         const { read } = recognise({ exposes: [expose('numeric', 'battery'), flag('battery_low')] });
         assert.deepEqual(read({ battery: 100, battery_low: true }), { batteryPct: 10 });

@@ -18,7 +18,7 @@ async function homeWithLock(t) {
 
 test('a guest PIN opens the door until it is frozen or revoked, and the bridge sends nothing but PINs', async (t) => {
     const { rig, lock, door, createPin, logOf } = await homeWithLock(t);
-    door.pins.set(3, '258025');
+    door.pins.set(10, '258025');
     const guest = await createPin(lock);
     assert.equal((await guest.answered()).status, 'active');
     assert.equal(await door.tryPin('048213'), true);
@@ -33,25 +33,70 @@ test('a guest PIN opens the door until it is frozen or revoked, and the bridge s
         await guest.change(verb);
         assert.equal(await door.tryPin('048213'), opens, verb);
     }
-    assert.deepEqual([...door.pins], [[3, '258025']]);
+    assert.deepEqual([...door.pins], [[10, '258025']]);
     const changes = rig.zigbee.received.filter(({ name }) => name.endsWith('/set')).map(({ message }) => message);
     assert.equal(changes.length, 4);
-    for (const change of changes) assert.deepEqual([Object.keys(change), change.pin_code.user], [['pin_code'], 4]);
+    for (const change of changes) assert.deepEqual([Object.keys(change), change.pin_code.user], [['pin_code'], 11]);
 });
 
-test('a slot that somebody has taken over at the keypad is left alone', async (t) => {
+for (const [what, traits] of Object.entries({
+    'shows its digits': {},
+    'shows stars': { mask: '******' },
+    'shows zeros, and calls every change its keypad’s': { mask: '000000', radioSource: 'keypad' },
+})) {
+    test(`a lock that ${what} loses a revoked PIN, and keeps a slot that was taken over at the keypad`, async (t) => {
+        const { lock, door, createPin } = await homeWithLock(t);
+        Object.assign(door, traits);
+        const [replaced, other] = [await createPin(lock), await createPin(lock, { pin: '915306' })];
+        for (const guest of [replaced, other]) assert.equal((await guest.answered()).status, 'active');
+        door.pins.set(10, '258025');
+        await door.announce('pin_code_added', 10);
+        await replaced.becomes(({ missing }) => missing);
+        for (const guest of [replaced, other]) await guest.change('revoke');
+        assert.deepEqual([...door.pins], [[10, '258025']]);
+    });
+}
+
+test('a slot that was refilled unseen is left alone, and one refilled in a power cut is noticed', async (t) => {
+    const { rig, lock, door, createPin } = await homeWithLock(t);
+    const [first, second] = [await createPin(lock), await createPin(lock, { pin: '915306' })];
+    await second.answered();
+    door.pins.set(10, '111111');
+    await first.change('revoke');
+
+    await rig.powerOff();
+    door.pins.set(11, '258025');
+    await rig.powerOn();
+    await second.becomes(({ missing }) => missing);
+    await second.change('revoke');
+    assert.deepEqual(Object.fromEntries(door.pins), { 10: '111111', 11: '258025' });
+});
+
+test('a revoked PIN comes off the lock even if its own digits were entered again at the keypad', async (t) => {
     const { lock, door, createPin } = await homeWithLock(t);
     const guest = await createPin(lock);
     await guest.answered();
-    door.pins.set(3, '258025');
-    await door.say({}, { action: 'pin_code_changed', action_user: 3, action_source_name: 'keypad' });
-    await guest.becomes(({ missing }) => missing);
+    await door.announce('pin_code_changed', 10);
     await guest.change('revoke');
-    assert.deepEqual([...door.pins], [[3, '258025']]);
+    assert.equal(door.pins.size, 0);
 });
 
-test('a PIN that the lock does not take is never called active', async (t) => {
+test('the household’s low slots are used last, and a PIN that the lock cuts short is taken off again', async (t) => {
     const { lock, door, createPin } = await homeWithLock(t);
+    door.slotCount = 250;
+    for (let user = 10; user < door.slotCount; user++) door.pins.set(user, `1${user}`);
+    await (await createPin(lock)).answered();
+    assert.equal(door.pins.get(3), '048213');
+
+    door.pins.delete(10);
+    t.mock.method(door.pins, 'set', (user, digits) => Map.prototype.set.call(door.pins, user, digits.slice(0, 4)));
+    assert.equal((await (await createPin(lock, { pin: '915306' })).answered()).refusal, 'notTaken');
+    assert.equal(door.pins.has(10), false);
+});
+
+test('a PIN that the lock does not take is never called active, and a one-time PIN is not offered', async (t) => {
+    const { lock, door, createPin } = await homeWithLock(t);
+    await assert.rejects(createPin(lock, { once: true }), { field: 'once' });
     t.mock.method(door.pins, 'set', () => {});
     const { status, refusal } = await (await createPin(lock)).answered();
     assert.deepEqual([status, refusal], ['syncFailed', 'notTaken']);
