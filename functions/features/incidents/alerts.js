@@ -1,5 +1,5 @@
 /** The ladder's pushes and texts. Each is worded from the incident as it stands at that try. */
-import { applyTextDropped, applyUnheard, changePerson, isAnswered, newPerson } from './ladder.js';
+import { applyTextCalledOff, applyTextUnanswered, applyUnheard, changePerson, isAnswered, newPerson } from './ladder.js';
 import { advance, ALERT_MESSAGE, findOpen, isToBeSent, loadContext } from './lifecycle.js';
 import { homeName, ownerEntry } from '../../shared/homes.js';
 import { ENDED_BY_A_PERSON, incidentNotice, incidentPath, neighbourNotice, personIn } from '../../shared/incidents.js';
@@ -94,7 +94,8 @@ async function onOutcomes(tx, { ownerId, about }, outcomes) {
         if (unheard) incident = applyUnheard(incident, personId, tx.now);
         // One that is called off after a try that nobody knows the end of is "unknown", and may never have gone.
         const wasCalledOff = !words && ['dropped', 'unknown'].includes(outcome);
-        if (step === 'text' && wasCalledOff) incident = applyTextDropped(incident, personId);
+        if (step === 'text' && wasCalledOff) incident = applyTextCalledOff(incident, recipient, outcome);
+        else if (step === 'text' && outcome === 'unknown') incident = applyTextUnanswered(incident, recipient);
         if (step === 'text' && !recipient.uid) await reportNeighbourText(tx, incident, recipient, outcome);
         if (step === 'allClearText' && wasCalledOff) await handOverAllClear(tx, incident, recipient);
     }

@@ -38,6 +38,8 @@ export const newPerson = ({ id, name, phone, hasApp, language = null, textAtOnce
     texts: 0,
     textsDropped: 0,
     textAt: null,
+    // The numbers of the texts that the provider took without answering, and so may have delivered.
+    unansweredTexts: [],
     // True when their last text may say that the alarm is still on.
     owedAllClear: false,
     // True while such a text is also unanswered, so that another would only repeat it.
@@ -184,9 +186,20 @@ export function applySeen(incident, { personId, round }, now) {
 export const applyUnheard = (incident, personId, now) =>
     changePerson(incident, personId, ({ textAt }) => textAt !== null && { textAt: now });
 
-/** A text that was called off before it was known to have gone must not use up the few that an incident may send. */
-export const applyTextDropped = (incident, personId) =>
-    changePerson(incident, personId, ({ textsDropped }) => ({ textsDropped: textsDropped + 1 }));
+export const applyTextUnanswered = (incident, { personId, number }) =>
+    changePerson(incident, personId, ({ unansweredTexts }) => ({
+        unansweredTexts: [...new Set([...unansweredTexts, number])],
+    }));
+
+/**
+ * A text that was called off must not use up the few that an incident may send, even if a crash left its `outcome`
+ * unknown. One that the provider still has not answered does count, or a slow provider would deliver one every round.
+ */
+export const applyTextCalledOff = (incident, { personId, number }, outcome) =>
+    changePerson(incident, personId, ({ textsDropped, unansweredTexts }) => {
+        const mayHaveArrived = outcome === 'unknown' && unansweredTexts.includes(number);
+        return !mayHaveArrived && { textsDropped: textsDropped + 1 };
+    });
 
 /** Calls off whatever was due, and gives the all-clear's steps. Whoever ended the incident needs no push about it. */
 export function standDown(incident) {

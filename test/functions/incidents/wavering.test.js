@@ -39,6 +39,24 @@ test('a detector that alternates for an hour is one incident, and a leak five cl
     assert.deepEqual([rings(), (await home.incidents()).length], [before + 1, 2]);
 });
 
+test('a gateway that delivers without answering still brings at most three texts to somebody who answers each', async (t) => {
+    const { home, gas } = await homeWithDetector(world);
+    const delivered = new Set();
+    t.mock.method(world.sms, 'send', async ({ idempotencyKey, to }) => {
+        if (to === home.phone) delivered.add(idempotencyKey);
+        throw new DOMException('No answer', 'TimeoutError');
+    });
+    for (let turn = 0; turn < 20; turn++) {
+        await gas.report('alarm');
+        await world.pass(40 * SECOND_MS);
+        await gas.see();
+        await gas.report('normal');
+        await world.pass(2 * MINUTE_MS);
+    }
+    await world.pass(5 * MINUTE_MS);
+    assert.equal(delivered.size, 3);
+});
+
 test('a leak after five clear minutes is a new incident even if the timer was lost', async () => {
     const { home, gas } = await homeWithDetector(world);
     for (let turn = 0; turn < 8; turn++) await gas.report(turn % 2 === 0 ? 'alarm' : 'normal');
