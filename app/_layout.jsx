@@ -11,7 +11,7 @@ import DoubleTapShield from '../components/DoubleTapShield.jsx';
 import { ICON_FONT } from '../components/Icon.jsx';
 import Toasts from '../components/overlays/Toasts.jsx';
 import { FONTS, PALETTES } from '../constants/theme.js';
-import { selectTheme } from '../features/account/theme.js';
+import { selectTheme } from '../features/account/slice.js';
 import { PaletteContext } from '../hooks/usePalette.js';
 import { selectUid } from '../services/session.js';
 

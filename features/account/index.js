@@ -1,18 +1,6 @@
-import { createSlice } from '@reduxjs/toolkit';
-
-import { saveChosenTheme, themeSlice } from './theme.js';
+import { saveChosenTheme } from './services/saveChosenTheme.js';
+import { accountSlice, themeSlice } from './slice.js';
 import { selectProfile } from '../../services/session.js';
-
-/** `pinDeclined` records that Home asked for a safety PIN on this phone, and was told "Not now". */
-const accountSlice = createSlice({
-    name: 'account',
-    initialState: { pinDeclined: false },
-    reducers: { pinDeclined: () => ({ pinDeclined: true }) },
-    selectors: { selectPinDeclined: (state) => state.pinDeclined },
-});
-
-export const { pinDeclined } = accountSlice.actions;
-export const { selectPinDeclined } = accountSlice.selectors;
 
 const NO_SAFETY_PIN = {
     type: 'noSafetyPin',

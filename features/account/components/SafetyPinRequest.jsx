@@ -4,7 +4,7 @@ import SafetyPinOffer from '../../../components/safetyPin/SafetyPinOffer.jsx';
 import { selectProfile } from '../../../services/session.js';
 import { selectOwnDevices } from '../../devices/slice.js';
 import { selectAlarms } from '../../incidents/selectors.js';
-import { pinDeclined, selectPinDeclined } from '../index.js';
+import { pinDeclined, selectPinDeclined } from '../slice.js';
 
 function selectIsTimeToAsk(state) {
     const inEmergency = selectProfile(state)?.activeSosId || selectAlarms(state).length > 0;

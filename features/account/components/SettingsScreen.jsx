@@ -20,7 +20,7 @@ import { savePreference } from '../../../services/liveData.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectProfile } from '../../../services/session.js';
 import { selectHasSeveralHomes } from '../../homes/selectors.js';
-import { selectTheme, themeChosen } from '../theme.js';
+import { selectTheme, themeChosen } from '../slice.js';
 
 const THEMES = { light: 'Light', dark: 'Dark', system: 'System' };
 

@@ -5,7 +5,7 @@ import { after, test } from 'node:test';
 
 import { createPersistoid } from 'redux-persist';
 
-import { accountFeature, pinDeclined } from '../../../features/account/index.js';
+import { accountSlice, pinDeclined, themeChosen, themeSlice } from '../../../features/account/slice.js';
 import { saveChanged, savesSlice } from '../../../features/cameras/savesSlice.js';
 import { stillsSlice, stillTaken } from '../../../features/cameras/slice.js';
 import { contactsReceived, contactsSlice } from '../../../features/contacts/slice.js';
@@ -104,11 +104,11 @@ const fullHome = {
     neighbours: copies(MAX_NEIGHBOURS, [person]),
 };
 
-const [{ slice: accountSlice }] = accountFeature.slices;
 const unsavedClip = () => ({ deviceId: newId(), view: 'main', from: at, to: at, status: 'unsaved', problem: name });
 
 /** For each stored slice, a year of the heaviest use that its limits allow. */
 const A_YEAR = [
+    [themeSlice, [themeChosen('system')]],
     [sessionSlice, [profileReceived(await world.read(userPath(owner.uid)))]],
     [accountSlice, [pinDeclined()]],
     [savesSlice, times(DAYS, () => saveChanged(unsavedClip()))],
@@ -153,7 +153,8 @@ test('every stored slice is measured', () => {
     const source = ['../store/features.js', ...featureFiles].map((path) => readFileSync(`features/${path}`)).join();
     const WITH_A_VERSION = /(\w+)Slice(?=, version: \d|[\w, ]*\]\.map.*version: \d)/g;
     const stored = [...source.matchAll(WITH_A_VERSION)].map(([, slice]) => slice);
-    assert.deepEqual(A_YEAR.map(([slice]) => (slice === savesSlice ? 'saves' : slice.name)).sort(), stored.sort());
+    const namesInCode = { [savesSlice.name]: 'saves', trayPrompt: 'permissionPrompt' };
+    assert.deepEqual(A_YEAR.map(([slice]) => namesInCode[slice.name] ?? slice.name).sort(), stored.sort());
 });
 
 for (const [slice, actions, start] of A_YEAR) {
