@@ -26,4 +26,3 @@ export const themeSlice = createSlice({
 export const { themeChosen, themeSaved } = themeSlice.actions;
 
 export const selectTheme = (state) => state.theme.chosen ?? selectProfile(state)?.theme;
-

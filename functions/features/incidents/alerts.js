@@ -1,5 +1,12 @@
 /** The ladder's pushes and texts. Each is worded from the incident as it stands at that try. */
-import { applyTextCalledOff, applyTextUnanswered, applyUnheard, changePerson, isAnswered, newPerson } from './ladder.js';
+import {
+    applyTextCalledOff,
+    applyTextUnanswered,
+    applyUnheard,
+    changePerson,
+    isAnswered,
+    newPerson,
+} from './ladder.js';
 import { advance, ALERT_MESSAGE, findOpen, isToBeSent, loadContext } from './lifecycle.js';
 import { homeName, ownerEntry } from '../../shared/homes.js';
 import { ENDED_BY_A_PERSON, incidentNotice, incidentPath, neighbourNotice, personIn } from '../../shared/incidents.js';

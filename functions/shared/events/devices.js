@@ -14,9 +14,9 @@ const nameOf = ({ name, lostCount }) =>
     lostCount > 0 ? `${name} with its ${lostCount === 1 ? 'device' : `${lostCount} devices`}` : name;
 
 function namesOf(devices) {
-    const names = devices.slice(0, NAMED_DEVICES).map(nameOf);
-    if (devices.length > NAMED_DEVICES) names.push(`${devices.length - NAMED_DEVICES} more`);
-    return listInWords(names);
+    if (devices.length <= NAMED_DEVICES) return listInWords(devices.map(nameOf));
+    const named = devices.slice(0, NAMED_DEVICES - 1);
+    return listInWords([...named.map(nameOf), `${devices.length - named.length} more`]);
 }
 
 const areAllBack = ({ devices }) => devices.every(({ backAt }) => backAt);

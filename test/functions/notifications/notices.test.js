@@ -74,7 +74,7 @@ test('every kind of device tells of a low battery and of going offline', async (
     const count = Object.keys(DEVICE_KINDS).length;
     const expected = [...Array(count).fill('Low battery'), `${count - 2} devices offline`, '2 devices offline'];
     assert.deepEqual(titles(home.pushes()).sort(), expected.sort());
-    assert.ok(home.pushes().some(({ body }) => body.includes(` and ${count - 5} more.`)));
+    assert.ok(home.pushes().some(({ body }) => body.includes(` and ${count - 4} more have been offline`)));
 });
 
 test('Activity is read only forwards and never into the future, and is kept for 90 days', async () => {

@@ -26,7 +26,7 @@ test('a power cut that takes five devices sends one notice, and the next cut ano
     const since = lagosClock(world.now());
     await world.pass(10 * MINUTE_MS);
     assert.deepEqual([home.pushes(), await home.activity()].map(titles), Array(2).fill(['5 devices offline']));
-    assert.ok(home.pushes()[0].body.includes(` and 2 more have been offline since ${since}.`));
+    assert.ok(home.pushes()[0].body.includes(` and 3 more have been offline since ${since}.`));
     assert.equal((await devices[0].detector()).status, 'offline');
 
     await devices[0].report('normal');
@@ -54,7 +54,7 @@ test('a power cut that first takes a muted device still tells of the others', as
     await muted.report('normal');
     await world.pass(HOUR_MS);
     assert.deepEqual(
-        home.pushes().map(({ body }) => body.includes(': Every 1200.')),
+        home.pushes().map(({ body }) => body.startsWith('Every 1200 has been offline')),
         [true],
     );
 });
@@ -93,7 +93,7 @@ test('a removed device is taken out of past power cuts, and an entry goes with i
     }
 
     const left = await activityWithout(devices[0]);
-    assert.deepEqual(titles(left), ['Device offline']);
+    assert.deepEqual(titles(left), ['A device was offline']);
     assert.match(left[0].body, /^Every 120 went offline/);
     assert.doesNotMatch(JSON.stringify(left), /Every 60/);
     assert.deepEqual(await activityWithout(devices[1]), []);
