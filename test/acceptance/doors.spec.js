@@ -8,8 +8,10 @@ test('a one-time PIN, a night shift, an extension and a trip', async ({ app, add
     await startPin(app, 'Musa the guard', '771204');
     await app.tap('Weekly', 'radio');
     for (const day of ['Saturday', 'Sunday']) await app.tap(day, 'checkbox');
-    await app.type('Start time', '7pm');
     await app.type('End time', '6');
+    await app.tap('Save');
+    await app.look('guest-pin-unclear-hours', app.text('Add am or pm to both times.'));
+    await app.type('Start time', '7pm');
     await app.tap('1 week', 'radio');
     const nights = 'every day from 19:00 to 06:00 the next day';
     await app.look('guest-pin-weekly', app.text(nights));

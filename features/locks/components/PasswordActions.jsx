@@ -22,12 +22,12 @@ import { verbsFor } from '../utils/passwordStatus.js';
 const renameSchema = z.object({ name: nameSchema });
 
 const ACTIONS = {
-    rename: { icon: 'pencil-outline', title: 'Rename', detail: 'Change the guest’s name' },
-    extend: { icon: 'calendar-plus', title: 'Extend', detail: 'Let it work for longer' },
-    alerts: { icon: 'bell-outline', title: 'Arrival alerts', detail: 'Be told when they come in' },
-    freeze: { icon: 'snowflake', title: 'Freeze', detail: 'Stop it working for now' },
-    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze', detail: 'Let it work again' },
-    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke', detail: 'Stop it working for good' },
+    rename: { icon: 'pencil-outline', title: 'Rename' },
+    extend: { icon: 'calendar-plus', title: 'Extend' },
+    alerts: { icon: 'bell-outline', title: 'Arrival alerts' },
+    freeze: { icon: 'snowflake', title: 'Freeze' },
+    unfreeze: { icon: 'snowflake-off', title: 'Unfreeze' },
+    revoke: { icon: 'key-remove', tone: 'caution', title: 'Revoke' },
 };
 
 function Rename({ password, onDone }) {
@@ -66,16 +66,7 @@ export default function PasswordActions({ device, password, sheetOpeners, onClos
     }
 
     const verbs = verbsFor(password, now).filter((verb) => sheetOpeners[verb] !== false);
-    const drawAction = (verb) => (
-        <Row
-            key={verb}
-            {...ACTIONS[verb]}
-            label={ACTIONS[verb].title}
-            accessibilityHint={ACTIONS[verb].detail}
-            end={false}
-            onPress={() => choose(verb)}
-        />
-    );
+    const drawAction = (verb) => <Row key={verb} {...ACTIONS[verb]} end={false} onPress={() => choose(verb)} />;
 
     return (
         <Sheet open title={password.name} onClose={onClose}>
@@ -87,6 +78,11 @@ export default function PasswordActions({ device, password, sheetOpeners, onClos
             </View>
             <Notice text={problem} />
             {step === 'choose' && <RowGroup>{verbs.map(drawAction)}</RowGroup>}
+            {step === 'choose' && verbs.includes('freeze') && (
+                <Text variant="small" ink="inkSoft">
+                    You can undo a freeze, but revoking a PIN stops it for good.
+                </Text>
+            )}
             {step === 'rename' && <Rename password={password} onDone={onClose} />}
             {step === 'revoke' && (
                 <>
