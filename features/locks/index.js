@@ -19,7 +19,7 @@ function currentPasswords(state, device) {
     return selectFollowedLocks(state).includes(device) ? passwords : passwords.filter(({ unsent }) => unsent);
 }
 
-/** The phone's list knows at once. The device's own summary knows only after 30 s, but needs no list. */
+/** The phone's list shows an unconfirmed freeze or revoke at once. The lock's summary shows it only after 30 s. */
 function guestsNotShutOut(device, passwords, now) {
     const isUnconfirmed = (password) => password.unsent || (needsShuttingOut(password) && !isSettled(password));
     const listed = passwords.filter((password) => isUnconfirmed(password) && password.validTo > now);

@@ -86,7 +86,7 @@ export default function PinReveal({ device, password, pin, onClose }) {
                     centred
                     selectable
                     maxFontSizeMultiplier={1.2}
-                    style={!cramped && styles.digits}
+                    style={{ letterSpacing: cramped ? 1 : 6 }}
                 >
                     {pin}
                 </Text>
@@ -100,6 +100,5 @@ export default function PinReveal({ device, password, pin, onClose }) {
 }
 
 const styles = StyleSheet.create({
-    digits: { letterSpacing: 6 },
     status: { alignItems: 'center', gap: SPACE.xs },
 });

@@ -35,12 +35,12 @@ const LINKS = [
 ];
 
 /** The ways to add hardware that has no pairing code: all of them, or those for one `kind`. */
-export default function OwnDeviceLinks({ kind }) {
+export default function OwnDeviceLinks({ kind, heading = 'I already have one' }) {
     const links = LINKS.filter((link) => !kind || link.kind === kind);
     if (!kind || BRIDGED_GROUPS.includes(DEVICE_KINDS[kind].group)) links.unshift(THROUGH_BRIDGE);
     if (links.length === 0) return null;
     return (
-        <Section title="I already have one">
+        <Section title={heading}>
             <RowGroup>
                 {links.map(({ icon, title, detail, route }) => (
                     <Row key={route} {...{ icon, title, detail }} onPress={() => router.push(route)} />

@@ -38,7 +38,9 @@ export default function PairingSteps({ pairing, done, children, ...header }) {
     if (needsRadar) {
         return (
             <LockFinder header={header} onPick={pickLock}>
-                {!pairing.isMoving && !label && <OwnDeviceLinks kind={pairing.kind} />}
+                {!pairing.isMoving && !label && (
+                    <OwnDeviceLinks kind={pairing.kind} heading="Is it from another maker?" />
+                )}
             </LockFinder>
         );
     }
