@@ -92,9 +92,9 @@ function NativeMap({ focus, following, pins, lines, circles, onPress, onDrag }) 
                     lineDashPattern={dashed ? DASHES : undefined}
                 />
             ))}
-            {/* Android draws a marker once as a bitmap, so a stale pin would keep its live colour. */}
+            {/* Android draws a marker once as a bitmap, so a pin would keep its old colour or arrow. */}
             {pins.map((pin) => (
-                <Pin key={`${pin.id} ${pin.ink} ${pin.text}`} pin={pin} />
+                <Pin key={`${pin.id} ${pin.ink} ${pin.text} ${Number.isFinite(pin.heading)}`} pin={pin} />
             ))}
         </MapView>
     );

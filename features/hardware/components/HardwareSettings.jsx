@@ -59,8 +59,8 @@ function EngineControlRow({ device }) {
             />
             <FormSheet form={form} title="Engine control" actions={Boolean(host) && turnOff}>
                 <Text ink="inkSoft">
-                    Your installer has these two details. It works only if they wired the tracker to the engine, so try
-                    a cut while you are parked.
+                    Your installer has these two details. A cut works only if they wired the tracker to the engine, so
+                    try a cut while you are parked.
                 </Text>
                 <Field
                     form={form}

@@ -12,6 +12,9 @@ import { drivingAlertsSchema } from '../../../functions/shared/driving.js';
 import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
+import { clearHoursSchema } from '../../../utils/weeklyWords.js';
+
+const formSchema = clearHoursSchema('from', 'to').pipe(drivingAlertsSchema);
 
 function summaryOf({ onSpeed, speedLimitKmh, onHours, from, to }) {
     const chosen = [onSpeed && `speeds over ${speedLimitKmh} km/h`, onHours && `use outside ${from} to ${to}`].filter(
@@ -25,7 +28,7 @@ function summaryOf({ onSpeed, speedLimitKmh, onHours, from, to }) {
 export default function DrivingAlerts({ device }) {
     const { drivingAlerts } = device.vehicle;
     const form = useSheetForm({
-        schema: drivingAlertsSchema,
+        schema: formSchema,
         valuesOf: () => ({ ...drivingAlerts, speedLimitKmh: String(drivingAlerts.speedLimitKmh) }),
         async save(values) {
             await callOwner('vehicles.setDrivingAlerts', { deviceId: device.id, ...values });

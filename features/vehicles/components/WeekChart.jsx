@@ -8,6 +8,7 @@ import Text from '../../../components/Text.jsx';
 import { RADIUS, SPACE, TOUCH_PX } from '../../../constants/theme.js';
 import { formatLagos } from '../../../functions/shared/time.js';
 import { usePalette } from '../../../hooks/usePalette.js';
+import { useCramped } from '../../../hooks/useWindowSize.js';
 import { totalsOf } from '../utils/dayStory.js';
 import { distanceWords, durationWords, tripCountWords } from '../utils/tripWords.js';
 
@@ -40,6 +41,7 @@ function Bars({ day, days }) {
 
 function DayColumn({ day, days, chosen, onChoose }) {
     const palette = usePalette();
+    const cramped = useCramped();
     const dayText = { ink: chosen ? 'ink' : 'inkSoft', numberOfLines: 1, maxFontSizeMultiplier: DAY_TEXT_SCALE };
     return (
         <Tappable
@@ -53,7 +55,7 @@ function DayColumn({ day, days, chosen, onChoose }) {
                 <Bars day={day} days={days} />
             </View>
             <Text variant="small" {...dayText}>
-                {formatLagos(day.startAt, 'EEE')}
+                {formatLagos(day.startAt, cramped ? 'EEEEE' : 'EEE')}
             </Text>
             <Text variant="smallStrong" {...dayText}>
                 {formatLagos(day.startAt, 'd')}

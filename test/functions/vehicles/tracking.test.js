@@ -160,6 +160,16 @@ test('in mid-trip a report writes at most two documents, and none that Home hear
     assert.deepEqual(await tracker.sync({}), { time: world.now(), desired: [] });
 });
 
+test('staff get each position, and nothing of the trip that it belongs to', async () => {
+    const tracker = await addTracker();
+    await owner.call('homes.shareDevice', { deviceId: tracker.id, shownTo: 'everybody' });
+    await tracker.sync({ positions: drive(world.now() - 100 * SECOND_MS, [{ kmh: 36, seconds: 100 }]) });
+    await world.pass(10 * SECOND_MS).then(() => report(tracker, 1100));
+    const { position, ...rest } = await world.read(`${tracker.path}/vehicle/position`);
+    assert.equal(position.at, world.now());
+    assert.deepEqual(rest, { id: 'position', deviceId: tracker.id, reportGapMs: 0, setAside: null, clockError: null });
+});
+
 test('a moving tracker stays online, keeps the order of its reports, and goes offline from its last', async () => {
     const tracker = await addTracker({ heartbeatSec: 20 });
     for (let metres = 0; metres < 1800; metres += 100)
