@@ -11,8 +11,8 @@
 import { OnvifDevice } from '../onvif/OnvifDevice.js';
 import { capture, failure } from '../rtsp/ffmpeg.js';
 
-// About 6 MB a minute, which a home's uplink and a phone's data can bear.
-const MOST_KBPS = 768;
+// Nobody could be recognised in a smaller picture.
+const LEAST_PIXELS = 320 * 180;
 // For a stream that does not give its rate.
 const PIXELS_PER_KBPS = 600;
 const CHANNELS_AT_ONCE = 4;
@@ -27,11 +27,19 @@ export function urlWithLogin({ url, user, password }) {
     return `rtsp://${login}${url.slice('rtsp://'.length)}`;
 }
 
-/** H.264 comes first, the sharpest that is light enough and then the lightest. The rest follow, since cameras mislabel. */
+/**
+ * The lightest H.264 stream comes first, since the household pays for each relayed byte twice: at home and on the phone.
+ * Other kinds follow, because cameras mislabel them.
+ */
 export function inOrderOfChoice(profiles) {
-    const excessOf = ({ kbps, pixels }) => Math.max(0, (kbps ?? pixels / PIXELS_PER_KBPS) - MOST_KBPS);
+    const isTiny = ({ pixels }) => pixels < LEAST_PIXELS;
+    const kbpsOf = ({ kbps, pixels }) => kbps ?? pixels / PIXELS_PER_KBPS;
     return profiles.toSorted(
-        (one, other) => other.isH264 - one.isH264 || excessOf(one) - excessOf(other) || other.pixels - one.pixels,
+        (one, other) =>
+            other.isH264 - one.isH264 ||
+            isTiny(one) - isTiny(other) ||
+            kbpsOf(one) - kbpsOf(other) ||
+            one.pixels - other.pixels,
     );
 }
 

@@ -13,7 +13,7 @@ const fault = (code) =>
     );
 
 /** Gives the function that finds an element by its namespace and name. */
-function readRequest(xml) {
+export function readRequest(xml) {
     const elements = [];
     const parser = sax.parser(true, { xmlns: true });
     parser.onopentag = (element) => elements.push(element);
