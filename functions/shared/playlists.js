@@ -75,8 +75,8 @@ export function writePlaylist(all, { player, starts = [] } = {}) {
 
 /**
  * Gives null for text that lists no segment. Otherwise it gives the `count` of segments ever listed and, where the
- * playlist tells them, its `bytesPerMs`, the moment that a player which opens it now `startsAt`, and the `leadInBytes`
- * that such a player fetches first.
+ * playlist tells them, its `bytesPerMs`, the moment that a player which opens it now `startsAt`, and the `startBytes`
+ * that such a player fetches before it shows anything.
  */
 export function readPlaylist(text) {
     const valuesOf = (tag) => [...text.matchAll(new RegExp(`^#${tag}:(.*)`, 'gm'))].map(([, value]) => value);
@@ -86,10 +86,12 @@ export function readPlaylist(text) {
     // Some cameras date only their newest segments.
     const undated = text.split('#EXT-X-PROGRAM-DATE-TIME')[0].split('#EXTINF').length - 1;
     const firstAt = Date.parse(valuesOf('EXT-X-PROGRAM-DATE-TIME')[0]) - offsetOf(undated);
+    const bytesPerMs = valuesOf('EXT-X-BITRATE')[0] / BITS_A_BYTE || null;
     return {
         count: Number(valuesOf('EXT-X-MEDIA-SEQUENCE')[0] ?? 0) + durations.length,
-        bytesPerMs: valuesOf('EXT-X-BITRATE')[0] / BITS_A_BYTE || null,
+        bytesPerMs,
         startsAt: firstAt + offsetOf(-START_SEGMENTS) || null,
-        leadInBytes: Number(valuesOf('LEAD-IN-BYTES')[0]) || 0,
+        startBytes:
+            (Number(valuesOf('LEAD-IN-BYTES')[0]) || 0) + bytesPerMs * (offsetOf(Infinity) - offsetOf(-START_SEGMENTS)),
     };
 }

@@ -30,8 +30,8 @@ export function useSignsOfLife({ device, camera }, { player, found, trying }, { 
         // Snapshot and Record can be tapped on the first frame, before the picture has been seen to move.
         if (playlist) shown.current = Math.round(video.startsAt);
 
-        function onRead({ startsAt, bytesPerMs, leadInBytes }) {
-            if (usesData && !video.bytesPerMs) countData(deviceId, leadInBytes);
+        function onRead({ startsAt, bytesPerMs, startBytes }) {
+            if (usesData && !video.bytesPerMs) countData(deviceId, startBytes);
             if (startsAt && !video.isDated) Object.assign(video, { startsAt, isDated: true });
             if (video.playedMs === 0) shown.current = Math.round(video.startsAt);
             video.bytesPerMs = bytesPerMs ?? video.bytesPerMs;

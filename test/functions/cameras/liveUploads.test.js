@@ -70,12 +70,12 @@ test('a camera whose key frames are far apart skips ahead only to one of them', 
 
 test('a playlist tells the app where a player starts and how much data it uses', () => {
     const text = writePlaylist([5, 6, 7, 8, 9].map((seq) => segment(seq)));
-    assert.deepEqual(readPlaylist(text), { count: 10, bytesPerMs: 25, startsAt: 7000, leadInBytes: 0 });
+    assert.deepEqual(readPlaylist(text), { count: 10, bytesPerMs: 25, startsAt: 7000, startBytes: 75000 });
     assert.deepEqual(readPlaylist('#EXTM3U\n#EXTINF:1,\n0.m4s\n'), {
         count: 1,
         bytesPerMs: null,
         startsAt: null,
-        leadInBytes: 0,
+        startBytes: 0,
     });
     assert.equal(readPlaylist('<html>'), null);
 });

@@ -89,8 +89,8 @@ test('each player that joins between key frames gets one lead-in, and then the s
             rest.map(({ bytes }) => bytes),
             [1, 2].map((later) => bytesOf(`main ${seq + later}`, segmentBytes)),
         );
-        const { bytesPerMs, leadInBytes } = readPlaylist(String(playlist.bytes));
-        assert.deepEqual([bytesPerMs * SECOND_MS, leadInBytes], [segmentBytes, secondsAfterKey * segmentBytes]);
+        const { bytesPerMs, startBytes } = readPlaylist(String(playlist.bytes));
+        assert.deepEqual([bytesPerMs * SECOND_MS, startBytes], [segmentBytes, (secondsAfterKey + 3) * segmentBytes]);
     }
     const answers = () => camera.calls.filter((call) => call.includes('relay/answers'));
 
