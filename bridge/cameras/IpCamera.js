@@ -4,6 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { CameraControls } from './CameraControls.js';
 import { urlWithLogin } from './findCameras.js';
 import { MOTION_EVERY_MS } from './timeline.js';
+import { VIDEO_FAULTS } from '../../functions/shared/ipCameras.js';
 import { MINUTE_MS, SECOND_MS } from '../../functions/shared/time.js';
 import { capture } from '../rtsp/ffmpeg.js';
 import { LiveVideo } from '../rtsp/LiveVideo.js';
@@ -22,6 +23,8 @@ export class IpCamera {
     roles = ['camera'];
     heartbeatSec = 60;
     isReachable = false;
+    /** One of `VIDEO_FAULTS`, from when a connection fails until video arrives again. */
+    fault = null;
     /** While it is open: its `Recorder`, its `CameraControls` if it has ONVIF, and its `LiveVideo` if that is arriving. */
     recorder = null;
     controls = null;
@@ -111,6 +114,7 @@ export class IpCamera {
             // One refusal may only mean that the camera is still starting.
             const isRefused = error.reason === 'wrongLogin' && lastReason === 'wrongLogin';
             [lastReason, this.live] = [error.reason, null];
+            this.fault = VIDEO_FAULTS.includes(error.reason) ? error.reason : 'unreachable';
             this.#setReachable(false);
             this.recorder.finish();
             if (isRefused || (failures + 1) % FAILURES_BEFORE_LOOKING === 0) this.#link.lookFor(this);
@@ -140,7 +144,7 @@ export class IpCamera {
     }
 
     #onSegment(header, segment) {
-        this.#lastSeq = segment.seq;
+        [this.#lastSeq, this.fault] = [segment.seq, null];
         this.recorder.add(header, segment);
         this.#setReachable(true);
         this.#link.emit('heard', this.id);

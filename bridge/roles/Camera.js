@@ -77,7 +77,8 @@ class Camera {
 
     state() {
         const { address, port } = this.#server?.address() ?? {};
-        return { camera: { ...this.#endpoint.state, localUrl: port ? `http://${address}:${port}` : null } };
+        const faults = { videoFault: this.#camera.fault, recordingFault: this.#camera.recorder.fault };
+        return { camera: { ...this.#endpoint.state, ...faults, localUrl: port ? `http://${address}:${port}` : null } };
     }
 
     report() {

@@ -10,6 +10,8 @@ const FILE_MS = MINUTE_MS;
 const FLUSH_MS = 3 * SECOND_MS;
 // A disk that has hung must not fill the memory.
 const MOST_WAITING = 20;
+// A disk that stumbles for less than this is not worth anybody's attention.
+const FAULT_AFTER_MS = 30 * SECOND_MS;
 const NAME = /^(?<from>\d+)(-(?<to>\d+)-(?<size>\d+))?\.(?<type>mp4|open|motion)$/;
 
 /**
@@ -31,6 +33,7 @@ export class Recorder {
     #queue = Promise.resolve();
     #waiting = 0;
     #lastFailure = null;
+    #unwrittenMs = 0;
 
     /** `makeRoom()` resolves to whether another file may be begun. */
     constructor(folder, options) {
@@ -48,8 +51,15 @@ export class Recorder {
         return this.files.find((file) => file.path.endsWith('.mp4'));
     }
 
+    /** "diskFull" or "diskFailed" while video is being lost, and otherwise null. */
+    get fault() {
+        if (this.#unwrittenMs < FAULT_AFTER_MS) return null;
+        return this.#lastFailure === 'ENOSPC' ? 'diskFull' : 'diskFailed';
+    }
+
     /** Takes a segment of a `LiveVideo`. */
     add(header, { at, durationMs, bytes, seq, isKey }) {
+        this.#unwrittenMs += durationMs;
         if (this.#waiting >= MOST_WAITING) return this.#fail(new Error('The disk cannot keep up.'));
         return this.#inTurn(async () => {
             const { file, nextSeq, flushedAt } = this.#writing ?? {};
@@ -60,7 +70,7 @@ export class Recorder {
 
             await this.#append(bytes, durationMs);
             this.#writing.nextSeq = seq + 1;
-            this.#lastFailure = null;
+            [this.#lastFailure, this.#unwrittenMs] = [null, 0];
             if (at - flushedAt < FLUSH_MS) return;
             this.#writing.flushedAt = at;
             await this.#writing.handle.sync();
@@ -121,7 +131,9 @@ export class Recorder {
     }
 
     async #begin(header, at) {
-        if (!(await this.#options.makeRoom())) throw new Error('The disk is full of other files.');
+        if (!(await this.#options.makeRoom())) {
+            throw Object.assign(new Error('The disk is full of other files.'), { code: 'ENOSPC' });
+        }
         const file = { path: join(this.#folder, `${at}.open`), from: at, to: at, size: 0 };
         this.#writing = { file, handle: await open(file.path, 'w', 0o600) };
         this.files.push(file);

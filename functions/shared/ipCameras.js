@@ -1,10 +1,14 @@
-/** What an owner tells a bridge about an IP camera or an NVR. */
+/** What an owner and a bridge tell each other about an IP camera or an NVR. */
 import { z } from 'zod';
 
 import { isLocalHost } from './cameras.js';
 import { withoutBlanks } from './fields.js';
 
 export const MAX_IP_CAMERAS = 32;
+
+/** Why a bridge gets no video from a camera, and why it cannot record the video that it gets. */
+export const VIDEO_FAULTS = ['unreachable', 'wrongLogin', 'notH264', 'noFfmpeg'];
+export const RECORDING_FAULTS = ['diskFull', 'diskFailed'];
 
 // A password may itself hold an @, so the login runs to the last one that has a host after it.
 const ADDRESS =

@@ -4,6 +4,7 @@ import { keyOf, replaceKey } from './access.js';
 import { applyCameraEvents, cameraEventsSchema } from './events.js';
 import { eraseStillsSoon } from './stills.js';
 import { CAMERA_KINDS, cameraAddressSchema, cameraSettingsSchema } from '../../shared/cameras.js';
+import { RECORDING_FAULTS, VIDEO_FAULTS } from '../../shared/ipCameras.js';
 import { logsPath } from '../arming/records.js';
 import { updateDevice, updatePart } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
@@ -24,6 +25,7 @@ const UNHEARD_CAMERA = {
     powerSave: null,
     trackerId: null,
     // It gains `motionAlerts` once somebody chooses, and `events` (see `events.js`) at its first event.
+    // Behind a bridge it also has `videoFault` and `recordingFault`, which are null while all is well.
 };
 
 const stateSchema = cameraSettingsSchema.extend({
@@ -31,9 +33,12 @@ const stateSchema = cameraSettingsSchema.extend({
     localUrl: cameraAddressSchema.nullable().default(null),
     remoteUrl: cameraAddressSchema.nullable().default(null),
     relays: z.boolean().default(false),
+    videoFault: z.enum(VIDEO_FAULTS).nullish(),
+    recordingFault: z.enum(RECORDING_FAULTS).nullish(),
 });
 
-function applyState(tx, device, { fresh, state }) {
+function applyState(tx, device, { fresh, fellSilent, state }) {
+    if (fellSilent) updatePart(tx, device, 'camera', { videoFault: state.camera?.videoFault ?? null });
     if (!fresh || !state.camera) return;
     const { keyId, ...reported } = state.camera;
     const { wantedKey = 0, heldKey: lastHeld = 0 } = device.camera;

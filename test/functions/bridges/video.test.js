@@ -24,6 +24,7 @@ import { LiveVideo } from '../../../bridge/rtsp/LiveVideo.js';
 import { GLIMPSE, MotionDetector } from '../../../bridge/rtsp/MotionDetector.js';
 import { framesIn, partsOf, readHeader, readSamples, spanOf, VIDEO, writeFragment } from '../../../bridge/rtsp/mp4.js';
 import { fragmentsOf, momentIn, videoIn } from '../../../bridge/rtsp/recordedFiles.js';
+import { Recorder } from '../../../bridge/rtsp/Recorder.js';
 import { VideoStore } from '../../../bridge/rtsp/VideoStore.js';
 import { recordingsSchema } from '../../../functions/shared/cameras.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
@@ -173,6 +174,18 @@ describe('recordings', () => {
         const used = sizes.reduce((sum, size) => sum + size);
         assert.ok(used > 80000 && used <= 120000, `${used} bytes`);
         assert.deepEqual([readdirSync(join(folder, 'gate')), porch.files.at(-1).to], [[], START + HOUR_MS + 720000]);
+    });
+
+    test('tell of a full or a missing disk, but not of a stumble, and go on once it is mended', async () => {
+        let hasRoom = false;
+        const { folder } = newStore();
+        const recorder = new Recorder(folder, { makeRoom: () => hasRoom, onError() {} });
+        const faultAfter = (seconds) => film({ seconds, recorder }).then(() => recorder.fault);
+        assert.deepEqual([await faultAfter(20), await faultAfter(20)], [null, 'diskFull']);
+        hasRoom = true;
+        assert.equal(await faultAfter(2), null);
+        rmSync(folder, { recursive: true });
+        assert.equal(await faultAfter(40), 'diskFailed');
     });
 
     test('made before the bridge knew the time are given their true times', async () => {
