@@ -5,6 +5,7 @@ import { forgetLinks, forgetLinksExcept } from './services/cameraLink.js';
 import { forgetPasses } from './services/passes.js';
 import { dropOrphanedStills } from './services/stills.js';
 import { stillsSlice } from './slice.js';
+import { recordingFaultOf, videoFaultOf, wordsFor } from './utils/bridgeFaults.js';
 import { onReturnToApp } from '../../services/appState.js';
 import { formerLogins } from '../../services/cameraKeychain.js';
 import { selectNetworkType } from '../../services/connection.js';
@@ -22,7 +23,12 @@ const SILENT_DETAILS = {
 
 const checkCamera = (device, now) =>
     concernsAbout(device, {
-        silence: silenceOf(device, now, SILENT_DETAILS[device.kind]),
+        silence: silenceOf(device, now, wordsFor(videoFaultOf(device)) ?? SILENT_DETAILS[device.kind]),
+        recording: recordingFaultOf(device) && {
+            type: 'upkeep',
+            words: 'is not recording',
+            detail: wordsFor(recordingFaultOf(device)),
+        },
         needsBridge: device.recorder && {
             type: 'silent',
             words: 'needs a bridge',

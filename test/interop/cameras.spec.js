@@ -2,10 +2,13 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { HOST } from '../../dev/addresses.js';
+import { BridgeRig } from '../../dev/devices/bridge/BridgeRig.js';
 import { URLS } from '../../dev/thisCopy.js';
+import { MINUTE_MS } from '../../functions/shared/time.js';
 import { runBridge } from '../support/bridgeProcess.js';
 import { changeField, documentsIn } from '../support/emulatorData.js';
 import { expect, test } from '../support/fixtures.js';
+import { startAnnouncing } from '../support/onvif/announcements.js';
 import { startOnvifCamera } from '../support/onvif/mockCamera.js';
 import { credentialsOf, givePinBeforehand } from '../support/phoneCredentials.js';
 import { CAMERA_LOGIN, startRtspCameras } from '../support/rtspCameras.js';
@@ -94,6 +97,44 @@ test('two RTSP cameras are watched at home, and through the relay after a power 
     await app.tap(/^(Motion|Routine) at /, 'radio');
     await app.tap('Play');
     await expectPlaying(app);
+});
+
+test('a camera is found with no address, and the app says why its video stops', async ({ app }, info) => {
+    const rtsp = await startRtspCameras(info.outputPath('rtsp'), { sub: 'g711' });
+    const gate = await startOnvifCamera({ login: CAMERA_LOGIN, streams: [{ source: 'lens', url: rtsp.urlOf('sub') }] });
+    const network = await startAnnouncing([{ urn: 'urn:uuid:gate', port: gate.port }]);
+    let skippedMs = 0;
+    // The bridge's own program would ask the real network.
+    const rig = await BridgeRig.start({
+        serverUrl: URLS.functions,
+        uptimeMs: () => Math.round(performance.now()) + skippedMs,
+    });
+    stops.push(rtsp.cutPower, gate.stop, network.stop, () => rig.stop());
+    rig.cameraNetwork.discover = network.discover;
+    await rig.powerOn();
+    await rig.bridge.syncNow();
+    const { pairingCode } = rig.bridge.identity;
+    await (await credentialsOf(app)).call('devices.claim', { pairingCode, name: 'Hall bridge' });
+
+    await app.open('/through-bridge?kind=camera');
+    await lookFor(app, '');
+    await app.sees('Acme Eye 2', PATIENTLY);
+    await app.look('bridge-camera-found');
+    await addAs(app, /^Camera 1/, 'Back gate');
+    await watch(app, 'Back gate');
+
+    rtsp.cutPower();
+    await rtsp.powerOn({ password: 'changed' });
+    await expect.poll(() => rig.bridge.links.camera.devices[0].fault).toBe('wrongLogin');
+    skippedMs += 2 * MINUTE_MS;
+    await app.sees('The camera refuses the password that the bridge has.', PATIENTLY);
+    await app.look('bridge-camera-password');
+    await app.tap('Enter its password');
+    await lookFor(app, rtsp.urlOf('sub'), 'changed');
+    await app.sees(/The password was accepted/, PATIENTLY);
+    await app.tap('Back');
+    await app.sees(LIVE, PATIENTLY);
+    await app.seesNo('This camera cannot alert you');
 });
 
 test('a format 1 camera moves to the bridge by ONVIF, turns, records and is erased', async ({

@@ -24,14 +24,14 @@ const KINDS = {
     h265: { scene: 'porch', encoding: '-t 1 -s 160x90 -c:v libx265 -preset ultrafast -bf 0 -an', sound: '-an' },
 };
 
-const settingsFor = (address) => ({
+const settingsFor = (address, password) => ({
     ...{ api: false, metrics: false, pprof: false, playback: false },
     ...{ rtmp: false, srt: false, webrtc: false, hls: false },
     rtspAddress: address,
     rtspTransports: ['tcp'],
     authInternalUsers: [
         { user: 'any', permissions: [{ action: 'publish' }] },
-        { user: CAMERA_LOGIN.username, pass: CAMERA_LOGIN.password, permissions: [{ action: 'read' }] },
+        { user: CAMERA_LOGIN.username, pass: password, permissions: [{ action: 'read' }] },
     ],
     paths: { all_others: {} },
 });
@@ -42,7 +42,6 @@ export async function startRtspCameras(folder, streams) {
     const urlOf = (path) => `rtsp://${HOST}:${port}/${path}`;
     const running = [];
     await mkdir(folder, { recursive: true });
-    await writeFile(join(folder, 'mediamtx.yml'), JSON.stringify(settingsFor(`${HOST}:${port}`)));
 
     async function playerArgs([path, kind]) {
         const { scene, encoding, sound } = KINDS[kind];
@@ -53,7 +52,8 @@ export async function startRtspCameras(folder, streams) {
     }
     const players = await Promise.all(Object.entries(streams).map(playerArgs));
 
-    async function powerOn() {
+    async function powerOn({ password } = CAMERA_LOGIN) {
+        await writeFile(join(folder, 'mediamtx.yml'), JSON.stringify(settingsFor(`${HOST}:${port}`, password)));
         const server = spawn(mediamtx, ['mediamtx.yml'], { cwd: folder });
         let log = '';
         running.push(server);

@@ -57,6 +57,7 @@ export class BridgeRig {
     bridge = null;
     /** What the bridge has logged, as "doing: why". */
     failures = [];
+    cameraNetwork = { ...LOOPBACK_CAMERAS };
 
     #options;
     #matter = null;
@@ -93,7 +94,7 @@ export class BridgeRig {
             matter: new MatterLink({ openNetwork, openFile, log }),
             camera: new CameraLink({
                 file: openFile('cameras'),
-                network: LOOPBACK_CAMERAS,
+                network: this.cameraNetwork,
                 recordings: { folder: join(this.folder, 'recordings'), budgetBytes: RECORDINGS_BYTES },
                 log,
             }),

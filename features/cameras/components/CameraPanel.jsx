@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import BridgeFault from './BridgeFault.jsx';
 import LiveView from './live/LiveView.jsx';
 import Playback from './playback/Playback.jsx';
 import UnsavedNotices from './UnsavedNotices.jsx';
@@ -66,6 +67,7 @@ export default function CameraPanel({ device, tab, eventAt, children }) {
     return (
         <FrameCornerContext value={viewSwitch}>
             {tab === 'live' ? <LiveView key={view} feed={feed} /> : <Playback feed={feed} eventAt={eventAt} />}
+            <BridgeFault device={device} />
             {unsaved}
             <CameraFacts device={device} bytesUsed={bytesUsed} />
             <RowGroup>

@@ -1,5 +1,6 @@
 import FrameCover from '../../../../components/video/FrameCover.jsx';
 import { problemWords } from '../../../../utils/problemWords.js';
+import { videoFaultOf } from '../../utils/bridgeFaults.js';
 import { MAX_TRIES } from '../../utils/streamRules.js';
 
 const RELAY_CLOSED = ['relayNotSetUp', 'relayUnsupported', 'relayOff', 'relayUsedUp'];
@@ -8,6 +9,8 @@ export const isRelayClosed = (problem) => RELAY_CLOSED.includes(problem?.reason)
 
 function coverFor({ phase, failures, problem }, device) {
     if (phase === 'connecting') return { title: 'Connecting to the camera', onRetry: null };
+    const fault = ['failed', 'cameraOffline'].includes(phase) && videoFaultOf(device);
+    if (fault) return { icon: 'cctv-off', title: 'Camera offline', text: fault.cause };
     // A camera that is reporting to the server is not offline, even though this phone has no way to it.
     if (isRelayClosed(problem) && device.online) {
         return { icon: 'wifi-off', title: 'You cannot watch from here', text: problemWords(problem) };
