@@ -161,7 +161,7 @@ test('a format 1 camera moves to the bridge by ONVIF, turns, records and is eras
     await app.sees(/set the sub-stream to H\.264/, PATIENTLY);
     await app.look('bridge-camera-h265');
     await lookFor(app, `${HOST}:${gate.port}`);
-    await app.sees('Tap the one that is Back gate.', PATIENTLY);
+    await app.sees('Tap the camera that is Back gate.', PATIENTLY);
     await app.look('camera-moving');
     await app.tap(/^Camera 1/);
     await app.sees('Back gate now uses Hall bridge.');

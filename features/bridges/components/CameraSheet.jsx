@@ -1,26 +1,27 @@
 import Field from '../../../components/fields/Field.jsx';
 import PasswordField from '../../../components/fields/PasswordField.jsx';
-import NumberedSteps from '../../../components/NumberedSteps.jsx';
 import FormSheet from '../../../components/overlays/FormSheet.jsx';
+import Text from '../../../components/Text.jsx';
 
 const AS_TYPED = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' };
-
-const STEPS = [
-    'Connect the camera, or the CCTV recorder that your cameras plug into, to the same router as the bridge.',
-    'In its own app or menu, turn on “ONVIF” or “Camera account”. Enter the user name and password from there.',
-];
 
 /** Asks for what a bridge needs to find an IP camera, or every channel of an NVR. */
 export default function CameraSheet({ form }) {
     return (
         <FormSheet form={form} title="Add an IP camera">
-            <NumberedSteps steps={STEPS} />
-            <Field form={form} name="user" label="Camera user name" {...AS_TYPED} />
+            <Text ink="inkSoft">The camera or CCTV recorder must be on the same router as the bridge.</Text>
+            <Field
+                form={form}
+                name="user"
+                label="Camera user name"
+                hint="In the camera’s own app or menu, turn on “ONVIF” or “Camera account”. Use the name and password from there."
+                {...AS_TYPED}
+            />
             <PasswordField
                 form={form}
                 name="password"
                 label="Camera password"
-                hint="It is kept only on your bridge."
+                hint="Only your bridge keeps this password."
                 {...AS_TYPED}
             />
             <Field

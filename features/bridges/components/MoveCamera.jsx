@@ -20,12 +20,12 @@ export default function MoveCamera({ bridge, camera }) {
 
     if (found.length === 0) {
         return (
-            <Text ink="inkSoft">{`First let the bridge find ${camera.name}. It keeps its name and its saved clips.`}</Text>
+            <Text ink="inkSoft">{`Tap “IP camera” below, so that the bridge can find ${camera.name}. The camera will keep its name and its saved clips.`}</Text>
         );
     }
     return (
         <Section title="Found">
-            <Text ink="inkSoft">{move.busy ? 'Moving it…' : `Tap the one that is ${camera.name}.`}</Text>
+            <Text ink="inkSoft">{move.busy ? `Moving ${camera.name}…` : `Tap the camera that is ${camera.name}.`}</Text>
             <RowGroup>
                 {found.map(({ id, name, model }) => (
                     <Row

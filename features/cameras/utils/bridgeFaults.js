@@ -6,7 +6,7 @@ const VIDEO_FAULTS = {
     },
     wrongLogin: {
         cause: 'The camera refuses the password that the bridge has.',
-        advice: 'Its password may have been changed, or the camera may have been reset. The owner needs to enter the new password.',
+        advice: 'Its password may have been changed, or the camera may have been reset. The bridge needs the new password.',
         needsPassword: true,
     },
     notH264: {
@@ -37,9 +37,9 @@ const RECORDING_FAULTS = {
 
 export function videoFaultOf({ online, lostWithBridgeAt, camera }) {
     if (online) return undefined;
-    return lostWithBridgeAt ? BRIDGE_OFFLINE : VIDEO_FAULTS[camera.videoFault];
+    return lostWithBridgeAt ? BRIDGE_OFFLINE : VIDEO_FAULTS[camera?.videoFault];
 }
 
-export const recordingFaultOf = ({ online, camera }) => (online ? RECORDING_FAULTS[camera.recordingFault] : undefined);
+export const recordingFaultOf = ({ online, camera }) => (online ? RECORDING_FAULTS[camera?.recordingFault] : undefined);
 
 export const wordsFor = (fault) => fault && `${fault.cause} ${fault.advice}`;

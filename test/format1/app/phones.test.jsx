@@ -104,11 +104,13 @@ test('back online, it is still signed in, and sends its two SOSes, their evidenc
     expectShown('Sending SOS in');
 });
 
-test('an IP camera keeps its card, calls no recorder, and leads to a bridge with the login that was stored', async () => {
+test('an IP camera keeps its card and clips, calls no recorder, and leads to a bridge with the login that was stored', async () => {
     const phone = await openPhone('furnished');
     const { id, name, logins } = devices.compoundCamera;
     await visit('/');
     expectShown(new RegExp(`${name}.*Needs a bridge`));
+    await visit(`/media?deviceId=${id}`);
+    expect(screen.getByLabelText(new RegExp(`^Clip, 0:15, ${name}`))).toBeTruthy();
     phone.answerOthers = jest.fn(phone.answerOthers);
     await visit(`/camera/${id}`);
     expectShown('This camera now needs a bridge');

@@ -35,6 +35,14 @@ test('a setting stays as the camera reported it until the camera confirms, howev
     await assert.rejects(configure(await addCamera(), { powerSave: true }), { reason: 'unsupported' });
 });
 
+test('a fault in recording stands until the camera says that it has ended', async () => {
+    const camera = await addCamera();
+    for (const recordingFault of ['diskFull', null]) {
+        await camera.report({ recordingFault });
+        assert.equal((await camera.read()).camera.recordingFault, recordingFault);
+    }
+});
+
 test('a tracker has one dash cam and a dash cam one tracker, even when links are made at once', async () => {
     const dashCams = [await addCamera({ kind: 'dashCam' }), await addCamera({ kind: 'dashCam' })];
     const trackers = [await owner.addDevice({ kind: 'tracker' }), await owner.addDevice({ kind: 'tracker' })];

@@ -82,6 +82,7 @@ test.each([
     ['Door is unlocked', door({ bolt: 'unlocked' }), '/lock/lock'],
     ['Door has been offline since 23:10', door({}, SILENT), '/lock/lock'],
     ['Gate has been offline since 23:10', device('camera', 'Gate', SILENT), '/camera/camera'],
+    ['Gate is not recording', device('camera', 'Gate', { camera: { recordingFault: 'diskFull' } }), '/camera/camera'],
     ['Dash has been offline since 23:10', device('dashCam', 'Dash', SILENT), '/camera/dashCam'],
     ['Car has been offline since 23:10', car({}, SILENT), '/vehicle/tracker'],
     ['Car has no position yet', car({ position: null }), '/vehicle/tracker'],
