@@ -1,6 +1,6 @@
 /**
- * Keeps pushes and texts away from a phone whose SOS is on, since a sound could give away somebody who is hiding. The
- * app runs for the whole of an SOS, so it still hears of an alarm from Firestore, and shows it silently.
+ * Keeps pushes and texts away from a phone whose discreet SOS is on, since a sound could give away somebody who is hiding.
+ * The app runs for the whole of an SOS, so it still hears of an alarm from Firestore, and shows it silently.
  */
 import { userPath } from '../shared/paths.js';
 import { silencesAlert } from '../shared/sos.js';

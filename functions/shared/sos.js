@@ -52,11 +52,11 @@ const SOS_SILENCE_MS = 2 * HOUR_MS;
 const DANGERS_TO_LIFE = ['gas', 'smoke', 'carbonMonoxide'];
 
 /**
- * Whether an alert must make no sound on the phone that is running this SOS, because its owner may be hiding. `kind` is
- * the alert's kind of incident, if it has one. Gas and fire still ring, unless the owner has chosen discreet mode.
+ * Whether an alert must make no sound on the phone that is running this SOS. Only a discreet one silences anything, since
+ * its owner may be hiding, and gas and fire ring even then. `kind` is the alert's kind of incident, if it has one.
  */
 export const silencesAlert = ({ startedAt, discreet }, kind, now) =>
-    now - startedAt < SOS_SILENCE_MS && (Boolean(discreet) || !DANGERS_TO_LIFE.includes(kind));
+    Boolean(discreet) && now - startedAt < SOS_SILENCE_MS && !DANGERS_TO_LIFE.includes(kind);
 
 export const shareLink = (functionsUrl, shareToken) => `${functionsUrl}/s/${shareToken}`;
 

@@ -1,5 +1,5 @@
 import { AppDriver } from '../support/AppDriver.js';
-import { expect, workbench } from '../support/fixtures.js';
+import { expect } from '../support/fixtures.js';
 import { ringing } from '../support/phoneNotifications.js';
 import { readPhoneStorage } from '../support/phoneStorage.js';
 import { COROLLA, enterPin, IN_LAGOS, showCorolla, test } from '../support/sosFixtures.js';
@@ -98,7 +98,6 @@ test('by consent, the link follows the car until the SOS ends', async ({ app, so
 test('the widget starts a discreet SOS that records at once, and only tapping SOS shows it', async ({
     app,
     sos,
-    phone,
     addDevice,
 }) => {
     const seesNoSign = () => app.seesNo(/SOS (active|is on|is unsent)|during an SOS|Not safe|Still active/);
@@ -142,6 +141,6 @@ test('the widget starts a discreet SOS that records at once, and only tapping SO
 
     await (await addDevice({ kind: 'gasDetector', name: 'Kitchen gas' })).change({ alarm: true });
     await app.button('Dismiss alert').waitFor();
-    expect(await ringing(app)).toEqual([]);
-    expect((await workbench.get('push')).filter(({ to }) => to === phone)).toEqual([]);
+    await expect.poll(() => ringing(app)).toEqual(['Gas alarm']);
+    expect(await sos.sessions()).toMatchObject([{ status: 'active', discreet: true }]);
 });

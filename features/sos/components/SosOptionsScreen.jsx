@@ -100,14 +100,14 @@ function StartingOptions() {
                     <ToggleRow
                         icon="eye-off-outline"
                         title="Discreet mode"
-                        detail="It hides the SOS and silences alarms. Tap SOS again to see or end it."
+                        detail="It hides your SOS after the countdown. Tap SOS again to see or end it."
                         value={discreet}
                         onChange={(wanted) => dispatch(optionsChosen({ discreet: wanted }))}
                     />
                 </RowGroup>
                 <Text variant="small" ink="inkSoft">
-                    In case you are hiding, only gas, smoke and carbon monoxide alarms ring this phone in the first two
-                    hours of an SOS. In discreet mode, those are silent too.
+                    In case you are hiding, a discreet SOS silences Maigadi on this phone for up to two hours. Gas,
+                    smoke and carbon monoxide alarms still ring.
                 </Text>
             </Section>
             <HomeScreenOptions />

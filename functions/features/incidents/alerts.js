@@ -56,7 +56,7 @@ async function compose(tx, { ownerId, about }, recipient) {
     if (warning) return warning;
     if (!person.hasApp) return textForNeighbour(tx, incident, person);
     const body = onePartText(incident, (short) => incidentNotice(short, person.id, tx.now));
-    // The kind decides whether the text waits while this person's SOS is on.
+    // The kind decides whether the text waits while this person's discreet SOS is on.
     return { body, data: { kind: incident.kind } };
 }
 

@@ -12,7 +12,7 @@ const world = await startTestServer({ store: createMemoryStore() });
 after(world.stop);
 
 /** Starts an SOS on `phone`, and gives the function that ends it. */
-async function startSos(home, { discreet = false, phone = home } = {}) {
+async function startSos(home, { discreet = true, phone = home } = {}) {
     await addContacts(home, 1);
     const report = { ...sosIdentity(world.now()), discreet };
     await phone.sos('sos.report', { ...report, status: 'active' });
@@ -24,7 +24,14 @@ async function signInAgain(home) {
     return world.signIn(home.phone);
 }
 
-test('a break-in makes no sound on the phone whose SOS is on, reaches everybody else, and is texted after the end', async () => {
+async function assertBreakInIsHeard(home) {
+    await home.door.open();
+    await world.pass(MINUTE_MS - 1);
+    assert.equal(home.rings().length, 1);
+    assert.match(home.texts().at(-1), /Break-in alarm/);
+}
+
+test('a break-in makes no sound on the phone whose discreet SOS is on, reaches everybody else, and is texted after the end', async () => {
     const home = await armedHome(world, 'night');
     const [spouse, neighbour] = [await home.addMember('family'), await home.addNeighbour()];
     const end = await startSos(home);
@@ -39,19 +46,20 @@ test('a break-in makes no sound on the phone whose SOS is on, reaches everybody 
     assert.match(home.texts()[0], /Break-in alarm/);
 });
 
-test('a gas alarm rings and is texted during an ordinary SOS, and after the end of a discreet one', async () => {
-    for (const discreet of [false, true]) {
-        const { home, gas } = await homeWithDetector(world);
-        const end = await startSos(home, { discreet });
-        await gas.report('alarm');
+test('a detector’s alarm rings and is texted even during a discreet SOS', async () => {
+    for (const kind of ['gasDetector', 'smokeDetector']) {
+        const { home, gas: detector } = await homeWithDetector(world, { kind });
+        await startSos(home);
+        await detector.report('alarm');
         await world.pass(MINUTE_MS - 1);
-        assert.deepEqual([home.pushes().length, home.texts().length], discreet ? [0, 0] : [1, 1]);
-
-        await world.pass(20 * MINUTE_MS);
-        await end();
-        await world.pass(10 * MINUTE_MS);
-        assert.deepEqual([home.pushes()[0].urgent, home.texts().length], [true, 1]);
+        assert.deepEqual([home.pushes().length, home.texts().length], [1, 1], kind);
     }
+});
+
+test('an ordinary SOS silences nothing', async () => {
+    const home = await armedHome(world, 'night');
+    await startSos(home, { discreet: false });
+    await assertBreakInIsHeard(home);
 });
 
 test('the account’s other phones still ring', async () => {
@@ -59,25 +67,20 @@ test('the account’s other phones still ring', async () => {
     const tablet = await signInAgain(home);
     await tablet.sos('sos.confirmPin', { pin: HOUSEHOLD_PIN });
     await tablet.call('notifications.registerPush', { pushToken: 'tablet' });
-    await startSos(home, { discreet: true });
+    await startSos(home);
     await home.door.open();
     assert.deepEqual(home.rings()[0].tokens, ['tablet']);
 });
 
 test('an SOS that is never ended silences nothing after two hours', async () => {
-    const { home, gas } = await homeWithDetector(world);
-    await startSos(home, { discreet: true });
+    const home = await armedHome(world, 'night');
+    await startSos(home);
     await world.pass(2 * HOUR_MS);
-    await gas.report('alarm');
-    await world.pass(MINUTE_MS - 1);
-    assert.deepEqual([home.pushes().length, home.texts().length], [1, 1]);
+    await assertBreakInIsHeard(home);
 });
 
 test('an SOS from a phone that has not given the PIN silences nothing', async () => {
     const home = await armedHome(world, 'night');
-    await startSos(home, { discreet: true, phone: await signInAgain(home) });
-    await home.door.open();
-    await world.pass(MINUTE_MS - 1);
-    assert.equal(home.rings().length, 1);
-    assert.match(home.texts().at(-1), /Break-in alarm/);
+    await startSos(home, { phone: await signInAgain(home) });
+    await assertBreakInIsHeard(home);
 });

@@ -134,13 +134,13 @@ function LocationWarning() {
     );
 }
 
-function SilenceNotice({ discreet }) {
+function SilenceNotice() {
     if (!useSelector(selectSilencedBySos)) return null;
     return (
         <Notice
             tone="neutral"
             icon="volume-off"
-            title={discreet ? 'Alarms are silent for two hours' : 'For two hours, only gas and smoke alarms ring'}
+            title="For two hours, only gas and smoke alarms ring"
             text="Calls and texts can still sound. If you are hiding, put your phone on silent."
         />
     );
@@ -168,7 +168,7 @@ export default function ActiveSos({ session }) {
             <Notice icon="camera-off-outline" text={session.captureProblems.photo} />
             <SosMap live fix={session.lastFix} trail={session.trail} clock={phoneNow} />
             <ContactsNotified contacts={contacts} unsent={session.unsent} />
-            <SilenceNotice discreet={session.discreet} />
+            <SilenceNotice />
             <EvidenceTally session={session} />
             {ending && <EndSosPrompt sessionId={session.id} onEnd={end} onClose={() => setEnding(false)} />}
         </Screen>

@@ -1,7 +1,7 @@
 /**
  * A session is the document `users/<uid>/sosSessions/<id>`, which its owner can read. It holds:
  * - `id`, `userId` and `shareToken`, and the `phoneId` of the phone that runs it, which may be `untrusted`;
- * - `discreet`, which silences even gas and fire alarms on that phone (see `services/sosSilence.js`);
+ * - `discreet`, which silences most alerts on that phone (see `services/sosSilence.js`);
  * - `status`: "countdown", "active", "ended", "cancelled" or "contactLost". `endedElsewhere` means by another phone;
  * - `startedAt` and `endedAt`, by the server's clock, and `phoneClock`, which says how wrong the phone's is;
  * - `lastHeardAt`, `batteryPct`, `lastLat`, `lastLng`, `lastAccuracyM` and `lastFixAt`, from the newest report;

@@ -6,6 +6,8 @@ import { storeAfter } from '../../../support/renderScreen.jsx';
 
 const SOURCE = { deviceId: 'device-id', deviceKind: 'doorSensor', name: 'Front door', since: String(Date.now()) };
 
+const DISCREET = optionsChosen({ discreet: true });
+
 const tapSos = (startedAt = Date.now()) => sosTapped({ id: 'tonight', startedAt });
 
 const ring = (kind, number) =>
@@ -19,22 +21,22 @@ function notificationsAfter(actions) {
 }
 
 test.each([
-    ['breakIn', 'an ordinary', 'silent'],
-    ['theft', 'an ordinary', 'silent'],
-    ['gas', 'an ordinary', 'loud'],
-    ['smoke', 'an ordinary', 'loud'],
-    ['carbonMonoxide', 'an ordinary', 'loud'],
-    ['gas', 'a discreet', 'silent'],
+    ['breakIn', 'an ordinary', 'loud'],
+    ['breakIn', 'a discreet', 'silent'],
+    ['theft', 'a discreet', 'silent'],
+    ['gas', 'a discreet', 'loud'],
+    ['smoke', 'a discreet', 'loud'],
+    ['carbonMonoxide', 'a discreet', 'loud'],
 ])('a %s alarm during %s SOS is %s', (kind, sos, expected) => {
     const chosen = optionsChosen({ discreet: sos === 'a discreet' });
     expect(notificationsAfter([chosen, tapSos(), ring(kind, 1)])).toEqual([expected]);
 });
 
-test('tapping SOS silences an alarm that is ringing, and it rings again once the SOS is over', () => {
-    const actions = [ring('breakIn', 1), tapSos(), sosCancelled(Date.now())];
+test('a discreet SOS silences an alarm that is ringing, and it rings again once the SOS is over', () => {
+    const actions = [DISCREET, ring('breakIn', 1), tapSos(), sosCancelled(Date.now())];
     expect(notificationsAfter(actions)).toEqual(['loud', 'silent', 'loud']);
 });
 
 test('an SOS that has been on for two hours silences nothing', () => {
-    expect(notificationsAfter([tapSos(Date.now() - 2 * HOUR_MS), ring('breakIn', 1)])).toEqual(['loud']);
+    expect(notificationsAfter([DISCREET, tapSos(Date.now() - 2 * HOUR_MS), ring('breakIn', 1)])).toEqual(['loud']);
 });
