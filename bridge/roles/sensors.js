@@ -14,12 +14,15 @@ export const detectorRole = (kind, hazard) => ({
         const unalarmed = { alarmCount: 0, toldCount: 0, owesAllClear: false };
         const memory = Object.assign(device.memory, { ...unalarmed, ...device.memory });
         const hasUntoldAlarm = () => memory.alarmCount > memory.toldCount;
-        let [isSounding, reportedCount, isReadingStored] = [false, 0, true];
+        let [isSounding, reportedCount] = [false, 0];
+        // The reading is from before this start, and has yet to be compared with what the server shows.
+        let isReadingStored = true;
 
         function state() {
             const { [hazard]: inAlarm, fault, testing = false } = device.reading;
             if (inAlarm || hasUntoldAlarm()) return { status: 'alarm' };
-            return inAlarm === undefined ? null : { status: fault ? 'fault' : 'normal', testing };
+            if (inAlarm === undefined || isReadingStored) return null;
+            return { status: fault ? 'fault' : 'normal', testing };
         }
 
         function onHeard(before, _when, { [hazard]: inAlarm }) {

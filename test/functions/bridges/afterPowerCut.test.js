@@ -35,8 +35,9 @@ async function startBridge(t, outsides, { hasInternet }) {
         devices: Object.fromEntries(Object.keys(outsides).map((id) => [id, recordOf(id)])),
         arming: { home: { mode: 'night', since: 0 } },
     };
+    const file = { data, save: async () => {} };
     const bridge = new Bridge({
-        ...{ serverUrl: 'http://127.0.0.1', file: { data, save: async () => {} }, links: { link } },
+        ...{ serverUrl: 'http://127.0.0.1', file, links: { link } },
         ...{ log: () => {}, uptimeMs: () => uptimeMs },
     });
     t.after(() => bridge.stop());
@@ -48,7 +49,7 @@ async function startBridge(t, outsides, { hasInternet }) {
         bridge.review();
         await sleep(SETTLE_MS);
     }
-    return { link, reports, pass };
+    return { link, file, reports, pass };
 }
 
 test('with no internet, an opened door sounds the siren, and somebody who passes a camera does not', async (t) => {
@@ -66,6 +67,23 @@ test('with no internet, an opened door sounds the siren, and somebody who passes
     link.emit('heard', 'contact', { open: true });
     await pass(10 * SECOND_MS);
     assert.equal(sound.mock.callCount(), 1);
+});
+
+test('an alarm does not wait for a slow disk, but news that a power cut could undo does', async (t) => {
+    const { link, file, reports, pass } = await startBridge(t, { contact: {} }, { hasInternet: true });
+    let finishWrite;
+    const written = new Promise((resolve) => (finishWrite = resolve));
+    file.save = () => written;
+    const told = () => reports.map(({ state }) => state.open);
+    await pass(0);
+    for (const open of [true, false]) {
+        link.emit('heard', 'contact', { open });
+        await sleep(SETTLE_MS);
+    }
+    const toldBeforeTheWrite = told();
+    finishWrite();
+    await pass(0);
+    assert.deepEqual([toldBeforeTheWrite, told()], [[true], [true, false]]);
 });
 
 test('a lock has two minutes to answer before it is called silent, and is not vouched for meanwhile', async (t) => {

@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 
+import { DurableFile } from '../../../bridge/DurableFile.js';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { bridgedHome, until } from '../../support/bridgedHome.js';
 import { startTestServer } from '../../support/testServer.js';
@@ -84,6 +85,26 @@ test('a power cut during movement does not hide the next movement', async (t) =>
     await radios.motion.say({ occupancy: true });
     assert.equal((await motion.becomes(({ sensor }) => sensor.recent.length === 2)).sensor.recent[0], world.now());
     assert.deepEqual(home.pushes(), []);
+});
+
+test('an alarm that was sent but not yet saved is cleared only by the detector', async (t) => {
+    const { rig, radios, add } = await bridgedHome(t, world, ['smoke']);
+    const [smoke] = await add('smokeDetector');
+    const lastWrite = rig.bridge.save();
+    const { mock } = t.mock.method(DurableFile.prototype, 'save', async () => {});
+    await lastWrite;
+    await radios.smoke.say({ smoke: true });
+    await smoke.becomes(({ detector }) => detector.status === 'alarm');
+    mock.restore();
+    await rig.powerOff();
+    assert.equal(rig.savedState.devices[smoke.id].reading.smoke, false);
+
+    await rig.powerOn();
+    await radios.smoke.say({ battery: 70 });
+    const { detector } = await smoke.becomes(({ batteryPct }) => batteryPct === 70);
+    assert.deepEqual([detector.status, detector.lastAlarm?.endedAt], ['alarm', undefined]);
+    await radios.smoke.say({ smoke: false });
+    await smoke.becomes((stored) => stored.detector.status === 'normal');
 });
 
 test('a broker that still says "online" does not vouch for a Zigbee2MQTT that never started', async (t) => {
