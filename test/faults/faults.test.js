@@ -8,6 +8,7 @@ import { WORST_ODDS } from './world/weather.js';
 
 const RUNNER = fileURLToPath(new URL('run.js', import.meta.url));
 const SEEDS = 300;
+const BRIDGE_SEEDS = 25;
 const MOST_SEEDS_TO_CATCH = 3000;
 
 const run = (...options) =>
@@ -28,7 +29,9 @@ describe('the fault simulation', () => {
         const { failures, faults, checks } = await batch;
         assert.deepEqual(failures, []);
         assert.deepEqual(new Set(Object.keys(faults)), new Set(Object.keys(WORST_ODDS)));
-        for (const { check } of Object.values(SABOTAGE).filter(({ scenario }) => scenario !== 'month')) {
+        for (const { check } of Object.values(SABOTAGE).filter(
+            ({ scenario }) => !['month', 'bridge'].includes(scenario),
+        )) {
             assert.ok(check === 'noError' || checks[check] >= 100, check);
         }
     });
@@ -37,6 +40,15 @@ describe('the fault simulation', () => {
         const { failures, checks } = await run('--scenario=month', '--seeds=1');
         assert.deepEqual(failures, []);
         assert.ok(checks.familyLifeIsQuiet > 30);
+    });
+
+    test('the real bridge loses no alarm in a power cut, makes none up, and vouches for no sensor', async () => {
+        const { failures, checks, faults } = await run('--scenario=bridge', `--seeds=${BRIDGE_SEEDS}`);
+        assert.deepEqual(failures, []);
+        assert.ok(faults.powerCut >= BRIDGE_SEEDS);
+        for (const { check } of Object.values(SABOTAGE).filter(({ scenario }) => scenario === 'bridge')) {
+            assert.ok(checks[check] >= BRIDGE_SEEDS, check);
+        }
     });
 
     for (const [name, { check }] of Object.entries(SABOTAGE)) {

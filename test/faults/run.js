@@ -31,10 +31,13 @@ console.error = (line) => EXPECTED_IN_LOG.test(line) || logged.push({ check: 'no
 process.env.MAIGADI_KEY = 'a-key-for-the-fault-simulation-only';
 process.env.MAIGADI_PUBLIC_URL = 'http://127.0.0.1';
 const { scenarioOf, SCENARIOS } = await import('./scenarios.js');
+const { BRIDGE } = await import('./stories/bridgedHome.js');
 const { MONTH } = await import('./stories/familyMonth.js');
 const { simulate } = await import('./simulate.js');
 
-const names = [...SCENARIOS, MONTH].map(({ name }) => name);
+// These are slower than the rest, so they run only when they are named.
+const BY_NAME_ONLY = [MONTH, BRIDGE];
+const names = [...SCENARIOS, ...BY_NAME_ONLY].map(({ name }) => name);
 if (options.scenario && !names.includes(options.scenario)) {
     throw new Error(`--scenario takes one of: ${names.join(', ')}.`);
 }
@@ -61,7 +64,7 @@ async function runSeeds(sabotage) {
     const { check: wanted, scenario: only = options.scenario, stories, faults } = SABOTAGE[sabotage] ?? {};
     globalThis.sabotage = sabotage;
     for (let seed = from; seed < from + seeds; seed++) {
-        const scenario = only === MONTH.name ? MONTH : scenarioOf(seed);
+        const scenario = BY_NAME_ONLY.find(({ name }) => name === only) ?? scenarioOf(seed);
         if (only && scenario.name !== only) continue;
         const needed = scenario.stories.filter(({ name }) => stories?.includes(name) ?? true);
         const failures = await runSeed(seed, { ...scenario, stories: needed, worstFaults: faults, stopsAt: wanted });

@@ -1,4 +1,5 @@
 import { breakIn, month } from './arming.js';
+import { bridge } from './bridge.js';
 import { brownOut } from './brownOut.js';
 import { checkIn } from './checkIn.js';
 import { home, household, wavering } from './home.js';
@@ -6,7 +7,7 @@ import { leaving } from './leaving.js';
 import { road, theft } from './road.js';
 import { sos } from './sos.js';
 
-const BY_SCENARIO = { home, household, breakIn, month, wavering, brownOut, road, theft, sos, checkIn, leaving };
+const BY_SCENARIO = { home, household, breakIn, month, wavering, brownOut, road, theft, sos, checkIn, leaving, bridge };
 
 /**
  * Deliberate faults, by name. Each is a `swap` of text inside a function of `file`, which `check` must catch in its
