@@ -31,17 +31,14 @@ const shownLimits = ({ drivingAlerts, geofences, description = null }) => ({
     description,
 });
 
+const shownLive = ({ id, memory, contact, heldUntil, silenceGroup, silenceDueAt, timersAtRisk, ...shown }) => shown;
+
 /** Keeps what screens need from a vehicle's `documents`, and none of the server's working state. */
 export function vehicleReceived(id, documents) {
-    const { live, limits } = Object.fromEntries(
-        documents.map(({ id: part, memory, contact, silenceGroup, silenceDueAt, timersAtRisk, ...shown }) => [
-            part,
-            shown,
-        ]),
-    );
+    const { live, limits } = Object.fromEntries(documents.map((document) => [document.id, document]));
     return vehiclesSlice.actions.received({
         id,
-        ...(live && { live }),
+        ...(live && { live: shownLive(live) }),
         ...(limits && { limits: shownLimits(limits) }),
     });
 }

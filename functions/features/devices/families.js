@@ -13,8 +13,8 @@
  * - `onReport(tx, device, report)`: `report.fresh` is false for a repeat, for one overtaken by a newer report, and
  *   for one that lacks a required field of its state. `unheardSince` is when the device was last heard, and
  *   `wasInTouch` whether it has stayed online since then without restarting
- * - `afterReport(tx, device, stored)`: it may put back the document as it was `stored`, to spare listeners a report
- *   that brought no news. It must then keep what the report changed, and give that from `latestContact(tx, device)`
+ * - `afterReport(tx, device, stored, report)`: it may put back the document as it was `stored`, to spare listeners a
+ *   report with no news. It must then keep what the report changed, and give that from `latestContact(tx, device)`
  * - `keepsContactIn`: the `{ collection, pathOf(device) }` of the document that such a report does write, which must
  *   have a `deviceId`, and which `latestContact` must read
  * - `desired(tx, device)`: the `{ item, rev, value }` list that the device has yet to acknowledge

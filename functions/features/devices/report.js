@@ -52,6 +52,6 @@ export async function applyReport(tx, stored, parsed) {
     if (heard && updated.online) watchForSilence(tx, updated);
     applyAcks(tx, updated, report.acks);
     await callFamilies(tx, device, 'onReport', report);
-    await callFamilies(tx, device, 'afterReport', stored);
+    await callFamilies(tx, device, 'afterReport', stored, report);
     return tx.current(devicePath(device));
 }

@@ -51,9 +51,10 @@ export function setAsideIn(report, device) {
 
 /** Gives what is `desired` now, and how to `wait` for more if the device will wait and there is nothing yet. */
 async function exchange(tx, key, report) {
-    const device = await applyReport(tx, await loadDevice(tx, key, report), report);
+    const stored = await applyReport(tx, await loadDevice(tx, key, report), report);
+    const device = await withLatestContact(tx, stored);
     const desired = await desiredOf(tx, device);
-    const setAside = setAsideIn(report, await withLatestContact(tx, device));
+    const setAside = setAsideIn(report, device);
     if (desired.length > 0 || report.waitSec === 0) return { desired, setAside };
     return { desired, setAside, wait: waitOf(device, report, tx.now) };
 }

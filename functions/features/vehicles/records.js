@@ -2,7 +2,7 @@
  * A vehicle is stored in three documents, because Firestore sends a listener the whole of any document that changes.
  *
  * - `vehicle/live` changes with every report, and only the vehicle's own screen listens to it. It also holds the
- *   deadline for the next report: see `devices/silence.js`.
+ *   deadline for the next report (see `devices/silence.js`), and `heldUntil`, when the latest held sync runs out.
  * - `vehicle/limits` holds the geofences, the driving alerts and all else that seldom changes.
  * - The device's `vehicle` field is a copy of the little that Home shows. A routine report leaves it alone.
  *
@@ -19,7 +19,7 @@ import { fenceFromFormat1 } from './rules/geofences.js';
 import { NO_DRIVING_ALERTS } from '../../shared/driving.js';
 import { maySee } from '../../shared/homes.js';
 import { devicePath, vehiclePath } from '../../shared/paths.js';
-import { MINUTE_MS } from '../../shared/time.js';
+import { MINUTE_MS, SECOND_MS } from '../../shared/time.js';
 import { removed } from '../devices/credentials.js';
 import { updateDevice } from '../devices/records.js';
 
@@ -61,7 +61,6 @@ export const NEW_VEHICLE = {
 
 // What every report changes on a device. While the device's document is left alone, `live.contact` has the latest.
 const CONTACT_FIELDS = ['lastSeenAt', 'lastReport', 'holdCount', 'pace'];
-const HOLDS_FOR_ONE_WRITE = 6;
 // The device's copy of the position is all that a phone has if it goes offline before the vehicle's screen is opened.
 const REFRESH_MS = { driving: 4 * MINUTE_MS, atRest: 10 * MINUTE_MS };
 
@@ -154,11 +153,11 @@ export function spareHome(tx, before) {
 }
 
 /** Keeps what a report has changed on the device in the live document, so that the device need seldom be written. */
-export function keepContact(tx, device, before) {
+export function keepContact(tx, device, before, { waitSec }) {
     const contact = Object.fromEntries(Object.entries(device).filter(([name]) => CONTACT_FIELDS.includes(name)));
-    tx.update(livePath(device), { contact });
+    // A hold that is still open ends only when it sees the device's new `holdCount`.
+    const replacesHold = waitSec > 0 && tx.now < tx.current(livePath(device)).heldUntil;
+    tx.update(livePath(device), { contact, ...(waitSec > 0 && { heldUntil: tx.now + waitSec * SECOND_MS }) });
     const refreshMs = device.vehicle.whereabouts.state === 'driving' ? REFRESH_MS.driving : REFRESH_MS.atRest;
-    // An abandoned hold ends when it sees a higher count, so only a few can be open at once.
-    const mayHaveManyHolds = device.holdCount - (before.holdCount ?? 0) >= HOLDS_FOR_ONE_WRITE;
-    if (tx.now - before.lastSeenAt < refreshMs && !mayHaveManyHolds) spareHome(tx, before);
+    if (tx.now - before.lastSeenAt < refreshMs && !replacesHold) spareHome(tx, before);
 }

@@ -3,6 +3,7 @@ import '../../support/serverEnvironment.js';
 
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 
 import { admitWorkbench } from '../../../dev/workbench/owners.js';
 import { createServer } from '../../../functions/createServer.js';
@@ -60,6 +61,7 @@ async function reportingDevice(kind, everySec, reportAt) {
 
     const path = devicePath(device);
     return {
+        hold: (closed) => sync(server, { secretHash, closed, body: { boot: 1, seq: ++seq, waitSec: 120 } }),
         ...{ reportFor, pass: time.pass, now: time.clock.now },
         read: async () => (await memory.read([path]))[0].data,
         trips: () => memory.query(`${path}/trips`),
@@ -112,3 +114,22 @@ test('a trip ends five minutes after its last fix, whether the tracker falls sil
         assert.equal((await car.trips()).length, 1);
     }
 });
+
+test(
+    'a tracker’s new hold ends one that is still open, and otherwise leaves its device alone',
+    { timeout: 20 * SECOND_MS },
+    async () => {
+        const car = await carAt(0, 120);
+        let hangUp;
+        const closed = new Promise((resolve) => (hangUp = resolve));
+        const stored = await car.read();
+        const first = car.hold(closed);
+        await setImmediate();
+        assert.deepEqual(await car.read(), stored);
+
+        const second = car.hold(closed);
+        assert.deepEqual((await first).desired, []);
+        hangUp();
+        await second;
+    },
+);
