@@ -1,6 +1,7 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector, useStore } from 'react-redux';
 
 import ModeSheet, { setModeUnlessPinNeeded } from './ModeSheet.jsx';
 import IconButton from '../../../components/IconButton.jsx';
@@ -26,32 +27,41 @@ function ExitCountdown({ endsAt, children }) {
     return seconds > 0 ? <Status tone="accent" words={`You have ${seconds} s to leave.`} /> : children;
 }
 
-function ModeStatus({ arming, devices, seesEveryDevice }) {
+function ModeStatus({ home, seesEveryDevice }) {
+    const arming = armingOf(home);
     const live = useSelector(selectLive);
     const now = useNow();
-    const { tone, words } = modeStatus(arming, devices, now, { seesEveryDevice });
     const status = (
         <Status quiet tone={tone === 'safe' && !(live && seesEveryDevice) ? 'neutral' : tone} words={words} />
+    );
+    const { tone, words } = useSelector(
+        (state) => modeStatus(arming, selectDevicesIn(state, home), now, { seesEveryDevice }),
+        shallowEqual,
     );
     const isLeaving = arming.mode === 'away' && now < exitEndsAt(arming);
     return isLeaving ? <ExitCountdown endsAt={exitEndsAt(arming)}>{status}</ExitCountdown> : status;
 }
 
+// It is asked only for a mode that was tapped, so that heartbeats do not redraw the switch.
+const selectGaps = createSelector([selectDevicesIn, (_state, _home, mode) => mode], gapsIn);
+
 function HomeMode({ home }) {
     const cramped = useCramped();
     const may = useMay(home);
-    const devices = useSelector((state) => selectDevicesIn(state, home));
+    const store = useStore();
     const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
     const [asking, setAsking] = useState(null);
     const raise = useWrite((mode) => setModeUnlessPinNeeded(home, mode, { onPinNeeded: () => setAsking(mode) }));
+    const gaps = useSelector((state) => asking && selectGaps(state, home, asking));
     const arming = armingOf(home);
 
-    const status = <ModeStatus arming={arming} devices={devices} seesEveryDevice={may('control')} />;
     if (!may('control')) return arming.mode !== 'off' && <View style={[styles.panel, styles.alone]}>{status}</View>;
+    const status = <ModeStatus home={home} seesEveryDevice={may('control')} />;
 
     function choose(mode) {
         if (mode === arming.mode) return;
-        if (!hasPin || isLower(mode, arming.mode) || gapsIn(devices, mode).length > 0) setAsking(mode);
+        if (!hasPin || isLower(mode, arming.mode) || selectGaps(store.getState(), home, mode).length > 0)
+            setAsking(mode);
         else raise.run(mode);
     }
 
@@ -72,9 +82,7 @@ function HomeMode({ home }) {
             <View style={[styles.status, cramped ? styles.fill : styles.wholeLine]}>
                 {raise.busy ? <Status tone="neutral" words="Changing the mode. The new one is not on yet." /> : status}
             </View>
-            {asking && (
-                <ModeSheet home={home} mode={asking} gaps={gapsIn(devices, asking)} onClose={() => setAsking(null)} />
-            )}
+            {asking && <ModeSheet home={home} mode={asking} gaps={gaps} onClose={() => setAsking(null)} />}
         </View>
     );
 }
