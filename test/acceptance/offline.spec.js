@@ -81,6 +81,9 @@ test('a slow link says so and carries a revoke, and a wrong clock changes no age
 });
 
 test('a link that dies without closing gets no write', async ({ app }) => {
+    // Until the first load ends the link may count as slow, and a slow link is trusted with a write.
+    await app.sees('Add your first device');
+    await app.seesNo('last updated');
     for (const name of ['Settings', /^Notification defaults/]) await app.tap(name);
     await app.sees('Power cuts');
     const swallowed = [];

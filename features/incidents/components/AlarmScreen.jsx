@@ -142,11 +142,6 @@ export default function AlarmScreen() {
                             {note}
                         </Text>
                     )}
-                    {Boolean(incident?.address) && (
-                        <Text variant="small" ink="onFill" selectable>
-                            Give 112 this address: {incident.address}
-                        </Text>
-                    )}
                     {alerts.map((alert) => (
                         <SeePictures key={alert.incidentId} alarm={alert} />
                     ))}
@@ -154,6 +149,11 @@ export default function AlarmScreen() {
                         <EndBreakIn key={incidentId} incidentId={incidentId} kind="onAlarmPlain" size="small" />
                     ))}
                     {hasResponders && <Responders incident={incident} />}
+                    {Boolean(incident?.address) && (
+                        <Text variant="small" ink="onFill" selectable>
+                            Give 112 this address: {incident.address}
+                        </Text>
+                    )}
                     {alerts.length === 1 && open.length === 0 && !leaving && <FollowUp alarm={alerts[0]} />}
                 </ScrollView>
                 {!test && (
