@@ -1,14 +1,13 @@
-import { selectDevicesIn } from './selectors.js';
 import { armingOf, gapsIn, MODES } from '../../functions/shared/arming.js';
 import { concernsAbout } from '../devices/utils/concerns.js';
-import { selectHomes } from '../homes/selectors.js';
+import { selectDevicesIn, selectHomes } from '../homes/selectors.js';
 
 /** An open door is no cause for worry until a mode relies on it. Every other gap is a concern in any mode. */
 function openDoorConcerns(state, home) {
     const { mode, breakInId } = armingOf(home);
     if (mode === 'off' || breakInId) return [];
     const open = { type: 'doorAtRisk', words: 'is open', detail: `${MODES[mode]} cannot watch it until it is shut.` };
-    return gapsIn(selectDevicesIn(state, home), mode)
+    return gapsIn(selectDevicesIn(state, home.id), mode)
         .filter(({ gap }) => gap === 'open')
         .flatMap(({ device }) => concernsAbout(device, { open }));
 }

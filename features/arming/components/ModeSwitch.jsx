@@ -9,6 +9,7 @@ import Segments from '../../../components/Segments.jsx';
 import Status from '../../../components/states/Status.jsx';
 import { SPACE } from '../../../constants/theme.js';
 import { armingOf, EXIT_MS, exitEndsAt, gapsIn, isLower, MODES } from '../../../functions/shared/arming.js';
+import { homeName } from '../../../functions/shared/homes.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useCramped } from '../../../hooks/useWindowSize.js';
@@ -16,9 +17,9 @@ import { useWrite } from '../../../hooks/useWrite.js';
 import { selectLive } from '../../../services/connection.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectProfile } from '../../../services/session.js';
-import { selectChosenHome } from '../../homes/selectors.js';
+import { selectChosenHome, selectDevicesIn, selectHasSeveralHomes } from '../../homes/selectors.js';
 import { useSecondsLeft } from '../hooks/useSecondsLeft.js';
-import { selectDevicesIn, selectHasModes } from '../selectors.js';
+import { selectHasModes } from '../selectors.js';
 import { MODE_ICONS, modeStatus } from '../utils/modeWords.js';
 
 /** Gives way to `children` when the time to leave is up. */
@@ -31,19 +32,21 @@ function ModeStatus({ home, seesEveryDevice }) {
     const arming = armingOf(home);
     const live = useSelector(selectLive);
     const now = useNow();
-    const status = (
-        <Status quiet tone={tone === 'safe' && !(live && seesEveryDevice) ? 'neutral' : tone} words={words} />
-    );
     const { tone, words } = useSelector(
-        (state) => modeStatus(arming, selectDevicesIn(state, home), now, { seesEveryDevice }),
+        (state) => modeStatus(arming, selectDevicesIn(state, home.id), now, { seesEveryDevice }),
         shallowEqual,
+    );
+    // The headline above may be about another home.
+    const named = useSelector(selectHasSeveralHomes) ? `${homeName(home)}: ${words}` : words;
+    const status = (
+        <Status quiet tone={tone === 'safe' && !(live && seesEveryDevice) ? 'neutral' : tone} words={named} />
     );
     const isLeaving = arming.mode === 'away' && now < exitEndsAt(arming);
     return isLeaving ? <ExitCountdown endsAt={exitEndsAt(arming)}>{status}</ExitCountdown> : status;
 }
 
 // It is asked only for a mode that was tapped, so that heartbeats do not redraw the switch.
-const selectGaps = createSelector([selectDevicesIn, (_state, _home, mode) => mode], gapsIn);
+const selectGaps = createSelector([selectDevicesIn, (_state, _homeId, mode) => mode], gapsIn);
 
 function HomeMode({ home }) {
     const cramped = useCramped();
@@ -52,15 +55,15 @@ function HomeMode({ home }) {
     const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
     const [asking, setAsking] = useState(null);
     const raise = useWrite((mode) => setModeUnlessPinNeeded(home, mode, { onPinNeeded: () => setAsking(mode) }));
-    const gaps = useSelector((state) => asking && selectGaps(state, home, asking));
+    const gaps = useSelector((state) => asking && selectGaps(state, home.id, asking));
     const arming = armingOf(home);
 
-    if (!may('control')) return arming.mode !== 'off' && <View style={[styles.panel, styles.alone]}>{status}</View>;
     const status = <ModeStatus home={home} seesEveryDevice={may('control')} />;
+    if (!may('control')) return arming.mode !== 'off' && <View style={[styles.panel, styles.alone]}>{status}</View>;
 
     function choose(mode) {
         if (mode === arming.mode) return;
-        if (!hasPin || isLower(mode, arming.mode) || selectGaps(store.getState(), home, mode).length > 0)
+        if (!hasPin || isLower(mode, arming.mode) || selectGaps(store.getState(), home.id, mode).length > 0)
             setAsking(mode);
         else raise.run(mode);
     }

@@ -16,15 +16,14 @@ import { goTo } from '../../../services/navigation.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
 import { selectDevicesUpdatedAt } from '../../devices/slice.js';
 import { deviceRoute } from '../../devices/utils/describe.js';
-import { selectChosenHome, selectHasSeveralHomes } from '../../homes/selectors.js';
-import { selectDevicesIn } from '../selectors.js';
+import { selectChosenHome, selectDevicesIn, selectHasSeveralHomes } from '../../homes/selectors.js';
 import { choiceWords, MODE_ICONS } from '../utils/modeWords.js';
 
 const isSensor = ({ kind }) => kind in PASSAGES;
 
 function Watchers({ home }) {
     const may = useMay(home);
-    const devices = useSelector((state) => selectDevicesIn(state, home)).filter(canBeArmed);
+    const devices = useSelector((state) => selectDevicesIn(state, home.id)).filter(canBeArmed);
     return (
         <Section title="What rings the alarm">
             {!devices.some(isSensor) && (
