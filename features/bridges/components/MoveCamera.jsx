@@ -24,7 +24,7 @@ export default function MoveCamera({ bridge, camera }) {
         );
     }
     return (
-        <Section title="Found">
+        <Section title="Found by the bridge">
             <Text ink="inkSoft">{move.busy ? `Moving ${camera.name}…` : `Tap the camera that is ${camera.name}.`}</Text>
             <RowGroup>
                 {found.map(({ id, name, model }) => (
