@@ -187,10 +187,11 @@ test('a format 1 camera moves to the bridge by ONVIF, turns, records and is eras
     await app.tap(/^Remove/);
     await app.sees(/The bridge erases its recordings/);
     await app.tap(/^Remove/);
+    await app.sees('Back gate was removed.');
     await expect.poll(() => readFileSync(join(folder, 'cameras.json'), 'utf8')).toBe('{}');
     await expect.poll(() => readdirSync(join(folder, 'recordings'))).toEqual([]);
 
-    await app.open('/media');
+    await app.tap('Media');
     const [, seconds] = /0:(\d\d)/.exec(await app.button(/^Clip, /).getAttribute('aria-label'));
     await app.tap(/^Clip, /);
     await expect.poll(async () => Math.abs((await readVideo(app, 'duration')) - seconds)).toBeLessThan(1.5);
