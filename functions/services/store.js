@@ -35,7 +35,8 @@ async function commit(db, writes) {
         await batch.commit();
         return true;
     } catch (error) {
-        if (CONFLICTS.includes(error.code)) return false;
+        // Firestore's own transactions also run again after UNKNOWN. If the commit did land, the work meets its own repeat.
+        if (CONFLICTS.includes(error.code) || error.code === GrpcStatus.UNKNOWN) return false;
         throw error;
     }
 }
@@ -66,7 +67,7 @@ export function createStore(firestore) {
          */
         query: (collection, options) => connection.ask((db) => query(db, collection, options)),
 
-        /** Applies every `{ path, data, seen }` or none. False when a document has changed since it was `seen`. */
+        /** Applies every `{ path, data, seen }` or none. False means try again, as when a document has changed since it was `seen`. */
         commit: (writes) => connection.ask((db) => commit(db, writes)),
 
         watch: (path, onRecord, onError) =>

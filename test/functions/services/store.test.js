@@ -5,8 +5,10 @@ import { EventEmitter, once } from 'node:events';
 import { after, describe, test } from 'node:test';
 
 import { deleteApp, getApp } from 'firebase-admin/app';
+import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { firebaseServices } from '../../../functions/createFunctions.js';
+import { createStore } from '../../../functions/services/store.js';
 import { createMemoryStore } from '../../faults/world/memoryStore.js';
 
 after(() => deleteApp(getApp()));
@@ -109,3 +111,9 @@ function keepsTheContract(store) {
 
 describe('the Firestore store', () => keepsTheContract(firebaseServices().store));
 describe('the fault simulation’s store', () => keepsTheContract(createMemoryStore()));
+
+test('a commit that fails for no stated reason is to be tried again, and one that is forbidden is not', async () => {
+    const failingWith = (code) => createStore({ batch: () => ({ commit: () => Promise.reject({ code }) }) });
+    assert.equal(await failingWith(GrpcStatus.UNKNOWN).commit([]), false);
+    await assert.rejects(failingWith(GrpcStatus.PERMISSION_DENIED).commit([]), { code: GrpcStatus.PERMISSION_DENIED });
+});
