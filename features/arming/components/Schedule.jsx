@@ -27,12 +27,14 @@ import { MODE_ICONS, nextChangeWords } from '../utils/modeWords.js';
 const NIGHTS = { mode: 'night', days: EVERY_DAY, startMin: 23 * 60, endMin: 5 * 60 };
 const WORKING_DAYS = { mode: 'away', days: MONDAY_TO_FRIDAY, startMin: 9 * 60, endMin: 15 * 60 };
 
-const draftSchema = clearHoursSchema('startMin', 'endMin').pipe(scheduleEntrySchema
-    .extend({ startMin: minuteSchema, endMin: minuteSchema })
-    .refine(({ startMin, endMin }) => startMin !== endMin, {
-        path: ['endMin'],
-        message: 'Choose a different time from the start.',
-    }));
+const draftSchema = clearHoursSchema('startMin', 'endMin').pipe(
+    scheduleEntrySchema
+        .extend({ startMin: minuteSchema, endMin: minuteSchema })
+        .refine(({ startMin, endMin }) => startMin !== endMin, {
+            path: ['endMin'],
+            message: 'Choose a different time from the start.',
+        }),
+);
 
 const draftOf = (entry) => ({ ...entry, startMin: clockWords(entry.startMin), endMin: clockWords(entry.endMin) });
 

@@ -196,9 +196,13 @@ export const applyTextUnanswered = (incident, { personId, number }) =>
  * unknown. One that the provider still has not answered does count, or a slow provider would deliver one every round.
  */
 export const applyTextCalledOff = (incident, { personId, number }, outcome) =>
-    changePerson(incident, personId, ({ textsDropped, unansweredTexts }) => {
-        const mayHaveArrived = outcome === 'unknown' && unansweredTexts.includes(number);
-        return !mayHaveArrived && { textsDropped: textsDropped + 1 };
+    changePerson(incident, personId, (person) => {
+        if (outcome === 'unknown' && person.unansweredTexts.includes(number)) return null;
+        const freed = { ...person, textsDropped: person.textsDropped + 1 };
+        // A round that began while they had no text left gets its text now.
+        const hadNoneLeft = person.texts - person.textsDropped >= MOST_ALARM_TEXTS;
+        const isOwed = hadNoneLeft && incident.status !== 'ended' && !isAnswered(incident, person);
+        return isOwed ? { ...freed, textAt: joinRound(freed, incident.roundAt).textAt } : freed;
     });
 
 /** Calls off whatever was due, and gives the all-clear's steps. Whoever ended the incident needs no push about it. */

@@ -7,6 +7,7 @@ import {
     applyCleared,
     applyRaised,
     applySeen,
+    applyTextCalledOff,
     climb,
     ladderDueAt,
     standDown,
@@ -31,6 +32,10 @@ const HAPPENINGS = {
     ownerSees: (incident, now) => applySeen(incident, { personId: 'owner', round: incident.round }, now),
 };
 
+const FAULTS = {
+    neighboursTextLost: (incident) => applyTextCalledOff(incident, { personId: 'neighbour', number: 2 }, 'unknown'),
+};
+
 /** Lives one incident through `script`, a list of `[second, happening]`, and gives each step with its second. */
 function live(script, audience = HOUSEHOLD) {
     let incident = newIncident({}, 'id', { at: START });
@@ -44,7 +49,7 @@ function live(script, audience = HOUSEHOLD) {
         const now = START + sec * SECOND_MS;
         const dueAt = () => (incident.round > 0 ? ladderDueAt({ ...incident, clearedAt: Infinity }) : Infinity);
         while (dueAt() <= now) climbAt(dueAt());
-        if (happening) incident = HAPPENINGS[happening](incident, now);
+        if (happening) incident = { ...HAPPENINGS, ...FAULTS }[happening](incident, now);
         climbAt(now);
     }
     const of = (id, name) => taken.filter(({ personId, step }) => personId === id && step === name);
@@ -100,4 +105,16 @@ test('however an alarm wavers for an hour, nobody gets over 20 rings or 3 texts,
         }),
         { numRuns: 500 },
     );
+});
+
+test('a round that began with no text left is texted once an earlier text turns out not to have gone', () => {
+    const seenLate = (sec) => [
+        [sec, 'alarm'],
+        [sec + 130, 'ownerSees'],
+        [sec + 140, 'normal'],
+    ];
+    const script = [...seenLate(0), ...seenLate(200), [400, 'alarm']];
+    const textedAt = (happenings) => live(happenings).secondsOf('neighbour', 'text');
+    assert.deepEqual(textedAt(script), [120, 320]);
+    assert.deepEqual(textedAt([...script, [410, 'neighboursTextLost']]), [120, 320, 520]);
 });
