@@ -14,8 +14,19 @@ const SAVE_WAIT_MS = SECOND_MS;
 const newIdentity = () => ({ pairingCode: newPairingCode(), secret: newSecret() });
 
 /**
- * Speaks Maigadi's device protocol for the devices that its `links` can reach. docs/architecture.md describes a link.
- * Its `file` holds:
+ * Speaks Maigadi's device protocol for the devices that its `links` can reach.
+ *
+ * A link speaks one outside protocol, and `index.js` hands it its network. A role, in `roles/`, turns what a link says
+ * into one kind of Maigadi device. A link is an `EventEmitter` with these members:
+ *
+ * - `start()` and `stop()` run it, and `isReady` says whether it can work now
+ * - `devices` lists each `{ id, name, model, roles, isReachable, heartbeatSec }`, with whatever its roles need
+ * - `search(details, signal)` gives the ids that it finds, or throws an error with a `reason`
+ * - `release(id, idsInUse)`, which is optional, is called when the owner removes a device
+ * - it emits "change" when `devices` or `isReady` changes, "heard" `(id, reading, when)` for a sign of life, and
+ *   "sensed" `(id, type, when, details)` when something happens
+ *
+ * The bridge's `file` holds:
  *
  * - `identity`: its `{ pairingCode, secret }`
  * - `boot`: how many times it has started

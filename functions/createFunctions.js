@@ -30,6 +30,16 @@ export function firebaseServices() {
     return (connected ??= { store: createStore(), auth: getAuth(initializeApp()) });
 }
 
+/**
+ * Each function has its own cold start, so there are few:
+ *
+ * - `requestCode`, `verifyCode`, `checkSignIn`: sign-in, and telling a phone why its sign-in has ended
+ * - `owner`: every action of a signed-in person, by name
+ * - `sos`: a running SOS
+ * - `device`: the device protocol, the adapters and the relay
+ * - `s`: the pages behind private links
+ * - one for each queue, which runs deadlines from Cloud Tasks, and `sweep` for any whose timer was lost
+ */
 export function functionsOf(server) {
     const plain = { region: REGION, memory: `${MEMORY_MIB}MiB`, maxInstances, secrets: declaredSecrets() };
     const warm = { ...plain, minInstances: warmInstances };

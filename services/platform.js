@@ -1,6 +1,6 @@
 /**
  * What the entry point handed to `start`. It lives in a module because a background task has no component tree.
- * `docs/architecture.md` lists the members.
+ * Its members are `backend`, `logger`, `push`, `mediaStore` and each of those in `phoneServices.js`.
  */
 export const platform = {};
 

@@ -28,6 +28,7 @@ const BANNERS = (
     </>
 );
 
+// A phone that has yet to give the safety PIN is refused every other route.
 const OPEN_WITHOUT_PIN = ['sos', 'forgot-pin'];
 
 function BehindPin({ name, children }) {

@@ -20,6 +20,28 @@ import { traccarCuts } from './stories/traccarCuts.js';
 /**
  * Seeds take these in turn. Each story sets its part of the household going, in this order. It may give a `lastCheck`,
  * which waits while any story `isBusy()`, and is skipped after the account's deletion unless it `outlivesAccount`.
+ *
+ * The scenarios check that:
+ *
+ * - home, wavering: every alarm reaches people, stands until cleared and gets its all-clear. A PIN opens the door
+ *   exactly as shown, and nobody who came in is called absent
+ * - household: members get every alarm, and outsiders get nothing
+ * - breakIn: every armed trigger rings every member, and the sirens start and stop
+ * - brownOut: counters that fall back are followed, and no late report passes for the newest
+ * - road: no cut is sent at speed, late or twice. Each position and crossing counts once
+ * - theft: every theft rings only those who are shown the car, and drift never rings
+ * - sos: every SOS and duress warning reaches every contact, duress stays hidden, and evidence is erased on time
+ * - checkIn: contacts are texted exactly when a check-in is missed
+ * - leaving: nothing is left of a deleted account
+ * - bridge, which runs only when it is named: the bridge neither loses nor invents an alarm
+ * - month, likewise: thirty days of family life and power cuts ring nobody
+ *
+ * In all of them, every message is true when it is sent, nobody is flooded, and only the injected faults are logged.
+ * `world/weather.js` lists those faults. The phone's storage never fails.
+ *
+ * To cover a feature, add a file to `stories/` and list it here. Then give each new check an entry in `sabotage/`,
+ * which is a deliberate fault that the check must catch. A change to the code may alter a seed, so keep each fault that
+ * you find as an ordinary test.
  */
 export const SCENARIOS = [
     { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins, arrivals] },

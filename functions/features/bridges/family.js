@@ -24,6 +24,10 @@ const BRIDGED_KINDS = Object.keys(DEVICE_KINDS).filter((kind) => kind !== 'bridg
 
 const linkSchema = z.enum(Object.keys(LINKS));
 
+/**
+ * `id` is the bridge's own name for a device, and `through` is its link. The app hides guest PINs, a detector's test
+ * and its sensitivity unless `capabilities` names `guestPins`, `selfTest` and `sensitivity`.
+ */
 const foundSchema = z.object({
     id: foundIdSchema,
     through: linkSchema,
@@ -139,12 +143,17 @@ export const bridgeFamilies = [
     {
         kinds: ['bridge'],
         stateFields: {
+            // For each way that it has of reaching devices, whether that is working.
             links: z.partialRecord(linkSchema, z.boolean()).default({}),
+            // How its latest search is going.
             search: progressSchema.nullish(),
         },
         reportFields: {
+            // The devices that it can see and the app lacks. It sends the list when that changes.
             found: z.array(foundSchema).max(MAX_FOUND).optional(),
+            // By device id, how many milliseconds ago it heard each device that has had no news since its last report.
             heard: z.record(idSchema, z.int().min(0)).default({}),
+            // From the last `home` that it received. It leaves this out after a start.
             cursor: z.string().max(64).nullish(),
         },
         onClaim: (tx, bridge) => updateDevice(tx, bridge, { bridge: UNHEARD_BRIDGE }),
@@ -157,8 +166,11 @@ export const bridgeFamilies = [
     {
         kinds: BRIDGED_KINDS,
         reportFields: {
+            // How long ago the bridge heard the device itself. Its age, and its two heartbeats, count from then.
             heardAgoMs: z.int().min(0).optional(),
+            // The bridge can no longer hear it, so it goes offline. Its events and answers count, but not its state.
             silent: z.boolean().optional(),
+            // The mode was Off when the bridge last heard. This only spares reads: triggers go by the real mode.
             homeIsOff: z.boolean().optional(),
         },
         onReport: onDeviceReport,

@@ -1,6 +1,20 @@
 /**
  * The one sync that a bridge holds for its whole home. A routine one touches only the bridge's own document. The
  * devices are read when `wakeBridge` has changed the cursor, which means that something is new for one of them.
+ *
+ * A bridge says `hello` as the kind "bridge", and then holds this sync at `POST device/v1/bridge/sync`. It takes
+ * `boot`, `seq` and `waitSec` as any sync does, and the fields in `family.js`. The reply has `time`. If anything is new
+ * since the bridge's `cursor`, it comes at once and also has the whole `home`:
+ *
+ * - `cursor`: the one to send from now on
+ * - `devices`: each that the owner has added. The bridge treats an unlisted one as removed, reports again for one whose
+ *   `online` is wrong, and never clears `inAlarm` with an older reading
+ * - `arming`: by home, the mode and schedule by which to sound sirens while the server cannot be reached
+ * - `search`: null, or `{ id, through }` and any secret that the owner typed, such as a Matter `code`. That is kept
+ *   sealed for 30 s at most, within which the bridge must report that it is looking
+ *
+ * The bridge reports for each device through the ordinary sync, with that device's `secret` and no `waitSec`. It does
+ * so when it has news or an answer, and otherwise within the device's `heartbeatSec`, which may be hours.
  */
 import { devicesBehind, searchPath, secretOf } from './records.js';
 import { Refusal } from '../../services/refusal.js';

@@ -80,6 +80,12 @@ const reads = (device, report) => [
     ...(report?.events.some(isArrival) ? [keyHoldersPath(device.ownerId)] : []),
 ];
 
+/**
+ * A guest PIN that a bridge itself puts on the lock and takes off. The bridge sends the whole list when it changes, and
+ * with every acknowledgement. `removeAt` is when the PIN must next come off. The bridge moves that on, or drops the
+ * entry, only once it has read the lock back. Two minutes after it, the owner is told that the PIN may still open the
+ * door. `missing` says that a PIN should be on the lock and is not, and `removeAt` may then be null.
+ */
 const timedPinSchema = z.object({ id: idSchema, removeAt: timeSchema.nullable(), missing: z.boolean().default(false) });
 
 export const lockFamily = {
@@ -93,6 +99,7 @@ export const lockFamily = {
         events: eventsSchema,
         unlockRequest: stampSchema.omit({ at: true }).optional(),
         timedPins: z.array(timedPinSchema).max(MAX_GUEST_PINS).optional(),
+        // For a lock whose entries are lost while its bridge is off, how long the bridge has been listening to it.
         logUnbrokenMs: z.int().min(0).optional(),
     },
     reads,

@@ -1,4 +1,8 @@
-/** One valid input for each action and device route, which the tests of bad input then spoil. */
+/**
+ * One valid input for each action and device route. A new action fails `npm test -- server badInput` until it has one.
+ * Those tests send it, and then the same with one field spoiled or with another owner's id. Each must be carried out,
+ * or refused with a reason and nothing changed. `MAIGADI_RUNS_TIMES=10` gives ten times the cases.
+ */
 import { MOCK_TRACKER } from '../../../dev/hardware/mockTraccar.js';
 import { savePhone } from '../../../functions/features/phones/records.js';
 import { vaultPath } from '../../../functions/services/privatePaths.js';
