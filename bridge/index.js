@@ -80,6 +80,7 @@ async function list(settings, { json }) {
     const broker = brokerOf(settings);
     const { zigbee: _stored, ...others } = fileOpener(settings)('bridge').data.listings ?? {};
     const all = [...(broker ? await listZigbee(broker) : []).map(listingOf), ...Object.values(others).flat()];
+    if (!broker) console.error('Zigbee was not looked at, because MAIGADI_MQTT_URL is not set.');
     if (json) return console.log(JSON.stringify(all));
 
     for (const { name, kinds } of all) {
@@ -87,7 +88,6 @@ async function list(settings, { json }) {
         console.log(`${name.replace(/\p{Cc}/gu, ' ')}: ${labels || 'not a device that Maigadi uses'}`);
     }
     if (all.length === 0) console.log('The bridge can see no devices.');
-    if (!broker) console.log('Zigbee was not looked at, because MAIGADI_MQTT_URL is not set.');
 }
 
 async function main() {

@@ -107,8 +107,10 @@ export class ZigbeeDevice {
         const ageMs = Date.now() - lastSeen;
         const isRecent = Math.abs(ageMs) < STILL_NEWS_MS;
         if (mayBeRemembered) {
+            // A computer with no battery for its clock starts in the past, so a new message can have the earlier date.
+            const isNewer = lastSeen > (seenBefore ?? 0) || (seenBefore > Date.now() && ageMs >= 0);
             // Something that happened just before the bridge started is still worth an alarm.
-            return isRecent && !isBare && lastSeen > (seenBefore ?? 0) ? { ageMs: Math.max(0, ageMs) } : null;
+            return isRecent && !isBare && isNewer ? { ageMs: Math.max(0, ageMs) } : null;
         }
         // The bridge may have connected while Zigbee2MQTT was starting, too late to be told so.
         if (this.#isFirst && isBare && !isRecent) return null;

@@ -51,8 +51,9 @@ export class ZigbeeLink extends EventEmitter {
             if (error.message !== lastFailure) log('reaching the MQTT broker', error);
             lastFailure = error.message;
         };
+        // A broker says "offline" when it gives up on a dropped connection, even if Zigbee2MQTT has made another since.
         const askIfRunning = () => {
-            if (!client.connected || this.#status !== 'unheard') return;
+            if (!client.connected || this.#status === 'running') return;
             this.#publish('bridge/request/health_check', {}).catch(onError);
         };
         client.on('error', onError);
@@ -136,8 +137,9 @@ export class ZigbeeLink extends EventEmitter {
         const speaker = this.devices.find(({ topic }) => name === topic);
         const subject = speaker ?? this.devices.find(({ topic }) => name === `${topic}/availability`);
         if (speaker && message && typeof message === 'object') {
-            if (!isRetained) this.#noteRunning();
-            const isStarting = this.#status === 'stopped' || this.#startingTimer !== null;
+            if (!isRetained && this.#status === 'unheard') this.#noteRunning();
+            const isStarting =
+                this.#settings.repeatsAtStart && (this.#status === 'stopped' || this.#startingTimer !== null);
             speaker.onMessage(message, { isRetained, isStarting, isUncached: this.#settings.isUncached(speaker) });
         } else if (subject && !speaker) {
             subject.isReachable = saysOnline(message);
@@ -146,7 +148,7 @@ export class ZigbeeLink extends EventEmitter {
     }
 
     #noteRunning() {
-        if (this.#status !== 'unheard') return;
+        if (this.#status === 'running') return;
         this.#status = 'running';
         this.#changed();
     }

@@ -30,6 +30,7 @@ export class ZigbeeSettings {
     #log;
     #config = null;
     #asked = new Set();
+    #hasRestarted = false;
 
     constructor({ publish, log }) {
         this.#publish = publish;
@@ -39,6 +40,12 @@ export class ZigbeeSettings {
     /** Takes the `config` of `bridge/info`, which is published again after every change. */
     follow(config) {
         this.#config = config;
+    }
+
+    /** Whether a start is followed by remembered states. Zigbee2MQTT publishes its settings before any of those. */
+    get repeatsAtStart() {
+        const { cache_state: caches, cache_state_send_on_startup: sends } = this.#config?.advanced ?? {};
+        return Boolean(this.#config) && caches !== false && sends !== false;
     }
 
     /** Whether Zigbee2MQTT has confirmed that it does not repeat what this device senses. */
@@ -64,7 +71,13 @@ export class ZigbeeSettings {
         if (response?.transaction !== TRANSACTION) return;
         if (response.status === 'error') this.#log(new Error(String(response.error)));
         // `availability` takes effect only at a start.
-        else if (name === 'options' && response.data?.restart_required) this.#ask('restart');
+        else if (name === 'options' && response.data?.restart_required) this.#restartOnce();
+    }
+
+    /** Its environment can overrule a setting for good, and it hears no alarm while it restarts. */
+    #restartOnce() {
+        if (!this.#hasRestarted) this.#ask('restart');
+        this.#hasRestarted = true;
     }
 
     #missingFor(device) {
