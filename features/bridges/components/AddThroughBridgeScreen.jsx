@@ -57,15 +57,14 @@ function BridgeChoice({ bridges, onChoose }) {
 function ThroughBridge({ bridge, moving, onlyCameras }) {
     return (
         <>
-            {moving ? <MoveCamera bridge={bridge} camera={moving} /> : <FoundDevices bridge={bridge} />}
-            {bridge.online ? (
-                <WaysToFind bridge={bridge} moving={moving} onlyCameras={onlyCameras} />
-            ) : (
+            {!bridge.online && (
                 <Notice
                     title={`${bridge.name} is offline`}
-                    text="It cannot look for devices now. Check its power and its network cable."
+                    text="It cannot look for devices now, and one that you add will not work until it is back. Check its power, its cable and the router."
                 />
             )}
+            {moving ? <MoveCamera bridge={bridge} camera={moving} /> : <FoundDevices bridge={bridge} />}
+            {bridge.online && <WaysToFind bridge={bridge} moving={moving} onlyCameras={onlyCameras} />}
             <DevicesBehind bridge={bridge} title="Already added" />
         </>
     );

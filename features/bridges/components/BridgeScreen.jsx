@@ -29,7 +29,7 @@ function BridgePanel({ device }) {
             <DeviceSummary device={device} describe={bridgeStatus} />
             {!device.online && <Notice text={BRIDGE_ADVICE} />}
             {linksDown(device).length > 0 && <Notice text={linkAdvice(device)} />}
-            {may('manage') && <AddItsDevices bridge={device} />}
+            {may('manage') && <AddItsDevices bridge={device} kind={device.online ? 'main' : 'plain'} />}
             <DevicesBehind bridge={device} title="Devices that use this bridge" />
             <Notice
                 tone="neutral"
