@@ -4,7 +4,7 @@ export const leaving = {
         stories: ['sos', 'duress', 'evidence', 'deletion'],
         faults: ['timerLost'],
         file: 'functions/services/jobs.js',
-        swap: ['due.map(', '[].map('],
+        swap: ['page.map(run)', '[].map(run)'],
     },
     deletionTakesTheWarningAlong: {
         check: 'duressReaches',

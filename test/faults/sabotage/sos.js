@@ -4,7 +4,7 @@ export const sos = {
         stories: ['sos'],
         faults: ['providerDown', 'providerRefuses', 'timerLost'],
         file: 'functions/services/jobs.js',
-        swap: ['due.map(', '[].map('],
+        swap: ['page.map(run)', '[].map(run)'],
     },
     phoneDropsAnUnsentSos: {
         check: 'sosReaches',

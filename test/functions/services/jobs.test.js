@@ -57,24 +57,85 @@ test('upkeep is spread over queues of its own', async (t) => {
 
 test('one sweep runs every job of a backlog that fell due at one instant, the urgent ones first', async (t) => {
     const { server, schedule, loseTimers, pass, ran } = startJobs(t);
-    loseTimers();
+    const timers = loseTimers();
     await schedule('alarm', SECOND_MS, keysUpTo(700));
     await schedule('chore', 2 * SECOND_MS, keysUpTo(2000));
     await pass(MINUTE_MS);
+    timers.restore();
     await sweep(server);
+    await pass(MINUTE_MS);
     assert.deepEqual(ran, [...Array(700).fill('alarm'), ...Array(2000).fill('chore')]);
 });
 
-test('a sweep leaves slow upkeep for the next one, so that it ends within its minute', async (t) => {
-    const { server, schedule, loseTimers, list } = startJobs(t);
-    loseTimers();
-    await schedule('chore', 0, keysUpTo(2000));
-    server.tasks.chore = () => t.mock.timers.tick(40);
-    const startedAt = Date.now();
+/** Stores a chore with no timer, and a receipt, for each of `agesMs`. A negative age is not yet due. */
+async function storeBacklog({ put }, agesMs) {
+    for (const [index, ageMs] of agesMs.entries()) {
+        const [key, dueAt] = [`job${index}`, Date.now() - ageMs];
+        await put(`jobs/chore:${key}`, { type: 'chore', key, payload: {}, dueAt, queue: UPKEEP_QUEUES[0] });
+        await put(`receipts/${key}`, { expiresAt: dueAt });
+    }
+}
+
+const BACKLOGS = {
+    'over the last minute': (index) => index * 29,
+    'at one instant': () => 0,
+    'at a few instants': (index) => index % 3,
+    'over a year': (index) => index ** 3 * 4,
+};
+
+for (const [when, ageOf] of Object.entries(BACKLOGS)) {
+    test(`a sweep hands what fell due ${when} to the upkeep queues, in parts that do not overlap`, async (t) => {
+        const world = startJobs(t);
+        const { server, loseTimers, list, ran } = world;
+        await storeBacklog(world, [...Array.from({ length: 2000 }, (_, index) => ageOf(index)), -1]);
+        const timers = loseTimers();
+        async function sweepWithParts() {
+            timers.resetCalls();
+            await sweep(server);
+            for (let next = 0; next < timers.callCount(); next++) {
+                const [, timer, queue] = timers.calls[next].arguments;
+                assert.ok(UPKEEP_QUEUES.includes(queue));
+                await runJob(server, JSON.parse(JSON.stringify(timer)));
+            }
+        }
+
+        // Nothing is cleared at first, as if every part read its page before any other had finished.
+        const commits = t.mock.method(server.store, 'commit', async () => true).mock;
+        const queries = t.mock.method(server.store, 'query').mock;
+        await sweepWithParts();
+        const pages = queries.calls.filter((call) => call.arguments[1].where).map(({ result }) => result);
+        const paths = (await Promise.all(pages)).flat().map(({ path }) => path);
+        assert.deepEqual([paths.length, new Set(paths).size, ran.length], [4000, 4000, 2000]);
+
+        commits.restore();
+        await sweepWithParts();
+        assert.deepEqual(await list('receipts'), [{ expiresAt: Date.now() + 1 }]);
+        assert.equal((await list('jobs')).length, 1);
+    });
+}
+
+test('a sweep clears one page of upkeep itself, and the next one takes over from parts that are late', async (t) => {
+    const world = startJobs(t);
+    const { server, loseTimers, pass, list, ran } = world;
+    await storeBacklog(world, [...Array(1000).keys()]);
+    const timers = loseTimers();
     await sweep(server);
-    assert.ok(Date.now() - startedAt < MINUTE_MS);
+    await pass(MINUTE_MS);
+    for (const call of timers.calls) await runJob(server, call.arguments[1]);
+    assert.deepEqual([timers.callCount(), ran.length, (await list('receipts')).length], [4, 300, 700]);
+
+    timers.restore();
     await sweep(server);
-    assert.deepEqual(await list('jobs'), []);
+    await pass(MINUTE_MS);
+    assert.deepEqual([ran.length, await list('receipts')], [1000, []]);
+});
+
+test('a sweep with less than a page to clear sets no timer', async (t) => {
+    const world = startJobs(t);
+    await storeBacklog(world, [...Array(299).keys()]);
+    const timers = world.loseTimers();
+    await sweep(world.server);
+    assert.deepEqual([timers.callCount(), world.ran.length, await world.list('receipts')], [0, 299, []]);
 });
 
 test('the sweep finds a format 1 job, which has no queue, however long after the upgrade it falls due', async (t) => {
