@@ -42,6 +42,7 @@ export const {
     device,
     s,
     timer,
+    timetable,
     upkeep1,
     upkeep2,
     upkeep3,

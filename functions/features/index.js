@@ -22,7 +22,8 @@ import { vehicles } from './vehicles/index.js';
  * Each feature may give:
  * - `actions` and `sosActions`, by name, for the two callables (see `services/guard.js`). Each also needs a line
  *   in `homes/actionAccess.js`, which that feature gives as `access`;
- * - `tasks`, by name, for `tx.schedule`, and `upkeepTasks` for those that may wait their turn (see `services/queues.js`);
+ * - `tasks`, by name, for `tx.schedule`, `timetableTasks` for those that many households set for one minute, and
+ *   `upkeepTasks` for those that may wait their turn (see `services/queues.js`);
  * - `neverSetAside`, the names of tasks that are retried however often they throw (see `services/jobs.js`);
  * - `messages`, the types of message, by name, for `tx.send` (see `services/outbox.js`);
  * - `deviceRoutes` for the `device` function (see `services/http.js`);

@@ -8,7 +8,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { logFailure } from './log.js';
-import { queueFor, setTimer, UPKEEP_QUEUES, URGENT_QUEUE } from './queues.js';
+import { queueFor, setTimer, TIMETABLE_QUEUE, UPKEEP_QUEUES, URGENT_QUEUE } from './queues.js';
 import { transact } from './transact.js';
 import { jobPath } from './Transaction.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../shared/time.js';
@@ -160,6 +160,6 @@ export async function sweep(server) {
     // Urgent jobs are never handed out, since they would then wait in a queue of upkeep.
     const { collection, clear, ...urgent } = workOf(server, { ...due, queue: URGENT_QUEUE });
     await eachPage(server, collection, urgent, clear);
-    await Promise.all(UPKEEP_QUEUES.map((queue) => sweepPart(server, { ...due, queue })));
+    await Promise.all([TIMETABLE_QUEUE, ...UPKEEP_QUEUES].map((queue) => sweepPart(server, { ...due, queue })));
     await Promise.all(server.expiring.map((expiring) => sweepPart(server, { ...due, expiring })));
 }

@@ -6,14 +6,17 @@ import { createHash } from 'node:crypto';
 
 export const URGENT_QUEUE = 'timer';
 
+// Many households choose the same minute to arm. That rush must not delay an alarm, nor wait behind a power cut's upkeep.
+export const TIMETABLE_QUEUE = 'timetable';
+
 // Cloud Tasks sends at most 500 tasks a second from one queue. One can be added here, but none may be taken away.
 export const UPKEEP_QUEUES = ['upkeep1', 'upkeep2', 'upkeep3', 'upkeep4'];
 
-export const QUEUES = [URGENT_QUEUE, ...UPKEEP_QUEUES];
+export const QUEUES = [URGENT_QUEUE, TIMETABLE_QUEUE, ...UPKEEP_QUEUES];
 
-/** A job is urgent unless a feature lists its task among its `upkeepTasks`, or it was stored as `upkeep`. */
+/** A job is urgent unless a feature lists its task among its `timetableTasks` or `upkeepTasks`, or stored it as `upkeep`. */
 export function queueFor(server, { type, key, upkeep = Object.hasOwn(server.upkeepTasks, type) }) {
-    if (!upkeep) return URGENT_QUEUE;
+    if (!upkeep) return Object.hasOwn(server.timetableTasks, type) ? TIMETABLE_QUEUE : URGENT_QUEUE;
     const spread = createHash('sha256').update(String(key)).digest().readUInt32BE();
     return UPKEEP_QUEUES[spread % UPKEEP_QUEUES.length];
 }

@@ -35,7 +35,8 @@ const review = (tx, house) => reviewTriggers(tx, house);
 
 export const arming = {
     actions: armingActions,
-    tasks: { [REVIEW_TASK]: review, [SCHEDULE_TASK]: review },
+    tasks: { [REVIEW_TASK]: review },
+    timetableTasks: { [SCHEDULE_TASK]: review },
     // Each run sets the next, so a schedule that was set aside would never arm the home again.
     neverSetAside: [REVIEW_TASK, SCHEDULE_TASK],
     deviceFamily: {

@@ -1,9 +1,18 @@
+import { createHash } from 'node:crypto';
+
 import { z } from 'zod';
 
 import { EVENT_TYPES } from '../../shared/events/index.js';
 import { timeSchema } from '../../shared/fields.js';
 import { userPath } from '../../shared/paths.js';
 import { ACTIVITY_KEPT_MS } from '../../shared/retention.js';
+import { MINUTE_MS } from '../../shared/time.js';
+
+/**
+ * Every account shares the index of `expiresAt`, where one run of rising times takes only 500 writes a second. So each
+ * expires from 0 to 255 minutes early, and the entries of a city's power cut cannot hold up an alarm's.
+ */
+const earlyByMs = (ownerId) => createHash('sha256').update(ownerId).digest().readUInt8() * MINUTE_MS;
 
 /**
  * Writes `users/{ownerId}/activity/{id}`, which is an event with its `id`, `level` and `expiresAt`. The app words it.
@@ -17,7 +26,7 @@ export function saveEntry(tx, ownerId, id, event) {
         ...event,
         id,
         level,
-        expiresAt: tx.now + ACTIVITY_KEPT_MS,
+        expiresAt: tx.now + ACTIVITY_KEPT_MS - earlyByMs(ownerId),
     });
 }
 

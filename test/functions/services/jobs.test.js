@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { SCHEDULE_TASK } from '../../../functions/features/arming/mode.js';
+import { saveEntry } from '../../../functions/features/notifications/activity.js';
 import { runJob, sweep } from '../../../functions/services/jobs.js';
-import { UPKEEP_QUEUES, URGENT_QUEUE } from '../../../functions/services/queues.js';
+import { TIMETABLE_QUEUE, UPKEEP_QUEUES, URGENT_QUEUE } from '../../../functions/services/queues.js';
 import { transact } from '../../../functions/services/transact.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { startMemoryServer } from '../../support/memoryServer.js';
@@ -53,6 +55,23 @@ test('upkeep is spread over queues of its own', async (t) => {
     await schedule('chore', SECOND_MS, keysUpTo(50));
     const [urgent, ...upkeep] = timers.calls.map((call) => call.arguments[2]);
     assert.deepEqual([urgent, new Set(upkeep)], [URGENT_QUEUE, new Set(UPKEEP_QUEUES)]);
+});
+
+test('arming schedules share no queue with alarms or upkeep, and the sweep catches a lost one', async (t) => {
+    const { server, schedule, loseTimers } = startJobs(t);
+    const [timers, review] = [loseTimers(), t.mock.method(server.tasks, SCHEDULE_TASK, () => {}).mock];
+    await schedule(SCHEDULE_TASK, 0);
+    await sweep(server);
+    assert.deepEqual([timers.calls[0].arguments[2], review.callCount()], [TIMETABLE_QUEUE, 1]);
+});
+
+test('activity of one instant expires at many, all within the last hours of its 90 days', async (t) => {
+    const { server } = startJobs(t);
+    await transact(server, (tx) => keysUpTo(500).forEach((uid) => saveEntry(tx, uid, 'one', { type: 'pinWasReset' })));
+    const entries = await server.store.query('activity', { group: true });
+    const earlyMs = entries.map(({ data }) => Date.now() + 90 * DAY_MS - data.expiresAt);
+    assert.ok(new Set(earlyMs).size > 200);
+    assert.ok(earlyMs.every((ms) => ms >= 0 && ms < 5 * HOUR_MS));
 });
 
 test('one sweep runs every job of a backlog that fell due at one instant, the urgent ones first', async (t) => {
