@@ -18,7 +18,10 @@ test('a screen that fails to draw leaves Call 112, and Retry brings the app back
     await app.sees('Add your first device');
     // Every screen's header rounds up as it fits its title.
     const ceil = await app.page.evaluateHandle(() => Math.ceil);
-    await app.page.evaluate(() => delete Math.ceil);
+    // It breaks only with the tap, or Home could fail first and take the button away.
+    await app.page.evaluate(() =>
+        globalThis.addEventListener('click', () => delete Math.ceil, { capture: true, once: true }),
+    );
     await app.tap('Add device');
     await app.sees('Maigadi hit a problem');
     await ceil.evaluate((working) => void (Math.ceil = working));
