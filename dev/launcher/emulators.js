@@ -8,7 +8,8 @@ import { SERVER_ENV } from './environment.js';
 import { ROOT, startService, waitForPage, waitUntil } from './processes.js';
 
 // The emulator boots a process for each concurrent request, which takes seconds, so these are booted ahead.
-const WARM_PROCESSES = { requestCode: 1, verifyCode: 1, owner: 2, sos: 1, device: 2, s: 1, timer: 2, sweep: 1 };
+const WARM_PROCESSES = { requestCode: 1, verifyCode: 1, owner: 2, sos: 1, s: 1, timer: 2, sweep: 1 };
+const WARM_DEVICE_PROCESSES = 2;
 
 function writeConfig() {
     const shipped = JSON.parse(readFileSync(join(ROOT, 'firebase.json'), 'utf8'));
@@ -47,7 +48,7 @@ const waitForFunction = (name) =>
 
 const callAtOnce = (name, count) => Promise.all(Array.from({ length: count }, () => waitForFunction(name)));
 
-export async function startEmulators({ functions, heldSyncs = 0 }) {
+export async function startEmulators({ functions }) {
     const [config, home] = [writeConfig(), writeCliHome()];
     process.on('exit', () => [config, home].forEach((path) => rmSync(path, { recursive: true, force: true })));
 
@@ -68,12 +69,17 @@ export async function startEmulators({ functions, heldSyncs = 0 }) {
         waitForPage('The Auth emulator', URLS.auth),
         waitForPage('The Firestore emulator', URLS.firestore),
     ]);
-    if (!functions) return;
-
     if (functions === 'oneProcess') {
         startService('functions', 'node', ['--watch', 'dev/functions/oneProcess.js'], { env: SERVER_ENV });
     }
+}
+
+/** Boots the processes of every function but `device`. */
+export async function warmFunctions() {
     for (const [name, count] of Object.entries(WARM_PROCESSES)) await callAtOnce(name, count);
-    // Each held sync keeps a process busy. They are added one by one, as the emulator gives up on one that boots slowly.
-    for (let held = 1; held <= heldSyncs; held++) await callAtOnce('device', WARM_PROCESSES.device + held);
+}
+
+/** Each held sync keeps a process busy. They are added one by one, as the emulator gives up on one that boots slowly. */
+export async function warmDeviceFunction(heldSyncs) {
+    for (let held = 0; held <= heldSyncs; held++) await callAtOnce('device', WARM_DEVICE_PROCESSES + held);
 }

@@ -2,7 +2,7 @@ import { DEMO } from '../demo/account.js';
 import { postJson } from '../postJson.js';
 import { URLS } from '../thisCopy.js';
 import { serveBuiltApp, startLiveApp } from './app.js';
-import { startEmulators } from './emulators.js';
+import { startEmulators, warmDeviceFunction, warmFunctions } from './emulators.js';
 import { SERVER_ENV } from './environment.js';
 import { checkPrerequisites } from './prerequisites.js';
 import { noteDescendants, startService, waitForPage } from './processes.js';
@@ -26,10 +26,15 @@ function offerSketchMap() {
     });
 }
 
-async function startServer({ functions, demo }) {
-    const heldSyncs = demo ? DEMO.heldSyncs : 0;
-    await Promise.all([startEmulators({ functions, heldSyncs }), functions && startWorkbench()]);
+async function startDevices({ demo }) {
+    await warmDeviceFunction(demo ? DEMO.heldSyncs : 0);
     if (demo) await postJson(`${URLS.workbench}/api/demo`, {});
+}
+
+async function startServer({ functions, demo }) {
+    await Promise.all([startEmulators({ functions }), functions && startWorkbench()]);
+    // The demo household needs only the `device` function, so it does not wait for the others to boot.
+    if (functions) await Promise.all([startDevices({ demo }), warmFunctions()]);
 }
 
 /**
