@@ -45,6 +45,9 @@ const setUp = {
     kinds: DEVICE_KINDS,
     demoNumber: displayPhone(DEMO.phone),
     safetyPin: DEMO.safetyPin,
+    names: Object.fromEntries(
+        [DEMO, DEMO.spouse, ...DEMO.contacts].map(({ phone, displayName, name }) => [phone, displayName ?? name]),
+    ),
 };
 
 const traccar = createMockTraccar();

@@ -10,6 +10,10 @@ const withLinks = (text) =>
         .split(/(http:\/\/127\.0\.0\.1:\S+)/)
         .map((part, index) => (index % 2 ? element('a', { href: part, target: '_blank' }, part) : part));
 
+// The server takes the workbench for one more of Amina's phones, and so tells it of her own SOS.
+const isOnlyForWorkbench = ({ data, tokens }) =>
+    data?.type === 'sosStarted' && tokens?.every((token) => token.startsWith('workbench:'));
+
 function drawMessage({ to, name, title, body, at, data, canOpen }, phones) {
     return element(
         'li',
@@ -21,13 +25,14 @@ function drawMessage({ to, name, title, body, at, data, canOpen }, phones) {
     );
 }
 
-export function showInbox(id, messages, { phones, people }) {
+export function showInbox(id, messages, { phones, names }) {
     const newest = messages
+        .filter((message) => !isOnlyForWorkbench(message))
         .slice(-SHOWN_MESSAGES)
         .reverse()
         .map((message) => ({
             ...message,
-            name: people?.find(({ phone }) => phone === message.to)?.displayName.split(' ')[0],
+            name: names[message.to]?.split(' ')[0],
             canOpen: Boolean(message.data && phones.withNumber(message.to)),
         }));
     redraw(byId(id), newest, () => newest.map((message) => drawMessage(message, phones)));

@@ -46,20 +46,31 @@ body {
         sans-serif;
 }
 #phones {
+    --scale: 1;
     display: flex;
     gap: 12px;
 }
 #phones section {
-    width: 372px;
+    width: calc(372px * var(--scale));
 }
 #phones .bar {
+    flex-wrap: nowrap;
     min-height: 32px;
     padding: 0 10px;
+    white-space: nowrap;
+}
+.handset {
+    position: relative;
+    flex: 1;
+    max-height: 856px;
+    overflow: clip;
 }
 iframe {
-    flex: 1;
-    width: 100%;
-    max-height: 856px;
+    position: absolute;
+    width: calc(100% / var(--scale));
+    height: calc(100% / var(--scale));
+    transform: scale(var(--scale));
+    transform-origin: 0 0;
     border: 6px solid #2a2b45;
     border-radius: 32px;
 }

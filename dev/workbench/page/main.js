@@ -18,8 +18,8 @@ async function refresh() {
     const [sms, push, devices, demo] = answers;
     phones.giveTo(demo.people);
     showStories(demo);
-    showInbox('sms', sms, { phones, people: demo.people });
-    showInbox('push', push, { phones, people: demo.people });
+    showInbox('sms', sms, { phones, names: setUp.names });
+    showInbox('push', push, { phones, names: setUp.names });
     showDevices(devices);
 }
 

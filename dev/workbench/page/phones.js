@@ -4,6 +4,20 @@ const ALLOWED = 'geolocation *; camera *; microphone *; autoplay *; fullscreen *
 
 const SECOND_PHONE = { id: 'secondApp', title: 'Emeka’s phone', name: 'Emeka', phoneWorld: { place: 'still' } };
 
+// A screen of 760 and its rim.
+const HANDSET_HEIGHT_PX = 772;
+const SMALLEST_SCALE = 0.75;
+
+/** In a short window the phone is drawn smaller and not cut short, so that what a story points at is in view. */
+function drawHandset(frame) {
+    const handset = element('div', { className: 'handset' }, frame);
+    new ResizeObserver(([{ contentRect }]) => {
+        const scale = Math.max(SMALLEST_SCALE, Math.min(1, contentRect.height / HANDSET_HEIGHT_PX));
+        handset.parentNode.style.setProperty('--scale', scale);
+    }).observe(handset);
+    return handset;
+}
+
 /** The app in a frame, with the button that signs one of the demo's people in. `id` is also the frame's name. */
 function createPhone({ id, url, title, name, safetyPin, phoneWorld }) {
     const frame = element('iframe', { id, name: id, title, src: url, allow: ALLOWED });
@@ -52,7 +66,7 @@ function createPhone({ id, url, title, name, safetyPin, phoneWorld }) {
     });
 
     return {
-        node: element('section', {}, caption, problem, frame),
+        node: element('section', {}, caption, problem, drawHandset(frame)),
         signIn,
         tell: (message) => frame.contentWindow.postMessage(message, url),
         openByTap: (data) => (frame.src = `${url}/?tapped=${encodeURIComponent(JSON.stringify(data))}`),
