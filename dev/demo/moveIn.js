@@ -68,6 +68,7 @@ async function handOutKeys({ past, amina, devices: { videoLock, lock } }) {
     const thisTerm = { validFrom: past.now, validTo: eveningIn(90) };
     const nextWeek = { validFrom: eveningIn(10), validTo: eveningIn(17) };
     await amina('locks.createPin', { deviceId: videoLock.id, name: 'Mama Nkechi', pin: '9052718', ...nextWeek });
+    await past.passTo(past.now + MINUTE_MS);
     await amina('locks.createPin', { deviceId: videoLock.id, ...HOUSE_HELP, ...thisTerm });
     await amina('locks.createPin', { deviceId: lock.id, ...DRIVER, ...thisTerm });
     for (const each of [videoLock, lock]) {

@@ -35,7 +35,7 @@ const gasLeak = {
             lastsSec: 20,
         },
         {
-            watch: 'He has closed the cylinder, and the detector says that the air is clear. Open the alarm from Home to see who was told, and mark it as checked.',
+            watch: 'He has closed the cylinder, and the alarm has stopped. Tap the status on Home and then “See what happened”, to read who was told and mark it as checked.',
             act: ({ gasDetector }) => gasDetector.change({ alarm: false }),
             until: hasEnded('gas'),
             lastsSec: 40,
@@ -71,7 +71,7 @@ const visitor = {
             until: async ({ stored, videoLock }) => (await stored(videoLock)).lock.offerCount === 0,
         },
         {
-            watch: 'He has typed it and is inside. Open Front door: the access log names him, and his PIN will not work again.',
+            watch: 'He has typed it and is inside. Go back to Home and open Front door. His PIN is marked as used, and the access log names him.',
             act: ({ videoLock, guestPin }) => videoLock.change({ keypad: guestPin }),
             lastsSec: 25,
         },
@@ -131,7 +131,7 @@ const stolenCar = {
             lastsSec: 70,
         },
         {
-            watch: `The thief has stopped, so it is now safe to cut the engine. Do that on the Corolla’s screen, then tap “I have it back” or “It’s me” and give the PIN ${pin}.`,
+            watch: `The thief has stopped, so it is now safe to cut the engine. Tap “See where it is” and “Cut the engine”. To end the alarm, tap “I have it back” or “It’s me” and give the PIN ${pin}.`,
             act: ({ tracker }) => tracker.change({ drive: 'park' }),
             until: hasEnded('theft'),
             lastsSec: 90,
@@ -159,7 +159,7 @@ const sos = {
             lastsSec: 30,
         },
         {
-            watch: `Both contacts have been texted. Open a link in the SMS inbox to follow her, and answer “I’m on my way” there. Then tap End SOS and give the PIN ${pin}.`,
+            watch: `Both contacts have been texted. Open a link in the SMS inbox to follow her, and answer “I’m on my way” there. Then tap “End SOS” and give the PIN ${pin}.`,
             until: async (stage) => (await sessionsThatAre('active', stage)).length === 0,
             lastsSec: 120,
         },
@@ -184,14 +184,14 @@ const powerCut = {
             until: ({ wasTold }) => wasTold('outage'),
         },
         {
-            watch: 'The whole house is offline, yet that is one line on Home and one quiet notice. Meanwhile Zara has let herself in, since the lock has a battery.',
+            watch: 'The whole house is offline, yet that is one line on Home and one entry in Activity. Meanwhile Zara has let herself in, since the lock has a battery.',
             act: ({ videoLock }) => videoLock.change({ fingerprint: FINGERS.Zara }),
             lastsSec: 20,
         },
         {
-            watch: 'The light is back. The lock tells of Zara with the time at which she really came in, and Activity will say how long the cut lasted.',
+            watch: 'The light is back. Front door now reports Zara, with the time at which she really came in, and Activity will soon say how long the cut lasted.',
             act: (stage) => setRouter(stage, true),
-            lastsSec: 25,
+            lastsSec: 40,
         },
     ],
     tidy: (stage) => setRouter(stage, true),

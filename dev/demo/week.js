@@ -23,12 +23,15 @@ const SETTLING_MS = 6 * MINUTE_MS;
 const FIXES_IN_A_REPORT = 6;
 // How many minutes late each day runs, from today backwards, so that no two are alike.
 const LATE_MIN = [2, 0, 7, -4, 11, 3, -2, 5];
+// How fast each leg of a road is, against the whole drive.
+const TRAFFIC = [0.7, 1.4, 0.7, 1.9, 0.8, 1.2];
 
 const isSchoolDay = (dayStart) => Number(formatLagos(dayStart, 'i')) <= 5;
 
 function drive(dayStart, errands) {
-    return errands.flatMap((errand) => {
-        const fixes = dayOfErrands(dayStart, [errand]);
+    return errands.flatMap(([leaves, road, kmh]) => {
+        const speeds = road.slice(1).map((_, leg) => kmh[leg] ?? Math.round(kmh * TRAFFIC[leg % TRAFFIC.length]));
+        const fixes = dayOfErrands(dayStart, [[leaves, road, speeds]]);
         const reports = [];
         while (fixes.length > 0) reports.push(fixes.splice(0, FIXES_IN_A_REPORT));
         return reports.map((positions) => [

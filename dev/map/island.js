@@ -69,7 +69,7 @@ const AREAS = [
     ['Weavers’ Quarter', '5.6,1.4'],
     ['Cowrie Point', '6.9,-0.8'],
     ['The Lagoon', '0.6,4.8', 'water'],
-    ['The Ocean', '2.6,-3.4', 'water'],
+    ['The Ocean', '5.6,-3.5', 'water'],
 ].map(([name, at, use = 'district']) => ({ name, use, at: line(at)[0] }));
 
 const CREEK = line('1.5,4.6 1.9,3.5 1.5,2.9 2,2.1 1.7,1.2 1.9,0.6 1.4,-0.2 1.8,-0.8 1.4,-1.6 1.6,-2.8');
