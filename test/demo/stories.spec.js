@@ -6,16 +6,33 @@ import { URLS } from '../../dev/thisCopy.js';
 import { AppDriver } from '../support/AppDriver.js';
 
 const CALM = 'Nothing needs you';
+const LAPTOP = { width: 1366, height: 768 };
+const SMALL_LAPTOP = { width: 1280, height: 720 };
 
 let bench, amina, emeka;
 
 const card = (name) => bench.page.getByRole('article', { name, exact: true });
+
+const expectInView = (words, options) => expect(amina.text(words).first()).toBeInViewport(options);
 
 async function picture(name, page = bench.page) {
     for (const colorScheme of ['light', 'dark']) {
         await page.emulateMedia({ colorScheme });
         await page.waitForTimeout(1000);
         await page.screenshot({ path: `.cache/screens/workbench-${name}.${colorScheme}.png` });
+    }
+}
+
+/** The page never scrolls, and the phones, the stories and both inboxes are wholly on it. */
+async function expectFit(name) {
+    const sizeOf = ({ scrollWidth, scrollHeight }) => ({ width: scrollWidth, height: scrollHeight });
+    for (const screen of [SMALL_LAPTOP, LAPTOP]) {
+        await bench.page.setViewportSize(screen);
+        await picture(`${name}-${screen.width}`);
+        expect.soft(await bench.page.locator('html').evaluate(sizeOf)).toEqual(screen);
+        for (const part of await bench.page.locator('iframe, #stories, #sms, #push').all()) {
+            await expect.soft(part).toBeInViewport({ ratio: 0.99, timeout: 2000 });
+        }
     }
 }
 
@@ -26,16 +43,20 @@ async function waitAt(words, options) {
 }
 
 /** Goes back to Home, from however deep the story has led. */
+const goHome = () =>
+    expect(async () => {
+        if (await amina.button('Back').last().isVisible()) await amina.button('Back').last().click({ timeout: 3000 });
+        await expect(amina.button(/^Protection: /)).toBeVisible({ timeout: 1000 });
+    }).toPass({ timeout: 30000 });
+
 async function expectCalmEnding() {
     await bench.sees('That is the end of the story.', { timeout: 60000 });
-    await expect(async () => {
-        if (await amina.button('Back').last().isVisible()) await amina.button('Back').last().click({ timeout: 3000 });
-        await amina.sees(CALM, { timeout: 1000 });
-    }).toPass({ timeout: 30000 });
+    await goHome();
+    await amina.sees(CALM);
 }
 
 test.beforeAll(async ({ browser }) => {
-    const context = await browser.newContext({ viewport: { width: 1366, height: 768 } });
+    const context = await browser.newContext({ viewport: LAPTOP });
     bench = new AppDriver(await context.newPage());
     [amina, emeka] = ['#app', '#secondApp'].map((frame) => new AppDriver(bench.page.frameLocator(frame)));
     await bench.page.goto(URLS.workbench);
@@ -45,21 +66,29 @@ test.beforeAll(async ({ browser }) => {
 
 test.afterAll(() => bench.page.context().close());
 
+test('one click signs Amina in, with clips and snapshots in her Media', async () => {
+    await amina.sees(CALM);
+    await expectFit('start');
+    await amina.tap('Media');
+    await expect(amina.button(/^(Clip|Snapshot), /)).toHaveCount(5);
+    await picture('media');
+    await amina.tap('Back');
+});
+
 test('a gas leak rings both phones, which fit the screen', async () => {
-    await picture('start');
     await bench.tap('Add Emeka’s phone');
     await emeka.sees(CALM, { timeout: 60000 });
-    const overflow = ({ scrollWidth, scrollHeight }) => [scrollWidth, scrollHeight];
-    expect(await bench.page.locator('html').evaluate(overflow)).toEqual([1366, 768]);
-
     await bench.tap('A gas leak');
     for (const phone of [amina, emeka]) await phone.sees('Get everyone out.');
     await waitAt('Emeka has tapped');
-    await amina.sees('On the way since');
-    await picture('gas');
+    await expectInView('On the way since');
+    await expectFit('gas');
     await bench.tap('Next');
-    await bench.sees('He has closed the cylinder');
-    await bench.tap('Finish');
+    await waitAt('He has closed the cylinder');
+    for (const name of [/^Protection: .*went off/, /See what happened/]) await amina.tap(name);
+    await amina.sees('Who was told');
+    await picture('gas-over');
+    for (const name of ['I have seen this', 'Mark as checked', 'Yes, it is safe']) await amina.tap(name);
     await expectCalmEnding();
     await emeka.sees(CALM);
     await bench.tap('Hide Emeka’s phone');
@@ -75,17 +104,28 @@ test('a visitor rings, and comes in with a PIN that works once', async () => {
         .first()
         .click();
     await amina.sees(/^Taken /, { timeout: 60000 });
+    await amina.tap('Live');
+    await amina.sees('Direct, on this Wi-Fi');
+    await picture('visitor');
     await bench.tap('Next');
-    await bench.sees('has typed it');
+    await waitAt('has typed it');
     await expect(card('Front door')).toContainText('guestPin: opened');
+    await goHome();
+    await amina.tap(/^Front door.*ocked/);
+    await expect(amina.text(/^Used$/), 'The plumber’s PIN and Uncle Bayo’s').toHaveCount(2);
+    await amina.tap('Access log', 'tab');
+    await amina.sees('Uncle Bayo');
     await bench.tap('Finish');
     await expectCalmEnding();
 });
 
 test('a night break-in sounds the siren until the PIN ends it', async () => {
     await bench.tap('A night break-in');
+    await expect(amina.button('Night', 'radio')).toBeChecked();
+    await expectInView(/^Armed/);
     await waitAt('No key was used', { timeout: 60000 });
     await expect(card('Roof siren')).toContainText('SOUNDING');
+    await picture('break-in');
     await amina.tap('End this alarm for everybody');
     await amina.type('Safety PIN', DEMO.safetyPin);
     await expectCalmEnding();
@@ -95,10 +135,12 @@ test('a night break-in sounds the siren until the PIN ends it', async () => {
 
 test('a stolen car is followed, cut once it stops, and driven home', async () => {
     await bench.tap('A stolen car');
+    await expectInView(/^Armed/);
     await bench.sees('Somebody has started it.');
     await amina.tap('See where it is');
     await amina.sees(/^Moving/);
     await amina.sees('Sketch: invented streets');
+    await expect(amina.button('Report stolen')).toBeVisible();
     await picture('theft');
     await bench.tap('Next');
     await waitAt('The thief has stopped');
@@ -111,7 +153,7 @@ test('a stolen car is followed, cut once it stops, and driven home', async () =>
     await expect(card('Corolla')).toContainText('not cut');
 });
 
-test('an SOS texts a link with a map, and ends on the phone when its story is finished', async () => {
+test('an SOS texts a link with a map, a contact answers, and the PIN ends it', async () => {
     await bench.tap('An SOS');
     await waitAt('Both contacts have been texted', { timeout: 60000 });
     const link = await bench.page.context().newPage();
@@ -119,7 +161,24 @@ test('an SOS texts a link with a map, and ends on the phone when its story is fi
     await expect(link.getByRole('heading', { name: 'Amina Okafor needs help' })).toBeVisible();
     await expect(link.getByText('This map is a sketch.').first()).toBeVisible();
     await picture('sos-link', link);
+    const [{ name }] = DEMO.contacts;
+    for (const answer of ["I'm on my way", name]) await link.getByRole('button', { name: answer }).click();
+    await bench.page.bringToFront();
+    await amina.sees(`${name} is on the way.`);
+    await picture('sos');
+    await amina.tap('End SOS');
+    await amina.type('Safety PIN', DEMO.safetyPin);
+    await amina.sees('SOS ended');
+    await amina.tap('Done');
+    await expectCalmEnding();
+    await link.reload();
+    await expect(link.getByText('SOS ended').first()).toBeVisible();
     await link.close();
+});
+
+test('an SOS that is left on ends on the phone when its story is finished', async () => {
+    await bench.tap('An SOS');
+    await waitAt('Both contacts have been texted', { timeout: 60000 });
     await expect(amina.button('End SOS')).toBeVisible();
     await bench.tap('Finish');
     await bench.sees('That is the end of the story.');
@@ -132,10 +191,17 @@ test('a power cut is one notice, and the lock tells afterwards who came in', asy
     await bench.tap('A power cut');
     await waitAt('The whole house is offline', { timeout: 90000 });
     await bench.sees('9 devices offline');
-    await amina.seesNo(CALM);
+    await amina.sees(/^Lekki has been offline since/);
+    await amina.seesNo(/more things? to check/);
     await picture('power-cut');
     await bench.tap('Next');
+    await waitAt('The light is back');
     await expect(bench.page.locator('#push')).toContainText('Zara');
+    await amina.tap(/^Activity/);
+    // Last week's cut has the same words, far down the list.
+    await expectInView(/returned at \d\d:\d\d, after/, { timeout: 40000 });
+    await picture('power-back');
+    await amina.tap('Home');
     await bench.tap('Finish');
     await expectCalmEnding();
 });
