@@ -14,7 +14,7 @@ import VehicleAlarm from './VehicleAlarm.jsx';
 import Button from '../../../components/Button.jsx';
 import SosButton from '../../../components/screen/SosButton.jsx';
 import Text from '../../../components/Text.jsx';
-import { READING_WIDTH_PX, SMALL_SOS_PX, SPACE } from '../../../constants/theme.js';
+import { FIXED_TEXT_SCALE, READING_WIDTH_PX, SMALL_SOS_PX, SPACE } from '../../../constants/theme.js';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { usePalette } from '../../../hooks/usePalette.js';
@@ -107,6 +107,12 @@ export default function AlarmScreen() {
     const note = test
         ? 'This is only a test. A real alarm is red.'
         : offline && 'This phone is offline. Treat the alarm as still on.';
+    // It stays beside the call button, except where the steps need that room.
+    const address = Boolean(incident?.address) && (
+        <Text variant="small" ink="onFill" centred={!isShort} maxFontSizeMultiplier={FIXED_TEXT_SCALE} selectable>
+            Give 112 this address: {incident.address}
+        </Text>
+    );
     return (
         <SafeAreaView
             role="main"
@@ -149,13 +155,10 @@ export default function AlarmScreen() {
                         <EndBreakIn key={incidentId} incidentId={incidentId} kind="onAlarmPlain" size="small" />
                     ))}
                     {hasResponders && <Responders incident={incident} />}
-                    {Boolean(incident?.address) && (
-                        <Text variant="small" ink="onFill" selectable>
-                            Give 112 this address: {incident.address}
-                        </Text>
-                    )}
+                    {isShort && address}
                     {alerts.length === 1 && open.length === 0 && !leaving && <FollowUp alarm={alerts[0]} />}
                 </ScrollView>
+                {!isShort && address}
                 {!test && (
                     <Button
                         kind="onAlarm"

@@ -34,7 +34,9 @@ function CutOffer({ device, onCommanded }) {
         <>
             {mayCut && pin?.isCurrent && pin.speedKmh <= CUT_LIMIT_KMH && (
                 <>
-                    <Text variant="strong">It has {isMoving(pin) ? 'slowed down' : 'stopped'}. Cut the engine?</Text>
+                    <Text variant="strong">
+                        It {isMoving(pin) ? 'is moving slowly' : 'has stopped'}. Cut the engine?
+                    </Text>
                     <Button
                         kind="caution"
                         size="small"
