@@ -1,6 +1,6 @@
 import { nightEndsAt, tellOfTheftSign } from './alarms.js';
 import { dispatchCommand } from './engineLink.js';
-import { latestContact, loadVehicle, saveVehicle, spareHome } from './records.js';
+import { latestContact, loadVehicle, restartReports, saveVehicle, spareHome } from './records.js';
 import { followNight, isArmed } from './rules/arming.js';
 import { runSteps, vehicleDueAt } from './steps.js';
 import { takesCommand } from '../../shared/engine.js';
@@ -76,8 +76,9 @@ export async function advance(tx, device, { changes, ...report }) {
 }
 
 /** A tracker that has gone offline is not looked at again, so a deadline that was left to wait now needs its timer. */
-export async function keepOwnTimer(tx, device) {
+export async function onOffline(tx, device) {
     const vehicle = await loadVehicle(tx, device);
+    restartReports(tx, device);
     if (vehicleDueAt(vehicle) < (vehicle.timerAt ?? Infinity)) await advance(tx, device, {});
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { advance, keepOwnTimer } from './advance.js';
+import { advance, onOffline } from './advance.js';
 import { tellOfSosButton } from './alarms.js';
 import { desiredCommands, withAnswer } from './engineLink.js';
 import {
@@ -58,7 +58,7 @@ async function followMode(tx, device) {
 async function onSilence(tx, device) {
     const { arming, theft } = device.vehicle;
     if (arming?.armedAt && !theft) await emit(tx, device, 'armedVehicleSilent', { since: device.lastSeenAt });
-    await keepOwnTimer(tx, device);
+    await onOffline(tx, device);
 }
 
 /** Removing the tracker would do all that disarming it does, and with no PIN. */
@@ -82,8 +82,8 @@ export const trackerFamily = {
     keepsContactIn: LIVE_DOCUMENTS,
     onSensed,
     onSilence,
-    onCutOff: keepOwnTimer,
-    onReset: keepOwnTimer,
+    onCutOff: onOffline,
+    onReset: onOffline,
     onModeChange: followMode,
     onHomeChange: followMode,
     onAccessLost: stopLinksOfOutsiders,

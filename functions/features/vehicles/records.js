@@ -131,6 +131,11 @@ export function createVehicle(tx, device, fields) {
 /** A report that is under way does not look at the device again, but it cannot commit without the live document. */
 export const forgetVehicle = (tx, device) => tx.delete(livePath(device));
 
+/** For the same reason, such a report hears that its tracker has gone offline only if the live document changes too. */
+export function restartReports(tx, device) {
+    if (tx.current(livePath(device))) tx.serialiseOn(livePath(device));
+}
+
 export async function latestContact(tx, device) {
     return (await tx.get(livePath(device)))?.contact;
 }

@@ -62,7 +62,8 @@ async function reportingDevice(kind, everySec, reportAt) {
     const path = devicePath(device);
     return {
         hold: (closed) => sync(server, { secretHash, closed, body: { boot: 1, seq: ++seq, waitSec: 120 } }),
-        ...{ reportFor, pass: time.pass, now: time.clock.now },
+        heartbeat: () => sync(server, { secretHash, body: { boot: 1, seq: ++seq } }),
+        ...{ reportFor, store: counting, pass: time.pass, now: time.clock.now },
         read: async () => (await memory.read([path]))[0].data,
         trips: () => memory.query(`${path}/trips`),
         reset: () => transact(server, async (tx) => restoreDevice(tx, await tx.get(path), hashSecret(newId()), traits)),
@@ -102,6 +103,29 @@ test('a tracker whose last reports Home never heard goes offline on time, and si
         const { online, lastSeenAt } = await car.read();
         assert.deepEqual([online, lastSeenAt], [false, lastHeardAt]);
     }
+});
+
+test('a tracker stays online if it is found silent while its report is being stored', async (t) => {
+    const car = await carAt(0, 120);
+    // Home hears of this report, so the next one would leave the device alone.
+    assert.equal((await car.reportFor(2 * MINUTE_MS)).devices, 1);
+    const { commit } = car.store;
+    const delayNextCommit = (meanwhile) =>
+        t.mock.method(car.store, 'commit', (writes) => meanwhile().then(() => commit(writes)), { times: 1 });
+
+    // Both read before either writes, and the check for silence writes first.
+    let reported;
+    delayNextCommit(async () => {
+        await setImmediate();
+        delayNextCommit(() => checked);
+        reported = car.heartbeat();
+        await setImmediate();
+    });
+    const checked = car.pass(255 * SECOND_MS);
+    await checked.then(() => reported);
+
+    const { online, lastSeenAt } = await car.read();
+    assert.deepEqual([online, lastSeenAt], [true, car.now()]);
 });
 
 test('a trip ends five minutes after its last fix, whether the tracker falls silent or is reset', async () => {
