@@ -1,3 +1,4 @@
+import { logIfBug } from './log.js';
 import { platform } from './platform.js';
 import { SECOND_MS } from '../functions/shared/time.js';
 import { Problem } from '../utils/problemWords.js';
@@ -39,6 +40,7 @@ export async function download(path, { uri, onFetched }, cancel) {
         onFetched?.(bytes);
         if (bytes > 0 && !signal.aborted) return bytes;
     } catch (error) {
+        logIfBug(error, 'downloading from a camera');
         if (NO_SPACE.test(error) || (await isFull())) throw phoneFull();
         const [, status] = STATUS.exec(error) ?? [];
         if (status in REFUSALS) throw new Problem('refusedDownload', { message: REFUSALS[status] });

@@ -15,6 +15,16 @@ export function logError(error, during) {
     if (!isExpected(error)) platform.logger?.error(error, during);
 }
 
+// `fetch` also throws a TypeError when there is no network.
+const isBug = (error) =>
+    ['TypeError', 'ReferenceError', 'RangeError'].includes(error?.name) &&
+    !/^(network|failed to fetch|fetch failed)/i.test(error.message);
+
+/** For a call that the phone or a provider often refuses, as when a permission is off. It logs only programming errors. */
+export function logIfBug(error, during) {
+    if (isBug(error)) logError(error, during);
+}
+
 /** For the `catch` of work that the app can carry on without: logs the failure, and gives `fallback` in its place. */
 export const logFailure = (during, fallback) => (error) => {
     logError(error, during);

@@ -1,6 +1,7 @@
 import { onAuthStateChanged, onIdTokenChanged, signOut } from 'firebase/auth';
 
 import { clearPhone } from './clearPhone.js';
+import { logError } from '../services/log.js';
 import { observe } from '../services/observe.js';
 import { platform } from '../services/platform.js';
 import {
@@ -30,7 +31,9 @@ export function followAuth(store, storages) {
 
     async function clear() {
         const outcomes = await Promise.allSettled([newcomer ?? signOut(auth), ...clearPhone(storages)]);
-        if (outcomes.every(({ status }) => status === 'fulfilled')) store.dispatch(phoneCleared());
+        const failures = outcomes.filter(({ status }) => status === 'rejected');
+        for (const { reason } of failures) logError(reason, 'erasing the phone after a sign-out');
+        if (failures.length === 0) store.dispatch(phoneCleared());
     }
 
     async function admit(user, restored) {

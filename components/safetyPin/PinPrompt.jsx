@@ -11,7 +11,7 @@ import {
     forgetFingerprintKey,
     readFingerprintKey,
 } from '../../services/fingerprintKey.js';
-import { logError, logFailure } from '../../services/log.js';
+import { logError, logFailure, logIfBug } from '../../services/log.js';
 import { onPinNeeded } from '../../services/server.js';
 import { selectProfile } from '../../services/session.js';
 import { showToast } from '../../services/toast.js';
@@ -55,7 +55,8 @@ export function ProofEntry({ purpose, submit }) {
 
     const finger = useWrite(async () => {
         setProblem(null);
-        const fingerprintKey = await readFingerprintKey(purpose).catch(() => {
+        const fingerprintKey = await readFingerprintKey(purpose).catch((error) => {
+            logIfBug(error, 'reading the fingerprint key');
             throw pinInstead('Your fingerprint was not read.');
         });
         if (!fingerprintKey) return dropKey();

@@ -4,6 +4,7 @@ import { bluetooth } from './bluetooth.js';
 import { mayLookNearby } from './nearbyPermission.js';
 import { withTimeLimit } from '../../functions/shared/timeLimit.js';
 import { Problem } from '../../utils/problemWords.js';
+import { logIfBug } from '../log.js';
 
 const SRP_USERNAME = 'maigadi';
 const OPEN_HOTSPOT = '';
@@ -20,6 +21,7 @@ const FAILURES = [
 ];
 
 const failAs = (otherwise) => (error) => {
+    logIfBug(error, 'setting up a device');
     throw new Problem(FAILURES.find(([pattern]) => pattern.test(error.message))?.[1] ?? otherwise);
 };
 

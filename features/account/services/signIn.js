@@ -2,6 +2,7 @@ import { modelName } from 'expo-device';
 import { signInWithCustomToken } from 'firebase/auth';
 
 import { newId } from '../../../services/ids.js';
+import { logError } from '../../../services/log.js';
 import { platform } from '../../../services/platform.js';
 import { callFunction } from '../../../services/server.js';
 import { Problem } from '../../../utils/problemWords.js';
@@ -30,7 +31,9 @@ export async function signInWithCode(phone, code) {
         verified = { phone, code, token };
     }
     await signInWithCustomToken(platform.backend.auth, verified.token).catch((error) => {
-        throw new Problem(error.code === 'auth/network-request-failed' ? 'offline' : 'serverFault');
+        if (error.code === 'auth/network-request-failed') throw new Problem('offline');
+        logError(error, 'signing in');
+        throw new Problem('serverFault');
     });
     [verified, attemptId] = [null, null];
 }

@@ -5,6 +5,7 @@ import { STILL_KEPT_MS } from '../../../functions/shared/retention.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { timeNow } from '../../../services/clock.js';
 import { selectOffline } from '../../../services/connection.js';
+import { logError } from '../../../services/log.js';
 import { problemWords } from '../../../utils/problemWords.js';
 import { accessTo, distrustAccess } from '../services/access.js';
 
@@ -39,7 +40,10 @@ export function useEventStill(deviceId, { stillId, at }) {
                             ? { problem: NOT_SET_UP }
                             : { uri: `${watchBase}/stills/${stillId}.jpg` },
                     ),
-                (error) => settle({ problem: problemWords(error) }),
+                (error) => {
+                    logError(error, 'finding an event’s picture');
+                    settle({ problem: problemWords(error) });
+                },
             );
         }
         const timer = setTimeout(find, RETRY_WAITS_MS[tries.failures - 1] ?? 0);

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { logError } from '../../../services/log.js';
+
 /**
  * Asks the camera for its live `view` at each `attempt`, and gives its answer or the `{ problem }`. `onEvent` hears of a
  * failure, and is told to "renew" for a new token, or when a relayed camera turns out to be in direct reach.
@@ -21,6 +23,7 @@ export function useLiveSource({ camera, view }, attempt, onEvent) {
                 direct?.then((link) => link && wanted && report('renew'));
             },
             (problem) => {
+                logError(problem, 'starting live video');
                 if (!wanted) return;
                 setAnswer({ problem, attempt });
                 report(problem.reason === 'offline' ? 'cutOff' : 'error');

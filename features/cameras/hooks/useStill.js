@@ -5,6 +5,7 @@ import { HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
 import { useOnScreen } from '../../../hooks/useOnScreen.js';
 import { timeNow } from '../../../services/clock.js';
 import { selectOffline, selectSlow } from '../../../services/connection.js';
+import { logError } from '../../../services/log.js';
 import { takeStill } from '../services/stills.js';
 import { selectStill } from '../slice.js';
 
@@ -32,7 +33,12 @@ export function useStill(device, camera, { inReach, isWatched = false }) {
     }
 
     // Nobody asked for this, so a failure shows only as the old still's age.
-    const refresh = useEffectEvent(() => renew().catch(camera.reconnect));
+    const refresh = useEffectEvent(() =>
+        renew().catch((error) => {
+            logError(error, 'renewing a camera’s still');
+            camera.reconnect();
+        }),
+    );
     useEffect(() => {
         if (!wanted) return;
         refresh();

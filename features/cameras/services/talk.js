@@ -1,3 +1,4 @@
+import { logIfBug } from '../../../services/log.js';
 import { Problem } from '../../../utils/problemWords.js';
 
 const SAMPLE_RATE_HZ = 16000;
@@ -77,7 +78,10 @@ export function startTalk({ camera, microphone, talkId, onHeard, onError }) {
     }
 
     async function open() {
-        closeMicrophone = await microphone.open(SAMPLE_RATE_HZ, onSound).catch(() => Promise.reject(inUse()));
+        closeMicrophone = await microphone.open(SAMPLE_RATE_HZ, onSound).catch((error) => {
+            logIfBug(error, 'opening the microphone');
+            throw inUse();
+        });
         if (ended) close();
         else expectSound();
     }

@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { selectHasNetwork } from '../../../services/connection.js';
+import { logError } from '../../../services/log.js';
 import { observe } from '../../../services/observe.js';
 import { isPassing } from '../../../utils/problemWords.js';
 import { selectUnreportedSighting } from '../selectors.js';
@@ -15,7 +16,13 @@ export function reportSightings(store, send) {
 
     async function report(sighting) {
         const { reported, ...input } = sighting;
-        const again = await send(input).then(() => false, isPassing);
+        const again = await send(input).then(
+            () => false,
+            (error) => {
+                logError(error, 'reporting a seen alarm');
+                return isPassing(error);
+            },
+        );
         if (sighting !== current) return;
         if (again) timer = setTimeout(report, RETRY_MS, sighting);
         else store.dispatch(sightingReported(input));

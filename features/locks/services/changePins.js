@@ -1,3 +1,4 @@
+import { logError } from '../../../services/log.js';
 import { callOwner } from '../../../services/server.js';
 import { showToast } from '../../../services/toast.js';
 import { problemWords } from '../../../utils/problemWords.js';
@@ -22,6 +23,7 @@ export async function freezeOrRevoke(verb, passwords, dispatch) {
         await changePins(verb, passwords);
         note({ taken: true });
     } catch (error) {
+        logError(error, 'freezing or revoking a guest PIN');
         note({ problem: problemWords(error) });
         // The owner may have left the lock's screen by now.
         const which = passwords.length === 1 ? `The PIN for ${passwords[0].name}` : `${passwords.length} PINs`;

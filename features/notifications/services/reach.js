@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../../functions/shared/time.js';
 import { CALL_LIMIT_MS, withTimeLimit } from '../../../functions/shared/timeLimit.js';
 import { onReturnToApp } from '../../../services/appState.js';
 import { selectLive } from '../../../services/connection.js';
-import { logFailure } from '../../../services/log.js';
+import { logFailure, logIfBug } from '../../../services/log.js';
 import { observe } from '../../../services/observe.js';
 import { platform } from '../../../services/platform.js';
 import { callInBackground } from '../../../services/server.js';
@@ -63,8 +63,15 @@ export function claimPushToken({ store }) {
 }
 
 export function followReach({ store }) {
-    const check = () => checkReach(store).catch(() => store.dispatch(reachFound('failed')));
-    promptOnce(store).catch(check);
+    const check = () =>
+        checkReach(store).catch((error) => {
+            logIfBug(error, 'checking notifications');
+            store.dispatch(reachFound('failed'));
+        });
+    promptOnce(store).catch((error) => {
+        logIfBug(error, 'asking to allow notifications');
+        check();
+    });
     const stopObserving = observe(store, selectLive, check);
     const stopWatching = onReturnToApp(check);
     const retries = setInterval(() => selectReach(store.getState()) === 'failed' && check(), RETRY_MS);

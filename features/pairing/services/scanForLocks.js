@@ -1,5 +1,6 @@
 import { setUpRadioOf } from '../../../functions/shared/devices.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
+import { logIfBug } from '../../../services/log.js';
 import { platform } from '../../../services/platform.js';
 import { Problem } from '../../../utils/problemWords.js';
 import { withReading } from '../utils/signal.js';
@@ -23,6 +24,7 @@ export function scanForLocks(onChange) {
     }
 
     function finish(error) {
+        logIfBug(error, 'scanning for locks');
         if (!stopped) onChange({ locks, scanning: false, error });
         stop();
     }

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 import { SOS_KEPT_MS } from '../../../functions/shared/retention.js';
 import { AUDIO_BITS_PER_SEC } from '../../../functions/shared/sos.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
-import { logFailure } from '../../../services/log.js';
+import { logFailure, logIfBug } from '../../../services/log.js';
 import { clockSet, hasPassed, redate, selectSession } from '../slice.js';
 
 const NO_COUNT = { uploaded: 0, dropped: 0 };
@@ -127,7 +127,10 @@ export function createEvidenceUploader({ store, call, clock, files, mediaStore, 
         running = attempt;
         const outcome = await upload(attempt.item).then(
             () => 'uploaded',
-            (error) => (error?.reason === 'noSuchSos' ? 'dropped' : null),
+            (error) => {
+                logIfBug(error, 'uploading evidence');
+                return error?.reason === 'noSuchSos' ? 'dropped' : null;
+            },
         );
         if (running === attempt && !outcome) giveUp(attempt);
         if (running === attempt) running = null;

@@ -1,6 +1,6 @@
 import { FRESH_FIX_MS, REPORT_EVERY_MS, sosFixSchema } from '../../../functions/shared/sos.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
-import { logFailure } from '../../../services/log.js';
+import { logFailure, logIfBug } from '../../../services/log.js';
 import { fixTaken, hasPassed, redate, selectSession } from '../slice.js';
 
 const QUIET_STREAM_MS = 7 * SECOND_MS;
@@ -8,7 +8,10 @@ const ASK_EVERY_MS = 5 * SECOND_MS;
 const ASK_LIMIT_MS = 40 * SECOND_MS;
 
 // A phone with no permission or no signal refuses all the time. That is no fault, and the screen already warns of it.
-const noPosition = () => null;
+function noPosition(error) {
+    logIfBug(error, 'reading the location');
+    return null;
+}
 
 /** Reads the phone's location from the tap to the end, and at no other time. Nothing else ever waits for it. */
 export function createLocator({ store, location, battery, clock, onFix }) {
@@ -37,7 +40,10 @@ export function createLocator({ store, location, battery, clock, onFix }) {
             .start((reading) => offer(current, reading, 'stream'), { discreet: current.discreet })
             // A Cancel may have come while the updates were still starting.
             .then(() => watch || location.stop())
-            .catch(() => (current.failed = true));
+            .catch((error) => {
+                logIfBug(error, 'starting location');
+                current.failed = true;
+            });
     }
 
     /** Android streams nothing with only "While using", or once the app has used up its quota of background jobs. */

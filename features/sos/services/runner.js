@@ -1,5 +1,6 @@
 import { COUNTDOWN_MS, REPORT_EVERY_MS } from '../../../functions/shared/sos.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
+import { logError } from '../../../services/log.js';
 import {
     clockSet,
     countdownFinished,
@@ -42,6 +43,7 @@ function createReporter({ store, call, clock, locator }) {
             attempt.followUp = status === 'active' && !opened;
             store.dispatch(reportAnswered({ report, answer, at: clock.now() }));
         } catch (error) {
+            logError(error, 'sending an SOS report');
             attempt.outcome = 'failed';
             if (error.reason === 'noContacts') store.dispatch(sosRefused(id));
             else if (latestTries.get(id) === attempt) store.dispatch(reportFailed(id));

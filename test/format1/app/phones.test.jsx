@@ -25,6 +25,8 @@ async function press(words) {
 
 function agree(action, input) {
     if (action === 'sos.report') return { status: input.status, texts: {} };
+    // No camera can be opened here, and the app takes an empty result for a fault of the server's.
+    if (action.startsWith('cameras.')) return null;
     return action === 'sos.recordEvidence' ? { storagePath: `${input.id}.${input.format}` } : {};
 }
 

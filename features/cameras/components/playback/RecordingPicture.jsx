@@ -2,6 +2,8 @@ import { Image } from 'expo-image';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { logFailure } from '../../../../services/log.js';
+
 // A picture that is only scrolled or dragged past is never fetched.
 const SETTLE_MS = 150;
 // An image does not say how large it was, so the data meter takes this for each.
@@ -11,7 +13,8 @@ const TYPICAL_BYTES = 35e3;
 export default function RecordingPicture({ feed: { device, camera, view }, at }) {
     const [source, setSource] = useState(null);
     useEffect(() => {
-        const timer = setTimeout(() => camera.thumbnail(view, at).then(setSource, () => setSource(null)), SETTLE_MS);
+        const find = () => camera.thumbnail(view, at).catch(logFailure('finding a recording’s picture', null));
+        const timer = setTimeout(() => find().then(setSource), SETTLE_MS);
         return () => clearTimeout(timer);
     }, [camera, view, at]);
     if (!source) return null;

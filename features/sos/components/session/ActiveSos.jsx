@@ -61,7 +61,9 @@ export function EndSosPrompt({ sessionId, onEnd, onClose }) {
         else if (await unlock(false)) onEnd();
         else onClose();
     });
-    useEffect(() => void platform.phoneLock.kind().then(begin, () => begin('none')), []);
+    useEffect(() => {
+        platform.phoneLock.kind().catch(logFailure('reading the phone’s lock', 'none')).then(begin);
+    }, []);
 
     if (!phone) return null;
     if (!profile?.hasSafetyPin) {

@@ -8,6 +8,7 @@ import { shareLink } from '../../../../functions/shared/sos.js';
 import { alertText, endedText, pastText } from '../../../../functions/shared/sosTexts.js';
 import { useWrite } from '../../../../hooks/useWrite.js';
 import { fromPhoneTime, timeNow } from '../../../../services/clock.js';
+import { logIfBug } from '../../../../services/log.js';
 import { platform } from '../../../../services/platform.js';
 import { selectProfile } from '../../../../services/session.js';
 import { Problem } from '../../../../utils/problemWords.js';
@@ -58,7 +59,8 @@ async function composeOwnText(state, session) {
     const body = textFor(session)({ ...session, ...trueTimesOf(session), name, phone, link }, timeNow());
     const numbers = selectRecipients(state).map((contact) => contact.phone);
 
-    await platform.composer.open(numbers, body).catch(() => {
+    await platform.composer.open(numbers, body).catch((error) => {
+        logIfBug(error, 'opening the messaging app');
         throw new Problem('noComposer', { message: 'This phone cannot send texts. Call someone instead.' });
     });
 }
