@@ -129,7 +129,7 @@ export const CHECKS = {
         run: (target) => probe(target, 'media'),
     },
     callers: {
-        claim: 'Limits of rate tell one caller from another',
+        claim: 'Rate limits tell one caller from another',
         fix: 'Add your load balancer to MAIGADI_PROXIES. If that is Firebase Hosting, use its address only in MAIGADI_LINK_URL.',
         needs: ['server'],
         async run(target) {

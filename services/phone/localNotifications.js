@@ -23,7 +23,7 @@ const ALARM_VIBRATION_MS = [0, ...Array(3).fill([500, 500, 500, 500, 500, 1500])
 const ALARMS = {
     channelId: 'alarms',
     channel: {
-        name: 'Gas and smoke alarms',
+        name: 'Alarms and SOS',
         importance: AndroidImportance.MAX,
         sound: ALARM_SOUND,
         // This uses the alarm clock's volume, which silent mode leaves alone.
@@ -42,7 +42,7 @@ const CRITICAL_CONTENT = { sound: 'defaultCritical', interruptionLevel: 'critica
 
 const NOTICES = {
     channelId: 'notices',
-    channel: { name: 'Security and device notices', importance: AndroidImportance.HIGH, enableVibrate: true },
+    channel: { name: 'Security and device alerts', importance: AndroidImportance.HIGH, enableVibrate: true },
     content: { sound: true },
 };
 

@@ -94,7 +94,7 @@ test('two RTSP cameras are watched at home, and through the relay after a power 
     await app.sees(/Relayed by Maigadi/);
     await app.tap('Playback', 'tab');
     // The oldest is the file that the power cut ended.
-    await app.tap(/^(Motion|Routine) at /, 'radio');
+    await app.tap(/^(Motion|Recorded) at /, 'radio');
     await app.tap('Play');
     await expectPlaying(app);
 });

@@ -4,7 +4,7 @@ export const TRIGGERS = {
     motion: { title: 'Motion', icon: 'motion-sensor' },
     doorbell: { title: 'Doorbell', icon: 'doorbell' },
     impact: { title: 'Impact', icon: 'alert-outline', ink: 'caution' },
-    loop: { title: 'Routine', icon: 'video-outline' },
+    loop: { title: 'Recorded', icon: 'video-outline' },
 };
 
 export const recordingTitle = ({ trigger, from }) => `${TRIGGERS[trigger].title} at ${lagosClock(from)}`;

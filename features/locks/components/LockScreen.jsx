@@ -35,7 +35,7 @@ function RefusedUnlock({ at }) {
     return (
         <Notice
             title={`Unlock request refused at ${lagosMoment(at, now)}`}
-            text={`The lock asked to be opened, and ${NO_REMOTE_UNLOCK}. To let a visitor in, give them a guest PIN.`}
+            text={`The lock asked to be opened, but ${NO_REMOTE_UNLOCK}. To let a visitor in, give them a guest PIN.`}
         />
     );
 }

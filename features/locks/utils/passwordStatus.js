@@ -60,7 +60,7 @@ function revokedHeadline(password, now) {
     if (isSettled(password) || doubtEndsAt(password) <= now) return { icon, tone: 'neutral', words: 'Revoked' };
     if (password.inDoubt) return { icon, tone: 'caution', words: 'Revoked, not confirmed' };
     const note = needsShuttingOut(password) ? OPENS_UNTIL_CONFIRMED : undefined;
-    return { icon, tone: 'accent', words: 'Revoked, telling the lock', note };
+    return { icon, tone: 'accent', words: 'Revoked, waiting for the lock', note };
 }
 
 /** A PIN reads Active only while it would open the door. */
@@ -95,7 +95,7 @@ function headline(password, device, now) {
     if (status === 'revoked') return revokedHeadline(password, now);
     if (password.overstays) return { icon: 'key-alert-outline', tone: 'caution', words: 'Not removed on time' };
     if (password.removeAt && password.removeAt <= now) {
-        return { icon: 'sync', tone: 'accent', words: 'Ended, telling the lock' };
+        return { icon: 'sync', tone: 'accent', words: 'Ended, waiting for the lock' };
     }
     if (validTo <= now) return { icon: 'timer-sand-complete', tone: 'neutral', words: 'Expired' };
     if (status === 'pendingSync') return { tone: 'accent', ...PENDING[pendingChange(password)] };

@@ -116,7 +116,7 @@ test('a PIN stops reading Active at the instant when its hours or its dates end'
 
 test('a PIN that a bridge must remove is not called expired until it has', () => {
     const ended = { validTo: FRIDAY - HOUR_MS, removeAt: FRIDAY - HOUR_MS };
-    expect(statusWith(ended).words).toBe('Ended, telling the lock');
+    expect(statusWith(ended).words).toBe('Ended, waiting for the lock');
     expect(statusWith({ ...ended, overstays: true })).toMatchObject({
         words: 'Not removed on time',
         trouble: { meaning: 'This PIN may still open the door' },
