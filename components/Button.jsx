@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
         gap: SPACE.sm,
         paddingHorizontal: SPACE.gutter,
         paddingVertical: SPACE.sm,
-        // A capsule on one line. A full radius would cut the corners of a title that wraps.
+        // This makes a capsule of a one-line button. A larger radius would cut the corners of a title that wraps.
         borderRadius: HEIGHTS_PX.large / 2,
         overflow: 'hidden',
     },

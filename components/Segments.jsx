@@ -14,8 +14,8 @@ const CHOSEN_TAB = { ink: 'accent', fill: 'accentTint', border: 'accent' };
 const CHOSEN_OPTION = { ink: 'onFill', fill: 'accentFill', border: 'accentFill' };
 
 /**
- * One choice among `options`, a `{ value: title }` map, each with its icon if there are `icons`. With `tabs`, it switches
- * what the screen shows. One that lies `onCard` is sunk into it.
+ * One choice among `options`, a `{ value: title }` map, each with its icon if there are `icons`. With `tabs`, it
+ * switches what the screen shows. Set `onCard` when it lies on a card, so that its background differs from the card's.
  */
 export default function Segments({ label, options, value, onChange, icons, tabs, onCard }) {
     const palette = usePalette();

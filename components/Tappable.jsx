@@ -4,8 +4,8 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useShieldedPress } from './DoubleTapShield.jsx';
 
 /**
- * Whatever can be tapped: it shrinks a little and ticks under the thumb. When its `meaning` changes, as when Save turns
- * into Cancel, the second half of a double tap does not reach it.
+ * The base of everything that can be tapped. It shrinks a little and gives a haptic tick. When its `meaning` changes,
+ * as when Save turns into Cancel, the second half of a double tap does not reach it.
  */
 export default function Tappable({ onPress, role = 'button', label, meaning, style, ...rest }) {
     const press = useShieldedPress(() => {

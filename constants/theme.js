@@ -60,7 +60,10 @@ export const PALETTES = {
     },
 };
 
-/** A tone names the palette's ink and ground for one meaning. It has a `dot` where so little of its ink would look black. */
+/**
+ * A tone names the text colour (`ink`) and the background (`tint`) for one meaning. Some also have a brighter `dot`
+ * colour, because a small dot of their ink would look black.
+ */
 export const TONES = {
     neutral: { ink: 'inkSoft', tint: 'raised', icon: 'information-outline' },
     accent: { ink: 'accent', tint: 'accentTint', icon: 'information-outline' },

@@ -93,7 +93,10 @@ async function asPhone(target, work) {
     }
 }
 
-/** A check waits for those that it `needs`, and is not tried if one of them fails. It only waits for one that it `follows`. */
+/**
+ * A check runs after those that it `needs`, and is skipped if one of them fails. It also runs after one that it
+ * `follows`, whether or not that one passed.
+ */
 export const CHECKS = {
     server: {
         claim: 'The device function answers at MAIGADI_PUBLIC_URL',
@@ -218,7 +221,7 @@ export const CHECKS = {
         claim: 'Timers fire in every queue',
         fix: 'Give the service account roles/cloudtasks.enqueuer, roles/run.invoker, and roles/iam.serviceAccountUser on itself.',
         needs: ['firestore'],
-        // Just after one sweep, the next is too far off to pass for a timer.
+        // Starting just after a sweep proves that a timer ran the job, since the next sweep is a minute away.
         follows: 'sweep',
         async run(target) {
             await needEach(QUEUES, async (queue) => {

@@ -9,7 +9,15 @@ import { checkSignIn } from './features/account/session.js';
 import { requestCode, verifyCode } from './features/account/signIn.js';
 import { serveSosPage } from './features/sos/page/serve.js';
 import { runAction } from './services/guard.js';
-import { addressOf, bearerOf, callable, jsonHandler, route, tellingTime, withOrWithoutName } from './services/http.js';
+import {
+    addressOf,
+    bearerOf,
+    callable,
+    jsonHandler,
+    route,
+    withTimeRoute,
+    withOrWithoutName,
+} from './services/http.js';
 import { runJob, sweep } from './services/jobs.js';
 import { withSafeLog } from './services/log.js';
 import { QUEUES } from './services/queues.js';
@@ -54,7 +62,7 @@ export function functionsOf(server) {
         verifyCode: callable(plain, (data) => verifyCode(server, data)),
         checkSignIn: callable(plain, (data) => checkSignIn(server, data)),
         owner: callable(plain, guarded(server.actions)),
-        sos: tellingTime(server.clock, callable(warm, guarded(server.sosActions))),
+        sos: withTimeRoute(server.clock, callable(warm, guarded(server.sosActions))),
         device: onRequest(
             { ...warm, concurrency: DEVICE_CONCURRENCY, timeoutSeconds: DEVICE_TIMEOUT_SEC },
             withOrWithoutName('device', serveDevices),

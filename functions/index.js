@@ -5,7 +5,7 @@ import { error as logError } from 'firebase-functions/logger';
 
 import { createFunctions } from './createFunctions.js';
 import { cloudTimers } from './services/cloudTimers.js';
-import { screenBody } from './services/http.js';
+import { hideUnwantedBody } from './services/http.js';
 import { publicOutbound } from './services/outbound.js';
 import { loadProviders } from './services/providers.js';
 import { settings } from './services/settings.js';
@@ -26,7 +26,7 @@ const { providers, missing } = await loadProviders(process.env.MAIGADI_PROVIDERS
 if (isServing) {
     settings();
     // Node announces each request here, before the framework's parser sees it.
-    subscribe('http.server.request.start', ({ request }) => screenBody(request));
+    subscribe('http.server.request.start', ({ request }) => hideUnwantedBody(request));
     // Not fatal: alarms must still be stored and shown, and the app says "not set up" for the rest.
     if (missing.length > 0) {
         logError(`Not set up: ${missing.join(', ')}. Export each from the module that MAIGADI_PROVIDERS names.`);

@@ -15,16 +15,16 @@ import { answersWithin } from '../services/probe.js';
 import { showToast } from '../services/toast.js';
 import { Problem, problemWords } from '../utils/problemWords.js';
 
-// A new connection and one round trip, with room for 2G.
+// Long enough to open a connection and make one round trip on 2G.
 const PROBE_WAIT_MS = 8000;
-// The screen already says "Offline", so this only catches a link that has just come back.
+// The screen already says "Offline", so this short wait only has to notice a connection that has just come back.
 const OFFLINE_PROBE_WAIT_MS = 3000;
 
 /** A change does not wait for the listeners. But nothing is sent into a dead link, where its fate would be unknown. */
 async function reachesServer(store) {
     const state = store.getState();
     if (!selectHasNetwork(state)) return false;
-    // A link that is called slow has answered a probe in the last few seconds.
+    // A connection counts as slow only if it has just answered a probe, so it needs no other.
     if (selectServer(state) === 'idle' || selectSlow(state)) return true;
     if (await answersWithin(selectOffline(state) ? OFFLINE_PROBE_WAIT_MS : PROBE_WAIT_MS)) return true;
     if (selectLive(store.getState())) store.dispatch(serverLost());

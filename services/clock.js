@@ -54,8 +54,9 @@ export function noteServerTime(serverTime, askedAt) {
 }
 
 /**
- * Goes on from a setting that the phone's clock may have been changed under. If that gives a time which is known to
- * have passed, the clock was either put right or reset by a flat battery, and the time is at least `checkedAt`.
+ * Takes up a stored setting, although the phone's clock may have been changed since. If that gives a time before
+ * `checkedAt`, the phone's clock was put right or was reset by a flat battery, and the true time is at least
+ * `checkedAt`.
  */
 export function resumeClock({ aheadMs, checkedAt } = setting) {
     const wentBack = phoneNow() + aheadMs < checkedAt - CALL_LIMIT_MS;

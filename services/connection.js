@@ -27,7 +27,7 @@ export const connectionSlice = createSlice({
         },
         networkTypeFound(state, { payload: networkType }) {
             state.networkType = networkType;
-            // Any report from the system may stand for a hop to another network of the same type.
+            // Every report is counted, because a move between two networks of one type changes nothing else here.
             state.networkReports++;
         },
         linkJudged(state, { payload: link }) {

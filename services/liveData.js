@@ -12,7 +12,7 @@ import {
     where,
 } from 'firebase/firestore';
 
-import { takeTurn } from './loadOrder.js';
+import { queueListener } from './loadOrder.js';
 import { logError } from './log.js';
 import { platform } from './platform.js';
 import { checkDate, dated, idToken } from './server.js';
@@ -55,7 +55,8 @@ function listen({ path, target }, read, onAnswer, onLost = () => {}) {
         timer = setTimeout(begin, LISTEN_AGAIN_MS);
         logIfOurFault(error, 'listening to the server');
         onLost(error);
-        // A refusal in mid-stream can hold back the other listeners, and one of them has the reason for it.
+        // When the rules refuse a running listener, the others can stall. They are reconnected, since one of them will
+        // bring the cause, such as this phone's sign-out.
         if (answered && error.code === 'permission-denied') redial();
     }
 
@@ -64,7 +65,7 @@ function listen({ path, target }, read, onAnswer, onLost = () => {}) {
         stop = onSnapshot(target, { includeMetadataChanges: true }, onNext, onError);
     }
 
-    const endTurn = takeTurn(path, begin);
+    const endTurn = queueListener(path, begin);
     return () => {
         endTurn();
         clearTimeout(timer);
@@ -120,7 +121,7 @@ export function openPages(path, matching = {}) {
     return async function nextPage() {
         if (ended) return [];
         const [asked, startedMs] = [size, performance.now()];
-        // If this page fails, the next try asks for the least.
+        // If this page fails, the next try asks for only one document.
         size = 1;
         const reading = getDocsFromServer(query(all, limit(asked), ...cursor));
         const { docs } = await withTimeLimit(reading, PAGE_LIMIT_MS).catch(asProblem);

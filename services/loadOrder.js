@@ -48,7 +48,7 @@ export function catchUp(onDone) {
 }
 
 /** Calls `start` when it is the turn of a listener to `path`. Gives the function to call once it is answered or stopped. */
-export function takeTurn(path, start) {
+export function queueListener(path, start) {
     const listener = { round: ROUNDS[collectionOf(path)] ?? PRESENT, start: onCaughtUp && start };
     unanswered.add(listener);
     if (listener.start) advanceSoon();

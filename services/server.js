@@ -3,7 +3,7 @@ import { newId } from './ids.js';
 import { platform } from './platform.js';
 import { CALL_LIMIT_MS, withTimeLimit } from '../functions/shared/timeLimit.js';
 import { PIN_PROMPTS } from '../functions/shared/wrongPins.js';
-import { isPassing, Problem } from '../utils/problemWords.js';
+import { isRetryable, Problem } from '../utils/problemWords.js';
 
 /** The ID token, renewed if it has expired, or undefined when nobody is signed in. */
 export async function idToken() {
@@ -35,7 +35,10 @@ export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS, withou
     throw new Problem(error?.status === 'UNAUTHENTICATED' ? 'badToken' : 'serverFault');
 }
 
-/** Dates a change, so that the server refuses one that the network held up. A refusal that we hear corrects our clock. */
+/**
+ * Sends a change with the present time, so that the server refuses one that the network held up. If it is refused as
+ * out of date, the app's clock is corrected from the refusal.
+ */
 export async function dated(sendAt) {
     const send = () => sendAt(timeNow());
     const askedAt = phoneNow();
@@ -48,7 +51,7 @@ export async function dated(sendAt) {
     }
 }
 
-/** The rules cannot say why they refuse. This throws "outOfDate" if the reason was `sentAt`. */
+/** Firestore's security rules never say why they refuse a write. This throws "outOfDate" if `sentAt` was the reason. */
 export const checkDate = (sentAt) => callFunction('owner', { action: 'account.checkDate', id: newId(), sentAt });
 
 let promptForPin = null;
@@ -85,7 +88,7 @@ export async function callOwner(action, input = {}, options) {
             dated((sentAt) => callFunction('owner', { action, id, input, safetyPin, sentAt }, options)),
         );
     } catch (error) {
-        if (isPassing(error)) unanswered = { request, id };
+        if (isRetryable(error)) unanswered = { request, id };
         throw error;
     }
 }

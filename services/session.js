@@ -79,7 +79,10 @@ export const { selectLostPhoneId, selectEndedBecause } = sessionSlice.selectors;
 
 let leaving = false;
 
-/** Runs the `call` by which this phone ends its own sign-in. Its listener may hear of that before the reply comes. */
+/**
+ * Runs the `call` by which this phone signs itself out. `isLeaving` is true meanwhile, because a listener may hear of
+ * the sign-out before the reply comes, and must not blame another phone.
+ */
 export function whileLeaving(call) {
     leaving = true;
     return call().finally(() => (leaving = false));

@@ -4,7 +4,8 @@ let last = null;
 
 /** `tone` is one of `constants/theme.js`. A toast cannot show above a sheet, so a sheet shows its own problems. */
 export function showToast(message, tone = 'safe') {
-    // A pile would hide the screen, so only a different warning stays. An emptied toast is not drawn.
+    // A pile of toasts would hide the screen, so the last one is removed unless it is a different warning. Emptying a
+    // toast's text is what removes it.
     if (last?.tone === 'safe' || last?.message === message) Toast.update(last.id, '');
     last = { id: Toast.show(message, { type: tone }), message, tone };
 }

@@ -48,7 +48,10 @@ export function followAuth(store, storages) {
         await nameThisPhone(user);
     }
 
-    /** For a session whose key could not be read. It does not hold the app up, as it may wait on the network. */
+    /**
+     * Recovers this phone's id from its token, when the stored session could not be read. The app does not wait for
+     * this, since it may need the network.
+     */
     async function nameThisPhone(user) {
         const isUnnamed = () => user && selectUid(store.getState()) === user.uid && !selectThisPhone(store.getState());
         const thisPhone = isUnnamed() && (await phoneInToken(user));

@@ -26,9 +26,10 @@ import { selectNeedsPin, selectUid } from '../services/session.js';
 const CONNECT_LIMIT_MS = 10 * SECOND_MS;
 const PROBE_GAPS_MS = { down: 5 * SECOND_MS, slow: 10 * SECOND_MS, quick: 10 * SECOND_MS };
 const SLOW_TRIP_MS = SECOND_MS;
-// A probe that takes longer is queueing behind a download, so the one that failed before it may have been too.
+// A slower probe is waiting behind a download. An earlier one may have failed for that reason, and not from a dead
+// link.
 const CONGESTED_TRIP_MS = 5 * SECOND_MS;
-// Listeners get the time of this many probes to finish: five minutes when a probe takes two seconds.
+// Listeners may take as long as this many probes would, which is five minutes when a probe takes two seconds.
 const PATIENCE_TRIPS = 150;
 const PATIENCE_MS = [30 * SECOND_MS, 10 * MINUTE_MS];
 

@@ -28,7 +28,7 @@ const standingOf = (signIn) =>
         logFailure('asking what became of a sign-in', null),
     );
 
-/** The phone is erased at once. Whether the whole account has gone takes a question to the server. */
+/** Erases the phone at once, and then asks the server whether the whole account was deleted. */
 async function onSignInEnded(store, signIn) {
     if (isLeaving()) return void store.dispatch(signedOut());
     store.dispatch(signedOut('signedOut'));
@@ -83,7 +83,7 @@ export function followSession(store) {
         });
     }
 
-    // First, so that these have stopped before any dispatch below shows them the emptied slices.
+    // These come first, so that they have stopped before anything below empties the slices that they read.
     runWhile((state) => !selectNeedsPin(state), [watchProfile, ...startersOf('whileSignedIn')]);
     runWhile(selectUid, [seekServer, ...startersOf('evenUntrusted')]);
     runWhile(selectThisPhone, [watchThisPhone]);

@@ -4,7 +4,7 @@ import { selectUnsentEvidenceWords } from '../features/sos/services/evidenceQueu
 import { selectSosUnderway } from '../features/sos/slice.js';
 import { selectSavedMediaWords } from '../services/media.js';
 
-/** What a sign-out would cut short, and what it would erase that is `onlyHere`. */
+/** Whether a sign-out would cut an SOS short, and in `onlyHere`, the words for what it would erase for good. */
 export const selectSignOutLosses = createSelector(
     [selectSosUnderway, selectSavedMediaWords, selectUnsentEvidenceWords],
     (sosUnderway, ...words) => ({ sosUnderway, onlyHere: words.filter(Boolean) }),

@@ -26,4 +26,4 @@ export function problemWords(error) {
 }
 
 /** True when the same request may succeed if it is simply sent again. */
-export const isPassing = (error) => ['offline', 'noAnswer', 'serverFault', 'busy'].includes(error.reason);
+export const isRetryable = (error) => ['offline', 'noAnswer', 'serverFault', 'busy'].includes(error.reason);

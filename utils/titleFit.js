@@ -1,6 +1,6 @@
 import { TYPE_SCALE } from '../constants/theme.js';
 
-// Inter's average, in font sizes. A wrong guess makes the bar taller, and cuts nothing.
+// The average width of a letter in Inter, as a share of the font size. A wrong guess only makes the bar taller.
 const LETTER_WIDTH = 0.54;
 const BAR_LINES = 3;
 

@@ -61,7 +61,7 @@ function FullscreenMap({ label, panel, onClose, map }) {
 /**
  * A map, drawn by the `MapCanvas` that the entry point handed in. Points are `{ lat, lng }`, and `ink` names a colour.
  *
- * - `height`: the least. With `leavePx`, it grows until only that much of the window's height is left
+ * - `height`: its least height. With `leavePx`, it grows until only that much of the window's height is left
  * - `focus`: points to keep in view until the user drags away; one is followed at the user's zoom, several are fitted
  * - `pins`: `{ id, lat, lng, ink, label }`, with an arrow when it has a `heading`, or a tag that shows its `text`
  * - `lines`: `{ id, points, ink, dashed }`

@@ -1,6 +1,8 @@
 import Dialog from './Dialog.jsx';
 
-/** Asks before a form is left. It is open while there is a `leaving`, the `{ leave }` that `useStepBack` held back. */
+/**
+ * Asks before a form is left. It is open while `leaving` is set, which holds the `leave` function from `useStepBack`.
+ */
 export default function LeaveDialog({ leaving, ...dialog }) {
     return (
         <Dialog

@@ -40,6 +40,6 @@ const styles = StyleSheet.create({
         paddingVertical: SPACE.md,
     },
     words: { flex: 1, gap: 2 },
-    // The glyph is mostly margin, which a small phone needs for words.
+    // The chevron icon has wide empty sides, and a small phone needs that room for words.
     chevron: { marginHorizontal: -6 },
 });

@@ -32,7 +32,7 @@ function notSaved(error) {
 }
 
 /** Hands `submit` a `{ pin }` or a `{ fingerprintKey }` for the server to check. `purpose` heads the phone's prompt. */
-export function ProofEntry({ purpose, submit }) {
+export function PinOrFingerprintEntry({ purpose, submit }) {
     const profile = useSelector(selectProfile);
     const [standing, setStanding] = useState('none');
     const [wantsFingerprint, setWantsFingerprint] = useState(false);

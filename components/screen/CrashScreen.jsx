@@ -10,7 +10,7 @@ import { logError } from '../../services/log.js';
 import Button from '../Button.jsx';
 import EmptyState from '../states/EmptyState.jsx';
 
-/** Shown in place of everything, so it leans on no store, and takes its theme from the phone. */
+/** Replaces the whole app after a crash, so it cannot use the Redux store, and takes its theme from the phone. */
 export default function CrashScreen({ error, retry }) {
     useEffect(() => logError(error, 'drawing a screen'), [error]);
     const palette = PALETTES[useColorScheme()] ?? PALETTES.dark;

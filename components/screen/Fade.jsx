@@ -3,7 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { usePalette } from '../../hooks/usePalette.js';
 
-/** Melts scrolling content into the page where the dock or a footer covers it. `solidFrom` is a share of its height. */
+/**
+ * Fades scrolling content out behind the dock or a footer. It is opaque from the fraction `solidFrom` of its height.
+ */
 export default function Fade({ solidFrom = 1, style }) {
     const { page } = usePalette();
     return <LinearGradient colors={[`${page}00`, page]} locations={[0, solidFrom]} style={[styles.fade, style]} />;

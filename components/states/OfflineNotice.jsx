@@ -5,7 +5,10 @@ import { lagosMoment } from '../../functions/shared/time.js';
 import { useNow } from '../../hooks/useNow.js';
 import { selectLive, selectOffline, selectSlow } from '../../services/connection.js';
 
-/** Says how old the screen is while the server is not answering. Until there is an `updatedAt`, `Loading` speaks. */
+/**
+ * Says how old the screen is while the server is not answering. A screen with no `updatedAt` yet shows `Loading`
+ * instead.
+ */
 export default function OfflineNotice({ updatedAt }) {
     const live = useSelector(selectLive);
     const offline = useSelector(selectOffline);

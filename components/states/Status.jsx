@@ -7,8 +7,8 @@ import { usePalette } from '../../hooks/usePalette.js';
 import Text from '../Text.jsx';
 
 /**
- * A dot and its words. Trouble gets an icon instead, so that colour is never the only sign. Among many, make them
- * `quiet`: only the dot is then coloured, unless there is trouble.
+ * A dot and its words. Trouble gets an icon instead, so that colour is never the only sign. Set `quiet` where many
+ * statuses show together: only the dot is then coloured, unless there is trouble.
  */
 export default function Status({ tone, words, quiet }) {
     const palette = usePalette();

@@ -7,7 +7,7 @@ import Button from '../Button.jsx';
 import Icon from '../Icon.jsx';
 import Text from '../Text.jsx';
 
-/** A frame's cover, for a picture that is not moving. With an `icon` it reports a failure, and without one a wait. */
+/** Covers a picture that is not moving. With an `icon` it reports a failure, and without one it shows a spinner. */
 export default function FrameCover({ icon, title, text, onRetry, retryButton }) {
     const { accent } = usePalette();
     return (

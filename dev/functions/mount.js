@@ -1,6 +1,6 @@
 import express from 'express';
 
-import { screenBody } from '../../functions/services/http.js';
+import { hideUnwantedBody } from '../../functions/services/http.js';
 
 // As in Google's framework, so that an oversized body meets only our own limit.
 const BODY = { limit: '1024mb', verify: (request, _response, bytes) => (request.rawBody = bytes) };
@@ -9,7 +9,7 @@ const BODY = { limit: '1024mb', verify: (request, _response, bytes) => (request.
 export function mountFunctions(functions, prefix = '') {
     const app = express().set('env', 'test');
     app.use((request, _response, next) => {
-        screenBody(request);
+        hideUnwantedBody(request);
         next();
     });
     app.use(

@@ -23,7 +23,10 @@ export class FirestoreConnection {
         this.db = db;
     }
 
-    /** Gives what `call(db)` gives. The call must be safe to make twice, and may give false if it meets its own repeat. */
+    /**
+     * Gives what `call(db)` gives. The call may be made twice, so that must be safe. A repeated commit may give false
+     * because the first one did land.
+     */
     async ask(call) {
         const { db } = this;
         const first = call(db);

@@ -27,7 +27,7 @@ export class Transaction {
     #batch = null;
     #resumePath = null;
 
-    /** It takes the `assumed` records as read. */
+    /** The `assumed` records come from an earlier read, and are used as if this transaction had just read them. */
     constructor(server, assumed = []) {
         this.server = server;
         this.now = server.clock.now();
@@ -57,7 +57,10 @@ export class Transaction {
         this.#neverChecked.add(path);
     }
 
-    /** The stored documents that match, which are checked unless `peek` is set. For one that is added, see `serialiseOn`. */
+    /**
+     * The stored documents that match. Unless `peek` is set, the commit fails if any of them has changed. It does not
+     * notice a matching document that is added meanwhile, so use `serialiseOn` where that matters.
+     */
     async list(collection, { peek = false, ...options } = {}) {
         const records = await this.server.store.query(collection, options);
         this.#remember(records);

@@ -103,7 +103,8 @@ async function runAs(server, actions, { identity, claims, data }) {
  */
 export async function runAction(server, actions, { idToken, claims, data }) {
     if (!idToken) throw signedOut();
-    // Asking Auth is a round trip, so reads start meanwhile from the token's `claims`. Its refusal overrides any other.
+    // Asking Auth takes a round trip, so reads start meanwhile from the token's `claims`. If Auth refuses the token,
+    // the caller gets that refusal and no other.
     const identity = identify(server, idToken, claims);
     return runAs(server, actions, { identity, claims, data }).finally(() => identity);
 }

@@ -9,7 +9,7 @@ import { SECOND_MS } from '../shared/time.js';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 const MAX_BODY_DEPTH = 20;
-// Above the limit, so that a caller who is only a little over it still hears why.
+// This is above the limit on a body, so that a caller who is only a little over it is still told why it was refused.
 const MAX_CHUNKED_BYTES = 2 * MAX_BODY_BYTES;
 // Cloud Run refuses a reply over 32 MiB unless it is sent in chunks, with no length.
 const MAX_SIZED_REPLY_BYTES = 30e6;
@@ -18,7 +18,10 @@ export const bearerOf = (request) => /^Bearer +(\S+)$/i.exec(request.headers.aut
 
 export const forwardedFor = ({ headers }) => headers['x-forwarded-for']?.split(',').map((each) => each.trim()) ?? [];
 
-/** Each proxy appends the address that it heard from. Whatever precedes the last stranger's could be forged. */
+/**
+ * The caller's IP address. Each proxy appends the address that it heard from, so the last one that is not a trusted
+ * proxy is the caller's. The caller could have forged any before that.
+ */
 export const addressOf = (request) => forwardedFor(request).findLast((each) => !isTrustedProxy(each)) ?? 'direct';
 
 /** Resolves once the request has been answered, or its caller has hung up. */
@@ -50,7 +53,7 @@ const refusedUnread = new WeakMap();
  * Google's framework inflates and parses up to 1 GB before any handler runs, and has no setting for less. This runs
  * ahead of it. It hides an unwanted body from the parser, which leaves the handler to refuse it and Node to discard it.
  */
-export function screenBody(request) {
+export function hideUnwantedBody(request) {
     const { headers } = request;
     const refusal = headerRefusal(headers);
     if (refusal) {
@@ -100,8 +103,11 @@ export function callable(options, handle) {
     });
 }
 
-/** Lets a callable also answer `GET ?time`, with no sign-in and no read. The app tests its link and sets its clock so. */
-export const tellingTime = (clock, handler) =>
+/**
+ * Lets a callable also answer `GET ?time`, with no sign-in and no read. The app uses that to test its connection and to
+ * set its clock.
+ */
+export const withTimeRoute = (clock, handler) =>
     new Proxy(handler, {
         apply(_target, _this, [request, response]) {
             if (request.method !== 'GET' || request.query.time === undefined) return handler(request, response);

@@ -18,13 +18,13 @@ const SWEEP_PART = 'sweep.part';
 // A part that has not begun by then is left to the next sweep, so that two sweeps never work on the same records.
 const PARTS_BEGIN_WITHIN_MS = 45 * SECOND_MS;
 
-// With these, a job is set aside after about two hours.
+// With these limits, a job that keeps failing is set aside after about two hours.
 const MAX_FAILURES = 20;
 const LONGEST_RETRY_MS = 10 * MINUTE_MS;
 const SET_ASIDE_KEPT_MS = 30 * DAY_MS;
 
 const UPGRADE_PATH = 'upgrades/jobQueues';
-// Instances of the release before may go on storing jobs for a while after a deploy begins.
+// Instances of the previous release may go on storing jobs for a while after a deploy begins.
 const UPGRADE_LASTS_MS = 15 * MINUTE_MS;
 
 const isDue = (job, now) => (job?.dueAt ?? Infinity) <= now;

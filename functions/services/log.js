@@ -12,7 +12,7 @@ const MAX_CAUSE_CHARS = 300;
 const MAX_CAUSES = 4;
 
 const QUOTATION = /"(?:\\.|[^"\\])*(?:"|$)|(?<!\w)'(?:[^']|'(?=\w))*'|`[^`]*`|“[^”]*”/g;
-// What is quoted after these is a name in our code, or a service's own account of the failure.
+// A quotation after one of these words is safe to log, since it is a name in our code or a service's own error.
 const BEFORE_A_SAFE_QUOTATION = /(?:reading|setting|property|field|argument|"(?:message|error|code|reason)":) ?$/;
 const PERSONAL = [
     // Addresses and paths, ids and tokens, coordinates, and then phone numbers, PINs and codes.
@@ -28,7 +28,7 @@ const bare = (word = '') => word.replace(/[^\p{L}\p{N}]/gu, '');
 function withoutEchoOf(sent, text) {
     const known = sent.join(' ').split(/\s+/).map(bare);
     const words = text.split(/\s+/);
-    // An echo may be cut off in the middle of a word.
+    // A provider that quotes our text may cut it off in the middle of a word.
     const begins = (part) => part && known.some((word) => word === part || (part.length > 2 && word.startsWith(part)));
     const echoes = (index) => words[index] === REMOVED || begins(bare(words[index]));
     const isPersonal = (word, index) =>

@@ -13,7 +13,7 @@
  *
  * An outcome is one of:
  * - "sent": a provider accepted it;
- * - "muted": so, but it is an urgent push that no phone may ring for, or that an untrusted phone was left out of;
+ * - "muted": a provider accepted an urgent push, but no phone may ring for it, or an untrusted phone was left out;
  * - "retrying" and then "failed": the provider refused it;
  * - "unknown": the provider did not answer, so it may have arrived. A late answer brings another outcome;
  * - "notSetUp": there is no provider, or no address;

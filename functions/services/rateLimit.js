@@ -5,7 +5,7 @@ import { keyedHash } from './secrets.js';
  * Opens `subject`'s counter for a limit `{ name, max, windowMs, message }`. Throws when it is used up; otherwise
  * gives a function that counts one use.
  */
-export async function openAllowance(tx, { name, max, windowMs, message }, subject) {
+export async function checkRateLimit(tx, { name, max, windowMs, message }, subject) {
     const path = `rateLimits/${keyedHash('rateLimit', name, subject)}`;
     const stored = await tx.get(path);
     const { count, expiresAt } = stored?.expiresAt > tx.now ? stored : { count: 0, expiresAt: tx.now + windowMs };

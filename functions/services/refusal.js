@@ -10,11 +10,11 @@ export class Refusal extends Error {
 }
 
 /** Half an emoji, as a field's length limit can leave, is not UTF-8, and Firestore would fail the whole commit. */
-export function withWholeText(value) {
+export function withValidUnicode(value) {
     if (typeof value === 'string') return value.toWellFormed();
-    if (Array.isArray(value)) return value.map(withWholeText);
+    if (Array.isArray(value)) return value.map(withValidUnicode);
     if (typeof value !== 'object' || value === null) return value;
-    return Object.fromEntries(Object.entries(value).map(([name, member]) => [name, withWholeText(member)]));
+    return Object.fromEntries(Object.entries(value).map(([name, member]) => [name, withValidUnicode(member)]));
 }
 
 /** The refusal for one of zod's issues. */
@@ -23,6 +23,6 @@ export const invalid = ({ path, message }) =>
 
 export function parseOrRefuse(schema, input) {
     const { success, data, error } = schema.safeParse(input);
-    if (success) return withWholeText(data);
+    if (success) return withValidUnicode(data);
     throw invalid(error.issues[0]);
 }

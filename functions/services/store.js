@@ -35,7 +35,8 @@ async function commit(db, writes) {
         await batch.commit();
         return true;
     } catch (error) {
-        // Firestore's own transactions also run again after UNKNOWN. If the commit did land, the work meets its own repeat.
+        // Firestore's own transactions also run again after UNKNOWN. If the commit did land, the second run sees its
+        // changes.
         if (CONFLICTS.includes(error.code) || error.code === GrpcStatus.UNKNOWN) return false;
         throw error;
     }
@@ -55,7 +56,7 @@ async function query(db, collection, { where = [], orderBy, after, limit, group 
 
 const read = async (db, paths) => (await db.getAll(...paths.map((path) => db.doc(path)))).map(toRecord);
 
-/** The server's only door to Firestore. A record is `{ path, data, version }`, with null data where there is none. */
+/** The only code that calls Firestore. A record is `{ path, data, version }`, with null data for a missing document. */
 export function createStore(firestore) {
     const connection = new FirestoreConnection(firestore);
     return {

@@ -12,7 +12,7 @@ import { withTimeLimit } from '../shared/timeLimit.js';
 const MAX_TRIES = 25;
 const BACKOFF_STEP_MS = 20;
 const WORDS_STAY_FRESH_MS = 2 * SECOND_MS;
-// Long enough to hear that a connection timed out, which is a refusal, and so earns the message more tries.
+// Long enough to hear that the provider failed to connect. That counts as a refusal, so the message gets more tries.
 const LATE_ANSWER_WAIT_MS = 10 * SECOND_MS;
 
 const draftAll = (tx, tries) => Promise.all(tries.map((each) => draftTry(tx, each)));
@@ -39,11 +39,11 @@ async function deliver({ server, now, tries }, drafted, awaitsLateAnswers) {
     if (awaitsLateAnswers) await Promise.allSettled([withTimeLimit(recorded, LATE_ANSWER_WAIT_MS)]);
 }
 
-/** Each job is stored, so the sweep makes good a timer that could not be set. */
+/** A failure here loses nothing, because each job is stored and the sweep runs any that has no timer. */
 const setTimers = (server, deadlines) =>
     Promise.all(deadlines.map((each) => setTimer(server, each).catch(logFailure(`timer for ${each.type}`))));
 
-/** Null if the work failed on `assumed` records, or on reads from either side of another's commit. */
+/** Runs the work once. Gives null, so that it runs again, if it may have failed only because it read stale records. */
 async function attempt(tx, work, assumed) {
     try {
         const result = await work(tx);
@@ -58,7 +58,7 @@ async function attempt(tx, work, assumed) {
 
 async function commit(tx, assumed) {
     const writes = tx.writes();
-    // Only a write proves that a record is still current.
+    // An `assumed` record may be stale, and only the commit can check it. If it would not, the work runs again.
     if (!assumed.every((record) => writes.some(({ seen }) => seen === record))) return false;
     return writes.length === 0 || tx.server.store.commit(writes);
 }
@@ -75,7 +75,7 @@ export async function transact(server, work, { assumed = [], awaitsLateAnswers =
     for (let tries = 1; tries <= MAX_TRIES; tries++) {
         const tx = new Transaction(server, assumed);
         const done = await attempt(tx, work, assumed);
-        // The commit erases the note of these timers, so they must not wait for it.
+        // These timers are set without waiting for the commit, because it erases the `timersAtRisk` that lists them.
         const resumed = setTimers(server, tx.resumedTimers);
         const committed = done && commit(tx, assumed);
         // Messages are worded and addressed while the commit is in flight, which saves an alarm one round trip.

@@ -13,7 +13,7 @@ export const SEARCH_SEC = 180;
 export const MAX_FOUND = 200;
 export const MAX_ADDED_AT_ONCE = 50;
 
-export const isBehind = (bridge) => (device) => device.via?.bridgeId === bridge.id;
+export const isBehindBridge = (bridge) => (device) => device.via?.bridgeId === bridge.id;
 
 /** For `guestPins`, `selfTest` and `sensitivity`, which firmware always has and a device behind a bridge may lack. */
 export const offers = (device, capability) => !device.via || supports(device, capability);

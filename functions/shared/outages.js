@@ -23,7 +23,7 @@ export function byOutageTag(devices) {
  * The latest time at which the cut that silenced these devices can have begun. It came before the first heartbeat that
  * any of them missed, so a device that was heard after this outlived it.
  */
-export function cutBy(devices) {
+export function latestCutStart(devices) {
     const missedAt = devices.map((device) => offlineSince(device) + device.heartbeatSec * SECOND_MS);
     return Math.min(...missedAt) + SAME_CUT_MS;
 }

@@ -73,7 +73,7 @@ async function stop() {
 async function bringIntoLine() {
     const types = await allowedTypes();
     if (!wanted) return stop();
-    // Only a restart adds a type, and Android may refuse to start the service again once the app is off the screen.
+    // A running service gains a type only by restarting, which Android may refuse once the app is off the screen.
     if (!runningTypes || (isOnScreen() && types.some((type) => !runningTypes.includes(type)))) return start(types);
     if (BackgroundService.isRunning()) {
         await BackgroundService.updateNotification({ taskDesc: notificationText(runningTypes) });

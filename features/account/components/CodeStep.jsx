@@ -10,7 +10,7 @@ import { SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { phoneNow } from '../../../services/clock.js';
-import { isPassing } from '../../../utils/problemWords.js';
+import { isRetryable } from '../../../utils/problemWords.js';
 import { requestCode, signInWithCode } from '../services/signIn.js';
 
 function Step({ title, onAttempt, children }) {
@@ -37,7 +37,7 @@ export default function CodeStep({ attempt: { phone, outcome, resendAt, lockedUn
     const verify = useWrite(
         (code) => signInWithCode(phone, code),
         (words, error) => {
-            if (error.reason !== 'locked') return setProblem({ words, canRetry: isPassing(error) });
+            if (error.reason !== 'locked') return setProblem({ words, canRetry: isRetryable(error) });
             const until = phoneNow() + error.details.retryInMs;
             onAttempt({ phone, resendAt: until, lockedUntil: until });
         },

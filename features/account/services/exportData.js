@@ -2,7 +2,7 @@ import { SECOND_MS } from '../../../functions/shared/time.js';
 import { timeNow } from '../../../services/clock.js';
 import { openPages } from '../../../services/liveData.js';
 import { platform } from '../../../services/platform.js';
-import { isPassing, Problem } from '../../../utils/problemWords.js';
+import { isRetryable, Problem } from '../../../utils/problemWords.js';
 import { collectData } from '../utils/collectData.js';
 
 // It stays until the next export or sign-out, because Android may read it after the share sheet has closed.
@@ -39,7 +39,7 @@ export async function shareMyData(profile, { signal, onProgress }) {
             try {
                 return await unlessStopped(nextPage);
             } catch (error) {
-                if (!isPassing(error) || tries === MAX_TRIES) throw error;
+                if (!isRetryable(error) || tries === MAX_TRIES) throw error;
                 report({ waiting: true });
                 await unlessStopped(() => new Promise((resolve) => setTimeout(resolve, RETRY_AFTER_MS)));
             }

@@ -5,7 +5,7 @@ import Button from '../../../components/Button.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
-import { ProofEntry } from '../../../components/safetyPin/PinPrompt.jsx';
+import { PinOrFingerprintEntry } from '../../../components/safetyPin/PinPrompt.jsx';
 import { NewPinEntry } from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
@@ -87,7 +87,7 @@ export default function ModeSheet({ home, mode, gaps = [], onClose }) {
             {step === 'proof' && !pinStep && (
                 <Text ink="inkSoft">This disarms the vehicles that Night has armed, so that you can drive off.</Text>
             )}
-            {step === 'proof' && <ProofEntry purpose={title} submit={change} />}
+            {step === 'proof' && <PinOrFingerprintEntry purpose={title} submit={change} />}
             {step === 'newPin' && (
                 <>
                     <Text ink="inkSoft">

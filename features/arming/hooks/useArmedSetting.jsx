@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import Sheet from '../../../components/overlays/Sheet.jsx';
-import { ProofEntry } from '../../../components/safetyPin/PinPrompt.jsx';
+import { PinOrFingerprintEntry } from '../../../components/safetyPin/PinPrompt.jsx';
 import Text from '../../../components/Text.jsx';
 import { callOwner } from '../../../services/server.js';
 import { Problem } from '../../../utils/problemWords.js';
@@ -32,7 +32,7 @@ export function useArmedSetting() {
     const sheet = (
         <Sheet open={Boolean(asking)} title={TITLE} onClose={giveUp}>
             <Text ink="inkSoft">A mode is on, so changing what it watches takes your safety PIN.</Text>
-            <ProofEntry purpose={TITLE} submit={submit} />
+            <PinOrFingerprintEntry purpose={TITLE} submit={submit} />
         </Sheet>
     );
     return { save, sheet };

@@ -4,7 +4,7 @@ import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import Section from '../../../components/Section.jsx';
 import Status from '../../../components/states/Status.jsx';
-import { isBehind } from '../../../functions/shared/bridges.js';
+import { isBehindBridge } from '../../../functions/shared/bridges.js';
 import { goTo } from '../../../services/navigation.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
 import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
@@ -28,7 +28,7 @@ function DeviceRow({ device, bridge }) {
 
 /** The devices in the app that a bridge reports for, newest first. */
 export default function DevicesBehind({ bridge, title }) {
-    const devices = useSelector(selectDevices).filter(isBehind(bridge)).reverse();
+    const devices = useSelector(selectDevices).filter(isBehindBridge(bridge)).reverse();
     if (devices.length === 0) return null;
     return (
         <Section title={title}>

@@ -20,7 +20,7 @@ import { useSheetForm } from '../../../hooks/useSheetForm.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { formerDetailsOf } from '../../../services/cameraKeychain.js';
 import { callOwner } from '../../../services/server.js';
-import { isSearching, searchJust } from '../utils/bridgeStatus.js';
+import { isSearching, recentSearch } from '../utils/bridgeStatus.js';
 import { failureTitle, failureWords, WHILE_SEARCHING } from '../utils/searchWords.js';
 
 const SHARING_STEPS = [
@@ -57,7 +57,7 @@ function Searching({ through }) {
 export default function WaysToFind({ bridge, moving, onlyCameras }) {
     const { links, search } = bridge.bridge;
     const now = useNow();
-    const failure = searchJust('failed', bridge, now);
+    const failure = recentSearch('failed', bridge, now);
     // A wrong password is told only after the sheet has closed, and must not cost the address too.
     const [lastCamera, setLastCamera] = useState(null);
     const startSearch = (details) => callOwner('bridges.search', { deviceId: bridge.id, search: details });
@@ -86,7 +86,7 @@ export default function WaysToFind({ bridge, moving, onlyCameras }) {
         <Section title="Find a new device">
             {isSearching(bridge) && <Searching through={search.through} />}
             {failure && <Notice title={failureTitle(failure)} text={failureWords(failure)} />}
-            {searchJust('done', bridge, now)?.through === 'camera' && (
+            {recentSearch('done', bridge, now)?.through === 'camera' && (
                 <Notice tone="safe" text="The password was accepted, and video reached the bridge." />
             )}
             <RowGroup>

@@ -27,5 +27,5 @@ const ENDING_SHOWN_MS = 10 * MINUTE_MS;
 export const isSearching = ({ online, bridge: { search } }) => online && ['asked', 'running'].includes(search?.status);
 
 /** The latest search, if it has just ended with that `status`. */
-export const searchJust = (status, { bridge: { search } }, now) =>
+export const recentSearch = (status, { bridge: { search } }, now) =>
     search?.status === status && now - search.askedAt < ENDING_SHOWN_MS ? search : null;

@@ -3,7 +3,7 @@ import { offlineSince } from '../../../functions/shared/bridges.js';
 import { DEVICE_KINDS, isBatteryLow, isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { listInWords } from '../../../functions/shared/fields.js';
 import { homeIdOf } from '../../../functions/shared/homes.js';
-import { areaOf, byOutageTag, cutBy } from '../../../functions/shared/outages.js';
+import { areaOf, byOutageTag, latestCutStart } from '../../../functions/shared/outages.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { selectMay } from '../../../services/memberships.js';
 import { selectDevicesIn, selectHome } from '../../homes/selectors.js';
@@ -74,7 +74,7 @@ function cutsAmong(devices) {
     );
     const cuts = [];
     for (const device of silent.sort((one, other) => offlineSince(one) - offlineSince(other))) {
-        if (cuts.length > 0 && offlineSince(device) <= cutBy(cuts.at(-1))) cuts.at(-1).push(device);
+        if (cuts.length > 0 && offlineSince(device) <= latestCutStart(cuts.at(-1))) cuts.at(-1).push(device);
         else cuts.push([device]);
     }
     return cuts;

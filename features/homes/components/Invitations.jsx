@@ -70,7 +70,8 @@ function InvitationSheet({ invitation: { id, homeName, role, expiresAt }, from, 
         return (
             <Sheet open title="First, set a safety PIN" onClose={onClose}>
                 <Text ink="inkSoft">
-                    Without one, whoever gets your SIM could sign in as you and see this home. You also need it to end an SOS.
+                    Without one, whoever gets your SIM could sign in as you and see this home. You also need it to end
+                    an SOS.
                 </Text>
                 <NewPinEntry save={savePinAndAccept} />
             </Sheet>

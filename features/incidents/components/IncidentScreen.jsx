@@ -145,7 +145,7 @@ function OlderIncident({ id, homeId, uid, Picture }) {
 /** `Picture` draws the picture of an `event` in the timeline that has one. */
 export default function IncidentScreen({ Picture }) {
     const { id, home: homeId } = useLocalSearchParams();
-    // Held, because the screen renders once more after a sign-out.
+    // Kept in state, because the screen renders once more after a sign-out has cleared the uid.
     const [uid] = useState(useSelector(selectUid));
     const incident = useSelector((state) => selectIncident(state, id));
     return incident ? (

@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/Button.jsx';
 import Dialog from '../../../components/overlays/Dialog.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
-import { ProofEntry } from '../../../components/safetyPin/PinPrompt.jsx';
+import { PinOrFingerprintEntry } from '../../../components/safetyPin/PinPrompt.jsx';
 import Text from '../../../components/Text.jsx';
 import { THEFT_SIGNS } from '../../../functions/shared/theft.js';
 import { useMay } from '../../../hooks/useMay.js';
@@ -40,7 +40,7 @@ export const endingFor = (kind, device) =>
     kind === 'theft' && device?.vehicle?.theft?.isReported ? RECOVERED : VEHICLE_ALARM_ENDINGS[kind];
 
 /** A button for an `action` on a vehicle that takes the safety PIN. Somebody who has no PIN is only asked to confirm. */
-export function ProvenButton({ deviceId, action, title, text, ...button }) {
+export function PinProtectedButton({ deviceId, action, title, text, ...button }) {
     const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
     const [open, setOpen] = useState(false);
     const close = () => setOpen(false);
@@ -51,7 +51,7 @@ export function ProvenButton({ deviceId, action, title, text, ...button }) {
             {hasPin ? (
                 <Sheet open={open} title={title} onClose={close}>
                     <Text ink="inkSoft">{text}</Text>
-                    <ProofEntry purpose={title} submit={(proof) => send(proof).then(close)} />
+                    <PinOrFingerprintEntry purpose={title} submit={(proof) => send(proof).then(close)} />
                 </Sheet>
             ) : (
                 <Dialog open={open} title={title} text={text} confirm="Confirm" onConfirm={send} onClose={close} />
@@ -66,7 +66,7 @@ const useMayWith = (deviceId) => useMay(useSelector((state) => selectDevice(stat
 export function EndVehicleAlarm({ alarm: { kind, deviceId }, ...button }) {
     const may = useMayWith(deviceId);
     const ending = useSelector((state) => endingFor(kind, selectDevice(state, deviceId)));
-    return ending && may('control') ? <ProvenButton deviceId={deviceId} {...ending} {...button} /> : null;
+    return ending && may('control') ? <PinProtectedButton deviceId={deviceId} {...ending} {...button} /> : null;
 }
 
 /** On the alert screen: the way to the vehicle's map, and the way to end its alarm. */

@@ -2,7 +2,7 @@ import { SECOND_MS } from '../../../functions/shared/time.js';
 import { selectHasNetwork } from '../../../services/connection.js';
 import { logError } from '../../../services/log.js';
 import { observe } from '../../../services/observe.js';
-import { isPassing } from '../../../utils/problemWords.js';
+import { isRetryable } from '../../../utils/problemWords.js';
 import { selectUnreportedSighting } from '../selectors.js';
 import { sightingReported } from '../slice.js';
 
@@ -20,7 +20,7 @@ export function reportSightings(store, send) {
             () => false,
             (error) => {
                 logError(error, 'reporting a seen alarm');
-                return isPassing(error);
+                return isRetryable(error);
             },
         );
         if (sighting !== current) return;

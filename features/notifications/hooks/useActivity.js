@@ -33,7 +33,7 @@ function useNewestEntries(uid, rows) {
 
 /** Activity, a page more at each `loadOlder`. Showing it marks it read, but `newIds` are those that were not on opening. */
 export function useActivity() {
-    // Held, because the screen renders once more after a sign-out.
+    // Kept in state, because the screen renders once more after a sign-out has cleared the uid.
     const [uid] = useState(useSelector(selectUid));
     const [rows, setRows] = useState(ACTIVITY_PAGE_ROWS);
     const newest = useNewestEntries(uid, rows);

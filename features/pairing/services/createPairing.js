@@ -2,7 +2,7 @@ import { sendNetwork, STEP_LIMITS_MS, stopIfCancelled } from './setUpSession.js'
 import { setUpRadioOf } from '../../../functions/shared/devices.js';
 import { pause, SECOND_MS } from '../../../functions/shared/time.js';
 import { callOwner } from '../../../services/server.js';
-import { isPassing, Problem } from '../../../utils/problemWords.js';
+import { isRetryable, Problem } from '../../../utils/problemWords.js';
 
 const POLL_MS = SECOND_MS;
 
@@ -22,7 +22,7 @@ async function keepAsking(ask, { signal, enter }) {
             if (answer) return answer;
             failure = new Problem('noInternet');
         } catch (error) {
-            if (!isPassing(error)) throw error;
+            if (!isRetryable(error)) throw error;
             failure = error;
         }
         await pause(POLL_MS);

@@ -16,7 +16,7 @@ import { saveSafetyPin } from '../../../services/safetyPin.js';
 import { callOwner } from '../../../services/server.js';
 import { selectProfile } from '../../../services/session.js';
 import { useDeviceStatus } from '../../devices/hooks/useDevice.js';
-import { ProvenButton } from '../../incidents/components/VehicleAlarm.jsx';
+import { PinProtectedButton } from '../../incidents/components/VehicleAlarm.jsx';
 import { armingStatus } from '../utils/armingWords.js';
 
 function ArmButton({ device }) {
@@ -50,7 +50,7 @@ function ArmButton({ device }) {
 function DisarmButton({ device }) {
     const nightReturns = ' Night arms it again when it has parked at home, or in an hour if it stays where it is.';
     return (
-        <ProvenButton
+        <PinProtectedButton
             deviceId={device.id}
             action="vehicles.disarm"
             {...HALF_WIDTH}

@@ -15,7 +15,7 @@ import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
-import { endingFor, ProvenButton } from '../../incidents/components/VehicleAlarm.jsx';
+import { endingFor, PinProtectedButton } from '../../incidents/components/VehicleAlarm.jsx';
 import { useVehiclePin } from '../hooks/useLiveVehicle.js';
 import { ACTIONS } from '../utils/engineWords.js';
 
@@ -66,7 +66,9 @@ function SendLink({ device, link }) {
     );
 }
 
-const EndTheft = ({ device }) => <ProvenButton {...HALF_WIDTH} {...endingFor('theft', device)} deviceId={device.id} />;
+const EndTheft = ({ device }) => (
+    <PinProtectedButton {...HALF_WIDTH} {...endingFor('theft', device)} deviceId={device.id} />
+);
 
 function theftWords(theft, link, now) {
     if (!theft.isReported) return `It began at ${lagosMoment(theft.since, now)}. Do not chase it or confront anybody.`;
@@ -116,7 +118,7 @@ export function TheftActions({ device, link, onReport }) {
             {link?.expiresAt > now && (
                 <>
                     <Button {...HALF_WIDTH} title="Edit the report" onPress={onReport} />
-                    <ProvenButton {...HALF_WIDTH} {...STOP_LINK} deviceId={device.id} />
+                    <PinProtectedButton {...HALF_WIDTH} {...STOP_LINK} deviceId={device.id} />
                 </>
             )}
             <SharePosition device={device} />

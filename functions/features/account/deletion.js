@@ -13,7 +13,7 @@ import { removeDevice } from '../devices/remove.js';
 import { closeHousehold } from '../homes/members.js';
 import { listPhones, removePhones } from '../phones/records.js';
 import { checkSafetyPin } from '../safetyPin/checks.js';
-import { holdOnAccount } from '../sos/session/retention.js';
+import { checkEvidenceHold } from '../sos/session/retention.js';
 
 const MAX_ACCEPTED = 200;
 
@@ -42,7 +42,7 @@ export const deleteAccount = {
     repeatable: true,
     async run(tx, { pin, accepted }, caller) {
         refuseDuringSosOrCheckIn(caller.vault, 'delete your account');
-        const refusal = (await checkSafetyPin(tx, caller, pin)) ?? (await holdOnAccount(tx, caller.uid));
+        const refusal = (await checkSafetyPin(tx, caller, pin)) ?? (await checkEvidenceHold(tx, caller.uid));
         if (refusal) return refusal;
 
         // Read first, so that a device claimed after the list is read makes the commit fail.

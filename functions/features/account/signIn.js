@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto';
 import { issueCode, NO_CODE, RESEND_AFTER_MS, tryCode } from './codeRules.js';
 import { openSession } from './session.js';
 import { askProvider } from '../../services/delivery.js';
-import { openAllowance } from '../../services/rateLimit.js';
+import { checkRateLimit } from '../../services/rateLimit.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
 import { keyedHash, newId } from '../../services/secrets.js';
 import { transact } from '../../services/transact.js';
@@ -55,9 +55,9 @@ export async function requestCode(server, data, callerAddress) {
     await transact(server, async (tx) => {
         const [{ refusal }, ...allowances] = await Promise.all([
             applyCodeRule(tx, issueCode, { phone, code }),
-            openAllowance(tx, NUMBER_HOURLY, phone),
-            openAllowance(tx, NUMBER_DAILY, phone),
-            openAllowance(tx, CALLER_HOURLY, callerAddress),
+            checkRateLimit(tx, NUMBER_HOURLY, phone),
+            checkRateLimit(tx, NUMBER_DAILY, phone),
+            checkRateLimit(tx, CALLER_HOURLY, callerAddress),
         ]);
         if (refusal) throw refusal;
         for (const spend of allowances) spend();

@@ -16,7 +16,7 @@ export const signOut = {
     repeatable: true,
     evenUntrusted: true,
     async run(tx, _input, { uid, phoneId, trusted, vault }) {
-        // A refusal would tell a stranger that the owner is out.
+        // An untrusted phone is never refused, since that would tell a stranger about the owner's SOS or check-in.
         if (trusted) refuseDuringSosOrCheckIn(vault, 'sign out');
         await removePhone(tx, uid, phoneId);
     },

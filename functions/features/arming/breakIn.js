@@ -33,7 +33,7 @@ export const triggerData = (trigger) => ({ trigger: trigger.type, happenedAt: ha
 export const intrusionEvent = (tx, device, trigger) =>
     newEvent('intrusion', { device: asShownToAll(device), data: triggerData(trigger), at: tx.now });
 
-/** It costs no read of its own while there is none. */
+/** The home's open break-in, or null. When there is none, only the home is read. */
 export async function findBreakIn(tx, house) {
     return armingOf(await homeOf(tx, house)).breakInId ? findOpen(tx, scopeOf(house)) : null;
 }

@@ -23,7 +23,7 @@ const hashOf = ({ uid, phoneId }, key) => keyedHash('fingerprintKey', uid, phone
 
 async function acceptsFingerprint(tx, caller, key) {
     const [stored, user] = await Promise.all([tx.get(keyPath(caller)), tx.get(userPath(caller.uid))]);
-    // A finger can be forced onto the sensor, and gives no way to signal it.
+    // A robber can force a finger onto the sensor, and unlike a duress PIN, a fingerprint cannot warn the contacts.
     if (!stored || user.endsByPinOnly || caller.vault.activeSosId) return false;
     return stored.safetyPinId === (user.safetyPinId ?? null) && sameHash(stored.hash, hashOf(caller, key));
 }

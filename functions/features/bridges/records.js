@@ -7,7 +7,7 @@
  */
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { keyedHash, newId } from '../../services/secrets.js';
-import { isBehind } from '../../shared/bridges.js';
+import { isBehindBridge } from '../../shared/bridges.js';
 import { userPath } from '../../shared/paths.js';
 import { hashSecret } from '../devices/credentials.js';
 import { updatePart } from '../devices/records.js';
@@ -32,7 +32,7 @@ export const updateBridge = (tx, bridge, fields) => updatePart(tx, bridge, 'brid
 export const searchPath = (bridge) => deviceVaultPath(bridge, 'bridge', 'search');
 
 export const devicesBehind = async (tx, bridge) =>
-    (await tx.list(userPath(bridge.ownerId, 'devices'), { peek: true })).filter(isBehind(bridge));
+    (await tx.list(userPath(bridge.ownerId, 'devices'), { peek: true })).filter(isBehindBridge(bridge));
 
 /** The bridge reports for each device with that device's own secret, which the server can work out again. */
 export const secretOf = ({ bridgeId, nonce }) => keyedHash('bridgedDevice', bridgeId, nonce);

@@ -27,7 +27,7 @@ import { devicePath } from '../../shared/paths.js';
 import { SECOND_MS } from '../../shared/time.js';
 import { identifyDevice } from '../devices/credentials.js';
 import { desiredOf, loadDevice, watchUntil } from '../devices/desired.js';
-import { refuseOutOfTurn } from '../devices/pace.js';
+import { refuseIfToldToWait } from '../devices/pace.js';
 import { readReport } from '../devices/readReport.js';
 import { wakeUpPath } from '../devices/records.js';
 import { applyReport } from '../devices/report.js';
@@ -95,7 +95,7 @@ export async function bridgeSync(server, { secretHash, body, closed }) {
         throw new Refusal('unsupported', 'Only a bridge makes this sync.', { status: 'permission-denied' });
     }
     const report = readReport(server, key.kind, body);
-    refuseOutOfTurn(server, key, report);
+    refuseIfToldToWait(server, key, report);
 
     const taken = await transact(server, (tx) => takeReport(tx, key, report));
     const cursor = await newCursor(server, taken, report, closed);

@@ -20,7 +20,10 @@ export function noteAlert(tx, userId, contacts) {
     tx.update(vaultPath(userId), { lastAlert: { id: newId(), phones: contacts.map(({ phone }) => phone) } });
 }
 
-/** A reassuring text keeps this, to tell at each try whether an alert or a duress warning has come since. */
+/**
+ * The latest alert and duress warning. A text that says "it is over" or "this is a test" stores them, so that each try
+ * can tell whether a newer one has come since.
+ */
 export const latestNews = ({ lastAlert, threat }) => ({
     alert: lastAlert?.id ?? null,
     warning: threat?.linkPaths.at(-1) ?? null,

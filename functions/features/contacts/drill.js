@@ -5,7 +5,7 @@ import { standingWarning } from './duressWarnings.js';
 import { issueLink, LINK_OUTLIVES_MS } from './links.js';
 import { refuseDuringSosOrCheckIn, refuseWithoutContacts } from './refusals.js';
 import { vaultPath } from '../../services/privatePaths.js';
-import { openAllowance } from '../../services/rateLimit.js';
+import { checkRateLimit } from '../../services/rateLimit.js';
 import { DRILLS_PER_DAY } from '../../shared/contacts.js';
 import { userPath } from '../../shared/paths.js';
 import { drillText } from '../../shared/sosTexts.js';
@@ -28,7 +28,7 @@ export const drill = {
         refuseWithoutContacts(vault, 'A test');
         const paths = vault.contacts.map((contact) => userPath(userId, 'contacts', contact.id));
         const reads = [userPath(userId), ...paths].map((path) => tx.get(path));
-        const [spend] = await Promise.all([openAllowance(tx, DAILY, vault.phone), ...reads]);
+        const [spend] = await Promise.all([checkRateLimit(tx, DAILY, vault.phone), ...reads]);
         spend();
         for (const path of paths) {
             if (tx.current(path)) tx.update(path, { drill: { id, at: tx.now, state: 'sending' } });

@@ -32,7 +32,7 @@ const saveContact = {
         tx.update(vaultPath(uid), { contacts: [...others, contact].sort((a, b) => a.addedAt - b.addedAt) });
         const path = userPath(uid, 'contacts', id);
         const before = await tx.get(path);
-        // A test says nothing of a number that it did not go to.
+        // The result of the last test text is kept only if the number has not changed.
         tx.set(path, { ...(before?.phone === phone && before), ...contact, userId: uid });
     },
 };

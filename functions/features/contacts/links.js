@@ -46,7 +46,7 @@ export function issueLink(tx, subject) {
     return { ...link, path: linkPath(shareToken), url: linkUrl(shareToken) };
 }
 
-/** Null alike for a link that has expired and one that never was. */
+/** Gives null both for a link that has expired and for one that never existed. */
 export async function findLink({ store, clock }, shareToken) {
     async function liveLinkAt(path) {
         const [{ data: link }] = await store.read([path]);

@@ -122,6 +122,6 @@ export const deployment = {
     deviceRoutes: [
         { methods: ['POST'], path: new RegExp(`^/check/(?<name>${Object.keys(PROBES).join('|')})$`), handle: runProbe },
     ],
-    // Running it strikes its job off, which is all that the check looks for.
+    // The task does nothing. Running it deletes its job, which is all that the check looks for.
     tasks: { [PROBE_TASK]: () => {} },
 };

@@ -1,4 +1,4 @@
-/** Turns each effect of `alarmRules.js` into an event. The incident that an alarm raises does all the telling. */
+/** Turns each effect of `alarmRules.js` into an event. An alarm's pushes and texts are sent by its incident. */
 import { episodeId, HAZARDS } from '../../shared/detectors.js';
 import { newEvent } from '../../shared/events/index.js';
 import { CLEAR_FOR_MS } from '../../shared/incidents.js';

@@ -3,7 +3,7 @@ import { addressOf, bearerOf, whenClosed } from '../../services/http.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
 
-// A device's requests land on any instance. This is every device of 10,000 households, in about 20 MB.
+// Any instance may hear from any device, so each can remember the keys of 10,000 households, in about 20 MB.
 const MAX_REMEMBERED = 50000;
 
 // A remembered key is safe to use, because the device's own document shows whether it was since removed or reset.

@@ -31,7 +31,10 @@ export async function readDesired(server, key, records) {
     return desiredOf(tx, await loadDevice(tx, key));
 }
 
-/** Watches can lag, so nothing counts up to the revision `settledRev`, and only a read can say that the device is gone. */
+/**
+ * What is desired according to watched records. A watch can lag, so items up to the revision `settledRev` are left out,
+ * and a device that seems to be gone is read again to be sure.
+ */
 async function offerFrom(server, key, [deviceRecord, ...others], settledRev) {
     const records = deviceRecord.data ? [deviceRecord, ...others] : [];
     const desired = await readDesired(server, key, records);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { keyPath, removed } from './credentials.js';
-import { openAllowance } from '../../services/rateLimit.js';
+import { checkRateLimit } from '../../services/rateLimit.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
 import { transact } from '../../services/transact.js';
@@ -57,7 +57,7 @@ export function hello(server, { secretHash, body, address }) {
         if (announcement?.secretHash === secretHash) {
             if (silentForMs >= NOTE_HELLO_EVERY_MS) tx.update(path, { heardAt: tx.now });
         } else if (silentForMs >= ABANDONED_AFTER_MS) {
-            const spend = await openAllowance(tx, ANNOUNCEMENTS, address);
+            const spend = await checkRateLimit(tx, ANNOUNCEMENTS, address);
             spend();
             tx.set(path, { secretHash, traits, heardAt: tx.now, expiresAt: tx.now + ANNOUNCEMENT_LIFE_MS });
         } else {

@@ -68,7 +68,7 @@ function isLikely(run, last, { mayBeRepeat, quietMs }) {
  * Decides whether a report is the device's newest, which is called `fresh`. Also gives its `boot` with the offset
  * added, and the `changes` to the device. `alarm` is what the family's `unshownAlarm` made of the report.
  */
-export function placeReport(device, { boot, seq, alarm }, now) {
+export function orderReport(device, { boot, seq, alarm }, now) {
     const { lastReport, bootOffset = 0, possibleRun, formerRun } = device;
     const report = { boot, seq };
     const last = lastCountersOf(device);

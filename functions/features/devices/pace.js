@@ -28,14 +28,15 @@ export function paceAfter(tx, { id, kind, pace = { paidUntil: 0, inAlarm: false 
     const inAlarm = report.fresh ? isAlarm(tx.server, kind, report) : pace.inAlarm;
 
     if (turnAt <= tx.now) return { paidUntil, inAlarm };
-    // Ending the alarm takes a turn, so a device that wavers gets no more than two reports in each.
+    // A report that begins an alarm is free. The one that ends it is counted, so a device whose alarm comes and goes
+    // can at most double its rate.
     if (inAlarm && !pace.inAlarm) return { ...pace, inAlarm };
     turns.set(id, turnAt);
     throw tooMany(turnAt - tx.now);
 }
 
 /** Refuses a device that this instance has already told to wait, which saves reading it again. */
-export function refuseOutOfTurn(server, { deviceId, kind }, report) {
+export function refuseIfToldToWait(server, { deviceId, kind }, report) {
     const waitMs = turns.get(deviceId) - server.clock.now();
     if (waitMs > 0 && !isAlarm(server, kind, report)) throw tooMany(waitMs);
 }

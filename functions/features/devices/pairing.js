@@ -7,7 +7,7 @@ import { announcementPath, hashCode, liveAnnouncement } from './hello.js';
 import { findDevice, updateDevice } from './records.js';
 import { takeOffline } from './silence.js';
 import { deviceVaultPath, vaultPath } from '../../services/privatePaths.js';
-import { openAllowance } from '../../services/rateLimit.js';
+import { checkRateLimit } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
 import { claimSchema, DEVICE_KINDS, pairingCodeSchema } from '../../shared/devices.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
@@ -79,7 +79,7 @@ export const lookUp = {
     async run(tx, { pairingCode, since = tx.now }, { uid }) {
         const codeHash = hashCode(pairingCode);
         const [countLookUp, announcement, pairing] = await Promise.all([
-            openAllowance(tx, LOOK_UPS, uid),
+            checkRateLimit(tx, LOOK_UPS, uid),
             liveAnnouncement(tx, codeHash),
             tx.get(pairingPath(codeHash)),
         ]);
@@ -104,7 +104,7 @@ export const claim = {
     async run(tx, { pairingCode, kind, name, place, homeId }, { uid }) {
         const codeHash = hashCode(pairingCode);
         const [countWrongCode, announcement, pairing, earlier] = await Promise.all([
-            openAllowance(tx, WRONG_CODES, uid),
+            checkRateLimit(tx, WRONG_CODES, uid),
             liveAnnouncement(tx, codeHash),
             tx.get(pairingPath(codeHash)),
             earlierEntry(tx, uid, codeHash),

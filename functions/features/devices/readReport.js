@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { familiesOf, isAlarm } from './families.js';
 import { counterSchema } from './order.js';
-import { invalid, withWholeText } from '../../services/refusal.js';
+import { invalid, withValidUnicode } from '../../services/refusal.js';
 import { clamp } from '../../shared/clamp.js';
 
 // Each sync is a write, so a device that listens all day costs less the longer that it may wait.
@@ -66,7 +66,7 @@ function removeMalformed(body, issues) {
 
 function parseWhatIsSound(schema, body) {
     const { data, error } = schema.safeParse(body);
-    if (!error) return withWholeText(data);
+    if (!error) return withValidUnicode(data);
     removeMalformed(body, error.issues);
     return parseWhatIsSound(schema, body);
 }
@@ -83,7 +83,7 @@ const isTooManyFixes = ({ path, code, origin }) => path[0] === 'positions' && co
 export function readReport(server, kind, body) {
     const schema = reportSchema(server, kind);
     const { data, error } = schema.safeParse(body);
-    if (!error) return { ...withWholeText(data), setAside: [] };
+    if (!error) return { ...withValidUnicode(data), setAside: [] };
     const { issues } = error;
     if (issues[0].path.length === 0) throw invalid(issues[0]);
 

@@ -1,5 +1,5 @@
 import { callFamilies, contactPath, familiesOf, withLatestContact } from './families.js';
-import { comesAfter, lastCountersOf, placeReport } from './order.js';
+import { comesAfter, lastCountersOf, orderReport } from './order.js';
 import { paceAfter } from './pace.js';
 import { updateDevice } from './records.js';
 import { applyAcks } from './requests.js';
@@ -18,8 +18,8 @@ function weighSync(tx, device, report) {
     const alarms = familiesOf(tx.server, device.kind).map((family) =>
         family.unshownAlarm?.(device, { ...report, ...counters }),
     );
-    const place = placeReport(device, { boot, seq, alarm: alarms.find(Boolean) }, tx.now);
-    // A bridge sends this for a device that it cannot hear, so the state in it is only what was last known.
+    const place = orderReport(device, { boot, seq, alarm: alarms.find(Boolean) }, tx.now);
+    // A bridge sends `silent` for a device that it cannot hear, so the report's state is only what was last known.
     if (report.silent) return { ...place, seq, fresh: false, heard: false, fellSilent: place.fresh };
     return { ...place, seq, heard: place.fresh };
 }

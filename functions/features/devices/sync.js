@@ -2,7 +2,7 @@ import { identifyDevice } from './credentials.js';
 import { awaitDesired, desiredOf, loadDevice, readDesired } from './desired.js';
 import { withLatestContact } from './families.js';
 import { awaitsProof, hasSameCounters, lastCountersOf } from './order.js';
-import { refuseOutOfTurn } from './pace.js';
+import { refuseIfToldToWait } from './pace.js';
 import { readReport } from './readReport.js';
 import { applyReport } from './report.js';
 import { BoundedMap } from '../../services/BoundedMap.js';
@@ -34,7 +34,7 @@ export function waitOf(device, report, now) {
 
 async function hold(server, key, wait) {
     const { desired, records } = await awaitDesired(server, key, wait);
-    // A watch can lag, and what expires, like an engine cut, is unsafe on old news.
+    // A watch can lag, so an item that expires, such as an engine cut, is sent only after a fresh read.
     if (desired.some((item) => expiryOf(item) < Infinity)) return readDesired(server, key);
     // The items hold a PIN's digits, and the answer may go to another instance, so only their revisions are kept.
     if (desired.length > 0) offers.set(key.deviceId, { revs: desired.map(({ rev }) => rev), records });
@@ -62,13 +62,13 @@ async function exchange(tx, key, report) {
 export async function sync(server, { secretHash, body, closed }) {
     const key = await identifyDevice(server, secretHash);
     const report = readReport(server, key.kind, body);
-    refuseOutOfTurn(server, key, report);
+    refuseIfToldToWait(server, key, report);
 
     const assumed = recordsAnsweredBy(key, report.acks);
     const reply = await transact(server, (tx) => exchange(tx, key, report), { assumed });
     const desired = reply.wait ? await hold(server, key, { ...reply.wait, closed }) : reply.desired;
 
-    // A slow commit or provider can outlast an item that was in time when it was chosen.
+    // An item may have expired during a slow commit or a slow provider's call, so its time is checked again.
     const time = server.clock.now();
     const { setAside } = reply;
     return { time, desired: inTime(desired, time), ...(setAside.length > 0 && { setAside }) };

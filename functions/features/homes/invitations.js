@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { adoptedHome } from './format1.js';
 import { getHousehold, homeOf, householdPath, saveHome, saveMembership } from './records.js';
-import { openAllowance } from '../../services/rateLimit.js';
+import { checkRateLimit } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
 import { safetyPinSchema } from '../../shared/account.js';
@@ -72,7 +72,7 @@ const invite = {
     async run(tx, { name, phone, role, pin }, caller) {
         refuseWithoutPin(caller.vault);
         await refuseWithoutRoom(tx, caller.home, phone, caller.vault.phone);
-        const spend = await openAllowance(tx, INVITATIONS, caller.uid);
+        const spend = await checkRateLimit(tx, INVITATIONS, caller.uid);
         // Last, because a refusal that was thrown after it would undo the warning of a duress PIN.
         const refusal = await checkSafetyPin(tx, caller, pin);
         if (refusal) return refusal;
@@ -170,7 +170,7 @@ const askToJoin = {
     schema: z.object({ pairingCode: pairingCodeSchema }),
     async run(tx, { pairingCode }, { uid, vault: { phone } }) {
         const [spend, pairing, { displayName: name }] = await Promise.all([
-            openAllowance(tx, JOIN_REQUESTS, uid),
+            checkRateLimit(tx, JOIN_REQUESTS, uid),
             tx.get(pairingPath(hashCode(pairingCode))),
             tx.peek(userPath(uid)),
         ]);

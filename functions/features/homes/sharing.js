@@ -29,7 +29,7 @@ export async function reshare(tx, device, changes) {
     const sharing = { ...sharingOf(device), ...changes };
     if (isSharedAs(sharingOf(device), sharing)) return;
     await adoptDevices(tx, device.ownerId);
-    // So that it cannot cross with the deletion of a home, or the removal of a member.
+    // This must not run at the same time as the deletion of a home or the removal of a member.
     tx.serialiseOn(householdPath(device.ownerId));
 
     const [before, after] = [await viewersOf(tx, device), await viewersOf(tx, updateDevice(tx, device, sharing))];

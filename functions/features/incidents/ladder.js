@@ -134,7 +134,7 @@ function text(incident, person) {
  * Takes every step that is due at `now`, for the people in `audience`. Each of the `steps` that it gives is
  * `{ personId, step, number }`, where `number` counts that person's rings or texts.
  */
-export function climb(before, audience, now) {
+export function takeDueSteps(before, audience, now) {
     let incident = followAudience(before, audience, now);
     if (roundDueAt(incident) <= now) incident = beginRound(incident, audience, now);
 

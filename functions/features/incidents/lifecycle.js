@@ -4,7 +4,7 @@
  * A `scope` is `{ ownerId, kind, subjectId }`. Its subject is whatever can have one open incident of each kind, which
  * for gas and smoke is the detector, and for a break-in the home.
  */
-import { applyCleared, applyRaised, climb, endDueAt, ladderDueAt, standDown } from './ladder.js';
+import { applyCleared, applyRaised, takeDueSteps, endDueAt, ladderDueAt, standDown } from './ladder.js';
 import { followWithSirens } from './sirens.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
@@ -147,7 +147,10 @@ export function withEvent(incident, event) {
     return { ...incident, events: events.toSpliced(MOST_EVENTS / 2, events.length - MOST_EVENTS) };
 }
 
-/** A return that rings nobody takes back the clear before it, or a wavering detector would fill the list. */
+/**
+ * When an alarm returns without ringing anybody, the "back to normal" before it is dropped from the timeline. Otherwise
+ * an alarm that comes and goes would fill it.
+ */
 function withoutClear(incident, clearedAt) {
     const isThatClear = ({ type, at }) => at === clearedAt && EVENT_TYPES[type].level === 'allClear';
     return { ...incident, events: incident.events.filter((event) => !isThatClear(event)) };
@@ -166,7 +169,7 @@ export async function end(tx, open, { ending, endedBy = null }) {
 export async function advance(tx, changed, options) {
     if (changed.status === 'ended') return store(tx, changed);
     const { incident: named, audience } = await loadContext(tx, changed, options);
-    const { incident, steps } = climb(named, audience, tx.now);
+    const { incident, steps } = takeDueSteps(named, audience, tx.now);
     sendSteps(tx, incident, audience, steps);
     return endDueAt(incident) <= tx.now ? end(tx, incident, { ending: 'cleared' }) : store(tx, incident);
 }

@@ -11,7 +11,7 @@ import { extensionSchema, guestPinSchema, isSettled, LOCK_KINDS, MAX_GUEST_PINS 
 import { devicePath } from '../../shared/paths.js';
 import { ownDevice } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
-import { recordDeed } from '../notifications/emit.js';
+import { noteInActivity } from '../notifications/emit.js';
 
 const reads = ({ deviceId: id }, ownerId) => [devicePath({ ownerId, id }), tablePath({ ownerId, id })];
 
@@ -31,7 +31,7 @@ async function saveChange(tx, caller, device, before, after) {
         .map((pin, index) => ({ change: changeBetween(before[index], pin), guestName: pin.name }))
         .filter(({ change }) => change);
     if (changes.length > 0)
-        await recordDeed(tx, caller, device, 'pinsChanged', { ...changes[0], count: changes.length });
+        await noteInActivity(tx, caller, device, 'pinsChanged', { ...changes[0], count: changes.length });
 }
 
 function refuseClash(pins, pinHash) {

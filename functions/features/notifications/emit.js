@@ -109,7 +109,7 @@ export async function emit(tx, device, type, data, options) {
 }
 
 /** Notes in Activity what an action's `caller` did. Somebody who shares their home with nobody needs no such note. */
-export async function recordDeed(tx, { home, by }, device, type, data) {
+export async function noteInActivity(tx, { home, by }, device, type, data) {
     if (home.people.length > 1) await emit(tx, device, type, data, { by });
 }
 

@@ -5,7 +5,7 @@
  * `lostWithBridgeAt`, only if somebody is shown it and not the bridge.
  */
 import { offlineSince } from '../../shared/bridges.js';
-import { cutBy } from '../../shared/outages.js';
+import { latestCutStart } from '../../shared/outages.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { silentAt } from '../devices/records.js';
 
@@ -13,7 +13,7 @@ const LONGEST_WAIT_MS = 5 * MINUTE_MS;
 
 /** True while a device that has not been heard since the cut will soon be found silent too. */
 export function expectsMore(devices, silent, now) {
-    const [cutAt, giveUpAt] = [cutBy(silent), Math.min(...silent.map(silentAt)) + LONGEST_WAIT_MS];
+    const [cutAt, giveUpAt] = [latestCutStart(silent), Math.min(...silent.map(silentAt)) + LONGEST_WAIT_MS];
     const isSuspect = (device) => device.online && device.lastSeenAt <= cutAt && silentAt(device) <= giveUpAt;
     return silent.length > 0 && now < giveUpAt && devices.some(isSuspect);
 }
@@ -47,7 +47,7 @@ export function addSilent(outages, silent, { id, at }) {
         return { ...outage, devices: [...outage.devices, ...taken.map(entryOf)] };
     });
     if (rest.length === 0) return joined;
-    return [...joined, { id, at, cutAt: cutBy(rest), devices: rest.map(entryOf), told: [] }];
+    return [...joined, { id, at, cutAt: latestCutStart(rest), devices: rest.map(entryOf), told: [] }];
 }
 
 export const startOf = (entries) => Math.min(...entries.map(offlineSince));

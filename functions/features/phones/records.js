@@ -48,7 +48,7 @@ export async function removePhone(tx, uid, id) {
 export const removePhones = (tx, uid, phones) => Promise.all(phones.map(({ id }) => removePhone(tx, uid, id)));
 
 /** Each kind has its own limit, so that no number of sign-ins without the PIN can push a trusted phone out. */
-export function makeRoom(tx, uid, others, { trusted }) {
+export function makeRoomForPhone(tx, uid, others, { trusted }) {
     const peers = others.filter((phone) => phone.trusted === trusted).sort((a, b) => b.signedInAt - a.signedInAt);
     return removePhones(tx, uid, peers.slice((trusted ? MAX_TRUSTED : MAX_UNTRUSTED) - 1));
 }

@@ -1,5 +1,5 @@
 /** A code by SMS proves only who holds the SIM. Where there is a safety PIN, a phone is trusted once it has given it. */
-import { listPhones, makeRoom, otherPhones, savePhone } from './records.js';
+import { listPhones, makeRoomForPhone, otherPhones, savePhone } from './records.js';
 import { emitForAccount } from '../notifications/emit.js';
 
 /** Tells of something that one phone did. Its push goes to every trusted phone but that one. */
@@ -10,7 +10,7 @@ export const tellOthers = (tx, { uid, phoneId }, type, data) =>
 export async function addPhone(tx, { uid, vault, phoneId }, name) {
     const trusted = !vault.safetyPinHash;
     const others = await listPhones(tx, uid);
-    await makeRoom(tx, uid, others, { trusted });
+    await makeRoomForPhone(tx, uid, others, { trusted });
     savePhone(tx, uid, phoneId, { name, signedInAt: tx.now, trusted, pinResetAt: null, pushToken: null });
     if (others.length > 0) await tellOthers(tx, { uid, phoneId }, 'phoneSignedIn', { trusted });
     return trusted;
@@ -18,7 +18,7 @@ export async function addPhone(tx, { uid, vault, phoneId }, name) {
 
 export async function trustPhone(tx, caller, eventType = 'phoneTrusted') {
     const others = await otherPhones(tx, caller);
-    await makeRoom(tx, caller.uid, others, { trusted: true });
+    await makeRoomForPhone(tx, caller.uid, others, { trusted: true });
     savePhone(tx, caller.uid, caller.phoneId, { trusted: true });
     if (others.length > 0) await tellOthers(tx, caller, eventType);
 }

@@ -37,7 +37,7 @@ const setDuressPin = {
     },
 };
 
-/** A finger can be forced onto the sensor, and gives no way to signal it. */
+/** Lets the owner refuse fingerprints, because a forced one cannot warn the contacts as a duress PIN does. */
 const setEndsByPinOnly = {
     schema: z.object({ pin: safetyPinSchema, endsByPinOnly: z.boolean() }),
     async run(tx, { pin, endsByPinOnly }, caller) {

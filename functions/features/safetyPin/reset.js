@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { refuseWithoutPin, saveSafetyPins, withSalt } from './checks.js';
 import { hashSafetyPin, withChangedPin } from './hashes.js';
 import { vaultPath } from '../../services/privatePaths.js';
-import { openAllowance } from '../../services/rateLimit.js';
+import { checkRateLimit } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
 import { newSafetyPinSchema, PIN_RESET_WAIT_MS } from '../../shared/account.js';
 import { userPath } from '../../shared/paths.js';
@@ -45,7 +45,7 @@ export const askPinReset = {
         const { uid, phoneId, vault } = caller;
         refuseWithoutPin(vault);
         if (vault.phones[phoneId].pinResetAt) return;
-        const spend = await openAllowance(tx, RESETS_DAILY, [uid, caller.trusted]);
+        const spend = await checkRateLimit(tx, RESETS_DAILY, [uid, caller.trusted]);
         spend();
 
         const pinResetAt = tx.now + PIN_RESET_WAIT_MS;

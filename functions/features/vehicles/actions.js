@@ -11,7 +11,7 @@ import { idSchema } from '../../shared/fields.js';
 import { geofenceSchema, MAX_GEOFENCES } from '../../shared/geofences.js';
 import { devicePath } from '../../shared/paths.js';
 import { ownDevice } from '../devices/records.js';
-import { callOffText, recordDeed } from '../notifications/emit.js';
+import { callOffText, noteInActivity } from '../notifications/emit.js';
 
 /** An action on one of the caller's trackers. `run` gets the input without its `deviceId`, the device and its vehicle. */
 export const vehicleAction = ({ schema, run, ...traits }) => ({
@@ -72,7 +72,7 @@ export const commandEngine = vehicleAction({
         const { id, status, reason, speedKmh } = engine.command;
         if (reason === 'tooFast') throw new Refusal(reason, `The cut was refused. ${tooFastWords(speedKmh)}`);
         await advance(tx, device, { changes: { engine } });
-        await recordDeed(tx, caller, device, 'engineCommanded', { action });
+        await noteInActivity(tx, caller, device, 'engineCommanded', { action });
         return { id, status };
     },
 });

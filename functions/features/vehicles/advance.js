@@ -1,6 +1,6 @@
 import { nightEndsAt, tellOfTheftSign } from './alarms.js';
 import { dispatchCommand } from './engineLink.js';
-import { latestContact, loadVehicle, restartReports, saveVehicle, spareHome } from './records.js';
+import { latestContact, loadVehicle, restartReports, saveVehicle, skipDeviceWriteIfRoutine } from './records.js';
 import { followNight, isArmed } from './rules/arming.js';
 import { runSteps, vehicleDueAt } from './steps.js';
 import { takesCommand } from '../../shared/engine.js';
@@ -86,5 +86,5 @@ export async function onDue(tx, ids) {
     const device = await findDevice(tx, ids);
     if (!device) return;
     await advance(tx, device, { changes: { timerAt: null } });
-    spareHome(tx, device);
+    skipDeviceWriteIfRoutine(tx, device);
 }

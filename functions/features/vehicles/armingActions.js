@@ -6,7 +6,7 @@ import { endAlarm } from './alarms.js';
 import { armByHand, disarmByHand } from './rules/arming.js';
 import { stopLinks } from './stolen/links.js';
 import { checkProof, PROOF_FIELDS } from '../arming/proof.js';
-import { recordDeed } from '../notifications/emit.js';
+import { noteInActivity } from '../notifications/emit.js';
 import { refuseWithoutPin } from '../safetyPin/checks.js';
 
 /** Whoever takes a vehicle may have taken the phone too, so `run(tx, context)` needs the safety PIN or a fingerprint. */
@@ -21,7 +21,7 @@ const arm = vehicleAction({
     async run(tx, _input, { device, vehicle, caller }) {
         refuseWithoutPin(caller.vault);
         await advance(tx, device, { changes: armByHand(vehicle, tx.now) });
-        await recordDeed(tx, caller, device, 'vehicleArmed', { armed: true });
+        await noteInActivity(tx, caller, device, 'vehicleArmed', { armed: true });
     },
 });
 
@@ -31,7 +31,7 @@ const disarm = actionWithProof(async (tx, { device, vehicle, caller }) => {
     await advance(tx, device, { changes: { ...disarmByHand(tx.now), theft: null } });
     const outcome = vehicle.theft?.isReported ? 'recovered' : 'itsMe';
     await endAlarm(tx, device, { kind: 'theft', outcome, by: caller.by });
-    await recordDeed(tx, caller, device, 'vehicleArmed', { armed: false });
+    await noteInActivity(tx, caller, device, 'vehicleArmed', { armed: false });
 });
 
 const endPanic = actionWithProof((tx, { device, caller }) =>

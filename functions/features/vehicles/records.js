@@ -150,7 +150,7 @@ function newsOf({ vehicle: { position, ...vehicle }, ...device }) {
 }
 
 /** Puts the device back as it was `before`, unless something has changed that Home shows. */
-export function spareHome(tx, before) {
+export function skipDeviceWriteIfRoutine(tx, before) {
     if (!isDeepStrictEqual(newsOf(tx.current(devicePath(before))), newsOf(before))) return;
     tx.set(devicePath(before), before);
     // A message goes to those whom the device is shown to, so that must not have changed meanwhile.
@@ -160,9 +160,9 @@ export function spareHome(tx, before) {
 /** Keeps what a report has changed on the device in the live document, so that the device need seldom be written. */
 export function keepContact(tx, device, before, { waitSec }) {
     const contact = Object.fromEntries(Object.entries(device).filter(([name]) => CONTACT_FIELDS.includes(name)));
-    // A hold that is still open ends only when it sees the device's new `holdCount`.
+    // An earlier held sync ends only when it sees the device's new `holdCount`, so the device must then be written.
     const replacesHold = waitSec > 0 && tx.now < tx.current(livePath(device)).heldUntil;
     tx.update(livePath(device), { contact, ...(waitSec > 0 && { heldUntil: tx.now + waitSec * SECOND_MS }) });
     const refreshMs = device.vehicle.whereabouts.state === 'driving' ? REFRESH_MS.driving : REFRESH_MS.atRest;
-    if (tx.now - before.lastSeenAt < refreshMs && !replacesHold) spareHome(tx, before);
+    if (tx.now - before.lastSeenAt < refreshMs && !replacesHold) skipDeviceWriteIfRoutine(tx, before);
 }

@@ -8,6 +8,6 @@ function write(value) {
     return value === false ? '' : String(value ?? '').replace(/[&<>"']/g, (character) => ESCAPES[character]);
 }
 
-/** A template whose values stay text, unless they are themselves made by it. False and null leave nothing. */
+/** A template tag for HTML. It escapes each value that is not itself `markup`, and leaves out false and null. */
 export const markup = (parts, ...values) =>
     new Markup(parts.map((part, index) => part.replace(/\n\s*/g, '\n') + write(values[index])).join(''));

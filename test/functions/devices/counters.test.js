@@ -3,7 +3,7 @@ import { after, describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { placeReport } from '../../../functions/features/devices/order.js';
+import { orderReport } from '../../../functions/features/devices/order.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { homeWithDetector, newHousehold } from '../../support/household.js';
 import { addLock } from '../../support/lockClient.js';
@@ -24,7 +24,7 @@ describe('the order of reports', () => {
         let device = { lastReport: null };
         const inArrival = reports.toSorted((one, other) => one.at - other.at);
         return inArrival.filter((report) => {
-            const { fresh, changes } = placeReport(device, report, report.at);
+            const { fresh, changes } = orderReport(device, report, report.at);
             device = { ...device, ...changes, ...(fresh && { lastSeenAt: report.at }) };
             return fresh;
         });

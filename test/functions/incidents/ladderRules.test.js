@@ -8,7 +8,7 @@ import {
     applyRaised,
     applySeen,
     applyTextCalledOff,
-    climb,
+    takeDueSteps,
     ladderDueAt,
     standDown,
 } from '../../../functions/features/incidents/ladder.js';
@@ -41,7 +41,7 @@ function live(script, audience = HOUSEHOLD) {
     let incident = newIncident({}, 'id', { at: START });
     const taken = [];
     function climbAt(now) {
-        const next = climb(incident, audience, now);
+        const next = takeDueSteps(incident, audience, now);
         incident = next.incident;
         taken.push(...next.steps.map((step) => ({ ...step, sec: (now - START) / SECOND_MS, status: incident.status })));
     }

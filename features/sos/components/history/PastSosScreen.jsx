@@ -37,7 +37,7 @@ function SosRemoval({ session, evidence }) {
     const [asking, setAsking] = useState(null);
     const { id, status, linkStopped } = session;
     const heldUntil = evidenceHeldUntil(session);
-    // A link lasts no longer than the hold does.
+    // The link expires by the time that the evidence may be deleted, so one check serves for both.
     const isRecent = now < heldUntil && status !== 'cancelled';
 
     async function deleteNow(pin) {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { callTraccar, COMMANDS } from './api.js';
 import { deviceVaultPath } from '../../../services/privatePaths.js';
-import { openAllowance } from '../../../services/rateLimit.js';
+import { checkRateLimit } from '../../../services/rateLimit.js';
 import { Refusal } from '../../../services/refusal.js';
 import { transact } from '../../../services/transact.js';
 import { isUnderway, LIMITED_COMMANDS_WORDS, mayEngineBeCut } from '../../../shared/engine.js';
@@ -108,7 +108,7 @@ export const linkTraccar = {
     repeatable: true,
     async run(tx, { deviceId, url, token }, caller) {
         const { traccar } = await ownWiredTracker(tx, caller, deviceId);
-        (await openAllowance(tx, TRIES, caller.uid))();
+        (await checkRateLimit(tx, TRIES, caller.uid))();
         tx.afterCommit(async () => {
             // Traccar is served from its host's root, so the address of any of its pages will do.
             const account = { url: new URL(url).origin, token };

@@ -5,7 +5,7 @@
  * `answers` in its session, where the owner sees them. Any other link keeps its own, so that the answers to a duress
  * warning are nowhere that the owner's phone can read.
  */
-import { openAllowance } from '../../../services/rateLimit.js';
+import { checkRateLimit } from '../../../services/rateLimit.js';
 import { isAbroad } from '../../../shared/contacts.js';
 import { HOUR_MS } from '../../../shared/time.js';
 
@@ -30,7 +30,7 @@ export const readerAmong = (helpers, who) =>
 
 /** Stores or withdraws one answer in the session or link at `path`. The same answer twice changes nothing. */
 export async function recordAnswer(tx, path, { who, name }, { deed, withdrawn }) {
-    const [holder, spend] = await Promise.all([tx.get(path), openAllowance(tx, HOURLY, path)]);
+    const [holder, spend] = await Promise.all([tx.get(path), checkRateLimit(tx, HOURLY, path)]);
     const answers = holder?.answers ?? [];
     const others = answers.filter((answer) => answer.who !== who || answer.deed !== deed);
     const isStored = others.length < answers.length;

@@ -161,7 +161,7 @@ function markTexts(tx, session, state) {
  * True if the contacts may be told of this session now. Otherwise it `waitsForTurn`, and its phone shows the texts as not
  * yet sent, which also offers the owner's own SIM. `tx` must have read the vault.
  */
-export function takeTurn(tx, session) {
+export function takeTextingTurn(tx, session) {
     if (!session.waitsForTurn) saveTally(tx, session, { newestId: session.id });
     const alertTimes = tallyOf(tx, session).alertTimes.filter((at) => at > tx.now - DAY_MS);
     const turnAt = nextTurnAt(alertTimes, session);

@@ -5,7 +5,7 @@ import {
     continueLastLink,
     dropIfOvertaken,
     takeSilenceTurn,
-    takeTurn,
+    takeTextingTurn,
     textAlert,
     textClosing,
     textSilence,
@@ -102,7 +102,7 @@ export async function raiseSession(tx, draft) {
     const session = await withPeople(tx, { ...draft, ...fresh });
     tx.set(sessionPath(session), session);
     saveLink(tx, session);
-    if (takeTurn(tx, session)) alertContacts(tx, session);
+    if (takeTextingTurn(tx, session)) alertContacts(tx, session);
     else await continueLastLink(tx, session);
     watchSession(tx, session);
     await markUnderway(tx, session);
@@ -112,7 +112,7 @@ export async function raiseSession(tx, draft) {
 /** Sends the texts of a session that had to wait for its turn. */
 export const turnDue = sessionTask(async (tx, session) => {
     await tx.get(vaultPath(session.userId));
-    if (!session.waitsForTurn || dropIfOvertaken(tx, session) || !takeTurn(tx, session)) return;
+    if (!session.waitsForTurn || dropIfOvertaken(tx, session) || !takeTextingTurn(tx, session)) return;
     if (session.status === 'active') alertContacts(tx, session);
     else textClosing(tx, session, null);
 });
@@ -171,7 +171,7 @@ export async function closeSession(tx, closed, { underThreat = false } = {}) {
 
     const lastPlace = underThreat && (await lastPlaceOf(tx, session));
     const hadItsTurn = closed.contacts.length > 0 && !closed.waitsForTurn;
-    if (hadItsTurn || takeTurn(tx, session)) {
+    if (hadItsTurn || takeTextingTurn(tx, session)) {
         const warning = underThreat ? openThreat(tx, session.userId, lastPlace) : null;
         textClosing(tx, session, warning);
         warnLater(tx, session.userId, warning, { besides: session.contacts });

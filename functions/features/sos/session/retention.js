@@ -97,7 +97,7 @@ async function holdOn(tx, sessions, what) {
 }
 
 /** Deleting the account would delete its evidence too, so the same hold applies. */
-export async function holdOnAccount(tx, uid) {
+export async function checkEvidenceHold(tx, uid) {
     const sessionsWhere = (filter) => tx.list(userPath(uid, 'sosSessions'), { where: [filter] });
     const found = await Promise.all([
         sessionsWhere(['status', '==', 'active']),
