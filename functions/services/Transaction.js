@@ -14,6 +14,8 @@ export const jobPath = (type, key) => `jobs/${type}:${key}`;
  */
 export class Transaction {
     followUps = [];
+    /** Work that `transact` runs as a transaction of its own if this one throws a Refusal, and so changes nothing. */
+    ifRefused = null;
     /** The tries of messages that this transaction begins, each a `{ message, delivery }`. */
     tries = [];
     /** The timers of an earlier request that this one sets again. See `resumeFrom`. */

@@ -51,6 +51,7 @@ async function attempt(tx, work, assumed) {
         return { result };
     } catch (error) {
         if (assumed.length > 0) return null;
+        if (error instanceof Refusal && tx.ifRefused) await transact(tx.server, tx.ifRefused);
         if (error instanceof Refusal || !(await tx.isOutOfDate())) throw error;
         return null;
     }

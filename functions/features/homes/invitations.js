@@ -73,7 +73,6 @@ const invite = {
         refuseWithoutPin(caller.vault);
         await refuseWithoutRoom(tx, caller.home, phone, caller.vault.phone);
         const spend = await checkRateLimit(tx, INVITATIONS, caller.uid);
-        // Last, because a refusal that was thrown after it would undo the warning of a duress PIN.
         const refusal = await checkSafetyPin(tx, caller, pin);
         if (refusal) return refusal;
         spend();

@@ -33,11 +33,14 @@ export function countPinTry(tx, { uid, trusted, vault }, pin) {
     return right ? null : refuse('wrongPin', 'permission-denied', wrongPins);
 }
 
-/** As `countPinTry`, and a duress PIN silently warns the contacts. `about` is for their link. */
+/** As `countPinTry`, and a duress PIN silently warns the contacts, even if the action is then refused. `about` is for their link. */
 export async function checkSafetyPin(tx, caller, pin, about) {
     const refusal = countPinTry(tx, caller, pin);
     if (refusal || !caller.vault.safetyPinHash) return refusal;
-    await warnIfUnderThreat(tx, caller.uid, isDuressPin(caller, pin), about);
+    const underThreat = isDuressPin(caller, pin);
+    const warn = (within) => warnIfUnderThreat(within, caller.uid, underThreat, about);
+    await warn(tx);
+    if (underThreat) tx.ifRefused = warn;
     return null;
 }
 

@@ -88,6 +88,18 @@ test('wrong PINs are counted there too, and the duress PIN works and warns', asy
     assert.match(world.sms.to(home.contact.phone).at(-1).body, /under threat/);
 });
 
+test('the duress PIN warns even if what it was typed for is then refused, and the real one does not', async () => {
+    const home = await furnishHome(world);
+    await home.owner.call('account.setDuressPin', { pin: '2580', duressPin: '7391' });
+    await raiseSos(home.owner);
+    for (const [pin, warnings] of [['2580', 0], ['7391', 1]]) {
+        const unknownGuest = { ...home.guest, passwordId: newKey() };
+        await assert.rejects(callWith(home.owner, pin, 'locks.unfreezePin', unknownGuest), { reason: 'noSuchPin' });
+        await world.pass(1);
+        assert.equal(world.sms.to(home.contact.phone).filter(({ body }) => /under threat/.test(body)).length, warnings);
+    }
+});
+
 test('with no safety PIN the SOS must end first, and an untrusted phone’s SOS asks nothing of the owner', async () => {
     const owner = await world.signIn();
     const { id: deviceId } = await owner.addDevice({ kind: 'camera' });
