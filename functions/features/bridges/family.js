@@ -11,6 +11,7 @@ import { MINUTE_MS } from '../../shared/time.js';
 import { callFamilies } from '../devices/families.js';
 import { findDevice, scheduleForDevice, updateDevice, wakeBridge } from '../devices/records.js';
 import { removeDevice } from '../devices/remove.js';
+import { takeOffline } from '../devices/silence.js';
 import { homeOf, refuseWhileArmed } from '../homes/records.js';
 import { noteSilence } from '../notifications/outage.js';
 
@@ -77,13 +78,7 @@ async function loseDevices(tx, bridge) {
     const devices = await devicesBehind(tx, bridge);
     for (const device of devices.filter(({ online }) => online)) {
         const lostWithBridgeAt = Math.max(bridge.lastSeenAt, device.lastSeenAt);
-        updateDevice(tx, device, {
-            online: false,
-            silenceDueAt: null,
-            lostWithBridgeAt,
-            lastSeenAt: lastHeardAt(device, bridge),
-        });
-        await callFamilies(tx, device, 'onSilence');
+        await takeOffline(tx, updateDevice(tx, device, { lostWithBridgeAt, lastSeenAt: lastHeardAt(device, bridge) }));
         if (!speaksFor(bridge, device)) noteSilence(tx, device);
     }
     updateBridge(tx, bridge, { lostCount: devices.length });
@@ -123,11 +118,10 @@ export async function bridgeRemoved(tx, { ownerId, deviceId: id }) {
 async function onDeviceReport(tx, device, { fresh, fellSilent }) {
     if (!device.via || !(fresh || fellSilent)) return;
     const { online, lostWithBridgeAt } = device;
-    if (lostWithBridgeAt) updateDevice(tx, device, { lostWithBridgeAt: null });
+    const reported = lostWithBridgeAt ? updateDevice(tx, device, { lostWithBridgeAt: null }) : device;
     if (fellSilent) {
-        const silent = updateDevice(tx, device, { online: false, silenceDueAt: null });
-        if (online) await callFamilies(tx, device, 'onSilence');
-        else if (lostWithBridgeAt && !device.notices.silent) noteSilence(tx, silent);
+        await takeOffline(tx, reported);
+        if (!online && lostWithBridgeAt && !device.notices.silent) noteSilence(tx, reported);
     } else if (lostWithBridgeAt) {
         // The power may fail again before the bridge itself is heard, and nothing else would then notice.
         scheduleForDevice(tx, bridgeOf(device), { type: LOST_TASK, at: tx.now + OWN_SYNC_WITHIN_MS });

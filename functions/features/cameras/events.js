@@ -21,7 +21,7 @@ import { emit } from '../notifications/emit.js';
 
 export const ALERT_GAP_MS = 3 * MINUTE_MS;
 // Motion that is not pushed is kept this far apart, so that a busy gate does not bury everything else in Activity.
-export const SEEN_GAP_MS = { ordinary: 10 * MINUTE_MS, breakIn: MINUTE_MS };
+const SEEN_GAP_MS = { ordinary: 10 * MINUTE_MS, breakIn: MINUTE_MS };
 // After an outage, a report may hold one impatient visitor's every press of the bell.
 const SAME_VISIT_MS = MINUTE_MS;
 

@@ -12,7 +12,7 @@ import { formatLagos, MINUTE_MS } from '../../../shared/time.js';
 
 const AT_HOME = 'You can still watch on the camera’s own Wi-Fi.';
 
-export const usagePath = (ownerId) => vaultPath(ownerId, 'usage', 'relay');
+const usagePath = (ownerId) => vaultPath(ownerId, 'usage', 'relay');
 
 const closed = (reason, cause) => new Refusal(reason, `${cause} ${AT_HOME}`, { status: 'permission-denied' });
 
