@@ -8,7 +8,7 @@ import { SERVER_ENV } from './environment.js';
 import { ROOT, startService, waitForPage, waitUntil } from './processes.js';
 
 // The emulator boots a process for each concurrent request, which takes seconds, so these are booted ahead.
-const WARM_PROCESSES = { requestCode: 1, verifyCode: 1, owner: 2, sos: 1, s: 1, timer: 2, sweep: 1 };
+export const WARM_PROCESSES = { requestCode: 1, verifyCode: 1, owner: 2, sos: 1, s: 1, timer: 2, sweep: 1 };
 const WARM_DEVICE_PROCESSES = 2;
 
 function writeConfig() {

@@ -2,15 +2,16 @@ import { DEMO } from '../demo/account.js';
 import { postJson } from '../postJson.js';
 import { URLS } from '../thisCopy.js';
 import { serveBuiltApp, startLiveApp } from './app.js';
-import { startEmulators, warmDeviceFunction, warmFunctions } from './emulators.js';
+import { startEmulators, WARM_PROCESSES, warmDeviceFunction, warmFunctions } from './emulators.js';
 import { SERVER_ENV } from './environment.js';
 import { checkPrerequisites } from './prerequisites.js';
 import { noteDescendants, startService, waitForPage } from './processes.js';
 
 const APPS = { live: startLiveApp, built: serveBuiltApp };
 
-function startWorkbench() {
-    startService('workbench', 'node', ['dev/workbench/index.js'], { env: SERVER_ENV });
+function startWorkbench(functions) {
+    const env = { ...SERVER_ENV, ...(functions === 'emulator' && { MAIGADI_TIMERS_AT_ONCE: WARM_PROCESSES.timer }) };
+    startService('workbench', 'node', ['dev/workbench/index.js'], { env });
     return waitForPage('The workbench', URLS.workbench);
 }
 
@@ -32,7 +33,7 @@ async function startDevices({ demo }) {
 }
 
 async function startServer({ functions, demo }) {
-    await Promise.all([startEmulators({ functions }), functions && startWorkbench()]);
+    await Promise.all([startEmulators({ functions }), functions && startWorkbench(functions)]);
     // The demo household needs only the `device` function, so it does not wait for the others to boot.
     if (functions) await Promise.all([startDevices({ demo }), warmFunctions()]);
 }
