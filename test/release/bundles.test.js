@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
@@ -7,7 +8,9 @@ import { EXPO } from '../../dev/launcher/app.js';
 import { runToEnd, WORK_DIR } from '../../dev/launcher/processes.js';
 
 const folder = join(WORK_DIR, 'phones');
-await runToEnd(EXPO, ['export', '--no-bytecode', '--source-maps', '--output-dir', folder], {
+// A release for Hermes is not minified either. Left to itself, Metro would use only one of two cores.
+const options = ['--no-bytecode', '--no-minify', '--source-maps', '--max-workers', availableParallelism()];
+await runToEnd(EXPO, ['export', ...options, '--output-dir', folder], {
     stdio: ['ignore', 'ignore', 'inherit'],
 });
 const { fileMetadata } = JSON.parse(readFileSync(join(folder, 'metadata.json'), 'utf8'));

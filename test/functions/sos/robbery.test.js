@@ -92,7 +92,10 @@ test('the duress PIN warns even if what it was typed for is then refused, and th
     const home = await furnishHome(world);
     await home.owner.call('account.setDuressPin', { pin: '2580', duressPin: '7391' });
     await raiseSos(home.owner);
-    for (const [pin, warnings] of [['2580', 0], ['7391', 1]]) {
+    for (const [pin, warnings] of [
+        ['2580', 0],
+        ['7391', 1],
+    ]) {
         const unknownGuest = { ...home.guest, passwordId: newKey() };
         await assert.rejects(callWith(home.owner, pin, 'locks.unfreezePin', unknownGuest), { reason: 'noSuchPin' });
         await world.pass(1);
