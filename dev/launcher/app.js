@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import express from 'express';
@@ -24,7 +25,7 @@ export async function startLiveApp() {
 /** An optimised build of the dev entry, which loads far faster under tests and benchmarks. */
 export async function serveBuiltApp() {
     const folder = join(WORK_DIR, 'web');
-    const args = ['export', '--platform', 'web', '--output-dir', folder];
+    const args = ['export', '--platform', 'web', '--max-workers', availableParallelism(), '--output-dir', folder];
     await runToEnd(EXPO, args, { cwd: join(ROOT, 'dev'), stdio: ['ignore', 'ignore', 'inherit'] });
     const site = express()
         .use(express.static(folder))
