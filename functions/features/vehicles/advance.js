@@ -1,4 +1,4 @@
-import { nightEndsAt, tellOfTheftSign } from './alarms.js';
+import { nightEndsAt, tellOfTheftSign, theftPaths } from './alarms.js';
 import { dispatchCommand } from './engineLink.js';
 import { latestContact, loadVehicle, restartReports, saveVehicle, skipDeviceWriteIfRoutine } from './records.js';
 import { followNight, isArmed } from './rules/arming.js';
@@ -58,11 +58,18 @@ async function unlessNightIsOver(tx, device, before, { vehicle, events }) {
     };
 }
 
+/** A guess, from the fixes as they were sent. It decides only what is read early, along with the vehicle's track. */
+const looksLikeTheft = (vehicle, { state, positions }) =>
+    isArmed(vehicle) && !vehicle.theft && (state?.ignition || positions?.some((fix) => fix?.speedKmh > 0));
+
 /** The one way in which a vehicle changes: takes `changes`, runs the steps, stores the result and tells its events. */
 export async function advance(tx, device, { changes, ...report }) {
     const before = await loadVehicle(tx, device);
     const changed = { ...before, ...changes };
-    const outcome = await runSteps(tx, device, changed, { ...report, canCut: takesCommand(device, 'cut') });
+    const [outcome] = await Promise.all([
+        runSteps(tx, device, changed, { ...report, canCut: takesCommand(device, 'cut') }),
+        ...(looksLikeTheft(changed, report) ? theftPaths(device).map((path) => tx.peek(path)) : []),
+    ]);
     const { vehicle: stepped, events } = await unlessNightIsOver(tx, device, changed, outcome);
     const engine = dispatchCommand(tx, device, before.engine, stepped.engine);
     const vehicle = { ...stepped, engine, timerAt: await setTimer(tx, device, before, stepped) };

@@ -12,7 +12,8 @@ import { THEFT_SIGNS } from '../../shared/theft.js';
 import { HOUR_MS, MINUTE_MS } from '../../shared/time.js';
 import { homeOf } from '../homes/records.js';
 import { applySeen } from '../incidents/ladder.js';
-import { end, findOpen, join, raise, withEvent } from '../incidents/lifecycle.js';
+import { end, findOpen, join, openIncidentsPath, raise, withEvent } from '../incidents/lifecycle.js';
+import { audiencePaths } from '../notifications/audience.js';
 import { emit } from '../notifications/emit.js';
 
 // Starting a car, driving it off and pulling its tracker out are one event, and ring once.
@@ -21,6 +22,9 @@ const ONE_EVENT_MS = 5 * MINUTE_MS;
 const STALE_MS = 6 * HOUR_MS;
 
 const scopeOf = ({ ownerId, id }, kind) => ({ ownerId, kind, subjectId: id });
+
+/** What a new theft reads before it can ring. */
+export const theftPaths = (device) => [openIncidentsPath(scopeOf(device, 'theft')), ...audiencePaths(device.ownerId)];
 
 /** Reads in one trip all that raising or ending an incident needs. */
 async function loadAlarm(tx, device, kind) {
