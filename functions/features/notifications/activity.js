@@ -12,7 +12,7 @@ import { MINUTE_MS } from '../../shared/time.js';
  * Every account shares the index of `expiresAt`, where one run of rising times takes only 500 writes a second. So each
  * expires from 0 to 255 minutes early, and the entries of a city's power cut cannot hold up an alarm's.
  */
-const earlyByMs = (ownerId) => createHash('sha256').update(ownerId).digest().readUInt8() * MINUTE_MS;
+export const earlyByMs = (ownerId) => createHash('sha256').update(ownerId).digest().readUInt8() * MINUTE_MS;
 
 /**
  * Writes `users/{ownerId}/activity/{id}`, which is an event with its `id`, `level` and `expiresAt`. The app words it.

@@ -3,6 +3,7 @@ import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { earlyByMs } from '../../../functions/features/notifications/activity.js';
 import { withChangedPin, withDuressPin } from '../../../functions/features/safetyPin/hashes.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
@@ -45,10 +46,12 @@ function alike(value) {
 }
 
 async function ownerView({ uid, phone, session }) {
-    const readable = [
-        await world.read(userPath(uid)),
-        ...(await allDocuments(process.env.GCLOUD_PROJECT, userPath(uid))),
-    ];
+    const documents = await allDocuments(process.env.GCLOUD_PROJECT, userPath(uid));
+    // How early an account's Activity expires is made from its id too.
+    for (const { fields } of documents.filter(({ path }) => path.includes('/activity/'))) {
+        fields.expiresAt = Number(fields.expiresAt.integerValue) + earlyByMs(uid);
+    }
+    const readable = [await world.read(userPath(uid)), ...documents];
     const firstLink = (await session.page()).replace(/Call them on [^<]+/, '');
     return [...readable, firstLink, world.sms.to(phone), world.push.to(phone)].map(alike).sort();
 }
