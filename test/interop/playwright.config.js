@@ -1,3 +1,4 @@
 import base from '../../playwright.config.js';
 
-export default { ...base, testDir: '.', outputDir: '../../.cache/interop' };
+// Each test runs a bridge and several ffmpeg processes, so more at once would bring them near their time limits.
+export default { ...base, testDir: '.', outputDir: '../../.cache/interop', workers: 2 };
