@@ -21,6 +21,7 @@ const newIdentity = () => ({ pairingCode: newPairingCode(), secret: newSecret() 
  *
  * - `start()` and `stop()` run it, and `isReady` says whether it can work now
  * - `devices` lists each `{ id, name, model, roles, isReachable, heartbeatSec }`, with whatever its roles need
+ * - `hasListed` is false from a start until it knows its `devices`
  * - `search(details, signal)` gives the ids that it finds, or throws an error with a `reason`
  * - `release(id, idsInUse)`, which is optional, is called when the owner removes a device
  * - it emits "change" when `devices` or `isReady` changes, "heard" `(id, reading, when)` for a sign of life, and
@@ -130,7 +131,8 @@ export class Bridge {
     report() {
         const links = Object.fromEntries(Object.entries(this.links).map(([name, link]) => [name, link.isReady]));
         const added = new Set(this.#inApp().map(({ record }) => record.foundId));
-        return { state: { links, search: this.#finder.progress }, found: this.#finder.foundExcept(added) };
+        const unlisted = Object.keys(links).filter((name) => !this.links[name].hasListed);
+        return { state: { links, search: this.#finder.progress }, found: this.#finder.foundExcept(added), unlisted };
     }
 
     /** By device id, how long ago each device was heard that has been heard since its last report. */

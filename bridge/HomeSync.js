@@ -100,13 +100,13 @@ export class HomeSync {
             this.#isClaimed = (await this.#call('hello', hello, signal)).claimed;
             if (!this.#isClaimed) return 'unclaimed';
         }
-        const { state, found } = bridge.report();
-        const foundText = JSON.stringify(found);
+        const { state, found, unlisted } = bridge.report();
+        const foundText = JSON.stringify([found, unlisted]);
         const report = {
             ...{ boot: bridge.clock.boot, seq: ++this.#seq, cursor: this.#cursor, state, heard: bridge.signsOfLife() },
             waitSec: this.#isHurried || !this.#cursor ? 0 : heartbeatSec,
             // The list can be long, and data is dear, so it is sent only when it has changed.
-            ...(foundText !== this.#toldFound && { found }),
+            ...(foundText !== this.#toldFound && { found, unlisted }),
         };
         this.#isHurried = false;
         // A sync that is dropped may still have reached the server, which then has a list that this one lacks.

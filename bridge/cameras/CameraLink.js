@@ -20,6 +20,7 @@ const placesOf = ({ url, onvif }) => [
 export class CameraLink extends EventEmitter {
     // A home with no camera needs no ffmpeg, so its absence is told only to whoever adds one.
     isReady = true;
+    hasListed = true;
 
     #file;
 

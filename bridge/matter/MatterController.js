@@ -46,6 +46,7 @@ function decode(code) {
 /** A Matter controller with a fabric of its own. It uses neither the certificate ledger nor the update service. */
 export class MatterController {
     devices = [];
+    hasListed = false;
 
     #options;
     #node = null;
@@ -67,7 +68,8 @@ export class MatterController {
             // The maker's app shows this label among the services that a device is shared with.
             controller: { adminFabricLabel: 'Maigadi', ble: false },
             commissioning: { enabled: false },
-            network: { port: 0 },
+            // By default the library keeps what it learns of a device unsaved for 20 minutes, and a power cut loses it.
+            network: { port: 0, clientCacheFlushInterval: undefined },
         });
         this.#node.env.get(ChangeNotificationService).change.on((change) => this.#onChange(change));
         // Before the start, so that the events which a lock kept while the bridge was off are heard too.
@@ -123,6 +125,7 @@ export class MatterController {
                 .filter((endpoint) => rolesOf(endpoint).length > 0)
                 .map((endpoint) => known(endpoint) ?? new MatterDevice({ peer, endpoint, subscription, emit }));
         });
+        this.hasListed = true;
         emit('change');
     }
 

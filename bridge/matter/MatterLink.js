@@ -28,6 +28,10 @@ export class MatterLink extends EventEmitter {
         return this.#controller?.devices ?? [];
     }
 
+    get hasListed() {
+        return this.#controller?.hasListed ?? !this.#inUse.data.isInUse;
+    }
+
     async start() {
         if (this.#inUse.data.isInUse) await this.#open();
     }

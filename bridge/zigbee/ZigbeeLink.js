@@ -20,13 +20,13 @@ const saysOnline = (message) => (message?.state ?? message) !== 'offline';
  */
 export class ZigbeeLink extends EventEmitter {
     devices = [];
+    hasListed = false;
 
     #options;
     #settings;
     #client = null;
     // "running", "stopped" or "unheard". After a power cut, a broker may still hold the "online" from before it.
     #status = 'unheard';
-    #hasList = false;
     #wasReady = false;
     #startingTimer = null;
     #intervals = [];
@@ -40,7 +40,7 @@ export class ZigbeeLink extends EventEmitter {
     }
 
     get isReady() {
-        return Boolean(this.#client?.connected) && this.#status === 'running' && this.#hasList;
+        return Boolean(this.#client?.connected) && this.#status === 'running' && this.hasListed;
     }
 
     async start() {
@@ -132,7 +132,7 @@ export class ZigbeeLink extends EventEmitter {
             this.#noteRunning();
             return this.#settings.onResponse(name.slice(RESPONSE.length), message);
         }
-        if (!this.#hasList) return isRetained && this.#early.set(name, message);
+        if (!this.hasListed) return isRetained && this.#early.set(name, message);
 
         const speaker = this.devices.find(({ topic }) => name === topic);
         const subject = speaker ?? this.devices.find(({ topic }) => name === `${topic}/availability`);
@@ -175,7 +175,7 @@ export class ZigbeeLink extends EventEmitter {
             const device = before.find(({ id }) => id === entry.ieee_address) ?? this.#open(entry.ieee_address);
             return device.describe(entry, profile);
         });
-        this.#hasList = true;
+        this.hasListed = true;
         for (const [name, message] of this.#early) this.#onMessage(name, message, true);
         this.#early.clear();
         this.#changed(this.devices.filter((device) => !before.includes(device)));

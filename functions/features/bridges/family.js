@@ -58,14 +58,21 @@ function followSearch(tx, bridge, progress) {
     }
 }
 
-function onBridgeReport(tx, bridge, { fresh, state, found, heard }) {
+/** After a power cut a link takes a while to list its devices, and the owner may be adding one of them meanwhile. */
+function withUnlisted(found, unlisted, foundBefore) {
+    const isAwaited = ({ id, through }) => unlisted.includes(through) && !found.some((one) => one.id === id);
+    return [...found, ...foundBefore.filter(isAwaited)].slice(0, MAX_FOUND);
+}
+
+function onBridgeReport(tx, bridge, { fresh, state, found, unlisted, heard }) {
     if (!fresh) return;
     const heardAt = Object.fromEntries(
         Object.entries(heard)
             .slice(0, MAX_FOUND)
             .map(([id, ageMs]) => [id, tx.now - ageMs]),
     );
-    updateBridge(tx, bridge, { heardAt, links: state.links, ...(found && { found }) });
+    const listed = found && { found: withUnlisted(found, unlisted, bridge.bridge.found) };
+    updateBridge(tx, bridge, { heardAt, links: state.links, ...listed });
     followSearch(tx, bridge, state.search);
 }
 
@@ -145,6 +152,8 @@ export const bridgeFamilies = [
         reportFields: {
             // The devices that it can see and the app lacks. It sends the list when that changes.
             found: z.array(foundSchema).max(MAX_FOUND).optional(),
+            // The links whose devices `found` may lack, because the bridge has only just started.
+            unlisted: z.array(linkSchema).max(Object.keys(LINKS).length).default([]),
             // By device id, how many milliseconds ago it heard each device that has had no news since its last report.
             heard: z.record(idSchema, z.int().min(0)).default({}),
             // From the last `home` that it received. It leaves this out after a start.

@@ -19,6 +19,17 @@ async function cutPowerAt(event, count = 1) {
     await rig.powerOn();
 }
 
+/** The function that this gives waits for the bridge to say that it has no network, and gives its document of then. */
+function withholdNetwork(t) {
+    const { mock } = t.mock.method(matter, 'openNetwork', () => assert.fail('There is no network yet.'));
+    return async () => {
+        const waiting = await bridge.becomes((stored) => stored.bridge.links.matter === false);
+        mock.restore();
+        await bridge.becomes((stored) => stored.bridge.links.matter);
+        return waiting;
+    };
+}
+
 test('a lock', async (t) => {
     const door = await matter.addLock();
     const guestsOnLock = () => door.state().users.filter(({ userName }) => userName === 'Maigadi');
@@ -26,6 +37,17 @@ test('a lock', async (t) => {
     await rig.powerOff();
     await rig.powerOn();
     const [lock] = await add('lock');
+
+    await t.test('that was shared a moment ago still gives the entries made while the bridge was off', async () => {
+        const guest = await createPin(lock, { name: 'Bisi', pin: '570912' });
+        await guest.answered();
+        await rig.bridge.save();
+        await rig.powerOff();
+        await door.tryPin('570912');
+        await rig.powerOn();
+        await guest.change('revoke');
+        await until(async () => (await logOf(lock)).some(({ guestName }) => guestName === 'Bisi'));
+    });
 
     await t.test('gets a whole PIN and loses it, whichever step of the change the power fails at', async () => {
         let steps = 0;
@@ -59,10 +81,10 @@ test('a lock', async (t) => {
         world.setClock(enteredAt + MINUTE_MS);
         t.mock.getter(Time.prototype, 'nowMs', () => Date.now() - bootedAt);
         t.mock.getter(Time.prototype, 'now', () => new Date(Time.nowMs));
-        t.mock.method(matter, 'openNetwork', () => assert.fail('There is no network yet.'), { times: 1 });
+        const restoreNetwork = withholdNetwork(t);
         rig.router.setUp(true);
         await rig.powerOn();
-        await bridge.becomes((stored) => stored.bridge.links.matter === false);
+        await restoreNetwork();
 
         await guest.change('revoke');
         assert.equal(guestsOnLock().length, 0);
@@ -74,6 +96,16 @@ test('a lock', async (t) => {
     });
 });
 
+test('a device that was found before a power cut stays on offer while the bridge waits for its network', async (t) => {
+    await share((await matter.addSensors()).code);
+    const { found } = (await bridge.read()).bridge;
+    await rig.powerOff();
+    const restoreNetwork = withholdNetwork(t);
+    await rig.powerOn();
+    assert.deepEqual((await restoreNetwork()).bridge.found, found);
+    await add('doorSensor');
+});
+
 test('an opening that a sensor tells again after a power cut counts once', async () => {
     const sensors = await matter.addSensors();
     await share(sensors.code);
@@ -83,6 +115,7 @@ test('an opening that a sensor tells again after a power cut counts once', async
         await door.becomes(({ sensor }) => sensor.open === open);
     }
     const { heardTriggers } = await door.read();
+    await rig.bridge.save();
     await rig.powerOff();
     await rig.powerOn();
     await live(MINUTE_MS);
@@ -91,8 +124,12 @@ test('an opening that a sensor tells again after a power cut counts once', async
     assert.deepEqual((await door.read()).heardTriggers, heardTriggers);
 });
 
-test('if the power fails just as a device accepts the bridge, sharing it again says what to do', async () => {
+test('if the power fails just as a device accepts the bridge, sharing it again says what to do', async (t) => {
     const sensors = await matter.addSensors();
+    // A real device takes seconds to accept, by when the server knows that the search is running.
+    const link = rig.bridge.links.matter;
+    const [searchNow, isRunning] = [link.search.bind(link), (stored) => stored.bridge.search.status === 'running'];
+    t.mock.method(link, 'search', (...asked) => bridge.becomes(isRunning).then(() => searchNow(...asked)));
     const cut = cutPowerAt(sensors.node.lifecycle.commissioned);
     await Promise.all([cut, search({ through: 'matter', code: sensors.code })]);
     await bridge.becomes((stored) => stored.bridge.search.reason === 'restarted');

@@ -155,7 +155,7 @@ test('with the internet down, gas sounds the siren, and the alarm is told after 
     await radios.gas.say({ gas: false });
     await until(() => !isSounding(radios.siren));
 
-    await until(() => rig.savedState.devices[gas.id].memory.alarmCount === 1);
+    await until(() => rig.savedState.devices[gas.id]?.memory.alarmCount === 1);
     await rig.powerOff();
     rig.router.setUp(true);
     await rig.powerOn();
@@ -185,7 +185,7 @@ test('with no internet and no clock, an armed door sounds the siren, and a house
     await home.setPin();
     await home.call('arming.setMode', { homeId: home.uid, mode: 'away', pin: HOUSEHOLD_PIN });
     await live(EXIT_MS);
-    await until(() => rig.savedState.arming[home.uid].mode === 'away');
+    await until(() => rig.savedState.arming[home.uid]?.mode === 'away');
     rig.router.setUp(false);
     await rig.powerOff();
     await rig.powerOn();

@@ -110,6 +110,7 @@ test('an alarm that was sent but not yet saved is cleared only by the detector',
 test('a broker that still says "online" does not vouch for a Zigbee2MQTT that never started', async (t) => {
     const { rig, bridge, add, live } = await bridgedHome(t, world, ['smoke']);
     const [smoke] = await add('smokeDetector');
+    await rig.bridge.save();
     await rig.powerOff();
     await rig.powerOn({ startsZigbee: false });
     await until(() => rig.bridge.links.zigbee.devices.length > 0);
