@@ -41,6 +41,7 @@ export async function startRtspCameras(folder, streams) {
     const [ffmpeg, mediamtx, port] = [findProgram('ffmpeg'), findProgram('mediamtx'), await freePort()];
     const urlOf = (path) => `rtsp://${HOST}:${port}/${path}`;
     const running = [];
+    let ended;
     await mkdir(folder, { recursive: true });
 
     async function playerArgs([path, kind]) {
@@ -53,12 +54,14 @@ export async function startRtspCameras(folder, streams) {
     const players = await Promise.all(Object.entries(streams).map(playerArgs));
 
     async function powerOn({ password } = CAMERA_LOGIN) {
+        // The one before holds the port until it has ended.
+        await ended;
         await writeFile(join(folder, 'mediamtx.yml'), JSON.stringify(settingsFor(`${HOST}:${port}`, password)));
         const server = spawn(mediamtx, ['mediamtx.yml'], { cwd: folder });
         let log = '';
         running.push(server);
         server.stdout.on('data', (text) => (log += text));
-        const ended = once(server, 'close').then(() => 'ended');
+        ended = once(server, 'close').then(() => 'ended');
         async function logs(words, times) {
             while (log.split(words).length <= times) {
                 if ((await Promise.race([once(server.stdout, 'data'), ended])) === 'ended') throw new Error(log);

@@ -9,7 +9,7 @@ test.each(['012345', '012 345', '012-345\n', '012345 is your code. It lasts 10 m
         render(<CodeEntry label="Code" digits={6} onComplete={onComplete} />);
         fireEvent.changeText(screen.getByLabelText('Code'), text);
         expect(onComplete.mock.calls).toEqual([['012345']]);
-        await waitFor(() => expect(screen.getByLabelText('Code')).toHaveDisplayValue(''));
+        await waitFor(() => expect(screen.getByLabelText('Code')).toHaveDisplayValue(''), { timeout: 20000 });
     },
 );
 

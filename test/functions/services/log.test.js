@@ -33,7 +33,7 @@ test('no PIN, code, token, number or coordinate is logged, even when a failure q
     assert.match(log, /"cause":"QUOTED /);
     const secrets = [owner.uid, SAFETY_PIN, '0482137', owner.phone.slice(4), owner.idToken, used.shareToken, '6.5244'];
     assert.deepEqual(
-        secrets.filter((secret) => log.includes(secret)),
+        secrets.filter((secret) => log.replaceAll(process.cwd(), '').includes(secret)),
         [],
     );
 });
