@@ -6,6 +6,7 @@ import { callingCamera } from './callingCamera.js';
 import { awaitAsks, relayCommand, relayFile, takeAnswer } from './relay/asks.js';
 import { relayedLeadIn } from './relay/leadIns.js';
 import { chunksSchema, relayedHeader, relayedPlaylist, relayedSegment, takeLive } from './relay/live.js';
+import { inSpareTime } from './relay/spareTime.js';
 import { serveStill, takeStill, wantsStill } from './stills.js';
 import { FileReply } from '../../services/http.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
@@ -53,7 +54,7 @@ async function watch(server, request, { token, path }) {
     const asked = readCameraRequest(watcher, { method, path, query: request.query }, { ...watcher, now });
     const { refusal, name, query, type } = asked;
     if (refusal) throw new Refusal(refusal.reason, refusal.message, { httpStatus: refusal.httpStatus });
-    if (name in LIVE_PARTS) return wholeFile(type, await LIVE_PARTS[name](server, watcher, asked));
+    if (name in LIVE_PARTS) return wholeFile(type, await inSpareTime(() => LIVE_PARTS[name](server, watcher, asked)));
     if (method === 'GET') return new FileReply(type, await relayFile(server, watcher, { method, path, query }));
     await relayCommand(server, watcher, { method, path, query }, name === 'talk' && bytesOf(request));
     return {};
@@ -70,9 +71,10 @@ export const cameraRoutes = [
     fromCamera(/^\/v1\/relay\/asks$/, (server, key, { body }) =>
         awaitAsks(server, key, parseOrRefuse(asksSchema, body)),
     ),
-    fromCamera(/^\/v1\/relay\/live\/(?<view>main|front|cabin)$/, (server, key, request, { view }) =>
-        takeLive(server, key, { ...parseOrRefuse(liveSchema, request.query), view, body: bytesOf(request) }),
-    ),
+    fromCamera(/^\/v1\/relay\/live\/(?<view>main|front|cabin)$/, (server, key, request, { view }) => {
+        const upload = { ...parseOrRefuse(liveSchema, request.query), view, body: bytesOf(request) };
+        return inSpareTime(() => takeLive(server, key, upload));
+    }),
     fromCamera(/^\/v1\/relay\/answers\/(?<n>\d{1,15})$/, (server, key, request, { n }) =>
         takeAnswer(server, key, {
             ...parseOrRefuse(answerSchema, request.query),

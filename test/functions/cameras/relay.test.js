@@ -33,8 +33,8 @@ const thisSecond = () => Math.floor(world.now() / SECOND_MS);
 async function keepWatching(camera, phone, seconds) {
     for (let left = seconds; left > 0; left -= 3) {
         await world.pass(3 * SECOND_MS);
-        const newest = async () => (await world.read(`relays/${camera.id}/views/main`)).segments.at(-1).cameraSeq;
-        await until(async () => (await newest()) === thisSecond() - 1);
+        const segments = async () => JSON.parse((await world.read(`relays/${camera.id}/views/main`)).segments);
+        await until(async () => (await segments()).at(-1).cameraSeq === thisSecond() - 1);
         const { reason } = await phone.get(PLAYLIST);
         if (reason) return reason;
     }

@@ -2,7 +2,8 @@
  * Live video through the relay. A view's document holds:
  * - `header`: the video's codec settings, in base64. They hold no picture;
  * - `segments`: the last few, as `writePlaylist` takes them. Each also has the camera's own number for it, `cameraSeq`,
- *   and the `spans` of stored pieces, each `{ piece, from, to }`, that make it up;
+ *   and the `spans` of stored pieces, each `{ piece, from, to }`, that make it up. They are stored as JSON text, because
+ *   every viewer reads them twice a second, and Firestore's client is slow to decode many small values;
  * - `partial`: a segment whose last chunk has yet to come, or null;
  * - `nextSeq` and `breaks`: the number of the next segment, and the count of gaps so far;
  * - `first` and `next`: the numbers that its pieces have used.
@@ -62,6 +63,9 @@ export const chunksSchema = z
     .min(1)
     .max(20);
 
+const packed = (live) => ({ ...live, segments: JSON.stringify(live.segments) });
+const unpacked = (stored) => stored && { ...stored, segments: JSON.parse(stored.segments) };
+
 function withSegment(live, segment) {
     const isRepeat = live.segments.some(({ cameraSeq, at }) => cameraSeq === segment.cameraSeq && at === segment.at);
     if (isRepeat) return live;
@@ -107,7 +111,7 @@ export async function takeLive(server, key, { view, chunks, body }) {
     }
 
     await putBytes(server, piecePath(camera, view, live.next), body);
-    const { header } = tx.set(livePath(camera, view), withUpload(live, chunks, body));
+    const { header } = tx.set(livePath(camera, view), packed(withUpload(unpacked(live), chunks, body)));
     // This is not tried again here, because its bytes lie under a number that another upload may have taken.
     if (!(await server.store.commit(tx.writes()))) throw new Refusal('busy', 'Send it again.', { status: 'aborted' });
     return { wanted: true, ...(!header && { needsHeader: true }) };
@@ -115,8 +119,9 @@ export async function takeLive(server, key, { view, chunks, body }) {
 
 /** Starts or renews the lease on a view, and gives its document. Time is counted only while video is arriving. */
 async function wantView(tx, watcher, view) {
-    const [device, stored, live] = await readAsWatcher(tx, watcher, relayPath(watcher), livePath(watcher, view));
-    const lease = isListening(device, stored, tx.now) && tx.now < stored.views[view]?.until && stored.views[view];
+    const [device, relay, stored] = await readAsWatcher(tx, watcher, relayPath(watcher), livePath(watcher, view));
+    const live = unpacked(stored);
+    const lease = isListening(device, relay, tx.now) && tx.now < relay.views[view]?.until && relay.views[view];
     const leaseMs = Math.max(LEASE_MS, 2 * (live?.segments.at(-1)?.durationMs ?? 0));
     if (lease && lease.until - tx.now > leaseMs / 2) return live;
 
@@ -129,7 +134,7 @@ async function wantView(tx, watcher, view) {
 
     addAsk(tx, device, { live: view }, leaseMs);
     // What is left from an earlier viewer would pass for the present.
-    return tx.set(livePath(device, view), { ...begun, segments: [], partial: null });
+    return unpacked(tx.set(livePath(device, view), packed({ ...begun, segments: [], partial: null })));
 }
 
 /** The first fetch of a playlist wakes the camera and waits for its video. Each later one keeps it sending. */
@@ -141,8 +146,9 @@ export async function relayedPlaylist(server, watcher, { view, query: { player }
     // A watch can lag, and so show the segments that were just cleared.
     const enough = ({ segments, nextSeq }) =>
         (segments === live.segments || nextSeq > live.nextSeq) && isEnoughToStart(segments) && segments;
+    const enoughIn = (stored) => enough(unpacked(stored));
     const segments =
-        enough(live) || (await awaitChange(server, livePath(watcher, view), FIRST_PICTURE_WAIT_MS, enough));
+        enough(live) || (await awaitChange(server, livePath(watcher, view), FIRST_PICTURE_WAIT_MS, enoughIn));
     if (!segments) throw cameraSilent();
 
     const starts = await startPlayer(server, watcher, { view, player, starts: known, segments });
@@ -152,7 +158,7 @@ export async function relayedPlaylist(server, watcher, { view, query: { player }
 async function readLive(server, watcher, view) {
     const [, live] = await readAsWatcher(new Transaction(server), watcher, livePath(watcher, view));
     if (!live?.header) throw videoGone();
-    return live;
+    return unpacked(live);
 }
 
 export const relayedHeader = async (server, watcher, { view }) =>
