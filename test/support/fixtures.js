@@ -1,6 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 
 import { AppDriver } from './AppDriver.js';
+import { refuseUngrantedCapture } from './chromium.js';
 import { appQueries, missingIndex } from './indexes.js';
 import { newNumber } from './numbers.js';
 import { workbench } from '../../dev/workbench/client.js';
@@ -19,6 +20,7 @@ export const test = base.extend({
         page.on('request', (request) =>
             errors.push(...appQueries(request).flatMap((query) => missingIndex(query) ?? [])),
         );
+        await page.addInitScript(refuseUngrantedCapture);
         await give(new AppDriver(page));
         await page.unrouteAll({ behavior: 'ignoreErrors' });
         expect(errors).toEqual([]);
