@@ -111,6 +111,8 @@ export default [
             'prefer-const': 'error',
         },
     },
+    // Nothing imports a test, so none can be in a cycle, and looking for one walks all that the test imports.
+    { files: ['test/**/*.{test,spec}.{js,jsx}'], rules: { 'import/no-cycle': 'off' } },
     // A log line could carry a PIN, a number or a place. The server logs through services/log.js alone.
     { files: [`{${LAYERS},functions}/**`, ...ENTRIES], rules: { 'no-console': 'error' } },
     {
