@@ -34,8 +34,9 @@ const ICONS = {
 };
 
 export default function SafetySteps({ kind, roomy, test }) {
-    const { label, steps } = INCIDENT_KINDS[kind];
-    const translated = useSelector((state) => TRANSLATIONS[selectProfile(state)?.language]?.steps);
+    const { label, steps, keyWord } = INCIDENT_KINDS[kind];
+    // Only the alarms that neighbours are texted about have been translated.
+    const translated = useSelector((state) => keyWord && TRANSLATIONS[selectProfile(state)?.language]?.steps);
     // The heading's typeface lacks the Yoruba, Igbo and Hausa letters.
     const large = translated ? 'name' : 'heading';
     return (

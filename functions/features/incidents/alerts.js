@@ -7,7 +7,7 @@ import {
     isAnswered,
     newPerson,
 } from './ladder.js';
-import { advance, ALERT_MESSAGE, findOpen, isToBeSent, loadContext } from './lifecycle.js';
+import { advance, ALERT_MESSAGE, findStanding, isToBeSent, loadContext } from './lifecycle.js';
 import { homeName, ownerEntry } from '../../shared/homes.js';
 import { ENDED_BY_A_PERSON, incidentNotice, incidentPath, neighbourNotice, personIn } from '../../shared/incidents.js';
 import { pushMessageOf } from '../../shared/notices.js';
@@ -48,8 +48,7 @@ async function compose(tx, { ownerId, about }, recipient) {
     const { incident, audience } = await loadContext(tx, stored);
     const person = personIn(incident, recipient.personId);
     if (!isToBeSent(incident, audience, recipient) || !isStillOwed(incident, person, recipient)) return null;
-    // Nobody may read "All clear" while the same device has a newer incident open.
-    if (incident.status === 'ended' && (await findOpen(tx, incident))) return null;
+    if (incident.status === 'ended' && (await findStanding(tx, incident, person))) return null;
 
     if (recipient.channel === 'push') return pushMessageOf(incidentNotice(incident, person.id, tx.now));
     const warning = await warningInPlaceOfAllClear(tx, incident, person);
@@ -78,17 +77,17 @@ async function reportNeighbourText(tx, incident, { personId, number }, outcome) 
     else if (['failed', 'notSetUp'].includes(outcome)) await emit(tx, device, 'neighbourNotTexted', data);
 }
 
-/** An all-clear that a newer incident held back becomes that incident's to give. */
+/** An all-clear that another incident held back becomes that incident's to give. */
 async function handOverAllClear(tx, incident, recipient) {
-    const [{ audience }, newer] = await Promise.all([loadContext(tx, incident), findOpen(tx, incident)]);
-    if (!isToBeSent(incident, audience, recipient) || !(await tx.peek(userPath(incident.ownerId)))) return;
     const listed = personIn(incident, recipient.personId);
+    const [{ audience }, standing] = await Promise.all([loadContext(tx, incident), findStanding(tx, incident, listed)]);
+    if (!isToBeSent(incident, audience, recipient) || !(await tx.peek(userPath(incident.ownerId)))) return;
     const { ownerId, id: incidentId } = incident;
-    // The newer one has ended in the meantime.
-    if (!newer) return tx.send(ALERT_MESSAGE, { ownerId, about: { incidentId }, to: [recipient] });
-    const people = personIn(newer, listed.id) ? newer.people : [...newer.people, newPerson(listed)];
-    const owing = changePerson({ ...newer, people }, listed.id, () => ({ owedAllClear: true }));
-    tx.set(incidentPath(newer), owing);
+    // The other one has ended in the meantime.
+    if (!standing) return tx.send(ALERT_MESSAGE, { ownerId, about: { incidentId }, to: [recipient] });
+    const people = personIn(standing, listed.id) ? standing.people : [...standing.people, newPerson(listed)];
+    const owing = changePerson({ ...standing, people }, listed.id, () => ({ owedAllClear: true }));
+    tx.set(incidentPath(standing), owing);
 }
 
 async function onOutcomes(tx, { ownerId, about }, outcomes) {

@@ -126,8 +126,10 @@ export const endDueAt = ({ status, clearedAt }) => (status === 'cleared' ? clear
 const ring = (person, now) => ({ rings: person.rings + 1, rungAt: now, ringsLeft: person.ringsLeft - 1 });
 
 function text(incident, person) {
-    const textStands = incident.status === 'active' || incident.alarmCount > 1;
-    return { texts: person.texts + 1, textAt: null, textStands, owedAllClear: person.owedAllClear || textStands };
+    // While the alarm is clear, a neighbour is only asked to check. They must still hear if it returns, and when it is over.
+    const textStands = incident.status === 'active' || (incident.alarmCount > 1 && person.hasApp);
+    const owedAllClear = person.owedAllClear || textStands || !person.hasApp;
+    return { texts: person.texts + 1, textAt: null, textStands, owedAllClear };
 }
 
 /**

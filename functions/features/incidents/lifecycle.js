@@ -83,6 +83,23 @@ export async function findOpen(tx, scope) {
     return id ? tx.get(incidentPath({ ownerId: scope.ownerId, id })) : null;
 }
 
+async function listOpen(tx, ownerId) {
+    const ids = (await tx.list(vaultPath(ownerId, 'openIncidents'))).flatMap(Object.values);
+    return (await Promise.all(ids.map((id) => tx.get(incidentPath({ ownerId, id }))))).filter(Boolean);
+}
+
+/**
+ * The open incident, if any, that would make the all-clear of an `ended` one untrue for this `person`. That is a newer one
+ * of the same device, or the same danger at another device of that home.
+ */
+export async function findStanding(tx, ended, person) {
+    const newer = await findOpen(tx, ended);
+    if (newer || isAboutHome(ended) || areaOf(ended.device) !== 'home') return newer;
+    const isSameDanger = ({ homeId, kind, status }) =>
+        homeId === ended.homeId && kind === ended.kind && status === 'active';
+    return (await listOpen(tx, ended.ownerId)).find((other) => isSameDanger(other) && personIn(other, person.id));
+}
+
 export async function markOpen(tx, incident, id) {
     const { [keyOf(incident)]: _last, ...open } = (await tx.get(openIncidentsPath(incident))) ?? {};
     if (id) open[keyOf(incident)] = id;
@@ -215,11 +232,7 @@ export async function onDue(tx, ids) {
 export const reviewSoon = (tx, ownerId) => tx.schedule({ type: REVIEW_TASK, key: newId(), at: tx.now, ownerId });
 
 export async function reviewOpen(tx, { ownerId }) {
-    const ids = (await tx.list(vaultPath(ownerId, 'openIncidents'))).flatMap(Object.values);
-    for (const id of ids) {
-        const incident = await tx.get(incidentPath({ ownerId, id }));
-        if (incident) await advance(tx, incident);
-    }
+    for (const incident of await listOpen(tx, ownerId)) await advance(tx, incident);
 }
 
 export async function endWithDevice(tx, { ownerId, id: subjectId }) {

@@ -35,7 +35,9 @@ export const home = {
         file: 'functions/features/incidents/ladder.js',
         swap: [
             'if (textDueAt(person) <= now) {\n',
-            "if (textDueAt(person) <= now) {\n if (incident.status === 'active')",
+            `if (textDueAt(person) <= now && incident.status !== 'active') {
+                incident = changePerson(incident, person.id, () => ({ textAt: null }));
+            } else if (textDueAt(person) <= now) {`,
         ],
     },
     seenAlarmWakesTheNeighbour: {

@@ -82,7 +82,7 @@ export async function neighbour(world) {
             for (const { to, body } of watches.flatMap((watch) => watch.lastTexts())) {
                 world.check(
                     'allClearGiven',
-                    /Earlier|is over|went off/.test(body),
+                    /Earlier|is over/.test(body),
                     `The alarm is over, but ${to} last read: ${body}`,
                 );
             }

@@ -186,3 +186,31 @@ test('a home texts at most five people, and no number twice', async () => {
     for (let count = 1; count < 5; count++) await home.addNeighbour();
     await assert.rejects(home.addNeighbour(), { reason: 'tooManyNeighbours' });
 });
+
+test('nobody reads "All clear" while another detector still senses the same leak', async () => {
+    const { home, gas, adasTexts, notes } = await homeWithNeighbour();
+    const store = await home.addDevice({ kind: 'gasDetector', name: 'Store' });
+    for (const detector of [gas, store]) await detector.sync({ state: { status: 'alarm' } });
+    await world.pass(2 * MINUTE_MS);
+    for (const detector of [gas, store]) {
+        await detector.sync({ state: { status: 'normal' } });
+        await world.pass(5 * MINUTE_MS);
+        const told = [...adasTexts(), ...notes().map(({ title }) => title)];
+        assert.equal(told.filter((words) => /All clear/.test(words)).length, detector === store ? 2 : 0);
+    }
+});
+
+for (const [before, then, lastText] of [
+    [['alarm', 'normal', 'alarm', 'normal'], 'alarm', /No doorbell/],
+    [['alarm', 'normal'], 'normal', /All clear/],
+]) {
+    test(`a neighbour who was asked only to check is texted again when the detector goes on to read "${then}"`, async () => {
+        const { gas, adasTexts } = await homeWithNeighbour();
+        for (const status of before) await gas.report(status);
+        await world.pass(2 * MINUTE_MS);
+        await gas.report(then);
+        await world.pass(5 * MINUTE_MS);
+        assert.match(adasTexts()[0], /check on them/);
+        assert.match(adasTexts()[1], lastText);
+    });
+}

@@ -200,3 +200,10 @@ test('the alert of a car that has been reported stolen does not offer "It\'s me"
     expect([button("It's me"), button('See the pictures')]).toEqual([null, null]);
     expect(button('I have it back')).toBeVisible();
 });
+
+test('a theft keeps its own steps in any language', () => {
+    const car = { ...COOKER, kind: 'tracker', vehicle: { theft: { isReported: true } } };
+    const pidgin = profileReceived({ id: 'amina', language: 'pcm' });
+    renderScreen(<AlarmScreen />, [...signedInWith(car), pidgin, listed({ kind: 'theft', device: car })]);
+    expect(screen.getByText(/^Do not chase it/)).toBeVisible();
+});
