@@ -44,7 +44,8 @@ async function write(tx, { type, ownerId, about, queuedAt }, recipient) {
     if (!words) return { words: null, answer: 'dropped' };
     const address = (from) => tx.server[recipient.channel] && ADDRESSERS[recipient.channel](recipient, from, words);
     const addressed = address(await withoutSilentPhones(tx, recipient, vault, words));
-    return addressed ? { words, ...addressed } : { words, answer: address(vault) ? 'refused' : 'notSetUp' };
+    if (addressed) return { words, ...addressed };
+    return address(vault) ? { words, answer: 'refused', isHeld: true } : { words, answer: 'notSetUp' };
 }
 
 /** Words one try from what `tx` can read. The draft has either a `letter` for the provider, or its `answer` already. */

@@ -77,7 +77,7 @@ async function settleMessages(tx, answers) {
     return jobs.filter(Boolean).map((job) => settleMessage(tx, job, answersTo(job)));
 }
 
-/** Records a list of `{ messageId, number, attempt, answer, words }`, and tells each message's type. */
+/** Records a list of `{ messageId, number, attempt, answer, isHeld, words }`, and tells each message's type. */
 export async function recordAnswers(tx, answers) {
     for (const news of await settleMessages(tx, answers)) await tellOutcomes(tx, news);
 }

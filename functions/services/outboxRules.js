@@ -13,6 +13,8 @@ import { MINUTE_MS, SECOND_MS } from '../shared/time.js';
 const TRY_LASTS_MS = PROVIDER_LIMIT_MS + 2 * SECOND_MS;
 const FIRST_RETRY_MS = 10 * SECOND_MS;
 const LONGEST_RETRY_MS = 10 * MINUTE_MS;
+// A message that a discreet SOS holds back must go soon after that has ended.
+const LONGEST_HELD_RETRY_MS = MINUTE_MS;
 // A slow provider gets this long to answer before the message goes again, and then the longer wait before it is closed.
 const UNANSWERED_RETRY_MS = 30 * SECOND_MS;
 const LATE_ANSWER_MS = 5 * MINUTE_MS;
@@ -35,8 +37,8 @@ export function beginTry(delivery, now) {
     return { ...delivery, status: 'sending', dueAt, tries: delivery.tries + 1, cutShort };
 }
 
-function pauseAfter({ tries, unanswered }) {
-    const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** (tries - 1), LONGEST_RETRY_MS);
+function pauseAfter({ tries, unanswered }, isHeld) {
+    const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** (tries - 1), isHeld ? LONGEST_HELD_RETRY_MS : LONGEST_RETRY_MS);
     return unanswered.length > 0 ? Math.max(backoffMs, UNANSWERED_RETRY_MS) : backoffMs;
 }
 
@@ -44,7 +46,7 @@ function pauseAfter({ tries, unanswered }) {
  * Applies the `answer` to try number `attempt`: "sent", "muted", "refused", "unanswered", "notSetUp" or "dropped". Gives
  * the `next` state of the delivery, or null when it is over, and the `outcome` that its sender hears, if any.
  */
-export function applyAnswer(delivery, { answer, attempt }, { now, giveUpAt, repeatsAreSafe }) {
+export function applyAnswer(delivery, { answer, attempt, isHeld }, { now, giveUpAt, repeatsAreSafe }) {
     if (answer === 'sent' || answer === 'muted') return { next: null, outcome: answer };
 
     const others = delivery.unanswered.filter((each) => each !== attempt);
@@ -55,7 +57,7 @@ export function applyAnswer(delivery, { answer, attempt }, { now, giveUpAt, repe
     const awaitsAnswer = noted.unanswered.length > 0;
     const stillWanted = (answer === 'refused' || answer === 'unanswered') && now < giveUpAt;
     if (stillWanted && (repeatsAreSafe || noted.unanswered.length < MAX_UNANSWERED)) {
-        const next = { ...noted, status: 'waiting', dueAt: now + pauseAfter(noted) };
+        const next = { ...noted, status: 'waiting', dueAt: now + pauseAfter(noted, isHeld) };
         return { next, outcome: awaitsAnswer ? 'unknown' : 'retrying' };
     }
     if (awaitsAnswer) return { next: { ...noted, status: 'closing', dueAt: now + LATE_ANSWER_MS }, outcome: 'unknown' };

@@ -7,7 +7,7 @@ import { silencesAlert } from '../shared/sos.js';
 
 /**
  * Gives the recipient's vault without the addresses at which these `words` must not arrive yet. A message that is left
- * with no address waits, as if its provider had refused it.
+ * with no address `isHeld`, and is tried again at least once a minute.
  */
 export async function withoutSilentPhones(tx, { uid, channel }, vault, words) {
     if (!vault?.sosPhoneIds?.length) return vault;

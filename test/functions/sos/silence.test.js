@@ -36,13 +36,13 @@ test('a break-in makes no sound on the phone whose discreet SOS is on, reaches e
     const [spouse, neighbour] = [await home.addMember('family'), await home.addNeighbour()];
     const end = await startSos(home);
     await home.door.open();
-    await world.pass(3 * MINUTE_MS);
+    await world.pass(12 * MINUTE_MS);
     assert.deepEqual([home.pushes(), home.texts()], [[], []]);
     assert.equal(spouse.pushes()[0].urgent, true);
     assert.match(neighbour.texts()[0], /^BURGLAR/);
 
     await end();
-    await world.pass(10 * MINUTE_MS);
+    await world.pass(MINUTE_MS);
     assert.match(home.texts()[0], /Break-in alarm/);
 });
 
