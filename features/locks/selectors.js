@@ -34,8 +34,13 @@ export const selectFollowedLocks = createSelector([selectDevices, selectMembersh
         .slice(0, MAX_CACHED_LOCKS - 1),
 );
 
+const NO_PINS = {};
+
+/** The kept digits by their id. There are none during an SOS, since a robber may be holding the phone. */
+export const selectPinsToShow = (state) => (state.sos?.session ? NO_PINS : selectUnseenPins(state));
+
 /** Whether the lock has a working PIN whose digits this phone has yet to show. */
 export const selectHasPinToShow = (state, id, now) =>
     (selectKeptLock(state, id).passwords ?? []).some(
-        ({ digitsId, status, validTo }) => selectUnseenPins(state)[digitsId] && status === 'active' && validTo > now,
+        ({ digitsId, status, validTo }) => selectPinsToShow(state)[digitsId] && status === 'active' && validTo > now,
     );

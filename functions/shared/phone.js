@@ -29,10 +29,16 @@ function parse(digits) {
     return readings.find((number) => number?.isValid()) ?? readings[0];
 }
 
+// Nigeria dials America as 009 1, and most of the world dials India as 00 91.
+const fitsTwoCountries = (digits) =>
+    digits.startsWith('0091') && ['+91', '+1'].every((code) => parse(digits.replace('0091', code))?.isValid());
+
 function readOne(text, abroad) {
     const compact = withoutSeparators(text.normalize('NFKC')).replace(/[().]/g, '');
     if (!compact) return { problem: 'Enter a phone number.' };
     if (!/^\+?\d+$/.test(compact)) return { problem: 'Use only digits, like 0803 123 4567.' };
+    if (fitsTwoCountries(compact))
+        return { problem: 'That number could be in India or North America. Start it with +91 or +1.' };
 
     const number = parse(compact);
     if (!number) return { problem: 'That is not a whole phone number. Type it like 0803 123 4567.' };

@@ -14,7 +14,7 @@ import { useWrite } from '../../../hooks/useWrite.js';
 import { wordsDuringSos } from '../../../services/discreetSos.js';
 import { selectProfile } from '../../../services/session.js';
 import { selectOwnDevices } from '../../devices/slice.js';
-import { deleteAccount } from '../services/leave.js';
+import { deleteAccount, refuseWhileEvidenceIsHeld } from '../services/leave.js';
 
 /** The `risks` that the server named, without those that a device has since confirmed to be over. */
 export function risksStillOpen(risks, devices) {
@@ -45,6 +45,12 @@ export default function DeleteAccountScreen({ sosUnderway }) {
     }
     const finish = useWrite(() => tryToDelete(heldBack.pin, risks));
 
+    function begin() {
+        // This comes before the PIN is asked for, since a duress PIN that never left the phone would warn nobody.
+        dispatch(refuseWhileEvidenceIsHeld);
+        return hasPin ? setAskingPin(true) : tryToDelete();
+    }
+
     const footer = sosUnderway ? (
         <Notice text={refusal} />
     ) : (
@@ -66,7 +72,7 @@ export default function DeleteAccountScreen({ sosUnderway }) {
                 title="Delete your account?"
                 text="Your guest PINs and all your data are erased. Nobody can undo this."
                 confirm="Delete"
-                onConfirm={() => (hasPin ? setAskingPin(true) : tryToDelete())}
+                onConfirm={begin}
                 onClose={() => setConfirming(false)}
             />
             <Sheet open={askingPin} title="Confirm that it is you" onClose={() => setAskingPin(false)}>

@@ -9,13 +9,13 @@ import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/theme.js';
 import { selectUid } from '../../../services/session.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';
-import { selectUnseenPins } from '../slice.js';
+import { selectPinsToShow } from '../selectors.js';
 
 export default function PasswordRow({ device, password, openSheet }) {
     const { id, name, live, status, digitsId, madeBy } = password;
     const isOwnPin = useSelector((state) => !madeBy || madeBy.id === selectUid(state));
     const { icon, tone, words, note, dates, trouble } = usePasswordStatus(device, password);
-    const pin = useSelector((state) => selectUnseenPins(state)[digitsId]?.pin);
+    const pin = useSelector((state) => selectPinsToShow(state)[digitsId]?.pin);
     return (
         <>
             <Row

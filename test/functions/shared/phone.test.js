@@ -107,3 +107,8 @@ test('any text gives either a Nigerian mobile number or a problem', () => {
         }),
     );
 });
+
+test('a number that could be in two countries is not guessed', () => {
+    assert.match(readPhone('009 1 972 555 0123', { abroad: true }).problem, /\+91 or \+1/);
+    assert.equal(readPhone('009 1 212 555 0123', { abroad: true }).phone, '+12125550123');
+});

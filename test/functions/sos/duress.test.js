@@ -147,6 +147,7 @@ test('the new link shows the phone’s last place, and the car for 24 hours, and
     assert.ok(!page.includes(`tel:${home.phone}`));
     await world.pass(1);
     assert.match(await home.open(), /Nothing to show/);
+    assert.doesNotMatch(await home.open(), />Call 112</);
     assert.deepEqual([home.warnings().length, (await world.read(`vaults/${home.uid}`)).threat], [1, null]);
 });
 

@@ -135,11 +135,11 @@ export function missingPage() {
     const body = markup`
         <div class="top calm"><p class="state">Maigadi SOS</p><h1>Nothing to show at this link</h1></div>
         <div class="card words">
-            <h2>Did the text just arrive?</h2>
-            <p>Then treat it as real. Their phone may have no data, so act on the place in the text.
-            This page keeps checking.</p>
+            <h2>Read your latest text first</h2>
+            <p>If it is a new SOS, treat it as real, since their phone may have no data.
+            <a href="tel:112">Dial 112</a> and give the place in the text. This page keeps checking.</p>
+            <p>If it says that the SOS has ended, or not to call them, follow it.</p>
         </div>
-        ${CALL_112}
         <p class="foot">From abroad, ask somebody in Nigeria to call 112.
             A link stops working 24 hours after its SOS is over. Check that you have the whole of it.</p>
         <a class="link" href="">Check again</a>`;

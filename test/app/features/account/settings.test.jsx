@@ -4,12 +4,15 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import SettingsScreen from '../../../../features/account/components/SettingsScreen.jsx';
+import { signOutOfPhone } from '../../../../features/account/services/leave.js';
 import { OWNER_COLLECTIONS } from '../../../../features/account/utils/collectData.js';
+import { evidenceQueued } from '../../../../features/sos/services/evidenceQueue.js';
+import { countdownFinished, sosEnded, sosTapped } from '../../../../features/sos/slice.js';
 import { callOwner } from '../../../../services/server.js';
 import { profileReceived, selectUid, signedIn } from '../../../../services/session.js';
 import { showToast } from '../../../../services/toast.js';
 import { Problem } from '../../../../utils/problemWords.js';
-import { renderScreen } from '../../../support/renderScreen.jsx';
+import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';
 
 jest.mock('../../../../services/server.js');
 jest.mock('../../../../services/toast.js');
@@ -49,4 +52,16 @@ test('sign-out warns of unsent evidence, and waits for the server unless it has 
 test('the export covers every collection that the rules let an owner read', () => {
     const lists = readFileSync('firestore.rules', 'utf8').match(/(?<=collection in \[)[^\]]+/g);
     expect(Object.entries(OWNER_COLLECTIONS).flat(2).sort()).toEqual(lists.join().match(/\w+/g).sort());
+});
+
+test('sign-out cannot erase the unsent evidence of a recent SOS', async () => {
+    const store = storeAfter([
+        signedIn(profile.id),
+        sosTapped({ id: 'an-sos', startedAt: 1 }),
+        countdownFinished(1),
+        evidenceQueued({ id: 'clip', sessionId: 'an-sos', type: 'audio' }),
+        sosEnded({ at: Date.now() }),
+    ]);
+    await expect(store.dispatch(signOutOfPhone())).rejects.toMatchObject({ reason: 'evidenceHeld' });
+    expect(callOwner).not.toHaveBeenCalled();
 });

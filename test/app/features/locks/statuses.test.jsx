@@ -1,9 +1,10 @@
 import { act, screen } from '@testing-library/react-native';
 
 import Passwords from '../../../../features/locks/components/Passwords.jsx';
-import { lockReceived } from '../../../../features/locks/slice.js';
+import { lockReceived, unseenPinsChanged } from '../../../../features/locks/slice.js';
 import { lockStatus } from '../../../../features/locks/utils/lockStatus.js';
 import { passwordStatus } from '../../../../features/locks/utils/passwordStatus.js';
+import { sosTapped } from '../../../../features/sos/slice.js';
 import { DAY_MS, HOUR_MS } from '../../../../functions/shared/time.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 
@@ -127,4 +128,15 @@ test('a PIN that a bridge must remove is not called expired until it has', () =>
 test('a PIN that began while its bridge was offline is not called active', () => {
     expect(statusWith({ removeAt: FRIDAY + HOUR_MS }).words).toBe('May not work');
     expect(statusWith({ validFrom: FRIDAY - DAY_MS, removeAt: FRIDAY + HOUR_MS }).words).toBe('Active');
+});
+
+test('the digits that a phone has kept cannot be shown during an SOS', () => {
+    const passwords = [{ ...ACTIVE, id: 'cook', name: 'Cook', digitsId: 'kept', updatedAt: 0 }];
+    const store = renderScreen(<Passwords device={{ ...offlineLock, id: 'door' }} />, [
+        lockReceived({ id: 'door', passwords }),
+        unseenPinsChanged({ kept: { deviceId: 'door', pin: '048213' } }),
+    ]);
+    expect(screen.getByText('Show PIN once')).toBeVisible();
+    act(() => void store.dispatch(sosTapped({ id: 'an-sos', startedAt: 1 })));
+    expect(screen.queryByText('Show PIN once')).toBeNull();
 });
