@@ -56,7 +56,7 @@ export default function VehicleWarnings({ device }) {
     const connection = useDeviceStatus(device);
     const { powerLost, setAside, clockError, position } = device.vehicle;
     const whereabouts = whereaboutsOf(device.vehicle);
-    // With no position at all, the place of the map says why.
+    // With no position, `VehicleScreen` shows the fault where the map would be.
     const fault = device.online && position && FAULTS[setAside?.fault ?? whereabouts.fault];
     const isNoWorry = fault?.isNormalIndoors && whereabouts.state !== 'lost';
     // One poor fix under a bridge is not worth making the screen jump.

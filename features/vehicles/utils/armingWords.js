@@ -1,4 +1,4 @@
-import { lagosClock, lagosMoment } from '../../../functions/shared/time.js';
+import { DAY_MS, lagosClock, lagosMoment } from '../../../functions/shared/time.js';
 
 /** The `{ tone, words }` for Home's card, or null while nothing asks for the vehicle to be armed. */
 export function armingTag({ online, vehicle: { arming, theft } }) {
@@ -8,9 +8,10 @@ export function armingTag({ online, vehicle: { arming, theft } }) {
     return online ? { tone: 'safe', words: 'Armed' } : { tone: 'caution', words: 'Armed, but offline' };
 }
 
-function waitingWords({ by, dueAt, isAway }) {
+function waitingWords({ by, dueAt, isAway }, now) {
     const time = dueAt && lagosClock(dueAt);
     if (by === 'person') return `Not armed yet. It will be ${time ? `at ${time}` : 'once it has parked'}.`;
+    if (isAway && dueAt - now >= DAY_MS) return 'It is away from home, so Night will not arm it here tonight.';
     if (isAway) return `Not armed, because it is away from home. If it stays here, Night arms it at ${time}.`;
     return `Not armed yet. Night arms it ${time ? `at ${time}` : 'once it has parked at home'}.`;
 }
@@ -18,7 +19,7 @@ function waitingWords({ by, dueAt, isAway }) {
 /** The same in a sentence, for the vehicle's own screen. */
 export function armingStatus({ online, vehicle: { arming } }, now) {
     if (!arming) return { tone: 'neutral', words: 'Not armed, so no alarm rings if it is taken.' };
-    if (!arming.armedAt) return { tone: 'neutral', words: waitingWords(arming) };
+    if (!arming.armedAt) return { tone: 'neutral', words: waitingWords(arming, now) };
     if (!online) return { tone: 'caution', words: 'Armed, but no alarm can ring while its tracker is offline.' };
     const since = lagosMoment(arming.armedAt, now);
     return {

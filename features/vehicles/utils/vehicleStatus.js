@@ -5,7 +5,7 @@ import { connectionStatus } from '../../devices/utils/describe.js';
 
 const MOVING_FRESH_MS = 2 * MINUTE_MS;
 
-/** Why the server is setting a tracker's fixes aside. One that `isNormalIndoors` is no worry while the vehicle is parked. */
+/** Why the server has no new position from a tracker. One that `isNormalIndoors` is no worry while the vehicle is parked. */
 export const FAULTS = {
     noSignal: {
         title: 'No GPS signal',
@@ -16,6 +16,14 @@ export const FAULTS = {
         title: 'Weak GPS signal',
         text: 'The tracker’s positions may be over 100 m out, so they are not used. It needs a view of the sky. If it is a phone, set its accuracy to high.',
         isNormalIndoors: true,
+    },
+    roughlyElsewhere: {
+        title: 'The vehicle may have moved',
+        text: 'Its tracker gives only rough positions, and they are far from where it was last seen. Check the vehicle.',
+    },
+    runsUnseen: {
+        title: 'The vehicle may have moved',
+        text: 'Its ignition has been on for over ten minutes, but its tracker has sent no position. Check the vehicle.',
     },
     inFuture: {
         title: 'Positions are dated in the future',
@@ -49,10 +57,10 @@ export function whereaboutsOf({ whereabouts, position, geofences }) {
 /** `{ tone, words }` for Home's card. The phone's clock has no say in it, and only decides how the day is named. */
 export function vehicleStatus(device, now) {
     if (!device.online) return connectionStatus(device, now);
-    const { state, since, place } = whereaboutsOf(device.vehicle);
+    const { state, since, place, fault } = whereaboutsOf(device.vehicle);
     if (state === 'unheard') return { tone: 'caution', words: 'No position yet' };
     const moment = lagosDay(since, now) === 'Yesterday' ? `${lagosClock(since)} yesterday` : lagosMoment(since, now);
-    if (state === 'lost') return { tone: 'caution', words: `Last seen ${moment}` };
+    if (state === 'lost' || fault) return { tone: 'caution', words: `Last seen ${moment}` };
     if (state === 'driving') return { tone: 'live', words: `On a trip since ${moment}` };
     const where = place ? ` ${place.isArea ? 'in' : 'at'} ${place.name}` : '';
     const [tone, doing] = state === 'parked' ? ['safe', 'Parked'] : ['live', 'Stopped'];
@@ -63,10 +71,10 @@ export function vehicleStatus(device, now) {
 /** The same for the vehicle's own screen, which has every fix. The position is `stale` if the vehicle may have left it. */
 export function motionStatus(device, now) {
     const { position, reportGapMs = 0 } = device.vehicle;
-    const { state } = whereaboutsOf(device.vehicle);
+    const { state, fault } = whereaboutsOf(device.vehicle);
     if (!position) return { tone: 'caution', words: 'No position yet' };
     const isOverdue = state === 'driving' && isMoving(position) && now - position.at > MOVING_FRESH_MS + reportGapMs;
-    if (!device.online || state === 'lost' || isOverdue)
+    if (!device.online || state === 'lost' || fault || isOverdue)
         return { tone: 'caution', words: 'Last known position', stale: true };
     if (state !== 'driving') return { ...vehicleStatus(device, now), atRest: true };
     return { tone: 'live', words: isMoving(position) ? 'Moving' : 'Stopped' };

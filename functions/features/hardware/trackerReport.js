@@ -46,7 +46,8 @@ function readPower(message, { poweredAt = null, powerCutAt = 0 }, at) {
     const supply = supplyOf(message, alarms);
     // A spare phone stops charging whenever the engine does.
     const hasStopped = message.isWired && supply === false && poweredAt !== null && at >= poweredAt;
-    if (alarms.includes('powerCut') || hasStopped) return { externalPower: false, poweredAt: null, powerCutAt: at };
+    if (alarms.includes('powerCut') || hasStopped)
+        return { externalPower: false, powerCutAt: Math.max(at, powerCutAt) };
     return supply && at >= powerCutAt ? { externalPower: true, poweredAt: Math.max(at, poweredAt) } : {};
 }
 

@@ -22,6 +22,7 @@ const isAlwaysUrgent = (vehicle) =>
 
 /** By this time a tracker that is online will have either reported or been found silent. */
 async function nextLookAt(tx, device) {
+    // In the middle of a report, the device has been heard later than its stored contact says.
     const lastSeenAt = Math.max(device.lastSeenAt, (await latestContact(tx, device))?.lastSeenAt ?? 0);
     return device.online ? silentAt({ ...device, lastSeenAt }) : Infinity;
 }
@@ -32,9 +33,12 @@ async function nextLookAt(tx, device) {
  */
 async function setTimer(tx, device, before, vehicle) {
     const at = vehicleDueAt(vehicle);
-    const mayBeInWrongQueue = isAlwaysUrgent(vehicle) && !isAlwaysUrgent(before);
+    const isSoon = at - tx.now <= URGENT_WITHIN_MS;
+    // An earlier timer may be in an upkeep queue, which runs late in a wide power cut.
+    const mayBeInWrongQueue =
+        (isSoon && vehicle.timerAt < tx.now) || (isAlwaysUrgent(vehicle) && !isAlwaysUrgent(before));
     if (at >= ((!mayBeInWrongQueue && vehicle.timerAt) || Infinity)) return vehicle.timerAt;
-    const upkeep = at - tx.now > URGENT_WITHIN_MS && !isAlwaysUrgent(vehicle);
+    const upkeep = !isSoon && !isAlwaysUrgent(vehicle);
     const canWait = upkeep && at > Math.max(tx.now + ALWAYS_TIMED_WITHIN_MS, await nextLookAt(tx, device));
     if (canWait) return vehicle.timerAt;
     scheduleForDevice(tx, device, { type: DUE_TASK, at, upkeep });

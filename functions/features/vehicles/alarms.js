@@ -54,7 +54,7 @@ export async function tellOfTheftSign(tx, device, cause) {
     if (cause.trigger === 'silent') await emit(tx, device, 'silentInTheft', { since: cause.happenedAt });
     if (!open) return;
     const withdrawsQuestion = isQuiet && THEFT_SIGNS[open.cause.trigger].question;
-    // The ladder may be holding that question back, after many rounds.
+    // A ring that asks the question may still be waiting. The question no longer holds, so the ring is called off.
     if (withdrawsQuestion) tx.update(incidentPath(open), { cause, needsRound: false });
     else if (!isQuiet) tx.update(incidentPath(open), { cause });
     await join(tx, scopeOf(device, 'theft'), event);

@@ -95,6 +95,11 @@ describe('when the vehicle speeds up', () => {
         'after its relay read "not cut"': () => world.pass(MINUTE_MS).then(() => car.says({ blocked: false })),
         'after a reply in unknown words': () => car.says({ result: 'Operation delay execution!' }),
         'while a second cut waits for the speed': () => world.pass(MINUTE_MS).then(() => car.command('cut')),
+        'after "not cut" and then a second cut': async () => {
+            await world.pass(MINUTE_MS);
+            await car.says({ blocked: false });
+            await car.command('cut');
+        },
     };
     for (const [when, happen] of Object.entries(UNCONFIRMED)) {
         test(`${when}, an unconfirmed cut gets one restore behind it, and the owner is told`, async () => {
@@ -164,4 +169,11 @@ test('a restore that went into a dead socket goes again once the tracker is back
     assert.equal(sentTypes().length, 1);
     await driveEachMinute(4);
     assert.deepEqual(sentTypes(), Array(3).fill('engineResume'));
+});
+
+test('a power warning that the owner has cleared returns if the tracker still has no power', async () => {
+    for (const charge of [true, false]) await car.says({ charge });
+    await car.call('vehicles.clearPowerWarning');
+    await car.says({ charge: false });
+    assert.equal((await car.read()).vehicle.powerLost, true);
 });

@@ -176,6 +176,11 @@ describe('a vehicle is', () => {
             'switched off some way past its last fix',
             [...COMING_HOME, ...heartbeats({ ignition: false })],
         ],
+        [
+            'lost since 0',
+            'placed far off by masts',
+            [seen(0, 0, 0), ...[300, 900].map((second) => seen(second, 20000, null, { accuracyM: 600 }))],
+        ],
         ['lost since 120', 'last seen at speed', [...COMING_HOME, ...heartbeats()]],
         ['lost since 150', 'silent after a slow fix', [...COMING_HOME, seen(150, 20, 12), [900]]],
         [
@@ -195,6 +200,14 @@ describe('a vehicle is', () => {
             assert.equal(`${state}${place ? ` at ${place.name}` : ''} since ${secondOf(since)}`, expected);
         });
     }
+});
+
+test('a vehicle that is started and then sends no position says so, unless its ignition always reads on', async () => {
+    const running = [3600, 4500].map((second) => beat(second, { ignition: true }));
+    const faultAfter = async (...steps) => (await after(seen(0, 0, 0), ...steps)).vehicle.whereabouts.fault;
+    assert.equal(await faultAfter(...running), 'runsUnseen');
+    assert.equal(await faultAfter(beat(10, { ignition: true }), ...running), null);
+    assert.equal(await faultAfter(...running, seen(4510, 0, 0)), null);
 });
 
 test('only a moving tracker’s silence alerts, once, after ten minutes', async () => {

@@ -52,6 +52,31 @@ describe('when it is armed', () => {
         }
     });
 
+    test('Night spares a fuel stop whose last fix was at speed, unless home was within reach', async () => {
+        for (const [lastFixM, signs] of [
+            [8700, []],
+            [500, ['ignition 3600']],
+        ]) {
+            const car = await parkedCar({ fences: [fenceAt(north(0))] });
+            await car.drive(10, 0, 9000);
+            await car.night(2000);
+            await car.say(2100, { ignition: true });
+            for (const left of [2, 1, 0]) await car.fix(3030 - 10 * left, lastFixM + 100 * left, 36);
+            await car.say(3060, { ignition: false });
+            await car.say(3600, { ignition: true });
+            assert.deepEqual(signsIn(car), signs);
+        }
+    });
+
+    test('a place where it once spent a night is not home a month later', async () => {
+        const [car, DAY] = [await parkedCar(), 24 * HOUR];
+        await car.drive(DAY, 0, 5000);
+        await car.drive(2 * DAY, 5000, 0);
+        await car.drive(40 * DAY, 0, 5000);
+        await car.night(40 * DAY + TEN_AT_NIGHT);
+        assert.equal(isArmed(car.vehicle), false);
+    });
+
     test('Night waits for one that is out, through dinner, a fuel stop and the gate', async () => {
         const car = await parkedCar();
         const evening = 24 * HOUR + TEN_AT_NIGHT;

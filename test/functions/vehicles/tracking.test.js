@@ -231,3 +231,14 @@ test('trips and tracks are deleted after a year', async () => {
     await world.sweep();
     assert.deepEqual([await tripsOf(tracker), await world.list(`${tracker.path}/tracks`)], [[], []]);
 });
+
+test('an exit does not wait for an upkeep timer that is late', async () => {
+    const tracker = await addTracker({ heartbeatSec: 900 });
+    await saveFence(tracker);
+    await report(tracker, 0);
+    world.loseTimers();
+    await world.pass(6 * MINUTE_MS);
+    await report(tracker, 800, 0);
+    await world.pass(MINUTE_MS);
+    assert.deepEqual(alertsOf(tracker), ['Geofence exit']);
+});

@@ -10,7 +10,7 @@
  */
 import { COMMAND_LIFE_MS, CUT_LIMIT_KMH } from '../../../shared/engine.js';
 import { HOUR_MS } from '../../../shared/time.js';
-import { deliverableCommand } from '../../vehicles/rules/engine.js';
+import { deliverableCommand, hasUnansweredCut } from '../../vehicles/rules/engine.js';
 
 const WRITTEN = 200;
 const QUEUED = 202;
@@ -37,14 +37,13 @@ const awaiting = (unanswered, action) => [...unanswered, action].slice(-MAX_UNAN
 
 /** A cut that Traccar has written to the tracker cannot be recalled, so a restore must follow it if the vehicle speeds up. */
 export function needsRestoreBehindCut({ traccar, vehicle: { engine, position, listedFastAt } }) {
-    const { action, status, reason } = engine.command ?? {};
+    const { action, reason } = engine.command ?? {};
     if (action !== 'cut' || reason === 'queued' || (engine.cut && !engine.inDoubt)) return false;
     // A relay that reads "not cut" does not prove that no cut is on its way to it.
-    const isUnanswered = status === 'sent' || reason === 'noAnswer' || reason === 'spedUp';
-    const followsUnanswered = engine.inDoubt && !engine.cut;
+    const mayYetCut = hasUnansweredCut(engine.command) || (engine.inDoubt && !engine.cut);
     const fastAt = Math.max(listedFastAt ?? 0, position?.speedKmh > CUT_LIMIT_KMH ? position.at : 0);
     const hasSpedUp = reason === 'spedUp' || reason === 'tooFast' || fastAt > traccar.handedAt;
-    return (isUnanswered || followsUnanswered) && hasSpedUp;
+    return mayYetCut && hasSpedUp;
 }
 
 function isRestoreDueAgain({ traccar: { handedAt, status, writes }, lastSeenAt }, now) {

@@ -15,10 +15,12 @@ const SETTLING_MS = 2 * MINUTE_MS;
 // An ignition that stays on for this long in a parked vehicle is wired wrongly, or its "off" was lost.
 const LONGEST_IDLING_MS = 30 * MINUTE_MS;
 const TIME_TO_LEAVE_MS = HOUR_MS;
+const FASTEST_M_PER_MS = 120_000 / HOUR_MS;
 
 // A vehicle spends the night wherever it stands from 01:00 until 03:00.
 const SMALL_HOURS = { fromMs: HOUR_MS, toMs: 3 * HOUR_MS };
 const NIGHT_SPOTS_KEPT = 5;
+const NIGHT_SPOT_KEPT_MS = 30 * DAY_MS;
 // Wide enough for the street outside the compound.
 const NIGHT_SPOT_RADIUS_M = 300;
 
@@ -31,7 +33,7 @@ export const UNARMED = {
     switchedAt: 0,
     // See `newArmedPeriod`.
     armedPeriod: null,
-    // The `{ lat, lng }` of the places where it has spent a night, newest first.
+    // The `{ lat, lng }` of each place where it has spent a night, and the last `day` that it did, newest first.
     nightSpots: [],
 };
 
@@ -44,9 +46,10 @@ const nightSpentAt = (parkedAt) => lagosDayStart(parkedAt - SMALL_HOURS.fromMs) 
 /** This runs before the report is taken in, because a tracker that sleeps says nothing until it is driven off. */
 export function noteNightSpot({ whereabouts, rest, nightSpots, theft }, { now }) {
     if (theft || whereabouts.state !== 'parked' || now < nightSpentAt(rest.at)) return {};
-    if (nightSpots.length > 0 && isNear(nightSpots[0], rest)) return {};
-    const others = nightSpots.filter((spot) => !isNear(spot, rest));
-    return { nightSpots: [{ lat: rest.lat, lng: rest.lng }, ...others].slice(0, NIGHT_SPOTS_KEPT) };
+    const day = lagosDayStart(now);
+    if (nightSpots[0]?.day === day && isNear(nightSpots[0], rest)) return {};
+    const others = nightSpots.filter((spot) => !isNear(spot, rest) && day - spot.day < NIGHT_SPOT_KEPT_MS);
+    return { nightSpots: [{ lat: rest.lat, lng: rest.lng, day }, ...others].slice(0, NIGHT_SPOTS_KEPT) };
 }
 
 /** Finds when the engine was `startedAt`, if this report is the first to say so. An adapter may give an earlier time. */
@@ -58,9 +61,15 @@ export function noteStart({ ignition }, { state, startedAt = null, now }) {
 
 /** False only when both its home and its place are known, and they differ. */
 function mayBeHome(vehicle) {
-    const { nightSpots, geofences, rest, elsewhere } = vehicle;
+    const { nightSpots, geofences, rest, elsewhere, position, switchedAt } = vehicle;
     const homeFences = geofences.filter(({ name }) => name.toLowerCase() === 'home');
-    if (nightSpots.length + homeFences.length === 0 || wentFurther(vehicle)) return true;
+    if (nightSpots.length + homeFences.length === 0) return true;
+    if (wentFurther(vehicle)) {
+        // It has parked past its last fix, but no further on than it could drive before it was switched off.
+        const reachM = switchedAt < position.at ? Infinity : (switchedAt - position.at) * FASTEST_M_PER_MS;
+        const isInReach = (home) => distanceM(position, home) <= reachM + (home.radiusM ?? NIGHT_SPOT_RADIUS_M);
+        return [...nightSpots, ...homeFences].some(isInReach);
+    }
     const isHome = (spot) =>
         nightSpots.some((other) => isNear(spot, other)) || homeFences.some((fence) => isInside(fence, spot));
     return [rest, elsewhere].filter(Boolean).some(isHome);
@@ -106,7 +115,7 @@ export function followNight(vehicle, isNight, now) {
         isNight,
         disarmedAt: 0,
         // Whoever turns Night on has finished parking.
-        ...(isNight && vehicle.ignition !== 'on' && { switchedAt: 0 }),
+        ...(isNight && vehicle.ignition !== 'on' && { switchedAt: Math.min(vehicle.switchedAt, now - SETTLING_MS) }),
         ...(ends && { armedPeriod: { ...armedPeriod, endedAt: now, lagMs } }),
     };
 }

@@ -29,11 +29,18 @@ export function reviewCommand(vehicle, now) {
     return verdict === 'safe' ? { ...withCommand(engine, { status: 'sent' }), inDoubt: true } : engine;
 }
 
+/** Whether this command, or one that it repeats, is a cut that was sent and never answered. */
+export function hasUnansweredCut({ action, status, reason, followsUnansweredCut }) {
+    if (action !== 'cut' || status === 'acknowledged') return false;
+    return status === 'sent' || reason === 'noAnswer' || reason === 'spedUp' || followsUnansweredCut === true;
+}
+
 /** A `request` is `{ id, action }`. It `isAutomatic` if the server sends it for safety, unasked. */
 export function startCommand(vehicle, request, now) {
-    const { cut, inDoubt } = vehicle.engine;
+    const { cut, inDoubt, command: last } = vehicle.engine;
     const restores = request.action === 'restore';
-    const command = { ...request, at: now, status: restores ? 'sent' : 'checking', reason: null, wasInDoubt: inDoubt };
+    const before = { wasInDoubt: inDoubt, followsUnansweredCut: hasUnansweredCut(last ?? {}) };
+    const command = { ...request, ...before, at: now, status: restores ? 'sent' : 'checking', reason: null };
     return reviewCommand({ ...vehicle, engine: { cut, inDoubt: inDoubt || (restores && cut), command } }, now);
 }
 

@@ -11,6 +11,8 @@ const POOR_FIX_M = 100;
 // Even such a guess shows that a vehicle is no longer where it was, if it is this good and this far from there.
 const ROUGH_FIX_M = 300;
 const SURELY_ELSEWHERE_M = 1500;
+// A worse guess is not used, but one that is this many times its error away must not pass for a parked vehicle.
+const FAR_BEYOND_ITS_ERROR = 5;
 const LAST_DATE = Date.UTC(2200, 0);
 
 const within = (value, least, most) => typeof value === 'number' && value >= least && value <= most;
@@ -23,9 +25,10 @@ function faultOf(fix, previous) {
     if (!(fix?.valid ?? true)) return 'noSignal';
     if (!within(fix?.lat, -90, 90) || !within(fix.lng, -180, 180)) return 'unreadablePlace';
     if (Math.hypot(fix.lat, fix.lng) <= NOWHERE_DEGREES) return 'noSignal';
-    const isElsewhere = previous && distanceM(previous, fix) > SURELY_ELSEWHERE_M;
+    const movedM = previous ? distanceM(previous, fix) : 0;
+    const isElsewhere = movedM > SURELY_ELSEWHERE_M;
     if (within(fix.accuracyM, 0, Infinity) && fix.accuracyM > (isElsewhere ? ROUGH_FIX_M : POOR_FIX_M))
-        return 'inaccurate';
+        return isElsewhere && movedM > FAR_BEYOND_ITS_ERROR * fix.accuracyM ? 'roughlyElsewhere' : 'inaccurate';
     return within(fix.at, 0, LAST_DATE) ? null : 'unreadableTime';
 }
 

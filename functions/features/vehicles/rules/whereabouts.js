@@ -10,7 +10,7 @@ const LONGER_THAN_A_RED_LIGHT_MS = 2 * MINUTE_MS;
 const LASTING_FAULT_MS = 2 * MINUTE_MS;
 // Many trackers sleep as soon as the vehicle stops, so their last fix is of it pulling in.
 const PULLING_IN_KMH = 20;
-// These are normal under a roof. Any other fault means that the tracker is set up wrongly.
+// These are normal under a roof. With any other fault, the vehicle may be anywhere.
 const SIGNAL_FAULTS = ['noSignal', 'inaccurate'];
 
 const isNear = (spot, fix) => spot !== null && distanceM(spot, fix) < DRIFT_M + (fix.accuracyM ?? 0);
@@ -69,6 +69,10 @@ export const wentFurther = (vehicle) => wasUnderWay(vehicle) && vehicle.position
 
 const nextFixDueAt = ({ position, history }) => position.at + STOPPED_MS + history.reportGapMs;
 
+/** A tracker whose GPS is jammed may send only heartbeats, while one that works sends a fix soon after the engine starts. */
+const runsUnseen = ({ ignition, switchedAt, position }, now) =>
+    ignition === 'on' && switchedAt - position.at >= SILENCE_MS && now - switchedAt >= SILENCE_MS;
+
 function stateOf(vehicle, now) {
     const { history, setAside, ignition } = vehicle;
     const hasLastingFault = setAside && now - setAside.since >= LASTING_FAULT_MS;
@@ -97,6 +101,7 @@ export function noteWhereabouts(vehicle, { now }) {
         const spot = vehicle.elsewhere ?? vehicle.rest;
         whereabouts.since = spot.at;
         whereabouts.place = wentFurther(vehicle) ? null : placeAt(geofences, spot);
+        whereabouts.fault = runsUnseen(vehicle, now) ? 'runsUnseen' : null;
     } else {
         whereabouts.since = position?.at ?? null;
         whereabouts.fault = setAside?.fault ?? null;

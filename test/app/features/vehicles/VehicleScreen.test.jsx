@@ -200,3 +200,8 @@ test('a theft offers a cut only while the vehicle is slow, and still asks first'
     fireEvent.press(screen.getByRole('button', { name: 'Cut the engine' }));
     expect(await screen.findByText(/people aboard/)).toBeVisible();
 });
+
+test('Night does not promise a 03:00 that is a day away', async () => {
+    show({ ...PARKED, arming: { by: 'night', armedAt: null, dueAt: Date.now() + 25 * HOUR_MS, isAway: true } });
+    expect(await screen.findByText(/will not arm it here tonight/)).toBeVisible();
+});
