@@ -30,10 +30,10 @@ function sourceOf(camera) {
             at === undefined || (at >= (recorder.files.at(-1)?.to ?? 0) && camera.now() - at < 3 * SECOND_MS);
         const isRecent = isPresent || camera.now() - at < RECENT_MS;
         const maxWidth = isRecent ? width : PICTURE_WIDTHS.small;
-        return store.picture(() => (isPresent ? present : momentIn(recorder.files, at)), {
-            maxWidth,
-            isUrgent: isRecent,
-        });
+        // What is on a viewer's screen is still in memory, so it can be saved even when the disk has failed.
+        const inMemory = isPresent ? present : camera.live?.momentAt(at);
+        const findMoment = () => (isPresent || inMemory ? inMemory : momentIn(recorder.files, at));
+        return store.picture(findMoment, { maxWidth, isUrgent: isRecent });
     }
 
     return {

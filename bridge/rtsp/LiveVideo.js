@@ -1,4 +1,4 @@
-import { framesIn, spanOf, writeFragment } from './mp4.js';
+import { framesIn, spanOf, VIDEO, writeFragment } from './mp4.js';
 import { SECOND_MS } from '../../functions/shared/time.js';
 
 const SEGMENT_MS = 0.9 * SECOND_MS;
@@ -81,6 +81,14 @@ export class LiveVideo {
 
     segmentAt(seq) {
         return this.segments.find((segment) => segment.seq === seq);
+    }
+
+    /** `{ header, samples }` that end with the frame shown `at` that time, or null if no kept segment holds it. */
+    momentAt(at) {
+        const segment = this.segments.findLast((each) => each.at <= at);
+        if (!segment || at > segment.at + segment.durationMs) return null;
+        const isShownBy = ({ time }) => time / VIDEO.ticksPerMs <= segment.fromMs + (at - segment.at);
+        return { header: this.header, samples: [...segment.earlier, ...framesIn(segment.samples).filter(isShownBy)] };
     }
 
     /** The bytes of a segment for a player that starts with it, and so lacks the frames since the last key frame. */

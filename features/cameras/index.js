@@ -15,7 +15,7 @@ import { observe } from '../../services/observe.js';
 import { whenDevicesSettle } from '../devices/services/followDevices.js';
 import { checkEach, concernsAbout, silenceOf } from '../devices/utils/concerns.js';
 
-// A video lock's silence is told with the locks.
+// The locks feature reports a video lock that is offline.
 const SILENT_DETAILS = {
     camera: 'It may not be recording. Check its power and the Wi-Fi router.',
     dashCam: 'It may not be recording. Check its power and its signal.',

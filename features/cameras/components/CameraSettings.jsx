@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { VehicleChoice } from './VehicleLink.jsx';
@@ -16,8 +17,10 @@ import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useSetting } from '../../../hooks/useSetting.js';
 import { useCramped } from '../../../hooks/useWindowSize.js';
+import { logFailure } from '../../../services/log.js';
 import { callOwner } from '../../../services/server.js';
 import RequestStatus from '../../devices/components/RequestStatus.jsx';
+import { accessTo } from '../services/access.js';
 
 const BATTERY_BADGES = {
     good: { icon: 'battery-high', tone: 'accent' },
@@ -72,7 +75,7 @@ function MotionSensitivity({ device }) {
 const MOTION_WORDS = {
     armed: 'The family is told of motion while the home is in Night or Away, at most once in 3 minutes.',
     always: 'The family is told of motion in every mode, at most once in 3 minutes.',
-    never: 'Nobody is told of motion. It is still listed in Activity, with its picture.',
+    never: 'Nobody is told of motion. Activity still lists it with a picture, at most once in 10 minutes.',
 };
 
 function MotionAlerts({ device }) {
@@ -120,15 +123,22 @@ function RelayChoice({ device }) {
     const { value, choose } = useSetting(!device.camera.relayOff, (on) =>
         callOwner('cameras.setRelay', { deviceId: device.id, on }),
     );
+    const [refusal, setRefusal] = useState(null);
+    useEffect(() => {
+        accessTo(device.id).then(({ noRelay }) => setRefusal(noRelay), logFailure('asking about the relay'));
+    }, [device.id]);
+
+    const withRelay =
+        refusal?.reason === 'relayNotSetUp' ? refusal.message : 'You can watch wherever you have internet.';
     const withoutRelay = device.camera.remoteUrl
         ? 'You can watch on the camera’s Wi-Fi, or at its own internet address.'
         : 'You can watch only on the camera’s own Wi-Fi.';
     return (
-        <Section title="Watching from away">
+        <Section title="Watching when you are out">
             <RowGroup>
                 <ToggleRow
                     title="Use the relay"
-                    detail={value ? 'You can watch from anywhere.' : withoutRelay}
+                    detail={value ? withRelay : withoutRelay}
                     value={value}
                     onChange={choose}
                 />

@@ -1,6 +1,7 @@
 import { forgetLink, isStillLocal, linkTo } from './cameraLink.js';
 import { countData } from './dataMeter.js';
 import { fetchFromCamera } from './request.js';
+import { RECENT_MS } from '../../../functions/shared/cameraRequests.js';
 import { recordingsSchema, viewsOf } from '../../../functions/shared/cameras.js';
 import { supports } from '../../../functions/shared/devices.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
@@ -93,7 +94,12 @@ export function cameraFor(device, { onlyWatch = false } = {}) {
             };
         },
 
-        snapshot: (view, at) => sourceOf(`${view}/snapshot.jpg`, at && remembers ? { at } : null),
+        async snapshot(view, at) {
+            if (onlyWatch && at && at < (await now()) - RECENT_MS) {
+                throw new Problem('notAllowed', { message: 'You can save only a picture from the last minute.' });
+            }
+            return sourceOf(`${view}/snapshot.jpg`, at && remembers ? { at } : null);
+        },
         thumbnail: (view, at) => sourceOf(`${view}/snapshot.jpg`, { at }),
 
         async clip(view, { from, to }) {

@@ -15,6 +15,8 @@ import { timeSchema } from '../../shared/fields.js';
 import { areaOf } from '../../shared/outages.js';
 import { STILL_KEPT_MS } from '../../shared/retention.js';
 import { MINUTE_MS } from '../../shared/time.js';
+import { houseOf, peekLog } from '../arming/records.js';
+import { periodAt } from '../arming/triggerRules.js';
 import { updatePart } from '../devices/records.js';
 import { homeOf } from '../homes/records.js';
 import { emit } from '../notifications/emit.js';
@@ -50,20 +52,25 @@ function isLatestOfItsType(event, reported, now) {
 
 const alarmIdOf = ({ entryDueAt, breakInId }) => entryDueAt ?? breakInId;
 
+/** A report can come hours late, so motion is judged by the mode that the home was in when it happened. */
+function wantsMotionAlert(device, log, happenedAt) {
+    const period = periodAt(log, happenedAt);
+    const wasArmed = areaOf(device) === 'home' && period.mode !== 'off' && happenedAt >= exitEndsAt(period);
+    return { armed: wasArmed, always: true }[motionAlertsOf(device)];
+}
+
 /** Gives "motionAlert", "motionSeen", or null for motion that comes too soon after the last. */
-function judgeMotion({ device, arming, alertedAt, motionAt, isLatest }, happenedAt, now) {
-    const atHome = areaOf(device) === 'home';
-    const isArmed = atHome && arming.mode !== 'off' && happenedAt >= exitEndsAt(arming);
-    const isWanted = { armed: isArmed, always: true }[motionAlertsOf(device)];
-    if (isWanted && isLatest && now - alertedAt >= ALERT_GAP_MS) return 'motionAlert';
-    const gapMs = SEEN_GAP_MS[atHome && alarmIdOf(arming) ? 'breakIn' : 'ordinary'];
+function judgeMotion({ device, arming, alertedAt, motionAt, deservesAlert }, happenedAt, now) {
+    if (deservesAlert && now - alertedAt >= ALERT_GAP_MS) return 'motionAlert';
+    const gapMs = SEEN_GAP_MS[areaOf(device) === 'home' && alarmIdOf(arming) ? 'breakIn' : 'ordinary'];
     return Math.abs(happenedAt - motionAt) >= gapMs ? 'motionSeen' : null;
 }
 
 export async function applyCameraEvents(tx, device, reported) {
     if (reported.length === 0) return;
     const memory = { heard: [], alertedAt: 0, motionAt: 0, alarmId: null, ...device.camera.events };
-    const arming = armingOf(await homeOf(tx, device));
+    const [arming, log] = [armingOf(await homeOf(tx, device)), await peekLog(tx, houseOf(device))];
+    const wanted = reported.filter((event) => wantsMotionAlert(device, log, happenedAtOf(event, tx.now) ?? tx.now));
     // The first motion of a break-in or of an entry delay is always kept, however recent the last was.
     const alarmId = alarmIdOf(arming);
     if (alarmId && alarmId !== memory.alarmId) memory.motionAt = 0;
@@ -78,7 +85,8 @@ export async function applyCameraEvents(tx, device, reported) {
 
         const happenedAt = happenedAtOf(event, tx.now);
         const at = happenedAt ?? tx.now;
-        const facts = { ...memory, device, arming, isLatest: isLatestOfItsType(event, reported, tx.now) };
+        const deservesAlert = wanted.includes(event) && isLatestOfItsType(event, wanted, tx.now);
+        const facts = { ...memory, device, arming, deservesAlert };
         const type = event.type === 'motion' ? judgeMotion(facts, at, tx.now) : event.type;
         if (!type || Math.abs(at - toldAt[type]) < SAME_VISIT_MS) continue;
         toldAt[type] = at;

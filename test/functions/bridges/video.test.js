@@ -68,6 +68,12 @@ const newStore = (budgetBytes = 1e9, folder = mkdtempSync(join(root, 'store-')))
     store: new VideoStore({ folder, budgetBytes }),
 });
 
+test('the frame that a viewer is a few seconds behind on is given with no disk', async () => {
+    const { live } = await film({ seconds: 70, keyMs: 10000 });
+    assert.deepEqual(numbersIn(live.momentAt(START + 63500).samples), range(300, 318));
+    assert.deepEqual([live.momentAt(START + 30000), live.momentAt(START + 80000)], [null, null]);
+});
+
 test('a fragment that ffmpeg wrote reads the same after the bridge has written it again', () => {
     const samples = readSamples(footage[2]);
     assert.deepEqual([header.isH264, framesIn(samples).length, spanOf(samples).isKey], [true, 16, true]);

@@ -6,7 +6,7 @@ import { EXIT_MS } from '../../../functions/shared/arming.js';
 import { STILL_KEPT_MS } from '../../../functions/shared/retention.js';
 import { HOUR_MS, lagosClock, MINUTE_MS } from '../../../functions/shared/time.js';
 import { addRiggedCamera, bytesOf, jpegOf } from '../../support/cameraRig.js';
-import { newHousehold } from '../../support/household.js';
+import { HOUSEHOLD_PIN, newHousehold } from '../../support/household.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const world = await startTestServer();
@@ -94,6 +94,20 @@ test('after an outage, the one push is about the latest motion, and the rest is 
         );
         assert.equal((await entries()).length, 3);
     }
+});
+
+test('motion in an armed night is pushed even if the camera can report it only after Night has ended', async () => {
+    const { home, camera, setMode, pushes } = await homeWithCamera({ name: 'Gate' });
+    await setMode('night');
+    await world.pass(3 * MINUTE_MS);
+    await home.call('arming.setMode', { homeId: home.uid, mode: 'off', pin: HOUSEHOLD_PIN });
+    await world.pass(MINUTE_MS);
+    const agesMs = [5 * MINUTE_MS, 3 * MINUTE_MS, 0];
+    await camera.rawSync({ cameraEvents: agesMs.map((ageMs, id) => ({ id, type: 'motion', ageMs })) });
+    assert.deepEqual(
+        pushes().map(({ body }) => body),
+        [`Gate saw motion at ${lagosClock(world.now() - 3 * MINUTE_MS)}.`],
+    );
 });
 
 test('a camera’s motion and its picture join an open break-in, even just after a motion alert', async () => {

@@ -5,6 +5,8 @@ import { MAX_TRIES } from '../../utils/streamRules.js';
 
 const RELAY_CLOSED = ['relayNotSetUp', 'relayUnsupported', 'relayOff', 'relayUsedUp'];
 
+const NO_VIDEO = 'No video is arriving. Your connection may be too slow, or the camera may have no power or network.';
+
 export const isRelayClosed = (problem) => RELAY_CLOSED.includes(problem?.reason);
 
 function coverFor({ phase, failures, problem }, device) {
@@ -24,10 +26,7 @@ function coverFor({ phase, failures, problem }, device) {
         cameraOffline: {
             icon: 'cctv-off',
             title: 'Camera offline',
-            text:
-                problem && !isRelayClosed(problem)
-                    ? problemWords(problem)
-                    : 'No video is arriving. Check the camera’s power and its network.',
+            text: problem && !isRelayClosed(problem) ? problemWords(problem) : NO_VIDEO,
         },
         noConnection: {
             icon: 'cloud-off-outline',

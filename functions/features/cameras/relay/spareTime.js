@@ -9,7 +9,7 @@ import { SECOND_MS } from '../../../shared/time.js';
 
 const IDLE_BETWEEN_MS = 4;
 const LOOK_EVERY_MS = 5;
-// A player holds about three seconds of video, so an instance that is never idle must not keep it waiting for long.
+// A player holds about three seconds of video, so it plays on through a busy spell of this length.
 const LONGEST_WAIT_MS = SECOND_MS;
 
 let nextTurn = Promise.resolve();
