@@ -2,6 +2,7 @@ import {
     ENTRY_MS,
     exitEndsAt,
     isPassage,
+    isScheduledNight,
     KEY_GRACE_MS,
     modeAfterBoundary,
     nextBoundary,
@@ -67,7 +68,8 @@ export class OfflineAlarm {
         else this.#withdraw(({ type }) => type !== 'hazard');
 
         if (!endsAway || (await this.#serverAnswers())) return;
-        Object.assign(arming, { mode: 'off', cause: 'key' });
+        const startsNight = clock.now() !== null && isScheduledNight(arming, clock.now());
+        Object.assign(arming, { mode: startsNight ? 'night' : 'off', cause: 'key' });
         onModeGuessed();
     }
 

@@ -3,94 +3,12 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { PIN_REFUSALS } from '../../functions/shared/wrongPins.js';
-import { useWrite } from '../../hooks/useWrite.js';
 import { selectDiscreetSos } from '../../services/discreetSos.js';
-import {
-    allowFingerprint,
-    fingerprintStanding,
-    forgetFingerprintKey,
-    readFingerprintKey,
-} from '../../services/fingerprintKey.js';
-import { logError, logFailure, logIfBug } from '../../services/log.js';
 import { onPinNeeded } from '../../services/server.js';
-import { selectProfile } from '../../services/session.js';
-import { showToast } from '../../services/toast.js';
 import { Problem } from '../../utils/problemWords.js';
-import Button from '../Button.jsx';
 import Sheet from '../overlays/Sheet.jsx';
-import RowGroup from '../rows/RowGroup.jsx';
-import ToggleRow from '../rows/ToggleRow.jsx';
-import Notice from '../states/Notice.jsx';
 import Text from '../Text.jsx';
 import SafetyPinEntry from './SafetyPinEntry.jsx';
-
-const pinInstead = (cause) => new Problem('pinNeeded', { message: `${cause} Enter your safety PIN.` });
-
-function notSaved(error) {
-    logError(error, 'keeping the fingerprint key');
-    showToast('Your fingerprint was not set up. You can try again next time.', 'caution');
-}
-
-/** Hands `submit` a `{ pin }` or a `{ fingerprintKey }` for the server to check. `purpose` heads the phone's prompt. */
-export function PinOrFingerprintEntry({ purpose, submit }) {
-    const profile = useSelector(selectProfile);
-    const [standing, setStanding] = useState('none');
-    const [wantsFingerprint, setWantsFingerprint] = useState(false);
-    const [problem, setProblem] = useState(null);
-
-    useEffect(() => {
-        fingerprintStanding(profile).then(setStanding, logFailure('looking for the fingerprint key'));
-    }, [profile]);
-
-    async function submitPin(pin) {
-        await submit({ pin });
-        if (wantsFingerprint) allowFingerprint(profile, pin).catch(notSaved);
-    }
-
-    async function dropKey() {
-        await forgetFingerprintKey();
-        setStanding('possible');
-        throw pinInstead('Your fingerprint has to be set up again.');
-    }
-
-    const finger = useWrite(async () => {
-        setProblem(null);
-        const fingerprintKey = await readFingerprintKey(purpose).catch((error) => {
-            logIfBug(error, 'reading the fingerprint key');
-            throw pinInstead('Your fingerprint was not read.');
-        });
-        if (!fingerprintKey) return dropKey();
-        await submit({ fingerprintKey }).catch((error) =>
-            error.reason === 'pinNeeded' ? dropKey() : Promise.reject(error),
-        );
-    }, setProblem);
-
-    return (
-        <>
-            <SafetyPinEntry submit={submitPin} />
-            <Notice text={problem} />
-            {standing === 'ready' && (
-                <Button
-                    kind="plain"
-                    icon="fingerprint"
-                    title="Use fingerprint"
-                    busy={finger.busy}
-                    onPress={finger.run}
-                />
-            )}
-            {standing === 'possible' && (
-                <RowGroup>
-                    <ToggleRow
-                        title="Use my fingerprint next time"
-                        detail="Faster than a PIN, but someone could force you to use it"
-                        value={wantsFingerprint}
-                        onChange={setWantsFingerprint}
-                    />
-                </RowGroup>
-            )}
-        </>
-    );
-}
 
 const FIELD_DELAY_MS = 100;
 

@@ -133,6 +133,9 @@ const scheduledMode = (schedule, at) =>
         (mode) => mode === 'off' || schedule.some((entry) => entry.mode === mode && nextShift(entry, at).from <= at),
     );
 
+/** Somebody who comes home late and ends Away must not leave the home unarmed for the rest of a scheduled Night. */
+export const isScheduledNight = ({ schedule }, at) => scheduledMode(schedule, at) === 'night';
+
 /** The first time after `at` when one of the schedule's entries starts or ends, or null if it has none. */
 export function nextBoundary(schedule, at) {
     const times = schedule.map((entry) => nextShift(entry, at)).map(({ from, to }) => (from > at ? from : to));

@@ -40,7 +40,7 @@ function Choices({ device }) {
                         title="We come in this way"
                         detail={
                             wayIn.value
-                                ? 'It gives you 30 seconds to turn Away off, and lets in anybody whose key a lock has accepted.'
+                                ? 'It gives you 30 seconds to turn Away off, and does not ring for somebody who unlocks the door with a PIN, card or fingerprint.'
                                 : 'It rings at once, even after a lock has accepted a key.'
                         }
                         value={wayIn.value}

@@ -5,7 +5,7 @@ import Button from '../../../components/Button.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
-import { PinOrFingerprintEntry } from '../../../components/safetyPin/PinPrompt.jsx';
+import PinOrFingerprintEntry from '../../../components/safetyPin/PinOrFingerprintEntry.jsx';
 import { NewPinEntry } from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
@@ -49,11 +49,11 @@ function Gaps({ gaps }) {
 }
 
 /** Asks whatever a change to `mode` needs, in this order: to go ahead despite `gaps`, and then a safety PIN, new or old. */
-export default function ModeSheet({ home, mode, gaps = [], onClose }) {
-    const { mode: present, entryDueAt } = armingOf(home);
+export default function ModeSheet({ home, mode, from = armingOf(home).mode, gaps = [], onClose }) {
+    const { entryDueAt } = armingOf(home);
     const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
     // Held, so that the words do not change under the reader when the server has the new mode.
-    const [previous] = useState(present);
+    const [previous] = useState(from);
     const pinStep = (!hasPin && 'newPin') || (isLower(mode, previous) && 'proof');
     const [step, setStep] = useState(gaps.length > 0 ? 'gaps' : pinStep || 'proof');
     const [problem, setProblem] = useState(null);

@@ -12,8 +12,8 @@ import { armingOf, EXIT_MS, exitEndsAt, gapsIn, isLower, MODES } from '../../../
 import { homeName } from '../../../functions/shared/homes.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { useSetting } from '../../../hooks/useSetting.js';
 import { useCramped } from '../../../hooks/useWindowSize.js';
-import { useWrite } from '../../../hooks/useWrite.js';
 import { selectLive } from '../../../services/connection.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectProfile } from '../../../services/session.js';
@@ -54,18 +54,22 @@ function HomeMode({ home }) {
     const store = useStore();
     const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
     const [asking, setAsking] = useState(null);
-    const raise = useWrite((mode) => setModeUnlessPinNeeded(home, mode, { onPinNeeded: () => setAsking(mode) }));
-    const gaps = useSelector((state) => asking && selectGaps(state, home.id, asking));
     const arming = armingOf(home);
+    const raise = useSetting(arming.mode, (mode) =>
+        setModeUnlessPinNeeded(home, mode, { onPinNeeded: () => setAsking({ mode }) }),
+    );
+    const gaps = useSelector((state) => asking && selectGaps(state, home.id, asking.mode));
 
     const status = <ModeStatus home={home} seesEveryDevice={may('control')} />;
     if (!may('control')) return arming.mode !== 'off' && <View style={[styles.panel, styles.alone]}>{status}</View>;
 
     function choose(mode) {
-        if (mode === arming.mode) return;
-        if (!hasPin || isLower(mode, arming.mode) || selectGaps(store.getState(), home.id, mode).length > 0)
-            setAsking(mode);
-        else raise.run(mode);
+        // On a slow link, a tap may follow one that the server has yet to answer.
+        const from = raise.busy ? raise.value : arming.mode;
+        if (mode === from) return;
+        if (!hasPin || isLower(mode, from) || selectGaps(store.getState(), home.id, mode).length > 0)
+            setAsking({ mode, from });
+        else raise.choose(mode);
     }
 
     return (
@@ -85,7 +89,7 @@ function HomeMode({ home }) {
             <View style={[styles.status, cramped ? styles.fill : styles.wholeLine]}>
                 {raise.busy ? <Status tone="neutral" words="Changing the mode. The new one is not on yet." /> : status}
             </View>
-            {asking && <ModeSheet home={home} mode={asking} gaps={gaps} onClose={() => setAsking(null)} />}
+            {asking && <ModeSheet home={home} {...asking} gaps={gaps} onClose={() => setAsking(null)} />}
         </View>
     );
 }

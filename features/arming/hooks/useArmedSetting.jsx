@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import Sheet from '../../../components/overlays/Sheet.jsx';
-import { PinOrFingerprintEntry } from '../../../components/safetyPin/PinPrompt.jsx';
+import PinOrFingerprintEntry from '../../../components/safetyPin/PinOrFingerprintEntry.jsx';
 import Text from '../../../components/Text.jsx';
 import { callOwner } from '../../../services/server.js';
 import { Problem } from '../../../utils/problemWords.js';

@@ -5,7 +5,7 @@ import Button from '../../../components/Button.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import ToggleRow from '../../../components/rows/ToggleRow.jsx';
-import { PinOrFingerprintEntry } from '../../../components/safetyPin/PinPrompt.jsx';
+import PinOrFingerprintEntry from '../../../components/safetyPin/PinOrFingerprintEntry.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Text from '../../../components/Text.jsx';
 import { armingOf, MODES } from '../../../functions/shared/arming.js';

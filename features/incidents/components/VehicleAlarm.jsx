@@ -5,7 +5,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '../../../components/Button.jsx';
 import Dialog from '../../../components/overlays/Dialog.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
-import { PinOrFingerprintEntry } from '../../../components/safetyPin/PinPrompt.jsx';
+import PinOrFingerprintEntry from '../../../components/safetyPin/PinOrFingerprintEntry.jsx';
 import Text from '../../../components/Text.jsx';
 import { THEFT_SIGNS } from '../../../functions/shared/theft.js';
 import { useMay } from '../../../hooks/useMay.js';

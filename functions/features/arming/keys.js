@@ -1,10 +1,10 @@
 /** What a PIN, card or finger that a lock has accepted, or refused, means to an armed home. */
 import { withdrawIfExplained } from './breakIn.js';
 import { changeMode, followSchedule } from './mode.js';
-import { getLog, houseOf, peekLog, saveLog } from './records.js';
+import { getArming, getLog, houseOf, peekLog, saveLog } from './records.js';
 import { periodAt, wasArmedSince } from './triggerRules.js';
 import { applyTriggers, reviewTriggers } from './triggers.js';
-import { exitEndsAt, KEY_GRACE_MS } from '../../shared/arming.js';
+import { exitEndsAt, isScheduledNight, KEY_GRACE_MS } from '../../shared/arming.js';
 import { holderOf, keyOfEntry, turnsAwayOff } from '../../shared/keyHolders.js';
 import { readKeyHolders } from '../locks/keyHolders.js';
 import { emit } from '../notifications/emit.js';
@@ -42,6 +42,8 @@ async function admit(tx, device, entry, span) {
     const awayOff = isAway && turnsAwayOff(holder, entry);
     if (awayOff) {
         await changeMode(tx, house, { mode: 'off', cause: 'key', byName: name, lockId: device.id, at: span.from });
+        const startsNight = isScheduledNight(await getArming(tx, house), tx.now);
+        if (startsNight) await changeMode(tx, house, { mode: 'night', cause: 'schedule' });
     }
 
     // Somebody who carries the shopping in opens the door several times.

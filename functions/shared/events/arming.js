@@ -21,6 +21,9 @@ const inThePast = (words) => words.replace(/^is/, 'was').replace(/^has/, 'had');
 
 const ABOUT_THE_HOME = { subject: ({ homeId }) => ['homes', homeId] };
 
+// A repeat within the quiet period is told when that ends. Its words give its time, so they stay true.
+const TOLD_AGAIN_LATER = { quietMs: REPEAT_QUIET_MS, holds: () => true };
+
 export const armingEvents = {
     /** One line of a break-in's timeline. */
     intrusion: { level: 'alarm', words: wordTrigger },
@@ -39,8 +42,8 @@ export const armingEvents = {
         }),
     },
     // These two are for a device that is not armed.
-    tampered: { level: 'security', icon: 'screwdriver', quietMs: REPEAT_QUIET_MS, words: wordTrigger },
-    forced: { level: 'security', icon: 'lock-alert-outline', quietMs: REPEAT_QUIET_MS, words: wordTrigger },
+    tampered: { level: 'security', icon: 'screwdriver', ...TOLD_AGAIN_LATER, words: wordTrigger },
+    forced: { level: 'security', icon: 'lock-alert-outline', ...TOLD_AGAIN_LATER, words: wordTrigger },
     /** The server heard of it only after the mode had been lowered, or cannot tell whether the mode was on yet. */
     earlierTrigger: {
         level: 'security',

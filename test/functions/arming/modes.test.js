@@ -4,7 +4,7 @@ import { after, test } from 'node:test';
 import { DAY_MS, HOUR_MS, lagosDayStart, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { EVERY_DAY } from '../../../functions/shared/weeklyHours.js';
 import { createMemoryStore } from '../../faults/world/memoryStore.js';
-import { armedHome } from '../../support/armedHome.js';
+import { armedHome, trigger } from '../../support/armedHome.js';
 import { HOUSEHOLD_PIN as pin, newHousehold } from '../../support/household.js';
 import { addContacts, newKey, sosIdentity } from '../../support/sosClient.js';
 import { startTestServer } from '../../support/testServer.js';
@@ -131,4 +131,27 @@ test('a power cut rings nobody, and says which part of the home is no longer wat
     await world.pass(5 * MINUTE_MS);
     assert.deepEqual([home.titles(), home.rings()], [['2 devices offline'], []]);
     assert.match(home.pushes()[0].body, /Night is on, but it is no longer watching Kitchen\.$/);
+});
+
+test('in Off, a lock that is forced again is told of when its quiet period ends', async () => {
+    const home = await armedHome(world);
+    const lock = await home.addLock();
+    for (let turn = 0; turn < 2; turn++) await lock.send(trigger('forced'));
+    assert.deepEqual(home.titles(), ['Lock forced']);
+    await world.pass(MINUTE_MS);
+    assert.deepEqual(home.titles(), ['Lock forced', 'Lock forced']);
+});
+
+test('a key that ends Away within the hours of a scheduled Night starts that Night, and rings nobody', async () => {
+    const home = await armedHome(world);
+    const [{ homeId }, lock] = [home, await home.addLock()];
+    await world.pass(untilHour(19));
+    await home.call('arming.saveSchedule', { homeId, schedule: [NIGHTS] });
+    await home.setMode('away');
+    await world.pass(untilHour(23));
+    await lock.accept();
+    await home.door.open();
+    await world.pass(2 * MINUTE_MS);
+    assert.deepEqual([(await home.arming()).mode, home.rings()], ['night', []]);
+    await home.call('arming.saveSchedule', { homeId, schedule: [], pin });
 });

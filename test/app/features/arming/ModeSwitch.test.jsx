@@ -52,6 +52,27 @@ test('one tap asks for Night, which shows as on only once the server has it', as
     expect(screen.getByRole('radio', { name: 'Night' })).toBeChecked();
 });
 
+describe('while a slow link is still carrying a tap on Night', () => {
+    async function tapNightAndThen(mode) {
+        show(<ModeSwitch />, [DOOR]);
+        let answer;
+        callOwner.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
+        for (const name of ['Night', mode]) await act(async () => fireEvent.press(screen.getByText(name)));
+        await act(async () => answer({}));
+    }
+
+    test('a tap on Away follows it', async () => {
+        await tapNightAndThen('Away');
+        expect(callOwner.mock.calls.map(([, { mode }]) => mode)).toEqual(['night', 'away']);
+    });
+
+    test('a tap on Off asks for the PIN, and undoes it', async () => {
+        await tapNightAndThen('Off');
+        await act(async () => fireEvent.changeText(screen.getByLabelText('Safety PIN'), '2580'));
+        expect(callOwner).toHaveBeenLastCalledWith('arming.setMode', { homeId: 'amina', mode: 'off', pin: '2580' });
+    });
+});
+
 test('leaving Night asks for the PIN when the server says that it would disarm a vehicle', async () => {
     show(<ModeSwitch />, [DOOR], { mode: 'night' });
     callOwner.mockRejectedValueOnce({ reason: 'pinNeeded' });
