@@ -1,4 +1,4 @@
-/** The key that proves a fingerprint to the server. `functions/features/arming/proof.js` is the other side. */
+/** The key that proves a fingerprint to the server. `functions/features/safetyPin/fingerprint.js` is the other side. */
 import { newId } from './ids.js';
 import { platform } from './platform.js';
 import { callOwner } from './server.js';

@@ -1,4 +1,5 @@
 import { noteServerTime, phoneNow } from './clock.js';
+import { logIfBug } from './log.js';
 import { platform } from './platform.js';
 import { CALL_LIMIT_MS, withTimeLimit } from '../functions/shared/timeLimit.js';
 
@@ -22,7 +23,8 @@ export async function probe() {
     const startedMs = performance.now();
     try {
         await withTimeLimit(askTime(abort.signal), CALL_LIMIT_MS);
-    } catch {
+    } catch (error) {
+        logIfBug(error, 'asking the server for the time');
         abort.abort();
         return null;
     }

@@ -5,7 +5,7 @@ import FormSheet from './FormSheet.jsx';
 import Sheet from './Sheet.jsx';
 import { useWrite } from '../../hooks/useWrite.js';
 import { platform } from '../../services/platform.js';
-import { readCard } from '../../utils/readCard.js';
+import { readAddressBookEntry } from '../../utils/readAddressBookEntry.js';
 import Button from '../Button.jsx';
 import Field from '../fields/Field.jsx';
 import Row from '../rows/Row.jsx';
@@ -34,7 +34,7 @@ export default function PersonSheet({ form, phoneHint, children, ...sheet }) {
         setProblem(allowed ? null : DENIED);
         const picked = allowed && (await platform.addressBook.pick());
         if (!picked) return;
-        const read = readCard(picked);
+        const read = readAddressBookEntry(picked);
         if (read.choices.length > 1) setCard(read);
         else fill(read, read.choices[0]);
     }

@@ -31,6 +31,9 @@ export function setTimer({ dueAt, job }) {
     waiting.add(timer);
 }
 
-export const dropTimers = () => waiting.clear();
+export function dropTimers() {
+    waiting.clear();
+    due.length = 0;
+}
 
 export const startSweeping = () => setInterval(call, MINUTE_MS, 'sweep', {});

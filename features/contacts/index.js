@@ -7,7 +7,7 @@ import { watchList } from '../../services/liveData.js';
 import { isTextFailing } from '../../utils/textStatus.js';
 
 const NO_CONTACTS = {
-    type: 'sosUnheard',
+    type: 'contactsUnreachable',
     key: 'noContacts',
     icon: 'account-heart-outline',
     title: 'No SOS contacts',
@@ -17,7 +17,7 @@ const NO_CONTACTS = {
 };
 
 const failedDrill = ({ id, name }) => ({
-    type: 'sosUnheard',
+    type: 'contactsUnreachable',
     key: `drill:${id}`,
     icon: 'message-alert-outline',
     title: `A test did not reach ${name}`,

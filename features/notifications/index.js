@@ -34,7 +34,7 @@ function silencerConcerns(state) {
     if (!silencer) return [];
     const { title, text: detail, remedy } = SILENCER_WARNINGS[silencer];
     // No app can read an iPhone's silent switch, so without critical alerts this can be neither checked nor put right.
-    const type = silencer === 'silentSwitch' ? 'unverifiable' : 'alarmsUnheard';
+    const type = silencer === 'silentSwitch' ? 'unverifiable' : 'alarmsMayNotRing';
     return [{ type, key: 'silencer', icon: 'bell-sleep-outline', title, detail, remedy, mend: letAlarmsThrough }];
 }
 
@@ -48,7 +48,7 @@ export function reachConcerns(state) {
             ? { remedy: 'Turn on notifications', mend: turnNotificationsOn }
             : { remedy: 'Go to notification settings', route: '/notifications' };
     return [
-        { type: 'alarmsUnheard', key: 'reach', icon: 'bell-off-outline', title, detail, ...way },
+        { type: 'alarmsMayNotRing', key: 'reach', icon: 'bell-off-outline', title, detail, ...way },
         ...silencerConcerns(state),
     ];
 }

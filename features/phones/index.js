@@ -6,8 +6,8 @@ import { timeNow } from '../../services/clock.js';
 import { watchList } from '../../services/liveData.js';
 
 const concernFor = ({ id, pinResetAt }) => ({
-    type: 'strangePhone',
-    key: `strangePhone:${id}`,
+    type: 'unknownPhone',
+    key: `unknownPhone:${id}`,
     icon: 'cellphone-lock',
     title: pinResetAt ? 'A phone asked to reset your PIN' : 'A phone signed in without your PIN',
     brief: 'Check your phones',

@@ -23,7 +23,7 @@ export function wasClockSet(previous, next, knownPast) {
     return previous.at < knownPast && next.at >= knownPast;
 }
 
-/** What a time becomes when the clock is set `from` one reading `to` another. One that it had not reached stays. */
+/** Shifts a stored time by as much as the phone's clock was changed, unless the old clock had yet to reach that time. */
 export const redate = (at, { from, to }) => (at <= from + COUNTDOWN_MS ? Math.max(0, at + to - from) : at);
 
 const SHOWN_TRAIL_POINTS = 120;

@@ -134,5 +134,5 @@ test('a Shelly smoke alarm reports alarms only', async ({ app }) => {
     await app.sees('It has not said that it has stopped');
     await app.seesNo('contact lost');
     await fetch(clear);
-    await app.sees('No alarm heard');
+    await app.sees('No alarm reported');
 });

@@ -34,7 +34,7 @@ const CHECKS = features.flatMap((feature) => feature.concerns ?? []);
 
 function Protection() {
     const verdict = useVerdict(CHECKS);
-    const statusNamesReach = verdict.concerns[0]?.type === 'alarmsUnheard';
+    const statusNamesReach = verdict.concerns[0]?.type === 'alarmsMayNotRing';
     return (
         <>
             <HomeSwitcher concerns={verdict.concerns} />

@@ -5,7 +5,7 @@ import { lagosMoment } from '../../../functions/shared/time.js';
 import { connectionStatus, whatToCheck } from '../../devices/utils/describe.js';
 import { alarmTitle, alertTimes, standingAlarm } from '../../incidents/utils/alarms.js';
 
-/** The `headline`, where there is one, heads the detector's screen, which gives the times apart. */
+/** The `headline`, where there is one, heads the detector's screen, which shows the times separately. */
 export function detectorStatus(device, now, alarm = standingAlarm(device)) {
     if (alarm) {
         const headline = alarmTitle(alarm);
@@ -13,7 +13,7 @@ export function detectorStatus(device, now, alarm = standingAlarm(device)) {
     }
     const { online, lastSeenAt, detector } = device;
     if (!lastSeenAt) return { tone: 'caution', words: 'Not monitored yet' };
-    if (reportsAlarmsOnly(device)) return { ...connectionStatus(device, now), headline: 'No alarm heard' };
+    if (reportsAlarmsOnly(device)) return { ...connectionStatus(device, now), headline: 'No alarm reported' };
     if (!online) {
         const headline = 'Not monitored';
         return { tone: 'caution', headline, words: `${headline} since ${lagosMoment(offlineSince(device), now)}` };

@@ -15,7 +15,7 @@ export function useFirstReport(issued) {
 }
 
 function adviceFor(guide, device, live) {
-    if (!live) return 'This phone has no connection, so it cannot tell whether one has come.';
+    if (!live) return 'This phone has no connection, so it cannot tell whether the device has reported.';
     const onlyOthers = device?.traccar?.heardOthers && !device.lastSeenAt;
     return onlyOthers
         ? `Only another tracker has reported. Ask your installer whether ${device.traccar.uniqueId} is the right ID.`

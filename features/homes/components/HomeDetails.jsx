@@ -90,7 +90,7 @@ function OwnHome({ home }) {
                     detail={address || 'Add its address, and somebody to call there'}
                     onPress={form.open}
                 >
-                    {contact && <Text variant="small">To call there: {nameAndNumber(contact)}</Text>}
+                    {contact && <Text variant="small">Person to call in an alarm: {nameAndNumber(contact)}</Text>}
                 </Row>
             </RowGroup>
             <People home={home} />
@@ -113,7 +113,9 @@ function JoinedHome({ home, uid }) {
                     title={homeName(home)}
                     detail={address || 'The owner has not added an address'}
                 />
-                {contact && <CallRow {...contact} detail={`To call there · ${displayPhone(contact.phone)}`} />}
+                {contact && (
+                    <CallRow {...contact} detail={`Person to call in an alarm · ${displayPhone(contact.phone)}`} />
+                )}
             </RowGroup>
             <PeopleList home={home} />
             <NeighbourList home={home} />

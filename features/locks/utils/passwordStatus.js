@@ -83,7 +83,7 @@ function activeHeadline(password, device, now) {
             icon,
             tone: 'caution',
             words: 'May not work',
-            note: 'The bridge has not said that it is on the lock.',
+            note: 'The bridge has not confirmed that this PIN is on the lock.',
         };
     }
     const note = password.once && !device.online ? 'The lock is offline, so it may have been used already.' : undefined;

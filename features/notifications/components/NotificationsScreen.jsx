@@ -7,6 +7,7 @@ import ReachWarning, { SilencerWarning } from './ReachWarning.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
 import Section from '../../../components/Section.jsx';
 import Loading from '../../../components/states/Loading.jsx';
+import Text from '../../../components/Text.jsx';
 import { selectProfile } from '../../../services/session.js';
 import ChannelToggles from '../../devices/components/ChannelToggles.jsx';
 
@@ -18,6 +19,10 @@ export default function NotificationsScreen() {
             <SilencerWarning />
             <Section title="Defaults for new devices">
                 {profile ? <ChannelToggles /> : <Loading what="your defaults" />}
+                <Text variant="small" ink="inkSoft">
+                    SMS here also texts you when a new phone signs in. A device that is shared with you follows these
+                    choices until you change its own.
+                </Text>
             </Section>
             {profile && <PowerCutChoice profile={profile} />}
             <LockScreenTest />

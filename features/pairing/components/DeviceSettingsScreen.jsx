@@ -55,7 +55,7 @@ function OwnerSettings({ device, children }) {
                     <Row
                         icon="wifi"
                         title="Wi-Fi network"
-                        detail="Move it to another one"
+                        detail="Connect this device to another network"
                         onPress={() => router.push(`/change-wifi/${id}`)}
                     />
                 )}

@@ -1,7 +1,7 @@
 import { lagosMoment, MINUTE_MS } from '../../../functions/shared/time.js';
 import { connectionStatus, whatToCheck } from '../../devices/utils/describe.js';
 
-/** The `headline`, where there is one, heads the sensor's screen, which gives the times apart. */
+/** The `headline`, where there is one, heads the sensor's screen, which shows the times separately. */
 export function sensorStatus(device, now) {
     const { kind, online, tampered, sensor } = device;
     if (!online)

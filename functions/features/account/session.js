@@ -31,6 +31,15 @@ export async function findOrCreateUid({ auth, store }, phoneNumber) {
     return (await auth.createUser({ phoneNumber })).uid;
 }
 
+/**
+ * The profile, `users/{uid}`. Other features add these fields:
+ * - `language` and `outageWaitHours`, which the app writes, and `relayMinutes`, which the operator may set;
+ * - `safetyPinId` and `endsByPinOnly`: see `safetyPin/`;
+ * - `activeSosId`, `untrustedSosId` and `sosPhoneIds`: each SOS that is on, and the phones that sent them;
+ * - `beaconIds`: the vehicles that contacts may see during an SOS;
+ * - `memberships` and `deviceChannels`: the homes that this person has joined, and their alert choices there;
+ * - `deviceCount`, `activityReadAt`, and `pushTest`, which is the latest test of an alarm.
+ */
 const newUser = (id, phone, createdAt) => ({
     id,
     phone,
@@ -41,7 +50,15 @@ const newUser = (id, phone, createdAt) => ({
     notificationDefaults: { push: true, sms: false, inApp: true },
 });
 
-/** Gives the account's vault, making the account if it is new. */
+/**
+ * Gives the account's vault, making the account if it is new. No phone can read the vault, which holds:
+ * - `phone`, `phones` (see `phones/records.js`), `newestPhoneId`, and a copy of the `contacts`;
+ * - `safetyPinHash`, `duressPinHashes` and `sealingHashes`: see `safetyPin/hashes.js`;
+ * - `wrongPins` and `untrustedWrongPins`: see `shared/wrongPins.js`;
+ * - the profile's three SOS fields, with `closingSosId` and `sosTexts`: see `sos/session/`;
+ * - `checkIn`, as `{ id, linkPath }`, and `threat`, `lastAlert` and `drillId`: see `contacts/`;
+ * - `closed`, while the account is being erased.
+ */
 export async function openAccount(tx, uid, phone) {
     const vault = await tx.get(vaultPath(uid));
     if (vault) return vault;

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { endBreakIn, silenceBreakIn } from './breakIn.js';
 import { changeMode, followSchedule, planSchedule } from './mode.js';
-import { allowFingerprint, checkProof, PROOF_FIELDS } from './proof.js';
 import { getArming, getLog, logsPath, saveArming, saveLog } from './records.js';
 import { reviewTriggers } from './triggers.js';
 import { Refusal } from '../../services/refusal.js';
@@ -21,6 +20,7 @@ import { userPath } from '../../shared/paths.js';
 import { noSuchDevice, ownDevice, updateDevice, wakeBridge } from '../devices/records.js';
 import { devicesIn } from '../homes/records.js';
 import { refuseWithoutPin } from '../safetyPin/checks.js';
+import { allowFingerprint, checkPinOrFingerprint, PROOF_FIELDS } from '../safetyPin/fingerprint.js';
 
 const reads = (_input, ownerId) => [logsPath(ownerId), userPath(ownerId)];
 
@@ -46,7 +46,7 @@ const setMode = {
         // Without a PIN, anybody who picked up the phone could lower it again.
         if (mode !== 'off') refuseWithoutPin(caller.vault);
         const needsProof = lowers || (arming.mode === 'night' && (await disarmsVehicle(tx, caller.home, mode)));
-        const refusal = needsProof && (await checkProof(tx, caller, proof));
+        const refusal = needsProof && (await checkPinOrFingerprint(tx, caller, proof));
         if (refusal) return refusal;
 
         await changeMode(tx, house, { mode, cause: 'person', byName: caller.by.name });
@@ -61,7 +61,7 @@ const setting = (schema, save) => ({
     schema: schema.extend(PROOF_FIELDS),
     async run(tx, { pin, fingerprintKey, ...input }, caller) {
         const { house, arming } = await enter(tx, caller);
-        const refusal = arming.mode !== 'off' && (await checkProof(tx, caller, { pin, fingerprintKey }));
+        const refusal = arming.mode !== 'off' && (await checkPinOrFingerprint(tx, caller, { pin, fingerprintKey }));
         return refusal || save(tx, input, { ...caller, house });
     },
 });
@@ -100,7 +100,7 @@ const finishBreakIn = {
         if ((await tx.get(path))?.kind !== 'breakIn') {
             throw new Refusal('noSuchIncident', 'That break-in is not on your account.', { status: 'not-found' });
         }
-        const refusal = await checkProof(tx, caller, proof);
+        const refusal = await checkPinOrFingerprint(tx, caller, proof);
         if (refusal) return refusal;
 
         const { house } = await enter(tx, caller);

@@ -57,7 +57,7 @@ export function judge(trigger, log) {
     return { verdict: lowered ? 'earlier' : responseTo(type, mode, choice), mode };
 }
 
-/** Later than a sensor that has to wake and join the Wi-Fi first would make it. */
+/** Whether a trigger arrived too late to be explained by its sensor waking and joining the Wi-Fi. */
 export const isLate = (trigger) => trigger.heardAt - (happenedAtOf(trigger) ?? trigger.from) > ENTRY_MS;
 
 /**

@@ -1,6 +1,5 @@
 import { onDevice, onHome, onIncident, SELF } from './access.js';
-import { withPinForArmedVehicle } from './pinForVehicles.js';
-import { withPinDuringSos, withPinForLastContact } from '../safetyPin/checks.js';
+import { withPinDuringSos, withPinForArmedVehicle, withPinForLastContact } from '../safetyPin/checks.js';
 
 /** Who may run each action. The guard refuses one that is not listed. `shared/homes.js` gives each permission's roles. */
 export const ACTION_ACCESS = {

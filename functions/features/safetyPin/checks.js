@@ -2,10 +2,12 @@ import { acceptsPin, hashesForPhone, isDuressPin, pinSalt } from './hashes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
+import { maySee, roleIn } from '../../shared/homes.js';
 import { userPath } from '../../shared/paths.js';
 import { afterWrongPin, NO_WRONG_PINS, PIN_PROMPTS, PIN_REFUSALS } from '../../shared/wrongPins.js';
 import { dropsLastSettledNumber, warnIfUnderThreat } from '../contacts/duressWarnings.js';
 import { refuseDuringSos, refuseDuringSosOrCheckIn } from '../contacts/refusals.js';
+import { devicesIn } from '../homes/records.js';
 import { cancelPinResets } from '../phones/records.js';
 
 /**
@@ -73,6 +75,26 @@ export const withPinForLastContact = (access) => ({
         if (!caller.vault.safetyPinHash || !dropsLastSettledNumber(caller.vault, input, tx.now)) return null;
         refuseDuringSosOrCheckIn(caller.vault, 'change your contacts');
         return checkPromptedPin(tx, caller, pin, 'pinForContact');
+    },
+});
+
+const isArmedOrStolen = ({ vehicle }) => Boolean(vehicle?.arming?.armedAt || vehicle?.theft);
+
+/** An action names either a member or a device, and a tracker goes wherever its dash cam does. */
+const isAffected = (tracker, { memberId, deviceId }, home) =>
+    memberId ? maySee(roleIn(home, memberId), tracker) : [tracker.id, tracker.dashCamId].includes(deviceId);
+
+/**
+ * Whoever takes a vehicle may have taken the phone too. Moving its tracker to another home, cutting the tracker off or
+ * hiding it from the family would each do the work of disarming it, so they take the safety PIN as disarming does.
+ */
+export const withPinForArmedVehicle = (access) => ({
+    ...access,
+    async checkPin(tx, input, caller, pin) {
+        const devices = caller.vault.safetyPinHash ? await devicesIn(tx, caller.home) : [];
+        return devices.some((device) => isArmedOrStolen(device) && isAffected(device, input, caller.home))
+            ? checkPromptedPin(tx, caller, pin, 'pinForVehicle')
+            : access.checkPin?.(tx, input, caller, pin);
     },
 });
 

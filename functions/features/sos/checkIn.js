@@ -26,6 +26,10 @@ import { emitForAccount } from '../notifications/emit.js';
 import { checkSafetyPin, countPinTry } from '../safetyPin/checks.js';
 import { isDuressPin } from '../safetyPin/hashes.js';
 
+/**
+ * A check-in is `{ id, userId, note, status, dueAt, alertAt, contacts }`. Its status is "waiting", "reminded" or "missed".
+ * `contacts` is empty until they are texted, at `alertAt`.
+ */
 export const checkInPath = ({ userId, id }) => userPath(userId, 'checkIns', id);
 
 /** Contacts are texted that a check-in was missed, and again if it is then confirmed after all. */
@@ -42,7 +46,7 @@ export const missedMessage = {
     onOutcomes: (tx, { about }, outcomes) => noteOutcomes(tx, checkInPath(about), outcomes),
 };
 
-/** A duress `warning` goes in the text's place, so that both take as long. */
+/** A duress `warning` goes in the text's place, so that the time taken does not show which PIN was typed. */
 function textConfirmed(tx, { userId, dueAt, contacts }, link, warning) {
     const facts = { ...factsOf(link), dueAt, confirmedAt: tx.now };
     const about = { userId, facts, warning, news: latestNews(tx.current(vaultPath(userId))) };

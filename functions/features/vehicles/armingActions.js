@@ -5,15 +5,15 @@ import { advance } from './advance.js';
 import { endAlarm } from './alarms.js';
 import { armByHand, disarmByHand } from './rules/arming.js';
 import { stopLinks } from './stolen/links.js';
-import { checkProof, PROOF_FIELDS } from '../arming/proof.js';
 import { noteInActivity } from '../notifications/emit.js';
 import { refuseWithoutPin } from '../safetyPin/checks.js';
+import { checkPinOrFingerprint, PROOF_FIELDS } from '../safetyPin/fingerprint.js';
 
 /** Whoever takes a vehicle may have taken the phone too, so `run(tx, context)` needs the safety PIN or a fingerprint. */
 export const actionWithProof = (run) =>
     vehicleAction({
         schema: z.object(PROOF_FIELDS),
-        run: async (tx, proof, context) => (await checkProof(tx, context.caller, proof)) ?? run(tx, context),
+        run: async (tx, proof, context) => (await checkPinOrFingerprint(tx, context.caller, proof)) ?? run(tx, context),
     });
 
 const arm = vehicleAction({

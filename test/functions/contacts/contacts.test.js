@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 
 import { userPath } from '../../../functions/shared/paths.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/shared/time.js';
-import { readCard } from '../../../utils/readCard.js';
+import { readAddressBookEntry } from '../../../utils/readAddressBookEntry.js';
 import { newNumber } from '../../support/numbers.js';
 import { newKey } from '../../support/sosClient.js';
 import { newSosHousehold } from '../../support/sosHousehold.js';
@@ -31,7 +31,7 @@ test('there are five at most, from anywhere, with no duplicate, own number or re
 
 test('a card offers each different mobile number once', () => {
     const numbers = ['0803 123 4567', '+2348031234567', '01 270 0000 / +44 7400 123456', undefined];
-    const { choices } = readCard({
+    const { choices } = readAddressBookEntry({
         name: 'Ada',
         numbers: numbers.map((number) => ({ number, label: '_$!<Mobile>!$_' })),
     });

@@ -142,7 +142,7 @@ function SilenceNotice() {
         <Notice
             tone="neutral"
             icon="volume-off"
-            title="For two hours, only gas and smoke alarms ring"
+            title="For two hours, only gas, smoke and carbon monoxide alarms ring"
             text="Calls and texts can still sound. If you are hiding, put your phone on silent."
         />
     );

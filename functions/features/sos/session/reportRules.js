@@ -18,7 +18,10 @@ export const blankSession = (identity) => ({
 
 const agree = (oneMs, otherMs) => Math.abs(oneMs - otherMs) < CLOCK_TOLERANCE_MS;
 
-/** How far the phone's clock is behind. A change that the phone missed takes two reports, as one may have been held up. */
+/**
+ * How far the phone's clock is behind. A change that the phone did not report is believed only once two reports agree,
+ * since one may have been delayed.
+ */
 function followClock(known, { sentAt, clockSetMs: setMs }, now) {
     const seenMs = now - (sentAt ?? now);
     const asSeen = { setMs, seenMs, behindMs: agree(seenMs, 0) ? 0 : seenMs };

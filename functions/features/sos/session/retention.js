@@ -64,7 +64,7 @@ function beginDeletion(tx, session, { deletion = 'underway', at = tx.now } = {})
     scheduleDeletion(tx, session, at);
 }
 
-/** Its sender stays, so that neither a report that was held up nor a phone that missed the end can raise it again. */
+/** The record of which phone sent it is kept, so that a delayed report, or a phone that missed the end, cannot raise it again. */
 async function deleteSession(tx, session) {
     const evidence = await tx.list(sessionPath(session, 'evidence'), { limit: ITEMS_AT_ONCE });
     const deleted = await Promise.all(evidence.map((item) => deleteEvidence(tx, item)));

@@ -81,7 +81,7 @@ test.each([true, false])('a slow registration never undoes a later change to all
 
 test('Do Not Disturb is a concern, with a link that clears it', async () => {
     await startWith({ silencer: 'doNotDisturb' });
-    expect(reachConcerns(store.getState())).toMatchObject([{ type: 'alarmsUnheard', key: 'silencer' }]);
+    expect(reachConcerns(store.getState())).toMatchObject([{ type: 'alarmsMayNotRing', key: 'silencer' }]);
     fireEvent.press(screen.getByText('Open the alarm settings'));
     await pass(0);
     expect([screen.queryByText(/Do Not Disturb/), reachConcerns(store.getState())]).toEqual([null, []]);

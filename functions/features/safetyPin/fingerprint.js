@@ -6,12 +6,12 @@
  */
 import { z } from 'zod';
 
+import { checkSafetyPin, refuseWithoutPin } from './checks.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { keyedHash, sameHash } from '../../services/secrets.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { userPath } from '../../shared/paths.js';
 import { refuseDuringSos } from '../contacts/refusals.js';
-import { checkSafetyPin, refuseWithoutPin } from '../safetyPin/checks.js';
 
 const keySchema = z.string().regex(/^[\w-]{32,128}$/);
 
@@ -29,7 +29,7 @@ async function acceptsFingerprint(tx, caller, key) {
 }
 
 /** Null if the input's `PROOF_FIELDS` prove who is calling. Otherwise a Refusal to return, so that the try is counted. */
-export async function checkProof(tx, caller, { pin, fingerprintKey }) {
+export async function checkPinOrFingerprint(tx, caller, { pin, fingerprintKey }) {
     if (!pin && fingerprintKey && (await acceptsFingerprint(tx, caller, fingerprintKey))) return null;
     return checkSafetyPin(tx, caller, pin);
 }

@@ -8,7 +8,7 @@ const plainLabel = (label) => (label ?? '').replace(/^_\$!<|>!\$_$/g, '');
  * An address-book card's name and its different mobile numbers. A card often has one number saved two ways, or two in
  * one field. With no mobile number it gives what the card does have, so that the form can say what is wrong with it.
  */
-export function readCard({ name, numbers }) {
+export function readAddressBookEntry({ name, numbers }) {
     const mobiles = new Map();
     for (const { label, number } of numbers) {
         for (const phone of phonesIn(number ?? '')) {
