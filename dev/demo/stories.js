@@ -7,6 +7,7 @@ import { getRandomValues } from 'node:crypto';
 
 import { DEMO } from './account.js';
 import { FINGERS } from './moveIn.js';
+import { CUT_LIMIT_KMH } from '../../functions/shared/engine.js';
 import { generatePin, pinLengthOf } from '../../functions/shared/locks.js';
 import { areaOf } from '../../functions/shared/outages.js';
 import { HOUR_MS } from '../../functions/shared/time.js';
@@ -132,7 +133,12 @@ const stolenCar = {
         },
         {
             watch: `The thief has stopped, so it is now safe to cut the engine. Tap “See where it is” and “Cut the engine”. To end the alarm, tap “I have it back” or “It’s me” and give the PIN ${pin}.`,
-            act: ({ tracker }) => tracker.change({ drive: 'park' }),
+            async act({ tracker, waitFor }) {
+                // Next may be pressed before the car is under way, and only a stop after that rings again.
+                await waitFor(() => parseFloat(tracker.facts().Speed) > CUT_LIMIT_KMH);
+                await tracker.reportNow();
+                await tracker.change({ drive: 'park' });
+            },
             until: hasEnded('theft'),
             lastsSec: 90,
         },

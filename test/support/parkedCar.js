@@ -20,7 +20,8 @@ export async function parkedCar(fields) {
         say: (second, state, report) => car.report({ state, ...report }, at(second)),
         arm: (second) => car.change(armByHand, at(second)),
         disarm: (second) => car.change((_vehicle, now) => disarmByHand(now), at(second)),
-        night: (second, isOn = true) => car.change((vehicle, now) => followNight(vehicle, isOn, now), at(second)),
+        night: (second, isOn = true, how = {}) =>
+            car.change((vehicle, now) => followNight(vehicle, isOn, now, how), at(second)),
         isArmedAt: (second) => car.waitUntil(at(second)).then(() => isArmed(car.vehicle)),
 
         /** Drives at 36 km/h with a fix each 10 s, and stops. Gives the second of the fix that shows it stopped. */

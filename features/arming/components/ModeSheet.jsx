@@ -48,8 +48,11 @@ function Gaps({ gaps }) {
     );
 }
 
-/** Asks whatever a change to `mode` needs, in this order: to go ahead despite `gaps`, and then a safety PIN, new or old. */
-export default function ModeSheet({ home, mode, from = armingOf(home).mode, gaps = [], onClose }) {
+/**
+ * Asks whatever a change to `mode` needs, in this order: to go ahead despite `gaps`, and then a safety PIN, new or old.
+ * The change is sent only `after` any earlier one that is still on its way.
+ */
+export default function ModeSheet({ home, mode, from = armingOf(home).mode, after, gaps = [], onClose }) {
     const { entryDueAt } = armingOf(home);
     const hasPin = useSelector((state) => selectProfile(state)?.hasSafetyPin);
     // Held, so that the words do not change under the reader when the server has the new mode.
@@ -59,11 +62,16 @@ export default function ModeSheet({ home, mode, from = armingOf(home).mode, gaps
     const [problem, setProblem] = useState(null);
 
     const title = changeWords(mode, previous);
-    const change = (proof) => setMode(home, mode, proof).then(onClose);
-    const goAhead = useWrite(
-        () => setModeUnlessPinNeeded(home, mode, { onSet: onClose, onPinNeeded: () => setStep('proof') }),
-        setProblem,
-    );
+    const goAhead = useWrite(async () => {
+        await after;
+        await setModeUnlessPinNeeded(home, mode, { onSet: onClose, onPinNeeded: () => setStep('proof') });
+    }, setProblem);
+
+    async function change(proof) {
+        await after;
+        await setMode(home, mode, proof);
+        onClose();
+    }
 
     async function savePinAndChange(pin) {
         if (!hasPin) await saveSafetyPin(pin);

@@ -40,15 +40,19 @@ function supplyOf({ protocol, attributes: { power, charge, status, batteryLevel 
 /**
  * Gives `externalPower` where the message proves a loss or a return, and the notes `poweredAt` and `powerCutAt`, which
  * keep a buffered message from undoing a later one. A tracker that was never seen powered may simply not measure it.
+ * A loss `isOldCut` if it only repeats one that was never seen to end.
  */
-function readPower(message, { poweredAt = null, powerCutAt = 0 }, at) {
+function readPower(message, { poweredAt = null, powerCutAt = 0, isCut = false }, at) {
     const alarms = alarmsIn(message);
     const supply = supplyOf(message, alarms);
     // A spare phone stops charging whenever the engine does.
     const hasStopped = message.isWired && supply === false && poweredAt !== null && at >= poweredAt;
-    if (alarms.includes('powerCut') || hasStopped)
-        return { externalPower: false, powerCutAt: Math.max(at, powerCutAt) };
-    return supply && at >= powerCutAt ? { externalPower: true, poweredAt: Math.max(at, poweredAt) } : {};
+    if (alarms.includes('powerCut') || hasStopped) {
+        const isOldCut = !alarms.includes('powerCut') && isCut;
+        return { externalPower: false, powerCutAt: Math.max(at, powerCutAt), isCut: true, isOldCut };
+    }
+    const isBack = supply && at >= powerCutAt;
+    return isBack ? { externalPower: true, poweredAt: Math.max(at, poweredAt), isCut: false } : {};
 }
 
 /** A repeat of a message has the same `stamp`, and so gives the same ids. */

@@ -44,6 +44,8 @@ export const newPerson = ({ id, name, phone, hasApp, language = null, textAtOnce
     owedAllClear: false,
     // True while such a text is also unanswered, so that another would only repeat it.
     textStands: false,
+    // True once they have been asked to check on an alarm that comes and goes. Their last text is kept for one that lasts.
+    wasAskedToCheck: false,
     // For each step that has been taken, the outbox's best `{ outcome, at }` so far.
     told: {},
 });
@@ -64,7 +66,7 @@ export const changePerson = (incident, id, change) => changePeople(incident, (on
 export const isAnswered = (incident, person) =>
     person.hasApp ? hasSeen(incident, person) : incident.people.some((other) => hasSeen(incident, other));
 
-const NOTHING_DUE = { ringsLeft: 0, textAt: null, textStands: false };
+const NOTHING_DUE = { ringsLeft: 0, textAt: null, textStands: false, wasAskedToCheck: false };
 
 function joinRound(person, now) {
     const needsText = person.texts - person.textsDropped < MOST_ALARM_TEXTS && !person.textStands;
@@ -129,7 +131,8 @@ function text(incident, person) {
     // While the alarm is clear, a neighbour is only asked to check. They must still hear if it returns, and when it is over.
     const textStands = incident.status === 'active' || (incident.alarmCount > 1 && person.hasApp);
     const owedAllClear = person.owedAllClear || textStands || !person.hasApp;
-    return { texts: person.texts + 1, textAt: null, textStands, owedAllClear };
+    const wasAskedToCheck = !textStands && incident.alarmCount > 1;
+    return { texts: person.texts + 1, textAt: null, textStands, owedAllClear, wasAskedToCheck };
 }
 
 /**
@@ -174,7 +177,9 @@ export function applyRaised(incident, now) {
 export function applyCleared(incident, now) {
     const next = { ...incident, status: 'cleared', clearedAt: now };
     const maySayOver = ({ told }) => incident.alarmCount === 1 && told.text?.outcome !== 'sent';
-    return changePeople(next, (person) => maySayOver(person) && { textStands: false });
+    return changePeople(next, (person) =>
+        person.wasAskedToCheck ? { textAt: null } : maySayOver(person) && { textStands: false },
+    );
 }
 
 /** A sighting of an earlier round is recorded, but calls nothing off. */

@@ -49,9 +49,11 @@ async function onSensed(tx, device, triggers) {
 
 const isNightAt = async (tx, device) => armingOf(await homeOf(tx, device)).mode === 'night';
 
-async function followMode(tx, device) {
+async function followMode(tx, device, change) {
     const [vehicle, isNight] = await Promise.all([loadVehicle(tx, device), isNightAt(tx, device)]);
-    if (isNight !== vehicle.isNight) await advance(tx, device, { changes: followNight(vehicle, isNight, tx.now) });
+    if (isNight === vehicle.isNight) return;
+    const isScheduled = change?.cause === 'schedule';
+    await advance(tx, device, { changes: followNight(vehicle, isNight, tx.now, { isScheduled }) });
 }
 
 /** A theft notices silence by itself, on a timer that is never behind upkeep. */

@@ -45,7 +45,8 @@ function takeFixes(vehicle, { positions, now }) {
 
 function notePower(vehicle, { state }) {
     if (state?.externalPower === undefined) return {};
-    const hasLostPower = !state.externalPower && !vehicle.powerLost;
+    // An old cut brings back a warning that the owner has cleared, but it must not pass for a theft.
+    const hasLostPower = !state.externalPower && !vehicle.powerLost && !vehicle.adapterNotes.isOldCut;
     const events = hasLostPower && !ringsForTheft(vehicle) ? [{ type: 'trackerPowerLost' }] : [];
     return { powerLost: !state.externalPower, events, found: { hasLostPower } };
 }

@@ -15,6 +15,9 @@ const doorWords = (doors) =>
     doors.length > 2 ? `any of ${doors.length} doors` : doors.map(({ name }) => name).join(' or ');
 
 function awayAdvice({ isOff, graceEndsAt }, home, now) {
+    if (isOff && armingOf(home).mode === 'night') {
+        return ['That turned Away off.', 'The schedule turned Night on, so opening a door will ring the alarm.'];
+    }
     if (isOff) return ['That turned Away off.'];
     if (armingOf(home).mode !== 'away') return [];
     if (graceEndsAt <= now) return ['Away is still on.'];

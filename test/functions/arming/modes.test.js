@@ -153,5 +153,6 @@ test('a key that ends Away within the hours of a scheduled Night starts that Nig
     await home.door.open();
     await world.pass(2 * MINUTE_MS);
     assert.deepEqual([(await home.arming()).mode, home.rings()], ['night', []]);
+    assert.ok(home.pushes().some(({ body }) => body.includes('The schedule turned Night on')));
     await home.call('arming.saveSchedule', { homeId, schedule: [], pin });
 });

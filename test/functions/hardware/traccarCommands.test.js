@@ -171,9 +171,12 @@ test('a restore that went into a dead socket goes again once the tracker is back
     assert.deepEqual(sentTypes(), Array(3).fill('engineResume'));
 });
 
-test('a power warning that the owner has cleared returns if the tracker still has no power', async () => {
+test('a power warning that the owner has cleared returns if the tracker still has no power, but is no theft', async () => {
     for (const charge of [true, false]) await car.says({ charge });
     await car.call('vehicles.clearPowerWarning');
+    await owner.setPin();
+    await car.call('vehicles.arm');
     await car.says({ charge: false });
-    assert.equal((await car.read()).vehicle.powerLost, true);
+    const { powerLost, arming, theft } = (await car.read()).vehicle;
+    assert.deepEqual([powerLost, Boolean(arming.armedAt), theft], [true, true, null]);
 });

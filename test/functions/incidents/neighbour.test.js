@@ -214,3 +214,15 @@ for (const [before, then, lastText] of [
         assert.match(adasTexts()[1], lastText);
     });
 }
+
+test('a short return of the alarm does not use up the text that a lasting one needs', async () => {
+    const { gas, adasTexts } = await homeWithNeighbour();
+    for (const statuses of [['alarm', 'normal', 'alarm', 'normal'], ['alarm', 'normal'], ['alarm']]) {
+        for (const status of statuses) await gas.report(status);
+        await world.pass(4 * MINUTE_MS);
+    }
+    assert.deepEqual(
+        adasTexts().map((text) => /No doorbell/.test(text)),
+        [false, true],
+    );
+});

@@ -68,6 +68,18 @@ describe('when it is armed', () => {
         }
     });
 
+    test('a tap on Night arms a car that has just come home, but a schedule leaves time to open the gate', async () => {
+        for (const isScheduled of [false, true]) {
+            const car = await parkedCar({ fences: [fenceAt(north(0))] });
+            await car.drive(10, 0, 9000);
+            await car.say(2100, { ignition: true });
+            for (const left of [2, 1, 0]) await car.fix(3000 - 10 * left, 1500 + 100 * left, 36);
+            await car.say(3120, { ignition: false });
+            await car.night(3130, true, { isScheduled });
+            assert.deepEqual([isArmed(car.vehicle), await car.isArmedAt(3240)], [!isScheduled, true]);
+        }
+    });
+
     test('a place where it once spent a night is not home a month later', async () => {
         const [car, DAY] = [await parkedCar(), 24 * HOUR];
         await car.drive(DAY, 0, 5000);

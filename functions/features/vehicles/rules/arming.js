@@ -31,6 +31,8 @@ export const UNARMED = {
     // When somebody last disarmed it during this Night, and when its ignition last went on or off.
     disarmedAt: 0,
     switchedAt: 0,
+    // When somebody last turned Night on, by when they had finished parking.
+    parkedBy: 0,
     // See `newArmedPeriod`.
     armedPeriod: null,
     // The `{ lat, lng }` of each place where it has spent a night, and the last `day` that it did, newest first.
@@ -77,9 +79,10 @@ function mayBeHome(vehicle) {
 
 /** When a vehicle that is waiting to be armed will be, if it stays where it is. */
 export function armingDueAt(vehicle) {
-    const { armedByHand, isNight, disarmedAt, switchedAt, ignition, whereabouts, rest } = vehicle;
+    const { armedByHand, isNight, disarmedAt, switchedAt, parkedBy, ignition, whereabouts, rest } = vehicle;
     if (isArmed(vehicle) || !(armedByHand || isNight) || whereabouts.state !== 'parked') return Infinity;
-    const settledAt = ignition === 'on' ? Math.max(rest.at, switchedAt) + LONGEST_IDLING_MS : switchedAt + SETTLING_MS;
+    const settlingMs = parkedBy >= switchedAt ? 0 : SETTLING_MS;
+    const settledAt = ignition === 'on' ? Math.max(rest.at, switchedAt) + LONGEST_IDLING_MS : switchedAt + settlingMs;
     if (armedByHand) return ignition === 'on' ? settledAt : 0;
     const hasYetToLeave = disarmedAt >= rest.at;
     return Math.max(
@@ -107,15 +110,14 @@ export function armByHand(vehicle, now) {
 
 export const disarmByHand = (now) => ({ armedByHand: false, armedPeriod: null, disarmedAt: now });
 
-/** The changes for Night's beginning or ending. */
-export function followNight(vehicle, isNight, now) {
+/** The changes for Night's beginning or ending. One that `isScheduled` may begin while the driver is opening the gate. */
+export function followNight(vehicle, isNight, now, { isScheduled = false } = {}) {
     const { armedByHand, armedPeriod, lagMs } = vehicle;
     const ends = !isNight && !armedByHand && isArmed(vehicle);
     return {
         isNight,
         disarmedAt: 0,
-        // Whoever turns Night on has finished parking.
-        ...(isNight && vehicle.ignition !== 'on' && { switchedAt: Math.min(vehicle.switchedAt, now - SETTLING_MS) }),
+        ...(isNight && !isScheduled && { parkedBy: now }),
         ...(ends && { armedPeriod: { ...armedPeriod, endedAt: now, lagMs } }),
     };
 }

@@ -53,22 +53,22 @@ test('one tap asks for Night, which shows as on only once the server has it', as
 });
 
 describe('while a slow link is still carrying a tap on Night', () => {
-    async function tapNightAndThen(mode) {
+    async function tapNightAndThen(modes, pin) {
         show(<ModeSwitch />, [DOOR]);
         let answer;
         callOwner.mockReturnValueOnce(new Promise((resolve) => (answer = resolve)));
-        for (const name of ['Night', mode]) await act(async () => fireEvent.press(screen.getByText(name)));
+        for (const name of ['Night', ...modes]) await act(async () => fireEvent.press(screen.getByText(name)));
+        if (pin) await act(async () => fireEvent.changeText(screen.getByLabelText('Safety PIN'), pin));
         await act(async () => answer({}));
     }
 
     test('a tap on Away follows it', async () => {
-        await tapNightAndThen('Away');
+        await tapNightAndThen(['Away']);
         expect(callOwner.mock.calls.map(([, { mode }]) => mode)).toEqual(['night', 'away']);
     });
 
-    test('a tap on Off asks for the PIN, and undoes it', async () => {
-        await tapNightAndThen('Off');
-        await act(async () => fireEvent.changeText(screen.getByLabelText('Safety PIN'), '2580'));
+    test('a tap on Off asks for the PIN, and is sent last', async () => {
+        await tapNightAndThen(['Away', 'Off'], '2580');
         expect(callOwner).toHaveBeenLastCalledWith('arming.setMode', { homeId: 'amina', mode: 'off', pin: '2580' });
     });
 });
