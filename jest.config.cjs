@@ -25,5 +25,7 @@ module.exports = {
             ALSO_ON_IOS.map((folder) => `app/${folder}`),
         ),
     ],
+    // By default Jest leaves a core free, which on two cores doubles its time.
+    maxWorkers: '100%',
     testTimeout: 60000,
 };

@@ -4,8 +4,8 @@ import { join } from 'node:path';
 import { shiftPorts } from '../dev/launcher/shiftPorts.js';
 
 shiftPorts(20);
-// Java would spend more time on optimising the Firestore emulator than that saves in one run.
-process.env.JAVA_TOOL_OPTIONS = `${process.env.JAVA_TOOL_OPTIONS ?? ''} -XX:TieredStopAtLevel=1`;
+// For the Firestore emulator, Java's second compiler and its usual collector cost more time than they save in one run.
+process.env.JAVA_TOOL_OPTIONS = `${process.env.JAVA_TOOL_OPTIONS ?? ''} -XX:TieredStopAtLevel=1 -XX:+UseSerialGC`;
 const { exit, runToEnd, supervise } = await import('../dev/launcher/processes.js');
 const { startStack } = await import('../dev/launcher/stack.js');
 const { findPrograms } = await import('./interop/programs.js');

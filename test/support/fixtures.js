@@ -5,10 +5,24 @@ import { refuseUngrantedCapture } from './chromium.js';
 import { appQueries, missingIndex } from './indexes.js';
 import { newNumber } from './numbers.js';
 import { workbench } from '../../dev/workbench/client.js';
+import { lagosDayStart, MINUTE_MS, pause, SECOND_MS } from '../../functions/shared/time.js';
 
 export { expect, workbench };
 
+const LONGEST_FLOW_MS = 3 * MINUTE_MS;
+
 export const test = base.extend({
+    /** A time is worded differently once the day has changed, so a flow that could cross midnight waits for it. */
+    withinOneDay: [
+        // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+        async ({}, give) => {
+            const startsAt = lagosDayStart(Date.now() + LONGEST_FLOW_MS) + 5 * SECOND_MS;
+            await pause(Math.max(0, startsAt - Date.now()));
+            await give();
+        },
+        { auto: true, timeout: 2 * LONGEST_FLOW_MS },
+    ],
+
     /** The number of an account that nobody has used. */
     // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
     phone: ({}, give) => give(newNumber()),

@@ -1,5 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+
 import { expect, test } from '@playwright/test';
-import axe from 'axe-core';
+
+const AXE_SOURCE = readFileSync(createRequire(import.meta.url).resolve('axe-core/axe.min.js'), 'utf8');
 
 const SIZES = {
     // A browser has no large-text setting. This has the room of a 360 by 760 phone on which everything is half as large again.
@@ -21,7 +25,7 @@ const AXE_OPTIONS = {
 };
 
 async function findViolations(page) {
-    if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(axe.source);
+    if (!(await page.evaluate(() => 'axe' in globalThis))) await page.evaluate(AXE_SOURCE);
     const violations = await page.evaluate(
         async (options) => (await globalThis.axe.run(options)).violations,
         AXE_OPTIONS,

@@ -203,7 +203,7 @@ test('the alert of a car that has been reported stolen does not offer "It\'s me"
 
 test('a theft keeps its own steps in any language', () => {
     const car = { ...COOKER, kind: 'tracker', vehicle: { theft: { isReported: true } } };
-    const pidgin = profileReceived({ id: 'amina', language: 'pcm' });
+    const pidgin = profileReceived({ id: 'amina', phone: '+2348031234567', language: 'pcm' });
     renderScreen(<AlarmScreen />, [...signedInWith(car), pidgin, listed({ kind: 'theft', device: car })]);
     expect(screen.getByText(/^Do not chase it/)).toBeVisible();
 });
