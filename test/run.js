@@ -20,7 +20,7 @@ function nodeTests(folders, filters) {
         '--import=./test/support/quietLogs.js',
         '--test',
         '--test-reporter=spec',
-        '--test-concurrency=4',
+        '--test-concurrency=3',
         ...files,
     ]);
 }
@@ -64,14 +64,11 @@ supervise(async () => {
     const names = only ? [only] : Object.keys(SUITES).filter((name) => !SUITES[name].onlyByName);
     SUITES[only]?.needs?.();
 
-    // The stack starts, and the app is built, while the suites that need neither are running.
-    const stackParts = names.flatMap((name) => SUITES[name].stack ?? []);
-    const stack =
-        stackParts.length > 0 && startStack(Object.assign({}, ...stackParts)).catch(({ message }) => exit(1, message));
-
     const failed = [];
+    let stack;
     for (const name of names) {
-        if (SUITES[name].stack) await stack;
+        if (SUITES[name].stack)
+            await (stack ??= startStack(Object.assign({}, ...names.map((each) => SUITES[each].stack))));
         await SUITES[name].run(filters).catch(() => failed.push(name));
     }
     await exit(failed.length > 0 ? 1 : 0, failed.length > 0 && `Failed suites: ${failed.join(', ')}`);
