@@ -32,6 +32,8 @@ export function takeOverTime() {
 
     Date.now = () => now;
     performance.now = () => now - START;
+    // Work takes no time here, so all the time that passes is idle.
+    performance.eventLoopUtilization = () => ({ idle: now - START });
     AbortSignal.timeout = abortAfter;
     globalThis.setInterval = every;
     globalThis.setTimeout = (fire, delayMs = 0, ...values) => after(delayMs, () => fire(...values));
