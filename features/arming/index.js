@@ -1,4 +1,7 @@
+import { unwatchedStatus } from './utils/modeWords.js';
 import { armingOf, gapsIn, MODES } from '../../functions/shared/arming.js';
+import { selectMay } from '../../services/memberships.js';
+import { selectDevicesUpdatedAt } from '../devices/slice.js';
 import { concernsAbout } from '../devices/utils/concerns.js';
 import { selectDevicesIn, selectHomes } from '../homes/selectors.js';
 
@@ -10,6 +13,27 @@ function openDoorConcerns(state, home) {
     return gapsIn(selectDevicesIn(state, home.id), mode)
         .filter(({ gap }) => gap === 'open')
         .flatMap(({ device }) => concernsAbout(device, { open }));
+}
+
+function unwatchedConcerns(state, home) {
+    const status = unwatchedStatus(armingOf(home).mode, selectDevicesIn(state, home.id));
+    if (status?.tone !== 'caution' || !selectDevicesUpdatedAt(state)) return [];
+    const advice = selectMay(state, home, 'manage')
+        ? 'Add a sensor, or change when your devices ring.'
+        : 'Ask the owner whether there is a sensor that you are not shown.';
+    return [
+        {
+            type: 'nothingWatches',
+            key: `${home.id}:nothingWatches`,
+            homeId: home.id,
+            icon: 'shield-off-outline',
+            title: 'A break-in may not ring the alarm',
+            detail: `${status.words} ${advice}`,
+            remedy: 'See what rings the alarm',
+            route: '/modes',
+            needs: 'control',
+        },
+    ];
 }
 
 const entryConcern = ({ id }) => ({
@@ -24,7 +48,10 @@ const entryConcern = ({ id }) => ({
     needs: 'control',
 });
 
-const concernsOf = (state, home) => (armingOf(home).entryDueAt ? [entryConcern(home)] : openDoorConcerns(state, home));
+const concernsOf = (state, home) =>
+    armingOf(home).entryDueAt
+        ? [entryConcern(home)]
+        : [...openDoorConcerns(state, home), ...unwatchedConcerns(state, home)];
 
 export const armingFeature = {
     concerns: (state) => selectHomes(state).flatMap((home) => concernsOf(state, home)),

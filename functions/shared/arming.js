@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import { DEVICE_KINDS, isClaimedElsewhere, nameAndPlace } from './devices.js';
+import { isOwnHardware } from './hardware.js';
 import { LOCK_KINDS } from './locks.js';
 import { lagosMoment, MINUTE_MS, SECOND_MS } from './time.js';
 import { nextShift, weeklyHoursSchema } from './weeklyHours.js';
@@ -90,6 +91,16 @@ export const responseAt = (type, period, choice, at) =>
 export const guardsHouse = ({ kind }) => DEVICE_KINDS[kind].group === 'sensors' || LOCK_KINDS.includes(kind);
 
 export const canBeArmed = (device) => guardsHouse(device) || device.kind === 'tracker';
+
+/**
+ * Whether this device could ever set off a break-in alarm. One that is no sensor or lock does so only by reporting
+ * tampering. A bridge never reports its own, and passes on that of such a device only over Zigbee.
+ */
+export function canRingForBreakIn(device) {
+    if (guardsHouse(device)) return true;
+    if (['vehicles', 'bridges'].includes(DEVICE_KINDS[device.kind].group) || isOwnHardware(device)) return false;
+    return !device.via || device.via.through === 'zigbee';
+}
 
 /** Whether `mode` relies on this device to notice a break-in. */
 export const watchesIn = (device, mode) =>

@@ -5,9 +5,7 @@ import ToggleRow from '../../../components/rows/ToggleRow.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Status from '../../../components/states/Status.jsx';
-import { alarmChoiceOf, PASSAGES } from '../../../functions/shared/arming.js';
-import { isOwnHardware } from '../../../functions/shared/hardware.js';
-import { areaOf } from '../../../functions/shared/outages.js';
+import { alarmChoiceOf, canRingForBreakIn, PASSAGES } from '../../../functions/shared/arming.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { useSetting } from '../../../hooks/useSetting.js';
 import { selectHomeOfDevice } from '../../homes/selectors.js';
@@ -41,7 +39,7 @@ function Choices({ device }) {
                         detail={
                             wayIn.value
                                 ? 'It gives you 30 seconds to turn Away off, and does not ring for somebody who unlocks the door with a PIN, card or fingerprint.'
-                                : 'It rings at once, even after a lock has accepted a key.'
+                                : 'It rings at once, even for somebody who has unlocked the door with a PIN, card or fingerprint.'
                         }
                         value={wayIn.value}
                         onChange={wayIn.choose}
@@ -54,8 +52,8 @@ function Choices({ device }) {
                         title="Ring in Night and Away"
                         detail={
                             device.lock
-                                ? 'The alarm rings if it is forced or tampered with, or after five wrong entries.'
-                                : 'The alarm rings if it is tampered with. Its other alarms do not depend on this.'
+                                ? 'The alarm rings if this lock reports that it was forced or tampered with, or reports five wrong entries. Some locks cannot report these.'
+                                : 'The alarm rings if this device reports that it was tampered with. Some devices cannot report that. Its other alerts do not depend on this choice.'
                         }
                         value={armedFrom.value !== 'never'}
                         onChange={(rings) => armedFrom.choose(rings ? 'night' : 'never')}
@@ -72,6 +70,5 @@ function Choices({ device }) {
 export default function AlarmChoice({ device }) {
     const may = useMay(device);
     const hasModes = useSelector((state) => selectHasModes(state, selectHomeOfDevice(state, device)));
-    const canRing = areaOf(device) === 'home' && !isOwnHardware(device) && !device.recorder;
-    return hasModes && canRing && may('control') ? <Choices device={device} /> : null;
+    return hasModes && canRingForBreakIn(device) && may('control') ? <Choices device={device} /> : null;
 }

@@ -116,7 +116,7 @@ export default function Schedule({ home }) {
             <Text variant="small" ink="inkSoft">
                 {schedule.length === 0
                     ? 'Have Night or Away turn on and off by itself, so that nobody has to remember.'
-                    : `${arming.mode === 'off' ? '' : `${MODES[arming.mode]} is on. `}${next || 'The schedule never ends an Away that somebody turned on.'}`}
+                    : `${arming.mode === 'off' ? '' : `${MODES[arming.mode]} is on. `}${next || 'If you turn Away on yourself, the schedule will not turn it off.'}`}
             </Text>
             <SafetyPinOffer title="A schedule needs a safety PIN" />
             {hasPin && schedule.length < MAX_SCHEDULE_ENTRIES && (

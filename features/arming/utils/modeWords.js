@@ -6,6 +6,7 @@ import {
     PASSAGES,
     watchesIn,
 } from '../../../functions/shared/arming.js';
+import { isClaimedElsewhere } from '../../../functions/shared/devices.js';
 import { listInWords } from '../../../functions/shared/fields.js';
 import { DAY_MS, formatLagos, lagosClock, lagosMoment } from '../../../functions/shared/time.js';
 
@@ -33,17 +34,26 @@ export function nextChangeWords(arming, now) {
     return next.mode === 'off' ? `It ends ${when}.` : `${MODES[next.mode]} starts ${when}.`;
 }
 
+/**
+ * The `{ tone, words }` for a mode that is on with no device to notice a break-in, or else null. It is no cause for worry
+ * in a Night that has vehicles to arm.
+ */
+export function unwatchedStatus(mode, devices) {
+    const present = devices.filter((device) => !isClaimedElsewhere(device));
+    if (mode === 'off' || present.some((device) => watchesIn(device, mode))) return null;
+    return mode === 'night' && present.some(({ vehicle }) => vehicle)
+        ? { tone: 'neutral', words: 'Night is on for your vehicles. Nothing is watching for a break-in.' }
+        : { tone: 'caution', words: `${MODES[mode]} is on, but none of your devices is watching for a break-in.` };
+}
+
 /** The `{ tone, words }` under the choice of mode. It is green only while nothing that the mode relies on is missing. */
 export function modeStatus(arming, devices, now, { seesEveryDevice }) {
     const { mode, since } = arming;
     const next = nextChangeWords(arming, now);
     if (mode === 'off') return { tone: 'neutral', words: next || 'The break-in alarm is off.' };
     const gaps = gapsIn(devices, mode);
-    if (gaps.length === 0 && seesEveryDevice && !devices.some((device) => watchesIn(device, mode))) {
-        return mode === 'night' && devices.some(({ vehicle }) => vehicle)
-            ? { tone: 'neutral', words: 'Night is on for your vehicles. Nothing is watching for a break-in.' }
-            : { tone: 'caution', words: `${MODES[mode]} is on, but none of your devices is watching for a break-in.` };
-    }
+    const nothingWatches = seesEveryDevice && unwatchedStatus(mode, devices);
+    if (nothingWatches && (nothingWatches.tone === 'caution' || gaps.length === 0)) return nothingWatches;
     if (gaps.length === 0) {
         return {
             tone: 'safe',
@@ -67,9 +77,11 @@ export function modeStatus(arming, devices, now, { seesEveryDevice }) {
 /** One line on when a device rings. */
 export function choiceWords(device) {
     const { armedFrom, wayIn } = alarmChoiceOf(device);
-    if (device.vehicle) return 'Rings in Night if it is started, moved or unplugged';
+    if (device.vehicle) return 'Once armed, it rings if it is started, moved or unplugged';
     if (armedFrom === 'never') return 'Never rings';
     const modes = armedFrom === 'night' ? 'in Night and Away' : 'only in Away';
-    if (!PASSAGES[device.kind]) return `Rings in Night and Away if it is ${device.lock ? 'forced' : 'tampered with'}`;
+    if (!PASSAGES[device.kind]) {
+        return `Rings in Night and Away if it reports being ${device.lock ? 'forced' : 'tampered with'}, which some models cannot do`;
+    }
     return wayIn ? `Rings ${modes}` : `Rings at once, ${modes}`;
 }

@@ -17,6 +17,7 @@ const WORST_FIRST = [
     'vehicleAtRisk',
     'unreadAlert',
     'alarmsMayNotRing',
+    'nothingWatches',
     'contactsUnreachable',
     'noLocation',
     'silent',

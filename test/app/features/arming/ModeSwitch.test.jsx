@@ -1,6 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import AlarmChoice from '../../../../features/arming/components/AlarmChoice.jsx';
 import EntryBanner from '../../../../features/arming/components/EntryBanner.jsx';
+import ModesScreen from '../../../../features/arming/components/ModesScreen.jsx';
 import ModeSwitch from '../../../../features/arming/components/ModeSwitch.jsx';
 import { devicesReceived } from '../../../../features/devices/slice.js';
 import { ownHomesReceived } from '../../../../features/homes/slice.js';
@@ -99,7 +101,54 @@ test.each([
     ['night', { ...DOOR, kind: 'motionSensor' }],
     ['away', { ...DOOR, alarmChoice: { armedFrom: 'never' } }],
     ['away', { ...DOOR, kind: 'tracker', vehicle: {} }],
+    ['away', { ...DOOR, kind: 'camera', via: { through: 'camera' } }],
+    ['away', { ...DOOR, kind: 'siren', online: false }],
+    ['away', { ...DOOR, online: false, lastSeenAt: NOW - 1, claimedElsewhereAt: NOW }],
 ])('%s says so when no device watches in it', (mode, device) => {
     show(<ModeSwitch />, [device], { mode, since: NOW - 120000 });
     expect(screen.getByText(/is on, but none of your devices is watching for a break-in/)).toBeTruthy();
+});
+
+test.each([
+    [['doorSensor', 'motionSensor'], false, false],
+    [['motionSensor'], true, false],
+    [['doorSensor'], false, true],
+    [['siren'], true, true],
+])('with %j, Modes names each kind of sensor that is missing', (kinds, ...expected) => {
+    show(
+        <ModesScreen />,
+        kinds.map((kind) => ({ ...DOOR, id: kind, kind })),
+    );
+    const notices = [
+        /no door sensor, so opening a door will not ring/,
+        /no motion sensor, so movement inside will not/,
+    ];
+    expect(notices.map((words) => Boolean(screen.queryByText(words)))).toEqual(expected);
+});
+
+describe('the choice to ring for tampering', () => {
+    function showChoiceFor(traits) {
+        const device = { id: 'other', ownerId: 'amina', ...traits };
+        show(<AlarmChoice device={device} />, [DOOR, device]);
+    }
+
+    test.each([
+        { kind: 'camera', via: { through: 'camera' } },
+        { kind: 'smokeDetector', via: { through: 'matter' } },
+        { kind: 'smokeDetector', hardware: 'smokeAlarm' },
+        { kind: 'bridge' },
+        { kind: 'dashCam' },
+    ])('is not offered for %j, which never reports it', (traits) => {
+        showChoiceFor(traits);
+        expect(screen.queryByText('Ring in Night and Away')).toBeNull();
+    });
+
+    test.each([
+        { kind: 'camera' },
+        { kind: 'smokeDetector', via: { through: 'zigbee' } },
+        { kind: 'lock', lock: {}, via: { through: 'matter' } },
+    ])('says for %j that it depends on the device', (traits) => {
+        showChoiceFor(traits);
+        expect(screen.getByText(/reports that it was .*tampered with.* cannot report/)).toBeVisible();
+    });
 });
