@@ -96,7 +96,7 @@ const breakIn = {
             until: hasBegun('breakIn'),
         },
         {
-            watch: `No key was used, so both phones ring and the siren sounds. To end it, tap “End this alarm for everybody” and give the PIN ${pin}.`,
+            watch: `No PIN, card or fingerprint was used, so both phones ring and the siren sounds. To end it, tap “End this alarm for everybody” and give the PIN ${pin}.`,
             async act({ motionSensor, siren }) {
                 await siren.reportNow();
                 await motionSensor.change({ motion: true });

@@ -121,9 +121,12 @@ export const ENDED_BY_A_PERSON = ['breakIn', 'theft', 'panic'];
 /** One sentence on how an incident stands, or how it ended. */
 export function outcomeOf({ kind, clearedAt, ending, endedAt }, now) {
     if (clearedAt) return `Back to normal at ${lagosMoment(clearedAt, now)}.`;
-    if (ending === 'checked') return `Marked as checked at ${lagosMoment(endedAt, now)}.`;
+    if (ending === 'checked') {
+        const deed = ENDED_BY_A_PERSON.includes(kind) ? 'Ended in the app' : 'Marked as checked';
+        return `${deed} at ${lagosMoment(endedAt, now)}.`;
+    }
     if (ending === 'falseAlarm') return `Ended as a false alarm at ${lagosMoment(endedAt, now)}.`;
-    if (ending === 'keyUsed') return 'The lock has since said that a key was used.';
+    if (ending === 'keyUsed') return 'A PIN, card or fingerprint had opened the lock.';
     if (ENDED_BY_A_PERSON.includes(kind) && ending !== 'removed')
         return ending ? 'A new alarm followed.' : 'Nobody has ended it.';
     if (ending === 'removed') return `It was removed at ${lagosMoment(endedAt, now)}, while still in alarm.`;

@@ -123,7 +123,7 @@ test('a night break-in sounds the siren until the PIN ends it', async () => {
     await bench.tap('A night break-in');
     await expect(amina.button('Night', 'radio')).toBeChecked();
     await expectInView(/^Armed/);
-    await waitAt('No key was used', { timeout: 60000 });
+    await waitAt('No PIN, card or fingerprint was used', { timeout: 60000 });
     await expect(card('Roof siren')).toContainText('SOUNDING');
     await picture('break-in');
     await amina.tap('End this alarm for everybody');

@@ -7,6 +7,7 @@ import RowGroup from '../../../components/rows/RowGroup.jsx';
 import ToggleRow from '../../../components/rows/ToggleRow.jsx';
 import PinOrFingerprintEntry from '../../../components/safetyPin/PinOrFingerprintEntry.jsx';
 import Segments from '../../../components/Segments.jsx';
+import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { armingOf, MODES } from '../../../functions/shared/arming.js';
 import { useMay } from '../../../hooks/useMay.js';
@@ -25,8 +26,13 @@ function EndingForm({ incident, onDone }) {
     const ending = { incidentId: incident.id, falseAlarm: reason === 'falseAlarm', turnOff };
     return (
         <>
-            <Text ink="inkSoft">This stops the sirens, and gives the all-clear to everyone who was told.</Text>
+            <Text ink="inkSoft">
+                This stops the sirens, and sends “All clear” to everyone who was told, neighbours included.
+            </Text>
             <Segments label="What it was" options={REASONS} value={reason} onChange={setReason} />
+            {reason === 'real' && (
+                <Notice text="End it only when you are sure that the intruder has gone. People who read “All clear” may come to the house." />
+            )}
             {mode !== 'off' && (
                 <RowGroup>
                     <ToggleRow title={`Also turn ${MODES[mode]} off`} value={turnOff} onChange={setTurnOff} />

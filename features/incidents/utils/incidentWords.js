@@ -1,6 +1,6 @@
 /** What the incident screen says. */
 import { describeEntry } from '../../../functions/shared/events/index.js';
-import { CLEAR_FOR_MS, hasSeen } from '../../../functions/shared/incidents.js';
+import { CLEAR_FOR_MS, ENDED_BY_A_PERSON, hasSeen } from '../../../functions/shared/incidents.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 
 const LEVEL_TONES = { alarm: 'alarm', security: 'caution', allClear: 'safe' };
@@ -26,9 +26,9 @@ const ENDINGS = {
     },
     keyUsed: {
         tone: 'safe',
-        icon: 'key-outline',
-        headline: 'A key was used',
-        text: 'The lock had accepted a key just before the door opened, but its report came late.',
+        icon: 'door-open',
+        headline: 'The lock let somebody in',
+        text: 'The lock had accepted a PIN, card or fingerprint just before the door opened, but its report came late.',
     },
     removed: {
         tone: 'neutral',
@@ -45,8 +45,8 @@ const ENDINGS = {
 };
 
 /** `{ tone, icon, headline, text }` for how the incident stands, or how it ended. */
-export function standingOf({ status, ending, activeSince, clearedAt, device }, now) {
-    if (ending === 'checked' && device.kind === 'tracker') {
+export function standingOf({ kind, status, ending, activeSince, clearedAt }, now) {
+    if (ending === 'checked' && ENDED_BY_A_PERSON.includes(kind)) {
         return {
             ...ENDINGS.checked,
             headline: 'It is over',

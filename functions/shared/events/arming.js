@@ -13,7 +13,9 @@ const wordTrigger = ({ device, data }, now) => ({
 function modeChangeWords({ mode, previous, cause, byName }) {
     const deed = mode === 'off' ? `turned ${MODES[previous]} off` : `turned ${MODES[mode]} on`;
     if (cause === 'schedule') return `The schedule ${deed}.`;
-    return cause === 'key' ? `${byName} ${deed} by opening the door with a key.` : `${byName} ${deed}.`;
+    return cause === 'key'
+        ? `${byName} ${deed} by unlocking the door with a PIN, card or fingerprint.`
+        : `${byName} ${deed}.`;
 }
 
 // A door may have been shut by the time that a held-up push goes, or that Activity is read.
@@ -37,7 +39,7 @@ export const armingEvents = {
     breakInEnded: {
         level: 'record',
         words: ({ by, data }) => ({
-            title: data.falseAlarm ? 'False alarm' : 'Marked as checked',
+            title: data.falseAlarm ? 'False alarm' : 'Alarm ended',
             body: `${by.name} ${data.falseAlarm ? 'said that it was a false alarm' : 'said that it is over'}.`,
         }),
     },

@@ -207,3 +207,8 @@ test('a theft keeps its own steps in any language', () => {
     renderScreen(<AlarmScreen />, [...signedInWith(car), pidgin, listed({ kind: 'theft', device: car })]);
     expect(screen.getByText(/^Do not chase it/)).toBeVisible();
 });
+
+test('a break-in that somebody ended does not say that they looked at the place', () => {
+    show({ kind: 'breakIn', status: 'ended', ending: 'checked', endedAt: at('02:05') });
+    expect(screen.getByText('One of the household ended this alarm in the app.')).toBeVisible();
+});
