@@ -15,7 +15,7 @@ export const PRIVACY_SECTIONS = {
         {
             icon: 'map-marker-outline',
             title: 'Location',
-            detail: 'Shared only during an SOS, and not a moment after it ends.',
+            detail: 'Your phone sends it only during an SOS. Afterwards, the link shows your last position and your trail for another 24 hours, unless you stop it in SOS history.',
         },
         {
             icon: 'microphone-outline',
@@ -42,7 +42,7 @@ export const PRIVACY_SECTIONS = {
         {
             icon: 'link-variant',
             title: 'Anyone with your SOS link',
-            detail: 'Your name, number, position and battery level, until a day after the SOS ends. In an emergency, also your contacts’ names, your check-in note and any vehicle that you chose to show.',
+            detail: 'Your name, number, position, trail and battery level, until 24 hours after the SOS ends, unless you stop the link sooner. In an emergency, also your contacts’ names, your check-in note and any vehicle that you chose to show.',
         },
         {
             icon: 'car-search-outline',
@@ -62,7 +62,7 @@ export const PRIVACY_SECTIONS = {
         {
             icon: 'cctv',
             title: 'People who can see your cameras',
-            detail: 'At home, video and talk go straight between the camera and their phones. Away, they pass through the service, and only while somebody watches. The owner can turn that off for each camera.',
+            detail: 'At home, video and talk go straight between the camera and their phones. When they are out, video and talk pass through the service, and only while somebody watches. The owner can turn that off for each camera.',
         },
     ],
     'How long we keep it': [

@@ -34,7 +34,7 @@ function BridgePanel({ device }) {
             <Notice
                 tone="neutral"
                 icon="power-plug-battery-outline"
-                text="Keep the bridge on an inverter or a small UPS. While it has power, it sounds its sirens for smoke, gas or a break-in, even with no internet. It cannot unlock a door."
+                text="Keep the bridge on an inverter or a small UPS. While it has power, it sounds its sirens for smoke, gas or a break-in. With no internet, it does so only for the detectors, sensors and locks that use this bridge. It cannot unlock a door."
             />
         </>
     );

@@ -20,7 +20,11 @@ const CHANNELS = {
         detail: 'Notify me of a fault, a low battery or a device going offline',
         icon: 'bell-outline',
     },
-    sms: { title: 'SMS', detail: 'Text me every alarm and alert at once', icon: 'message-text-outline' },
+    sms: {
+        title: 'SMS',
+        detail: 'Text me alarms and most alerts at once, but not camera motion, doorbells or who came in',
+        icon: 'message-text-outline',
+    },
     inApp: {
         title: 'In-app',
         detail: 'List faults, low batteries and power cuts in Activity',

@@ -22,12 +22,12 @@ function frozenLast(passwords) {
 const VERBS = {
     freeze: {
         title: 'Freeze',
-        text: 'Going away? The PINs that you choose stop opening this door until you unfreeze them.',
+        text: 'Going away? Once the lock confirms it, the PINs that you choose stop opening this door until you unfreeze them.',
         suggest: (passwords) => passwords,
     },
     unfreeze: {
         title: 'Unfreeze',
-        text: 'The PINs that you choose open this door again, with the same digits.',
+        text: 'Once the lock confirms it, the PINs that you choose open this door again, with the same digits.',
         suggest: frozenLast,
     },
 };
