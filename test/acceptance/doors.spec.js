@@ -59,7 +59,7 @@ test('a one-time PIN, a night shift, an extension and a trip', async ({ app, add
     await expect(app.button(startsWith(GUEST))).toContainText('Active');
 
     await app.tap('Access log', 'tab');
-    for (const reason of ['Outside its weekly hours', 'It had been used', 'The lock had lost the time'])
+    for (const reason of ['Outside its weekly hours', 'It had been used', 'The lock’s clock was not set'])
         await app.sees(reason);
 });
 

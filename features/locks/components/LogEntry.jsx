@@ -16,7 +16,7 @@ const REASONS = new Map([
     ['used', 'It had been used already'],
     ['outsideDates', 'Outside its dates'],
     ['outsideHours', 'Outside its weekly hours'],
-    ['clockUnset', 'The lock had lost the time'],
+    ['clockUnset', 'The lock’s clock was not set'],
     ['jammed', 'The bolt was jammed'],
 ]);
 

@@ -36,7 +36,7 @@ export const arrivalEvents = {
             const opened = `${name} opened ${device.name} with a ${KEY_NAMES[method]}`;
             const body = enteredAt
                 ? `${opened} at ${lagosMoment(enteredAt, now)}.`
-                : `${opened}. The lock had lost the time, so it is not known when.`;
+                : `${opened}. The lock’s clock was not set correctly, so the time is not known.`;
             return { title: `${name} came in`, body, advice: away ? awayAdvice(away, home, now) : [] };
         },
     },
@@ -58,7 +58,7 @@ export const arrivalEvents = {
             const title = `Cannot tell whether ${name} is in`;
             const expected = `${name} was expected by ${lagosMoment(deadline, now)}`;
             if (finding === 'clockWrong') {
-                return { title, body: `${expected}, and opened ${device.name} while it had lost the time.` };
+                return { title, body: `${expected}, and opened ${device.name}, but its clock was not set correctly.` };
             }
             if (finding === 'logBroken') {
                 return { title, body: `${expected}, but the bridge may have missed an entry at ${device.name}.` };
