@@ -22,7 +22,7 @@ export const takesCommand = (device, action) =>
     (action === 'restore' && mayEngineBeCut(device) && Boolean(device.traccar?.host));
 
 export const LIMITED_COMMANDS_WORDS =
-    'Your tracking account may not send commands. Tell your installer that it has “Limit commands” switched on.';
+    'Your tracking account is not allowed to control the engine. Tell your installer that it has “Limit commands” switched on.';
 
 export function tooFastWords(speedKmh) {
     // Rounded up, so that a refused speed never reads as the limit itself.

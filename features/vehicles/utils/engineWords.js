@@ -62,14 +62,15 @@ const OUTCOMES = {
     unsupported: {
         tone: 'caution',
         words: 'Not sent',
-        explain: () => 'This kind of tracker does not take that command. Ask your installer.',
+        explain: () => 'This kind of tracker cannot do that. Ask your installer.',
     },
     queued: {
         tone: 'caution',
         words: 'Not confirmed',
         explain: () =>
             'The tracking website kept the cut for later, so the engine could stop at any speed. Cuts are now switched ' +
-            'off. Before anybody drives, ask your installer to delete its queued commands and update it.',
+            'off. Before anybody drives, ask your installer to cancel the waiting cut and update the website. ' +
+            'They will find the cut under “queued commands”.',
     },
     spedUp: {
         tone: 'caution',
@@ -90,11 +91,11 @@ const OUTCOMES = {
 
 export const outcomeOf = (command) => OUTCOMES[command.reason ?? command.status];
 
-/** Who sent a command and when, and any reply to it that the server could not read. */
+/** What was asked for and when, and any reply to it that the server could not read. */
 export function requestWords({ action, at, isAutomatic, status, reply }, now) {
     const request = isAutomatic
-        ? `The vehicle passed ${CUT_LIMIT_KMH} km/h before the tracker confirmed your cut, so Maigadi sent a restore at ${lagosMoment(at, now)}.`
-        : `You asked for a ${action} at ${lagosMoment(at, now)}.`;
+        ? `The vehicle passed ${CUT_LIMIT_KMH} km/h before the tracker confirmed the cut, so Maigadi sent a restore at ${lagosMoment(at, now)}.`
+        : `A ${action} was requested at ${lagosMoment(at, now)}.`;
     const isUnread = reply && status !== 'acknowledged';
     return isUnread ? `${request} The tracker answered “${reply}”, which Maigadi does not understand.` : request;
 }

@@ -86,9 +86,9 @@ test('a cut with no report of the speed', async ({ app }) => {
     await app.look('engine-confirm');
     await app.tap('Cut engine');
     await app.sees('Checking the speed');
-    await app.look('engine-checking', app.text('You asked for a cut'));
+    await app.look('engine-checking', app.text('A cut was requested'));
     await app.sees('The tracker did not report its speed', COMMAND_LAPSED);
-    await app.look('engine-no-report', app.text('You asked for a cut'));
+    await app.look('engine-no-report', app.text('A cut was requested'));
 });
 
 test('a cut that the tracker declines, one that it never answers, and one that Traccar queues', async ({ app }) => {
@@ -113,5 +113,5 @@ test('a cut that the tracker declines, one that it never answers, and one that T
     }
     await app.sees('The tracking website kept the cut for later');
     await expect(app.button('Cut engine')).toHaveCount(0);
-    await app.look('engine-queued', app.text('You asked for a cut'));
+    await app.look('engine-queued', app.text('A cut was requested'));
 });

@@ -21,16 +21,16 @@ const TRIES = {
 const REFUSALS = {
     unreachable: [
         'url',
-        'Maigadi could not reach that website. Check the spelling, or ask your installer whether it is public and has a valid certificate.',
+        'Maigadi could not reach that website. Check the spelling. If it is right, tell your installer: “The address must be public, with a valid certificate.”',
     ],
     redirects: ['url', 'That address leads to another. Open it in a browser, and enter the one that you end up at.'],
     notTraccar: [
         'url',
-        'That is not a tracking website that Maigadi can use. Ask your installer for the address of their Traccar server.',
+        'That is not a tracking website that Maigadi can use. Tell your installer: “Maigadi needs the address of your Traccar server.”',
     ],
     oldTraccar: [
         'url',
-        'That website is too old to be safe, since it could deliver a cut later, at any speed. Ask your installer to update it to Traccar 6.7 or newer.',
+        'That website is too old to be safe, because it could cut the engine later, at any speed. Tell your installer: “Maigadi needs Traccar 6.7 or newer.”',
     ],
     wrongToken: [
         'token',
@@ -43,7 +43,7 @@ const REFUSALS = {
     restricted: ['token', LIMITED_COMMANDS_WORDS],
     noEngineCommands: [
         undefined,
-        'The website has no engine commands for this tracker. Start the car so that it reports, and try again. If that fails, ask your installer whether it can cut the engine.',
+        'The website offers no way to cut the engine with this tracker. Start the car so that it reports, and try again. If that fails, ask your installer whether it can cut the engine.',
     ],
 };
 

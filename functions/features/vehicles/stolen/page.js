@@ -55,7 +55,7 @@ function stolenPage(vehicle, now, options) {
     const facts = [
         ...place.facts,
         { label: 'Missing since', value: `About ${lagosMoment(theft.since, now)}` },
-        ...(isEngineCut({ vehicle }) ? [{ label: 'Engine', value: 'Cut by the owner' }] : []),
+        ...(isEngineCut({ vehicle }) ? [{ label: 'Engine', value: 'Cut remotely' }] : []),
     ];
     const headline = {
         tone: 'alarm',
