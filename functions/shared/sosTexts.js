@@ -120,21 +120,28 @@ export function silenceText(sos, now) {
 }
 
 export function contactLostText(sos, now) {
+    const time = when(sos.lastHeardAt, now);
+    const plea = (who) => `SOS: ${who || sos.phone} may still need help.`;
     return fit(
         sos,
-        (who) => [`SOS ${who}: contact lost since ${when(sos.lastHeardAt, now)}. Link lasts 24h`],
-        (who) => [`Contact lost ${who}`],
+        (who) => [
+            `${plea(who)} Phone silent since ${time}. The link ends in 24 hours.`,
+            `${plea(who)} Phone silent since ${time}.`,
+        ],
+        (who) => [plea(who)],
     );
 }
 
-/** The warning that follows a duress PIN. However long the name is, it says not to call. */
+// A test's page teaches contacts to look for "under threat".
+const UNDER_THREAT = 'under threat; do not call them. Call 112.';
+
+/** The warning that follows a duress PIN. However long the name is, it says what to do. It never says "ended". */
 export function threatText(sos, { endedSos }) {
-    const threat = `${endedSos ? 'ended' : 'is'} under threat; do not call them.`;
-    const opening = endedSos ? 'SOS from' : 'SOS!';
+    const threat = `${endedSos ? 'may still be' : 'is'} ${UNDER_THREAT}`;
     return fit(
         sos,
-        (who) => [`${opening} ${who} ${sos.phone} ${threat}`, `SOS ${who} ${sos.phone} ${threat}`],
-        (who) => [`SOS ${who} ${threat}`, `${who} ${threat}`],
+        (who) => [`SOS! ${who} ${sos.phone} ${threat}`, `SOS! ${who || sos.phone} ${threat}`],
+        (who) => [`${who || sos.phone} ${UNDER_THREAT}`, `${who || 'SOS:'} ${UNDER_THREAT}`],
     );
 }
 
@@ -171,12 +178,11 @@ export function drillText(drill) {
     );
 }
 
-export function threatStandsText({ name, phone, deed, warnedAt }, now) {
-    const warning = `The ${when(warnedAt, now)} warning was real; do not call them.`;
+export function threatStandsText({ name, phone, deed }) {
     return fit(
         { name },
-        (who) => [`Someone ${deed} from the phone of ${who} ${phone}. ${warning}`],
-        (who) => [`SOS ${who}. ${warning}`],
+        (who) => [`Someone ${deed} from the phone of ${who} ${phone}. They may still be ${UNDER_THREAT}`],
+        (who) => [`SOS! ${who} ${phone} may still be ${UNDER_THREAT}`],
     );
 }
 
@@ -191,4 +197,8 @@ export const pinResetText = (owner) =>
     aboutPin(owner, 'asked to reset', 'Their SIM may be stolen. Tell them in person today.');
 
 export const pinWasResetText = (owner) =>
-    aboutPin(owner, 'reset', 'If their SOS or check-in now ends, it may not be their doing.');
+    aboutPin(
+        owner,
+        'reset',
+        'If their SOS or check-in ends now, someone else may have ended it. They may not be safe.',
+    );
