@@ -6,14 +6,14 @@ const lastSeen = ({ seenAt }, now) => (seenAt ? ` Last seen ${lagosMoment(seenAt
 /** A crossing `isRough` if the tracker had long been silent when it was first seen on the other side. */
 const whenCrossed = ({ at, isRough }, now) => `${isRough ? 'before' : 'at'} ${lagosMoment(at, now)}`;
 
-function crossingsWords({ fenceName, crossings }, now) {
+function crossingsWords(crossings, now) {
     const [first, last] = [crossings[0], crossings.at(-1)];
-    const opening = `${first.inside ? 'entered' : 'left'} ${fenceName} ${whenCrossed(first, now)}`;
+    const opening = `It ${first.inside ? 'arrived' : 'left'} ${whenCrossed(first, now)}`;
     const ending = `${last.inside ? 'was back' : 'left'} ${whenCrossed(last, now)}`;
     if (crossings.length === 2) return `${opening} and ${ending}.`;
     if (crossings.length === 3)
         return `${opening}, ${last.inside ? 'left' : 'was back'} ${whenCrossed(crossings[1], now)} and ${ending}.`;
-    return `${opening}, crossed its edge ${crossings.length - 2} more times, and ${ending}.`;
+    return `${opening}, crossed the edge ${crossings.length - 2} more times and ${ending}.`;
 }
 
 /** A fix may have waited out a dead zone, so each of these gives the time at which it really happened. */
@@ -22,20 +22,27 @@ const vehicleAlert = (title, bodyOf) => ({
     words: ({ device, data }, now) => ({ title, body: bodyOf(device.name, data, now) }),
 });
 
-const crossing = (title, verb) =>
-    vehicleAlert(
-        title,
-        (name, { fenceName, seenAt: at, isRough }, now) =>
-            `${name} ${verb} ${fenceName} ${whenCrossed({ at, isRough }, now)}.`,
-    );
+// A vehicle that is taken while armed rings a theft alarm, so a crossing by itself is no cause for worry.
+const crossing = (verb) => ({
+    level: 'routine',
+    words({ device, data: { fenceName, seenAt: at, isRough } }, now) {
+        const title = `${device.name} ${verb} ${fenceName}`;
+        return { title, body: `${title} ${whenCrossed({ at, isRough }, now)}.` };
+    },
+});
 
 export const vehicleEvents = {
-    geofenceEntry: crossing('Geofence entry', 'entered'),
-    geofenceExit: crossing('Geofence exit', 'left'),
-    geofenceCrossings: vehicleAlert(
-        'Geofence exit and entry',
-        (name, data, now) => `${name} ${crossingsWords(data, now)}`,
-    ),
+    geofenceEntry: crossing('arrived at'),
+    geofenceExit: crossing('left'),
+    geofenceCrossings: {
+        level: 'routine',
+        words: ({ device: { name }, data: { fenceName, crossings } }, now) => ({
+            title: crossings.at(-1).inside
+                ? `${name} left ${fenceName} and came back`
+                : `${name} came to ${fenceName} and left`,
+            body: crossingsWords(crossings, now),
+        }),
+    },
     speeding: vehicleAlert(
         'Speeding',
         (name, { speedKmh, speedLimitKmh, seenAt }, now) =>

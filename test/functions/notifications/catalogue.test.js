@@ -9,7 +9,7 @@ import { describeEntry, describeEvent, EVENT_TYPES } from '../../../functions/sh
 import { NAME_MAX_CHARS } from '../../../functions/shared/fields.js';
 import { LANGUAGES } from '../../../functions/shared/homes.js';
 import { INCIDENT_KINDS, incidentNotice, neighbourNotice } from '../../../functions/shared/incidents.js';
-import { LEVELS } from '../../../functions/shared/notices.js';
+import { channelsFor, LEVELS } from '../../../functions/shared/notices.js';
 import { DAY_MS } from '../../../functions/shared/time.js';
 import { check } from '../../support/properties.js';
 
@@ -169,4 +169,20 @@ test('Activity words an event under its device’s present name, and shows what 
     assert.match(describeEntry(entry, { name: 'Gate' }).body, /^Gate is jammed/);
     assert.equal(describeEntry({ title: 'Lock jammed', body: 'From format 1.' }).body, 'From format 1.');
     assert.equal(describeEntry({ ...entry, type: 'constructor' }).body, 'Update Maigadi to read it.');
+});
+
+test('a crossing names the car and the place, is always pushed and listed, and is texted by choice', () => {
+    const titles = {
+        geofenceEntry: 'Corolla arrived at School',
+        geofenceExit: 'Corolla left School',
+        geofenceCrossings: 'Corolla left School and came back',
+    };
+    for (const [type, title] of Object.entries(titles)) {
+        const event = { type, at: AT, device: { name: 'Corolla' }, data: SAMPLE_DATA[type]('School') };
+        assert.equal(describeEvent(event, NOW).title, title);
+        for (const sms of [true, false]) {
+            const channels = channelsFor(EVENT_TYPES[type], { push: false, inApp: false, sms });
+            assert.deepEqual(channels, { push: true, inApp: true, sms });
+        }
+    }
 });
