@@ -20,8 +20,8 @@ const failedDrill = ({ id, name }) => ({
     type: 'contactsUnreachable',
     key: `drill:${id}`,
     icon: 'message-alert-outline',
-    title: `A test did not reach ${name}`,
-    detail: 'An SOS may not reach them either.',
+    title: `Your SOS test may not have reached ${name}`,
+    detail: 'A real SOS may not reach them either.',
     remedy: 'Check the number and test again',
     route: '/contacts',
 });

@@ -22,7 +22,7 @@ const END_UNSENT = {
     type: 'contactsWaiting',
     key: 'sosEnd',
     icon: 'cloud-off-outline',
-    brief: 'Check your SOS',
+    brief: 'Your SOS has ended only on this phone',
     remedy: 'Text them yourself',
     route: '/sos',
 };

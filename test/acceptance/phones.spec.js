@@ -168,7 +168,7 @@ test('a forgotten PIN is reset after the wait, unless the right one stops it', a
     await expect.poll(sos.texts).toEqual([expect.stringContaining('reset the Maigadi safety PIN')]);
 
     await app.sees('Your safety PIN is being reset');
-    await app.sees('Check your phones');
+    await app.sees('A phone asked to reset your safety PIN');
     await app.look('home-pin-reset');
     await app.tap('Stop the reset');
     await app.look('stop-pin-reset');

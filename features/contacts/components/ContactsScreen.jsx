@@ -53,7 +53,7 @@ function ContactList({ contacts, onOpen }) {
                         {...(onOpen && { onPress: () => onOpen(contact) })}
                     >
                         {isTextFailing(contact.drill?.state) && (
-                            <Status tone="caution" words="A test did not reach them" />
+                            <Status tone="caution" words="Your SOS test may not have reached them" />
                         )}
                     </PersonRow>
                 ))}
@@ -88,7 +88,7 @@ function SosTools({ hasContacts }) {
                     <Row
                         icon="timer-outline"
                         title="Check-in"
-                        detail="Your contacts are told if you do not arrive on time."
+                        detail="Set a time. If you have not checked in by then, your contacts are texted."
                         onPress={goTo('/check-in')}
                     />
                 </RowGroup>

@@ -124,7 +124,7 @@ export function NewCheckIn() {
 }
 
 const MORE_TIME = `${CHECK_IN_MORE_MS / MINUTE_MS} more minutes`;
-const OFFLINE_WORDS = 'Your check-in is still on. Get online to confirm it, or ring your contacts.';
+const OFFLINE_WORDS = 'Your check-in is still on. Get online to check in, or ring your contacts.';
 
 const CONFIRM = { action: 'sos.confirmCheckIn', title: 'Check in?', confirm: 'Check in', done: 'Checked in' };
 const ASKS = {
@@ -195,7 +195,7 @@ function NotReady({ hasNoContacts }) {
             <EmptyState
                 icon="timer-outline"
                 title={hasNoContacts ? 'Add a contact first' : 'Set a safety PIN first'}
-                text="A check-in texts your contacts unless you confirm it with your safety PIN."
+                text="You need a safety PIN to check in. If you do not check in on time, your contacts are texted."
             >
                 {hasNoContacts && <Button title="Go to Contacts" onPress={() => router.dismissTo('/contacts')} />}
             </EmptyState>

@@ -13,5 +13,9 @@ export function refuseDuringSos(vault, deed) {
 /** As `refuseDuringSos`, for a change that would also leave a check-in with nobody or nothing to show. */
 export function refuseDuringSosOrCheckIn(vault, deed) {
     refuseDuringSos(vault, deed);
-    if (vault.checkIn) throw new Refusal('checkInActive', `You cannot ${deed} during a check-in. Confirm it first.`);
+    if (vault.checkIn)
+        throw new Refusal(
+            'checkInActive',
+            `You cannot ${deed} during a check-in. Open it and tap “Check in now” first.`,
+        );
 }

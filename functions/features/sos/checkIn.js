@@ -135,7 +135,8 @@ export const startCheckIn = {
         if (!tx.server.sms) throw new Refusal('notSetUp', 'Text messages are not set up, so nobody could be told.');
         refuseWithoutContacts(vault, 'A check-in');
         if (!vault.safetyPinHash) throw new Refusal('noSafetyPin', 'A check-in needs a safety PIN. Set one first.');
-        if (vault.checkIn) throw new Refusal('checkInActive', 'You already have a check-in. Confirm it first.');
+        if (vault.checkIn)
+            throw new Refusal('checkInActive', 'You already have a check-in. Open it and tap “Check in now” first.');
         if (!isInReach(dueAt, tx.now)) {
             const message = `Choose a time in the next 24 hours. It is ${lagosClock(tx.now)} in Lagos.`;
             throw new Refusal('outOfReach', message, { field: 'dueAt' });

@@ -78,8 +78,8 @@ export const accountEvents = {
             body: `You were due at ${lagosMoment(data.dueAt, now)}.`,
             advice: [
                 checkIn?.status === 'missed'
-                    ? 'Maigadi is alerting your contacts. Confirm in the app if you are safe.'
-                    : `Confirm in the app by ${lagosClock(data.alertAt)}, or your contacts will be texted.`,
+                    ? 'Maigadi is alerting your contacts. Check in now if you are safe.'
+                    : `Open Maigadi and check in by ${lagosClock(data.alertAt)}, or your contacts will be texted.`,
             ],
         }),
     },

@@ -38,7 +38,7 @@ test('five contacts, one of whom neither a drill nor an SOS reaches', async ({ a
     await app.look('drill-failed');
     await app.tap('Done');
     await app.text('Trusted contacts · 5 of 5').scrollIntoViewIfNeeded();
-    await app.sees('A test did not reach them');
+    await app.sees('Your SOS test may not have reached them');
     await expect(app.button('Add contact')).toHaveCount(0);
     await app.look('contacts-five');
 
