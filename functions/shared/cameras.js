@@ -19,7 +19,7 @@ export const MAX_RELAYED_SEGMENT_BYTES = 2 * 1024 * 1024;
 export const MAX_CAMERA_EVENTS = 20;
 
 /** When a camera's motion is pushed. */
-export const MOTION_ALERTS = { armed: 'When armed', always: 'Always', never: 'Never' };
+export const MOTION_ALERTS = { armed: 'Night and Away', always: 'Always', never: 'Never' };
 
 export const motionAlertsOf = (device) => device.camera.motionAlerts ?? 'armed';
 

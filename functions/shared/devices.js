@@ -8,7 +8,7 @@ export const DEVICE_KINDS = {
     lock: { label: 'Lock', group: 'locks' },
     smokeDetector: { label: 'Smoke detector', group: 'detectors' },
     gasDetector: { label: 'Gas detector', group: 'detectors' },
-    coDetector: { label: 'Carbon monoxide alarm', group: 'detectors' },
+    coDetector: { label: 'Carbon monoxide detector', group: 'detectors' },
     doorSensor: { label: 'Door sensor', group: 'sensors' },
     motionSensor: { label: 'Motion sensor', group: 'sensors' },
     siren: { label: 'Siren', group: 'sensors' },

@@ -11,8 +11,8 @@ const ALARM = { adapter: 'hook', heartbeatSec: null };
 export const OWN_HARDWARE = {
     sparePhone: { ...TRACKER, adapter: 'osmand', model: 'Spare phone' },
     wiredTracker: { ...TRACKER, adapter: 'traccar', model: 'Wired tracker' },
-    smokeAlarm: { ...ALARM, kind: 'smokeDetector', model: 'Smoke alarm' },
-    gasAlarm: { ...ALARM, kind: 'gasDetector', model: 'Gas alarm' },
+    smokeAlarm: { ...ALARM, kind: 'smokeDetector', model: 'Shelly smoke detector' },
+    gasAlarm: { ...ALARM, kind: 'gasDetector', model: 'Wired gas detector' },
 };
 
 /** It was added through "I already have one", so it has no pairing code and no set-up radio. */

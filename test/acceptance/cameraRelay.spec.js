@@ -40,7 +40,7 @@ test('with no way in: a doorbell’s push, its picture, its recording, live vide
     await app.tap('Live');
     await app.sees(LIVE);
     await expectPlaying(app);
-    await app.sees(/^Relayed by Maigadi · \d+ s behind$/);
+    await app.sees(/^Through Maigadi · \d+ s behind$/);
     await app.sees(/^About 0\.\d MB of data used$/);
     await app.look('camera-relayed');
     await app.tap('Record');
@@ -75,11 +75,11 @@ test('the owner turns the relay off, and at home the camera plays with no intern
 
     await app.tap('Settings', 'tab');
     await app.tap('Always', 'radio');
-    await app.tap('Use the relay', 'switch');
+    await app.tap('Watch through Maigadi', 'switch');
     await app.sees('You can watch only on the camera’s own Wi-Fi');
-    await app.look('camera-privacy', app.button('Use the relay', 'switch'));
+    await app.look('camera-privacy', app.button('Watch through Maigadi', 'switch'));
     await app.tap('Live', 'tab');
-    await app.sees('The relay is turned off');
+    await app.sees('Watching when you are out is turned off');
     await app.seesNo('Camera offline');
     await expect(app.button('Snapshot')).toHaveCount(0);
     await app.look('camera-relay-off');

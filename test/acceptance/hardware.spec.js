@@ -107,7 +107,7 @@ test('a wired tracker reports and is cut through Traccar', async ({ app, request
 });
 
 test('a Shelly smoke alarm reports alarms only', async ({ app }) => {
-    await choose(app, /^Smoke alarm/, LANDING);
+    await choose(app, /^Shelly smoke detector/, LANDING);
     await app.look('own-alarm-form');
     await app.tap('Continue');
     await app.sees('Press its test button');

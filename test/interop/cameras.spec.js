@@ -91,7 +91,7 @@ test('two RTSP cameras are watched at home, and through the relay after a power 
     await app.page.route(/\/v1\/proof/, (route) => route.abort());
     await watch(app, 'Back gate');
     await watch(app, 'Porch');
-    await app.sees(/Relayed by Maigadi/);
+    await app.sees(/Through Maigadi/);
     await app.tap('Playback', 'tab');
     // The oldest is the file that the power cut ended.
     await app.tap(/^(Motion|Recorded) at /, 'radio');

@@ -137,15 +137,15 @@ function RelayChoice({ device }) {
         <Section title="Watching when you are out">
             <RowGroup>
                 <ToggleRow
-                    title="Use the relay"
+                    title="Watch through Maigadi"
                     detail={value ? withRelay : withoutRelay}
                     value={value}
                     onChange={choose}
                 />
             </RowGroup>
             <Text variant="small" ink="inkSoft">
-                The relay passes video through Maigadi only while somebody watches, and deletes it within minutes. The
-                picture that comes with an alert is kept for 7 days, with or without the relay.
+                Video passes through Maigadi only while somebody watches, and is deleted within minutes. The picture
+                that comes with an alert is kept for 7 days, whether this is on or off.
             </Text>
         </Section>
     );

@@ -3,7 +3,7 @@ import { test } from '../../support/fixtures.js';
 test.beforeEach(({ app }) => app.tap('Add your first device'));
 
 test('a gas alarm’s guide', async ({ app }) => {
-    await app.tap(/^Gas alarm/);
+    await app.tap(/^Wired gas detector/);
     await app.type('Name', 'Ilé ìdáná Màmá Olúwadámilọ́lá');
     await app.sees('a certified gas alarm');
     await app.tap('Continue');

@@ -14,7 +14,7 @@ const TAGS = {
 const ROUTES = {
     local: { icon: 'wifi', words: 'Direct, on this Wi-Fi' },
     remote: { icon: 'web', words: 'Direct, over the internet' },
-    relay: { icon: 'cloud-outline', words: 'Relayed by Maigadi' },
+    relay: { icon: 'cloud-outline', words: 'Through Maigadi' },
 };
 
 const delayOf = ({ phase, behindSec }) => phase === 'live' && behindSec && `${behindSec} s behind`;

@@ -18,9 +18,12 @@ const closed = (reason, cause) => new Refusal(reason, `${cause} ${AT_HOME}`, { s
 
 /** Null if the relay is open to this camera. */
 export function relayRefusal({ mediaStore }, { camera }) {
-    if (!mediaStore) return closed('relayNotSetUp', 'Watching from away is not set up on this server.');
-    if (!camera.relays) return closed('relayUnsupported', 'This camera needs an update to be watched from away.');
-    return camera.relayOff ? closed('relayOff', 'The relay is turned off in this camera’s settings.') : null;
+    if (!mediaStore) return closed('relayNotSetUp', 'Watching when you are out is not set up on this server.');
+    if (!camera.relays)
+        return closed('relayUnsupported', 'This camera needs an update before you can watch it when you are out.');
+    return camera.relayOff
+        ? closed('relayOff', 'Watching when you are out is turned off in this camera’s settings.')
+        : null;
 }
 
 /** Counts `spanMs` of relayed video against the account, or throws if its minutes are used up. */
@@ -29,9 +32,9 @@ export async function spendRelayTime(tx, ownerId, spanMs) {
     const minutes = profile?.relayMinutes ?? settings().MAIGADI_RELAY_MINUTES;
     const month = formatLagos(tx.now, 'yyyy-MM');
     const usedMs = usage?.month === month ? usage.usedMs : 0;
-    if (minutes === 0) throw closed('relayUsedUp', 'This account has no minutes for watching from away.');
+    if (minutes === 0) throw closed('relayUsedUp', 'This account has no minutes for watching when you are out.');
     if (usedMs >= minutes * MINUTE_MS) {
-        throw closed('relayUsedUp', 'This month’s minutes for watching from away are used up.');
+        throw closed('relayUsedUp', 'This month’s minutes for watching when you are out are used up.');
     }
     if (spanMs > 0) tx.set(usagePath(ownerId), { month, usedMs: usedMs + spanMs });
 }

@@ -14,7 +14,7 @@ jest.useFakeTimers();
 
 const GATE = { id: 'gate', camera: { localUrl: 'local' } };
 
-const NO_RELAY = { reason: 'relayOff', message: 'The relay is turned off.' };
+const NO_RELAY = { reason: 'relayOff', message: 'Watching when you are out is turned off.' };
 const PASS_ID = `phone-${Date.UTC(2100, 0)}`;
 const PASS = { id: PASS_ID, secret: createHmac('sha256', 'KEY').update(`pass:${PASS_ID}`).digest('hex') };
 

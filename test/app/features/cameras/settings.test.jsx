@@ -20,7 +20,7 @@ const GATE = {
 };
 
 const FOR_BATTERY = ['Battery 78%', 'Motion sensitivity', 'Power-save mode'];
-const FOR_OWNER = ['Use the relay', 'Remove device'];
+const FOR_OWNER = ['Watch through Maigadi', 'Remove device'];
 const ALL = [...FOR_BATTERY, 'Motion alerts', ...FOR_OWNER];
 
 async function settingsOn(Route, role, traits) {
