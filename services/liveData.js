@@ -13,7 +13,7 @@ import {
 } from 'firebase/firestore';
 
 import { queueListener } from './loadOrder.js';
-import { logError } from './log.js';
+import { logError, logIfBug } from './log.js';
 import { platform } from './platform.js';
 import { checkDate, dated, idToken } from './server.js';
 import { clamp } from '../functions/shared/clamp.js';
@@ -28,6 +28,7 @@ const PAGE_LIMIT_MS = 300000;
 
 /** Firestore gives these codes for a malformed request or a missing index. An error with no code is our own. */
 function logIfOurFault(error, during) {
+    if (error.name === 'TimeoutError') return;
     if ([undefined, 'invalid-argument', 'failed-precondition'].includes(error.code)) logError(error, during);
 }
 
@@ -136,7 +137,10 @@ export function openPages(path, matching = {}) {
 /** Writes fields that the rules leave to the owner. A transaction fails offline, where a plain write would queue. */
 export async function savePreference(path, fields) {
     // Otherwise Firestore would wait for a new token, and write whenever that came.
-    await withTimeLimit(idToken(), CALL_LIMIT_MS).catch(() => Promise.reject(new Problem('offline')));
+    await withTimeLimit(idToken(), CALL_LIMIT_MS).catch((error) => {
+        logIfBug(error, 'renewing the ID token');
+        throw new Problem('offline');
+    });
     const { db } = platform.backend;
     await dated(async (editedAt) => {
         const update = async (tx) => void tx.update(doc(db, path), { ...fields, editedAt });

@@ -8,17 +8,21 @@
 import { platform } from './platform.js';
 import { Problem } from '../utils/problemWords.js';
 
-// These are the everyday failures of a poor connection, and the user has been told of them.
-const isExpected = (error) => error instanceof Problem || ['TimeoutError', 'AbortError'].includes(error?.name);
+// The server gives these reasons for a call that breaks its schema, which the app should never have sent.
+const MALFORMED_CALL_REASONS = ['invalid', 'unknownAction'];
+// `fetch` throws a TypeError with one of these messages when there is no network.
+const NO_NETWORK = /^(network|failed to fetch|fetch failed)/i;
 
-export function logError(error, during) {
-    if (!isExpected(error)) platform.logger?.error(error, during);
+function isBug(error) {
+    if (error instanceof Problem) return MALFORMED_CALL_REASONS.includes(error.reason);
+    return ['TypeError', 'ReferenceError', 'RangeError'].includes(error?.name) && !NO_NETWORK.test(error.message);
 }
 
-// `fetch` also throws a TypeError when there is no network.
-const isBug = (error) =>
-    ['TypeError', 'ReferenceError', 'RangeError'].includes(error?.name) &&
-    !/^(network|failed to fetch|fetch failed)/i.test(error.message);
+/** Logs any failure except an ordinary Problem, which has words for the user, and work that the app itself aborted. */
+export function logError(error, during) {
+    const isExpected = error instanceof Problem ? !isBug(error) : error?.name === 'AbortError';
+    if (!isExpected) platform.logger?.error(error, during);
+}
 
 /** For a call that the phone or a provider often refuses, as when a permission is off. It logs only programming errors. */
 export function logIfBug(error, during) {
@@ -28,5 +32,11 @@ export function logIfBug(error, during) {
 /** For the `catch` of work that the app can carry on without: logs the failure, and gives `fallback` in its place. */
 export const logFailure = (during, fallback) => (error) => {
     logError(error, during);
+    return fallback;
+};
+
+/** As `logFailure`, for work that waits on the network, where running out of time means only a poor connection. */
+export const logUnlessTimeout = (during, fallback) => (error) => {
+    if (error?.name !== 'TimeoutError') logError(error, during);
     return fallback;
 };

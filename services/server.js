@@ -1,5 +1,6 @@
 import { noteServerTime, phoneNow, timeNow } from './clock.js';
 import { newId } from './ids.js';
+import { logIfBug } from './log.js';
 import { platform } from './platform.js';
 import { CALL_LIMIT_MS, withTimeLimit } from '../functions/shared/timeLimit.js';
 import { PIN_PROMPTS } from '../functions/shared/wrongPins.js';
@@ -27,6 +28,7 @@ export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS, withou
     const answered = post(name, body, { signal: abort.signal, withoutToken });
     const { result, error } = await withTimeLimit(answered, limitMs).catch((failure) => {
         abort.abort();
+        logIfBug(failure, 'calling the server');
         throw new Problem(failure.name === 'TimeoutError' ? 'noAnswer' : 'offline');
     });
     if (result) return result;

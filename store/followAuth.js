@@ -1,7 +1,7 @@
 import { onAuthStateChanged, onIdTokenChanged, signOut } from 'firebase/auth';
 
 import { clearPhone } from './clearPhone.js';
-import { logError } from '../services/log.js';
+import { logError, logIfBug } from '../services/log.js';
 import { observe } from '../services/observe.js';
 import { platform } from '../services/platform.js';
 import {
@@ -16,11 +16,15 @@ import {
 } from '../services/session.js';
 
 /** Null while the token has expired and cannot be renewed. */
-const phoneInToken = (user) =>
-    user.getIdTokenResult().then(
-        ({ claims }) => ({ id: claims.phoneId, trusted: !claims.askForPin }),
-        () => null,
-    );
+async function phoneInToken(user) {
+    try {
+        const { claims } = await user.getIdTokenResult();
+        return { id: claims.phoneId, trusted: !claims.askForPin };
+    } catch (error) {
+        logIfBug(error, 'reading the ID token');
+        return null;
+    }
+}
 
 /** Keeps the session in step with Firebase Auth, and clears the phone after a sign-out, at the next start if need be. */
 export function followAuth(store, storages) {

@@ -2,10 +2,11 @@ import { lockAsync, OrientationLock, unlockAsync } from 'expo-screen-orientation
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 
+import { logIfBug } from '../../services/log.js';
 import Overlay from '../overlays/Overlay.jsx';
 
 // A tablet in split view refuses to turn, and the picture then fills the window as it is.
-const stayAsIs = () => {};
+const stayAsIs = (error) => logIfBug(error, 'turning the screen');
 
 /** Shows `children` in place, or sideways over the whole screen. A phone's player plays on while its view moves. */
 export default function PhoneFullscreen({ open, label, onClose, children }) {

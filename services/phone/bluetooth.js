@@ -2,6 +2,7 @@ import { BleErrorCode, BleManager, ScanMode, State } from 'react-native-ble-plx'
 
 import { mayLookNearby } from './nearbyPermission.js';
 import { Problem } from '../../utils/problemWords.js';
+import { logError, logIfBug } from '../log.js';
 
 const STATE_FAILURES = {
     [State.PoweredOff]: 'bluetoothOff',
@@ -35,14 +36,18 @@ export const bluetooth = {
 
     /** After `prepare`, calls `onFound({ name, rssi })` for each advertisement. Gives the function that stops it. */
     scan(onFound, onFailure) {
-        const fail = (error) => onFailure(new Problem(SCAN_FAILURES[error.errorCode] ?? 'nothingFound'));
+        const fail = (error) => {
+            const reason = SCAN_FAILURES[error.errorCode];
+            if (!reason) logError(error, 'scanning with Bluetooth');
+            onFailure(new Problem(reason ?? 'nothingFound'));
+        };
         const hear = (error, device) => {
             if (error) fail(error);
             // iOS gives 127 when it has no reading, which would rank as the nearest lock.
             else if (device.rssi < 0) onFound({ name: device.localName ?? device.name ?? '', rssi: device.rssi });
         };
         manager.startDeviceScan(null, { allowDuplicates: true, scanMode: ScanMode.LowLatency }, hear).catch(fail);
-        // Stopping fails only when Bluetooth has gone off, which has stopped the scan already.
-        return () => manager.stopDeviceScan().catch(() => {});
+        // The phone refuses to stop only when Bluetooth has gone off, which has stopped the scan already.
+        return () => manager.stopDeviceScan().catch((error) => logIfBug(error, 'stopping a Bluetooth scan'));
     },
 };

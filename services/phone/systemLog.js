@@ -1,13 +1,16 @@
+import { Problem } from '../../utils/problemWords.js';
 import { logError } from '../log.js';
 
 /** A Logger that writes to the phone's own log. It leaves out the message, in which a library may quote a PIN. */
 export const systemLog = {
     error(error, during) {
+        // Only a Problem's reason is a fixed word. A library may put anything in its error's `reason`.
+        const code = error instanceof Problem ? error.reason : error?.code;
         const frames = String(error?.stack)
             .split('\n')
             .filter((line) => /^\s+at /.test(line));
         // eslint-disable-next-line no-console -- React Native sends the console to logcat and to iOS's log.
-        console.warn([`Failed: ${during} (${error?.name}, ${error?.code ?? 'no code'})`, ...frames].join('\n'));
+        console.warn([`Failed: ${during} (${error?.name}, ${code ?? 'no code'})`, ...frames].join('\n'));
     },
 };
 

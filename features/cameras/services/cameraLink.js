@@ -11,7 +11,7 @@ import { TOKEN_LIFE_MS } from '../../../functions/shared/cameras.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
 import { newId } from '../../../services/ids.js';
-import { logFailure } from '../../../services/log.js';
+import { logUnlessTimeout } from '../../../services/log.js';
 import { Problem } from '../../../utils/problemWords.js';
 
 // A camera on the same Wi-Fi has usually answered by then, which saves asking the server at all.
@@ -26,7 +26,7 @@ const PROOF_LASTS_MS = SECOND_MS;
 // By device: `{ opening, link, foundAt }`. The last two are absent until it has opened.
 const links = new Map();
 
-const within = (limitMs, work) => withTimeLimit(work, limitMs).catch(logFailure('finding a camera', null));
+const within = (limitMs, work) => withTimeLimit(work, limitMs).catch(logUnlessTimeout('finding a camera', null));
 
 /** What answers the challenge at `address`, if anything. */
 async function askForProof(address, query) {

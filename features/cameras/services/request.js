@@ -1,5 +1,6 @@
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { withTimeLimit } from '../../../functions/shared/timeLimit.js';
+import { logIfBug } from '../../../services/log.js';
 import { Problem } from '../../../utils/problemWords.js';
 
 const ANSWER_LIMIT_MS = 8 * SECOND_MS;
@@ -13,7 +14,8 @@ export async function request(url, { limitMs = ANSWER_LIMIT_MS, ...options } = {
     const read = async (response) => ({ ok: response.ok, status: response.status, text: await response.text() });
     try {
         return await withTimeLimit(fetch(url, { ...options, signal: abort.signal }).then(read), limitMs);
-    } catch {
+    } catch (error) {
+        logIfBug(error, 'sending a request to a camera');
         throw unreachable();
     } finally {
         abort.abort();
@@ -21,7 +23,7 @@ export async function request(url, { limitMs = ANSWER_LIMIT_MS, ...options } = {
 }
 
 /** Null for text that is not JSON, such as a Wi-Fi network's sign-in page. */
-export function readJson(text) {
+function readJson(text) {
     try {
         return JSON.parse(text);
     } catch {

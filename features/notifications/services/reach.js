@@ -4,7 +4,7 @@ import { SECOND_MS } from '../../../functions/shared/time.js';
 import { CALL_LIMIT_MS, withTimeLimit } from '../../../functions/shared/timeLimit.js';
 import { onReturnToApp } from '../../../services/appState.js';
 import { selectLive } from '../../../services/connection.js';
-import { logFailure, logIfBug } from '../../../services/log.js';
+import { logFailure, logIfBug, logUnlessTimeout } from '../../../services/log.js';
 import { observe } from '../../../services/observe.js';
 import { platform } from '../../../services/platform.js';
 import { callInBackground } from '../../../services/server.js';
@@ -31,7 +31,7 @@ async function checkReach(store) {
     else if (selectReach(store.getState()) === 'blocked') store.dispatch(reachFound('checking'));
     if (!selectLive(store.getState())) return;
 
-    registering = registering.then(() => register(allowed)).catch(logFailure('registering for pushes', 'failed'));
+    registering = registering.then(() => register(allowed)).catch(logUnlessTimeout('registering for pushes', 'failed'));
     const reach = await registering;
     if (allowed && selectReach(store.getState()) !== 'blocked') store.dispatch(reachFound(reach));
 }

@@ -2,7 +2,7 @@ import { queuedPath } from './evidenceQueue.js';
 import { EVIDENCE_FORMATS } from '../../../functions/shared/sos.js';
 import { formatLagos } from '../../../functions/shared/time.js';
 import { CALL_LIMIT_MS, withTimeLimit } from '../../../functions/shared/timeLimit.js';
-import { logFailure } from '../../../services/log.js';
+import { logFailure, logUnlessTimeout } from '../../../services/log.js';
 import { platform } from '../../../services/platform.js';
 import { Problem } from '../../../utils/problemWords.js';
 
@@ -23,7 +23,7 @@ async function copyOf(item) {
     if (copies.has(path)) return path;
     const read = async () =>
         item.onPhone ? platform.files.read(queuedPath(item)) : platform.mediaStore.get(item.storagePath);
-    const bytes = await withTimeLimit(read(), 3 * CALL_LIMIT_MS).catch(logFailure('loading evidence', null));
+    const bytes = await withTimeLimit(read(), 3 * CALL_LIMIT_MS).catch(logUnlessTimeout('loading evidence', null));
     if (!bytes) throw new Problem('noEvidence', { message: 'It did not load. Check your connection and try again.' });
     await writeCopy(path, bytes);
     return path;

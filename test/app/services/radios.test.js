@@ -1,5 +1,7 @@
 import { DeviceEventEmitter, NativeModules, PermissionsAndroid, Platform } from 'react-native';
 
+import { provide } from '../../../services/platform.js';
+
 // Both libraries' own JavaScript runs, over native halves that answer as their Kotlin and Swift do.
 const resolving = (...names) => Object.fromEntries(names.map((name) => [name, jest.fn(async () => {})]));
 const ble = resolving('createClient', 'state', 'startDeviceScan', 'stopDeviceScan', 'addListener', 'removeListeners');
@@ -42,6 +44,18 @@ test('a scan passes over readings with no signal strength, and says when Locatio
     expect(onFound.mock.calls).toEqual([[{ name: 'Lock', rssi: -60 }]]);
     expect(onFailure.mock.lastCall[0].reason).toBe('locationOff');
     expect(ble.stopDeviceScan).toHaveBeenCalled();
+});
+
+test('a scan logs a failure that has no words of its own, but not Bluetooth going off', async () => {
+    const logger = { error: jest.fn() };
+    provide({ logger });
+    await bluetooth.prepare();
+    const stop = bluetooth.scan(jest.fn(), jest.fn());
+    const [poweredOff, cannotStart] = [102, 600].map((errorCode) => JSON.stringify({ errorCode }));
+    for (const failure of [poweredOff, cannotStart]) DeviceEventEmitter.emit('ScanEvent', [failure, null]);
+    ble.stopDeviceScan.mockRejectedValueOnce(new Error(poweredOff));
+    await stop();
+    expect(logger.error.mock.calls.map(([error]) => error.errorCode)).toEqual([600]);
 });
 
 test('the code is the proof of possession, and the network goes as typed', async () => {

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { provide } from '../../../services/platform.js';
 import { createSafeStorage, MAX_VALUE_BYTES, READ_LIMIT_MS, WRITE_AGAIN_MS } from '../../../services/safeStorage.js';
 import { check } from '../../support/properties.js';
 
@@ -39,9 +40,12 @@ test.each([
 test.each([
     ['stuck', [10 * READ_LIMIT_MS]],
     ['failing', ['fail', 'fail', 'fail']],
-])('a key whose read is %s is never overwritten, yet a sign-out removes it', async (_kind, fates) => {
+])('a key whose read is %s is logged and never overwritten, yet a sign-out removes it', async (_kind, fates) => {
+    const logger = { error: jest.fn() };
+    provide({ logger });
     const { disk, storage } = setUp(fates);
     expect(await within(READ_LIMIT_MS, storage.getItem('key'))).toBeNull();
+    expect(logger.error.mock.calls).toEqual([[expect.any(Error), 'reading from storage']]);
     await within(WRITE_AGAIN_MS, storage.setItem('key', 'empty'));
     expect(disk).toEqual({ value: 'saved', health: [false] });
 

@@ -1,5 +1,6 @@
 import { logUncaughtErrors, systemLog } from '../../../services/phone/systemLog.js';
 import { provide } from '../../../services/platform.js';
+import { Problem } from '../../../utils/problemWords.js';
 
 test('the phone’s log gets where a failure arose, and never its message', () => {
     const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
@@ -7,6 +8,19 @@ test('the phone’s log gets where a failure arose, and never its message', () =
     const [[line]] = warn.mock.calls;
     expect(line).toMatch(/^Failed: keeping the safety PIN \(TypeError.*\n.*systemLog\.test\.js/);
     expect(line.replaceAll(process.cwd(), '')).not.toContain('2580');
+});
+
+test('it gets the reason of a Problem, but not its details, nor a library’s own reason', () => {
+    const warn = jest.spyOn(console, 'warn').mockImplementation(() => {});
+    function headingFor(error) {
+        systemLog.error(error, 'a change');
+        return warn.mock.lastCall[0].split(/\n\s+at /)[0];
+    }
+    const refusal = new Problem('invalid', { message: '2580 is too short.', field: 'pin' });
+    expect(headingFor(refusal)).toBe('Failed: a change (Error, invalid)');
+    expect(headingFor(Object.assign(new Error(), { reason: 'Lock 1A2B is gone' }))).toBe(
+        'Failed: a change (Error, no code)',
+    );
 });
 
 test('uncaught errors and rejections reach the logger, and a fatal one still reaches React Native', () => {

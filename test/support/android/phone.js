@@ -47,7 +47,7 @@ function loadApp(phone, app) {
     for (const file of ['audioRecorder.js', 'foregroundService.js', 'homeScreen.jsx', 'location.js']) {
         Object.assign(services, require(`../../../services/phone/${file}`));
     }
-    require('../../../services/platform.js').provide(services);
+    require('../../../services/platform.js').provide({ ...services, logger: phone.logger });
 
     const sos = require('../../../features/sos/slice.js');
     const { runSos, tapSos } = require('../../../features/sos/services/runSos.js');

@@ -224,3 +224,14 @@ test('a microphone that is first allowed during the SOS records from a pocket to
     await phone.pass(MINUTE_MS);
     expect(secondsUploaded(phone)).toBeGreaterThanOrEqual(59);
 });
+
+test('a foreground service that never begins is logged', async () => {
+    const phone = createAndroidPhone({ logger: { error: jest.fn() } });
+    phone.runService = () => {};
+    phone.open();
+    await phone.pass(0);
+    phone.app.tapSos();
+    await phone.pass(6000);
+    const timeout = expect.objectContaining({ name: 'TimeoutError' });
+    expect(phone.logger.error).toHaveBeenCalledWith(timeout, 'keeping the app running for an SOS');
+});
