@@ -8,6 +8,7 @@ import {
     joinRequestsReceived,
     ownHomesReceived,
 } from './slice.js';
+import { powerCutConcerns } from './utils/powerCuts.js';
 import { homePath } from '../../functions/shared/homes.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { timeNow } from '../../services/clock.js';
@@ -47,4 +48,5 @@ function watchInvitations({ store }) {
 export const homesFeature = {
     slices: [{ slice: homesSlice, version: 1 }],
     whileSignedIn: [watchOwnHomes, watchJoinedHomes, watchJoinRequests, watchInvitations, keepHomesCurrent],
+    concerns: powerCutConcerns,
 };

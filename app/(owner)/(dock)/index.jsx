@@ -3,7 +3,7 @@ import ModeSwitch from '../../../features/arming/components/ModeSwitch.jsx';
 import { BridgeTile } from '../../../features/bridges/components/BridgeScreen.jsx';
 import CameraTile from '../../../features/cameras/components/CameraTile.jsx';
 import DetectorTile from '../../../features/detectors/components/DetectorTile.jsx';
-import HomeScreen from '../../../features/devices/components/HomeScreen.jsx';
+import HomeScreen from '../../../features/homes/components/HomeScreen.jsx';
 import HomeSwitcher from '../../../features/homes/components/HomeSwitcher.jsx';
 import Invitations from '../../../features/homes/components/Invitations.jsx';
 import LockTile from '../../../features/locks/components/LockTile.jsx';

@@ -4,9 +4,9 @@ import { Provider } from 'react-redux';
 
 import { useCamera } from '../../../../features/cameras/hooks/useCamera.js';
 import { devicesReceived, devicesSettled } from '../../../../features/devices/slice.js';
-import { deviceConcerns } from '../../../../features/devices/utils/concerns.js';
 import { keepHomesCurrent } from '../../../../features/homes/services/keepHomesCurrent.js';
 import { joinedHomeReceived } from '../../../../features/homes/slice.js';
+import { powerCutConcerns } from '../../../../features/homes/utils/powerCuts.js';
 import LockScreen from '../../../../features/locks/components/LockScreen.jsx';
 import { lockConcerns } from '../../../../features/locks/index.js';
 import { lockReceived } from '../../../../features/locks/slice.js';
@@ -103,7 +103,7 @@ test('family read the names in a lock’s log, and are not asked to name a key',
 test('Home never sends staff to a PIN list or to a choice that they do not have', () => {
     const silent = ['one', 'other'].map((id) => ({ ...GATE, id, online: false, lastSeenAt: 1 }));
     const routesFor = (role) =>
-        resultOf(() => useVerdict([deviceConcerns, lockConcerns]), joinedAs(role, [DOOR, ...silent])).concerns.map(
+        resultOf(() => useVerdict([powerCutConcerns, lockConcerns]), joinedAs(role, [DOOR, ...silent])).concerns.map(
             ({ route }) => route,
         );
     expect(routesFor('family')).toEqual(['/lock/door', '/notifications']);

@@ -3,10 +3,10 @@ import { Text } from 'react-native';
 
 import { camerasFeature } from '../../../../features/cameras/index.js';
 import { stillTaken } from '../../../../features/cameras/slice.js';
-import HomeScreen from '../../../../features/devices/components/HomeScreen.jsx';
 import { devicesFeature } from '../../../../features/devices/index.js';
 import { SETTLE_MS } from '../../../../features/devices/services/followDevices.js';
 import { devicesReceived, selectDevices, selectDevicesUpdatedAt } from '../../../../features/devices/slice.js';
+import HomeScreen from '../../../../features/homes/components/HomeScreen.jsx';
 import { homesFeature } from '../../../../features/homes/index.js';
 import { selectHomes } from '../../../../features/homes/selectors.js';
 import { locksFeature } from '../../../../features/locks/index.js';

@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { nameToGreet } from '../../../../features/devices/components/Greeting.jsx';
-import HomeScreen from '../../../../features/devices/components/HomeScreen.jsx';
 import { devicesReceived } from '../../../../features/devices/slice.js';
+import { nameToGreet } from '../../../../features/homes/components/Greeting.jsx';
+import HomeScreen from '../../../../features/homes/components/HomeScreen.jsx';
 import { networkChanged, serverAnswered } from '../../../../services/connection.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 

@@ -3,7 +3,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
 import Greeting from './Greeting.jsx';
-import TileRow from './TileRow.jsx';
 import Button from '../../../components/Button.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import Screen from '../../../components/screen/Screen.jsx';
@@ -18,10 +17,11 @@ import { useMay } from '../../../hooks/useMay.js';
 import { useColumns } from '../../../hooks/useWindowSize.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectStorageWorking } from '../../../services/storageHealth.js';
-import { selectChosenHome, selectDevicesIn, selectHasSeveralHomes } from '../../homes/selectors.js';
-import { selectInvitations } from '../../homes/slice.js';
-import { selectDevices, selectDevicesUpdatedAt, selectOwnDevices } from '../slice.js';
-import { homeRows } from '../utils/homeRows.js';
+import TileRow from '../../devices/components/TileRow.jsx';
+import { selectDevices, selectDevicesUpdatedAt, selectOwnDevices } from '../../devices/slice.js';
+import { homeRows } from '../../devices/utils/homeRows.js';
+import { selectChosenHome, selectDevicesIn, selectHasSeveralHomes } from '../selectors.js';
+import { selectInvitations } from '../slice.js';
 
 function StorageNotice() {
     if (useSelector(selectStorageWorking)) return null;
