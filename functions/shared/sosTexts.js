@@ -3,34 +3,17 @@
  * They are made from `{ name, phone, link, fix, startedAt, endedAt, lastHeardAt }`.
  */
 import { NAME_MAX_CHARS } from './fields.js';
+import { foldName, PART_CHARS } from './gsm.js';
 import { FRESH_FIX_MS, isApproximate } from './sos.js';
 import { ageInWords, lagosMoment } from './time.js';
+import { upToFirstName } from './titles.js';
 
-/** Letters that are not a plain one with a mark: Hausa's hooks, other West African letters, and Europe's. */
-const LETTERS = {
-    ...{ ɓ: 'b', ɗ: 'd', ƙ: 'k', ƴ: 'y', ŋ: 'ng', ǝ: 'e', ə: 'e', ɛ: 'e', ɔ: 'o', ɍ: 'r' },
-    ...{ ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i', '’': "'", '‘': "'", ʼ: "'" },
-};
-
-function foldLetter(letter) {
-    const plain = LETTERS[letter.toLowerCase()] ?? '';
-    return letter === letter.toLowerCase() ? plain : plain.replace(/^./, (first) => first.toUpperCase());
-}
-
-/** Latin text as ASCII; other scripts are dropped. For the phone, where any-ascii's tables would add half a megabyte. */
-export const foldLatin = (text) => text.normalize('NFKD').replace(/[^ -~]/gu, foldLetter);
-
-export const PART_CHARS = 160;
-const TITLE = /^(mr|mrs|ms|miss|dr|prof|engr|barr|chief|pastor|rev|alh|alhaji|alhaja|hajiya|hajia|mallam|malam)\.?$/i;
-
-/** A name in characters that GSM-7 has. `toAscii` can bring more scripts. */
-export const foldName = (name, toAscii = foldLatin) =>
-    toAscii(name.replace(/[\p{So}\p{Sk}]/gu, ' ')).replace(/[^ -Z_a-z]/g, '');
+export { foldName };
 
 /** The whole name, then with one more word dropped each time, down to the first name. */
 function shorterNames(name) {
     const words = foldName(name).slice(0, NAME_MAX_CHARS).split(' ').filter(Boolean);
-    const fewest = words.findIndex((word) => !TITLE.test(word)) + 1 || words.length;
+    const fewest = upToFirstName(words).length;
     return Array.from({ length: words.length - fewest + 1 }, (_, cut) => words.slice(0, words.length - cut).join(' '));
 }
 

@@ -3,24 +3,12 @@ import { useSelector } from 'react-redux';
 
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/theme.js';
+import { upToFirstName } from '../../../functions/shared/titles.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useCramped } from '../../../hooks/useWindowSize.js';
 import { selectProfile } from '../../../services/session.js';
 
-const TITLES = new Set(
-    `alhaja alhaji alh amb apostle arc barr barrister bishop capt chief col comrade dame deacon deaconess doctor dr
-    elder engineer engr evang fr gen hajia hajiya high hon imam lady lolo madam malam mallam miss mr mrs ms oba otunba
-    pastor pharm prof professor pst rev sen senator sheikh sir surv`.split(/\s+/),
-);
-
-const isTitle = (word) => TITLES.has(word.toLowerCase().replace(/[.(),]/g, ''));
-
-/** The first name, after any titles that come before it: "Dr. Emeka" for Dr. Emeka Okafor. */
-export function nameToGreet(fullName) {
-    const words = fullName.split(' ');
-    const nameAt = words.findIndex((word) => !isTitle(word));
-    return nameAt < 0 ? fullName : words.slice(0, nameAt + 1).join(' ');
-}
+export const nameToGreet = (fullName) => upToFirstName(fullName.split(' ')).join(' ');
 
 function partOfDay(hour) {
     if (hour < 12) return 'morning';

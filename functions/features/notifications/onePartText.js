@@ -2,7 +2,7 @@
 import anyAscii from 'any-ascii';
 
 import { NAME_MAX_CHARS, tidy } from '../../shared/fields.js';
-import { foldName, PART_CHARS } from '../../shared/sosTexts.js';
+import { foldName, PART_CHARS } from '../../shared/gsm.js';
 
 const TYPED_BY_A_USER = /name$|^place$/i;
 const READABLE_NAME_CHARS = [NAME_MAX_CHARS, 40, 30, 20];

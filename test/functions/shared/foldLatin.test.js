@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import anyAscii from 'any-ascii';
 
-import { foldLatin } from '../../../functions/shared/sosTexts.js';
+import { foldLatin } from '../../../functions/shared/gsm.js';
 
 test('the phone folds a Latin name just as the server does, so both send the same text', () => {
     const names = ['Ọláṣùbọ̀mí Ẹ̀bùn', 'Ɗanjuma Ɓello Ƙasim ʼƳar’adua', 'Ṅgọzị Ụzọ', 'Ŋɔzɛ', 'Søren Łukasz Weiß Çelik'];
