@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 
+import { isProgrammingError } from './log.js';
 import { SyncClient } from './protocol/SyncClient.js';
 import { ROLES } from './roles/index.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../functions/shared/time.js';
@@ -194,8 +195,9 @@ export class BridgedDevice {
         try {
             if (canSend) await this.#exchange();
         } catch (error) {
-            // The bridge's own sync says when the server cannot be reached, and when a device has been removed.
-            if (error.status && error.status !== 410) this.log(`reporting for ${this.outside?.name}`, error);
+            // A network failure and a removed device (410) are not logged here, because the bridge's own sync handles both.
+            const isRefused = error.status && error.status !== 410;
+            if (isRefused || isProgrammingError(error)) this.log(`reporting for ${this.outside?.name}`, error);
             if (!this.#isStopped) this.#pause = setTimeout(() => this.reportNow(), REPORT_AGAIN_MS);
         }
         this.#sending = null;

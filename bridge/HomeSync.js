@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { isProgrammingError } from './log.js';
 import { SyncClient } from './protocol/SyncClient.js';
 import { SECOND_MS } from '../functions/shared/time.js';
 
@@ -73,7 +74,7 @@ export class HomeSync {
             await this.#bridge.onRemoved();
             return 'starting';
         }
-        if (this.status !== 'offline') this.#bridge.log('reaching the server', error);
+        if (this.status !== 'offline' || isProgrammingError(error)) this.#bridge.log('reaching the server', error);
         return 'offline';
     }
 

@@ -10,6 +10,7 @@ import { CameraLink } from './cameras/CameraLink.js';
 import { cameraNetwork } from './cameras/homeNetwork.js';
 import { listingOf } from './DeviceFinder.js';
 import { DurableFile } from './DurableFile.js';
+import { describeError, log } from './log.js';
 import { MatterLink } from './matter/MatterLink.js';
 import { labelText } from './protocol/SyncClient.js';
 import { readSettings } from './settings.js';
@@ -20,8 +21,6 @@ import { DEVICE_KINDS } from '../functions/shared/devices.js';
 const USAGE = `Usage:
   npm run bridge -- [SERVER_ADDRESS]    Runs the bridge. The address may be in MAIGADI_PUBLIC_URL instead.
   npm run bridge -- list [--json]       Shows what it can see.`;
-
-const log = (doing, error) => console.error(`Failed while ${doing}: ${error.cause?.message ?? error.message}`);
 
 const fileOpener = (settings) => (name, format) =>
     new DurableFile(join(settings.MAIGADI_BRIDGE_DIR, `${name}.json`), format);
@@ -101,6 +100,7 @@ async function main() {
 }
 
 main().catch((error) => {
-    console.error(error.message);
+    // Node throws a TypeError for a mistyped option, but that is no fault in the program.
+    console.error(/^ERR_PARSE_ARGS/.test(error.code) ? USAGE : describeError(error));
     process.exit(1);
 });

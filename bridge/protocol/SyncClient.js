@@ -37,6 +37,7 @@ export class SyncClient {
     async sync(report, signal) {
         const acks = this.#acks.slice(0, MAX_ACKS);
         const reply = await this.call('sync', { body: { ...report, acks }, signal });
+        if (!reply) throw new Error('The reply was cut short, or did not come from a Maigadi server.');
         this.#acks = this.#acks.filter((ack) => !acks.includes(ack));
         return reply;
     }

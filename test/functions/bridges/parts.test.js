@@ -11,6 +11,7 @@ import fc from 'fast-check';
 
 import { Clock } from '../../../bridge/Clock.js';
 import { DurableFile } from '../../../bridge/DurableFile.js';
+import { log } from '../../../bridge/log.js';
 import { readSettings } from '../../../bridge/settings.js';
 import { recognise } from '../../../bridge/zigbee/exposes.js';
 import { check } from '../../support/properties.js';
@@ -88,6 +89,37 @@ describe('a Zigbee device', () => {
                 assert.deepEqual(rolesOf(nonsense, nonsense), []);
             }),
         );
+    });
+});
+
+describe('the log', () => {
+    async function linesFor(t, ...failures) {
+        const printed = t.mock.method(console, 'error', () => {}).mock;
+        for (const fail of failures) await fail().catch((error) => log('testing', error));
+        return printed.calls.map((call) => call.arguments[0]);
+    }
+
+    test('gives each programming error once, with its file and line', async (t) => {
+        const [one, another] = [async () => null.first, async () => null.second];
+        const lines = await linesFor(t, one, one, another, one);
+        assert.equal(lines.length, 2);
+        for (const line of lines) assert.match(line, /^Failed while testing: TypeError: .+\n.+parts\.test\.js:\d+/);
+    });
+
+    test('gives only the cause of a network failure, each time', async (t) => {
+        const fail = () => Promise.reject(new TypeError('fetch failed', { cause: new Error('No route to host') }));
+        assert.deepEqual(await linesFor(t, fail, fail), Array(2).fill('Failed while testing: No route to host'));
+    });
+
+    test('holds no PIN or password that Node has quoted', async (t) => {
+        const lines = await linesFor(
+            t,
+            async () => Buffer.alloc('048213'),
+            async () => JSON.parse('pin 048213'),
+            async () => new Request('http://admin:sesame@127.0.0.1/'),
+        );
+        assert.equal(lines.length, 3);
+        assert.doesNotMatch(lines.join(), /048213|sesame/);
     });
 });
 

@@ -35,6 +35,25 @@ test('a bridge offers what it recognises, and a smoke alarm behind it rings the 
     assert.deepEqual(rig.failures, []);
 });
 
+test('a programming error in a device’s report is logged, and a lost connection is not', async (t) => {
+    const { rig, add } = await bridgedHome(t, world, ['smoke']);
+    const device = rig.bridge.devices.get((await add('smokeDetector'))[0].id);
+    const report = t.mock.method(device.role, 'report').mock;
+    const logged = () => rig.failures.filter((line) => line.startsWith('reporting for'));
+    rig.router.setUp(false);
+    device.reportNow();
+    await until(() => report.callCount() > 0);
+
+    report.mockImplementation(() => {
+        throw new TypeError('A slip.');
+    });
+    await until(() => {
+        device.retryNow();
+        return logged().length > 0;
+    });
+    assert.equal(logged()[0], 'reporting for The smoke: A slip.');
+});
+
 test('a search opens the radio, and closes it once a device has joined', async (t) => {
     const { rig, bridge, search } = await bridgedHome(t, world);
     await search({ through: 'zigbee' });
