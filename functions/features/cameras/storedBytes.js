@@ -1,10 +1,13 @@
-/** The cameras' use of the media store. A store that fails or hangs becomes a refusal that the caller may try again. */
+/** The cameras' use of the media store. Each call has a time limit, so that a store which hangs holds nothing up. */
 import { logFailure } from '../../services/log.js';
 import { PROVIDER_LIMIT_MS } from '../../services/providers.js';
 import { Refusal } from '../../services/refusal.js';
 import { withTimeLimit } from '../../shared/timeLimit.js';
 
 const DELETES_AT_ONCE = 25;
+
+/** A store may reject when it simply has no such bytes. This is how HTTP, a disk and S3 say so. */
+const isNotFound = (error) => /\b(404|ENOENT|NoSuchKey)\b/.test(`${error?.code} ${error}`);
 
 export async function putBytes({ mediaStore }, path, bytes) {
     try {
@@ -15,9 +18,11 @@ export async function putBytes({ mediaStore }, path, bytes) {
     }
 }
 
-/** Null where there are none. A store may say so by rejecting, which cannot be told from a failure. */
+/** Gives null if there are no such bytes, or if the store fails. Only a failure is logged. */
 export async function getBytes({ mediaStore }, path) {
-    const bytes = await withTimeLimit(mediaStore.get(path), PROVIDER_LIMIT_MS).catch(() => null);
+    const bytes = await withTimeLimit(mediaStore.get(path), PROVIDER_LIMIT_MS).catch((error) => {
+        if (!isNotFound(error)) logFailure('media store')(error);
+    });
     return bytes ? Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length) : null;
 }
 

@@ -174,6 +174,19 @@ test('a still is taken only as a JPEG of a known event, and with no media store 
     assert.deepEqual([pushes().length, stored(), camera.errors], [1, [], []]);
 });
 
+test('a media store that fails to give a still is logged, and one that merely lacks it is not', async (context) => {
+    const { sense, pushes, stillOf } = await homeWithCamera();
+    await sense('doorbell');
+    const written = context.mock.method(process.stderr, 'write', () => true).mock;
+    context.after(() => (world.mediaStore.behaviour = null));
+    for (const error of [Object.assign(new Error('No such object'), { code: 404 }), new Error('Billing is off')]) {
+        world.mediaStore.behaviour = () => Promise.reject(error);
+        assert.equal((await stillOf(pushes()[0])).reason, 'noStill');
+    }
+    const causes = written.calls.map((call) => JSON.parse(call.arguments[0]).cause);
+    assert.deepEqual(causes, ['Billing is off']);
+});
+
 test('stills go with their device, with their account, and otherwise after seven days', async () => {
     const homes = [await homeWithCamera(), await homeWithCamera(), await homeWithCamera()];
     const [removing, leaving] = homes;
