@@ -38,7 +38,7 @@ const SHORTFALLS = {
 const readAccess = () => platform.location.access();
 
 /** The worst thing that is wrong comes first: no permission, then the phone's own switch, then a weak permission. */
-function standingOf({ level, switchedOn, approximate }) {
+function statusOf({ level, switchedOn, approximate }) {
     if (level === 'none') return level;
     if (!switchedOn) return 'switchedOff';
     if (approximate) return level === 'always' ? 'approximate' : 'approximateWhileUsing';
@@ -48,14 +48,14 @@ function standingOf({ level, switchedOn, approximate }) {
 /** `shortfall` says what keeps an SOS from sharing location, if anything. `mend` takes the user to where it is fixed. */
 export function useLocationAccess() {
     const [access, renew] = usePhoneReading(readAccess);
-    const standing = access && standingOf(access);
+    const status = access && statusOf(access);
 
     async function mend() {
-        if (standing === 'switchedOff') await openLocationSettings();
+        if (status === 'switchedOff') await openLocationSettings();
         else if (access?.approximate || access?.canAsk === false) await openSettings();
         else await platform.location.ask();
         await renew();
     }
 
-    return { ready: standing === 'always', shortfall: SHORTFALLS[standing], mend };
+    return { ready: status === 'always', shortfall: SHORTFALLS[status], mend };
 }

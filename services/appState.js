@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-export const isOnScreen = () => AppState.currentState === 'active';
+export const isAppActive = () => AppState.currentState === 'active';
 
 /** Gives the function that stops listening. */
 export function watchAppState(onChange) {

@@ -8,7 +8,7 @@ const KEY = 'fingerprintKey';
 const MADE_UNDER = 'fingerprintKeyPinId';
 
 /** "ready" if this phone holds a key, "possible" if it could, and otherwise "none". */
-export async function fingerprintStanding({ safetyPinId, endsByPinOnly, activeSosId }) {
+export async function fingerprintStatus({ safetyPinId, endsByPinOnly, activeSosId }) {
     if (endsByPinOnly || activeSosId || !platform.secureStore.canGuard()) return 'none';
     return (await platform.secureStore.get(MADE_UNDER)) === String(safetyPinId) ? 'ready' : 'possible';
 }

@@ -15,7 +15,7 @@ import {
 import { queueListener } from './loadOrder.js';
 import { logError, logIfBug } from './log.js';
 import { platform } from './platform.js';
-import { checkDate, dated, idToken } from './server.js';
+import { checkDate, sendWithTime, idToken } from './server.js';
 import { clamp } from '../functions/shared/clamp.js';
 import { CALL_LIMIT_MS, withTimeLimit } from '../functions/shared/timeLimit.js';
 import { Problem } from '../utils/problemWords.js';
@@ -33,7 +33,7 @@ function logIfOurFault(error, during) {
 }
 
 /** Drops the link that every listener shares, and opens a new one. */
-export function redial() {
+export function reconnectListeners() {
     disableNetwork(platform.backend.db);
     enableNetwork(platform.backend.db);
 }
@@ -58,7 +58,7 @@ function listen({ path, target }, read, onAnswer, onLost = () => {}) {
         onLost(error);
         // When the rules refuse a running listener, the others can stall. They are reconnected, since one of them will
         // bring the cause, such as this phone's sign-out.
-        if (answered && error.code === 'permission-denied') redial();
+        if (answered && error.code === 'permission-denied') reconnectListeners();
     }
 
     function begin() {
@@ -142,7 +142,7 @@ export async function savePreference(path, fields) {
         throw new Problem('offline');
     });
     const { db } = platform.backend;
-    await dated(async (editedAt) => {
+    await sendWithTime(async (editedAt) => {
         const update = async (tx) => void tx.update(doc(db, path), { ...fields, editedAt });
         await withTimeLimit(runTransaction(db, update, { maxAttempts: 1 }), CALL_LIMIT_MS).catch(async (error) => {
             if (error.code === 'permission-denied') await checkDate(editedAt);

@@ -10,7 +10,7 @@ import {
     savingBegan,
     selectLooseMedia,
     selectMedia,
-} from './media.js';
+} from './mediaSlice.js';
 import { platform } from './platform.js';
 import { Problem } from '../utils/problemWords.js';
 

@@ -41,7 +41,7 @@ export async function callFunction(name, data, { limitMs = CALL_LIMIT_MS, withou
  * Sends a change with the present time, so that the server refuses one that the network held up. If it is refused as
  * out of date, the app's clock is corrected from the refusal.
  */
-export async function dated(sendAt) {
+export async function sendWithTime(sendAt) {
     const send = () => sendAt(timeNow());
     const askedAt = phoneNow();
     try {
@@ -87,7 +87,7 @@ export async function callOwner(action, input = {}, options) {
     unanswered = null;
     try {
         return await sendAskingForPin((safetyPin) =>
-            dated((sentAt) => callFunction('owner', { action, id, input, safetyPin, sentAt }, options)),
+            sendWithTime((sentAt) => callFunction('owner', { action, id, input, safetyPin, sentAt }, options)),
         );
     } catch (error) {
         if (isRetryable(error)) unanswered = { request, id };

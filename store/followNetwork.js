@@ -16,7 +16,7 @@ import {
     selectServer,
     serverLost,
 } from '../services/connection.js';
-import { redial } from '../services/liveData.js';
+import { reconnectListeners } from '../services/liveData.js';
 import { catchUp } from '../services/loadOrder.js';
 import { observe } from '../services/observe.js';
 import { platform } from '../services/platform.js';
@@ -44,22 +44,22 @@ function limitConnecting(store) {
 
 /**
  * Tells a slow link from a dead one while the listeners are behind, since Firestore shows no progress. Left alone it
- * clings to a dead link, and backs off for up to a minute before it tries a live one. But a redial throws away all
- * that is half downloaded, so there is one only when a broken link works again, or a download is long overdue.
+ * clings to a dead link, and backs off for up to a minute before it tries a live one. But reconnecting throws away all
+ * that is half downloaded, so it is done only when a broken link works again, or a download is long overdue.
  */
 function probeUntilStopped(store) {
     const behindSince = performance.now();
-    let [dialledAt, overdueRedials] = [behindSince, 0];
+    let [connectedAt, overdueReconnects] = [behindSince, 0];
     let wasBroken = selectServer(store.getState()) === 'lost';
     let [timer, stopped] = [null, false];
 
-    function redialIfNeeded(tripMs) {
-        const patienceMs = Math.max(tripMs * PATIENCE_TRIPS, PATIENCE_MS[0]) * 2 ** overdueRedials;
-        const isOverdue = performance.now() - dialledAt >= clamp(patienceMs, ...PATIENCE_MS);
+    function reconnectIfNeeded(tripMs) {
+        const patienceMs = Math.max(tripMs * PATIENCE_TRIPS, PATIENCE_MS[0]) * 2 ** overdueReconnects;
+        const isOverdue = performance.now() - connectedAt >= clamp(patienceMs, ...PATIENCE_MS);
         if (!isOverdue && !(wasBroken && tripMs < CONGESTED_TRIP_MS)) return;
-        if (isOverdue && !wasBroken) overdueRedials += 1;
-        dialledAt = performance.now();
-        redial();
+        if (isOverdue && !wasBroken) overdueReconnects += 1;
+        connectedAt = performance.now();
+        reconnectListeners();
     }
 
     function judge(tripMs) {
@@ -73,7 +73,7 @@ function probeUntilStopped(store) {
         if (stopped) return;
         const link = judge(tripMs);
         timer = setTimeout(check, PROBE_GAPS_MS[link]);
-        if (link !== 'down') redialIfNeeded(tripMs);
+        if (link !== 'down') reconnectIfNeeded(tripMs);
         wasBroken = link === 'down';
         store.dispatch(linkJudged(link));
     }

@@ -22,7 +22,7 @@ import {
 const ASK_AGAIN_MS = 30000;
 
 /** Gives "signedIn", "signedOut" or "accountDeleted", or null if the server cannot be reached. It needs no token. */
-const standingOf = (signIn) =>
+const askSignInStatus = (signIn) =>
     callFunction('checkSignIn', signIn, { withoutToken: true }).then(
         ({ standing }) => standing,
         logFailure('asking what became of a sign-in', null),
@@ -32,17 +32,17 @@ const standingOf = (signIn) =>
 async function onSignInEnded(store, signIn) {
     if (isLeaving()) return void store.dispatch(signedOut());
     store.dispatch(signedOut('signedOut'));
-    if ((await standingOf(signIn)) === 'accountDeleted') store.dispatch(accountFoundDeleted());
+    if ((await askSignInStatus(signIn)) === 'accountDeleted') store.dispatch(accountFoundDeleted());
 }
 
 /** Firebase drops the user of a deleted account just as it does after a fault, so only the server can tell which it was. */
 function askAboutLostSignIn({ uid, store }) {
     let [timer, stopped] = [null, false];
     async function ask() {
-        const standing = await standingOf({ uid, phoneId: selectLostPhoneId(store.getState()) });
+        const status = await askSignInStatus({ uid, phoneId: selectLostPhoneId(store.getState()) });
         if (stopped) return;
-        if (!standing) timer = setTimeout(ask, ASK_AGAIN_MS);
-        else if (standing !== 'signedIn' && !platform.backend.auth.currentUser) store.dispatch(signedOut(standing));
+        if (!status) timer = setTimeout(ask, ASK_AGAIN_MS);
+        else if (status !== 'signedIn' && !platform.backend.auth.currentUser) store.dispatch(signedOut(status));
     }
     ask();
     return () => {

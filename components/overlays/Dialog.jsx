@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DIALOG_WIDTH_PX, RADIUS, SPACE } from '../../constants/theme.js';
-import { useCramped } from '../../hooks/useWindowSize.js';
+import { useCramped } from '../../hooks/responsiveLayout.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import Button from '../Button.jsx';
 import Card from '../Card.jsx';

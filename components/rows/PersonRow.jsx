@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import Row from './Row.jsx';
 import { RADIUS } from '../../constants/theme.js';
+import { useCramped } from '../../hooks/responsiveLayout.js';
 import { usePalette } from '../../hooks/usePalette.js';
-import { useCramped } from '../../hooks/useWindowSize.js';
 import Text from '../Text.jsx';
 
 // A letter with its marks, so that the dot of Ọ or a tone mark is not cut off.

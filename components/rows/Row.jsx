@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import { useCramped } from '../../hooks/useWindowSize.js';
+import { useCramped } from '../../hooks/responsiveLayout.js';
 import Icon from '../Icon.jsx';
 import IconBadge from '../IconBadge.jsx';
 import Tappable from '../Tappable.jsx';

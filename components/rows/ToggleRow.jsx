@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Icon from '../Icon.jsx';
 import Row from './Row.jsx';
 import { RADIUS } from '../../constants/theme.js';
+import { useCramped } from '../../hooks/responsiveLayout.js';
 import { usePalette } from '../../hooks/usePalette.js';
-import { useCramped } from '../../hooks/useWindowSize.js';
 
 /** The picture of a switch, for a control that takes the tap itself. */
 export function SwitchMark({ value }) {

@@ -5,7 +5,7 @@ import SafetyPinEntry from './SafetyPinEntry.jsx';
 import { useWrite } from '../../hooks/useWrite.js';
 import {
     allowFingerprint,
-    fingerprintStanding,
+    fingerprintStatus,
     forgetFingerprintKey,
     readFingerprintKey,
 } from '../../services/fingerprintKey.js';
@@ -28,12 +28,12 @@ function notSaved(error) {
 /** Hands `submit` a `{ pin }` or a `{ fingerprintKey }` for the server to check. `purpose` heads the phone's prompt. */
 export default function PinOrFingerprintEntry({ purpose, submit }) {
     const profile = useSelector(selectProfile);
-    const [standing, setStanding] = useState('none');
+    const [status, setStatus] = useState('none');
     const [wantsFingerprint, setWantsFingerprint] = useState(false);
     const [problem, setProblem] = useState(null);
 
     useEffect(() => {
-        fingerprintStanding(profile).then(setStanding, logFailure('looking for the fingerprint key'));
+        fingerprintStatus(profile).then(setStatus, logFailure('looking for the fingerprint key'));
     }, [profile]);
 
     async function submitPin(pin) {
@@ -43,7 +43,7 @@ export default function PinOrFingerprintEntry({ purpose, submit }) {
 
     async function dropKey() {
         await forgetFingerprintKey();
-        setStanding('possible');
+        setStatus('possible');
         throw pinInstead('Your fingerprint has to be set up again.');
     }
 
@@ -63,7 +63,7 @@ export default function PinOrFingerprintEntry({ purpose, submit }) {
         <>
             <SafetyPinEntry submit={submitPin} />
             <Notice text={problem} />
-            {standing === 'ready' && (
+            {status === 'ready' && (
                 <Button
                     kind="plain"
                     icon="fingerprint"
@@ -72,7 +72,7 @@ export default function PinOrFingerprintEntry({ purpose, submit }) {
                     onPress={finger.run}
                 />
             )}
-            {standing === 'possible' && (
+            {status === 'possible' && (
                 <RowGroup>
                     <ToggleRow
                         title="Use my fingerprint next time"

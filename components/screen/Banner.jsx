@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { FIXED_TEXT_SCALE, RADIUS, SPACE, TONES, TOUCH_PX } from '../../constants/theme.js';
+import { useCramped } from '../../hooks/responsiveLayout.js';
 import { usePalette } from '../../hooks/usePalette.js';
-import { useCramped } from '../../hooks/useWindowSize.js';
 import Icon from '../Icon.jsx';
 import Tappable from '../Tappable.jsx';
 import Text from '../Text.jsx';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
-import { useCramped } from '../../hooks/useWindowSize.js';
+import { useCramped } from '../../hooks/responsiveLayout.js';
 import IconBadge from '../IconBadge.jsx';
 import Text from '../Text.jsx';
 

@@ -6,8 +6,8 @@ import { PICTURE_SHADE, PictureButton } from './OnPicture.jsx';
 import SeekTrack from './SeekTrack.jsx';
 import { RADIUS, SPACE } from '../../constants/theme.js';
 import { SECOND_MS, stopwatch } from '../../functions/shared/time.js';
+import { useCramped } from '../../hooks/responsiveLayout.js';
 import { usePalette } from '../../hooks/usePalette.js';
-import { useCramped } from '../../hooks/useWindowSize.js';
 import Text from '../Text.jsx';
 
 const REDRAW_MS = 250;

@@ -2,8 +2,8 @@
 import { signInWithCustomToken } from 'firebase/auth';
 
 import { onWorkbenchMessage } from './phoneWorld.js';
-import { selectMedia } from '../../services/media.js';
 import { saveMedia } from '../../services/mediaFiles.js';
+import { selectMedia } from '../../services/mediaSlice.js';
 import { observe } from '../../services/observe.js';
 import { confirmSafetyPin } from '../../services/safetyPin.js';
 import { selectProfile, selectUid } from '../../services/session.js';

@@ -1,6 +1,6 @@
 import { logFailure } from '../../services/log.js';
-import { mediaSlice, selectLooseMedia, selectMedia } from '../../services/media.js';
 import { deleteMedia, removeFiles } from '../../services/mediaFiles.js';
+import { mediaSlice, selectLooseMedia, selectMedia } from '../../services/mediaSlice.js';
 import { whenDevicesSettle } from '../devices/services/followDevices.js';
 
 /** What was saved from somebody else's camera goes when it is no longer shown. One's own clips outlast their camera. */

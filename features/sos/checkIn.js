@@ -48,7 +48,7 @@ export const howSoon = (at, now) =>
     `${lagosDayStart(at) === lagosDayStart(now) ? 'today' : 'tomorrow'}, in ${minutesUntil(at, now)}`;
 
 /** Where a check-in stands. It goes by the clock too, since the server's timer runs on while this phone hears nothing. */
-export function checkInStanding({ status, dueAt, alertAt }, now) {
+export function checkInStatus({ status, dueAt, alertAt }, now) {
     const [due, alert] = [lagosClock(dueAt), lagosClock(alertAt)];
     if (status === 'missed') {
         return { tone: 'caution', title: `You missed your ${due} check-in`, words: `Missed ${ageInWords(dueAt, now)}` };

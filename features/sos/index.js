@@ -1,7 +1,7 @@
-import { checkInReceived, checkInSlice, checkInStanding } from './checkIn.js';
-import { evidenceSlice } from './services/evidenceQueue.js';
+import { checkInReceived, checkInSlice, checkInStatus } from './checkIn.js';
+import { evidenceSlice } from './evidenceSlice.js';
 import { runSos } from './services/runSos.js';
-import { selectSession, selectSosElsewhere, selectUnsentEnd, sosSlice } from './slice.js';
+import { selectSosSession, selectSosElsewhere, selectUnsentEnd, sosSlice } from './slice.js';
 import { UNSENT_ENDS } from './utils/words.js';
 import { userPath } from '../../functions/shared/paths.js';
 import { timeNow } from '../../services/clock.js';
@@ -28,7 +28,7 @@ const END_UNSENT = {
 };
 
 export function sosConcerns(state) {
-    const [session, unsentEnd] = [selectSession(state), selectUnsentEnd(state)];
+    const [session, unsentEnd] = [selectSosSession(state), selectUnsentEnd(state)];
     if (session?.discreet) return [];
     const isOn = session || selectSosElsewhere(state);
     return [isOn && SOS_ON, unsentEnd?.unsent && { ...END_UNSENT, ...UNSENT_ENDS[unsentEnd.status] }].filter(Boolean);
@@ -37,7 +37,7 @@ export function sosConcerns(state) {
 function checkInConcerns(state, now) {
     const { current, updatedAt } = checkInSlice.selectSlice(state);
     if (!current) return updatedAt ? [] : null;
-    const { tone, title, words } = checkInStanding(current, now);
+    const { tone, title, words } = checkInStatus(current, now);
     if (tone !== 'caution') return [];
     return [
         {

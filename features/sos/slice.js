@@ -193,10 +193,11 @@ export const sosSlice = createSlice({
             const session = find(state, id);
             if (session) session.unsent = true;
         },
-        clockSet(state, { payload: change }) {
+        phoneClockChanged(state, { payload: change }) {
             for (const session of queued(state)) redateSession(session, change);
             if (find(state, state.lastEnded?.id)) redateSpan(state.lastEnded, change);
-            // Nothing shows how long a pocketed countdown has slept, so it must not start to run again.
+            // A countdown that was handed to the server may have run out while the app slept, and the changed clock
+            // cannot say. It is taken as finished, so that the phone does not count down to an SOS that has begun.
             if (state.session?.handedOver) state.session.status = 'active';
         },
         sosRefused(state, { payload: id }) {
@@ -207,7 +208,7 @@ export const sosSlice = createSlice({
         },
     },
     selectors: {
-        selectSession: (state) => state.session,
+        selectSosSession: (state) => state.session,
         selectQueuedSessions: queued,
         selectOptions: (state) => state.options,
         selectScreenWanted: (state) => state.screenWanted,
@@ -219,10 +220,11 @@ export const sosSlice = createSlice({
     },
 });
 
-export const { sosTapped, countdownHandedOver, sosCancelled, countdownFinished, sosEnded, clockSet } = sosSlice.actions;
+export const { sosTapped, countdownHandedOver, sosCancelled, countdownFinished, sosEnded, phoneClockChanged } =
+    sosSlice.actions;
 export const { fixTaken, captureSet, captureTried, reportAnswered, reportFailed, sosRefused } = sosSlice.actions;
 export const { optionsChosen, screenAskedFor, sosConcealed, endSeen } = sosSlice.actions;
-export const { selectSession, selectQueuedSessions, selectLastEnded, selectUnsentEnd } = sosSlice.selectors;
+export const { selectSosSession, selectQueuedSessions, selectLastEnded, selectUnsentEnd } = sosSlice.selectors;
 export const { selectSosUnderway, selectOptions, selectScreenWanted, selectConcealed } = sosSlice.selectors;
 
 export const selectRecipients = (state) => state.contacts.list;

@@ -8,7 +8,7 @@ import BackgroundService from 'react-native-background-actions';
 
 import { SECOND_MS } from '../../functions/shared/time.js';
 import { withTimeLimit } from '../../functions/shared/timeLimit.js';
-import { isOnScreen, onReturnToApp } from '../appState.js';
+import { isAppActive, onReturnToApp } from '../appState.js';
 import { logFailure } from '../log.js';
 
 /** How long the app has, after Android has restarted it, to read its storage and find an SOS there. */
@@ -32,8 +32,8 @@ async function allowedTypes() {
     const isGranted = (name) => Platform.OS === 'android' && PermissionsAndroid.check(`android.permission.${name}`);
     const [location, backgroundLocation, microphone] = await Promise.all(names.map(isGranted));
     const types = [
-        location && (backgroundLocation || isOnScreen()) && 'location',
-        microphone && isOnScreen() && 'microphone',
+        location && (backgroundLocation || isAppActive()) && 'location',
+        microphone && isAppActive() && 'microphone',
     ].filter(Boolean);
     return types.length > 0 ? types : ['specialUse'];
 }
@@ -74,7 +74,7 @@ async function bringIntoLine() {
     const types = await allowedTypes();
     if (!wanted) return stop();
     // A running service gains a type only by restarting, which Android may refuse once the app is off the screen.
-    if (!runningTypes || (isOnScreen() && types.some((type) => !runningTypes.includes(type)))) return start(types);
+    if (!runningTypes || (isAppActive() && types.some((type) => !runningTypes.includes(type)))) return start(types);
     if (BackgroundService.isRunning()) {
         await BackgroundService.updateNotification({ taskDesc: notificationText(runningTypes) });
     }
@@ -93,7 +93,7 @@ export const foregroundService = {
 
 export const releaseUnlessWanted = () => wanted || want(null);
 
-let mayBeClosedByExpo = Platform.OS === 'android' && !isOnScreen();
+let mayBeClosedByExpo = Platform.OS === 'android' && !isAppActive();
 let finishFirstLocationTask = null;
 
 /**

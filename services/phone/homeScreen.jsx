@@ -17,7 +17,7 @@ import {
 } from 'react-native-android-widget';
 
 import { PALETTES } from '../../constants/theme.js';
-import { isOnScreen, onReturnToApp } from '../appState.js';
+import { isAppActive, onReturnToApp } from '../appState.js';
 import { newId } from '../ids.js';
 import { logFailure } from '../log.js';
 import { SOS_WIDGET_LINK } from '../navigation.js';
@@ -79,7 +79,7 @@ function drawWidget({ width, height }) {
 const publishKey = () =>
     Promise.all([
         requestWidgetUpdate({ widgetName: WIDGET_NAME, renderWidget: drawWidget }),
-        isOnScreen() && quickActions().setItems(key ? [{ ...SHORTCUT, params: { key } }] : []),
+        isAppActive() && quickActions().setItems(key ? [{ ...SHORTCUT, params: { key } }] : []),
     ]);
 
 function changeKey(next) {
@@ -113,7 +113,7 @@ export const homeScreen = {
         function catchUp() {
             // React Native drops a link that arrives while the app is loading. Expo keeps the latest one.
             hear(keyInLink(getLinkingURL()));
-            if (isOnScreen() && !shortcutListener) {
+            if (isAppActive() && !shortcutListener) {
                 shortcutListener = quickActions().addListener(hearShortcut);
                 hearShortcut(quickActions().initial);
             }

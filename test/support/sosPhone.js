@@ -4,7 +4,8 @@ import { configureStore } from '@reduxjs/toolkit';
 
 import { createFakeMediaStore } from './fakeWorld.js';
 import { sosIdentity } from './sosClient.js';
-import { evidenceSlice, joinQueue } from '../../features/sos/services/evidenceQueue.js';
+import { evidenceSlice } from '../../features/sos/evidenceSlice.js';
+import { joinQueue } from '../../features/sos/services/evidenceQueue.js';
 import { startSosRunner } from '../../features/sos/services/runner.js';
 import { sosEnded, sosSlice, sosTapped } from '../../features/sos/slice.js';
 import { COUNTDOWN_MS } from '../../functions/shared/sos.js';
@@ -51,7 +52,7 @@ export function createSosPhone({ call, mediaStore, now = Date.UTC(2027, 0, 8, 9)
         foregroundService: { hold() {}, release() {} },
         vibrate() {},
         now: () => now,
-        isOnScreen: () => false,
+        isAppActive: () => false,
         knownPast: () => 0,
         state: () => phone.store.getState(),
         tap: () => phone.store.dispatch(sosTapped(sosIdentity(now + COUNTDOWN_MS))),

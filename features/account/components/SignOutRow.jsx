@@ -7,7 +7,7 @@ import Dialog from '../../../components/overlays/Dialog.jsx';
 import Row from '../../../components/rows/Row.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import { useUnlessSos } from '../../../services/discreetSos.js';
-import { selectMedia } from '../../../services/media.js';
+import { selectMedia } from '../../../services/mediaSlice.js';
 import { selectNeedsPin } from '../../../services/session.js';
 import { signOutOfPhone } from '../services/leave.js';
 

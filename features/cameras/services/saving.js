@@ -1,5 +1,5 @@
-import { selectMedia } from '../../../services/media.js';
 import { saveMedia } from '../../../services/mediaFiles.js';
+import { selectMedia } from '../../../services/mediaSlice.js';
 import { showToast } from '../../../services/toast.js';
 import { isSameSave, saveChanged, saveEnded, saveTitle, selectSaves } from '../savesSlice.js';
 import { secondsIn } from '../utils/recordings.js';

@@ -4,8 +4,8 @@ import { useSelector } from 'react-redux';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/theme.js';
 import { upToFirstName } from '../../../functions/shared/titles.js';
+import { useCramped } from '../../../hooks/responsiveLayout.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { useCramped } from '../../../hooks/useWindowSize.js';
 import { selectProfile } from '../../../services/session.js';
 
 export const nameToGreet = (fullName) => upToFirstName(fullName.split(' ')).join(' ');

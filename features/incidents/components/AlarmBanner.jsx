@@ -7,9 +7,9 @@ import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
 import { FIXED_TEXT_SCALE, RADIUS, SPACE } from '../../../constants/theme.js';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
+import { useCramped } from '../../../hooks/responsiveLayout.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePalette } from '../../../hooks/usePalette.js';
-import { useCramped } from '../../../hooks/useWindowSize.js';
 import { selectAlarms } from '../selectors.js';
 import { alarmTitle, alertTimes, sourceName } from '../utils/alarms.js';
 

@@ -24,9 +24,9 @@ import Text from '../../../components/Text.jsx';
 import { SPACE, TONES } from '../../../constants/theme.js';
 import { alarmOf, incidentPath } from '../../../functions/shared/incidents.js';
 import { lagosClock, lagosDay } from '../../../functions/shared/time.js';
+import { useCramped } from '../../../hooks/responsiveLayout.js';
 import { useLiveDocument } from '../../../hooks/useLiveData.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { useCramped } from '../../../hooks/useWindowSize.js';
 import { callNumber } from '../../../services/emergencyCall.js';
 import { selectMemberships } from '../../../services/memberships.js';
 import { goTo } from '../../../services/navigation.js';
@@ -37,10 +37,10 @@ import { deviceRoute, kindAndPlace } from '../../devices/utils/describe.js';
 import { selectHasSeen } from '../selectors.js';
 import { alarmSeen, selectIncident, selectIncidentsUpdatedAt } from '../slice.js';
 import { alarmTitle } from '../utils/alarms.js';
-import { nameOf, standingOf, timelineOf, toldLines } from '../utils/incidentWords.js';
+import { nameOf, summaryOf, timelineOf, toldLines } from '../utils/incidentWords.js';
 
-function Standing({ incident, now }) {
-    const { tone, icon, headline, text } = standingOf(incident, now);
+function Summary({ incident, now }) {
+    const { tone, icon, headline, text } = summaryOf(incident, now);
     return (
         <Card>
             <View style={styles.headline}>
@@ -89,7 +89,7 @@ function Incident({ incident, uid, Picture }) {
             footer={useNextAction(incident, uid)}
         >
             <OfflineNotice updatedAt={useSelector(selectIncidentsUpdatedAt)} />
-            <Standing incident={incident} now={now} />
+            <Summary incident={incident} now={now} />
             {incident.status === 'active' && <MarkChecked alarm={alarmOf(incident, uid)} kind="plain" />}
             {incident.status === 'active' && <EndVehicleAlarm alarm={incident} kind="plain" />}
             <EndBreakIn incidentId={incident.id} kind="plain" />

@@ -45,7 +45,7 @@ const ENDINGS = {
 };
 
 /** `{ tone, icon, headline, text }` for how the incident stands, or how it ended. */
-export function standingOf({ kind, status, ending, activeSince, clearedAt }, now) {
+export function summaryOf({ kind, status, ending, activeSince, clearedAt }, now) {
     if (ending === 'checked' && ENDED_BY_A_PERSON.includes(kind)) {
         return {
             ...ENDINGS.checked,

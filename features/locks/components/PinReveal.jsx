@@ -10,7 +10,7 @@ import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/theme.js';
-import { useCramped } from '../../../hooks/useWindowSize.js';
+import { useCramped } from '../../../hooks/responsiveLayout.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { platform } from '../../../services/platform.js';
 import { usePasswordStatus } from '../hooks/usePasswordStatus.js';

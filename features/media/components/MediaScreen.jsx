@@ -16,9 +16,9 @@ import EmptyState from '../../../components/states/EmptyState.jsx';
 import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/theme.js';
 import { lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
+import { useColumns, useCramped } from '../../../hooks/responsiveLayout.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { useColumns, useCramped } from '../../../hooks/useWindowSize.js';
-import { selectMedia } from '../../../services/media.js';
+import { selectMedia } from '../../../services/mediaSlice.js';
 import { useDeviceNames } from '../hooks/useDeviceNames.js';
 import { countInWords, sizeInWords } from '../utils/describe.js';
 

@@ -1,6 +1,6 @@
 import { shallowEqual, useSelector } from 'react-redux';
 
-import { selectSavedNames } from '../../../services/media.js';
+import { selectSavedNames } from '../../../services/mediaSlice.js';
 import { selectDevice } from '../../devices/slice.js';
 
 const selectNames = (state) =>

@@ -9,7 +9,7 @@ import Text from '../../../components/Text.jsx';
 import { SPACE } from '../../../constants/theme.js';
 import { describeEntry, EVENT_TYPES } from '../../../functions/shared/events/index.js';
 import { lagosClock } from '../../../functions/shared/time.js';
-import { useCramped } from '../../../hooks/useWindowSize.js';
+import { useCramped } from '../../../hooks/responsiveLayout.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectDevice } from '../../devices/slice.js';
 import { selectHasSeveralHomes } from '../../homes/selectors.js';

@@ -6,7 +6,7 @@ import Icon from '../../../components/Icon.jsx';
 import Text from '../../../components/Text.jsx';
 import { RADIUS, SPACE } from '../../../constants/theme.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
-import { useColumns, useCramped } from '../../../hooks/useWindowSize.js';
+import { useColumns, useCramped } from '../../../hooks/responsiveLayout.js';
 import { inRows } from '../../../utils/inRows.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
 

@@ -42,7 +42,7 @@ const justOne = ({ id, name }) => ({
     done: `${name || 'That phone'} was signed out`,
 });
 
-function standingOf({ trusted, pinResetAt }) {
+function statusOf({ trusted, pinResetAt }) {
     if (pinResetAt) return { tone: 'caution', words: 'Asked to reset your PIN' };
     return trusted
         ? { tone: 'accent', words: 'Full access' }
@@ -60,7 +60,7 @@ function PhoneRows({ phones, onSignOut }) {
                     title={phone.name || 'Phone'}
                     detail={`Signed in: ${lagosDay(phone.signedInAt, now)}, ${lagosClock(phone.signedInAt)}`}
                 >
-                    <Status {...standingOf(phone)} />
+                    <Status {...statusOf(phone)} />
                     {phone.runsSos && <Status tone="alarm" words="Running an SOS" />}
                     {onSignOut && (
                         <Button

@@ -10,8 +10,8 @@ import EmptyState from '../../../components/states/EmptyState.jsx';
 import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
 import { RADIUS, READING_WIDTH_PX, SPACE, TONES } from '../../../constants/theme.js';
+import { useCramped } from '../../../hooks/responsiveLayout.js';
 import { usePalette } from '../../../hooks/usePalette.js';
-import { useCramped } from '../../../hooks/useWindowSize.js';
 import { linesOf } from '../../../utils/titleFit.js';
 
 const SHIELDS = {

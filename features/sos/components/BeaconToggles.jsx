@@ -19,7 +19,7 @@ export function useBeacons() {
 
 function BeaconToggle({ id: deviceId, name, shown }) {
     const beacon = useSetting(shown, (next) => callOwner('sos.setBeacon', { deviceId, shown: next }));
-    const standing = beacon.value
+    const detail = beacon.value
         ? 'Your contacts will see it in an emergency'
         : 'Your contacts will not see this vehicle';
     return (
@@ -27,7 +27,7 @@ function BeaconToggle({ id: deviceId, name, shown }) {
             icon="car-outline"
             title={name}
             label={`Show ${name} to contacts`}
-            detail={beacon.busy ? 'Saving…' : standing}
+            detail={beacon.busy ? 'Saving…' : detail}
             value={beacon.value}
             onChange={beacon.choose}
         />

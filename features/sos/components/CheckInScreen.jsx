@@ -33,7 +33,7 @@ import { selectOffline } from '../../../services/connection.js';
 import { callOwner } from '../../../services/server.js';
 import { selectProfile } from '../../../services/session.js';
 import { showToast } from '../../../services/toast.js';
-import { checkInFormSchema, checkInSlice, checkInStanding, howSoon, nextTimeOf } from '../checkIn.js';
+import { checkInFormSchema, checkInSlice, checkInStatus, howSoon, nextTimeOf } from '../checkIn.js';
 import { selectHasNoContacts, selectRecipients } from '../slice.js';
 import { whoIsTexted } from '../utils/words.js';
 
@@ -140,7 +140,7 @@ const ASKS = {
 };
 
 function RunningCheckIn({ checkIn }) {
-    const { tone, words } = checkInStanding(checkIn, useNow());
+    const { tone, words } = checkInStatus(checkIn, useNow());
     const offline = useSelector(selectOffline);
     const vehicles = useBeacons().flatMap(({ name, shown }) => (shown ? name : []));
     const [asking, setAsking] = useState(null);

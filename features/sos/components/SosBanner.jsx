@@ -3,8 +3,8 @@ import { useSelector } from 'react-redux';
 
 import Banner from '../../../components/screen/Banner.jsx';
 import { useNow } from '../../../hooks/useNow.js';
-import { checkInStanding, selectCheckIn } from '../checkIn.js';
-import { selectLastEnded, selectSession, selectSosElsewhere, selectUnsentEnd } from '../slice.js';
+import { checkInStatus, selectCheckIn } from '../checkIn.js';
+import { selectLastEnded, selectSosSession, selectSosElsewhere, selectUnsentEnd } from '../slice.js';
 import { UNSENT_ENDS } from '../utils/words.js';
 
 /** The way to `route` from every other screen. */
@@ -13,7 +13,7 @@ function BannerTo({ route, ...banner }) {
 }
 
 function selectWords(state) {
-    const [session, unsentEnd, ended] = [selectSession(state), selectUnsentEnd(state), selectLastEnded(state)];
+    const [session, unsentEnd, ended] = [selectSosSession(state), selectUnsentEnd(state), selectLastEnded(state)];
     if (session?.discreet) return null;
     if (session) return session.unsent ? 'Your SOS is unsent' : 'Your SOS is on';
     if (selectSosElsewhere(state)) return 'Your SOS is on, from another phone';
@@ -22,7 +22,7 @@ function selectWords(state) {
 }
 
 function CheckInBanner({ checkIn }) {
-    const { tone, title } = checkInStanding(checkIn, useNow());
+    const { tone, title } = checkInStatus(checkIn, useNow());
     return <BannerTo route="/check-in" tone={tone} icon="timer-outline" words={title} />;
 }
 

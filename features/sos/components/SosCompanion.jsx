@@ -6,7 +6,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector, useStore } from 'react-redux';
 
 import { evidenceCamera } from '../services/runSos.js';
-import { screenAskedFor, selectConcealed, selectScreenWanted, selectSession } from '../slice.js';
+import { screenAskedFor, selectConcealed, selectScreenWanted, selectSosSession } from '../slice.js';
 
 // A camera that has just opened has not found its exposure yet.
 const SETTLE_MS = 1200;
@@ -61,8 +61,8 @@ export function EvidenceCamera({ ref }) {
     return shot && <Shot key={shot.id} {...shot} />;
 }
 
-const selectCountingDown = (state) => selectSession(state)?.status === 'countdown';
-const selectTakesPhotos = (state) => Boolean(selectSession(state)?.capture.photo);
+const selectCountingDown = (state) => selectSosSession(state)?.status === 'countdown';
+const selectTakesPhotos = (state) => Boolean(selectSosSession(state)?.capture.photo);
 
 /** Mounted beside every signed-in screen. It opens and leaves the SOS screen, and lends the runner a camera. */
 export default function SosCompanion() {
@@ -74,7 +74,7 @@ export default function SosCompanion() {
 
     // An app that is reopened during an SOS goes back to it, unless it is discreet.
     useEffect(() => {
-        const session = selectSession(store.getState());
+        const session = selectSosSession(store.getState());
         if (session && !session.discreet) store.dispatch(screenAskedFor(true));
     }, [store]);
 

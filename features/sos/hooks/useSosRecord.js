@@ -7,7 +7,7 @@ import { SOS_KEPT_MS } from '../../../functions/shared/retention.js';
 import { unpackTrail } from '../../../functions/shared/sos.js';
 import { useLiveDocument, useLiveList } from '../../../hooks/useLiveData.js';
 import { selectUid } from '../../../services/session.js';
-import { selectWaiting } from '../services/evidenceQueue.js';
+import { selectWaiting } from '../evidenceSlice.js';
 
 const OLDEST_FIRST = [orderBy('createdAt')];
 

@@ -1,59 +1,9 @@
-import { createSlice } from '@reduxjs/toolkit';
-
 import { SOS_KEPT_MS } from '../../../functions/shared/retention.js';
 import { AUDIO_BITS_PER_SEC } from '../../../functions/shared/sos.js';
 import { MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { logFailure, logIfBug } from '../../../services/log.js';
-import { clockSet, hasPassed, redate, selectSession } from '../slice.js';
-
-const NO_COUNT = { uploaded: 0, dropped: 0 };
-
-/**
- * `waiting` is the upload queue, whose bytes are in the phone's files. `tally` counts what has left it in the latest SOS.
- * `recording` lists the audio clips that are not finished, so that the next start can keep them if the app is killed.
- */
-export const evidenceSlice = createSlice({
-    name: 'evidence',
-    initialState: { waiting: [], tally: null, recording: [] },
-    reducers: {
-        clipBegun(state, { payload: item }) {
-            state.recording.push(item);
-        },
-        clipClosed(state, { payload: id }) {
-            state.recording = state.recording.filter((item) => item.id !== id);
-        },
-        evidenceQueued(state, { payload: item }) {
-            state.waiting.push({ ...item, tries: 0 });
-            if (state.tally?.sessionId === item.sessionId) return;
-            state.tally = { sessionId: item.sessionId, photo: NO_COUNT, audio: NO_COUNT };
-        },
-        uploadFailed(state, { payload: id }) {
-            const item = state.waiting.find((waiting) => waiting.id === id);
-            if (item) item.tries++;
-        },
-        /** `outcome` is "uploaded" or "dropped". */
-        evidenceLeft(state, { payload: { id, outcome } }) {
-            const item = state.waiting.find((waiting) => waiting.id === id);
-            state.waiting = state.waiting.filter((waiting) => waiting.id !== id);
-            if (item && state.tally.sessionId === item.sessionId) state.tally[item.type][outcome]++;
-        },
-    },
-    extraReducers: (builder) =>
-        builder.addCase(clockSet, ({ waiting }, { payload: change }) => {
-            const affected = waiting.filter(({ sessionId }) => change.sessionIds.includes(sessionId));
-            for (const item of affected) item.createdAt = redate(item.createdAt, change);
-        }),
-    selectors: {
-        selectRecording: (state) => state.recording,
-        selectWaiting: (state) => state.waiting,
-        selectUnsentEvidenceWords: ({ waiting }) =>
-            waiting.length > 0 && `SOS photos and audio not yet uploaded:\u00a0${waiting.length}`,
-        selectTally: ({ tally }, sessionId, type) => (tally?.sessionId === sessionId ? tally[type] : NO_COUNT),
-    },
-});
-
-export const { clipBegun, clipClosed, evidenceQueued, uploadFailed, evidenceLeft } = evidenceSlice.actions;
-export const { selectRecording, selectWaiting, selectUnsentEvidenceWords, selectTally } = evidenceSlice.selectors;
+import { evidenceLeft, evidenceQueued, selectWaiting, uploadFailed } from '../evidenceSlice.js';
+import { hasPassed, selectSosSession } from '../slice.js';
 
 export const MAX_QUEUED_BYTES = 60 * 1024 * 1024;
 export const MAX_QUEUED_ITEMS = 1000;
@@ -118,7 +68,7 @@ export function createEvidenceUploader({ store, call, clock, files, mediaStore, 
     function giveUp({ item }) {
         running = null;
         // During an SOS the phone may be taken at any moment, so the wait does not grow.
-        const times = selectSession(store.getState()) ? 0 : item.tries;
+        const times = selectSosSession(store.getState()) ? 0 : item.tries;
         rest = { since: clock.now(), spanMs: doubled(FIRST_REST_MS, times) };
         store.dispatch(uploadFailed(item.id));
     }

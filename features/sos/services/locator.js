@@ -1,7 +1,7 @@
 import { FRESH_FIX_MS, REPORT_EVERY_MS, sosFixSchema } from '../../../functions/shared/sos.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { logFailure, logIfBug } from '../../../services/log.js';
-import { fixTaken, hasPassed, redate, selectSession } from '../slice.js';
+import { fixTaken, hasPassed, redate, selectSosSession } from '../slice.js';
 
 const QUIET_STREAM_MS = 7 * SECOND_MS;
 const ASK_EVERY_MS = 5 * SECOND_MS;
@@ -91,7 +91,7 @@ export function createLocator({ store, location, battery, clock, onFix }) {
         batteryPct: () => watch?.batteryPct ?? null,
 
         tick() {
-            const session = selectSession(store.getState());
+            const session = selectSosSession(store.getState());
             if (!session && watch !== null) stop();
             if (!session) return;
             if (session.id !== watch?.sessionId) begin(session);

@@ -1,7 +1,8 @@
-import { clipBegun, clipClosed, joinQueue, selectRecording } from './evidenceQueue.js';
+import { clipBegun, clipClosed, selectRecording } from '../evidenceSlice.js';
+import { joinQueue } from './evidenceQueue.js';
 import { SECOND_MS } from '../../../functions/shared/time.js';
 import { logError, logFailure } from '../../../services/log.js';
-import { captureTried, hasPassed, selectSession } from '../slice.js';
+import { captureTried, hasPassed, selectSosSession } from '../slice.js';
 
 const CLIP_MS = 15 * SECOND_MS;
 const RETRY_AUDIO_MS = 3 * SECOND_MS;
@@ -16,7 +17,7 @@ const PROBLEMS = {
 
 /** The active SOS, if the owner has this `type` of evidence switched on for it. */
 function sessionCapturing(store, type) {
-    const session = selectSession(store.getState());
+    const session = selectSosSession(store.getState());
     return session?.status === 'active' && session.capture[type] ? session : null;
 }
 
@@ -92,7 +93,7 @@ export function createClipRecorder({ store, clock, files, audioRecorder, newId }
     }
 
     function getReadyInCountdown() {
-        const session = selectSession(store.getState());
+        const session = selectSosSession(store.getState());
         if (session?.status !== 'countdown' || !session.capture.audio || readyFor === session.id) return;
         readyFor = session.id;
         audioRecorder.getReady().catch(logFailure('getting the microphone ready'));
@@ -148,7 +149,7 @@ export function createPhotoRecorder({ store, clock, files, camera, newId }) {
             const session = sessionCapturing(store, 'photo');
             if (!session) return void (run = null);
             if (run?.sessionId !== session.id) run = { sessionId: session.id, shots: 0, misses: 0, shotAt: -Infinity };
-            if (!camera.current || !clock.isOnScreen() || !hasPassed(PHOTO_EVERY_MS, run.shotAt, clock.now())) return;
+            if (!camera.current || !clock.isAppActive() || !hasPassed(PHOTO_EVERY_MS, run.shotAt, clock.now())) return;
             run.shotAt = clock.now();
             takePhoto(run).catch(logFailure('taking an SOS photo'));
         },

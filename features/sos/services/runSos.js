@@ -5,7 +5,7 @@ import { Vibration } from 'react-native';
 import { discardCopies } from './evidenceFiles.js';
 import { startSosRunner } from './runner.js';
 import { COUNTDOWN_MS } from '../../../functions/shared/sos.js';
-import { isOnScreen, watchAppState } from '../../../services/appState.js';
+import { isAppActive, watchAppState } from '../../../services/appState.js';
 import { selectHasNetwork } from '../../../services/connection.js';
 import { newId } from '../../../services/ids.js';
 import { observe } from '../../../services/observe.js';
@@ -41,7 +41,7 @@ export function runSos({ store }) {
         ...{ store, audioRecorder, battery, files, foregroundService, location, mediaStore, newId },
         call: callSos,
         camera: evidenceCamera,
-        clock: { now: () => Date.now(), isOnScreen, knownPast },
+        clock: { now: () => Date.now(), isAppActive, knownPast },
         vibrate: (spanMs) => Vibration.vibrate(spanMs),
     });
 

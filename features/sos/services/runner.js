@@ -1,22 +1,23 @@
+import { createEvidenceUploader } from './evidenceQueue.js';
+import { createLocator } from './locator.js';
+import { createClipRecorder, createPhotoRecorder } from './recorders.js';
 import { COUNTDOWN_MS, REPORT_EVERY_MS } from '../../../functions/shared/sos.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../functions/shared/time.js';
 import { logError } from '../../../services/log.js';
+import { selectRecording, selectWaiting } from '../evidenceSlice.js';
 import {
-    clockSet,
+    phoneClockChanged,
     countdownFinished,
     hasPassed,
     reportAnswered,
     reportFailed,
     selectLastEnded,
     selectQueuedSessions,
-    selectSession,
+    selectSosSession,
     selectUnsentEnd,
     sosRefused,
     wasClockSet,
 } from '../slice.js';
-import { createEvidenceUploader, selectRecording, selectWaiting } from './evidenceQueue.js';
-import { createLocator } from './locator.js';
-import { createClipRecorder, createPhotoRecorder } from './recorders.js';
 
 // Ticks come about a second apart, and without this a report would slip to the one after it is due.
 const SLACK_MS = 500;
@@ -64,7 +65,7 @@ function createReporter({ store, call, clock, locator }) {
         if (last?.outcome === 'waiting' && last.status === session.status) store.dispatch(reportFailed(session.id));
         if (session.status !== 'active') return send(session);
         locator.takeFix();
-        return send(selectSession(store.getState()));
+        return send(selectSosSession(store.getState()));
     }
 
     return {
@@ -96,14 +97,14 @@ function createClockWatcher({ store, clock, onSet }) {
     return {
         tick() {
             const sessions = selectQueuedSessions(store.getState());
-            const next = { at: clock.now(), onScreen: clock.isOnScreen() };
+            const next = { at: clock.now(), onScreen: clock.isAppActive() };
             // After a restart, the stored times are all that is known of the clock.
             const previous = last ?? { at: Math.min(next.at, Math.max(...sessions.flatMap(timesOf))), onScreen: false };
             last = sessions.length > 0 ? next : null;
             if (!last || !wasClockSet(previous, next, clock.knownPast())) return;
 
             const change = { from: previous.at, to: next.at, sessionIds: sessions.map(({ id }) => id) };
-            store.dispatch(clockSet(change));
+            store.dispatch(phoneClockChanged(change));
             onSet(change);
         },
     };
@@ -114,7 +115,7 @@ function createCountdown({ store, clock, vibrate }) {
     let lastBuzz = null;
     return {
         tick() {
-            const [session, now] = [selectSession(store.getState()), clock.now()];
+            const [session, now] = [selectSosSession(store.getState()), clock.now()];
             if (session?.status !== 'countdown') return;
             if (hasPassed(COUNTDOWN_MS, session.startedAt - COUNTDOWN_MS, now)) {
                 store.dispatch(countdownFinished(now));
@@ -142,7 +143,7 @@ function createServiceHolder({ store, clock, mediaStore, foregroundService }) {
     }
 
     function notificationNeeded(state) {
-        const session = selectSession(state);
+        const session = selectSosSession(state);
         if (session && !session.discreet) return 'usual';
         return session || hasWorkLeft(state) ? 'plain' : null;
     }
@@ -184,7 +185,7 @@ export function startSosRunner({ timers = globalThis, ...given }) {
 
     function wakeLater() {
         const state = store.getState();
-        const session = selectSession(state);
+        const session = selectSosSession(state);
         timers.clearTimeout(timer);
         if (selectQueuedSessions(state).length + selectWaiting(state).length === 0) return;
         // In the countdown it wakes on each whole second before the start, which keeps the buzzes even.

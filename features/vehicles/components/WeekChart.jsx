@@ -7,8 +7,8 @@ import Tappable from '../../../components/Tappable.jsx';
 import Text from '../../../components/Text.jsx';
 import { RADIUS, SPACE, TOUCH_PX } from '../../../constants/theme.js';
 import { formatLagos } from '../../../functions/shared/time.js';
+import { useCramped } from '../../../hooks/responsiveLayout.js';
 import { usePalette } from '../../../hooks/usePalette.js';
-import { useCramped } from '../../../hooks/useWindowSize.js';
 import { totalsOf } from '../utils/dayStory.js';
 import { distanceWords, durationWords, tripCountWords } from '../utils/tripWords.js';
 

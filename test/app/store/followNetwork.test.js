@@ -31,7 +31,7 @@ jest.mock('firebase/firestore', () => ({
 }));
 
 const pass = (spanMs) => jest.advanceTimersByTimeAsync(spanMs);
-const redials = () => disableNetwork.mock.calls.length;
+const reconnects = () => disableNetwork.mock.calls.length;
 
 /** A null `tripMs` is a link that answers nothing. */
 const setLink = (tripMs) =>
@@ -59,16 +59,16 @@ test('a download on 2G is called slow, never offline, and is left to finish', as
     store.dispatch(serverAnswered());
     probe.mockClear();
     await pass(30 * MINUTE_MS);
-    expect([shown(), redials(), probe.mock.calls.length]).toEqual([['live'], 0, 0]);
+    expect([shown(), reconnects(), probe.mock.calls.length]).toEqual([['live'], 0, 0]);
 });
 
 test('a dead link is offline, and is dialled once when it works again', async () => {
     const { shown } = openApp(null);
     await pass(2 * MINUTE_MS);
-    expect([shown(), redials()]).toEqual([['offline'], 0]);
+    expect([shown(), reconnects()]).toEqual([['offline'], 0]);
     setLink(2000);
     await pass(2 * MINUTE_MS);
-    expect([shown(), redials()]).toEqual([['slow'], 1]);
+    expect([shown(), reconnects()]).toEqual([['slow'], 1]);
 });
 
 test('listeners that are lost on a quick link are dialled at once, and then ever more rarely', async () => {
@@ -77,9 +77,9 @@ test('listeners that are lost on a quick link are dialled at once, and then ever
     await pass(1000);
     store.dispatch(serverLost());
     await pass(1000);
-    expect([shown(), redials()]).toEqual([['offline'], 1]);
+    expect([shown(), reconnects()]).toEqual([['offline'], 1]);
     await pass(4 * MINUTE_MS);
-    expect(redials()).toBe(4);
+    expect(reconnects()).toBe(4);
 });
 
 test('airplane mode is offline at once, also where an old Android calls the network unknown', async () => {

@@ -15,7 +15,8 @@ import * as incidents from '../../../features/incidents/slice.js';
 import { keyHoldersReceived, keyHoldersSlice, lockReceived, locksSlice } from '../../../features/locks/slice.js';
 import * as notices from '../../../features/notifications/slice.js';
 import { checkInReceived, checkInSlice } from '../../../features/sos/checkIn.js';
-import { evidenceQueued, evidenceSlice, MAX_QUEUED_ITEMS } from '../../../features/sos/services/evidenceQueue.js';
+import { evidenceQueued, evidenceSlice } from '../../../features/sos/evidenceSlice.js';
+import { MAX_QUEUED_ITEMS } from '../../../features/sos/services/evidenceQueue.js';
 import * as sos from '../../../features/sos/slice.js';
 import {
     MAX_KEPT_TRIPS,
@@ -42,7 +43,7 @@ import { userPath } from '../../../functions/shared/paths.js';
 import { NOTE_MAX_CHARS } from '../../../functions/shared/sos.js';
 import { HOUR_MS } from '../../../functions/shared/time.js';
 import { clockSlice } from '../../../services/clock.js';
-import { MAX_MEDIA_ITEMS, mediaSaved, mediaSlice } from '../../../services/media.js';
+import { MAX_MEDIA_ITEMS, mediaSaved, mediaSlice } from '../../../services/mediaSlice.js';
 import { profileReceived, sessionSlice } from '../../../services/session.js';
 import { exerciseEveryFeature } from '../../support/everyFeature.js';
 import { startTestServer } from '../../support/testServer.js';

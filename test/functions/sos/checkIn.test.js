@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { checkInStanding, nextTimeOf } from '../../../features/sos/checkIn.js';
+import { checkInStatus, nextTimeOf } from '../../../features/sos/checkIn.js';
 import { userPath } from '../../../functions/shared/paths.js';
 import { DAY_MS, HOUR_MS, lagosClock, MINUTE_MS } from '../../../functions/shared/time.js';
 import { check } from '../../support/properties.js';
@@ -139,7 +139,7 @@ describe('a check-in’s time', () => {
     test('runs out on a phone that hears nothing from the server', () => {
         const checkIn = { status: 'waiting', dueAt: NOW, alertAt: NOW + 10 * MINUTE_MS };
         assert.deepEqual(
-            [-60, 0, 10].map((minutes) => checkInStanding(checkIn, NOW + minutes * MINUTE_MS).words),
+            [-60, 0, 10].map((minutes) => checkInStatus(checkIn, NOW + minutes * MINUTE_MS).words),
             ['Due in 1 h', 'Your contacts will be texted at 21:24', 'Your contacts may have been texted'],
         );
     });

@@ -14,7 +14,7 @@ describe('when the phone’s clock is set during an SOS', () => {
     /** An SOS that truly began at `NOW`, on a clock that is `errorMs` fast, and has been offline for ten minutes. */
     async function beginOffline({ errorMs = 0, onScreen = false, opened = false }) {
         const { phone, link } = createLinkedPhone({ now: NOW + errorMs - 5000 });
-        Object.assign(phone, { isOnScreen: () => onScreen, knownPast: () => NOW - DAY_MS });
+        Object.assign(phone, { isAppActive: () => onScreen, knownPast: () => NOW - DAY_MS });
         let session = blankSession({});
         const deliver = () => ({ state: session } = applyReport(session, link.tries.at(-1), phone.now() - errorMs));
 
@@ -107,7 +107,7 @@ describe('when the phone’s clock is set during an SOS', () => {
     test('either way, a position that comes after the end is never sent', async () => {
         for (const spanMs of [-HOUR_MS, HOUR_MS]) {
             const { phone, link } = createLinkedPhone();
-            phone.isOnScreen = () => true;
+            phone.isAppActive = () => true;
             phone.tap();
             await phone.pass(6000);
             const lateListener = phone.location.listener;
@@ -142,7 +142,7 @@ describe('when the phone’s clock is set during an SOS', () => {
     test('during a countdown on screen, there are still five seconds to cancel', async () => {
         for (const spanMs of [-HOUR_MS, HOUR_MS]) {
             const { phone } = createLinkedPhone();
-            phone.isOnScreen = () => true;
+            phone.isAppActive = () => true;
             phone.tap();
             phone.jump(spanMs);
             await phone.pass(4500);

@@ -82,7 +82,7 @@ test('it needs a contact and a link of its own', async () => {
 test('a clock that is put right between the tap and the first report gives the text the true time', async () => {
     const home = await newSosHousehold(world);
     const { phone, link } = createLinkedPhone({ now: Date.UTC(2010, 0) });
-    phone.isOnScreen = () => true;
+    phone.isAppActive = () => true;
     link.fault = refuse('offline');
     phone.tap();
     await phone.pass(5000 + 3 * MINUTE_MS);

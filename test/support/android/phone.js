@@ -54,7 +54,7 @@ function loadApp(phone, app) {
     const store = require('@reduxjs/toolkit').configureStore({
         reducer: {
             sos: sos.sosSlice.reducer,
-            evidence: require('../../../features/sos/services/evidenceQueue.js').evidenceSlice.reducer,
+            evidence: require('../../../features/sos/evidenceSlice.js').evidenceSlice.reducer,
             contacts: (state = { list: [{ id: 'ada' }], updatedAt: 1 }) => state,
             connection: (state = { hasNetwork: true }) => state,
             session: (state = {}) => state,

@@ -4,8 +4,8 @@ import IconButton from '../../../../components/IconButton.jsx';
 import Text from '../../../../components/Text.jsx';
 import { SPACE, TOUCH_PX } from '../../../../constants/theme.js';
 import { DAY_MS, lagosDay } from '../../../../functions/shared/time.js';
+import { useCramped } from '../../../../hooks/responsiveLayout.js';
 import { useNow } from '../../../../hooks/useNow.js';
-import { useCramped } from '../../../../hooks/useWindowSize.js';
 
 export default function DayPicker({ day, oldestAt, count, onChange }) {
     const now = useNow();

@@ -12,8 +12,8 @@ import { formatLagos, lagosClock, lagosDay } from '../../../../functions/shared/
 import { useNewestFirst } from '../../../../hooks/useLiveData.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { selectUid } from '../../../../services/session.js';
-import { selectUnsentEvidenceWords } from '../../services/evidenceQueue.js';
-import { selectSession } from '../../slice.js';
+import { selectUnsentEvidenceWords } from '../../evidenceSlice.js';
+import { selectSosSession } from '../../slice.js';
 import { DELETIONS, OUTCOMES, outcomeWords } from '../../utils/words.js';
 import RecordStatus from '../RecordStatus.jsx';
 
@@ -44,7 +44,7 @@ export default function SosHistoryScreen() {
     const now = useNow();
     const path = userPath(useSelector(selectUid), 'sosSessions');
     const [sessions, pageAfter] = useNewestFirst(path, 'startedAt', PAGE_ROWS);
-    const discreetId = useSelector((state) => selectSession(state)?.discreet && selectSession(state).id);
+    const discreetId = useSelector((state) => selectSosSession(state)?.discreet && selectSosSession(state).id);
     const unsentEvidence = useSelector(selectUnsentEvidenceWords);
 
     const text = 'After an SOS, its trail, photos and audio are kept here for 30 days.';

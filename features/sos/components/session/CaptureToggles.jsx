@@ -10,12 +10,12 @@ import Status from '../../../../components/states/Status.jsx';
 import Tappable from '../../../../components/Tappable.jsx';
 import Text from '../../../../components/Text.jsx';
 import { FIXED_TEXT_SCALE, RADIUS, SPACE } from '../../../../constants/theme.js';
+import { useCramped } from '../../../../hooks/responsiveLayout.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
-import { useCramped } from '../../../../hooks/useWindowSize.js';
 import { allowCapture } from '../../../../services/capturePermissions.js';
 import { logFailure } from '../../../../services/log.js';
 import { hasMediaStore } from '../../../../services/mediaStore.js';
-import { selectTally, selectWaiting } from '../../services/evidenceQueue.js';
+import { selectTally, selectWaiting } from '../../evidenceSlice.js';
 import { captureSet } from '../../slice.js';
 import { EVIDENCE_KINDS } from '../../utils/words.js';
 

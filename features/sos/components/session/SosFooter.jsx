@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import Button from '../../../../components/Button.jsx';
 import { SPACE } from '../../../../constants/theme.js';
-import { useCramped } from '../../../../hooks/useWindowSize.js';
+import { useCramped } from '../../../../hooks/responsiveLayout.js';
 import { callEmergency } from '../../../../services/emergencyCall.js';
 
 /** Call 112, beside the one other thing to do. */

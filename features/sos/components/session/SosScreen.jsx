@@ -13,15 +13,15 @@ import Text from '../../../../components/Text.jsx';
 import { RADIUS, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../../../constants/theme.js';
 import { COUNTDOWN_MS } from '../../../../functions/shared/sos.js';
 import { SECOND_MS } from '../../../../functions/shared/time.js';
+import { useCramped } from '../../../../hooks/responsiveLayout.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
-import { useCramped } from '../../../../hooks/useWindowSize.js';
 import { phoneNow } from '../../../../services/clock.js';
 import { selectOffline } from '../../../../services/connection.js';
 import { callEmergency } from '../../../../services/emergencyCall.js';
 import { goBack } from '../../../../services/navigation.js';
 import { clearToast, showToast } from '../../../../services/toast.js';
-import { selectConcealed, selectRecipients, selectSession, selectSosElsewhere, sosCancelled } from '../../slice.js';
+import { selectConcealed, selectRecipients, selectSosSession, selectSosElsewhere, sosCancelled } from '../../slice.js';
 import { whoIsTexted } from '../../utils/words.js';
 
 const FRAME_MS = 50;
@@ -30,7 +30,7 @@ const RING = { cx: 50, cy: 50, r: 47, strokeWidth: 4.5, fill: 'none' };
 const AROUND = 2 * Math.PI * RING.r;
 
 const cancel = (dispatch, getState) => {
-    const { status, handedOver } = selectSession(getState()) ?? {};
+    const { status, handedOver } = selectSosSession(getState()) ?? {};
     dispatch(sosCancelled(phoneNow()));
     // A tap just as the countdown ends is too late, and one that was handed to the server is not cancelled until it says so.
     if (status !== 'countdown' || handedOver) return;
@@ -122,7 +122,7 @@ export function Countdown({ session }) {
 }
 
 export default function SosScreen() {
-    const session = useSelector(selectSession);
+    const session = useSelector(selectSosSession);
     const concealed = useSelector(selectConcealed);
     const elsewhereId = useSelector(selectSosElsewhere);
 

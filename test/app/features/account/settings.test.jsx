@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import SettingsScreen from '../../../../features/account/components/SettingsScreen.jsx';
 import { signOutOfPhone } from '../../../../features/account/services/leave.js';
 import { OWNER_COLLECTIONS } from '../../../../features/account/utils/collectData.js';
-import { evidenceQueued } from '../../../../features/sos/services/evidenceQueue.js';
+import { evidenceQueued } from '../../../../features/sos/evidenceSlice.js';
 import { countdownFinished, sosEnded, sosTapped } from '../../../../features/sos/slice.js';
 import { callOwner } from '../../../../services/server.js';
 import { profileReceived, selectUid, signedIn } from '../../../../services/session.js';

@@ -14,7 +14,7 @@ import { keepUnseenPin } from '../../../../features/locks/services/unseenPins.js
 import { mediaFeature } from '../../../../features/media/index.js';
 import { newHome } from '../../../../functions/shared/homes.js';
 import { formerLogins } from '../../../../services/cameraKeychain.js';
-import { mediaSaved } from '../../../../services/media.js';
+import { mediaSaved } from '../../../../services/mediaSlice.js';
 import { provide } from '../../../../services/platform.js';
 import { profileReceived, signedIn } from '../../../../services/session.js';
 import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';

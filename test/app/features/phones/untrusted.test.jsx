@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { contactsReceived } from '../../../../features/contacts/slice.js';
 import { devicesReceived } from '../../../../features/devices/slice.js';
 import InactiveSos from '../../../../features/sos/components/session/InactiveSos.jsx';
-import { selectHasNoContacts, selectSession, sosRefused, sosTapped } from '../../../../features/sos/slice.js';
+import { selectHasNoContacts, selectSosSession, sosRefused, sosTapped } from '../../../../features/sos/slice.js';
 import { profileReceived, signedIn, thisPhoneReceived } from '../../../../services/session.js';
 import { renderScreen, storeAfter } from '../../../support/renderScreen.jsx';
 
@@ -20,7 +20,7 @@ test('a phone that loses trust forgets the account, and keeps its own SOS', () =
         distrusted,
     ]).getState();
     expect(JSON.stringify(state)).not.toMatch(/Amina|Back door|Ngozi/);
-    expect(selectSession(state).id).toBe('an-sos');
+    expect(selectSosSession(state).id).toBe('an-sos');
 });
 
 test('it says so when its SOS had nobody to go to, and may try again', () => {

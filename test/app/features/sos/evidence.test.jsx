@@ -4,9 +4,9 @@ import { Platform } from 'react-native';
 
 import { AudioPlayer } from '../../../../features/sos/components/history/EvidenceSheet.jsx';
 import { EvidenceCamera } from '../../../../features/sos/components/SosCompanion.jsx';
-import { selectWaiting } from '../../../../features/sos/services/evidenceQueue.js';
+import { selectWaiting } from '../../../../features/sos/evidenceSlice.js';
 import { createClipRecorder, createPhotoRecorder } from '../../../../features/sos/services/recorders.js';
-import { countdownFinished, optionsChosen, selectSession, sosTapped } from '../../../../features/sos/slice.js';
+import { countdownFinished, optionsChosen, selectSosSession, sosTapped } from '../../../../features/sos/slice.js';
 import { newId } from '../../../../services/ids.js';
 import { audioRecorder } from '../../../../services/phone/audioRecorder.js';
 import { provide } from '../../../../services/platform.js';
@@ -67,7 +67,7 @@ function record(type, create, given) {
         countdownFinished(1),
     ]);
     const files = { adopt: jest.fn(async () => 1000) };
-    const clock = { now: () => Date.now(), isOnScreen: () => true };
+    const clock = { now: () => Date.now(), isAppActive: () => true };
     const recorder = create({ store, files, clock, newId, ...given });
 
     async function pass(seconds) {
@@ -80,7 +80,7 @@ function record(type, create, given) {
     }
     return {
         ...{ pass, clock, files, recorder },
-        problem: () => selectSession(store.getState()).captureProblems[type],
+        problem: () => selectSosSession(store.getState()).captureProblems[type],
         lengths: () => selectWaiting(store.getState()).map(({ durationSec }) => durationSec),
     };
 }
@@ -127,11 +127,11 @@ test('photos use both cameras in turn while on screen, and a camera that never o
     const photos = record('photo', createPhotoRecorder, { camera });
     const taken = () => photos.files.adopt.mock.calls.map(([, uri]) => uri);
     await photos.pass(25);
-    photos.clock.isOnScreen = () => false;
+    photos.clock.isAppActive = () => false;
     await photos.pass(60);
     expect([taken(), photos.problem()]).toEqual([['back', 'front'], null]);
 
-    photos.clock.isOnScreen = () => true;
+    photos.clock.isAppActive = () => true;
     mockCamera.opens = false;
     await photos.pass(45);
     expect(photos.problem()).toMatch(/^Photos are paused/);
