@@ -7,6 +7,7 @@ const LAYERS = ['app', 'store', 'features', 'components', 'hooks', 'services', '
 const ENTRIES = ['index.js', 'start.jsx', 'phoneServices.js'];
 const OUTSIDE_PROTOCOLS = ['matter', 'zigbee', 'onvif', 'rtsp'];
 
+const SERVER_LAYERS = ['functions/features', 'functions/records', 'functions/services', 'functions/shared'];
 // A server feature may import only those before it here. One that is not listed may import any that is.
 const SERVER_ORDER = [
     'notifications',
@@ -22,23 +23,21 @@ const SERVER_ORDER = [
     'vehicles',
     'sos',
 ];
-// These lie beneath every feature, since all of them read devices and homes.
-const SERVER_RECORDS = ['devices/families.js', 'devices/records.js', 'homes/records.js'];
 
 const serverZones = [
+    ...SERVER_LAYERS.slice(1).map((layer, index) => ({
+        target: layer,
+        from: SERVER_LAYERS.slice(0, index + 1),
+        message: `Imports run one way: ${SERVER_LAYERS.join(' → ')}.`,
+    })),
     ...readdirSync(new URL('functions/features', import.meta.url), { withFileTypes: true })
         .filter((entry) => entry.isDirectory())
         .map(({ name }) => ({
             target: `functions/features/${name}`,
             from: 'functions/features',
-            except: [name, ...SERVER_RECORDS, ...SERVER_ORDER.slice(0, [...SERVER_ORDER, name].indexOf(name))],
+            except: [name, ...SERVER_ORDER.slice(0, [...SERVER_ORDER, name].indexOf(name))],
             message: 'Server features import one way. See SERVER_ORDER in eslint.config.js.',
         })),
-    {
-        target: SERVER_RECORDS.map((file) => `functions/features/${file}`),
-        from: 'functions/features',
-        message: 'Every server feature may import this file, so it imports none of them.',
-    },
 ];
 
 const zones = [
@@ -60,13 +59,7 @@ const zones = [
         message: 'The app shares only functions/shared.',
     },
     { target: 'functions', from: LAYERS, message: 'A deploy uploads only functions/.' },
-    {
-        target: 'functions/shared',
-        from: ['functions/features', 'functions/services'],
-        message: 'Shared rules do no I/O.',
-    },
     ...serverZones,
-    { target: 'functions/services', from: 'functions/features', message: 'Services know no feature.' },
     {
         target: [...LAYERS, ...ENTRIES, 'functions'],
         from: 'bridge',

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { ERASE_TASK } from './erasure.js';
 import { codePath } from './signIn.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { mayEngineBeCut } from '../../shared/engine.js';
 import { idSchema } from '../../shared/fields.js';
 import { userPath } from '../../shared/paths.js';
 import { refuseDuringSosOrCheckIn } from '../contacts/refusals.js';
-import { callFamilies } from '../devices/families.js';
 import { removeDevice } from '../devices/remove.js';
 import { closeHousehold } from '../homes/members.js';
 import { listPhones, removePhones } from '../phones/records.js';

@@ -4,6 +4,8 @@ import { endBreakIn, silenceBreakIn } from './breakIn.js';
 import { changeMode, followSchedule, planSchedule } from './mode.js';
 import { getArming, getLog, logsPath, saveArming, saveLog } from './records.js';
 import { reviewTriggers } from './triggers.js';
+import { noSuchDevice, ownDevice, updateDevice, wakeBridge } from '../../records/devices.js';
+import { devicesIn } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import {
     alarmChoiceOf,
@@ -17,8 +19,6 @@ import { idSchema } from '../../shared/fields.js';
 import { incidentPath } from '../../shared/incidents.js';
 import { areaOf } from '../../shared/outages.js';
 import { userPath } from '../../shared/paths.js';
-import { noSuchDevice, ownDevice, updateDevice, wakeBridge } from '../devices/records.js';
-import { devicesIn } from '../homes/records.js';
 import { refuseWithoutPin } from '../safetyPin/checks.js';
 import { allowFingerprint, checkPinOrFingerprint, PROOF_FIELDS } from '../safetyPin/fingerprint.js';
 

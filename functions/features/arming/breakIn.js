@@ -8,6 +8,7 @@
  */
 import { getArming, getLog, houseOf, saveArming, saveLog } from './records.js';
 import { happenedAtOf, isExplainedByKey } from './triggerRules.js';
+import { homeOf } from '../../records/homes.js';
 import { newId } from '../../services/secrets.js';
 import { armingOf, isPassage, SIREN_MS } from '../../shared/arming.js';
 import { newEvent } from '../../shared/events/index.js';
@@ -15,7 +16,6 @@ import { asShownToAll, may, shownToOf } from '../../shared/homes.js';
 import { incidentPath } from '../../shared/incidents.js';
 import { areaOf } from '../../shared/outages.js';
 import { HOUR_MS, MINUTE_MS } from '../../shared/time.js';
-import { homeOf } from '../homes/records.js';
 import { applySeen } from '../incidents/ladder.js';
 import { advance, end, findOpen, join, raise, withEvent } from '../incidents/lifecycle.js';
 

@@ -4,11 +4,11 @@ import { onKeysAccepted, onWrongEntries } from './keys.js';
 import { SCHEDULE_TASK } from './mode.js';
 import { getLog, houseOf, saveLog } from './records.js';
 import { REVIEW_TASK, reviewTriggers } from './triggers.js';
+import { homeOf } from '../../records/homes.js';
 import { armingOf } from '../../shared/arming.js';
 import { DEVICE_KINDS } from '../../shared/devices.js';
 import { newEvent } from '../../shared/events/index.js';
 import { LOCK_KINDS } from '../../shared/locks.js';
-import { homeOf } from '../homes/records.js';
 
 /** Each change of mode lists the home's locks afresh, so only one that is added while it is armed needs noting. */
 async function onClaim(tx, device) {

@@ -1,12 +1,12 @@
 /** Changes a home's mode, for a person, a key or the schedule. */
 import { findHome, getArming, getLog, saveArming, saveLog } from './records.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { devicesIn, homeFieldsOf, homeOf } from '../../records/homes.js';
 import { newId } from '../../services/secrets.js';
 import { armingOf, gapsIn, isLower, modeAfterBoundary, nextBoundary } from '../../shared/arming.js';
 import { newEvent } from '../../shared/events/index.js';
 import { maySee } from '../../shared/homes.js';
 import { LOCK_KINDS } from '../../shared/locks.js';
-import { callFamilies } from '../devices/families.js';
-import { devicesIn, homeFieldsOf, homeOf } from '../homes/records.js';
 import { saveEntry } from '../notifications/activity.js';
 import { emit } from '../notifications/emit.js';
 

@@ -2,10 +2,10 @@
  * What the household sees of arming is the home's `arming` field, which `shared/arming.js` describes. The server's own
  * working state is the home's log. Both are named by a `house`, which is `{ ownerId, homeId }`.
  */
+import { getHousehold, saveHome } from '../../records/homes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { armingOf } from '../../shared/arming.js';
 import { homeIdOf } from '../../shared/homes.js';
-import { getHousehold, saveHome } from '../homes/records.js';
 
 const EMPTY_LOG = {
     // The `{ mode, since, cause }` of its latest modes, oldest first, by which a report that comes late is judged.

@@ -3,10 +3,10 @@ import { findBreakIn, intrusionEvent, isSounding, joinBreakIn, raiseBreakIn, tri
 import { followSchedule } from './mode.js';
 import { findHome, getLog, houseOf, logsPath, peekLog, saveArming, saveLog } from './records.js';
 import { isLate, judge, sortTriggers } from './triggerRules.js';
+import { householdPath } from '../../records/homes.js';
 import { alarmChoiceOf } from '../../shared/arming.js';
 import { areaOf } from '../../shared/outages.js';
 import { devicePath, userPath } from '../../shared/paths.js';
-import { householdPath } from '../homes/records.js';
 import { openIncidentsPath } from '../incidents/lifecycle.js';
 import { audiencePaths } from '../notifications/audience.js';
 import { emit } from '../notifications/emit.js';

@@ -2,13 +2,13 @@
 import { z } from 'zod';
 
 import { devicesBehind, searchPath, updateBridge, viaAndSecret } from './records.js';
+import { findDevice, ownDevice, scheduleForDevice, wakeBridge } from '../../records/devices.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId, seal } from '../../services/secrets.js';
 import { additionSchema, foundIdSchema, LINKS, MAX_ADDED_AT_ONCE, searchSchema } from '../../shared/bridges.js';
 import { idSchema } from '../../shared/fields.js';
 import { homeIdOf } from '../../shared/homes.js';
 import { addDevice, restoreDevice } from '../devices/addDevice.js';
-import { findDevice, ownDevice, scheduleForDevice, wakeBridge } from '../devices/records.js';
 import { ANSWER_LIMIT_MS } from '../devices/requests.js';
 
 export const SEARCH_TASK = 'bridges.searchDue';

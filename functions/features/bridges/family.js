@@ -2,17 +2,17 @@
 import { z } from 'zod';
 
 import { devicesBehind, searchPath, UNHEARD_BRIDGE, updateBridge } from './records.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { findDevice, scheduleForDevice, updateDevice, wakeBridge } from '../../records/devices.js';
+import { homeOf, refuseWhileArmed } from '../../records/homes.js';
 import { foundIdSchema, lastHeardAt, LINKS, MAX_FOUND } from '../../shared/bridges.js';
 import { CAPABILITIES, DEVICE_KINDS } from '../../shared/devices.js';
 import { idSchema, nameSchema } from '../../shared/fields.js';
 import { homeIdOf, maySee } from '../../shared/homes.js';
 import { areaOf } from '../../shared/outages.js';
 import { MINUTE_MS } from '../../shared/time.js';
-import { callFamilies } from '../devices/families.js';
-import { findDevice, scheduleForDevice, updateDevice, wakeBridge } from '../devices/records.js';
 import { removeDevice } from '../devices/remove.js';
 import { takeOffline } from '../devices/silence.js';
-import { homeOf, refuseWhileArmed } from '../homes/records.js';
 import { noteSilence } from '../notifications/outage.js';
 
 export const LOST_TASK = 'bridges.lostDue';

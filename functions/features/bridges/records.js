@@ -5,12 +5,12 @@
  *   a key of `LINKS`, and its secret is derived from `nonce`
  * - `lostWithBridgeAt`: while it is offline only because its bridge is, when the bridge was last heard
  */
+import { updatePart } from '../../records/devices.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { keyedHash, newId } from '../../services/secrets.js';
 import { isBehindBridge } from '../../shared/bridges.js';
 import { userPath } from '../../shared/paths.js';
 import { hashSecret } from '../devices/credentials.js';
-import { updatePart } from '../devices/records.js';
 
 /** A bridge's `bridge` field. */
 export const UNHEARD_BRIDGE = {

@@ -17,6 +17,8 @@
  * so when it has news or an answer, and otherwise within the device's `heartbeatSec`, which may be hours.
  */
 import { devicesBehind, searchPath, secretOf } from './records.js';
+import { wakeUpPath } from '../../records/devices.js';
+import { peekHousehold } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import { unseal } from '../../services/secrets.js';
 import { transact } from '../../services/transact.js';
@@ -29,10 +31,8 @@ import { identifyDevice } from '../devices/credentials.js';
 import { desiredOf, loadDevice, watchUntil } from '../devices/desired.js';
 import { refuseIfToldToWait } from '../devices/pace.js';
 import { readReport } from '../devices/readReport.js';
-import { wakeUpPath } from '../devices/records.js';
 import { applyReport } from '../devices/report.js';
 import { inTime, setAsideIn, waitOf } from '../devices/sync.js';
-import { peekHousehold } from '../homes/records.js';
 
 // Nearly the longest wait, so that a bridge which syncs this seldom cannot pile up holds.
 const STEADY_GAP_MS = 100 * SECOND_MS;

@@ -4,15 +4,15 @@ import { createHmac } from 'node:crypto';
 import { z } from 'zod';
 
 import { relayRefusal } from './relay/allowance.js';
+import { ownDevice, updatePart } from '../../records/devices.js';
+import { peekHousehold } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash, sameHash } from '../../services/secrets.js';
 import { CAMERA_KINDS, hasCamera, PASS_LIFE_MS, TOKEN_LIFE_MS } from '../../shared/cameras.js';
 import { idSchema } from '../../shared/fields.js';
 import { homeIdOf, may } from '../../shared/homes.js';
 import { userPath } from '../../shared/paths.js';
-import { ownDevice, updatePart } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
-import { peekHousehold } from '../homes/records.js';
 
 export const REPLACE_KEYS_TASK = 'cameras.replaceKeys';
 

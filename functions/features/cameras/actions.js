@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
+import { ownDevice, updateDevice, updatePart } from '../../records/devices.js';
 import { Refusal } from '../../services/refusal.js';
 import { CAMERA_KINDS, cameraSettingsSchema, MOTION_ALERTS } from '../../shared/cameras.js';
 import { supports } from '../../shared/devices.js';
 import { idSchema } from '../../shared/fields.js';
-import { ownDevice, updateDevice, updatePart } from '../devices/records.js';
 import { askDevice } from '../devices/requests.js';
 import { reshare, sharingOf } from '../homes/sharing.js';
 

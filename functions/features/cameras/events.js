@@ -9,6 +9,8 @@
 import { z } from 'zod';
 
 import { expectStill, stillIdOf } from './stills.js';
+import { updatePart } from '../../records/devices.js';
+import { homeOf } from '../../records/homes.js';
 import { armingOf, exitEndsAt } from '../../shared/arming.js';
 import { MAX_CAMERA_EVENTS, motionAlertsOf } from '../../shared/cameras.js';
 import { timeSchema } from '../../shared/fields.js';
@@ -17,8 +19,6 @@ import { STILL_KEPT_MS } from '../../shared/retention.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { houseOf, peekLog } from '../arming/records.js';
 import { periodAt } from '../arming/triggerRules.js';
-import { updatePart } from '../devices/records.js';
-import { homeOf } from '../homes/records.js';
 import { emit } from '../notifications/emit.js';
 
 export const ALERT_GAP_MS = 3 * MINUTE_MS;

@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { keyOf, replaceKey } from './access.js';
 import { applyCameraEvents, cameraEventsSchema } from './events.js';
 import { eraseStillsSoon } from './stills.js';
+import { updateDevice, updatePart } from '../../records/devices.js';
 import { CAMERA_KINDS, cameraAddressSchema, cameraSettingsSchema } from '../../shared/cameras.js';
 import { RECORDING_FAULTS, VIDEO_FAULTS } from '../../shared/ipCameras.js';
 import { logsPath } from '../arming/records.js';
-import { updateDevice, updatePart } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
 import { audiencePaths } from '../notifications/audience.js';
 

@@ -1,8 +1,8 @@
 /** Turns each effect of `alarmRules.js` into an event. An alarm's pushes and texts are sent by its incident. */
+import { updatePart } from '../../records/devices.js';
 import { episodeId, HAZARDS } from '../../shared/detectors.js';
 import { newEvent } from '../../shared/events/index.js';
 import { CLEAR_FOR_MS } from '../../shared/incidents.js';
-import { updatePart } from '../devices/records.js';
 import { clear, end, findOpen, join, raise } from '../incidents/lifecycle.js';
 import { emit } from '../notifications/emit.js';
 

@@ -9,10 +9,10 @@ import {
     UNHEARD_DETECTOR,
 } from './alarmRules.js';
 import { EFFECTS, tellOfSilenceInAlarm } from './alarms.js';
+import { updateDevice, updatePart } from '../../records/devices.js';
 import { DETECTOR_KINDS } from '../../shared/detectors.js';
 import { sensitivitySchema } from '../../shared/devices.js';
 import { LONGEST_DELAY_MS } from '../devices/order.js';
-import { updateDevice, updatePart } from '../devices/records.js';
 import { adoptAlarm } from '../incidents/format1.js';
 import { openIncidentsPath } from '../incidents/lifecycle.js';
 import { audiencePaths } from '../notifications/audience.js';

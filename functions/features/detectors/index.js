@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { detectorFamily } from './family.js';
+import { ownDevice } from '../../records/devices.js';
 import { Refusal } from '../../services/refusal.js';
 import { offers } from '../../shared/bridges.js';
 import { DETECTOR_KINDS } from '../../shared/detectors.js';
 import { sensitivitySchema } from '../../shared/devices.js';
 import { idSchema } from '../../shared/fields.js';
 import { reportsAlarmsOnly } from '../../shared/hardware.js';
-import { ownDevice } from '../devices/records.js';
 import { askDevice } from '../devices/requests.js';
 
 const onDetector = (fields, act) => ({

@@ -1,6 +1,6 @@
 import { keyPath } from './credentials.js';
-import { callFamilies } from './families.js';
-import { updateDevice } from './records.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { updateDevice } from '../../records/devices.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';

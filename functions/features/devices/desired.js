@@ -1,6 +1,6 @@
 import { removed } from './credentials.js';
-import { callFamilies, familiesOf } from './families.js';
 import { openRequests } from './requests.js';
+import { callFamilies, familiesOf } from '../../records/deviceFamilies.js';
 import { Transaction } from '../../services/Transaction.js';
 import { devicePath } from '../../shared/paths.js';
 

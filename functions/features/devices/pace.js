@@ -5,7 +5,7 @@
  * The device's `pace` holds `paidUntil`, when its reports so far would have ended at the steady rate, and `inAlarm`,
  * whether the newest of them told of an alarm.
  */
-import { familiesOf, isAlarm } from './families.js';
+import { familiesOf, isAlarm } from '../../records/deviceFamilies.js';
 import { BoundedMap } from '../../services/BoundedMap.js';
 import { Refusal } from '../../services/refusal.js';
 import { SECOND_MS } from '../../shared/time.js';

@@ -2,10 +2,10 @@ import { z } from 'zod';
 
 import { addDevice, restoreDevice } from './addDevice.js';
 import { keyPath } from './credentials.js';
-import { callFamilies } from './families.js';
 import { announcementPath, hashCode, liveAnnouncement } from './hello.js';
-import { findDevice, updateDevice } from './records.js';
 import { takeOffline } from './silence.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { findDevice, updateDevice } from '../../records/devices.js';
 import { deviceVaultPath, vaultPath } from '../../services/privatePaths.js';
 import { checkRateLimit } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';

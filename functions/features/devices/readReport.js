@@ -4,8 +4,8 @@
  */
 import { z } from 'zod';
 
-import { familiesOf, isAlarm } from './families.js';
 import { counterSchema } from './order.js';
+import { familiesOf, isAlarm } from '../../records/deviceFamilies.js';
 import { invalid, withValidUnicode } from '../../services/refusal.js';
 import { clamp } from '../../shared/clamp.js';
 

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 
 import { keyPath } from './credentials.js';
-import { callFamilies } from './families.js';
 import { pairingPath } from './pairing.js';
-import { ownDevice, scheduleForDevice } from './records.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { ownDevice, scheduleForDevice } from '../../records/devices.js';
+import { refuseWhileArmed } from '../../records/homes.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { idSchema } from '../../shared/fields.js';
 import { devicePath, userPath } from '../../shared/paths.js';
-import { refuseWhileArmed } from '../homes/records.js';
 
 export const PURGE_TASK = 'devices.purge';
 

@@ -1,9 +1,9 @@
-import { callFamilies, contactPath, familiesOf, withLatestContact } from './families.js';
 import { comesAfter, lastCountersOf, orderReport } from './order.js';
 import { paceAfter } from './pace.js';
-import { updateDevice } from './records.js';
 import { applyAcks } from './requests.js';
 import { watchForSilence } from './silence.js';
+import { callFamilies, contactPath, familiesOf, withLatestContact } from '../../records/deviceFamilies.js';
+import { updateDevice } from '../../records/devices.js';
 import { isOwnHardware, reportsAlarmsOnly } from '../../shared/hardware.js';
 import { devicePath } from '../../shared/paths.js';
 

@@ -3,7 +3,7 @@
  * `{ value, rev, askedAt, lapses, status, reason }`, with a status of "pending", "confirmed", "refused" or
  * "unconfirmed" (no answer in time).
  */
-import { findDevice, scheduleForDevice, updateDevice, updatePart } from './records.js';
+import { findDevice, scheduleForDevice, updateDevice, updatePart } from '../../records/devices.js';
 import { devicePath } from '../../shared/paths.js';
 import { SECOND_MS } from '../../shared/time.js';
 

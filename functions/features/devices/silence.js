@@ -9,8 +9,8 @@
  */
 import { createHash } from 'node:crypto';
 
-import { callFamilies, contactPath, withLatestContact } from './families.js';
-import { findDevice, scheduleForDevice, SILENCE_GRACE_MS, silentAt, updateDevice } from './records.js';
+import { callFamilies, contactPath, withLatestContact } from '../../records/deviceFamilies.js';
+import { findDevice, scheduleForDevice, SILENCE_GRACE_MS, silentAt, updateDevice } from '../../records/devices.js';
 import { jobPath } from '../../services/Transaction.js';
 import { devicePath } from '../../shared/paths.js';
 

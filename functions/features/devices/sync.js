@@ -1,10 +1,10 @@
 import { identifyDevice } from './credentials.js';
 import { awaitDesired, desiredOf, loadDevice, readDesired } from './desired.js';
-import { withLatestContact } from './families.js';
 import { awaitsProof, hasSameCounters, lastCountersOf } from './order.js';
 import { refuseIfToldToWait } from './pace.js';
 import { readReport } from './readReport.js';
 import { applyReport } from './report.js';
+import { withLatestContact } from '../../records/deviceFamilies.js';
 import { BoundedMap } from '../../services/BoundedMap.js';
 import { transact } from '../../services/transact.js';
 import { SECOND_MS } from '../../shared/time.js';

@@ -2,6 +2,8 @@
 import { z } from 'zod';
 
 import { isPreview, previewRefusal } from './previews.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { findDevice, ownDevice, updateDevice } from '../../records/devices.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
@@ -11,8 +13,6 @@ import { idSchema } from '../../shared/fields.js';
 import { OWN_HARDWARE, ownDeviceSchema, reportsAlarmsOnly } from '../../shared/hardware.js';
 import { addDevice } from '../devices/addDevice.js';
 import { identifyDevice, keyPath, removed } from '../devices/credentials.js';
-import { callFamilies } from '../devices/families.js';
-import { findDevice, ownDevice, updateDevice } from '../devices/records.js';
 
 const SECRET_CHARS = 32;
 const UNHEARD_TRACCAR = { heardOthers: false, host: null, unanswered: [], repliedAt: 0, blockedAt: 0 };

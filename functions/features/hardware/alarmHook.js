@@ -2,9 +2,9 @@
 import { addressRoute } from './addresses.js';
 import { isPhoneApp, isShelly, previewRefusal } from './previews.js';
 import { readPercent } from './values.js';
+import { findDevice, scheduleForDevice, updatePart } from '../../records/devices.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { MINUTE_MS, SECOND_MS } from '../../shared/time.js';
-import { findDevice, scheduleForDevice, updatePart } from '../devices/records.js';
 import { applyReport } from '../devices/report.js';
 
 export const TEST_OVER_TASK = 'hardware.testOver';

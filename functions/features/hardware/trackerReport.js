@@ -1,7 +1,7 @@
 /** Turns another maker's message into a report of our own protocol. */
 import { readFlag, readNumber, readPercent, readText } from './values.js';
+import { withLatestContact } from '../../records/deviceFamilies.js';
 import { SECOND_MS } from '../../shared/time.js';
-import { withLatestContact } from '../devices/families.js';
 import { loadVehicle } from '../vehicles/records.js';
 import { trueTime } from '../vehicles/rules/clock.js';
 

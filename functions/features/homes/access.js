@@ -3,12 +3,12 @@
  * that it `reads` in the guard's own round trip, and a `check` that either refuses or gives the caller's standing:
  * `{ ownerId, home, role, by }`, where `by` is the `{ id, name }` that Activity shows.
  */
-import { getHousehold, householdPath, peekHousehold } from './records.js';
+import { noSuchDevice } from '../../records/devices.js';
+import { getHousehold, householdPath, peekHousehold } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import { homeIdOf, may, maySee, roleIn } from '../../shared/homes.js';
 import { incidentPath } from '../../shared/incidents.js';
 import { devicePath } from '../../shared/paths.js';
-import { noSuchDevice } from '../devices/records.js';
 
 const noSuchHome = () => new Refusal('noSuchHome', 'That home is not on your account.', { status: 'not-found' });
 

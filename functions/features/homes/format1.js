@@ -1,9 +1,9 @@
 /** Format 1 had no homes. Its devices work without these fields, but a member's queries and the rules need them. */
-import { getHousehold, saveHome } from './records.js';
+import { updateDevice, updatePart } from '../../records/devices.js';
+import { getHousehold, saveHome } from '../../records/homes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { homeIdOf, MAX_NEIGHBOURS, shownToOf } from '../../shared/homes.js';
 import { userPath } from '../../shared/paths.js';
-import { updateDevice, updatePart } from '../devices/records.js';
 import { adoptAlarm } from '../incidents/format1.js';
 
 /** Puts every device in its home, and makes each detector's chosen contact a neighbour of the first home. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { adoptDevices, adoptedHome } from './format1.js';
 import { withdrawInvitations } from './invitations.js';
 import { dismissMembers } from './members.js';
-import { deleteHome, devicesIn, getHousehold, saveHome } from './records.js';
+import { deleteHome, devicesIn, getHousehold, saveHome } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { idSchema } from '../../shared/fields.js';

@@ -2,7 +2,8 @@
 import { z } from 'zod';
 
 import { adoptedHome } from './format1.js';
-import { getHousehold, homeOf, householdPath, saveHome, saveMembership } from './records.js';
+import { findDevice } from '../../records/devices.js';
+import { getHousehold, homeOf, householdPath, saveHome, saveMembership } from '../../records/homes.js';
 import { checkRateLimit } from '../../services/rateLimit.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
@@ -22,7 +23,6 @@ import { userPath } from '../../shared/paths.js';
 import { DAY_MS } from '../../shared/time.js';
 import { hashCode } from '../devices/hello.js';
 import { pairingPath } from '../devices/pairing.js';
-import { findDevice } from '../devices/records.js';
 import { reviewSoon } from '../incidents/lifecycle.js';
 import { emitForAccount, messageOf } from '../notifications/emit.js';
 import { checkSafetyPin, refuseWithoutPin } from '../safetyPin/checks.js';

@@ -2,12 +2,12 @@
 import { z } from 'zod';
 
 import { notAllowed } from './access.js';
-import { devicesIn, getHousehold, householdPath, saveHome, saveMembership } from './records.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { devicesIn, getHousehold, householdPath, saveHome, saveMembership } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import { safetyPinSchema } from '../../shared/account.js';
 import { idSchema } from '../../shared/fields.js';
 import { homeName, maySee, memberRoleSchema } from '../../shared/homes.js';
-import { callFamilies } from '../devices/families.js';
 import { reviewSoon } from '../incidents/lifecycle.js';
 import { askLock } from '../locks/pinSync.js';
 import { readPins, savePins } from '../locks/pinTable.js';

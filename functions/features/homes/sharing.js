@@ -2,14 +2,14 @@
 import { z } from 'zod';
 
 import { adoptDevices } from './format1.js';
-import { getHousehold, homeOf, householdPath, refuseWhileArmed } from './records.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { findDevice, ownDevice, scheduleForDevice, updateDevice } from '../../records/devices.js';
+import { getHousehold, homeOf, householdPath, refuseWhileArmed } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import { rewriteDocuments } from '../../services/rewriteDocuments.js';
 import { idSchema } from '../../shared/fields.js';
 import { channelsOf, homeIdOf, maySee, roleIn, SHOWN_TO_ROLE, shownToOf } from '../../shared/homes.js';
 import { userPath } from '../../shared/paths.js';
-import { callFamilies } from '../devices/families.js';
-import { findDevice, ownDevice, scheduleForDevice, updateDevice } from '../devices/records.js';
 import { isAboutHome } from '../incidents/erasure.js';
 import { reviewOpen } from '../incidents/lifecycle.js';
 

@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { adoptAlarmById } from './format1.js';
 import { applySeen, changePerson } from './ladder.js';
 import { advance, end, withEvent } from './lifecycle.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { findDevice } from '../../records/devices.js';
 import { Refusal } from '../../services/refusal.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
 import { INCIDENT_KINDS, incidentPath } from '../../shared/incidents.js';
-import { callFamilies } from '../devices/families.js';
-import { findDevice } from '../devices/records.js';
 import { emit } from '../notifications/emit.js';
 
 async function ownIncident(tx, { ownerId }, id) {

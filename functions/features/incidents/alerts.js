@@ -8,13 +8,13 @@ import {
     newPerson,
 } from './ladder.js';
 import { advance, ALERT_MESSAGE, findStanding, isToBeSent, loadContext } from './lifecycle.js';
+import { findDevice } from '../../records/devices.js';
+import { homeOf } from '../../records/homes.js';
 import { homeName, ownerEntry } from '../../shared/homes.js';
 import { ENDED_BY_A_PERSON, incidentNotice, incidentPath, neighbourNotice, personIn } from '../../shared/incidents.js';
 import { pushMessageOf } from '../../shared/notices.js';
 import { userPath } from '../../shared/paths.js';
 import { standingWarning } from '../contacts/duressWarnings.js';
-import { findDevice } from '../devices/records.js';
-import { homeOf } from '../homes/records.js';
 import { emit } from '../notifications/emit.js';
 import { onePartText } from '../notifications/onePartText.js';
 

@@ -1,11 +1,11 @@
 /** Takes a removed device out of the incidents and Activity, which are stored under the account and not under it. */
 import { endWithDevice } from './lifecycle.js';
+import { scheduleForDevice } from '../../records/devices.js';
 import { rewriteDocuments } from '../../services/rewriteDocuments.js';
 import { DEVICE_KINDS } from '../../shared/devices.js';
 import { INCIDENT_KINDS } from '../../shared/incidents.js';
 import { userPath } from '../../shared/paths.js';
 import { DAY_MS, MINUTE_MS } from '../../shared/time.js';
-import { scheduleForDevice } from '../devices/records.js';
 import { eraseMentions } from '../notifications/mentions.js';
 
 export const ERASE_TASK = 'incidents.eraseForDevice';

@@ -4,10 +4,10 @@
  */
 import { newPerson, RINGS_IN_A_ROUND, textWaitMs } from './ladder.js';
 import { advance, markOpen, newIncident } from './lifecycle.js';
+import { findDevice, updateDevice } from '../../records/devices.js';
 import { deviceIdOfEpisode, episodeId, HAZARDS } from '../../shared/detectors.js';
 import { newEvent } from '../../shared/events/index.js';
 import { incidentPath } from '../../shared/incidents.js';
-import { findDevice, updateDevice } from '../devices/records.js';
 import { peopleToTell } from '../notifications/audience.js';
 
 function personOf(listed, { status, alarmSeenAt, textDueAt, neighbourDueAt }, since) {

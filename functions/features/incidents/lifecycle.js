@@ -6,6 +6,8 @@
  */
 import { applyCleared, applyRaised, takeDueSteps, endDueAt, ladderDueAt, standDown } from './ladder.js';
 import { followWithSirens } from './sirens.js';
+import { findDevice } from '../../records/devices.js';
+import { homeFieldsOf, homeOf } from '../../records/homes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
 import { EVENT_TYPES } from '../../shared/events/index.js';
@@ -14,8 +16,6 @@ import { asShownToAll } from '../../shared/homes.js';
 import { INCIDENT_KINDS, incidentPath, personIn } from '../../shared/incidents.js';
 import { areaOf } from '../../shared/outages.js';
 import { ACTIVITY_KEPT_MS } from '../../shared/retention.js';
-import { findDevice } from '../devices/records.js';
-import { homeFieldsOf, homeOf } from '../homes/records.js';
 import { saveEntry } from '../notifications/activity.js';
 import { addressOf, peopleToTell } from '../notifications/audience.js';
 

@@ -1,4 +1,5 @@
 /** A home's sirens follow its incidents. They are set by a task of their own, so that the push never waits for them. */
+import { getHousehold, householdPath } from '../../records/homes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { SIREN_MS } from '../../shared/arming.js';
 import { homeIdOf } from '../../shared/homes.js';
@@ -6,7 +7,6 @@ import { INCIDENT_KINDS, incidentPath } from '../../shared/incidents.js';
 import { userPath } from '../../shared/paths.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { askDevice } from '../devices/requests.js';
-import { getHousehold, householdPath } from '../homes/records.js';
 
 export const SIRENS_TASK = 'incidents.sirensDue';
 

@@ -2,13 +2,13 @@ import { z } from 'zod';
 
 import { countWrongEntry, doorTime, isRepeatOf, WRONG_ENTRIES } from './doorRules.js';
 import { passwordPath, updateLock } from './pinTable.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
 import { idSchema, timeSchema } from '../../shared/fields.js';
 import { credentialIdSchema } from '../../shared/keyHolders.js';
 import { ACCESS_METHODS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { ACCESS_LOG_KEPT_MS } from '../../shared/retention.js';
 import { DAY_MS } from '../../shared/time.js';
-import { callFamilies } from '../devices/families.js';
 import { counterSchema, hasSameCounters } from '../devices/order.js';
 import { emit } from '../notifications/emit.js';
 

@@ -3,11 +3,11 @@ import { z } from 'zod';
 
 import { markErased } from './pinRules.js';
 import { readPins, savePins, updateLock } from './pinTable.js';
+import { ownDevice } from '../../records/devices.js';
 import { keyedHash } from '../../services/secrets.js';
 import { supports } from '../../shared/devices.js';
 import { idSchema } from '../../shared/fields.js';
 import { LOCK_KINDS } from '../../shared/locks.js';
-import { ownDevice } from '../devices/records.js';
 import { askDevice } from '../devices/requests.js';
 
 const TAG_CHARS = 32;

@@ -4,6 +4,7 @@ import { nextDeadline, withEntry } from './arrivalRules.js';
 import { isArrival } from './arrivals.js';
 import { keyHoldersPath, readKeyHolders, saveKeyHolders, withoutKeys } from './keyHolders.js';
 import { passwordPath } from './pinTable.js';
+import { ownDevice } from '../../records/devices.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { idSchema } from '../../shared/fields.js';
@@ -21,7 +22,6 @@ import {
 import { LOCK_KINDS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { MINUTE_MS } from '../../shared/time.js';
-import { ownDevice } from '../devices/records.js';
 
 const MAX_ENTRIES_SEARCHED = 500;
 

@@ -4,12 +4,12 @@ import { renameGuest } from './keyHolderActions.js';
 import { extend } from './pinRules.js';
 import { askLock } from './pinSync.js';
 import { hashGuestPin, readPins, savePins, sealPin, tablePath } from './pinTable.js';
+import { ownDevice } from '../../records/devices.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { idSchema, nameSchema, timeSchema } from '../../shared/fields.js';
 import { extensionSchema, guestPinSchema, isSettled, LOCK_KINDS, MAX_GUEST_PINS } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
-import { ownDevice } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
 import { noteInActivity } from '../notifications/emit.js';
 

@@ -10,9 +10,9 @@ import {
     statusOf,
 } from './pinRules.js';
 import { readPins, savePins, unsealPin } from './pinTable.js';
+import { findDevice } from '../../records/devices.js';
 import { doubtEndsAt, isKnownShut, isOffTheLock, nextOpening } from '../../shared/locks.js';
 import { SECOND_MS } from '../../shared/time.js';
-import { findDevice } from '../devices/records.js';
 import { nextRevision } from '../devices/requests.js';
 import { emit } from '../notifications/emit.js';
 

@@ -4,13 +4,13 @@
  */
 import { forgetKeys } from './keyHolders.js';
 import { deadlineOf, isFinished, isOnOffer, statusOf } from './pinRules.js';
+import { scheduleForDevice, updatePart } from '../../records/devices.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { keyedHash, seal, unseal } from '../../services/secrets.js';
 import { isSameKey, keyOfPassword } from '../../shared/keyHolders.js';
 import { doubtEndsAt, mayStillOpen } from '../../shared/locks.js';
 import { devicePath } from '../../shared/paths.js';
 import { DAY_MS } from '../../shared/time.js';
-import { scheduleForDevice, updatePart } from '../devices/records.js';
 import { emit } from '../notifications/emit.js';
 
 export const PINS_DUE_TASK = 'locks.pinsDue';

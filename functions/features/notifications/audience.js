@@ -1,8 +1,8 @@
+import { homeOf, householdPath } from '../../records/homes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { channelsOf, maySee } from '../../shared/homes.js';
 import { areaOf } from '../../shared/outages.js';
 import { userPath } from '../../shared/paths.js';
-import { homeOf, householdPath } from '../homes/records.js';
 
 const NO_CHANNELS = { push: false, sms: false, inApp: false };
 

@@ -2,14 +2,14 @@
 import { saveEntry } from './activity.js';
 import { addressOf, peopleToTell } from './audience.js';
 import { onePartText } from './onePartText.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { findDevice, scheduleForDevice, updatePart } from '../../records/devices.js';
+import { homeFieldsOf } from '../../records/homes.js';
 import { newId } from '../../services/secrets.js';
 import { describeEvent, EVENT_TYPES, newEvent, quietAfterTelling } from '../../shared/events/index.js';
 import { may } from '../../shared/homes.js';
 import { channelsFor, pushMessageOf } from '../../shared/notices.js';
 import { devicePath, userPath } from '../../shared/paths.js';
-import { callFamilies } from '../devices/families.js';
-import { findDevice, scheduleForDevice, updatePart } from '../devices/records.js';
-import { homeFieldsOf } from '../homes/records.js';
 
 export const EVENT_MESSAGE = 'notifications.event';
 export const QUIET_OVER_TASK = 'notifications.quietOver';

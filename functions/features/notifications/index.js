@@ -2,8 +2,8 @@ import { markRead } from './activity.js';
 import { emit, EVENT_MESSAGE, eventMessage, QUIET_OVER_TASK, quietOver, textIfUnseen, UNSEEN_TASK } from './emit.js';
 import { TEST_MESSAGE, testDue, testMessage, testPush } from './lockScreenTest.js';
 import { noteContact, noteSilence, OUTAGE_MESSAGE, OUTAGE_TASK, outageDue, outageMessage } from './outage.js';
+import { updateDevice, updatePart } from '../../records/devices.js';
 import { DEVICE_KINDS, isBatteryLow } from '../../shared/devices.js';
-import { updateDevice, updatePart } from '../devices/records.js';
 
 // Well above the threshold, so that a reading which wavers round it alerts once.
 const RECHARGED_PCT = 30;

@@ -8,6 +8,8 @@ import { isDeepStrictEqual } from 'node:util';
 import { saveEntry } from './activity.js';
 import { isStillTold, messageOf, routeEvent } from './emit.js';
 import { addSilent, expectsMore, isOver, noteReturns, startOf } from './outageRules.js';
+import { findDevice, updatePart } from '../../records/devices.js';
+import { homeFieldsOf, homeOf } from '../../records/homes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
 import { armingOf, watchesIn } from '../../shared/arming.js';
@@ -17,8 +19,6 @@ import { maySee } from '../../shared/homes.js';
 import { areaOf, byOutageTag, outageTag } from '../../shared/outages.js';
 import { userPath } from '../../shared/paths.js';
 import { HOUR_MS, SECOND_MS } from '../../shared/time.js';
-import { findDevice, updatePart } from '../devices/records.js';
-import { homeFieldsOf, homeOf } from '../homes/records.js';
 
 export const OUTAGE_TASK = 'notifications.outageDue';
 export const OUTAGE_MESSAGE = 'notifications.outage';

@@ -4,10 +4,10 @@
  * told on which channel. A bridge also has the `lostCount` of the devices behind it. One of those is listed, with its
  * `lostWithBridgeAt`, only if somebody is shown it and not the bridge.
  */
+import { silentAt } from '../../records/devices.js';
 import { offlineSince } from '../../shared/bridges.js';
 import { latestCutStart } from '../../shared/outages.js';
 import { MINUTE_MS } from '../../shared/time.js';
-import { silentAt } from '../devices/records.js';
 
 const LONGEST_WAIT_MS = 5 * MINUTE_MS;
 

@@ -1,4 +1,5 @@
 import { acceptsPin, hashesForPhone, isDuressPin, pinSalt } from './hashes.js';
+import { devicesIn } from '../../records/homes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
@@ -7,7 +8,6 @@ import { userPath } from '../../shared/paths.js';
 import { afterWrongPin, NO_WRONG_PINS, PIN_PROMPTS, PIN_REFUSALS } from '../../shared/wrongPins.js';
 import { dropsLastSettledNumber, warnIfUnderThreat } from '../contacts/duressWarnings.js';
 import { refuseDuringSos, refuseDuringSosOrCheckIn } from '../contacts/refusals.js';
-import { devicesIn } from '../homes/records.js';
 import { cancelPinResets } from '../phones/records.js';
 
 /**

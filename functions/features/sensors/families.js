@@ -5,14 +5,14 @@
 import { z } from 'zod';
 
 import { readTriggers, triggersSchema } from './triggerReports.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { updateDevice, updatePart } from '../../records/devices.js';
 import { isPassage, TRIGGERS } from '../../shared/arming.js';
 import { DEVICE_KINDS } from '../../shared/devices.js';
 import { MINUTE_MS } from '../../shared/time.js';
 import { triggerData } from '../arming/breakIn.js';
 import { happenedAtOf } from '../arming/triggerRules.js';
 import { applyTriggers, breakInPaths } from '../arming/triggers.js';
-import { callFamilies } from '../devices/families.js';
-import { updateDevice, updatePart } from '../devices/records.js';
 import { noteSiren } from '../incidents/sirens.js';
 import { emit } from '../notifications/emit.js';
 

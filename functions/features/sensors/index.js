@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
 import { sensorFamilies } from './families.js';
+import { ownDevice } from '../../records/devices.js';
 import { idSchema } from '../../shared/fields.js';
-import { ownDevice } from '../devices/records.js';
 import { askDevice } from '../devices/requests.js';
 
 const testSiren = {

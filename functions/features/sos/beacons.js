@@ -1,12 +1,12 @@
 /** Vehicles that the owner lets their contacts see in an emergency. The consent is `beaconIds`, on the profile. */
 import { z } from 'zod';
 
+import { ownDevice } from '../../records/devices.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { idSchema } from '../../shared/fields.js';
 import { devicePath, userPath, vehiclePath } from '../../shared/paths.js';
 import { refuseDuringSosOrCheckIn } from '../contacts/refusals.js';
-import { ownDevice } from '../devices/records.js';
 
 const MAX_BEACONS = 5;
 

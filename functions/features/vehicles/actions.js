@@ -4,13 +4,13 @@ import { advance } from './advance.js';
 import { loadVehicle, vehiclePaths } from './records.js';
 import { startCommand } from './rules/engine.js';
 import { placeFence } from './rules/geofences.js';
+import { ownDevice } from '../../records/devices.js';
 import { Refusal } from '../../services/refusal.js';
 import { drivingAlertsSchema } from '../../shared/driving.js';
 import { takesCommand, tooFastWords } from '../../shared/engine.js';
 import { idSchema } from '../../shared/fields.js';
 import { geofenceSchema, MAX_GEOFENCES } from '../../shared/geofences.js';
 import { devicePath } from '../../shared/paths.js';
-import { ownDevice } from '../devices/records.js';
 import { callOffText, noteInActivity } from '../notifications/emit.js';
 
 /** An action on one of the caller's trackers. `run` gets the input without its `deviceId`, the device and its vehicle. */

@@ -3,10 +3,10 @@ import { dispatchCommand } from './engineLink.js';
 import { latestContact, loadVehicle, restartReports, saveVehicle, skipDeviceWriteIfRoutine } from './records.js';
 import { followNight, isArmed } from './rules/arming.js';
 import { runSteps, vehicleDueAt } from './steps.js';
+import { callFamilies } from '../../records/deviceFamilies.js';
+import { findDevice, scheduleForDevice, silentAt } from '../../records/devices.js';
 import { takesCommand } from '../../shared/engine.js';
 import { MINUTE_MS } from '../../shared/time.js';
-import { callFamilies } from '../devices/families.js';
-import { findDevice, scheduleForDevice, silentAt } from '../devices/records.js';
 import { emit } from '../notifications/emit.js';
 
 export const DUE_TASK = 'vehicles.due';

@@ -4,13 +4,13 @@
  *
  * Each adds the field `cause`, the `{ trigger, happenedAt }` of the sign that its next push or text will give.
  */
+import { homeOf } from '../../records/homes.js';
 import { newId } from '../../services/secrets.js';
 import { armingOf, nextScheduledChange } from '../../shared/arming.js';
 import { newEvent } from '../../shared/events/index.js';
 import { incidentPath } from '../../shared/incidents.js';
 import { THEFT_SIGNS } from '../../shared/theft.js';
 import { HOUR_MS, MINUTE_MS } from '../../shared/time.js';
-import { homeOf } from '../homes/records.js';
 import { applySeen } from '../incidents/ladder.js';
 import { end, findOpen, join, openIncidentsPath, raise, withEvent } from '../incidents/lifecycle.js';
 import { audiencePaths } from '../notifications/audience.js';

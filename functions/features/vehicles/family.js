@@ -14,11 +14,11 @@ import {
 } from './records.js';
 import { followNight } from './rules/arming.js';
 import { stopLinksOfOutsiders } from './stolen/links.js';
+import { silentAt } from '../../records/devices.js';
+import { homeOf } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import { armingOf } from '../../shared/arming.js';
 import { TRACKER_ALARMS } from '../../shared/theft.js';
-import { silentAt } from '../devices/records.js';
-import { homeOf } from '../homes/records.js';
 import { emit } from '../notifications/emit.js';
 
 const MAX_FIXES = 1000;

@@ -16,12 +16,12 @@ import { TRUE_CLOCK } from './rules/clock.js';
 import { NO_SPEED_KNOWN } from './rules/cutSafety.js';
 import { UNTOUCHED_ENGINE } from './rules/engine.js';
 import { fenceFromFormat1 } from './rules/geofences.js';
+import { updateDevice } from '../../records/devices.js';
 import { NO_DRIVING_ALERTS } from '../../shared/driving.js';
 import { maySee } from '../../shared/homes.js';
 import { devicePath, vehiclePath } from '../../shared/paths.js';
 import { MINUTE_MS, SECOND_MS } from '../../shared/time.js';
 import { removed } from '../devices/credentials.js';
-import { updateDevice } from '../devices/records.js';
 
 export const NEW_VEHICLE = {
     // The newest fix that is believed, and a `jump` that waits for a second opinion, as `{ fix, believeAt }`.

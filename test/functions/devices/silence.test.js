@@ -6,8 +6,8 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { createServer } from '../../../functions/createServer.js';
-import { scheduleForDevice, updateDevice, silentAt } from '../../../functions/features/devices/records.js';
 import { GROUP_TASK, HEARTBEAT_TASK, watchForSilence } from '../../../functions/features/devices/silence.js';
+import { scheduleForDevice, updateDevice, silentAt } from '../../../functions/records/devices.js';
 import { runJob } from '../../../functions/services/jobs.js';
 import { transact } from '../../../functions/services/transact.js';
 import { devicePath } from '../../../functions/shared/paths.js';

@@ -1,12 +1,12 @@
 /** Carries engine commands through Traccar. `handover.js` decides what goes. */
 import { callTraccar, COMMANDS } from './api.js';
 import { needsRestoreBehindCut, nextHandover, wasTaken, weighStatus } from './handover.js';
+import { updateDevice, updatePart } from '../../../records/devices.js';
 import { logFailure } from '../../../services/log.js';
 import { deviceVaultPath } from '../../../services/privatePaths.js';
 import { newId } from '../../../services/secrets.js';
 import { transact } from '../../../services/transact.js';
 import { devicePath } from '../../../shared/paths.js';
-import { updateDevice, updatePart } from '../../devices/records.js';
 import { emit } from '../../notifications/emit.js';
 import { advance } from '../../vehicles/advance.js';
 import { abandonCommand, commandDueAt, startCommand } from '../../vehicles/rules/engine.js';

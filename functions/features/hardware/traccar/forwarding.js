@@ -1,6 +1,6 @@
 import { matchReply, readReply } from './replies.js';
+import { updateDevice, updatePart } from '../../../records/devices.js';
 import { comesAfter } from '../../devices/order.js';
-import { updateDevice, updatePart } from '../../devices/records.js';
 import { applyReport } from '../../devices/report.js';
 import { vehiclePaths } from '../../vehicles/records.js';
 import { trueTime } from '../../vehicles/rules/clock.js';

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { callTraccar, COMMANDS } from './api.js';
+import { ownDevice, updateDevice } from '../../../records/devices.js';
 import { logFailure } from '../../../services/log.js';
 import { deviceVaultPath } from '../../../services/privatePaths.js';
 import { checkRateLimit } from '../../../services/rateLimit.js';
@@ -10,7 +11,6 @@ import { isUnderway, LIMITED_COMMANDS_WORDS, mayEngineBeCut } from '../../../sha
 import { idSchema } from '../../../shared/fields.js';
 import { traccarLinkSchema } from '../../../shared/hardware.js';
 import { MINUTE_MS } from '../../../shared/time.js';
-import { ownDevice, updateDevice } from '../../devices/records.js';
 
 const TRIES = {
     name: 'traccarLinks',

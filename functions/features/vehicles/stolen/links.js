@@ -5,13 +5,13 @@
  * `stolenLinks/{uid}`, under the device, is `{ id, url, expiresAt, theftSince }`. A link works for exactly as long as that
  * names it, so the link's own document says only which of these to look at.
  */
+import { getHousehold, homeOf } from '../../../records/homes.js';
 import { newId } from '../../../services/secrets.js';
 import { may, maySee, roleIn } from '../../../shared/homes.js';
 import { stolenLinkPath } from '../../../shared/paths.js';
 import { STOLEN_LINK_DAYS } from '../../../shared/theft.js';
 import { DAY_MS } from '../../../shared/time.js';
 import { linkPath, linkUrl } from '../../contacts/links.js';
-import { getHousehold, homeOf } from '../../homes/records.js';
 import { loadVehicle } from '../records.js';
 
 // Until then, a dead link says that it has ended. After that it looks like any other unknown link.

@@ -1,4 +1,5 @@
 /** The page of a stolen vehicle. It names nobody, and shows nothing from before the theft. */
+import { findDevice } from '../../../records/devices.js';
 import { drawingOptions, footnotes, frame, headlineCard, sendPage, tokenIn } from '../../../services/linkPage/frame.js';
 import { markup } from '../../../services/linkPage/markup.js';
 import { placeCard, vehiclePlace } from '../../../services/linkPage/places.js';
@@ -12,7 +13,6 @@ import { extendTrail } from '../../../shared/sos.js';
 import { descriptionWords } from '../../../shared/theft.js';
 import { HOUR_MS, lagosMoment, MINUTE_MS } from '../../../shared/time.js';
 import { trackStart, unpackFixes } from '../../../shared/tracks.js';
-import { findDevice } from '../../devices/records.js';
 import { loadVehicle, vehiclePaths } from '../records.js';
 
 const PREVIEW = { title: 'Maigadi: stolen vehicle', description: 'A private link to where a stolen vehicle is.' };

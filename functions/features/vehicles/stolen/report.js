@@ -1,8 +1,8 @@
 import { issueLinks, listLinks, stopLinks } from './links.js';
+import { withLatestContact } from '../../../records/deviceFamilies.js';
+import { silentAt } from '../../../records/devices.js';
 import { stolenReportSchema } from '../../../shared/theft.js';
 import { HOUR_MS } from '../../../shared/time.js';
-import { withLatestContact } from '../../devices/families.js';
-import { silentAt } from '../../devices/records.js';
 import { emit } from '../../notifications/emit.js';
 import { vehicleAction } from '../actions.js';
 import { advance } from '../advance.js';

@@ -1,9 +1,9 @@
-import { deviceVaultPath } from '../../services/privatePaths.js';
-import { Refusal } from '../../services/refusal.js';
-import { newId } from '../../services/secrets.js';
-import { homeIdOf, maySee } from '../../shared/homes.js';
-import { devicePath } from '../../shared/paths.js';
-import { SECOND_MS } from '../../shared/time.js';
+import { deviceVaultPath } from '../services/privatePaths.js';
+import { Refusal } from '../services/refusal.js';
+import { newId } from '../services/secrets.js';
+import { homeIdOf, maySee } from '../shared/homes.js';
+import { devicePath } from '../shared/paths.js';
+import { SECOND_MS } from '../shared/time.js';
 
 const MISSED_HEARTBEATS = 2;
 export const SILENCE_GRACE_MS = 15 * SECOND_MS;

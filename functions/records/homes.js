@@ -3,11 +3,11 @@
  * `{ ownerId, role }` by the home's id. It is one document so that an alarm or the guard needs one read. The app and
  * the rules read copies: `users/{uid}/homes/{id}`, and `memberships` on `users/{uid}`.
  */
-import { vaultPath } from '../../services/privatePaths.js';
-import { Refusal } from '../../services/refusal.js';
-import { armingOf, guardsHouse, MODES } from '../../shared/arming.js';
-import { alertNamesHome, homeIdOf, homeName, homePath, newHome, ownerEntry, shownToOf } from '../../shared/homes.js';
-import { userPath } from '../../shared/paths.js';
+import { vaultPath } from '../services/privatePaths.js';
+import { Refusal } from '../services/refusal.js';
+import { armingOf, guardsHouse, MODES } from '../shared/arming.js';
+import { alertNamesHome, homeIdOf, homeName, homePath, newHome, ownerEntry, shownToOf } from '../shared/homes.js';
+import { userPath } from '../shared/paths.js';
 
 export const householdPath = (uid) => vaultPath(uid, 'household', 'all');
 

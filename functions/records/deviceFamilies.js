@@ -34,7 +34,7 @@
  * - `removalRisks(tx, device)`: names what might go on working if it were removed now. It changes nothing
  * - `onRemove(tx, device)`: it is being removed; whatever lies under its document and its vault is purged for it
  */
-import { devicePath } from '../../shared/paths.js';
+import { devicePath } from '../shared/paths.js';
 
 export const familiesOf = (server, kind) => server.deviceFamilies.filter((family) => family.kinds.includes(kind));
 
