@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { drill, drillMessage } from './drill.js';
+import { threatOver, warningDue, warningMessage } from './duressWarnings.js';
 import { refuseDuringSosOrCheckIn } from './refusals.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
@@ -47,5 +48,8 @@ const removeContact = {
 
 export const contacts = {
     actions: { 'contacts.save': saveContact, 'contacts.remove': removeContact, 'contacts.drill': drill },
-    messages: { 'contacts.drill': drillMessage },
+    // The names that begin with "sos." cannot change, because stored jobs hold them.
+    tasks: { 'sos.warningDue': warningDue },
+    upkeepTasks: { 'sos.threatOver': threatOver },
+    messages: { 'contacts.drill': drillMessage, 'sos.warning': warningMessage },
 };

@@ -4,7 +4,6 @@ import { alertMessage, closingMessage, silenceMessage } from './session/contactT
 import { countdownDue, end, ringDue, ringMessage, silenceDue, turnDue } from './session/lifecycle.js';
 import { recordEvidence, report } from './session/report.js';
 import { deleteEarly, deletionDue, EVIDENCE_TASK, evidenceDue, stopLink } from './session/retention.js';
-import { threatOver, warningDue, warningMessage } from '../contacts/duressWarnings.js';
 
 export const sos = {
     actions: {
@@ -25,20 +24,17 @@ export const sos = {
         'sos.silenceDue': silenceDue,
         'sos.turnDue': turnDue,
         'sos.ringDue': ringDue,
-        'sos.warningDue': warningDue,
         'sos.checkInDue': checkInDue,
     },
     upkeepTasks: {
         [EVIDENCE_TASK]: evidenceDue,
         'sos.deletionDue': deletionDue,
-        'sos.threatOver': threatOver,
     },
     messages: {
         'sos.alert': alertMessage,
         'sos.ring': ringMessage,
         'sos.silence': silenceMessage,
         'sos.closing': closingMessage,
-        'sos.warning': warningMessage,
         'sos.checkInMissed': missedMessage,
         'sos.checkInConfirmed': confirmedMessage,
     },
