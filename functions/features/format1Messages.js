@@ -9,7 +9,7 @@ import { vaultPath } from '../services/privatePaths.js';
 import { userPath } from '../shared/paths.js';
 import { MINUTE_MS } from '../shared/time.js';
 import { checkInPath, missedMessage } from './sos/checkIn.js';
-import { alertMessage, closingMessage } from './sos/session/contactTexts.js';
+import { alertMessage, closingMessage } from './sos/session/contactAlerts.js';
 import { sessionPath } from './sos/session/records.js';
 
 const TEST_LASTS_MS = 2 * MINUTE_MS;

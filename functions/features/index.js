@@ -27,7 +27,7 @@ import { vehicles } from './vehicles/index.js';
  * - `neverSetAside`, the names of tasks that are retried however often they throw (see `services/jobs.js`);
  * - `messages`, the types of message, by name, for `tx.send` (see `services/outbox.js`);
  * - `deviceRoutes` for the `device` function (see `services/http.js`);
- * - `deviceFamily`, its part in a device's life, or a list of them (see `devices/families.js`);
+ * - `deviceFamily`, its part in a device's life, or a list of them (see `records/deviceFamilies.js`);
  * - `expiring`, the collections whose documents the sweep deletes at their `expiresAt`.
  */
 export const features = [

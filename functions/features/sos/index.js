@@ -1,7 +1,7 @@
 import { beaconFamily, setBeacon } from './beacons.js';
 import { checkInDue, confirmCheckIn, confirmedMessage, missedMessage, putOffCheckIn, startCheckIn } from './checkIn.js';
-import { alertMessage, closingMessage, silenceMessage } from './session/contactTexts.js';
-import { countdownDue, end, ringDue, ringMessage, silenceDue, turnDue } from './session/lifecycle.js';
+import { alertMessage, closingMessage, ringDue, ringMessage, silenceMessage } from './session/contactAlerts.js';
+import { countdownDue, end, silenceDue, turnDue } from './session/lifecycle.js';
 import { recordEvidence, report } from './session/report.js';
 import { deleteEarly, deletionDue, EVIDENCE_TASK, evidenceDue, stopLink } from './session/retention.js';
 

@@ -17,12 +17,12 @@ export const sos = {
         check: 'messageTrue',
         stories: ['sos'],
         faults: ['providerDown', 'providerRefuses'],
-        file: 'functions/features/sos/session/contactTexts.js',
+        file: 'functions/features/sos/session/contactAlerts.js',
         swap: ["return session?.status === 'active' ?", 'return session ?'],
     },
     endedTextFollowsAWarning: {
         check: 'messageTrue',
-        file: 'functions/features/sos/session/contactTexts.js',
+        file: 'functions/features/sos/session/contactAlerts.js',
         swap: ['isFirstText ? standing : null', '{ body: endedText(facts, tx.now) }'],
     },
     testTextFollowsAnSos: {

@@ -1,16 +1,7 @@
 /** An SOS from its start to its end: how it is raised, watched for silence and closed. */
 import { z } from 'zod';
 
-import {
-    continueLastLink,
-    dropIfOvertaken,
-    takeSilenceTurn,
-    takeTextingTurn,
-    textAlert,
-    textClosing,
-    textSilence,
-    withPeople,
-} from './contactTexts.js';
+import { alertContacts, textClosing, textSilence, withPeople } from './contactAlerts.js';
 import {
     jobKey,
     markUnderway,
@@ -24,59 +15,15 @@ import {
 } from './records.js';
 import { isOpen } from './reportRules.js';
 import { scheduleDeletion } from './retention.js';
+import { continueLastLink, dropIfOvertaken, takeSilenceTurn, takeTextingTurn } from './textLimits.js';
 import { vaultPath } from '../../../services/privatePaths.js';
 import { safetyPinSchema } from '../../../shared/account.js';
 import { idSchema } from '../../../shared/fields.js';
-import { displayPhone } from '../../../shared/phone.js';
 import { DAY_MS, MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
 import { openThreat, warnIfUnderThreat, warnLater } from '../../contacts/duressWarnings.js';
-import { linkUrl } from '../../contacts/links.js';
-import { findUid } from '../../phones/records.js';
 import { tellOthers } from '../../phones/trust.js';
 import { countPinTry } from '../../safetyPin/checks.js';
 import { isDuressPin } from '../../safetyPin/hashes.js';
-
-/**
- * A contact who uses Maigadi is rung as for an alarm, besides being texted. Finding them takes queries, so it is a job
- * that follows the texts. The owner is shown nothing of it, since that would tell anybody which numbers have an account.
- */
-
-const RINGS = 3;
-const BETWEEN_RINGS_MS = MINUTE_MS;
-
-function ringContacts(tx, session, { at = tx.now, round = 1 } = {}) {
-    scheduleForSession(tx, session, 'sos.ringDue', at, { round });
-}
-
-export const ringDue = sessionTask(async (tx, session, { round }) => {
-    if (session.status !== 'active') return;
-    const { userId, id, contacts } = session;
-    const uids = await Promise.all(contacts.map(({ phone }) => findUid(tx.server.store, phone)));
-    const to = uids.flatMap((uid, index) => (uid ? { channel: 'push', uid, who: String(index) } : []));
-    tx.send('sos.ring', { ownerId: userId, about: { userId, id }, to });
-    if (to.length > 0 && round < RINGS) ringContacts(tx, session, { at: tx.now + BETWEEN_RINGS_MS, round: round + 1 });
-});
-
-/**
- * Somebody who has answered on the link's page is not rung again. Nor is anybody rung whose own SOS is on, since they may
- * be hiding from the same robber.
- */
-export const ringMessage = {
-    giveUpMs: BETWEEN_RINGS_MS,
-    async compose(tx, { about }, { uid, who }) {
-        const [session, theirVault] = await Promise.all([tx.get(sessionPath(about)), tx.get(vaultPath(uid))]);
-        if (session?.status !== 'active' || theirVault?.activeSosId) return null;
-        if (session.answers?.some((answer) => answer.who === who)) return null;
-        const [name, number] = [session.name.trim(), displayPhone(session.phone)];
-        return {
-            tag: `sos-${session.id}`,
-            title: `SOS from ${name || number}`,
-            body: `${name ? `${name} (${number})` : number} needs help. Tap to see where they are.`,
-            data: { level: 'sos', sosLink: `${linkUrl(session.shareToken)}?as=${who}` },
-            urgent: true,
-        };
-    },
-};
 
 // Lets a last-second Cancel, or the phone's own report with its position, arrive first.
 const COUNTDOWN_GRACE_MS = 3 * SECOND_MS;
@@ -84,11 +31,6 @@ export const SILENT_AFTER_MS = 2 * MINUTE_MS;
 const LOST_AFTER_MS = 7 * DAY_MS;
 // Patchy data makes many short silences, and a text for each would teach contacts to ignore them.
 const BETWEEN_TEXTS_MS = 15 * MINUTE_MS;
-
-function alertContacts(tx, session) {
-    textAlert(tx, session);
-    ringContacts(tx, session);
-}
 
 /** The phone that began the SOS is told nothing, since a sound or a text could give its owner away. */
 async function tellOtherPhones(tx, { userId: uid, id: sessionId, phoneId }) {

@@ -5,8 +5,8 @@
  * - `status`: "countdown", "active", "ended", "cancelled" or "contactLost". `endedElsewhere` means by another phone;
  * - `startedAt` and `endedAt`, by the server's clock, and `phoneClock`, which says how wrong the phone's is;
  * - `lastHeardAt`, `batteryPct`, `lastLat`, `lastLng`, `lastAccuracyM` and `lastFixAt`, from the newest report;
- * - the owner's `name` and `phone`, the `contacts` (see `contactTexts.js`) and their `answers` (see `page/answers.js`);
- * - `silenceToldAt`, and `waitsForTurn` (see `contactTexts.js`);
+ * - the owner's `name` and `phone`, the `contacts` (see `contactAlerts.js`) and their `answers` (see `page/answers.js`);
+ * - `silenceToldAt`, and `waitsForTurn` (see `textLimits.js`);
  * - `deleteAt`, `linkStopped`, and `deletion`, which is "underway" or "stalled" while its evidence is being deleted.
  */
 import { vaultPath } from '../../../services/privatePaths.js';

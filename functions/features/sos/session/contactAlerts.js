@@ -1,14 +1,14 @@
 /**
- * The texts that contacts get about a session. A contact's `state` follows the text that first tells them of it, and
- * their `endState` follows the text that tells them it has closed.
+ * The texts and rings that contacts get about a session. A contact's `state` is the outcome of the text that first tells
+ * them of it, and their `endState` is the outcome of the text that tells them it has closed.
  */
-import { scheduleForSession, sessionPath } from './records.js';
+import { scheduleForSession, sessionPath, sessionTask } from './records.js';
 import { vaultPath } from '../../../services/privatePaths.js';
-import { isAbroad } from '../../../shared/contacts.js';
 import { userPath } from '../../../shared/paths.js';
+import { displayPhone } from '../../../shared/phone.js';
 import { lastFixOf } from '../../../shared/sos.js';
 import { alertText, contactLostText, endedText, pastText, silenceText } from '../../../shared/sosTexts.js';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../shared/time.js';
+import { MINUTE_MS } from '../../../shared/time.js';
 import {
     alertedSince,
     latestNews,
@@ -19,7 +19,11 @@ import {
     warnedSince,
 } from '../../contacts/contactTexts.js';
 import { standingWarning, warningWords } from '../../contacts/duressWarnings.js';
-import { linkPath, linkUrl } from '../../contacts/links.js';
+import { linkUrl } from '../../contacts/links.js';
+import { findUid } from '../../phones/records.js';
+
+const RINGS = 3;
+const BETWEEN_RINGS_MS = MINUTE_MS;
 
 /** Fixes who the session is about and who hears of it, so that no later edit changes its page or its texts. */
 export async function withPeople(tx, session) {
@@ -38,9 +42,18 @@ function textContacts(tx, type, { userId, id, contacts }, about) {
     tx.send(type, { ownerId: userId, about: { userId, id, ...about }, to: contacts.map(recipientOf) });
 }
 
-export function textAlert(tx, session) {
+/**
+ * A contact who uses Maigadi is rung as for an alarm, besides being texted. Finding them takes queries, so it is a job
+ * that follows the texts. The owner is shown nothing of it, since that would tell anybody which numbers have an account.
+ */
+function ringContacts(tx, session, { at = tx.now, round = 1 } = {}) {
+    scheduleForSession(tx, session, 'sos.ringDue', at, { round });
+}
+
+export function alertContacts(tx, session) {
     noteAlert(tx, session.userId, session.contacts);
     textContacts(tx, 'sos.alert', session);
+    ringContacts(tx, session);
 }
 
 /** A retry carries the newest position. Once the session has closed, its closing text takes over. */
@@ -53,6 +66,36 @@ export const alertMessage = {
         const isActive = (await tx.get(sessionPath(about)))?.status === 'active';
         const current = outcomes.filter(({ outcome }) => isActive || outcome === 'sent');
         await noteOutcomes(tx, sessionPath(about), current);
+    },
+};
+
+export const ringDue = sessionTask(async (tx, session, { round }) => {
+    if (session.status !== 'active') return;
+    const { userId, id, contacts } = session;
+    const uids = await Promise.all(contacts.map(({ phone }) => findUid(tx.server.store, phone)));
+    const to = uids.flatMap((uid, index) => (uid ? { channel: 'push', uid, who: String(index) } : []));
+    tx.send('sos.ring', { ownerId: userId, about: { userId, id }, to });
+    if (to.length > 0 && round < RINGS) ringContacts(tx, session, { at: tx.now + BETWEEN_RINGS_MS, round: round + 1 });
+});
+
+/**
+ * Somebody who has answered on the link's page is not rung again. Nor is anybody rung whose own SOS is on, since they may
+ * be hiding from the same robber.
+ */
+export const ringMessage = {
+    giveUpMs: BETWEEN_RINGS_MS,
+    async compose(tx, { about }, { uid, who }) {
+        const [session, theirVault] = await Promise.all([tx.get(sessionPath(about)), tx.get(vaultPath(uid))]);
+        if (session?.status !== 'active' || theirVault?.activeSosId) return null;
+        if (session.answers?.some((answer) => answer.who === who)) return null;
+        const [name, number] = [session.name.trim(), displayPhone(session.phone)];
+        return {
+            tag: `sos-${session.id}`,
+            title: `SOS from ${name || number}`,
+            body: `${name ? `${name} (${number})` : number} needs help. Tap to see where they are.`,
+            data: { level: 'sos', sosLink: `${linkUrl(session.shareToken)}?as=${who}` },
+            urgent: true,
+        };
     },
 };
 
@@ -116,87 +159,3 @@ export const closingMessage = {
         if (vault?.closingSosId === about.id) await noteOutcomes(tx, sessionPath(about), shown, 'endState');
     },
 };
-
-/**
- * Bounds what one account's SOS texts can cost, without ever refusing an SOS. After many in a day, a new one works as
- * usual but its texts wait for their turn, and meanwhile the link that the contacts already have shows it.
- *
- * The vault's `sosTexts` has one tally for trusted phones and one for untrusted ones, so that whoever holds the SIM
- * cannot make the owner wait. A tally holds:
- * - `alertTimes` and `silenceTimes`: when contacts were lately told of an SOS, and of a silence;
- * - `lastTextedId` and `newestId`: the last session that they were told of, and the last that began.
- */
-
-// How many SOS in 24 hours are texted at once. Texts abroad cost many times more, and are what fraudsters profit from.
-const AT_ONCE = { inNigeria: 20, abroad: 5 };
-const FIRST_WAIT_MS = MINUTE_MS;
-const LONGEST_WAIT_MS = HOUR_MS;
-// This is as many as two phones with patchy data can cause.
-const SILENCES_PER_HOUR = 8;
-
-const NO_TEXTS = { alertTimes: [], silenceTimes: [], lastTextedId: null, newestId: null };
-
-const tallyName = ({ untrusted }) => (untrusted ? 'untrusted' : 'trusted');
-
-const tallyOf = (tx, session) => tx.current(vaultPath(session.userId)).sosTexts?.[tallyName(session)] ?? NO_TEXTS;
-
-function saveTally(tx, session, fields) {
-    const { sosTexts } = tx.current(vaultPath(session.userId));
-    const tally = { ...tallyOf(tx, session), ...fields };
-    tx.update(vaultPath(session.userId), { sosTexts: { ...sosTexts, [tallyName(session)]: tally } });
-}
-
-/** The wait is counted from the last SOS that was texted, and doubles with each one. */
-function nextTurnAt(alertTimes, { contacts }) {
-    const beyond = alertTimes.length - (contacts.some(isAbroad) ? AT_ONCE.abroad : AT_ONCE.inNigeria);
-    return beyond < 0 ? 0 : alertTimes.at(-1) + Math.min(FIRST_WAIT_MS * 2 ** beyond, LONGEST_WAIT_MS);
-}
-
-function markTexts(tx, session, state) {
-    const marked = (contact) => ({ ...contact, state, ...(contact.endState && { endState: state }) });
-    tx.update(sessionPath(session), { waitsForTurn: state === 'retrying', contacts: session.contacts.map(marked) });
-}
-
-/**
- * True if the contacts may be told of this session now. Otherwise it `waitsForTurn`, and its phone shows the texts as not
- * yet sent, which also offers the owner's own SIM. `tx` must have read the vault.
- */
-export function takeTextingTurn(tx, session) {
-    if (!session.waitsForTurn) saveTally(tx, session, { newestId: session.id });
-    const alertTimes = tallyOf(tx, session).alertTimes.filter((at) => at > tx.now - DAY_MS);
-    const turnAt = nextTurnAt(alertTimes, session);
-    if (turnAt > tx.now) {
-        markTexts(tx, session, 'retrying');
-        scheduleForSession(tx, session, 'sos.turnDue', turnAt);
-        return false;
-    }
-    saveTally(tx, session, { alertTimes: [...alertTimes, tx.now], lastTextedId: session.id });
-    if (session.waitsForTurn) markTexts(tx, session, 'sending');
-    return true;
-}
-
-/** Drops the texts of a waiting session that is over and has been followed by another. Gives true if it did. */
-export function dropIfOvertaken(tx, session) {
-    const isOvertaken = session.status !== 'active' && tallyOf(tx, session).newestId !== session.id;
-    if (isOvertaken) markTexts(tx, session, 'dropped');
-    return isOvertaken;
-}
-
-/** Makes the last link that was texted show this session, unless somebody who should not see it has that link. */
-export async function continueLastLink(tx, session) {
-    if (session.untrusted) return;
-    const last = await tx.get(sessionPath({ ...session, id: tallyOf(tx, session).lastTextedId }));
-    const isStillContact = ({ phone }) => session.contacts.some((contact) => contact.phone === phone);
-    if (last?.status !== 'ended' || !last.contacts.every(isStillContact)) return;
-    const path = linkPath(last.shareToken);
-    if (await tx.get(path)) tx.update(path, { continuedBy: linkPath(session.shareToken) });
-}
-
-/** True, and counted, if the contacts may be told that this session's phone has gone silent. */
-export async function takeSilenceTurn(tx, session) {
-    await tx.get(vaultPath(session.userId));
-    const silenceTimes = tallyOf(tx, session).silenceTimes.filter((at) => at > tx.now - HOUR_MS);
-    if (session.waitsForTurn || silenceTimes.length >= SILENCES_PER_HOUR) return false;
-    saveTally(tx, session, { silenceTimes: [...silenceTimes, tx.now] });
-    return true;
-}
