@@ -7,7 +7,7 @@ import { onTaskDispatched } from 'firebase-functions/tasks';
 import { createServer } from './createServer.js';
 import { checkSignIn } from './features/account/session.js';
 import { requestCode, verifyCode } from './features/account/signIn.js';
-import { serveSosPage } from './features/sos/page/serve.js';
+import { serveLinkPage } from './features/sos/page/serve.js';
 import { runAction } from './services/guard.js';
 import {
     addressOf,
@@ -54,7 +54,7 @@ export function functionsOf(server) {
     const guarded = (actions) => (data, request, claims) =>
         runAction(server, actions, { idToken: bearerOf(request), claims, data });
     const serveDevices = jsonHandler((request) => route(server, server.deviceRoutes, request));
-    const servePage = withSafeLog('SOS page', (request, response) => serveSosPage(server, request, response));
+    const servePage = withSafeLog('link page', (request, response) => serveLinkPage(server, request, response));
     const runTimer = withSafeLog('timer', ({ data }) => runJob(server, data));
 
     return {

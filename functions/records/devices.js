@@ -19,7 +19,7 @@ export const noSuchDevice = () =>
     new Refusal('noSuchDevice', 'That device is not on your account.', { status: 'not-found' });
 
 /** A device that the caller owns, or is shown in the home that the guard let them into, of one of `kinds` if given. */
-export async function ownDevice(tx, { uid, ownerId, home, role }, deviceId, kinds) {
+export async function requireVisibleDevice(tx, { uid, ownerId, home, role }, deviceId, kinds) {
     const device = await findDevice(tx, { ownerId, deviceId });
     const isTheirs = device && (ownerId === uid || (homeIdOf(device) === home.id && maySee(role, device)));
     if (isTheirs && (!kinds || kinds.includes(device.kind))) return device;

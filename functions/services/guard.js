@@ -78,8 +78,8 @@ async function runAs(server, actions, { identity, claims, data }) {
         if (receiptPath) tx.resumeFrom(receiptPath);
         if (receipt) return receipt.result;
 
-        const standing = await access.check(tx, input, { uid, readsFor });
-        const caller = { ...standing, uid, phoneId, trusted, vault, callId: call.id };
+        const membership = await access.check(tx, input, { uid, readsFor });
+        const caller = { ...membership, uid, phoneId, trusted, vault, callId: call.id };
         const pinRefusal = await access.checkPin?.(tx, input, caller, call.safetyPin);
         const result = pinRefusal ?? (await action.run(tx, input, caller)) ?? {};
         if (receiptPath && !(result instanceof Refusal)) {

@@ -98,7 +98,7 @@ function workOf(server, { queue, expiring, from, to }) {
  * Cuts what is left of a part after its `last` record in two, by time. The cut is at most a minute away, because
  * nearly all of a sweep's records fell due within one. Records of one instant stay together, and go a page at a time.
  */
-function restOf({ after: _after, ...part }, last, [field, direction]) {
+function splitRemainder({ after: _after, ...part }, last, [field, direction]) {
     const at = last.data[field];
     const isFalling = direction === 'desc';
     const cut = isFalling
@@ -128,7 +128,7 @@ async function sweepPart(server, part) {
     const { collection, clear, ...query } = workOf(server, part);
     const page = await server.store.query(collection, { ...query, after: part.after, limit: SWEEP_BATCH });
     if (page.length === 0) return;
-    const rest = page.length === SWEEP_BATCH ? restOf(part, page.at(-1), query.orderBy) : [];
+    const rest = page.length === SWEEP_BATCH ? splitRemainder(part, page.at(-1), query.orderBy) : [];
     await Promise.all([...rest.map((each) => handOut(server, each)), clear(page)]);
 }
 

@@ -2,9 +2,9 @@ import { z } from 'zod';
 
 import { endBreakIn, silenceBreakIn } from './breakIn.js';
 import { changeMode, followSchedule, planSchedule } from './mode.js';
-import { getArming, getLog, logsPath, saveArming, saveLog } from './records.js';
+import { getArming, getWorkingState, saveArming, saveWorkingState, workingStatesPath } from './records.js';
 import { reviewTriggers } from './triggers.js';
-import { noSuchDevice, ownDevice, updateDevice, wakeBridge } from '../../records/devices.js';
+import { noSuchDevice, requireVisibleDevice, updateDevice, wakeBridge } from '../../records/devices.js';
 import { devicesIn } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import {
@@ -22,13 +22,13 @@ import { userPath } from '../../shared/paths.js';
 import { refuseWithoutPin } from '../safetyPin/checks.js';
 import { allowFingerprint, checkPinOrFingerprint, PROOF_FIELDS } from '../safetyPin/fingerprint.js';
 
-const reads = (_input, ownerId) => [logsPath(ownerId), userPath(ownerId)];
+const reads = (_input, ownerId) => [workingStatesPath(ownerId), userPath(ownerId)];
 
-/** Gives the caller's `house`, and its `arming` once the schedule has caught up. */
+/** Gives the caller's `homeRef`, and its `arming` once the schedule has caught up. */
 async function enter(tx, { ownerId, home }) {
-    const house = { ownerId, homeId: home.id };
-    await followSchedule(tx, house);
-    return { house, arming: await getArming(tx, house) };
+    const homeRef = { ownerId, homeId: home.id };
+    await followSchedule(tx, homeRef);
+    return { homeRef, arming: await getArming(tx, homeRef) };
 }
 
 /** Away is the higher mode for the house, but it disarms the vehicles that Night has armed. */
@@ -41,7 +41,7 @@ const setMode = {
     schema: z.object({ homeId: idSchema, mode: modeSchema, ...PROOF_FIELDS }),
     reads,
     async run(tx, { mode, ...proof }, caller) {
-        const { house, arming } = await enter(tx, caller);
+        const { homeRef, arming } = await enter(tx, caller);
         const lowers = isLower(mode, arming.mode);
         // Without a PIN, anybody who picked up the phone could lower it again.
         if (mode !== 'off') refuseWithoutPin(caller.vault);
@@ -49,10 +49,10 @@ const setMode = {
         const refusal = needsProof && (await checkPinOrFingerprint(tx, caller, proof));
         if (refusal) return refusal;
 
-        await changeMode(tx, house, { mode, cause: 'person', byName: caller.by.name });
-        if (lowers) await silenceBreakIn(tx, house, caller.by);
-        await reviewTriggers(tx, house);
-        return { mode, watchingFrom: exitEndsAt(await getArming(tx, house)) };
+        await changeMode(tx, homeRef, { mode, cause: 'person', byName: caller.by.name });
+        if (lowers) await silenceBreakIn(tx, homeRef, caller.by);
+        await reviewTriggers(tx, homeRef);
+        return { mode, watchingFrom: exitEndsAt(await getArming(tx, homeRef)) };
     },
 };
 
@@ -60,17 +60,17 @@ const setMode = {
 const setting = (schema, save) => ({
     schema: schema.extend(PROOF_FIELDS),
     async run(tx, { pin, fingerprintKey, ...input }, caller) {
-        const { house, arming } = await enter(tx, caller);
+        const { homeRef, arming } = await enter(tx, caller);
         const refusal = arming.mode !== 'off' && (await checkPinOrFingerprint(tx, caller, { pin, fingerprintKey }));
-        return refusal || save(tx, input, { ...caller, house });
+        return refusal || save(tx, input, { ...caller, homeRef });
     },
 });
 
 const saveSchedule = setting(
     z.object({ homeId: idSchema, schedule: scheduleSchema }),
-    async (tx, { schedule }, { house, home, vault }) => {
+    async (tx, { schedule }, { homeRef, home, vault }) => {
         if (schedule.length > 0) refuseWithoutPin(vault);
-        await planSchedule(tx, house, schedule);
+        await planSchedule(tx, homeRef, schedule);
         // A bridge follows the schedule by itself while the internet is down.
         for (const bridge of (await devicesIn(tx, home)).filter(({ kind }) => kind === 'bridge'))
             wakeBridge(tx, bridge);
@@ -80,7 +80,7 @@ const saveSchedule = setting(
 const setChoice = setting(
     alarmChoiceSchema.partial().extend({ deviceId: idSchema }),
     async (tx, { deviceId, ...changes }, caller) => {
-        const device = await ownDevice(tx, caller, deviceId);
+        const device = await requireVisibleDevice(tx, caller, deviceId);
         if (areaOf(device) !== 'home') throw noSuchDevice();
         updateDevice(tx, device, { alarmChoice: { ...alarmChoiceOf(device), ...changes } });
     },
@@ -103,14 +103,14 @@ const finishBreakIn = {
         const refusal = await checkPinOrFingerprint(tx, caller, proof);
         if (refusal) return refusal;
 
-        const { house } = await enter(tx, caller);
-        if (turnOff) await changeMode(tx, house, { mode: 'off', cause: 'person', byName: caller.by.name });
+        const { homeRef } = await enter(tx, caller);
+        if (turnOff) await changeMode(tx, homeRef, { mode: 'off', cause: 'person', byName: caller.by.name });
         if (tx.current(path).status === 'ended') return;
         await endBreakIn(tx, tx.current(path), { ending: falseAlarm ? 'falseAlarm' : 'checked', by: caller.by });
         // What was still waiting belongs to the alarm that has just been explained.
-        await getLog(tx, house);
-        saveLog(tx, house, { pending: [] });
-        await saveArming(tx, house, { entryDueAt: null });
+        await getWorkingState(tx, homeRef);
+        saveWorkingState(tx, homeRef, { pending: [] });
+        await saveArming(tx, homeRef, { entryDueAt: null });
     },
 };
 

@@ -6,7 +6,7 @@
  * - `explainable`: its first trigger, for as long as nothing has happened that a key could not explain
  * - `silencedAt`: when somebody stopped its sirens by lowering the mode
  */
-import { getArming, getLog, houseOf, saveArming, saveLog } from './records.js';
+import { getArming, getWorkingState, homeRefOf, saveArming, saveWorkingState } from './records.js';
 import { happenedAtOf, isExplainedByKey } from './triggerRules.js';
 import { homeOf } from '../../records/homes.js';
 import { newId } from '../../services/secrets.js';
@@ -34,8 +34,8 @@ export const intrusionEvent = (tx, device, trigger) =>
     newEvent('intrusion', { device: asShownToAll(device), data: triggerData(trigger), at: tx.now });
 
 /** The home's open break-in, or null. When there is none, only the home is read. */
-export async function findBreakIn(tx, house) {
-    return armingOf(await homeOf(tx, house)).breakInId ? findOpen(tx, scopeOf(house)) : null;
+export async function findBreakIn(tx, homeRef) {
+    return armingOf(await homeOf(tx, homeRef)).breakInId ? findOpen(tx, scopeOf(homeRef)) : null;
 }
 
 const holdsAName = (data) =>
@@ -56,44 +56,44 @@ function mayAllRead({ people }, device, { type, data }) {
  * A break-in that nobody ended is stale after an hour, or once the home has been armed again. It must not muffle the next
  * one, which gets its own texts and sirens, and it must not go on showing staff all that happens in the home.
  */
-async function isStale(tx, house, { activeSince, silencedAt }) {
-    const { mode, since } = armingOf(await homeOf(tx, house));
+async function isStale(tx, homeRef, { activeSince, silencedAt }) {
+    const { mode, since } = armingOf(await homeOf(tx, homeRef));
     return tx.now - activeSince >= STALE_MS || (mode !== 'off' && since > (silencedAt ?? Infinity));
 }
 
-async function keepForLeadUp(tx, house, event) {
-    if (!event.data.stillId || armingOf(await homeOf(tx, house)).mode === 'off') return;
-    const { pictures } = await getLog(tx, house);
-    saveLog(tx, house, { pictures: [...pictures, event].slice(-LEAD_UP_PICTURES) });
+async function keepForLeadUp(tx, homeRef, event) {
+    if (!event.data.stillId || armingOf(await homeOf(tx, homeRef)).mode === 'off') return;
+    const { pictures } = await getWorkingState(tx, homeRef);
+    saveWorkingState(tx, homeRef, { pictures: [...pictures, event].slice(-LEAD_UP_PICTURES) });
 }
 
-async function joinLeadUp(tx, house) {
-    const { pictures } = await getLog(tx, house);
-    for (const event of pictures.filter(({ at }) => tx.now - at <= LEAD_UP_MS)) await join(tx, scopeOf(house), event);
+async function joinLeadUp(tx, homeRef) {
+    const { pictures } = await getWorkingState(tx, homeRef);
+    for (const event of pictures.filter(({ at }) => tx.now - at <= LEAD_UP_MS)) await join(tx, scopeOf(homeRef), event);
 }
 
 /** Adds a device's `event` to its home's break-in, if there is one. A vehicle may be anywhere, so it adds nothing. */
 export async function joinBreakIn(tx, device, event) {
     if (areaOf(device) !== 'home' || !mayAllRead(await homeOf(tx, device), device, event)) return;
-    const house = houseOf(device);
-    const open = await findBreakIn(tx, house);
-    if (!open || (await isStale(tx, house, open))) return keepForLeadUp(tx, house, event);
+    const homeRef = homeRefOf(device);
+    const open = await findBreakIn(tx, homeRef);
+    if (!open || (await isStale(tx, homeRef, open))) return keepForLeadUp(tx, homeRef, event);
     const isSame = ({ type, deviceId, data, at }) =>
         type === event.type &&
         deviceId === event.deviceId &&
         data.trigger === event.data.trigger &&
         at >= open.startedAt &&
         event.at - at < SAME_EVENT_MS;
-    if (!open.events.some(isSame)) await join(tx, scopeOf(house), event);
+    if (!open.events.some(isSame)) await join(tx, scopeOf(homeRef), event);
 }
 
 export const isSounding = (open, now) => Boolean(open) && !open.silencedAt && now - open.activeSince < SIREN_MS;
 
 /** Rings for `trigger`. While the sirens of the last one are still sounding, it only joins the timeline. */
-export async function raiseBreakIn(tx, house, device, trigger) {
+export async function raiseBreakIn(tx, homeRef, device, trigger) {
     const event = intrusionEvent(tx, device, trigger);
-    let open = await findBreakIn(tx, house);
-    if (open && (await isStale(tx, house, open))) {
+    let open = await findBreakIn(tx, homeRef);
+    if (open && (await isStale(tx, homeRef, open))) {
         await end(tx, open, { ending: 'replaced' });
         open = null;
     }
@@ -113,29 +113,30 @@ export async function raiseBreakIn(tx, house, device, trigger) {
         explainable,
         silencedAt: null,
     };
-    const { id: breakInId } = await raise(tx, scopeOf(house), event, newId(), fields);
-    await saveArming(tx, house, { breakInId });
-    if (!open) await joinLeadUp(tx, house);
+    const { id: breakInId } = await raise(tx, scopeOf(homeRef), event, newId(), fields);
+    await saveArming(tx, homeRef, { breakInId });
+    if (!open) await joinLeadUp(tx, homeRef);
 }
 
 const seenBy = (incident, { id }, now) => applySeen(incident, { personId: id, round: incident.round }, now);
 
 export async function endBreakIn(tx, open, { ending, by = null }) {
-    const house = { ownerId: open.ownerId, homeId: open.subjectId };
+    const homeRef = { ownerId: open.ownerId, homeId: open.subjectId };
     const data = { falseAlarm: ending === 'falseAlarm' };
     const told = by && withEvent(seenBy(open, by, tx.now), { ...newEvent('breakInEnded', { data, at: tx.now }), by });
     await end(tx, told ?? open, { ending, endedBy: by?.id });
-    if ((await getArming(tx, house)).breakInId === open.id) await saveArming(tx, house, { breakInId: null });
+    if ((await getArming(tx, homeRef)).breakInId === open.id) await saveArming(tx, homeRef, { breakInId: null });
 }
 
 /** Somebody has lowered the mode. That stops the sirens, but does not tell the others that all is well. */
-export async function silenceBreakIn(tx, house, by) {
-    const [open, { since }] = await Promise.all([findBreakIn(tx, house), getArming(tx, house)]);
+export async function silenceBreakIn(tx, homeRef, by) {
+    const [open, { since }] = await Promise.all([findBreakIn(tx, homeRef), getArming(tx, homeRef)]);
     if (open) await advance(tx, { ...seenBy(open, by, tx.now), silencedAt: Math.max(tx.now, since) });
 }
 
 /** Ends a break-in that rang only because a lock was slow to say that it had accepted a key. */
-export async function withdrawIfExplained(tx, house, log) {
-    const open = await findBreakIn(tx, house);
-    if (open?.explainable && isExplainedByKey(open.explainable, log)) await endBreakIn(tx, open, { ending: 'keyUsed' });
+export async function withdrawIfExplained(tx, homeRef, state) {
+    const open = await findBreakIn(tx, homeRef);
+    if (open?.explainable && isExplainedByKey(open.explainable, state))
+        await endBreakIn(tx, open, { ending: 'keyUsed' });
 }

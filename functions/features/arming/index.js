@@ -2,7 +2,7 @@ import { armingActions } from './actions.js';
 import { joinBreakIn } from './breakIn.js';
 import { onKeysAccepted, onWrongEntries } from './keys.js';
 import { SCHEDULE_TASK } from './mode.js';
-import { getLog, houseOf, saveLog } from './records.js';
+import { getWorkingState, homeRefOf, saveWorkingState } from './records.js';
 import { REVIEW_TASK, reviewTriggers } from './triggers.js';
 import { homeOf } from '../../records/homes.js';
 import { armingOf } from '../../shared/arming.js';
@@ -13,14 +13,14 @@ import { LOCK_KINDS } from '../../shared/locks.js';
 /** Each change of mode lists the home's locks afresh, so only one that is added while it is armed needs noting. */
 async function onClaim(tx, device) {
     if (!LOCK_KINDS.includes(device.kind) || armingOf(await homeOf(tx, device)).mode === 'off') return;
-    const { lockIds } = await getLog(tx, houseOf(device));
-    saveLog(tx, houseOf(device), { lockIds: [...lockIds, device.id] });
+    const { lockIds } = await getWorkingState(tx, homeRefOf(device));
+    saveWorkingState(tx, homeRefOf(device), { lockIds: [...lockIds, device.id] });
 }
 
 async function onRemove(tx, device) {
-    const { pictures } = await getLog(tx, houseOf(device));
+    const { pictures } = await getWorkingState(tx, homeRefOf(device));
     const others = pictures.filter(({ deviceId }) => deviceId !== device.id);
-    if (others.length < pictures.length) saveLog(tx, houseOf(device), { pictures: others });
+    if (others.length < pictures.length) saveWorkingState(tx, homeRefOf(device), { pictures: others });
 }
 
 function onSilence(tx, device) {
@@ -31,7 +31,7 @@ function onSilence(tx, device) {
 /** An event that names an incident already has its place. The device is null if this transaction has removed it. */
 const onEvent = (tx, device, event) => device && !event.data.incidentId && joinBreakIn(tx, device, event);
 
-const review = (tx, house) => reviewTriggers(tx, house);
+const review = (tx, homeRef) => reviewTriggers(tx, homeRef);
 
 export const arming = {
     actions: armingActions,

@@ -1,7 +1,7 @@
 /** What a PIN, card or finger that a lock has accepted, or refused, means to an armed home. */
 import { withdrawIfExplained } from './breakIn.js';
 import { changeMode, followSchedule } from './mode.js';
-import { getArming, getLog, houseOf, peekLog, saveLog } from './records.js';
+import { getArming, getWorkingState, homeRefOf, peekWorkingState, saveWorkingState } from './records.js';
 import { periodAt, wasArmedSince } from './triggerRules.js';
 import { applyTriggers, reviewTriggers } from './triggers.js';
 import { exitEndsAt, isScheduledNight, KEY_GRACE_MS } from '../../shared/arming.js';
@@ -17,40 +17,40 @@ function spanOfEntry({ at, clockWrong }, { unheardSince }, now) {
 }
 
 /** Somebody who steps back in for their bag during the time to leave is still leaving. */
-function endsAway({ from }, log) {
-    const present = log.periods.at(-1);
+function endsAway({ from }, state) {
+    const present = state.periods.at(-1);
     return present.mode === 'away' && from >= exitEndsAt(present);
 }
 
 /** Gives whether the household was told of it. */
 async function admit(tx, device, entry, span) {
-    const house = houseOf(device);
-    const [log, holders] = await Promise.all([getLog(tx, house), readKeyHolders(tx, device.ownerId)]);
-    const mode = [span.to, span.from].map((at) => periodAt(log, at).mode).find((each) => each !== 'off');
+    const homeRef = homeRefOf(device);
+    const [state, holders] = await Promise.all([getWorkingState(tx, homeRef), readKeyHolders(tx, device.ownerId)]);
+    const mode = [span.to, span.from].map((at) => periodAt(state, at).mode).find((each) => each !== 'off');
     if (!mode) return false;
 
     const holder = holderOf(holders, keyOfEntry(entry));
     const name = holder?.name ?? entry.guestName ?? 'Somebody';
-    // The log outlasts a lock that is removed, so it holds no names.
+    // Only an id is stored, because the working state is kept after the lock and its names have been removed.
     const enteredBy = holder?.id ?? entry.passwordId;
     const graceEndsAt = span.to + KEY_GRACE_MS[mode];
-    saveLog(tx, house, {
-        keySpans: [...log.keySpans, { from: span.from, to: graceEndsAt, enteredBy }].slice(-KEY_SPANS_KEPT),
+    saveWorkingState(tx, homeRef, {
+        keySpans: [...state.keySpans, { from: span.from, to: graceEndsAt, enteredBy }].slice(-KEY_SPANS_KEPT),
     });
 
-    const isAway = endsAway(span, log);
+    const isAway = endsAway(span, state);
     const awayOff = isAway && turnsAwayOff(holder, entry);
     if (awayOff) {
-        await changeMode(tx, house, { mode: 'off', cause: 'key', byName: name, lockId: device.id, at: span.from });
-        const startsNight = isScheduledNight(await getArming(tx, house), tx.now);
-        if (startsNight) await changeMode(tx, house, { mode: 'night', cause: 'schedule' });
+        await changeMode(tx, homeRef, { mode: 'off', cause: 'key', byName: name, lockId: device.id, at: span.from });
+        const startsNight = isScheduledNight(await getArming(tx, homeRef), tx.now);
+        if (startsNight) await changeMode(tx, homeRef, { mode: 'night', cause: 'schedule' });
     }
 
     // Somebody who carries the shopping in opens the door several times.
-    const isRepeat = log.keySpans.some((earlier) => earlier.enteredBy === enteredBy && span.from <= earlier.to);
+    const isRepeat = state.keySpans.some((earlier) => earlier.enteredBy === enteredBy && span.from <= earlier.to);
     if (awayOff || !isRepeat) {
         const enteredAt = entry.clockWrong ? null : entry.at;
-        const away = isAway ? { homeId: house.homeId, isOff: awayOff, graceEndsAt } : null;
+        const away = isAway ? { homeId: homeRef.homeId, isOff: awayOff, graceEndsAt } : null;
         await emit(tx, device, 'cameIn', { name, method: entry.method, enteredAt, away });
     }
     return true;
@@ -59,15 +59,15 @@ async function admit(tx, device, entry, span) {
 /** Takes the `accepted` entries in a lock's `report`, oldest first. Gives those that the household has been told of. */
 export async function onKeysAccepted(tx, device, accepted, report) {
     if (accepted.length === 0) return [];
-    const house = houseOf(device);
-    await followSchedule(tx, house);
+    const homeRef = homeRefOf(device);
+    await followSchedule(tx, homeRef);
     const spans = accepted.map((entry) => spanOfEntry(entry, report, tx.now));
-    if (!wasArmedSince(await peekLog(tx, house), Math.min(...spans.map(({ from }) => from)))) return [];
+    if (!wasArmedSince(await peekWorkingState(tx, homeRef), Math.min(...spans.map(({ from }) => from)))) return [];
 
     const told = [];
     for (const [index, entry] of accepted.entries()) if (await admit(tx, device, entry, spans[index])) told.push(entry);
-    await withdrawIfExplained(tx, house, await getLog(tx, house));
-    await reviewTriggers(tx, house);
+    await withdrawIfExplained(tx, homeRef, await getWorkingState(tx, homeRef));
+    await reviewTriggers(tx, homeRef);
     return told;
 }
 

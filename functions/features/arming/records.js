@@ -1,13 +1,13 @@
 /**
- * What the household sees of arming is the home's `arming` field, which `shared/arming.js` describes. The server's own
- * working state is the home's log. Both are named by a `house`, which is `{ ownerId, homeId }`.
+ * What the household sees of arming is the home's `arming` field, which `shared/arming.js` describes. The server also
+ * keeps a private working state for each home. Both are found by a `homeRef`, which is `{ ownerId, homeId }`.
  */
 import { getHousehold, saveHome } from '../../records/homes.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { armingOf } from '../../shared/arming.js';
 import { homeIdOf } from '../../shared/homes.js';
 
-const EMPTY_LOG = {
+const EMPTY_STATE = {
     // The `{ mode, since, cause }` of its latest modes, oldest first, by which a report that comes late is judged.
     periods: [],
     // The `{ from, to, enteredBy }` of the latest spans in which somebody’s accepted key explains an open door.
@@ -22,30 +22,35 @@ const EMPTY_LOG = {
     pictures: [],
 };
 
-export const houseOf = (device) => ({ ownerId: device.ownerId, homeId: homeIdOf(device) });
+export const homeRefOf = (device) => ({ ownerId: device.ownerId, homeId: homeIdOf(device) });
 
-/** Each of an owner's logs by its home's id. It is one document, so it can be fetched before the device has named its home. */
-export const logsPath = (ownerId) => vaultPath(ownerId, 'arming', 'all');
+/**
+ * Holds the working state of each of an owner's homes, by the home's id. It is one document so that it can be fetched
+ * together with a device, before it is known which home the device is in.
+ */
+export const workingStatesPath = (ownerId) => vaultPath(ownerId, 'arming', 'all');
 
 /** Undefined once the home has been deleted, which every task must expect. */
 export const findHome = async (tx, { ownerId, homeId }) => (await getHousehold(tx, ownerId)).homes[homeId];
 
-export const getArming = async (tx, house) => armingOf(await findHome(tx, house));
+export const getArming = async (tx, homeRef) => armingOf(await findHome(tx, homeRef));
 
-export async function saveArming(tx, house, fields) {
-    const home = await findHome(tx, house);
+export async function saveArming(tx, homeRef, fields) {
+    const home = await findHome(tx, homeRef);
     const arming = armingOf(home);
     if (Object.entries(fields).every(([name, value]) => arming[name] === value)) return;
     await saveHome(tx, { ...home, arming: { ...arming, ...fields } });
 }
 
-const logIn = (logs, { homeId }) => logs?.[homeId] ?? EMPTY_LOG;
+const stateIn = (states, { homeId }) => states?.[homeId] ?? EMPTY_STATE;
 
-export const getLog = async (tx, house) => logIn(await tx.get(logsPath(house.ownerId)), house);
+export const getWorkingState = async (tx, homeRef) =>
+    stateIn(await tx.get(workingStatesPath(homeRef.ownerId)), homeRef);
 
-export const peekLog = async (tx, house) => logIn(await tx.peek(logsPath(house.ownerId)), house);
+export const peekWorkingState = async (tx, homeRef) =>
+    stateIn(await tx.peek(workingStatesPath(homeRef.ownerId)), homeRef);
 
-export function saveLog(tx, house, fields) {
-    const path = logsPath(house.ownerId);
-    tx.update(path, { [house.homeId]: { ...logIn(tx.current(path), house), ...fields } });
+export function saveWorkingState(tx, homeRef, fields) {
+    const path = workingStatesPath(homeRef.ownerId);
+    tx.update(path, { [homeRef.homeId]: { ...stateIn(tx.current(path), homeRef), ...fields } });
 }

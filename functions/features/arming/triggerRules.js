@@ -1,7 +1,7 @@
 /**
  * Judges a trigger by the mode at its own time. A trigger is `{ deviceId, type, from, to, choice, heardAt, dueAt }`: it
  * happened at some time between `from` and `to`, `choice` is its device's, and `dueAt` is when it rings, once that is
- * known. `records.js` describes the `log`.
+ * known. `records.js` describes the home's working `state`.
  */
 import { ENTRY_MS, exitEndsAt, isLower, isPassage, responseAt, responseTo } from '../../shared/arming.js';
 import { MINUTE_MS, SECOND_MS } from '../../shared/time.js';
@@ -22,8 +22,8 @@ const LATE_KEY_WAIT_MS = 3 * MINUTE_MS;
 export const periodAt = ({ periods }, at) => periods.findLast(({ since }) => since <= at) ?? NEVER_ARMED;
 
 /** Whether the home has been armed at any time from `at` on. */
-export const wasArmedSince = (log, at) =>
-    [periodAt(log, at), ...log.periods.filter(({ since }) => since > at)].some(({ mode }) => mode !== 'off');
+export const wasArmedSince = (state, at) =>
+    [periodAt(state, at), ...state.periods.filter(({ since }) => since > at)].some(({ mode }) => mode !== 'off');
 
 export const happenedAtOf = ({ from, to }) => (to - from <= DATED_WITHIN_MS ? to : null);
 
@@ -39,17 +39,17 @@ export const isExplainedByKey = (trigger, { keySpans }) =>
  * - "earlier": it would have rung, but the mode has been lowered since;
  * - "unsure": the mode was on for only a part of the time in which it may have happened.
  */
-export function judge(trigger, log) {
+export function judge(trigger, state) {
     const { type, from, to, choice } = trigger;
-    const changes = log.periods.flatMap((period) => [period.since, exitEndsAt(period)]);
+    const changes = state.periods.flatMap((period) => [period.since, exitEndsAt(period)]);
     const moments = [from, ...changes.filter((at) => from < at && at < to), to];
-    const armed = moments.filter((at) => responseAt(type, periodAt(log, at), choice, at) !== 'none');
-    if (armed.length === 0 || isExplainedByKey(trigger, log)) return { verdict: 'none' };
+    const armed = moments.filter((at) => responseAt(type, periodAt(state, at), choice, at) !== 'none');
+    if (armed.length === 0 || isExplainedByKey(trigger, state)) return { verdict: 'none' };
 
-    const { mode } = periodAt(log, armed.at(-1));
+    const { mode } = periodAt(state, armed.at(-1));
     if (armed.length < moments.length) return { verdict: happenedAtOf(trigger) ? 'none' : 'unsure', mode };
 
-    const later = log.periods.filter(({ since }) => since > to);
+    const later = state.periods.filter(({ since }) => since > to);
     const answers = (next) =>
         next.cause !== 'schedule' && isLower(next.mode, mode) && next.since <= to + LOWERED_SOON_MS;
     if (mayHaveKey(trigger) && later.some(answers)) return { verdict: 'none' };
@@ -65,9 +65,9 @@ export const isLate = (trigger) => trigger.heardAt - (happenedAtOf(trigger) ?? t
  * `locksHeardAt` is the time by which every lock of the home had last reported. Also gives the trigger that began the
  * `entry` delay, if one is running, and when to look again.
  */
-export function sortTriggers(triggers, log, { now, locksHeardAt }) {
-    const live = triggers.map((one) => ({ ...one, ...judge(one, log) })).filter(({ verdict }) => verdict !== 'none');
-    const mayBeExplained = (trigger) => log.lockIds.length > 0 && mayHaveKey(trigger);
+export function sortTriggers(triggers, state, { now, locksHeardAt }) {
+    const live = triggers.map((one) => ({ ...one, ...judge(one, state) })).filter(({ verdict }) => verdict !== 'none');
+    const mayBeExplained = (trigger) => state.lockIds.length > 0 && mayHaveKey(trigger);
     // A key that a lock has yet to tell of may have turned Away off, which would explain everything after it too.
     const awaitsLog = live.some(
         (one) => mayBeExplained(one) && isLate(one) && locksHeardAt < one.to && now < one.heardAt + LATE_KEY_WAIT_MS,

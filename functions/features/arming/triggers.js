@@ -1,7 +1,15 @@
 /** Acts on what `triggerRules.js` decides: it rings, runs the entry delay, or tells of something earlier. */
 import { findBreakIn, intrusionEvent, isSounding, joinBreakIn, raiseBreakIn, triggerData } from './breakIn.js';
 import { followSchedule } from './mode.js';
-import { findHome, getLog, houseOf, logsPath, peekLog, saveArming, saveLog } from './records.js';
+import {
+    findHome,
+    getWorkingState,
+    homeRefOf,
+    peekWorkingState,
+    saveArming,
+    saveWorkingState,
+    workingStatesPath,
+} from './records.js';
 import { isLate, judge, sortTriggers } from './triggerRules.js';
 import { householdPath } from '../../records/homes.js';
 import { alarmChoiceOf } from '../../shared/arming.js';
@@ -17,7 +25,7 @@ const MAX_PENDING = 300;
 
 /** All that a break-in needs, so that it takes one read trip before its commit. */
 export const breakInPaths = (ownerId) => [
-    logsPath(ownerId),
+    workingStatesPath(ownerId),
     userPath(ownerId),
     openIncidentsPath({ ownerId, kind: 'breakIn' }),
     ...audiencePaths(ownerId),
@@ -25,59 +33,59 @@ export const breakInPaths = (ownerId) => [
 
 const peekDevice = (tx, { ownerId }, id) => tx.peek(devicePath({ ownerId, id }));
 
-async function locksHeardAt(tx, house, { lockIds }) {
-    const locks = await Promise.all(lockIds.map((id) => peekDevice(tx, house, id)));
+async function locksHeardAt(tx, homeRef, { lockIds }) {
+    const locks = await Promise.all(lockIds.map((id) => peekDevice(tx, homeRef, id)));
     return Math.min(...locks.filter(Boolean).map(({ lastSeenAt }) => lastSeenAt));
 }
 
 /** The first trigger of each type from each device, each with its `device`. */
-async function withDevices(tx, house, triggers) {
+async function withDevices(tx, homeRef, triggers) {
     const isFirst = (one) =>
         one === triggers.find(({ deviceId, type }) => deviceId === one.deviceId && type === one.type);
-    const withDevice = async (trigger) => ({ trigger, device: await peekDevice(tx, house, trigger.deviceId) });
+    const withDevice = async (trigger) => ({ trigger, device: await peekDevice(tx, homeRef, trigger.deviceId) });
     return (await Promise.all(triggers.filter(isFirst).map(withDevice))).filter(({ device }) => device);
 }
 
-async function runEntryDelay(tx, house, entry, { entryToldFor }) {
-    await saveArming(tx, house, { entryDueAt: entry?.dueAt ?? null });
+async function runEntryDelay(tx, homeRef, entry, { entryToldFor }) {
+    await saveArming(tx, homeRef, { entryDueAt: entry?.dueAt ?? null });
     if (!entry || entry.awaitsKey || entry.dueAt === entryToldFor) return;
-    saveLog(tx, house, { entryToldFor: entry.dueAt });
-    const device = await peekDevice(tx, house, entry.deviceId);
+    saveWorkingState(tx, homeRef, { entryToldFor: entry.dueAt });
+    const device = await peekDevice(tx, homeRef, entry.deviceId);
     if (device)
-        await emit(tx, device, 'entryDelay', { ...triggerData(entry), homeId: house.homeId, dueAt: entry.dueAt });
+        await emit(tx, device, 'entryDelay', { ...triggerData(entry), homeId: homeRef.homeId, dueAt: entry.dueAt });
 }
 
 /** Judges the home's pending triggers again, with any that are `added`. Call it whenever the mode or the keys change. */
 export async function reviewTriggers(tx, { ownerId, homeId }, added = []) {
-    const house = { ownerId, homeId };
-    const [home] = await Promise.all([findHome(tx, house), getLog(tx, house)]);
+    const homeRef = { ownerId, homeId };
+    const [home] = await Promise.all([findHome(tx, homeRef), getWorkingState(tx, homeRef)]);
     if (!home) return;
-    await followSchedule(tx, house);
-    const log = await getLog(tx, house);
-    const triggers = [...log.pending, ...added];
+    await followSchedule(tx, homeRef);
+    const state = await getWorkingState(tx, homeRef);
+    const triggers = [...state.pending, ...added];
     if (triggers.length === 0) return;
 
-    const heardAt = triggers.some(isLate) ? await locksHeardAt(tx, house, log) : tx.now;
-    const sorted = sortTriggers(triggers, log, { now: tx.now, locksHeardAt: heardAt });
-    saveLog(tx, house, { pending: sorted.pending.slice(0, MAX_PENDING) });
+    const heardAt = triggers.some(isLate) ? await locksHeardAt(tx, homeRef, state) : tx.now;
+    const sorted = sortTriggers(triggers, state, { now: tx.now, locksHeardAt: heardAt });
+    saveWorkingState(tx, homeRef, { pending: sorted.pending.slice(0, MAX_PENDING) });
     if (sorted.pending.length > 0) {
         tx.schedule({ type: REVIEW_TASK, key: homeId, at: sorted.reviewAt, ownerId, payload: { homeId } });
     }
 
-    for (const { device, trigger } of await withDevices(tx, house, sorted.ringing)) {
-        await raiseBreakIn(tx, house, device, trigger);
+    for (const { device, trigger } of await withDevices(tx, homeRef, sorted.ringing)) {
+        await raiseBreakIn(tx, homeRef, device, trigger);
     }
-    for (const { device, trigger } of await withDevices(tx, house, sorted.ringing.length > 0 ? sorted.pending : [])) {
+    for (const { device, trigger } of await withDevices(tx, homeRef, sorted.ringing.length > 0 ? sorted.pending : [])) {
         await joinBreakIn(tx, device, intrusionEvent(tx, device, trigger));
     }
-    const [earlier] = await withDevices(tx, house, sorted.earlier);
+    const [earlier] = await withDevices(tx, homeRef, sorted.earlier);
     if (earlier) {
         const { mode, verdict } = earlier.trigger;
         const data = { ...triggerData(earlier.trigger), mode, certain: verdict === 'earlier' };
         await emit(tx, earlier.device, 'earlierTrigger', data);
     }
     // Nobody needs a countdown to an alarm that is already sounding.
-    await runEntryDelay(tx, house, isSounding(await findBreakIn(tx, house), tx.now) ? null : sorted.entry, log);
+    await runEntryDelay(tx, homeRef, isSounding(await findBreakIn(tx, homeRef), tx.now) ? null : sorted.entry, state);
 }
 
 /**
@@ -86,16 +94,16 @@ export async function reviewTriggers(tx, { ownerId, homeId }, added = []) {
  */
 export async function applyTriggers(tx, device, sensed) {
     if (sensed.length === 0 || areaOf(device) !== 'home') return sensed;
-    const house = houseOf(device);
-    await Promise.all([peekLog(tx, house), tx.peek(householdPath(house.ownerId))]);
-    await followSchedule(tx, house);
+    const homeRef = homeRefOf(device);
+    await Promise.all([peekWorkingState(tx, homeRef), tx.peek(householdPath(homeRef.ownerId))]);
+    await followSchedule(tx, homeRef);
 
-    const log = await peekLog(tx, house);
+    const state = await peekWorkingState(tx, homeRef);
     const source = { deviceId: device.id, choice: alarmChoiceOf(device), heardAt: tx.now };
     const triggers = sensed.map((one) => ({ ...one, ...source, dueAt: null }));
-    const ignored = triggers.filter((trigger) => judge(trigger, log).verdict === 'none');
+    const ignored = triggers.filter((trigger) => judge(trigger, state).verdict === 'none');
 
-    if (ignored.length < triggers.length) await reviewTriggers(tx, house, triggers);
+    if (ignored.length < triggers.length) await reviewTriggers(tx, homeRef, triggers);
     for (const trigger of triggers) await joinBreakIn(tx, device, intrusionEvent(tx, device, trigger));
     return ignored;
 }

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { devicesBehind, searchPath, updateBridge, viaAndSecret } from './records.js';
-import { findDevice, ownDevice, scheduleForDevice, wakeBridge } from '../../records/devices.js';
+import { findDevice, requireVisibleDevice, scheduleForDevice, wakeBridge } from '../../records/devices.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId, seal } from '../../services/secrets.js';
 import { additionSchema, foundIdSchema, LINKS, MAX_ADDED_AT_ONCE, searchSchema } from '../../shared/bridges.js';
@@ -17,7 +17,7 @@ export const SEARCH_TASK = 'bridges.searchDue';
 export const search = {
     schema: z.object({ deviceId: idSchema, search: searchSchema }),
     async run(tx, { deviceId, search: details }, caller) {
-        const bridge = await ownDevice(tx, caller, deviceId, ['bridge']);
+        const bridge = await requireVisibleDevice(tx, caller, deviceId, ['bridge']);
         const { through } = details;
         if (!bridge.online) {
             throw new Refusal('bridgeOffline', `${bridge.name} is offline. Check its power and its network cable.`);
@@ -59,7 +59,7 @@ export const addDevices = {
     schema: z.object({ deviceId: idSchema, devices: z.array(additionSchema).min(1).max(MAX_ADDED_AT_ONCE) }),
     repeatable: true,
     async run(tx, { deviceId, devices: additions }, caller) {
-        const bridge = await ownDevice(tx, caller, deviceId, ['bridge']);
+        const bridge = await requireVisibleDevice(tx, caller, deviceId, ['bridge']);
         const added = new Map((await devicesBehind(tx, bridge)).map(({ id, via }) => [via.foundId, id]));
         for (const addition of additions) {
             if (!added.has(addition.foundId)) added.set(addition.foundId, (await addFound(tx, bridge, addition)).id);
@@ -78,8 +78,8 @@ export const moveCamera = {
     schema: z.object({ deviceId: idSchema, bridgeId: idSchema, foundId: foundIdSchema }),
     repeatable: true,
     async run(tx, { deviceId, bridgeId, foundId }, caller) {
-        const camera = await ownDevice(tx, caller, deviceId, ['camera']);
-        const bridge = await ownDevice(tx, caller, bridgeId, ['bridge']);
+        const camera = await requireVisibleDevice(tx, caller, deviceId, ['camera']);
+        const bridge = await requireVisibleDevice(tx, caller, bridgeId, ['bridge']);
         if (camera.via?.foundId === foundId) return;
         const { secretHash, ...traits } = asFound(bridge, foundId, 'that camera');
         if (!camera.recorder || traits.kind !== 'camera') {

@@ -32,7 +32,7 @@ import { desiredOf, loadDevice, watchUntil } from '../devices/desired.js';
 import { refuseIfToldToWait } from '../devices/pace.js';
 import { readReport } from '../devices/readReport.js';
 import { applyReport } from '../devices/report.js';
-import { inTime, setAsideIn, waitOf } from '../devices/sync.js';
+import { setAsideIn, waitOf, withoutExpired } from '../devices/sync.js';
 
 // Nearly the longest wait, so that a bridge which syncs this seldom cannot pile up holds.
 const STEADY_GAP_MS = 100 * SECOND_MS;
@@ -43,7 +43,7 @@ async function describeDevice(tx, device) {
     const { id, kind, via, online } = device;
     const homeId = homeIdOf(device);
     const [secret, alarmChoice] = [secretOf(via), alarmChoiceOf(device)];
-    const desired = inTime(await desiredOf(tx, device), tx.server.clock.now());
+    const desired = withoutExpired(await desiredOf(tx, device), tx.server.clock.now());
     const inAlarm = device.detector?.status === 'alarm';
     return { id, kind, foundId: via.foundId, secret, online, inAlarm, homeId, alarmChoice, desired };
 }

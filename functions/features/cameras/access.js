@@ -4,7 +4,7 @@ import { createHmac } from 'node:crypto';
 import { z } from 'zod';
 
 import { relayRefusal } from './relay/allowance.js';
-import { ownDevice, updatePart } from '../../records/devices.js';
+import { requireVisibleDevice, updatePart } from '../../records/devices.js';
 import { peekHousehold } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash, sameHash } from '../../services/secrets.js';
@@ -82,7 +82,7 @@ export const openCamera = {
     schema: z.object({ deviceId: idSchema, challenge: idSchema }),
     repeatable: true,
     async run(tx, { deviceId, challenge }, caller) {
-        const device = await ownDevice(tx, caller, deviceId, CAMERA_KINDS);
+        const device = await requireVisibleDevice(tx, caller, deviceId, CAMERA_KINDS);
         const { ready, localUrl, remoteUrl, heldKey = 0 } = device.camera;
         if (!ready) throw new Refusal('cameraNotReady', 'The camera has not finished setting up. Check that it is on.');
 

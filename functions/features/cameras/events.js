@@ -17,7 +17,7 @@ import { timeSchema } from '../../shared/fields.js';
 import { areaOf } from '../../shared/outages.js';
 import { STILL_KEPT_MS } from '../../shared/retention.js';
 import { MINUTE_MS } from '../../shared/time.js';
-import { houseOf, peekLog } from '../arming/records.js';
+import { homeRefOf, peekWorkingState } from '../arming/records.js';
 import { periodAt } from '../arming/triggerRules.js';
 import { emit } from '../notifications/emit.js';
 
@@ -53,8 +53,8 @@ function isLatestOfItsType(event, reported, now) {
 const alarmIdOf = ({ entryDueAt, breakInId }) => entryDueAt ?? breakInId;
 
 /** A report can come hours late, so motion is judged by the mode that the home was in when it happened. */
-function wantsMotionAlert(device, log, happenedAt) {
-    const period = periodAt(log, happenedAt);
+function wantsMotionAlert(device, armingState, happenedAt) {
+    const period = periodAt(armingState, happenedAt);
     const wasArmed = areaOf(device) === 'home' && period.mode !== 'off' && happenedAt >= exitEndsAt(period);
     return { armed: wasArmed, always: true }[motionAlertsOf(device)];
 }
@@ -69,8 +69,9 @@ function judgeMotion({ device, arming, alertedAt, motionAt, deservesAlert }, hap
 export async function applyCameraEvents(tx, device, reported) {
     if (reported.length === 0) return;
     const memory = { heard: [], alertedAt: 0, motionAt: 0, alarmId: null, ...device.camera.events };
-    const [arming, log] = [armingOf(await homeOf(tx, device)), await peekLog(tx, houseOf(device))];
-    const wanted = reported.filter((event) => wantsMotionAlert(device, log, happenedAtOf(event, tx.now) ?? tx.now));
+    const [arming, armingState] = [armingOf(await homeOf(tx, device)), await peekWorkingState(tx, homeRefOf(device))];
+    const isWanted = (event) => wantsMotionAlert(device, armingState, happenedAtOf(event, tx.now) ?? tx.now);
+    const wanted = reported.filter(isWanted);
     // The first motion of a break-in or of an entry delay is always kept, however recent the last was.
     const alarmId = alarmIdOf(arming);
     if (alarmId && alarmId !== memory.alarmId) memory.motionAt = 0;

@@ -6,7 +6,7 @@ import { eraseStillsSoon } from './stills.js';
 import { updateDevice, updatePart } from '../../records/devices.js';
 import { CAMERA_KINDS, cameraAddressSchema, cameraSettingsSchema } from '../../shared/cameras.js';
 import { RECORDING_FAULTS, VIDEO_FAULTS } from '../../shared/ipCameras.js';
-import { logsPath } from '../arming/records.js';
+import { workingStatesPath } from '../arming/records.js';
 import { nextRevision } from '../devices/requests.js';
 import { audiencePaths } from '../notifications/audience.js';
 
@@ -59,7 +59,7 @@ export const cameraFamily = {
     stateFields: { camera: stateSchema.optional() },
     reportFields: { cameraEvents: cameraEventsSchema },
     reads: ({ ownerId }, report) => (report?.cameraEvents?.length > 0 ? audiencePaths(ownerId) : []),
-    peeks: ({ ownerId }, report) => (report.cameraEvents?.length > 0 ? [logsPath(ownerId)] : []),
+    peeks: ({ ownerId }, report) => (report.cameraEvents?.length > 0 ? [workingStatesPath(ownerId)] : []),
     onClaim: (tx, device) => updateDevice(tx, device, { camera: UNHEARD_CAMERA }),
     onReport,
     onAccessLost: replaceKey,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { alertedSince, factsOf, latestNews, recipientOf } from './contactTexts.js';
-import { standingWarning } from './duressWarnings.js';
+import { threatReminder } from './duressWarnings.js';
 import { issueLink, LINK_OUTLIVES_MS } from './links.js';
 import { refuseDuringSosOrCheckIn, refuseWithoutContacts } from './refusals.js';
 import { vaultPath } from '../../services/privatePaths.js';
@@ -45,13 +45,13 @@ export const drill = {
 export const drillMessage = {
     giveUpMs: GIVE_UP_MS,
     async compose(tx, { ownerId, about: { id, news, facts } }, { phone }) {
-        const [vault, standing] = await Promise.all([
+        const [vault, reminder] = await Promise.all([
             tx.get(vaultPath(ownerId)),
-            standingWarning(tx, ownerId, { phone, deed: 'sent a test' }),
+            threatReminder(tx, ownerId, { phone, deed: 'sent a test' }),
         ]);
         if (vault?.drillId !== id || alertedSince(news, vault, phone)) return null;
         if (!vault.contacts.some((contact) => contact.phone === phone)) return null;
-        return standing ?? { body: drillText(facts) };
+        return reminder ?? { body: drillText(facts) };
     },
     async onOutcomes(tx, { ownerId, about }, outcomes) {
         async function note({ recipient, outcome }) {

@@ -57,7 +57,7 @@ export const warningWords = (warning, phone) =>
  * The words that replace a text which would make a warned contact think that the danger is over, and call. Null if this
  * number is under no warning.
  */
-export async function standingWarning(tx, userId, { phone: to, deed }) {
+export async function threatReminder(tx, userId, { phone: to, deed }) {
     const [vault, profile] = await Promise.all([tx.get(vaultPath(userId)), tx.get(userPath(userId))]);
     if (!profile || !vault?.threat?.phones.includes(to)) return null;
     const facts = { name: nameForText(profile.displayName), phone: vault.phone, deed };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { detectorFamily } from './family.js';
-import { ownDevice } from '../../records/devices.js';
+import { requireVisibleDevice } from '../../records/devices.js';
 import { Refusal } from '../../services/refusal.js';
 import { offers } from '../../shared/bridges.js';
 import { DETECTOR_KINDS } from '../../shared/detectors.js';
@@ -13,7 +13,7 @@ import { askDevice } from '../devices/requests.js';
 const onDetector = (fields, act) => ({
     schema: z.object({ deviceId: idSchema, ...fields }),
     async run(tx, input, caller) {
-        act(tx, await ownDevice(tx, caller, input.deviceId, DETECTOR_KINDS), input);
+        act(tx, await requireVisibleDevice(tx, caller, input.deviceId, DETECTOR_KINDS), input);
     },
 });
 

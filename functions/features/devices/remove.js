@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { keyPath } from './credentials.js';
 import { pairingPath } from './pairing.js';
 import { callFamilies } from '../../records/deviceFamilies.js';
-import { ownDevice, scheduleForDevice } from '../../records/devices.js';
+import { requireVisibleDevice, scheduleForDevice } from '../../records/devices.js';
 import { refuseWhileArmed } from '../../records/homes.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { idSchema } from '../../shared/fields.js';
@@ -41,7 +41,7 @@ export async function purgeDevice(tx, { ownerId, deviceId: id }) {
 export const remove = {
     schema: z.object({ deviceId: idSchema, anyway: z.boolean().default(false) }),
     async run(tx, { deviceId, anyway }, caller) {
-        const device = await ownDevice(tx, caller, deviceId);
+        const device = await requireVisibleDevice(tx, caller, deviceId);
         refuseWhileArmed(caller.home, device, 'remove');
         await callFamilies(tx, device, 'refuseRemoval');
         const unconfirmed = (await callFamilies(tx, device, 'removalRisks')).flat();

@@ -24,7 +24,7 @@ function recordsAnsweredBy({ deviceId }, acks) {
 
 const expiryOf = ({ value }) => value?.expiresAt ?? Infinity;
 
-export const inTime = (desired, time) => desired.filter((item) => time < expiryOf(item));
+export const withoutExpired = (desired, time) => desired.filter((item) => time < expiryOf(item));
 
 /** How a device's sync is to be held, once its report has been applied. */
 export function waitOf(device, report, now) {
@@ -71,5 +71,5 @@ export async function sync(server, { secretHash, body, closed }) {
     // An item may have expired during a slow commit or a slow provider's call, so its time is checked again.
     const time = server.clock.now();
     const { setAside } = reply;
-    return { time, desired: inTime(desired, time), ...(setAside.length > 0 && { setAside }) };
+    return { time, desired: withoutExpired(desired, time), ...(setAside.length > 0 && { setAside }) };
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { isPreview, previewRefusal } from './previews.js';
 import { callFamilies } from '../../records/deviceFamilies.js';
-import { findDevice, ownDevice, updateDevice } from '../../records/devices.js';
+import { findDevice, requireVisibleDevice, updateDevice } from '../../records/devices.js';
 import { deviceVaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { keyedHash } from '../../services/secrets.js';
@@ -52,7 +52,7 @@ export const replaceAddress = {
     schema: z.object({ deviceId: idSchema }),
     repeatable: true,
     async run(tx, { deviceId }, caller) {
-        const device = await ownDevice(tx, caller, deviceId);
+        const device = await requireVisibleDevice(tx, caller, deviceId);
         if (!device.hardware) throw new Refusal('unsupported', 'This device has no secret address.');
 
         const [{ address, secretHash, issued }, vault] = await Promise.all([

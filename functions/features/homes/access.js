@@ -1,6 +1,6 @@
 /**
  * The kinds of access that an action can declare in `actionAccess.js`, for the guard to enforce. Each gives the paths
- * that it `reads` in the guard's own round trip, and a `check` that either refuses or gives the caller's standing:
+ * that it `reads` in the guard's own round trip, and a `check` that either refuses or gives the caller's membership:
  * `{ ownerId, home, role, by }`, where `by` is the `{ id, name }` that Activity shows.
  */
 import { noSuchDevice } from '../../records/devices.js';
@@ -17,8 +17,8 @@ export function notAllowed(permission) {
     return new Refusal('notAllowed', `Only ${who} can do that.`, { status: 'permission-denied' });
 }
 
-/** Null for somebody who is not in that home. A member's standing is checked again at the commit. */
-async function standingIn(tx, uid, { ownerId, homeId }) {
+/** Null for somebody who is not in that home. A member's membership is checked again at the commit. */
+async function membershipInHome(tx, uid, { ownerId, homeId }) {
     const home = (await (ownerId === uid ? peekHousehold : getHousehold)(tx, ownerId)).homes[homeId];
     const role = home?.id === homeId && roleIn(home, uid);
     if (!role) return null;
@@ -26,13 +26,13 @@ async function standingIn(tx, uid, { ownerId, homeId }) {
     return { ownerId, home, role, by: { id: uid, name } };
 }
 
-function requirePermission(standing, permission) {
-    if (!may(standing.role, permission)) throw notAllowed(permission);
-    return standing;
+function requirePermission(membership, permission) {
+    if (!may(membership.role, permission)) throw notAllowed(permission);
+    return membership;
 }
 
 /** Looks under the caller's own account first. Only a member pays a second trip, which also brings the action's reads. */
-async function standingOver(tx, { uid, readsFor }, pathUnder) {
+async function membershipForDocument(tx, { uid, readsFor }, pathUnder) {
     let found = await tx.peek(pathUnder(uid));
     if (!found) {
         const ownerIds = [
@@ -43,8 +43,8 @@ async function standingOver(tx, { uid, readsFor }, pathUnder) {
         const path = ownerIds.map(pathUnder).find((each) => tx.current(each));
         found = path && (await tx.get(path));
     }
-    const standing = found && (await standingIn(tx, uid, { ownerId: found.ownerId, homeId: homeIdOf(found) }));
-    return standing && maySee(standing.role, found) ? standing : null;
+    const membership = found && (await membershipInHome(tx, uid, { ownerId: found.ownerId, homeId: homeIdOf(found) }));
+    return membership && maySee(membership.role, found) ? membership : null;
 }
 
 /** The action touches only the caller's own account. */
@@ -56,9 +56,9 @@ export const onDevice = (permission) => ({
     permission,
     reads: ({ deviceId: id }, uid) => [householdPath(uid), devicePath({ ownerId: uid, id })],
     async check(tx, { deviceId: id }, caller) {
-        const standing = await standingOver(tx, caller, (ownerId) => devicePath({ ownerId, id }));
-        if (!standing) throw noSuchDevice();
-        return requirePermission(standing, permission);
+        const membership = await membershipForDocument(tx, caller, (ownerId) => devicePath({ ownerId, id }));
+        if (!membership) throw noSuchDevice();
+        return requirePermission(membership, permission);
     },
 });
 
@@ -68,9 +68,9 @@ export const onIncident = (permission) => ({
     permission,
     reads: ({ incidentId: id }, uid) => [householdPath(uid), incidentPath({ ownerId: uid, id })],
     async check(tx, { incidentId: id }, caller) {
-        const standing = await standingOver(tx, caller, (ownerId) => incidentPath({ ownerId, id }));
-        const { uid } = caller;
-        return requirePermission(standing ?? (await standingIn(tx, uid, { ownerId: uid, homeId: uid })), permission);
+        const membership = await membershipForDocument(tx, caller, (ownerId) => incidentPath({ ownerId, id }));
+        const firstHome = { ownerId: caller.uid, homeId: caller.uid };
+        return requirePermission(membership ?? (await membershipInHome(tx, caller.uid, firstHome)), permission);
     },
 });
 
@@ -82,8 +82,8 @@ export const onHome = (permission) => ({
     async check(tx, input, { uid }) {
         const { homeId = uid } = input;
         const ownerId = (await getHousehold(tx, uid)).memberships[homeId]?.ownerId ?? uid;
-        const standing = await standingIn(tx, uid, { ownerId, homeId });
-        if (!standing) throw noSuchHome();
-        return requirePermission(standing, permission);
+        const membership = await membershipInHome(tx, uid, { ownerId, homeId });
+        if (!membership) throw noSuchHome();
+        return requirePermission(membership, permission);
     },
 });

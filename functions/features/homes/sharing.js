@@ -3,14 +3,14 @@ import { z } from 'zod';
 
 import { adoptDevices } from './format1.js';
 import { callFamilies } from '../../records/deviceFamilies.js';
-import { findDevice, ownDevice, scheduleForDevice, updateDevice } from '../../records/devices.js';
+import { findDevice, requireVisibleDevice, scheduleForDevice, updateDevice } from '../../records/devices.js';
 import { getHousehold, homeOf, householdPath, refuseWhileArmed } from '../../records/homes.js';
 import { Refusal } from '../../services/refusal.js';
 import { rewriteDocuments } from '../../services/rewriteDocuments.js';
 import { idSchema } from '../../shared/fields.js';
 import { channelsOf, homeIdOf, maySee, roleIn, SHOWN_TO_ROLE, shownToOf } from '../../shared/homes.js';
 import { userPath } from '../../shared/paths.js';
-import { isAboutHome } from '../incidents/erasure.js';
+import { isWholeHomeEntry } from '../incidents/erasure.js';
 import { reviewOpen } from '../incidents/lifecycle.js';
 
 export const RESHARE_TASK = 'homes.reshareActivity';
@@ -47,7 +47,7 @@ export async function reshareActivity(tx, ids) {
     const alarmShownTo = ({ homeId }) => (homeId === sharing.homeId ? sharing.shownTo : 'owner');
 
     function forEntry(entry) {
-        if (isAboutHome(entry)) return entry;
+        if (isWholeHomeEntry(entry)) return entry;
         return { ...entry, ...(entry.data?.incidentId ? { shownTo: alarmShownTo(entry) } : sharing) };
     }
     function forIncident(incident) {
@@ -70,7 +70,7 @@ async function withPartner(tx, device) {
 }
 
 async function reshareWithPartner(tx, { deviceId, ...changes }, caller) {
-    const devices = await withPartner(tx, await ownDevice(tx, caller, deviceId));
+    const devices = await withPartner(tx, await requireVisibleDevice(tx, caller, deviceId));
     for (const device of devices) await reshare(tx, device, changes);
 }
 
@@ -80,7 +80,7 @@ const moveDevice = {
         if (!Object.hasOwn((await getHousehold(tx, caller.uid)).homes, input.homeId)) {
             throw new Refusal('noSuchHome', 'A device can move only to a home that you own.', { status: 'not-found' });
         }
-        refuseWhileArmed(caller.home, await ownDevice(tx, caller, input.deviceId), 'move');
+        refuseWhileArmed(caller.home, await requireVisibleDevice(tx, caller, input.deviceId), 'move');
         await reshareWithPartner(tx, input, caller);
     },
 };
@@ -94,7 +94,7 @@ const setChannel = {
     schema: z.object({ deviceId: idSchema, channel: z.enum(['push', 'sms', 'inApp']), on: z.boolean() }),
     async run(tx, { deviceId, channel, on }, caller) {
         const path = userPath(caller.uid);
-        const [device, profile] = await Promise.all([ownDevice(tx, caller, deviceId), tx.get(path)]);
+        const [device, profile] = await Promise.all([requireVisibleDevice(tx, caller, deviceId), tx.get(path)]);
         const channels = { ...channelsOf(device, profile), [channel]: on };
         if (caller.role === 'owner') updateDevice(tx, device, { channels });
         else tx.update(path, { deviceChannels: { ...profile.deviceChannels, [deviceId]: channels } });

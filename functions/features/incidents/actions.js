@@ -10,7 +10,7 @@ import { idSchema, timeSchema } from '../../shared/fields.js';
 import { INCIDENT_KINDS, incidentPath } from '../../shared/incidents.js';
 import { emit } from '../notifications/emit.js';
 
-async function ownIncident(tx, { ownerId }, id) {
+async function requireIncident(tx, { ownerId }, id) {
     const incident = (await tx.get(incidentPath({ ownerId, id }))) ?? (await adoptAlarmById(tx, { ownerId, id }));
     if (incident) return incident;
     throw new Refusal('noSuchIncident', 'That alarm is not on your account.', { status: 'not-found' });
@@ -21,7 +21,7 @@ const markSeen = {
     schema: z.object({ incidentId: idSchema, round: z.int().min(1), dismissed: z.boolean() }),
     repeatable: true,
     async run(tx, { incidentId, round, dismissed }, caller) {
-        const incident = await ownIncident(tx, caller, incidentId);
+        const incident = await requireIncident(tx, caller, incidentId);
         await advance(tx, applySeen(incident, { personId: caller.uid, round }, tx.now));
         const dismissesAlert = dismissed && incident.status === 'active' && round >= incident.round;
         const device = dismissesAlert && (await findDevice(tx, incident));
@@ -33,7 +33,7 @@ const markSeen = {
 const setGoing = {
     schema: z.object({ incidentId: idSchema, going: z.boolean() }),
     async run(tx, { incidentId, going }, caller) {
-        const incident = await ownIncident(tx, caller, incidentId);
+        const incident = await requireIncident(tx, caller, incidentId);
         const seen = applySeen(incident, { personId: caller.uid, round: incident.round }, tx.now);
         await advance(
             tx,
@@ -47,7 +47,7 @@ const markChecked = {
     schema: z.object({ incidentId: idSchema, since: timeSchema }),
     repeatable: true,
     async run(tx, { incidentId, since }, caller) {
-        const incident = await ownIncident(tx, caller, incidentId);
+        const incident = await requireIncident(tx, caller, incidentId);
         if (incident.status === 'ended') return;
         const device = await findDevice(tx, incident);
         if (incident.status === 'active') {

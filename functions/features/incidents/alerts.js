@@ -7,14 +7,14 @@ import {
     isAnswered,
     newPerson,
 } from './ladder.js';
-import { advance, ALERT_MESSAGE, findStanding, isToBeSent, loadContext } from './lifecycle.js';
+import { advance, ALERT_MESSAGE, findOngoingDanger, isToBeSent, loadContext } from './lifecycle.js';
 import { findDevice } from '../../records/devices.js';
 import { homeOf } from '../../records/homes.js';
 import { homeName, ownerEntry } from '../../shared/homes.js';
 import { ENDED_BY_A_PERSON, incidentNotice, incidentPath, neighbourNotice, personIn } from '../../shared/incidents.js';
 import { pushMessageOf } from '../../shared/notices.js';
 import { userPath } from '../../shared/paths.js';
-import { standingWarning } from '../contacts/duressWarnings.js';
+import { threatReminder } from '../contacts/duressWarnings.js';
 import { emit } from '../notifications/emit.js';
 import { onePartText } from '../notifications/onePartText.js';
 
@@ -39,7 +39,7 @@ async function textForNeighbour(tx, incident, { language }) {
 /** Somebody who was warned of a duress PIN must not then be texted that all is well. */
 function warningInPlaceOfAllClear(tx, { kind, endedBy }, { phone }) {
     if (!endedBy || !ENDED_BY_A_PERSON.includes(kind)) return null;
-    return standingWarning(tx, endedBy, { phone, deed: 'ended an alarm' });
+    return threatReminder(tx, endedBy, { phone, deed: 'ended an alarm' });
 }
 
 async function compose(tx, { ownerId, about }, recipient) {
@@ -48,7 +48,7 @@ async function compose(tx, { ownerId, about }, recipient) {
     const { incident, audience } = await loadContext(tx, stored);
     const person = personIn(incident, recipient.personId);
     if (!isToBeSent(incident, audience, recipient) || !isStillOwed(incident, person, recipient)) return null;
-    if (incident.status === 'ended' && (await findStanding(tx, incident, person))) return null;
+    if (incident.status === 'ended' && (await findOngoingDanger(tx, incident, person))) return null;
 
     if (recipient.channel === 'push') return pushMessageOf(incidentNotice(incident, person.id, tx.now));
     const warning = await warningInPlaceOfAllClear(tx, incident, person);
@@ -80,14 +80,17 @@ async function reportNeighbourText(tx, incident, { personId, number }, outcome) 
 /** An all-clear that another incident held back becomes that incident's to give. */
 async function handOverAllClear(tx, incident, recipient) {
     const listed = personIn(incident, recipient.personId);
-    const [{ audience }, standing] = await Promise.all([loadContext(tx, incident), findStanding(tx, incident, listed)]);
+    const [{ audience }, ongoing] = await Promise.all([
+        loadContext(tx, incident),
+        findOngoingDanger(tx, incident, listed),
+    ]);
     if (!isToBeSent(incident, audience, recipient) || !(await tx.peek(userPath(incident.ownerId)))) return;
     const { ownerId, id: incidentId } = incident;
     // The other one has ended in the meantime.
-    if (!standing) return tx.send(ALERT_MESSAGE, { ownerId, about: { incidentId }, to: [recipient] });
-    const people = personIn(standing, listed.id) ? standing.people : [...standing.people, newPerson(listed)];
-    const owing = changePerson({ ...standing, people }, listed.id, () => ({ owedAllClear: true }));
-    tx.set(incidentPath(standing), owing);
+    if (!ongoing) return tx.send(ALERT_MESSAGE, { ownerId, about: { incidentId }, to: [recipient] });
+    const people = personIn(ongoing, listed.id) ? ongoing.people : [...ongoing.people, newPerson(listed)];
+    const owing = changePerson({ ...ongoing, people }, listed.id, () => ({ owedAllClear: true }));
+    tx.set(incidentPath(ongoing), owing);
 }
 
 async function onOutcomes(tx, { ownerId, about }, outcomes) {

@@ -18,7 +18,7 @@ const owesAllClear = ({ people, endedAt }, now) =>
     people.some(({ owedAllClear, told }) => owedAllClear && STILL_TRYING.includes(told.allClearText?.outcome));
 
 /** A break-in belongs to the home, and outlives the sensor that raised it. */
-export const isAboutHome = ({ type, data }) => type === 'incident' && Boolean(INCIDENT_KINDS[data.kind].wholeHome);
+export const isWholeHomeEntry = ({ type, data }) => type === 'incident' && Boolean(INCIDENT_KINDS[data.kind].wholeHome);
 
 /** Takes the device's name and place off an incident, an event or an Activity entry. */
 function unnamed({ device: { kind }, ...rest }) {
@@ -47,7 +47,7 @@ export async function eraseForDevice(tx, { ownerId, deviceId: id }) {
         keptForMs.push(tx.now - incident.endedAt);
         return incident;
     }
-    const eraseEntry = (entry) => (isAboutHome(entry) ? unnamed(entry) : null);
+    const eraseEntry = (entry) => (isWholeHomeEntry(entry) ? unnamed(entry) : null);
 
     await Promise.all([
         rewriteDocuments(tx.server, userPath(ownerId, 'incidents'), [], eraseIncident),

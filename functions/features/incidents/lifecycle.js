@@ -67,16 +67,16 @@ export const newIncident = ({ ownerId, kind, subjectId }, id, { at, deviceId, de
     expiresAt: LATEST_TIME,
 });
 
-const isAboutHome = ({ kind }) => Boolean(INCIDENT_KINDS[kind]?.wholeHome);
+const isWholeHomeKind = ({ kind }) => Boolean(INCIDENT_KINDS[kind]?.wholeHome);
 
 /**
  * A map from kind to the id of the subject's open incident. Read it with the device, and an alarm takes one trip. For the
  * same reason an owner's homes share one map, since which home a device is in is not known until it has been read.
  */
 export const openIncidentsPath = (scope) =>
-    vaultPath(scope.ownerId, 'openIncidents', isAboutHome(scope) ? 'homes' : scope.subjectId);
+    vaultPath(scope.ownerId, 'openIncidents', isWholeHomeKind(scope) ? 'homes' : scope.subjectId);
 
-const keyOf = (scope) => (isAboutHome(scope) ? `${scope.kind}-${scope.subjectId}` : scope.kind);
+const keyOf = (scope) => (isWholeHomeKind(scope) ? `${scope.kind}-${scope.subjectId}` : scope.kind);
 
 export async function findOpen(tx, scope) {
     const id = (await tx.get(openIncidentsPath(scope)))?.[keyOf(scope)];
@@ -92,9 +92,9 @@ async function listOpen(tx, ownerId) {
  * The open incident, if any, that would make the all-clear of an `ended` one untrue for this `person`. That is a newer one
  * of the same device, or the same danger at another device of that home.
  */
-export async function findStanding(tx, ended, person) {
+export async function findOngoingDanger(tx, ended, person) {
     const newer = await findOpen(tx, ended);
-    if (newer || isAboutHome(ended) || areaOf(ended.device) !== 'home') return newer;
+    if (newer || isWholeHomeKind(ended) || areaOf(ended.device) !== 'home') return newer;
     const isSameDanger = ({ homeId, kind, status }) =>
         homeId === ended.homeId && kind === ended.kind && status === 'active';
     return (await listOpen(tx, ended.ownerId)).find((other) => isSameDanger(other) && personIn(other, person.id));
@@ -113,7 +113,7 @@ export async function markOpen(tx, incident, id) {
 export async function loadContext(tx, incident, { withToggles = false } = {}) {
     const { ownerId, homeId, shownTo } = incident;
     const source = (await findDevice(tx, incident)) ?? { ...incident.device, ownerId, homeId, shownTo };
-    const device = isAboutHome(incident) ? { ...asShownToAll(source), homeId: incident.subjectId } : source;
+    const device = isWholeHomeKind(incident) ? { ...asShownToAll(source), homeId: incident.subjectId } : source;
     const [audience, homeFields, { address, contact }] = await Promise.all([
         peopleToTell(tx, { ownerId, device, quick: !withToggles }),
         homeFieldsOf(tx, device),

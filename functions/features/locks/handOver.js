@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { markErased } from './pinRules.js';
 import { readPins, savePins, updateLock } from './pinTable.js';
-import { ownDevice } from '../../records/devices.js';
+import { requireVisibleDevice } from '../../records/devices.js';
 import { keyedHash } from '../../services/secrets.js';
 import { supports } from '../../shared/devices.js';
 import { idSchema } from '../../shared/fields.js';
@@ -33,6 +33,6 @@ export const dismissNotice = {
     schema: z.object({ deviceId: idSchema, notice: z.enum(['pinsErased', 'keysUnchecked']) }),
     repeatable: true,
     async run(tx, { deviceId, notice }, caller) {
-        updateLock(tx, await ownDevice(tx, caller, deviceId, LOCK_KINDS), { [notice]: false });
+        updateLock(tx, await requireVisibleDevice(tx, caller, deviceId, LOCK_KINDS), { [notice]: false });
     },
 };

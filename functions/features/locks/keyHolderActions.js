@@ -4,7 +4,7 @@ import { nextDeadline, withEntry } from './arrivalRules.js';
 import { isArrival } from './arrivals.js';
 import { keyHoldersPath, readKeyHolders, saveKeyHolders, withoutKeys } from './keyHolders.js';
 import { passwordPath } from './pinTable.js';
-import { ownDevice } from '../../records/devices.js';
+import { requireVisibleDevice } from '../../records/devices.js';
 import { Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { idSchema } from '../../shared/fields.js';
@@ -80,7 +80,7 @@ const saveKeyHolder = {
     reads,
     async run(tx, { deviceId, method, credentialId, ...choices }, caller) {
         const key = { deviceId, method, credentialId };
-        const device = await ownDevice(tx, caller, deviceId, LOCK_KINDS);
+        const device = await requireVisibleDevice(tx, caller, deviceId, LOCK_KINDS);
         const holders = await readKeyHolders(tx, device.ownerId);
         const known = holderOf(holders, key);
         const holder = withChoices(known ?? (await withKey(tx, device, newHolder(holders), key)), choices, tx.now);
@@ -99,7 +99,7 @@ const assignKey = {
     schema: keySchema.extend({ holderId: idSchema.nullable() }),
     reads,
     async run(tx, { holderId, ...key }, caller) {
-        const device = await ownDevice(tx, caller, key.deviceId, LOCK_KINDS);
+        const device = await requireVisibleDevice(tx, caller, key.deviceId, LOCK_KINDS);
         const holders = withoutKeys(await readKeyHolders(tx, device.ownerId), (held) => isSameKey(held, key));
         if (!holderId) return saveKeyHolders(tx, device.ownerId, holders);
 

@@ -4,7 +4,7 @@ import { renameGuest } from './keyHolderActions.js';
 import { extend } from './pinRules.js';
 import { askLock } from './pinSync.js';
 import { hashGuestPin, readPins, savePins, sealPin, tablePath } from './pinTable.js';
-import { ownDevice } from '../../records/devices.js';
+import { requireVisibleDevice } from '../../records/devices.js';
 import { parseOrRefuse, Refusal } from '../../services/refusal.js';
 import { newId } from '../../services/secrets.js';
 import { idSchema, nameSchema, timeSchema } from '../../shared/fields.js';
@@ -15,8 +15,8 @@ import { noteInActivity } from '../notifications/emit.js';
 
 const reads = ({ deviceId: id }, ownerId) => [devicePath({ ownerId, id }), tablePath({ ownerId, id })];
 
-const ownLockAndPins = (tx, caller, id) =>
-    Promise.all([ownDevice(tx, caller, id, LOCK_KINDS), readPins(tx, { ownerId: caller.ownerId, id })]);
+const requireLockAndPins = (tx, caller, id) =>
+    Promise.all([requireVisibleDevice(tx, caller, id, LOCK_KINDS), readPins(tx, { ownerId: caller.ownerId, id })]);
 
 function changeBetween(before, pin) {
     if (!before) return 'made';
@@ -50,7 +50,7 @@ const createPin = {
     schema: z.looseObject({ deviceId: idSchema, digitsId: idSchema.nullable().default(null) }),
     reads,
     async run(tx, { deviceId, digitsId, ...input }, caller) {
-        const [device, pins] = await ownLockAndPins(tx, caller, deviceId);
+        const [device, pins] = await requireLockAndPins(tx, caller, deviceId);
         const { pin: digits, ...guest } = parseOrRefuse(guestPinSchema(device, tx.server.clock), input);
         const pinHash = hashGuestPin(deviceId, digits);
         refuseClash(pins, pinHash);
@@ -70,7 +70,7 @@ const pinAction = (change, schema = ONE) => ({
     schema,
     reads,
     async run(tx, input, caller) {
-        const [device, pins] = await ownLockAndPins(tx, caller, input.deviceId);
+        const [device, pins] = await requireLockAndPins(tx, caller, input.deviceId);
         const index = pins.findIndex(({ id }) => id === input.passwordId);
         if (index < 0) throw new Refusal('noSuchPin', 'That PIN is no longer on this lock.', { status: 'not-found' });
         await saveChange(tx, caller, device, pins, pins.with(index, await change(tx, device, pins[index], input)));
@@ -94,7 +94,7 @@ const moveSeveralTo = (state, schema = SEVERAL) => ({
     schema,
     reads,
     async run(tx, { deviceId, passwordIds }, caller) {
-        const [device, pins] = await ownLockAndPins(tx, caller, deviceId);
+        const [device, pins] = await requireLockAndPins(tx, caller, deviceId);
         const moves = ({ id, asked }) =>
             (passwordIds?.includes(id) ?? true) && ![state, 'revoked'].includes(asked.state);
         const moved = pins.map((pin) => (moves(pin) ? askLock(tx, device, pin, state) : pin));

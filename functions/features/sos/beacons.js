@@ -1,7 +1,7 @@
 /** Vehicles that the owner lets their contacts see in an emergency. The consent is `beaconIds`, on the profile. */
 import { z } from 'zod';
 
-import { ownDevice } from '../../records/devices.js';
+import { requireVisibleDevice } from '../../records/devices.js';
 import { vaultPath } from '../../services/privatePaths.js';
 import { Refusal } from '../../services/refusal.js';
 import { idSchema } from '../../shared/fields.js';
@@ -22,7 +22,7 @@ export const setBeacon = {
     async run(tx, { deviceId, shown }, caller) {
         const [{ beaconIds = [] }] = await Promise.all([
             tx.get(userPath(caller.uid)),
-            ownDevice(tx, caller, deviceId, ['tracker']),
+            requireVisibleDevice(tx, caller, deviceId, ['tracker']),
         ]);
         refuseDuringSosOrCheckIn(caller.vault, 'change which vehicles are shown');
         const others = beaconIds.filter((id) => id !== deviceId);

@@ -19,7 +19,7 @@ import {
     recipientOf,
     warnedSince,
 } from '../contacts/contactTexts.js';
-import { openThreat, standingWarning, warningWords, warnLater } from '../contacts/duressWarnings.js';
+import { openThreat, threatReminder, warningWords, warnLater } from '../contacts/duressWarnings.js';
 import { issueLink, LINK_OUTLIVES_MS } from '../contacts/links.js';
 import { refuseWithoutContacts } from '../contacts/refusals.js';
 import { emitForAccount } from '../notifications/emit.js';
@@ -59,8 +59,8 @@ export const confirmedMessage = {
         const warned = warningWords(warning, phone);
         if (warned) return warned;
         if (!profile || alertedSince(news, vault, phone) || warnedSince(news, vault, phone)) return null;
-        const standing = await standingWarning(tx, userId, { phone, deed: 'checked in' });
-        return standing ?? { body: checkedInText(facts, tx.now) };
+        const reminder = await threatReminder(tx, userId, { phone, deed: 'checked in' });
+        return reminder ?? { body: checkedInText(facts, tx.now) };
     },
 };
 

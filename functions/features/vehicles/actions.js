@@ -4,7 +4,7 @@ import { advance } from './advance.js';
 import { loadVehicle, vehiclePaths } from './records.js';
 import { startCommand } from './rules/engine.js';
 import { placeFence } from './rules/geofences.js';
-import { ownDevice } from '../../records/devices.js';
+import { requireVisibleDevice } from '../../records/devices.js';
 import { Refusal } from '../../services/refusal.js';
 import { drivingAlertsSchema } from '../../shared/driving.js';
 import { takesCommand, tooFastWords } from '../../shared/engine.js';
@@ -19,7 +19,7 @@ export const vehicleAction = ({ schema, run, ...traits }) => ({
     schema: schema.safeExtend({ deviceId: idSchema }),
     reads: ({ deviceId: id }, ownerId) => [devicePath({ ownerId, id }), ...vehiclePaths({ ownerId, id })],
     async run(tx, { deviceId, ...input }, caller) {
-        const device = await ownDevice(tx, caller, deviceId, ['tracker']);
+        const device = await requireVisibleDevice(tx, caller, deviceId, ['tracker']);
         return run(tx, input, { device, vehicle: await loadVehicle(tx, device), caller });
     },
 });

@@ -28,7 +28,7 @@ export const road = {
         check: 'cutOnlyOnce',
         stories: ['traccarCuts'],
         faults: ['providerSlow', 'providerDown'],
-        file: 'functions/features/hardware/traccar/handover.js',
+        file: 'functions/features/hardware/traccar/sendingRules.js',
         swap: ['command.rev !== traccar.handedRev', '(command.rev !== traccar.handedRev || !traccar.status)'],
     },
     restoredEngineShowsAsCut: {

@@ -1,6 +1,6 @@
-/** Carries engine commands through Traccar. `handover.js` decides what goes. */
+/** Carries engine commands through Traccar. `sendingRules.js` decides what is sent. */
 import { callTraccar, COMMANDS } from './api.js';
-import { needsRestoreBehindCut, nextHandover, wasTaken, weighStatus } from './handover.js';
+import { needsRestoreBehindCut, nextToSend, wasTaken, weighStatus } from './sendingRules.js';
 import { updateDevice, updatePart } from '../../../records/devices.js';
 import { logFailure } from '../../../services/log.js';
 import { deviceVaultPath } from '../../../services/privatePaths.js';
@@ -66,9 +66,9 @@ async function restoreBehindCut(tx, device, vehicle) {
 export async function carryCommands(tx, device, vehicle) {
     if (!device.traccar?.host) return;
     if (needsRestoreBehindCut({ ...device, vehicle })) return restoreBehindCut(tx, device, vehicle);
-    const handover = nextHandover({ ...device, vehicle }, tx.now);
-    if (!handover) return;
+    const next = nextToSend({ ...device, vehicle }, tx.now);
+    if (!next) return;
     const { traccar: link } = await tx.get(deviceVaultPath(device));
-    note(tx, device, handover.notes);
-    tx.afterCommit(() => SENDERS[handover.sends](tx.server, link, device));
+    note(tx, device, next.notes);
+    tx.afterCommit(() => SENDERS[next.sends](tx.server, link, device));
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { callTraccar, COMMANDS } from './api.js';
-import { ownDevice, updateDevice } from '../../../records/devices.js';
+import { requireVisibleDevice, updateDevice } from '../../../records/devices.js';
 import { logFailure } from '../../../services/log.js';
 import { deviceVaultPath } from '../../../services/privatePaths.js';
 import { checkRateLimit } from '../../../services/rateLimit.js';
@@ -92,8 +92,8 @@ async function findTracker(server, account, uniqueId) {
     return { deviceId: id, reportsOnDemand: takes('report') };
 }
 
-async function ownWiredTracker(tx, caller, deviceId) {
-    const device = await ownDevice(tx, caller, deviceId);
+async function requireWiredTracker(tx, caller, deviceId) {
+    const device = await requireVisibleDevice(tx, caller, deviceId);
     if (device.traccar) return device;
     throw new Refusal('unsupported', 'Engine control is set up only for a wired tracker.');
 }
@@ -109,13 +109,15 @@ export const linkTraccar = {
     schema: traccarLinkSchema.extend({ deviceId: idSchema }),
     repeatable: true,
     async run(tx, { deviceId, url, token }, caller) {
-        const { traccar } = await ownWiredTracker(tx, caller, deviceId);
+        const { traccar } = await requireWiredTracker(tx, caller, deviceId);
         (await checkRateLimit(tx, TRIES, caller.uid))();
         tx.afterCommit(async () => {
             // Traccar is served from its host's root, so the address of any of its pages will do.
             const account = { url: new URL(url).origin, token };
             const link = { ...account, ...(await findTracker(tx.server, account, traccar.uniqueId)) };
-            await transact(tx.server, async (next) => storeLink(next, await ownDevice(next, caller, deviceId), link));
+            await transact(tx.server, async (next) =>
+                storeLink(next, await requireVisibleDevice(next, caller, deviceId), link),
+            );
         });
     },
 };
@@ -123,7 +125,7 @@ export const linkTraccar = {
 export const unlinkTraccar = {
     schema: z.object({ deviceId: idSchema }),
     async run(tx, { deviceId }, caller) {
-        const device = await ownWiredTracker(tx, caller, deviceId);
+        const device = await requireWiredTracker(tx, caller, deviceId);
         if (mayEngineBeCut(device) || isUnderway(device.vehicle.engine.command)) {
             throw new Refusal('engineCut', 'The engine may be cut. Restore it first, and wait for the answer.');
         }

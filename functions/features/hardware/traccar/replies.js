@@ -1,4 +1,4 @@
-import { wasTaken } from './handover.js';
+import { wasTaken } from './sendingRules.js';
 import { tidy } from '../../../shared/fields.js';
 import { readText } from '../values.js';
 

@@ -46,7 +46,8 @@ async function takeAnswer(server, request, response, { link, model, answer }) {
     response.status(303).set('Location', `?as=${model.reader.who}`).end();
 }
 
-export async function serveSosPage(server, request, response) {
+/** Serves the page behind any private link. A stolen vehicle's link has the same kind of address, and is passed on. */
+export async function serveLinkPage(server, request, response) {
     const shareToken = tokenIn(request);
     const link = shareToken && (await findLink(server, shareToken));
     if (link?.kind === 'stolen') return serveStolenPage(server, request, response, link);

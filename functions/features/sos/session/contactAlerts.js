@@ -18,7 +18,7 @@ import {
     recipientOf,
     warnedSince,
 } from '../../contacts/contactTexts.js';
-import { standingWarning, warningWords } from '../../contacts/duressWarnings.js';
+import { threatReminder, warningWords } from '../../contacts/duressWarnings.js';
 import { linkUrl } from '../../contacts/links.js';
 import { findUid } from '../../phones/records.js';
 
@@ -126,13 +126,13 @@ export function textClosing(tx, session, warning) {
 }
 
 async function endedWords(tx, { userId, news, facts }, { phone, isFirstText }, { session, vault }) {
-    const standing = await standingWarning(tx, userId, { phone, deed: 'ended an SOS' });
+    const reminder = await threatReminder(tx, userId, { phone, deed: 'ended an SOS' });
     // The owner sees how a first text goes, so dropping that one would show that a duress PIN has been typed.
-    if (warnedSince(news, vault, phone)) return isFirstText ? standing : null;
+    if (warnedSince(news, vault, phone)) return isFirstText ? reminder : null;
     if (vault.activeSosId || vault.untrustedSosId) return { body: endedText(facts, tx.now, { anotherActive: true }) };
     const link = session && !session.linkStopped ? facts.link : '';
     if (isFirstText) return { body: pastText({ ...facts, link }, tx.now) };
-    return standing ?? { body: endedText(facts, tx.now) };
+    return reminder ?? { body: endedText(facts, tx.now) };
 }
 
 export const closingMessage = {

@@ -26,12 +26,12 @@ async function linkHolders(tx, device) {
     return everybody.filter((id) => may(roleIn(home, id), 'control') && maySee(roleIn(home, id), device));
 }
 
-/** Gives everybody's link. One that is `standing` is renewed at the same address, since the police may already have it. */
-export async function issueLinks(tx, device, { standing, theft }) {
+/** Gives everybody's link. One that is `unexpired` is renewed at the same address, since the police may already have it. */
+export async function issueLinks(tx, device, { unexpired, theft }) {
     const expiresAt = tx.now + STOLEN_LINK_DAYS * DAY_MS;
     return (await linkHolders(tx, device)).map((id) => {
         const token =
-            standing
+            unexpired
                 .find((link) => link.id === id)
                 ?.url.split('/')
                 .at(-1) ?? newId();

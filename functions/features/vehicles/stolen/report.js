@@ -19,12 +19,12 @@ async function theftSince(tx, device, since) {
 const reportStolen = vehicleAction({
     schema: stolenReportSchema,
     async run(tx, { takenHoursAgo, ...description }, { device, vehicle, caller }) {
-        const standing = (await listLinks(tx, device)).filter((link) => link.expiresAt > tx.now);
+        const unexpired = (await listLinks(tx, device)).filter((link) => link.expiresAt > tx.now);
         const known = vehicle.theft ?? (await theftSince(tx, device, tx.now - takenHoursAgo * HOUR_MS));
         const theft = { ...known, isReported: true };
-        const links = await issueLinks(tx, device, { standing, theft });
+        const links = await issueLinks(tx, device, { unexpired, theft });
         await advance(tx, device, { changes: { description, theft } });
-        if (standing.length === 0) await emit(tx, device, 'reportedStolen', {}, { by: caller.by });
+        if (unexpired.length === 0) await emit(tx, device, 'reportedStolen', {}, { by: caller.by });
         const { url, expiresAt } = links.find(({ id }) => id === caller.uid);
         return { url, expiresAt };
     },

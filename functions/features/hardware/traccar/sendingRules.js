@@ -53,7 +53,7 @@ function isRestoreDueAgain({ traccar: { handedAt, status, writes }, lastSeenAt }
 }
 
 /** What to send now, if anything: "command", "owedRestore" or "report", with the `notes` that stop it going twice. */
-export function nextHandover(device, now) {
+export function nextToSend(device, now) {
     const { traccar, vehicle, requests } = device;
     const command = deliverableCommand(vehicle, now);
     const handing = { handedAt: now, status: null, restoreOwedAt: null };
