@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { DAY_MS, LAGOS_OFFSET_MS, lagosClock, lagosDayStart, readClock } from './time.js';
 
-export const MIN_SPEED_LIMIT_KMH = 20;
-export const MAX_SPEED_LIMIT_KMH = 200;
+const MIN_SPEED_LIMIT_KMH = 20;
+const MAX_SPEED_LIMIT_KMH = 200;
 
 const LIMIT_RANGE = `Enter a speed from ${MIN_SPEED_LIMIT_KMH} to ${MAX_SPEED_LIMIT_KMH} km/h.`;
 

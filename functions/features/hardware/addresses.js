@@ -15,7 +15,7 @@ import { addDevice } from '../devices/addDevice.js';
 import { identifyDevice, keyPath, removed } from '../devices/credentials.js';
 
 const SECRET_CHARS = 32;
-const UNHEARD_TRACCAR = { heardOthers: false, host: null, unanswered: [], repliedAt: 0, blockedAt: 0 };
+const UNHEARD_TRACCAR = { heardOthers: false, host: null, unanswered: [], repliedAt: 0 };
 
 const hashOf = (adapter, secret) => keyedHash('secretAddress', adapter, secret);
 

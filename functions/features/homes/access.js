@@ -53,7 +53,6 @@ export const SELF = { reads: () => [], check: (_tx, _input, { uid }) => ({ owner
 /** The caller needs `permission` in the home of the input's `deviceId`, and must be shown that device. */
 export const onDevice = (permission) => ({
     on: 'device',
-    permission,
     reads: ({ deviceId: id }, uid) => [householdPath(uid), devicePath({ ownerId: uid, id })],
     async check(tx, { deviceId: id }, caller) {
         const membership = await membershipForDocument(tx, caller, (ownerId) => devicePath({ ownerId, id }));
@@ -65,7 +64,6 @@ export const onDevice = (permission) => ({
 /** The same for an `incidentId`. One that is not found may be the caller's own alarm from format 1, so the action looks. */
 export const onIncident = (permission) => ({
     on: 'incident',
-    permission,
     reads: ({ incidentId: id }, uid) => [householdPath(uid), incidentPath({ ownerId: uid, id })],
     async check(tx, { incidentId: id }, caller) {
         const membership = await membershipForDocument(tx, caller, (ownerId) => incidentPath({ ownerId, id }));
@@ -77,7 +75,6 @@ export const onIncident = (permission) => ({
 /** The caller needs `permission` in the input's `homeId`, which is their own first home if it is left out. */
 export const onHome = (permission) => ({
     on: 'home',
-    permission,
     reads: (_input, uid) => [householdPath(uid)],
     async check(tx, input, { uid }) {
         const { homeId = uid } = input;

@@ -47,19 +47,19 @@ export async function checkSafetyPin(tx, caller, pin, about) {
 }
 
 /** The app opens its PIN prompt when it meets this refusal, and then sends the call again. */
-export function checkPromptedPin(tx, caller, pin, reason) {
+function checkPromptedPin(tx, caller, pin, reason) {
     if (!pin) throw new Refusal(reason, PIN_PROMPTS[reason]);
     return checkSafetyPin(tx, caller, pin);
 }
 
 /**
  * Adds to an action's `access` that it takes the safety PIN while the caller's SOS is on, since a robber may be holding
- * the phone. `applies(input, caller)` can narrow this to some calls.
+ * the phone.
  */
-export const withPinDuringSos = (access, applies = () => true) => ({
+export const withPinDuringSos = (access) => ({
     ...access,
-    checkPin(tx, input, caller, pin) {
-        if (!caller.vault.activeSosId || !applies(input, caller)) return null;
+    checkPin(tx, _input, caller, pin) {
+        if (!caller.vault.activeSosId) return null;
         if (!caller.vault.safetyPinHash) refuseDuringSos(caller.vault, 'do this');
         return checkPromptedPin(tx, caller, pin, 'pinDuringSos');
     },
