@@ -1,8 +1,8 @@
 import { openSettings } from 'expo-linking';
 
 import { usePhoneReading } from './usePhoneReading.js';
-import { openLocationSettings } from '../services/phoneSettings.js';
 import { platform } from '../services/platform.js';
+import { openLocationSettings } from '../services/systemApps.js';
 
 const UNLOCATED = 'Your contacts cannot see where you are.';
 const APPROXIMATE = 'Your contacts may be sent to a place that is kilometres from you.';

@@ -1,5 +1,7 @@
 import { useEffect, useState } from 'react';
 
+import { clamp } from '../functions/shared/clamp.js';
+import { SECOND_MS } from '../functions/shared/time.js';
 import { onReturnToApp } from '../services/appState.js';
 import { timeNow, watchClock } from '../services/clock.js';
 
@@ -17,4 +19,9 @@ export function useNow(everyMs = 30000, clock = timeNow) {
         return () => stops.forEach((stop) => stop());
     }, [everyMs, clock]);
     return now;
+}
+
+/** The whole seconds until the server's time `dueAt`. A wrong clock on the phone cannot make it more than `mostMs`. */
+export function useSecondsLeft(dueAt, mostMs) {
+    return Math.ceil(clamp(dueAt - useNow(SECOND_MS), 0, mostMs) / SECOND_MS);
 }

@@ -3,8 +3,7 @@ import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { phoneNow } from './clock.js';
 import { logFailure } from './log.js';
 import { platform } from './platform.js';
-import { callOwner } from './server.js';
-import { callSos } from './sosServer.js';
+import { callOwner, callSos } from './server.js';
 import { afterWrongPin, NO_WRONG_PINS, PIN_REFUSALS, pinWaitMs } from '../functions/shared/wrongPins.js';
 import { Problem } from '../utils/problemWords.js';
 

@@ -97,3 +97,6 @@ export async function callOwner(action, input = {}, options) {
 
 /** Runs a repeatable action that no tap asked for, and leaves alone the id that `callOwner` keeps for a retry. */
 export const callInBackground = (action, input) => callFunction('owner', { action, id: newId(), input });
+
+/** SOS has a function of its own, which is kept warm. */
+export const callSos = (action, input) => callFunction('sos', { action, id: newId(), input });

@@ -5,8 +5,8 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { DIALOG_WIDTH_PX, PALETTES, SPACE } from '../../constants/theme.js';
 import { PaletteContext } from '../../hooks/usePalette.js';
-import { callEmergency } from '../../services/emergencyCall.js';
 import { logError } from '../../services/log.js';
+import { callEmergency } from '../../services/systemApps.js';
 import Button from '../Button.jsx';
 import EmptyState from '../states/EmptyState.jsx';
 

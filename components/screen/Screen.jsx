@@ -1,13 +1,29 @@
-import { useContext, useState } from 'react';
+import { useContext, useId, useState } from 'react';
 import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import Fade from './Fade.jsx';
-import Glow from './Glow.jsx';
 import ScreenHeader, { ScreenTitle, useHeaderVariant } from './ScreenHeader.jsx';
 import { EmergencyContext } from './SosButton.jsx';
 import { GRID_WIDTH_PX, READING_WIDTH_PX, SOS_CIRCLE_PX, SPACE } from '../../constants/theme.js';
 import { usePalette } from '../../hooks/usePalette.js';
+
+function Glow() {
+    const { glow, glowOpacity } = usePalette();
+    const id = useId();
+    return (
+        <Svg aria-hidden width="100%" height={340} viewBox="0 0 100 100" preserveAspectRatio="none" style={styles.glow}>
+            <Defs>
+                <RadialGradient id={id} cx="50" cy="-8" r="92" gradientUnits="userSpaceOnUse">
+                    <Stop offset="0" stopColor={glow} stopOpacity={glowOpacity} />
+                    <Stop offset="1" stopColor={glow} stopOpacity="0" />
+                </RadialGradient>
+            </Defs>
+            <Rect width="100" height="100" fill={`url(#${id})`} />
+        </Svg>
+    );
+}
 
 /**
  * The frame of every screen: ground, alarm banner, header, and a body that scrolls clear of the keyboard and the dock.
@@ -77,6 +93,7 @@ export default function Screen({ wide, list, footer, children, ...header }) {
 
 const styles = StyleSheet.create({
     screen: { flex: 1 },
+    glow: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
     column: { width: '100%', alignSelf: 'center', paddingHorizontal: SPACE.gutter },
     content: { flexGrow: 1, paddingTop: SPACE.xs, paddingBottom: SPACE.lg },
     edge: { height: 1 },

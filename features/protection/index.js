@@ -1,5 +1,5 @@
 import { selectLive, selectOffline } from '../../services/connection.js';
-import { openNetworkSettings } from '../../services/phoneSettings.js';
+import { openNetworkSettings } from '../../services/systemApps.js';
 
 const OFFLINE = {
     type: 'phoneOffline',

@@ -1,11 +1,12 @@
-import { useSelector } from 'react-redux';
+import { useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
 
-import EraseKeptData from './EraseKeptData.jsx';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/fields/Field.jsx';
+import Dialog from '../../../components/overlays/Dialog.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import { selectEndedBecause, selectKeptFor } from '../../../services/session.js';
+import { selectEndedBecause, selectKeptFor, signedOut } from '../../../services/session.js';
 
 const WELCOME = {
     title: 'Your home,\nyour car,\nyour people.',
@@ -29,6 +30,26 @@ const ENDINGS = {
         text: 'It was deleted on another phone, so what this one had saved was erased. Its alarms have stopped, and SOS does not work. Signing in starts a new account.',
     },
 };
+
+function EraseKeptData() {
+    const dispatch = useDispatch();
+    const [open, setOpen] = useState(false);
+    return (
+        <>
+            <Button kind="quiet" title="Erase what is saved" onPress={() => setOpen(true)} />
+            <Dialog
+                open={open}
+                local
+                icon="trash-can-outline"
+                title="Erase what is saved?"
+                text="Clips, snapshots and any SOS evidence that was never uploaded will be gone for good."
+                confirm="Erase"
+                onConfirm={() => dispatch(signedOut())}
+                onClose={() => setOpen(false)}
+            />
+        </>
+    );
+}
 
 export default function PhoneStep({ form }) {
     const lost = Boolean(useSelector(selectKeptFor));

@@ -10,12 +10,12 @@ import { NewPinEntry } from '../../../components/safetyPin/SafetyPinEntry.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { armingOf, ENTRY_MS, GAPS, isLower, MODES } from '../../../functions/shared/arming.js';
+import { useSecondsLeft } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { saveSafetyPin } from '../../../services/safetyPin.js';
 import { callOwner } from '../../../services/server.js';
 import { selectProfile } from '../../../services/session.js';
 import { KIND_LOOKS } from '../../devices/constants.js';
-import { useSecondsLeft } from '../hooks/useSecondsLeft.js';
 import { changeWords, GAP_CONSEQUENCES } from '../utils/modeWords.js';
 
 const setMode = (home, mode, proof) => callOwner('arming.setMode', { homeId: home.id, mode, ...proof });

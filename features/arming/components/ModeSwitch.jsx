@@ -12,13 +12,12 @@ import { armingOf, EXIT_MS, exitEndsAt, gapsIn, isLower, MODES } from '../../../
 import { homeName } from '../../../functions/shared/homes.js';
 import { useCramped } from '../../../hooks/responsiveLayout.js';
 import { useMay } from '../../../hooks/useMay.js';
-import { useNow } from '../../../hooks/useNow.js';
+import { useNow, useSecondsLeft } from '../../../hooks/useNow.js';
 import { useSetting } from '../../../hooks/useSetting.js';
 import { selectLive } from '../../../services/connection.js';
 import { goTo } from '../../../services/navigation.js';
 import { selectProfile } from '../../../services/session.js';
 import { selectChosenHome, selectDevicesIn, selectHasSeveralHomes } from '../../homes/selectors.js';
-import { useSecondsLeft } from '../hooks/useSecondsLeft.js';
 import { selectHasModes } from '../selectors.js';
 import { MODE_ICONS, modeStatus } from '../utils/modeWords.js';
 

@@ -9,8 +9,8 @@ import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { displayPhone } from '../../../functions/shared/phone.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { callNumber } from '../../../services/emergencyCall.js';
 import { callOwner } from '../../../services/server.js';
+import { callNumber } from '../../../services/systemApps.js';
 import { showToast } from '../../../services/toast.js';
 import { ROLE_MEANINGS } from '../utils/words.js';
 

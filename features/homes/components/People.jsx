@@ -18,9 +18,9 @@ import { formatLagos } from '../../../functions/shared/time.js';
 import { useLiveList } from '../../../hooks/useLiveData.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { callNumber } from '../../../services/emergencyCall.js';
 import { callOwner } from '../../../services/server.js';
 import { selectUid } from '../../../services/session.js';
+import { callNumber } from '../../../services/systemApps.js';
 import { nameAndNumber } from '../utils/words.js';
 
 const roleAndNumber = ({ role, phone }) => `${ROLES[role]} · ${displayPhone(phone)}`;

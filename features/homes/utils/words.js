@@ -14,7 +14,7 @@ export const ROLE_MEANINGS = {
 export const AUDIENCES = { owner: 'Only you', family: 'Family', everybody: 'Everybody in the home' };
 
 /** An owner may not have given a name. */
-export const nameOf = ({ name, phone }) => name || displayPhone(phone);
+const nameOf = ({ name, phone }) => name || displayPhone(phone);
 
 export const nameAndNumber = ({ name, phone }) => (name ? `${name} (${displayPhone(phone)})` : displayPhone(phone));
 

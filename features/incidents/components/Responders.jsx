@@ -9,9 +9,9 @@ import { RADIUS, SPACE } from '../../../constants/theme.js';
 import { personIn } from '../../../functions/shared/incidents.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { callNumber } from '../../../services/emergencyCall.js';
 import { callOwner } from '../../../services/server.js';
 import { selectUid } from '../../../services/session.js';
+import { callNumber } from '../../../services/systemApps.js';
 import { alarmSeen } from '../slice.js';
 import { peopleToCall } from '../utils/incidentWords.js';
 

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import LogEntry from './LogEntry.jsx';
@@ -12,10 +12,31 @@ import Notice from '../../../components/states/Notice.jsx';
 import { lagosDay, lagosDayStart } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectOffline } from '../../../services/connection.js';
-import { useAccessLog } from '../hooks/useAccessLog.js';
+import { watchList } from '../../../services/liveData.js';
+import { openLog } from '../services/logPages.js';
+import { selectKeptLock } from '../slice.js';
 import { METHOD_TITLES } from '../utils/keyWords.js';
 
 const FILTERS = { all: 'All', ...METHOD_TITLES };
+
+/** The log for one `method`, or for all. Until the server answers, it is `cached`: only the page kept on the phone. */
+function useAccessLog({ id, ownerId }, method) {
+    const kept = useSelector((state) => selectKeptLock(state, id).events);
+    const [answer, setAnswer] = useState(null);
+
+    useEffect(() => {
+        const log = openLog({ device: { id, ownerId }, method, watchList }, (pages) =>
+            setAnswer({ ...pages, method, loadOlder: log.loadOlder }),
+        );
+        return () => {
+            log.close();
+            setAnswer(null);
+        };
+    }, [id, ownerId, method]);
+
+    if (answer && answer.method === method) return answer;
+    return { cached: true, events: (kept ?? []).filter((event) => !method || event.method === method) };
+}
 
 export default function AccessLog({ device, onName }) {
     const now = useNow();

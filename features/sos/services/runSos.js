@@ -10,8 +10,8 @@ import { selectHasNetwork } from '../../../services/connection.js';
 import { newId } from '../../../services/ids.js';
 import { observe } from '../../../services/observe.js';
 import { platform } from '../../../services/platform.js';
+import { callSos } from '../../../services/server.js';
 import { selectThisPhone } from '../../../services/session.js';
-import { callSos } from '../../../services/sosServer.js';
 import { countdownHandedOver, screenAskedFor, selectHasNoContacts, sosConcealed, sosTapped } from '../slice.js';
 
 // Thirty-two letters, so that each is as likely as the next, and none that looks like another if it must be read out.

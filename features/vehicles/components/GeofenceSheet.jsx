@@ -1,17 +1,36 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 
 import GeofenceMap from './GeofenceMap.jsx';
-import RadiusField from './RadiusField.jsx';
 import Button from '../../../components/Button.jsx';
 import Field from '../../../components/fields/Field.jsx';
+import IconButton from '../../../components/IconButton.jsx';
 import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
 import RowGroup from '../../../components/rows/RowGroup.jsx';
 import ToggleRow from '../../../components/rows/ToggleRow.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
+import { SPACE } from '../../../constants/theme.js';
+import { MAX_RADIUS_M, MIN_RADIUS_M, readMetres } from '../../../functions/shared/geofences.js';
 import { useWrite } from '../../../hooks/useWrite.js';
+
+const STEPS_M = [MIN_RADIUS_M, 200, 300, 500, 750, 1000, 2000, 3000, 5000, 10000, 20000, 30000, MAX_RADIUS_M];
+
+function RadiusField({ form }) {
+    const metres = () => readMetres(form.getValues('radiusM')) || 0;
+    const set = (radiusM) => form.setValue('radiusM', String(radiusM), { shouldValidate: true });
+    const shrink = () => set(STEPS_M.findLast((step) => step < metres()) ?? MIN_RADIUS_M);
+    const grow = () => set(STEPS_M.find((step) => step > metres()) ?? MAX_RADIUS_M);
+    const steppers = (
+        <View style={styles.steppers}>
+            <IconButton icon="minus" ink="accent" label="Smaller" onPress={shrink} style={styles.stepper} />
+            <IconButton icon="plus" ink="accent" label="Larger" onPress={grow} style={styles.stepper} />
+        </View>
+    );
+    return <Field form={form} name="radiusM" label="Radius in metres" inputMode="numeric" end={steppers} />;
+}
 
 export function AlertChoice({ form, name, ...row }) {
     const { field } = useController({ control: form.control, name });
@@ -56,3 +75,8 @@ export default function GeofenceSheet({ device, editor: { form, remove } }) {
         </FormSheet>
     );
 }
+
+const styles = StyleSheet.create({
+    steppers: { flexDirection: 'row', marginRight: -SPACE.lg },
+    stepper: { borderWidth: 0 },
+});

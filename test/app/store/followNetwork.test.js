@@ -62,7 +62,7 @@ test('a download on 2G is called slow, never offline, and is left to finish', as
     expect([shown(), reconnects(), probe.mock.calls.length]).toEqual([['live'], 0, 0]);
 });
 
-test('a dead link is offline, and is dialled once when it works again', async () => {
+test('a dead link is offline, and is reconnected once when it works again', async () => {
     const { shown } = openApp(null);
     await pass(2 * MINUTE_MS);
     expect([shown(), reconnects()]).toEqual([['offline'], 0]);
@@ -71,7 +71,7 @@ test('a dead link is offline, and is dialled once when it works again', async ()
     expect([shown(), reconnects()]).toEqual([['slow'], 1]);
 });
 
-test('listeners that are lost on a quick link are dialled at once, and then ever more rarely', async () => {
+test('listeners that are lost on a quick link are reconnected at once, and then ever more rarely', async () => {
     const { store, shown } = openApp(50);
     store.dispatch(serverAnswered());
     await pass(1000);

@@ -41,7 +41,7 @@ afterEach(() => {
 function loadApp(phone, app) {
     jest.resetModules();
     for (const [name, load] of Object.entries(nativeLibraries(phone, app))) jest.doMock(name, load);
-    jest.doMock('../../../services/sosServer.js', () => ({ callSos: phone.server.call }));
+    jest.doMock('../../../services/server.js', () => ({ callSos: phone.server.call }));
 
     const services = { battery: { percent: async () => 64 }, files: phone.files, mediaStore: phone.server.mediaStore };
     for (const file of ['audioRecorder.js', 'foregroundService.js', 'homeScreen.jsx', 'location.js']) {

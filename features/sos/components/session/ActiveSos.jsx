@@ -2,6 +2,9 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
+import CaptureToggles, { EvidenceTally } from './CaptureToggles.jsx';
+import SosFooter from './SosFooter.jsx';
+import UnsentNotice from './UnsentNotice.jsx';
 import Button from '../../../../components/Button.jsx';
 import Icon from '../../../../components/Icon.jsx';
 import IconButton from '../../../../components/IconButton.jsx';
@@ -26,17 +29,14 @@ import { logFailure } from '../../../../services/log.js';
 import { goBack } from '../../../../services/navigation.js';
 import { platform } from '../../../../services/platform.js';
 import { holdsSafetyPin, sealWithPin } from '../../../../services/safetyPin.js';
+import { callSos } from '../../../../services/server.js';
 import { selectNeedsPin, selectProfile } from '../../../../services/session.js';
-import { callSos } from '../../../../services/sosServer.js';
 import { useSosRecord } from '../../hooks/useSosRecord.js';
 import { selectRecipients, sosEnded } from '../../slice.js';
 import { whoKnows } from '../../utils/words.js';
 import ContactsNotified, { ContactAnswers } from '../ContactsNotified.jsx';
 import RecordStatus from '../RecordStatus.jsx';
 import SosMap from '../SosMap.jsx';
-import CaptureToggles, { EvidenceTally } from './CaptureToggles.jsx';
-import SosFooter from './SosFooter.jsx';
-import UnsentNotice from './UnsentNotice.jsx';
 
 const ENDING_WORDS = 'This stops sharing your location, and texts your contacts that the SOS has ended.';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Button from '../../../../components/Button.jsx';
 import { SPACE } from '../../../../constants/theme.js';
 import { useCramped } from '../../../../hooks/responsiveLayout.js';
-import { callEmergency } from '../../../../services/emergencyCall.js';
+import { callEmergency } from '../../../../services/systemApps.js';
 
 /** Call 112, beside the one other thing to do. */
 export default function SosFooter({ title, onPress }) {

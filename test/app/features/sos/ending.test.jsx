@@ -6,13 +6,13 @@ import { BackHandler } from 'react-native';
 import { EndSosPrompt } from '../../../../features/sos/components/session/ActiveSos.jsx';
 import { Countdown } from '../../../../features/sos/components/session/SosScreen.jsx';
 import { provide } from '../../../../services/platform.js';
+import { callSos } from '../../../../services/server.js';
 import { profileReceived } from '../../../../services/session.js';
-import { callSos } from '../../../../services/sosServer.js';
 import { Problem } from '../../../../utils/problemWords.js';
 import { renderScreen } from '../../../support/renderScreen.jsx';
 
 jest.mock('../../../../services/capturePermissions.js', () => ({}));
-jest.mock('../../../../services/sosServer.js');
+jest.mock('../../../../services/server.js');
 
 const WITH_PIN = { hasSafetyPin: true, safetyPinId: 'first' };
 const digest = (text) => createHash('sha256').update(text).digest('hex');
