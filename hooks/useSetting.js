@@ -10,7 +10,8 @@ const LISTENER_LAG_MS = 10000;
  * and one that a later tap has overtaken is skipped.
  *
  * `value` is the choice until the server has it, and `stored` after that or after a failure. `choose` resolves to
- * whether the last choice was saved. Failures are reported as `useWrite` reports them.
+ * whether the last choice was saved, and `pendingSave` gives that promise until it settles, and null after that.
+ * Failures are reported as `useWrite` reports them.
  */
 export function useSetting(stored, save, onProblem) {
     const write = useWrite(save, onProblem);
@@ -44,5 +45,7 @@ export function useSetting(stored, save, onProblem) {
         return saving.current;
     }
 
-    return { value: choice ? choice.value : stored, choose, busy: choice?.saved === false };
+    const pendingSave = () => saving.current;
+
+    return { value: choice ? choice.value : stored, choose, pendingSave, busy: choice?.saved === false };
 }

@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 
@@ -57,7 +57,6 @@ function HomeMode({ home }) {
     const raise = useSetting(arming.mode, (mode) =>
         setModeUnlessPinNeeded(home, mode, { onPinNeeded: () => setAsking({ mode }) }),
     );
-    const lastRaise = useRef(null);
     const gaps = useSelector((state) => asking && selectGaps(state, home.id, asking.mode));
 
     const status = <ModeStatus home={home} seesEveryDevice={may('control')} />;
@@ -68,8 +67,8 @@ function HomeMode({ home }) {
         const from = raise.busy ? raise.value : arming.mode;
         if (mode === from) return;
         if (!hasPin || isLower(mode, from) || selectGaps(store.getState(), home.id, mode).length > 0)
-            setAsking({ mode, from, after: lastRaise.current });
-        else lastRaise.current = raise.choose(mode);
+            setAsking({ mode, from, after: raise.pendingSave() });
+        else raise.choose(mode);
     }
 
     return (

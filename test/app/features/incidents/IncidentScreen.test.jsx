@@ -39,7 +39,13 @@ function leak({ rings = 1, ...fields } = {}) {
         readerIds: ['amina'],
         people: [
             { id: 'amina', hasApp: true, seenRound: 0, rings, told },
-            { id: 'ada', name: 'Ada', texts: 1, told: { text: { outcome: 'sent', at: at('02:05') } } },
+            {
+                id: 'ada',
+                name: 'Ada',
+                phone: '+2348031234567',
+                texts: 1,
+                told: { text: { outcome: 'sent', at: at('02:05') } },
+            },
         ],
         ...fields,
     };
