@@ -7,8 +7,8 @@ import { RADIUS, SPACE, TONES, TOUCH_PX } from '../constants/theme.js';
 import { usePalette } from '../hooks/usePalette.js';
 
 /**
- * One choice among `options`, a `{ value: title }` map, in a line that scrolls sideways, or that `wraps` where none may
- * be out of sight. `marks` gives any option a `{ tone, words }` to show after its title.
+ * One choice among `options`, a `{ value: title }` map, in a line that scrolls sideways. With `wraps` it takes more
+ * lines instead, so that every option is in view. `marks` gives any option a `{ tone, words }` to show after its title.
  */
 export default function Chips({ label, options, marks = {}, value, onChange, wraps }) {
     const palette = usePalette();

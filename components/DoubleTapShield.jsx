@@ -1,7 +1,7 @@
 /**
- * Keeps the second half of a double tap off whatever the first half brought under the finger. When the tapped control
- * disappears, changes its meaning or is covered, an invisible patch takes the taps on that spot for a moment. The rest
- * of the screen works as usual, and so does a control that is still in its place.
+ * Stops the second tap of a double tap from hitting a control that the first tap brought under the finger. When the
+ * tapped control disappears, changes its meaning or is covered, an invisible patch takes the taps on that spot for a
+ * moment. The rest of the screen works as usual, and so does a control that is still in its place.
  */
 import { usePathname } from 'expo-router';
 import { useId, useLayoutEffect, useSyncExternalStore } from 'react';
@@ -12,7 +12,7 @@ const FINGER_RADIUS_PX = 32;
 // A frightened person taps SOS several times, and must not hit Cancel. Somebody who keeps on tapping does get through.
 const MAX_EXTRA_TAPS = 4;
 
-// `{ control, x, y, extraTaps }`, for as long as another tap there would make it a double tap.
+// The latest tap, as `{ control, x, y, extraTaps }`. It is forgotten once it is too old to begin a double tap.
 let lastTap = null;
 let shielded = null;
 let timer;
@@ -48,7 +48,8 @@ export function useShieldedPress(onPress, meaning) {
 
     return function press(event) {
         const { pageX: x, pageY: y, detail: clicks } = event?.nativeEvent ?? {};
-        // A screen reader or a keyboard presses a control by name, not by position, so it is never in doubt.
+        // A press by a screen reader or a keyboard has no position and cannot hit the wrong control, so it is not
+        // checked.
         if (x > 0 && clicks !== 0) {
             // A slow phone can queue the second tap before it has drawn the patch.
             if (isShielded(x, y)) return void absorbTap();
@@ -60,14 +61,14 @@ export function useShieldedPress(onPress, meaning) {
     };
 }
 
-// In a browser, a click on anything else takes the focus from a field that has just appeared.
+// In a browser, a click on the patch would otherwise take the focus from a field that has just appeared.
 const keepFocus = (event) => event.preventDefault();
 
 /** Draws the patch. It is the last child of each window: the app's own, and that of every sheet and dialog. */
 export default function DoubleTapShield() {
     const tap = useSyncExternalStore(subscribe, () => shielded);
     const pathname = usePathname();
-    // A new window or screen has covered whatever was tapped.
+    // When a window opens or the route changes, the control that was just tapped is covered, so its spot is shielded.
     useLayoutEffect(() => shield(lastTap), [pathname]);
 
     if (!tap) return null;

@@ -53,7 +53,7 @@ export default function WeekdayPicker({ value, problem, onChange }) {
 }
 
 const styles = StyleSheet.create({
-    // It runs into the gutter, so that a day is wide enough for a thumb on the smallest phone.
+    // The row extends into the screen's side margins, so that a day is wide enough for a thumb on the smallest phone.
     week: { flexDirection: 'row', marginHorizontal: -SPACE.lg + 2 },
     cell: { flex: 1, height: TOUCH_PX, alignItems: 'center', justifyContent: 'center' },
     disc: {

@@ -30,7 +30,7 @@ function MapArea({ style, children, ...map }) {
     );
 }
 
-/** Like every screen, it keeps SOS and the alarm banner. */
+/** The map covers the whole screen, so it draws the SOS button and the alarm banner itself. */
 function FullscreenMap({ label, panel, onClose, map }) {
     const { card } = usePalette();
     const { top, right, bottom, left } = useSafeAreaInsets();

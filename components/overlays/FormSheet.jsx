@@ -8,9 +8,9 @@ import Notice from '../states/Notice.jsx';
 const TALL_SCREEN_PX = 700;
 
 /**
- * The sheet of a `useSheetForm`. `children` are its fields, and `actions` go under them. Save is always in view, and
- * so is any `summary` of what it will do, where there is room. Closing it asks no question, because a sheet covers the
- * SOS button.
+ * The sheet of a `useSheetForm`. `children` are its fields, and `actions` go under them. Save is always in view, and so
+ * is any `summary` of what it will do, where there is room. A sheet covers the SOS button, so it closes at once without
+ * asking about unsaved changes, and offers to restore them next time.
  */
 export default function FormSheet({ form, title, submitTitle = 'Save', actions, summary, children }) {
     const { height, fontScale } = useWindowDimensions();

@@ -45,14 +45,16 @@ function ModalWindow({ label, undimmed, onClose, style, children }) {
                     <Pressable aria-hidden tabIndex={-1} onPress={tapOutside} style={StyleSheet.absoluteFill} />
                     <InsideModal value>{children}</InsideModal>
                 </KeyboardAvoidingView>
-                {/* A sheet that changes its title has become another sheet. */}
+                {/* A new title means new content, so the key makes the shield treat it as a new window. */}
                 <DoubleTapShield key={label} />
             </GestureHandlerRootView>
         </Modal>
     );
 }
 
-/** The dimmed layer under a sheet or dialog. It steps aside when an alarm or SOS opens over its screen. */
+/**
+ * The dimmed layer under a sheet or dialog. It hides, with all that is on it, while an alarm or SOS covers its screen.
+ */
 export default function Overlay(props) {
     return useModalTurn(useIsFocused()) ? <ModalWindow {...props} /> : null;
 }

@@ -1,4 +1,7 @@
-/** What React Native's Modal needs on each kind of phone. A browser shows neither fault. */
+/**
+ * Works round two faults of React Native's Modal, neither of which shows in a browser. iOS cannot open one while
+ * another is showing, and Android does not raise the keyboard for a field in one that has just opened.
+ */
 import { createContext, useContext, useEffect, useLayoutEffect, useState } from 'react';
 import { Keyboard, Platform, TextInput } from 'react-native';
 

@@ -27,7 +27,9 @@ function DuressPinSteps({ onSaved }) {
     );
 }
 
-/** It looks the same for every owner, since neither the phone nor anything that it can read knows whether one is set. */
+/**
+ * This never shows whether a duress PIN is set. The server keeps that from the phone, so that a robber cannot find out.
+ */
 export default function DuressPinSection() {
     const [showing, setShowing] = useState(null);
     const close = () => setShowing(null);

@@ -72,7 +72,7 @@ export function NewPinEntry({ label = 'Safety PIN', save }) {
 
 /** Heads a screen that asks for a PIN. `children` are its field, and the `note` goes under the card. */
 export function PinCard({ title, text, note, children }) {
-    // Under the SOS screen, the field would raise the keyboard over it.
+    // The field is left out while another screen covers this one, or it would raise the keyboard over the SOS screen.
     const inFront = useIsFocused();
     return (
         <>

@@ -26,8 +26,8 @@ function Glow() {
 }
 
 /**
- * The frame of every screen: ground, alarm banner, header, and a body that scrolls clear of the keyboard and the dock.
- * With `list`, the props of a FlatList, `children` go above its rows. `footer` stays in view below the body.
+ * The frame of every screen: background, alarm banner, header, and a body that scrolls clear of the keyboard and the
+ * dock. With `list`, the props of a FlatList, `children` go above its rows. `footer` stays in view below the body.
  */
 export default function Screen({ wide, list, footer, children, ...header }) {
     const palette = usePalette();

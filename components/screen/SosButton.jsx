@@ -6,7 +6,10 @@ import { usePalette } from '../../hooks/usePalette.js';
 import Tappable from '../Tappable.jsx';
 import Text from '../Text.jsx';
 
-/** What every signed-in screen carries: `{ banner, onSos }`. The layout fills it, as screens know no features. */
+/**
+ * What every signed-in screen carries: `{ banner, onSos }`. The signed-in layout provides it, because a shared
+ * component may not import a feature.
+ */
 export const EmergencyContext = createContext({ banner: null, onSos: null });
 
 export default function SosButton({ size = SMALL_SOS_PX, ring = 'alarmRing', style }) {

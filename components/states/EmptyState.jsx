@@ -5,7 +5,10 @@ import { useCramped } from '../../hooks/responsiveLayout.js';
 import IconBadge from '../IconBadge.jsx';
 import Text from '../Text.jsx';
 
-/** `children` are the buttons that say what to do next. `named` marks a title that holds a user's own words. */
+/**
+ * `children` are the buttons that say what to do next. Set `named` when the title holds a name that somebody typed,
+ * because the heading's typeface lacks the Yoruba, Igbo and Hausa letters.
+ */
 export default function EmptyState({ icon, tone, title, named, text, children }) {
     const cramped = useCramped();
     return (

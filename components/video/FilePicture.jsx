@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFileUri } from '../../hooks/useFileUri.js';
 
-/** One of the app's own pictures, filling its parent. Without a `label` it is decoration. */
+/** Fills its parent with the picture at `path` among the app's files. Without a `label`, a screen reader skips it. */
 export default function FilePicture({ path, label = '', ...image }) {
     const uri = useFileUri(path);
     if (!uri) return null;

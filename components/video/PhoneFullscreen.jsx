@@ -8,7 +8,10 @@ import Overlay from '../overlays/Overlay.jsx';
 // A tablet in split view refuses to turn, and the picture then fills the window as it is.
 const stayAsIs = (error) => logIfBug(error, 'turning the screen');
 
-/** Shows `children` in place, or sideways over the whole screen. A phone's player plays on while its view moves. */
+/**
+ * Shows `children` in place, or sideways over the whole screen. That mounts the video's view anew, which on a phone
+ * does not interrupt its player.
+ */
 export default function PhoneFullscreen({ open, label, onClose, children }) {
     useEffect(() => {
         if (!open) return;

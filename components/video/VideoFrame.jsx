@@ -12,7 +12,7 @@ import SosButton, { EmergencyContext } from '../screen/SosButton.jsx';
 const PICTURE_RATIO = 16 / 9;
 // On a screen held sideways, this leaves room for what lies under the picture.
 const MOST_SHARE_OF_HEIGHT = 0.6;
-// In a lower frame, the tags and controls would hide most of the picture.
+// In a shorter frame, the tags and controls would hide most of the picture.
 const LEAST_HEIGHT_PX = 150;
 
 /** A control for the top right corner of every frame within it, such as the switch between a dash cam's views. */

@@ -5,8 +5,9 @@ import { devicesSettled } from './slice.js';
 const NOTHING_KEPT = {};
 
 /**
- * A slice that keeps something for each of the `maxDevices` heard of last. It forgets a device that is removed, or whose
- * history this person may no longer read. `received({ id, ...fields })` adds to what it has for one.
+ * Makes a slice that keeps one record for each device, up to the `maxDevices` that were updated most recently. It
+ * forgets a device that is removed, or whose history this person may no longer read. `received({ id, ...fields })` adds
+ * the fields to a device's record.
  */
 export const createDeviceCache = (name, maxDevices) =>
     createSlice({

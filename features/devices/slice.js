@@ -67,7 +67,10 @@ export const selectOwnDevices = createSelector([selectDevices, selectMemberships
 export const selectListTimes = (state) =>
     [OWN_LIST, ...Object.keys(selectMemberships(state))].map((list) => [list, state.devices.listedAt[list]]);
 
-/** Null until every list has come. The lists share one link, so an answer on any shows that all were current. */
+/**
+ * When the devices were last known to be current, or null until every list has come. The lists share one connection, so
+ * the newest answer to any of them counts for all.
+ */
 export function selectDevicesUpdatedAt(state) {
     const times = selectListTimes(state).map(([, at]) => at);
     return times.every(Boolean) ? Math.max(...times) : null;

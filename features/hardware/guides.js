@@ -57,7 +57,8 @@ export const GUIDES = {
             'Under “Actions”, add one action each for Alarm, Alarm off and Alarm test.',
             'Paste the matching address from below into each action.',
         ],
-        // Shelly fills in its battery. Only the test carries that, so that it can never spoil an alarm's call.
+        // Shelly replaces this placeholder with its battery level. Only the test address carries it, so that a fault in
+        // filling it in can never break the call for a real alarm.
         addresses: hookAddresses('?battery=${status["devicepower:0"].battery.percent}'),
     },
     gasAlarm: {

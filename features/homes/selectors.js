@@ -56,6 +56,6 @@ export const selectHomesKnown = (state) =>
     Boolean(selectProfile(state) && state.homes.updatedAt) &&
     Object.keys(selectMemberships(state)).every((homeId) => state.homes.joined[homeId]);
 
-/** When this person joined somebody else's home, or 0 for any other. */
+/** When this person joined somebody else's home. It is 0 for a home that they own or have not joined. */
 export const selectJoinedAt = (state, homeId) =>
     state.homes.joined[homeId]?.people.find(({ id }) => id === selectUid(state))?.joinedAt ?? 0;

@@ -16,7 +16,8 @@ const STABLE = { memoize: lruMemoize, memoizeOptions: { resultEqualityCheck: sam
 /** Whether a push or a detector tells of an alarm that the list of incidents has yet to catch up with. */
 function isNews({ since }, incident, device, listedAt) {
     if (incident) return since > incident.activeSince;
-    // A device that is missing from a list newer than its alarm has been removed.
+    // If the list of devices is newer than the alarm and lacks its device, the device was removed and the alarm is
+    // over.
     return since > ((device ? device.detector?.lastAlarm?.endedAt : listedAt) ?? 0);
 }
 

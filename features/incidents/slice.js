@@ -8,7 +8,10 @@ import { profileReceived } from '../../services/session.js';
 
 export const KEPT_INCIDENTS = 12;
 
-/** A list replaces one source's part: all of the person's own homes, or with a `homeId` one that is shared with them. */
+/**
+ * A list replaces only its own incidents: those of all this person's own homes, or with a `homeId`, of one that they
+ * have joined.
+ */
 function receive(state, { payload: { list, at, ownerId, homeId } }) {
     const others = state.list.filter((one) => one.ownerId !== ownerId || (homeId && one.homeId !== homeId));
     state.list = [...list, ...others].sort((one, other) => other.expiresAt - one.expiresAt);
@@ -49,7 +52,8 @@ function see(state, { incidentId, round }, dismissed) {
 }
 
 function onTap(state, { payload: data }) {
-    // A quiet note of an earlier alarm names its round too, so tapping it counts as seeing that alarm.
+    // A notification about an earlier alarm carries no alarm, only its incident and round. Tapping it also counts as
+    // seeing it.
     const tapped = keepPushed(state, data) ?? { incidentId: data.incidentId, round: Number(data.round) };
     if (tapped.incidentId && tapped.round > 0) see(state, tapped, false);
 }
@@ -66,8 +70,11 @@ function forgetOutdated(state, { payload: { list, at } }) {
 }
 
 /**
- * By incident: the alarm that only a push has told of so far, and the round last tapped or dismissed here. By detector:
- * the test last dismissed. Kept on the phone, so that the alert screen and Dismiss work with no connection.
+ * What this phone knows of alarms. It is stored, so that the alert screen and Dismiss work with no connection.
+ * - `pushed`: by incident, an alarm that only a push has told of so far.
+ * - `sightings`: by incident, the last round that was tapped or dismissed here. A new round begins when an alarm
+ *   returns.
+ * - `dismissedTests`: by detector, the time of the last test that was dismissed.
  */
 export const alarmsSlice = createSlice({
     name: 'alarms',

@@ -13,13 +13,19 @@ const BOLTS = {
     unlocked: { type: 'unlocked', words: 'is unlocked', detail: 'Lock it at the door.' },
 };
 
-/** The kept list of a lock that is not followed may be stale, so only what this phone has not sent counts. */
+/**
+ * The stored PINs of a lock that the app is not following may be out of date. For such a lock, this gives only those
+ * with a freeze or revoke that has not reached the server.
+ */
 function currentPasswords(state, device) {
     const passwords = selectPasswords(state, device.id) ?? [];
     return selectFollowedLocks(state).includes(device) ? passwords : passwords.filter(({ unsent }) => unsent);
 }
 
-/** The phone's list shows an unconfirmed freeze or revoke at once. The lock's summary shows it only after 30 s. */
+/**
+ * The guests whose freeze or revoke the lock has not confirmed. The phone's list of PINs shows them at once, and the
+ * lock's own document only after 30 s, so whichever names more guests is used.
+ */
 function guestsNotShutOut(device, passwords, now) {
     const isUnconfirmed = (password) => password.unsent || (needsShuttingOut(password) && !isSettled(password));
     const listed = passwords.filter((password) => isUnconfirmed(password) && password.validTo > now);

@@ -27,7 +27,10 @@ export const selectPasswords = createSelector(
     (passwords, revocations) => passwords?.map((password) => withRevocation(password, revocations[password.id])),
 );
 
-/** The locks that are always kept up to date. One place in the cache is left for whichever other is on screen. */
+/**
+ * The locks that are always kept up to date. One place in the cache is left free, for any other lock that the user
+ * opens.
+ */
 export const selectFollowedLocks = createSelector([selectDevices, selectMemberships], (devices, memberships) =>
     devices
         .filter((device) => device.lock && may(roleFor(memberships, device), 'history'))
@@ -36,7 +39,7 @@ export const selectFollowedLocks = createSelector([selectDevices, selectMembersh
 
 const NO_PINS = {};
 
-/** The kept digits by their id. There are none during an SOS, since a robber may be holding the phone. */
+/** The digits of new PINs, by `digitsId`. None is shown during an SOS, since a robber may be holding the phone. */
 export const selectPinsToShow = (state) => (state.sos?.session ? NO_PINS : selectUnseenPins(state));
 
 /** Whether the lock has a working PIN whose digits this phone has yet to show. */

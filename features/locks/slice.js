@@ -5,7 +5,7 @@ import { createDeviceCache } from '../devices/createDeviceCache.js';
 // A full lock takes about 75 KB, so this keeps the stored slice well under a megabyte.
 export const MAX_CACHED_LOCKS = 8;
 
-/** Each lock's `passwords`, and the newest page of its log as `events`. */
+/** Each lock's `passwords`, the newest page of its log as `events`, and for somebody else's lock, its key `holders`. */
 export const locksSlice = createDeviceCache('locks', MAX_CACHED_LOCKS);
 
 export const { received: lockReceived } = locksSlice.actions;
@@ -38,7 +38,10 @@ export const pendingRevocationsSlice = createSlice({
 
 export const { revocationNoted } = pendingRevocationsSlice.actions;
 
-/** A copy of what `services/unseenPins.js` keeps in the secure store. It must never be given a stored version. */
+/**
+ * A copy of what `services/unseenPins.js` keeps in the secure store. It must never be given a `version`, which would
+ * write the digits to ordinary storage.
+ */
 export const unseenPinsSlice = createSlice({
     name: 'unseenPins',
     initialState: {},

@@ -6,7 +6,7 @@ export const MAX_KEPT_TRIPS = 60;
 /** The newest `trips` of the vehicles that were opened last. None is missing after the time `completeFrom`. */
 export const tripsSlice = createDeviceCache('trips', MAX_CACHED_VEHICLES);
 
-/** What their screens last heard of the same vehicles' `live` and `limits` documents, and of any `stolenLink`. */
+/** The last copy of each vehicle's `live` and `limits` documents, and of any `stolenLink`. */
 export const vehiclesSlice = createDeviceCache('vehicles', MAX_CACHED_VEHICLES);
 
 export const { received: tripsReceived } = tripsSlice.actions;

@@ -27,7 +27,10 @@ export function useFinishAdding(isDone) {
     return isDone && owesPin;
 }
 
-/** The last step of adding a first device. It cannot be skipped, but an SOS or an alarm still opens over it. */
+/**
+ * The last step of adding a first device, which sets the safety PIN. It cannot be skipped while the phone is online,
+ * but an SOS or an alarm still opens over it.
+ */
 export default function FirstDeviceStep() {
     // Offline the PIN cannot be saved, so Back works, and Home asks for the PIN later.
     useStepBack(!useSelector(selectOffline) && (() => showToast('Choose your safety PIN to finish.', 'caution')));

@@ -4,10 +4,10 @@ import Status from '../../../components/states/Status.jsx';
 import { MINUTE_MS } from '../../../functions/shared/time.js';
 import { useDeviceStatus } from '../hooks/useDevice.js';
 
-// A device has 30 s to answer, so this leaves at least as long to read that it did not.
+// This counts from the request. A device has 30 s to answer, so its failure stays on screen for at least 30 s more.
 const FAILURE_SHOWN_MS = MINUTE_MS;
 
-/** A failure that will not be tried again says nothing about a device that has since been mended or heard from. */
+/** A failed request that will not be tried again is hidden once the device has been mended, or has reported since. */
 function isOldFailure({ status, reason, lapses, askedAt }, { detector, lastSeenAt }) {
     if (status === 'refused' && reason === 'fault' && detector) return detector.status !== 'fault';
     const isFinal = status === 'refused' || (status === 'unconfirmed' && lapses);
@@ -19,7 +19,10 @@ function failureWords({ status, reason, lapses }, unanswered) {
     return lapses ? unanswered : `${unanswered} It will be asked again when it next connects.`;
 }
 
-/** What became of the owner's request for `item`, named `what`. Shows nothing once the device has confirmed it. */
+/**
+ * What became of the latest request for `item`, which is called `what` on screen. It shows nothing once the device has
+ * confirmed it.
+ */
 export default function RequestStatus({ device, item, what, sending, onRetry }) {
     const connection = useDeviceStatus(device);
     const request = device.requests[item];

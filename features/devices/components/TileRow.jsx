@@ -42,7 +42,7 @@ function ScrollingRow({ children }) {
     );
 }
 
-/** It counts the devices if some may be out of sight. */
+/** The title of a row that scrolls also shows how many devices it has, since some may be out of sight. */
 function GroupTitle({ row: { title, scrolls, devices, shape } }) {
     const marginTop = shape.titlePx - TYPE_SCALE.label.lineHeight - TITLE_GAP_PX;
     return (

@@ -15,12 +15,15 @@ export function useRouteDevice() {
 
 const REASSURING_TONES = ['safe', 'live'];
 
-/** The `{ tone, words }` of `describe(device, now)`. Good news loses its colour while it comes from the cache. */
+/**
+ * The `{ tone, words }` of `describe(device, now)`. A reassuring tone turns neutral while the server is not answering,
+ * because the stored status may be out of date.
+ */
 export function useDeviceStatus(device, describe = connectionStatus) {
     const live = useSelector(selectLive);
     const now = useNow();
     const described = describe(device, now);
-    // What it last reported no longer matters, unless that was an alarm.
+    // Once a device is on another account, that is shown in place of its last report, unless the report was an alarm.
     const status = isClaimedElsewhere(device) && described.tone !== 'alarm' ? connectionStatus(device, now) : described;
     return !live && REASSURING_TONES.includes(status.tone) ? { ...status, tone: 'neutral' } : status;
 }

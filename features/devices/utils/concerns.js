@@ -25,7 +25,9 @@ export function concernsAbout(device, found) {
         }));
 }
 
-/** A feature's check, made of `check(device, now)` for each device that it `covers`. */
+/**
+ * Makes a feature's `concerns` function, which runs `check(device, now)` on each device that `covers(device)` accepts.
+ */
 export const checkEach = (covers, check) => (state, now) =>
     selectDevices(state)
         .filter(covers)

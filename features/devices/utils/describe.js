@@ -24,7 +24,7 @@ export function connectionStatus(device, now) {
 export const BRIDGE_ADVICE =
     'No alarm from the devices that use it can reach your phone. Check its power, its cable and the router.';
 
-/** What to look at when a device in the home is not heard. */
+/** Advice on what to check when a device in the home has stopped reporting. */
 export function whatToCheck({ via, lastSeenAt, lostWithBridgeAt }) {
     if (!via) return 'Check its power and the Wi-Fi router.';
     if (lostWithBridgeAt) return 'Check that its bridge and the router have power.';

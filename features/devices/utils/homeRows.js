@@ -1,4 +1,4 @@
-/** Lays Home's cards out as generously as the screen allows, while every group still starts on the first screen. */
+/** Gives Home's cards the roomiest layout in which all their rows fit on the screen, or else the most compact one. */
 import { SPACE } from '../../../constants/theme.js';
 import { DEVICE_KINDS } from '../../../functions/shared/devices.js';
 import { inRows } from '../../../utils/inRows.js';

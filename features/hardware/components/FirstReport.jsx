@@ -8,7 +8,7 @@ import { usePalette } from '../../../hooks/usePalette.js';
 import { selectLive } from '../../../services/connection.js';
 import { selectDevice } from '../../devices/slice.js';
 
-/** The `device` to which an address was `issued`, and whether it has been `heard` there yet. */
+/** The `device` that a secret address was `issued` to. `heard` says whether it has reported since then. */
 export function useFirstReport(issued) {
     const device = useSelector((state) => selectDevice(state, issued.deviceId));
     return { device, heard: device?.lastSeenAt > issued.madeAt };

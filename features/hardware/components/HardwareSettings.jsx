@@ -91,7 +91,7 @@ function NewAddress({ guide, issued, onDone }) {
 }
 
 function SecretAddressRow({ device: { id, name, hardware } }) {
-    // "sheet", "question" or null.
+    // This is "sheet", or "question" while the user is asked whether they have copied the new address, or null.
     const [showing, setShowing] = useState(null);
     const [issued, setIssued] = useState(null);
     const [problem, setProblem] = useState(null);

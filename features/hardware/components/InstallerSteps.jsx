@@ -18,7 +18,7 @@ export function SendButton({ message, ...button }) {
     return <Button icon="share-variant-outline" onPress={send.run} {...button} />;
 }
 
-/** Keeps the terms of the trade out of a householder's way, until somebody asks for them. */
+/** The installer's steps stay folded away until they are tapped, because their jargon would put a householder off. */
 export default function InstallerSteps({ steps }) {
     const [isOpen, setIsOpen] = useState(false);
     return (

@@ -46,13 +46,16 @@ function DetailsStep({ title, guide, hardware, form }) {
     );
 }
 
-/** Shows the address that was `issued` until Done, since an alarm may report before it has all three. */
+/**
+ * Shows the address that was `issued` until the user taps Done. It does not move on at the first report, because a
+ * smoke or gas alarm needs three addresses and may report when it has been given only one.
+ */
 function ConnectStep({ title, guide, issued, onDone }) {
     const { device, heard } = useFirstReport(issued);
     const report = <FirstReport guide={guide} device={device} heard={heard} />;
     const footer = heard ? <Button title="Done" onPress={onDone} /> : report;
     return (
-        // The key scrolls it back to the top, where the news is.
+        // The key changes at the first report, which scrolls the screen back to the top, where that report is shown.
         <Screen key={heard} title={title} subtitle="Step 2 of 2" footer={footer}>
             {heard && report}
             <Instructions guide={guide} address={issued.address} device={device} heard={heard} />

@@ -23,7 +23,7 @@ export function useMembershipEnding(home, onProblem) {
 }
 
 function EndingDialog({ ending: { pins, close }, whose, onConfirm, children, ...dialog }) {
-    // Whoever made a PIN knows its digits, so it goes unless somebody chooses to keep it.
+    // Whoever made a guest PIN knows its digits, so it is revoked unless somebody chooses to keep it.
     const [revokePins, setRevokePins] = useState(true);
     return (
         <Dialog open {...dialog} onConfirm={() => onConfirm(revokePins)} onClose={close}>

@@ -15,7 +15,10 @@ function partOfDay(hour) {
     return hour < 17 ? 'afternoon' : 'evening';
 }
 
-/** Home's top line. `children` are the buttons beside the greeting. With very large text the name gives way to them. */
+/**
+ * Home's top line. `children` are the buttons beside the greeting. With very large text the name is left out, to make
+ * room for them.
+ */
 export default function Greeting({ children }) {
     const greeting = `Good ${partOfDay(new Date(useNow()).getHours())}`;
     const name = useSelector((state) => nameToGreet(selectProfile(state)?.displayName ?? ''));
@@ -31,7 +34,7 @@ export default function Greeting({ children }) {
 }
 
 const styles = StyleSheet.create({
-    // The buttons are mostly margin, so they take the place of the screen's usual gap and of some of its gutter.
+    // The buttons have empty space round their icons, so negative margins take back the screen's usual spacing there.
     greeting: { flexDirection: 'row', alignItems: 'center', marginBottom: -SPACE.lg, marginRight: -SPACE.sm },
     words: { flex: 1, paddingLeft: 2 },
 });

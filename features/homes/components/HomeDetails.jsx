@@ -131,7 +131,7 @@ function JoinedHome({ home, uid }) {
     );
 }
 
-/** All about one home: to change for its owner, and to read for a member. */
+/** The details of one home. Its owner can change them, and a member can only read them. */
 export function HomeDetails({ home }) {
     const uid = useSelector(selectUid);
     return home.ownerId === uid ? (

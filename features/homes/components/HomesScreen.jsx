@@ -38,7 +38,7 @@ function HomeRow({ home }) {
 
 function AddHome({ shown }) {
     const own = useSelector(selectOwnHomes);
-    // Everybody has a first home, so somebody whose first is unused and hidden is given that one.
+    // Every account has a first home. If that one is still unused and hidden, adding a home fills it in instead.
     const unused = own.find((home) => !shown.includes(home));
     const form = useHomeForm(async (details) => {
         await (unused ? callOwner('homes.save', { ...details, homeId: unused.id }) : callOwner('homes.add', details));

@@ -115,7 +115,7 @@ function Invitation({ invitation }) {
     );
 }
 
-// It does not lead with the asker's name, because a stranger may have chosen that.
+// The notice shows the asker's number and not their name, because a stranger could give any name.
 function JoinRequest({ request, home }) {
     const { phone, deviceName } = request;
     const form = useInviteForm(home);

@@ -37,7 +37,8 @@ export function useInviteForm(home) {
             form.finish();
             showToast(`${ready.invitation.name} was invited.`);
         } catch (error) {
-            // A wrong PIN is typed again where it is. Anything else is put right on the form.
+            // A wrong PIN is shown on the PIN step, so that it can be typed again. Any other failure goes back to the
+            // form.
             if (error.reason in PIN_REFUSALS) throw error;
             logError(error, 'inviting somebody');
             form.setError('root.server', { message: problemWords(error) });

@@ -5,7 +5,10 @@ import { callInBackground } from '../../../services/server.js';
 import { selectProfile } from '../../../services/session.js';
 import { selectOwnDevices } from '../../devices/slice.js';
 
-/** Null when the homes are current. Otherwise it differs for each new name, so that each one is sent. */
+/**
+ * Null when the homes are current. Otherwise it is the person's name, so that `observe` fires again if the name changes
+ * once more.
+ */
 function selectWhatIsStale(state) {
     const profile = selectProfile(state);
     if (!profile || !selectLive(state)) return null;
@@ -15,8 +18,8 @@ function selectWhatIsStale(state) {
 }
 
 /**
- * Has the server copy into this person's homes a name that they have changed, and the neighbour whom a detector had in
- * format 1. If that fails, it is asked again when the connection returns.
+ * Asks the server to update this person's homes when they have changed their name, or when a detector still holds its
+ * own neighbour, as it did in format 1. If that fails, it is asked again when the connection returns.
  */
 export const keepHomesCurrent = ({ store }) =>
     observe(store, selectWhatIsStale, (stale) => {

@@ -9,7 +9,7 @@ import { isSilent } from '../../devices/utils/concerns.js';
 import { deviceRoute } from '../../devices/utils/describe.js';
 import { selectDevicesIn, selectHome } from '../selectors.js';
 
-/** Groups the silent devices of one home by the cut that took them. */
+/** Groups the silent devices of one home by when they went offline, so that each group is one power cut. */
 function cutsAmong(devices) {
     const silent = devices.filter(
         (device) => areaOf(device) === 'home' && isSilent(device) && device.detector?.status !== 'alarm',

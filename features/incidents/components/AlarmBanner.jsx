@@ -13,7 +13,7 @@ import { usePalette } from '../../../hooks/usePalette.js';
 import { selectAlarms } from '../selectors.js';
 import { alarmTitle, alertTimes, sourceName } from '../utils/alarms.js';
 
-// The banner is pinned above every screen, which it must leave usable.
+// The banner is pinned above every screen, so a longer one would leave too little of the screen to use.
 const MOST_LINES = 3;
 
 function bannerLines(alarms, now) {

@@ -45,7 +45,10 @@ function Headline({ alerts }) {
 
 const kindsIn = (alerts) => Object.keys(INCIDENT_KINDS).filter((kind) => alerts.some((alert) => alert.kind === kind));
 
-/** For somebody who has dismissed the alert and come back to it. The first time, nothing competes with the steps. */
+/**
+ * Buttons for somebody who has dismissed the alert and come back to it. They are not shown the first time, so that
+ * nothing distracts from the safety steps.
+ */
 function FollowUp({ alarm }) {
     const isListed = useSelector((state) => Boolean(selectIncident(state, alarm.incidentId)));
     const open = () => router.replace(incidentRoute(alarm.incidentId));
@@ -81,7 +84,8 @@ export default function AlarmScreen() {
     const focused = useIsFocused();
     const incident = useSelector((state) => selectIncident(state, alerts[0]?.incidentId));
     const hasResponders = Boolean(incident && (incident.people.length > 1 || incident.contact));
-    // A push names the home before its incident has arrived, so the steps do not shrink while they are being read.
+    // The steps are drawn large only when nothing else needs the room. An alert that names its home is likely to get
+    // responders when its incident arrives, so it starts small, and the steps do not shrink while they are being read.
     const isAlone = alerts.length === 1 && !alerts[0].homeName && !hasResponders && alerts[0].deviceKind !== 'tracker';
     const { height } = useWindowDimensions();
     const [roomy, isShort] = [height >= ROOMY_HEIGHT_PX && isAlone, height < SHORT_HEIGHT_PX];
@@ -107,7 +111,7 @@ export default function AlarmScreen() {
     const note = test
         ? 'This is only a test. A real alarm is red.'
         : offline && 'This phone is offline. Treat the alarm as still on.';
-    // It stays beside the call button, except where the steps need that room.
+    // The address stays above the call button, except on a short screen, where it scrolls to leave the steps more room.
     const address = Boolean(incident?.address) && (
         <Text variant="small" ink="onFill" centred={!isShort} maxFontSizeMultiplier={FIXED_TEXT_SCALE} selectable>
             Give 112 this address: {incident.address}

@@ -10,7 +10,7 @@ import { KIND_LOOKS } from '../../devices/constants.js';
 import { kindAndPlace } from '../../devices/utils/describe.js';
 import { alertTimes, sourceName } from '../utils/alarms.js';
 
-/** Which detector, where and since when. It has a button of its own when it is one of several to dismiss. */
+/** Says which device raised the alert, where and when. It has its own Dismiss button when it is one of several. */
 export default function AlertSource({ alert, roomy, onDismiss }) {
     const { onFill } = usePalette();
     const now = useNow();

@@ -13,7 +13,7 @@ const CONSEQUENCE = 'This ends the alarm in Maigadi, and sends the all-clear to 
 /** Ends an incident by hand. It draws nothing for staff, or while only the device itself may end the alarm. */
 export default function MarkChecked({ alarm, cleared, ...button }) {
     const device = useSelector((state) => selectDevice(state, alarm.deviceId));
-    // The alarm that was showing at the tap, so that the answer cannot end one which went off while the dialog was open.
+    // This holds the alarm as it was at the tap, so that "Yes" cannot end a newer one that went off behind the dialog.
     const [asked, setAsked] = useState(null);
     const mayEnd = useSelector((state) => Boolean(device) && selectMay(state, device, 'control'));
     if (!mayEnd) return null;

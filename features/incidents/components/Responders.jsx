@@ -78,7 +78,7 @@ export default function Responders({ incident }) {
                     />
                 </View>
             ))}
-            {/* Nobody is invited to go after a vehicle. */}
+            {/* Chasing a vehicle is dangerous, so its alarm has no "I am going there" button. */}
             {me && incident.readerIds.length > 1 && incident.device.kind !== 'tracker' && (
                 <Going incident={incident} me={me} />
             )}

@@ -7,7 +7,10 @@ import { RADIUS, SPACE, TONES } from '../../../constants/theme.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
 import { usePalette } from '../../../hooks/usePalette.js';
 
-/** `entries` are `{ at, tone, title, body, event }`, oldest first. A time gets its date once the first day is over. */
+/**
+ * `entries` are `{ at, tone, title, body, event }`, oldest first. One on a later day than the first also shows its
+ * date.
+ */
 export default function Timeline({ entries, Picture }) {
     const palette = usePalette();
     return (

@@ -10,7 +10,10 @@ const RETRY_MS = 5 * SECOND_MS;
 
 const selectSendable = (state) => selectHasNetwork(state) && selectUnreportedSighting(state);
 
-/** Tells the server of each tap or Dismiss until it has heard, which calls off the text. */
+/**
+ * Tells the server each time that this person taps or dismisses an alarm, so that it does not text them about it as
+ * well. A report that does not get through is sent again.
+ */
 export function reportSightings(store, send) {
     let current, timer;
 

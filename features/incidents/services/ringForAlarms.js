@@ -6,9 +6,9 @@ import { observe } from '../../../services/observe.js';
 import { selectAlarms } from '../selectors.js';
 
 /**
- * Rings once for each ring of the server's ladder, whether the push or the listener tells of it first, and stops when
- * the alarm is seen or over. An alarm that returns without a new ring stays silent here too. One that an SOS has
- * silenced rings when that SOS ends.
+ * Rings this phone once each time that the server rings for an alarm, whether the push or the listener tells of it
+ * first, and stops when the alarm is seen or over. If an alarm returns and the server does not ring again, neither does
+ * the phone. An alarm that an SOS has silenced rings when that SOS ends.
  */
 export function ringForAlarms(store, localNotifications) {
     const lastRings = new Map();
@@ -27,7 +27,8 @@ export function ringForAlarms(store, localNotifications) {
         for (const [tag, { shown }] of showing) {
             if (unseen.some(({ incidentId }) => incidentId === tag)) continue;
             showing.delete(tag);
-            // A withdrawal that overtook the showing would leave the phone ringing.
+            // This waits until the notification is showing, because withdrawing it sooner would leave the phone
+            // ringing.
             shown.then(() => localNotifications.withdraw(tag));
         }
     }

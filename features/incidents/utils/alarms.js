@@ -20,7 +20,10 @@ export function alertTimes({ since, lostAt, test, trigger, happenedAt }, now) {
 
 export const contactLostAt = (device) => (device.online || reportsAlarmsOnly(device) ? null : device.lastSeenAt);
 
-/** An alarm from one episode of a detector, which is all that a push or a stored alarm from format 1 names. */
+/**
+ * Builds an alarm from a detector and its `episode`, the count of its alarms. In format 1, pushes and stored alarms
+ * named only those, and no incident.
+ */
 export function alarmOfEpisode({ deviceId, kind: deviceKind, name, place, episode, since }) {
     const first = { incidentId: episodeId(deviceId, episode), kind: HAZARDS[deviceKind], round: 1, ring: 1 };
     return { ...first, since, deviceId, deviceKind, name, place };
@@ -35,7 +38,8 @@ export function standingAlarm(device, homes = []) {
     if (device.detector?.status !== 'alarm') return null;
     const { incidentId, episode, alarmSince: since } = device.detector;
     const alarm = alarmOfEpisode({ ...device, deviceId: device.id, episode, since });
-    // The device may arrive before its incident and ring first, so it names the home as the incident will.
+    // The device's document may reach the phone before the incident and ring first, so it names the home as the
+    // incident will.
     const home = homes.find(({ id }) => id === homeIdOf(device));
     const needsName = home && alertNamesHome(home, homes.length);
     return {

@@ -105,7 +105,7 @@ export function timelineOf(incident, uid) {
             tone: 'accent',
             title: `${nameOf(person, uid)} set off for the home`,
         }));
-    // A person's ending it is already one of the events.
+    // When a person ended the alarm, that is already among the events, so it needs no entry of its own.
     const ending = !['checked', 'falseAlarm'].includes(incident.ending) && ENDINGS[incident.ending];
     const end = ending ? [{ at: incident.endedAt, tone: ending.tone, title: ending.headline }] : [];
     return [...events, ...sightings, ...goers, ...end].sort((one, other) => one.at - other.at);

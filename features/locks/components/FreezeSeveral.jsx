@@ -13,7 +13,8 @@ import { changePins, freezeOrRevoke } from '../services/changePins.js';
 import { verbsFor } from '../utils/passwordStatus.js';
 import { remainingWords } from '../utils/validity.js';
 
-// Back from a trip, the owner must not let in a guest who had been frozen for some other reason before it.
+// Only the PINs that were frozen last are suggested for unfreezing. Otherwise an owner who is back from a trip would
+// also let in a guest whom they had frozen earlier for another reason.
 function frozenLast(passwords) {
     const latest = Math.max(...passwords.map(({ barredAt }) => barredAt));
     return passwords.filter(({ barredAt }) => barredAt === latest);

@@ -25,7 +25,7 @@ export function CalendarSheet({ picking, onClose }) {
     );
 }
 
-/** A day to pick from a calendar, beside a typed time unless it counts `wholeDays`. `value` is a moment. */
+/** A day to pick from a calendar, beside a typed time unless it counts `wholeDays`. `value` is `{ day, time }`. */
 export default function MomentField({ form, name, label, value, wholeDays, onChange, onPickDay }) {
     const palette = usePalette();
     const now = useNow();

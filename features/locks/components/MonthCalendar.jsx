@@ -86,7 +86,8 @@ export default function MonthCalendar({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-    // It runs into the gutter, so that a day is wide enough for a thumb on the smallest phone.
+    // The calendar extends into the sheet's side margins, so that a day is wide enough for a thumb on the smallest
+    // phone.
     calendar: { marginHorizontal: -SPACE.lg },
     heading: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
     week: { flexDirection: 'row', alignItems: 'center' },

@@ -50,7 +50,8 @@ export function useKeyHolderForm() {
         save: (choices, { key }) => callOwner('locks.saveKeyHolder', { ...key, ...choices }),
     });
 
-    // It keeps its identity, so that the rows of a long log are not drawn again at each of the lock's reports.
+    // `openFor` stays the same function, so that the rows of a long log are not drawn again at each of the lock's
+    // reports.
     const latest = useRef(form);
     useEffect(() => void (latest.current = form));
     const openFor = useCallback(({ deviceId, method, credentialId }, password) => {

@@ -31,7 +31,8 @@ export function usePinClock(passwords) {
 /** As `passwordStatus`. Active is green only while the server is answering. */
 export function usePasswordStatus(device, password) {
     const live = useSelector(selectLive);
-    // The time was last read before a new PIN was made, which would make that PIN look as if it had not started.
+    // The clock may last have been read before this PIN was made, which would make the PIN look as if it had not
+    // started.
     const now = Math.max(usePinClock([password]), password.updatedAt);
     const status = passwordStatus(password, device, now);
     return status.tone === 'safe' && !live ? { ...status, tone: 'neutral' } : status;

@@ -18,7 +18,7 @@ export function followLock(device, store) {
         forgetDeadPins(store, device.id, answer.passwords);
     });
     const log = openLog({ device, watchList }, ({ events }) => receive({ events }));
-    // The owner's phone has the account's whole list of key holders instead.
+    // Only a member needs this lock's own list of names. The owner's phone has the account's whole list of key holders.
     const isShared = device.ownerId !== selectUid(store.getState());
     const stopNames = isShared
         ? watchDocument(keyNamesPath(device), (names) => receive({ holders: names?.holders ?? [] }))
@@ -30,7 +30,9 @@ export function followLock(device, store) {
     };
 }
 
-/** Follows the first locks all the time, so that they open offline even if they were never opened before. */
+/**
+ * Follows the oldest few locks all the time, so that their screens work offline even if they were never opened before.
+ */
 export function followLocks({ store }) {
     const stops = new Map();
 

@@ -5,7 +5,7 @@ import { devicePath } from '../../../functions/shared/paths.js';
 import { DAY_MS } from '../../../functions/shared/time.js';
 import { timeNow } from '../../../services/clock.js';
 
-// A full lock, and its last few revoked PINs.
+// This is room for as many PINs as a lock can hold, and the last few that were revoked.
 const MAX_PASSWORDS = MAX_GUEST_PINS + 10;
 // A listener that has gathered more changes than this is started again after them, which keeps its query small.
 const MAX_WATCHED = 10;
@@ -21,8 +21,8 @@ const withChanges = (passwords, changed) =>
         .slice(0, MAX_PASSWORDS);
 
 /**
- * Follows a lock's passwords at the cost of what has changed since those `kept`, however many there are. `kept` and
- * what `onChange` gets are `{ passwords, loadedAt }`. Gives the function that stops it.
+ * Follows a lock's passwords, and downloads only those that have changed since the list that the phone has `kept`.
+ * `kept` and what `onChange` gets are `{ passwords, loadedAt }`. Gives the function that stops it.
  */
 export function followPasswords({ device, kept, watchList }, onChange) {
     const trusted = Math.abs(timeNow() - kept.loadedAt) < TRUSTED_MS;

@@ -13,7 +13,7 @@ import { selectDevice, selectDevicesUpdatedAt } from '../../devices/slice.js';
 import { selectUnseenPins, unseenPinsChanged } from '../slice.js';
 
 const KEY = 'unseenGuestPins';
-// Far longer than a save can be on its way to the server.
+// A PIN that the server does not have after this long was never saved, so its digits can be forgotten.
 const SAVE_LIMIT_MS = HOUR_MS;
 
 let lastChange = Promise.resolve();

@@ -20,7 +20,7 @@ export function alertWords({ tellsArrival, expected }) {
     return [tellsArrival && 'You are told when they come in.', deadline].filter(Boolean).join(' ');
 }
 
-/** `{ tone, words }` for what the doors last said of a key holder, or null if they have said nothing yet. */
+/** `{ tone, words }` for when a key holder last came in, or that they are late. It is null if neither is known. */
 export function holderStatus({ keys, overdue }, now) {
     if (overdue?.told) {
         const deadline = lagosMoment(overdue.deadline, now);

@@ -14,7 +14,10 @@ export function silenceAdvice(device) {
     return `Until it reconnects, Maigadi cannot tell who comes in. ${check}`;
 }
 
-/** A lock that has gone quiet is never called locked, only what it was when last heard. */
+/**
+ * An offline lock shows as "was locked" and never as "Locked", since the door may have been opened after its last
+ * report.
+ */
 export function lockStatus(device, now) {
     const bolt = BOLTS[device.lock.bolt];
     if (!bolt) return { ...connectionStatus(device, now), headline: 'Status unknown' };

@@ -77,7 +77,8 @@ function activeHeadline(password, device, now) {
         const verb = password.validFrom > now ? 'Starts' : 'Next opens';
         return { icon, tone: 'accent', words: `${verb} ${startWords(opening.from, now)}` };
     }
-    // A bridge puts such a PIN on the lock at each start, which it cannot do without power.
+    // For a lock with no schedules of its own, the bridge adds the PIN each time that its hours begin. It cannot do
+    // that without power.
     if (password.missing || (password.removeAt && !device.online && opening.from > offlineSince(device))) {
         return {
             icon,

@@ -18,7 +18,7 @@ export const SPANS_MS = {
     '1 week': 7 * DAY_MS,
     '30 days': 30 * DAY_MS,
     '90 days': 90 * DAY_MS,
-    // Whole weeks, which leaves room within the limit of 365 days for a last shift that runs overnight.
+    // This is 364 days, which leaves room within the limit of 365 for a last shift that runs overnight.
     '1 year': 52 * 7 * DAY_MS,
 };
 

@@ -30,7 +30,7 @@ function DayMap({ device, trips, spots, children }) {
     );
 }
 
-/** One day's `trips` on a map, and then as a story. `before` is the trip that came before them, if it is known. */
+/** One day's `trips` on a map, with a timeline under it. `before` is the trip that came before them, if it is known. */
 export default function DayCard({ device, trips, before, places }) {
     const { geofences, drivingAlerts } = device.vehicle;
     const [openId, setOpenId] = useState(null);

@@ -159,7 +159,7 @@ export default function DayTimeline({ entries, ...shared }) {
         <View style={styles.timeline}>
             {entries.map((entry, index) => {
                 const Entry = ENTRIES[entry.kind];
-                // The line that leaves a stop belongs to whatever comes next.
+                // The line below a stop takes the colour of the entry that follows it.
                 const railInk = railInkOf(entry.kind === 'stop' ? entries[index + 1] : entry);
                 return <Entry key={entry.key} entry={entry} railInk={railInk} {...shared} />;
             })}
@@ -181,7 +181,7 @@ const styles = StyleSheet.create({
         borderRadius: RADIUS.capsule,
     },
     stop: { flex: 1, alignItems: 'flex-start', gap: 6, marginTop: -3 },
-    // Drawn into the space round it, so that its words line up with those above and it keeps its size for a thumb.
+    // Negative margins line the button's words up with those above, while it stays large enough for a thumb.
     action: { marginVertical: -10, marginLeft: -2, paddingLeft: 0, paddingRight: SPACE.md, borderRadius: 0 },
     trip: {
         flex: 1,

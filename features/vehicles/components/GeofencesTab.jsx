@@ -6,7 +6,7 @@ import Status from '../../../components/states/Status.jsx';
 import { lengthInWords } from '../../../functions/shared/geo.js';
 import { useVehiclePin } from '../hooks/useLiveVehicle.js';
 
-/** To the metre, since the owner typed it. */
+/** The radius is not rounded, so that it shows just as the owner typed it. */
 const radiusWords = (metres) => lengthInWords(metres, 3);
 
 function alertWords({ onEnter, onExit }) {

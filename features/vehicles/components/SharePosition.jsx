@@ -16,7 +16,7 @@ import { platform } from '../../../services/platform.js';
 
 const TITLE = 'Share this position';
 
-/** It may be read days later, so it gives the date as well as the time. */
+/** The message may be read days later, so it gives the date as well as the time. */
 const positionWords = ({ name, vehicle: { position } }) =>
     `${name} was at ${coordinatesOf(position)} on ${formatLagos(position.at, "d MMM 'at' HH:mm")}, Lagos time.`;
 

@@ -18,7 +18,7 @@ export default function Speedometer({ device }) {
     const now = useNow(SECOND_MS);
     const { position } = device.vehicle;
     const { tone, words, stale, atRest } = useDeviceStatus(device, () => motionStatus(device, now));
-    // The last fix of a vehicle that has parked may be of it pulling in.
+    // A parked vehicle's last position may have been taken while it was still moving, and that speed would mislead.
     const showsSpeed = position.speedKmh !== null && !(atRest && isMoving(position));
     const isHeading = !stale && isMoving(position) && position.heading !== null;
     return (

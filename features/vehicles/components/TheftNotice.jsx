@@ -109,7 +109,7 @@ export default function TheftNotice({ device, link, onReport, onCommanded }) {
     );
 }
 
-/** What goes under the map during a theft: all that can wait. */
+/** The less urgent buttons during a theft, which go under the map. */
 export function TheftActions({ device, link, onReport }) {
     const now = useNow();
     const may = useMay(device);

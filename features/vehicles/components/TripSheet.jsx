@@ -68,7 +68,7 @@ function Figure({ label, value }) {
     );
 }
 
-/** The stored route, and for a trip in progress the newer fixes that the screen has had anyway. */
+/** The stored route, followed for a trip in progress by the newer positions that the live map has already received. */
 function useWholeRoute(device, trip) {
     const stored = useRoute(device, trip);
     const trail = useTrail(device.vehicle);

@@ -36,7 +36,7 @@ function Day({ day, now, ...card }) {
 }
 
 function Weeks({ device, places }) {
-    // A phone whose clock is slow must still show the day that the vehicle is in.
+    // The newest position sets the time if the app's clock is behind it, so that the latest day's trips always show.
     const now = Math.max(useNow(), device.vehicle.position?.at ?? 0);
     const offline = useSelector(selectOffline);
     // Each step back skips the weeks that have no trips, so the way forward retraces the steps.

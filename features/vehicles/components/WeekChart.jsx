@@ -64,7 +64,10 @@ function DayColumn({ day, days, chosen, onChoose }) {
     );
 }
 
-/** Each day's distance and hours as a pair of bars, which also choose the day. An arrow is left out where it has no week. */
+/**
+ * Each day's distance and driving time as a pair of bars. A tap on a pair chooses that day. An arrow shows only when
+ * there is an earlier or a later week to go to.
+ */
 export default function WeekChart({ title, days, chosenAt, onChoose, onEarlier, onLater }) {
     const trips = days.flatMap((day) => day.trips);
     const { distanceKm, drivingMs } = totalsOf(trips);

@@ -58,7 +58,10 @@ export function useStolenLink(device) {
     return mayHaveOne && !isFromEarlierTheft ? stolenLink : undefined;
 }
 
-/** The vehicle's pin, or null before its first fix. It `isCurrent` while the position holds and the server answers. */
+/**
+ * The vehicle's pin, or null before its first fix. It `isCurrent` while its position is not stale and the server is
+ * answering.
+ */
 export function useVehiclePin(device) {
     const { position } = device.vehicle;
     const { stale, tone, atRest } = useDeviceStatus(device, motionStatus);

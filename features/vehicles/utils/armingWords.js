@@ -16,7 +16,7 @@ function waitingWords({ by, dueAt, isAway }, now) {
     return `Not armed yet. Night arms it ${time ? `at ${time}` : 'once it has parked at home'}.`;
 }
 
-/** The same in a sentence, for the vehicle's own screen. */
+/** `{ tone, words }` for whether the vehicle is armed, as a whole sentence for its own screen. */
 export function armingStatus({ online, vehicle: { arming } }, now) {
     if (!arming) return { tone: 'neutral', words: 'Not armed, so no alarm rings if it is taken.' };
     if (!arming.armedAt) return { tone: 'neutral', words: waitingWords(arming, now) };

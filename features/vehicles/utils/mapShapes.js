@@ -36,7 +36,10 @@ export const pinOf = ({ lat, lng, name, number }) => ({
     ink: 'accent',
 });
 
-/** A trip's line, through its `fixes` if they have loaded. Its own two ends may lie a little beyond those. */
+/**
+ * A trip's line, through its `fixes` if they have loaded. Its ends come from the sketch, since the fixes may stop short
+ * of them.
+ */
 export function lineOf(trip, fixes) {
     const sketch = sketchPoints(trip.sketch);
     const route = fixes?.filter(({ at }) => at >= trip.routeFrom && at <= trip.routeTo) ?? [];

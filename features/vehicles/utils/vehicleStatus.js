@@ -54,7 +54,10 @@ export function whereaboutsOf({ whereabouts, position, geofences }) {
     };
 }
 
-/** `{ tone, words }` for Home's card. The phone's clock has no say in it, and only decides how the day is named. */
+/**
+ * `{ tone, words }` for Home's card. The server decides what the vehicle is doing, and `now` is used only to word the
+ * time.
+ */
 export function vehicleStatus(device, now) {
     if (!device.online) return connectionStatus(device, now);
     const { state, since, place, fault } = whereaboutsOf(device.vehicle);
@@ -64,11 +67,14 @@ export function vehicleStatus(device, now) {
     if (state === 'driving') return { tone: 'live', words: `On a trip since ${moment}` };
     const where = place ? ` ${place.isArea ? 'in' : 'at'} ${place.name}` : '';
     const [tone, doing] = state === 'parked' ? ['safe', 'Parked'] : ['live', 'Stopped'];
-    // Parked in a thief's yard is not good news.
+    // A stolen vehicle that has parked is not shown as safe.
     return { tone: device.vehicle.theft ? 'live' : tone, words: `${doing}${where} since ${moment}` };
 }
 
-/** The same for the vehicle's own screen, which has every fix. The position is `stale` if the vehicle may have left it. */
+/**
+ * As `vehicleStatus`, for the vehicle's own screen, which has every fix. The position is `stale` if the vehicle may
+ * have left it.
+ */
 export function motionStatus(device, now) {
     const { position, reportGapMs = 0 } = device.vehicle;
     const { state, fault } = whereaboutsOf(device.vehicle);
