@@ -7,6 +7,9 @@ const LAYERS = ['app', 'store', 'features', 'components', 'hooks', 'services', '
 const ENTRIES = ['index.js', 'start.jsx', 'phoneServices.js'];
 const OUTSIDE_PROTOCOLS = ['matter', 'zigbee', 'onvif', 'rtsp'];
 
+// Every feature of the app may import these, and no other. Each of these may import only those before it here.
+const SHARED_APP_FEATURES = ['devices', 'homes', 'incidents'];
+
 const SERVER_LAYERS = ['functions/features', 'functions/records', 'functions/services', 'functions/shared'];
 // A server feature may import only those before it here. One that is not listed may import any that is.
 const SERVER_ORDER = [
@@ -49,8 +52,8 @@ const zones = [
     ...readdirSync(new URL('features', import.meta.url)).map((feature) => ({
         target: `features/${feature}`,
         from: 'features',
-        except: [...new Set([feature, 'devices', 'homes', 'incidents'])],
-        message: 'A feature imports no other feature except devices, homes and incidents.',
+        except: [feature, ...SHARED_APP_FEATURES.slice(0, [...SHARED_APP_FEATURES, feature].indexOf(feature))],
+        message: 'The app’s features import one way. See SHARED_APP_FEATURES in eslint.config.js.',
     })),
     {
         target: [...LAYERS, ...ENTRIES],
