@@ -133,8 +133,10 @@ async function wantView(tx, watcher, view) {
     if (lease) return live;
 
     addAsk(tx, device, { live: view }, leaseMs);
-    // What is left from an earlier viewer would pass for the present.
-    return unpacked(tx.set(livePath(device, view), packed({ ...begun, segments: [], partial: null })));
+    // Any video that is left from an earlier viewer is cleared, or this viewer would take it for live.
+    const cleared = { ...begun, segments: [], partial: null };
+    tx.set(livePath(device, view), packed(cleared));
+    return cleared;
 }
 
 /** The first fetch of a playlist wakes the camera and waits for its video. Each later one keeps it sending. */
