@@ -40,7 +40,7 @@ function supplyOf({ protocol, attributes: { power, charge, status, batteryLevel 
 /**
  * Gives `externalPower` where the message proves a loss or a return, and the notes `poweredAt` and `powerCutAt`, which
  * keep a buffered message from undoing a later one. A tracker that was never seen powered may simply not measure it.
- * A loss `isOldCut` if it only repeats one that was never seen to end.
+ * With a loss it gives `repeatsPowerLoss`, which is true if the power was already known to be lost and has not returned.
  */
 function readPower(message, { poweredAt = null, powerCutAt = 0, isCut = false }, at) {
     const alarms = alarmsIn(message);
@@ -48,8 +48,8 @@ function readPower(message, { poweredAt = null, powerCutAt = 0, isCut = false },
     // A spare phone stops charging whenever the engine does.
     const hasStopped = message.isWired && supply === false && poweredAt !== null && at >= poweredAt;
     if (alarms.includes('powerCut') || hasStopped) {
-        const isOldCut = !alarms.includes('powerCut') && isCut;
-        return { externalPower: false, powerCutAt: Math.max(at, powerCutAt), isCut: true, isOldCut };
+        const repeatsPowerLoss = !alarms.includes('powerCut') && isCut;
+        return { externalPower: false, powerCutAt: Math.max(at, powerCutAt), isCut: true, repeatsPowerLoss };
     }
     const isBack = supply && at >= powerCutAt;
     return isBack ? { externalPower: true, poweredAt: Math.max(at, poweredAt), isCut: false } : {};
@@ -89,7 +89,7 @@ export function trackerReport(message, { lastReport, vehicle: { clock, adapterNo
     // Traccar dates a heartbeat by its own clock, and all else by the tracker's.
     const madeAt = message.madeAt === heardAt ? heardAt : trueTime(clock, message.madeAt, now);
     const at = madeAt < now ? madeAt : now;
-    const { externalPower, ...powerNotes } = readPower(message, adapterNotes, at);
+    const { externalPower, repeatsPowerLoss, ...powerNotes } = readPower(message, adapterNotes, at);
     // A start that is too old to allow or refuse a cut must still ring an armed vehicle.
     const { startedAt, ...ignitionNotes } = readStart(message, adapterNotes, at);
     // A buffered "ignition off" would pass for the present, and allow a cut at speed.
@@ -108,6 +108,7 @@ export function trackerReport(message, { lastReport, vehicle: { clock, adapterNo
         // A wired tracker often dates an alarm by its last fix, which may be hours old, so that counts as new.
         triggers: readTriggers(message, heardAt ?? message.madeAt ?? now, heardAt ? 0 : now - at),
         startedAt,
+        repeatsPowerLoss,
         adapterNotes: { ...powerNotes, ...ignitionNotes },
     };
     return externalPower === false ? withNews(report, lastReport, { externalPower }) : report;

@@ -28,14 +28,14 @@ const flagSchema = z.boolean().optional();
 // Each fix is judged by `usableFixes`, so that one of rubbish does not fail the rest of the report.
 const positionsSchema = z.array(z.unknown()).max(MAX_FIXES, `Send at most ${MAX_FIXES} fixes in a report.`);
 
-async function onReport(tx, device, { positions, state, acks, fresh, adapterNotes, startedAt }) {
+async function onReport(tx, device, { positions, state, acks, fresh, adapterNotes, startedAt, repeatsPowerLoss }) {
     const vehicle = await loadVehicle(tx, device);
     const changes = {
         engine: withAnswer(vehicle.engine, acks),
         adapterNotes: { ...vehicle.adapterNotes, ...adapterNotes },
     };
     const times = { startedAt, nextReportDueAt: device.lastSeenAt === tx.now && silentAt(device) };
-    await advance(tx, device, { changes, positions, state: fresh ? state : null, ...times });
+    await advance(tx, device, { changes, positions, state: fresh ? state : null, repeatsPowerLoss, ...times });
 }
 
 async function onSensed(tx, device, triggers) {

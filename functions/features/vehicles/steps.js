@@ -43,10 +43,10 @@ function takeFixes(vehicle, { positions, now }) {
     return fault ? { ...changes, setAside: { since: now, ...vehicle.setAside, fault } } : changes;
 }
 
-function notePower(vehicle, { state }) {
+function notePower(vehicle, { state, repeatsPowerLoss }) {
     if (state?.externalPower === undefined) return {};
-    // An old cut brings back a warning that the owner has cleared, but it must not pass for a theft.
-    const hasLostPower = !state.externalPower && !vehicle.powerLost && !vehicle.adapterNotes.isOldCut;
+    // A report that only repeats a known loss brings back a warning that the owner has cleared, but alerts nobody.
+    const hasLostPower = !state.externalPower && !vehicle.powerLost && !repeatsPowerLoss;
     const events = hasLostPower && !ringsForTheft(vehicle) ? [{ type: 'trackerPowerLost' }] : [];
     return { powerLost: !state.externalPower, events, found: { hasLostPower } };
 }
