@@ -1,14 +1,14 @@
 /**
  * A device family is one feature's part in the life of some kinds of device; a video lock belongs to two. It keeps its
- * state under one field of the device's document. All but `kinds` is optional:
+ * state in fields of its own in the device's document. All but `kinds` is optional:
  *
  * - `kinds`
  * - `stateFields`, `reportFields`: zod shapes that it adds to a report's `state` and to the report itself
  * - `reads({ ownerId, id }, report)`: paths to fetch in one trip with the device; with no report, those that `desired` needs
  * - `peeks({ ownerId }, report)`: the same, for paths that it may not need, and that the commit therefore does not check
- * - `isAlarm(report)`, `reportBurst`: what the limit on its reports must let through (see `pace.js`)
+ * - `isAlarm(report)`, `reportBurst`: what the limit on its reports must let through (see `devices/pace.js`)
  * - `unshownAlarm(device, report)`: `{ mayBeRepeat }` if the report tells of an alarm that the device is not showing.
- *   Counters that have fallen back are then followed sooner (see `order.js`)
+ *   Counters that have fallen back are then followed sooner (see `devices/order.js`)
  * - `onClaim(tx, device)`
  * - `onReport(tx, device, report)`: `report.fresh` is false for a repeat, for one overtaken by a newer report, and
  *   for one that lacks a required field of its state. `unheardSince` is when the device was last heard, and

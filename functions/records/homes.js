@@ -2,6 +2,8 @@
  * `vaults/{uid}/household/all` holds one person's `homes` by id, and their `memberships` of other people's homes, each
  * `{ ownerId, role }` by the home's id. It is one document so that an alarm or the guard needs one read. The app and
  * the rules read copies: `users/{uid}/homes/{id}`, and `memberships` on `users/{uid}`.
+ *
+ * It also has `hasSirens` once its owner has added a siren: see `features/incidents/sirens.js`.
  */
 import { vaultPath } from '../services/privatePaths.js';
 import { Refusal } from '../services/refusal.js';
@@ -22,7 +24,10 @@ export const getHousehold = async (tx, uid) => withDefaults(await tx.get(househo
 
 export const peekHousehold = async (tx, uid) => withDefaults(await tx.peek(householdPath(uid)), uid);
 
-/** An incident can outlive its device and then its home, which leaves only the owner. */
+/**
+ * The home that a device or an incident is in. An incident can outlive its home, so for a home that has been deleted
+ * this gives a blank one with no members.
+ */
 export async function homeOf(tx, device) {
     const id = homeIdOf(device);
     return (await peekHousehold(tx, device.ownerId)).homes[id] ?? newHome(device.ownerId, id);

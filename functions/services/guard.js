@@ -17,7 +17,8 @@ const callSchema = z.object({
     action: z.string().max(60),
     id: idSchema,
     sentAt: z.number().optional(),
-    // For an action that takes the safety PIN only during an SOS. It is apart from the input, whose `pin` may be a guest's.
+    // For an action that takes the safety PIN only at times: during an SOS, to drop the last long-standing contact, or
+    // while a vehicle is armed. It is apart from the input, whose `pin` may be a guest's.
     safetyPin: safetyPinSchema.optional(),
     input: z.unknown().default({}),
 });

@@ -83,8 +83,10 @@ const typeTagRefusal = ({ body }) =>
 const toHttpsError = ({ status, message, reason, details }) => new HttpsError(status, message, { reason, ...details });
 
 /**
- * Makes a callable from `handle(data, request)`. The body is checked ahead of Firebase's decoder, which answers 500 to
- * deep nesting or an unknown "@type", and logs the data. The proxy keeps the properties that a deploy reads.
+ * Makes a callable from `handle(data, request, claims)`. `claims` are those of the caller's ID token, if there is one.
+ *
+ * The body is checked ahead of Firebase's decoder, which answers 500 to deep nesting or an unknown "@type", and logs
+ * the data. The proxy keeps the properties that a deploy reads.
  */
 export function callable(options, handle) {
     const unchecked = onCall(options, async ({ data, rawRequest, auth }) => {

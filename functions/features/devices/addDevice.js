@@ -11,13 +11,20 @@ const MAX_DEVICES = 200;
 
 /**
  * Puts a device on an account. It is not online until it reports. Each family adds its own part to the document, and
- * these are the fields that all devices have:
+ * these are the fields that any device may have:
  *
- * - the `traits`: `ownerId`, `kind`, `model`, `name`, `place`, `capabilities` and `heartbeatSec`
+ * - the `traits`: `ownerId`, `kind`, `model`, `name`, `place`, `capabilities` and `heartbeatSec`, and `hardware` for
+ *   one that reports to a secret address
  * - `id`, `addedAt`, `online`, `lastSeenAt` and `batteryPct`
  * - `homeId`, which is the first home unless the traits give one, and who it is `shownTo` there
  * - `lastReport`, `bootOffset`, `possibleRun` and `formerRun`: see `order.js`
+ * - `pace`: how fast it has been reporting. See `pace.js`
+ * - `holdCount`: how many of its syncs have been held open, so that a new one ends the last. See `desired.js`
+ * - `silenceGroup` and `silenceDueAt`: which timer watches it, and when it will count as offline. See `silence.js`
  * - `channels`: how its owner hears of it
+ * - `notices`: what has been told of its battery and its silence. See `notifications/index.js`
+ * - `quiet`: by type of event, how long a repeat must wait. See `notifications/emit.js`
+ * - `alarmChoice`: absent until somebody chooses the modes in which it rings. See `shared/arming.js`
  * - `requests`, and their latest revision `rev`: see `requests.js`
  * - `resets`: absent until `restoreDevice` sets it
  * - `via` and `lostWithBridgeAt`: only for a device behind a bridge. See `bridges/records.js`

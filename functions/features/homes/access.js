@@ -1,7 +1,11 @@
 /**
- * The kinds of access that an action can declare in `actionAccess.js`, for the guard to enforce. Each gives the paths
- * that it `reads` in the guard's own round trip, and a `check` that either refuses or gives the caller's membership:
- * `{ ownerId, home, role, by }`, where `by` is the `{ id, name }` that Activity shows.
+ * The kinds of access that an action can declare in `actionAccess.js`, for the guard to enforce. Each has:
+ * - `reads(input, uid)`: the paths to fetch in the guard's own round trip;
+ * - `check(tx, input, caller)`: refuses, or gives the caller's membership as `{ ownerId, home, role, by }`. `by` is the
+ *   `{ id, name }` that Activity shows;
+ * - `checkPin(tx, input, caller, pin)`, only if a wrapper in `safetyPin/checks.js` has added it: gives a Refusal if the
+ *   call needs the safety PIN now and `pin` is wrong;
+ * - `on`: whether the input names a "device", an "incident" or a "home". Only the test of every action's access reads it.
  */
 import { noSuchDevice } from '../../records/devices.js';
 import { getHousehold, householdPath, peekHousehold } from '../../records/homes.js';
@@ -17,7 +21,7 @@ export function notAllowed(permission) {
     return new Refusal('notAllowed', `Only ${who} can do that.`, { status: 'permission-denied' });
 }
 
-/** Null for somebody who is not in that home. A member's membership is checked again at the commit. */
+/** Gives null for somebody who is not in that home. The commit fails if a member is removed meanwhile. */
 async function membershipInHome(tx, uid, { ownerId, homeId }) {
     const home = (await (ownerId === uid ? peekHousehold : getHousehold)(tx, ownerId)).homes[homeId];
     const role = home?.id === homeId && roleIn(home, uid);
@@ -31,7 +35,10 @@ function requirePermission(membership, permission) {
     return membership;
 }
 
-/** Looks under the caller's own account first. Only a member pays a second trip, which also brings the action's reads. */
+/**
+ * The caller's membership of the home that a device or an incident is in, or null if they may not see it. Their own
+ * account is searched first, so only a member of another's home pays for a second round trip.
+ */
 async function membershipForDocument(tx, { uid, readsFor }, pathUnder) {
     let found = await tx.peek(pathUnder(uid));
     if (!found) {
@@ -61,7 +68,10 @@ export const onDevice = (permission) => ({
     },
 });
 
-/** The same for an `incidentId`. One that is not found may be the caller's own alarm from format 1, so the action looks. */
+/**
+ * The same for an `incidentId`. One that is not found is left for the action to refuse, because it may be the caller's
+ * own alarm from format 1, which stored no incidents.
+ */
 export const onIncident = (permission) => ({
     on: 'incident',
     reads: ({ incidentId: id }, uid) => [householdPath(uid), incidentPath({ ownerId: uid, id })],

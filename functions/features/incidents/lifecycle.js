@@ -1,8 +1,8 @@
 /**
  * An incident is one emergency, from its alarm to its all-clear. Features call `raise`, `clear`, `join` and `end`.
  *
- * A `scope` is `{ ownerId, kind, subjectId }`. Its subject is whatever can have one open incident of each kind, which
- * for gas and smoke is the detector, and for a break-in the home.
+ * A `scope` is `{ ownerId, kind, subjectId }`. Its subject is whatever can have one open incident of each kind. That is
+ * the detector for gas, smoke and carbon monoxide, the tracker for a theft or a panic, and the home for a break-in.
  */
 import { applyCleared, applyRaised, takeDueSteps, endDueAt, ladderDueAt, standDown } from './ladder.js';
 import { followWithSirens } from './sirens.js';
@@ -26,7 +26,10 @@ export const REVIEW_TASK = 'incidents.review';
 const STEP_CHANNELS = { ring: 'push', text: 'sms', allClearPush: 'push', allClearText: 'sms' };
 const MOST_EVENTS = 40;
 
-/** `users/{ownerId}/incidents/{id}`, before its first alarm is applied. */
+/**
+ * `users/{ownerId}/incidents/{id}`, before its first alarm is applied. `sirens.js` adds `sirensUntil`. A break-in, a
+ * theft and a panic have more fields: see `arming/breakIn.js` and `vehicles/alarms.js`.
+ */
 export const newIncident = ({ ownerId, kind, subjectId }, id, { at, deviceId, device }) => ({
     id,
     ownerId,
@@ -49,8 +52,8 @@ export const newIncident = ({ ownerId, kind, subjectId }, id, { at, deviceId, de
     alarmCount: 0,
     activeSince: at,
     clearedAt: null,
-    // "cleared", "checked" by the person `endedBy`, "removed" with its device, or "replaced" by a new incident.
-    // A break-in has two more endings, and some fields of its own: see `arming/breakIn.js`.
+    // How it ended: "cleared" by its device, "checked" or called a "falseAlarm" by the person `endedBy`, "removed" with
+    // its device, "replaced" by a new incident, or "keyUsed" if a lock has explained a break-in.
     ending: null,
     endedAt: null,
     endedBy: null,

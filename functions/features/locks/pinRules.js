@@ -2,6 +2,7 @@
  * The life of one guest PIN. Its fields, of which a PIN from format 1 lacks those marked with a star:
  *
  * - `id`, `deviceId`, `name`, `createdAt`, `validFrom`, `validTo`
+ * - `madeBy`*: the `{ id, name }` of the person who made it
  * - `once`*, `weekly`*: its other limits. `shared/weeklyHours.js` describes the second.
  * - `pinHash`, and `sealedPin` until the lock has the digits
  * - `digitsId`*: what the phone that made it calls its own copy of the digits

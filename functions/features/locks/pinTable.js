@@ -34,6 +34,13 @@ export const readPins = async (tx, device) => pinsIn(await tx.get(tablePath(devi
 
 export const updateLock = (tx, device, fields) => updatePart(tx, device, 'lock', fields);
 
+/**
+ * `passwords/{id}`, under the device. It has the fields in `pinRules.js` except the two secret ones, and also:
+ *
+ * - `status`: "pendingSync", "syncFailed", "active", "frozen" or "revoked"
+ * - `live`: false once the lock has confirmed that it is revoked. The document is then deleted at `expiresAt`
+ * - `change` and `updatedAt`: the number and the time of its latest change
+ */
 function passwordOf(pin, change, now) {
     const { pinHash, sealedPin, ...shown } = pin;
     const live = !isFinished(pin);
