@@ -32,7 +32,7 @@ function describeProfile({ $, videoSourceConfiguration: source, videoEncoderConf
 /** A camera or an NVR that speaks ONVIF. A failure's `reason` is "wrongLogin", "refused", "notOnvif" or "unreachable". */
 export class OnvifDevice {
     #cam;
-    // The library drops a reply's status and text from some of its failures.
+    // The latest reply is kept here, because the library leaves its status and text out of some failures.
     #reply = {};
 
     /** Connect again after any failure, since a power cut resets the camera's clock. */
@@ -97,7 +97,10 @@ export class OnvifDevice {
         return `rtsp://${this.#cam.hostname}${port && `:${port}`}${pathname}${search}`;
     }
 
-    /** A login counts only if it is dated by the camera's own clock. This gives what that may read, likeliest first. */
+    /**
+     * Gives the times that the camera's clock may be showing, likeliest first. A camera accepts a login only if it is
+     * dated by that clock.
+     */
     async #possibleTimes() {
         const answer = await this.ask('getSystemDateAndTime').catch((error) => {
             if (!['refused', 'wrongLogin'].includes(error.reason)) throw error;
@@ -108,7 +111,10 @@ export class OnvifDevice {
         return isLocal ? [told - LAGOS_OFFSET_MS, told, Date.now()] : [told];
     }
 
-    /** The library's own `connect` gives up on a camera that will not tell the time, and hides a refused password. */
+    /**
+     * Tries the login with each possible time. The library's own `connect` is not used, because it gives up on a camera
+     * that will not tell the time, and hides a refused password.
+     */
     async #signIn() {
         const shifts = (await this.#possibleTimes()).map((time) => time - process.uptime() * SECOND_MS);
         for (const [index, timeShift] of shifts.entries()) {

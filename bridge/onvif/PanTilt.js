@@ -53,7 +53,10 @@ export class PanTilt {
         this.#timer = setTimeout(() => this.stop(triesLeft).catch(this.#options.onError), waitMs).unref();
     }
 
-    /** Commands go one at a time, so that a stop cannot overtake its move. One that is outdated by its turn is dropped. */
+    /**
+     * Commands go one at a time, so that a stop cannot overtake its move. One that is still waiting when a newer one
+     * comes is dropped.
+     */
     #send(command) {
         this.#newest = command;
         const run = () => (this.#newest === command ? this.#options.withDevice(command) : undefined);

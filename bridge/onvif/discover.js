@@ -1,6 +1,6 @@
 /**
- * WS-Discovery, by which ONVIF devices announce themselves. The `onvif` library's own asks once, on one interface, and
- * keeps only the first of several cheap cameras that announce the same name.
+ * WS-Discovery, by which ONVIF devices announce themselves. The `onvif` library's version is not used, because it asks
+ * only once, on one interface, and keeps only the first of several cheap cameras that announce the same name.
  */
 import { randomUUID } from 'node:crypto';
 import { createSocket } from 'node:dgram';
@@ -10,7 +10,7 @@ import { promisify } from 'node:util';
 
 import { SECOND_MS } from '../../functions/shared/time.js';
 
-// Wi-Fi does not repeat a multicast message that is lost.
+// The probe is sent several times, because Wi-Fi does not repeat a multicast message that is lost.
 const PROBES = 3;
 const LISTEN_MS = SECOND_MS;
 
@@ -36,7 +36,7 @@ const newProbe = () =>
 
 const textOf = (xml, name) => new RegExp(`<(?:[\\w.-]+:)?${name}(?:\\s[^>]*)?>([^<]*)`).exec(xml)?.[1].trim() ?? '';
 
-/** Gives null for what is no camera's answer. Printers and computers answer too, and must not be sent a password. */
+/** Gives null unless a camera answered. Printers and computers answer too, and must not be sent a password. */
 function readAnswer(xml, host) {
     // A camera often names an address that it no longer has, so only its port and path are believed.
     const url = URL.parse(/http:\S+/.exec(textOf(xml, 'XAddrs'))?.[0]);

@@ -4,7 +4,7 @@ import { asList } from './OnvifDevice.js';
 import { SECOND_MS } from '../../functions/shared/time.js';
 
 const MOTION_TOPIC = /Motion|PeopleDetect|FieldDetector/i;
-// Some cameras answer at once when they have nothing to tell.
+// Requests are at least this far apart, because some cameras answer at once when they have nothing to tell.
 const LEAST_PULL_MS = SECOND_MS / 2;
 // A subscription lasts two minutes, and a request for events may take one of them.
 const RENEW_MS = 30 * SECOND_MS;
@@ -15,7 +15,7 @@ const valuesIn = (items) => asList(items?.simpleItem).map(({ $ }) => String($?.V
 function readMessage({ topic, message }, sourceNames) {
     const [name, { source, data, $ } = {}] = [topic?._ ?? topic, message?.message];
     const isOurs = !sourceNames || valuesIn(source).some((value) => sourceNames.includes(value));
-    // The state that is told on subscribing may be hours old.
+    // An "Initialized" message is skipped, since it only gives the state at subscribing, which may be hours old.
     if (!MOTION_TOPIC.test(name) || !isOurs || $?.PropertyOperation === 'Initialized') return null;
     return {
         subject: [name, ...valuesIn(source)].join(),

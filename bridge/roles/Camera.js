@@ -6,7 +6,7 @@ import { timelineOf } from '../cameras/timeline.js';
 import { CameraEndpoint } from '../protocol/camera/CameraEndpoint.js';
 import { momentIn } from '../rtsp/recordedFiles.js';
 
-// An older picture is for Playback's strip, which shows many at once.
+// A picture of an older moment is always small, because Playback's strip shows many at once.
 const PICTURE_WIDTHS = { snapshot: 1920, small: 640 };
 const ADDRESS_CHECK_MS = 10 * SECOND_MS;
 
@@ -134,7 +134,7 @@ class Camera {
         if (!address) return;
 
         const server = (this.#server = createServer((request, response) => {
-            // The token in the address is the only credential, so a page gains nothing by being allowed to ask.
+            // Any web page may ask, since a request gets nothing without the token in its address.
             response.setHeader('Access-Control-Allow-Origin', '*');
             this.#endpoint.serve(request, response, 'local');
         }));

@@ -5,7 +5,8 @@ import { LAGOS_OFFSET_MS, MINUTE_MS, SECOND_MS } from '../../functions/shared/ti
 
 const TRY_AGAIN_MS = 20 * SECOND_MS;
 const OFFER_AGAIN_MS = 10 * MINUTE_MS;
-// After a power cut, the router usually has the internet again within this time, and with it the bridge has a clock.
+// A bridge that starts without the time leaves timed PINs alone for this long, and then takes them off. After a power
+// cut, the internet and with it the time are usually back sooner.
 const CLOCK_WAIT_MS = 5 * MINUTE_MS;
 
 /** A PIN's dates and hours as a lock keeps them, in its local time. */
@@ -26,8 +27,8 @@ const limitsOf = ({ validFrom, validTo, weekly = null }) => ({
  * - `written`: the limits that have been read back from that slot, as text, or null
  * - `isDeleted`: somebody has deleted or replaced it, at the lock or in its maker's app. It is not put back until the app
  *   next asks
- * - `removeAt`: only if the lock has no schedule for it, so that the bridge puts it on and takes it off. It is the end
- *   of the earliest opening after which the PIN has not been seen to be off the lock
+ * - `removeAt`: only if the lock has no schedule for it, so that the bridge puts it on and takes it off. It is when the
+ *   PIN is next due off the lock, and it does not move on until the PIN has been seen to be off
  */
 export class GuestPins {
     #device;

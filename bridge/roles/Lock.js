@@ -39,7 +39,7 @@ class Lock {
         const { clock, outside, client } = this.#device;
         const timedPins = this.#pins.timed();
         const events = this.#memory.entries.slice(0, MAX_EVENTS).map(({ stamp, ...entry }) => {
-            // Kept, because the server knows a repeat by its time.
+            // The time is worked out once and stored, because the server recognises a repeated entry by its time.
             stamp.at ??= clock.timeOf(stamp);
             return { ...entry, at: stamp.at ?? 0 };
         });
@@ -77,7 +77,7 @@ class Lock {
 
     review() {
         const { clock, isReachable } = this.#device;
-        // A lock runs on batteries, so its PINs can be used or changed while the bridge cannot hear it.
+        // Every PIN is read back after a break, because a lock runs on batteries and may have been used meanwhile.
         if (isReachable && this.#listeningSinceMs === null) this.#pins.doubt('all');
         this.#listeningSinceMs = isReachable ? (this.#listeningSinceMs ?? clock.uptimeMs()) : null;
         if (clock.now() >= this.#logRequest?.at) this.#logRequest.resolve();

@@ -36,7 +36,10 @@ export const detectorRole = (kind, hazard) => ({
             if (inAlarm !== isSounding) device.alarm.onHazard(device, (isSounding = inAlarm));
         }
 
-        /** An alarm is sent before it is saved. If the power failed in between, the older reading must not clear it. */
+        /**
+         * After a start, takes over an alarm that the server shows and the disk lacks. An alarm is sent before it is
+         * saved, and if the power failed in between, the older reading must not clear it.
+         */
         function follow({ inAlarm }) {
             if (inAlarm && isReadingStored && !memory.owesAllClear) device.reading[hazard] = memory.owesAllClear = true;
             isReadingStored = false;
@@ -83,7 +86,7 @@ export const sirenRole = {
     create(device) {
         const { clock } = device;
         let soundsUntilMs = 0;
-        // What the bridge itself wants of the siren, and has yet to get through to it.
+        // The bridge's own command to the siren while the server cannot be reached, and when to try it next.
         let unasked = null;
 
         /** The siren is given the duration, so that it stops by itself if the bridge loses power. */

@@ -6,7 +6,7 @@ import { fragmentsOf } from './recordedFiles.js';
 import { MINUTE_MS, SECOND_MS } from '../../functions/shared/time.js';
 
 const FILE_MS = MINUTE_MS;
-// Whoever cuts the power is in the last seconds of video, so those must not wait in memory.
+// Video is flushed to the disk this often, because the last seconds before a power cut may show who caused it.
 const FLUSH_MS = 3 * SECOND_MS;
 // A disk that has hung must not fill the memory.
 const MOST_WAITING = 20;

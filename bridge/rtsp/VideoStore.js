@@ -7,9 +7,9 @@ import { pictureOf, writeClip } from './ffmpeg.js';
 import { videoIn } from './recordedFiles.js';
 import { Recorder } from './Recorder.js';
 
-// The bridge must always be able to save its own state, and a clip.
+// This much of the disk is left free, so that the bridge can always save its own state, and a clip.
 const LEFT_FREE_BYTES = 1e9;
-// A player asks for a clip again with each range of bytes.
+// The last few clips are kept, because a player asks for a clip again with each range of bytes.
 const KEPT_CLIPS = 4;
 const MOST_WAITING = 40;
 
@@ -29,7 +29,8 @@ export class VideoStore {
     #budgetBytes;
     #recorders = new Map();
     #clips = new Map();
-    // An alert's picture does not wait behind somebody who is looking through yesterday.
+    // The queues are separate, so that an alert's picture does not wait behind somebody who is looking through
+    // yesterday.
     #turns = { present: oneAtATime(), past: oneAtATime(), pruning: oneAtATime() };
 
     constructor({ folder, budgetBytes }) {

@@ -75,8 +75,8 @@ function shortenFirstFrame(samples) {
 }
 
 /**
- * Yields `{ header, samples }` from the RTSP stream at `url`, several times a second, with each key frame at the start
- * of its own. `onGlimpses` is given the bytes of small grey pictures. It ends only by throwing, with a `reason`.
+ * Yields `{ header, samples }` from the RTSP stream at `url`, several times a second. A key frame is always the first
+ * of its `samples`. `onGlimpses` is given the bytes of small grey pictures. It ends only by throwing, with a `reason`.
  */
 export async function* capture(stream, signal) {
     const { child, ended } = run(captureArgs(stream), signal);

@@ -9,7 +9,7 @@ const LOCK_HEARTBEAT_SEC = 1500;
 // A sleeping lock collects its messages every 7.5 s at the slowest, and Zigbee2MQTT gives up after 10.
 const ANSWER_LIMIT_MS = 12 * SECOND_MS;
 const STILL_NEWS_MS = MINUTE_MS;
-// The message that movement has ended can be lost, and that must not hide the next movement.
+// After this long, movement counts as new, because the message that the last one ended can be lost.
 const SAME_MOVEMENT_MS = 3 * MINUTE_MS;
 const NO_USER = 0xffff;
 
@@ -20,8 +20,8 @@ const timeOf = ({ last_seen: lastSeen }) => (lastSeen ? new Date(lastSeen).getTi
 const isCalm = (reading) => !Object.values(reading).some((value) => value === true || value === 'jammed');
 
 /**
- * One device of Zigbee2MQTT, which also publishes what it merely remembers, so the work here is to tell what is new. Its
- * stored `memory` holds the `lastSeen` of its latest message, and whatever its keypad keeps.
+ * One Zigbee device. Zigbee2MQTT publishes remembered states as well as new ones, so most of the work here is telling
+ * them apart. The stored `memory` holds the `lastSeen` of the device's latest message, and whatever its keypad keeps.
  */
 export class ZigbeeDevice {
     isReachable = true;
@@ -34,7 +34,8 @@ export class ZigbeeDevice {
     #movementEndsMs = 0;
     // Whether its next message is the first since the bridge or Zigbee2MQTT started.
     #isFirst = true;
-    // The cache is filtered as a message leaves, so the first message after `filtered_cache` is set still repeats it.
+    // Whether its next message may repeat values from Zigbee2MQTT's cache. The first message after `filtered_cache` is
+    // set still does, because the cache is filtered only as a message leaves.
     #mayRepeat = true;
 
     constructor(id, link) {
@@ -56,7 +57,10 @@ export class ZigbeeDevice {
         });
     }
 
-    /** For many sensors, Zigbee2MQTT ends a movement by a timer of its own, which a restart loses. */
+    /**
+     * Forgets any movement when Zigbee2MQTT restarts. For many sensors it ends a movement by a timer of its own, which
+     * a restart loses.
+     */
     onRestart() {
         this.#isFirst = true;
         this.#movementEndsMs = 0;

@@ -8,7 +8,7 @@ const refusal = (reason) => Object.assign(new Error(`The lock refused the PIN: $
 
 const isEnabled = ({ status }) => status === 'enabled';
 
-// No guest PIN is one repeated digit, so that can only be a mask.
+// Some locks hide a PIN behind stars or zeros. No guest PIN is one repeated digit, so that can only be such a mask.
 const isMask = (shown) => !/^\d+$/.test(shown) || /^(\d)\1*$/.test(shown);
 
 const isFilled = ({ status }) => status !== 'available';
@@ -23,7 +23,7 @@ const isFilled = ({ status }) => status !== 'available';
  */
 export class ZigbeeKeypad {
     pinLength = 6;
-    // A use during a power cut is never heard of, so the bridge could neither end such a PIN nor say that it had not.
+    // The bridge never hears of a PIN that is used during a power cut, so it cannot promise that one works only once.
     takesOneTimePins = false;
 
     #line;
@@ -50,7 +50,8 @@ export class ZigbeeKeypad {
             }
         }
         if (!hasAnswered) throw silence;
-        // This throws if the silence was the lock's own.
+        // A slot may have gone unanswered because the lock is out of reach, and not because it is full. This throws if
+        // so.
         await this.#line.refresh();
         throw refusal('full');
     }
@@ -62,7 +63,7 @@ export class ZigbeeKeypad {
         await set({ user, user_type: 'unrestricted', user_enabled: true, pin_code: digits });
         const slot = await this.#readExpecting(user, isEnabled);
         const showedDigits = slot.pin_code === digits;
-        // A lock gives no reason, but this is what it does with a PIN that it has already, or of a length that it lacks.
+        // A lock silently ignores a PIN that it already has, or whose length it does not accept.
         if (!isEnabled(slot) || !(showedDigits || isMask(slot.pin_code))) throw refusal('notTaken');
         slots[user].showedDigits = showedDigits;
         await save();

@@ -11,7 +11,7 @@ const STARTING_MS = 20 * SECOND_MS;
 const ASK_AGAIN_MS = 20 * MINUTE_MS;
 const RESPONSE = 'bridge/response/';
 
-// Version 1 could send the bare word.
+// Version 1 of Zigbee2MQTT could send just "online" or "offline", in place of an object.
 const saysOnline = (message) => (message?.state ?? message) !== 'offline';
 
 /**

@@ -74,7 +74,10 @@ export class ZigbeeSettings {
         else if (name === 'options' && response.data?.restart_required) this.#restartOnce();
     }
 
-    /** Its environment can overrule a setting for good, and it hears no alarm while it restarts. */
+    /**
+     * Restarts Zigbee2MQTT at most once. Its environment variables can overrule a setting however often it restarts,
+     * and it hears no alarm meanwhile.
+     */
     #restartOnce() {
         if (!this.#hasRestarted) this.#ask('restart');
         this.#hasRestarted = true;

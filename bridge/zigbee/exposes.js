@@ -1,11 +1,13 @@
 /** Works out what a device is from the `exposes` of its Zigbee2MQTT definition, and reads its messages by them. */
 
-// A flag gives no percentage, and this one is low enough for anybody's warning.
+// This is reported for a device that says only that its battery is low. It is low enough to set off the warning.
 const LOW_BATTERY_PCT = 10;
 const PUBLISHED = 1;
 const SETTABLE = 2;
 
-/** For each role: the names of a binary expose that gives it, and of an enum whose "alarm" or other value does. */
+/**
+ * For each role, the names of the exposes that sense it: a `binary` one, or a `choice` among values such as "alarm".
+ */
 const SENSES = {
     smoke: { binary: /^smoke(_alarm_1)?$/, choice: /^smoke_state$/ },
     gas: { binary: /^gas(_alarm_1)?$/, choice: /^gas_sensor_state$/ },

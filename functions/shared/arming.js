@@ -93,8 +93,8 @@ export const guardsHouse = ({ kind }) => DEVICE_KINDS[kind].group === 'sensors' 
 export const canBeArmed = (device) => guardsHouse(device) || device.kind === 'tracker';
 
 /**
- * Whether this device could ever set off a break-in alarm. One that is no sensor or lock does so only by reporting
- * tampering. A bridge never reports its own, and passes on that of such a device only over Zigbee.
+ * Whether this device could ever set off a break-in alarm. Any device but a sensor or a lock does so only by reporting
+ * that it was tampered with. A bridge never reports that of itself, and passes it on only for a Zigbee device.
  */
 export function canRingForBreakIn(device) {
     if (guardsHouse(device)) return true;
@@ -144,7 +144,10 @@ const scheduledMode = (schedule, at) =>
         (mode) => mode === 'off' || schedule.some((entry) => entry.mode === mode && nextShift(entry, at).from <= at),
     );
 
-/** Somebody who comes home late and ends Away must not leave the home unarmed for the rest of a scheduled Night. */
+/**
+ * Whether the schedule asks for Night at that time. Somebody who comes home late and ends Away must not leave the home
+ * unarmed for the rest of it.
+ */
 export const isScheduledNight = ({ schedule }, at) => scheduledMode(schedule, at) === 'night';
 
 /** The first time after `at` when one of the schedule's entries starts or ends, or null if it has none. */

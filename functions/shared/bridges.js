@@ -15,13 +15,19 @@ export const MAX_ADDED_AT_ONCE = 50;
 
 export const isBehindBridge = (bridge) => (device) => device.via?.bridgeId === bridge.id;
 
-/** For `guestPins`, `selfTest` and `sensitivity`, which firmware always has and a device behind a bridge may lack. */
+/** Whether a device has `guestPins`, `selfTest` or `sensitivity`. Only one behind a bridge can lack them. */
 export const offers = (device, capability) => !device.via || supports(device, capability);
 
-/** A mere sign of life is stored on the bridge's document, so that a routine sync writes no document for each device. */
+/**
+ * When a device was last heard. A sign of life that brings no news is stored only on its bridge, so that a routine sync
+ * need not write every device.
+ */
 export const lastHeardAt = ({ id, lastSeenAt }, bridge) => Math.max(lastSeenAt, bridge?.bridge.heardAt[id] ?? 0);
 
-/** A device behind a bridge may have been quiet for hours before the bridge went offline, and was watched until then. */
+/**
+ * When a device stopped being watched. For one that went offline with its bridge, that is when the bridge did, even if
+ * the device had been quiet for hours.
+ */
 export const offlineSince = (device) => device.lostWithBridgeAt ?? device.lastSeenAt;
 
 export const foundIdSchema = z.string().min(1).max(140);

@@ -68,7 +68,7 @@ export const recordingsSchema = z.object({
     recordings: z.array(recordingSchema).max(MAX_RECORDINGS_A_DAY),
 });
 
-/** A link holds only while each end names the other, so removing or relinking either one ends it. */
+/** A dash cam and a tracker are linked only while each names the other, so removing or relinking either ends it. */
 export const areLinked = (dashCam, tracker) =>
     dashCam.camera?.trackerId === tracker.id && tracker.dashCamId === dashCam.id;
 

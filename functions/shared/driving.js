@@ -44,5 +44,5 @@ export function firstMomentOutside({ from, to }, { startAt, endAt }) {
 
 export const isNightTrip = (trip) => firstMomentOutside(DAYTIME, trip) !== null;
 
-/** Compared as it is shown, so that nobody reads that 100 km/h is over a limit of 100. */
+/** The speed is rounded first, as the app shows it, so that nobody reads that 100 km/h is over a limit of 100. */
 export const isOverLimit = ({ onSpeed, speedLimitKmh }, kmh) => onSpeed && Math.round(kmh) > speedLimitKmh;

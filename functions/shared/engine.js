@@ -6,7 +6,7 @@ export const COMMAND_LIFE_MS = 30 * SECOND_MS;
 
 export const isUnderway = (command) => command?.status === 'checking' || command?.status === 'sent';
 
-/** A restore stays on offer until the tracker answers, however long that takes. */
+/** Whether this is a restore that the tracker has not answered. It is offered until it has, however long that takes. */
 export const awaitsRestore = (command) =>
     command?.action === 'restore' && (command.status === 'sent' || command.reason === 'noAnswer');
 
@@ -16,7 +16,10 @@ export const isEngineCut = ({ vehicle: { engine } }) => engine.cut && !engine.in
 /** It was cut when last heard of, or a cut has gone unanswered. False for every other kind of device. */
 export const mayEngineBeCut = ({ vehicle }) => Boolean(vehicle?.engine.cut || vehicle?.engine.inDoubt);
 
-/** A tracker can lose its engine control, but never the way back from a cut. */
+/**
+ * Whether a tracker may be sent this command. One that has lost its engine control may still be sent a restore, so that
+ * no engine is left cut.
+ */
 export const takesCommand = (device, action) =>
     supports(device, 'engineControl') ||
     (action === 'restore' && mayEngineBeCut(device) && Boolean(device.traccar?.host));

@@ -44,7 +44,10 @@ const SHOWN_BY_GROUP = { detectors: 'everybody', vehicles: 'owner' };
 export const homeIdOf = (device) => device.homeId ?? device.ownerId;
 export const shownToOf = (device) => device.shownTo ?? SHOWN_BY_GROUP[DEVICE_KINDS[device.kind].group] ?? 'family';
 
-/** A device as a break-in shows it, since that rings everybody. One that only the owner is shown goes by its kind. */
+/**
+ * A device as everybody in the home may see it during a break-in. If it is private to the owner, its kind replaces its
+ * name and its place is left out.
+ */
 export function asShownToAll(device) {
     const unnamed = shownToOf(device) === 'owner' && { name: DEVICE_KINDS[device.kind].label, place: '' };
     return { ...device, ...unnamed, shownTo: 'everybody' };

@@ -36,7 +36,7 @@ export const INCIDENT_KINDS = {
             cylinder: 'Close the cylinder if safe.',
         },
         neighbourAdvice: 'Warn them or call 112. No doorbell or flame.',
-        // Such an alarm says only once that it has stopped, and that call can be lost.
+        // A person may end it for hardware with no heartbeat, whose one message that the alarm has stopped can be lost.
         canEndWhileActive: reportsAlarmsOnly,
         soundsSirens: true,
     },

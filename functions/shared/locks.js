@@ -94,7 +94,7 @@ export function guestPinSchema(device, clock) {
         });
 }
 
-/** A PIN's dates with a later end. Days that are over are dropped from its start, where it would pass 365 days. */
+/** A PIN's dates with a later end. If it would then last over 365 days, its start moves forward, but never past now. */
 export const extendedDates = ({ validFrom }, validTo, now) => ({
     validFrom: Math.max(validFrom, Math.min(now, validTo - MAX_VALID_MS)),
     validTo,
@@ -123,7 +123,10 @@ export const isKnownShut = (password) =>
 export const needsShuttingOut = (password) =>
     password.asked.state !== 'active' && !isOffTheLock(password) && !isKnownShut(password);
 
-/** A lock ends a PIN at its date by itself, unless a bridge must take it off, and has yet to say that it has. */
+/**
+ * The time after which a PIN surely cannot open the door. That is its end date, which the lock keeps by itself. There
+ * is no such time while a bridge has yet to say that it took the PIN off.
+ */
 export const doubtEndsAt = ({ validTo, removeAt }) => (removeAt ? LATEST_TIME : validTo);
 
 export const mayStillOpen = (password, now) =>

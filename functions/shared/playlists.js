@@ -28,7 +28,7 @@ export const usesLeadIns = (segments) => segments.some(({ leadInBytes }) => lead
 
 export const needsLeadIn = ({ leadInBytes, hasLeadIn }) => leadInBytes > 0 && !hasLeadIn;
 
-/** Waiting for the next key frame is quicker than relaying a very large lead-in. */
+/** Whether a segment has a lead-in that is small enough to relay. For a larger one, the next key frame comes sooner. */
 export const isLeadInRelayed = ({ size, leadInBytes }) =>
     leadInBytes > 0 && size + leadInBytes <= MOST_RELAYED_START_BYTES;
 

@@ -47,7 +47,8 @@ export const sosReportSchema = z.object({
         .transform((fixes) => fixes.filter(Boolean).slice(-MAX_FIXES_PER_REPORT)),
 });
 
-// An SOS may be forgotten, or ended with no data to say so, and alarms must not stay silent all night.
+// An SOS silences alerts for at most this long. It may have been forgotten, or ended while the phone was offline, and
+// alarms must not stay silent all night.
 const SOS_SILENCE_MS = 2 * HOUR_MS;
 const DANGERS_TO_LIFE = ['gas', 'smoke', 'carbonMonoxide'];
 
@@ -89,7 +90,9 @@ export function thinTrail(points, max) {
     return kept;
 }
 
-/** A phone that lies still adds nothing, so a long wait does not crowd out the way there. */
+/**
+ * Adds fixes to a trail, and skips those where the phone lay still, so that a long wait does not crowd out the route.
+ */
 export function extendTrail(trail, fixes, max) {
     const points = [...trail];
     for (const { lat, lng, at } of fixes) {

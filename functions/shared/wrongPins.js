@@ -17,7 +17,10 @@ export function afterWrongPin(tries, now) {
     return { count, waitUntil: now + waitAfter(count) };
 }
 
-/** A flat battery can set a phone's clock back by years, which must not lengthen the wait. */
+/**
+ * How long to wait before the next try. A wait that is impossibly long is ignored, because a flat battery can set a
+ * phone's clock back by years.
+ */
 export function pinWaitMs({ count, waitUntil }, now) {
     const leftMs = waitUntil - now;
     return leftMs > 0 && leftMs <= waitAfter(count) ? leftMs : 0;

@@ -6,7 +6,10 @@ import { SECOND_MS } from '../../../functions/shared/time.js';
 
 const STILL_WAITS_MS = [0, 2, 10, 30, 60].map((seconds) => seconds * SECOND_MS);
 
-/** A camera's events, kept until a report of them is answered. Each one's still follows, so it delays no alert. */
+/**
+ * Keeps a camera's events until the server has answered a report of them. Their stills are uploaded afterwards, so that
+ * no alert waits for a picture.
+ */
 export class EventQueue {
     #camera;
     #waiting;
@@ -16,7 +19,9 @@ export class EventQueue {
         this.#waiting = saved;
     }
 
-    /** An event that outlives a restart has lost its age, and takes its still from the recording. */
+    /**
+     * What is kept through a restart. An event's age and still are not, so its still is then taken from the recording.
+     */
     get saved() {
         return this.#waiting.map(({ id, type, at }) => ({ id, type, at }));
     }
@@ -26,7 +31,7 @@ export class EventQueue {
         const id = randomBytes(8).toString('hex');
         this.#waiting.push({ id, type, at, notedAt: performance.now(), still: this.#takeStill() });
         if (this.#waiting.length <= MAX_CAMERA_EVENTS) return;
-        // In a long outage, motion gives way before a doorbell or an impact does.
+        // When a long outage fills the queue, motion is dropped before a doorbell or an impact is.
         const oldestMotion = this.#waiting.findIndex((event) => event.type === 'motion');
         this.#waiting.splice(Math.max(0, oldestMotion), 1);
     }

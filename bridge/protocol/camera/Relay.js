@@ -19,7 +19,8 @@ export class Relay {
     #running = new AbortController();
     // By name: each loop that is running, and whether it has been `wantedAgain` since it last called the server.
     #loops = new Map();
-    // Answers that take several pieces, by the number of the ask that began them, so that the pieces fit together.
+    // Each answer that is sent in several pieces is kept here, by the number of its first ask, so that all its pieces
+    // are cut from the same file.
     #files = new Map();
     #laterPieces = Promise.resolve();
     #lastAsk = 0;
@@ -53,7 +54,7 @@ export class Relay {
                 signal: AbortSignal.any([signal, AbortSignal.timeout(CALL_LIMIT_MS)]),
             });
 
-        // The server's "no more" can cross with its next "start", which must then win.
+        // The server's "no more" can arrive just after its next "start", and the loop must then go on.
         while (loop.wantedAgain && !signal.aborted) {
             loop.wantedAgain = false;
             try {
@@ -78,7 +79,8 @@ export class Relay {
             const segments = segmentsToSend((await source.segments(view)) ?? [], sent.segment);
             if (segments.length === 0) {
                 await sleep(SEGMENT_CHECK_MS);
-                // A source that has hung sends nothing, so it never hears that the viewers have gone.
+                // With nothing to upload, no reply will say that the viewers have gone, so this stops when the relay
+                // closes.
                 return this.#loops.has('asks');
             }
 

@@ -13,7 +13,7 @@ const ANSWERS = {
     async playlist(camera, { view, query: { player } }) {
         const kept = (await camera.source.segments(view)) ?? [];
         if (kept.length === 0) return null;
-        // A lead-in takes a while to fetch, and what follows it must still be listed by then.
+        // With lead-ins every segment is listed, so that the next is still there after a player's slow first fetch.
         const segments = usesLeadIns(kept) ? kept : kept.slice(-LISTED_SEGMENTS);
         const first = newStartFor(player, camera.starts, segments);
         if (first) camera.starts = withStart(camera.starts, { player, seq: first.seq });

@@ -9,13 +9,16 @@ import { isEnoughToStart, isLeadInRelayed } from '../../../functions/shared/play
 export function segmentsToSend(segments, sent) {
     const sentIndex = segments.findIndex(({ seq, at }) => seq === sent?.seq && at === sent.at);
     const unsent = segments.slice(sentIndex + 1);
-    // A jump to anything but a key frame would take a lead-in, which holds more than the jump saves.
+    // It skips ahead only to a key frame. Any other segment needs a lead-in, which is larger than what is skipped.
     const mayJumpTo = ({ leadInBytes }) => sentIndex < 0 || !leadInBytes;
     const from = unsent.findLastIndex((segment, index) => mayJumpTo(segment) && isEnoughToStart(unsent.slice(index)));
     return unsent.slice(Math.max(0, from));
 }
 
-/** A `segment` of `view` as a file to pack, or null if it has gone. One that `isFirst` follows nothing that was sent. */
+/**
+ * A `segment` of `view` as a file to pack, or null if it has gone. `isFirst` means that the segment before it was not
+ * sent, so it may need its lead-in.
+ */
 export async function fileOf(source, view, segment, isFirst) {
     const { seq, at, durationMs, leadInBytes } = segment;
     const hasLeadIn = isFirst && isLeadInRelayed(segment);

@@ -56,7 +56,10 @@ const setMode = {
     },
 };
 
-/** Either of these could switch off what a mode is watching, so while one is on they take the same proof as lowering it. */
+/**
+ * Makes an action that saves a setting. While the home is armed it takes the safety PIN or a fingerprint, because a new
+ * schedule or a sensor's new choice could otherwise be used to switch the alarm off.
+ */
 const setting = (schema, save) => ({
     schema: schema.extend(PROOF_FIELDS),
     async run(tx, { pin, fingerprintKey, ...input }, caller) {

@@ -21,8 +21,9 @@ async function listInActivity(tx, homeRef, data) {
 }
 
 /**
- * Nobody was shown what is open or offline, as a person is when they arm the home themselves. The owner's private devices
- * get a notice of their own, so that they neither hide a gap from family nor are counted in theirs.
+ * Tells the household what was open or offline when the schedule armed the home, since nobody was at the screen to see
+ * that. The owner's private devices get a separate notice, so that family hear of every gap that they may see, and of
+ * no other.
  */
 async function tellOfGaps(tx, { homeId }, devices, mode) {
     const gaps = gapsIn(devices, mode);

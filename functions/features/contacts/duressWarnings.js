@@ -54,8 +54,8 @@ export const warningWords = (warning, phone) =>
     warning?.phones.includes(phone) ? { body: threatText(warning.facts, warning) } : null;
 
 /**
- * The words that replace a text which would make a warned contact think that the danger is over, and call. Null if this
- * number is under no warning.
+ * A text which reminds a warned contact that the threat may not be over. It is sent in place of any text that would
+ * make them think that all is well, and call. Null if this number has not been warned.
  */
 export async function threatReminder(tx, userId, { phone: to, deed }) {
     const [vault, profile] = await Promise.all([tx.get(vaultPath(userId)), tx.get(userPath(userId))]);

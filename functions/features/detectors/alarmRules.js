@@ -65,8 +65,9 @@ export const isOfToldAlarm = ({ toldFrom, toldThrough, newest }, report) =>
     !comesAfter(report, toldThrough) && !comesAfter(toldFrom ?? newest.alarm, report);
 
 /**
- * A report that was held up is covered by the last alarm that was told. Once it is too late for that, only a repeat of
- * that very alarm is, and not after a silence, in which a brown-out may have brought the same counters round again.
+ * Whether the household has already been told of the alarm in this late report. Soon after an all-clear, that is true
+ * of any report numbered before it, since those may still be on their way. Later, it is true only of a report from that
+ * same alarm. Even that counts as new after a silence, because a brown-out can make a detector reuse its numbers.
  */
 function isTold(state, report, now) {
     if (now - state.toldAt < LONGEST_DELAY_MS) return !comesAfter(report, state.toldThrough);

@@ -33,7 +33,10 @@ export const setBeacon = {
     },
 };
 
-/** A refusal would give a duress PIN away, so the tracker goes, and the link keeps where it last was. */
+/**
+ * Copies a tracker's last position into a duress warning's link, before the tracker is removed. The removal cannot be
+ * refused, because that would show a robber that a duress PIN has been typed.
+ */
 async function keepLastPlace(tx, linkPath, device) {
     if (!(await tx.get(linkPath))) return;
     const last = { ...beaconOf(device, await tx.get(vehiclePath(device, 'live'))), removedAt: tx.now };

@@ -50,7 +50,10 @@ export const setDrivingAlerts = vehicleAction({
     run: (tx, drivingAlerts, { device }) => advance(tx, device, { changes: { drivingAlerts } }),
 });
 
-/** Some trackers say that the power was cut, but never that it is back. One that is still without it says so again. */
+/**
+ * Lets a person clear the warning, because some trackers never say that the power is back. If it is still off, the next
+ * report that says so brings the warning back.
+ */
 export const clearPowerWarning = vehicleAction({
     schema: z.object({}),
     run: (tx, _input, { device }) => advance(tx, device, { changes: { powerLost: false } }),

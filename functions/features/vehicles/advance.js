@@ -11,9 +11,10 @@ import { emit } from '../notifications/emit.js';
 
 export const DUE_TASK = 'vehicles.due';
 
-// A crossing or an engine command falls due this soon. The end of a trip does not, and can wait behind other upkeep.
+// A deadline that is this close, as for a geofence crossing or an engine command, gets a timer in the urgent queue. A
+// later one, as for the end of a trip, gets one in an upkeep queue.
 const URGENT_WITHIN_MS = 2 * MINUTE_MS;
-// Well before the end of a trip would count as urgent, so that its timer stays out of the alarms' queue.
+// A deadline that is this close always gets its timer. Left any longer, it would be urgent and crowd the alarms' queue.
 const ALWAYS_TIMED_WITHIN_MS = 2 * URGENT_WITHIN_MS;
 
 /** During a theft no deadline can wait, and nor can the end of a trip that will arm the vehicle. */
@@ -52,7 +53,10 @@ function asIfUnarmed(event) {
     return event.data.trigger === 'powerLost' ? { type: 'trackerPowerLost' } : [];
 }
 
-/** Takes back a theft that began only because the timer which ends Night is late. */
+/**
+ * Cancels a new theft if only Night had armed the vehicle and Night should already have ended. That happens when the
+ * schedule's timer is late, and somebody drives off in the morning.
+ */
 async function unlessNightIsOver(tx, device, before, { vehicle, events }) {
     const restsOnNight = vehicle.theft && !before.theft && vehicle.isNight && !vehicle.armedByHand;
     if (!restsOnNight || vehicle.theft.since < (await nightEndsAt(tx, device))) return { vehicle, events };
@@ -62,7 +66,10 @@ async function unlessNightIsOver(tx, device, before, { vehicle, events }) {
     };
 }
 
-/** A guess, from the fixes as they were sent. It decides only what is read early, along with the vehicle's track. */
+/**
+ * Guesses whether this report will begin a theft, so that what a theft needs can be read early. A wrong guess changes
+ * only how fast the alarm rings.
+ */
 const looksLikeTheft = (vehicle, { state, positions }) =>
     isArmed(vehicle) && !vehicle.theft && (state?.ignition || positions?.some((fix) => fix?.speedKmh > 0));
 
@@ -86,7 +93,7 @@ export async function advance(tx, device, { changes, ...report }) {
     await callFamilies(tx, saved, 'onVehicleChange', vehicle);
 }
 
-/** A tracker that has gone offline is not looked at again, so a deadline that was left to wait now needs its timer. */
+/** Sets the timer that `setTimer` may have put off in the hope of another report, since none is coming now. */
 export async function onOffline(tx, device) {
     const vehicle = await loadVehicle(tx, device);
     restartReports(tx, device);

@@ -18,7 +18,7 @@ import { emit } from '../notifications/emit.js';
 
 // Starting a car, driving it off and pulling its tracker out are one event, and ring once.
 const ONE_EVENT_MS = 5 * MINUTE_MS;
-// An alarm that nobody ended has used up its texts, so it must not take in the next night's.
+// After this long, a new sign begins a new incident, because an old one that nobody ended has used up its texts.
 const STALE_MS = 6 * HOUR_MS;
 
 const scopeOf = ({ ownerId, id }, kind) => ({ ownerId, kind, subjectId: id });

@@ -31,7 +31,7 @@ export function dispatchCommand(tx, device, before, engine) {
 }
 
 export async function desiredCommands(tx, device) {
-    // A held sync watches only the device, and its copy of the command says whether the rest is worth reading.
+    // The device's copy of the command is looked at first, so that a held sync reads the vehicle only when it must.
     const copy = device.vehicle.engine.command;
     const command =
         (isUnderway(copy) || awaitsRestore(copy)) && deliverableCommand(await loadVehicle(tx, device), tx.now);

@@ -56,7 +56,10 @@ async function followMode(tx, device, change) {
     await advance(tx, device, { changes: followNight(vehicle, isNight, tx.now, { isScheduled }) });
 }
 
-/** A theft notices silence by itself, on a timer that is never behind upkeep. */
+/**
+ * Warns that an armed vehicle has gone silent. During a theft, `noteTheftSilence` does that instead, on an urgent
+ * timer.
+ */
 async function onSilence(tx, device) {
     const { arming, theft } = device.vehicle;
     if (arming?.armedAt && !theft) await emit(tx, device, 'armedVehicleSilent', { since: device.lastSeenAt });

@@ -6,7 +6,8 @@
  * - `vehicle/limits` holds the geofences, the driving alerts and all else that seldom changes.
  * - The device's `vehicle` field is a copy of the little that Home shows. A routine report leaves it alone.
  *
- * The first two tell where it has been, which staff may not know. One that they are shown also has `vehicle/position`.
+ * Staff may not read the first two, which tell where it has been. So a vehicle that is shown to staff has a fourth
+ * document, `vehicle/position`, which says only where it is now.
  */
 import { isDeepStrictEqual } from 'node:util';
 
@@ -61,7 +62,8 @@ export const NEW_VEHICLE = {
 
 // What every report changes on a device. While the device's document is left alone, `live.contact` has the latest.
 const CONTACT_FIELDS = ['lastSeenAt', 'lastReport', 'holdCount', 'pace'];
-// The device's copy of the position is all that a phone has if it goes offline before the vehicle's screen is opened.
+// How often the position is copied to the device even when there is no other news. That copy is all that a phone has if
+// it goes offline before the vehicle's screen is opened.
 const REFRESH_MS = { driving: 4 * MINUTE_MS, atRest: 10 * MINUTE_MS };
 
 const livePath = (device) => vehiclePath(device, 'live');
@@ -113,7 +115,7 @@ export function saveVehicle(tx, device, vehicle) {
         // The rules' working state. As one text it costs a phone a third of what it would as fields.
         memory: JSON.stringify({ ...memory, history }),
     });
-    // Every change to a vehicle writes the live document, so that one guards the limits too.
+    // The commit need not check the limits, because every change to them writes the live document too.
     tx.serialiseOn(livePath(device));
     const limits = { geofences, drivingAlerts, drivingTold, nightSpots, description };
     tx.set(limitsPath(device), { id: 'limits', deviceId: device.id, ...limits });
@@ -128,10 +130,16 @@ export function createVehicle(tx, device, fields) {
     saveVehicle(tx, device, { ...NEW_VEHICLE, ...fields });
 }
 
-/** A report that is under way does not look at the device again, but it cannot commit without the live document. */
+/**
+ * Deletes the live document together with the device, so that a report which is being handled fails at its commit. A
+ * routine report's commit checks only the live document, and would not notice that the device had gone.
+ */
 export const forgetVehicle = (tx, device) => tx.delete(livePath(device));
 
-/** For the same reason, such a report hears that its tracker has gone offline only if the live document changes too. */
+/**
+ * Touches the live document, so that a report which is being handled runs again and sees that its tracker has been
+ * marked offline.
+ */
 export function restartReports(tx, device) {
     if (tx.current(livePath(device))) tx.serialiseOn(livePath(device));
 }
@@ -153,7 +161,7 @@ function newsOf({ vehicle: { position, ...vehicle }, ...device }) {
 export function skipDeviceWriteIfRoutine(tx, before) {
     if (!isDeepStrictEqual(newsOf(tx.current(devicePath(before))), newsOf(before))) return;
     tx.set(devicePath(before), before);
-    // A message goes to those whom the device is shown to, so that must not have changed meanwhile.
+    // The commit checks the device only if a message is being sent, since the device says who may receive it.
     if (tx.tries.length === 0) tx.skipCheck(devicePath(before));
 }
 

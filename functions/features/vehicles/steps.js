@@ -29,7 +29,7 @@ const JUMP_HELD_MS = 15 * SECOND_MS;
 const LATE_NEWS_MS = 2 * DAY_MS;
 const LONGEST_UPLOAD_MS = 5 * MINUTE_MS;
 
-/** The newest fix as the tracker sent it, with no speed of ours. */
+/** The newest fix as the tracker sent it, without any speed that the server worked out for it. */
 const newestFixOf = ({ jump, position }) =>
     jump?.fix ?? (position?.derived ? { ...position, speedKmh: null } : position);
 
@@ -68,7 +68,10 @@ const crossFences = ({ geofences, lagMs }, { previous, fixes, now }) => ({
     geofences: geofences.map((fence) => awaitBacklog(fence, seeFixes(fence, previous, fixes), { lagMs, now })),
 });
 
-/** Many trackers come out of a dead zone with where they are now, and only then send the way there. */
+/**
+ * Notes the span of any fixes that arrived out of order, so that `crossFencesLate` can check them once all have come.
+ * Many trackers come out of a dead zone with where they are now, and only then send the way there.
+ */
 function gatherLateFixes({ geofences, lateFixes }, { reported, previous, now }) {
     const late = reported.filter(({ at }) => at < previous?.at && now - at < LATE_NEWS_MS);
     if (late.length === 0 || geofences.length === 0) return {};

@@ -76,7 +76,7 @@ export async function storeFixes(tx, device, newestLogbook, fixes) {
     const hoursToDo = [...arrivals.keys()];
     const ended = [];
     const staleIds = [];
-    // The logbook that the last hour ended with, for as long as the stored tracks after it know another.
+    // The logbook to carry into the next hour. It is unset once it matches the one that the next track has stored.
     let changedLogbook;
     let nextTrack;
 

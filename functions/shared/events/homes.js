@@ -3,7 +3,7 @@ import { formatLagos } from '../time.js';
 
 const ABOUT_PEOPLE = { level: 'news', route: '/homes', icon: 'account-group-outline' };
 
-// They must not go on believing that they would be rung, so this is texted too.
+// This is texted too, so that somebody who no longer gets a home's alarms does not go on relying on them.
 const ALARMS_STOPPED = { level: 'security', route: '/homes', icon: 'home-off-outline', channels: { sms: true } };
 
 const ROLE_MEANS = {

@@ -70,7 +70,10 @@ function knowsNoQueue(version) {
     return major > 6 || (major === 6 && minor >= 7);
 }
 
-/** It is better learnt now than during a theft. A Traccar that will not say is given the benefit of the doubt. */
+/**
+ * Whether this Traccar account is barred from sending commands, which the owner should learn now and not during a
+ * theft. If Traccar will not say, the account is taken to be allowed.
+ */
 async function limitsCommands(server, account, settings) {
     const path = `session?token=${encodeURIComponent(account.token)}`;
     const user = await ask(server, account, path, z.looseObject({})).catch(() => null);

@@ -25,7 +25,7 @@ import { findUid } from '../../phones/records.js';
 const RINGS = 3;
 const BETWEEN_RINGS_MS = MINUTE_MS;
 
-/** Fixes who the session is about and who hears of it, so that no later edit changes its page or its texts. */
+/** Copies the owner's details and contacts into the session, so that no later edit changes its page or its texts. */
 export async function withPeople(tx, session) {
     const [vault, profile] = await Promise.all([tx.get(vaultPath(session.userId)), tx.get(userPath(session.userId))]);
     const contacts = (vault.contacts ?? []).map(({ id, name, phone }) => ({ id, name, phone, state: 'sending' }));
@@ -112,7 +112,8 @@ export const silenceMessage = {
 
 /**
  * Tells the contacts that a session has closed. The message keeps its own facts, because the owner may delete the
- * session next. A duress `warning` goes in the text's place, so that its state and timing are the text's own.
+ * session next. A duress `warning` is sent in place of the usual words, so that the phone shows the same progress for
+ * either PIN.
  */
 export function textClosing(tx, session, warning) {
     const { userId, id, status, contacts } = session;
@@ -155,7 +156,8 @@ export const closingMessage = {
         const firstTexts = shown.filter(({ recipient }) => recipient.isFirstText);
         const [vault] = await Promise.all([tx.get(vaultPath(about.userId)), tx.get(sessionPath(about))]);
         await noteOutcomes(tx, sessionPath(about), firstTexts);
-        // A later duress PIN drops a waiting text. So that this cannot be seen, any later PIN freezes `endState`.
+        // `endState` stops changing once any PIN is typed again. A duress PIN drops a waiting text, and a robber who
+        // saw that would know which PIN it was.
         if (vault?.closingSosId === about.id) await noteOutcomes(tx, sessionPath(about), shown, 'endState');
     },
 };

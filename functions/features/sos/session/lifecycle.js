@@ -80,7 +80,7 @@ export function watchSession(tx, session, at = session.lastHeardAt + SILENT_AFTE
     scheduleForSession(tx, session, 'sos.silenceDue', at);
 }
 
-/** The timer moves itself on when it fires, so that a routine report writes no deadline. */
+/** Checks whether the phone has gone silent, and sets its own next timer, so that a routine report need not. */
 export const silenceDue = sessionTask(async (tx, session) => {
     if (session.status !== 'active') return;
     const { effect, nextAt } = judgeSilence(session, tx.now);
@@ -118,7 +118,7 @@ export async function closeSession(tx, closed, { underThreat = false } = {}) {
         textClosing(tx, session, warning);
         warnLater(tx, session.userId, warning, { besides: session.contacts });
     } else {
-        // A duress warning waits for no turn. It has a limit of its own.
+        // The closing text must wait for its turn, but a duress warning goes at once. It has a limit of its own.
         await warnIfUnderThreat(tx, session.userId, underThreat, lastPlace);
     }
     tx.update(vaultPath(session.userId), { closingSosId: session.id });

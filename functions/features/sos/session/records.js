@@ -44,16 +44,18 @@ export const sessionTask = (run) => async (tx, payload) => {
 /** A session's own link, whose token the phone made. */
 export function saveLink(tx, session) {
     const { id: sessionId, userId: ownerId, shareToken, endedAt } = session;
-    // An end may be heard late, or dated by a wrong clock, and no contact should be sent a link that is already dead.
+    // If a contact has yet to be texted, the link's life is counted from now. An end may be heard late, or dated by a
+    // wrong clock, and nobody should be sent a link that has already expired.
     const allTold = session.contacts.every(({ state }) => state === 'sent');
     const expiresAt = endedAt === null ? null : (allTold ? endedAt : tx.now) + LINK_OUTLIVES_MS;
     tx.set(linkPath(shareToken), { kind: 'sos', ownerId, sessionId, expiresAt, vehicles: vehiclesFor(tx, session) });
 }
 
-// An SOS from an untrusted phone is kept apart, so that it blocks nothing.
+// An SOS from an untrusted phone is stored under another name, because `activeSosId` blocks some of the owner's
+// changes.
 const markOf = ({ id, untrusted }) => ({ [untrusted ? 'untrustedSosId' : 'activeSosId']: id });
 
-/** The vault's copy guards changes, and the profile's tells the owner's other phones. */
+/** Stores which SOS is on in the vault, which actions check, and in the profile, which the owner's phones read. */
 async function saveMarks(tx, uid, marks) {
     await Promise.all([tx.get(vaultPath(uid)), tx.get(userPath(uid))]);
     tx.update(userPath(uid), marks);

@@ -58,7 +58,7 @@ async function addToTrail(tx, session, fixes) {
     tx.set(trailPath(session), { id: 'route', points: packTrail(extendTrail(trail, onTheWay, MAX_TRAIL_POINTS)) });
 }
 
-/** True the first time that a session's end arrives sealed with a PIN. */
+/** True only for the first report that carries a `seal`, which shows which PIN was typed to end the session. */
 function takeSeal(tx, { id, seal }, { uid }) {
     const path = senderPath({ userId: uid, id });
     if (!seal || tx.current(path).sealRead) return false;
@@ -66,7 +66,10 @@ function takeSeal(tx, { id, seal }, { uid }) {
     return true;
 }
 
-/** Once its phone has given the PIN, an SOS that is on shows the vehicles and guards the contacts like any other. */
+/**
+ * Updates a running SOS whose phone has changed or become trusted. Only a trusted phone's SOS shows the vehicles on its
+ * link and blocks changes to the contacts.
+ */
 async function followTrust(tx, session) {
     await recountUnderway(tx, session.userId);
     saveLink(tx, session);

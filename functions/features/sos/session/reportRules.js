@@ -33,7 +33,10 @@ function followClock(known, { sentAt, clockSetMs: setMs }, now) {
     return seenTwice && !agree(seenMs, behindMs) ? asSeen : { ...asSeen, behindMs };
 }
 
-/** A time that correcting would put in the future is from before the clock fell behind, as after a flat battery. */
+/**
+ * Converts a time from the phone's clock to the server's. If the result would be in the future, the time is left as it
+ * is, because it dates from before the clock fell behind, as after a flat battery.
+ */
 export function byServerClock(at, { behindMs }, now) {
     return at + behindMs > now + CLOCK_TOLERANCE_MS ? at : at + behindMs;
 }

@@ -64,7 +64,10 @@ function beginDeletion(tx, session, { deletion = 'underway', at = tx.now } = {})
     scheduleDeletion(tx, session, at);
 }
 
-/** The record of which phone sent it is kept, so that a delayed report, or a phone that missed the end, cannot raise it again. */
+/**
+ * Deletes a session's evidence a page at a time, and then the session. The record of which phone sent it is kept, so
+ * that a delayed report, or a phone that missed the end, cannot raise it again.
+ */
 async function deleteSession(tx, session) {
     const evidence = await tx.list(sessionPath(session, 'evidence'), { limit: ITEMS_AT_ONCE });
     const deleted = await Promise.all(evidence.map((item) => deleteEvidence(tx, item)));
@@ -79,7 +82,7 @@ async function deleteSession(tx, session) {
 
 export const evidenceDue = (tx, { item }) => deleteEvidence(tx, item);
 
-/** A lost phone that was heard again has no deletion date any more. */
+/** Does nothing if a lost phone has been heard again, since that reopens the session and clears its `deleteAt`. */
 export const deletionDue = sessionTask((tx, session) => session.deleteAt && deleteSession(tx, session));
 
 /** A Refusal to return if any of these sessions has evidence that is still held, and otherwise null. */
@@ -119,7 +122,10 @@ const onPastSos = (deed, change) => ({
 
 export const stopLink = onPastSos('stop a link', stopLinkOf);
 
-/** The hold is the same for either PIN, and its refusal is returned, so that a duress PIN still warns the contacts. */
+/**
+ * Deletes a past SOS, unless its evidence is still held. That refusal is returned and not thrown, so that the warning
+ * which a duress PIN has queued is still committed.
+ */
 export const deleteEarly = onPastSos(
     'delete your SOS history',
     async (tx, session) => (await holdOn(tx, [session], 'this one')) ?? beginDeletion(tx, session),

@@ -31,7 +31,7 @@ export const UNARMED = {
     // When somebody last disarmed it during this Night, and when its ignition last went on or off.
     disarmedAt: 0,
     switchedAt: 0,
-    // When somebody last turned Night on, by when they had finished parking.
+    // When somebody last turned Night on by hand. They had finished parking by then, so it needs no time to settle.
     parkedBy: 0,
     // See `newArmedPeriod`.
     armedPeriod: null,
@@ -45,7 +45,10 @@ const isNear = (spot, other) => distanceM(spot, other) <= NIGHT_SPOT_RADIUS_M;
 
 const nightSpentAt = (parkedAt) => lagosDayStart(parkedAt - SMALL_HOURS.fromMs) + DAY_MS + SMALL_HOURS.toMs;
 
-/** This runs before the report is taken in, because a tracker that sleeps says nothing until it is driven off. */
+/**
+ * Remembers where the vehicle has spent the night. This step runs before the report's fixes are applied, because a
+ * sleeping tracker's first report may come only as it is driven off.
+ */
 export function noteNightSpot({ whereabouts, rest, nightSpots, theft }, { now }) {
     if (theft || whereabouts.state !== 'parked' || now < nightSpentAt(rest.at)) return {};
     const day = lagosDayStart(now);
@@ -61,7 +64,7 @@ export function noteStart({ ignition }, { state, startedAt = null, now }) {
     return { switchedAt: now, found: { startedAt: wasOn ? null : now } };
 }
 
-/** False only when both its home and its place are known, and they differ. */
+/** Whether the vehicle may be parked at home. It is true unless both places are known and they differ. */
 function mayBeHome(vehicle) {
     const { nightSpots, geofences, rest, elsewhere, position, switchedAt } = vehicle;
     const homeFences = geofences.filter(({ name }) => name.toLowerCase() === 'home');
@@ -94,7 +97,7 @@ export function armingDueAt(vehicle) {
 
 function armNow(vehicle, now) {
     const { whereabouts, history, rest, elsewhere, lagMs } = vehicle;
-    // The last fix of a tracker that reports seldom may be from the road, or from a red light.
+    // A tracker that seldom reports may have sent its last fix from the road, so the next fix marks its place instead.
     const mayHaveGoneOn = wasMoving(vehicle) || (whereabouts.state !== 'parked' && history.reportGapMs > 0);
     const spots = mayHaveGoneOn ? [] : [rest, elsewhere].filter(Boolean);
     return { armedPeriod: newArmedPeriod({ armedAt: now, lagMs, spots }) };

@@ -13,8 +13,9 @@ const SLOW_DELIVERY_MS = 90 * SECOND_MS;
 const MAX_WAITING_FIXES = 60;
 
 /**
- * `aheadMs` is taken off every time. `doubt` is set while the newest fix suggests another error than that: it has that
- * fix's `at`, how far it was ahead as `leadMs`, and the `fixes` that wait for the next report to decide.
+ * `aheadMs` is subtracted from every time that the tracker gives. `doubt` is set while the newest fix suggests that
+ * `aheadMs` is wrong. It holds that fix's `at`, how far it was ahead as `leadMs`, and the `fixes` that are held back
+ * until the next report settles it.
  */
 export const TRUE_CLOCK = { aheadMs: 0, rolledOver: false, doubt: null };
 
@@ -31,7 +32,10 @@ function zoneOf(leadMs) {
 
 const isWholeHours = (leadMs) => zoneOf(leadMs) > 0 && zoneOf(leadMs) % HOUR_MS === 0;
 
-/** A live tracker's clock moves on as ours does. The times in a backlog race ahead of it, and a stuck clock lags. */
+/**
+ * Whether the tracker's clock advanced about as much as the server's between two reports, which shows that both were
+ * live. The times in a backlog advance faster, and those from a stuck clock more slowly.
+ */
 function keptPace(earlier, later) {
     const waitedMs = later.at - later.leadMs - (earlier.at - earlier.leadMs);
     return Math.abs(later.leadMs - earlier.leadMs) <= waitedMs / 2;

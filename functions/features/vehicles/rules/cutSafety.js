@@ -8,15 +8,16 @@ export const NO_SPEED_KNOWN = { ownSpeed: null, listedFastAt: null, ignition: nu
 
 /** `ownSpeed` is the newest speed that the tracker itself gave, never one that was derived. */
 export function noteOwnSpeed({ ownSpeed }, { fixes, reported, now }) {
-    // When a fast clock is put right, new fixes pass for late ones. A higher speed among them must still stop a cut.
+    // A fix that looks late still counts if it is faster, because new fixes look late after a fast clock is corrected.
     const isFaster = (fix) => ownSpeed && fix.at >= ownSpeed.at && fix.speedKmh > ownSpeed.kmh;
     const newest = fixes.findLast((fix) => fix.speedKmh !== null) ?? reported.findLast(isFaster);
     return newest ? { ownSpeed: { kmh: newest.speedKmh, at: Math.min(newest.at, now) } } : {};
 }
 
 /**
- * `listedFastAt` is set while the last fix that a report listed is too fast. A wrong clock cannot hide this. A report
- * that seems late, and so has no `state`, may be the first after a brown-out, so it can set this but never clear it.
+ * Sets `listedFastAt` while the last fix in a report's list is too fast for a cut. It ignores the fixes' times, so a
+ * wrong clock cannot hide the speed. A report that seems late has no `state`, but may really be the first after a
+ * brown-out, so it can set this and never clear it.
  */
 export function noteListedSpeed(_vehicle, { positions, state, now }) {
     const last = positions.findLast((fix) => Number.isFinite(fix?.speedKmh) && (fix.valid ?? true));

@@ -35,7 +35,11 @@ export function hasUnansweredCut({ action, status, reason, followsUnansweredCut 
     return status === 'sent' || reason === 'noAnswer' || reason === 'spedUp' || followsUnansweredCut === true;
 }
 
-/** A `request` is `{ id, action }`. It `isAutomatic` if the server sends it for safety, unasked. */
+/**
+ * A `request` is `{ id, action }`, and `isAutomatic` if the server sends it for safety, unasked. The command also keeps
+ * two facts about the one before it. `wasInDoubt` is what `inDoubt` goes back to if this command never arrives.
+ * `followsUnansweredCut` means that an earlier cut may still arrive, even after the relay's report has ended the doubt.
+ */
 export function startCommand(vehicle, request, now) {
     const { cut, inDoubt, command: last } = vehicle.engine;
     const restores = request.action === 'restore';
@@ -52,13 +56,13 @@ export function answerCommand(engine, ok) {
     return { ...withCommand(engine, { status: 'acknowledged', reason: null }), cut: action === 'cut', inDoubt: false };
 }
 
-/** Whatever carries the command says that it did not arrive. One that it "queued" still may. */
+/** Fails a command that did not reach the tracker. If Traccar has "queued" it, it may yet, so the doubt stays. */
 export function abandonCommand(engine, reason) {
     if (engine.command.status === 'acknowledged') return engine;
     return { ...failed(engine, reason), inDoubt: reason === 'queued' || engine.command.wasInDoubt };
 }
 
-/** Takes the tracker's word for its relay. A command that is still on its way keeps the engine in doubt. */
+/** Notes whether the tracker says that its relay is cut. A command that is on its way keeps the engine in doubt. */
 export function noteRelay({ engine }, { state }) {
     if (state?.engineCut === undefined) return {};
     const isOnItsWay = engine.command?.status === 'sent' && !(state.engineCut && engine.command.action === 'cut');

@@ -75,7 +75,10 @@ function pendingAfter(fence, previous, fix, isClear) {
     };
 }
 
-/** How far past the edge a fix must be to be no drift. A speed alone does not narrow that, since a still receiver gives some. */
+/**
+ * How far past the edge a fix must be before it cannot be drift. The margin is smaller once the vehicle has really
+ * moved. A reported speed alone does not prove that, since a parked receiver can report one.
+ */
 function marginOf({ radiusM }, previous, fix, inside) {
     if (!wasDriven(previous, fix) && distanceM(previous, fix) < 2 * DRIFT_M) return DRIFT_M;
     return isMoving(fix) ? MOVING_MARGIN_M : Math.min(DRIFT_M, inside ? radiusM / 2 : Infinity);
@@ -94,7 +97,8 @@ function seeFix(before, previous, fix) {
     const fence = { ...caughtUp, inside, onEdge, pending: isContradicted ? null : caughtUp.pending };
 
     if (inside === fence.settled || fromEdgeM < (fix.accuracyM ?? 0)) return fence;
-    // A vehicle that is parked on the edge seems to cross it all day. Whichever way it then really goes is news.
+    // A vehicle that is parked on the edge seems to cross it all day, so those crossings are ignored. Its side is
+    // forgotten, so that its next real move counts whichever way it goes.
     if (onEdge) return { ...fence, settled: null };
     return settleBy({ ...fence, pending: pendingAfter(fence, previous, fix, isClear) }, fix.at);
 }
@@ -109,8 +113,9 @@ export function seeFixes(before, previous, fixes) {
 }
 
 /**
- * Adds the outings and visits that only late fixes show. Those are dated `from` one time `to` another, and `fixes` are
- * all that are stored round them. The fixes on either side were seen live, so what they missed comes in pairs.
+ * Adds the crossings that only late fixes show. The late fixes lie between `from` and `to`, and `fixes` are all that
+ * are stored around that span. The fixes before and after it were seen live, so any missed crossings come in pairs: out
+ * and back, or in and out again.
  */
 export function seeLateFixes(fence, fixes, { from, to }) {
     const blank = placeFence({ ...fence, crossings: [], untold: [] }, null);

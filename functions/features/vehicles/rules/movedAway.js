@@ -10,7 +10,7 @@ import { onePerSecond } from '../../../shared/tracks.js';
 
 // The fix that marked its place may have drifted one way, and the newest one the other.
 const FAR_M = 2 * DRIFT_M;
-// A stated accuracy holds for only two fixes in three. This many times that holds for nearly all.
+// One fix in three is further out than its stated accuracy, but hardly any is this many times further.
 const ACCURACY_MARGIN = 2.5;
 const PROGRESS_M = 25;
 const FAR_FIXES_THAT_PROVE_IT = 3;
@@ -34,7 +34,10 @@ export const newArmedPeriod = ({ armedAt, lagMs = 0, spots = [] }) => ({
 
 const metresFrom = (spots, fix) => Math.min(...spots.map((spot) => distanceM(spot, fix)));
 
-/** `fix` is the latest of `farFixes` in a row. Two are enough when more than their distance speaks for them. */
+/**
+ * Whether `farFixes` distant fixes in a row, which end with `fix`, prove that the vehicle has left. One never does. Two
+ * do only with some other evidence, such as steady progress in one direction.
+ */
 function provesIt({ spots, farFixes, wasSeenLeaving }, previous, fix) {
     if (farFixes === 1) return false;
     const [wasM, isM] = [previous, fix].map((each) => metresFrom(spots, each));
@@ -49,7 +52,7 @@ function provesIt({ spots, farFixes, wasSeenLeaving }, previous, fix) {
 function seeFix(period, previous, fix) {
     const { armedAt, lagMs, spots } = period;
     const atHome = { ...period, seenThereAt: fix.at, farFixes: 0, farSince: null };
-    // The way to where it was armed can be uploaded afterwards.
+    // A fix from before the vehicle was armed can arrive afterwards. It shows where it was parked, and is no theft.
     if (spots.length === 0 || fix.at + lagMs < armedAt) return { ...atHome, spots: [...spots.slice(-1), spotOf(fix)] };
 
     // A receiver's first fix after a cold start can be far out, and it then leaps to the truth.
@@ -74,7 +77,10 @@ export const followFixes = (before, previous, fixes) =>
         before,
     );
 
-/** Many trackers come out of a dead zone with their `newest` fix, which alone proves nothing, and then send the way there. */
+/**
+ * Checks whether fixes that arrived out of order prove that the vehicle has left. Many trackers come out of a dead zone
+ * with their `newest` fix, which alone proves nothing, and then send the way there.
+ */
 export function followLateFixes(period, reported, newest) {
     const { hasLeft, spots, seenThereAt, armedAt, lagMs } = period;
     const late = reported.filter(({ at }) => at < newest?.at && at > spots.at(-1)?.at && at + lagMs >= armedAt);

@@ -6,9 +6,9 @@ import { CUT_LIMIT_KMH, isUnderway } from '../../../shared/engine.js';
 import { isMoving } from '../../../shared/fixes.js';
 import { MINUTE_MS, SECOND_MS } from '../../../shared/time.js';
 
-// A tracker on tow says so in every message.
+// The same sign is told at most this often, because a tracker on tow says so in every message.
 const SAME_SIGN_MS = 10 * MINUTE_MS;
-// A vehicle that is braking to a halt, or taking a corner, is slow for less time than this.
+// A moving vehicle must stay slow for this long before a cut is offered, so that a corner does not count.
 const CRAWLING_MS = 20 * SECOND_MS;
 
 /** A vehicle's `theft`, from its first sign or from its being reported stolen, until a person ends it. */
@@ -27,7 +27,7 @@ export const newTheft = (since) => ({
     silentAt: null,
 });
 
-/** Lost power and silence then belong to the theft, and get no notice of their own. */
+/** Whether lost power would be told as a sign of theft, and so needs no notice of its own. */
 export const ringsForTheft = (vehicle) => isArmed(vehicle) || vehicle.theft !== null;
 
 const signEvent = (trigger, happenedAt) => ({ type: 'theftSign', data: { trigger, happenedAt } });
@@ -82,7 +82,7 @@ export function offerCut(vehicle, { canCut, now }) {
     return now - slowSince >= CRAWLING_MS ? tell('slowed', offered) : { theft: { ...theft, slowSince } };
 }
 
-/** Only a report has `nextReportDueAt`, and a timer does not. */
+/** Tells of a stolen vehicle's tracker going silent. Each report moves the deadline on to `nextReportDueAt`. */
 export function noteTheftSilence({ theft }, { nextReportDueAt, now }) {
     if (!theft) return {};
     if (nextReportDueAt) return { theft: { ...theft, heardAt: now, silentAt: nextReportDueAt } };

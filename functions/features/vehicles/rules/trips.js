@@ -56,7 +56,10 @@ function drivingMsOf(previous, fix) {
     return Math.min(gapMs, Math.round((metres / 1000 / SLOW_TRAFFIC_KMH) * HOUR_MS));
 }
 
-/** A receiver that lags or freezes catches up in one leap, which was really driven. A longer leap was not. */
+/**
+ * Whether the vehicle could have driven this leg. It allows extra time, because a receiver that lags or freezes catches
+ * up in one leap.
+ */
 const wasDriven = (drive, previous, fix) => !isJump(previous, fix, drive.frozenMs + RECEIVER_LAG_MS);
 
 /** A parked tracker reports seldom, so a stop that is heard of late is dated as if the last leg was spent braking. */
@@ -140,7 +143,7 @@ function startAfterSilence(parked, fix) {
 const withFirstLeg = (drive, previous, fix) =>
     drive.leftFrom && isSparse(previous, fix) ? startDrive(drive.leftFrom, previous) : drive;
 
-/** A sparse tracker may say nothing of the arrival until long after it, but the last leg still belongs to the drive. */
+/** Whether `fix` shows where the drive ended. A tracker that seldom reports may send it long after the arrival. */
 function isLastLeg(drive, previous, fix) {
     const wasOnItsWay = drive.reportGapMs > 0 && drive.movedAt === previous.at;
     const isInReach = !isJump(previous, { ...fix, at: previous.at + drive.reportGapMs });
@@ -187,7 +190,10 @@ function driveOn(driveSoFar, previous, fix, ended) {
     return startDrive(isJump(previous, fix) ? fix : previous, fix);
 }
 
-/** A receiver that stands still can make up a speed, so the fix that would first turn a drive into a trip may be a stray. */
+/**
+ * Whether this fix would be the first to turn a drive into a trip. Such a fix waits for the next one to confirm it,
+ * because a parked receiver can invent both a speed and a stray position.
+ */
 const wouldGetAway = (drive, fix) => drive !== null && !drive.gotAway && distanceM(drive.origin, fix) >= DRIFT_M;
 
 /** Folds fixes that are newer than all in `logbook`. Gives the next logbook and the trips that they `ended`. */

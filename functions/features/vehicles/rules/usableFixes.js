@@ -6,12 +6,14 @@ import { inTimeOrder } from '../../../shared/tracks.js';
 const MAX_SPEED_KMH = 400;
 // A receiver with no fix sends 0,0, or a hair beside it.
 const NOWHERE_DEGREES = 0.001;
-// A phone that has lost the sky guesses from masts, which would carry a parked car out of its geofence.
+// A fix that is less accurate than this is set aside. A phone with no GPS signal guesses from masts, which would carry
+// a parked car out of its geofence.
 const POOR_FIX_M = 100;
-// Even such a guess shows that a vehicle is no longer where it was, if it is this good and this far from there.
+// A poor fix is used after all if it is at least this accurate, and this far from the last one.
 const ROUGH_FIX_M = 300;
 const SURELY_ELSEWHERE_M = 1500;
-// A worse guess is not used, but one that is this many times its error away must not pass for a parked vehicle.
+// A fix that is worse still is never used. But if it lies this many times its error away, the vehicle is not shown as
+// parked.
 const FAR_BEYOND_ITS_ERROR = 5;
 const LAST_DATE = Date.UTC(2200, 0);
 

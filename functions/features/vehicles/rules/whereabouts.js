@@ -26,14 +26,17 @@ export function noteRest(vehicle, { fixes, trips }) {
         rest ??= spotOf(fix);
         elsewhere = isNear(rest, fix) ? null : spotOf(fix);
     }
-    // A trip knows best when it ended, and the day's list of stops must agree with this.
+    // "Parked since" is taken from the end of the trip, so that it agrees with the day's list of stops.
     const trip = trips.at(-1);
     const [lat, lng] = trip?.sketch.split(' ').at(-1).split(',').map(Number) ?? [];
     const isArrival = trip && trip.routeTo >= (elsewhere ?? rest).at && isNear({ lat, lng }, elsewhere ?? rest);
     return isArrival ? { rest: { lat, lng, at: trip.endAt }, elsewhere: null } : { rest, elsewhere };
 }
 
-/** A fast fix beside "ignition off" is a vehicle on tow, but "ignition off" after it is one that is `switchedOff`. */
+/**
+ * Sets `switchedOff` once the ignition reads off. A moving fix in the same report overrules that, since the vehicle is
+ * then on tow.
+ */
 export function noteSwitchOff({ ignitionOffAt, switchedOff }, { fixes, state }) {
     if (state?.ignition || (fixes.length > 0 && isMoving(fixes.at(-1)))) return { switchedOff: false };
     return { switchedOff: switchedOff || ignitionOffAt !== null };
@@ -43,7 +46,10 @@ export function noteSwitchOff({ ignitionOffAt, switchedOff }, { fixes, state }) 
 export const wasMoving = ({ position, history }) =>
     position !== null && isMoving(position) && (!position.derived || Boolean(history.underway ?? history.timedOut[0]));
 
-/** A receiver that stands still can give a speed too, and that must not pass for a vehicle that then vanished. */
+/**
+ * As `wasMoving`, but the vehicle must also have changed its place or have its ignition on. A parked receiver can
+ * report a speed, and if it then slept, it would seem to have vanished on the road.
+ */
 function wasUnderWay(vehicle) {
     const { history, rest, elsewhere, position, ignition } = vehicle;
     const hasStayedPut = !history.underway && !history.timedOut[0] && !elsewhere && rest?.at < position?.at;
@@ -69,7 +75,10 @@ export const wentFurther = (vehicle) => wasUnderWay(vehicle) && vehicle.position
 
 const nextFixDueAt = ({ position, history }) => position.at + STOPPED_MS + history.reportGapMs;
 
-/** A tracker whose GPS is jammed may send only heartbeats, while one that works sends a fix soon after the engine starts. */
+/**
+ * Whether the engine has been running for a while with no new fix. A working tracker sends one soon after a start, so
+ * its GPS may be jammed.
+ */
 const runsUnseen = ({ ignition, switchedAt, position }, now) =>
     ignition === 'on' && switchedAt - position.at >= SILENCE_MS && now - switchedAt >= SILENCE_MS;
 

@@ -2,8 +2,8 @@
  * Each of the owner and family has their own link to a stolen vehicle, and can read nobody else's. So somebody who is shut
  * out loses theirs, and the one that the owner gave to the police goes on working.
  *
- * `stolenLinks/{uid}`, under the device, is `{ id, url, expiresAt, theftSince }`. A link works for exactly as long as that
- * names it, so the link's own document says only which of these to look at.
+ * `stolenLinks/{uid}`, under the device, is `{ id, url, expiresAt, theftSince }`. A link works only while that document
+ * holds its address. The document that the link's token leads to just names the device and the person.
  */
 import { getHousehold, homeOf } from '../../../records/homes.js';
 import { newId } from '../../../services/secrets.js';
@@ -26,7 +26,7 @@ async function linkHolders(tx, device) {
     return everybody.filter((id) => may(roleIn(home, id), 'control') && maySee(roleIn(home, id), device));
 }
 
-/** Gives everybody's link. One that is `unexpired` is renewed at the same address, since the police may already have it. */
+/** Gives everybody's link. An `unexpired` one keeps its address, since the police may already have it. */
 export async function issueLinks(tx, device, { unexpired, theft }) {
     const expiresAt = tx.now + STOLEN_LINK_DAYS * DAY_MS;
     return (await linkHolders(tx, device)).map((id) => {

@@ -17,7 +17,7 @@ import { loadVehicle, vehiclePaths } from '../records.js';
 
 const PREVIEW = { title: 'Maigadi: stolen vehicle', description: 'A private link to where a stolen vehicle is.' };
 
-// The vehicle is some way off before its alarm rings.
+// The trail begins this long before the alarm, because the vehicle is already some way off when that rings.
 const LEAD_IN_MS = MINUTE_MS;
 // These keep a refresh as cheap after a week as after an afternoon.
 const MOST_TRIPS = 10;

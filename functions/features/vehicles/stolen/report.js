@@ -9,7 +9,10 @@ import { advance } from '../advance.js';
 import { actionWithProof } from '../armingActions.js';
 import { newTheft } from '../rules/theft.js';
 
-/** A theft that no alarm began. Its tracker may never report again, so its silence is awaited from its last report. */
+/**
+ * Begins a theft that a person has reported with no alarm. Its deadline for silence is set here, from the tracker's
+ * last report, because the tracker may never report again.
+ */
 async function theftSince(tx, device, since) {
     const heard = await withLatestContact(tx, device);
     return { ...newTheft(since), ...(heard.online && { heardAt: heard.lastSeenAt, silentAt: silentAt(heard) }) };
