@@ -68,19 +68,21 @@ const newStore = (budgetBytes = 1e9, folder = mkdtempSync(join(root, 'store-')))
     store: new VideoStore({ folder, budgetBytes }),
 });
 
-test('the frame that a viewer is a few seconds behind on is given with no disk', async () => {
-    const { live } = await film({ seconds: 70, keyMs: 10000 });
-    assert.deepEqual(numbersIn(live.momentAt(START + 63500).samples), range(300, 318));
-    assert.deepEqual([live.momentAt(START + 30000), live.momentAt(START + 80000)], [null, null]);
-});
-
-test('a fragment that ffmpeg wrote reads the same after the bridge has written it again', () => {
-    const samples = readSamples(footage[2]);
-    assert.deepEqual([header.isH264, framesIn(samples).length, spanOf(samples).isKey], [true, 16, true]);
-    assert.deepEqual(readSamples(writeFragment(samples)), samples);
+describe('an MP4 fragment', () => {
+    test('that ffmpeg wrote reads the same after the bridge has written it again', () => {
+        const samples = readSamples(footage[2]);
+        assert.deepEqual([header.isH264, framesIn(samples).length, spanOf(samples).isKey], [true, 16, true]);
+        assert.deepEqual(readSamples(writeFragment(samples)), samples);
+    });
 });
 
 describe('live video', () => {
+    test('gives the frame that a viewer is a few seconds behind on, with no disk', async () => {
+        const { live } = await film({ seconds: 70, keyMs: 10000 });
+        assert.deepEqual(numbersIn(live.momentAt(START + 63500).samples), range(300, 318));
+        assert.deepEqual([live.momentAt(START + 30000), live.momentAt(START + 80000)], [null, null]);
+    });
+
     test('with key frames 2 s apart is cut only at them', async () => {
         const { live } = await film({ seconds: 20, keyMs: 2000 });
         assert.ok(live.segments.every(({ isKey, durationMs }) => isKey && durationMs === 2000));
