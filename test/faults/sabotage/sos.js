@@ -23,7 +23,7 @@ export const sos = {
     endedTextFollowsAWarning: {
         check: 'messageTrue',
         file: 'functions/features/sos/session/contactAlerts.js',
-        swap: ['isFirstText ? standing : null', '{ body: endedText(facts, tx.now) }'],
+        swap: ['isFirstText ? reminder : null', '{ body: endedText(facts, tx.now) }'],
     },
     testTextFollowsAnSos: {
         check: 'messageTrue',
