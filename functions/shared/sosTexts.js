@@ -8,8 +8,6 @@ import { FRESH_FIX_MS, isApproximate } from './sos.js';
 import { ageInWords, lagosMoment } from './time.js';
 import { upToFirstName } from './titles.js';
 
-export { foldName };
-
 /** The whole name, then with one more word dropped each time, down to the first name. */
 function shorterNames(name) {
     const words = foldName(name).slice(0, NAME_MAX_CHARS).split(' ').filter(Boolean);

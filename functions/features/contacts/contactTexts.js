@@ -3,7 +3,7 @@ import anyAscii from 'any-ascii';
 
 import { vaultPath } from '../../services/privatePaths.js';
 import { newId } from '../../services/secrets.js';
-import { foldName } from '../../shared/sosTexts.js';
+import { foldName } from '../../shared/gsm.js';
 
 export const nameForText = (name) => foldName(name, anyAscii);
 
