@@ -24,6 +24,7 @@ export default defineConfig({
         timezoneId: 'Africa/Lagos',
         actionTimeout: 30_000,
         screenshot: 'only-on-failure',
-        launchOptions: chromiumOptions(),
+        // A page does not live long enough to repay the optimising compilers.
+        launchOptions: chromiumOptions('--js-flags=--no-maglev --no-turbofan'),
     },
 });

@@ -9,6 +9,7 @@ process.env.JAVA_TOOL_OPTIONS = `${process.env.JAVA_TOOL_OPTIONS ?? ''} -XX:Tier
 const { exit, runToEnd, supervise } = await import('../dev/launcher/processes.js');
 const { startStack } = await import('../dev/launcher/stack.js');
 const { findPrograms } = await import('./interop/programs.js');
+const { shareProcesses } = await import('./support/shareProcesses.js');
 
 function nodeTests(folders, filters) {
     const files = folders
@@ -21,15 +22,22 @@ function nodeTests(folders, filters) {
         '--test',
         '--test-reporter=spec',
         '--test-concurrency=3',
-        ...files,
+        ...shareProcesses(files),
     ]);
+}
+
+function jestTests(filters) {
+    const jest = (...options) => runToEnd('node_modules/.bin/jest', options);
+    if (filters.length > 0) return jest(...filters);
+    // Jest's own workers would each transform the same files. With a process for each platform, none is done twice.
+    return Promise.all(['Android', 'iOS'].map((platform) => jest('--runInBand', '--selectProjects', platform)));
 }
 
 // The Functions emulator starts a process for each held sync and relayed video, which two cores cannot afford.
 const functions = process.env.MAIGADI_FUNCTIONS_EMULATOR ? 'emulator' : 'oneProcess';
 
 const SUITES = {
-    app: { run: (filters) => runToEnd('node_modules/.bin/jest', filters) },
+    app: { run: jestTests },
     release: { run: (filters) => nodeTests(['test/release'], filters) },
     faults: { run: (filters) => nodeTests(['test/faults'], filters) },
     server: {
@@ -47,11 +55,11 @@ const SUITES = {
         stack: { functions, app: 'live', demo: true },
         run: (filters) => runToEnd('node_modules/.bin/playwright', ['test', '--config=test/demo', ...filters]),
     },
-    // It needs programs that the rest do not, so it runs only when it is named.
+    // It needs programs that the rest do not, so it runs only when it is asked for.
     interop: {
-        onlyByName: true,
+        onlyByName: !process.env.MAIGADI_INTEROP,
         needs: findPrograms,
-        stack: { functions: 'oneProcess', app: 'built' },
+        stack: { functions, app: 'built' },
         run: (filters) => runToEnd('node_modules/.bin/playwright', ['test', '--config=test/interop', ...filters]),
     },
 };
@@ -62,7 +70,7 @@ supervise(async () => {
     const [only, ...filters] = process.argv.slice(2);
     if (only && !SUITES[only]) throw new Error(`Name one of these suites, or none: ${Object.keys(SUITES).join(', ')}.`);
     const names = only ? [only] : Object.keys(SUITES).filter((name) => !SUITES[name].onlyByName);
-    SUITES[only]?.needs?.();
+    for (const name of names) SUITES[name].needs?.();
 
     const failed = [];
     let stack;

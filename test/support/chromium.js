@@ -3,7 +3,7 @@ import { findOnPath } from '../../dev/launcher/prerequisites.js';
 // The headless shell builds no browser window round each page, so the flows take less time in it.
 const PROGRAMS = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
-export function chromiumOptions() {
+export function chromiumOptions(...moreArgs) {
     const executablePath = process.env.CHROMIUM_PATH || PROGRAMS.map(findOnPath).find(Boolean);
     if (!executablePath) throw new Error('Chromium is missing. Install it, or set CHROMIUM_PATH.');
     const args = [
@@ -13,6 +13,7 @@ export function chromiumOptions() {
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
         '--autoplay-policy=no-user-gesture-required',
+        ...moreArgs,
     ];
     return { executablePath, args };
 }

@@ -25,6 +25,11 @@ export async function allDocuments(project, under) {
     return found.map(({ name, fields }) => ({ path: name.slice(root.length + 1), fields }));
 }
 
+export async function eraseProject(project) {
+    const response = await fetch(`${URLS.firestore}/emulator/v1/${rootOf(project)}`, { method: 'DELETE' });
+    if (!response.ok) throw new Error(`The emulator did not erase ${project}: ${await response.text()}`);
+}
+
 /** Sets `fieldPath` to its value in `fields`. Fails if there is no such document. */
 export function changeField(path, fieldPath, fields) {
     const write = {

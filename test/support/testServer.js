@@ -3,8 +3,7 @@ import './serverEnvironment.js';
 import assert from 'node:assert/strict';
 import { once } from 'node:events';
 
-import { deleteApp, getApp } from 'firebase-admin/app';
-
+import { eraseProject } from './emulatorData.js';
 import { createFakeMediaStore, createFakeProvider, createFakeTime } from './fakeWorld.js';
 import { noteMissingIndexes } from './indexes.js';
 import { newNumber } from './numbers.js';
@@ -33,8 +32,24 @@ export function toIdToken(customToken) {
     return { uid, ...claims, idToken: `${encode({ alg: 'none', typ: 'JWT' })}.${encode(body)}.` };
 }
 
-/** The real functions over HTTP, on the Auth and Firestore emulators, with fake providers and a fake clock. */
+/** A store that answers no more once `signal` aborts, so that what a server left running cannot reach the next one's data. */
+const untilAborted = (store, signal) => ({
+    ...store,
+    ...Object.fromEntries(
+        ['read', 'query', 'commit'].map((name) => [
+            name,
+            (...values) => (signal.aborted ? new Promise(() => {}) : store[name](...values)),
+        ]),
+    ),
+});
+
+/**
+ * The real functions over HTTP, on the Auth emulator and an empty Firestore, with fake providers and a fake clock. A
+ * process runs one at a time.
+ */
 export async function startTestServer(overrides = {}) {
+    await eraseProject(process.env.GCLOUD_PROJECT);
+    const running = new AbortController();
     const time = createFakeTime((job) => functions.timer.run({ data: job }));
     const services = {
         sms: createFakeProvider(),
@@ -46,7 +61,8 @@ export async function startTestServer(overrides = {}) {
     };
     const { auth, store } = firebaseServices();
     const missingIndexes = new Set();
-    const server = createServer({ auth, store: noteMissingIndexes(store, missingIndexes), ...services });
+    const watchedStore = untilAborted(noteMissingIndexes(store, missingIndexes), running.signal);
+    const server = createServer({ auth, store: watchedStore, ...services });
     const functions = functionsOf(server);
     const listener = mountFunctions(functions).listen(0, HOST);
     // A property test can block this process for seconds, and an idle socket would then close under the next request.
@@ -84,9 +100,9 @@ export async function startTestServer(overrides = {}) {
         setClock: time.setClock,
         sweep: () => functions.sweep.run(),
         list: async (path, options) => (await (overrides.store ?? store).query(path, options)).map(({ data }) => data),
-        async stop() {
+        stop() {
             listener.close().closeAllConnections();
-            await deleteApp(getApp());
+            running.abort();
             assert.deepEqual([...missingIndexes], []);
         },
     };

@@ -1,0 +1,33 @@
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+
+import { WORK_DIR } from '../../dev/launcher/processes.js';
+
+const FILES_IN_A_PROCESS = 15;
+
+// The server reads its settings once in a process, so a file that touches them keeps a process to itself.
+function canShare(path) {
+    const source = readFileSync(path, 'utf8');
+    return /await start(TestServer|SosWorld)\(/.test(source) && !/process\.env(?!\.GCLOUD_PROJECT)/.test(source);
+}
+
+const runsAsSuite = (path) =>
+    `await describe(${JSON.stringify(path)}, () => import(${JSON.stringify(pathToFileURL(path))}));`;
+
+/**
+ * Node gives each test file a process, and loading and warming the server takes a third of such a file's time. This
+ * gives the files to run instead, among them a few that each run several of the test server's files in turn.
+ */
+export function shareProcesses(paths) {
+    const sharing = paths.filter(canShare);
+    const count = Math.ceil(sharing.length / FILES_IN_A_PROCESS);
+    mkdirSync(WORK_DIR, { recursive: true });
+    const groups = Array.from({ length: count }, (_, group) => {
+        const path = join(WORK_DIR, `group-${group}.test.js`);
+        const suites = sharing.filter((_path, index) => index % count === group).map(runsAsSuite);
+        writeFileSync(path, ["import { describe } from 'node:test';", ...suites].join('\n'));
+        return path;
+    });
+    return [...groups, ...paths.filter((path) => !sharing.includes(path))];
+}
