@@ -101,28 +101,21 @@ export function silenceText(sos, now) {
 }
 
 export function contactLostText(sos, now) {
-    const time = when(sos.lastHeardAt, now);
-    const plea = (who) => `SOS: ${who || sos.phone} may still need help.`;
     return fit(
         sos,
-        (who) => [
-            `${plea(who)} Phone silent since ${time}. The link ends in 24 hours.`,
-            `${plea(who)} Phone silent since ${time}.`,
-        ],
-        (who) => [plea(who)],
+        (who) => [`SOS ${who}: contact lost since ${when(sos.lastHeardAt, now)}. Link lasts 24h`],
+        (who) => [`Contact lost ${who}`],
     );
 }
 
-// A test's page teaches contacts to look for "under threat".
-const UNDER_THREAT = 'under threat; do not call them. Call 112.';
-
-/** The warning that follows a duress PIN. However long the name is, it says what to do. It never says "ended". */
+/** The warning that follows a duress PIN. However long the name is, it says not to call. */
 export function threatText(sos, { endedSos }) {
-    const threat = `${endedSos ? 'may still be' : 'is'} ${UNDER_THREAT}`;
+    const threat = `${endedSos ? 'ended' : 'is'} under threat; do not call them.`;
+    const opening = endedSos ? 'SOS from' : 'SOS!';
     return fit(
         sos,
-        (who) => [`SOS! ${who} ${sos.phone} ${threat}`, `SOS! ${who || sos.phone} ${threat}`],
-        (who) => [`${who || sos.phone} ${UNDER_THREAT}`, `${who || 'SOS:'} ${UNDER_THREAT}`],
+        (who) => [`${opening} ${who} ${sos.phone} ${threat}`, `SOS ${who} ${sos.phone} ${threat}`],
+        (who) => [`SOS ${who} ${threat}`, `${who} ${threat}`],
     );
 }
 
@@ -159,11 +152,12 @@ export function drillText(drill) {
     );
 }
 
-export function threatStandsText({ name, phone, deed }) {
+export function threatStandsText({ name, phone, deed, warnedAt }, now) {
+    const warning = `The ${when(warnedAt, now)} warning was real; do not call them.`;
     return fit(
         { name },
-        (who) => [`Someone ${deed} from the phone of ${who} ${phone}. They may still be ${UNDER_THREAT}`],
-        (who) => [`SOS! ${who} ${phone} may still be ${UNDER_THREAT}`],
+        (who) => [`Someone ${deed} from the phone of ${who} ${phone}. ${warning}`],
+        (who) => [`SOS ${who}. ${warning}`],
     );
 }
 
@@ -178,8 +172,4 @@ export const pinResetText = (owner) =>
     aboutPin(owner, 'asked to reset', 'Their SIM may be stolen. Tell them in person today.');
 
 export const pinWasResetText = (owner) =>
-    aboutPin(
-        owner,
-        'reset',
-        'If their SOS or check-in ends now, someone else may have ended it. They may not be safe.',
-    );
+    aboutPin(owner, 'reset', 'If their SOS or check-in now ends, they may not be safe.');

@@ -57,7 +57,7 @@ test('a duress PIN ends an SOS offline like any other, and only the contacts kno
     await app.open('/sos');
     await app.goOnline();
     await app.sees('Your contacts have been texted. The link stops working in 24 hours.');
-    const second = new AppDriver(await sos.openLink('under threat; do not call them. Call 112.'));
+    const second = new AppDriver(await sos.openLink('ended under threat; do not call them'));
     await second.sees('Do not call or text them.');
     await second.sees('6.60180, 3.35150');
     await second.look('link-threat');

@@ -60,8 +60,8 @@ export const warningWords = (warning, phone) =>
 export async function threatReminder(tx, userId, { phone: to, deed }) {
     const [vault, profile] = await Promise.all([tx.get(vaultPath(userId)), tx.get(userPath(userId))]);
     if (!profile || !vault?.threat?.phones.includes(to)) return null;
-    const facts = { name: nameForText(profile.displayName), phone: vault.phone, deed };
-    return { body: threatStandsText(facts) };
+    const facts = { name: nameForText(profile.displayName), phone: vault.phone, deed, warnedAt: vault.threat.at };
+    return { body: threatStandsText(facts, tx.now) };
 }
 
 /**

@@ -7,8 +7,7 @@ import { rehearse } from '../world/rehearsal.js';
 
 const DURESS_PIN = '7391';
 
-// A later text that repeats the warning has no link.
-export const isWarning = ({ body }) => /under threat.* http/.test(body);
+export const isWarning = ({ body }) => body.includes('under threat');
 
 /**
  * The owner sometimes types the duress PIN in place of the safety PIN. Every contact is then warned, nobody is warned

@@ -22,7 +22,7 @@ const CLAIMS = [
     [/STILL ACTIVE/, isSosActive],
     [/^TEST, no emergency|^TEST only/, (stored) => !isSosActive(stored) && !stored.threat],
     [/(SOS|check-in).* Please check on them/, ({ threat }) => !threat],
-    [/under threat.* Call 112\.$/, ({ threat }) => threat],
+    [/warning was real/, ({ threat }) => threat],
     [/or your contacts will be texted/, checkInIs('reminded')],
     [/missed a .*check-in/, checkInIs('missed')],
 ];

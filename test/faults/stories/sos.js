@@ -7,7 +7,7 @@ import { switchOnPhone } from '../world/phone.js';
 
 const FIX_EVERY_TICKS = 5;
 // A text leaves the link out if the SOS has been deleted, or if its page would say "ended" while there is still danger.
-const TOLD_WITHOUT_LINK = /STILL ACTIVE|may still be under threat.* http|Someone ended an SOS|^Past SOS(?!.*http)/;
+const TOLD_WITHOUT_LINK = /STILL ACTIVE|ended under threat|Someone ended an SOS|^Past SOS(?!.*http)/;
 
 // Each position is one step further north, so that its latitude tells when it was truly taken.
 const latOf = (step) => 6 + step / 1000;

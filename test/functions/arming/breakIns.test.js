@@ -253,7 +253,7 @@ test('a contact who was warned of a duress PIN is not then texted that the break
     await home.call('arming.endBreakIn', { incidentId: (await home.breakIn()).id, falseAlarm: true, pin: '7391' });
     await world.pass(SECOND_MS);
     assert.doesNotMatch(neighbour.texts().join('\n'), /is over/);
-    assert.match(neighbour.texts().join('\n'), /ended an alarm .* may still be under threat/);
+    assert.match(neighbour.texts().join('\n'), /ended an alarm .* warning was real/);
     assert.equal((await home.breakIn()).people.at(-1).told.allClearText.outcome, 'sent');
 });
 

@@ -71,7 +71,7 @@ test('a reset warns the contacts not to trust the end of an SOS or check-in that
     await world.pass(PIN_RESET_WAIT_MS);
     for (const home of homes) await finish(home);
     assert.deepEqual(
-        homes.map((home) => /someone else may have ended it/.test(home.texts().at(-1))),
+        homes.map((home) => /they may not be safe/.test(home.texts().at(-1))),
         [true, true, false],
     );
 });

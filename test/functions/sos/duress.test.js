@@ -17,7 +17,7 @@ import { startSosWorld } from '../../support/sosWorld.js';
 const world = await startSosWorld();
 
 const [SAFETY, DURESS] = ['2580', '7391'];
-const WARNING = /under threat; do not call them\. Call 112\. http/;
+const WARNING = /under threat; do not call them\. http/;
 const refuseTexts = () => (world.sms.behaviour = () => assert.fail('The provider is down.'));
 
 async function newHome() {
@@ -135,7 +135,7 @@ test('the new link shows the phone’s last place, and the car for 24 hours, and
     await home.raise();
     await home.end(DURESS);
     assert.equal(home.texts().length, 2);
-    assert.match(home.texts()[1], /^SOS! Amina .*may still be under threat; do not call them\. Call 112\. http/);
+    assert.match(home.texts()[1], /^SOS from Amina .*\+234\d+ ended under threat; do not call them\. http/);
     assert.match(await home.session.page(), /SOS ended/);
     assert.doesNotMatch(await home.session.page(), /threat|Corolla/);
 
@@ -143,7 +143,7 @@ test('the new link shows the phone’s last place, and the car for 24 hours, and
     await home.end(DURESS);
     await home.car.driveTo(6.7);
     const page = await home.open();
-    assert.match(page, /May still be under threat[^]*6\.70000, 3\.35150[^]*23 h ago[^]*6\.45410, 3\.39470/);
+    assert.match(page, /Ended under threat[^]*6\.70000, 3\.35150[^]*23 h ago[^]*6\.45410, 3\.39470/);
     assert.ok(!page.includes(`tel:${home.phone}`));
     await world.pass(1);
     assert.match(await home.open(), /Nothing to show/);
@@ -227,7 +227,7 @@ test('a test cannot pass the warning off as a drill', async () => {
     const home = await newHome();
     await home.end(DURESS);
     await home.call('contacts.drill');
-    assert.match(home.texts().at(-1), /may still be under threat; do not call them\. Call 112\.$/);
+    assert.match(home.texts().at(-1), /warning was real; do not call them\.$/);
     assert.equal((await world.list(userPath(home.uid, 'contacts')))[0].drill.state, 'sent');
 });
 
@@ -237,12 +237,12 @@ test('after a warning, no later end or check-in asks the contacts to check on th
     await world.pass(SECOND_MS);
     await home.raise();
     await home.session.end();
-    assert.match(home.texts().at(-1), /ended an SOS .* may still be under threat; do not call them\. Call 112\.$/);
+    assert.match(home.texts().at(-1), /ended an SOS .* warning was real; do not call them\.$/);
 
     const { id } = await home.startCheckIn();
     await world.pass(2 * HOUR_MS);
     await home.call('sos.confirmCheckIn', { id, pin: SAFETY });
-    assert.match(home.texts().at(-1), /checked in .* may still be under threat; do not call them\. Call 112\.$/);
+    assert.match(home.texts().at(-1), /checked in .* warning was real; do not call them\.$/);
 });
 
 test('a phone gets as many hashes with a duress PIN as without, and the server keeps no salt', async () => {

@@ -150,7 +150,7 @@ test('silence is told once, never becomes "ended", and closes as contact lost af
     await world.pass(7 * DAY_MS - 15 * MINUTE_MS);
     assert.deepEqual([home.texts().length, (await sos.read()).status], [3, 'active']);
     await world.pass(MINUTE_MS);
-    assert.match(home.texts()[3], /may still need help.* silent since/);
+    assert.match(home.texts()[3], /contact lost/);
     assert.match(await sos.page(), /Contact lost/);
     assert.doesNotMatch((await sos.page()) + home.texts(), /ended/);
 

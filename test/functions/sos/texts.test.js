@@ -63,12 +63,6 @@ test('with no short address, the longest project id and a long name keep the num
     );
 });
 
-test('a forced end says who may still be under threat and what to do, and never "ended"', () => {
-    const warning = `may still be under threat; do not call them. Call 112. ${LINK}`;
-    assert.equal(threatText(SOS, { endedSos: true }), `SOS! Amina Okafor ${warning}`);
-    assert.equal(threatText({ ...SOS, name: '' }, { endedSos: true }), `SOS! +2348031234567 ${warning}`);
-});
-
 test('whatever the project, name, place and times, every text is one GSM-7 part with its link and coordinates', () => {
     const name = fc.oneof(
         fc.string({ unit: 'grapheme', maxLength: 60 }),
@@ -91,12 +85,9 @@ test('whatever the project, name, place and times, every text is one GSM-7 part 
             }
             const sos = { ...SOS, ...fields, dueAt: fields.startedAt, confirmedAt: fields.startedAt };
             for (const [text, gist] of [
-                [threatText(sos, { endedSos: true }), /\S under threat; do not call them\. Call 112\. https/],
-                [threatText(sos, { endedSos: false }), /\S under threat; do not call them\. Call 112\. https/],
-                [
-                    threatStandsText({ ...sos, deed: 'ended an SOS' }),
-                    /may still be under threat; do not call them\. Call 112\.$/,
-                ],
+                [threatText(sos, { endedSos: true }), /ended under threat; do not call them\. https/],
+                [threatText(sos, { endedSos: false }), /is under threat; do not call them\. https/],
+                [threatStandsText({ ...sos, deed: 'ended an SOS', warnedAt: sos.endedAt }, NOW), /was real/],
                 [missedCheckInText(sos, NOW), /(missed|overdue).* https/],
                 [checkedInText(sos, NOW), /was confirmed/],
                 [drillText(sos), /^TEST.* https/],

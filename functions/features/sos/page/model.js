@@ -29,7 +29,7 @@ function describeThreat({ link, session }, who, now) {
     const detail = session
         ? `They ended their SOS at ${lagosMoment(session.endedAt, now)} with a secret PIN that means “I am being forced”. Their phone has stopped sharing.`
         : `At ${lagosMoment(link.issuedAt, now)} they used a secret PIN that means “I am being forced”.`;
-    const state = session ? 'May still be under threat' : 'Under threat';
+    const state = session ? 'Ended under threat' : 'Under threat';
     return { tone: 'alarm', state, headline: `${who} needs help`, detail, mustNotCall: true };
 }
 
