@@ -17,8 +17,6 @@ export const LEVELS = {
     security: { push: true, inApp: true },
     checkIn: { push: true, inApp: true, sms: true },
     upkeep: {},
-    // An everyday event that the person asked to be alerted to. Home stays green while it is unread.
-    routine: { push: true, inApp: true },
     // Something that the person wants to hear of, but that is no cause for worry.
     news: { push: true, inApp: true, sms: false },
     // A device's own word that a danger has passed.

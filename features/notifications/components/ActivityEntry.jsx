@@ -21,7 +21,6 @@ const LOOKS = {
     upkeep: { icon: 'wrench-outline', tone: 'caution' },
     checkIn: { icon: 'timer-outline', tone: 'caution' },
     test: { icon: 'bell-ring-outline', tone: 'accent' },
-    routine: { icon: 'map-marker-outline', tone: 'accent' },
     news: { icon: 'bell-outline', tone: 'accent' },
     record: { icon: 'clipboard-check-outline', tone: 'neutral' },
     allClear: { icon: 'check-circle-outline', tone: 'safe' },

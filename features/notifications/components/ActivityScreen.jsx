@@ -29,7 +29,7 @@ function selectUnlistedHomes(state) {
 const FILTERS = { all: 'All', alerts: 'Alarms and alerts', ...GROUP_TITLES };
 
 function passes(filter, { level, device }) {
-    if (filter === 'alerts') return ['alarm', 'security', 'routine'].includes(level);
+    if (filter === 'alerts') return level === 'alarm' || level === 'security';
     return filter === 'all' || DEVICE_KINDS[device?.kind]?.group === filter;
 }
 

@@ -6,9 +6,9 @@ const lastSeen = ({ seenAt }, now) => (seenAt ? ` Last seen ${lagosMoment(seenAt
 /** A crossing `isRough` if the tracker had long been silent when it was first seen on the other side. */
 const whenCrossed = ({ at, isRough }, now) => `${isRough ? 'before' : 'at'} ${lagosMoment(at, now)}`;
 
-function crossingsWords(crossings, now) {
+function crossingsWords({ fenceName, crossings }, now) {
     const [first, last] = [crossings[0], crossings.at(-1)];
-    const opening = `It ${first.inside ? 'arrived' : 'left'} ${whenCrossed(first, now)}`;
+    const opening = `${first.inside ? 'entered' : 'left'} ${fenceName} ${whenCrossed(first, now)}`;
     const ending = `${last.inside ? 'was back' : 'left'} ${whenCrossed(last, now)}`;
     if (crossings.length === 2) return `${opening} and ${ending}.`;
     if (crossings.length === 3)
@@ -22,9 +22,8 @@ const vehicleAlert = (title, bodyOf) => ({
     words: ({ device, data }, now) => ({ title, body: bodyOf(device.name, data, now) }),
 });
 
-// A vehicle that is taken while armed rings a theft alarm, so a crossing by itself is no cause for worry.
 const crossing = (verb) => ({
-    level: 'routine',
+    level: 'security',
     words({ device, data: { fenceName, seenAt: at, isRough } }, now) {
         const title = `${device.name} ${verb} ${fenceName}`;
         return { title, body: `${title} ${whenCrossed({ at, isRough }, now)}.` };
@@ -32,15 +31,15 @@ const crossing = (verb) => ({
 });
 
 export const vehicleEvents = {
-    geofenceEntry: crossing('arrived at'),
+    geofenceEntry: crossing('entered'),
     geofenceExit: crossing('left'),
     geofenceCrossings: {
-        level: 'routine',
+        level: 'security',
         words: ({ device: { name }, data: { fenceName, crossings } }, now) => ({
             title: crossings.at(-1).inside
                 ? `${name} left ${fenceName} and came back`
-                : `${name} came to ${fenceName} and left`,
-            body: crossingsWords(crossings, now),
+                : `${name} entered ${fenceName} and left`,
+            body: `${name} ${crossingsWords({ fenceName, crossings }, now)}`,
         }),
     },
     speeding: vehicleAlert(

@@ -207,8 +207,8 @@ describe('vehicles', () => {
         const { corolla } = furnished.devices;
         await driveOn(corolla, { kmh: 40, seconds: 300 }, (fix) => corolla.sync({ positions: [fix] }));
         assert.deepEqual(await distances(corolla), ['4.0', '4.0', '4.0']);
-        assertToldOnce(furnished.pushes(), /Corolla (arrived at|left)/);
-        assertToldOnce(furnished.pushes(), /Corolla arrived at Office/);
+        assertToldOnce(furnished.pushes(), /Corolla (entered|left)/);
+        assertToldOnce(furnished.pushes(), /Corolla entered Office/);
     });
 
     test('a heartbeat moves the position and every geofence off the device, with no alert', async () => {

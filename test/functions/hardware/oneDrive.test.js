@@ -77,7 +77,7 @@ test('one drive gives the same trips and alerts through all five routes', async 
     );
     assert.deepEqual(
         ours.alerts.map(({ title }) => title),
-        ['Corolla left Home', 'Corolla arrived at Home', 'Tracker went silent on the road'],
+        ['Corolla left Home', 'Corolla entered Home', 'Tracker went silent on the road'],
     );
     for (const car of cars.slice(1)) assert.deepEqual(await told(car), ours, car.route);
 });

@@ -173,7 +173,7 @@ test('Activity words an event under its device’s present name, and shows what 
 
 test('a crossing names the car and the place, is always pushed and listed, and is texted by choice', () => {
     const titles = {
-        geofenceEntry: 'Corolla arrived at School',
+        geofenceEntry: 'Corolla entered School',
         geofenceExit: 'Corolla left School',
         geofenceCrossings: 'Corolla left School and came back',
     };
