@@ -1,6 +1,5 @@
 import { unwatchedStatus } from './utils/modeWords.js';
 import { armingOf, gapsIn, MODES } from '../../functions/shared/arming.js';
-import { selectMay } from '../../services/memberships.js';
 import { selectDevicesUpdatedAt } from '../devices/slice.js';
 import { concernsAbout } from '../devices/utils/concerns.js';
 import { selectDevicesIn, selectHomes } from '../homes/selectors.js';
@@ -18,9 +17,6 @@ function openDoorConcerns(state, home) {
 function unwatchedConcerns(state, home) {
     const status = unwatchedStatus(armingOf(home).mode, selectDevicesIn(state, home.id));
     if (status?.tone !== 'caution' || !selectDevicesUpdatedAt(state)) return [];
-    const advice = selectMay(state, home, 'manage')
-        ? 'Add a sensor, or change when your devices ring.'
-        : 'Ask the owner whether there is a sensor that you are not shown.';
     return [
         {
             type: 'nothingWatches',
@@ -28,10 +24,11 @@ function unwatchedConcerns(state, home) {
             homeId: home.id,
             icon: 'shield-off-outline',
             title: 'A break-in may not ring the alarm',
-            detail: `${status.words} ${advice}`,
+            detail: `${status.words} Add a sensor, or change when your devices ring.`,
             remedy: 'See what rings the alarm',
             route: '/modes',
-            needs: 'control',
+            // Only the owner is sure to be shown every device.
+            needs: 'manage',
         },
     ];
 }
