@@ -6,8 +6,9 @@ import { withTimeLimit } from '../../shared/timeLimit.js';
 
 const DELETES_AT_ONCE = 25;
 
-/** A store may reject when it simply has no such bytes. This is how HTTP, a disk and S3 say so. */
-const isNotFound = (error) => /\b(404|ENOENT|NoSuchKey)\b/.test(`${error?.code} ${error}`);
+/** A store may reject when it simply has no such bytes. This is how HTTP, a disk, S3 and Firebase say so. */
+const isNotFound = (error) =>
+    /\b(404|ENOENT|NoSuchKey|not-found)\b/.test([error?.code, error?.status, error?.statusCode, error].join(' '));
 
 export async function putBytes({ mediaStore }, path, bytes) {
     try {

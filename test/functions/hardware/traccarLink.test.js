@@ -27,14 +27,15 @@ describe('linking', () => {
         await assert.rejects(car.link(), { reason: 'notTraccar', field: 'url' });
     });
 
-    test('logs why a website could not be reached, without the token', async (t) => {
+    test('logs why a website could not be reached, without its name or the token', async (t) => {
         const written = t.mock.method(process.stderr, 'write', () => true).mock;
-        const failQuoting = (...call) => Promise.reject(new Error(`certificate expired ${JSON.stringify(call)}`));
+        const failQuoting = (...call) =>
+            Promise.reject(new Error(`certificate expired on gps.example ${JSON.stringify(call)}`));
         t.mock.method(world.server, 'outbound', failQuoting);
         await assert.rejects(car.link(), { reason: 'unreachable', field: 'url' });
         const log = written.calls.map((call) => call.arguments[0]).join('');
         assert.match(log, /certificate expired/);
-        assert.ok(log.includes('Failed: Traccar link') && !log.includes(MOCK_TOKEN));
+        assert.doesNotMatch(log, new RegExp(`gps.example|${MOCK_TOKEN}`));
     });
 });
 

@@ -2,7 +2,6 @@
 import { callTraccar, COMMANDS } from './api.js';
 import { needsRestoreBehindCut, nextToSend, wasTaken, weighStatus } from './sendingRules.js';
 import { updateDevice, updatePart } from '../../../records/devices.js';
-import { logFailure } from '../../../services/log.js';
 import { deviceVaultPath } from '../../../services/privatePaths.js';
 import { newId } from '../../../services/secrets.js';
 import { transact } from '../../../services/transact.js';
@@ -14,11 +13,8 @@ import { loadTracker } from '../trackerReport.js';
 
 const note = (tx, device, notes) => updatePart(tx, device, 'traccar', notes);
 
-/** Gives Traccar's answer as `{ status, text }`. The status is null if it gave none. */
-async function send(server, link, name) {
-    const sending = callTraccar(server, link, 'commands/send', { deviceId: link.deviceId, ...COMMANDS[name] });
-    return (await sending.catch(logFailure('Traccar command'))) ?? { status: null };
-}
+const send = (server, link, name) =>
+    callTraccar(server, link, 'commands/send', { deviceId: link.deviceId, ...COMMANDS[name] });
 
 /** Runs `change(tx, stored)` on the device as it now stands, and gives false if it has been removed. */
 const revisit = (server, device, change) =>

@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { callTraccar, COMMANDS } from './api.js';
 import { requireVisibleDevice, updateDevice } from '../../../records/devices.js';
-import { logFailure } from '../../../services/log.js';
 import { deviceVaultPath } from '../../../services/privatePaths.js';
 import { checkRateLimit } from '../../../services/rateLimit.js';
 import { Refusal } from '../../../services/refusal.js';
@@ -54,8 +53,8 @@ function refuse(reason) {
 }
 
 async function ask(server, account, path, schema) {
-    const reply = await callTraccar(server, account, path).catch(logFailure('Traccar link'));
-    const { status, text } = reply ?? refuse('unreachable');
+    const { status, text } = await callTraccar(server, account, path);
+    if (status === null) refuse('unreachable');
     if (status === 401) refuse('wrongToken');
     if (status !== 200) refuse(status >= 300 && status < 400 ? 'redirects' : 'notTraccar');
     try {
