@@ -26,11 +26,14 @@ function nodeTests(folders, filters) {
     ]);
 }
 
-function jestTests(filters) {
+async function jestTests(filters) {
     const jest = (...options) => runToEnd('node_modules/.bin/jest', options);
     if (filters.length > 0) return jest(...filters);
     // Jest's own workers would each transform the same files. With a process for each platform, none is done twice.
-    return Promise.all(['Android', 'iOS'].map((platform) => jest('--runInBand', '--selectProjects', platform)));
+    const runs = ['Android', 'iOS'].map((platform) => jest('--runInBand', '--selectProjects', platform));
+    // One platform's failure must not cut the other's report short.
+    await Promise.allSettled(runs);
+    await Promise.all(runs);
 }
 
 // The Functions emulator starts a process for each held sync and relayed video, which two cores cannot afford.

@@ -1,6 +1,5 @@
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { pathToFileURL } from 'node:url';
 
 import { WORK_DIR } from '../../dev/launcher/processes.js';
 
@@ -12,8 +11,15 @@ function canShare(path) {
     return /await start(TestServer|SosWorld)\(/.test(source) && !/process\.env(?!\.GCLOUD_PROJECT)/.test(source);
 }
 
-const runsAsSuite = (path) =>
-    `await describe(${JSON.stringify(path)}, () => import(${JSON.stringify(pathToFileURL(path))}));`;
+// Some versions of Node pass a run in which only a suite failed, so a file that cannot load fails a test.
+const groupSource = (paths) => `
+import { describe, test } from 'node:test';
+import { pathToFileURL } from 'node:url';
+
+for (const path of ${JSON.stringify(paths)}) {
+    await describe(path, () => import(pathToFileURL(path)).catch((error) => test('loads', () => Promise.reject(error))));
+}
+`;
 
 /**
  * Node gives each test file a process, and loading and warming the server takes a third of such a file's time. This
@@ -25,8 +31,7 @@ export function shareProcesses(paths) {
     mkdirSync(WORK_DIR, { recursive: true });
     const groups = Array.from({ length: count }, (_, group) => {
         const path = join(WORK_DIR, `group-${group}.test.js`);
-        const suites = sharing.filter((_path, index) => index % count === group).map(runsAsSuite);
-        writeFileSync(path, ["import { describe } from 'node:test';", ...suites].join('\n'));
+        writeFileSync(path, groupSource(sharing.filter((_path, index) => index % count === group)));
         return path;
     });
     return [...groups, ...paths.filter((path) => !sharing.includes(path))];
