@@ -42,7 +42,9 @@ const functions = process.env.MAIGADI_FUNCTIONS_EMULATOR ? 'emulator' : 'oneProc
 const SUITES = {
     app: { run: jestTests },
     release: { run: (filters) => nodeTests(['test/release'], filters) },
-    faults: { run: (filters) => nodeTests(['test/faults'], filters) },
+    faults: { run: () => nodeTests(['test/faults'], ['faults.test.js']) },
+    // It tests the simulation's checks and not the product, so it runs only when named.
+    sabotage: { onlyByName: true, run: (filters) => nodeTests(['test/faults/sabotage'], filters) },
     server: {
         stack: {},
         run: (filters) => nodeTests(['test/functions', 'test/rules', 'test/format1/server'], filters),

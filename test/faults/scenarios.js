@@ -40,8 +40,8 @@ import { traccarCuts } from './stories/traccarCuts.js';
  * `world/weather.js` lists those faults. The phone's storage never fails.
  *
  * To cover a feature, add a file to `stories/` and list it here. Then give each new check an entry in `sabotage/`,
- * which is a deliberate fault that the check must catch. A change to the code may alter a seed, so keep each fault that
- * you find as an ordinary test.
+ * which is a deliberate fault that the check must catch in `npm test -- sabotage`. A change to the code may alter a
+ * seed, so keep each fault that you find as an ordinary test.
  */
 export const SCENARIOS = [
     { name: 'home', stormMin: 4, stories: [alarms, hookAlarms, neighbour, guestPins, arrivals] },

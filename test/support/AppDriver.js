@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { checkAccess, inspectScreen } from './inspectScreen.js';
+import { inspectScreen } from './inspectScreen.js';
 import { URLS } from '../../dev/thisCopy.js';
 import { workbench } from '../../dev/workbench/client.js';
 
@@ -93,11 +93,9 @@ export class AppDriver {
         await this.page.unrouteAll({ behavior: 'ignoreErrors' });
     }
 
-    /** Checks that a state is accessible. `npm run screens` also pictures it, scrolled to the locator `inView`. */
+    /** Names a state for `npm run screens` to picture, scrolled to the locator `inView`, and to check with axe-core. */
     async look(name, inView) {
         if (process.env.MAIGADI_SCREENS) await inspectScreen(this.page, name, inView);
-        // Otherwise the SOS link is opened with scripts off, and axe-core is a script.
-        else if (this.page.url().startsWith(URLS.app)) await checkAccess(this.page, name);
     }
 
     // Screens behind the present one stay in the page.
