@@ -132,7 +132,7 @@ const stolenCar = {
             lastsSec: 70,
         },
         {
-            watch: `The thief has stopped, so it is now safe to cut the engine. Tap “See where it is” and “Cut the engine”. To end the alarm, tap “I have it back” or “It’s me” and give the PIN ${pin}.`,
+            watch: `The thief has stopped, so it is now safe to cut the engine. Tap “Go to the engine cut” and “Cut the engine”. To end the alarm, tap “I have it back” or “It’s me” and give the PIN ${pin}.`,
             async act({ tracker, waitFor }) {
                 // Next may be pressed before the car is under way, and only a stop after that rings again.
                 await waitFor(() => parseFloat(tracker.facts().Speed) > CUT_LIMIT_KMH);

@@ -94,6 +94,10 @@ export const INCIDENT_KINDS = {
             askFamily: 'Ask whether one of the family has it.',
             callHelp: 'If not, report it stolen and call 112.',
         },
+        stepsOnceReported: {
+            keepAway: 'Do not chase it or confront anybody.',
+            callHelp: 'Call 112, and send the police the link.',
+        },
         canEndWhileActive: () => false,
     },
     panic: {

@@ -86,7 +86,7 @@ test('a tapped push opens the alarm with data off, and so does a start whose pus
     await expect.poll(() => ringing(app)).toEqual(['Smoke alarm']);
     await app.tap('Dismiss alert');
     await app.page.setViewportSize({ width: 320, height: 568 });
-    expect((await app.button(/^2 alarms: gas, smoke/).boundingBox()).height).toBeLessThan(80);
+    expect((await app.button(/^2 alarms: gas, smoke\s*Cooker, Yàrá/).boundingBox()).height).toBeLessThan(80);
     await app.look('alarm-banner-two');
 });
 

@@ -23,6 +23,7 @@ test('a car that is taken at Night rings, is reported stolen, is cut once it sto
     for (const metres of [250, 400]) await tracker.change({ fix: { ...north(metres), speedKmh: 58 } });
     await app.sees('Do not chase it');
     await app.look('theft-alarm');
+    await app.sees('Ask whether one of the family has it');
     await app.tap('See where it is');
     await app.look('theft-unreported');
     await app.tap('Report stolen');
@@ -35,9 +36,9 @@ test('a car that is taken at Night rings, is reported stolen, is cut once it sto
     const url = await clipboard();
 
     await tracker.change({ drive: 'park' });
-    await app.sees('Ask whether one of the family has it');
+    await app.sees('send the police the link');
     await app.look('theft-stopped');
-    await app.tap('See where it is');
+    await app.tap('Go to the engine cut');
     await app.sees('It has stopped. Cut the engine?', { timeout: 30000 });
     await app.look('theft-reported');
     const police = await context.newPage();

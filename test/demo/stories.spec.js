@@ -144,7 +144,7 @@ test('a stolen car is followed, cut once it stops, and driven home', async () =>
     await picture('theft');
     await bench.tap('Next');
     await waitAt('The thief has stopped');
-    await amina.tap('See where it is');
+    await amina.tap('Go to the engine cut');
     for (const name of ['Cut the engine', 'Cut engine']) await amina.tap(name);
     await amina.sees('Engine is cut');
     await amina.tap("It's me");

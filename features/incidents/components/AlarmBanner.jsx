@@ -16,11 +16,15 @@ import { alarmTitle, alertTimes, sourceName } from '../utils/alarms.js';
 // The banner is pinned above every screen, so a longer one would leave too little of the screen to use.
 const MOST_LINES = 3;
 
+const labelOf = ({ kind }) => INCIDENT_KINDS[kind].label.toLowerCase();
+
 function bannerLines(alarms, now) {
     const [newest] = alarms;
     if (alarms.length === 1) return [`${alarmTitle(newest)}: ${sourceName(newest)}`, alertTimes(newest, now)];
-    const kinds = [...new Set(alarms.map(({ kind }) => INCIDENT_KINDS[kind].label.toLowerCase()))].sort().join(', ');
-    return [`${alarms.length} alarms: ${kinds}`, alarms.map(sourceName).join(', ')];
+    // The two lines keep one order, so that no kind of alarm reads as if it were another device's.
+    const sorted = [...alarms].sort((one, other) => labelOf(one).localeCompare(labelOf(other)));
+    const kinds = [...new Set(sorted.map(labelOf))].join(', ');
+    return [`${alarms.length} alarms: ${kinds}`, sorted.map(sourceName).join(', ')];
 }
 
 function Banner({ alarms }) {

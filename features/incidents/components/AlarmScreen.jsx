@@ -145,7 +145,12 @@ export default function AlarmScreen() {
                         <VehicleAlarm key={alert.incidentId} alarm={alert} isOneOfSeveral={alerts.length > 1} />
                     ))}
                     {kindsIn(alerts).map((kind) => (
-                        <SafetySteps key={kind} kind={kind} roomy={roomy} test={test} />
+                        <SafetySteps
+                            key={kind}
+                            alerts={alerts.filter((alert) => alert.kind === kind)}
+                            roomy={roomy}
+                            test={test}
+                        />
                     ))}
                     {note && (
                         <Text variant="smallStrong" ink="onFill">

@@ -7,6 +7,7 @@ import { RADIUS, SPACE } from '../../../constants/theme.js';
 import { INCIDENT_KINDS } from '../../../functions/shared/incidents.js';
 import { TRANSLATIONS } from '../../../functions/shared/translations.js';
 import { selectProfile } from '../../../services/session.js';
+import { selectDevice } from '../../devices/slice.js';
 
 export const SHADE = 'rgba(0, 0, 0, 0.28)';
 
@@ -33,8 +34,13 @@ const ICONS = {
     spareCall: 'phone-alert-outline',
 };
 
-export default function SafetySteps({ kind, roomy, test }) {
-    const { label, steps, keyWord } = INCIDENT_KINDS[kind];
+const selectAllReportedStolen = (state, alerts) =>
+    alerts.every(({ kind, deviceId }) => kind === 'theft' && selectDevice(state, deviceId)?.vehicle?.theft?.isReported);
+
+/** What to do about `alerts`, which are all of one kind. */
+export default function SafetySteps({ alerts, roomy, test }) {
+    const { label, steps, stepsOnceReported, keyWord } = INCIDENT_KINDS[alerts[0].kind];
+    const isReported = useSelector((state) => selectAllReportedStolen(state, alerts));
     // Only the alarms that neighbours are texted about have been translated.
     const translated = useSelector((state) => keyWord && TRANSLATIONS[selectProfile(state)?.language]?.steps);
     // The heading's typeface lacks the Yoruba, Igbo and Hausa letters.
@@ -44,7 +50,7 @@ export default function SafetySteps({ kind, roomy, test }) {
             <Text variant="label" ink="onFill" level={2}>
                 {label}: {test ? 'in a real alarm' : 'do this now'}
             </Text>
-            {Object.entries(steps).map(([step, words]) => (
+            {Object.entries(isReported ? stepsOnceReported : steps).map(([step, words]) => (
                 <View key={step} style={styles.step}>
                     <Icon name={ICONS[step]} size={roomy ? 28 : 22} ink="onFill" />
                     <Text variant={roomy ? large : 'strong'} ink="onFill" style={styles.words}>

@@ -80,8 +80,9 @@ export default function VehicleAlarm({ alarm, isOneOfSeveral }) {
         router.dismissTo(deviceRoute({ kind: alarm.deviceKind, id: alarm.deviceId }));
     }
 
-    const title = isOneOfSeveral ? `See where ${alarm.name} is` : 'See where it is';
+    const [vehicle, whose] = isOneOfSeveral ? [alarm.name, `${alarm.name}’s`] : ['it', 'the'];
     const question = may('control') && THEFT_SIGNS[alarm.trigger]?.question;
+    const title = question ? `Go to ${whose} engine cut` : `See where ${vehicle} is`;
     return (
         <>
             {question && (
