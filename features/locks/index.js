@@ -60,6 +60,12 @@ const checkLock = (device, passwords, now) =>
     concernsAbout(device, {
         bolt: BOLTS[device.lock.bolt],
         pins: checkPins(device, passwords, now),
+        reset: device.lock.pinsErased && {
+            type: 'upkeep',
+            needs: 'control',
+            words: 'was reset',
+            detail: 'Its guest PINs are gone. Make a new one for each guest who still needs it.',
+        },
         silence: silenceOf(device, now, silenceAdvice(device)),
     });
 

@@ -3,6 +3,7 @@ import {
     isEngineCut,
     LIMITED_COMMANDS_WORDS,
     mayEngineBeCut,
+    takesCommand,
     tooFastWords,
 } from '../../../functions/shared/engine.js';
 import { lagosMoment } from '../../../functions/shared/time.js';
@@ -13,7 +14,7 @@ export const ACTIONS = {
         button: 'Cut engine',
         icon: 'engine-off-outline',
         question: (name) => `Cut the engine of ${name}?`,
-        warning: 'Think of the people aboard. Steering and brakes get heavy, and they may be stranded with a thief.',
+        warning: 'The steering and brakes get heavy, and the people aboard may be stranded with a thief.',
     },
     restore: {
         name: 'Request to restore',
@@ -100,18 +101,22 @@ export function requestWords({ action, at, isAutomatic, status, reply }, now) {
     return isUnread ? `${request} The tracker answered “${reply}”, which Maigadi does not understand.` : request;
 }
 
+function doubtWords(device) {
+    const { cut, command } = device.vehicle.engine;
+    // A linked tracker loses its cuts only when Traccar has queued one, and a restore would wait behind that cut.
+    if (!cut && takesCommand(device, 'restore') && !takesCommand(device, 'cut')) {
+        return 'A cut may still be waiting, and could come at any speed. Do not drive until your installer has cancelled it.';
+    }
+    return cut || command?.action === 'restore'
+        ? 'The tracker has not confirmed the restore.'
+        : 'The tracker has not confirmed the cut. Tap Restore engine to call it off.';
+}
+
 export function engineStatus(device) {
     if (isEngineCut(device)) {
         return { tone: 'caution', words: 'Engine is cut', detail: 'It will not start until you restore it.' };
     }
-    if (mayEngineBeCut(device)) {
-        const { cut, command } = device.vehicle.engine;
-        const detail =
-            cut || command?.action === 'restore'
-                ? 'The tracker has not confirmed the restore.'
-                : 'The tracker has not confirmed the cut. Tap Restore engine to call it off.';
-        return { tone: 'caution', words: 'Engine may be cut', detail };
-    }
+    if (mayEngineBeCut(device)) return { tone: 'caution', words: 'Engine may be cut', detail: doubtWords(device) };
     return {
         tone: 'accent',
         words: 'Engine can run',

@@ -83,6 +83,7 @@ test.each([
     ],
     ['Kitchen has been offline since 23:10', cooker(SILENT), '/detector/gasDetector'],
     ['Door has not yet removed a PIN', door({ doubts: [{ name: 'Plumber', validTo: at('23:59') }] }), '/lock/lock'],
+    ['Door was reset', door({ pinsErased: true }), '/lock/lock'],
     ['Door is unlocked', door({ bolt: 'unlocked' }), '/lock/lock'],
     ['Door has been offline since 23:10', door({}, SILENT), '/lock/lock'],
     ['Gate has been offline since 23:10', device('camera', 'Gate', SILENT), '/camera/camera'],
@@ -101,6 +102,15 @@ test.each([
     fireEvent.press(listed[0]);
     expect(router.navigate).toHaveBeenLastCalledWith(route);
 });
+
+test.each(['cut', 'restore'])(
+    'a cut that Traccar queued warns against driving, after a request to %s',
+    async (action) => {
+        const engine = { inDoubt: true, command: { action } };
+        fireEvent.press(await showHome([car({ engine }, { capabilities: [], traccar: { host: 'gps.example' } })]));
+        expect(screen.getByText(/Do not drive until your installer/, { includeHiddenElements: true })).toBeTruthy();
+    },
+);
 
 test('an alarm with no heartbeat counts neither as working nor as offline', async () => {
     const unheard = cooker({ ...SILENT, hardware: 'gasAlarm', heartbeatSec: null });
