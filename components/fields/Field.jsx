@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { Children, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import { FieldProblem } from './FieldParts.jsx';
 import { FONTS, RADIUS, SPACE } from '../../constants/theme.js';
+import { useCramped } from '../../hooks/responsiveLayout.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Text from '../Text.jsx';
 
@@ -62,7 +63,22 @@ export function TimeField(field) {
     return <Field keyboardType="numbers-and-punctuation" autoCorrect={false} selectTextOnFocus {...field} />;
 }
 
+/** Two short fields side by side, or one above the other where large text would clip them. */
+export function FieldPair({ children }) {
+    const sideBySide = !useCramped();
+    return (
+        <View style={[styles.pair, sideBySide && styles.sideBySide]}>
+            {Children.map(children, (field) => (
+                <View style={sideBySide && styles.half}>{field}</View>
+            ))}
+        </View>
+    );
+}
+
 const styles = StyleSheet.create({
+    pair: { gap: SPACE.sm },
+    sideBySide: { flexDirection: 'row' },
+    half: { flex: 1 },
     field: { gap: 6 },
     capsule: {
         flexDirection: 'row',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { DIALOG_WIDTH_PX, RADIUS, SPACE } from '../../constants/theme.js';
@@ -23,12 +23,20 @@ function OpenDialog({
     children,
 }) {
     const cramped = useCramped();
+    const scroller = useRef(null);
     const [problem, setProblem] = useState(null);
     const action = useWrite(onConfirm, setProblem, { local });
     return (
         <Overlay label={title} onClose={onClose} style={styles.overlay}>
             <Card flush style={styles.dialog}>
-                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                <ScrollView
+                    ref={scroller}
+                    tabIndex={0}
+                    persistentScrollbar
+                    onContentSizeChange={() => problem && scroller.current.scrollToEnd()}
+                    keyboardShouldPersistTaps="handled"
+                    contentContainerStyle={styles.content}
+                >
                     <View style={styles.top}>
                         {!cramped && <IconBadge icon={icon} tone="caution" />}
                         <Text variant="name" level={2} style={styles.title}>
@@ -38,6 +46,8 @@ function OpenDialog({
                     <Text ink="inkSoft">{text}</Text>
                     {children}
                     <Notice text={problem} />
+                </ScrollView>
+                <View style={styles.buttons}>
                     <Button
                         kind="caution"
                         title={confirm}
@@ -45,7 +55,7 @@ function OpenDialog({
                         onPress={async () => (await action.run()) && onClose()}
                     />
                     <Button kind="plain" title={cancel} onPress={onClose} />
-                </ScrollView>
+                </View>
             </Card>
         </Overlay>
     );
@@ -61,5 +71,6 @@ const styles = StyleSheet.create({
     dialog: { width: '100%', maxWidth: DIALOG_WIDTH_PX, maxHeight: '88%', borderRadius: RADIUS.xl },
     top: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
     title: { flex: 1 },
-    content: { gap: SPACE.md, padding: SPACE.gutter },
+    content: { gap: SPACE.md, padding: SPACE.gutter, paddingBottom: 0 },
+    buttons: { gap: SPACE.md, padding: SPACE.gutter, paddingTop: SPACE.md },
 });

@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import IconButton from '../IconButton.jsx';
 import Overlay from './Overlay.jsx';
 import { FIXED_TEXT_SCALE, RADIUS, READING_WIDTH_PX, SLIDE_MS, SPACE } from '../../constants/theme.js';
+import { useCramped } from '../../hooks/responsiveLayout.js';
 import { usePalette } from '../../hooks/usePalette.js';
 import Text from '../Text.jsx';
 
@@ -19,6 +20,7 @@ function OpenSheet({ title, undimmed, footer, onClose, children }) {
     const palette = usePalette();
     const insets = useSafeAreaInsets();
     const { height } = useWindowDimensions();
+    const titleVariant = useCramped() ? 'strong' : 'name';
     const drop = useSharedValue(height);
     const slide = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
 
@@ -44,7 +46,12 @@ function OpenSheet({ title, undimmed, footer, onClose, children }) {
                 <GestureDetector gesture={drag}>
                     <View collapsable={false} style={styles.grip}>
                         <View style={[styles.handle, { backgroundColor: palette.outline }]} />
-                        <Text variant="name" level={2} maxFontSizeMultiplier={FIXED_TEXT_SCALE} style={styles.title}>
+                        <Text
+                            variant={titleVariant}
+                            level={2}
+                            maxFontSizeMultiplier={FIXED_TEXT_SCALE}
+                            style={styles.title}
+                        >
                             {title}
                         </Text>
                     </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 
 import ModeSheet, { setModeUnlessPinNeeded } from './ModeSheet.jsx';
+import Button from '../../../components/Button.jsx';
 import IconButton from '../../../components/IconButton.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Status from '../../../components/states/Status.jsx';
@@ -47,6 +48,8 @@ function ModeStatus({ home, seesEveryDevice }) {
 // It is asked only for a mode that was tapped, so that heartbeats do not redraw the switch.
 const selectGaps = createSelector([selectDevicesIn, (_state, _homeId, mode) => mode], gapsIn);
 
+const MODES_LINK = 'Modes and schedule';
+
 function HomeMode({ home }) {
     const cramped = useCramped();
     const may = useMay(home);
@@ -84,10 +87,11 @@ function HomeMode({ home }) {
                     onChange={choose}
                 />
             </View>
-            <IconButton bare icon="calendar-clock-outline" label="Modes and schedule" onPress={goTo('/modes')} />
-            <View style={[styles.status, cramped ? styles.fill : styles.wholeLine]}>
+            {!cramped && <IconButton bare icon="calendar-clock-outline" label={MODES_LINK} onPress={goTo('/modes')} />}
+            <View style={[styles.status, styles.wholeLine]}>
                 {raise.busy ? <Status tone="neutral" words="Changing the mode. The new one is not on yet." /> : status}
             </View>
+            {cramped && <Button kind="quiet" size="small" title={MODES_LINK} onPress={goTo('/modes')} />}
             {asking && <ModeSheet home={home} {...asking} gaps={gaps} onClose={() => setAsking(null)} />}
         </View>
     );

@@ -1,9 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import Button from '../../../components/Button.jsx';
-import { TimeField } from '../../../components/fields/Field.jsx';
+import { FieldPair, TimeField } from '../../../components/fields/Field.jsx';
 import WeekdayPicker from '../../../components/fields/WeekdayPicker.jsx';
 import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Row from '../../../components/rows/Row.jsx';
@@ -13,7 +12,6 @@ import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
-import { SPACE } from '../../../constants/theme.js';
 import { armingOf, MAX_SCHEDULE_ENTRIES, MODES, scheduleEntrySchema } from '../../../functions/shared/arming.js';
 import { EVERY_DAY, MONDAY_TO_FRIDAY } from '../../../functions/shared/weeklyHours.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -54,14 +52,10 @@ function EntryFields({ form }) {
                 onChange={setter('mode')}
             />
             <WeekdayPicker value={draft.days} problem={form.formState.errors.days?.message} onChange={setter('days')} />
-            <View style={styles.pair}>
-                <View style={styles.half}>
-                    <TimeField form={form} name="startMin" label="Starts" />
-                </View>
-                <View style={styles.half}>
-                    <TimeField form={form} name="endMin" label="Ends" />
-                </View>
-            </View>
+            <FieldPair>
+                <TimeField form={form} name="startMin" label="Starts" />
+                <TimeField form={form} name="endMin" label="Ends" />
+            </FieldPair>
             {entry && (
                 <Notice
                     tone="accent"
@@ -129,5 +123,3 @@ export default function Schedule({ home }) {
         </Section>
     );
 }
-
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: SPACE.sm }, half: { flex: 1 } });

@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import MomentField, { CalendarSheet } from './MomentField.jsx';
-import Field, { TimeField } from '../../../components/fields/Field.jsx';
+import Field, { FieldPair, TimeField } from '../../../components/fields/Field.jsx';
 import { FieldButton } from '../../../components/fields/FieldParts.jsx';
 import WeekdayPicker from '../../../components/fields/WeekdayPicker.jsx';
 import FormSheet from '../../../components/overlays/FormSheet.jsx';
 import Section from '../../../components/Section.jsx';
 import Segments from '../../../components/Segments.jsx';
 import Notice from '../../../components/states/Notice.jsx';
-import { SPACE } from '../../../constants/theme.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { selectOffline } from '../../../services/connection.js';
 import { Problem } from '../../../utils/problemWords.js';
@@ -23,9 +21,7 @@ const optionsOf = (values, titleOf = (value) => value) =>
 
 function WeeklyHours({ form, days }) {
     const timeField = (name, label) => (
-        <View style={styles.half}>
-            <TimeField form={form} name={name} label={label} onChangeText={(time) => form.change(name, time)} />
-        </View>
+        <TimeField form={form} name={name} label={label} onChangeText={(time) => form.change(name, time)} />
     );
     return (
         <>
@@ -34,10 +30,10 @@ function WeeklyHours({ form, days }) {
                 problem={form.formState.errors.weekly?.days?.message}
                 onChange={(chosen) => form.change('weekly.days', chosen)}
             />
-            <View style={styles.pair}>
+            <FieldPair>
                 {timeField('weekly.start', 'Start time')}
                 {timeField('weekly.end', 'End time')}
-            </View>
+            </FieldPair>
         </>
     );
 }
@@ -114,5 +110,3 @@ export default function GuestPinSheet({ device, form }) {
         </FormSheet>
     );
 }
-
-const styles = StyleSheet.create({ pair: { flexDirection: 'row', gap: SPACE.sm }, half: { flex: 1 } });

@@ -15,6 +15,7 @@ import Notice from '../../../components/states/Notice.jsx';
 import Status from '../../../components/states/Status.jsx';
 import Text from '../../../components/Text.jsx';
 import { holderOf, isSameKey, KEY_NAMES } from '../../../functions/shared/keyHolders.js';
+import { useCramped } from '../../../hooks/responsiveLayout.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { callOwner } from '../../../services/server.js';
 import { selectDevice } from '../../devices/slice.js';
@@ -77,9 +78,14 @@ function Alerts({ form }) {
 
 function KeyRow({ heldKey: { deviceId, method }, onForget }) {
     const lockName = useSelector((state) => selectDevice(state, deviceId)?.name);
+    const isBelow = useCramped();
     const label = `Forget the ${KEY_NAMES[method]} for ${lockName}`;
     const forget = <Button kind="quiet" size="small" title="Forget" label={label} onPress={onForget} />;
-    return <Row icon={METHOD_ICONS[method]} title={METHOD_TITLES[method]} detail={lockName} end={forget} />;
+    return (
+        <Row icon={METHOD_ICONS[method]} title={METHOD_TITLES[method]} detail={lockName} end={!isBelow && forget}>
+            {isBelow && forget}
+        </Row>
+    );
 }
 
 function HeldKeys({ holder, onForget }) {

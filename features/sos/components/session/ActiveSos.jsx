@@ -19,6 +19,7 @@ import { RADIUS, SPACE } from '../../../../constants/theme.js';
 import { namesByDeed } from '../../../../functions/shared/contacts.js';
 import { lastFixOf } from '../../../../functions/shared/sos.js';
 import { SECOND_MS, stopwatch } from '../../../../functions/shared/time.js';
+import { useCramped } from '../../../../hooks/responsiveLayout.js';
 import { useLocationAccess } from '../../../../hooks/useLocationAccess.js';
 import { useNow } from '../../../../hooks/useNow.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
@@ -153,10 +154,13 @@ export default function ActiveSos({ session }) {
     const contacts = useSelector(selectRecipients).map((contact) => ({ ...contact, state: session.texts[contact.id] }));
     const [ending, setEnding] = useState(false);
     const end = (seal) => dispatch(sosEnded({ at: phoneNow(), seal }));
+    // With very large text, pinned switches would push a warning's remedy out of sight.
+    const pinsSwitches = !useCramped();
+    const switches = <CaptureToggles session={session} stacked={!pinsSwitches} />;
 
     const footer = (
         <>
-            <CaptureToggles session={session} />
+            {pinsSwitches && switches}
             <SosFooter title="End SOS" onPress={() => setEnding(true)} />
         </>
     );
@@ -168,6 +172,7 @@ export default function ActiveSos({ session }) {
             <LocationWarning />
             <Notice icon="microphone-off" text={session.captureProblems.audio} />
             <Notice icon="camera-off-outline" text={session.captureProblems.photo} />
+            {!pinsSwitches && switches}
             <SosMap live fix={session.lastFix} trail={session.trail} clock={phoneNow} />
             <ContactsNotified contacts={contacts} unsent={session.unsent} />
             <SilenceNotice />

@@ -10,7 +10,6 @@ import Status from '../../../../components/states/Status.jsx';
 import Tappable from '../../../../components/Tappable.jsx';
 import Text from '../../../../components/Text.jsx';
 import { FIXED_TEXT_SCALE, RADIUS, SPACE } from '../../../../constants/theme.js';
-import { useCramped } from '../../../../hooks/responsiveLayout.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { allowCapture } from '../../../../services/capturePermissions.js';
 import { logFailure } from '../../../../services/log.js';
@@ -21,10 +20,9 @@ import { EVIDENCE_KINDS } from '../../utils/words.js';
 
 const TYPES = Object.keys(EVIDENCE_KINDS);
 
-function CaptureToggle({ session, type }) {
+function CaptureToggle({ session, type, style }) {
     const dispatch = useDispatch();
     const palette = usePalette();
-    const cramped = useCramped();
     const { name, title, notAllowed } = EVIDENCE_KINDS[type];
     const isOn = session.capture[type];
     const isPaused = isOn && Boolean(session.captureProblems[type]);
@@ -38,7 +36,7 @@ function CaptureToggle({ session, type }) {
         ? { backgroundColor: palette.accentTint, borderColor: palette.accent }
         : { backgroundColor: palette.card, borderColor: palette.hairline };
     return (
-        <Tappable role="switch" label={title} aria-checked={isOn} onPress={toggle} style={[styles.toggle, look]}>
+        <Tappable role="switch" label={title} aria-checked={isOn} onPress={toggle} style={[styles.toggle, look, style]}>
             <View style={styles.words}>
                 <Text variant="smallStrong" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
                     {name}
@@ -47,17 +45,17 @@ function CaptureToggle({ session, type }) {
                     {(isPaused && 'Paused') || (isOn ? 'On' : 'Off')}
                 </Text>
             </View>
-            {!cramped && <SwitchMark value={isOn} />}
+            <SwitchMark value={isOn} />
         </Tappable>
     );
 }
 
-/** The two switches side by side, small enough to stay in view at the foot of the screen. */
-export default function CaptureToggles({ session }) {
+/** The two switches. Unless they are `stacked`, they are small enough to stay in view at the foot of the screen. */
+export default function CaptureToggles({ session, stacked }) {
     return (
-        <View style={styles.pair}>
+        <View style={[styles.pair, !stacked && styles.sideBySide]}>
             {TYPES.map((type) => (
-                <CaptureToggle key={type} session={session} type={type} />
+                <CaptureToggle key={type} session={session} type={type} style={!stacked && styles.half} />
             ))}
         </View>
     );
@@ -91,9 +89,10 @@ export function EvidenceTally({ session }) {
 }
 
 const styles = StyleSheet.create({
-    pair: { flexDirection: 'row', gap: SPACE.md },
+    pair: { gap: SPACE.md },
+    sideBySide: { flexDirection: 'row' },
+    half: { flex: 1 },
     toggle: {
-        flex: 1,
         flexDirection: 'row',
         flexWrap: 'wrap',
         alignItems: 'center',
