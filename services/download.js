@@ -12,9 +12,9 @@ const NO_SPACE = /ENOSPC|no space|enough space|quota/i;
 // A refused download tells only its status, and that only in the words of its error.
 const STATUS = /status:? (\d{3})/;
 const REFUSALS = {
-    403: 'Watching when you are out is turned off for this camera, or the minutes for it are used up. Try again on the camera’s own Wi-Fi.',
+    403: 'Watching when you are out is turned off for this camera, or the minutes for it are used up. Try again on the same Wi-Fi as the camera.',
     404: 'The camera has no video from that time.',
-    413: 'That clip is too large to download when you are out. Try again on the camera’s own Wi-Fi.',
+    413: 'That clip is too large to download when you are out. Try again on the same Wi-Fi as the camera.',
     504: 'The camera did not answer. Check its power and its network.',
 };
 

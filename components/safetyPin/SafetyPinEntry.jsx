@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '../../constants/theme.js';
 import { newSafetyPinSchema, SAFETY_PIN_DIGITS } from '../../functions/shared/account.js';
-import { SECOND_MS, stopwatch } from '../../functions/shared/time.js';
+import { SECOND_MS, waitInWords } from '../../functions/shared/time.js';
 import { PIN_REFUSALS } from '../../functions/shared/wrongPins.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useWrite } from '../../hooks/useWrite.js';
@@ -38,7 +38,7 @@ export default function SafetyPinEntry({ prompt = 'Type your safety PIN', submit
                 label="Safety PIN"
                 digits={SAFETY_PIN_DIGITS}
                 secret
-                problem={leftMs > 0 ? `${PIN_REFUSALS.pinLocked} Try again in ${stopwatch(leftMs)}.` : problem}
+                problem={leftMs > 0 ? `${PIN_REFUSALS.pinLocked} Try again in ${waitInWords(leftMs)}.` : problem}
                 onComplete={check.run}
             />
         </>

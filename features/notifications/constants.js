@@ -29,7 +29,7 @@ export const REACH_WARNINGS = {
     blocked: { title: 'Notifications are off', text: 'An alarm will not ring on this phone.' },
     notSetUp: {
         title: 'Push is not set up',
-        text: 'An alarm will not ring on this phone while Maigadi is closed. It comes by text, so keep your text tone on.',
+        text: 'An alarm will not ring on this phone while Maigadi is closed. It comes by text even with SMS switched off, so keep your text tone on.',
     },
     failed: { title: 'Push could not be set up', text: 'An alarm may not ring on this phone. Maigadi keeps trying.' },
 };

@@ -44,6 +44,12 @@ export function spanInWords(spanMs) {
     return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
 }
 
+/** A wait, rounded up so that nobody tries again too soon. */
+export function waitInWords(spanMs) {
+    const stepMs = spanMs > MINUTE_MS ? MINUTE_MS : SECOND_MS;
+    return spanInWords(Math.ceil(spanMs / stepMs) * stepMs);
+}
+
 /** A span as a stopwatch shows it: "9:05" or "1:09:05". */
 export function stopwatch(spanMs) {
     const wholeMs = Math.max(0, Math.ceil(spanMs / SECOND_MS)) * SECOND_MS;

@@ -76,7 +76,7 @@ test('the owner turns the relay off, and at home the camera plays with no intern
     await app.tap('Settings', 'tab');
     await app.tap('Always', 'radio');
     await app.tap('Watch through Maigadi', 'switch');
-    await app.sees('You can watch only on the camera’s own Wi-Fi');
+    await app.sees('You can watch only on the same Wi-Fi as the camera');
     await app.look('camera-privacy', app.button('Watch through Maigadi', 'switch'));
     await app.tap('Live', 'tab');
     await app.sees('Watching when you are out is turned off');

@@ -39,7 +39,7 @@ test('the code takes focus, a pasted message works, and the session outlasts a r
 
 test('five wrong codes lock sign-in and show the time left', async ({ visitor, phone }) => {
     const wrong = another(await visitor.requestCode(phone));
-    for (const words of ['4 tries left', '3 tries left', '2 tries left', '1 try left', /Try again in (10:00|9:\d\d)/]) {
+    for (const words of ['4 tries left', '3 tries left', '2 tries left', '1 try left', 'Try again in 10 min']) {
         await visitor.type('Sign-in code', wrong);
         await visitor.sees(words);
     }

@@ -6,7 +6,7 @@ import Notice from '../../../components/states/Notice.jsx';
 import Text from '../../../components/Text.jsx';
 import { SIGN_IN_CODE_DIGITS } from '../../../functions/shared/account.js';
 import { displayPhone } from '../../../functions/shared/phone.js';
-import { SECOND_MS, stopwatch } from '../../../functions/shared/time.js';
+import { SECOND_MS, waitInWords } from '../../../functions/shared/time.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { phoneNow } from '../../../services/clock.js';
@@ -53,7 +53,7 @@ export default function CodeStep({ attempt: { phone, outcome, resendAt, lockedUn
     const number = <Text variant="strong">{displayPhone(phone).replaceAll(' ', '\u00a0')}</Text>;
 
     if (lockedUntil > now) {
-        const wait = `Try again in ${stopwatch(lockedUntil - now)}.`;
+        const wait = `Try again in ${waitInWords(lockedUntil - now)}.`;
         return (
             <Step title="Too many wrong codes" onAttempt={onAttempt}>
                 <Notice icon="lock-clock" title="Sign-in is locked for this number" text={wait} />
@@ -83,7 +83,7 @@ export default function CodeStep({ attempt: { phone, outcome, resendAt, lockedUn
             {problem?.canRetry && <Button title="Retry" size="large" onPress={() => submit(lastCode)} />}
             {resendAt > now ? (
                 <Text ink="inkSoft" centred>
-                    You can ask for a new code in {stopwatch(resendAt - now)}
+                    You can ask for a new code in {waitInWords(resendAt - now)}
                 </Text>
             ) : (
                 <Button kind="plain" {...resendButton} />

@@ -56,7 +56,7 @@ export default function DeletionRisks({ risks, devices }) {
             <Text variant="title" level={2}>
                 Check these before you delete
             </Text>
-            <Text ink="inkSoft">Your account is not deleted yet. If you go back now, it stays as it is.</Text>
+            <Text ink="inkSoft">Your account is not deleted yet. Go back to keep it.</Text>
             <EngineWarnings devices={devices} />
             {risks
                 .filter((risk) => risk.engineCut && !isOnAccount(risk))

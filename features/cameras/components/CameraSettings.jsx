@@ -132,7 +132,7 @@ function RelayChoice({ device }) {
         refusal?.reason === 'relayNotSetUp' ? refusal.message : 'You can watch wherever you have internet.';
     const withoutRelay = device.camera.remoteUrl
         ? 'You can watch on the camera’s Wi-Fi, or at its own internet address.'
-        : 'You can watch only on the camera’s own Wi-Fi.';
+        : 'You can watch only on the same Wi-Fi as the camera.';
     return (
         <Section title="Watching when you are out">
             <RowGroup>

@@ -127,8 +127,8 @@ function SecretAddressRow({ device: { id, name, hardware } }) {
                 ) : (
                     <>
                         <Text ink="inkSoft">
-                            {name} sends its reports to this address. The old one stops working at once, and you get no
-                            alerts from it until it has the new one.
+                            {name} reports to a secret web address. If you replace it, you get no alerts until you put
+                            the new one into the device.
                         </Text>
                         <Notice text={problem} />
                         <Button kind="caution" title="Replace" busy={replace.busy} onPress={replace.run} />

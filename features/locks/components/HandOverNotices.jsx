@@ -62,7 +62,7 @@ export default function HandOverNotices({ device, justAdded }) {
                     notice="keysUnchecked"
                     title="Did this lock have another owner?"
                     text="If so, their fingerprints, cards and PINs may still open it. Clear them at the lock, as its manual describes, and add your own."
-                    dismissal="Only ours open it"
+                    dismissal="I have checked"
                 />
             )}
         </>

@@ -15,7 +15,10 @@ import { lagosMoment } from '../../../functions/shared/time.js';
 
 const REFUSALS = new Map([
     ['full', 'The lock is full. Revoke a PIN that you no longer need.'],
-    ['duplicate', 'Not saved to the lock, where somebody else has these digits. Revoke this PIN and make another.'],
+    [
+        'duplicate',
+        'Not saved to the lock, because somebody else already uses these digits. Revoke this PIN and make another.',
+    ],
     ['unknown', 'The lock no longer has this PIN. Revoke it and make a new one.'],
     ['notTaken', 'The lock did not take this PIN. It may have these digits already, so revoke it and choose others.'],
     ['noOneTimePins', 'This lock cannot limit a PIN to one use. Revoke this PIN and make one with Dates.'],

@@ -43,7 +43,7 @@ export function remainingWords(password, now) {
     if (!live) return '';
     if (validTo <= now) return `Ended ${momentWords(validTo, now)}`;
     if (weekly) return capitalised(`${weeklyWords(weekly)}, ${weeklyDatesWords(password, now)}`);
-    const dates = validFrom > now ? spanWords(password, now) : `until ${momentWords(validTo, now)}`;
+    const dates = validFrom > now ? spanWords(password, now) : `expires ${momentWords(validTo, now)}`;
     return capitalised(once ? `works once, ${dates}` : dates);
 }
 

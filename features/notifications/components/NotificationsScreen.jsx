@@ -21,7 +21,7 @@ export default function NotificationsScreen() {
                 {profile ? <ChannelToggles /> : <Loading what="your defaults" />}
                 <Text variant="small" ink="inkSoft">
                     SMS here also texts you when a new phone signs in. A device that is shared with you follows these
-                    choices until you change its own.
+                    choices until you change them on that device.
                 </Text>
             </Section>
             {profile && <PowerCutChoice profile={profile} />}

@@ -13,7 +13,7 @@ import { selectThisPhone } from '../../../services/session.js';
 
 function whyAsked(trustLostAt, now) {
     if (!trustLostAt) return 'You need to do this only once. It keeps out anybody who has only your SIM.';
-    return `A safety PIN was set on another of your phones at ${lagosMoment(trustLostAt, now)}. If that was not you, start a reset below.`;
+    return `A safety PIN was set on another of your phones at ${lagosMoment(trustLostAt, now)}. If that was not you, tap “Forgot your PIN?” below.`;
 }
 
 function resetWords(pinResetAt, now) {
@@ -33,7 +33,7 @@ export default function NewPhoneScreen({ isHome, children }) {
             <PinCard
                 title="Enter your safety PIN to use this phone"
                 text={whyAsked(trustLostAt, now)}
-                note="Until you do, SOS still works, and alarms reach you by text."
+                note="Even without the PIN, SOS works and alarms reach you by text."
             >
                 <SafetyPinEntry submit={confirmSafetyPin} />
             </PinCard>

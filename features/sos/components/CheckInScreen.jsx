@@ -195,7 +195,7 @@ function NotReady({ hasNoContacts }) {
             <EmptyState
                 icon="timer-outline"
                 title={hasNoContacts ? 'Add a contact first' : 'Set a safety PIN first'}
-                text="You need a safety PIN to check in. If you do not check in on time, your contacts are texted."
+                text={`If you do not check in on time, your contacts are texted. ${hasNoContacts ? 'You have none yet.' : 'Checking in takes your safety PIN.'}`}
             >
                 {hasNoContacts && <Button title="Go to Contacts" onPress={() => router.dismissTo('/contacts')} />}
             </EmptyState>

@@ -86,7 +86,7 @@ test('a lock with older firmware that is reset and added again', async ({ app })
     await answer({ ok: true });
     await app.tap(startsWith(LOCK));
     await app.look('lock-second-hand', app.text('Did this lock have another owner?'));
-    await app.tap('Only ours open it');
+    await app.tap('I have checked');
     await app.seesNo('Did this lock have another owner?');
 
     const reset = await owner.addDevice({ kind: 'lock', model: 'MG-L6', name: LOCK, pairingCode });

@@ -31,7 +31,7 @@ function coverFor({ phase, failures, problem }, device) {
         noConnection: {
             icon: 'cloud-off-outline',
             title: 'No connection',
-            text: 'With no internet, you can still watch on the camera’s own Wi-Fi.',
+            text: 'With no internet, you can still watch on the same Wi-Fi as the camera.',
         },
     }[phase];
 }

@@ -59,7 +59,7 @@ function SosRemoval({ session, evidence }) {
                     tone="neutral"
                     icon="lock-clock"
                     title={`You can delete this SOS from ${lagosMoment(heldUntil, now)}`}
-                    text="Photos and audio are kept for 24 hours, so that nobody can force you to destroy them."
+                    text="Photos and audio cannot be deleted for the first 24 hours, so that nobody can force you to destroy them."
                 />
             ) : (
                 <Button

@@ -20,8 +20,9 @@ const RETRYING = 'Maigadi tries again every 10 seconds.';
 function unsentWords({ status, opened }) {
     if (status === 'active' && opened) return `Your contacts cannot see where you are now. ${RETRYING}`;
     if (status === 'active') return `${RETRYING} A text from your own SIM needs no data.`;
-    if (status === 'cancelled' || opened) return `${UNSENT_ENDS[status].detail} ${RETRYING}`;
-    return `Your contacts may know nothing of this SOS. ${RETRYING}`;
+    if (status !== 'cancelled' && !opened) return `Your contacts may know nothing of this SOS. ${RETRYING}`;
+    const { title, detail } = UNSENT_ENDS[status];
+    return `${title}. ${detail} ${RETRYING}`;
 }
 
 function failureTitle(states) {

@@ -10,7 +10,7 @@ import { settings } from '../../../services/settings.js';
 import { userPath } from '../../../shared/paths.js';
 import { formatLagos, MINUTE_MS } from '../../../shared/time.js';
 
-const AT_HOME = 'You can still watch on the camera’s own Wi-Fi.';
+const AT_HOME = 'You can still watch on the same Wi-Fi as the camera.';
 
 const usagePath = (ownerId) => vaultPath(ownerId, 'usage', 'relay');
 

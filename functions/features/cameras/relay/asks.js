@@ -89,7 +89,7 @@ export async function relayFile(server, watcher, request) {
     const first = await fetchPiece(server, watcher, request, { lifeMs: FILE_LIFE_MS, spentMs: SECOND_MS });
     const { n: file, size } = first;
     if (size > MAX_FILE_BYTES) {
-        const message = 'That clip is too large to download when you are out. Save it on the camera’s own Wi-Fi.';
+        const message = 'That clip is too large to download when you are out. Save it on the same Wi-Fi as the camera.';
         throw new Refusal('tooLarge', message, { httpStatus: 413 });
     }
 

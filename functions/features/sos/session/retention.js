@@ -95,7 +95,7 @@ async function holdOn(tx, sessions, what) {
     }
     const until = Math.max(0, ...(await Promise.all(sessions.map(heldUntil))));
     if (!until) return null;
-    const rule = 'Photos and audio are kept for 24 hours after an SOS ends';
+    const rule = 'Nobody can erase photos and audio in the first 24 hours after an SOS ends';
     return new Refusal('evidenceHeld', `${rule}, so you cannot delete ${what} before ${lagosMoment(until, tx.now)}.`);
 }
 

@@ -22,7 +22,7 @@ const ACTIVE = {
 const statusWith = (fields) => passwordStatus({ ...ACTIVE, ...fields }, offlineLock, FRIDAY);
 
 test.each([
-    [{}, 'Active', 'Until 7 Feb, 15:00'],
+    [{}, 'Active', 'Expires 7 Feb, 15:00'],
     [{ validFrom: FRIDAY + HOUR_MS, validTo: FRIDAY + 3 * HOUR_MS }, 'Starts at 16:00', '8 Jan, 16:00 to 18:00'],
     [{ validFrom: Date.parse('2027-01-11T00:30+01:00') }, 'Starts Monday', '11 Jan, 00:30 to 7 Feb, 15:00'],
     [

@@ -55,7 +55,7 @@ test('after three wrong PINs even the right one must wait, with no need of the s
     const now = jest.spyOn(Date, 'now').mockReturnValue(Date.parse('2027-01-08T21:14+01:00'));
     const { onEnd } = ask({ profile: WITH_PIN });
     for (const pin of ['1111', '2222', '3333', '2580']) await enter(pin);
-    expect(screen.getByText(/Too many wrong PINs\. Try again in 0:\d\d/)).toBeTruthy();
+    expect(screen.getByText(/Too many wrong PINs\. Try again in \d+ s/)).toBeTruthy();
     expect(onEnd).not.toHaveBeenCalled();
 
     now.mockReturnValue(Date.now() + 15000);
