@@ -104,8 +104,9 @@ export function requestWords({ action, at, isAutomatic, status, reply }, now) {
 function doubtWords(device) {
     const { cut, command } = device.vehicle.engine;
     // A linked tracker loses its cuts only when Traccar has queued one, and a restore would wait behind that cut.
-    if (!cut && takesCommand(device, 'restore') && !takesCommand(device, 'cut')) {
-        return 'A cut may still be waiting, and could come at any speed. Do not drive until your installer has cancelled it.';
+    const hasLostCuts = takesCommand(device, 'restore') && !takesCommand(device, 'cut');
+    if (!cut && (hasLostCuts || command?.reason === 'queued')) {
+        return 'A cut may still be waiting, and could come at any speed. Do not drive until your installer has cancelled it. Then tap Restore engine.';
     }
     return cut || command?.action === 'restore'
         ? 'The tracker has not confirmed the restore.'

@@ -69,6 +69,19 @@ describe('a cut', () => {
         await car.command('restore');
     });
 
+    test('that is queued stays in doubt while the relay reads "not cut", until a restore is confirmed', async () => {
+        answerWith(202);
+        await car.command('cut');
+        await world.pass(MINUTE_MS);
+        await car.says({ blocked: false });
+        assert.equal(await car.outcome(), 'queued, in doubt');
+        answerWith(200);
+        await car.command('restore');
+        await world.pass(MINUTE_MS);
+        await car.says({ blocked: false });
+        assert.match(await car.outcome(), /, running$/);
+    });
+
     test('that is queued is owed its restore until Traccar takes one', async () => {
         const statuses = [202, 502, 202];
         traccar.answerCommand = (response) => response.sendStatus(statuses.shift());

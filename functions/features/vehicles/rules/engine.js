@@ -65,7 +65,8 @@ export function abandonCommand(engine, reason) {
 /** Notes whether the tracker says that its relay is cut. A command that is on its way keeps the engine in doubt. */
 export function noteRelay({ engine }, { state }) {
     if (state?.engineCut === undefined) return {};
-    const isOnItsWay = engine.command?.status === 'sent' && !(state.engineCut && engine.command.action === 'cut');
+    const { action, status, reason } = engine.command ?? {};
+    const isOnItsWay = (status === 'sent' || reason === 'queued') && !(state.engineCut && action === 'cut');
     return { engine: { ...engine, cut: state.engineCut, inDoubt: engine.inDoubt && isOnItsWay } };
 }
 
