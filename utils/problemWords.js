@@ -1,4 +1,4 @@
-import { HOUR_MS, spanInWords, stopwatch } from '../functions/shared/time.js';
+import { waitInWords } from '../functions/shared/time.js';
 
 const WORDS = {
     offline: 'No connection',
@@ -15,9 +15,6 @@ export class Problem extends Error {
         Object.assign(this, { reason, details });
     }
 }
-
-// "23:59:56" would read as a time of day.
-const waitInWords = (waitMs) => (waitMs < HOUR_MS ? stopwatch(waitMs) : spanInWords(waitMs));
 
 export function problemWords(error) {
     if (!(error instanceof Problem)) return 'Something went wrong on this phone. Try again.';

@@ -26,6 +26,8 @@ function OpenDialog({
     const scroller = useRef(null);
     const [problem, setProblem] = useState(null);
     const action = useWrite(onConfirm, setProblem, { local });
+    // The buttons are always in view, so a failure or the end of a warning may lie hidden behind them.
+    const showHiddenWords = () => (problem ? scroller.current.scrollToEnd() : scroller.current.flashScrollIndicators());
     return (
         <Overlay label={title} onClose={onClose} style={styles.overlay}>
             <Card flush style={styles.dialog}>
@@ -33,7 +35,7 @@ function OpenDialog({
                     ref={scroller}
                     tabIndex={0}
                     persistentScrollbar
-                    onContentSizeChange={() => problem && scroller.current.scrollToEnd()}
+                    onContentSizeChange={showHiddenWords}
                     keyboardShouldPersistTaps="handled"
                     contentContainerStyle={styles.content}
                 >

@@ -62,7 +62,7 @@ const checkLock = (device, passwords, now) =>
         pins: checkPins(device, passwords, now),
         reset: device.lock.pinsErased && {
             type: 'upkeep',
-            needs: 'control',
+            needs: 'manage',
             words: 'was reset',
             detail: 'Its guest PINs are gone. Make a new one for each guest who still needs it.',
         },

@@ -96,7 +96,7 @@ export const INCIDENT_KINDS = {
         },
         stepsOnceReported: {
             keepAway: 'Do not chase it or confront anybody.',
-            callHelp: 'Call 112, and send the police the link.',
+            callHelp: 'Call 112, and tell the police where it is.',
         },
         canEndWhileActive: () => false,
     },

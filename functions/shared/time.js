@@ -44,7 +44,7 @@ export function spanInWords(spanMs) {
     return [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
 }
 
-/** A wait, rounded up so that nobody tries again too soon. */
+/** A wait, rounded up so that nobody tries again too soon. "14:30" would read as a time of day. */
 export function waitInWords(spanMs) {
     const stepMs = spanMs > MINUTE_MS ? MINUTE_MS : SECOND_MS;
     return spanInWords(Math.ceil(spanMs / stepMs) * stepMs);

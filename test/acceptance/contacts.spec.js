@@ -92,7 +92,7 @@ test.describe('once SOS is set up', () => {
         }
         await app.tap(/^Send a test/);
         await app.tap('Send test');
-        await app.sees('You can send 3 tests a day. Try again in 23 h');
+        await app.sees(/You can send 3 tests a day\. Try again in 2[34] h/);
         await app.look('drill-limit');
 
         expect(await sos.texts()).toEqual(Array(3).fill(expect.stringMatching(/^TEST/)));

@@ -109,6 +109,7 @@ test('the widget starts a discreet SOS that records at once, and only tapping SO
         await expect(app.button(name, 'switch')).toBeChecked();
     }
     await app.look('sos-options-chosen');
+    await expect.poll(() => sos.stored('sos', 'options')).toMatchObject({ discreet: true });
 
     await app.open('/sos');
     await app.sees('No SOS is on');

@@ -36,7 +36,7 @@ test('a car that is taken at Night rings, is reported stolen, is cut once it sto
     const url = await clipboard();
 
     await tracker.change({ drive: 'park' });
-    await app.sees('send the police the link');
+    await app.sees('tell the police where it is');
     await app.look('theft-stopped');
     await app.tap('Go to the engine cut');
     await app.sees('It has stopped. Cut the engine?', { timeout: 30000 });

@@ -7,6 +7,7 @@ import Dialog from '../../../components/overlays/Dialog.jsx';
 import Sheet from '../../../components/overlays/Sheet.jsx';
 import PinOrFingerprintEntry from '../../../components/safetyPin/PinOrFingerprintEntry.jsx';
 import Text from '../../../components/Text.jsx';
+import { takesCommand } from '../../../functions/shared/engine.js';
 import { THEFT_SIGNS } from '../../../functions/shared/theft.js';
 import { useMay } from '../../../hooks/useMay.js';
 import { callOwner } from '../../../services/server.js';
@@ -60,18 +61,17 @@ export function PinProtectedButton({ deviceId, action, title, text, ...button })
     );
 }
 
-const useMayWith = (deviceId) => useMay(useSelector((state) => selectDevice(state, deviceId)));
-
 /** It draws nothing for any other kind of alarm, or for somebody who may not end one. */
 export function EndVehicleAlarm({ alarm: { kind, deviceId }, ...button }) {
-    const may = useMayWith(deviceId);
-    const ending = useSelector((state) => endingFor(kind, selectDevice(state, deviceId)));
+    const device = useSelector((state) => selectDevice(state, deviceId));
+    const [may, ending] = [useMay(device), endingFor(kind, device)];
     return ending && may('control') ? <PinProtectedButton deviceId={deviceId} {...ending} {...button} /> : null;
 }
 
 /** On the alert screen: the way to the vehicle's map, and the way to end its alarm. */
 export default function VehicleAlarm({ alarm, isOneOfSeveral }) {
-    const [dispatch, may] = [useDispatch(), useMayWith(alarm.deviceId)];
+    const device = useSelector((state) => selectDevice(state, alarm.deviceId));
+    const [dispatch, may] = [useDispatch(), useMay(device)];
     if (!(alarm.kind in VEHICLE_ALARM_ENDINGS)) return null;
 
     function openVehicle() {
@@ -81,7 +81,9 @@ export default function VehicleAlarm({ alarm, isOneOfSeveral }) {
     }
 
     const [vehicle, whose] = isOneOfSeveral ? [alarm.name, `${alarm.name}’s`] : ['it', 'the'];
-    const question = may('control') && THEFT_SIGNS[alarm.trigger]?.question;
+    // An alarm can come by push before its tracker's record does.
+    const mayCut = may('control') && (!device || takesCommand(device, 'cut'));
+    const question = mayCut && THEFT_SIGNS[alarm.trigger]?.question;
     const title = question ? `Go to ${whose} engine cut` : `See where ${vehicle} is`;
     return (
         <>

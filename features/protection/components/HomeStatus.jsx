@@ -25,7 +25,7 @@ const SHIELDS = {
 const WITHOUT_CONCERNS = {
     neutral: 'Maigadi is waiting to hear about your devices, your contacts and this phone.',
     accent: 'You have a contact and a safety PIN, and location is allowed. Add a device to watch your home or car.',
-    safe: 'Every device is reporting, notifications are on, and your SOS is ready to send. A break-in rings the alarm only in Night or Away.',
+    safe: 'Every device is reporting, notifications are on, and your SOS is ready to send. A break-in rings the alarm only in Night or Away, and only where a sensor is watching.',
 };
 
 // The gutters, the card's padding, the shield and the chevron.

@@ -34,7 +34,7 @@ import { callSos } from '../../../../services/server.js';
 import { selectNeedsPin, selectProfile } from '../../../../services/session.js';
 import { useSosRecord } from '../../hooks/useSosRecord.js';
 import { selectRecipients, sosEnded } from '../../slice.js';
-import { whoKnows } from '../../utils/words.js';
+import { hasFailedText, whoKnows } from '../../utils/words.js';
 import ContactsNotified, { ContactAnswers } from '../ContactsNotified.jsx';
 import RecordStatus from '../RecordStatus.jsx';
 import SosMap from '../SosMap.jsx';
@@ -154,8 +154,8 @@ export default function ActiveSos({ session }) {
     const contacts = useSelector(selectRecipients).map((contact) => ({ ...contact, state: session.texts[contact.id] }));
     const [ending, setEnding] = useState(false);
     const end = (seal) => dispatch(sosEnded({ at: phoneNow(), seal }));
-    // With very large text, pinned switches would push a warning's remedy out of sight.
-    const pinsSwitches = !useCramped();
+    // With very large text, pinned switches would push "Text my contacts" out of sight.
+    const pinsSwitches = !(useCramped() && (session.unsent || hasFailedText(session)));
     const switches = <CaptureToggles session={session} stacked={!pinsSwitches} />;
 
     const footer = (

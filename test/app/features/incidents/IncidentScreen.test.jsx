@@ -201,14 +201,14 @@ test('the alert of a break-in leads to its pictures', () => {
 });
 
 test('the alert of a car that has been reported stolen does not offer "It\'s me"', () => {
-    const car = { ...COOKER, kind: 'tracker', vehicle: { theft: { isReported: true } } };
+    const car = { ...COOKER, kind: 'tracker', capabilities: [], vehicle: { theft: { isReported: true } } };
     renderScreen(<AlarmScreen />, [...signedInWith(car), listed({ kind: 'theft', device: car })]);
     expect([button("It's me"), button('See the pictures')]).toEqual([null, null]);
     expect(button('I have it back')).toBeVisible();
 });
 
 test('a theft keeps its own steps in any language', () => {
-    const car = { ...COOKER, kind: 'tracker', vehicle: { theft: { isReported: true } } };
+    const car = { ...COOKER, kind: 'tracker', capabilities: [], vehicle: { theft: { isReported: true } } };
     const pidgin = profileReceived({ id: 'amina', phone: '+2348031234567', language: 'pcm' });
     renderScreen(<AlarmScreen />, [...signedInWith(car), pidgin, listed({ kind: 'theft', device: car })]);
     expect(screen.getByText(/^Do not chase it/)).toBeVisible();
