@@ -6,9 +6,9 @@ const lastSeen = ({ seenAt }, now) => (seenAt ? ` Last seen ${lagosMoment(seenAt
 /** A crossing `isRough` if the tracker had long been silent when it was first seen on the other side. */
 const whenCrossed = ({ at, isRough }, now) => `${isRough ? 'before' : 'at'} ${lagosMoment(at, now)}`;
 
-function crossingsWords({ fenceName, crossings }, now) {
+function crossingsWords(crossings, now) {
     const [first, last] = [crossings[0], crossings.at(-1)];
-    const opening = `${first.inside ? 'entered' : 'left'} ${fenceName} ${whenCrossed(first, now)}`;
+    const opening = `It ${first.inside ? 'entered' : 'left'} ${whenCrossed(first, now)}`;
     const ending = `${last.inside ? 'was back' : 'left'} ${whenCrossed(last, now)}`;
     if (crossings.length === 2) return `${opening} and ${ending}.`;
     if (crossings.length === 3)
@@ -39,7 +39,7 @@ export const vehicleEvents = {
             title: crossings.at(-1).inside
                 ? `${name} left ${fenceName} and came back`
                 : `${name} entered ${fenceName} and left`,
-            body: `${name} ${crossingsWords({ fenceName, crossings }, now)}`,
+            body: crossingsWords(crossings, now),
         }),
     },
     speeding: vehicleAlert(

@@ -207,9 +207,9 @@ test('an outing with no data, at speed and out of hours, is told in three pushes
             .map(({ body }) => body)
             .sort(),
         [
-            `Corolla left Home at ${clock(20)} and was back at ${clock(1190)}.`,
             `Corolla reached 128 km/h at ${clock(10)}. Its limit is set to 100 km/h.`,
             `Corolla was driven at ${clock(10)}. Its allowed hours are ${hours.from} to ${hours.to}.`,
+            `It left at ${clock(20)} and was back at ${clock(1190)}.`,
         ],
     );
 });
