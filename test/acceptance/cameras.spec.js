@@ -214,6 +214,8 @@ test('a video lock shows its door, and a dash cam works alone or in its trackerâ
     await app.look('vehicle-dash-cam-clip');
 
     await app.tap('Back');
+    // The picture brings its controls, which move the rows beneath them.
+    await app.sees(LIVE);
     await app.tap(/Dash cam settings/);
     await app.tap(/Linked vehicle/);
     await app.look('dash-cam-link');
