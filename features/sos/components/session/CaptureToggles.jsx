@@ -10,6 +10,7 @@ import Status from '../../../../components/states/Status.jsx';
 import Tappable from '../../../../components/Tappable.jsx';
 import Text from '../../../../components/Text.jsx';
 import { FIXED_TEXT_SCALE, RADIUS, SPACE } from '../../../../constants/theme.js';
+import { useCramped } from '../../../../hooks/responsiveLayout.js';
 import { usePalette } from '../../../../hooks/usePalette.js';
 import { allowCapture } from '../../../../services/capturePermissions.js';
 import { logFailure } from '../../../../services/log.js';
@@ -20,9 +21,10 @@ import { EVIDENCE_KINDS } from '../../utils/words.js';
 
 const TYPES = Object.keys(EVIDENCE_KINDS);
 
-function CaptureToggle({ session, type, style }) {
+function CaptureToggle({ session, type, stacked }) {
     const dispatch = useDispatch();
     const palette = usePalette();
+    const hasRoomForMark = !useCramped() || stacked;
     const { name, title, notAllowed } = EVIDENCE_KINDS[type];
     const isOn = session.capture[type];
     const isPaused = isOn && Boolean(session.captureProblems[type]);
@@ -36,7 +38,13 @@ function CaptureToggle({ session, type, style }) {
         ? { backgroundColor: palette.accentTint, borderColor: palette.accent }
         : { backgroundColor: palette.card, borderColor: palette.hairline };
     return (
-        <Tappable role="switch" label={title} aria-checked={isOn} onPress={toggle} style={[styles.toggle, look, style]}>
+        <Tappable
+            role="switch"
+            label={title}
+            aria-checked={isOn}
+            onPress={toggle}
+            style={[styles.toggle, look, !stacked && styles.half]}
+        >
             <View style={styles.words}>
                 <Text variant="smallStrong" maxFontSizeMultiplier={FIXED_TEXT_SCALE}>
                     {name}
@@ -45,7 +53,7 @@ function CaptureToggle({ session, type, style }) {
                     {(isPaused && 'Paused') || (isOn ? 'On' : 'Off')}
                 </Text>
             </View>
-            <SwitchMark value={isOn} />
+            {hasRoomForMark && <SwitchMark value={isOn} />}
         </Tappable>
     );
 }
@@ -55,7 +63,7 @@ export default function CaptureToggles({ session, stacked }) {
     return (
         <View style={[styles.pair, !stacked && styles.sideBySide]}>
             {TYPES.map((type) => (
-                <CaptureToggle key={type} session={session} type={type} style={!stacked && styles.half} />
+                <CaptureToggle key={type} session={session} type={type} stacked={stacked} />
             ))}
         </View>
     );
